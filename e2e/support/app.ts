@@ -1,0 +1,41 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import type { DevOptions, DevServices } from '../../dev/createDevServices';
+import { formatHex } from '../../src/core/midi/hex';
+import type { AppStores } from '../../src/stores/appStores';
+
+declare global {
+  var devHarness: DevServices & { stores: AppStores };
+}
+
+/** Playwright's `test`, failing also when the page throws. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const pageErrors: string[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    await runTest(page);
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };
+
+/** Loads the dev entry with `options` as its query parameters. */
+export async function openApp(page: Page, options: DevOptions = {}) {
+  const query = new URLSearchParams(
+    Object.entries(options).map(([key, value]) => [key, `${value}`])
+  );
+  await page.goto(`/?${query}`);
+  await page.waitForFunction(
+    () => globalThis.devHarness?.stores.startup.getState().status === 'ready'
+  );
+}
+
+/** What the app has sent to the fake ports, as hex such as `B0 07 7F`. */
+export async function getSentMessages(page: Page) {
+  return (await page.evaluate(() => devHarness.midi.sentMessages)).map(formatHex);
+}
+
+export function injectMessage(page: Page, bytes: ArrayLike<number>) {
+  return page.evaluate((message) => devHarness.midi.injectMessage(message), Array.from(bytes));
+}

@@ -1,0 +1,32 @@
+const ROOTS = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'];
+
+// *.test.tsx renders components, on both phone presets.
+const createPlatformProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ROOTS,
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['<rootDir>/tests/setup/loadCanvasKit.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/setup/mockNativeLibraries.js'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/react-native-skia|osc-min))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+// *.test.ts needs no React Native, and starts much faster without it.
+const logicProject = {
+  displayName: 'logic',
+  roots: ROOTS,
+  testMatch: ['**/*.test.ts'],
+  transformIgnorePatterns: ['/node_modules/(?!osc-min)'],
+  setupFilesAfterEnv: ['<rootDir>/tests/setup/seedPropertyTests.js'],
+};
+
+module.exports = {
+  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};
