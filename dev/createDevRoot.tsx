@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react';
+import { AppState, Platform } from 'react-native';
+
+import { App } from '../src/App';
+import { deviceStorage } from '../src/services/storage/deviceStorage';
+import { getAppStores } from '../src/stores/appStores';
+import { createDevServices, devOptionsSchema } from './createDevServices';
+import { seedLibrary } from './seedLibrary';
+
+export async function createDevRoot(): Promise<ComponentType> {
+  const query = new URLSearchParams(Platform.OS === 'web' ? globalThis.location.search : '');
+  const options = devOptionsSchema.parse(Object.fromEntries(query));
+  const services = createDevServices(
+    options,
+    options.storage === 'memory' ? {} : { storage: deviceStorage }
+  );
+  AppState.addEventListener('change', (state) => services.windows.setAppActive(state === 'active'));
+  const initialState = await seedLibrary(services, options);
+  Object.assign(globalThis, { devHarness: { ...services, stores: getAppStores(services) } });
+  return function DevRoot() {
+    return <App services={services} initialState={initialState} />;
+  };
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { type Clock, systemClock } from '../src/core/common/clock';
+import { dawTemplateIdSchema } from '../src/core/controller/dawStateSchema';
+import { controllerTypeSchema, themeIdSchema } from '../src/core/controller/documentSchema';
+import { planSchema } from '../src/core/plans/features';
+import type { AppServices } from '../src/services/AppServices';
+import type { KeyValueStorage } from '../src/services/storage/KeyValueStorage';
+import { createFakeBilling, type FakeBilling } from './billing.fake';
+import { createFakeBluetooth, type FakeBluetooth } from './bluetooth.fake';
+import { createFakeDevice, type FakeDevice } from './device.fake';
+import { createFakeFiles, type FakeFiles } from './files.fake';
+import { createFakeImages, type FakeImages } from './images.fake';
+import { createFakeMidi, type FakeMidi } from './midi.fake';
+import { createFakeNetwork, type FakeNetwork } from './network.fake';
+import { createFakeShortcuts, type FakeShortcuts } from './shortcuts.fake';
+import { createFakeStorage, type FakeStorage } from './storage.fake';
+import { createFakeWindows, type FakeWindows } from './windows.fake';
+
+/** The dev entry's query parameters. docs/development.md describes them. */
+export const devOptionsSchema = z.object({
+  plan: planSchema.optional(),
+  library: z.union([z.literal('sample'), z.coerce.number().int()]).optional(),
+  open: controllerTypeSchema.optional(),
+  modules: z.coerce.number().int().optional(),
+  starter: z.string().optional(),
+  theme: themeIdSchema.optional(),
+  template: dawTemplateIdSchema.optional(),
+  port: z.string().optional(),
+  screen: z
+    .enum(['Editor', 'Presets', 'Notes', 'TemplateSettings', 'ControllerConnections'])
+    .optional(),
+  storage: z.literal('memory').optional(),
+});
+
+export type DevOptions = z.infer<typeof devOptionsSchema>;
+
+export interface DevServices extends AppServices {
+  storage: FakeStorage;
+  midi: FakeMidi;
+  network: FakeNetwork;
+  bluetooth: FakeBluetooth;
+  billing: FakeBilling;
+  files: FakeFiles;
+  images: FakeImages;
+  device: FakeDevice;
+  windows: FakeWindows;
+  shortcuts: FakeShortcuts;
+}
+
+export interface DevOverrides {
+  clock?: Clock;
+  /** Absent: an empty store in memory. */
+  storage?: KeyValueStorage;
+}
+
+export function createDevServices(
+  options: DevOptions = {},
+  { clock = systemClock, storage }: DevOverrides = {}
+): DevServices {
+  const idPrefix = Math.random().toString(36).slice(2, 10);
+  let idCount = 0;
+  const createId = (): string => `${idPrefix}-${++idCount}`;
+  const midi = createFakeMidi(clock);
+  return {
+    clock,
+    createId,
+    storage: createFakeStorage(storage),
+    midi,
+    network: createFakeNetwork(clock),
+    bluetooth: createFakeBluetooth(clock, midi),
+    billing: createFakeBilling(clock, options.plan),
+    files: createFakeFiles(),
+    images: createFakeImages(createId),
+    device: createFakeDevice(),
+    windows: createFakeWindows(),
+    shortcuts: createFakeShortcuts(),
+  };
+}

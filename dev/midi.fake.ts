@@ -1,0 +1,111 @@
+import type { Clock } from '../src/core/common/clock';
+import { createListeners, type Listeners, type Unsubscribe } from '../src/core/common/listeners';
+import type { PortInfo, PortKind, PortProvider } from '../src/core/runtime/ports';
+import { createDemoClipHost } from './hosts/demoClipHost';
+import { createDemoDaw } from './hosts/demoDaw';
+import type { CreateHost, SimulatedHost } from './hosts/SimulatedHost';
+
+const DEFAULT_PORT_NAME = 'Monitor';
+const MAX_RECORDED_COUNT = 200_000;
+
+export interface FakeMidi extends PortProvider {
+  /** Everything sent to any fake port. */
+  sentMessages: number[][];
+  addSendListener: (listener: (message: number[], portName: string) => void) => Unsubscribe;
+  /** Delivers `bytes` as input from a port. `portName` defaults to "Monitor", here and below. */
+  injectMessage: (bytes: ArrayLike<number>, portName?: string) => void;
+  dropPort: (portName?: string) => void;
+  /** `changes` lets the port return under another id or name. */
+  restorePort: (portName?: string, changes?: Partial<PortInfo>) => void;
+  addPort: (name: string, kind?: PortKind, createHost?: CreateHost) => void;
+}
+
+interface FakePort {
+  info: PortInfo;
+  isPresent: boolean;
+  input: Listeners<[Uint8Array]>;
+  createHost?: CreateHost;
+  host?: SimulatedHost;
+}
+
+const createLoopbackHost: CreateHost = (_clock, send) => ({
+  receive: send,
+  stop: () => undefined,
+});
+
+export function getFakePortId(name: string): string {
+  return `fake:${name}`;
+}
+
+export function createFakeMidi(clock: Clock): FakeMidi {
+  const ports = new Map<string, FakePort>();
+  const portChanges = createListeners();
+  const sends = createListeners<[number[], string]>();
+
+  function getPort(predicate: (port: FakePort, name: string) => boolean): FakePort {
+    const entry = [...ports].find(([name, port]) => predicate(port, name));
+    if (!entry) throw new Error(`no fake port matches; the ports are ${[...ports.keys()].join()}`);
+    return entry[1];
+  }
+  const getPortById = (id: string): FakePort => getPort((port) => port.info.id === id);
+  const getPortByName = (portName: string): FakePort => getPort((_port, name) => name === portName);
+
+  const midi: FakeMidi = {
+    sentMessages: [],
+    addSendListener: sends.subscribe,
+    listPorts: () => [...ports.values()].filter((port) => port.isPresent).map((port) => port.info),
+    onPortsChanged: portChanges.subscribe,
+    openInput(portId, onBytes) {
+      const port = getPortById(portId);
+      const unsubscribe = port.input.subscribe(onBytes);
+      // A host answers in a later task, as a real one does.
+      const host = port.createHost?.(clock, (bytes) => {
+        void Promise.resolve(bytes).then(port.input.emit);
+      });
+      port.host = host;
+      return Promise.resolve({
+        close() {
+          unsubscribe();
+          host?.stop();
+          if (port.host === host) port.host = undefined;
+        },
+      });
+    },
+    openOutput(portId) {
+      const port = getPortById(portId);
+      return Promise.resolve({
+        send(bytes) {
+          const message = Array.from(bytes);
+          if (midi.sentMessages.length >= MAX_RECORDED_COUNT) midi.sentMessages.length = 0;
+          midi.sentMessages.push(message);
+          sends.emit(message, port.info.name);
+          port.host?.receive(bytes);
+        },
+        close: () => undefined,
+      });
+    },
+    injectMessage(bytes, portName = DEFAULT_PORT_NAME) {
+      getPortByName(portName).input.emit(Uint8Array.from(bytes));
+    },
+    dropPort(portName = DEFAULT_PORT_NAME) {
+      getPortByName(portName).isPresent = false;
+      portChanges.emit();
+    },
+    restorePort(portName = DEFAULT_PORT_NAME, changes = {}) {
+      const port = getPortByName(portName);
+      port.isPresent = true;
+      port.info = { ...port.info, ...changes };
+      portChanges.emit();
+    },
+    addPort(name, kind = 'wired', createHost) {
+      const info = { id: getFakePortId(name), name, kind, hasInput: true, hasOutput: true };
+      ports.set(name, { info, isPresent: true, input: createListeners(), createHost });
+      portChanges.emit();
+    },
+  };
+  midi.addPort(DEFAULT_PORT_NAME);
+  midi.addPort('Loopback', 'wired', createLoopbackHost);
+  midi.addPort('Demo DAW', 'wired', createDemoDaw);
+  midi.addPort('Demo Clip Host', 'wired', createDemoClipHost);
+  return midi;
+}

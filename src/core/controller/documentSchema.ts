@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import { dawStateSchema, dawTemplateIdSchema } from './dawStateSchema';
+import {
+  channelSchema,
+  createIntegerSchema,
+  createTextSchema,
+  hostSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+  udpPortSchema,
+} from './fieldSchemas';
+import { gridStateSchema } from './gridStateSchema';
+import {
+  MAX_MODULES_PER_PAGE,
+  MAX_NOTES_LENGTH,
+  MAX_PAGE_COUNT,
+  MAX_PAGE_SIZE,
+  MAX_PRESET_SLOT,
+} from './limits';
+import { moduleFieldsSchema } from './moduleSchema';
+
+export const controllerTypeSchema = z.enum(['modular', 'daw', 'grid']);
+export const themeIdSchema = z.enum(['default', 'minimal', 'modern', 'retro']);
+
+const portTextSchema = createTextSchema(512).optional();
+
+export const controllerSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  type: controllerTypeSchema,
+  themeId: themeIdSchema,
+  templateId: dawTemplateIdSchema.optional(),
+  midiInPort: portTextSchema,
+  midiInPortName: portTextSchema,
+  midiOutPort: portTextSchema,
+  midiOutPortName: portTextSchema,
+  /** Grid: an optional second output for Note mode. */
+  noteOutPort: portTextSchema,
+  noteOutPortName: portTextSchema,
+  /** The user allowed this controller to use network MIDI ports on this device. */
+  isNetworkMidiEnabled: z.boolean().optional(),
+  baseChannel: channelSchema,
+  oscHost: hostSchema.optional(),
+  oscPort: udpPortSchema.optional(),
+  oscReceivePort: udpPortSchema.optional(),
+  oscAcceptsAnyHost: z.boolean().optional(),
+  /** The user turned OSC on for this controller on this device. */
+  isOscEnabled: z.boolean().optional(),
+  /** What an incoming Program Change on `baseChannel` selects. */
+  programChangeTarget: z.enum(['page', 'preset']).optional(),
+  notes: createTextSchema(MAX_NOTES_LENGTH).optional(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  order: z.int(),
+});
+
+export const pageSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  /** In grid units. */
+  width: createIntegerSchema('a width', 8, MAX_PAGE_SIZE),
+  height: createIntegerSchema('a height', 8, MAX_PAGE_SIZE),
+  /** Back to front. */
+  modules: z.array(moduleFieldsSchema).max(MAX_MODULES_PER_PAGE, {
+    error: `A page can have at most ${MAX_MODULES_PER_PAGE} modules.`,
+  }),
+});
+
+export const presetSchema = z.object({
+  id: idSchema,
+  slot: createIntegerSchema('a slot', 1, MAX_PRESET_SLOT),
+  name: nameSchema,
+  /** By module id, in the units of the module's `defaultValues`. Unknown ids are ignored. */
+  values: z.record(idSchema, z.array(z.number().min(0).max(16383)).max(4)),
+});
+
+/**
+ * A controller with everything it owns. Nesting expresses ownership and array order expresses
+ * the page index. Documents are immutable: an edit replaces only the objects on its path.
+ */
+export const controllerDocumentSchema = z.object({
+  controller: controllerSchema,
+  /** At least one for a modular controller; otherwise empty. */
+  pages: z.array(pageSchema).max(MAX_PAGE_COUNT, {
+    error: `A controller can have at most ${MAX_PAGE_COUNT} pages.`,
+  }),
+  presets: z.array(presetSchema).max(MAX_PRESET_SLOT),
+  daw: dawStateSchema.optional(),
+  grid: gridStateSchema.optional(),
+});
+
+export type ControllerType = z.infer<typeof controllerTypeSchema>;
+export type ThemeId = z.infer<typeof themeIdSchema>;
+export type Controller = z.infer<typeof controllerSchema>;
+export type ControllerPage = z.infer<typeof pageSchema>;
+export type Preset = z.infer<typeof presetSchema>;
+export type ControllerDocument = z.infer<typeof controllerDocumentSchema>;

@@ -1,0 +1,33 @@
+/** Something held down: a note, a momentary button, a fader touch or a spring control. */
+export interface Hold {
+  /** Sends the release messages once. Further calls do nothing. */
+  release: () => void;
+}
+
+/** Any value that identifies one stream of values, such as an event object or a strip index. */
+export type ThrottleKey = object | string | number;
+
+/** Where a device model sends. While the port is disconnected, everything is discarded. */
+export interface MessageOutput {
+  /** Sends at once, after any pending throttled values. Never dropped or reordered. */
+  send: (messages: readonly Uint8Array[]) => void;
+  /**
+   * Sends an absolute value, at most once per 5 ms for each `key`. The first value goes out at
+   * once and the last one always. `messages` is never split.
+   */
+  sendAbsolute: (key: ThrottleKey, messages: readonly Uint8Array[]) => void;
+  /** Like `sendAbsolute`, but sums `tickCount` while throttled. `encode` never receives 0. */
+  sendRelative: (
+    key: ThrottleKey,
+    tickCount: number,
+    encode: (tickCount: number) => readonly Uint8Array[]
+  ) => void;
+  /**
+   * Sends `pressMessages` and records `releaseMessages`. Every Note On goes through here, so the
+   * runtime can release it on backgrounding, Panic, a port change, or a reconnect after a loss.
+   * A release message that another hold also has is sent by the last of them.
+   */
+  sendHeld: (pressMessages: readonly Uint8Array[], releaseMessages: readonly Uint8Array[]) => Hold;
+  /** Sends pending throttled values now. Call it when a drag ends. */
+  flush: () => void;
+}

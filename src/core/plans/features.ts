@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+/** In ascending order: each plan includes the ones before it. */
+export const planSchema = z.enum(['essential', 'daw', 'pro']);
+export type Plan = z.infer<typeof planSchema>;
+
+export const PLAN_NAMES: Record<Plan, string> = { essential: 'Essential', daw: 'DAW', pro: 'PRO' };
+
+export const CONTROLLER_LIMITS: Record<Plan, number> = { essential: 4, daw: 10, pro: Infinity };
+
+/** The one table of features: every lock, gate and comparison reads it. */
+export const FEATURES = {
+  advancedTemplates: { plan: 'daw', title: 'All 16 DAW templates' },
+  extendedButtonMaps: { plan: 'daw', title: 'Extended button maps' },
+  retroTheme: { plan: 'pro', title: 'Retro theme' },
+  controlStyles: { plan: 'pro', title: 'More control styles' },
+  multiplePages: { plan: 'pro', title: 'Multiple pages' },
+  presets: { plan: 'pro', title: 'Presets' },
+  osc: { plan: 'pro', title: 'OSC' },
+  advancedMidi: { plan: 'pro', title: 'RPN, NRPN and SysEx' },
+  multiStep: { plan: 'pro', title: 'Multi-step controls' },
+  backgrounds: { plan: 'pro', title: 'Background textures and images' },
+  notes: { plan: 'pro', title: 'Notes and help text' },
+  vuMeters: { plan: 'pro', title: 'VU meters' },
+  customDawButtons: { plan: 'pro', title: 'Custom DAW buttons' },
+  networkAutoJoin: { plan: 'pro', title: 'Network auto-join' },
+  cloudSave: { plan: 'pro', title: 'Save to cloud' },
+} as const satisfies Record<string, { plan: Plan; title: string }>;
+
+export type Feature = keyof typeof FEATURES;
+
+export const featureSchema = z.enum(Object.keys(FEATURES) as Feature[]);
+
+export function includesPlan(plan: Plan, requiredPlan: Plan): boolean {
+  return planSchema.options.indexOf(plan) >= planSchema.options.indexOf(requiredPlan);
+}
+
+export function hasFeature(plan: Plan, feature: Feature): boolean {
+  return includesPlan(plan, FEATURES[feature].plan);
+}
+
+export function listLockedFeatures(plan: Plan, features: readonly Feature[]): Feature[] {
+  return features.filter((feature) => !hasFeature(plan, feature));
+}
+
+export function canAddController(plan: Plan, controllerCount: number): boolean {
+  return controllerCount < CONTROLLER_LIMITS[plan];
+}

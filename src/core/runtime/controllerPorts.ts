@@ -1,0 +1,56 @@
+import type { Controller } from '../controller/documentSchema';
+import type { OscEndpoint, PortInfo, PortReference } from './ports';
+
+export type PortRole = 'midiIn' | 'midiOut' | 'noteOut';
+
+/** The fields that say where a controller connects. Changing them is never an edit. */
+export type PortSettings = Pick<
+  Controller,
+  | `${PortRole}Port`
+  | `${PortRole}PortName`
+  | 'isNetworkMidiEnabled'
+  | 'oscHost'
+  | 'oscPort'
+  | 'oscReceivePort'
+  | 'oscAcceptsAnyHost'
+  | 'isOscEnabled'
+>;
+
+export function getPortReference(
+  controller: Controller,
+  role: PortRole
+): PortReference | undefined {
+  const id = controller[`${role}Port`];
+  return id === undefined ? undefined : { id, name: controller[`${role}PortName`] ?? id };
+}
+
+/** The settings that assign `port` to `role`, or clear the role. Choosing a network port allows it. */
+export function createPortAssignment(role: PortRole, port: PortInfo | undefined): PortSettings {
+  return {
+    [`${role}Port`]: port?.id,
+    [`${role}PortName`]: port?.name,
+    ...(port?.kind === 'network' && { isNetworkMidiEnabled: true }),
+  };
+}
+
+export function isPortAllowed(controller: Controller, port: PortInfo): boolean {
+  return port.kind !== 'network' || controller.isNetworkMidiEnabled === true;
+}
+
+export function getOscEndpoint(controller: Controller): OscEndpoint | undefined {
+  const { isOscEnabled, oscHost, oscPort, oscReceivePort, oscAcceptsAnyHost } = controller;
+  if (!isOscEnabled || oscHost === undefined || oscPort === undefined) return undefined;
+  return {
+    host: oscHost,
+    sendPort: oscPort,
+    receivePort: oscReceivePort,
+    acceptsAnyHost: oscAcceptsAnyHost === true,
+  };
+}
+
+export function sharesMidiPort(first: Controller, second: Controller): boolean {
+  return (
+    (first.midiInPort !== undefined && first.midiInPort === second.midiInPort) ||
+    (first.midiOutPort !== undefined && first.midiOutPort === second.midiOutPort)
+  );
+}

@@ -1,0 +1,184 @@
+import type { Clock } from '../common/clock';
+import { createListeners, type Unsubscribe } from '../common/listeners';
+import type { Controller, ControllerDocument } from '../controller/documentSchema';
+import { createMessageOutput, type ManagedOutput } from '../midi/createMessageOutput';
+import { encodeControlChange } from '../midi/messages';
+import { createStreamParser } from '../midi/streamParser';
+import { getOscEndpoint, getPortReference, isPortAllowed } from './controllerPorts';
+import { type ControllerDevice, createDevice } from './createDevice';
+import { combineStatuses, createMidiPort } from './createMidiPort';
+import type { MessagePort, OscPort, PortProvider, PortStatus, TrafficEntry } from './ports';
+
+const SUSTAIN_PEDAL = 64;
+const ALL_SOUND_OFF = 120;
+const ALL_NOTES_OFF = 123;
+
+export interface RuntimeDependencies {
+  clock: Clock;
+  hub: PortProvider;
+  createOscPort: () => OscPort;
+  onTraffic: (entry: TrafficEntry) => void;
+}
+
+export interface RuntimeStatus {
+  midi: PortStatus;
+  osc: PortStatus;
+  /** Another DAW or grid controller, opened later, has taken this one's MIDI port. */
+  isPreempted: boolean;
+}
+
+/** One controller's device model, ports, throttles and held controls. It outlives screens. */
+export interface ControllerRuntime {
+  device: ControllerDevice;
+  getController: () => Controller;
+  /** Returns the same object until the status changes. */
+  getStatus: () => RuntimeStatus;
+  onStatus: (listener: () => void) => Unsubscribe;
+  setDocument: (document: ControllerDocument) => void;
+  setPreempted: (isPreempted: boolean) => void;
+  releaseAll: () => void;
+  /** Releases everything, then silences the channels that the controller uses. */
+  panic: () => void;
+  dispose: () => void;
+}
+
+export function createControllerRuntime(
+  initialDocument: ControllerDocument,
+  { clock, hub, createOscPort, onTraffic }: RuntimeDependencies
+): ControllerRuntime {
+  let document = initialDocument;
+  let status: RuntimeStatus = { midi: 'closed', osc: 'closed', isPreempted: false };
+  let isPreempted = false;
+  const controllerId = document.controller.id;
+  const statusChanges = createListeners();
+
+  const midiPort = createMidiPort(hub, clock, (port) => isPortAllowed(document.controller, port));
+  const notePort = createMidiPort(hub, clock, (port) => isPortAllowed(document.controller, port));
+  const oscPort = createOscPort();
+
+  function createOutput(port: MessagePort, protocol: TrafficEntry['protocol']): ManagedOutput {
+    const output = createMessageOutput(clock, (bytes) => {
+      port.send(bytes);
+      onTraffic({ controllerId, direction: 'out', protocol, bytes });
+    });
+    let wasOpen = false;
+    port.onStatus(() => {
+      const isOpen = port.isOutputOpen();
+      output.setConnected(isOpen);
+      // Both edges cancel what is scheduled: nothing done while disconnected is ever sent.
+      if (isOpen !== wasOpen) device.cancelScheduledOutput?.();
+      wasOpen = isOpen;
+      publishStatus();
+    });
+    return output;
+  }
+
+  const midi = createOutput(midiPort, 'midi');
+  const notes = createOutput(notePort, 'midi');
+  const osc = createOutput(oscPort, 'osc');
+  const device = createDevice(document, { clock, midi, osc, notes });
+
+  const parser = createStreamParser((bytes) => {
+    onTraffic({ controllerId, direction: 'in', protocol: 'midi', bytes });
+    device.receiveMidi(bytes);
+  });
+  midiPort.onMessage(parser.parse);
+  oscPort.onMessage((bytes) => {
+    onTraffic({ controllerId, direction: 'in', protocol: 'osc', bytes });
+    device.receiveOsc?.(bytes);
+  });
+
+  let isMidiConnected = false;
+  midiPort.onStatus((midiStatus) => {
+    if (isMidiConnected === (midiStatus === 'connected')) return;
+    isMidiConnected = !isMidiConnected;
+    if (isMidiConnected) {
+      device.handleConnect?.();
+    } else {
+      parser.reset();
+      device.handleDisconnect?.();
+    }
+  });
+
+  function publishStatus(): void {
+    status = {
+      midi: combineStatuses([midiPort.getStatus(), notePort.getStatus()]),
+      osc: oscPort.getStatus(),
+      isPreempted,
+    };
+    statusChanges.emit();
+  }
+
+  function openPorts(): void {
+    const { controller } = document;
+    const input = getPortReference(controller, 'midiIn');
+    const output = getPortReference(controller, 'midiOut');
+    if (isPreempted) midiPort.close();
+    else midiPort.open(input, output);
+    notePort.open(undefined, getPortReference(controller, 'noteOut'));
+    const endpoint = getOscEndpoint(controller);
+    if (endpoint) oscPort.open(endpoint);
+    else oscPort.close();
+  }
+
+  function releaseAll(): void {
+    device.releaseAll();
+    for (const output of [midi, notes, osc]) output.releaseHolds();
+  }
+
+  openPorts();
+
+  return {
+    device,
+    getController: () => document.controller,
+    getStatus: () => status,
+    onStatus: statusChanges.subscribe,
+    setDocument(nextDocument) {
+      if (nextDocument === document) return;
+      const hasNewDestination =
+        describeDestinations(nextDocument.controller) !== describeDestinations(document.controller);
+      if (hasNewDestination) {
+        releaseAll();
+        for (const output of [midi, notes, osc]) output.discardPendingReleases();
+      }
+      document = nextDocument;
+      device.setDocument(document);
+      openPorts();
+    },
+    setPreempted(nextIsPreempted) {
+      if (nextIsPreempted === isPreempted) return;
+      releaseAll();
+      isPreempted = nextIsPreempted;
+      openPorts();
+      publishStatus();
+    },
+    releaseAll,
+    panic() {
+      releaseAll();
+      const messages = device
+        .listPanicChannels()
+        .flatMap((channel) =>
+          [SUSTAIN_PEDAL, ALL_NOTES_OFF, ALL_SOUND_OFF].map((number) =>
+            encodeControlChange(channel, number, 0)
+          )
+        );
+      const noteOutput = document.controller.noteOutPort === undefined ? midi : notes;
+      noteOutput.send(messages);
+    },
+    dispose() {
+      releaseAll();
+      for (const port of [midiPort, notePort, oscPort]) port.close();
+      device.dispose();
+    },
+  };
+}
+
+function describeDestinations(controller: Controller): string {
+  const { midiOutPort, noteOutPort, isNetworkMidiEnabled } = controller;
+  return JSON.stringify([
+    midiOutPort,
+    noteOutPort,
+    isNetworkMidiEnabled,
+    getOscEndpoint(controller),
+  ]);
+}

@@ -1,0 +1,62 @@
+import type { Clock } from '../common/clock';
+import { createListeners, type Unsubscribe } from '../common/listeners';
+import { createPortLink } from './portLink';
+import type { MidiPort, PortInfo, PortProvider, PortStatus } from './ports';
+
+const STATUSES_BY_SEVERITY: readonly PortStatus[] = ['lost', 'connecting', 'connected'];
+
+/** The worst status among the links that are in use. */
+export function combineStatuses(statuses: readonly PortStatus[]): PortStatus {
+  return STATUSES_BY_SEVERITY.find((status) => statuses.includes(status)) ?? 'closed';
+}
+
+/** `isPortAllowed` hides ports from this instance. It is asked again on every `open`. */
+export function createMidiPort(
+  hub: PortProvider,
+  clock: Clock,
+  isPortAllowed: (port: PortInfo) => boolean
+): MidiPort {
+  const messages = createListeners<[Uint8Array]>();
+  const statusChanges = createListeners<[PortStatus]>();
+  const listPorts = (): PortInfo[] => hub.listPorts().filter(isPortAllowed);
+  const getStatus = (): PortStatus => combineStatuses([input.getStatus(), output.getStatus()]);
+  const onChange = (): void => statusChanges.emit(getStatus());
+  let unsubscribe: Unsubscribe | undefined;
+
+  const input = createPortLink({
+    clock,
+    listCandidates: () => listPorts().filter((port) => port.hasInput),
+    open: (portId) => hub.openInput(portId, messages.emit),
+    onChange,
+  });
+  const output = createPortLink({
+    clock,
+    listCandidates: () => listPorts().filter((port) => port.hasOutput),
+    open: hub.openOutput,
+    onChange,
+  });
+
+  return {
+    listPorts,
+    open(inputReference, outputReference) {
+      unsubscribe ??= hub.onPortsChanged(() => {
+        output.refresh();
+        input.refresh();
+      });
+      // The output opens first, so that a host's first query can be answered.
+      output.setReference(outputReference);
+      input.setReference(inputReference);
+    },
+    close() {
+      unsubscribe?.();
+      unsubscribe = undefined;
+      output.setReference(undefined);
+      input.setReference(undefined);
+    },
+    send: (bytes) => output.getConnection()?.send(bytes),
+    isOutputOpen: () => output.getConnection() !== undefined,
+    onMessage: messages.subscribe,
+    onStatus: statusChanges.subscribe,
+    getStatus,
+  };
+}

@@ -1,0 +1,103 @@
+import { createListeners, type Listeners, type Unsubscribe } from '../common/listeners';
+import type { OpenInput, OpenOutput, PortInfo, PortProvider } from './ports';
+
+interface SharedConnection<TConnection> {
+  opening: Promise<TConnection>;
+  referenceCount: number;
+}
+
+interface ConnectionPool<TConnection> {
+  acquire: (portId: string) => Promise<{ connection: TConnection; release: () => void }>;
+  /** Forgets the connections of absent ports, so that a returning port is opened again. */
+  evictAbsent: (ports: readonly PortInfo[]) => void;
+}
+
+function createConnectionPool<TConnection extends { close: () => void }>(
+  open: (portId: string) => Promise<TConnection>
+): ConnectionPool<TConnection> {
+  const pool = new Map<string, SharedConnection<TConnection>>();
+  return {
+    async acquire(portId) {
+      const shared = pool.get(portId) ?? { opening: open(portId), referenceCount: 0 };
+      pool.set(portId, shared);
+      shared.referenceCount++;
+      const removeFromPool = (): void => {
+        if (pool.get(portId) === shared) pool.delete(portId);
+      };
+      try {
+        const connection = await shared.opening;
+        const release = (): void => {
+          if (--shared.referenceCount > 0) return;
+          removeFromPool();
+          connection.close();
+        };
+        return { connection, release };
+      } catch (error) {
+        removeFromPool();
+        throw error;
+      }
+    },
+    evictAbsent(ports) {
+      for (const portId of pool.keys()) {
+        if (!ports.some((port) => port.id === portId)) pool.delete(portId);
+      }
+    },
+  };
+}
+
+interface SharedInput extends OpenInput {
+  subscribe: Listeners<[Uint8Array]>['subscribe'];
+}
+
+/**
+ * Merges `providers` into one. Each port is opened once and reference-counted. `listPorts`
+ * returns the same array until the ports change.
+ */
+export function createPortHub(providers: readonly PortProvider[]): PortProvider {
+  const changes = createListeners();
+  const readPorts = (): PortInfo[] => providers.flatMap((provider) => provider.listPorts());
+  let ports = readPorts();
+
+  function getProvider(portId: string): PortProvider {
+    const provider = providers.find((candidate) =>
+      candidate.listPorts().some((port) => port.id === portId)
+    );
+    if (!provider) throw new Error(`no provider lists portId "${portId}"`);
+    return provider;
+  }
+
+  const outputs = createConnectionPool(async (portId) => getProvider(portId).openOutput(portId));
+  const inputs = createConnectionPool<SharedInput>(async (portId) => {
+    const { subscribe, emit } = createListeners<[Uint8Array]>();
+    const { close } = await getProvider(portId).openInput(portId, emit);
+    return { subscribe, close };
+  });
+
+  for (const provider of providers) {
+    provider.onPortsChanged(() => {
+      ports = readPorts();
+      inputs.evictAbsent(ports);
+      outputs.evictAbsent(ports);
+      changes.emit();
+    });
+  }
+
+  return {
+    listPorts: () => ports,
+    onPortsChanged: changes.subscribe,
+    async openInput(portId, onBytes): Promise<OpenInput> {
+      const { connection, release } = await inputs.acquire(portId);
+      const unsubscribe: Unsubscribe = connection.subscribe(onBytes);
+      return {
+        close() {
+          unsubscribe();
+          release();
+        },
+      };
+    },
+    async openOutput(portId): Promise<OpenOutput> {
+      const { connection, release } = await outputs.acquire(portId);
+      return { send: connection.send, close: release };
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import type { Unsubscribe } from '../common/listeners';
+
+export type PortKind = 'wired' | 'network' | 'bluetooth' | 'osc';
+
+export interface PortInfo {
+  /** Unique across all providers, and stable across launches where the system allows. */
+  id: string;
+  name: string;
+  kind: PortKind;
+  /** The app can receive from this port. */
+  hasInput: boolean;
+  /** The app can send to this port. */
+  hasOutput: boolean;
+}
+
+/** The port that a controller was set to. It is found again by `name` when its `id` changes. */
+export interface PortReference {
+  id: string;
+  name: string;
+}
+
+/** `closed`: no port is chosen. `lost`: a chosen port is absent or failed to open. */
+export type PortStatus = 'closed' | 'connecting' | 'connected' | 'lost';
+
+/** A two-way connection. MIDI ports carry a byte stream; OSC ports carry one packet per call. */
+export interface MessagePort {
+  /** Discards `bytes` unless `isOutputOpen()`. */
+  send: (bytes: Uint8Array) => void;
+  /** An output keeps working when only the input is lost. */
+  isOutputOpen: () => boolean;
+  onMessage: (listener: (bytes: Uint8Array) => void) => Unsubscribe;
+  /** Called whenever the status or `isOutputOpen()` changes. */
+  onStatus: (listener: (status: PortStatus) => void) => Unsubscribe;
+  getStatus: () => PortStatus;
+  close: () => void;
+}
+
+export interface MidiPort extends MessagePort {
+  listPorts: () => PortInfo[];
+  /** Connects now if the ports are present, and again whenever they return. */
+  open: (input: PortReference | undefined, output: PortReference | undefined) => void;
+}
+
+export interface OscEndpoint {
+  host: string;
+  sendPort: number;
+  receivePort?: number;
+  /** Accepts packets from any address instead of from `host` only. */
+  acceptsAnyHost: boolean;
+}
+
+export interface OscPort extends MessagePort {
+  /** Opens the socket for `endpoint`. Does nothing when an equal endpoint is already open. */
+  open: (endpoint: OscEndpoint) => void;
+}
+
+export interface OpenInput {
+  close: () => void;
+}
+
+export interface OpenOutput {
+  /** Sends one complete MIDI message. */
+  send: (bytes: Uint8Array) => void;
+  close: () => void;
+}
+
+/**
+ * One source of MIDI ports: the system, network sessions, or the Bluetooth peripheral. The port
+ * hub opens each direction of a port at most once, and shares it among controllers.
+ */
+export interface PortProvider {
+  /** The ports that are usable now. A lost port is absent until it returns. */
+  listPorts: () => PortInfo[];
+  onPortsChanged: (listener: () => void) => Unsubscribe;
+  /** `onBytes` receives chunks of a byte stream, which need not be whole messages. */
+  openInput: (portId: string, onBytes: (bytes: Uint8Array) => void) => Promise<OpenInput>;
+  openOutput: (portId: string) => Promise<OpenOutput>;
+}
+
+/** One message that a controller sent or received, for the monitor and for Learn. */
+export interface TrafficEntry {
+  controllerId: string;
+  direction: 'in' | 'out';
+  protocol: 'midi' | 'osc';
+  /** One complete MIDI message or one OSC packet. */
+  bytes: Uint8Array;
+}

@@ -1,0 +1,132 @@
+import type { ModuleStyle, PanelTexture } from '../controller/moduleSchema';
+
+// Plain data for the draw functions. Colors are #RRGGBB and positions are in 0..1.
+
+interface ContinuousVisual {
+  color: string;
+  style: ModuleStyle;
+  /** An empty label or value text takes no space. */
+  label: string;
+  valueText: string;
+  position: number;
+  isBipolar: boolean;
+  isTouched: boolean;
+  stepCount?: number;
+}
+
+export interface FaderVisual extends ContinuousVisual {
+  kind: 'fader';
+  isHorizontal: boolean;
+  /** Marks 0 dB on a DAW fader. */
+  unityPosition?: number;
+}
+
+export interface KnobVisual extends ContinuousVisual {
+  kind: 'knob';
+  isEndless: boolean;
+}
+
+export interface ButtonVisual {
+  kind: 'button';
+  color: string;
+  /** The hue while unlit. Absent: `color`. `neutral`: the gray of the app's chrome. */
+  idleColor?: string;
+  style: ModuleStyle;
+  label: string;
+  detail?: string;
+  /** A Material Design Icons name, drawn above the label or alone. */
+  icon?: string;
+  /** Draws the small lamp of a toggle. */
+  hasIndicator: boolean;
+  isLit: boolean;
+  isTouched: boolean;
+  /** Draws a lock mark. */
+  isLocked?: boolean;
+}
+
+export interface PadVisual {
+  kind: 'pad';
+  color: string;
+  label: string;
+  detail?: string;
+  /** 0 when off, otherwise the velocity. */
+  intensity: number;
+}
+
+export interface KeyswitchVisual {
+  kind: 'keyswitch';
+  color: string;
+  entries: readonly { label: string; detail: string; color?: string }[];
+  columnCount?: number;
+  selectedIndex?: number;
+  /** In points. */
+  scrollOffset: number;
+}
+
+export interface XyVisual {
+  kind: 'xy';
+  color: string;
+  axisLabels: readonly [string, string];
+  valueTexts: readonly [string, string];
+  x: number;
+  /** 0 is the bottom edge. */
+  y: number;
+  isTouched: boolean;
+}
+
+export interface EnvelopeVisual {
+  kind: 'envelope';
+  color: string;
+  /** Attack, decay, sustain and release. */
+  positions: readonly number[];
+  valueTexts: readonly string[];
+  isTouched: boolean;
+}
+
+export interface StepperVisual {
+  kind: 'stepper';
+  color: string;
+  label: string;
+  valueText: string;
+  pressedDirection?: 1 | -1;
+}
+
+export interface DisplayVisual {
+  kind: 'display';
+  color: string;
+  label: string;
+  valueText: string;
+  unit?: string;
+}
+
+export interface KeyboardVisual {
+  kind: 'keyboard';
+  color: string;
+  firstNote: number;
+  keyCount: number;
+  hasOctaveButtons: boolean;
+  activeNotes: ReadonlySet<number>;
+  formatNote: (note: number) => string;
+}
+
+export interface PanelVisual {
+  kind: 'panel';
+  color: string;
+  label: string;
+  texture?: PanelTexture;
+  imageUri?: string;
+  effect?: { blur: number; tint: number };
+}
+
+export type ControlVisual =
+  | FaderVisual
+  | KnobVisual
+  | ButtonVisual
+  | PadVisual
+  | KeyswitchVisual
+  | XyVisual
+  | EnvelopeVisual
+  | StepperVisual
+  | DisplayVisual
+  | KeyboardVisual
+  | PanelVisual;

@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import type { ControllerDocument } from '../core/controller/documentSchema';
+import type { ControllerRuntime } from '../core/runtime/controllerRuntime';
+import { DamagedRecordError } from '../services/storage/storedJson';
+import { useAppStore } from './useAppContext';
+
+export type ControllerLoadState =
+  | { status: 'loading' }
+  | { status: 'missing' }
+  | { status: 'failed'; isDamaged: boolean; retry: () => void }
+  | { status: 'ready'; document: ControllerDocument; runtime: ControllerRuntime };
+
+/** Loads a controller and starts its runtime. Screens use it through `<ControllerLoader>`. */
+export function useControllerRuntime(controllerId: string): ControllerLoadState {
+  const exists = useAppStore('library', ({ entries }) =>
+    entries.some((entry) => entry.controller.id === controllerId)
+  );
+  const document = useAppStore('library', ({ documents }) => documents.get(controllerId));
+  const runtime = useAppStore('runtime', ({ runtimes }) => runtimes.get(controllerId));
+  const startRuntime = useAppStore('runtime', (state) => state.startRuntime);
+  const [failure, setFailure] = useState<{ controllerId: string; error: unknown }>();
+  const hasFailed = failure?.controllerId === controllerId;
+  const retry = useCallback(() => setFailure(undefined), []);
+
+  useEffect(() => {
+    if (!exists || hasFailed) return;
+    startRuntime(controllerId).catch((error: unknown) => setFailure({ controllerId, error }));
+  }, [controllerId, exists, hasFailed, startRuntime]);
+
+  if (!exists) return { status: 'missing' };
+  if (document && runtime) return { status: 'ready', document, runtime };
+  if (!hasFailed) return { status: 'loading' };
+  return { status: 'failed', isDamaged: failure.error instanceof DamagedRecordError, retry };
+}

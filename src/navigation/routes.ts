@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Feature } from '../core/plans/features';
+
+export type TabRoutes = {
+  /** `message` is shown once, for example after a link to an unknown controller. */
+  Library: { message: string } | undefined;
+  Connections: undefined;
+  Guides: undefined;
+  Plans: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewController: undefined;
+  /** Play, the DAW Surface or the Grid Launcher. `companionId` shows a second one beside it. */
+  Surface: { controllerId: string; companionId?: string };
+  Editor: { controllerId: string };
+  Presets: { controllerId: string };
+  Notes: { controllerId: string };
+  TemplateSettings: { controllerId: string };
+  ControllerConnections: { controllerId: string };
+  ConnectionSetup: { controllerId: string };
+  Monitor: { controllerId?: string };
+  /** Plans, opened from a lock. It returns to the previous screen after a purchase. */
+  Upgrade: { reason: Feature | 'controllerLimit' };
+  Guide: { guideId: string };
+  /** `uri` is a file that another app handed over. */
+  Import: { uri?: string } | undefined;
+  Licenses: undefined;
+};
+
+export type StackScreenProps<TName extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  TName
+>;

@@ -1,0 +1,172 @@
+import { z } from 'zod';
+
+import type { CreateId } from '../../core/controller/createDocument';
+import {
+  type Controller,
+  type ControllerDocument,
+  controllerDocumentSchema,
+  pageSchema,
+  presetSchema,
+} from '../../core/controller/documentSchema';
+import type { KeyValueStorage } from './KeyValueStorage';
+import { parseRecord, readPart, serializeRecord, writePart } from './storedJson';
+
+const partKeysSchema = z.array(z.string());
+const deviceSettingsSchema = controllerDocumentSchema.pick({ daw: true, grid: true });
+
+/** The record that commits a save: it names the keys of the parts that belong to it. */
+function createManifestSchema<THeader>(
+  headerSchema: z.ZodType<THeader>
+): z.ZodType<Manifest<THeader>> {
+  return z.object({
+    header: headerSchema,
+    pageKeys: z.array(partKeysSchema),
+    presetKeys: z.array(partKeysSchema),
+    deviceKeys: partKeysSchema,
+  });
+}
+
+interface Manifest<THeader> {
+  header: THeader;
+  pageKeys: string[][];
+  presetKeys: string[][];
+  deviceKeys: string[];
+}
+
+export interface RepositoryIndex<THeader> {
+  headers: THeader[];
+  /** The ids of the records that failed to parse. They are left untouched. */
+  damagedIds: string[];
+}
+
+/**
+ * Stores documents as one manifest plus one part per page and preset. A save writes the changed
+ * parts under new keys, then the manifest, then removes the old parts. An interruption therefore
+ * leaves the old document or the new one, whole.
+ */
+export interface DocumentRepository<THeader> {
+  /** Reads every manifest and no part. Call it once, before anything else. */
+  loadIndex: () => Promise<RepositoryIndex<THeader>>;
+  /** Rejects with DamagedRecordError when a part cannot be parsed. */
+  loadDocument: (id: string) => Promise<ControllerDocument>;
+  /** Without `document`, rewrites the manifest alone. */
+  save: (header: THeader, document?: ControllerDocument) => Promise<void>;
+  remove: (id: string) => Promise<void>;
+}
+
+function listPartKeys(manifest: Manifest<unknown> | undefined): string[] {
+  if (!manifest) return [];
+  return [...manifest.pageKeys.flat(), ...manifest.presetKeys.flat(), ...manifest.deviceKeys];
+}
+
+/** Manifests are stored under `<namespace>/<id>`, and parts under `<namespace>-part/<id>/…`. */
+export function createDocumentRepository<THeader extends { controller: Controller }>(
+  storage: KeyValueStorage,
+  namespace: string,
+  headerSchema: z.ZodType<THeader>,
+  createId: CreateId
+): DocumentRepository<THeader> {
+  const manifestSchema = createManifestSchema(headerSchema);
+  const manifestPrefix = `${namespace}/`;
+  const partPrefix = `${namespace}-part/`;
+  const manifests = new Map<string, Manifest<THeader>>();
+  const damagedIds = new Set<string>();
+  // Parts are immutable, so an object that is already stored needs no new write.
+  const storedParts = new Map<string, WeakMap<object, string[]>>();
+
+  async function removeUnreferencedKeys(keys: readonly string[]): Promise<void> {
+    // The data is committed by now. After a failure here, the next loadIndex removes the keys.
+    await storage.removeKeys(keys).catch(() => undefined);
+  }
+
+  async function writeParts(document: ControllerDocument) {
+    const { controller, pages, presets, daw, grid } = document;
+    const previousParts = storedParts.get(controller.id);
+    const parts = new WeakMap<object, string[]>();
+    async function writeAll(values: readonly object[]): Promise<string[][]> {
+      const keyLists: string[][] = [];
+      for (const value of values) {
+        const keys =
+          previousParts?.get(value) ??
+          (await writePart(storage, `${partPrefix}${controller.id}/`, createId, value));
+        parts.set(value, keys);
+        keyLists.push(keys);
+      }
+      return keyLists;
+    }
+    const pageKeys = await writeAll(pages);
+    const presetKeys = await writeAll(presets);
+    const deviceKeys = (await writeAll(daw || grid ? [{ daw, grid }] : [])).flat();
+    return { parts, keys: { pageKeys, presetKeys, deviceKeys } };
+  }
+
+  return {
+    async loadIndex() {
+      const allKeys = await storage.listKeys();
+      const manifestKeys = allKeys.filter((key) => key.startsWith(manifestPrefix));
+      const texts = await storage.readValues(manifestKeys);
+      manifestKeys.forEach((key, index) => {
+        const id = key.slice(manifestPrefix.length);
+        try {
+          manifests.set(id, parseRecord(key, texts[index] ?? '', manifestSchema));
+        } catch {
+          damagedIds.add(id);
+        }
+      });
+      const referencedKeys = new Set([...manifests.values()].flatMap(listPartKeys));
+      const isOrphan = (key: string): boolean =>
+        key.startsWith(partPrefix) &&
+        !referencedKeys.has(key) &&
+        !damagedIds.has(key.split('/')[1] ?? '');
+      await removeUnreferencedKeys(allKeys.filter(isOrphan));
+      const headers = [...manifests.values()].map((manifest) => manifest.header);
+      return { headers, damagedIds: [...damagedIds] };
+    },
+
+    async loadDocument(id) {
+      const manifest = manifests.get(id);
+      if (!manifest) throw new Error(`no ${namespace} record has id "${id}"`);
+      const parts = new WeakMap<object, string[]>();
+      async function readTrackedPart<TPart extends object>(
+        keys: string[],
+        schema: z.ZodType<TPart>
+      ) {
+        const part = await readPart(storage, keys, schema);
+        parts.set(part, keys);
+        return part;
+      }
+      const { pageKeys, presetKeys, deviceKeys } = manifest;
+      const [pages, presets, deviceSettings] = await Promise.all([
+        Promise.all(pageKeys.map((keys) => readTrackedPart(keys, pageSchema))),
+        Promise.all(presetKeys.map((keys) => readTrackedPart(keys, presetSchema))),
+        deviceKeys.length > 0 ? readPart(storage, deviceKeys, deviceSettingsSchema) : {},
+      ]);
+      if (manifests.get(id) === manifest) storedParts.set(id, parts);
+      return { controller: manifest.header.controller, pages, presets, ...deviceSettings };
+    },
+
+    async save(header, document) {
+      const { id } = header.controller;
+      if (damagedIds.has(id)) throw new Error(`${namespace} record "${id}" is damaged and is kept`);
+      const previous = manifests.get(id);
+      const written = document && (await writeParts(document));
+      const keys = written?.keys ?? previous;
+      if (!keys) throw new Error(`document is required for the new ${namespace} record "${id}"`);
+      const manifest = { ...keys, header };
+      await storage.writeValue(manifestPrefix + id, serializeRecord(manifest));
+      manifests.set(id, manifest);
+      if (written) storedParts.set(id, written.parts);
+      const currentKeys = new Set(listPartKeys(manifest));
+      await removeUnreferencedKeys(listPartKeys(previous).filter((key) => !currentKeys.has(key)));
+    },
+
+    async remove(id) {
+      const partKeys = listPartKeys(manifests.get(id));
+      await storage.removeKeys([manifestPrefix + id]);
+      manifests.delete(id);
+      storedParts.delete(id);
+      damagedIds.delete(id);
+      await removeUnreferencedKeys(partKeys);
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getErrorMessage } from '../core/common/errors';
+import { createPortHub } from '../core/runtime/portHub';
+import type { PortProvider } from '../core/runtime/ports';
+import type { AppServices } from '../services/AppServices';
+import { createEditorStore, type EditorState } from './editorStore';
+import { createLibraryStore, type LibraryState } from './libraryStore';
+import { createNetworkStore, type NetworkState } from './networkStore';
+import { createPlanStore, type PlanState } from './planStore';
+import { publishShortcuts } from './publishShortcuts';
+import { removeUnusedData } from './removeUnusedData';
+import { createRuntimeStore, type RuntimeState } from './runtimeStore';
+import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createStorageStore, type StorageState } from './storageStore';
+
+export interface StartupState {
+  status: 'loading' | 'ready' | 'failed';
+  failure: string | undefined;
+  /** Reads everything that is stored. Call it again to retry after a failure. */
+  start: () => Promise<void>;
+}
+
+export interface AppStores {
+  startup: StoreApi<StartupState>;
+  storage: StoreApi<StorageState>;
+  settings: StoreApi<SettingsState>;
+  plan: StoreApi<PlanState>;
+  library: StoreApi<LibraryState>;
+  editor: StoreApi<EditorState>;
+  network: StoreApi<NetworkState>;
+  runtime: StoreApi<RuntimeState>;
+  /** Every MIDI port that is usable now. */
+  hub: PortProvider;
+}
+
+function createAppStores(services: AppServices): AppStores {
+  const storage = createStorageStore(services);
+  const settings = createSettingsStore(storage);
+  const plan = createPlanStore(services, storage);
+  const getPlan = (): PlanState['plan'] => plan.getState().plan;
+  const library = createLibraryStore(services, storage, getPlan);
+  const editor = createEditorStore(services, storage, library, getPlan);
+  const network = createNetworkStore(services, storage, getPlan);
+  const { portProvider, createOscPort } = network.getState();
+  const hub = createPortHub([services.midi, portProvider]);
+  const runtime = createRuntimeStore(
+    { clock: services.clock, hub, createOscPort },
+    library,
+    storage
+  );
+
+  let loading: Promise<void> | undefined;
+  async function loadStores(): Promise<void> {
+    startup.setState({ status: 'loading', failure: undefined });
+    try {
+      await Promise.all([settings, plan, library].map((store) => store.getState().load()));
+      // These two read the plan and the library.
+      await Promise.all([editor, network].map((store) => store.getState().load()));
+    } catch (error) {
+      loading = undefined;
+      startup.setState({ status: 'failed', failure: getErrorMessage(error) });
+      return;
+    }
+    await removeUnusedData(services, library.getState());
+    startup.setState({ status: 'ready' });
+    publishShortcuts(services, library);
+  }
+  const startup = createStore<StartupState>(() => ({
+    status: 'loading',
+    failure: undefined,
+    start: () => (loading ??= loadStores()),
+  }));
+
+  return { startup, storage, settings, plan, library, editor, network, runtime, hub };
+}
+
+const storesByServices = new WeakMap<AppServices, AppStores>();
+
+/** The stores of `services`, created on first use. Windows on one set of services share them. */
+export function getAppStores(services: AppServices): AppStores {
+  const stores = storesByServices.get(services) ?? createAppStores(services);
+  storesByServices.set(services, stores);
+  return stores;
+}

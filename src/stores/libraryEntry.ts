@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { type ControllerDocument, controllerSchema } from '../core/controller/documentSchema';
+import { listImageUris } from '../core/controller/listImageUris';
+import { featureSchema } from '../core/plans/features';
+import { listRequiredFeatures } from '../core/plans/requiredFeatures';
+
+/** What the Library knows about a controller without reading its pages. */
+export const libraryEntrySchema = z.object({
+  controller: controllerSchema,
+  requiredFeatures: z.array(featureSchema),
+  imageUris: z.array(z.string()),
+});
+
+export type LibraryEntry = z.infer<typeof libraryEntrySchema>;
+
+export function createLibraryEntry(document: ControllerDocument): LibraryEntry {
+  return {
+    controller: document.controller,
+    requiredFeatures: listRequiredFeatures(document),
+    imageUris: listImageUris(document),
+  };
+}
+
+export function sortEntries(entries: readonly LibraryEntry[]): LibraryEntry[] {
+  return [...entries].sort((first, second) => first.controller.order - second.controller.order);
+}

@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createListeners, type Unsubscribe } from '../core/common/listeners';
+import { sharesMidiPort } from '../core/runtime/controllerPorts';
+import {
+  type ControllerRuntime,
+  createControllerRuntime,
+  type RuntimeDependencies,
+  type RuntimeStatus,
+} from '../core/runtime/controllerRuntime';
+import type { TrafficEntry } from '../core/runtime/ports';
+import type { LibraryState } from './libraryStore';
+import type { StorageState, StoredRecord } from './storageStore';
+
+export const LIVE_STATE_KEY_PREFIX = 'live/';
+
+export interface RuntimeState {
+  runtimes: ReadonlyMap<string, ControllerRuntime>;
+  statuses: ReadonlyMap<string, RuntimeStatus>;
+  /** Loads the controller, restores its values and opens its ports. Sends no control values. */
+  startRuntime: (controllerId: string) => Promise<ControllerRuntime>;
+  /**
+   * Marks a started controller as shown in one more view, and gives it its port. When the last
+   * view detaches, everything held is released and the values are stored.
+   */
+  attachView: (controllerId: string) => Unsubscribe;
+  /** Gives a DAW or grid controller its MIDI port, taking it from any other that has it. */
+  claimPorts: (controllerId: string) => void;
+  /** Every message that any controller sends or receives. Listeners run on the touch path. */
+  onTraffic: (listener: (entry: TrafficEntry) => void) => Unsubscribe;
+}
+
+export function createRuntimeStore(
+  dependencies: Omit<RuntimeDependencies, 'onTraffic'>,
+  library: StoreApi<LibraryState>,
+  storage: StoreApi<StorageState>
+): StoreApi<RuntimeState> {
+  const traffic = createListeners<[TrafficEntry]>();
+  const liveRecords = new Map<string, StoredRecord<unknown>>();
+  const viewCounts = new Map<string, number>();
+  // Controller ids, the one with the strongest claim on its port last.
+  const claimOrder = new Set<string>();
+
+  function resolvePortClaims(): void {
+    const { runtimes } = store.getState();
+    const owners: ControllerRuntime[] = [];
+    for (const id of [...claimOrder].reverse()) {
+      const runtime = runtimes.get(id);
+      if (!runtime || runtime.device.type === 'modular') continue;
+      const isPreempted = owners.some((owner) =>
+        sharesMidiPort(owner.getController(), runtime.getController())
+      );
+      runtime.setPreempted(isPreempted);
+      if (!isPreempted) owners.push(runtime);
+    }
+  }
+
+  function publishRuntimes(runtimes: ReadonlyMap<string, ControllerRuntime>): void {
+    const statuses = new Map([...runtimes].map(([id, runtime]) => [id, runtime.getStatus()]));
+    store.setState({ runtimes, statuses });
+  }
+
+  const store = createStore<RuntimeState>((_set, get) => ({
+    runtimes: new Map(),
+    statuses: new Map(),
+    onTraffic: traffic.subscribe,
+
+    async startRuntime(id) {
+      const running = get().runtimes.get(id);
+      if (running) return running;
+      const { openRecord } = storage.getState();
+      const record = openRecord(LIVE_STATE_KEY_PREFIX + id, 'the last control values', z.unknown());
+      const liveState = await record.load();
+      const document = await library.getState().loadDocument(id);
+      // Two windows may start the same controller at once.
+      const startedMeanwhile = get().runtimes.get(id);
+      if (startedMeanwhile) return startedMeanwhile;
+
+      const runtime = createControllerRuntime(document, {
+        ...dependencies,
+        onTraffic: traffic.emit,
+      });
+      if (liveState !== undefined) runtime.device.restoreLiveState?.(liveState);
+      runtime.onStatus(() => publishRuntimes(get().runtimes));
+      liveRecords.set(id, record);
+      publishRuntimes(new Map(get().runtimes).set(id, runtime));
+      get().claimPorts(id);
+      return runtime;
+    },
+
+    attachView(id) {
+      viewCounts.set(id, (viewCounts.get(id) ?? 0) + 1);
+      get().claimPorts(id);
+      return () => {
+        viewCounts.set(id, (viewCounts.get(id) ?? 1) - 1);
+        const runtime = get().runtimes.get(id);
+        if (!runtime) return;
+        if (viewCounts.get(id) === 0) runtime.releaseAll();
+        const liveState = runtime.device.getLiveState?.();
+        if (liveState !== undefined) void liveRecords.get(id)?.save(liveState);
+      };
+    },
+
+    claimPorts(id) {
+      claimOrder.delete(id);
+      claimOrder.add(id);
+      resolvePortClaims();
+    },
+  }));
+
+  library.subscribe(({ documents }, previous) => {
+    if (documents === previous.documents) return;
+    const runtimes = new Map(store.getState().runtimes);
+    for (const [id, runtime] of runtimes) {
+      const document = documents.get(id);
+      if (document) {
+        runtime.setDocument(document);
+      } else {
+        runtime.dispose();
+        runtimes.delete(id);
+        liveRecords.delete(id);
+        claimOrder.delete(id);
+        publishRuntimes(new Map(runtimes));
+      }
+    }
+    resolvePortClaims();
+  });
+
+  return store;
+}
