@@ -1,19 +1,51 @@
 import { createListeners } from '../src/core/common/listeners';
-import type { WindowService } from '../src/services/windows/WindowService';
+import { MAIN_WINDOW_ID, type WindowService } from '../src/services/windows/WindowService';
 
 export interface FakeWindows extends WindowService {
+  /** The controllers passed to `openInNewWindow`. No window opens. */
+  openedControllerIds: string[];
+  /** The number of unreleased `deferSystemGestures` calls. */
+  gestureDeferralCount: number;
   setAppActive: (isActive: boolean) => void;
   setWindowActive: (windowId: string, isActive: boolean) => void;
+  /** Gives `url` to a window, as the system does. It waits until that window watches. */
+  deliverLink: (url: string, windowId?: string) => void;
 }
 
 export function createFakeWindows(): FakeWindows {
   const changes = createListeners();
+  const linkArrivals = createListeners();
   const inactiveWindowIds = new Set<string>();
+  const pendingLinks = new Set<{ url: string; windowId: string }>();
   let isAppActive = true;
-  return {
+
+  const windows: FakeWindows = {
+    supportsMultipleWindows: true,
+    openedControllerIds: [],
+    gestureDeferralCount: 0,
     isAppActive: () => isAppActive,
     isWindowActive: (windowId) => isAppActive && !inactiveWindowIds.has(windowId),
     onActiveChange: changes.subscribe,
+    openInNewWindow: (controllerId) => void windows.openedControllerIds.push(controllerId),
+    deferSystemGestures() {
+      windows.gestureDeferralCount++;
+      return () => void windows.gestureDeferralCount--;
+    },
+    watchLinks(windowId, listener) {
+      function takeLinks(): void {
+        for (const link of pendingLinks) {
+          if (link.windowId !== windowId) continue;
+          pendingLinks.delete(link);
+          listener(link.url);
+        }
+      }
+      takeLinks();
+      return linkArrivals.subscribe(takeLinks);
+    },
+    deliverLink(url, windowId = MAIN_WINDOW_ID) {
+      pendingLinks.add({ url, windowId });
+      linkArrivals.emit();
+    },
     setAppActive(isActive) {
       isAppActive = isActive;
       changes.emit();
@@ -24,4 +56,5 @@ export function createFakeWindows(): FakeWindows {
       changes.emit();
     },
   };
+  return windows;
 }

@@ -1,0 +1,86 @@
+import type { Clock } from '../src/core/common/clock';
+import { createListeners } from '../src/core/common/listeners';
+import type {
+  BluetoothAvailability,
+  BluetoothService,
+  NearbyDevice,
+} from '../src/services/bluetooth/BluetoothService';
+import type { FakeMidi } from './midi.fake';
+
+const RESPONSE_DELAY_MS = 200;
+
+export interface FakeBluetooth extends BluetoothService {
+  /** What the permission prompt leads to. */
+  promptResult: BluetoothAvailability;
+  promptCount: number;
+  activeScanCount: number;
+  nearbyDevices: NearbyDevice[];
+  /** Makes `startScan`, `connect` and `startAdvertising` fail. */
+  isFailing: boolean;
+  setAvailability: (availability: BluetoothAvailability) => void;
+}
+
+export function createFakeBluetooth(clock: Clock, midi: FakeMidi): FakeBluetooth {
+  const changes = createListeners();
+  let availability: BluetoothAvailability = 'notAsked';
+  let isAdvertising = false;
+
+  async function waitForResponse(): Promise<void> {
+    await new Promise<void>((resolve) => clock.startTimer(resolve, RESPONSE_DELAY_MS));
+    if (bluetooth.isFailing) throw new Error('the fake is set to fail');
+  }
+
+  function setAdvertising(nextIsAdvertising: boolean): void {
+    isAdvertising = nextIsAdvertising;
+    changes.emit();
+  }
+
+  const bluetooth: FakeBluetooth = {
+    promptResult: 'ready',
+    promptCount: 0,
+    activeScanCount: 0,
+    nearbyDevices: [
+      { id: 'stage-piano', name: 'Stage Piano', rssi: -48 },
+      { id: 'foot-controller', name: 'Foot Controller', rssi: -86 },
+    ],
+    isFailing: false,
+    advertisingMode: 'inApp',
+    onChange: changes.subscribe,
+    getAvailability: () => Promise.resolve(availability),
+    setAvailability(nextAvailability) {
+      availability = nextAvailability;
+      changes.emit();
+    },
+    requestAccess() {
+      if (availability === 'notAsked') {
+        bluetooth.promptCount++;
+        availability = bluetooth.promptResult;
+      }
+      return Promise.resolve(availability);
+    },
+    startScan(listener) {
+      bluetooth.activeScanCount++;
+      const cancelResults = clock.startTimer(() => {
+        if (bluetooth.isFailing) listener.onError('failed');
+        else bluetooth.nearbyDevices.forEach(listener.onDevice);
+      }, RESPONSE_DELAY_MS);
+      return () => {
+        bluetooth.activeScanCount--;
+        cancelResults();
+      };
+    },
+    async connect(deviceId) {
+      await waitForResponse();
+      const device = bluetooth.nearbyDevices.find(({ id }) => id === deviceId);
+      if (!device) throw new Error(`no nearby device has deviceId "${deviceId}"`);
+      midi.addPort(device.name, 'bluetooth');
+    },
+    async startAdvertising() {
+      await waitForResponse();
+      setAdvertising(bluetooth.advertisingMode === 'inApp');
+    },
+    stopAdvertising: () => setAdvertising(false),
+    isAdvertising: () => isAdvertising,
+  };
+  return bluetooth;
+}

@@ -1,0 +1,15 @@
+import type { ShortcutCatalog } from '../src/core/links/shortcutCatalog';
+import type { ShortcutService } from '../src/services/shortcuts/ShortcutService';
+
+export interface FakeShortcuts extends ShortcutService {
+  /** Oldest first. */
+  publishedCatalogs: ShortcutCatalog[];
+}
+
+export function createFakeShortcuts(): FakeShortcuts {
+  const publishedCatalogs: ShortcutCatalog[] = [];
+  return {
+    publishedCatalogs,
+    publish: (catalog) => Promise.resolve(void publishedCatalogs.push(catalog)),
+  };
+}
