@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
 import type { CreateId } from '../../core/controller/createDocument';
+import { dawStateSchema } from '../../core/controller/dawStateSchema';
 import {
   type Controller,
   type ControllerDocument,
-  controllerDocumentSchema,
   pageSchema,
   presetSchema,
 } from '../../core/controller/documentSchema';
+import { gridStateSchema } from '../../core/controller/gridStateSchema';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { parseRecord, readPart, serializeRecord, writePart } from './storedJson';
 
 const partKeysSchema = z.array(z.string());
-const deviceSettingsSchema = controllerDocumentSchema.pick({ daw: true, grid: true });
 
 /** The record that commits a save: it names the keys of the parts that belong to it. */
 function createManifestSchema<THeader>(
@@ -22,7 +22,8 @@ function createManifestSchema<THeader>(
     header: headerSchema,
     pageKeys: z.array(partKeysSchema),
     presetKeys: z.array(partKeysSchema),
-    deviceKeys: partKeysSchema,
+    dawKeys: partKeysSchema.optional(),
+    gridKeys: partKeysSchema.optional(),
   });
 }
 
@@ -30,7 +31,8 @@ interface Manifest<THeader> {
   header: THeader;
   pageKeys: string[][];
   presetKeys: string[][];
-  deviceKeys: string[];
+  dawKeys?: string[];
+  gridKeys?: string[];
 }
 
 export interface RepositoryIndex<THeader> {
@@ -56,7 +58,8 @@ export interface DocumentRepository<THeader> {
 
 function listPartKeys(manifest: Manifest<unknown> | undefined): string[] {
   if (!manifest) return [];
-  return [...manifest.pageKeys.flat(), ...manifest.presetKeys.flat(), ...manifest.deviceKeys];
+  const { pageKeys, presetKeys, dawKeys = [], gridKeys = [] } = manifest;
+  return [...pageKeys, ...presetKeys, dawKeys, gridKeys].flat();
 }
 
 /** Manifests are stored under `<namespace>/<id>`, and parts under `<namespace>-part/<id>/…`. */
@@ -96,8 +99,9 @@ export function createDocumentRepository<THeader extends { controller: Controlle
     }
     const pageKeys = await writeAll(pages);
     const presetKeys = await writeAll(presets);
-    const deviceKeys = (await writeAll(daw || grid ? [{ daw, grid }] : [])).flat();
-    return { parts, keys: { pageKeys, presetKeys, deviceKeys } };
+    const [dawKeys] = await writeAll(daw ? [daw] : []);
+    const [gridKeys] = await writeAll(grid ? [grid] : []);
+    return { parts, keys: { pageKeys, presetKeys, dawKeys, gridKeys } };
   }
 
   return {
@@ -135,14 +139,21 @@ export function createDocumentRepository<THeader extends { controller: Controlle
         parts.set(part, keys);
         return part;
       }
-      const { pageKeys, presetKeys, deviceKeys } = manifest;
-      const [pages, presets, deviceSettings] = await Promise.all([
+      const { pageKeys, presetKeys, dawKeys, gridKeys } = manifest;
+      const [pages, presets, daw, grid] = await Promise.all([
         Promise.all(pageKeys.map((keys) => readTrackedPart(keys, pageSchema))),
         Promise.all(presetKeys.map((keys) => readTrackedPart(keys, presetSchema))),
-        deviceKeys.length > 0 ? readPart(storage, deviceKeys, deviceSettingsSchema) : {},
+        dawKeys && readTrackedPart(dawKeys, dawStateSchema),
+        gridKeys && readTrackedPart(gridKeys, gridStateSchema),
       ]);
       if (manifests.get(id) === manifest) storedParts.set(id, parts);
-      return { controller: manifest.header.controller, pages, presets, ...deviceSettings };
+      return {
+        controller: manifest.header.controller,
+        pages,
+        presets,
+        ...(daw && { daw }),
+        ...(grid && { grid }),
+      };
     },
 
     async save(header, document) {
