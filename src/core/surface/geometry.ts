@@ -23,3 +23,35 @@ export function insetRect(rect: Rect, insetX: number, insetY: number = insetX): 
     height: rect.height - 2 * insetY,
   };
 }
+
+/** The rectangle of `size` at the origin: a control's frame in its own coordinates. */
+export function getBounds({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
+}
+
+export function getRectCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export function centerRect(center: Point, width: number, height: number): Rect {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
+export function intersectsRect(first: Rect, second: Rect): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+/** `angle` is in degrees, clockwise from 12 o'clock. */
+export function getPolarPoint(center: Point, radius: number, angle: number): Point {
+  const radians = (angle * Math.PI) / 180;
+  return { x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians) };
+}

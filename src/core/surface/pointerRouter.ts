@@ -1,0 +1,110 @@
+import { containsPoint, type Point } from './geometry';
+import { createHitIndex, type HitIndex, type HitTarget } from './hitIndex';
+import type { DragEndReason, PointerBehavior, PointerDrag, SurfaceScene } from './scene';
+import { IDENTITY_VIEWPORT, toScenePoint, type Viewport } from './viewport';
+
+/** In view points. */
+export const MIN_TOUCH_TARGET = 44;
+
+export type TouchPhase = 'down' | 'move' | 'up' | 'cancel';
+
+/** One finger, in view coordinates. */
+export interface SurfaceTouch extends Point {
+  id: number;
+}
+
+export interface PointerRouter {
+  /** Cancels the pointers of every control that `scene` does not contain. */
+  setScene: (scene: SurfaceScene<unknown>, timeMs: number) => void;
+  setViewport: (viewport: Viewport) => void;
+  /** Touches with an unknown id are ignored: a browser repeats `cancel`, also after `up`. */
+  routeTouches: (phase: TouchPhase, touches: readonly SurfaceTouch[], timeMs: number) => void;
+  cancelAll: (timeMs: number) => void;
+}
+
+interface ActivePointer {
+  target: HitTarget;
+  /** Undefined while the pointer glides over a control that refused it. */
+  drag: PointerDrag | undefined;
+  /** The viewport at touch-down, so that panning with another finger moves no value. */
+  viewport: Viewport;
+}
+
+function toControlPoint({ control }: HitTarget, point: Point): Point {
+  return { x: point.x - control.frame.x, y: point.y - control.frame.y };
+}
+
+/** Gives each pointer to the control it lands on. `onBegin` reports each accepted pointer. */
+export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => void): PointerRouter {
+  const pointers = new Map<number, ActivePointer>();
+  let hitIndex: HitIndex | undefined;
+  let viewport = IDENTITY_VIEWPORT;
+
+  function beginDrag(pointer: ActivePointer, point: Point, timeMs: number): void {
+    const { target } = pointer;
+    pointer.drag = target.behavior.begin(toControlPoint(target, point), timeMs);
+    if (pointer.drag) onBegin?.(target.behavior);
+  }
+
+  function endPointer(id: number, reason: DragEndReason, timeMs: number): void {
+    const pointer = pointers.get(id);
+    pointers.delete(id);
+    pointer?.drag?.end(reason, timeMs);
+  }
+
+  function beginPointer(touch: SurfaceTouch, timeMs: number): void {
+    // Ids are reused, so an id that is still active means that its `up` was lost.
+    endPointer(touch.id, 'cancel', timeMs);
+    const point = toScenePoint(viewport, touch);
+    const target =
+      hitIndex?.findTarget(point) ??
+      hitIndex?.findNearTarget(point, MIN_TOUCH_TARGET / viewport.scale);
+    if (!target) return;
+    const pointer: ActivePointer = { target, drag: undefined, viewport };
+    pointers.set(touch.id, pointer);
+    beginDrag(pointer, point, timeMs);
+  }
+
+  function findGlideTarget(current: HitTarget, point: Point): HitTarget | undefined {
+    const { glideGroup } = current.behavior;
+    if (glideGroup === undefined || containsPoint(current.area, point)) return undefined;
+    const target = hitIndex?.findTarget(point);
+    return target?.behavior.glideGroup === glideGroup ? target : undefined;
+  }
+
+  function movePointer(touch: SurfaceTouch, timeMs: number): void {
+    const pointer = pointers.get(touch.id);
+    if (!pointer) return;
+    const point = toScenePoint(pointer.viewport, touch);
+    const glideTarget = findGlideTarget(pointer.target, point);
+    if (!glideTarget) {
+      pointer.drag?.move?.(toControlPoint(pointer.target, point), timeMs);
+      return;
+    }
+    pointer.drag?.end('glide', timeMs);
+    pointer.target = glideTarget;
+    beginDrag(pointer, point, timeMs);
+  }
+
+  return {
+    setScene(scene, timeMs) {
+      hitIndex = createHitIndex(scene);
+      for (const [id, { target }] of pointers) {
+        if (!scene.controls.includes(target.control)) endPointer(id, 'cancel', timeMs);
+      }
+    },
+    setViewport(nextViewport) {
+      viewport = nextViewport;
+    },
+    routeTouches(phase, touches, timeMs) {
+      for (const touch of touches) {
+        if (phase === 'move') movePointer(touch, timeMs);
+        else if (phase === 'down') beginPointer(touch, timeMs);
+        else endPointer(touch.id, phase === 'up' ? 'lift' : 'cancel', timeMs);
+      }
+    },
+    cancelAll(timeMs) {
+      for (const id of pointers.keys()) endPointer(id, 'cancel', timeMs);
+    },
+  };
+}
