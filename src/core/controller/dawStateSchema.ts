@@ -30,11 +30,25 @@ export const customButtonSchema = z.object({
   events: eventListSchema,
 });
 
+/** Which product the surface identifies as: SysEx header byte 14 or 10. */
+export const mackieModelSchema = z.enum(['mackieControl', 'logicControl']);
+
+/** The decimal note number of a Mackie Control button, 0..101. */
+const buttonIdSchema = z.string().regex(/^(\d|[1-9]\d|10[01])$/, {
+  error: 'Choose a button from 0 to 101.',
+});
+
 export const dawStateSchema = z.object({
-  customButtons: z.record(z.string(), customButtonSchema),
+  customButtons: z.record(buttonIdSchema, customButtonSchema),
+  /** Absent: the template's model. */
+  model: mackieModelSchema.optional(),
+  /** Eight more strips for another surface, without a master section. */
+  isExtender: z.boolean().optional(),
 });
 
 export type DawTemplateId = z.infer<typeof dawTemplateIdSchema>;
+export type MackieModel = z.infer<typeof mackieModelSchema>;
+export type CustomButton = z.infer<typeof customButtonSchema>;
 export type DawState = z.infer<typeof dawStateSchema>;
 
 export function createDawState(): DawState {

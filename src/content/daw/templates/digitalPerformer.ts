@@ -1,0 +1,85 @@
+import type { DawTemplate } from '../DawTemplate';
+import {
+  BANK_ROW,
+  CHANNEL_ROW,
+  CURSOR_ROW,
+  FLIP_ROW,
+  SCRUB_ROW,
+  SHUTTLE_ROW,
+  STANDARD_MODIFIER_NOTES,
+  TRANSPORT_ROW,
+  ZOOM_ROW,
+} from '../standardButtons';
+
+export const DIGITAL_PERFORMER_TEMPLATE: DawTemplate = {
+  id: 'digitalPerformer',
+  name: 'Digital Performer',
+  color: '#6698FF',
+  isVerified: false,
+  modifierNotes: STANDARD_MODIFIER_NOTES,
+  setupSteps: [
+    "In Audio MIDI Setup, create a MIDI device and connect it to this device's port.",
+    'In Digital Performer, choose Setup > Control Surface Setup.',
+    'Set Driver and Unit to Mackie Control, and MIDI to the device that you created.',
+  ],
+  tips: [
+    'Turn on "Listen to control surfaces in background" to keep control while another app is in front.',
+  ],
+  rows: [
+    {
+      note: 0x28,
+      labels: ['Mode', 'Send', 'Pan', 'Effects'],
+      description: 'Choose what the V-pots control.',
+    },
+    { note: 0x2d, labels: ['Preset'], description: 'Choose effect presets.' },
+    BANK_ROW,
+    CHANNEL_ROW,
+    FLIP_ROW,
+    { note: 0x33, labels: ['Edit'], description: 'Turn edit mode on or off.' },
+    {
+      note: 0x34,
+      labels: ['Level Meters', 'Time Format'],
+      description: 'Show meters, or change the time format.',
+    },
+    { note: 0x36, labels: ['Enter', 'Escape'], description: 'Answer a dialog.' },
+    { note: 0x38, labels: ['Group', 'Ungroup', 'Suspend'], description: 'Work with track groups.' },
+    { note: 0x3b, labels: ['Sequence', 'Tracks', 'Mixer'], description: 'Show that window.' },
+    {
+      note: 0x3e,
+      labels: ['Click', 'Countoff', 'Overdub', 'Patch Thru'],
+      description: 'Turn that recording option on or off.',
+    },
+    { note: 0x42, labels: ['Clear'], description: 'Clear the clip indicators.' },
+    {
+      note: 0x43,
+      labels: ['Slave Sync', 'Memory Link', 'Roll'],
+      description: 'External sync, linked memory, and pre-roll and post-roll.',
+    },
+    {
+      note: 0x46,
+      labels: ['Shift', 'Option', 'Control', 'Command'],
+      description: 'Give other buttons a second function.',
+    },
+    {
+      note: 0x4a,
+      labels: ['Read', 'Touch', 'Trim Touch', 'Overwrite', 'Latch', 'Trim Latch'],
+      description: 'Set the automation mode.',
+    },
+    { note: 0x50, labels: ['Save'], description: 'Save the project.' },
+    { note: 0x51, labels: ['Audible Mode'], description: 'Hear what you edit.' },
+    { note: 0x52, labels: ['Undo', 'Redo'], description: 'Undo or redo the last change.' },
+    { note: 0x54, labels: ['RTZ'], description: 'Return to the start.' },
+    {
+      note: 0x55,
+      labels: ['Marker', 'Grid', 'Cycle', 'Punch', 'Select', 'Solo'],
+      description: 'Work with markers, the grid, looping, punch, the selection and solo.',
+      isHeld: true,
+    },
+    SHUTTLE_ROW,
+    TRANSPORT_ROW,
+    CURSOR_ROW,
+    ZOOM_ROW,
+    SCRUB_ROW,
+  ],
+  layers: [],
+};
