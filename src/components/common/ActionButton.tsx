@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import type { Feature } from '../../core/plans/features';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
+import { Icon, type IconName } from './Icon';
+import { LockBadge } from './LockBadge';
+import { SpringPressable, type SpringPressableProps } from './SpringPressable';
+
+export interface ActionButtonProps extends Omit<SpringPressableProps, 'children'> {
+  label: string;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Shows progress in place of the icon and ignores presses. */
+  isBusy?: boolean;
+  /** Shows the lock badge while the plan lacks it. The caller gates `onPress`. */
+  feature?: Feature;
+}
+
+export function ActionButton({
+  label,
+  variant = 'secondary',
+  icon,
+  trailingIcon,
+  isBusy = false,
+  feature,
+  onPress,
+  style,
+  ...pressableProps
+}: ActionButtonProps): ReactElement {
+  const { container, contentColor } = BUTTON_VARIANTS[variant];
+  return (
+    <SpringPressable
+      aria-label={label}
+      aria-busy={isBusy}
+      {...pressableProps}
+      style={[styles.button, container, variant === 'text' && styles.textButton, style]}
+      onPress={() => {
+        if (!isBusy) onPress();
+      }}
+    >
+      {isBusy && <ActivityIndicator size="small" color={contentColor} />}
+      {!isBusy && icon && <Icon name={icon} size={20} color={contentColor} />}
+      <AppText variant="button" color={contentColor} numberOfLines={2} style={styles.label}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color={contentColor} />}
+      {feature && <LockBadge feature={feature} />}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  textButton: { paddingHorizontal: spacing.sm },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, spacing } from '../../theme/tokens';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import type { LabeledAction } from './noticeTones';
+
+interface EmptyStateProps {
+  icon?: IconName;
+  /** Replaces `icon`. */
+  illustration?: ReactNode;
+  title: string;
+  message: string;
+  action?: LabeledAction;
+  secondaryAction?: LabeledAction;
+}
+
+/** Grows to fill its parent and centers itself. Also used for error and locked states. */
+export function EmptyState({
+  icon,
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {illustration ?? (icon && <IconTile icon={icon} hue={palette.accent} size={64} />)}
+      <View style={styles.texts}>
+        <AppText variant="titleSmall" role="heading" style={styles.centered}>
+          {title}
+        </AppText>
+        <AppText color={palette.textSecondary} style={styles.centered}>
+          {message}
+        </AppText>
+      </View>
+      {(action ?? secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <ActionButton {...action} variant="primary" style={styles.primaryAction} />}
+          {secondaryAction && <ActionButton {...secondaryAction} variant="text" />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
+  },
+  texts: { maxWidth: 360, gap: spacing.sm },
+  centered: { textAlign: 'center' },
+  actions: { width: '100%', maxWidth: 260, gap: spacing.sm },
+  primaryAction: { minHeight: 50 },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { mixColors } from '../../core/common/color';
+import { palette, radii, spacing } from '../../theme/tokens';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { type LabeledAction, NOTICE_TONES, type NoticeTone } from './noticeTones';
+
+export interface NoticeBannerProps {
+  tone?: NoticeTone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  action?: LabeledAction;
+  /** Adds a dismiss button. */
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NoticeBanner({
+  tone = 'info',
+  icon = NOTICE_TONES[tone].icon,
+  title,
+  message,
+  action,
+  onDismiss,
+  style,
+}: NoticeBannerProps): ReactElement {
+  const { hue } = NOTICE_TONES[tone];
+  const colors = {
+    backgroundColor: mixColors(palette.surfaceCard, hue, 0.06),
+    borderColor: mixColors(palette.surfaceCard, hue, 0.2),
+  };
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, colors, style]}
+    >
+      <Icon name={icon} size={20} color={hue} />
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          {title ? <AppText variant="button">{title}</AppText> : null}
+          <AppText color={palette.textSecondary} style={styles.message}>
+            {message}
+          </AppText>
+        </View>
+        {action && <ActionButton {...action} variant="text" style={styles.action} />}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          variant="plain"
+          style={styles.dismissButton}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: radii.button,
+    borderWidth: 1,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: 2 },
+  message: { fontSize: 13, lineHeight: 18 },
+  action: { marginHorizontal: -9, marginVertical: -10 },
+  dismissButton: { margin: -10 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+interface OutlinedCardProps extends ViewProps {
+  /** Adds a header row with `icon` before the title and `accessory` after it. */
+  title?: string;
+  icon?: IconName;
+  accessory?: ReactNode;
+}
+
+export function OutlinedCard({
+  title,
+  icon,
+  accessory,
+  style,
+  children,
+  ...viewProps
+}: OutlinedCardProps): ReactElement {
+  return (
+    <View {...viewProps} style={[cardStyles.outline, styles.padding, style]}>
+      {title !== undefined && (
+        <View style={styles.header}>
+          {icon && <IconTile icon={icon} />}
+          <AppText variant="heading" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          {accessory}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** For cards that are pressable or need their own padding. */
+export const cardStyles = StyleSheet.create({
+  outline: {
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: palette.borderDefault,
+    backgroundColor: palette.surfaceCard,
+  },
+});
+
+const styles = StyleSheet.create({
+  padding: { padding: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: 12 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
+
+import { fontFamilies, palette, radii, sizes } from '../../theme/tokens';
+import { MAX_FONT_SCALE } from './AppText';
+import { fieldStyles } from './FieldFrame';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name, such as "Search guides". */
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  autoFocus?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+  autoFocus,
+  style,
+}: SearchFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focusedBox, style]}>
+      <Icon name="magnify" size={20} color={palette.textTertiary} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        disableFullscreenUI
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={palette.textTertiary}
+        returnKeyType="search"
+        selectionColor={palette.accent}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[fieldStyles.input, styles.input]}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          variant="plain"
+          style={styles.clearButton}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: sizes.touchTarget,
+    paddingRight: 0,
+    borderRadius: radii.button,
+    backgroundColor: palette.surfaceCard,
+  },
+  input: { flex: 1, alignSelf: 'stretch', fontFamily: fontFamilies.medium, fontSize: 14 },
+  clearButton: { marginVertical: -1 },
+});

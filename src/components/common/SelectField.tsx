@@ -1,0 +1,72 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import type { Feature } from '../../core/plans/features';
+import { useFeatureGate } from '../../hooks/useFeature';
+import { palette } from '../../theme/tokens';
+import { AppText } from './AppText';
+import type { ChoiceOption } from './choiceOption';
+import { ChoiceSheet } from './ChoiceSheet';
+import { FieldFrame, type FieldFrameProps, fieldStyles } from './FieldFrame';
+import { Icon } from './Icon';
+import { LockBadge } from './LockBadge';
+import { SpringPressable } from './SpringPressable';
+
+interface SelectFieldProps<TValue> extends FieldFrameProps {
+  label: string;
+  options: readonly ChoiceOption<TValue>[];
+  value: TValue | undefined;
+  onChange: (value: TValue) => void;
+  /** Shown while no option has `value`. */
+  placeholder?: string;
+  /** Locks the whole field. */
+  feature?: Feature;
+  isDisabled?: boolean;
+}
+
+export function SelectField<TValue>({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  feature,
+  isDisabled,
+  error,
+  hint,
+  style,
+}: SelectFieldProps<TValue>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const requireFeature = useFeatureGate();
+  const valueLabel = options.find((option) => option.value === value)?.label ?? placeholder;
+  return (
+    <FieldFrame error={error} hint={hint} style={style}>
+      <SpringPressable
+        aria-label={`${label}: ${valueLabel}`}
+        isDisabled={isDisabled}
+        pressedScale={1}
+        style={[fieldStyles.box, error !== undefined && fieldStyles.invalidBox]}
+        onPress={() => setIsOpen(requireFeature(feature))}
+      >
+        <View style={fieldStyles.content}>
+          <AppText variant="label" color={palette.textTertiary} numberOfLines={1}>
+            {label}
+          </AppText>
+          <AppText variant="button" numberOfLines={1} style={fieldStyles.input}>
+            {valueLabel}
+          </AppText>
+        </View>
+        {feature && <LockBadge feature={feature} />}
+        <Icon name="chevron-down" size={20} color={palette.textSecondary} />
+      </SpringPressable>
+      <ChoiceSheet
+        isVisible={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { useHaptics } from '../../hooks/useHaptics';
+import { durationsMs } from '../../theme/tokens';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESSED_OPACITY_DROP = 0.3;
+const DISABLED_OPACITY = 0.4;
+
+export interface SpringPressableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'disabled' | 'onPress' | 'onPressIn' | 'onPressOut'
+> {
+  onPress: () => void;
+  isDisabled?: boolean;
+  /** Use 1 for full-width rows, which only dim. */
+  pressedScale?: number;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of everything that can be tapped: press feedback, a haptic and the button role. */
+export function SpringPressable({
+  onPress,
+  isDisabled = false,
+  pressedScale = 0.97,
+  role = 'button',
+  style,
+  ...pressableProps
+}: SpringPressableProps): ReactElement {
+  const playHaptic = useHaptics();
+  const pressProgress = useSharedValue(0);
+  const pressStyle = useAnimatedStyle(() => ({
+    opacity: isDisabled ? DISABLED_OPACITY : 1 - PRESSED_OPACITY_DROP * pressProgress.get(),
+    transform: [{ scale: 1 - (1 - pressedScale) * pressProgress.get() }],
+  }));
+  return (
+    <AnimatedPressable
+      {...pressableProps}
+      role={role}
+      disabled={isDisabled}
+      style={[style, pressStyle]}
+      onPressIn={() => pressProgress.set(1)}
+      onPressOut={() => pressProgress.set(withSpring(0, { duration: durationsMs.pressOut }))}
+      onPress={() => {
+        playHaptic('selection');
+        onPress();
+      }}
+    />
+  );
+}

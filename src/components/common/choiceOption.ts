@@ -1,0 +1,12 @@
+import type { Feature } from '../../core/plans/features';
+import type { IconName } from './Icon';
+
+export interface ChoiceOption<TValue> {
+  value: TValue;
+  label: string;
+  icon?: IconName;
+  /** A second line, shown in menus only. */
+  description?: string;
+  /** Without it in the plan the option shows a lock and opens Plans instead of being chosen. */
+  feature?: Feature;
+}
