@@ -1,0 +1,111 @@
+import {
+  MAX_OCTAVE,
+  MAX_TRANSPOSITION,
+  MIN_OCTAVE,
+  type NoteSettings,
+} from '../controller/gridStateSchema';
+import {
+  DRUM_RACK_MODES,
+  getRegisterByte,
+  type LaunchpadState,
+  MAX_DRUM_RACK_POSITION,
+  selectLayout,
+} from './launchpadState';
+import { isInstrumentLayout, type LayoutName, SIDE_BUTTONS, TOP_BUTTONS } from './protocol';
+import { SCALES } from './scales';
+
+/** A button that the device handles by itself in the current layout. It sends nothing. */
+export interface LocalButton {
+  label: string;
+  isSelected: boolean;
+  /** Absent while the button has no effect. */
+  apply?: () => void;
+}
+
+const UNUSED_BUTTON: LocalButton = { label: '', isSelected: false };
+
+/** By side button, after the chromatic layout on the first. */
+const SHORTCUT_SCALE_INDICES = [0, 1, 2, 3, 4, 8, 9];
+
+const CUSTOM_LAYOUTS: readonly { layout: LayoutName; label: string }[] = [
+  { layout: 'customDrums', label: 'Drums' },
+  { layout: 'customKeys', label: 'Keys' },
+  { layout: 'customDrumLights', label: 'Lights 1' },
+  { layout: 'customSessionLights', label: 'Lights 2' },
+];
+
+const ARROW_STEPS: Record<number, { octave: number; semitone: number; drumNotes: number }> = {
+  [TOP_BUTTONS.up]: { octave: 1, semitone: 0, drumNotes: 16 },
+  [TOP_BUTTONS.down]: { octave: -1, semitone: 0, drumNotes: -16 },
+  [TOP_BUTTONS.left]: { octave: 0, semitone: -1, drumNotes: -4 },
+  [TOP_BUTTONS.right]: { octave: 0, semitone: 1, drumNotes: 4 },
+};
+
+function createNoteChange(state: LaunchpadState, changes: Partial<NoteSettings>): () => void {
+  return () => {
+    state.noteSettings = { ...state.noteSettings, ...changes };
+  };
+}
+
+function getArrowButton(state: LaunchpadState, buttonId: number): LocalButton | undefined {
+  const step = ARROW_STEPS[buttonId];
+  const drumRackMode = getRegisterByte(state, 'drumRackMode');
+  if (!step || state.layout !== 'note' || drumRackMode === DRUM_RACK_MODES.simple) return undefined;
+
+  if (drumRackMode === DRUM_RACK_MODES.intelligent) {
+    const position = getRegisterByte(state, 'drumRackPosition') + step.drumNotes;
+    const apply = (): void => {
+      state.registers.drumRackPosition = [position];
+    };
+    const isInRange = position >= 0 && position <= MAX_DRUM_RACK_POSITION;
+    return { label: 'Drums', isSelected: false, apply: isInRange ? apply : undefined };
+  }
+
+  const octave = state.noteSettings.octave + step.octave;
+  const transposition = state.noteSettings.transposition + step.semitone;
+  const isInRange =
+    octave >= MIN_OCTAVE && octave <= MAX_OCTAVE && Math.abs(transposition) <= MAX_TRANSPOSITION;
+  return {
+    label: step.octave === 0 ? 'Root' : 'Octave',
+    isSelected: false,
+    apply: isInRange ? createNoteChange(state, { octave, transposition }) : undefined,
+  };
+}
+
+function getScaleButton(state: LaunchpadState, sideIndex: number): LocalButton {
+  const settings = state.noteSettings;
+  const scaleIndex = SHORTCUT_SCALE_INDICES[sideIndex - 1];
+  if (scaleIndex === undefined) {
+    const apply = createNoteChange(state, { isScaleLayout: false });
+    return { label: 'Chromatic', isSelected: !settings.isScaleLayout, apply };
+  }
+  return {
+    label: SCALES[scaleIndex]?.name ?? '',
+    isSelected:
+      settings.isScaleLayout && !settings.customScale && settings.scaleIndex === scaleIndex,
+    apply: createNoteChange(state, { isScaleLayout: true, scaleIndex, customScale: undefined }),
+  };
+}
+
+function getCustomLayoutButton(state: LaunchpadState, sideIndex: number): LocalButton {
+  const custom = CUSTOM_LAYOUTS[sideIndex];
+  if (!custom) return UNUSED_BUTTON;
+  return {
+    label: custom.label,
+    isSelected: state.layout === custom.layout,
+    apply: () => selectLayout(state, custom.layout),
+  };
+}
+
+/**
+ * Returns undefined for a button that goes to the host. The right column is local in every
+ * instrument layout, so that a finger that misses a note cannot launch a scene.
+ */
+export function getLocalButton(state: LaunchpadState, buttonId: number): LocalButton | undefined {
+  if (!isInstrumentLayout(state.layout)) return undefined;
+  const sideIndex = SIDE_BUTTONS.indexOf(buttonId);
+  if (sideIndex < 0) return getArrowButton(state, buttonId);
+  if (state.layout !== 'note') return getCustomLayoutButton(state, sideIndex);
+  const hasDrumRack = getRegisterByte(state, 'drumRackMode') !== DRUM_RACK_MODES.off;
+  return hasDrumRack ? UNUSED_BUTTON : getScaleButton(state, sideIndex);
+}

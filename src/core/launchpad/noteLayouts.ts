@@ -1,0 +1,81 @@
+import { scalePosition } from '../common/math';
+import type { NoteSettings } from '../controller/gridStateSchema';
+import { MAX_7_BIT } from '../midi/messages';
+import { getRegisterByte, isDrumRackShown, type LaunchpadState } from './launchpadState';
+import { getPadColumn, getPadRow } from './protocol';
+import { getScale } from './scales';
+
+const BASE_NOTE = 36;
+const MIN_TOUCH_VELOCITY = 16;
+/** By velocity curve: low, medium and high. The fixed curve has no exponent. */
+const VELOCITY_EXPONENTS = [1.6, 0.8, 0.4];
+const WHITE_KEY_ROW = [0, 2, 4, 5, 7, 9, 11, 12];
+const BLACK_KEY_ROW = [undefined, 1, 3, undefined, 6, 8, 10, undefined];
+
+export type NoteRole = 'root' | 'inScale' | 'outOfScale';
+
+/** The note of the bottom-left pad in Note mode. */
+export function getBaseNote({ octave, transposition }: NoteSettings): number {
+  return BASE_NOTE + 12 * octave + transposition;
+}
+
+export function getRootPitchClass({ transposition }: NoteSettings): number {
+  return (transposition + 12) % 12;
+}
+
+export function getNoteRole(settings: NoteSettings, note: number): NoteRole {
+  const interval = (note + 12 - getRootPitchClass(settings)) % 12;
+  if (interval === 0) return 'root';
+  return getScale(settings).intervals.includes(interval) ? 'inScale' : 'outOfScale';
+}
+
+/** `position` is 0 at the bottom edge of a pad and 1 at the top. */
+export function getTouchVelocity(settings: NoteSettings, position: number): number {
+  const exponent = VELOCITY_EXPONENTS[settings.velocityCurve];
+  if (exponent === undefined) return settings.fixedVelocity;
+  return scalePosition(position ** exponent, MIN_TOUCH_VELOCITY, MAX_7_BIT);
+}
+
+function getMelodicNote(settings: NoteSettings, row: number, column: number): number {
+  const baseNote = getBaseNote(settings);
+  if (!settings.isScaleLayout) return baseNote + settings.chromaticWidth * row + column;
+  const { intervals } = getScale(settings);
+  const step = settings.scaleWidth * row + column;
+  const octave = Math.floor(step / intervals.length);
+  return baseNote + 12 * octave + (intervals[step % intervals.length] ?? 0);
+}
+
+function getDrumNote(firstNote: number, row: number, column: number): number {
+  return firstNote + 4 * row + (column % 4) + (column >= 4 ? 32 : 0);
+}
+
+function getKeyboardNote(row: number, column: number): number | undefined {
+  const interval = (row % 2 === 0 ? WHITE_KEY_ROW : BLACK_KEY_ROW)[column];
+  return interval === undefined ? undefined : BASE_NOTE + 12 * Math.floor(row / 2) + interval;
+}
+
+function getUnboundedNote(state: LaunchpadState, padId: number): number | undefined {
+  const row = getPadRow(padId);
+  const column = getPadColumn(padId);
+  switch (state.layout) {
+    case 'note':
+      return isDrumRackShown(state)
+        ? getDrumNote(getRegisterByte(state, 'drumRackPosition'), row, column)
+        : getMelodicNote(state.noteSettings, row, column);
+    case 'customDrums':
+    case 'customDrumLights':
+      return getDrumNote(BASE_NOTE, row, column);
+    case 'customKeys':
+      return getKeyboardNote(row, column);
+    case 'faders':
+      return undefined;
+    default:
+      return padId;
+  }
+}
+
+/** The note that `padId` sends in the current layout. Undefined for a pad that sends nothing. */
+export function getPadNote(state: LaunchpadState, padId: number): number | undefined {
+  const note = getUnboundedNote(state, padId);
+  return note !== undefined && note >= 0 && note <= MAX_7_BIT ? note : undefined;
+}
