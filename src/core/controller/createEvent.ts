@@ -9,8 +9,8 @@ const FIELDS_BY_TYPE: Record<EventType, Partial<ControlEvent>> = {
   aftertouch: {},
   mmc: { mmcCommand: 'play' },
   realtime: { realtimeCommand: 'start' },
-  rpn: {},
-  nrpn: {},
+  rpn: { isHighResolution: true, min: 0, max: MAX_14_BIT },
+  nrpn: { isHighResolution: true, min: 0, max: MAX_14_BIT },
   osc: { oscAddress: '/control', oscArguments: [{ oscArgType: 'f' }], min: 0, max: 1 },
   sysex: { sysexHex: 'F0 7D VV F7' },
 };

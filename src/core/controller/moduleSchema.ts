@@ -78,6 +78,8 @@ export const moduleFieldsSchema = z.object({
   w: createIntegerSchema('a width', 1, MAX_PAGE_SIZE),
   h: createIntegerSchema('a height', 1, MAX_PAGE_SIZE),
   label: labelSchema,
+  /** Button, pad and panel: a second, smaller text. Absent on a pad: the name of its note. */
+  caption: labelSchema.optional(),
   color: colorSchema,
   style: moduleStyleSchema,
   min: rangeValueSchema,
