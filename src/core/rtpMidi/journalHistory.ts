@@ -1,0 +1,57 @@
+import { encodeJournal, type JournalEntry } from './encodeJournal';
+import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
+
+/** Keeps a journal under 900 bytes when the peer's feedback is late or absent. */
+const MAX_ENTRY_COUNT = 256;
+/** Keeps the checkpoint within half of the 16-bit sequence space. */
+const MAX_CHECKPOINT_AGE = 16_384;
+
+/** What a sender has changed since the last packet that its peer confirmed. */
+export interface JournalHistory {
+  recordMessage: (message: Uint8Array, packetNumber: number) => void;
+  /** Forgets what the packets up to and including `packetNumber` changed. */
+  discardThrough: (packetNumber: number) => void;
+  isEmpty: () => boolean;
+  encodeForPacket: (packetNumber: number) => number[];
+}
+
+export function createJournalHistory(firstPacketNumber: number): JournalHistory {
+  // In insertion order, which is oldest first.
+  const entries = new Map<number, JournalEntry>();
+  let checkpointNumber = firstPacketNumber;
+
+  function discardThrough(packetNumber: number): void {
+    if (packetNumber < checkpointNumber) return;
+    checkpointNumber = packetNumber + 1;
+    for (const entry of entries.values()) {
+      if (entry.packetNumber > packetNumber) break;
+      entries.delete(entry.key);
+    }
+  }
+
+  function silenceNotes(noteStatus: number): void {
+    for (const entry of entries.values()) {
+      if (entry.key >> 8 === noteStatus) entry.value = 0;
+    }
+  }
+
+  return {
+    discardThrough,
+    isEmpty: () => entries.size === 0,
+    recordMessage(message, packetNumber) {
+      const key = getStateKey(message);
+      if (key === undefined) return;
+      const silencedStatus = getSilencedNoteStatus(message);
+      if (silencedStatus !== undefined) silenceNotes(silencedStatus);
+      entries.delete(key);
+      entries.set(key, { key, value: getStateValue(message), packetNumber });
+      if (entries.size <= MAX_ENTRY_COUNT) return;
+      const [oldestEntry] = entries.values();
+      if (oldestEntry) discardThrough(oldestEntry.packetNumber);
+    },
+    encodeForPacket(packetNumber) {
+      discardThrough(packetNumber - MAX_CHECKPOINT_AGE);
+      return encodeJournal(entries.values(), checkpointNumber, packetNumber);
+    },
+  };
+}
