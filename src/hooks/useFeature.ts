@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { type Feature, hasFeature } from '../core/plans/features';
+import { type Feature, hasFeature, listLockedFeatures } from '../core/plans/features';
 import { useAppStore } from './useAppContext';
 import { useAppNavigation } from './useAppNavigation';
 
@@ -20,4 +20,14 @@ export function useFeatureGate(): (feature: Feature | undefined) => boolean {
     },
     [navigation, plan]
   );
+}
+
+/** The features that the controller uses and the plan lacks. With any, it plays but cannot be edited. */
+export function useLockedFeatures(controllerId: string): Feature[] {
+  const plan = useAppStore('plan', (state) => state.plan);
+  const requiredFeatures = useAppStore(
+    'library',
+    ({ entries }) => entries.find((entry) => entry.controller.id === controllerId)?.requiredFeatures
+  );
+  return listLockedFeatures(plan, requiredFeatures ?? []);
 }

@@ -2,6 +2,7 @@ import { DarkTheme, type InitialState, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ToastOutlet } from '../components/common/ToastOutlet';
 import { StorageBanner } from '../components/StorageBanner';
 import { ConnectionSetupScreen } from '../screens/ConnectionSetup/ConnectionSetupScreen';
 import { ControllerConnectionsScreen } from '../screens/Connections/ControllerConnectionsScreen';
@@ -35,24 +36,26 @@ const TOUCH_SURFACE_OPTIONS = { gestureEnabled: false, animation: 'fade' } as co
 export function WindowNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="NewController" component={NewControllerScreen} />
-        <Stack.Screen name="Surface" component={SurfaceScreen} options={TOUCH_SURFACE_OPTIONS} />
-        <Stack.Screen name="Editor" component={EditorScreen} options={TOUCH_SURFACE_OPTIONS} />
-        <Stack.Screen name="Presets" component={PresetsScreen} />
-        <Stack.Screen name="Notes" component={NotesScreen} />
-        <Stack.Screen name="TemplateSettings" component={TemplateSettingsScreen} />
-        <Stack.Screen name="ControllerConnections" component={ControllerConnectionsScreen} />
-        <Stack.Screen name="ConnectionSetup" component={ConnectionSetupScreen} />
-        <Stack.Screen name="Monitor" component={MonitorScreen} />
-        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
-        <Stack.Screen name="Guide" component={GuideScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-      </Stack.Navigator>
-      <LinkHandler />
-      <InvitationPrompt />
+      <ToastOutlet>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="NewController" component={NewControllerScreen} />
+          <Stack.Screen name="Surface" component={SurfaceScreen} options={TOUCH_SURFACE_OPTIONS} />
+          <Stack.Screen name="Editor" component={EditorScreen} options={TOUCH_SURFACE_OPTIONS} />
+          <Stack.Screen name="Presets" component={PresetsScreen} />
+          <Stack.Screen name="Notes" component={NotesScreen} />
+          <Stack.Screen name="TemplateSettings" component={TemplateSettingsScreen} />
+          <Stack.Screen name="ControllerConnections" component={ControllerConnectionsScreen} />
+          <Stack.Screen name="ConnectionSetup" component={ConnectionSetupScreen} />
+          <Stack.Screen name="Monitor" component={MonitorScreen} />
+          <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+          <Stack.Screen name="Guide" component={GuideScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+        </Stack.Navigator>
+        <LinkHandler />
+        <InvitationPrompt />
+      </ToastOutlet>
       <StorageBanner />
     </NavigationContainer>
   );

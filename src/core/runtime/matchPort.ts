@@ -22,7 +22,10 @@ export function listMatchingPorts(
   const nameMatches = ports.filter((port) => port.name === reference.name);
   if (nameMatches.length > 0) return nameMatches;
   const normalizedName = normalizePortName(reference.name);
-  return ports.filter((port) => normalizePortName(port.name) === normalizedName);
+  // Network sessions are named by people: "Session 1" and "Session 2" are different destinations.
+  return ports.filter(
+    (port) => port.kind !== 'network' && normalizePortName(port.name) === normalizedName
+  );
 }
 
 export function findPort(

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ControllerDocument } from '../core/controller/documentSchema';
+import type { ControllerRuntime } from '../core/runtime/controllerRuntime';
+import { useAppStore } from '../hooks/useAppContext';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useControllerRuntime } from '../hooks/useControllerRuntime';
+import { EmptyState } from './common/EmptyState';
+import { LoadingPlaceholder } from './common/LoadingPlaceholder';
+import { ScreenFrame } from './common/ScreenFrame';
+
+export interface LoadedController {
+  document: ControllerDocument;
+  runtime: ControllerRuntime;
+}
+
+interface ControllerLoaderProps {
+  controllerId: string;
+  children: (controller: LoadedController) => ReactNode;
+}
+
+/** Renders `children` once the controller is loaded and running, and every other state until then. */
+export function ControllerLoader({ controllerId, children }: ControllerLoaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const state = useControllerRuntime(controllerId);
+  const name = useAppStore(
+    'library',
+    ({ entries }) => entries.find((entry) => entry.controller.id === controllerId)?.controller.name
+  );
+  if (state.status === 'ready') return <>{children(state)}</>;
+
+  const showLibrary = {
+    label: 'Go to the Library',
+    onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
+  };
+  return (
+    <ScreenFrame title={name ?? 'Controller'} hasBackButton>
+      {state.status === 'loading' && (
+        <LoadingPlaceholder label="Opening the controller" style={styles.placeholder} />
+      )}
+      {state.status === 'missing' && (
+        <EmptyState
+          icon="file-question-outline"
+          title="This controller is gone"
+          message="It was deleted, perhaps in another window."
+          action={showLibrary}
+        />
+      )}
+      {state.status === 'failed' && (
+        <EmptyState
+          icon="file-alert-outline"
+          title={state.isDamaged ? 'This controller is damaged' : 'Could not open this controller'}
+          message={
+            state.isDamaged
+              ? 'Part of it cannot be read. Its data is kept as it is, and your other controllers are not affected. Import a shared copy or a backup to get it back.'
+              : 'The storage of this device did not answer. Nothing was changed.'
+          }
+          action={{ label: 'Try again', onPress: state.retry }}
+          secondaryAction={showLibrary}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ placeholder: { flexGrow: 1, minHeight: 200 } });

@@ -1,0 +1,14 @@
+import type { ControllerType } from '../core/controller/documentSchema';
+import type { IconName } from './common/Icon';
+
+export const CONTROLLER_TYPE_ICONS: Record<ControllerType, IconName> = {
+  modular: 'view-dashboard',
+  daw: 'tune-vertical',
+  grid: 'apps',
+};
+
+export const CONTROLLER_TYPE_NAMES: Record<ControllerType, string> = {
+  modular: 'Modular',
+  daw: 'DAW',
+  grid: 'Grid',
+};

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Feature } from '../../core/plans/features';
+import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+import { LockBadge } from '../common/LockBadge';
+import { StripPressable, type StripPressableProps } from './StripPressable';
+
+/** The strip has a fixed height, so its text grows less than other text. */
+export const STRIP_FONT_SCALE = 1.25;
+
+interface StripButtonProps extends Omit<StripPressableProps, 'role' | 'children'> {
+  icon?: IconName;
+  /** Shows `label` beside the icon. A button without an icon always shows it. */
+  showsLabel?: boolean;
+  /** Shows the lock badge while the plan lacks it. The caller gates `onPress`. */
+  feature?: Feature;
+}
+
+export function StripButton({
+  icon,
+  showsLabel = icon === undefined,
+  feature,
+  style,
+  ...pressableProps
+}: StripButtonProps): ReactElement {
+  const { label, isSelected } = pressableProps;
+  const color = isSelected ? palette.accentText : palette.textPrimary;
+  return (
+    <StripPressable
+      {...pressableProps}
+      style={[
+        stripStyles.raised,
+        showsLabel && stripStyles.padded,
+        isSelected && styles.selected,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} size={20} color={color} />}
+      {showsLabel && (
+        <AppText
+          variant="button"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={STRIP_FONT_SCALE}
+          style={stripStyles.label}
+        >
+          {label}
+        </AppText>
+      )}
+      {showsLabel && <LockBadge feature={feature} />}
+    </StripPressable>
+  );
+}
+
+export const stripStyles = StyleSheet.create({
+  raised: {
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: palette.borderDefault,
+    backgroundColor: palette.surfaceRaised,
+  },
+  padded: { paddingHorizontal: 12, gap: spacing.sm },
+  label: { flexShrink: 1 },
+});
+
+const styles = StyleSheet.create({
+  selected: { borderColor: palette.accent, backgroundColor: palette.accentSurface },
+});

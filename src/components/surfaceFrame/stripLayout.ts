@@ -1,0 +1,43 @@
+import { clamp } from '../../core/common/math';
+import { sizes } from '../../theme/tokens';
+
+export const STRIP_GAP = 6;
+
+const ICON_WIDTH = sizes.touchTarget + STRIP_GAP;
+/** What a label adds to an icon button, on average. */
+const LABEL_WIDTH = 84;
+const MIN_SWITCHER_WIDTH = 104;
+const FULL_SWITCHER_WIDTH = 180;
+/** Below this strip width, the center content gets a row of its own. */
+const INLINE_CENTER_WIDTH = 700;
+
+export interface StripContents {
+  /** Back, status, lock, and Panic where the surface has it. */
+  fixedButtonCount: number;
+  /** The buttons that may be left to the controller menu. */
+  optionalButtonCount: number;
+  centerWidth: number;
+}
+
+export interface StripLayout {
+  isCenterInline: boolean;
+  /** How many of the optional buttons fit. */
+  visibleButtonCount: number;
+  showsStatusText: boolean;
+  showsLabels: boolean;
+}
+
+export function computeStripLayout(width: number, contents: StripContents): StripLayout {
+  const { fixedButtonCount, optionalButtonCount, centerWidth } = contents;
+  const isCenterInline = width >= INLINE_CENTER_WIDTH;
+  const reservedWidth = isCenterInline ? FULL_SWITCHER_WIDTH + centerWidth : MIN_SWITCHER_WIDTH;
+  const freeWidth = width - reservedWidth - fixedButtonCount * ICON_WIDTH;
+  const visibleButtonCount = clamp(Math.floor(freeWidth / ICON_WIDTH), 0, optionalButtonCount);
+  const spareWidth = freeWidth - visibleButtonCount * ICON_WIDTH;
+  return {
+    isCenterInline,
+    visibleButtonCount,
+    showsStatusText: isCenterInline && spareWidth >= LABEL_WIDTH,
+    showsLabels: isCenterInline && spareWidth >= (visibleButtonCount + 2) * LABEL_WIDTH,
+  };
+}

@@ -1,0 +1,16 @@
+import type { Feature } from '../../core/plans/features';
+import type { IconName } from '../common/Icon';
+
+/** A command of one surface. It is always in the controller menu, and in the strip if it fits. */
+export interface SurfaceAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  /** Without it in the plan, the action shows a lock and opens Plans. */
+  feature?: Feature;
+  isSelected?: boolean;
+  /** Keeps the action out of the strip. */
+  isMenuOnly?: boolean;
+  /** Stays available under the performance lock. */
+  isPerformanceSafe?: boolean;
+}

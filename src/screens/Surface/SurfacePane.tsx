@@ -1,0 +1,38 @@
+import { type ReactElement, useCallback } from 'react';
+
+import type { LoadedController } from '../../components/ControllerLoader';
+import {
+  type SurfaceSession,
+  SurfaceSessionContext,
+} from '../../components/surfaceFrame/useSurfaceSession';
+import { useActiveEffect } from '../../hooks/useActiveEffect';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useLockedFeatures } from '../../hooks/useFeature';
+import { DawSurfaceView } from '../Daw/DawSurfaceView';
+import { GridLauncherView } from '../Grid/GridLauncherView';
+import { ModularPlayView } from '../Play/ModularPlayView';
+
+type SurfacePaneProps = LoadedController &
+  Omit<SurfaceSession, 'controller' | 'isEditable' | 'panic'>;
+
+export function SurfacePane({ document, runtime, ...pane }: SurfacePaneProps): ReactElement {
+  const { stores } = useAppContext();
+  const { controller } = document;
+  const { device, panic } = runtime;
+  const isEditable = useLockedFeatures(controller.id).length === 0;
+
+  useActiveEffect(
+    useCallback(() => {
+      stores.library.getState().markOpened(controller.id);
+      return stores.runtime.getState().attachView(controller.id);
+    }, [controller.id, stores])
+  );
+
+  return (
+    <SurfaceSessionContext value={{ ...pane, controller, isEditable, panic }}>
+      {device.type === 'modular' && <ModularPlayView document={document} device={device} />}
+      {device.type === 'daw' && <DawSurfaceView document={document} device={device} />}
+      {device.type === 'grid' && <GridLauncherView document={document} device={device} />}
+    </SurfaceSessionContext>
+  );
+}
