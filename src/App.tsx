@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LayoutSizeProvider } from './components/common/LayoutSizeProvider';
 import { RootErrorBoundary } from './components/common/RootErrorBoundary';
+import { ToastOutlet } from './components/common/ToastOutlet';
 import { AppContext } from './hooks/useAppContext';
 import { WindowNavigator } from './navigation/WindowNavigator';
 import type { AppServices } from './services/AppServices';
@@ -38,9 +39,11 @@ export function App({ services, windowId = MAIN_WINDOW_ID, initialState }: AppPr
       <SafeAreaProvider>
         <AppContext value={context}>
           <LayoutSizeProvider>
-            <RootErrorBoundary>
-              {(areFontsLoaded || fontError) && <WindowNavigator initialState={initialState} />}
-            </RootErrorBoundary>
+            <ToastOutlet>
+              <RootErrorBoundary>
+                {(areFontsLoaded || fontError) && <WindowNavigator initialState={initialState} />}
+              </RootErrorBoundary>
+            </ToastOutlet>
           </LayoutSizeProvider>
         </AppContext>
       </SafeAreaProvider>
