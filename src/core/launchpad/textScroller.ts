@@ -57,7 +57,8 @@ export function createTextScroller(clock: Clock, onToggle: () => void): TextScro
     const period = run.columns.length + TEXT_WINDOW_WIDTH;
     const offset = run.anchorOffset + Math.sign(run.padsPerSecond) * Math.floor(elapsedMs / stepMs);
     if (!run.isLooping && (offset < 0 || offset >= period)) return setRun(undefined);
-    if (listenerCount > 0) cancelTimer = clock.startTimer(advance, stepMs - (elapsedMs % stepMs));
+    const delayMs = Math.ceil(stepMs - (elapsedMs % stepMs));
+    if (listenerCount > 0) cancelTimer = clock.startTimer(advance, delayMs);
     const previousOffset = run.offset;
     run.offset = ((offset % period) + period) % period;
     if (run.offset !== previousOffset) steps.emit();
