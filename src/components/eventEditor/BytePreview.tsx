@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ControlEvent } from '../../core/controller/eventSchema';
+import { type AnnotatedByte, annotateEvent } from '../../core/editor/annotateEvent';
+import { formatHex, formatHexByte } from '../../core/midi/hex';
+import { createOscMessage } from '../../core/modular/encodeEvent';
+import { formatOscMessage } from '../../core/osc/oscPackets';
+import { useAppStore } from '../../hooks/useAppContext';
+import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import type { EventEditorScope } from './eventEditorScope';
+
+const MAX_SHOWN_BYTES = 48;
+
+interface BytePreviewProps {
+  /** Undefined while the form is invalid. */
+  event: ControlEvent | undefined;
+  scope: EventEditorScope;
+}
+
+function getByteColor({ isValue }: AnnotatedByte): string {
+  return isValue ? palette.accentText : palette.textPrimary;
+}
+
+function MessageBytes({ bytes }: { bytes: AnnotatedByte[] }): ReactElement {
+  if (bytes[0]?.caption === undefined) {
+    return (
+      <AppText variant="valueSmall" style={styles.packet}>
+        {bytes.slice(0, MAX_SHOWN_BYTES).map((annotated, index) => (
+          <AppText key={index} variant="valueSmall" color={getByteColor(annotated)}>
+            {`${index > 0 ? ' ' : ''}${formatHexByte(annotated.byte)}`}
+          </AppText>
+        ))}
+        {bytes.length > MAX_SHOWN_BYTES && ` … ${bytes.length} bytes`}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.message}>
+      {bytes.map((annotated, index) => (
+        <View key={index} style={styles.byte}>
+          <AppText variant="valueLarge" color={getByteColor(annotated)}>
+            {formatHexByte(annotated.byte)}
+          </AppText>
+          <AppText variant="label" color={palette.textTertiary} style={styles.caption}>
+            {annotated.caption}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
+  const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  if (!event) {
+    return (
+      <View style={styles.box}>
+        <AppText variant="label" color={palette.textTertiary}>
+          Correct the marked field to see the bytes.
+        </AppText>
+      </View>
+    );
+  }
+  const messages = annotateEvent(event, scope, scope.previewPosition, middleC);
+  const hexTexts = messages.map((bytes) =>
+    formatHex(bytes.slice(0, MAX_SHOWN_BYTES).map(({ byte }) => byte))
+  );
+  const title = event.sends ? 'Sends' : 'Matches';
+  return (
+    <View accessible role="img" aria-label={`${title} ${hexTexts.join(', ')}`} style={styles.box}>
+      <AppText variant="label" color={palette.textSecondary}>
+        {title}
+      </AppText>
+      <View style={styles.messages}>
+        {event.type === 'osc' && (
+          <AppText variant="valueSmall" color={palette.accentText} style={styles.packet}>
+            {formatOscMessage(createOscMessage(event, scope, [scope.previewPosition]))}
+          </AppText>
+        )}
+        {messages.map((bytes, index) => (
+          <MessageBytes key={index} bytes={bytes} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: 12,
+    borderRadius: radii.control,
+    backgroundColor: palette.surfaceSunken,
+  },
+  messages: { flex: 1, gap: 6 },
+  message: { flexDirection: 'row', justifyContent: 'flex-end' },
+  byte: { flexBasis: 74, flexShrink: 1, alignItems: 'center' },
+  caption: { fontSize: 11, textAlign: 'center' },
+  packet: { textAlign: 'right', lineHeight: 19 },
+});

@@ -1,0 +1,81 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ControlEvent, eventFieldsSchema } from '../../core/controller/eventSchema';
+import { createEventSchema } from '../../core/controller/eventValidation';
+import { applyLearnedAddress } from '../../core/editor/eventEdits';
+import { getEventTypeFeature } from '../../core/plans/requiredFeatures';
+import { useFeatureGate } from '../../hooks/useFeature';
+import { useToast } from '../../hooks/useToast';
+import { ActionButton } from '../common/ActionButton';
+import { formStyles } from '../liveForm/FieldRow';
+import { useLiveForm } from '../liveForm/useLiveForm';
+import { BytePreview } from './BytePreview';
+import { EventAddressFields } from './EventAddressFields';
+import type { EventEditorScope } from './eventEditorScope';
+import { EventOptionFields, OPTION_FIELD_NAMES } from './EventOptionFields';
+import { LearnNotice } from './LearnNotice';
+import { useLearn } from './useLearn';
+
+interface EventFormProps {
+  event: ControlEvent;
+  scope: EventEditorScope;
+  /** `fieldKey` names the typed fields. It is absent when the whole event was replaced. */
+  onChange: (event: ControlEvent, fieldKey?: string) => void;
+  /** Buttons at the end of the last row. */
+  actions: ReactNode;
+}
+
+export function EventForm({ event, scope, onChange, actions }: EventFormProps): ReactElement {
+  const requireFeature = useFeatureGate();
+  const showToast = useToast();
+  const { min, max } = scope;
+  const schema = useMemo(() => createEventSchema({ min, max }), [min, max]);
+  const form = useLiveForm({
+    value: event,
+    schema,
+    fieldSchemas: eventFieldsSchema.shape,
+    onChange: (changes) => onChange({ ...event, ...changes }, Object.keys(changes).join()),
+  });
+  const { isLearning, toggleLearning } = useLearn(scope.controllerId, (address) => {
+    const learned = eventFieldsSchema.safeParse(applyLearnedAddress(event, address, scope)).data;
+    if (!learned) showToast('That message is too long to learn.', { tone: 'warning' });
+    else if (requireFeature(getEventTypeFeature(learned.type))) onChange(learned);
+  });
+
+  const [isExpanded, setIsExpanded] = useState(event.valueMode === 'fixed');
+  if (!isExpanded && OPTION_FIELD_NAMES.some(form.getError)) setIsExpanded(true);
+
+  const learnButton = (
+    <ActionButton
+      label={isLearning ? 'Cancel' : 'Learn'}
+      variant={isLearning ? 'selected' : 'tonal'}
+      style={formStyles.fieldButton}
+      onPress={toggleLearning}
+    />
+  );
+  return (
+    <>
+      <EventAddressFields form={form} scope={scope} learnButton={learnButton} />
+      {isLearning && <LearnNotice controllerId={scope.controllerId} />}
+      <BytePreview event={schema.safeParse(form.values).data} scope={scope} />
+      {isExpanded && <EventOptionFields form={form} scope={scope} />}
+      <View style={styles.footer}>
+        <ActionButton
+          label="Options"
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          variant="text"
+          aria-expanded={isExpanded}
+          style={styles.optionsButton}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+        {actions}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', marginVertical: -8, marginHorizontal: -4 },
+  optionsButton: { marginRight: 'auto' },
+});

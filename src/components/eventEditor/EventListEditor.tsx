@@ -1,0 +1,181 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ValueRange } from '../../core/controller/eventProperties';
+import type { ControlEvent, EventTrigger, EventType } from '../../core/controller/eventSchema';
+import { listEventProblems } from '../../core/controller/eventValidation';
+import { MAX_EVENTS_PER_MODULE } from '../../core/controller/limits';
+import { createListEvent } from '../../core/editor/eventEdits';
+import { EVENT_TYPE_NAMES, summarizeEvent } from '../../core/editor/eventNames';
+import { moveItem, removeItem, replaceItem } from '../../core/editor/listItems';
+import { MAX_7_BIT } from '../../core/midi/messages';
+import { useAppContext, useAppStore } from '../../hooks/useAppContext';
+import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
+import { palette, radii } from '../../theme/tokens';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { ChoiceSheet } from '../common/ChoiceSheet';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { formStyles } from '../liveForm/FieldRow';
+import { ListItemActions } from '../liveForm/ListItemActions';
+import { EventCard } from './EventCard';
+import { EVENT_TYPE_OPTIONS } from './eventTypeOptions';
+
+export interface EventListEditorProps {
+  /** Learn listens to this controller's ports. */
+  controllerId: string;
+  baseChannel: number;
+  events: readonly ControlEvent[];
+  /** The first is the trigger of a new event. */
+  triggers: readonly EventTrigger[];
+  /**
+   * The events match `eventFieldsSchema` but may break a rule of their type, which the form shows
+   * at the field. `fieldKey` is the same for successive keystrokes in one field.
+   */
+  onChange: (events: ControlEvent[], fieldKey?: string) => void;
+  getWarning?: (event: ControlEvent) => string | undefined;
+  /** The range that events inherit. */
+  range?: ValueRange;
+  /** The control's position, in 0..1, at which the bytes are shown. */
+  previewPosition?: number;
+  /** Offers the relative modes of a CC. */
+  isEndless?: boolean;
+  /** The keys choose the note, so it has no field. */
+  isKeyboard?: boolean;
+  /** The event that is open at first. Absent: the first. */
+  initialEventId?: string;
+}
+
+/** An ordered list of events, one of which is open for editing. It does not scroll by itself. */
+export function EventListEditor({
+  events,
+  onChange,
+  getWarning,
+  range = { min: 0, max: MAX_7_BIT },
+  previewPosition = 1,
+  isEndless = false,
+  isKeyboard = false,
+  initialEventId,
+  ...listProps
+}: EventListEditorProps): ReactElement {
+  const { createId } = useAppContext().services;
+  const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  const requireFeature = useFeatureGate();
+  const hasAdvancedMidi = useHasFeature('advancedMidi');
+  const [openEventId, setOpenEventId] = useState(initialEventId);
+  const [isAdding, setIsAdding] = useState(false);
+  const { min, max } = range;
+  const scope = { ...listProps, min, max, previewPosition, isEndless, isKeyboard };
+  const openEvent = events.find(({ id }) => id === openEventId) ?? events[0];
+  const isFull = events.length >= MAX_EVENTS_PER_MODULE;
+
+  function addEvent(type: EventType): void {
+    const event = createListEvent(createId(), type, scope.triggers[0] ?? 'change', range);
+    setOpenEventId(event.id);
+    onChange([...events, event]);
+  }
+
+  function renderEvent(event: ControlEvent, index: number): ReactElement {
+    const warning = getWarning?.(event);
+    if (event !== openEvent) {
+      const problem = listEventProblems(event, range)[0]?.message ?? warning;
+      return (
+        <ListRow
+          key={event.id}
+          aria-label={`Event ${index + 1}: ${EVENT_TYPE_NAMES[event.type]}`}
+          title={EVENT_TYPE_NAMES[event.type]}
+          subtitle={problem ?? summarizeEvent(event, scope.baseChannel, middleC).slice(0, 80)}
+          subtitleColor={problem === undefined ? undefined : palette.textError}
+          icon={problem === undefined ? undefined : 'alert-circle-outline'}
+          style={styles.closedEvent}
+          onPress={() => setOpenEventId(event.id)}
+        />
+      );
+    }
+    return (
+      <EventCard
+        key={event.id}
+        event={event}
+        scope={scope}
+        warning={warning}
+        onChange={(changed, fieldKey) =>
+          onChange(replaceItem(events, index, changed), fieldKey && `${event.id}.${fieldKey}`)
+        }
+        actions={
+          <ListItemActions
+            itemName={`event ${index + 1}`}
+            index={index}
+            itemCount={events.length}
+            onMove={(targetIndex) => {
+              setOpenEventId(event.id);
+              onChange(moveItem(events, index, targetIndex));
+            }}
+            onDelete={() => onChange(removeItem(events, index))}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <View style={formStyles.column}>
+      <SectionHeader
+        title={`Events · ${events.length}`}
+        accessory={
+          <ActionButton
+            label="Add event"
+            icon="plus"
+            variant="text"
+            isDisabled={isFull}
+            style={styles.addButton}
+            onPress={() => setIsAdding(true)}
+          />
+        }
+      />
+      {events.map(renderEvent)}
+      {(isFull || events.length === 0) && (
+        <AppText variant="label" color={palette.textTertiary}>
+          {isFull
+            ? `A list can have at most ${MAX_EVENTS_PER_MODULE} events.`
+            : 'Nothing is sent or received yet. Add an event to choose a message.'}
+        </AppText>
+      )}
+      {!hasAdvancedMidi && (
+        <ListRow
+          title="OSC, SysEx, RPN or NRPN"
+          titleColor={palette.textSecondary}
+          icon="plus"
+          feature="advancedMidi"
+          trailing={null}
+          style={styles.lockedTypes}
+          onPress={() => requireFeature('advancedMidi')}
+        />
+      )}
+      <ChoiceSheet
+        isVisible={isAdding}
+        title="Add event"
+        options={EVENT_TYPE_OPTIONS}
+        value={undefined}
+        onChange={addEvent}
+        onClose={() => setIsAdding(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  addButton: { marginVertical: -6, marginRight: -8 },
+  closedEvent: {
+    paddingHorizontal: 14,
+    borderRadius: radii.panel,
+    backgroundColor: palette.surfaceRaised,
+  },
+  lockedTypes: {
+    paddingHorizontal: 12,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.trackIdle,
+  },
+});

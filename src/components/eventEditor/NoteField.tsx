@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { dataByteSchema } from '../../core/controller/fieldSchemas';
+import { formatNoteName } from '../../core/midi/noteNames';
+import { useAppStore } from '../../hooks/useAppContext';
+import { palette } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { NumberField } from '../common/NumberField';
+import { formStyles } from '../liveForm/FieldRow';
+import type { FieldBinding } from '../liveForm/useLiveForm';
+
+interface NoteFieldProps extends FieldBinding<number | undefined> {
+  label: string;
+}
+
+/** A note number with its name beside it, for a FieldRow. */
+export function NoteField(props: NoteFieldProps): ReactElement {
+  const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  const note = dataByteSchema.safeParse(props.value).data;
+  return (
+    <NumberField
+      {...props}
+      style={formStyles.cell}
+      accessory={
+        <AppText variant="valueSmall" color={palette.accentText}>
+          {note === undefined ? '' : formatNoteName(note, middleC)}
+        </AppText>
+      }
+    />
+  );
+}

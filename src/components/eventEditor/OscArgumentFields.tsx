@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { OscArgument } from '../../core/controller/eventSchema';
+import { MAX_OSC_ARGUMENTS } from '../../core/controller/limits';
+import { removeItem, replaceItem } from '../../core/editor/listItems';
+import { ActionButton } from '../common/ActionButton';
+import { IconButton } from '../common/IconButton';
+import { NumberField } from '../common/NumberField';
+import { SelectField } from '../common/SelectField';
+import { TextField } from '../common/TextField';
+import { FieldRow, formStyles } from '../liveForm/FieldRow';
+import { type EventFieldsProps, listNamedOptions } from './eventEditorScope';
+
+const TYPE_OPTIONS = listNamedOptions({ f: 'Float', i: 'Integer', s: 'String' });
+
+/** An argument whose constant is blank carries the control's value. */
+export function OscArgumentFields({ form }: Pick<EventFieldsProps, 'form'>): ReactElement {
+  const { oscArguments = [] } = form.values;
+  const setArguments = (next: OscArgument[]): void => form.setValues({ oscArguments: next });
+  return (
+    <>
+      {oscArguments.map(({ oscArgType, constant }, index) => {
+        const setArgument = (argument: OscArgument): void =>
+          setArguments(replaceItem(oscArguments, index, argument));
+        const constantProps = {
+          label: `Constant ${index + 1}`,
+          placeholder: 'Value',
+          error: form.getError(`oscArguments.${index}.constant`),
+          style: formStyles.cell,
+        };
+        return (
+          <FieldRow key={index}>
+            <SelectField
+              label={`Argument ${index + 1}`}
+              options={TYPE_OPTIONS}
+              value={oscArgType}
+              style={styles.type}
+              onChange={(type) => setArgument({ oscArgType: type })}
+            />
+            {oscArgType === 's' ? (
+              <TextField
+                {...constantProps}
+                isMonospace
+                value={String(constant ?? '')}
+                onChange={(text) => setArgument({ oscArgType, constant: text || undefined })}
+              />
+            ) : (
+              <NumberField
+                {...constantProps}
+                allowsDecimal
+                allowsNegative
+                value={typeof constant === 'number' ? constant : undefined}
+                onChange={(number) => setArgument({ oscArgType, constant: number })}
+              />
+            )}
+            <IconButton
+              icon="close"
+              label={`Remove argument ${index + 1}`}
+              variant="plain"
+              style={styles.removeButton}
+              onPress={() => setArguments(removeItem(oscArguments, index))}
+            />
+          </FieldRow>
+        );
+      })}
+      <ActionButton
+        label="Add argument"
+        icon="plus"
+        variant="text"
+        isDisabled={oscArguments.length >= MAX_OSC_ARGUMENTS}
+        onPress={() => setArguments([...oscArguments, { oscArgType: 'f' }])}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  type: { flex: 1.25 },
+  removeButton: { marginHorizontal: -8, marginTop: 2 },
+});

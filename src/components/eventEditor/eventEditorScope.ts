@@ -1,0 +1,24 @@
+import type { ControlEvent, EventTrigger } from '../../core/controller/eventSchema';
+import type { EventScope } from '../../core/modular/eventValues';
+import type { ChoiceOption } from '../common/choiceOption';
+import type { LiveForm } from '../liveForm/useLiveForm';
+
+/** What every event of one list has in common. */
+export interface EventEditorScope extends EventScope {
+  controllerId: string;
+  triggers: readonly EventTrigger[];
+  previewPosition: number;
+  isEndless: boolean;
+  isKeyboard: boolean;
+}
+
+export interface EventFieldsProps {
+  form: LiveForm<ControlEvent>;
+  scope: EventEditorScope;
+}
+
+export function listNamedOptions<TValue extends string>(
+  names: Record<TValue, string>
+): ChoiceOption<TValue>[] {
+  return (Object.keys(names) as TValue[]).map((value) => ({ value, label: names[value] }));
+}

@@ -1,0 +1,96 @@
+import type { ControlEvent } from '../controller/eventSchema';
+import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '../controller/sysexTemplate';
+import {
+  CHANNEL_PRESSURE,
+  getMessageChannel,
+  getMessageType,
+  NOTE_OFF,
+  NOTE_ON,
+  PITCH_BEND,
+  POLY_PRESSURE,
+  PROGRAM_CHANGE,
+} from '../midi/messages';
+import { formatNoteName, type MiddleC } from '../midi/noteNames';
+import { CONTROLLERS } from '../modular/controllerNumbers';
+import { encodeEvent, encodeEventTicks } from '../modular/encodeEvent';
+import type { EventScope } from '../modular/eventValues';
+import { hasChannel } from './eventNames';
+
+export interface AnnotatedByte {
+  byte: number;
+  caption?: string;
+  /** The byte changes with the control. */
+  isValue?: boolean;
+}
+
+const SELECTOR_CAPTIONS: Record<number, string | undefined> = {
+  [CONTROLLERS.bankMsb]: 'bank MSB',
+  [CONTROLLERS.bankLsb]: 'bank LSB',
+  [CONTROLLERS.nrpnMsb]: 'NRPN MSB',
+  [CONTROLLERS.nrpnLsb]: 'NRPN LSB',
+  [CONTROLLERS.rpnMsb]: 'RPN MSB',
+  [CONTROLLERS.rpnLsb]: 'RPN LSB',
+};
+
+function annotateChannelMessage(
+  event: ControlEvent,
+  message: Uint8Array,
+  middleC: MiddleC
+): AnnotatedByte[] {
+  const [status = 0, first = 0, second = 0] = message;
+  const annotateStatus = (name: string): AnnotatedByte => ({
+    byte: status,
+    caption: `${name}, ch ${getMessageChannel(message)}`,
+  });
+  const annotateValue = (name: string, byte: number): AnnotatedByte => ({
+    byte,
+    caption: `${name} ${byte}`,
+    isValue: true,
+  });
+  const note = { byte: first, caption: formatNoteName(first, middleC) };
+  switch (getMessageType(message)) {
+    case NOTE_ON:
+      return [annotateStatus('On'), note, annotateValue('velocity', second)];
+    case NOTE_OFF:
+      return [annotateStatus('Off'), note, annotateValue('velocity', second)];
+    case POLY_PRESSURE:
+      return [annotateStatus('Poly'), note, annotateValue('value', second)];
+    case CHANNEL_PRESSURE:
+      return [annotateStatus('Pressure'), annotateValue('value', first)];
+    case PROGRAM_CHANGE:
+      return [annotateStatus('Program'), annotateValue('no.', first)];
+    case PITCH_BEND:
+      return [annotateStatus('Bend'), annotateValue('LSB', first), annotateValue('MSB', second)];
+    default: {
+      const selector = event.type === 'cc' ? undefined : SELECTOR_CAPTIONS[first];
+      return [
+        annotateStatus('CC'),
+        { byte: first, caption: selector ?? `no. ${first}` },
+        selector ? { byte: second, caption: `${second}` } : annotateValue('value', second),
+      ];
+    }
+  }
+}
+
+/** The messages that a valid `event` sends at `position`. A relative CC shows one tick upward. */
+export function annotateEvent(
+  event: ControlEvent,
+  scope: EventScope,
+  position: number,
+  middleC: MiddleC
+): AnnotatedByte[][] {
+  const isRelative = event.type === 'cc' && event.relativeMode !== undefined;
+  const messages = isRelative
+    ? encodeEventTicks(event, scope, 1)
+    : encodeEvent(event, scope, [position]);
+  if (hasChannel(event)) {
+    return messages.map((message) => annotateChannelMessage(event, message, middleC));
+  }
+  const template = event.type === 'sysex' ? parseSysexTemplate(event.sysexHex ?? '') : undefined;
+  return messages.map((message) =>
+    Array.from(message, (byte, index) => ({
+      byte,
+      isValue: template?.[index] === SYSEX_VALUE_PLACEHOLDER,
+    }))
+  );
+}

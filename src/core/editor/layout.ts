@@ -1,0 +1,63 @@
+import type { ControllerDocument, ControllerPage, ThemeId } from '../controller/documentSchema';
+import type { ControlModule } from '../controller/moduleSchema';
+
+/** The part of a controller that the Editor owns. */
+export interface ControllerLayout {
+  themeId: ThemeId;
+  baseChannel: number;
+  pages: ControllerPage[];
+}
+
+export function getLayout({ controller, pages }: ControllerDocument): ControllerLayout {
+  return { themeId: controller.themeId, baseChannel: controller.baseChannel, pages };
+}
+
+/** Compares pages by identity: edits are immutable, and an undo restores the same objects. */
+export function isSameLayout(first: ControllerLayout, second: ControllerLayout): boolean {
+  return (
+    first.themeId === second.themeId &&
+    first.baseChannel === second.baseChannel &&
+    first.pages.length === second.pages.length &&
+    first.pages.every((page, index) => page === second.pages[index])
+  );
+}
+
+export function applyLayout(
+  document: ControllerDocument,
+  { themeId, baseChannel, pages }: ControllerLayout
+): ControllerDocument {
+  return { ...document, controller: { ...document.controller, themeId, baseChannel }, pages };
+}
+
+export function listModules(layout: ControllerLayout): ControlModule[] {
+  return layout.pages.flatMap((page) => page.modules);
+}
+
+export function filterModules(page: ControllerPage, ids: readonly string[]): ControlModule[] {
+  const idSet = new Set(ids);
+  return page.modules.filter((module) => idSet.has(module.id));
+}
+
+/** Returns `page` itself when `transform` changes no module. */
+export function mapPageModules(
+  page: ControllerPage,
+  transform: (module: ControlModule) => ControlModule
+): ControllerPage {
+  const modules = page.modules.map(transform);
+  const hasChanged = modules.some((module, index) => module !== page.modules[index]);
+  return hasChanged ? { ...page, modules } : page;
+}
+
+export function replacePage(layout: ControllerLayout, page: ControllerPage): ControllerLayout {
+  return { ...layout, pages: layout.pages.map((other) => (other.id === page.id ? page : other)) };
+}
+
+/** Unbinds every display whose source module is not in `layout`. */
+export function removeDanglingSources(layout: ControllerLayout): ControllerLayout {
+  const ids = new Set(listModules(layout).map((module) => module.id));
+  const unbindModule = (module: ControlModule): ControlModule =>
+    module.sourceModuleId === undefined || ids.has(module.sourceModuleId)
+      ? module
+      : { ...module, sourceModuleId: undefined };
+  return { ...layout, pages: layout.pages.map((page) => mapPageModules(page, unbindModule)) };
+}
