@@ -1,14 +1,5 @@
 import type { DawTemplate } from '../DawTemplate';
-import {
-  BANK_ROW,
-  CHANNEL_ROW,
-  CURSOR_ROW,
-  FLIP_ROW,
-  SCRUB_ROW,
-  SHUTTLE_ROW,
-  TRANSPORT_ROW,
-  ZOOM_ROW,
-} from '../standardButtons';
+import { BANK_ROW, CHANNEL_ROW, FLIP_ROW, SHUTTLE_ROW, TRANSPORT_ROW } from '../standardButtons';
 
 export const REASON_TEMPLATE: DawTemplate = {
   id: 'reason',
@@ -17,8 +8,8 @@ export const REASON_TEMPLATE: DawTemplate = {
   isVerified: false,
   modifierNotes: [],
   setupSteps: [
-    'Open Preferences > Control Surfaces (MIDI in newer versions) and click Add manually.',
-    "Choose Mackie > Control, with this device's MIDI port as the input and the output.",
+    'Open Preferences > Control Surfaces (MIDI in newer versions) and click Auto-detect.',
+    "If nothing is found, add Mackie > Control, with this device's MIDI port as the input and the output.",
     'To control the main mixer, lock the surface to the Master Section in Options > Surface Locking.',
   ],
   tips: [
@@ -33,7 +24,7 @@ export const REASON_TEMPLATE: DawTemplate = {
     BANK_ROW,
     CHANNEL_ROW,
     FLIP_ROW,
-    { note: 0x33, labels: ['Normal'], description: 'Return to the normal view.' },
+    { note: 0x33, labels: ['Normal'], description: 'Cancel Flip.' },
     {
       note: 0x34,
       labels: ['Device/Parameter'],
@@ -64,9 +55,10 @@ export const REASON_TEMPLATE: DawTemplate = {
     { note: 0x4f, labels: ['Redo'], description: 'Redo the last change.' },
     {
       note: 0x50,
-      labels: ['Mute Off', 'Solo Off', 'Mute', 'Solo'],
-      description: 'Mute and solo sequencer tracks.',
+      labels: ['Mute Off', 'Solo Off'],
+      description: 'Clear every mute or solo in the sequencer.',
     },
+    { note: 0x52, labels: ['Mute', 'Solo'], description: 'Mute or solo the selected track.' },
     { note: 0x54, labels: ['Left Locator', 'Right Locator'], description: 'Go to the locator.' },
     {
       note: 0x56,
@@ -80,9 +72,11 @@ export const REASON_TEMPLATE: DawTemplate = {
     },
     SHUTTLE_ROW,
     TRANSPORT_ROW,
-    CURSOR_ROW,
-    ZOOM_ROW,
-    SCRUB_ROW,
+    {
+      note: 0x60,
+      labels: ['Up', 'Down'],
+      description: 'Select the previous or next track, and control its device.',
+    },
   ],
   layers: [],
 };

@@ -1,0 +1,173 @@
+import { expect } from '@playwright/test';
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { networkInterfaces, tmpdir } from 'node:os';
+import { promisify } from 'node:util';
+
+import { createListeners, type Unsubscribe } from '../../../src/core/common/listeners';
+import { formatHex, parseHex } from '../../../src/core/midi/hex';
+import { type ArdourDeviceName, writeArdourConfig } from './ardourConfig';
+import { type LineProcess, startLineProcess } from './lineProcess';
+
+const HOST_SCRIPT = `${__dirname}/ardourHost.lua`;
+const BRIDGE_SCRIPT = `${__dirname}/jack_midi_bridge.py`;
+const RESULT_PREFIX = 'RESULT ';
+const START_TIMEOUT_MS = 60_000;
+const MAX_ATTEMPT_COUNT = 3;
+// Synchronous mode with a long client timeout loses no MIDI when the machine is busy.
+const JACK_ARGUMENTS = '--no-realtime --sync -t 10000 -d dummy -r 48000 -p 1024'.split(' ');
+
+const runProgram = promisify(execFile);
+
+export const TRACK_NAMES = 'Vox Guitar Bass Kick Snare HiHat Keys Pad Violin Brass Perc FX'.split(
+  ' '
+);
+
+export interface RouteState {
+  name: string;
+  gain: number;
+  /** `null` is minus infinity. */
+  gainDb: number | null;
+  /** 0 is left and 1 is right. */
+  pan: number;
+  isMuted: boolean;
+  isSoloed: boolean;
+  isSelected: boolean;
+  isArmed?: boolean;
+}
+
+export interface ArdourState {
+  routes: RouteState[];
+  master: RouteState;
+  transport: { isRolling: boolean; bbt: { bars: number; beats: number; ticks: number } };
+}
+
+export interface ArdourOptions {
+  /** Absent: "Mackie Control Universal Pro". */
+  deviceName?: ArdourDeviceName;
+  /** Lua that runs once after the tracks are created, such as `add_sine_generator (0, -6)`. */
+  setupChunk?: string;
+}
+
+/** A headless Ardour with TRACK_NAMES. Its state is read through Lua, independently of MIDI. */
+export interface ArdourPeer {
+  /** Runs one line of Lua. ardourHost.lua defines the helpers. */
+  evaluateLua: <TResult>(chunk: string) => Promise<TResult>;
+  getState: () => Promise<ArdourState>;
+  /** Connects Ardour's Mackie Control ports, which makes it send its device query. */
+  connectPorts: () => void;
+  disconnectPorts: () => void;
+  /** Sends one complete message to Ardour's Mackie Control input. */
+  sendMidi: (bytes: ArrayLike<number>) => void;
+  onMidi: (listener: (message: Uint8Array) => void) => Unsubscribe;
+  stop: () => Promise<void>;
+}
+
+/** Ardour's fader curve: the 14-bit value for a gain coefficient. */
+export function convertGainToFaderValue(gain: number): number {
+  return gain === 0 ? 0 : Math.round(16383 * ((6 * Math.log2(gain) + 192) / 198) ** 8);
+}
+
+async function waitUntil(isDone: () => boolean | Promise<boolean>, message: string) {
+  await expect.poll(isDone, { message, timeout: START_TIMEOUT_MS, intervals: [20] }).toBe(true);
+}
+
+async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
+  const { deviceName = 'Mackie Control Universal Pro', setupChunk = '' } = options;
+  const homeDirectory = mkdtempSync(`${tmpdir()}/faderloom-ardour-`);
+  const sessionDirectory = `${homeDirectory}/session`;
+  const logPath = `${homeDirectory}/processes.log`;
+  const env = writeArdourConfig(homeDirectory, deviceName);
+  const midiMessages = createListeners<[Uint8Array]>();
+  const results: unknown[] = [];
+  let jackServer: LineProcess | undefined;
+  let ardour: LineProcess | undefined;
+  let bridge: LineProcess | undefined;
+  let isBridgeReady = false;
+
+  async function readResult<TResult>(): Promise<TResult> {
+    await waitUntil(() => results.length > 0 || ardour!.hasExited(), `Lua result; see ${logPath}`);
+    if (results.length === 0) throw new Error(`Ardour exited; see ${logPath}`);
+    const result = results.shift() as { error?: string } | null;
+    if (result?.error) throw new Error(`Lua error: ${result.error}`);
+    return result as TResult;
+  }
+
+  function evaluateLua<TResult>(chunk: string): Promise<TResult> {
+    ardour!.writeLine(chunk);
+    return readResult();
+  }
+
+  async function listJackPorts(): Promise<string> {
+    const listing = runProgram('jack_lsp', { env, timeout: START_TIMEOUT_MS });
+    return (await listing.catch(() => ({ stdout: '' }))).stdout;
+  }
+
+  async function stopProcesses() {
+    await ardour?.stop();
+    await bridge?.stop();
+    await jackServer?.stop('SIGTERM');
+  }
+
+  try {
+    const createArguments = [HOST_SCRIPT, 'create', sessionDirectory, setupChunk, ...TRACK_NAMES];
+    await runProgram('ardour7-lua', createArguments, { env, timeout: START_TIMEOUT_MS });
+    const serverArguments = ['-n', env.JACK_DEFAULT_SERVER, ...JACK_ARGUMENTS];
+    jackServer = startLineProcess('jackd', serverArguments, { env, logPath });
+    await waitUntil(async () => (await listJackPorts()) !== '', `jackd start; see ${logPath}`);
+    ardour = startLineProcess('ardour7-lua', [HOST_SCRIPT, 'serve', sessionDirectory], {
+      env,
+      logPath,
+      onLine(line) {
+        if (line.startsWith(RESULT_PREFIX))
+          results.push(JSON.parse(line.slice(RESULT_PREFIX.length)));
+      },
+    });
+    await readResult();
+    if (!(await listJackPorts()).includes('ardour:mackie control in')) {
+      throw new Error(`Ardour has no Mackie Control ports; see ${logPath}`);
+    }
+    // Only Debian's interpreter has the jack module.
+    bridge = startLineProcess('/usr/bin/python3', [BRIDGE_SCRIPT], {
+      env,
+      logPath,
+      onLine(line) {
+        if (line === 'ready') isBridgeReady = true;
+        else midiMessages.emit(parseHex(line));
+      },
+    });
+    await waitUntil(() => isBridgeReady, `MIDI bridge start; see ${logPath}`);
+  } catch (error) {
+    await stopProcesses();
+    throw error;
+  }
+
+  return {
+    evaluateLua,
+    getState: () => evaluateLua('return get_state ()'),
+    connectPorts: () => bridge.writeLine('connect'),
+    disconnectPorts: () => bridge.writeLine('disconnect'),
+    sendMidi: (bytes) => bridge.writeLine(formatHex(bytes)),
+    onMidi: midiMessages.subscribe,
+    async stop() {
+      await stopProcesses();
+      rmSync(homeDirectory, { recursive: true });
+    },
+  };
+}
+
+/** Ardour 7.3 can lose its JACK connection while it loads a session, so a failed start is retried. */
+export async function startArdour(options: ArdourOptions = {}): Promise<ArdourPeer> {
+  if (Object.keys(networkInterfaces()).some((name) => name !== 'lo')) {
+    throw new Error(
+      'expected only the loopback interface; run these tests with e2e/interop/run.sh'
+    );
+  }
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await startProcesses(options);
+    } catch (error) {
+      if (attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+
+import { createControllerDocument } from '../src/core/controller/createDocument';
+import type { DawState, DawTemplateId } from '../src/core/controller/dawStateSchema';
+import { createMackieDevice } from '../src/core/mackie/mackieDevice';
+import { formatHex, parseHex } from '../src/core/midi/hex';
+import { createTestContext } from './deviceContext';
+
+export const TRACE_DIRECTORY = 'src/core/mackie/__tests__/fixtures';
+
+export interface TraceEntry {
+  timeMs: number;
+  direction: 'host' | 'surface';
+  hex: string;
+}
+
+/** Reads a recording of Ardour 7.3 and a surface. */
+export function readTrace(name: string): TraceEntry[] {
+  const lines = readFileSync(`${TRACE_DIRECTORY}/${name}.jsonl`, 'utf8').trim().split('\n');
+  return lines.map((line) => JSON.parse(line));
+}
+
+export function createDawDocument(templateId: DawTemplateId, daw: Partial<DawState> = {}) {
+  const document = createControllerDocument({
+    name: 'Mix',
+    type: 'daw',
+    themeId: 'default',
+    templateId,
+    createId: () => 'mix-0001',
+    timestamp: '2027-01-01T00:00:00.000Z',
+  });
+  return { ...document, daw: { customButtons: {}, ...daw } };
+}
+
+/** A connected device on a manual clock. `receive` takes one message per hex string. */
+export function createTestDaw(templateId: DawTemplateId = 'generic', daw?: Partial<DawState>) {
+  const testContext = createTestContext();
+  const device = createMackieDevice(createDawDocument(templateId, daw), testContext.context);
+  const receive = (...messages: string[]) =>
+    messages.forEach((hex) => device.receiveMidi(parseHex(hex)));
+  return { ...testContext, device, receive };
+}
+
+export function formatDisplayWrite(offset: number, text: string) {
+  return `F0 00 00 66 14 12 ${formatHex([offset, ...Buffer.from(text)])} F7`;
+}
