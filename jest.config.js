@@ -1,4 +1,5 @@
 const ROOTS = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'];
+const RESOLVER = '<rootDir>/tests/setup/resolveModule.js';
 
 // *.test.tsx renders components, on both phone presets.
 const createPlatformProject = (platform) => ({
@@ -6,9 +7,12 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ROOTS,
   testMatch: ['**/*.test.tsx'],
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: RESOLVER,
   setupFiles: ['<rootDir>/tests/setup/loadCanvasKit.js'],
-  setupFilesAfterEnv: ['<rootDir>/tests/setup/mockNativeLibraries.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/setup/mockNativeLibraries.js',
+    '<rootDir>/tests/setup/mockSurfaceFonts.js',
+  ],
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/react-native-skia|osc-min))',
     '/node_modules/react-native-reanimated/plugin/',
@@ -21,6 +25,7 @@ const logicProject = {
   displayName: 'logic',
   roots: ROOTS,
   testMatch: ['**/*.test.ts'],
+  resolver: RESOLVER,
   transformIgnorePatterns: ['/node_modules/(?!osc-min)'],
   setupFilesAfterEnv: ['<rootDir>/tests/setup/seedPropertyTests.js'],
 };

@@ -69,7 +69,7 @@ export function createDevServices(
     midi,
     network: createFakeNetwork(clock),
     bluetooth: createFakeBluetooth(clock, midi),
-    billing: createFakeBilling(clock, options.plan),
+    billing: createFakeBilling(clock, options.plan, storage),
     files: createFakeFiles(),
     images: createFakeImages(createId),
     device: createFakeDevice(),

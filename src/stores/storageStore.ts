@@ -88,7 +88,7 @@ export function createStorageStore({ storage, createId }: AppServices): StoreApi
               await storage.writeValue(`damaged/${key}/${createId()}`, damagedText);
               damagedText = undefined;
             }
-            await storage.writeValue(key, serializeRecord(data));
+            await storage.writeValue(key, serializeRecord(data, schema));
           }),
       };
     },

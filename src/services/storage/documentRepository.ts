@@ -86,21 +86,24 @@ export function createDocumentRepository<THeader extends { controller: Controlle
     const { controller, pages, presets, daw, grid } = document;
     const previousParts = storedParts.get(controller.id);
     const parts = new WeakMap<object, string[]>();
-    async function writeAll(values: readonly object[]): Promise<string[][]> {
+    async function writeAll<TPart extends object>(
+      values: readonly TPart[],
+      schema: z.ZodType<TPart>
+    ): Promise<string[][]> {
       const keyLists: string[][] = [];
       for (const value of values) {
         const keys =
           previousParts?.get(value) ??
-          (await writePart(storage, `${partPrefix}${controller.id}/`, createId, value));
+          (await writePart(storage, `${partPrefix}${controller.id}/`, createId, value, schema));
         parts.set(value, keys);
         keyLists.push(keys);
       }
       return keyLists;
     }
-    const pageKeys = await writeAll(pages);
-    const presetKeys = await writeAll(presets);
-    const [dawKeys] = await writeAll(daw ? [daw] : []);
-    const [gridKeys] = await writeAll(grid ? [grid] : []);
+    const pageKeys = await writeAll(pages, pageSchema);
+    const presetKeys = await writeAll(presets, presetSchema);
+    const [dawKeys] = await writeAll(daw ? [daw] : [], dawStateSchema);
+    const [gridKeys] = await writeAll(grid ? [grid] : [], gridStateSchema);
     return { parts, keys: { pageKeys, presetKeys, dawKeys, gridKeys } };
   }
 
@@ -164,7 +167,7 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       const keys = written?.keys ?? previous;
       if (!keys) throw new Error(`document is required for the new ${namespace} record "${id}"`);
       const manifest = { ...keys, header };
-      await storage.writeValue(manifestPrefix + id, serializeRecord(manifest));
+      await storage.writeValue(manifestPrefix + id, serializeRecord(manifest, manifestSchema));
       manifests.set(id, manifest);
       if (written) storedParts.set(id, written.parts);
       const currentKeys = new Set(listPartKeys(manifest));

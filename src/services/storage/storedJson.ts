@@ -17,7 +17,10 @@ const envelopeSchema = z.object({
 /** A stored value that is missing, malformed, or from a newer version of the app. */
 export class DamagedRecordError extends Error {}
 
-export function serializeRecord(data: unknown): string {
+/** Throws when `data` does not match `schema`, because such a record could never be read back. */
+export function serializeRecord<TData>(data: TData, schema: z.ZodType<TData>): string {
+  const { error } = schema.safeParse(data);
+  if (error) throw new Error(z.prettifyError(error));
   return JSON.stringify({ schemaVersion: STORAGE_SCHEMA_VERSION, data });
 }
 
@@ -40,14 +43,15 @@ function splitIntoChunks(text: string): string[] {
 }
 
 /** Writes `data` under new keys that begin with `keyPrefix`, and returns those keys. */
-export async function writePart(
+export async function writePart<TData>(
   storage: KeyValueStorage,
   keyPrefix: string,
   createId: CreateId,
-  data: unknown
+  data: TData,
+  schema: z.ZodType<TData>
 ): Promise<string[]> {
   const keys: string[] = [];
-  for (const chunk of splitIntoChunks(serializeRecord(data))) {
+  for (const chunk of splitIntoChunks(serializeRecord(data, schema))) {
     const key = keyPrefix + createId();
     await storage.writeValue(key, chunk);
     keys.push(key);

@@ -206,3 +206,14 @@ test('two simultaneous edits both take effect', async () => {
   const [document] = await (await restartApp(app)).loadAllDocuments();
   expect(document.controller).toMatchObject({ notes: 'Hello', baseChannel: 5 });
 });
+
+test('an edit that could not be read back is never written', async () => {
+  const app = await startWithLibrary();
+  const result = await getLibrary(app).updateDocument(app.id, (document) => ({
+    ...document,
+    pages: [{ ...document.pages[0], width: Number.NaN }],
+  }));
+  expect(result).toBe('failed');
+  const [document] = await (await restartApp(app)).loadAllDocuments();
+  expect(document.pages).toHaveLength(2);
+});

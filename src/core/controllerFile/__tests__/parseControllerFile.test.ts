@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+
+import { serializeControllerFile } from '../controllerFile';
+import { FileProblemError } from '../FileProblemError';
+import { parseControllerFile } from '../parseControllerFile';
+
+// Every later release must open this file. Never regenerate it.
+const VERSION_1_TEXT = readFileSync(require.resolve('./fixtures/version-1.faderloom.json'), 'utf8');
+
+const parseText = (text) => parseControllerFile(new TextEncoder().encode(text));
+const getModule = (json, index) => json.controllers[0].pages[0].modules[index];
+
+function reverseKeys(_key, value) {
+  const isPlainObject = typeof value === 'object' && value !== null && !Array.isArray(value);
+  return isPlainObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
+}
+
+test('opens a version 1 file whole', () => {
+  const { controllers, images } = JSON.parse(VERSION_1_TEXT);
+  expect(parseText(VERSION_1_TEXT)).toMatchObject({ controllers, images });
+});
+
+test.each([
+  ['a byte-order mark', `\uFEFF${VERSION_1_TEXT}`],
+  ['CRLF', VERSION_1_TEXT.replaceAll('\n', '\r\n')],
+  ['tabs and reordered keys', JSON.stringify(JSON.parse(VERSION_1_TEXT), reverseKeys, '\t')],
+])('%s makes no difference', (_description, text) => {
+  expect(parseText(text)).toEqual(parseText(VERSION_1_TEXT));
+});
+
+test.each([
+  ['text', 'hello', 'not JSON'],
+  ['half a file', VERSION_1_TEXT.slice(0, 500), 'not JSON'],
+  ['other JSON', '{"name":"x"}', 'not a Faderloom controller'],
+  ['deep nesting', '['.repeat(5_000) + ']'.repeat(5_000), 'more than 64 levels'],
+])('refuses %s', (_description, text, expectedMessage) => {
+  expect(() => parseText(text)).toThrow(expectedMessage);
+});
+
+test.each([
+  ['a newer version', (json) => (json.schemaVersion = 2), 'newer version of Faderloom'],
+  ['no version', (json) => delete json.schemaVersion, 'field schemaVersion'],
+  [
+    'a channel out of range',
+    (json) => (getModule(json, 1).events[0].channel = 17),
+    'controllers[0].pages[0].modules[1].events[0].channel is not valid. Choose a channel from 1 to 16.',
+  ],
+  [
+    'a CC number out of range',
+    (json) => (getModule(json, 1).events[0].number = 128),
+    'modules[1].events[0].number',
+  ],
+  ['a duplicate module id', (json) => (getModule(json, 2).id = 'fader'), 'modules[2].id'],
+  [
+    'a duplicate controller id',
+    (json) => (json.controllers[1].controller.id = 'synth'),
+    '"synth" is used twice',
+  ],
+  [
+    'a dangling source module',
+    (json) => (getModule(json, 9).sourceModuleId = 'absent'),
+    'modules[9].sourceModuleId',
+  ],
+  ['a dangling image', (json) => (json.images = {}), '"images/backdrop.png" is not in the file'],
+  [
+    'an image that is not an image',
+    (json) => (json.images['images/backdrop.png'] = btoa('<svg></svg>')),
+    'JPEG or PNG',
+  ],
+  [
+    'an image URL',
+    (json) => (getModule(json, 0).imageUri = 'https://example.com/a.png'),
+    'imageUri',
+  ],
+  [
+    'an image path outside the image directory',
+    (json) => (json.images['images/../a.png'] = json.images['images/backdrop.png']),
+    'own "images" directory',
+  ],
+  ['an id that is a path', (json) => (json.controllers[0].controller.id = '../x'), 'controller.id'],
+  [
+    'a DAW controller without its state',
+    (json) => delete json.controllers[1].daw,
+    'controllers[1].daw',
+  ],
+  [
+    'too many pages',
+    (json) => (json.controllers[0].pages = Array(65).fill(json.controllers[0].pages[1])),
+    'at most 64 pages',
+  ],
+])('refuses %s and names the field', (_description, corruptJson, expectedMessage) => {
+  const json = JSON.parse(VERSION_1_TEXT);
+  corruptJson(json);
+  expect(() => parseText(JSON.stringify(json))).toThrow(expectedMessage);
+});
+
+test('a file with any one value replaced either opens or gets a message', () => {
+  const countValues = (value) =>
+    typeof value === 'object'
+      ? Object.values(value).reduce((sum, child) => sum + countValues(child), 1)
+      : 1;
+  const original = JSON.parse(VERSION_1_TEXT);
+  fc.assert(
+    fc.property(
+      fc.nat(countValues(original)),
+      fc.jsonValue({ maxDepth: 1 }),
+      (valueIndex, replacement) => {
+        let visitCount = 0;
+        const text = JSON.stringify(original, (_key, value) =>
+          visitCount++ === valueIndex ? replacement : value
+        );
+        let outcome = 'opened';
+        try {
+          parseText(text);
+        } catch (error) {
+          outcome = error instanceof FileProblemError ? 'refused' : error.stack;
+        }
+        expect(['opened', 'refused']).toContain(outcome);
+      }
+    ),
+    { numRuns: 400 }
+  );
+});
+
+test('refuses to write a file that would be too large to import', () => {
+  const { controllers } = parseText(VERSION_1_TEXT);
+  const images = { 'images/backdrop.png': 'A'.repeat(51 * 1024 * 1024) };
+  expect(() => serializeControllerFile({ controllers, images })).toThrow('up to 50 MB');
+});
