@@ -8,19 +8,19 @@ const BLACK_KEY_WIDTH = 0.62;
 const BLACK_KEY_HEIGHT = 0.6;
 const BLACK_PITCH_CLASSES = [1, 3, 6, 8, 10];
 
-export interface PianoKey {
+export interface KeyArea {
   /** Semitones above the keyboard's first note, so an octave shift keeps the geometry. */
   index: number;
   frame: Rect;
 }
 
 export interface KeyboardGeometry {
-  whiteKeys: PianoKey[];
-  blackKeys: PianoKey[];
+  whiteKeys: KeyArea[];
+  blackKeys: KeyArea[];
   octaveButtons?: { up: Rect; down: Rect };
 }
 
-export interface KeyboardRange {
+export interface KeyboardOptions {
   firstNote: number;
   keyCount: number;
   hasOctaveButtons: boolean;
@@ -28,7 +28,7 @@ export interface KeyboardRange {
 
 export function getKeyboardGeometry(
   { width, height }: Size,
-  { firstNote, keyCount, hasOctaveButtons }: KeyboardRange
+  { firstNote, keyCount, hasOctaveButtons }: KeyboardOptions
 ): KeyboardGeometry {
   const isBlack = (index: number): boolean =>
     BLACK_PITCH_CLASSES.includes((firstNote + index) % 12);
@@ -41,8 +41,8 @@ export function getKeyboardGeometry(
   const keyWidth = (width - left) / (whiteKeyCount + getOverhang(0) + getOverhang(keyCount - 1));
   const blackWidth = keyWidth * BLACK_KEY_WIDTH;
 
-  const whiteKeys: PianoKey[] = [];
-  const blackKeys: PianoKey[] = [];
+  const whiteKeys: KeyArea[] = [];
+  const blackKeys: KeyArea[] = [];
   for (const index of indexes) {
     const x = left + (getOverhang(0) + whiteKeys.length) * keyWidth;
     if (isBlack(index)) {
@@ -59,10 +59,10 @@ export function getKeyboardGeometry(
 }
 
 /** Above and below the keyboard the nearest key counts, so a glide survives an inexact finger. */
-export function findPianoKey(geometry: KeyboardGeometry, { x, y }: Point): PianoKey | undefined {
+export function findPianoKey(geometry: KeyboardGeometry, { x, y }: Point): KeyArea | undefined {
   const height = geometry.whiteKeys[0]?.frame.height ?? 0;
   const point = { x, y: clamp(y, 0, height - 1) };
-  const isHit = (key: PianoKey): boolean => containsPoint(key.frame, point);
+  const isHit = (key: KeyArea): boolean => containsPoint(key.frame, point);
   return geometry.blackKeys.find(isHit) ?? geometry.whiteKeys.find(isHit);
 }
 
@@ -75,6 +75,6 @@ export function findOctaveDirection(
 }
 
 /** In 0..1, rising toward the key's front edge. */
-export function getKeyVelocity({ frame }: PianoKey, point: Point): number {
+export function getKeyVelocity({ frame }: KeyArea, point: Point): number {
   return getTouchVelocity(point.y / frame.height);
 }

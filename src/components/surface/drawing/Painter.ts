@@ -1,0 +1,151 @@
+import iconCodePoints from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import {
+  ClipOp,
+  Skia,
+  type SkCanvas,
+  type SkPaint,
+  type SkPicture,
+} from '@shopify/react-native-skia';
+
+import type { ThemeId } from '../../../core/controller/documentSchema';
+import {
+  centerRect,
+  insetRect,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../../core/surface/geometry';
+import { createSkiaCache } from './boundedCache';
+import { getFont } from './fonts';
+import { getPaint, type PaintOptions, type PaintSource } from './paints';
+import type { PanelImages } from './panelImages';
+import { recordPicture } from './recordPicture';
+import { drawFittedText, type SurfaceTextStyle } from './text';
+
+/** Draws `visual` into the rectangle of `size` at the origin. A glow may reach beyond it. */
+export type DrawVisual<TVisual> = (painter: Painter, visual: TVisual, size: Size) => void;
+
+export interface PainterContext {
+  themeId: ThemeId;
+  images: Pick<PanelImages, 'getImage'>;
+}
+
+export interface ArcShape {
+  center: Point;
+  radius: number;
+  /** In degrees, clockwise from 12 o'clock. */
+  startAngle: number;
+  sweepAngle: number;
+}
+
+/** How far an icon glyph's baseline lies below its center, in ems. */
+const ICON_BASELINE = 0.375;
+/** A part's origin can be anywhere in it. */
+const PART_BOUNDS = centerRect({ x: 0, y: 0 }, 40_000, 40_000);
+
+const codePointsByName: Record<string, number | undefined> = iconCodePoints;
+const getCachedPart = createSkiaCache<SkPicture>(4096);
+
+/** Drawing primitives on shared paints and fonts. A class, because one is created per picture. */
+export class Painter {
+  readonly themeId: ThemeId;
+
+  constructor(
+    readonly canvas: SkCanvas,
+    readonly context: PainterContext
+  ) {
+    this.themeId = context.themeId;
+  }
+
+  fillRect(rect: Rect, source: PaintSource, radius = 0): void {
+    this.drawRect(rect, radius, getPaint(source));
+  }
+
+  /** The stroke lies inside `rect`. */
+  strokeRect(rect: Rect, source: PaintSource, radius = 0, strokeWidth = 1): void {
+    const inset = strokeWidth / 2;
+    this.drawRect(insetRect(rect, inset), radius - inset, getPaint(source, { strokeWidth }));
+  }
+
+  /** A blurred rectangle: a glow, or in black a shadow. A radius of half the side is a circle. */
+  drawGlow(rect: Rect, color: string, radius: number, blurSigma = 7): void {
+    this.drawRect(rect, radius, getPaint(color, { blurSigma }));
+  }
+
+  fillCircle({ x, y }: Point, radius: number, source: PaintSource): void {
+    this.canvas.drawCircle(x, y, radius, getPaint(source));
+  }
+
+  strokeCircle({ x, y }: Point, radius: number, source: PaintSource, strokeWidth = 1): void {
+    this.canvas.drawCircle(x, y, radius, getPaint(source, { strokeWidth }));
+  }
+
+  strokeArc(arc: ArcShape, source: PaintSource, options: PaintOptions): void {
+    const oval = centerRect(arc.center, 2 * arc.radius, 2 * arc.radius);
+    const paint = getPaint(source, options);
+    this.canvas.drawArc(oval, arc.startAngle - 90, arc.sweepAngle, false, paint);
+  }
+
+  /** The ends are round. */
+  drawLine(from: Point, to: Point, source: PaintSource, strokeWidth = 1): void {
+    const paint = getPaint(source, { strokeWidth, isRound: true });
+    this.canvas.drawLine(from.x, from.y, to.x, to.y, paint);
+  }
+
+  /** `commands` is SVG path data. The path is filled unless `options` has a `strokeWidth`. */
+  drawPath(commands: string, source: PaintSource, options?: PaintOptions): void {
+    const path = commands === '' ? null : Skia.Path.MakeFromSVGString(commands);
+    if (!path) return;
+    this.canvas.drawPath(path, getPaint(source, options));
+    path.dispose();
+  }
+
+  /** One line, centered vertically, shrunk and then cut to fit `rect`. Returns its width. */
+  drawText(text: string, rect: Rect, style: SurfaceTextStyle): number {
+    return drawFittedText(this.canvas, text, rect, style);
+  }
+
+  /** `name` is a Material Design Icons name. An unknown name draws nothing. */
+  drawIcon(name: string, center: Point, size: number, color: string): void {
+    const codePoint = codePointsByName[name];
+    const fontSize = Math.round(size);
+    const font = getFont('icons', fontSize);
+    if (codePoint === undefined || !font) return;
+    const x = center.x - fontSize / 2;
+    const baseline = center.y + fontSize * ICON_BASELINE;
+    this.canvas.drawText(String.fromCodePoint(codePoint), x, baseline, getPaint(color), font);
+  }
+
+  /**
+   * Records `draw` once per theme and `key`, and replays it with one call afterwards. Use it for
+   * the parts that do not follow a live value. `key` must name everything that `draw` reads.
+   */
+  drawCached(key: string, draw: (painter: Painter) => void): void {
+    const picture = getCachedPart(`${this.themeId} ${key}`, () =>
+      recordPicture((canvas) => draw(new Painter(canvas, this.context)), PART_BOUNDS)
+    );
+    this.canvas.drawPicture(picture);
+  }
+
+  /** Runs `draw` with the origin moved to `origin` and turned clockwise by `angle` degrees. */
+  drawAt(origin: Point, draw: () => void, angle = 0): void {
+    this.canvas.save();
+    this.canvas.translate(origin.x, origin.y);
+    if (angle !== 0) this.canvas.rotate(angle, 0, 0);
+    draw();
+    this.canvas.restore();
+  }
+
+  drawClipped(rect: Rect, radius: number, draw: () => void): void {
+    this.canvas.save();
+    this.canvas.clipRRect({ rect, rx: radius, ry: radius }, ClipOp.Intersect, true);
+    draw();
+    this.canvas.restore();
+  }
+
+  private drawRect(rect: Rect, radius: number, paint: SkPaint): void {
+    if (rect.width <= 0 || rect.height <= 0) return;
+    if (radius > 0) this.canvas.drawRRect({ rect, rx: radius, ry: radius }, paint);
+    else this.canvas.drawRect(rect, paint);
+  }
+}

@@ -1,0 +1,53 @@
+import type { ThemeId } from '../../../core/controller/documentSchema';
+import { getBounds, type Size } from '../../../core/surface/geometry';
+import { fitViewport, type Viewport } from '../../../core/surface/viewport';
+import { palette } from '../../../theme/tokens';
+import type { Painter } from './Painter';
+import { drawTexture } from './textures';
+
+/** The width of each wooden side panel of the Retro theme, including its gap to the scene. */
+const SIDE_PANEL_WIDTH = 14;
+const SIDE_PANEL_GAP = 3;
+
+export const BACKGROUND_COLORS: Record<ThemeId, string> = {
+  default: palette.surfaceBase,
+  minimal: '#000000',
+  modern: '#0B0B12',
+  retro: '#131110',
+};
+
+/** Like `fitViewport`, with room for what the theme draws beside the scene. */
+export function fitThemedViewport(scene: Size, view: Size, themeId: ThemeId, margin = 0): Viewport {
+  const sideWidth = themeId === 'retro' ? SIDE_PANEL_WIDTH : 0;
+  const outerSize = { width: scene.width + 2 * sideWidth, height: scene.height };
+  const viewport = fitViewport(outerSize, view, margin);
+  return { ...viewport, offsetX: viewport.offsetX + sideWidth * viewport.scale };
+}
+
+function drawSidePanels(painter: Painter, { width, height }: Size): void {
+  for (const x of [-SIDE_PANEL_WIDTH, width + SIDE_PANEL_GAP]) {
+    const rect = { x, y: 0, width: SIDE_PANEL_WIDTH - SIDE_PANEL_GAP, height };
+    painter.drawClipped(rect, 4, () => {
+      drawTexture(painter, 'wood', rect);
+      painter.fillRect(rect, {
+        colors: ['#00000070', '#FFB06A26', '#00000070'],
+        from: rect,
+        to: { x: x + rect.width, y: 0 },
+      });
+    });
+  }
+}
+
+/** Fills the view with the theme's background, then runs `drawControls` in scene coordinates. */
+export function drawOnBackdrop(
+  painter: Painter,
+  { scene, view, viewport }: { scene: Size; view: Size; viewport: Viewport },
+  drawControls: () => void
+): void {
+  painter.fillRect(getBounds(view), BACKGROUND_COLORS[painter.themeId]);
+  painter.drawAt({ x: viewport.offsetX, y: viewport.offsetY }, () => {
+    painter.canvas.scale(viewport.scale, viewport.scale);
+    if (painter.themeId === 'retro') drawSidePanels(painter, scene);
+    drawControls();
+  });
+}

@@ -1,0 +1,139 @@
+import { clamp } from '../../../../core/common/math';
+import {
+  centerRect,
+  getBounds,
+  getRectCenter,
+  insetRect,
+  type Rect,
+  type Size,
+} from '../../../../core/surface/geometry';
+import type { ButtonVisual } from '../../../../core/surface/visuals';
+import { palette } from '../../../../theme/tokens';
+import type { Painter } from '../Painter';
+import { applyOpacity, darkenColor, getShades } from '../shades';
+import { type SurfaceTextStyle, wrapText } from '../text';
+import type { ControlTheme, KeyShape, KeyTextColors } from '../themes/ControlTheme';
+import { fitRadius } from '../themes/sharedParts';
+
+const INDICATOR_HEIGHT = 11;
+const DETAIL_HEIGHT = 15;
+
+export type KeyLegend = Pick<ButtonVisual, 'label' | 'detail' | 'icon' | 'hasIndicator'>;
+
+interface LegendRow {
+  height: number;
+  draw: (rect: Rect) => void;
+}
+
+/** Stacks a key's lamp, icon, label and detail in `area`, leaving out what has no room. */
+export function drawKeyLegend(
+  painter: Painter,
+  legend: KeyLegend,
+  look: { area: Rect; key: KeyShape; colors: KeyTextColors; theme: ControlTheme }
+): void {
+  const { area, key, colors, theme } = look;
+  const { label, detail, icon } = legend;
+  const isCompact = icon !== undefined || area.width < 56;
+  const size = Math.min(theme.keyText.size, isCompact ? 11.5 : Infinity, area.height * 0.6);
+  const labelStyle: SurfaceTextStyle = { ...theme.keyText, size, color: colors.label };
+  const lineHeight = size + 4;
+  const rows: LegendRow[] = [];
+  let freeHeight = area.height - (label === '' ? 0 : lineHeight);
+  const reserveHeight = (height: number): boolean => {
+    if (height > freeHeight) return false;
+    freeHeight -= height;
+    return true;
+  };
+
+  const iconSize = label === '' ? Math.min(26, area.height * 0.7, area.width * 0.8) : 17;
+  const hasIcon = icon !== undefined && reserveHeight(iconSize + 2);
+  const hasDetail = Boolean(detail) && reserveHeight(DETAIL_HEIGHT);
+  const { drawIndicator } = theme;
+  if (drawIndicator && legend.hasIndicator && reserveHeight(INDICATOR_HEIGHT)) {
+    rows.push({ height: INDICATOR_HEIGHT, draw: (rect) => drawIndicator(painter, rect, key) });
+  }
+  if (hasIcon) {
+    const draw = (rect: Rect): void =>
+      painter.drawIcon(icon, getRectCenter(rect), iconSize, colors.label);
+    rows.push({ height: iconSize + 2, draw });
+  }
+  const lines = wrapText(label, labelStyle, freeHeight >= lineHeight ? area.width : Infinity);
+  for (const line of lines) {
+    rows.push({ height: lineHeight, draw: (rect) => painter.drawText(line, rect, labelStyle) });
+  }
+  if (hasDetail) {
+    const style = { font: 'mono', size: 10, color: colors.detail } as const;
+    rows.push({
+      height: DETAIL_HEIGHT,
+      draw: (rect) => painter.drawText(detail ?? '', rect, style),
+    });
+  }
+
+  let y = area.y + (area.height - rows.reduce((sum, row) => sum + row.height, 0)) / 2;
+  for (const { height, draw } of rows) {
+    draw({ x: area.x, y, width: area.width, height });
+    y += height;
+  }
+}
+
+function drawOutlineKey(painter: Painter, key: KeyShape, theme: ControlTheme): KeyTextColors {
+  const { rect, radius, shades, isLit, isTouched } = key;
+  if (theme.hasFills) {
+    if (isLit) painter.drawGlow(rect, applyOpacity(shades.active, 0.5), radius, 6);
+    painter.fillRect(rect, isLit || isTouched ? shades.border : shades.track, radius);
+  }
+  const borderColor = isLit || isTouched ? shades.active : darkenColor(shades.active, 0.5);
+  painter.strokeRect(rect, borderColor, radius, isLit ? theme.lineWidth : theme.lineWidth * 0.7);
+  return { label: isLit ? palette.textPrimary : shades.light, detail: shades.light };
+}
+
+/** A circle. In a wide frame it sits at the left, with its label beside it. */
+function drawRoundButton(
+  painter: Painter,
+  visual: ButtonVisual,
+  key: KeyShape,
+  theme: ControlTheme
+) {
+  const { width, height } = key.rect;
+  const diameter = Math.min(width, height);
+  const isLabelBeside = width >= height * 1.8 && visual.label !== '';
+  const center = { x: (isLabelBeside ? diameter : width) / 2, y: height / 2 };
+  const rect = centerRect(center, diameter, diameter);
+  const circle = { ...key, rect, radius: diameter / 2 };
+  const colors = theme.drawKey(painter, circle);
+  const area = insetRect(rect, diameter * 0.1, diameter * 0.12);
+  const legend = isLabelBeside ? { ...visual, label: '', detail: undefined } : visual;
+  drawKeyLegend(painter, legend, { area, key: circle, colors, theme });
+  if (!isLabelBeside) return;
+  const color = key.isLit ? key.shades.light : theme.labelText.color;
+  const labelRect = { x: diameter + 8, y: 0, width: width - diameter - 8, height };
+  painter.drawText(visual.label, labelRect, { ...theme.keyText, color, align: 'left' });
+}
+
+export function drawButton(
+  painter: Painter,
+  visual: ButtonVisual,
+  size: Size,
+  theme: ControlTheme
+): void {
+  const { style, isLit, isTouched } = visual;
+  const rect = getBounds(size);
+  const isOutline = style === 'outline';
+  const maxRadius = isOutline ? theme.radii.outline : theme.radii.button;
+  const radius = fitRadius(rect, maxRadius, maxRadius > 16 ? 0.5 : 0.25);
+  const shades = getShades(isLit ? visual.color : (visual.idleColor ?? visual.color));
+  const key = { rect, radius, shades, isLit, isTouched, isPad: false };
+  const legend = theme.needsIndicator && !isOutline ? { ...visual, hasIndicator: true } : visual;
+  if (style === 'round') {
+    drawRoundButton(painter, legend, key, theme);
+    return;
+  }
+  const colors = isOutline ? drawOutlineKey(painter, key, theme) : theme.drawKey(painter, key);
+  const area = insetRect(rect, clamp(size.width * 0.07, 2, 10), 2);
+  const outlineLegend = { ...legend, hasIndicator: false };
+  drawKeyLegend(painter, isOutline ? outlineLegend : legend, { area, key, colors, theme });
+  if (visual.isLocked) {
+    const inset = 7 + radius * 0.2;
+    painter.drawIcon('lock', { x: size.width - inset, y: inset }, 10, colors.detail);
+  }
+}

@@ -1,0 +1,85 @@
+import { getFaderGeometry } from '../../../../core/surface/faderGeometry';
+import { centerRect, getRectCenter, insetRect, type Size } from '../../../../core/surface/geometry';
+import type { FaderVisual } from '../../../../core/surface/visuals';
+import { palette } from '../../../../theme/tokens';
+import type { Painter } from '../Painter';
+import { getShades } from '../shades';
+import type { ControlTheme, FaderShape } from '../themes/ControlTheme';
+import { drawTouchGlow, fitRadius, getValueRect, ORIGIN } from '../themes/sharedParts';
+import { drawCaptions, getCaptions, getValueStyle } from './captions';
+
+const MIN_TICK_SPACING = 6;
+
+function drawLadder(painter: Painter, fader: FaderShape, theme: ControlTheme): void {
+  const { shades, length, cacheKey } = fader;
+  const housing = centerRect(ORIGIN, Math.min(fader.breadth, 44), length);
+  const column = insetRect(housing, Math.min(6, housing.width / 6));
+  const lampCount = Math.max(2, Math.round(column.height / theme.lamps.pitch));
+  const pitch = column.height / lampCount;
+  const drawLamps = (part: Painter, color: string): void => {
+    for (let index = 0; index < lampCount; index++) {
+      const center = { x: 0, y: column.y + (index + 0.5) * pitch };
+      const lamp = centerRect(center, column.width, pitch * theme.lamps.fill);
+      part.fillRect(lamp, color, fitRadius(lamp, theme.lamps.isRound ? Infinity : 1.5));
+    }
+  };
+  const radius = fitRadius(housing, theme.radii.well, 0.3);
+  if (fader.isTouched && theme.hasFills) drawTouchGlow(painter, housing, shades.active, radius);
+  painter.drawCached(`ladder ${cacheKey}`, (part) => {
+    if (theme.hasFills) theme.drawWell(part, housing, shades, radius);
+    drawLamps(part, theme.hasFills ? shades.idle : shades.border);
+  });
+  // The clip ends at the exact value, so the last lamp shows what lies between two lamps.
+  const litRect = getValueRect(fader, column, column.height * (0.5 - fader.position));
+  const litColor = fader.isTouched ? shades.light : shades.active;
+  painter.drawClipped(litRect, 0, () =>
+    painter.drawCached(`lamps ${cacheKey} ${litColor}`, (part) => drawLamps(part, litColor))
+  );
+}
+
+function drawUnityMark(painter: Painter, fader: FaderShape, unityPosition: number): void {
+  const y = fader.travel * (0.5 - unityPosition);
+  const halfWidth = Math.min(24, fader.breadth / 2);
+  for (const x of [-halfWidth, 8]) {
+    painter.fillRect({ x, y: y - 0.75, width: halfWidth - 8, height: 1.5 }, palette.textSecondary);
+  }
+}
+
+export function drawFader(
+  painter: Painter,
+  visual: FaderVisual,
+  size: Size,
+  theme: ControlTheme
+): void {
+  const { isHorizontal, position, stepCount, style } = visual;
+  const geometry = getFaderGeometry(size, { isHorizontal, ...getCaptions(visual) });
+  const { length, breadth, capLength, travel } = geometry;
+  const shades = getShades(visual.color);
+  const hasStepTicks = stepCount !== undefined && travel / stepCount >= MIN_TICK_SPACING;
+  const tickCount = hasStepTicks ? Math.max(2, stepCount) : travel >= 64 ? 9 : 3;
+  const fader: FaderShape = {
+    length,
+    breadth,
+    capLength,
+    travel,
+    capY: travel * (0.5 - position),
+    position,
+    isBipolar: visual.isBipolar,
+    isSlim: style === 'slim',
+    isTouched: visual.isTouched,
+    shades,
+    tickCount,
+    cacheKey: `${length} ${breadth} ${shades.active} ${style} ${tickCount}`,
+  };
+
+  const drawBody = (): void => {
+    if (visual.unityPosition !== undefined) drawUnityMark(painter, fader, visual.unityPosition);
+    if (style === 'ladder') drawLadder(painter, fader, theme);
+    else theme.drawFader(painter, fader);
+  };
+  painter.drawAt(getRectCenter(geometry.body), drawBody, isHorizontal ? 90 : 0);
+  drawCaptions(painter, geometry, visual, {
+    label: isHorizontal ? { ...theme.labelText, align: 'left' } : theme.labelText,
+    value: getValueStyle(theme, shades, 13, isHorizontal ? 'right' : 'center'),
+  });
+}

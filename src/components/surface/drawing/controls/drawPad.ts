@@ -1,0 +1,50 @@
+import { getBounds, insetRect, type Size } from '../../../../core/surface/geometry';
+import type { PadVisual } from '../../../../core/surface/visuals';
+import type { Painter } from '../Painter';
+import { darkenColor, getShades } from '../shades';
+import { wrapText } from '../text';
+import type { ControlTheme } from '../themes/ControlTheme';
+import { fitRadius } from '../themes/sharedParts';
+import { drawKeyLegend } from './drawButton';
+
+const LINE_HEIGHT = 16;
+/** A few brightness levels keep the number of cached gradients small. */
+const INTENSITY_LEVELS = 6;
+const MAX_DIMMING = 0.3;
+
+export function drawPad(
+  painter: Painter,
+  visual: PadVisual,
+  size: Size,
+  theme: ControlTheme
+): void {
+  const rect = getBounds(size);
+  const isLit = visual.intensity > 0;
+  const level = Math.ceil(visual.intensity * INTENSITY_LEVELS) / INTENSITY_LEVELS;
+  const color = isLit ? darkenColor(visual.color, MAX_DIMMING * (1 - level)) : visual.color;
+  const radius = fitRadius(rect, theme.radii.pad, 0.25);
+  const key = { rect, radius, shades: getShades(color), isLit, isTouched: false, isPad: true };
+  const colors = theme.drawKey(painter, key);
+
+  if (size.width < 56 || size.height < 48) {
+    const legend = { label: visual.label, hasIndicator: false };
+    drawKeyLegend(painter, legend, { area: insetRect(rect, 4), key, colors, theme });
+    return;
+  }
+  const area = insetRect(rect, 10, 6);
+  painter.drawText(
+    visual.detail ?? '',
+    { ...area, height: LINE_HEIGHT },
+    { font: 'mono', size: 10, color: colors.detail, align: 'right' }
+  );
+  const style = { font: theme.keyText.font, size: 13, color: colors.label, align: 'left' } as const;
+  const lines = wrapText(
+    visual.label,
+    style,
+    area.height >= 3 * LINE_HEIGHT ? area.width : Infinity
+  );
+  lines.forEach((line, index) => {
+    const y = area.y + area.height - (lines.length - index) * LINE_HEIGHT;
+    painter.drawText(line, { ...area, y, height: LINE_HEIGHT }, style);
+  });
+}

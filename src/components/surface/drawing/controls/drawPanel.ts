@@ -1,0 +1,72 @@
+import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+
+import {
+  centerRect,
+  getBounds,
+  getRectCenter,
+  type Rect,
+  type Size,
+} from '../../../../core/surface/geometry';
+import type { PanelVisual } from '../../../../core/surface/visuals';
+import type { Painter } from '../Painter';
+import { createVerticalGradient, getPaint } from '../paints';
+import { applyOpacity, BLACK, getShades } from '../shades';
+import { drawTexture } from '../textures';
+import type { ControlTheme } from '../themes/ControlTheme';
+import { fitRadius } from '../themes/sharedParts';
+
+const TITLE_SCRIM_HEIGHT = 56;
+
+/** Fills `rect` without distortion, cropping what overhangs. */
+function drawCoverImage(painter: Painter, image: SkImage, rect: Rect): void {
+  const bounds = { x: 0, y: 0, width: image.width(), height: image.height() };
+  const scale = Math.max(rect.width / bounds.width, rect.height / bounds.height);
+  const source = centerRect(getRectCenter(bounds), rect.width / scale, rect.height / scale);
+  painter.canvas.drawImageRectOptions(
+    image,
+    source,
+    rect,
+    FilterMode.Linear,
+    MipmapMode.Linear,
+    getPaint(BLACK)
+  );
+}
+
+/** At the bottom edge, because the middle of a panel is usually covered by its controls. */
+function drawMissingImageNotice(painter: Painter, rect: Rect, theme: ControlTheme): void {
+  const row = { x: 38, y: rect.height - 26, width: rect.width - 56, height: 20 };
+  const iconCenter = { x: Math.min(26, rect.width / 2), y: row.y + row.height / 2 };
+  painter.drawIcon('image-off-outline', iconCenter, 16, theme.labelText.color);
+  painter.drawText('Image missing. Choose it again.', row, { ...theme.labelText, align: 'left' });
+}
+
+export function drawPanel(
+  painter: Painter,
+  { color, label, texture, imageUri, effect }: PanelVisual,
+  size: Size,
+  theme: ControlTheme
+): void {
+  const rect = getBounds(size);
+  const shades = getShades(color);
+  const radius = fitRadius(rect, theme.radii.panel, 0.3);
+  const title = size.height >= 32 ? label : '';
+  const blur = effect?.blur ?? 0;
+  const image =
+    imageUri === undefined ? undefined : painter.context.images.getImage(imageUri, blur);
+  const hasImage = typeof image === 'object';
+
+  theme.drawPanelGround(painter, rect, shades, radius);
+  if (hasImage || texture) {
+    painter.drawClipped(rect, radius, () => {
+      if (hasImage) drawCoverImage(painter, image, rect);
+      else if (texture) drawTexture(painter, texture, rect, blur);
+      if (effect?.tint) painter.fillRect(rect, applyOpacity(color, effect.tint / 100));
+      // Keeps the title readable on a light image or tint.
+      const scrim = { ...rect, height: title === '' ? 0 : TITLE_SCRIM_HEIGHT };
+      const top = hasImage || effect?.tint ? '#000000C0' : '#00000050';
+      painter.fillRect(scrim, createVerticalGradient(scrim, [top, '#00000000'], [0.2, 1]));
+    });
+  }
+  if (image === 'missing') drawMissingImageNotice(painter, rect, theme);
+  theme.drawPanelTrim(painter, { rect, radius, shades, title });
+}

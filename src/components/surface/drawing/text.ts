@@ -1,0 +1,156 @@
+import { Skia, type SkCanvas, type SkFont, type SkParagraph } from '@shopify/react-native-skia';
+
+import type { Rect } from '../../../core/surface/geometry';
+import { createBoundedCache } from './boundedCache';
+import { getFont, getTypeface } from './fonts';
+import type { SurfaceFont } from './loadTypefaces';
+import { getPaint } from './paints';
+
+/** Text shrinks to this fraction of its size before it is cut with an ellipsis. */
+const MIN_SHRINK = 0.75;
+/** The height of a capital letter in Inter and JetBrains Mono, in ems. */
+const CAP_HEIGHT = 0.727;
+const ELLIPSIS = '…';
+const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+
+export interface SurfaceTextStyle {
+  font: SurfaceFont;
+  size: number;
+  color: string;
+  /** Absent: `center`. */
+  align?: keyof typeof ALIGNMENT_FRACTIONS;
+  /** In ems. */
+  letterSpacing?: number;
+  isUppercase?: boolean;
+}
+
+/** Advances in ems, or undefined when the font lacks one of the characters. */
+function getAdvances(characters: string[], name: SurfaceFont): number[] | undefined {
+  const font = getFont(name, 100);
+  const glyphs = font?.getGlyphIDs(characters.join(''));
+  if (!font || !glyphs || glyphs.includes(0)) return undefined;
+  return font.getGlyphWidths(glyphs).map((width) => width / 100);
+}
+
+const getCachedWidth = createBoundedCache<number | null>(8192);
+
+/** The width in ems, or null when the text needs a system font. */
+function getEmWidth(text: string, { font, letterSpacing = 0 }: SurfaceTextStyle): number | null {
+  return getCachedWidth(`${font} ${letterSpacing} ${text}`, () => {
+    const advances = getAdvances([...text], font);
+    return advances?.reduce((sum, advance) => sum + advance + letterSpacing, 0) ?? null;
+  });
+}
+
+function truncateText(text: string, style: SurfaceTextStyle, maxEmWidth: number): string {
+  const characters = [...text];
+  const advances = getAdvances(characters, style.font) ?? [];
+  let width = getEmWidth(ELLIPSIS, style) ?? 1;
+  const endIndex = advances.findIndex((advance) => {
+    width += advance + (style.letterSpacing ?? 0);
+    return width > maxEmWidth;
+  });
+  return endIndex <= 0 ? '' : characters.slice(0, endIndex).join('').trimEnd() + ELLIPSIS;
+}
+
+/** A paragraph is slower than plain glyphs, but falls back to system fonts and shapes any script. */
+function createParagraph(text: string, style: SurfaceTextStyle, maxWidth: number): SkParagraph {
+  const provider = Skia.TypefaceFontProvider.Make();
+  const typeface = getTypeface(style.font);
+  if (typeface) provider.registerFont(typeface, style.font);
+  const paragraph = Skia.ParagraphBuilder.Make({ maxLines: 1, ellipsis: ELLIPSIS }, provider)
+    .pushStyle({ fontFamilies: [style.font], fontSize: style.size, color: Skia.Color(style.color) })
+    .addText(text)
+    .build();
+  paragraph.layout(maxWidth);
+  return paragraph;
+}
+
+function getAlignedX(rect: Rect, width: number, { align = 'center' }: SurfaceTextStyle): number {
+  return rect.x + (rect.width - width) * ALIGNMENT_FRACTIONS[align];
+}
+
+function drawParagraph(
+  canvas: SkCanvas,
+  text: string,
+  rect: Rect,
+  style: SurfaceTextStyle
+): number {
+  const paragraph = createParagraph(text, style, rect.width);
+  const width = paragraph.getLongestLine();
+  const top = rect.y + (rect.height - paragraph.getHeight()) / 2;
+  paragraph.paint(canvas, getAlignedX(rect, width, style), top);
+  paragraph.dispose();
+  return width;
+}
+
+function getSpacedPositions(font: SkFont, glyphs: number[], spacing: number): number[] {
+  let x = 0;
+  return font.getGlyphWidths(glyphs).map((width) => {
+    x += width + spacing;
+    return x - width - spacing;
+  });
+}
+
+function applyCase(text: string, style: SurfaceTextStyle): string {
+  return style.isUppercase ? text.toUpperCase() : text;
+}
+
+/** The width of `text` on one line, without shrinking. */
+export function measureTextWidth(text: string, style: SurfaceTextStyle): number {
+  if (text === '') return 0;
+  const casedText = applyCase(text, style);
+  const emWidth = getEmWidth(casedText, style);
+  if (emWidth !== null) return emWidth * style.size;
+  const paragraph = createParagraph(casedText, style, Number.MAX_SAFE_INTEGER);
+  const width = paragraph.getLongestLine();
+  paragraph.dispose();
+  return Math.ceil(width);
+}
+
+/** Draws one line, centered vertically in `rect` and fitted to its width. Returns the width. */
+export function drawFittedText(
+  canvas: SkCanvas,
+  source: string,
+  rect: Rect,
+  style: SurfaceTextStyle
+): number {
+  if (source === '' || rect.width <= 0) return 0;
+  let text = applyCase(source, style);
+  let emWidth = getEmWidth(text, style);
+  if (emWidth === null) return drawParagraph(canvas, text, rect, style);
+
+  const fittedSize = Math.max(style.size * MIN_SHRINK, Math.min(style.size, rect.width / emWidth));
+  // Half-point sizes keep the number of fonts small.
+  const size = Math.floor(fittedSize * 2 + 0.01) / 2;
+  if (emWidth * size > rect.width + 0.5) {
+    text = truncateText(text, style, rect.width / size);
+    if (text === '') return 0;
+    emWidth = getEmWidth(text, style) ?? 0;
+  }
+  const font = getFont(style.font, size);
+  if (!font) return 0;
+
+  const x = getAlignedX(rect, emWidth * size, style);
+  const baseline = rect.y + (rect.height + size * CAP_HEIGHT) / 2;
+  if (style.letterSpacing) {
+    const glyphs = font.getGlyphIDs(text);
+    const offsets = getSpacedPositions(font, glyphs, style.letterSpacing * size);
+    const positions = offsets.map((offset) => ({ x: offset, y: 0 }));
+    canvas.drawGlyphs(glyphs, positions, x, baseline, font, getPaint(style.color));
+  } else {
+    canvas.drawText(text, x, baseline, getPaint(style.color), font);
+  }
+  return emWidth * size;
+}
+
+/** One line if `text` fits `maxWidth`; otherwise two, broken at the space nearest the middle. */
+export function wrapText(text: string, style: SurfaceTextStyle, maxWidth: number): string[] {
+  if (text === '') return [];
+  if (measureTextWidth(text, style) <= maxWidth) return [text];
+  const middle = text.length / 2;
+  const [breakIndex] = [text.indexOf(' ', middle), text.lastIndexOf(' ', middle)]
+    .filter((index) => index > 0)
+    .sort((first, second) => Math.abs(first - middle) - Math.abs(second - middle));
+  return breakIndex ? [text.slice(0, breakIndex), text.slice(breakIndex + 1)] : [text];
+}

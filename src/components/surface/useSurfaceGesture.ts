@@ -1,0 +1,35 @@
+import { useCallback, useLayoutEffect, useMemo } from 'react';
+import type { ManualGesture } from 'react-native-gesture-handler';
+
+import { createPointerRouter } from '../../core/surface/pointerRouter';
+import type { SurfaceScene } from '../../core/surface/scene';
+import type { Viewport } from '../../core/surface/viewport';
+import { useActiveEffect } from '../../hooks/useActiveEffect';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useHaptics } from '../../hooks/useHaptics';
+import { type TouchHandler, useTouchForwarder } from './useTouchForwarder';
+
+export const SURFACE_TEST_ID = 'surface';
+
+/** Routes touches to the scene's controls. Leaving the screen or the app cancels them all. */
+export function useSurfaceGesture(scene: SurfaceScene<unknown>, viewport: Viewport): ManualGesture {
+  const { clock } = useAppContext().services;
+  const playHaptic = useHaptics();
+  const router = useMemo(
+    () =>
+      createPointerRouter(({ haptic }) => {
+        if (haptic) playHaptic(haptic);
+      }),
+    [playHaptic]
+  );
+
+  useLayoutEffect(() => router.setScene(scene, clock.getTimeMs()), [router, scene, clock]);
+  useLayoutEffect(() => router.setViewport(viewport), [router, viewport]);
+  useActiveEffect(useCallback(() => () => router.cancelAll(clock.getTimeMs()), [router, clock]));
+
+  const handleTouches = useCallback<TouchHandler>(
+    (phase, touches) => router.routeTouches(phase, touches, clock.getTimeMs()),
+    [router, clock]
+  );
+  return useTouchForwarder(handleTouches, SURFACE_TEST_ID);
+}
