@@ -1,9 +1,15 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 
 import { App } from './src/App';
 import { createNativeServices } from './src/services/createNativeServices';
 
+// All windows run in one JavaScript runtime, and share these.
 const services = createNativeServices();
 
-registerRootComponent(() => createElement(App, { services }));
+/** On iOS, plugins/ios/WindowSceneDelegate.swift starts one root per window and passes its id. */
+function WindowRoot({ windowId }: { windowId?: string }): ReactElement {
+  return createElement(App, { services, windowId });
+}
+
+registerRootComponent(WindowRoot);

@@ -22,6 +22,7 @@ export interface FakeBluetooth extends BluetoothService {
 
 export function createFakeBluetooth(clock: Clock, midi: FakeMidi): FakeBluetooth {
   const changes = createListeners();
+  const connectedDevices = new Map<string, NearbyDevice>();
   let availability: BluetoothAvailability = 'notAsked';
   let isAdvertising = false;
 
@@ -69,12 +70,19 @@ export function createFakeBluetooth(clock: Clock, midi: FakeMidi): FakeBluetooth
         cancelResults();
       };
     },
-    async connect(deviceId) {
+    async connect(device) {
       await waitForResponse();
-      const device = bluetooth.nearbyDevices.find(({ id }) => id === deviceId);
-      if (!device) throw new Error(`no nearby device has deviceId "${deviceId}"`);
+      connectedDevices.set(device.id, device);
       midi.addPort(device.name, 'bluetooth');
+      changes.emit();
     },
+    disconnect(deviceId) {
+      const device = connectedDevices.get(deviceId);
+      if (device) midi.dropPort(device.name);
+      connectedDevices.delete(deviceId);
+      changes.emit();
+    },
+    listConnectedDevices: () => [...connectedDevices.values()],
     async startAdvertising() {
       await waitForResponse();
       setAdvertising(bluetooth.advertisingMode === 'inApp');

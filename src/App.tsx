@@ -8,7 +8,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LayoutSizeProvider } from './components/common/LayoutSizeProvider';
 import { RootErrorBoundary } from './components/common/RootErrorBoundary';
-import { ToastOutlet } from './components/common/ToastOutlet';
 import { AppContext } from './hooks/useAppContext';
 import { WindowNavigator } from './navigation/WindowNavigator';
 import type { AppServices } from './services/AppServices';
@@ -39,11 +38,9 @@ export function App({ services, windowId = MAIN_WINDOW_ID, initialState }: AppPr
       <SafeAreaProvider>
         <AppContext value={context}>
           <LayoutSizeProvider>
-            <ToastOutlet>
-              <RootErrorBoundary>
-                {(areFontsLoaded || fontError) && <WindowNavigator initialState={initialState} />}
-              </RootErrorBoundary>
-            </ToastOutlet>
+            <RootErrorBoundary>
+              {(areFontsLoaded || fontError) && <WindowNavigator initialState={initialState} />}
+            </RootErrorBoundary>
           </LayoutSizeProvider>
         </AppContext>
       </SafeAreaProvider>

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { requireAppIntegration } from '../../modules/app-integration/AppIntegrationModule';
 
 /**
@@ -5,5 +7,6 @@ import { requireAppIntegration } from '../../modules/app-integration/AppIntegrat
  * among the app's entitlements. Undefined when `key` is absent, and always on Android.
  */
 export function readAppGroupString(appGroupId: string, key: string): string | undefined {
+  if (Platform.OS !== 'ios') return undefined;
   return requireAppIntegration().readAppGroupString(appGroupId, key) ?? undefined;
 }

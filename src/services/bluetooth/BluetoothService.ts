@@ -23,12 +23,18 @@ export interface BluetoothService {
   getAvailability: () => Promise<BluetoothAvailability>;
   /** Shows the permission prompt where the system allows. Call it only after a tap by the user. */
   requestAccess: () => Promise<BluetoothAvailability>;
-  /** Called when the radio is turned on or off, and when advertising starts or stops. */
+  /** Called when the radio, the connected devices or the advertising state change. */
   onChange: (listener: () => void) => Unsubscribe;
   /** Requires the availability `ready`, as do `connect` and `startAdvertising`. */
   startScan: (listener: ScanListener) => Unsubscribe;
-  /** Hands the device to the system's MIDI service. Rejects when it does not answer. */
-  connect: (deviceId: string) => Promise<void>;
+  /**
+   * Hands the device to the system's MIDI service, now and whenever it returns after a loss.
+   * Rejects when it does not answer.
+   */
+  connect: (device: NearbyDevice) => Promise<void>;
+  disconnect: (deviceId: string) => void;
+  /** From `connect` until `disconnect`, also while a device is out of range. */
+  listConnectedDevices: () => NearbyDevice[];
   /** `systemScreen`: `startAdvertising` shows a screen of the system, which has the switch. */
   advertisingMode: 'systemScreen' | 'inApp';
   /** Lets a computer find this device and connect to it. */

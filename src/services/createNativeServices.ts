@@ -1,0 +1,53 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
+
+import { requireAppIntegration } from '../../modules/app-integration/AppIntegrationModule';
+import { requireMidiTransport } from '../../modules/midi-transport/MidiTransportModule';
+import { systemClock } from '../core/common/clock';
+import { createPortHub } from '../core/runtime/portHub';
+import type { AppServices } from './AppServices';
+import { createStoreBilling } from './billing/createStoreBilling';
+import { createBluetoothPermission } from './bluetooth/bluetoothPermission';
+import { createNativeBluetooth } from './bluetooth/createNativeBluetooth';
+import { createNativeDevice } from './device/createNativeDevice';
+import { createDeviceImages } from './files/createDeviceImages';
+import { deviceFiles } from './files/deviceFiles';
+import { createPeripheralPort } from './midi/createPeripheralPort';
+import { createSystemPorts } from './midi/createSystemPorts';
+import { createNativeNetwork } from './network/createNativeNetwork';
+import { createNativeShortcuts } from './shortcuts/createNativeShortcuts';
+import { updateWidget } from './shortcuts/updateWidget';
+import { deviceStorage } from './storage/deviceStorage';
+import { createNativeWindows } from './windows/createNativeWindows';
+
+/** The real services. Creating them opens no socket and shows no permission prompt. */
+export function createNativeServices(): AppServices {
+  const transport = requireMidiTransport();
+  const integration = requireAppIntegration();
+  const windows = createNativeWindows(integration, Platform.OS === 'ios' && Platform.isPad);
+  return {
+    clock: systemClock,
+    createId: randomUUID,
+    storage: deviceStorage,
+    midi: createPortHub([
+      createSystemPorts(transport, windows),
+      createPeripheralPort(transport, systemClock),
+    ]),
+    network: createNativeNetwork(transport, systemClock, Constants.deviceName ?? 'Faderloom'),
+    bluetooth: createNativeBluetooth({
+      native: transport,
+      clock: systemClock,
+      permission: createBluetoothPermission(transport),
+      createManager: () => new BleManager(),
+      advertisingMode: Platform.OS === 'ios' ? 'systemScreen' : 'inApp',
+    }),
+    billing: createStoreBilling(),
+    files: deviceFiles,
+    images: createDeviceImages(randomUUID),
+    device: createNativeDevice(),
+    windows,
+    shortcuts: createNativeShortcuts(integration, updateWidget),
+  };
+}

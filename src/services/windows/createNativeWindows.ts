@@ -1,0 +1,56 @@
+import type { AppIntegrationModule } from '../../../modules/app-integration/AppIntegrationModule';
+import { createListeners } from '../../core/common/listeners';
+import { createControllerLink } from '../../core/links/links';
+import type { WindowService } from './WindowService';
+
+export function createNativeWindows(
+  native: AppIntegrationModule,
+  supportsMultipleWindows: boolean
+): WindowService {
+  const activeChanges = createListeners();
+  const deferrals = new Set<{ windowId: string }>();
+  native.addListener('onWindowsChanged', (event) => {
+    activeWindowIds = event.activeWindowIds;
+    activeChanges.emit();
+  });
+  let activeWindowIds = native.listActiveWindowIds();
+
+  async function applyDeferral(windowId: string): Promise<void> {
+    // One screen releases just before the next one defers. Waiting keeps Android's bar hidden.
+    await Promise.resolve();
+    const isDeferred = [...deferrals].some((deferral) => deferral.windowId === windowId);
+    await native.setSystemGesturesDeferred(windowId, isDeferred);
+  }
+
+  return {
+    supportsMultipleWindows,
+    isWindowActive: (windowId) => activeWindowIds.includes(windowId),
+    isAppActive: () => activeWindowIds.length > 0,
+    onActiveChange: activeChanges.subscribe,
+    openInNewWindow: (controllerId) => void native.openWindow(createControllerLink(controllerId)),
+
+    deferSystemGestures(windowId) {
+      const deferral = { windowId };
+      deferrals.add(deferral);
+      void applyDeferral(windowId);
+      return () => {
+        deferrals.delete(deferral);
+        void applyDeferral(windowId);
+      };
+    },
+
+    watchLinks(windowId, listener) {
+      function takeLinks(): void {
+        for (const url of native.takeLinks(windowId)) listener(url);
+      }
+      const subscription = native.addListener('onLinksPending', takeLinks);
+      // A link from Siri names no window, and waits for one to become active.
+      const unsubscribe = activeChanges.subscribe(takeLinks);
+      takeLinks();
+      return () => {
+        subscription.remove();
+        unsubscribe();
+      };
+    },
+  };
+}
