@@ -1,10 +1,9 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { SkPicture } from '@shopify/react-native-skia';
 
 import type { ThemeId } from '../../core/controller/documentSchema';
 import type { Size } from '../../core/surface/geometry';
-import type { SurfaceScene } from '../../core/surface/scene';
+import type { SurfaceControl } from '../../core/surface/scene';
 import type { ImageService } from '../../services/files/ImageService';
-import { drawOnBackdrop, fitThemedViewport } from './drawing/backdrop';
 import { loadSurfaceFonts } from './drawing/fonts';
 import { type DrawVisual, Painter } from './drawing/Painter';
 import { createPanelImages } from './drawing/panelImages';
@@ -17,67 +16,53 @@ export interface SurfacePreview extends Size {
 
 export interface PreviewImageOptions {
   themeId: ThemeId;
-  /** In pixels. */
-  size: Size;
-  /** In pixels. Absent: the image has no backdrop and is transparent between the controls. */
-  backdropMargin?: number;
+  longSidePixels: number;
+  images: Pick<ImageService, 'readImage'>;
 }
 
 export function createScenePreview<TVisual>(
-  scene: Pick<SurfaceScene<TVisual>, 'width' | 'height' | 'controls'>,
+  scene: Size & { controls: readonly Pick<SurfaceControl<TVisual>, 'frame' | 'getVisual'>[] },
   drawVisual: DrawVisual<TVisual>
 ): SurfacePreview {
   return {
     width: scene.width,
     height: scene.height,
     draw(painter) {
-      for (const { frame, getVisual } of scene.controls) {
-        painter.drawAt(frame, () => drawVisual(painter, getVisual(0), frame));
+      for (const control of scene.controls) {
+        const { frame } = control;
+        painter.drawAt(frame, () => drawVisual(painter, control.getVisual(0), frame));
       }
     },
   };
 }
 
-/** Draws in memory, without a GPU context. The caller disposes the image. */
-export async function renderPreviewImage(
+/** A base64 PNG, transparent between the controls. Drawn in memory, without a GPU context. */
+export async function renderPreviewPng(
   preview: SurfacePreview,
-  { themeId, size, backdropMargin }: PreviewImageOptions,
-  imageService: Pick<ImageService, 'readImage'>
-): Promise<SkImage> {
+  options: PreviewImageOptions
+): Promise<string> {
   await loadSurfaceFonts();
-  let isOutdated = false;
-  const images = createPanelImages(imageService, () => (isOutdated = true));
-  const context = { themeId, images };
-  const recordControls = (): ReturnType<typeof recordPicture> =>
+  let hasLoadedImage = false;
+  const images = createPanelImages(options.images, () => (hasLoadedImage = true));
+  const context = { themeId: options.themeId, images };
+  const recordPreview = (): SkPicture =>
     recordPicture((canvas) => preview.draw(new Painter(canvas, context)));
 
-  let picture = recordControls();
+  // Only drawing tells which images the preview needs.
+  let picture = recordPreview();
   await images.waitUntilLoaded();
-  if (isOutdated) {
+  if (hasLoadedImage) {
     picture.dispose();
-    picture = recordControls();
+    picture = recordPreview();
   }
-  const image = rasterizeImage(size, (canvas) => {
-    if (backdropMargin === undefined) {
-      canvas.scale(size.width / preview.width, size.height / preview.height);
-      canvas.drawPicture(picture);
-      return;
-    }
-    const viewport = fitThemedViewport(preview, size, themeId, backdropMargin);
-    const layout = { scene: preview, view: size, viewport };
-    drawOnBackdrop(new Painter(canvas, context), layout, () => canvas.drawPicture(picture));
-  });
-  picture.dispose();
-  images.dispose();
-  return image;
-}
 
-/** Like `renderPreviewImage`, as a base64 PNG. */
-export async function renderPreviewPng(
-  ...args: Parameters<typeof renderPreviewImage>
-): Promise<string> {
-  const image = await renderPreviewImage(...args);
+  const scale = options.longSidePixels / Math.max(preview.width, preview.height);
+  const size = { width: preview.width * scale, height: preview.height * scale };
+  const image = rasterizeImage(size, (canvas) => {
+    canvas.scale(scale, scale);
+    canvas.drawPicture(picture);
+  });
   const base64 = image.encodeToBase64();
-  image.dispose();
+  for (const resource of [image, picture, images]) resource.dispose();
   return base64;
 }

@@ -7,6 +7,7 @@ import type { Viewport } from '../../core/surface/viewport';
 import { useActiveEffect } from '../../hooks/useActiveEffect';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useHaptics } from '../../hooks/useHaptics';
+import { getBackgroundDrawing } from './backgroundDrawing';
 import { type TouchHandler, useTouchForwarder } from './useTouchForwarder';
 
 export const SURFACE_TEST_ID = 'surface';
@@ -25,10 +26,22 @@ export function useSurfaceGesture(scene: SurfaceScene<unknown>, viewport: Viewpo
 
   useLayoutEffect(() => router.setScene(scene, clock.getTimeMs()), [router, scene, clock]);
   useLayoutEffect(() => router.setViewport(viewport), [router, viewport]);
-  useActiveEffect(useCallback(() => () => router.cancelAll(clock.getTimeMs()), [router, clock]));
+  useActiveEffect(
+    useCallback(
+      () => () => {
+        router.cancelAll(clock.getTimeMs());
+        getBackgroundDrawing(clock).reportSurfaceLeft();
+      },
+      [router, clock]
+    )
+  );
 
   const handleTouches = useCallback<TouchHandler>(
-    (phase, touches) => router.routeTouches(phase, touches, clock.getTimeMs()),
+    (phase, touches) => {
+      const timeMs = clock.getTimeMs();
+      router.routeTouches(phase, touches, timeMs);
+      getBackgroundDrawing(clock).reportTouch(timeMs);
+    },
     [router, clock]
   );
   return useTouchForwarder(handleTouches, SURFACE_TEST_ID);

@@ -63,6 +63,7 @@ function createParagraph(text: string, style: SurfaceTextStyle, maxWidth: number
     .addText(text)
     .build();
   paragraph.layout(maxWidth);
+  provider.dispose();
   return paragraph;
 }
 

@@ -1,0 +1,38 @@
+import { type ReactElement, useCallback } from 'react';
+
+import type { Controller } from '../../core/controller/documentSchema';
+import { useAppContext } from '../../hooks/useAppContext';
+import { getBackgroundDrawing } from '../surface/backgroundDrawing';
+import { renderPreviewPng } from '../surface/SurfacePreview';
+import { createDocumentPreview } from './createDocumentPreview';
+import { type LoadPreviewUri, PreviewImage, toPngUri } from './PreviewImage';
+
+const THUMBNAIL_PIXELS = 560;
+
+/** A picture of a saved controller's layout, drawn once per edit. It fills its parent. */
+export function ControllerThumbnail({ controller }: { controller: Controller }): ReactElement {
+  const { services, stores } = useAppContext();
+  const { id, updatedAt, themeId } = controller;
+
+  const loadUri = useCallback<LoadPreviewUri>(
+    async (signal) => {
+      const { images, clock } = services;
+      async function drawThumbnail(): Promise<string> {
+        const document = await stores.library.getState().loadDocument(id);
+        const preview = createDocumentPreview(
+          document,
+          stores.settings.getState().settings.middleC
+        );
+        const options = { themeId, longSidePixels: THUMBNAIL_PIXELS, images };
+        const png = await renderPreviewPng(preview, options);
+        // On a full disk the picture is still shown, and drawn again next time.
+        return images.writeThumbnail(id, updatedAt, png).catch(() => toPngUri(png));
+      }
+      const cachedUri = await images.findThumbnail(id, updatedAt);
+      return cachedUri ?? getBackgroundDrawing(clock).enqueue(drawThumbnail, signal);
+    },
+    [services, stores, id, updatedAt, themeId]
+  );
+
+  return <PreviewImage loadUri={loadUri} />;
+}

@@ -1,0 +1,45 @@
+import { type ReactElement, useCallback } from 'react';
+
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { useAppContext, useAppStore } from '../../hooks/useAppContext';
+import { getBackgroundDrawing } from '../surface/backgroundDrawing';
+import { renderPreviewPng } from '../surface/SurfacePreview';
+import { createDocumentPreview } from './createDocumentPreview';
+import { type LoadPreviewUri, PreviewImage, toPngUri } from './PreviewImage';
+
+const PREVIEW_PIXELS = 900;
+
+export interface DocumentPreviewProps {
+  /** Memoize it: a different object is drawn again. */
+  document: ControllerDocument;
+  pageIndex?: number;
+  /** Base64 by `imageUri`, for images that are not stored yet. */
+  images?: Readonly<Record<string, string>>;
+}
+
+/** A picture of a document that need not be saved. It fills its parent. */
+export function DocumentPreview({
+  document,
+  pageIndex,
+  images,
+}: DocumentPreviewProps): ReactElement {
+  const { services } = useAppContext();
+  const middleC = useAppStore('settings', (state) => state.settings.middleC);
+
+  const loadUri = useCallback<LoadPreviewUri>(
+    (signal) => {
+      const readImage = async (imageUri: string): Promise<string | undefined> =>
+        images?.[imageUri] ?? services.images.readImage(imageUri);
+      const drawPreview = (): Promise<string> =>
+        renderPreviewPng(createDocumentPreview(document, middleC, pageIndex), {
+          themeId: document.controller.themeId,
+          longSidePixels: PREVIEW_PIXELS,
+          images: { readImage },
+        }).then(toPngUri);
+      return getBackgroundDrawing(services.clock).enqueue(drawPreview, signal);
+    },
+    [services, document, middleC, pageIndex, images]
+  );
+
+  return <PreviewImage loadUri={loadUri} />;
+}

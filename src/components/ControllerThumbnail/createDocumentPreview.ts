@@ -1,0 +1,43 @@
+import type { ControllerDocument, ControllerPage } from '../../core/controller/documentSchema';
+import { GRID_UNIT } from '../../core/controller/limits';
+import type { MiddleC } from '../../core/midi/noteNames';
+import { createRestingVisual } from '../../core/modular/moduleVisual';
+import { getModuleFrame } from '../../core/modular/scene/controlParts';
+import { palette } from '../../theme/tokens';
+import { drawControlVisual } from '../surface/drawing/drawControlVisual';
+import { createScenePreview, type SurfacePreview } from '../surface/SurfacePreview';
+
+const EMPTY_PAGE_PREVIEW: SurfacePreview = {
+  width: 240,
+  height: 156,
+  draw(painter) {
+    painter.drawIcon('view-grid-plus-outline', { x: 120, y: 64 }, 36, palette.textTertiary);
+    const style = { font: 'medium', size: 14, color: palette.textTertiary } as const;
+    painter.drawText('No controls yet', { x: 0, y: 90, width: 240, height: 24 }, style);
+  },
+};
+
+function createPagePreview(page: ControllerPage, middleC: MiddleC): SurfacePreview {
+  const controls = page.modules.map((module) => ({
+    frame: getModuleFrame(module),
+    getVisual() {
+      const { sourceModuleId } = module;
+      const source = sourceModuleId
+        ? page.modules.find(({ id }) => id === sourceModuleId)
+        : undefined;
+      return createRestingVisual(module, middleC, source);
+    },
+  }));
+  const size = { width: page.width * GRID_UNIT, height: page.height * GRID_UNIT };
+  return createScenePreview({ ...size, controls }, drawControlVisual);
+}
+
+/** Without `pageIndex`, a modular controller shows its first page that has modules. */
+export function createDocumentPreview(
+  document: ControllerDocument,
+  middleC: MiddleC,
+  pageIndex = document.pages.findIndex((page) => page.modules.length > 0)
+): SurfacePreview {
+  const page = document.pages[pageIndex];
+  return page?.modules.length ? createPagePreview(page, middleC) : EMPTY_PAGE_PREVIEW;
+}
