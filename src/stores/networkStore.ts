@@ -47,7 +47,7 @@ export interface NetworkState extends NetworkPreferences, EndpointState, Discove
   setJoinsAutomatically: (joinsAutomatically: boolean) => void;
   /** Turns network MIDI on, remembers the session at `address` and invites it. */
   joinSession: (address: PeerAddress) => RememberedPeer;
-  /** Joins the remembered peer that a controller's network port refers to. */
+  /** Joins the nearby or remembered session that a controller's network port refers to. */
   joinPort: (reference: PortReference) => void;
   leaveSession: (peerId: string) => void;
   /** Leaves the session and withdraws the consent. */
@@ -179,8 +179,9 @@ export function createNetworkStore(
 
       joinPort(reference) {
         const peer = findPeerOfPort(get().peers, reference);
-        if (!peer) return;
-        get().joinSession(get().nearbySessions.find(({ name }) => name === peer.name) ?? peer);
+        const name = peer?.name ?? reference.name;
+        const address = get().nearbySessions.find((session) => session.name === name) ?? peer;
+        if (address) get().joinSession(address);
       },
 
       leaveSession(peerId) {

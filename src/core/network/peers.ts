@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { truncateText } from '../controller/controllerNames';
 import { createIntegerSchema, hostSchema } from '../controller/fieldSchemas';
-import type { PortReference } from '../runtime/ports';
+import type { PortInfo, PortReference } from '../runtime/ports';
 import type { SocketAddress } from './udp';
 
 const PORT_ID_PREFIX = 'network:';
@@ -29,6 +29,10 @@ export type NetworkPeer = z.infer<typeof networkPeerSchema>;
 
 export function getPeerPortId(peerId: string): string {
   return PORT_ID_PREFIX + peerId;
+}
+
+export function createPeerPort({ id, name }: NetworkPeer): PortInfo {
+  return { id: getPeerPortId(id), name, kind: 'network', hasInput: true, hasOutput: true };
 }
 
 export function isNetworkPortId(portId: string): boolean {

@@ -3,7 +3,7 @@ import type { PeerAddress } from '../network/peers';
 import type { HandshakePacket } from './sessionPackets';
 
 const MAX_ENTRY_COUNT = 8;
-const EXPIRY_MS = 45_000;
+const EXPIRY_MS = 90_000;
 
 interface QueueEntry {
   inviter: PeerAddress;

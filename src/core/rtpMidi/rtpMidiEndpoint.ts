@@ -9,7 +9,8 @@ import { decodeSessionPacket, encodeSessionPacket, type HandshakePacket } from '
 import { createSessionRegistry } from './sessionRegistry';
 import { closeSocketPair, openSocketPair, type SocketPair, type SocketRole } from './socketPair';
 
-const REOPEN_DELAY_MS = 2_000;
+const REOPEN_AFTER_CLOSE_MS = 200;
+const REOPEN_AFTER_FAILURE_MS = 2_000;
 
 export interface EndpointState {
   /** The control port. Undefined while the sockets are closed. */
@@ -113,15 +114,15 @@ export function createRtpMidiEndpoint(options: EndpointOptions): RtpMidiEndpoint
     sockets = undefined;
   }
 
-  function scheduleReopen(): void {
+  function scheduleReopen(delayMs: number): void {
     closeSockets();
-    cancelReopen = clock.startTimer(() => void ensureSockets(), REOPEN_DELAY_MS);
+    cancelReopen = clock.startTimer(() => void ensureSockets(), delayMs);
   }
 
   function handleSocketError(reason: 'unreachable' | 'closed'): void {
     if (!sockets) return;
     if (reason === 'unreachable') return setSocketFailure(reason);
-    scheduleReopen();
+    scheduleReopen(REOPEN_AFTER_CLOSE_MS);
     for (const session of registry.listSessions()) {
       if (session.getStatus().state === 'connected') session.join(session.getPeer());
     }
@@ -139,7 +140,7 @@ export function createRtpMidiEndpoint(options: EndpointOptions): RtpMidiEndpoint
     if (!isStarted) return closeSockets();
     socketFailure = sockets ? undefined : 'openFailed';
     if (sockets) for (const session of registry.listSessions()) session.resume();
-    else scheduleReopen();
+    else scheduleReopen(REOPEN_AFTER_FAILURE_MS);
     publishState();
   }
 

@@ -1,5 +1,5 @@
 import { createListeners } from '../common/listeners';
-import { getPeerPortId, type NetworkPeer } from '../network/peers';
+import { createPeerPort, getPeerPortId, type NetworkPeer } from '../network/peers';
 import type { PortInfo, PortProvider } from '../runtime/ports';
 import { createPeerSession, type PeerSession, type PeerSessionOptions } from './peerSession';
 
@@ -26,13 +26,7 @@ export function createSessionRegistry(
     );
     // Sessions change one at a time, so an equal count means the same ports.
     if (connectedSessions.length !== ports.length) {
-      ports = connectedSessions.map((session) => ({
-        id: getPeerPortId(session.getPeer().id),
-        name: session.getPeer().name,
-        kind: 'network',
-        hasInput: true,
-        hasOutput: true,
-      }));
+      ports = connectedSessions.map((session) => createPeerPort(session.getPeer()));
       portChanges.emit();
     }
     options.onStatusChange();

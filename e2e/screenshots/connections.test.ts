@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openApp } from '../support/app';
+import { defineScreenshots } from '../support/screenshots';
+
+const pressButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+const scrollToText = (page: Page, text: string) =>
+  page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+/** Keeps a varied stream arriving on the port "Monitor", and a fader's values going out. */
+function startTraffic(page: Page) {
+  return page.evaluate(() => {
+    const messages = [
+      [0xb0, 74, 100],
+      [0xb0, 71, 53],
+      [0x90, 57, 96],
+      [0x80, 57, 0],
+      [0xb0, 7, 127],
+      [0xc0, 11],
+      [0xe0, 0, 64],
+      [0xfa],
+      [0xf0, 0x7f, 0x7f, 0x06, 0x02, 0xf7],
+    ];
+    let tickCount = 0;
+    setInterval(() => {
+      const burstLength = 1 + Math.round(12 * Math.sin(performance.now() / 500) ** 2);
+      for (let index = 0; index < burstLength; index++) {
+        devHarness.midi.injectMessage(messages[tickCount++ % messages.length]!);
+      }
+    }, 60);
+  });
+}
+
+defineScreenshots('connections', async (page, capture) => {
+  await openApp(page, { library: 'sample', storage: 'memory' });
+  await page.getByRole('tab', { name: 'Connections' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Send to Monitor' })).toBeChecked();
+  await capture('connections');
+
+  await startTraffic(page);
+  await page.getByRole('switch', { name: 'Network MIDI' }).click();
+  await pressButton(page, 'Join Studio Mac');
+  await pressButton(page, 'Join Front of House');
+  await capture('connections-network');
+  await scrollToText(page, 'No reply from Front of House');
+  await capture('connections-no-reply');
+  await pressButton(page, 'Cancel joining Front of House');
+
+  await page.evaluate(() => devHarness.network.rehearsalPc.inviteDevice());
+  await expect(page.getByText('Rehearsal PC wants to connect')).toBeVisible();
+  await capture('connections-invitation');
+  await pressButton(page, 'Decline');
+
+  await pressButton(page, 'Add a computer');
+  await pressButton(page, 'Add and join');
+  await capture('connections-add-computer');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Open monitor');
+  await expect(page.getByRole('listitem').first()).toBeVisible();
+  await capture('monitor');
+  await pressButton(page, 'Pause');
+  await page.getByRole('button', { name: /MMC/ }).first().click();
+  await capture('monitor-message');
+});
+
+defineScreenshots('connection failures', async (page, capture) => {
+  await openApp(page, {
+    plan: 'pro',
+    open: 'modular',
+    screen: 'ControllerConnections',
+    storage: 'memory',
+  });
+  await page.evaluate(() => {
+    devHarness.midi.dropPort();
+    for (const name of ['Monitor 2', 'Monitor 3']) devHarness.midi.addPort(name);
+  });
+  await capture('connections-port-lost');
+
+  await page.evaluate(() => devHarness.network.setPermissionDenied(true));
+  await page.getByRole('switch', { name: 'Network MIDI' }).click();
+  await page.getByLabel('Host').fill('studio.locl');
+  await pressButton(page, 'Turn on OSC');
+  await scrollToText(page, 'Can’t find studio.locl');
+  await capture('connections-osc');
+
+  await pressButton(page, 'Open monitor');
+  await capture('monitor-empty');
+  const filterButton = page.getByRole('button', { name: 'Filter', exact: true });
+  if (await filterButton.isVisible()) await filterButton.click();
+  await page.getByRole('searchbox').fill('B0 07');
+  await capture('monitor-filter');
+});
+
+defineScreenshots('connections without a controller', async (page, capture) => {
+  await openApp(page, { storage: 'memory' });
+  await page.getByRole('tab', { name: 'Connections' }).click();
+  await capture('connections-no-controller');
+});
+
+defineScreenshots('connection setup', async (page, capture) => {
+  await openApp(page, {
+    open: 'modular',
+    port: 'none',
+    screen: 'ControllerConnections',
+    storage: 'memory',
+  });
+  await pressButton(page, 'Guided setup');
+  await capture('setup-choose');
+  await pressButton(page, 'Wi-Fi');
+  await pressButton(page, 'Join Studio Mac');
+  await capture('setup-scan');
+  await pressButton(page, 'Continue');
+  await page.getByRole('radio', { name: 'Studio Mac' }).click();
+  await capture('setup-select');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Send a note');
+  await page.evaluate(() => devHarness.network.studioMac.sendMidi([0xb0, 7, 90]));
+  await capture('setup-test');
+  await pressButton(page, 'Continue');
+  await capture('setup-done');
+
+  await pressButton(page, 'Open controller');
+  await page.evaluate(() => devHarness.network.rehearsalPc.inviteDevice());
+  await capture('surface-invitation');
+});

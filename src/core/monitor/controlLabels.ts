@@ -1,0 +1,31 @@
+import type { ControllerDocument } from '../controller/documentSchema';
+import type { EventType } from '../controller/eventSchema';
+import { encodeControlChange, encodeNoteOn, encodePitchBend } from '../midi/messages';
+import { getStateKey } from '../rtpMidi/journalFormat';
+import type { TrafficEntry } from '../runtime/ports';
+
+type EncodeMessage = (channel: number, number: number, value: number) => Uint8Array;
+
+const ENCODERS_BY_EVENT_TYPE: Partial<Record<EventType, EncodeMessage>> = {
+  cc: encodeControlChange,
+  note: encodeNoteOn,
+  pitchBend: encodePitchBend,
+};
+
+export type FindControlLabel = (entry: TrafficEntry) => string | undefined;
+
+/** Looks up the label of the module in `document` that a CC, note or pitch bend belongs to. */
+export function createControlLabelFinder(
+  document: ControllerDocument | undefined
+): FindControlLabel {
+  if (!document) return () => undefined;
+  const labelsByKey = new Map<number | undefined, string>();
+  for (const { label, events } of document.pages.flatMap((page) => page.modules)) {
+    for (const { type, channel = document.controller.baseChannel, number } of events) {
+      const message = ENCODERS_BY_EVENT_TYPE[type]?.(channel, number, 0);
+      if (message && label !== '') labelsByKey.set(getStateKey(message), label);
+    }
+  }
+  return ({ protocol, bytes }) =>
+    protocol === 'midi' ? labelsByKey.get(getStateKey(bytes)) : undefined;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconTile } from '../../components/common/IconTile';
+import { ListRow } from '../../components/common/ListRow';
+import { cardStyles } from '../../components/common/OutlinedCard';
+import { palette, spacing } from '../../theme/tokens';
+import { type Transport, TRANSPORTS } from './transports';
+
+export function ChooseStep({
+  onChoose,
+}: {
+  onChoose: (transport: Transport) => void;
+}): ReactElement[] {
+  return TRANSPORTS.map(({ transport, title, description, icon }) => (
+    <ListRow
+      key={transport}
+      title={title}
+      subtitle={description}
+      leading={<IconTile icon={icon} hue={palette.accent} size={52} />}
+      style={[cardStyles.outline, styles.option]}
+      onPress={() => onChoose(transport)}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  option: { paddingHorizontal: spacing.md, paddingVertical: spacing.md, gap: spacing.md },
+});

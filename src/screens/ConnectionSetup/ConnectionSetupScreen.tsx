@@ -1,0 +1,115 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconTile } from '../../components/common/IconTile';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { ControllerLoader } from '../../components/ControllerLoader';
+import type { Controller } from '../../core/controller/documentSchema';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePorts } from '../../hooks/usePorts';
+import type { StackScreenProps } from '../../navigation/routes';
+import { palette } from '../../theme/tokens';
+import { usePortSelection } from '../Connections/usePortSelection';
+import { ChooseStep } from './ChooseStep';
+import { ScanStep } from './ScanStep';
+import { SelectStep } from './SelectStep';
+import { SetupProgress } from './SetupProgress';
+import { TestStep } from './TestStep';
+import type { Transport } from './transports';
+
+const STEPS = [
+  { id: 'choose', label: 'Choose', heading: 'How do you want to connect?' },
+  { id: 'scan', label: 'Scan', heading: 'Find your computer' },
+  { id: 'select', label: 'Select', heading: 'Select the port' },
+  { id: 'test', label: 'Test', heading: 'Try it' },
+  { id: 'done', label: 'Done', heading: undefined },
+] as const;
+
+function DoneStep({ controller }: { controller: Controller }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      illustration={<IconTile icon="check-bold" hue={palette.statusConnected} size={88} />}
+      title="Ready to play"
+      message={`${controller.name} sends to ${controller.midiOutPortName ?? 'its port'}. If the connection drops, it reconnects by itself.`}
+      action={{
+        label: 'Open controller',
+        onPress: () =>
+          navigation.popTo('Surface', { controllerId: controller.id }, { merge: true }),
+      }}
+      secondaryAction={{ label: 'Close', onPress: () => navigation.goBack() }}
+    />
+  );
+}
+
+function SetupFlow({ controller }: { controller: Controller }): ReactElement {
+  const setNetworkEnabled = useAppStore('network', (state) => state.setEnabled);
+  const [stepIndex, setStepIndex] = useState(0);
+  const [transport, setTransport] = useState<Transport>('wired');
+  const ports = usePorts().filter((port) => port.kind === transport);
+  const selection = usePortSelection(controller);
+  const step = STEPS[stepIndex] ?? STEPS[0];
+  const isMiddleStep = step.id !== 'choose' && step.id !== 'done';
+  const canContinue =
+    step.id === 'scan'
+      ? ports.length > 0
+      : ports.some(({ id }) => id === selection.portIds.midiOut);
+
+  // The Back button, Android's back key and the swipe all go to the previous step.
+  usePreventRemove(isMiddleStep, () => setStepIndex(stepIndex - 1));
+
+  function chooseTransport(chosenTransport: Transport): void {
+    if (chosenTransport === 'network') setNetworkEnabled(true);
+    setTransport(chosenTransport);
+    setStepIndex(1);
+  }
+
+  return (
+    <ScreenFrame
+      title="Guided setup"
+      subtitle={controller.name}
+      hasBackButton
+      maxContentWidth={620}
+      footer={
+        isMiddleStep && (
+          <ActionButton
+            label="Continue"
+            variant="primary"
+            isDisabled={!canContinue}
+            style={styles.continueButton}
+            onPress={() => setStepIndex(stepIndex + 1)}
+          />
+        )
+      }
+    >
+      <SetupProgress labels={STEPS.map(({ label }) => label)} stepIndex={stepIndex} />
+      {step.heading && (
+        <AppText variant="titleSmall" role="heading">
+          {step.heading}
+        </AppText>
+      )}
+      {step.id === 'choose' && <ChooseStep onChoose={chooseTransport} />}
+      {step.id === 'scan' && <ScanStep transport={transport} ports={ports} />}
+      {step.id === 'select' && <SelectStep ports={ports} selection={selection} />}
+      {step.id === 'test' && <TestStep selection={selection} />}
+      {step.id === 'done' && <DoneStep controller={controller} />}
+    </ScreenFrame>
+  );
+}
+
+export function ConnectionSetupScreen({
+  route,
+}: StackScreenProps<'ConnectionSetup'>): ReactElement {
+  return (
+    <ControllerLoader controllerId={route.params.controllerId}>
+      {({ document }) => <SetupFlow controller={document.controller} />}
+    </ControllerLoader>
+  );
+}
+
+const styles = StyleSheet.create({ continueButton: { flex: 1, minHeight: 50 } });

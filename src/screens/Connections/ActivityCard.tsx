@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/IconButton';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import { DEFAULT_TRAFFIC_FILTER } from '../../core/monitor/trafficFilter';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTrafficMonitor } from '../../hooks/useTrafficMonitor';
+import { palette, spacing } from '../../theme/tokens';
+import { ActivityGraph } from '../Monitor/ActivityGraph';
+import { MESSAGE_ROW_HEIGHT, MessageRow } from '../Monitor/MessageRow';
+
+interface ActivityCardProps extends Pick<ViewProps, 'style'> {
+  controllerId: string | undefined;
+  rowCount: number;
+}
+
+interface RecentTrafficProps extends ActivityCardProps {
+  isPaused: boolean;
+}
+
+function RecentTraffic({ controllerId, rowCount, isPaused }: RecentTrafficProps): ReactElement {
+  const traffic = useTrafficMonitor(controllerId, DEFAULT_TRAFFIC_FILTER, isPaused);
+  return (
+    <>
+      <ActivityGraph {...traffic} />
+      <View role="list" style={[styles.rows, { minHeight: rowCount * MESSAGE_ROW_HEIGHT }]}>
+        {traffic.messages.slice(0, rowCount).map((message, index) => (
+          <MessageRow
+            key={index}
+            message={message}
+            controlLabel={traffic.findControlLabel(message)}
+          />
+        ))}
+        {traffic.messages.length === 0 && (
+          <AppText color={palette.textTertiary} style={styles.emptyText}>
+            No messages yet. Play a note or move a fader on your computer to test the connection.
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+export function ActivityCard({ controllerId, rowCount, style }: ActivityCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const [isPaused, setIsPaused] = useState(false);
+  const pauseButton = (
+    <IconButton
+      icon={isPaused ? 'play' : 'pause'}
+      label={isPaused ? 'Resume activity' : 'Pause activity'}
+      variant="plain"
+      style={styles.pauseButton}
+      onPress={() => setIsPaused(!isPaused)}
+    />
+  );
+  return (
+    <OutlinedCard title="Activity" icon="pulse" accessory={pauseButton} style={style}>
+      <RecentTraffic controllerId={controllerId} rowCount={rowCount} isPaused={isPaused} />
+      <ActionButton
+        label="Open monitor"
+        icon="text-box-search-outline"
+        variant="tonal"
+        onPress={() => navigation.navigate('Monitor', { controllerId })}
+      />
+    </OutlinedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  pauseButton: { margin: -spacing.sm },
+  rows: { marginVertical: 12 },
+  emptyText: { marginVertical: 'auto', paddingHorizontal: spacing.md, textAlign: 'center' },
+});

@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { ConnectionsBody } from './ConnectionsBody';
+import { ControllerPicker } from './ControllerPicker';
+import { SetupButton } from './SetupButton';
+
+/** The Connections tab. It starts on the controller that was opened last. */
+export function ConnectionsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
+  const [chosenId, setChosenId] = useState<string>();
+  const controller = useAppStore('library', ({ entries, recentIds }) => {
+    const [entry] = [chosenId, recentIds[0]].flatMap((id) =>
+      entries.filter((candidate) => candidate.controller.id === id)
+    );
+    return (entry ?? entries[0])?.controller;
+  });
+  const picker = controller && <ControllerPicker controller={controller} onChange={setChosenId} />;
+
+  return (
+    <ScreenFrame
+      title="Connections"
+      subtitle="Each controller keeps its own input and output"
+      actions={
+        controller && (
+          <>
+            {!isNarrow && picker}
+            <SetupButton controllerId={controller.id} />
+          </>
+        )
+      }
+    >
+      {isNarrow && picker}
+      {!controller && (
+        <NoticeBanner
+          tone="accent"
+          title="No controller yet"
+          message="Create one, then choose here where it sends and receives."
+          action={{
+            label: 'Create a controller',
+            onPress: () => navigation.navigate('NewController'),
+          }}
+        />
+      )}
+      <ConnectionsBody controller={controller} />
+    </ScreenFrame>
+  );
+}

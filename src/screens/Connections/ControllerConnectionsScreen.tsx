@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { ControllerLoader } from '../../components/ControllerLoader';
+import type { StackScreenProps } from '../../navigation/routes';
+import { ConnectionsBody } from './ConnectionsBody';
+import { SetupButton } from './SetupButton';
+
+export function ControllerConnectionsScreen({
+  route,
+}: StackScreenProps<'ControllerConnections'>): ReactElement {
+  return (
+    <ControllerLoader controllerId={route.params.controllerId}>
+      {({ document: { controller } }) => (
+        <ScreenFrame
+          title="Connections"
+          subtitle={controller.name}
+          hasBackButton
+          actions={<SetupButton controllerId={controller.id} />}
+        >
+          <ConnectionsBody controller={controller} />
+        </ScreenFrame>
+      )}
+    </ControllerLoader>
+  );
+}

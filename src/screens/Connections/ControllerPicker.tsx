@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
+import { ChoiceSheet } from '../../components/common/ChoiceSheet';
+import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
+import type { Controller } from '../../core/controller/documentSchema';
+import { useAppStore } from '../../hooks/useAppContext';
+import { palette, spacing } from '../../theme/tokens';
+
+interface ControllerPickerProps {
+  controller: Controller;
+  onChange: (controllerId: string) => void;
+}
+
+export function ControllerPicker({ controller, onChange }: ControllerPickerProps): ReactElement {
+  const entries = useAppStore('library', (state) => state.entries);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View style={styles.picker}>
+      <AppText color={palette.textTertiary} style={styles.caption}>
+        Ports for
+      </AppText>
+      <ActionButton
+        aria-label={`Ports for ${controller.name}`}
+        label={controller.name}
+        icon={CONTROLLER_TYPE_ICONS[controller.type]}
+        trailingIcon="chevron-down"
+        style={styles.button}
+        onPress={() => setIsOpen(true)}
+      />
+      <ChoiceSheet
+        isVisible={isOpen}
+        title="Ports for"
+        options={entries.map(({ controller: { id, name, type } }) => ({
+          value: id,
+          label: name,
+          icon: CONTROLLER_TYPE_ICONS[type],
+        }))}
+        value={controller.id}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  caption: { marginLeft: spacing.xs },
+  button: { flexShrink: 1, maxWidth: 240 },
+});

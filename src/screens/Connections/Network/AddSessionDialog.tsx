@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
+import { NumberField } from '../../../components/common/NumberField';
+import { TextField } from '../../../components/common/TextField';
+import { createTextSchema, hostSchema } from '../../../core/controller/fieldSchemas';
+import {
+  controlPortSchema,
+  createPeerName,
+  MAX_PEER_NAME_LENGTH,
+} from '../../../core/network/peers';
+import { DEFAULT_CONTROL_PORT } from '../../../core/rtpMidi/socketPair';
+import { useAppStore } from '../../../hooks/useAppContext';
+
+const sessionFormSchema = z.object({
+  host: z.string().trim().pipe(hostSchema),
+  port: controlPortSchema,
+  name: createTextSchema(MAX_PEER_NAME_LENGTH),
+});
+
+/** Joins a session that Bonjour does not find. Mount it to show it. */
+export function AddSessionDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const joinSession = useAppStore('network', (state) => state.joinSession);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(sessionFormSchema),
+    defaultValues: { host: '', port: DEFAULT_CONTROL_PORT, name: '' },
+  });
+  const host = useController({ control, name: 'host' });
+  const port = useController({ control, name: 'port' });
+  const name = useController({ control, name: 'name' });
+  const submitForm = handleSubmit((address) => {
+    joinSession({ ...address, name: createPeerName(address.name, address) });
+    onClose();
+  });
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title="Add a computer"
+      message="Its address and port are shown in Audio MIDI Setup on a Mac and in rtpMIDI on Windows."
+      confirmLabel="Add and join"
+      onConfirm={() => void submitForm()}
+      onCancel={onClose}
+    >
+      <TextField
+        label="Address"
+        placeholder="192.168.1.20 or studio.local"
+        keyboardType="url"
+        isMonospace
+        {...host.field}
+        error={host.fieldState.error?.message}
+      />
+      <NumberField label="Port" {...port.field} error={port.fieldState.error?.message} />
+      <TextField label="Name (optional)" {...name.field} error={name.fieldState.error?.message} />
+    </ConfirmDialog>
+  );
+}

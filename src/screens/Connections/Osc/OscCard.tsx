@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { ActionButton } from '../../../components/common/ActionButton';
+import { AppText } from '../../../components/common/AppText';
+import { LockBadge } from '../../../components/common/LockBadge';
+import { NoticeBanner } from '../../../components/common/NoticeBanner';
+import { OutlinedCard } from '../../../components/common/OutlinedCard';
+import { StatusDot } from '../../../components/common/StatusDot';
+import { SwitchRow } from '../../../components/common/SwitchRow';
+import type { Controller } from '../../../core/controller/documentSchema';
+import { getEndpointKey } from '../../../core/network/oscPorts';
+import { getOscEndpoint } from '../../../core/runtime/controllerPorts';
+import type { PortStatus } from '../../../core/runtime/ports';
+import { useAppStore } from '../../../hooks/useAppContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useHasFeature } from '../../../hooks/useFeature';
+import { palette, spacing } from '../../../theme/tokens';
+import { getOscHint } from '../connectionHints';
+import { DeviceAddressRow } from '../DeviceAddressRow';
+import { HintBanner } from '../HintBanner';
+import { OscForm } from './OscForm';
+
+const STATUS_TEXTS: Record<PortStatus, string> = {
+  closed: 'Off. Nothing is sent or received',
+  connecting: 'Starting…',
+  connected: 'On',
+  lost: 'Not working. Retrying…',
+};
+
+interface OscCardProps extends Pick<ViewProps, 'style'> {
+  controller: Controller;
+}
+
+function OscSwitches({ controller }: OscCardProps): ReactElement {
+  const configurePorts = useAppStore('library', (state) => state.configurePorts);
+  const status =
+    useAppStore('runtime', ({ statuses }) => statuses.get(controller.id)?.osc) ?? 'closed';
+  const endpoint = getOscEndpoint(controller);
+  const problem = useAppStore(
+    'network',
+    ({ oscProblems }) => endpoint && oscProblems.get(getEndpointKey(endpoint))
+  );
+  return (
+    <>
+      <SwitchRow
+        title="Use OSC"
+        subtitle={STATUS_TEXTS[status]}
+        leading={<StatusDot status={status} />}
+        value={controller.isOscEnabled ?? false}
+        hasDivider
+        onChange={(isOscEnabled) => void configurePorts(controller.id, { isOscEnabled })}
+      />
+      {endpoint && problem && <HintBanner hint={getOscHint(problem, endpoint)} />}
+      <SwitchRow
+        title="Accept from any computer"
+        subtitle="Anyone on this network could move your controls."
+        value={controller.oscAcceptsAnyHost ?? false}
+        hasDivider
+        onChange={(oscAcceptsAnyHost) => void configurePorts(controller.id, { oscAcceptsAnyHost })}
+      />
+    </>
+  );
+}
+
+export function OscCard({ controller, style }: OscCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const isConfigured = controller.oscHost !== undefined;
+  const hasOscEvents = useAppStore('library', ({ entries }) =>
+    entries.some(
+      (entry) => entry.controller.id === controller.id && entry.requiredFeatures.includes('osc')
+    )
+  );
+  // A controller that came with OSC plays on every plan, so its destination can be set.
+  const isLocked = !useHasFeature('osc') && !isConfigured && !hasOscEvents;
+
+  return (
+    <OutlinedCard
+      title="OSC"
+      icon="access-point"
+      accessory={isLocked && <LockBadge feature="osc" />}
+      style={style}
+    >
+      <OscForm controller={controller} isReadOnly={isLocked} />
+      {isConfigured && <OscSwitches controller={controller} />}
+      <DeviceAddressRow port={controller.oscReceivePort} />
+      <View style={styles.footer}>
+        {isLocked ? (
+          <>
+            <AppText color={palette.textSecondary}>
+              Send and receive OSC over your network with the PRO expansion.
+            </AppText>
+            <ActionButton
+              label="See plans"
+              icon="star-four-points"
+              variant="tonal"
+              onPress={() => navigation.navigate('Upgrade', { reason: 'osc' })}
+            />
+          </>
+        ) : (
+          <NoticeBanner
+            message="Nothing arriving? Allow the send port in your computer’s firewall."
+            action={{
+              label: 'Open the OSC guide',
+              onPress: () => navigation.navigate('Guide', { guideId: 'osc' }),
+            }}
+          />
+        )}
+      </View>
+    </OutlinedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginTop: 'auto', paddingTop: spacing.sm, gap: spacing.md },
+});

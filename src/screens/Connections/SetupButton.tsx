@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { IconButton } from '../../components/common/IconButton';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+
+export function SetupButton({ controllerId }: { controllerId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const Button = useLayoutSize().sizeClass === 'compactPortrait' ? IconButton : ActionButton;
+  return (
+    <Button
+      icon="auto-fix"
+      label="Guided setup"
+      onPress={() => navigation.navigate('ConnectionSetup', { controllerId })}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { Controller } from '../../core/controller/documentSchema';
+import { type PortChoices, resolvePortChoices } from '../../core/network/portChoices';
+import { createPortAssignment, type PortRole } from '../../core/runtime/controllerPorts';
+import type { PortInfo } from '../../core/runtime/ports';
+import { useAppStore } from '../../hooks/useAppContext';
+import { usePorts } from '../../hooks/usePorts';
+
+export interface PortSelection extends PortChoices {
+  controller: Controller;
+  isPreempted: boolean;
+  /** Undefined clears `roles`. */
+  assignPort: (roles: readonly PortRole[], port: PortInfo | undefined) => void;
+}
+
+/** Which ports `controller` is set to, and how to change them. Undefined without a controller. */
+export function usePortSelection(controller: Controller): PortSelection;
+export function usePortSelection(controller: Controller | undefined): PortSelection | undefined;
+export function usePortSelection(controller: Controller | undefined): PortSelection | undefined {
+  const ports = usePorts();
+  const status = useAppStore('runtime', ({ statuses }) => statuses.get(controller?.id ?? ''));
+  const configurePorts = useAppStore('library', (state) => state.configurePorts);
+  if (!controller) return undefined;
+  return {
+    ...resolvePortChoices(controller, ports, status?.midi === 'lost'),
+    controller,
+    isPreempted: status?.isPreempted ?? false,
+    assignPort(roles, port) {
+      const assignments = roles.map((role) => createPortAssignment(role, port));
+      const settings = assignments.reduce((merged, assignment) => ({ ...merged, ...assignment }));
+      void configurePorts(controller.id, settings);
+    },
+  };
+}

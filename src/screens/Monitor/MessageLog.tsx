@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ModalSheet } from '../../components/common/ModalSheet';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import { SpringPressable } from '../../components/common/SpringPressable';
+import {
+  describeMessage,
+  formatMessageHex,
+  type LoggedMessage,
+} from '../../core/monitor/describeMessage';
+import { MAX_LOGGED_BYTES } from '../../core/monitor/trafficMonitor';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { MonitoredTraffic } from '../../hooks/useTrafficMonitor';
+import { palette, spacing } from '../../theme/tokens';
+import { ActivityGraph, MessageRates } from './ActivityGraph';
+import { MESSAGE_ROW_HEIGHT, MessageRow } from './MessageRow';
+
+/** More rows than a screen holds. The rest of the log is listed while the monitor is paused. */
+const LIVE_ROW_COUNT = 24;
+
+interface MessageLogProps {
+  traffic: MonitoredTraffic;
+  isPaused: boolean;
+  isFiltered: boolean;
+  isWide: boolean;
+}
+
+function MessageSheet(props: { message: LoggedMessage; onClose: () => void }): ReactElement {
+  const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  const { title, detail } = describeMessage(props.message, middleC);
+  return (
+    <ModalSheet isVisible title={title} onClose={props.onClose}>
+      <AppText color={palette.textSecondary}>{detail}</AppText>
+      <AppText selectable variant="valueSmall" style={styles.hex}>
+        {formatMessageHex(props.message, MAX_LOGGED_BYTES)}
+      </AppText>
+    </ModalSheet>
+  );
+}
+
+function describeLog({ traffic, isPaused }: MessageLogProps, droppedCount: number): string {
+  const state = isPaused
+    ? `Paused with ${traffic.messages.length} listed. Tap one for all its bytes.`
+    : 'Live. Pause to scroll back and see all bytes.';
+  return droppedCount > 0 ? `${state} Network packets ignored: ${droppedCount}.` : state;
+}
+
+export function MessageLog(props: MessageLogProps): ReactElement {
+  const { traffic, isPaused, isFiltered, isWide } = props;
+  const getDroppedCount = useAppStore('network', (state) => state.getDroppedCount);
+  const isShort = useLayoutSize().sizeClass === 'compactLandscape';
+  const [openedMessage, setOpenedMessage] = useState<LoggedMessage>();
+
+  function renderMessage({ item }: { item: LoggedMessage }): ReactElement {
+    const row = (
+      <MessageRow message={item} controlLabel={traffic.findControlLabel(item)} isWide={isWide} />
+    );
+    if (!isPaused) return row;
+    return (
+      <SpringPressable pressedScale={1} onPress={() => setOpenedMessage(item)}>
+        {row}
+      </SpringPressable>
+    );
+  }
+
+  return (
+    <OutlinedCard style={styles.card}>
+      {isShort ? <MessageRates {...traffic} /> : <ActivityGraph {...traffic} />}
+      <View style={styles.list}>
+        <FlatList
+          role="list"
+          aria-label="Messages"
+          data={isPaused ? traffic.messages : traffic.messages.slice(0, LIVE_ROW_COUNT)}
+          // Keyed by position, so a flood updates the rows instead of mounting new ones.
+          keyExtractor={(_message, index) => `${index}`}
+          getItemLayout={(_data, index) => ({
+            index,
+            length: MESSAGE_ROW_HEIGHT,
+            offset: MESSAGE_ROW_HEIGHT * index,
+          })}
+          initialNumToRender={LIVE_ROW_COUNT}
+          windowSize={5}
+          contentContainerStyle={styles.listContent}
+          renderItem={renderMessage}
+          ListEmptyComponent={
+            <EmptyState
+              icon={isShort ? undefined : 'pulse'}
+              title={isFiltered ? 'No matching messages' : 'Waiting for messages'}
+              message={
+                isFiltered
+                  ? 'Nothing has passed the filter yet. Widen it to see more.'
+                  : 'Play a note or move a fader on your computer, and it appears here.'
+              }
+            />
+          }
+        />
+      </View>
+      <AppText variant="label" color={palette.textTertiary}>
+        {describeLog(props, getDroppedCount())}
+      </AppText>
+      {openedMessage && (
+        <MessageSheet message={openedMessage} onClose={() => setOpenedMessage(undefined)} />
+      )}
+    </OutlinedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 12 },
+  list: { flex: 1 },
+  listContent: { flexGrow: 1 },
+  hex: { lineHeight: 22, marginBottom: spacing.sm },
+});

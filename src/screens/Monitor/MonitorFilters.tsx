@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { SearchField } from '../../components/common/SearchField';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import type { MessageCategory } from '../../core/monitor/describeMessage';
+import type { TrafficFilter } from '../../core/monitor/trafficFilter';
+import { spacing } from '../../theme/tokens';
+
+const DIRECTION_OPTIONS = [
+  { value: 'both', label: 'Both' },
+  { value: 'out', label: 'Out', icon: 'arrow-up' },
+  { value: 'in', label: 'In', icon: 'arrow-down' },
+] as const;
+
+const CATEGORY_OPTIONS: readonly { category: MessageCategory; label: string }[] = [
+  { category: 'notes', label: 'Notes' },
+  { category: 'controllers', label: 'CC and bend' },
+  { category: 'sysex', label: 'SysEx' },
+  { category: 'osc', label: 'OSC' },
+  { category: 'clock', label: 'Clock' },
+  { category: 'other', label: 'Other' },
+];
+
+interface MonitorFiltersProps {
+  filter: TrafficFilter;
+  onChange: (filter: TrafficFilter) => void;
+}
+
+export function MonitorFilters({ filter, onChange }: MonitorFiltersProps): ReactElement {
+  function toggleCategory(category: MessageCategory): void {
+    const hiddenCategories = filter.hiddenCategories.includes(category)
+      ? filter.hiddenCategories.filter((other) => other !== category)
+      : [...filter.hiddenCategories, category];
+    onChange({ ...filter, hiddenCategories });
+  }
+
+  return (
+    <View style={styles.filters}>
+      <SearchField
+        label="Search text or hex"
+        value={filter.searchText}
+        onChange={(searchText) => onChange({ ...filter, searchText })}
+      />
+      <SegmentedControl
+        label="Direction"
+        options={DIRECTION_OPTIONS}
+        value={filter.direction}
+        onChange={(direction) => onChange({ ...filter, direction })}
+      />
+      <View style={styles.categories}>
+        {CATEGORY_OPTIONS.map(({ category, label }) => {
+          const isShown = !filter.hiddenCategories.includes(category);
+          return (
+            <ActionButton
+              key={category}
+              role="checkbox"
+              aria-checked={isShown}
+              label={label}
+              icon={isShown ? 'check' : 'eye-off-outline'}
+              variant={isShown ? 'selected' : 'secondary'}
+              style={styles.category}
+              onPress={() => toggleCategory(category)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: 12 },
+  categories: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  category: { flexGrow: 1, flexBasis: '45%', justifyContent: 'flex-start', paddingHorizontal: 10 },
+});

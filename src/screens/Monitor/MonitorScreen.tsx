@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { IconButton } from '../../components/common/IconButton';
+import { ModalSheet } from '../../components/common/ModalSheet';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { DEFAULT_TRAFFIC_FILTER, type TrafficFilter } from '../../core/monitor/trafficFilter';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useTrafficMonitor } from '../../hooks/useTrafficMonitor';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+import { MessageLog } from './MessageLog';
+import { MonitorFilters } from './MonitorFilters';
+
+const MIN_SIDE_PANEL_WINDOW_WIDTH = 1000;
+
+interface LiveLogProps {
+  controllerId: string | undefined;
+  filter: TrafficFilter;
+  isPaused: boolean;
+}
+
+/** Holds the traffic below the screen, so that the header and filters do not render with it. */
+function LiveLog({ controllerId, filter, isPaused }: LiveLogProps): ReactElement {
+  const traffic = useTrafficMonitor(controllerId, filter, isPaused);
+  const isWide = useLayoutSize().sizeClass !== 'compactPortrait';
+  return (
+    <MessageLog
+      traffic={traffic}
+      isPaused={isPaused}
+      isFiltered={hasChanges(filter)}
+      isWide={isWide}
+    />
+  );
+}
+
+function hasChanges(filter: TrafficFilter): boolean {
+  return JSON.stringify(filter) !== JSON.stringify(DEFAULT_TRAFFIC_FILTER);
+}
+
+export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElement {
+  const { controllerId } = route.params;
+  const controllerName = useAppStore(
+    'library',
+    ({ entries }) => entries.find((entry) => entry.controller.id === controllerId)?.controller.name
+  );
+  const hasSidePanel = useLayoutSize().width >= MIN_SIDE_PANEL_WINDOW_WIDTH;
+  const [filter, setFilter] = useState(DEFAULT_TRAFFIC_FILTER);
+  const [isPaused, setIsPaused] = useState(false);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [clearCount, setClearCount] = useState(0);
+  const filters = <MonitorFilters filter={filter} onChange={setFilter} />;
+  const closeFilterSheet = (): void => setIsFilterSheetOpen(false);
+
+  const actions = (
+    <>
+      {!hasSidePanel && (
+        <IconButton
+          icon="filter-variant"
+          label="Filter"
+          variant={hasChanges(filter) ? 'selected' : 'secondary'}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      )}
+      <IconButton icon="broom" label="Clear" onPress={() => setClearCount(clearCount + 1)} />
+      <IconButton
+        icon={isPaused ? 'play' : 'pause'}
+        label={isPaused ? 'Resume' : 'Pause'}
+        variant={isPaused ? 'selected' : 'secondary'}
+        onPress={() => setIsPaused(!isPaused)}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      title="Monitor"
+      subtitle={controllerName ?? 'All controllers'}
+      hasBackButton
+      isScrollable={false}
+      actions={actions}
+    >
+      <View style={styles.columns}>
+        <LiveLog key={clearCount} controllerId={controllerId} filter={filter} isPaused={isPaused} />
+        {hasSidePanel && (
+          <OutlinedCard title="Filter" icon="filter-variant" style={styles.sidePanel}>
+            <ScrollView keyboardShouldPersistTaps="handled">{filters}</ScrollView>
+          </OutlinedCard>
+        )}
+      </View>
+      <ModalSheet
+        isVisible={isFilterSheetOpen && !hasSidePanel}
+        title="Filter"
+        onClose={closeFilterSheet}
+        footer={
+          <ActionButton
+            label="Done"
+            variant="primary"
+            style={styles.fill}
+            onPress={closeFilterSheet}
+          />
+        }
+      >
+        {filters}
+      </ModalSheet>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
+  sidePanel: { width: 340 },
+});

@@ -1,0 +1,11 @@
+import type { IconName } from '../../components/common/Icon';
+import type { TrafficEntry } from '../../core/runtime/ports';
+import { palette } from '../../theme/tokens';
+
+export const DIRECTION_STYLES = {
+  out: { label: 'Out', icon: 'arrow-up', color: palette.accent },
+  in: { label: 'In', icon: 'arrow-down', color: palette.stateMute },
+} as const satisfies Record<
+  TrafficEntry['direction'],
+  { label: string; icon: IconName; color: string }
+>;
