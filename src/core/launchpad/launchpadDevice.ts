@@ -184,6 +184,7 @@ export function createLaunchpadDevice(
     },
     handleConnect() {
       state.isInterrupted = false;
+      redraws.emit();
     },
     // The host's state is kept, because a host may not repeat its handshake after a loss.
     handleDisconnect() {

@@ -10,7 +10,7 @@ import {
   selectLayout,
 } from './launchpadState';
 import { getLocalButton } from './localButtons';
-import { getPadNote, getTouchVelocity } from './noteLayouts';
+import { applyVelocityCurve, getPadNote } from './noteLayouts';
 import { DAW_CHANNELS, isInstrumentLayout, SIDE_BUTTONS, TOP_BUTTONS } from './protocol';
 
 export type GridMode = 'session' | 'note' | 'mixer';
@@ -22,8 +22,8 @@ export interface FaderTouch extends Hold {
 
 /** Each press returns undefined when the control is inactive. */
 export interface LaunchpadInput {
-  /** `position` is 0 at the bottom edge of the pad and 1 at the top; it sets a note's velocity. */
-  pressPad: (padId: number, position: number) => Hold | undefined;
+  /** `strength`, in 0..1, sets the velocity of a note. A Session pad always sends 127. */
+  pressPad: (padId: number, strength: number) => Hold | undefined;
   pressButton: (buttonId: number) => Hold | undefined;
   touchFader: (faderIndex: number) => FaderTouch | undefined;
   /** Presses only Session and Note, never the right column, which could launch a scene. */
@@ -63,11 +63,11 @@ export function createLaunchpadInput(dependencies: InputDependencies): Launchpad
     markNote(note);
   }
 
-  function playNote(note: number, position: number): Hold {
+  function playNote(note: number, strength: number): Hold {
     const isDrumRack = isDrumRackShown(state);
     const output = state.hasNotePort && !isDrumRack ? context.notes : context.midi;
     const channel = isDrumRack ? DAW_CHANNELS.drumRack : getNoteChannel(state);
-    const velocity = getTouchVelocity(state.noteSettings, position);
+    const velocity = applyVelocityCurve(state.noteSettings, strength);
     const sent = output.sendHeld(
       [encodeNoteOn(channel, note, velocity)],
       [encodeNoteOn(channel, note, 0)]
@@ -121,11 +121,11 @@ export function createLaunchpadInput(dependencies: InputDependencies): Launchpad
 
   return {
     pressButton,
-    pressPad(padId, position) {
+    pressPad(padId, strength) {
       wakeLeds();
       const note = getPadNote(state, padId);
       if (note === undefined || isTextShown()) return undefined;
-      if (isInstrumentLayout(state.layout)) return playNote(note, position);
+      if (isInstrumentLayout(state.layout)) return playNote(note, strength);
       return trackHold(holds.pads, sendPress(encodeNoteOn, note).release);
     },
     touchFader(faderIndex) {

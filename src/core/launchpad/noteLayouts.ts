@@ -6,9 +6,8 @@ import { getPadColumn, getPadRow } from './protocol';
 import { getScale } from './scales';
 
 const BASE_NOTE = 36;
-const MIN_TOUCH_VELOCITY = 16;
 /** By velocity curve: low, medium and high. The fixed curve has no exponent. */
-const VELOCITY_EXPONENTS = [1.6, 0.8, 0.4];
+const VELOCITY_EXPONENTS = [1.8, 1, 0.5];
 const WHITE_KEY_ROW = [0, 2, 4, 5, 7, 9, 11, 12];
 const BLACK_KEY_ROW = [undefined, 1, 3, undefined, 6, 8, 10, undefined];
 
@@ -29,11 +28,11 @@ export function getNoteRole(settings: NoteSettings, note: number): NoteRole {
   return getScale(settings).intervals.includes(interval) ? 'inScale' : 'outOfScale';
 }
 
-/** `position` is 0 at the bottom edge of a pad and 1 at the top. */
-export function getTouchVelocity(settings: NoteSettings, position: number): number {
+/** Maps `strength` in 0..1 to a velocity in 1..127. */
+export function applyVelocityCurve(settings: NoteSettings, strength: number): number {
   const exponent = VELOCITY_EXPONENTS[settings.velocityCurve];
   if (exponent === undefined) return settings.fixedVelocity;
-  return scalePosition(position ** exponent, MIN_TOUCH_VELOCITY, MAX_7_BIT);
+  return scalePosition(strength ** exponent, 1, MAX_7_BIT);
 }
 
 function getMelodicNote(settings: NoteSettings, row: number, column: number): number {

@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from '../support/app';
+import { openGrid } from '../support/grid';
+import { defineScreenshots } from '../support/screenshots';
+
+async function openMenuItem(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Friday Set menu' }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+defineScreenshots('grid modes', async (page, capture) => {
+  const grid = await openGrid(page, { port: 'Demo Clip Host' });
+  await grid.tapPad(5, 8);
+  await expect(grid.getPad(5, 8)).toHaveAttribute('aria-valuetext', 'Recording');
+  await grid.tapPad(5, 3);
+  await capture('grid-session');
+  await grid.selectTab('Mixer');
+  await capture('grid-mixer-volume');
+  await grid.tapControl('Scene 2');
+  await capture('grid-mixer-pan');
+  await grid.tapControl('Scene 7');
+  await grid.tapPad(1, 2);
+  await capture('grid-mixer-solo');
+  await grid.selectTab('Note');
+  await capture('grid-note');
+  await grid.tapControl('Custom button');
+  await capture('grid-custom');
+
+  await grid.selectTab('Billboard');
+  await page.getByLabel('Message', { exact: true }).fill('Hello Berlin');
+  await grid.pressButton('Save message');
+  await page.getByRole('switch', { name: 'Loop' }).click();
+  await capture('grid-billboard-editor');
+  await grid.pressButton('Start');
+  await capture('grid-billboard-running');
+
+  await grid.selectTab('Session');
+  await openMenuItem(page, 'Grid settings');
+  await capture('grid-settings');
+  await grid.selectTab('90° right');
+  await grid.pressButton('Close');
+  await capture('grid-rotated');
+  await page.evaluate(() => devHarness.midi.dropPort('Demo Clip Host'));
+  await capture('grid-lost');
+});
+
+defineScreenshots('grid states', async (page, capture) => {
+  const grid = await openGrid(page, { theme: 'retro', plan: 'pro' });
+  await capture('grid-waiting');
+  await grid.pressButton('Show steps');
+  await capture('grid-setup-steps');
+  await grid.pressButton('Close');
+  await page.evaluate(() =>
+    devHarness.stores.library
+      .getState()
+      .configurePorts('dev-controller', { midiInPort: undefined, midiOutPort: undefined })
+  );
+  await capture('grid-no-port');
+});

@@ -1,0 +1,51 @@
+import { memo, type ReactElement, useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { createListeners } from '../../core/common/listeners';
+import type { ThemeId } from '../../core/controller/documentSchema';
+import type { GridRotation } from '../../core/controller/gridStateSchema';
+import type { GridLayout } from '../../core/launchpad/gridLayout';
+import type { LaunchpadDevice, LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
+import { isInstrumentLayout } from '../../core/launchpad/protocol';
+import { useAppStore } from '../../hooks/useAppContext';
+import { SurfaceView } from '../surface/SurfaceView';
+import { createButtonControls } from './buttonControls';
+import { createGridScene } from './createGridScene';
+import { drawGridVisual } from './drawGridVisual';
+import { createFaderControls } from './faderControls';
+import { createPadControls } from './padControls';
+
+export interface GridSurfaceProps {
+  device: LaunchpadDevice;
+  snapshot: LaunchpadSnapshot;
+  layout: GridLayout;
+  rotation: GridRotation;
+  themeId: ThemeId;
+}
+
+/** The pads or faders, and the sixteen buttons. */
+export const GridSurface = memo(function GridSurface(props: GridSurfaceProps): ReactElement {
+  const { device, snapshot, layout, themeId } = props;
+  const { layout: layoutName, areFadersHorizontal } = snapshot;
+  const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  const isMotionReduced = useReducedMotion();
+  const [touchChanges] = useState(createListeners<[string]>);
+  // Notes stay upright, so that pitch always rises to the right and upward.
+  const rotation = isInstrumentLayout(layoutName) ? 'none' : props.rotation;
+  const showsFaders = layoutName === 'faders' && snapshot.scrollingText === undefined;
+
+  const context = useMemo(
+    () => ({ device, layout, rotation, middleC, isMotionReduced, touchChanges }),
+    [device, layout, rotation, middleC, isMotionReduced, touchChanges]
+  );
+  // The buttons outlive a layout change, so that one can stay held while the host switches pages.
+  const buttons = useMemo(() => createButtonControls(context), [context]);
+  const scene = useMemo(() => {
+    const center = showsFaders
+      ? createFaderControls(context, areFadersHorizontal)
+      : createPadControls(context, layoutName);
+    return createGridScene(context, [...buttons, ...center]);
+  }, [context, buttons, showsFaders, areFadersHorizontal, layoutName]);
+
+  return <SurfaceView scene={scene} drawVisual={drawGridVisual} themeId={themeId} />;
+});

@@ -1,0 +1,173 @@
+import type { LaunchpadState } from '../../core/launchpad/launchpadState';
+import { isFlashPhase, isLedLit } from '../../core/launchpad/leds';
+import { getActiveModeButton, getVisibleLed } from '../../core/launchpad/lighting';
+import { getLocalButton } from '../../core/launchpad/localButtons';
+import { GRID_SIZE, LOGO_LED, SIDE_BUTTONS } from '../../core/launchpad/protocol';
+import { listRotatedSideButtons, listRotatedTopButtons } from '../../core/launchpad/rotation';
+import type { Rect } from '../../core/surface/geometry';
+import type { ButtonVisual } from '../../core/surface/visuals';
+import { palette } from '../../theme/tokens';
+import {
+  createHeldPress,
+  getLedColor,
+  getLedKey,
+  getTextPixelVisual,
+  type GridControl,
+  type GridControlContext,
+  isTextShown,
+} from './gridControlContext';
+import type { GridButtonVisual, HostLampVisual } from './gridVisuals';
+
+type ButtonFace = Pick<ButtonVisual, 'label' | 'detail' | 'icon'>;
+
+interface ButtonSpec {
+  buttonId: number;
+  frame: Rect;
+  name: string;
+  getFace: () => ButtonFace;
+}
+
+/** In screen order. */
+const TOP_BUTTON_FACES: readonly (ButtonFace & { name: string })[] = [
+  { name: 'Up', label: '', icon: 'menu-up' },
+  { name: 'Down', label: '', icon: 'menu-down' },
+  { name: 'Left', label: '', icon: 'menu-left' },
+  { name: 'Right', label: '', icon: 'menu-right' },
+  { name: 'Session button', label: 'Session' },
+  { name: 'Note button', label: 'Note' },
+  { name: 'Custom button', label: 'Custom' },
+  { name: 'Capture MIDI', label: 'Capture', icon: 'circle-outline' },
+];
+
+/** In the order of SIDE_BUTTONS. */
+const MIXER_FUNCTIONS = [
+  'Volume',
+  'Pan',
+  'Send A',
+  'Send B',
+  'Stop Clip',
+  'Mute',
+  'Solo',
+  'Record Arm',
+];
+
+/** Both meanings stay visible, because only the host knows for certain which one applies. */
+function getSideFace(state: LaunchpadState, buttonId: number, sceneNumber: number): ButtonFace {
+  const localButton = getLocalButton(state, buttonId);
+  if (localButton) return { label: localButton.label };
+  const scene = `▶ ${sceneNumber}`;
+  const mixerFunction = MIXER_FUNCTIONS[SIDE_BUTTONS.indexOf(buttonId)] ?? '';
+  return state.isMixer
+    ? { label: mixerFunction, detail: scene }
+    : { label: scene, detail: mixerFunction };
+}
+
+function createButtonControl(context: GridControlContext, spec: ButtonSpec): GridControl {
+  const { device, isMotionReduced } = context;
+  const { state } = device;
+  const { buttonId, frame, name, getFace } = spec;
+  const key = getLedKey(buttonId);
+  const press = createHeldPress(context, key, () => device.pressButton(buttonId));
+  const getLed = (): ReturnType<typeof getVisibleLed> => getVisibleLed(state, buttonId);
+  const isFlashing = (): boolean => !isMotionReduced && getLed().flashRgb !== undefined;
+  const isSelected = (): boolean =>
+    getActiveModeButton(state) === buttonId || getLocalButton(state, buttonId)?.isSelected === true;
+
+  function getVisual(timeMs: number): GridButtonVisual {
+    const { rgb, flashRgb = rgb } = getLed();
+    const showsFlash = !isFlashing() || isFlashPhase(device.beatClock.getBeatPosition(timeMs));
+    const ledRgb = showsFlash ? flashRgb : rgb;
+    const ledColor = ledRgb === 0 ? undefined : getLedColor(device, ledRgb);
+    const localButton = getLocalButton(state, buttonId);
+    const isLit = isSelected();
+    return {
+      kind: 'gridButton',
+      outlineColor: isLit ? undefined : ledColor,
+      isDimmed: localButton !== undefined && !localButton.apply,
+      button: {
+        ...getFace(),
+        kind: 'button',
+        style: 'standard',
+        color: ledColor ?? palette.accent,
+        idleColor: 'neutral',
+        hasIndicator: false,
+        isLit,
+        isTouched: press.isTouched(),
+      },
+    };
+  }
+
+  return {
+    key,
+    frame,
+    getVisual,
+    behavior: press.behavior,
+    isAnimating: isFlashing,
+    accessibility: [
+      {
+        label: name,
+        role: 'switch',
+        activate: press.activate,
+        getState: () => ({
+          isChecked: isSelected() || isLedLit(getLed()),
+          text: getLocalButton(state, buttonId)?.label ?? (state.isMixer ? getFace().label : ''),
+        }),
+      },
+    ],
+  };
+}
+
+function createTopButtons(context: GridControlContext): GridControl[] {
+  const { state } = context.device;
+  const buttonIds = listRotatedTopButtons(context.rotation);
+  return context.layout.topButtons.flatMap((frame, index) => {
+    const buttonId = buttonIds[index];
+    const face = TOP_BUTTON_FACES[index];
+    if (buttonId === undefined || !face) return [];
+    const getFace = (): ButtonFace => ({
+      icon: face.icon,
+      label: getLocalButton(state, buttonId)?.label ?? face.label,
+    });
+    return createButtonControl(context, { buttonId, frame, name: face.name, getFace });
+  });
+}
+
+function createSideButtons(context: GridControlContext): GridControl[] {
+  const { device, layout } = context;
+  const buttonIds = listRotatedSideButtons(context.rotation);
+  return layout.sideButtons.map((frame, index) => {
+    const buttonId = buttonIds[index] ?? 0;
+    const getFace = (): ButtonFace => getSideFace(device.state, buttonId, index + 1);
+    const name = `Scene ${index + 1}`;
+    const control = createButtonControl(context, { buttonId, frame, name, getFace });
+    return {
+      ...control,
+      getVisual: (timeMs) =>
+        layout.hasSideColumn && isTextShown(device)
+          ? getTextPixelVisual(device, GRID_SIZE - 1 - index, GRID_SIZE)
+          : control.getVisual(timeMs),
+    };
+  });
+}
+
+/** Takes the position of the hardware's logo, and shows its LED. */
+function createHostLamp({ device }: GridControlContext, frame: Rect): GridControl {
+  const { state } = device;
+  function getVisual(): HostLampVisual {
+    if (!state.hasHost) return { kind: 'hostLamp', color: palette.statusWaiting, label: 'No host' };
+    if (state.isInterrupted) return { kind: 'hostLamp', color: palette.statusLost, label: 'Lost' };
+    const { rgb } = getVisibleLed(state, LOGO_LED);
+    const color = rgb === 0 ? palette.statusConnected : getLedColor(device, rgb);
+    return { kind: 'hostLamp', color, label: 'Host' };
+  }
+  return { key: getLedKey(LOGO_LED), frame, getVisual };
+}
+
+export function createButtonControls(context: GridControlContext): GridControl[] {
+  const { logo } = context.layout;
+  return [
+    ...createTopButtons(context),
+    ...createSideButtons(context),
+    ...(logo ? [createHostLamp(context, logo)] : []),
+  ];
+}

@@ -1,0 +1,63 @@
+import { getBounds, insetRect, type Size } from '../../core/surface/geometry';
+import { palette, radii } from '../../theme/tokens';
+import { BACKGROUND_COLORS } from '../surface/drawing/backdrop';
+import { drawControlVisual } from '../surface/drawing/drawControlVisual';
+import type { Painter } from '../surface/drawing/Painter';
+import { applyOpacity, getShades } from '../surface/drawing/shades';
+import { measureTextWidth } from '../surface/drawing/text';
+import { drawGridPad, getPadRadius } from './drawGridPad';
+import {
+  FADER_INSET,
+  type GridButtonVisual,
+  type GridFaderVisual,
+  type GridVisual,
+  type HostLampVisual,
+  UNLIT_PAD,
+} from './gridVisuals';
+
+const LAMP_RADIUS = 4;
+const LAMP_TEXT_OFFSET = 14;
+
+function drawButton(painter: Painter, visual: GridButtonVisual, size: Size): void {
+  const bounds = getBounds(size);
+  drawControlVisual(painter, visual.button, size);
+  if (visual.outlineColor) painter.strokeRect(bounds, visual.outlineColor, radii.control, 2);
+  if (visual.isDimmed) {
+    painter.fillRect(bounds, applyOpacity(BACKGROUND_COLORS[painter.themeId], 0.55));
+  }
+}
+
+function drawFader(painter: Painter, { fader }: GridFaderVisual, size: Size): void {
+  if (!fader) return drawGridPad(painter, UNLIT_PAD, size);
+  const bounds = getBounds(size);
+  const shades = getShades(fader.color);
+  const radius = getPadRadius(painter.themeId, size);
+  painter.fillRect(bounds, shades.tint, radius);
+  painter.strokeRect(bounds, shades.border, radius);
+  const body = insetRect(bounds, FADER_INSET);
+  painter.drawAt(body, () => drawControlVisual(painter, fader, body));
+}
+
+function drawHostLamp(painter: Painter, { color, label }: HostLampVisual, size: Size): void {
+  const bounds = getBounds(size);
+  painter.fillRect(bounds, palette.surfaceSunken, radii.control);
+  painter.strokeRect(bounds, palette.borderDivider, radii.control);
+  const style = { font: 'semibold', size: 12, color: palette.textSecondary } as const;
+  const textWidth = measureTextWidth(label, style);
+  const x = (size.width - textWidth - LAMP_TEXT_OFFSET) / 2;
+  painter.fillCircle({ x: x + LAMP_RADIUS, y: size.height / 2 }, LAMP_RADIUS, color);
+  painter.drawText(label, { ...bounds, x: x + LAMP_TEXT_OFFSET, width: textWidth + 1 }, style);
+}
+
+export function drawGridVisual(painter: Painter, visual: GridVisual, size: Size): void {
+  switch (visual.kind) {
+    case 'gridPad':
+      return drawGridPad(painter, visual, size);
+    case 'gridButton':
+      return drawButton(painter, visual, size);
+    case 'gridFader':
+      return drawFader(painter, visual, size);
+    case 'hostLamp':
+      return drawHostLamp(painter, visual, size);
+  }
+}

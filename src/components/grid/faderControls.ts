@@ -1,0 +1,108 @@
+import { clamp, scalePosition } from '../../core/common/math';
+import { divideRect } from '../../core/launchpad/gridLayout';
+import type { FaderTouch } from '../../core/launchpad/launchpadInput';
+import type { FaderSetup } from '../../core/launchpad/launchpadState';
+import { getPaletteRgb } from '../../core/launchpad/palette';
+import { GRID_SIZE } from '../../core/launchpad/protocol';
+import { getRotatedFaderIndex } from '../../core/launchpad/rotation';
+import { MAX_7_BIT } from '../../core/midi/messages';
+import { getFaderGeometry } from '../../core/surface/faderGeometry';
+import { insetRect, type Rect } from '../../core/surface/geometry';
+import { createFaderBehavior } from '../../core/surface/sliderBehavior';
+import {
+  getFaderKey,
+  getLedColor,
+  type GridControl,
+  type GridControlContext,
+} from './gridControlContext';
+import { FADER_INSET, type GridFaderVisual } from './gridVisuals';
+
+const CENTER_VALUE = 64;
+const ACCESSIBLE_STEP = 4;
+/** A horizontal fader that is lower than this has no room for captions. */
+const MIN_CAPTIONED_HEIGHT = 60;
+
+function formatFaderValue({ isBipolar }: FaderSetup, value: number): string {
+  if (!isBipolar) return `${value}`;
+  const offset = value - CENTER_VALUE;
+  return offset > 0 ? `+${offset}` : `${offset}`;
+}
+
+function createFaderControl(
+  { device }: GridControlContext,
+  faderIndex: number,
+  frame: Rect,
+  isHorizontal: boolean
+): GridControl {
+  const { state } = device;
+  const hasCaptions = frame.height >= MIN_CAPTIONED_HEIGHT;
+  const captions = { hasLabel: hasCaptions, hasValue: hasCaptions };
+  const geometry = getFaderGeometry(insetRect(frame, FADER_INSET), { ...captions, isHorizontal });
+  const getValue = (): number =>
+    state.faderValues[state.faders[faderIndex]?.controlNumber ?? -1] ?? 0;
+  let touch: FaderTouch | undefined;
+
+  function getVisual(): GridFaderVisual {
+    const setup = state.faders[faderIndex];
+    if (!setup?.paletteIndex) return { kind: 'gridFader' };
+    return {
+      kind: 'gridFader',
+      fader: {
+        kind: 'fader',
+        style: 'standard',
+        color: getLedColor(device, getPaletteRgb(setup.paletteIndex)),
+        label: hasCaptions ? `${faderIndex + 1}` : '',
+        valueText: hasCaptions ? formatFaderValue(setup, getValue()) : '',
+        position: getValue() / MAX_7_BIT,
+        isBipolar: setup.isBipolar,
+        isTouched: state.deferredFaderValues.has(setup.controlNumber),
+        isHorizontal,
+      },
+    };
+  }
+
+  return {
+    key: getFaderKey(faderIndex),
+    frame,
+    getVisual,
+    behavior: createFaderBehavior(geometry, {
+      getPosition: () => getValue() / MAX_7_BIT,
+      setPosition: (position) => touch?.setValue(scalePosition(position, 0, MAX_7_BIT)),
+      onTouch() {
+        touch = device.touchFader(faderIndex);
+      },
+      onDoubleTap() {
+        if (state.faders[faderIndex]?.isBipolar) touch?.setValue(CENTER_VALUE);
+      },
+      onRelease: () => touch?.release(),
+    }),
+    accessibility: [
+      {
+        label: `Fader ${faderIndex + 1}`,
+        role: 'adjustable',
+        getState: () => ({ value: { min: 0, max: MAX_7_BIT, now: getValue() } }),
+        adjust(direction) {
+          const adjustment = device.touchFader(faderIndex);
+          adjustment?.setValue(clamp(getValue() + direction * ACCESSIBLE_STEP, 0, MAX_7_BIT));
+          adjustment?.release();
+        },
+      },
+    ],
+  };
+}
+
+/** The eight faders that replace the pads. `isBankHorizontal` is the host's orientation. */
+export function createFaderControls(
+  context: GridControlContext,
+  isBankHorizontal: boolean
+): GridControl[] {
+  const { layout, rotation } = context;
+  const isHorizontal = isBankHorizontal === (rotation === 'none');
+  const frames = isHorizontal
+    ? divideRect(layout.padArea, 1, GRID_SIZE, layout.gap)
+    : divideRect(layout.padArea, GRID_SIZE, 1, layout.gap);
+  return frames.map((frame, slotIndex) => {
+    const faderIndex = getRotatedFaderIndex(rotation, isBankHorizontal, slotIndex);
+    return createFaderControl(context, faderIndex, frame, isHorizontal);
+  });
+}

@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { CardCanvas, type CardDrawing } from '../../../components/grid/CardCanvas';
+import type { Clock } from '../../../core/common/clock';
+import type { BillboardContent } from '../../../core/controller/gridStateSchema';
+import {
+  getPadsPerSecond,
+  getPixelColor,
+  rasterizeText,
+} from '../../../core/launchpad/billboardText';
+import { divideRect } from '../../../core/launchpad/gridLayout';
+import { GRID_SIZE } from '../../../core/launchpad/protocol';
+import { getBounds } from '../../../core/surface/geometry';
+import { useAppContext } from '../../../hooks/useAppContext';
+import { palette } from '../../../theme/tokens';
+
+const COLUMN_COUNT = 20;
+/** The start of the text stays still for this long, so that it can be read. */
+const START_DELAY_MS = 1200;
+
+type PreviewContent = Omit<BillboardContent, 'loop'>;
+
+/** With a `clock`, a text that is wider than the preview scrolls at its speed. */
+function createPreviewDrawing(content: PreviewContent, clock: Clock | undefined): CardDrawing {
+  const columns = rasterizeText(content.text);
+  let firstColumn = -1;
+  return {
+    draw(painter, size) {
+      divideRect(getBounds(size), COLUMN_COUNT, GRID_SIZE, 2).forEach((cell, index) => {
+        const row = GRID_SIZE - 1 - Math.floor(index / COLUMN_COUNT);
+        const color = getPixelColor(content, columns[firstColumn + (index % COLUMN_COUNT)], row);
+        painter.fillRect(cell, color ?? palette.borderDivider, 3);
+      });
+    },
+    subscribe(redraw) {
+      if (!clock || columns.length <= COLUMN_COUNT) return () => undefined;
+      const advance = (): void => {
+        firstColumn = firstColumn < columns.length ? firstColumn + 1 : -COLUMN_COUNT;
+        redraw();
+        cancelTimer = clock.startTimer(advance, 1000 / getPadsPerSecond(content.speed));
+      };
+      let cancelTimer = clock.startTimer(advance, START_DELAY_MS);
+      return () => cancelTimer();
+    },
+  };
+}
+
+export function BillboardPreview(props: PreviewContent & { isAnimated: boolean }): ReactElement {
+  const { text, speed, color, look } = props;
+  const { clock } = useAppContext().services;
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const isAnimated = props.isAnimated && isFocused && !isMotionReduced;
+  const drawing = useMemo(
+    () => createPreviewDrawing({ text, speed, color, look }, isAnimated ? clock : undefined),
+    [text, speed, color, look, isAnimated, clock]
+  );
+  return <CardCanvas drawing={drawing} style={styles.canvas} />;
+}
+
+const styles = StyleSheet.create({
+  canvas: {
+    width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
+    aspectRatio: COLUMN_COUNT / GRID_SIZE,
+  },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { ModalSheet } from '../../../components/common/ModalSheet';
+import { BillboardButtons, type BillboardViewProps } from './BillboardButtons';
+import { BillboardFields } from './BillboardFields';
+import { SavedMessageList } from './SavedMessageList';
+
+interface BillboardSheetProps extends BillboardViewProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function BillboardSheet({ form, isRunning, ...sheet }: BillboardSheetProps): ReactElement {
+  return (
+    <ModalSheet
+      {...sheet}
+      title="Billboard"
+      placement="side"
+      footer={<BillboardButtons form={form} isRunning={isRunning} isPrimary />}
+    >
+      <BillboardFields form={form} isExpanded />
+      <SavedMessageList form={form} />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import {
+  type BillboardContent,
+  billboardContentSchema,
+  type BillboardMessage,
+  type GridState,
+  MAX_BILLBOARD_MESSAGES,
+} from '../../../core/controller/gridStateSchema';
+import type { LaunchpadDevice } from '../../../core/launchpad/launchpadDevice';
+import { useAppContext } from '../../../hooks/useAppContext';
+import { useToast } from '../../../hooks/useToast';
+import { palette } from '../../../theme/tokens';
+import type { UpdateGridState } from '../useGridState';
+
+export interface BillboardForm {
+  control: UseFormReturn<BillboardContent>['control'];
+  savedMessages: readonly BillboardMessage[];
+  /** Starts the typed message, or shows why it is invalid. */
+  startMessage: () => void;
+  stopMessage: () => void;
+  saveMessage: () => void;
+  loadMessage: (message: BillboardMessage) => void;
+  playMessage: (message: BillboardMessage) => void;
+  deleteMessage: (message: BillboardMessage) => void;
+}
+
+interface BillboardFormOptions {
+  device: LaunchpadDevice;
+  grid: GridState;
+  updateGrid: UpdateGridState;
+  onStart: () => void;
+}
+
+const BLANK_CONTENT: BillboardContent = {
+  text: '',
+  speed: 4,
+  color: palette.accent,
+  look: 'solid',
+  loop: false,
+};
+
+/** The draft lives above the sheet, so closing the sheet keeps what was typed. */
+export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
+  const { device, grid, updateGrid, onStart } = options;
+  const { createId } = useAppContext().services;
+  const showToast = useToast();
+  const { control, handleSubmit, reset, setError } = useForm<BillboardContent>({
+    resolver: zodResolver(billboardContentSchema),
+    defaultValues: grid.billboardMessages[0] ?? BLANK_CONTENT,
+  });
+
+  function playContent(content: BillboardContent): void {
+    Keyboard.dismiss();
+    device.startBillboard(content);
+    onStart();
+  }
+
+  /** A saved message with the same text is replaced. */
+  function addMessage(message: BillboardMessage): void {
+    updateGrid(({ billboardMessages }) => {
+      const others = billboardMessages.filter(({ text }) => text !== message.text);
+      const hasRoom = others.length < MAX_BILLBOARD_MESSAGES;
+      if (!hasRoom) {
+        const error = `You can save ${MAX_BILLBOARD_MESSAGES} messages. Delete one first.`;
+        setError('text', { message: error });
+      }
+      return hasRoom ? { billboardMessages: [message, ...others] } : {};
+    });
+  }
+
+  return {
+    control,
+    savedMessages: grid.billboardMessages,
+    startMessage: () => void handleSubmit(playContent)(),
+    stopMessage: device.scroller.stop,
+    saveMessage: () => void handleSubmit((content) => addMessage({ ...content, id: createId() }))(),
+    loadMessage: (message) => reset(message),
+    playMessage: playContent,
+    deleteMessage(message) {
+      updateGrid(({ billboardMessages }) => ({
+        billboardMessages: billboardMessages.filter(({ id }) => id !== message.id),
+      }));
+      showToast('Message deleted.', {
+        action: { label: 'Undo', onPress: () => addMessage(message) },
+      });
+    },
+  };
+}

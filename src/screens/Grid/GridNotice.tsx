@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/IconButton';
+import { cardStyles } from '../../components/common/OutlinedCard';
+import { STRIP_FONT_SCALE } from '../../components/surfaceFrame/StripButton';
+import { palette, spacing } from '../../theme/tokens';
+import type { GridNoticeContent } from './useConnectionNotice';
+
+interface GridNoticeProps {
+  notice: GridNoticeContent;
+  /** Puts the buttons beside the text instead of below it. */
+  isRow?: boolean;
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function GridNotice({ notice, isRow, onDismiss, style }: GridNoticeProps): ReactElement {
+  const { title, message, color, action } = notice;
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[cardStyles.outline, isRow ? styles.row : styles.column, style]}
+    >
+      <View style={[styles.texts, isRow && styles.fill]}>
+        <View style={styles.titleRow}>
+          <View style={[styles.dot, { backgroundColor: color }]} />
+          <AppText variant="button" maxFontSizeMultiplier={STRIP_FONT_SCALE} style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        <AppText
+          variant="label"
+          color={palette.textSecondary}
+          numberOfLines={isRow ? 3 : 5}
+          maxFontSizeMultiplier={STRIP_FONT_SCALE}
+        >
+          {message}
+        </AppText>
+      </View>
+      {action && <ActionButton {...action} variant="tonal" />}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          variant="plain"
+          style={isRow ? styles.rowDismiss : styles.columnDismiss}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 12 },
+  column: { justifyContent: 'center', gap: 12, padding: spacing.md },
+  fill: { flex: 1 },
+  texts: { gap: 3 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  rowDismiss: { marginLeft: -spacing.sm, marginRight: -12 },
+  columnDismiss: { position: 'absolute', top: 0, right: 0 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/common/AppText';
+import { ModalSheet } from '../../components/common/ModalSheet';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import type { GridRotation } from '../../core/controller/gridStateSchema';
+import type { LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
+import { palette } from '../../theme/tokens';
+import { type NoteFieldsProps, NoteLayoutFields } from './NoteLayoutFields';
+import { NoteOutputFields } from './NoteOutputFields';
+
+interface GridSettingsSheetProps {
+  isVisible: boolean;
+  snapshot: LaunchpadSnapshot;
+  rotation: GridRotation;
+  onNoteChange: NoteFieldsProps['onChange'];
+  onRotationChange: (rotation: GridRotation) => void;
+  onProgrammerModeChange: (isOn: boolean) => void;
+  onClose: () => void;
+}
+
+const ROTATION_OPTIONS = [
+  { value: 'none', label: 'Upright' },
+  { value: 'left', label: '90° left' },
+  { value: 'right', label: '90° right' },
+] as const;
+
+export function GridSettingsSheet(props: GridSettingsSheetProps): ReactElement {
+  const { isVisible, snapshot, rotation, onNoteChange, onClose } = props;
+  return (
+    <ModalSheet isVisible={isVisible} title="Grid settings" placement="side" onClose={onClose}>
+      <SectionHeader title="Note mode" />
+      <NoteLayoutFields settings={snapshot.noteSettings} onChange={onNoteChange} />
+      <NoteOutputFields snapshot={snapshot} onChange={onNoteChange} />
+      <SectionHeader title="Rotation" />
+      <SegmentedControl
+        label="Rotation"
+        options={ROTATION_OPTIONS}
+        value={rotation}
+        onChange={props.onRotationChange}
+      />
+      <AppText variant="label" color={palette.textTertiary}>
+        For Logic’s Live Loops. Choose the same rotation in Logic’s Control Surface Setup.
+      </AppText>
+      <SwitchRow
+        hasDivider
+        title="Programmer mode"
+        subtitle="Every pad and button sends MIDI, and the host lights them all."
+        value={snapshot.layout === 'programmer'}
+        onChange={props.onProgrammerModeChange}
+      />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SelectField } from '../../components/common/SelectField';
+import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
+import type { LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
+import { FREE_CHANNELS } from '../../core/launchpad/protocol';
+import { CHANNEL_COUNT } from '../../core/midi/messages';
+import { createPortAssignment, getPortReference } from '../../core/runtime/controllerPorts';
+import { useAppStore } from '../../hooks/useAppContext';
+import { usePorts } from '../../hooks/usePorts';
+import { fieldRowStyles, type NoteFieldsProps } from './NoteLayoutFields';
+
+const SAME_PORT = '';
+const FIXED_CURVE = 3;
+const ALL_CHANNELS = Array.from({ length: CHANNEL_COUNT }, (_, index) => index + 1);
+const FIXED_VELOCITIES = [32, 64, 80, 100, 112, 127];
+const CURVE_OPTIONS = [
+  { value: 0, label: 'Soft', description: 'Louder toward the top of a pad, favoring quiet notes' },
+  { value: 1, label: 'Medium', description: 'Louder toward the top of a pad' },
+  { value: 2, label: 'Hard', description: 'Louder toward the top of a pad, favoring loud notes' },
+  { value: FIXED_CURVE, label: 'Fixed', description: 'The same wherever you tap' },
+];
+
+function createNumberOptions(values: Iterable<number>): { value: number; label: string }[] {
+  return [...values].map((value) => ({ value, label: `${value}` }));
+}
+
+interface NoteOutputFieldsProps {
+  snapshot: LaunchpadSnapshot;
+  onChange: NoteFieldsProps['onChange'];
+}
+
+export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps): ReactElement {
+  const { noteSettings, noteChannel, hasNotePort } = snapshot;
+  const { controller } = useSurfaceSession();
+  const configurePorts = useAppStore('library', (state) => state.configurePorts);
+  const ports = usePorts().filter(
+    ({ id, kind, hasOutput }) => hasOutput && kind !== 'osc' && id !== controller.midiOutPort
+  );
+  const chosenPort = hasNotePort ? getPortReference(controller, 'noteOut') : undefined;
+  const portOptions = [
+    { value: SAME_PORT, label: 'Same port as the clips' },
+    ...ports.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  function choosePort(portId: string): void {
+    const port = ports.find(({ id }) => id === portId);
+    void configurePorts(controller.id, createPortAssignment('noteOut', port));
+  }
+
+  return (
+    <>
+      <View style={fieldRowStyles.row}>
+        <SelectField
+          label="Velocity"
+          options={CURVE_OPTIONS}
+          value={noteSettings.velocityCurve}
+          style={fieldRowStyles.field}
+          onChange={(velocityCurve) => onChange({ velocityCurve })}
+        />
+        {noteSettings.velocityCurve === FIXED_CURVE && (
+          <SelectField
+            label="Fixed velocity"
+            options={createNumberOptions(
+              new Set([...FIXED_VELOCITIES, noteSettings.fixedVelocity])
+            )}
+            value={noteSettings.fixedVelocity}
+            style={fieldRowStyles.field}
+            onChange={(fixedVelocity) => onChange({ fixedVelocity })}
+          />
+        )}
+      </View>
+      <SelectField
+        label="Note output"
+        placeholder={chosenPort?.name}
+        options={portOptions}
+        value={chosenPort?.id ?? SAME_PORT}
+        onChange={choosePort}
+      />
+      <SelectField
+        label="Note channel"
+        hint={
+          hasNotePort
+            ? undefined
+            : 'These channels can’t launch a clip. A second output allows all 16.'
+        }
+        options={createNumberOptions(hasNotePort ? ALL_CHANNELS : FREE_CHANNELS)}
+        value={noteChannel}
+        onChange={(channel) => onChange({ channel })}
+      />
+    </>
+  );
+}

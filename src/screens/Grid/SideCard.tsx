@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import { palette, spacing } from '../../theme/tokens';
+
+interface SideCardProps extends PropsWithChildren {
+  title: string;
+  /** Shown at the end of the title row. */
+  note?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SideCard({ title, note, style, children }: SideCardProps): ReactElement {
+  return (
+    <OutlinedCard style={[styles.card, style]}>
+      <View style={styles.header}>
+        <AppText variant="caption" role="heading" color={palette.textTertiary}>
+          {title}
+        </AppText>
+        <AppText
+          variant="label"
+          color={palette.textSecondary}
+          numberOfLines={1}
+          style={styles.note}
+        >
+          {note}
+        </AppText>
+      </View>
+      {children}
+    </OutlinedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 2 },
+  note: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,51 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CardCanvas, type CardDrawing } from '../../components/grid/CardCanvas';
+import type { Clock } from '../../core/common/clock';
+import { divideRect } from '../../core/launchpad/gridLayout';
+import type { LaunchpadDevice } from '../../core/launchpad/launchpadDevice';
+import { useAppContext } from '../../hooks/useAppContext';
+import { palette } from '../../theme/tokens';
+import { SideCard } from './SideCard';
+
+const BEATS_PER_BAR = 4;
+const BAR_HEIGHT = 6;
+
+function createTempoDrawing({ beatClock, onBeat }: LaunchpadDevice, clock: Clock): CardDrawing {
+  return {
+    subscribe: onBeat,
+    draw(painter, { width, height }) {
+      const tempo = beatClock.getTempo();
+      const valueWidth = painter.drawText(
+        tempo === undefined ? '--' : tempo.toFixed(1),
+        { x: 0, y: 0, width, height: 44 },
+        { font: 'mono', size: 42, color: palette.textPrimary, align: 'left' }
+      );
+      painter.drawText(
+        tempo === undefined ? 'Turn on Sync to follow the tempo' : 'BPM',
+        { x: valueWidth + 8, y: 22, width: width - valueWidth - 8, height: 20 },
+        { font: 'medium', size: 13, color: palette.textSecondary, align: 'left' }
+      );
+      const beat = Math.floor(beatClock.getBeatPosition(clock.getTimeMs())) % BEATS_PER_BAR;
+      const barArea = { x: 0, y: height - BAR_HEIGHT, width, height: BAR_HEIGHT };
+      divideRect(barArea, BEATS_PER_BAR, 1, 6).forEach((bar, index) => {
+        const isCurrent = tempo !== undefined && index === beat;
+        const color = isCurrent ? palette.statusConnected : palette.trackIdle;
+        painter.fillRect(bar, color, BAR_HEIGHT / 2);
+      });
+    },
+  };
+}
+
+export function TempoCard({ device }: { device: LaunchpadDevice }): ReactElement {
+  const { clock } = useAppContext().services;
+  const drawing = useMemo(() => createTempoDrawing(device, clock), [device, clock]);
+  return (
+    <SideCard title="DAW connected" note="MIDI clock">
+      <CardCanvas drawing={drawing} label="Tempo and beat" style={styles.canvas} />
+    </SideCard>
+  );
+}
+
+const styles = StyleSheet.create({ canvas: { height: 62 } });
