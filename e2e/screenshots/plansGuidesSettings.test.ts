@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+
+import { openApp } from '../support/app';
+import { defineScreenshots } from '../support/screenshots';
+
+const tapButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+defineScreenshots('plans', async (page, capture) => {
+  await openApp(page, { library: 4 });
+  await tapButton(page, 'New');
+  await capture('plans-limit');
+  await tapButton(page, 'Back');
+  await page.evaluate(() => {
+    devHarness.billing.legacyReceipts = [{ productId: 'earlier.daw', plan: 'daw' }];
+    return devHarness.stores.plan.getState().checkMigration();
+  });
+  await openTab(page, 'Plans');
+  await capture('plans');
+  await page.getByRole('listitem', { name: /^OSC:/ }).scrollIntoViewIfNeeded();
+  await capture('plans-comparison');
+  await page.evaluate(() => (devHarness.billing.defersPurchases = true));
+  await tapButton(page, 'Unlock PRO for $29.99');
+  await capture('plans-pending');
+  await page.evaluate(() => (devHarness.billing.delayMs = 600_000));
+  await tapButton(page, 'Unlock PRO for $29.99');
+  await capture('plans-purchasing');
+  await page.evaluate(() =>
+    devHarness.stores.plan.setState({ activity: { status: 'timedOut', plan: 'pro' } })
+  );
+  await capture('plans-timeout');
+  await page.evaluate(async () => {
+    Object.assign(devHarness.billing, { delayMs: 0, failure: 'unreachable' });
+    devHarness.stores.plan.setState({ prices: {} });
+    const { loadPrices, checkMigration, purchasePlan } = devHarness.stores.plan.getState();
+    await Promise.all([loadPrices(), checkMigration(), purchasePlan('pro')]);
+  });
+  await page.getByRole('button', { name: 'Reload prices' }).scrollIntoViewIfNeeded();
+  await capture('plans-unreachable');
+});
+
+defineScreenshots('guides and settings', async (page, capture) => {
+  await openApp(page);
+  await openTab(page, 'Guides');
+  await capture('guides');
+  await page.getByRole('searchbox').fill('usb');
+  await capture('guides-search');
+  await tapButton(page, 'USB cable to a Mac');
+  await capture('guide');
+  await page.evaluate(() => devHarness.device.setOnline(false));
+  await page.getByRole('link').last().scrollIntoViewIfNeeded();
+  await capture('guide-offline');
+  await tapButton(page, 'Back');
+  await openTab(page, 'Settings');
+  await capture('settings');
+  await tapButton(page, 'Privacy');
+  await capture('settings-privacy');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Open-source licenses');
+  await capture('licenses');
+  await tapButton(page, '@babel/runtime');
+  await capture('license-text');
+});

@@ -1,0 +1,25 @@
+import { clamp } from '../../core/common/math';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { spacing } from '../../theme/tokens';
+import { useScreenMargins } from './ScreenFrame';
+
+export interface CardGrid {
+  columnCount: number;
+  cardWidth: number;
+  gap: number;
+  isCompact: boolean;
+}
+
+const MIN_CARD_WIDTHS = { regular: 240, compactPortrait: 136, compactLandscape: 160 };
+
+/** The columns of preview cards that fill the width of a ScreenFrame. */
+export function useCardGrid(): CardGrid {
+  const { width, sizeClass } = useLayoutSize();
+  const { paddingLeft, paddingRight } = useScreenMargins();
+  const isCompact = sizeClass !== 'regular';
+  const gap = isCompact ? 10 : spacing.md;
+  const availableWidth = width - paddingLeft - paddingRight + gap;
+  const fittingCount = Math.floor(availableWidth / (MIN_CARD_WIDTHS[sizeClass] + gap));
+  const columnCount = clamp(fittingCount, 1, isCompact ? 4 : 6);
+  return { columnCount, cardWidth: Math.floor(availableWidth / columnCount - gap), gap, isCompact };
+}

@@ -1,0 +1,77 @@
+import { createSearchMatcher } from '../../core/common/createSearchMatcher';
+import type { DawTemplateId } from '../../core/controller/dawStateSchema';
+import type { DawTemplate } from '../daw/DawTemplate';
+import { DAW_TEMPLATES } from '../daw/dawTemplates';
+import { GRID_SETUP_GUIDES, type GridSetupGuide } from '../grid/gridSetupGuides';
+import { BASIC_GUIDES } from './basicGuides';
+import { CONNECTION_GUIDES } from './connectionGuides';
+import type { Guide, GuideLink } from './Guide';
+import { createVideoSearch, VENDOR_LINKS } from './guideLinks';
+
+const LINKS_BY_TEMPLATE: Partial<Record<DawTemplateId, GuideLink[]>> = {
+  logic: [VENDOR_LINKS.logicSurfaces],
+  live: [VENDOR_LINKS.liveSurfaces],
+  reaper: [VENDOR_LINKS.reaperVideos],
+};
+
+function createDawGuide({ id, name, setupSteps, tips }: DawTemplate): Guide {
+  const hostName = id === 'generic' ? 'your DAW' : name;
+  return {
+    id: `daw-${id}`,
+    category: 'daw',
+    title: name,
+    summary: `Control the mixer and the transport of ${hostName} with Mackie Control.`,
+    sections: [
+      {
+        title: 'In Faderloom',
+        steps: [
+          `In the Library, tap New, then DAW, then ${name}.`,
+          'In Connections, turn on In and Out for the port that leads to your computer.',
+        ],
+      },
+      { title: `In ${hostName}`, steps: setupSteps },
+    ],
+    tips,
+    links: [
+      ...(LINKS_BY_TEMPLATE[id] ?? []),
+      createVideoSearch(id === 'generic' ? 'Mackie Control setup' : `${name} Mackie Control setup`),
+    ],
+  };
+}
+
+function createGridGuide({ id, hostName, title, summary, steps }: GridSetupGuide): Guide {
+  return {
+    id,
+    category: 'grid',
+    title,
+    summary,
+    sections: [
+      { title: `Set up ${hostName}`, steps: steps.map((step) => `${step.title}. ${step.detail}`) },
+    ],
+    tips: [],
+    links: [
+      id === 'grid-live' ? VENDOR_LINKS.liveSurfaces : VENDOR_LINKS.logicSurfaces,
+      createVideoSearch(`Launchpad X ${hostName}`),
+    ],
+  };
+}
+
+export const GUIDES: readonly Guide[] = [
+  ...BASIC_GUIDES,
+  ...CONNECTION_GUIDES,
+  ...GRID_SETUP_GUIDES.map(createGridGuide),
+  ...DAW_TEMPLATES.map(createDawGuide),
+];
+
+export function findGuide(guideId: string): Guide | undefined {
+  return GUIDES.find(({ id }) => id === guideId);
+}
+
+/** Searches titles, summaries, steps and tips. */
+export function searchGuides(query: string): Guide[] {
+  const matchesQuery = createSearchMatcher(query);
+  return GUIDES.filter(({ title, summary, sections, tips }) => {
+    const sectionTexts = sections.flatMap((section) => [section.title, ...section.steps]);
+    return matchesQuery([title, summary, ...sectionTexts, ...tips].join(' '));
+  });
+}

@@ -1,0 +1,8 @@
+import type { ThemeId } from '../core/controller/documentSchema';
+
+export const THEME_NAMES: Record<ThemeId, string> = {
+  default: 'Default',
+  minimal: 'Minimal',
+  modern: 'Modern',
+  retro: 'Retro',
+};

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../../components/common/Icon';
+import { ListRow } from '../../components/common/ListRow';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
+import type { Guide, GuideCategory } from '../../content/guides/Guide';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { spacing } from '../../theme/tokens';
+
+export const GUIDE_CATEGORIES: Record<GuideCategory, { title: string; icon: IconName }> = {
+  basics: { title: 'Get started', icon: 'flag-outline' },
+  connection: { title: 'Connect', icon: 'midi-port' },
+  daw: { title: 'Set up your DAW', icon: CONTROLLER_TYPE_ICONS.daw },
+  grid: { title: 'Grid launcher', icon: CONTROLLER_TYPE_ICONS.grid },
+};
+
+const ICONS_BY_ID_PREFIX: Record<string, IconName> = {
+  wired: 'usb',
+  network: 'wifi',
+  bluetooth: 'bluetooth',
+  osc: 'access-point',
+  first: 'pencil-ruler',
+  troubleshooting: 'wrench-outline',
+};
+
+interface GuideGroupProps {
+  category: GuideCategory;
+  /** Those of other categories are skipped. */
+  guides: readonly Guide[];
+}
+
+export function GuideGroup({ category, guides }: GuideGroupProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const ownGuides = guides.filter((guide) => guide.category === category);
+  if (ownGuides.length === 0) return null;
+  // The DAW guides differ only by name, so they are listed in two columns without a summary.
+  const isDense = category === 'daw';
+  return (
+    <OutlinedCard {...GUIDE_CATEGORIES[category]} style={styles.card}>
+      <View style={isDense && styles.denseList}>
+        {ownGuides.map(({ id, title, summary }) => (
+          <ListRow
+            key={id}
+            title={title}
+            subtitle={isDense ? undefined : summary}
+            icon={ICONS_BY_ID_PREFIX[id.split('-')[0] ?? '']}
+            hasDivider
+            style={isDense && styles.denseRow}
+            onPress={() => navigation.navigate('Guide', { guideId: id })}
+          />
+        ))}
+      </View>
+    </OutlinedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  denseList: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  denseRow: { width: '48%', minHeight: 48, gap: 0 },
+});

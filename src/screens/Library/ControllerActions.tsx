@@ -1,0 +1,130 @@
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { MenuSheet } from '../../components/common/MenuSheet';
+import { PromptDialog } from '../../components/common/PromptDialog';
+import { nameSchema } from '../../core/controller/fieldSchemas';
+import { useAppContext, useAppStore } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useControllerSharing } from '../../hooks/useControllerSharing';
+import { useToast } from '../../hooks/useToast';
+import type { LibraryEntry } from '../../stores/libraryEntry';
+import { findBlockingFeature } from './findBlockingFeature';
+import { describeController } from './selectEntries';
+
+interface ControllerActionsProps {
+  entry: LibraryEntry;
+  isMenuVisible: boolean;
+  onCloseMenu: () => void;
+}
+
+/** A card's menu and the dialogs that it opens. */
+export function ControllerActions({
+  entry,
+  isMenuVisible,
+  onCloseMenu,
+}: ControllerActionsProps): ReactElement {
+  const { id: controllerId, name, type } = entry.controller;
+  const { services, stores } = useAppContext();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { shareController, saveToCloud } = useControllerSharing();
+  const blockingFeature = useAppStore('plan', ({ plan }) => findBlockingFeature(plan, entry));
+  const [dialog, setDialog] = useState<'rename' | 'delete'>();
+  const closeDialog = (): void => setDialog(undefined);
+
+  async function duplicateController(): Promise<void> {
+    try {
+      const result = await stores.library.getState().duplicateController(controllerId);
+      if (result === 'limitReached') navigation.navigate('Upgrade', { reason: 'controllerLimit' });
+      else if (result === 'saved') showToast(`Duplicated “${name}”.`, { tone: 'success' });
+    } catch {
+      showToast(`“${name}” could not be read, so it was not duplicated.`, { tone: 'error' });
+    }
+  }
+
+  return (
+    <>
+      <MenuSheet
+        isVisible={isMenuVisible}
+        title={name}
+        subtitle={describeController(entry.controller)}
+        onClose={onCloseMenu}
+        items={[
+          type === 'modular' && {
+            label: 'Edit',
+            icon: 'pencil-outline',
+            feature: blockingFeature,
+            onSelect: () => navigation.navigate('Editor', { controllerId }),
+          },
+          type === 'daw' && {
+            label: 'Template settings',
+            icon: 'tune-variant',
+            onSelect: () => navigation.navigate('TemplateSettings', { controllerId }),
+          },
+          {
+            label: 'Connections',
+            icon: 'midi-port',
+            onSelect: () => navigation.navigate('ControllerConnections', { controllerId }),
+          },
+          {
+            label: 'Notes',
+            icon: 'note-text-outline',
+            // Notes that came with a shared controller can be read on every plan.
+            feature: entry.requiredFeatures.includes('notes') ? undefined : 'notes',
+            onSelect: () => navigation.navigate('Notes', { controllerId }),
+          },
+          services.windows.supportsMultipleWindows && {
+            label: 'Open in new window',
+            icon: 'open-in-new',
+            onSelect: () => services.windows.openInNewWindow(controllerId),
+          },
+          { label: 'Rename', icon: 'form-textbox', onSelect: () => setDialog('rename') },
+          { label: 'Duplicate', icon: 'content-copy', onSelect: () => void duplicateController() },
+          {
+            label: 'Share',
+            icon: 'export-variant',
+            onSelect: () => void shareController(controllerId),
+          },
+          {
+            label: 'Save to cloud',
+            icon: 'cloud-upload-outline',
+            feature: 'cloudSave',
+            onSelect: () => void saveToCloud(controllerId),
+          },
+          {
+            label: 'Delete',
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onSelect: () => setDialog('delete'),
+          },
+        ]}
+      />
+      <PromptDialog
+        isVisible={dialog === 'rename'}
+        title="Rename controller"
+        label="Name"
+        initialValue={name}
+        schema={nameSchema}
+        confirmLabel="Rename"
+        onCancel={closeDialog}
+        onSubmit={(newName) => {
+          closeDialog();
+          void stores.library.getState().renameController(controllerId, newName);
+        }}
+      />
+      <ConfirmDialog
+        isVisible={dialog === 'delete'}
+        title={`Delete “${name}”?`}
+        message="It is removed from this device with its presets and notes. This can’t be undone."
+        confirmLabel="Delete"
+        isDestructive
+        onCancel={closeDialog}
+        onConfirm={() => {
+          closeDialog();
+          void stores.library.getState().deleteController(controllerId);
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,141 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { IconButton } from '../../components/common/IconButton';
+import { IconTile } from '../../components/common/IconTile';
+import { LockBadge } from '../../components/common/LockBadge';
+import { PreviewCard } from '../../components/common/PreviewCard';
+import { StatusDot } from '../../components/common/StatusDot';
+import { ControllerThumbnail } from '../../components/ControllerThumbnail/ControllerThumbnail';
+import { CONTROLLER_TYPE_ICONS, CONTROLLER_TYPE_NAMES } from '../../components/controllerTypes';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConnectionSummary } from '../../hooks/usePorts';
+import type { LibraryEntry } from '../../stores/libraryEntry';
+import { fontFamilies, palette, sizes, spacing } from '../../theme/tokens';
+import { findBlockingFeature } from './findBlockingFeature';
+import { describeController } from './selectEntries';
+
+interface ControllerCardProps {
+  entry: LibraryEntry;
+  width: number;
+  isCompact: boolean;
+  onOpenMenu: (controllerId: string) => void;
+}
+
+const STATUS_ROW_HEIGHT = 38;
+/** The card's text rows have fixed heights, so that the menu button lines up with them. */
+const MAX_CARD_FONT_SCALE = 1.3;
+
+export const ControllerCard = memo(function ControllerCard({
+  entry,
+  width,
+  isCompact,
+  onOpenMenu,
+}: ControllerCardProps): ReactElement {
+  const { controller } = entry;
+  const navigation = useAppNavigation();
+  const connection = useConnectionSummary(controller);
+  const blockingFeature = useAppStore('plan', ({ plan }) => findBlockingFeature(plan, entry));
+  const typeIcon = CONTROLLER_TYPE_ICONS[controller.type];
+  const description = describeController(controller);
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CARD_FONT_SCALE };
+  const detailProps = { ...textProps, variant: 'label', color: palette.textSecondary } as const;
+
+  return (
+    <View style={{ width }}>
+      <PreviewCard
+        aria-label={controller.name}
+        accessibilityHint={`${description}, ${connection.text}${blockingFeature ? ', play only' : ''}`}
+        preview={<ControllerThumbnail controller={controller} />}
+        onPress={() => navigation.navigate('Surface', { controllerId: controller.id })}
+        onLongPress={() => onOpenMenu(controller.id)}
+      >
+        <View style={[styles.titleRow, isCompact && styles.compactTitleRow]}>
+          {!isCompact && <IconTile icon={typeIcon} />}
+          <View style={styles.texts}>
+            <AppText {...textProps} style={[styles.name, isCompact && styles.compactName]}>
+              {controller.name}
+            </AppText>
+            <View style={styles.detailRow}>
+              {isCompact && <Icon name={typeIcon} size={14} color={palette.textSecondary} />}
+              <AppText {...detailProps} style={styles.detail}>
+                {isCompact ? CONTROLLER_TYPE_NAMES[controller.type] : description}
+              </AppText>
+              {isCompact && <StatusDot status={connection.status} label={connection.text} />}
+            </View>
+          </View>
+        </View>
+        {!isCompact && (
+          <View style={styles.statusRow}>
+            <StatusDot status={connection.status} />
+            <AppText
+              {...detailProps}
+              color={connection.status === 'lost' ? palette.textError : palette.textSecondary}
+              style={styles.detail}
+            >
+              {connection.text}
+            </AppText>
+          </View>
+        )}
+        {blockingFeature && (
+          <View style={styles.playOnlyBadge}>
+            <AppText {...detailProps}>Play only</AppText>
+            <LockBadge feature={blockingFeature} />
+          </View>
+        )}
+      </PreviewCard>
+      <IconButton
+        icon="dots-vertical"
+        label={`Actions for ${controller.name}`}
+        variant="plain"
+        style={[styles.menuButton, isCompact && styles.compactMenuButton]}
+        onPress={() => onOpenMenu(controller.id)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  titleRow: {
+    height: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 12,
+    paddingRight: sizes.touchTarget,
+  },
+  compactTitleRow: { height: 56, paddingRight: 34 },
+  texts: { flex: 1, gap: 1 },
+  name: { fontFamily: fontFamilies.bold, fontSize: 16 },
+  compactName: { fontSize: 14 },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  detail: { flexShrink: 1 },
+  statusRow: {
+    height: STATUS_ROW_HEIGHT,
+    marginHorizontal: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.borderDivider,
+  },
+  playOnlyBadge: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 3,
+    paddingLeft: spacing.sm,
+    borderRadius: 9,
+    borderWidth: 1,
+    borderColor: palette.borderDefault,
+    backgroundColor: palette.surfaceCard,
+  },
+  menuButton: { position: 'absolute', right: 2, bottom: STATUS_ROW_HEIGHT + 8 },
+  compactMenuButton: { right: 0, bottom: 7 },
+});

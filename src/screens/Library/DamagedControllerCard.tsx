@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { IconTile } from '../../components/common/IconTile';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import { useAppStore } from '../../hooks/useAppContext';
+import { palette, spacing } from '../../theme/tokens';
+
+interface DamagedControllerCardProps {
+  controllerId: string;
+  width: number;
+}
+
+export function DamagedControllerCard({
+  controllerId,
+  width,
+}: DamagedControllerCardProps): ReactElement {
+  const deleteController = useAppStore('library', (state) => state.deleteController);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <OutlinedCard style={[styles.card, { width }]}>
+      <IconTile icon="file-alert-outline" hue={palette.statusWaiting} />
+      <AppText variant="button" style={styles.text}>
+        Can’t be read
+      </AppText>
+      <AppText variant="label" color={palette.textSecondary} style={styles.text}>
+        It is damaged or from a newer version. Update the app or restore a backup.
+      </AppText>
+      <ActionButton
+        label="Delete"
+        aria-label="Delete unreadable controller"
+        variant="text"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title="Delete the unreadable controller?"
+        message="A later version of Faderloom might be able to open it. Deleting can’t be undone."
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => void deleteController(controllerId)}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </OutlinedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', justifyContent: 'center', gap: 6, paddingBottom: spacing.xs },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import type { ChoiceOption } from '../../components/common/choiceOption';
+import { IconButton } from '../../components/common/IconButton';
+import { MenuSheet } from '../../components/common/MenuSheet';
+import { SearchField } from '../../components/common/SearchField';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { CONTROLLER_TYPE_NAMES } from '../../components/controllerTypes';
+import { controllerTypeSchema } from '../../core/controller/documentSchema';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { AppSettings } from '../../stores/settingsStore';
+import { spacing } from '../../theme/tokens';
+import { ReorderSheet } from './ReorderSheet';
+import type { LibraryFilter } from './selectEntries';
+
+const TYPE_OPTIONS: ChoiceOption<LibraryFilter['type']>[] = [
+  { value: 'all', label: 'All' },
+  ...controllerTypeSchema.options.map((value) => ({ value, label: CONTROLLER_TYPE_NAMES[value] })),
+];
+
+const SORT_LABELS: Record<AppSettings['librarySort'], string> = {
+  custom: 'My order',
+  recent: 'Recently played',
+  name: 'Name',
+};
+
+const SORTS = ['custom', 'recent', 'name'] as const;
+
+interface LibraryToolbarProps {
+  filter: LibraryFilter;
+  onChange: (filter: LibraryFilter) => void;
+}
+
+export function LibraryToolbar({ filter, onChange }: LibraryToolbarProps): ReactElement {
+  const { sizeClass } = useLayoutSize();
+  const librarySort = useAppStore('settings', ({ settings }) => settings.librarySort);
+  const updateSettings = useAppStore('settings', (state) => state.updateSettings);
+  const [openSheet, setOpenSheet] = useState<'sort' | 'reorder'>();
+  const isNarrow = sizeClass === 'compactPortrait';
+  const sortButtonProps = { icon: 'sort', onPress: () => setOpenSheet('sort') } as const;
+  const sortLabel = `Sort: ${SORT_LABELS[librarySort]}`;
+
+  function startReordering(): void {
+    updateSettings({ librarySort: 'custom' });
+    setOpenSheet('reorder');
+  }
+
+  return (
+    <View style={[styles.toolbar, !isNarrow && styles.wideToolbar]}>
+      <SegmentedControl
+        label="Controller type"
+        options={TYPE_OPTIONS}
+        value={filter.type}
+        style={!isNarrow && styles.wideFilter}
+        onChange={(type) => onChange({ ...filter, type })}
+      />
+      <View style={[styles.searchRow, !isNarrow && styles.wideSearchRow]}>
+        <SearchField
+          label="Search controllers"
+          value={filter.query}
+          style={styles.search}
+          onChange={(query) => onChange({ ...filter, query })}
+        />
+        {sizeClass === 'regular' ? (
+          <ActionButton
+            {...sortButtonProps}
+            label={SORT_LABELS[librarySort]}
+            aria-label={sortLabel}
+            trailingIcon="chevron-down"
+          />
+        ) : (
+          <IconButton {...sortButtonProps} label={sortLabel} />
+        )}
+      </View>
+      <MenuSheet
+        isVisible={openSheet === 'sort'}
+        title="Sort by"
+        onClose={() => setOpenSheet(undefined)}
+        items={[
+          ...SORTS.map((sort) => ({
+            label: SORT_LABELS[sort],
+            isChecked: sort === librarySort,
+            onSelect: () => updateSettings({ librarySort: sort }),
+          })),
+          { label: 'Reorder controllers', icon: 'swap-vertical', onSelect: startReordering },
+        ]}
+      />
+      {openSheet === 'reorder' && <ReorderSheet onClose={() => setOpenSheet(undefined)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: spacing.sm },
+  wideToolbar: { flexDirection: 'row', justifyContent: 'space-between' },
+  wideFilter: { flexBasis: 340, flexShrink: 1 },
+  searchRow: { flexDirection: 'row', gap: spacing.sm },
+  wideSearchRow: { flexBasis: 440, flexShrink: 1 },
+  search: { flex: 1 },
+});

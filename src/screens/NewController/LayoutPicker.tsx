@@ -1,0 +1,113 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { IconTile } from '../../components/common/IconTile';
+import { LockBadge } from '../../components/common/LockBadge';
+import { PreviewCard } from '../../components/common/PreviewCard';
+import { useCardGrid } from '../../components/common/useCardGrid';
+import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
+import { STARTER_LAYOUTS } from '../../content/starters/starterLayouts';
+import type { Feature } from '../../core/plans/features';
+import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useFeatureGate } from '../../hooks/useFeature';
+import { palette, spacing } from '../../theme/tokens';
+import { createPreviewDocument } from './createPreviewDocument';
+import type { ControllerChoice } from './useCreateController';
+
+interface LayoutCardProps {
+  name: string;
+  description: string;
+  preview: ReactNode;
+  feature?: Feature;
+  onSelect: () => void;
+}
+
+function LayoutCard({
+  name,
+  description,
+  preview,
+  feature,
+  onSelect,
+}: LayoutCardProps): ReactElement {
+  const { cardWidth } = useCardGrid();
+  const requireFeature = useFeatureGate();
+  return (
+    <PreviewCard
+      aria-label={name}
+      accessibilityHint={description}
+      preview={preview}
+      style={{ width: cardWidth }}
+      onPress={() => {
+        if (requireFeature(feature)) onSelect();
+      }}
+    >
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <AppText variant="button" style={styles.title}>
+            {name}
+          </AppText>
+          <LockBadge feature={feature} />
+        </View>
+        <AppText variant="label" color={palette.textSecondary} style={styles.description}>
+          {description}
+        </AppText>
+      </View>
+    </PreviewCard>
+  );
+}
+
+function createStarterPreviews() {
+  return STARTER_LAYOUTS.map((starter) => {
+    const document = createPreviewDocument('modular', starter);
+    return { starter, document, feature: listRequiredFeatures(document)[0] };
+  });
+}
+
+export function LayoutPicker({
+  onSelect,
+}: {
+  onSelect: (choice: ControllerChoice) => void;
+}): ReactElement {
+  const { createId } = useAppContext().services;
+  const { gap } = useCardGrid();
+  const [previews] = useState(createStarterPreviews);
+  return (
+    <View style={[styles.grid, { gap }]}>
+      <LayoutCard
+        name="Blank"
+        description="An empty page, opened in the Editor."
+        preview={
+          <View style={styles.blankPreview}>
+            <IconTile icon="plus" hue={palette.accent} size={52} />
+          </View>
+        }
+        onSelect={() => onSelect({ type: 'modular', name: 'My Controller' })}
+      />
+      {previews.map(
+        ({ starter: { id, name, description, themeId, createPages }, document, feature }) => (
+          <LayoutCard
+            key={id}
+            name={name}
+            description={description}
+            preview={<DocumentPreview document={document} />}
+            feature={feature}
+            onSelect={() =>
+              onSelect({ type: 'modular', name, themeId, pages: createPages(createId) })
+            }
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  blankPreview: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  texts: { gap: spacing.xs, padding: 12 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1, fontSize: 15 },
+  description: { lineHeight: 17 },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '../../components/common/IconTile';
+import { ListRow } from '../../components/common/ListRow';
+import { cardStyles } from '../../components/common/OutlinedCard';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import { useCardGrid } from '../../components/common/useCardGrid';
+import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
+import { DAW_TEMPLATES } from '../../content/daw/dawTemplates';
+import { getTemplateFeature } from '../../core/plans/requiredFeatures';
+import { useFeatureGate } from '../../hooks/useFeature';
+import type { ControllerChoice } from './useCreateController';
+
+const SECTIONS = [
+  { title: 'In every plan', templates: DAW_TEMPLATES.filter(({ id }) => !getTemplateFeature(id)) },
+  { title: 'DAW expansion', templates: DAW_TEMPLATES.filter(({ id }) => getTemplateFeature(id)) },
+];
+
+export function TemplatePicker({
+  onSelect,
+}: {
+  onSelect: (choice: ControllerChoice) => void;
+}): ReactElement[] {
+  const requireFeature = useFeatureGate();
+  const { cardWidth, gap, isCompact } = useCardGrid();
+  // A row needs the width of two compact cards.
+  const width = isCompact ? 2 * cardWidth + gap : cardWidth;
+  return SECTIONS.map(({ title, templates }) => (
+    <View key={title}>
+      <SectionHeader title={title} />
+      <View style={[styles.grid, { gap }]}>
+        {templates.map(({ id, name, color }) => (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={id === 'generic' ? 'Any Mackie Control host' : undefined}
+            leading={<IconTile icon={CONTROLLER_TYPE_ICONS.daw} hue={color} />}
+            trailing={null}
+            feature={getTemplateFeature(id)}
+            style={[cardStyles.outline, styles.row, { width }]}
+            onPress={() => {
+              if (requireFeature(getTemplateFeature(id))) {
+                onSelect({ type: 'daw', name, templateId: id });
+              }
+            }}
+          />
+        ))}
+      </View>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { minHeight: 66, maxWidth: '100%', paddingHorizontal: 13 },
+});

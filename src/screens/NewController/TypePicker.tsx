@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { IconTile } from '../../components/common/IconTile';
+import { PreviewCard } from '../../components/common/PreviewCard';
+import { CONTROLLER_TYPE_ICONS, CONTROLLER_TYPE_NAMES } from '../../components/controllerTypes';
+import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
+import { STARTER_LAYOUTS } from '../../content/starters/starterLayouts';
+import { type ControllerType, controllerTypeSchema } from '../../core/controller/documentSchema';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { palette, spacing } from '../../theme/tokens';
+import { createPreviewDocument } from './createPreviewDocument';
+
+const TYPE_DESCRIPTIONS: Record<ControllerType, string> = {
+  modular: 'Build your own surface from faders, knobs, pads, keys and more.',
+  daw: 'Mix and run the transport of your DAW, with faders that follow it.',
+  grid: 'Launch clips in Ableton Live and Live Loops in Logic Pro from 64 pads.',
+};
+
+function createTypePreviews() {
+  return controllerTypeSchema.options.map((type) => ({
+    type,
+    document: createPreviewDocument(type, type === 'modular' ? STARTER_LAYOUTS[0] : undefined),
+  }));
+}
+
+export function TypePicker({
+  onSelect,
+}: {
+  onSelect: (type: ControllerType) => void;
+}): ReactElement {
+  const { sizeClass, width, height } = useLayoutSize();
+  const [previews] = useState(createTypePreviews);
+  const isStacked = height > width;
+  const isRegular = sizeClass === 'regular';
+  return (
+    <View style={[styles.cards, !isStacked && styles.cardRow]}>
+      {previews.map(({ type, document }) => (
+        <PreviewCard
+          key={type}
+          aria-label={CONTROLLER_TYPE_NAMES[type]}
+          accessibilityHint={TYPE_DESCRIPTIONS[type]}
+          preview={<DocumentPreview document={document} />}
+          isHorizontal={isStacked}
+          style={!isStacked && styles.fill}
+          onPress={() => onSelect(type)}
+        >
+          <View style={[styles.texts, isRegular && styles.regularTexts, isStacked && styles.fill]}>
+            <View style={styles.titleRow}>
+              {isRegular && <IconTile icon={CONTROLLER_TYPE_ICONS[type]} hue={palette.accent} />}
+              <AppText variant={isRegular ? 'titleSmall' : 'heading'} style={styles.fill}>
+                {CONTROLLER_TYPE_NAMES[type]}
+              </AppText>
+              <Icon name="chevron-right" color={palette.textTertiary} />
+            </View>
+            <AppText color={palette.textSecondary} style={!isRegular && styles.compactDescription}>
+              {TYPE_DESCRIPTIONS[type]}
+            </AppText>
+          </View>
+        </PreviewCard>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  cards: { gap: spacing.md },
+  cardRow: { flexDirection: 'row' },
+  texts: { justifyContent: 'center', gap: spacing.xs, padding: 12 },
+  regularTexts: { gap: 12, padding: 20 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  compactDescription: { fontSize: 13, lineHeight: 18 },
+});

@@ -1,0 +1,73 @@
+import { useRef } from 'react';
+
+import { createUniqueName } from '../../core/controller/controllerNames';
+import {
+  createControllerDocument,
+  type NewDocumentOptions,
+} from '../../core/controller/createDocument';
+import type { ThemeId } from '../../core/controller/documentSchema';
+import { hasFeature, type Plan } from '../../core/plans/features';
+import { getThemeFeature } from '../../core/plans/requiredFeatures';
+import { createPortAssignment, type PortSettings } from '../../core/runtime/controllerPorts';
+import type { PortInfo } from '../../core/runtime/ports';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+/** Without `themeId`, the controller gets the default theme of Settings. */
+export type ControllerChoice = Pick<
+  NewDocumentOptions,
+  'name' | 'type' | 'templateId' | 'pages'
+> & {
+  themeId?: ThemeId;
+};
+
+function getAllowedTheme(plan: Plan, themeId: ThemeId): ThemeId {
+  const feature = getThemeFeature(themeId);
+  return feature === undefined || hasFeature(plan, feature) ? themeId : 'default';
+}
+
+/** Connects to the wired port when there is exactly one, because nothing else could be meant. */
+function getDefaultPorts(ports: readonly PortInfo[]): PortSettings {
+  const [port, ...otherPorts] = ports.filter(({ kind }) => kind === 'wired');
+  if (!port || otherPorts.length > 0) return {};
+  return {
+    ...(port.hasInput && createPortAssignment('midiIn', port)),
+    ...(port.hasOutput && createPortAssignment('midiOut', port)),
+  };
+}
+
+/** Returns a function that adds the controller and replaces the picker with its first screen. */
+export function useCreateController(): (choice: ControllerChoice) => void {
+  const { services, stores } = useAppContext();
+  const navigation = useAppNavigation();
+  const isCreating = useRef(false);
+
+  async function createController(choice: ControllerChoice): Promise<void> {
+    const library = stores.library.getState();
+    const existingNames = library.entries.map(({ controller }) => controller.name);
+    const themeId = choice.themeId ?? stores.settings.getState().settings.defaultThemeId;
+    const document = createControllerDocument({
+      ...choice,
+      name: createUniqueName(choice.name, existingNames),
+      themeId: getAllowedTheme(stores.plan.getState().plan, themeId),
+      createId: services.createId,
+      timestamp: services.clock.getTimestamp(),
+    });
+    const controller = { ...document.controller, ...getDefaultPorts(stores.hub.listPorts()) };
+
+    isCreating.current = true;
+    const result = await library.addDocument({ ...document, controller });
+    if (result === 'limitReached') {
+      isCreating.current = false;
+      navigation.navigate('Upgrade', { reason: 'controllerLimit' });
+      return;
+    }
+    const isBlank = choice.type === 'modular' && !choice.pages;
+    navigation.replace(isBlank ? 'Editor' : 'Surface', { controllerId: controller.id });
+  }
+
+  return (choice) => {
+    // A second tap during the save must not add a second controller.
+    if (!isCreating.current) void createController(choice);
+  };
+}

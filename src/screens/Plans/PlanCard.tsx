@@ -1,0 +1,114 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { LoadingPlaceholder } from '../../components/common/LoadingPlaceholder';
+import { cardStyles } from '../../components/common/OutlinedCard';
+import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
+import { PLAN_ILLUSTRATIONS } from '../../content/illustrations';
+import { type Plan, PLAN_NAMES } from '../../core/plans/features';
+import { useAppStore } from '../../hooks/useAppContext';
+import { palette, radii, spacing } from '../../theme/tokens';
+import { PlanButton } from './PlanButton';
+import { describeLimit, PLAN_HIGHLIGHTS } from './planDescriptions';
+
+interface PlanCardProps {
+  plan: Plan;
+  isHighlighted: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactElement {
+  const price = useAppStore('plan', ({ prices }) => (plan === 'essential' ? 'Free' : prices[plan]));
+  const isLoadingPrices = useAppStore('plan', ({ priceStatus }) => priceStatus === 'loading');
+  return (
+    <View style={[cardStyles.outline, styles.card, isHighlighted && styles.highlightedCard, style]}>
+      {isHighlighted && (
+        <LinearGradient
+          colors={[palette.accentSurface, palette.surfaceCard]}
+          locations={[0, 0.7]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View aria-hidden style={styles.illustration}>
+        <DocumentPreview document={PLAN_ILLUSTRATIONS[plan]} />
+      </View>
+      <View style={styles.body}>
+        <View style={styles.header}>
+          <View style={styles.headerRow}>
+            <AppText variant="titleMedium" role="heading">
+              {PLAN_NAMES[plan]}
+            </AppText>
+            {price === undefined && isLoadingPrices ? (
+              <LoadingPlaceholder label="Loading price" style={styles.pricePlaceholder} />
+            ) : (
+              <AppText variant="titleMedium" color={isHighlighted ? palette.accentLink : undefined}>
+                {price}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.headerRow}>
+            <AppText variant="label" color={palette.textSecondary}>
+              {describeLimit(plan)}
+            </AppText>
+            <AppText variant="label" color={palette.textSecondary}>
+              {plan === 'essential' ? 'Forever' : 'One time'}
+            </AppText>
+          </View>
+        </View>
+        <View role="list" style={styles.highlights}>
+          {PLAN_HIGHLIGHTS[plan].map(({ text, detail }) => (
+            <View key={text} role="listitem" style={styles.highlight}>
+              <Icon
+                name="check"
+                size={20}
+                color={isHighlighted ? palette.accent : palette.textSecondary}
+              />
+              <View style={styles.highlightTexts}>
+                <AppText>{text}</AppText>
+                {detail ? (
+                  <AppText variant="label" color={palette.textTertiary} style={styles.detail}>
+                    {detail}
+                  </AppText>
+                ) : null}
+              </View>
+            </View>
+          ))}
+        </View>
+        <PlanButton plan={plan} isHighlighted={isHighlighted} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm, overflow: 'hidden' },
+  highlightedCard: { borderColor: palette.accent },
+  illustration: {
+    height: 116,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: palette.surfaceSunken,
+  },
+  body: { flexGrow: 1, padding: 12, gap: spacing.md },
+  header: {
+    gap: 2,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.borderDefault,
+  },
+  headerRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  pricePlaceholder: { width: 80, height: 24 },
+  highlights: { flexGrow: 1, gap: 11, paddingBottom: spacing.sm },
+  highlight: { flexDirection: 'row', gap: spacing.sm },
+  highlightTexts: { flex: 1, gap: 2 },
+  detail: { lineHeight: 19 },
+});

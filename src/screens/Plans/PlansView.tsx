@@ -1,0 +1,115 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { type Plan, planSchema } from '../../core/plans/features';
+import { useAppContext, useAppStore } from '../../hooks/useAppContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { spacing } from '../../theme/tokens';
+import { describeActivity } from './describeActivity';
+import { FeatureComparison } from './FeatureComparison';
+import { MigrationNotice } from './MigrationNotice';
+import { PlanCard } from './PlanCard';
+
+interface PlansViewProps {
+  /** Present when a lock opened the screen: why, and the lowest plan that removes the lock. */
+  lock?: { notice: ReactNode; plan: Plan };
+}
+
+const MIN_THREE_COLUMN_WIDTH = 740;
+
+export function PlansView({ lock }: PlansViewProps): ReactElement {
+  const { stores } = useAppContext();
+  const { width, sizeClass } = useLayoutSize();
+  const planState = useAppStore('plan', (state) => state);
+  const { plan, activity, priceStatus, migrationStatus } = planState;
+  const { loadPrices, purchasePlan, restorePurchases, dismissActivity } = planState;
+  const isStacked = width < MIN_THREE_COLUMN_WIDTH;
+  const highlightedPlan = lock?.plan ?? 'pro';
+  const plans = planSchema.options;
+  // In one column, the card that removes the lock is visible without scrolling.
+  const orderedPlans =
+    isStacked && lock
+      ? [lock.plan, ...[...plans].reverse().filter((other) => other !== lock.plan)]
+      : plans;
+  const notice = describeActivity(activity, plan);
+
+  useFocusEffect(
+    useCallback(() => {
+      void loadPrices();
+      return () => {
+        // A purchase that is still open keeps its notice for the next visit.
+        const { status } = stores.plan.getState().activity;
+        if (!['purchasing', 'pending', 'timedOut', 'restoring'].includes(status)) dismissActivity();
+      };
+    }, [stores, loadPrices, dismissActivity])
+  );
+
+  function retryActivity(): void {
+    void ('plan' in activity ? purchasePlan(activity.plan) : restorePurchases());
+  }
+
+  return (
+    <ScreenFrame
+      title="Plans"
+      subtitle={
+        sizeClass === 'compactPortrait'
+          ? undefined
+          : 'Pay once and keep it. No subscription, no account.'
+      }
+      hasBackButton={lock !== undefined}
+      actions={
+        <ActionButton
+          label={sizeClass === 'compactPortrait' ? 'Restore' : 'Restore purchases'}
+          aria-label="Restore purchases"
+          icon="restore"
+          isBusy={activity.status === 'restoring'}
+          isDisabled={activity.status === 'purchasing'}
+          onPress={() => void restorePurchases()}
+        />
+      }
+      footer={
+        notice && (
+          <NoticeBanner
+            {...notice}
+            action={notice.canRetry ? { label: 'Retry', onPress: retryActivity } : undefined}
+            style={styles.fill}
+            onDismiss={dismissActivity}
+          />
+        )
+      }
+    >
+      {lock?.notice}
+      {priceStatus === 'failed' && plan !== 'pro' && (
+        <NoticeBanner
+          tone="warning"
+          icon="cloud-off-outline"
+          message="Prices could not be loaded from the store. Your current plan works offline."
+          action={{ label: 'Reload prices', onPress: () => void loadPrices() }}
+        />
+      )}
+      {migrationStatus === 'failed' && <MigrationNotice />}
+      <View style={[styles.cards, !isStacked && styles.cardRow]}>
+        {orderedPlans.map((cardPlan) => (
+          <PlanCard
+            key={cardPlan}
+            plan={cardPlan}
+            isHighlighted={cardPlan === highlightedPlan}
+            style={!isStacked && styles.fill}
+          />
+        ))}
+      </View>
+      {migrationStatus !== 'failed' && <MigrationNotice />}
+      <FeatureComparison />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  cards: { gap: spacing.md },
+  cardRow: { flexDirection: 'row' },
+});

@@ -1,0 +1,61 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import {
+  canAddController,
+  FEATURES,
+  includesPlan,
+  type Plan,
+  PLAN_NAMES,
+  planSchema,
+} from '../../core/plans/features';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useToast } from '../../hooks/useToast';
+import type { StackRoutes, StackScreenProps } from '../../navigation/routes';
+import { describeLimit } from './planDescriptions';
+import { PlansView } from './PlansView';
+
+function describeLock(
+  reason: StackRoutes['Upgrade']['reason'],
+  currentPlan: Plan,
+  controllerCount: number
+): { plan: Plan; title: string; message: string } {
+  if (reason !== 'controllerLimit') {
+    const { plan, title } = FEATURES[reason];
+    return {
+      plan,
+      title: `${title}: part of the ${PLAN_NAMES[plan]} plan`,
+      message: 'Unlock it once, and carry on where you left off.',
+    };
+  }
+  // A backup with several controllers can exceed a plan that still has room for one.
+  const plan = planSchema.options.find(
+    (other) => !includesPlan(currentPlan, other) && canAddController(other, controllerCount)
+  );
+  return {
+    plan: plan ?? 'pro',
+    title: `The ${PLAN_NAMES[currentPlan]} plan holds ${describeLimit(currentPlan).toLowerCase()}`,
+    message: `You have ${controllerCount}. Unlock a larger plan, or delete a controller to make room.`,
+  };
+}
+
+/** Plans, opened from a lock. It returns to the previous screen once the lock is gone. */
+export function UpgradeScreen({ route, navigation }: StackScreenProps<'Upgrade'>): ReactElement {
+  const showToast = useToast();
+  const plan = useAppStore('plan', (state) => state.plan);
+  const controllerCount = useAppStore('library', ({ entries }) => entries.length);
+  const [initialPlan] = useState(plan);
+  const lock = describeLock(route.params.reason, initialPlan, controllerCount);
+  const isUnlocked = plan !== initialPlan && includesPlan(plan, lock.plan);
+
+  useEffect(() => {
+    if (!isUnlocked || !navigation.isFocused()) return;
+    showToast(`${PLAN_NAMES[plan]} is unlocked.`, { tone: 'success' });
+    navigation.goBack();
+  }, [isUnlocked, navigation, plan, showToast]);
+
+  const notice = (
+    <NoticeBanner tone="accent" icon="lock" title={lock.title} message={lock.message} />
+  );
+  return <PlansView lock={{ notice, plan: lock.plan }} />;
+}
