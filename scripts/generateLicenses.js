@@ -33,7 +33,7 @@ function readManifest(directory) {
 function readLicenseText(directory) {
   return fs
     .readdirSync(directory)
-    .filter((fileName) => /^(licen[cs]e|notice)/i.test(fileName))
+    .filter((fileName) => /^(licen[cs]e|copying|notice)/i.test(fileName))
     .sort()
     .map((fileName) => fs.readFileSync(path.join(directory, fileName), 'utf8'))
     .join('\n\n')

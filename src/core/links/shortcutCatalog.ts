@@ -1,14 +1,9 @@
+import { CONTROLLER_TYPE_NAMES } from '../controller/controllerTypeNames';
 import type { Controller } from '../controller/documentSchema';
 import { createControllerLink } from './links';
 
 /** As many as the medium widget and a launcher's menu show. */
 const MAX_RECENT_SHORTCUT_COUNT = 4;
-
-const TYPE_LABELS: Record<Controller['type'], string> = {
-  modular: 'Modular',
-  daw: 'DAW',
-  grid: 'Grid',
-};
 
 /** The Swift and Kotlin of modules/app-integration read these field names. */
 export interface ControllerShortcut {
@@ -39,7 +34,7 @@ export function createShortcutCatalog(
       id,
       name,
       type,
-      typeLabel: TYPE_LABELS[type],
+      typeLabel: CONTROLLER_TYPE_NAMES[type],
       url: createControllerLink(id),
     }));
   return { recent: all.slice(0, MAX_RECENT_SHORTCUT_COUNT), all };

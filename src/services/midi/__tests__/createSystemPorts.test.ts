@@ -1,0 +1,174 @@
+import { createFakeWindows } from '../../../../dev/windows.fake';
+import type { NativeEndpoint } from '../../../../modules/midi-transport/MidiTransportModule';
+import { flushPromises } from '../../../../tests/manualClock';
+import { createMidiTransportMock } from '../../../../tests/nativeModuleMocks';
+import { createSystemPorts } from '../createSystemPorts';
+
+function createDevice(attachmentKey: string, overrides: Partial<NativeEndpoint> = {}) {
+  const portIndex = overrides.portIndex ?? 0;
+  return (['input', 'output'] as const).map((direction) => ({
+    handle: `${attachmentKey}/${direction}/${portIndex}`,
+    direction,
+    deviceKey: 'Acme/Synth',
+    attachmentKey,
+    portIndex,
+    name: 'Synth',
+    driver: 'usb',
+    ...overrides,
+  }));
+}
+
+async function startProvider(endpoints: NativeEndpoint[], native = createMidiTransportMock()) {
+  const windows = createFakeWindows();
+  native.listEndpoints.mockReturnValue(endpoints);
+  const provider = createSystemPorts(native, windows);
+  await flushPromises();
+  function setEndpoints(nextEndpoints: NativeEndpoint[]) {
+    native.listEndpoints.mockReturnValue(nextEndpoints);
+    native.emit('onMidiEndpointsChanged');
+  }
+  const listIds = () => provider.listPorts().map(({ id }) => id);
+  const listNames = () => provider.listPorts().map(({ name }) => name);
+  return { native, windows, provider, setEndpoints, listIds, listNames };
+}
+
+describe('the port list', () => {
+  test('pairs the two directions of a port', async () => {
+    const { provider } = await startProvider(createDevice('1'));
+    expect(provider.listPorts()).toMatchObject([
+      { name: 'Synth', kind: 'wired', hasInput: true, hasOutput: true },
+    ]);
+  });
+
+  test('lists a keyboard that only sends', async () => {
+    const { provider } = await startProvider(createDevice('1').slice(0, 1));
+    expect(provider.listPorts()).toMatchObject([{ hasInput: true, hasOutput: false }]);
+  });
+
+  test('numbers the ports of an interface', async () => {
+    const endpoints = [...createDevice('1'), ...createDevice('1', { portIndex: 1 })];
+    expect((await startProvider(endpoints)).listNames()).toEqual(['Synth Port 1', 'Synth Port 2']);
+  });
+
+  test('tells two devices of one model apart', async () => {
+    const { listNames } = await startProvider([...createDevice('1'), ...createDevice('2')]);
+    expect(listNames()).toEqual(['Synth', 'Synth (2)']);
+  });
+
+  test.each(['bluetooth', 'com.apple.AppleMIDIBluetoothDriver'])(
+    'treats the driver %s as Bluetooth',
+    async (driver) => {
+      const { provider } = await startProvider(createDevice('1', { driver }));
+      expect(provider.listPorts()).toMatchObject([{ kind: 'bluetooth' }]);
+    }
+  );
+
+  test("omits the system's network session", async () => {
+    const endpoints = createDevice('1', { driver: 'com.apple.AppleMIDIRTPDriver' });
+    expect((await startProvider(endpoints)).listNames()).toEqual([]);
+  });
+
+  test('is not read before the MIDI client exists', () => {
+    const native = createMidiTransportMock();
+    createSystemPorts(native, createFakeWindows()).listPorts();
+    expect(native.listEndpoints).not.toHaveBeenCalled();
+  });
+});
+
+describe('hot-plugging', () => {
+  test('keeps the id of a device that is attached again', async () => {
+    const { setEndpoints, listIds } = await startProvider(createDevice('1'));
+    const expected = listIds();
+    setEndpoints([]);
+    setEndpoints(createDevice('7'));
+    expect(listIds()).toEqual(expected);
+  });
+
+  test('does not give the id of an unplugged device to another of its model', async () => {
+    const { setEndpoints, listIds } = await startProvider([
+      ...createDevice('1'),
+      ...createDevice('2'),
+    ]);
+    const secondId = listIds()[1];
+    setEndpoints(createDevice('2'));
+    expect(listIds()).toEqual([secondId]);
+  });
+
+  test('reports a port as absent when it was replugged between two notifications', async () => {
+    const { provider, setEndpoints } = await startProvider(createDevice('1'));
+    const portCounts: number[] = [];
+    provider.onPortsChanged(() => portCounts.push(provider.listPorts().length));
+    setEndpoints(createDevice('2'));
+    expect(portCounts).toEqual([0, 1]);
+  });
+
+  test('ignores a notification that changes no port', async () => {
+    const { provider, setEndpoints } = await startProvider(createDevice('1'));
+    const listener = jest.fn();
+    provider.onPortsChanged(listener);
+    setEndpoints(createDevice('1'));
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('finds a device that was attached in the background', async () => {
+    const { native, windows, listNames } = await startProvider([]);
+    native.listEndpoints.mockReturnValue(createDevice('1'));
+    windows.setAppActive(true);
+    expect(listNames()).toEqual(['Synth']);
+  });
+
+  test('starts again in the foreground after the MIDI client failed', async () => {
+    const native = createMidiTransportMock();
+    native.startMidi.mockRejectedValueOnce(new Error('no server'));
+    const { windows, listNames } = await startProvider(createDevice('1'), native);
+    windows.setAppActive(true);
+    await flushPromises();
+    expect(listNames()).toEqual(['Synth']);
+  });
+});
+
+describe('an open port', () => {
+  test('sends synchronously', async () => {
+    const { native, provider, listIds } = await startProvider(createDevice('1'));
+    const message = Uint8Array.of(0xb0, 7, 127);
+    (await provider.openOutput(listIds()[0])).send(message);
+    expect(native.sendMidi.mock.calls).toEqual([['1/output/0', message]]);
+  });
+
+  test('sends long SysEx whole, in chunks of at most 256 bytes', async () => {
+    const { native, provider, listIds } = await startProvider(createDevice('1'));
+    const sysex = [0xf0, ...Array.from({ length: 70_000 }, (_, index) => index % 128), 0xf7];
+    (await provider.openOutput(listIds()[0])).send(Uint8Array.from(sysex));
+    const chunks = native.sendMidi.mock.calls.map(([, bytes]) => Array.from(bytes));
+    expect(chunks.flat()).toEqual(sysex);
+    expect(Math.max(...chunks.map(({ length }) => length))).toBe(256);
+  });
+
+  test('receives only the bytes of its own endpoint', async () => {
+    const { native, provider, listIds } = await startProvider(createDevice('1'));
+    const onBytes = jest.fn();
+    await provider.openInput(listIds()[0], onBytes);
+    native.emit('onMidiBytes', { handle: '2/input/0', bytes: Uint8Array.of(0xfc) });
+    native.emit('onMidiBytes', { handle: '1/input/0', bytes: Uint8Array.of(0xfa) });
+    expect(onBytes.mock.calls).toEqual([[Uint8Array.of(0xfa)]]);
+  });
+
+  test('closes its endpoint', async () => {
+    const { native, provider, listIds } = await startProvider(createDevice('1'));
+    (await provider.openInput(listIds()[0], jest.fn())).close();
+    expect(native.closeEndpoint).toHaveBeenCalledWith('1/input/0');
+  });
+
+  test('does not close an endpoint that was opened again since', async () => {
+    const { native, provider, listIds } = await startProvider(createDevice('1'));
+    const staleInput = await provider.openInput(listIds()[0], jest.fn());
+    await provider.openInput(listIds()[0], jest.fn());
+    staleInput.close();
+    expect(native.closeEndpoint).not.toHaveBeenCalled();
+  });
+});
+
+test('refuses to open an absent port', async () => {
+  const { provider } = await startProvider([]);
+  await expect(provider.openOutput('system:x')).rejects.toThrow('portId "system:x"');
+});

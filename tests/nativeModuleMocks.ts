@@ -1,0 +1,64 @@
+import type { AppIntegrationEvents } from '../modules/app-integration/AppIntegrationModule';
+import type {
+  MidiTransportEvents,
+  NativeEndpoint,
+} from '../modules/midi-transport/MidiTransportModule';
+
+function createEventEmitter<TEvents extends Record<keyof TEvents, (event: never) => void>>() {
+  const subscriptions = new Set<{ eventName: keyof TEvents; listener: (event: never) => void }>();
+  return {
+    addListener<TName extends keyof TEvents>(eventName: TName, listener: TEvents[TName]) {
+      const subscription = { eventName, listener };
+      subscriptions.add(subscription);
+      return { remove: () => void subscriptions.delete(subscription) };
+    },
+    emit<TName extends keyof TEvents>(eventName: TName, event?: Parameters<TEvents[TName]>[0]) {
+      for (const subscription of [...subscriptions]) {
+        if (subscription.eventName === eventName) subscription.listener(event as never);
+      }
+    },
+  };
+}
+
+const createAsyncMock = () => jest.fn().mockResolvedValue(undefined);
+
+/** These mocks test our side of the contract. They say nothing about the Swift and Kotlin. */
+export function createMidiTransportMock() {
+  return {
+    ...createEventEmitter<MidiTransportEvents>(),
+    startMidi: createAsyncMock(),
+    listEndpoints: jest.fn((): NativeEndpoint[] => []),
+    openEndpoint: createAsyncMock(),
+    closeEndpoint: createAsyncMock(),
+    sendMidi: jest.fn(),
+    openSocket: jest.fn((_socketId: number, port: number) => Promise.resolve(port || 50_000)),
+    sendDatagram: jest.fn(),
+    closeSocket: jest.fn(),
+    resolveHost: jest.fn().mockResolvedValue([]),
+    listInterfaces: jest.fn().mockResolvedValue([]),
+    startBrowsing: createAsyncMock(),
+    stopBrowsing: createAsyncMock(),
+    resolveService: jest.fn().mockResolvedValue({ addresses: [], port: 0 }),
+    publishService: createAsyncMock(),
+    unpublishService: createAsyncMock(),
+    attachBluetoothDevice: createAsyncMock(),
+    detachBluetoothDevice: createAsyncMock(),
+    getBluetoothAuthorization: jest.fn().mockReturnValue('notAsked'),
+    showAdvertisingScreen: createAsyncMock(),
+    startPeripheral: createAsyncMock(),
+    stopPeripheral: createAsyncMock(),
+    notifyCentral: createAsyncMock(),
+  };
+}
+
+export function createAppIntegrationMock() {
+  return {
+    ...createEventEmitter<AppIntegrationEvents>(),
+    listActiveWindowIds: jest.fn(() => ['main']),
+    takeLinks: jest.fn((_windowId: string): string[] => []),
+    openWindow: createAsyncMock(),
+    setSystemGesturesDeferred: createAsyncMock(),
+    publishShortcuts: createAsyncMock(),
+    readAppGroupString: jest.fn().mockReturnValue(null),
+  };
+}
