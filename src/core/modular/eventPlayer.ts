@@ -1,5 +1,6 @@
 import { carriesValue } from '../controller/eventProperties';
 import type { ControlEvent, EventTrigger } from '../controller/eventSchema';
+import { isTouchTrigger } from '../controller/eventTriggers';
 import type { Hold, MessageOutput } from '../midi/MessageOutput';
 import type { DeviceContext } from '../runtime/DeviceModel';
 import { createDelayQueue } from './delayQueue';
@@ -76,8 +77,7 @@ function visitEvents(
 
 const isOnEvent = (event: ControlEvent): boolean => ON_TRIGGERS.includes(event.trigger);
 const isReleaseEvent = (event: ControlEvent): boolean => event.trigger === 'release';
-const isValueEvent = (event: ControlEvent): boolean =>
-  event.trigger !== 'press' && event.trigger !== 'release';
+const isValueEvent = (event: ControlEvent): boolean => !isTouchTrigger(event.trigger);
 
 /** `onSend` is told of every absolute value that is sent, so that other controls can follow it. */
 export function createEventPlayer<TSource extends EventSource = EventSource>(

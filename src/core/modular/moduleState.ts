@@ -1,17 +1,23 @@
 import type { ControlModule } from '../controller/moduleSchema';
 import type { Hold } from '../midi/MessageOutput';
+import { MAX_7_BIT } from '../midi/messages';
 import { getDefaultPositions } from './moduleValues';
+
+/** A host that rounds differently echoes a value one 7-bit step away. */
+const ECHO_TOLERANCE = 1.5 / MAX_7_BIT;
 
 /** The live, mutable state of one module. Every window that shows the module shares it. */
 export interface ModuleState {
   module: ControlModule;
   /** One per axis, in 0..1. They stay fractional, whatever the resolution of the events. */
-  positions: number[];
+  positions: readonly number[];
   /** Where the user last put each axis. */
-  userPositions: number[];
+  userPositions: readonly number[];
   /** Feedback that arrived during a touch, by axis. */
   deferredPositions: (number | undefined)[];
   touchCount: number;
+  /** The value waits for its turn in a paced recall, so feedback for it is out of date. */
+  isQueuedForSend: boolean;
   /** Holds the notes of a toggle that is on, or of a latched keyswitch entry. */
   latchHold?: Hold;
   /** Keyswitch: the index of the selected entry. */
@@ -34,9 +40,10 @@ export function createModuleState(module: ControlModule): ModuleState {
   return {
     module,
     positions,
-    userPositions: [...positions],
+    userPositions: positions,
     deferredPositions: [],
     touchCount: 0,
+    isQueuedForSend: false,
     selectedIndex: hasDefaultEntry ? defaultIndex : undefined,
     octaveShift: 0,
     pressedNotes: [],
@@ -51,4 +58,25 @@ export function getPosition(state: ModuleState, axisIndex = 0): number {
 /** The note of a keyboard's lowest key. */
 export function getFirstNote({ module, octaveShift }: ModuleState): number {
   return (module.keyboard?.firstNote ?? 0) + octaveShift * 12;
+}
+
+/** Where a drag starts. It ignores the rounding of an echo, which would add up over many drags. */
+export function getDragOrigin(state: ModuleState, axisIndex = 0): number {
+  const position = getPosition(state, axisIndex);
+  const userPosition = state.userPositions[axisIndex] ?? position;
+  return Math.abs(position - userPosition) <= ECHO_TOLERANCE ? userPosition : position;
+}
+
+/** A copy of the positions in which one axis is at `position`. */
+export function replacePosition(state: ModuleState, axisIndex: number, position: number): number[] {
+  const positions = state.positions.slice();
+  positions[axisIndex] = position;
+  return positions;
+}
+
+/** Whether every key of a keyboard stays within notes 0..127 at `octaveShift`. */
+export function canShiftOctave({ keyboard }: ControlModule, octaveShift: number): boolean {
+  if (!keyboard) return false;
+  const firstNote = keyboard.firstNote + octaveShift * 12;
+  return firstNote >= 0 && firstNote + keyboard.keyCount - 1 <= MAX_7_BIT;
 }

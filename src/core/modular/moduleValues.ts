@@ -1,5 +1,6 @@
 import { clamp, normalizeValue, scalePosition } from '../common/math';
 import { AXIS_TRIGGERS_BY_KIND } from '../controller/eventTriggers';
+import type { ControlEvent } from '../controller/eventSchema';
 import type { ControlModule, ModuleStep } from '../controller/moduleSchema';
 
 // A position is a value's fraction of the module's range. A travel is the fraction of the way
@@ -7,6 +8,22 @@ import type { ControlModule, ModuleStep } from '../controller/moduleSchema';
 
 export function getAxisCount(module: ControlModule): number {
   return AXIS_TRIGGERS_BY_KIND[module.kind]?.length ?? 1;
+}
+
+/** The axis that `event` follows. Undefined for a `change` event, which follows all of them. */
+export function findAxisIndex(module: ControlModule, event: ControlEvent): number | undefined {
+  const axisIndex = AXIS_TRIGGERS_BY_KIND[module.kind]?.indexOf(event.trigger) ?? -1;
+  return axisIndex === -1 ? undefined : axisIndex;
+}
+
+/** The part of a module's `positions` that `event` sends. */
+export function selectEventPositions(
+  module: ControlModule,
+  event: ControlEvent,
+  positions: readonly number[]
+): readonly number[] {
+  const axisIndex = findAxisIndex(module, event);
+  return axisIndex === undefined ? positions : [positions[axisIndex] ?? 0];
 }
 
 export function getRawValue(module: ControlModule, position: number): number {

@@ -142,7 +142,7 @@ export function createModuleVisual(
       return {
         kind,
         color,
-        positions: [...positions],
+        positions,
         valueTexts: listValueTexts(state),
         isTouched,
       };

@@ -82,3 +82,10 @@ export function parseValueText(module: ControlModule, text: string): number | un
     : normalizeValue(value, min, max);
   return quantizePosition(module, position);
 }
+
+/** Whether `module` has one value that the user can type into a display. */
+export function canTypeValue(module: ControlModule): boolean {
+  if (module.kind === 'display') return module.events.some((event) => event.sends);
+  const isSingleValued = ['fader', 'knob', 'stepper'].includes(module.kind);
+  return isSingleValued && !module.hasSpringReturn;
+}

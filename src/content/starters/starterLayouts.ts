@@ -1,0 +1,68 @@
+import type { CreateId } from '../../core/controller/createDocument';
+import type { ControllerPage, ThemeId } from '../../core/controller/documentSchema';
+import { createDrumKitPages } from './drumKit';
+import { createMonoLeadPages } from './monoLead';
+import { createPocketChordsPages, createPocketSynthPages } from './phoneLayouts';
+import { createPolySynthPages } from './polySynth';
+import { createStemMixerPages } from './stemMixer';
+import { createStringsPages } from './strings';
+
+export interface StarterLayout {
+  id: string;
+  name: string;
+  description: string;
+  themeId: ThemeId;
+  createPages: (createId: CreateId) => ControllerPage[];
+}
+
+export const STARTER_LAYOUTS: readonly StarterLayout[] = [
+  {
+    id: 'poly-synth',
+    name: 'Poly Synth',
+    description: 'Oscillators, filter, envelope, chords and keys',
+    themeId: 'default',
+    createPages: createPolySynthPages,
+  },
+  {
+    id: 'strings',
+    name: 'Strings',
+    description: 'Twelve articulations with long dynamics faders',
+    themeId: 'modern',
+    createPages: createStringsPages,
+  },
+  {
+    id: 'drum-kit',
+    name: 'Drum Kit',
+    description: 'Sixteen General MIDI pads with velocity',
+    themeId: 'default',
+    createPages: createDrumKitPages,
+  },
+  {
+    id: 'stem-mixer',
+    name: 'Stem Mixer',
+    description: 'Level, pan and mute for eight stems, with transport',
+    themeId: 'minimal',
+    createPages: createStemMixerPages,
+  },
+  {
+    id: 'mono-lead',
+    name: 'Mono Lead',
+    description: 'A vintage lead voice with a page of effects',
+    themeId: 'retro',
+    createPages: createMonoLeadPages,
+  },
+  {
+    id: 'pocket-synth',
+    name: 'Pocket Synth',
+    description: 'Filter, envelope and keys for a phone on its side',
+    themeId: 'default',
+    createPages: createPocketSynthPages,
+  },
+  {
+    id: 'pocket-chords',
+    name: 'Pocket Chords',
+    description: 'Chord pads and a filter for a phone held upright',
+    themeId: 'modern',
+    createPages: createPocketChordsPages,
+  },
+];

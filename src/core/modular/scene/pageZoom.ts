@@ -1,0 +1,39 @@
+import type { ControllerPage } from '../../controller/documentSchema';
+import { GRID_UNIT } from '../../controller/limits';
+import type { Point, Size } from '../../surface/geometry';
+import { MIN_TOUCH_TARGET } from '../../surface/pointerRouter';
+import { clampViewport, fitViewport, type Viewport } from '../../surface/viewport';
+
+const MAX_ZOOM_SCALE = 1.5;
+/** A smaller gain in size is not worth losing sight of the whole page. */
+const MIN_ZOOM_GAIN = 1.15;
+
+export function getPageSize({ width, height }: ControllerPage): Size {
+  return { width: width * GRID_UNIT, height: height * GRID_UNIT };
+}
+
+/** The scale at which the smallest control is a full touch target, if fitting falls short of it. */
+export function findZoomScale(page: ControllerPage, view: Size): number | undefined {
+  const sides = page.modules.flatMap(({ kind, w, h }) =>
+    kind === 'panel' || kind === 'display' ? [] : Math.min(w, h) * GRID_UNIT
+  );
+  const scale = Math.min(MAX_ZOOM_SCALE, MIN_TOUCH_TARGET / Math.min(...sides));
+  return scale >= fitViewport(getPageSize(page), view).scale * MIN_ZOOM_GAIN ? scale : undefined;
+}
+
+/**
+ * Centers `focus`, a scene point, as far as the edges allow. Up to 100%, the scale grows from
+ * `minScale` until the page covers the view.
+ */
+export function getZoomedViewport(
+  scene: Size,
+  view: Size,
+  minScale: number,
+  focus: Point
+): Viewport {
+  const coverScale = Math.max(view.width / scene.width, view.height / scene.height);
+  const scale = Math.max(minScale, Math.min(1, coverScale));
+  const offsetX = view.width / 2 - focus.x * scale;
+  const offsetY = view.height / 2 - focus.y * scale;
+  return clampViewport({ scale, offsetX, offsetY }, scene, view);
+}

@@ -1,0 +1,144 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../components/common/EmptyState';
+import { STRIP_GAP } from '../../components/surfaceFrame/stripLayout';
+import { StripTabs } from '../../components/surfaceFrame/StripTabs';
+import { SurfaceFrame } from '../../components/surfaceFrame/SurfaceFrame';
+import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { listSearchableBanks } from '../../core/modular/keyswitchSearch';
+import type { ModularDevice } from '../../core/modular/modularDevice';
+import { hasAnyNotes } from '../../core/modular/notes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLockedFeatures } from '../../hooks/useFeature';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { KeyswitchSearchSheet } from './KeyswitchSearchSheet';
+import { NoPortHint } from './NoPortHint';
+import { PageSurface } from './PageSurface';
+import { PRESET_PICKER_WIDTH, PresetPicker } from './PresetPicker';
+import { useCurrentPage } from './useCurrentPage';
+
+const TAB_WIDTH = 84;
+/** The strip's other buttons need this much of its width. */
+const STRIP_RESERVED_WIDTH = 420;
+const MAX_CENTER_WIDTH = 560;
+
+interface ModularPlayViewProps {
+  document: ControllerDocument;
+  device: ModularDevice;
+}
+
+export function ModularPlayView({ document, device }: ModularPlayViewProps): ReactElement {
+  const { controller, pages, presets } = document;
+  const navigation = useAppNavigation();
+  const { width } = useLayoutSize();
+  const { isLocked, isEditable } = useSurfaceSession();
+  const [lockedFeature] = useLockedFeatures(controller.id);
+  const { page, selectPage } = useCurrentPage(device, pages);
+  const [isSearchVisible, setIsSearchVisible] = useState(false);
+
+  const openScreen = (name: 'Editor' | 'Presets' | 'Notes') => (): void =>
+    navigation.navigate(name, { controllerId: controller.id });
+  const banks = page ? listSearchableBanks(page) : [];
+  const hasNotes = hasAnyNotes(document);
+  const hasPresets = presets.length > 0;
+  const tabsWidth = pages.length > 1 ? pages.length * TAB_WIDTH : 0;
+  const contentWidth = tabsWidth + (hasPresets ? PRESET_PICKER_WIDTH + STRIP_GAP : 0);
+  const centerWidth = Math.min(
+    contentWidth,
+    MAX_CENTER_WIDTH,
+    Math.max(0, width - STRIP_RESERVED_WIDTH)
+  );
+  const editAction = {
+    label: 'Edit',
+    icon: 'pencil-outline',
+    onPress: openScreen('Editor'),
+  } as const;
+
+  return (
+    <SurfaceFrame
+      hasPanic
+      centerWidth={centerWidth}
+      center={
+        contentWidth > 0 && (
+          <View style={[styles.center, { maxWidth: Math.max(contentWidth, STRIP_RESERVED_WIDTH) }]}>
+            {page && tabsWidth > 0 && (
+              <StripTabs
+                label="Pages"
+                options={pages.map(({ id, name }) => ({ value: id, label: name }))}
+                value={page.id}
+                onChange={selectPage}
+                style={{
+                  flexGrow: 1,
+                  flexBasis: Math.min(tabsWidth, MAX_CENTER_WIDTH - PRESET_PICKER_WIDTH),
+                }}
+              />
+            )}
+            {hasPresets && (
+              <PresetPicker device={device} presets={presets} onManage={openScreen('Presets')} />
+            )}
+          </View>
+        )
+      }
+      actions={[
+        banks.length > 0 && {
+          label: 'Find a keyswitch',
+          icon: 'magnify',
+          isPerformanceSafe: true,
+          onPress: () => setIsSearchVisible(true),
+        },
+        { ...editAction, feature: lockedFeature },
+        {
+          label: 'Presets',
+          icon: 'bookmark-multiple-outline',
+          // Presets and notes that came with the controller are open to every plan.
+          feature: hasPresets ? undefined : 'presets',
+          isMenuOnly: hasPresets,
+          onPress: openScreen('Presets'),
+        },
+        {
+          label: 'Notes',
+          icon: 'note-text-outline',
+          feature: hasNotes ? undefined : 'notes',
+          isMenuOnly: !hasNotes,
+          onPress: openScreen('Notes'),
+        },
+        {
+          label: 'Send all values',
+          icon: 'upload-outline',
+          isMenuOnly: true,
+          isPerformanceSafe: true,
+          onPress: device.sendAllValues,
+        },
+      ]}
+    >
+      {page && page.modules.length > 0 ? (
+        <>
+          <NoPortHint />
+          <PageSurface device={device} page={page} themeId={controller.themeId} />
+        </>
+      ) : (
+        <EmptyState
+          icon="tune-vertical"
+          title="This page is empty"
+          message={
+            isEditable
+              ? 'Add faders, knobs, pads and keys in the Editor.'
+              : 'Its author left it without controls.'
+          }
+          action={isEditable && !isLocked ? { ...editAction, label: 'Add modules' } : undefined}
+        />
+      )}
+      {isSearchVisible && (
+        <KeyswitchSearchSheet
+          device={device}
+          banks={banks}
+          onClose={() => setIsSearchVisible(false)}
+        />
+      )}
+    </SurfaceFrame>
+  );
+}
+
+const styles = StyleSheet.create({ center: { flex: 1, flexDirection: 'row', gap: STRIP_GAP } });

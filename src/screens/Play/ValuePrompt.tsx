@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { ChoiceSheet } from '../../components/common/ChoiceSheet';
+import { PromptDialog } from '../../components/common/PromptDialog';
+import { getModuleName } from '../../core/controller/moduleNames';
+import type { ModularDevice } from '../../core/modular/modularDevice';
+import { getPosition, type ModuleState } from '../../core/modular/moduleState';
+import { getStepIndex, getStepPosition, hasStepList } from '../../core/modular/moduleValues';
+import { formatPosition, getDisplayRange, parseValueText } from '../../core/modular/valueText';
+
+interface ValuePromptProps {
+  device: ModularDevice;
+  state: ModuleState;
+  onClose: () => void;
+}
+
+/** Sets a module to an exact value: a typed number, or one of its named steps. */
+export function ValuePrompt({ device, state, onClose }: ValuePromptProps): ReactElement {
+  const { module } = state;
+  const title = getModuleName(module);
+
+  function submitPosition(position: number | undefined): void {
+    if (position !== undefined) device.enterPosition(state, position);
+    onClose();
+  }
+
+  if (hasStepList(module)) {
+    return (
+      <ChoiceSheet
+        isVisible
+        title={title}
+        options={(module.stepList ?? []).map(({ label }, value) => ({ label, value }))}
+        value={getStepIndex(module, getPosition(state))}
+        onChange={(stepIndex) => submitPosition(getStepPosition(module, stepIndex))}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const { min, max, unit } = getDisplayRange(module);
+  const rangeText = `${min} to ${max} ${unit}`.trim();
+  const schema = z.string().refine((text) => parseValueText(module, text) !== undefined, {
+    error: `Enter a number from ${rangeText}.`,
+  });
+  return (
+    <PromptDialog
+      isVisible
+      title={title}
+      message={`Now ${formatPosition(module, getPosition(state))}`}
+      label="Value"
+      placeholder={rangeText}
+      // The decimal pad has no minus key.
+      keyboardType={Math.min(min, max) < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+      schema={schema}
+      confirmLabel="Send"
+      onSubmit={(text) => submitPosition(parseValueText(module, text))}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { STRIP_FONT_SCALE, StripButton } from '../../components/surfaceFrame/StripButton';
+import { palette, spacing } from '../../theme/tokens';
+
+/** The extent of the bar across its length: beside the surface, and below it. */
+export const ZOOM_BAR_WIDTH = 132;
+export const ZOOM_BAR_HEIGHT = 88;
+export const ZOOM_BAR_PADDING = 6;
+
+interface ZoomBarProps {
+  isBeside: boolean;
+  /** Present while zoomed. */
+  overview?: ReactNode;
+  onToggle: () => void;
+}
+
+export function ZoomBar({ isBeside, overview, onToggle }: ZoomBarProps): ReactElement {
+  return (
+    <View style={[styles.bar, isBeside ? styles.beside : styles.below]}>
+      {overview ?? (
+        <AppText
+          variant="label"
+          color={palette.textSecondary}
+          maxFontSizeMultiplier={STRIP_FONT_SCALE}
+          style={[styles.hint, isBeside && styles.centeredText]}
+        >
+          This page was made for a larger screen.
+        </AppText>
+      )}
+      <StripButton
+        icon={overview ? 'fit-to-screen-outline' : 'magnify-plus-outline'}
+        label={overview ? 'Fit page' : 'Zoom in'}
+        showsLabel
+        onPress={onToggle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: ZOOM_BAR_PADDING,
+  },
+  beside: { width: ZOOM_BAR_WIDTH },
+  below: { height: ZOOM_BAR_HEIGHT, flexDirection: 'row' },
+  hint: { flexShrink: 1, lineHeight: 17 },
+  centeredText: { textAlign: 'center' },
+});

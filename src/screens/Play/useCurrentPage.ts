@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import type { ControllerPage } from '../../core/controller/documentSchema';
+import type { ModularDevice } from '../../core/modular/modularDevice';
+
+interface CurrentPage {
+  page: ControllerPage | undefined;
+  selectPage: (pageId: string) => void;
+}
+
+/** The page of this window. A Program Change selects a page in every window. */
+export function useCurrentPage(
+  device: ModularDevice,
+  pages: readonly ControllerPage[]
+): CurrentPage {
+  const [pageId, setPageId] = useState(device.getLastPageId);
+  useEffect(() => device.onPageRequest(setPageId), [device]);
+  return {
+    page: pages.find(({ id }) => id === pageId) ?? pages[0],
+    selectPage(nextPageId) {
+      device.setLastPageId(nextPageId);
+      setPageId(nextPageId);
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { MenuSheet } from '../../components/common/MenuSheet';
+import { PromptDialog } from '../../components/common/PromptDialog';
+import type { Preset } from '../../core/controller/documentSchema';
+import { nameSchema } from '../../core/controller/fieldSchemas';
+import type { ModularDevice } from '../../core/modular/modularDevice';
+import { findPreset } from '../../core/modular/presetEdits';
+import { usePresetCommands } from './usePresetCommands';
+
+export interface PresetDialog {
+  kind: 'store' | 'menu' | 'overwrite' | 'rename' | 'clear';
+  slot: number;
+}
+
+interface PresetDialogsProps {
+  controllerId: string;
+  device: ModularDevice;
+  presets: readonly Preset[];
+  dialog: PresetDialog | undefined;
+  onChange: (dialog: PresetDialog | undefined) => void;
+}
+
+export function PresetDialogs({
+  controllerId,
+  device,
+  presets,
+  dialog,
+  onChange,
+}: PresetDialogsProps): ReactElement {
+  const { storeSlot, renameSlot, clearSlot } = usePresetCommands(controllerId, device);
+  const { kind, slot = 1 } = dialog ?? {};
+  const name = findPreset(presets, slot)?.name ?? `Preset ${slot}`;
+  const close = (): void => onChange(undefined);
+  const openDialog = (nextKind: PresetDialog['kind']) => (): void =>
+    onChange({ kind: nextKind, slot });
+
+  return (
+    <>
+      <MenuSheet
+        isVisible={kind === 'menu'}
+        title={name}
+        subtitle={`Slot ${slot}`}
+        onClose={close}
+        items={[
+          { label: 'Recall', icon: 'play-outline', onSelect: () => device.recallPreset(slot) },
+          {
+            label: 'Store current values',
+            icon: 'content-save-outline',
+            feature: 'presets',
+            onSelect: openDialog('overwrite'),
+          },
+          {
+            label: 'Rename',
+            icon: 'pencil-outline',
+            feature: 'presets',
+            onSelect: openDialog('rename'),
+          },
+          {
+            label: 'Clear',
+            icon: 'delete-outline',
+            feature: 'presets',
+            isDestructive: true,
+            onSelect: openDialog('clear'),
+          },
+        ]}
+      />
+      <PromptDialog
+        isVisible={kind === 'store' || kind === 'rename'}
+        title={kind === 'store' ? `Store in slot ${slot}` : `Rename slot ${slot}`}
+        label="Name"
+        initialValue={name}
+        schema={nameSchema}
+        confirmLabel={kind === 'store' ? 'Store' : 'Rename'}
+        onCancel={close}
+        onSubmit={(text) => {
+          (kind === 'store' ? storeSlot : renameSlot)(slot, text);
+          close();
+        }}
+      />
+      <ConfirmDialog
+        isVisible={kind === 'overwrite'}
+        title={`Replace "${name}"?`}
+        message={`Slot ${slot} gets the values that the controls have now.`}
+        confirmLabel="Replace"
+        onCancel={close}
+        onConfirm={() => {
+          storeSlot(slot, name);
+          close();
+        }}
+      />
+      <ConfirmDialog
+        isVisible={kind === 'clear'}
+        title={`Clear "${name}"?`}
+        message={`Slot ${slot} becomes empty. This cannot be undone.`}
+        confirmLabel="Clear"
+        isDestructive
+        onCancel={close}
+        onConfirm={() => {
+          clearSlot(slot);
+          close();
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { IconButton } from '../../components/common/IconButton';
+import { SpringPressable } from '../../components/common/SpringPressable';
+import type { Preset } from '../../core/controller/documentSchema';
+import { formatPresetSlot } from '../../core/modular/presetEdits';
+import { palette, radii, spacing } from '../../theme/tokens';
+
+interface PresetSlotCardProps {
+  slot: number;
+  preset: Preset | undefined;
+  isCurrent: boolean;
+  columnCount: number;
+  onPress: (slot: number) => void;
+  onOpenMenu: (slot: number) => void;
+}
+
+export const PresetSlotCard = memo(function PresetSlotCard({
+  slot,
+  preset,
+  isCurrent,
+  columnCount,
+  onPress,
+  onOpenMenu,
+}: PresetSlotCardProps): ReactElement {
+  return (
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+      <View style={[styles.card, preset && styles.stored, isCurrent && styles.current]}>
+        <SpringPressable
+          aria-label={preset ? `Recall slot ${slot}: ${preset.name}` : `Store in slot ${slot}`}
+          aria-selected={isCurrent}
+          pressedScale={1}
+          onPress={() => onPress(slot)}
+          style={styles.button}
+        >
+          <AppText variant="valueSmall" color={preset ? palette.accent : palette.textTertiary}>
+            {formatPresetSlot(slot)}
+          </AppText>
+          <AppText
+            variant={preset ? 'button' : 'body'}
+            color={preset ? palette.textPrimary : palette.textTertiary}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {preset?.name ?? 'Empty'}
+          </AppText>
+          {!preset && (
+            <View style={styles.storeMark}>
+              <Icon name="plus" size={18} color={palette.textTertiary} />
+            </View>
+          )}
+        </SpringPressable>
+        {preset && (
+          <IconButton
+            icon="dots-vertical"
+            label={`Options for slot ${slot}`}
+            variant="plain"
+            onPress={() => onOpenMenu(slot)}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { padding: spacing.xs },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: palette.borderDivider,
+  },
+  stored: { borderColor: palette.borderDefault, backgroundColor: palette.surfaceRaised },
+  current: { borderColor: palette.accent, backgroundColor: palette.accentSurface },
+  button: {
+    flex: 1,
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: 14,
+  },
+  name: { flex: 1 },
+  storeMark: { paddingRight: 13 },
+});

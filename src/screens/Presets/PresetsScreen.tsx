@@ -1,0 +1,130 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { IconButton } from '../../components/common/IconButton';
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { ControllerLoader } from '../../components/ControllerLoader';
+import { clamp } from '../../core/common/math';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { MAX_PRESET_SLOT } from '../../core/controller/limits';
+import type { ModularDevice } from '../../core/modular/modularDevice';
+import { findFreeSlot, findPreset, listPresetSlots } from '../../core/modular/presetEdits';
+import { useCurrentPreset } from '../../hooks/useCurrentPreset';
+import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+import { type PresetDialog, PresetDialogs } from './PresetDialogs';
+import { PresetSettingsSheet } from './PresetSettingsSheet';
+import { PresetSlotCard } from './PresetSlotCard';
+
+const MIN_COLUMN_WIDTH = 260;
+const MAX_COLUMN_COUNT = 4;
+
+export function PresetsScreen({ route }: StackScreenProps<'Presets'>): ReactElement {
+  return (
+    <ControllerLoader controllerId={route.params.controllerId}>
+      {({ document, runtime: { device } }) =>
+        device.type === 'modular' && <PresetSlots document={document} device={device} />
+      }
+    </ControllerLoader>
+  );
+}
+
+function PresetSlots({
+  document,
+  device,
+}: {
+  document: ControllerDocument;
+  device: ModularDevice;
+}): ReactElement {
+  const { controller, presets } = document;
+  const canStore = useHasFeature('presets');
+  const requireFeature = useFeatureGate();
+  const current = useCurrentPreset(device, presets);
+  const columnCount = clamp(
+    Math.floor(useLayoutSize().width / MIN_COLUMN_WIDTH),
+    1,
+    MAX_COLUMN_COUNT
+  );
+  const [dialog, setDialog] = useState<PresetDialog>();
+  const [isSettingsVisible, setIsSettingsVisible] = useState(false);
+  const freeSlot = findFreeSlot(presets);
+
+  const openMenu = useCallback((slot: number) => setDialog({ kind: 'menu', slot }), []);
+  const storeInSlot = useCallback(
+    (slot: number) => {
+      if (requireFeature('presets')) setDialog({ kind: 'store', slot });
+    },
+    [requireFeature]
+  );
+
+  return (
+    <ScreenFrame
+      title="Presets"
+      subtitle={`${controller.name} · ${presets.length} of ${MAX_PRESET_SLOT}`}
+      hasBackButton
+      actions={
+        <>
+          <IconButton
+            icon="cog-outline"
+            label="Preset settings"
+            onPress={() => setIsSettingsVisible(requireFeature('presets'))}
+          />
+          {freeSlot !== undefined && (
+            <ActionButton
+              label="Store"
+              aria-label="Store in the first free slot"
+              icon="plus"
+              feature="presets"
+              onPress={() => storeInSlot(freeSlot)}
+            />
+          )}
+        </>
+      }
+    >
+      {!canStore && (
+        <NoticeBanner
+          tone="accent"
+          message="You can recall the presets that came with a controller. Storing and changing them needs PRO."
+          action={{ label: 'See plans', onPress: () => requireFeature('presets') }}
+        />
+      )}
+      {canStore && presets.length === 0 && (
+        <NoticeBanner
+          icon="bookmark-multiple-outline"
+          title="Store your first preset"
+          message="Set the controls in Play, then tap an empty slot. Recalling it sends the values of every page again."
+        />
+      )}
+      <View style={styles.grid}>
+        {listPresetSlots().map((slot) => {
+          const preset = findPreset(presets, slot);
+          return (
+            <PresetSlotCard
+              key={slot}
+              {...{ slot, preset, columnCount }}
+              isCurrent={slot === current?.slot}
+              onPress={preset ? device.recallPreset : storeInSlot}
+              onOpenMenu={openMenu}
+            />
+          );
+        })}
+      </View>
+      <PresetDialogs
+        controllerId={controller.id}
+        {...{ device, presets, dialog }}
+        onChange={setDialog}
+      />
+      {isSettingsVisible && (
+        <PresetSettingsSheet document={document} onClose={() => setIsSettingsVisible(false)} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+});

@@ -1,0 +1,38 @@
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import type { ModularDevice } from '../../core/modular/modularDevice';
+import { clearPreset, findPreset, renamePreset, storePreset } from '../../core/modular/presetEdits';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useToast } from '../../hooks/useToast';
+
+export interface PresetCommands {
+  storeSlot: (slot: number, name: string) => void;
+  renameSlot: (slot: number, name: string) => void;
+  clearSlot: (slot: number) => void;
+}
+
+/** A failed write is reported, with Retry, by the storage banner. */
+export function usePresetCommands(controllerId: string, device: ModularDevice): PresetCommands {
+  const { services, stores } = useAppContext();
+  const showToast = useToast();
+
+  function applyEdit(edit: (document: ControllerDocument) => ControllerDocument): void {
+    void stores.library.getState().updateDocument(controllerId, edit);
+  }
+
+  return {
+    storeSlot(slot, name) {
+      const values = device.getPresetValues();
+      applyEdit((document) => {
+        const id = findPreset(document.presets, slot)?.id ?? services.createId();
+        return storePreset(document, { id, slot, name, values });
+      });
+      device.setPresetSlot(slot);
+      showToast(`Stored "${name}" in slot ${slot}`, { tone: 'success' });
+    },
+    renameSlot: (slot, name) => applyEdit((document) => renamePreset(document, slot, name)),
+    clearSlot(slot) {
+      applyEdit((document) => clearPreset(document, slot));
+      if (device.getPresetSlot() === slot) device.setPresetSlot(undefined);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { createModuleFactory, HUES } from '../src/content/starters/starterBuilder';
+import { createPage } from '../src/core/controller/createDocument';
+import { createKeyswitchEntry } from '../src/core/controller/createPlayableModule';
+import type { ControlModule } from '../src/core/controller/moduleSchema';
+
+let idCount = 0;
+export const createFixtureId = () => `fixture-${++idCount}`;
+
+/** `createFixtureModule(kind, label, [x, y, w, h], fields)`; `cc: 7` adds a CC event. */
+export const createFixtureModule = createModuleFactory(createFixtureId, HUES.cyan);
+
+export function createFixturePage(name: string, modules: ControlModule[]) {
+  return { ...createPage(createFixtureId(), name), modules };
+}
+
+const SECTIONS = ['Violins', 'Violas', 'Cellos', 'Basses'];
+const TECHNIQUES = ['legato', 'spiccato', 'pizzicato', 'tremolo'];
+
+/** Entry `index` plays note `index % 128` on channel `1 + index / 128`. */
+export function createLargeBank(entryCount: number) {
+  const entries = Array.from({ length: entryCount }, (_, index) => {
+    const label = `${SECTIONS[index >> 7]} ${TECHNIQUES[index % 4]} ${index + 1}`;
+    const entry = createKeyswitchEntry(createFixtureId, label, index % 128);
+    return { ...entry, events: [{ ...entry.events[0]!, channel: 1 + (index >> 7) }] };
+  });
+  return createFixtureModule('keyswitch', 'Articulations', [0, 0, 96, 62], {
+    color: HUES.purple,
+    keyswitch: { mode: 'tap', columnCount: 6, entries },
+  });
+}
