@@ -1,8 +1,5 @@
-/**
- * What changed on the device. The index is a strip or fader index, a note for `button`, and 0 for
- * `digits`, `layers` and `host`.
- */
+/** The index of a change is a strip or fader index, a note for `button`, and otherwise 0. */
 export type MackiePart =
-  'fader' | 'ring' | 'meter' | 'display' | 'color' | 'button' | 'digits' | 'layers' | 'host';
+  'fader' | 'ring' | 'meter' | 'display' | 'color' | 'button' | 'digits' | 'layers';
 
 export type ReportChange = (part: MackiePart, index: number) => void;

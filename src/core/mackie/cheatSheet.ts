@@ -65,9 +65,15 @@ export function createCheatSheet({ template, customButtons }: DawSettings): Chea
     description,
     variants: [],
   }));
+  const tipEntries = template.tips.map((description) => ({
+    labels: [],
+    description,
+    variants: [],
+  }));
   return [
     { title: 'Your buttons', entries: customEntries },
     ...buttonSections,
+    { title: 'Good to know', entries: tipEntries },
     { title: 'Gestures', entries: gestureEntries },
   ].filter((section) => section.entries.length > 0);
 }

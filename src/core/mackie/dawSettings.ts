@@ -1,8 +1,16 @@
 import type { DawTemplate } from '../../content/daw/DawTemplate';
 import { getDawTemplate } from '../../content/daw/dawTemplates';
-import type { DawState, MackieModel } from '../controller/dawStateSchema';
+import {
+  createDawState,
+  type DawState,
+  type DawTemplateId,
+  type MackieModel,
+} from '../controller/dawStateSchema';
 import type { ControllerDocument } from '../controller/documentSchema';
 import { DEFAULT_UNITY_VALUE } from './protocol';
+
+const EXTENDER_STEP =
+  'This surface is an extender: add it as a Mackie Control Extender (XT), on a port of its own.';
 
 /** A DAW controller's settings, with every default applied. */
 export interface DawSettings {
@@ -22,4 +30,30 @@ export function getDawSettings({ controller, daw }: ControllerDocument): DawSett
     unityValue: template.unityValue ?? DEFAULT_UNITY_VALUE,
     customButtons: daw?.customButtons ?? {},
   };
+}
+
+/** The host's name for use inside a sentence. */
+export function getHostName({ template }: DawSettings): string {
+  return template.id === 'generic' ? 'your DAW' : template.name;
+}
+
+export function listSetupSteps({ template, isExtender }: DawSettings): readonly string[] {
+  return isExtender ? [...template.setupSteps, EXTENDER_STEP] : template.setupSteps;
+}
+
+export function updateDawState(
+  document: ControllerDocument,
+  changes: Partial<DawState>
+): ControllerDocument {
+  return { ...document, daw: { ...(document.daw ?? createDawState()), ...changes } };
+}
+
+/** Keeps the custom buttons. The model returns to the new template's own. */
+export function changeDawTemplate(
+  document: ControllerDocument,
+  templateId: DawTemplateId
+): ControllerDocument {
+  if (templateId === document.controller.templateId) return document;
+  const controller = { ...document.controller, templateId };
+  return updateDawState({ ...document, controller }, { model: undefined });
 }

@@ -14,6 +14,8 @@ export interface SegmentDigit {
 export interface RingLeds {
   first: number;
   last: number;
+  /** The LED that shows the value, or 0. */
+  position: number;
   isCenterLit: boolean;
 }
 
@@ -38,7 +40,7 @@ export function formatSegmentDigits(digits: readonly SegmentDigit[]): string {
 export function decodeRing(value: number): RingLeds {
   const isCenterLit = (value & RING_CENTER_BIT) !== 0;
   const position = Math.min(value & 0x0f, RING_LED_COUNT);
-  if (position === 0) return { first: 1, last: 0, isCenterLit };
+  if (position === 0) return { first: 1, last: 0, position, isCenterLit };
   const spread = Math.min(position, RING_TOP_LED) - 1;
   const rangesByMode = [
     { first: position, last: position },
@@ -46,5 +48,5 @@ export function decodeRing(value: number): RingLeds {
     { first: 1, last: position },
     { first: RING_TOP_LED - spread, last: RING_TOP_LED + spread },
   ] as const;
-  return { ...rangesByMode[((value >> 4) & 0x03) as 0 | 1 | 2 | 3], isCenterLit };
+  return { ...rangesByMode[((value >> 4) & 0x03) as 0 | 1 | 2 | 3], position, isCenterLit };
 }

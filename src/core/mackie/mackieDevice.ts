@@ -9,7 +9,7 @@ import { createIndicatorAnimation } from './animation';
 import { type HostContext, listActiveLayers } from './buttonMap';
 import { type ButtonControls, createButtons } from './buttons';
 import type { MackiePart, ReportChange } from './changes';
-import { type DawSettings, getDawSettings } from './dawSettings';
+import { getDawSettings } from './dawSettings';
 import { decodeHostMessage, type HostCommands } from './decoder';
 import {
   encodeButtonPress,
@@ -34,12 +34,12 @@ export interface MackieDevice extends DeviceModel {
   indicators: IndicatorReader;
   faders: FaderControls;
   buttons: ButtonControls;
-  getSettings: () => DawSettings;
   getMeter: (stripIndex: number) => MeterReading;
   /** The template's layers whose conditions hold now, strongest first. */
   getActiveLayers: () => readonly ButtonLayer[];
   /** True from the host's first message on this connection until it goes offline. */
   isHostOnline: () => boolean;
+  onHostChange: (listener: () => void) => Unsubscribe;
   turnVpot: (stripIndex: number, tickCount: number) => void;
   turnJog: (tickCount: number) => void;
   /** Asks the host to resend its state. */
@@ -59,6 +59,7 @@ export function createMackieDevice(
   let activeLayers: readonly ButtonLayer[] = [];
   let isHostOnline = false;
   const changes = createListeners<[MackiePart, number]>();
+  const hostChanges = createListeners();
   const serialNumber = createSerialNumber(document.controller.id);
   const eventPlayer = createEventPlayer(context);
 
@@ -117,7 +118,7 @@ export function createMackieDevice(
   function setHostOnline(isOnline: boolean): void {
     if (isOnline === isHostOnline) return;
     isHostOnline = isOnline;
-    changes.emit('host', 0);
+    hostChanges.emit();
   }
 
   function getIdentity(): SurfaceIdentity {
@@ -145,10 +146,10 @@ export function createMackieDevice(
         faders.touchFader(faderIndex);
       },
     },
-    getSettings: () => settings,
     getMeter: meters.getMeter,
     getActiveLayers: () => activeLayers,
     isHostOnline: () => isHostOnline,
+    onHostChange: hostChanges.subscribe,
     requestRefresh,
     releaseAll,
     cancelScheduledOutput: eventPlayer.cancelDelayed,

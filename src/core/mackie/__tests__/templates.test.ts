@@ -1,8 +1,9 @@
-import { createTestDaw } from '../../../../tests/mackieHost';
+import { createDawDocument, createTestDaw } from '../../../../tests/mackieHost';
 import { DAW_TEMPLATES, getDawTemplate } from '../../../content/daw/dawTemplates';
 import { createEvent } from '../../controller/createEvent';
 import { getButtonName } from '../buttonMap';
 import { createCheatSheet, searchCheatSheet } from '../cheatSheet';
+import { getDawSettings } from '../dawSettings';
 import { getConflictWarning } from '../eventConflicts';
 import { listConsecutive, NOTES } from '../protocol';
 
@@ -49,7 +50,7 @@ test.each([
 
 describe('Cheat Sheet', () => {
   const listEntries = (templateId, query) => {
-    const sections = createCheatSheet(createTestDaw(templateId).device.getSettings());
+    const sections = createCheatSheet(getDawSettings(createDawDocument(templateId)));
     return searchCheatSheet(sections, query).flatMap((section) => section.entries);
   };
 

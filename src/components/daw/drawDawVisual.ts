@@ -1,0 +1,105 @@
+import type { DawVisual, StripVisual, TabVisual } from '../../core/mackie/scene/dawVisuals';
+import { centerRect, getBounds, insetRect, type Size } from '../../core/surface/geometry';
+import { palette } from '../../theme/tokens';
+import { drawControlVisual } from '../surface/drawing/drawControlVisual';
+import type { Painter } from '../surface/drawing/Painter';
+import { applyOpacity, getShades } from '../surface/drawing/shades';
+import type { ControlTheme } from '../surface/drawing/themes/ControlTheme';
+import { CONTROL_THEMES } from '../surface/drawing/themes/controlThemes';
+import { fitRadius } from '../surface/drawing/themes/sharedParts';
+import { drawBezel, drawColorBar, drawDisplayCell, drawMeter, drawTimecode } from './drawReadouts';
+import { drawJog, drawVpot } from './drawRotaries';
+
+const STRIP_LABEL_HEIGHT = 28;
+const DOT_PITCH = 9;
+
+/** The theme's panel without its title and screws, which would lie under the controls. */
+function drawGround(painter: Painter, size: Size, color: string, theme: ControlTheme): number {
+  const bounds = getBounds(size);
+  const shades = getShades(color);
+  const radius = Math.min(14, fitRadius(bounds, theme.radii.panel, 0.25));
+  theme.drawPanelGround(painter, bounds, shades, radius);
+  painter.strokeRect(bounds, applyOpacity(shades.active, theme.hasFills ? 0.13 : 0.22), radius);
+  return radius;
+}
+
+function drawStrip(painter: Painter, visual: StripVisual, size: Size, theme: ControlTheme): void {
+  const bounds = getBounds(size);
+  const shades = getShades(visual.color);
+  const radius = drawGround(painter, size, visual.color, theme);
+  if (visual.isSelected) {
+    if (theme.hasFills) painter.fillRect(bounds, applyOpacity(shades.active, 0.09), radius);
+    painter.strokeRect(bounds, applyOpacity(shades.active, 0.75), radius);
+  }
+  const labelRow = { ...bounds, y: size.height - STRIP_LABEL_HEIGHT, height: STRIP_LABEL_HEIGHT };
+  painter.drawText(visual.label, labelRow, { font: 'bold', size: 13, color: shades.light });
+  visual.dotColors.forEach((color, index) => {
+    painter.fillCircle({ x: 7.5, y: 9 + index * DOT_PITCH }, 3.2, color);
+  });
+}
+
+function drawTab(painter: Painter, visual: TabVisual, size: Size, theme: ControlTheme): void {
+  const bounds = getBounds(size);
+  const { isSelected } = visual;
+  if (isSelected && visual.kind === 'tab') {
+    const underline = centerRect({ x: size.width / 2, y: size.height - 7 }, 32, 3);
+    painter.fillRect(underline, getShades(visual.color).active, 1.5);
+  } else if (isSelected) {
+    const radius = Math.min(10, theme.radii.button);
+    if (theme.hasFills) painter.fillRect(bounds, palette.surfaceControl, radius);
+    painter.strokeRect(bounds, '#55555D', radius);
+  }
+  const textArea = { ...insetRect(bounds, 1), y: visual.kind === 'tab' ? -2 : 1 };
+  painter.drawText(visual.label, textArea, {
+    font: isSelected ? 'bold' : 'medium',
+    size: 13,
+    color: isSelected ? palette.textPrimary : palette.textSecondary,
+  });
+}
+
+/** The `DrawVisual` of the DAW Surface. Faders and buttons are the surface engine's own. */
+export function drawDawVisual(painter: Painter, visual: DawVisual, size: Size): void {
+  const theme = CONTROL_THEMES[painter.themeId];
+  const bounds = getBounds(size);
+  switch (visual.kind) {
+    case 'fader':
+    case 'button':
+      return drawControlVisual(painter, visual, size);
+    case 'vpot':
+      return drawVpot(painter, visual, size, theme);
+    case 'jog':
+      return drawJog(painter, visual, size, theme);
+    case 'meter':
+      return drawMeter(painter, visual, size, theme);
+    case 'displayCell':
+      return drawDisplayCell(painter, visual, size);
+    case 'timecode':
+      return drawTimecode(painter, visual, size, theme);
+    case 'strip':
+      return drawStrip(painter, visual, size, theme);
+    case 'tab':
+    case 'segment':
+      return drawTab(painter, visual, size, theme);
+    case 'bezel':
+      return drawBezel(painter, size, theme);
+    case 'card':
+      drawGround(painter, size, 'neutral', theme);
+      return;
+    case 'masterLabel':
+      painter.drawText('Master', bounds, { font: 'bold', size: 12, color: palette.textPrimary });
+      return drawColorBar(painter, size, 'neutral');
+    case 'heading':
+      painter.drawText(
+        visual.text,
+        { ...bounds, x: 2, y: 1 },
+        {
+          font: 'bold',
+          size: 10,
+          letterSpacing: 0.08,
+          isUppercase: true,
+          align: 'left',
+          color: palette.textTertiary,
+        }
+      );
+  }
+}

@@ -1,0 +1,143 @@
+import { insetRect, type Rect } from '../../surface/geometry';
+import {
+  listConsecutive,
+  MASTER_FADER_INDEX,
+  NOTES,
+  STRIP_NOTES,
+  type StripButtonKind,
+} from '../protocol';
+import {
+  ALL_STRIPS,
+  type Arrangement,
+  createMoreSwitch,
+  DISPLAY_HEIGHT,
+  GAP,
+  MASTER_WIDTH,
+  TRANSPORT_HEIGHT,
+  TRANSPORT_NOTES,
+} from './arrangement';
+import {
+  BUTTON_GAP,
+  BUTTON_HEIGHT,
+  type DawElement,
+  type DawViewState,
+  layoutButtons,
+  layoutViewSwitches,
+  type ViewSwitch,
+} from './elements';
+import { BANK_NOTES, layoutTallMorePanel, layoutWideMorePanel } from './panelLayout';
+import { splitColumns, splitRows } from './splitRect';
+import { layoutDisplay, layoutMasterFader, layoutStrips } from './stripLayout';
+
+const PORTRAIT_STRIP_COUNT = 4;
+const STRIP_BUTTON_LABELS = { record: 'Rec', solo: 'Solo', mute: 'Mute', select: 'Select' };
+
+function listPageSwitches(view: DawViewState): ViewSwitch[] {
+  return [0, PORTRAIT_STRIP_COUNT].map((firstStripIndex) => ({
+    label: `${firstStripIndex + 1}–${firstStripIndex + PORTRAIT_STRIP_COUNT}`,
+    accessibilityLabel: `Strips ${firstStripIndex + 1} to ${firstStripIndex + PORTRAIT_STRIP_COUNT}`,
+    look: 'button',
+    isSelected: firstStripIndex === view.firstStripIndex,
+    change: { firstStripIndex, showsMaster: false },
+  }));
+}
+
+export function arrangePortraitExtender(bounds: Rect, view: DawViewState): Arrangement {
+  const [pages, display, strips] = splitRows(bounds, [BUTTON_HEIGHT, DISPLAY_HEIGHT, 'fill'], GAP);
+  const stripIndexes = listConsecutive(view.firstStripIndex, PORTRAIT_STRIP_COUNT);
+  const elements = [
+    ...layoutViewSwitches(pages, listPageSwitches(view)),
+    ...layoutDisplay(display, stripIndexes),
+    ...layoutStrips(strips, stripIndexes),
+  ];
+  return { elements, displayFrame: display };
+}
+
+export function arrangePortrait(bounds: Rect, view: DawViewState): Arrangement {
+  const [header, display, body, shortcuts, transport] = splitRows(
+    bounds,
+    [BUTTON_HEIGHT, DISPLAY_HEIGHT, 'fill', BUTTON_HEIGHT, TRANSPORT_HEIGHT],
+    GAP
+  );
+  const [timecode, pages] = splitColumns(header, ['fill', 132], GAP);
+  const switchesWidth = (2 * (shortcuts.width + BUTTON_GAP)) / 5 - BUTTON_GAP;
+  const [buttons, switches] = splitColumns(shortcuts, ['fill', switchesWidth], BUTTON_GAP);
+  const showsMaster = view.showsMaster && !view.showsMore;
+  const faderIndexes = listConsecutive(view.firstStripIndex, PORTRAIT_STRIP_COUNT);
+  if (showsMaster) faderIndexes.splice(-1, 1, MASTER_FADER_INDEX);
+  const masterSwitch: ViewSwitch = {
+    label: 'Master',
+    icon: 'tune-vertical-variant',
+    look: 'button',
+    isSelected: showsMaster,
+    change: { showsMaster: !showsMaster, showsMore: false },
+  };
+  const elements: DawElement[] = [
+    { kind: 'timecode', frame: timecode },
+    ...layoutViewSwitches(pages, listPageSwitches(view)),
+    ...layoutDisplay(display, faderIndexes),
+    ...(view.showsMore
+      ? layoutTallMorePanel(body, view.panelTab)
+      : layoutStrips(body, faderIndexes)),
+    // The Modes tab has the same note, and a scene shows each button once.
+    ...(view.showsMore
+      ? layoutButtons(buttons, BANK_NOTES)
+      : layoutButtons(buttons, [...BANK_NOTES, NOTES.cycle])),
+    ...layoutViewSwitches(switches, [masterSwitch, createMoreSwitch(view)]),
+    ...layoutButtons(transport, TRANSPORT_NOTES),
+  ];
+  return { elements, displayFrame: display };
+}
+
+function layoutStripButtonChoice(
+  frame: Rect,
+  view: DawViewState,
+  columnCount: number
+): DawElement[] {
+  const switches = (Object.keys(STRIP_NOTES) as StripButtonKind[]).map<ViewSwitch>((kind) => ({
+    label: STRIP_BUTTON_LABELS[kind],
+    accessibilityLabel: `Show ${STRIP_BUTTON_LABELS[kind]} buttons`,
+    look: 'segment',
+    isSelected: kind === view.stripButtonKind,
+    change: { stripButtonKind: kind, showsMore: false },
+  }));
+  return [
+    { kind: 'bezel', frame },
+    ...layoutViewSwitches(insetRect(frame, 3), switches, columnCount),
+  ];
+}
+
+function layoutLandscapeColumn(rect: Rect, view: DawViewState): DawElement[] {
+  const [banks, choice, transport, play] = splitRows(
+    rect,
+    [BUTTON_HEIGHT, 98, 2 * BUTTON_HEIGHT + BUTTON_GAP, 'fill'],
+    BUTTON_GAP
+  );
+  return [
+    ...layoutButtons(banks, BANK_NOTES),
+    ...layoutStripButtonChoice(choice, view, 2),
+    ...layoutButtons(transport, [NOTES.rewind, NOTES.forward, NOTES.stop, NOTES.record], 2),
+    ...layoutButtons(play, [NOTES.play]),
+  ];
+}
+
+/** The timecode and More are in the top strip, outside this layout. */
+export function arrangeLandscape(
+  bounds: Rect,
+  view: DawViewState,
+  isExtender: boolean
+): Arrangement {
+  const [mixer, column] = splitColumns(bounds, ['fill', isExtender ? 76 : 138], 8);
+  const [display, body] = splitRows(mixer, [BUTTON_HEIGHT, 'fill'], BUTTON_GAP);
+  const [panel, master] = splitColumns(body, ['fill', MASTER_WIDTH], GAP);
+  const elements = [
+    ...layoutDisplay(display, ALL_STRIPS),
+    ...(view.showsMore && !isExtender
+      ? [...layoutWideMorePanel(panel, view.panelTab, true), ...layoutMasterFader(master)]
+      : layoutStrips(body, ALL_STRIPS, view.stripButtonKind)),
+    ...(isExtender
+      ? layoutStripButtonChoice(column, view, 1)
+      : layoutLandscapeColumn(column, view)),
+  ];
+  return { elements, displayFrame: display };
+}

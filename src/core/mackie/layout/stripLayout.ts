@@ -1,0 +1,94 @@
+import { insetRect, type Rect } from '../../surface/geometry';
+import { MASTER_FADER_INDEX, NOTES, STRIP_NOTES, type StripButtonKind } from '../protocol';
+import { BUTTON_GAP, BUTTON_HEIGHT, type DawElement, layoutButtons } from './elements';
+import { mapToGrid, splitRows } from './splitRect';
+
+const STRIP_GAP = 4;
+const STRIP_PADDING = 4;
+const VPOT_HEIGHT = 78;
+const COMPACT_VPOT_HEIGHT = 54;
+const NUMBER_HEIGHT = 26;
+const METER_WIDTH = 7;
+const MAX_FADER_WIDTH = 76;
+const BUTTON_BLOCK_HEIGHT = 2 * BUTTON_HEIGHT + BUTTON_GAP;
+
+function layoutFader(area: Rect, index: number): DawElement[] {
+  const body = insetRect(area, Math.max(0, (area.width - MAX_FADER_WIDTH) / 2), 4);
+  const fader: DawElement = { kind: 'fader', index, frame: body, hitFrame: area };
+  if (index === MASTER_FADER_INDEX) return [fader];
+  const isNarrow = area.width < MAX_FADER_WIDTH;
+  const width = isNarrow ? METER_WIDTH - 2 : METER_WIDTH;
+  const x = Math.min(body.x + body.width + 2, area.x + area.width - width - (isNarrow ? 0 : 2));
+  return [{ kind: 'meter', index, frame: { ...body, x, width, height: body.height - 8 } }, fader];
+}
+
+function layoutFullStrip(frame: Rect, index: number): DawElement[] {
+  const [vpot, buttons, , fader] = splitRows(
+    insetRect(frame, STRIP_PADDING),
+    [VPOT_HEIGHT, BUTTON_BLOCK_HEIGHT, 8, 'fill', NUMBER_HEIGHT],
+    BUTTON_GAP
+  );
+  const upperControls: DawElement[] =
+    index === MASTER_FADER_INDEX
+      ? [
+          ...layoutButtons(vpot, [NOTES.nameValue]),
+          ...layoutButtons(buttons, [NOTES.flip, NOTES.globalView], 1),
+        ]
+      : [
+          { kind: 'vpot', index, frame: vpot },
+          ...layoutButtons(
+            buttons,
+            Object.values(STRIP_NOTES).map((note) => note + index),
+            2
+          ),
+        ];
+  return [
+    { kind: 'strip', index, isCompact: false, frame },
+    ...upperControls,
+    ...layoutFader(fader, index),
+  ];
+}
+
+function layoutCompactStrip(frame: Rect, index: number, buttonKind: StripButtonKind): DawElement[] {
+  const [vpot, fader, button] = splitRows(
+    insetRect(frame, STRIP_PADDING),
+    [COMPACT_VPOT_HEIGHT, 'fill', BUTTON_HEIGHT],
+    BUTTON_GAP
+  );
+  return [
+    { kind: 'strip', index, isCompact: true, frame },
+    { kind: 'vpot', index, frame: vpot },
+    ...layoutFader(fader, index),
+    ...layoutButtons(button, [STRIP_NOTES[buttonKind] + index]),
+  ];
+}
+
+/** With `buttonKind` each strip is compact and has only that button. */
+export function layoutStrips(
+  rect: Rect,
+  faderIndexes: readonly number[],
+  buttonKind?: StripButtonKind
+): DawElement[] {
+  return mapToGrid(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame) =>
+    buttonKind ? layoutCompactStrip(frame, index, buttonKind) : layoutFullStrip(frame, index)
+  ).flat();
+}
+
+/** The master strip without its buttons. */
+export function layoutMasterFader(frame: Rect): DawElement[] {
+  const [fader] = splitRows(insetRect(frame, STRIP_PADDING), ['fill', NUMBER_HEIGHT], 0);
+  return [
+    { kind: 'strip', index: MASTER_FADER_INDEX, isCompact: false, frame },
+    ...layoutFader(fader, MASTER_FADER_INDEX),
+  ];
+}
+
+/** One bezel with a cell above each strip of `layoutStrips`. */
+export function layoutDisplay(rect: Rect, faderIndexes: readonly number[]): DawElement[] {
+  const cells = mapToGrid(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame): DawElement =>
+    index === MASTER_FADER_INDEX
+      ? { kind: 'masterLabel', frame }
+      : { kind: 'display', index, frame }
+  );
+  return [{ kind: 'bezel', frame: rect }, ...cells];
+}

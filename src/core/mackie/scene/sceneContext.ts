@@ -1,0 +1,32 @@
+import type { Clock } from '../../common/clock';
+import type { SurfaceControl } from '../../surface/scene';
+import type { MackiePart } from '../changes';
+import type { DawSettings } from '../dawSettings';
+import type { DawViewState } from '../layout/elements';
+import type { MackieDevice } from '../mackieDevice';
+import type { DawVisual } from './dawVisuals';
+
+/** `longPress`: a long press opens a button's assignment. `tap`: Customize mode. */
+export type AssignmentGesture = 'none' | 'longPress' | 'tap';
+
+export interface DawSceneOptions {
+  device: MackieDevice;
+  settings: DawSettings;
+  clock: Clock;
+  showsMeters: boolean;
+  hasExtendedButtons: boolean;
+  assignmentGesture: AssignmentGesture;
+  onChangeView: (change: Partial<DawViewState>) => void;
+  onOpenAssignment: (note: number) => void;
+  onLockedButton: () => void;
+}
+
+export interface SceneContext extends DawSceneOptions {
+  /** Redraws a control after a change of its own state, such as a touch. */
+  invalidate: (key: string) => void;
+}
+
+export interface DawControl extends SurfaceControl<DawVisual> {
+  /** The device changes that alter this control. */
+  sources: readonly (readonly [MackiePart, number])[];
+}

@@ -1,0 +1,102 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ModalSheet } from '../../components/common/ModalSheet';
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { SearchField } from '../../components/common/SearchField';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import {
+  type CheatSheetEntry,
+  createCheatSheet,
+  searchCheatSheet,
+} from '../../core/mackie/cheatSheet';
+import type { DawSettings } from '../../core/mackie/dawSettings';
+import { palette, radii, spacing } from '../../theme/tokens';
+
+function EntryRow({ labels, description, variants }: CheatSheetEntry): ReactElement {
+  return (
+    <View accessible style={styles.entry}>
+      {labels.length > 0 && (
+        <View style={styles.keys}>
+          {labels.map((label) => (
+            <AppText key={label} variant="button" style={styles.key}>
+              {label}
+            </AppText>
+          ))}
+        </View>
+      )}
+      <AppText color={palette.textSecondary}>{description}</AppText>
+      {variants.map(({ name, text }) => (
+        <AppText key={name} color={palette.textSecondary}>
+          <AppText color={palette.accentText}>{name}: </AppText>
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface CheatSheetProps {
+  settings: DawSettings;
+  onClose: () => void;
+}
+
+export function CheatSheet({ settings, onClose }: CheatSheetProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const allSections = useMemo(() => createCheatSheet(settings), [settings]);
+  const sections = searchCheatSheet(allSections, query);
+  const { template } = settings;
+  return (
+    <ModalSheet
+      isVisible
+      title="Cheat Sheet"
+      subtitle={template.name}
+      placement="side"
+      onClose={onClose}
+    >
+      <SearchField label="Search buttons" value={query} onChange={setQuery} />
+      {!template.isVerified && query === '' && (
+        <NoticeBanner
+          message={`These functions are not confirmed for the current version of ${template.name}. Buttons that are not listed keep their standard label.`}
+        />
+      )}
+      {sections.map(({ title, entries }) => (
+        <View key={title}>
+          <SectionHeader title={title} />
+          {entries.map((entry, index) => (
+            <EntryRow key={index} {...entry} />
+          ))}
+        </View>
+      ))}
+      {sections.length === 0 && (
+        <EmptyState
+          icon="magnify"
+          title="No matching buttons"
+          message={`Nothing in the ${template.name} template mentions "${query.trim()}".`}
+          action={{ label: 'Show all buttons', onPress: () => setQuery('') }}
+        />
+      )}
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: {
+    gap: spacing.xs,
+    paddingVertical: spacing.sm + spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.borderDivider,
+  },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginBottom: 2 },
+  key: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: palette.borderDefault,
+    borderRadius: radii.badge,
+    backgroundColor: palette.surfaceControl,
+  },
+});

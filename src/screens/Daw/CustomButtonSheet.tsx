@@ -1,0 +1,136 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { ColorSwatches } from '../../components/common/ColorSwatches';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { ModalSheet } from '../../components/common/ModalSheet';
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { TextField } from '../../components/common/TextField';
+import { EventListEditor } from '../../components/eventEditor/EventListEditor';
+import { RejectedInputContext } from '../../components/liveForm/useLiveForm';
+import type { CustomButton } from '../../core/controller/dawStateSchema';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { TRIGGERS_BY_KIND } from '../../core/controller/eventTriggers';
+import { getButtonName } from '../../core/mackie/buttonMap';
+import {
+  createCustomButton,
+  customButtonFormSchema,
+  setCustomButton,
+} from '../../core/mackie/customButtons';
+import { getDawSettings } from '../../core/mackie/dawSettings';
+import { getConflictWarning } from '../../core/mackie/eventConflicts';
+import { useAppContext } from '../../hooks/useAppContext';
+
+interface CustomButtonSheetProps {
+  document: ControllerDocument;
+  note: number;
+  onClose: () => void;
+}
+
+/** Gives button `note` a label, a color and events of the user's own. */
+export function CustomButtonSheet({
+  document,
+  note,
+  onClose,
+}: CustomButtonSheetProps): ReactElement {
+  const { services, stores } = useAppContext();
+  const { id, baseChannel } = document.controller;
+  const { template, customButtons } = getDawSettings(document);
+  const savedButton = customButtons[note];
+  const templateName = getButtonName(template, note);
+  const [defaultValues] = useState(
+    () => savedButton ?? createCustomButton(services.createId(), template, note)
+  );
+  const { control, handleSubmit, setError, formState } = useForm<CustomButton>({
+    defaultValues,
+    resolver: zodResolver(customButtonFormSchema),
+  });
+  const { isDirty, errors } = formState;
+  const [rejectedInputs] = useState(() => new Map<string, string>());
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function saveButton(button: CustomButton | undefined): void {
+    // The storage banner reports a failed write and offers Retry.
+    void stores.library
+      .getState()
+      .updateDocument(id, (latest) => setCustomButton(latest, note, button));
+    onClose();
+  }
+
+  function submitButton(button: CustomButton): void {
+    // Input such as channel 17 stays in its field and never reaches `button`.
+    const [message] = rejectedInputs.values();
+    if (message === undefined) saveButton(button);
+    else setError('events', { message });
+  }
+
+  return (
+    <ModalSheet
+      isVisible
+      title={`Customize ${templateName}`}
+      subtitle="Your events replace this button's function in the DAW."
+      placement="side"
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      footer={
+        <>
+          {savedButton && (
+            <ActionButton
+              label="Reset to template"
+              variant="secondary"
+              onPress={() => saveButton(undefined)}
+            />
+          )}
+          <ActionButton label="Save button" onPress={() => void handleSubmit(submitButton)()} />
+        </>
+      }
+    >
+      {errors.events && (
+        <NoticeBanner
+          tone="error"
+          message={errors.events.message ?? 'Correct the marked event, then save again.'}
+        />
+      )}
+      <Controller
+        control={control}
+        name="label"
+        render={({ field, fieldState }) => (
+          <TextField label="Label" {...field} error={fieldState.error?.message} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="color"
+        render={({ field }) => (
+          <ColorSwatches label="Color" value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="events"
+        render={({ field }) => (
+          <RejectedInputContext value={rejectedInputs}>
+            <EventListEditor
+              controllerId={id}
+              baseChannel={baseChannel}
+              events={field.value}
+              triggers={TRIGGERS_BY_KIND.button}
+              onChange={(events) => field.onChange(events)}
+              getWarning={(event) => getConflictWarning(event, baseChannel, template)}
+            />
+          </RejectedInputContext>
+        )}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        title="Discard your changes?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import { drawDawVisual } from '../../components/daw/drawDawVisual';
+import { fitThemedViewport } from '../../components/surface/drawing/backdrop';
+import { SurfaceView } from '../../components/surface/SurfaceView';
+import type { ThemeId } from '../../core/controller/documentSchema';
+import { type DawArrangement, layoutDawSurface } from '../../core/mackie/layout/dawLayout';
+import type { DawViewState } from '../../core/mackie/layout/elements';
+import type { Size } from '../../core/surface/geometry';
+import { toViewRect } from '../../core/surface/viewport';
+import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
+
+const TOP_MARGIN = 3;
+const MARGINS: Record<DawArrangement, number> = { wide: 12, medium: 12, portrait: 8, landscape: 8 };
+
+interface DawCanvasProps extends DawSceneInputs {
+  arrangement: DawArrangement;
+  view: DawViewState;
+  themeId: ThemeId;
+  /** Covers the strip displays, so that showing it moves no control. */
+  notice: ReactNode;
+}
+
+function MeasuredCanvas(props: DawCanvasProps & { size: Size }): ReactElement {
+  const { arrangement, view, themeId, notice, settings, size } = props;
+  const createScene = useDawSceneFactory(props);
+  const { layout, viewport } = useMemo(() => {
+    const margin = MARGINS[arrangement];
+    const area = { width: size.width - 2 * margin, height: size.height - margin - TOP_MARGIN };
+    const nextLayout = layoutDawSurface(arrangement, area, view, settings);
+    const { scale, offsetX, offsetY } = fitThemedViewport(nextLayout, area, themeId);
+    return {
+      layout: nextLayout,
+      viewport: { scale, offsetX: offsetX + margin, offsetY: offsetY + TOP_MARGIN },
+    };
+  }, [arrangement, size.width, size.height, view, settings, themeId]);
+  const scene = useMemo(() => createScene(layout), [createScene, layout]);
+  const { x, y, width, height } = toViewRect(viewport, layout.displayFrame);
+
+  return (
+    <>
+      <SurfaceView scene={scene} drawVisual={drawDawVisual} themeId={themeId} viewport={viewport} />
+      <View style={[styles.notice, { left: x, top: y, width, minHeight: height }]}>{notice}</View>
+    </>
+  );
+}
+
+/** The mixer, laid out for the space that it gets. */
+export function DawCanvas(props: DawCanvasProps): ReactElement {
+  const [size, setSize] = useState<Size>();
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A covered screen can report an empty layout.
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }
+
+  return (
+    <View style={styles.canvas} onLayout={handleLayout}>
+      {size && <MeasuredCanvas {...props} size={size} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+  notice: { position: 'absolute', pointerEvents: 'box-none' },
+});

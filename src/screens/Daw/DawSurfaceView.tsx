@@ -1,0 +1,148 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { STRIP_FONT_SCALE } from '../../components/surfaceFrame/StripButton';
+import type { SurfaceAction } from '../../components/surfaceFrame/surfaceActions';
+import { SurfaceFrame } from '../../components/surfaceFrame/SurfaceFrame';
+import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { getDawSettings } from '../../core/mackie/dawSettings';
+import type { DawArrangement } from '../../core/mackie/layout/dawLayout';
+import { type DawViewState, INITIAL_VIEW_STATE } from '../../core/mackie/layout/elements';
+import type { MackieDevice } from '../../core/mackie/mackieDevice';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
+import { type LayoutSize, useLayoutSize } from '../../hooks/useLayoutSize';
+import { palette, spacing } from '../../theme/tokens';
+import { CheatSheet } from './CheatSheet';
+import { CustomButtonSheet } from './CustomButtonSheet';
+import { DawCanvas } from './DawCanvas';
+import { DisplayNotice } from './DisplayNotice';
+import { HostStatusNotice } from './HostStatusNotice';
+import { STRIP_TIMECODE_SIZE, StripTimecode } from './StripTimecode';
+
+const MIN_WIDE_WIDTH = 1100;
+
+function chooseArrangement({ width, sizeClass }: LayoutSize): DawArrangement {
+  if (sizeClass === 'compactLandscape') return 'landscape';
+  if (sizeClass === 'compactPortrait') return 'portrait';
+  return width >= MIN_WIDE_WIDTH ? 'wide' : 'medium';
+}
+
+interface DawSurfaceViewProps {
+  document: ControllerDocument;
+  device: MackieDevice;
+}
+
+export function DawSurfaceView({ document, device }: DawSurfaceViewProps): ReactElement {
+  const navigation = useAppNavigation();
+  const requireFeature = useFeatureGate();
+  const hasMeters = useHasFeature('vuMeters');
+  const { isLocked } = useSurfaceSession();
+  const arrangement = chooseArrangement(useLayoutSize());
+  const settings = useMemo(() => getDawSettings(document), [document]);
+  const [view, setView] = useState(INITIAL_VIEW_STATE);
+  const [isCustomizeSelected, setIsCustomizeSelected] = useState(false);
+  const [isCheatSheetVisible, setIsCheatSheetVisible] = useState(false);
+  const [assignedNote, setAssignedNote] = useState<number>();
+  const changeView = useCallback(
+    (change: Partial<DawViewState>) => setView((previous) => ({ ...previous, ...change })),
+    []
+  );
+
+  const { id: controllerId, themeId } = document.controller;
+  const isCustomizing = isCustomizeSelected && !isLocked;
+  const hasStripTimecode = arrangement === 'landscape' && !settings.isExtender;
+  const sceneInputs = {
+    device,
+    settings,
+    isCustomizing,
+    onChangeView: changeView,
+    onOpenAssignment: setAssignedNote,
+  };
+
+  const actions: (SurfaceAction | false)[] = [
+    hasStripTimecode && {
+      label: 'More',
+      icon: 'dots-grid',
+      isSelected: view.showsMore,
+      isPerformanceSafe: true,
+      onPress: () => changeView({ showsMore: !view.showsMore }),
+    },
+    {
+      label: 'Cheat Sheet',
+      icon: 'text-box-search-outline',
+      isPerformanceSafe: true,
+      onPress: () => setIsCheatSheetVisible(true),
+    },
+    {
+      label: 'Customize',
+      icon: 'pencil-outline',
+      feature: 'customDawButtons',
+      isSelected: isCustomizing,
+      onPress: () => setIsCustomizeSelected(!isCustomizing),
+    },
+    {
+      label: 'Template Settings',
+      icon: 'cog-outline',
+      isMenuOnly: true,
+      onPress: () => navigation.navigate('TemplateSettings', { controllerId }),
+    },
+    !hasMeters && {
+      label: 'VU meters',
+      icon: 'equalizer',
+      feature: 'vuMeters',
+      isMenuOnly: true,
+      onPress: () => requireFeature('vuMeters'),
+    },
+  ];
+
+  const templateCaption = arrangement === 'wide' && (
+    <AppText
+      variant="label"
+      color={palette.textSecondary}
+      numberOfLines={1}
+      maxFontSizeMultiplier={STRIP_FONT_SCALE}
+      style={styles.caption}
+    >
+      {settings.template.name} {settings.isExtender ? 'extender' : 'template'}
+    </AppText>
+  );
+
+  const notice = isCustomizing ? (
+    <DisplayNotice
+      icon="pencil-outline"
+      hue={palette.accent}
+      title="Customize"
+      message="Tap any button to give it your own label, color and events."
+      action={{ label: 'Done', onPress: () => setIsCustomizeSelected(false) }}
+    />
+  ) : (
+    <HostStatusNotice device={device} settings={settings} />
+  );
+
+  return (
+    <SurfaceFrame
+      actions={actions}
+      center={
+        hasStripTimecode ? <StripTimecode {...sceneInputs} themeId={themeId} /> : templateCaption
+      }
+      centerWidth={hasStripTimecode ? STRIP_TIMECODE_SIZE.width : 0}
+    >
+      <DawCanvas {...sceneInputs} {...{ arrangement, view, themeId, notice }} />
+      {isCheatSheetVisible && (
+        <CheatSheet settings={settings} onClose={() => setIsCheatSheetVisible(false)} />
+      )}
+      {assignedNote !== undefined && (
+        <CustomButtonSheet
+          document={document}
+          note={assignedNote}
+          onClose={() => setAssignedNote(undefined)}
+        />
+      )}
+    </SurfaceFrame>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { flex: 1, paddingLeft: spacing.sm } });

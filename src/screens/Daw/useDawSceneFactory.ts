@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+
+import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
+import type { DawSettings } from '../../core/mackie/dawSettings';
+import type { DawViewState } from '../../core/mackie/layout/elements';
+import type { MackieDevice } from '../../core/mackie/mackieDevice';
+import { type CreateDawScene, createDawSceneFactory } from '../../core/mackie/scene/dawScene';
+import type { AssignmentGesture } from '../../core/mackie/scene/sceneContext';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
+
+/** The callbacks must be stable, because a new factory cancels every touch. */
+export interface DawSceneInputs {
+  device: MackieDevice;
+  settings: DawSettings;
+  isCustomizing: boolean;
+  onChangeView: (change: Partial<DawViewState>) => void;
+  onOpenAssignment: (note: number) => void;
+}
+
+/** Applies the plan and the performance lock to the surface's controls. One factory serves one canvas. */
+export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
+  const { device, settings, isCustomizing, onChangeView, onOpenAssignment } = inputs;
+  const { clock } = useAppContext().services;
+  const { isLocked } = useSurfaceSession();
+  const requireFeature = useFeatureGate();
+  const showsMeters = useHasFeature('vuMeters');
+  const hasExtendedButtons = useHasFeature('extendedButtonMaps');
+  const canCustomize = useHasFeature('customDawButtons') && !isLocked;
+  let assignmentGesture: AssignmentGesture = 'none';
+  if (canCustomize) assignmentGesture = isCustomizing ? 'tap' : 'longPress';
+
+  return useMemo(
+    () =>
+      createDawSceneFactory({
+        device,
+        settings,
+        clock,
+        showsMeters,
+        hasExtendedButtons,
+        assignmentGesture,
+        onChangeView,
+        onOpenAssignment,
+        onLockedButton() {
+          if (!isLocked) requireFeature('extendedButtonMaps');
+        },
+      }),
+    [
+      device,
+      settings,
+      clock,
+      showsMeters,
+      hasExtendedButtons,
+      assignmentGesture,
+      onChangeView,
+      onOpenAssignment,
+      isLocked,
+      requireFeature,
+    ]
+  );
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { Icon } from '../../components/common/Icon';
+import { ListRow } from '../../components/common/ListRow';
+import { LockBadge } from '../../components/common/LockBadge';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { getButtonName } from '../../core/mackie/buttonMap';
+import { getDawSettings } from '../../core/mackie/dawSettings';
+import { useFeatureGate } from '../../hooks/useFeature';
+import { palette } from '../../theme/tokens';
+import { CustomButtonSheet } from '../Daw/CustomButtonSheet';
+
+interface CustomButtonsCardProps {
+  document: ControllerDocument;
+  onResetAll: () => void;
+}
+
+export function CustomButtonsCard({ document, onResetAll }: CustomButtonsCardProps): ReactElement {
+  const requireFeature = useFeatureGate();
+  const { template, customButtons } = getDawSettings(document);
+  const entries = Object.entries(customButtons);
+  const [editedNote, setEditedNote] = useState<number>();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+
+  return (
+    <OutlinedCard
+      title="Custom buttons"
+      icon="pencil-outline"
+      accessory={<LockBadge feature="customDawButtons" />}
+    >
+      {entries.map(([note, { label, color }]) => (
+        <ListRow
+          key={note}
+          title={label}
+          subtitle={`In place of ${getButtonName(template, Number(note))}`}
+          leading={<Icon name="square-rounded" color={color} />}
+          hasDivider
+          onPress={() => {
+            if (requireFeature('customDawButtons')) setEditedNote(Number(note));
+          }}
+        />
+      ))}
+      {entries.length === 0 ? (
+        <AppText color={palette.textSecondary}>
+          Choose Customize on the surface, then tap a button to give it your own label, color and
+          events.
+        </AppText>
+      ) : (
+        <ActionButton
+          label="Reset all to template"
+          variant="secondary"
+          onPress={() => {
+            if (requireFeature('customDawButtons')) setIsConfirmingReset(true);
+          }}
+        />
+      )}
+      {editedNote !== undefined && (
+        <CustomButtonSheet
+          document={document}
+          note={editedNote}
+          onClose={() => setEditedNote(undefined)}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={isConfirmingReset}
+        title="Reset all custom buttons?"
+        message={`Each returns to its function in the ${template.name} template. This can't be undone.`}
+        confirmLabel="Reset all"
+        isDestructive
+        onConfirm={() => {
+          setIsConfirmingReset(false);
+          onResetAll();
+        }}
+        onCancel={() => setIsConfirmingReset(false)}
+      />
+    </OutlinedCard>
+  );
+}

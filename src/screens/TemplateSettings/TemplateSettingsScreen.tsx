@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardColumns } from '../../components/common/CardColumns';
+import type { ChoiceOption } from '../../components/common/choiceOption';
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { SelectField } from '../../components/common/SelectField';
+import { StepList } from '../../components/common/StepList';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { ControllerLoader } from '../../components/ControllerLoader';
+import { DAW_TEMPLATES } from '../../content/daw/dawTemplates';
+import { THEME_NAMES } from '../../content/themeNames';
+import type { DawState, MackieModel } from '../../core/controller/dawStateSchema';
+import { type ControllerDocument, themeIdSchema } from '../../core/controller/documentSchema';
+import {
+  changeDawTemplate,
+  getDawSettings,
+  getHostName,
+  listSetupSteps,
+  updateDawState,
+} from '../../core/mackie/dawSettings';
+import { FEATURES } from '../../core/plans/features';
+import { getTemplateFeature, getThemeFeature } from '../../core/plans/requiredFeatures';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useFeatureGate, useLockedFeatures } from '../../hooks/useFeature';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+import { CustomButtonsCard } from './CustomButtonsCard';
+
+const TEMPLATE_OPTIONS = DAW_TEMPLATES.map(({ id, name }) => ({
+  value: id,
+  label: name,
+  feature: getTemplateFeature(id),
+}));
+
+const THEME_OPTIONS = themeIdSchema.options.map((themeId) => ({
+  value: themeId,
+  label: THEME_NAMES[themeId],
+  feature: getThemeFeature(themeId),
+}));
+
+const MODEL_OPTIONS: ChoiceOption<MackieModel>[] = [
+  { value: 'mackieControl', label: 'Mackie Control', description: 'Works with every DAW' },
+  { value: 'logicControl', label: 'Logic Control', description: 'For Logic Pro' },
+];
+
+function TemplateSettingsForm({ document }: { document: ControllerDocument }): ReactElement {
+  const { id, name, themeId } = document.controller;
+  const updateDocument = useAppStore('library', (state) => state.updateDocument);
+  const requireFeature = useFeatureGate();
+  const [lockedFeature] = useLockedFeatures(id);
+  const isDisabled = lockedFeature !== undefined;
+  const settings = getDawSettings(document);
+
+  // The storage banner reports a failed write and offers Retry.
+  const editDocument = (edit: (latest: ControllerDocument) => ControllerDocument): void =>
+    void updateDocument(id, edit);
+  const editDawState = (changes: Partial<DawState>): void =>
+    editDocument((latest) => updateDawState(latest, changes));
+
+  const surfaceCard = (
+    <OutlinedCard title="Surface" icon="tune-vertical">
+      <View style={styles.fields}>
+        <SelectField
+          label="Template"
+          hint="The same button can do something else in each DAW, so choose the one you use."
+          options={TEMPLATE_OPTIONS}
+          value={settings.template.id}
+          isDisabled={isDisabled}
+          onChange={(templateId) => editDocument((latest) => changeDawTemplate(latest, templateId))}
+        />
+        <SelectField
+          label="Device ID"
+          hint="What your DAW sees. Change it if the DAW doesn't recognize the surface."
+          options={MODEL_OPTIONS}
+          value={settings.model}
+          isDisabled={isDisabled}
+          onChange={(model) => editDawState({ model })}
+        />
+        <SelectField
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={themeId}
+          isDisabled={isDisabled}
+          onChange={(nextThemeId) =>
+            editDocument((latest) => ({
+              ...latest,
+              controller: { ...latest.controller, themeId: nextThemeId },
+            }))
+          }
+        />
+        <SwitchRow
+          title="Extender"
+          subtitle="Add eight strips to a surface on another device, without transport or master"
+          hasDivider
+          value={settings.isExtender}
+          isDisabled={isDisabled}
+          onChange={(isExtender) => editDawState({ isExtender })}
+        />
+      </View>
+    </OutlinedCard>
+  );
+
+  return (
+    <ScreenFrame title="Template Settings" subtitle={name} hasBackButton>
+      {lockedFeature && (
+        <NoticeBanner
+          tone="accent"
+          icon="lock"
+          title="You can play this controller, but not change it"
+          message={`It uses a feature that your plan doesn't include: ${FEATURES[lockedFeature].title}.`}
+          action={{ label: 'See plans', onPress: () => requireFeature(lockedFeature) }}
+        />
+      )}
+      <CardColumns
+        start={surfaceCard}
+        end={
+          <>
+            <OutlinedCard title={`Set up ${getHostName(settings)}`} icon="format-list-numbered">
+              <StepList steps={listSetupSteps(settings)} />
+            </OutlinedCard>
+            <CustomButtonsCard
+              document={document}
+              onResetAll={() => editDawState({ customButtons: {} })}
+            />
+          </>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+export function TemplateSettingsScreen({
+  route,
+}: StackScreenProps<'TemplateSettings'>): ReactElement {
+  return (
+    <ControllerLoader controllerId={route.params.controllerId}>
+      {({ document }) => <TemplateSettingsForm document={document} />}
+    </ControllerLoader>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.md } });
