@@ -5,10 +5,10 @@ export const ENVELOPE_STAGE_NAMES = ['Attack', 'Decay', 'Sustain', 'Release'] as
 
 const SUSTAIN_INDEX = 2;
 const READOUT_HEIGHT = 44;
-// Fractions of the curve's width. Three timed stages at their longest and the sustain fill it.
+// Fractions of the curve's width. The sustain takes whatever attack and decay leave.
 const MIN_STAGE_WIDTH = 0.02;
-const STAGE_TRAVEL = 0.26;
-const SUSTAIN_WIDTH = 0.16;
+const STAGE_TRAVEL = 0.28;
+const RELEASE_START = 0.7;
 
 export interface EnvelopeGeometry {
   /** The row with the stages' names and values. Absent in a small frame. */
@@ -40,7 +40,7 @@ export function getEnvelopeHandles(
     (MIN_STAGE_WIDTH + position * STAGE_TRAVEL) * plot.width;
   const attackX = plot.x + getStageWidth(attack);
   const decayX = attackX + getStageWidth(decay);
-  const sustainX = decayX + SUSTAIN_WIDTH * plot.width;
+  const sustainX = plot.x + RELEASE_START * plot.width;
   const sustainY = plot.y + (1 - sustain) * plot.height;
   return [
     { x: attackX, y: plot.y },

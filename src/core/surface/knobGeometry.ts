@@ -2,7 +2,7 @@ import { type CaptionLayout, type Captions, stackCaptions } from './captionLayou
 import type { Point, Size } from './geometry';
 
 const LARGE_KNOB_SIDE = 150;
-/** A knob's arc is open at the bottom, so its label can sit this much closer, in radii. */
+/** A bounded knob's arc is open at the bottom, so its label can sit this much closer, in radii. */
 const LABEL_OVERLAP = 0.1;
 
 export interface KnobGeometry extends CaptionLayout {
@@ -12,10 +12,13 @@ export interface KnobGeometry extends CaptionLayout {
 }
 
 /** The captions stay next to the dial, however high the frame is. */
-export function getKnobGeometry(size: Size, captions: Captions): KnobGeometry {
+export function getKnobGeometry(
+  size: Size,
+  options: Captions & { isEndless: boolean }
+): KnobGeometry {
   const isLarge = Math.min(size.width, size.height) >= LARGE_KNOB_SIDE;
-  const { body, label, value } = stackCaptions(size, captions, isLarge ? 28 : undefined);
-  const heightInRadii = label ? 2 - LABEL_OVERLAP : 2;
+  const { body, label, value } = stackCaptions(size, options, isLarge ? 28 : undefined);
+  const heightInRadii = label && !options.isEndless ? 2 - LABEL_OVERLAP : 2;
   const radius = Math.min(body.width / 2, body.height / heightInRadii);
   const slack = (body.height - radius * heightInRadii) / 2;
   return {

@@ -30,7 +30,7 @@ function drawSidePanels(painter: Painter, { width, height }: Size): void {
     painter.drawClipped(rect, 4, () => {
       drawTexture(painter, 'wood', rect);
       painter.fillRect(rect, {
-        colors: ['#00000070', '#FFB06A26', '#00000070'],
+        colors: ['#00000060', '#FF9A4A38', '#00000060'],
         from: rect,
         to: { x: x + rect.width, y: 0 },
       });

@@ -26,6 +26,7 @@ export function getFont(name: keyof Typefaces, size: number): SkFont | undefined
   return getCachedFont(`${name} ${size}`, () => {
     const font = Skia.Font(typeface, size);
     // A scene is drawn at any scale, so glyph advances must not snap to pixels.
+    // Do not add setSubpixel(true): the native binding reads a number and throws on a boolean.
     font.setHinting(FontHinting.None);
     font.setLinearMetrics(true);
     return font;

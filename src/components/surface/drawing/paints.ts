@@ -83,6 +83,7 @@ function createPaint(source: PaintSource, options: PaintOptions = {}): SkPaint {
     paint.setStrokeJoin(StrokeJoin.Round);
   }
   if (options.blurSigma) {
+    // A mask filter has no dispose() on a phone.
     paint.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, options.blurSigma, true));
   }
   return paint;

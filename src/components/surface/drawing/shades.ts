@@ -14,8 +14,10 @@ export interface Shades {
   track: string;
   /** Unlit button. */
   idle: string;
-  /** Border and unlit arc. */
+  /** Border. */
   border: string;
+  /** Unlit arc and scale marks. Translucent, so that it also shows on a texture or an image. */
+  scale: string;
   /** Value, cap and lit button. */
   active: string;
   /** Text on a dark ground. */
@@ -29,6 +31,7 @@ const NEUTRAL_SHADES: Shades = {
   track: palette.surfaceSunken,
   idle: '#212124',
   border: '#38383D',
+  scale: '#C9CBD33D',
   active: '#C9CBD3',
   light: '#E4E4E8',
   dark: '#141415',
@@ -46,6 +49,7 @@ function createShades(color: string): Shades {
     track: mixColors(palette.surfaceSunken, hue, 0.05),
     idle: mixColors('#141416', hue, 0.15),
     border: mixColors('#141416', hue, 0.28),
+    scale: applyOpacity(hue, 0.24),
     active: hue,
     light: mixColors(hue, WHITE, 0.45),
     dark: mixColors(BLACK, hue, 0.1),

@@ -8,8 +8,9 @@ import { getPaint } from './paints';
 
 /** Text shrinks to this fraction of its size before it is cut with an ellipsis. */
 const MIN_SHRINK = 0.75;
+const MIN_SHRINK_BEFORE_WRAP = 0.88;
 /** The height of a capital letter in Inter and JetBrains Mono, in ems. */
-const CAP_HEIGHT = 0.727;
+export const CAP_HEIGHT = 0.727;
 const ELLIPSIS = '…';
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
@@ -145,10 +146,10 @@ export function drawFittedText(
   return emWidth * size;
 }
 
-/** One line if `text` fits `maxWidth`; otherwise two, broken at the space nearest the middle. */
+/** One line if `text` nearly fits `maxWidth`; otherwise two, broken at the space nearest the middle. */
 export function wrapText(text: string, style: SurfaceTextStyle, maxWidth: number): string[] {
   if (text === '') return [];
-  if (measureTextWidth(text, style) <= maxWidth) return [text];
+  if (measureTextWidth(text, style) * MIN_SHRINK_BEFORE_WRAP <= maxWidth) return [text];
   const middle = text.length / 2;
   const [breakIndex] = [text.indexOf(' ', middle), text.lastIndexOf(' ', middle)]
     .filter((index) => index > 0)

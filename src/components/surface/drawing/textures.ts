@@ -56,7 +56,7 @@ const TILES: Record<PanelTexture, TextureTile> = {
     width: 160,
     height: 128,
     pointsPerPixel: 1.5,
-    color: [92, 55, 28],
+    color: [76, 45, 23],
     getBrightness(x, y) {
       const ringX = x + 2.2 * Math.sin((y / 128 + x / 80) * TURN);
       const rings = Math.sin((ringX / 10) * TURN + 2.5 * Math.sin((ringX / 160) * 3 * TURN));

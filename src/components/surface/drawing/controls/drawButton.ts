@@ -34,7 +34,8 @@ export function drawKeyLegend(
   const { area, key, colors, theme } = look;
   const { label, detail, icon } = legend;
   const isCompact = icon !== undefined || area.width < 56;
-  const size = Math.min(theme.keyText.size, isCompact ? 11.5 : Infinity, area.height * 0.6);
+  const fullSize = theme.keyText.size * clamp(Math.min(area.width / 150, area.height / 70), 1, 1.5);
+  const size = Math.min(fullSize, isCompact ? 11.5 : Infinity, area.height * 0.6);
   const labelStyle: SurfaceTextStyle = { ...theme.keyText, size, color: colors.label };
   const lineHeight = size + 4;
   const rows: LegendRow[] = [];
@@ -93,7 +94,7 @@ function drawRoundButton(
   visual: ButtonVisual,
   key: KeyShape,
   theme: ControlTheme
-) {
+): void {
   const { width, height } = key.rect;
   const diameter = Math.min(width, height);
   const isLabelBeside = width >= height * 1.8 && visual.label !== '';

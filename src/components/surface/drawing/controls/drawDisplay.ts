@@ -4,7 +4,7 @@ import type { DisplayVisual } from '../../../../core/surface/visuals';
 import type { Painter } from '../Painter';
 import { drawSevenSegment } from '../sevenSegment';
 import { getShades } from '../shades';
-import { measureTextWidth } from '../text';
+import { CAP_HEIGHT, measureTextWidth } from '../text';
 import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 
@@ -30,7 +30,7 @@ function drawValue(painter: Painter, visual: DisplayVisual, row: Rect, theme: Co
   const size = look.size * Math.min(scale, Math.max(fittingScale, 0.6));
   return {
     width: painter.drawText(visual.valueText, row, { ...style, size }),
-    height: size * 0.73,
+    height: size * CAP_HEIGHT,
   };
 }
 
@@ -44,9 +44,8 @@ export function drawDisplay(
   const shades = getShades(visual.color);
   const radius = fitRadius(bounds, theme.radii.well, 0.35);
   // Without fills, the well shrinks to a rule under the text.
-  const well = theme.hasFills ? bounds : { ...bounds, y: size.height - 1, height: 1 };
-  if (theme.hasFills) theme.drawWell(painter, well, shades, radius);
-  else painter.fillRect(well, shades.border);
+  const rule = { ...bounds, y: size.height - 1, height: 1 };
+  theme.drawWell(painter, theme.hasFills ? bounds : rule, shades, radius);
 
   const marginX = theme.hasFills ? Math.min(Math.max(12, radius * 0.8), size.width * 0.1) : 0;
   const area = insetRect(bounds, marginX, Math.min(6, size.height * 0.1));
@@ -68,7 +67,7 @@ export function drawDisplay(
   };
   const value = drawValue(painter, visual, row, theme);
   // The unit stands on the value's baseline.
-  const unitY = row.y + (value.height - unitStyle.size * 0.73) / 2;
+  const unitY = row.y + (value.height - unitStyle.size * CAP_HEIGHT) / 2;
   const unitRect = { ...row, x: row.x + value.width + UNIT_GAP, y: unitY, width: unitWidth };
   painter.drawText(unit, unitRect, unitStyle);
 }

@@ -12,7 +12,12 @@ import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 import { getValueStyle } from './captions';
 
-function drawReadout(painter: Painter, visual: EnvelopeVisual, row: Rect, theme: ControlTheme) {
+function drawReadout(
+  painter: Painter,
+  visual: EnvelopeVisual,
+  row: Rect,
+  theme: ControlTheme
+): void {
   const valueStyle = getValueStyle(theme, getShades(visual.color));
   const width = row.width / ENVELOPE_STAGE_NAMES.length;
   const height = row.height / 2;

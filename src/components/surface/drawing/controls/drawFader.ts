@@ -3,7 +3,7 @@ import { centerRect, getRectCenter, insetRect, type Size } from '../../../../cor
 import type { FaderVisual } from '../../../../core/surface/visuals';
 import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
-import { getShades } from '../shades';
+import { applyOpacity, getShades } from '../shades';
 import type { ControlTheme, FaderShape } from '../themes/ControlTheme';
 import { drawTouchGlow, fitRadius, getValueRect, ORIGIN } from '../themes/sharedParts';
 import { drawCaptions, getCaptions, getValueStyle } from './captions';
@@ -23,11 +23,15 @@ function drawLadder(painter: Painter, fader: FaderShape, theme: ControlTheme): v
       part.fillRect(lamp, color, fitRadius(lamp, theme.lamps.isRound ? Infinity : 1.5));
     }
   };
+  const unlitColor = applyOpacity(
+    shades.active,
+    (theme.hasFills ? 0.14 : 0.3) * (fader.isTouched ? 1.6 : 1)
+  );
   const radius = fitRadius(housing, theme.radii.well, 0.3);
   if (fader.isTouched && theme.hasFills) drawTouchGlow(painter, housing, shades.active, radius);
-  painter.drawCached(`ladder ${cacheKey}`, (part) => {
+  painter.drawCached(`ladder ${cacheKey} ${fader.isTouched}`, (part) => {
     if (theme.hasFills) theme.drawWell(part, housing, shades, radius);
-    drawLamps(part, theme.hasFills ? shades.idle : shades.border);
+    drawLamps(part, unlitColor);
   });
   // The clip ends at the exact value, so the last lamp shows what lies between two lamps.
   const litRect = getValueRect(fader, column, column.height * (0.5 - fader.position));

@@ -23,7 +23,7 @@ const drawWhiteKey: DrawKey = (painter, rect, theme, litShades) => {
   // The second rectangle squares off the upper corners.
   painter.fillRect(face, source, radius);
   painter.fillRect({ ...face, height: radius }, source);
-  if (!theme.hasFills && !litShades) painter.strokeRect(face, OUTLINE_COLOR);
+  if (!theme.hasFills && !litShades) painter.strokeRect(insetRect(rect, -0.5, 0), OUTLINE_COLOR);
 };
 
 const drawBlackKey: DrawKey = (painter, rect, theme, litShades) => {

@@ -39,7 +39,7 @@ function drawSegmentedScale(painter: Painter, knob: KnobShape, theme: ControlThe
     const isLit = (middle - value.startAngle + 720) % 360 <= value.sweepAngle;
     painter.strokeArc(
       { center: ORIGIN, radius, startAngle: middle - sweepAngle / 2, sweepAngle },
-      isLit ? shades.active : shades.border,
+      isLit ? shades.active : shades.scale,
       { strokeWidth, isRound: theme.lamps.isRound }
     );
   }
@@ -52,7 +52,7 @@ function drawDotScale(painter: Painter, knob: KnobShape): void {
   painter.drawCached(`dots ${radius} ${range.sweepAngle} ${shades.active}`, (part) => {
     for (let offset = 0; offset <= range.sweepAngle; offset += 22.5) {
       const center = getPolarPoint(ORIGIN, radius, range.startAngle + offset);
-      part.fillCircle(center, dotRadius * 0.4, shades.border);
+      part.fillCircle(center, dotRadius * 0.4, shades.scale);
     }
   });
   const color = knob.isTouched ? shades.light : shades.active;
@@ -65,7 +65,7 @@ export function drawKnob(
   size: Size,
   theme: ControlTheme
 ): void {
-  const geometry = getKnobGeometry(size, getCaptions(visual));
+  const geometry = getKnobGeometry(size, { ...getCaptions(visual), isEndless: visual.isEndless });
   const { radius } = geometry;
   const shades = getShades(visual.color);
   const knob = { ...getKnobAngles(visual), radius, shades, isTouched: visual.isTouched };

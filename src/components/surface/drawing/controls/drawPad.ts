@@ -31,7 +31,7 @@ export function drawPad(
     drawKeyLegend(painter, legend, { area: insetRect(rect, 4), key, colors, theme });
     return;
   }
-  const area = insetRect(rect, 10, 6);
+  const area = insetRect(rect, Math.max(10, radius * 0.7), Math.max(6, radius * 0.45));
   painter.drawText(
     visual.detail ?? '',
     { ...area, height: LINE_HEIGHT },

@@ -10,12 +10,14 @@ import {
 import type { PanelVisual } from '../../../../core/surface/visuals';
 import type { Painter } from '../Painter';
 import { createVerticalGradient, getPaint } from '../paints';
-import { applyOpacity, BLACK, getShades } from '../shades';
+import { applyOpacity, BLACK, darkenColor, getShades } from '../shades';
 import { drawTexture } from '../textures';
 import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 
 const TITLE_SCRIM_HEIGHT = 56;
+/** A tint in the full hue would hide the light labels of the controls on the panel. */
+const TINT_DARKENING = 0.68;
 
 /** Fills `rect` without distortion, cropping what overhangs. */
 function drawCoverImage(painter: Painter, image: SkImage, rect: Rect): void {
@@ -60,10 +62,11 @@ export function drawPanel(
     painter.drawClipped(rect, radius, () => {
       if (hasImage) drawCoverImage(painter, image, rect);
       else if (texture) drawTexture(painter, texture, rect, blur);
-      if (effect?.tint) painter.fillRect(rect, applyOpacity(color, effect.tint / 100));
-      // Keeps the title readable on a light image or tint.
+      if (effect?.tint)
+        painter.fillRect(rect, applyOpacity(darkenColor(color, TINT_DARKENING), effect.tint / 100));
+      // Keeps the title readable on a light image.
       const scrim = { ...rect, height: title === '' ? 0 : TITLE_SCRIM_HEIGHT };
-      const top = hasImage || effect?.tint ? '#000000C0' : '#00000050';
+      const top = hasImage ? '#000000C0' : '#00000050';
       painter.fillRect(scrim, createVerticalGradient(scrim, [top, '#00000000'], [0.2, 1]));
     });
   }

@@ -60,7 +60,9 @@ export function drawXyPad(
     painter.fillRect({ ...glass, y: puck.y - 0.5, height: 1 }, lineColor);
     if (!theme.hasFills) return;
     const haloRadius = puckRadius * 5;
-    const colors = [visual.isTouched ? 0.55 : 0.34, 0].map((a) => applyOpacity(shades.active, a));
+    const colors = [visual.isTouched ? 0.55 : 0.34, 0].map((opacity) =>
+      applyOpacity(shades.active, opacity)
+    );
     painter.drawAt(puck, () =>
       painter.fillCircle(ORIGIN, haloRadius, createRadialGradient(ORIGIN, haloRadius, colors))
     );

@@ -58,11 +58,11 @@ function drawFader(painter: Painter, fader: FaderShape): void {
   const slot = getSlotRect(fader, Math.min(isSlim ? 6 : fullWidth, breadth * 0.4), isSlim ? 3 : 14);
   const radius = Math.min(6, slot.width / 2);
   painter.drawCached(`slot ${cacheKey}`, (part) => {
-    part.fillRect(slot, isSlim ? shades.border : shades.track, radius);
+    part.fillRect(slot, isSlim ? shades.scale : shades.track, radius);
     if (isSlim) return;
     part.strokeRect(slot, shades.border, radius);
     const outerX = Math.min(24, breadth / 2);
-    drawFaderScale(part, fader, { innerX: 13, outerX, longEvery: 4, color: shades.border });
+    drawFaderScale(part, fader, { innerX: 13, outerX, longEvery: 4, color: shades.scale });
   });
   const bar = isSlim ? slot : insetRect(slot, slot.width * 0.19);
   const colors = [shades.active, darkenColor(shades.active, 0.62)];
@@ -91,7 +91,7 @@ function drawKnob(painter: Painter, knob: KnobShape): void {
   const width = Math.min(radius * 0.125, 3 + radius * 0.045);
   drawDial(painter, { ...knob, radius: radius - width * 2.15 });
   drawKnobArcs(painter, knob, {
-    trackColor: shades.border,
+    trackColor: shades.scale,
     trackWidth: width,
     source: shades.active,
     width,

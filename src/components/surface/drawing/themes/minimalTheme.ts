@@ -66,7 +66,10 @@ export const minimalTheme: ControlTheme = {
     return { label: shades.light, detail: palette.textSecondary };
   },
 
-  drawWell: (painter, rect) => painter.strokeRect(rect, HAIRLINE_COLOR),
+  drawWell(painter, rect) {
+    if (rect.height > 2) painter.strokeRect(rect, HAIRLINE_COLOR);
+    else painter.fillRect(rect, HAIRLINE_COLOR);
+  },
 
   drawPanelGround: (painter, rect) => painter.fillRect(rect, BLACK),
 

@@ -44,7 +44,8 @@ function drawKnob(painter: Painter, knob: KnobShape): void {
   const { radius, shades } = knob;
   const width = radius * 0.42;
   const source = createVerticalGradient(getCircleBounds(radius), [shades.light, shades.active]);
-  drawKnobArcs(painter, knob, { trackColor: shades.border, trackWidth: width, source, width });
+  const trackColor = knob.isTouched ? lightenColor(shades.border, 0.08) : shades.border;
+  drawKnobArcs(painter, knob, { trackColor, trackWidth: width, source, width });
   const tip = getPolarPoint(ORIGIN, radius - width / 2, knob.angle);
   painter.fillCircle(tip, width / 2, source);
   painter.fillCircle(tip, width * 0.29, shades.dark);
@@ -81,7 +82,10 @@ export const modernTheme: ControlTheme = {
     return { label: shades.dark, detail: shades.dark };
   },
 
-  drawWell: (painter, rect, shades, radius) => painter.fillRect(rect, shades.track, radius),
+  drawWell(painter, rect, shades, radius) {
+    painter.fillRect(rect, mixColors(shades.track, shades.tint, 0.4), radius);
+    painter.strokeRect(rect, shades.tint, radius, 1.5);
+  },
 
   drawPanelGround(painter, rect, { active }, radius) {
     const colors = [mixColors('#0E0E12', active, 0.2), mixColors('#0E0E12', active, 0.05)];

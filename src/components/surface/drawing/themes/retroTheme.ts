@@ -94,12 +94,12 @@ export const retroTheme: ControlTheme = {
 
   drawWell(painter, rect, shades, radius) {
     const glass = insetRect(rect, 3);
-    painter.fillRect(rect, createVerticalGradient(rect, ['#0C0B0A', '#6E6A61']), radius);
+    painter.fillRect(rect, createVerticalGradient(rect, ['#22201D', '#6E6A61']), radius);
     painter.fillRect(glass, shades.track, radius - 2);
     const { x, y, width, height } = glass;
     const slant = Math.min(height * 0.5, width * 0.2);
     const glare = `M${x} ${y}h${width * 0.7}l${-slant} ${height}H${x}Z`;
-    painter.drawPath(glare, '#FFFFFF08');
+    painter.drawPath(glare, '#FFFFFF05');
   },
 
   drawPanelGround(painter, rect, _shades, radius) {

@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+export interface SurfaceFrame {
+  startMs: number;
+  endMs: number;
+  /** The pictures of controls, parts and groups that were recorded for it. */
+  nestedCount: number;
+}
+
+declare global {
+  var surfaceFrames: SurfaceFrame[];
+}
+
+/**
+ * Lists each composed picture in `globalThis.surfaceFrames`, by wrapping CanvasKit's recorder from
+ * outside the app. Call it after `openApp`.
+ */
+export function trackSurfaceFrames(page: Page) {
+  return page.evaluate(() => {
+    globalThis.surfaceFrames = [];
+    const { prototype } = CanvasKit.PictureRecorder;
+    const { beginRecording, finishRecordingAsPicture } = prototype;
+    let depth = 0;
+    let startMs = 0;
+    let nestedCount = 0;
+    prototype.beginRecording = function (bounds) {
+      if (depth++ === 0) [startMs, nestedCount] = [performance.now(), 0];
+      else nestedCount++;
+      return beginRecording.call(this, bounds);
+    };
+    prototype.finishRecordingAsPicture = function () {
+      const picture = finishRecordingAsPicture.call(this);
+      // Skia's own Canvas wraps each composed picture in one more, which has nothing nested.
+      if (--depth === 0 && nestedCount > 0) {
+        surfaceFrames.push({ startMs, endMs: performance.now(), nestedCount });
+      }
+      return picture;
+    };
+  });
+}
+
+export function waitForFrames(page: Page, frameCount: number) {
+  return page.evaluate(async (count) => {
+    for (let index = 0; index < count; index++) await new Promise(requestAnimationFrame);
+  }, frameCount);
+}
