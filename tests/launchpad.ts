@@ -8,25 +8,6 @@ import { createTestContext } from './deviceContext';
 
 export const LAUNCHPAD_HEADER = 'F0 00 20 29 02 0C';
 
-/** "Hello" as the pads show it, top row first. */
-export const HELLO_ROWS = [
-  '..................',
-  '#..#......#.#.....',
-  '#..#..##..#.#..##.',
-  '####.#..#.#.#.#..#',
-  '#..#.###..#.#.#..#',
-  '#..#.#....#.#.#..#',
-  '#..#..###.#.#..##.',
-  '..................',
-];
-
-/** The 8 columns of pads after "Hello" has scrolled by `stepCount`, entering from a ninth column. */
-export function getHelloFrame(stepCount: number) {
-  return HELLO_ROWS.map((row) =>
-    ('.'.repeat(9) + row).slice(stepCount, stepCount + 8).padEnd(8, '.')
-  );
-}
-
 /** A connected Launchpad X model. `command` wraps its argument in the SysEx frame. */
 export function createTestLaunchpad(controllerChanges: Partial<Controller> = {}) {
   const testContext = createTestContext();

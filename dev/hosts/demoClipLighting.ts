@@ -60,7 +60,7 @@ function getSideColor(tracks: DemoTrack[], view: DemoView, sideIndex: number): n
   if (view.mixerPage) return MIXER_PAGES[sideIndex] === view.mixerPage ? white : 0;
   const scene = view.firstScene + sideIndex;
   const playingCount = tracks.filter((track) => track.playingScene === scene).length;
-  return playingCount > 1 ? green : 0;
+  return playingCount > 2 ? green : 0;
 }
 
 /** Every LED of the Session layout, by pad or button number. */

@@ -49,7 +49,7 @@ function drawBody(painter: Painter, { fill, color }: GridPadVisual, bounds: Rect
     painter.strokeRect(bounds, unlit.border, radius);
   } else if (fill === 'static') {
     const dim = (ratio: number): string => mixColors(palette.surfaceCard, color, ratio);
-    fillRadially(dim(0.76), dim(0.47), [0.3, 1]);
+    fillRadially(dim(0.78), dim(0.5), [0.15, 1]);
     painter.strokeRect(bounds, dim(0.74), radius);
   } else if (fill === 'bright') {
     if (!isFlat) painter.drawGlow(bounds, applyOpacity(color, 0.6), radius, 7);
@@ -93,7 +93,7 @@ export function drawGridPad(painter: Painter, visual: GridPadVisual, size: Size)
     const overlay =
       fill === 'outline'
         ? applyOpacity(color, 0.4 * stepped)
-        : applyOpacity(BLACK, 0.4 * (1 - stepped));
+        : applyOpacity(darkenColor(color, 0.4), 0.7 * (1 - stepped));
     painter.fillRect(bounds, overlay, radius);
   }
   if (mark) drawMark(painter, visual, mark, bounds);

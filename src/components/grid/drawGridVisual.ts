@@ -1,10 +1,13 @@
-import { getBounds, insetRect, type Size } from '../../core/surface/geometry';
+import { getBounds, insetRect, type Rect, type Size } from '../../core/surface/geometry';
+import type { ButtonVisual } from '../../core/surface/visuals';
 import { palette, radii } from '../../theme/tokens';
 import { BACKGROUND_COLORS } from '../surface/drawing/backdrop';
 import { drawControlVisual } from '../surface/drawing/drawControlVisual';
 import type { Painter } from '../surface/drawing/Painter';
 import { applyOpacity, getShades } from '../surface/drawing/shades';
 import { measureTextWidth } from '../surface/drawing/text';
+import { CONTROL_THEMES } from '../surface/drawing/themes/controlThemes';
+import { fitRadius } from '../surface/drawing/themes/sharedParts';
 import { drawGridPad, getPadRadius } from './drawGridPad';
 import {
   FADER_INSET,
@@ -18,10 +21,25 @@ import {
 const LAMP_RADIUS = 4;
 const LAMP_TEXT_OFFSET = 14;
 
+/** A key with two lines of text. The shared button sets its detail too small to be read on stage. */
+function drawTwoLineKey(painter: Painter, button: ButtonVisual, rect: Rect, radius: number): void {
+  const { label, detail = '', isLit, isTouched } = button;
+  const key = { rect, radius, shades: getShades('neutral'), isLit, isTouched, isPad: false };
+  const colors = CONTROL_THEMES[painter.themeId].drawKey(painter, key);
+  const lineHeight = Math.min(19, rect.height * 0.42);
+  const line = { x: 3, y: rect.height / 2, width: rect.width - 6, height: lineHeight };
+  const labelStyle = { font: 'bold', size: 14, color: colors.label } as const;
+  painter.drawText(label, { ...line, y: line.y - lineHeight }, labelStyle);
+  painter.drawText(detail, line, { font: 'medium', size: 12, color: colors.detail });
+}
+
 function drawButton(painter: Painter, visual: GridButtonVisual, size: Size): void {
   const bounds = getBounds(size);
-  drawControlVisual(painter, visual.button, size);
-  if (visual.outlineColor) painter.strokeRect(bounds, visual.outlineColor, radii.control, 2);
+  const maxRadius = CONTROL_THEMES[painter.themeId].radii.button;
+  const radius = fitRadius(bounds, maxRadius, maxRadius > radii.card ? 0.5 : 0.25);
+  if (visual.button.detail) drawTwoLineKey(painter, visual.button, bounds, radius);
+  else drawControlVisual(painter, visual.button, size);
+  if (visual.outlineColor) painter.strokeRect(bounds, visual.outlineColor, radius, 1.5);
   if (visual.isDimmed) {
     painter.fillRect(bounds, applyOpacity(BACKGROUND_COLORS[painter.themeId], 0.55));
   }

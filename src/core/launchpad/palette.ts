@@ -37,7 +37,7 @@ export const PALETTE_INDICES = {
 
 const GAMMA = 0.55;
 // A fully saturated blue is unreadable on black, so every color gets some white.
-const WHITE_RATIO = 0.18;
+const WHITE_RATIO = 0.25;
 
 /** The drive levels of palette entry `index`, as 0xRRGGBB. */
 export function getPaletteRgb(index: number): number {

@@ -27,7 +27,7 @@ const CLIP_ENTRIES: readonly LegendEntry[] = [
     isOutlined: true,
   },
   { title: 'Playing', detail: 'Pulses with the tempo', color: green, icon: 'play' },
-  { title: 'Recording', detail: 'Tap to play it back', color: red, icon: 'circle-medium' },
+  { title: 'Recording', detail: 'Tap to play it back', color: red, icon: 'record' },
 ];
 
 const MIXER_ENTRIES: readonly LegendEntry[] = [
