@@ -17,6 +17,9 @@ require_program() {
 require_program ardour7-lua ardour
 require_program jackd jackd2
 require_program jack_lsp jackd2
+require_program tshark tshark
+require_program oscsend liblo-tools
+require_program oscdump liblo-tools
 require_program unshare util-linux
 require_program ip iproute2
 /usr/bin/python3 -c 'import jack' 2>/dev/null ||

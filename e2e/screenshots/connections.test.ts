@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openApp } from '../support/app';
+import { pressButton } from '../support/connections';
 import { defineScreenshots } from '../support/screenshots';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const scrollToText = (page: Page, text: string) =>
   page

@@ -66,7 +66,7 @@ export function createNetworkStore(
     .openRecord('network', 'your network sessions', preferencesSchema);
 
   return createStore<NetworkState>((set, get) => {
-    const discovery = createSessionDiscovery(network, set, followMovedPeer);
+    const discovery = createSessionDiscovery(network, set);
     const endpoint = createRtpMidiEndpoint({
       network,
       clock,
@@ -76,6 +76,7 @@ export function createNetworkStore(
         const hasNewPort = state.localPort !== get().localPort;
         set(state);
         if (hasNewPort) discovery.restart(state.localPort);
+        followMovedPeers();
       },
     });
     const oscPorts = createOscPorts({
@@ -117,10 +118,16 @@ export function createNetworkStore(
       return peer;
     }
 
-    function followMovedPeer(session: PeerAddress): void {
-      const peer = findMovedPeer(session);
-      if (!peer || hasSameAddress(peer, session)) return;
-      if (get().sessions.get(peer.id)?.state === 'joining') endpoint.join(rememberPeer(session));
+    /** Invites a peer that does not answer at the address where Bonjour now finds it. */
+    function followMovedPeers(): void {
+      for (const session of get().nearbySessions) {
+        const peer = findMovedPeer(session);
+        if (!peer || hasSameAddress(peer, session)) continue;
+        const status = get().sessions.get(peer.id);
+        if (status?.state !== 'joining' || !status.failure) continue;
+        updatePeer(peer.id, session);
+        endpoint.join({ ...peer, ...session });
+      }
     }
 
     let wasActive = true;

@@ -18,8 +18,7 @@ export interface SessionDiscovery {
 
 export function createSessionDiscovery(
   network: NetworkService,
-  onChange: (changes: Partial<DiscoveryState>) => void,
-  onFound: (session: PeerAddress) => void
+  onChange: (changes: Partial<DiscoveryState>) => void
 ): SessionDiscovery {
   const sessionsByName = new Map<string, PeerAddress>();
   const publishSessions = (): void => onChange({ nearbySessions: [...sessionsByName.values()] });
@@ -32,7 +31,6 @@ export function createSessionDiscovery(
         const session = { name: createPeerName(name, { host, port }), host, port };
         sessionsByName.set(name, session);
         publishSessions();
-        onFound(session);
       },
       onLost(name) {
         if (sessionsByName.delete(name)) publishSessions();

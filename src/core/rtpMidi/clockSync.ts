@@ -33,7 +33,8 @@ export interface ClockSync {
 export function createClockSync(options: ClockSyncOptions): ClockSync {
   const { clock, sendTimestamps } = options;
   const readTimestamp = (): bigint => BigInt(getSessionTime(clock));
-  let maxUnansweredCount = options.isInitiator ? MAX_UNANSWERED_COUNT : MAX_IGNORED_COUNT;
+  let maxUnansweredCount = MAX_UNANSWERED_COUNT;
+  let answersProbes = options.isInitiator;
   let probeCount = 0;
   let unansweredCount = 0;
   let probeTimestamp: bigint | undefined;
@@ -66,11 +67,13 @@ export function createClockSync(options: ClockSyncOptions): ClockSync {
       if (timestamps[0] !== probeTimestamp) return;
       options.onRoundTrip(Number(timestamp - probeTimestamp) / 10);
       probeTimestamp = undefined;
+      answersProbes = true;
       maxUnansweredCount = MAX_UNANSWERED_COUNT;
       if (probeCount >= STARTUP_PROBE_COUNT) scheduleProbe(IDLE_INTERVAL_MS);
     },
     markAlive() {
       unansweredCount = 0;
+      if (!answersProbes) maxUnansweredCount = MAX_IGNORED_COUNT;
     },
     stop: () => cancelTimer?.(),
   };

@@ -65,8 +65,10 @@ function encodeNoteChapter({ noteLogs, offNotes, offNotesBit }: ChannelChapters)
     const range = EMPTY_NOTE_OFF_RANGE | (logCount === NOTE_COUNT - 1 ? 1 : 0);
     return [offNotesBit | Math.min(logCount, NOTE_COUNT - 1), range].concat(noteLogs);
   }
-  const low = Math.min(...offNotes) >> 3;
-  const high = Math.max(...offNotes) >> 3;
+  // Wireshark reads one Note Off octet per log, so empty octets widen the range to that count.
+  const minOctetCount = Math.min(logCount, NOTE_COUNT / 8);
+  const low = Math.min(Math.min(...offNotes) >> 3, NOTE_COUNT / 8 - minOctetCount);
+  const high = Math.max(Math.max(...offNotes) >> 3, low + minOctetCount - 1);
   const octets = new Array<number>(high - low + 1).fill(0);
   for (const note of offNotes) {
     const index = (note >> 3) - low;

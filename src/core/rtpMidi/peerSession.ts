@@ -8,6 +8,7 @@ import type { SocketRole } from './socketPair';
 
 const INVITE_INTERVAL_MS = 1_000;
 const MAX_INVITE_COUNT = 5;
+const DATA_INVITATION_TIMEOUT_MS = 6_000;
 const FIRST_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 10_000;
 
@@ -214,7 +215,7 @@ export function createPeerSession(
       addresses: getAddresses(sender),
     };
     // The computer may have stopped inviting while the user was deciding.
-    restartTimer(() => void startInviting(), MAX_INVITE_COUNT * INVITE_INTERVAL_MS);
+    restartTimer(() => void startInviting(), DATA_INVITATION_TIMEOUT_MS);
     sendHandshake(attempt, 'control', 'accept');
   }
 

@@ -6,6 +6,7 @@ import type { Controller } from '../../core/controller/documentSchema';
 import { useControllerRuntime } from '../../hooks/useControllerRuntime';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
+import { MESSAGE_ROW_HEIGHT } from '../Monitor/MessageRow';
 import { ActivityCard } from './ActivityCard';
 import { NetworkCard } from './Network/NetworkCard';
 import { NoteOutputCard } from './NoteOutputCard';
@@ -16,6 +17,9 @@ import { usePortSelection } from './usePortSelection';
 
 const MIN_TWO_COLUMN_WIDTH = 740;
 const MIN_THREE_COLUMN_WIDTH = 1100;
+const MIN_ACTIVITY_ROW_COUNT = 4;
+/** The header, the tab bar, and everything in the Activity card besides its rows. */
+const ACTIVITY_CHROME_HEIGHT = 420;
 
 /** Starts the controller, so that its status and activity are live. */
 function RuntimeStarter({ controllerId }: { controllerId: string }): ReactElement | null {
@@ -36,36 +40,36 @@ export function ConnectionsBody({
 }: {
   controller: Controller | undefined;
 }): ReactElement {
-  const { width } = useLayoutSize();
+  const { width, height } = useLayoutSize();
   const selection = usePortSelection(controller);
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
   const hasThreeColumns = width >= MIN_THREE_COLUMN_WIDTH;
-  const pairStyle = [styles.stack, hasTwoColumns && styles.row];
-  const style = hasTwoColumns && styles.column;
+  const columnStyle = [styles.stack, hasTwoColumns && styles.column];
+  const fittingRowCount = Math.floor((height - ACTIVITY_CHROME_HEIGHT) / MESSAGE_ROW_HEIGHT);
 
   return (
     <>
       {controller && <RuntimeStarter controllerId={controller.id} />}
       {selection && <PortNotices selection={selection} />}
-      <View style={[styles.stack, hasThreeColumns && [styles.row, styles.growing]]}>
-        <View style={[styles.stack, hasThreeColumns && styles.column]}>
-          <View style={pairStyle}>
-            <WiredCard selection={selection} style={style} />
-            <BluetoothCard selection={selection} style={style} />
+      <View style={[styles.stack, hasThreeColumns && styles.row]}>
+        <View style={[styles.stack, hasTwoColumns && styles.row, hasThreeColumns && styles.column]}>
+          <View style={columnStyle}>
+            <WiredCard selection={selection} />
+            <NetworkCard selection={selection} />
           </View>
-          <View style={[pairStyle, styles.growing]}>
-            <NetworkCard selection={selection} style={style} />
+          <View style={columnStyle}>
+            <BluetoothCard selection={selection} />
             {selection?.controller.type === 'grid' ? (
-              <NoteOutputCard selection={selection} style={style} />
+              <NoteOutputCard selection={selection} />
             ) : (
-              controller && <OscCard key={controller.id} controller={controller} style={style} />
+              controller && <OscCard key={controller.id} controller={controller} />
             )}
           </View>
         </View>
         <ActivityCard
           key={controller?.id}
           controllerId={controller?.id}
-          rowCount={hasThreeColumns ? 9 : 4}
+          rowCount={Math.max(MIN_ACTIVITY_ROW_COUNT, hasThreeColumns ? fittingRowCount : 0)}
           style={hasThreeColumns && styles.activityColumn}
         />
       </View>
@@ -76,7 +80,6 @@ export function ConnectionsBody({
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   row: { flexDirection: 'row' },
-  growing: { flexGrow: 1 },
   column: { flex: 1 },
-  activityColumn: { width: '30.5%' },
+  activityColumn: { width: '30.5%', alignSelf: 'flex-start' },
 });

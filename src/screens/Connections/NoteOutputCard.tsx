@@ -3,19 +3,15 @@ import type { ReactElement } from 'react';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { SelectField } from '../../components/common/SelectField';
 import { usePorts } from '../../hooks/usePorts';
-import type { PortCardProps } from './SystemPortCards';
 import type { PortSelection } from './usePortSelection';
 
 const SAME_AS_OUTPUT = '';
 
 /** The second output of a grid controller. */
-export function NoteOutputCard({
-  selection,
-  style,
-}: PortCardProps & { selection: PortSelection }): ReactElement {
+export function NoteOutputCard({ selection }: { selection: PortSelection }): ReactElement {
   const outputs = usePorts().filter((port) => port.hasOutput);
   return (
-    <OutlinedCard title="Note mode" icon="music-note" style={style}>
+    <OutlinedCard title="Note mode" icon="music-note">
       <SelectField
         label="Send notes to"
         hint="A second port lets you play an instrument while the first one launches clips."

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { ListRow } from '../../components/common/ListRow';
@@ -12,7 +11,7 @@ import { BluetoothSection } from './Bluetooth/BluetoothSection';
 import { MissingPortRow, PortRows } from './PortRows';
 import type { PortSelection } from './usePortSelection';
 
-export interface PortCardProps extends Pick<ViewProps, 'style'> {
+export interface PortCardProps {
   selection: PortSelection | undefined;
 }
 
@@ -34,7 +33,7 @@ function KindRows({ kind, selection }: PortCardProps & { kind: PortKind }): Reac
   );
 }
 
-export function WiredCard({ selection, style }: PortCardProps): ReactElement {
+export function WiredCard({ selection }: PortCardProps): ReactElement {
   const navigation = useAppNavigation();
   const portCount = usePorts().filter((port) => port.kind === 'wired').length;
   const accessory = (
@@ -43,7 +42,7 @@ export function WiredCard({ selection, style }: PortCardProps): ReactElement {
     </AppText>
   );
   return (
-    <OutlinedCard title="Wired" icon="usb" accessory={accessory} style={style}>
+    <OutlinedCard title="Wired" icon="usb" accessory={accessory}>
       <KindRows kind="wired" selection={selection} />
       {portCount === 0 && (
         <ListRow
@@ -57,9 +56,9 @@ export function WiredCard({ selection, style }: PortCardProps): ReactElement {
   );
 }
 
-export function BluetoothCard({ selection, style }: PortCardProps): ReactElement {
+export function BluetoothCard({ selection }: PortCardProps): ReactElement {
   return (
-    <OutlinedCard title="Bluetooth" icon="bluetooth" style={style}>
+    <OutlinedCard title="Bluetooth" icon="bluetooth">
       <KindRows kind="bluetooth" selection={selection} />
       <BluetoothSection />
     </OutlinedCard>

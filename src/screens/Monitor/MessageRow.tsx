@@ -15,6 +15,7 @@ import { DIRECTION_STYLES } from './directionStyles';
 export const MESSAGE_ROW_HEIGHT = sizes.touchTarget;
 /** Rows have a fixed height, so their text cannot grow further. */
 const MAX_ROW_FONT_SCALE = 1.4;
+const EN_SPACE = '\u2002';
 
 interface MessageRowProps {
   message: LoggedMessage;
@@ -52,7 +53,7 @@ export const MessageRow = memo(function MessageRow({
           color={palette.textTertiary}
           maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
         >
-          {controlLabel === undefined ? `  ${detail}` : `  ${title} · ${detail}`}
+          {controlLabel === undefined ? `${EN_SPACE}${detail}` : `${EN_SPACE}${title} · ${detail}`}
         </AppText>
       </AppText>
       <AppText variant="valueSmall" maxFontSizeMultiplier={1} style={styles.code}>

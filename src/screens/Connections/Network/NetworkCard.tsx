@@ -14,7 +14,7 @@ import type { PortCardProps } from '../SystemPortCards';
 import { AddSessionDialog } from './AddSessionDialog';
 import { SessionList } from './SessionList';
 
-export function NetworkCard({ selection, style }: PortCardProps): ReactElement {
+export function NetworkCard({ selection }: PortCardProps): ReactElement {
   const navigation = useAppNavigation();
   const isEnabled = useAppStore('network', (state) => state.isEnabled);
   const setEnabled = useAppStore('network', (state) => state.setEnabled);
@@ -35,7 +35,7 @@ export function NetworkCard({ selection, style }: PortCardProps): ReactElement {
   );
 
   return (
-    <OutlinedCard title="Network" icon="lan" accessory={addButton} style={style}>
+    <OutlinedCard title="Network" icon="lan" accessory={addButton}>
       <SwitchRow
         title="Network MIDI"
         subtitle={
@@ -62,7 +62,6 @@ export function NetworkCard({ selection, style }: PortCardProps): ReactElement {
           label: 'Open the guide',
           onPress: () => navigation.navigate('Guide', { guideId: 'network-windows' }),
         }}
-        style={styles.driverNotice}
       />
       {isAdding && <AddSessionDialog onClose={() => setIsAdding(false)} />}
     </OutlinedCard>
@@ -72,5 +71,4 @@ export function NetworkCard({ selection, style }: PortCardProps): ReactElement {
 const styles = StyleSheet.create({
   addButton: { margin: -spacing.sm },
   lastRow: { marginBottom: spacing.sm },
-  driverNotice: { marginTop: 'auto' },
 });

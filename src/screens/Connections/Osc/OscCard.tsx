@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
@@ -28,7 +28,7 @@ const STATUS_TEXTS: Record<PortStatus, string> = {
   lost: 'Not working. Retrying…',
 };
 
-interface OscCardProps extends Pick<ViewProps, 'style'> {
+interface OscCardProps {
   controller: Controller;
 }
 
@@ -63,7 +63,7 @@ function OscSwitches({ controller }: OscCardProps): ReactElement {
   );
 }
 
-export function OscCard({ controller, style }: OscCardProps): ReactElement {
+export function OscCard({ controller }: OscCardProps): ReactElement {
   const navigation = useAppNavigation();
   const isConfigured = controller.oscHost !== undefined;
   const hasOscEvents = useAppStore('library', ({ entries }) =>
@@ -79,7 +79,6 @@ export function OscCard({ controller, style }: OscCardProps): ReactElement {
       title="OSC"
       icon="access-point"
       accessory={isLocked && <LockBadge feature="osc" />}
-      style={style}
     >
       <OscForm controller={controller} isReadOnly={isLocked} />
       {isConfigured && <OscSwitches controller={controller} />}
@@ -112,5 +111,5 @@ export function OscCard({ controller, style }: OscCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: 'auto', paddingTop: spacing.sm, gap: spacing.md },
+  footer: { paddingTop: spacing.sm, gap: spacing.md },
 });
