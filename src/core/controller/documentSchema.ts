@@ -25,6 +25,7 @@ export const controllerTypeSchema = z.enum(['modular', 'daw', 'grid']);
 export const themeIdSchema = z.enum(['default', 'minimal', 'modern', 'retro']);
 
 const portTextSchema = createTextSchema(512).optional();
+const portKindSchema = z.enum(['wired', 'network', 'bluetooth', 'osc']).optional();
 
 export const controllerSchema = z.object({
   id: idSchema,
@@ -34,11 +35,14 @@ export const controllerSchema = z.object({
   templateId: dawTemplateIdSchema.optional(),
   midiInPort: portTextSchema,
   midiInPortName: portTextSchema,
+  midiInPortKind: portKindSchema,
   midiOutPort: portTextSchema,
   midiOutPortName: portTextSchema,
+  midiOutPortKind: portKindSchema,
   /** Grid: an optional second output for Note mode. */
   noteOutPort: portTextSchema,
   noteOutPortName: portTextSchema,
+  noteOutPortKind: portKindSchema,
   /** The user allowed this controller to use network MIDI ports on this device. */
   isNetworkMidiEnabled: z.boolean().optional(),
   baseChannel: channelSchema,

@@ -8,6 +8,7 @@ export type PortSettings = Pick<
   Controller,
   | `${PortRole}Port`
   | `${PortRole}PortName`
+  | `${PortRole}PortKind`
   | 'isNetworkMidiEnabled'
   | 'oscHost'
   | 'oscPort'
@@ -21,7 +22,8 @@ export function getPortReference(
   role: PortRole
 ): PortReference | undefined {
   const id = controller[`${role}Port`];
-  return id === undefined ? undefined : { id, name: controller[`${role}PortName`] ?? id };
+  if (id === undefined) return undefined;
+  return { id, name: controller[`${role}PortName`] ?? id, kind: controller[`${role}PortKind`] };
 }
 
 /** The settings that assign `port` to `role`, or clear the role. Choosing a network port allows it. */
@@ -29,6 +31,7 @@ export function createPortAssignment(role: PortRole, port: PortInfo | undefined)
   return {
     [`${role}Port`]: port?.id,
     [`${role}PortName`]: port?.name,
+    [`${role}PortKind`]: port?.kind,
     ...(port?.kind === 'network' && { isNetworkMidiEnabled: true }),
   };
 }

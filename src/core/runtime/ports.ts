@@ -17,6 +17,8 @@ export interface PortInfo {
 export interface PortReference {
   id: string;
   name: string;
+  /** Tells where to list the port while it is absent. */
+  kind?: PortKind;
 }
 
 /** `closed`: no port is chosen. `lost`: a chosen port is absent or failed to open. */

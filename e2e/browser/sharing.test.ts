@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+
+import { expect, openApp, test } from '../support/app';
+import { importFile, loadAllDocuments } from '../support/files';
+
+const BACKUP_TEXT = readFileSync(
+  'src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json',
+  'utf8'
+);
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function chooseCardAction(page: Page, controllerName: string, action: string) {
+  await getButton(page, `Actions for ${controllerName}`).click();
+  await page.getByRole('button', { name: action }).click();
+}
+
+async function getSharedFile(page: Page) {
+  await page.waitForFunction(() => devHarness.files.sharedFiles.length > 0);
+  return page.evaluate(() => devHarness.files.sharedFiles[0]!);
+}
+
+test('acceptance 9: a controller is identical after export, delete and import', async ({
+  page,
+}) => {
+  await openApp(page, { open: 'modular', starter: 'poly-synth', plan: 'pro' });
+  await getButton(page, 'Back').click();
+  const original = await loadAllDocuments(page);
+
+  await chooseCardAction(page, 'Poly Synth', 'Share');
+  const { name, text } = await getSharedFile(page);
+  await chooseCardAction(page, 'Poly Synth', 'Delete');
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('Create your first controller')).toBeVisible();
+  await importFile(page, name, text);
+  await getButton(page, 'Add to library').click();
+
+  await expect(getButton(page, 'Actions for Poly Synth')).toBeVisible();
+  expect(await loadAllDocuments(page)).toEqual(original);
+});
+
+test('the preview shows notes, paid items and the OSC destination', async ({ page }) => {
+  await openApp(page);
+  await importFile(page, 'backup.json', BACKUP_TEXT);
+  await expect(page.getByText('Load the patch first.')).toBeVisible();
+  await expect(page.getByText('Retro theme')).toBeVisible();
+  await expect(page.getByText('OSC destination: 192.0.2.10:8000')).toBeVisible();
+});
+
+test('a backup restores the controllers that the user chooses', async ({ page }) => {
+  await openApp(page);
+  await importFile(page, 'backup.json', BACKUP_TEXT);
+  await page.getByRole('switch', { name: 'Studio Mix' }).click();
+  await getButton(page, 'Add to library').click();
+  await expect(page.getByText('2 / 4')).toBeVisible();
+  const documents = await loadAllDocuments(page);
+  expect(documents.map(({ controller }) => controller.name)).toEqual(['Stage Synth', 'Friday Set']);
+});
+
+test('an import at the plan limit opens Plans and adds nothing', async ({ page }) => {
+  await openApp(page, { library: 4 });
+  await importFile(page, 'backup.json', BACKUP_TEXT);
+  await getButton(page, 'Add to library').click();
+  await expect(page.getByRole('button', { name: /Unlock PRO/ })).toBeVisible();
+  expect(await loadAllDocuments(page)).toHaveLength(4);
+});
+
+test('a file from a newer version gets a message that says so', async ({ page }) => {
+  await openApp(page);
+  await importFile(
+    page,
+    'new.json',
+    BACKUP_TEXT.replace('"schemaVersion": 1', '"schemaVersion": 2')
+  );
+  await expect(page.getByText(/newer version of Faderloom/)).toBeVisible();
+});
+
+test('a failed save shows a banner, and Retry stores the change', async ({ page }) => {
+  await openApp(page, { library: 1 });
+  await page.evaluate(() => (devHarness.storage.remainingWriteCount = 0));
+  await chooseCardAction(page, 'Controller 1', 'Duplicate');
+  await expect(page.getByText('Your latest changes are not saved')).toBeVisible();
+
+  await page.evaluate(() => (devHarness.storage.remainingWriteCount = Infinity));
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Your latest changes are not saved')).toBeHidden();
+  await openApp(page);
+  await expect(page.getByText('2 / 4')).toBeVisible();
+});

@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+/** Chooses `content` in the next file picker and opens the Import screen from the Library. */
+export async function importFile(page: Page, name: string, content: string | Uint8Array) {
+  const file = { name, base64: Buffer.from(content).toString('base64') };
+  await page.evaluate((picked) => devHarness.files.setNextPickedFile(picked), file);
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+}
+
+export function loadAllDocuments(page: Page) {
+  return page.evaluate(() => {
+    const { entries, loadDocument } = devHarness.stores.library.getState();
+    return Promise.all(entries.map((entry) => loadDocument(entry.controller.id)));
+  });
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { ListRow } from '../../components/common/ListRow';
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { OutlinedCard } from '../../components/common/OutlinedCard';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { FEATURES, listLockedFeatures } from '../../core/plans/features';
+import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
+import { useAppStore } from '../../hooks/useAppContext';
+import { palette, spacing } from '../../theme/tokens';
+
+/** What a user should know before adding `document`: its notes, paid items and OSC destination. */
+export function DocumentDetails({ document }: { document: ControllerDocument }): ReactElement {
+  const { id, notes, oscHost, oscPort } = document.controller;
+  const plan = useAppStore('plan', (state) => state.plan);
+  const isInLibrary = useAppStore('library', ({ entries }) =>
+    entries.some((entry) => entry.controller.id === id)
+  );
+  const features = useMemo(() => listRequiredFeatures(document), [document]);
+  const isPlayOnly = listLockedFeatures(plan, features).length > 0;
+
+  return (
+    <View style={styles.details}>
+      {isInLibrary && (
+        <NoticeBanner message="This controller is already in your library. It will be added as a copy." />
+      )}
+      {oscHost !== undefined && (
+        <NoticeBanner
+          tone="warning"
+          icon="access-point"
+          title={`OSC destination: ${[oscHost, oscPort].filter(Boolean).join(':')}`}
+          message="Nothing is sent there until you turn OSC on in this controller's connections."
+        />
+      )}
+      {notes ? (
+        <OutlinedCard title="Notes" icon="note-text-outline">
+          <AppText color={palette.textSecondary} selectable>
+            {notes}
+          </AppText>
+        </OutlinedCard>
+      ) : null}
+      {features.length > 0 && (
+        <OutlinedCard title="Expansion items" icon="star-four-points">
+          <AppText color={palette.textSecondary} style={styles.explanation}>
+            {isPlayOnly
+              ? 'It plays in full on your plan. To edit it, unlock the marked items.'
+              : 'Your plan includes all of these.'}
+          </AppText>
+          {features.map((feature) => (
+            <ListRow key={feature} title={FEATURES[feature].title} feature={feature} hasDivider />
+          ))}
+        </OutlinedCard>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md },
+  explanation: { marginBottom: spacing.sm },
+});
