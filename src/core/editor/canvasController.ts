@@ -32,9 +32,11 @@ import {
 } from './canvasDrags';
 import { findModuleAt } from './canvasHitTest';
 import { convertToRect, type GridFrame } from './gridFrames';
+import { addModule } from './insertEdits';
 
 /** A finger that moves less than this many points is a tap. */
 const TAP_SLOP = 6;
+const VIEWPORT_KEYS = ['scale', 'offsetX', 'offsetY'] as const;
 
 export interface CanvasSnapshot extends CanvasInput {
   viewSize: Size;
@@ -46,6 +48,10 @@ export interface CanvasSnapshot extends CanvasInput {
 export interface CanvasController {
   setInput: (input: CanvasInput, viewSize: Size) => void;
   routeTouches: (phase: TouchPhase, touches: readonly SurfaceTouch[]) => void;
+  /** Does what a tap on the module does. */
+  tapModule: (moduleId: string) => void;
+  /** Adds a module from the palette at a free position near the selection. */
+  addTemplate: (template: ControlModule) => void;
   /** Previews a module from the palette at the view point `point`. */
   dragTemplate: (template: ControlModule, point: Point) => void;
   /** Adds the previewed module when `isDropped` and it is over the canvas. */
@@ -57,6 +63,7 @@ export interface CanvasController {
   /** The viewport as of the last moment when no finger was down. */
   getRestingViewport: () => Viewport;
   subscribe: (listener: () => void) => Unsubscribe;
+  onOutcome: (listener: (outcome: DragOutcome) => void) => Unsubscribe;
 }
 
 type CanvasGesture =
@@ -65,9 +72,8 @@ type CanvasGesture =
   | { kind: 'pan'; start: Point; viewport: Viewport }
   | { kind: 'pinch'; start: FingerPair; viewport: Viewport };
 
-export function createCanvasController(
-  onOutcome: (outcome: DragOutcome) => void
-): CanvasController {
+export function createCanvasController(): CanvasController {
+  const outcomes = createListeners<[DragOutcome]>();
   const changes = createListeners();
   const fingers = new Map<number, Point>();
   let input: CanvasInput | undefined;
@@ -80,14 +86,16 @@ export function createCanvasController(
 
   function publishChange(nextViewport = viewport): void {
     viewport = nextViewport;
-    if (fingers.size === 0) restingViewport = viewport;
+    // An equal viewport keeps its identity, so that React has nothing to render.
+    const hasMoved = VIEWPORT_KEYS.some((key) => viewport[key] !== restingViewport[key]);
+    if (fingers.size === 0 && hasMoved) restingViewport = viewport;
     changes.emit();
   }
 
   function finishDrag(isApplied: boolean): void {
     const outcome = isApplied ? dragState?.getOutcome() : undefined;
     dragState = undefined;
-    if (outcome) onOutcome(outcome);
+    if (outcome) outcomes.emit(outcome);
   }
 
   /** A second finger abandons the drag. When it lifts, the remaining finger pans. */
@@ -117,11 +125,13 @@ export function createCanvasController(
     }
   }
 
+  function tapModule(moduleId: string | undefined): void {
+    if (input) outcomes.emit({ selectedIds: getSelectionAfterTap(input, moduleId) });
+  }
+
   function liftFinger(current: CanvasInput): void {
     if (gesture?.kind === 'drag') finishDrag(true);
-    if (gesture?.kind !== 'tap') return;
-    const module = findModuleAt(current.page, viewport, gesture.start);
-    onOutcome({ selectedIds: getSelectionAfterTap(current, module?.id) });
+    if (gesture?.kind === 'tap') tapModule(findModuleAt(current.page, viewport, gesture.start)?.id);
   }
 
   return {
@@ -130,8 +140,10 @@ export function createCanvasController(
       const previousPage = input?.page;
       const isSamePage =
         previousPage?.id === id && previousPage.width === width && previousPage.height === height;
+      const isSameView = view.width === bounds.view.width && view.height === bounds.view.height;
       const wasFitted = viewport.scale === fitPage(bounds).scale;
       input = nextInput;
+      if (isSamePage && isSameView) return publishChange();
       bounds = { scene: { width: width * GRID_UNIT, height: height * GRID_UNIT }, view };
       const keepsZoom = isSamePage && !wasFitted;
       publishChange(keepsZoom ? zoomCamera(viewport, 1, { x: 0, y: 0 }, bounds) : fitPage(bounds));
@@ -148,6 +160,14 @@ export function createCanvasController(
       if (phase === 'move') moveGesture(input);
       else restartGesture(phase);
       publishChange();
+    },
+
+    tapModule,
+
+    addTemplate(template) {
+      if (!input) return;
+      const [neighborId] = input.selectedIds;
+      outcomes.emit({ edit: addModule(input.page.id, template, { neighborId }) });
     },
 
     dragTemplate(template, point) {
@@ -173,5 +193,6 @@ export function createCanvasController(
       input && { ...input, viewSize: bounds.view, viewport, preview: dragState?.preview },
     getRestingViewport: () => restingViewport,
     subscribe: changes.subscribe,
+    onOutcome: outcomes.subscribe,
   };
 }

@@ -2,6 +2,7 @@ import type { ControllerDocument } from '../controller/documentSchema';
 import { findDocumentProblems } from '../controller/documentValidation';
 import type { FieldProblem } from '../controller/eventValidation';
 import { EVENT_TYPE_NAMES } from './eventNames';
+import { getModuleName } from '../controller/moduleNames';
 
 /** Where the Editor shows a problem. */
 export interface ProblemTarget {
@@ -41,7 +42,7 @@ function locateProblem(
   const field = module && String(path[path.indexOf('modules') + 2]);
   const location = [
     (pages.length > 1 || !module) && page?.name,
-    module && (module.label || `Unnamed ${module.kind}`),
+    module && getModuleName(module),
     entry?.label,
     event && events && `event ${events.indexOf(event) + 1}, ${EVENT_TYPE_NAMES[event.type]}`,
   ].filter(Boolean);

@@ -22,7 +22,8 @@ function startCanvas({
       createFader('b', { x: 31, y: 10 })
     ),
   };
-  const controller = createCanvasController((outcome) => {
+  const controller = createCanvasController();
+  controller.onOutcome((outcome) => {
     state.selectedIds = outcome.selectedIds ?? state.selectedIds;
     if (!outcome.edit) return;
     state.layout = applyEdits(state.layout, outcome.edit);

@@ -1,0 +1,135 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openApp } from '../support/app';
+import { chooseEventType, createBlankController, getButton, getField } from '../support/editor';
+import { defineScreenshots, type ViewportName } from '../support/screenshots';
+import { createTouchscreen, getPoint } from '../support/touch';
+
+const STARTER = {
+  open: 'modular',
+  screen: 'Editor',
+  starter: 'poly-synth',
+  storage: 'memory',
+} as const;
+
+/** Steps that differ between the tablet's docked parts and the phone's sheets. */
+function createEditorSteps(page: Page, viewportName: ViewportName) {
+  const isTablet = viewportName.toLowerCase().includes('tablet');
+  const hasTabs = !isTablet;
+  return {
+    isTablet,
+    async addModule(kindName: string) {
+      if (!isTablet) await getButton(page, 'Add a module').tap();
+      await getButton(page, `Add ${kindName}`).tap();
+    },
+    async showSection(name: string) {
+      if (hasTabs) await page.getByRole('tab', { name }).tap();
+    },
+    async closeInspector() {
+      if (!isTablet) await getButton(page, 'Close the inspector').tap();
+    },
+    async chooseOption(fieldName: RegExp, optionName: string) {
+      await getButton(page, fieldName).tap();
+      await page.getByRole('radio', { name: optionName, exact: true }).tap();
+    },
+  };
+}
+
+defineScreenshots('editor with a starter', async (page, capture, viewportName) => {
+  const steps = createEditorSteps(page, viewportName);
+  await openApp(page, STARTER);
+  const touchscreen = await createTouchscreen(page);
+  const cutoffPoint = await getPoint(getButton(page, 'Cutoff'));
+  await capture('editor-page');
+  await touchscreen.tap(cutoffPoint);
+  await capture('editor-module');
+  if (!steps.isTablet) {
+    await steps.showSection('Look');
+    await capture('editor-module-look');
+    await steps.showSection('Range');
+    await capture('editor-module-range');
+  }
+
+  const start = await getPoint(getButton(page, 'Cutoff'));
+  await touchscreen.press(0, start);
+  await touchscreen.move({ 0: { x: start.x + 70, y: start.y + 4 } });
+  await capture('editor-drag');
+  await touchscreen.lift(0);
+
+  await getButton(page, 'More actions').tap();
+  await capture('editor-module-menu');
+  await getButton(page, 'Make a row').tap();
+  await capture('editor-row');
+  await getButton(page, 'Cancel').tap();
+  await steps.closeInspector();
+
+  await page.getByRole('switch', { name: 'Select several' }).tap();
+  await getButton(page, /^Show the whole page/).tap();
+  await touchscreen.drag(
+    await getPoint(getButton(page, 'Resonance'), 0.9, 0.1),
+    await getPoint(getButton(page, 'Cutoff'), 0.5, 0.9)
+  );
+  await capture('editor-group');
+  await steps.closeInspector();
+
+  await getButton(page, 'Default theme').tap();
+  await capture('editor-themes');
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Back').tap();
+  await capture('editor-leave');
+});
+
+defineScreenshots('editor from blank', async (page, capture, viewportName) => {
+  const steps = createEditorSteps(page, viewportName);
+  await openApp(page, { plan: 'pro', storage: 'memory' });
+  await createBlankController(page);
+  await capture('editor-empty');
+  if (!steps.isTablet) {
+    await getButton(page, 'Page settings').tap();
+    await capture('editor-page-settings');
+    await getButton(page, 'Close').tap();
+    await getButton(page, 'Add a module').tap();
+    await capture('editor-palette');
+    await getButton(page, 'Close').tap();
+  }
+
+  await steps.addModule('Panel');
+  await steps.chooseOption(/^Texture: /, 'Carbon');
+  await page.evaluate(() => devHarness.images.setNextPickedImage('undecodable'));
+  await getButton(page, 'Choose an image').tap();
+  await capture('editor-panel');
+
+  await steps.addModule('Keyswitches');
+  await capture('editor-keyswitch');
+
+  await steps.addModule('Knob');
+  await getButton(page, 'Learn').tap();
+  await capture('editor-learn');
+  await getButton(page, 'Cancel').tap();
+  await chooseEventType(page, 'NRPN');
+  await page.getByRole('tab', { name: 'MSB + LSB' }).tap();
+  await page.getByRole('img', { name: /^Sends/ }).scrollIntoViewIfNeeded();
+  await capture('editor-event-nrpn');
+  await chooseEventType(page, 'OSC');
+  await getButton(page, 'Options').tap();
+  await getButton(page, 'Options').scrollIntoViewIfNeeded();
+  await capture('editor-event-options');
+  await getField(page, 'Address').fill('/synth/cut off');
+  await capture('editor-event-osc');
+
+  await steps.showSection('Range');
+  await steps.chooseOption(/^Steps: /, 'Named steps');
+  await getButton(page, 'Edit 3 steps').tap();
+  await getButton(page, 'Color and order of step 2').tap();
+  await capture('editor-steps');
+  await getButton(page, 'Close').tap();
+
+  await getButton(page, 'Play').tap();
+  await capture('editor-problems');
+});
+
+defineScreenshots('editor above the plan', async (page, capture) => {
+  await openApp(page, { ...STARTER, theme: 'retro' });
+  await expect(page.getByText('This controller is play-only')).toBeVisible();
+  await capture('editor-play-only');
+});

@@ -1,0 +1,3 @@
+export function formatModuleCount(count: number): string {
+  return count === 1 ? '1 module' : `${count} modules`;
+}

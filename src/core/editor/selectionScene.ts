@@ -1,0 +1,54 @@
+import type { ControllerPage } from '../controller/documentSchema';
+import type { ControlModule } from '../controller/moduleSchema';
+import type { SurfaceControl, SurfaceScene } from '../surface/scene';
+import { createStaticScene } from './editorScene';
+import { convertToRect } from './gridFrames';
+import { getModuleName, MODULE_KIND_NAMES } from '../controller/moduleNames';
+
+export type BuildSelectionScene = (
+  page: ControllerPage,
+  selectedIds: readonly string[]
+) => SurfaceScene<undefined>;
+
+function createControl(
+  module: ControlModule,
+  isSelected: boolean,
+  activate: () => void
+): SurfaceControl<undefined> {
+  const { id, kind, x, y, w, h } = module;
+  const text = `${isSelected ? 'Selected. ' : ''}${MODULE_KIND_NAMES[kind]} at ${x}, ${y}, ${w} by ${h}`;
+  return {
+    key: id,
+    frame: convertToRect(module),
+    getVisual: () => undefined,
+    accessibility: [
+      {
+        label: getModuleName(module),
+        role: 'button',
+        hint: 'Selects it. The inspector has its position and size.',
+        getState: () => ({ text }),
+        activate,
+      },
+    ],
+  };
+}
+
+/** The page for a screen reader: one button per module. Unchanged modules keep their control. */
+export function createSelectionSceneBuilder(
+  onActivate: (moduleId: string) => void
+): BuildSelectionScene {
+  const selectedControls = new WeakMap<ControlModule, SurfaceControl<undefined>>();
+  const unselectedControls = new WeakMap<ControlModule, SurfaceControl<undefined>>();
+  return (page, selectedIds) => {
+    const selectedIdSet = new Set(selectedIds);
+    const controls = page.modules.map((module) => {
+      const isSelected = selectedIdSet.has(module.id);
+      const cache = isSelected ? selectedControls : unselectedControls;
+      const control =
+        cache.get(module) ?? createControl(module, isSelected, () => onActivate(module.id));
+      cache.set(module, control);
+      return control;
+    });
+    return createStaticScene(page, controls);
+  };
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../components/common/EmptyState';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import type { Controller } from '../../core/controller/documentSchema';
+import { type Feature, FEATURES } from '../../core/plans/features';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFeatureGate } from '../../hooks/useFeature';
+
+interface PlayOnlyNoticeProps {
+  controller: Controller;
+  lockedFeatures: readonly Feature[];
+}
+
+/** Shown instead of the Editor for a controller that uses items above the plan. */
+export function PlayOnlyNotice({ controller, lockedFeatures }: PlayOnlyNoticeProps): ReactElement {
+  const navigation = useAppNavigation();
+  const requireFeature = useFeatureGate();
+  const titles = lockedFeatures.map((feature) => FEATURES[feature].title).join('; ');
+  return (
+    <ScreenFrame title={controller.name} hasBackButton>
+      <EmptyState
+        icon="lock-outline"
+        title="This controller is play-only"
+        message={`It plays in full, and nothing has been removed. Editing it needs PRO, because it uses: ${titles}.`}
+        action={{
+          label: 'Play',
+          icon: 'play',
+          onPress: () => navigation.popTo('Surface', { controllerId: controller.id }),
+        }}
+        secondaryAction={{ label: 'See plans', onPress: () => requireFeature(lockedFeatures[0]) }}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,145 @@
+import { type ReactElement, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../../components/common/ActionButton';
+import { AppText } from '../../../components/common/AppText';
+import { BUTTON_VARIANTS } from '../../../components/common/buttonVariants';
+import type { IconName } from '../../../components/common/Icon';
+import { IconButton } from '../../../components/common/IconButton';
+import { SpringPressable } from '../../../components/common/SpringPressable';
+import { BACKGROUND_COLORS } from '../../../components/surface/drawing/backdrop';
+import type { CanvasController } from '../../../core/editor/canvasController';
+import { radii, sizes, spacing } from '../../../theme/tokens';
+import { useEditorSession } from '../editorSession';
+import { useSelectionActions } from '../useSelectionActions';
+
+const ZOOM_STEP = 1.4;
+
+interface ToolButtonProps {
+  label: string;
+  icon: IconName;
+  hasLabel: boolean;
+  /** Absent: an ordinary button. */
+  isOn?: boolean;
+  onPress: () => void;
+}
+
+function ToolButton({ hasLabel, isOn, ...buttonProps }: ToolButtonProps): ReactElement {
+  const Button = hasLabel ? ActionButton : IconButton;
+  const role = isOn === undefined ? 'button' : 'switch';
+  return (
+    <Button
+      {...buttonProps}
+      role={role}
+      aria-checked={isOn}
+      variant={isOn ? 'selected' : 'secondary'}
+    />
+  );
+}
+
+function ZoomControl({ canvas }: { canvas: CanvasController }): ReactElement {
+  const { scale } = useSyncExternalStore(canvas.subscribe, canvas.getRestingViewport);
+  const percentage = `${Math.round(scale * 100)}%`;
+  return (
+    <View style={[styles.zoom, BUTTON_VARIANTS.secondary.container]}>
+      <IconButton
+        icon="minus"
+        label="Zoom out"
+        variant="plain"
+        onPress={() => canvas.zoomBy(1 / ZOOM_STEP)}
+      />
+      <SpringPressable
+        aria-label={`Show the whole page. Zoom is ${percentage}`}
+        style={styles.percentage}
+        onPress={canvas.showWholePage}
+      >
+        <AppText variant="button" maxFontSizeMultiplier={1.2}>
+          {percentage}
+        </AppText>
+      </SpringPressable>
+      <IconButton
+        icon="plus"
+        label="Zoom in"
+        variant="plain"
+        onPress={() => canvas.zoomBy(ZOOM_STEP)}
+      />
+    </View>
+  );
+}
+
+/** `column` stands beside the canvas where height is scarce. */
+export function CanvasTools({
+  variant,
+}: {
+  variant: 'labeled' | 'icons' | 'column';
+}): ReactElement {
+  const { canvas, layout, view, updateView } = useEditorSession();
+  const { canPaste, pasteClipboard } = useSelectionActions();
+  const hasLabel = variant === 'labeled';
+  const backgroundColor = BACKGROUND_COLORS[layout.themeId];
+  return (
+    <View
+      style={[
+        variant === 'column' ? styles.column : styles.row,
+        hasLabel && styles.wideRow,
+        { backgroundColor },
+      ]}
+    >
+      <ToolButton
+        label="Snap"
+        icon="magnet"
+        hasLabel={hasLabel}
+        isOn={view.isSnapping}
+        onPress={() => updateView({ isSnapping: !view.isSnapping })}
+      />
+      <ToolButton
+        label="Select several"
+        icon="select-multiple"
+        hasLabel={hasLabel}
+        isOn={view.isMultiSelect}
+        onPress={() => updateView({ isMultiSelect: !view.isMultiSelect })}
+      />
+      {canPaste && (
+        <ToolButton
+          label="Paste"
+          icon="content-paste"
+          hasLabel={hasLabel}
+          onPress={pasteClipboard}
+        />
+      )}
+      {variant === 'column' ? (
+        <IconButton
+          icon="fit-to-screen-outline"
+          label="Show the whole page"
+          onPress={canvas.showWholePage}
+        />
+      ) : (
+        <ZoomControl canvas={canvas} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  wideRow: { paddingHorizontal: 14, paddingBottom: 12 },
+  column: { gap: spacing.sm, paddingLeft: spacing.sm, paddingTop: 14 },
+  zoom: {
+    height: sizes.touchTarget,
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.button,
+  },
+  percentage: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,25 @@
+import { type ReactElement, useEffect, useLayoutEffect, useMemo } from 'react';
+
+import { PictureCanvas, useSharedPicture } from '../../../components/surface/PictureCanvas';
+import { useSurfaceFonts } from '../../../components/surface/useSurfaceFonts';
+import { useAppContext, useAppStore } from '../../../hooks/useAppContext';
+import { useEditorSession } from '../editorSession';
+import { createEditorRenderer } from './editorRenderer';
+
+/** Follows drags and pinches without rendering in React. It fills its parent. */
+export function EditorPicture(): ReactElement {
+  const { services } = useAppContext();
+  const { canvas, layout } = useEditorSession();
+  const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  const areFontsLoaded = useSurfaceFonts();
+  const { picture, publishPicture } = useSharedPicture();
+  const renderer = useMemo(
+    () => createEditorRenderer(services, canvas, middleC, publishPicture),
+    [canvas, middleC, publishPicture, services]
+  );
+  useLayoutEffect(() => {
+    if (areFontsLoaded) renderer.setLayout(layout);
+  }, [areFontsLoaded, layout, renderer]);
+  useEffect(() => renderer.release, [renderer]);
+  return <PictureCanvas picture={picture} />;
+}

@@ -1,0 +1,116 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+
+import { Painter, type PainterContext } from '../../../components/surface/drawing/Painter';
+import { recordPicture } from '../../../components/surface/drawing/recordPicture';
+import { createSurfaceRenderer } from '../../../components/surface/surfaceRenderer';
+import type { ControllerPage } from '../../../core/controller/documentSchema';
+import type { ControlModule } from '../../../core/controller/moduleSchema';
+import type { CanvasController, CanvasSnapshot } from '../../../core/editor/canvasController';
+import {
+  applyPreview,
+  createEditorSceneBuilder,
+  type EditorVisual,
+} from '../../../core/editor/editorScene';
+import { type ControllerLayout, listModules } from '../../../core/editor/layout';
+import type { MiddleC } from '../../../core/midi/noteNames';
+import type { SurfaceScene } from '../../../core/surface/scene';
+import type { AppServices } from '../../../services/AppServices';
+import { drawEditorVisual } from './drawEditorVisual';
+import { drawOverlay } from './drawOverlay';
+
+const OVERLAY_CONTEXT: PainterContext = {
+  themeId: 'default',
+  images: { getImage: () => 'missing' },
+};
+
+export interface EditorRenderer {
+  /** Starts or continues to draw every change of the canvas, at most once per frame. */
+  setLayout: (layout: ControllerLayout) => void;
+  /** Frees every picture. `setLayout` starts the renderer again. */
+  release: () => void;
+}
+
+/** Draws the page with the surface renderer, and the selection over it. `publish` owns the picture. */
+export function createEditorRenderer(
+  services: AppServices,
+  canvas: CanvasController,
+  middleC: MiddleC,
+  publish: (picture: SkPicture) => void
+): EditorRenderer {
+  const buildScene = createEditorSceneBuilder(middleC);
+  let layout: ControllerLayout | undefined;
+  let modulesById: Map<string, ControlModule> | undefined;
+  let built:
+    { page: ControllerPage; previewKey: string; scene: SurfaceScene<EditorVisual> } | undefined;
+  let unsubscribe: (() => void) | undefined;
+  let frameRequest: number | undefined;
+
+  const surfaceRenderer = createSurfaceRenderer<EditorVisual>(services, (pagePicture) => {
+    const snapshot = canvas.getSnapshot();
+    publish(
+      recordPicture((target) => {
+        target.drawPicture(pagePicture);
+        if (snapshot) drawOverlay(new Painter(target, OVERLAY_CONTEXT), snapshot);
+      })
+    );
+    pagePicture.dispose();
+  });
+
+  function findSource(moduleId: string): ControlModule | undefined {
+    modulesById ??= new Map(layout && listModules(layout).map((module) => [module.id, module]));
+    return modulesById.get(moduleId);
+  }
+
+  /** A drag changes the scene only when it reaches another grid position. */
+  function getScene({ page, preview }: CanvasSnapshot): SurfaceScene<EditorVisual> {
+    const previewKey =
+      preview && preview.kind !== 'marquee'
+        ? JSON.stringify([
+            preview.kind,
+            preview.frame.x,
+            preview.frame.y,
+            preview.frame.w,
+            preview.frame.h,
+          ])
+        : '';
+    if (built?.page !== page || built.previewKey !== previewKey) {
+      const scene = buildScene(page, applyPreview(page.modules, preview), findSource);
+      built = { page, previewKey, scene };
+    }
+    return built.scene;
+  }
+
+  function renderFrame(): void {
+    frameRequest = undefined;
+    const snapshot = canvas.getSnapshot();
+    if (!snapshot || !layout) return;
+    surfaceRenderer.setContent({
+      scene: getScene(snapshot),
+      drawVisual: drawEditorVisual,
+      themeId: layout.themeId,
+      viewport: snapshot.viewport,
+      size: snapshot.viewSize,
+    });
+  }
+
+  function requestFrame(): void {
+    frameRequest ??= requestAnimationFrame(renderFrame);
+  }
+
+  return {
+    setLayout(nextLayout) {
+      layout = nextLayout;
+      modulesById = undefined;
+      built = undefined;
+      unsubscribe ??= canvas.subscribe(requestFrame);
+      requestFrame();
+    },
+    release() {
+      if (frameRequest !== undefined) cancelAnimationFrame(frameRequest);
+      frameRequest = undefined;
+      unsubscribe?.();
+      unsubscribe = undefined;
+      surfaceRenderer.release();
+    },
+  };
+}

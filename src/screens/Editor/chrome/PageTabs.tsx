@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../../components/common/ActionButton';
+import { IconButton } from '../../../components/common/IconButton';
+import { StripTabs } from '../../../components/surfaceFrame/StripTabs';
+import { addPage } from '../../../core/editor/pageEdits';
+import { useHasFeature } from '../../../hooks/useFeature';
+import { spacing } from '../../../theme/tokens';
+import { useEditorSession } from '../editorSession';
+
+export function PageTabs({ isCompact }: { isCompact: boolean }): ReactElement {
+  const { layout, page, runEdit, updateView } = useEditorSession();
+  const hasMultiplePages = useHasFeature('multiplePages');
+  const showPage = (pageId: string | undefined): void => updateView({ pageId, selectedIds: [] });
+
+  function addAndShowPage(): void {
+    const result = runEdit(addPage(page.id));
+    if (result.status === 'applied') showPage(result.addedIds?.[0]);
+  }
+
+  return (
+    <View style={styles.row}>
+      <StripTabs
+        label="Pages"
+        options={layout.pages.map(({ id, name }) => ({ value: id, label: name }))}
+        value={page.id}
+        style={styles.tabs}
+        onChange={showPage}
+      />
+      {/* Without the room for a lock badge, the page settings offer the locked action. */}
+      {isCompact ? (
+        hasMultiplePages && <IconButton icon="tab-plus" label="Add page" onPress={addAndShowPage} />
+      ) : (
+        <ActionButton
+          label="Page"
+          aria-label="Add page"
+          icon="plus"
+          feature="multiplePages"
+          style={styles.addButton}
+          onPress={addAndShowPage}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  tabs: { minWidth: 72 },
+  addButton: { paddingHorizontal: 12 },
+});

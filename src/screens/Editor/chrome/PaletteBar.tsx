@@ -1,0 +1,108 @@
+import { memo, type ReactElement, type RefObject, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+  ScrollView,
+} from 'react-native-gesture-handler';
+
+import {
+  type ControlModule,
+  type ModuleKind,
+  moduleKindSchema,
+} from '../../../core/controller/moduleSchema';
+import type { CanvasController } from '../../../core/editor/canvasController';
+import type { Point } from '../../../core/surface/geometry';
+import { useAppContext } from '../../../hooks/useAppContext';
+import { palette } from '../../../theme/tokens';
+import { createPaletteTemplate, PaletteTile } from './PaletteTile';
+
+/** A vertical movement of this many points starts a drag; a horizontal one scrolls the bar. */
+const DRAG_THRESHOLD = 10;
+
+interface PaletteBarProps {
+  canvas: CanvasController;
+  canvasViewRef: RefObject<View | null>;
+}
+
+function createDragGesture(
+  template: ControlModule,
+  { canvas, canvasViewRef }: PaletteBarProps,
+  onDraggedChange: (isDragged: boolean) => void
+): PanGesture {
+  let canvasOrigin: Point | undefined;
+  return Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(() =>
+      // `pageX` and the gesture's `absoluteX` are both relative to the root view.
+      canvasViewRef.current?.measure((_x, _y, _width, _height, pageX, pageY) => {
+        canvasOrigin = { x: pageX, y: pageY };
+      })
+    )
+    .onStart(() => onDraggedChange(true))
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      if (!canvasOrigin) return;
+      canvas.dragTemplate(template, {
+        x: absoluteX - canvasOrigin.x,
+        y: absoluteY - canvasOrigin.y,
+      });
+    })
+    .onEnd((_event, isSuccess) => {
+      onDraggedChange(false);
+      canvas.endTemplateDrag(isSuccess);
+    });
+}
+
+function DraggableTile({
+  kind,
+  canvas,
+  canvasViewRef,
+}: PaletteBarProps & { kind: ModuleKind }): ReactElement {
+  const { createId } = useAppContext().services;
+  const [isDragged, setIsDragged] = useState(false);
+  const template = useMemo(() => createPaletteTemplate(kind, createId), [createId, kind]);
+  const gesture = useMemo(
+    () => createDragGesture(template, { canvas, canvasViewRef }, setIsDragged),
+    [canvas, canvasViewRef, template]
+  );
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-x">
+      <View collapsable={false} style={styles.cell}>
+        <PaletteTile
+          kind={kind}
+          isDragged={isDragged}
+          onPress={() => canvas.addTemplate(template)}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Tap a module to add it, or drag it onto the canvas. */
+export const PaletteBar = memo(function PaletteBar(props: PaletteBarProps) {
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tiles}
+      >
+        {moduleKindSchema.options.map((kind) => (
+          <DraggableTile key={kind} kind={kind} {...props} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: {
+    borderTopWidth: 1,
+    borderTopColor: palette.borderDivider,
+    backgroundColor: palette.surfaceCard,
+  },
+  tiles: { flexGrow: 1, gap: 6, padding: 12 },
+  cell: { flexGrow: 1, width: 66 },
+});

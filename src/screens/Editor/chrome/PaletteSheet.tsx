@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ModalSheet } from '../../../components/common/ModalSheet';
+import { moduleKindSchema } from '../../../core/controller/moduleSchema';
+import { useAppContext } from '../../../hooks/useAppContext';
+import { useEditorSession } from '../editorSession';
+import { createPaletteTemplate, PaletteTile } from './PaletteTile';
+
+export function PaletteSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { createId } = useAppContext().services;
+  const { canvas } = useEditorSession();
+  return (
+    <ModalSheet isVisible title="Add a module" placement="side" maxWidth={400} onClose={onClose}>
+      <View style={styles.grid}>
+        {moduleKindSchema.options.map((kind) => (
+          <View key={kind} style={styles.cell}>
+            <PaletteTile
+              kind={kind}
+              onPress={() => {
+                onClose();
+                canvas.addTemplate(createPaletteTemplate(kind, createId));
+              }}
+            />
+          </View>
+        ))}
+      </View>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { width: '25%', padding: 3 },
+});

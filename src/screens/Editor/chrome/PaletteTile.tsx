@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { BUTTON_VARIANTS } from '../../../components/common/buttonVariants';
+import { Icon } from '../../../components/common/Icon';
+import { SpringPressable } from '../../../components/common/SpringPressable';
+import { getControlHue } from '../../../core/common/color';
+import type { CreateId } from '../../../core/controller/createDocument';
+import { createPlayableModule } from '../../../core/controller/createPlayableModule';
+import {
+  type ControlModule,
+  type ModuleKind,
+  moduleKindSchema,
+} from '../../../core/controller/moduleSchema';
+import { MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
+import { radii } from '../../../theme/tokens';
+import { MODULE_KIND_ICONS } from '../moduleKindIcons';
+
+/** Each kind starts in its own color, so a new surface is readable before any is chosen. */
+export function createPaletteTemplate(kind: ModuleKind, createId: CreateId): ControlModule {
+  const color = getControlHue(moduleKindSchema.options.indexOf(kind));
+  return { ...createPlayableModule(createId, kind), color };
+}
+
+interface PaletteTileProps {
+  kind: ModuleKind;
+  isDragged?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+export function PaletteTile({
+  kind,
+  isDragged = false,
+  style,
+  onPress,
+}: PaletteTileProps): ReactElement {
+  const { container, contentColor } = BUTTON_VARIANTS[isDragged ? 'selected' : 'secondary'];
+  const name = MODULE_KIND_NAMES[kind];
+  return (
+    <SpringPressable
+      aria-label={`Add ${name}`}
+      style={[styles.tile, container, style]}
+      onPress={onPress}
+    >
+      <Icon name={MODULE_KIND_ICONS[kind]} size={26} color={contentColor} />
+      <AppText
+        variant="label"
+        color={contentColor}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.name}
+      >
+        {name}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radii.button,
+  },
+  name: { fontSize: 11.5 },
+});

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+
+import { ActionButton } from '../../../components/common/ActionButton';
+import type { ChoiceOption } from '../../../components/common/choiceOption';
+import { FieldFrame } from '../../../components/common/FieldFrame';
+import { NumberField } from '../../../components/common/NumberField';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import { SelectField } from '../../../components/common/SelectField';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import type { PanelTexture } from '../../../core/controller/moduleSchema';
+import { useAppContext } from '../../../hooks/useAppContext';
+import { useFeatureGate } from '../../../hooks/useFeature';
+import type { ModuleFieldsProps } from './useModuleForm';
+
+const DEFAULT_EFFECT = { blur: 0, tint: 15 };
+
+const TEXTURE_OPTIONS: ChoiceOption<PanelTexture | undefined>[] = [
+  { value: undefined, label: 'None' },
+  { value: 'brushedMetal', label: 'Brushed metal', feature: 'backgrounds' },
+  { value: 'carbon', label: 'Carbon', feature: 'backgrounds' },
+  { value: 'wood', label: 'Wood', feature: 'backgrounds' },
+  { value: 'grain', label: 'Grain', feature: 'backgrounds' },
+  { value: 'perforated', label: 'Perforated', feature: 'backgrounds' },
+];
+
+/** A panel has a texture, an image or neither. */
+export function BackgroundFields({ form }: ModuleFieldsProps): ReactElement {
+  const { images } = useAppContext().services;
+  const requireFeature = useFeatureGate();
+  const [isPicking, setIsPicking] = useState(false);
+  const [imageError, setImageError] = useState<string>();
+  const { texture, imageUri, effect } = form.values;
+  const shownEffect = effect ?? { blur: 0, tint: 0 };
+
+  function setBackground(nextTexture?: PanelTexture, nextImageUri?: string): void {
+    setImageError(undefined);
+    form.setValues({
+      texture: nextTexture,
+      imageUri: nextImageUri,
+      effect: (nextTexture ?? nextImageUri) ? (effect ?? DEFAULT_EFFECT) : undefined,
+    });
+  }
+
+  async function pickImage(): Promise<void> {
+    if (!requireFeature('backgrounds')) return;
+    setIsPicking(true);
+    try {
+      const pickedUri = await images.pickImage();
+      if (pickedUri !== undefined) setBackground(undefined, pickedUri);
+    } catch {
+      setImageError('This image could not be read or stored. Choose a JPEG, PNG or HEIC photo.');
+    } finally {
+      setIsPicking(false);
+    }
+  }
+
+  return (
+    <>
+      <SectionHeader title="Background" />
+      <SelectField
+        label="Texture"
+        feature="backgrounds"
+        options={TEXTURE_OPTIONS}
+        value={texture}
+        onChange={(next) => setBackground(next, next ? undefined : imageUri)}
+      />
+      <FieldFrame error={imageError}>
+        <FieldRow>
+          <ActionButton
+            label={imageUri ? 'Replace image' : 'Choose an image'}
+            icon="image-outline"
+            feature="backgrounds"
+            isBusy={isPicking}
+            style={formStyles.cell}
+            onPress={() => void pickImage()}
+          />
+          {imageUri && (
+            <ActionButton
+              label="Remove"
+              aria-label="Remove image"
+              onPress={() => setBackground()}
+            />
+          )}
+        </FieldRow>
+      </FieldFrame>
+      {(texture ?? imageUri) && (
+        <FieldRow>
+          {(['blur', 'tint'] as const).map((key) => (
+            <NumberField
+              key={key}
+              label={key === 'blur' ? 'Blur, 0 to 40' : 'Tint in %'}
+              value={shownEffect[key]}
+              error={form.getError(`effect.${key}`)}
+              style={formStyles.cell}
+              onChange={(value) => form.setValues({ effect: { ...shownEffect, [key]: value } })}
+            />
+          ))}
+        </FieldRow>
+      )}
+    </>
+  );
+}

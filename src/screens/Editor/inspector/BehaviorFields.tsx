@@ -1,0 +1,188 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { NumberField } from '../../../components/common/NumberField';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { SelectField } from '../../../components/common/SelectField';
+import { SwitchRow } from '../../../components/common/SwitchRow';
+import { TextField } from '../../../components/common/TextField';
+import { listNamedOptions } from '../../../components/eventEditor/eventEditorScope';
+import { NoteField } from '../../../components/eventEditor/NoteField';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import type { ControlModule, ModuleKind } from '../../../core/controller/moduleSchema';
+import { isMomentary, isToggle } from '../../../core/modular/moduleValues';
+import { DisplayRangeFields } from './RangeFields';
+import { SourceField } from './SourceField';
+import type { ModuleFieldsProps } from './useModuleForm';
+
+interface FlagField {
+  key: keyof ControlModule;
+  kinds: ModuleKind[];
+  title: string;
+  subtitle: string;
+}
+
+const FLAG_FIELDS: FlagField[] = [
+  {
+    key: 'isBipolar',
+    kinds: ['fader', 'knob'],
+    title: 'Bipolar',
+    subtitle: 'Draws the value from the center',
+  },
+  {
+    key: 'hasSpringReturn',
+    kinds: ['fader', 'xy'],
+    title: 'Spring return',
+    subtitle: 'Goes back to its default when released',
+  },
+  {
+    key: 'jumpsToTouch',
+    kinds: ['fader'],
+    title: 'Jump to touch',
+    subtitle: 'Otherwise it moves from where it is',
+  },
+  {
+    key: 'isEndless',
+    kinds: ['knob'],
+    title: 'Endless',
+    subtitle: 'Its events can send relative steps',
+  },
+  {
+    key: 'wrapsAround',
+    kinds: ['stepper'],
+    title: 'Wrap around',
+    subtitle: 'Continues from the other end',
+  },
+  {
+    key: 'isVelocitySensitive',
+    kinds: ['pad', 'keyboard'],
+    title: 'Velocity from position',
+    subtitle: 'Otherwise every hit sends the max',
+  },
+];
+
+const ORIENTATION_OPTIONS = listNamedOptions({ vertical: 'Vertical', horizontal: 'Horizontal' });
+const BUTTON_MODE_OPTIONS = listNamedOptions({ momentary: 'Momentary', toggle: 'Toggle' });
+const KEYSWITCH_MODE_OPTIONS = [
+  { value: 'tap', label: 'Tap', description: 'Sends a short note and stays selected' },
+  { value: 'hold', label: 'Hold', description: 'The note sounds while you press' },
+  { value: 'latch', label: 'Latch', description: 'The note sounds until you choose another' },
+] as const;
+
+function OrientationField({ form }: ModuleFieldsProps): ReactElement {
+  const { isHorizontal = false, w, h } = form.values;
+  return (
+    <SegmentedControl
+      label="Orientation"
+      options={ORIENTATION_OPTIONS}
+      value={isHorizontal ? 'horizontal' : 'vertical'}
+      onChange={(orientation) => {
+        const isNowHorizontal = orientation === 'horizontal';
+        if (isNowHorizontal !== isHorizontal)
+          form.setValues({ isHorizontal: isNowHorizontal, w: h, h: w });
+      }}
+    />
+  );
+}
+
+function ButtonFields({ form }: ModuleFieldsProps): ReactElement {
+  const { buttonMode = 'momentary', min, max, defaultValues } = form.values;
+  return (
+    <>
+      <SegmentedControl
+        label="Mode"
+        options={BUTTON_MODE_OPTIONS}
+        value={buttonMode}
+        onChange={(mode) => form.setValues({ buttonMode: mode, defaultValues: [min] })}
+      />
+      {isToggle(form.values) && (
+        <>
+          <TextField
+            label="Exclusive group"
+            placeholder="None"
+            hint="Of the buttons with the same group name, only one is on."
+            {...form.bindField('exclusiveGroup')}
+            onChange={(name) => form.setValues({ exclusiveGroup: name || undefined })}
+          />
+          <SwitchRow
+            title="On by default"
+            value={(defaultValues[0] ?? min) > min}
+            onChange={(isOn) => form.setValues({ defaultValues: [isOn ? max : min] })}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function KeyboardFields({ form }: ModuleFieldsProps): ReactElement {
+  return (
+    <>
+      <FieldRow>
+        <NoteField label="Lowest note" {...form.bindPart('keyboard', 'firstNote')} />
+        <NumberField
+          label="Keys"
+          style={formStyles.cell}
+          {...form.bindPart('keyboard', 'keyCount')}
+        />
+      </FieldRow>
+      <View>
+        <SwitchRow
+          title="Glide"
+          subtitle="A sliding finger plays each key"
+          {...form.bindPart('keyboard', 'hasGlide')}
+        />
+        <SwitchRow title="Octave buttons" {...form.bindPart('keyboard', 'hasOctaveButtons')} />
+      </View>
+    </>
+  );
+}
+
+function KeyswitchBankFields({ form }: ModuleFieldsProps): ReactElement {
+  return (
+    <FieldRow>
+      <SelectField
+        label="Mode"
+        options={KEYSWITCH_MODE_OPTIONS}
+        style={formStyles.cell}
+        {...form.bindPart('keyswitch', 'mode')}
+      />
+      <NumberField
+        label="Columns"
+        placeholder="Automatic"
+        style={formStyles.cell}
+        {...form.bindPart('keyswitch', 'columnCount')}
+      />
+    </FieldRow>
+  );
+}
+
+export function BehaviorFields({ form }: ModuleFieldsProps): ReactElement | null {
+  const { values } = form;
+  const { kind } = values;
+  if (kind === 'panel') return null;
+  return (
+    <>
+      <SectionHeader title="Behavior" />
+      {kind === 'fader' && <OrientationField form={form} />}
+      {kind === 'button' && !values.stepList && <ButtonFields form={form} />}
+      {kind === 'keyboard' && <KeyboardFields form={form} />}
+      {kind === 'keyswitch' && <KeyswitchBankFields form={form} />}
+      {kind === 'display' && <SourceField form={form} />}
+      <View>
+        {FLAG_FIELDS.filter(({ kinds }) => kinds.includes(kind)).map(({ key, title, subtitle }) => (
+          <SwitchRow key={key} title={title} subtitle={subtitle} {...form.bindFlag(key)} />
+        ))}
+        {!isMomentary(values) && (
+          <SwitchRow
+            title="Leave out of presets"
+            feature="presets"
+            {...form.bindFlag('isExcludedFromPresets')}
+          />
+        )}
+        <DisplayRangeFields form={form} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton } from '../../../components/common/ActionButton';
+import { AppText } from '../../../components/common/AppText';
+import { ColorSwatches } from '../../../components/common/ColorSwatches';
+import type { IconName } from '../../../components/common/Icon';
+import { IconButton } from '../../../components/common/IconButton';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import {
+  type Alignment,
+  alignModules,
+  distributeModules,
+  type GridAxis,
+} from '../../../core/editor/arrangeEdits';
+import { updateModules } from '../../../core/editor/moduleEdits';
+import { formatModuleCount } from '../../../core/editor/moduleCount';
+import { palette } from '../../../theme/tokens';
+import { useEditorSession } from '../editorSession';
+import { useSelectionActions } from '../useSelectionActions';
+import { InspectorHeader } from './InspectorHeader';
+import { InspectorScroll } from './InspectorScroll';
+
+const ALIGN_BUTTONS: { label: string; icon: IconName; axis: GridAxis; alignment: Alignment }[] = [
+  { label: 'Align left', icon: 'align-horizontal-left', axis: 'x', alignment: 'start' },
+  { label: 'Align centers', icon: 'align-horizontal-center', axis: 'x', alignment: 'center' },
+  { label: 'Align right', icon: 'align-horizontal-right', axis: 'x', alignment: 'end' },
+  { label: 'Align top', icon: 'align-vertical-top', axis: 'y', alignment: 'start' },
+  { label: 'Align middles', icon: 'align-vertical-center', axis: 'y', alignment: 'center' },
+  { label: 'Align bottom', icon: 'align-vertical-bottom', axis: 'y', alignment: 'end' },
+];
+
+function ArrangeFields(): ReactElement {
+  const { page, selectedModules, runEdit } = useEditorSession();
+  const ids = selectedModules.map((module) => module.id);
+  const colors = new Set(selectedModules.map((module) => module.color));
+  return (
+    <>
+      <FieldRow>
+        {ALIGN_BUTTONS.map(({ label, icon, axis, alignment }) => (
+          <IconButton
+            key={label}
+            icon={icon}
+            label={label}
+            isDisabled={ids.length < 2}
+            style={styles.alignButton}
+            onPress={() => runEdit(alignModules(page.id, ids, axis, alignment))}
+          />
+        ))}
+      </FieldRow>
+      <FieldRow>
+        {(['x', 'y'] as const).map((axis) => (
+          <ActionButton
+            key={axis}
+            label={axis === 'x' ? 'Space across' : 'Space down'}
+            icon={axis === 'x' ? 'distribute-horizontal-center' : 'distribute-vertical-center'}
+            isDisabled={ids.length < 3}
+            style={formStyles.cell}
+            onPress={() => runEdit(distributeModules(page.id, ids, axis))}
+          />
+        ))}
+      </FieldRow>
+      <SectionHeader title="Color" />
+      <ColorSwatches
+        label="Color"
+        value={colors.size === 1 ? [...colors][0] : undefined}
+        onChange={(color) => runEdit(updateModules(page.id, ids, { color }))}
+      />
+    </>
+  );
+}
+
+/** For several modules, and while the user is choosing them. */
+export function GroupInspector(): ReactElement {
+  const { selectedModules } = useEditorSession();
+  const { selectAll } = useSelectionActions();
+  const count = selectedModules.length;
+  return (
+    <>
+      <InspectorHeader
+        icon="select-multiple"
+        hue={palette.accent}
+        title={count === 0 ? 'Select several' : formatModuleCount(count)}
+        subtitle={count === 0 ? 'Nothing selected' : 'Drag one to move all'}
+      />
+      <InspectorScroll>
+        {count > 0 ? (
+          <ArrangeFields />
+        ) : (
+          <AppText color={palette.textSecondary}>
+            Tap modules to add them to the selection, or drag a box around them.
+          </AppText>
+        )}
+        <ActionButton label="Select all" icon="select-all" onPress={selectAll} />
+      </InspectorScroll>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ alignButton: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '../../../components/common/ListRow';
+import { NumberField } from '../../../components/common/NumberField';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import { SelectField } from '../../../components/common/SelectField';
+import { TextField } from '../../../components/common/TextField';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { type ModuleStyle, STYLES_BY_KIND } from '../../../core/controller/moduleSchema';
+import { useFeatureGate, useHasFeature } from '../../../hooks/useFeature';
+import { BackgroundFields } from './BackgroundFields';
+import { ColorField } from './ColorField';
+import type { ModuleFieldsProps } from './useModuleForm';
+
+const STYLE_NAMES: Record<ModuleStyle, string> = {
+  standard: 'Standard',
+  slim: 'Slim',
+  ladder: 'Ladder',
+  segmented: 'Segmented',
+  dot: 'Dot',
+  outline: 'Outline',
+  round: 'Round',
+};
+
+const FRAME_LABELS = { x: 'X', y: 'Y', w: 'Width', h: 'Height' } as const;
+
+export function LookFields({ form }: ModuleFieldsProps): ReactElement {
+  const { kind, axisLabels = ['X', 'Y'] } = form.values;
+  const styleOptions = STYLES_BY_KIND[kind]?.map((style) => ({
+    value: style,
+    label: STYLE_NAMES[style],
+    feature: style === 'standard' ? undefined : ('controlStyles' as const),
+  }));
+  return (
+    <>
+      <FieldRow>
+        <TextField
+          label="Label"
+          selectTextOnFocus
+          returnKeyType="done"
+          style={formStyles.cell}
+          {...form.bindField('label')}
+        />
+        {styleOptions && (
+          <SelectField
+            label="Style"
+            options={styleOptions}
+            style={formStyles.cell}
+            {...form.bindField('style')}
+          />
+        )}
+      </FieldRow>
+      {(kind === 'button' || kind === 'pad' || kind === 'panel') && (
+        <TextField
+          label="Caption"
+          placeholder={kind === 'pad' ? 'The name of its note' : 'None'}
+          {...form.bindField('caption')}
+          onChange={(text) => form.setValues({ caption: text || undefined })}
+        />
+      )}
+      {kind === 'xy' && (
+        <FieldRow>
+          <TextField
+            label="X label"
+            value={axisLabels[0]}
+            error={form.getError('axisLabels.0')}
+            style={formStyles.cell}
+            onChange={(text) => form.setValues({ axisLabels: [text, axisLabels[1]] })}
+          />
+          <TextField
+            label="Y label"
+            value={axisLabels[1]}
+            error={form.getError('axisLabels.1')}
+            style={formStyles.cell}
+            onChange={(text) => form.setValues({ axisLabels: [axisLabels[0], text] })}
+          />
+        </FieldRow>
+      )}
+      <ColorField {...form.bindField('color')} />
+      {kind === 'panel' && <BackgroundFields form={form} />}
+    </>
+  );
+}
+
+/** Also how a screen reader user moves and resizes a module. */
+export function FrameFields({ form }: ModuleFieldsProps): ReactElement {
+  return (
+    <>
+      <SectionHeader title="Position and size" />
+      <FieldRow>
+        {(['x', 'y', 'w', 'h'] as const).map((key) => (
+          <NumberField
+            key={key}
+            label={FRAME_LABELS[key]}
+            style={formStyles.cell}
+            {...form.bindField(key)}
+          />
+        ))}
+      </FieldRow>
+    </>
+  );
+}
+
+export function HelpTextField({ form }: ModuleFieldsProps): ReactElement {
+  const hasNotes = useHasFeature('notes');
+  const requireFeature = useFeatureGate();
+  const label = 'Help text for collaborators';
+  if (!hasNotes) {
+    return (
+      <ListRow
+        title={label}
+        icon="file-document-outline"
+        feature="notes"
+        trailing={null}
+        onPress={() => requireFeature('notes')}
+      />
+    );
+  }
+  return (
+    <TextField
+      label={label}
+      placeholder="What it does, and when to use it"
+      multiline
+      minInputHeight={56}
+      {...form.bindField('helpText')}
+      onChange={(text) => form.setValues({ helpText: text || undefined })}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
+
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { listNamedOptions } from '../../../components/eventEditor/eventEditorScope';
+import { formStyles } from '../../../components/liveForm/FieldRow';
+import type { ControlModule } from '../../../core/controller/moduleSchema';
+import { getModuleName, MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
+import { spacing } from '../../../theme/tokens';
+import { type InspectorTab, useEditorSession } from '../editorSession';
+import { MODULE_KIND_ICONS } from '../moduleKindIcons';
+import { BehaviorFields } from './BehaviorFields';
+import { InspectorHeader } from './InspectorHeader';
+import { InspectorScroll } from './InspectorScroll';
+import { FrameFields, HelpTextField, LookFields } from './LookFields';
+import { ModuleEvents } from './ModuleEvents';
+import { RangeFields } from './RangeFields';
+import { useModuleForm } from './useModuleForm';
+
+/** One scrolling list, two lists side by side, or a tab per section on a phone. */
+export type InspectorVariant = 'list' | 'columns' | 'tabs';
+
+const TAB_OPTIONS = listNamedOptions<InspectorTab>({
+  look: 'Look',
+  range: 'Range',
+  events: 'Events',
+});
+
+interface ModuleInspectorProps {
+  module: ControlModule;
+  variant: InspectorVariant;
+}
+
+export function ModuleInspector({ module, variant }: ModuleInspectorProps): ReactElement {
+  const { view, updateView } = useEditorSession();
+  const form = useModuleForm(module);
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledToProblem = useRef(false);
+  const isPanel = module.kind === 'panel';
+  const tab = isPanel ? 'look' : view.inspectorTab;
+
+  function scrollToProblem(
+    section: 'events' | 'behavior',
+    { nativeEvent }: LayoutChangeEvent
+  ): void {
+    const target = view.problemTarget;
+    const isInBehavior = target?.field === 'displayRange' || target?.field === 'keyboard';
+    const isInSection = section === 'events' ? target?.eventId !== undefined : isInBehavior;
+    if (!isInSection || hasScrolledToProblem.current) return;
+    hasScrolledToProblem.current = true;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
+
+  const look = <LookFields form={form} />;
+  const range = <RangeFields form={form} />;
+  const events = !isPanel && (
+    <View
+      style={formStyles.column}
+      onLayout={(event) => variant === 'list' && scrollToProblem('events', event)}
+    >
+      <ModuleEvents module={module} />
+    </View>
+  );
+  const behavior = !isPanel && (
+    <View style={formStyles.column} onLayout={(event) => scrollToProblem('behavior', event)}>
+      <BehaviorFields form={form} />
+    </View>
+  );
+  const details = (
+    <>
+      <FrameFields form={form} />
+      <HelpTextField form={form} />
+    </>
+  );
+
+  return (
+    <>
+      <InspectorHeader
+        icon={MODULE_KIND_ICONS[module.kind]}
+        hue={module.color}
+        title={getModuleName(module)}
+        subtitle={MODULE_KIND_NAMES[module.kind]}
+      />
+      {variant === 'tabs' ? (
+        <>
+          {!isPanel && (
+            <SegmentedControl
+              label="Section"
+              options={TAB_OPTIONS}
+              value={tab}
+              style={styles.tabs}
+              onChange={(inspectorTab) => updateView({ inspectorTab })}
+            />
+          )}
+          <InspectorScroll key={tab} ref={scrollRef}>
+            {tab === 'look' && look}
+            {tab === 'look' && details}
+            {tab === 'range' && range}
+            {tab === 'range' && behavior}
+            {tab === 'events' && events}
+          </InspectorScroll>
+        </>
+      ) : (
+        <View style={styles.columns}>
+          <InspectorScroll ref={scrollRef}>
+            {look}
+            {range}
+            {variant === 'list' && events}
+            {behavior}
+            {details}
+          </InspectorScroll>
+          {variant === 'columns' && events && <InspectorScroll>{events}</InspectorScroll>}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
+  columns: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,56 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { ActionButton } from '../../../components/common/ActionButton';
+import { NumberField } from '../../../components/common/NumberField';
+import { SelectField } from '../../../components/common/SelectField';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { useLiveForm } from '../../../components/liveForm/useLiveForm';
+import { PAGE_SIZE_PRESETS, pageSizeSchema, resizePage } from '../../../core/editor/pageEdits';
+import { useEditorSession } from '../editorSession';
+
+const PRESET_OPTIONS = PAGE_SIZE_PRESETS.map((preset) => ({
+  value: preset,
+  label: preset.name,
+  description: `${preset.width} × ${preset.height}`,
+  icon: preset.name.startsWith('Tablet') ? ('tablet' as const) : ('cellphone' as const),
+}));
+
+/** A typed size waits for Resize, because "12" on the way to "120" would shrink every module. */
+export function PageSizeFields(): ReactElement {
+  const { page, runEdit } = useEditorSession();
+  const { width, height } = page;
+  const form = useLiveForm({
+    value: useMemo(() => ({ width, height }), [width, height]),
+    schema: pageSizeSchema,
+    fieldSchemas: pageSizeSchema.shape,
+    onChange: () => undefined,
+  });
+  const typedSize = pageSizeSchema.safeParse(form.values).data;
+  const isChanged =
+    typedSize !== undefined && (typedSize.width !== width || typedSize.height !== height);
+  return (
+    <>
+      <SelectField
+        label="Made for"
+        placeholder="A custom size"
+        hint="Play scales the page to fit any screen."
+        options={PRESET_OPTIONS}
+        value={PAGE_SIZE_PRESETS.find(
+          (preset) => preset.width === width && preset.height === height
+        )}
+        onChange={(preset) => runEdit(resizePage(page.id, preset))}
+      />
+      <FieldRow>
+        <NumberField label="Page width" style={formStyles.cell} {...form.bindField('width')} />
+        <NumberField label="Page height" style={formStyles.cell} {...form.bindField('height')} />
+        <ActionButton
+          label="Resize"
+          variant="tonal"
+          isDisabled={!isChanged}
+          style={formStyles.fieldButton}
+          onPress={() => runEdit(resizePage(page.id, form.values))}
+        />
+      </FieldRow>
+    </>
+  );
+}

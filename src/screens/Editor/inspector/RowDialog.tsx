@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
+import { NumberField } from '../../../components/common/NumberField';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import type { ControlModule } from '../../../core/controller/moduleSchema';
+import { getModuleName } from '../../../core/controller/moduleNames';
+import { addModuleRow, type RowOptions, rowOptionsSchema } from '../../../core/editor/rowEdit';
+import { useAppStore } from '../../../hooks/useAppContext';
+import { useFeatureGate } from '../../../hooks/useFeature';
+import { useEditorSession } from '../editorSession';
+
+const ASCENDING_OPTIONS = [
+  { value: 'number', label: 'Next numbers' },
+  { value: 'channel', label: 'Next channels' },
+] as const;
+
+interface RowDialogProps {
+  module: ControlModule;
+  onClose: () => void;
+}
+
+export function RowDialog({ module, onClose }: RowDialogProps): ReactElement {
+  const { controllerId, page, updateView } = useEditorSession();
+  const applyEdit = useAppStore('editor', (state) => state.applyEdit);
+  const requireFeature = useFeatureGate();
+  const [refusal, setRefusal] = useState<string>();
+  const { control, handleSubmit } = useForm<RowOptions>({
+    resolver: zodResolver(rowOptionsSchema),
+    // Pitch bend has no number, so a row of it can differ only by channel.
+    defaultValues: {
+      count: 8,
+      ascending: module.events[0]?.type === 'pitchBend' ? 'channel' : 'number',
+    },
+  });
+  const count = useController({ control, name: 'count' });
+  const { field: ascending } = useController({ control, name: 'ascending' });
+
+  const submitRow = handleSubmit((options) => {
+    const result = applyEdit(controllerId, addModuleRow(page.id, module.id, options));
+    if (result.status === 'refused') return setRefusal(result.message);
+    onClose();
+    if (result.status === 'locked') requireFeature(result.feature);
+    else updateView({ selectedIds: [module.id, ...(result.addedIds ?? [])] });
+  });
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title="Make a row"
+      message={`Repeats ${getModuleName(module)}. Labels, CC numbers, notes and OSC addresses count up.`}
+      confirmLabel="Make row"
+      onConfirm={() => void submitRow()}
+      onCancel={onClose}
+    >
+      <NumberField
+        label="Modules in the row"
+        value={count.field.value}
+        error={count.fieldState.error?.message ?? refusal}
+        onChange={(value) => {
+          setRefusal(undefined);
+          count.field.onChange(value ?? Number.NaN);
+        }}
+      />
+      <SegmentedControl
+        label="What counts up"
+        options={ASCENDING_OPTIONS}
+        value={ascending.value}
+        onChange={ascending.onChange}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+
+import type { ChoiceOption } from '../../../components/common/choiceOption';
+import { ListRow } from '../../../components/common/ListRow';
+import { type ControllerLayout, listModules } from '../../../core/editor/layout';
+import { getModuleName } from '../../../core/controller/moduleNames';
+import { useEditorSession } from '../editorSession';
+import { MODULE_KIND_ICONS } from '../moduleKindIcons';
+import { PickerSheet } from './PickerSheet';
+import type { ModuleFieldsProps } from './useModuleForm';
+
+const OWN_VALUE_LABEL = 'Its own events';
+
+function listSourceOptions({ pages }: ControllerLayout): ChoiceOption<string | undefined>[] {
+  const moduleOptions = pages.flatMap((page) =>
+    page.modules
+      .filter(({ kind }) => kind !== 'panel' && kind !== 'display' && kind !== 'keyboard')
+      .map((module) => ({
+        value: module.id,
+        label: getModuleName(module),
+        description: pages.length > 1 ? page.name : undefined,
+        icon: MODULE_KIND_ICONS[module.kind],
+      }))
+  );
+  return [{ value: undefined, label: OWN_VALUE_LABEL, icon: 'swap-horizontal' }, ...moduleOptions];
+}
+
+/** Chooses the module whose value a display shows. */
+export function SourceField({ form }: ModuleFieldsProps): ReactElement {
+  const { layout } = useEditorSession();
+  const [isOpen, setIsOpen] = useState(false);
+  const { value, onChange } = form.bindField('sourceModuleId');
+  const source = listModules(layout).find(({ id }) => id === value);
+  return (
+    <>
+      <ListRow
+        title="Shows the value of"
+        subtitle={source ? getModuleName(source) : OWN_VALUE_LABEL}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PickerSheet
+          title="Shows the value of"
+          options={listSourceOptions(layout)}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

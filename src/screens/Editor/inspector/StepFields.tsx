@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+
+import { ActionButton } from '../../../components/common/ActionButton';
+import type { ChoiceOption } from '../../../components/common/choiceOption';
+import { NumberField } from '../../../components/common/NumberField';
+import { SelectField } from '../../../components/common/SelectField';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import type { ModuleKind } from '../../../core/controller/moduleSchema';
+import { createStepList } from '../../../core/editor/stepListEdits';
+import { StepListSheet } from './StepListSheet';
+import type { ModuleFieldsProps } from './useModuleForm';
+
+type StepMode = 'none' | 'equal' | 'named';
+
+const DEFAULT_STEP_COUNT = 8;
+const UNSTEPPED_NAMES: Partial<Record<ModuleKind, string>> = {
+  button: 'Off and on',
+  stepper: 'Every value',
+};
+
+function listModeOptions(kind: ModuleKind): ChoiceOption<StepMode>[] {
+  return [
+    { value: 'none', label: UNSTEPPED_NAMES[kind] ?? 'Continuous' },
+    ...(kind === 'button' ? [] : [{ value: 'equal' as const, label: 'Equal steps' }]),
+    {
+      value: 'named',
+      label: 'Named steps',
+      description: 'Each with a label, a value and a color',
+      feature: 'multiStep',
+    },
+  ];
+}
+
+export function StepFields({ form }: ModuleFieldsProps): ReactElement {
+  const { kind, steps, stepList } = form.values;
+  const [isListOpen, setIsListOpen] = useState(false);
+  const mode = stepList ? 'named' : steps === undefined ? 'none' : 'equal';
+
+  function setMode(nextMode: StepMode): void {
+    if (nextMode === mode) return;
+    form.setValues({
+      steps: nextMode === 'equal' ? DEFAULT_STEP_COUNT : undefined,
+      stepList: nextMode === 'named' ? createStepList(form.values) : undefined,
+    });
+  }
+
+  const hasStepError = stepList?.some((_step, index) => form.getError(`stepList.${index}.value`));
+  return (
+    <FieldRow>
+      <SelectField
+        label="Steps"
+        options={listModeOptions(kind)}
+        value={mode}
+        error={
+          form.getError('stepList') ?? (hasStepError ? 'A step has a wrong value.' : undefined)
+        }
+        style={formStyles.wideCell}
+        onChange={setMode}
+      />
+      {mode === 'equal' && (
+        <NumberField
+          label="Count"
+          style={formStyles.cell}
+          {...form.bindField('steps')}
+          // Undefined would mean continuous, and remove this field while the user types.
+          onChange={(count) => form.setValues({ steps: count ?? Number.NaN })}
+        />
+      )}
+      {stepList && (
+        <ActionButton
+          label={`Edit ${stepList.length} steps`}
+          variant="tonal"
+          style={formStyles.fieldButton}
+          onPress={() => setIsListOpen(true)}
+        />
+      )}
+      {stepList && isListOpen && (
+        <StepListSheet form={form} steps={stepList} onClose={() => setIsListOpen(false)} />
+      )}
+    </FieldRow>
+  );
+}

@@ -1,0 +1,141 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../../components/common/ActionButton';
+import { ColorSwatches } from '../../../components/common/ColorSwatches';
+import { ModalSheet } from '../../../components/common/ModalSheet';
+import { NumberField } from '../../../components/common/NumberField';
+import { SpringPressable } from '../../../components/common/SpringPressable';
+import { TextField } from '../../../components/common/TextField';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { ListItemActions } from '../../../components/liveForm/ListItemActions';
+import { MAX_STEP_LIST_ENTRIES } from '../../../core/controller/limits';
+import type { ModuleStep } from '../../../core/controller/moduleSchema';
+import { moveItem, removeItem, replaceItem } from '../../../core/editor/listItems';
+import { appendStep, spreadSteps } from '../../../core/editor/stepListEdits';
+import { Icon } from '../../../components/common/Icon';
+import { palette, sizes, spacing } from '../../../theme/tokens';
+import type { ModuleFieldsProps } from './useModuleForm';
+
+interface StepListSheetProps extends ModuleFieldsProps {
+  steps: ModuleStep[];
+  onClose: () => void;
+}
+
+export function StepListSheet({ form, steps, onClose }: StepListSheetProps): ReactElement {
+  const [openIndex, setOpenIndex] = useState<number>();
+  const setSteps = (stepList: ModuleStep[]): void => form.setValues({ stepList });
+
+  function renderStep(step: ModuleStep, index: number): ReactElement {
+    const name = `step ${index + 1}`;
+    const isOpen = index === openIndex;
+    const updateStep = (changes: Partial<ModuleStep>): void =>
+      setSteps(replaceItem(steps, index, { ...step, ...changes }));
+    return (
+      <View>
+        <FieldRow>
+          <TextField
+            label={`Label ${index + 1}`}
+            value={step.label}
+            error={form.getError(`stepList.${index}.label`)}
+            selectTextOnFocus
+            style={formStyles.wideCell}
+            onChange={(label) => updateStep({ label })}
+          />
+          <NumberField
+            label={`Value ${index + 1}`}
+            value={step.value}
+            error={form.getError(`stepList.${index}.value`)}
+            style={formStyles.cell}
+            onChange={(value) => updateStep({ value })}
+          />
+          <SpringPressable
+            aria-label={`Color and order of ${name}`}
+            aria-expanded={isOpen}
+            style={styles.toggle}
+            onPress={() => setOpenIndex(isOpen ? undefined : index)}
+          >
+            <View style={[styles.swatch, { backgroundColor: step.color ?? form.values.color }]} />
+            <Icon
+              name={isOpen ? 'chevron-up' : 'chevron-down'}
+              size={18}
+              color={palette.textSecondary}
+            />
+          </SpringPressable>
+        </FieldRow>
+        {isOpen && (
+          <>
+            <ColorSwatches
+              label={`Color of ${name}`}
+              value={step.color}
+              onChange={(color) => updateStep({ color })}
+            />
+            <View style={styles.actions}>
+              <ListItemActions
+                itemName={name}
+                index={index}
+                itemCount={steps.length}
+                onMove={(targetIndex) => {
+                  setOpenIndex(targetIndex);
+                  setSteps(moveItem(steps, index, targetIndex));
+                }}
+                onDelete={() => {
+                  setOpenIndex(undefined);
+                  setSteps(removeItem(steps, index));
+                }}
+              />
+            </View>
+          </>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <ModalSheet
+      isVisible
+      title="Named steps"
+      subtitle={form.getError('stepList') ?? `${steps.length} of at most ${MAX_STEP_LIST_ENTRIES}`}
+      placement="side"
+      maxWidth={440}
+      isScrollable={false}
+      onClose={onClose}
+      footer={
+        <>
+          <ActionButton
+            label="Spread evenly"
+            style={formStyles.cell}
+            onPress={() => setSteps(spreadSteps(steps, form.values))}
+          />
+          <ActionButton
+            label="Add step"
+            icon="plus"
+            variant="primary"
+            isDisabled={steps.length >= MAX_STEP_LIST_ENTRIES}
+            style={formStyles.cell}
+            onPress={() => setSteps(appendStep(steps, form.values))}
+          />
+        </>
+      }
+    >
+      <FlatList
+        data={steps}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={formStyles.column}
+        renderItem={({ item, index }) => renderStep(item, index)}
+      />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    minWidth: sizes.touchTarget,
+    height: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  swatch: { width: 22, height: 22, borderRadius: 11 },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,16 @@
+import type { IconName } from '../../components/common/Icon';
+import type { ModuleKind } from '../../core/controller/moduleSchema';
+
+export const MODULE_KIND_ICONS: Record<ModuleKind, IconName> = {
+  fader: 'tune-vertical-variant',
+  knob: 'knob',
+  button: 'gesture-tap-button',
+  pad: 'view-grid',
+  keyswitch: 'view-module',
+  xy: 'crosshairs-gps',
+  envelope: 'chart-bell-curve',
+  stepper: 'plus-minus-variant',
+  display: 'counter',
+  keyboard: 'piano',
+  panel: 'rectangle-outline',
+};
