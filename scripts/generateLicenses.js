@@ -63,4 +63,12 @@ const packages = [...collectPackages(ROOT_DIRECTORY, new Map())]
     return { name, license, textIndex: texts.indexOf(text) };
   });
 
+// The icon package's MIT license covers its code. The font inside it has its own license.
+const apacheText = readLicenseText(findPackageDirectory('typescript', ROOT_DIRECTORY));
+packages.push({
+  name: 'Material Design Icons, by Pictogrammers',
+  license: 'Apache-2.0',
+  textIndex: texts.push(apacheText) - 1,
+});
+
 fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, texts }, null, 2)}\n`);

@@ -43,9 +43,15 @@ export const ControllerCard = memo(function ControllerCard({
   const description = describeController(controller);
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CARD_FONT_SCALE };
   const detailProps = { ...textProps, variant: 'label', color: palette.textSecondary } as const;
+  const playOnlyBadge = blockingFeature && (
+    <View style={[styles.playOnlyBadge, isCompact && styles.floatingBadge]}>
+      <AppText {...detailProps}>Play only</AppText>
+      <LockBadge feature={blockingFeature} />
+    </View>
+  );
 
   return (
-    <View style={{ width }}>
+    <View style={[styles.container, { width }]}>
       <PreviewCard
         aria-label={controller.name}
         accessibilityHint={`${description}, ${connection.text}${blockingFeature ? ', play only' : ''}`}
@@ -78,14 +84,10 @@ export const ControllerCard = memo(function ControllerCard({
             >
               {connection.text}
             </AppText>
+            {playOnlyBadge}
           </View>
         )}
-        {blockingFeature && (
-          <View style={styles.playOnlyBadge}>
-            <AppText {...detailProps}>Play only</AppText>
-            <LockBadge feature={blockingFeature} />
-          </View>
-        )}
+        {isCompact && playOnlyBadge}
       </PreviewCard>
       <IconButton
         icon="dots-vertical"
@@ -99,6 +101,7 @@ export const ControllerCard = memo(function ControllerCard({
 });
 
 const styles = StyleSheet.create({
+  container: { alignSelf: 'flex-start' },
   titleRow: {
     height: 58,
     flexDirection: 'row',
@@ -122,13 +125,11 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: palette.borderDivider,
   },
-  playOnlyBadge: {
+  playOnlyBadge: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  floatingBadge: {
     position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    top: spacing.xs,
+    right: spacing.xs,
     padding: 3,
     paddingLeft: spacing.sm,
     borderRadius: 9,

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
+import { CheckList } from '../../components/common/CheckList';
 import { Icon } from '../../components/common/Icon';
 import { IconTile } from '../../components/common/IconTile';
 import { PreviewCard } from '../../components/common/PreviewCard';
@@ -17,6 +18,24 @@ const TYPE_DESCRIPTIONS: Record<ControllerType, string> = {
   modular: 'Build your own surface from faders, knobs, pads, keys and more.',
   daw: 'Mix and run the transport of your DAW, with faders that follow it.',
   grid: 'Launch clips in Ableton Live and Live Loops in Logic Pro from 64 pads.',
+};
+
+const TYPE_HIGHLIGHTS: Record<ControllerType, readonly string[]> = {
+  modular: [
+    'Synths, effects and sample libraries',
+    'Ready-made layouts or a blank page',
+    'Sends any MIDI message that you choose',
+  ],
+  daw: [
+    'Eight channel strips and a master',
+    'Track names, timecode and a jog wheel',
+    'Connects as a Mackie Control',
+  ],
+  grid: [
+    'Session, Note and Mixer modes',
+    'A billboard for scrolling text',
+    'Connects as a Launchpad X',
+  ],
 };
 
 function createTypePreviews() {
@@ -58,6 +77,7 @@ export function TypePicker({
             <AppText color={palette.textSecondary} style={!isRegular && styles.compactDescription}>
               {TYPE_DESCRIPTIONS[type]}
             </AppText>
+            {isRegular && <CheckList items={TYPE_HIGHLIGHTS[type].map((text) => ({ text }))} />}
           </View>
         </PreviewCard>
       ))}
@@ -68,7 +88,7 @@ export function TypePicker({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   cards: { gap: spacing.md },
-  cardRow: { flexDirection: 'row' },
+  cardRow: { flexDirection: 'row', marginVertical: 'auto' },
   texts: { justifyContent: 'center', gap: spacing.xs, padding: 12 },
   regularTexts: { gap: 12, padding: 20 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
+import { CheckList } from '../../components/common/CheckList';
 import { LoadingPlaceholder } from '../../components/common/LoadingPlaceholder';
 import { cardStyles } from '../../components/common/OutlinedCard';
 import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
@@ -58,24 +58,11 @@ export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactEl
             </AppText>
           </View>
         </View>
-        <View role="list" style={styles.highlights}>
-          {PLAN_HIGHLIGHTS[plan].map(({ text, detail }) => (
-            <View key={text} role="listitem" style={styles.highlight}>
-              <Icon
-                name="check"
-                size={20}
-                color={isHighlighted ? palette.accent : palette.textSecondary}
-              />
-              <View style={styles.highlightTexts}>
-                <AppText>{text}</AppText>
-                {detail ? (
-                  <AppText variant="label" color={palette.textTertiary} style={styles.detail}>
-                    {detail}
-                  </AppText>
-                ) : null}
-              </View>
-            </View>
-          ))}
+        <View style={styles.highlights}>
+          <CheckList
+            items={PLAN_HIGHLIGHTS[plan]}
+            checkColor={isHighlighted ? palette.accent : undefined}
+          />
         </View>
         <PlanButton plan={plan} isHighlighted={isHighlighted} />
       </View>
@@ -107,8 +94,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   pricePlaceholder: { width: 80, height: 24 },
-  highlights: { flexGrow: 1, gap: 11, paddingBottom: spacing.sm },
-  highlight: { flexDirection: 'row', gap: spacing.sm },
-  highlightTexts: { flex: 1, gap: 2 },
-  detail: { lineHeight: 19 },
+  highlights: { flexGrow: 1, paddingBottom: spacing.sm },
 });

@@ -29,12 +29,9 @@ export function PlansView({ lock }: PlansViewProps): ReactElement {
   const { loadPrices, purchasePlan, restorePurchases, dismissActivity } = planState;
   const isStacked = width < MIN_THREE_COLUMN_WIDTH;
   const highlightedPlan = lock?.plan ?? 'pro';
-  const plans = planSchema.options;
-  // In one column, the card that removes the lock is visible without scrolling.
-  const orderedPlans =
-    isStacked && lock
-      ? [lock.plan, ...[...plans].reverse().filter((other) => other !== lock.plan)]
-      : plans;
+  // In one column, the highlighted card comes first, so that its button shows without scrolling.
+  const otherPlans = planSchema.options.filter((other) => other !== highlightedPlan).reverse();
+  const orderedPlans = isStacked ? [highlightedPlan, ...otherPlans] : planSchema.options;
   const notice = describeActivity(activity, plan);
 
   useFocusEffect(

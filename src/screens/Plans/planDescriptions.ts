@@ -1,17 +1,13 @@
+import type { CheckListItem } from '../../components/common/CheckList';
 import { DAW_TEMPLATES } from '../../content/daw/dawTemplates';
 import { CONTROLLER_LIMITS, FEATURES, type Plan } from '../../core/plans/features';
 import { getTemplateFeature } from '../../core/plans/requiredFeatures';
-
-export interface PlanHighlight {
-  text: string;
-  detail?: string;
-}
 
 const ADVANCED_TEMPLATE_NAMES = DAW_TEMPLATES.filter(({ id }) => getTemplateFeature(id)).map(
   ({ name }) => name
 );
 
-export const PLAN_HIGHLIGHTS: Record<Plan, readonly PlanHighlight[]> = {
+export const PLAN_HIGHLIGHTS: Record<Plan, readonly CheckListItem[]> = {
   essential: [
     { text: 'Modular controller builder' },
     { text: 'Generic MCU and basic DAW templates' },

@@ -27,19 +27,17 @@ export function SettingsScreen(): ReactElement {
     <ScreenFrame title="Settings">
       <CardColumns
         start={
-          <>
-            <PlayingCard />
-            <BackupCard />
-          </>
+          <OutlinedCard title="Default theme" icon="palette-outline">
+            <DefaultThemePicker />
+            <AppText variant="label" color={palette.textTertiary} style={styles.themeHint}>
+              For new blank, DAW and grid controllers.
+            </AppText>
+          </OutlinedCard>
         }
         end={
           <>
-            <OutlinedCard title="Default theme" icon="palette-outline">
-              <DefaultThemePicker />
-              <AppText variant="label" color={palette.textTertiary} style={styles.themeHint}>
-                For new blank, DAW and grid controllers.
-              </AppText>
-            </OutlinedCard>
+            <PlayingCard />
+            <BackupCard />
             <AboutCard />
           </>
         }

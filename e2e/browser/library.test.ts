@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openApp, test } from '../support/app';
+import { createTouchscreen, getPoint } from '../support/touch';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const getTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+const getMenuButtons = (page: Page) => page.getByRole('button', { name: /^Actions for / });
+
+test('acceptance 1: a fresh install shows the empty state and 0 / 4', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText('Create your first controller')).toBeVisible();
+  await expect(page.getByText('0 / 4')).toBeVisible();
+});
+
+test('acceptance 2: New at the Essential limit opens Plans and creates nothing', async ({
+  page,
+}) => {
+  await openApp(page, { library: 4 });
+  await getButton(page, 'New').tap();
+  await expect(page.getByRole('heading', { name: 'Plans' })).toBeVisible();
+  await getButton(page, 'Back').tap();
+  await expect(getMenuButtons(page)).toHaveCount(4);
+});
+
+test('acceptance 10: Restore after a reinstall raises the limit to 10', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText('0 / 4')).toBeVisible();
+  await page.evaluate(() => {
+    devHarness.billing.ownedProductIds = [devHarness.billing.productIds.daw];
+  });
+  await getTab(page, 'Plans').tap();
+  await getButton(page, 'Restore purchases').tap();
+  await expect(page.getByText('Purchases restored')).toBeVisible();
+  await getTab(page, 'Library').tap();
+  await expect(page.getByText('0 / 10')).toBeVisible();
+});
+
+test('a purchase at the limit returns to the Library and survives a restart', async ({ page }) => {
+  await openApp(page, { library: 4 });
+  await getButton(page, 'New').tap();
+  await getButton(page, 'Unlock DAW for $14.99').tap();
+  await expect(page.getByText('4 / 10')).toBeVisible();
+  await openApp(page);
+  await expect(page.getByText('4 / 10')).toBeVisible();
+});
+
+test('a new name survives a restart', async ({ page }) => {
+  await openApp(page, { library: 1 });
+  await getButton(page, 'Actions for Controller 1').tap();
+  await getButton(page, 'Rename').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Bass');
+  await page.keyboard.press('Enter');
+  await expect(getButton(page, 'Bass')).toBeVisible();
+  await openApp(page);
+  await expect(getButton(page, 'Bass')).toBeVisible();
+});
+
+test('dragging a handle reorders the library', async ({ page }) => {
+  await openApp(page, { library: 3 });
+  await getButton(page, 'Sort: My order').tap();
+  await getButton(page, 'Reorder controllers').tap();
+  const firstHandle = page.getByTestId('drag-handle-0');
+  // Waits until the sheet has stopped sliding.
+  await firstHandle.tap({ trial: true });
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.drag(
+    await getPoint(firstHandle),
+    await getPoint(page.getByTestId('drag-handle-2')),
+    12
+  );
+  await getButton(page, 'Close').tap();
+  await expect(getMenuButtons(page).last()).toHaveAccessibleName('Actions for Controller 1');
+});
+
+test('dragging a bottom sheet down closes it', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp(page, { library: 1 });
+  await getButton(page, 'Actions for Controller 1').tap();
+  const title = page.getByRole('heading', { name: 'Controller 1' });
+  await title.tap({ trial: true });
+  const start = await getPoint(title);
+  await (await createTouchscreen(page)).drag(start, { x: start.x, y: start.y + 200 }, 12);
+  await expect(title).toBeHidden();
+});
+
+test('a library of 500 mounts only the cards near the screen', async ({ page }) => {
+  await openApp(page, { plan: 'pro', library: 500, modules: 1, storage: 'memory' });
+  await expect(page.getByText('500 / ∞')).toBeVisible();
+  expect(await getMenuButtons(page).count()).toBeLessThan(50);
+  await page.getByRole('searchbox').fill('499');
+  await expect(getMenuButtons(page)).toHaveAccessibleName('Actions for Controller 499');
+});
