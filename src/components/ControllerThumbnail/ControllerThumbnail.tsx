@@ -2,10 +2,10 @@ import { type ReactElement, useCallback } from 'react';
 
 import type { Controller } from '../../core/controller/documentSchema';
 import { useAppContext } from '../../hooks/useAppContext';
-import { getBackgroundDrawing } from '../surface/backgroundDrawing';
 import { renderPreviewPng } from '../surface/SurfacePreview';
 import { createDocumentPreview } from './createDocumentPreview';
 import { type LoadPreviewUri, PreviewImage, toPngUri } from './PreviewImage';
+import { enqueuePreview } from './previewQueue';
 
 const THUMBNAIL_PIXELS = 560;
 
@@ -29,7 +29,7 @@ export function ControllerThumbnail({ controller }: { controller: Controller }):
         return images.writeThumbnail(id, updatedAt, png).catch(() => toPngUri(png));
       }
       const cachedUri = await images.findThumbnail(id, updatedAt);
-      return cachedUri ?? getBackgroundDrawing(clock).enqueue(drawThumbnail, signal);
+      return cachedUri ?? enqueuePreview(clock, signal, drawThumbnail);
     },
     [services, stores, id, updatedAt, themeId]
   );

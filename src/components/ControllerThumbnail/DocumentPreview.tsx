@@ -2,10 +2,10 @@ import { type ReactElement, useCallback } from 'react';
 
 import type { ControllerDocument } from '../../core/controller/documentSchema';
 import { useAppContext, useAppStore } from '../../hooks/useAppContext';
-import { getBackgroundDrawing } from '../surface/backgroundDrawing';
 import { renderPreviewPng } from '../surface/SurfacePreview';
 import { createDocumentPreview } from './createDocumentPreview';
 import { type LoadPreviewUri, PreviewImage, toPngUri } from './PreviewImage';
+import { enqueuePreview } from './previewQueue';
 
 const PREVIEW_PIXELS = 900;
 
@@ -36,7 +36,7 @@ export function DocumentPreview({
           longSidePixels: PREVIEW_PIXELS,
           images: { readImage },
         }).then(toPngUri);
-      return getBackgroundDrawing(services.clock).enqueue(drawPreview, signal);
+      return enqueuePreview(services.clock, signal, drawPreview);
     },
     [services, document, middleC, pageIndex, images]
   );

@@ -4,6 +4,7 @@ import type { MiddleC } from '../../core/midi/noteNames';
 import { createRestingVisual } from '../../core/modular/moduleVisual';
 import { getModuleFrame } from '../../core/modular/scene/controlParts';
 import { palette } from '../../theme/tokens';
+import { createDawPreview } from '../daw/dawPreview';
 import { createGridPreview } from '../grid/gridPreview';
 import { drawControlVisual } from '../surface/drawing/drawControlVisual';
 import { createScenePreview, type SurfacePreview } from '../surface/SurfacePreview';
@@ -39,6 +40,7 @@ export function createDocumentPreview(
   middleC: MiddleC,
   pageIndex = document.pages.findIndex((page) => page.modules.length > 0)
 ): SurfacePreview {
+  if (document.controller.type === 'daw') return createDawPreview(document);
   if (document.controller.type === 'grid') return createGridPreview(document);
   const page = document.pages[pageIndex];
   return page?.modules.length ? createPagePreview(page, middleC) : EMPTY_PAGE_PREVIEW;

@@ -1,19 +1,16 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import { insetRect } from '../../core/surface/geometry';
 import type { SurfaceControl } from '../../core/surface/scene';
-import { type DrawVisual, Painter } from './drawing/Painter';
+import type { Painter } from './drawing/Painter';
 import { recordPicture } from './drawing/recordPicture';
 
 /** With groups, one change on a page of 1,000 controls costs 64 draw calls instead of 1,000. */
 const GROUP_SIZE = 32;
-/** How far a control's glow may reach beyond its frame. */
-const GLOW_MARGIN = 32;
 
 interface ControlEntry<TVisual> {
   control: SurfaceControl<TVisual>;
   group: ControlGroup<TVisual>;
-  /** Undefined: it must be recorded. */
+  /** Undefined: the next `draw` must record it. */
   picture: SkPicture | undefined;
 }
 
@@ -22,15 +19,22 @@ interface ControlGroup<TVisual> {
   picture: SkPicture | undefined;
 }
 
-/** One picture per control, recorded again only after `invalidate`. */
+export interface ControlRecorder<TVisual> {
+  /** Returns a picture of the control in scene coordinates. */
+  recordControl: (control: SurfaceControl<TVisual>) => SkPicture;
+  /** Once false, outdated pictures stay in use until a later `draw`. */
+  hasTimeLeft: () => boolean;
+}
+
+/** One picture per control, recorded again only after it changed. */
 export interface PictureCache<TVisual> {
   /** A control that the previous list also held keeps its picture. */
   setControls: (controls: readonly SurfaceControl<TVisual>[]) => void;
-  /** Returns false for an unknown key. */
-  invalidate: (key: string) => boolean;
+  /** An urgent control is recorded by the next `draw`, whatever time is left. False: unknown key. */
+  invalidate: (key: string, isUrgent: boolean) => boolean;
   invalidateAll: () => void;
-  /** Draws every control. Returns the keys of those that were recorded and are animating. */
-  draw: (painter: Painter, drawVisual: DrawVisual<TVisual>, timeMs: number) => readonly string[];
+  hasOutdatedPictures: () => boolean;
+  draw: (painter: Painter, recorder: ControlRecorder<TVisual>) => void;
 }
 
 function discardPicture(owner: { picture: SkPicture | undefined }): void {
@@ -41,6 +45,13 @@ function discardPicture(owner: { picture: SkPicture | undefined }): void {
 export function createPictureCache<TVisual>(): PictureCache<TVisual> {
   let entries = new Map<string, ControlEntry<TVisual>>();
   let groups: ControlGroup<TVisual>[] = [];
+  // Oldest first, so that a control which changes constantly cannot starve the others.
+  const outdatedKeys = new Set<string>();
+
+  function discardEntry(entry: ControlEntry<TVisual>): void {
+    discardPicture(entry);
+    discardPicture(entry.group);
+  }
 
   return {
     setControls(controls) {
@@ -63,34 +74,27 @@ export function createPictureCache<TVisual>(): PictureCache<TVisual> {
       previousEntries.forEach(discardPicture);
     },
 
-    invalidate(key) {
+    invalidate(key, isUrgent) {
       const entry = entries.get(key);
       if (!entry) return false;
-      discardPicture(entry);
-      discardPicture(entry.group);
+      if (isUrgent) discardEntry(entry);
+      else outdatedKeys.add(key);
       return true;
     },
 
-    invalidateAll() {
-      entries.forEach(discardPicture);
-      groups.forEach(discardPicture);
-    },
+    invalidateAll: () => entries.forEach(discardEntry),
 
-    draw(painter, drawVisual, timeMs) {
-      const animatingKeys: string[] = [];
-      function recordControl(control: SurfaceControl<TVisual>): SkPicture {
-        const { frame } = control;
-        const picture = recordPicture(
-          (canvas) => {
-            canvas.translate(frame.x, frame.y);
-            drawVisual(new Painter(canvas, painter.context), control.getVisual(timeMs), frame);
-          },
-          insetRect(frame, -GLOW_MARGIN)
-        );
-        if (control.isAnimating?.(timeMs)) animatingKeys.push(control.key);
-        return picture;
+    hasOutdatedPictures: () => outdatedKeys.size > 0,
+
+    draw(painter, { recordControl, hasTimeLeft }) {
+      for (const key of outdatedKeys) {
+        outdatedKeys.delete(key);
+        const entry = entries.get(key);
+        if (!entry) continue;
+        discardEntry(entry);
+        entry.picture = recordControl(entry.control);
+        if (!hasTimeLeft()) break;
       }
-
       for (const group of groups) {
         group.picture ??= recordPicture((canvas) => {
           for (const entry of group.entries) {
@@ -100,7 +104,6 @@ export function createPictureCache<TVisual>(): PictureCache<TVisual> {
         });
         painter.canvas.drawPicture(group.picture);
       }
-      return animatingKeys;
     },
   };
 }

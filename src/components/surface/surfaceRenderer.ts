@@ -3,8 +3,8 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import type { Clock } from '../../core/common/clock';
 import type { Unsubscribe } from '../../core/common/listeners';
 import type { ThemeId } from '../../core/controller/documentSchema';
-import type { Size } from '../../core/surface/geometry';
-import type { SurfaceScene } from '../../core/surface/scene';
+import { insetRect, type Size } from '../../core/surface/geometry';
+import type { SurfaceControl, SurfaceScene } from '../../core/surface/scene';
 import type { Viewport } from '../../core/surface/viewport';
 import type { ImageService } from '../../services/files/ImageService';
 import { drawOnBackdrop } from './drawing/backdrop';
@@ -12,6 +12,15 @@ import { type DrawVisual, Painter } from './drawing/Painter';
 import { createPanelImages } from './drawing/panelImages';
 import { recordPicture } from './drawing/recordPicture';
 import { createPictureCache } from './pictureCache';
+import { getTouchActivity } from './touchActivity';
+
+/** How far a control's glow may reach beyond its frame. */
+const GLOW_MARGIN = 32;
+/**
+ * A touch that arrives during recording waits for it. So while the user plays, feedback gets this
+ * much of each frame, and a larger burst is spread over the following frames.
+ */
+const PLAYING_BUDGET_MS = 2.5;
 
 export interface SurfaceContent<TVisual> {
   scene: SurfaceScene<TVisual>;
@@ -37,6 +46,8 @@ export function createSurfaceRenderer<TVisual>(
   services: { clock: Pick<Clock, 'getTimeMs'>; images: Pick<ImageService, 'readImage'> },
   publish: (picture: SkPicture) => void
 ): SurfaceRenderer<TVisual> {
+  const { clock } = services;
+  const touchActivity = getTouchActivity(clock);
   const pictures = createPictureCache<TVisual>();
   const images = createPanelImages(services.images, () => {
     pictures.invalidateAll();
@@ -59,7 +70,7 @@ export function createSurfaceRenderer<TVisual>(
   }
 
   function invalidateControl(key: string): void {
-    if (pictures.invalidate(key)) requestFrame();
+    if (pictures.invalidate(key, touchActivity.isHandlingTouch())) requestFrame();
   }
 
   function renderFrame(): void {
@@ -67,15 +78,34 @@ export function createSurfaceRenderer<TVisual>(
     isStale = false;
     if (!content) return;
     const { scene, drawVisual, themeId, viewport, size } = content;
-    let animatingKeys: readonly string[] = [];
+    const context = { themeId, images };
+    const timeMs = clock.getTimeMs();
+    const isPlaying = touchActivity.isPlaying();
+    const hasTimeLeft = (): boolean => !isPlaying || clock.getTimeMs() - timeMs < PLAYING_BUDGET_MS;
+    const animatingKeys: string[] = [];
+
+    function recordControl(control: SurfaceControl<TVisual>): SkPicture {
+      const { frame } = control;
+      const picture = recordPicture(
+        (canvas) => {
+          canvas.translate(frame.x, frame.y);
+          drawVisual(new Painter(canvas, context), control.getVisual(timeMs), frame);
+        },
+        insetRect(frame, -GLOW_MARGIN)
+      );
+      if (control.isAnimating?.(timeMs)) animatingKeys.push(control.key);
+      return picture;
+    }
+
     const picture = recordPicture((canvas) => {
-      const painter = new Painter(canvas, { themeId, images });
-      drawOnBackdrop(painter, { scene, view: size, viewport }, () => {
-        animatingKeys = pictures.draw(painter, drawVisual, services.clock.getTimeMs());
-      });
+      const painter = new Painter(canvas, context);
+      drawOnBackdrop(painter, { scene, view: size, viewport }, () =>
+        pictures.draw(painter, { recordControl, hasTimeLeft })
+      );
     });
     publish(picture);
     animatingKeys.forEach(invalidateControl);
+    if (pictures.hasOutdatedPictures()) requestFrame();
   }
 
   return {

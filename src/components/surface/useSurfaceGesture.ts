@@ -7,7 +7,7 @@ import type { Viewport } from '../../core/surface/viewport';
 import { useActiveEffect } from '../../hooks/useActiveEffect';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useHaptics } from '../../hooks/useHaptics';
-import { getBackgroundDrawing } from './backgroundDrawing';
+import { getTouchActivity } from './touchActivity';
 import { type TouchHandler, useTouchForwarder } from './useTouchForwarder';
 
 export const SURFACE_TEST_ID = 'surface';
@@ -30,18 +30,15 @@ export function useSurfaceGesture(scene: SurfaceScene<unknown>, viewport: Viewpo
     useCallback(
       () => () => {
         router.cancelAll(clock.getTimeMs());
-        getBackgroundDrawing(clock).reportSurfaceLeft();
+        getTouchActivity(clock).reset();
       },
       [router, clock]
     )
   );
 
   const handleTouches = useCallback<TouchHandler>(
-    (phase, touches) => {
-      const timeMs = clock.getTimeMs();
-      router.routeTouches(phase, touches, timeMs);
-      getBackgroundDrawing(clock).reportTouch(timeMs);
-    },
+    (phase, touches) =>
+      getTouchActivity(clock).trackTouch((timeMs) => router.routeTouches(phase, touches, timeMs)),
     [router, clock]
   );
   return useTouchForwarder(handleTouches, SURFACE_TEST_ID);

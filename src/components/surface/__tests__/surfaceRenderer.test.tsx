@@ -4,9 +4,11 @@ import type { SurfaceControl } from '../../../core/surface/scene';
 import { IDENTITY_VIEWPORT } from '../../../core/surface/viewport';
 import type { DrawVisual } from '../drawing/Painter';
 import { createSurfaceRenderer } from '../surfaceRenderer';
+import { getTouchActivity } from '../touchActivity';
 import { readPixels } from './readPixels';
 
 const SIZE = { width: 100, height: 10 };
+const RECORDING_COST_MS = 0.1;
 const NO_IMAGES = { readImage: async () => undefined };
 
 beforeEach(() => void jest.useFakeTimers());
@@ -16,6 +18,8 @@ const advanceFrames = (frameCount: number) => jest.advanceTimersByTime(frameCoun
 
 /** 1,000 one-pixel controls, each drawn in its entry of `colors`. */
 function startRenderer() {
+  let timeMs = 0;
+  const clock = { getTimeMs: () => timeMs };
   const colors = Array<string>(1000).fill('#FF0000');
   const drawnIndexes: number[] = [];
   const pictures: SkPicture[] = [];
@@ -27,13 +31,14 @@ function startRenderer() {
   }));
   const drawVisual: DrawVisual<number> = (painter, index, size) => {
     drawnIndexes.push(index);
+    timeMs += RECORDING_COST_MS;
     painter.fillRect({ ...size, x: 0, y: 0 }, colors[index]);
   };
   const subscribe = (listener: (key: string) => void) => {
     listeners.add(listener);
     return () => void listeners.delete(listener);
   };
-  const services = { clock: { getTimeMs: () => performance.now() }, images: NO_IMAGES };
+  const services = { clock, images: NO_IMAGES };
   const renderer = createSurfaceRenderer<number>(services, (picture) => pictures.push(picture));
   const scene = { ...SIZE, controls, subscribe };
   const content = {
@@ -47,7 +52,18 @@ function startRenderer() {
   drawnIndexes.length = 0;
   pictures.length = 0;
   const invalidate = (index: number) => listeners.forEach((listener) => listener(`${index}`));
-  return { renderer, content, controls, colors, drawnIndexes, pictures, invalidate, listeners };
+  const { trackTouch } = getTouchActivity(clock);
+  return {
+    trackTouch,
+    renderer,
+    content,
+    controls,
+    colors,
+    drawnIndexes,
+    pictures,
+    invalidate,
+    listeners,
+  };
 }
 
 test('an idle surface draws nothing', () => {
@@ -61,6 +77,32 @@ test('only changed controls are recorded, once per frame', () => {
   for (const index of [7, 700, 7, 7]) invalidate(index);
   advanceFrames(3);
   expect([drawnIndexes, pictures.length]).toEqual([[7, 700], 1]);
+});
+
+const BURST_INDEXES = [...Array(200).keys()];
+
+test('a burst of feedback is recorded in the next frame', () => {
+  const { drawnIndexes, pictures, invalidate } = startRenderer();
+  BURST_INDEXES.forEach(invalidate);
+  advanceFrames(10);
+  expect([drawnIndexes, pictures.length]).toEqual([BURST_INDEXES, 1]);
+});
+
+test('while the user plays, the touched control is in a short first frame of a burst', () => {
+  const { drawnIndexes, invalidate, trackTouch } = startRenderer();
+  BURST_INDEXES.forEach(invalidate);
+  trackTouch(() => invalidate(900));
+  jest.advanceTimersToNextTimer();
+  expect(drawnIndexes).toContain(900);
+  expect(drawnIndexes.length * RECORDING_COST_MS).toBeLessThan(5);
+});
+
+test('while the user plays, the rest of a burst follows in later frames', () => {
+  const { drawnIndexes, invalidate, trackTouch } = startRenderer();
+  trackTouch(() => undefined);
+  BURST_INDEXES.forEach(invalidate);
+  advanceFrames(10);
+  expect(drawnIndexes).toEqual(BURST_INDEXES);
 });
 
 test('the picture holds the changed control and the unchanged ones', () => {

@@ -1,6 +1,6 @@
 import { Skia, type SkCanvas, type SkFont, type SkParagraph } from '@shopify/react-native-skia';
 
-import type { Rect } from '../../../core/surface/geometry';
+import type { Point, Rect } from '../../../core/surface/geometry';
 import { createBoundedCache } from './boundedCache';
 import { getFont, getTypeface } from './fonts';
 import type { SurfaceFont } from './loadTypefaces';
@@ -86,12 +86,22 @@ function drawParagraph(
   return width;
 }
 
-function getSpacedPositions(font: SkFont, glyphs: number[], spacing: number): number[] {
-  let x = 0;
-  return font.getGlyphWidths(glyphs).map((width) => {
-    x += width + spacing;
-    return x - width - spacing;
+interface GlyphRun {
+  glyphs: number[];
+  positions: Point[];
+}
+
+const getCachedGlyphRun = createBoundedCache<GlyphRun>(2048);
+
+function createGlyphRun(text: string, font: SkFont, spacing: number): GlyphRun {
+  const glyphs = font.getGlyphIDs(text);
+  let nextX = 0;
+  const positions = font.getGlyphWidths(glyphs).map((width) => {
+    const position = { x: nextX, y: 0 };
+    nextX += width + spacing;
+    return position;
   });
+  return { glyphs, positions };
 }
 
 function applyCase(text: string, style: SurfaceTextStyle): string {
@@ -136,9 +146,11 @@ export function drawFittedText(
   const x = getAlignedX(rect, emWidth * size, style);
   const baseline = rect.y + (rect.height + size * CAP_HEIGHT) / 2;
   if (style.letterSpacing) {
-    const glyphs = font.getGlyphIDs(text);
-    const offsets = getSpacedPositions(font, glyphs, style.letterSpacing * size);
-    const positions = offsets.map((offset) => ({ x: offset, y: 0 }));
+    const spacing = style.letterSpacing * size;
+    const { glyphs, positions } = getCachedGlyphRun(
+      `${style.font} ${size} ${spacing} ${text}`,
+      () => createGlyphRun(text, font, spacing)
+    );
     canvas.drawGlyphs(glyphs, positions, x, baseline, font, getPaint(style.color));
   } else {
     canvas.drawText(text, x, baseline, getPaint(style.color), font);

@@ -1,0 +1,48 @@
+import type { Clock } from '../../core/common/clock';
+
+/** Long enough to bridge the gaps between drum hits. */
+const PLAYING_TIMEOUT_MS = 2_000;
+
+type TimeSource = Pick<Clock, 'getTimeMs'>;
+
+/** Tells drawing when to give way to touches, which share the JavaScript thread with it. */
+export interface TouchActivity {
+  /** Runs `handleTouch` with the current time. */
+  trackTouch: (handleTouch: (timeMs: number) => void) => void;
+  /** True inside `trackTouch`: a change that is reported now comes from a finger. */
+  isHandlingTouch: () => boolean;
+  /** True shortly after a touch on any surface, in any window. */
+  isPlaying: () => boolean;
+  /** The touched surface was left, so no further touch is expected. */
+  reset: () => void;
+}
+
+function createTouchActivity(clock: TimeSource): TouchActivity {
+  let lastTouchMs = -Infinity;
+  let isHandlingTouch = false;
+  return {
+    trackTouch(handleTouch) {
+      lastTouchMs = clock.getTimeMs();
+      isHandlingTouch = true;
+      try {
+        handleTouch(lastTouchMs);
+      } finally {
+        isHandlingTouch = false;
+      }
+    },
+    isHandlingTouch: () => isHandlingTouch,
+    isPlaying: () => clock.getTimeMs() - lastTouchMs < PLAYING_TIMEOUT_MS,
+    reset() {
+      lastTouchMs = -Infinity;
+    },
+  };
+}
+
+const activitiesByClock = new WeakMap<TimeSource, TouchActivity>();
+
+/** All windows share one JavaScript thread and one clock, and so one activity. */
+export function getTouchActivity(clock: TimeSource): TouchActivity {
+  const activity = activitiesByClock.get(clock) ?? createTouchActivity(clock);
+  activitiesByClock.set(clock, activity);
+  return activity;
+}
