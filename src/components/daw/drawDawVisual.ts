@@ -1,5 +1,8 @@
 import type { DawVisual, StripVisual, TabVisual } from '../../core/mackie/scene/dawVisuals';
+import { DAW_FADER_OPTIONS } from '../../core/mackie/scene/stripControls';
+import { getFaderGeometry } from '../../core/surface/faderGeometry';
 import { centerRect, getBounds, insetRect, type Size } from '../../core/surface/geometry';
+import type { FaderVisual } from '../../core/surface/visuals';
 import { palette } from '../../theme/tokens';
 import { drawControlVisual } from '../surface/drawing/drawControlVisual';
 import type { Painter } from '../surface/drawing/Painter';
@@ -38,6 +41,14 @@ function drawStrip(painter: Painter, visual: StripVisual, size: Size, theme: Con
   });
 }
 
+/** In the margin to the left of the fader's frame. */
+function drawUnityLabel(painter: Painter, { unityPosition = 0 }: FaderVisual, size: Size): void {
+  const { travel } = getFaderGeometry(size, DAW_FADER_OPTIONS);
+  const center = { x: -6, y: size.height / 2 + travel * (0.5 - unityPosition) };
+  const style = { font: 'mono', size: 10, color: palette.textSecondary } as const;
+  painter.drawText('0', centerRect(center, 10, 12), style);
+}
+
 function drawTab(painter: Painter, visual: TabVisual, size: Size, theme: ControlTheme): void {
   const bounds = getBounds(size);
   const { isSelected } = visual;
@@ -63,6 +74,8 @@ export function drawDawVisual(painter: Painter, visual: DawVisual, size: Size): 
   const bounds = getBounds(size);
   switch (visual.kind) {
     case 'fader':
+      drawControlVisual(painter, visual, size);
+      return drawUnityLabel(painter, visual, size);
     case 'button':
       return drawControlVisual(painter, visual, size);
     case 'vpot':

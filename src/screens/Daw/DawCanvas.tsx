@@ -28,7 +28,10 @@ function MeasuredCanvas(props: DawCanvasProps & { size: Size }): ReactElement {
   const { layout, viewport } = useMemo(() => {
     const margin = MARGINS[arrangement];
     const area = { width: size.width - 2 * margin, height: size.height - margin - TOP_MARGIN };
-    const nextLayout = layoutDawSurface(arrangement, area, view, settings);
+    // The theme may draw side panels, which leave only this fraction of the width.
+    const widthFraction = fitThemedViewport(area, area, themeId).scale;
+    const layoutArea = { ...area, width: area.width * widthFraction };
+    const nextLayout = layoutDawSurface(arrangement, layoutArea, view, settings);
     const { scale, offsetX, offsetY } = fitThemedViewport(nextLayout, area, themeId);
     return {
       layout: nextLayout,

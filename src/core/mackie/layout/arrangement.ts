@@ -5,7 +5,7 @@ import type { DawElement, DawViewState, ViewSwitch } from './elements';
 export const GAP = 6;
 export const DISPLAY_HEIGHT = 60;
 export const TRANSPORT_HEIGHT = 60;
-export const MASTER_WIDTH = 64;
+export const MASTER_WIDTH = 72;
 
 export const ALL_STRIPS = listConsecutive(0, STRIP_COUNT);
 export const TRANSPORT_NOTES = listConsecutive(NOTES.rewind, 5);

@@ -8,18 +8,21 @@ const STRIP_PADDING = 4;
 const VPOT_HEIGHT = 78;
 const COMPACT_VPOT_HEIGHT = 54;
 const NUMBER_HEIGHT = 26;
-const METER_WIDTH = 7;
-const MAX_FADER_WIDTH = 76;
+const MAX_METER_WIDTH = 7;
+const MAX_FADER_WIDTH = 50;
+const MIN_FADER_MARGIN = 8;
 const BUTTON_BLOCK_HEIGHT = 2 * BUTTON_HEIGHT + BUTTON_GAP;
 
+/** The fader's left margin holds its 0 dB mark and its right margin the meter. */
 function layoutFader(area: Rect, index: number): DawElement[] {
-  const body = insetRect(area, Math.max(0, (area.width - MAX_FADER_WIDTH) / 2), 4);
+  const margin = Math.max(MIN_FADER_MARGIN, (area.width - MAX_FADER_WIDTH) / 2);
+  const body = insetRect(area, margin, 4);
   const fader: DawElement = { kind: 'fader', index, frame: body, hitFrame: area };
   if (index === MASTER_FADER_INDEX) return [fader];
-  const isNarrow = area.width < MAX_FADER_WIDTH;
-  const width = isNarrow ? METER_WIDTH - 2 : METER_WIDTH;
-  const x = Math.min(body.x + body.width + 2, area.x + area.width - width - (isNarrow ? 0 : 2));
-  return [{ kind: 'meter', index, frame: { ...body, x, width, height: body.height - 8 } }, fader];
+  const width = Math.min(MAX_METER_WIDTH, margin - 4);
+  const x = body.x + body.width + Math.min(10, margin - width - 1);
+  const meterFrame = { x, y: body.y, width, height: body.height - 10 };
+  return [{ kind: 'meter', index, frame: meterFrame }, fader];
 }
 
 function layoutFullStrip(frame: Rect, index: number): DawElement[] {

@@ -23,7 +23,7 @@ const STRIP_BUTTONS = [
 
 const COLORS_BY_NAME: Record<string, string | undefined> = {
   Play: '#3DDC84',
-  Stop: '#C9CBD3',
+  Stop: '#94949C',
   Record: STATE_COLORS.record,
   Solo: STATE_COLORS.solo,
   'Clear Solo': STATE_COLORS.solo,

@@ -6,6 +6,8 @@ import { MASTER_FADER_INDEX, MAX_METER_LEVEL, STRIP_NOTES } from '../protocol';
 import { STATE_COLORS } from './buttonAppearance';
 import type { DawControl, SceneContext } from './sceneContext';
 
+export const DAW_FADER_OPTIONS = { isHorizontal: false, hasLabel: false, hasValue: false };
+
 const MASTER_COLOR = '#C9CBD3';
 /** One step of a screen reader's adjustment: about 1 dB around 0 dB. */
 const FADER_STEP = 512;
@@ -19,11 +21,7 @@ export function createFaderControl(
   const { faders, indicators } = device;
   const { unityValue } = settings;
   const isMaster = index === MASTER_FADER_INDEX;
-  const geometry = getFaderGeometry(frames.frame, {
-    isHorizontal: false,
-    hasLabel: false,
-    hasValue: false,
-  });
+  const geometry = getFaderGeometry(frames.frame, DAW_FADER_OPTIONS);
   const getPosition = (): number => faders.getFaderValue(index) / MAX_14_BIT;
   function setValueOnce(value: number): void {
     faders.moveFader(index, value);

@@ -1,0 +1,152 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { DevOptions } from '../../../../dev/createDevServices';
+import { renderApp } from '../../../../tests/renderApp';
+import { findControl, tapControl } from '../../../../tests/surfaceTouches';
+import { drawDawVisual } from '../../../components/daw/drawDawVisual';
+import { formatHex, parseHex } from '../../../core/midi/hex';
+
+// The real drawing, with its calls recorded.
+jest.mock('../../../components/daw/drawDawVisual', () => ({
+  drawDawVisual: jest.fn(jest.requireActual('../../../components/daw/drawDawVisual').drawDawVisual),
+}));
+
+const listDrawnVisuals = () => jest.mocked(drawDawVisual).mock.calls.map(([, visual]) => visual);
+
+async function openSurface(options: DevOptions = {}) {
+  const { services, stores } = await renderApp({ open: 'daw', ...options });
+  if (!options.screen) await findControl('Fader 1');
+  return {
+    midi: services.midi,
+    receive: (hex: string) => act(() => services.midi.injectMessage(parseHex(hex))),
+    listSent: () => services.midi.sentMessages.map(formatHex),
+    getDocument: () => stores.library.getState().documents.get('dev-controller')!,
+  };
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function chooseAction(name: string) {
+  await pressButton('Studio Mix menu');
+  fireEvent.press((await screen.findAllByText(name)).at(-1)!);
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('acceptance 6: display SysEx "Vox" appears on strip 1', async () => {
+  const { receive } = await openSurface();
+  await receive('F0 00 00 66 14 12 00 56 6F 78 F7');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Display 1')).toHaveAccessibilityValue({ text: 'Vox' })
+  );
+  expect(listDrawnVisuals()).toContainEqual(
+    expect.objectContaining({ rows: ['Vox    ', '       '] })
+  );
+});
+
+test('acceptance 7: fader 3 is drawn at the position from the host within 50 ms', async () => {
+  const { receive } = await openSurface();
+  jest.useFakeTimers();
+  jest.mocked(drawDawVisual).mockClear();
+  await receive('E2 7F 7F');
+  act(() => jest.advanceTimersByTime(50));
+  expect(listDrawnVisuals()).toEqual([expect.objectContaining({ kind: 'fader', position: 1 })]);
+  expect(screen.getByLabelText('Fader 3')).toHaveAccessibilityValue({ now: 16383 });
+});
+
+test('asks for a port when it has none', async () => {
+  await openSurface({ port: 'none' });
+  expect(screen.getByText('Choose a MIDI port')).toBeOnTheScreen();
+});
+
+test("shows the DAW's set-up steps until it answers", async () => {
+  const { receive } = await openSurface({ template: 'cubase' });
+  await pressButton('Show steps');
+  expect(await screen.findByText(/Studio Setup/)).toBeOnTheScreen();
+  await receive('90 5D 7F');
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Waiting for/)).toBeNull();
+});
+
+test('reports a lost port and asks for a refresh when it returns', async () => {
+  const { midi, listSent } = await openSurface();
+  await act(async () => midi.dropPort());
+  expect(screen.getByText('Connection lost')).toBeOnTheScreen();
+  await act(async () => midi.restorePort());
+  await waitFor(() =>
+    expect(listSent()).toEqual(Array(2).fill(expect.stringMatching(/^F0 00 00 66 14 01/)))
+  );
+});
+
+test('the Cheat Sheet narrows to the buttons that match a search', async () => {
+  await openSurface({ template: 'logic' });
+  await chooseAction('Cheat Sheet');
+  fireEvent.changeText(await screen.findByLabelText('Search buttons'), 'metronome');
+  expect(screen.getByText('Turn the metronome on or off.')).toBeOnTheScreen();
+  expect(screen.queryByText('Save the project.')).toBeNull();
+});
+
+describe('custom buttons', () => {
+  async function openAssignment(label: string) {
+    const surface = await openSurface({ plan: 'pro' });
+    await chooseAction('Customize');
+    await screen.findByText(/^Tap any button/);
+    await tapControl(label);
+    await screen.findByText(`Customize ${label}`);
+    return surface;
+  }
+
+  test('can be saved and reset to the template', async () => {
+    const { getDocument } = await openAssignment('Mute 1');
+    fireEvent.changeText(screen.getByLabelText('Label'), 'Talkback');
+    await pressButton('Save button');
+    await tapControl('Talkback');
+    await pressButton('Reset to template');
+    expect(await findControl('Mute 1')).toBeOnTheScreen();
+    expect(getDocument().daw!.customButtons).toEqual({});
+  });
+
+  test('warn about an event that the DAW would misread', async () => {
+    await openAssignment('Play');
+    fireEvent.changeText(screen.getByLabelText('Channel'), '1');
+    expect(await screen.findByText(/will read this as the Play button/)).toBeOnTheScreen();
+  });
+
+  test('are not saved with a channel out of range', async () => {
+    const { getDocument } = await openAssignment('Play');
+    fireEvent.changeText(screen.getByLabelText('Channel'), '17');
+    await screen.findByText('Choose a channel from 1 to 16.');
+    await pressButton('Save button');
+    await waitFor(() =>
+      expect(screen.getAllByText('Choose a channel from 1 to 16.')).toHaveLength(2)
+    );
+    expect(getDocument().daw!.customButtons).toEqual({});
+  });
+});
+
+describe('Template Settings', () => {
+  test('changes the template, and with it the device id', async () => {
+    const { getDocument, listSent } = await openSurface({ screen: 'TemplateSettings' });
+    await pressButton(/^Template: /);
+    fireEvent.press(await screen.findByRole('radio', { name: /Logic Pro/ }));
+    await screen.findByRole('button', { name: 'Device ID: Logic Control' });
+    expect(getDocument().controller.templateId).toBe('logic');
+    expect(listSent().at(-1)).toMatch(/^F0 00 00 66 10 01/);
+  });
+
+  test('keeps the template when the chosen one needs the DAW expansion', async () => {
+    const { getDocument } = await openSurface({ screen: 'TemplateSettings' });
+    await pressButton(/^Template: /);
+    fireEvent.press(await screen.findByRole('radio', { name: /Bitwig/ }));
+    await screen.findByText(/Restore purchases/);
+    expect(getDocument().controller.templateId).toBe('generic');
+  });
+
+  test('makes the surface an extender', async () => {
+    const { listSent } = await openSurface({ screen: 'TemplateSettings' });
+    fireEvent.press(await screen.findByRole('switch', { name: /Extender/ }));
+    await waitFor(() => expect(listSent().at(-1)).toMatch(/^F0 00 00 66 15 01/));
+  });
+});
