@@ -11,7 +11,7 @@ const FADER_HEIGHT = 15;
 
 /** A page of faders named "Fader 1" onwards. The first is on CC 7, channel 1; all addresses differ. */
 export function createFaderPage(faderCount: number, createId: CreateId): ControllerPage {
-  const columnCount = Math.ceil(Math.sqrt(faderCount * 4));
+  const columnCount = Math.max(16, Math.ceil(Math.sqrt(faderCount * 4)));
   const height = faderCount <= 16 ? 30 : FADER_HEIGHT;
   const modules = Array.from({ length: faderCount }, (_, index) => {
     const address = index + 7;

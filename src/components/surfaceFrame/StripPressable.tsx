@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useHaptics } from '../../hooks/useHaptics';
 import { sizes } from '../../theme/tokens';
@@ -15,6 +15,11 @@ export interface StripPressableProps {
   children: ReactNode;
 }
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+/** A finger that moves further is scrolling, not tapping. */
+const MAX_TAP_DISTANCE = 16;
+const MAX_TAP_DURATION_MS = 10_000;
+
 /** A gesture-handler button: a held fader cancels React Native's own touches, but not these. */
 export function StripPressable({
   label,
@@ -26,27 +31,40 @@ export function StripPressable({
   children,
 }: StripPressableProps): ReactElement {
   const playHaptic = useHaptics();
+  const [isPressed, setIsPressed] = useState(false);
+
+  function handlePress(): void {
+    if (isDisabled) return;
+    playHaptic('selection');
+    onPress();
+  }
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(!isDisabled)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onBegin(() => setIsPressed(true))
+    .onStart(handlePress)
+    .onFinalize(() => setIsPressed(false));
+
   return (
-    <Pressable
-      accessible
-      accessibilityRole={role}
-      aria-label={label}
-      aria-selected={isSelected}
-      aria-disabled={isDisabled}
-      disabled={isDisabled}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
-    >
-      {children}
-    </Pressable>
+    <GestureDetector gesture={tap}>
+      <View
+        accessible
+        role={role}
+        aria-label={label}
+        aria-selected={isSelected}
+        aria-disabled={isDisabled}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        // TalkBack sends the action, and VoiceOver the tap.
+        onAccessibilityAction={handlePress}
+        onAccessibilityTap={handlePress}
+        style={[styles.target, style, isPressed && styles.pressed, isDisabled && styles.disabled]}
+      >
+        {children}
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -14,9 +14,9 @@ type FieldPath = readonly PropertyKey[];
 
 function createFieldError(path: FieldPath, message: string): FileProblemError {
   const field = path
-    .map((key) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`))
+    .map((key) => (typeof key === 'number' ? `[${key}]` : ` › ${String(key)}`))
     .join('')
-    .slice(1);
+    .replace(' › ', '');
   return new FileProblemError(`The field ${field} is not valid. ${message}`);
 }
 

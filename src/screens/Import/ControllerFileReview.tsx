@@ -63,7 +63,6 @@ export function ControllerFileReview({
       )}
       {previewed && (
         <PreviewColumns document={previewed} images={images}>
-          <DocumentDetails document={previewed} />
           {isBackup && (
             <OutlinedCard
               title={`${selected.length} of ${controllers.length} chosen`}
@@ -92,6 +91,7 @@ export function ControllerFileReview({
               ))}
             </OutlinedCard>
           )}
+          <DocumentDetails document={previewed} />
         </PreviewColumns>
       )}
     </ScreenFrame>

@@ -44,14 +44,14 @@ test.each([
   [
     'a channel out of range',
     (json) => (getModule(json, 1).events[0].channel = 17),
-    'controllers[0].pages[0].modules[1].events[0].channel is not valid. Choose a channel from 1 to 16.',
+    'controllers[0] › pages[0] › modules[1] › events[0] › channel is not valid. Choose a channel from 1 to 16.',
   ],
   [
     'a CC number out of range',
     (json) => (getModule(json, 1).events[0].number = 128),
-    'modules[1].events[0].number',
+    'modules[1] › events[0] › number',
   ],
-  ['a duplicate module id', (json) => (getModule(json, 2).id = 'fader'), 'modules[2].id'],
+  ['a duplicate module id', (json) => (getModule(json, 2).id = 'fader'), 'modules[2] › id'],
   [
     'a duplicate controller id',
     (json) => (json.controllers[1].controller.id = 'synth'),
@@ -60,7 +60,7 @@ test.each([
   [
     'a dangling source module',
     (json) => (getModule(json, 9).sourceModuleId = 'absent'),
-    'modules[9].sourceModuleId',
+    'modules[9] › sourceModuleId',
   ],
   ['a dangling image', (json) => (json.images = {}), '"images/backdrop.png" is not in the file'],
   [
@@ -78,11 +78,15 @@ test.each([
     (json) => (json.images['images/../a.png'] = json.images['images/backdrop.png']),
     'own "images" directory',
   ],
-  ['an id that is a path', (json) => (json.controllers[0].controller.id = '../x'), 'controller.id'],
+  [
+    'an id that is a path',
+    (json) => (json.controllers[0].controller.id = '../x'),
+    'controller › id',
+  ],
   [
     'a DAW controller without its state',
     (json) => delete json.controllers[1].daw,
-    'controllers[1].daw',
+    'controllers[1] › daw',
   ],
   [
     'too many pages',
