@@ -51,6 +51,8 @@ test('acceptance 8: "Hello" at speed 5 scrolls across the grid at 14 pads per se
 });
 
 test('launches a clip and moves a fader of the Demo Clip Host', async ({ page }) => {
+  // Without a GPU, redrawing pulsing pads on every frame slows the whole page.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   const grid = await openGrid(page, { port: 'Demo Clip Host' });
   await expect(grid.getPad(8, 1)).toBeChecked();
   await grid.tapPad(8, 1);

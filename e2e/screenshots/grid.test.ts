@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { expect } from '../support/app';
+import { expect, test } from '../support/app';
 import { openGrid } from '../support/grid';
 import { defineScreenshots } from '../support/screenshots';
+
+// Pulsing pads would be caught at a different brightness in every run.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 async function openMenuItem(page: Page, name: string) {
   await page.getByRole('button', { name: 'Friday Set menu' }).click();
@@ -15,27 +18,19 @@ defineScreenshots('grid modes', async (page, capture) => {
   await expect(grid.getPad(5, 8)).toHaveAttribute('aria-valuetext', 'Recording');
   await grid.tapPad(5, 3);
   await capture('grid-session');
-  await grid.selectTab('Mixer');
+  await grid.tapControl('Session button');
   await capture('grid-mixer-volume');
   await grid.tapControl('Scene 2');
   await capture('grid-mixer-pan');
   await grid.tapControl('Scene 7');
   await grid.tapPad(1, 2);
   await capture('grid-mixer-solo');
-  await grid.selectTab('Note');
+  await grid.tapControl('Note button');
   await capture('grid-note');
   await grid.tapControl('Custom button');
   await capture('grid-custom');
 
-  await grid.selectTab('Billboard');
-  await page.getByLabel('Message', { exact: true }).fill('Hello Berlin');
-  await grid.pressButton('Save message');
-  await page.getByRole('switch', { name: 'Loop' }).click();
-  await capture('grid-billboard-editor');
-  await grid.pressButton('Start');
-  await capture('grid-billboard-running');
-
-  await grid.selectTab('Session');
+  await grid.tapControl('Session button');
   await openMenuItem(page, 'Grid settings');
   await capture('grid-settings');
   await grid.selectTab('90° right');
@@ -57,4 +52,15 @@ defineScreenshots('grid states', async (page, capture) => {
       .configurePorts('dev-controller', { midiInPort: undefined, midiOutPort: undefined })
   );
   await capture('grid-no-port');
+});
+
+defineScreenshots('grid billboard', async (page, capture) => {
+  const grid = await openGrid(page, { port: 'Demo Clip Host' });
+  await grid.selectTab('Billboard');
+  await page.getByLabel('Message', { exact: true }).fill('Hello Berlin');
+  await grid.pressButton('Save message');
+  await page.getByRole('switch', { name: 'Loop' }).click();
+  await capture('grid-billboard-editor');
+  await grid.pressButton('Start');
+  await capture('grid-billboard-running');
 });

@@ -5,10 +5,14 @@ const SONG_POSITION = 0xf2;
 const START = 0xfa;
 const TICKS_PER_BEAT = 24;
 const TICKS_PER_SIXTEENTH = 6;
-// Wireless ports deliver ticks in bursts, so the tempo is averaged over four beats.
 const TEMPO_WINDOW_TICKS = 96;
 const CLOCK_TIMEOUT_MS = 500;
-const MIN_BEAT_MS = 60;
+const BURST_GAP_MS = 2;
+
+interface TickSample {
+  index: number;
+  timeMs: number;
+}
 
 /** The phase that all flashing and pulsing LEDs share. It runs on without a timer. */
 export interface BeatClock {
@@ -20,7 +24,8 @@ export interface BeatClock {
 }
 
 export function createBeatClock(clock: Clock): BeatClock {
-  let tickTimesMs: number[] = [];
+  let samples: TickSample[] = [];
+  let lastTick: TickSample = { index: 0, timeMs: -Infinity };
   let measuredBeatMs: number | undefined;
   let nextTick = 0;
   let anchorBeat = 0;
@@ -31,14 +36,21 @@ export function createBeatClock(clock: Clock): BeatClock {
     anchorMs = clock.getTimeMs();
   }
 
+  /** Delayed ticks arrive in a burst. Only its last tick is on time, so only that one is measured. */
   function measureTempo(timeMs: number): void {
-    if (timeMs - (tickTimesMs.at(-1) ?? timeMs) > CLOCK_TIMEOUT_MS) tickTimesMs = [];
-    tickTimesMs.push(timeMs);
-    if (tickTimesMs.length > TEMPO_WINDOW_TICKS + 1) tickTimesMs.shift();
-    const intervalCount = tickTimesMs.length - 1;
-    if (intervalCount < TICKS_PER_BEAT) return;
-    const beatMs = ((timeMs - (tickTimesMs[0] ?? 0)) / intervalCount) * TICKS_PER_BEAT;
-    if (beatMs >= MIN_BEAT_MS) measuredBeatMs = beatMs;
+    const previous = lastTick;
+    lastTick = { index: previous.index + 1, timeMs };
+    const gapMs = timeMs - previous.timeMs;
+    if (gapMs < BURST_GAP_MS) return;
+    if (gapMs > CLOCK_TIMEOUT_MS) {
+      samples = [];
+      return;
+    }
+    samples.push(previous);
+    while (previous.index - (samples[1] ?? previous).index >= TEMPO_WINDOW_TICKS) samples.shift();
+    const [first = previous] = samples;
+    const beatCount = (previous.index - first.index) / TICKS_PER_BEAT;
+    if (beatCount >= 1) measuredBeatMs = (previous.timeMs - first.timeMs) / beatCount;
   }
 
   return {

@@ -32,7 +32,7 @@ export const PALETTE_INDICES = {
   green: 21,
   turquoise: 37,
   blue: 41,
-  purple: 48,
+  purple: 49,
 } as const;
 
 const GAMMA = 0.55;

@@ -113,6 +113,15 @@ describe('animation', () => {
     expect(launchpad.device.beatClock.getBeatPosition(6000)).toBeCloseTo(10);
   });
 
+  test('measures the same tempo after a stall delivers ticks in a burst', () => {
+    const launchpad = createTestLaunchpad();
+    receiveTicks(launchpad, 48);
+    launchpad.clock.advance(40 * 25);
+    launchpad.receive('F8'.repeat(40));
+    receiveTicks(launchpad, 30);
+    expect(launchpad.device.beatClock.getTempo()).toBeCloseTo(100);
+  });
+
   test.each([
     ['FA', 0],
     ['F2 0A 00', 2.5],
