@@ -5,6 +5,7 @@ import { SYSEX_START } from '../../midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '../../osc/oscAddress';
 import { decodeOscPacket, type OscValue } from '../../osc/oscPackets';
 import { type EventAddress, getEventAddress } from '../eventAddress';
+import type { ModuleState } from '../moduleState';
 import { createMidiValueDecoder } from './midiValueDecoder';
 
 /** Undefined when the message has no value, as with constant OSC arguments. */
@@ -14,17 +15,17 @@ export type FeedbackValue = number | string | undefined;
 export type FeedbackReceiver = (value: FeedbackValue, valueIndex: number) => void;
 
 interface Binding<TPayload> {
-  owner: object;
+  owner: ModuleState;
   receive: (payload: TPayload) => void;
 }
 
 /** Finds the receivers of a message by its address, in constant time. */
 export interface AddressIndex {
-  bind: (owner: object, event: ControlEvent, receive: FeedbackReceiver) => void;
+  bind: (owner: ModuleState, event: ControlEvent, receive: FeedbackReceiver) => void;
   receiveMidi: (message: Uint8Array) => void;
   receiveOsc: (packet: Uint8Array) => void;
   /** Delivers what `sender` has sent to every other owner on the same address. */
-  receiveSent: (sender: object, event: ControlEvent, messages: readonly Uint8Array[]) => void;
+  receiveSent: (sender: ModuleState, event: ControlEvent, messages: readonly Uint8Array[]) => void;
 }
 
 /** OSC floats have 32 bits, so a value does not come back exactly as it was sent. */
@@ -80,11 +81,15 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
   const sysexBindingsByLength = new Map<number, Binding<Uint8Array>[]>();
   // Shared by both directions: a host may send an LSB alone, after an MSB that was sent from here.
   const lastValues = new Map<EventAddress, number>();
-  let currentSender: object | undefined;
+  let currentSender: ModuleState | undefined;
 
   function dispatch<TPayload>(bindings: Binding<TPayload>[] | undefined, payload: TPayload): void {
     if (!bindings) return;
-    for (const binding of bindings) if (binding.owner !== currentSender) binding.receive(payload);
+    for (const { owner, receive } of bindings) {
+      // A latched note outlasts another module's Note Off, which the output holds back.
+      const isSkipped = currentSender && (owner === currentSender || owner.latchHold);
+      if (!isSkipped) receive(payload);
+    }
   }
 
   function dispatchValue(address: number, value: number): void {
@@ -110,7 +115,11 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
     }
   }
 
-  function bindChannelMessage(owner: object, event: ControlEvent, receive: FeedbackReceiver): void {
+  function bindChannelMessage(
+    owner: ModuleState,
+    event: ControlEvent,
+    receive: FeedbackReceiver
+  ): void {
     const address = getEventAddress(event, baseChannel);
     const bindAt = (boundAddress: EventAddress, convert: (value: number) => number): void =>
       addBinding(midiBindings, boundAddress, {

@@ -63,7 +63,8 @@ export function bindKeyswitchFeedback(
       matches.length === 1
         ? matches[0]
         : matches.find((sequence) => endsWithSequence(history, sequence, false));
-    if (!match || state.isQueuedForSend) return;
+    // A latched entry stays selected, because its notes are still sounding.
+    if (!match || state.isQueuedForSend || state.latchHold) return;
     state.selectedIndex = match.entryIndex;
     registry.notifyChange(state);
   }

@@ -1,0 +1,51 @@
+import { createFixtureId } from '../../../../tests/modularFixtures';
+import { createModularDocument } from '../../../../tests/modularHarness';
+import { findDocumentProblems } from '../../../core/controller/documentValidation';
+import { convertToRect } from '../../../core/editor/gridFrames';
+import { getEventAddress } from '../../../core/modular/eventAddress';
+import { listRequiredFeatures } from '../../../core/plans/requiredFeatures';
+import { intersectsRect } from '../../../core/surface/geometry';
+import { STARTER_LAYOUTS } from '../starterLayouts';
+
+const starters = STARTER_LAYOUTS.map(({ id, themeId, createPages }) => ({
+  id,
+  document: createModularDocument(createPages(createFixtureId), { themeId }),
+}));
+
+describe.each(starters)('$id', ({ document }) => {
+  test('is valid', () => {
+    expect(findDocumentProblems(document)).toEqual([]);
+  });
+
+  test('keeps every module on its page', () => {
+    const outside = document.pages.flatMap(({ width, height, modules }) =>
+      modules.filter(({ x, y, w, h }) => x + w > width || y + h > height)
+    );
+    expect(outside).toEqual([]);
+  });
+
+  test('has no overlapping controls', () => {
+    const overlapping = document.pages.flatMap(({ modules }) => {
+      const controls = modules.filter(({ kind }) => kind !== 'panel');
+      return controls.filter((first) =>
+        controls.some(
+          (second) =>
+            first !== second && intersectsRect(convertToRect(first), convertToRect(second))
+        )
+      );
+    });
+    expect(overlapping).toEqual([]);
+  });
+
+  test('uses each CC once per page', () => {
+    for (const { modules } of document.pages) {
+      const events = modules.flatMap((module) => module.events).filter(({ type }) => type === 'cc');
+      expect(new Set(events.map((event) => getEventAddress(event, 1))).size).toBe(events.length);
+    }
+  });
+});
+
+test('only Mono Lead needs a paid plan', () => {
+  const paid = starters.filter(({ document }) => listRequiredFeatures(document).length > 0);
+  expect(paid.map(({ id }) => id)).toEqual(['mono-lead']);
+});

@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+
+import { parseHex } from '../../midi/hex';
+import { createOscAddressMatcher } from '../oscAddress';
+import {
+  decodeOscPacket,
+  encodeOscMessage,
+  formatOscMessage,
+  MAX_OSC_BUNDLE_DEPTH,
+} from '../oscPackets';
+
+const FADER_PACKET = parseHex('2F 66 61 64 65 72 2F 31 00 00 00 00 2C 66 00 00 3F 00 00 00');
+const BUNDLE_HEADER = parseHex('23 62 75 6E 64 6C 65 00 00 00 00 00 00 00 00 01');
+
+function createBundle(...elements: Uint8Array[]) {
+  const sized = elements.flatMap((element) => [
+    0,
+    0,
+    element.length >> 8,
+    element.length & 0xff,
+    ...element,
+  ]);
+  return Uint8Array.from([...BUNDLE_HEADER, ...sized]);
+}
+
+function nestPacket(depth: number): Uint8Array {
+  return depth === 0 ? FADER_PACKET : createBundle(nestPacket(depth - 1));
+}
+
+const decodeAsText = (packet: Uint8Array) => decodeOscPacket(packet).map(formatOscMessage);
+
+describe('decodeOscPacket', () => {
+  test('decodes a message', () => {
+    expect(decodeAsText(FADER_PACKET)).toEqual(['/fader/1 0.5']);
+  });
+
+  test('reads true and false as 1 and 0', () => {
+    expect(decodeAsText(parseHex('2F 61 00 00 2C 54 46 00'))).toEqual(['/a 1 0']);
+  });
+
+  test('flattens nested bundles in order', () => {
+    const name = encodeOscMessage({ address: '/name', args: [{ type: 's', value: 'Vox' }] });
+    expect(decodeAsText(createBundle(createBundle(name), FADER_PACKET))).toEqual([
+      '/name "Vox"',
+      '/fader/1 0.5',
+    ]);
+  });
+
+  test('keeps the valid messages of a bundle with a malformed one', () => {
+    expect(decodeAsText(createBundle(parseHex('2F 61 61 61'), FADER_PACKET))).toEqual([
+      '/fader/1 0.5',
+    ]);
+  });
+
+  test('decodes bundles up to the depth limit', () => {
+    expect(decodeOscPacket(nestPacket(MAX_OSC_BUNDLE_DEPTH))).toHaveLength(1);
+  });
+
+  test('discards bundles beyond the depth limit', () => {
+    expect(decodeOscPacket(nestPacket(MAX_OSC_BUNDLE_DEPTH + 1))).toEqual([]);
+  });
+
+  test('never throws on a damaged bundle', () => {
+    const packet = createBundle(FADER_PACKET, nestPacket(2));
+    const offset = fc.nat(packet.length - 1);
+    fc.assert(
+      fc.property(offset, fc.nat(255), offset, (changedOffset, byte, length) => {
+        expect(() =>
+          decodeOscPacket(packet.with(changedOffset, byte).subarray(0, length + 1))
+        ).not.toThrow();
+      })
+    );
+  });
+});
+
+test.each([
+  ['/f/?', '/f/1', true],
+  ['/f/?', '/f/12', false],
+  ['/f?1', '/f/1', false],
+  ['/f/*', '/f/12', true],
+  ['/*', '/f/1', false],
+  ['/f*r/*', '/fader/1', true],
+  ['/[a-c]', '/b', true],
+  ['/[!a-c]', '/b', false],
+  ['/[a-]', '/-', true],
+  ['/{mute,solo}/1', '/solo/1', true],
+  ['/{mute,solo}/1', '/rec/1', false],
+  ['/a.c', '/abc', false],
+  ['/[a', '/a', false],
+  [`/${'*a'.repeat(60)}b`, `/${'a'.repeat(100)}`, false],
+])('pattern %s against %s is %s', (pattern, address, expected) => {
+  expect(createOscAddressMatcher(pattern)(address)).toBe(expected);
+});

@@ -1,0 +1,158 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { DevOptions } from '../../../../dev/createDevServices';
+import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
+import { createFixturePage, createLargeBank } from '../../../../tests/modularFixtures';
+import { renderApp } from '../../../../tests/renderApp';
+import {
+  createSurfaceTouches,
+  dragControl,
+  findControl,
+  findControlPoint,
+  tapControl,
+} from '../../../../tests/surfaceTouches';
+import type { ControllerDocument } from '../../../core/controller/documentSchema';
+import { formatHex } from '../../../core/midi/hex';
+
+async function openController(options: DevOptions = {}) {
+  const app = await renderApp({ open: 'modular', ...options });
+  const { library } = app.stores;
+  return {
+    ...app,
+    getSentMessages: () => app.services.midi.sentMessages.map(formatHex),
+    getDocument: () => library.getState().documents.get(OPENED_CONTROLLER_ID)!,
+    changeDocument: (changes: Partial<ControllerDocument>) =>
+      act(() =>
+        library
+          .getState()
+          .updateDocument(OPENED_CONTROLLER_ID, (document) => ({ ...document, ...changes }))
+      ),
+  };
+}
+
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const dragFaderTo = (y: number) => dragControl('Fader 1', { x: 0.5, y: 0.5 }, { x: 0.5, y });
+
+async function chooseMenuAction(label: string) {
+  await pressButton(/ menu$/);
+  fireEvent.press((await screen.findAllByRole('button', { name: label })).at(-1)!);
+}
+
+describe('Play', () => {
+  test('acceptance 3: a fader on CC 7, channel 1, moved to the top sends B0 07 7F', async () => {
+    const app = await openController();
+    await dragFaderTo(-1);
+    expect(app.getSentMessages()).toEqual(['B0 07 7F']);
+  });
+
+  test('ends a held note when the app goes to the background', async () => {
+    const app = await openController({ starter: 'drum-kit' });
+    await createSurfaceTouches().press(0, await findControlPoint('Kick', 0.5, 0.05));
+    await act(async () => app.services.windows.setAppActive(false));
+    expect(app.getSentMessages()).toEqual(['99 24 7F', '89 24 00']);
+  });
+
+  test('sends all values from the menu', async () => {
+    const app = await openController({ modules: 2 });
+    await chooseMenuAction('Send all values');
+    await waitFor(() => expect(app.getSentMessages()).toEqual(['B0 07 00', 'B0 08 00']));
+  });
+
+  test('sends a value that is typed into a display', async () => {
+    const app = await openController({ plan: 'pro', starter: 'mono-lead' });
+    await tapControl('Frequency');
+    fireEvent.changeText(await screen.findByLabelText('Value'), '20000');
+    await pressButton('Send');
+    expect(app.getSentMessages()).toEqual(['B0 4A 7F']);
+  });
+
+  test('selects a keyswitch from the search', async () => {
+    const app = await openController();
+    await app.changeDocument({ pages: [createFixturePage('Main', [createLargeBank(512)])] });
+    await chooseMenuAction('Find a keyswitch');
+    fireEvent.changeText(await screen.findByLabelText('Search by name or note'), 'basses 512');
+    await pressButton('Basses tremolo 512');
+    expect(app.getSentMessages()).toEqual(['93 7F 64', '83 7F 00']);
+  });
+
+  test('says what to do when no port is chosen', async () => {
+    await openController({ port: 'none' });
+    expect(await screen.findByRole('button', { name: 'Choose a port' })).toBeTruthy();
+  });
+
+  test('offers the Editor on an empty page', async () => {
+    const app = await openController();
+    await app.changeDocument({ pages: [createFixturePage('Main', [])] });
+    expect(await screen.findByRole('button', { name: 'Add modules' })).toBeTruthy();
+  });
+});
+
+describe('a controller with PRO items on Essential', () => {
+  test('changes pages', async () => {
+    await openController({ starter: 'mono-lead' });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Effects' }));
+    expect(await findControl('Delay mix')).toBeTruthy();
+  });
+
+  test('opens Plans instead of the Editor', async () => {
+    await openController({ starter: 'mono-lead' });
+    await chooseMenuAction('Edit');
+    expect(await screen.findByRole('button', { name: /Restore/ })).toBeTruthy();
+  });
+
+  test('shows its help text', async () => {
+    await openController({ starter: 'mono-lead', screen: 'Notes' });
+    expect(await screen.findByText(/to type an exact value/)).toBeTruthy();
+  });
+});
+
+describe('Presets', () => {
+  test('acceptance 5: slot 128 restores its values, and there is no slot 129', async () => {
+    const app = await openController({ plan: 'pro' });
+    await dragFaderTo(-1);
+    await chooseMenuAction('Presets');
+    fireEvent.press(await screen.findByLabelText('Store in slot 128'));
+    expect(screen.queryByLabelText('Store in slot 129')).toBeNull();
+    fireEvent(await screen.findByLabelText('Name'), 'submitEditing');
+    fireEvent.press(screen.getByLabelText('Back'));
+    await dragFaderTo(2);
+    expect(app.getSentMessages().at(-1)).toBe('B0 07 00');
+
+    await pressButton('Preset 128: Preset 128');
+    await pressButton('Recall Preset 128');
+    expect(app.getSentMessages().at(-1)).toBe('B0 07 7F');
+    await waitFor(() =>
+      expect(screen.getByLabelText('Fader 1')).toHaveAccessibilityValue({ now: 127 })
+    );
+  });
+
+  test('stores nothing without PRO', async () => {
+    const app = await openController({ screen: 'Presets' });
+    fireEvent.press(await screen.findByLabelText('Store in slot 1'));
+    expect([screen.queryByLabelText('Name'), app.getDocument().presets]).toEqual([null, []]);
+  });
+});
+
+describe('Notes', () => {
+  async function typeNotes() {
+    const app = await openController({ plan: 'pro', screen: 'Notes' });
+    await pressButton('Write notes');
+    await act(async () =>
+      fireEvent.changeText(screen.getByLabelText('Controller notes'), 'Use bank A.')
+    );
+    return app;
+  }
+
+  test('saves the controller notes', async () => {
+    const app = await typeNotes();
+    await pressButton('Save');
+    await waitFor(() => expect(app.getDocument().controller.notes).toBe('Use bank A.'));
+  });
+
+  test('asks before it discards typed text', async () => {
+    await typeNotes();
+    await pressButton('Back');
+    expect(await screen.findByText('Discard your changes?')).toBeTruthy();
+  });
+});

@@ -1,0 +1,129 @@
+import type { StarterFields } from '../src/content/starters/starterBuilder';
+import { createControllerDocument } from '../src/core/controller/createDocument';
+import type { Controller, ControllerPage } from '../src/core/controller/documentSchema';
+import type { ControlModule, ModuleKind } from '../src/core/controller/moduleSchema';
+import { parseHex } from '../src/core/midi/hex';
+import { createModularDevice, type ModularDevice } from '../src/core/modular/modularDevice';
+import { createPageScene } from '../src/core/modular/scene/pageScene';
+import { decodeOscPacket, formatOscMessage } from '../src/core/osc/oscPackets';
+import { createPointerRouter } from '../src/core/surface/pointerRouter';
+import { createTestContext } from './deviceContext';
+import type { ManualClock } from './manualClock';
+import { createFixtureId, createFixtureModule, createFixturePage } from './modularFixtures';
+
+/** Longer than the throttle interval, so that each move is sent. */
+const MOVE_INTERVAL_MS = 20;
+
+export type ModuleSpec = [kind: ModuleKind, label: string, fields?: StarterFields];
+
+/** Lays the modules out side by side, 30 by 20 units each. */
+export function createModuleRow(specs: ModuleSpec[]) {
+  return specs.map(([kind, label, fields], index) =>
+    createFixtureModule(kind, label, [index * 30, 0, 30, 20], fields)
+  );
+}
+
+export function createModularDocument(
+  pages: ControllerPage[],
+  controller: Partial<Controller> = {}
+) {
+  const document = createControllerDocument({
+    name: 'Synth',
+    type: 'modular',
+    themeId: 'default',
+    pages,
+    createId: createFixtureId,
+    timestamp: '2027-01-01T00:00:00.000Z',
+  });
+  return { ...document, controller: { ...document.controller, ...controller } };
+}
+
+export function createWidePage(modules: ControlModule[]) {
+  return { ...createFixturePage('Main', modules), width: 1024 };
+}
+
+/** One window on `device`: the real scene and router. Points are fractions of an element's frame. */
+export function openPageWindow(
+  device: ModularDevice,
+  clock: ManualClock,
+  firstPage: ControllerPage
+) {
+  const router = createPointerRouter();
+  const onTypeValue = jest.fn();
+  let scene = createPageScene(device, firstPage, { middleC: 'C3', onTypeValue });
+  router.setScene(scene, clock.getTimeMs());
+
+  function findElement(label: string) {
+    for (const control of scene.controls) {
+      const element = control.accessibility?.find((candidate) => candidate.label === label);
+      if (element) return { control, element };
+    }
+    throw new Error(`no element has label "${label}"`);
+  }
+
+  function route(phase: 'down' | 'move', label: string, x: number, y: number, id: number) {
+    const { control, element } = findElement(label);
+    const frame = element.frame ?? control.frame;
+    const point = { x: frame.x + frame.width * x, y: frame.y + frame.height * y };
+    router.routeTouches(phase, [{ id, ...point }], clock.getTimeMs());
+  }
+
+  const press = (label: string, x = 0.5, y = 0.5, id = 0) => route('down', label, x, y, id);
+  const lift = (id = 0) => router.routeTouches('up', [{ id, x: 0, y: 0 }], clock.getTimeMs());
+
+  function move(label: string, x: number, y: number, id = 0) {
+    clock.advance(MOVE_INTERVAL_MS);
+    route('move', label, x, y, id);
+  }
+
+  return {
+    router,
+    onTypeValue,
+    press,
+    move,
+    lift,
+    getScene: () => scene,
+    cancelAll: () => router.cancelAll(clock.getTimeMs()),
+    tap(label: string, x?: number, y?: number) {
+      press(label, x, y);
+      lift();
+    },
+    /** Drags a vertical control past its top (1) or bottom (-1). */
+    dragToEnd(label: string, direction: 1 | -1 = 1) {
+      press(label);
+      move(label, 0.5, 0.5 - direction * 2);
+      lift();
+    },
+    showPage(page: ControllerPage) {
+      scene = createPageScene(device, page, { middleC: 'C3', onTypeValue });
+      router.setScene(scene, clock.getTimeMs());
+    },
+    getElement: (label: string) => findElement(label).element,
+    getValue: (label: string) => findElement(label).element.getState().value?.now,
+    getText: (label: string) => findElement(label).element.getState().text,
+    isChecked: (label: string) => findElement(label).element.getState().isChecked,
+    getVisual: (label: string) => findElement(label).control.getVisual(0),
+  };
+}
+
+/** A connected device that shows the first of `pages`. */
+export function playPages(pages: ControllerPage[], controller?: Partial<Controller>) {
+  const { context, clock, sentMidi, sentOsc } = createTestContext();
+  const document = createModularDocument(pages, controller);
+  const device = createModularDevice(document, context);
+  return {
+    ...openPageWindow(device, clock, pages[0]!),
+    context,
+    clock,
+    device,
+    document,
+    sentMidi,
+    getSentOsc: () => sentOsc.flatMap(decodeOscPacket).map(formatOscMessage),
+    receive: (...messages: string[]) =>
+      messages.forEach((hex) => device.receiveMidi(parseHex(hex))),
+  };
+}
+
+export function playModules(...specs: ModuleSpec[]) {
+  return playPages([createWidePage(createModuleRow(specs))]);
+}
