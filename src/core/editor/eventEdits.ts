@@ -1,3 +1,4 @@
+import { clamp } from '../common/math';
 import { createEvent } from '../controller/createEvent';
 import { getValueLimit, type ValueRange } from '../controller/eventProperties';
 import type { ControlEvent, EventTrigger, EventType } from '../controller/eventSchema';
@@ -29,7 +30,13 @@ export function changeEventType(
   const { id, trigger, channel, valueMode, fixedValue, delayMs, sends, receives } = event;
   const kept = { trigger, channel, valueMode, fixedValue, delayMs, sends, receives };
   const changed = createEvent(id, type, { ...kept, ...fields });
-  return type === 'osc' ? changed : { ...changed, ...getSuitableRange(changed, range) };
+  if (type === 'osc') return changed;
+  return {
+    ...changed,
+    ...getSuitableRange(changed, range),
+    fixedValue:
+      changed.fixedValue && clamp(Math.round(changed.fixedValue), 0, getValueLimit(changed)),
+  };
 }
 
 /** A press or release sends a fixed value; every other trigger sends the control's value. */

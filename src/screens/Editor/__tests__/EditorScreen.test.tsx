@@ -1,0 +1,121 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { DevOptions } from '../../../../dev/createDevServices';
+import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
+import { renderApp } from '../../../../tests/renderApp';
+import { findControl } from '../../../../tests/surfaceTouches';
+
+async function press(name: string | RegExp, role = 'button') {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
+}
+
+function typeText(label: string, text: string) {
+  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+async function chooseEventType(typeName: string) {
+  await press(/^Type: /);
+  await press(typeName, 'radio');
+}
+
+async function openEditor(options: DevOptions = {}) {
+  const app = await renderApp({ open: 'modular', screen: 'Editor', ...options });
+  const getSaved = () => app.stores.library.getState().documents.get(OPENED_CONTROLLER_ID);
+  const getDraft = () => app.stores.editor.getState().histories.get(OPENED_CONTROLLER_ID)?.present;
+  return { ...app, getSaved, getDraft, getFader: () => getDraft().pages[0].modules[0] };
+}
+
+/** Selects "Fader 1" the way a screen reader does. */
+async function openFader() {
+  const editor = await openEditor({ plan: 'pro' });
+  const element = await findControl('Fader 1');
+  await act(async () => fireEvent(element, 'accessibilityTap'));
+  return editor;
+}
+
+test('acceptance 4: selecting Retro on Essential shows a lock prompt and keeps the theme', async () => {
+  const { getSaved, getDraft } = await openEditor();
+  await press('Default theme');
+  await press('Retro', 'radio');
+  expect(await screen.findByText('Retro theme: part of the PRO plan')).toBeOnTheScreen();
+  expect(getSaved().controller.themeId).toBe('default');
+  expect(getDraft()).toBeUndefined();
+});
+
+test('a controller with items above the plan is play-only', async () => {
+  await openEditor({ theme: 'retro' });
+  expect(await screen.findByText('This controller is play-only')).toBeOnTheScreen();
+});
+
+test('the bytes follow the typed number, and Save commits it', async () => {
+  const { getSaved } = await openFader();
+  await typeText('Number', '74');
+  expect(screen.getByLabelText('Sends B0 4A 00')).toBeOnTheScreen();
+  await press('Save');
+  expect(getSaved().pages[0].modules[0].events[0].number).toBe(74);
+});
+
+test.each([
+  ['Control Change', 'Min', '127', 'Max must be greater than min.'],
+  ['Control Change', 'Channel', '17', 'Choose a channel from 1 to 16.'],
+  ['SysEx', 'Bytes in hex', 'F0 7D 1 F7', /pairs of hex digits/],
+  ['SysEx', 'Bytes in hex', 'F0 7D 80 F7', /80 is too high/],
+  ['OSC', 'Address', '/cut off', 'An OSC address cannot contain spaces.'],
+])(
+  '%s with %s "%s" has a message at the field, and a later edit is kept',
+  async (typeName, label, text, message) => {
+    const { getFader } = await openFader();
+    await chooseEventType(typeName);
+    await typeText(label, text);
+    await typeText('Label', 'Cutoff');
+    expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen();
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+    expect(getFader().label).toBe('Cutoff');
+  }
+);
+
+test('an empty page name has a message at the field, and the page keeps its name', async () => {
+  const { getDraft } = await openEditor();
+  await screen.findByLabelText('Page name');
+  await typeText('Page name', '');
+  await typeText('Base channel', '3');
+  expect(screen.getByRole('alert', { name: 'Enter a name.' })).toBeOnTheScreen();
+  expect(getDraft()).toMatchObject({ baseChannel: 3, pages: [{ name: 'Main' }] });
+});
+
+test('an image that cannot be decoded has a message, and the panel keeps its texture', async () => {
+  const { services, getDraft } = await openEditor({ plan: 'pro' });
+  await press('Add Panel');
+  await press(/^Texture: /);
+  await press('Wood', 'radio');
+  services.images.setNextPickedImage('undecodable');
+  await press('Choose an image');
+  expect(screen.getByRole('alert', { name: /could not be read/ })).toBeOnTheScreen();
+  expect(getDraft().pages[0].modules[0].texture).toBe('wood');
+});
+
+test('Save commits nothing while a field holds input that the draft could not take', async () => {
+  const { getSaved } = await openFader();
+  await typeText('Channel', '1');
+  await typeText('Channel', '17');
+  await press('Save');
+  expect(screen.getByText(/Correct the marked field first/)).toBeOnTheScreen();
+  expect(getSaved().pages[0].modules[0].events[0].channel).toBeUndefined();
+});
+
+test('undo puts the earlier value back into the field', async () => {
+  await openFader();
+  await typeText('Channel', '5');
+  await press('Undo');
+  expect(screen.getByLabelText('Channel')).toHaveDisplayValue('');
+});
+
+test('an NRPN number typed as MSB and LSB reaches the draft as one number', async () => {
+  const { getFader } = await openFader();
+  await chooseEventType('NRPN');
+  await press('MSB + LSB', 'tab');
+  await typeText('MSB', '1');
+  await typeText('LSB', '32');
+  expect(getFader().events[0].number).toBe(160);
+});
