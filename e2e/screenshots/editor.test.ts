@@ -58,7 +58,7 @@ defineScreenshots('editor with a starter', async (page, capture, viewportName) =
 
   await getButton(page, 'More actions').tap();
   await capture('editor-module-menu');
-  await getButton(page, 'Make a row').tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Make a row' }).tap();
   await capture('editor-row');
   await getButton(page, 'Cancel').tap();
   await steps.closeInspector();
@@ -73,6 +73,7 @@ defineScreenshots('editor with a starter', async (page, capture, viewportName) =
   await steps.closeInspector();
 
   await getButton(page, 'Default theme').tap();
+  await expect(page.getByRole('radio', { name: 'Retro' }).locator('img')).toBeAttached();
   await capture('editor-themes');
   await getButton(page, 'Close').tap();
   await getButton(page, 'Back').tap();

@@ -10,12 +10,18 @@ import type { DragPreview } from './canvasDrags';
 import { translateFrame } from './gridFrames';
 
 /** The dotted sheet behind the modules. */
-export interface PageVisual {
+interface PageVisual {
   kind: 'page';
 }
 
 export type EditorVisual = ControlVisual | PageVisual;
 type EditorControl = SurfaceControl<EditorVisual>;
+
+interface CachedControl {
+  module: ControlModule;
+  source: ControlModule | undefined;
+  control: EditorControl;
+}
 
 /** A scene whose controls never change by themselves. `page` is in grid units. */
 export function createStaticScene<TVisual>(
@@ -57,7 +63,7 @@ export type BuildEditorScene = (
 
 /** An unchanged module gets the same control in every scene, and so keeps its recorded picture. */
 export function createEditorSceneBuilder(middleC: MiddleC): BuildEditorScene {
-  const cache = new WeakMap<ControlModule, { control: EditorControl; source?: ControlModule }>();
+  const cache = new Map<string, CachedControl>();
   let pageControl: EditorControl | undefined;
 
   function getPageControl(page: Size): EditorControl {
@@ -72,14 +78,14 @@ export function createEditorSceneBuilder(middleC: MiddleC): BuildEditorScene {
   return (page, modules, findSource) => {
     const controls = modules.map((module) => {
       const source = module.sourceModuleId ? findSource(module.sourceModuleId) : undefined;
-      const cached = cache.get(module);
-      if (cached && cached.source === source) return cached.control;
+      const cached = cache.get(module.id);
+      if (cached?.module === module && cached.source === source) return cached.control;
       const control = {
         key: module.id,
         frame: getModuleFrame(module),
         getVisual: () => createRestingVisual(module, middleC, source),
       };
-      cache.set(module, { control, source });
+      cache.set(module.id, { module, source, control });
       return control;
     });
     return createStaticScene(page, [getPageControl(page), ...controls]);

@@ -2,7 +2,12 @@ import { createUniqueName } from '../controller/controllerNames';
 import { copyModules } from '../controller/copyWithNewIds';
 import { type ControllerPage, pageSchema, type ThemeId } from '../controller/documentSchema';
 import { channelSchema, nameSchema } from '../controller/fieldSchemas';
-import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH, MAX_PAGE_COUNT } from '../controller/limits';
+import {
+  DEFAULT_PAGE_HEIGHT,
+  DEFAULT_PAGE_WIDTH,
+  GRID_UNIT,
+  MAX_PAGE_COUNT,
+} from '../controller/limits';
 import { getThemeFeature } from '../plans/requiredFeatures';
 import type { Size } from '../surface/geometry';
 import {
@@ -24,6 +29,16 @@ export const PAGE_SIZE_PRESETS = [
   { name: 'Phone, landscape', width: 62, height: 26 },
   { name: 'Phone, portrait', width: 32, height: 58 },
 ] as const;
+
+/** The preset whose shape and size are closest to those of a window, in points. */
+export function getPageSizeForWindow(window: Size): Size {
+  const getMismatch = ({ width, height }: Size): number =>
+    Math.hypot(width * GRID_UNIT - window.width, height * GRID_UNIT - window.height);
+  const { width, height } = PAGE_SIZE_PRESETS.reduce((best, preset) =>
+    getMismatch(preset) < getMismatch(best) ? preset : best
+  );
+  return { width, height };
+}
 
 export const pageSizeSchema = pageSchema.pick({ width: true, height: true });
 

@@ -10,6 +10,12 @@ export type BuildSelectionScene = (
   selectedIds: readonly string[]
 ) => SurfaceScene<undefined>;
 
+interface CachedControl {
+  module: ControlModule;
+  isSelected: boolean;
+  control: SurfaceControl<undefined>;
+}
+
 function createControl(
   module: ControlModule,
   isSelected: boolean,
@@ -37,16 +43,15 @@ function createControl(
 export function createSelectionSceneBuilder(
   onActivate: (moduleId: string) => void
 ): BuildSelectionScene {
-  const selectedControls = new WeakMap<ControlModule, SurfaceControl<undefined>>();
-  const unselectedControls = new WeakMap<ControlModule, SurfaceControl<undefined>>();
+  const cache = new Map<string, CachedControl>();
   return (page, selectedIds) => {
     const selectedIdSet = new Set(selectedIds);
     const controls = page.modules.map((module) => {
       const isSelected = selectedIdSet.has(module.id);
-      const cache = isSelected ? selectedControls : unselectedControls;
-      const control =
-        cache.get(module) ?? createControl(module, isSelected, () => onActivate(module.id));
-      cache.set(module, control);
+      const cached = cache.get(module.id);
+      if (cached?.module === module && cached.isSelected === isSelected) return cached.control;
+      const control = createControl(module, isSelected, () => onActivate(module.id));
+      cache.set(module.id, { module, isSelected, control });
       return control;
     });
     return createStaticScene(page, controls);

@@ -22,6 +22,7 @@ import { PageSettings } from './inspector/PageSettings';
 import { useSaveFlow } from './useSaveFlow';
 
 const SIDE_INSPECTOR_WIDTH = 340;
+const LABELED_TOOLS_WIDTH = 680;
 /** The fractions of the window's height that an inspector below the canvas takes. */
 const BOTTOM_INSPECTOR_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.32 };
 
@@ -44,6 +45,7 @@ function WorkspaceLayout(): ReactElement {
   const hasInspector = isRegular || view.isMultiSelect || selectedModules.length > 0;
   const isGroup = view.isMultiSelect || selectedModules.length > 1;
   const ratioName = isRegular ? 'tablet' : isGroup ? 'phoneGroup' : 'phone';
+  const canvasWidth = isStacked ? width : width - SIDE_INSPECTOR_WIDTH;
   const barProps = { saveFlow, onOpenSheet: setOpenSheet };
   const inspectorStyle = isStacked
     ? [
@@ -74,7 +76,9 @@ function WorkspaceLayout(): ReactElement {
               ref={canvasViewRef}
               onAddModule={isRegular ? undefined : () => setOpenSheet('palette')}
             />
-            {isRegular && <CanvasTools variant="labeled" />}
+            {isRegular && (
+              <CanvasTools variant={canvasWidth >= LABELED_TOOLS_WIDTH ? 'labeled' : 'icons'} />
+            )}
             {isRegular && <PaletteBar canvas={canvas} canvasViewRef={canvasViewRef} />}
             {isPhonePortrait && (isGroup || !hasInspector) && <CanvasTools variant="icons" />}
             {isPhonePortrait && !hasInspector && <EditorBottomBar {...barProps} />}

@@ -13,6 +13,7 @@ import {
   addPage,
   deletePage,
   duplicatePage,
+  getPageSizeForWindow,
   movePage,
   renamePage,
   resizePage,
@@ -175,4 +176,13 @@ test('any sequence of edits leaves a storable page with every module on it', () 
       expect(page.modules.filter((module) => !containsFrame(pageFrame, module))).toEqual([]);
     })
   );
+});
+
+test.each([
+  [1180, 820, { width: 96, height: 62 }],
+  [820, 1180, { width: 66, height: 90 }],
+  [844, 390, { width: 62, height: 26 }],
+  [320, 640, { width: 32, height: 58 }],
+])('a window of %i by %i points gets the page size %j', (width, height, expected) => {
+  expect(getPageSizeForWindow({ width, height })).toEqual(expected);
 });

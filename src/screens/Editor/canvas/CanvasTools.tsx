@@ -1,4 +1,4 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
@@ -11,6 +11,7 @@ import { BACKGROUND_COLORS } from '../../../components/surface/drawing/backdrop'
 import type { CanvasController } from '../../../core/editor/canvasController';
 import { radii, sizes, spacing } from '../../../theme/tokens';
 import { useEditorSession } from '../editorSession';
+import { RowDialog } from '../inspector/RowDialog';
 import { useSelectionActions } from '../useSelectionActions';
 
 const ZOOM_STEP = 1.4;
@@ -73,8 +74,10 @@ export function CanvasTools({
 }: {
   variant: 'labeled' | 'icons' | 'column';
 }): ReactElement {
-  const { canvas, layout, view, updateView } = useEditorSession();
+  const { canvas, layout, selectedModules, view, updateView } = useEditorSession();
   const { canPaste, pasteClipboard } = useSelectionActions();
+  const [isMakingRow, setIsMakingRow] = useState(false);
+  const [single] = selectedModules.length === 1 ? selectedModules : [];
   const hasLabel = variant === 'labeled';
   const backgroundColor = BACKGROUND_COLORS[layout.themeId];
   return (
@@ -107,6 +110,15 @@ export function CanvasTools({
           onPress={pasteClipboard}
         />
       )}
+      {single && hasLabel && (
+        <ToolButton
+          label="Make a row"
+          icon="view-column-outline"
+          hasLabel
+          onPress={() => setIsMakingRow(true)}
+        />
+      )}
+      {single && isMakingRow && <RowDialog module={single} onClose={() => setIsMakingRow(false)} />}
       {variant === 'column' ? (
         <IconButton
           icon="fit-to-screen-outline"

@@ -21,7 +21,7 @@ import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useEditorSession } from '../editorSession';
 import { EditorPicture } from './EditorPicture';
 
-export const EDITOR_CANVAS_TEST_ID = 'editor-canvas';
+const EDITOR_CANVAS_TEST_ID = 'editor-canvas';
 
 /** On a phone, selecting a module zooms to this scale, at which its handles are usable. */
 const COMPACT_SELECTION_SCALE = 0.75;
@@ -80,8 +80,8 @@ export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElem
             title="This page is empty"
             message={
               onAddModule
-                ? 'Add a fader, a knob or any other module. Each one plays at once.'
-                : 'Tap a module below, or drag it here. Each one plays at once.'
+                ? 'Add a fader, a knob or any other module. Each comes with its own MIDI message.'
+                : 'Tap a module below, or drag it here. Each comes with its own MIDI message.'
             }
             action={onAddModule && { label: 'Choose a module', icon: 'plus', onPress: onAddModule }}
           />

@@ -31,23 +31,22 @@ function createDragGesture(
   { canvas, canvasViewRef }: PaletteBarProps,
   onDraggedChange: (isDragged: boolean) => void
 ): PanGesture {
-  let canvasOrigin: Point | undefined;
+  // An object, because the worklets plugin copies the variables that gesture callbacks capture.
+  const measured: { canvasOrigin?: Point } = {};
   return Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onBegin(() =>
       // `pageX` and the gesture's `absoluteX` are both relative to the root view.
       canvasViewRef.current?.measure((_x, _y, _width, _height, pageX, pageY) => {
-        canvasOrigin = { x: pageX, y: pageY };
+        measured.canvasOrigin = { x: pageX, y: pageY };
       })
     )
     .onStart(() => onDraggedChange(true))
     .onUpdate(({ absoluteX, absoluteY }) => {
-      if (!canvasOrigin) return;
-      canvas.dragTemplate(template, {
-        x: absoluteX - canvasOrigin.x,
-        y: absoluteY - canvasOrigin.y,
-      });
+      const origin = measured.canvasOrigin;
+      if (origin)
+        canvas.dragTemplate(template, { x: absoluteX - origin.x, y: absoluteY - origin.y });
     })
     .onEnd((_event, isSuccess) => {
       onDraggedChange(false);
@@ -104,5 +103,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surfaceCard,
   },
   tiles: { flexGrow: 1, gap: 6, padding: 12 },
-  cell: { flexGrow: 1, width: 66 },
+  cell: { flexGrow: 1, minWidth: 62 },
 });

@@ -61,6 +61,7 @@ export function PaletteTile({
 const styles = StyleSheet.create({
   tile: {
     height: 72,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,

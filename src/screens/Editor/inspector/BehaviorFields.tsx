@@ -140,21 +140,32 @@ function KeyboardFields({ form }: ModuleFieldsProps): ReactElement {
 }
 
 function KeyswitchBankFields({ form }: ModuleFieldsProps): ReactElement {
+  const [defaultIndex = 0] = form.values.defaultValues;
   return (
-    <FieldRow>
-      <SelectField
-        label="Mode"
-        options={KEYSWITCH_MODE_OPTIONS}
-        style={formStyles.cell}
-        {...form.bindPart('keyswitch', 'mode')}
-      />
-      <NumberField
-        label="Columns"
-        placeholder="Automatic"
-        style={formStyles.cell}
-        {...form.bindPart('keyswitch', 'columnCount')}
-      />
-    </FieldRow>
+    <>
+      <FieldRow>
+        <SelectField
+          label="Mode"
+          options={KEYSWITCH_MODE_OPTIONS}
+          style={formStyles.cell}
+          {...form.bindPart('keyswitch', 'mode')}
+        />
+        <NumberField
+          label="Columns"
+          placeholder="Automatic"
+          style={formStyles.cell}
+          {...form.bindPart('keyswitch', 'columnCount')}
+        />
+      </FieldRow>
+      {form.values.keyswitch?.mode === 'tap' && (
+        <NumberField
+          label="Entry selected at first"
+          value={defaultIndex + 1}
+          error={form.getError('defaultValues.0') && 'Enter the number of an entry, from 1.'}
+          onChange={(number = Number.NaN) => form.setValues({ defaultValues: [number - 1] })}
+        />
+      )}
+    </>
   );
 }
 

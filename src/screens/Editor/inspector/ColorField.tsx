@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ColorSwatches } from '../../../components/common/ColorSwatches';
 import { IconButton } from '../../../components/common/IconButton';
 import { TextField } from '../../../components/common/TextField';
 import type { FieldBinding } from '../../../components/liveForm/useLiveForm';
 import { CONTROL_HUES } from '../../../core/common/color';
+import { spacing } from '../../../theme/tokens';
 
 /** The standard colors in one scrolling row, and any other as hex. */
 export function ColorField({
@@ -17,14 +18,14 @@ export function ColorField({
   const [isHexOpen, setIsHexOpen] = useState(!isStandard);
   return (
     <>
-      <View style={styles.row}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <ColorSwatches label="Color" value={value} onChange={onChange} />
-        </ScrollView>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.row}
+        contentContainerStyle={styles.swatches}
+      >
+        <ColorSwatches label="Color" value={value} onChange={onChange} />
         <IconButton
           icon="pound"
           label="Custom color"
@@ -32,7 +33,7 @@ export function ColorField({
           aria-expanded={isHexOpen}
           onPress={() => setIsHexOpen(!isHexOpen)}
         />
-      </View>
+      </ScrollView>
       {(isHexOpen || error !== undefined) && (
         <TextField
           label="Color in hex"
@@ -47,4 +48,8 @@ export function ColorField({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', marginHorizontal: -4 } });
+const styles = StyleSheet.create({
+  // The row reaches the inspector's edges, where a cut swatch shows that it scrolls.
+  row: { flexGrow: 0, marginHorizontal: -spacing.md },
+  swatches: { paddingHorizontal: 12 },
+});

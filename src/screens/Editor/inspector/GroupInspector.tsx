@@ -7,7 +7,7 @@ import { ColorSwatches } from '../../../components/common/ColorSwatches';
 import type { IconName } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { SectionHeader } from '../../../components/common/SectionHeader';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { FieldRow } from '../../../components/liveForm/FieldRow';
 import {
   type Alignment,
   alignModules,
@@ -56,7 +56,7 @@ function ArrangeFields(): ReactElement {
             label={axis === 'x' ? 'Space across' : 'Space down'}
             icon={axis === 'x' ? 'distribute-horizontal-center' : 'distribute-vertical-center'}
             isDisabled={ids.length < 3}
-            style={formStyles.cell}
+            style={styles.distributeButton}
             onPress={() => runEdit(distributeModules(page.id, ids, axis))}
           />
         ))}
@@ -98,4 +98,7 @@ export function GroupInspector(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ alignButton: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  alignButton: { flexGrow: 1, flexShrink: 1 },
+  distributeButton: { flex: 1, paddingHorizontal: 4 },
+});
