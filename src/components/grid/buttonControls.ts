@@ -51,12 +51,25 @@ const MIXER_FUNCTIONS = [
   'Record Arm',
 ];
 
+const SHORT_NAMES: Record<string, string> = {
+  Volume: 'Vol',
+  'Stop Clip': 'Stop',
+  'Record Arm': 'Arm',
+};
+const MIN_FULL_NAME_WIDTH = 70;
+
 /** Both meanings stay visible, because only the host knows for certain which one applies. */
-function getSideFace(state: LaunchpadState, buttonId: number, sceneNumber: number): ButtonFace {
+function getSideFace(
+  state: LaunchpadState,
+  buttonId: number,
+  sceneNumber: number,
+  isNarrow: boolean
+): ButtonFace {
   const localButton = getLocalButton(state, buttonId);
   if (localButton) return { label: localButton.label };
   const scene = `▶ ${sceneNumber}`;
-  const mixerFunction = MIXER_FUNCTIONS[SIDE_BUTTONS.indexOf(buttonId)] ?? '';
+  const fullName = MIXER_FUNCTIONS[SIDE_BUTTONS.indexOf(buttonId)] ?? '';
+  const mixerFunction = (isNarrow && SHORT_NAMES[fullName]) || fullName;
   return state.isMixer
     ? { label: mixerFunction, detail: scene }
     : { label: scene, detail: mixerFunction };
@@ -124,10 +137,10 @@ function createTopButtons(context: GridControlContext): GridControl[] {
     const buttonId = buttonIds[index];
     const face = TOP_BUTTON_FACES[index];
     if (buttonId === undefined || !face) return [];
-    const getFace = (): ButtonFace => ({
-      icon: face.icon,
-      label: getLocalButton(state, buttonId)?.label ?? face.label,
-    });
+    const getFace = (): ButtonFace => {
+      const label = getLocalButton(state, buttonId)?.label;
+      return label ? { label } : { icon: face.icon, label: face.label };
+    };
     return createButtonControl(context, { buttonId, frame, name: face.name, getFace });
   });
 }
@@ -137,7 +150,8 @@ function createSideButtons(context: GridControlContext): GridControl[] {
   const buttonIds = listRotatedSideButtons(context.rotation);
   return layout.sideButtons.map((frame, index) => {
     const buttonId = buttonIds[index] ?? 0;
-    const getFace = (): ButtonFace => getSideFace(device.state, buttonId, index + 1);
+    const isNarrow = frame.width < MIN_FULL_NAME_WIDTH;
+    const getFace = (): ButtonFace => getSideFace(device.state, buttonId, index + 1, isNarrow);
     const name = `Scene ${index + 1}`;
     const control = createButtonControl(context, { buttonId, frame, name, getFace });
     return {

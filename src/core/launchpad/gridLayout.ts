@@ -14,7 +14,7 @@ export interface GridLayout extends Size {
   hasSideColumn: boolean;
   /** Only the hardware arrangement has room for it. */
   logo?: Rect;
-  /** Buttons that a notice may cover without hiding a pad. */
+  /** The top buttons. A late tap on a notice that covered them cannot launch anything. */
   noticeArea: Rect;
 }
 
@@ -89,7 +89,7 @@ function arrangeStacked(area: Rect, isRotated: boolean, gap: number): ControlAre
     3 * gap
   );
   const sideButtons = divideRect(bottomBlock, 4, 2, gap);
-  return { padArea, topButtons, sideButtons, noticeArea: bottomBlock };
+  return { padArea, topButtons, sideButtons, noticeArea: topBlock };
 }
 
 function arrangeFlanked(area: Rect, isRotated: boolean, gap: number): ControlAreas {

@@ -34,11 +34,18 @@ const CUSTOM_LAYOUTS: readonly { layout: LayoutName; label: string }[] = [
   { layout: 'customSessionLights', label: 'Lights 2' },
 ];
 
-const ARROW_STEPS: Record<number, { octave: number; semitone: number; drumNotes: number }> = {
-  [TOP_BUTTONS.up]: { octave: 1, semitone: 0, drumNotes: 16 },
-  [TOP_BUTTONS.down]: { octave: -1, semitone: 0, drumNotes: -16 },
-  [TOP_BUTTONS.left]: { octave: 0, semitone: -1, drumNotes: -4 },
-  [TOP_BUTTONS.right]: { octave: 0, semitone: 1, drumNotes: 4 },
+interface ArrowStep {
+  label: string;
+  octave: number;
+  semitone: number;
+  drumNotes: number;
+}
+
+const ARROW_STEPS: Record<number, ArrowStep> = {
+  [TOP_BUTTONS.up]: { label: 'Octave +', octave: 1, semitone: 0, drumNotes: 16 },
+  [TOP_BUTTONS.down]: { label: 'Octave −', octave: -1, semitone: 0, drumNotes: -16 },
+  [TOP_BUTTONS.left]: { label: 'Root −', octave: 0, semitone: -1, drumNotes: -4 },
+  [TOP_BUTTONS.right]: { label: 'Root +', octave: 0, semitone: 1, drumNotes: 4 },
 };
 
 function createNoteChange(state: LaunchpadState, changes: Partial<NoteSettings>): () => void {
@@ -58,7 +65,7 @@ function getArrowButton(state: LaunchpadState, buttonId: number): LocalButton | 
       state.registers.drumRackPosition = [position];
     };
     const isInRange = position >= 0 && position <= MAX_DRUM_RACK_POSITION;
-    return { label: 'Drums', isSelected: false, apply: isInRange ? apply : undefined };
+    return { label: '', isSelected: false, apply: isInRange ? apply : undefined };
   }
 
   const octave = state.noteSettings.octave + step.octave;
@@ -66,7 +73,7 @@ function getArrowButton(state: LaunchpadState, buttonId: number): LocalButton | 
   const isInRange =
     octave >= MIN_OCTAVE && octave <= MAX_OCTAVE && Math.abs(transposition) <= MAX_TRANSPOSITION;
   return {
-    label: step.octave === 0 ? 'Root' : 'Octave',
+    label: step.label,
     isSelected: false,
     apply: isInRange ? createNoteChange(state, { octave, transposition }) : undefined,
   };

@@ -35,7 +35,7 @@ export function GridNotice({ notice, isRow, onDismiss, style }: GridNoticeProps)
         <AppText
           variant="label"
           color={palette.textSecondary}
-          numberOfLines={isRow ? 3 : 5}
+          numberOfLines={isRow ? 2 : 5}
           maxFontSizeMultiplier={STRIP_FONT_SCALE}
         >
           {message}

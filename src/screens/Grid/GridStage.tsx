@@ -2,8 +2,10 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GridSurface, type GridSurfaceProps } from '../../components/grid/GridSurface';
+import { fitThemedViewport } from '../../components/surface/drawing/backdrop';
 import { computeGridLayout, type GridArrangement } from '../../core/launchpad/gridLayout';
 import type { Size } from '../../core/surface/geometry';
+import { toViewRect } from '../../core/surface/viewport';
 import { type SizeClass, useLayoutSize } from '../../hooks/useLayoutSize';
 import { GridNotice } from './GridNotice';
 import type { GridNoticeContent } from './useConnectionNotice';
@@ -25,11 +27,15 @@ export function GridStage({ notice, onDismissNotice, ...surface }: GridStageProp
   const arrangement = ARRANGEMENTS[useLayoutSize().sizeClass];
   const isRotated = surface.rotation !== 'none';
   const [size, setSize] = useState<Size>();
-  const layout = useMemo(
-    () => size && computeGridLayout(size, arrangement, isRotated),
-    [size, arrangement, isRotated]
-  );
-  const area = layout?.noticeArea;
+  const { themeId } = surface;
+  const layout = useMemo(() => {
+    if (!size) return undefined;
+    // A theme with side panels scales the scene down; a taller scene still fills the height.
+    const height = size.height / fitThemedViewport(size, size, themeId).scale;
+    return computeGridLayout({ width: size.width, height }, arrangement, isRotated);
+  }, [size, themeId, arrangement, isRotated]);
+  const area =
+    size && layout && toViewRect(fitThemedViewport(layout, size, themeId), layout.noticeArea);
 
   function updateSize({ width, height }: Size): void {
     const isNew = width !== size?.width || height !== size.height;

@@ -30,7 +30,7 @@ export function useConnectionNotice(
   if (status === 'preempted') {
     return {
       title: 'Port in use',
-      message: 'Another controller has taken this port.',
+      message: 'Another controller has this port.',
       color: palette.statusWaiting,
       action: { label: 'Use it here', onPress: () => claimPorts(controllerId) },
     };
@@ -38,7 +38,7 @@ export function useConnectionNotice(
   if (status === 'closed') {
     return {
       title: 'No port chosen',
-      message: 'Choose the port that leads to your DAW.',
+      message: 'Choose the port to your DAW.',
       color: palette.textTertiary,
       action: createPortAction('Choose port'),
     };
@@ -46,7 +46,7 @@ export function useConnectionNotice(
   if (status === 'lost') {
     return {
       title: 'Connection lost',
-      message: 'Nothing is sent. It reconnects when the port returns.',
+      message: 'It reconnects when the port returns.',
       color: palette.statusLost,
       action: createPortAction('Check port'),
     };
@@ -54,7 +54,7 @@ export function useConnectionNotice(
   if (hasHost) return undefined;
   return {
     title: 'Waiting for your DAW',
-    message: 'Add a Launchpad X in Live or Logic, on this port.',
+    message: 'Add a Launchpad X in Live or Logic.',
     color: palette.statusWaiting,
     action: { label: 'Show steps', onPress: showSetupSteps },
   };

@@ -52,6 +52,14 @@ export function SavedMessageList({ form }: { form: BillboardForm }): ReactElemen
           )}
         </View>
       ))}
+      {canChange && form.deletedMessage && (
+        <View style={styles.row}>
+          <AppText color={palette.textSecondary} numberOfLines={1} style={styles.text}>
+            Deleted “{form.deletedMessage.text}”
+          </AppText>
+          <ActionButton label="Undo" variant="text" onPress={form.undoDeletion} />
+        </View>
+      )}
     </View>
   );
 }

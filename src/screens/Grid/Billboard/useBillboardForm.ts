@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -11,13 +12,14 @@ import {
 } from '../../../core/controller/gridStateSchema';
 import type { LaunchpadDevice } from '../../../core/launchpad/launchpadDevice';
 import { useAppContext } from '../../../hooks/useAppContext';
-import { useToast } from '../../../hooks/useToast';
 import { palette } from '../../../theme/tokens';
 import type { UpdateGridState } from '../useGridState';
 
 export interface BillboardForm {
   control: UseFormReturn<BillboardContent>['control'];
   savedMessages: readonly BillboardMessage[];
+  /** What `undoDeletion` restores. The list offers it, because the sheet would cover a toast. */
+  deletedMessage: BillboardMessage | undefined;
   /** Starts the typed message, or shows why it is invalid. */
   startMessage: () => void;
   stopMessage: () => void;
@@ -25,6 +27,7 @@ export interface BillboardForm {
   loadMessage: (message: BillboardMessage) => void;
   playMessage: (message: BillboardMessage) => void;
   deleteMessage: (message: BillboardMessage) => void;
+  undoDeletion: () => void;
 }
 
 interface BillboardFormOptions {
@@ -46,7 +49,7 @@ const BLANK_CONTENT: BillboardContent = {
 export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
   const { device, grid, updateGrid, onStart } = options;
   const { createId } = useAppContext().services;
-  const showToast = useToast();
+  const [deletedMessage, setDeletedMessage] = useState<BillboardMessage>();
   const { control, handleSubmit, reset, setError } = useForm<BillboardContent>({
     resolver: zodResolver(billboardContentSchema),
     defaultValues: grid.billboardMessages[0] ?? BLANK_CONTENT,
@@ -74,6 +77,7 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
   return {
     control,
     savedMessages: grid.billboardMessages,
+    deletedMessage,
     startMessage: () => void handleSubmit(playContent)(),
     stopMessage: device.scroller.stop,
     saveMessage: () => void handleSubmit((content) => addMessage({ ...content, id: createId() }))(),
@@ -83,9 +87,11 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
       updateGrid(({ billboardMessages }) => ({
         billboardMessages: billboardMessages.filter(({ id }) => id !== message.id),
       }));
-      showToast('Message deleted.', {
-        action: { label: 'Undo', onPress: () => addMessage(message) },
-      });
+      setDeletedMessage(message);
+    },
+    undoDeletion() {
+      if (deletedMessage) addMessage(deletedMessage);
+      setDeletedMessage(undefined);
     },
   };
 }
