@@ -6,9 +6,3 @@ export const CONTROLLER_TYPE_ICONS: Record<ControllerType, IconName> = {
   daw: 'tune-vertical',
   grid: 'apps',
 };
-
-export const CONTROLLER_TYPE_NAMES: Record<ControllerType, string> = {
-  modular: 'Modular',
-  daw: 'DAW',
-  grid: 'Grid',
-};

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Feature } from '../../core/plans/features';
 import { useFeatureGate } from '../../hooks/useFeature';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -30,9 +32,13 @@ interface MenuSheetProps extends Pick<
 
 /** iOS cannot present a modal or a share sheet while this modal is still being dismissed. */
 const DISMISSAL_DELAY_MS = 80;
+const MAX_SHORT_COLUMN_LENGTH = 5;
 
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElement {
   const requireFeature = useFeatureGate();
+  const isShort = useLayoutSize().sizeClass === 'compactLandscape';
+  const shownItems = items.filter((item) => item !== false);
+  const hasTwoColumns = isShort && shownItems.length > MAX_SHORT_COLUMN_LENGTH;
 
   function selectItem(item: SheetMenuItem): void {
     sheetProps.onClose();
@@ -40,25 +46,30 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
   }
 
   return (
-    <ModalSheet {...sheetProps} maxWidth={400} contentGap={0}>
-      {items.map(
-        (item, index) =>
-          item && (
-            <ListRow
-              key={index}
-              aria-selected={item.isChecked}
-              title={item.label}
-              titleColor={item.isDestructive ? palette.textError : undefined}
-              subtitle={item.description}
-              icon={item.icon}
-              feature={item.feature}
-              isDisabled={item.isDisabled}
-              hasDivider
-              trailing={item.isChecked ? <Icon name="check" color={palette.accent} /> : null}
-              onPress={() => selectItem(item)}
-            />
-          )
-      )}
+    <ModalSheet {...sheetProps} maxWidth={hasTwoColumns ? 640 : 400}>
+      <View style={hasTwoColumns && styles.columns}>
+        {shownItems.map((item, index) => (
+          <ListRow
+            key={index}
+            aria-selected={item.isChecked}
+            title={item.label}
+            titleColor={item.isDestructive ? palette.textError : undefined}
+            subtitle={item.description}
+            icon={item.icon}
+            feature={item.feature}
+            isDisabled={item.isDisabled}
+            hasDivider
+            trailing={item.isChecked ? <Icon name="check" color={palette.accent} /> : null}
+            style={hasTwoColumns && styles.column}
+            onPress={() => selectItem(item)}
+          />
+        ))}
+      </View>
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  column: { width: '48%' },
+});

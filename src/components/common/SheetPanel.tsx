@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
@@ -33,6 +33,8 @@ export interface SheetPanelProps {
 
 const SLIDE_DISTANCE = 48;
 const DISMISS_DRAG_DISTANCE = 80;
+/** Below this height, as above a keyboard in landscape, a fixed footer would hide the content. */
+const MIN_FIXED_FOOTER_HEIGHT = 280;
 const MAX_BOTTOM_SHEET_WIDTH = 700;
 
 /** The scrim and the panel of a ModalSheet. */
@@ -51,6 +53,7 @@ export function SheetPanel({
   const isBottomSheet = useLayoutSize().sizeClass === 'compactPortrait';
   const isSideSheet = !isBottomSheet && placement === 'side';
   const entryProgress = useSharedValue(0);
+  const [isCramped, setIsCramped] = useState(false);
   const dragOffset = useSharedValue(0);
 
   useEffect(() => {
@@ -84,13 +87,19 @@ export function SheetPanel({
   const shapeStyle = isBottomSheet
     ? [styles.bottomPanel, { paddingBottom: insets.bottom }]
     : { maxWidth };
+  const hasFixedFooter = !isScrollable || !isCramped;
 
   return (
     // An Android modal is a separate native window, which needs its own gesture root.
     <GestureHandlerRootView style={styles.fill}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.stage, stageStyle]}>
+        <View
+          style={[styles.stage, stageStyle]}
+          onLayout={({ nativeEvent }) =>
+            setIsCramped(nativeEvent.layout.height < MIN_FIXED_FOOTER_HEIGHT)
+          }
+        >
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -130,11 +139,14 @@ export function SheetPanel({
                 contentContainerStyle={[styles.content, { gap: contentGap }]}
               >
                 {children}
+                {footer && !hasFixedFooter ? <View style={styles.footer}>{footer}</View> : null}
               </ScrollView>
             ) : (
               <View style={[styles.fill, styles.content, { gap: contentGap }]}>{children}</View>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer && hasFixedFooter ? (
+              <View style={[styles.footer, styles.content]}>{footer}</View>
+            ) : null}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
@@ -184,12 +196,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, gap: 2 },
   content: { paddingHorizontal: PANEL_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  footer: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    paddingHorizontal: PANEL_PADDING,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
+  footer: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
 });

@@ -187,7 +187,7 @@ export const CONNECTION_GUIDES: readonly Guide[] = [
         title: 'Set the addresses',
         steps: [
           'Turn on OSC in the other program, and note its computer’s address and the port that it listens on.',
-          'Open Connections, choose your controller, and enter both under OSC as Host and Send port.',
+          'Open Connections, choose your controller, and enter both under OSC as Host and Send port. Then turn OSC on.',
           'For feedback, choose a Receive port. In the other program, enter that port and this device’s address, which Connections shows.',
         ],
       },

@@ -12,6 +12,7 @@ import { ControllerCard } from './ControllerCard';
 import { DamagedControllerCard } from './DamagedControllerCard';
 import { LibraryToolbar } from './LibraryToolbar';
 import { NewControllerCard } from './NewControllerCard';
+import { ReorderSheet } from './ReorderSheet';
 import { filterEntries, NO_FILTER, orderEntries } from './selectEntries';
 
 type GridItem =
@@ -28,6 +29,7 @@ export function ControllerGrid(): ReactElement {
   const recentIds = useAppStore('library', (state) => state.recentIds);
   const librarySort = useAppStore('settings', ({ settings }) => settings.librarySort);
   const [filter, setFilter] = useState(NO_FILTER);
+  const [isReordering, setIsReordering] = useState(false);
   const [menu, setMenu] = useState({ controllerId: '', isVisible: false });
   const openMenu = useCallback(
     (controllerId: string) => setMenu({ controllerId, isVisible: true }),
@@ -85,7 +87,13 @@ export function ControllerGrid(): ReactElement {
         keyboardShouldPersistTaps="handled"
         columnWrapperStyle={columnCount > 1 ? { gap } : undefined}
         contentContainerStyle={[styles.content, { gap }]}
-        ListHeaderComponent={<LibraryToolbar filter={filter} onChange={setFilter} />}
+        ListHeaderComponent={
+          <LibraryToolbar
+            filter={filter}
+            onChange={setFilter}
+            onReorder={() => setIsReordering(true)}
+          />
+        }
         ListEmptyComponent={
           <EmptyState
             icon="magnify"
@@ -95,6 +103,7 @@ export function ControllerGrid(): ReactElement {
           />
         }
       />
+      {isReordering && <ReorderSheet onClose={() => setIsReordering(false)} />}
       {menuEntry && (
         <ControllerActions
           entry={menuEntry}

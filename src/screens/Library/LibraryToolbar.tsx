@@ -7,13 +7,12 @@ import { IconButton } from '../../components/common/IconButton';
 import { MenuSheet } from '../../components/common/MenuSheet';
 import { SearchField } from '../../components/common/SearchField';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { CONTROLLER_TYPE_NAMES } from '../../components/controllerTypes';
+import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
 import { controllerTypeSchema } from '../../core/controller/documentSchema';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { AppSettings } from '../../stores/settingsStore';
 import { spacing } from '../../theme/tokens';
-import { ReorderSheet } from './ReorderSheet';
 import type { LibraryFilter } from './selectEntries';
 
 const TYPE_OPTIONS: ChoiceOption<LibraryFilter['type']>[] = [
@@ -32,20 +31,21 @@ const SORTS = ['custom', 'recent', 'name'] as const;
 interface LibraryToolbarProps {
   filter: LibraryFilter;
   onChange: (filter: LibraryFilter) => void;
+  onReorder: () => void;
 }
 
-export function LibraryToolbar({ filter, onChange }: LibraryToolbarProps): ReactElement {
+export function LibraryToolbar({ filter, onChange, onReorder }: LibraryToolbarProps): ReactElement {
   const { sizeClass } = useLayoutSize();
   const librarySort = useAppStore('settings', ({ settings }) => settings.librarySort);
   const updateSettings = useAppStore('settings', (state) => state.updateSettings);
-  const [openSheet, setOpenSheet] = useState<'sort' | 'reorder'>();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const isNarrow = sizeClass === 'compactPortrait';
-  const sortButtonProps = { icon: 'sort', onPress: () => setOpenSheet('sort') } as const;
+  const sortButtonProps = { icon: 'sort', onPress: () => setIsMenuVisible(true) } as const;
   const sortLabel = `Sort: ${SORT_LABELS[librarySort]}`;
 
   function startReordering(): void {
     updateSettings({ librarySort: 'custom' });
-    setOpenSheet('reorder');
+    onReorder();
   }
 
   return (
@@ -76,9 +76,9 @@ export function LibraryToolbar({ filter, onChange }: LibraryToolbarProps): React
         )}
       </View>
       <MenuSheet
-        isVisible={openSheet === 'sort'}
+        isVisible={isMenuVisible}
         title="Sort by"
-        onClose={() => setOpenSheet(undefined)}
+        onClose={() => setIsMenuVisible(false)}
         items={[
           ...SORTS.map((sort) => ({
             label: SORT_LABELS[sort],
@@ -88,7 +88,6 @@ export function LibraryToolbar({ filter, onChange }: LibraryToolbarProps): React
           { label: 'Reorder controllers', icon: 'swap-vertical', onSelect: startReordering },
         ]}
       />
-      {openSheet === 'reorder' && <ReorderSheet onClose={() => setOpenSheet(undefined)} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { CONTROLLER_TYPE_NAMES } from '../../components/controllerTypes';
 import { getDawTemplate } from '../../content/daw/dawTemplates';
 import { THEME_NAMES } from '../../content/themeNames';
 import { createSearchMatcher } from '../../core/common/createSearchMatcher';
+import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
 import type { Controller, ControllerType } from '../../core/controller/documentSchema';
 import type { LibraryEntry } from '../../stores/libraryEntry';
 import type { AppSettings } from '../../stores/settingsStore';

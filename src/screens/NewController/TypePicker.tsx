@@ -6,9 +6,10 @@ import { CheckList } from '../../components/common/CheckList';
 import { Icon } from '../../components/common/Icon';
 import { IconTile } from '../../components/common/IconTile';
 import { PreviewCard } from '../../components/common/PreviewCard';
-import { CONTROLLER_TYPE_ICONS, CONTROLLER_TYPE_NAMES } from '../../components/controllerTypes';
+import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
 import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
 import { STARTER_LAYOUTS } from '../../content/starters/starterLayouts';
+import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
 import { type ControllerType, controllerTypeSchema } from '../../core/controller/documentSchema';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, spacing } from '../../theme/tokens';
@@ -24,7 +25,7 @@ const TYPE_HIGHLIGHTS: Record<ControllerType, readonly string[]> = {
   modular: [
     'Synths, effects and sample libraries',
     'Ready-made layouts or a blank page',
-    'Sends any MIDI message that you choose',
+    'Notes, CC, pitch bend, MMC and more',
   ],
   daw: [
     'Eight channel strips and a master',

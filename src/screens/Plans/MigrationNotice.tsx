@@ -33,7 +33,9 @@ export function MigrationNotice(): ReactElement {
   }
 
   const checkDate = new Date(migrationCheckedAt).toLocaleDateString(undefined, {
-    dateStyle: 'medium',
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
   });
   return migratedPlan === 'essential' ? (
     <NoticeBanner
