@@ -39,7 +39,11 @@ const createModulesPage = () =>
         style: STYLES_BY_KIND[kind]![index]!,
         color,
       }));
-      add('panel', [x, 0, 32, 30], { label: `Style ${index + 1}`, color });
+      add('panel', [x, 0, 32, 30], {
+        label: `Style ${index + 1}`,
+        caption: 'Low-pass 24 dB',
+        color,
+      });
       add('fader', [x + 1, 3, 6, 20], { ...fader, label: 'Level', defaultValues: [96] });
       add('fader', [x + 7, 3, 6, 20], {
         ...fader,

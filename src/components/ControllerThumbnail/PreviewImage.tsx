@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useActiveEffect } from '../../hooks/useActiveEffect';
 import { palette } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
+import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { useSurfaceFonts } from '../surface/useSurfaceFonts';
 
 /** Resolves to an image URI, or to undefined when `signal` aborted first. */
@@ -42,9 +43,10 @@ export function PreviewImage({ loadUri }: { loadUri: LoadPreviewUri }): ReactEle
 
   return (
     <View aria-hidden style={styles.frame}>
+      {result === undefined && <LoadingPlaceholder style={styles.fill} />}
       {result === 'failed' && <Icon name="image-off-outline" color={palette.textTertiary} />}
       {typeof result === 'object' && (
-        <Image testID="preview-image" source={result} resizeMode="contain" style={styles.image} />
+        <Image testID="preview-image" source={result} resizeMode="contain" style={styles.fill} />
       )}
     </View>
   );
@@ -52,5 +54,5 @@ export function PreviewImage({ loadUri }: { loadUri: LoadPreviewUri }): ReactEle
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
-  image: { position: 'absolute', width: '100%', height: '100%' },
+  fill: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -113,6 +113,8 @@ export interface PanelVisual {
   kind: 'panel';
   color: string;
   label: string;
+  /** Small text at the right of the title. */
+  detail?: string;
   texture?: PanelTexture;
   imageUri?: string;
   effect?: { blur: number; tint: number };

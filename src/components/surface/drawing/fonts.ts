@@ -26,9 +26,13 @@ export function getFont(name: keyof Typefaces, size: number): SkFont | undefined
   return getCachedFont(`${name} ${size}`, () => {
     const font = Skia.Font(typeface, size);
     // A scene is drawn at any scale, so glyph advances must not snap to pixels.
-    // Do not add setSubpixel(true): the native binding reads a number and throws on a boolean.
     font.setHinting(FontHinting.None);
     font.setLinearMetrics(true);
+    try {
+      font.setSubpixel(true);
+    } catch {
+      // The native binding of React Native Skia 2.6 throws on a boolean. Glyphs then start on whole pixels.
+    }
     return font;
   });
 }

@@ -1,5 +1,6 @@
 import { Skia, type SkCanvas, type SkFont, type SkParagraph } from '@shopify/react-native-skia';
 
+import { clamp } from '../../../core/common/math';
 import type { Point, Rect } from '../../../core/surface/geometry';
 import { createBoundedCache } from './boundedCache';
 import { getFont, getTypeface } from './fonts';
@@ -167,4 +168,15 @@ export function wrapText(text: string, style: SurfaceTextStyle, maxWidth: number
     .filter((index) => index > 0)
     .sort((first, second) => Math.abs(first - middle) - Math.abs(second - middle));
   return breakIndex ? [text.slice(0, breakIndex), text.slice(breakIndex + 1)] : [text];
+}
+
+/** `style` at the size that the widest of several lines needs, so that they all match. */
+export function shrinkTextStyle(
+  lines: readonly string[],
+  style: SurfaceTextStyle,
+  maxWidth: number
+): SurfaceTextStyle {
+  if (lines.length < 2) return style;
+  const width = Math.max(...lines.map((line) => measureTextWidth(line, style)));
+  return { ...style, size: style.size * clamp(maxWidth / width, MIN_SHRINK_BEFORE_WRAP, 1) };
 }

@@ -11,7 +11,7 @@ import type { ButtonVisual } from '../../../../core/surface/visuals';
 import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
 import { applyOpacity, darkenColor, getShades } from '../shades';
-import { type SurfaceTextStyle, wrapText } from '../text';
+import { shrinkTextStyle, type SurfaceTextStyle, wrapText } from '../text';
 import type { ControlTheme, KeyShape, KeyTextColors } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 
@@ -36,8 +36,10 @@ export function drawKeyLegend(
   const isCompact = icon !== undefined || area.width < 56;
   const fullSize = theme.keyText.size * clamp(Math.min(area.width / 150, area.height / 70), 1, 1.5);
   const size = Math.min(fullSize, isCompact ? 11.5 : Infinity, area.height * 0.6);
-  const labelStyle: SurfaceTextStyle = { ...theme.keyText, size, color: colors.label };
-  const lineHeight = size + 4;
+  // Dark text on a light ground looks thinner than the reverse.
+  const font = key.isLit && theme.hasFills ? 'bold' : theme.keyText.font;
+  const labelStyle: SurfaceTextStyle = { ...theme.keyText, font, size, color: colors.label };
+  const lineHeight = size + (labelStyle.isUppercase ? 1 : 4);
   const rows: LegendRow[] = [];
   let freeHeight = area.height - (label === '' ? 0 : lineHeight);
   const reserveHeight = (height: number): boolean => {
@@ -59,8 +61,9 @@ export function drawKeyLegend(
     rows.push({ height: iconSize + 2, draw });
   }
   const lines = wrapText(label, labelStyle, freeHeight >= lineHeight ? area.width : Infinity);
+  const lineStyle = shrinkTextStyle(lines, labelStyle, area.width);
   for (const line of lines) {
-    rows.push({ height: lineHeight, draw: (rect) => painter.drawText(line, rect, labelStyle) });
+    rows.push({ height: lineHeight, draw: (rect) => painter.drawText(line, rect, lineStyle) });
   }
   if (hasDetail) {
     const style = { font: 'mono', size: 10, color: colors.detail } as const;
@@ -121,18 +124,20 @@ export function drawButton(
   const rect = getBounds(size);
   const isOutline = style === 'outline';
   const maxRadius = isOutline ? theme.radii.outline : theme.radii.button;
-  const radius = fitRadius(rect, maxRadius, maxRadius > 16 ? 0.5 : 0.25);
+  // Only a wide key becomes a pill: a circle would leave too little room for the label.
+  const isPill = maxRadius > 16 && size.width >= size.height * 1.8;
+  const radius = fitRadius(rect, maxRadius, isPill ? 0.5 : 0.32);
   const shades = getShades(isLit ? visual.color : (visual.idleColor ?? visual.color));
   const key = { rect, radius, shades, isLit, isTouched, isPad: false };
-  const legend = theme.needsIndicator && !isOutline ? { ...visual, hasIndicator: true } : visual;
+  const hasIndicator = !isOutline && (theme.needsIndicator ?? visual.hasIndicator);
+  const legend = { ...visual, hasIndicator };
   if (style === 'round') {
     drawRoundButton(painter, legend, key, theme);
     return;
   }
   const colors = isOutline ? drawOutlineKey(painter, key, theme) : theme.drawKey(painter, key);
   const area = insetRect(rect, clamp(size.width * 0.07, 2, 10), 2);
-  const outlineLegend = { ...legend, hasIndicator: false };
-  drawKeyLegend(painter, isOutline ? outlineLegend : legend, { area, key, colors, theme });
+  drawKeyLegend(painter, legend, { area, key, colors, theme });
   if (visual.isLocked) {
     const inset = 7 + radius * 0.2;
     painter.drawIcon('lock', { x: size.width - inset, y: inset }, 10, colors.detail);

@@ -1,7 +1,6 @@
 import { getFaderGeometry } from '../../../../core/surface/faderGeometry';
 import { centerRect, getRectCenter, insetRect, type Size } from '../../../../core/surface/geometry';
 import type { FaderVisual } from '../../../../core/surface/visuals';
-import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
 import { applyOpacity, getShades } from '../shades';
 import type { ControlTheme, FaderShape } from '../themes/ControlTheme';
@@ -41,14 +40,6 @@ function drawLadder(painter: Painter, fader: FaderShape, theme: ControlTheme): v
   );
 }
 
-function drawUnityMark(painter: Painter, fader: FaderShape, unityPosition: number): void {
-  const y = fader.travel * (0.5 - unityPosition);
-  const halfWidth = Math.min(24, fader.breadth / 2);
-  for (const x of [-halfWidth, 8]) {
-    painter.fillRect({ x, y: y - 0.75, width: halfWidth - 8, height: 1.5 }, palette.textSecondary);
-  }
-}
-
 export function drawFader(
   painter: Painter,
   visual: FaderVisual,
@@ -73,11 +64,11 @@ export function drawFader(
     isTouched: visual.isTouched,
     shades,
     tickCount,
+    unityPosition: visual.unityPosition,
     cacheKey: `${length} ${breadth} ${shades.active} ${style} ${tickCount}`,
   };
 
   const drawBody = (): void => {
-    if (visual.unityPosition !== undefined) drawUnityMark(painter, fader, visual.unityPosition);
     if (style === 'ladder') drawLadder(painter, fader, theme);
     else theme.drawFader(painter, fader);
   };

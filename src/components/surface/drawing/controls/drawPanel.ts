@@ -16,6 +16,7 @@ import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 
 const TITLE_SCRIM_HEIGHT = 56;
+const DETAIL_GAP = 12;
 /** A tint in the full hue would hide the light labels of the controls on the panel. */
 const TINT_DARKENING = 0.68;
 
@@ -44,14 +45,15 @@ function drawMissingImageNotice(painter: Painter, rect: Rect, theme: ControlThem
 
 export function drawPanel(
   painter: Painter,
-  { color, label, texture, imageUri, effect }: PanelVisual,
+  { color, label, detail = '', texture, imageUri, effect }: PanelVisual,
   size: Size,
   theme: ControlTheme
 ): void {
   const rect = getBounds(size);
   const shades = getShades(color);
   const radius = fitRadius(rect, theme.radii.panel, 0.3);
-  const title = size.height >= 32 ? label : '';
+  const hasTitleRow = size.height >= 32;
+  const title = hasTitleRow ? label : '';
   const blur = effect?.blur ?? 0;
   const image =
     imageUri === undefined ? undefined : painter.context.images.getImage(imageUri, blur);
@@ -71,5 +73,14 @@ export function drawPanel(
     });
   }
   if (image === 'missing') drawMissingImageNotice(painter, rect, theme);
-  theme.drawPanelTrim(painter, { rect, radius, shades, title });
+
+  const row = { ...theme.titleMargin, width: size.width - 2 * theme.titleMargin.x, height: 20 };
+  const detailRect = { ...row, x: row.x + row.width / 2, width: row.width / 2 };
+  const detailWidth = painter.drawText(hasTitleRow ? detail : '', detailRect, {
+    ...theme.labelText,
+    size: theme.labelText.size - 1,
+    align: 'right',
+  });
+  const titleRect = { ...row, width: row.width - (detailWidth > 0 ? detailWidth + DETAIL_GAP : 0) };
+  theme.drawPanelTrim(painter, { rect, radius, shades, title, titleRect });
 }

@@ -18,8 +18,10 @@ export interface FaderShape {
   shades: Shades;
   /** The number of scale marks, including both ends. */
   tickCount: number;
-  /** Names everything above except the position and the touch, for `drawCached`. */
+  /** Names the size, color, style and scale, for `drawCached`. */
   cacheKey: string;
+  /** Marks 0 dB on a DAW fader. */
+  unityPosition: number | undefined;
 }
 
 /** A knob centered on the origin. Angles are in degrees, clockwise from 12 o'clock. */
@@ -90,6 +92,8 @@ export interface ControlTheme {
   drawPanelGround: (painter: Painter, rect: Rect, shades: Shades, radius: number) => void;
   /** The border and the title, over the ground, texture or image. */
   drawPanelTrim: (painter: Painter, panel: PanelShape) => void;
+  /** The margin of a panel's title row, which is 20 high. */
+  titleMargin: { x: number; y: number };
 }
 
 export interface PanelShape {
@@ -98,4 +102,6 @@ export interface PanelShape {
   shades: Shades;
   /** Empty when the panel has no title or no room for it. */
   title: string;
+  /** The title row, without the room of the panel's detail text. */
+  titleRect: Rect;
 }

@@ -11,6 +11,7 @@ import {
   drawKnobArcs,
   drawKnobPointer,
   drawTouchGlow,
+  drawUnityMark,
   fitRadius,
   getCircleBounds,
   getSlotRect,
@@ -64,6 +65,7 @@ function drawFader(painter: Painter, fader: FaderShape): void {
     const outerX = Math.min(24, breadth / 2);
     drawFaderScale(part, fader, { innerX: 13, outerX, longEvery: 4, color: shades.scale });
   });
+  drawUnityMark(painter, fader);
   const bar = isSlim ? slot : insetRect(slot, slot.width * 0.19);
   const colors = [shades.active, darkenColor(shades.active, 0.62)];
   const isFlat = isSlim || fader.isBipolar;
@@ -124,6 +126,7 @@ export const defaultTheme: ControlTheme = {
   radii: { button: 10, outline: 10, pad: 12, cell: 10, well: radii.control, panel: radii.panel },
   lineWidth: 2,
   lamps: { pitch: 10, fill: 0.7, isRound: false },
+  titleMargin: { x: 12, y: 8 },
   hasFills: true,
   whiteKeyColors: ['#B4B4BB', '#E4E4E8'],
   drawFader,
@@ -146,13 +149,13 @@ export const defaultTheme: ControlTheme = {
     painter.fillRect(rect, createVerticalGradient(rect, colors), radius);
   },
 
-  drawPanelTrim(painter, { rect, radius, shades, title }) {
+  drawPanelTrim(painter, { rect, radius, shades, title, titleRect }) {
     painter.strokeRect(rect, applyOpacity(shades.active, 0.16), radius);
     if (title === '') return;
     painter.fillRect({ x: 12, y: 12, width: 3, height: 12 }, shades.active, 1.5);
     painter.drawText(
       title,
-      { x: 22, y: 8, width: rect.width - 34, height: 20 },
+      { ...titleRect, x: titleRect.x + 10, width: titleRect.width - 10 },
       {
         font: 'bold',
         size: 11,

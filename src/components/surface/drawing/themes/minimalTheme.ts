@@ -3,7 +3,14 @@ import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
 import { BLACK, WHITE } from '../shades';
 import type { ControlTheme, FaderShape, KnobShape } from './ControlTheme';
-import { drawKnobArcs, drawKnobPointer, getSlotRect, getValueRect, ORIGIN } from './sharedParts';
+import {
+  drawKnobArcs,
+  drawKnobPointer,
+  drawUnityMark,
+  getSlotRect,
+  getValueRect,
+  ORIGIN,
+} from './sharedParts';
 
 const HAIRLINE_COLOR = '#5C5C63';
 
@@ -11,6 +18,7 @@ function drawFader(painter: Painter, fader: FaderShape): void {
   const { shades, isTouched } = fader;
   const markerColor = isTouched ? shades.light : WHITE;
   const center = { x: 0, y: fader.capY };
+  drawUnityMark(painter, fader);
   painter.fillRect(getSlotRect(fader, 1, 10), HAIRLINE_COLOR);
   painter.fillRect(getValueRect(fader, getSlotRect(fader, isTouched ? 3 : 2, 10)), shades.active);
   if (fader.isSlim) {
@@ -48,6 +56,7 @@ export const minimalTheme: ControlTheme = {
   radii: { button: 0, outline: Infinity, pad: 0, cell: 0, well: 0, panel: 0 },
   lineWidth: 1.5,
   lamps: { pitch: 6, fill: 0.25, isRound: false },
+  titleMargin: { x: 12, y: 4 },
   hasFills: false,
   whiteKeyColors: [BLACK, BLACK],
   drawFader,
@@ -73,17 +82,13 @@ export const minimalTheme: ControlTheme = {
 
   drawPanelGround: (painter, rect) => painter.fillRect(rect, BLACK),
 
-  drawPanelTrim(painter, { rect, shades, title }) {
+  drawPanelTrim(painter, { rect, shades, title, titleRect }) {
     if (title === '') {
       painter.strokeRect(rect, palette.borderDefault);
       return;
     }
     const rule = { x: 12, y: 27, width: rect.width - 24, height: 1 };
-    painter.drawText(
-      title,
-      { ...rule, y: 4, height: 20 },
-      { font: 'medium', size: 13, color: WHITE, align: 'left' }
-    );
+    painter.drawText(title, titleRect, { font: 'medium', size: 13, color: WHITE, align: 'left' });
     painter.fillRect(rule, HAIRLINE_COLOR);
     painter.fillRect({ ...rule, width: Math.min(32, rule.width) }, shades.active);
   },

@@ -30,6 +30,12 @@ function drawFader(painter: Painter, fader: FaderShape): void {
       part.fillRect(slab, createVerticalGradient(slab, [shades.light, shades.active]), radius)
     )
   );
+  if (fader.unityPosition !== undefined) {
+    const y = length * (0.5 - fader.unityPosition) - 1;
+    const color = fader.position > fader.unityPosition ? shades.dark : shades.light;
+    for (const x of [slab.x, slab.x + slab.width * 0.85])
+      painter.fillRect({ x, y, width: slab.width * 0.15, height: 2 }, color);
+  }
   // The grip sits just inside the filled part, or in the hue where nothing is filled.
   const isInside = filled.height >= 2 * GRIP_MARGIN;
   const inward = fader.isBipolar && edgeY > 0 ? -1 : 1;
@@ -65,6 +71,7 @@ export const modernTheme: ControlTheme = {
   radii: { button: 32, outline: 32, pad: 20, cell: 16, well: 20, panel: 24 },
   lineWidth: 3,
   lamps: { pitch: 16, fill: 0.75, isRound: true },
+  titleMargin: { x: 18, y: 9 },
   hasFills: true,
   whiteKeyColors: ['#F1F1F7', '#F1F1F7'],
   drawFader,
@@ -92,11 +99,12 @@ export const modernTheme: ControlTheme = {
     painter.fillRect(rect, createDiagonalGradient(rect, colors), radius);
   },
 
-  drawPanelTrim(painter, { rect, title }) {
-    painter.drawText(
-      title,
-      { x: 18, y: 9, width: rect.width - 36, height: 20 },
-      { font: 'extrabold', size: 15, color: palette.textPrimary, align: 'left' }
-    );
+  drawPanelTrim(painter, { title, titleRect }) {
+    painter.drawText(title, titleRect, {
+      font: 'extrabold',
+      size: 15,
+      color: palette.textPrimary,
+      align: 'left',
+    });
   },
 };

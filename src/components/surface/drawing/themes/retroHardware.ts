@@ -7,6 +7,7 @@ import {
   drawFaderScale,
   drawKnobPointer,
   drawTouchGlow,
+  drawUnityMark,
   getCircleBounds,
   getSlotRect,
   ORIGIN,
@@ -43,6 +44,7 @@ export function drawRetroFader(painter: Painter, fader: FaderShape): void {
     const outerX = Math.min(fader.isSlim ? 13 : 20, fader.breadth / 2);
     drawFaderScale(part, fader, { innerX: 8, outerX, longEvery: 4, color: SCALE_COLOR });
   });
+  drawUnityMark(painter, fader);
   painter.drawAt({ x: 0, y: fader.capY }, () =>
     painter.drawCached(`cap ${fader.cacheKey} ${fader.isTouched}`, (part) =>
       drawFaderCap(part, fader)

@@ -7,7 +7,7 @@ import {
 } from '../../../../core/surface/geometry';
 import type { Painter } from '../Painter';
 import { createRadialGradient, createVerticalGradient } from '../paints';
-import { applyOpacity, darkenColor } from '../shades';
+import { applyOpacity, darkenColor, lightenColor } from '../shades';
 import { drawTexture } from '../textures';
 import type { ControlTheme, KeyShape, KeyTextColors, PanelShape } from './ControlTheme';
 import { CREAM, drawRetroDial, drawRetroFader, drawRetroKnob, INK } from './retroHardware';
@@ -54,7 +54,8 @@ function drawScrew(painter: Painter, center: Point, angle: number): void {
   painter.drawLine(getPolarPoint(center, 3, angle), getPolarPoint(center, -3, angle), INK, 1.2);
 }
 
-function drawPanelTrim(painter: Painter, { rect, radius, shades, title }: PanelShape): void {
+function drawPanelTrim(painter: Painter, panel: PanelShape): void {
+  const { rect, radius, shades, title, titleRect: row } = panel;
   painter.strokeRect(rect, createVerticalGradient(rect, ['#6B6860', '#47453F']), radius);
   if (Math.min(rect.width, rect.height) >= 60) {
     const [right, bottom] = [rect.width - 9, rect.height - 9];
@@ -64,7 +65,7 @@ function drawPanelTrim(painter: Painter, { rect, radius, shades, title }: PanelS
     drawScrew(painter, { x: right, y: bottom }, 5);
   }
   if (title === '') return;
-  const row = { x: 24, y: 7, width: rect.width - 48, height: 20 };
+
   const style = { ...LEGEND, size: 11, letterSpacing: 0.14, color: CREAM, align: 'left' } as const;
   const stripeX = row.x + painter.drawText(title, row, style) + 12;
   const stripe = { x: stripeX, y: 16, width: row.x + row.width - stripeX, height: 2 };
@@ -77,6 +78,7 @@ export const retroTheme: ControlTheme = {
   radii: { button: 5, outline: 4, pad: 7, cell: 5, well: 4, panel: 4 },
   lineWidth: 2,
   lamps: { pitch: 12, fill: 0.55, isRound: false },
+  titleMargin: { x: 24, y: 7 },
   hasFills: true,
   whiteKeyColors: ['#CFC5AC', '#F6EFDB'],
   drawFader: drawRetroFader,
@@ -88,8 +90,12 @@ export const retroTheme: ControlTheme = {
   drawIndicator(painter, rect, { shades, isLit }) {
     const lamp = centerRect(getRectCenter(rect), Math.min(26, rect.width), 7);
     if (isLit) painter.drawGlow(insetRect(lamp, -2), shades.active, 4, 3.5);
-    painter.fillRect(lamp, isLit ? darkenColor(shades.active, 0.35) : INK, 2.5);
-    painter.fillRect(insetRect(lamp, 1.25), isLit ? shades.light : shades.border, 1.5);
+    painter.fillRect(lamp, isLit ? darkenColor(shades.active, 0.55) : INK, 2.5);
+    painter.fillRect(
+      insetRect(lamp, 1.25),
+      isLit ? lightenColor(shades.active, 0.15) : shades.border,
+      1.5
+    );
   },
 
   drawWell(painter, rect, shades, radius) {

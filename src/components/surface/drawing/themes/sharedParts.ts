@@ -1,4 +1,5 @@
 import { centerRect, getPolarPoint, type Rect } from '../../../../core/surface/geometry';
+import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
 import type { PaintSource } from '../paints';
 import { applyOpacity } from '../shades';
@@ -40,6 +41,20 @@ export function drawFaderScale(
     painter.fillRect({ x: innerX, y, width, height: 1 }, color);
     painter.fillRect({ x: -innerX - width, y, width, height: 1 }, color);
   }
+}
+
+export function drawUnityMark(
+  painter: Painter,
+  { unityPosition, travel, breadth }: FaderShape
+): void {
+  if (unityPosition === undefined) return;
+  const y = travel * (0.5 - unityPosition);
+  const halfWidth = Math.min(24, breadth / 2);
+  const color = palette.textSecondary;
+  for (const x of [-halfWidth, 8])
+    painter.fillRect({ x, y: y - 0.75, width: halfWidth - 8, height: 1.5 }, color);
+  if (breadth >= 64)
+    painter.drawText('0', centerRect({ x: -30, y }, 8, 12), { font: 'mono', size: 10, color });
 }
 
 export function drawTouchGlow(painter: Painter, rect: Rect, color: string, radius: number): void {
