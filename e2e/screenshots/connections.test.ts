@@ -82,7 +82,7 @@ defineScreenshots('connection failures', async (page, capture) => {
 
   await page.evaluate(() => devHarness.network.setPermissionDenied(true));
   await page.getByRole('switch', { name: 'Network MIDI' }).click();
-  await page.getByLabel('Host').fill('studio.locl');
+  await page.getByLabel('Host', { exact: true }).fill('studio.locl');
   await pressButton(page, 'Turn on OSC');
   await scrollToText(page, 'Can’t find studio.locl');
   await capture('connections-osc');

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
+import { setImmediate as waitForNextTask } from 'node:timers/promises';
 
 import { formatHex } from '../../../src/core/midi/hex';
 import { LOOPBACK_ADDRESS } from '../../../tests/loopbackNetwork';
@@ -28,13 +29,23 @@ export async function startIndependentSession() {
   const onMessage = (listener: (message: Uint8Array) => void) =>
     session.on('message', (_deltaTime: number, message: Uint8Array) => listener(message));
   onMessage((message) => receivedMessages.push(formatHex(message)));
+  const send = (message: Uint8Array) => session.sendMessage(0, [...message]);
+  let pendingSends = Promise.resolve();
   session.start();
   await once(session, 'ready');
 
   return {
     receivedMessages,
     onMessage,
-    send: (message: Uint8Array) => session.sendMessage(0, [...message]),
+    /** Messages of one task share a packet. */
+    send,
+    /**
+     * The package applies running status to consecutive SysEx messages, which makes a packet
+     * invalid. One message per task avoids that, and lets the receiver keep up with a burst.
+     */
+    sendSeparately(message: Uint8Array) {
+      pendingSends = pendingSends.then(() => send(message)).then(() => waitForNextTask());
+    },
     invite: (port: number) => session.connect({ address: LOOPBACK_ADDRESS, port }),
     getStreamCount: () => session.getStreams().length,
     /** The package discards what it is asked to send until its own clock exchange is complete. */

@@ -119,6 +119,8 @@ export function createTrafficMonitor(clock: Clock): TrafficMonitor {
     },
     setPaused(nextIsPaused) {
       isPaused = nextIsPaused;
+      // Pending messages appear now, so that no row moves after the pause.
+      publishSnapshot(snapshot.messages);
     },
     start: refreshSnapshot,
     stop() {

@@ -35,10 +35,6 @@ export function createPeerPort({ id, name }: NetworkPeer): PortInfo {
   return { id: getPeerPortId(id), name, kind: 'network', hasInput: true, hasOutput: true };
 }
 
-export function isNetworkPortId(portId: string): boolean {
-  return portId.startsWith(PORT_ID_PREFIX);
-}
-
 /** Makes `text`, which another computer chose, fit for display. A blank name becomes the address. */
 export function createPeerName(text: string, { host, port }: SocketAddress): string {
   const name = text.replace(/[\p{Cc}\p{Cf}]/gu, '').trim();
@@ -65,7 +61,7 @@ export function findPeerOfPort<TPeer extends NetworkPeer>(
   peers: readonly TPeer[],
   reference: PortReference
 ): TPeer | undefined {
-  if (!isNetworkPortId(reference.id)) return undefined;
+  if (reference.kind !== 'network') return undefined;
   return (
     peers.find((peer) => getPeerPortId(peer.id) === reference.id) ??
     peers.find((peer) => peer.name === reference.name)

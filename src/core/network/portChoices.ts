@@ -2,7 +2,6 @@ import type { Controller } from '../controller/documentSchema';
 import { getPortReference, isPortAllowed, type PortRole } from '../runtime/controllerPorts';
 import { listMatchingPorts } from '../runtime/matchPort';
 import type { PortInfo, PortKind, PortReference } from '../runtime/ports';
-import { isNetworkPortId } from './peers';
 
 const PORT_ROLES: readonly PortRole[] = ['midiIn', 'midiOut', 'noteOut'];
 
@@ -44,7 +43,7 @@ export function resolvePortChoices(
     choices.portIds[role] = isPresent ? match.id : reference.id;
     if (isPresent) continue;
     const missing = choices.missingPorts.find((port) => port.reference.id === reference.id);
-    const kind = isNetworkPortId(reference.id) ? 'network' : 'wired';
+    const kind = reference.kind ?? 'wired';
     if (missing) missing.roles.push(role);
     else choices.missingPorts.push({ reference, kind, roles: [role], candidates });
   }

@@ -71,6 +71,6 @@ export function ActivityCard({ controllerId, rowCount, style }: ActivityCardProp
 
 const styles = StyleSheet.create({
   pauseButton: { margin: -spacing.sm },
-  rows: { marginVertical: 12 },
+  rows: { flexGrow: 1, marginVertical: 12 },
   emptyText: { marginVertical: 'auto', paddingHorizontal: spacing.md, textAlign: 'center' },
 });

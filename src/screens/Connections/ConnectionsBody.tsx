@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  activityColumn: { width: '30.5%', alignSelf: 'flex-start' },
+  activityColumn: { width: '30.5%' },
 });

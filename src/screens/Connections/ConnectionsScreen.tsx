@@ -25,7 +25,7 @@ export function ConnectionsScreen(): ReactElement {
   return (
     <ScreenFrame
       title="Connections"
-      subtitle="Each controller keeps its own input and output"
+      subtitle={isNarrow ? undefined : 'Each controller keeps its own input and output'}
       actions={
         controller && (
           <>

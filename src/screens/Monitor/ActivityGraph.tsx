@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   },
   bars: { height: MAX_BAR_HEIGHT, flexDirection: 'row', justifyContent: 'space-between' },
   upperBars: { alignItems: 'flex-end' },
-  bar: { width: '1.4%', borderRadius: 2 },
+  bar: { width: '1.4%', maxWidth: 8, borderRadius: 2 },
   rates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   rate: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   rateText: { fontVariant: ['tabular-nums'] },

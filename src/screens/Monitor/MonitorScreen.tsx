@@ -113,5 +113,5 @@ export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElem
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
-  sidePanel: { width: 340 },
+  sidePanel: { width: 340, maxHeight: '100%', alignSelf: 'flex-start' },
 });

@@ -35,7 +35,7 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
   );
 
   return (
-    <OutlinedCard title="Network" icon="lan" accessory={addButton}>
+    <OutlinedCard title="Network" icon="lan" accessory={addButton} style={styles.card}>
       <SwitchRow
         title="Network MIDI"
         subtitle={
@@ -57,6 +57,7 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
         onChange={setJoinsAutomatically}
       />
       <NoticeBanner
+        style={styles.driverNotice}
         message="Windows needs an RTP-MIDI driver."
         action={{
           label: 'Open the guide',
@@ -69,6 +70,8 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   addButton: { margin: -spacing.sm },
   lastRow: { marginBottom: spacing.sm },
+  driverNotice: { marginTop: 'auto' },
 });

@@ -79,6 +79,7 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
       title="OSC"
       icon="access-point"
       accessory={isLocked && <LockBadge feature="osc" />}
+      style={styles.card}
     >
       <OscForm controller={controller} isReadOnly={isLocked} />
       {isConfigured && <OscSwitches controller={controller} />}
@@ -111,5 +112,6 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: spacing.sm, gap: spacing.md },
+  card: { flexGrow: 1 },
+  footer: { marginTop: 'auto', paddingTop: spacing.sm, gap: spacing.md },
 });

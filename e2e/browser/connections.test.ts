@@ -1,0 +1,147 @@
+import type { Page } from '@playwright/test';
+
+import { parseHex } from '../../src/core/midi/hex';
+import { expect, getSentMessages, injectMessage, openApp, test } from '../support/app';
+import {
+  assignOscEvent,
+  choosePort,
+  dragFaderToTop,
+  openConnections,
+  pressButton,
+  turnOnOsc,
+} from '../support/connections';
+import { getReactCommits, trackReactCommits } from '../support/reactCommits';
+
+const FADER_AT_TOP = [0xb0, 7, 127];
+const OSC_FADER_AT_TOP = [...parseHex('2F666164 65720000 2C660000 3F800000')];
+const OSC_FADER_AT_BOTTOM = [...parseHex('2F666164 65720000 2C660000 00000000')];
+
+async function returnAndDragFader(page: Page) {
+  await pressButton(page, 'Back');
+  await dragFaderToTop(page, page.getByRole('slider'));
+}
+
+const getLastMacMessage = (page: Page) =>
+  page.evaluate(() => devHarness.network.studioMac.receivedMidi.at(-1));
+
+const turnOnNetworkMidi = (page: Page) =>
+  page.getByRole('switch', { name: 'Network MIDI' }).click();
+
+test('a fader sends to the port that was chosen', async ({ page }) => {
+  await openApp(page, { open: 'modular', port: 'none' });
+  await openConnections(page);
+  await choosePort(page, 'Monitor');
+  await returnAndDragFader(page);
+  await expect.poll(() => getSentMessages(page)).toContain('B0 07 7F');
+});
+
+test('a lost port keeps its name, and reconnects under a changed id and suffix', async ({
+  page,
+}) => {
+  await openApp(page, { open: 'modular', screen: 'ControllerConnections' });
+  await page.evaluate(() => devHarness.midi.dropPort());
+  await expect(page.getByText('Lost. Reconnects when it returns')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Send to Monitor' })).toBeChecked();
+
+  await page.evaluate(() =>
+    devHarness.midi.restorePort('Monitor', { id: 'new', name: 'Monitor 2' })
+  );
+  await expect(page.getByRole('checkbox', { name: 'Send to Monitor 2' })).toBeChecked();
+  await expect(page.getByText('Lost. Reconnects when it returns')).toBeHidden();
+});
+
+test('guided setup over Wi-Fi ends with a fader that reaches the computer', async ({ page }) => {
+  await openApp(page, { open: 'modular', port: 'none' });
+  await openConnections(page);
+  for (const name of ['Guided setup', 'Wi-Fi', 'Join Studio Mac', 'Continue']) {
+    await pressButton(page, name);
+  }
+  await page.getByRole('radio', { name: 'Studio Mac' }).click();
+  for (const name of ['Continue', 'Send a note']) await pressButton(page, name);
+  await expect.poll(() => getLastMacMessage(page)).toEqual([0x80, 60, 0]);
+  await page.evaluate(() => devHarness.network.studioMac.sendMidi([0xb0, 1, 1]));
+  await expect(page.getByText('MIDI is arriving')).toBeVisible();
+  for (const name of ['Continue', 'Open controller']) await pressButton(page, name);
+
+  await dragFaderToTop(page, page.getByRole('slider'));
+  await expect.poll(() => getLastMacMessage(page)).toEqual(FADER_AT_TOP);
+});
+
+test('Back in guided setup returns to the previous step', async ({ page }) => {
+  await openApp(page, { open: 'modular', screen: 'ControllerConnections' });
+  for (const name of ['Guided setup', 'USB cable', 'Back']) await pressButton(page, name);
+  await expect(page.getByText('How do you want to connect?')).toBeVisible();
+});
+
+test('after a relaunch one tap joins the session of a controller', async ({ page }) => {
+  await openApp(page, { open: 'modular', port: 'none', screen: 'ControllerConnections' });
+  await turnOnNetworkMidi(page);
+  await pressButton(page, 'Join Studio Mac');
+  await choosePort(page, 'Studio Mac');
+  await page.evaluate(() => devHarness.stores.storage.getState().retryWrites());
+
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Connections' }).click();
+  await pressButton(page, 'Join Studio Mac now');
+  await expect(page.getByRole('checkbox', { name: 'Send to Studio Mac' })).toBeChecked();
+});
+
+test('an invitation lets touches through on a surface, and is answered in Connections', async ({
+  page,
+}) => {
+  await openApp(page, { open: 'modular' });
+  await page.evaluate(() => {
+    devHarness.stores.network.getState().setEnabled(true);
+    devHarness.network.studioMac.inviteDevice();
+  });
+  const notice = page.getByText('Studio Mac wants to connect. Answer in Connections.');
+  await expect(notice).toHaveCSS('pointer-events', 'none');
+  await dragFaderToTop(page, page.getByRole('slider'));
+  await expect.poll(() => getSentMessages(page)).toContain('B0 07 7F');
+
+  await openConnections(page);
+  await pressButton(page, 'Allow');
+  await expect(page.getByText(/^192\.168\.1\.20 · \d+ ms$/)).toBeVisible();
+});
+
+test('an OSC fader sends to its host and follows feedback', async ({ page }) => {
+  await openApp(page, { plan: 'pro', open: 'modular', port: 'none' });
+  await assignOscEvent(page, { oscAddress: '/fader', oscArguments: [{ oscArgType: 'f' }] });
+  await openConnections(page);
+  await turnOnOsc(page, 'studio.local', 8000, 9000);
+  await returnAndDragFader(page);
+  await expect
+    .poll(() => page.evaluate(() => devHarness.network.studioMac.receivedOsc.at(-1)))
+    .toEqual(OSC_FADER_AT_TOP);
+
+  await page.evaluate(
+    (packet) => devHarness.network.studioMac.sendOsc(packet, 9000),
+    OSC_FADER_AT_BOTTOM
+  );
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '0');
+});
+
+test('the monitor decodes a message and filters by text', async ({ page }) => {
+  await openApp(page, { open: 'modular', screen: 'ControllerConnections' });
+  await pressButton(page, 'Open monitor');
+  await expect(page.getByText('Waiting for messages')).toBeVisible();
+  await injectMessage(page, [0x90, 60, 100, 0xb0, 74, 5]);
+  await page.getByRole('searchbox').fill('cc 74');
+  await expect(page.getByRole('listitem')).toHaveText([/CC 74.*5 · ch 1B0 4A 05/]);
+});
+
+test('a covered Activity card does not render while a fader moves', async ({ page }) => {
+  await trackReactCommits(page);
+  await openApp(page, { open: 'modular', screen: 'ControllerConnections' });
+  for (const name of ['Guided setup', 'USB cable', 'Continue', 'Continue', 'Continue']) {
+    await pressButton(page, name);
+  }
+  await pressButton(page, 'Open controller');
+  const fader = page.getByRole('slider');
+  await expect(fader).toBeVisible();
+  const commitsBefore = await getReactCommits(page);
+  await dragFaderToTop(page, fader);
+  await expect(fader).toHaveAttribute('aria-valuenow', '127');
+  const { outsideAccessibilityLayerCount } = await getReactCommits(page);
+  expect(outsideAccessibilityLayerCount).toBe(commitsBefore.outsideAccessibilityLayerCount);
+});
