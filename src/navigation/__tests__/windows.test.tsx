@@ -1,4 +1,5 @@
-import { act, fireEvent, render, type RenderResult } from '@testing-library/react-native';
+import { act, fireEvent, render, type RenderResult, within } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { createDevServices } from '../../../dev/createDevServices';
 import { seedLibrary } from '../../../dev/seedLibrary';
@@ -53,6 +54,11 @@ async function startApp() {
 
 const querySurface = (view: RenderResult, name: string) =>
   view.queryByRole('button', { name: `${name} menu` });
+
+async function pressButton(view: Pick<RenderResult, 'findByRole'>, name: string) {
+  const button = await view.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('each window navigates by itself', async () => {
   const { openWindow } = await startApp();
@@ -110,4 +116,28 @@ test('a window keeps its port when another window closes', async () => {
   await openWindow('second', FIRST_ID);
   await createSurfaceTouches().press(0, await findControlPoint('Snare'));
   expect(services.midi.sentMessages).toHaveLength(1);
+});
+
+test('edits to one controller from two windows are both saved', async () => {
+  const { services, stores } = await startApp();
+  const initialState = {
+    routes: [{ name: 'Tabs' }, { name: 'Editor', params: { controllerId: FIRST_ID } }],
+  };
+  // Testing Library sends events to the latest render only, so both roots are in one tree.
+  const windowIds = ['first', 'second'];
+  const view = render(
+    <>
+      {windowIds.map((windowId) => (
+        <View key={windowId} testID={windowId}>
+          <App services={services} windowId={windowId} initialState={initialState} />
+        </View>
+      ))}
+    </>
+  );
+  const [first, second] = windowIds.map((windowId) => within(view.getByTestId(windowId)));
+  await pressButton(first, 'Add Fader');
+  await pressButton(second, 'Add Knob');
+  await pressButton(first, 'Save');
+  const [page] = (await stores.library.getState().loadDocument(FIRST_ID)).pages;
+  expect(page.modules.map(({ kind }) => kind)).toEqual(['pad', 'pad', 'fader', 'knob']);
 });

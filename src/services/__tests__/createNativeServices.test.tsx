@@ -17,10 +17,10 @@ jest.mock('../../../modules/midi-transport/MidiTransportModule');
 jest.mock('../billing/createStoreBilling', () => ({ createStoreBilling: jest.fn() }));
 jest.mock('../shortcuts/updateWidget', () => ({ updateWidget: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock')
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
 jest.mock('react-native-ble-plx', () => ({
   BleManager: jest.fn(() => ({
