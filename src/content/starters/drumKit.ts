@@ -46,7 +46,7 @@ export function createDrumKitPages(createId: CreateId): ControllerPage[] {
     ),
     create('panel', 'Kit', [66, 0, 30, 50]),
     ...KNOBS.map(({ label, number, fields }, index) =>
-      create('knob', label, getGridFrame([69, 4, 12, 15], 2, index), {
+      create('knob', label, getGridFrame([67, 4, 14, 15], 2, index), {
         ...fields,
         events: [{ type: 'cc', number, channel: DRUM_CHANNEL }],
       })

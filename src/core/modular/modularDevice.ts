@@ -110,10 +110,10 @@ export function createModularDevice(
   /** Darkens the pads and keys that incoming notes lit, whose Note Off may never arrive. */
   function clearReceivedNotes(): void {
     for (const state of registry.listStates()) {
-      const isLitPad = state.module.kind === 'pad' && state.touchCount === 0;
-      if (!isLitPad && state.receivedNotes.size === 0) continue;
+      const { kind } = state.module;
+      if (kind !== 'keyboard' && (kind !== 'pad' || state.touchCount > 0)) continue;
       state.positions = [0];
-      state.receivedNotes.clear();
+      for (const notes of state.channelNotes) notes.clear();
       registry.notifyChange(state);
     }
   }

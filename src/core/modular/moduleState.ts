@@ -28,8 +28,8 @@ export interface ModuleState {
   octaveShift: number;
   /** Keyboard: one entry per finger. */
   pressedNotes: number[];
-  /** Keyboard: the notes that the host or another module plays. */
-  receivedNotes: Set<number>;
+  /** Keyboard: the sounding notes of each channel that it receives. */
+  channelNotes: readonly Set<number>[];
 }
 
 export function createModuleState(module: ControlModule): ModuleState {
@@ -47,7 +47,7 @@ export function createModuleState(module: ControlModule): ModuleState {
     selectedIndex: hasDefaultEntry ? defaultIndex : undefined,
     octaveShift: 0,
     pressedNotes: [],
-    receivedNotes: new Set(),
+    channelNotes: [],
   };
 }
 

@@ -157,12 +157,15 @@ export function createModuleVisual(
         firstNote: getFirstNote(state),
         keyCount: module.keyboard?.keyCount ?? 0,
         hasOctaveButtons: module.keyboard?.hasOctaveButtons === true,
-        activeNotes: new Set([...state.pressedNotes, ...state.receivedNotes]),
+        activeNotes: new Set([
+          ...state.pressedNotes,
+          ...state.channelNotes.flatMap((notes) => [...notes]),
+        ]),
         formatNote: (note) => formatNoteName(note, middleC),
       };
     case 'panel': {
       const { texture, imageUri, effect } = module;
-      return { kind, color, label, texture, imageUri, effect };
+      return { kind, color, label, detail: module.caption, texture, imageUri, effect };
     }
   }
 }

@@ -46,7 +46,14 @@ export function NotesEditor({ controller, onClose }: NotesEditorProps): ReactEle
       hasBackButton
       onBack={requestClose}
       maxContentWidth={NOTES_CONTENT_WIDTH}
-      actions={<ActionButton label="Save" icon="check" onPress={() => void saveNotes()} />}
+      actions={
+        <ActionButton
+          label="Save"
+          variant="primary"
+          icon="check"
+          onPress={() => void saveNotes()}
+        />
+      }
     >
       <TextField
         label="Controller notes"

@@ -32,7 +32,7 @@ interface ModularPlayViewProps {
 export function ModularPlayView({ document, device }: ModularPlayViewProps): ReactElement {
   const { controller, pages, presets } = document;
   const navigation = useAppNavigation();
-  const { width } = useLayoutSize();
+  const { width, sizeClass } = useLayoutSize();
   const { isLocked, isEditable } = useSurfaceSession();
   const [lockedFeature] = useLockedFeatures(controller.id);
   const { page, selectPage } = useCurrentPage(device, pages);
@@ -62,7 +62,9 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
       centerWidth={centerWidth}
       center={
         contentWidth > 0 && (
-          <View style={[styles.center, { maxWidth: Math.max(contentWidth, STRIP_RESERVED_WIDTH) }]}>
+          <View
+            style={[styles.center, sizeClass !== 'compactPortrait' && { maxWidth: contentWidth }]}
+          >
             {page && tabsWidth > 0 && (
               <StripTabs
                 label="Pages"

@@ -27,7 +27,7 @@ export function ZoomBar({ isBeside, overview, onToggle }: ZoomBarProps): ReactEl
           maxFontSizeMultiplier={STRIP_FONT_SCALE}
           style={[styles.hint, isBeside && styles.centeredText]}
         >
-          This page was made for a larger screen.
+          The controls are small at this size.
         </AppText>
       )}
       <StripButton

@@ -76,6 +76,7 @@ function PresetSlots({
           {freeSlot !== undefined && (
             <ActionButton
               label="Store"
+              variant="primary"
               aria-label="Store in the first free slot"
               icon="plus"
               feature="presets"

@@ -93,12 +93,10 @@ async function playSteps(sequence: Steps) {
   const controllers: { id: string; pages: ControllerPage[]; device: ModularDevice }[] = [];
   for (const baseChannel of [1, 2]) {
     const { controller, ...document } = createDocument({ pages: createPages() });
-    await stores.library
-      .getState()
-      .addDocument({
-        ...document,
-        controller: { ...controller, baseChannel, midiOutPort: getFakePortId('Monitor') },
-      });
+    await stores.library.getState().addDocument({
+      ...document,
+      controller: { ...controller, baseChannel, midiOutPort: getFakePortId('Monitor') },
+    });
     const { device } = await stores.runtime.getState().startRuntime(controller.id);
     controllers.push({ id: controller.id, pages: document.pages, device: device as ModularDevice });
   }

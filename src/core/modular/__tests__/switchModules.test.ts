@@ -10,6 +10,7 @@ import {
 import { createKeyboardFields, listChordEvents } from '../../../content/starters/starterBuilder';
 import { createKeyswitchEntry } from '../../controller/createPlayableModule';
 import { listSearchableBanks, searchKeyswitches } from '../keyswitchSearch';
+import { describeKeyswitchEntry } from '../moduleVisual';
 
 const KEYBOARD: ModuleSpec = [
   'keyboard',
@@ -174,6 +175,17 @@ describe('keyboard', () => {
     expect(play.sentMidi).toEqual(['90 3C 7F', '80 3C 00', '90 48 7F', '80 48 00']);
   });
 
+  test('ends a note on its own channel when the base channel changes', () => {
+    const play = playModules(KEYBOARD);
+    play.press('Keys C3', 0.5, 0.9);
+    play.device.setDocument({
+      ...play.document,
+      controller: { ...play.document.controller, baseChannel: 2 },
+    });
+    play.lift();
+    expect(play.sentMidi).toEqual(['90 3C 7F', '80 3C 00']);
+  });
+
   test('stops shifting before a key would pass note 127', () => {
     const play = playModules(KEYBOARD);
     for (let tapIndex = 0; tapIndex < 9; tapIndex++) play.tap('Keys octave up');
@@ -250,6 +262,11 @@ describe('keyswitch bank', () => {
     expect(playBank('tap').getVisual('Legato')).toMatchObject({
       entries: [{ detail: 'C0 · 24' }, { detail: 'C#0 · 25' }],
     });
+  });
+
+  test('names notes by the middle C setting', () => {
+    const entry = createKeyswitchEntry(createFixtureId, 'Legato', 24);
+    expect(describeKeyswitchEntry(entry, 'C4')).toBe('C1 · 24');
   });
 
   describe('with 512 entries', () => {

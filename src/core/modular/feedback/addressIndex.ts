@@ -14,14 +14,17 @@ export type FeedbackValue = number | string | undefined;
 /** `valueIndex` counts the value arguments of an OSC message, and is otherwise 0. */
 export type FeedbackReceiver = (value: FeedbackValue, valueIndex: number) => void;
 
+/** A module does not receive what it sends itself. A binding without an owner receives everything. */
+type BindingOwner = ModuleState | undefined;
+
 interface Binding<TPayload> {
-  owner: ModuleState;
+  owner: BindingOwner;
   receive: (payload: TPayload) => void;
 }
 
 /** Finds the receivers of a message by its address, in constant time. */
 export interface AddressIndex {
-  bind: (owner: ModuleState, event: ControlEvent, receive: FeedbackReceiver) => void;
+  bind: (owner: BindingOwner, event: ControlEvent, receive: FeedbackReceiver) => void;
   receiveMidi: (message: Uint8Array) => void;
   receiveOsc: (packet: Uint8Array) => void;
   /** Delivers what `sender` has sent to every other owner on the same address. */
@@ -87,7 +90,7 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
     if (!bindings) return;
     for (const { owner, receive } of bindings) {
       // A latched note outlasts another module's Note Off, which the output holds back.
-      const isSkipped = currentSender && (owner === currentSender || owner.latchHold);
+      const isSkipped = currentSender && (owner === currentSender || owner?.latchHold);
       if (!isSkipped) receive(payload);
     }
   }
@@ -116,7 +119,7 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
   }
 
   function bindChannelMessage(
-    owner: ModuleState,
+    owner: BindingOwner,
     event: ControlEvent,
     receive: FeedbackReceiver
   ): void {

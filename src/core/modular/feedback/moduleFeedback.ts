@@ -13,6 +13,7 @@ import {
   type FeedbackReceiver,
   isSameValue,
 } from './addressIndex';
+import { bindKeyboardFeedback } from './keyboardFeedback';
 import { bindKeyswitchFeedback } from './keyswitchFeedback';
 
 /** Moves a control without sending. A touched control keeps the position for its release. */
@@ -98,21 +99,6 @@ function createSwitchReceiver(
   };
 }
 
-function bindKeyboardFeedback(
-  index: AddressIndex,
-  registry: ModuleRegistry,
-  state: ModuleState,
-  event: ControlEvent
-): void {
-  for (let note = 0; note <= MAX_7_BIT; note++) {
-    index.bind(state, { ...event, number: note }, (velocity) => {
-      if (velocity === 0) state.receivedNotes.delete(note);
-      else state.receivedNotes.add(note);
-      registry.notifyChange(state);
-    });
-  }
-}
-
 function bindEventFeedback(
   index: AddressIndex,
   registry: ModuleRegistry,
@@ -120,10 +106,6 @@ function bindEventFeedback(
   event: ControlEvent
 ): void {
   const { module } = state;
-  if (module.kind === 'keyboard') {
-    if (event.type === 'note') bindKeyboardFeedback(index, registry, state, event);
-    return;
-  }
   const isSwitch = isMomentary(module) || isToggle(module);
   const receive = (isSwitch ? createSwitchReceiver : createValueReceiver)(registry, state, event);
   if (receive) index.bind(state, event, receive);
@@ -132,7 +114,9 @@ function bindEventFeedback(
 /** Binds every receiving event of every page. Nothing that it reaches can send. */
 export function createFeedbackIndex(registry: ModuleRegistry, baseChannel: number): AddressIndex {
   const index = createAddressIndex(baseChannel);
+  bindKeyboardFeedback(index, registry, baseChannel);
   for (const state of registry.listStates()) {
+    if (state.module.kind === 'keyboard') continue;
     bindKeyswitchFeedback(index, registry, state);
     for (const event of state.module.events) {
       if (event.receives) bindEventFeedback(index, registry, state, event);

@@ -18,7 +18,9 @@ export function findZoomScale(page: ControllerPage, view: Size): number | undefi
     kind === 'panel' || kind === 'display' ? [] : Math.min(w, h) * GRID_UNIT
   );
   const scale = Math.min(MAX_ZOOM_SCALE, MIN_TOUCH_TARGET / Math.min(...sides));
-  return scale >= fitViewport(getPageSize(page), view).scale * MIN_ZOOM_GAIN ? scale : undefined;
+  // At 100%, a small control is the author's choice, and the router widens its touch area.
+  const fitScale = fitViewport(getPageSize(page), view).scale;
+  return Math.min(1, scale) >= fitScale * MIN_ZOOM_GAIN ? scale : undefined;
 }
 
 /**

@@ -1,5 +1,4 @@
 import type { Hold } from '../../midi/MessageOutput';
-import { createDragBehavior } from '../../surface/dragBehavior';
 import { createPressBehavior } from '../../surface/pressBehavior';
 import { getPosition, type ModuleState } from '../moduleState';
 import { findStep, isToggle } from '../moduleValues';
@@ -45,7 +44,7 @@ export function createDisplayParts(
   const onTap = canTypeValue(shownState.module) ? () => onTypeValue?.(shownState) : undefined;
   return {
     getVisual: () => createModuleVisual(state, middleC, shownState),
-    behavior: onTap && createDragBehavior({ onTap }, () => () => undefined),
+    behavior: onTap && { begin: () => ({ end: (reason) => reason === 'lift' && onTap() }) },
     accessibility: [
       {
         label,
