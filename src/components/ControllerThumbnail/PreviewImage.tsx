@@ -43,7 +43,7 @@ export function PreviewImage({ loadUri }: { loadUri: LoadPreviewUri }): ReactEle
 
   return (
     <View aria-hidden style={styles.frame}>
-      {result === undefined && <LoadingPlaceholder style={styles.fill} />}
+      {result === undefined && <LoadingPlaceholder label="Loading preview" style={styles.fill} />}
       {result === 'failed' && <Icon name="image-off-outline" color={palette.textTertiary} />}
       {typeof result === 'object' && (
         <Image testID="preview-image" source={result} resizeMode="contain" style={styles.fill} />
