@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { systemClock } from '../../../src/core/common/clock';
 import { parseHex } from '../../../src/core/midi/hex';
@@ -21,51 +21,49 @@ const MESSAGES = [
   '80 3C 00',
 ];
 
-type App = Awaited<ReturnType<typeof startTestEndpoint>>;
+let app: Awaited<ReturnType<typeof startTestEndpoint>>;
+let peer: IndependentSession;
 
-const test = baseTest.extend<{ peer: IndependentSession; app: App }>({
-  peer: async ({}, runTest) => {
-    const peer = await startIndependentSession();
-    await runTest(peer);
-    await peer.stop();
-  },
-  app: async ({}, runTest) => {
-    const app = await startTestEndpoint(loopbackNetwork, systemClock, 'Faderloom');
-    await runTest(app);
-    app.endpoint.stop();
-  },
+test.beforeEach(async () => {
+  peer = await startIndependentSession();
+  app = await startTestEndpoint(loopbackNetwork, systemClock, 'Faderloom');
 });
 
-const CONNECTORS: Record<string, (app: App, peer: IndependentSession) => void> = {
-  initiator: (app) => app.join(LOOPBACK_ADDRESS, INDEPENDENT_PORT),
-  responder: (app, peer) => peer.invite(app.endpoint.getState().localPort!),
+test.afterEach(async () => {
+  app.endpoint.stop();
+  await peer.stop();
+});
+
+const CONNECTORS: Record<string, () => void> = {
+  initiator: () => app.join(LOOPBACK_ADDRESS, INDEPENDENT_PORT),
+  responder: () => peer.invite(app.endpoint.getState().localPort!),
 };
 
 for (const [role, connect] of Object.entries(CONNECTORS)) {
   test.describe(`as the ${role} with npm rtpmidi`, () => {
-    test.beforeEach(async ({ app, peer }) => {
-      connect(app, peer);
+    test.beforeEach(async () => {
+      connect();
       await expect.poll(() => app.getStatus()?.roundTripMs).toBeGreaterThanOrEqual(0);
       await peer.waitUntilSynchronized();
     });
 
-    test('sends messages with journals', async ({ app, peer }) => {
+    test('sends messages with journals', async () => {
       app.send(...MESSAGES);
       await expect.poll(() => peer.receivedMessages).toEqual(MESSAGES);
     });
 
-    test('receives messages that share one packet', async ({ app, peer }) => {
+    test('receives messages that share one packet', async () => {
       MESSAGES.map(parseHex).forEach(peer.send);
       await expect.poll(() => app.receivedMessages).toEqual(MESSAGES);
       expect(app.endpoint.getDroppedCount()).toBe(0);
     });
 
-    test('ends the session', async ({ app, peer }) => {
+    test('ends the session', async () => {
       app.leave();
       await expect.poll(peer.getStreamCount).toBe(0);
     });
 
-    test('removes the port when the peer ends the session', async ({ app, peer }) => {
+    test('removes the port when the peer ends the session', async () => {
       await peer.stop();
       await expect.poll(app.endpoint.portProvider.listPorts).toEqual([]);
     });

@@ -1,4 +1,4 @@
-import type { SessionStatus } from '../rtpMidi/peerSession';
+import type { SessionStatus } from '../rtpMidi/sessionStatus';
 import { hasSameAddress, type NetworkPeer, type PeerAddress } from './peers';
 
 /** One row of the list of network sessions. */

@@ -1,3 +1,4 @@
+import { CONTROL_CHANGE, NOTE_ON } from '../midi/messages';
 import { encodeJournal, type JournalEntry } from './encodeJournal';
 import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
 
@@ -5,6 +6,7 @@ import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalForm
 const MAX_ENTRY_COUNT = 256;
 /** Keeps the checkpoint within half of the 16-bit sequence space. */
 const MAX_CHECKPOINT_AGE = 16_384;
+const SUSTAIN_PEDAL = 64;
 
 /** What a sender has changed since the last packet that its peer confirmed. */
 export interface JournalHistory {
@@ -12,7 +14,15 @@ export interface JournalHistory {
   /** Forgets what the packets up to and including `packetNumber` changed. */
   discardThrough: (packetNumber: number) => void;
   isEmpty: () => boolean;
+  /** The Note Offs and sustain pedal releases that the peer has not confirmed. */
+  listReleases: () => Uint8Array[];
   encodeForPacket: (packetNumber: number) => number[];
+}
+
+function isRelease({ key, value }: JournalEntry): boolean {
+  const type = (key >> 8) & 0xf0;
+  const isPedal = type === CONTROL_CHANGE && (key & 0x7f) === SUSTAIN_PEDAL;
+  return value === 0 && (type === NOTE_ON || isPedal);
 }
 
 export function createJournalHistory(firstPacketNumber: number): JournalHistory {
@@ -38,6 +48,10 @@ export function createJournalHistory(firstPacketNumber: number): JournalHistory 
   return {
     discardThrough,
     isEmpty: () => entries.size === 0,
+    listReleases: () =>
+      [...entries.values()]
+        .filter(isRelease)
+        .map(({ key }) => Uint8Array.of(key >> 8, key & 0x7f, 0)),
     recordMessage(message, packetNumber) {
       const key = getStateKey(message);
       if (key === undefined) return;

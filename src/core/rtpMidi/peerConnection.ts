@@ -12,6 +12,8 @@ export interface PeerConnectionOptions {
   isInitiator: boolean;
   sendDatagram: (role: SocketRole, bytes: Uint8Array) => void;
   onMessage: (message: Uint8Array) => void;
+  /** Called once, when the peer has completed a clock exchange or sent MIDI. */
+  onReady: () => void;
   onRoundTrip: (roundTripMs: number) => void;
   onTimeout: () => void;
 }
@@ -22,6 +24,7 @@ export interface PeerConnection {
   /** Returns false when the packet is dropped. */
   receivePacket: (packet: RtpMidiPacket | ClockSyncPacket | FeedbackPacket) => boolean;
   sendProbe: () => void;
+  listUnconfirmedReleases: () => Uint8Array[];
   stop: () => void;
 }
 
@@ -49,15 +52,30 @@ export function createPeerConnection(options: PeerConnectionOptions): PeerConnec
     sendTimestamps: (timestamps) =>
       sendDatagram('data', encodeSessionPacket({ type: 'clockSync', ssrc, timestamps })),
   });
+  let isReady = false;
+
+  function markReady(): void {
+    if (isReady) return;
+    isReady = true;
+    options.onReady();
+  }
 
   return {
     sendMessage: sender.sendMessage,
     sendProbe: clockSync.sendProbe,
+    listUnconfirmedReleases: sender.listUnconfirmedReleases,
     receivePacket(packet) {
       clockSync.markAlive();
-      if (packet.type === 'midi') return receiver.receivePacket(packet);
-      if (packet.type === 'feedback') sender.confirmPacket(packet.sequenceNumber);
-      else clockSync.receiveTimestamps(packet.timestamps);
+      if (packet.type === 'midi') {
+        markReady();
+        return receiver.receivePacket(packet);
+      }
+      if (packet.type === 'feedback') {
+        sender.confirmPacket(packet.sequenceNumber);
+      } else {
+        clockSync.receiveTimestamps(packet.timestamps);
+        if (packet.timestamps.length > 1) markReady();
+      }
       return true;
     },
     stop() {

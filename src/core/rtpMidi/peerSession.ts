@@ -4,6 +4,7 @@ import type { SocketAddress, UdpNetwork } from '../network/udp';
 import { createPeerConnection, createRandomUint32, type PeerConnection } from './peerConnection';
 import type { RtpMidiPacket } from './rtpPacket';
 import { encodeSessionPacket, type HandshakePacket, type SessionPacket } from './sessionPackets';
+import type { SessionFailure, SessionStatus } from './sessionStatus';
 import type { SocketRole } from './socketPair';
 
 const INVITE_INTERVAL_MS = 1_000;
@@ -11,16 +12,6 @@ const MAX_INVITE_COUNT = 5;
 const DATA_INVITATION_TIMEOUT_MS = 6_000;
 const FIRST_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 10_000;
-
-/** `dataPortBlocked`: the control port answered and the data port did not. */
-export type SessionFailure = 'hostNotFound' | 'noReply' | 'dataPortBlocked' | 'refused' | 'dropped';
-
-export interface SessionStatus {
-  /** A `joining` session keeps trying, also when it has a `failure`. */
-  state: 'joining' | 'connected' | 'ended';
-  failure?: SessionFailure;
-  roundTripMs?: number;
-}
 
 export interface PeerSessionOptions {
   clock: Clock;
@@ -76,6 +67,8 @@ export function createPeerSession(
   let status: SessionStatus = { state: 'joining' };
   let attempt: Attempt | undefined;
   let resolution: Promise<string | undefined> | undefined;
+  // A drop is noticed seconds late, and a Note Off sent in that time would leave its note stuck.
+  const pendingReleases: Uint8Array[] = [];
   let backoffMs = FIRST_BACKOFF_MS;
   let cancelTimer: CancelTimer | undefined;
 
@@ -97,6 +90,7 @@ export function createPeerSession(
 
   function discardAttempt(): void {
     cancelTimer?.();
+    pendingReleases.push(...(attempt?.connection?.listUnconfirmedReleases() ?? []));
     attempt?.connection?.stop();
     attempt = undefined;
     resolution = undefined;
@@ -148,13 +142,15 @@ export function createPeerSession(
       isInitiator: current.isInitiator,
       sendDatagram: (role, bytes) => sendDatagram(role, bytes, current.addresses[role]),
       onMessage: options.onMessage,
-      onRoundTrip(roundTripMs) {
+      onReady() {
         backoffMs = FIRST_BACKOFF_MS;
-        setStatus({ state: 'connected', roundTripMs });
+        for (const message of pendingReleases.splice(0)) current.connection?.sendMessage(message);
+        setStatus({ state: 'connected', roundTripMs: status.roundTripMs });
       },
-      onTimeout: () => retryAfterBackoff('dropped'),
+      onRoundTrip: (roundTripMs) => setStatus({ ...status, roundTripMs }),
+      onTimeout: () =>
+        retryAfterBackoff(status.state === 'connected' ? 'dropped' : 'dataPortBlocked'),
     });
-    setStatus({ state: 'connected' });
   }
 
   function receiveHandshake(

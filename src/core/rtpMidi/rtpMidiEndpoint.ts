@@ -3,7 +3,7 @@ import { createPeerName, type NetworkPeer, type PeerAddress } from '../network/p
 import type { SocketAddress, UdpNetwork } from '../network/udp';
 import type { PortProvider } from '../runtime/ports';
 import { createInvitationQueue } from './invitationQueue';
-import type { SessionStatus } from './peerSession';
+import type { SessionStatus } from './sessionStatus';
 import { decodeRtpPacket } from './rtpPacket';
 import { decodeSessionPacket, encodeSessionPacket, type HandshakePacket } from './sessionPackets';
 import { createSessionRegistry } from './sessionRegistry';

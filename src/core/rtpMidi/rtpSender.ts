@@ -21,6 +21,7 @@ export interface RtpSender {
   sendMessage: (message: Uint8Array) => void;
   /** Applies the peer's receiver feedback. */
   confirmPacket: (sequenceNumber: number) => void;
+  listUnconfirmedReleases: () => Uint8Array[];
   stop: () => void;
 }
 
@@ -95,6 +96,7 @@ export function createRtpSender(options: RtpSenderOptions): RtpSender {
       const lastPacketNumber = nextPacketNumber - 1;
       history.discardThrough(lastPacketNumber - ((lastPacketNumber - sequenceNumber) & 0xffff));
     },
+    listUnconfirmedReleases: history.listReleases,
     stop: () => cancelGuard?.(),
   };
 }

@@ -1,6 +1,6 @@
 import type { OscProblem } from '../../core/network/oscPorts';
 import type { PeerAddress } from '../../core/network/peers';
-import type { SessionFailure } from '../../core/rtpMidi/peerSession';
+import type { SessionFailure } from '../../core/rtpMidi/sessionStatus';
 import type { OscEndpoint } from '../../core/runtime/ports';
 import type { NetworkState } from '../../stores/networkStore';
 

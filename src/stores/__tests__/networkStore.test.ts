@@ -192,7 +192,7 @@ describe('reconnecting on every plan', () => {
     network.device.reclaimSockets();
     expect(listPortNames()).toEqual([]);
     services.windows.setAppActive(true);
-    await wait(100);
+    await wait(200);
     expect(listPortNames()).toEqual(['Studio Mac']);
   });
 

@@ -98,6 +98,24 @@ test('reconnects after an outage, and sends nothing from it', async () => {
   expect(computer.receivedMessages).toEqual(['B0 07 02']);
 });
 
+test('repeats only the releases that were sent before a drop was noticed', async () => {
+  const { clock, tablet, computer, connect } = await createTestPeers();
+  await connect();
+  computer.host.isOnline = false;
+  tablet.send('80 3C 00', 'B0 40 00', '90 3E 64', 'B0 07 00');
+  await advanceTime(clock, 10_000);
+  computer.host.isOnline = true;
+  await advanceTime(clock, 40_000);
+  expect(computer.receivedMessages).toEqual(['90 3C 00', 'B0 40 00']);
+});
+
+test('lists no port until a clock exchange has completed', async () => {
+  const { lan, tablet, connect } = await createTestPeers();
+  lan.listDelaysMs = ({ bytes }) => (decodeSessionPacket(bytes)?.type === 'clockSync' ? [] : [1]);
+  await connect();
+  expect(tablet.endpoint.portProvider.listPorts()).toEqual([]);
+});
+
 test('does not rejoin a session that its initiator ended', async () => {
   const { clock, tablet, computer, connect } = await createTestPeers();
   await connect();
