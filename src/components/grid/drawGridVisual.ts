@@ -26,11 +26,19 @@ function drawTwoLineKey(painter: Painter, button: ButtonVisual, rect: Rect, radi
   const { label, detail = '', isLit, isTouched } = button;
   const key = { rect, radius, shades: getShades('neutral'), isLit, isTouched, isPad: false };
   const colors = CONTROL_THEMES[painter.themeId].drawKey(painter, key);
-  const lineHeight = Math.min(19, rect.height * 0.42);
+  const lineHeight = Math.min(19, rect.height * 0.37);
   const line = { x: 3, y: rect.height / 2, width: rect.width - 6, height: lineHeight };
-  const labelStyle = { font: 'bold', size: 14, color: colors.label } as const;
+  const labelStyle = {
+    font: 'bold',
+    size: Math.min(14, lineHeight - 1),
+    color: colors.label,
+  } as const;
   painter.drawText(label, { ...line, y: line.y - lineHeight }, labelStyle);
-  painter.drawText(detail, line, { font: 'medium', size: 12, color: colors.detail });
+  painter.drawText(detail, line, {
+    font: 'medium',
+    size: labelStyle.size - 2,
+    color: colors.detail,
+  });
 }
 
 function drawButton(painter: Painter, visual: GridButtonVisual, size: Size): void {
