@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { test } from './app';
+import { expect, test } from './app';
 
 export const VIEWPORTS = {
   tablet: { width: 1180, height: 820 },
@@ -32,6 +32,8 @@ export function defineScreenshots(
     test(`${title} @${viewportName}`, async ({ page }) => {
       await page.setViewportSize(viewport);
       const capture = async (stateName: string) => {
+        // Previews are drawn one at a time.
+        await expect(page.getByLabel('Loading preview').filter({ visible: true })).toHaveCount(0);
         await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
         await page.screenshot({ path: `screenshots/${viewportName}/${stateName}.png` });
       };
