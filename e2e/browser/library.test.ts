@@ -84,6 +84,14 @@ test('dragging a bottom sheet down closes it', async ({ page }) => {
   await expect(title).toBeHidden();
 });
 
+test('a tap outside a sheet closes it', async ({ page }) => {
+  await openApp(page, { library: 1 });
+  await getButton(page, 'Actions for Controller 1').tap();
+  await expect(getButton(page, 'Rename')).toBeVisible();
+  await page.touchscreen.tap(1000, 600);
+  await expect(getButton(page, 'Rename')).toBeHidden();
+});
+
 test('a library of 500 mounts only the cards near the screen', async ({ page }) => {
   await openApp(page, { plan: 'pro', library: 500, modules: 1, storage: 'memory' });
   await expect(page.getByText('500 / ∞')).toBeVisible();

@@ -4,14 +4,14 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Feature } from '../../core/plans/features';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
+import { BUTTON_VARIANTS, type ActionButtonVariant } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
 import { LockBadge } from './LockBadge';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 export interface ActionButtonProps extends Omit<SpringPressableProps, 'children'> {
   label: string;
-  variant?: ButtonVariant;
+  variant?: ActionButtonVariant;
   icon?: IconName;
   trailingIcon?: IconName;
   /** Shows progress in place of the icon and ignores presses. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { palette, radii, sizes } from '../../theme/tokens';
-import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
+import { BUTTON_VARIANTS, type ActionButtonVariant } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
@@ -11,7 +11,7 @@ interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {
   /** Read by screen readers. */
   label: string;
   /** `plain` is a gray icon without a background. */
-  variant?: ButtonVariant | 'plain';
+  variant?: ActionButtonVariant | 'plain';
 }
 
 const PLAIN_VARIANT = { container: undefined, contentColor: palette.textSecondary };

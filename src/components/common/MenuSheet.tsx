@@ -8,6 +8,7 @@ import { palette } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { ModalSheet, type ModalSheetProps } from './ModalSheet';
+import { runAfterSheetCloses } from './runAfterSheetCloses';
 
 export interface SheetMenuItem {
   label: string;
@@ -30,8 +31,6 @@ interface MenuSheetProps extends Pick<
   items: readonly (SheetMenuItem | false)[];
 }
 
-/** iOS cannot present a modal or a share sheet while this modal is still being dismissed. */
-const DISMISSAL_DELAY_MS = 80;
 const MAX_SHORT_COLUMN_LENGTH = 5;
 
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElement {
@@ -42,7 +41,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
 
   function selectItem(item: SheetMenuItem): void {
     sheetProps.onClose();
-    if (requireFeature(item.feature)) setTimeout(item.onSelect, DISMISSAL_DELAY_MS);
+    if (requireFeature(item.feature)) runAfterSheetCloses(item.onSelect);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -100,11 +100,11 @@ export function SheetPanel({
             setIsCramped(nativeEvent.layout.height < MIN_FIXED_FOOTER_HEIGHT)
           }
         >
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
+          {/* Only a touch that begins here closes the sheet, never the one that opened it. */}
+          <View
             style={StyleSheet.absoluteFill}
-            onPress={onClose}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose()}
           />
           <Animated.View
             onAccessibilityEscape={onClose}

@@ -2,7 +2,8 @@ import type { ViewStyle } from 'react-native';
 
 import { palette } from '../../theme/tokens';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'selected' | 'text' | 'destructive';
+export type ActionButtonVariant =
+  'primary' | 'secondary' | 'tonal' | 'selected' | 'text' | 'destructive';
 
 function describeVariant(
   backgroundColor: string,
@@ -19,4 +20,4 @@ export const BUTTON_VARIANTS = {
   selected: describeVariant(palette.accentSurface, palette.accent, palette.accentText),
   text: describeVariant('transparent', 'transparent', palette.accentLink),
   destructive: describeVariant(palette.errorSurface, palette.errorBorder, palette.textError),
-} satisfies Record<ButtonVariant, unknown>;
+} satisfies Record<ActionButtonVariant, unknown>;

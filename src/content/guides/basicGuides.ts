@@ -12,7 +12,7 @@ export const BASIC_GUIDES: readonly Guide[] = [
         title: 'Build it',
         steps: [
           'In the Library, tap New, then Modular, then Blank. Or pick a ready-made layout and change it.',
-          'Add a Fader from the palette. Drag it to move it, and drag a handle to resize it.',
+          'Tap Fader in the palette, or drag it onto the page. On a phone, the palette is behind +. Drag the fader to move it, and drag a handle to resize it.',
           'In the inspector, give it a label and a color.',
           'Under Events, choose what it sends. Control Change 7 is volume on most instruments. The preview shows the exact bytes.',
         ],
@@ -27,6 +27,8 @@ export const BASIC_GUIDES: readonly Guide[] = [
       },
     ],
     tips: [
+      'Tap Learn in an event and move a control on your instrument to copy its message.',
+      'In the Editor, “Make a row” repeats a control, and “Select several” moves a group.',
       'Double-tap a fader or knob to return it to its default value.',
       'On stage, turn on the lock at the top, so that a stray touch cannot leave the surface.',
     ],

@@ -34,7 +34,7 @@ const ADVERTISE: GuideSection = {
   title: 'Make this device visible',
   steps: [
     'Turn on Bluetooth on this device and on the computer.',
-    'Open Connections. Under Bluetooth, make this device visible to computers, and allow Bluetooth access if asked.',
+    'Open Connections. Under Bluetooth, tap “Connect from a computer”, and allow Bluetooth access if asked.',
   ],
 };
 
@@ -187,7 +187,7 @@ export const CONNECTION_GUIDES: readonly Guide[] = [
         title: 'Set the addresses',
         steps: [
           'Turn on OSC in the other program, and note its computer’s address and the port that it listens on.',
-          'Open Connections, choose your controller, and enter both under OSC as Host and Send port. Then turn OSC on.',
+          'Open Connections, choose your controller, and enter both under OSC as Host and Send port. Then tap Turn on OSC.',
           'For feedback, choose a Receive port. In the other program, enter that port and this device’s address, which Connections shows.',
         ],
       },

@@ -3,15 +3,18 @@ import { useRef } from 'react';
 import { createUniqueName } from '../../core/controller/controllerNames';
 import {
   createControllerDocument,
+  createPage,
   type NewDocumentOptions,
 } from '../../core/controller/createDocument';
 import type { ThemeId } from '../../core/controller/documentSchema';
+import { getPageSizeForWindow } from '../../core/editor/pageEdits';
 import { hasFeature, type Plan } from '../../core/plans/features';
 import { getThemeFeature } from '../../core/plans/requiredFeatures';
 import { createPortAssignment, type PortSettings } from '../../core/runtime/controllerPorts';
 import type { PortInfo } from '../../core/runtime/ports';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 /** Without `themeId`, the controller gets the default theme of Settings. */
 export type ControllerChoice = Pick<
@@ -40,14 +43,21 @@ function getDefaultPorts(ports: readonly PortInfo[]): PortSettings {
 export function useCreateController(): (choice: ControllerChoice) => void {
   const { services, stores } = useAppContext();
   const navigation = useAppNavigation();
+  const windowSize = useLayoutSize();
   const isCreating = useRef(false);
 
   async function createController(choice: ControllerChoice): Promise<void> {
     const library = stores.library.getState();
     const existingNames = library.entries.map(({ controller }) => controller.name);
     const themeId = choice.themeId ?? stores.settings.getState().settings.defaultThemeId;
+    const isBlank = choice.type === 'modular' && !choice.pages;
+    const blankPage = {
+      ...createPage(services.createId(), 'Main'),
+      ...getPageSizeForWindow(windowSize),
+    };
     const document = createControllerDocument({
       ...choice,
+      pages: isBlank ? [blankPage] : choice.pages,
       name: createUniqueName(choice.name, existingNames),
       themeId: getAllowedTheme(stores.plan.getState().plan, themeId),
       createId: services.createId,
@@ -62,7 +72,6 @@ export function useCreateController(): (choice: ControllerChoice) => void {
       navigation.navigate('Upgrade', { reason: 'controllerLimit' });
       return;
     }
-    const isBlank = choice.type === 'modular' && !choice.pages;
     navigation.replace(isBlank ? 'Editor' : 'Surface', { controllerId: controller.id });
   }
 
