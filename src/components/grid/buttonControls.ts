@@ -53,6 +53,8 @@ const MIXER_FUNCTIONS = [
 
 const SHORT_NAMES: Record<string, string> = {
   Volume: 'Vol',
+  'Send A': 'Snd A',
+  'Send B': 'Snd B',
   'Stop Clip': 'Stop',
   'Record Arm': 'Arm',
 };

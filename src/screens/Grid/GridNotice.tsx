@@ -56,7 +56,13 @@ export function GridNotice({ notice, isRow, onDismiss, style }: GridNoticeProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 12 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 12,
+    paddingVertical: 2,
+  },
   column: { justifyContent: 'center', gap: 12, padding: spacing.md },
   fill: { flex: 1 },
   texts: { gap: 3 },

@@ -51,7 +51,12 @@ export function GridStage({ notice, onDismissNotice, ...surface }: GridStageProp
           isRow={area.width > area.height}
           style={[
             styles.notice,
-            { left: area.x - 1, top: area.y - 1, width: area.width + 2, height: area.height + 2 },
+            {
+              left: area.x - 1,
+              top: area.y - 1,
+              width: area.width + 2,
+              minHeight: area.height + 2,
+            },
           ]}
           onDismiss={onDismissNotice}
         />
