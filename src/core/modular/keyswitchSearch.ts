@@ -15,14 +15,20 @@ export interface KeyswitchMatch {
   detail: string;
 }
 
-/** The banks of `page` that scroll or have many entries. */
-export function listSearchableBanks(page: ControllerPage): ControlModule[] {
-  return page.modules.filter((module) => {
-    if (!module.keyswitch) return false;
-    const { entries, columnCount } = module.keyswitch;
-    const { scrollBar } = getKeyswitchGeometry(getModuleFrame(module), entries.length, columnCount);
-    return scrollBar !== undefined || entries.length > MAX_SCANNABLE_COUNT;
-  });
+/** The banks that scroll or have many entries. */
+export function listSearchableBanks(pages: readonly ControllerPage[]): ControlModule[] {
+  return pages
+    .flatMap((page) => page.modules)
+    .filter((module) => {
+      if (!module.keyswitch) return false;
+      const { entries, columnCount } = module.keyswitch;
+      const { scrollBar } = getKeyswitchGeometry(
+        getModuleFrame(module),
+        entries.length,
+        columnCount
+      );
+      return scrollBar !== undefined || entries.length > MAX_SCANNABLE_COUNT;
+    });
 }
 
 /** The entries whose label and detail contain every word of `query`, in any order. */

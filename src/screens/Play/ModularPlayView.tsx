@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/common/EmptyState';
@@ -40,7 +40,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
 
   const openScreen = (name: 'Editor' | 'Presets' | 'Notes') => (): void =>
     navigation.navigate(name, { controllerId: controller.id });
-  const banks = page ? listSearchableBanks(page) : [];
+  const banks = useMemo(() => listSearchableBanks(pages), [pages]);
   const hasNotes = hasAnyNotes(document);
   const hasPresets = presets.length > 0;
   const tabsWidth = pages.length > 1 ? pages.length * TAB_WIDTH : 0;
@@ -63,7 +63,10 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
       center={
         contentWidth > 0 && (
           <View
-            style={[styles.center, sizeClass !== 'compactPortrait' && { maxWidth: contentWidth }]}
+            style={[
+              styles.center,
+              sizeClass === 'compactPortrait' ? styles.wrapping : { maxWidth: contentWidth },
+            ]}
           >
             {page && tabsWidth > 0 && (
               <StripTabs
@@ -143,4 +146,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ center: { flex: 1, flexDirection: 'row', gap: STRIP_GAP } });
+const styles = StyleSheet.create({
+  center: { flex: 1, flexDirection: 'row', gap: STRIP_GAP },
+  wrapping: { flexWrap: 'wrap' },
+});

@@ -119,7 +119,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: PRESET_PICKER_WIDTH,
-    maxWidth: 400,
     flexDirection: 'row',
     borderRadius: radii.button,
     backgroundColor: palette.surfaceRaised,

@@ -53,12 +53,12 @@ function PresetSlots({
   const [isSettingsVisible, setIsSettingsVisible] = useState(false);
   const freeSlot = findFreeSlot(presets);
 
-  const openMenu = useCallback((slot: number) => setDialog({ kind: 'menu', slot }), []);
+  const openMenu = useCallback((slot: number) => setDialog({ kind: 'menu', slot }), [setDialog]);
   const storeInSlot = useCallback(
     (slot: number) => {
       if (requireFeature('presets')) setDialog({ kind: 'store', slot });
     },
-    [requireFeature]
+    [requireFeature, setDialog]
   );
 
   return (

@@ -1,4 +1,9 @@
-import { createFixtureId } from '../../../../tests/modularFixtures';
+import {
+  createFixtureId,
+  createFixtureModule,
+  createFixturePage,
+  createLargeBank,
+} from '../../../../tests/modularFixtures';
 import { createPocketChordsPages } from '../../../content/starters/phoneLayouts';
 import { createPolySynthPages } from '../../../content/starters/polySynth';
 import { findZoomScale, getZoomedViewport } from '../scene/pageZoom';
@@ -6,8 +11,15 @@ import { findZoomScale, getZoomedViewport } from '../scene/pageZoom';
 const PHONE = { width: 382, height: 700 };
 const [tabletPage] = createPolySynthPages(createFixtureId);
 
-test('offers the scale at which the smallest control is 44 points', () => {
-  expect(findZoomScale(tabletPage!, PHONE)).toBeCloseTo(44 / 60);
+test('offers the scale at which the narrowest control is 44 points', () => {
+  const page = createFixturePage('Main', [createFixtureModule('fader', 'Level', [0, 0, 5, 20])]);
+  expect(findZoomScale(page, PHONE)).toBeCloseTo(44 / 60);
+});
+
+test('offers zoom for the small entries of a large bank', () => {
+  expect(findZoomScale(createFixturePage('Main', [createLargeBank(512)]), PHONE)).toBeGreaterThan(
+    0.8
+  );
 });
 
 test('offers no zoom for a tablet page on a tablet', () => {

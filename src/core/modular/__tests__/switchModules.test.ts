@@ -297,7 +297,7 @@ describe('keyswitch bank', () => {
     });
 
     test('finds entries by words in any order', () => {
-      const matches = searchKeyswitches(listSearchableBanks(page), 'PIZZ 259 cellos', 'C3');
+      const matches = searchKeyswitches(listSearchableBanks([page]), 'PIZZ 259 cellos', 'C3');
       expect(matches.map(({ entryIndex }) => entryIndex)).toEqual([258]);
     });
   });

@@ -1,8 +1,13 @@
 import type { ControllerPage } from '../../controller/documentSchema';
 import { GRID_UNIT } from '../../controller/limits';
+import type { ControlModule } from '../../controller/moduleSchema';
+import { convertToRect } from '../../editor/gridFrames';
 import type { Point, Size } from '../../surface/geometry';
+import { getKeyboardGeometry } from '../../surface/keyboardGeometry';
+import { getKeyswitchGeometry } from '../../surface/keyswitchGeometry';
 import { MIN_TOUCH_TARGET } from '../../surface/pointerRouter';
 import { clampViewport, fitViewport, type Viewport } from '../../surface/viewport';
+import { getModuleFrame } from './controlParts';
 
 const MAX_ZOOM_SCALE = 1.5;
 /** A smaller gain in size is not worth losing sight of the whole page. */
@@ -12,11 +17,23 @@ export function getPageSize({ width, height }: ControllerPage): Size {
   return { width: width * GRID_UNIT, height: height * GRID_UNIT };
 }
 
+/** The shorter side of what a finger must hit: a keyswitch, a white key or the whole module. */
+function getTargetSide(module: ControlModule): number {
+  const { kind, keyswitch, keyboard } = module;
+  if (kind === 'panel' || kind === 'display') return Infinity;
+  const frame = getModuleFrame(module);
+  if (keyswitch) {
+    const geometry = getKeyswitchGeometry(frame, keyswitch.entries.length, keyswitch.columnCount);
+    return Math.min(geometry.columnPitch, geometry.rowPitch);
+  }
+  const whiteKey = keyboard && getKeyboardGeometry(frame, keyboard).whiteKeys[0];
+  const { width, height } = whiteKey?.frame ?? convertToRect(module);
+  return Math.min(width, height);
+}
+
 /** The scale at which the smallest control is a full touch target, if fitting falls short of it. */
 export function findZoomScale(page: ControllerPage, view: Size): number | undefined {
-  const sides = page.modules.flatMap(({ kind, w, h }) =>
-    kind === 'panel' || kind === 'display' ? [] : Math.min(w, h) * GRID_UNIT
-  );
+  const sides = page.modules.map(getTargetSide);
   const scale = Math.min(MAX_ZOOM_SCALE, MIN_TOUCH_TARGET / Math.min(...sides));
   // At 100%, a small control is the author's choice, and the router widens its touch area.
   const fitScale = fitViewport(getPageSize(page), view).scale;
