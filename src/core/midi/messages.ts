@@ -9,6 +9,10 @@ export const SYSEX_START = 0xf0;
 export const SYSEX_END = 0xf7;
 export const TIMING_CLOCK = 0xf8;
 
+export const SUSTAIN_PEDAL = 64;
+export const ALL_SOUND_OFF = 120;
+export const ALL_NOTES_OFF = 123;
+
 export const MAX_7_BIT = 127;
 export const MAX_14_BIT = 16383;
 export const PITCH_BEND_CENTER = 8192;

@@ -2,16 +2,12 @@ import type { Clock } from '../common/clock';
 import { createListeners, type Unsubscribe } from '../common/listeners';
 import type { Controller, ControllerDocument } from '../controller/documentSchema';
 import { createMessageOutput, type ManagedOutput } from '../midi/createMessageOutput';
-import { encodeControlChange } from '../midi/messages';
+import { ALL_NOTES_OFF, ALL_SOUND_OFF, encodeControlChange, SUSTAIN_PEDAL } from '../midi/messages';
 import { createStreamParser } from '../midi/streamParser';
 import { getOscEndpoint, getPortReference, isPortAllowed } from './controllerPorts';
 import { type ControllerDevice, createDevice } from './createDevice';
 import { combineStatuses, createMidiPort } from './createMidiPort';
 import type { MessagePort, OscPort, PortProvider, PortStatus, TrafficEntry } from './ports';
-
-const SUSTAIN_PEDAL = 64;
-const ALL_SOUND_OFF = 120;
-const ALL_NOTES_OFF = 123;
 
 export interface RuntimeDependencies {
   clock: Clock;
