@@ -70,22 +70,28 @@ export function useLiveForm<TValues extends FieldValues>({
     () => zodResolver(schema as z.ZodType<FieldValues, FieldValues>),
     [schema]
   );
-  const { control, setValue, trigger, formState } = useForm<FieldValues>({
+  const { control, getValues, setValue, trigger, formState } = useForm<FieldValues>({
     defaultValues: value,
     resolver,
   });
   const values: FieldValues = useWatch({ control });
   const { errors } = formState;
 
+  useEffect(() => void trigger(), [resolver, trigger]);
+
   const previousValue = useRef(value);
   useEffect(() => {
     const previous = previousValue.current;
     previousValue.current = value;
-    for (const key of Object.keys({ ...previous, ...value })) {
-      if (previous[key] !== value[key]) setValue(key, value[key]);
-    }
-    void trigger();
-  }, [resolver, setValue, trigger, value]);
+    // The form holds copies, so its own changes are recognized by content.
+    const staleKeys = Object.keys({ ...previous, ...value }).filter(
+      (key) =>
+        previous[key] !== value[key] &&
+        JSON.stringify(getValues(key)) !== JSON.stringify(value[key])
+    );
+    for (const key of staleKeys) setValue(key, value[key]);
+    if (staleKeys.length > 0) void trigger();
+  }, [getValues, setValue, trigger, value]);
 
   const findRejection = (key: string, input: unknown): string | undefined =>
     fieldSchemas[key]?.safeParse(input).error?.issues[0]?.message;
@@ -110,7 +116,7 @@ export function useLiveForm<TValues extends FieldValues>({
   }
 
   function getError(path: string): string | undefined {
-    const error = get(errors, path) as FieldError | undefined;
+    const error = get<object, FieldError | undefined>(errors, path);
     return error?.message ?? error?.root?.message;
   }
 
@@ -119,7 +125,7 @@ export function useLiveForm<TValues extends FieldValues>({
     applyInput: (input: unknown) => FieldValues
   ): FieldBinding<TValue, unknown> {
     return {
-      value: get(values, path) as TValue,
+      value: get<object, TValue>(values, path),
       onChange: (input) => setValues(applyInput(input)),
       error: getError(path),
     };

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { ControllerDocument, ControllerPage } from '../../core/controller/documentSchema';
 import type { ControlModule } from '../../core/controller/moduleSchema';
@@ -113,6 +114,7 @@ export function useNewEditorSession(document: ControllerDocument): EditorSession
     () =>
       canvas.onOutcome(({ edit, selectedIds }) => {
         playHaptic('selection');
+        Keyboard.dismiss();
         if (selectedIds) updateView({ selectedIds, problemTarget: undefined });
         if (edit) runInsert(edit);
       }),

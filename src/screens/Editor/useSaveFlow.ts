@@ -1,6 +1,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useContext, useRef, useState } from 'react';
 
+import { runAfterSheetCloses } from '../../components/common/runAfterSheetCloses';
 import { RejectedInputContext } from '../../components/liveForm/useLiveForm';
 import type { LayoutProblem } from '../../core/editor/layoutProblems';
 import { useAppContext } from '../../hooks/useAppContext';
@@ -73,7 +74,7 @@ export function useSaveFlow(): SaveFlow {
     if (!leaveAction || choice === 'stay') return;
     const leave = (): void => navigation.dispatch(leaveAction);
     if (choice === 'discard') discardDraft(controllerId);
-    if (choice === 'save') void saveThen(leave);
+    if (choice === 'save') runAfterSheetCloses(() => void saveThen(leave));
     else leave();
   }
 

@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { DevOptions } from '../../../../dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
 import { renderApp } from '../../../../tests/renderApp';
 import { findControl } from '../../../../tests/surfaceTouches';
+import { App } from '../../../App';
+import { MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
 
 async function press(name: string | RegExp, role = 'button') {
   const element = await screen.findByRole(role, { name });
@@ -41,6 +43,16 @@ test('acceptance 4: selecting Retro on Essential shows a lock prompt and keeps t
   expect(await screen.findByText('Retro theme: part of the PRO plan')).toBeOnTheScreen();
   expect(getSaved().controller.themeId).toBe('default');
   expect(getDraft()).toBeUndefined();
+});
+
+test('two windows edit one draft, and neither overwrites the other', async () => {
+  const { services, getDraft, ...firstWindow } = await openEditor();
+  const routes = [{ name: 'Editor', params: { controllerId: OPENED_CONTROLLER_ID } }];
+  const addKnobButton = await firstWindow.findByRole('button', { name: 'Add Knob' });
+  render(<App services={services} windowId="second" initialState={{ routes }} />);
+  await press('Add Pad');
+  await act(async () => fireEvent.press(addKnobButton));
+  expect(getDraft().pages[0].modules.map(({ kind }) => kind)).toEqual(['fader', 'pad', 'knob']);
 });
 
 test('a controller with items above the plan is play-only', async () => {
@@ -118,4 +130,49 @@ test('an NRPN number typed as MSB and LSB reaches the draft as one number', asyn
   await typeText('MSB', '1');
   await typeText('LSB', '32');
   expect(getFader().events[0].number).toBe(160);
+});
+
+test('every kind of module is valid as it comes from the palette', async () => {
+  const { getSaved } = await openEditor({ modules: 0 });
+  for (const name of Object.values(MODULE_KIND_NAMES)) await press(`Add ${name}`);
+  await press('Save');
+  expect(getSaved().pages[0].modules).toHaveLength(11);
+});
+
+test('pasted articulations become keyswitch entries that survive an edit of the bank', async () => {
+  const { getDraft } = await openEditor();
+  await press('Add Keyswitches');
+  await press('Add entries');
+  await typeText('Names', 'Spiccato\nTremolo');
+  await press('Add');
+  await typeText('Columns', '3');
+  const { columnCount, entries } = getDraft().pages[0].modules[1].keyswitch;
+  expect(columnCount).toBe(3);
+  expect(entries.at(-1)).toMatchObject({ label: 'Tremolo', events: [{ number: 29 }] });
+});
+
+test('a named step takes the typed label', async () => {
+  const { getFader } = await openFader();
+  await press(/^Steps: /);
+  await press('Named steps', 'radio');
+  await press('Edit 3 steps');
+  await typeText('Label 2', 'Square');
+  expect(getFader().stepList[1]).toEqual({ label: 'Square', value: 64 });
+});
+
+test('a display shows the module that is chosen as its source', async () => {
+  const { getDraft, getFader } = await openEditor();
+  await press('Add Display');
+  await press('Shows the value of');
+  await press('Fader 1', 'radio');
+  expect(getDraft().pages[0].modules[1].sourceModuleId).toBe(getFader().id);
+});
+
+test('leaving with Discard removes the changes', async () => {
+  const { getDraft, getSaved } = await openEditor();
+  await press('Add Knob');
+  await press('Back');
+  await press('Discard changes');
+  expect(getDraft().pages).toBe(getSaved().pages);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   wideRow: { paddingHorizontal: 14, paddingBottom: 12 },
-  column: { gap: spacing.sm, paddingLeft: spacing.sm, paddingTop: 14 },
+  column: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: 14 },
   zoom: {
     height: sizes.touchTarget,
     marginLeft: 'auto',

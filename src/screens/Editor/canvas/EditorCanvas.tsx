@@ -67,6 +67,8 @@ export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElem
           testID={EDITOR_CANVAS_TEST_ID}
           collapsable={false}
           onLayout={handleLayout}
+          // A browser follows a tap with a click, which would hit the inspector that the tap opened.
+          onTouchEnd={(event) => event.preventDefault()}
           style={[styles.canvas, { backgroundColor: BACKGROUND_COLORS[layout.themeId] }]}
         >
           <EditorPicture />

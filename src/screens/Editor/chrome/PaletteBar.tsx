@@ -1,11 +1,6 @@
 import { memo, type ReactElement, type RefObject, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  type PanGesture,
-  ScrollView,
-} from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import {
   type ControlModule,
@@ -58,7 +53,8 @@ function DraggableTile({
   kind,
   canvas,
   canvasViewRef,
-}: PaletteBarProps & { kind: ModuleKind }): ReactElement {
+  isScrollable,
+}: PaletteBarProps & { kind: ModuleKind; isScrollable: boolean }): ReactElement {
   const { createId } = useAppContext().services;
   const [isDragged, setIsDragged] = useState(false);
   const template = useMemo(() => createPaletteTemplate(kind, createId), [createId, kind]);
@@ -67,7 +63,7 @@ function DraggableTile({
     [canvas, canvasViewRef, template]
   );
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
+    <GestureDetector gesture={gesture} touchAction={isScrollable ? 'pan-x' : 'none'}>
       <View collapsable={false} style={styles.cell}>
         <PaletteTile
           kind={kind}
@@ -81,15 +77,22 @@ function DraggableTile({
 
 /** Tap a module to add it, or drag it onto the canvas. */
 export const PaletteBar = memo(function PaletteBar(props: PaletteBarProps) {
+  const [barWidth, setBarWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  // While every tile fits, a diagonal drag must not be taken for a scroll.
+  const isScrollable = contentWidth > barWidth + 1;
   return (
     <View style={styles.bar}>
       <ScrollView
         horizontal
+        scrollEnabled={isScrollable}
+        onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
+        onContentSizeChange={setContentWidth}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tiles}
       >
         {moduleKindSchema.options.map((kind) => (
-          <DraggableTile key={kind} kind={kind} {...props} />
+          <DraggableTile key={kind} kind={kind} isScrollable={isScrollable} {...props} />
         ))}
       </ScrollView>
     </View>

@@ -19,6 +19,7 @@ import {
 import { applyLayout } from '../../../core/editor/layout';
 import { selectTheme } from '../../../core/editor/pageEdits';
 import { getThemeFeature } from '../../../core/plans/requiredFeatures';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { palette, spacing } from '../../../theme/tokens';
 import { useEditorSession } from '../editorSession';
 
@@ -94,9 +95,10 @@ function ThemeCard({
 
 export function ThemeSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { runEdit } = useEditorSession();
+  const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   return (
-    <ModalSheet isVisible title="Theme" maxWidth={560} onClose={onClose}>
-      <View role="radiogroup" aria-label="Theme" style={styles.grid}>
+    <ModalSheet isVisible title="Theme" maxWidth={isShort ? 800 : 560} onClose={onClose}>
+      <View role="radiogroup" aria-label="Theme" style={[styles.grid, isShort && styles.singleRow]}>
         {themeIdSchema.options.map((themeId) => (
           <ThemeCard
             key={themeId}
@@ -114,7 +116,8 @@ export function ThemeSheet({ onClose }: { onClose: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  card: { flexBasis: '45%', flexGrow: 1, backgroundColor: palette.surfaceRaised },
+  singleRow: { flexWrap: 'nowrap' },
+  card: { flexShrink: 1, flexBasis: '45%', flexGrow: 1, backgroundColor: palette.surfaceRaised },
   checkedCard: { borderColor: palette.accent },
   caption: {
     minHeight: 44,

@@ -48,7 +48,7 @@ export function BackgroundFields({ form }: ModuleFieldsProps): ReactElement {
       const pickedUri = await images.pickImage();
       if (pickedUri !== undefined) setBackground(undefined, pickedUri);
     } catch {
-      setImageError('This image could not be read or stored. Choose a JPEG, PNG or HEIC photo.');
+      setImageError('This image could not be read or stored. Choose another.');
     } finally {
       setIsPicking(false);
     }

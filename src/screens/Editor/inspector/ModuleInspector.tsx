@@ -15,6 +15,7 @@ import { InspectorScroll } from './InspectorScroll';
 import { FrameFields, HelpTextField, LookFields } from './LookFields';
 import { ModuleEvents } from './ModuleEvents';
 import { RangeFields } from './RangeFields';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useModuleForm } from './useModuleForm';
 
 /** One scrolling list, two lists side by side, or a tab per section on a phone. */
@@ -37,6 +38,9 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledToProblem = useRef(false);
   const isPanel = module.kind === 'panel';
+  // Above a phone's keyboard there is room only for the fields. The header collapses instead of
+  // unmounting, because its dialogs have fields too.
+  const chromeStyle = useIsKeyboardVisible() && variant === 'tabs' && styles.collapsed;
   const tab = isPanel ? 'look' : view.inspectorTab;
 
   function scrollToProblem(
@@ -75,31 +79,31 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
 
   return (
     <>
-      <InspectorHeader
-        icon={MODULE_KIND_ICONS[module.kind]}
-        hue={module.color}
-        title={getModuleName(module)}
-        subtitle={MODULE_KIND_NAMES[module.kind]}
-      />
+      <View style={chromeStyle}>
+        <InspectorHeader
+          icon={MODULE_KIND_ICONS[module.kind]}
+          hue={module.color}
+          title={getModuleName(module)}
+          subtitle={MODULE_KIND_NAMES[module.kind]}
+        />
+        {variant === 'tabs' && !isPanel && (
+          <SegmentedControl
+            label="Section"
+            options={TAB_OPTIONS}
+            value={tab}
+            style={styles.tabs}
+            onChange={(inspectorTab) => updateView({ inspectorTab })}
+          />
+        )}
+      </View>
       {variant === 'tabs' ? (
-        <>
-          {!isPanel && (
-            <SegmentedControl
-              label="Section"
-              options={TAB_OPTIONS}
-              value={tab}
-              style={styles.tabs}
-              onChange={(inspectorTab) => updateView({ inspectorTab })}
-            />
-          )}
-          <InspectorScroll key={tab} ref={scrollRef}>
-            {tab === 'look' && look}
-            {tab === 'look' && details}
-            {tab === 'range' && range}
-            {tab === 'range' && behavior}
-            {tab === 'events' && events}
-          </InspectorScroll>
-        </>
+        <InspectorScroll key={tab} ref={scrollRef}>
+          {tab === 'look' && look}
+          {tab === 'look' && details}
+          {tab === 'range' && range}
+          {tab === 'range' && behavior}
+          {tab === 'events' && events}
+        </InspectorScroll>
       ) : (
         <View style={styles.columns}>
           <InspectorScroll ref={scrollRef}>
@@ -118,5 +122,6 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
 
 const styles = StyleSheet.create({
   tabs: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
+  collapsed: { height: spacing.sm, overflow: 'hidden', opacity: 0 },
   columns: { flex: 1, flexDirection: 'row' },
 });
