@@ -1,4 +1,5 @@
 import type { ButtonRow, DawTemplate } from '../../content/daw/DawTemplate';
+import { createSearchMatcher } from '../common/createSearchMatcher';
 import { getButtonName, isRowNote } from './buttonMap';
 import type { DawSettings } from './dawSettings';
 import { NOTES } from './protocol';
@@ -78,16 +79,15 @@ export function createCheatSheet({ template, customButtons }: DawSettings): Chea
   ].filter((section) => section.entries.length > 0);
 }
 
-/** Keeps the entries that contain every word of `query`, in any letter case. */
+/** Keeps the entries that contain every word of `query`. */
 export function searchCheatSheet(
   sections: readonly CheatSheetSection[],
   query: string
 ): CheatSheetSection[] {
-  const words = query.toLowerCase().split(/\s+/);
+  const matchesQuery = createSearchMatcher(query);
   const isMatch = (title: string, { labels, description, variants }: CheatSheetEntry): boolean => {
     const variantTexts = variants.flatMap(({ name, text }) => [name, text]);
-    const text = [title, ...labels, description, ...variantTexts].join(' ').toLowerCase();
-    return words.every((word) => text.includes(word));
+    return matchesQuery([title, ...labels, description, ...variantTexts].join(' '));
   };
   return sections
     .map(({ title, entries }) => ({

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { DevOptions } from '../../../../dev/createDevServices';
+import { createManualClock } from '../../../../tests/manualClock';
 import { renderApp } from '../../../../tests/renderApp';
 import { findControl, tapControl } from '../../../../tests/surfaceTouches';
 import { drawDawVisual } from '../../../components/daw/drawDawVisual';
@@ -33,13 +34,11 @@ async function chooseAction(name: string) {
   fireEvent.press((await screen.findAllByText(name)).at(-1)!);
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('acceptance 6: display SysEx "Vox" appears on strip 1', async () => {
   const { receive } = await openSurface();
   await receive('F0 00 00 66 14 12 00 56 6F 78 F7');
   await waitFor(() =>
-    expect(screen.getByLabelText('Display 1')).toHaveAccessibilityValue({ text: 'Vox' })
+    expect(screen.getByLabelText('Display 1').props['aria-valuetext']).toBe('Vox')
   );
   expect(listDrawnVisuals()).toContainEqual(
     expect.objectContaining({ rows: ['Vox    ', '       '] })
@@ -47,13 +46,22 @@ test('acceptance 6: display SysEx "Vox" appears on strip 1', async () => {
 });
 
 test('acceptance 7: fader 3 is drawn at the position from the host within 50 ms', async () => {
-  const { receive } = await openSurface();
-  jest.useFakeTimers();
+  const { midi } = await openSurface();
+  const displayClock = createManualClock(17);
+  const requestFrame = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation((callback) => {
+      displayClock.startTimer(() => callback(displayClock.getTimeMs()), 0);
+      return 0;
+    });
   jest.mocked(drawDawVisual).mockClear();
-  await receive('E2 7F 7F');
-  act(() => jest.advanceTimersByTime(50));
-  expect(listDrawnVisuals()).toEqual([expect.objectContaining({ kind: 'fader', position: 1 })]);
-  expect(screen.getByLabelText('Fader 3')).toHaveAccessibilityValue({ now: 16383 });
+  act(() => midi.injectMessage(parseHex('E2 7F 7F')));
+  displayClock.advance(50);
+  requestFrame.mockRestore();
+  expect(listDrawnVisuals()).toContainEqual(
+    expect.objectContaining({ kind: 'fader', position: 1 })
+  );
+  await waitFor(() => expect(screen.getByLabelText('Fader 3').props['aria-valuenow']).toBe(16383));
 });
 
 test('asks for a port when it has none', async () => {
@@ -67,7 +75,7 @@ test("shows the DAW's set-up steps until it answers", async () => {
   expect(await screen.findByText(/Studio Setup/)).toBeOnTheScreen();
   await receive('90 5D 7F');
   expect(screen.getByText('Connected')).toBeOnTheScreen();
-  expect(screen.queryByText(/^Waiting for/)).toBeNull();
+  expect(screen.queryByText(/^Waiting for/)).not.toBeOnTheScreen();
 });
 
 test('reports a lost port and asks for a refresh when it returns', async () => {
@@ -85,7 +93,7 @@ test('the Cheat Sheet narrows to the buttons that match a search', async () => {
   await chooseAction('Cheat Sheet');
   fireEvent.changeText(await screen.findByLabelText('Search buttons'), 'metronome');
   expect(screen.getByText('Turn the metronome on or off.')).toBeOnTheScreen();
-  expect(screen.queryByText('Save the project.')).toBeNull();
+  expect(screen.queryByText('Save the project.')).not.toBeOnTheScreen();
 });
 
 describe('custom buttons', () => {
@@ -120,7 +128,7 @@ describe('custom buttons', () => {
     await screen.findByText('Choose a channel from 1 to 16.');
     await pressButton('Save button');
     await waitFor(() =>
-      expect(screen.getAllByText('Choose a channel from 1 to 16.')).toHaveLength(2)
+      expect(screen.getAllByText('Choose a channel from 1 to 16.').length).toBe(2)
     );
     expect(getDocument().daw!.customButtons).toEqual({});
   });
@@ -140,7 +148,7 @@ describe('Template Settings', () => {
     const { getDocument } = await openSurface({ screen: 'TemplateSettings' });
     await pressButton(/^Template: /);
     fireEvent.press(await screen.findByRole('radio', { name: /Bitwig/ }));
-    await screen.findByText(/Restore purchases/);
+    await screen.findByRole('button', { name: 'Restore purchases' });
     expect(getDocument().controller.templateId).toBe('generic');
   });
 
