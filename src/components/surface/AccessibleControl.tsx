@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 
 import type { Rect } from '../../core/surface/geometry';
@@ -94,6 +94,8 @@ export const AccessibleControl = memo(function AccessibleControl({
   updates,
 }: AccessibleControlProps) {
   const [states, setStates] = useState(() => readStates(control));
+  // A deferred render yields to touches while many elements change.
+  const shownStates = useDeferredValue(states);
   const refresh = useCallback(
     () => setStates((previous) => readStates(control, previous)),
     [control]
@@ -111,7 +113,7 @@ export const AccessibleControl = memo(function AccessibleControl({
       key={index}
       part={part}
       frame={part.frame ?? control.frame}
-      state={states[index]}
+      state={shownStates[index]}
       onAction={refresh}
     />
   ));

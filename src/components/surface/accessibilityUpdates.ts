@@ -1,5 +1,3 @@
-import { startTransition } from 'react';
-
 import type { CancelTimer, Clock } from '../../core/common/clock';
 import type { Unsubscribe } from '../../core/common/listeners';
 
@@ -21,8 +19,7 @@ export function createAccessibilityUpdates(clock: Clock): AccessibilityUpdates {
   function refreshChangedControls(): void {
     cancelTimer = undefined;
     lastUpdateMs = clock.getTimeMs();
-    // A transition yields to touches while React renders many elements.
-    startTransition(() => changedKeys.forEach((key) => refreshers.get(key)?.()));
+    for (const key of changedKeys) refreshers.get(key)?.();
     changedKeys.clear();
   }
 

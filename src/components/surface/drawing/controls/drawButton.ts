@@ -15,7 +15,7 @@ import { shrinkTextStyle, type SurfaceTextStyle, wrapText } from '../text';
 import type { ControlTheme, KeyShape, KeyTextColors } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 
-const INDICATOR_HEIGHT = 11;
+const INDICATOR_HEIGHT = 10;
 const DETAIL_HEIGHT = 15;
 
 export type KeyLegend = Pick<ButtonVisual, 'label' | 'detail' | 'icon' | 'hasIndicator'>;
@@ -48,7 +48,7 @@ export function drawKeyLegend(
     return true;
   };
 
-  const iconSize = label === '' ? Math.min(26, area.height * 0.7, area.width * 0.8) : 17;
+  const iconSize = label === '' ? Math.min(26, area.height * 0.65, area.width * 0.8) : 16;
   const hasIcon = icon !== undefined && reserveHeight(iconSize + 2);
   const hasDetail = Boolean(detail) && reserveHeight(DETAIL_HEIGHT);
   const { drawIndicator } = theme;

@@ -10,6 +10,7 @@ import {
   drawFaderScale,
   drawKnobArcs,
   drawKnobPointer,
+  drawShadow,
   drawTouchGlow,
   drawUnityMark,
   fitRadius,
@@ -37,7 +38,7 @@ function drawFaderCap(painter: Painter, fader: FaderShape): void {
   );
   const radius = fitRadius(cap, 6, 0.25);
   if (fader.isTouched) drawTouchGlow(painter, insetRect(cap, -2), active, radius);
-  else painter.drawGlow({ ...cap, y: cap.y + 3 }, '#000000A0', radius, 2.5);
+  else drawShadow(painter, cap, radius, 3);
   // A concave top between a lit upper edge and a shaded lower edge.
   const colors = [
     lightenColor(active, 0.55),
@@ -80,7 +81,7 @@ function drawDial(painter: Painter, knob: KnobShape): void {
   const { radius } = knob;
   painter.drawCached(`dial ${radius}`, (part) => {
     const bounds = getCircleBounds(radius);
-    part.drawGlow(getCircleBounds(radius, radius * 0.12), '#000000B0', radius, radius * 0.09);
+    drawShadow(part, bounds, radius, Math.min(4, radius * 0.12));
     part.fillCircle(ORIGIN, radius, createVerticalGradient(bounds, ['#3B3B41', '#1C1C1F']));
     part.strokeCircle(ORIGIN, radius - 0.5, createVerticalGradient(bounds, ['#55555D', '#2A2A2E']));
   });

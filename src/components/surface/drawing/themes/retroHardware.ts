@@ -6,6 +6,7 @@ import type { FaderShape, KnobShape } from './ControlTheme';
 import {
   drawFaderScale,
   drawKnobPointer,
+  drawShadow,
   drawTouchGlow,
   drawUnityMark,
   getCircleBounds,
@@ -24,7 +25,7 @@ function drawFaderCap(painter: Painter, fader: FaderShape): void {
   const width = Math.min(isSlim ? 30 : Math.max(26, capLength * 0.72), breadth);
   const cap = centerRect(ORIGIN, width, isSlim ? capLength * 0.5 : Math.min(capLength + 4, 48));
   if (fader.isTouched) drawTouchGlow(painter, insetRect(cap, -2), shades.active, 3);
-  else painter.drawGlow({ ...cap, y: cap.y + 3 }, '#000000C0', 3, 2.5);
+  else drawShadow(painter, cap, 3, 3);
   const colors = isSlim
     ? ['#5A5852', '#2B2A27', '#1A1917', '#0C0B0A']
     : ['#FFFAEA', '#C9C0A9', '#EFE7D2', '#8F8773'];
@@ -57,7 +58,7 @@ export function drawRetroDial(painter: Painter, knob: KnobShape): void {
   const bounds = getCircleBounds(radius);
   if (knob.isTouched) drawTouchGlow(painter, insetRect(bounds, -2), knob.shades.active, radius + 2);
   painter.drawCached(`skirt ${radius}`, (part) => {
-    part.drawGlow(getCircleBounds(radius, radius * 0.12), '#000000C0', radius, radius * 0.08);
+    drawShadow(part, bounds, radius, Math.min(4, radius * 0.1));
     part.fillCircle(ORIGIN, radius, createVerticalGradient(bounds, ['#201F1D', '#090908']));
     part.fillCircle(ORIGIN, radius * 0.82, createVerticalGradient(bounds, ['#3E3D39', '#161514']));
     const topRadius = radius * 0.55;

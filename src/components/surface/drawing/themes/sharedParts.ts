@@ -1,4 +1,4 @@
-import { centerRect, getPolarPoint, type Rect } from '../../../../core/surface/geometry';
+import { centerRect, getPolarPoint, insetRect, type Rect } from '../../../../core/surface/geometry';
 import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
 import type { PaintSource } from '../paints';
@@ -12,8 +12,8 @@ export function fitRadius(rect: Rect, radius: number, ratio = 0.5): number {
   return Math.min(radius, ratio * Math.min(rect.width, rect.height));
 }
 
-export function getCircleBounds(radius: number, y = 0): Rect {
-  return centerRect({ x: 0, y }, 2 * radius, 2 * radius);
+export function getCircleBounds(radius: number): Rect {
+  return centerRect(ORIGIN, 2 * radius, 2 * radius);
 }
 
 /** A fader's slot. It reaches `overhang` beyond the cap's center at both ends. */
@@ -55,6 +55,15 @@ export function drawUnityMark(
     painter.fillRect({ x, y: y - 0.75, width: halfWidth - 8, height: 1.5 }, color);
   if (breadth >= 64)
     painter.drawText('0', centerRect({ x: -30, y }, 8, 12), { font: 'mono', size: 10, color });
+}
+
+/** Three flat layers. Every resting control has a shadow, and a blur would cost on each repaint. */
+export function drawShadow(painter: Painter, rect: Rect, radius: number, depth: number): void {
+  for (const fraction of [0.3, 0.65, 1]) {
+    const spread = depth * fraction * 0.5;
+    const layer = insetRect({ ...rect, y: rect.y + depth * fraction }, -spread);
+    painter.fillRect(layer, '#00000038', radius + spread);
+  }
 }
 
 export function drawTouchGlow(painter: Painter, rect: Rect, color: string, radius: number): void {
