@@ -2,10 +2,14 @@ import type { DawTemplate } from '../DawTemplate';
 import {
   BANK_ROW,
   CHANNEL_ROW,
+  CLICK_ROW,
   FLIP_ROW,
+  LOOP_ROW,
   SHUTTLE_ROW,
   STANDARD_MODIFIER_NOTES,
+  TIME_FORMAT_ROW,
   TRANSPORT_ROW,
+  UNDO_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
 } from '../standardButtons';
@@ -43,11 +47,7 @@ export const ARDOUR_TEMPLATE: DawTemplate = {
     CHANNEL_ROW,
     FLIP_ROW,
     { note: 0x33, labels: ['Mixer'], description: 'Show every strip.' },
-    {
-      note: 0x35,
-      labels: ['SMPTE/Beats'],
-      description: 'Show the position as timecode or as bars and beats.',
-    },
+    TIME_FORMAT_ROW,
     {
       note: 0x36,
       labels: ['Mixer Window', 'Editor', 'Meterbridge', 'Big Clock'],
@@ -80,7 +80,7 @@ export const ARDOUR_TEMPLATE: DawTemplate = {
     { note: 0x4a, labels: ['Auto Play', 'Write'], description: 'Play or write automation.' },
     { note: 0x4d, labels: ['Touch', 'Latch', 'Auto Off'], description: 'Set the automation mode.' },
     { note: 0x50, labels: ['Save'], description: 'Save the session.' },
-    { note: 0x51, labels: ['Undo'], description: 'Undo the last change.' },
+    UNDO_ROW,
     { note: 0x52, labels: ['Escape'], description: 'Cancel the current action.' },
     { note: 0x53, labels: ['Select All'], description: 'Select every track.' },
     {
@@ -95,13 +95,13 @@ export const ARDOUR_TEMPLATE: DawTemplate = {
       description: 'Nudge forward. Hold with Rewind or Forward to nudge the playhead.',
       isHeld: true,
     },
-    { note: 0x56, labels: ['Loop'], description: 'Loop playback.' },
+    LOOP_ROW,
     {
       note: 0x57,
       labels: ['Range Start', 'Range End'],
       description: 'Set the range at the playhead.',
     },
-    { note: 0x59, labels: ['Click'], description: 'Turn the metronome on or off.' },
+    CLICK_ROW,
     { note: 0x5a, labels: ['Clear Solo'], description: 'Clear every solo.' },
     SHUTTLE_ROW,
     TRANSPORT_ROW,

@@ -1,5 +1,6 @@
 import type { DawTemplate } from '../DawTemplate';
 import {
+  ASSIGNMENT_ROW,
   BANK_ROW,
   CHANNEL_ROW,
   CURSOR_ROW,
@@ -24,11 +25,7 @@ export const AUDITION_TEMPLATE: DawTemplate = {
   ],
   tips: ['The strips control the multitrack editor.'],
   rows: [
-    {
-      note: 0x28,
-      labels: ['Track', 'Send', 'Pan', 'Plug-in', 'EQ', 'Instrument'],
-      description: 'Choose what the V-pots control.',
-    },
+    ASSIGNMENT_ROW,
     BANK_ROW,
     CHANNEL_ROW,
     FLIP_ROW,

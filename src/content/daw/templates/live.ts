@@ -4,8 +4,10 @@ import {
   CHANNEL_ROW,
   CURSOR_ROW,
   FLIP_ROW,
+  LOOP_ROW,
   SHUTTLE_ROW,
   STANDARD_MODIFIER_NOTES,
+  TIME_FORMAT_ROW,
   TRANSPORT_ROW,
 } from '../standardButtons';
 
@@ -38,11 +40,7 @@ export const LIVE_TEMPLATE: DawTemplate = {
     FLIP_ROW,
     { note: 0x33, labels: ['Returns'], description: 'Show the return tracks.' },
     { note: 0x34, labels: ['Meter'], description: 'Show meters on the displays.' },
-    {
-      note: 0x35,
-      labels: ['SMPTE/Beats'],
-      description: 'Show the position as timecode or as bars and beats.',
-    },
+    TIME_FORMAT_ROW,
     {
       note: 0x36,
       labels: ['F1', 'F2', 'F3', 'F4', 'F5', 'F6', 'F7', 'F8'],
@@ -75,7 +73,7 @@ export const LIVE_TEMPLATE: DawTemplate = {
     { note: 0x52, labels: ['Marker'], description: 'Set or delete a locator.' },
     { note: 0x53, labels: ['Follow'], description: 'Scroll with the playhead.' },
     { note: 0x54, labels: ['Previous Locator', 'Next Locator'], description: 'Jump to a locator.' },
-    { note: 0x56, labels: ['Loop'], description: 'Loop playback.' },
+    LOOP_ROW,
     {
       note: 0x57,
       labels: ['Punch In', 'Punch Out'],

@@ -2,9 +2,13 @@ import type { DawTemplate } from '../DawTemplate';
 import {
   BANK_ROW,
   CHANNEL_ROW,
+  CLICK_ROW,
   FLIP_ROW,
+  NAME_VALUE_ROW,
   SCRUB_ROW,
   STANDARD_MODIFIER_NOTES,
+  TIME_FORMAT_ROW,
+  UNDO_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
 } from '../standardButtons';
@@ -55,12 +59,8 @@ export const LOGIC_TEMPLATE: DawTemplate = {
     CHANNEL_ROW,
     FLIP_ROW,
     { note: 0x33, labels: ['Global View'], description: 'Show every channel strip.' },
-    { note: 0x34, labels: ['Name/Value'], description: 'Show names or values on the displays.' },
-    {
-      note: 0x35,
-      labels: ['SMPTE/Beats'],
-      description: 'Show the position as timecode or as bars and beats.',
-    },
+    NAME_VALUE_ROW,
+    TIME_FORMAT_ROW,
     {
       note: 0x36,
       labels: [
@@ -110,7 +110,7 @@ export const LOGIC_TEMPLATE: DawTemplate = {
     },
     { note: 0x4f, labels: ['Group'], description: 'Edit groups.' },
     { note: 0x50, labels: ['Save'], description: 'Save the project.' },
-    { note: 0x51, labels: ['Undo'], description: 'Undo the last change.' },
+    UNDO_ROW,
     {
       note: 0x52,
       labels: ['Cancel', 'Enter'],
@@ -134,7 +134,7 @@ export const LOGIC_TEMPLATE: DawTemplate = {
       labels: ['Drop', 'Replace'],
       description: 'Turn autopunch or replace mode on or off.',
     },
-    { note: 0x59, labels: ['Click'], description: 'Turn the metronome on or off.' },
+    CLICK_ROW,
     { note: 0x5a, labels: ['Solo'], description: 'Turn solo mode on or off.' },
     {
       note: 0x5b,

@@ -2,9 +2,11 @@ import type { DawTemplate } from '../DawTemplate';
 import {
   BANK_ROW,
   CHANNEL_ROW,
+  CLICK_ROW,
   CURSOR_ROW,
   SCRUB_ROW,
   STANDARD_MODIFIER_NOTES,
+  UNDO_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
 } from '../standardButtons';
@@ -57,10 +59,10 @@ export const REAPER_TEMPLATE: DawTemplate = {
       description: 'Set the automation mode of the selected tracks.',
     },
     { note: 0x50, labels: ['Save'], description: 'Save the project.' },
-    { note: 0x51, labels: ['Undo'], description: 'Undo the last change.' },
+    UNDO_ROW,
     { note: 0x54, labels: ['Marker'], description: 'Insert a marker.' },
     { note: 0x56, labels: ['Repeat'], description: 'Loop playback.' },
-    { note: 0x59, labels: ['Click'], description: 'Turn the metronome on or off.' },
+    CLICK_ROW,
     { note: 0x5a, labels: ['Clear Solo'], description: 'Clear every solo.' },
     { note: 0x5b, labels: ['Previous Marker', 'Next Marker'], description: 'Jump to a marker.' },
     {

@@ -4,6 +4,8 @@ import {
   CHANNEL_ROW,
   CURSOR_ROW,
   FLIP_ROW,
+  LOOP_ROW,
+  MODIFIER_ROW,
   SCRUB_ROW,
   SHUTTLE_ROW,
   STANDARD_MODIFIER_NOTES,
@@ -42,11 +44,7 @@ export const VEGAS_TEMPLATE: DawTemplate = {
       labels: ['F1', 'F2', 'F3', 'F4', 'F5', 'F6', 'F7', 'F8'],
       description: 'Your own commands.',
     },
-    {
-      note: 0x46,
-      labels: ['Shift', 'Option', 'Control', 'Cmd/Alt'],
-      description: 'Give other buttons a second function.',
-    },
+    MODIFIER_ROW,
     {
       note: 0x4a,
       labels: ['Automation'],
@@ -59,7 +57,7 @@ export const VEGAS_TEMPLATE: DawTemplate = {
     },
     { note: 0x52, labels: ['Cancel', 'OK'], description: 'Answer a dialog.' },
     { note: 0x54, labels: ['Marker', 'Region'], description: 'Insert a marker or a region.' },
-    { note: 0x56, labels: ['Loop'], description: 'Loop playback.' },
+    LOOP_ROW,
     {
       note: 0x57,
       labels: ['Mark In', 'Mark Out'],
