@@ -1,15 +1,15 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { ThemeId } from '../../core/controller/documentSchema';
-import type { Size } from '../../core/surface/geometry';
 import type { SurfaceScene } from '../../core/surface/scene';
 import type { Viewport } from '../../core/surface/viewport';
 import { AccessibilityLayer } from './AccessibilityLayer';
 import { BACKGROUND_COLORS, fitThemedViewport } from './drawing/backdrop';
 import type { DrawVisual } from './drawing/Painter';
 import { SurfaceCanvas } from './SurfaceCanvas';
+import { useMeasuredSize } from './useMeasuredSize';
 import { SURFACE_TEST_ID, useSurfaceGesture } from './useSurfaceGesture';
 
 export interface SurfaceViewProps<TVisual> {
@@ -24,17 +24,12 @@ export interface SurfaceViewProps<TVisual> {
 /** A playable scene: one canvas, one multi-touch gesture and the accessibility layer. */
 export function SurfaceView<TVisual>(props: SurfaceViewProps<TVisual>): ReactElement {
   const { scene, drawVisual, themeId } = props;
-  const [size, setSize] = useState<Size>();
+  const { size, handleLayout } = useMeasuredSize();
   const viewport = useMemo(
     () => props.viewport ?? fitThemedViewport(scene, size ?? scene, themeId),
     [props.viewport, scene, size, themeId]
   );
   const gesture = useSurfaceGesture(scene, viewport);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A covered screen can report an empty layout, which is not worth drawing.
-    if (layout.width > 0 && layout.height > 0) setSize(layout);
-  }
 
   return (
     <GestureDetector gesture={gesture}>

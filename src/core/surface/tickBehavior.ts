@@ -18,7 +18,7 @@ export interface TickCallbacks extends DragCallbacks {
 }
 
 /** Reports whole ticks and carries the fraction to the next call. */
-function createTickAccumulator(onTicks: TickCallbacks['onTicks']): (ticks: number) => void {
+export function createTickAccumulator(onTicks: TickCallbacks['onTicks']): (ticks: number) => void {
   let remainder = 0;
   return (ticks) => {
     remainder += ticks;

@@ -16,12 +16,20 @@ import {
 } from './sharedParts';
 
 const GRIP_MARGIN = 9;
+/** A fraction of the fader's travel. */
+const END_ZONE = 0.15;
+
+/** The edge stays under the finger like a cap, and speeds up near the ends to reach them. */
+function getEdgeY({ capY, capLength, position }: FaderShape): number {
+  const endProgress = Math.max(0, 1 - Math.min(position, 1 - position) / END_ZONE);
+  return capY + (Math.sign(capY) * endProgress * capLength) / 2;
+}
 
 function drawFader(painter: Painter, fader: FaderShape): void {
   const { shades, length } = fader;
   const slab = centerRect(ORIGIN, Math.min(fader.breadth, fader.isSlim ? 20 : 96), length);
   const radius = fitRadius(slab, 16);
-  const edgeY = length * (0.5 - fader.position);
+  const edgeY = getEdgeY(fader);
   const filled = getValueRect(fader, slab, edgeY);
   if (fader.isTouched) drawTouchGlow(painter, slab, shades.active, radius);
   painter.fillRect(slab, shades.border, radius);
@@ -31,7 +39,7 @@ function drawFader(painter: Painter, fader: FaderShape): void {
     )
   );
   if (fader.unityPosition !== undefined) {
-    const y = length * (0.5 - fader.unityPosition) - 1;
+    const y = fader.travel * (0.5 - fader.unityPosition) - 1;
     const color = fader.position > fader.unityPosition ? shades.dark : shades.light;
     for (const x of [slab.x, slab.x + slab.width * 0.85])
       painter.fillRect({ x, y, width: slab.width * 0.15, height: 2 }, color);

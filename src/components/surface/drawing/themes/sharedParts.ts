@@ -53,8 +53,6 @@ export function drawUnityMark(
   const color = palette.textSecondary;
   for (const x of [-halfWidth, 8])
     painter.fillRect({ x, y: y - 0.75, width: halfWidth - 8, height: 1.5 }, color);
-  if (breadth >= 64)
-    painter.drawText('0', centerRect({ x: -30, y }, 8, 12), { font: 'mono', size: 10, color });
 }
 
 /** Three flat layers. Every resting control has a shadow, and a blur would cost on each repaint. */
