@@ -52,7 +52,9 @@ export function createFakeBilling(
     const [text] = await accountStorage.readValues([ACCOUNT_KEY]);
     if (text) billing.ownedProductIds = text.split(',');
   }
-  const accountLoading = loadAccount();
+  // A fault injected into the device's storage must not become a failure of the store.
+  const ignoreStorageFault = (): void => undefined;
+  const accountLoading = loadAccount().catch(ignoreStorageFault);
 
   async function simulateRequest(): Promise<void> {
     const { delayMs, failure } = billing;
@@ -91,7 +93,9 @@ export function createFakeBilling(
 
     completePurchase(productId) {
       billing.ownedProductIds = [...billing.ownedProductIds, productId];
-      void accountStorage?.writeValue(ACCOUNT_KEY, billing.ownedProductIds.join(','));
+      accountStorage
+        ?.writeValue(ACCOUNT_KEY, billing.ownedProductIds.join(','))
+        .catch(ignoreStorageFault);
       receiptListeners.emit({ productId, isPending: false });
     },
 
