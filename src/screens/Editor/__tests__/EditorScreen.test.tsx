@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import type { DevOptions } from '../../../../dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
@@ -46,12 +47,21 @@ test('acceptance 4: selecting Retro on Essential shows a lock prompt and keeps t
 });
 
 test('two windows edit one draft, and neither overwrites the other', async () => {
-  const { services, getDraft, ...firstWindow } = await openEditor();
+  const { services, getDraft, unmount } = await openEditor();
+  unmount();
   const routes = [{ name: 'Editor', params: { controllerId: OPENED_CONTROLLER_ID } }];
-  const addKnobButton = await firstWindow.findByRole('button', { name: 'Add Knob' });
-  render(<App services={services} windowId="second" initialState={{ routes }} />);
-  await press('Add Pad');
-  await act(async () => fireEvent.press(addKnobButton));
+  render(
+    <View>
+      <App services={services} windowId="first" initialState={{ routes }} />
+      <App services={services} windowId="second" initialState={{ routes }} />
+    </View>
+  );
+  const [firstWindowButton] = await screen.findAllByRole('button', { name: 'Add Pad' });
+  const [, secondWindowButton] = screen.getAllByRole('button', { name: 'Add Knob' });
+  await act(async () => {
+    fireEvent.press(firstWindowButton);
+    fireEvent.press(secondWindowButton);
+  });
   expect(getDraft().pages[0].modules.map(({ kind }) => kind)).toEqual(['fader', 'pad', 'knob']);
 });
 
