@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -16,10 +16,11 @@ import type { DawSettings } from '../../core/mackie/dawSettings';
 import { palette, radii, spacing } from '../../theme/tokens';
 
 function EntryRow({ labels, description, variants }: CheatSheetEntry): ReactElement {
+  const isSingleKey = labels.length === 1;
   return (
-    <View accessible style={styles.entry}>
+    <View accessible style={[styles.entry, isSingleKey && styles.inlineEntry]}>
       {labels.length > 0 && (
-        <View style={styles.keys}>
+        <View style={[styles.keys, isSingleKey && styles.keyColumn]}>
           {labels.map((label) => (
             <AppText key={label} variant="button" style={styles.key}>
               {label}
@@ -27,13 +28,15 @@ function EntryRow({ labels, description, variants }: CheatSheetEntry): ReactElem
           ))}
         </View>
       )}
-      <AppText color={palette.textSecondary}>{description}</AppText>
-      {variants.map(({ name, text }) => (
-        <AppText key={name} color={palette.textSecondary}>
-          <AppText color={palette.accentText}>{name}: </AppText>
-          {text}
-        </AppText>
-      ))}
+      <View style={isSingleKey && styles.inlineText}>
+        <AppText color={palette.textSecondary}>{description}</AppText>
+        {variants.map(({ name, text }) => (
+          <AppText key={name} color={palette.textSecondary}>
+            <AppText color={palette.accentText}>{name}: </AppText>
+            {text}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
@@ -54,43 +57,55 @@ export function CheatSheet({ settings, onClose }: CheatSheetProps): ReactElement
       title="Cheat Sheet"
       subtitle={template.name}
       placement="side"
+      isScrollable={false}
       onClose={onClose}
     >
       <SearchField label="Search buttons" value={query} onChange={setQuery} />
-      {!template.isVerified && query === '' && (
-        <NoticeBanner
-          message={`These functions are not confirmed for the current version of ${template.name}. Buttons that are not listed keep their standard label.`}
-        />
-      )}
-      {sections.map(({ title, entries }) => (
-        <View key={title}>
-          <SectionHeader title={title} />
-          {entries.map((entry, index) => (
-            <EntryRow key={index} {...entry} />
-          ))}
-        </View>
-      ))}
-      {sections.length === 0 && (
-        <EmptyState
-          icon="magnify"
-          title="No matching buttons"
-          message={`Nothing in the ${template.name} template mentions "${query.trim()}".`}
-          action={{ label: 'Show all buttons', onPress: () => setQuery('') }}
-        />
-      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.sections}
+      >
+        {!template.isVerified && query === '' && (
+          <NoticeBanner
+            message={`These functions are not confirmed for the current version of ${template.name}. Buttons that are not listed keep their standard label.`}
+          />
+        )}
+        {sections.map(({ title, entries }) => (
+          <View key={title}>
+            <SectionHeader title={title} />
+            {entries.map((entry, index) => (
+              <EntryRow key={index} {...entry} />
+            ))}
+          </View>
+        ))}
+        {sections.length === 0 && (
+          <EmptyState
+            icon="magnify"
+            title="No matching buttons"
+            message={`Nothing in the ${template.name} template mentions "${query.trim()}".`}
+            action={{ label: 'Show all buttons', onPress: () => setQuery('') }}
+          />
+        )}
+      </ScrollView>
     </ModalSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  sections: { gap: spacing.md },
   entry: {
-    gap: spacing.xs,
-    paddingVertical: spacing.sm + spacing.xs,
+    gap: spacing.sm,
+    paddingVertical: 10,
     borderBottomWidth: 1,
     borderBottomColor: palette.borderDivider,
   },
-  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginBottom: 2 },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  inlineEntry: { flexDirection: 'row', alignItems: 'flex-start' },
+  keyColumn: { width: 116 },
+  inlineText: { flex: 1, paddingTop: 3 },
   key: {
+    flexShrink: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     overflow: 'hidden',

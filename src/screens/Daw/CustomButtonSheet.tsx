@@ -76,13 +76,13 @@ export function CustomButtonSheet({
       footer={
         <>
           {savedButton && (
-            <ActionButton
-              label="Reset to template"
-              variant="secondary"
-              onPress={() => saveButton(undefined)}
-            />
+            <ActionButton label="Reset to template" onPress={() => saveButton(undefined)} />
           )}
-          <ActionButton label="Save button" onPress={() => void handleSubmit(submitButton)()} />
+          <ActionButton
+            label="Save button"
+            variant="primary"
+            onPress={() => void handleSubmit(submitButton)()}
+          />
         </>
       }
     >

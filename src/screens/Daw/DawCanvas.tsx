@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { drawDawVisual } from '../../components/daw/drawDawVisual';
 import { fitThemedViewport } from '../../components/surface/drawing/backdrop';
 import { SurfaceView } from '../../components/surface/SurfaceView';
+import { useMeasuredSize } from '../../components/surface/useMeasuredSize';
 import type { ThemeId } from '../../core/controller/documentSchema';
 import { type DawArrangement, layoutDawSurface } from '../../core/mackie/layout/dawLayout';
 import type { DawViewState } from '../../core/mackie/layout/elements';
@@ -51,13 +52,7 @@ function MeasuredCanvas(props: DawCanvasProps & { size: Size }): ReactElement {
 
 /** The mixer, laid out for the space that it gets. */
 export function DawCanvas(props: DawCanvasProps): ReactElement {
-  const [size, setSize] = useState<Size>();
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A covered screen can report an empty layout.
-    if (layout.width > 0 && layout.height > 0) setSize(layout);
-  }
-
+  const { size, handleLayout } = useMeasuredSize();
   return (
     <View style={styles.canvas} onLayout={handleLayout}>
       {size && <MeasuredCanvas {...props} size={size} />}

@@ -115,17 +115,19 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
         />
       )}
       <CardColumns
-        start={surfaceCard}
-        end={
+        start={
           <>
-            <OutlinedCard title={`Set up ${getHostName(settings)}`} icon="format-list-numbered">
-              <StepList steps={listSetupSteps(settings)} />
-            </OutlinedCard>
+            {surfaceCard}
             <CustomButtonsCard
               document={document}
               onResetAll={() => editDawState({ customButtons: {} })}
             />
           </>
+        }
+        end={
+          <OutlinedCard title={`Set up ${getHostName(settings)}`} icon="format-list-numbered">
+            <StepList steps={listSetupSteps(settings)} />
+          </OutlinedCard>
         }
       />
     </ScreenFrame>

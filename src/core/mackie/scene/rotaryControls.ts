@@ -1,5 +1,9 @@
 import type { Rect } from '../../surface/geometry';
-import { createEncoderBehavior, createJogBehavior } from '../../surface/tickBehavior';
+import {
+  createEncoderBehavior,
+  createJogBehavior,
+  createTickAccumulator,
+} from '../../surface/tickBehavior';
 import { RING_LED_COUNT, VPOT_PUSH_BASE_NOTE } from '../protocol';
 import { tapButton } from './buttonControls';
 import type { DawControl, SceneContext } from './sceneContext';
@@ -17,19 +21,13 @@ export function createVpotControl(
   const key = `vpot ${index}`;
   const { vpotTickCount = DEFAULT_VPOT_TICK_COUNT } = settings.template;
   let isTouched = false;
-  let tickRemainder = 0;
+  const addTicks = createTickAccumulator((tickCount) => device.turnVpot(index, tickCount));
   const push = (): void => tapButton(device, VPOT_PUSH_BASE_NOTE + index);
   function setTouched(nextIsTouched: boolean): void {
     isTouched = nextIsTouched;
-    tickRemainder = 0;
     invalidate(key);
   }
-  function turn(dragTickCount: number): void {
-    tickRemainder += (dragTickCount * vpotTickCount) / DEFAULT_VPOT_TICK_COUNT;
-    const tickCount = Math.trunc(tickRemainder);
-    tickRemainder -= tickCount;
-    if (tickCount !== 0) device.turnVpot(index, tickCount);
-  }
+
   return {
     key,
     frame,
@@ -38,7 +36,7 @@ export function createVpotControl(
       ['color', index],
     ],
     behavior: createEncoderBehavior({
-      onTicks: turn,
+      onTicks: (tickCount) => addTicks((tickCount * vpotTickCount) / DEFAULT_VPOT_TICK_COUNT),
       onTap: push,
       onTouch: () => setTouched(true),
       onRelease: () => setTouched(false),
