@@ -91,7 +91,7 @@ defineScreenshots('Presets and Notes', async (page, capture) => {
   await capture('presets-menu');
   await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Preset settings' }).click();
-  await page.getByRole('tab', { name: 'A preset' }).click();
+  await changeOpenedController(page, { controller: { programChangeTarget: 'preset' } });
   await capture('presets-settings');
   await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Back' }).click();
@@ -106,4 +106,10 @@ defineScreenshots('Presets and Notes', async (page, capture) => {
     pages: getStarterLayout('mono-lead').createPages(createFixtureId),
   });
   await capture('notes');
+
+  await page.evaluate(() => devHarness.stores.plan.setState({ plan: 'essential' }));
+  await capture('notes-read-only');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await chooseMenuAction(page, 'Presets');
+  await capture('presets-read-only');
 });

@@ -78,7 +78,10 @@ export const moduleFieldsSchema = z.object({
   w: createIntegerSchema('a width', 1, MAX_PAGE_SIZE),
   h: createIntegerSchema('a height', 1, MAX_PAGE_SIZE),
   label: labelSchema,
-  /** Button, pad and panel: a second, smaller text. Absent on a pad: the name of its note. */
+  /**
+   * Button, pad and panel: a second, smaller text; absent on a pad, the name of its note.
+   * Display: what it shows until a value or a string arrives.
+   */
   caption: labelSchema.optional(),
   color: colorSchema,
   style: moduleStyleSchema,

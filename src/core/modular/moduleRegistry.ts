@@ -33,7 +33,7 @@ function replaceModule(state: ModuleState, module: ControlModule): void {
   const values = keepsValue ? getStoredValues(state) : undefined;
   const keepsOctave = JSON.stringify(previous.keyboard) === JSON.stringify(module.keyboard);
   const octaveShift = keepsOctave ? state.octaveShift : 0;
-  Object.assign(state, createModuleState(module), { octaveShift, text: undefined });
+  Object.assign(state, createModuleState(module), { octaveShift });
   if (values) applyStoredValues(state, values);
 }
 

@@ -22,7 +22,7 @@ export interface ModuleState {
   latchHold?: Hold;
   /** Keyswitch: the index of the selected entry. */
   selectedIndex?: number;
-  /** Display: the last string received. */
+  /** Display: the last string received, or the caption until a value arrives. */
   text?: string;
   /** Keyboard: the distance from `firstNote`, in octaves. */
   octaveShift: number;
@@ -45,6 +45,7 @@ export function createModuleState(module: ControlModule): ModuleState {
     touchCount: 0,
     isQueuedForSend: false,
     selectedIndex: hasDefaultEntry ? defaultIndex : undefined,
+    text: module.kind === 'display' ? module.caption : undefined,
     octaveShift: 0,
     pressedNotes: [],
     channelNotes: [],

@@ -1,9 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BACKGROUND_COLORS } from '../../components/surface/drawing/backdrop';
 import { drawControlVisual } from '../../components/surface/drawing/drawControlVisual';
 import { SurfaceView } from '../../components/surface/SurfaceView';
+import { useMeasuredSize } from '../../components/surface/useMeasuredSize';
 import type { ControllerPage, ThemeId } from '../../core/controller/documentSchema';
 import type { ModularDevice } from '../../core/modular/modularDevice';
 import type { ModuleState } from '../../core/modular/moduleState';
@@ -43,7 +44,7 @@ function getOverviewSize(scene: Size, isBarBeside: boolean): Size {
 export function PageSurface({ device, page, themeId }: PageSurfaceProps): ReactElement {
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const { sizeClass } = useLayoutSize();
-  const [area, setArea] = useState<Size>();
+  const { size: area, handleLayout } = useMeasuredSize();
   // Undefined while the whole page is shown.
   const [focus, setFocus] = useState<Point>();
   const [promptedState, setPromptedState] = useState<ModuleState>();
@@ -59,10 +60,6 @@ export function PageSurface({ device, page, themeId }: PageSurfaceProps): ReactE
     surfaceSize && zoomScale && focus
       ? getZoomedViewport(scene, surfaceSize, zoomScale, focus)
       : undefined;
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width > 0 && layout.height > 0) setArea(layout);
-  }
 
   return (
     <View

@@ -44,11 +44,8 @@ function PresetSlots({
   const canStore = useHasFeature('presets');
   const requireFeature = useFeatureGate();
   const current = useCurrentPreset(device, presets);
-  const columnCount = clamp(
-    Math.floor(useLayoutSize().width / MIN_COLUMN_WIDTH),
-    1,
-    MAX_COLUMN_COUNT
-  );
+  const { width, sizeClass } = useLayoutSize();
+  const columnCount = clamp(Math.floor(width / MIN_COLUMN_WIDTH), 1, MAX_COLUMN_COUNT);
   const [dialog, setDialog] = useState<PresetDialog>();
   const [isSettingsVisible, setIsSettingsVisible] = useState(false);
   const freeSlot = findFreeSlot(presets);
@@ -60,6 +57,13 @@ function PresetSlots({
     },
     [requireFeature, setDialog]
   );
+
+  function renderStoreButton(slot: number): ReactElement {
+    const label = 'Store in the first free slot';
+    const props = { icon: 'plus', variant: 'primary', onPress: () => storeInSlot(slot) } as const;
+    if (sizeClass === 'compactPortrait') return <IconButton {...props} label={label} />;
+    return <ActionButton {...props} label="Store" aria-label={label} feature="presets" />;
+  }
 
   return (
     <ScreenFrame
@@ -73,16 +77,7 @@ function PresetSlots({
             label="Preset settings"
             onPress={() => setIsSettingsVisible(requireFeature('presets'))}
           />
-          {freeSlot !== undefined && (
-            <ActionButton
-              label="Store"
-              variant="primary"
-              aria-label="Store in the first free slot"
-              icon="plus"
-              feature="presets"
-              onPress={() => storeInSlot(freeSlot)}
-            />
-          )}
+          {freeSlot !== undefined && renderStoreButton(freeSlot)}
         </>
       }
     >

@@ -234,6 +234,13 @@ describe('display', () => {
     expect(play.onTypeValue.mock.calls[0][0].module).toBe(play.knob);
   });
 
+  test('shows its caption until a value arrives', () => {
+    const play = playModules(['display', 'Track', { cc: 20, caption: 'Stopped' }]);
+    expect(play.getText('Track')).toBe('Stopped');
+    play.receive('B0 14 00');
+    expect(play.getText('Track')).toBe('0');
+  });
+
   test('sends a typed value even when it already shows it', () => {
     const play = playModules(['display', 'Program', { events: [{ type: 'programChange' }] }]);
     play.tap('Program');

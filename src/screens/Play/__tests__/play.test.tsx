@@ -95,6 +95,16 @@ describe('a controller with PRO items on Essential', () => {
     expect(await findControl('Delay mix')).toBeTruthy();
   });
 
+  test('recalls a preset', async () => {
+    const app = await openController({ plan: 'pro' });
+    const values = { [app.getDocument().pages[0]!.modules[0]!.id]: [100] };
+    await app.changeDocument({ presets: [{ id: 'verse', slot: 1, name: 'Verse', values }] });
+    await act(async () => app.stores.plan.setState({ plan: 'essential' }));
+    await pressButton('Choose a preset');
+    await pressButton('Recall Verse');
+    expect(app.getSentMessages()).toEqual(['B0 07 64']);
+  });
+
   test('opens Plans instead of the Editor', async () => {
     await openController({ starter: 'mono-lead' });
     await chooseMenuAction('Edit');
