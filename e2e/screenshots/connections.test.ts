@@ -36,6 +36,9 @@ function startTraffic(page: Page) {
 
 defineScreenshots('connections', async (page, capture) => {
   await openApp(page, { library: 'sample', storage: 'memory' });
+  // The Library draws its previews only while it is in front, and a capture waits for them.
+  await expect(page.getByText('Poly Synth')).toBeVisible();
+  await expect(page.getByLabel('Loading preview')).toHaveCount(0);
   await page.getByRole('tab', { name: 'Connections' }).click();
   await expect(page.getByRole('checkbox', { name: 'Send to Monitor' })).toBeChecked();
   await capture('connections');

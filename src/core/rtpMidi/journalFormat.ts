@@ -1,4 +1,12 @@
-import { CONTROL_CHANGE, decodePitchBend, NOTE_OFF, NOTE_ON, PITCH_BEND } from '../midi/messages';
+import {
+  ALL_NOTES_OFF,
+  ALL_SOUND_OFF,
+  CONTROL_CHANGE,
+  decodePitchBend,
+  NOTE_OFF,
+  NOTE_ON,
+  PITCH_BEND,
+} from '../midi/messages';
 
 // The recovery journal of RFC 6295, section 5 and appendix A.
 
@@ -17,9 +25,6 @@ export const CHAPTER_FLAGS = {
 
 /** LOW 15 and HIGH 0 in a chapter N header: no Note Off octets follow, and LEN 127 means 128. */
 export const EMPTY_NOTE_OFF_RANGE = 0xf0;
-
-const ALL_SOUND_OFF = 120;
-const ALL_NOTES_OFF = 123;
 
 /**
  * Identifies the note, controller or pitch bend that `message` sets, as its status byte and

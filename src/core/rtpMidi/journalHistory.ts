@@ -1,4 +1,4 @@
-import { CONTROL_CHANGE, NOTE_ON } from '../midi/messages';
+import { CONTROL_CHANGE, NOTE_ON, SUSTAIN_PEDAL } from '../midi/messages';
 import { encodeJournal, type JournalEntry } from './encodeJournal';
 import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
 
@@ -6,7 +6,6 @@ import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalForm
 const MAX_ENTRY_COUNT = 256;
 /** Keeps the checkpoint within half of the 16-bit sequence space. */
 const MAX_CHECKPOINT_AGE = 16_384;
-const SUSTAIN_PEDAL = 64;
 
 /** What a sender has changed since the last packet that its peer confirmed. */
 export interface JournalHistory {

@@ -9,7 +9,6 @@ import { spacing } from '../../theme/tokens';
 import { MESSAGE_ROW_HEIGHT } from '../Monitor/MessageRow';
 import { ActivityCard } from './ActivityCard';
 import { NetworkCard } from './Network/NetworkCard';
-import { NoteOutputCard } from './NoteOutputCard';
 import { OscCard } from './Osc/OscCard';
 import { PortNotices } from './PortNotices';
 import { BluetoothCard, WiredCard } from './SystemPortCards';
@@ -59,10 +58,8 @@ export function ConnectionsBody({
           </View>
           <View style={columnStyle}>
             <BluetoothCard selection={selection} />
-            {selection?.controller.type === 'grid' ? (
-              <NoteOutputCard selection={selection} />
-            ) : (
-              controller && <OscCard key={controller.id} controller={controller} />
+            {controller && controller.type !== 'grid' && (
+              <OscCard key={controller.id} controller={controller} />
             )}
           </View>
         </View>

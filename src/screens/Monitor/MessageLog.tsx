@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ModalSheet } from '../../components/common/ModalSheet';
@@ -27,6 +28,7 @@ interface MessageLogProps {
   isPaused: boolean;
   isFiltered: boolean;
   isWide: boolean;
+  onClear: () => void;
 }
 
 function MessageSheet(props: { message: LoggedMessage; onClose: () => void }): ReactElement {
@@ -50,7 +52,7 @@ function describeLog({ traffic, isPaused }: MessageLogProps, droppedCount: numbe
 }
 
 export function MessageLog(props: MessageLogProps): ReactElement {
-  const { traffic, isPaused, isFiltered, isWide } = props;
+  const { traffic, isPaused, isFiltered, isWide, onClear } = props;
   const getDroppedCount = useAppStore('network', (state) => state.getDroppedCount);
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   const [openedMessage, setOpenedMessage] = useState<LoggedMessage>();
@@ -99,9 +101,12 @@ export function MessageLog(props: MessageLogProps): ReactElement {
           }
         />
       </View>
-      <AppText variant="label" color={palette.textTertiary}>
-        {describeLog(props, getDroppedCount())}
-      </AppText>
+      <View style={styles.footer}>
+        <AppText variant="label" color={palette.textTertiary} style={styles.footerText}>
+          {describeLog(props, getDroppedCount())}
+        </AppText>
+        <ActionButton label="Clear" variant="text" style={styles.clearButton} onPress={onClear} />
+      </View>
       {openedMessage && (
         <MessageSheet message={openedMessage} onClose={() => setOpenedMessage(undefined)} />
       )}
@@ -112,6 +117,9 @@ export function MessageLog(props: MessageLogProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 12 },
   list: { flex: 1 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  footerText: { flex: 1 },
+  clearButton: { marginVertical: -12, marginRight: -spacing.sm },
   listContent: { flexGrow: 1 },
   hex: { lineHeight: 22, marginBottom: spacing.sm },
 });

@@ -16,7 +16,7 @@ const DIRECTION_OPTIONS = [
 
 const CATEGORY_OPTIONS: readonly { category: MessageCategory; label: string }[] = [
   { category: 'notes', label: 'Notes' },
-  { category: 'controllers', label: 'CC and bend' },
+  { category: 'controllers', label: 'CC, bend' },
   { category: 'sysex', label: 'SysEx' },
   { category: 'osc', label: 'OSC' },
   { category: 'clock', label: 'Clock' },

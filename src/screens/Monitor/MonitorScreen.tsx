@@ -21,10 +21,11 @@ interface LiveLogProps {
   controllerId: string | undefined;
   filter: TrafficFilter;
   isPaused: boolean;
+  onClear: () => void;
 }
 
 /** Holds the traffic below the screen, so that the header and filters do not render with it. */
-function LiveLog({ controllerId, filter, isPaused }: LiveLogProps): ReactElement {
+function LiveLog({ controllerId, filter, isPaused, onClear }: LiveLogProps): ReactElement {
   const traffic = useTrafficMonitor(controllerId, filter, isPaused);
   const isWide = useLayoutSize().sizeClass !== 'compactPortrait';
   return (
@@ -33,6 +34,7 @@ function LiveLog({ controllerId, filter, isPaused }: LiveLogProps): ReactElement
       isPaused={isPaused}
       isFiltered={hasChanges(filter)}
       isWide={isWide}
+      onClear={onClear}
     />
   );
 }
@@ -65,7 +67,6 @@ export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElem
           onPress={() => setIsFilterSheetOpen(true)}
         />
       )}
-      <IconButton icon="broom" label="Clear" onPress={() => setClearCount(clearCount + 1)} />
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
         label={isPaused ? 'Resume' : 'Pause'}
@@ -84,7 +85,13 @@ export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElem
       actions={actions}
     >
       <View style={styles.columns}>
-        <LiveLog key={clearCount} controllerId={controllerId} filter={filter} isPaused={isPaused} />
+        <LiveLog
+          key={clearCount}
+          controllerId={controllerId}
+          filter={filter}
+          isPaused={isPaused}
+          onClear={() => setClearCount(clearCount + 1)}
+        />
         {hasSidePanel && (
           <OutlinedCard title="Filter" icon="filter-variant" style={styles.sidePanel}>
             <ScrollView keyboardShouldPersistTaps="handled">{filters}</ScrollView>

@@ -22,7 +22,7 @@ function describeEntry({ status, isNearby }: SessionListEntry): [PortStatus, str
   if (status?.state === 'connected') {
     const { roundTripMs } = status;
     if (roundTripMs === undefined) return ['connected', 'connected'];
-    return ['connected', `${Math.max(1, Math.round(roundTripMs))} ms`];
+    return ['connected', `${Math.max(1, Math.round(roundTripMs))}\u00a0ms`];
   }
   if (status?.failure === 'refused') return ['lost', 'refused'];
   if (status?.failure) return ['lost', 'retrying…'];
