@@ -44,8 +44,7 @@ test('the performance lock disables Back', async ({ page }) => {
 test('two controllers side by side take touches at once', async ({ page }) => {
   await openApp(page, { open: 'daw', library: 1 });
   await getButton(page, 'Studio Mix menu').click();
-  await page.getByRole('button', { name: 'Open side by side' }).click();
-  await page.getByRole('button', { name: 'Controller 1', exact: true }).click();
+  await page.getByRole('button', { name: 'Open Controller 1 side by side' }).click();
   await expect(getFader(page)).toHaveCount(2);
 
   const [dawFader, modularFader] = [getFader(page).first(), getFader(page).last()];

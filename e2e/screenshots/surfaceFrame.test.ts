@@ -9,8 +9,7 @@ defineScreenshots('surface frame', async (page, capture, viewportName) => {
   if (viewportName === 'narrow') {
     await page.keyboard.press('Escape');
   } else {
-    await page.getByRole('button', { name: 'Open side by side' }).click();
-    await page.getByRole('button', { name: 'Friday Set', exact: true }).click();
+    await page.getByRole('button', { name: 'Open Friday Set side by side' }).click();
     await capture('surface-side-by-side');
   }
   await page.evaluate(() => devHarness.stores.library.getState().deleteController('sample-daw'));

@@ -1,10 +1,16 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Controller } from '../../core/controller/documentSchema';
 import { useAppContext } from '../../hooks/useAppContext';
-import { CONTROLLER_TYPE_ICONS } from '../controllerTypes';
-import { MenuSheet, type SheetMenuItem } from '../common/MenuSheet';
+import { useFeatureGate } from '../../hooks/useFeature';
+import { spacing } from '../../theme/tokens';
+import { ActionButton } from '../common/ActionButton';
+import { ModalSheet } from '../common/ModalSheet';
+import { runAfterSheetCloses } from '../common/runAfterSheetCloses';
+import { SectionHeader } from '../common/SectionHeader';
 import type { SurfaceAction } from './surfaceActions';
+import { SwitcherRow } from './SwitcherRow';
 import { useSurfaceSession } from './useSurfaceSession';
 
 interface ControllerMenuProps {
@@ -23,58 +29,63 @@ export function ControllerMenu({
 }: ControllerMenuProps): ReactElement {
   const { windows } = useAppContext().services;
   const { controller, isLocked, switchController, openBeside } = useSurfaceSession();
-  const [isChoosingCompanion, setIsChoosingCompanion] = useState(false);
+  const requireFeature = useFeatureGate();
 
-  const listControllerItems = (description: string, onSelect: (id: string) => void) =>
-    otherControllers.map<SheetMenuItem>(({ id, name, type }) => ({
-      label: name,
-      description,
-      icon: CONTROLLER_TYPE_ICONS[type],
-      onSelect: () => onSelect(id),
-    }));
+  const newWindowAction: SurfaceAction = {
+    label: 'Open in new window',
+    icon: 'open-in-new',
+    onPress: () => windows.openInNewWindow(controller.id),
+  };
+  const canOpenWindow = windows.supportsMultipleWindows && !isLocked;
 
-  const actionItems = actions.map<SheetMenuItem>(
-    ({ label, icon, feature, isSelected, onPress }) => ({
-      label,
-      icon,
-      feature,
-      isChecked: isSelected,
-      onSelect: onPress,
-    })
-  );
-  const canOpenBeside = !isLocked && openBeside !== undefined && otherControllers.length > 0;
+  function runAction({ feature, onPress }: Pick<SurfaceAction, 'feature' | 'onPress'>): void {
+    onClose();
+    if (requireFeature(feature)) runAfterSheetCloses(onPress);
+  }
 
   return (
-    <>
-      <MenuSheet
-        isVisible={isVisible}
-        title={controller.name}
-        subtitle={isLocked ? 'The performance lock is on' : undefined}
-        onClose={onClose}
-        items={[
-          ...actionItems,
-          canOpenBeside && {
-            label: 'Open side by side',
-            icon: 'view-split-vertical',
-            onSelect: () => setIsChoosingCompanion(true),
-          },
-          !isLocked &&
-            windows.supportsMultipleWindows && {
-              label: 'Open in new window',
-              icon: 'open-in-new',
-              onSelect: () => windows.openInNewWindow(controller.id),
-            },
-          ...listControllerItems('Switch to this controller', switchController),
-        ]}
-      />
-      {openBeside && (
-        <MenuSheet
-          isVisible={isChoosingCompanion}
-          title="Open side by side"
-          onClose={() => setIsChoosingCompanion(false)}
-          items={listControllerItems(`Beside ${controller.name}`, openBeside)}
-        />
+    <ModalSheet
+      isVisible={isVisible}
+      title={controller.name}
+      subtitle={isLocked ? 'The performance lock is on' : undefined}
+      maxWidth={460}
+      onClose={onClose}
+    >
+      <View style={styles.actions}>
+        {[...actions, ...(canOpenWindow ? [newWindowAction] : [])].map((action) => (
+          <ActionButton
+            key={action.label}
+            label={action.label}
+            icon={action.icon}
+            feature={action.feature}
+            variant={action.isSelected ? 'selected' : 'tonal'}
+            style={styles.action}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+      {otherControllers.length > 0 && (
+        <View>
+          <SectionHeader title="Switch to" />
+          {otherControllers.map((other) => (
+            <SwitcherRow
+              key={other.id}
+              controller={other}
+              onSwitch={() => runAction({ onPress: () => switchController(other.id) })}
+              onOpenBeside={
+                openBeside && !isLocked
+                  ? () => runAction({ onPress: () => openBeside(other.id) })
+                  : undefined
+              }
+            />
+          ))}
+        </View>
       )}
-    </>
+    </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
+});
