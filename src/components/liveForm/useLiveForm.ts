@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createContext, useContext, useEffect, useId, useMemo, useRef } from 'react';
+import { createContext, useCallback, useContext, useEffect, useId, useMemo, useRef } from 'react';
 import { type FieldError, type FieldValues, get, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -77,7 +77,14 @@ export function useLiveForm<TValues extends FieldValues>({
   const values: FieldValues = useWatch({ control });
   const { errors } = formState;
 
-  useEffect(() => void trigger(), [resolver, trigger]);
+  // `trigger` renders the form once more, which a change from valid to valid does not need.
+  const wasValid = useRef(true);
+  const refreshErrors = useCallback(() => {
+    const isValid = schema.safeParse(getValues()).success;
+    if (!isValid || !wasValid.current) void trigger();
+    wasValid.current = isValid;
+  }, [getValues, schema, trigger]);
+  useEffect(refreshErrors, [refreshErrors]);
 
   const previousValue = useRef(value);
   useEffect(() => {
@@ -90,8 +97,8 @@ export function useLiveForm<TValues extends FieldValues>({
         JSON.stringify(getValues(key)) !== JSON.stringify(value[key])
     );
     for (const key of staleKeys) setValue(key, value[key]);
-    if (staleKeys.length > 0) void trigger();
-  }, [getValues, setValue, trigger, value]);
+    if (staleKeys.length > 0) refreshErrors();
+  }, [getValues, refreshErrors, setValue, value]);
 
   const findRejection = (key: string, input: unknown): string | undefined =>
     fieldSchemas[key]?.safeParse(input).error?.issues[0]?.message;
@@ -110,7 +117,7 @@ export function useLiveForm<TValues extends FieldValues>({
   function setValues(changes: FieldValues): void {
     const entries = Object.entries(changes);
     for (const [key, input] of entries) setValue(key, input);
-    void trigger();
+    refreshErrors();
     const accepted = entries.filter(([key, input]) => findRejection(key, input) === undefined);
     if (accepted.length > 0) onChange(Object.fromEntries(accepted) as Partial<TValues>);
   }
