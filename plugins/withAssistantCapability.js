@@ -14,7 +14,7 @@ function createShortcutsXml(packageName) {
       android:action="android.intent.action.VIEW"
       android:targetClass="${packageName}.MainActivity"
       android:targetPackage="${packageName}">
-      <parameter android:name="feature" android:key="controllerName" />
+      <parameter android:name="feature" android:key="controller" />
     </intent>
   </capability>
 </shortcuts>

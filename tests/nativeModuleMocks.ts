@@ -60,5 +60,6 @@ export function createAppIntegrationMock() {
     setSystemGesturesDeferred: createAsyncMock(),
     publishShortcuts: createAsyncMock(),
     readAppGroupString: jest.fn().mockReturnValue(null),
+    getContentName: jest.fn().mockReturnValue(null),
   };
 }

@@ -12,8 +12,8 @@ import { createStoreBilling } from './billing/createStoreBilling';
 import { createBluetoothPermission } from './bluetooth/bluetoothPermission';
 import { createNativeBluetooth } from './bluetooth/createNativeBluetooth';
 import { createNativeDevice } from './device/createNativeDevice';
+import { createDeviceFiles } from './files/createDeviceFiles';
 import { createDeviceImages } from './files/createDeviceImages';
-import { deviceFiles } from './files/deviceFiles';
 import { createPeripheralPort } from './midi/createPeripheralPort';
 import { createSystemPorts } from './midi/createSystemPorts';
 import { createNativeNetwork } from './network/createNativeNetwork';
@@ -26,7 +26,9 @@ import { createNativeWindows } from './windows/createNativeWindows';
 export function createNativeServices(): AppServices {
   const transport = requireMidiTransport();
   const integration = requireAppIntegration();
-  const windows = createNativeWindows(integration, Platform.OS === 'ios' && Platform.isPad);
+  // The development client has one root view, which a second window would take from the first.
+  const supportsMultipleWindows = Platform.OS === 'ios' && Platform.isPad && !__DEV__;
+  const windows = createNativeWindows(integration, supportsMultipleWindows);
   return {
     clock: systemClock,
     createId: randomUUID,
@@ -44,7 +46,7 @@ export function createNativeServices(): AppServices {
       advertisingMode: Platform.OS === 'ios' ? 'systemScreen' : 'inApp',
     }),
     billing: createStoreBilling(),
-    files: deviceFiles,
+    files: createDeviceFiles(integration),
     images: createDeviceImages(randomUUID),
     device: createNativeDevice(),
     windows,

@@ -33,6 +33,9 @@ export function createDeviceImages(createId: CreateId): ImageService {
       }
       const image = await context.renderAsync();
       const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+      // The garbage collector does not see the size of these native bitmaps.
+      image.release();
+      context.release();
       const imageUri = `${IMAGE_DIRECTORY}/${createId()}.jpg`;
       new Directory(Paths.document, IMAGE_DIRECTORY).create({ idempotent: true });
       await new File(uri).move(new File(Paths.document, imageUri));

@@ -4,7 +4,7 @@ import type { PortInfo } from '../../core/runtime/ports';
 const UNNAMED_DEVICE_NAME = 'MIDI device';
 const BLUETOOTH_DRIVER_PATTERN = /bluetooth/i;
 /** iOS lists its own network session even when it has no peer. The app has its own sessions. */
-const NETWORK_DRIVER_PATTERN = /rtp/i;
+const NETWORK_DRIVER_PATTERN = /rtp|network/i;
 
 export interface SystemPort {
   info: PortInfo;

@@ -63,10 +63,13 @@ describe('the port list', () => {
     }
   );
 
-  test("omits the system's network session", async () => {
-    const endpoints = createDevice('1', { driver: 'com.apple.AppleMIDIRTPDriver' });
-    expect((await startProvider(endpoints)).listNames()).toEqual([]);
-  });
+  test.each(['com.apple.AppleMIDIRTPDriver', 'com.apple.AppleMIDINetworkDriver'])(
+    "omits the system's network session of the driver %s",
+    async (driver) => {
+      const endpoints = createDevice('1', { driver });
+      expect((await startProvider(endpoints)).listNames()).toEqual([]);
+    }
+  );
 
   test('is not read before the MIDI client exists', () => {
     const native = createMidiTransportMock();
