@@ -6,7 +6,11 @@ import { SectionHeader } from '../../../components/common/SectionHeader';
 import { SelectField } from '../../../components/common/SelectField';
 import { TextField } from '../../../components/common/TextField';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
-import { type ModuleStyle, STYLES_BY_KIND } from '../../../core/controller/moduleSchema';
+import {
+  type ModuleKind,
+  type ModuleStyle,
+  STYLES_BY_KIND,
+} from '../../../core/controller/moduleSchema';
 import { useFeatureGate, useHasFeature } from '../../../hooks/useFeature';
 import { BackgroundFields } from './BackgroundFields';
 import { ColorField } from './ColorField';
@@ -22,10 +26,19 @@ const STYLE_NAMES: Record<ModuleStyle, string> = {
   round: 'Round',
 };
 
+/** The kinds that have a caption, and what each shows without one. */
+const CAPTION_PLACEHOLDERS: Partial<Record<ModuleKind, string>> = {
+  button: 'None',
+  panel: 'None',
+  pad: 'The name of its note',
+  display: 'Its value',
+};
+
 const FRAME_LABELS = { x: 'X', y: 'Y', w: 'Width', h: 'Height' } as const;
 
 export function LookFields({ form }: ModuleFieldsProps): ReactElement {
   const { kind, axisLabels = ['X', 'Y'] } = form.values;
+  const captionPlaceholder = CAPTION_PLACEHOLDERS[kind];
   const styleOptions = STYLES_BY_KIND[kind]?.map((style) => ({
     value: style,
     label: STYLE_NAMES[style],
@@ -50,10 +63,10 @@ export function LookFields({ form }: ModuleFieldsProps): ReactElement {
           />
         )}
       </FieldRow>
-      {(kind === 'button' || kind === 'pad' || kind === 'panel') && (
+      {captionPlaceholder !== undefined && (
         <TextField
           label="Caption"
-          placeholder={kind === 'pad' ? 'The name of its note' : 'None'}
+          placeholder={captionPlaceholder}
           {...form.bindField('caption')}
           onChange={(text) => form.setValues({ caption: text || undefined })}
         />

@@ -41,8 +41,8 @@ export function PageSizeFields(): ReactElement {
         onChange={(preset) => runEdit(resizePage(page.id, preset))}
       />
       <FieldRow>
-        <NumberField label="Page width" style={formStyles.cell} {...form.bindField('width')} />
-        <NumberField label="Page height" style={formStyles.cell} {...form.bindField('height')} />
+        <NumberField label="Width" style={formStyles.cell} {...form.bindField('width')} />
+        <NumberField label="Height" style={formStyles.cell} {...form.bindField('height')} />
         <ActionButton
           label="Resize"
           variant="tonal"
