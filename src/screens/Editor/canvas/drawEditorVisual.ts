@@ -22,7 +22,8 @@ function drawPage(painter: Painter, size: Size): void {
     for (let x = pitch; x < size.width; x += pitch) dots.push({ x, y });
   }
   const paint = getPaint(palette.trackIdle, { strokeWidth: DOT_DIAMETER * stride, isRound: true });
-  painter.canvas.drawPoints(PointMode.Points, dots, paint);
+  // Native Skia throws on an empty list, which a very flat page has.
+  if (dots.length > 0) painter.canvas.drawPoints(PointMode.Points, dots, paint);
   painter.strokeRect(getBounds(size), palette.borderDefault, 8, 1.5 * stride);
 }
 
