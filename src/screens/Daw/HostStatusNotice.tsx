@@ -47,7 +47,7 @@ export function HostStatusNotice({ device, settings }: HostStatusNoticeProps): R
         icon: 'lan-disconnect',
         hue: palette.statusLost,
         title: 'Connection lost',
-        message: 'Check the cable or network. It reconnects by itself.',
+        message: 'Check the cable or network. Reconnecting…',
         action: connectionsAction('Connections'),
       };
     }
