@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '../../components/common/ActionButton';
-import { NoticeBanner } from '../../components/common/NoticeBanner';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import type { ControllerFile } from '../../core/controllerFile/controllerFile';
-import { CONTROLLER_LIMITS, PLAN_NAMES } from '../../core/plans/features';
 import { useAppStore } from '../../hooks/useAppContext';
 import { describeDocument } from './describeDocument';
 import { DocumentDetails } from './DocumentDetails';
+import { PlanLimitNotice } from './PlanLimitNotice';
 import { PreviewColumns } from './PreviewColumns';
 import { useAddToLibrary } from './useAddToLibrary';
 
@@ -26,7 +25,6 @@ export function ControllerFileReview({
   onPickFile,
 }: ControllerFileReviewProps): ReactElement {
   const { controllers, images } = file;
-  const plan = useAppStore('plan', (state) => state.plan);
   const entries = useAppStore('library', (state) => state.entries);
   const { isAdding, addToLibrary } = useAddToLibrary();
   const libraryIds = new Set(entries.map((entry) => entry.controller.id));
@@ -35,7 +33,6 @@ export function ControllerFileReview({
     controllers.filter(({ controller }) => !isBackup || !libraryIds.has(controller.id))
   );
   const [previewed, setPreviewed] = useState(selected[0] ?? controllers[0]);
-  const freeCount = Math.max(0, CONTROLLER_LIMITS[plan] - entries.length);
 
   return (
     <ScreenFrame
@@ -55,12 +52,7 @@ export function ControllerFileReview({
         </>
       }
     >
-      {selected.length > freeCount && !isAdding && (
-        <NoticeBanner
-          tone="accent"
-          message={`The ${PLAN_NAMES[plan]} plan holds ${CONTROLLER_LIMITS[plan]} controllers, and you have room for ${freeCount || 'no'} more.`}
-        />
-      )}
+      {!isAdding && <PlanLimitNotice addedCount={selected.length} />}
       {previewed && (
         <PreviewColumns document={previewed} images={images}>
           {isBackup && (

@@ -1,18 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/common/EmptyState';
-import { LoadingPlaceholder } from '../../components/common/LoadingPlaceholder';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ControllerFileReview } from './ControllerFileReview';
+import { ConversionReview } from './ConversionReview';
+import { FormatList } from './FormatList';
+import { ImportProgress } from './ImportProgress';
 import { useIncomingFile } from './useIncomingFile';
 
 export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElement {
-  const { state, pickFile } = useIncomingFile(route.params?.uri);
+  const { state, pickFile, cancelReading } = useIncomingFile(route.params?.uri);
   if (state.status === 'ready') {
     return (
       <ControllerFileReview fileName={state.fileName} file={state.file} onPickFile={pickFile} />
+    );
+  }
+  if (state.status === 'converted') {
+    return (
+      <ConversionReview
+        key={state.conversion.document.controller.id}
+        fileName={state.fileName}
+        source={state.source}
+        initialConversion={state.conversion}
+        onPickFile={pickFile}
+      />
     );
   }
   return (
@@ -24,13 +36,13 @@ export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElemen
       {state.status === 'idle' && (
         <EmptyState
           icon="tray-arrow-down"
-          title="Bring in a controller"
-          message="Choose a shared controller or a library backup. You see it before anything is added."
+          title="Bring in what you already own"
+          message="Choose a file of one of these kinds. You see the result before anything is added."
           action={{ label: 'Choose a file', icon: 'folder-open-outline', onPress: pickFile }}
         />
       )}
       {state.status === 'reading' && (
-        <LoadingPlaceholder label="Reading the file" style={styles.placeholder} />
+        <ImportProgress progress={state.progress} onCancel={cancelReading} />
       )}
       {state.status === 'failed' && (
         <EmptyState
@@ -40,8 +52,7 @@ export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElemen
           action={{ label: 'Choose another file', icon: 'folder-open-outline', onPress: pickFile }}
         />
       )}
+      {state.status !== 'reading' && <FormatList />}
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1, minHeight: 200 } });

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ListRow } from '../../components/common/ListRow';
 import { cardStyles } from '../../components/common/OutlinedCard';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
 import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
@@ -15,27 +16,61 @@ const TWO_COLUMN_WIDTH = 840;
 interface PreviewColumnsProps {
   document: ControllerDocument;
   images?: Record<string, string>;
+  /** Dims the picture while it does not match the chosen options. */
+  isOutdated?: boolean;
+  /** Shown below the picture, or last in a narrow window. */
+  details?: ReactNode;
   /** Shown beside the picture, or below it in a narrow window. */
   children: ReactNode;
 }
 
-export function PreviewColumns({ document, images, children }: PreviewColumnsProps): ReactElement {
+export function PreviewColumns({
+  document,
+  images,
+  isOutdated = false,
+  details,
+  children,
+}: PreviewColumnsProps): ReactElement {
   const hasTwoColumns = useLayoutSize().width >= TWO_COLUMN_WIDTH;
   const { name, type } = document.controller;
+  const [chosenIndex, setChosenIndex] = useState<number>();
+  const firstIndex = Math.max(
+    0,
+    document.pages.findIndex((page) => page.modules.length > 0)
+  );
+  const pageIndex =
+    chosenIndex !== undefined && chosenIndex < document.pages.length ? chosenIndex : firstIndex;
   return (
     <View style={[styles.columns, hasTwoColumns && styles.row]}>
-      <View style={[cardStyles.outline, styles.card, hasTwoColumns && styles.wideColumn]}>
-        <View style={styles.picture}>
-          <DocumentPreview document={document} images={images} />
+      <View style={[styles.columns, hasTwoColumns && styles.wideColumn]}>
+        <View style={[cardStyles.outline, styles.card]}>
+          <View style={[styles.picture, isOutdated && styles.outdated]}>
+            <DocumentPreview document={document} images={images} pageIndex={pageIndex} />
+          </View>
+          {document.pages.length > 1 && (
+            <ScrollView horizontal contentContainerStyle={styles.pageTabs}>
+              <SegmentedControl
+                label="Previewed page"
+                options={document.pages.map((page, index) => ({ value: index, label: page.name }))}
+                value={pageIndex}
+                onChange={setChosenIndex}
+                style={styles.pageTrack}
+              />
+            </ScrollView>
+          )}
+          <ListRow
+            icon={CONTROLLER_TYPE_ICONS[type]}
+            title={name}
+            subtitle={describeDocument(document)}
+            style={styles.caption}
+          />
         </View>
-        <ListRow
-          icon={CONTROLLER_TYPE_ICONS[type]}
-          title={name}
-          subtitle={describeDocument(document)}
-          style={styles.caption}
-        />
+        {hasTwoColumns && details}
       </View>
-      <View style={[styles.columns, hasTwoColumns && styles.narrowColumn]}>{children}</View>
+      <View style={[styles.columns, hasTwoColumns && styles.narrowColumn]}>
+        {children}
+        {!hasTwoColumns && details}
+      </View>
     </View>
   );
 }
@@ -45,6 +80,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   card: { overflow: 'hidden' },
   picture: { aspectRatio: 1.5, padding: spacing.sm, backgroundColor: palette.surfaceSunken },
+  outdated: { opacity: 0.35 },
+  pageTabs: { flexGrow: 1, padding: spacing.sm, paddingBottom: 0 },
+  pageTrack: { flexGrow: 1 },
   wideColumn: { flex: 3 },
   narrowColumn: { flex: 2 },
   caption: { paddingHorizontal: spacing.md },

@@ -1,10 +1,10 @@
 import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
 import { getDawTemplate } from '../../content/daw/dawTemplates';
+import { formatCount } from '../../core/common/formatCount';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
 
-function formatCount(count: number, noun: string): string | undefined {
-  if (count === 0) return undefined;
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+function formatNonZeroCount(count: number, noun: string): string | undefined {
+  return count === 0 ? undefined : formatCount(count, noun);
 }
 
 /** One line such as "Modular · 2 pages · 34 modules". */
@@ -19,11 +19,11 @@ export function describeDocument({
   return [
     CONTROLLER_TYPE_NAMES[controller.type],
     controller.templateId && getDawTemplate(controller.templateId).name,
-    formatCount(pages.length, 'page'),
-    formatCount(moduleCount, 'module'),
-    formatCount(presets.length, 'preset'),
-    formatCount(Object.keys(daw?.customButtons ?? {}).length, 'custom button'),
-    formatCount(grid?.billboardMessages.length ?? 0, 'saved message'),
+    formatNonZeroCount(pages.length, 'page'),
+    formatNonZeroCount(moduleCount, 'module'),
+    formatNonZeroCount(presets.length, 'preset'),
+    formatNonZeroCount(Object.keys(daw?.customButtons ?? {}).length, 'custom button'),
+    formatNonZeroCount(grid?.billboardMessages.length ?? 0, 'saved message'),
   ]
     .filter(Boolean)
     .join(' · ');

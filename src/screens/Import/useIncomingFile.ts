@@ -1,53 +1,99 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { getErrorMessage } from '../../core/common/errors';
 import { MAX_IMPORT_BYTES } from '../../core/controller/limits';
 import type { ControllerFile } from '../../core/controllerFile/controllerFile';
 import { FileProblemError, formatMegabytes } from '../../core/controllerFile/FileProblemError';
-import { parseControllerFile } from '../../core/controllerFile/parseControllerFile';
+import {
+  type Conversion,
+  convertSource,
+  type ImportSource,
+} from '../../core/importers/importSource';
+import { createImportTask, createSubtask, type ImportTask } from '../../core/importers/importTask';
+import { readImportFile } from '../../core/importers/readImportFile';
 import { useAppContext } from '../../hooks/useAppContext';
+import type { AppServices } from '../../services/AppServices';
 import type { IncomingFile } from '../../services/files/FileService';
+import { describeImportError } from './describeImportError';
+
+const READING_SHARE = 0.85;
 
 export type IncomingFileState =
   | { status: 'idle' }
-  | { status: 'reading'; fileName: string }
+  | { status: 'reading'; fileName: string; progress: number }
   | { status: 'failed'; fileName?: string; message: string }
-  | { status: 'ready'; fileName: string; file: ControllerFile };
+  | { status: 'ready'; fileName: string; file: ControllerFile }
+  | { status: 'converted'; fileName: string; source: ImportSource; conversion: Conversion };
 
-async function readFile({ size, readBytes }: IncomingFile): Promise<ControllerFile> {
+async function readFile(
+  { name: fileName, size, readBytes }: IncomingFile,
+  { createId, clock }: AppServices,
+  task: ImportTask
+): Promise<IncomingFileState> {
   if (size > MAX_IMPORT_BYTES) {
     throw new FileProblemError(
       `This file is ${formatMegabytes(size)}. The limit is ${formatMegabytes(MAX_IMPORT_BYTES)}.`
     );
   }
-  return parseControllerFile(await readBytes());
+  const imported = await readImportFile(
+    await readBytes(),
+    fileName,
+    createSubtask(task, 0, READING_SHARE)
+  );
+  if (imported.kind === 'native') return { status: 'ready', fileName, file: imported.file };
+  const { source } = imported;
+  const conversion = await convertSource(source, source.defaultOptions, {
+    createId,
+    timestamp: clock.getTimestamp(),
+    task: createSubtask(task, READING_SHARE, 1),
+  });
+  return { status: 'converted', fileName, source, conversion };
 }
 
-/** Reads the file at `uri`, or without one opens the picker at once. */
+/** Reads the file at `uri`, or without one opens the picker at once. Leaving the screen cancels. */
 export function useIncomingFile(uri: string | undefined): {
   state: IncomingFileState;
   pickFile: () => void;
+  cancelReading: () => void;
 } {
-  const { files } = useAppContext().services;
+  const { services } = useAppContext();
   const [state, setState] = useState<IncomingFileState>({ status: 'idle' });
+  const currentRead = useRef<AbortController>(undefined);
 
   const loadFile = useCallback(
     async (sourceUri?: string) => {
+      currentRead.current?.abort();
+      currentRead.current = new AbortController();
+      const { signal } = currentRead.current;
+      const publishState = (next: IncomingFileState): void => {
+        if (!signal.aborted) setState(next);
+      };
       let fileName: string | undefined;
       try {
+        const { files, clock } = services;
         const incoming = await (sourceUri ? files.openFile(sourceUri) : files.pickFile());
         if (!incoming) return;
         fileName = incoming.name;
-        setState({ status: 'reading', fileName });
-        setState({ status: 'ready', fileName, file: await readFile(incoming) });
+        const showProgress = (progress: number): void =>
+          publishState({ status: 'reading', fileName: incoming.name, progress });
+        showProgress(0);
+        publishState(
+          await readFile(incoming, services, createImportTask(clock, signal, showProgress))
+        );
       } catch (error) {
-        const prefix = error instanceof FileProblemError ? '' : 'The file could not be read: ';
-        setState({ status: 'failed', fileName, message: prefix + getErrorMessage(error) });
+        publishState({ status: 'failed', fileName, message: describeImportError(error) });
       }
     },
-    [files]
+    [services]
   );
 
   useEffect(() => void loadFile(uri), [loadFile, uri]);
-  return { state, pickFile: () => void loadFile() };
+  useEffect(() => () => currentRead.current?.abort(), []);
+  return {
+    state,
+    pickFile: () => void loadFile(),
+    cancelReading() {
+      currentRead.current?.abort();
+      setState({ status: 'idle' });
+    },
+  };
 }

@@ -1,0 +1,197 @@
+import { createUniqueName } from '../../controller/controllerNames';
+import type { CreateId } from '../../controller/createDocument';
+import { createModule } from '../../controller/createModule';
+import type { ControllerPage } from '../../controller/documentSchema';
+import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH, MAX_PAGE_COUNT } from '../../controller/limits';
+import type { ControlModule } from '../../controller/moduleSchema';
+import type { GridFrame } from '../../editor/gridFrames';
+import type { ConversionContext } from '../importSource';
+import { getCellArea, type PackedPanel, packPanel, type PanelContent } from './packPanel';
+
+// A page is a stack of shelves, and a shelf is a row of panels of one height. Heights count the
+// rows of packPanel. Fewer columns across the page give larger controls.
+
+const MIN_PAGE_COLUMNS = 4;
+const DEFAULT_PAGE_COLUMNS = 10;
+/** With more, a page would shrink its controls below the size of a finger. */
+const MAX_PAGE_COLUMNS = 13;
+const ROWS_PER_COLUMN = 1.24;
+const MIN_PANEL_COLUMNS = 2;
+const MAX_PANEL_MODULES = 24;
+/** In grid units. */
+const TITLE_HEIGHT = 3;
+const PANEL_PADDING = 1;
+const MAX_SWITCH_HEIGHT = 8;
+const CHROME_ROWS = 0.8;
+
+interface Shelf {
+  panels: PackedPanel[];
+  rowCount: number;
+}
+
+/** Divides a long section into equal parts, so that each fits on a page. */
+function splitPanel(panel: PanelContent): PanelContent[] {
+  const partCount = Math.ceil(panel.modules.length / MAX_PANEL_MODULES);
+  const size = Math.ceil(panel.modules.length / partCount);
+  return Array.from({ length: partCount }, (_, index) => ({
+    ...panel,
+    modules: panel.modules.slice(index * size, (index + 1) * size),
+  })).filter(({ modules }) => modules.length > 0);
+}
+
+/** `packings` holds, per panel, its packing at each column count in ascending order. */
+function fitShelf(
+  packings: readonly PackedPanel[][],
+  pageColumns: number,
+  maxRows: number
+): Shelf | undefined {
+  for (let rowCount = 1; rowCount <= maxRows; rowCount++) {
+    const panels = packings.flatMap(
+      (choices) => choices.find((packed) => packed.rowCount <= rowCount) ?? []
+    );
+    const columnCount = panels.reduce((count, panel) => count + panel.columnCount, 0);
+    if (panels.length === packings.length && columnCount <= pageColumns)
+      return { panels, rowCount };
+  }
+  return undefined;
+}
+
+function getFillRatio({ panels, rowCount }: Shelf): number {
+  return getCellArea(panels.flatMap((panel) => panel.modules)) / (rowCount + CHROME_ROWS);
+}
+
+/** The fullest shelf that begins with the first of `packings` and is at most `freeRows` high. */
+function findBestShelf(
+  packings: readonly PackedPanel[][],
+  pageColumns: number,
+  freeRows: number
+): Shelf | undefined {
+  let best: Shelf | undefined;
+  for (let panelCount = 1; panelCount <= packings.length; panelCount++) {
+    const shelf = fitShelf(packings.slice(0, panelCount), pageColumns, freeRows - CHROME_ROWS);
+    if (!shelf) break;
+    if (!best || getFillRatio(shelf) >= getFillRatio(best)) best = shelf;
+  }
+  return best;
+}
+
+/** Fills one page with as many of `panels`, from the first on, as fit. */
+function fillPage(panels: readonly PanelContent[], pageColumns: number): Shelf[] {
+  const packings: PackedPanel[][] = [];
+  const getPackings = (panel: PanelContent, index: number): PackedPanel[] =>
+    (packings[index] ??= Array.from({ length: pageColumns - MIN_PANEL_COLUMNS + 1 }, (_, offset) =>
+      packPanel(panel, MIN_PANEL_COLUMNS + offset)
+    ));
+  const shelves: Shelf[] = [];
+  let freeRows = pageColumns * ROWS_PER_COLUMN;
+  for (let start = 0; ;) {
+    const candidates = panels
+      .slice(start, start + Math.floor(pageColumns / MIN_PANEL_COLUMNS))
+      .map((panel, offset) => getPackings(panel, start + offset));
+    const shelf = findBestShelf(candidates, pageColumns, freeRows);
+    if (!shelf) return shelves;
+    shelves.push(shelf);
+    freeRows -= shelf.rowCount + CHROME_ROWS;
+    start += shelf.panels.length;
+  }
+}
+
+function countPanels(shelves: readonly Shelf[]): number {
+  return shelves.reduce((count, shelf) => count + shelf.panels.length, 0);
+}
+
+/** Divides `length` in proportion to `weights`, in whole units without gaps. */
+function divideLength(
+  length: number,
+  weights: readonly number[]
+): { start: number; size: number }[] {
+  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  let covered = 0;
+  return weights.map((weight) => {
+    const start = Math.round((length * covered) / total);
+    covered += weight;
+    return { start, size: Math.round((length * covered) / total) - start };
+  });
+}
+
+function placePanel(panel: PackedPanel, frame: GridFrame, createId: CreateId): ControlModule[] {
+  const { title, color, cells, rowCount } = panel;
+  const usedColumns = Math.max(...cells.map((cell) => cell.frame.x + cell.frame.w));
+  const columnWidth = (frame.w - 2 * PANEL_PADDING) / usedColumns;
+  const rowHeight = (frame.h - TITLE_HEIGHT - PANEL_PADDING) / rowCount;
+  const controls = cells.map(({ module, frame: cell }) => {
+    const x = Math.round(cell.x * columnWidth);
+    const y = Math.round(cell.y * rowHeight);
+    const cellHeight = Math.round((cell.y + cell.h) * rowHeight) - y;
+    // Knobs of one panel get one height, so that rounding does not vary their size.
+    const h =
+      module.kind === 'knob'
+        ? Math.floor(cell.h * rowHeight)
+        : Math.min(cellHeight, MAX_SWITCH_HEIGHT);
+    return {
+      ...module,
+      color,
+      x: frame.x + PANEL_PADDING + x,
+      y: frame.y + TITLE_HEIGHT + y + Math.floor((cellHeight - h) / 2),
+      w: Math.round((cell.x + cell.w) * columnWidth) - x,
+      h,
+    };
+  });
+  return [createModule(createId(), 'panel', { label: title, color, ...frame }), ...controls];
+}
+
+function createShelfPage(
+  shelves: readonly Shelf[],
+  pageColumns: number,
+  createId: CreateId
+): Omit<ControllerPage, 'name'> {
+  const scale = Math.max(1, pageColumns / DEFAULT_PAGE_COLUMNS);
+  const width = Math.round(DEFAULT_PAGE_WIDTH * scale);
+  const height = Math.round(DEFAULT_PAGE_HEIGHT * scale);
+  const rows = divideLength(
+    height,
+    shelves.map(({ rowCount }) => rowCount + CHROME_ROWS)
+  );
+  const modules = shelves.flatMap(({ panels }, shelfIndex) => {
+    const { start: y = 0, size: h = height } = rows[shelfIndex] ?? {};
+    const columns = divideLength(
+      width,
+      panels.map(({ columnCount }) => columnCount)
+    );
+    return panels.flatMap((panel, panelIndex) => {
+      const { start: x = 0, size: w = width } = columns[panelIndex] ?? {};
+      return placePanel(panel, { x, y, w, h }, createId);
+    });
+  });
+  return { id: createId(), width, height, modules };
+}
+
+/**
+ * Arranges `contents` in order. Each page uses the largest controls at which it holds as many
+ * panels as it can. Panels that fit on no page are left out.
+ */
+export async function layOutPanels(
+  contents: readonly PanelContent[],
+  isSinglePage: boolean,
+  { createId, task }: ConversionContext
+): Promise<ControllerPage[]> {
+  const allPanels = contents.flatMap(splitPanel);
+  const pages: ControllerPage[] = [];
+  let panels = allPanels;
+  while (panels.length > 0 && pages.length < (isSinglePage ? 1 : MAX_PAGE_COUNT)) {
+    let best = { shelves: [] as Shelf[], pageColumns: 0 };
+    const maxColumns = isSinglePage ? MAX_PAGE_COLUMNS : DEFAULT_PAGE_COLUMNS;
+    for (let pageColumns = MIN_PAGE_COLUMNS; pageColumns <= maxColumns; pageColumns++) {
+      const shelves = fillPage(panels, pageColumns);
+      if (countPanels(shelves) > countPanels(best.shelves)) best = { shelves, pageColumns };
+      await task.reportProgress(1 - panels.length / allPanels.length);
+    }
+    const name = createUniqueName(
+      panels[0]?.title ?? '',
+      pages.map((page) => page.name)
+    );
+    pages.push({ ...createShelfPage(best.shelves, best.pageColumns, createId), name });
+    panels = panels.slice(countPanels(best.shelves));
+  }
+  return pages;
+}

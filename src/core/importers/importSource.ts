@@ -1,0 +1,67 @@
+import { type CreateId, createControllerDocument } from '../controller/createDocument';
+import type { ControllerDocument, ControllerPage } from '../controller/documentSchema';
+import { MAX_NAME_LENGTH } from '../controller/limits';
+import type { ImportReport } from './importReport';
+import type { ImportTask } from './importTask';
+import { cleanText } from './importText';
+
+/** A source's `defaultOptions` has exactly the options that apply to it. */
+export interface ImportOptions {
+  /** `remote` plays the keys that Cubase listens for; `direct` sends what Cubase would send. */
+  keyswitchTarget?: 'remote' | 'direct';
+  /** Indexes into the source's `sections`. */
+  excludedSections?: readonly number[];
+  /** One page, and only what the Essential plan can edit. */
+  isEssential?: boolean;
+  /** For a parameter that has both a CC and an NRPN. */
+  prefersNrpn?: boolean;
+  /** Which data entry controller carries an NRPN value whose range ends at or below 127. */
+  shortNrpnByte?: 'msb' | 'lsb';
+  /** The CC that TouchOSC gives every new control. */
+  keepsDefaultMidi?: boolean;
+}
+
+export interface ConversionContext {
+  createId: CreateId;
+  task: ImportTask;
+}
+
+export interface ConvertedPages {
+  pages: ControllerPage[];
+  report: ImportReport;
+}
+
+/** A parsed file of another product. It can be converted repeatedly, with different options. */
+export interface ImportSource {
+  formatName: string;
+  /** Empty when the file stores no name. */
+  name: string;
+  itemNoun: 'articulation' | 'parameter' | 'control';
+  /** What `excludedSections` chooses from: a chart's sections or a layout's pages. */
+  sections: { name: string; itemCount: number }[];
+  defaultOptions: ImportOptions;
+  /** Rejects with FileProblemError when `options` leave nothing to play or exceed a limit. */
+  convertPages: (options: ImportOptions, context: ConversionContext) => Promise<ConvertedPages>;
+}
+
+export interface Conversion {
+  document: ControllerDocument;
+  report: ImportReport;
+}
+
+export async function convertSource(
+  source: ImportSource,
+  options: ImportOptions,
+  context: ConversionContext & { timestamp: string }
+): Promise<Conversion> {
+  const { pages, report } = await source.convertPages(options, context);
+  const document = createControllerDocument({
+    name: cleanText(source.name, MAX_NAME_LENGTH) || source.formatName,
+    type: 'modular',
+    themeId: 'default',
+    pages,
+    createId: context.createId,
+    timestamp: context.timestamp,
+  });
+  return { document, report };
+}

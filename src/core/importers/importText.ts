@@ -1,0 +1,18 @@
+import { truncateText } from '../controller/controllerNames';
+import { MAX_LABEL_LENGTH } from '../controller/limits';
+
+/** One line of at most `maxLength` UTF-16 units, with composed accents and single spaces. */
+export function cleanText(text: string, maxLength = MAX_LABEL_LENGTH): string {
+  const line = text.replace(/[\s\u200B\uFEFF]+/g, ' ').trim();
+  return truncateText(line.normalize('NFC'), maxLength).trim();
+}
+
+/** Undefined for text that is absent, blank or not a finite number. */
+export function parseNumber(text: string | undefined): number | undefined {
+  const number = text?.trim() ? Number(text) : Number.NaN;
+  return Number.isFinite(number) ? number : undefined;
+}
+
+export function isIntegerInRange(value: number, min: number, max: number): boolean {
+  return Number.isInteger(value) && value >= min && value <= max;
+}

@@ -1,0 +1,127 @@
+import { MAX_EVENTS_PER_MODULE, MAX_MODULES_PER_PAGE } from '../../controller/limits';
+import { FileProblemError } from '../../controllerFile/FileProblemError';
+import { createSubtask, type ImportTask } from '../importTask';
+import { attachLabels } from './attachLabels';
+import { isControlPart, type LayoutItem, type LayoutMessage, type LayoutPage } from './layoutModel';
+import { dropPlacement, isSending, type Mapping, type Placement } from './placement';
+import { getArea, getCoveredRatio } from './rectangles';
+
+/** Labels merge into their controls, so a page can begin with more parts than it may have modules. */
+const MAX_PARTS_PER_PAGE = 4 * MAX_MODULES_PER_PAGE;
+/** In the layout's pixels. */
+const MIN_PANEL_SIDE = 24;
+const MIN_STACKED_RATIO = 0.5;
+
+export type MessageFilter = (message: LayoutMessage, item: LayoutItem) => boolean;
+
+function checkModuleCount(page: LayoutPage, count: number, limit: number): void {
+  if (count <= limit) return;
+  throw new FileProblemError(
+    `The page “${page.name}” has ${count} controls and labels. A page holds up to ${MAX_MODULES_PER_PAGE}.`
+  );
+}
+
+/** The leading `mappings` whose events fit on one module. */
+function limitMappings(mappings: readonly Mapping[]): Mapping[] {
+  let eventCount = 0;
+  return mappings.filter(({ events }) => (eventCount += events.length) <= MAX_EVENTS_PER_MODULE);
+}
+
+function describeEmptyPart({ item, part, mappings }: Placement): string | undefined {
+  if (part.kind === 'panel') {
+    const isThin = Math.min(part.frame.width, part.frame.height) < MIN_PANEL_SIDE;
+    return isThin ? 'It is a line or an ornament.' : undefined;
+  }
+  if (mappings.length > 0) return undefined;
+  if (part.kind === 'display') return part.text === '' ? 'It is a label without text.' : undefined;
+  if (item.hasScript) return 'It works only through a script.';
+  return 'It has no MIDI or OSC message that was converted, so it would do nothing.';
+}
+
+function createPlacements(item: LayoutItem, includesMessage: MessageFilter): Placement[] {
+  const messages = item.messages.filter((message) => includesMessage(message, item));
+  return item.parts.map((part, index) => {
+    const mappings = messages
+      .map((message) => ({ message, events: message.eventsByPart[index] ?? [] }))
+      .filter(({ events }) => events.length > 0);
+    const placement: Placement = {
+      item,
+      part,
+      frame: part.frame,
+      captions: [],
+      mappings: limitMappings(mappings),
+      status: 'module',
+    };
+    const problem = describeEmptyPart(placement);
+    if (problem) dropPlacement(placement, problem);
+    return placement;
+  });
+}
+
+/** Modules are opaque, so a lamp or meter cannot share its area with a control as it does in TouchOSC. */
+function resolveIndicator(indicator: Placement, senders: readonly Placement[]): void {
+  const { frame, part } = indicator;
+  const sender = senders.find((other) => getCoveredRatio(frame, other.frame) >= MIN_STACKED_RATIO);
+  if (!sender) return;
+  if (part.kind === 'button' && sender.part.kind === 'button') {
+    sender.mappings = limitMappings([...sender.mappings, ...indicator.mappings]);
+    indicator.status = 'merged';
+  } else {
+    dropPlacement(indicator, 'It is a meter or lamp that would cover a control.');
+  }
+}
+
+/** Keeps a panel that frames something, unless it repeats a panel that is kept. */
+function resolvePanel(
+  panel: Placement,
+  contents: readonly Placement[],
+  keptPanels: Placement[]
+): void {
+  const { frame, captions } = panel;
+  if (captions.length > 0) return void keptPanels.push(panel);
+  const framedCount = contents.filter(
+    (content) => getCoveredRatio(content.frame, frame) > 0.9
+  ).length;
+  const isRepeated = keptPanels.some(
+    (other) =>
+      getCoveredRatio(frame, other.frame) > 0.9 && getArea(frame) > 0.8 * getArea(other.frame)
+  );
+  if (framedCount === 0) return dropPlacement(panel, 'It is a background with nothing on it.');
+  if (isRepeated || framedCount === contents.length) {
+    return dropPlacement(panel, 'It is the background of the whole page, or repeats another.');
+  }
+  keptPanels.push(panel);
+}
+
+/** Decides for every part of `page` whether it becomes a module, a caption or nothing. */
+export async function arrangePage(
+  page: LayoutPage,
+  includesMessage: MessageFilter,
+  task: ImportTask
+): Promise<Placement[]> {
+  const items = page.items.filter(({ problem }) => !problem);
+  checkModuleCount(
+    page,
+    items.reduce((count, { parts }) => count + parts.length, 0),
+    MAX_PARTS_PER_PAGE
+  );
+  const placements = items.flatMap((item) => createPlacements(item, includesMessage));
+  const listModules = (): Placement[] => placements.filter(({ status }) => status === 'module');
+
+  const controls = listModules().filter(({ part }) => isControlPart(part));
+  const senders = controls.filter(isSending);
+  for (const indicator of controls.filter((control) => !isSending(control))) {
+    resolveIndicator(indicator, senders);
+    await task.reportProgress(0.1);
+  }
+  await attachLabels(placements, createSubtask(task, 0.1, 0.9));
+
+  const contents = listModules().filter(({ part }) => part.kind !== 'panel');
+  const keptPanels: Placement[] = [];
+  for (const panel of listModules().filter(({ part }) => part.kind === 'panel')) {
+    resolvePanel(panel, contents, keptPanels);
+    await task.reportProgress(0.9);
+  }
+  checkModuleCount(page, listModules().length, MAX_MODULES_PER_PAGE);
+  return placements;
+}

@@ -1,0 +1,109 @@
+import { createEvent } from '../../controller/createEvent';
+import { eventFieldsSchema, type EventTrigger } from '../../controller/eventSchema';
+import { listEventProblems } from '../../controller/eventValidation';
+import {
+  createProblemMessage,
+  type EventTemplate,
+  type LayoutMessage,
+  type PartKind,
+} from './layoutModel';
+
+/** One message of a control, in TouchOSC's terms. */
+export interface Binding {
+  /** The type, the address and the `sends` and `receives` switches. */
+  event: EventTemplate;
+  /** What the message carries. `direction` is an encoder's; `none` is a constant of `max`. */
+  variable: 'x' | 'y' | 'xy' | 'touch' | 'text' | 'direction' | 'none';
+  min: number;
+  max: number;
+  sendsOnRise: boolean;
+  sendsOnFall: boolean;
+}
+
+/** By the values for one step counterclockwise and one step clockwise. */
+const RELATIVE_MODES = new Map<string, EventTemplate['relativeMode']>([
+  ['127,1', 'twosComplement'],
+  ['65,1', 'signedBit'],
+  ['63,65', 'binaryOffset'],
+]);
+
+export const CONTAINER_MESSAGE_PROBLEM = 'Groups, pagers and backgrounds have no messages here.';
+
+const AXIS_TRIGGERS = { x: 'axisX', y: 'axisY', xy: 'change' } as const;
+
+export function createFixedEvent(
+  event: EventTemplate,
+  trigger: EventTrigger,
+  fixedValue: number
+): EventTemplate {
+  return { ...event, trigger, valueMode: 'fixed', fixedValue };
+}
+
+function createRangeEvent({ event, min, max }: Binding, trigger: EventTrigger): EventTemplate {
+  return min === max ? createFixedEvent(event, trigger, max) : { ...event, trigger, min, max };
+}
+
+function createEdgeEvents(binding: Binding): EventTemplate[] {
+  const { event, variable, min, max, sendsOnRise, sendsOnFall } = binding;
+  // The player ends a note by itself.
+  const hasFall = sendsOnFall && !(event.type === 'note' && sendsOnRise);
+  return [
+    ...(sendsOnRise ? [createFixedEvent(event, 'press', max)] : []),
+    ...(hasFall ? [createFixedEvent(event, 'release', variable === 'none' ? max : min)] : []),
+  ];
+}
+
+function createRelativeEvents({ event, min, max }: Binding): EventTemplate[] | string {
+  const invertedMode = RELATIVE_MODES.get(`${max},${min}`);
+  const relativeMode = RELATIVE_MODES.get(`${min},${max}`) ?? invertedMode;
+  if (event.type !== 'cc' || !relativeMode)
+    return 'An encoder can send its direction only as a standard relative CC.';
+  return [{ ...event, relativeMode, receives: false, isInverted: invertedMode !== undefined }];
+}
+
+/** The events of `binding` on a module of `kind`, or for the user the reason why it has none. */
+export function createBindingEvents(binding: Binding, kind: PartKind): EventTemplate[] | string {
+  const { event, variable, sendsOnRise, sendsOnFall } = binding;
+  if (kind === 'panel') return CONTAINER_MESSAGE_PROBLEM;
+  if (kind === 'display') {
+    const receivesText = variable === 'text' && event.type === 'osc' && event.receives;
+    return receivesText
+      ? [{ ...event, sends: false }]
+      : 'A label can only receive its text, by OSC.';
+  }
+  if (variable === 'text') return 'Only a label has text.';
+  if (variable === 'direction') return createRelativeEvents(binding);
+  const followsBothEdges = !event.sends || (sendsOnRise && sendsOnFall);
+  if (kind === 'button' && followsBothEdges && variable !== 'none') {
+    return [createRangeEvent(binding, 'change')];
+  }
+  if (kind === 'button' || variable === 'touch' || variable === 'none') {
+    return event.sends ? createEdgeEvents(binding) : 'It receives nothing that a control can show.';
+  }
+  if (kind === 'xy') return [createRangeEvent(binding, AXIS_TRIGGERS[variable])];
+  return variable === 'x'
+    ? [createRangeEvent(binding, 'change')]
+    : 'Only an XY pad has two values.';
+}
+
+function describeEventProblem(template: EventTemplate): string | undefined {
+  const event = createEvent('candidate', template.type, template);
+  if (eventFieldsSchema.safeParse(event).success && listEventProblems(event).length === 0)
+    return undefined;
+  return template.type === 'osc'
+    ? 'Its OSC address or arguments are not valid. An address cannot contain spaces, accents or wildcards.'
+    : 'Its channel, number or value is outside the MIDI range.';
+}
+
+/** A message with the events of each part, unless one of them is a reason or is not valid. */
+export function createLayoutMessage(
+  name: string,
+  results: (EventTemplate[] | string)[]
+): LayoutMessage {
+  const eventsByPart = results.filter((result) => typeof result !== 'string');
+  const events = eventsByPart.flat();
+  const problem =
+    results.find((result) => typeof result === 'string') ??
+    (events.length === 0 ? 'Nothing triggers it.' : events.map(describeEventProblem).find(Boolean));
+  return problem ? createProblemMessage(name, problem) : { name, eventsByPart };
+}

@@ -1,0 +1,106 @@
+import type { ControlEvent, EventType } from '../../controller/eventSchema';
+import { MAX_PAGE_COUNT } from '../../controller/limits';
+import type { ControlModule } from '../../controller/moduleSchema';
+import { FileProblemError } from '../../controllerFile/FileProblemError';
+import type { Rect } from '../../surface/geometry';
+import type { ReportEntry } from '../importReport';
+
+// Both generations of TouchOSC are read into this model, which one conversion turns into pages.
+
+export type EventTemplate = Partial<ControlEvent> & { type: EventType };
+
+export type PartKind = 'fader' | 'knob' | 'button' | 'xy' | 'display' | 'panel';
+
+/** What becomes one module, or the caption of one. */
+export interface LayoutPart {
+  kind: PartKind;
+  /** In the layout's pixels, from its top-left corner. */
+  frame: Rect;
+  color: string;
+  /** A display's text. For a control: its label when the layout has no caption for it. */
+  text: string;
+  fields: Partial<ControlModule>;
+}
+
+export interface LayoutMessage {
+  name: string;
+  /** By part index. Empty when there is a `problem`. */
+  eventsByPart: EventTemplate[][];
+  /** For the user: why it cannot be converted. */
+  problem?: string;
+  /** For the user: how the converted message differs. */
+  adjustment?: string;
+  isDefaultMidi?: boolean;
+}
+
+/** One node of the file. A radio or a multi-control has several parts, and a container may have none. */
+export interface LayoutItem {
+  name: string;
+  parts: LayoutPart[];
+  messages: LayoutMessage[];
+  /** `container` is converted by flattening it. `synthetic` has no node of its own in the file. */
+  role?: 'container' | 'synthetic';
+  hasScript?: boolean;
+  /** For the user: why it cannot be converted. */
+  problem?: string;
+}
+
+export interface LayoutPage {
+  name: string;
+  /** Back to front. An item outside the pager is on every page. */
+  items: LayoutItem[];
+}
+
+export interface TouchOscLayout {
+  formatName: string;
+  pages: LayoutPage[];
+  /** Each once, including those that are on no page. */
+  items: LayoutItem[];
+  notes: ReportEntry[];
+}
+
+export const EMPTY_PAGE_PROBLEM = 'It has no control that would send or receive.';
+
+const GENERATED_NAME =
+  /^(button|push|toggle|fader|radial|rotary|encoder|radio|xy|radar|led|label|text|group|multi[a-z]+)?[\s_]*\d*$/i;
+
+export function createProblemMessage(name: string, problem: string): LayoutMessage {
+  return { name, problem, eventsByPart: [] };
+}
+
+/** False for the names that TouchOSC gives new controls, such as "fader12". */
+export function isDescriptiveName(name: string): boolean {
+  return !GENERATED_NAME.test(name);
+}
+
+export function isControlPart({ kind }: LayoutPart): boolean {
+  return kind !== 'display' && kind !== 'panel';
+}
+
+export function listMessageEvents({ eventsByPart }: LayoutMessage): EventTemplate[] {
+  return eventsByPart.flat();
+}
+
+export function isSendingItem({ messages, problem }: LayoutItem): boolean {
+  return (
+    !problem && messages.some((message) => listMessageEvents(message).some(({ sends }) => sends))
+  );
+}
+
+export function checkPageCount(pageCount: number): void {
+  if (pageCount <= MAX_PAGE_COUNT) return;
+  throw new FileProblemError(`This layout has more than the limit of ${MAX_PAGE_COUNT} pages.`);
+}
+
+/** Cell `column`, `row` of `frame` divided evenly. */
+export function getCellRect(
+  frame: Rect,
+  column: number,
+  row: number,
+  columnCount: number,
+  rowCount: number
+): Rect {
+  const width = frame.width / columnCount;
+  const height = frame.height / rowCount;
+  return { x: frame.x + column * width, y: frame.y + row * height, width, height };
+}

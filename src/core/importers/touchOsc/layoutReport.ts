@@ -1,0 +1,95 @@
+import { addReportEntry, createReport, type ImportReport } from '../importReport';
+import type { ImportOptions } from '../importSource';
+import type { ImportTask } from '../importTask';
+import {
+  type LayoutItem,
+  type LayoutMessage,
+  listMessageEvents,
+  type TouchOscLayout,
+} from './layoutModel';
+import type { Placement } from './placement';
+
+const AUTOMATIC_LABEL_ADDRESS = /\/(label|text)\d+$/;
+
+/** What became of the items. One that is on several pages is converted if it is on any. */
+export interface LayoutOutcome {
+  convertedItems: Set<LayoutItem>;
+  convertedMessages: Set<LayoutMessage>;
+  problems: Map<LayoutItem, string>;
+}
+
+export function recordPlacements(outcome: LayoutOutcome, placements: readonly Placement[]): void {
+  for (const { item, status, problem = '', mappings } of placements) {
+    if (status === 'dropped') outcome.problems.set(item, problem);
+    else outcome.convertedItems.add(item);
+    if (status !== 'module') continue;
+    for (const { message } of mappings) outcome.convertedMessages.add(message);
+  }
+}
+
+/** For the user: why `options` or the kind of its item leave out a message that could be converted. */
+export function describeExclusion(
+  message: LayoutMessage,
+  item: LayoutItem,
+  options: ImportOptions
+): string | undefined {
+  const [event] = listMessageEvents(message);
+  if (options.isEssential && (event?.type === 'osc' || event?.type === 'sysex')) {
+    return 'OSC and SysEx are not in the Essential version.';
+  }
+  if (message.isDefaultMidi && options.keepsDefaultMidi === false)
+    return 'You left out TouchOSC’s default CCs.';
+  const isCaption =
+    item.parts[0]?.kind === 'display' && AUTOMATIC_LABEL_ADDRESS.test(event?.oscAddress ?? '');
+  return isCaption
+    ? 'This label has only its automatic address, so it became fixed text.'
+    : undefined;
+}
+
+export async function createLayoutReport(
+  { items, notes }: TouchOscLayout,
+  { convertedItems, convertedMessages, problems }: LayoutOutcome,
+  options: ImportOptions,
+  task: ImportTask
+): Promise<ImportReport> {
+  const report = createReport(notes);
+  for (const [index, item] of items.entries()) {
+    const isConverted = convertedItems.has(item) || (item.role === 'container' && !item.problem);
+    const text = item.parts[0]?.kind === 'display' ? item.parts[0].text : '';
+    const name = text === '' ? item.name : `${item.name} “${text}”`;
+    if (item.role !== 'synthetic') {
+      if (isConverted) report.convertedItemCount++;
+      else
+        addReportEntry(
+          report,
+          'item',
+          name,
+          item.problem ?? problems.get(item) ?? 'It is on no page.'
+        );
+    }
+    if (item.hasScript) addReportEntry(report, 'script', name, 'Scripts are never run.');
+
+    for (const message of item.messages) {
+      const messageName = `${item.name}: ${message.name}`;
+      if (convertedMessages.has(message)) {
+        report.convertedMessageCount++;
+        if (message.adjustment)
+          addReportEntry(report, 'adjustment', messageName, message.adjustment);
+        continue;
+      }
+      const fallback = !isConverted
+        ? 'Its control was not converted.'
+        : text === ''
+          ? 'Its control has more messages than a module can hold.'
+          : 'Its label became the fixed caption of a button.';
+      addReportEntry(
+        report,
+        'message',
+        messageName,
+        message.problem ?? describeExclusion(message, item, options) ?? fallback
+      );
+    }
+    await task.reportProgress(index / items.length);
+  }
+  return report;
+}

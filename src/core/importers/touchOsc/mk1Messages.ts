@@ -1,0 +1,132 @@
+import { toByteArray } from 'base64-js';
+
+import { cleanText, parseNumber } from '../importText';
+import { listChildren, type XmlElement } from '../reading/parseXml';
+import { type Binding, createBindingEvents, createLayoutMessage } from './bindingEvents';
+import {
+  createProblemMessage,
+  type EventTemplate,
+  type LayoutMessage,
+  type LayoutPart,
+} from './layoutModel';
+
+/** By the `type` attribute of a `midi` element. */
+const MIDI_EVENTS: readonly EventTemplate[] = [
+  { type: 'cc' },
+  { type: 'note' },
+  { type: 'programChange' },
+  { type: 'realtime', realtimeCommand: 'start' },
+  { type: 'realtime', realtimeCommand: 'stop' },
+  { type: 'realtime', realtimeCommand: 'continue' },
+  { type: 'aftertouch', isPolyphonic: true },
+  { type: 'aftertouch' },
+  { type: 'pitchBend' },
+  { type: 'sysex' },
+];
+
+/** A part, and what a multi-control appends to its OSC address for it. */
+export interface Mk1Cell {
+  part: LayoutPart;
+  addressSuffix: string;
+}
+
+/** Names, captions and addresses are stored as base64. Text that is not base64 is used as it is. */
+export function decodeAttribute(text = ''): string {
+  const isBase64 = text.length % 4 === 0 && /^[A-Za-z0-9+/]*={0,2}$/.test(text);
+  return cleanText(isBase64 ? new TextDecoder().decode(toByteArray(text)) : text, 512);
+}
+
+function createBinding(
+  { attributes }: XmlElement,
+  source: Pick<Binding, 'event' | 'variable' | 'min' | 'max'>
+): Binding {
+  const { event, variable } = source;
+  const isInverted =
+    attributes[attributes.type === 'xy' ? `inverted_${variable}` : 'inverted'] === 'true';
+  return {
+    ...source,
+    event: {
+      ...event,
+      sends: attributes.type !== 'led',
+      receives: true,
+      ...(isInverted && { isInverted }),
+    },
+    variable: attributes.type === 'encoder' && variable === 'x' ? 'direction' : variable,
+    sendsOnRise: attributes.sp !== 'false',
+    sendsOnFall: attributes.sr !== 'false' && variable !== 'none',
+  };
+}
+
+function readMidiMessage(
+  { attributes }: XmlElement,
+  control: XmlElement,
+  cells: readonly Mk1Cell[]
+): LayoutMessage {
+  const name = `MIDI message ${cleanText(attributes.var ?? '')}`;
+  const template = MIDI_EVENTS[parseNumber(attributes.type) ?? -1];
+  const [, key, cellNumber] = /^([xyz])(\d*)$/.exec(attributes.var ?? '') ?? [];
+  if (!template || !key)
+    return createProblemMessage(name, 'Only a control’s value and touch are converted.');
+  const isCommand = template.type === 'realtime' || template.type === 'sysex';
+  const sysexHex = attributes.sysex?.replace(/\s/g, '').replace(/..(?!$)/g, '$& ');
+  const binding = createBinding(control, {
+    event: {
+      ...template,
+      ...(template.type === 'sysex' && { sysexHex }),
+      ...(!isCommand && {
+        channel: parseNumber(attributes.channel) ?? 1,
+        number: parseNumber(attributes.data1) ?? 0,
+      }),
+    },
+    variable: isCommand ? 'none' : key === 'z' ? 'touch' : key === 'y' ? 'y' : 'x',
+    min: parseNumber(attributes.data2f) ?? 0,
+    max: parseNumber(attributes.data2t) ?? 127,
+  });
+  const isAddressed = (index: number): boolean => !cellNumber || Number(cellNumber) === index + 1;
+  return createLayoutMessage(
+    name,
+    cells.map(({ part }, index) =>
+      isAddressed(index) ? createBindingEvents(binding, part.kind) : []
+    )
+  );
+}
+
+function readOscMessage(
+  control: XmlElement,
+  cells: readonly Mk1Cell[],
+  address: string
+): LayoutMessage {
+  const { scalef, scalet } = control.attributes;
+  const results = cells.map(({ part: { kind }, addressSuffix }) => {
+    const variable = kind === 'display' ? 'text' : kind === 'xy' ? 'xy' : 'x';
+    const argument = { oscArgType: kind === 'display' ? 's' : 'f' } as const;
+    const oscArguments = kind === 'xy' ? [argument, argument] : [argument];
+    const event: EventTemplate = { type: 'osc', oscAddress: address + addressSuffix, oscArguments };
+    const range = { min: parseNumber(scalef) ?? 0, max: parseNumber(scalet) ?? 1 };
+    return createBindingEvents(createBinding(control, { event, variable, ...range }), kind);
+  });
+  const isXyPad = cells[0]?.part.kind === 'xy';
+  return {
+    ...createLayoutMessage(`OSC ${address}`, results),
+    adjustment: isXyPad
+      ? 'It sends the horizontal value first. Check the axes with your receiver.'
+      : undefined,
+  };
+}
+
+/** The control's `midi` elements, and the OSC message that every control has without declaring it. */
+export function readMk1Messages(
+  control: XmlElement,
+  cells: readonly Mk1Cell[],
+  defaultAddress: string
+): LayoutMessage[] {
+  const customAddress = decodeAttribute(control.attributes.osc_cs);
+  const kind = cells[0]?.part.kind;
+  // A label without an address of its own is a caption.
+  const hasOsc =
+    customAddress !== '' || (kind !== undefined && kind !== 'display' && kind !== 'panel');
+  return [
+    ...listChildren(control, 'midi').map((midi) => readMidiMessage(midi, control, cells)),
+    ...(hasOsc ? [readOscMessage(control, cells, customAddress || defaultAddress)] : []),
+  ];
+}

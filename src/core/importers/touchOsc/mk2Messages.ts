@@ -1,0 +1,97 @@
+import { cleanText } from '../importText';
+import {
+  type Binding,
+  CONTAINER_MESSAGE_PROBLEM,
+  createBindingEvents,
+  createFixedEvent,
+  createLayoutMessage,
+} from './bindingEvents';
+import {
+  createProblemMessage,
+  type EventTemplate,
+  type LayoutMessage,
+  type LayoutPart,
+} from './layoutModel';
+import {
+  type BindingSource,
+  isDefaultMidi,
+  type NodeScope,
+  readMidiBinding,
+  readOscBinding,
+  resolveOscAddress,
+} from './mk2Bindings';
+import type { Mk2Message, Mk2Node } from './mk2Nodes';
+
+function getMessageName(message: Mk2Message, scope: NodeScope): string {
+  if (message.protocol === 'osc')
+    return cleanText(`OSC ${resolveOscAddress(message, scope) ?? ''}`);
+  return message.protocol === 'midi' ? 'MIDI message' : `${message.protocol} message`;
+}
+
+function completeBinding(
+  source: BindingSource,
+  { flags, triggers }: Mk2Message,
+  { type, properties }: Mk2Node
+): Binding {
+  // A momentary button whose press or release is off does not change its value on that edge.
+  const isMomentary = type === 'BUTTON' && (properties.get('buttonType') ?? '0') === '0';
+  const hasEdge = (condition: string, property: string): boolean =>
+    triggers.some(
+      (trigger) =>
+        (trigger.condition === 'ANY' || trigger.condition === condition) &&
+        !(isMomentary && trigger.var === 'x' && properties.get(property) === '0')
+    );
+  const sends = flags.send !== '0' && triggers.length > 0 && properties.get('interactive') !== '0';
+  return {
+    ...source,
+    event: { ...source.event, sends, receives: flags.receive !== '0' },
+    variable: type === 'ENCODER' && source.variable === 'y' ? 'direction' : source.variable,
+    sendsOnRise: hasEdge('RISE', 'press'),
+    sendsOnFall: hasEdge('FALL', 'release'),
+  };
+}
+
+/** A radio's value is the index of its selected cell. */
+function createRadioEvents(
+  { event, variable, min, max }: Binding,
+  cellIndex: number
+): EventTemplate[] {
+  return [createFixedEvent(event, 'press', variable === 'x' ? min + cellIndex * (max - min) : max)];
+}
+
+export function readMk2Message(
+  message: Mk2Message,
+  scope: NodeScope,
+  parts: readonly LayoutPart[]
+): LayoutMessage {
+  const { node } = scope;
+  const name = getMessageName(message, scope);
+  const refuse = (problem: string): LayoutMessage => createProblemMessage(name, problem);
+  if (message.flags.enabled === '0') return refuse('It is turned off in the layout.');
+  if (message.protocol === 'local')
+    return refuse('Messages from one control to another have no equivalent.');
+  if (message.protocol !== 'midi' && message.protocol !== 'osc')
+    return refuse('Only MIDI and OSC are converted.');
+  if (node.type === 'GRID')
+    return refuse('A grid repeats the message of its cells, which have their own.');
+
+  if (parts.length === 0) return refuse(CONTAINER_MESSAGE_PROBLEM);
+
+  const source =
+    message.protocol === 'midi' ? readMidiBinding(message, scope) : readOscBinding(message, scope);
+  if (typeof source === 'string') return refuse(source);
+  const binding = completeBinding(source, message, node);
+  if (!binding.event.sends && !binding.event.receives) return refuse('Nothing triggers it.');
+
+  const results = parts.map(({ kind }, index) =>
+    node.type === 'RADIO' ? createRadioEvents(binding, index) : createBindingEvents(binding, kind)
+  );
+  const hasBoolean = message.sources.some(({ conversion }) => conversion === 'BOOLEAN');
+  return {
+    ...createLayoutMessage(name, results),
+    isDefaultMidi: isDefaultMidi(message),
+    adjustment: hasBoolean
+      ? 'Its true or false argument is sent as the integer 1 or 0.'
+      : undefined,
+  };
+}

@@ -1,0 +1,176 @@
+import { FileProblemError } from '../../controllerFile/FileProblemError';
+import type { Point, Rect } from '../../surface/geometry';
+import type { ImportSource } from '../importSource';
+import type { ImportTask } from '../importTask';
+import { cleanText } from '../importText';
+import { createLayoutSource } from './createLayoutSource';
+import {
+  checkPageCount,
+  EMPTY_PAGE_PROBLEM,
+  isSendingItem,
+  type LayoutItem,
+  type LayoutMessage,
+  type LayoutPage,
+  type TouchOscLayout,
+} from './layoutModel';
+import type { NodeScope } from './mk2Bindings';
+import { readMk2Message } from './mk2Messages';
+import type { Mk2Node } from './mk2Nodes';
+import { createMk2Parts, isReversed } from './mk2Parts';
+import { getIntersection } from './rectangles';
+
+const CONTAINER_TYPES = ['GROUP', 'PAGER', 'GRID'];
+/** A hidden group with this many working controls is a screen that a script would show. */
+const MIN_HIDDEN_PAGE_CONTROLS = 4;
+const MAX_PATH_DEPTH = 3;
+const HIDDEN_PROBLEM = 'It is hidden in the layout.';
+
+interface ReadContext {
+  layout: TouchOscLayout;
+  hiddenPages: LayoutPage[];
+  nodeCount: number;
+  task: ImportTask;
+}
+
+function countNodes(node: Mk2Node): number {
+  return node.children.reduce((count, child) => count + countNodes(child), 1);
+}
+
+function getNodeName({ properties, type }: Mk2Node): string {
+  return (
+    cleanText(properties.get('tabLabel') ?? '') ||
+    cleanText(properties.get('name') ?? '') ||
+    type.toLowerCase()
+  );
+}
+
+function getNodePath({ node, parent }: NodeScope, depth = MAX_PATH_DEPTH): string {
+  const hasNamedParent = parent?.parent !== undefined && depth > 1;
+  return (hasNamedParent ? `${getNodePath(parent, depth - 1)} › ` : '') + getNodeName(node);
+}
+
+function invertMessage(message: LayoutMessage): LayoutMessage {
+  const eventsByPart = message.eventsByPart.map((events) =>
+    events.map((event) => ({ ...event, isInverted: true }))
+  );
+  return { ...message, eventsByPart };
+}
+
+function readItem(scope: NodeScope, frame: Rect | undefined, { layout }: ReadContext): LayoutItem {
+  const { node } = scope;
+  const name = getNodePath(scope);
+  const parts = createMk2Parts(node, frame ?? node.frame, () => `Radio ${layout.items.length}`);
+  const messages = node.messages.map((message) => readMk2Message(message, scope, parts ?? []));
+  if (node.type === 'RADAR')
+    layout.notes.push({ category: 'adjustment', name, reason: 'A radar became an XY pad.' });
+  return {
+    name,
+    parts: parts ?? [],
+    messages: isReversed(node) ? messages.map(invertMessage) : messages,
+    role: CONTAINER_TYPES.includes(node.type) ? 'container' : undefined,
+    hasScript: Boolean(node.properties.get('script')),
+    problem: parts
+      ? frame
+        ? undefined
+        : 'It lies outside the visible area.'
+      : 'This kind of control is not known.',
+  };
+}
+
+/** The first page shows the first page of every child. Each further page of a child adds one. */
+function combineGroupPages(pagesByChild: readonly LayoutPage[][]): LayoutPage[] {
+  const firstPages = pagesByChild.map((pages) => pages[0]);
+  const listItems = (replacedIndex?: number, replacement?: LayoutPage): LayoutItem[] =>
+    firstPages.flatMap(
+      (page, index) => (index === replacedIndex ? replacement : page)?.items ?? []
+    );
+  const furtherPages = pagesByChild.flatMap((pages, index) =>
+    pages.slice(1).map((page) => ({ page, index }))
+  );
+  checkPageCount(furtherPages.length + 1);
+  return [
+    { name: firstPages.find((page) => page?.name)?.name ?? '', items: listItems() },
+    ...furtherPages.map(({ page, index }) => ({ name: page.name, items: listItems(index, page) })),
+  ];
+}
+
+function combinePagerPages(
+  pager: Mk2Node,
+  pagesByChild: readonly LayoutPage[][],
+  { notes }: TouchOscLayout
+): LayoutPage[] {
+  const pages = pager.children.flatMap((tab, index) =>
+    (pagesByChild[index] ?? []).map((page) => ({
+      ...page,
+      name: `${getNodeName(tab)} ${page.name}`.trim(),
+    }))
+  );
+  const isEmpty = (page: LayoutPage): boolean =>
+    page.items.every(({ role }) => role === 'container');
+  for (const { name } of pages.filter(isEmpty))
+    notes.push({ category: 'page', name, reason: EMPTY_PAGE_PROBLEM });
+  return pages.filter((page) => !isEmpty(page));
+}
+
+function handleHiddenNode(
+  node: Mk2Node,
+  pages: LayoutPage[],
+  items: LayoutItem[],
+  context: ReadContext
+): void {
+  if (items.filter(isSendingItem).length < MIN_HIDDEN_PAGE_CONTROLS) {
+    for (const item of items) item.problem ??= HIDDEN_PROBLEM;
+    return;
+  }
+  const name = getNodeName(node);
+  context.hiddenPages.push(
+    ...pages.map((page) => ({ ...page, name: `${name} ${page.name}`.trim() }))
+  );
+  const reason =
+    'This group is hidden until a script or another control shows it. It became a page.';
+  context.layout.notes.push({ category: 'adjustment', name, reason });
+}
+
+/** The states that the node can show: one, or one per page of the pagers inside it. */
+async function readPages(
+  scope: NodeScope,
+  origin: Point,
+  clip: Rect | undefined,
+  context: ReadContext
+): Promise<LayoutPage[]> {
+  const { node, parent } = scope;
+  const { items } = context.layout;
+  const frame = { ...node.frame, x: origin.x + node.frame.x, y: origin.y + node.frame.y };
+  const visibleFrame = clip && getIntersection(frame, clip);
+  const item = readItem(scope, visibleFrame, context);
+  items.push(item);
+  await context.task.reportProgress(items.length / context.nodeCount);
+
+  const pagesByChild: LayoutPage[][] = [];
+  for (const [index, child] of node.children.entries()) {
+    pagesByChild.push(
+      await readPages({ node: child, index, parent: scope }, frame, visibleFrame, context)
+    );
+  }
+  const childPages =
+    node.type === 'PAGER'
+      ? combinePagerPages(node, pagesByChild, context.layout)
+      : combineGroupPages(pagesByChild);
+  const pages = childPages.map((page) => ({ ...page, items: [item, ...page.items] }));
+  // A pager stores every page but the selected one as hidden.
+  if (node.properties.get('visible') !== '0' || !parent || parent.node.type === 'PAGER')
+    return pages;
+  handleHiddenNode(node, pages, [...new Set(pages.flatMap((page) => page.items))], context);
+  return [];
+}
+
+export async function readMk2Layout(
+  [root]: readonly Mk2Node[],
+  task: ImportTask
+): Promise<ImportSource> {
+  if (!root) throw new FileProblemError('This TouchOSC layout has no controls.');
+  const layout: TouchOscLayout = { formatName: 'TouchOSC layout', pages: [], items: [], notes: [] };
+  const context: ReadContext = { layout, hiddenPages: [], nodeCount: countNodes(root), task };
+  const pages = await readPages({ node: root, index: 0 }, { x: 0, y: 0 }, root.frame, context);
+  return createLayoutSource({ ...layout, pages: [...pages, ...context.hiddenPages] });
+}

@@ -1,0 +1,93 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import type { Conversion, ImportSource } from '../../core/importers/importSource';
+import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
+import { AddBankCard } from './AddBankCard';
+import { DocumentDetails } from './DocumentDetails';
+import { OptionsCard } from './OptionsCard';
+import { PlanLimitNotice } from './PlanLimitNotice';
+import { PreviewColumns } from './PreviewColumns';
+import { ReportCard } from './ReportCard';
+import { SectionsRow } from './SectionsRow';
+import { useAddToLibrary } from './useAddToLibrary';
+import { useConversion } from './useConversion';
+
+interface ConversionReviewProps {
+  fileName: string;
+  source: ImportSource;
+  initialConversion: Conversion;
+  onPickFile: () => void;
+}
+
+/** Previews a file of another product, with its options and with what was not converted. */
+export function ConversionReview({
+  fileName,
+  source,
+  initialConversion,
+  onPickFile,
+}: ConversionReviewProps): ReactElement {
+  const [options, setOptions] = useState(source.defaultOptions);
+  const { conversion, problem, isConverting } = useConversion(source, options, initialConversion);
+  const { isAdding, addToLibrary } = useAddToLibrary();
+  const { document, report } = conversion;
+  const fullFeatures = useMemo(
+    () => listRequiredFeatures(initialConversion.document),
+    [initialConversion]
+  );
+  const isCurrent = !isConverting && problem === undefined;
+
+  return (
+    <ScreenFrame
+      title="Import"
+      subtitle={`${source.formatName} · ${fileName}`}
+      hasBackButton
+      footer={
+        <>
+          <ActionButton label="Other file" onPress={onPickFile} />
+          <ActionButton
+            label="Add to library"
+            variant="primary"
+            isBusy={isAdding || isConverting}
+            isDisabled={problem !== undefined}
+            onPress={() => void addToLibrary({ controllers: [document], images: {} })}
+          />
+        </>
+      }
+    >
+      {!isAdding && <PlanLimitNotice addedCount={1} />}
+      <PreviewColumns
+        document={document}
+        isOutdated={!isCurrent}
+        details={problem === undefined && <ReportCard report={report} itemNoun={source.itemNoun} />}
+      >
+        <OptionsCard
+          options={options}
+          offersEssential={fullFeatures.length > 0}
+          onChange={setOptions}
+        >
+          {options.excludedSections && (
+            <SectionsRow
+              source={source}
+              excludedSections={options.excludedSections}
+              onChange={(excludedSections) => setOptions({ ...options, excludedSections })}
+            />
+          )}
+        </OptionsCard>
+        {problem !== undefined && <NoticeBanner tone="error" message={problem} />}
+        {source.itemNoun === 'articulation' && (
+          <AddBankCard document={document} isDisabled={!isCurrent} />
+        )}
+        {source.itemNoun === 'control' && !options.isEssential && fullFeatures.includes('osc') && (
+          <NoticeBanner
+            icon="access-point"
+            message="A layout stores no OSC destination. Enter yours in the controller’s connections; nothing is sent until you do."
+          />
+        )}
+        {!isAdding && <DocumentDetails document={document} />}
+      </PreviewColumns>
+    </ScreenFrame>
+  );
+}
