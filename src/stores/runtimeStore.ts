@@ -49,7 +49,7 @@ export function createRuntimeStore(
       const runtime = runtimes.get(id);
       if (!runtime || runtime.device.type === 'modular') continue;
       const isPreempted = owners.some((owner) =>
-        sharesMidiPort(owner.getController(), runtime.getController())
+        sharesMidiPort(owner.getController(), runtime.getController(), dependencies.hub.listPorts())
       );
       runtime.setPreempted(isPreempted);
       if (!isPreempted) owners.push(runtime);
@@ -72,10 +72,13 @@ export function createRuntimeStore(
       const { openRecord } = storage.getState();
       const record = openRecord(LIVE_STATE_KEY_PREFIX + id, 'the last control values', z.unknown());
       const liveState = await record.load();
-      const document = await library.getState().loadDocument(id);
+      await library.getState().loadDocument(id);
       // Two windows may start the same controller at once.
       const startedMeanwhile = get().runtimes.get(id);
       if (startedMeanwhile) return startedMeanwhile;
+      // Read after the last await: another window may have changed or deleted it meanwhile.
+      const document = library.getState().documents.get(id);
+      if (!document) throw new Error(`controller "${id}" was deleted while it started`);
 
       const runtime = createControllerRuntime(document, {
         ...dependencies,
@@ -108,6 +111,8 @@ export function createRuntimeStore(
       resolvePortClaims();
     },
   }));
+
+  dependencies.hub.onPortsChanged(resolvePortClaims);
 
   library.subscribe(({ documents }, previous) => {
     if (documents === previous.documents) return;

@@ -8,8 +8,8 @@ export interface ManagedOutput extends MessageOutput {
   setConnected: (isConnected: boolean) => void;
   /** Sends pending values and releases every hold. */
   releaseHolds: () => void;
-  /** Forgets the releases that wait for a reconnect, because the port was replaced. */
-  discardPendingReleases: () => void;
+  /** Forgets and returns the releases that wait for a reconnect. */
+  takePendingReleases: () => Uint8Array[];
 }
 
 const INERT_HOLD: Hold = { release: () => undefined };
@@ -48,8 +48,6 @@ export function createMessageOutput(
       throttle.send(holds.takeReleaseMessages());
       throttle.reset();
     },
-    discardPendingReleases() {
-      pendingReleases = [];
-    },
+    takePendingReleases: () => pendingReleases.splice(0),
   };
 }

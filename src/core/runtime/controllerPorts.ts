@@ -1,4 +1,5 @@
 import type { Controller } from '../controller/documentSchema';
+import { findPort } from './matchPort';
 import type { OscEndpoint, PortInfo, PortReference } from './ports';
 
 export type PortRole = 'midiIn' | 'midiOut' | 'noteOut';
@@ -51,9 +52,18 @@ export function getOscEndpoint(controller: Controller): OscEndpoint | undefined 
   };
 }
 
-export function sharesMidiPort(first: Controller, second: Controller): boolean {
-  return (
-    (first.midiInPort !== undefined && first.midiInPort === second.midiInPort) ||
-    (first.midiOutPort !== undefined && first.midiOutPort === second.midiOutPort)
-  );
+/** Compares the ports that the references resolve to, because a replugged port can have a new id. */
+export function sharesMidiPort(
+  first: Controller,
+  second: Controller,
+  ports: readonly PortInfo[]
+): boolean {
+  return (['midiIn', 'midiOut'] as const).some((role) => {
+    const candidates = ports.filter((port) => (role === 'midiIn' ? port.hasInput : port.hasOutput));
+    const [firstId, secondId] = [first, second].map((controller) => {
+      const reference = getPortReference(controller, role);
+      return reference && (findPort(reference, candidates) ?? reference).id;
+    });
+    return firstId !== undefined && firstId === secondId;
+  });
 }

@@ -7,7 +7,17 @@ import { createStreamParser } from '../midi/streamParser';
 import { getOscEndpoint, getPortReference, isPortAllowed } from './controllerPorts';
 import { type ControllerDevice, createDevice } from './createDevice';
 import { combineStatuses, createMidiPort } from './createMidiPort';
-import type { MessagePort, OscPort, PortProvider, PortStatus, TrafficEntry } from './ports';
+import type {
+  MessagePort,
+  MidiPort,
+  OscPort,
+  PortProvider,
+  PortStatus,
+  TrafficEntry,
+} from './ports';
+import { sendOnReconnect } from './sendOnReconnect';
+
+const MIDI_OUTPUT_ROLES = ['midiOut', 'noteOut'] as const;
 
 export interface RuntimeDependencies {
   clock: Clock;
@@ -48,8 +58,10 @@ export function createControllerRuntime(
   const controllerId = document.controller.id;
   const statusChanges = createListeners();
 
-  const midiPort = createMidiPort(hub, clock, (port) => isPortAllowed(document.controller, port));
-  const notePort = createMidiPort(hub, clock, (port) => isPortAllowed(document.controller, port));
+  const createPort = (): MidiPort =>
+    createMidiPort(hub, clock, (port) => isPortAllowed(document.controller, port));
+  const midiPort = createPort();
+  const notePort = createPort();
   const oscPort = createOscPort();
 
   function createOutput(port: MessagePort, protocol: TrafficEntry['protocol']): ManagedOutput {
@@ -122,6 +134,25 @@ export function createControllerRuntime(
     for (const output of [midi, notes, osc]) output.releaseHolds();
   }
 
+  /** Call before giving up the port of `role`: if it is lost, its receiver still needs releases. */
+  function detachPendingReleases(role: 'midiOut' | 'noteOut'): void {
+    const messages = (role === 'midiOut' ? midi : notes).takePendingReleases();
+    const reference = getPortReference(document.controller, role);
+    if (reference && messages.length > 0) sendOnReconnect(createPort(), reference, messages);
+  }
+
+  function releaseChangedDestinations(previous: Controller, next: Controller): void {
+    const changedRoles = MIDI_OUTPUT_ROLES.filter(
+      (role) => previous[`${role}Port`] !== next[`${role}Port`]
+    );
+    const hasNewOscEndpoint =
+      JSON.stringify(getOscEndpoint(previous)) !== JSON.stringify(getOscEndpoint(next));
+    const hasNewNetworkAccess = previous.isNetworkMidiEnabled !== next.isNetworkMidiEnabled;
+    if (changedRoles.length > 0 || hasNewOscEndpoint || hasNewNetworkAccess) releaseAll();
+    changedRoles.forEach(detachPendingReleases);
+    if (hasNewOscEndpoint) osc.takePendingReleases();
+  }
+
   openPorts();
 
   return {
@@ -131,12 +162,7 @@ export function createControllerRuntime(
     onStatus: statusChanges.subscribe,
     setDocument(nextDocument) {
       if (nextDocument === document) return;
-      const hasNewDestination =
-        describeDestinations(nextDocument.controller) !== describeDestinations(document.controller);
-      if (hasNewDestination) {
-        releaseAll();
-        for (const output of [midi, notes, osc]) output.discardPendingReleases();
-      }
+      releaseChangedDestinations(document.controller, nextDocument.controller);
       document = nextDocument;
       device.setDocument(document);
       openPorts();
@@ -144,6 +170,7 @@ export function createControllerRuntime(
     setPreempted(nextIsPreempted) {
       if (nextIsPreempted === isPreempted) return;
       releaseAll();
+      detachPendingReleases('midiOut');
       isPreempted = nextIsPreempted;
       openPorts();
       publishStatus();
@@ -163,18 +190,9 @@ export function createControllerRuntime(
     },
     dispose() {
       releaseAll();
+      MIDI_OUTPUT_ROLES.forEach(detachPendingReleases);
       for (const port of [midiPort, notePort, oscPort]) port.close();
       device.dispose();
     },
   };
-}
-
-function describeDestinations(controller: Controller): string {
-  const { midiOutPort, noteOutPort, isNetworkMidiEnabled } = controller;
-  return JSON.stringify([
-    midiOutPort,
-    noteOutPort,
-    isNetworkMidiEnabled,
-    getOscEndpoint(controller),
-  ]);
 }

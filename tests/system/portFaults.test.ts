@@ -1,0 +1,101 @@
+import { getStarterLayout } from '../../dev/sampleDocuments';
+import { formatHex } from '../../src/core/midi/hex';
+import { createPortAssignment } from '../../src/core/runtime/controllerPorts';
+import { flushPromises } from '../manualClock';
+import { startStores } from '../testStores';
+
+const KICK_NOTE_OFF = '89 24 00';
+
+let app: Awaited<ReturnType<typeof startStores>>;
+
+beforeEach(async () => {
+  app = await startStores();
+});
+
+const getLibrary = () => app.stores.library.getState();
+
+function assignPort(id: string, portName: string) {
+  const port = app.stores.hub.listPorts().find(({ name }) => name === portName);
+  return getLibrary().configurePorts(id, {
+    ...createPortAssignment('midiIn', port),
+    ...createPortAssignment('midiOut', port),
+  });
+}
+
+async function startController(options: Parameters<typeof app.addController>[0]) {
+  const id = await app.addController(options);
+  await assignPort(id, 'Monitor');
+  const runtime = await app.stores.runtime.getState().startRuntime(id);
+  await flushPromises();
+  return { id, runtime, device: runtime.device };
+}
+
+/** Resolves to what reaches the port from its return onwards. */
+async function restorePort() {
+  const messages: string[] = [];
+  app.services.midi.addSendListener((message, portName) => {
+    if (portName === 'Monitor') messages.push(formatHex(message));
+  });
+  app.services.midi.restorePort();
+  await flushPromises();
+  return messages;
+}
+
+describe('a note that was held when its port was lost', () => {
+  let id: string;
+
+  beforeEach(async () => {
+    const pages = getStarterLayout('drum-kit').createPages(app.services.createId);
+    const controller = await startController({ pages });
+    const { device } = controller;
+    if (device.type !== 'modular') throw new Error(`device.type is "${device.type}"`);
+    const kick = pages[0]!.modules.find(({ label }) => label === 'Kick')!;
+    device.pressModule(device.findModuleState(kick.id)!, 1);
+    app.services.midi.dropPort();
+    id = controller.id;
+  });
+
+  test('ends although the OSC settings changed meanwhile', async () => {
+    await getLibrary().configurePorts(id, {
+      isOscEnabled: true,
+      oscHost: '127.0.0.1',
+      oscPort: 8000,
+    });
+    expect(await restorePort()).toEqual([KICK_NOTE_OFF]);
+  });
+
+  test('ends although the controller moved to another port', async () => {
+    await assignPort(id, 'Loopback');
+    expect(await restorePort()).toEqual([KICK_NOTE_OFF]);
+  });
+
+  test('ends although the controller was deleted', async () => {
+    await getLibrary().deleteController(id);
+    expect(await restorePort()).toEqual([KICK_NOTE_OFF]);
+  });
+
+  test('is not ended on the port that replaced it', async () => {
+    app.services.midi.sentMessages.length = 0;
+    await assignPort(id, 'Loopback');
+    await flushPromises();
+    expect(app.services.midi.sentMessages).toEqual([]);
+  });
+});
+
+test('a fader touch ends although another controller took the lost port', async () => {
+  const { device } = await startController({ type: 'daw' });
+  const gridId = await app.addController({ type: 'grid' });
+  await assignPort(gridId, 'Monitor');
+  if (device.type === 'daw') device.faders.touchFader(0);
+  app.services.midi.dropPort();
+  await app.stores.runtime.getState().startRuntime(gridId);
+  expect(await restorePort()).toContain('90 68 00');
+});
+
+test('two DAW controllers that know one port by different ids never both have it', async () => {
+  const first = await startController({ type: 'daw' });
+  app.services.midi.dropPort();
+  app.services.midi.restorePort('Monitor', { id: 'replugged' });
+  await startController({ type: 'daw' });
+  expect(first.runtime.getStatus().isPreempted).toBe(true);
+});

@@ -1,0 +1,25 @@
+import { runSoak } from './soak/runSoak';
+
+describe('after one simulated hour on stage', () => {
+  let result: Awaited<ReturnType<typeof runSoak>>;
+
+  beforeAll(async () => {
+    result = await runSoak(2027, 60);
+  });
+
+  test('every port has been played', () => {
+    expect(Math.min(...result.pressCounts)).toBeGreaterThan(500);
+  });
+
+  test('no note, button or fader touch stayed held at any backgrounding', () => {
+    expect(result.stuckControls.slice(0, 10)).toEqual([]);
+  });
+
+  test('no timer is left', () => {
+    expect(result.timerCount).toBe(0);
+  });
+
+  test('every edit could be saved', () => {
+    expect(result.writeFailure).toBeUndefined();
+  });
+});

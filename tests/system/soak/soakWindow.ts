@@ -1,0 +1,55 @@
+import type { Clock } from '../../../src/core/common/clock';
+import type { ControllerDocument } from '../../../src/core/controller/documentSchema';
+import { createPointerRouter } from '../../../src/core/surface/pointerRouter';
+import type { SurfaceScene } from '../../../src/core/surface/scene';
+import type { AppStores } from '../../../src/stores/appStores';
+import { createSceneSource, type GetScene } from './sceneSource';
+
+export type SoakWindow = Awaited<ReturnType<typeof openSoakWindow>>;
+
+/** Does for one controller what the Surface screen does while it is focused and active. */
+export async function openSoakWindow(stores: AppStores, clock: Clock, controllerId: string) {
+  const runtime = await stores.runtime.getState().startRuntime(controllerId);
+  const detachView = stores.runtime.getState().attachView(controllerId);
+  stores.library.getState().markOpened(controllerId);
+  const router = createPointerRouter();
+  const invalidKeys = new Set<string>();
+  let pageIndex = 0;
+  let source: { document: ControllerDocument; getScene: GetScene } | undefined;
+  let shown: { scene: SurfaceScene<unknown>; unsubscribe: () => void } | undefined;
+
+  function updateScene(): SurfaceScene<unknown> {
+    const document = stores.library.getState().documents.get(controllerId)!;
+    if (source?.document !== document) {
+      source = { document, getScene: createSceneSource(runtime.device, document, clock) };
+    }
+    const scene = source.getScene(pageIndex);
+    if (scene !== shown?.scene) {
+      shown?.unsubscribe();
+      shown = { scene, unsubscribe: scene.subscribe((key) => invalidKeys.add(key)) };
+      router.setScene(scene, clock.getTimeMs());
+    }
+    return scene;
+  }
+
+  return {
+    controllerId,
+    runtime,
+    router,
+    showNextPage: () => void pageIndex++,
+    /** Follows saved edits and layout changes, and reads the visuals that changed. */
+    renderFrame() {
+      const scene = updateScene();
+      for (const control of scene.controls) {
+        if (invalidKeys.has(control.key)) control.getVisual(clock.getTimeMs());
+      }
+      invalidKeys.clear();
+      return scene;
+    },
+    close() {
+      router.cancelAll(clock.getTimeMs());
+      shown?.unsubscribe();
+      detachView();
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { createDemoClipHost } from '../../../dev/hosts/demoClipHost';
+import { createDemoDaw } from '../../../dev/hosts/demoDaw';
+import { getStarterLayout } from '../../../dev/sampleDocuments';
+import type { NewDocumentOptions } from '../../../src/core/controller/createDocument';
+import { createPortAssignment, type PortRole } from '../../../src/core/runtime/controllerPorts';
+import { startStores } from '../../testStores';
+import { createReceiverModel, type ReceiverKind } from './receiverModel';
+
+export const PORT_NAMES: Record<ReceiverKind, string[]> = {
+  synthesizer: ['Monitor', 'Loopback'],
+  mackieHost: ['Demo DAW', 'Spare DAW'],
+  launchpadHost: ['Demo Clip Host', 'Spare Clip Host'],
+};
+
+export const RECEIVER_KINDS = {
+  modular: 'synthesizer',
+  daw: 'mackieHost',
+  grid: 'launchpadHost',
+} as const;
+
+export type StageSetup = Awaited<ReturnType<typeof createStageSetup>>;
+
+/** Three modular, two DAW and two grid controllers. Those of one type start on the same port. */
+export async function createStageSetup() {
+  const app = await startStores();
+  const { midi, createId } = app.services;
+  midi.addPort('Spare DAW', 'wired', createDemoDaw);
+  midi.addPort('Spare Clip Host', 'wired', createDemoClipHost);
+
+  const receivers = new Map(
+    Object.values(RECEIVER_KINDS).flatMap((kind) =>
+      PORT_NAMES[kind].map((name) => [name, createReceiverModel(kind)] as const)
+    )
+  );
+  midi.addSendListener((message, portName) => receivers.get(portName)!.receive(message));
+
+  /** Does nothing while the port is absent, because the user cannot choose it then. */
+  async function assignPort(controllerId: string, roles: PortRole[], portName: string) {
+    const port = midi.listPorts().find(({ name }) => name === portName);
+    if (!port) return;
+    const settings = Object.assign({}, ...roles.map((role) => createPortAssignment(role, port)));
+    await app.stores.library.getState().configurePorts(controllerId, settings);
+  }
+
+  const controllers: (Partial<NewDocumentOptions> & Pick<NewDocumentOptions, 'type'>)[] = [
+    ...['poly-synth', 'mono-lead', 'strings'].map((starterId) => ({
+      type: 'modular' as const,
+      pages: getStarterLayout(starterId).createPages(createId),
+    })),
+    { type: 'daw', templateId: 'logic' },
+    { type: 'daw', templateId: 'cubase' },
+    { type: 'grid' },
+    { type: 'grid' },
+  ];
+  const controllerIds: string[] = [];
+  for (const options of controllers) {
+    const id = await app.addController(options);
+    await assignPort(id, ['midiIn', 'midiOut'], PORT_NAMES[RECEIVER_KINDS[options.type]][0]!);
+    controllerIds.push(id);
+  }
+
+  return { ...app, controllerIds, receivers, assignPort };
+}
