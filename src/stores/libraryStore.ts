@@ -136,7 +136,7 @@ export function createLibraryStore(
       },
 
       async updateDocument(id, edit) {
-        if (!get().documents.has(id)) await get().loadDocument(id);
+        if (findEntry(id) && !get().documents.has(id)) await get().loadDocument(id);
         const current = get().documents.get(id);
         if (!current) return 'failed';
         const edited = edit(current);

@@ -35,37 +35,43 @@ interface FailedWrite {
   cause: string;
 }
 
-export function createStorageStore({ storage, createId }: AppServices): StoreApi<StorageState> {
+export function createStorageStore({
+  storage,
+  windows,
+  createId,
+}: AppServices): StoreApi<StorageState> {
   const failedWrites = new Map<string, FailedWrite>();
   let queue: Promise<unknown> = Promise.resolve();
 
-  return createStore<StorageState>((set, get) => ({
+  function enqueueTask<TResult>(task: () => Promise<TResult>): Promise<TResult> {
+    const result = queue.then(task);
+    queue = result;
+    return result;
+  }
+
+  async function runWrite(key: string, write: () => Promise<void>): Promise<boolean> {
+    try {
+      await write();
+      failedWrites.delete(key);
+    } catch (error) {
+      failedWrites.set(key, { write, cause: getErrorMessage(error) });
+    }
+    const writeFailure = [...failedWrites.values()].at(-1)?.cause;
+    if (writeFailure !== store.getState().writeFailure) store.setState({ writeFailure });
+    return !failedWrites.has(key);
+  }
+
+  const store = createStore<StorageState>((set, get) => ({
     writeFailure: undefined,
     damagedRecordNames: [],
 
-    enqueueWrite(key, write) {
-      const result = queue.then(async () => {
-        try {
-          await write();
-          failedWrites.delete(key);
-        } catch (error) {
-          failedWrites.set(key, { write, cause: getErrorMessage(error) });
-        }
-        const writeFailure = [...failedWrites.values()].at(-1)?.cause;
-        if (writeFailure !== get().writeFailure) set({ writeFailure });
-        return !failedWrites.has(key);
-      });
-      queue = result;
-      return result;
-    },
+    enqueueWrite: (key, write) => enqueueTask(() => runWrite(key, write)),
 
-    async retryWrites() {
-      // A queued write may supersede a failed one, so the queue drains first.
-      await queue;
-      await Promise.all(
-        [...failedWrites].map(([key, { write }]) => get().enqueueWrite(key, write))
-      );
-    },
+    // One task in the queue, so that an outdated write never runs after the one that replaces it.
+    retryWrites: () =>
+      enqueueTask(async () => {
+        for (const [key, { write }] of [...failedWrites]) await runWrite(key, write);
+      }),
 
     openRecord(key, name, schema) {
       let damagedText: string | undefined;
@@ -97,4 +103,9 @@ export function createStorageStore({ storage, createId }: AppServices): StoreApi
       set({ damagedRecordNames: [...new Set([...get().damagedRecordNames, name])] }),
     dismissDamage: () => set({ damagedRecordNames: [] }),
   }));
+
+  // The system may end the app in the background, and the user may have freed space meanwhile.
+  windows.onActiveChange(() => void store.getState().retryWrites());
+
+  return store;
 }

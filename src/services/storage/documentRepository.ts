@@ -78,7 +78,7 @@ export function createDocumentRepository<THeader extends { controller: Controlle
   const storedParts = new Map<string, WeakMap<object, string[]>>();
 
   async function removeUnreferencedKeys(keys: readonly string[]): Promise<void> {
-    // The data is committed by now. After a failure here, the next loadIndex removes the keys.
+    // After a failure here, the next loadIndex removes the keys.
     await storage.removeKeys(keys).catch(() => undefined);
   }
 
@@ -86,6 +86,12 @@ export function createDocumentRepository<THeader extends { controller: Controlle
     const { controller, pages, presets, daw, grid } = document;
     const previousParts = storedParts.get(controller.id);
     const parts = new WeakMap<object, string[]>();
+    const newKeys: string[] = [];
+    function createKey(): string {
+      const key = `${partPrefix}${controller.id}/${createId()}`;
+      newKeys.push(key);
+      return key;
+    }
     async function writeAll<TPart extends object>(
       values: readonly TPart[],
       schema: z.ZodType<TPart>
@@ -93,18 +99,23 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       const keyLists: string[][] = [];
       for (const value of values) {
         const keys =
-          previousParts?.get(value) ??
-          (await writePart(storage, `${partPrefix}${controller.id}/`, createId, value, schema));
+          previousParts?.get(value) ?? (await writePart(storage, createKey, value, schema));
         parts.set(value, keys);
         keyLists.push(keys);
       }
       return keyLists;
     }
-    const pageKeys = await writeAll(pages, pageSchema);
-    const presetKeys = await writeAll(presets, presetSchema);
-    const [dawKeys] = await writeAll(daw ? [daw] : [], dawStateSchema);
-    const [gridKeys] = await writeAll(grid ? [grid] : [], gridStateSchema);
-    return { parts, keys: { pageKeys, presetKeys, dawKeys, gridKeys } };
+    try {
+      const pageKeys = await writeAll(pages, pageSchema);
+      const presetKeys = await writeAll(presets, presetSchema);
+      const [dawKeys] = await writeAll(daw ? [daw] : [], dawStateSchema);
+      const [gridKeys] = await writeAll(grid ? [grid] : [], gridStateSchema);
+      return { parts, keys: { pageKeys, presetKeys, dawKeys, gridKeys } };
+    } catch (error) {
+      // On a full disk, each retry would otherwise take the space that the user has freed.
+      await removeUnreferencedKeys(newKeys);
+      throw error;
+    }
   }
 
   return {

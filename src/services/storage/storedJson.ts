@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { truncateText } from '../../core/controller/controllerNames';
-import type { CreateId } from '../../core/controller/createDocument';
 import type { KeyValueStorage } from './KeyValueStorage';
 
 export const STORAGE_SCHEMA_VERSION = 1;
@@ -42,17 +41,16 @@ function splitIntoChunks(text: string): string[] {
   return chunks;
 }
 
-/** Writes `data` under new keys that begin with `keyPrefix`, and returns those keys. */
+/** Writes `data` under new keys from `createKey`, and returns those keys. */
 export async function writePart<TData>(
   storage: KeyValueStorage,
-  keyPrefix: string,
-  createId: CreateId,
+  createKey: () => string,
   data: TData,
   schema: z.ZodType<TData>
 ): Promise<string[]> {
   const keys: string[] = [];
   for (const chunk of splitIntoChunks(serializeRecord(data, schema))) {
-    const key = keyPrefix + createId();
+    const key = createKey();
     await storage.writeValue(key, chunk);
     keys.push(key);
   }
