@@ -1,7 +1,9 @@
+import type { ControllerPage } from '../controller/documentSchema';
 import type { ControlModule } from '../controller/moduleSchema';
 import { acceptEdit, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
 import { clampFrame, getFrameBounds } from './gridFrames';
 import { filterModules, mapPageModules, replacePage } from './layout';
+import { listPanelContents } from './panelContents';
 
 export type GridAxis = 'x' | 'y';
 export type Alignment = 'start' | 'center' | 'end';
@@ -9,17 +11,23 @@ export type Alignment = 'start' | 'center' | 'end';
 const SIZE_KEYS = { x: 'w', y: 'h' } as const;
 const ALIGNMENT_RATIOS: Record<Alignment, number> = { start: 0, center: 0.5, end: 1 };
 
-function createPositionEdit(
-  pageId: string,
+/** Moves each module of `positions` along `axis`. Other modules follow the panel that they are on. */
+function applyPositions(
+  page: ControllerPage,
   axis: GridAxis,
   positions: ReadonlyMap<ControlModule, number>
-): LayoutEdit {
-  return createPageEdit(pageId, (page, layout) => {
-    const arrangedPage = mapPageModules(page, (module) => {
-      const position = Math.round(positions.get(module) ?? module[axis]);
-      return position === module[axis] ? module : clampFrame({ ...module, [axis]: position }, page);
-    });
-    return acceptEdit(replacePage(layout, arrangedPage));
+): ControllerPage {
+  const offsets = new Map<ControlModule, number>();
+  positions.forEach((position, module) => {
+    const offset = Math.round(position) - module[axis];
+    offsets.set(module, offset);
+    for (const content of listPanelContents(page, module)) {
+      if (!positions.has(content)) offsets.set(content, offset);
+    }
+  });
+  return mapPageModules(page, (module) => {
+    const offset = offsets.get(module);
+    return offset ? clampFrame({ ...module, [axis]: module[axis] + offset }, page) : module;
   });
 }
 
@@ -29,7 +37,7 @@ export function alignModules(
   axis: GridAxis,
   alignment: Alignment
 ): LayoutEdit {
-  return createPageEdit(pageId, (page, layout, context) => {
+  return createPageEdit(pageId, (page, layout) => {
     const modules = filterModules(page, moduleIds);
     if (modules.length < 2) return refuseEdit('Select at least two modules to align them.');
     const bounds = getFrameBounds(modules);
@@ -37,7 +45,7 @@ export function alignModules(
     const getPosition = (module: ControlModule): number =>
       bounds[axis] + (bounds[sizeKey] - module[sizeKey]) * ALIGNMENT_RATIOS[alignment];
     const positions = new Map(modules.map((module) => [module, getPosition(module)]));
-    return createPositionEdit(pageId, axis, positions)(layout, context);
+    return acceptEdit(replacePage(layout, applyPositions(page, axis, positions)));
   });
 }
 
@@ -47,7 +55,7 @@ export function distributeModules(
   moduleIds: readonly string[],
   axis: GridAxis
 ): LayoutEdit {
-  return createPageEdit(pageId, (page, layout, context) => {
+  return createPageEdit(pageId, (page, layout) => {
     const modules = filterModules(page, moduleIds).sort(
       (first, second) => first[axis] - second[axis]
     );
@@ -62,7 +70,7 @@ export function distributeModules(
       positions.set(module, position);
       position += module[sizeKey] + gap;
     }
-    return createPositionEdit(pageId, axis, positions)(layout, context);
+    return acceptEdit(replacePage(layout, applyPositions(page, axis, positions)));
   });
 }
 

@@ -9,6 +9,7 @@ import { clampFrame, getFrameBounds, type GridFrame, translateFrame } from './gr
 import { addModule } from './insertEdits';
 import { filterModules } from './layout';
 import { moveModules, updateModules } from './moduleEdits';
+import { includePanelContents } from './panelContents';
 import {
   collectSnapEdges,
   type ResizeHandle,
@@ -51,16 +52,18 @@ function subtractPoints(end: Point, start: Point): Point {
   return { x: end.x - start.x, y: end.y - start.y };
 }
 
-function createMoveDrag(input: CanvasInput, moved: ControlModule[], start: Point): CanvasDrag {
+function createMoveDrag(input: CanvasInput, selected: ControlModule[], start: Point): CanvasDrag {
+  const moved = includePanelContents(input.page, selected);
   const modules = new Set(moved);
-  const selectedIds = moved.map((module) => module.id);
-  const bounds = getFrameBounds(moved);
+  const movedIds = moved.map((module) => module.id);
+  const selectedIds = selected.map((module) => module.id);
+  const bounds = getFrameBounds(selected);
   const edges = getSnapEdges(input, modules);
   return (point) => {
     const offset = snapMove(bounds, subtractPoints(point, start), input.page, edges);
     return {
       preview: { kind: 'move', frame: translateFrame(bounds, offset), modules, offset },
-      getOutcome: () => ({ edit: moveModules(input.page.id, selectedIds, offset), selectedIds }),
+      getOutcome: () => ({ edit: moveModules(input.page.id, movedIds, offset), selectedIds }),
     };
   };
 }

@@ -22,6 +22,7 @@ import {
   removeDanglingSources,
   replacePage,
 } from './layout';
+import { includePanelContents } from './panelContents';
 import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
 
 /** How far copies are shifted when the page has no free area, in grid units. */
@@ -131,14 +132,16 @@ export function pasteModules(pageId: string, modules: readonly ControlModule[]):
     const copies = copyModules(modules, createId);
     const placed = placeModules(page, copies, isOnPage ? candidates.slice(1) : candidates);
     const result = insertModules(layout, page, placed, plan);
-    return result.status === 'applied'
+    const hasSources = modules.some((module) => module.sourceModuleId !== undefined);
+    return result.status === 'applied' && hasSources
       ? acceptEdit(removeDanglingSources(result.layout), result.addedIds)
       : result;
   });
 }
 
 export function duplicateModules(pageId: string, moduleIds: readonly string[]): LayoutEdit {
-  return createPageEdit(pageId, (page, layout, context) =>
-    pasteModules(pageId, filterModules(page, moduleIds))(layout, context)
-  );
+  return createPageEdit(pageId, (page, layout, context) => {
+    const modules = includePanelContents(page, filterModules(page, moduleIds));
+    return pasteModules(pageId, modules)(layout, context);
+  });
 }

@@ -1,8 +1,9 @@
+import type { ControlModule } from '../../core/controller/moduleSchema';
 import { restackModules } from '../../core/editor/arrangeEdits';
-import { containsFrame } from '../../core/editor/gridFrames';
 import { duplicateModules, pasteModules } from '../../core/editor/insertEdits';
 import { deleteModules } from '../../core/editor/moduleEdits';
 import { formatModuleCount } from '../../core/editor/moduleCount';
+import { includePanelContents, listPanelContents } from '../../core/editor/panelContents';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useToast } from '../../hooks/useToast';
 import { useEditorSession } from './editorSession';
@@ -20,36 +21,38 @@ export interface SelectionActions {
   selectContents: () => void;
 }
 
+function listIds(modules: readonly ControlModule[]): string[] {
+  return modules.map((module) => module.id);
+}
+
 export function useSelectionActions(): SelectionActions {
   const { page, selectedModules, runEdit, runInsert, updateView } = useEditorSession();
   const clipboard = useAppStore('editor', (state) => state.clipboard);
   const copyToClipboard = useAppStore('editor', (state) => state.copyToClipboard);
   const showToast = useToast();
-  const selectedIds = selectedModules.map((module) => module.id);
-  const deleteSelection = (): void => void runEdit(deleteModules(page.id, selectedIds));
+  const selectedIds = listIds(selectedModules);
+  const listWithContents = (): ControlModule[] => includePanelContents(page, selectedModules);
 
   return {
     canPaste: clipboard.length > 0,
-    deleteSelection,
     copySelection() {
-      copyToClipboard(selectedModules);
-      showToast(
-        `Copied ${formatModuleCount(selectedIds.length)}. Paste on any page or controller.`
-      );
+      const modules = listWithContents();
+      copyToClipboard(modules);
+      showToast(`Copied ${formatModuleCount(modules.length)}. Paste on any page or controller.`);
     },
     cutSelection() {
-      copyToClipboard(selectedModules);
-      deleteSelection();
+      const modules = listWithContents();
+      copyToClipboard(modules);
+      runEdit(deleteModules(page.id, listIds(modules)));
     },
     pasteClipboard: () => runInsert(pasteModules(page.id, clipboard)),
     duplicateSelection: () => runInsert(duplicateModules(page.id, selectedIds)),
+    deleteSelection: () => void runEdit(deleteModules(page.id, selectedIds)),
     restackSelection: (target) => void runEdit(restackModules(page.id, selectedIds, target)),
-    selectAll: () => updateView({ selectedIds: page.modules.map((module) => module.id) }),
+    selectAll: () => updateView({ selectedIds: listIds(page.modules) }),
     selectContents() {
-      const contents = page.modules.filter((module) =>
-        selectedModules.some((selected) => containsFrame(selected, module))
-      );
-      updateView({ selectedIds: contents.map((module) => module.id) });
+      const contents = selectedModules.flatMap((module) => listPanelContents(page, module));
+      updateView({ selectedIds: [...new Set([...selectedIds, ...listIds(contents)])] });
     },
   };
 }

@@ -68,6 +68,17 @@ test('a drag moves the whole selection', () => {
   expect(getModule('b').y).toBe(15);
 });
 
+test('a dragged panel takes the modules on it along and stays the only selection', () => {
+  const { dragFinger, getModule, state } = startCanvas({ selectedIds: ['panel'] });
+  dragFinger([50, 20], [54, 25]);
+  expect(['panel', 'a', 'b'].map(getModule)).toMatchObject([
+    { x: 4, y: 5 },
+    { x: 14, y: 15 },
+    { x: 35, y: 15 },
+  ]);
+  expect(state.selectedIds).toEqual(['panel']);
+});
+
 test('a cancelled drag changes nothing', () => {
   const { dragFinger, state } = startCanvas();
   dragFinger([12, 20], [30, 30], 'cancel');

@@ -3,7 +3,7 @@ import type { ControlModule } from '../../../core/controller/moduleSchema';
 import type { CanvasSnapshot } from '../../../core/editor/canvasController';
 import type { DragPreview } from '../../../core/editor/canvasDrags';
 import { getHandleCenter, listHandles } from '../../../core/editor/canvasHitTest';
-import { convertToRect, type GridFrame, translateFrame } from '../../../core/editor/gridFrames';
+import { convertToRect, type GridFrame } from '../../../core/editor/gridFrames';
 import { filterModules } from '../../../core/editor/layout';
 import { centerRect, insetRect, type Rect } from '../../../core/surface/geometry';
 import { toViewRect } from '../../../core/surface/viewport';
@@ -61,9 +61,6 @@ function drawGuides(
 }
 
 function listOutlinedFrames({ page, selectedIds, preview }: CanvasSnapshot): GridFrame[] {
-  if (preview?.kind === 'move') {
-    return [...preview.modules].map((module) => translateFrame(module, preview.offset));
-  }
   return preview && preview.kind !== 'marquee' ? [preview.frame] : filterModules(page, selectedIds);
 }
 

@@ -61,7 +61,7 @@ function SelectionButtons({ title }: { title: string }): ReactElement {
           },
           selectedModules.some((module) => module.kind === 'panel') && {
             label: 'Select with contents',
-            description: 'To move or copy the panel with everything on it',
+            description: 'To color or delete the panel with everything on it',
             icon: 'select-group',
             onSelect: actions.selectContents,
           },
