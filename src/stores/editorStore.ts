@@ -84,7 +84,9 @@ export function createEditorStore(
     clipboard: [],
 
     async load() {
-      const ids = new Set(library.getState().entries.map((entry) => entry.controller.id));
+      const { entries, damagedIds } = library.getState();
+      // The draft of a damaged controller may be the only readable copy.
+      const ids = new Set([...entries.map((entry) => entry.controller.id), ...damagedIds]);
       const documents = await drafts.loadDrafts(ids);
       const histories = new Map(
         documents.map((document) => [document.controller.id, createHistory(getLayout(document))])
@@ -153,11 +155,11 @@ export function createEditorStore(
     }
   }
 
-  library.subscribe(({ entries, documents }, previousState) => {
+  library.subscribe(({ entries, documents, damagedIds }, previousState) => {
     for (const [id, history] of store.getState().histories) {
       const document = documents.get(id);
       const previous = previousState.documents.get(id);
-      if (!entries.some((entry) => entry.controller.id === id)) {
+      if (!damagedIds.includes(id) && !entries.some((entry) => entry.controller.id === id)) {
         setHistory(id, undefined);
         void drafts.writeNow(id);
       } else if (document && document !== previous) {

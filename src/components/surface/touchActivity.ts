@@ -1,4 +1,5 @@
 import type { Clock } from '../../core/common/clock';
+import { memoizeByIdentity } from '../../core/common/memoizeByIdentity';
 
 /** Long enough to bridge the gaps between drum hits. */
 const PLAYING_TIMEOUT_MS = 2_000;
@@ -38,11 +39,5 @@ function createTouchActivity(clock: TimeSource): TouchActivity {
   };
 }
 
-const activitiesByClock = new WeakMap<TimeSource, TouchActivity>();
-
 /** All windows share one JavaScript thread and one clock, and so one activity. */
-export function getTouchActivity(clock: TimeSource): TouchActivity {
-  const activity = activitiesByClock.get(clock) ?? createTouchActivity(clock);
-  activitiesByClock.set(clock, activity);
-  return activity;
-}
+export const getTouchActivity = memoizeByIdentity(createTouchActivity);

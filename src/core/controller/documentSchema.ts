@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { dawStateSchema, dawTemplateIdSchema } from './dawStateSchema';
 import {
   channelSchema,
@@ -19,7 +20,7 @@ import {
   MAX_PAGE_SIZE,
   MAX_PRESET_SLOT,
 } from './limits';
-import { moduleFieldsSchema } from './moduleSchema';
+import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
 
 export const controllerTypeSchema = z.enum(['modular', 'daw', 'grid']);
 export const themeIdSchema = z.enum(['default', 'minimal', 'modern', 'retro']);
@@ -60,6 +61,14 @@ export const controllerSchema = z.object({
   order: z.int(),
 });
 
+function createModuleListSchema<TModule extends z.ZodType>(
+  moduleSchema: TModule
+): z.ZodArray<TModule> {
+  return z.array(moduleSchema).max(MAX_MODULES_PER_PAGE, {
+    error: `A page can have at most ${MAX_MODULES_PER_PAGE} modules.`,
+  });
+}
+
 export const pageSchema = z.object({
   id: idSchema,
   name: nameSchema,
@@ -67,9 +76,22 @@ export const pageSchema = z.object({
   width: createIntegerSchema('a width', 8, MAX_PAGE_SIZE),
   height: createIntegerSchema('a height', 8, MAX_PAGE_SIZE),
   /** Back to front. */
-  modules: z.array(moduleFieldsSchema).max(MAX_MODULES_PER_PAGE, {
-    error: `A page can have at most ${MAX_MODULES_PER_PAGE} modules.`,
-  }),
+  modules: createModuleListSchema(moduleFieldsSchema),
+});
+
+const listModuleIssues = memoizeByIdentity(
+  (module: ControlModule) => moduleFieldsSchema.safeParse(module).error?.issues ?? []
+);
+
+/** `pageSchema` for a page in memory: it parses each module object once, however often it is saved. */
+export const memoizedPageSchema = pageSchema.extend({
+  modules: createModuleListSchema(
+    z.custom<ControlModule>().superRefine((module, context) => {
+      for (const { path, message } of listModuleIssues(module)) {
+        context.addIssue({ code: 'custom', path: [...path], message });
+      }
+    })
+  ),
 });
 
 export const presetSchema = z.object({
@@ -80,6 +102,12 @@ export const presetSchema = z.object({
   values: z.record(idSchema, z.array(z.number().min(0).max(16383)).max(4)),
 });
 
+function createPageListSchema<TPage extends z.ZodType>(schema: TPage): z.ZodArray<TPage> {
+  return z.array(schema).max(MAX_PAGE_COUNT, {
+    error: `A controller can have at most ${MAX_PAGE_COUNT} pages.`,
+  });
+}
+
 /**
  * A controller with everything it owns. Nesting expresses ownership and array order expresses
  * the page index. Documents are immutable: an edit replaces only the objects on its path.
@@ -87,12 +115,14 @@ export const presetSchema = z.object({
 export const controllerDocumentSchema = z.object({
   controller: controllerSchema,
   /** At least one for a modular controller; otherwise empty. */
-  pages: z.array(pageSchema).max(MAX_PAGE_COUNT, {
-    error: `A controller can have at most ${MAX_PAGE_COUNT} pages.`,
-  }),
+  pages: createPageListSchema(pageSchema),
   presets: z.array(presetSchema).max(MAX_PRESET_SLOT),
   daw: dawStateSchema.optional(),
   grid: gridStateSchema.optional(),
+});
+
+export const memoizedDocumentSchema = controllerDocumentSchema.extend({
+  pages: createPageListSchema(memoizedPageSchema),
 });
 
 export type ControllerType = z.infer<typeof controllerTypeSchema>;

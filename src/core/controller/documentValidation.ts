@@ -1,4 +1,5 @@
-import { type ControllerDocument, controllerDocumentSchema } from './documentSchema';
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
+import { type ControllerDocument, memoizedDocumentSchema } from './documentSchema';
 import {
   type FieldProblem,
   listEventProblems,
@@ -7,8 +8,10 @@ import {
 } from './eventValidation';
 import { listDuplicateProblems, listModuleProblems } from './moduleValidation';
 
+const listMemoizedProblems = memoizeByIdentity(listModuleProblems);
+
 function listSchemaProblems(document: ControllerDocument): FieldProblem[] {
-  const issues = controllerDocumentSchema.safeParse(document).error?.issues ?? [];
+  const issues = memoizedDocumentSchema.safeParse(document).error?.issues ?? [];
   return issues.map(({ path, message }) => ({
     path: path.map((key) => (typeof key === 'number' ? key : String(key))),
     message,
@@ -32,7 +35,7 @@ function listPageProblems({ pages }: ControllerDocument): FieldProblem[] {
             ['sourceModuleId'],
             isDangling && 'The module that this display shows no longer exists.'
           ),
-          ...listModuleProblems(module),
+          ...listMemoizedProblems(module),
         ]
       );
     })

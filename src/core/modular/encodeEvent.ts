@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { carriesValue, getLsbNumber } from '../controller/eventProperties';
 import type { ControlEvent, MmcCommand, RealtimeCommand } from '../controller/eventSchema';
 import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '../controller/sysexTemplate';
@@ -44,11 +45,12 @@ const REALTIME_BYTES: Record<RealtimeCommand, number> = {
 const MAX_TICKS_PER_MESSAGE = 63;
 const RELATIVE_SIGN_BIT = 0x40;
 
-const sysexTemplates = new WeakMap<ControlEvent, number[]>();
+const getSysexTemplate = memoizeByIdentity(
+  (event: ControlEvent) => parseSysexTemplate(event.sysexHex ?? '') ?? []
+);
 
 function encodeSysex(event: ControlEvent, value: number): Uint8Array {
-  const template = sysexTemplates.get(event) ?? parseSysexTemplate(event.sysexHex ?? '') ?? [];
-  sysexTemplates.set(event, template);
+  const template = getSysexTemplate(event);
   return new Uint8Array(template.map((byte) => (byte === SYSEX_VALUE_PLACEHOLDER ? value : byte)));
 }
 

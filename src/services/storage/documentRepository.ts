@@ -5,6 +5,7 @@ import { dawStateSchema } from '../../core/controller/dawStateSchema';
 import {
   type Controller,
   type ControllerDocument,
+  memoizedPageSchema,
   pageSchema,
   presetSchema,
 } from '../../core/controller/documentSchema';
@@ -106,7 +107,7 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       return keyLists;
     }
     try {
-      const pageKeys = await writeAll(pages, pageSchema);
+      const pageKeys = await writeAll(pages, memoizedPageSchema);
       const presetKeys = await writeAll(presets, presetSchema);
       const [dawKeys] = await writeAll(daw ? [daw] : [], dawStateSchema);
       const [gridKeys] = await writeAll(grid ? [grid] : [], gridStateSchema);
