@@ -9,11 +9,11 @@ import type { LaunchpadDevice, LaunchpadSnapshot } from '../../core/launchpad/la
 import { isInstrumentLayout } from '../../core/launchpad/protocol';
 import { useAppStore } from '../../hooks/useAppContext';
 import { SurfaceView } from '../surface/SurfaceView';
-import { createButtonControls } from './buttonControls';
-import { createGridScene } from './createGridScene';
+import { createButtonControls } from '../../core/launchpad/scene/buttonControls';
+import { createGridScene } from '../../core/launchpad/scene/gridScene';
 import { drawGridVisual } from './drawGridVisual';
-import { createFaderControls } from './faderControls';
-import { createPadControls } from './padControls';
+import { createFaderControls } from '../../core/launchpad/scene/faderControls';
+import { createPadControls } from '../../core/launchpad/scene/padControls';
 
 export interface GridSurfaceProps {
   device: LaunchpadDevice;

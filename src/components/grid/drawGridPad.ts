@@ -5,7 +5,7 @@ import { palette } from '../../theme/tokens';
 import type { Painter } from '../surface/drawing/Painter';
 import { createRadialGradient } from '../surface/drawing/paints';
 import { applyOpacity, BLACK, darkenColor, lightenColor, WHITE } from '../surface/drawing/shades';
-import type { GridPadVisual, PadMark } from './gridVisuals';
+import type { GridPadVisual, PadMark } from '../../core/launchpad/scene/gridVisuals';
 
 /** Corner radii, as fractions of a pad's shorter side. */
 const RADIUS_RATIOS: Record<ThemeId, number> = {

@@ -16,10 +16,15 @@ import {
   type GridVisual,
   type HostLampVisual,
   UNLIT_PAD,
-} from './gridVisuals';
+} from '../../core/launchpad/scene/gridVisuals';
 
 const LAMP_RADIUS = 4;
 const LAMP_TEXT_OFFSET = 14;
+const LAMP_STYLES: Record<HostLampVisual['status'], { label: string; color: string }> = {
+  waiting: { label: 'No host', color: palette.statusWaiting },
+  lost: { label: 'Lost', color: palette.statusLost },
+  connected: { label: 'Host', color: palette.statusConnected },
+};
 
 /** A key with two lines of text. The shared button sets its detail too small to be read on stage. */
 function drawTwoLineKey(painter: Painter, button: ButtonVisual, rect: Rect, radius: number): void {
@@ -64,14 +69,15 @@ function drawFader(painter: Painter, { fader }: GridFaderVisual, size: Size): vo
   painter.drawAt(body, () => drawControlVisual(painter, fader, body));
 }
 
-function drawHostLamp(painter: Painter, { color, label }: HostLampVisual, size: Size): void {
+function drawHostLamp(painter: Painter, { status, ledColor }: HostLampVisual, size: Size): void {
+  const { label, color } = LAMP_STYLES[status];
   const bounds = getBounds(size);
   painter.fillRect(bounds, palette.surfaceSunken, radii.control);
   painter.strokeRect(bounds, palette.borderDivider, radii.control);
   const style = { font: 'semibold', size: 12, color: palette.textSecondary } as const;
   const textWidth = measureTextWidth(label, style);
   const x = (size.width - textWidth - LAMP_TEXT_OFFSET) / 2;
-  painter.fillCircle({ x: x + LAMP_RADIUS, y: size.height / 2 }, LAMP_RADIUS, color);
+  painter.fillCircle({ x: x + LAMP_RADIUS, y: size.height / 2 }, LAMP_RADIUS, ledColor ?? color);
   painter.drawText(label, { ...bounds, x: x + LAMP_TEXT_OFFSET, width: textWidth + 1 }, style);
 }
 

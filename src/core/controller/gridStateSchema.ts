@@ -49,6 +49,11 @@ export const noteSettingsSchema = z.object({
 
 export type NoteSettings = z.infer<typeof noteSettingsSchema>;
 
+export function areNoteSettingsEqual(first: NoteSettings, second: NoteSettings): boolean {
+  const fields = noteSettingsSchema.keyof().options;
+  return fields.every((field) => String(first[field]) === String(second[field]));
+}
+
 export const DEFAULT_NOTE_SETTINGS: NoteSettings = {
   isScaleLayout: false,
   scaleIndex: 1,

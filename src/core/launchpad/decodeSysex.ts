@@ -1,4 +1,5 @@
 import { MAX_BILLBOARD_LENGTH } from '../controller/gridStateSchema';
+import { isIdentityRequest } from '../midi/identityRequest';
 import { SYSEX_END } from '../midi/messages';
 import type { LaunchpadState } from './launchpadState';
 import { applyLightingCommand } from './lightingCommand';
@@ -25,11 +26,6 @@ export interface SysexTarget {
 /** By color type: a palette index, or red, green and blue. */
 const TEXT_COLOR_LENGTHS = [1, 3];
 
-/** Accepts any device id. */
-function isDeviceInquiry(message: Uint8Array): boolean {
-  return message.length === 6 && message[1] === 0x7e && message[3] === 0x06 && message[4] === 0x01;
-}
-
 /** Trailing fields may be absent. Fields without text change the scroll that is running. */
 function applyTextCommand(scroller: TextScroller, data: Uint8Array): void {
   const [loop, speed, colorType, first = 0, second = 0, third = 0] = data;
@@ -54,7 +50,7 @@ function applyTextCommand(scroller: TextScroller, data: Uint8Array): void {
 /** Applies or answers one complete SysEx message. Ignores unknown and truncated commands. */
 export function decodeSysex(message: Uint8Array, target: SysexTarget): void {
   if (message[message.length - 1] !== SYSEX_END) return;
-  if (isDeviceInquiry(message)) return target.sendReply(IDENTITY_REPLY);
+  if (isIdentityRequest(message)) return target.sendReply(IDENTITY_REPLY);
   if (!SYSEX_HEADER.every((byte, index) => message[index] === byte)) return;
 
   const { state } = target;

@@ -1,9 +1,13 @@
+import { z } from 'zod';
+
 import { createListeners, type Unsubscribe } from '../common/listeners';
 import type { Controller, ControllerDocument } from '../controller/documentSchema';
 import {
+  areNoteSettingsEqual,
   type BillboardContent,
   DEFAULT_NOTE_SETTINGS,
   type NoteSettings,
+  noteSettingsSchema,
 } from '../controller/gridStateSchema';
 import type { Hold } from '../midi/MessageOutput';
 import { SYSEX_START } from '../midi/messages';
@@ -56,6 +60,13 @@ export interface LaunchpadDevice extends DeviceModel, LaunchpadInput {
   onBeat: (listener: () => void) => Unsubscribe;
 }
 
+/** The note settings as the buttons and the host left them, and the saved ones that they changed. */
+const liveStateSchema = z.object({ current: noteSettingsSchema, saved: noteSettingsSchema });
+
+function getSavedNoteSettings({ grid }: ControllerDocument): NoteSettings {
+  return grid?.noteSettings ?? DEFAULT_NOTE_SETTINGS;
+}
+
 function hasOwnNotePort({ noteOutPort, midiOutPort }: Controller): boolean {
   return noteOutPort !== undefined && noteOutPort !== midiOutPort;
 }
@@ -69,7 +80,7 @@ export function createLaunchpadDevice(
   context: DeviceContext
 ): LaunchpadDevice {
   let document = initialDocument;
-  const state = createLaunchpadState(document.grid?.noteSettings ?? DEFAULT_NOTE_SETTINGS);
+  const state = createLaunchpadState(getSavedNoteSettings(document));
   state.hasNotePort = hasOwnNotePort(document.controller);
   const holds = { pads: new Set<Hold>(), buttons: new Set<Hold>(), faders: new Set<Hold>() };
   const snapshots = createListeners();
@@ -161,9 +172,9 @@ export function createLaunchpadDevice(
       markAll();
     },
     setDocument(nextDocument) {
-      const noteSettings = nextDocument.grid?.noteSettings;
+      const noteSettings = getSavedNoteSettings(nextDocument);
       // Other edits keep what the arrows and the host have changed since.
-      if (noteSettings && noteSettings !== document.grid?.noteSettings) {
+      if (noteSettings !== getSavedNoteSettings(document)) {
         state.noteSettings = noteSettings;
       }
       if (nextDocument.controller.midiInPort !== document.controller.midiInPort) {
@@ -173,6 +184,14 @@ export function createLaunchpadDevice(
       }
       state.hasNotePort = hasOwnNotePort(nextDocument.controller);
       document = nextDocument;
+      markAll();
+    },
+    getLiveState: () => ({ current: state.noteSettings, saved: getSavedNoteSettings(document) }),
+    restoreLiveState(liveState) {
+      const { data } = liveStateSchema.safeParse(liveState);
+      // An edit that was saved after `liveState` was stored is the newer of the two.
+      if (!data || !areNoteSettingsEqual(data.saved, getSavedNoteSettings(document))) return;
+      state.noteSettings = data.current;
       markAll();
     },
     receiveMidi(message) {

@@ -10,6 +10,7 @@ import {
   selectLayout,
 } from './launchpadState';
 import { getLocalButton } from './localButtons';
+import { applySessionPress } from './mixerMode';
 import { applyVelocityCurve, getPadNote } from './noteLayouts';
 import { DAW_CHANNELS, isInstrumentLayout, SIDE_BUTTONS, TOP_BUTTONS } from './protocol';
 
@@ -90,11 +91,7 @@ export function createLaunchpadInput(dependencies: InputDependencies): Launchpad
   /** The layout changes before the CC is sent, so that the host's readback sees the new one. */
   function applyModeButton(buttonId: number): void {
     if (buttonId === TOP_BUTTONS.session) {
-      const isToggle = !isInstrumentLayout(state.layout);
-      // A host that is out of reach keeps its mode.
-      if (isToggle && state.hasHost && state.isInterrupted) return;
-      state.isMixer = isToggle && !state.isMixer;
-      selectLayout(state, 'session');
+      applySessionPress(state);
     } else if (buttonId === TOP_BUTTONS.note) {
       selectLayout(state, 'note');
     } else if (buttonId === TOP_BUTTONS.custom) {
@@ -115,7 +112,8 @@ export function createLaunchpadInput(dependencies: InputDependencies): Launchpad
       markAll();
       return trackHold(holds.buttons, () => undefined);
     }
-    if (state.layout !== 'programmer') applyModeButton(buttonId);
+    if (SIDE_BUTTONS.includes(buttonId)) state.isMixerPageRequested = state.isMixer;
+    else if (state.layout !== 'programmer') applyModeButton(buttonId);
     return trackHold(holds.buttons, sendPress(encodeControlChange, buttonId).release);
   }
 

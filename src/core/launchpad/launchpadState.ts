@@ -46,8 +46,12 @@ export interface LaunchpadState {
   isDawMode: boolean;
   /** A host has selected a mode or lit an LED, and has not left since. */
   hasHost: boolean;
-  /** The host owns Mixer mode and never reports it, so this follows the toggles that were sent. */
+  /** Inferred in mixerMode.ts, because the host never reports it. */
   isMixer: boolean;
+  /** A side button was sent in Mixer mode since the last press of Session. */
+  isMixerPageRequested: boolean;
+  /** By palette index: the mode in which the host first gave the Session button that color. */
+  isMixerBySessionColor: Map<number, boolean>;
   /** The port was lost and has not returned. */
   isInterrupted: boolean;
   /** Notes have an output that differs from the host's port. */
@@ -79,6 +83,8 @@ export function createLaunchpadState(noteSettings: NoteSettings): LaunchpadState
     isDawMode: false,
     hasHost: false,
     isMixer: false,
+    isMixerPageRequested: false,
+    isMixerBySessionColor: new Map(),
     isInterrupted: false,
     hasNotePort: false,
     sessionLeds: createLedBank(),
@@ -118,6 +124,8 @@ export function setDawMode(state: LaunchpadState, isOn: boolean): void {
   state.isDawMode = isOn;
   state.hasHost = isOn;
   state.isMixer = false;
+  state.isMixerPageRequested = false;
+  state.isMixerBySessionColor.clear();
   state.sessionLeds = createLedBank();
   state.drumLeds = createLedBank();
   state.faders = [];

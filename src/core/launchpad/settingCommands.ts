@@ -1,4 +1,8 @@
-import { type NoteSettings, noteSettingsSchema } from '../controller/gridStateSchema';
+import {
+  areNoteSettingsEqual,
+  type NoteSettings,
+  noteSettingsSchema,
+} from '../controller/gridStateSchema';
 import { MAX_7_BIT } from '../midi/messages';
 import {
   clearSessionLeds,
@@ -7,11 +11,11 @@ import {
   type LaunchpadState,
   MAX_DRUM_RACK_POSITION,
   type RegisterName,
-  selectLayout,
   setDawMode,
   setProgrammerMode,
 } from './launchpadState';
 import { createLedBank } from './leds';
+import { applyHostLayout, applySessionColor } from './mixerMode';
 import { COMMAND_IDS, decodeSigned7Bit, GRID_SIZE, LAYOUT_IDS, type LayoutName } from './protocol';
 
 export interface SettingCommand {
@@ -56,8 +60,7 @@ function defineSwitch(
 function changeNoteSettings(state: LaunchpadState, changes: Partial<NoteSettings>): void {
   const { data } = noteSettingsSchema.safeParse({ ...state.noteSettings, ...changes });
   // Keeping the object when nothing differs keeps held notes sounding.
-  const current = noteSettingsSchema.parse(state.noteSettings);
-  if (data && JSON.stringify(data) !== JSON.stringify(current)) state.noteSettings = data;
+  if (data && !areNoteSettingsEqual(data, state.noteSettings)) state.noteSettings = data;
 }
 
 const layoutCommand: SettingCommand = {
@@ -65,8 +68,15 @@ const layoutCommand: SettingCommand = {
   write(state, data) {
     const layout = LAYOUT_NAMES.find((name) => LAYOUT_IDS[name] === data[0]);
     if (!layout || data.length !== 1) return;
-    selectLayout(state, layout);
+    applyHostLayout(state, layout);
     state.hasHost ||= layout === 'programmer' || layout === 'faders';
+  },
+};
+
+const sessionColorCommand: SettingCommand = {
+  read: (state) => state.registers.sessionColor,
+  write(state, data) {
+    if (isWithinLimits(data, [MAX_7_BIT, MAX_7_BIT])) applySessionColor(state, data);
   },
 };
 
@@ -179,7 +189,7 @@ export const SETTING_COMMANDS: Readonly<Record<number, SettingCommand>> = {
   [COMMAND_IDS.dawMode]: defineSwitch((state) => state.isDawMode, setDawMode),
   [COMMAND_IDS.clearDawState]: clearDawStateCommand,
   [COMMAND_IDS.drumRackPosition]: defineRegister('drumRackPosition', [MAX_DRUM_RACK_POSITION]),
-  [COMMAND_IDS.sessionColor]: defineRegister('sessionColor', [MAX_7_BIT, MAX_7_BIT]),
+  [COMMAND_IDS.sessionColor]: sessionColorCommand,
   [COMMAND_IDS.noteType]: defineSwitch(
     (state) => state.noteSettings.isScaleLayout,
     (state, isScaleLayout) => changeNoteSettings(state, { isScaleLayout })

@@ -1,3 +1,4 @@
+import { isIdentityRequest } from '../midi/identityRequest';
 import { SYSEX_END } from '../midi/messages';
 import { encodeAscii, encodeMackieSysex } from './encoder';
 import { COMMAND_INDEX, isMackieSysex, MODEL_ID_INDEX, SYSEX_COMMANDS } from './protocol';
@@ -25,16 +26,6 @@ export function createSerialNumber(controllerId: string): number[] {
 export function encodeConnectionQuery({ modelId, serialNumber }: SurfaceIdentity): Uint8Array {
   const data = [...serialNumber, ...CHALLENGE];
   return encodeMackieSysex(modelId, SYSEX_COMMANDS.connectionQuery, data);
-}
-
-function isIdentityRequest(message: Uint8Array): boolean {
-  return (
-    message.length === 6 &&
-    message[1] === 0x7e &&
-    message[3] === 0x06 &&
-    message[4] === 0x01 &&
-    message[5] === SYSEX_END
-  );
 }
 
 function encodeIdentityReply(modelId: number): Uint8Array {

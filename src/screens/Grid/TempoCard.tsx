@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { CardCanvas, type CardDrawing } from '../../components/grid/CardCanvas';
 import type { Clock } from '../../core/common/clock';
-import { divideRect } from '../../core/launchpad/gridLayout';
+import { divideRect } from '../../core/surface/splitRect';
 import type { LaunchpadDevice } from '../../core/launchpad/launchpadDevice';
 import { useAppContext } from '../../hooks/useAppContext';
 import { palette } from '../../theme/tokens';

@@ -1,7 +1,7 @@
-import { createButtonControls } from '../../../src/components/grid/buttonControls';
-import { createGridScene } from '../../../src/components/grid/createGridScene';
-import { createFaderControls } from '../../../src/components/grid/faderControls';
-import { createPadControls } from '../../../src/components/grid/padControls';
+import { createButtonControls } from '../../../src/core/launchpad/scene/buttonControls';
+import { createGridScene } from '../../../src/core/launchpad/scene/gridScene';
+import { createFaderControls } from '../../../src/core/launchpad/scene/faderControls';
+import { createPadControls } from '../../../src/core/launchpad/scene/padControls';
 import type { Clock } from '../../../src/core/common/clock';
 import { createListeners } from '../../../src/core/common/listeners';
 import type { ControllerDocument } from '../../../src/core/controller/documentSchema';

@@ -1,5 +1,6 @@
 import { getBounds, intersectsRect } from '../../surface/geometry';
-import { computeGridLayout, divideRect } from '../gridLayout';
+import { divideRect } from '../../surface/splitRect';
+import { computeGridLayout } from '../gridLayout';
 import { getPadColumn, getPadRow, GRID_INDICES } from '../protocol';
 import {
   getRotatedFaderIndex,
@@ -16,6 +17,8 @@ describe.each([
   ['stacked', 320, 530],
   ['flanked', 750, 315],
   ['flanked', 568, 266],
+  ['compact', 390, 270],
+  ['compact', 374, 265],
 ] as const)('the %s arrangement at %d × %d', (arrangement, width, height) => {
   test.each([false, true])('fits 80 controls without overlap (rotated: %s)', (isRotated) => {
     const layout = computeGridLayout({ width, height }, arrangement, isRotated);

@@ -1,6 +1,6 @@
 import type { Rect } from '../../surface/geometry';
 import type { StripButtonKind } from '../protocol';
-import { mapToGrid } from './splitRect';
+import { mapToGrid } from '../../surface/splitRect';
 
 export const BUTTON_GAP = 4;
 export const BUTTON_HEIGHT = 44;

@@ -8,7 +8,7 @@ import {
   layoutViewSwitches,
   type PanelTab,
 } from './elements';
-import { mapToGrid, splitColumns, splitRows } from './splitRect';
+import { mapToGrid, splitColumns, splitRows } from '../../surface/splitRect';
 
 const CARD_PADDING = 5;
 const SECTION_GAP = 8;

@@ -26,7 +26,7 @@ import {
   type ViewSwitch,
 } from './elements';
 import { BANK_NOTES, layoutTallMorePanel, layoutWideMorePanel } from './panelLayout';
-import { splitColumns, splitRows } from './splitRect';
+import { splitColumns, splitRows } from '../../surface/splitRect';
 import { layoutDisplay, layoutMasterFader, layoutStrips } from './stripLayout';
 
 const PORTRAIT_STRIP_COUNT = 4;

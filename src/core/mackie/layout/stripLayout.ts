@@ -1,7 +1,7 @@
 import { insetRect, type Rect } from '../../surface/geometry';
 import { MASTER_FADER_INDEX, NOTES, STRIP_NOTES, type StripButtonKind } from '../protocol';
 import { BUTTON_GAP, BUTTON_HEIGHT, type DawElement, layoutButtons } from './elements';
-import { mapToGrid, splitRows } from './splitRect';
+import { mapToGrid, splitRows } from '../../surface/splitRect';
 
 const STRIP_GAP = 4;
 const STRIP_PADDING = 4;

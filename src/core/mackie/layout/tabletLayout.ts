@@ -19,7 +19,7 @@ import {
   layoutViewSwitches,
 } from './elements';
 import { BANK_NOTES, layoutSidePanel, layoutWideMorePanel, MODE_NOTES } from './panelLayout';
-import { splitColumns, splitRows } from './splitRect';
+import { splitColumns, splitRows } from '../../surface/splitRect';
 import { layoutDisplay, layoutStrips } from './stripLayout';
 
 const SIDE_PANEL_WIDTH = 284;

@@ -11,7 +11,7 @@ import {
   getPixelColor,
   rasterizeText,
 } from '../../../core/launchpad/billboardText';
-import { divideRect } from '../../../core/launchpad/gridLayout';
+import { divideRect } from '../../../core/surface/splitRect';
 import { GRID_SIZE } from '../../../core/launchpad/protocol';
 import { getBounds } from '../../../core/surface/geometry';
 import { useAppContext } from '../../../hooks/useAppContext';

@@ -1,15 +1,15 @@
-import type { Listeners } from '../../core/common/listeners';
-import type { GridRotation } from '../../core/controller/gridStateSchema';
-import type { GridLayout } from '../../core/launchpad/gridLayout';
-import type { LaunchpadDevice } from '../../core/launchpad/launchpadDevice';
-import { getRegisterByte } from '../../core/launchpad/launchpadState';
-import { getScreenColor } from '../../core/launchpad/palette';
-import type { Hold } from '../../core/midi/MessageOutput';
-import { MAX_7_BIT } from '../../core/midi/messages';
-import type { MiddleC } from '../../core/midi/noteNames';
-import { createPressBehavior, type PressOptions } from '../../core/surface/pressBehavior';
-import type { PointerBehavior, SurfaceControl } from '../../core/surface/scene';
-import { darkenColor } from '../surface/drawing/shades';
+import { mixColors } from '../../common/color';
+import type { Listeners } from '../../common/listeners';
+import type { GridRotation } from '../../controller/gridStateSchema';
+import type { GridLayout } from '../gridLayout';
+import type { LaunchpadDevice } from '../launchpadDevice';
+import { getRegisterByte } from '../launchpadState';
+import { getScreenColor } from '../palette';
+import type { Hold } from '../../midi/MessageOutput';
+import { MAX_7_BIT } from '../../midi/messages';
+import type { MiddleC } from '../../midi/noteNames';
+import { createPressBehavior, type PressOptions } from '../../surface/pressBehavior';
+import type { PointerBehavior, SurfaceControl } from '../../surface/scene';
 import { type GridPadVisual, type GridVisual, UNLIT_PAD } from './gridVisuals';
 
 export type GridControl = SurfaceControl<GridVisual>;
@@ -47,7 +47,7 @@ export function getFaderKey(faderIndex: number): string {
 export function getLedColor({ state }: LaunchpadDevice, rgb: number): string {
   const dimming = 1 - getRegisterByte(state, 'brightness') / MAX_7_BIT;
   const color = getScreenColor(rgb);
-  return dimming === 0 ? color : darkenColor(color, dimming * (1 - MIN_BRIGHTNESS));
+  return dimming === 0 ? color : mixColors(color, UNLIT_PAD.color, dimming * (1 - MIN_BRIGHTNESS));
 }
 
 export function isTextShown(device: LaunchpadDevice): boolean {

@@ -1,20 +1,14 @@
-import { divideRect } from '../../core/launchpad/gridLayout';
-import { isDrumRackShown } from '../../core/launchpad/launchpadState';
-import {
-  getPulseLevel,
-  isFlashPhase,
-  isLedAnimated,
-  isLedLit,
-  type Led,
-} from '../../core/launchpad/leds';
-import { getVisibleLed } from '../../core/launchpad/lighting';
-import { getNoteRole, getPadNote } from '../../core/launchpad/noteLayouts';
-import { getPaletteRgb, isRedHue, PALETTE_INDICES } from '../../core/launchpad/palette';
-import { GRID_SIZE, isInstrumentLayout, type LayoutName } from '../../core/launchpad/protocol';
-import { getRotatedPadId } from '../../core/launchpad/rotation';
-import { formatNoteName } from '../../core/midi/noteNames';
-import type { Rect } from '../../core/surface/geometry';
-import type { AccessibleState } from '../../core/surface/scene';
+import { divideRect } from '../../surface/splitRect';
+import { isDrumRackShown } from '../launchpadState';
+import { getPulseLevel, isFlashPhase, isLedAnimated, isLedLit, type Led } from '../leds';
+import { getVisibleLed } from '../lighting';
+import { getNoteRole, getPadNote } from '../noteLayouts';
+import { getPaletteRgb, isRedHue, PALETTE_INDICES } from '../palette';
+import { GRID_SIZE, isInstrumentLayout, type LayoutName } from '../protocol';
+import { getRotatedPadId } from '../rotation';
+import { formatNoteName } from '../../midi/noteNames';
+import type { Rect } from '../../surface/geometry';
+import type { AccessibleState } from '../../surface/scene';
 import {
   createHeldPress,
   getLedColor,
@@ -23,7 +17,7 @@ import {
   type GridControl,
   type GridControlContext,
   isTextShown,
-} from './gridControlContext';
+} from './sceneContext';
 import { type GridPadVisual, type PadMark, UNLIT_PAD } from './gridVisuals';
 
 const ARMED_SLOT_RGB = getPaletteRgb(PALETTE_INDICES.dimmestRed);

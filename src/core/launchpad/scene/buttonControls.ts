@@ -1,12 +1,12 @@
-import type { LaunchpadState } from '../../core/launchpad/launchpadState';
-import { isFlashPhase, isLedLit } from '../../core/launchpad/leds';
-import { getActiveModeButton, getVisibleLed } from '../../core/launchpad/lighting';
-import { getLocalButton } from '../../core/launchpad/localButtons';
-import { GRID_SIZE, LOGO_LED, SIDE_BUTTONS } from '../../core/launchpad/protocol';
-import { listRotatedSideButtons, listRotatedTopButtons } from '../../core/launchpad/rotation';
-import type { Rect } from '../../core/surface/geometry';
-import type { ButtonVisual } from '../../core/surface/visuals';
-import { palette } from '../../theme/tokens';
+import type { LaunchpadState } from '../launchpadState';
+import { isFlashPhase, isLedLit, type Led } from '../leds';
+import { getActiveModeButton, getVisibleLed } from '../lighting';
+import { getLocalButton } from '../localButtons';
+import { GRID_SIZE, LOGO_LED, SIDE_BUTTONS } from '../protocol';
+import { listRotatedSideButtons, listRotatedTopButtons } from '../rotation';
+import type { Rect } from '../../surface/geometry';
+import type { ButtonVisual } from '../../surface/visuals';
+import { CONTROL_HUES } from '../../common/color';
 import {
   createHeldPress,
   getLedColor,
@@ -15,7 +15,7 @@ import {
   type GridControl,
   type GridControlContext,
   isTextShown,
-} from './gridControlContext';
+} from './sceneContext';
 import type { GridButtonVisual, HostLampVisual } from './gridVisuals';
 
 type ButtonFace = Pick<ButtonVisual, 'label' | 'detail' | 'icon'>;
@@ -26,6 +26,8 @@ interface ButtonSpec {
   name: string;
   getFace: () => ButtonFace;
 }
+
+const [DEFAULT_BUTTON_COLOR] = CONTROL_HUES;
 
 /** In screen order. */
 const TOP_BUTTON_FACES: readonly (ButtonFace & { name: string })[] = [
@@ -83,7 +85,7 @@ function createButtonControl(context: GridControlContext, spec: ButtonSpec): Gri
   const { buttonId, frame, name, getFace } = spec;
   const key = getLedKey(buttonId);
   const press = createHeldPress(context, key, () => device.pressButton(buttonId));
-  const getLed = (): ReturnType<typeof getVisibleLed> => getVisibleLed(state, buttonId);
+  const getLed = (): Led => getVisibleLed(state, buttonId);
   const isFlashing = (): boolean => !isMotionReduced && getLed().flashRgb !== undefined;
   const isSelected = (): boolean =>
     getActiveModeButton(state) === buttonId || getLocalButton(state, buttonId)?.isSelected === true;
@@ -103,7 +105,7 @@ function createButtonControl(context: GridControlContext, spec: ButtonSpec): Gri
         ...getFace(),
         kind: 'button',
         style: 'standard',
-        color: ledColor ?? palette.accent,
+        color: ledColor ?? DEFAULT_BUTTON_COLOR,
         idleColor: 'neutral',
         hasIndicator: false,
         isLit,
@@ -170,11 +172,11 @@ function createSideButtons(context: GridControlContext): GridControl[] {
 function createHostLamp({ device }: GridControlContext, frame: Rect): GridControl {
   const { state } = device;
   function getVisual(): HostLampVisual {
-    if (!state.hasHost) return { kind: 'hostLamp', color: palette.statusWaiting, label: 'No host' };
-    if (state.isInterrupted) return { kind: 'hostLamp', color: palette.statusLost, label: 'Lost' };
+    if (!state.hasHost) return { kind: 'hostLamp', status: 'waiting' };
+    if (state.isInterrupted) return { kind: 'hostLamp', status: 'lost' };
     const { rgb } = getVisibleLed(state, LOGO_LED);
-    const color = rgb === 0 ? palette.statusConnected : getLedColor(device, rgb);
-    return { kind: 'hostLamp', color, label: 'Host' };
+    const ledColor = rgb === 0 ? undefined : getLedColor(device, rgb);
+    return { kind: 'hostLamp', status: 'connected', ledColor };
   }
   return { key: getLedKey(LOGO_LED), frame, getVisual };
 }

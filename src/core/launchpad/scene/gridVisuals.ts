@@ -1,4 +1,4 @@
-import type { ButtonVisual, FaderVisual } from '../../core/surface/visuals';
+import type { ButtonVisual, FaderVisual } from '../../surface/visuals';
 
 /** A shape that tells a clip's state without its color. */
 export type PadMark = 'playing' | 'recording' | 'queued' | 'queuedToRecord' | 'armed';
@@ -31,8 +31,9 @@ export interface GridFaderVisual {
 
 export interface HostLampVisual {
   kind: 'hostLamp';
-  color: string;
-  label: string;
+  status: 'waiting' | 'lost' | 'connected';
+  /** The color that the host gave the logo's LED. */
+  ledColor?: string;
 }
 
 export type GridVisual = GridPadVisual | GridButtonVisual | GridFaderVisual | HostLampVisual;

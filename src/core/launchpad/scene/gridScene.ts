@@ -1,10 +1,5 @@
-import type { SurfaceScene } from '../../core/surface/scene';
-import {
-  getFaderKey,
-  getLedKey,
-  type GridControl,
-  type GridControlContext,
-} from './gridControlContext';
+import type { SurfaceScene } from '../../surface/scene';
+import { getFaderKey, getLedKey, type GridControl, type GridControlContext } from './sceneContext';
 import type { GridVisual } from './gridVisuals';
 
 export function createGridScene(

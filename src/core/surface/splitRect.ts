@@ -1,4 +1,4 @@
-import type { Rect } from '../../surface/geometry';
+import type { Rect } from './geometry';
 
 /** A length in points, or an equal share of what the fixed lengths leave. */
 export type TrackLength = number | 'fill';
@@ -41,6 +41,18 @@ export function splitColumns<const TLengths extends readonly TrackLength[]>(
   })) as RectTuple<TLengths>;
 }
 
+/** The cells of an even grid, row by row from the top. */
+export function divideRect(rect: Rect, columnCount: number, rowCount: number, gap: number): Rect[] {
+  const width = (rect.width + gap) / columnCount - gap;
+  const height = (rect.height + gap) / rowCount - gap;
+  return Array.from({ length: columnCount * rowCount }, (_, index) => ({
+    x: rect.x + (index % columnCount) * (width + gap),
+    y: rect.y + Math.floor(index / columnCount) * (height + gap),
+    width,
+    height,
+  }));
+}
+
 /** Gives each item one cell of an even grid, row by row. The default is a single row. */
 export function mapToGrid<TItem, TResult>(
   rect: Rect,
@@ -48,15 +60,6 @@ export function mapToGrid<TItem, TResult>(
   { columnCount = items.length, gap }: { columnCount?: number; gap: number },
   createResult: (item: TItem, cell: Rect) => TResult
 ): TResult[] {
-  const rowCount = Math.ceil(items.length / columnCount);
-  const width = (rect.width + gap) / columnCount - gap;
-  const height = (rect.height + gap) / rowCount - gap;
-  return items.map((item, index) =>
-    createResult(item, {
-      x: rect.x + (index % columnCount) * (width + gap),
-      y: rect.y + Math.floor(index / columnCount) * (height + gap),
-      width,
-      height,
-    })
-  );
+  const cells = divideRect(rect, columnCount, Math.ceil(items.length / columnCount), gap);
+  return items.map((item, index) => createResult(item, cells[index] ?? rect));
 }

@@ -1,20 +1,20 @@
-import { clamp, scalePosition } from '../../core/common/math';
-import { divideRect } from '../../core/launchpad/gridLayout';
-import type { FaderTouch } from '../../core/launchpad/launchpadInput';
-import type { FaderSetup } from '../../core/launchpad/launchpadState';
-import { getPaletteRgb } from '../../core/launchpad/palette';
-import { GRID_SIZE } from '../../core/launchpad/protocol';
-import { getRotatedFaderIndex } from '../../core/launchpad/rotation';
-import { MAX_7_BIT } from '../../core/midi/messages';
-import { getFaderGeometry } from '../../core/surface/faderGeometry';
-import { insetRect, type Rect } from '../../core/surface/geometry';
-import { createFaderBehavior } from '../../core/surface/sliderBehavior';
+import { clamp, scalePosition } from '../../common/math';
+import { divideRect } from '../../surface/splitRect';
+import type { FaderTouch } from '../launchpadInput';
+import type { FaderSetup } from '../launchpadState';
+import { getPaletteRgb } from '../palette';
+import { GRID_SIZE } from '../protocol';
+import { getRotatedFaderIndex } from '../rotation';
+import { MAX_7_BIT } from '../../midi/messages';
+import { getFaderGeometry } from '../../surface/faderGeometry';
+import { insetRect, type Rect } from '../../surface/geometry';
+import { createFaderBehavior } from '../../surface/sliderBehavior';
 import {
   getFaderKey,
   getLedColor,
   type GridControl,
   type GridControlContext,
-} from './gridControlContext';
+} from './sceneContext';
 import { FADER_INSET, type GridFaderVisual } from './gridVisuals';
 
 const CENTER_VALUE = 64;
