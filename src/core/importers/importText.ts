@@ -3,7 +3,7 @@ import { MAX_LABEL_LENGTH } from '../controller/limits';
 
 /** One line of at most `maxLength` UTF-16 units, with composed accents and single spaces. */
 export function cleanText(text: string, maxLength = MAX_LABEL_LENGTH): string {
-  const line = text.replace(/[\s\u200B\uFEFF]+/g, ' ').trim();
+  const line = text.replace(/[\s\u200B\p{Cc}]+/gu, ' ').trim();
   return truncateText(line.normalize('NFC'), maxLength).trim();
 }
 

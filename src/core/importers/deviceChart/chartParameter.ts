@@ -33,7 +33,7 @@ export interface ChartParameter {
 function parseCell(text: string | undefined): number | undefined {
   if (!text) return undefined;
   // Spreadsheets write 16383 as "16,383" or "16.383", and 127 as "127,0". No value has a fraction.
-  const ungrouped = text.replace(/^(\d{1,2})[,.'’\s](\d{3})(?!\d)/, '$1$2');
+  const ungrouped = text.normalize('NFKC').replace(/^(\d{1,2})[,.'’\s](\d{3})(?!\d)/, '$1$2');
   return parseNumber(ungrouped.replace('−', '-').replace(',', '.')) ?? Number.NaN;
 }
 

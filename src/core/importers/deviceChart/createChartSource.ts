@@ -163,7 +163,7 @@ export function createChartSource(parameters: readonly ChartParameter[]): Import
   const sections = listChartSections(parameters);
   return {
     formatName: 'MIDI Guide chart',
-    name: parameters[0]?.deviceName ?? '',
+    name: parameters.find(({ cc, nrpn }) => cc ?? nrpn)?.deviceName ?? '',
     itemNoun: 'parameter',
     sections: sections.map((section) => ({
       name: section.name,

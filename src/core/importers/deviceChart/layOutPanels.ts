@@ -6,7 +6,13 @@ import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH, MAX_PAGE_COUNT } from '../../c
 import type { ControlModule } from '../../controller/moduleSchema';
 import type { GridFrame } from '../../editor/gridFrames';
 import type { ConversionContext } from '../importSource';
-import { getCellArea, type PackedPanel, packPanel, type PanelContent } from './packPanel';
+import {
+  getCellArea,
+  getMinColumnCount,
+  type PackedPanel,
+  packPanel,
+  type PanelContent,
+} from './packPanel';
 
 // A page is a stack of shelves, and a shelf is a row of panels of one height. Heights count the
 // rows of packPanel. Fewer columns across the page give larger controls.
@@ -16,13 +22,16 @@ const DEFAULT_PAGE_COLUMNS = 10;
 /** With more, a page would shrink its controls below the size of a finger. */
 const MAX_PAGE_COLUMNS = 13;
 const ROWS_PER_COLUMN = 1.24;
+const MAX_ROW_STRETCH = 1.2;
 const MIN_PANEL_COLUMNS = 2;
 const MAX_PANEL_MODULES = 24;
+/** A panel's title and padding. */
+const CHROME_ROWS = 0.8;
 /** In grid units. */
 const TITLE_HEIGHT = 3;
 const PANEL_PADDING = 1;
-const MAX_SWITCH_HEIGHT = 8;
-const CHROME_ROWS = 0.8;
+const MAX_SWITCH_HEIGHT = 5;
+const KNOB_CAPTION_HEIGHT = 3;
 
 interface Shelf {
   panels: PackedPanel[];
@@ -37,6 +46,13 @@ function splitPanel(panel: PanelContent): PanelContent[] {
     ...panel,
     modules: panel.modules.slice(index * size, (index + 1) * size),
   })).filter(({ modules }) => modules.length > 0);
+}
+
+function listPackings(panel: PanelContent, pageColumns: number): PackedPanel[] {
+  const minColumns = Math.max(MIN_PANEL_COLUMNS, getMinColumnCount(panel.modules));
+  return Array.from({ length: pageColumns - minColumns + 1 }, (_, offset) =>
+    packPanel(panel, minColumns + offset)
+  );
 }
 
 /** `packings` holds, per panel, its packing at each column count in ascending order. */
@@ -79,9 +95,7 @@ function findBestShelf(
 function fillPage(panels: readonly PanelContent[], pageColumns: number): Shelf[] {
   const packings: PackedPanel[][] = [];
   const getPackings = (panel: PanelContent, index: number): PackedPanel[] =>
-    (packings[index] ??= Array.from({ length: pageColumns - MIN_PANEL_COLUMNS + 1 }, (_, offset) =>
-      packPanel(panel, MIN_PANEL_COLUMNS + offset)
-    ));
+    (packings[index] ??= listPackings(panel, pageColumns));
   const shelves: Shelf[] = [];
   let freeRows = pageColumns * ROWS_PER_COLUMN;
   for (let start = 0; ;) {
@@ -114,28 +128,27 @@ function divideLength(
   });
 }
 
-function placePanel(panel: PackedPanel, frame: GridFrame, createId: CreateId): ControlModule[] {
+/** `shelfRowCount` keeps a panel with few rows from spreading them over the whole shelf. */
+function placePanel(
+  panel: PackedPanel,
+  frame: GridFrame,
+  shelfRowCount: number,
+  createId: CreateId
+): ControlModule[] {
   const { title, color, cells, rowCount } = panel;
   const usedColumns = Math.max(...cells.map((cell) => cell.frame.x + cell.frame.w));
   const columnWidth = (frame.w - 2 * PANEL_PADDING) / usedColumns;
-  const rowHeight = (frame.h - TITLE_HEIGHT - PANEL_PADDING) / rowCount;
+  const bodyHeight = frame.h - TITLE_HEIGHT - PANEL_PADDING;
+  const rowHeight = bodyHeight / Math.max(rowCount, shelfRowCount / MAX_ROW_STRETCH);
+  const knobHeight = Math.floor(Math.min(2 * rowHeight, columnWidth + KNOB_CAPTION_HEIGHT));
   const controls = cells.map(({ module, frame: cell }) => {
-    const x = Math.round(cell.x * columnWidth);
-    const y = Math.round(cell.y * rowHeight);
-    const cellHeight = Math.round((cell.y + cell.h) * rowHeight) - y;
-    // Knobs of one panel get one height, so that rounding does not vary their size.
+    // Sizes are rounded down, so that equal cells give equal controls.
+    const w = Math.floor(cell.w * columnWidth);
     const h =
-      module.kind === 'knob'
-        ? Math.floor(cell.h * rowHeight)
-        : Math.min(cellHeight, MAX_SWITCH_HEIGHT);
-    return {
-      ...module,
-      color,
-      x: frame.x + PANEL_PADDING + x,
-      y: frame.y + TITLE_HEIGHT + y + Math.floor((cellHeight - h) / 2),
-      w: Math.round((cell.x + cell.w) * columnWidth) - x,
-      h,
-    };
+      module.kind === 'knob' ? knobHeight : Math.min(Math.floor(rowHeight), MAX_SWITCH_HEIGHT);
+    const x = frame.x + PANEL_PADDING + Math.round((cell.x + cell.w / 2) * columnWidth - w / 2);
+    const y = frame.y + TITLE_HEIGHT + Math.round((cell.y + cell.h / 2) * rowHeight - h / 2);
+    return { ...module, color, x, y, w, h };
   });
   return [createModule(createId(), 'panel', { label: title, color, ...frame }), ...controls];
 }
@@ -152,7 +165,7 @@ function createShelfPage(
     height,
     shelves.map(({ rowCount }) => rowCount + CHROME_ROWS)
   );
-  const modules = shelves.flatMap(({ panels }, shelfIndex) => {
+  const modules = shelves.flatMap(({ panels, rowCount }, shelfIndex) => {
     const { start: y = 0, size: h = height } = rows[shelfIndex] ?? {};
     const columns = divideLength(
       width,
@@ -160,7 +173,7 @@ function createShelfPage(
     );
     return panels.flatMap((panel, panelIndex) => {
       const { start: x = 0, size: w = width } = columns[panelIndex] ?? {};
-      return placePanel(panel, { x, y, w, h }, createId);
+      return placePanel(panel, { x, y, w, h }, rowCount, createId);
     });
   });
   return { id: createId(), width, height, modules };
@@ -186,8 +199,10 @@ export async function layOutPanels(
       if (countPanels(shelves) > countPanels(best.shelves)) best = { shelves, pageColumns };
       await task.reportProgress(1 - panels.length / allPanels.length);
     }
+    // Page tabs are narrow.
+    const [firstWord = ''] = panels[0]?.title.split(' ') ?? [];
     const name = createUniqueName(
-      panels[0]?.title ?? '',
+      firstWord,
       pages.map((page) => page.name)
     );
     pages.push({ ...createShelfPage(best.shelves, best.pageColumns, createId), name });

@@ -1,8 +1,11 @@
 import type { ControlModule } from '../../controller/moduleSchema';
 import type { GridFrame } from '../../editor/gridFrames';
 
-/** The most characters that one column shows in a knob's label. */
-const MAX_NARROW_LABEL_LENGTH = 17;
+// The most characters that a control of the usual width shows.
+const MAX_KNOB_LABEL_LENGTH = 19;
+const MAX_BUTTON_LABEL_LENGTH = 22;
+const MAX_STEP_LABEL_LENGTH = 11;
+
 const KIND_ORDER = ['knob', 'stepper', 'button'];
 
 export interface PanelContent {
@@ -11,20 +14,26 @@ export interface PanelContent {
   modules: ControlModule[];
 }
 
-/** Frames count columns and rows. A knob is two rows high; a stepper is two columns wide. */
+/** Frames count columns and rows. A knob is two rows high; a stepper is at least two columns wide. */
 export interface PackedPanel extends PanelContent {
   columnCount: number;
   rowCount: number;
   cells: { module: ControlModule; frame: GridFrame }[];
 }
 
-function getCellSize({ kind, label }: ControlModule): { w: number; h: number } {
-  if (kind === 'knob') return { w: label.length > MAX_NARROW_LABEL_LENGTH ? 2 : 1, h: 2 };
-  const isWide = kind === 'stepper' || label.length > MAX_NARROW_LABEL_LENGTH + 5;
-  return { w: isWide ? 2 : 1, h: 1 };
+function getCellSize({ kind, label, stepList = [] }: ControlModule): { w: number; h: number } {
+  if (kind === 'knob') return { w: label.length > MAX_KNOB_LABEL_LENGTH ? 2 : 1, h: 2 };
+  if (kind === 'button') return { w: label.length > MAX_BUTTON_LABEL_LENGTH ? 2 : 1, h: 1 };
+  const hasLongText =
+    label.length > MAX_KNOB_LABEL_LENGTH ||
+    stepList.some((step) => step.label.length > MAX_STEP_LABEL_LENGTH);
+  return { w: hasLongText ? 3 : 2, h: 1 };
 }
 
-/** Puts each module in the first free cell in reading order: knobs, then steppers, then buttons. */
+/**
+ * Puts each module in the first free cell in reading order: knobs, then steppers, then buttons.
+ * `columnCount` must be at least getMinColumnCount.
+ */
 export function packPanel(content: PanelContent, columnCount: number): PackedPanel {
   // One bit per occupied column.
   const rowMasks: number[] = [];
@@ -46,9 +55,14 @@ export function packPanel(content: PanelContent, columnCount: number): PackedPan
     content.modules.filter((module) => module.kind === kind)
   ).map((module) => {
     const { w, h } = getCellSize(module);
-    return { module, frame: claimCell(Math.min(w, columnCount), h) };
+    return { module, frame: claimCell(w, h) };
   });
   return { ...content, columnCount, rowCount: rowMasks.length, cells };
+}
+
+/** The fewest columns in which no control of `modules` is narrowed. */
+export function getMinColumnCount(modules: readonly ControlModule[]): number {
+  return Math.max(...modules.map((module) => getCellSize(module).w));
 }
 
 /** The count of cells that `modules` cover. */

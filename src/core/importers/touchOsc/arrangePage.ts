@@ -33,7 +33,10 @@ function describeEmptyPart({ item, part, mappings }: Placement): string | undefi
     return isThin ? 'It is a line or an ornament.' : undefined;
   }
   if (mappings.length > 0) return undefined;
-  if (part.kind === 'display') return part.text === '' ? 'It is a label without text.' : undefined;
+  if (part.kind === 'display')
+    return part.text === ''
+      ? 'It is a label without text, or with only a symbol that cannot be shown.'
+      : undefined;
   if (item.hasScript) return 'It works only through a script.';
   return 'It has no MIDI or OSC message that was converted, so it would do nothing.';
 }

@@ -1,8 +1,8 @@
-import { getRectCenter, type Rect } from '../../surface/geometry';
+import { getRectCenter, insetRect, type Rect } from '../../surface/geometry';
 import type { ImportTask } from '../importTask';
 import { isControlPart } from './layoutModel';
 import { dropPlacement, type Placement } from './placement';
-import { getArea, getCoveredRatio, getUnion } from './rectangles';
+import { getArea, getCoveredRatio, getLargestRemainder, getUnion } from './rectangles';
 
 // TouchOSC controls have no captions: authors put separate labels on them or beside them.
 // Distances are in the layout's pixels.
@@ -10,7 +10,11 @@ import { getArea, getCoveredRatio, getUnion } from './rectangles';
 const MIN_COVERED_RATIO = 0.55;
 const MAX_LABEL_GAP = 16;
 const MAX_TITLE_OFFSET = 14;
+const MIN_TITLE_HEIGHT = 24;
+const MAX_TITLE_HEIGHT = 48;
 const MIN_STACKED_BUTTON_HEIGHT = 64;
+const MAX_STACKED_LABEL_HEIGHT = 32;
+const MIN_REMAINING_RATIO = 0.4;
 
 function findSmallest(candidates: readonly Placement[]): Placement | undefined {
   return candidates.reduce<Placement | undefined>(
@@ -58,7 +62,8 @@ function findTitledPanel(
       (panel) =>
         panel.captions.length === 0 &&
         Math.abs(frame.y - panel.frame.y) <= MAX_TITLE_OFFSET &&
-        frame.height >= 24 &&
+        frame.height >= MIN_TITLE_HEIGHT &&
+        frame.height <= MAX_TITLE_HEIGHT &&
         panel.frame.height >= frame.height * 2.5 &&
         frame.width >= panel.frame.width / 4 &&
         getCoveredRatio(frame, panel.frame) > 0.8
@@ -73,27 +78,64 @@ function mergeLabel(label: Placement, host: Placement): void {
   label.status = 'merged';
 }
 
-/** Shortens `host` so that `label`, which lies at its top or bottom end, covers none of it. */
-function makeRoom(label: Rect, host: Placement): boolean {
-  const { frame } = host;
-  const above = { ...frame, height: label.y - frame.y };
-  const below = {
-    ...frame,
-    y: label.y + label.height,
-    height: frame.y + frame.height - label.y - label.height,
-  };
-  const remainder = above.height > below.height ? above : below;
-  if (remainder.height < frame.height * 0.45) return false;
-  host.frame = remainder;
+/** Shrinks `placement` so that `obstacle` covers none of it, unless too little would remain. */
+function avoidObstacle(placement: Placement, obstacle: Rect): boolean {
+  const remainder = getLargestRemainder(placement.frame, obstacle);
+  if (getArea(remainder) < getArea(placement.frame) * MIN_REMAINING_RATIO) return false;
+  placement.frame = remainder;
   return true;
 }
 
-/** A label that receives text stays a display wherever it need not hide a control. */
+/** Moves `label` to the nearer end of `host`, which gives up that much of its height. */
+function stackLabel(label: Placement, host: Placement): boolean {
+  const { x, y, width, height } = host.frame;
+  const labelHeight = Math.min(label.frame.height, MAX_STACKED_LABEL_HEIGHT);
+  const isInLowerHalf = getRectCenter(label.frame).y > y + height * 0.6;
+  const frame = { x, y: isInLowerHalf ? y + height - labelHeight : y, width, height: labelHeight };
+  if (!avoidObstacle(host, frame)) return false;
+  label.frame = frame;
+  return true;
+}
+
+/** A label that receives text stays a display. On a button, only a name is worth the button's room. */
 function placeLiveLabel(label: Placement, host: Placement): void {
-  const isButton = host.part.kind === 'button';
-  const canShorten = !isButton || host.frame.height >= MIN_STACKED_BUTTON_HEIGHT;
-  if (canShorten && makeRoom(label.frame, host)) return;
-  if (isButton && label.part.text !== '') mergeLabel(label, host);
+  if (host.part.kind !== 'button') return void stackLabel(label, host);
+  const isName = label.mappings.some(({ message }) => /name/i.test(message.name));
+  if (isName && host.frame.height >= MIN_STACKED_BUTTON_HEIGHT && stackLabel(label, host)) return;
+  const sharesAddress = host.mappings.some(
+    ({ message }) => message.name === label.mappings[0]?.message.name
+  );
+  if (label.part.text !== '' || sharesAddress) mergeLabel(label, host);
+}
+
+/** A number toward the edge of a fader or knob, such as "-12". */
+function isScaleMark({ frame, part }: Placement, host: Placement): boolean {
+  const offset = Math.abs(getRectCenter(frame).x - getRectCenter(host.frame).x);
+  return (
+    host.part.kind !== 'button' &&
+    /^[-+.\d\s]+[kK]?$/.test(part.text) &&
+    offset > host.frame.width / 8
+  );
+}
+
+/** Displays cannot be rotated, so sideways text becomes the caption of the fader beside it. */
+function attachSidewaysLabel(label: Placement, controls: readonly Placement[]): void {
+  const reach = insetRect(label.frame, -MAX_LABEL_GAP, 0);
+  const fader = controls.find(
+    ({ part, frame, captions }) =>
+      part.kind === 'fader' && captions.length === 0 && getCoveredRatio(reach, frame) > 0.1
+  );
+  if (fader) mergeLabel(label, fader);
+  else dropPlacement(label, 'It is written sideways.');
+}
+
+/** Displays are opaque, so one gives way to the smaller ones that its author put on top. */
+function separateDisplay(display: Placement, displays: readonly Placement[]): void {
+  for (const { frame } of displays) {
+    const isOnTop =
+      getArea(frame) < getArea(display.frame) && getCoveredRatio(frame, display.frame) > 0.2;
+    if (isOnTop) avoidObstacle(display, frame);
+  }
 }
 
 function attachToNeighbor(
@@ -128,12 +170,20 @@ export async function attachLabels(
     const host = findHost(label, controls);
     if (label.mappings.length > 0) {
       if (host?.status === 'module') placeLiveLabel(label, host);
-    } else if (host) mergeLabel(label, host);
-    else freeLabels.push(label);
+    } else if (!host) freeLabels.push(label);
+    else if (isScaleMark(label, host)) dropPlacement(label, 'It is a mark on a scale.');
+    else mergeLabel(label, host);
     await task.reportProgress((0.5 * index) / labels.length);
   }
   for (const [index, label] of freeLabels.entries()) {
-    attachToNeighbor(label, controls, panels);
+    const isSideways = label.frame.height > label.frame.width * 1.5 && label.part.text.length > 2;
+    if (isSideways) attachSidewaysLabel(label, controls);
+    else attachToNeighbor(label, controls, panels);
     await task.reportProgress(0.5 + (0.5 * index) / freeLabels.length);
+  }
+  const displays = labels.filter(({ status }) => status === 'module');
+  for (const display of displays) {
+    separateDisplay(display, displays);
+    await task.reportProgress(1);
   }
 }

@@ -3,8 +3,9 @@ import { createEvent } from '../../controller/createEvent';
 import { createModule } from '../../controller/createModule';
 import type { ControllerPage } from '../../controller/documentSchema';
 import type { ControlModule } from '../../controller/moduleSchema';
-import { clampFrame, MIN_MODULE_SIDE, scaleFrame } from '../../editor/gridFrames';
+import { clampFrame, type GridFrame, MIN_MODULE_SIDE, scaleFrame } from '../../editor/gridFrames';
 import { cleanText } from '../importText';
+import { deriveCaption } from './captionText';
 import type { Placement } from './placement';
 import { getUnion } from './rectangles';
 
@@ -13,14 +14,25 @@ const MAX_LONG_SIDE = 108;
 const MAX_SHORT_SIDE = 76;
 const MIN_LONG_SIDE = 60;
 const MIN_SHORT_SIDE = 36;
+const FIXED_TEXT_HEIGHT = 3;
 /** Keeps a few small controls from being enlarged to fill the page. */
 const MIN_PIXELS_PER_UNIT = 8;
 
-function getTextFields({ part, captions }: Placement): Partial<ControlModule> {
+function getTextFields({ part, captions, mappings }: Placement): Partial<ControlModule> {
   if (part.kind === 'display') return { label: '', caption: part.text };
-  if (part.kind !== 'button') return { label: cleanText(captions.join(' ')) || part.text };
-  const [label = part.text, ...others] = captions;
+  const sentEvent = mappings
+    .flatMap(({ events }) => events)
+    .find(({ sends, oscAddress }) => sends && oscAddress);
+  const fallback = part.text || deriveCaption(sentEvent?.oscAddress ?? '');
+  if (part.kind !== 'button') return { label: cleanText(captions.join(' ')) || fallback };
+  const [label = fallback, ...others] = captions;
   return { label, ...(others.length > 0 && { caption: cleanText(others.join(' ')) }) };
+}
+
+/** A display's text grows with its height, so fixed text gets one height. */
+function getTextFrame(frame: GridFrame): GridFrame {
+  const h = Math.min(frame.h, FIXED_TEXT_HEIGHT);
+  return { ...frame, y: frame.y + Math.floor((frame.h - h) / 2), h };
 }
 
 /** Crops the page to `placements`, which must not be empty, and keeps their proportions. */
@@ -55,9 +67,10 @@ export function createLayoutPage(
     const pixels = { x: frame.x - left, y: frame.y - top, w: frame.width, h: frame.height };
     const { x, y, w, h } = scaleFrame(pixels, 1 / pixelsPerUnit);
     const gridFrame = { x, y, w: Math.max(MIN_MODULE_SIDE, w), h: Math.max(MIN_MODULE_SIDE, h) };
+    const isFixedText = part.kind === 'display' && mappings.length === 0;
     return createModule(createId(), part.kind, {
       ...part.fields,
-      ...clampFrame(gridFrame, { width, height }),
+      ...clampFrame(isFixedText ? getTextFrame(gridFrame) : gridFrame, { width, height }),
       ...getTextFields(placement),
       color: part.color,
       events: mappings.flatMap(({ events }) =>

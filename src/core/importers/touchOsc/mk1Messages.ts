@@ -118,15 +118,15 @@ function readOscMessage(
 export function readMk1Messages(
   control: XmlElement,
   cells: readonly Mk1Cell[],
-  defaultAddress: string
+  address: string
 ): LayoutMessage[] {
-  const customAddress = decodeAttribute(control.attributes.osc_cs);
   const kind = cells[0]?.part.kind;
   // A label without an address of its own is a caption.
   const hasOsc =
-    customAddress !== '' || (kind !== undefined && kind !== 'display' && kind !== 'panel');
+    Boolean(control.attributes.osc_cs) ||
+    (kind !== undefined && kind !== 'display' && kind !== 'panel');
   return [
     ...listChildren(control, 'midi').map((midi) => readMidiMessage(midi, control, cells)),
-    ...(hasOsc ? [readOscMessage(control, cells, customAddress || defaultAddress)] : []),
+    ...(hasOsc ? [readOscMessage(control, cells, address)] : []),
   ];
 }

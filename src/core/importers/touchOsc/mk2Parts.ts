@@ -5,6 +5,7 @@ import type { ControlModule } from '../../controller/moduleSchema';
 import { MAX_7_BIT } from '../../midi/messages';
 import type { Rect } from '../../surface/geometry';
 import { cleanText, parseNumber } from '../importText';
+import { cleanCaption } from './captionText';
 import { getCellRect, isDescriptiveName, type LayoutPart, type PartKind } from './layoutModel';
 import type { Mk2Node } from './mk2Nodes';
 
@@ -115,7 +116,7 @@ export function createMk2Parts(
         {
           ...createPart('display'),
           color: getColor(node, 'textColor'),
-          text: cleanText(node.values.get('text') ?? ''),
+          text: cleanCaption(node.values.get('text') ?? ''),
         },
       ];
     case 'BOX':

@@ -1,18 +1,21 @@
 import { clamp } from '../../common/math';
 import type { ControlModule } from '../../controller/moduleSchema';
-import type { Rect } from '../../surface/geometry';
+import { insetRect, type Rect } from '../../surface/geometry';
 import type { ImportSource } from '../importSource';
 import type { ImportTask } from '../importTask';
-import { cleanText, parseNumber } from '../importText';
+import { parseNumber } from '../importText';
 import { listChildren, type XmlElement } from '../reading/parseXml';
 import { createFixedEvent, createLayoutMessage } from './bindingEvents';
+import { cleanCaption, deriveCaption } from './captionText';
 import { createLayoutSource } from './createLayoutSource';
 import {
   checkPageCount,
+  type EventTemplate,
   getCellRect,
   isDescriptiveName,
   type LayoutItem,
   type LayoutPage,
+  type LayoutPart,
   type PartKind,
 } from './layoutModel';
 import { decodeAttribute, type Mk1Cell, readMk1Messages } from './mk1Messages';
@@ -143,11 +146,43 @@ function listCells(
         kind,
         frame: toDisplayRect(getCellRect(frame, column, row, columnCount, rowCount), canvas),
         color: COLORS.get(color) ?? GRAY,
-        text: cleanText(decodeAttribute(kind === 'display' ? text : ownName)),
+        text: cleanCaption(decodeAttribute(kind === 'display' ? text : ownName)),
         fields,
       },
     };
   });
+}
+
+/** An OSC event cannot be relative, so each direction of the encoder becomes a button. */
+function createEncoderButtons(
+  { attributes }: XmlElement,
+  part: LayoutPart,
+  oscAddress: string
+): Pick<LayoutItem, 'parts' | 'messages'> {
+  const event: EventTemplate = {
+    type: 'osc',
+    oscAddress,
+    oscArguments: [{ oscArgType: 'f' }],
+    sends: true,
+    receives: false,
+  };
+  const values = [parseNumber(attributes.scalef) ?? 0, parseNumber(attributes.scalet) ?? 1];
+  const message = createLayoutMessage(
+    `OSC ${oscAddress}`,
+    values.map((value) => [createFixedEvent(event, 'press', value)])
+  );
+  return {
+    parts: ['-', '+'].map((sign, column) => ({
+      kind: 'button',
+      frame: insetRect(getCellRect(part.frame, column, 0, 2, 1), 0, part.frame.height / 4),
+      color: part.color,
+      text: cleanCaption(`${deriveCaption(oscAddress)} ${sign}`),
+      fields: {},
+    })),
+    messages: [
+      { ...message, adjustment: 'The encoder became two buttons, one for each direction.' },
+    ],
+  };
 }
 
 function readControl(
@@ -162,14 +197,22 @@ function readControl(
   // Authors draw backgrounds with a button that sends on neither edge.
   const kind = type === 'push' && sp === 'false' && sr === 'false' ? 'panel' : KINDS.get(baseType);
   const cells = kind ? listCells(control, kind, canvas, groupName) : [];
+  const itemName = `${getTabName(tab)} › ${name || type}`;
+  const address =
+    decodeAttribute(control.attributes.osc_cs) ||
+    `/${decodeAttribute(tab.attributes.name)}/${name}`;
+  const [cell] = cells;
+  if (cell && type === 'encoder' && control.children.length === 0) {
+    return { name: itemName, ...createEncoderButtons(control, cell.part, address) };
+  }
   const isStatus = baseType === 'time' || baseType === 'battery';
   const problem = isStatus
     ? 'Clocks and battery gauges have no equivalent.'
     : 'This kind of control has no equivalent.';
   return {
-    name: `${getTabName(tab)} › ${name || type}`,
+    name: itemName,
     parts: cells.map(({ part }) => part),
-    messages: readMk1Messages(control, cells, `/${decodeAttribute(tab.attributes.name)}/${name}`),
+    messages: readMk1Messages(control, cells, address),
     problem: kind ? undefined : problem,
   };
 }

@@ -26,3 +26,15 @@ export function getUnion(first: Rect, second: Rect): Rect {
   const width = Math.max(first.x + first.width, second.x + second.width) - x;
   return { x, y, width, height: Math.max(first.y + first.height, second.y + second.height) - y };
 }
+
+/** The largest rectangle in `rect` that `obstacle` does not overlap. Its area can be 0. */
+export function getLargestRemainder(rect: Rect, obstacle: Rect): Rect {
+  const right = obstacle.x + obstacle.width;
+  const bottom = obstacle.y + obstacle.height;
+  return [
+    { ...rect, height: Math.max(0, obstacle.y - rect.y) },
+    { ...rect, y: bottom, height: Math.max(0, rect.y + rect.height - bottom) },
+    { ...rect, width: Math.max(0, obstacle.x - rect.x) },
+    { ...rect, x: right, width: Math.max(0, rect.x + rect.width - right) },
+  ].reduce((largest, candidate) => (getArea(candidate) > getArea(largest) ? candidate : largest));
+}

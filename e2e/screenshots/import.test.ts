@@ -1,0 +1,59 @@
+import {
+  createExpressionMap,
+  createLargeChart,
+  createMixerNodes,
+  createMk2File,
+} from '../../tests/importFixtures';
+import { openApp } from '../support/app';
+import { importFile } from '../support/files';
+import { defineScreenshots } from '../support/screenshots';
+
+const ARTICULATIONS = [
+  'Long',
+  'Long flautando',
+  'Long sul tasto',
+  'Short spiccato',
+  'Short staccato',
+  'Pizzicato',
+  'Trill major',
+  'Trill minor',
+];
+const MAP = createExpressionMap(
+  ARTICULATIONS.map((name, note) => ({ name, outputs: [[144, note, 100]] }))
+);
+
+defineScreenshots('import from other products', async (page, capture) => {
+  const clickButton = (name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true }).click();
+  const openReview = async (name: string, content: string | Uint8Array) => {
+    await importFile(page, name, content);
+    await page.getByRole('button', { name: 'Add to library' }).waitFor();
+  };
+  await openApp(page, { library: 2 });
+
+  await openReview('Violins.expressionmap', MAP);
+  await capture('import-bank');
+  await clickButton(/^Add to an existing controller/);
+  await capture('import-bank-target');
+  await clickButton('Close');
+  await page.getByRole('tab', { name: 'Remote keys' }).click();
+  await capture('import-option-problem');
+  await clickButton('Back');
+
+  await openReview('Mono.csv', createLargeChart(120));
+  await capture('import-chart');
+  await clickButton(/^Sections/);
+  await capture('import-sections');
+  await clickButton('Done');
+  await clickButton('Back');
+
+  await openReview('Mixer.tosc', createMk2File(createMixerNodes(12, 16)));
+  await capture('import-layout');
+  await clickButton(/^Show the full report/);
+  await capture('import-report');
+  await clickButton('Close');
+  await clickButton('Back');
+
+  await importFile(page, 'Large.tosc', createMk2File(createMixerNodes(60, 300)));
+  await capture('import-progress');
+});

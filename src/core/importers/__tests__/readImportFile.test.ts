@@ -1,0 +1,91 @@
+import { zipSync, zlibSync } from 'fflate';
+
+import { convertFile } from '../../../../tests/convertFile';
+import {
+  createExpressionMap,
+  createMixerNodes,
+  createMk2File,
+  createMk2Xml,
+  toBytes,
+} from '../../../../tests/importFixtures';
+import { systemClock } from '../../common/clock';
+import { MAX_DECOMPRESSED_BYTES } from '../../controller/limits';
+import { createImportTask, ImportCancelledError } from '../importTask';
+
+const NODES = createMixerNodes(1, 2);
+const LAYOUT = createMk2File(NODES);
+const createMap = (name: string) => createExpressionMap([{ name, outputs: [[144, 0, 1]] }]);
+
+/** Every reading of the time uses up a slice. */
+function createSlowClock() {
+  let timeMs = 0;
+  return { ...systemClock, getTimeMs: () => (timeMs += 100) };
+}
+
+test.each([
+  ['uncompressed', createMk2Xml(NODES)],
+  ['saved by a text editor', `\uFEFF\r\n${createMk2Xml(NODES).replaceAll('\n', '\r\n')}`],
+])('a layout that is %s gives the same controller', async (_, variant) => {
+  expect((await convertFile(variant)).document).toEqual((await convertFile(LAYOUT)).document);
+});
+
+test.each([
+  ['Café_Set.TOSC', 'Café Set'],
+  ['msf%3A1042', 'TouchOSC layout'],
+])('the file name %s gives the name %s', async (fileName, expected) => {
+  expect((await convertFile(LAYOUT, {}, { fileName })).document.controller.name).toBe(expected);
+});
+
+test('expands predefined and numeric entities', async () => {
+  const { modules } = await convertFile(createMap('Fl&#251;te &amp; &#x7B1B;'));
+  expect(modules.find(({ keyswitch }) => keyswitch)?.keyswitch?.entries[0]?.label).toBe(
+    'Flûte & 笛'
+  );
+});
+
+test.each([
+  ['an empty file', '', 'is empty'],
+  ['another kind of text', 'Dear diary', 'is not a Faderloom controller'],
+  ['another kind of XML', '<html/>', 'This XML file is not'],
+  ['another property list', '<plist><dict/></plist>', 'has no Articulations'],
+  ['a binary property list', 'bplist00', 'binary property list'],
+  ['another archive', zipSync({ 'song.wav': toBytes('RIFF') }), 'not a TouchOSC layout'],
+  ['a chart of notes', 'device,sound_name,midi_channel\n', 'lists a device’s notes'],
+  ['truncated XML', createMap('Long').slice(0, -40), 'damaged or incomplete at line'],
+  ['a truncated layout', LAYOUT.subarray(0, -20), 'damaged or incomplete'],
+  [
+    'a wrong checksum',
+    Uint8Array.of(...LAYOUT.subarray(0, -4), 0, 0, 0, 0),
+    'damaged or incomplete',
+  ],
+  ['text that is not UTF-8', Uint8Array.of(...toBytes('<plist>'), 0xe9, 0x20), 'not UTF-8'],
+  ['a declared entity', '<!DOCTYPE plist [<!ENTITY a "b">]><plist>&a;</plist>', 'undefined entity'],
+  ['deep nesting', '<a>'.repeat(65), 'nested more than 64 levels'],
+  ['too many elements', `<a>${'<b/>'.repeat(500_000)}`, 'limit of 500,000 XML elements'],
+])('refuses %s with its cause', async (_, content, message) => {
+  await expect(convertFile(content)).rejects.toThrow(message);
+});
+
+test('stops decompressing at the limit', async () => {
+  const file = zlibSync(new Uint8Array(MAX_DECOMPRESSED_BYTES + 1), { level: 1 });
+  await expect(convertFile(file)).rejects.toThrow('more than the limit of 64 MB');
+});
+
+test('reports progress between slices', async () => {
+  const onProgress = jest.fn();
+  await convertFile(
+    LAYOUT,
+    {},
+    { task: createImportTask(createSlowClock(), new AbortController().signal, onProgress) }
+  );
+  const values = onProgress.mock.calls.flat();
+  expect([Math.min(...values), Math.max(...values)]).toEqual([0, 1]);
+});
+
+test('stops at the first slice after a cancellation', async () => {
+  const controller = new AbortController();
+  const onProgress = jest.fn(() => controller.abort());
+  const task = createImportTask(createSlowClock(), controller.signal, onProgress);
+  await expect(convertFile(LAYOUT, {}, { task })).rejects.toThrow(ImportCancelledError);
+  expect(onProgress).toHaveBeenCalledTimes(1);
+});
