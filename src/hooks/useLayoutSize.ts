@@ -13,6 +13,11 @@ export function getSizeClass(width: number, height: number): SizeClass {
   return width < 700 ? 'compactPortrait' : 'regular';
 }
 
+/** True for a pane that is both short and narrow, such as one of two on a phone. */
+export function isHalfPhone({ width, sizeClass }: LayoutSize): boolean {
+  return sizeClass === 'compactLandscape' && width < 560;
+}
+
 export const LayoutSizeContext = createContext<LayoutSize | undefined>(undefined);
 
 /** The size of the window, or of the pane when two controllers are side by side. */

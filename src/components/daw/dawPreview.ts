@@ -35,6 +35,7 @@ export function createDawPreview(document: ControllerDocument): SurfacePreview {
     clock,
     showsMeters: true,
     hasExtendedButtons: true,
+    isMotionReduced: false,
     assignmentGesture: 'none',
     onChangeView: ignoreCall,
     onOpenAssignment: ignoreCall,

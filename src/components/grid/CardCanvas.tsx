@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Unsubscribe } from '../../core/common/listeners';
@@ -8,6 +8,7 @@ import { IDENTITY_VIEWPORT } from '../../core/surface/viewport';
 import { palette } from '../../theme/tokens';
 import type { DrawVisual, Painter } from '../surface/drawing/Painter';
 import { SurfaceCanvas } from '../surface/SurfaceCanvas';
+import { useMeasuredSize } from '../surface/useMeasuredSize';
 
 export interface CardDrawing {
   draw: (painter: Painter, size: Size) => void;
@@ -41,7 +42,7 @@ function createScene(drawing: CardDrawing, size: Size): SurfaceScene<CardDrawing
 
 /** A picture on a card that can change without rendering in React. It takes no touches. */
 export function CardCanvas({ drawing, label, style }: CardCanvasProps): ReactElement {
-  const [size, setSize] = useState<Size>();
+  const { size, handleLayout } = useMeasuredSize();
   const scene = useMemo(() => size && createScene(drawing, size), [drawing, size]);
   return (
     <View
@@ -49,9 +50,7 @@ export function CardCanvas({ drawing, label, style }: CardCanvasProps): ReactEle
       role={label === undefined ? undefined : 'img'}
       aria-label={label}
       style={style}
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-      }}
+      onLayout={handleLayout}
     >
       {scene && (
         <SurfaceCanvas

@@ -18,6 +18,7 @@ import {
   UNLIT_PAD,
 } from '../../core/launchpad/scene/gridVisuals';
 
+const CORNER_LABEL_FRAME = { x: 3, y: 1, width: 12, height: 12 };
 const LAMP_RADIUS = 4;
 const LAMP_TEXT_OFFSET = 14;
 const LAMP_STYLES: Record<HostLampVisual['status'], { label: string; color: string }> = {
@@ -58,13 +59,17 @@ function drawButton(painter: Painter, visual: GridButtonVisual, size: Size): voi
   }
 }
 
-function drawFader(painter: Painter, { fader }: GridFaderVisual, size: Size): void {
+function drawFader(painter: Painter, { fader, cornerLabel }: GridFaderVisual, size: Size): void {
   if (!fader) return drawGridPad(painter, UNLIT_PAD, size);
   const bounds = getBounds(size);
   const shades = getShades(fader.color);
   const radius = getPadRadius(painter.themeId, size);
   painter.fillRect(bounds, shades.tint, radius);
   painter.strokeRect(bounds, shades.border, radius);
+  if (cornerLabel) {
+    const style = { font: 'semibold', size: 10, color: palette.textSecondary } as const;
+    painter.drawText(cornerLabel, CORNER_LABEL_FRAME, style);
+  }
   const body = insetRect(bounds, FADER_INSET);
   painter.drawAt(body, () => drawControlVisual(painter, fader, body));
 }

@@ -6,7 +6,7 @@ import { MAX_7_BIT, SYSEX_START } from '../midi/messages';
 import { createEventPlayer } from '../modular/eventPlayer';
 import type { DeviceContext, DeviceModel } from '../runtime/DeviceModel';
 import { createIndicatorAnimation } from './animation';
-import { type HostContext, listActiveLayers } from './buttonMap';
+import { getButtonName, type HostContext, listActiveLayers } from './buttonMap';
 import { type ButtonControls, createButtons } from './buttons';
 import type { MackiePart, ReportChange } from './changes';
 import { getDawSettings } from './dawSettings';
@@ -37,6 +37,8 @@ export interface MackieDevice extends DeviceModel {
   getMeter: (stripIndex: number) => MeterReading;
   /** The template's layers whose conditions hold now, strongest first. */
   getActiveLayers: () => readonly ButtonLayer[];
+  /** The name of a modifier that a finger or a latch holds, such as "Shift". */
+  getHeldModifierName: () => string | undefined;
   /** True from the host's first message on this connection until it goes offline. */
   isHostOnline: () => boolean;
   onHostChange: (listener: () => void) => Unsubscribe;
@@ -148,6 +150,10 @@ export function createMackieDevice(
     },
     getMeter: meters.getMeter,
     getActiveLayers: () => activeLayers,
+    getHeldModifierName() {
+      const note = settings.template.modifierNotes.find(hostContext.isButtonHeld);
+      return note === undefined ? undefined : getButtonName(settings.template, note);
+    },
     isHostOnline: () => isHostOnline,
     onHostChange: hostChanges.subscribe,
     requestRefresh,

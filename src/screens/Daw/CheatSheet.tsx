@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -15,12 +15,16 @@ import {
 import type { DawSettings } from '../../core/mackie/dawSettings';
 import { palette, radii, spacing } from '../../theme/tokens';
 
+/** Above this font scale, a key's label no longer fits the column beside its description. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
 function EntryRow({ labels, description, variants }: CheatSheetEntry): ReactElement {
-  const isSingleKey = labels.length === 1;
+  const { fontScale } = useWindowDimensions();
+  const isInline = labels.length === 1 && fontScale <= MAX_INLINE_FONT_SCALE;
   return (
-    <View accessible style={[styles.entry, isSingleKey && styles.inlineEntry]}>
+    <View accessible style={[styles.entry, isInline && styles.inlineEntry]}>
       {labels.length > 0 && (
-        <View style={[styles.keys, isSingleKey && styles.keyColumn]}>
+        <View style={[styles.keys, isInline && styles.keyColumn]}>
           {labels.map((label) => (
             <AppText key={label} variant="button" style={styles.key}>
               {label}
@@ -28,7 +32,7 @@ function EntryRow({ labels, description, variants }: CheatSheetEntry): ReactElem
           ))}
         </View>
       )}
-      <View style={isSingleKey && styles.inlineText}>
+      <View style={isInline && styles.inlineText}>
         <AppText color={palette.textSecondary}>{description}</AppText>
         {variants.map(({ name, text }) => (
           <AppText key={name} color={palette.textSecondary}>

@@ -13,7 +13,13 @@ import { toViewRect } from '../../core/surface/viewport';
 import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
 
 const TOP_MARGIN = 3;
-const MARGINS: Record<DawArrangement, number> = { wide: 12, medium: 12, portrait: 8, landscape: 8 };
+const MARGINS: Record<DawArrangement, number> = {
+  wide: 12,
+  medium: 12,
+  portrait: 8,
+  landscape: 8,
+  square: 8,
+};
 
 interface DawCanvasProps extends DawSceneInputs {
   arrangement: DawArrangement;

@@ -13,7 +13,7 @@ import { type DawViewState, INITIAL_VIEW_STATE } from '../../core/mackie/layout/
 import type { MackieDevice } from '../../core/mackie/mackieDevice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
-import { type LayoutSize, useLayoutSize } from '../../hooks/useLayoutSize';
+import { isHalfPhone, type LayoutSize, useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, spacing } from '../../theme/tokens';
 import { CheatSheet } from './CheatSheet';
 import { CustomButtonSheet } from './CustomButtonSheet';
@@ -21,10 +21,13 @@ import { DawCanvas } from './DawCanvas';
 import { DisplayNotice } from './DisplayNotice';
 import { HostStatusNotice } from './HostStatusNotice';
 import { STRIP_TIMECODE_SIZE, StripTimecode } from './StripTimecode';
+import { useHeldModifierName } from './useHeldModifierName';
 
 const MIN_WIDE_WIDTH = 1100;
 
-function chooseArrangement({ width, sizeClass }: LayoutSize): DawArrangement {
+function chooseArrangement(layoutSize: LayoutSize): DawArrangement {
+  const { width, sizeClass } = layoutSize;
+  if (isHalfPhone(layoutSize)) return 'square';
   if (sizeClass === 'compactLandscape') return 'landscape';
   if (sizeClass === 'compactPortrait') return 'portrait';
   return width >= MIN_WIDE_WIDTH ? 'wide' : 'medium';
@@ -54,6 +57,8 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
   const { id: controllerId, themeId } = document.controller;
   const isCustomizing = isCustomizeSelected && !isLocked;
   const hasStripTimecode = arrangement === 'landscape' && !settings.isExtender;
+  const hasStripMore = hasStripTimecode || (arrangement === 'square' && !settings.isExtender);
+  const hiddenModifierName = useHeldModifierName(device, hasStripMore && !view.showsMore);
   const sceneInputs = {
     device,
     settings,
@@ -63,10 +68,10 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
   };
 
   const actions: (SurfaceAction | false)[] = [
-    hasStripTimecode && {
-      label: 'More',
-      icon: 'dots-grid',
-      isSelected: view.showsMore,
+    hasStripMore && {
+      label: hiddenModifierName ? `${hiddenModifierName} on` : 'More',
+      icon: hiddenModifierName ? 'apple-keyboard-shift' : 'dots-grid',
+      isSelected: view.showsMore || hiddenModifierName !== undefined,
       isPerformanceSafe: true,
       onPress: () => changeView({ showsMore: !view.showsMore }),
     },
@@ -115,7 +120,7 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
       icon="pencil-outline"
       hue={palette.accent}
       title="Customize"
-      message="Tap any button to give it your own label, color and events."
+      message="Tap a button to give it your own function."
       action={{ label: 'Done', onPress: () => setIsCustomizeSelected(false) }}
     />
   ) : (

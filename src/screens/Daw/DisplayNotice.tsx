@@ -2,29 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
-import { Icon, type IconName } from '../../components/common/Icon';
-import type { LabeledAction } from '../../components/common/noticeTones';
+import { Icon } from '../../components/common/Icon';
+import type { SurfaceNotice } from '../../components/host/useHostNotice';
 import { STRIP_FONT_SCALE, StripButton } from '../../components/surfaceFrame/StripButton';
 import { mixColors } from '../../core/common/color';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, radii, spacing } from '../../theme/tokens';
 
-export interface DisplayNoticeProps {
-  icon: IconName;
-  hue: string;
-  title: string;
-  message: string;
-  action?: LabeledAction;
-}
-
-/** A message in the place of the strip displays. The controls below it stay usable. */
-export function DisplayNotice({
-  icon,
-  hue,
-  title,
-  message,
-  action,
-}: DisplayNoticeProps): ReactElement {
+/** A message over the strip displays. The controls below it stay usable. */
+export function DisplayNotice({ icon, hue, title, message, action }: SurfaceNotice): ReactElement {
   const { sizeClass } = useLayoutSize();
   const colors = {
     backgroundColor: mixColors(palette.surfaceSunken, hue, 0.08),
@@ -33,14 +19,13 @@ export function DisplayNotice({
   return (
     <View style={[styles.notice, sizeClass === 'compactLandscape' && styles.flush, colors]}>
       {sizeClass !== 'compactPortrait' && <Icon name={icon} color={hue} />}
-      <View accessible role="status" style={styles.text}>
-        <AppText variant="button" numberOfLines={1} maxFontSizeMultiplier={STRIP_FONT_SCALE}>
+      <View accessible role="status" aria-live="polite" style={styles.text}>
+        <AppText variant="button" maxFontSizeMultiplier={STRIP_FONT_SCALE}>
           {title}
         </AppText>
         <AppText
           variant="label"
           color={palette.textSecondary}
-          numberOfLines={sizeClass === 'compactLandscape' ? 1 : 2}
           maxFontSizeMultiplier={STRIP_FONT_SCALE}
         >
           {message}

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import type { DawSettings } from '../../core/mackie/dawSettings';
@@ -26,6 +27,7 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
   const requireFeature = useFeatureGate();
   const showsMeters = useHasFeature('vuMeters');
   const hasExtendedButtons = useHasFeature('extendedButtonMaps');
+  const isMotionReduced = useReducedMotion();
   const canCustomize = useHasFeature('customDawButtons') && !isLocked;
   let assignmentGesture: AssignmentGesture = 'none';
   if (canCustomize) assignmentGesture = isCustomizing ? 'tap' : 'longPress';
@@ -38,6 +40,7 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
         clock,
         showsMeters,
         hasExtendedButtons,
+        isMotionReduced,
         assignmentGesture,
         onChangeView,
         onOpenAssignment,
@@ -51,6 +54,7 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
       clock,
       showsMeters,
       hasExtendedButtons,
+      isMotionReduced,
       assignmentGesture,
       onChangeView,
       onOpenAssignment,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type SurfaceNotice, useHostNotice } from '../../components/host/useHostNotice';
 import { BACKGROUND_COLORS } from '../../components/surface/drawing/backdrop';
 import { StripTabs } from '../../components/surfaceFrame/StripTabs';
 import { SurfaceFrame } from '../../components/surfaceFrame/SurfaceFrame';
@@ -22,7 +23,6 @@ import { GridStage } from './GridStage';
 import { ModeCard } from './ModeCard';
 import { SetupStepsSheet } from './SetupStepsSheet';
 import { TempoCard } from './TempoCard';
-import { type GridNoticeContent, useConnectionNotice } from './useConnectionNotice';
 import { useGridState } from './useGridState';
 
 interface GridLauncherViewProps {
@@ -42,9 +42,15 @@ function getGridMode({ layout, isMixer }: LaunchpadSnapshot): GridMode {
   return isMixer ? 'mixer' : 'session';
 }
 
-function createTextNotice(text: string, stopText: () => void): GridNoticeContent {
+function createTextNotice(text: string, stopText: () => void): SurfaceNotice {
   const action = { label: 'Stop', icon: 'stop', onPress: stopText } as const;
-  return { title: 'On the pads', message: text, color: palette.accent, action };
+  return {
+    icon: 'message-text-outline',
+    title: 'On the pads',
+    message: text,
+    hue: palette.accent,
+    action,
+  };
 }
 
 export function GridLauncherView({ document, device }: GridLauncherViewProps): ReactElement {
@@ -58,7 +64,15 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
   const [isEditingBillboard, setIsEditingBillboard] = useState(false);
   const [dismissedTitle, setDismissedTitle] = useState<string>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const connectionNotice = useConnectionNotice(snapshot.hasHost, () => setOpenSheet('setup'));
+  const connectionNotice = useHostNotice({
+    isHostOnline: snapshot.hasHost,
+    waitingMessage: 'Add this as a Launchpad X.',
+    onShowSteps: () => setOpenSheet('setup'),
+  });
+  // A dismissal lasts until the state changes, so that the next loss is reported again.
+  if (dismissedTitle !== undefined && dismissedTitle !== connectionNotice?.title) {
+    setDismissedTitle(undefined);
+  }
   const form = useBillboardForm({
     device,
     grid,
@@ -76,7 +90,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
       : undefined;
   // Notes need the buttons that the notice would cover, and the strip still shows the status.
   const overlaysConnection =
-    placement === 'none' && mode !== 'note' && connectionNotice?.title !== dismissedTitle;
+    placement === 'none' && mode !== 'note' && dismissedTitle === undefined;
 
   function selectTab(tab: GridMode | 'billboard'): void {
     setIsEditingBillboard(tab === 'billboard');
@@ -169,7 +183,11 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
         onProgrammerModeChange={device.setProgrammerMode}
         onClose={closeSheet}
       />
-      <SetupStepsSheet isVisible={openSheet === 'setup'} onClose={closeSheet} />
+      <SetupStepsSheet
+        isVisible={openSheet === 'setup'}
+        isConnected={connectionNotice === undefined}
+        onClose={closeSheet}
+      />
     </SurfaceFrame>
   );
 }

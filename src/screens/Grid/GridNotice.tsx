@@ -5,12 +5,12 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { cardStyles } from '../../components/common/OutlinedCard';
+import type { SurfaceNotice } from '../../components/host/useHostNotice';
 import { STRIP_FONT_SCALE } from '../../components/surfaceFrame/StripButton';
 import { palette, spacing } from '../../theme/tokens';
-import type { GridNoticeContent } from './useConnectionNotice';
 
 interface GridNoticeProps {
-  notice: GridNoticeContent;
+  notice: SurfaceNotice;
   /** Puts the buttons beside the text instead of below it. */
   isRow?: boolean;
   onDismiss?: () => void;
@@ -18,7 +18,7 @@ interface GridNoticeProps {
 }
 
 export function GridNotice({ notice, isRow, onDismiss, style }: GridNoticeProps): ReactElement {
-  const { title, message, color, action } = notice;
+  const { title, message, hue, action } = notice;
   return (
     <View
       role="status"
@@ -27,7 +27,7 @@ export function GridNotice({ notice, isRow, onDismiss, style }: GridNoticeProps)
     >
       <View style={[styles.texts, isRow && styles.fill]}>
         <View style={styles.titleRow}>
-          <View style={[styles.dot, { backgroundColor: color }]} />
+          <View style={[styles.dot, { backgroundColor: hue }]} />
           <AppText variant="button" maxFontSizeMultiplier={STRIP_FONT_SCALE} style={styles.title}>
             {title}
           </AppText>

@@ -5,6 +5,8 @@ import { ModalSheet } from '../../components/common/ModalSheet';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SwitchRow } from '../../components/common/SwitchRow';
+import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
+import { ThemeField } from '../../components/ThemeField';
 import type { GridRotation } from '../../core/controller/gridStateSchema';
 import type { LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
 import { palette } from '../../theme/tokens';
@@ -29,12 +31,14 @@ const ROTATION_OPTIONS = [
 
 export function GridSettingsSheet(props: GridSettingsSheetProps): ReactElement {
   const { isVisible, snapshot, rotation, onNoteChange, onClose } = props;
+  const { controller } = useSurfaceSession();
   return (
     <ModalSheet isVisible={isVisible} title="Grid settings" placement="side" onClose={onClose}>
       <SectionHeader title="Note mode" />
       <NoteLayoutFields settings={snapshot.noteSettings} onChange={onNoteChange} />
       <NoteOutputFields snapshot={snapshot} onChange={onNoteChange} />
-      <SectionHeader title="Rotation" />
+      <SectionHeader title="Surface" />
+      <ThemeField controller={controller} />
       <SegmentedControl
         label="Rotation"
         options={ROTATION_OPTIONS}

@@ -1,32 +1,32 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GridSurface, type GridSurfaceProps } from '../../components/grid/GridSurface';
+import type { SurfaceNotice } from '../../components/host/useHostNotice';
 import { fitThemedViewport } from '../../components/surface/drawing/backdrop';
+import { useMeasuredSize } from '../../components/surface/useMeasuredSize';
 import { computeGridLayout, type GridArrangement } from '../../core/launchpad/gridLayout';
-import type { Size } from '../../core/surface/geometry';
 import { toViewRect } from '../../core/surface/viewport';
-import { type SizeClass, useLayoutSize } from '../../hooks/useLayoutSize';
+import { isHalfPhone, type LayoutSize, useLayoutSize } from '../../hooks/useLayoutSize';
 import { GridNotice } from './GridNotice';
-import type { GridNoticeContent } from './useConnectionNotice';
 
 interface GridStageProps extends Omit<GridSurfaceProps, 'layout'> {
   /** Covers some buttons instead of taking space, so the pads never move under a finger. */
-  notice: GridNoticeContent | undefined;
+  notice: SurfaceNotice | undefined;
   onDismissNotice: (() => void) | undefined;
 }
 
-const ARRANGEMENTS: Record<SizeClass, GridArrangement> = {
-  regular: 'hardware',
-  compactPortrait: 'stacked',
-  compactLandscape: 'flanked',
-};
+function chooseArrangement(layoutSize: LayoutSize): GridArrangement {
+  if (isHalfPhone(layoutSize)) return 'compact';
+  if (layoutSize.sizeClass === 'regular') return 'hardware';
+  return layoutSize.sizeClass === 'compactPortrait' ? 'stacked' : 'flanked';
+}
 
 /** Fits the whole grid into the space that it is given. */
 export function GridStage({ notice, onDismissNotice, ...surface }: GridStageProps): ReactElement {
-  const arrangement = ARRANGEMENTS[useLayoutSize().sizeClass];
+  const arrangement = chooseArrangement(useLayoutSize());
   const isRotated = surface.rotation !== 'none';
-  const [size, setSize] = useState<Size>();
+  const { size, handleLayout } = useMeasuredSize();
   const { themeId } = surface;
   const layout = useMemo(() => {
     if (!size) return undefined;
@@ -37,13 +37,8 @@ export function GridStage({ notice, onDismissNotice, ...surface }: GridStageProp
   const area =
     size && layout && toViewRect(fitThemedViewport(layout, size, themeId), layout.noticeArea);
 
-  function updateSize({ width, height }: Size): void {
-    const isNew = width !== size?.width || height !== size.height;
-    if (isNew && width > 0 && height > 0) setSize({ width, height });
-  }
-
   return (
-    <View style={styles.stage} onLayout={(event) => updateSize(event.nativeEvent.layout)}>
+    <View style={styles.stage} onLayout={handleLayout}>
       {layout && <GridSurface {...surface} layout={layout} />}
       {notice && area && (
         <GridNotice

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SelectField } from '../../components/common/SelectField';
+import { FieldRow, formStyles } from '../../components/liveForm/FieldRow';
 import { MAX_OCTAVE, MIN_OCTAVE, type NoteSettings } from '../../core/controller/gridStateSchema';
 import { getBaseNote, getRootPitchClass } from '../../core/launchpad/noteLayouts';
 import { GRID_INDICES } from '../../core/launchpad/protocol';
 import { SCALES } from '../../core/launchpad/scales';
 import { formatNoteName, PITCH_CLASS_NAMES } from '../../core/midi/noteNames';
 import { useAppStore } from '../../hooks/useAppContext';
-import { spacing } from '../../theme/tokens';
 
 export interface NoteFieldsProps {
   settings: NoteSettings;
@@ -22,15 +21,20 @@ const LAYOUT_OPTIONS = [
 ];
 const ROOT_OPTIONS = PITCH_CLASS_NAMES.map((label, value) => ({ value, label }));
 const SCALE_OPTIONS = SCALES.map(({ name }, value) => ({ value, label: name }));
-const OCTAVES = Array.from({ length: MAX_OCTAVE - MIN_OCTAVE + 1 }, (_, i) => MIN_OCTAVE + i);
+const OCTAVES = Array.from(
+  { length: MAX_OCTAVE - MIN_OCTAVE + 1 },
+  (_, index) => MIN_OCTAVE + index
+);
 
 export function NoteLayoutFields({ settings, onChange }: NoteFieldsProps): ReactElement {
   const middleC = useAppStore('settings', (state) => state.settings.middleC);
   const { isScaleLayout } = settings;
   const widthField = isScaleLayout ? 'scaleWidth' : 'chromaticWidth';
+  const stepName = isScaleLayout ? 'scale step' : 'semitone';
   const widthOptions = GRID_INDICES.map((index) => ({
     value: index + 1,
-    label: `${index + 1} ${isScaleLayout ? 'step' : 'semitone'}${index === 0 ? '' : 's'}`,
+    label: `+${index + 1}`,
+    description: `Each row starts ${index + 1} ${stepName}${index === 0 ? '' : 's'} higher`,
   }));
   const octaveOptions = OCTAVES.map((octave) => ({
     value: octave,
@@ -47,12 +51,12 @@ export function NoteLayoutFields({ settings, onChange }: NoteFieldsProps): React
         value={isScaleLayout ? 'scale' : 'chromatic'}
         onChange={(layout) => onChange({ isScaleLayout: layout === 'scale' })}
       />
-      <View style={fieldRowStyles.row}>
+      <FieldRow>
         <SelectField
           label="Root"
           options={ROOT_OPTIONS}
           value={getRootPitchClass(settings)}
-          style={fieldRowStyles.field}
+          style={formStyles.cell}
           onChange={(transposition) => onChange({ transposition })}
         />
         <SelectField
@@ -60,31 +64,26 @@ export function NoteLayoutFields({ settings, onChange }: NoteFieldsProps): React
           placeholder="Custom"
           options={SCALE_OPTIONS}
           value={settings.customScale ? undefined : settings.scaleIndex}
-          style={fieldRowStyles.field}
+          style={formStyles.cell}
           onChange={(scaleIndex) => onChange({ scaleIndex, customScale: undefined })}
         />
-      </View>
-      <View style={fieldRowStyles.row}>
+      </FieldRow>
+      <FieldRow>
         <SelectField
           label="Lowest note"
           options={octaveOptions}
           value={settings.octave}
-          style={fieldRowStyles.field}
+          style={formStyles.cell}
           onChange={(octave) => onChange({ octave })}
         />
         <SelectField
-          label="Each row adds"
+          label="Row offset"
           options={widthOptions}
           value={settings[widthField]}
-          style={fieldRowStyles.field}
+          style={formStyles.cell}
           onChange={(width) => onChange({ [widthField]: width })}
         />
-      </View>
+      </FieldRow>
     </>
   );
 }
-
-export const fieldRowStyles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  field: { flex: 1 },
-});

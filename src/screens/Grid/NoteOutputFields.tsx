@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { SelectField } from '../../components/common/SelectField';
+import { FieldRow, formStyles } from '../../components/liveForm/FieldRow';
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import type { LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
 import { FREE_CHANNELS } from '../../core/launchpad/protocol';
@@ -9,7 +9,7 @@ import { CHANNEL_COUNT } from '../../core/midi/messages';
 import { createPortAssignment, getPortReference } from '../../core/runtime/controllerPorts';
 import { useAppStore } from '../../hooks/useAppContext';
 import { usePorts } from '../../hooks/usePorts';
-import { fieldRowStyles, type NoteFieldsProps } from './NoteLayoutFields';
+import type { NoteFieldsProps } from './NoteLayoutFields';
 
 const SAME_PORT = '';
 const FIXED_CURVE = 3;
@@ -51,12 +51,12 @@ export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps):
 
   return (
     <>
-      <View style={fieldRowStyles.row}>
+      <FieldRow>
         <SelectField
           label="Velocity"
           options={CURVE_OPTIONS}
           value={noteSettings.velocityCurve}
-          style={fieldRowStyles.field}
+          style={formStyles.cell}
           onChange={(velocityCurve) => onChange({ velocityCurve })}
         />
         {noteSettings.velocityCurve === FIXED_CURVE && (
@@ -66,11 +66,11 @@ export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps):
               new Set([...FIXED_VELOCITIES, noteSettings.fixedVelocity])
             )}
             value={noteSettings.fixedVelocity}
-            style={fieldRowStyles.field}
+            style={formStyles.cell}
             onChange={(fixedVelocity) => onChange({ fixedVelocity })}
           />
         )}
-      </View>
+      </FieldRow>
       <SelectField
         label="Note output"
         placeholder={chosenPort?.name}

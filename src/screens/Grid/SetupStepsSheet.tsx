@@ -1,19 +1,29 @@
 import { type ReactElement, useState } from 'react';
 
-import { ModalSheet } from '../../components/common/ModalSheet';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { StepList } from '../../components/common/StepList';
+import { HostSetupSheet } from '../../components/host/HostSetupSheet';
 import { GRID_SETUP_GUIDES, type GridSetupGuide } from '../../content/grid/gridSetupGuides';
 
 const HOST_OPTIONS = GRID_SETUP_GUIDES.map(({ id, hostName }) => ({ value: id, label: hostName }));
 
-export function SetupStepsSheet(props: { isVisible: boolean; onClose: () => void }): ReactElement {
+interface SetupStepsSheetProps {
+  isVisible: boolean;
+  isConnected: boolean;
+  onClose: () => void;
+}
+
+export function SetupStepsSheet(props: SetupStepsSheetProps): ReactElement {
   const [guideId, setGuideId] = useState<GridSetupGuide['id']>('grid-live');
   const steps = GRID_SETUP_GUIDES.find(({ id }) => id === guideId)?.steps ?? [];
   return (
-    <ModalSheet {...props} title="Set up your DAW" placement="side" contentGap={20}>
+    <HostSetupSheet
+      {...props}
+      hostName="your DAW"
+      retryMessage="Already set up? Choose this device’s port again in your DAW."
+    >
       <SegmentedControl label="DAW" options={HOST_OPTIONS} value={guideId} onChange={setGuideId} />
       <StepList steps={steps.map(({ title, detail }) => `${title}. ${detail}`)} />
-    </ModalSheet>
+    </HostSetupSheet>
   );
 }

@@ -10,10 +10,10 @@ import { SelectField } from '../../components/common/SelectField';
 import { StepList } from '../../components/common/StepList';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { ControllerLoader } from '../../components/ControllerLoader';
+import { ThemeField } from '../../components/ThemeField';
 import { DAW_TEMPLATES } from '../../content/daw/dawTemplates';
-import { THEME_NAMES } from '../../content/themeNames';
 import type { DawState, MackieModel } from '../../core/controller/dawStateSchema';
-import { type ControllerDocument, themeIdSchema } from '../../core/controller/documentSchema';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
 import {
   changeDawTemplate,
   getDawSettings,
@@ -22,7 +22,7 @@ import {
   updateDawState,
 } from '../../core/mackie/dawSettings';
 import { FEATURES } from '../../core/plans/features';
-import { getTemplateFeature, getThemeFeature } from '../../core/plans/requiredFeatures';
+import { getTemplateFeature } from '../../core/plans/requiredFeatures';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useFeatureGate, useLockedFeatures } from '../../hooks/useFeature';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -35,19 +35,13 @@ const TEMPLATE_OPTIONS = DAW_TEMPLATES.map(({ id, name }) => ({
   feature: getTemplateFeature(id),
 }));
 
-const THEME_OPTIONS = themeIdSchema.options.map((themeId) => ({
-  value: themeId,
-  label: THEME_NAMES[themeId],
-  feature: getThemeFeature(themeId),
-}));
-
 const MODEL_OPTIONS: ChoiceOption<MackieModel>[] = [
   { value: 'mackieControl', label: 'Mackie Control', description: 'Works with every DAW' },
   { value: 'logicControl', label: 'Logic Control', description: 'For Logic Pro' },
 ];
 
 function TemplateSettingsForm({ document }: { document: ControllerDocument }): ReactElement {
-  const { id, name, themeId } = document.controller;
+  const { id, name } = document.controller;
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
   const requireFeature = useFeatureGate();
   const [lockedFeature] = useLockedFeatures(id);
@@ -79,18 +73,7 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
           isDisabled={isDisabled}
           onChange={(model) => editDawState({ model })}
         />
-        <SelectField
-          label="Theme"
-          options={THEME_OPTIONS}
-          value={themeId}
-          isDisabled={isDisabled}
-          onChange={(nextThemeId) =>
-            editDocument((latest) => ({
-              ...latest,
-              controller: { ...latest.controller, themeId: nextThemeId },
-            }))
-          }
-        />
+        <ThemeField controller={document.controller} isDisabled={isDisabled} />
         <SwitchRow
           title="Extender"
           subtitle="Add eight strips to a surface on another device, without transport or master"

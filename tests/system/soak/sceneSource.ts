@@ -46,6 +46,7 @@ function createDawSource(device: MackieDevice, document: ControllerDocument, clo
     clock,
     showsMeters: true,
     hasExtendedButtons: true,
+    isMotionReduced: false,
     assignmentGesture: 'longPress',
     onChangeView(change) {
       view = { ...view, ...change };

@@ -4,7 +4,7 @@ import { getActiveModeButton, getVisibleLed } from '../lighting';
 import { getLocalButton } from '../localButtons';
 import { GRID_SIZE, LOGO_LED, SIDE_BUTTONS } from '../protocol';
 import { listRotatedSideButtons, listRotatedTopButtons } from '../rotation';
-import type { Rect } from '../../surface/geometry';
+import type { Rect, Size } from '../../surface/geometry';
 import type { ButtonVisual } from '../../surface/visuals';
 import { CONTROL_HUES } from '../../common/color';
 import {
@@ -61,22 +61,22 @@ const SHORT_NAMES: Record<string, string> = {
   'Record Arm': 'Arm',
 };
 const MIN_FULL_NAME_WIDTH = 70;
+const MIN_TWO_LINE_HEIGHT = 30;
 
-/** Both meanings stay visible, because only the host knows for certain which one applies. */
+/** Shows both meanings where they fit, because only the host knows which one applies. */
 function getSideFace(
   state: LaunchpadState,
   buttonId: number,
   sceneNumber: number,
-  isNarrow: boolean
+  { width, height }: Size
 ): ButtonFace {
   const localButton = getLocalButton(state, buttonId);
   if (localButton) return { label: localButton.label };
   const scene = `▶ ${sceneNumber}`;
   const fullName = MIXER_FUNCTIONS[SIDE_BUTTONS.indexOf(buttonId)] ?? '';
-  const mixerFunction = (isNarrow && SHORT_NAMES[fullName]) || fullName;
-  return state.isMixer
-    ? { label: mixerFunction, detail: scene }
-    : { label: scene, detail: mixerFunction };
+  const mixerFunction = (width < MIN_FULL_NAME_WIDTH && SHORT_NAMES[fullName]) || fullName;
+  const [label, detail] = state.isMixer ? [mixerFunction, scene] : [scene, mixerFunction];
+  return height < MIN_TWO_LINE_HEIGHT ? { label } : { label, detail };
 }
 
 function createButtonControl(context: GridControlContext, spec: ButtonSpec): GridControl {
@@ -154,8 +154,7 @@ function createSideButtons(context: GridControlContext): GridControl[] {
   const buttonIds = listRotatedSideButtons(context.rotation);
   return layout.sideButtons.map((frame, index) => {
     const buttonId = buttonIds[index] ?? 0;
-    const isNarrow = frame.width < MIN_FULL_NAME_WIDTH;
-    const getFace = (): ButtonFace => getSideFace(device.state, buttonId, index + 1, isNarrow);
+    const getFace = (): ButtonFace => getSideFace(device.state, buttonId, index + 1, frame);
     const name = `Scene ${index + 1}`;
     const control = createButtonControl(context, { buttonId, frame, name, getFace });
     return {

@@ -19,7 +19,7 @@ import { FADER_INSET, type GridFaderVisual } from './gridVisuals';
 
 const CENTER_VALUE = 64;
 const ACCESSIBLE_STEP = 4;
-/** A horizontal fader that is lower than this has no room for captions. */
+/** A horizontal fader that is shorter than this has no room for captions. */
 const MIN_CAPTIONED_HEIGHT = 60;
 
 function formatFaderValue({ isBipolar }: FaderSetup, value: number): string {
@@ -47,6 +47,7 @@ function createFaderControl(
     if (!setup?.paletteIndex) return { kind: 'gridFader' };
     return {
       kind: 'gridFader',
+      cornerLabel: hasCaptions ? undefined : `${faderIndex + 1}`,
       fader: {
         kind: 'fader',
         style: 'standard',

@@ -27,6 +27,8 @@ export interface GridFaderVisual {
   kind: 'gridFader';
   /** Absent while the host has disabled the fader. */
   fader?: FaderVisual;
+  /** The track number, for a fader that has no room for its own label. */
+  cornerLabel?: string;
 }
 
 export interface HostLampVisual {

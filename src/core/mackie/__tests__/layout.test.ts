@@ -16,6 +16,8 @@ const AREAS: [DawArrangement, Size][] = [
   ['portrait', { width: 304, height: 575 }],
   ['landscape', { width: 734, height: 304 }],
   ['landscape', { width: 651, height: 260 }],
+  ['square', { width: 374, height: 310 }],
+  ['square', { width: 358, height: 304 }],
 ];
 
 /** The layouts of every view that the surface's own switches lead to, with and without More. */

@@ -18,6 +18,7 @@ function setUpSurface(options: Partial<DawSceneOptions> = {}, templateId: DawTem
     ...{ device, clock, settings, ...callbacks },
     showsMeters: true,
     hasExtendedButtons: true,
+    isMotionReduced: false,
     assignmentGesture: 'none',
     onChangeView: (change) => (scene = showView(change)),
     ...options,
@@ -182,4 +183,17 @@ test('without meters a level is not shown', () => {
   receive('D0 0C');
   const meter = scene.controls.find((control) => control.key === 'meter 0')!;
   expect(meter.getVisual(0)).toMatchObject({ level: 0, isLocked: true });
+});
+
+test('with reduced motion a blinking LED stays lit', () => {
+  const { receive, clock, getVisual } = setUpSurface({ isMotionReduced: true });
+  receive('90 08 01');
+  clock.advance(250);
+  expect(getVisual('Solo 1')).toMatchObject({ isLit: true });
+});
+
+test("a screen reader's activation of a fader sends 0 dB inside a touch", () => {
+  const { findControl, sentMidi } = setUpSurface();
+  findControl('Fader 1')?.accessibility?.[0]?.activate?.();
+  expect(sentMidi).toEqual(['90 68 7F', 'E0 1B 61', '90 68 00']);
 });

@@ -19,5 +19,12 @@ export interface Arrangement {
 
 export function createMoreSwitch({ showsMore }: DawViewState): ViewSwitch {
   const change = { showsMore: !showsMore };
-  return { label: 'More', icon: 'dots-grid', look: 'button', isSelected: showsMore, change };
+  return {
+    label: 'More',
+    icon: 'dots-grid',
+    look: 'button',
+    isSelected: showsMore,
+    hidesModifiers: !showsMore,
+    change,
+  };
 }

@@ -2,11 +2,16 @@ import { getBounds, type Rect, type Size } from '../../surface/geometry';
 import type { DawSettings } from '../dawSettings';
 import type { Arrangement } from './arrangement';
 import type { DawViewState } from './elements';
-import { arrangeLandscape, arrangePortrait, arrangePortraitExtender } from './phoneLayout';
+import {
+  arrangeLandscape,
+  arrangePortrait,
+  arrangePortraitExtender,
+  arrangeSquare,
+} from './phoneLayout';
 import { arrangeMedium, arrangeTabletExtender, arrangeWide } from './tabletLayout';
 
-/** `wide` has the side panel; the others keep it behind More. */
-export type DawArrangement = 'wide' | 'medium' | 'portrait' | 'landscape';
+/** `wide` has the side panel; the others keep it behind More. `square` is half of a phone. */
+export type DawArrangement = 'wide' | 'medium' | 'portrait' | 'landscape' | 'square';
 
 export type DawLayout = Size & Arrangement;
 
@@ -16,7 +21,11 @@ const MIN_SIZES: Record<DawArrangement, Size> = {
   medium: { width: 740, height: 560 },
   portrait: { width: 340, height: 620 },
   landscape: { width: 700, height: 296 },
+  square: { width: 374, height: 334 },
 };
+
+/** The More panel needs more room than the four strips that it replaces. */
+const MIN_SQUARE_MORE_SIZE: Size = { width: 470, height: 370 };
 
 /** An area that exceeds this in both directions shows the layout scaled up. */
 const MAX_SIZE: Size = { width: 1160, height: 780 };
@@ -37,6 +46,8 @@ function arrangeElements(
       return isExtender ? arrangePortraitExtender(bounds, view) : arrangePortrait(bounds, view);
     case 'landscape':
       return arrangeLandscape(bounds, view, isExtender);
+    case 'square':
+      return arrangeSquare(bounds, view, isExtender);
   }
 }
 
@@ -49,7 +60,9 @@ export function layoutDawSurface(
 ): DawLayout {
   const getScale = ({ width, height }: Size): number =>
     Math.min(area.width / width, area.height / height);
-  const scale = Math.min(getScale(MIN_SIZES[arrangement]), Math.max(1, getScale(MAX_SIZE)));
+  const isSquareMore = arrangement === 'square' && view.showsMore && !settings.isExtender;
+  const minSize = isSquareMore ? MIN_SQUARE_MORE_SIZE : MIN_SIZES[arrangement];
+  const scale = Math.min(getScale(minSize), Math.max(1, getScale(MAX_SIZE)));
   const size = { width: area.width / scale, height: area.height / scale };
   return { ...size, ...arrangeElements(arrangement, getBounds(size), view, settings) };
 }

@@ -33,6 +33,8 @@ export interface ViewSwitch {
   icon?: string;
   look: 'button' | 'tab' | 'segment';
   isSelected: boolean;
+  /** The modifiers are behind this switch now, so it names one that is latched. */
+  hidesModifiers?: boolean;
   change: Partial<DawViewState>;
 }
 

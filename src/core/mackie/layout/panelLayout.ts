@@ -14,6 +14,7 @@ const CARD_PADDING = 5;
 const SECTION_GAP = 8;
 const HEADING_HEIGHT = 12;
 const CORNER_BUTTON_WIDTH = 56;
+const MIN_FULL_TAB_WIDTH = 52;
 const TWO_ROW_HEIGHT = 2 * BUTTON_HEIGHT + BUTTON_GAP;
 const TAB_CARD_HEIGHT = 2 * CARD_PADDING + BUTTON_HEIGHT + BUTTON_GAP + TWO_ROW_HEIGHT;
 
@@ -70,8 +71,9 @@ function layoutTabCard(
     [BUTTON_HEIGHT, 'fill'],
     BUTTON_GAP
   );
+  const isNarrow = tabRow.width / tabs.length < MIN_FULL_TAB_WIDTH;
   const switches = tabs.map((panelTab) => ({
-    label: panelTab,
+    label: isNarrow && panelTab === 'Function' ? 'Func' : panelTab,
     accessibilityLabel: `${panelTab} tab`,
     look: 'tab' as const,
     isSelected: panelTab === selectedTab,

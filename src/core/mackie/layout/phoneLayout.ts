@@ -29,22 +29,39 @@ import { BANK_NOTES, layoutTallMorePanel, layoutWideMorePanel } from './panelLay
 import { splitColumns, splitRows } from '../../surface/splitRect';
 import { layoutDisplay, layoutMasterFader, layoutStrips } from './stripLayout';
 
-const PORTRAIT_STRIP_COUNT = 4;
+const PAGE_STRIP_COUNT = 4;
+const SIDE_COLUMN_WIDTH = 138;
 const STRIP_BUTTON_LABELS = { record: 'Rec', solo: 'Solo', mute: 'Mute', select: 'Select' };
 
 function listPageSwitches(view: DawViewState): ViewSwitch[] {
-  return [0, PORTRAIT_STRIP_COUNT].map((firstStripIndex) => ({
-    label: `${firstStripIndex + 1}–${firstStripIndex + PORTRAIT_STRIP_COUNT}`,
-    accessibilityLabel: `Strips ${firstStripIndex + 1} to ${firstStripIndex + PORTRAIT_STRIP_COUNT}`,
+  return [0, PAGE_STRIP_COUNT].map((firstStripIndex) => ({
+    label: `${firstStripIndex + 1}–${firstStripIndex + PAGE_STRIP_COUNT}`,
+    accessibilityLabel: `Strips ${firstStripIndex + 1} to ${firstStripIndex + PAGE_STRIP_COUNT}`,
     look: 'button',
     isSelected: firstStripIndex === view.firstStripIndex,
     change: { firstStripIndex, showsMaster: false },
   }));
 }
 
+function isMasterShown({ showsMaster, showsMore }: DawViewState): boolean {
+  return showsMaster && !showsMore;
+}
+
+/** The master replaces the last strip of the page. */
+function listPageFaders(view: DawViewState): number[] {
+  const indexes = listConsecutive(view.firstStripIndex, PAGE_STRIP_COUNT);
+  return isMasterShown(view) ? [...indexes.slice(0, -1), MASTER_FADER_INDEX] : indexes;
+}
+
+function createMasterSwitch(view: DawViewState): ViewSwitch {
+  const isSelected = isMasterShown(view);
+  const change = { showsMaster: !isSelected, showsMore: false };
+  return { label: 'Master', icon: 'tune-vertical-variant', look: 'button', isSelected, change };
+}
+
 export function arrangePortraitExtender(bounds: Rect, view: DawViewState): Arrangement {
   const [pages, display, strips] = splitRows(bounds, [BUTTON_HEIGHT, DISPLAY_HEIGHT, 'fill'], GAP);
-  const stripIndexes = listConsecutive(view.firstStripIndex, PORTRAIT_STRIP_COUNT);
+  const stripIndexes = listConsecutive(view.firstStripIndex, PAGE_STRIP_COUNT);
   const elements = [
     ...layoutViewSwitches(pages, listPageSwitches(view)),
     ...layoutDisplay(display, stripIndexes),
@@ -62,16 +79,7 @@ export function arrangePortrait(bounds: Rect, view: DawViewState): Arrangement {
   const [timecode, pages] = splitColumns(header, ['fill', 132], GAP);
   const switchesWidth = (2 * (shortcuts.width + BUTTON_GAP)) / 5 - BUTTON_GAP;
   const [buttons, switches] = splitColumns(shortcuts, ['fill', switchesWidth], BUTTON_GAP);
-  const showsMaster = view.showsMaster && !view.showsMore;
-  const faderIndexes = listConsecutive(view.firstStripIndex, PORTRAIT_STRIP_COUNT);
-  if (showsMaster) faderIndexes.splice(-1, 1, MASTER_FADER_INDEX);
-  const masterSwitch: ViewSwitch = {
-    label: 'Master',
-    icon: 'tune-vertical-variant',
-    look: 'button',
-    isSelected: showsMaster,
-    change: { showsMaster: !showsMaster, showsMore: false },
-  };
+  const faderIndexes = listPageFaders(view);
   const elements: DawElement[] = [
     { kind: 'timecode', frame: timecode },
     ...layoutViewSwitches(pages, listPageSwitches(view)),
@@ -83,7 +91,7 @@ export function arrangePortrait(bounds: Rect, view: DawViewState): Arrangement {
     ...(view.showsMore
       ? layoutButtons(buttons, BANK_NOTES)
       : layoutButtons(buttons, [...BANK_NOTES, NOTES.cycle])),
-    ...layoutViewSwitches(switches, [masterSwitch, createMoreSwitch(view)]),
+    ...layoutViewSwitches(switches, [createMasterSwitch(view), createMoreSwitch(view)]),
     ...layoutButtons(transport, TRANSPORT_NOTES),
   ];
   return { elements, displayFrame: display };
@@ -127,7 +135,7 @@ export function arrangeLandscape(
   view: DawViewState,
   isExtender: boolean
 ): Arrangement {
-  const [mixer, column] = splitColumns(bounds, ['fill', isExtender ? 76 : 138], 8);
+  const [mixer, column] = splitColumns(bounds, ['fill', isExtender ? 76 : SIDE_COLUMN_WIDTH], 8);
   const [display, body] = splitRows(mixer, [BUTTON_HEIGHT, 'fill'], BUTTON_GAP);
   const [panel, master] = splitColumns(body, ['fill', MASTER_WIDTH], GAP);
   const elements = [
@@ -140,4 +148,36 @@ export function arrangeLandscape(
       : layoutLandscapeColumn(column, view)),
   ];
   return { elements, displayFrame: display };
+}
+
+function arrangeSquareMore(bounds: Rect, view: DawViewState): Arrangement {
+  const [header, panel, transport] = splitRows(bounds, [BUTTON_HEIGHT, 'fill', BUTTON_HEIGHT], GAP);
+  const [timecode, banks] = splitColumns(header, ['fill', 'fill'], GAP);
+  const elements: DawElement[] = [
+    { kind: 'timecode', frame: timecode },
+    ...layoutButtons(banks, BANK_NOTES),
+    ...layoutWideMorePanel(panel, view.panelTab, true),
+    ...layoutButtons(transport, TRANSPORT_NOTES),
+  ];
+  return { elements, displayFrame: header };
+}
+
+/** Four of the landscape strips, paged as in portrait. More is in the top strip. */
+export function arrangeSquare(bounds: Rect, view: DawViewState, isExtender: boolean): Arrangement {
+  if (view.showsMore && !isExtender) return arrangeSquareMore(bounds, view);
+  const [mixer, column] = splitColumns(bounds, ['fill', SIDE_COLUMN_WIDTH], GAP);
+  const [display, strips] = splitRows(mixer, [BUTTON_HEIGHT, 'fill'], BUTTON_GAP);
+  const [buttons, pages] = splitRows(column, ['fill', BUTTON_HEIGHT], BUTTON_GAP);
+  const faderIndexes = listPageFaders({ ...view, showsMaster: view.showsMaster && !isExtender });
+  const masterSwitches = isExtender ? [] : [createMasterSwitch(view)];
+  const elements = [
+    ...layoutDisplay(display, faderIndexes),
+    ...layoutStrips(strips, faderIndexes, view.stripButtonKind),
+    ...(isExtender
+      ? layoutStripButtonChoice(buttons, view, 1)
+      : layoutLandscapeColumn(buttons, view)),
+    ...layoutViewSwitches(pages, [...listPageSwitches(view), ...masterSwitches]),
+  ];
+  // A notice needs the full width.
+  return { elements, displayFrame: { ...display, width: bounds.width } };
 }

@@ -72,9 +72,11 @@ export function layoutStrips(
   faderIndexes: readonly number[],
   buttonKind?: StripButtonKind
 ): DawElement[] {
-  return mapToGrid(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame) =>
-    buttonKind ? layoutCompactStrip(frame, index, buttonKind) : layoutFullStrip(frame, index)
-  ).flat();
+  return mapToGrid(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame) => {
+    if (!buttonKind) return layoutFullStrip(frame, index);
+    if (index === MASTER_FADER_INDEX) return layoutMasterFader(frame);
+    return layoutCompactStrip(frame, index, buttonKind);
+  }).flat();
 }
 
 /** The master strip without its buttons. */

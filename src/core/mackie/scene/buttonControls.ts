@@ -5,7 +5,6 @@ import type { PointerBehavior } from '../../surface/scene';
 import { isBlinkPhaseLit } from '../animation';
 import { getButtonName, isExtendedButton, isStripButton, isTimedButton } from '../buttonMap';
 import { formatSegmentDigits } from '../glyphs';
-import type { ViewSwitch } from '../layout/elements';
 import type { MackieDevice } from '../mackieDevice';
 import { NOTES, STRIP_COUNT, STRIP_NOTES } from '../protocol';
 import { findLayerLabel, getButtonAppearance } from './buttonAppearance';
@@ -26,9 +25,14 @@ export function tapButton({ buttons }: MackieDevice, note: number): void {
   buttons.liftButton(note);
 }
 
-function isLedLit(device: MackieDevice, note: number, timeMs: number): boolean {
+/** With reduced motion, a blinking LED stays lit. */
+function isLedLit(
+  { device, isMotionReduced }: SceneContext,
+  note: number,
+  timeMs: number
+): boolean {
   const state = device.indicators.getLed(note);
-  return state === 'on' || (state === 'blinking' && isBlinkPhaseLit(timeMs));
+  return state === 'on' || (state === 'blinking' && (isMotionReduced || isBlinkPhaseLit(timeMs)));
 }
 
 function isLockedButton({ settings, hasExtendedButtons }: SceneContext, note: number): boolean {
@@ -113,7 +117,7 @@ export function createButtonControl(context: SceneContext, note: number, frame: 
       style: 'standard',
       ...getButtonAppearance(context, note),
       hasIndicator: false,
-      isLit: isHeldLit() || (followsLed && isLedLit(device, note, timeMs)),
+      isLit: isHeldLit() || (followsLed && isLedLit(context, note, timeMs)),
       isTouched: input.isPending() || device.buttons.isButtonHeld(note),
       isLocked,
     }),
@@ -153,9 +157,9 @@ export function createTimecodeControl(context: SceneContext, frame: Rect): DawCo
       kind: 'timecode',
       assignment: getAssignmentDigits(),
       position: getTimecodeDigits(),
-      isSmpteLit: isLedLit(device, NOTES.smpteLed, timeMs),
-      isBeatsLit: isLedLit(device, NOTES.beatsLed, timeMs),
-      isSoloLit: isLedLit(device, NOTES.soloLed, timeMs),
+      isSmpteLit: isLedLit(context, NOTES.smpteLed, timeMs),
+      isBeatsLit: isLedLit(context, NOTES.beatsLed, timeMs),
+      isSoloLit: isLedLit(context, NOTES.soloLed, timeMs),
     }),
     accessibility: [
       {
@@ -171,43 +175,6 @@ export function createTimecodeControl(context: SceneContext, frame: Rect): DawCo
         frame: { ...frame, x: frame.x + assignmentWidth, width: frame.width - assignmentWidth },
         activate,
         getState: () => ({ text: formatSegmentDigits(getTimecodeDigits()).trim() }),
-      },
-    ],
-  };
-}
-
-export function createViewSwitchControl(
-  { settings, onChangeView }: SceneContext,
-  { label, accessibilityLabel = label, icon, look, isSelected, change }: ViewSwitch,
-  frame: Rect
-): DawControl {
-  const { color } = settings.template;
-  const activate = (): void => onChangeView(change);
-  return {
-    key: `view ${accessibilityLabel}`,
-    frame,
-    sources: [],
-    behavior: createPressBehavior({ onPress: activate }),
-    getVisual: () =>
-      look === 'button'
-        ? {
-            kind: 'button',
-            style: 'standard',
-            label,
-            icon,
-            color,
-            idleColor: 'neutral',
-            hasIndicator: false,
-            isLit: isSelected,
-            isTouched: false,
-          }
-        : { kind: look, label, color, isSelected },
-    accessibility: [
-      {
-        label: accessibilityLabel,
-        role: 'switch',
-        activate,
-        getState: () => ({ isChecked: isSelected }),
       },
     ],
   };

@@ -3,11 +3,7 @@ import type { Size } from '../../surface/geometry';
 import type { SurfaceScene } from '../../surface/scene';
 import type { MackiePart } from '../changes';
 import type { DawElement } from '../layout/elements';
-import {
-  createButtonControl,
-  createTimecodeControl,
-  createViewSwitchControl,
-} from './buttonControls';
+import { createButtonControl, createTimecodeControl } from './buttonControls';
 import type { DawVisual } from './dawVisuals';
 import { createJogControl, createVpotControl } from './rotaryControls';
 import type { DawControl, DawSceneOptions, SceneContext } from './sceneContext';
@@ -17,6 +13,7 @@ import {
   createMeterControl,
   createStripBackground,
 } from './stripControls';
+import { createViewSwitchControl } from './viewSwitchControl';
 
 export type CreateDawScene = (
   layout: Size & { elements: readonly DawElement[] }

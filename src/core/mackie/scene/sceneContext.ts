@@ -15,6 +15,7 @@ export interface DawSceneOptions {
   clock: Clock;
   showsMeters: boolean;
   hasExtendedButtons: boolean;
+  isMotionReduced: boolean;
   assignmentGesture: AssignmentGesture;
   onChangeView: (change: Partial<DawViewState>) => void;
   onOpenAssignment: (note: number) => void;

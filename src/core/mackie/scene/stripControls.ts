@@ -58,6 +58,8 @@ export function createFaderControl(
       {
         label: isMaster ? 'Master fader' : `Fader ${index + 1}`,
         role: 'adjustable',
+        hint: 'Double-tap for 0 dB',
+        activate: () => setValueOnce(unityValue),
         adjust: (direction) => setValueOnce(faders.getFaderValue(index) + direction * FADER_STEP),
         getState: () => ({ value: { min: 0, max: MAX_14_BIT, now: faders.getFaderValue(index) } }),
       },

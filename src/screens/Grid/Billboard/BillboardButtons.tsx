@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '../../../components/common/ActionButton';
-import { fieldRowStyles } from '../NoteLayoutFields';
+import { formStyles } from '../../../components/liveForm/FieldRow';
 import type { BillboardForm } from './useBillboardForm';
 
 export interface BillboardViewProps {
@@ -18,7 +18,7 @@ export function BillboardButtons(props: BillboardViewProps & { isPrimary: boolea
         label={isRunning ? 'Restart' : 'Start'}
         icon="play"
         variant={isPrimary && !isRunning ? 'primary' : 'tonal'}
-        style={fieldRowStyles.field}
+        style={formStyles.cell}
         onPress={form.startMessage}
       />
       {isRunning && (
@@ -26,7 +26,7 @@ export function BillboardButtons(props: BillboardViewProps & { isPrimary: boolea
           label="Stop"
           icon="stop"
           variant="primary"
-          style={fieldRowStyles.field}
+          style={formStyles.cell}
           onPress={form.stopMessage}
         />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { fieldRowStyles } from '../NoteLayoutFields';
+import { FieldRow } from '../../../components/liveForm/FieldRow';
 import { SideCard } from '../SideCard';
 import { BillboardButtons, type BillboardViewProps } from './BillboardButtons';
 import { BillboardFields } from './BillboardFields';
@@ -16,9 +16,9 @@ export function BillboardCard(props: BillboardViewProps & { isExpanded: boolean 
       style={[styles.card, !isExpanded && styles.spread]}
     >
       <BillboardFields form={form} isExpanded={isExpanded} />
-      <View style={fieldRowStyles.row}>
+      <FieldRow>
         <BillboardButtons form={form} isRunning={isRunning} isPrimary={isExpanded} />
-      </View>
+      </FieldRow>
       {isExpanded && <SavedMessageList form={form} />}
     </SideCard>
   );

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { ColorSwatches } from '../../../components/common/ColorSwatches';
 import { SelectField } from '../../../components/common/SelectField';
 import { TextField } from '../../../components/common/TextField';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
 import { MAX_BILLBOARD_LENGTH } from '../../../core/controller/gridStateSchema';
 import { getPadsPerSecond, listMissingCharacters } from '../../../core/launchpad/billboardText';
-import { fieldRowStyles } from '../NoteLayoutFields';
 import { BillboardPreview } from './BillboardPreview';
 import type { BillboardForm } from './useBillboardForm';
 
@@ -64,12 +63,12 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
         returnKeyType="done"
         onChange={text.onChange}
       />
-      <View style={fieldRowStyles.row}>
+      <FieldRow>
         <SelectField
           label="Speed"
           options={SPEED_OPTIONS}
           value={speed.value}
-          style={fieldRowStyles.field}
+          style={formStyles.cell}
           onChange={speed.onChange}
         />
         <ActionButton
@@ -78,10 +77,10 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
           label="Loop"
           icon="repeat"
           variant={loop.value ? 'selected' : 'secondary'}
-          style={fieldRowStyles.field}
+          style={[formStyles.cell, formStyles.fieldButton]}
           onPress={() => loop.onChange(!loop.value)}
         />
-      </View>
+      </FieldRow>
       {isExpanded && (
         <SelectField
           label="Look"

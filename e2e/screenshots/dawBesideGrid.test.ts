@@ -1,0 +1,31 @@
+import { openApp, test } from '../support/app';
+import { pressButton } from '../support/connections';
+import { createDawTouches, expectText } from '../support/daw';
+import { defineScreenshots } from '../support/screenshots';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+defineScreenshots('DAW beside grid', async (page, capture, viewportName) => {
+  // This window is too small for two panes.
+  if (viewportName === 'narrow') return;
+  await openApp(page, { library: 'sample', plan: 'pro' });
+  await pressButton(page, 'Studio Mix');
+  await pressButton(page, 'Studio Mix menu');
+  await pressButton(page, 'Open Friday Set side by side');
+  await expectText(page, 'Display 1', /Kick/);
+  await capture('daw-beside-grid');
+
+  if (viewportName === 'phone' || viewportName === 'phoneLandscape') {
+    const { tapControl } = await createDawTouches(page);
+    await tapControl('More');
+    await page.getByRole('tab', { name: 'Note' }).tap();
+    await capture('daw-beside-grid-more');
+    await page.evaluate(() => {
+      devHarness.midi.dropPort('Demo DAW');
+      devHarness.midi.dropPort('Demo Clip Host');
+    });
+    await tapControl('More');
+    await page.getByRole('tab', { name: 'Session' }).tap();
+    await capture('daw-beside-grid-lost');
+  }
+});

@@ -1,0 +1,71 @@
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConnectionSummary } from '../../hooks/usePorts';
+import { palette } from '../../theme/tokens';
+import type { IconName } from '../common/Icon';
+import type { LabeledAction } from '../common/noticeTones';
+import { useSurfaceSession } from '../surfaceFrame/useSurfaceSession';
+
+export interface SurfaceNotice {
+  icon: IconName;
+  hue: string;
+  title: string;
+  message: string;
+  action?: LabeledAction;
+}
+
+interface HostNoticeOptions {
+  isHostOnline: boolean;
+  /** What to do in the DAW while it has not answered. */
+  waitingMessage: string;
+  onShowSteps: () => void;
+}
+
+/** Why a DAW or grid controller has no host, and the next step. Undefined while it has one. */
+export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undefined {
+  const navigation = useAppNavigation();
+  const { controller, isLocked } = useSurfaceSession();
+  const claimPorts = useAppStore('runtime', (state) => state.claimPorts);
+  const { status } = useConnectionSummary(controller);
+  const controllerId = controller.id;
+  const createPortAction = (label: string): LabeledAction | undefined =>
+    isLocked
+      ? undefined
+      : { label, onPress: () => navigation.navigate('ControllerConnections', { controllerId }) };
+
+  if (status === 'preempted') {
+    return {
+      icon: 'swap-horizontal',
+      hue: palette.statusWaiting,
+      title: 'Port in use',
+      message: 'Another controller has it.',
+      action: { label: 'Use here', onPress: () => claimPorts(controllerId) },
+    };
+  }
+  if (status === 'lost') {
+    return {
+      icon: 'lan-disconnect',
+      hue: palette.statusLost,
+      title: 'Connection lost',
+      message: 'It reconnects by itself.',
+      action: createPortAction('Check port'),
+    };
+  }
+  if (controller.midiInPort === undefined || controller.midiOutPort === undefined) {
+    return {
+      icon: 'midi-port',
+      hue: palette.accent,
+      title: 'Choose a MIDI port',
+      message: 'Set an input and an output.',
+      action: createPortAction('Choose port'),
+    };
+  }
+  if (options.isHostOnline) return undefined;
+  return {
+    icon: 'timer-sand',
+    hue: palette.statusWaiting,
+    title: 'Waiting for your DAW',
+    message: options.waitingMessage,
+    action: { label: 'Show steps', onPress: options.onShowSteps },
+  };
+}
