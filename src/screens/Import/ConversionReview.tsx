@@ -3,6 +3,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ActionButton } from '../../components/common/ActionButton';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { formatCount } from '../../core/common/formatCount';
+import { countReportEntries } from '../../core/importers/importReport';
 import type { Conversion, ImportSource } from '../../core/importers/importSource';
 import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
 import { AddBankCard } from './AddBankCard';
@@ -37,6 +39,7 @@ export function ConversionReview({
     () => listRequiredFeatures(initialConversion.document),
     [initialConversion]
   );
+  const omittedCount = countReportEntries(report, 'item');
   const isCurrent = !isConverting && problem === undefined;
 
   return (
@@ -63,6 +66,12 @@ export function ConversionReview({
         isOutdated={!isCurrent}
         details={problem === undefined && <ReportCard report={report} itemNoun={source.itemNoun} />}
       >
+        {problem === undefined && omittedCount > 0 && (
+          <NoticeBanner
+            tone="warning"
+            message={`The result leaves out ${formatCount(omittedCount, source.itemNoun)}. The report below says which, and why.`}
+          />
+        )}
         <OptionsCard
           options={options}
           offersEssential={fullFeatures.length > 0}

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { ListRow } from '../../components/common/ListRow';
@@ -22,7 +22,7 @@ export function DocumentDetails({ document }: { document: ControllerDocument }):
   const isPlayOnly = listLockedFeatures(plan, features).length > 0;
 
   return (
-    <View style={styles.details}>
+    <>
       {isInLibrary && (
         <NoticeBanner message="This controller is already in your library. It will be added as a copy." />
       )}
@@ -53,11 +53,10 @@ export function DocumentDetails({ document }: { document: ControllerDocument }):
           ))}
         </OutlinedCard>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.md },
   explanation: { marginBottom: spacing.sm },
 });

@@ -199,10 +199,10 @@ export async function layOutPanels(
       if (countPanels(shelves) > countPanels(best.shelves)) best = { shelves, pageColumns };
       await task.reportProgress(1 - panels.length / allPanels.length);
     }
-    // Page tabs are narrow.
-    const [firstWord = ''] = panels[0]?.title.split(' ') ?? [];
+    // Page tabs are narrow, so a page takes the first word of a title and any number after it.
+    const [shortTitle = ''] = /^\S+( \d+)?/.exec(panels[0]?.title ?? '') ?? [];
     const name = createUniqueName(
-      firstWord,
+      shortTitle,
       pages.map((page) => page.name)
     );
     pages.push({ ...createShelfPage(best.shelves, best.pageColumns, createId), name });

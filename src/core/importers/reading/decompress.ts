@@ -7,7 +7,8 @@ import { createSubtask, type ImportTask } from '../importTask';
 /** Deflate expands at most 1,032 times, so one step overshoots the limit by at most 1 MB. */
 const INPUT_STEP_BYTES = 1024;
 const ADLER_MODULUS = 65_521;
-const ADLER_STEP_BYTES = 64 * 1024;
+/** The sums stay small integers over this many bytes, so they are reduced once per step. */
+const ADLER_STEP_BYTES = 2048;
 const DAMAGED_MESSAGE = 'This compressed file is damaged or incomplete. Save or copy it again.';
 
 interface Decompressor {
@@ -59,9 +60,11 @@ async function computeAdler32(chunks: readonly Uint8Array[], task: ImportTask): 
     for (let offset = 0; offset < chunk.length; offset += ADLER_STEP_BYTES) {
       const end = Math.min(chunk.length, offset + ADLER_STEP_BYTES);
       for (let index = offset; index < end; index++) {
-        byteSum = (byteSum + (chunk[index] ?? 0)) % ADLER_MODULUS;
-        runningSum = (runningSum + byteSum) % ADLER_MODULUS;
+        byteSum += chunk[index] ?? 0;
+        runningSum += byteSum;
       }
+      byteSum %= ADLER_MODULUS;
+      runningSum %= ADLER_MODULUS;
       await task.reportProgress(chunkIndex / chunks.length);
     }
   }

@@ -1,6 +1,6 @@
 import { cleanText } from '../importText';
 
-const WORDS_BY_SYMBOL: Partial<Record<string, string>> = {
+const SYMBOL_SUBSTITUTES: Partial<Record<string, string>> = {
   '⏮': '|<',
   '⏭': '>|',
   '⏪': '<<',
@@ -10,14 +10,23 @@ const WORDS_BY_SYMBOL: Partial<Record<string, string>> = {
   '⏸': 'Pause',
   '⏹': 'Stop',
   '⏺': 'Rec',
+  '◉': '●',
+  'ⓘ': 'Info',
+  '⇦': '←',
+  '⇨': '→',
+  '↦': '→',
+  '↥': '↑',
+  '↧': '↓',
 };
 
 /** Technical symbols, dingbats, emoji and icon fonts, which the surface's fonts lack. */
 const UNSUPPORTED_SYMBOLS =
-  /[\u2300-\u23FF\u2500-\u259F\u2600-\u2BFF\uE000-\uF8FF\u{1F000}-\u{1FAFF}]|\uFE0F/gu;
+  /[◉ⓘ⇦⇨↦↥↧\u2300-\u23FF\u2500-\u259F\u2600-\u2BFF\uE000-\uF8FF\u{1F000}-\u{1FAFF}]|\uFE0F/gu;
 
 export function cleanCaption(text: string): string {
-  return cleanText(text.replace(UNSUPPORTED_SYMBOLS, (symbol) => WORDS_BY_SYMBOL[symbol] ?? ' '));
+  return cleanText(
+    text.replace(UNSUPPORTED_SYMBOLS, (symbol) => SYMBOL_SUBSTITUTES[symbol] ?? ' ')
+  );
 }
 
 /** "Goto start" for `/goto_start`, and "Mute" for `/strip/mute/3`. */

@@ -59,6 +59,9 @@ export interface TouchOscLayout {
   notes: ReportEntry[];
 }
 
+/** Larger positions and sizes are clamped, so that arithmetic on them stays finite. */
+export const MAX_COORDINATE = 100_000;
+
 export const EMPTY_PAGE_PROBLEM = 'It has no control that would send or receive.';
 
 const GENERATED_NAME =

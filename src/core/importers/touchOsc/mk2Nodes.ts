@@ -3,6 +3,7 @@ import { clamp } from '../../common/math';
 import type { Rect } from '../../surface/geometry';
 import { parseNumber } from '../importText';
 import { findChild, getChildTexts, listChildren, type XmlElement } from '../reading/parseXml';
+import { MAX_COORDINATE } from './layoutModel';
 
 export type TextFields = Partial<Record<string, string>>;
 
@@ -30,8 +31,6 @@ export interface Mk2Node {
   messages: Mk2Message[];
   children: Mk2Node[];
 }
-
-const MAX_COORDINATE = 100_000;
 
 function readRect({ x, y, w, h }: TextFields): Rect {
   const readLength = (text?: string): number =>

@@ -1,6 +1,5 @@
 import { clamp } from '../../common/math';
-import type { ControlModule } from '../../controller/moduleSchema';
-import { insetRect, type Rect } from '../../surface/geometry';
+import { insetRect } from '../../surface/geometry';
 import type { ImportSource } from '../importSource';
 import type { ImportTask } from '../importTask';
 import { parseNumber } from '../importText';
@@ -12,32 +11,19 @@ import {
   checkPageCount,
   type EventTemplate,
   getCellRect,
-  isDescriptiveName,
   type LayoutItem,
   type LayoutPage,
   type LayoutPart,
+  MAX_COORDINATE,
   type PartKind,
 } from './layoutModel';
-import { decodeAttribute, type Mk1Cell, readMk1Messages } from './mk1Messages';
+import { type Canvas, getBaseType, listCells, MK1_GRAY } from './mk1Cells';
+import { decodeAttribute, readMk1Messages } from './mk1Messages';
 
 /** The stored canvas width, by the layout's `mode`. Mode 3 has its own `w`. */
 const CANVAS_WIDTHS = [320, 768, 320];
-const MAX_COORDINATE = 100_000;
-const MAX_CELLS_PER_SIDE = 64;
 /** Where TouchOSC draws its tabs. */
 const TAB_FRAME = { x: 0, y: 0, width: 240, height: 40 };
-const GRAY = '#B2B2B2';
-
-const COLORS = new Map([
-  ['red', '#FF4545'],
-  ['green', '#75CC26'],
-  ['blue', '#00C4A8'],
-  ['yellow', '#FFED00'],
-  ['purple', '#AA7FAA'],
-  ['orange', '#F9A01C'],
-  ['brown', '#A67B5B'],
-  ['pink', '#FF66C4'],
-]);
 
 /** By control type, without the `multi` prefix and the `h` or `v` suffix. */
 const KINDS = new Map<string, PartKind>([
@@ -50,108 +36,6 @@ const KINDS = new Map<string, PartKind>([
   ['xy', 'xy'],
   ['label', 'display'],
 ]);
-
-/** A `vertical` layout is stored rotated by a quarter turn. */
-interface Canvas {
-  isRotated: boolean;
-  storedWidth: number;
-}
-
-function toDisplayRect(rect: Rect, { isRotated, storedWidth }: Canvas): Rect {
-  if (!isRotated) return rect;
-  return {
-    x: rect.y,
-    y: storedWidth - rect.x - rect.width,
-    width: rect.height,
-    height: rect.width,
-  };
-}
-
-function getBaseType(type: string): string {
-  return type === 'multixy'
-    ? type
-    : type.replace(/^multi/, '').replace(/^(fader|rotary|label|time|battery)[hv]$/, '$1');
-}
-
-function getFields(
-  { attributes }: XmlElement,
-  baseType: string,
-  { isRotated }: Canvas
-): Partial<ControlModule> {
-  const centered = attributes.centered === 'true' && { isBipolar: true, defaultValues: [64] };
-  switch (baseType) {
-    case 'toggle':
-      return { buttonMode: 'toggle' };
-    case 'encoder':
-      return { isEndless: true };
-    case 'rotary':
-      return { ...centered };
-    case 'fader': {
-      const isHorizontal = attributes.type?.endsWith('h') !== isRotated;
-      return { ...centered, isHorizontal, jumpsToTouch: attributes.response !== 'relative' };
-    }
-    default:
-      return {};
-  }
-}
-
-/** The stored column and row counts. A multifader is one row or one column. */
-function getCellCounts({ attributes }: XmlElement): [number, number] {
-  const readCount = (text?: string): number =>
-    clamp(Math.round(parseNumber(text) ?? 1), 1, MAX_CELLS_PER_SIDE);
-  if (attributes.type === 'multifaderv') return [readCount(attributes.number), 1];
-  if (attributes.type === 'multifaderh') return [1, readCount(attributes.number)];
-  return [readCount(attributes.number_x), readCount(attributes.number_y)];
-}
-
-function listCells(
-  control: XmlElement,
-  kind: PartKind,
-  canvas: Canvas,
-  groupName: string
-): Mk1Cell[] {
-  const {
-    type = '',
-    x,
-    y,
-    w,
-    h,
-    color = '',
-    name,
-    text,
-    ex_mode: isExclusive,
-  } = control.attributes;
-  const readLength = (value?: string, min = 0): number =>
-    clamp(parseNumber(value) ?? 0, min, MAX_COORDINATE);
-  const frame = {
-    x: readLength(x),
-    y: readLength(y),
-    width: readLength(w, 1),
-    height: readLength(h, 1),
-  };
-  const [columnCount, rowCount] = getCellCounts(control);
-  const isMulti = type.startsWith('multi');
-  const ownName =
-    isDescriptiveName(decodeAttribute(name)) && !isMulti && type !== 'led' ? name : '';
-  const fields = {
-    ...getFields(control, getBaseType(type), canvas),
-    ...(isExclusive === 'true' && { exclusiveGroup: groupName }),
-  };
-  return Array.from({ length: columnCount * rowCount }, (_, index) => {
-    const [column, row] = [index % columnCount, Math.floor(index / columnCount)];
-    const cellPath = kind === 'fader' ? `/${index + 1}` : `/${column + 1}/${row + 1}`;
-    return {
-      addressSuffix: isMulti ? cellPath : '',
-      part: {
-        kind,
-        frame: toDisplayRect(getCellRect(frame, column, row, columnCount, rowCount), canvas),
-        color: COLORS.get(color) ?? GRAY,
-        text: cleanCaption(decodeAttribute(kind === 'display' ? text : ownName)),
-        fields,
-      },
-    };
-  });
-}
 
 /** An OSC event cannot be relative, so each direction of the encoder becomes a button. */
 function createEncoderButtons(
@@ -239,7 +123,9 @@ function listTabButtons(tab: XmlElement): LayoutItem[] {
     {
       name: getTabName(tab),
       role: 'synthetic',
-      parts: [{ kind: 'button', frame: TAB_FRAME, color: GRAY, text: 'Announce page', fields: {} }],
+      parts: [
+        { kind: 'button', frame: TAB_FRAME, color: MK1_GRAY, text: 'Announce page', fields: {} },
+      ],
       messages: [{ ...createLayoutMessage(`OSC ${oscAddress}`, [[event]]), adjustment }],
     },
   ];
