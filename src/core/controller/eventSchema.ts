@@ -25,7 +25,7 @@ export const eventTypeSchema = z.enum([
   'sysex',
 ]);
 
-export const eventTriggerSchema = z.enum([
+const eventTriggerSchema = z.enum([
   'change',
   'press',
   'release',
@@ -37,7 +37,7 @@ export const eventTriggerSchema = z.enum([
   'releaseStage',
 ]);
 
-export const mmcCommandSchema = z.enum([
+const mmcCommandSchema = z.enum([
   'stop',
   'play',
   'deferredPlay',
@@ -52,9 +52,9 @@ export const mmcCommandSchema = z.enum([
   'reset',
 ]);
 
-export const realtimeCommandSchema = z.enum(['clock', 'start', 'continue', 'stop']);
+const realtimeCommandSchema = z.enum(['clock', 'start', 'continue', 'stop']);
 
-export const oscArgumentSchema = z.object({
+const oscArgumentSchema = z.object({
   oscArgType: z.enum(['f', 'i', 's']),
   /** Sent as is. When absent, the argument carries the control's value. */
   constant: z.union([numberSchema, createTextSchema(256)]).optional(),

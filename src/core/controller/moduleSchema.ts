@@ -34,7 +34,7 @@ export const moduleKindSchema = z.enum([
 ]);
 
 /** `standard` is in every plan. STYLES_BY_KIND says which kinds have the others. */
-export const moduleStyleSchema = z.enum([
+const moduleStyleSchema = z.enum([
   'standard',
   'slim',
   'ladder',
@@ -57,7 +57,7 @@ export const eventListSchema = z.array(eventFieldsSchema).max(MAX_EVENTS_PER_MOD
   error: `A module can have at most ${MAX_EVENTS_PER_MODULE} events.`,
 });
 
-export const stepSchema = z.object({
+const stepSchema = z.object({
   label: labelSchema,
   value: rangeValueSchema,
   color: colorSchema.optional(),

@@ -1,6 +1,7 @@
 import { createListeners, type Unsubscribe } from '../common/listeners';
 import { GRID_UNIT } from '../controller/limits';
 import type { ControlModule } from '../controller/moduleSchema';
+import { TAP_SLOP } from '../surface/dragBehavior';
 import {
   containsPoint,
   getBounds,
@@ -34,8 +35,6 @@ import { findModuleAt } from './canvasHitTest';
 import { convertToRect, type GridFrame } from './gridFrames';
 import { addModule } from './insertEdits';
 
-/** A finger that moves less than this many points is a tap. */
-const TAP_SLOP = 6;
 const VIEWPORT_KEYS = ['scale', 'offsetX', 'offsetY'] as const;
 
 export interface CanvasSnapshot extends CanvasInput {

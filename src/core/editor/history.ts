@@ -1,4 +1,4 @@
-export const MAX_UNDO_COUNT = 200;
+const MAX_UNDO_COUNT = 200;
 export const COALESCE_TIMEOUT_MS = 1_500;
 
 export interface UndoHistory<TState> {

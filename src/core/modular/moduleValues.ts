@@ -6,7 +6,7 @@ import type { ControlModule, ModuleStep } from '../controller/moduleSchema';
 // A position is a value's fraction of the module's range. A travel is the fraction of the way
 // along the control. They differ only with a step list, whose values need not be evenly spaced.
 
-export function getAxisCount(module: ControlModule): number {
+function getAxisCount(module: ControlModule): number {
   return AXIS_TRIGGERS_BY_KIND[module.kind]?.length ?? 1;
 }
 

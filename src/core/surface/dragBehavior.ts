@@ -5,6 +5,8 @@ import type { DragEndReason, PointerBehavior } from './scene';
 export const TAP_SLOP = 6;
 const TAP_TIMEOUT_MS = 300;
 const DOUBLE_TAP_TIMEOUT_MS = 300;
+/** Taps further apart are two values on an XY pad or a jumping fader, however quick they are. */
+const DOUBLE_TAP_SLOP = 40;
 
 /** How far a finger may stray from the drag axis at full speed. */
 const FINE_DRAG_THRESHOLD = 48;
@@ -28,7 +30,7 @@ export type DragTracker = (start: Point) => (point: Point) => void;
 /** A control that follows one finger at a time and recognizes taps. */
 export function createDragBehavior(callbacks: DragCallbacks, track: DragTracker): PointerBehavior {
   let isHeld = false;
-  let lastTapEndMs = -Infinity;
+  let lastTap: { point: Point; endMs: number } | undefined;
   return {
     begin(start, startMs) {
       if (isHeld) return undefined;
@@ -44,8 +46,12 @@ export function createDragBehavior(callbacks: DragCallbacks, track: DragTracker)
         end(reason, endMs) {
           isHeld = false;
           const isTap = reason === 'lift' && !hasMoved && endMs - startMs <= TAP_TIMEOUT_MS;
-          const isDoubleTap = isTap && startMs - lastTapEndMs <= DOUBLE_TAP_TIMEOUT_MS;
-          lastTapEndMs = isTap && !isDoubleTap ? endMs : -Infinity;
+          const isDoubleTap =
+            isTap &&
+            lastTap !== undefined &&
+            startMs - lastTap.endMs <= DOUBLE_TAP_TIMEOUT_MS &&
+            getDistance(lastTap.point, start) <= DOUBLE_TAP_SLOP;
+          lastTap = isTap && !isDoubleTap ? { point: start, endMs } : undefined;
           if (isTap) callbacks.onTap?.();
           if (isDoubleTap) callbacks.onDoubleTap?.();
           callbacks.onRelease?.(reason);

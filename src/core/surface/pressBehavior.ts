@@ -12,6 +12,8 @@ export interface PressOptions {
   /** Present: the velocity rises toward the top of a control this high. Absent: it is 1. */
   velocityHeight?: number;
   glideGroup?: string;
+  /** Every finger calls `onPress`, as a two-finger drum roll needs. There is still one release. */
+  retriggers?: boolean;
 }
 
 /** `depth` is 0 at the soft end of a pad or key and 1 at its loud end. */
@@ -21,14 +23,14 @@ export function getTouchVelocity(depth: number): number {
 
 /** A button or pad: pressed by the first finger and released when the last one leaves. */
 export function createPressBehavior(options: PressOptions): PointerBehavior {
-  const { onPress, onRelease, velocityHeight, glideGroup } = options;
+  const { onPress, onRelease, velocityHeight, glideGroup, retriggers = false } = options;
   let pointerCount = 0;
   return {
     glideGroup,
     haptic: 'tap',
     begin({ y }) {
       pointerCount++;
-      if (pointerCount === 1) {
+      if (pointerCount === 1 || retriggers) {
         onPress(velocityHeight === undefined ? 1 : getTouchVelocity(1 - y / velocityHeight));
       }
       return {

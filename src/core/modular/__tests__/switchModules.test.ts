@@ -108,6 +108,16 @@ describe('pad', () => {
     expect(play.sentMidi).toEqual(['90 24 1A', '80 24 00', '90 24 7F', '80 24 00']);
   });
 
+  test('strikes again under a second finger, and sounds until the last one lifts', () => {
+    const play = playModules(['pad', 'Kick', { events: [{ type: 'note', number: 36 }] }]);
+    play.press('Kick', 0.5, 0.05, 0);
+    play.press('Kick', 0.5, 0.999, 1);
+    play.lift(0);
+    expect(play.sentMidi).toEqual(['90 24 7F', '80 24 00', '90 24 1A']);
+    play.lift(1);
+    expect(play.sentMidi.at(-1)).toBe('80 24 00');
+  });
+
   test('keeps a note sounding while another pad still holds it', () => {
     const play = playModules(
       ['pad', 'C', { events: listChordEvents([60, 64]) }],

@@ -14,9 +14,11 @@ export function createPressParts({ device, state, frame, label }: ControlContext
   return {
     behavior: createPressBehavior({
       onPress(velocity) {
+        hold?.release();
         hold = device.pressModule(state, velocity);
       },
       onRelease: () => hold?.release(),
+      retriggers: module.kind === 'pad',
       velocityHeight: hasVelocity ? frame.height : undefined,
     }),
     accessibility: [

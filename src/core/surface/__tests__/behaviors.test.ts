@@ -92,6 +92,13 @@ describe('slider', () => {
     expect(model.calls).not.toContain('doubleTap');
   });
 
+  test('takes two quick taps at distant points as no double tap', () => {
+    const { model, behavior } = createSlider();
+    tapBehavior(behavior, 0);
+    behavior.begin({ x: 0, y: 80 }, 100)!.end('lift', 150);
+    expect(model.calls).not.toContain('doubleTap');
+  });
+
   test('takes a tap and a drag as no double tap', () => {
     const { model, behavior } = createSlider();
     tapBehavior(behavior, 0);
