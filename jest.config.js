@@ -11,6 +11,7 @@ const createPlatformProject = (platform) => ({
   setupFiles: ['<rootDir>/tests/setup/loadCanvasKit.js'],
   setupFilesAfterEnv: [
     '<rootDir>/tests/setup/mockNativeLibraries.js',
+    '<rootDir>/tests/setup/mockPreviewQueue.js',
     '<rootDir>/tests/setup/mockSurfaceFonts.js',
   ],
   transformIgnorePatterns: [

@@ -13,6 +13,8 @@ import {
 } from '../../../../tests/surfaceTouches';
 import { formatHex } from '../../../core/midi/hex';
 
+jest.unmock('../../ControllerThumbnail/previewQueue');
+
 const getLastMessage = (messages: number[][]) => formatHex(messages.at(-1) ?? []);
 
 test('a drag reaches the MIDI port and the accessible value', async () => {
