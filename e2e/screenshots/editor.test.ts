@@ -100,7 +100,7 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
   await getButton(page, 'Choose an image').tap();
   await capture('editor-panel');
 
-  await steps.addModule('Keyswitches');
+  await steps.addModule('Keyswitch');
   await capture('editor-keyswitch');
 
   await steps.addModule('Knob');

@@ -1,12 +1,26 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 
+/** From this font scale, three fields side by side would cut their labels. */
+const WRAPPING_FONT_SCALE = 1.35;
+
 /** Lays fields out side by side. Give each the style `formStyles.cell`. */
 export function FieldRow({ children }: PropsWithChildren): ReactElement {
-  return <View style={formStyles.row}>{children}</View>;
+  const { fontScale } = useWindowDimensions();
+  if (fontScale < WRAPPING_FONT_SCALE) return <View style={formStyles.row}>{children}</View>;
+  return (
+    <View style={[formStyles.row, styles.wrappingRow]}>
+      {Children.map(children, (child) => child && <View style={styles.halfRow}>{child}</View>)}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  wrappingRow: { flexWrap: 'wrap' },
+  halfRow: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', gap: spacing.sm },
+});
 
 export const formStyles = StyleSheet.create({
   column: { gap: spacing.sm },

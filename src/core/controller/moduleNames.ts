@@ -5,7 +5,7 @@ export const MODULE_KIND_NAMES: Record<ModuleKind, string> = {
   knob: 'Knob',
   button: 'Button',
   pad: 'Pad',
-  keyswitch: 'Keyswitches',
+  keyswitch: 'Keyswitch',
   xy: 'XY pad',
   envelope: 'Envelope',
   stepper: 'Stepper',

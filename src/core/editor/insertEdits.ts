@@ -27,6 +27,9 @@ import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
 
 /** How far copies are shifted when the page has no free area, in grid units. */
 const OVERLAP_OFFSET = 2;
+/** Below this page width in grid units, two octaves of keys are too narrow to play. */
+const MIN_TWO_OCTAVE_WIDTH = 48;
+const ONE_OCTAVE_KEY_COUNT = 13;
 
 /** Every operation that adds modules ends here, so none bypasses the plan or the limit. */
 export function insertModules(
@@ -90,6 +93,12 @@ function createNumberedLabel(label: string, layout: ControllerLayout): string {
   return `${label} ${number}`;
 }
 
+function fitKeyboard(template: ControlModule, page: ControllerPage): ControlModule {
+  if (!template.keyboard || page.width >= MIN_TWO_OCTAVE_WIDTH) return template;
+  const keyboard = { ...template.keyboard, keyCount: ONE_OCTAVE_KEY_COUNT };
+  return { ...template, w: page.width, keyboard };
+}
+
 export interface AddPlacement {
   /** In grid units. Absent: a free position. */
   position?: Point;
@@ -106,9 +115,10 @@ export function addModule(
   return createPageEdit(pageId, (page, layout, { plan, createId }) => {
     const neighbor = page.modules.find((module) => module.id === neighborId);
     const label = createNumberedLabel(template.label, layout);
-    const copies = copyModules([{ ...template, ...position, label }], createId).map((module) =>
-      assignUnusedAddresses(module, layout)
-    );
+    const copies = copyModules(
+      [{ ...fitKeyboard(template, page), ...position, label }],
+      createId
+    ).map((module) => assignUnusedAddresses(module, layout));
     const panel = neighbor && template.kind !== 'panel' ? findPanel(page, neighbor) : undefined;
     const placed = position ? fitFrames(copies, page) : placeModules(page, copies, [], panel);
     const target = placed[0] && template.kind !== 'panel' ? findPanel(page, placed[0]) : undefined;

@@ -11,11 +11,13 @@ export function EditorScreen({ route }: StackScreenProps<'Editor'>): ReactElemen
   const lockedFeatures = useLockedFeatures(controllerId);
   return (
     <ControllerLoader controllerId={controllerId}>
-      {({ document }) =>
+      {({ document, runtime: { device } }) =>
         lockedFeatures.length > 0 ? (
           <PlayOnlyNotice controller={document.controller} lockedFeatures={lockedFeatures} />
         ) : (
-          <EditorWorkspace key={controllerId} document={document} />
+          device.type === 'modular' && (
+            <EditorWorkspace key={controllerId} document={document} device={device} />
+          )
         )
       }
     </ControllerLoader>

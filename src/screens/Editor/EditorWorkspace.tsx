@@ -1,10 +1,11 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalSheet } from '../../components/common/ModalSheet';
 import { RejectedInputContext } from '../../components/liveForm/useLiveForm';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
+import type { ModularDevice } from '../../core/modular/modularDevice';
 import { useActiveEffect } from '../../hooks/useActiveEffect';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -33,6 +34,7 @@ const BOTTOM_INSPECTOR_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.32 };
 function WorkspaceLayout(): ReactElement {
   const { canvas, selectedModules, view } = useEditorSession();
   const { width, height, sizeClass } = useLayoutSize();
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const saveFlow = useSaveFlow();
   const canvasViewRef = useRef<View>(null);
@@ -46,6 +48,7 @@ function WorkspaceLayout(): ReactElement {
   const isGroup = view.isMultiSelect || selectedModules.length > 1;
   const ratioName = isRegular ? 'tablet' : isGroup ? 'phoneGroup' : 'phone';
   const canvasWidth = isStacked ? width : width - SIDE_INSPECTOR_WIDTH;
+  const hasToolLabels = canvasWidth >= LABELED_TOOLS_WIDTH * Math.max(1, fontScale);
   const barProps = { saveFlow, onOpenSheet: setOpenSheet };
   const inspectorStyle = isStacked
     ? [
@@ -76,9 +79,7 @@ function WorkspaceLayout(): ReactElement {
               ref={canvasViewRef}
               onAddModule={isRegular ? undefined : () => setOpenSheet('palette')}
             />
-            {isRegular && (
-              <CanvasTools variant={canvasWidth >= LABELED_TOOLS_WIDTH ? 'labeled' : 'icons'} />
-            )}
+            {isRegular && <CanvasTools variant={hasToolLabels ? 'labeled' : 'icons'} />}
             {isRegular && <PaletteBar canvas={canvas} canvasViewRef={canvasViewRef} />}
             {isPhonePortrait && (isGroup || !hasInspector) && <CanvasTools variant="icons" />}
             {isPhonePortrait && !hasInspector && <EditorBottomBar {...barProps} />}
@@ -106,9 +107,14 @@ function WorkspaceLayout(): ReactElement {
   );
 }
 
-export function EditorWorkspace({ document }: { document: ControllerDocument }): ReactElement {
+interface EditorWorkspaceProps {
+  document: ControllerDocument;
+  device: ModularDevice;
+}
+
+export function EditorWorkspace({ document, device }: EditorWorkspaceProps): ReactElement {
   const { services, windowId } = useAppContext();
-  const session = useNewEditorSession(document);
+  const session = useNewEditorSession(document, device);
   const [rejectedInputs] = useState(() => new Map<string, string>());
   useActiveEffect(
     useCallback(() => services.windows.deferSystemGestures(windowId), [services, windowId])

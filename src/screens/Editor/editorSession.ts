@@ -12,6 +12,7 @@ import {
   isSameLayout,
 } from '../../core/editor/layout';
 import type { ProblemTarget } from '../../core/editor/layoutProblems';
+import type { ModularDevice } from '../../core/modular/modularDevice';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useFeatureGate } from '../../hooks/useFeature';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -35,6 +36,7 @@ export interface EditorView {
 export interface EditorSession {
   /** As saved. */
   document: ControllerDocument;
+  device: ModularDevice;
   controllerId: string;
   layout: ControllerLayout;
   hasUnsavedChanges: boolean;
@@ -80,12 +82,15 @@ function useRunEdit(controllerId: string): EditorSession['runEdit'] {
   );
 }
 
-export function useNewEditorSession(document: ControllerDocument): EditorSession {
+export function useNewEditorSession(
+  document: ControllerDocument,
+  device: ModularDevice
+): EditorSession {
   const controllerId = document.controller.id;
   const playHaptic = useHaptics();
   const runEdit = useRunEdit(controllerId);
   const [canvas] = useState(createCanvasController);
-  const [view, setView] = useState(INITIAL_VIEW);
+  const [view, setView] = useState<EditorView>({ ...INITIAL_VIEW, pageId: device.getLastPageId() });
 
   const draft = useAppStore('editor', ({ histories }) => histories.get(controllerId)?.present);
   const savedLayout = useMemo(() => getLayout(document), [document]);
@@ -123,6 +128,7 @@ export function useNewEditorSession(document: ControllerDocument): EditorSession
 
   return {
     document,
+    device,
     controllerId,
     layout,
     hasUnsavedChanges: !isSameLayout(layout, savedLayout),

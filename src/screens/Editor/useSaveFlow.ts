@@ -25,7 +25,7 @@ export interface SaveFlow {
 }
 
 export function useSaveFlow(): SaveFlow {
-  const { controllerId, hasUnsavedChanges } = useEditorSession();
+  const { controllerId, device, hasUnsavedChanges, page } = useEditorSession();
   const { saveDraft, discardDraft } = useAppContext().stores.editor.getState();
   const rejectedInputs = useContext(RejectedInputContext);
   const navigation = useAppNavigation();
@@ -55,7 +55,7 @@ export function useSaveFlow(): SaveFlow {
       setProblems(result.problems);
     } else if (result.status === 'locked') {
       requireFeature(result.feature);
-    } else if (leave) {
+    } else if (leave && !isLeavingAfterSave.current) {
       // After a failed write the change is in memory and plays; the storage banner offers Retry.
       isLeavingAfterSave.current = true;
       leave();
@@ -63,6 +63,7 @@ export function useSaveFlow(): SaveFlow {
   }
 
   function openPlay(): void {
+    device.setLastPageId(page.id);
     const previousRoute = navigation.getState().routes.at(-2);
     const shownIds: unknown[] = Object.values(previousRoute?.params ?? {});
     if (previousRoute?.name === 'Surface' && shownIds.includes(controllerId)) navigation.goBack();

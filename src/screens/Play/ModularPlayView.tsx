@@ -118,11 +118,9 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
         },
       ]}
     >
+      <NoPortHint />
       {page && page.modules.length > 0 ? (
-        <>
-          <NoPortHint />
-          <PageSurface device={device} page={page} themeId={controller.themeId} />
-        </>
+        <PageSurface device={device} page={page} themeId={controller.themeId} />
       ) : (
         <EmptyState
           icon="tune-vertical"

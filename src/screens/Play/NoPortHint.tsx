@@ -4,20 +4,30 @@ import { StyleSheet } from 'react-native';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNetworkJoin } from '../../hooks/useNetworkJoin';
 import { useConnectionSummary } from '../../hooks/usePorts';
 import { spacing } from '../../theme/tokens';
 
-/** Explains why nothing is heard. A lost port gets no banner, so the controls never move on stage. */
+/** Explains why nothing is heard. A port lost during play gets no banner, so the controls stay put. */
 export function NoPortHint(): ReactElement | null {
   const { controller, isLocked } = useSurfaceSession();
   const { status } = useConnectionSummary(controller);
   const navigation = useAppNavigation();
   const [isDismissed, setIsDismissed] = useState(false);
-  if (status !== 'closed' || isDismissed || isLocked) return null;
+  const [hasConnected, setHasConnected] = useState(false);
+  if (status === 'connected' && !hasConnected) setHasConnected(true);
+  // The strip offers Join for a known network session.
+  const canJoin = useNetworkJoin(controller) !== undefined;
+  const isPortMissing = status === 'lost' && !hasConnected && !canJoin;
+  if ((status !== 'closed' && !isPortMissing) || isDismissed || isLocked) return null;
+
+  const portName = controller.midiOutPortName ?? controller.midiInPortName ?? 'The port';
   return (
     <NoticeBanner
       icon="midi-port"
-      message="Nothing is sent until you choose a port."
+      message={
+        isPortMissing ? `${portName} is not connected.` : 'Nothing is sent until you choose a port.'
+      }
       action={{
         label: 'Choose a port',
         onPress: () =>

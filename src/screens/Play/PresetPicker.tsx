@@ -6,14 +6,22 @@ import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { ModalSheet } from '../../components/common/ModalSheet';
+import { runAfterSheetCloses } from '../../components/common/runAfterSheetCloses';
 import { STRIP_FONT_SCALE, stripStyles } from '../../components/surfaceFrame/StripButton';
 import { StripPressable } from '../../components/surfaceFrame/StripPressable';
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import type { Preset } from '../../core/controller/documentSchema';
 import type { ModularDevice } from '../../core/modular/modularDevice';
-import { findAdjacentPreset, formatPresetSlot, sortPresets } from '../../core/modular/presetEdits';
+import {
+  findAdjacentPreset,
+  findFreeSlot,
+  formatPresetSlot,
+  sortPresets,
+} from '../../core/modular/presetEdits';
 import { useCurrentPreset } from '../../hooks/useCurrentPreset';
+import { useFeatureGate } from '../../hooks/useFeature';
 import { palette, radii, spacing } from '../../theme/tokens';
+import { type PresetDialog, PresetDialogs } from '../Presets/PresetDialogs';
 
 export const PRESET_PICKER_WIDTH = 224;
 
@@ -25,9 +33,12 @@ interface PresetPickerProps {
 }
 
 export function PresetPicker({ device, presets, onManage }: PresetPickerProps): ReactElement {
-  const { isLocked } = useSurfaceSession();
+  const { controller, isLocked } = useSurfaceSession();
+  const requireFeature = useFeatureGate();
   const current = useCurrentPreset(device, presets);
   const [isListVisible, setIsListVisible] = useState(false);
+  const [dialog, setDialog] = useState<PresetDialog>();
+  const freeSlot = findFreeSlot(presets);
 
   const renderArrow = (direction: 1 | -1): ReactElement => (
     <StripPressable
@@ -48,6 +59,12 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
   function managePresets(): void {
     setIsListVisible(false);
     onManage();
+  }
+
+  function storeInSlot(slot: number): void {
+    if (!requireFeature('presets')) return;
+    setIsListVisible(false);
+    runAfterSheetCloses(() => setDialog({ kind: 'store', slot }));
   }
 
   return (
@@ -82,34 +99,57 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
       {renderArrow(1)}
       <ModalSheet
         isVisible={isListVisible}
-        title="Recall a preset"
-        contentGap={0}
+        title="Presets"
         onClose={() => setIsListVisible(false)}
         footer={
           !isLocked && (
-            <ActionButton label="Manage presets" variant="secondary" onPress={managePresets} />
+            <>
+              <ActionButton
+                label="Manage"
+                aria-label="Manage presets"
+                style={styles.footerButton}
+                onPress={managePresets}
+              />
+              {freeSlot !== undefined && (
+                <ActionButton
+                  label="Store new"
+                  icon="plus"
+                  variant="primary"
+                  feature="presets"
+                  style={styles.footerButton}
+                  onPress={() => storeInSlot(freeSlot)}
+                />
+              )}
+            </>
           )
         }
       >
-        {sortPresets(presets).map((preset, index) => (
-          <ListRow
-            key={preset.slot}
-            title={preset.name}
-            aria-label={`Recall ${preset.name}`}
-            hasDivider={index > 0}
-            leading={
-              <AppText variant="valueSmall" color={palette.accent}>
-                {formatPresetSlot(preset.slot)}
-              </AppText>
-            }
-            trailing={preset === current && <Icon name="check" color={palette.accent} />}
-            onPress={() => {
-              device.recallPreset(preset.slot);
-              setIsListVisible(false);
-            }}
-          />
-        ))}
+        <View>
+          {sortPresets(presets).map((preset, index) => (
+            <ListRow
+              key={preset.slot}
+              title={preset.name}
+              aria-label={`Recall ${preset.name}`}
+              hasDivider={index > 0}
+              leading={
+                <AppText variant="valueSmall" color={palette.accent}>
+                  {formatPresetSlot(preset.slot)}
+                </AppText>
+              }
+              trailing={preset === current && <Icon name="check" color={palette.accent} />}
+              onPress={() => {
+                device.recallPreset(preset.slot);
+                setIsListVisible(false);
+              }}
+            />
+          ))}
+        </View>
       </ModalSheet>
+      <PresetDialogs
+        controllerId={controller.id}
+        {...{ device, presets, dialog }}
+        onChange={setDialog}
+      />
     </View>
   );
 }
@@ -125,4 +165,5 @@ const styles = StyleSheet.create({
   },
   current: { flex: 1, marginHorizontal: -spacing.xs },
   currentButton: { gap: 6 },
+  footerButton: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { ControllerPage } from '../../core/controller/documentSchema';
 import type { ModularDevice } from '../../core/modular/modularDevice';
@@ -15,6 +16,8 @@ export function useCurrentPage(
 ): CurrentPage {
   const [pageId, setPageId] = useState(device.getLastPageId);
   useEffect(() => device.onPageRequest(setPageId), [device]);
+  // The Editor may have changed the page while it covered this screen.
+  useFocusEffect(useCallback(() => setPageId(device.getLastPageId()), [device]));
   return {
     page: pages.find(({ id }) => id === pageId) ?? pages[0],
     selectPage(nextPageId) {

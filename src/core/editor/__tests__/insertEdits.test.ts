@@ -187,3 +187,13 @@ describe('addModuleRow', () => {
     });
   });
 });
+
+test('a keyboard added to a page for a phone in portrait has one octave at full height', () => {
+  const template = createModule('keys', 'keyboard');
+  const layout = applyEdits(
+    createLayout(),
+    resizePage(PAGE_ID, { width: 32, height: 58 }),
+    addModule(PAGE_ID, template)
+  );
+  expect(getModules(layout)).toMatchObject([{ w: 32, h: template.h, keyboard: { keyCount: 13 } }]);
+});

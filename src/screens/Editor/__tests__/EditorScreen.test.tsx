@@ -126,6 +126,12 @@ test('Save commits nothing while a field holds input that the draft could not ta
   expect(getSaved().pages[0].modules[0].events[0].channel).toBeUndefined();
 });
 
+test('Bipolar moves a default at the minimum to the center', async () => {
+  const { getFader } = await openFader();
+  await press('Bipolar', 'switch');
+  expect(getFader()).toMatchObject({ isBipolar: true, defaultValues: [64] });
+});
+
 test('undo puts the earlier value back into the field', async () => {
   await openFader();
   await typeText('Channel', '5');
@@ -151,7 +157,7 @@ test('every kind of module is valid as it comes from the palette', async () => {
 
 test('pasted articulations become keyswitch entries that survive an edit of the bank', async () => {
   const { getDraft } = await openEditor();
-  await press('Add Keyswitches');
+  await press('Add Keyswitch');
   await press('Add entries');
   await typeText('Names', 'Spiccato\nTremolo');
   await press('Add');

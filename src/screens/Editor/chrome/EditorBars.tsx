@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
@@ -16,12 +16,17 @@ import { PageTabs } from './PageTabs';
 
 export type EditorSheetName = 'palette' | 'theme' | 'settings';
 
-/** From this window width, every button of the top bar has room for its label. */
+/** From this window width, every button of the top bar has room for its label at font scale 1. */
 const LABELED_BAR_WIDTH = 1000;
 
 interface EditorBarProps {
   saveFlow: SaveFlow;
   onOpenSheet: (name: EditorSheetName) => void;
+}
+
+function useHasBarLabels(): boolean {
+  const { fontScale } = useWindowDimensions();
+  return useLayoutSize().width >= LABELED_BAR_WIDTH * Math.max(1, fontScale);
 }
 
 function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
@@ -66,8 +71,8 @@ function HistoryButtons(): ReactElement {
 
 function DocumentButtons({ saveFlow, onOpenSheet }: EditorBarProps): ReactElement {
   const { layout, hasUnsavedChanges } = useEditorSession();
-  const { width, sizeClass } = useLayoutSize();
-  const ThemeButton = width >= LABELED_BAR_WIDTH ? ActionButton : IconButton;
+  const { sizeClass } = useLayoutSize();
+  const ThemeButton = useHasBarLabels() ? ActionButton : IconButton;
   return (
     <>
       <ThemeButton
@@ -89,7 +94,8 @@ function DocumentButtons({ saveFlow, onOpenSheet }: EditorBarProps): ReactElemen
 
 export function EditorTopBar(props: EditorBarProps): ReactElement {
   const navigation = useAppNavigation();
-  const { width, sizeClass } = useLayoutSize();
+  const { sizeClass } = useLayoutSize();
+  const hasLabels = useHasBarLabels();
   const isNarrow = sizeClass === 'compactPortrait';
   const PlayButton = sizeClass === 'regular' ? ActionButton : IconButton;
   return (
@@ -100,7 +106,7 @@ export function EditorTopBar(props: EditorBarProps): ReactElement {
         onPress={() => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'))}
       />
       <EditorTitle fillsBar={isNarrow} />
-      {!isNarrow && <PageTabs isCompact={width < LABELED_BAR_WIDTH} />}
+      {!isNarrow && <PageTabs isCompact={!hasLabels} />}
       <HistoryButtons />
       {!isNarrow && <DocumentButtons {...props} />}
       {sizeClass !== 'regular' && (

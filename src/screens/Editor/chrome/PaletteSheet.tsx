@@ -31,5 +31,5 @@ export function PaletteSheet({ onClose }: { onClose: () => void }): ReactElement
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { flexBasis: '25%', flexGrow: 1, minWidth: 84, padding: 3 },
+  cell: { width: '25%', padding: 3 },
 });

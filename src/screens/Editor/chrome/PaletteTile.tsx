@@ -60,7 +60,7 @@ export function PaletteTile({
 
 const styles = StyleSheet.create({
   tile: {
-    height: 72,
+    minHeight: 72,
     paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',

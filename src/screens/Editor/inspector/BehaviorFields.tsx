@@ -11,7 +11,7 @@ import { listNamedOptions } from '../../../components/eventEditor/eventEditorSco
 import { NoteField } from '../../../components/eventEditor/NoteField';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
 import type { ControlModule, ModuleKind } from '../../../core/controller/moduleSchema';
-import { isMomentary, isToggle } from '../../../core/modular/moduleValues';
+import { getRawValue, isMomentary, isToggle } from '../../../core/modular/moduleValues';
 import { DisplayRangeFields } from './RangeFields';
 import { SourceField } from './SourceField';
 import type { ModuleFieldsProps } from './useModuleForm';
@@ -24,12 +24,6 @@ interface FlagField {
 }
 
 const FLAG_FIELDS: FlagField[] = [
-  {
-    key: 'isBipolar',
-    kinds: ['fader', 'knob'],
-    title: 'Bipolar',
-    subtitle: 'Draws the value from the center',
-  },
   {
     key: 'hasSpringReturn',
     kinds: ['fader', 'xy'],
@@ -82,6 +76,22 @@ function OrientationField({ form }: ModuleFieldsProps): ReactElement {
         if (isNowHorizontal !== isHorizontal)
           form.setValues({ isHorizontal: isNowHorizontal, w: h, h: w });
       }}
+    />
+  );
+}
+
+function BipolarField({ form }: ModuleFieldsProps): ReactElement {
+  const { min, defaultValues, isBipolar = false } = form.values;
+  // A pitch wheel or a pan knob must rest at the center, unless the user chose another default.
+  const centeredDefault = defaultValues[0] === min && {
+    defaultValues: [getRawValue(form.values, 0.5)],
+  };
+  return (
+    <SwitchRow
+      title="Bipolar"
+      subtitle="Draws the value from the center"
+      value={isBipolar}
+      onChange={(isOn) => form.setValues({ isBipolar: isOn, ...(isOn && centeredDefault) })}
     />
   );
 }
@@ -182,6 +192,7 @@ export function BehaviorFields({ form }: ModuleFieldsProps): ReactElement | null
       {kind === 'keyswitch' && <KeyswitchBankFields form={form} />}
       {kind === 'display' && <SourceField form={form} />}
       <View>
+        {(kind === 'fader' || kind === 'knob') && <BipolarField form={form} />}
         {FLAG_FIELDS.filter(({ kinds }) => kinds.includes(kind)).map(({ key, title, subtitle }) => (
           <SwitchRow key={key} title={title} subtitle={subtitle} {...form.bindFlag(key)} />
         ))}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
@@ -7,7 +7,7 @@ import { ColorSwatches } from '../../../components/common/ColorSwatches';
 import type { IconName } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { SectionHeader } from '../../../components/common/SectionHeader';
-import { FieldRow } from '../../../components/liveForm/FieldRow';
+import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
 import {
   type Alignment,
   alignModules,
@@ -37,7 +37,7 @@ function ArrangeFields(): ReactElement {
   const colors = new Set(selectedModules.map((module) => module.color));
   return (
     <>
-      <FieldRow>
+      <View style={formStyles.row}>
         {ALIGN_BUTTONS.map(({ label, icon, axis, alignment }) => (
           <IconButton
             key={label}
@@ -48,7 +48,7 @@ function ArrangeFields(): ReactElement {
             onPress={() => runEdit(alignModules(page.id, ids, axis, alignment))}
           />
         ))}
-      </FieldRow>
+      </View>
       <FieldRow>
         {(['x', 'y'] as const).map((axis) => (
           <ActionButton
@@ -100,5 +100,5 @@ export function GroupInspector(): ReactElement {
 
 const styles = StyleSheet.create({
   alignButton: { flexGrow: 1, flexShrink: 1 },
-  distributeButton: { flex: 1, paddingHorizontal: 4 },
+  distributeButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
 });

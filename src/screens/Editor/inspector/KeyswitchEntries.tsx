@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { TextField } from '../../../components/common/TextField';
 import { EventListEditor } from '../../../components/eventEditor/EventListEditor';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { formStyles } from '../../../components/liveForm/FieldRow';
 import { ListItemActions } from '../../../components/liveForm/ListItemActions';
 import { useLiveForm } from '../../../components/liveForm/useLiveForm';
 import { KEYSWITCH_ENTRY_TRIGGERS } from '../../../core/controller/eventTriggers';
@@ -112,7 +112,7 @@ export function KeyswitchEntries({ module, bank }: KeyswitchEntriesProps): React
       />
       {entry ? (
         <>
-          <FieldRow>
+          <View style={formStyles.row}>
             <IconButton
               icon="chevron-left"
               label="Previous entry"
@@ -131,7 +131,7 @@ export function KeyswitchEntries({ module, bank }: KeyswitchEntriesProps): React
               isDisabled={index === entries.length - 1}
               onPress={() => setOpenEntryId(entries[index + 1]?.id)}
             />
-          </FieldRow>
+          </View>
           <EntryForm
             key={entry.id}
             module={module}

@@ -7,7 +7,7 @@ import { ModalSheet } from '../../../components/common/ModalSheet';
 import { NumberField } from '../../../components/common/NumberField';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { TextField } from '../../../components/common/TextField';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { formStyles } from '../../../components/liveForm/FieldRow';
 import { ListItemActions } from '../../../components/liveForm/ListItemActions';
 import { MAX_STEP_LIST_ENTRIES } from '../../../core/controller/limits';
 import type { ModuleStep } from '../../../core/controller/moduleSchema';
@@ -33,7 +33,7 @@ export function StepListSheet({ form, steps, onClose }: StepListSheetProps): Rea
       setSteps(replaceItem(steps, index, { ...step, ...changes }));
     return (
       <View>
-        <FieldRow>
+        <View style={formStyles.row}>
           <TextField
             label={`Label ${index + 1}`}
             value={step.label}
@@ -62,7 +62,7 @@ export function StepListSheet({ form, steps, onClose }: StepListSheetProps): Rea
               color={palette.textSecondary}
             />
           </SpringPressable>
-        </FieldRow>
+        </View>
         {isOpen && (
           <>
             <ColorSwatches

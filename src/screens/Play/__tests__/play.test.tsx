@@ -81,10 +81,42 @@ describe('Play', () => {
     expect(await screen.findByRole('button', { name: 'Choose a port' })).toBeTruthy();
   });
 
+  test('names a port that is missing when the controller opens', async () => {
+    await openController({ port: 'Borrowed Synth' });
+    expect(await screen.findByText('Borrowed Synth is not connected.')).toBeOnTheScreen();
+  });
+
+  test('shows no banner when the port is lost during play', async () => {
+    const app = await openController();
+    await findControl('Fader 1');
+    await act(async () => app.services.midi.dropPort('Monitor'));
+    expect(await screen.findByRole('button', { name: /Port lost/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Choose a port')).not.toBeOnTheScreen();
+  });
+
   test('offers the Editor on an empty page', async () => {
     const app = await openController();
     await app.changeDocument({ pages: [createFixturePage('Main', [])] });
     expect(await screen.findByRole('button', { name: 'Add modules' })).toBeTruthy();
+  });
+});
+
+describe('Play and the Editor', () => {
+  test('the Editor opens on the page that was playing', async () => {
+    await openController({ plan: 'pro', starter: 'mono-lead' });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Effects' }));
+    await chooseMenuAction('Edit');
+    expect(await screen.findByLabelText('Page name')).toHaveDisplayValue('Effects');
+  });
+
+  test('Play returns to the page that was edited', async () => {
+    await openController({ plan: 'pro', starter: 'mono-lead' });
+    await chooseMenuAction('Edit');
+    await screen.findByLabelText('Page name');
+    fireEvent.press(screen.getByRole('tab', { name: 'Effects' }));
+    await pressButton('Play');
+    await waitFor(() => expect(screen.queryByLabelText('Page name')).not.toBeOnTheScreen());
+    expect(screen.getByRole('tab', { name: 'Effects' })).toBeSelected();
   });
 });
 
