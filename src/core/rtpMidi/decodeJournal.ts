@@ -1,11 +1,14 @@
-import { encodeControlChange, encodeNoteOn, encodePitchBend } from '../midi/messages';
+import { encodeControlChange, encodeNoteOn, encodePitchBend, MAX_7_BIT } from '../midi/messages';
+import { CONTROLLERS } from '../modular/controllerNumbers';
 import {
   CHANNEL_JOURNALS_FLAG,
   CHAPTER_FLAGS,
   EMPTY_NOTE_OFF_RANGE,
+  getStateKey,
   SINGLE_LOSS_BIT,
   SYSTEM_JOURNAL_FLAG,
 } from './journalFormat';
+import { listSupersededKeys } from './parameterKeys';
 
 const HEADER_LENGTH = 3;
 const PROGRAM_CHAPTER_LENGTH = 3;
@@ -42,7 +45,7 @@ function getLengthField(firstByte = 0, secondByte = 0): number {
 }
 
 function readControllers(reader: ByteReader, channel: number): JournalRepair[] {
-  const repairs: JournalRepair[] = [];
+  const repairs = new Map<number, JournalRepair>();
   const logCount = (reader.readByte() & 0x7f) + 1;
   for (let index = 0; index < logCount; index++) {
     const number = reader.readByte();
@@ -53,9 +56,20 @@ function readControllers(reader: ByteReader, channel: number): JournalRepair[] {
       value = value & 1 ? 127 : 0;
     }
     const isFromPreviousPacket = (number & SINGLE_LOSS_BIT) === 0;
-    repairs.push({ message: encodeControlChange(channel, number, value), isFromPreviousPacket });
+    const message = encodeControlChange(channel, number, value);
+    const key = getStateKey(message) ?? 0;
+    for (const supersededKey of listSupersededKeys(key)) repairs.delete(supersededKey);
+    repairs.set(key, { message, isFromPreviousPacket });
   }
-  return repairs;
+  return [...repairs.values()];
+}
+
+/** Chapter M is not decoded, so the selection is unknown. The null RPN makes data entry inert. */
+function skipParameters(reader: ByteReader, channel: number): Uint8Array[] {
+  reader.skipBytes(Math.max(0, getLengthField(reader.readByte(), reader.readByte()) - 2));
+  return [CONTROLLERS.rpnMsb, CONTROLLERS.rpnLsb].map((controller) =>
+    encodeControlChange(channel, controller, MAX_7_BIT)
+  );
 }
 
 function readPitchBend(reader: ByteReader, channel: number): Uint8Array {
@@ -91,10 +105,8 @@ function decodeChannelJournal(bytes: Uint8Array): JournalRepair[] | undefined {
 
   if (flags & CHAPTER_FLAGS.program) reader.skipBytes(PROGRAM_CHAPTER_LENGTH);
   const repairs = flags & CHAPTER_FLAGS.controllers ? readControllers(reader, channel) : [];
-  if (flags & CHAPTER_FLAGS.parameters) {
-    reader.skipBytes(Math.max(0, getLengthField(reader.readByte(), reader.readByte()) - 2));
-  }
-  const messages = flags & CHAPTER_FLAGS.pitchBend ? [readPitchBend(reader, channel)] : [];
+  const messages = flags & CHAPTER_FLAGS.parameters ? skipParameters(reader, channel) : [];
+  if (flags & CHAPTER_FLAGS.pitchBend) messages.push(readPitchBend(reader, channel));
   if (flags & CHAPTER_FLAGS.notes) messages.push(...readNotes(reader, channel));
   for (const message of messages) repairs.push({ message, isFromPreviousPacket: false });
   return reader.isOverrun() ? undefined : repairs;

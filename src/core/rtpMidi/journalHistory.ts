@@ -1,6 +1,7 @@
 import { CONTROL_CHANGE, NOTE_ON, SUSTAIN_PEDAL } from '../midi/messages';
 import { encodeJournal, type JournalEntry } from './encodeJournal';
 import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
+import { listSupersededKeys } from './parameterKeys';
 
 /** Keeps a journal under 900 bytes when the peer's feedback is late or absent. */
 const MAX_ENTRY_COUNT = 256;
@@ -44,6 +45,10 @@ export function createJournalHistory(firstPacketNumber: number): JournalHistory 
     }
   }
 
+  function discardSuperseded(key: number): void {
+    for (const supersededKey of listSupersededKeys(key)) entries.delete(supersededKey);
+  }
+
   return {
     discardThrough,
     isEmpty: () => entries.size === 0,
@@ -56,11 +61,15 @@ export function createJournalHistory(firstPacketNumber: number): JournalHistory 
       if (key === undefined) return;
       const silencedStatus = getSilencedNoteStatus(message);
       if (silencedStatus !== undefined) silenceNotes(silencedStatus);
+      discardSuperseded(key);
       entries.delete(key);
       entries.set(key, { key, value: getStateValue(message), packetNumber });
       if (entries.size <= MAX_ENTRY_COUNT) return;
       const [oldestEntry] = entries.values();
-      if (oldestEntry) discardThrough(oldestEntry.packetNumber);
+      if (!oldestEntry) return;
+      discardThrough(oldestEntry.packetNumber);
+      // Data entry must not outlive an unconfirmed selection of its parameter.
+      discardSuperseded(oldestEntry.key);
     },
     encodeForPacket(packetNumber) {
       discardThrough(packetNumber - MAX_CHECKPOINT_AGE);

@@ -3,6 +3,7 @@ import { SYSEX_END, SYSEX_START } from '../midi/messages';
 import { createStreamParser } from '../midi/streamParser';
 import type { JournalRepair } from './decodeJournal';
 import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
+import { listSupersededKeys } from './parameterKeys';
 import type { RtpMidiPacket } from './rtpPacket';
 
 const FEEDBACK_DELAY_MS = 200;
@@ -39,7 +40,10 @@ export function createRtpReceiver(options: RtpReceiverOptions): RtpReceiver {
 
   function deliverMessage(message: Uint8Array): void {
     const key = getStateKey(message);
-    if (key !== undefined) deliveredValues.set(key, getStateValue(message));
+    if (key !== undefined) {
+      for (const supersededKey of listSupersededKeys(key)) deliveredValues.delete(supersededKey);
+      deliveredValues.set(key, getStateValue(message));
+    }
     const silencedStatus = getSilencedNoteStatus(message);
     if (silencedStatus !== undefined) {
       for (let note = 0; note < 128; note++) deliveredValues.delete((silencedStatus << 8) | note);

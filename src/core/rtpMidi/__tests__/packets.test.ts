@@ -94,9 +94,9 @@ describe('journal', () => {
     expect(decodeRepairs(encodeHistory(notes))).toEqual(notes.map(formatHex));
   });
 
-  test('skips the system journal and chapters P, M and T', () => {
+  test('skips the system journal and chapters P and T, and clears the selection for chapter M', () => {
     const journal = parseHex('60 00 01  20 03 05  00 0F F2 05 00 00 80 87 40 00 03 00 80 40 90');
-    expect(decodeRepairs(journal)).toEqual(['B0 07 40', 'E0 00 40']);
+    expect(decodeRepairs(journal)).toEqual(['B0 07 40', 'B0 65 7F', 'B0 64 7F', 'E0 00 40']);
   });
 
   test('reads an even toggle count as a released pedal', () => {

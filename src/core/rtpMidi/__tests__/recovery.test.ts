@@ -69,6 +69,70 @@ test('repairs a lost NRPN number before its value', () => {
   expect(receivedMessages).toEqual(messages);
 });
 
+test('does not apply a lost value to the parameter that was selected after it', () => {
+  const { send, deliver, receivedMessages } = createStream();
+  send('B0 63 00', 'B0 62 01', 'B0 63 00', 'B0 62 02', 'B0 06 40', 'B0 63 00', 'B0 62 03', 'F8');
+  deliver(0, 1, 7);
+  expect(receivedMessages).toEqual(['B0 63 00', 'B0 62 01', 'B0 62 03', 'F8']);
+});
+
+test('repeats a lost NRPN selection that follows an RPN, even if its number is not new', () => {
+  const { send, deliver, receivedMessages } = createStream();
+  const messages = ['B0 63 02', 'B0 62 2C', 'B0 65 00', 'B0 64 00', 'B0 63 02', 'B0 62 2C'];
+  send(...messages, 'F8', 'B0 06 10');
+  deliver(0, 1, 2, 3, 7);
+  expect(receivedMessages).toEqual([...messages, 'B0 06 10']);
+});
+
+/** Each data entry in `messages` with the parameter that it changes, such as `B0 nrpn 02 2C 06 40`. */
+function listParameterChanges(messages: readonly string[]) {
+  const registers: Record<string, string | undefined> = {};
+  return messages.flatMap((hex) => {
+    const [status = '', controller = '', value] = hex.split(' ');
+    registers[`${status} ${controller}`] = value;
+    if (controller !== '06' && controller !== '26') {
+      registers[status] = controller < '64' ? 'nrpn' : 'rpn';
+      return [];
+    }
+    const selectors = registers[status] === 'nrpn' ? ['63', '62'] : ['65', '64'];
+    const number = selectors.map((selector) => registers[`${status} ${selector}`]).join(' ');
+    return [`${status} ${registers[status]} ${number} ${controller} ${value}`];
+  });
+}
+
+test('applies no RPN or NRPN value to another parameter, whichever packets are lost', () => {
+  const transaction = fc.record({
+    status: fc.constantFrom('B0', 'B1'),
+    selectors: fc.constantFrom(['63', '62'], ['65', '64']),
+    msb: fc.nat(1),
+    lsb: fc.nat(1),
+    hasDataLsb: fc.boolean(),
+    hasNullTerminator: fc.boolean(),
+  });
+  const transactions = fc.array(transaction, { minLength: 8, maxLength: 16 });
+  const lossPattern = fc.infiniteStream(fc.boolean());
+  fc.assert(
+    fc.property(transactions, lossPattern, (sentTransactions, losses) => {
+      const { packets, send, deliver, receivedMessages } = createStream();
+      const sentMessages = sentTransactions.flatMap((sent, index) => {
+        const value = formatHex([index]);
+        return [
+          `${sent.selectors[0]} 0${sent.msb}`,
+          `${sent.selectors[1]} 0${sent.lsb}`,
+          `06 ${value}`,
+          ...(sent.hasDataLsb ? [`26 ${value}`] : []),
+          ...(sent.hasNullTerminator ? ['65 7F', '64 7F'] : []),
+        ].map((data) => `${sent.status} ${data}`);
+      });
+      send(...sentMessages);
+      deliver(...[...packets.keys()].filter(() => !losses.next().value));
+      expect(listParameterChanges(sentMessages)).toEqual(
+        expect.arrayContaining(listParameterChanges(receivedMessages))
+      );
+    })
+  );
+});
+
 test('stops sending guard packets after the feedback', () => {
   const { clock, send, deliver } = createStream();
   send('B0 07 10');
@@ -143,10 +207,15 @@ test('ends with the state of the sender after 100,000 messages with 10% loss, du
   const getDelayMs = () => (isHit() ? 2 + getRandomInteger(20) : 1);
   lan.listDelaysMs = () => (isHit() ? [] : isHit() ? [getDelayMs(), getDelayMs()] : [getDelayMs()]);
 
+  // The controllers of RPN and NRPN transactions hold no state of their own.
+  const plainNumbers = [...Array(120).keys()].filter(
+    (number) => ![6, 38, 96, 97, 98, 99, 100, 101].includes(number)
+  );
   const sentMessages: string[] = [];
   for (let index = 0; index < 100_000; index++) {
     const status = [0x80, 0x90, 0xb0, 0xe0][getRandomInteger(4)]! | getRandomInteger(16);
-    const message = Uint8Array.of(status, getRandomInteger(120), getRandomInteger(128));
+    const number = plainNumbers[getRandomInteger(plainNumbers.length)]!;
+    const message = Uint8Array.of(status, number, getRandomInteger(128));
     sentMessages.push(formatHex(message));
     tablet.output.send(message);
     clock.advance(4);
