@@ -155,7 +155,7 @@ export const CONNECTION_GUIDES: readonly Guide[] = [
       CHOOSE_PORTS,
     ],
     tips: BLUETOOTH_TIPS,
-    links: [VENDOR_LINKS.macBluetooth, createVideoSearch('Bluetooth MIDI Mac')],
+    links: [createVideoSearch('Bluetooth MIDI Mac')],
   },
   {
     id: 'bluetooth-windows',
@@ -204,6 +204,6 @@ export const CONNECTION_GUIDES: readonly Guide[] = [
       'If OSC works in one direction only, check the computer’s firewall and that the two ports are not swapped.',
       'An imported controller sends no OSC until you turn it on in Connections.',
     ],
-    links: [VENDOR_LINKS.reaperOsc, VENDOR_LINKS.ardourOsc],
+    links: [VENDOR_LINKS.reaperOsc, createVideoSearch('Ardour OSC control')],
   },
 ];

@@ -11,7 +11,6 @@ import { createVideoSearch, VENDOR_LINKS } from './guideLinks';
 const LINKS_BY_TEMPLATE: Partial<Record<DawTemplateId, GuideLink[]>> = {
   logic: [VENDOR_LINKS.logicSurfaces],
   live: [VENDOR_LINKS.liveSurfaces],
-  reaper: [VENDOR_LINKS.reaperVideos],
 };
 
 function createDawGuide({ id, name, setupSteps, tips }: DawTemplate): Guide {
@@ -50,7 +49,7 @@ function createGridGuide({ id, hostName, title, summary, steps }: GridSetupGuide
     ],
     tips: [],
     links: [
-      id === 'grid-live' ? VENDOR_LINKS.liveSurfaces : VENDOR_LINKS.logicSurfaces,
+      ...(id === 'grid-live' ? [VENDOR_LINKS.liveSurfaces] : []),
       createVideoSearch(`Launchpad X ${hostName}`),
     ],
   };

@@ -101,8 +101,8 @@ describe('Guides', () => {
   test('a video opens in the browser', async () => {
     const { services } = await renderApp();
     await press('tab', 'Guides');
-    await press('link', VENDOR_LINKS.learnLive.title);
-    expect(services.device.openedUrls).toEqual([VENDOR_LINKS.learnLive.url]);
+    await press('link', VENDOR_LINKS.macNetwork.title);
+    expect(services.device.openedUrls).toEqual([VENDOR_LINKS.macNetwork.url]);
   });
 
   test('offline, a notice appears and links are disabled', async () => {
@@ -110,7 +110,7 @@ describe('Guides', () => {
     await press('tab', 'Guides');
     act(() => services.device.setOnline(false));
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
-    expect(screen.getByRole('link', { name: VENDOR_LINKS.learnLive.title })).toBeDisabled();
+    expect(screen.getByRole('link', { name: VENDOR_LINKS.macNetwork.title })).toBeDisabled();
   });
 });
 
