@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { SheetToastLayer } from './ToastLayer';
 import { useIsScreenCovered } from './useIsScreenCovered';
 
 export interface ModalSheetProps extends SheetPanelProps {
@@ -35,6 +36,7 @@ export function ModalSheet({ isVisible, ...panelProps }: ModalSheetProps): React
       onRequestClose={panelProps.onClose}
     >
       <SheetPanel {...panelProps} />
+      <SheetToastLayer />
     </Modal>
   );
 }

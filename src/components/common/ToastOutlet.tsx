@@ -1,22 +1,24 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { type ShowToast, ToastContext, type ToastOptions } from '../../hooks/useToast';
-import { palette, sizes, spacing } from '../../theme/tokens';
-import { NoticeBanner } from './NoticeBanner';
+import { ToastLayer, ToastLayerContext } from './ToastLayer';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;
 
-/** Provides `useToast` to one window and draws its toast above the tab bar. */
+/** Provides `useToast` to one window, and draws its toast while no sheet is open. */
 export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastOptions & { message: string }>();
+  const [sheetIds, setSheetIds] = useState<readonly string[]>([]);
   const showToast = useCallback<ShowToast>(
     (message, options) => setToast({ message, ...options }),
     []
   );
+  const registerSheet = useCallback((sheetId: string) => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, []);
   const action = toast?.action;
   const needsAttention = action !== undefined || toast?.tone === 'error';
 
@@ -34,44 +36,18 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
     action?.onPress();
   }
 
+  const topSheetId = sheetIds.at(-1);
+  const banner = toast && {
+    ...toast,
+    action: action && { ...action, onPress: runAction },
+    onDismiss: needsAttention ? () => setToast(undefined) : undefined,
+  };
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && (
-        <View
-          style={[
-            styles.layer,
-            !needsAttention && styles.passiveLayer,
-            { bottom: insets.bottom + sizes.tabBar + spacing.md },
-          ]}
-        >
-          <NoticeBanner
-            tone={toast.tone}
-            message={toast.message}
-            action={action && { ...action, onPress: runAction }}
-            onDismiss={needsAttention ? () => setToast(undefined) : undefined}
-            style={styles.toast}
-          />
-        </View>
-      )}
+      <ToastLayerContext value={{ banner, topSheetId, registerSheet }}>
+        {children}
+      </ToastLayerContext>
+      {banner && topSheetId === undefined && <ToastLayer banner={banner} edge="bottom" />}
     </ToastContext>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  // A toast without buttons must not take touches from the controls below it.
-  passiveLayer: { pointerEvents: 'none' },
-  toast: {
-    width: '100%',
-    maxWidth: 440,
-    backgroundColor: palette.surfaceControl,
-    boxShadow: `0 8px 24px ${palette.scrim}`,
-  },
-});
