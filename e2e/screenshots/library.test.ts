@@ -1,23 +1,19 @@
-import type { Page } from '@playwright/test';
-
 import { openApp } from '../support/app';
+import { pressButton } from '../support/connections';
 import { defineScreenshots } from '../support/screenshots';
-
-const tapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 defineScreenshots('first launch', async (page, capture) => {
   await openApp(page);
   await capture('library-empty');
-  await tapButton(page, 'New');
+  await pressButton(page, 'New');
   await capture('new-type');
-  await tapButton(page, 'Modular');
+  await pressButton(page, 'Modular');
   await capture('new-layout');
-  await tapButton(page, 'Back');
-  await tapButton(page, 'DAW');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'DAW');
   await capture('new-template');
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await page.evaluate(() => devHarness.stores.startup.setState({ status: 'loading' }));
   await capture('library-loading');
   await page.evaluate(() =>
@@ -34,27 +30,69 @@ defineScreenshots('library', async (page, capture) => {
     await devHarness.stores.plan.getState().refreshEntitlements();
   });
   await capture('library');
-  await tapButton(page, 'Actions for Studio Mix');
+  await pressButton(page, 'Actions for Studio Mix');
   await capture('library-menu');
-  await tapButton(page, 'Rename');
+  await pressButton(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('');
-  await tapButton(page, 'Rename');
+  await pressButton(page, 'Rename');
   await capture('library-rename');
-  await tapButton(page, 'Cancel');
-  await tapButton(page, 'Actions for Studio Mix');
-  await tapButton(page, 'Delete');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Actions for Studio Mix');
+  await pressButton(page, 'Delete');
   await capture('library-delete');
-  await tapButton(page, 'Cancel');
-  await tapButton(page, 'Sort: My order');
-  await tapButton(page, 'Reorder controllers');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Sort: My order');
+  await pressButton(page, 'Reorder controllers');
   await capture('library-reorder');
-  await tapButton(page, 'Close');
+  await pressButton(page, 'Close');
   await page.getByRole('searchbox').fill('theremin');
   await capture('library-no-match');
-  await tapButton(page, 'Show all');
+  await pressButton(page, 'Show all');
   await page.evaluate(() => {
     const { library } = devHarness.stores;
     library.setState({ entries: library.getState().entries.slice(0, 1), damagedIds: ['damaged'] });
   });
   await capture('library-damaged');
+});
+
+defineScreenshots('long names', async (page, capture) => {
+  const longName = 'Wednesday Rehearsal Orchestra Winds 2027';
+  await openApp(page, { plan: 'pro', library: 'sample', storage: 'memory' });
+  await page.evaluate(async (name) => {
+    const { library, editor } = devHarness.stores;
+    const { entries, renameController, loadDocument } = library.getState();
+    const [firstId = '', secondId = ''] = entries.map(({ controller }) => controller.id);
+    await renameController(firstId, name);
+    await renameController(secondId, 'W'.repeat(name.length));
+    await loadDocument(firstId);
+    editor
+      .getState()
+      .applyEdit(firstId, (layout) => ({
+        status: 'applied',
+        layout: { ...layout, baseChannel: 2 },
+      }));
+  }, longName);
+  await capture('long-names-library');
+  await pressButton(page, `Actions for ${longName}`);
+  await pressButton(page, 'Delete');
+  await capture('long-names-delete');
+  await pressButton(page, 'Cancel');
+  await page.getByRole('tab', { name: 'Connections' }).click();
+  await capture('long-names-connections');
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await pressButton(page, longName);
+  await page.evaluate(async () => {
+    const { library, network } = devHarness.stores;
+    const { joinSession, leaveSession } = network.getState();
+    const peer = joinSession({ name: 'Front of House MacBook Pro', host: '192.0.2.1', port: 5004 });
+    leaveSession(peer.id);
+    await library.getState().configurePorts(library.getState().entries[0]!.controller.id, {
+      midiOutPort: `network:${peer.id}`,
+      midiOutPortName: peer.name,
+      midiOutPortKind: 'network',
+    });
+  });
+  await capture('long-names-surface-join');
+  await pressButton(page, `${longName} menu`);
+  await capture('long-names-surface-menu');
 });

@@ -1,17 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { openApp } from '../support/app';
+import { pressButton } from '../support/connections';
 import { defineScreenshots } from '../support/screenshots';
 
-const tapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
 defineScreenshots('plans', async (page, capture) => {
   await openApp(page, { library: 4 });
-  await tapButton(page, 'New');
+  await pressButton(page, 'New');
   await capture('plans-limit');
-  await tapButton(page, 'Back');
+  await pressButton(page, 'Back');
   await page.evaluate(() => {
     devHarness.billing.legacyReceipts = [{ productId: 'earlier.daw', plan: 'daw' }];
     return devHarness.stores.plan.getState().checkMigration();
@@ -21,10 +20,10 @@ defineScreenshots('plans', async (page, capture) => {
   await page.getByRole('listitem', { name: /^OSC:/ }).scrollIntoViewIfNeeded();
   await capture('plans-comparison');
   await page.evaluate(() => (devHarness.billing.defersPurchases = true));
-  await tapButton(page, 'Unlock PRO for $29.99');
+  await pressButton(page, 'Unlock PRO for $29.99');
   await capture('plans-pending');
   await page.evaluate(() => (devHarness.billing.delayMs = 600_000));
-  await tapButton(page, 'Unlock PRO for $29.99');
+  await pressButton(page, 'Unlock PRO for $29.99');
   await capture('plans-purchasing');
   await page.evaluate(() =>
     devHarness.stores.plan.setState({ activity: { status: 'timedOut', plan: 'pro' } })
@@ -46,19 +45,19 @@ defineScreenshots('guides and settings', async (page, capture) => {
   await capture('guides');
   await page.getByRole('searchbox').fill('usb');
   await capture('guides-search');
-  await tapButton(page, 'USB cable to a Mac');
+  await pressButton(page, 'USB cable to a Mac');
   await capture('guide');
   await page.evaluate(() => devHarness.device.setOnline(false));
   await page.getByRole('link').last().scrollIntoViewIfNeeded();
   await capture('guide-offline');
-  await tapButton(page, 'Back');
+  await pressButton(page, 'Back');
   await openTab(page, 'Settings');
   await capture('settings');
-  await tapButton(page, 'Privacy');
+  await pressButton(page, 'Privacy');
   await capture('settings-privacy');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'Open-source licenses');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Open-source licenses');
   await capture('licenses');
-  await tapButton(page, '@babel/runtime');
+  await pressButton(page, '@babel/runtime');
   await capture('license-text');
 });

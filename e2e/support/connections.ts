@@ -12,7 +12,7 @@ export function pressButton(page: Page, name: string) {
 export async function choosePort(page: Page, portName: string) {
   for (const name of [`Send to ${portName}`, `Receive from ${portName}`]) {
     const toggle = page.getByRole('checkbox', { name, exact: true });
-    await toggle.click();
+    if (!(await toggle.isChecked())) await toggle.click();
     await expect(toggle).toBeChecked();
   }
 }

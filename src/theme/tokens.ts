@@ -30,7 +30,6 @@ export const palette = {
   stateRecord: '#FF4D4F',
   stateSolo: '#FFD43B',
   stateMute: '#38C8F2',
-  stateSelect: '#F5F5F6',
 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;

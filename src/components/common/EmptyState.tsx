@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   },
   texts: { maxWidth: 360, gap: spacing.sm },
   centered: { textAlign: 'center' },
-  actions: { width: '100%', maxWidth: 260, gap: spacing.sm },
+  actions: { minWidth: 240, maxWidth: '100%', gap: spacing.sm },
   primaryAction: { minHeight: 50 },
 });

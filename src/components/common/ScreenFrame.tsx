@@ -27,6 +27,9 @@ export interface ScreenFrameProps {
   children?: ReactNode;
 }
 
+/** The header does not scroll. A large title exceeds the largest body text, so it does not grow. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 /** The horizontal space around a ScreenFrame's content: its margin plus the safe area. */
 export function useScreenMargins(): { paddingLeft: number; paddingRight: number } {
   const insets = useSafeAreaInsets();
@@ -52,6 +55,7 @@ export function ScreenFrame({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const isShort = sizeClass === 'compactLandscape';
   const hasSmallTitle = isShort || (hasBackButton && sizeClass !== 'regular');
+  const titleVariant = hasSmallTitle ? 'titleSmall' : hasBackButton ? 'titleMedium' : 'titleLarge';
   const column = [styles.column, { maxWidth: maxContentWidth }];
 
   function leaveScreen(): void {
@@ -73,10 +77,10 @@ export function ScreenFrame({
           )}
           <View style={styles.titles}>
             <AppText
-              variant={hasSmallTitle ? 'titleSmall' : hasBackButton ? 'titleMedium' : 'titleLarge'}
+              variant={titleVariant}
               role="heading"
               numberOfLines={hasBackButton ? 2 : 1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={titleVariant === 'titleLarge' ? 1 : MAX_HEADER_FONT_SCALE}
             >
               {title}
             </AppText>
@@ -85,7 +89,7 @@ export function ScreenFrame({
                 variant={hasSmallTitle ? 'label' : 'body'}
                 color={palette.textSecondary}
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
                 {subtitle}
               </AppText>

@@ -66,6 +66,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: palette.surfaceCard,
   },
-  input: { flex: 1, alignSelf: 'stretch', fontFamily: fontFamilies.medium, fontSize: 14 },
+  // The negative margins extend the touch targets over the border.
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    marginVertical: -1,
+    fontFamily: fontFamilies.medium,
+    fontSize: 14,
+  },
   clearButton: { marginVertical: -1 },
 });

@@ -61,7 +61,7 @@ export function TextField({
         ]}
       >
         <View style={fieldStyles.content}>
-          <AppText aria-hidden variant="label" color={palette.textTertiary} numberOfLines={1}>
+          <AppText aria-hidden variant="label" color={palette.textTertiary} numberOfLines={2}>
             {label}
           </AppText>
           <TextInput

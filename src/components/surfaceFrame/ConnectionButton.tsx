@@ -2,19 +2,34 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNetworkJoin } from '../../hooks/useNetworkJoin';
 import { useConnectionSummary } from '../../hooks/usePorts';
 import { palette } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
 import { StatusDot } from '../common/StatusDot';
-import { STRIP_FONT_SCALE, stripStyles } from './StripButton';
+import { StripLabel, stripStyles } from './StripButton';
 import { StripPressable } from './StripPressable';
 import { useSurfaceSession } from './useSurfaceSession';
 
+/** Opens Connections, or joins the controller's network session when that is what it lacks. */
 export function ConnectionButton({ showsText }: { showsText: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { controller, isLocked } = useSurfaceSession();
   const { status, text } = useConnectionSummary(controller);
+  const join = useNetworkJoin(controller);
   const isLost = status === 'lost';
+
+  if (join) {
+    const label = `Join ${join.sessionName}`;
+    return (
+      <StripPressable
+        label={label}
+        onPress={join.joinSession}
+        style={[stripStyles.raised, styles.lost, showsText && [stripStyles.padded, styles.text]]}
+      >
+        <StripLabel color={palette.textError} text={showsText ? label : 'Join'} />
+      </StripPressable>
+    );
+  }
   return (
     <StripPressable
       label={`Connection: ${text}`}
@@ -29,15 +44,7 @@ export function ConnectionButton({ showsText }: { showsText: boolean }): ReactEl
     >
       <StatusDot status={status} />
       {showsText && (
-        <AppText
-          variant="button"
-          color={isLost ? palette.textError : palette.textSecondary}
-          numberOfLines={1}
-          maxFontSizeMultiplier={STRIP_FONT_SCALE}
-          style={stripStyles.label}
-        >
-          {text}
-        </AppText>
+        <StripLabel color={isLost ? palette.textError : palette.textSecondary} text={text} />
       )}
     </StripPressable>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Controller } from '../../core/controller/documentSchema';
 import { useAppContext } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFeatureGate } from '../../hooks/useFeature';
 import { spacing } from '../../theme/tokens';
 import { ActionButton } from '../common/ActionButton';
@@ -29,14 +30,23 @@ export function ControllerMenu({
 }: ControllerMenuProps): ReactElement {
   const { windows } = useAppContext().services;
   const { controller, isLocked, switchController, openBeside } = useSurfaceSession();
+  const navigation = useAppNavigation();
   const requireFeature = useFeatureGate();
 
+  const connectionsAction: SurfaceAction = {
+    label: 'Connections',
+    icon: 'midi-port',
+    onPress: () => navigation.navigate('ControllerConnections', { controllerId: controller.id }),
+  };
   const newWindowAction: SurfaceAction = {
     label: 'Open in new window',
     icon: 'open-in-new',
     onPress: () => windows.openInNewWindow(controller.id),
   };
-  const canOpenWindow = windows.supportsMultipleWindows && !isLocked;
+  const frameActions = [
+    connectionsAction,
+    ...(windows.supportsMultipleWindows ? [newWindowAction] : []),
+  ];
 
   function runAction({ feature, onPress }: Pick<SurfaceAction, 'feature' | 'onPress'>): void {
     onClose();
@@ -52,7 +62,7 @@ export function ControllerMenu({
       onClose={onClose}
     >
       <View style={styles.actions}>
-        {[...actions, ...(canOpenWindow ? [newWindowAction] : [])].map((action) => (
+        {[...actions, ...(isLocked ? [] : frameActions)].map((action) => (
           <ActionButton
             key={action.label}
             label={action.label}

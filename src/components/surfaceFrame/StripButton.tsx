@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Feature } from '../../core/plans/features';
+import { useHasFeature } from '../../hooks/useFeature';
 import { palette, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -10,6 +11,20 @@ import { StripPressable, type StripPressableProps } from './StripPressable';
 
 /** The strip has a fixed height, so its text grows less than other text. */
 export const STRIP_FONT_SCALE = 1.25;
+
+export function StripLabel({ text, color }: { text: string; color: string }): ReactElement {
+  return (
+    <AppText
+      variant="button"
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={STRIP_FONT_SCALE}
+      style={stripStyles.label}
+    >
+      {text}
+    </AppText>
+  );
+}
 
 interface StripButtonProps extends Omit<StripPressableProps, 'role' | 'children'> {
   icon?: IconName;
@@ -27,6 +42,7 @@ export function StripButton({
   ...pressableProps
 }: StripButtonProps): ReactElement {
   const { label, isSelected } = pressableProps;
+  const isUnlocked = useHasFeature(feature);
   const color = isSelected ? palette.accentText : palette.textPrimary;
   return (
     <StripPressable
@@ -39,18 +55,13 @@ export function StripButton({
       ]}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
-      {showsLabel && (
-        <AppText
-          variant="button"
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={STRIP_FONT_SCALE}
-          style={stripStyles.label}
-        >
-          {label}
-        </AppText>
-      )}
+      {showsLabel && <StripLabel color={color} text={label} />}
       {showsLabel && <LockBadge feature={feature} />}
+      {!showsLabel && !isUnlocked && (
+        <View style={styles.lockMark}>
+          <Icon name="lock" size={11} color={palette.accentText} />
+        </View>
+      )}
     </StripPressable>
   );
 }
@@ -67,5 +78,6 @@ export const stripStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  lockMark: { position: 'absolute', right: 3, bottom: 3 },
   selected: { borderColor: palette.accent, backgroundColor: palette.accentSurface },
 });

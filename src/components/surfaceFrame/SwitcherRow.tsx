@@ -38,6 +38,7 @@ export function SwitcherRow({
           aria-label={`Open ${controller.name} side by side`}
           icon="view-split-vertical"
           variant="text"
+          style={styles.besideButton}
           onPress={onOpenBeside}
         />
       )}
@@ -54,4 +55,6 @@ const styles = StyleSheet.create({
     borderTopColor: palette.borderDivider,
   },
   name: { flex: 1 },
+  // With large text the label wraps, which leaves room for the name.
+  besideButton: { maxWidth: '48%' },
 });

@@ -15,6 +15,7 @@ import { usePorts } from '../../hooks/usePorts';
 import type { StackScreenProps } from '../../navigation/routes';
 import { palette } from '../../theme/tokens';
 import { usePortSelection } from '../Connections/usePortSelection';
+import { assignOutput } from './assignOutput';
 import { ChooseStep } from './ChooseStep';
 import { ScanStep } from './ScanStep';
 import { SelectStep } from './SelectStep';
@@ -69,8 +70,18 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
     setStepIndex(1);
   }
 
+  function continueSetup(): void {
+    const [output, ...otherOutputs] = ports.filter((port) => port.hasOutput);
+    if (step.id === 'scan' && selection.isUnassigned && output && otherOutputs.length === 0) {
+      assignOutput(selection, ports, output);
+    }
+    setStepIndex(stepIndex + 1);
+  }
+
   return (
     <ScreenFrame
+      // Each step starts scrolled to the top.
+      key={step.id}
       title="Guided setup"
       subtitle={controller.name}
       hasBackButton
@@ -82,7 +93,7 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
             variant="primary"
             isDisabled={!canContinue}
             style={styles.continueButton}
-            onPress={() => setStepIndex(stepIndex + 1)}
+            onPress={continueSetup}
           />
         )
       }

@@ -8,6 +8,7 @@ import { SelectField } from '../../components/common/SelectField';
 import type { PortInfo } from '../../core/runtime/ports';
 import { palette, spacing } from '../../theme/tokens';
 import type { PortSelection } from '../Connections/usePortSelection';
+import { assignOutput } from './assignOutput';
 
 const NO_INPUT = '';
 
@@ -19,13 +20,6 @@ interface SelectStepProps {
 export function SelectStep({ ports, selection }: SelectStepProps): ReactElement {
   const inputs = ports.filter((port) => port.hasInput);
   const outputs = ports.filter((port) => port.hasOutput);
-
-  function selectOutput(output: PortInfo): void {
-    // Some systems list the two directions of a device as separate ports with one name.
-    const input = output.hasInput ? output : inputs.find(({ name }) => name === output.name);
-    selection.assignPort(['midiOut'], output);
-    selection.assignPort(['midiIn'], input);
-  }
 
   return (
     <>
@@ -45,7 +39,7 @@ export function SelectStep({ ports, selection }: SelectStepProps): ReactElement 
                 />
               }
               hasDivider
-              onPress={() => selectOutput(port)}
+              onPress={() => assignOutput(selection, ports, port)}
             />
           );
         })}

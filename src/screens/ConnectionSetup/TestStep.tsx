@@ -49,7 +49,14 @@ function TestNoteRow({ selection }: { selection: PortSelection }): ReactElement 
     <ListRow
       title="Test the output"
       subtitle={TEST_NOTE_TEXTS[result]}
-      trailing={<ActionButton label="Send a note" icon="music-note" onPress={runTest} />}
+      trailing={
+        <ActionButton
+          label="Send a note"
+          icon="music-note"
+          style={styles.testButton}
+          onPress={runTest}
+        />
+      }
       hasDivider
     />
   );
@@ -99,4 +106,5 @@ export function TestStep({ selection }: { selection: PortSelection }): ReactElem
 const styles = StyleSheet.create({
   status: { paddingVertical: spacing.xs },
   activity: { gap: 12 },
+  testButton: { maxWidth: '52%' },
 });

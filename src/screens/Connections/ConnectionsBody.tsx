@@ -44,6 +44,11 @@ export function ConnectionsBody({
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
   const hasThreeColumns = width >= MIN_THREE_COLUMN_WIDTH;
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
+  const hasOsc = controller !== undefined && controller.type !== 'grid';
+  // Without the OSC card, the tall Network card balances the two short ones.
+  const hasNetworkColumn = hasTwoColumns && !hasOsc;
+  const networkCard = <NetworkCard selection={selection} />;
+  const bluetoothCard = <BluetoothCard selection={selection} />;
   const fittingRowCount = Math.floor((height - ACTIVITY_CHROME_HEIGHT) / MESSAGE_ROW_HEIGHT);
 
   return (
@@ -54,13 +59,11 @@ export function ConnectionsBody({
         <View style={[styles.stack, hasTwoColumns && styles.row, hasThreeColumns && styles.column]}>
           <View style={columnStyle}>
             <WiredCard selection={selection} />
-            <NetworkCard selection={selection} />
+            {hasNetworkColumn ? bluetoothCard : networkCard}
           </View>
           <View style={columnStyle}>
-            <BluetoothCard selection={selection} />
-            {controller && controller.type !== 'grid' && (
-              <OscCard key={controller.id} controller={controller} />
-            )}
+            {hasNetworkColumn ? networkCard : bluetoothCard}
+            {hasOsc && <OscCard key={controller.id} controller={controller} />}
           </View>
         </View>
         <ActivityCard
@@ -78,5 +81,6 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  activityColumn: { width: '30.5%' },
+  // Not stretched, so that its button stays in view beside a long list of ports.
+  activityColumn: { width: '30.5%', alignSelf: 'flex-start' },
 });

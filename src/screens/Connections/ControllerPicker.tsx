@@ -48,6 +48,6 @@ export function ControllerPicker({ controller, onChange }: ControllerPickerProps
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  caption: { marginLeft: spacing.xs },
+  caption: { flexShrink: 0, marginLeft: spacing.xs },
   button: { flexShrink: 1, maxWidth: 240 },
 });

@@ -13,6 +13,9 @@ import type { PeerAddress } from '../../core/network/peers';
 import { useAppStore } from '../../hooks/useAppContext';
 import { palette, radii, spacing } from '../../theme/tokens';
 
+/** The card does not scroll, and its buttons must stay in view on a phone in landscape. */
+const MAX_PROMPT_FONT_SCALE = 1.4;
+
 function useIsSurfaceShown(): boolean {
   const container = useContext(NavigationContainerRefContext);
   return useSyncExternalStore(
@@ -34,9 +37,9 @@ function ConsentCard({ inviter }: { inviter: PeerAddress }): ReactElement {
         <View style={styles.fill}>
           <AppText
             variant="heading"
-            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}
           >{`${inviter.name} wants to connect`}</AppText>
-          <AppText color={palette.textSecondary}>
+          <AppText color={palette.textSecondary} maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}>
             {`Allow ${inviter.host} to exchange MIDI, now and later? You can undo this in Connections.`}
           </AppText>
         </View>
@@ -64,7 +67,7 @@ function PassiveNotice({ inviter }: { inviter: PeerAddress }): ReactElement {
   return (
     <View role="status" aria-live="polite" style={[cardStyles.outline, styles.row, styles.pill]}>
       <Icon name="lan-connect" size={18} color={palette.accent} />
-      <AppText variant="label" numberOfLines={2} style={styles.pillText}>
+      <AppText variant="label" style={styles.pillText}>
         {`${inviter.name} wants to connect. Answer in Connections.`}
       </AppText>
     </View>

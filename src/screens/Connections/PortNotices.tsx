@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { ChoiceSheet } from '../../components/common/ChoiceSheet';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { findPeerOfPort } from '../../core/network/peers';
+import type { Controller } from '../../core/controller/documentSchema';
 import type { MissingPort } from '../../core/network/portChoices';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useNetworkJoin } from '../../hooks/useNetworkJoin';
 import type { PortSelection } from './usePortSelection';
 
 interface MissingPortProps {
@@ -36,30 +37,16 @@ function AmbiguousPortNotice({ missingPort, selection }: MissingPortProps): Reac
   );
 }
 
-function JoinPortNotice({ missingPort, selection }: MissingPortProps): ReactElement | null {
-  const { reference } = missingPort;
-  const { controller } = selection;
-  const configurePorts = useAppStore('library', (state) => state.configurePorts);
-  const joinPort = useAppStore('network', (state) => state.joinPort);
-  const canJoin = useAppStore('network', ({ peers, nearbySessions, sessions }) => {
-    const peer = findPeerOfPort(peers, reference);
-    if (!peer) return nearbySessions.some(({ name }) => name === reference.name);
-    return sessions.get(peer.id)?.state !== 'joining' || !controller.isNetworkMidiEnabled;
-  });
-  if (!canJoin) return null;
-
-  function joinNetworkPort(): void {
-    void configurePorts(controller.id, { isNetworkMidiEnabled: true });
-    joinPort(reference);
-  }
-
+function JoinSessionNotice({ controller }: { controller: Controller }): ReactElement | null {
+  const join = useNetworkJoin(controller);
+  if (!join) return null;
   return (
     <NoticeBanner
       tone="warning"
       icon="lan-disconnect"
-      title={`${controller.name} uses ${reference.name}`}
+      title={`${controller.name} uses ${join.sessionName}`}
       message="Join that network session to play."
-      action={{ label: `Join ${reference.name} now`, onPress: joinNetworkPort }}
+      action={{ label: `Join ${join.sessionName} now`, onPress: join.joinSession }}
     />
   );
 }
@@ -80,12 +67,16 @@ export function PortNotices({ selection }: { selection: PortSelection }): ReactE
           }}
         />
       )}
-      {selection.missingPorts.map((missingPort) => {
-        const { reference, kind, candidates } = missingPort;
-        const props = { missingPort, selection };
-        if (candidates.length > 0) return <AmbiguousPortNotice key={reference.id} {...props} />;
-        return kind === 'network' && <JoinPortNotice key={reference.id} {...props} />;
-      })}
+      <JoinSessionNotice controller={selection.controller} />
+      {selection.missingPorts
+        .filter(({ candidates }) => candidates.length > 0)
+        .map((missingPort) => (
+          <AmbiguousPortNotice
+            key={missingPort.reference.id}
+            missingPort={missingPort}
+            selection={selection}
+          />
+        ))}
     </>
   );
 }

@@ -8,6 +8,8 @@ import { usePorts } from '../../hooks/usePorts';
 export interface PortSelection extends PortChoices {
   controller: Controller;
   isPreempted: boolean;
+  /** The controller has neither an input nor an output, so a default replaces nothing. */
+  isUnassigned: boolean;
   /** Undefined clears `roles`. */
   assignPort: (roles: readonly PortRole[], port: PortInfo | undefined) => void;
 }
@@ -24,6 +26,7 @@ export function usePortSelection(controller: Controller | undefined): PortSelect
     ...resolvePortChoices(controller, ports, status?.midi === 'lost'),
     controller,
     isPreempted: status?.isPreempted ?? false,
+    isUnassigned: controller.midiInPort === undefined && controller.midiOutPort === undefined,
     assignPort(roles, port) {
       const assignments = roles.map((role) => createPortAssignment(role, port));
       const settings = assignments.reduce((merged, assignment) => ({ ...merged, ...assignment }));

@@ -18,6 +18,7 @@ import type { LibraryEntry } from '../../stores/libraryEntry';
 import { fontFamilies, palette, sizes, spacing } from '../../theme/tokens';
 import { findBlockingFeature } from './findBlockingFeature';
 import { describeController } from './selectEntries';
+import { useHasUnsavedDraft } from './useHasUnsavedDraft';
 
 interface ControllerCardProps {
   entry: LibraryEntry;
@@ -40,12 +41,19 @@ export const ControllerCard = memo(function ControllerCard({
   const navigation = useAppNavigation();
   const connection = useConnectionSummary(controller);
   const blockingFeature = useAppStore('plan', ({ plan }) => findBlockingFeature(plan, entry));
+  const hasUnsavedDraft = useHasUnsavedDraft(controller.id);
   const typeIcon = CONTROLLER_TYPE_ICONS[controller.type];
   const description = describeController(controller);
+  const hintParts = [
+    description,
+    connection.text,
+    blockingFeature && 'play only',
+    hasUnsavedDraft && 'unsaved changes',
+  ];
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CARD_FONT_SCALE };
   const detailProps = { ...textProps, variant: 'label', color: palette.textSecondary } as const;
   const playOnlyBadge = blockingFeature && (
-    <View style={[styles.playOnlyBadge, isCompact && styles.floatingBadge]}>
+    <View style={[styles.badge, isCompact && styles.floatingBadge]}>
       <AppText {...detailProps}>Play only</AppText>
       <LockBadge feature={blockingFeature} />
     </View>
@@ -55,7 +63,7 @@ export const ControllerCard = memo(function ControllerCard({
     <View style={[styles.container, { width }]}>
       <PreviewCard
         aria-label={controller.name}
-        accessibilityHint={`${description}, ${connection.text}${blockingFeature ? ', play only' : ''}`}
+        accessibilityHint={hintParts.filter(Boolean).join(', ')}
         preview={<ControllerThumbnail controller={controller} />}
         onPress={() => navigation.navigate('Surface', { controllerId: controller.id })}
         onLongPress={() => onOpenMenu(controller.id)}
@@ -89,6 +97,14 @@ export const ControllerCard = memo(function ControllerCard({
           </View>
         )}
         {isCompact && playOnlyBadge}
+        {hasUnsavedDraft && !blockingFeature && (
+          <View style={[styles.badge, styles.floatingBadge, styles.draftBadge]}>
+            <Icon name="pencil" size={14} color={palette.accentText} />
+            <AppText {...detailProps} color={palette.accentText}>
+              Unsaved
+            </AppText>
+          </View>
+        )}
       </PreviewCard>
       <IconButton
         icon="dots-vertical"
@@ -126,7 +142,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: palette.borderDivider,
   },
-  playOnlyBadge: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  badge: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 6 },
   floatingBadge: {
     position: 'absolute',
     top: spacing.xs,
@@ -138,6 +154,7 @@ const styles = StyleSheet.create({
     borderColor: palette.borderDefault,
     backgroundColor: palette.surfaceCard,
   },
+  draftBadge: { paddingRight: spacing.sm },
   menuButton: { position: 'absolute', right: 2, bottom: STATUS_ROW_HEIGHT + 8 },
   compactMenuButton: { right: 0, bottom: 7 },
 });

@@ -13,7 +13,8 @@ import {
   MAX_PEER_NAME_LENGTH,
 } from '../../../core/network/peers';
 import { DEFAULT_CONTROL_PORT } from '../../../core/rtpMidi/socketPair';
-import { useAppStore } from '../../../hooks/useAppContext';
+import type { PortSelection } from '../usePortSelection';
+import { useJoinSession } from './useJoinSession';
 
 const sessionFormSchema = z.object({
   host: z.string().trim().pipe(hostSchema),
@@ -21,9 +22,14 @@ const sessionFormSchema = z.object({
   name: createTextSchema(MAX_PEER_NAME_LENGTH),
 });
 
+interface AddSessionDialogProps {
+  selection?: PortSelection;
+  onClose: () => void;
+}
+
 /** Joins a session that Bonjour does not find. Mount it to show it. */
-export function AddSessionDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const joinSession = useAppStore('network', (state) => state.joinSession);
+export function AddSessionDialog({ selection, onClose }: AddSessionDialogProps): ReactElement {
+  const joinSession = useJoinSession(selection);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(sessionFormSchema),
     defaultValues: { host: '', port: DEFAULT_CONTROL_PORT, name: '' },

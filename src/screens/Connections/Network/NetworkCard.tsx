@@ -57,14 +57,13 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
         onChange={setJoinsAutomatically}
       />
       <NoticeBanner
-        style={styles.driverNotice}
         message="Windows needs an RTP-MIDI driver."
         action={{
           label: 'Open the guide',
           onPress: () => navigation.navigate('Guide', { guideId: 'network-windows' }),
         }}
       />
-      {isAdding && <AddSessionDialog onClose={() => setIsAdding(false)} />}
+      {isAdding && <AddSessionDialog selection={selection} onClose={() => setIsAdding(false)} />}
     </OutlinedCard>
   );
 }
@@ -73,5 +72,4 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   addButton: { margin: -spacing.sm },
   lastRow: { marginBottom: spacing.sm },
-  driverNotice: { marginTop: 'auto' },
 });

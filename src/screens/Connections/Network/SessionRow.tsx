@@ -12,6 +12,7 @@ import type { PortStatus } from '../../../core/runtime/ports';
 import { useAppStore } from '../../../hooks/useAppContext';
 import { RoleToggles } from '../RoleToggles';
 import type { PortSelection } from '../usePortSelection';
+import { useJoinSession } from './useJoinSession';
 
 interface SessionRowProps {
   entry: SessionListEntry;
@@ -74,7 +75,7 @@ function PeerMenu({
 }
 
 function SessionAction({ entry, selection }: SessionRowProps): ReactElement | null {
-  const joinSession = useAppStore('network', (state) => state.joinSession);
+  const joinSession = useJoinSession(selection);
   const leaveSession = useAppStore('network', (state) => state.leaveSession);
   const { address, peer, status } = entry;
   if (peer && status?.state === 'connected') {

@@ -113,5 +113,5 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  footer: { flexGrow: 1, justifyContent: 'space-between', paddingTop: spacing.sm, gap: spacing.md },
+  footer: { paddingTop: spacing.sm, gap: spacing.md },
 });

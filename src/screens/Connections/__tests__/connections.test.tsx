@@ -88,6 +88,34 @@ describe('network MIDI', () => {
     expect(screen.getByLabelText('Send to Studio Mac')).toBeOnTheScreen();
   });
 
+  test('makes a joined session the port of a controller that has none', async () => {
+    const { press, getController } = await renderConnections({ port: 'none' });
+    await press('Network MIDI');
+    await press('Join Studio Mac');
+    expect(getController()).toMatchObject({
+      midiInPortName: 'Studio Mac',
+      midiOutPortName: 'Studio Mac',
+    });
+  });
+
+  test('keeps the ports of a controller when a session is joined', async () => {
+    const { press, getController } = await renderConnections();
+    await press('Network MIDI');
+    await press('Join Studio Mac');
+    expect(getController().midiOutPortName).toBe('Monitor');
+  });
+
+  test('offers Join after the computer ends a session that it started', async () => {
+    const { network, run, press } = await renderConnections();
+    await press('Network MIDI');
+    await run(network.studioMac.inviteDevice);
+    await press('Allow');
+    await press('Send to Studio Mac');
+    await run(network.studioMac.disconnectDevice);
+    await press('Join Studio Mac now');
+    expect(network.studioMac.isConnected()).toBe(true);
+  });
+
   test('names the firewall when a nearby computer does not reply', async () => {
     const { run, press } = await renderConnections();
     await press('Network MIDI');

@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 
 import { createDevServices } from '../../../../dev/createDevServices';
 import { renderApp } from '../../../../tests/renderApp';
+import { acceptEdit } from '../../../core/editor/edit';
 import type { AppStores } from '../../../stores/appStores';
 
 const pressButton = async (name: string) =>
@@ -39,6 +40,18 @@ test('acceptance 2: New at the Essential limit opens Plans and creates nothing',
   await pressButton('New');
   expect(await screen.findByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
   expect(listControllers(stores)).toHaveLength(4);
+});
+
+test('marks a controller only while it has an unsaved draft', async () => {
+  const { stores } = await renderApp({ library: 1 });
+  const { id } = listControllers(stores)[0]!;
+  await act(async () => {
+    await stores.library.getState().loadDocument(id);
+    stores.editor.getState().applyEdit(id, (layout) => acceptEdit({ ...layout, baseChannel: 2 }));
+  });
+  expect(screen.getByText('Unsaved')).toBeOnTheScreen();
+  await act(() => stores.editor.getState().saveDraft(id));
+  expect(screen.queryByText('Unsaved')).toBeNull();
 });
 
 test('Retry opens the library after a failed start', async () => {
