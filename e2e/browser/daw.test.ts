@@ -106,3 +106,15 @@ test('the surface is current after Template Settings covered it', async ({ page 
   await page.getByRole('button', { name: 'Back' }).last().tap();
   await expect.poll(() => getControlValue(page, 'Fader 1')).toBe(8192);
 });
+
+test('More names a latched modifier that it hides', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  await openApp(page, { open: 'daw', plan: 'daw' });
+  const { tapControl } = await createDawTouches(page);
+  await tapControl('More');
+  await getControl(page, 'Shift').press('Enter');
+  await tapControl('More');
+  await expectText(page, 'More', 'Shift on');
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await expect(page.getByRole('button', { name: 'Shift on' })).toBeVisible();
+});

@@ -132,3 +132,16 @@ test('on a phone, Start closes the editor and Stop returns to the clips', async 
   await grid.pressButton('Stop');
   await expect(grid.getPad(1, 1)).toBeChecked();
 });
+
+test('a dismissed notice returns with the next loss', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  const grid = await openGrid(page);
+  await page.evaluate(() => devHarness.midi.dropPort());
+  await expect(page.getByText('Connection lost')).toBeVisible();
+  await grid.pressButton('Dismiss');
+  await expect(page.getByText('Connection lost')).toBeHidden();
+  await page.evaluate(() => devHarness.midi.restorePort());
+  await expect(page.getByText('Waiting for your DAW')).toBeVisible();
+  await page.evaluate(() => devHarness.midi.dropPort());
+  await expect(page.getByText('Connection lost')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNetworkJoin } from '../../hooks/useNetworkJoin';
 import { useConnectionSummary } from '../../hooks/usePorts';
 import { palette } from '../../theme/tokens';
 import type { IconName } from '../common/Icon';
@@ -27,6 +28,7 @@ export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undef
   const { controller, isLocked } = useSurfaceSession();
   const claimPorts = useAppStore('runtime', (state) => state.claimPorts);
   const { status } = useConnectionSummary(controller);
+  const join = useNetworkJoin(controller);
   const controllerId = controller.id;
   const createPortAction = (label: string): LabeledAction | undefined =>
     isLocked
@@ -40,6 +42,15 @@ export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undef
       title: 'Port in use',
       message: 'Another controller has it.',
       action: { label: 'Use here', onPress: () => claimPorts(controllerId) },
+    };
+  }
+  if (join && (status === 'lost' || !options.isHostOnline)) {
+    return {
+      icon: 'wifi',
+      hue: palette.statusWaiting,
+      title: 'Not joined yet',
+      message: join.sessionName,
+      action: { label: 'Join session', onPress: join.joinSession },
     };
   }
   if (status === 'lost') {

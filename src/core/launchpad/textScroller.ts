@@ -3,7 +3,7 @@ import { createListeners, type Unsubscribe } from '../common/listeners';
 import { getPixelColor, rasterizeText, type TextColumn, type TextStyle } from './billboardText';
 
 /** The pads and the right column. */
-export const TEXT_WINDOW_WIDTH = 9;
+const TEXT_WINDOW_WIDTH = 9;
 
 export interface TextScroll extends TextStyle {
   text: string;

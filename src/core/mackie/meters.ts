@@ -3,7 +3,7 @@ import type { ReportChange } from './changes';
 import type { HostCommands } from './decoder';
 import { STRIP_COUNT } from './protocol';
 
-export const METER_DECAY_MS_PER_LEVEL = 150;
+const METER_DECAY_MS_PER_LEVEL = 150;
 
 export interface MeterReading {
   /** 0..12. */
