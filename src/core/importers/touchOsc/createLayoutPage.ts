@@ -6,7 +6,7 @@ import type { ControlModule } from '../../controller/moduleSchema';
 import { clampFrame, type GridFrame, MIN_MODULE_SIDE, scaleFrame } from '../../editor/gridFrames';
 import { cleanText } from '../importText';
 import { deriveCaption } from './captionText';
-import type { Placement } from './placement';
+import type { Mapping, Placement } from './placement';
 import { getUnion } from './rectangles';
 
 // In grid units. A finer grid would keep positions more exactly, but would shrink the text.
@@ -18,12 +18,17 @@ const FIXED_TEXT_HEIGHT = 3;
 /** Keeps a few small controls from being enlarged to fill the page. */
 const MIN_PIXELS_PER_UNIT = 8;
 
+/** A label for a control that has neither a caption nor a name, from what it sends. */
+function describeMappings(mappings: readonly Mapping[]): string {
+  const sentEvents = mappings.flatMap(({ events }) => events).filter(({ sends }) => sends);
+  const oscAddress = sentEvents.find(({ type }) => type === 'osc')?.oscAddress ?? '';
+  const ccEvent = sentEvents.find(({ type }) => type === 'cc');
+  return deriveCaption(oscAddress) || (ccEvent ? `CC ${ccEvent.number}` : '');
+}
+
 function getTextFields({ part, captions, mappings }: Placement): Partial<ControlModule> {
   if (part.kind === 'display') return { label: '', caption: part.text };
-  const sentEvent = mappings
-    .flatMap(({ events }) => events)
-    .find(({ sends, oscAddress }) => sends && oscAddress);
-  const fallback = part.text || deriveCaption(sentEvent?.oscAddress ?? '');
+  const fallback = part.text || describeMappings(mappings);
   if (part.kind !== 'button') return { label: cleanText(captions.join(' ')) || fallback };
   const [label = fallback, ...others] = captions;
   return { label, ...(others.length > 0 && { caption: cleanText(others.join(' ')) }) };

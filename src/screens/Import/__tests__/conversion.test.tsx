@@ -9,6 +9,8 @@ const pressButton = async (name) =>
 
 async function importBytes(name: string, bytes: Uint8Array) {
   const app = await renderApp();
+  // With a constant time the import never yields, so all its updates happen inside act().
+  jest.spyOn(app.services.clock, 'getTimeMs').mockReturnValue(0);
   app.services.files.setNextPickedFile({ name, base64: fromByteArray(bytes) });
   await pressButton('Import');
   return app;
