@@ -42,7 +42,8 @@ export function useControllerSharing(): ControllerSharing {
       if (requireFeature('cloudSave')) await exportFile([id], getName(id), 'save');
     },
     backUpLibrary() {
-      const ids = listControllers().map((controller) => controller.id);
+      const { damagedIds } = stores.library.getState();
+      const ids = [...listControllers().map((controller) => controller.id), ...damagedIds];
       return exportFile(
         ids,
         `Library backup ${services.clock.getTimestamp().slice(0, 10)}`,

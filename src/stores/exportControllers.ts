@@ -22,7 +22,8 @@ export async function exportControllers(
 ): Promise<ExportedFile> {
   const controllers: ControllerDocument[] = [];
   const images: Record<string, string> = {};
-  const warnings: string[] = [];
+  const hasUnreadableRecord = library.getState().damagedIds.some((id) => ids.includes(id));
+  const warnings = hasUnreadableRecord ? ['Unreadable controllers were left out.'] : [];
   const entries = library
     .getState()
     .entries.filter(({ controller }) => ids.includes(controller.id));
