@@ -143,9 +143,12 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
       movePointer(scene);
       if (getRandomIndex(40) === 0) await chooseItem(incidents)();
       clock.advance(FRAME_MS);
-      await flushPromises();
+      // Hosts answer in microtasks. Longer chains continue over the next frames, as real I/O does.
+      await Promise.resolve();
     }
+    // The logs of the fakes would count as growing memory.
     midi.sentMessages.length = 0;
+    services.shortcuts.publishedCatalogs.length = 0;
     onMinute?.();
   }
 

@@ -1,7 +1,7 @@
 import type { Clock } from '../../../src/core/common/clock';
 import type { ControllerDocument } from '../../../src/core/controller/documentSchema';
 import { createPointerRouter } from '../../../src/core/surface/pointerRouter';
-import type { SurfaceScene } from '../../../src/core/surface/scene';
+import type { SurfaceControl, SurfaceScene } from '../../../src/core/surface/scene';
 import type { AppStores } from '../../../src/stores/appStores';
 import { createSceneSource, type GetScene } from './sceneSource';
 
@@ -13,7 +13,7 @@ export async function openSoakWindow(stores: AppStores, clock: Clock, controller
   const detachView = stores.runtime.getState().attachView(controllerId);
   stores.library.getState().markOpened(controllerId);
   const router = createPointerRouter();
-  const invalidKeys = new Set<string>();
+  const invalidControls = new Set<SurfaceControl<unknown> | undefined>();
   let pageIndex = 0;
   let source: { document: ControllerDocument; getScene: GetScene } | undefined;
   let shown: { scene: SurfaceScene<unknown>; unsubscribe: () => void } | undefined;
@@ -26,7 +26,9 @@ export async function openSoakWindow(stores: AppStores, clock: Clock, controller
     const scene = source.getScene(pageIndex);
     if (scene !== shown?.scene) {
       shown?.unsubscribe();
-      shown = { scene, unsubscribe: scene.subscribe((key) => invalidKeys.add(key)) };
+      const controlsByKey = new Map(scene.controls.map((control) => [control.key, control]));
+      const unsubscribe = scene.subscribe((key) => invalidControls.add(controlsByKey.get(key)));
+      shown = { scene, unsubscribe };
       router.setScene(scene, clock.getTimeMs());
     }
     return scene;
@@ -40,10 +42,8 @@ export async function openSoakWindow(stores: AppStores, clock: Clock, controller
     /** Follows saved edits and layout changes, and reads the visuals that changed. */
     renderFrame() {
       const scene = updateScene();
-      for (const control of scene.controls) {
-        if (invalidKeys.has(control.key)) control.getVisual(clock.getTimeMs());
-      }
-      invalidKeys.clear();
+      for (const control of invalidControls) control?.getVisual(clock.getTimeMs());
+      invalidControls.clear();
       return scene;
     },
     close() {

@@ -4,6 +4,7 @@ import { getStarterLayout } from '../../../dev/sampleDocuments';
 import type { NewDocumentOptions } from '../../../src/core/controller/createDocument';
 import { createPortAssignment, type PortRole } from '../../../src/core/runtime/controllerPorts';
 import { startStores } from '../../testStores';
+import { createLatchingPage } from './latchingPage';
 import { createReceiverModel, type ReceiverKind } from './receiverModel';
 
 export const PORT_NAMES: Record<ReceiverKind, string[]> = {
@@ -20,7 +21,7 @@ export const RECEIVER_KINDS = {
 
 export type StageSetup = Awaited<ReturnType<typeof createStageSetup>>;
 
-/** Three modular, two DAW and two grid controllers. Those of one type start on the same port. */
+/** Four modular, two DAW and two grid controllers. Those of one type start on the same port. */
 export async function createStageSetup() {
   const app = await startStores();
   const { midi, createId } = app.services;
@@ -47,6 +48,7 @@ export async function createStageSetup() {
       type: 'modular' as const,
       pages: getStarterLayout(starterId).createPages(createId),
     })),
+    { type: 'modular', pages: [createLatchingPage()] },
     { type: 'daw', templateId: 'logic' },
     { type: 'daw', templateId: 'cubase' },
     { type: 'grid' },

@@ -1,0 +1,220 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import type { DevOptions } from '../../dev/createDevServices';
+import { OPENED_CONTROLLER_ID } from '../../dev/seedLibrary';
+import { type Feature, FEATURES, hasFeature, planSchema } from '../../src/core/plans/features';
+import { exportControllers } from '../../src/stores/exportControllers';
+import { renderApp } from '../renderApp';
+import { findControl, tapControl } from '../surfaceTouches';
+
+type TestApp = Awaited<ReturnType<typeof renderApp>>;
+
+interface GateCase {
+  options: DevOptions;
+  /** What a user does to reach the feature, on any plan. */
+  tryFeature: (app: TestApp) => Promise<unknown>;
+  isFeatureInUse: (app: TestApp) => unknown;
+}
+
+const EDITOR = { open: 'modular', screen: 'Editor' } as const;
+
+async function pressElement(name: string | RegExp, role = 'button') {
+  await fireEventAsync.press((await screen.findAllByRole(role, { name })).at(-1)!);
+}
+
+async function chooseFaderOption(fieldName: RegExp, optionName: string) {
+  await fireEventAsync(await findControl('Fader 1'), 'accessibilityTap');
+  await pressElement(fieldName);
+  await pressElement(optionName, 'radio');
+}
+
+const getDraft = ({ stores }: TestApp) =>
+  stores.editor.getState().histories.get(OPENED_CONTROLLER_ID)?.present;
+const getDraftModule = (app: TestApp) => getDraft(app)?.pages[0]?.modules[0];
+const listControllers = ({ stores }: TestApp) =>
+  stores.library.getState().entries.map(({ controller }) => controller);
+
+const GATE_CASES: Record<Feature, GateCase> = {
+  advancedTemplates: {
+    options: {},
+    async tryFeature() {
+      for (const name of ['New', 'DAW', 'FL Studio']) await pressElement(name);
+    },
+    isFeatureInUse: (app) => listControllers(app)[0]?.templateId === 'flStudio',
+  },
+  extendedButtonMaps: {
+    options: { open: 'daw' },
+    tryFeature: () => tapControl('F1'),
+    isFeatureInUse: ({ services }) =>
+      services.midi.sentMessages.some((message) => message.join() === '144,54,127'),
+  },
+  retroTheme: {
+    options: EDITOR,
+    async tryFeature() {
+      await pressElement('Default theme');
+      await pressElement('Retro', 'radio');
+    },
+    isFeatureInUse: (app) => getDraft(app)?.themeId === 'retro',
+  },
+  controlStyles: {
+    options: EDITOR,
+    tryFeature: () => chooseFaderOption(/^Style: /, 'Ladder'),
+    isFeatureInUse: (app) => getDraftModule(app)?.style === 'ladder',
+  },
+  multiplePages: {
+    options: EDITOR,
+    tryFeature: () => pressElement('Add a page'),
+    isFeatureInUse: (app) => getDraft(app)?.pages.length === 2,
+  },
+  presets: {
+    options: { open: 'modular', screen: 'Presets' },
+    tryFeature: () => pressElement('Store in the first free slot'),
+    isFeatureInUse: () => screen.queryByLabelText('Name'),
+  },
+  osc: {
+    options: EDITOR,
+    tryFeature: () => chooseFaderOption(/^Type: /, 'OSC'),
+    isFeatureInUse: (app) => getDraftModule(app)?.events[0]?.type === 'osc',
+  },
+  advancedMidi: {
+    options: EDITOR,
+    tryFeature: () => chooseFaderOption(/^Type: /, 'NRPN'),
+    isFeatureInUse: (app) => getDraftModule(app)?.events[0]?.type === 'nrpn',
+  },
+  multiStep: {
+    options: EDITOR,
+    tryFeature: () => chooseFaderOption(/^Steps: /, 'Named steps'),
+    isFeatureInUse: (app) => getDraftModule(app)?.stepList,
+  },
+  backgrounds: {
+    options: EDITOR,
+    async tryFeature({ services }) {
+      services.images.setNextPickedImage({ base64: 'AAAA' });
+      await pressElement('Add Panel');
+      await pressElement('Choose an image');
+    },
+    isFeatureInUse: (app) => getDraft(app)?.pages[0]?.modules.some((module) => module.imageUri),
+  },
+  notes: {
+    options: { open: 'modular', screen: 'Notes' },
+    tryFeature: () => pressElement('Edit notes'),
+    isFeatureInUse: () => screen.queryByLabelText('Controller notes'),
+  },
+  vuMeters: {
+    options: { open: 'daw' },
+    async tryFeature() {
+      await findControl('Fader 1');
+      // Unlocked meters are simply shown. Locked ones are offered in the menu.
+      if (screen.queryByLabelText('Meter 1')) return;
+      await pressElement('Studio Mix menu');
+      await pressElement('VU meters');
+    },
+    isFeatureInUse: () => screen.queryByLabelText('Meter 1', { includeHiddenElements: true }),
+  },
+  customDawButtons: {
+    options: { open: 'daw' },
+    async tryFeature() {
+      await findControl('Fader 1');
+      await pressElement('Studio Mix menu');
+      await pressElement('Customize');
+    },
+    isFeatureInUse: () => screen.queryByText(/^Tap a button/, { includeHiddenElements: true }),
+  },
+  networkAutoJoin: {
+    options: { open: 'modular', screen: 'ControllerConnections' },
+    tryFeature: () => pressElement('Join automatically', 'switch'),
+    isFeatureInUse: ({ stores }) => stores.network.getState().joinsAutomatically,
+  },
+  cloudSave: {
+    options: { library: 1 },
+    async tryFeature() {
+      await pressElement('Actions for Controller 1');
+      await pressElement('Save to cloud');
+    },
+    isFeatureInUse: ({ services }) => services.files.savedFiles.length > 0,
+  },
+};
+
+test('every feature of the table has a gate case', () => {
+  expect(Object.keys(GATE_CASES).sort()).toEqual(Object.keys(FEATURES).sort());
+});
+
+describe.each(Object.entries(GATE_CASES) as [Feature, GateCase][])(
+  '%s',
+  (feature, { options, tryFeature, isFeatureInUse }) => {
+    test.each(planSchema.options.filter((plan) => hasFeature(plan, feature)))(
+      'works on %s',
+      async (plan) => {
+        const app = await renderApp({ ...options, plan });
+        await tryFeature(app);
+        await waitFor(() => expect(isFeatureInUse(app)).toBeTruthy());
+      }
+    );
+
+    test.each(planSchema.options.filter((plan) => !hasFeature(plan, feature)))(
+      'opens Plans instead on %s',
+      async (plan) => {
+        const app = await renderApp({ ...options, plan });
+        await tryFeature(app);
+        await screen.findByText(`${FEATURES[feature].title}: part of the`, { exact: false });
+        expect(isFeatureInUse(app)).toBeFalsy();
+      }
+    );
+  }
+);
+
+const ADDING_PATHS: Record<string, (app: TestApp) => Promise<void>> = {
+  async New() {
+    await pressElement('New');
+    const gridCard = screen.queryByRole('button', { name: 'Grid' });
+    if (gridCard) await fireEventAsync.press(gridCard);
+  },
+  async Duplicate() {
+    await pressElement('Actions for Controller 1');
+    await pressElement('Duplicate');
+  },
+  async Import({ services, stores }) {
+    const { text } = await act(() => exportControllers(services, stores.library, ['generated-1']));
+    services.files.setNextPickedFile({
+      name: 'shared.json',
+      base64: Buffer.from(text).toString('base64'),
+    });
+    await pressElement('Import');
+    await pressElement('Add to library');
+  },
+};
+
+describe.each(Object.entries(ADDING_PATHS))('%s', (_name, addController) => {
+  test.each([
+    ['essential', 3],
+    ['daw', 9],
+    ['pro', 10],
+  ] as const)('adds a controller on %s with %i in the library', async (plan, count) => {
+    const app = await renderApp({ plan, library: count, modules: 1 });
+    await addController(app);
+    await waitFor(() => expect(listControllers(app)).toHaveLength(count + 1));
+  });
+
+  test.each([
+    ['essential', 4],
+    ['daw', 10],
+  ] as const)('opens Plans instead on %s with %i in the library', async (plan, count) => {
+    const app = await renderApp({ plan, library: count, modules: 1 });
+    await addController(app);
+    await screen.findByText('plan holds', { exact: false });
+    expect(listControllers(app)).toHaveLength(count);
+  });
+});
+
+test('a downgrade deletes nothing', async () => {
+  const { services } = await renderApp({ plan: 'pro', library: 'sample' });
+  const readControllerRecords = async () =>
+    services.storage.readValues(
+      (await services.storage.listKeys()).filter((key) => key.startsWith('controller'))
+    );
+  const records = await readControllerRecords();
+  services.billing.ownedProductIds = [];
+  await act(async () => services.windows.setAppActive(true));
+  await screen.findByText('9 / 4');
+  expect(await readControllerRecords()).toEqual(records);
+});
