@@ -25,7 +25,7 @@ export const numberSchema = z.number({ error: 'Enter a number.' });
 export const channelSchema = createIntegerSchema('a channel', 1, 16);
 export const dataByteSchema = createIntegerSchema('a number', 0, 127);
 export const udpPortSchema = createIntegerSchema('a port', 1, 65535);
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime({ offset: true });
 
 export const colorSchema = z
   .string()

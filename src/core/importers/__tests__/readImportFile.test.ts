@@ -10,7 +10,9 @@ import {
 } from '../../../../tests/importFixtures';
 import { systemClock } from '../../common/clock';
 import { MAX_DECOMPRESSED_BYTES } from '../../controller/limits';
+import { serializeControllerFile } from '../../controllerFile/controllerFile';
 import { createImportTask, ImportCancelledError } from '../importTask';
+import { readImportFile } from '../readImportFile';
 
 const NODES = createMixerNodes(1, 2);
 const LAYOUT = createMk2File(NODES);
@@ -34,6 +36,14 @@ test.each([
   ['msf%3A1042', 'TouchOSC layout'],
 ])('the file name %s gives the name %s', async (fileName, expected) => {
   expect((await convertFile(LAYOUT, {}, { fileName })).document.controller.name).toBe(expected);
+});
+
+test('accepts a controller file whose timestamps have a UTC offset', async () => {
+  const { document } = await convertFile(LAYOUT);
+  const text = serializeControllerFile({ controllers: [document], images: {} });
+  const bytes = toBytes(text.replaceAll('.000Z', '+00:00'));
+  const task = createImportTask(systemClock, new AbortController().signal);
+  expect((await readImportFile(bytes, 'content', task)).kind).toBe('native');
 });
 
 test('expands predefined and numeric entities', async () => {
