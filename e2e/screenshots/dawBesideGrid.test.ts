@@ -1,6 +1,6 @@
-import { openApp, test } from '../support/app';
+import { expect, openApp, test } from '../support/app';
 import { pressButton } from '../support/connections';
-import { createDawTouches, expectText } from '../support/daw';
+import { createDawTouches, expectText, getControl } from '../support/daw';
 import { defineScreenshots } from '../support/screenshots';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -13,6 +13,7 @@ defineScreenshots('DAW beside grid', async (page, capture, viewportName) => {
   await pressButton(page, 'Studio Mix menu');
   await pressButton(page, 'Open Friday Set side by side');
   await expectText(page, 'Display 1', /Kick/);
+  await expect(getControl(page, 'Pad row 8 column 1')).toBeChecked();
   await capture('daw-beside-grid');
 
   if (viewportName === 'phone' || viewportName === 'phoneLandscape') {

@@ -24,12 +24,14 @@ import { STRIP_TIMECODE_SIZE, StripTimecode } from './StripTimecode';
 import { useHeldModifierName } from './useHeldModifierName';
 
 const MIN_WIDE_WIDTH = 1100;
+/** In a shorter pane, full strips leave too little fader travel. */
+const MIN_TABLET_HEIGHT = 640;
 
 function chooseArrangement(layoutSize: LayoutSize): DawArrangement {
-  const { width, sizeClass } = layoutSize;
+  const { width, height, sizeClass } = layoutSize;
   if (isHalfPhone(layoutSize)) return 'square';
-  if (sizeClass === 'compactLandscape') return 'landscape';
   if (sizeClass === 'compactPortrait') return 'portrait';
+  if (height < MIN_TABLET_HEIGHT) return 'landscape';
   return width >= MIN_WIDE_WIDTH ? 'wide' : 'medium';
 }
 

@@ -156,8 +156,9 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
         />
         {placement === 'side' && (
           <SidePanel>
-            {!isEditingBillboard && hostCard}
-            {!isEditingBillboard && modeCard}
+            {/* The wrappers keep these cards at their own height, so that only Billboard grows. */}
+            {!isEditingBillboard && <View>{hostCard}</View>}
+            {!isEditingBillboard && <View>{modeCard}</View>}
             <BillboardCard form={form} isRunning={isRunning} isExpanded={isEditingBillboard} />
           </SidePanel>
         )}

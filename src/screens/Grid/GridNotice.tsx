@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 2,
   },
-  column: { justifyContent: 'center', gap: 12, padding: spacing.md },
+  column: { flexGrow: 1, justifyContent: 'center', gap: 12, padding: spacing.md },
   fill: { flex: 1 },
   texts: { gap: 3 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -39,7 +39,9 @@ export function BottomPanel({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.bottom}>
       {Children.map(children, (card) => (
-        <ScrollView style={styles.cell}>{card}</ScrollView>
+        <ScrollView style={styles.cell} contentContainerStyle={styles.cellContent}>
+          {card}
+        </ScrollView>
       ))}
     </View>
   );
@@ -50,4 +52,5 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: GAP, padding: GAP, paddingTop: GAP / 2 },
   bottom: { height: 256, flexDirection: 'row', gap: GAP, paddingHorizontal: GAP },
   cell: { flex: 1 },
+  cellContent: { flexGrow: 1, paddingBottom: GAP },
 });

@@ -37,8 +37,9 @@ export function GridSettingsSheet(props: GridSettingsSheetProps): ReactElement {
       <SectionHeader title="Note mode" />
       <NoteLayoutFields settings={snapshot.noteSettings} onChange={onNoteChange} />
       <NoteOutputFields snapshot={snapshot} onChange={onNoteChange} />
-      <SectionHeader title="Surface" />
+      <SectionHeader title="Appearance" />
       <ThemeField controller={controller} />
+      <SectionHeader title="Rotation" />
       <SegmentedControl
         label="Rotation"
         options={ROTATION_OPTIONS}

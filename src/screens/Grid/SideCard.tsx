@@ -34,7 +34,7 @@ export function SideCard({ title, note, style, children }: SideCardProps): React
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 2 },
   note: { flex: 1, textAlign: 'right' },
 });

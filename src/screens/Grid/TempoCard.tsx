@@ -42,10 +42,13 @@ export function TempoCard({ device }: { device: LaunchpadDevice }): ReactElement
   const { clock } = useAppContext().services;
   const drawing = useMemo(() => createTempoDrawing(device, clock), [device, clock]);
   return (
-    <SideCard title="DAW connected" note="MIDI clock">
+    <SideCard title="DAW connected" note="MIDI clock" style={styles.card}>
       <CardCanvas drawing={drawing} label="Tempo and beat" style={styles.canvas} />
     </SideCard>
   );
 }
 
-const styles = StyleSheet.create({ canvas: { height: 62 } });
+const styles = StyleSheet.create({
+  card: { justifyContent: 'space-between' },
+  canvas: { height: 62 },
+});

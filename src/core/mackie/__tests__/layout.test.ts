@@ -16,6 +16,7 @@ const AREAS: [DawArrangement, Size][] = [
   ['portrait', { width: 304, height: 575 }],
   ['landscape', { width: 734, height: 304 }],
   ['landscape', { width: 651, height: 260 }],
+  ['landscape', { width: 804, height: 518 }],
   ['square', { width: 374, height: 310 }],
   ['square', { width: 358, height: 304 }],
 ];

@@ -31,6 +31,7 @@ import { layoutDisplay, layoutMasterFader, layoutStrips } from './stripLayout';
 
 const PAGE_STRIP_COUNT = 4;
 const SIDE_COLUMN_WIDTH = 138;
+const PHONE_COLUMN_HEIGHT = 330;
 const STRIP_BUTTON_LABELS = { record: 'Rec', solo: 'Solo', mute: 'Mute', select: 'Select' };
 
 function listPageSwitches(view: DawViewState): ViewSwitch[] {
@@ -116,9 +117,11 @@ function layoutStripButtonChoice(
 }
 
 function layoutLandscapeColumn(rect: Rect, view: DawViewState): DawElement[] {
+  // The three lower blocks share any height beyond a phone's.
+  const extraHeight = Math.max(0, rect.height - PHONE_COLUMN_HEIGHT) / 3;
   const [banks, choice, transport, play] = splitRows(
     rect,
-    [BUTTON_HEIGHT, 98, 2 * BUTTON_HEIGHT + BUTTON_GAP, 'fill'],
+    [BUTTON_HEIGHT, 98 + extraHeight, 2 * BUTTON_HEIGHT + BUTTON_GAP + extraHeight, 'fill'],
     BUTTON_GAP
   );
   return [

@@ -13,7 +13,7 @@ export function BillboardCard(props: BillboardViewProps & { isExpanded: boolean 
     <SideCard
       title="Billboard"
       note={isRunning ? 'On the pads' : 'Preview'}
-      style={[styles.card, !isExpanded && styles.spread]}
+      style={!isExpanded && styles.spread}
     >
       <BillboardFields form={form} isExpanded={isExpanded} />
       <FieldRow>
@@ -25,6 +25,5 @@ export function BillboardCard(props: BillboardViewProps & { isExpanded: boolean 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   spread: { justifyContent: 'space-between', maxHeight: 420 },
 });
