@@ -45,7 +45,7 @@ export function ConnectionsBody({
   const hasThreeColumns = width >= MIN_THREE_COLUMN_WIDTH;
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   const hasOsc = controller !== undefined && controller.type !== 'grid';
-  // Without the OSC card, the tall Network card balances the two short ones.
+  // Without the OSC card, the Network card gets a column for its list of sessions.
   const hasNetworkColumn = hasTwoColumns && !hasOsc;
   const networkCard = <NetworkCard selection={selection} />;
   const bluetoothCard = <BluetoothCard selection={selection} />;
@@ -62,7 +62,8 @@ export function ConnectionsBody({
             {hasNetworkColumn ? bluetoothCard : networkCard}
           </View>
           <View style={columnStyle}>
-            {hasNetworkColumn ? networkCard : bluetoothCard}
+            {/* The wrapper keeps a lone card from growing to the height of its column. */}
+            {hasNetworkColumn ? <View>{networkCard}</View> : bluetoothCard}
             {hasOsc && <OscCard key={controller.id} controller={controller} />}
           </View>
         </View>
