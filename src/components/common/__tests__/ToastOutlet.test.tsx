@@ -1,5 +1,5 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Button, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useToast } from '../../../hooks/useToast';
@@ -13,7 +13,7 @@ const METRICS = {
 
 function ToastButton() {
   const showToast = useToast();
-  return <Button title="Copy" onPress={() => showToast('Copied')} />;
+  return <Text onPress={() => showToast('Copied')}>Copy</Text>;
 }
 
 function TestWindow({ sheetIds }: { sheetIds: string[] }) {
