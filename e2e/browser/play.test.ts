@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createFixturePage } from '../../tests/modularFixtures';
 import { expect, getSentMessages, injectMessage, openApp, test } from '../support/app';
 import { changeOpenedController, chooseMenuAction } from '../support/play';
 import { createTouchscreen, getPoint } from '../support/touch';
@@ -131,4 +132,17 @@ test.describe('on a phone', () => {
     await touchscreen.tap(await getPoint(getButton(page, 'G6'), 0.5, 0.05));
     await expect.poll(() => getSentMessages(page)).toContain('90 37 7F');
   });
+});
+
+test('a page that a Program Change selects scrolls its tab into view', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp(page, { plan: 'pro', open: 'modular' });
+  const pages = Array.from({ length: 12 }, (_, index) =>
+    createFixturePage(`Song ${index + 1}`, [])
+  );
+  await changeOpenedController(page, { pages, controller: { programChangeTarget: 'page' } });
+  const lastTab = page.getByRole('tab', { name: 'Song 12' });
+  await expect(lastTab).toBeAttached();
+  await injectMessage(page, [0xc0, 11]);
+  await expect(lastTab).toBeInViewport({ ratio: 0.9 });
 });

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { palette, radii, sizes } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { STRIP_FONT_SCALE } from './StripButton';
 import { StripPressable } from './StripPressable';
+
+/** How much of the previous tab stays visible beside the selected one. */
+const PREVIOUS_TAB_WIDTH = 32;
 
 interface StripTabsProps<TValue> {
   /** Names the group for screen readers. */
@@ -23,9 +26,20 @@ export function StripTabs<TValue extends string | number>({
   onChange,
   style,
 }: StripTabsProps<TValue>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<ReadonlyMap<TValue, number>>(new Map());
+  const selectedOffset = tabOffsets.get(value) ?? 0;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - PREVIOUS_TAB_WIDTH),
+      animated: false,
+    });
+  }, [selectedOffset]);
+
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}
@@ -33,25 +47,32 @@ export function StripTabs<TValue extends string | number>({
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
-            <StripPressable
+            <View
               key={option.value}
-              role="tab"
-              label={option.label}
-              isSelected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.tab}
+              style={styles.cell}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabOffsets((offsets) => new Map(offsets).set(option.value, layout.x))
+              }
             >
-              <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-                <AppText
-                  variant="button"
-                  color={isSelected ? palette.accentText : palette.textSecondary}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={STRIP_FONT_SCALE}
-                >
-                  {option.label}
-                </AppText>
-              </View>
-            </StripPressable>
+              <StripPressable
+                role="tab"
+                label={option.label}
+                isSelected={isSelected}
+                onPress={() => onChange(option.value)}
+                style={styles.tab}
+              >
+                <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+                  <AppText
+                    variant="button"
+                    color={isSelected ? palette.accentText : palette.textSecondary}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={STRIP_FONT_SCALE}
+                  >
+                    {option.label}
+                  </AppText>
+                </View>
+              </StripPressable>
+            </View>
           );
         })}
       </ScrollView>
@@ -72,11 +93,12 @@ const styles = StyleSheet.create({
     outlineColor: palette.borderDefault,
   },
   tabs: { flexGrow: 1 },
+  cell: { flexGrow: 1, flexDirection: 'row' },
   tab: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,
     alignSelf: 'stretch',
-    maxWidth: 220,
+    maxWidth: 140,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 12,
