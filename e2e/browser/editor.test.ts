@@ -65,6 +65,22 @@ test('a drag moves a module without a React commit until the finger lifts', asyn
   await expect.poll(async () => (await getDraftModules(page))[0].x).toBeGreaterThan(30);
 });
 
+test('a dragged panel takes its knob along', async ({ page }) => {
+  await openApp(page);
+  await createBlankController(page);
+  await getButton(page, 'Add Panel').tap();
+  await getButton(page, 'Add Knob').tap();
+  const [panel, knob] = await getDraftModules(page);
+  const touchscreen = await createTouchscreen(page);
+  const start = await getPoint(getButton(page, 'Panel 1'), 0.7, 0.7);
+  await touchscreen.tap(start);
+  await expect(page.getByRole('heading', { name: 'Panel 1' })).toBeVisible();
+  await touchscreen.drag(start, { x: start.x + 200, y: start.y });
+  await expect.poll(async () => (await getDraftModules(page))[0].x).toBeGreaterThan(panel.x);
+  const [movedPanel, movedKnob] = await getDraftModules(page);
+  expect(movedKnob.x - knob.x).toBe(movedPanel.x - panel.x);
+});
+
 test('a module dragged from the palette is added once, where it is dropped', async ({ page }) => {
   const { touchscreen } = await openEditor(page);
   const target = await getPoint(page.getByTestId('editor-canvas'), 0.7, 0.5);

@@ -32,7 +32,7 @@ const BOTTOM_INSPECTOR_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.32 };
  * visible and can be dragged while its sheet is open.
  */
 function WorkspaceLayout(): ReactElement {
-  const { canvas, selectedModules, view } = useEditorSession();
+  const { canvas, page, selectedModules, view } = useEditorSession();
   const { width, height, sizeClass } = useLayoutSize();
   const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -43,7 +43,8 @@ function WorkspaceLayout(): ReactElement {
 
   const isRegular = sizeClass === 'regular';
   const isPhonePortrait = sizeClass === 'compactPortrait';
-  const isStacked = isPhonePortrait || (isRegular && height > width);
+  // On a tablet in portrait, a wide page is larger above the inspector and a tall one beside it.
+  const isStacked = isPhonePortrait || (isRegular && height > width && page.width > page.height);
   const hasInspector = isRegular || view.isMultiSelect || selectedModules.length > 0;
   const isGroup = view.isMultiSelect || selectedModules.length > 1;
   const ratioName = isRegular ? 'tablet' : isGroup ? 'phoneGroup' : 'phone';

@@ -24,6 +24,8 @@ export interface SurfaceTextStyle {
   /** In ems. */
   letterSpacing?: number;
   isUppercase?: boolean;
+  /** The text is cut without shrinking first. */
+  hasFixedSize?: boolean;
 }
 
 /** Advances in ems, or undefined when the font lacks one of the characters. */
@@ -133,7 +135,8 @@ export function drawFittedText(
   let emWidth = getEmWidth(text, style);
   if (emWidth === null) return drawParagraph(canvas, text, rect, style);
 
-  const fittedSize = Math.max(style.size * MIN_SHRINK, Math.min(style.size, rect.width / emWidth));
+  const minSize = style.hasFixedSize ? style.size : style.size * MIN_SHRINK;
+  const fittedSize = clamp(rect.width / emWidth, minSize, style.size);
   // Half-point sizes keep the number of fonts small.
   const size = Math.floor(fittedSize * 2 + 0.01) / 2;
   if (emWidth * size > rect.width + 0.5) {
@@ -178,5 +181,6 @@ export function shrinkTextStyle(
 ): SurfaceTextStyle {
   if (lines.length < 2) return style;
   const width = Math.max(...lines.map((line) => measureTextWidth(line, style)));
-  return { ...style, size: style.size * clamp(maxWidth / width, MIN_SHRINK_BEFORE_WRAP, 1) };
+  const scale = clamp(maxWidth / width, MIN_SHRINK * MIN_SHRINK_BEFORE_WRAP, 1);
+  return { ...style, size: style.size * scale, hasFixedSize: true };
 }

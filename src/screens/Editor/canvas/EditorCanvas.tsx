@@ -81,9 +81,7 @@ export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElem
             icon={sizeClass === 'compactLandscape' ? undefined : 'tune-vertical-variant'}
             title="This page is empty"
             message={
-              onAddModule
-                ? 'Add a fader, a knob or any other module. Each comes with its own MIDI message.'
-                : 'Tap a module below, or drag it here. Each comes with its own MIDI message.'
+              onAddModule ? 'Start with a fader or a knob.' : 'Tap a module below, or drag it here.'
             }
             action={onAddModule && { label: 'Choose a module', icon: 'plus', onPress: onAddModule }}
           />

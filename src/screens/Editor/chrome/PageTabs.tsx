@@ -6,12 +6,17 @@ import { IconButton } from '../../../components/common/IconButton';
 import { StripTabs } from '../../../components/surfaceFrame/StripTabs';
 import { addPage } from '../../../core/editor/pageEdits';
 import { useHasFeature } from '../../../hooks/useFeature';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { spacing } from '../../../theme/tokens';
 import { useEditorSession } from '../editorSession';
+
+/** Below this window width the tabs need the room of the add button. */
+const ADD_BUTTON_WINDOW_WIDTH = 360;
 
 export function PageTabs({ isCompact }: { isCompact: boolean }): ReactElement {
   const { layout, page, runEdit, updateView } = useEditorSession();
   const hasMultiplePages = useHasFeature('multiplePages');
+  const hasAddIcon = useLayoutSize().width >= ADD_BUTTON_WINDOW_WIDTH && hasMultiplePages;
   const showPage = (pageId: string | undefined): void => updateView({ pageId, selectedIds: [] });
 
   function addAndShowPage(): void {
@@ -28,9 +33,9 @@ export function PageTabs({ isCompact }: { isCompact: boolean }): ReactElement {
         style={styles.tabs}
         onChange={showPage}
       />
-      {/* Without the room for a lock badge, the page settings offer the locked action. */}
+      {/* Without the room for the button or its lock badge, the page settings offer the action. */}
       {isCompact ? (
-        hasMultiplePages && <IconButton icon="tab-plus" label="Add page" onPress={addAndShowPage} />
+        hasAddIcon && <IconButton icon="tab-plus" label="Add page" onPress={addAndShowPage} />
       ) : (
         <ActionButton
           label="Page"

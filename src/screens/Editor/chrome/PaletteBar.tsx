@@ -15,6 +15,9 @@ import { createPaletteTemplate, PaletteTile } from './PaletteTile';
 
 /** A vertical movement of this many points starts a drag; a horizontal one scrolls the bar. */
 const DRAG_THRESHOLD = 10;
+const MIN_TILE_WIDTH = 65;
+const TILE_GAP = 6;
+const BAR_PADDING = 12;
 
 interface PaletteBarProps {
   canvas: CanvasController;
@@ -49,12 +52,20 @@ function createDragGesture(
     });
 }
 
+/** A tile width at which the bar's edge cuts a tile in half, which shows that the bar scrolls. */
+function getScrollingTileWidth(barWidth: number): number {
+  const visibleWidth = barWidth - BAR_PADDING;
+  const wholeTileCount = Math.floor(visibleWidth / (MIN_TILE_WIDTH + TILE_GAP) - 0.5);
+  return visibleWidth / (wholeTileCount + 0.5) - TILE_GAP;
+}
+
 function DraggableTile({
   kind,
   canvas,
   canvasViewRef,
   isScrollable,
-}: PaletteBarProps & { kind: ModuleKind; isScrollable: boolean }): ReactElement {
+  minWidth,
+}: PaletteBarProps & { kind: ModuleKind; isScrollable: boolean; minWidth: number }): ReactElement {
   const { createId } = useAppContext().services;
   const [isDragged, setIsDragged] = useState(false);
   const template = useMemo(() => createPaletteTemplate(kind, createId), [createId, kind]);
@@ -64,7 +75,7 @@ function DraggableTile({
   );
   return (
     <GestureDetector gesture={gesture} touchAction={isScrollable ? 'pan-x' : 'none'}>
-      <View collapsable={false} style={styles.cell}>
+      <View collapsable={false} style={[styles.cell, { minWidth }]}>
         <PaletteTile
           kind={kind}
           isDragged={isDragged}
@@ -78,21 +89,22 @@ function DraggableTile({
 /** Tap a module to add it, or drag it onto the canvas. */
 export const PaletteBar = memo(function PaletteBar(props: PaletteBarProps) {
   const [barWidth, setBarWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
+  const kinds = moduleKindSchema.options;
+  const contentWidth = kinds.length * (MIN_TILE_WIDTH + TILE_GAP) - TILE_GAP + 2 * BAR_PADDING;
   // While every tile fits, a diagonal drag must not be taken for a scroll.
-  const isScrollable = contentWidth > barWidth + 1;
+  const isScrollable = barWidth > 0 && contentWidth > barWidth;
+  const minWidth = isScrollable ? getScrollingTileWidth(barWidth) : MIN_TILE_WIDTH;
   return (
     <View style={styles.bar}>
       <ScrollView
         horizontal
         scrollEnabled={isScrollable}
         onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
-        onContentSizeChange={setContentWidth}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tiles}
       >
-        {moduleKindSchema.options.map((kind) => (
-          <DraggableTile key={kind} kind={kind} isScrollable={isScrollable} {...props} />
+        {kinds.map((kind) => (
+          <DraggableTile key={kind} {...{ kind, isScrollable, minWidth }} {...props} />
         ))}
       </ScrollView>
     </View>
@@ -105,6 +117,6 @@ const styles = StyleSheet.create({
     borderTopColor: palette.borderDivider,
     backgroundColor: palette.surfaceCard,
   },
-  tiles: { flexGrow: 1, gap: 6, padding: 12 },
-  cell: { flexGrow: 1, minWidth: 62 },
+  tiles: { flexGrow: 1, gap: TILE_GAP, padding: BAR_PADDING },
+  cell: { flexGrow: 1, flexBasis: 0 },
 });

@@ -172,6 +172,7 @@ describe('Presets', () => {
   test('stores nothing without PRO', async () => {
     const app = await openController({ screen: 'Presets' });
     fireEvent.press(await screen.findByLabelText('Store in slot 1'));
+    expect(await screen.findByRole('button', { name: /^Unlock PRO for/ })).toBeOnTheScreen();
     expect([screen.queryByLabelText('Name'), app.getDocument().presets]).toEqual([null, []]);
   });
 });

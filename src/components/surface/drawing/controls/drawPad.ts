@@ -2,7 +2,7 @@ import { getBounds, insetRect, type Size } from '../../../../core/surface/geomet
 import type { PadVisual } from '../../../../core/surface/visuals';
 import type { Painter } from '../Painter';
 import { darkenColor, getShades } from '../shades';
-import { wrapText } from '../text';
+import { shrinkTextStyle, wrapText } from '../text';
 import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 import { drawKeyLegend } from './drawButton';
@@ -43,8 +43,9 @@ export function drawPad(
     style,
     area.height >= 3 * LINE_HEIGHT ? area.width : Infinity
   );
+  const lineStyle = shrinkTextStyle(lines, style, area.width);
   lines.forEach((line, index) => {
     const y = area.y + area.height - (lines.length - index) * LINE_HEIGHT;
-    painter.drawText(line, { ...area, y, height: LINE_HEIGHT }, style);
+    painter.drawText(line, { ...area, y, height: LINE_HEIGHT }, lineStyle);
   });
 }
