@@ -67,6 +67,7 @@ export function StripTabs<TValue extends string | number>({
                     color={isSelected ? palette.accentText : palette.textSecondary}
                     numberOfLines={1}
                     maxFontSizeMultiplier={STRIP_FONT_SCALE}
+                    style={styles.label}
                   >
                     {option.label}
                   </AppText>
@@ -98,11 +99,12 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     alignSelf: 'stretch',
-    maxWidth: 140,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 12,
     borderRadius: radii.control - 1,
   },
+  // One long name must not hide the other tabs.
+  label: { maxWidth: 120 },
   selectedSegment: { backgroundColor: palette.accentSurface },
 });
