@@ -17,7 +17,9 @@ export function createListeners<TArguments extends unknown[] = []>(): Listeners<
       };
     },
     emit(...args) {
-      for (const listener of listeners) listener(...args);
+      // Every MIDI message passes here. Without a JIT, an iterator doubles the cost of the call.
+      const current = listeners;
+      for (let index = 0; index < current.length; index++) current[index]?.(...args);
     },
   };
 }

@@ -20,6 +20,8 @@ export interface Shades {
   scale: string;
   /** Value, cap and lit button. */
   active: string;
+  /** The far end of a value bar's gradient. */
+  deep: string;
   /** Text on a dark ground. */
   light: string;
   /** Text on `active`. */
@@ -33,6 +35,7 @@ const NEUTRAL_SHADES: Shades = {
   border: '#38383D',
   scale: '#C9CBD33D',
   active: '#C9CBD3',
+  deep: '#4C4D50',
   light: '#E4E4E8',
   dark: '#141415',
 };
@@ -51,6 +54,7 @@ function createShades(color: string): Shades {
     border: mixColors('#141416', hue, 0.28),
     scale: applyOpacity(hue, 0.24),
     active: hue,
+    deep: mixColors(hue, BLACK, 0.62),
     light: mixColors(hue, WHITE, 0.45),
     dark: mixColors(BLACK, hue, 0.1),
   };

@@ -21,9 +21,12 @@ function bindChannel(
     index.bind(undefined, { ...event, number: note }, (velocity) => {
       if (velocity === 0) notes.delete(note);
       else notes.add(note);
-      for (const { state, firstNote, keyCount } of keyboards) {
-        const keyIndex = note - firstNote - state.octaveShift * 12;
-        if (keyIndex >= 0 && keyIndex < keyCount) registry.notifyChange(state);
+      // Without a JIT, an iterator costs more than the body of this loop.
+      for (let keyboardIndex = 0; keyboardIndex < keyboards.length; keyboardIndex++) {
+        const keyboard = keyboards[keyboardIndex];
+        if (!keyboard) continue;
+        const keyIndex = note - keyboard.firstNote - keyboard.state.octaveShift * 12;
+        if (keyIndex >= 0 && keyIndex < keyboard.keyCount) registry.notifyChange(keyboard.state);
       }
     });
   }

@@ -28,6 +28,10 @@ export function drawCaptions(
   texts: CaptionTexts,
   styles: { label: SurfaceTextStyle; value: SurfaceTextStyle }
 ): void {
-  if (label) painter.drawText(texts.label, label, styles.label);
+  if (label) {
+    // Shaping a text costs more than replaying it, and a label outlasts every value.
+    const key = `label ${label.y} ${label.width} ${styles.label.align} ${texts.label}`;
+    painter.drawCached(key, (part) => part.drawText(texts.label, label, styles.label));
+  }
   if (value) painter.drawText(texts.valueText, value, styles.value);
 }

@@ -68,7 +68,7 @@ function drawFader(painter: Painter, fader: FaderShape): void {
   });
   drawUnityMark(painter, fader);
   const bar = isSlim ? slot : insetRect(slot, slot.width * 0.19);
-  const colors = [shades.active, darkenColor(shades.active, 0.62)];
+  const colors = [shades.active, shades.deep];
   const isFlat = isSlim || fader.isBipolar;
   const source = isFlat ? shades.active : createVerticalGradient(bar, colors, [0.15, 1]);
   painter.fillRect(getValueRect(fader, bar), source, bar.width * 0.4);
