@@ -65,12 +65,10 @@ defineScreenshots('long names', async (page, capture) => {
     await renameController(firstId, name);
     await renameController(secondId, 'W'.repeat(name.length));
     await loadDocument(firstId);
-    editor
-      .getState()
-      .applyEdit(firstId, (layout) => ({
-        status: 'applied',
-        layout: { ...layout, baseChannel: 2 },
-      }));
+    editor.getState().applyEdit(firstId, (layout) => ({
+      status: 'applied',
+      layout: { ...layout, baseChannel: 2 },
+    }));
   }, longName);
   await capture('long-names-library');
   await pressButton(page, `Actions for ${longName}`);

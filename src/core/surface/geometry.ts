@@ -37,15 +37,6 @@ export function centerRect(center: Point, width: number, height: number): Rect {
   return { x: center.x - width / 2, y: center.y - height / 2, width, height };
 }
 
-export function intersectsRect(first: Rect, second: Rect): boolean {
-  return (
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  );
-}
-
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }

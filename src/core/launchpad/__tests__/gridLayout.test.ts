@@ -1,4 +1,5 @@
-import { getBounds, intersectsRect } from '../../surface/geometry';
+import { intersectsRect } from '../../../../tests/intersectsRect';
+import { getBounds } from '../../surface/geometry';
 import { divideRect } from '../../surface/splitRect';
 import { computeGridLayout } from '../gridLayout';
 import { getPadColumn, getPadRow, GRID_INDICES } from '../protocol';

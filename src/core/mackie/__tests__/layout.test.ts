@@ -1,5 +1,6 @@
+import { intersectsRect } from '../../../../tests/intersectsRect';
 import { createDawDocument } from '../../../../tests/mackieHost';
-import { insetRect, intersectsRect, type Size } from '../../surface/geometry';
+import { insetRect, type Size } from '../../surface/geometry';
 import { getDawSettings } from '../dawSettings';
 import { type DawArrangement, layoutDawSurface } from '../layout/dawLayout';
 import { type DawElement, type DawViewState, INITIAL_VIEW_STATE } from '../layout/elements';
