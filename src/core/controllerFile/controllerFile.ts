@@ -11,16 +11,19 @@ export const FILE_SCHEMA_VERSION = 1;
 /** The base64 of the first bytes of a JPEG and of a PNG file. */
 const IMAGE_SIGNATURES = ['/9j/', 'iVBORw0KGgo'];
 
+function isImageBase64(text: string): boolean {
+  if (!IMAGE_SIGNATURES.some((signature) => text.startsWith(signature))) return false;
+  try {
+    // atob alone would also accept white space and missing padding.
+    return btoa(atob(text)) === text;
+  } catch {
+    return false;
+  }
+}
+
 const imageDataSchema = z
   .string()
-  .refine(
-    (text) =>
-      IMAGE_SIGNATURES.some((signature) => text.startsWith(signature)) &&
-      text.length % 4 === 0 &&
-      !/[^A-Za-z0-9+/]/.test(text.slice(0, -2)) &&
-      /^([A-Za-z0-9+/]{2}|[A-Za-z0-9+/]=|==)$/.test(text.slice(-2)),
-    { error: 'An image must be a JPEG or PNG file in base64.' }
-  );
+  .refine(isImageBase64, { error: 'An image must be a JPEG or PNG file in base64.' });
 
 /** A shared controller, or a backup of many. docs/file-format.md describes it. */
 export const controllerFileSchema = z.object({

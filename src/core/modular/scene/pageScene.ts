@@ -89,8 +89,7 @@ export function createPageScene(
     subscribe(invalidate) {
       const unsubscribeLocal = localChanges.subscribe(invalidate);
       const unsubscribeDevice = device.onModuleChange((moduleId) => {
-        const keys = keysByModuleId.get(moduleId);
-        if (keys) for (const key of keys) invalidate(key);
+        keysByModuleId.get(moduleId)?.forEach(invalidate);
       });
       return () => {
         unsubscribeLocal();
