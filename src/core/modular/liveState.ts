@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { canShiftOctave, createModuleState, type ModuleState } from './moduleState';
+import { canShiftOctave, createModuleState, type ModuleState, setOctaveShift } from './moduleState';
 import { applyStoredValues, getStoredValues } from './storedValues';
 
 export const liveStateSchema = z.object({
@@ -36,6 +36,6 @@ export function restoreLiveModuleValues(
   }
   for (const [moduleId, octaveShift] of Object.entries(octaveShifts)) {
     const state = findState(moduleId);
-    if (state && canShiftOctave(state.module, octaveShift)) state.octaveShift = octaveShift;
+    if (state && canShiftOctave(state.module, octaveShift)) setOctaveShift(state, octaveShift);
   }
 }

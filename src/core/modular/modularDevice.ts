@@ -113,7 +113,7 @@ export function createModularDevice(
       const { kind } = state.module;
       if (kind !== 'keyboard' && (kind !== 'pad' || state.touchCount > 0)) continue;
       state.positions = [0];
-      for (const notes of state.channelNotes) notes.clear();
+      for (const { notes } of state.channels) notes.clear();
       registry.notifyChange(state);
     }
   }

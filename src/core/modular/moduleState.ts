@@ -6,6 +6,14 @@ import { getDefaultPositions } from './moduleValues';
 /** A host that rounds differently echoes a value one 7-bit step away. */
 const ECHO_TOLERANCE = 1.5 / MAX_7_BIT;
 
+/** The sounding notes of one channel, which all keyboards on it share. */
+export interface KeyboardChannel {
+  notes: Set<number>;
+  keyboards: ModuleState[];
+  /** The keyboards that have a key for a note. Filled on demand. */
+  keyboardsByNote: Map<number, ModuleState[]>;
+}
+
 /** The live, mutable state of one module. Every window that shows the module shares it. */
 export interface ModuleState {
   module: ControlModule;
@@ -28,8 +36,8 @@ export interface ModuleState {
   octaveShift: number;
   /** Keyboard: one entry per finger. */
   pressedNotes: number[];
-  /** Keyboard: the sounding notes of each channel that it receives. */
-  channelNotes: readonly Set<number>[];
+  /** Keyboard: each channel that it receives. */
+  channels: readonly KeyboardChannel[];
 }
 
 export function createModuleState(module: ControlModule): ModuleState {
@@ -48,7 +56,7 @@ export function createModuleState(module: ControlModule): ModuleState {
     text: module.kind === 'display' ? module.caption : undefined,
     octaveShift: 0,
     pressedNotes: [],
-    channelNotes: [],
+    channels: [],
   };
 }
 
@@ -59,6 +67,11 @@ export function getPosition(state: ModuleState, axisIndex = 0): number {
 /** The note of a keyboard's lowest key. */
 export function getFirstNote({ module, octaveShift }: ModuleState): number {
   return (module.keyboard?.firstNote ?? 0) + octaveShift * 12;
+}
+
+export function setOctaveShift(state: ModuleState, octaveShift: number): void {
+  state.octaveShift = octaveShift;
+  for (const { keyboardsByNote } of state.channels) keyboardsByNote.clear();
 }
 
 /** Where a drag starts. It ignores the rounding of an echo, which would add up over many drags. */

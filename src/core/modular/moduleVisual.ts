@@ -159,7 +159,7 @@ export function createModuleVisual(
         hasOctaveButtons: module.keyboard?.hasOctaveButtons === true,
         activeNotes: new Set([
           ...state.pressedNotes,
-          ...state.channelNotes.flatMap((notes) => [...notes]),
+          ...state.channels.flatMap(({ notes }) => [...notes]),
         ]),
         formatNote: (note) => formatNoteName(note, middleC),
       };

@@ -1,6 +1,6 @@
 import type { ControlEvent } from '../controller/eventSchema';
 import type { Hold } from '../midi/MessageOutput';
-import { canShiftOctave, getPosition, type ModuleState } from './moduleState';
+import { canShiftOctave, getPosition, type ModuleState, setOctaveShift } from './moduleState';
 import { hasStepList, isToggle } from './moduleValues';
 import { beginValueTouch, type InputDependencies } from './valueInput';
 
@@ -90,7 +90,7 @@ export function shiftOctave(
   direction: 1 | -1
 ): void {
   if (!canShiftOctave(state.module, state.octaveShift + direction)) return;
-  state.octaveShift += direction;
+  setOctaveShift(state, state.octaveShift + direction);
   registry.notifyChange(state);
 }
 

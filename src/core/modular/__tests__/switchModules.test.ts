@@ -196,6 +196,16 @@ describe('keyboard', () => {
     expect(play.sentMidi).toEqual(['90 3C 7F', '80 3C 00']);
   });
 
+  test('is redrawn for a received note once an octave shift brings it into range', () => {
+    const play = playModules(KEYBOARD);
+    const invalidate = jest.fn();
+    play.receive('90 54 7F');
+    play.tap('Keys octave up');
+    play.getScene().subscribe(invalidate);
+    play.receive('80 54 00');
+    expect(invalidate).toHaveBeenCalledTimes(1);
+  });
+
   test('stops shifting before a key would pass note 127', () => {
     const play = playModules(KEYBOARD);
     for (let tapIndex = 0; tapIndex < 9; tapIndex++) play.tap('Keys octave up');

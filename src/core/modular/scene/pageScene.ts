@@ -89,7 +89,7 @@ export function createPageScene(
     subscribe(invalidate) {
       const unsubscribeLocal = localChanges.subscribe(invalidate);
       const unsubscribeDevice = device.onModuleChange((moduleId) => {
-        keysByModuleId.get(moduleId)?.forEach(invalidate);
+        keysByModuleId.get(moduleId)?.forEach((key) => invalidate(key));
       });
       return () => {
         unsubscribeLocal();
