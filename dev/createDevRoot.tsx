@@ -6,8 +6,10 @@ import { deviceStorage } from '../src/services/storage/deviceStorage';
 import { getAppStores } from '../src/stores/appStores';
 import { createDevServices, devOptionsSchema } from './createDevServices';
 import { seedLibrary } from './seedLibrary';
+import { suppressSurfaceClicks } from './suppressSurfaceClicks';
 
 export async function createDevRoot(): Promise<ComponentType> {
+  if (Platform.OS === 'web') suppressSurfaceClicks();
   const query = new URLSearchParams(Platform.OS === 'web' ? globalThis.location.search : '');
   const options = devOptionsSchema.parse(Object.fromEntries(query));
   const services = createDevServices(
