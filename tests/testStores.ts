@@ -6,15 +6,15 @@ import {
 } from '../src/core/controller/createDocument';
 import type { Plan } from '../src/core/plans/features';
 import { getAppStores } from '../src/stores/appStores';
-import { createManualClock } from './manualClock';
+import { createManualClock, flushPromises } from './manualClock';
 
-/** Starts the stores on fakes and a manual clock, without rendering. */
-export async function startStores(plan: Plan = 'pro', { storage }: DevOverrides = {}) {
+export type TestApp = ReturnType<typeof createStores>;
+
+/** Creates the stores on fakes and a manual clock, without starting or rendering them. */
+export function createStores(plan: Plan = 'pro', { storage }: DevOverrides = {}) {
   const clock = createManualClock(17);
   const services = createDevServices({ plan }, { clock, storage });
   const stores = getAppStores(services);
-  await stores.startup.getState().start();
-  await stores.plan.getState().refreshEntitlements();
 
   /** By default a modular controller with one fader on CC 7. */
   function createDocument(options: Partial<NewDocumentOptions> = {}) {
@@ -41,4 +41,25 @@ export async function startStores(plan: Plan = 'pro', { storage }: DevOverrides 
   }
 
   return { clock, services, stores, createDocument, addController, loadAllDocuments };
+}
+
+async function startApp(app: TestApp) {
+  await app.stores.startup.getState().start();
+  await app.stores.plan.getState().refreshEntitlements();
+  return app;
+}
+
+export function startStores(plan?: Plan, overrides?: DevOverrides) {
+  return startApp(createStores(plan, overrides));
+}
+
+/** Starts new stores on the storage and images of `services`, with free space on the disk. */
+export async function restartApp({ services }: TestApp) {
+  await flushPromises();
+  services.storage.remainingWriteCount = Infinity;
+  const app = createStores('pro', { storage: services.storage });
+  for (const [imageUri, base64] of services.images.storedImages) {
+    await app.services.images.writeImage(imageUri, base64);
+  }
+  return startApp(app);
 }

@@ -4,18 +4,10 @@ import { acceptEdit } from '../../src/core/editor/edit';
 import { DRAFT_WRITE_DELAY_MS } from '../../src/stores/draftStorage';
 import { removeUnusedData } from '../../src/stores/removeUnusedData';
 import { flushPromises } from '../manualClock';
-import { startStores } from '../testStores';
-
-type TestApp = Awaited<ReturnType<typeof startStores>>;
+import { restartApp, startStores, type TestApp } from '../testStores';
 
 const getLibrary = (app: TestApp) => app.stores.library.getState();
 const getSettings = (app: TestApp) => app.stores.settings.getState();
-
-async function restartApp({ services }: TestApp) {
-  await flushPromises();
-  services.storage.remainingWriteCount = Infinity;
-  return startStores('pro', { storage: services.storage });
-}
 
 function renamePages(document: ControllerDocument, name = 'Edited'): ControllerDocument {
   return { ...document, pages: document.pages.map((page) => ({ ...page, name })) };

@@ -1,14 +1,9 @@
 import { createFaderPage } from '../../../dev/sampleDocuments';
-import { startStores } from '../../../tests/testStores';
+import { restartApp, startStores } from '../../../tests/testStores';
 import { DamagedRecordError } from '../../services/storage/storedJson';
 
 const getLibrary = (app) => app.stores.library.getState();
 const listNames = (app) => getLibrary(app).entries.map((entry) => entry.controller.name);
-
-function restartApp({ services }) {
-  services.storage.remainingWriteCount = Infinity;
-  return startStores('pro', { storage: services.storage });
-}
 
 async function listKeys({ services }, prefix) {
   return (await services.storage.listKeys()).filter((key) => key.startsWith(prefix));

@@ -1,0 +1,105 @@
+import { formatHex } from '../../src/core/midi/hex';
+import { flushPromises } from '../manualClock';
+import { advanceTime } from '../networkTime';
+import { createStores, restartApp, type TestApp } from '../testStores';
+import expected from './fixtures/version-1.expected.json';
+import snapshot from './fixtures/version-1.storage.json';
+
+// Release 1.0.0 wrote both fixtures: its storage, and what it held in memory then. They stand for
+// the data on users' devices, so they are never regenerated. A new format needs a migration.
+
+let app: TestApp;
+
+/** The store is unreachable, so the plan can come only from storage. */
+beforeEach(async () => {
+  app = createStores('essential');
+  const { storage, images, billing } = app.services;
+  billing.failure = 'unreachable';
+  for (const [key, value] of Object.entries(snapshot.values)) await storage.writeValue(key, value);
+  for (const [uri, base64] of Object.entries(snapshot.images)) await images.writeImage(uri, base64);
+  await app.stores.startup.getState().start();
+});
+
+const getDraft = ({ stores }: TestApp) => stores.editor.getState().histories.get('synth')?.present;
+
+async function startDevice(controllerId: string) {
+  const { device } = await app.stores.runtime.getState().startRuntime(controllerId);
+  await flushPromises();
+  return device;
+}
+
+describe('the storage of release 1.0.0', () => {
+  test('has no damaged record', async () => {
+    await Promise.all(['synth', 'mixer', 'launcher'].map(startDevice));
+    expect(app.stores.library.getState().damagedIds).toEqual([]);
+    expect(app.stores.storage.getState().damagedRecordNames).toEqual([]);
+  });
+
+  test('opens every controller whole and in order', async () => {
+    expect(await app.loadAllDocuments()).toMatchObject(expected.documents);
+  });
+
+  test('keeps the images of the controllers and of the draft', () => {
+    expect(Object.fromEntries(app.services.images.storedImages)).toEqual(snapshot.images);
+  });
+
+  test('restores the unsaved draft', async () => {
+    await app.loadAllDocuments();
+    expect(getDraft(app)).toMatchObject(expected.draft);
+  });
+
+  test('restores the values, page, preset and octave of a modular controller', async () => {
+    expect((await startDevice('synth')).getLiveState?.()).toMatchObject({
+      pageId: 'page-effects',
+      presetSlot: 128,
+      values: { fader: [33], knob: [4095.75], xy: [10, 20], stepper: [5] },
+      octaveShifts: { keyboard: 1 },
+    });
+  });
+
+  test('restores the octave and root of a grid', async () => {
+    expect(await startDevice('launcher')).toMatchObject({
+      state: { noteSettings: { octave: 2, transposition: 3, scaleIndex: 3 } },
+    });
+  });
+
+  test('recalls a preset to the stored port', async () => {
+    const device = await startDevice('synth');
+    if (device.type === 'modular') device.recallPreset(1);
+    expect(app.services.midi.sentMessages.map(formatHex)).toContain('B0 07 64');
+  });
+
+  test('restores the settings', () => {
+    expect(app.stores.settings.getState().settings).toMatchObject(expected.settings);
+  });
+
+  test('restores the recent controllers', () => {
+    expect(app.stores.library.getState().recentIds).toEqual(expected.recentIds);
+  });
+
+  test('restores the purchased and the migrated entitlement', () => {
+    const { entitlements } = expected;
+    expect(app.stores.plan.getState()).toMatchObject({ plan: 'pro', entitlements });
+  });
+
+  test('restores the network settings', () => {
+    expect(app.stores.network.getState()).toMatchObject(expected.network);
+  });
+
+  test('connects a controller to its remembered network session', async () => {
+    await startDevice('mixer');
+    await advanceTime(app.clock, 3_000);
+    expect(app.stores.runtime.getState().statuses.get('mixer')?.midi).toBe('connected');
+  });
+
+  test('is whole after a save by this version and another launch', async () => {
+    await app.loadAllDocuments();
+    await app.stores.editor.getState().saveDraft('synth');
+    const [grid, modular, daw] = expected.documents;
+    expect(await (await restartApp(app)).loadAllDocuments()).toMatchObject([
+      grid,
+      { pages: expected.draft.pages, presets: modular!.presets },
+      daw,
+    ]);
+  });
+});
