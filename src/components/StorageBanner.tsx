@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../hooks/useAppContext';
 import { palette, spacing } from '../theme/tokens';
+import { ChromeTextScale } from './common/ChromeTextScale';
 import { NoticeBanner } from './common/NoticeBanner';
 
 /** Reports failed writes and unreadable records. It takes its own space, so it covers no control. */
@@ -21,21 +22,23 @@ export function StorageBanner(): ReactElement | null {
   };
   return (
     <View style={[styles.container, padding]}>
-      {writeFailure === undefined ? (
-        <NoticeBanner
-          tone="warning"
-          title={`Could not read ${damagedRecordNames.join(' and ')}`}
-          message="The defaults are in use. Your controllers are not affected."
-          onDismiss={dismissDamage}
-        />
-      ) : (
-        <NoticeBanner
-          tone="error"
-          title="Your latest changes are not saved"
-          message={`Free some storage space and retry before you close the app. The system says: ${writeFailure}.`}
-          action={{ label: 'Retry', onPress: () => void retryWrites() }}
-        />
-      )}
+      <ChromeTextScale>
+        {writeFailure === undefined ? (
+          <NoticeBanner
+            tone="warning"
+            title={`Could not read ${damagedRecordNames.join(' and ')}`}
+            message="The defaults are in use. Your controllers are not affected."
+            onDismiss={dismissDamage}
+          />
+        ) : (
+          <NoticeBanner
+            tone="error"
+            title="Your latest changes are not saved"
+            message={`Free some storage space and retry before you close the app. The system says: ${writeFailure}.`}
+            action={{ label: 'Retry', onPress: () => void retryWrites() }}
+          />
+        )}
+      </ChromeTextScale>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../core/common/errors';
+import type { Controller } from '../core/controller/documentSchema';
 import { createFileName } from '../core/controllerFile/fileNames';
 import { FileProblemError } from '../core/controllerFile/FileProblemError';
 import { exportControllers } from '../stores/exportControllers';
@@ -9,7 +10,7 @@ import { useToast } from './useToast';
 /** Each function reports its own result to the user and never rejects. */
 export interface ControllerSharing {
   shareController: (controllerId: string) => Promise<void>;
-  saveToCloud: (controllerId: string) => Promise<void>;
+  saveToCloud: (controllerId: string) => void;
   backUpLibrary: () => Promise<void>;
 }
 
@@ -17,11 +18,16 @@ export function useControllerSharing(): ControllerSharing {
   const { services, stores } = useAppContext();
   const showToast = useToast();
   const requireFeature = useFeatureGate();
-  const listControllers = () => stores.library.getState().entries.map((entry) => entry.controller);
+  const listControllers = (): Controller[] =>
+    stores.library.getState().entries.map((entry) => entry.controller);
   const getName = (id: string): string =>
     listControllers().find((controller) => controller.id === id)?.name ?? '';
 
-  async function exportFile(ids: string[], title: string, destination: 'share' | 'save') {
+  async function exportFile(
+    ids: string[],
+    title: string,
+    destination: 'share' | 'save'
+  ): Promise<void> {
     const { files } = services;
     try {
       const fileName = createFileName(title);
@@ -38,8 +44,8 @@ export function useControllerSharing(): ControllerSharing {
 
   return {
     shareController: (id) => exportFile([id], getName(id), 'share'),
-    async saveToCloud(id) {
-      if (requireFeature('cloudSave')) await exportFile([id], getName(id), 'save');
+    saveToCloud(id) {
+      requireFeature('cloudSave', () => void exportFile([id], getName(id), 'save'));
     },
     backUpLibrary() {
       const { damagedIds } = stores.library.getState();

@@ -1,24 +1,42 @@
 import { useCallback } from 'react';
 
-import { type Feature, hasFeature, listLockedFeatures } from '../core/plans/features';
-import { useAppStore } from './useAppContext';
-import { useAppNavigation } from './useAppNavigation';
+import {
+  type Feature,
+  FEATURES,
+  hasFeature,
+  listLockedFeatures,
+  PLAN_NAMES,
+} from '../core/plans/features';
+import { useAppContext, useAppStore } from './useAppContext';
+import { useUpgrade } from './useUpgrade';
 
 export function useHasFeature(feature: Feature | undefined): boolean {
   return useAppStore('plan', ({ plan }) => feature === undefined || hasFeature(plan, feature));
 }
 
-/** Returns a function that is true when the plan has `feature`, and otherwise opens Plans. */
-export function useFeatureGate(): (feature: Feature | undefined) => boolean {
-  const plan = useAppStore('plan', (state) => state.plan);
-  const navigation = useAppNavigation();
+/** "Needs PRO" while the plan lacks `feature`: what a screen reader says for its lock badge. */
+export function useLockHint(feature: Feature | undefined): string | undefined {
+  const isUnlocked = useHasFeature(feature);
+  return feature && !isUnlocked ? `Needs ${PLAN_NAMES[FEATURES[feature].plan]}` : undefined;
+}
+
+/**
+ * Returns a stable function that is true when the plan has `feature`, and otherwise opens Plans.
+ * `action` runs at once, or on the return from Plans after a purchase, so it must not send MIDI.
+ */
+export function useFeatureGate(): (feature: Feature | undefined, action?: () => void) => boolean {
+  const { stores } = useAppContext();
+  const openUpgrade = useUpgrade();
   return useCallback(
-    (feature) => {
-      if (feature === undefined || hasFeature(plan, feature)) return true;
-      navigation.navigate('Upgrade', { reason: feature });
-      return false;
+    (feature, action) => {
+      if (feature !== undefined && !hasFeature(stores.plan.getState().plan, feature)) {
+        openUpgrade(feature, action);
+        return false;
+      }
+      action?.();
+      return true;
     },
-    [navigation, plan]
+    [openUpgrade, stores]
   );
 }
 

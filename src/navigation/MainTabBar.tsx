@@ -6,9 +6,12 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { SpringPressable } from '../components/common/SpringPressable';
+import { useFontScale } from '../hooks/useFontScale';
+import { useMotionMode } from '../hooks/useIsMotionReduced';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { durationsMs, fontFamilies, palette, sizes } from '../theme/tokens';
 import type { TabRoutes } from './routes';
+import { computeTabLayout, TAB_FONT_SIZE } from './tabLayout';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Library: 'view-grid',
@@ -18,17 +21,27 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'cog',
 };
 
-const MAX_TAB_WIDTH = 150;
+const ICON_SIZE = 24;
+const ICON_GAP = 8;
 const INDICATOR_WIDTH = 20;
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { width, sizeClass } = useLayoutSize();
   const isShort = sizeClass === 'compactLandscape';
   const availableWidth = width - insets.left - insets.right;
-  const tabWidth = Math.min(MAX_TAB_WIDTH, availableWidth / state.routes.length);
-  const indicatorOffset = (state.index + 0.5) * tabWidth - INDICATOR_WIDTH / 2;
+  const { labelScale, tabWidths } = computeTabLayout(
+    state.routeNames,
+    availableWidth,
+    useFontScale(),
+    isShort ? ICON_SIZE + ICON_GAP : 0
+  );
+  const tabEnd = tabWidths.slice(0, state.index + 1).reduce((sum, tabWidth) => sum + tabWidth, 0);
+  const indicatorOffset = tabEnd - ((tabWidths[state.index] ?? 0) + INDICATOR_WIDTH) / 2;
+  const reduceMotion = useMotionMode();
   const indicatorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(indicatorOffset, { duration: durationsMs.fade }) }],
+    transform: [
+      { translateX: withTiming(indicatorOffset, { duration: durationsMs.fade, reduceMotion }) },
+    ],
   }));
 
   function selectTab({ key, name }: { key: string; name: string }): void {
@@ -53,15 +66,21 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
               role="tab"
               aria-label={route.name}
               aria-selected={isSelected}
-              style={[styles.tab, isShort && styles.shortTab, { width: tabWidth }]}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={route.name}
+              style={[styles.tab, isShort && styles.shortTab, { width: tabWidths[index] }]}
               onPress={() => selectTab(route)}
             >
-              <Icon name={TAB_ICONS[route.name as keyof TabRoutes]} size={24} color={color} />
+              <Icon
+                name={TAB_ICONS[route.name as keyof TabRoutes]}
+                size={ICON_SIZE}
+                color={color}
+              />
               <AppText
                 color={color}
-                allowFontScaling={false}
+                maxFontSizeMultiplier={labelScale}
                 numberOfLines={1}
-                style={[styles.label, tabWidth < 72 && styles.narrowLabel]}
+                style={styles.label}
               >
                 {route.name}
               </AppText>
@@ -84,10 +103,15 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surfaceCard,
   },
   tabs: { flexDirection: 'row' },
-  tab: { height: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 8 },
-  shortTab: { height: sizes.touchTarget, flexDirection: 'row' },
-  label: { fontFamily: fontFamilies.semibold, fontSize: 11, lineHeight: 14 },
-  narrowLabel: { fontSize: 10, letterSpacing: -0.2 },
+  tab: {
+    minHeight: sizes.tabBar,
+    paddingVertical: 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: ICON_GAP,
+  },
+  shortTab: { minHeight: sizes.touchTarget, paddingVertical: 0, flexDirection: 'row' },
+  label: { fontFamily: fontFamilies.semibold, fontSize: TAB_FONT_SIZE, lineHeight: 14 },
   indicator: {
     position: 'absolute',
     top: 35,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ToastOutlet } from '../components/common/ToastOutlet';
 import { StorageBanner } from '../components/StorageBanner';
+import { ReducedMotionContext, useSystemReducedMotion } from '../hooks/useIsMotionReduced';
 import { ConnectionSetupScreen } from '../screens/ConnectionSetup/ConnectionSetupScreen';
 import { ControllerConnectionsScreen } from '../screens/Connections/ControllerConnectionsScreen';
 import { InvitationPrompt } from '../screens/Connections/InvitationPrompt';
@@ -34,29 +35,37 @@ const NAVIGATION_THEME = {
 const TOUCH_SURFACE_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
 
 export function WindowNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+  const isMotionReduced = useSystemReducedMotion();
+  const animation = isMotionReduced ? 'fade' : 'default';
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
-      <ToastOutlet>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="NewController" component={NewControllerScreen} />
-          <Stack.Screen name="Surface" component={SurfaceScreen} options={TOUCH_SURFACE_OPTIONS} />
-          <Stack.Screen name="Editor" component={EditorScreen} options={TOUCH_SURFACE_OPTIONS} />
-          <Stack.Screen name="Presets" component={PresetsScreen} />
-          <Stack.Screen name="Notes" component={NotesScreen} />
-          <Stack.Screen name="TemplateSettings" component={TemplateSettingsScreen} />
-          <Stack.Screen name="ControllerConnections" component={ControllerConnectionsScreen} />
-          <Stack.Screen name="ConnectionSetup" component={ConnectionSetupScreen} />
-          <Stack.Screen name="Monitor" component={MonitorScreen} />
-          <Stack.Screen name="Upgrade" component={UpgradeScreen} />
-          <Stack.Screen name="Guide" component={GuideScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
-          <Stack.Screen name="Licenses" component={LicensesScreen} />
-        </Stack.Navigator>
-        <LinkHandler />
-        <InvitationPrompt />
-      </ToastOutlet>
-      <StorageBanner />
-    </NavigationContainer>
+    <ReducedMotionContext value={isMotionReduced}>
+      <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
+        <ToastOutlet>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="NewController" component={NewControllerScreen} />
+            <Stack.Screen
+              name="Surface"
+              component={SurfaceScreen}
+              options={TOUCH_SURFACE_OPTIONS}
+            />
+            <Stack.Screen name="Editor" component={EditorScreen} options={TOUCH_SURFACE_OPTIONS} />
+            <Stack.Screen name="Presets" component={PresetsScreen} />
+            <Stack.Screen name="Notes" component={NotesScreen} />
+            <Stack.Screen name="TemplateSettings" component={TemplateSettingsScreen} />
+            <Stack.Screen name="ControllerConnections" component={ControllerConnectionsScreen} />
+            <Stack.Screen name="ConnectionSetup" component={ConnectionSetupScreen} />
+            <Stack.Screen name="Monitor" component={MonitorScreen} />
+            <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+            <Stack.Screen name="Guide" component={GuideScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+          </Stack.Navigator>
+          <LinkHandler />
+          <InvitationPrompt />
+        </ToastOutlet>
+        <StorageBanner />
+      </NavigationContainer>
+    </ReducedMotionContext>
   );
 }

@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Feature } from '../core/plans/features';
 
+export type UpgradeReason = Feature | 'controllerLimit';
+
 export type TabRoutes = {
   /** `message` is shown once, for example after a link to an unknown controller. */
   Library: { message: string } | undefined;
@@ -25,7 +27,7 @@ export type StackRoutes = {
   ConnectionSetup: { controllerId: string };
   Monitor: { controllerId?: string };
   /** Plans, opened from a lock. It returns to the previous screen after a purchase. */
-  Upgrade: { reason: Feature | 'controllerLimit' };
+  Upgrade: { reason: UpgradeReason };
   Guide: { guideId: string };
   /** `uri` is a file that another app handed over. */
   Import: { uri?: string } | undefined;

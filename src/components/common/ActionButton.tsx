@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { Feature } from '../../core/plans/features';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { BUTTON_VARIANTS, type ActionButtonVariant } from './buttonVariants';
@@ -16,8 +15,6 @@ export interface ActionButtonProps extends Omit<SpringPressableProps, 'children'
   trailingIcon?: IconName;
   /** Shows progress in place of the icon and ignores presses. */
   isBusy?: boolean;
-  /** Shows the lock badge while the plan lacks it. The caller gates `onPress`. */
-  feature?: Feature;
 }
 
 export function ActionButton({
@@ -36,6 +33,7 @@ export function ActionButton({
     <SpringPressable
       aria-label={label}
       aria-busy={isBusy}
+      feature={feature}
       {...pressableProps}
       style={[styles.button, container, variant === 'text' && styles.textButton, style]}
       onPress={() => {
@@ -44,7 +42,7 @@ export function ActionButton({
     >
       {isBusy && <ActivityIndicator size="small" color={contentColor} />}
       {!isBusy && icon && <Icon name={icon} size={20} color={contentColor} />}
-      <AppText variant="button" color={contentColor} numberOfLines={2} style={styles.label}>
+      <AppText variant="button" color={contentColor} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={20} color={contentColor} />}

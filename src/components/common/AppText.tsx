@@ -1,15 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { FontScaleLimitContext } from '../../hooks/useFontScale';
 import { palette, textStyles } from '../../theme/tokens';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
   color?: string;
 }
-
-/** WCAG asks for text that scales to 200%. */
-export const MAX_FONT_SCALE = 2;
 
 export function AppText({
   variant = 'body',
@@ -19,7 +17,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={useContext(FontScaleLimitContext)}
       style={[textStyles[variant], { color }, style]}
       {...textProps}
     />

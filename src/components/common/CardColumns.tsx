@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 
@@ -8,7 +9,7 @@ const MIN_TWO_COLUMN_WIDTH = 740;
 
 /** Two columns of cards, or one after the other in a narrow window. */
 export function CardColumns({ start, end }: { start: ReactNode; end: ReactNode }): ReactElement {
-  const isWide = useLayoutSize().width >= MIN_TWO_COLUMN_WIDTH;
+  const isWide = useLayoutSize().width >= MIN_TWO_COLUMN_WIDTH * useColumnScale();
   const columnStyle = [styles.stack, isWide && styles.column];
   return (
     <View style={[styles.stack, isWide && styles.row]}>

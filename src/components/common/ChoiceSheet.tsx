@@ -43,7 +43,7 @@ export function ChoiceSheet<TValue>({
             trailing={isChecked && <Icon name="check" color={palette.accent} />}
             onPress={() => {
               sheetProps.onClose();
-              if (requireFeature(option.feature)) onChange(option.value);
+              requireFeature(option.feature, () => onChange(option.value));
             }}
           />
         );

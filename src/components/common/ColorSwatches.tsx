@@ -13,7 +13,7 @@ export interface NamedColor {
 
 const HUE_NAMES = ['Orange', 'Amber', 'Lime', 'Mint', 'Cyan', 'Blue', 'Violet', 'Pink', 'Silver'];
 
-const CONTROL_COLORS = CONTROL_HUES.map((color, index) => ({
+export const CONTROL_COLORS = CONTROL_HUES.map((color, index) => ({
   color,
   name: HUE_NAMES[index] ?? color,
 }));

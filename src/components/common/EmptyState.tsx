@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { palette, spacing } from '../../theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -18,6 +19,8 @@ interface EmptyStateProps {
   secondaryAction?: LabeledAction;
 }
 
+const MAX_TEXT_WIDTH = 360;
+
 /** Grows to fill its parent and centers itself. Also used for error and locked states. */
 export function EmptyState({
   icon,
@@ -27,10 +30,11 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const maxWidth = MAX_TEXT_WIDTH * useFontScale();
   return (
     <View style={styles.container}>
       {illustration ?? (icon && <IconTile icon={icon} hue={palette.accent} size={64} />)}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth }]}>
         <AppText variant="titleSmall" role="heading" style={styles.centered}>
           {title}
         </AppText>
@@ -56,7 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.md,
   },
-  texts: { maxWidth: 360, gap: spacing.sm },
+  texts: { gap: spacing.sm },
   centered: { textAlign: 'center' },
   actions: { minWidth: 240, maxWidth: '100%', gap: spacing.sm },
   primaryAction: { minHeight: 50 },

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { fontFamilies, palette, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 
@@ -18,6 +19,7 @@ export function FieldFrame({
   style,
   children,
 }: PropsWithChildren<FieldFrameProps>): ReactElement {
+  useAnnouncement(error);
   const message = error ?? hint;
   return (
     <View style={[styles.frame, style]}>

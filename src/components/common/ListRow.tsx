@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { Feature } from '../../core/plans/features';
 import { palette, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,7 +9,7 @@ import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 export interface ListRowProps extends Pick<
   SpringPressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'aria-selected' | 'isDisabled'
+  'role' | 'aria-label' | 'aria-checked' | 'aria-selected' | 'isDisabled' | 'feature'
 > {
   title: string;
   subtitle?: string;
@@ -21,8 +20,6 @@ export interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** Absent: a chevron when the row is pressable. A pressable row must not contain buttons. */
   trailing?: ReactNode;
-  /** Shows the lock badge while the plan lacks it. The caller gates `onPress`. */
-  feature?: Feature;
   /** Draws a rule above the row. */
   hasDivider?: boolean;
   onPress?: () => void;
@@ -67,6 +64,7 @@ export function ListRow({
     <SpringPressable
       aria-label={title}
       accessibilityHint={subtitle}
+      feature={feature}
       {...pressableProps}
       pressedScale={1}
       style={rowStyle}

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -7,36 +7,42 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { palette, radii } from '../../theme/tokens';
 
 const PULSE_DURATION_MS = 800;
 
 interface LoadingPlaceholderProps {
   label?: string;
-  /** Sets the size of the block. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** One pulsing block of a skeleton. Reanimated stops the pulse under reduced motion. */
+/** A pulsing block, or a pulsing skeleton made of `children`. */
 export function LoadingPlaceholder({
   label = 'Loading',
   style,
-}: LoadingPlaceholderProps): ReactElement {
+  children,
+}: PropsWithChildren<LoadingPlaceholderProps>): ReactElement {
   const opacity = useSharedValue(1);
+  const isMotionReduced = useIsMotionReduced();
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
+    if (isMotionReduced) return undefined;
+    opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true));
+    return () => opacity.set(1);
+  }, [isMotionReduced, opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={label}
-      style={[styles.block, style, pulseStyle]}
-    />
+      style={[!children && styles.block, style, pulseStyle]}
+    >
+      {children}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { minHeight: 16, borderRadius: radii.control, backgroundColor: palette.surfaceRaised },
+  block: { minHeight: 16, borderRadius: radii.control, backgroundColor: palette.surfaceControl },
 });

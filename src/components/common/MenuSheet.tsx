@@ -14,7 +14,7 @@ export interface SheetMenuItem {
   label: string;
   description?: string;
   icon?: IconName;
-  /** Without it in the plan the item shows a lock and opens Plans instead of running. */
+  /** Without it in the plan the item shows a lock and runs only after a purchase. */
   feature?: Feature;
   isChecked?: boolean;
   isDestructive?: boolean;
@@ -41,7 +41,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
 
   function selectItem(item: SheetMenuItem): void {
     sheetProps.onClose();
-    if (requireFeature(item.feature)) runAfterSheetCloses(item.onSelect);
+    requireFeature(item.feature, () => runAfterSheetCloses(item.onSelect));
   }
 
   return (

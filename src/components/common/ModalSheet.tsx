@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 
+import { useIsScreenCovered } from '../../hooks/useIsScreenCovered';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { SheetToastLayer } from './ToastLayer';
-import { useIsScreenCovered } from './useIsScreenCovered';
 
 export interface ModalSheetProps extends SheetPanelProps {
   isVisible: boolean;

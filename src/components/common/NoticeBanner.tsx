@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { mixColors } from '../../core/common/color';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette, radii, spacing } from '../../theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -15,6 +16,8 @@ export interface NoticeBannerProps {
   title?: string;
   message: string;
   action?: LabeledAction;
+  /** Whether a screen reader speaks it when it appears. By default, warnings and errors. */
+  isAnnounced?: boolean;
   /** Adds a dismiss button. */
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -26,20 +29,18 @@ export function NoticeBanner({
   title,
   message,
   action,
+  isAnnounced = tone === 'warning' || tone === 'error',
   onDismiss,
   style,
 }: NoticeBannerProps): ReactElement {
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   const { hue } = NOTICE_TONES[tone];
   const colors = {
     backgroundColor: mixColors(palette.surfaceCard, hue, 0.06),
     borderColor: mixColors(palette.surfaceCard, hue, 0.2),
   };
   return (
-    <View
-      role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
-      style={[styles.banner, colors, style]}
-    >
+    <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, colors, style]}>
       <Icon name={icon} size={20} color={hue} />
       <View style={styles.body}>
         <View style={styles.texts}>

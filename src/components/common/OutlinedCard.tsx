@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { palette, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -21,14 +22,17 @@ export function OutlinedCard({
   children,
   ...viewProps
 }: OutlinedCardProps): ReactElement {
+  const hasLargeText = useFontScale() > 1;
   return (
     <View {...viewProps} style={[cardStyles.outline, styles.padding, style]}>
       {title !== undefined && (
-        <View style={styles.header}>
-          {icon && <IconTile icon={icon} />}
-          <AppText variant="heading" role="heading" style={styles.title}>
-            {title}
-          </AppText>
+        <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
+          <View style={styles.titleRow}>
+            {icon && <IconTile icon={icon} />}
+            <AppText variant="heading" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+          </View>
           {accessory}
         </View>
       )}
@@ -49,6 +53,8 @@ export const cardStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   padding: { padding: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: 12 },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', columnGap: 12, marginBottom: 12 },
+  wrappingHeader: { flexWrap: 'wrap', rowGap: spacing.xs },
+  titleRow: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flexShrink: 1 },
 });

@@ -4,20 +4,12 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, sizes, spacing } from '../../theme/tokens';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { ChromeTextScale } from './ChromeTextScale';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-export interface ScreenFrameProps {
-  title: string;
-  subtitle?: string;
-  hasBackButton?: boolean;
-  /** Replaces the back button's default, which leaves the screen. */
-  onBack?: () => void;
-  /** Buttons at the end of the header. */
-  actions?: ReactNode;
+export interface ScreenFrameProps extends ScreenHeaderProps {
   /** False when the children scroll by themselves; they then fill the remaining height. */
   isScrollable?: boolean;
   /** Centers the header and the content in a column of at most this width. */
@@ -27,9 +19,6 @@ export interface ScreenFrameProps {
   children?: ReactNode;
 }
 
-/** The header does not scroll. A large title exceeds the largest body text, so it does not grow. */
-const MAX_HEADER_FONT_SCALE = 1.3;
-
 /** The horizontal space around a ScreenFrame's content: its margin plus the safe area. */
 export function useScreenMargins(): { paddingLeft: number; paddingRight: number } {
   const insets = useSafeAreaInsets();
@@ -38,31 +27,16 @@ export function useScreenMargins(): { paddingLeft: number; paddingRight: number 
 }
 
 export function ScreenFrame({
-  title,
-  subtitle,
-  hasBackButton = false,
-  onBack,
-  actions,
   isScrollable = true,
   maxContentWidth,
   footer,
   children,
+  ...headerProps
 }: ScreenFrameProps): ReactElement {
-  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const margins = useScreenMargins();
-  const { sizeClass } = useLayoutSize();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const isShort = sizeClass === 'compactLandscape';
-  const hasSmallTitle = isShort || (hasBackButton && sizeClass !== 'regular');
-  const titleVariant = hasSmallTitle ? 'titleSmall' : hasBackButton ? 'titleMedium' : 'titleLarge';
   const column = [styles.column, { maxWidth: maxContentWidth }];
-
-  function leaveScreen(): void {
-    // A link or a new window can start on any screen, with nothing below it.
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace('Tabs');
-  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -71,31 +45,8 @@ export function ScreenFrame({
         style={styles.gradient}
       />
       <View style={[margins, { paddingTop: insets.top }]}>
-        <View style={[column, styles.header, isShort && styles.shortHeader]}>
-          {hasBackButton && (
-            <IconButton icon="chevron-left" label="Back" onPress={onBack ?? leaveScreen} />
-          )}
-          <View style={styles.titles}>
-            <AppText
-              variant={titleVariant}
-              role="heading"
-              numberOfLines={hasBackButton ? 2 : 1}
-              maxFontSizeMultiplier={titleVariant === 'titleLarge' ? 1 : MAX_HEADER_FONT_SCALE}
-            >
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText
-                variant={hasSmallTitle ? 'label' : 'body'}
-                color={palette.textSecondary}
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              >
-                {subtitle}
-              </AppText>
-            ) : null}
-          </View>
-          {actions ? <View style={styles.actions}>{actions}</View> : null}
+        <View style={column}>
+          <ScreenHeader {...headerProps} />
         </View>
       </View>
       <View style={[styles.fill, { paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
@@ -113,7 +64,9 @@ export function ScreenFrame({
         )}
         {footer ? (
           <View style={[styles.footerBar, margins]}>
-            <View style={[column, styles.footer]}>{footer}</View>
+            <View style={[column, styles.footer]}>
+              <ChromeTextScale>{footer}</ChromeTextScale>
+            </View>
           </View>
         ) : null}
       </View>
@@ -126,10 +79,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: sizes.headerGradient },
   column: { width: '100%', alignSelf: 'center' },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.md },
-  shortHeader: { paddingVertical: spacing.sm },
-  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md },
   footerBar: { borderTopWidth: 1, borderTopColor: palette.borderDivider },

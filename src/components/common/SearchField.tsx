@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
 
+import { FontScaleLimitContext } from '../../hooks/useFontScale';
 import { fontFamilies, palette, radii, sizes } from '../../theme/tokens';
-import { MAX_FONT_SCALE } from './AppText';
 import { fieldStyles } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -36,7 +36,7 @@ export function SearchField({
         autoFocus={autoFocus}
         disableFullscreenUI
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={useContext(FontScaleLimitContext)}
         placeholderTextColor={palette.textTertiary}
         returnKeyType="search"
         selectionColor={palette.accent}

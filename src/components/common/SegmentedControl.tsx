@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useFeatureGate } from '../../hooks/useFeature';
+import { useFontScale } from '../../hooks/useFontScale';
 import { palette, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import type { ChoiceOption } from './choiceOption';
@@ -26,8 +27,13 @@ export function SegmentedControl<TValue extends string | number>({
   style,
 }: SegmentedControlProps<TValue>): ReactElement {
   const requireFeature = useFeatureGate();
+  const hasLargeText = useFontScale() > 1;
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrappingTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? palette.accentText : palette.textSecondary;
@@ -37,10 +43,9 @@ export function SegmentedControl<TValue extends string | number>({
             role="tab"
             aria-label={option.label}
             aria-selected={isSelected}
+            feature={option.feature}
             style={styles.target}
-            onPress={() => {
-              if (requireFeature(option.feature)) onChange(option.value);
-            }}
+            onPress={() => requireFeature(option.feature, () => onChange(option.value))}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {option.icon && <Icon name={option.icon} size={18} color={color} />}
@@ -64,7 +69,15 @@ const styles = StyleSheet.create({
     borderColor: palette.borderDefault,
     backgroundColor: palette.surfaceCard,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, margin: -1, padding: 3 },
+  wrappingTrack: { flexWrap: 'wrap' },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    margin: -1,
+    padding: 3,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

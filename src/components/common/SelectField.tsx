@@ -43,16 +43,18 @@ export function SelectField<TValue>({
     <FieldFrame error={error} hint={hint} style={style}>
       <SpringPressable
         aria-label={`${label}: ${valueLabel}`}
+        accessibilityHint={error ?? hint}
+        feature={feature}
         isDisabled={isDisabled}
         pressedScale={1}
         style={[fieldStyles.box, error !== undefined && fieldStyles.invalidBox]}
-        onPress={() => setIsOpen(requireFeature(feature))}
+        onPress={() => requireFeature(feature, () => setIsOpen(true))}
       >
         <View style={fieldStyles.content}>
-          <AppText variant="label" color={palette.textTertiary} numberOfLines={1}>
+          <AppText variant="label" color={palette.textTertiary}>
             {label}
           </AppText>
-          <AppText variant="button" numberOfLines={1} style={fieldStyles.input}>
+          <AppText variant="button" numberOfLines={2} style={fieldStyles.input}>
             {valueLabel}
           </AppText>
         </View>

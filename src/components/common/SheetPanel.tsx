@@ -10,9 +10,11 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useMotionMode } from '../../hooks/useIsMotionReduced';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { durationsMs, palette, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { ChromeTextScale } from './ChromeTextScale';
 import { IconButton } from './IconButton';
 
 export interface SheetPanelProps {
@@ -52,14 +54,15 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isBottomSheet = useLayoutSize().sizeClass === 'compactPortrait';
   const isSideSheet = !isBottomSheet && placement === 'side';
+  const reduceMotion = useMotionMode();
   const entryProgress = useSharedValue(0);
   const [isCramped, setIsCramped] = useState(false);
   const dragOffset = useSharedValue(0);
 
   useEffect(() => {
-    const timing = { duration: durationsMs.sheet, easing: Easing.out(Easing.exp) };
+    const timing = { duration: durationsMs.sheet, easing: Easing.out(Easing.exp), reduceMotion };
     entryProgress.set(withTiming(1, timing));
-  }, [entryProgress]);
+  }, [entryProgress, reduceMotion]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
   const motionStyle = useAnimatedStyle(() => {
@@ -72,7 +75,7 @@ export function SheetPanel({
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
       if (event.translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
-      dragOffset.set(withTiming(0, { duration: durationsMs.fade }));
+      dragOffset.set(withTiming(0, { duration: durationsMs.fade, reduceMotion }));
     });
 
   const floatingMargins = {
@@ -88,6 +91,11 @@ export function SheetPanel({
     ? [styles.bottomPanel, { paddingBottom: insets.bottom }]
     : { maxWidth };
   const hasFixedFooter = !isScrollable || !isCramped;
+  const footerRow = (
+    <View style={styles.footer}>
+      <ChromeTextScale>{footer}</ChromeTextScale>
+    </View>
+  );
 
   return (
     // An Android modal is a separate native window, which needs its own gesture root.
@@ -139,14 +147,12 @@ export function SheetPanel({
                 contentContainerStyle={[styles.content, { gap: contentGap }]}
               >
                 {children}
-                {footer && !hasFixedFooter ? <View style={styles.footer}>{footer}</View> : null}
+                {footer && !hasFixedFooter ? footerRow : null}
               </ScrollView>
             ) : (
               <View style={[styles.fill, styles.content, { gap: contentGap }]}>{children}</View>
             )}
-            {footer && hasFixedFooter ? (
-              <View style={[styles.footer, styles.content]}>{footer}</View>
-            ) : null}
+            {footer && hasFixedFooter ? <View style={styles.content}>{footerRow}</View> : null}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>

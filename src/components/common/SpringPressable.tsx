@@ -2,7 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import type { Feature } from '../../core/plans/features';
+import { useLockHint } from '../../hooks/useFeature';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useMotionMode } from '../../hooks/useIsMotionReduced';
 import { durationsMs } from '../../theme/tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -16,6 +19,8 @@ export interface SpringPressableProps extends Omit<
 > {
   onPress: () => void;
   isDisabled?: boolean;
+  /** While the plan lacks it, the hint names the plan that is needed. The caller gates `onPress`. */
+  feature?: Feature;
   /** Use 1 for full-width rows, which only dim. */
   pressedScale?: number;
   style?: StyleProp<ViewStyle>;
@@ -26,12 +31,16 @@ export interface SpringPressableProps extends Omit<
 export function SpringPressable({
   onPress,
   isDisabled = false,
+  feature,
+  accessibilityHint,
   pressedScale = 0.97,
   role = 'button',
   style,
   ...pressableProps
 }: SpringPressableProps): ReactElement {
   const playHaptic = useHaptics();
+  const reduceMotion = useMotionMode();
+  const lockHint = useLockHint(feature);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: isDisabled ? DISABLED_OPACITY : 1 - PRESSED_OPACITY_DROP * pressProgress.get(),
@@ -41,10 +50,13 @@ export function SpringPressable({
     <AnimatedPressable
       {...pressableProps}
       role={role}
+      accessibilityHint={[lockHint, accessibilityHint].filter(Boolean).join('. ') || undefined}
       disabled={isDisabled}
       style={[style, pressStyle]}
       onPressIn={() => pressProgress.set(1)}
-      onPressOut={() => pressProgress.set(withSpring(0, { duration: durationsMs.pressOut }))}
+      onPressOut={() =>
+        pressProgress.set(withSpring(0, { duration: durationsMs.pressOut, reduceMotion }))
+      }
       onPress={() => {
         playHaptic('selection');
         onPress();

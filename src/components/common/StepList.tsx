@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, spacing } from '../../theme/tokens';
+import { useFontScale } from '../../hooks/useFontScale';
+import { fontScaleLimits, palette, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 
 const MARKER_SIZE = 28;
 
 /** Numbered instructions. */
 export function StepList({ steps }: { steps: readonly string[] }): ReactElement {
+  const fontScale = useFontScale();
+  const size = MARKER_SIZE * Math.min(fontScale, fontScaleLimits.chrome);
   return (
     <View role="list">
       {steps.map((step, index) => {
@@ -15,8 +18,12 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactElement 
         return (
           <View key={index} accessible role="listitem" style={styles.step}>
             <View style={styles.rail}>
-              <View style={styles.marker}>
-                <AppText variant="valueSmall" color={palette.accentText} allowFontScaling={false}>
+              <View style={[styles.marker, { width: size, height: size }]}>
+                <AppText
+                  variant="valueSmall"
+                  color={palette.accentText}
+                  maxFontSizeMultiplier={fontScaleLimits.chrome}
+                >
                   {index + 1}
                 </AppText>
               </View>
@@ -34,9 +41,7 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: 12 },
   rail: { alignItems: 'center' },
   marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderRadius: MARKER_SIZE / 2,
+    borderRadius: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.accentSurface,

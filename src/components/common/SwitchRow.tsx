@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useFeatureGate } from '../../hooks/useFeature';
+import { useMotionMode } from '../../hooks/useIsMotionReduced';
 import { durationsMs, palette } from '../../theme/tokens';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -19,9 +20,15 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
 /** The whole row is the switch. Turning it on without `feature` in the plan opens Plans. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const requireFeature = useFeatureGate();
+  const reduceMotion = useMotionMode();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.pressOut }) },
+      {
+        translateX: withTiming(value ? THUMB_TRAVEL : 0, {
+          duration: durationsMs.pressOut,
+          reduceMotion,
+        }),
+      },
     ],
   }));
   return (
@@ -29,9 +36,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       role="switch"
       aria-checked={value}
-      onPress={() => {
-        if (value || requireFeature(rowProps.feature)) onChange(!value);
-      }}
+      onPress={() => requireFeature(value ? undefined : rowProps.feature, () => onChange(!value))}
       trailing={
         <View style={[styles.track, value && styles.checkedTrack]}>
           <Animated.View style={[styles.thumb, thumbStyle]} />

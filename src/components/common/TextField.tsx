@@ -8,8 +8,8 @@ import {
 } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { fontFamilies, palette } from '../../theme/tokens';
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { fontFamilies, fontScaleLimits, palette } from '../../theme/tokens';
+import { AppText } from './AppText';
 import { FieldFrame, type FieldFrameProps, fieldStyles } from './FieldFrame';
 
 export interface TextFieldProps
@@ -61,17 +61,18 @@ export function TextField({
         ]}
       >
         <View style={fieldStyles.content}>
-          <AppText aria-hidden variant="label" color={palette.textTertiary} numberOfLines={2}>
+          <AppText aria-hidden variant="label" color={palette.textTertiary}>
             {label}
           </AppText>
           <TextInput
             ref={inputRef}
             aria-label={label}
+            accessibilityHint={error ?? hint}
             autoCapitalize={isMonospace ? 'none' : undefined}
             autoCorrect={!isMonospace}
             disableFullscreenUI
             keyboardAppearance="dark"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={fontScaleLimits.content}
             placeholderTextColor={palette.textPlaceholder}
             selectionColor={palette.accent}
             {...inputProps}

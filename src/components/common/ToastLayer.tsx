@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, sizes, spacing } from '../../theme/tokens';
+import { ChromeTextScale } from './ChromeTextScale';
 import { NoticeBanner, type NoticeBannerProps } from './NoticeBanner';
 
 export interface ToastLayerState {
@@ -28,7 +29,9 @@ export function ToastLayer({ banner, edge }: ToastLayerProps): ReactElement {
       : { bottom: insets.bottom + sizes.tabBar + spacing.md };
   return (
     <View style={[styles.layer, !banner.onDismiss && styles.passiveLayer, position]}>
-      <NoticeBanner {...banner} style={styles.toast} />
+      <ChromeTextScale>
+        <NoticeBanner {...banner} style={styles.toast} />
+      </ChromeTextScale>
     </View>
   );
 }

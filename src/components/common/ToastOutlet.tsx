@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
 
+import { announceText } from '../../hooks/useAnnouncement';
 import { type ShowToast, ToastContext, type ToastOptions } from '../../hooks/useToast';
 import { ToastLayer, ToastLayerContext } from './ToastLayer';
 
@@ -24,8 +24,7 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    announceText(toast.message);
     const durationMs = needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(() => setToast(undefined), durationMs);
     return () => clearTimeout(timer);
@@ -39,6 +38,8 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
   const topSheetId = sheetIds.at(-1);
   const banner = toast && {
     ...toast,
+    // The banner mounts again when a sheet opens or closes.
+    isAnnounced: false,
     action: action && { ...action, onPress: runAction },
     onDismiss: needsAttention ? () => setToast(undefined) : undefined,
   };

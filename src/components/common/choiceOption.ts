@@ -7,6 +7,6 @@ export interface ChoiceOption<TValue> {
   icon?: IconName;
   /** A second line, shown in menus only. */
   description?: string;
-  /** Without it in the plan the option shows a lock and opens Plans instead of being chosen. */
+  /** Without it in the plan the option shows a lock and is chosen only after a purchase. */
   feature?: Feature;
 }

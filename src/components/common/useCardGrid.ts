@@ -1,4 +1,5 @@
 import { clamp } from '../../core/common/math';
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 import { useScreenMargins } from './ScreenFrame';
@@ -19,7 +20,8 @@ export function useCardGrid(): CardGrid {
   const isCompact = sizeClass !== 'regular';
   const gap = isCompact ? 10 : spacing.md;
   const availableWidth = width - paddingLeft - paddingRight + gap;
-  const fittingCount = Math.floor(availableWidth / (MIN_CARD_WIDTHS[sizeClass] + gap));
+  const minCardWidth = MIN_CARD_WIDTHS[sizeClass] * useColumnScale();
+  const fittingCount = Math.floor(availableWidth / (minCardWidth + gap));
   const columnCount = clamp(fittingCount, 1, isCompact ? 4 : 6);
   return { columnCount, cardWidth: Math.floor(availableWidth / columnCount - gap), gap, isCompact };
 }

@@ -8,6 +8,7 @@ import { useAppContext, useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useControllerSharing } from '../../hooks/useControllerSharing';
 import { useToast } from '../../hooks/useToast';
+import { useUpgrade } from '../../hooks/useUpgrade';
 import type { LibraryEntry } from '../../stores/libraryEntry';
 import { findBlockingFeature } from './findBlockingFeature';
 import { describeController } from './selectEntries';
@@ -27,6 +28,7 @@ export function ControllerActions({
   const { id: controllerId, name, type } = entry.controller;
   const { services, stores } = useAppContext();
   const navigation = useAppNavigation();
+  const openUpgrade = useUpgrade();
   const showToast = useToast();
   const { shareController, saveToCloud } = useControllerSharing();
   const blockingFeature = useAppStore('plan', ({ plan }) => findBlockingFeature(plan, entry));
@@ -36,7 +38,7 @@ export function ControllerActions({
   async function duplicateController(): Promise<void> {
     try {
       const result = await stores.library.getState().duplicateController(controllerId);
-      if (result === 'limitReached') navigation.navigate('Upgrade', { reason: 'controllerLimit' });
+      if (result === 'limitReached') openUpgrade('controllerLimit', duplicateController);
       else if (result === 'saved') showToast(`Duplicated “${name}”.`, { tone: 'success' });
     } catch {
       showToast(`“${name}” could not be read, so it was not duplicated.`, { tone: 'error' });
@@ -90,7 +92,7 @@ export function ControllerActions({
             label: 'Save to cloud',
             icon: 'cloud-upload-outline',
             feature: 'cloudSave',
-            onSelect: () => void saveToCloud(controllerId),
+            onSelect: () => saveToCloud(controllerId),
           },
           {
             label: 'Delete',

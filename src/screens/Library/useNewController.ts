@@ -1,10 +1,12 @@
 import { canAddController } from '../../core/plans/features';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useUpgrade } from '../../hooks/useUpgrade';
 
 /** `startNewController` opens the type picker, or Plans when the library is at its limit. */
 export function useNewController(): { isLibraryFull: boolean; startNewController: () => void } {
   const navigation = useAppNavigation();
+  const openUpgrade = useUpgrade();
   const plan = useAppStore('plan', (state) => state.plan);
   const isLibraryFull = useAppStore(
     'library',
@@ -13,8 +15,9 @@ export function useNewController(): { isLibraryFull: boolean; startNewController
   return {
     isLibraryFull,
     startNewController() {
-      if (isLibraryFull) navigation.navigate('Upgrade', { reason: 'controllerLimit' });
-      else navigation.navigate('NewController');
+      const openTypePicker = (): void => navigation.navigate('NewController');
+      if (isLibraryFull) openUpgrade('controllerLimit', openTypePicker);
+      else openTypePicker();
     },
   };
 }

@@ -38,10 +38,9 @@ function LayoutCard({
       aria-label={name}
       accessibilityHint={description}
       preview={preview}
+      feature={feature}
       style={{ width: cardWidth }}
-      onPress={() => {
-        if (requireFeature(feature)) onSelect();
-      }}
+      onPress={() => requireFeature(feature, onSelect)}
     >
       <View style={styles.texts}>
         <View style={styles.titleRow}>

@@ -39,11 +39,11 @@ export function TemplatePicker({
             trailing={null}
             feature={getTemplateFeature(id)}
             style={[cardStyles.outline, styles.row, { width }]}
-            onPress={() => {
-              if (requireFeature(getTemplateFeature(id))) {
-                onSelect({ type: 'daw', name, templateId: id });
-              }
-            }}
+            onPress={() =>
+              requireFeature(getTemplateFeature(id), () =>
+                onSelect({ type: 'daw', name, templateId: id })
+              )
+            }
           />
         ))}
       </View>

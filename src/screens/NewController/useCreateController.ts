@@ -15,6 +15,7 @@ import type { PortInfo } from '../../core/runtime/ports';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useUpgrade } from '../../hooks/useUpgrade';
 
 /** Without `themeId`, the controller gets the default theme of Settings. */
 export type ControllerChoice = Pick<
@@ -43,6 +44,7 @@ function getDefaultPorts(ports: readonly PortInfo[]): PortSettings {
 export function useCreateController(): (choice: ControllerChoice) => void {
   const { services, stores } = useAppContext();
   const navigation = useAppNavigation();
+  const openUpgrade = useUpgrade();
   const windowSize = useLayoutSize();
   const isCreating = useRef(false);
 
@@ -69,7 +71,7 @@ export function useCreateController(): (choice: ControllerChoice) => void {
     const result = await library.addDocument({ ...document, controller });
     if (result === 'limitReached') {
       isCreating.current = false;
-      navigation.navigate('Upgrade', { reason: 'controllerLimit' });
+      openUpgrade('controllerLimit', () => void createController(choice));
       return;
     }
     navigation.replace(isBlank ? 'Editor' : 'Surface', { controllerId: controller.id });

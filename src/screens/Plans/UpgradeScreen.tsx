@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { NoticeBanner } from '../../components/common/NoticeBanner';
@@ -11,12 +12,12 @@ import {
 } from '../../core/plans/features';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useToast } from '../../hooks/useToast';
-import type { StackRoutes, StackScreenProps } from '../../navigation/routes';
+import type { StackScreenProps, UpgradeReason } from '../../navigation/routes';
 import { describeLimit } from './planDescriptions';
 import { PlansView } from './PlansView';
 
 function describeLock(
-  reason: StackRoutes['Upgrade']['reason'],
+  reason: UpgradeReason,
   currentPlan: Plan,
   controllerCount: number
 ): { plan: Plan; title: string; message: string } {
@@ -42,6 +43,7 @@ function describeLock(
 /** Plans, opened from a lock. It returns to the previous screen once the lock is gone. */
 export function UpgradeScreen({ route, navigation }: StackScreenProps<'Upgrade'>): ReactElement {
   const showToast = useToast();
+  const isFocused = useIsFocused();
   const plan = useAppStore('plan', (state) => state.plan);
   const controllerCount = useAppStore('library', ({ entries }) => entries.length);
   const [initialPlan] = useState(plan);
@@ -49,10 +51,10 @@ export function UpgradeScreen({ route, navigation }: StackScreenProps<'Upgrade'>
   const isUnlocked = plan !== initialPlan && includesPlan(plan, lock.plan);
 
   useEffect(() => {
-    if (!isUnlocked || !navigation.isFocused()) return;
+    if (!isUnlocked || !isFocused) return;
     showToast(`${PLAN_NAMES[plan]} is unlocked.`, { tone: 'success' });
     navigation.goBack();
-  }, [isUnlocked, navigation, plan, showToast]);
+  }, [isFocused, isUnlocked, navigation, plan, showToast]);
 
   const notice = (
     <NoticeBanner tone="accent" icon="lock" title={lock.title} message={lock.message} />

@@ -33,11 +33,12 @@ export function DefaultThemePicker(): ReactElement {
             role="radio"
             aria-label={THEME_NAMES[id]}
             aria-checked={isChecked}
+            feature={getThemeFeature(id)}
             preview={<DocumentPreview document={illustration} />}
             style={[styles.card, isChecked && styles.checkedCard]}
-            onPress={() => {
-              if (requireFeature(getThemeFeature(id))) updateSettings({ defaultThemeId: id });
-            }}
+            onPress={() =>
+              requireFeature(getThemeFeature(id), () => updateSettings({ defaultThemeId: id }))
+            }
           >
             <View style={styles.titleRow}>
               <AppText variant="button" color={isChecked ? palette.accentText : undefined}>

@@ -1,0 +1,99 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { clamp } from '../../core/common/math';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { fontScaleLimits, palette, sizes, spacing, textStyles } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { ChromeTextScale } from './ChromeTextScale';
+import { IconButton } from './IconButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  hasBackButton?: boolean;
+  /** Replaces the back button's default, which leaves the screen. */
+  onBack?: () => void;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+}
+
+/** An upper estimate of the average character width of a large title. */
+const TITLE_CHARACTER_WIDTH = 0.58 * textStyles.titleLarge.fontSize;
+
+/** Grows with the system text size as far as its one line has room. */
+function LargeTitle({ title }: { title: string }): ReactElement {
+  const [width, setWidth] = useState(0);
+  const fittingScale = width / (title.length * TITLE_CHARACTER_WIDTH);
+  return (
+    <AppText
+      variant="titleLarge"
+      role="heading"
+      numberOfLines={1}
+      maxFontSizeMultiplier={clamp(fittingScale, 1, fontScaleLimits.largeTitle)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {title}
+    </AppText>
+  );
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  hasBackButton = false,
+  onBack,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { sizeClass } = useLayoutSize();
+  const isShort = sizeClass === 'compactLandscape';
+  const hasSmallTitle = isShort || (hasBackButton && sizeClass !== 'regular');
+
+  function leaveScreen(): void {
+    // A link or a new window can start on any screen, with nothing below it.
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.replace('Tabs');
+  }
+
+  return (
+    <ChromeTextScale>
+      <View style={[styles.header, isShort && styles.shortHeader]}>
+        {hasBackButton && (
+          <IconButton icon="chevron-left" label="Back" onPress={onBack ?? leaveScreen} />
+        )}
+        <View style={styles.titles}>
+          {hasBackButton || isShort ? (
+            <AppText
+              variant={hasSmallTitle ? 'titleSmall' : 'titleMedium'}
+              role="heading"
+              numberOfLines={2}
+            >
+              {title}
+            </AppText>
+          ) : (
+            <LargeTitle title={title} />
+          )}
+          {subtitle ? (
+            <AppText
+              variant={hasSmallTitle ? 'label' : 'body'}
+              color={palette.textSecondary}
+              numberOfLines={2}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
+      </View>
+    </ChromeTextScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.md },
+  shortHeader: { paddingVertical: spacing.sm },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useRef } from 'react';
+
+import { canAddController, hasFeature } from '../core/plans/features';
+import type { UpgradeReason } from '../navigation/routes';
+import { useAppContext } from './useAppContext';
+import { useAppNavigation } from './useAppNavigation';
+
+/**
+ * Returns a stable function that opens Plans. `onUnlock` runs when this screen is next in front,
+ * if a new plan has removed the lock by then and the calling component is still mounted.
+ */
+export function useUpgrade(): (reason: UpgradeReason, onUnlock?: () => void) => void {
+  const { stores } = useAppContext();
+  const navigation = useAppNavigation();
+  const unsubscribeFocus = useRef<() => void>(undefined);
+  useEffect(() => () => unsubscribeFocus.current?.(), []);
+
+  return useCallback(
+    (reason, onUnlock) => {
+      const initialPlan = stores.plan.getState().plan;
+      unsubscribeFocus.current?.();
+      unsubscribeFocus.current = navigation.addListener('focus', () => {
+        unsubscribeFocus.current?.();
+        const { plan } = stores.plan.getState();
+        const isUnlocked =
+          reason === 'controllerLimit'
+            ? canAddController(plan, stores.library.getState().entries.length)
+            : hasFeature(plan, reason);
+        if (isUnlocked && plan !== initialPlan) onUnlock?.();
+      });
+      navigation.navigate('Upgrade', { reason });
+    },
+    [navigation, stores]
+  );
+}
