@@ -6,12 +6,14 @@ import { deviceStorage } from '../src/services/storage/deviceStorage';
 import { getAppStores } from '../src/stores/appStores';
 import { createDevServices, devOptionsSchema } from './createDevServices';
 import { seedLibrary } from './seedLibrary';
+import { simulateFontScale } from './simulateFontScale';
 import { suppressSurfaceClicks } from './suppressSurfaceClicks';
 
 export async function createDevRoot(): Promise<ComponentType> {
   if (Platform.OS === 'web') suppressSurfaceClicks();
   const query = new URLSearchParams(Platform.OS === 'web' ? globalThis.location.search : '');
   const options = devOptionsSchema.parse(Object.fromEntries(query));
+  if (options.fontScale) simulateFontScale(options.fontScale);
   const services = createDevServices(
     options,
     options.storage === 'memory' ? {} : { storage: deviceStorage }

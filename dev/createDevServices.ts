@@ -31,6 +31,7 @@ export const devOptionsSchema = z.object({
     .enum(['Editor', 'Presets', 'Notes', 'TemplateSettings', 'ControllerConnections'])
     .optional(),
   storage: z.literal('memory').optional(),
+  fontScale: z.coerce.number().positive().optional(),
 });
 
 export type DevOptions = z.infer<typeof devOptionsSchema>;
