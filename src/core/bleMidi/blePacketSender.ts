@@ -16,7 +16,7 @@ export interface BlePacketSender {
   /** Sends one complete MIDI message. */
   send: (message: Uint8Array) => void;
   /** Discards everything that is not sent yet. */
-  close: () => void;
+  discardPending: () => void;
 }
 
 /**
@@ -26,34 +26,39 @@ export interface BlePacketSender {
 export function createBlePacketSender(options: BlePacketSenderOptions): BlePacketSender {
   let pendingMessages: Uint8Array[] = [];
   let pendingByteCount = 0;
+  let pendingPackets: Uint8Array[] = [];
   let isSending = false;
-  let isClosed = false;
+
+  function takeNextPacket(): Uint8Array | undefined {
+    if (pendingPackets.length === 0 && pendingMessages.length > 0) {
+      const timeMs = options.clock.getTimeMs();
+      pendingPackets = encodeBlePackets(pendingMessages, timeMs, options.getPacketSize());
+      pendingMessages = [];
+      pendingByteCount = 0;
+    }
+    return pendingPackets.shift();
+  }
 
   async function sendPendingMessages(): Promise<void> {
     isSending = true;
-    while (pendingMessages.length > 0) {
-      const timeMs = options.clock.getTimeMs();
-      const packets = encodeBlePackets(pendingMessages, timeMs, options.getPacketSize());
-      pendingMessages = [];
-      pendingByteCount = 0;
-      for (const packet of packets) {
-        if (isClosed) return;
-        // A disconnection is reported separately, and closes this sender.
-        await options.sendPacket(packet).catch(() => undefined);
-      }
+    for (let packet = takeNextPacket(); packet; packet = takeNextPacket()) {
+      // A disconnection is reported separately, and discards the rest.
+      await options.sendPacket(packet).catch(() => undefined);
     }
     isSending = false;
   }
 
   return {
     send(message) {
-      if (isClosed || pendingByteCount + message.length > MAX_PENDING_BYTES) return;
+      if (pendingByteCount + message.length > MAX_PENDING_BYTES) return;
       pendingMessages.push(message);
       pendingByteCount += message.length;
       if (!isSending) void sendPendingMessages();
     },
-    close() {
-      isClosed = true;
+    discardPending() {
+      pendingMessages = [];
+      pendingByteCount = 0;
+      pendingPackets = [];
     },
   };
 }

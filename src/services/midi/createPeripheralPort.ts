@@ -15,9 +15,16 @@ const PERIPHERAL_PORT_ID = 'bluetooth-peripheral';
 export function createPeripheralPort(native: MidiTransportModule, clock: Clock): PortProvider {
   const changes = createListeners();
   let status: PeripheralStatus | undefined;
+  // It outlives an open output, whose last messages are the Note Offs of a port change.
+  const sender = createBlePacketSender({
+    clock,
+    getPacketSize: () => getPacketSize(status?.mtu ?? 0),
+    sendPacket: (packet) => native.notifyCentral(packet),
+  });
 
   native.addListener('onPeripheralStatus', (nextStatus) => {
     status = nextStatus;
+    if (!status.hasCentral) sender.discardPending();
     changes.emit();
   });
 
@@ -34,13 +41,6 @@ export function createPeripheralPort(native: MidiTransportModule, clock: Clock):
       );
       return Promise.resolve({ close: () => subscription.remove() });
     },
-    openOutput: () =>
-      Promise.resolve(
-        createBlePacketSender({
-          clock,
-          getPacketSize: () => getPacketSize(status?.mtu ?? 0),
-          sendPacket: (packet) => native.notifyCentral(packet),
-        })
-      ),
+    openOutput: () => Promise.resolve({ send: sender.send, close: () => undefined }),
   };
 }

@@ -41,10 +41,10 @@ test('continues after a packet fails', async () => {
   expect(packets).toEqual(['80 80 FA', '80 80 FC']);
 });
 
-test('discards pending messages on close', async () => {
+test('discards pending messages on request', async () => {
   const { sender, packets, finishPacket } = createSender();
   for (const message of ['FA', 'FC']) sender.send(parseHex(message));
-  sender.close();
+  sender.discardPending();
   await finishPacket();
   expect(packets).toEqual(['80 80 FA']);
 });

@@ -1,6 +1,6 @@
-import { createManualClock } from '../../../../tests/manualClock';
+import { createManualClock, flushPromises } from '../../../../tests/manualClock';
 import { createMidiTransportMock } from '../../../../tests/nativeModuleMocks';
-import { parseHex } from '../../../core/midi/hex';
+import { formatHex, parseHex } from '../../../core/midi/hex';
 import { createPeripheralPort } from '../createPeripheralPort';
 
 const CONNECTED = { isAdvertising: true, hasCentral: true, centralName: 'Studio Mac', mtu: 23 };
@@ -36,4 +36,29 @@ test('fills outgoing packets up to the negotiated MTU', async () => {
   const { native, provider, portId } = connectCentral({ ...CONNECTED, mtu: 50 });
   (await provider.openOutput(portId)).send(parseHex(`F0 ${'01'.repeat(100)} F7`));
   expect(native.notifyCentral.mock.calls[0][0]).toHaveLength(47);
+});
+
+describe('messages that wait behind a packet in flight', () => {
+  async function releaseTwoNotes() {
+    const { native, provider, portId } = connectCentral();
+    const output = await provider.openOutput(portId);
+    for (const hex of ['80 3C 00', '80 3E 00']) output.send(parseHex(hex));
+    const listPackets = () => native.notifyCentral.mock.calls.map(([packet]) => formatHex(packet));
+    return { native, output, listPackets };
+  }
+
+  test('are sent after the output has closed', async () => {
+    const { output, listPackets } = await releaseTwoNotes();
+    output.close();
+    await flushPromises();
+    expect(listPackets()).toEqual(['80 80 80 3C 00', '80 80 80 3E 00']);
+  });
+
+  test('are not sent to the computer that connects next', async () => {
+    const { native, listPackets } = await releaseTwoNotes();
+    native.emit('onPeripheralStatus', { ...CONNECTED, hasCentral: false });
+    native.emit('onPeripheralStatus', CONNECTED);
+    await flushPromises();
+    expect(listPackets()).toEqual(['80 80 80 3C 00']);
+  });
 });
