@@ -1,4 +1,4 @@
-import { CONTROL_CHANGE, NOTE_ON, SUSTAIN_PEDAL } from '../midi/messages';
+import { MAX_7_BIT, NOTE_ON, PITCH_BEND, PITCH_BEND_CENTER, SUSTAIN_PEDAL } from '../midi/messages';
 import { encodeJournal, type JournalEntry } from './encodeJournal';
 import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
 import { listSupersededKeys } from './parameterKeys';
@@ -14,20 +14,33 @@ export interface JournalHistory {
   /** Forgets what the packets up to and including `packetNumber` changed. */
   discardThrough: (packetNumber: number) => void;
   isEmpty: () => boolean;
-  /** The Note Offs and sustain pedal releases that the peer has not confirmed. */
+  /** The releases of notes, pedals, buttons and pitch wheels that the peer has not confirmed. */
   listReleases: () => Uint8Array[];
   encodeForPacket: (packetNumber: number) => number[];
 }
 
-function isRelease({ key, value }: JournalEntry): boolean {
+interface HistoryEntry extends JournalEntry {
+  previousValue: number | undefined;
+}
+
+function isRelease({ key, value, previousValue }: HistoryEntry): boolean {
   const type = (key >> 8) & 0xf0;
-  const isPedal = type === CONTROL_CHANGE && (key & 0x7f) === SUSTAIN_PEDAL;
-  return value === 0 && (type === NOTE_ON || isPedal);
+  if (type === PITCH_BEND) return value === PITCH_BEND_CENTER;
+  // A button jumps from 127 to 0, which tells it from a fader that is moved to 0.
+  const isSwitch = (key & 0x7f) === SUSTAIN_PEDAL || previousValue === MAX_7_BIT;
+  return value === 0 && (type === NOTE_ON || isSwitch);
+}
+
+function encodeRelease({ key, value }: HistoryEntry): Uint8Array {
+  // A pitch bend's key has the number 0, which is also the low byte of its center.
+  return Uint8Array.of(key >> 8, key & 0x7f, value >> 7);
 }
 
 export function createJournalHistory(firstPacketNumber: number): JournalHistory {
   // In insertion order, which is oldest first.
-  const entries = new Map<number, JournalEntry>();
+  const entries = new Map<number, HistoryEntry>();
+  // By state key, confirmed or not, so there are at most 16 × 257 of them.
+  const latestValues = new Map<number, number>();
   let checkpointNumber = firstPacketNumber;
 
   function discardThrough(packetNumber: number): void {
@@ -52,10 +65,7 @@ export function createJournalHistory(firstPacketNumber: number): JournalHistory 
   return {
     discardThrough,
     isEmpty: () => entries.size === 0,
-    listReleases: () =>
-      [...entries.values()]
-        .filter(isRelease)
-        .map(({ key }) => Uint8Array.of(key >> 8, key & 0x7f, 0)),
+    listReleases: () => [...entries.values()].filter(isRelease).map(encodeRelease),
     recordMessage(message, packetNumber) {
       const key = getStateKey(message);
       if (key === undefined) return;
@@ -63,7 +73,9 @@ export function createJournalHistory(firstPacketNumber: number): JournalHistory 
       if (silencedStatus !== undefined) silenceNotes(silencedStatus);
       discardSuperseded(key);
       entries.delete(key);
-      entries.set(key, { key, value: getStateValue(message), packetNumber });
+      const value = getStateValue(message);
+      entries.set(key, { key, value, previousValue: latestValues.get(key), packetNumber });
+      latestValues.set(key, value);
       if (entries.size <= MAX_ENTRY_COUNT) return;
       const [oldestEntry] = entries.values();
       if (!oldestEntry) return;

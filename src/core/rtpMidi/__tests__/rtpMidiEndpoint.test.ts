@@ -109,6 +109,22 @@ test('repeats only the releases that were sent before a drop was noticed', async
   expect(computer.receivedMessages).toEqual(['90 3C 00', 'B0 40 00']);
 });
 
+test.each([
+  ['a pitch wheel', 'E0 7F 7F', 'E0 00 40'],
+  ['a momentary CC button', 'B0 50 7F', 'B0 50 00'],
+])('repeats the release of %s that an unnoticed drop lost', async (_name, press, release) => {
+  const { clock, tablet, computer, connect } = await createTestPeers();
+  await connect();
+  tablet.send(press);
+  await advanceTime(clock, 1_000);
+  computer.host.isOnline = false;
+  tablet.send(release);
+  await advanceTime(clock, 10_000);
+  computer.host.isOnline = true;
+  await advanceTime(clock, 40_000);
+  expect(computer.receivedMessages).toEqual([press, release]);
+});
+
 test('lists no port until a clock exchange has completed', async () => {
   const { lan, tablet, connect } = await createTestPeers();
   lan.listDelaysMs = ({ bytes }) => (decodeSessionPacket(bytes)?.type === 'clockSync' ? [] : [1]);
