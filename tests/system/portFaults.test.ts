@@ -2,11 +2,11 @@ import { getStarterLayout } from '../../dev/sampleDocuments';
 import { formatHex } from '../../src/core/midi/hex';
 import { createPortAssignment } from '../../src/core/runtime/controllerPorts';
 import { flushPromises } from '../manualClock';
-import { startStores } from '../testStores';
+import { startStores, type TestApp } from '../testStores';
 
 const KICK_NOTE_OFF = '89 24 00';
 
-let app: Awaited<ReturnType<typeof startStores>>;
+let app: TestApp;
 
 beforeEach(async () => {
   app = await startStores();
@@ -30,12 +30,27 @@ async function startController(options: Parameters<typeof app.addController>[0])
   return { id, runtime, device: runtime.device };
 }
 
+async function startDrumKit() {
+  const pages = getStarterLayout('drum-kit').createPages(app.services.createId);
+  const controller = await startController({ pages });
+  const { device } = controller;
+  if (device.type !== 'modular') throw new Error(`device.type is "${device.type}"`);
+  const kick = pages[0]!.modules.find(({ label }) => label === 'Kick')!;
+  return { ...controller, holdKick: () => device.pressModule(device.findModuleState(kick.id)!, 1) };
+}
+
+/** Returns the list that collects what reaches the port from now on. */
+function recordMessages(portName: string) {
+  const messages: string[] = [];
+  app.services.midi.addSendListener((message, receivingPortName) => {
+    if (receivingPortName === portName) messages.push(formatHex(message));
+  });
+  return messages;
+}
+
 /** Resolves to what reaches the port from its return onwards. */
 async function restorePort() {
-  const messages: string[] = [];
-  app.services.midi.addSendListener((message, portName) => {
-    if (portName === 'Monitor') messages.push(formatHex(message));
-  });
+  const messages = recordMessages('Monitor');
   app.services.midi.restorePort();
   await flushPromises();
   return messages;
@@ -45,12 +60,8 @@ describe('a note that was held when its port was lost', () => {
   let id: string;
 
   beforeEach(async () => {
-    const pages = getStarterLayout('drum-kit').createPages(app.services.createId);
-    const controller = await startController({ pages });
-    const { device } = controller;
-    if (device.type !== 'modular') throw new Error(`device.type is "${device.type}"`);
-    const kick = pages[0]!.modules.find(({ label }) => label === 'Kick')!;
-    device.pressModule(device.findModuleState(kick.id)!, 1);
+    const controller = await startDrumKit();
+    controller.holdKick();
     app.services.midi.dropPort();
     id = controller.id;
   });
@@ -79,6 +90,30 @@ describe('a note that was held when its port was lost', () => {
     await assignPort(id, 'Loopback');
     await flushPromises();
     expect(app.services.midi.sentMessages).toEqual([]);
+  });
+});
+
+describe('a note that is held on a port which was matched by name', () => {
+  let controller: Awaited<ReturnType<typeof startDrumKit>>;
+
+  beforeEach(async () => {
+    controller = await startDrumKit();
+    app.services.midi.dropPort();
+    app.services.midi.addPort('Monitor (2)');
+    await flushPromises();
+    controller.holdKick();
+  });
+
+  test('ends on that port when the chosen port returns', async () => {
+    const messages = recordMessages('Monitor (2)');
+    await restorePort();
+    expect(messages).toEqual([KICK_NOTE_OFF]);
+  });
+
+  test('keeps its port when another device of that name is plugged in', async () => {
+    app.services.midi.addPort('Monitor (3)');
+    await flushPromises();
+    expect(controller.runtime.getStatus().midi).toBe('connected');
   });
 });
 

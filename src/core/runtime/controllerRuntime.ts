@@ -153,6 +153,8 @@ export function createControllerRuntime(
     if (hasNewOscEndpoint) osc.takePendingReleases();
   }
 
+  // A port that was matched by name is left when the chosen one returns.
+  for (const port of [midiPort, notePort]) port.onLeaveOutput(releaseAll);
   openPorts();
 
   return {

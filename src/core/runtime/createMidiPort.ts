@@ -18,6 +18,7 @@ export function createMidiPort(
 ): MidiPort {
   const messages = createListeners<[Uint8Array]>();
   const statusChanges = createListeners<[PortStatus]>();
+  const outputLeaves = createListeners();
   const listPorts = (): PortInfo[] => hub.listPorts().filter(isPortAllowed);
   const getStatus = (): PortStatus => combineStatuses([input.getStatus(), output.getStatus()]);
   const onChange = (): void => statusChanges.emit(getStatus());
@@ -34,6 +35,7 @@ export function createMidiPort(
     listCandidates: () => listPorts().filter((port) => port.hasOutput),
     open: hub.openOutput,
     onChange,
+    onLeave: outputLeaves.emit,
   });
 
   return {
@@ -57,6 +59,7 @@ export function createMidiPort(
     isOutputOpen: () => output.getConnection() !== undefined,
     onMessage: messages.subscribe,
     onStatus: statusChanges.subscribe,
+    onLeaveOutput: outputLeaves.subscribe,
     getStatus,
   };
 }

@@ -9,6 +9,8 @@ export interface PortLinkOptions<TConnection> {
   listCandidates: () => PortInfo[];
   open: (portId: string) => Promise<TConnection>;
   onChange: () => void;
+  /** Called before the link leaves a port that is still present, while it can still use it. */
+  onLeave?: () => void;
 }
 
 /** One direction of a MIDI port, kept open for as long as the referenced port is present. */
@@ -61,22 +63,34 @@ export function createPortLink<TConnection extends { close: () => void }>(
     }
   }
 
-  function refresh(): void {
-    const ports = options.listCandidates();
+  function recordSiblings(ports: readonly PortInfo[], portId: string | undefined): void {
+    const ids = new Set(ports.map(({ id }) => id));
+    if (portId !== undefined && ids.delete(portId)) siblingIds = ids;
+  }
+
+  function followReference(ports: readonly PortInfo[]): void {
     const candidates = ports.filter(({ id }) => id === reference?.id || !siblingIds.has(id));
     const port = reference && findPort(reference, candidates);
-    if (port) siblingIds = new Set(ports.filter((other) => other !== port).map(({ id }) => id));
+    recordSiblings(ports, port?.id);
     if (port && port.id === attempt?.portId) return;
+    if (ports.some(({ id }) => id === attempt?.portId)) options.onLeave?.();
     disconnect();
     if (port) void connect(port.id);
     else setStatus(reference ? 'lost' : 'closed');
+  }
+
+  function refresh(): void {
+    const ports = options.listCandidates();
+    // First, so that a new port of the same name cannot make the one in use ambiguous.
+    recordSiblings(ports, attempt?.portId);
+    followReference(ports);
   }
 
   return {
     setReference(nextReference) {
       if (nextReference?.id !== reference?.id) siblingIds = new Set();
       reference = nextReference;
-      refresh();
+      followReference(options.listCandidates());
     },
     refresh,
     getStatus: () => status,

@@ -41,6 +41,8 @@ export interface MidiPort extends MessagePort {
   listPorts: () => PortInfo[];
   /** Connects now if the ports are present, and again whenever they return. */
   open: (input: PortReference | undefined, output: PortReference | undefined) => void;
+  /** Called before the output leaves a port that is still present. `send` still reaches it. */
+  onLeaveOutput: (listener: () => void) => Unsubscribe;
 }
 
 export interface OscEndpoint {
