@@ -74,6 +74,45 @@ describe('after a failed write', () => {
     await getLibrary(app).updateDocument(id, renamePages);
     expect(await storage.listKeys()).toEqual(keysBefore);
   });
+
+  describe('of the record alone', () => {
+    async function failAtRecord() {
+      const app = await startStores();
+      const id = await app.addController();
+      const { storage } = app.services;
+      const keyCount = (await storage.listKeys()).length;
+      storage.remainingWriteCount = 1;
+      await getLibrary(app).updateDocument(id, renamePages);
+      return { app, id, storage, keyCount };
+    }
+
+    test('Retry needs no space for the parts again', async () => {
+      const { app, storage } = await failAtRecord();
+      storage.remainingWriteCount = 1;
+      await app.stores.storage.getState().retryWrites();
+      expect(await (await restartApp(app)).loadAllDocuments()).toMatchObject([
+        { pages: [{ name: 'Edited' }] },
+      ]);
+    });
+
+    test('the next save removes the parts that it replaces', async () => {
+      const { app, id, storage, keyCount } = await failAtRecord();
+      storage.remainingWriteCount = Infinity;
+      await getLibrary(app).updateDocument(id, (document) => renamePages(document, 'Later'));
+      expect(await storage.listKeys()).toHaveLength(keyCount);
+    });
+  });
+
+  test('a backup replaces the damaged controller whose deletion failed', async () => {
+    const original = await startStores();
+    const document = original.createDocument();
+    await original.services.storage.writeValue(`controller/${document.controller.id}`, '{');
+    const app = await restartApp(original);
+    app.services.storage.remainingWriteCount = 0;
+    await getLibrary(app).deleteController(document.controller.id);
+    app.services.storage.remainingWriteCount = Infinity;
+    expect(await getLibrary(app).addDocument(document)).toBe('saved');
+  });
 });
 
 describe('deleting a controller', () => {
@@ -165,5 +204,27 @@ describe('a draft', () => {
     await app.addController();
     await flushPromises();
     expect(await app.services.storage.listKeys()).toContain(`draft/${id}`);
+  });
+});
+
+describe('a controller record whose text is changed but still valid', () => {
+  async function restartWithChange(change: (text: string, id: string) => string) {
+    const original = await startStores();
+    const id = await original.addController();
+    const { storage } = original.services;
+    const keys = await storage.listKeys();
+    const [text = ''] = await storage.readValues([`controller/${id}`]);
+    await storage.writeValue(`controller/${id}`, change(text, id));
+    return { app: await restartApp(original), id, keys };
+  }
+
+  test('is reported as damaged when it names another id', async () => {
+    const { app, id } = await restartWithChange((text, id) => text.replace(`"${id}"`, '"other"'));
+    expect(getLibrary(app)).toMatchObject({ entries: [], damagedIds: [id] });
+  });
+
+  test('keeps its parts when it names a key that does not exist', async () => {
+    const { app, keys } = await restartWithChange((text) => text.replace('"]]', 'x"]]'));
+    expect(await app.services.storage.listKeys()).toEqual(keys);
   });
 });

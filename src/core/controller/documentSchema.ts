@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { dawStateSchema, dawTemplateIdSchema } from './dawStateSchema';
 import {
   channelSchema,
@@ -79,15 +78,21 @@ export const pageSchema = z.object({
   modules: createModuleListSchema(moduleFieldsSchema),
 });
 
-const listModuleIssues = memoizeByIdentity(
-  (module: ControlModule) => moduleFieldsSchema.safeParse(module).error?.issues ?? []
-);
+const validModules = new WeakSet<ControlModule>();
+
+/** Spares `memoizedPageSchema` the modules of `page`, which must be a result of `pageSchema`. */
+export function markModulesValid(page: ControllerPage): void {
+  for (const module of page.modules) validModules.add(module);
+}
 
 /** `pageSchema` for a page in memory: it parses each module object once, however often it is saved. */
 export const memoizedPageSchema = pageSchema.extend({
   modules: createModuleListSchema(
     z.custom<ControlModule>().superRefine((module, context) => {
-      for (const { path, message } of listModuleIssues(module)) {
+      if (validModules.has(module)) return;
+      const { error } = moduleFieldsSchema.safeParse(module);
+      if (!error) validModules.add(module);
+      for (const { path, message } of error?.issues ?? []) {
         context.addIssue({ code: 'custom', path: [...path], message });
       }
     })

@@ -5,6 +5,7 @@ import { dawStateSchema } from '../../core/controller/dawStateSchema';
 import {
   type Controller,
   type ControllerDocument,
+  markModulesValid,
   memoizedPageSchema,
   pageSchema,
   presetSchema,
@@ -28,12 +29,15 @@ function createManifestSchema<THeader>(
   });
 }
 
-interface Manifest<THeader> {
-  header: THeader;
+interface PartKeys {
   pageKeys: string[][];
   presetKeys: string[][];
   dawKeys?: string[];
   gridKeys?: string[];
+}
+
+interface Manifest<THeader> extends PartKeys {
+  header: THeader;
 }
 
 export interface RepositoryIndex<THeader> {
@@ -57,7 +61,7 @@ export interface DocumentRepository<THeader> {
   remove: (id: string) => Promise<void>;
 }
 
-function listPartKeys(manifest: Manifest<unknown> | undefined): string[] {
+function listPartKeys(manifest: PartKeys | undefined): string[] {
   if (!manifest) return [];
   const { pageKeys, presetKeys, dawKeys = [], gridKeys = [] } = manifest;
   return [...pageKeys, ...presetKeys, dawKeys, gridKeys].flat();
@@ -77,13 +81,34 @@ export function createDocumentRepository<THeader extends { controller: Controlle
   const damagedIds = new Set<string>();
   // Parts are immutable, so an object that is already stored needs no new write.
   const storedParts = new Map<string, WeakMap<object, string[]>>();
+  // The keys of parts whose manifest could not be written. A retry uses them again.
+  const uncommittedKeys = new Map<string, string[]>();
 
   async function removeUnreferencedKeys(keys: readonly string[]): Promise<void> {
     // After a failure here, the next loadIndex removes the keys.
     await storage.removeKeys(keys).catch(() => undefined);
   }
 
-  async function writeParts(document: ControllerDocument) {
+  async function removeReplacedParts(id: string, previous: PartKeys | undefined): Promise<void> {
+    const currentKeys = new Set(listPartKeys(manifests.get(id)));
+    const ownedKeys = [...listPartKeys(previous), ...(uncommittedKeys.get(id) ?? [])];
+    uncommittedKeys.delete(id);
+    await removeUnreferencedKeys(ownedKeys.filter((key) => !currentKeys.has(key)));
+  }
+
+  /** Removes the parts of interrupted saves, but none of a document that is damaged. */
+  async function removeOrphanParts(allKeys: readonly string[]): Promise<void> {
+    const orphanKeys = new Set(allKeys.filter((key) => key.startsWith(partPrefix)));
+    const keptIds = new Set(damagedIds);
+    for (const [id, manifest] of manifests) {
+      for (const key of listPartKeys(manifest)) if (!orphanKeys.delete(key)) keptIds.add(id);
+    }
+    await removeUnreferencedKeys(
+      [...orphanKeys].filter((key) => !keptIds.has(key.split('/')[1] ?? ''))
+    );
+  }
+
+  async function writeParts(document: ControllerDocument): Promise<PartKeys> {
     const { controller, pages, presets, daw, grid } = document;
     const previousParts = storedParts.get(controller.id);
     const parts = new WeakMap<object, string[]>();
@@ -111,7 +136,9 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       const presetKeys = await writeAll(presets, presetSchema);
       const [dawKeys] = await writeAll(daw ? [daw] : [], dawStateSchema);
       const [gridKeys] = await writeAll(grid ? [grid] : [], gridStateSchema);
-      return { parts, keys: { pageKeys, presetKeys, dawKeys, gridKeys } };
+      storedParts.set(controller.id, parts);
+      uncommittedKeys.set(controller.id, newKeys.concat(uncommittedKeys.get(controller.id) ?? []));
+      return { pageKeys, presetKeys, dawKeys, gridKeys };
     } catch (error) {
       // On a full disk, each retry would otherwise take the space that the user has freed.
       await removeUnreferencedKeys(newKeys);
@@ -127,17 +154,14 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       manifestKeys.forEach((key, index) => {
         const id = key.slice(manifestPrefix.length);
         try {
-          manifests.set(id, parseRecord(key, texts[index] ?? '', manifestSchema));
+          const manifest = parseRecord(key, texts[index] ?? '', manifestSchema);
+          if (manifest.header.controller.id === id) manifests.set(id, manifest);
+          else damagedIds.add(id);
         } catch {
           damagedIds.add(id);
         }
       });
-      const referencedKeys = new Set([...manifests.values()].flatMap(listPartKeys));
-      const isOrphan = (key: string): boolean =>
-        key.startsWith(partPrefix) &&
-        !referencedKeys.has(key) &&
-        !damagedIds.has(key.split('/')[1] ?? '');
-      await removeUnreferencedKeys(allKeys.filter(isOrphan));
+      await removeOrphanParts(allKeys);
       const headers = [...manifests.values()].map((manifest) => manifest.header);
       return { headers, damagedIds: [...damagedIds] };
     },
@@ -161,6 +185,7 @@ export function createDocumentRepository<THeader extends { controller: Controlle
         dawKeys && readTrackedPart(dawKeys, dawStateSchema),
         gridKeys && readTrackedPart(gridKeys, gridStateSchema),
       ]);
+      pages.forEach(markModulesValid);
       if (manifests.get(id) === manifest) storedParts.set(id, parts);
       return {
         controller: manifest.header.controller,
@@ -175,24 +200,22 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       const { id } = header.controller;
       if (damagedIds.has(id)) throw new Error(`${namespace} record "${id}" is damaged and is kept`);
       const previous = manifests.get(id);
-      const written = document && (await writeParts(document));
-      const keys = written?.keys ?? previous;
+      const keys = document ? await writeParts(document) : previous;
       if (!keys) throw new Error(`document is required for the new ${namespace} record "${id}"`);
       const manifest = { ...keys, header };
       await storage.writeValue(manifestPrefix + id, serializeRecord(manifest, manifestSchema));
       manifests.set(id, manifest);
-      if (written) storedParts.set(id, written.parts);
-      const currentKeys = new Set(listPartKeys(manifest));
-      await removeUnreferencedKeys(listPartKeys(previous).filter((key) => !currentKeys.has(key)));
+      if (document) await removeReplacedParts(id, previous);
     },
 
     async remove(id) {
-      const partKeys = listPartKeys(manifests.get(id));
+      const previous = manifests.get(id);
+      // Even if the removal fails, the record need not be kept from being overwritten any more.
+      damagedIds.delete(id);
       await storage.removeKeys([manifestPrefix + id]);
       manifests.delete(id);
       storedParts.delete(id);
-      damagedIds.delete(id);
-      await removeUnreferencedKeys(partKeys);
+      await removeReplacedParts(id, previous);
     },
   };
 }
