@@ -1,5 +1,7 @@
 const ROOTS = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'];
 const RESOLVER = '<rootDir>/tests/setup/resolveModule.js';
+// Published only as ES modules, so Babel has to compile them.
+const ES_MODULE_PACKAGES = 'osc-min|saxen|flatbush|flatqueue';
 
 // *.test.tsx renders components, on both phone presets.
 const createPlatformProject = (platform) => ({
@@ -15,7 +17,7 @@ const createPlatformProject = (platform) => ({
     '<rootDir>/tests/setup/mockSurfaceFonts.js',
   ],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/react-native-skia|osc-min))',
+    `/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/react-native-skia|${ES_MODULE_PACKAGES}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
@@ -27,7 +29,7 @@ const logicProject = {
   roots: ROOTS,
   testMatch: ['**/*.test.ts'],
   resolver: RESOLVER,
-  transformIgnorePatterns: ['/node_modules/(?!osc-min)'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
   setupFilesAfterEnv: ['<rootDir>/tests/setup/seedPropertyTests.js'],
 };
 
