@@ -7,7 +7,7 @@ describe('after one simulated hour on stage', () => {
     result = await runSoak(2027, 60);
   });
 
-  test('every port has been played', () => {
+  test('every MIDI port and the OSC host have been played', () => {
     expect(Math.min(...result.pressCounts)).toBeGreaterThan(500);
   });
 

@@ -4,6 +4,8 @@ import { getDawSettings } from '../../../src/core/mackie/dawSettings';
 import { storePreset } from '../../../src/core/modular/presetEdits';
 import type { SurfaceScene } from '../../../src/core/surface/scene';
 import { flushPromises } from '../../manualClock';
+import { encodeBundle, encodeFloatMessage, OSC_HOST_PORTS } from './oscHost';
+import { OSC_FEEDBACK_ADDRESSES } from './oscPage';
 import { openSoakWindow } from './soakWindow';
 import { createStageSetup, PORT_NAMES, RECEIVER_KINDS } from './stageSetup';
 
@@ -24,9 +26,9 @@ function createRandomSource(seed: number) {
 
 /** Plays all three surfaces at random for `minuteCount` simulated minutes. */
 export async function runSoak(seed: number, minuteCount: number, onMinute?: () => void) {
-  const { clock, services, stores, controllerIds, receivers, assignPort } =
+  const { clock, services, stores, controllerIds, receivers, oscHost, assignPort } =
     await createStageSetup();
-  const { midi, windows, createId } = services;
+  const { midi, network, windows, createId } = services;
   const getRandomIndex = createRandomSource(seed);
   const chooseItem = <TItem>(items: readonly TItem[]) => items[getRandomIndex(items.length)]!;
   const portNames = [...receivers.keys()];
@@ -90,16 +92,40 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     await flushPromises();
   }
 
+  /** A message, a bundle, or either of them truncated. */
+  function sendOscFeedback() {
+    const createMessage = () =>
+      encodeFloatMessage(chooseItem(OSC_FEEDBACK_ADDRESSES), getRandomIndex(121) / 100 - 0.1);
+    const packet = chooseItem([createMessage(), encodeBundle([createMessage(), createMessage()])]);
+    const length = getRandomIndex(8) === 0 ? getRandomIndex(packet.length) : packet.length;
+    oscHost.sendPacket(packet.subarray(0, length), network.device.address);
+  }
+
+  /** Releases that wait for a lost socket are dropped with its destination, so it must be open. */
+  async function changeOscPort() {
+    if (window.runtime.getStatus().osc !== 'connected') return;
+    const oscPort = chooseItem(OSC_HOST_PORTS);
+    await stores.library.getState().configurePorts(window.controllerId, { oscPort });
+  }
+
+  function recordStuckControls(portName: string, heldNames: readonly string[]) {
+    stuckControls.push(...heldNames.map((name) => `${clock.getTimeMs()} ms, ${portName}: ${name}`));
+  }
+
   /** Later presses would release a stuck control by chance, so every backgrounding is checked. */
-  async function enterBackground() {
+  async function visitBackground(durationMs: number) {
     window.close();
     windows.setAppActive(false);
     await restorePorts();
-    for (const [portName, receiver] of receivers) {
-      stuckControls.push(
-        ...receiver.listHeld().map((name) => `${clock.getTimeMs()} ms, ${portName}: ${name}`)
-      );
-    }
+    for (const [portName, receiver] of receivers)
+      recordStuckControls(portName, receiver.listHeld());
+    if (getRandomIndex(2) === 0) network.device.reclaimSockets();
+    clock.advance(durationMs);
+    windows.setAppActive(true);
+    // A lost socket opens again on the return, and its datagrams arrive in the next frame.
+    await flushPromises();
+    clock.advance(2 * FRAME_MS);
+    recordStuckControls('OSC', oscHost.listHeld());
   }
 
   const getControllerPorts = () => PORT_NAMES[RECEIVER_KINDS[window.runtime.device.type]];
@@ -124,14 +150,14 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
         [0x80 + getRandomIndex(0x70), getRandomIndex(128), getRandomIndex(128)],
         chooseItem(portNames)
       ),
+    changeOscPort,
+    () => network.device.reclaimSockets(),
     async () => {
       window.close();
       window = await openWindow();
     },
     async () => {
-      await enterBackground();
-      clock.advance(getRandomIndex(SETTLE_MS));
-      windows.setAppActive(true);
+      await visitBackground(getRandomIndex(SETTLE_MS));
       window = await openWindow(window.controllerId);
     },
   ];
@@ -141,6 +167,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
       const scene = window.renderFrame();
       movePointer(scene);
       movePointer(scene);
+      if (getRandomIndex(10) === 0) sendOscFeedback();
       if (getRandomIndex(40) === 0) await chooseItem(incidents)();
       clock.advance(FRAME_MS);
       // Hosts answer in microtasks. Longer chains continue over the next frames, as real I/O does.
@@ -152,7 +179,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     onMinute?.();
   }
 
-  await enterBackground();
+  await visitBackground(0);
   // The simulated hosts have timers of their own, which stop with their ports.
   for (const name of portNames) midi.dropPort(name);
   await flushPromises();
@@ -161,6 +188,6 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     stuckControls,
     timerCount: clock.getTimerCount(),
     writeFailure: stores.storage.getState().writeFailure,
-    pressCounts: [...receivers.values()].map((receiver) => receiver.getPressCount()),
+    pressCounts: [...receivers.values(), oscHost].map((receiver) => receiver.getPressCount()),
   };
 }

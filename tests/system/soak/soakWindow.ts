@@ -5,8 +5,6 @@ import type { SurfaceControl, SurfaceScene } from '../../../src/core/surface/sce
 import type { AppStores } from '../../../src/stores/appStores';
 import { createSceneSource, type GetScene } from './sceneSource';
 
-export type SoakWindow = Awaited<ReturnType<typeof openSoakWindow>>;
-
 /** Does for one controller what the Surface screen does while it is focused and active. */
 export async function openSoakWindow(stores: AppStores, clock: Clock, controllerId: string) {
   const runtime = await stores.runtime.getState().startRuntime(controllerId);

@@ -5,6 +5,8 @@ import type { NewDocumentOptions } from '../../../src/core/controller/createDocu
 import { createPortAssignment, type PortRole } from '../../../src/core/runtime/controllerPorts';
 import { startStores } from '../../testStores';
 import { createLatchingPage } from './latchingPage';
+import { createOscHost, OSC_HOST_ADDRESS, OSC_HOST_PORTS, OSC_RECEIVE_PORT } from './oscHost';
+import { createOscPage } from './oscPage';
 import { createReceiverModel, type ReceiverKind } from './receiverModel';
 
 export const PORT_NAMES: Record<ReceiverKind, string[]> = {
@@ -19,9 +21,17 @@ export const RECEIVER_KINDS = {
   grid: 'launchpadHost',
 } as const;
 
-export type StageSetup = Awaited<ReturnType<typeof createStageSetup>>;
+const OSC_SETTINGS = {
+  isOscEnabled: true,
+  oscHost: OSC_HOST_ADDRESS,
+  oscPort: OSC_HOST_PORTS[0],
+  oscReceivePort: OSC_RECEIVE_PORT,
+};
 
-/** Four modular, two DAW and two grid controllers. Those of one type start on the same port. */
+/**
+ * Five modular, two DAW and two grid controllers. Those of one type start on the same MIDI port,
+ * and the modular ones share one OSC socket.
+ */
 export async function createStageSetup() {
   const app = await startStores();
   const { midi, createId } = app.services;
@@ -49,6 +59,7 @@ export async function createStageSetup() {
       pages: getStarterLayout(starterId).createPages(createId),
     })),
     { type: 'modular', pages: [createLatchingPage()] },
+    { type: 'modular', pages: [createOscPage()] },
     { type: 'daw', templateId: 'logic' },
     { type: 'daw', templateId: 'cubase' },
     { type: 'grid' },
@@ -58,8 +69,11 @@ export async function createStageSetup() {
   for (const options of controllers) {
     const id = await app.addController(options);
     await assignPort(id, ['midiIn', 'midiOut'], PORT_NAMES[RECEIVER_KINDS[options.type]][0]!);
+    if (options.type === 'modular')
+      await app.stores.library.getState().configurePorts(id, OSC_SETTINGS);
     controllerIds.push(id);
   }
 
-  return { ...app, controllerIds, receivers, assignPort };
+  const oscHost = await createOscHost(app.services.network.lan);
+  return { ...app, controllerIds, receivers, oscHost, assignPort };
 }
