@@ -163,6 +163,8 @@ export function createLibraryStore(
       },
 
       deleteController(id) {
+        // Queued ahead of the draft's removal, so that a controller that survives keeps its draft.
+        const saving = persistController(id);
         const documents = new Map(get().documents);
         documents.delete(id);
         set({
@@ -171,7 +173,7 @@ export function createLibraryStore(
           damagedIds: get().damagedIds.filter((other) => other !== id),
           recentIds: get().recentIds.filter((other) => other !== id),
         });
-        return persistController(id);
+        return saving;
       },
 
       markOpened(id) {

@@ -11,10 +11,13 @@ import { createCustomButton, setCustomButton } from '../../src/core/mackie/custo
 import { getDawSettings } from '../../src/core/mackie/dawSettings';
 import { setControllerNotes } from '../../src/core/modular/notes';
 import { clearPreset, storePreset } from '../../src/core/modular/presetEdits';
+import { addBankToController } from '../../src/stores/addBankToController';
 import { DRAFT_WRITE_DELAY_MS } from '../../src/stores/draftStorage';
 import { importControllers } from '../../src/stores/importControllers';
+import { convertFile } from '../convertFile';
+import { createExpressionMap } from '../importFixtures';
 import { flushPromises } from '../manualClock';
-import { startStores } from '../testStores';
+import { restartApp, startStores, type TestApp } from '../testStores';
 
 const BACKUP = parseControllerFile(
   readFileSync('src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json')
@@ -29,8 +32,9 @@ const BILLBOARD_MESSAGE = {
   loop: true,
 } as const;
 
-type StoresApp = Awaited<ReturnType<typeof startStores>>;
-type TestApp = Awaited<ReturnType<typeof startWithLibrary>>;
+const STUDIO_SESSION = { name: 'Studio', host: '127.0.0.1', port: 5004 };
+
+type LibraryApp = Awaited<ReturnType<typeof startWithLibrary>>;
 
 async function startWithLibrary() {
   const app = await startStores();
@@ -47,21 +51,24 @@ async function startWithLibrary() {
   return { ...app, ids };
 }
 
-function restartApp({ services }: StoresApp) {
-  services.storage.remainingWriteCount = Infinity;
-  return startStores('pro', { storage: services.storage });
-}
-
 /** Everything that the user expects to find again after a restart. */
-async function describeUserData({ stores, loadAllDocuments }: StoresApp) {
+async function describeUserData({ services, stores, loadAllDocuments }: TestApp) {
   const documents = await loadAllDocuments();
   const { runtime, editor, settings, plan, network, storage, library } = stores;
-  const modularId = documents[0]!.controller.id;
-  const { device } = await runtime.getState().startRuntime(modularId);
+  const describeController = async (document: ControllerDocument) => {
+    const { controller, pages } = document;
+    const { device } = await runtime.getState().startRuntime(controller.id);
+    return {
+      // A move may respace the order numbers, so only the sequence counts.
+      document: { ...document, controller: { ...controller, order: 0 } },
+      images: await Promise.all(listImageUris(document).map(services.images.readImage)),
+      editorPages: editor.getState().histories.get(controller.id)?.present.pages ?? pages,
+      liveState: device.getLiveState?.(),
+    };
+  };
   const userData = {
-    documents,
-    editorPages: editor.getState().histories.get(modularId)?.present.pages ?? documents[0]!.pages,
-    liveState: device.getLiveState?.(),
+    controllers: await Promise.all(documents.map(describeController)),
+    recentIds: library.getState().recentIds,
     settings: settings.getState().settings,
     migrations: plan.getState().entitlements.filter(({ source }) => source === 'migration'),
     peers: network.getState().peers,
@@ -70,15 +77,19 @@ async function describeUserData({ stores, loadAllDocuments }: StoresApp) {
   return JSON.parse(JSON.stringify(userData)) as typeof userData;
 }
 
+const getLibrary = ({ stores }: TestApp) => stores.library.getState();
+const moveLastToFront = (app: TestApp) =>
+  getLibrary(app).moveController(getLibrary(app).entries.at(-1)!.controller.id, 0);
+
 function updateDocument(
-  app: TestApp,
-  type: keyof TestApp['ids'],
+  app: LibraryApp,
+  type: keyof LibraryApp['ids'],
   edit: (document: ControllerDocument) => ControllerDocument
 ) {
-  return app.stores.library.getState().updateDocument(app.ids[type], edit);
+  return getLibrary(app).updateDocument(app.ids[type], edit);
 }
 
-async function editDraft({ stores, clock, ids }: TestApp, name: string) {
+async function editDraft({ stores, clock, ids }: LibraryApp, name: string) {
   stores.editor
     .getState()
     .applyEdit(ids.modular, (layout) =>
@@ -89,8 +100,8 @@ async function editDraft({ stores, clock, ids }: TestApp, name: string) {
 }
 
 interface SavingOperation {
-  prepare?: (app: TestApp) => Promise<unknown>;
-  run: (app: TestApp) => unknown;
+  prepare?: (app: LibraryApp) => Promise<unknown>;
+  run: (app: LibraryApp) => unknown;
 }
 
 /** Interrupts `operation` at its first write, then its second, and so on until it completes. */
@@ -110,6 +121,41 @@ async function* interruptAtEachWrite({ prepare, run }: SavingOperation) {
 }
 
 const OPERATIONS: Record<string, SavingOperation> = {
+  'adding a controller': { run: (app) => app.addController() },
+  'duplicating a controller': {
+    run: (app) => getLibrary(app).duplicateController(app.ids.modular),
+  },
+  'renaming a controller': { run: (app) => getLibrary(app).renameController(app.ids.daw, 'Mix') },
+  'choosing ports': {
+    run: (app) => getLibrary(app).configurePorts(app.ids.modular, { midiOutPort: 'port' }),
+  },
+  'a move that respaces the order': {
+    async prepare(app) {
+      for (let moveCount = 0; moveCount < 10; moveCount++) await moveLastToFront(app);
+    },
+    run: moveLastToFront,
+  },
+  'deleting a controller that has a draft': {
+    prepare: (app) => editDraft(app, 'Draft'),
+    run: (app) => getLibrary(app).deleteController(app.ids.modular),
+  },
+  'marking a controller as opened': { run: (app) => getLibrary(app).markOpened(app.ids.grid) },
+  'changing every part of a controller': {
+    run: (app) =>
+      updateDocument(app, 'modular', ({ controller, pages }) => ({
+        controller: { ...controller, name: 'Edited' },
+        pages: pages.map((page) => ({ ...page, name: 'Edited' })),
+        presets: [{ ...PRESET, name: 'Edited' }],
+      })),
+  },
+  'replacing a draft': {
+    prepare: (app) => editDraft(app, 'Older'),
+    run: (app) => editDraft(app, 'Newer'),
+  },
+  'discarding a draft': {
+    prepare: (app) => editDraft(app, 'Draft'),
+    run: ({ stores, ids }) => stores.editor.getState().discardDraft(ids.modular),
+  },
   'storing a preset': {
     run: (app) =>
       updateDocument(app, 'modular', (document) =>
@@ -163,8 +209,14 @@ const OPERATIONS: Record<string, SavingOperation> = {
   },
   'remembering a network session': {
     prepare: async ({ stores }) => stores.network.getState().setEnabled(true),
-    run: ({ stores }) =>
-      stores.network.getState().joinSession({ name: 'Studio', host: '127.0.0.1', port: 5004 }),
+    run: ({ stores }) => stores.network.getState().joinSession(STUDIO_SESSION),
+  },
+  'forgetting a network session': {
+    prepare: async ({ stores }) => stores.network.getState().joinSession(STUDIO_SESSION),
+    run({ stores }) {
+      const { peers, forgetPeer } = stores.network.getState();
+      forgetPeer(peers[0]!.id);
+    },
   },
   'storing live values': {
     run({ stores, services, ids }) {
@@ -196,11 +248,23 @@ test('interrupting the restore of a backup leaves each of its controllers whole 
     run: ({ services, stores }) => importControllers(services, stores, BACKUP),
   };
   for await (const { oldData, newData, restoredData } of interruptAtEachWrite(operation)) {
-    expect(restoredData.documents).toEqual(expect.arrayContaining(oldData.documents));
-    expect(newData.documents).toEqual(expect.arrayContaining(restoredData.documents));
-    documentCounts.add(restoredData.documents.length);
+    expect(restoredData.controllers).toEqual(expect.arrayContaining(oldData.controllers));
+    expect(newData.controllers).toEqual(expect.arrayContaining(restoredData.controllers));
+    documentCounts.add(restoredData.controllers.length);
   }
   expect([...documentCounts]).toEqual([3, 4, 5, 6]);
+});
+
+test('interrupting the import of a bank leaves it absent, in the draft, or saved', async () => {
+  const bank = await convertFile(createExpressionMap([{ name: 'Long', outputs: [[144, 0, 1]] }]));
+  const operation: SavingOperation = {
+    run: ({ stores, ids }) => addBankToController(stores, ids.modular, bank.document),
+  };
+  for await (const { oldData, newData, restoredData } of interruptAtEachWrite(operation)) {
+    const [oldState, newState] = [oldData.controllers[0]!, newData.controllers[0]!];
+    const draftState = { ...oldState, editorPages: newState.editorPages };
+    expect([oldState, draftState, newState]).toContainEqual(restoredData.controllers[0]);
+  }
 });
 
 test('an import whose image cannot be stored adds no controller', async () => {
