@@ -7,16 +7,18 @@ import { recordPicture } from './drawing/recordPicture';
 /** With groups, one change on a page of 1,000 controls costs 64 draw calls instead of 1,000. */
 const GROUP_SIZE = 32;
 
-interface ControlEntry<TVisual> {
-  control: SurfaceControl<TVisual>;
-  group: ControlGroup<TVisual>;
+interface PictureOwner {
   /** Undefined: the next `draw` must record it. */
   picture: SkPicture | undefined;
 }
 
-interface ControlGroup<TVisual> {
+interface ControlEntry<TVisual> extends PictureOwner {
+  control: SurfaceControl<TVisual>;
+  group: ControlGroup<TVisual>;
+}
+
+interface ControlGroup<TVisual> extends PictureOwner {
   entries: ControlEntry<TVisual>[];
-  picture: SkPicture | undefined;
 }
 
 export interface ControlRecorder<TVisual> {
@@ -37,9 +39,24 @@ export interface PictureCache<TVisual> {
   draw: (painter: Painter, recorder: ControlRecorder<TVisual>) => void;
 }
 
-function discardPicture(owner: { picture: SkPicture | undefined }): void {
+function discardPicture(owner: PictureOwner): void {
   owner.picture?.dispose();
   owner.picture = undefined;
+}
+
+function movePicture(source: PictureOwner, destination: PictureOwner): void {
+  destination.picture = source.picture;
+  source.picture = undefined;
+}
+
+function hasSameControls<TVisual>(
+  first: ControlGroup<TVisual>,
+  second: ControlGroup<TVisual>
+): boolean {
+  return (
+    first.entries.length === second.entries.length &&
+    first.entries.every(({ control }, index) => control === second.entries[index]?.control)
+  );
 }
 
 export function createPictureCache<TVisual>(): PictureCache<TVisual> {
@@ -56,22 +73,26 @@ export function createPictureCache<TVisual>(): PictureCache<TVisual> {
   return {
     setControls(controls) {
       const previousEntries = entries;
-      groups.forEach(discardPicture);
+      const previousGroups = groups;
       entries = new Map();
       groups = [];
       for (let startIndex = 0; startIndex < controls.length; startIndex += GROUP_SIZE) {
         const group: ControlGroup<TVisual> = { entries: [], picture: undefined };
-        groups.push(group);
         for (const control of controls.slice(startIndex, startIndex + GROUP_SIZE)) {
+          const entry: ControlEntry<TVisual> = { control, group, picture: undefined };
           const previous = previousEntries.get(control.key);
-          const isKept = previous?.control === control;
-          if (isKept) previousEntries.delete(control.key);
-          const entry = { control, group, picture: isKept ? previous.picture : undefined };
+          if (previous?.control === control) movePicture(previous, entry);
           entries.set(control.key, entry);
           group.entries.push(entry);
         }
+        const previousGroup = previousGroups[groups.length];
+        if (previousGroup && hasSameControls(previousGroup, group)) {
+          movePicture(previousGroup, group);
+        }
+        groups.push(group);
       }
       previousEntries.forEach(discardPicture);
+      previousGroups.forEach(discardPicture);
     },
 
     invalidate(key, isUrgent) {

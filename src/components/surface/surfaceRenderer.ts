@@ -88,8 +88,8 @@ export function createSurfaceRenderer<TVisual>(
       const { frame } = control;
       const picture = recordPicture(
         (canvas) => {
-          canvas.translate(frame.x, frame.y);
-          drawVisual(new Painter(canvas, context), control.getVisual(timeMs), frame);
+          const painter = new Painter(canvas, context);
+          painter.drawAt(frame, () => drawVisual(painter, control.getVisual(timeMs), frame));
         },
         insetRect(frame, -GLOW_MARGIN)
       );

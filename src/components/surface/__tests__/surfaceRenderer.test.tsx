@@ -125,6 +125,19 @@ test('a new scene records only the controls that lost their identity', () => {
   expect(drawnIndexes).toEqual([40]);
 });
 
+test('the picture of a new scene holds a replaced control and the kept ones', () => {
+  const { renderer, content, controls, colors, pictures } = startRenderer();
+  colors[40] = '#00FF00';
+  const scene = { ...content.scene, controls: controls.with(40, { ...controls[40] }) };
+  renderer.setContent({ ...content, scene });
+  const { getColor } = readPixels(SIZE, (canvas) => canvas.drawPicture(pictures[0]));
+  expect([getColor(40, 0), getColor(41, 0), getColor(0, 9)]).toEqual([
+    '#00FF00',
+    '#FF0000',
+    '#FF0000',
+  ]);
+});
+
 test('a new viewport records no control', () => {
   const { renderer, content, drawnIndexes, pictures } = startRenderer();
   renderer.setContent({ ...content, viewport: { scale: 2, offsetX: 5, offsetY: 5 } });

@@ -49,12 +49,25 @@ const getCachedPart = createSkiaCache<SkPicture>(4096);
 /** Drawing primitives on shared paints and fonts. A class, because one is created per picture. */
 export class Painter {
   readonly themeId: ThemeId;
+  // Calls into Skia dominate recording, so moves of the origin are summed until something is drawn.
+  private pendingX = 0;
+  private pendingY = 0;
 
   constructor(
-    readonly canvas: SkCanvas,
+    private readonly target: SkCanvas,
     readonly context: PainterContext
   ) {
     this.themeId = context.themeId;
+  }
+
+  /** Positioned at the current origin. Draw on it at once, and leave its matrix unchanged. */
+  get canvas(): SkCanvas {
+    if (this.pendingX !== 0 || this.pendingY !== 0) {
+      this.target.translate(this.pendingX, this.pendingY);
+      this.pendingX = 0;
+      this.pendingY = 0;
+    }
+    return this.target;
   }
 
   fillRect(rect: Rect, source: PaintSource, radius = 0): void {
@@ -128,19 +141,35 @@ export class Painter {
   }
 
   /** Runs `draw` with the origin moved to `origin` and turned clockwise by `angle` degrees. */
-  drawAt(origin: Point, draw: () => void, angle = 0): void {
-    this.canvas.save();
-    this.canvas.translate(origin.x, origin.y);
-    if (angle !== 0) this.canvas.rotate(angle, 0, 0);
-    draw();
-    this.canvas.restore();
+  drawAt({ x, y }: Point, draw: () => void, angle = 0): void {
+    this.pendingX += x;
+    this.pendingY += y;
+    if (angle === 0) draw();
+    else this.drawWithCanvasState((canvas) => canvas.rotate(angle, 0, 0), draw);
+    this.pendingX -= x;
+    this.pendingY -= y;
+  }
+
+  drawScaled(scale: number, draw: () => void): void {
+    this.drawWithCanvasState((canvas) => canvas.scale(scale, scale), draw);
   }
 
   drawClipped(rect: Rect, radius: number, draw: () => void): void {
-    this.canvas.save();
-    this.canvas.clipRRect({ rect, rx: radius, ry: radius }, ClipOp.Intersect, true);
+    this.drawWithCanvasState(
+      (canvas) => canvas.clipRRect({ rect, rx: radius, ry: radius }, ClipOp.Intersect, true),
+      draw
+    );
+  }
+
+  private drawWithCanvasState(setState: (canvas: SkCanvas) => void, draw: () => void): void {
+    const { canvas } = this;
+    canvas.save();
+    setState(canvas);
     draw();
-    this.canvas.restore();
+    canvas.restore();
+    // Restoring has undone every move made by `draw`.
+    this.pendingX = 0;
+    this.pendingY = 0;
   }
 
   private drawRect(rect: Rect, radius: number, paint: SkPaint): void {

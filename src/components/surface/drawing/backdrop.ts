@@ -45,9 +45,10 @@ export function drawOnBackdrop(
   drawControls: () => void
 ): void {
   painter.fillRect(getBounds(view), BACKGROUND_COLORS[painter.themeId]);
-  painter.drawAt({ x: viewport.offsetX, y: viewport.offsetY }, () => {
-    painter.canvas.scale(viewport.scale, viewport.scale);
-    if (painter.themeId === 'retro') drawSidePanels(painter, scene);
-    drawControls();
-  });
+  painter.drawAt({ x: viewport.offsetX, y: viewport.offsetY }, () =>
+    painter.drawScaled(viewport.scale, () => {
+      if (painter.themeId === 'retro') drawSidePanels(painter, scene);
+      drawControls();
+    })
+  );
 }

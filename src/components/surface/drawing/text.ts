@@ -1,8 +1,14 @@
-import { Skia, type SkCanvas, type SkFont, type SkParagraph } from '@shopify/react-native-skia';
+import {
+  Skia,
+  type SkCanvas,
+  type SkFont,
+  type SkParagraph,
+  type SkTextBlob,
+} from '@shopify/react-native-skia';
 
 import { clamp } from '../../../core/common/math';
 import type { Point, Rect } from '../../../core/surface/geometry';
-import { createBoundedCache } from './boundedCache';
+import { createBoundedCache, createSkiaCache } from './boundedCache';
 import { getFont, getTypeface } from './fonts';
 import type { SurfaceFont } from './loadTypefaces';
 import { getPaint } from './paints';
@@ -96,6 +102,8 @@ interface GlyphRun {
 
 const getCachedGlyphRun = createBoundedCache<GlyphRun>(2048);
 
+const getCachedBlob = createSkiaCache<SkTextBlob>(4096);
+
 function createGlyphRun(text: string, font: SkFont, spacing: number): GlyphRun {
   const glyphs = font.getGlyphIDs(text);
   let nextX = 0;
@@ -157,7 +165,10 @@ export function drawFittedText(
     );
     canvas.drawGlyphs(glyphs, positions, x, baseline, font, getPaint(style.color));
   } else {
-    canvas.drawText(text, x, baseline, getPaint(style.color), font);
+    const blob = getCachedBlob(`${style.font} ${size} ${text}`, () =>
+      Skia.TextBlob.MakeFromText(text, font)
+    );
+    canvas.drawTextBlob(blob, x, baseline, getPaint(style.color));
   }
   return emWidth * size;
 }
