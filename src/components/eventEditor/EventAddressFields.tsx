@@ -99,7 +99,7 @@ export function EventAddressFields(props: EventAddressFieldsProps): ReactElement
     case 'osc':
       return (
         <>
-          <FieldRow>
+          <FieldRow largeTextColumnCount={1}>
             <TextField
               label="Address"
               isMonospace

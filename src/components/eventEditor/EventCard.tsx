@@ -104,7 +104,12 @@ const styles = StyleSheet.create({
     borderColor: mixColors(palette.surfaceRaised, palette.accent, 0.5),
     backgroundColor: palette.surfaceRaised,
   },
-  header: { flexDirection: 'row', justifyContent: 'space-between', marginVertical: -6 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginVertical: -6,
+  },
   menuButton: {
     minHeight: sizes.touchTarget,
     flexShrink: 1,

@@ -8,7 +8,7 @@ import { getEventTypeFeature } from '../../core/plans/requiredFeatures';
 import { useFeatureGate } from '../../hooks/useFeature';
 import { useToast } from '../../hooks/useToast';
 import { ActionButton } from '../common/ActionButton';
-import { formStyles } from '../liveForm/FieldRow';
+import { FieldButton } from '../liveForm/FieldButton';
 import { useLiveForm } from '../liveForm/useLiveForm';
 import { BytePreview } from './BytePreview';
 import { EventAddressFields } from './EventAddressFields';
@@ -40,17 +40,16 @@ export function EventForm({ event, scope, onChange, actions }: EventFormProps): 
   const { isLearning, toggleLearning } = useLearn(scope.controllerId, (address) => {
     const learned = eventFieldsSchema.safeParse(applyLearnedAddress(event, address, scope)).data;
     if (!learned) showToast('That message is too long to learn.', { tone: 'warning' });
-    else if (requireFeature(getEventTypeFeature(learned.type))) onChange(learned);
+    else requireFeature(getEventTypeFeature(learned.type), () => onChange(learned));
   });
 
   const [isExpanded, setIsExpanded] = useState(event.valueMode === 'fixed');
   if (!isExpanded && OPTION_FIELD_NAMES.some(form.getError)) setIsExpanded(true);
 
   const learnButton = (
-    <ActionButton
+    <FieldButton
       label={isLearning ? 'Cancel' : 'Learn'}
       variant={isLearning ? 'selected' : 'tonal'}
-      style={formStyles.fieldButton}
       onPress={toggleLearning}
     />
   );

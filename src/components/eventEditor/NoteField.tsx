@@ -7,7 +7,7 @@ import { palette } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { NumberField } from '../common/NumberField';
 import { formStyles } from '../liveForm/FieldRow';
-import type { FieldBinding } from '../liveForm/useLiveForm';
+import type { FieldBinding } from '../liveForm/useLiveFields';
 
 interface NoteFieldProps extends FieldBinding<number | undefined> {
   label: string;

@@ -7,7 +7,7 @@ import { NumberField } from '../common/NumberField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TextField } from '../common/TextField';
 import { FieldRow, formStyles } from '../liveForm/FieldRow';
-import type { FieldBinding } from '../liveForm/useLiveForm';
+import type { FieldBinding } from '../liveForm/useLiveFields';
 import { listNamedOptions } from './eventEditorScope';
 
 type NumberBinding = FieldBinding<number, number | undefined>;

@@ -1,25 +1,29 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
+import { useIsTextLarge } from './useIsTextLarge';
 
-/** From this font scale, three fields side by side would cut their labels. */
-const WRAPPING_FONT_SCALE = 1.35;
+interface FieldRowProps extends PropsWithChildren {
+  /** How many fields share a line with large text. */
+  largeTextColumnCount?: 1 | 2;
+}
 
 /** Lays fields out side by side. Give each the style `formStyles.cell`. */
-export function FieldRow({ children }: PropsWithChildren): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale < WRAPPING_FONT_SCALE) return <View style={formStyles.row}>{children}</View>;
+export function FieldRow({ largeTextColumnCount = 2, children }: FieldRowProps): ReactElement {
+  if (!useIsTextLarge()) return <View style={formStyles.row}>{children}</View>;
+  const cellStyle = [styles.wrappingCell, largeTextColumnCount === 1 && styles.fullLine];
   return (
     <View style={[formStyles.row, styles.wrappingRow]}>
-      {Children.map(children, (child) => child && <View style={styles.halfRow}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   wrappingRow: { flexWrap: 'wrap' },
-  halfRow: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', gap: spacing.sm },
+  wrappingCell: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', gap: spacing.sm },
+  fullLine: { flexBasis: '100%' },
 });
 
 export const formStyles = StyleSheet.create({
@@ -27,6 +31,4 @@ export const formStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   cell: { flex: 1 },
   wideCell: { flex: 2 },
-  /** A button that is as high as the fields beside it. */
-  fieldButton: { minHeight: 48 },
 });

@@ -1,28 +1,40 @@
-import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactElement, useCallback, useRef, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ChromeTextScale } from '../../components/common/ChromeTextScale';
 import { ModalSheet } from '../../components/common/ModalSheet';
 import { RejectedInputContext } from '../../components/liveForm/useLiveForm';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
 import type { ModularDevice } from '../../core/modular/modularDevice';
 import { useActiveEffect } from '../../hooks/useActiveEffect';
 import { useAppContext } from '../../hooks/useAppContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, radii } from '../../theme/tokens';
+import { fontScaleLimits, palette, radii } from '../../theme/tokens';
 import { CanvasTools } from './canvas/CanvasTools';
 import { EditorCanvas } from './canvas/EditorCanvas';
+import { AddModuleButton } from './chrome/AddModuleButton';
 import { EditorBottomBar, type EditorSheetName, EditorTopBar } from './chrome/EditorBars';
+import { LeaveDialog } from './chrome/LeaveDialog';
 import { PaletteBar } from './chrome/PaletteBar';
 import { PaletteSheet } from './chrome/PaletteSheet';
-import { SaveDialogs } from './chrome/SaveDialogs';
+import { ProblemSheet } from './chrome/ProblemSheet';
 import { ThemeSheet } from './chrome/ThemeSheet';
-import { EditorSessionContext, useEditorSession, useNewEditorSession } from './editorSession';
+import {
+  EditorSessionContext,
+  useEditorSession,
+  useNewEditorSession,
+  useSessionState,
+} from './editorSession';
 import { Inspector } from './inspector/Inspector';
 import { PageSettings } from './inspector/PageSettings';
+import { isGroupSelection } from './sessionStore';
 import { useSaveFlow } from './useSaveFlow';
 
 const SIDE_INSPECTOR_WIDTH = 340;
+/** In a narrower window, the title needs the width of the top bar's add button. */
+const FULL_TOP_BAR_WIDTH = 385;
 const LABELED_TOOLS_WIDTH = 680;
 /** The fractions of the window's height that an inspector below the canvas takes. */
 const BOTTOM_INSPECTOR_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.32 };
@@ -31,33 +43,38 @@ const BOTTOM_INSPECTOR_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.32 };
  * The inspector takes its space from the canvas and never covers it, so the selected module stays
  * visible and can be dragged while its sheet is open.
  */
-function WorkspaceLayout(): ReactElement {
-  const { canvas, page, selectedModules, view } = useEditorSession();
+const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
+  const { canvas } = useEditorSession();
+  const isPageWide = useSessionState(({ page }) => page.width > page.height);
+  const isGroup = useSessionState(isGroupSelection);
+  const hasSelection = useSessionState(({ selectedModules }) => selectedModules.length > 0);
   const { width, height, sizeClass } = useLayoutSize();
-  const { fontScale } = useWindowDimensions();
+  const chromeScale = Math.min(useFontScale(), fontScaleLimits.chrome);
   const insets = useSafeAreaInsets();
   const saveFlow = useSaveFlow();
   const canvasViewRef = useRef<View>(null);
   const [openSheet, setOpenSheet] = useState<EditorSheetName>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  const openPalette = (): void => setOpenSheet('palette');
 
   const isRegular = sizeClass === 'regular';
   const isPhonePortrait = sizeClass === 'compactPortrait';
   // On a tablet in portrait, a wide page is larger above the inspector and a tall one beside it.
-  const isStacked = isPhonePortrait || (isRegular && height > width && page.width > page.height);
-  const hasInspector = isRegular || view.isMultiSelect || selectedModules.length > 0;
-  const isGroup = view.isMultiSelect || selectedModules.length > 1;
+  const isStacked = isPhonePortrait || (isRegular && height > width && isPageWide);
+  const hasInspector = isRegular || isGroup || hasSelection;
   const ratioName = isRegular ? 'tablet' : isGroup ? 'phoneGroup' : 'phone';
-  const canvasWidth = isStacked ? width : width - SIDE_INSPECTOR_WIDTH;
-  const hasToolLabels = canvasWidth >= LABELED_TOOLS_WIDTH * Math.max(1, fontScale);
+  const sideWidth = Math.min(SIDE_INSPECTOR_WIDTH * chromeScale, width / 2);
+  const canvasWidth = isStacked ? width : width - sideWidth;
+  const hasToolLabels = canvasWidth >= LABELED_TOOLS_WIDTH * chromeScale;
+  const hasFloatingAddButton = width < FULL_TOP_BAR_WIDTH;
   const barProps = { saveFlow, onOpenSheet: setOpenSheet };
   const inspectorStyle = isStacked
     ? [
         styles.bottomInspector,
         !isRegular && styles.bottomSheet,
-        { height: height * BOTTOM_INSPECTOR_RATIOS[ratioName] + insets.bottom },
+        { height: height * BOTTOM_INSPECTOR_RATIOS[ratioName] * chromeScale + insets.bottom },
       ]
-    : [styles.sideInspector, { width: Math.min(SIDE_INSPECTOR_WIDTH, width / 2) }];
+    : [styles.sideInspector, { width: sideWidth }];
   const safePadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -67,7 +84,9 @@ function WorkspaceLayout(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.fill, safePadding]}>
-        <EditorTopBar {...barProps} />
+        <ChromeTextScale>
+          <EditorTopBar {...barProps} hasAddButton={!isRegular && !hasFloatingAddButton} />
+        </ChromeTextScale>
         <View style={[styles.fill, !isStacked && styles.row]}>
           {sizeClass === 'compactLandscape' && <CanvasTools variant="column" />}
           <View
@@ -76,14 +95,15 @@ function WorkspaceLayout(): ReactElement {
               !(isStacked && hasInspector) && { paddingBottom: insets.bottom },
             ]}
           >
-            <EditorCanvas
-              ref={canvasViewRef}
-              onAddModule={isRegular ? undefined : () => setOpenSheet('palette')}
-            />
-            {isRegular && <CanvasTools variant={hasToolLabels ? 'labeled' : 'icons'} />}
-            {isRegular && <PaletteBar canvas={canvas} canvasViewRef={canvasViewRef} />}
-            {isPhonePortrait && (isGroup || !hasInspector) && <CanvasTools variant="icons" />}
-            {isPhonePortrait && !hasInspector && <EditorBottomBar {...barProps} />}
+            <ChromeTextScale>
+              <EditorCanvas ref={canvasViewRef} onAddModule={isRegular ? undefined : openPalette}>
+                {hasFloatingAddButton && <AddModuleButton isFloating onPress={openPalette} />}
+              </EditorCanvas>
+              {isRegular && <CanvasTools variant={hasToolLabels ? 'labeled' : 'icons'} />}
+              {isRegular && <PaletteBar canvas={canvas} canvasViewRef={canvasViewRef} />}
+              {isPhonePortrait && (isGroup || !hasInspector) && <CanvasTools variant="icons" />}
+              {isPhonePortrait && !hasInspector && <EditorBottomBar {...barProps} />}
+            </ChromeTextScale>
           </View>
           {hasInspector && (
             <View style={[styles.inspector, inspectorStyle, { paddingBottom: insets.bottom }]}>
@@ -103,10 +123,11 @@ function WorkspaceLayout(): ReactElement {
       >
         <PageSettings onDone={closeSheet} />
       </ModalSheet>
-      <SaveDialogs saveFlow={saveFlow} />
+      <ProblemSheet saveFlow={saveFlow} />
+      <LeaveDialog saveFlow={saveFlow} />
     </KeyboardAvoidingView>
   );
-}
+});
 
 interface EditorWorkspaceProps {
   document: ControllerDocument;

@@ -1,52 +1,39 @@
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { Keyboard } from 'react-native';
 
-import type { ControllerDocument, ControllerPage } from '../../core/controller/documentSchema';
-import type { ControlModule } from '../../core/controller/moduleSchema';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
 import { type CanvasController, createCanvasController } from '../../core/editor/canvasController';
-import type { EditResult, LayoutEdit } from '../../core/editor/edit';
-import {
-  type ControllerLayout,
-  filterModules,
-  getLayout,
-  isSameLayout,
-} from '../../core/editor/layout';
-import type { ProblemTarget } from '../../core/editor/layoutProblems';
+import type { LayoutEdit } from '../../core/editor/edit';
+import { describeModules } from '../../core/editor/moduleDescriptions';
 import type { ModularDevice } from '../../core/modular/modularDevice';
-import { useAppStore } from '../../hooks/useAppContext';
+import { announceText } from '../../hooks/useAnnouncement';
+import { useAppContext } from '../../hooks/useAppContext';
 import { useFeatureGate } from '../../hooks/useFeature';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useToast } from '../../hooks/useToast';
+import { createSessionStore, type SessionState, type SessionStore } from './sessionStore';
 
-export type InspectorTab = 'look' | 'range' | 'events';
-
-/** What one window shows of the draft that all windows share. */
-export interface EditorView {
-  /** Absent, or deleted meanwhile: the first page. */
-  pageId?: string;
-  selectedIds: readonly string[];
-  isMultiSelect: boolean;
-  isSnapping: boolean;
-  inspectorTab: InspectorTab;
-  /** The problem that the user jumped to. A new `jumpCount` opens the inspector at it again. */
-  problemTarget?: ProblemTarget;
-  jumpCount: number;
+interface EditOptions {
+  /** Quick successive edits with the same key are one undo step. */
+  coalesceKey?: string;
+  /** Receives the ids of the modules or the page that the edit added. */
+  onApplied?: (addedIds: string[] | undefined) => void;
 }
 
-export interface EditorSession {
-  /** As saved. */
-  document: ControllerDocument;
-  device: ModularDevice;
+/** Keeps its identity across edits. Render from `useSessionState`; call `getState` in handlers. */
+export interface EditorSession extends SessionStore {
   controllerId: string;
-  layout: ControllerLayout;
-  hasUnsavedChanges: boolean;
-  page: ControllerPage;
-  selectedModules: ControlModule[];
-  view: EditorView;
+  device: ModularDevice;
   canvas: CanvasController;
-  updateView: (changes: Partial<EditorView>) => void;
-  /** Applies `edit`, or tells the user why not. */
-  runEdit: (edit: LayoutEdit, coalesceKey?: string) => EditResult;
+  /** Applies `edit`, or tells the user why not. A locked edit runs again after a purchase. */
+  runEdit: (edit: LayoutEdit, options?: EditOptions) => void;
   /** Like `runEdit`, and selects the modules that `edit` added. */
   runInsert: (edit: LayoutEdit) => void;
 }
@@ -59,27 +46,10 @@ export function useEditorSession(): EditorSession {
   return session;
 }
 
-const INITIAL_VIEW: EditorView = {
-  selectedIds: [],
-  isMultiSelect: false,
-  isSnapping: true,
-  inspectorTab: 'events',
-  jumpCount: 0,
-};
-
-function useRunEdit(controllerId: string): EditorSession['runEdit'] {
-  const applyEdit = useAppStore('editor', (state) => state.applyEdit);
-  const requireFeature = useFeatureGate();
-  const showToast = useToast();
-  return useCallback(
-    (edit, coalesceKey) => {
-      const result = applyEdit(controllerId, edit, coalesceKey);
-      if (result.status === 'locked') requireFeature(result.feature);
-      if (result.status === 'refused') showToast(result.message, { tone: 'warning' });
-      return result;
-    },
-    [applyEdit, controllerId, requireFeature, showToast]
-  );
+/** Renders the caller when the result of `select` changes in identity. */
+export function useSessionState<TSlice>(select: (state: SessionState) => TSlice): TSlice {
+  const { subscribe, getState } = useEditorSession();
+  return useSyncExternalStore(subscribe, () => select(getState()));
 }
 
 export function useNewEditorSession(
@@ -87,57 +57,39 @@ export function useNewEditorSession(
   device: ModularDevice
 ): EditorSession {
   const controllerId = document.controller.id;
+  const { stores } = useAppContext();
+  const requireFeature = useFeatureGate();
   const playHaptic = useHaptics();
-  const runEdit = useRunEdit(controllerId);
+  const showToast = useToast();
   const [canvas] = useState(createCanvasController);
-  const [view, setView] = useState<EditorView>({ ...INITIAL_VIEW, pageId: device.getLastPageId() });
+  const [store] = useState(() => createSessionStore(stores, document, device.getLastPageId()));
 
-  const draft = useAppStore('editor', ({ histories }) => histories.get(controllerId)?.present);
-  const savedLayout = useMemo(() => getLayout(document), [document]);
-  const layout = draft ?? savedLayout;
-  const page = layout.pages.find(({ id }) => id === view.pageId) ?? layout.pages[0];
-  if (!page) throw new Error(`controller "${controllerId}" has no page`);
-  const selectedModules = useMemo(
-    () => filterModules(page, view.selectedIds),
-    [page, view.selectedIds]
-  );
-
-  const updateView = useCallback<EditorSession['updateView']>(
-    (changes) => setView((previous) => ({ ...previous, ...changes })),
-    []
-  );
-  const runInsert = useCallback<EditorSession['runInsert']>(
-    (edit) => {
-      const result = runEdit(edit);
-      if (result.status === 'applied' && result.addedIds)
-        updateView({ selectedIds: result.addedIds });
-    },
-    [runEdit, updateView]
-  );
+  const session = useMemo(() => {
+    function runEdit(edit: LayoutEdit, options: EditOptions = {}): void {
+      const result = stores.editor.getState().applyEdit(controllerId, edit, options.coalesceKey);
+      if (result.status === 'applied') options.onApplied?.(result.addedIds);
+      else if (result.status === 'refused') showToast(result.message, { tone: 'warning' });
+      else requireFeature(result.feature, () => runEdit(edit, options));
+    }
+    function selectAdded(addedIds: string[] | undefined): void {
+      if (!addedIds) return;
+      store.updateView({ selectedIds: addedIds });
+      announceText(`Added ${describeModules(store.getState().selectedModules)}`);
+    }
+    const runInsert = (edit: LayoutEdit): void => runEdit(edit, { onApplied: selectAdded });
+    return { ...store, controllerId, device, canvas, runEdit, runInsert };
+  }, [canvas, controllerId, device, requireFeature, showToast, store, stores]);
 
   useEffect(
     () =>
       canvas.onOutcome(({ edit, selectedIds }) => {
         playHaptic('selection');
         Keyboard.dismiss();
-        if (selectedIds) updateView({ selectedIds, problemTarget: undefined });
-        if (edit) runInsert(edit);
+        if (selectedIds) session.updateView({ selectedIds, problemTarget: undefined });
+        if (edit) session.runInsert(edit);
       }),
-    [canvas, playHaptic, runInsert, updateView]
+    [canvas, playHaptic, session]
   );
 
-  return {
-    document,
-    device,
-    controllerId,
-    layout,
-    hasUnsavedChanges: !isSameLayout(layout, savedLayout),
-    page,
-    selectedModules,
-    view,
-    canvas,
-    updateView,
-    runEdit,
-    runInsert,
-  };
+  return session;
 }

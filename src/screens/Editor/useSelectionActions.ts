@@ -1,20 +1,23 @@
 import type { ControlModule } from '../../core/controller/moduleSchema';
 import { restackModules } from '../../core/editor/arrangeEdits';
 import { duplicateModules, pasteModules } from '../../core/editor/insertEdits';
-import { deleteModules } from '../../core/editor/moduleEdits';
-import { formatModuleCount } from '../../core/editor/moduleCount';
+import { describeModules } from '../../core/editor/moduleDescriptions';
+import { deleteModules, moveModules } from '../../core/editor/moduleEdits';
 import { includePanelContents, listPanelContents } from '../../core/editor/panelContents';
-import { useAppStore } from '../../hooks/useAppContext';
+import type { Point } from '../../core/surface/geometry';
+import { announceText } from '../../hooks/useAnnouncement';
+import { useAppContext } from '../../hooks/useAppContext';
 import { useToast } from '../../hooks/useToast';
 import { useEditorSession } from './editorSession';
 
 export interface SelectionActions {
-  canPaste: boolean;
   copySelection: () => void;
   cutSelection: () => void;
   pasteClipboard: () => void;
   duplicateSelection: () => void;
   deleteSelection: () => void;
+  /** `offset` is in grid units. */
+  moveSelection: (offset: Point) => void;
   restackSelection: (target: 'front' | 'back') => void;
   selectAll: () => void;
   /** Adds everything that lies on a selected panel to the selection. */
@@ -25,34 +28,45 @@ function listIds(modules: readonly ControlModule[]): string[] {
   return modules.map((module) => module.id);
 }
 
+/** The actions read the selection when they run, so an edit does not render the caller. */
 export function useSelectionActions(): SelectionActions {
-  const { page, selectedModules, runEdit, runInsert, updateView } = useEditorSession();
-  const clipboard = useAppStore('editor', (state) => state.clipboard);
-  const copyToClipboard = useAppStore('editor', (state) => state.copyToClipboard);
+  const { getState, runEdit, runInsert, updateView } = useEditorSession();
+  const { editor } = useAppContext().stores;
   const showToast = useToast();
-  const selectedIds = listIds(selectedModules);
-  const listWithContents = (): ControlModule[] => includePanelContents(page, selectedModules);
+  const getPageId = (): string => getState().page.id;
+  const listSelectedIds = (): string[] => listIds(getState().selectedModules);
+  const listWithContents = (): ControlModule[] =>
+    includePanelContents(getState().page, getState().selectedModules);
+
+  function removeModules(modules: readonly ControlModule[]): void {
+    runEdit(deleteModules(getPageId(), listIds(modules)));
+    announceText(`Removed ${describeModules(modules)}`);
+  }
 
   return {
-    canPaste: clipboard.length > 0,
     copySelection() {
       const modules = listWithContents();
-      copyToClipboard(modules);
-      showToast(`Copied ${formatModuleCount(modules.length)}. Paste on any page or controller.`);
+      editor.getState().copyToClipboard(modules);
+      showToast(`Copied ${describeModules(modules)}. Paste on any page or controller.`);
     },
     cutSelection() {
       const modules = listWithContents();
-      copyToClipboard(modules);
-      runEdit(deleteModules(page.id, listIds(modules)));
+      editor.getState().copyToClipboard(modules);
+      removeModules(modules);
     },
-    pasteClipboard: () => runInsert(pasteModules(page.id, clipboard)),
-    duplicateSelection: () => runInsert(duplicateModules(page.id, selectedIds)),
-    deleteSelection: () => void runEdit(deleteModules(page.id, selectedIds)),
-    restackSelection: (target) => void runEdit(restackModules(page.id, selectedIds, target)),
-    selectAll: () => updateView({ selectedIds: listIds(page.modules) }),
+    pasteClipboard: () => runInsert(pasteModules(getPageId(), editor.getState().clipboard)),
+    duplicateSelection: () => runInsert(duplicateModules(getPageId(), listSelectedIds())),
+    deleteSelection: () => removeModules(getState().selectedModules),
+    moveSelection(offset) {
+      const ids = listIds(listWithContents());
+      runEdit(moveModules(getPageId(), ids, offset), { coalesceKey: `${ids.join()}.move` });
+    },
+    restackSelection: (target) => runEdit(restackModules(getPageId(), listSelectedIds(), target)),
+    selectAll: () => updateView({ selectedIds: listIds(getState().page.modules) }),
     selectContents() {
+      const { page, selectedModules } = getState();
       const contents = selectedModules.flatMap((module) => listPanelContents(page, module));
-      updateView({ selectedIds: [...new Set([...selectedIds, ...listIds(contents)])] });
+      updateView({ selectedIds: [...new Set(listIds([...selectedModules, ...contents]))] });
     },
   };
 }

@@ -35,7 +35,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
   const { width, sizeClass } = useLayoutSize();
   const { isLocked, isEditable } = useSurfaceSession();
   const [lockedFeature] = useLockedFeatures(controller.id);
-  const { page, selectPage } = useCurrentPage(device, pages);
+  const { page, selectPage, shareWithEditor } = useCurrentPage(device, pages);
   const [isSearchVisible, setIsSearchVisible] = useState(false);
 
   const openScreen = (name: 'Editor' | 'Presets' | 'Notes') => (): void =>
@@ -53,7 +53,10 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
   const editAction = {
     label: 'Edit',
     icon: 'pencil-outline',
-    onPress: openScreen('Editor'),
+    onPress: () => {
+      shareWithEditor();
+      openScreen('Editor')();
+    },
   } as const;
 
   return (

@@ -62,7 +62,6 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
   }
 
   function storeInSlot(slot: number): void {
-    if (!requireFeature('presets')) return;
     setIsListVisible(false);
     runAfterSheetCloses(() => setDialog({ kind: 'store', slot }));
   }
@@ -117,7 +116,7 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
                   variant="primary"
                   feature="presets"
                   style={styles.footerButton}
-                  onPress={() => storeInSlot(freeSlot)}
+                  onPress={() => requireFeature('presets', () => storeInSlot(freeSlot))}
                 />
               )}
             </>

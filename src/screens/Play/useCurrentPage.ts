@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ControllerPage } from '../../core/controller/documentSchema';
 import type { ModularDevice } from '../../core/modular/modularDevice';
@@ -7,6 +7,8 @@ import type { ModularDevice } from '../../core/modular/modularDevice';
 interface CurrentPage {
   page: ControllerPage | undefined;
   selectPage: (pageId: string) => void;
+  /** Call before opening the Editor. It opens on this page, and this window follows it back. */
+  shareWithEditor: () => void;
 }
 
 /** The page of this window. A Program Change selects a page in every window. */
@@ -16,10 +18,20 @@ export function useCurrentPage(
 ): CurrentPage {
   const [pageId, setPageId] = useState(device.getLastPageId);
   useEffect(() => device.onPageRequest(setPageId), [device]);
-  // The Editor may have changed the page while it covered this screen.
-  useFocusEffect(useCallback(() => setPageId(device.getLastPageId()), [device]));
+  const isEditorOpen = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (isEditorOpen.current) setPageId(device.getLastPageId());
+      isEditorOpen.current = false;
+    }, [device])
+  );
+  const page = pages.find(({ id }) => id === pageId) ?? pages[0];
   return {
-    page: pages.find(({ id }) => id === pageId) ?? pages[0],
+    page,
+    shareWithEditor() {
+      isEditorOpen.current = true;
+      if (page) device.setLastPageId(page.id);
+    },
     selectPage(nextPageId) {
       device.setLastPageId(nextPageId);
       setPageId(nextPageId);

@@ -7,6 +7,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SwitchRow } from '../../components/common/SwitchRow';
+import { createSearchMatcher } from '../../core/common/createSearchMatcher';
 import type { Controller, ControllerDocument } from '../../core/controller/documentSchema';
 import { getModuleName, MODULE_KIND_NAMES } from '../../core/controller/moduleNames';
 import { setPresetExclusion } from '../../core/modular/presetEdits';
@@ -38,11 +39,10 @@ export function PresetSettingsSheet({ document, onClose }: PresetSettingsSheetPr
   const { id, baseChannel, programChangeTarget: target = 'nothing' } = document.controller;
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
   const [query, setQuery] = useState('');
+  const matchesQuery = createSearchMatcher(query);
   const rows = document.pages
     .flatMap((page) => page.modules.filter(hasStoredValue).map((module) => ({ page, module })))
-    .filter(({ module }) =>
-      getModuleName(module).toLowerCase().includes(query.trim().toLowerCase())
-    );
+    .filter(({ module }) => matchesQuery(getModuleName(module)));
 
   function setTarget(nextTarget: ProgramTarget): void {
     const programChangeTarget = nextTarget === 'nothing' ? undefined : nextTarget;

@@ -13,6 +13,7 @@ import type { ModularDevice } from '../../core/modular/modularDevice';
 import { findFreeSlot, findPreset, listPresetSlots } from '../../core/modular/presetEdits';
 import { useCurrentPreset } from '../../hooks/useCurrentPreset';
 import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
@@ -45,24 +46,28 @@ function PresetSlots({
   const requireFeature = useFeatureGate();
   const current = useCurrentPreset(device, presets);
   const { width, sizeClass } = useLayoutSize();
-  const columnCount = clamp(Math.floor(width / MIN_COLUMN_WIDTH), 1, MAX_COLUMN_COUNT);
+  const minColumnWidth = MIN_COLUMN_WIDTH * useColumnScale();
+  const columnCount = clamp(Math.floor(width / minColumnWidth), 1, MAX_COLUMN_COUNT);
   const [dialog, setDialog] = useState<PresetDialog>();
   const [isSettingsVisible, setIsSettingsVisible] = useState(false);
   const freeSlot = findFreeSlot(presets);
 
   const openMenu = useCallback((slot: number) => setDialog({ kind: 'menu', slot }), [setDialog]);
   const storeInSlot = useCallback(
-    (slot: number) => {
-      if (requireFeature('presets')) setDialog({ kind: 'store', slot });
-    },
+    (slot: number) => requireFeature('presets', () => setDialog({ kind: 'store', slot })),
     [requireFeature, setDialog]
   );
 
   function renderStoreButton(slot: number): ReactElement {
     const label = 'Store in the first free slot';
-    const props = { icon: 'plus', variant: 'primary', onPress: () => storeInSlot(slot) } as const;
+    const props = {
+      icon: 'plus',
+      variant: 'primary',
+      feature: 'presets',
+      onPress: () => storeInSlot(slot),
+    } as const;
     if (sizeClass === 'compactPortrait') return <IconButton {...props} label={label} />;
-    return <ActionButton {...props} label="Store" aria-label={label} feature="presets" />;
+    return <ActionButton {...props} label="Store" aria-label={label} />;
   }
 
   return (
@@ -75,7 +80,8 @@ function PresetSlots({
           <IconButton
             icon="cog-outline"
             label="Preset settings"
-            onPress={() => setIsSettingsVisible(requireFeature('presets'))}
+            feature="presets"
+            onPress={() => requireFeature('presets', () => setIsSettingsVisible(true))}
           />
           {freeSlot !== undefined && renderStoreButton(freeSlot)}
         </>

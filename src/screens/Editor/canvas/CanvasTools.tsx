@@ -9,8 +9,9 @@ import { IconButton } from '../../../components/common/IconButton';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { BACKGROUND_COLORS } from '../../../components/surface/drawing/backdrop';
 import type { CanvasController } from '../../../core/editor/canvasController';
+import { useAppStore } from '../../../hooks/useAppContext';
 import { radii, sizes, spacing } from '../../../theme/tokens';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 import { RowDialog } from '../inspector/RowDialog';
 import { useSelectionActions } from '../useSelectionActions';
 
@@ -54,9 +55,7 @@ function ZoomControl({ canvas }: { canvas: CanvasController }): ReactElement {
         style={styles.percentage}
         onPress={canvas.showWholePage}
       >
-        <AppText variant="button" maxFontSizeMultiplier={1.2}>
-          {percentage}
-        </AppText>
+        <AppText variant="button">{percentage}</AppText>
       </SpringPressable>
       <IconButton
         icon="plus"
@@ -74,12 +73,16 @@ export function CanvasTools({
 }: {
   variant: 'labeled' | 'icons' | 'column';
 }): ReactElement {
-  const { canvas, layout, selectedModules, view, updateView } = useEditorSession();
-  const { canPaste, pasteClipboard } = useSelectionActions();
+  const { canvas, updateView } = useEditorSession();
+  const themeId = useSessionState(({ layout }) => layout.themeId);
+  const isSnapping = useSessionState(({ view }) => view.isSnapping);
+  const isMultiSelect = useSessionState(({ view }) => view.isMultiSelect);
+  const isSingle = useSessionState(({ selectedModules }) => selectedModules.length === 1);
+  const canPaste = useAppStore('editor', ({ clipboard }) => clipboard.length > 0);
+  const { pasteClipboard } = useSelectionActions();
   const [isMakingRow, setIsMakingRow] = useState(false);
-  const [single] = selectedModules.length === 1 ? selectedModules : [];
   const hasLabel = variant === 'labeled';
-  const backgroundColor = BACKGROUND_COLORS[layout.themeId];
+  const backgroundColor = BACKGROUND_COLORS[themeId];
   return (
     <View
       style={[
@@ -92,15 +95,15 @@ export function CanvasTools({
         label="Snap"
         icon="magnet"
         hasLabel={hasLabel}
-        isOn={view.isSnapping}
-        onPress={() => updateView({ isSnapping: !view.isSnapping })}
+        isOn={isSnapping}
+        onPress={() => updateView({ isSnapping: !isSnapping })}
       />
       <ToolButton
         label="Select several"
         icon="select-multiple"
         hasLabel={hasLabel}
-        isOn={view.isMultiSelect}
-        onPress={() => updateView({ isMultiSelect: !view.isMultiSelect })}
+        isOn={isMultiSelect}
+        onPress={() => updateView({ isMultiSelect: !isMultiSelect })}
       />
       {canPaste && (
         <ToolButton
@@ -110,7 +113,7 @@ export function CanvasTools({
           onPress={pasteClipboard}
         />
       )}
-      {single && hasLabel && (
+      {isSingle && hasLabel && (
         <ToolButton
           label="Make a row"
           icon="view-column-outline"
@@ -118,7 +121,7 @@ export function CanvasTools({
           onPress={() => setIsMakingRow(true)}
         />
       )}
-      {single && isMakingRow && <RowDialog module={single} onClose={() => setIsMakingRow(false)} />}
+      {isMakingRow && <RowDialog onClose={() => setIsMakingRow(false)} />}
       {variant === 'column' ? (
         <IconButton
           icon="fit-to-screen-outline"

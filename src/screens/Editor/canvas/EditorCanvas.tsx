@@ -1,59 +1,31 @@
-import {
-  type ReactElement,
-  type Ref,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { type PropsWithChildren, type ReactElement, type Ref, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { EmptyState } from '../../../components/common/EmptyState';
-import { AccessibilityLayer } from '../../../components/surface/AccessibilityLayer';
 import { BACKGROUND_COLORS } from '../../../components/surface/drawing/backdrop';
 import { useTouchForwarder } from '../../../components/surface/useTouchForwarder';
-import { getFrameBounds } from '../../../core/editor/gridFrames';
-import { createSelectionSceneBuilder } from '../../../core/editor/selectionScene';
 import type { Size } from '../../../core/surface/geometry';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { useEditorSession } from '../editorSession';
-import { EditorPicture } from './EditorPicture';
+import { useEditorSession, useSessionState } from '../editorSession';
+import { CanvasContent } from './CanvasContent';
 
 const EDITOR_CANVAS_TEST_ID = 'editor-canvas';
 
-/** On a phone, selecting a module zooms to this scale, at which its handles are usable. */
-const COMPACT_SELECTION_SCALE = 0.75;
-
-interface EditorCanvasProps {
+interface EditorCanvasProps extends PropsWithChildren {
   ref: Ref<View>;
   /** Opens the palette. Absent when the palette is always on screen. */
   onAddModule?: () => void;
 }
 
-export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElement {
-  const { canvas, layout, page, selectedModules, view } = useEditorSession();
-  const { selectedIds, isMultiSelect, isSnapping } = view;
+/** `children` float over the canvas. */
+export function EditorCanvas({ ref, onAddModule, children }: EditorCanvasProps): ReactElement {
+  const { canvas } = useEditorSession();
+  const themeId = useSessionState(({ layout }) => layout.themeId);
+  const isEmpty = useSessionState(({ page }) => page.modules.length === 0);
   const { sizeClass } = useLayoutSize();
   const [size, setSize] = useState<Size>();
   const gesture = useTouchForwarder(canvas.routeTouches, EDITOR_CANVAS_TEST_ID);
-  const viewport = useSyncExternalStore(canvas.subscribe, canvas.getRestingViewport);
-  const buildScene = useMemo(() => createSelectionSceneBuilder(canvas.tapModule), [canvas]);
-  const scene = useMemo(() => buildScene(page, selectedIds), [buildScene, page, selectedIds]);
-
-  useLayoutEffect(() => {
-    const input = { page, selectedIds, isMultiSelect, isSnapping };
-    canvas.setInput(input, size ?? { width: 1, height: 1 });
-  }, [canvas, isMultiSelect, isSnapping, page, selectedIds, size]);
-
-  const revealSelection = useEffectEvent(() => {
-    if (selectedModules.length === 0 || isMultiSelect) return;
-    const minScale = sizeClass === 'regular' ? 0 : COMPACT_SELECTION_SCALE;
-    canvas.revealFrame(getFrameBounds(selectedModules), minScale);
-  });
-  const selectionKey = selectedIds.join();
-  useLayoutEffect(() => revealSelection(), [selectionKey, size]);
 
   function handleLayout({ nativeEvent: { layout: frame } }: LayoutChangeEvent): void {
     // A covered screen can report an empty layout.
@@ -69,13 +41,12 @@ export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElem
           onLayout={handleLayout}
           // A browser follows a tap with a click, which would hit the inspector that the tap opened.
           onTouchEnd={(event) => event.preventDefault()}
-          style={[styles.canvas, { backgroundColor: BACKGROUND_COLORS[layout.themeId] }]}
+          style={[styles.canvas, { backgroundColor: BACKGROUND_COLORS[themeId] }]}
         >
-          <EditorPicture />
-          {size && <AccessibilityLayer scene={scene} viewport={viewport} />}
+          <CanvasContent size={size} />
         </View>
       </GestureDetector>
-      {page.modules.length === 0 && (
+      {isEmpty && (
         <View style={styles.emptyHint}>
           <EmptyState
             icon={sizeClass === 'compactLandscape' ? undefined : 'tune-vertical-variant'}
@@ -87,6 +58,7 @@ export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElem
           />
         </View>
       )}
+      {children}
     </View>
   );
 }

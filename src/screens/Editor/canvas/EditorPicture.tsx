@@ -3,13 +3,14 @@ import { type ReactElement, useEffect, useLayoutEffect, useMemo } from 'react';
 import { PictureCanvas, useSharedPicture } from '../../../components/surface/PictureCanvas';
 import { useSurfaceFonts } from '../../../components/surface/useSurfaceFonts';
 import { useAppContext, useAppStore } from '../../../hooks/useAppContext';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 import { createEditorRenderer } from './editorRenderer';
 
 /** Follows drags and pinches without rendering in React. It fills its parent. */
 export function EditorPicture(): ReactElement {
   const { services } = useAppContext();
-  const { canvas, layout } = useEditorSession();
+  const { canvas } = useEditorSession();
+  const layout = useSessionState((state) => state.layout);
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const areFontsLoaded = useSurfaceFonts();
   const { picture, publishPicture } = useSharedPicture();

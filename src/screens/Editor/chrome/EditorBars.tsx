@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { THEME_NAMES } from '../../../content/themeNames';
-import { useAppStore } from '../../../hooks/useAppContext';
+import { useAppContext } from '../../../hooks/useAppContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { palette, spacing } from '../../../theme/tokens';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
+import { NO_SELECTION } from '../sessionStore';
 import type { SaveFlow } from '../useSaveFlow';
+import { AddModuleButton } from './AddModuleButton';
+import { EditorTitle } from './EditorTitle';
 import { PageTabs } from './PageTabs';
 
 export type EditorSheetName = 'palette' | 'theme' | 'settings';
@@ -25,74 +27,64 @@ interface EditorBarProps {
 }
 
 function useHasBarLabels(): boolean {
-  const { fontScale } = useWindowDimensions();
-  return useLayoutSize().width >= LABELED_BAR_WIDTH * Math.max(1, fontScale);
-}
-
-function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
-  const { document, hasUnsavedChanges } = useEditorSession();
-  const color = hasUnsavedChanges ? palette.accentText : palette.textSecondary;
-  return (
-    <View style={fillsBar ? styles.fillingTitle : styles.title}>
-      <AppText variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {document.controller.name}
-      </AppText>
-      <View style={styles.status}>
-        <Icon name={hasUnsavedChanges ? 'pencil-outline' : 'check'} size={13} color={color} />
-        <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {hasUnsavedChanges ? 'Draft' : 'Saved'}
-        </AppText>
-      </View>
-    </View>
-  );
+  return useLayoutSize().width >= LABELED_BAR_WIDTH * useFontScale();
 }
 
 function HistoryButtons(): ReactElement {
   const { controllerId } = useEditorSession();
-  const { histories, undoEdit, redoEdit } = useAppStore('editor', (state) => state);
-  const history = histories.get(controllerId);
+  const { undoEdit, redoEdit } = useAppContext().stores.editor.getState();
+  const canUndo = useSessionState(({ history }) => Boolean(history?.past.length));
+  const canRedo = useSessionState(({ history }) => Boolean(history?.future.length));
   return (
     <>
       <IconButton
         icon="undo"
         label="Undo"
-        isDisabled={!history?.past.length}
+        isDisabled={!canUndo}
         onPress={() => undoEdit(controllerId)}
       />
       <IconButton
         icon="redo"
         label="Redo"
-        isDisabled={!history?.future.length}
+        isDisabled={!canRedo}
         onPress={() => redoEdit(controllerId)}
       />
     </>
   );
 }
 
+function SaveButton({ onPress }: { onPress: () => void }): ReactElement {
+  const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
+  return <ActionButton label="Save" isDisabled={!hasUnsavedChanges} onPress={onPress} />;
+}
+
 function DocumentButtons({ saveFlow, onOpenSheet }: EditorBarProps): ReactElement {
-  const { layout, hasUnsavedChanges } = useEditorSession();
-  const { sizeClass } = useLayoutSize();
+  const { updateView } = useEditorSession();
+  const themeId = useSessionState(({ layout }) => layout.themeId);
+  const isRegular = useLayoutSize().sizeClass === 'regular';
   const ThemeButton = useHasBarLabels() ? ActionButton : IconButton;
   return (
     <>
       <ThemeButton
         icon="palette-outline"
-        label={`${THEME_NAMES[layout.themeId]} theme`}
+        label={`${THEME_NAMES[themeId]} theme`}
         onPress={() => onOpenSheet('theme')}
       />
-      {sizeClass !== 'regular' && (
-        <IconButton
-          icon="cog-outline"
-          label="Page settings"
-          onPress={() => onOpenSheet('settings')}
-        />
-      )}
-      <ActionButton label="Save" isDisabled={!hasUnsavedChanges} onPress={saveFlow.save} />
+      <IconButton
+        icon="cog-outline"
+        label="Page settings"
+        // A tablet's inspector shows them while nothing is selected.
+        onPress={() => (isRegular ? updateView(NO_SELECTION) : onOpenSheet('settings'))}
+      />
+      <SaveButton onPress={saveFlow.save} />
     </>
   );
 }
 
-export function EditorTopBar(props: EditorBarProps): ReactElement {
+export function EditorTopBar({
+  hasAddButton,
+  ...props
+}: EditorBarProps & { hasAddButton: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { sizeClass } = useLayoutSize();
   const hasLabels = useHasBarLabels();
@@ -109,9 +101,7 @@ export function EditorTopBar(props: EditorBarProps): ReactElement {
       {!isNarrow && <PageTabs isCompact={!hasLabels} />}
       <HistoryButtons />
       {!isNarrow && <DocumentButtons {...props} />}
-      {sizeClass !== 'regular' && (
-        <IconButton icon="plus" label="Add a module" onPress={() => props.onOpenSheet('palette')} />
-      )}
+      {hasAddButton && <AddModuleButton onPress={() => props.onOpenSheet('palette')} />}
       <PlayButton icon="play" label="Play" variant="primary" onPress={props.saveFlow.saveAndPlay} />
     </View>
   );
@@ -139,7 +129,4 @@ const styles = StyleSheet.create({
   topBar: { borderBottomWidth: 1 },
   regularBar: { minHeight: 60, gap: spacing.sm, paddingHorizontal: 12 },
   bottomBar: { minHeight: 60, borderTopWidth: 1 },
-  title: { maxWidth: '20%', marginLeft: spacing.xs, marginRight: spacing.sm },
-  fillingTitle: { flex: 1, marginLeft: 2 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { IconButton } from '../../../components/common/IconButton';
@@ -8,28 +9,30 @@ import { addPage } from '../../../core/editor/pageEdits';
 import { useHasFeature } from '../../../hooks/useFeature';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { spacing } from '../../../theme/tokens';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 
 /** Below this window width the tabs need the room of the add button. */
 const ADD_BUTTON_WINDOW_WIDTH = 360;
 
 export function PageTabs({ isCompact }: { isCompact: boolean }): ReactElement {
-  const { layout, page, runEdit, updateView } = useEditorSession();
+  const { runEdit, updateView } = useEditorSession();
+  const pageId = useSessionState(({ page }) => page.id);
+  const pageIds = useSessionState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
+  const names = useSessionState(useShallow(({ layout }) => layout.pages.map(({ name }) => name)));
   const hasMultiplePages = useHasFeature('multiplePages');
   const hasAddIcon = useLayoutSize().width >= ADD_BUTTON_WINDOW_WIDTH && hasMultiplePages;
-  const showPage = (pageId: string | undefined): void => updateView({ pageId, selectedIds: [] });
+  const showPage = (id: string | undefined): void => updateView({ pageId: id, selectedIds: [] });
 
   function addAndShowPage(): void {
-    const result = runEdit(addPage(page.id));
-    if (result.status === 'applied') showPage(result.addedIds?.[0]);
+    runEdit(addPage(pageId), { onApplied: (addedIds) => showPage(addedIds?.[0]) });
   }
 
   return (
     <View style={styles.row}>
       <StripTabs
         label="Pages"
-        options={layout.pages.map(({ id, name }) => ({ value: id, label: name }))}
-        value={page.id}
+        options={pageIds.map((id, index) => ({ value: id, label: names[index] ?? '' }))}
+        value={pageId}
         style={styles.tabs}
         onChange={showPage}
       />

@@ -21,7 +21,7 @@ import { selectTheme } from '../../../core/editor/pageEdits';
 import { getThemeFeature } from '../../../core/plans/requiredFeatures';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { palette, spacing } from '../../../theme/tokens';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 
 /** A few large controls show a theme's shapes better than the user's whole page would. */
 const SAMPLE_PAGE: ControllerPage = {
@@ -67,12 +67,12 @@ function ThemeCard({
   themeId: ThemeId;
   onSelect: () => void;
 }): ReactElement {
-  const { document, layout } = useEditorSession();
+  const document = useSessionState((state) => state.document);
+  const isChecked = useSessionState(({ layout }) => layout.themeId === themeId);
   const sample = useMemo(
     () => applyLayout(document, { themeId, baseChannel: 1, pages: [SAMPLE_PAGE] }),
     [document, themeId]
   );
-  const isChecked = themeId === layout.themeId;
   return (
     <PreviewCard
       preview={<DocumentPreview document={sample} />}

@@ -7,6 +7,7 @@ import { NumberField } from '../../../components/common/NumberField';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { SelectField } from '../../../components/common/SelectField';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { useLiveFields } from '../../../components/liveForm/useLiveFields';
 import type { PanelTexture } from '../../../core/controller/moduleSchema';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { useFeatureGate } from '../../../hooks/useFeature';
@@ -24,7 +25,8 @@ const TEXTURE_OPTIONS: ChoiceOption<PanelTexture | undefined>[] = [
 ];
 
 /** A panel has a texture, an image or neither. */
-export function BackgroundFields({ form }: ModuleFieldsProps): ReactElement {
+export function BackgroundFields({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['texture', 'imageUri', 'effect']);
   const { images } = useAppContext().services;
   const requireFeature = useFeatureGate();
   const [isPicking, setIsPicking] = useState(false);
@@ -42,7 +44,6 @@ export function BackgroundFields({ form }: ModuleFieldsProps): ReactElement {
   }
 
   async function pickImage(): Promise<void> {
-    if (!requireFeature('backgrounds')) return;
     setIsPicking(true);
     try {
       const pickedUri = await images.pickImage();
@@ -65,14 +66,14 @@ export function BackgroundFields({ form }: ModuleFieldsProps): ReactElement {
         onChange={(next) => setBackground(next, next ? undefined : imageUri)}
       />
       <FieldFrame error={imageError}>
-        <FieldRow>
+        <FieldRow largeTextColumnCount={1}>
           <ActionButton
             label={imageUri ? 'Replace image' : 'Choose an image'}
             icon="image-outline"
             feature="backgrounds"
             isBusy={isPicking}
             style={formStyles.cell}
-            onPress={() => void pickImage()}
+            onPress={() => requireFeature('backgrounds', () => void pickImage())}
           />
           {imageUri && (
             <ActionButton

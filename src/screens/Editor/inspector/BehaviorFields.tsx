@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { NumberField } from '../../../components/common/NumberField';
@@ -10,8 +10,10 @@ import { TextField } from '../../../components/common/TextField';
 import { listNamedOptions } from '../../../components/eventEditor/eventEditorScope';
 import { NoteField } from '../../../components/eventEditor/NoteField';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { useLiveFields, useLiveValue } from '../../../components/liveForm/useLiveFields';
+import { scalePosition } from '../../../core/common/math';
 import type { ControlModule, ModuleKind } from '../../../core/controller/moduleSchema';
-import { getRawValue, isMomentary, isToggle } from '../../../core/modular/moduleValues';
+import { isMomentary } from '../../../core/modular/moduleValues';
 import { DisplayRangeFields } from './RangeFields';
 import { SourceField } from './SourceField';
 import type { ModuleFieldsProps } from './useModuleForm';
@@ -64,7 +66,8 @@ const KEYSWITCH_MODE_OPTIONS = [
   { value: 'latch', label: 'Latch', description: 'The note sounds until you choose another' },
 ] as const;
 
-function OrientationField({ form }: ModuleFieldsProps): ReactElement {
+function OrientationField({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['isHorizontal', 'w', 'h']);
   const { isHorizontal = false, w, h } = form.values;
   return (
     <SegmentedControl
@@ -80,11 +83,12 @@ function OrientationField({ form }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function BipolarField({ form }: ModuleFieldsProps): ReactElement {
-  const { min, defaultValues, isBipolar = false } = form.values;
+function BipolarField({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['isBipolar', 'min', 'max', 'defaultValues']);
+  const { min, max, defaultValues, isBipolar = false } = form.values;
   // A pitch wheel or a pan knob must rest at the center, unless the user chose another default.
   const centeredDefault = defaultValues[0] === min && {
-    defaultValues: [getRawValue(form.values, 0.5)],
+    defaultValues: [scalePosition(0.5, min, max)],
   };
   return (
     <SwitchRow
@@ -96,7 +100,14 @@ function BipolarField({ form }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function ButtonFields({ form }: ModuleFieldsProps): ReactElement {
+function ButtonFields({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, [
+    'buttonMode',
+    'exclusiveGroup',
+    'min',
+    'max',
+    'defaultValues',
+  ]);
   const { buttonMode = 'momentary', min, max, defaultValues } = form.values;
   return (
     <>
@@ -106,7 +117,7 @@ function ButtonFields({ form }: ModuleFieldsProps): ReactElement {
         value={buttonMode}
         onChange={(mode) => form.setValues({ buttonMode: mode, defaultValues: [min] })}
       />
-      {isToggle(form.values) && (
+      {buttonMode === 'toggle' && (
         <>
           <TextField
             label="Exclusive group"
@@ -126,7 +137,8 @@ function ButtonFields({ form }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function KeyboardFields({ form }: ModuleFieldsProps): ReactElement {
+function KeyboardFields({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['keyboard']);
   return (
     <>
       <FieldRow>
@@ -149,11 +161,12 @@ function KeyboardFields({ form }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function KeyswitchBankFields({ form }: ModuleFieldsProps): ReactElement {
+function KeyswitchBankFields({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['keyswitch', 'defaultValues']);
   const [defaultIndex = 0] = form.values.defaultValues;
   return (
     <>
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <SelectField
           label="Mode"
           options={KEYSWITCH_MODE_OPTIONS}
@@ -179,32 +192,35 @@ function KeyswitchBankFields({ form }: ModuleFieldsProps): ReactElement {
   );
 }
 
-export function BehaviorFields({ form }: ModuleFieldsProps): ReactElement | null {
-  const { values } = form;
-  const { kind } = values;
-  if (kind === 'panel') return null;
+export const BehaviorFields = memo(function BehaviorFields({
+  control,
+}: ModuleFieldsProps): ReactElement {
+  const flagKeys = FLAG_FIELDS.map(({ key }) => key);
+  const form = useLiveFields(control, ['kind', 'stepList', 'isExcludedFromPresets', ...flagKeys]);
+  const hasStoredValue = !useLiveValue(control, isMomentary);
+  const { kind, stepList } = form.values;
   return (
     <>
       <SectionHeader title="Behavior" />
-      {kind === 'fader' && <OrientationField form={form} />}
-      {kind === 'button' && !values.stepList && <ButtonFields form={form} />}
-      {kind === 'keyboard' && <KeyboardFields form={form} />}
-      {kind === 'keyswitch' && <KeyswitchBankFields form={form} />}
-      {kind === 'display' && <SourceField form={form} />}
+      {kind === 'fader' && <OrientationField control={control} />}
+      {kind === 'button' && !stepList && <ButtonFields control={control} />}
+      {kind === 'keyboard' && <KeyboardFields control={control} />}
+      {kind === 'keyswitch' && <KeyswitchBankFields control={control} />}
+      {kind === 'display' && <SourceField control={control} />}
       <View>
-        {(kind === 'fader' || kind === 'knob') && <BipolarField form={form} />}
+        {(kind === 'fader' || kind === 'knob') && <BipolarField control={control} />}
         {FLAG_FIELDS.filter(({ kinds }) => kinds.includes(kind)).map(({ key, title, subtitle }) => (
           <SwitchRow key={key} title={title} subtitle={subtitle} {...form.bindFlag(key)} />
         ))}
-        {!isMomentary(values) && (
+        {hasStoredValue && (
           <SwitchRow
             title="Leave out of presets"
             feature="presets"
             {...form.bindFlag('isExcludedFromPresets')}
           />
         )}
-        <DisplayRangeFields form={form} />
+        <DisplayRangeFields control={control} />
       </View>
     </>
   );
-}
+});

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
-import { ColorSwatches } from '../../../components/common/ColorSwatches';
 import type { IconName } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { SectionHeader } from '../../../components/common/SectionHeader';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { FieldRow } from '../../../components/liveForm/FieldRow';
 import {
   type Alignment,
   alignModules,
@@ -15,10 +14,12 @@ import {
   type GridAxis,
 } from '../../../core/editor/arrangeEdits';
 import { updateModules } from '../../../core/editor/moduleEdits';
-import { formatModuleCount } from '../../../core/editor/moduleCount';
-import { palette } from '../../../theme/tokens';
-import { useEditorSession } from '../editorSession';
+import { formatModuleCount } from '../../../core/editor/moduleDescriptions';
+import type { Point } from '../../../core/surface/geometry';
+import { palette, spacing } from '../../../theme/tokens';
+import { useEditorSession, useSessionState } from '../editorSession';
 import { useSelectionActions } from '../useSelectionActions';
+import { ColorRow } from './ColorRow';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
 
@@ -31,25 +32,34 @@ const ALIGN_BUTTONS: { label: string; icon: IconName; axis: GridAxis; alignment:
   { label: 'Align bottom', icon: 'align-vertical-bottom', axis: 'y', alignment: 'end' },
 ];
 
+const MOVE_BUTTONS: { label: string; icon: IconName; offset: Point }[] = [
+  { label: 'Move left', icon: 'arrow-left', offset: { x: -1, y: 0 } },
+  { label: 'Move up', icon: 'arrow-up', offset: { x: 0, y: -1 } },
+  { label: 'Move down', icon: 'arrow-down', offset: { x: 0, y: 1 } },
+  { label: 'Move right', icon: 'arrow-right', offset: { x: 1, y: 0 } },
+];
+
 function ArrangeFields(): ReactElement {
-  const { page, selectedModules, runEdit } = useEditorSession();
+  const { runEdit } = useEditorSession();
+  const { page, selectedModules } = useSessionState((state) => state);
+  const { moveSelection } = useSelectionActions();
   const ids = selectedModules.map((module) => module.id);
   const colors = new Set(selectedModules.map((module) => module.color));
   return (
     <>
-      <View style={formStyles.row}>
+      <View style={styles.buttonRow}>
         {ALIGN_BUTTONS.map(({ label, icon, axis, alignment }) => (
           <IconButton
             key={label}
             icon={icon}
             label={label}
             isDisabled={ids.length < 2}
-            style={styles.alignButton}
+            style={styles.iconButton}
             onPress={() => runEdit(alignModules(page.id, ids, axis, alignment))}
           />
         ))}
       </View>
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         {(['x', 'y'] as const).map((axis) => (
           <ActionButton
             key={axis}
@@ -61,9 +71,19 @@ function ArrangeFields(): ReactElement {
           />
         ))}
       </FieldRow>
+      <View style={styles.buttonRow}>
+        {MOVE_BUTTONS.map(({ label, icon, offset }) => (
+          <IconButton
+            key={label}
+            icon={icon}
+            label={label}
+            style={styles.iconButton}
+            onPress={() => moveSelection(offset)}
+          />
+        ))}
+      </View>
       <SectionHeader title="Color" />
-      <ColorSwatches
-        label="Color"
+      <ColorRow
         value={colors.size === 1 ? [...colors][0] : undefined}
         onChange={(color) => runEdit(updateModules(page.id, ids, { color }))}
       />
@@ -73,16 +93,15 @@ function ArrangeFields(): ReactElement {
 
 /** For several modules, and while the user is choosing them. */
 export function GroupInspector(): ReactElement {
-  const { selectedModules } = useEditorSession();
+  const count = useSessionState(({ selectedModules }) => selectedModules.length);
   const { selectAll } = useSelectionActions();
-  const count = selectedModules.length;
   return (
     <>
       <InspectorHeader
         icon="select-multiple"
         hue={palette.accent}
         title={count === 0 ? 'Select several' : formatModuleCount(count)}
-        subtitle={count === 0 ? 'Nothing selected' : 'Drag one to move all'}
+        subtitle={count === 0 ? 'Nothing selected' : 'Selected'}
       />
       <InspectorScroll>
         {count > 0 ? (
@@ -99,6 +118,8 @@ export function GroupInspector(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  alignButton: { flexGrow: 1, flexShrink: 1 },
+  // Six targets fit the narrowest inspector only with this gap.
+  buttonRow: { flexDirection: 'row', gap: spacing.xs },
+  iconButton: { flexGrow: 1, flexShrink: 1 },
   distributeButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
 });

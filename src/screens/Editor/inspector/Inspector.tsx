@@ -1,30 +1,38 @@
 import type { ReactElement } from 'react';
 
-import { formatModuleCount } from '../../../core/editor/moduleCount';
-import { useEditorSession } from '../editorSession';
+import { formatModuleCount } from '../../../core/editor/moduleDescriptions';
+import { useSessionState } from '../editorSession';
+import { getSingleModule, isGroupSelection } from '../sessionStore';
 import { GroupInspector } from './GroupInspector';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
 import { type InspectorVariant, ModuleInspector } from './ModuleInspector';
 import { PageSettings } from './PageSettings';
 
+function PageHeader(): ReactElement {
+  const name = useSessionState(({ page }) => page.name);
+  const moduleCount = useSessionState(({ page }) => page.modules.length);
+  return (
+    <InspectorHeader
+      icon="file-outline"
+      title={name}
+      subtitle={`Page · ${formatModuleCount(moduleCount)}`}
+    />
+  );
+}
+
 /** Shows the selected module, the selected group, or the page when nothing is selected. */
 export function Inspector({ variant }: { variant: InspectorVariant }): ReactElement {
-  const { page, selectedModules, view } = useEditorSession();
-  const [module] = selectedModules;
-  if (view.isMultiSelect || selectedModules.length > 1) return <GroupInspector />;
+  const isGroup = useSessionState(isGroupSelection);
+  const module = useSessionState(getSingleModule);
+  const jumpCount = useSessionState(({ view }) => view.jumpCount);
+  if (isGroup) return <GroupInspector />;
   if (module) {
-    return (
-      <ModuleInspector key={`${module.id} ${view.jumpCount}`} module={module} variant={variant} />
-    );
+    return <ModuleInspector key={`${module.id} ${jumpCount}`} module={module} variant={variant} />;
   }
   return (
     <>
-      <InspectorHeader
-        icon="file-outline"
-        title={page.name}
-        subtitle={`Page · ${formatModuleCount(page.modules.length)}`}
-      />
+      <PageHeader />
       <InspectorScroll>
         <PageSettings />
       </InspectorScroll>

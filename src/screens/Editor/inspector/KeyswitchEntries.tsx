@@ -20,7 +20,7 @@ import { moveItem, removeItem, replaceItem } from '../../../core/editor/listItem
 import { describeKeyswitchEntry } from '../../../core/modular/moduleVisual';
 import { useAppStore } from '../../../hooks/useAppContext';
 import { palette } from '../../../theme/tokens';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 import { AddEntriesDialog } from './AddEntriesDialog';
 import { ColorField } from './ColorField';
 import { PickerSheet } from './PickerSheet';
@@ -34,7 +34,8 @@ interface EntryFormProps {
 }
 
 function EntryForm({ module, entry, actions, onChange }: EntryFormProps): ReactElement {
-  const { controllerId, layout, view } = useEditorSession();
+  const { controllerId, getState } = useEditorSession();
+  const baseChannel = useSessionState(({ layout }) => layout.baseChannel);
   const form = useLiveForm({
     value: entry,
     schema: keyswitchEntrySchema,
@@ -56,11 +57,11 @@ function EntryForm({ module, entry, actions, onChange }: EntryFormProps): ReactE
       <ColorField {...form.bindField('color')} />
       <EventListEditor
         controllerId={controllerId}
-        baseChannel={layout.baseChannel}
+        baseChannel={baseChannel}
         events={entry.events}
         triggers={KEYSWITCH_ENTRY_TRIGGERS}
         range={module}
-        initialEventId={view.problemTarget?.eventId}
+        initialEventId={getState().view.problemTarget?.eventId}
         onChange={(events, fieldKey) => onChange({ ...entry, events }, fieldKey)}
       />
     </>
@@ -74,7 +75,7 @@ interface KeyswitchEntriesProps {
 
 /** A bank has up to 512 entries, so one is open at a time. */
 export function KeyswitchEntries({ module, bank }: KeyswitchEntriesProps): ReactElement {
-  const { problemTarget } = useEditorSession().view;
+  const { problemTarget } = useEditorSession().getState().view;
   const updateModule = useUpdateModule(module.id);
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const [openEntryId, setOpenEntryId] = useState(problemTarget?.entryId);

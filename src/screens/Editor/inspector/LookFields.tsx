@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { ListRow } from '../../../components/common/ListRow';
 import { NumberField } from '../../../components/common/NumberField';
@@ -6,6 +6,7 @@ import { SectionHeader } from '../../../components/common/SectionHeader';
 import { SelectField } from '../../../components/common/SelectField';
 import { TextField } from '../../../components/common/TextField';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { useLiveFields, useLiveValue } from '../../../components/liveForm/useLiveFields';
 import {
   type ModuleKind,
   type ModuleStyle,
@@ -36,7 +37,8 @@ const CAPTION_PLACEHOLDERS: Partial<Record<ModuleKind, string>> = {
 
 const FRAME_LABELS = { x: 'X', y: 'Y', w: 'Width', h: 'Height' } as const;
 
-export function LookFields({ form }: ModuleFieldsProps): ReactElement {
+function LabelFields({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['kind', 'label', 'style', 'caption', 'axisLabels']);
   const { kind, axisLabels = ['X', 'Y'] } = form.values;
   const captionPlaceholder = CAPTION_PLACEHOLDERS[kind];
   const styleOptions = STYLES_BY_KIND[kind]?.map((style) => ({
@@ -46,7 +48,7 @@ export function LookFields({ form }: ModuleFieldsProps): ReactElement {
   }));
   return (
     <>
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <TextField
           label="Label"
           selectTextOnFocus
@@ -89,14 +91,28 @@ export function LookFields({ form }: ModuleFieldsProps): ReactElement {
           />
         </FieldRow>
       )}
-      <ColorField {...form.bindField('color')} />
-      {kind === 'panel' && <BackgroundFields form={form} />}
     </>
   );
 }
 
+function ModuleColorField({ control }: ModuleFieldsProps): ReactElement {
+  return <ColorField {...useLiveFields(control, ['color']).bindField('color')} />;
+}
+
+export const LookFields = memo(function LookFields({ control }: ModuleFieldsProps): ReactElement {
+  const isPanel = useLiveValue(control, ({ kind }) => kind === 'panel');
+  return (
+    <>
+      <LabelFields control={control} />
+      <ModuleColorField control={control} />
+      {isPanel && <BackgroundFields control={control} />}
+    </>
+  );
+});
+
 /** Also how a screen reader user moves and resizes a module. */
-export function FrameFields({ form }: ModuleFieldsProps): ReactElement {
+export const FrameFields = memo(function FrameFields({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['x', 'y', 'w', 'h']);
   return (
     <>
       <SectionHeader title="Position and size" />
@@ -112,9 +128,12 @@ export function FrameFields({ form }: ModuleFieldsProps): ReactElement {
       </FieldRow>
     </>
   );
-}
+});
 
-export function HelpTextField({ form }: ModuleFieldsProps): ReactElement {
+export const HelpTextField = memo(function HelpTextField({
+  control,
+}: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['helpText']);
   const hasNotes = useHasFeature('notes');
   const requireFeature = useFeatureGate();
   const label = 'Help text for collaborators';
@@ -139,4 +158,4 @@ export function HelpTextField({ form }: ModuleFieldsProps): ReactElement {
       onChange={(text) => form.setValues({ helpText: text || undefined })}
     />
   );
-}
+});

@@ -1,13 +1,36 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { EventListEditor } from '../../../components/eventEditor/EventListEditor';
 import { TRIGGERS_BY_KIND } from '../../../core/controller/eventTriggers';
 import type { ControlModule } from '../../../core/controller/moduleSchema';
 import { listModuleProblems } from '../../../core/controller/moduleValidation';
 import { getDefaultPositions } from '../../../core/modular/moduleValues';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 import { KeyswitchEntries } from './KeyswitchEntries';
 import { useUpdateModule } from './useModuleForm';
+
+/** The fields of a module on which no event depends. */
+const LOOK_KEYS: ReadonlySet<string> = new Set<keyof ControlModule>([
+  'label',
+  'caption',
+  'axisLabels',
+  'color',
+  'style',
+  'helpText',
+  'x',
+  'y',
+  'w',
+  'h',
+]);
+
+interface ModuleEventsProps {
+  module: ControlModule;
+}
+
+function differsOnlyInLook(first: ControlModule, second: ControlModule): boolean {
+  const keys = Object.keys({ ...first, ...second }) as (keyof ControlModule)[];
+  return keys.every((key) => first[key] === second[key] || LOOK_KEYS.has(key));
+}
 
 /** Buttons, pads and keys are previewed pressed; everything else at its default. */
 function getPreviewPosition(module: ControlModule): number {
@@ -15,25 +38,25 @@ function getPreviewPosition(module: ControlModule): number {
   return isPressed ? 1 : (getDefaultPositions(module)[0] ?? 0);
 }
 
-export function ModuleEvents({ module }: { module: ControlModule }): ReactElement | null {
-  const { controllerId, layout, view } = useEditorSession();
+function EventFields({ module }: ModuleEventsProps): ReactElement {
+  const { controllerId, getState } = useEditorSession();
+  const baseChannel = useSessionState(({ layout }) => layout.baseChannel);
   const updateModule = useUpdateModule(module.id);
   if (module.keyswitch) return <KeyswitchEntries module={module} bank={module.keyswitch} />;
-  if (module.kind === 'panel') return null;
 
   // Whether a trigger suits an event depends on the module, so the event's own form cannot tell.
   const triggerProblems = listModuleProblems(module).filter(({ path }) => path[2] === 'trigger');
   return (
     <EventListEditor
       controllerId={controllerId}
-      baseChannel={layout.baseChannel}
+      baseChannel={baseChannel}
       events={module.events}
       triggers={TRIGGERS_BY_KIND[module.kind]}
       range={module}
       previewPosition={getPreviewPosition(module)}
       isEndless={module.isEndless}
       isKeyboard={module.kind === 'keyboard'}
-      initialEventId={view.problemTarget?.eventId}
+      initialEventId={getState().view.problemTarget?.eventId}
       getWarning={(event) =>
         triggerProblems.find(({ path }) => path[1] === module.events.indexOf(event))?.message
       }
@@ -41,3 +64,7 @@ export function ModuleEvents({ module }: { module: ControlModule }): ReactElemen
     />
   );
 }
+
+export const ModuleEvents = memo(EventFields, (previous, next) =>
+  differsOnlyInLook(previous.module, next.module)
+);

@@ -1,14 +1,16 @@
 import { type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
+import { ChromeTextScale } from '../../../components/common/ChromeTextScale';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { listNamedOptions } from '../../../components/eventEditor/eventEditorScope';
 import { formStyles } from '../../../components/liveForm/FieldRow';
 import type { ControlModule } from '../../../core/controller/moduleSchema';
 import { getModuleName, MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
 import { spacing } from '../../../theme/tokens';
-import { type InspectorTab, useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
+import type { InspectorTab } from '../sessionStore';
 import { BehaviorFields } from './BehaviorFields';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
@@ -33,21 +35,22 @@ interface ModuleInspectorProps {
 }
 
 export function ModuleInspector({ module, variant }: ModuleInspectorProps): ReactElement {
-  const { view, updateView } = useEditorSession();
-  const form = useModuleForm(module);
+  const { getState, updateView } = useEditorSession();
+  const inspectorTab = useSessionState(({ view }) => view.inspectorTab);
+  const control = useModuleForm(module);
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledToProblem = useRef(false);
   const isPanel = module.kind === 'panel';
   // Above a phone's keyboard there is room only for the fields. The header collapses instead of
   // unmounting, because its dialogs have fields too.
   const chromeStyle = useIsKeyboardVisible() && variant === 'tabs' && styles.collapsed;
-  const tab = isPanel ? 'look' : view.inspectorTab;
+  const tab = isPanel ? 'look' : inspectorTab;
 
   function scrollToProblem(
     section: 'events' | 'behavior',
     { nativeEvent }: LayoutChangeEvent
   ): void {
-    const target = view.problemTarget;
+    const target = getState().view.problemTarget;
     const isInBehavior = target?.field === 'displayRange' || target?.field === 'keyboard';
     const isInSection = section === 'events' ? target?.eventId !== undefined : isInBehavior;
     if (!isInSection || hasScrolledToProblem.current) return;
@@ -55,8 +58,8 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   }
 
-  const look = <LookFields form={form} />;
-  const range = <RangeFields form={form} />;
+  const look = <LookFields control={control} />;
+  const range = <RangeFields control={control} />;
   const events = !isPanel && (
     <View
       style={formStyles.column}
@@ -67,13 +70,13 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
   );
   const behavior = !isPanel && (
     <View style={formStyles.column} onLayout={(event) => scrollToProblem('behavior', event)}>
-      <BehaviorFields form={form} />
+      <BehaviorFields control={control} />
     </View>
   );
   const details = (
     <>
-      <FrameFields form={form} />
-      <HelpTextField form={form} />
+      <FrameFields control={control} />
+      <HelpTextField control={control} />
     </>
   );
 
@@ -87,13 +90,15 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
           subtitle={MODULE_KIND_NAMES[module.kind]}
         />
         {variant === 'tabs' && !isPanel && (
-          <SegmentedControl
-            label="Section"
-            options={TAB_OPTIONS}
-            value={tab}
-            style={styles.tabs}
-            onChange={(inspectorTab) => updateView({ inspectorTab })}
-          />
+          <ChromeTextScale>
+            <SegmentedControl
+              label="Section"
+              options={TAB_OPTIONS}
+              value={tab}
+              style={styles.tabs}
+              onChange={(nextTab) => updateView({ inspectorTab: nextTab })}
+            />
+          </ChromeTextScale>
         )}
       </View>
       {variant === 'tabs' ? (

@@ -1,6 +1,7 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { ListRow } from '../../../components/common/ListRow';
@@ -24,7 +25,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeatureGate } from '../../../hooks/useFeature';
 import { useToast } from '../../../hooks/useToast';
 import { palette } from '../../../theme/tokens';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 import { PageSizeFields } from './PageSizeFields';
 
 const settingsSchema = z.object({ name: nameSchema, baseChannel: channelSchema });
@@ -34,19 +35,23 @@ interface PageSettingsProps {
   onDone?: () => void;
 }
 
-function PageActions({ onDone }: PageSettingsProps): ReactElement {
-  const { layout, page, runEdit, updateView } = useEditorSession();
-  const index = layout.pages.indexOf(page);
-  const pageCount = layout.pages.length;
+const PageActions = memo(function PageActions({ onDone }: PageSettingsProps): ReactElement {
+  const { runEdit, updateView } = useEditorSession();
+  const pageId = useSessionState(({ page }) => page.id);
+  const pageIds = useSessionState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
+  const index = pageIds.indexOf(pageId);
+  const pageCount = pageIds.length;
 
-  function runPageEdit(edit: LayoutEdit, shownPageId = page.id): void {
-    const result = runEdit(edit);
-    if (result.status !== 'applied') return;
-    updateView({ pageId: result.addedIds?.[0] ?? shownPageId, selectedIds: [] });
-    onDone?.();
+  function runPageEdit(edit: LayoutEdit, shownPageId = pageId): void {
+    runEdit(edit, {
+      onApplied(addedIds) {
+        updateView({ pageId: addedIds?.[0] ?? shownPageId, selectedIds: [] });
+        onDone?.();
+      },
+    });
   }
 
-  const neighborId = (layout.pages[index + 1] ?? layout.pages[index - 1])?.id;
+  const neighborId = pageIds[index + 1] ?? pageIds[index - 1];
   return (
     <View>
       <ListRow
@@ -54,7 +59,7 @@ function PageActions({ onDone }: PageSettingsProps): ReactElement {
         icon="tab-plus"
         feature="multiplePages"
         trailing={null}
-        onPress={() => runPageEdit(addPage(page.id))}
+        onPress={() => runPageEdit(addPage(pageId))}
       />
       <ListRow
         title="Duplicate page"
@@ -62,7 +67,7 @@ function PageActions({ onDone }: PageSettingsProps): ReactElement {
         feature="multiplePages"
         trailing={null}
         hasDivider
-        onPress={() => runPageEdit(duplicatePage(page.id))}
+        onPress={() => runPageEdit(duplicatePage(pageId))}
       />
       {index > 0 && (
         <ListRow
@@ -70,7 +75,7 @@ function PageActions({ onDone }: PageSettingsProps): ReactElement {
           icon="arrow-left"
           trailing={null}
           hasDivider
-          onPress={() => runPageEdit(movePage(page.id, -1))}
+          onPress={() => runPageEdit(movePage(pageId, -1))}
         />
       )}
       {index < pageCount - 1 && (
@@ -79,7 +84,7 @@ function PageActions({ onDone }: PageSettingsProps): ReactElement {
           icon="arrow-right"
           trailing={null}
           hasDivider
-          onPress={() => runPageEdit(movePage(page.id, 1))}
+          onPress={() => runPageEdit(movePage(pageId, 1))}
         />
       )}
       {pageCount > 1 && (
@@ -89,15 +94,18 @@ function PageActions({ onDone }: PageSettingsProps): ReactElement {
           icon="trash-can-outline"
           trailing={null}
           hasDivider
-          onPress={() => runPageEdit(deletePage(page.id), neighborId)}
+          onPress={() => runPageEdit(deletePage(pageId), neighborId)}
         />
       )}
     </View>
   );
-}
+});
 
-function ControllerActions({ onDone }: PageSettingsProps): ReactElement {
-  const { controllerId, hasUnsavedChanges } = useEditorSession();
+const ControllerActions = memo(function ControllerActions({
+  onDone,
+}: PageSettingsProps): ReactElement {
+  const { controllerId } = useEditorSession();
+  const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
   const discardDraft = useAppStore('editor', (state) => state.discardDraft);
   const navigation = useAppNavigation();
   const requireFeature = useFeatureGate();
@@ -115,7 +123,9 @@ function ControllerActions({ onDone }: PageSettingsProps): ReactElement {
           icon="file-document-outline"
           feature="notes"
           hasDivider
-          onPress={() => requireFeature('notes') && navigation.navigate('Notes', { controllerId })}
+          onPress={() =>
+            requireFeature('notes', () => navigation.navigate('Notes', { controllerId }))
+          }
         />
       </View>
       {hasUnsavedChanges && (
@@ -131,21 +141,21 @@ function ControllerActions({ onDone }: PageSettingsProps): ReactElement {
       )}
     </>
   );
-}
+});
 
-function SettingsForm(props: PageSettingsProps): ReactElement {
-  const { layout, page, runEdit } = useEditorSession();
-  const value = useMemo(
-    () => ({ name: page.name, baseChannel: layout.baseChannel }),
-    [layout.baseChannel, page.name]
+function SettingsForm({ pageId, ...props }: PageSettingsProps & { pageId: string }): ReactElement {
+  const { runEdit } = useEditorSession();
+  const value = useSessionState(
+    useShallow(({ layout, page }) => ({ name: page.name, baseChannel: layout.baseChannel }))
   );
   const form = useLiveForm({
     value,
     schema: settingsSchema,
     fieldSchemas: settingsSchema.shape,
     onChange({ name, baseChannel }) {
-      if (name !== undefined) runEdit(renamePage(page.id, name), `${page.id}.name`);
-      if (baseChannel !== undefined) runEdit(setBaseChannel(baseChannel), 'baseChannel');
+      if (name !== undefined) runEdit(renamePage(pageId, name), { coalesceKey: `${pageId}.name` });
+      if (baseChannel !== undefined)
+        runEdit(setBaseChannel(baseChannel), { coalesceKey: 'baseChannel' });
     },
   });
   return (
@@ -170,5 +180,6 @@ function SettingsForm(props: PageSettingsProps): ReactElement {
 }
 
 export function PageSettings(props: PageSettingsProps): ReactElement {
-  return <SettingsForm key={useEditorSession().page.id} {...props} />;
+  const pageId = useSessionState(({ page }) => page.id);
+  return <SettingsForm key={pageId} pageId={pageId} {...props} />;
 }

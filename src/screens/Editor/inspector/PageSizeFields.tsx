@@ -1,12 +1,13 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { ActionButton } from '../../../components/common/ActionButton';
 import { NumberField } from '../../../components/common/NumberField';
 import { SelectField } from '../../../components/common/SelectField';
+import { FieldButton } from '../../../components/liveForm/FieldButton';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
 import { useLiveForm } from '../../../components/liveForm/useLiveForm';
 import { PAGE_SIZE_PRESETS, pageSizeSchema, resizePage } from '../../../core/editor/pageEdits';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
 
 const PRESET_OPTIONS = PAGE_SIZE_PRESETS.map((preset) => ({
   value: preset,
@@ -16,9 +17,11 @@ const PRESET_OPTIONS = PAGE_SIZE_PRESETS.map((preset) => ({
 }));
 
 /** A typed size waits for Resize, because "12" on the way to "120" would shrink every module. */
-export function PageSizeFields(): ReactElement {
-  const { page, runEdit } = useEditorSession();
-  const { width, height } = page;
+export const PageSizeFields = memo(function PageSizeFields(): ReactElement {
+  const { runEdit } = useEditorSession();
+  const { id, width, height } = useSessionState(
+    useShallow(({ page }) => ({ id: page.id, width: page.width, height: page.height }))
+  );
   const form = useLiveForm({
     value: useMemo(() => ({ width, height }), [width, height]),
     schema: pageSizeSchema,
@@ -38,19 +41,17 @@ export function PageSizeFields(): ReactElement {
         value={PAGE_SIZE_PRESETS.find(
           (preset) => preset.width === width && preset.height === height
         )}
-        onChange={(preset) => runEdit(resizePage(page.id, preset))}
+        onChange={(preset) => runEdit(resizePage(id, preset))}
       />
       <FieldRow>
         <NumberField label="Width" style={formStyles.cell} {...form.bindField('width')} />
         <NumberField label="Height" style={formStyles.cell} {...form.bindField('height')} />
-        <ActionButton
+        <FieldButton
           label="Resize"
-          variant="tonal"
           isDisabled={!isChanged}
-          style={formStyles.fieldButton}
-          onPress={() => runEdit(resizePage(page.id, form.values))}
+          onPress={() => runEdit(resizePage(id, form.values))}
         />
       </FieldRow>
     </>
   );
-}
+});

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { NumberField } from '../../../components/common/NumberField';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextField } from '../../../components/common/TextField';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { useLiveFields } from '../../../components/liveForm/useLiveFields';
 import type { ModuleKind } from '../../../core/controller/moduleSchema';
 import { StepFields } from './StepFields';
 import type { ModuleFieldsProps } from './useModuleForm';
@@ -17,7 +18,10 @@ const AXIS_DEFAULT_LABELS: Partial<Record<ModuleKind, string[]>> = {
   envelope: ['Attack', 'Decay', 'Sustain', 'Release'],
 };
 
-export function RangeFields({ form }: ModuleFieldsProps): ReactElement | null {
+export const RangeFields = memo(function RangeFields({
+  control,
+}: ModuleFieldsProps): ReactElement | null {
+  const form = useLiveFields(control, ['kind', 'min', 'max', 'defaultValues', 'stepList']);
   const { kind, stepList } = form.values;
   if (kind === 'panel') return null;
   const hasDefault = SINGLE_DEFAULT_KINDS.includes(kind) || stepList !== undefined;
@@ -67,12 +71,13 @@ export function RangeFields({ form }: ModuleFieldsProps): ReactElement | null {
           ))}
         </FieldRow>
       )}
-      {STEPPED_KINDS.includes(kind) && <StepFields form={form} />}
+      {STEPPED_KINDS.includes(kind) && <StepFields control={control} />}
     </>
   );
-}
+});
 
-export function DisplayRangeFields({ form }: ModuleFieldsProps): ReactElement | null {
+export function DisplayRangeFields({ control }: ModuleFieldsProps): ReactElement | null {
+  const form = useLiveFields(control, ['kind', 'displayRange']);
   const { kind, displayRange } = form.values;
   if (!SINGLE_DEFAULT_KINDS.includes(kind) && !AXIS_DEFAULT_LABELS[kind]) return null;
   const isLogarithmic = form.bindPart('displayRange', 'isLogarithmic');

@@ -10,20 +10,21 @@ import { getModuleName } from '../../../core/controller/moduleNames';
 import { addModuleRow, type RowOptions, rowOptionsSchema } from '../../../core/editor/rowEdit';
 import { useAppStore } from '../../../hooks/useAppContext';
 import { useFeatureGate } from '../../../hooks/useFeature';
-import { useEditorSession } from '../editorSession';
+import { useEditorSession, useSessionState } from '../editorSession';
+import { getSingleModule } from '../sessionStore';
 
 const ASCENDING_OPTIONS = [
   { value: 'number', label: 'Next numbers' },
   { value: 'channel', label: 'Next channels' },
 ] as const;
 
-interface RowDialogProps {
+interface RowFormProps {
   module: ControlModule;
   onClose: () => void;
 }
 
-export function RowDialog({ module, onClose }: RowDialogProps): ReactElement {
-  const { controllerId, page, updateView } = useEditorSession();
+function RowForm({ module, onClose }: RowFormProps): ReactElement {
+  const { controllerId, getState, updateView } = useEditorSession();
   const applyEdit = useAppStore('editor', (state) => state.applyEdit);
   const requireFeature = useFeatureGate();
   const [refusal, setRefusal] = useState<string>();
@@ -39,7 +40,7 @@ export function RowDialog({ module, onClose }: RowDialogProps): ReactElement {
   const { field: ascending } = useController({ control, name: 'ascending' });
 
   const submitRow = handleSubmit((options) => {
-    const result = applyEdit(controllerId, addModuleRow(page.id, module.id, options));
+    const result = applyEdit(controllerId, addModuleRow(getState().page.id, module.id, options));
     if (result.status === 'refused') return setRefusal(result.message);
     onClose();
     if (result.status === 'locked') requireFeature(result.feature);
@@ -72,4 +73,10 @@ export function RowDialog({ module, onClose }: RowDialogProps): ReactElement {
       />
     </ConfirmDialog>
   );
+}
+
+/** Repeats the selected module. */
+export function RowDialog({ onClose }: { onClose: () => void }): ReactElement | undefined {
+  const module = useSessionState(getSingleModule);
+  return module && <RowForm module={module} onClose={onClose} />;
 }

@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import type { ChoiceOption } from '../../../components/common/choiceOption';
 import { ListRow } from '../../../components/common/ListRow';
+import { useLiveFields } from '../../../components/liveForm/useLiveFields';
 import { type ControllerLayout, listModules } from '../../../core/editor/layout';
 import { getModuleName } from '../../../core/controller/moduleNames';
-import { useEditorSession } from '../editorSession';
+import { useSessionState } from '../editorSession';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 import { PickerSheet } from './PickerSheet';
 import type { ModuleFieldsProps } from './useModuleForm';
@@ -26,8 +27,9 @@ function listSourceOptions({ pages }: ControllerLayout): ChoiceOption<string | u
 }
 
 /** Chooses the module whose value a display shows. */
-export function SourceField({ form }: ModuleFieldsProps): ReactElement {
-  const { layout } = useEditorSession();
+export function SourceField({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['sourceModuleId']);
+  const layout = useSessionState((state) => state.layout);
   const [isOpen, setIsOpen] = useState(false);
   const { value, onChange } = form.bindField('sourceModuleId');
   const source = listModules(layout).find(({ id }) => id === value);

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { ActionButton } from '../../../components/common/ActionButton';
 import type { ChoiceOption } from '../../../components/common/choiceOption';
 import { NumberField } from '../../../components/common/NumberField';
 import { SelectField } from '../../../components/common/SelectField';
+import { FieldButton } from '../../../components/liveForm/FieldButton';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
+import { useLiveFields } from '../../../components/liveForm/useLiveFields';
 import type { ModuleKind } from '../../../core/controller/moduleSchema';
 import { createStepList } from '../../../core/editor/stepListEdits';
 import { StepListSheet } from './StepListSheet';
@@ -31,7 +32,8 @@ function listModeOptions(kind: ModuleKind): ChoiceOption<StepMode>[] {
   ];
 }
 
-export function StepFields({ form }: ModuleFieldsProps): ReactElement {
+export function StepFields({ control }: ModuleFieldsProps): ReactElement {
+  const form = useLiveFields(control, ['kind', 'min', 'max', 'steps', 'stepList']);
   const { kind, steps, stepList } = form.values;
   const [isListOpen, setIsListOpen] = useState(false);
   const mode = stepList ? 'named' : steps === undefined ? 'none' : 'equal';
@@ -46,7 +48,7 @@ export function StepFields({ form }: ModuleFieldsProps): ReactElement {
 
   const hasStepError = stepList?.some((_step, index) => form.getError(`stepList.${index}.value`));
   return (
-    <FieldRow>
+    <FieldRow largeTextColumnCount={1}>
       <SelectField
         label="Steps"
         options={listModeOptions(kind)}
@@ -67,15 +69,10 @@ export function StepFields({ form }: ModuleFieldsProps): ReactElement {
         />
       )}
       {stepList && (
-        <ActionButton
-          label={`Edit ${stepList.length} steps`}
-          variant="tonal"
-          style={formStyles.fieldButton}
-          onPress={() => setIsListOpen(true)}
-        />
+        <FieldButton label={`Edit ${stepList.length} steps`} onPress={() => setIsListOpen(true)} />
       )}
       {stepList && isListOpen && (
-        <StepListSheet form={form} steps={stepList} onClose={() => setIsListOpen(false)} />
+        <StepListSheet control={control} onClose={() => setIsListOpen(false)} />
       )}
     </FieldRow>
   );

@@ -3,26 +3,28 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { ColorSwatches } from '../../../components/common/ColorSwatches';
+import { Icon } from '../../../components/common/Icon';
 import { ModalSheet } from '../../../components/common/ModalSheet';
 import { NumberField } from '../../../components/common/NumberField';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { TextField } from '../../../components/common/TextField';
 import { formStyles } from '../../../components/liveForm/FieldRow';
 import { ListItemActions } from '../../../components/liveForm/ListItemActions';
+import { useLiveFields } from '../../../components/liveForm/useLiveFields';
 import { MAX_STEP_LIST_ENTRIES } from '../../../core/controller/limits';
 import type { ModuleStep } from '../../../core/controller/moduleSchema';
 import { moveItem, removeItem, replaceItem } from '../../../core/editor/listItems';
 import { appendStep, spreadSteps } from '../../../core/editor/stepListEdits';
-import { Icon } from '../../../components/common/Icon';
 import { palette, sizes, spacing } from '../../../theme/tokens';
 import type { ModuleFieldsProps } from './useModuleForm';
 
 interface StepListSheetProps extends ModuleFieldsProps {
-  steps: ModuleStep[];
   onClose: () => void;
 }
 
-export function StepListSheet({ form, steps, onClose }: StepListSheetProps): ReactElement {
+export function StepListSheet({ control, onClose }: StepListSheetProps): ReactElement {
+  const form = useLiveFields(control, ['min', 'max', 'color', 'stepList']);
+  const { stepList: steps = [] } = form.values;
   const [openIndex, setOpenIndex] = useState<number>();
   const setSteps = (stepList: ModuleStep[]): void => form.setValues({ stepList });
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { type LiveForm, useLiveForm } from '../../../components/liveForm/useLiveForm';
+import type { LiveFormControl } from '../../../components/liveForm/useLiveFields';
+import { useLiveFormControl } from '../../../components/liveForm/useLiveForm';
 import { type ControlModule, moduleFieldsSchema } from '../../../core/controller/moduleSchema';
 import { moduleSchema } from '../../../core/controller/moduleValidation';
 import { type ModuleChanges, updateModules } from '../../../core/editor/moduleEdits';
@@ -9,31 +10,30 @@ import { useEditorSession } from '../editorSession';
 const NO_ITEMS: never[] = [];
 
 export interface ModuleFieldsProps {
-  form: LiveForm<ControlModule>;
+  control: LiveFormControl<ControlModule>;
 }
 
 /** Returns a function that edits `moduleId`. Changes with the same `fieldKey` are one undo step. */
 export function useUpdateModule(
   moduleId: string
 ): (changes: ModuleChanges, fieldKey?: string) => void {
-  const { page, runEdit } = useEditorSession();
+  const { getState, runEdit } = useEditorSession();
   return (changes, fieldKey) =>
-    void runEdit(
-      updateModules(page.id, [moduleId], changes),
-      fieldKey && `${moduleId}.${fieldKey}`
-    );
+    runEdit(updateModules(getState().page.id, [moduleId], changes), {
+      coalesceKey: fieldKey && `${moduleId}.${fieldKey}`,
+    });
 }
 
 /**
  * Events and keyswitch entries have forms of their own. Leaving them out here spares every
  * keystroke from copying and validating up to 512 entries.
  */
-export function useModuleForm(module: ControlModule): LiveForm<ControlModule> {
+export function useModuleForm(module: ControlModule): LiveFormControl<ControlModule> {
   const updateModule = useUpdateModule(module.id);
   const { keyswitch } = module;
   const bank = useMemo(() => keyswitch && { ...keyswitch, entries: NO_ITEMS }, [keyswitch]);
   const value = useMemo(() => ({ ...module, events: NO_ITEMS, keyswitch: bank }), [bank, module]);
-  return useLiveForm<ControlModule>({
+  return useLiveFormControl<ControlModule>({
     value,
     schema: moduleSchema,
     fieldSchemas: moduleFieldsSchema.shape,

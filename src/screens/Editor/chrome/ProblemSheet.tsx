@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
 import { ModalSheet } from '../../../components/common/ModalSheet';
 import type { LayoutProblem } from '../../../core/editor/layoutProblems';
@@ -13,8 +11,9 @@ import type { SaveFlow } from '../useSaveFlow';
 /** A longer list of problems is virtualized and fills the sheet's height. */
 const MAX_STATIC_ROW_COUNT = 12;
 
-function ProblemSheet({ problems, dismissProblems }: SaveFlow): ReactElement {
-  const { view, updateView } = useEditorSession();
+export function ProblemSheet({ saveFlow }: { saveFlow: SaveFlow }): ReactElement {
+  const { problems, dismissProblems } = saveFlow;
+  const { getState, updateView } = useEditorSession();
   const isShort = problems.length <= MAX_STATIC_ROW_COUNT;
 
   function renderProblem(
@@ -37,7 +36,7 @@ function ProblemSheet({ problems, dismissProblems }: SaveFlow): ReactElement {
             isMultiSelect: false,
             inspectorTab: target.eventId ? 'events' : 'range',
             problemTarget: target,
-            jumpCount: view.jumpCount + 1,
+            jumpCount: getState().view.jumpCount + 1,
           });
         }}
       />
@@ -59,36 +58,5 @@ function ProblemSheet({ problems, dismissProblems }: SaveFlow): ReactElement {
         <FlatList data={problems} renderItem={({ item, index }) => renderProblem(item, index)} />
       )}
     </ModalSheet>
-  );
-}
-
-export function SaveDialogs({ saveFlow }: { saveFlow: SaveFlow }): ReactElement {
-  const { isAskingToLeave, answerLeave } = saveFlow;
-  return (
-    <>
-      <ProblemSheet {...saveFlow} />
-      <ModalSheet
-        isVisible={isAskingToLeave}
-        title="Save your changes?"
-        maxWidth={400}
-        contentGap={8}
-        onClose={() => answerLeave('stay')}
-      >
-        <AppText color={palette.textSecondary}>
-          Play and Share use the saved version. A draft waits here until you come back.
-        </AppText>
-        <ActionButton
-          label="Save and leave"
-          variant="primary"
-          onPress={() => answerLeave('save')}
-        />
-        <ActionButton label="Keep as a draft" onPress={() => answerLeave('keep')} />
-        <ActionButton
-          label="Discard changes"
-          variant="destructive"
-          onPress={() => answerLeave('discard')}
-        />
-      </ModalSheet>
-    </>
   );
 }

@@ -1,0 +1,12 @@
+import { getModuleName } from '../controller/moduleNames';
+import type { ControlModule } from '../controller/moduleSchema';
+
+export function formatModuleCount(count: number): string {
+  return count === 1 ? '1 module' : `${count} modules`;
+}
+
+/** The name of a single module, or the count of several. */
+export function describeModules(modules: readonly ControlModule[]): string {
+  const [first] = modules;
+  return first && modules.length === 1 ? getModuleName(first) : formatModuleCount(modules.length);
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { PromptDialog } from '../../../components/common/PromptDialog';
+import { SpringPressable } from '../../../components/common/SpringPressable';
+import { nameSchema } from '../../../core/controller/fieldSchemas';
+import { useAppStore } from '../../../hooks/useAppContext';
+import { palette, sizes, spacing } from '../../../theme/tokens';
+import { useEditorSession, useSessionState } from '../editorSession';
+
+/** Two lines must fit the bar. */
+const TITLE_FONT_SCALE = 1.15;
+
+/** The controller's name above the state of its draft. A tap renames the controller. */
+export function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
+  const { controllerId } = useEditorSession();
+  const name = useSessionState(({ document }) => document.controller.name);
+  const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
+  const renameController = useAppStore('library', (state) => state.renameController);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const status = hasUnsavedChanges ? 'Draft' : 'Saved';
+  const color = hasUnsavedChanges ? palette.accentText : palette.textSecondary;
+  return (
+    <>
+      <SpringPressable
+        aria-label={`${name}, ${status}`}
+        accessibilityHint="Renames the controller"
+        style={[styles.title, fillsBar ? styles.filling : styles.limited]}
+        onPress={() => setIsRenaming(true)}
+      >
+        <AppText
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TITLE_FONT_SCALE}
+          style={fillsBar && styles.compactName}
+        >
+          {name}
+        </AppText>
+        <View style={styles.status}>
+          <Icon name={hasUnsavedChanges ? 'pencil-outline' : 'check'} size={13} color={color} />
+          <AppText variant="label" color={color} maxFontSizeMultiplier={TITLE_FONT_SCALE}>
+            {status}
+          </AppText>
+        </View>
+      </SpringPressable>
+      <PromptDialog
+        isVisible={isRenaming}
+        title="Rename controller"
+        label="Name"
+        initialValue={name}
+        schema={nameSchema}
+        confirmLabel="Rename"
+        onCancel={() => setIsRenaming(false)}
+        onSubmit={(newName) => {
+          setIsRenaming(false);
+          void renameController(controllerId, newName);
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  limited: { maxWidth: '20%', marginLeft: spacing.xs, marginRight: spacing.sm },
+  filling: { flex: 1 },
+  compactName: { fontSize: 15 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+});

@@ -1,0 +1,73 @@
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ColorSwatches,
+  CONTROL_COLORS,
+  type NamedColor,
+} from '../../../components/common/ColorSwatches';
+import { IconButton } from '../../../components/common/IconButton';
+import { sizes } from '../../../theme/tokens';
+
+/** Until the row is measured. The narrowest inspector has room for these. */
+const MIN_SWATCH_COUNT = 5;
+
+interface ColorRowProps extends PropsWithChildren {
+  value: string | undefined;
+  onChange: (color: string) => void;
+  /** Shows `children` also while the row is collapsed. */
+  showsChildren?: boolean;
+}
+
+/** The first `swatchCount` standard colors. `value` replaces the last when it is not among them. */
+function listShownColors(value: string | undefined, swatchCount: number): NamedColor[] {
+  const shownColors = CONTROL_COLORS.slice(0, swatchCount);
+  const isValue = ({ color }: NamedColor): boolean => color === value?.toUpperCase();
+  if (value === undefined || shownColors.some(isValue)) return shownColors;
+  const current = CONTROL_COLORS.find(isValue) ?? { color: value, name: 'Custom' };
+  return [...shownColors.slice(0, -1), current];
+}
+
+/** As many colors as fit in one line. More colors shows the others, and `children`. */
+export function ColorRow({
+  value,
+  onChange,
+  showsChildren = false,
+  children,
+}: ColorRowProps): ReactElement {
+  const [swatchCount, setSwatchCount] = useState(MIN_SWATCH_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <View style={styles.row}>
+        <View
+          style={styles.swatches}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setSwatchCount(Math.max(MIN_SWATCH_COUNT, Math.floor(layout.width / sizes.touchTarget)))
+          }
+        >
+          <ColorSwatches
+            label="Color"
+            colors={isExpanded ? CONTROL_COLORS : listShownColors(value, swatchCount)}
+            value={value}
+            onChange={onChange}
+          />
+        </View>
+        <IconButton
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label="More colors"
+          variant="plain"
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </View>
+      {(isExpanded || showsChildren) && children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A swatch is smaller than its target, so the margin aligns it with the fields.
+  row: { flexDirection: 'row', marginLeft: -4 },
+  swatches: { flex: 1 },
+});
