@@ -1,6 +1,10 @@
+import type { Page } from '@playwright/test';
+
 import { openApp } from '../support/app';
 import { pressButton } from '../support/connections';
 import { defineScreenshots } from '../support/screenshots';
+
+const waitForThumbnails = (page: Page) => page.getByTestId('preview-image').nth(1).waitFor();
 
 defineScreenshots('first launch', async (page, capture) => {
   await openApp(page);
@@ -24,6 +28,7 @@ defineScreenshots('first launch', async (page, capture) => {
 
 defineScreenshots('library', async (page, capture) => {
   await openApp(page, { plan: 'pro', library: 'sample' });
+  await waitForThumbnails(page);
   await capture('library-pro');
   await page.evaluate(async () => {
     devHarness.billing.ownedProductIds = [devHarness.billing.productIds.daw];
@@ -42,6 +47,7 @@ defineScreenshots('library', async (page, capture) => {
   await capture('library-delete');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Sort: My order');
+  await capture('library-sort');
   await pressButton(page, 'Reorder controllers');
   await capture('library-reorder');
   await pressButton(page, 'Close');
@@ -52,7 +58,10 @@ defineScreenshots('library', async (page, capture) => {
     const { library } = devHarness.stores;
     library.setState({ entries: library.getState().entries.slice(0, 1), damagedIds: ['damaged'] });
   });
+  await page.getByRole('button', { name: 'Delete unreadable controller' }).scrollIntoViewIfNeeded();
   await capture('library-damaged');
+  await page.evaluate(() => devHarness.windows.deliverLink('faderloom://controller/deleted'));
+  await capture('library-unknown-link');
 });
 
 defineScreenshots('long names', async (page, capture) => {
@@ -70,6 +79,7 @@ defineScreenshots('long names', async (page, capture) => {
       layout: { ...layout, baseChannel: 2 },
     }));
   }, longName);
+  await waitForThumbnails(page);
   await capture('long-names-library');
   await pressButton(page, `Actions for ${longName}`);
   await pressButton(page, 'Delete');

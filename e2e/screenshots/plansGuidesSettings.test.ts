@@ -8,6 +8,9 @@ const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exac
 
 defineScreenshots('plans', async (page, capture) => {
   await openApp(page, { library: 4 });
+  await page.getByRole('button', { name: 'Actions for Controller 2' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Make room for more' }).scrollIntoViewIfNeeded();
+  await capture('library-full');
   await pressButton(page, 'New');
   await capture('plans-limit');
   await pressButton(page, 'Back');
@@ -17,7 +20,7 @@ defineScreenshots('plans', async (page, capture) => {
   });
   await openTab(page, 'Plans');
   await capture('plans');
-  await page.getByRole('listitem', { name: /^OSC:/ }).scrollIntoViewIfNeeded();
+  await page.getByRole('listitem', { name: /^Save to cloud:/ }).scrollIntoViewIfNeeded();
   await capture('plans-comparison');
   await page.evaluate(() => (devHarness.billing.defersPurchases = true));
   await pressButton(page, 'Unlock PRO for $29.99');
@@ -39,10 +42,30 @@ defineScreenshots('plans', async (page, capture) => {
   await capture('plans-unreachable');
 });
 
+defineScreenshots('unlocking', async (page, capture) => {
+  await openApp(page);
+  await page.evaluate(() => (devHarness.billing.delayMs = 600_000));
+  await openTab(page, 'Plans');
+  await capture('plans-loading');
+  await page.evaluate(() => (devHarness.billing.delayMs = 0));
+  await pressButton(page, 'Restore purchases');
+  await page.getByText('No earlier purchase found').scrollIntoViewIfNeeded();
+  await capture('plans-nothing-to-restore');
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Retro' }).click();
+  await capture('plans-locked-feature');
+  await pressButton(page, 'Unlock PRO for $29.99');
+  await capture('settings-unlocked');
+});
+
 defineScreenshots('guides and settings', async (page, capture) => {
   await openApp(page);
   await openTab(page, 'Guides');
   await capture('guides');
+  await page.getByRole('button', { name: 'DaVinci Resolve' }).scrollIntoViewIfNeeded();
+  await capture('guides-daws');
+  await page.getByRole('searchbox').fill('theremin');
+  await capture('guides-no-match');
   await page.getByRole('searchbox').fill('usb');
   await capture('guides-search');
   await pressButton(page, 'USB cable to a Mac');
@@ -53,6 +76,10 @@ defineScreenshots('guides and settings', async (page, capture) => {
   await pressButton(page, 'Back');
   await openTab(page, 'Settings');
   await capture('settings');
+  await page.getByRole('tab', { name: 'C4' }).scrollIntoViewIfNeeded();
+  await capture('settings-playing');
+  await page.getByRole('button', { name: 'Trademarks' }).scrollIntoViewIfNeeded();
+  await capture('settings-about');
   await pressButton(page, 'Privacy');
   await capture('settings-privacy');
   await pressButton(page, 'Close');

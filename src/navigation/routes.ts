@@ -28,7 +28,8 @@ export type StackRoutes = {
   Monitor: { controllerId?: string };
   /** Plans, opened from a lock. It returns to the previous screen after a purchase. */
   Upgrade: { reason: UpgradeReason };
-  Guide: { guideId: string };
+  /** Without `showsNextStep`, the reader came from a task and returns to it with Back. */
+  Guide: { guideId: string; showsNextStep?: boolean };
   /** `uri` is a file that another app handed over. */
   Import: { uri?: string } | undefined;
   Licenses: undefined;

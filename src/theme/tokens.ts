@@ -44,7 +44,7 @@ export const durationsMs = { pressOut: 120, fade: 200, sheet: 280 } as const;
  * How far text follows the system size. WCAG asks for 200%. `chrome` is for headers, strips and
  * rows of a fixed height, which would otherwise leave no room for the content.
  */
-export const fontScaleLimits = { content: 2, largeTitle: 1.5, chrome: 1.3 } as const;
+export const fontScaleLimits = { content: 2, title: 1.5, chrome: 1.3 } as const;
 
 export const fontFamilies = {
   light: 'Inter_300Light',

@@ -40,7 +40,7 @@ export function ActionButton({
         if (!isBusy) onPress();
       }}
     >
-      {isBusy && <ActivityIndicator size="small" color={contentColor} />}
+      {isBusy && <ActivityIndicator aria-hidden size="small" color={contentColor} />}
       {!isBusy && icon && <Icon name={icon} size={20} color={contentColor} />}
       <AppText variant="button" color={contentColor} style={styles.label}>
         {label}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, spacing } from '../../theme/tokens';
+import { useFontScale } from '../../hooks/useFontScale';
+import { palette, spacing, textStyles } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -19,11 +20,14 @@ export function CheckList({
   items,
   checkColor = palette.textSecondary,
 }: CheckListProps): ReactElement {
+  const lineHeight = textStyles.body.lineHeight * useFontScale();
   return (
     <View role="list" style={styles.list}>
       {items.map(({ text, detail }) => (
         <View key={text} role="listitem" style={styles.item}>
-          <Icon name="check" size={20} color={checkColor} />
+          <View style={[styles.check, { height: lineHeight }]}>
+            <Icon name="check" size={20} color={checkColor} />
+          </View>
           <View style={styles.texts}>
             <AppText>{text}</AppText>
             {detail ? (
@@ -41,6 +45,7 @@ export function CheckList({
 const styles = StyleSheet.create({
   list: { gap: 11 },
   item: { flexDirection: 'row', gap: spacing.sm },
+  check: { justifyContent: 'center' },
   texts: { flex: 1, gap: 2 },
   detail: { lineHeight: 19 },
 });

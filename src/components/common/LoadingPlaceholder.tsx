@@ -11,6 +11,7 @@ import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { palette, radii } from '../../theme/tokens';
 
 const PULSE_DURATION_MS = 800;
+const PULSE_OPACITY = 0.7;
 
 interface LoadingPlaceholderProps {
   label?: string;
@@ -27,7 +28,7 @@ export function LoadingPlaceholder({
   const isMotionReduced = useIsMotionReduced();
   useEffect(() => {
     if (isMotionReduced) return undefined;
-    opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(PULSE_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
     return () => opacity.set(1);
   }, [isMotionReduced, opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

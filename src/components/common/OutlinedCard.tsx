@@ -27,7 +27,7 @@ export function OutlinedCard({
     <View {...viewProps} style={[cardStyles.outline, styles.padding, style]}>
       {title !== undefined && (
         <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
-          <View style={styles.titleRow}>
+          <View style={[styles.titleRow, hasLargeText && styles.wrappingTitleRow]}>
             {icon && <IconTile icon={icon} />}
             <AppText variant="heading" role="heading" style={styles.title}>
               {title}
@@ -55,6 +55,14 @@ const styles = StyleSheet.create({
   padding: { padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', columnGap: 12, marginBottom: 12 },
   wrappingHeader: { flexWrap: 'wrap', rowGap: spacing.xs },
-  titleRow: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  wrappingTitleRow: { flexBasis: 'auto' },
+  titleRow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
   title: { flexShrink: 1 },
 });

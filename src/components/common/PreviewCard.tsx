@@ -5,10 +5,12 @@ import { palette, spacing } from '../../theme/tokens';
 import { cardStyles } from './OutlinedCard';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
+export const PREVIEW_ASPECT_RATIO = 3 / 2;
+
 interface PreviewCardProps extends SpringPressableProps {
   /** Fills the dark 3:2 area above the children. */
   preview: ReactNode;
-  /** Puts the preview beside the children. */
+  /** Puts the preview beside the children. A child of full width goes below both. */
   isHorizontal?: boolean;
 }
 
@@ -35,8 +37,8 @@ export function PreviewCard({
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  horizontalCard: { flexDirection: 'row' },
+  horizontalCard: { flexDirection: 'row', flexWrap: 'wrap' },
   backdrop: { backgroundColor: palette.surfaceSunken, pointerEvents: 'none' },
   sideBackdrop: { width: '48%', justifyContent: 'center' },
-  preview: { width: '100%', aspectRatio: 3 / 2, padding: spacing.sm },
+  preview: { width: '100%', aspectRatio: PREVIEW_ASPECT_RATIO, padding: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clamp } from '../../core/common/math';
@@ -21,22 +21,14 @@ export interface ScreenHeaderProps {
 
 /** An upper estimate of the average character width of a large title. */
 const TITLE_CHARACTER_WIDTH = 0.58 * textStyles.titleLarge.fontSize;
+/** The width of a phone header's buttons with large text. */
+const ACTIONS_WIDTH = 185;
 
-/** Grows with the system text size as far as its one line has room. */
-function LargeTitle({ title }: { title: string }): ReactElement {
-  const [width, setWidth] = useState(0);
-  const fittingScale = width / (title.length * TITLE_CHARACTER_WIDTH);
-  return (
-    <AppText
-      variant="titleLarge"
-      role="heading"
-      numberOfLines={1}
-      maxFontSizeMultiplier={clamp(fittingScale, 1, fontScaleLimits.largeTitle)}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      {title}
-    </AppText>
-  );
+/** A large title follows the system text size as far as its line has room. */
+function getLargeTitleLimit(title: string, windowWidth: number, hasActions: boolean): number {
+  const availableWidth = windowWidth - 2 * spacing.md - (hasActions ? ACTIONS_WIDTH : 0);
+  const fittingScale = availableWidth / (title.length * TITLE_CHARACTER_WIDTH);
+  return clamp(fittingScale, 1, fontScaleLimits.title);
 }
 
 export function ScreenHeader({
@@ -47,9 +39,11 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useAppNavigation();
-  const { sizeClass } = useLayoutSize();
+  const { width, sizeClass } = useLayoutSize();
   const isShort = sizeClass === 'compactLandscape';
   const hasSmallTitle = isShort || (hasBackButton && sizeClass !== 'regular');
+  const titleVariant = hasSmallTitle ? 'titleSmall' : hasBackButton ? 'titleMedium' : 'titleLarge';
+  const isLarge = titleVariant === 'titleLarge';
 
   function leaveScreen(): void {
     // A link or a new window can start on any screen, with nothing below it.
@@ -64,17 +58,16 @@ export function ScreenHeader({
           <IconButton icon="chevron-left" label="Back" onPress={onBack ?? leaveScreen} />
         )}
         <View style={styles.titles}>
-          {hasBackButton || isShort ? (
-            <AppText
-              variant={hasSmallTitle ? 'titleSmall' : 'titleMedium'}
-              role="heading"
-              numberOfLines={2}
-            >
-              {title}
-            </AppText>
-          ) : (
-            <LargeTitle title={title} />
-          )}
+          <AppText
+            variant={titleVariant}
+            role="heading"
+            numberOfLines={isLarge ? 1 : 2}
+            maxFontSizeMultiplier={
+              isLarge ? getLargeTitleLimit(title, width, Boolean(actions)) : fontScaleLimits.chrome
+            }
+          >
+            {title}
+          </AppText>
           {subtitle ? (
             <AppText
               variant={hasSmallTitle ? 'label' : 'body'}

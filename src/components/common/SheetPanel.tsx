@@ -13,15 +13,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useMotionMode } from '../../hooks/useIsMotionReduced';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { durationsMs, palette, radii, spacing } from '../../theme/tokens';
-import { AppText } from './AppText';
 import { ChromeTextScale } from './ChromeTextScale';
-import { IconButton } from './IconButton';
+import { SHEET_PADDING, SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
-export interface SheetPanelProps {
-  title: string;
-  subtitle?: string;
-  /** Called by the close button, the scrim, a downward drag and Android's back action. */
-  onClose: () => void;
+export interface SheetPanelProps extends SheetHeaderProps {
   /** Where the sheet goes when it is not a bottom sheet. */
   placement?: 'center' | 'side';
   maxWidth?: number;
@@ -126,19 +121,7 @@ export function SheetPanel({
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 {isBottomSheet && <View style={styles.handle} />}
-                <View style={styles.header}>
-                  <View style={styles.titles}>
-                    <AppText variant="heading" role="heading" numberOfLines={3}>
-                      {title}
-                    </AppText>
-                    {subtitle ? (
-                      <AppText variant="label" color={palette.textSecondary}>
-                        {subtitle}
-                      </AppText>
-                    ) : null}
-                  </View>
-                  <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
-                </View>
+                <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
               </View>
             </GestureDetector>
             {isScrollable ? (
@@ -159,8 +142,6 @@ export function SheetPanel({
     </GestureHandlerRootView>
   );
 }
-
-const PANEL_PADDING = 20;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -192,15 +173,6 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     backgroundColor: palette.trackIdle,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: 12,
-    paddingBottom: spacing.xs,
-    paddingLeft: PANEL_PADDING,
-    paddingRight: spacing.sm,
-  },
-  titles: { flex: 1, gap: 2 },
-  content: { paddingHorizontal: PANEL_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  content: { paddingHorizontal: SHEET_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.md },
   footer: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
 });

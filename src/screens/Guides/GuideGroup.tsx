@@ -7,6 +7,7 @@ import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
 import type { Guide, GuideCategory } from '../../content/guides/Guide';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../theme/tokens';
 
 export const GUIDE_CATEGORIES: Record<GuideCategory, { title: string; icon: IconName }> = {
@@ -33,13 +34,15 @@ interface GuideGroupProps {
 
 export function GuideGroup({ category, guides }: GuideGroupProps): ReactElement | null {
   const navigation = useAppNavigation();
+  const hasLargeText = useFontScale() > 1;
   const ownGuides = guides.filter((guide) => guide.category === category);
   if (ownGuides.length === 0) return null;
   // The DAW guides differ only by name, so they are listed in two columns without a summary.
   const isDense = category === 'daw';
+  const hasTwoColumns = isDense && !hasLargeText;
   return (
     <OutlinedCard {...GUIDE_CATEGORIES[category]} style={styles.card}>
-      <View style={isDense && styles.denseList}>
+      <View style={hasTwoColumns && styles.denseList}>
         {ownGuides.map(({ id, title, summary }) => (
           <ListRow
             key={id}
@@ -47,8 +50,8 @@ export function GuideGroup({ category, guides }: GuideGroupProps): ReactElement 
             subtitle={isDense ? undefined : summary}
             icon={ICONS_BY_ID_PREFIX[id.split('-')[0] ?? '']}
             hasDivider
-            style={isDense && styles.denseRow}
-            onPress={() => navigation.navigate('Guide', { guideId: id })}
+            style={hasTwoColumns && styles.denseRow}
+            onPress={() => navigation.navigate('Guide', { guideId: id, showsNextStep: true })}
           />
         ))}
       </View>

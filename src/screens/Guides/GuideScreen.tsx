@@ -14,6 +14,7 @@ import { useAppContext } from '../../hooks/useAppContext';
 import type { StackScreenProps } from '../../navigation/routes';
 import { palette } from '../../theme/tokens';
 import { GUIDE_CATEGORIES } from './GuideGroup';
+import { GuideNextStep } from './GuideNextStep';
 import { OnlineLinks } from './OnlineLinks';
 
 const PLATFORM_OPTIONS: ChoiceOption<MobilePlatform>[] = [
@@ -67,6 +68,7 @@ export function GuideScreen({ route, navigation }: StackScreenProps<'Guide'>): R
       {guide.tips.map((tip) => (
         <NoticeBanner key={tip} icon="lightbulb-on-outline" message={tip} />
       ))}
+      {route.params.showsNextStep && <GuideNextStep guide={guide} />}
       {guide.links.length > 0 && <OnlineLinks links={guide.links} />}
     </ScreenFrame>
   );

@@ -6,16 +6,17 @@ import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { IconTile } from '../../components/common/IconTile';
 import { LockBadge } from '../../components/common/LockBadge';
-import { PreviewCard } from '../../components/common/PreviewCard';
+import { PREVIEW_ASPECT_RATIO, PreviewCard } from '../../components/common/PreviewCard';
 import { StatusDot } from '../../components/common/StatusDot';
 import { ControllerThumbnail } from '../../components/ControllerThumbnail/ControllerThumbnail';
 import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
 import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useColumnScale, useFontScale } from '../../hooks/useFontScale';
 import { useConnectionSummary } from '../../hooks/usePorts';
 import type { LibraryEntry } from '../../stores/libraryEntry';
-import { fontFamilies, palette, sizes, spacing } from '../../theme/tokens';
+import { fontFamilies, fontScaleLimits, palette, sizes, spacing } from '../../theme/tokens';
 import { findBlockingFeature } from './findBlockingFeature';
 import { describeController } from './selectEntries';
 import { useHasUnsavedDraft } from './useHasUnsavedDraft';
@@ -27,9 +28,7 @@ interface ControllerCardProps {
   onOpenMenu: (controllerId: string) => void;
 }
 
-const STATUS_ROW_HEIGHT = 38;
-/** The card's text rows have fixed heights, so that the menu button lines up with them. */
-const MAX_CARD_FONT_SCALE = 1.3;
+const TITLE_ROW_HEIGHT = 58;
 
 export const ControllerCard = memo(function ControllerCard({
   entry,
@@ -50,11 +49,14 @@ export const ControllerCard = memo(function ControllerCard({
     blockingFeature && 'play only',
     hasUnsavedDraft && 'unsaved changes',
   ];
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CARD_FONT_SCALE };
-  const detailProps = { ...textProps, variant: 'label', color: palette.textSecondary } as const;
+  const numberOfLines = useFontScale() > 1 ? 2 : 1;
+  const titleRowHeight = TITLE_ROW_HEIGHT * useColumnScale();
+  const menuButtonTop = width / PREVIEW_ASPECT_RATIO + (titleRowHeight - sizes.touchTarget) / 2;
+  const detailProps = { numberOfLines, variant: 'label', color: palette.textSecondary } as const;
+  const badgeProps = { ...detailProps, maxFontSizeMultiplier: fontScaleLimits.chrome };
   const playOnlyBadge = blockingFeature && (
     <View style={[styles.badge, isCompact && styles.floatingBadge]}>
-      <AppText {...detailProps}>Play only</AppText>
+      <AppText {...badgeProps}>Play only</AppText>
       <LockBadge feature={blockingFeature} />
     </View>
   );
@@ -68,10 +70,19 @@ export const ControllerCard = memo(function ControllerCard({
         onPress={() => navigation.navigate('Surface', { controllerId: controller.id })}
         onLongPress={() => onOpenMenu(controller.id)}
       >
-        <View style={[styles.titleRow, isCompact && styles.compactTitleRow]}>
+        <View
+          style={[
+            styles.titleRow,
+            isCompact && styles.compactTitleRow,
+            { minHeight: titleRowHeight },
+          ]}
+        >
           {!isCompact && <IconTile icon={typeIcon} />}
           <View style={styles.texts}>
-            <AppText {...textProps} style={[styles.name, isCompact && styles.compactName]}>
+            <AppText
+              numberOfLines={numberOfLines}
+              style={[styles.name, isCompact && styles.compactName]}
+            >
               {controller.name}
             </AppText>
             <View style={styles.detailRow}>
@@ -100,7 +111,7 @@ export const ControllerCard = memo(function ControllerCard({
         {hasUnsavedDraft && !blockingFeature && (
           <View style={[styles.badge, styles.floatingBadge, styles.draftBadge]}>
             <Icon name="pencil" size={14} color={palette.accentText} />
-            <AppText {...detailProps} color={palette.accentText}>
+            <AppText {...badgeProps} color={palette.accentText}>
               Unsaved
             </AppText>
           </View>
@@ -110,7 +121,7 @@ export const ControllerCard = memo(function ControllerCard({
         icon="dots-vertical"
         label={`Actions for ${controller.name}`}
         variant="plain"
-        style={[styles.menuButton, isCompact && styles.compactMenuButton]}
+        style={[styles.menuButton, { top: menuButtonTop }]}
         onPress={() => onOpenMenu(controller.id)}
       />
     </View>
@@ -120,21 +131,22 @@ export const ControllerCard = memo(function ControllerCard({
 const styles = StyleSheet.create({
   container: { alignSelf: 'flex-start' },
   titleRow: {
-    height: 58,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingLeft: 12,
     paddingRight: sizes.touchTarget,
   },
-  compactTitleRow: { height: 56, paddingRight: 34 },
+  compactTitleRow: { paddingRight: 34 },
   texts: { flex: 1, gap: 1 },
   name: { fontFamily: fontFamilies.bold, fontSize: 16 },
   compactName: { fontSize: 14 },
   detailRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   detail: { flexShrink: 1 },
   statusRow: {
-    height: STATUS_ROW_HEIGHT,
+    minHeight: 38,
+    paddingVertical: spacing.sm,
     marginHorizontal: 14,
     flexDirection: 'row',
     alignItems: 'center',
@@ -155,6 +167,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surfaceCard,
   },
   draftBadge: { paddingRight: spacing.sm },
-  menuButton: { position: 'absolute', right: 2, bottom: STATUS_ROW_HEIGHT + 8 },
-  compactMenuButton: { right: 0, bottom: 7 },
+  menuButton: { position: 'absolute', right: 0 },
 });

@@ -23,10 +23,8 @@ export function CountMeter({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
       style={[styles.meter, style]}
     >
       <View style={styles.texts}>
-        <AppText maxFontSizeMultiplier={1.3} style={styles.count}>
-          {`${count} / ${isLimited ? limit : '∞'}`}
-        </AppText>
-        <AppText variant="label" maxFontSizeMultiplier={1.3} color={palette.textSecondary}>
+        <AppText style={styles.count}>{`${count} / ${isLimited ? limit : '∞'}`}</AppText>
+        <AppText variant="label" color={palette.textSecondary}>
           {`${PLAN_NAMES[plan]} plan`}
         </AppText>
       </View>

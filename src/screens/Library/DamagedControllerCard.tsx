@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { IconTile } from '../../components/common/IconTile';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { palette, spacing } from '../../theme/tokens';
 
 interface DamagedControllerCardProps {
@@ -19,6 +20,7 @@ export function DamagedControllerCard({
   width,
 }: DamagedControllerCardProps): ReactElement {
   const deleteController = useAppStore('library', (state) => state.deleteController);
+  const navigation = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <OutlinedCard style={[styles.card, { width }]}>
@@ -29,12 +31,20 @@ export function DamagedControllerCard({
       <AppText variant="label" color={palette.textSecondary} style={styles.text}>
         It is damaged or from a newer version. Update the app or restore a backup.
       </AppText>
-      <ActionButton
-        label="Delete"
-        aria-label="Delete unreadable controller"
-        variant="text"
-        onPress={() => setIsConfirming(true)}
-      />
+      <View style={styles.actions}>
+        <ActionButton
+          label="Restore"
+          aria-label="Restore from backup"
+          variant="text"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <ActionButton
+          label="Delete"
+          aria-label="Delete unreadable controller"
+          variant="text"
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
       <ConfirmDialog
         isVisible={isConfirming}
         title="Delete the unreadable controller?"
@@ -50,5 +60,11 @@ export function DamagedControllerCard({
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', gap: 6, paddingBottom: spacing.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -12,
+  },
   text: { textAlign: 'center' },
 });

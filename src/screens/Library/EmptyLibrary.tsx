@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
 import { EMPTY_LIBRARY_ILLUSTRATION } from '../../content/illustrations';
+import { clamp } from '../../core/common/math';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useNewController } from './useNewController';
+import { useNewController } from '../../hooks/useNewController';
 
 const ILLUSTRATION_ASPECT_RATIO = 26 / 19;
 /** What the header, the tab bar, the texts and the buttons need. */
@@ -16,8 +18,11 @@ export function EmptyLibrary(): ReactElement {
   const navigation = useAppNavigation();
   const { startNewController } = useNewController();
   const { height, sizeClass } = useLayoutSize();
+  const columnScale = useColumnScale();
   const isShort = sizeClass === 'compactLandscape';
-  const illustrationHeight = isShort ? 190 : Math.min(220, Math.max(100, height - RESERVED_HEIGHT));
+  const illustrationHeight = isShort
+    ? 190
+    : clamp(height - RESERVED_HEIGHT * columnScale, 100, 220);
   const illustration = (
     <View aria-hidden style={[styles.illustration, { height: illustrationHeight }]}>
       <DocumentPreview document={EMPTY_LIBRARY_ILLUSTRATION} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
+import { ChromeTextScale } from '../../components/common/ChromeTextScale';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
@@ -10,13 +11,13 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useNewController } from '../../hooks/useNewController';
 import type { TabRoutes } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { ControllerGrid } from './ControllerGrid';
 import { CountMeter } from './CountMeter';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibrarySkeleton } from './LibrarySkeleton';
-import { useNewController } from './useNewController';
 
 export function LibraryScreen({
   route,
@@ -52,22 +53,29 @@ export function LibraryScreen({
       title="Library"
       subtitle={sizeClass === 'regular' && !isEmpty ? 'Tap a controller to play it' : undefined}
       isScrollable={isEmpty}
-      actions={<LibraryActions />}
+      actions={<LibraryActions isLibraryEmpty={isEmpty} />}
     >
-      {sizeClass === 'compactPortrait' && <CountMeter />}
+      {sizeClass === 'compactPortrait' && (
+        <ChromeTextScale>
+          <CountMeter />
+        </ChromeTextScale>
+      )}
       {message ? (
-        <NoticeBanner
-          tone="warning"
-          message={message}
-          onDismiss={() => navigation.setParams({ message: undefined })}
-        />
+        <ChromeTextScale>
+          {' '}
+          <NoticeBanner
+            tone="warning"
+            message={message}
+            onDismiss={() => navigation.setParams({ message: undefined })}
+          />
+        </ChromeTextScale>
       ) : null}
       {isEmpty ? <EmptyLibrary /> : <ControllerGrid />}
     </ScreenFrame>
   );
 }
 
-function LibraryActions(): ReactElement {
+function LibraryActions({ isLibraryEmpty }: { isLibraryEmpty: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { startNewController } = useNewController();
   const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
@@ -80,7 +88,12 @@ function LibraryActions(): ReactElement {
         icon="tray-arrow-down"
         onPress={() => navigation.navigate('Import')}
       />
-      <ActionButton label="New" icon="plus" variant="primary" onPress={startNewController} />
+      <ActionButton
+        label="New"
+        icon="plus"
+        variant={isLibraryEmpty ? 'secondary' : 'primary'}
+        onPress={startNewController}
+      />
     </>
   );
 }

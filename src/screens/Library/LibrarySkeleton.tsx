@@ -2,25 +2,50 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LoadingPlaceholder } from '../../components/common/LoadingPlaceholder';
+import { cardStyles } from '../../components/common/OutlinedCard';
+import { PREVIEW_ASPECT_RATIO } from '../../components/common/PreviewCard';
 import { useCardGrid } from '../../components/common/useCardGrid';
-import { radii } from '../../theme/tokens';
+import { palette, radii, sizes, spacing } from '../../theme/tokens';
 
+const ROW_COUNT = 2;
+
+/** The outline of the toolbar and the first cards, as one element for screen readers. */
 export function LibrarySkeleton(): ReactElement {
-  const { columnCount, cardWidth, gap } = useCardGrid();
+  const { columnCount, cardWidth, gap, isCompact } = useCardGrid();
   return (
-    <View style={[styles.grid, { gap }]}>
-      {Array.from({ length: 2 * columnCount }, (_, index) => (
-        <LoadingPlaceholder
-          key={index}
-          label="Loading controllers"
-          style={[styles.card, { width: cardWidth, height: cardWidth }]}
-        />
-      ))}
-    </View>
+    <LoadingPlaceholder label="Loading controllers" style={{ gap }}>
+      <View style={styles.toolbar} />
+      <View style={[styles.grid, { gap }]}>
+        {Array.from({ length: ROW_COUNT * columnCount }, (_, index) => (
+          <View key={index} style={[cardStyles.outline, styles.card, { width: cardWidth }]}>
+            <View style={styles.preview} />
+            <View style={styles.titleRow}>
+              {!isCompact && <View style={styles.tile} />}
+              <View style={styles.lines}>
+                <View style={[styles.line, styles.nameLine]} />
+                <View style={styles.line} />
+              </View>
+            </View>
+          </View>
+        ))}
+      </View>
+    </LoadingPlaceholder>
   );
 }
 
 const styles = StyleSheet.create({
+  toolbar: {
+    height: sizes.touchTarget,
+    maxWidth: 400,
+    borderRadius: radii.button,
+    backgroundColor: palette.surfaceControl,
+  },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  card: { borderRadius: radii.card },
+  card: { overflow: 'hidden' },
+  preview: { aspectRatio: PREVIEW_ASPECT_RATIO, backgroundColor: palette.surfaceControl },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14 },
+  tile: { width: 38, height: 38, borderRadius: radii.control, backgroundColor: palette.trackIdle },
+  lines: { flex: 1, gap: spacing.sm },
+  line: { width: '45%', height: 8, borderRadius: radii.badge, backgroundColor: palette.trackIdle },
+  nameLine: { width: '75%', height: 12 },
 });

@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
 import { controllerTypeSchema } from '../../core/controller/documentSchema';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useColumnScale, useFontScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { AppSettings } from '../../stores/settingsStore';
 import { spacing } from '../../theme/tokens';
@@ -26,7 +27,15 @@ const SORT_LABELS: Record<AppSettings['librarySort'], string> = {
   name: 'Name',
 };
 
-const SORTS = ['custom', 'recent', 'name'] as const;
+const SORTS = [
+  { sort: 'custom', icon: 'format-list-numbered' },
+  { sort: 'recent', icon: 'history' },
+  { sort: 'name', icon: 'sort-alphabetical-ascending' },
+] as const;
+
+const MIN_ONE_ROW_WIDTH = 640;
+const FILTER_WIDTH = 340;
+const SEARCH_ROW_WIDTH = 440;
 
 interface LibraryToolbarProps {
   filter: LibraryFilter;
@@ -35,11 +44,12 @@ interface LibraryToolbarProps {
 }
 
 export function LibraryToolbar({ filter, onChange, onReorder }: LibraryToolbarProps): ReactElement {
-  const { sizeClass } = useLayoutSize();
+  const { width, sizeClass } = useLayoutSize();
+  const fontScale = useFontScale();
   const librarySort = useAppStore('settings', ({ settings }) => settings.librarySort);
   const updateSettings = useAppStore('settings', (state) => state.updateSettings);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const isNarrow = sizeClass === 'compactPortrait';
+  const isNarrow = width < MIN_ONE_ROW_WIDTH * useColumnScale();
   const sortButtonProps = { icon: 'sort', onPress: () => setIsMenuVisible(true) } as const;
   const sortLabel = `Sort: ${SORT_LABELS[librarySort]}`;
 
@@ -54,17 +64,22 @@ export function LibraryToolbar({ filter, onChange, onReorder }: LibraryToolbarPr
         label="Controller type"
         options={TYPE_OPTIONS}
         value={filter.type}
-        style={!isNarrow && styles.wideFilter}
+        style={!isNarrow && [styles.shrinking, { flexBasis: FILTER_WIDTH * fontScale }]}
         onChange={(type) => onChange({ ...filter, type })}
       />
-      <View style={[styles.searchRow, !isNarrow && styles.wideSearchRow]}>
+      <View
+        style={[
+          styles.searchRow,
+          !isNarrow && [styles.shrinking, { flexBasis: SEARCH_ROW_WIDTH * fontScale }],
+        ]}
+      >
         <SearchField
           label="Search controllers"
           value={filter.query}
           style={styles.search}
           onChange={(query) => onChange({ ...filter, query })}
         />
-        {sizeClass === 'regular' ? (
+        {sizeClass === 'regular' && fontScale === 1 ? (
           <ActionButton
             {...sortButtonProps}
             label={SORT_LABELS[librarySort]}
@@ -80,7 +95,8 @@ export function LibraryToolbar({ filter, onChange, onReorder }: LibraryToolbarPr
         title="Sort by"
         onClose={() => setIsMenuVisible(false)}
         items={[
-          ...SORTS.map((sort) => ({
+          ...SORTS.map(({ sort, icon }) => ({
+            icon,
             label: SORT_LABELS[sort],
             isChecked: sort === librarySort,
             onSelect: () => updateSettings({ librarySort: sort }),
@@ -95,8 +111,7 @@ export function LibraryToolbar({ filter, onChange, onReorder }: LibraryToolbarPr
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.sm },
   wideToolbar: { flexDirection: 'row', justifyContent: 'space-between' },
-  wideFilter: { flexBasis: 340, flexShrink: 1 },
-  searchRow: { flexDirection: 'row', gap: spacing.sm },
-  wideSearchRow: { flexBasis: 440, flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   search: { flex: 1 },
 });

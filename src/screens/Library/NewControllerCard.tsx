@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { SpringPressable } from '../../components/common/SpringPressable';
+import { useNewController } from '../../hooks/useNewController';
 import { palette, radii, spacing } from '../../theme/tokens';
-import { useNewController } from './useNewController';
 
 export function NewControllerCard({ width }: { width: number }): ReactElement {
   const { isLibraryFull, startNewController } = useNewController();

@@ -7,8 +7,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
+import { MoveButtons } from '../../components/common/MoveButtons';
 import type { Controller } from '../../core/controller/documentSchema';
-import { palette, radii, sizes } from '../../theme/tokens';
+import { fontScaleLimits, palette, radii, sizes } from '../../theme/tokens';
 
 export const REORDER_ROW_HEIGHT = 52;
 
@@ -68,7 +69,12 @@ export function ReorderRow({
           <Icon name="drag" color={palette.textTertiary} />
         </View>
       </GestureDetector>
-      <AppText variant="button" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
+      <AppText
+        variant="button"
+        numberOfLines={2}
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
+        style={styles.name}
+      >
         {name}
       </AppText>
       <IconButton
@@ -78,20 +84,7 @@ export function ReorderRow({
         isDisabled={index === 0}
         onPress={() => onMove(0)}
       />
-      <IconButton
-        icon="arrow-up"
-        label={`Move ${name} up`}
-        variant="plain"
-        isDisabled={index === 0}
-        onPress={() => onMove(index - 1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        label={`Move ${name} down`}
-        variant="plain"
-        isDisabled={index === lastIndex}
-        onPress={() => onMove(index + 1)}
-      />
+      <MoveButtons itemName={name} index={index} itemCount={lastIndex + 1} onMove={onMove} />
     </Animated.View>
   );
 }

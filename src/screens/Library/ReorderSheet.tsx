@@ -3,6 +3,7 @@ import { FlatList } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { ModalSheet } from '../../components/common/ModalSheet';
+import { announceText } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppContext';
 import { REORDER_ROW_HEIGHT, ReorderRow, type RowDrag } from './ReorderRow';
 
@@ -14,6 +15,7 @@ export function ReorderSheet({ onClose }: { onClose: () => void }): ReactElement
   function moveRow(controllerId: string, targetIndex: number): void {
     void moveController(controllerId, targetIndex);
     drag.set(undefined);
+    announceText(`Moved to position ${targetIndex + 1} of ${entries.length}`);
   }
 
   return (

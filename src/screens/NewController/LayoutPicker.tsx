@@ -7,13 +7,12 @@ import { LockBadge } from '../../components/common/LockBadge';
 import { PreviewCard } from '../../components/common/PreviewCard';
 import { useCardGrid } from '../../components/common/useCardGrid';
 import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
-import { STARTER_LAYOUTS } from '../../content/starters/starterLayouts';
 import type { Feature } from '../../core/plans/features';
-import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useFeatureGate } from '../../hooks/useFeature';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, spacing } from '../../theme/tokens';
-import { createPreviewDocument } from './createPreviewDocument';
+import { listStarterChoices } from './listStarterChoices';
 import type { ControllerChoice } from './useCreateController';
 
 interface LayoutCardProps {
@@ -57,21 +56,15 @@ function LayoutCard({
   );
 }
 
-function createStarterPreviews() {
-  return STARTER_LAYOUTS.map((starter) => {
-    const document = createPreviewDocument('modular', starter);
-    return { starter, document, feature: listRequiredFeatures(document)[0] };
-  });
-}
-
 export function LayoutPicker({
   onSelect,
 }: {
   onSelect: (choice: ControllerChoice) => void;
 }): ReactElement {
   const { createId } = useAppContext().services;
+  const windowSize = useLayoutSize();
   const { gap } = useCardGrid();
-  const [previews] = useState(createStarterPreviews);
+  const [choices] = useState(() => listStarterChoices(windowSize));
   return (
     <View style={[styles.grid, { gap }]}>
       <LayoutCard
@@ -84,7 +77,7 @@ export function LayoutPicker({
         }
         onSelect={() => onSelect({ type: 'modular', name: 'My Controller' })}
       />
-      {previews.map(
+      {choices.map(
         ({ starter: { id, name, description, themeId, createPages }, document, feature }) => (
           <LayoutCard
             key={id}

@@ -53,5 +53,5 @@ export function TemplatePicker({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  row: { minHeight: 66, maxWidth: '100%', paddingHorizontal: 13 },
+  row: { minHeight: 60, maxWidth: '100%', paddingHorizontal: 13 },
 });

@@ -10,7 +10,12 @@ import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
 import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
 import { STARTER_LAYOUTS } from '../../content/starters/starterLayouts';
 import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
-import { type ControllerType, controllerTypeSchema } from '../../core/controller/documentSchema';
+import {
+  type ControllerDocument,
+  type ControllerType,
+  controllerTypeSchema,
+} from '../../core/controller/documentSchema';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, spacing } from '../../theme/tokens';
 import { createPreviewDocument } from './createPreviewDocument';
@@ -39,7 +44,11 @@ const TYPE_HIGHLIGHTS: Record<ControllerType, readonly string[]> = {
   ],
 };
 
-function createTypePreviews() {
+const MIN_HORIZONTAL_CARD_WIDTH = 300;
+/** From this window height, all three cards of a phone stay in view with their highlights. */
+const MIN_HIGHLIGHTS_HEIGHT = 780;
+
+function createTypePreviews(): { type: ControllerType; document: ControllerDocument }[] {
   return controllerTypeSchema.options.map((type) => ({
     type,
     document: createPreviewDocument(type, type === 'modular' ? STARTER_LAYOUTS[0] : undefined),
@@ -55,33 +64,46 @@ export function TypePicker({
   const [previews] = useState(createTypePreviews);
   const isStacked = height > width;
   const isRegular = sizeClass === 'regular';
+  const hasRoomBesidePreview = width >= MIN_HORIZONTAL_CARD_WIDTH * useFontScale();
+  const isHorizontal = isStacked && hasRoomBesidePreview;
   return (
     <View style={[styles.cards, !isStacked && styles.cardRow]}>
-      {previews.map(({ type, document }) => (
-        <PreviewCard
-          key={type}
-          aria-label={CONTROLLER_TYPE_NAMES[type]}
-          accessibilityHint={TYPE_DESCRIPTIONS[type]}
-          preview={<DocumentPreview document={document} />}
-          isHorizontal={isStacked}
-          style={!isStacked && styles.fill}
-          onPress={() => onSelect(type)}
-        >
-          <View style={[styles.texts, isRegular && styles.regularTexts, isStacked && styles.fill]}>
-            <View style={styles.titleRow}>
-              {isRegular && <IconTile icon={CONTROLLER_TYPE_ICONS[type]} hue={palette.accent} />}
-              <AppText variant={isRegular ? 'titleSmall' : 'heading'} style={styles.fill}>
-                {CONTROLLER_TYPE_NAMES[type]}
+      {previews.map(({ type, document }) => {
+        const highlights = <CheckList items={TYPE_HIGHLIGHTS[type].map((text) => ({ text }))} />;
+        return (
+          <PreviewCard
+            key={type}
+            aria-label={CONTROLLER_TYPE_NAMES[type]}
+            accessibilityHint={TYPE_DESCRIPTIONS[type]}
+            preview={<DocumentPreview document={document} />}
+            isHorizontal={isHorizontal}
+            style={!isStacked && styles.fill}
+            onPress={() => onSelect(type)}
+          >
+            <View
+              style={[styles.texts, isRegular && styles.regularTexts, isHorizontal && styles.fill]}
+            >
+              <View style={styles.titleRow}>
+                {isRegular && <IconTile icon={CONTROLLER_TYPE_ICONS[type]} hue={palette.accent} />}
+                <AppText variant={isRegular ? 'titleSmall' : 'heading'} style={styles.fill}>
+                  {CONTROLLER_TYPE_NAMES[type]}
+                </AppText>
+                <Icon name="chevron-right" color={palette.textTertiary} />
+              </View>
+              <AppText
+                color={palette.textSecondary}
+                style={!isRegular && styles.compactDescription}
+              >
+                {TYPE_DESCRIPTIONS[type]}
               </AppText>
-              <Icon name="chevron-right" color={palette.textTertiary} />
+              {isRegular && highlights}
             </View>
-            <AppText color={palette.textSecondary} style={!isRegular && styles.compactDescription}>
-              {TYPE_DESCRIPTIONS[type]}
-            </AppText>
-            {isRegular && <CheckList items={TYPE_HIGHLIGHTS[type].map((text) => ({ text }))} />}
-          </View>
-        </PreviewCard>
-      ))}
+            {!isRegular && isHorizontal && height >= MIN_HIGHLIGHTS_HEIGHT && (
+              <View style={styles.highlights}>{highlights}</View>
+            )}
+          </PreviewCard>
+        );
+      })}
     </View>
   );
 }
@@ -92,6 +114,12 @@ const styles = StyleSheet.create({
   cardRow: { flexDirection: 'row', marginVertical: 'auto' },
   texts: { justifyContent: 'center', gap: spacing.xs, padding: 12 },
   regularTexts: { gap: 12, padding: 20 },
+  highlights: {
+    width: '100%',
+    padding: 12,
+    borderTopWidth: 1,
+    borderTopColor: palette.borderDivider,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   compactDescription: { fontSize: 13, lineHeight: 18 },
 });

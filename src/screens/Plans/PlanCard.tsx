@@ -10,6 +10,7 @@ import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPr
 import { PLAN_ILLUSTRATIONS } from '../../content/illustrations';
 import { type Plan, PLAN_NAMES } from '../../core/plans/features';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, radii, spacing } from '../../theme/tokens';
 import { PlanButton } from './PlanButton';
 import { describeLimit, PLAN_HIGHLIGHTS } from './planDescriptions';
@@ -23,6 +24,10 @@ interface PlanCardProps {
 export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactElement {
   const price = useAppStore('plan', ({ prices }) => (plan === 'essential' ? 'Free' : prices[plan]));
   const isLoadingPrices = useAppStore('plan', ({ priceStatus }) => priceStatus === 'loading');
+  const { sizeClass } = useLayoutSize();
+  // On a phone, a button below the list would be out of view.
+  const isCompact = sizeClass !== 'regular';
+  const button = <PlanButton plan={plan} isHighlighted={isHighlighted} />;
   return (
     <View style={[cardStyles.outline, styles.card, isHighlighted && styles.highlightedCard, style]}>
       {isHighlighted && (
@@ -32,11 +37,14 @@ export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactEl
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View aria-hidden style={styles.illustration}>
+      <View
+        aria-hidden
+        style={[styles.illustration, sizeClass === 'compactLandscape' && styles.shortIllustration]}
+      >
         <DocumentPreview document={PLAN_ILLUSTRATIONS[plan]} />
       </View>
       <View style={styles.body}>
-        <View style={styles.header}>
+        <View style={[styles.header, !isCompact && styles.dividedHeader]}>
           <View style={styles.headerRow}>
             <AppText variant="titleMedium" role="heading">
               {PLAN_NAMES[plan]}
@@ -58,13 +66,14 @@ export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactEl
             </AppText>
           </View>
         </View>
+        {isCompact && button}
         <View style={styles.highlights}>
           <CheckList
             items={PLAN_HIGHLIGHTS[plan]}
             checkColor={isHighlighted ? palette.accent : undefined}
           />
         </View>
-        <PlanButton plan={plan} isHighlighted={isHighlighted} />
+        {!isCompact && button}
       </View>
     </View>
   );
@@ -79,9 +88,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: palette.surfaceSunken,
   },
+  shortIllustration: { height: 72 },
   body: { flexGrow: 1, padding: 12, gap: spacing.md },
-  header: {
-    gap: 2,
+  header: { gap: 2 },
+  dividedHeader: {
     paddingBottom: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: palette.borderDefault,

@@ -1,16 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
+import { ScreenFrame, useScreenMargins } from '../../components/common/ScreenFrame';
 import { type Plan, planSchema } from '../../core/plans/features';
 import { useAppContext, useAppStore } from '../../hooks/useAppContext';
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 import { describeActivity } from './describeActivity';
-import { FeatureComparison } from './FeatureComparison';
+import { ComparisonHeader, ComparisonRows } from './FeatureComparison';
 import { MigrationNotice } from './MigrationNotice';
 import { PlanCard } from './PlanCard';
 
@@ -24,14 +25,19 @@ const MIN_THREE_COLUMN_WIDTH = 740;
 export function PlansView({ lock }: PlansViewProps): ReactElement {
   const { stores } = useAppContext();
   const { width, sizeClass } = useLayoutSize();
+  const margins = useScreenMargins();
+  const bleedStyle = { marginLeft: -margins.paddingLeft, marginRight: -margins.paddingRight };
   const planState = useAppStore('plan', (state) => state);
   const { plan, activity, priceStatus, migrationStatus } = planState;
   const { loadPrices, purchasePlan, restorePurchases, dismissActivity } = planState;
-  const isStacked = width < MIN_THREE_COLUMN_WIDTH;
+  const isStacked = width < MIN_THREE_COLUMN_WIDTH * useColumnScale();
   const highlightedPlan = lock?.plan ?? 'pro';
   // In one column, the highlighted card comes first, so that its button shows without scrolling.
   const otherPlans = planSchema.options.filter((other) => other !== highlightedPlan).reverse();
   const orderedPlans = isStacked ? [highlightedPlan, ...otherPlans] : planSchema.options;
+  const hasPriceWarning = priceStatus === 'failed' && plan !== 'pro';
+  // One warning above the cards is enough to say that the store is out of reach.
+  const isMigrationFirst = migrationStatus === 'failed' && !hasPriceWarning;
   const notice = describeActivity(activity, plan);
 
   useFocusEffect(
@@ -58,6 +64,7 @@ export function PlansView({ lock }: PlansViewProps): ReactElement {
           : 'Pay once and keep it. No subscription, no account.'
       }
       hasBackButton={lock !== undefined}
+      isScrollable={false}
       actions={
         <ActionButton
           label={sizeClass === 'compactPortrait' ? 'Restore' : 'Restore purchases'}
@@ -72,6 +79,7 @@ export function PlansView({ lock }: PlansViewProps): ReactElement {
         notice && (
           <NoticeBanner
             {...notice}
+            isAnnounced
             action={notice.canRetry ? { label: 'Retry', onPress: retryActivity } : undefined}
             style={styles.fill}
             onDismiss={dismissActivity}
@@ -79,34 +87,47 @@ export function PlansView({ lock }: PlansViewProps): ReactElement {
         )
       }
     >
-      {lock?.notice}
-      {priceStatus === 'failed' && plan !== 'pro' && (
-        <NoticeBanner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="Prices could not be loaded from the store. Your current plan works offline."
-          action={{ label: 'Reload prices', onPress: () => void loadPrices() }}
-        />
-      )}
-      {migrationStatus === 'failed' && <MigrationNotice />}
-      <View style={[styles.cards, !isStacked && styles.cardRow]}>
-        {orderedPlans.map((cardPlan) => (
-          <PlanCard
-            key={cardPlan}
-            plan={cardPlan}
-            isHighlighted={cardPlan === highlightedPlan}
-            style={!isStacked && styles.fill}
-          />
-        ))}
-      </View>
-      {migrationStatus !== 'failed' && <MigrationNotice />}
-      <FeatureComparison />
+      <ScrollView
+        stickyHeaderIndices={[1]}
+        style={bleedStyle}
+        contentContainerStyle={[styles.content, margins]}
+      >
+        <View style={styles.offers}>
+          {lock?.notice}
+          {hasPriceWarning && (
+            <NoticeBanner
+              tone="warning"
+              icon="cloud-off-outline"
+              message="Prices could not be loaded from the store. Your current plan works offline."
+              action={{ label: 'Reload prices', onPress: () => void loadPrices() }}
+            />
+          )}
+          {isMigrationFirst && <MigrationNotice />}
+          <View style={[styles.cards, !isStacked && styles.cardRow]}>
+            {orderedPlans.map((cardPlan) => (
+              <PlanCard
+                key={cardPlan}
+                plan={cardPlan}
+                isHighlighted={cardPlan === highlightedPlan}
+                style={!isStacked && styles.fill}
+              />
+            ))}
+          </View>
+          {!isMigrationFirst && <MigrationNotice />}
+        </View>
+        <View>
+          <ComparisonHeader />
+        </View>
+        <ComparisonRows />
+      </ScrollView>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  content: { paddingBottom: spacing.md },
+  offers: { gap: spacing.md, paddingBottom: spacing.md },
   cards: { gap: spacing.md },
   cardRow: { flexDirection: 'row' },
 });

@@ -100,9 +100,9 @@ function BackupCard(): ReactElement {
         subtitle={
           isLibraryEmpty ? 'Create a controller first' : 'Save every controller in one file'
         }
+        titleColor={isLibraryEmpty ? palette.textSecondary : undefined}
         hasDivider
-        isDisabled={isLibraryEmpty}
-        onPress={() => void backUpLibrary()}
+        onPress={isLibraryEmpty ? undefined : () => void backUpLibrary()}
       />
       <ListRow
         title="Restore from backup"

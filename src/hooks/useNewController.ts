@@ -1,7 +1,7 @@
-import { canAddController } from '../../core/plans/features';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useUpgrade } from '../../hooks/useUpgrade';
+import { canAddController } from '../core/plans/features';
+import { useAppStore } from './useAppContext';
+import { useAppNavigation } from './useAppNavigation';
+import { useUpgrade } from './useUpgrade';
 
 /** `startNewController` opens the type picker, or Plans when the library is at its limit. */
 export function useNewController(): { isLibraryFull: boolean; startNewController: () => void } {

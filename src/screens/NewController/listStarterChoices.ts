@@ -1,0 +1,32 @@
+import { STARTER_LAYOUTS, type StarterLayout } from '../../content/starters/starterLayouts';
+import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { GRID_UNIT } from '../../core/controller/limits';
+import type { Feature } from '../../core/plans/features';
+import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
+import type { Size } from '../../core/surface/geometry';
+import { createPreviewDocument } from './createPreviewDocument';
+
+export interface StarterChoice {
+  starter: StarterLayout;
+  document: ControllerDocument;
+  /** A feature that the layout uses. */
+  feature: Feature | undefined;
+}
+
+/** A page that is shrunk further has controls that are hard to hit. */
+const MIN_PAGE_SCALE = 0.75;
+
+const getShortSide = ({ width, height }: Size): number => Math.min(width, height);
+
+/** The starter layouts, beginning with those that suit `windowSize` in either orientation. */
+export function listStarterChoices(windowSize: Size): StarterChoice[] {
+  const choices = STARTER_LAYOUTS.map((starter) => {
+    const document = createPreviewDocument('modular', starter);
+    return { starter, document, feature: listRequiredFeatures(document)[0] };
+  });
+  const fitsWindow = ({ document }: StarterChoice): boolean =>
+    document.pages.every(
+      (page) => getShortSide(page) * GRID_UNIT * MIN_PAGE_SCALE <= getShortSide(windowSize)
+    );
+  return [...choices.filter(fitsWindow), ...choices.filter((choice) => !fitsWindow(choice))];
+}
