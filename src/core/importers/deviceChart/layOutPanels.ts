@@ -48,9 +48,9 @@ function splitPanel(panel: PanelContent): PanelContent[] {
   })).filter(({ modules }) => modules.length > 0);
 }
 
-function listPackings(panel: PanelContent, pageColumns: number): PackedPanel[] {
+function listPackings(panel: PanelContent, maxColumns: number): PackedPanel[] {
   const minColumns = Math.max(MIN_PANEL_COLUMNS, getMinColumnCount(panel.modules));
-  return Array.from({ length: pageColumns - minColumns + 1 }, (_, offset) =>
+  return Array.from({ length: maxColumns - minColumns + 1 }, (_, offset) =>
     packPanel(panel, minColumns + offset)
   );
 }
@@ -91,17 +91,12 @@ function findBestShelf(
   return best;
 }
 
-/** Fills one page with as many of `panels`, from the first on, as fit. */
-function fillPage(panels: readonly PanelContent[], pageColumns: number): Shelf[] {
-  const packings: PackedPanel[][] = [];
-  const getPackings = (panel: PanelContent, index: number): PackedPanel[] =>
-    (packings[index] ??= listPackings(panel, pageColumns));
+/** Fills one page with as many panels of `packings`, from the first on, as fit. */
+function fillPage(packings: readonly PackedPanel[][], pageColumns: number): Shelf[] {
   const shelves: Shelf[] = [];
   let freeRows = pageColumns * ROWS_PER_COLUMN;
   for (let start = 0; ;) {
-    const candidates = panels
-      .slice(start, start + Math.floor(pageColumns / MIN_PANEL_COLUMNS))
-      .map((panel, offset) => getPackings(panel, start + offset));
+    const candidates = packings.slice(start, start + Math.floor(pageColumns / MIN_PANEL_COLUMNS));
     const shelf = findBestShelf(candidates, pageColumns, freeRows);
     if (!shelf) return shelves;
     shelves.push(shelf);
@@ -188,25 +183,29 @@ export async function layOutPanels(
   isSinglePage: boolean,
   { createId, task }: ConversionContext
 ): Promise<ControllerPage[]> {
-  const allPanels = contents.flatMap(splitPanel);
+  const panels = contents.flatMap(splitPanel);
+  const maxColumns = isSinglePage ? MAX_PAGE_COLUMNS : DEFAULT_PAGE_COLUMNS;
+  let packings: PackedPanel[][] = [];
+  for (const panel of panels) {
+    packings.push(listPackings(panel, maxColumns));
+    await task.reportProgress((0.5 * packings.length) / panels.length);
+  }
   const pages: ControllerPage[] = [];
-  let panels = allPanels;
-  while (panels.length > 0 && pages.length < (isSinglePage ? 1 : MAX_PAGE_COUNT)) {
+  while (packings.length > 0 && pages.length < (isSinglePage ? 1 : MAX_PAGE_COUNT)) {
     let best = { shelves: [] as Shelf[], pageColumns: 0 };
-    const maxColumns = isSinglePage ? MAX_PAGE_COLUMNS : DEFAULT_PAGE_COLUMNS;
     for (let pageColumns = MIN_PAGE_COLUMNS; pageColumns <= maxColumns; pageColumns++) {
-      const shelves = fillPage(panels, pageColumns);
+      const shelves = fillPage(packings, pageColumns);
       if (countPanels(shelves) > countPanels(best.shelves)) best = { shelves, pageColumns };
-      await task.reportProgress(1 - panels.length / allPanels.length);
+      await task.reportProgress(1 - (0.5 * packings.length) / panels.length);
     }
     // Page tabs are narrow, so a page takes the first word of a title and any number after it.
-    const [shortTitle = ''] = /^\S+( \d+)?/.exec(panels[0]?.title ?? '') ?? [];
+    const [shortTitle = ''] = /^\S+( \d+)?/.exec(packings[0]?.[0]?.title ?? '') ?? [];
     const name = createUniqueName(
       shortTitle,
       pages.map((page) => page.name)
     );
     pages.push({ ...createShelfPage(best.shelves, best.pageColumns, createId), name });
-    panels = panels.slice(countPanels(best.shelves));
+    packings = packings.slice(countPanels(best.shelves));
   }
   return pages;
 }

@@ -1,9 +1,10 @@
-import { SaxesParser } from 'saxes';
+import { Parser } from 'saxen';
 
 import { MAX_NESTING_DEPTH } from '../../controller/limits';
 import { FileProblemError } from '../../controllerFile/FileProblemError';
 import type { ImportTask } from '../importTask';
 import { decodeText } from './decodeText';
+import { expandEntities } from './expandEntities';
 
 /** Bounds the memory of a small file that unpacks to millions of empty elements. */
 const MAX_RETAINED_ELEMENTS = 500_000;
@@ -13,6 +14,24 @@ export interface XmlElement {
   attributes: Partial<Record<string, string>>;
   children: XmlElement[];
   text: string;
+}
+
+function createDamageError(detail: string): FileProblemError {
+  return new FileProblemError(`This XML file is damaged or incomplete${detail.slice(0, 120)}.`);
+}
+
+function refuseEntity(reference: string): never {
+  throw createDamageError(`: undefined entity “${reference}”`);
+}
+
+function checkLimits(depth: number, retainedCount: number): void {
+  if (depth > MAX_NESTING_DEPTH) {
+    throw new FileProblemError(`This file is nested more than ${MAX_NESTING_DEPTH} levels deep.`);
+  }
+  if (retainedCount > MAX_RETAINED_ELEMENTS) {
+    const limit = MAX_RETAINED_ELEMENTS.toLocaleString('en-US');
+    throw new FileProblemError(`This file has more than the limit of ${limit} XML elements.`);
+  }
 }
 
 /**
@@ -25,56 +44,66 @@ export async function parseXml(
   task: ImportTask,
   consumeElement: (element: XmlElement) => boolean
 ): Promise<XmlElement> {
-  const parser = new SaxesParser();
+  const parser = new Parser();
   const openElements: XmlElement[] = [];
   const retainedCountsAtOpen: number[] = [];
   let retainedCount = 0;
-  let root: XmlElement = { name: '', attributes: {}, children: [], text: '' };
+  let root: XmlElement | undefined;
+  let parsedLineCount = 0;
+
+  function reportSyntaxError({ message }: Error, getContext: () => { line: number }): never {
+    throw createDamageError(` near line ${parsedLineCount + getContext().line + 1}: ${message}`);
+  }
 
   function appendText(text: string): void {
     const element = openElements[openElements.length - 1];
     if (element?.children.length === 0) element.text += text;
   }
 
-  parser.on('text', appendText);
+  parser.on('text', (text) => appendText(expandEntities(text, refuseEntity)));
   parser.on('cdata', appendText);
-  parser.on('opentag', ({ name, attributes }) => {
-    if (openElements.length === MAX_NESTING_DEPTH) {
-      throw new FileProblemError(`This file is nested more than ${MAX_NESTING_DEPTH} levels deep.`);
+  parser.on('openTag', (name, getAttributes) => {
+    checkLimits(openElements.length + 1, ++retainedCount);
+    const attributes = getAttributes();
+    for (const key in attributes) {
+      attributes[key] = expandEntities(attributes[key] ?? '', refuseEntity);
     }
-    if (++retainedCount > MAX_RETAINED_ELEMENTS) {
-      const limit = MAX_RETAINED_ELEMENTS.toLocaleString('en-US');
-      throw new FileProblemError(`This file has more than the limit of ${limit} XML elements.`);
-    }
-    const element = { name, attributes, children: [], text: '' };
+    const element: XmlElement = { name, attributes, children: [], text: '' };
     const parent = openElements[openElements.length - 1];
     if (parent) parent.children.push(element);
+    else if (root) throw createDamageError(': more than one root element');
     else root = element;
     openElements.push(element);
     retainedCountsAtOpen.push(retainedCount);
   });
-  parser.on('closetag', () => {
+  parser.on('closeTag', () => {
     const element = openElements.pop();
     const countAtOpen = retainedCountsAtOpen.pop() ?? 0;
     if (!element || !consumeElement(element)) return;
     element.children = [];
     retainedCount = countAtOpen;
   });
-  parser.on('error', ({ message }) => {
-    const cause = message.replace(/^\d+:\d+: /, '').replace(/\.$/, '');
-    throw new FileProblemError(
-      `This XML file is damaged or incomplete at line ${parser.line}: ${cause.slice(0, 120)}.`
-    );
+  parser.on('error', reportSyntaxError);
+  // A warning is a malformed attribute, or text outside the root such as the end of a DOCTYPE.
+  parser.on('warn', (warning, getContext) => {
+    if (!warning.message.includes('outside of root')) reportSyntaxError(warning, getContext);
   });
 
-  // Editors leave blank lines above the XML declaration, where XML allows none.
-  let hasStarted = false;
+  // Each write ends with "<", which no attribute value contains. saxen would end a tag at a ">" in
+  // a value whose closing quote it has not yet received.
+  let pendingText = '';
   await decodeText(chunks, task, (text) => {
-    const content = hasStarted ? text : text.trimStart();
-    hasStarted ||= content !== '';
-    parser.write(content);
+    const end = text.lastIndexOf('<') + 1;
+    if (end > 0) {
+      const content = pendingText + text.slice(0, end);
+      parser.write(content);
+      parsedLineCount += content.split('\n').length - 1;
+      pendingText = '';
+    }
+    pendingText += text.slice(end);
   });
-  parser.close();
+  parser.write(pendingText).end();
+  if (!root) throw createDamageError(': no root element');
   return root;
 }
 

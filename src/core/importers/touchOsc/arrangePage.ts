@@ -4,7 +4,8 @@ import { createSubtask, type ImportTask } from '../importTask';
 import { attachLabels } from './attachLabels';
 import { isControlPart, type LayoutItem, type LayoutMessage, type LayoutPage } from './layoutModel';
 import { dropPlacement, isSending, type Mapping, type Placement } from './placement';
-import { getArea, getCoveredRatio } from './rectangles';
+import { createPlacementIndex } from './placementIndex';
+import { getArea, getCoveredRatio, isInside } from './rectangles';
 
 /** Labels merge into their controls, so a page can begin with more parts than it may have modules. */
 const MAX_PARTS_PER_PAGE = 4 * MAX_MODULES_PER_PAGE;
@@ -74,26 +75,31 @@ function resolveIndicator(indicator: Placement, senders: readonly Placement[]): 
   }
 }
 
-/** Keeps a panel that frames something, unless it repeats a panel that is kept. */
-function resolvePanel(
-  panel: Placement,
-  contents: readonly Placement[],
-  keptPanels: Placement[]
-): void {
-  const { frame, captions } = panel;
-  if (captions.length > 0) return void keptPanels.push(panel);
-  const framedCount = contents.filter(
-    (content) => getCoveredRatio(content.frame, frame) > 0.9
-  ).length;
-  const isRepeated = keptPanels.some(
-    (other) =>
-      getCoveredRatio(frame, other.frame) > 0.9 && getArea(frame) > 0.8 * getArea(other.frame)
-  );
-  if (framedCount === 0) return dropPlacement(panel, 'It is a background with nothing on it.');
-  if (isRepeated || framedCount === contents.length) {
-    return dropPlacement(panel, 'It is the background of the whole page, or repeats another.');
+/** Keeps each panel that has a title or frames something, unless it repeats one that is kept. */
+async function resolvePanels(modules: readonly Placement[], task: ImportTask): Promise<void> {
+  const panels = modules.filter(({ part }) => part.kind === 'panel');
+  const contents = modules.filter(({ part }) => part.kind !== 'panel');
+  const searchPanels = createPlacementIndex(panels);
+  const searchContents = createPlacementIndex(contents);
+  const keptPanels = new Set<Placement>();
+  for (const [index, panel] of panels.entries()) {
+    const { frame, captions } = panel;
+    const framedCount = searchContents(frame).filter((content) =>
+      isInside(content.frame, frame)
+    ).length;
+    const isRepeated = searchPanels(frame).some(
+      (other) =>
+        keptPanels.has(other) &&
+        isInside(frame, other.frame) &&
+        getArea(frame) > 0.8 * getArea(other.frame)
+    );
+    if (captions.length > 0) keptPanels.add(panel);
+    else if (framedCount === 0) dropPlacement(panel, 'It is a background with nothing on it.');
+    else if (isRepeated || framedCount === contents.length) {
+      dropPlacement(panel, 'It is the background of the whole page, or repeats another.');
+    } else keptPanels.add(panel);
+    await task.reportProgress(index / panels.length);
   }
-  keptPanels.push(panel);
 }
 
 /** Decides for every part of `page` whether it becomes a module, a caption or nothing. */
@@ -112,19 +118,13 @@ export async function arrangePage(
   const listModules = (): Placement[] => placements.filter(({ status }) => status === 'module');
 
   const controls = listModules().filter(({ part }) => isControlPart(part));
-  const senders = controls.filter(isSending);
+  const searchSenders = createPlacementIndex(controls.filter(isSending));
   for (const indicator of controls.filter((control) => !isSending(control))) {
-    resolveIndicator(indicator, senders);
+    resolveIndicator(indicator, searchSenders(indicator.frame));
     await task.reportProgress(0.1);
   }
   await attachLabels(placements, createSubtask(task, 0.1, 0.9));
-
-  const contents = listModules().filter(({ part }) => part.kind !== 'panel');
-  const keptPanels: Placement[] = [];
-  for (const panel of listModules().filter(({ part }) => part.kind === 'panel')) {
-    resolvePanel(panel, contents, keptPanels);
-    await task.reportProgress(0.9);
-  }
+  await resolvePanels(listModules(), createSubtask(task, 0.9, 1));
   checkModuleCount(page, listModules().length, MAX_MODULES_PER_PAGE);
   return placements;
 }

@@ -2,6 +2,7 @@ import { getRectCenter, insetRect, type Rect } from '../../surface/geometry';
 import type { ImportTask } from '../importTask';
 import { isControlPart } from './layoutModel';
 import { dropPlacement, type Placement } from './placement';
+import { createPlacementIndex, type SearchPlacements } from './placementIndex';
 import { getArea, getCoveredRatio, getLargestRemainder, getUnion } from './rectangles';
 
 // TouchOSC controls have no captions: authors put separate labels on them or beside them.
@@ -25,8 +26,8 @@ function findSmallest(candidates: readonly Placement[]): Placement | undefined {
 }
 
 /** The control that `label` is written on. One that was converted wins over one that was not. */
-function findHost({ frame }: Placement, controls: readonly Placement[]): Placement | undefined {
-  const hosts = controls.filter(
+function findHost({ frame }: Placement, searchControls: SearchPlacements): Placement | undefined {
+  const hosts = searchControls(frame).filter(
     ({ part }) => getCoveredRatio(frame, part.frame) >= MIN_COVERED_RATIO
   );
   return findSmallest(hosts.filter(({ status }) => status === 'module')) ?? findSmallest(hosts);
@@ -37,9 +38,12 @@ function getVerticalGap(first: Rect, second: Rect): number {
 }
 
 /** The nearest fader or knob without a caption that `label` is centered above or below. */
-function findNeighbor({ frame }: Placement, controls: readonly Placement[]): Placement | undefined {
+function findNeighbor(
+  { frame }: Placement,
+  searchControls: SearchPlacements
+): Placement | undefined {
   const centerX = getRectCenter(frame).x;
-  return controls
+  return searchControls(insetRect(frame, 0, -MAX_LABEL_GAP))
     .filter(
       (control) =>
         control.part.kind !== 'button' &&
@@ -55,10 +59,10 @@ function findNeighbor({ frame }: Placement, controls: readonly Placement[]): Pla
 
 function findTitledPanel(
   { frame }: Placement,
-  panels: readonly Placement[]
+  searchPanels: SearchPlacements
 ): Placement | undefined {
   return findSmallest(
-    panels.filter(
+    searchPanels(frame).filter(
       (panel) =>
         panel.captions.length === 0 &&
         Math.abs(frame.y - panel.frame.y) <= MAX_TITLE_OFFSET &&
@@ -119,9 +123,9 @@ function isScaleMark({ frame, part }: Placement, host: Placement): boolean {
 }
 
 /** Displays cannot be rotated, so sideways text becomes the caption of the fader beside it. */
-function attachSidewaysLabel(label: Placement, controls: readonly Placement[]): void {
+function attachSidewaysLabel(label: Placement, searchControls: SearchPlacements): void {
   const reach = insetRect(label.frame, -MAX_LABEL_GAP, 0);
-  const fader = controls.find(
+  const fader = searchControls(reach).find(
     ({ part, frame, captions }) =>
       part.kind === 'fader' && captions.length === 0 && getCoveredRatio(reach, frame) > 0.1
   );
@@ -140,11 +144,11 @@ function separateDisplay(display: Placement, displays: readonly Placement[]): vo
 
 function attachToNeighbor(
   label: Placement,
-  controls: readonly Placement[],
-  panels: readonly Placement[]
+  searchControls: SearchPlacements,
+  searchPanels: SearchPlacements
 ): void {
-  const neighbor = findNeighbor(label, controls);
-  const host = neighbor ?? findTitledPanel(label, panels);
+  const neighbor = findNeighbor(label, searchControls);
+  const host = neighbor ?? findTitledPanel(label, searchPanels);
   if (host) mergeLabel(label, host);
   if (!neighbor) return;
   const { y, height } = getUnion(neighbor.frame, label.frame);
@@ -156,18 +160,18 @@ export async function attachLabels(
   placements: readonly Placement[],
   task: ImportTask
 ): Promise<void> {
-  const controls = placements.filter(
-    ({ part, status }) => isControlPart(part) && status !== 'merged'
+  const searchControls = createPlacementIndex(
+    placements.filter(({ part, status }) => isControlPart(part) && status !== 'merged')
   );
-  const panels = placements.filter(
-    ({ part, status }) => part.kind === 'panel' && status === 'module'
+  const searchPanels = createPlacementIndex(
+    placements.filter(({ part, status }) => part.kind === 'panel' && status === 'module')
   );
   const labels = placements.filter(
     ({ part, status }) => part.kind === 'display' && status === 'module'
   );
   const freeLabels: Placement[] = [];
   for (const [index, label] of labels.entries()) {
-    const host = findHost(label, controls);
+    const host = findHost(label, searchControls);
     if (label.mappings.length > 0) {
       if (host?.status === 'module') placeLiveLabel(label, host);
     } else if (!host) freeLabels.push(label);
@@ -177,13 +181,14 @@ export async function attachLabels(
   }
   for (const [index, label] of freeLabels.entries()) {
     const isSideways = label.frame.height > label.frame.width * 1.5 && label.part.text.length > 2;
-    if (isSideways) attachSidewaysLabel(label, controls);
-    else attachToNeighbor(label, controls, panels);
+    if (isSideways) attachSidewaysLabel(label, searchControls);
+    else attachToNeighbor(label, searchControls, searchPanels);
     await task.reportProgress(0.5 + (0.5 * index) / freeLabels.length);
   }
   const displays = labels.filter(({ status }) => status === 'module');
+  const searchDisplays = createPlacementIndex(displays);
   for (const display of displays) {
-    separateDisplay(display, displays);
+    separateDisplay(display, searchDisplays(display.frame));
     await task.reportProgress(1);
   }
 }

@@ -20,6 +20,11 @@ export function getCoveredRatio(rect: Rect, cover: Rect): number {
   return intersection ? getArea(intersection) / getArea(rect) : 0;
 }
 
+/** True when `container` covers nearly all of `rect`. Authors place controls by eye. */
+export function isInside(rect: Rect, container: Rect): boolean {
+  return getCoveredRatio(rect, container) > 0.9;
+}
+
 export function getUnion(first: Rect, second: Rect): Rect {
   const x = Math.min(first.x, second.x);
   const y = Math.min(first.y, second.y);
