@@ -13,12 +13,10 @@ import { drawDawVisual } from './drawDawVisual';
 
 const PREVIEW_SIZE = { width: 1156, height: 748 };
 
-function ignoreCall(): void {}
-
 /** The tablet layout at rest: every fader at 0 dB and the template's name on the display. */
 export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const clock = systemClock;
-  const output = createMessageOutput(clock, ignoreCall);
+  const output = createMessageOutput(clock, () => undefined);
   const device = createMackieDevice(document, { clock, midi: output, osc: output, notes: output });
   const settings = getDawSettings(document);
 
@@ -29,18 +27,7 @@ export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const displayData = [0, ...encodeAscii(settings.template.name)];
   device.receiveMidi(encodeMackieSysex(modelId, SYSEX_COMMANDS.displayText, displayData));
 
-  const createScene = createDawSceneFactory({
-    device,
-    settings,
-    clock,
-    showsMeters: true,
-    hasExtendedButtons: true,
-    isMotionReduced: false,
-    assignmentGesture: 'none',
-    onChangeView: ignoreCall,
-    onOpenAssignment: ignoreCall,
-    onLockedButton: ignoreCall,
-  });
+  const createScene = createDawSceneFactory({ device, settings, clock });
   const layout = layoutDawSurface('wide', PREVIEW_SIZE, INITIAL_VIEW_STATE, settings);
   return createScenePreview(createScene(layout), drawDawVisual);
 }

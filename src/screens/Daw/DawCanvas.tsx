@@ -16,6 +16,7 @@ const TOP_MARGIN = 3;
 const MARGINS: Record<DawArrangement, number> = {
   wide: 12,
   medium: 12,
+  tall: 8,
   portrait: 8,
   landscape: 8,
   square: 8,

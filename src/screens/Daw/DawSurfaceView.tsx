@@ -8,32 +8,20 @@ import { SurfaceFrame } from '../../components/surfaceFrame/SurfaceFrame';
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
 import { getDawSettings } from '../../core/mackie/dawSettings';
-import type { DawArrangement } from '../../core/mackie/layout/dawLayout';
 import { type DawViewState, INITIAL_VIEW_STATE } from '../../core/mackie/layout/elements';
 import type { MackieDevice } from '../../core/mackie/mackieDevice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
-import { isHalfPhone, type LayoutSize, useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, spacing } from '../../theme/tokens';
 import { CheatSheet } from './CheatSheet';
+import { chooseArrangement } from './chooseArrangement';
 import { CustomButtonSheet } from './CustomButtonSheet';
 import { DawCanvas } from './DawCanvas';
 import { DisplayNotice } from './DisplayNotice';
 import { HostStatusNotice } from './HostStatusNotice';
 import { STRIP_TIMECODE_SIZE, StripTimecode } from './StripTimecode';
 import { useHeldModifierName } from './useHeldModifierName';
-
-const MIN_WIDE_WIDTH = 1100;
-/** In a shorter pane, full strips leave too little fader travel. */
-const MIN_TABLET_HEIGHT = 640;
-
-function chooseArrangement(layoutSize: LayoutSize): DawArrangement {
-  const { width, height, sizeClass } = layoutSize;
-  if (isHalfPhone(layoutSize)) return 'square';
-  if (sizeClass === 'compactPortrait') return 'portrait';
-  if (height < MIN_TABLET_HEIGHT) return 'landscape';
-  return width >= MIN_WIDE_WIDTH ? 'wide' : 'medium';
-}
 
 interface DawSurfaceViewProps {
   document: ControllerDocument;

@@ -6,12 +6,14 @@ import { Icon } from '../../components/common/Icon';
 import type { SurfaceNotice } from '../../components/host/useHostNotice';
 import { STRIP_FONT_SCALE, StripButton } from '../../components/surfaceFrame/StripButton';
 import { mixColors } from '../../core/common/color';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, radii, spacing } from '../../theme/tokens';
 
 /** A message over the strip displays. The controls below it stay usable. */
 export function DisplayNotice({ icon, hue, title, message, action }: SurfaceNotice): ReactElement {
   const { sizeClass } = useLayoutSize();
+  useAnnouncement(`${title}. ${message}`);
   const colors = {
     backgroundColor: mixColors(palette.surfaceSunken, hue, 0.08),
     borderColor: mixColors(palette.surfaceSunken, hue, 0.4),
@@ -19,7 +21,7 @@ export function DisplayNotice({ icon, hue, title, message, action }: SurfaceNoti
   return (
     <View style={[styles.notice, sizeClass === 'compactLandscape' && styles.flush, colors]}>
       {sizeClass !== 'compactPortrait' && <Icon name={icon} color={hue} />}
-      <View accessible role="status" aria-live="polite" style={styles.text}>
+      <View accessible role="status" style={styles.text}>
         <AppText variant="button" maxFontSizeMultiplier={STRIP_FONT_SCALE}>
           {title}
         </AppText>

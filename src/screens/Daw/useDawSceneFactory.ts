@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import type { DawSettings } from '../../core/mackie/dawSettings';
@@ -9,6 +8,7 @@ import { type CreateDawScene, createDawSceneFactory } from '../../core/mackie/sc
 import type { AssignmentGesture } from '../../core/mackie/scene/sceneContext';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 
 /** The callbacks must be stable, because a new factory cancels every touch. */
 export interface DawSceneInputs {
@@ -27,7 +27,7 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
   const requireFeature = useFeatureGate();
   const showsMeters = useHasFeature('vuMeters');
   const hasExtendedButtons = useHasFeature('extendedButtonMaps');
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const canCustomize = useHasFeature('customDawButtons') && !isLocked;
   let assignmentGesture: AssignmentGesture = 'none';
   if (canCustomize) assignmentGesture = isCustomizing ? 'tap' : 'longPress';

@@ -13,6 +13,9 @@ const AREAS: [DawArrangement, Size][] = [
   ['wide', { width: 1352, height: 957 }],
   ['medium', { width: 796, height: 1105 }],
   ['medium', { width: 1000, height: 660 }],
+  ['tall', { width: 573, height: 755 }],
+  ['tall', { width: 671, height: 967 }],
+  ['tall', { width: 728, height: 1050 }],
   ['portrait', { width: 374, height: 700 }],
   ['portrait', { width: 304, height: 575 }],
   ['landscape', { width: 734, height: 304 }],
@@ -95,4 +98,13 @@ describe.each(AREAS)('%s in %j', (arrangement, area) => {
     expect(new Set(listNotes(elements))).toEqual(new Set(listConsecutive(0, 0x20)));
     expect(new Set(listFaderIndexes(elements))).toEqual(new Set(listConsecutive(0, 8)));
   });
+});
+
+test('half of a tablet shows every fader, with strip buttons of 44 points', () => {
+  const [{ elements }] = listReachableLayouts('tall', { width: 573, height: 755 });
+  const buttonSides = elements
+    .filter((element) => element.kind === 'button' && element.note < 0x20)
+    .flatMap(({ frame }) => [frame.width, frame.height]);
+  expect(listFaderIndexes(elements)).toEqual(listConsecutive(0, 9));
+  expect(Math.min(...buttonSides)).toBeGreaterThanOrEqual(44);
 });

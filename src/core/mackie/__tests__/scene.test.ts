@@ -16,10 +16,6 @@ function setUpSurface(options: Partial<DawSceneOptions> = {}, templateId: DawTem
   const router = createPointerRouter();
   const createScene = createDawSceneFactory({
     ...{ device, clock, settings, ...callbacks },
-    showsMeters: true,
-    hasExtendedButtons: true,
-    isMotionReduced: false,
-    assignmentGesture: 'none',
     onChangeView: (change) => (scene = showView(change)),
     ...options,
   });

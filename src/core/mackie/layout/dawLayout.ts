@@ -10,15 +10,19 @@ import {
 } from './phoneLayout';
 import { arrangeMedium, arrangeTabletExtender, arrangeWide } from './tabletLayout';
 
-/** `wide` has the side panel; the others keep it behind More. `square` is half of a phone. */
-export type DawArrangement = 'wide' | 'medium' | 'portrait' | 'landscape' | 'square';
+/**
+ * `wide` has the side panel; the others keep it behind More. `tall` is `medium` with narrow strips,
+ * for half of a tablet. `square` is half of a phone.
+ */
+export type DawArrangement = 'wide' | 'medium' | 'tall' | 'portrait' | 'landscape' | 'square';
 
 export type DawLayout = Size & Arrangement;
 
 /** A smaller area shows the layout scaled down. */
 const MIN_SIZES: Record<DawArrangement, Size> = {
   wide: { width: 1076, height: 720 },
-  medium: { width: 740, height: 560 },
+  medium: { width: 780, height: 560 },
+  tall: { width: 536, height: 700 },
   portrait: { width: 340, height: 620 },
   landscape: { width: 700, height: 296 },
   square: { width: 374, height: 334 },
@@ -41,6 +45,7 @@ function arrangeElements(
     case 'wide':
       return isExtender ? arrangeTabletExtender(bounds) : arrangeWide(bounds, view, settings);
     case 'medium':
+    case 'tall':
       return isExtender ? arrangeTabletExtender(bounds) : arrangeMedium(bounds, view);
     case 'portrait':
       return isExtender ? arrangePortraitExtender(bounds, view) : arrangePortrait(bounds, view);

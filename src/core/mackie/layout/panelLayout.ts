@@ -20,8 +20,8 @@ const TAB_CARD_HEIGHT = 2 * CARD_PADDING + BUTTON_HEIGHT + BUTTON_GAP + TWO_ROW_
 
 const ASSIGNMENT_NOTES = listConsecutive(NOTES.firstAssignment, 6);
 const MODIFIER_NOTES = listConsecutive(NOTES.firstModifier, 4);
-const CHANNEL_NOTES = listConsecutive(NOTES.bankRight + 1, 2);
-const DISPLAY_NOTES = [NOTES.flip, NOTES.globalView, NOTES.nameValue];
+export const CHANNEL_NOTES = listConsecutive(NOTES.bankRight + 1, 2);
+export const DISPLAY_NOTES = [NOTES.flip, NOTES.globalView, NOTES.nameValue];
 export const BANK_NOTES = [NOTES.bankLeft, NOTES.bankRight];
 export const MODE_NOTES = listConsecutive(NOTES.marker, 7);
 
@@ -116,33 +116,36 @@ export function layoutSidePanel(rect: Rect, tab: PanelTab, modifierHeading: stri
   ];
 }
 
-/** The same buttons behind More, stacked for a narrow area. */
-export function layoutTallMorePanel(rect: Rect, tab: PanelTab): DawElement[] {
-  const [assignments, channels, tabCard, modifiers] = splitRows(
+/** The same buttons behind More, stacked for a narrow area, with a row for `extraNotes`. */
+export function layoutTallMorePanel(
+  rect: Rect,
+  tab: PanelTab,
+  extraNotes: readonly number[]
+): DawElement[] {
+  const [assignments, extras, tabCard, modifiers] = splitRows(
     rect,
     [TWO_ROW_HEIGHT, BUTTON_HEIGHT, 'fill', BUTTON_HEIGHT],
     BUTTON_GAP
   );
   return [
     ...layoutButtons(assignments, ASSIGNMENT_NOTES, 3),
-    ...layoutButtons(channels, [...CHANNEL_NOTES, ...DISPLAY_NOTES]),
+    ...layoutButtons(extras, extraNotes),
     ...layoutTabCard(tabCard, MORE_PANEL_TABS, tab),
     ...layoutButtons(modifiers, MODIFIER_NOTES),
   ];
 }
 
-/** The same in two columns. `hasDisplayButtons` is false when the master strip shows them. */
+/** The same in two columns. `extraRows` has the notes that the rest of the layout lacks. */
 export function layoutWideMorePanel(
   rect: Rect,
   tab: PanelTab,
-  hasDisplayButtons: boolean
+  extraRows: readonly (readonly number[])[]
 ): DawElement[] {
   const [buttons, tabCard] = splitColumns(rect, [rect.width * 0.4, 'fill'], SECTION_GAP);
   const noteRows = [
     ASSIGNMENT_NOTES.slice(0, 3),
     ASSIGNMENT_NOTES.slice(3),
-    CHANNEL_NOTES,
-    ...(hasDisplayButtons ? [DISPLAY_NOTES] : []),
+    ...extraRows,
     MODIFIER_NOTES,
   ];
   const rows = mapToGrid(buttons, noteRows, { columnCount: 1, gap: BUTTON_GAP }, (notes, row) =>

@@ -25,13 +25,20 @@ import {
   layoutViewSwitches,
   type ViewSwitch,
 } from './elements';
-import { BANK_NOTES, layoutTallMorePanel, layoutWideMorePanel } from './panelLayout';
+import {
+  BANK_NOTES,
+  CHANNEL_NOTES,
+  DISPLAY_NOTES,
+  layoutTallMorePanel,
+  layoutWideMorePanel,
+} from './panelLayout';
 import { splitColumns, splitRows } from '../../surface/splitRect';
 import { layoutDisplay, layoutMasterFader, layoutStrips } from './stripLayout';
 
 const PAGE_STRIP_COUNT = 4;
 const SIDE_COLUMN_WIDTH = 138;
 const PHONE_COLUMN_HEIGHT = 330;
+const MORE_ROWS = [CHANNEL_NOTES, DISPLAY_NOTES];
 const STRIP_BUTTON_LABELS = { record: 'Rec', solo: 'Solo', mute: 'Mute', select: 'Select' };
 
 function listPageSwitches(view: DawViewState): ViewSwitch[] {
@@ -86,7 +93,7 @@ export function arrangePortrait(bounds: Rect, view: DawViewState): Arrangement {
     ...layoutViewSwitches(pages, listPageSwitches(view)),
     ...layoutDisplay(display, faderIndexes),
     ...(view.showsMore
-      ? layoutTallMorePanel(body, view.panelTab)
+      ? layoutTallMorePanel(body, view.panelTab, MORE_ROWS.flat())
       : layoutStrips(body, faderIndexes)),
     // The Modes tab has the same note, and a scene shows each button once.
     ...(view.showsMore
@@ -144,7 +151,7 @@ export function arrangeLandscape(
   const elements = [
     ...layoutDisplay(display, ALL_STRIPS),
     ...(view.showsMore && !isExtender
-      ? [...layoutWideMorePanel(panel, view.panelTab, true), ...layoutMasterFader(master)]
+      ? [...layoutWideMorePanel(panel, view.panelTab, MORE_ROWS), ...layoutMasterFader(master)]
       : layoutStrips(body, ALL_STRIPS, view.stripButtonKind)),
     ...(isExtender
       ? layoutStripButtonChoice(column, view, 1)
@@ -159,7 +166,7 @@ function arrangeSquareMore(bounds: Rect, view: DawViewState): Arrangement {
   const elements: DawElement[] = [
     { kind: 'timecode', frame: timecode },
     ...layoutButtons(banks, BANK_NOTES),
-    ...layoutWideMorePanel(panel, view.panelTab, true),
+    ...layoutWideMorePanel(panel, view.panelTab, MORE_ROWS),
     ...layoutButtons(transport, TRANSPORT_NOTES),
   ];
   return { elements, displayFrame: header };

@@ -1,17 +1,35 @@
 import { insetRect, type Rect } from '../../surface/geometry';
-import { MASTER_FADER_INDEX, NOTES, STRIP_NOTES, type StripButtonKind } from '../protocol';
+import {
+  MASTER_FADER_INDEX,
+  NOTES,
+  STRIP_COUNT,
+  STRIP_NOTES,
+  type StripButtonKind,
+} from '../protocol';
 import { BUTTON_GAP, BUTTON_HEIGHT, type DawElement, layoutButtons } from './elements';
 import { mapToGrid, splitRows } from '../../surface/splitRect';
 
 const STRIP_GAP = 4;
 const STRIP_PADDING = 4;
 const VPOT_HEIGHT = 78;
+const NARROW_VPOT_HEIGHT = 64;
 const COMPACT_VPOT_HEIGHT = 54;
 const NUMBER_HEIGHT = 26;
 const MAX_METER_WIDTH = 7;
 const MAX_FADER_WIDTH = 50;
 const MIN_FADER_MARGIN = 8;
 const BUTTON_BLOCK_HEIGHT = 2 * BUTTON_HEIGHT + BUTTON_GAP;
+const BUTTON_COLUMN_HEIGHT = 2 * BUTTON_BLOCK_HEIGHT + BUTTON_GAP;
+/** Two targets of 44 points side by side, including the gap between strips. */
+const MIN_BUTTON_BLOCK_PITCH = 88;
+
+/** `block`: two by two. `column`: all four, for a narrow strip. A kind: only that button. */
+export type StripButtons = 'block' | 'column' | StripButtonKind;
+
+/** The buttons of eight full strips in `width`. */
+export function chooseStripButtons(width: number): 'block' | 'column' {
+  return (width + STRIP_GAP) / STRIP_COUNT >= MIN_BUTTON_BLOCK_PITCH ? 'block' : 'column';
+}
 
 /** The fader's left margin holds its 0 dB mark and its right margin the meter. */
 function layoutFader(area: Rect, index: number): DawElement[] {
@@ -25,10 +43,12 @@ function layoutFader(area: Rect, index: number): DawElement[] {
   return [{ kind: 'meter', index, frame: meterFrame }, fader];
 }
 
-function layoutFullStrip(frame: Rect, index: number): DawElement[] {
+function layoutFullStrip(frame: Rect, index: number, isColumn: boolean): DawElement[] {
   const [vpot, buttons, , fader] = splitRows(
     insetRect(frame, STRIP_PADDING),
-    [VPOT_HEIGHT, BUTTON_BLOCK_HEIGHT, 8, 'fill', NUMBER_HEIGHT],
+    isColumn
+      ? [NARROW_VPOT_HEIGHT, BUTTON_COLUMN_HEIGHT, 2, 'fill', NUMBER_HEIGHT]
+      : [VPOT_HEIGHT, BUTTON_BLOCK_HEIGHT, 8, 'fill', NUMBER_HEIGHT],
     BUTTON_GAP
   );
   const upperControls: DawElement[] =
@@ -42,7 +62,7 @@ function layoutFullStrip(frame: Rect, index: number): DawElement[] {
           ...layoutButtons(
             buttons,
             Object.values(STRIP_NOTES).map((note) => note + index),
-            2
+            isColumn ? 1 : 2
           ),
         ];
   return [
@@ -66,16 +86,17 @@ function layoutCompactStrip(frame: Rect, index: number, buttonKind: StripButtonK
   ];
 }
 
-/** With `buttonKind` each strip is compact and has only that button. */
 export function layoutStrips(
   rect: Rect,
   faderIndexes: readonly number[],
-  buttonKind?: StripButtonKind
+  buttons: StripButtons = 'block'
 ): DawElement[] {
   return mapToGrid(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame) => {
-    if (!buttonKind) return layoutFullStrip(frame, index);
+    if (buttons === 'block' || buttons === 'column') {
+      return layoutFullStrip(frame, index, buttons === 'column');
+    }
     if (index === MASTER_FADER_INDEX) return layoutMasterFader(frame);
-    return layoutCompactStrip(frame, index, buttonKind);
+    return layoutCompactStrip(frame, index, buttons);
   }).flat();
 }
 

@@ -1,6 +1,6 @@
 import type { Rect } from '../../surface/geometry';
 import type { DawSettings } from '../dawSettings';
-import { MASTER_FADER_INDEX } from '../protocol';
+import { FADER_COUNT, MASTER_FADER_INDEX } from '../protocol';
 import {
   ALL_STRIPS,
   type Arrangement,
@@ -18,33 +18,48 @@ import {
   layoutButtons,
   layoutViewSwitches,
 } from './elements';
-import { BANK_NOTES, layoutSidePanel, layoutWideMorePanel, MODE_NOTES } from './panelLayout';
+import {
+  BANK_NOTES,
+  CHANNEL_NOTES,
+  DISPLAY_NOTES,
+  layoutSidePanel,
+  layoutTallMorePanel,
+  layoutWideMorePanel,
+  MODE_NOTES,
+} from './panelLayout';
 import { splitColumns, splitRows } from '../../surface/splitRect';
-import { layoutDisplay, layoutStrips } from './stripLayout';
+import { chooseStripButtons, layoutDisplay, layoutStrips } from './stripLayout';
 
 const SIDE_PANEL_WIDTH = 284;
-const MORE_PANEL_HEIGHT = 262;
-const MIN_STRIP_HEIGHT = 400;
+const MORE_PANEL_HEIGHT = 240;
+const MIN_TALL_PANEL_HEIGHT = 480;
+const MIN_STRIP_HEIGHTS = { block: 400, column: 460 };
 
-function layoutMixer(display: Rect, strips: Rect | undefined): DawElement[] {
-  const splitMaster = (rect: Rect) => splitColumns(rect, ['fill', MASTER_WIDTH], BUTTON_GAP);
-  const [cells, masterCell] = splitMaster(display);
-  const displays = [
-    ...layoutDisplay(cells, ALL_STRIPS),
-    ...layoutDisplay(masterCell, [MASTER_FADER_INDEX]),
-  ];
-  if (!strips) return displays;
-  const [channels, master] = splitMaster(strips);
+function splitMaster(rect: Rect): [Rect, Rect] {
+  const masterWidth = Math.min(MASTER_WIDTH, rect.width / FADER_COUNT);
+  return splitColumns(rect, ['fill', masterWidth], BUTTON_GAP);
+}
+
+function layoutMixerDisplay(rect: Rect): DawElement[] {
+  const [cells, masterCell] = splitMaster(rect);
+  return [...layoutDisplay(cells, ALL_STRIPS), ...layoutDisplay(masterCell, [MASTER_FADER_INDEX])];
+}
+
+function layoutMixerStrips(rect: Rect): DawElement[] {
+  const [channels, master] = splitMaster(rect);
+  const buttons = chooseStripButtons(channels.width);
   return [
-    ...displays,
-    ...layoutStrips(channels, ALL_STRIPS),
-    ...layoutStrips(master, [MASTER_FADER_INDEX]),
+    ...layoutStrips(channels, ALL_STRIPS, buttons),
+    ...layoutStrips(master, [MASTER_FADER_INDEX], buttons),
   ];
 }
 
 export function arrangeTabletExtender(bounds: Rect): Arrangement {
   const [display, strips] = splitRows(bounds, [DISPLAY_HEIGHT, 'fill'], GAP);
-  const elements = [...layoutDisplay(display, ALL_STRIPS), ...layoutStrips(strips, ALL_STRIPS)];
+  const elements = [
+    ...layoutDisplay(display, ALL_STRIPS),
+    ...layoutStrips(strips, ALL_STRIPS, chooseStripButtons(strips.width)),
+  ];
   return { elements, displayFrame: display };
 }
 
@@ -62,7 +77,8 @@ export function arrangeWide(
   const [modes, transport] = splitColumns(footer, [footer.width * 0.51, 'fill'], 16);
   const hasModifierRow = template.modifierNotes.length > 1;
   const elements = [
-    ...layoutMixer(display, strips),
+    ...layoutMixerDisplay(display),
+    ...layoutMixerStrips(strips),
     ...layoutButtons(modes, MODE_NOTES),
     ...layoutButtons(transport, TRANSPORT_NOTES),
     ...layoutSidePanel(panel, view.panelTab, hasModifierRow ? 'Modifiers' : 'Commands'),
@@ -70,24 +86,34 @@ export function arrangeWide(
   return { elements, displayFrame: display };
 }
 
+/** More opens below the strips where both fit, and otherwise in their place. */
+function layoutMediumBody(body: Rect, { showsMore, panelTab }: DawViewState): DawElement[] {
+  if (!showsMore) return layoutMixerStrips(body);
+  const [strips, panel] = splitRows(body, ['fill', MORE_PANEL_HEIGHT], GAP);
+  const buttons = chooseStripButtons(splitMaster(strips)[0].width);
+  if (strips.height >= MIN_STRIP_HEIGHTS[buttons]) {
+    return [...layoutMixerStrips(strips), ...layoutWideMorePanel(panel, panelTab, [])];
+  }
+  return body.height >= MIN_TALL_PANEL_HEIGHT
+    ? layoutTallMorePanel(body, panelTab, DISPLAY_NOTES)
+    : layoutWideMorePanel(body, panelTab, [DISPLAY_NOTES]);
+}
+
 export function arrangeMedium(bounds: Rect, view: DawViewState): Arrangement {
   const [header, display, body, transport] = splitRows(
     bounds,
-    [68, DISPLAY_HEIGHT, 'fill', TRANSPORT_HEIGHT],
+    [64, DISPLAY_HEIGHT, 'fill', TRANSPORT_HEIGHT],
     GAP
   );
-  const [timecode, banks, more] = splitColumns(header, [SIDE_PANEL_WIDTH, 'fill', 100], GAP);
-  const [upperBody, lowerBody] = splitRows(body, ['fill', MORE_PANEL_HEIGHT], GAP);
-  const fitsBoth = upperBody.height >= MIN_STRIP_HEIGHT;
-  const stripsBesideMore = fitsBoth ? upperBody : undefined;
+  const timecodeWidth = Math.min(SIDE_PANEL_WIDTH, header.width * 0.42);
+  const [timecode, buttons] = splitColumns(header, [timecodeWidth, 'fill'], GAP);
+  const [banks, more] = splitColumns(buttons, ['fill', buttons.width / 5], GAP);
   const elements: DawElement[] = [
     { kind: 'timecode', frame: timecode },
-    ...layoutButtons(banks, BANK_NOTES),
+    ...layoutButtons(banks, [...BANK_NOTES, ...CHANNEL_NOTES]),
     ...layoutViewSwitches(more, [createMoreSwitch(view)]),
-    ...layoutMixer(display, view.showsMore ? stripsBesideMore : body),
-    ...(view.showsMore
-      ? layoutWideMorePanel(fitsBoth ? lowerBody : body, view.panelTab, !fitsBoth)
-      : []),
+    ...layoutMixerDisplay(display),
+    ...layoutMediumBody(body, view),
     ...layoutButtons(transport, TRANSPORT_NOTES),
   ];
   return { elements, displayFrame: display };

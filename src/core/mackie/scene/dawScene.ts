@@ -6,7 +6,7 @@ import type { DawElement } from '../layout/elements';
 import { createButtonControl, createTimecodeControl } from './buttonControls';
 import type { DawVisual } from './dawVisuals';
 import { createJogControl, createVpotControl } from './rotaryControls';
-import type { DawControl, DawSceneOptions, SceneContext } from './sceneContext';
+import type { DawControl, DawSceneOptions, DawSceneSource, SceneContext } from './sceneContext';
 import {
   createDisplayControl,
   createFaderControl,
@@ -18,6 +18,17 @@ import { createViewSwitchControl } from './viewSwitchControl';
 export type CreateDawScene = (
   layout: Size & { elements: readonly DawElement[] }
 ) => SurfaceScene<DawVisual>;
+
+/** A surface with every feature and no screen around it. */
+const DEFAULT_OPTIONS: DawSceneOptions = {
+  showsMeters: true,
+  hasExtendedButtons: true,
+  isMotionReduced: false,
+  assignmentGesture: 'none',
+  onChangeView: () => undefined,
+  onOpenAssignment: () => undefined,
+  onLockedButton: () => undefined,
+};
 
 function createControl(context: SceneContext, element: DawElement): DawControl {
   const { frame } = element;
@@ -72,9 +83,11 @@ function indexKeysBySource(controls: readonly DawControl[]): Map<MackiePart, str
  * Returns a function from layouts to scenes. An element that two successive layouts share keeps
  * its control, so a finger stays on a fader or a modifier while another one changes the tab.
  */
-export function createDawSceneFactory(options: DawSceneOptions): CreateDawScene {
+export function createDawSceneFactory(
+  options: DawSceneSource & Partial<DawSceneOptions>
+): CreateDawScene {
   const localChanges = createListeners<[string]>();
-  const context: SceneContext = { ...options, invalidate: localChanges.emit };
+  const context: SceneContext = { ...DEFAULT_OPTIONS, ...options, invalidate: localChanges.emit };
   let controlsByElement = new Map<string, DawControl>();
 
   return ({ width, height, elements }) => {

@@ -9,10 +9,14 @@ import type { DawVisual } from './dawVisuals';
 /** `longPress`: a long press opens a button's assignment. `tap`: Customize mode. */
 export type AssignmentGesture = 'none' | 'longPress' | 'tap';
 
-export interface DawSceneOptions {
+export interface DawSceneSource {
   device: MackieDevice;
   settings: DawSettings;
   clock: Clock;
+}
+
+/** What the plan, the system settings and the screen decide. */
+export interface DawSceneOptions {
   showsMeters: boolean;
   hasExtendedButtons: boolean;
   isMotionReduced: boolean;
@@ -22,7 +26,7 @@ export interface DawSceneOptions {
   onLockedButton: () => void;
 }
 
-export interface SceneContext extends DawSceneOptions {
+export interface SceneContext extends DawSceneSource, DawSceneOptions {
   /** Redraws a control after a change of its own state, such as a touch. */
   invalidate: (key: string) => void;
 }
