@@ -100,12 +100,12 @@ test('a finger glides between notes but not between clips', async ({ page }) => 
     .toBe('90 0B 7F,90 0B 00,B0 60 7F,B0 60 00,93 24 7F,93 24 00,93 25 7F,93 25 00');
 });
 
-test('MIDI clock and animated pads cause no React commit', async ({ page }) => {
+test('MIDI clock and animated pads commit only in the accessibility layer', async ({ page }) => {
   await trackReactCommits(page);
   const grid = await openGrid(page);
   await injectMessage(page, parseHex('92 0B 15 91 0C 15'));
   await expect(grid.getPad(1, 2)).toHaveAttribute('aria-valuetext', 'Queued');
-  await expect(page.getByLabel('Tempo and beat').locator('canvas')).toBeVisible();
+  await expect(grid.getControl('Tempo')).toBeVisible();
   const sendClockForFrames = (frameCount: number) =>
     page.evaluate(async (count) => {
       for (let frame = 0; frame < count; frame++) {
@@ -116,7 +116,31 @@ test('MIDI clock and animated pads cause no React commit', async ({ page }) => {
   await sendClockForFrames(10);
   const before = await getReactCommits(page);
   await sendClockForFrames(30);
-  expect(await getReactCommits(page)).toEqual(before);
+  expect((await getReactCommits(page)).outsideAccessibilityLayerCount).toBe(
+    before.outsideAccessibilityLayerCount
+  );
+});
+
+test('the tempo card gives a screen reader the BPM of the MIDI clock', async ({ page }) => {
+  const grid = await openGrid(page);
+  await injectMessage(page, parseHex('90 0B 05'));
+  await expect(grid.getControl('Tempo')).toHaveAttribute('aria-valuetext', /^Turn on Sync/);
+  await page.evaluate(() => {
+    const startMs = devHarness.clock.getTimeMs();
+    for (let tickIndex = 0; tickIndex <= 48; tickIndex++) {
+      devHarness.clock.getTimeMs = () => startMs + tickIndex * 25;
+      devHarness.midi.injectMessage([0xf8]);
+    }
+  });
+  await expect(grid.getControl('Tempo')).toHaveAttribute('aria-valuetext', '100 BPM');
+});
+
+test('half of a phone has the modes in the menu', async ({ page }) => {
+  await page.setViewportSize({ width: 421, height: 390 });
+  const grid = await openGrid(page);
+  await grid.pressButton('Friday Set menu');
+  await grid.pressButton('Note');
+  await expect(grid.getPad(1, 1)).toHaveAttribute('aria-valuetext', 'C1');
 });
 
 test('on a phone, Start closes the editor and Stop returns to the clips', async ({ page }) => {

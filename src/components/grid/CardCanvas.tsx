@@ -3,9 +3,10 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Unsubscribe } from '../../core/common/listeners';
 import { getBounds, type Size } from '../../core/surface/geometry';
-import type { SurfaceScene } from '../../core/surface/scene';
+import type { ControlAccessibility, SurfaceScene } from '../../core/surface/scene';
 import { IDENTITY_VIEWPORT } from '../../core/surface/viewport';
 import { palette } from '../../theme/tokens';
+import { AccessibilityLayer } from '../surface/AccessibilityLayer';
 import type { DrawVisual, Painter } from '../surface/drawing/Painter';
 import { SurfaceCanvas } from '../surface/SurfaceCanvas';
 import { useMeasuredSize } from '../surface/useMeasuredSize';
@@ -14,13 +15,13 @@ export interface CardDrawing {
   draw: (painter: Painter, size: Size) => void;
   /** Calls `redraw` whenever `draw` would give another picture. */
   subscribe?: (redraw: () => void) => Unsubscribe;
+  /** Absent: the picture is decorative. */
+  accessibility?: ControlAccessibility;
 }
 
 interface CardCanvasProps {
   /** Memoize it. */
   drawing: CardDrawing;
-  /** Absent: the picture is decorative. */
-  label?: string;
   style: StyleProp<ViewStyle>;
 }
 
@@ -34,24 +35,25 @@ const drawOnCard: DrawVisual<CardDrawing> = (painter, drawing, size) => {
 function createScene(drawing: CardDrawing, size: Size): SurfaceScene<CardDrawing> {
   return {
     ...size,
-    controls: [{ key: CONTROL_KEY, frame: getBounds(size), getVisual: () => drawing }],
+    controls: [
+      {
+        key: CONTROL_KEY,
+        frame: getBounds(size),
+        getVisual: () => drawing,
+        accessibility: drawing.accessibility && [drawing.accessibility],
+      },
+    ],
     subscribe: (invalidate) =>
       drawing.subscribe?.(() => invalidate(CONTROL_KEY)) ?? (() => undefined),
   };
 }
 
 /** A picture on a card that can change without rendering in React. It takes no touches. */
-export function CardCanvas({ drawing, label, style }: CardCanvasProps): ReactElement {
+export function CardCanvas({ drawing, style }: CardCanvasProps): ReactElement {
   const { size, handleLayout } = useMeasuredSize();
   const scene = useMemo(() => size && createScene(drawing, size), [drawing, size]);
   return (
-    <View
-      accessible={label !== undefined}
-      role={label === undefined ? undefined : 'img'}
-      aria-label={label}
-      style={style}
-      onLayout={handleLayout}
-    >
+    <View style={style} onLayout={handleLayout}>
       {scene && (
         <SurfaceCanvas
           scene={scene}
@@ -60,6 +62,9 @@ export function CardCanvas({ drawing, label, style }: CardCanvasProps): ReactEle
           themeId="default"
           viewport={IDENTITY_VIEWPORT}
         />
+      )}
+      {scene && drawing.accessibility && (
+        <AccessibilityLayer scene={scene} viewport={IDENTITY_VIEWPORT} />
       )}
     </View>
   );

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { createListeners } from '../../core/common/listeners';
 import type { ThemeId } from '../../core/controller/documentSchema';
@@ -8,6 +7,7 @@ import type { GridLayout } from '../../core/launchpad/gridLayout';
 import type { LaunchpadDevice, LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
 import { isInstrumentLayout } from '../../core/launchpad/protocol';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { SurfaceView } from '../surface/SurfaceView';
 import { createButtonControls } from '../../core/launchpad/scene/buttonControls';
 import { createGridScene } from '../../core/launchpad/scene/gridScene';
@@ -28,7 +28,7 @@ export const GridSurface = memo(function GridSurface(props: GridSurfaceProps): R
   const { device, snapshot, layout, themeId } = props;
   const { layout: layoutName, areFadersHorizontal } = snapshot;
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [touchChanges] = useState(createListeners<[string]>);
   // Notes stay upright, so that pitch always rises to the right and upward.
   const rotation = isInstrumentLayout(layoutName) ? 'none' : props.rotation;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNetworkJoin } from '../../hooks/useNetworkJoin';
@@ -10,8 +10,13 @@ import { StripLabel, stripStyles } from './StripButton';
 import { StripPressable } from './StripPressable';
 import { useSurfaceSession } from './useSurfaceSession';
 
+interface ConnectionButtonProps {
+  showsText: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Opens Connections, or joins the controller's network session when that is what it lacks. */
-export function ConnectionButton({ showsText }: { showsText: boolean }): ReactElement {
+export function ConnectionButton({ showsText, style }: ConnectionButtonProps): ReactElement {
   const navigation = useAppNavigation();
   const { controller, isLocked } = useSurfaceSession();
   const { status, text } = useConnectionSummary(controller);
@@ -24,7 +29,12 @@ export function ConnectionButton({ showsText }: { showsText: boolean }): ReactEl
       <StripPressable
         label={label}
         onPress={join.joinSession}
-        style={[stripStyles.raised, styles.lost, showsText && [stripStyles.padded, styles.text]]}
+        style={[
+          stripStyles.raised,
+          styles.lost,
+          showsText && [stripStyles.padded, styles.text],
+          style,
+        ]}
       >
         <StripLabel color={palette.textError} text={showsText ? label : 'Join'} />
       </StripPressable>
@@ -38,9 +48,10 @@ export function ConnectionButton({ showsText }: { showsText: boolean }): ReactEl
         if (!isLocked)
           navigation.navigate('ControllerConnections', { controllerId: controller.id });
       }}
-      style={
-        showsText ? [stripStyles.padded, styles.text] : [stripStyles.raised, isLost && styles.lost]
-      }
+      style={[
+        showsText ? [stripStyles.padded, styles.text] : [stripStyles.raised, isLost && styles.lost],
+        style,
+      ]}
     >
       <StatusDot status={status} />
       {showsText && (

@@ -50,7 +50,7 @@ export function ControllerMenu({
 
   function runAction({ feature, onPress }: Pick<SurfaceAction, 'feature' | 'onPress'>): void {
     onClose();
-    if (requireFeature(feature)) runAfterSheetCloses(onPress);
+    requireFeature(feature, () => runAfterSheetCloses(onPress));
   }
 
   return (

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Feature } from '../../core/plans/features';
-import { useHasFeature } from '../../hooks/useFeature';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { useLockHint } from '../../hooks/useFeature';
+import { fontScaleLimits, palette, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { LockBadge } from '../common/LockBadge';
 import { StripPressable, type StripPressableProps } from './StripPressable';
 
 /** The strip has a fixed height, so its text grows less than other text. */
-export const STRIP_FONT_SCALE = 1.25;
+export const STRIP_FONT_SCALE = fontScaleLimits.chrome;
 
 export function StripLabel({ text, color }: { text: string; color: string }): ReactElement {
   return (
@@ -26,7 +26,7 @@ export function StripLabel({ text, color }: { text: string; color: string }): Re
   );
 }
 
-interface StripButtonProps extends Omit<StripPressableProps, 'role' | 'children'> {
+interface StripButtonProps extends Omit<StripPressableProps, 'role' | 'hint' | 'children'> {
   icon?: IconName;
   /** Shows `label` beside the icon. A button without an icon always shows it. */
   showsLabel?: boolean;
@@ -42,11 +42,12 @@ export function StripButton({
   ...pressableProps
 }: StripButtonProps): ReactElement {
   const { label, isSelected } = pressableProps;
-  const isUnlocked = useHasFeature(feature);
+  const lockHint = useLockHint(feature);
   const color = isSelected ? palette.accentText : palette.textPrimary;
   return (
     <StripPressable
       {...pressableProps}
+      hint={lockHint}
       style={[
         stripStyles.raised,
         showsLabel && stripStyles.padded,
@@ -57,7 +58,7 @@ export function StripButton({
       {icon && <Icon name={icon} size={20} color={color} />}
       {showsLabel && <StripLabel color={color} text={label} />}
       {showsLabel && <LockBadge feature={feature} />}
-      {!showsLabel && !isUnlocked && (
+      {!showsLabel && lockHint && (
         <View style={styles.lockMark}>
           <Icon name="lock" size={11} color={palette.accentText} />
         </View>

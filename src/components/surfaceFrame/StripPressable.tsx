@@ -7,6 +7,7 @@ import { sizes } from '../../theme/tokens';
 
 export interface StripPressableProps {
   label: string;
+  hint?: string;
   role?: 'button' | 'tab';
   isSelected?: boolean;
   isDisabled?: boolean;
@@ -23,6 +24,7 @@ const MAX_TAP_DURATION_MS = 10_000;
 /** A gesture-handler button: a held fader cancels React Native's own touches, but not these. */
 export function StripPressable({
   label,
+  hint,
   role = 'button',
   isSelected,
   isDisabled = false,
@@ -54,6 +56,7 @@ export function StripPressable({
         accessible
         role={role}
         aria-label={label}
+        accessibilityHint={hint}
         aria-selected={isSelected}
         aria-disabled={isDisabled}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

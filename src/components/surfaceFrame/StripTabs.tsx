@@ -15,6 +15,8 @@ interface StripTabsProps<TValue> {
   options: readonly { value: TValue; label: string }[];
   value: TValue;
   onChange: (value: TValue) => void;
+  /** Two tabs in each row. */
+  isStacked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function StripTabs<TValue extends string | number>({
   options,
   value,
   onChange,
+  isStacked = false,
   style,
 }: StripTabsProps<TValue>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
@@ -40,16 +43,17 @@ export function StripTabs<TValue extends string | number>({
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       <ScrollView
         ref={scrollRef}
-        horizontal
+        horizontal={!isStacked}
+        scrollEnabled={!isStacked}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
+        contentContainerStyle={isStacked ? styles.stackedTabs : styles.tabs}
       >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
             <View
               key={option.value}
-              style={styles.cell}
+              style={[styles.cell, isStacked && styles.stackedCell]}
               onLayout={({ nativeEvent: { layout } }) =>
                 setTabOffsets((offsets) => new Map(offsets).set(option.value, layout.x))
               }
@@ -61,7 +65,13 @@ export function StripTabs<TValue extends string | number>({
                 onPress={() => onChange(option.value)}
                 style={styles.tab}
               >
-                <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+                <View
+                  style={[
+                    styles.segment,
+                    isStacked && styles.stackedSegment,
+                    isSelected && styles.selectedSegment,
+                  ]}
+                >
                   <AppText
                     variant="button"
                     color={isSelected ? palette.accentText : palette.textSecondary}
@@ -84,7 +94,7 @@ export function StripTabs<TValue extends string | number>({
 const styles = StyleSheet.create({
   track: {
     flexShrink: 1,
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     overflow: 'hidden',
     borderRadius: radii.button,
     backgroundColor: palette.surfaceCard,
@@ -95,6 +105,8 @@ const styles = StyleSheet.create({
   },
   tabs: { flexGrow: 1 },
   cell: { flexGrow: 1, flexDirection: 'row' },
+  stackedTabs: { flexDirection: 'row', flexWrap: 'wrap' },
+  stackedCell: { width: '50%' },
   tab: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,
@@ -106,5 +118,6 @@ const styles = StyleSheet.create({
   },
   // One long name must not hide the other tabs.
   label: { maxWidth: 120 },
+  stackedSegment: { paddingHorizontal: 0 },
   selectedSegment: { backgroundColor: palette.accentSurface },
 });

@@ -27,6 +27,14 @@ export interface StripLayout {
   showsLabels: boolean;
 }
 
+/** Status, Panic and the lock leave room for one more button in their row. */
+export const STACKED_STRIP_LAYOUT: StripLayout = {
+  isCenterInline: false,
+  visibleButtonCount: 1,
+  showsStatusText: false,
+  showsLabels: false,
+};
+
 export function computeStripLayout(width: number, contents: StripContents): StripLayout {
   const { fixedButtonCount, optionalButtonCount, centerWidth } = contents;
   const isCenterInline = width >= INLINE_CENTER_WIDTH;

@@ -3,24 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { type SurfaceNotice, useHostNotice } from '../../components/host/useHostNotice';
 import { BACKGROUND_COLORS } from '../../components/surface/drawing/backdrop';
-import { StripTabs } from '../../components/surfaceFrame/StripTabs';
-import { SurfaceFrame } from '../../components/surfaceFrame/SurfaceFrame';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
+import { SurfaceSafeArea } from '../../components/surfaceFrame/SurfaceSafeArea';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
 import type { NoteSettings } from '../../core/controller/gridStateSchema';
 import type { LaunchpadDevice, LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
 import type { GridMode } from '../../core/launchpad/launchpadInput';
 import { isInstrumentLayout } from '../../core/launchpad/protocol';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette } from '../../theme/tokens';
+import { palette, spacing } from '../../theme/tokens';
 import { BillboardCard } from './Billboard/BillboardCard';
 import { BillboardSheet } from './Billboard/BillboardSheet';
+import { BillboardShortcutCard } from './Billboard/BillboardShortcutCard';
 import { useBillboardForm } from './Billboard/useBillboardForm';
 import { GridNotice } from './GridNotice';
-import { BottomPanel, getPanelPlacement, SidePanel } from './GridPanel';
+import { BottomPanel, SidePanel } from './GridPanel';
 import { GridSettingsSheet } from './GridSettingsSheet';
 import { GridStage } from './GridStage';
+import { type GridSheetName, GridStrip, type GridTab } from './GridStrip';
 import { ModeCard } from './ModeCard';
+import { getGridArrangement, getPanelPlacement } from './screenLayout';
 import { SetupStepsSheet } from './SetupStepsSheet';
 import { TempoCard } from './TempoCard';
 import { useGridState } from './useGridState';
@@ -29,13 +30,6 @@ interface GridLauncherViewProps {
   document: ControllerDocument;
   device: LaunchpadDevice;
 }
-
-const TAB_OPTIONS = [
-  { value: 'session', label: 'Session' },
-  { value: 'note', label: 'Note' },
-  { value: 'mixer', label: 'Mixer' },
-  { value: 'billboard', label: 'Billboard' },
-] as const;
 
 function getGridMode({ layout, isMixer }: LaunchpadSnapshot): GridMode {
   if (isInstrumentLayout(layout)) return 'note';
@@ -55,18 +49,18 @@ function createTextNotice(text: string, stopText: () => void): SurfaceNotice {
 
 export function GridLauncherView({ document, device }: GridLauncherViewProps): ReactElement {
   const { themeId } = document.controller;
-  const { isEditable } = useSurfaceSession();
   const layoutSize = useLayoutSize();
   const placement = getPanelPlacement(layoutSize);
+  const arrangement = getGridArrangement(layoutSize);
   const snapshot = useSyncExternalStore(device.onSnapshot, device.getSnapshot);
   const [grid, updateGrid] = useGridState(document);
-  const [openSheet, setOpenSheet] = useState<'settings' | 'setup'>();
+  const [openSheet, setOpenSheet] = useState<GridSheetName>();
   const [isEditingBillboard, setIsEditingBillboard] = useState(false);
   const [dismissedTitle, setDismissedTitle] = useState<string>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const connectionNotice = useHostNotice({
     isHostOnline: snapshot.hasHost,
-    waitingMessage: 'Add this as a Launchpad X.',
+    waitingMessage: 'Add it as a Launchpad\u00A0X.',
     onShowSteps: () => setOpenSheet('setup'),
   });
   // A dismissal lasts until the state changes, so that the next loss is reported again.
@@ -85,14 +79,14 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
   const isRunning = scrollingText !== undefined;
   const mode = getGridMode(snapshot);
   const textNotice =
-    isRunning && placement !== 'side'
+    isRunning && placement === 'none'
       ? createTextNotice(scrollingText, form.stopMessage)
       : undefined;
   // Notes need the buttons that the notice would cover, and the strip still shows the status.
   const overlaysConnection =
     placement === 'none' && mode !== 'note' && dismissedTitle === undefined;
 
-  function selectTab(tab: GridMode | 'billboard'): void {
+  function selectTab(tab: GridTab): void {
     setIsEditingBillboard(tab === 'billboard');
     if (tab === 'billboard') return;
     form.stopMessage();
@@ -104,39 +98,24 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
   }
 
   const hostCard = connectionNotice ? (
-    <GridNotice notice={connectionNotice} />
+    <GridNotice notice={connectionNotice} isRow={placement === 'below'} style={styles.noticeCard} />
   ) : (
     <TempoCard device={device} />
   );
   const modeCard = <ModeCard snapshot={snapshot} onNoteChange={changeNoteSettings} />;
 
+  const strip = (
+    <GridStrip
+      arrangement={arrangement}
+      tab={isEditingBillboard || isRunning ? 'billboard' : mode}
+      onSelectTab={selectTab}
+      onOpenSheet={setOpenSheet}
+    />
+  );
+
   return (
-    <SurfaceFrame
-      hasPanic
-      centerWidth={layoutSize.sizeClass === 'regular' ? 360 : 300}
-      center={
-        <StripTabs
-          label="Grid mode"
-          options={TAB_OPTIONS}
-          value={isEditingBillboard || isRunning ? 'billboard' : mode}
-          style={[styles.tabs, layoutSize.sizeClass !== 'compactPortrait' && styles.inlineTabs]}
-          onChange={selectTab}
-        />
-      }
-      actions={[
-        isEditable && {
-          label: 'Grid settings',
-          icon: 'tune-variant',
-          onPress: () => setOpenSheet('settings'),
-        },
-        {
-          label: 'Set up your DAW',
-          icon: 'book-open-outline',
-          isMenuOnly: true,
-          onPress: () => setOpenSheet('setup'),
-        },
-      ]}
-    >
+    <SurfaceSafeArea>
+      {arrangement !== 'flanked' && strip}
       <View
         style={[
           styles.content,
@@ -149,6 +128,8 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
           snapshot={snapshot}
           rotation={grid.rotation}
           themeId={themeId}
+          arrangement={arrangement}
+          strip={strip}
           notice={textNotice ?? (overlaysConnection ? connectionNotice : undefined)}
           onDismissNotice={
             textNotice ? undefined : () => setDismissedTitle(connectionNotice?.title)
@@ -164,7 +145,14 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
         )}
         {placement === 'below' && (
           <BottomPanel>
-            {hostCard}
+            <>
+              {hostCard}
+              <BillboardShortcutCard
+                form={form}
+                isRunning={isRunning}
+                onEdit={() => selectTab('billboard')}
+              />
+            </>
             {modeCard}
           </BottomPanel>
         )}
@@ -189,13 +177,12 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
         isConnected={connectionNotice === undefined}
         onClose={closeSheet}
       />
-    </SurfaceFrame>
+    </SurfaceSafeArea>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  noticeCard: { minHeight: 124, paddingHorizontal: spacing.md },
   row: { flexDirection: 'row' },
-  tabs: { flex: 1 },
-  inlineTabs: { maxWidth: 420 },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { cardStyles } from '../../components/common/OutlinedCard';
 import type { SurfaceNotice } from '../../components/host/useHostNotice';
 import { STRIP_FONT_SCALE } from '../../components/surfaceFrame/StripButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette, spacing } from '../../theme/tokens';
 
 interface GridNoticeProps {
@@ -19,12 +20,9 @@ interface GridNoticeProps {
 
 export function GridNotice({ notice, isRow, onDismiss, style }: GridNoticeProps): ReactElement {
   const { title, message, hue, action } = notice;
+  useAnnouncement(`${title}. ${message}`);
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      style={[cardStyles.outline, isRow ? styles.row : styles.column, style]}
-    >
+    <View role="status" style={[cardStyles.outline, isRow ? styles.row : styles.column, style]}>
       <View style={[styles.texts, isRow && styles.fill]}>
         <View style={styles.titleRow}>
           <View style={[styles.dot, { backgroundColor: hue }]} />

@@ -2,21 +2,9 @@ import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { LayoutSize } from '../../hooks/useLayoutSize';
+import { STRIP_HEIGHT } from './screenLayout';
 
-export type PanelPlacement = 'side' | 'below' | 'none';
-
-const MIN_SIDE_WINDOW_WIDTH = 1000;
-/** How much longer than its other side the window must be to hold the cards and square pads. */
-const MIN_SPARE_LENGTH = 240;
-const STRIP_HEIGHT = 60;
 const GAP = 12;
-
-export function getPanelPlacement({ width, height, sizeClass }: LayoutSize): PanelPlacement {
-  if (sizeClass !== 'regular') return 'none';
-  if (width >= MIN_SIDE_WINDOW_WIDTH && width - height >= MIN_SPARE_LENGTH) return 'side';
-  return height - width >= MIN_SPARE_LENGTH + STRIP_HEIGHT ? 'below' : 'none';
-}
 
 /** A scrolling column of cards beside the pads. */
 export function SidePanel({ children }: PropsWithChildren): ReactElement {
@@ -34,13 +22,13 @@ export function SidePanel({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** A row of cards below the pads. Its height is fixed, so that a mode change moves no pad. */
+/** Columns of cards below the pads. Its height is fixed, so that a mode change moves no pad. */
 export function BottomPanel({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.bottom}>
-      {Children.map(children, (card) => (
+      {Children.map(children, (column) => (
         <ScrollView style={styles.cell} contentContainerStyle={styles.cellContent}>
-          {card}
+          {column}
         </ScrollView>
       ))}
     </View>
@@ -52,5 +40,5 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: GAP, padding: GAP, paddingTop: GAP / 2 },
   bottom: { height: 256, flexDirection: 'row', gap: GAP, paddingHorizontal: GAP },
   cell: { flex: 1 },
-  cellContent: { flexGrow: 1, paddingBottom: GAP },
+  cellContent: { flexGrow: 1, gap: GAP, paddingBottom: GAP },
 });

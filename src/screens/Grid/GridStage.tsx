@@ -1,30 +1,27 @@
-import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { GridSurface, type GridSurfaceProps } from '../../components/grid/GridSurface';
 import type { SurfaceNotice } from '../../components/host/useHostNotice';
-import { fitThemedViewport } from '../../components/surface/drawing/backdrop';
+import { BACKGROUND_COLORS, fitThemedViewport } from '../../components/surface/drawing/backdrop';
 import { useMeasuredSize } from '../../components/surface/useMeasuredSize';
 import { computeGridLayout, type GridArrangement } from '../../core/launchpad/gridLayout';
+import { insetRect, type Rect } from '../../core/surface/geometry';
 import { toViewRect } from '../../core/surface/viewport';
-import { isHalfPhone, type LayoutSize, useLayoutSize } from '../../hooks/useLayoutSize';
 import { GridNotice } from './GridNotice';
 
 interface GridStageProps extends Omit<GridSurfaceProps, 'layout'> {
   /** Covers some buttons instead of taking space, so the pads never move under a finger. */
   notice: SurfaceNotice | undefined;
   onDismissNotice: (() => void) | undefined;
-}
-
-function chooseArrangement(layoutSize: LayoutSize): GridArrangement {
-  if (isHalfPhone(layoutSize)) return 'compact';
-  if (layoutSize.sizeClass === 'regular') return 'hardware';
-  return layoutSize.sizeClass === 'compactPortrait' ? 'stacked' : 'flanked';
+  arrangement: GridArrangement;
+  /** Shown only by an arrangement that has a corner for it. */
+  strip: ReactNode;
 }
 
 /** Fits the whole grid into the space that it is given. */
-export function GridStage({ notice, onDismissNotice, ...surface }: GridStageProps): ReactElement {
-  const arrangement = chooseArrangement(useLayoutSize());
+export function GridStage(props: GridStageProps): ReactElement {
+  const { notice, onDismissNotice, arrangement, strip, ...surface } = props;
   const isRotated = surface.rotation !== 'none';
   const { size, handleLayout } = useMeasuredSize();
   const { themeId } = surface;
@@ -34,33 +31,35 @@ export function GridStage({ notice, onDismissNotice, ...surface }: GridStageProp
     const height = size.height / fitThemedViewport(size, size, themeId).scale;
     return computeGridLayout({ width: size.width, height }, arrangement, isRotated);
   }, [size, themeId, arrangement, isRotated]);
-  const area =
-    size && layout && toViewRect(fitThemedViewport(layout, size, themeId), layout.noticeArea);
+  if (!size || !layout) return <View style={styles.stage} onLayout={handleLayout} />;
 
+  const viewport = fitThemedViewport(layout, size, themeId);
+  const getOverlayStyle = (area: Rect): ViewStyle => {
+    const { x, y, width, height } = toViewRect(viewport, area);
+    return { position: 'absolute', zIndex: 1, left: x, top: y, width, minHeight: height };
+  };
   return (
     <View style={styles.stage} onLayout={handleLayout}>
-      {layout && <GridSurface {...surface} layout={layout} />}
-      {notice && area && (
+      {layout.stripArea && <View style={getOverlayStyle(layout.stripArea)}>{strip}</View>}
+      {notice && (
         <GridNotice
           notice={notice}
-          isRow={area.width > area.height}
+          isRow={arrangement !== 'flanked'}
           style={[
             styles.notice,
-            {
-              left: area.x - 1,
-              top: area.y - 1,
-              width: area.width + 2,
-              minHeight: area.height + 2,
-            },
+            getOverlayStyle(insetRect(layout.noticeArea, -1)),
+            // Hides the glow of a lit button beneath.
+            { boxShadow: `0 0 2px 3px ${BACKGROUND_COLORS[themeId]}` },
           ]}
           onDismiss={onDismissNotice}
         />
       )}
+      <GridSurface {...surface} layout={layout} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  notice: { position: 'absolute', borderRadius: 10 },
+  notice: { borderRadius: 10 },
 });

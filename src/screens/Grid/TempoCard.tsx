@@ -11,10 +11,20 @@ import { SideCard } from './SideCard';
 
 const BEATS_PER_BAR = 4;
 const BAR_HEIGHT = 6;
+const NO_CLOCK_TEXT = 'Turn on Sync to follow the tempo';
 
 function createTempoDrawing({ beatClock, onBeat }: LaunchpadDevice, clock: Clock): CardDrawing {
   return {
     subscribe: onBeat,
+    accessibility: {
+      label: 'Tempo',
+      role: 'text',
+      getState() {
+        // The measured tempo jitters, and a screen reader would repeat every change.
+        const tempo = beatClock.getTempo();
+        return { text: tempo === undefined ? NO_CLOCK_TEXT : `${Math.round(tempo)} BPM` };
+      },
+    },
     draw(painter, { width, height }) {
       const tempo = beatClock.getTempo();
       const valueWidth = painter.drawText(
@@ -23,7 +33,7 @@ function createTempoDrawing({ beatClock, onBeat }: LaunchpadDevice, clock: Clock
         { font: 'mono', size: 42, color: palette.textPrimary, align: 'left' }
       );
       painter.drawText(
-        tempo === undefined ? 'Turn on Sync to follow the tempo' : 'BPM',
+        tempo === undefined ? NO_CLOCK_TEXT : 'BPM',
         { x: valueWidth + 8, y: 22, width: width - valueWidth - 8, height: 20 },
         { font: 'medium', size: 13, color: palette.textSecondary, align: 'left' }
       );
@@ -43,12 +53,12 @@ export function TempoCard({ device }: { device: LaunchpadDevice }): ReactElement
   const drawing = useMemo(() => createTempoDrawing(device, clock), [device, clock]);
   return (
     <SideCard title="DAW connected" note="MIDI clock" style={styles.card}>
-      <CardCanvas drawing={drawing} label="Tempo and beat" style={styles.canvas} />
+      <CardCanvas drawing={drawing} style={styles.canvas} />
     </SideCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'space-between' },
+  card: { flexGrow: 0 },
   canvas: { height: 62 },
 });

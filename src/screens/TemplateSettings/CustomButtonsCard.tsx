@@ -39,9 +39,7 @@ export function CustomButtonsCard({ document, onResetAll }: CustomButtonsCardPro
           subtitle={`In place of ${getButtonName(template, Number(note))}`}
           leading={<Icon name="square-rounded" color={color} />}
           hasDivider
-          onPress={() => {
-            if (requireFeature('customDawButtons')) setEditedNote(Number(note));
-          }}
+          onPress={() => requireFeature('customDawButtons', () => setEditedNote(Number(note)))}
         />
       ))}
       {entries.length === 0 ? (
@@ -53,9 +51,7 @@ export function CustomButtonsCard({ document, onResetAll }: CustomButtonsCardPro
         <ActionButton
           label="Reset all to template"
           variant="secondary"
-          onPress={() => {
-            if (requireFeature('customDawButtons')) setIsConfirmingReset(true);
-          }}
+          onPress={() => requireFeature('customDawButtons', () => setIsConfirmingReset(true))}
         />
       )}
       {editedNote !== undefined && (

@@ -16,10 +16,10 @@ describe.each([
   ['hardware', 700, 440],
   ['stacked', 390, 660],
   ['stacked', 320, 530],
-  ['flanked', 750, 315],
-  ['flanked', 568, 266],
-  ['compact', 390, 270],
-  ['compact', 374, 265],
+  ['flanked', 750, 369],
+  ['flanked', 568, 320],
+  ['compact', 390, 320],
+  ['compact', 374, 315],
 ] as const)('the %s arrangement at %d × %d', (arrangement, width, height) => {
   test.each([false, true])('fits 80 controls without overlap (rotated: %s)', (isRotated) => {
     const layout = computeGridLayout({ width, height }, arrangement, isRotated);
@@ -35,6 +35,14 @@ describe.each([
     }
     expect(intersectsRect(layout.noticeArea, layout.padArea)).toBe(false);
   });
+});
+
+test.each([
+  ['with a notch and a home bar', 750, 369],
+  ['of 4.7 inches', 667, 375],
+])('a phone in landscape %s has pads at a pitch of 44 points', (_phone, width, height) => {
+  const { padArea, gap } = computeGridLayout({ width, height }, 'flanked', false);
+  expect((Math.min(padArea.width, padArea.height) + gap) / 8).toBeGreaterThanOrEqual(44);
 });
 
 describe('rotation', () => {

@@ -2,28 +2,34 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FieldRow } from '../../../components/liveForm/FieldRow';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { SideCard } from '../SideCard';
 import { BillboardButtons, type BillboardViewProps } from './BillboardButtons';
 import { BillboardFields } from './BillboardFields';
 import { SavedMessageList } from './SavedMessageList';
 
+/** From this window height, the saved messages fit below the other cards. */
+const MIN_SAVED_LIST_HEIGHT = 940;
+
 export function BillboardCard(props: BillboardViewProps & { isExpanded: boolean }): ReactElement {
   const { form, isRunning, isExpanded } = props;
+  const { height } = useLayoutSize();
+  const showsSaved = isExpanded || height >= MIN_SAVED_LIST_HEIGHT;
   return (
     <SideCard
       title="Billboard"
       note={isRunning ? 'On the pads' : 'Preview'}
-      style={!isExpanded && styles.spread}
+      style={!showsSaved && styles.spread}
     >
       <BillboardFields form={form} isExpanded={isExpanded} />
       <FieldRow>
         <BillboardButtons form={form} isRunning={isRunning} isPrimary={isExpanded} />
       </FieldRow>
-      {isExpanded && <SavedMessageList form={form} />}
+      {showsSaved && <SavedMessageList form={form} />}
     </SideCard>
   );
 }
 
 const styles = StyleSheet.create({
-  spread: { justifyContent: 'space-between', maxHeight: 420 },
+  spread: { justifyContent: 'space-between' },
 });

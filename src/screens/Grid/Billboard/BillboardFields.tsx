@@ -8,10 +8,9 @@ import { TextField } from '../../../components/common/TextField';
 import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
 import { MAX_BILLBOARD_LENGTH } from '../../../core/controller/gridStateSchema';
 import { getPadsPerSecond, listMissingCharacters } from '../../../core/launchpad/billboardText';
-import { BillboardPreview } from './BillboardPreview';
+import { BillboardPreview, PLACEHOLDER_TEXT } from './BillboardPreview';
 import type { BillboardForm } from './useBillboardForm';
 
-const PLACEHOLDER_TEXT = 'Hello';
 const MAX_LISTED_CHARACTERS = 6;
 const SPEED_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((speed) => ({
   value: speed,
@@ -47,7 +46,7 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
   return (
     <>
       <BillboardPreview
-        text={text.value || PLACEHOLDER_TEXT}
+        text={text.value}
         speed={speed.value}
         color={color.value}
         look={look.value}

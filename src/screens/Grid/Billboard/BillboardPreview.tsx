@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { CardCanvas, type CardDrawing } from '../../../components/grid/CardCanvas';
 import type { Clock } from '../../../core/common/clock';
@@ -15,8 +14,10 @@ import { divideRect } from '../../../core/surface/splitRect';
 import { GRID_SIZE } from '../../../core/launchpad/protocol';
 import { getBounds } from '../../../core/surface/geometry';
 import { useAppContext } from '../../../hooks/useAppContext';
+import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
 import { palette } from '../../../theme/tokens';
 
+export const PLACEHOLDER_TEXT = 'Hello';
 const COLUMN_COUNT = 20;
 /** The start of the text stays still for this long, so that it can be read. */
 const START_DELAY_MS = 1200;
@@ -29,10 +30,11 @@ function createPreviewDrawing(content: PreviewContent, clock: Clock | undefined)
   let firstColumn = -1;
   return {
     draw(painter, size) {
-      divideRect(getBounds(size), COLUMN_COUNT, GRID_SIZE, 2).forEach((cell, index) => {
+      const gap = Math.min(2, size.width / 130);
+      divideRect(getBounds(size), COLUMN_COUNT, GRID_SIZE, gap).forEach((cell, index) => {
         const row = GRID_SIZE - 1 - Math.floor(index / COLUMN_COUNT);
         const color = getPixelColor(content, columns[firstColumn + (index % COLUMN_COUNT)], row);
-        painter.fillRect(cell, color ?? palette.borderDivider, 3);
+        painter.fillRect(cell, color ?? palette.borderDivider, 1.5 * gap);
       });
     },
     subscribe(redraw) {
@@ -49,10 +51,11 @@ function createPreviewDrawing(content: PreviewContent, clock: Clock | undefined)
 }
 
 export function BillboardPreview(props: PreviewContent & { isAnimated: boolean }): ReactElement {
-  const { text, speed, color, look } = props;
+  const { speed, color, look } = props;
+  const text = props.text || PLACEHOLDER_TEXT;
   const { clock } = useAppContext().services;
   const isFocused = useIsFocused();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const isAnimated = props.isAnimated && isFocused && !isMotionReduced;
   const drawing = useMemo(
     () => createPreviewDrawing({ text, speed, color, look }, isAnimated ? clock : undefined),

@@ -1,0 +1,58 @@
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { CONTROLLER_TYPE_ICONS } from '../controllerTypes';
+import { ControllerMenu } from './ControllerMenu';
+import { STRIP_FONT_SCALE, stripStyles } from './StripButton';
+import { STRIP_GAP } from './stripLayout';
+import { StripPressable } from './StripPressable';
+import { useSurfaceSession } from './useSurfaceSession';
+
+interface ControllerMenuButtonProps extends Pick<
+  ComponentProps<typeof ControllerMenu>,
+  'actions' | 'otherControllers'
+> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The controller's name, which opens its menu. */
+export function ControllerMenuButton({ style, ...menu }: ControllerMenuButtonProps): ReactElement {
+  const { controller } = useSurfaceSession();
+  const isRegular = useLayoutSize().sizeClass === 'regular';
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  return (
+    <>
+      <StripPressable
+        label={`${controller.name} menu`}
+        onPress={() => setIsMenuVisible(true)}
+        style={[stripStyles.raised, styles.button, style]}
+      >
+        {isRegular && <Icon name={CONTROLLER_TYPE_ICONS[controller.type]} size={20} />}
+        <AppText
+          variant={isRegular ? 'heading' : 'button'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={STRIP_FONT_SCALE}
+          style={stripStyles.label}
+        >
+          {controller.name}
+        </AppText>
+        <Icon name="chevron-down" size={18} color={palette.textSecondary} />
+      </StripPressable>
+      <ControllerMenu {...menu} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexShrink: 1,
+    maxWidth: 260,
+    gap: spacing.xs,
+    paddingLeft: 12,
+    paddingRight: STRIP_GAP,
+  },
+});

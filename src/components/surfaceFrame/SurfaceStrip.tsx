@@ -1,0 +1,156 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFeatureGate } from '../../hooks/useFeature';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { spacing } from '../../theme/tokens';
+import { ConnectionButton } from './ConnectionButton';
+import { ControllerMenuButton } from './ControllerMenuButton';
+import { StripButton } from './StripButton';
+import { computeStripLayout, STACKED_STRIP_LAYOUT, STRIP_GAP } from './stripLayout';
+import type { SurfaceAction } from './surfaceActions';
+import { useOtherControllers } from './useOtherControllers';
+import { usePaneInsets } from './usePaneInsets';
+import { useSurfaceSession } from './useSurfaceSession';
+
+const REGULAR_PADDING = { paddingHorizontal: 12, paddingVertical: spacing.sm };
+const COMPACT_PADDING = { paddingHorizontal: spacing.sm, paddingVertical: 5 };
+
+export interface SurfaceStripProps {
+  /** Shown in the middle of the strip, or in a row below it in a narrow window. */
+  center?: ReactNode;
+  /** The width to keep free for `center`. */
+  centerWidth?: number;
+  /** In order of importance. `false` entries are skipped, which allows `condition && action`. */
+  actions?: readonly (SurfaceAction | false)[];
+  hasPanic?: boolean;
+  /** Wraps into a block that is four buttons wide, for the corner of a short window. */
+  isStacked?: boolean;
+}
+
+/** Back, the controller's menu, the connection status, the surface's actions and the lock. */
+export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
+  const { center, centerWidth = center ? 280 : 0, actions = [], hasPanic, isStacked } = props;
+  const session = useSurfaceSession();
+  const { controller, isLocked, otherPaneId } = session;
+  const { width, sizeClass } = useLayoutSize();
+  const insets = usePaneInsets();
+  const requireFeature = useFeatureGate();
+  const otherControllers = useOtherControllers();
+
+  const padding = sizeClass === 'regular' ? REGULAR_PADDING : COMPACT_PADDING;
+  const availableActions = actions
+    .filter((action) => action !== false)
+    .filter((action) => !isLocked || action.isPerformanceSafe);
+  const stripActions = availableActions.filter((action) => !action.isMenuOnly);
+  const [previousController] = otherControllers;
+  const switchButtonCount = previousController ? 1 : 0;
+  const layout = isStacked
+    ? STACKED_STRIP_LAYOUT
+    : computeStripLayout(width - insets.left - insets.right - 2 * padding.paddingHorizontal, {
+        fixedButtonCount: hasPanic ? 4 : 3,
+        optionalButtonCount: switchButtonCount + stripActions.length,
+        centerWidth,
+      });
+  const visibleActionCount = Math.max(0, layout.visibleButtonCount - switchButtonCount);
+  const fillStyle = isStacked && styles.fill;
+
+  const navigationButtons = (
+    <>
+      <StripButton
+        icon={otherPaneId ? 'close' : 'chevron-left'}
+        label={otherPaneId ? `Close ${controller.name}` : 'Back'}
+        isDisabled={isLocked}
+        onPress={session.close}
+      />
+      <ControllerMenuButton
+        actions={availableActions}
+        otherControllers={otherControllers}
+        style={fillStyle}
+      />
+    </>
+  );
+  const switchButton = previousController && layout.visibleButtonCount > 0 && (
+    <StripButton
+      icon="swap-horizontal"
+      label={`Switch to ${previousController.name}`}
+      style={fillStyle}
+      onPress={() => session.switchController(previousController.id)}
+    />
+  );
+  const commandButtons = (
+    <>
+      <ConnectionButton showsText={layout.showsStatusText} style={fillStyle} />
+      {stripActions.slice(0, visibleActionCount).map((action) => (
+        <StripButton
+          key={action.label}
+          icon={action.icon}
+          label={action.label}
+          showsLabel={layout.showsLabels}
+          isSelected={action.isSelected}
+          feature={action.feature}
+          style={fillStyle}
+          onPress={() => requireFeature(action.feature, action.onPress)}
+        />
+      ))}
+      {hasPanic && (
+        <StripButton
+          icon="alert-octagon-outline"
+          label="Panic"
+          showsLabel={layout.showsLabels}
+          style={fillStyle}
+          onPress={session.panic}
+        />
+      )}
+      <StripButton
+        icon={isLocked ? 'lock' : 'lock-open-variant-outline'}
+        label={isLocked ? 'Unlock' : 'Performance lock'}
+        isSelected={isLocked}
+        style={fillStyle}
+        onPress={() => session.setLocked(!isLocked)}
+      />
+    </>
+  );
+
+  if (isStacked) {
+    return (
+      <View style={styles.rows}>
+        <View style={styles.row}>{navigationButtons}</View>
+        <View style={styles.row}>
+          {switchButton}
+          {commandButtons}
+        </View>
+        {center}
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.rows, padding]}>
+      <View style={styles.row}>
+        {navigationButtons}
+        {switchButton}
+        <View
+          style={[styles.center, layout.isCenterInline ? { minWidth: centerWidth } : styles.spacer]}
+        >
+          {layout.isCenterInline && center}
+        </View>
+        {commandButtons}
+      </View>
+      {!layout.isCenterInline && center ? <View style={styles.row}>{center}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: STRIP_GAP },
+  row: { flexDirection: 'row', alignItems: 'center', gap: STRIP_GAP },
+  center: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: STRIP_GAP,
+  },
+  spacer: { marginLeft: -STRIP_GAP },
+  fill: { flexGrow: 1 },
+});

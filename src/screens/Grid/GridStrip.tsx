@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { StripTabs } from '../../components/surfaceFrame/StripTabs';
+import type { SurfaceAction } from '../../components/surfaceFrame/surfaceActions';
+import { SurfaceStrip } from '../../components/surfaceFrame/SurfaceStrip';
+import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
+import type { GridArrangement } from '../../core/launchpad/gridLayout';
+import type { GridMode } from '../../core/launchpad/launchpadInput';
+
+export type GridTab = GridMode | 'billboard';
+export type GridSheetName = 'settings' | 'setup';
+
+const TABS = [
+  { value: 'session', label: 'Session', icon: 'view-grid-outline' },
+  { value: 'note', label: 'Note', icon: 'music-note' },
+  { value: 'mixer', label: 'Mixer', icon: 'tune-vertical' },
+  { value: 'billboard', label: 'Billboard', icon: 'message-text-outline' },
+] as const;
+
+const TABS_WIDTH = 360;
+
+interface GridStripProps {
+  arrangement: GridArrangement;
+  tab: GridTab;
+  onSelectTab: (tab: GridTab) => void;
+  onOpenSheet: (name: GridSheetName) => void;
+}
+
+/** Half of a phone has the modes in the menu, because a row of tabs would shrink every pad. */
+export function GridStrip(props: GridStripProps): ReactElement {
+  const { arrangement, tab, onSelectTab, onOpenSheet } = props;
+  const { isEditable } = useSurfaceSession();
+  const hasTabs = arrangement !== 'compact';
+  const isStacked = arrangement === 'flanked';
+  const modeActions = TABS.map<SurfaceAction>(({ value, label, icon }) => ({
+    label,
+    icon,
+    isSelected: value === tab,
+    isMenuOnly: true,
+    isPerformanceSafe: true,
+    onPress: () => onSelectTab(value),
+  }));
+
+  return (
+    <SurfaceStrip
+      hasPanic
+      isStacked={isStacked}
+      centerWidth={TABS_WIDTH}
+      center={
+        hasTabs && (
+          <StripTabs
+            label="Grid mode"
+            options={TABS}
+            value={tab}
+            isStacked={isStacked}
+            style={[!isStacked && styles.tabs, arrangement === 'hardware' && styles.inlineTabs]}
+            onChange={onSelectTab}
+          />
+        )
+      }
+      actions={[
+        ...(hasTabs ? [] : modeActions),
+        isEditable && {
+          label: 'Grid settings',
+          icon: 'tune-variant',
+          onPress: () => onOpenSheet('settings'),
+        },
+        {
+          label: 'Set up your DAW',
+          icon: 'book-open-outline',
+          isMenuOnly: true,
+          onPress: () => onOpenSheet('setup'),
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flex: 1 },
+  inlineTabs: { maxWidth: 420 },
+});
