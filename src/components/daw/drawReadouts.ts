@@ -41,7 +41,7 @@ export function drawColorBar(painter: Painter, { width, height }: Size, color: s
 
 /** Seven fixed columns that fill the cell, so that text can run across several strips. */
 export function drawDisplayCell(painter: Painter, visual: DisplayCellVisual, size: Size): void {
-  const area = { x: 6, y: 5, width: size.width - 2, height: size.height - 11 };
+  const area = { x: 5, y: 5, width: size.width - 8, height: size.height - 11 };
   const rowHeight = area.height / 2;
   const pitch = area.width / CELL_LENGTH;
   const textSize = Math.floor(

@@ -4,7 +4,14 @@ import { getBounds, getRectCenter, type Rect, type Size } from '../../core/surfa
 import { palette } from '../../theme/tokens';
 import type { Painter } from '../surface/drawing/Painter';
 import { createRadialGradient } from '../surface/drawing/paints';
-import { applyOpacity, BLACK, darkenColor, lightenColor, WHITE } from '../surface/drawing/shades';
+import {
+  applyOpacity,
+  BLACK,
+  darkenColor,
+  getShades,
+  lightenColor,
+  WHITE,
+} from '../surface/drawing/shades';
 import type { GridPadVisual, PadMark } from '../../core/launchpad/scene/gridVisuals';
 
 /** Corner radii, as fractions of a pad's shorter side. */
@@ -29,42 +36,85 @@ const MARK_ICONS: Record<PadMark, string> = {
 };
 /** Levels are rounded, so that an animation needs only a few paints. */
 const LEVEL_STEP_COUNT = 24;
+/** The gradient starts outside a label, so that the label has an even background. */
+const LABEL_STOPS = [0.5, 1];
+
+interface BodyColors {
+  center: string;
+  rim: string;
+  stops: number[] | undefined;
+}
+
+interface Overlay {
+  color: string;
+  opacity: number;
+}
+
+function dimColor(color: string, brightness: number): string {
+  return mixColors(palette.surfaceCard, color, brightness);
+}
 
 export function getPadRadius(themeId: ThemeId, { width, height }: Size): number {
   const ratio = RADIUS_RATIOS[themeId];
   return ratio === 0 ? 0 : Math.max(6, Math.min(width, height) * ratio);
 }
 
-function drawBody(painter: Painter, { fill, color }: GridPadVisual, bounds: Rect): void {
-  const radius = getPadRadius(painter.themeId, bounds);
-  const isFlat = painter.themeId === 'minimal';
-  const fillRadially = (center: string, rim: string, stops?: number[]): void => {
-    const reach = Math.hypot(bounds.width, bounds.height) / 2;
-    const gradient = createRadialGradient(getRectCenter(bounds), reach, [center, rim], stops);
-    painter.fillRect(bounds, isFlat ? rim : gradient, radius);
-  };
-  if (fill === 'off') {
-    const unlit = UNLIT_COLORS[painter.themeId];
-    painter.fillRect(bounds, unlit.fill, radius);
-    painter.strokeRect(bounds, unlit.border, radius);
-  } else if (fill === 'static') {
-    const dim = (ratio: number): string => mixColors(palette.surfaceCard, color, ratio);
-    fillRadially(dim(0.78), dim(0.5), [0.15, 1]);
-    painter.strokeRect(bounds, dim(0.74), radius);
-  } else if (fill === 'bright') {
-    if (!isFlat) painter.drawGlow(bounds, applyOpacity(color, 0.6), radius, 7);
-    fillRadially(lightenColor(color, 0.62), darkenColor(color, 0.06), [0, 0.7]);
-    painter.strokeRect(bounds, lightenColor(color, 0.6), radius, 1.5);
-  } else {
-    fillRadially(darkenColor(color, 0.66), darkenColor(color, 0.84));
-    painter.strokeRect(bounds, color, radius, 2.5);
+/** The colors of the pad's radial gradient. The Minimal theme has no gradient. */
+function getBodyColors({ fill, color, label }: GridPadVisual, themeId: ThemeId): BodyColors {
+  const createColors = (center: string, rim: string, stops?: number[]): BodyColors => ({
+    center: themeId === 'minimal' ? rim : center,
+    rim,
+    stops: label ? LABEL_STOPS : stops,
+  });
+  switch (fill) {
+    case 'off':
+      return createColors(UNLIT_COLORS[themeId].fill, UNLIT_COLORS[themeId].fill);
+    case 'static':
+      return createColors(dimColor(color, 0.78), dimColor(color, 0.5), [0.15, 1]);
+    case 'bright':
+      return createColors(lightenColor(color, 0.62), darkenColor(color, 0.06), [0, 0.7]);
+    case 'outline':
+      return createColors(darkenColor(color, 0.66), darkenColor(color, 0.84));
   }
 }
 
+function drawBody(painter: Painter, visual: GridPadVisual, bounds: Rect): void {
+  const { themeId } = painter;
+  const { fill, color } = visual;
+  const radius = getPadRadius(themeId, bounds);
+  const { center, rim, stops } = getBodyColors(visual, themeId);
+  const reach = Math.hypot(bounds.width, bounds.height) / 2;
+  const source =
+    center === rim ? rim : createRadialGradient(getRectCenter(bounds), reach, [center, rim], stops);
+  if (fill === 'bright' && themeId !== 'minimal') {
+    painter.drawGlow(bounds, applyOpacity(color, 0.6), radius, 7);
+  }
+  painter.fillRect(bounds, source, radius);
+  if (fill === 'off') painter.strokeRect(bounds, UNLIT_COLORS[themeId].border, radius);
+  else if (fill === 'static') painter.strokeRect(bounds, dimColor(color, 0.74), radius);
+  else if (fill === 'bright') painter.strokeRect(bounds, lightenColor(color, 0.6), radius, 1.5);
+  else painter.strokeRect(bounds, color, radius, 2.5);
+}
+
+/** The translucent layers over the body: the phase of a pulse or flash, and the touch. */
+function listOverlays({ fill, color, level, isTouched }: GridPadVisual): Overlay[] {
+  const overlays: Overlay[] = [];
+  if (level !== undefined) {
+    const stepped = Math.round(level * LEVEL_STEP_COUNT) / LEVEL_STEP_COUNT;
+    overlays.push(
+      fill === 'outline'
+        ? { color, opacity: 0.3 * stepped }
+        : { color: darkenColor(color, 0.4), opacity: 0.7 * (1 - stepped) }
+    );
+  }
+  if (isTouched) overlays.push({ color: WHITE, opacity: 0.16 });
+  return overlays;
+}
+
 function getMarkColor({ fill, color }: GridPadVisual): string {
-  if (fill === 'off') return darkenColor(palette.stateRecord, 0.25);
+  if (fill === 'off') return darkenColor(palette.stateRecord, 0.15);
   if (fill === 'outline') return lightenColor(color, 0.6);
-  return darkenColor(color, 0.92);
+  return BLACK;
 }
 
 function drawMark(painter: Painter, visual: GridPadVisual, mark: PadMark, bounds: Rect): void {
@@ -74,32 +124,35 @@ function drawMark(painter: Painter, visual: GridPadVisual, mark: PadMark, bounds
   painter.drawIcon(MARK_ICONS[mark], getRectCenter(bounds), size, getMarkColor(visual));
 }
 
-function drawLabel(painter: Painter, visual: GridPadVisual, label: string, bounds: Rect): void {
-  const ground = visual.fill === 'bright' ? visual.color : darkenColor(visual.color, 0.24);
-  const isLight = visual.fill !== 'off' && getContrastRatio(ground, WHITE) < 4.5;
-  const color = visual.fill === 'off' ? palette.textTertiary : isLight ? BLACK : WHITE;
-  const size = Math.min(bounds.width, bounds.height) < 56 ? 11 : 14;
-  painter.drawText(label, bounds, { font: 'semibold', size, color });
+/** One of black and white reaches 4.5:1 on any even color. */
+function getLabelColor(visual: GridPadVisual, themeId: ThemeId, overlays: Overlay[]): string {
+  if (visual.fill === 'off' && !visual.isTouched) return palette.textSecondary;
+  const background = overlays.reduce(
+    (below, { color, opacity }) => mixColors(below, color, opacity),
+    getBodyColors(visual, themeId).center
+  );
+  return getContrastRatio(background, WHITE) >= getContrastRatio(background, BLACK) ? WHITE : BLACK;
 }
 
-export function drawGridPad(painter: Painter, visual: GridPadVisual, size: Size): void {
-  const { fill, color, level, mark, label } = visual;
+export function drawGridPad(painter: Painter, pad: GridPadVisual, size: Size): void {
+  const { fill, mark, label } = pad;
+  // A dark mark would vanish on a dim color.
+  const visual = mark && fill === 'bright' ? { ...pad, color: getShades(pad.color).active } : pad;
   const bounds = getBounds(size);
   const radius = getPadRadius(painter.themeId, size);
-  const key = `gridPad ${fill} ${color} ${size.width} ${size.height}`;
+  const key = `gridPad ${fill} ${visual.color} ${Boolean(label)} ${size.width} ${size.height}`;
   painter.drawCached(key, (part) => drawBody(part, visual, bounds));
-  if (level !== undefined) {
-    const stepped = Math.round(level * LEVEL_STEP_COUNT) / LEVEL_STEP_COUNT;
-    const overlay =
-      fill === 'outline'
-        ? applyOpacity(color, 0.4 * stepped)
-        : applyOpacity(darkenColor(color, 0.4), 0.7 * (1 - stepped));
-    painter.fillRect(bounds, overlay, radius);
+  const overlays = listOverlays(visual);
+  for (const { color, opacity } of overlays) {
+    painter.fillRect(bounds, applyOpacity(color, opacity), radius);
   }
+  if (visual.isTouched) painter.strokeRect(bounds, WHITE, radius, 2);
   if (mark) drawMark(painter, visual, mark, bounds);
-  if (label) drawLabel(painter, visual, label, bounds);
-  if (visual.isTouched) {
-    painter.fillRect(bounds, applyOpacity(WHITE, 0.16), radius);
-    painter.strokeRect(bounds, WHITE, radius, 2);
+  if (label) {
+    painter.drawText(label, bounds, {
+      font: 'semibold',
+      size: Math.min(size.width, size.height) < 56 ? 11 : 14,
+      color: getLabelColor(visual, painter.themeId, overlays),
+    });
   }
 }

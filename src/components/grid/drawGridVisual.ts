@@ -43,7 +43,7 @@ function drawTwoLineKey(painter: Painter, button: ButtonVisual, rect: Rect, radi
   painter.drawText(detail, line, {
     font: 'medium',
     size: labelStyle.size - 2,
-    color: colors.detail,
+    color: isTouched ? colors.label : colors.detail,
   });
 }
 
