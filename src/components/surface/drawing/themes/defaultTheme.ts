@@ -107,7 +107,9 @@ function drawKey(painter: Painter, key: KeyShape): KeyTextColors {
     const base = key.isTouched ? lightenColor(shades.border, 0.06) : shades.idle;
     painter.fillRect(rect, createVerticalGradient(rect, [lightenColor(base, 0.045), base]), radius);
     painter.strokeRect(rect, key.isTouched ? shades.active : shades.border, radius);
-    return { label: shades.light, detail: palette.textSecondary };
+    return key.isTouched
+      ? { label: palette.textPrimary, detail: palette.textPrimary }
+      : { label: shades.light, detail: palette.textSecondary };
   }
   const base = key.isTouched ? lightenColor(shades.active, 0.12) : shades.active;
   const glowRadius = Math.max(rect.width, rect.height) * 0.6;

@@ -89,7 +89,7 @@ export const modernTheme: ControlTheme = {
   drawKey(painter, { rect, radius, shades, isLit, isTouched }) {
     if (!isLit) {
       painter.fillRect(rect, isTouched ? lightenColor(shades.border, 0.14) : shades.border, radius);
-      return { label: palette.textPrimary, detail: lightenColor(shades.light, 0.2) };
+      return { label: palette.textPrimary, detail: lightenColor(shades.light, 0.3) };
     }
     const colors = [shades.light, isTouched ? shades.light : shades.active];
     painter.drawGlow({ ...rect, y: rect.y + 3 }, applyOpacity(shades.active, 0.55), radius, 8);

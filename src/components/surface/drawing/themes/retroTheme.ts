@@ -111,7 +111,7 @@ export const retroTheme: ControlTheme = {
   drawPanelGround(painter, rect, _shades, radius) {
     painter.drawClipped(rect, radius, () => {
       drawTexture(painter, 'brushedMetal', rect);
-      painter.fillRect(rect, createVerticalGradient(rect, ['#00000000', '#00000055']));
+      painter.fillRect(rect, createVerticalGradient(rect, ['#00000014', '#00000055']));
     });
   },
 
