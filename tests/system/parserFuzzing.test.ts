@@ -15,7 +15,7 @@ import { DamagedRecordError } from '../../src/services/storage/storedJson';
 import { flushPromises } from '../manualClock';
 import { startStores } from '../testStores';
 
-// The parsers of wire formats, links and files are fuzzed beside their code.
+// Wire formats, links and files are fuzzed beside their code and in the other *Fuzzing files.
 
 const MANY_RUNS = { numRuns: 2_000 };
 

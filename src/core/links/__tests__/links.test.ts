@@ -49,3 +49,17 @@ test('never yields an invalid id', () => {
     })
   );
 });
+
+test('reads any URL as nothing, a file, or a link whose id is a whole path segment', () => {
+  const parts = ['faderloom://', 'FILE://', 'controller', 'a', '..', '%2F', ...'/?#\n\0'];
+  const suffix = fc.string({ unit: fc.constantFrom(...parts), maxLength: 6 });
+  fc.assert(
+    fc.property(fc.constantFrom('', 'faderloom://controller/'), suffix, (prefix, text) => {
+      const link = parseLink(prefix + text);
+      if (link?.kind === 'file') return text.startsWith('FILE://');
+      const controllerId = link?.controllerId;
+      return controllerId === undefined || (prefix + text).split(/[/?#]/)[3] === controllerId;
+    }),
+    { numRuns: 2_000 }
+  );
+});
