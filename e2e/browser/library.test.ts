@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openApp, test } from '../support/app';
+import { getButton } from '../support/editor';
+import { VIEWPORTS } from '../support/screenshots';
 import { createTouchscreen, getPoint } from '../support/touch';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const getMenuButtons = (page: Page) => page.getByRole('button', { name: /^Actions for / });
 
@@ -36,14 +37,38 @@ test('acceptance 10: Restore after a reinstall raises the limit to 10', async ({
   await expect(page.getByText('0 / 10')).toBeVisible();
 });
 
-test('a purchase at the limit returns to the Library and survives a restart', async ({ page }) => {
+test('a purchase at the limit survives a restart', async ({ page }) => {
   await openApp(page, { library: 4 });
   await getButton(page, 'New').tap();
   await getButton(page, 'Unlock DAW for $14.99').tap();
-  await expect(page.getByText('4 / 10')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'New controller' })).toBeVisible();
   await openApp(page);
   await expect(page.getByText('4 / 10')).toBeVisible();
 });
+
+test('the headings of the comparison stay in view on a phone', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 640 });
+  await openApp(page);
+  await getTab(page, 'Plans').tap();
+  await page.getByRole('listitem', { name: /^Save to cloud:/ }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('listitem', { name: /^Saved controllers:/ })).not.toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Compare' })).toBeInViewport();
+});
+
+for (const viewportName of ['tablet', 'phone'] as const) {
+  test(`a newcomer goes from a guide through a purchase to a controller on a ${viewportName}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(VIEWPORTS[viewportName]);
+    await openApp(page);
+    await getButton(page, 'Read the guides').tap();
+    await page.getByRole('searchbox').fill('bitwig');
+    for (const name of ['Bitwig Studio', 'New controller', 'DAW', 'Bitwig Studio', /^Unlock DAW/]) {
+      await getButton(page, name).tap();
+    }
+    await expect(getButton(page, 'Bitwig Studio menu')).toBeVisible();
+  });
+}
 
 test('a new name survives a restart', async ({ page }) => {
   await openApp(page, { library: 1 });

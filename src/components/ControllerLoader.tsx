@@ -6,6 +6,7 @@ import type { ControllerRuntime } from '../core/runtime/controllerRuntime';
 import { useAppStore } from '../hooks/useAppContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useControllerRuntime } from '../hooks/useControllerRuntime';
+import { findEntry } from '../stores/libraryEntry';
 import { EmptyState } from './common/EmptyState';
 import { LoadingPlaceholder } from './common/LoadingPlaceholder';
 import { ScreenFrame } from './common/ScreenFrame';
@@ -26,7 +27,7 @@ export function ControllerLoader({ controllerId, children }: ControllerLoaderPro
   const state = useControllerRuntime(controllerId);
   const name = useAppStore(
     'library',
-    ({ entries }) => entries.find((entry) => entry.controller.id === controllerId)?.controller.name
+    ({ entries }) => findEntry(entries, controllerId)?.controller.name
   );
   if (state.status === 'ready') return <>{children(state)}</>;
 

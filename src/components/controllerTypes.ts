@@ -1,7 +1,7 @@
 import type { ControllerType } from '../core/controller/documentSchema';
-import type { IconName } from './common/Icon';
+import type { IconGlyphName } from './common/Icon';
 
-export const CONTROLLER_TYPE_ICONS: Record<ControllerType, IconName> = {
+export const CONTROLLER_TYPE_ICONS: Record<ControllerType, IconGlyphName> = {
   modular: 'view-dashboard',
   daw: 'tune-vertical',
   grid: 'apps',

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import type { ControllerDocument } from '../core/controller/documentSchema';
 import type { ControllerRuntime } from '../core/runtime/controllerRuntime';
 import { DamagedRecordError } from '../services/storage/storedJson';
+import { findEntry } from '../stores/libraryEntry';
 import { useAppStore } from './useAppContext';
 
 export type ControllerLoadState =
@@ -13,8 +14,9 @@ export type ControllerLoadState =
 
 /** Loads a controller and starts its runtime. Screens use it through `<ControllerLoader>`. */
 export function useControllerRuntime(controllerId: string): ControllerLoadState {
-  const exists = useAppStore('library', ({ entries }) =>
-    entries.some((entry) => entry.controller.id === controllerId)
+  const exists = useAppStore(
+    'library',
+    ({ entries }) => findEntry(entries, controllerId) !== undefined
   );
   const document = useAppStore('library', ({ documents }) => documents.get(controllerId));
   const runtime = useAppStore('runtime', ({ runtimes }) => runtimes.get(controllerId));

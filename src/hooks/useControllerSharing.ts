@@ -1,8 +1,8 @@
 import { getErrorMessage } from '../core/common/errors';
-import type { Controller } from '../core/controller/documentSchema';
 import { createFileName } from '../core/controllerFile/fileNames';
 import { FileProblemError } from '../core/controllerFile/FileProblemError';
 import { exportControllers } from '../stores/exportControllers';
+import { findEntry } from '../stores/libraryEntry';
 import { useAppContext } from './useAppContext';
 import { useFeatureGate } from './useFeature';
 import { useToast } from './useToast';
@@ -18,10 +18,8 @@ export function useControllerSharing(): ControllerSharing {
   const { services, stores } = useAppContext();
   const showToast = useToast();
   const requireFeature = useFeatureGate();
-  const listControllers = (): Controller[] =>
-    stores.library.getState().entries.map((entry) => entry.controller);
   const getName = (id: string): string =>
-    listControllers().find((controller) => controller.id === id)?.name ?? '';
+    findEntry(stores.library.getState().entries, id)?.controller.name ?? '';
 
   async function exportFile(
     ids: string[],
@@ -48,8 +46,8 @@ export function useControllerSharing(): ControllerSharing {
       requireFeature('cloudSave', () => void exportFile([id], getName(id), 'save'));
     },
     backUpLibrary() {
-      const { damagedIds } = stores.library.getState();
-      const ids = [...listControllers().map((controller) => controller.id), ...damagedIds];
+      const { entries, damagedIds } = stores.library.getState();
+      const ids = [...entries.map(({ controller }) => controller.id), ...damagedIds];
       return exportFile(
         ids,
         `Library backup ${services.clock.getTimestamp().slice(0, 10)}`,

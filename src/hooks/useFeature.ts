@@ -7,6 +7,7 @@ import {
   listLockedFeatures,
   PLAN_NAMES,
 } from '../core/plans/features';
+import { findEntry } from '../stores/libraryEntry';
 import { useAppContext, useAppStore } from './useAppContext';
 import { useUpgrade } from './useUpgrade';
 
@@ -45,7 +46,7 @@ export function useLockedFeatures(controllerId: string): Feature[] {
   const plan = useAppStore('plan', (state) => state.plan);
   const requiredFeatures = useAppStore(
     'library',
-    ({ entries }) => entries.find((entry) => entry.controller.id === controllerId)?.requiredFeatures
+    ({ entries }) => findEntry(entries, controllerId)?.requiredFeatures
   );
   return listLockedFeatures(plan, requiredFeatures ?? []);
 }

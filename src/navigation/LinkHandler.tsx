@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { parseLink } from '../core/links/links';
 import { useAppContext, useAppStore } from '../hooks/useAppContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { findEntry } from '../stores/libraryEntry';
 
 const UNKNOWN_CONTROLLER_MESSAGE =
   'That controller is not in your library. It may have been deleted.';
@@ -19,7 +20,7 @@ export function LinkHandler(): null {
 
     function openController(controllerId: string | undefined): void {
       const { entries } = stores.library.getState();
-      if (controllerId && entries.some(({ controller }) => controller.id === controllerId)) {
+      if (controllerId && findEntry(entries, controllerId)) {
         navigation.navigate('Surface', { controllerId });
       } else {
         const params = { message: UNKNOWN_CONTROLLER_MESSAGE };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '../components/common/AppText';
-import { Icon, type IconName } from '../components/common/Icon';
+import { Icon, type IconGlyphName } from '../components/common/Icon';
 import { SpringPressable } from '../components/common/SpringPressable';
 import { useFontScale } from '../hooks/useFontScale';
 import { useMotionMode } from '../hooks/useIsMotionReduced';
@@ -13,7 +13,7 @@ import { durationsMs, fontFamilies, palette, sizes } from '../theme/tokens';
 import type { TabRoutes } from './routes';
 import { computeTabLayout, TAB_FONT_SIZE } from './tabLayout';
 
-const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+const ICONS_BY_ROUTE: Record<keyof TabRoutes, IconGlyphName> = {
   Library: 'view-grid',
   Connections: 'midi-port',
   Guides: 'book-open-variant',
@@ -21,9 +21,9 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'cog',
 };
 
-const ICON_SIZE = 24;
-const ICON_GAP = 8;
-const INDICATOR_WIDTH = 20;
+const GLYPH_SIZE = 24;
+const GLYPH_GAP = 8;
+const SELECTION_MARK_WIDTH = 20;
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { width, sizeClass } = useLayoutSize();
@@ -33,10 +33,10 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
     state.routeNames,
     availableWidth,
     useFontScale(),
-    isShort ? ICON_SIZE + ICON_GAP : 0
+    isShort ? GLYPH_SIZE + GLYPH_GAP : 0
   );
   const tabEnd = tabWidths.slice(0, state.index + 1).reduce((sum, tabWidth) => sum + tabWidth, 0);
-  const indicatorOffset = tabEnd - ((tabWidths[state.index] ?? 0) + INDICATOR_WIDTH) / 2;
+  const indicatorOffset = tabEnd - ((tabWidths[state.index] ?? 0) + SELECTION_MARK_WIDTH) / 2;
   const reduceMotion = useMotionMode();
   const indicatorStyle = useAnimatedStyle(() => ({
     transform: [
@@ -72,8 +72,8 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
               onPress={() => selectTab(route)}
             >
               <Icon
-                name={TAB_ICONS[route.name as keyof TabRoutes]}
-                size={ICON_SIZE}
+                name={ICONS_BY_ROUTE[route.name as keyof TabRoutes]}
+                size={GLYPH_SIZE}
                 color={color}
               />
               <AppText
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: ICON_GAP,
+    gap: GLYPH_GAP,
   },
   shortTab: { minHeight: sizes.touchTarget, paddingVertical: 0, flexDirection: 'row' },
   label: { fontFamily: fontFamilies.semibold, fontSize: TAB_FONT_SIZE, lineHeight: 14 },
@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 35,
     left: 0,
-    width: INDICATOR_WIDTH,
+    width: SELECTION_MARK_WIDTH,
     height: 3,
     borderRadius: 2,
     backgroundColor: palette.accent,

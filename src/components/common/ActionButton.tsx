@@ -4,15 +4,15 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { BUTTON_VARIANTS, type ActionButtonVariant } from './buttonVariants';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconGlyphName } from './Icon';
 import { LockBadge } from './LockBadge';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 export interface ActionButtonProps extends Omit<SpringPressableProps, 'children'> {
   label: string;
   variant?: ActionButtonVariant;
-  icon?: IconName;
-  trailingIcon?: IconName;
+  icon?: IconGlyphName;
+  trailingIcon?: IconGlyphName;
   /** Shows progress in place of the icon and ignores presses. */
   isBusy?: boolean;
 }

@@ -5,12 +5,12 @@ import { useFontScale } from '../../hooks/useFontScale';
 import { palette, spacing } from '../../theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
+import type { IconGlyphName } from './Icon';
 import { IconTile } from './IconTile';
 import type { LabeledAction } from './noticeTones';
 
 interface EmptyStateProps {
-  icon?: IconName;
+  icon?: IconGlyphName;
   /** Replaces `icon`. */
   illustration?: ReactNode;
   title: string;

@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 
 import { palette, sizes } from '../../theme/tokens';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconGlyphName = MaterialDesignIconsIconName;
 
 interface IconProps {
-  name: IconName;
+  name: IconGlyphName;
   size?: number;
   color?: string;
 }

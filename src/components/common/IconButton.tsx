@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { palette, radii, sizes } from '../../theme/tokens';
 import { BUTTON_VARIANTS, type ActionButtonVariant } from './buttonVariants';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconGlyphName } from './Icon';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {
-  icon: IconName;
+  icon: IconGlyphName;
   /** Read by screen readers. */
   label: string;
   /** `plain` is a gray icon without a background. */

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { mixColors } from '../../core/common/color';
 import { palette } from '../../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconGlyphName } from './Icon';
 
 interface IconTileProps {
-  icon: IconName;
+  icon: IconGlyphName;
   /** `#RRGGBB`. Absent: a neutral tile. */
   hue?: string;
   size?: number;

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { palette, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconGlyphName } from './Icon';
 import { LockBadge } from './LockBadge';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
@@ -15,7 +15,7 @@ export interface ListRowProps extends Pick<
   subtitle?: string;
   titleColor?: string;
   subtitleColor?: string;
-  icon?: IconName;
+  icon?: IconGlyphName;
   /** Replaces `icon`. */
   leading?: ReactNode;
   /** Absent: a chevron when the row is pressable. A pressable row must not contain buttons. */

@@ -5,7 +5,7 @@ import type { Feature } from '../../core/plans/features';
 import { useFeatureGate } from '../../hooks/useFeature';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette } from '../../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconGlyphName } from './Icon';
 import { ListRow } from './ListRow';
 import { ModalSheet, type ModalSheetProps } from './ModalSheet';
 import { runAfterSheetCloses } from './runAfterSheetCloses';
@@ -13,7 +13,7 @@ import { runAfterSheetCloses } from './runAfterSheetCloses';
 export interface SheetMenuItem {
   label: string;
   description?: string;
-  icon?: IconName;
+  icon?: IconGlyphName;
   /** Without it in the plan the item shows a lock and runs only after a purchase. */
   feature?: Feature;
   isChecked?: boolean;

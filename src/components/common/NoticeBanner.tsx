@@ -6,13 +6,13 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette, radii, spacing } from '../../theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconGlyphName } from './Icon';
 import { IconButton } from './IconButton';
 import { type LabeledAction, NOTICE_TONES, type NoticeTone } from './noticeTones';
 
 export interface NoticeBannerProps {
   tone?: NoticeTone;
-  icon?: IconName;
+  icon?: IconGlyphName;
   title?: string;
   message: string;
   action?: LabeledAction;

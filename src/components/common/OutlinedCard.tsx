@@ -4,13 +4,13 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
 import { palette, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
+import type { IconGlyphName } from './Icon';
 import { IconTile } from './IconTile';
 
 interface OutlinedCardProps extends ViewProps {
   /** Adds a header row with `icon` before the title and `accessory` after it. */
   title?: string;
-  icon?: IconName;
+  icon?: IconGlyphName;
   accessory?: ReactNode;
 }
 

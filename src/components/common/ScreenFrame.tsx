@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, sizes, spacing } from '../../theme/tokens';
 import { ChromeTextScale } from './ChromeTextScale';
@@ -36,7 +37,8 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const margins = useScreenMargins();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const column = [styles.column, { maxWidth: maxContentWidth }];
+  const columnScale = useColumnScale();
+  const column = [styles.column, { maxWidth: maxContentWidth && maxContentWidth * columnScale }];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

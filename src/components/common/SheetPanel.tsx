@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useMotionMode } from '../../hooks/useIsMotionReduced';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { durationsMs, palette, radii, spacing } from '../../theme/tokens';
@@ -49,6 +50,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isBottomSheet = useLayoutSize().sizeClass === 'compactPortrait';
   const isSideSheet = !isBottomSheet && placement === 'side';
+  const columnScale = useColumnScale();
   const reduceMotion = useMotionMode();
   const entryProgress = useSharedValue(0);
   const [isCramped, setIsCramped] = useState(false);
@@ -84,7 +86,7 @@ export function SheetPanel({
     : [floatingMargins, isSideSheet && styles.sideStage];
   const shapeStyle = isBottomSheet
     ? [styles.bottomPanel, { paddingBottom: insets.bottom }]
-    : { maxWidth };
+    : { maxWidth: maxWidth * columnScale };
   const hasFixedFooter = !isScrollable || !isCramped;
   const footerRow = (
     <View style={styles.footer}>

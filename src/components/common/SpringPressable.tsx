@@ -8,7 +8,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useMotionMode } from '../../hooks/useIsMotionReduced';
 import { durationsMs } from '../../theme/tokens';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const ReanimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_OPACITY_DROP = 0.3;
 const DISABLED_OPACITY = 0.4;
@@ -47,7 +47,7 @@ export function SpringPressable({
     transform: [{ scale: 1 - (1 - pressedScale) * pressProgress.get() }],
   }));
   return (
-    <AnimatedPressable
+    <ReanimatedPressable
       {...pressableProps}
       role={role}
       accessibilityHint={[lockHint, accessibilityHint].filter(Boolean).join('. ') || undefined}

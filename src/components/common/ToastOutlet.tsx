@@ -20,15 +20,15 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
     return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
   const action = toast?.action;
-  const needsAttention = action !== undefined || toast?.tone === 'error';
+  const isDismissible = action !== undefined || toast?.tone === 'error';
 
   useEffect(() => {
     if (!toast) return;
     announceText(toast.message);
-    const durationMs = needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const durationMs = isDismissible ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(() => setToast(undefined), durationMs);
     return () => clearTimeout(timer);
-  }, [toast, needsAttention]);
+  }, [toast, isDismissible]);
 
   function runAction(): void {
     setToast(undefined);
@@ -41,7 +41,7 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
     // The banner mounts again when a sheet opens or closes.
     isAnnounced: false,
     action: action && { ...action, onPress: runAction },
-    onDismiss: needsAttention ? () => setToast(undefined) : undefined,
+    onDismiss: isDismissible ? () => setToast(undefined) : undefined,
   };
   return (
     <ToastContext value={showToast}>

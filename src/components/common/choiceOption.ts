@@ -1,10 +1,10 @@
 import type { Feature } from '../../core/plans/features';
-import type { IconName } from './Icon';
+import type { IconGlyphName } from './Icon';
 
 export interface ChoiceOption<TValue> {
   value: TValue;
   label: string;
-  icon?: IconName;
+  icon?: IconGlyphName;
   /** A second line, shown in menus only. */
   description?: string;
   /** Without it in the plan the option shows a lock and is chosen only after a purchase. */

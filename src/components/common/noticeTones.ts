@@ -1,5 +1,5 @@
 import { palette } from '../../theme/tokens';
-import type { IconName } from './Icon';
+import type { IconGlyphName } from './Icon';
 
 export const NOTICE_TONES = {
   info: { icon: 'information-outline', hue: palette.textSecondary },
@@ -7,12 +7,12 @@ export const NOTICE_TONES = {
   success: { icon: 'check-circle', hue: palette.statusConnected },
   warning: { icon: 'alert-outline', hue: palette.statusWaiting },
   error: { icon: 'alert-circle-outline', hue: palette.textError },
-} as const satisfies Record<string, { icon: IconName; hue: string }>;
+} as const satisfies Record<string, { icon: IconGlyphName; hue: string }>;
 
 export type NoticeTone = keyof typeof NOTICE_TONES;
 
 export interface LabeledAction {
   label: string;
-  icon?: IconName;
+  icon?: IconGlyphName;
   onPress: () => void;
 }

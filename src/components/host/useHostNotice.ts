@@ -3,12 +3,12 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNetworkJoin } from '../../hooks/useNetworkJoin';
 import { useConnectionSummary } from '../../hooks/usePorts';
 import { palette } from '../../theme/tokens';
-import type { IconName } from '../common/Icon';
+import type { IconGlyphName } from '../common/Icon';
 import type { LabeledAction } from '../common/noticeTones';
 import { useSurfaceSession } from '../surfaceFrame/useSurfaceSession';
 
 export interface SurfaceNotice {
-  icon: IconName;
+  icon: IconGlyphName;
   hue: string;
   title: string;
   message: string;

@@ -5,7 +5,7 @@ import type { Feature } from '../../core/plans/features';
 import { useLockHint } from '../../hooks/useFeature';
 import { fontScaleLimits, palette, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import { Icon, type IconGlyphName } from '../common/Icon';
 import { LockBadge } from '../common/LockBadge';
 import { StripPressable, type StripPressableProps } from './StripPressable';
 
@@ -27,7 +27,7 @@ export function StripLabel({ text, color }: { text: string; color: string }): Re
 }
 
 interface StripButtonProps extends Omit<StripPressableProps, 'role' | 'hint' | 'children'> {
-  icon?: IconName;
+  icon?: IconGlyphName;
   /** Shows `label` beside the icon. A button without an icon always shows it. */
   showsLabel?: boolean;
   /** Shows the lock badge while the plan lacks it. The caller gates `onPress`. */

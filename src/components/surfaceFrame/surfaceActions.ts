@@ -1,10 +1,10 @@
 import type { Feature } from '../../core/plans/features';
-import type { IconName } from '../common/Icon';
+import type { IconGlyphName } from '../common/Icon';
 
 /** A command of one surface. It is always in the controller menu, and in the strip if it fits. */
 export interface SurfaceAction {
   label: string;
-  icon: IconName;
+  icon: IconGlyphName;
   onPress: () => void;
   /** Without it in the plan, the action shows a lock and opens Plans. */
   feature?: Feature;

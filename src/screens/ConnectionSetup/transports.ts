@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/common/Icon';
+import type { IconGlyphName } from '../../components/common/Icon';
 
 export type Transport = 'wired' | 'network' | 'bluetooth';
 export type ComputerKind = 'mac' | 'windows';
@@ -7,7 +7,7 @@ export const TRANSPORTS: readonly {
   transport: Transport;
   title: string;
   description: string;
-  icon: IconName;
+  icon: IconGlyphName;
 }[] = [
   {
     transport: 'wired',

@@ -1,7 +1,7 @@
-import type { IconName } from '../../components/common/Icon';
+import type { IconGlyphName } from '../../components/common/Icon';
 import type { ModuleKind } from '../../core/controller/moduleSchema';
 
-export const MODULE_KIND_ICONS: Record<ModuleKind, IconName> = {
+export const MODULE_KIND_ICONS: Record<ModuleKind, IconGlyphName> = {
   fader: 'tune-vertical-variant',
   knob: 'knob',
   button: 'gesture-tap-button',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
-import { Icon, type IconName } from '../../components/common/Icon';
+import { Icon, type IconGlyphName } from '../../components/common/Icon';
 import { mixColors } from '../../core/common/color';
 import { palette, radii } from '../../theme/tokens';
 import { SideCard } from './SideCard';
@@ -11,7 +11,7 @@ interface LegendEntry {
   title: string;
   detail: string;
   color: string;
-  icon?: IconName;
+  icon?: IconGlyphName;
   isOutlined?: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../components/common/Icon';
+import type { IconGlyphName } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
@@ -10,14 +10,14 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../theme/tokens';
 
-export const GUIDE_CATEGORIES: Record<GuideCategory, { title: string; icon: IconName }> = {
+export const GUIDE_CATEGORIES: Record<GuideCategory, { title: string; icon: IconGlyphName }> = {
   basics: { title: 'Get started', icon: 'flag-outline' },
   connection: { title: 'Connect', icon: 'midi-port' },
   daw: { title: 'Set up your DAW', icon: CONTROLLER_TYPE_ICONS.daw },
   grid: { title: 'Grid launcher', icon: CONTROLLER_TYPE_ICONS.grid },
 };
 
-const ICONS_BY_ID_PREFIX: Record<string, IconName> = {
+const ICONS_BY_ID_PREFIX: Record<string, IconGlyphName> = {
   wired: 'usb',
   network: 'wifi',
   bluetooth: 'bluetooth',

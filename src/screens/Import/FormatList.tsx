@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '../../components/common/Icon';
+import type { IconGlyphName } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { spacing } from '../../theme/tokens';
 
-const FORMATS: { icon: IconName; title: string; subtitle: string }[] = [
+const FORMATS: { icon: IconGlyphName; title: string; subtitle: string }[] = [
   { icon: 'tune-vertical', title: 'Faderloom controller or backup', subtitle: '.faderloom.json' },
   { icon: 'view-dashboard-outline', title: 'TouchOSC layout', subtitle: '.tosc or .touchosc' },
   { icon: 'violin', title: 'Cubase or Logic articulations', subtitle: '.expressionmap or .plist' },

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { MenuSheet } from '../../components/common/MenuSheet';
-import { PromptDialog } from '../../components/common/PromptDialog';
-import { nameSchema } from '../../core/controller/fieldSchemas';
+import { RenameControllerDialog } from '../../components/RenameControllerDialog';
 import { useAppContext, useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useControllerSharing } from '../../hooks/useControllerSharing';
@@ -102,19 +101,9 @@ export function ControllerActions({
           },
         ]}
       />
-      <PromptDialog
-        isVisible={dialog === 'rename'}
-        title="Rename controller"
-        label="Name"
-        initialValue={name}
-        schema={nameSchema}
-        confirmLabel="Rename"
-        onCancel={closeDialog}
-        onSubmit={(newName) => {
-          closeDialog();
-          void stores.library.getState().renameController(controllerId, newName);
-        }}
-      />
+      {dialog === 'rename' && (
+        <RenameControllerDialog controllerId={controllerId} name={name} onClose={closeDialog} />
+      )}
       <ConfirmDialog
         isVisible={dialog === 'delete'}
         title={`Delete “${name}”?`}

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { useCardGrid } from '../../components/common/useCardGrid';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { LibraryEntry } from '../../stores/libraryEntry';
+import { findEntry, type LibraryEntry } from '../../stores/libraryEntry';
 import { spacing } from '../../theme/tokens';
 import { ControllerActions } from './ControllerActions';
 import { ControllerCard } from './ControllerCard';
@@ -35,7 +35,7 @@ export function ControllerGrid(): ReactElement {
     (controllerId: string) => setMenu({ controllerId, isVisible: true }),
     []
   );
-  const menuEntry = entries.find(({ controller }) => controller.id === menu.controllerId);
+  const menuEntry = findEntry(entries, menu.controllerId);
 
   const orderedEntries = useMemo(
     () => orderEntries(entries, librarySort, recentIds),

@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/common/Icon';
+import type { IconGlyphName } from '../../components/common/Icon';
 import type { TrafficEntry } from '../../core/runtime/ports';
 import { palette } from '../../theme/tokens';
 
@@ -7,5 +7,5 @@ export const DIRECTION_STYLES = {
   in: { label: 'In', icon: 'arrow-down', color: palette.stateMute },
 } as const satisfies Record<
   TrafficEntry['direction'],
-  { label: string; icon: IconName; color: string }
+  { label: string; icon: IconGlyphName; color: string }
 >;

@@ -12,7 +12,7 @@ import { getTemplateFeature } from '../../core/plans/requiredFeatures';
 import { useFeatureGate } from '../../hooks/useFeature';
 import type { ControllerChoice } from './useCreateController';
 
-const SECTIONS = [
+const TEMPLATE_GROUPS = [
   { title: 'In every plan', templates: DAW_TEMPLATES.filter(({ id }) => !getTemplateFeature(id)) },
   { title: 'DAW expansion', templates: DAW_TEMPLATES.filter(({ id }) => getTemplateFeature(id)) },
 ];
@@ -26,7 +26,7 @@ export function TemplatePicker({
   const { cardWidth, gap, isCompact } = useCardGrid();
   // A row needs the width of two compact cards.
   const width = isCompact ? 2 * cardWidth + gap : cardWidth;
-  return SECTIONS.map(({ title, templates }) => (
+  return TEMPLATE_GROUPS.map(({ title, templates }) => (
     <View key={title}>
       <SectionHeader title={title} />
       <View style={[styles.grid, { gap }]}>

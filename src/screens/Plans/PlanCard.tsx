@@ -11,7 +11,7 @@ import { PLAN_ILLUSTRATIONS } from '../../content/illustrations';
 import { type Plan, PLAN_NAMES } from '../../core/plans/features';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { fontScaleLimits, palette, radii, spacing } from '../../theme/tokens';
 import { PlanButton } from './PlanButton';
 import { describeLimit, PLAN_HIGHLIGHTS } from './planDescriptions';
 
@@ -46,13 +46,21 @@ export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactEl
       <View style={styles.body}>
         <View style={[styles.header, !isCompact && styles.dividedHeader]}>
           <View style={styles.headerRow}>
-            <AppText variant="titleMedium" role="heading">
+            <AppText
+              variant="titleMedium"
+              role="heading"
+              maxFontSizeMultiplier={fontScaleLimits.title}
+            >
               {PLAN_NAMES[plan]}
             </AppText>
             {price === undefined && isLoadingPrices ? (
               <LoadingPlaceholder label="Loading price" style={styles.pricePlaceholder} />
             ) : (
-              <AppText variant="titleMedium" color={isHighlighted ? palette.accentLink : undefined}>
+              <AppText
+                variant="titleMedium"
+                maxFontSizeMultiplier={fontScaleLimits.title}
+                color={isHighlighted ? palette.accentLink : undefined}
+              >
                 {price}
               </AppText>
             )}

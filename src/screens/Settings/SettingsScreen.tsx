@@ -117,5 +117,5 @@ function BackupCard(): ReactElement {
 const styles = StyleSheet.create({
   listCard: { paddingBottom: spacing.xs },
   themeHint: { marginTop: 12 },
-  middleC: { width: 112 },
+  middleC: { minWidth: 112 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
 import { BUTTON_VARIANTS } from '../../../components/common/buttonVariants';
-import type { IconName } from '../../../components/common/Icon';
+import type { IconGlyphName } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { BACKGROUND_COLORS } from '../../../components/surface/drawing/backdrop';
@@ -19,7 +19,7 @@ const ZOOM_STEP = 1.4;
 
 interface ToolButtonProps {
   label: string;
-  icon: IconName;
+  icon: IconGlyphName;
   hasLabel: boolean;
   /** Absent: an ordinary button. */
   isOn?: boolean;

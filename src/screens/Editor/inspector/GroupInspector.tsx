@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
-import type { IconName } from '../../../components/common/Icon';
+import type { IconGlyphName } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { FieldRow } from '../../../components/liveForm/FieldRow';
@@ -23,7 +23,12 @@ import { ColorRow } from './ColorRow';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
 
-const ALIGN_BUTTONS: { label: string; icon: IconName; axis: GridAxis; alignment: Alignment }[] = [
+const ALIGN_BUTTONS: {
+  label: string;
+  icon: IconGlyphName;
+  axis: GridAxis;
+  alignment: Alignment;
+}[] = [
   { label: 'Align left', icon: 'align-horizontal-left', axis: 'x', alignment: 'start' },
   { label: 'Align centers', icon: 'align-horizontal-center', axis: 'x', alignment: 'center' },
   { label: 'Align right', icon: 'align-horizontal-right', axis: 'x', alignment: 'end' },
@@ -32,7 +37,7 @@ const ALIGN_BUTTONS: { label: string; icon: IconName; axis: GridAxis; alignment:
   { label: 'Align bottom', icon: 'align-vertical-bottom', axis: 'y', alignment: 'end' },
 ];
 
-const MOVE_BUTTONS: { label: string; icon: IconName; offset: Point }[] = [
+const MOVE_BUTTONS: { label: string; icon: IconGlyphName; offset: Point }[] = [
   { label: 'Move left', icon: 'arrow-left', offset: { x: -1, y: 0 } },
   { label: 'Move up', icon: 'arrow-up', offset: { x: 0, y: -1 } },
   { label: 'Move down', icon: 'arrow-down', offset: { x: 0, y: 1 } },

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import type { IconName } from '../../../components/common/Icon';
+import type { IconGlyphName } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { IconTile } from '../../../components/common/IconTile';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
@@ -12,7 +12,7 @@ import { NO_SELECTION } from '../sessionStore';
 import { SelectionButtons } from './SelectionButtons';
 
 interface InspectorHeaderProps {
-  icon: IconName;
+  icon: IconGlyphName;
   hue?: string;
   title: string;
   subtitle: string;

@@ -171,7 +171,7 @@ describe('New', () => {
   test('a locked template opens Plans and creates nothing', async () => {
     const { stores } = await renderApp();
     for (const choice of ['New', 'DAW', 'FL Studio']) await pressButton(choice);
-    await screen.findByText(/^All 16 DAW templates: /);
+    await screen.findByText(/^All DAW templates: /);
     expect(listControllers(stores)).toEqual([]);
   });
 
