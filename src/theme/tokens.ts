@@ -32,7 +32,7 @@ export const palette = {
   stateMute: '#38C8F2',
 } as const;
 
-export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 
 export const radii = { badge: 6, control: 10, button: 12, panel: 14, card: 16, sheet: 24 } as const;
 

@@ -43,6 +43,9 @@ export const ControllerCard = memo(function ControllerCard({
   const hasUnsavedDraft = useHasUnsavedDraft(controller.id);
   const typeIcon = CONTROLLER_TYPE_ICONS[controller.type];
   const description = describeController(controller);
+  const isLost = connection.status === 'lost';
+  // The dot's color must not be the only sign of a lost port.
+  const compactDetail = isLost ? connection.text : CONTROLLER_TYPE_NAMES[controller.type];
   const hintParts = [
     description,
     connection.text,
@@ -88,7 +91,7 @@ export const ControllerCard = memo(function ControllerCard({
             <View style={styles.detailRow}>
               {isCompact && <Icon name={typeIcon} size={14} color={palette.textSecondary} />}
               <AppText {...detailProps} style={styles.detail}>
-                {isCompact ? CONTROLLER_TYPE_NAMES[controller.type] : description}
+                {isCompact ? compactDetail : description}
               </AppText>
               {isCompact && <StatusDot status={connection.status} label={connection.text} />}
             </View>
@@ -99,7 +102,7 @@ export const ControllerCard = memo(function ControllerCard({
             <StatusDot status={connection.status} />
             <AppText
               {...detailProps}
-              color={connection.status === 'lost' ? palette.textError : palette.textSecondary}
+              color={isLost ? palette.textError : palette.textSecondary}
               style={styles.detail}
             >
               {connection.text}
