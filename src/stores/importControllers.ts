@@ -6,6 +6,7 @@ import type { ControllerFile } from '../core/controllerFile/controllerFile';
 import { canAddController } from '../core/plans/features';
 import type { AppServices } from '../services/AppServices';
 import type { AppStores } from './appStores';
+import { findEntry } from './libraryEntry';
 import type { SaveResult } from './libraryStore';
 
 export interface ImportOutcome {
@@ -59,12 +60,11 @@ export async function importControllers(
 
   for (const imported of file.controllers) {
     const { entries, damagedIds, addDocument } = library.getState();
-    const controllers = entries.map((entry) => entry.controller);
     let document = revokeNetworkAccess(replaceImageUris(imported, renamedUris));
     const { id, name } = document.controller;
-    if (damagedIds.includes(id) || controllers.some((controller) => controller.id === id)) {
+    if (damagedIds.includes(id) || findEntry(entries, id)) {
       const copy = copyDocument(document, services.createId, services.clock.getTimestamp());
-      const existingNames = controllers.map((controller) => controller.name);
+      const existingNames = entries.map((entry) => entry.controller.name);
       const controller = { ...copy.controller, name: createUniqueName(name, existingNames) };
       document = { ...copy, controller };
     }

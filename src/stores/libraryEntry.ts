@@ -22,6 +22,13 @@ export function createLibraryEntry(document: ControllerDocument): LibraryEntry {
   };
 }
 
+export function findEntry(
+  entries: readonly LibraryEntry[],
+  controllerId: string
+): LibraryEntry | undefined {
+  return entries.find(({ controller }) => controller.id === controllerId);
+}
+
 export function sortEntries(entries: readonly LibraryEntry[]): LibraryEntry[] {
   return [...entries].sort((first, second) => first.controller.order - second.controller.order);
 }

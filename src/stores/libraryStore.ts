@@ -11,6 +11,7 @@ import type { AppServices } from '../services/AppServices';
 import { createDocumentRepository } from '../services/storage/documentRepository';
 import {
   createLibraryEntry,
+  findEntry,
   type LibraryEntry,
   libraryEntrySchema,
   sortEntries,
@@ -61,14 +62,12 @@ export function createLibraryStore(
   const recentsRecord = openRecord('recents', 'your recent controllers', z.array(z.string()));
 
   return createStore<LibraryState>((set, get) => {
-    const findEntry = (id: string): LibraryEntry | undefined =>
-      get().entries.find((entry) => entry.controller.id === id);
     const listControllers = (): Controller[] => get().entries.map((entry) => entry.controller);
 
     /** Makes storage match memory for controller `id`, which may have been deleted. */
     async function persistController(id: string): Promise<SaveResult> {
       const isSaved = await enqueueWrite(`controller/${id}`, () => {
-        const entry = findEntry(id);
+        const entry = findEntry(get().entries, id);
         return entry ? repository.save(entry, get().documents.get(id)) : repository.remove(id);
       });
       return isSaved ? 'saved' : 'failed';
@@ -85,7 +84,7 @@ export function createLibraryStore(
     }
 
     async function patchController(id: string, changes: Partial<Controller>): Promise<SaveResult> {
-      const entry = findEntry(id);
+      const entry = findEntry(get().entries, id);
       if (!entry) return 'failed';
       const controller = { ...entry.controller, ...changes };
       const document = get().documents.get(id);
@@ -110,7 +109,7 @@ export function createLibraryStore(
         // Another caller may have loaded, changed or deleted the controller during the read.
         const loaded = get().documents.get(id);
         if (loaded) return loaded;
-        const entry = findEntry(id);
+        const entry = findEntry(get().entries, id);
         if (!entry) throw new Error(`no controller has id "${id}"`);
         const document = { ...stored, controller: entry.controller };
         set({ documents: new Map(get().documents).set(id, document) });
@@ -136,7 +135,7 @@ export function createLibraryStore(
       },
 
       async updateDocument(id, edit) {
-        if (findEntry(id) && !get().documents.has(id)) await get().loadDocument(id);
+        if (findEntry(get().entries, id) && !get().documents.has(id)) await get().loadDocument(id);
         const current = get().documents.get(id);
         if (!current) return 'failed';
         const edited = edit(current);
@@ -144,7 +143,7 @@ export function createLibraryStore(
         const controller = { ...edited.controller, updatedAt: clock.getTimestamp() };
         const document = { ...edited, controller };
         const entry = createLibraryEntry(document);
-        const previousFeatures = findEntry(id)?.requiredFeatures ?? [];
+        const previousFeatures = findEntry(get().entries, id)?.requiredFeatures ?? [];
         const addsLockedFeature = listLockedFeatures(getPlan(), entry.requiredFeatures).some(
           (feature) => !previousFeatures.includes(feature)
         );
