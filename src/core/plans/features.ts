@@ -10,7 +10,7 @@ export const CONTROLLER_LIMITS: Record<Plan, number> = { essential: 4, daw: 10, 
 
 /** The one table of features: every lock, gate and comparison reads it. */
 export const FEATURES = {
-  advancedTemplates: { plan: 'daw', title: 'All 16 DAW templates' },
+  advancedTemplates: { plan: 'daw', title: 'All DAW templates' },
   extendedButtonMaps: { plan: 'daw', title: 'Extended button maps' },
   retroTheme: { plan: 'pro', title: 'Retro theme' },
   controlStyles: { plan: 'pro', title: 'More control styles' },
