@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
-const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/content/licenses.json');
+const LICENSES_PATH = path.join(ROOT_DIRECTORY, 'src/content/licenses.json');
 
 // Dependencies of Expo and React Native that run only on the developer's computer.
 const BUILD_TOOL_PATTERN = new RegExp(
@@ -71,4 +71,4 @@ packages.push({
   textIndex: texts.push(apacheText) - 1,
 });
 
-fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, texts }, null, 2)}\n`);
+fs.writeFileSync(LICENSES_PATH, `${JSON.stringify({ packages, texts }, null, 2)}\n`);

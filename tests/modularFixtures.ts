@@ -13,13 +13,13 @@ export function createFixturePage(name: string, modules: ControlModule[]) {
   return { ...createPage(createFixtureId(), name), modules };
 }
 
-const SECTIONS = ['Violins', 'Violas', 'Cellos', 'Basses'];
+const STRING_SECTIONS = ['Violins', 'Violas', 'Cellos', 'Basses'];
 const TECHNIQUES = ['legato', 'spiccato', 'pizzicato', 'tremolo'];
 
 /** Entry `index` plays note `index % 128` on channel `1 + index / 128`. */
 export function createLargeBank(entryCount: number) {
   const entries = Array.from({ length: entryCount }, (_, index) => {
-    const label = `${SECTIONS[index >> 7]} ${TECHNIQUES[index % 4]} ${index + 1}`;
+    const label = `${STRING_SECTIONS[index >> 7]} ${TECHNIQUES[index % 4]} ${index + 1}`;
     const entry = createKeyswitchEntry(createFixtureId, label, index % 128);
     return { ...entry, events: [{ ...entry.events[0]!, channel: 1 + (index >> 7) }] };
   });

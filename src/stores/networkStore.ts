@@ -13,7 +13,7 @@ import { hasFeature, type Plan } from '../core/plans/features';
 import { createRtpMidiEndpoint, type EndpointState } from '../core/rtpMidi/rtpMidiEndpoint';
 import type { OscPort, PortProvider, PortReference } from '../core/runtime/ports';
 import type { AppServices } from '../services/AppServices';
-import { createSessionDiscovery, type DiscoveryState } from './networkStoreDiscovery';
+import { createSessionDiscovery, type DiscoveryState } from './sessionDiscovery';
 import type { StorageState } from './storageStore';
 
 const preferencesSchema = z.object({

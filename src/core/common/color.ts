@@ -39,10 +39,14 @@ export function mixColors(from: string, to: string, ratio: number): string {
 }
 
 function getRelativeLuminance(color: string): number {
-  const linearize = (channel: number): number =>
+  const linearizeChannel = (channel: number): number =>
     channel <= 10 ? channel / 255 / 12.92 : ((channel / 255 + 0.055) / 1.055) ** 2.4;
   const [red, green, blue] = parseHexColor(color);
-  return 0.2126 * linearize(red) + 0.7152 * linearize(green) + 0.0722 * linearize(blue);
+  return (
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue)
+  );
 }
 
 /** The WCAG 2 contrast ratio, in 1..21. */

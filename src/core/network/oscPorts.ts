@@ -75,17 +75,17 @@ function createPort(
     cancelTimer = clock.startTimer(() => setProblem(undefined), WARNING_DURATION_MS);
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     cancelTimer?.();
-    pendingRetries.delete(reconnect);
+    pendingRetries.delete(reopenConnection);
     attempt.releaseSocket?.();
     attempt = {};
   }
 
   function retryLater(cause: OscProblem | undefined): void {
-    disconnect();
-    cancelTimer = clock.startTimer(reconnect, REOPEN_DELAY_MS);
-    pendingRetries.add(reconnect);
+    closeConnection();
+    cancelTimer = clock.startTimer(reopenConnection, REOPEN_DELAY_MS);
+    pendingRetries.add(reopenConnection);
     setProblem(cause);
     setStatus('lost');
   }
@@ -104,7 +104,7 @@ function createPort(
       reason === 'closed' ? retryLater(undefined) : raiseWarning({ type: reason }),
   };
 
-  async function connect({ host, sendPort, receivePort = 0 }: OscEndpoint): Promise<void> {
+  async function openConnection({ host, sendPort, receivePort = 0 }: OscEndpoint): Promise<void> {
     const current = attempt;
     const address = await network.resolveHost(host).catch(() => undefined);
     if (attempt !== current) return;
@@ -120,15 +120,15 @@ function createPort(
     setStatus('connected');
   }
 
-  function reconnect(): void {
-    disconnect();
-    if (endpoint) void connect(endpoint);
+  function reopenConnection(): void {
+    closeConnection();
+    if (endpoint) void openConnection(endpoint);
   }
 
   function setEndpoint(nextEndpoint: OscEndpoint | undefined): void {
     setProblem(undefined);
     endpoint = nextEndpoint;
-    reconnect();
+    reopenConnection();
     setStatus(endpoint ? 'connecting' : 'closed');
   }
 

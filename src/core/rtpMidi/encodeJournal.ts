@@ -41,7 +41,11 @@ function createChapters(): ChannelChapters {
   };
 }
 
-function addEntry(chapters: ChannelChapters, { key, value }: JournalEntry, lossBit: number): void {
+function addJournalEntry(
+  chapters: ChannelChapters,
+  { key, value }: JournalEntry,
+  lossBit: number
+): void {
   const type = (key >> 8) & 0xf0;
   const number = key & 0x7f;
   chapters.channelBit &= lossBit;
@@ -111,7 +115,11 @@ export function encodeJournal(
   for (const entry of entries) {
     const lossBit = entry.packetNumber === packetNumber - 1 ? 0 : SINGLE_LOSS_BIT;
     journalBit &= lossBit;
-    addEntry((chaptersByChannel[(entry.key >> 8) & 0x0f] ??= createChapters()), entry, lossBit);
+    addJournalEntry(
+      (chaptersByChannel[(entry.key >> 8) & 0x0f] ??= createChapters()),
+      entry,
+      lossBit
+    );
   }
   const channelJournals: number[][] = [];
   chaptersByChannel.forEach((chapters, channelIndex) => {

@@ -183,7 +183,7 @@ export function createPeerSession(
     }
   }
 
-  function restart(nextPeer: NetworkPeer): void {
+  function resetSession(nextPeer: NetworkPeer): void {
     endAttempt();
     peer = nextPeer;
     backoffMs = FIRST_BACKOFF_MS;
@@ -191,7 +191,7 @@ export function createPeerSession(
   }
 
   function join(nextPeer: NetworkPeer): void {
-    restart(nextPeer);
+    resetSession(nextPeer);
     void startInviting();
   }
 
@@ -202,7 +202,7 @@ export function createPeerSession(
   ): void {
     // The peer has already given up the earlier connection, and BY could end its new one.
     discardAttempt();
-    restart(nextPeer);
+    resetSession(nextPeer);
     attempt = {
       isInitiator: false,
       token,

@@ -42,8 +42,8 @@ export function createMidiPort(
     listPorts,
     open(inputReference, outputReference) {
       unsubscribe ??= hub.onPortsChanged(() => {
-        output.refresh();
-        input.refresh();
+        output.refreshPorts();
+        input.refreshPorts();
       });
       // The output opens first, so that a host's first query can be answered.
       output.setReference(outputReference);

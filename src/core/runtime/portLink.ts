@@ -17,7 +17,7 @@ export interface PortLinkOptions<TConnection> {
 export interface PortLink<TConnection> {
   setReference: (reference: PortReference | undefined) => void;
   /** Call when the list of ports changed. */
-  refresh: () => void;
+  refreshPorts: () => void;
   getStatus: () => PortStatus;
   getConnection: () => TConnection | undefined;
 }
@@ -39,14 +39,14 @@ export function createPortLink<TConnection extends { close: () => void }>(
     options.onChange();
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     cancelRetry?.();
     connection?.close();
     connection = undefined;
     attempt = undefined;
   }
 
-  async function connect(portId: string): Promise<void> {
+  async function openConnection(portId: string): Promise<void> {
     const currentAttempt = { portId };
     attempt = currentAttempt;
     setStatus('connecting');
@@ -58,7 +58,7 @@ export function createPortLink<TConnection extends { close: () => void }>(
       setStatus('connected');
     } else {
       attempt = undefined;
-      cancelRetry = options.clock.startTimer(refresh, REOPEN_DELAY_MS);
+      cancelRetry = options.clock.startTimer(refreshPorts, REOPEN_DELAY_MS);
       setStatus('lost');
     }
   }
@@ -74,12 +74,12 @@ export function createPortLink<TConnection extends { close: () => void }>(
     recordSiblings(ports, port?.id);
     if (port && port.id === attempt?.portId) return;
     if (ports.some(({ id }) => id === attempt?.portId)) options.onLeave?.();
-    disconnect();
-    if (port) void connect(port.id);
+    closeConnection();
+    if (port) void openConnection(port.id);
     else setStatus(reference ? 'lost' : 'closed');
   }
 
-  function refresh(): void {
+  function refreshPorts(): void {
     const ports = options.listCandidates();
     // First, so that a new port of the same name cannot make the one in use ambiguous.
     recordSiblings(ports, attempt?.portId);
@@ -92,7 +92,7 @@ export function createPortLink<TConnection extends { close: () => void }>(
       reference = nextReference;
       followReference(options.listCandidates());
     },
-    refresh,
+    refreshPorts,
     getStatus: () => status,
     getConnection: () => connection,
   };

@@ -129,7 +129,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
   }
 
   const getControllerPorts = () => PORT_NAMES[RECEIVER_KINDS[window.runtime.device.type]];
-  const incidents: (() => unknown)[] = [
+  const randomActions: (() => unknown)[] = [
     () => window.showNextPage(),
     () => window.runtime.panic(),
     storeOrRecallPreset,
@@ -168,7 +168,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
       movePointer(scene);
       movePointer(scene);
       if (getRandomIndex(10) === 0) sendOscFeedback();
-      if (getRandomIndex(40) === 0) await chooseItem(incidents)();
+      if (getRandomIndex(40) === 0) await chooseItem(randomActions)();
       clock.advance(FRAME_MS);
       // Hosts answer in microtasks. Longer chains continue over the next frames, as real I/O does.
       await Promise.resolve();
