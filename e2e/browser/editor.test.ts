@@ -65,6 +65,19 @@ test('a drag moves a module without a React commit until the finger lifts', asyn
   await expect.poll(async () => (await getDraftModules(page))[0].x).toBeGreaterThan(30);
 });
 
+test('a typed label renders a small part of the Editor', async ({ page }) => {
+  await trackReactCommits(page);
+  const { selectModule } = await openEditor(page);
+  await selectModule('Fader 1');
+  await getField(page, 'Label').fill('Cut');
+  await expect(getButton(page, 'Cut')).toBeVisible();
+  const { renderCount } = await getReactCommits(page);
+  await getField(page, 'Label').fill('Cutoff');
+  await expect(getButton(page, 'Cutoff')).toBeVisible();
+  // The whole screen has about 900 components.
+  expect((await getReactCommits(page)).renderCount - renderCount).toBeLessThan(250);
+});
+
 test('a dragged panel takes its knob along', async ({ page }) => {
   await openApp(page);
   await createBlankController(page);

@@ -27,10 +27,9 @@ async function buildSynthesizer(page: Page, isPhone: boolean) {
 
 async function buyProAndAddPage(page: Page, isPhone: boolean) {
   if (isPhone) await getButton(page, 'Page settings').tap();
-  const addPageButton = getButton(page, /^Add a page/);
-  await addPageButton.tap();
+  await getButton(page, /^Add a page/).tap();
   await getButton(page, /^Unlock PRO for/).tap();
-  await addPageButton.tap();
+  await expect(page.getByRole('tab', { name: 'Page 2' })).toBeVisible();
   await addModule(page, isPhone, 'Pad');
 }
 

@@ -56,7 +56,7 @@ test('a preset can be renamed and then cleared', async ({ page }) => {
 
   await getButton(page, 'Options for slot 2').click();
   await getButton(page, 'Clear').click();
-  await expect(page.getByText('Clear "Chorus"?')).toBeVisible();
+  await expect(page.getByText('Clear “Chorus”?')).toBeVisible();
   await getButton(page, 'Clear').click();
   await expect(getButton(page, 'Store in slot 2')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { MAX_MODULES_PER_PAGE } from '../../src/core/controller/limits';
 import { expect, openApp } from '../support/app';
 import { chooseEventType, createBlankController, getButton, getField } from '../support/editor';
 import { defineScreenshots, type ViewportName } from '../support/screenshots';
@@ -15,7 +16,6 @@ const STARTER = {
 /** Steps that differ between the tablet's docked parts and the phone's sheets. */
 function createEditorSteps(page: Page, viewportName: ViewportName) {
   const isTablet = viewportName.toLowerCase().includes('tablet');
-  const hasTabs = !isTablet;
   return {
     isTablet,
     async addModule(kindName: string) {
@@ -23,7 +23,7 @@ function createEditorSteps(page: Page, viewportName: ViewportName) {
       await getButton(page, `Add ${kindName}`).tap();
     },
     async showSection(name: string) {
-      if (hasTabs) await page.getByRole('tab', { name }).tap();
+      if (!isTablet) await page.getByRole('tab', { name }).tap();
     },
     async closeInspector() {
       if (!isTablet) await getButton(page, 'Close the inspector').tap();
@@ -49,6 +49,11 @@ defineScreenshots('editor with a starter', async (page, capture, viewportName) =
     await steps.showSection('Range');
     await capture('editor-module-range');
   }
+
+  await steps.showSection('Look');
+  await getButton(page, 'More colors').tap();
+  await capture('editor-colors');
+  await getButton(page, 'More colors').tap();
 
   const start = await getPoint(getButton(page, 'Cutoff'));
   await touchscreen.press(0, start);
@@ -76,8 +81,15 @@ defineScreenshots('editor with a starter', async (page, capture, viewportName) =
   await expect(page.getByRole('radio', { name: 'Retro' }).locator('img')).toBeAttached();
   await capture('editor-themes');
   await getButton(page, 'Close').tap();
+  await getButton(page, 'Poly Synth, Draft').tap();
+  await capture('editor-rename');
+  await getButton(page, 'Cancel').tap();
   await getButton(page, 'Back').tap();
   await capture('editor-leave');
+  await getButton(page, 'Close').tap();
+  await page.evaluate(() => (devHarness.storage.remainingWriteCount = 0));
+  await getButton(page, 'Save').tap();
+  await capture('editor-save-failed');
 });
 
 defineScreenshots('editor from blank', async (page, capture, viewportName) => {
@@ -102,12 +114,17 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
 
   await steps.addModule('Keyswitch');
   await capture('editor-keyswitch');
+  await getButton(page, 'Add entries').tap();
+  await capture('editor-add-entries');
+  await getButton(page, 'Cancel').tap();
 
   await steps.addModule('Knob');
   await getButton(page, 'Learn').tap();
   await capture('editor-learn');
   await getButton(page, 'Cancel').tap();
-  await chooseEventType(page, 'NRPN');
+  await getButton(page, 'Add event').tap();
+  await capture('editor-event-types');
+  await page.getByRole('radio', { name: 'NRPN', exact: true }).tap();
   await page.getByRole('tab', { name: 'MSB + LSB' }).tap();
   await page.getByRole('img', { name: /^Sends/ }).scrollIntoViewIfNeeded();
   await capture('editor-event-nrpn');
@@ -133,4 +150,15 @@ defineScreenshots('editor above the plan', async (page, capture) => {
   await openApp(page, { ...STARTER, theme: 'retro' });
   await expect(page.getByText('This controller is play-only')).toBeVisible();
   await capture('editor-play-only');
+});
+
+defineScreenshots('editor with a full page', async (page, capture, viewportName) => {
+  await openApp(page, {
+    open: 'modular',
+    screen: 'Editor',
+    storage: 'memory',
+    modules: MAX_MODULES_PER_PAGE,
+  });
+  await createEditorSteps(page, viewportName).addModule('Knob');
+  await capture('editor-full');
 });

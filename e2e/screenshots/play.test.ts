@@ -1,18 +1,28 @@
 import { getStarterLayout } from '../../dev/sampleDocuments';
 import { STARTER_LAYOUTS } from '../../src/content/starters/starterLayouts';
+import { listPresetSlots } from '../../src/core/modular/presetEdits';
 import { createFixtureId, createFixturePage, createLargeBank } from '../../tests/modularFixtures';
-import { openApp } from '../support/app';
+import { expect, openApp } from '../support/app';
 import { changeOpenedController, chooseMenuAction } from '../support/play';
 import { defineScreenshots } from '../support/screenshots';
 import { createTouchscreen, getPoint } from '../support/touch';
 
-const PRESETS = Object.entries({
-  1: 'Init',
-  2: 'Glass Choir',
-  3: 'Warm Pad',
-  5: 'Second verse, filter wide open',
-  12: 'Night Drive',
-}).map(([slot, name]) => ({ id: createFixtureId(), slot: Number(slot), name, values: {} }));
+const SYNTH_PAGES = getStarterLayout('poly-synth').createPages(createFixtureId);
+
+function createPreset(slot: number, name: string) {
+  const values = SYNTH_PAGES[0].modules
+    .filter(({ kind }) => kind === 'fader' || kind === 'knob')
+    .map(({ id, max }, index) => [id, [Math.round(max * Math.abs(Math.sin(slot * (index + 1))))]]);
+  return { id: createFixtureId(), slot, name, values: Object.fromEntries(values) };
+}
+
+const PRESETS = [
+  createPreset(1, 'Init'),
+  createPreset(2, 'Glass Choir'),
+  createPreset(3, 'Warm Pad'),
+  createPreset(5, 'Second verse, filter wide open'),
+  createPreset(12, 'Night Drive'),
+];
 
 const NOTES = `Set the synth to receive on channel 1 and load bank A before the show.
 
@@ -68,6 +78,12 @@ defineScreenshots('Play', async (page, capture) => {
   await page.getByRole('button', { name: 'Cellos pizzicato 259' }).click();
   await page.getByRole('tab', { name: 'Effects' }).click();
   await capture('play-empty-page');
+  await page.getByRole('tab', { name: 'Sound' }).click();
+  await page.evaluate(() => devHarness.midi.dropPort());
+  await capture('play-port-lost');
+  await page.evaluate(() => devHarness.stores.plan.setState({ plan: 'essential' }));
+  await page.getByRole('button', { name: / menu$/ }).click();
+  await capture('play-read-only');
 
   await openApp(page, { plan: 'pro', open: 'modular', starter: 'mono-lead', port: 'none' });
   await capture('play-no-port');
@@ -81,7 +97,7 @@ defineScreenshots('Presets and Notes', async (page, capture) => {
   await openApp(page, { plan: 'pro', open: 'modular', starter: 'poly-synth' });
   await chooseMenuAction(page, 'Presets');
   await capture('presets-empty');
-  await changeOpenedController(page, { presets: PRESETS });
+  await changeOpenedController(page, { pages: SYNTH_PAGES, presets: PRESETS });
   await page.getByRole('button', { name: 'Recall slot 2: Glass Choir' }).click();
   await capture('presets');
   await page.getByRole('button', { name: 'Store in slot 4', exact: true }).click();
@@ -89,11 +105,19 @@ defineScreenshots('Presets and Notes', async (page, capture) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Options for slot 2' }).click();
   await capture('presets-menu');
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Clear' }).click();
+  await expect(page.getByText('This cannot be undone')).toBeVisible();
+  await capture('presets-clear');
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Preset settings' }).click();
   await changeOpenedController(page, { controller: { programChangeTarget: 'preset' } });
   await capture('presets-settings');
   await page.keyboard.press('Escape');
+  await changeOpenedController(page, {
+    presets: listPresetSlots().map((slot) => createPreset(slot, `Scene ${slot}`)),
+  });
+  await capture('presets-full');
+  await changeOpenedController(page, { presets: PRESETS });
   await page.getByRole('button', { name: 'Back' }).click();
 
   await chooseMenuAction(page, 'Notes');
@@ -101,6 +125,9 @@ defineScreenshots('Presets and Notes', async (page, capture) => {
   await page.getByRole('button', { name: 'Write notes' }).click();
   await page.getByRole('textbox', { name: 'Controller notes' }).fill(NOTES);
   await capture('notes-editing');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture('notes-discard');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await changeOpenedController(page, {
     pages: getStarterLayout('mono-lead').createPages(createFixtureId),
@@ -110,6 +137,7 @@ defineScreenshots('Presets and Notes', async (page, capture) => {
   await page.evaluate(() => devHarness.stores.plan.setState({ plan: 'essential' }));
   await capture('notes-read-only');
   await page.getByRole('button', { name: 'Back' }).click();
+  await changeOpenedController(page, { pages: SYNTH_PAGES });
   await chooseMenuAction(page, 'Presets');
   await capture('presets-read-only');
 });

@@ -18,6 +18,7 @@ import { type Feature, listLockedFeatures, type Plan } from '../core/plans/featu
 import { listRequiredFeatures } from '../core/plans/requiredFeatures';
 import type { AppServices } from '../services/AppServices';
 import { createDraftStorage } from './draftStorage';
+import { findEntry } from './libraryEntry';
 import type { LibraryState } from './libraryStore';
 import type { StorageState } from './storageStore';
 
@@ -159,7 +160,7 @@ export function createEditorStore(
     for (const [id, history] of store.getState().histories) {
       const document = documents.get(id);
       const previous = previousState.documents.get(id);
-      if (!damagedIds.includes(id) && !entries.some((entry) => entry.controller.id === id)) {
+      if (!damagedIds.includes(id) && !findEntry(entries, id)) {
         setHistory(id, undefined);
         void drafts.writeNow(id);
       } else if (document && document !== previous) {

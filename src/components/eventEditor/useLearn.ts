@@ -32,7 +32,7 @@ export function useLearn(
     const unsubscribe = stores.runtime.getState().onTraffic(session.receiveTraffic);
     return () => {
       unsubscribe();
-      session.cancel();
+      session.cancelLearning();
     };
   }, [controllerId, isLearning, services, stores]);
 

@@ -1,47 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../common/IconButton';
+import { MoveButtons, type MoveButtonsProps } from '../common/MoveButtons';
 
-interface ListItemActionsProps {
-  /** Completes the buttons' labels, as in "event 2". */
-  itemName: string;
-  index: number;
-  itemCount: number;
-  onMove: (targetIndex: number) => void;
+interface ListItemActionsProps extends MoveButtonsProps {
   onDelete: () => void;
 }
 
 /** The reorder and delete buttons of one item of an ordered list. */
-export function ListItemActions({
-  itemName,
-  index,
-  itemCount,
-  onMove,
-  onDelete,
-}: ListItemActionsProps): ReactElement {
+export function ListItemActions({ onDelete, ...moveProps }: ListItemActionsProps): ReactElement {
   return (
     <>
-      {itemCount > 1 && (
-        <>
-          <IconButton
-            icon="arrow-up"
-            label={`Move ${itemName} up`}
-            variant="plain"
-            isDisabled={index === 0}
-            onPress={() => onMove(index - 1)}
-          />
-          <IconButton
-            icon="arrow-down"
-            label={`Move ${itemName} down`}
-            variant="plain"
-            isDisabled={index === itemCount - 1}
-            onPress={() => onMove(index + 1)}
-          />
-        </>
-      )}
+      {moveProps.itemCount > 1 && <MoveButtons {...moveProps} />}
       <IconButton
         icon="trash-can-outline"
-        label={`Delete ${itemName}`}
+        label={`Delete ${moveProps.itemName}`}
         variant="plain"
         onPress={onDelete}
       />

@@ -23,7 +23,7 @@ const MIXER_LEVELS = [
   { label: 'Level', cc: 7, value: 99 },
 ];
 
-const VOICES = ['Legato', 'Pluck', 'Swell', 'Stab', 'Tremolo', 'Drone'];
+const PLAYING_STYLES = ['Legato', 'Pluck', 'Swell', 'Stab', 'Tremolo', 'Drone'];
 
 export const MINOR_CHORDS = [
   { label: 'Am7', caption: 'i', notes: [57, 60, 64, 67] },
@@ -114,7 +114,9 @@ function createPerformanceSections(createId: CreateId): ControlModule[] {
   const createChord = createModuleFactory(createId, HUES.pink);
   const createWheel = createModuleFactory(createId, HUES.gray);
   const createKeys = createModuleFactory(createId, HUES.orange);
-  const entries = VOICES.map((label, index) => createKeyswitchEntry(createId, label, 24 + index));
+  const entries = PLAYING_STYLES.map((label, index) =>
+    createKeyswitchEntry(createId, label, 24 + index)
+  );
   const bank = createVoice('keyswitch', 'Voices', [52, 34, 21, 14], {
     keyswitch: { mode: 'tap', columnCount: 2, entries },
     defaultValues: [2],

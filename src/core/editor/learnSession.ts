@@ -10,7 +10,7 @@ export const LEARN_BURST_MS = 80;
 
 export interface LearnSession {
   receiveTraffic: (entry: TrafficEntry) => void;
-  cancel: () => void;
+  cancelLearning: () => void;
 }
 
 /**
@@ -44,7 +44,7 @@ export function createLearnSession(
   let cancelTimer: CancelTimer | undefined;
   let isFinished = false;
 
-  function cancel(): void {
+  function cancelLearning(): void {
     isFinished = true;
     cancelTimer?.();
   }
@@ -52,12 +52,12 @@ export function createLearnSession(
   function finishLearning(address: LearnedAddress | undefined): void {
     burst = [];
     if (!address) return;
-    cancel();
+    cancelLearning();
     onLearn(address);
   }
 
   return {
-    cancel,
+    cancelLearning,
     receiveTraffic(entry) {
       if (isFinished || entry.direction !== 'in' || entry.controllerId !== controllerId) return;
       if (entry.protocol === 'osc') {

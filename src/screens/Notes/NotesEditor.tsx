@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { ActionButton } from '../../components/common/ActionButton';
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { DiscardDialog } from '../../components/common/DiscardDialog';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { TextField } from '../../components/common/TextField';
 import { type Controller, controllerSchema } from '../../core/controller/documentSchema';
@@ -65,12 +65,8 @@ export function NotesEditor({ controller, onClose }: NotesEditorProps): ReactEle
         autoFocus
         minInputHeight={280}
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isDiscardVisible}
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
         onConfirm={onClose}
         onCancel={() => setIsDiscardVisible(false)}
       />

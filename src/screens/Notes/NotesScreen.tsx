@@ -63,7 +63,7 @@ function ControllerNotes({ document }: { document: ControllerDocument }): ReactE
       {listHelpPages(document).map((page) => (
         <Fragment key={page.id}>
           <SectionHeader title={pages.length > 1 ? `Controls on ${page.name}` : 'Controls'} />
-          <ModuleHelpCard modules={page.modules} />
+          <ModuleHelpCard document={document} helpPage={page} />
         </Fragment>
       ))}
     </ScreenFrame>

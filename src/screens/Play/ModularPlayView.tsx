@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChromeTextScale } from '../../components/common/ChromeTextScale';
 import { EmptyState } from '../../components/common/EmptyState';
 import { STRIP_GAP } from '../../components/surfaceFrame/stripLayout';
 import { StripTabs } from '../../components/surfaceFrame/StripTabs';
@@ -12,7 +13,9 @@ import type { ModularDevice } from '../../core/modular/modularDevice';
 import { hasAnyNotes } from '../../core/modular/notes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLockedFeatures } from '../../hooks/useFeature';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { fontScaleLimits } from '../../theme/tokens';
 import { KeyswitchSearchSheet } from './KeyswitchSearchSheet';
 import { NoPortHint } from './NoPortHint';
 import { PageSurface } from './PageSurface';
@@ -38,12 +41,13 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
   const { page, selectPage, shareWithEditor } = useCurrentPage(device, pages);
   const [isSearchVisible, setIsSearchVisible] = useState(false);
 
-  const openScreen = (name: 'Editor' | 'Presets' | 'Notes') => (): void =>
+  const openScreen = (name: 'Presets' | 'Notes') => (): void =>
     navigation.navigate(name, { controllerId: controller.id });
   const banks = useMemo(() => listSearchableBanks(pages), [pages]);
   const hasNotes = hasAnyNotes(document);
   const hasPresets = presets.length > 0;
-  const tabsWidth = pages.length > 1 ? pages.length * TAB_WIDTH : 0;
+  const tabWidth = TAB_WIDTH * Math.min(useFontScale(), fontScaleLimits.chrome);
+  const tabsWidth = pages.length > 1 ? pages.length * tabWidth : 0;
   const contentWidth = tabsWidth + (hasPresets ? PRESET_PICKER_WIDTH + STRIP_GAP : 0);
   const centerWidth = Math.min(
     contentWidth,
@@ -55,7 +59,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
     icon: 'pencil-outline',
     onPress: () => {
       shareWithEditor();
-      openScreen('Editor')();
+      navigation.navigate('Editor', { controllerId: controller.id });
     },
   } as const;
 
@@ -121,7 +125,9 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
         },
       ]}
     >
-      <NoPortHint />
+      <ChromeTextScale>
+        <NoPortHint />
+      </ChromeTextScale>
       {page && page.modules.length > 0 ? (
         <PageSurface device={device} page={page} themeId={controller.themeId} />
       ) : (

@@ -27,7 +27,7 @@ export function ZoomBar({ isBeside, overview, onToggle }: ZoomBarProps): ReactEl
           maxFontSizeMultiplier={STRIP_FONT_SCALE}
           style={[styles.hint, isBeside && styles.centeredText]}
         >
-          The controls are small at this size.
+          Controls too small?
         </AppText>
       )}
       <StripButton

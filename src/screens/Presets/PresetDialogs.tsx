@@ -32,7 +32,7 @@ export function PresetDialogs({
   const { storeSlot, renameSlot, clearSlot } = usePresetCommands(controllerId, device);
   const { kind, slot = 1 } = dialog ?? {};
   const name = findPreset(presets, slot)?.name ?? `Preset ${slot}`;
-  const close = (): void => onChange(undefined);
+  const closeDialog = (): void => onChange(undefined);
   const openDialog = (nextKind: PresetDialog['kind']) => (): void =>
     onChange({ kind: nextKind, slot });
 
@@ -42,7 +42,7 @@ export function PresetDialogs({
         isVisible={kind === 'menu'}
         title={name}
         subtitle={`Slot ${slot}`}
-        onClose={close}
+        onClose={closeDialog}
         items={[
           { label: 'Recall', icon: 'play-outline', onSelect: () => device.recallPreset(slot) },
           {
@@ -73,33 +73,33 @@ export function PresetDialogs({
         initialValue={name}
         schema={nameSchema}
         confirmLabel={kind === 'store' ? 'Store' : 'Rename'}
-        onCancel={close}
+        onCancel={closeDialog}
         onSubmit={(text) => {
           (kind === 'store' ? storeSlot : renameSlot)(slot, text);
-          close();
+          closeDialog();
         }}
       />
       <ConfirmDialog
         isVisible={kind === 'overwrite'}
-        title={`Replace "${name}"?`}
+        title={`Replace “${name}”?`}
         message={`Slot ${slot} gets the values that the controls have now.`}
         confirmLabel="Replace"
-        onCancel={close}
+        onCancel={closeDialog}
         onConfirm={() => {
           storeSlot(slot, name);
-          close();
+          closeDialog();
         }}
       />
       <ConfirmDialog
         isVisible={kind === 'clear'}
-        title={`Clear "${name}"?`}
+        title={`Clear “${name}”?`}
         message={`Slot ${slot} becomes empty. This cannot be undone.`}
         confirmLabel="Clear"
         isDestructive
-        onCancel={close}
+        onCancel={closeDialog}
         onConfirm={() => {
           clearSlot(slot);
-          close();
+          closeDialog();
         }}
       />
     </>

@@ -6,14 +6,18 @@ import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { SpringPressable } from '../../components/common/SpringPressable';
 import type { Preset } from '../../core/controller/documentSchema';
+import type { ControlModule } from '../../core/controller/moduleSchema';
 import { formatPresetSlot } from '../../core/modular/presetEdits';
 import { palette, radii, spacing } from '../../theme/tokens';
+import { PresetLevels } from './PresetLevels';
 
 interface PresetSlotCardProps {
   slot: number;
   preset: Preset | undefined;
   isCurrent: boolean;
   columnCount: number;
+  /** The modules whose stored values are drawn as bars. */
+  levelModules: readonly ControlModule[];
   onPress: (slot: number) => void;
   onOpenMenu: (slot: number) => void;
 }
@@ -23,6 +27,7 @@ export const PresetSlotCard = memo(function PresetSlotCard({
   preset,
   isCurrent,
   columnCount,
+  levelModules,
   onPress,
   onOpenMenu,
 }: PresetSlotCardProps): ReactElement {
@@ -42,11 +47,11 @@ export const PresetSlotCard = memo(function PresetSlotCard({
           <AppText
             variant={preset ? 'button' : 'body'}
             color={preset ? palette.textPrimary : palette.textTertiary}
-            numberOfLines={2}
             style={styles.name}
           >
             {preset?.name ?? 'Empty'}
           </AppText>
+          {preset && <PresetLevels modules={levelModules} preset={preset} />}
           {!preset && (
             <View style={styles.storeMark}>
               <Icon name="plus" size={18} color={palette.textTertiary} />
@@ -85,6 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingLeft: 14,
+    paddingVertical: spacing.sm,
   },
   name: { flex: 1 },
   storeMark: { paddingRight: 13 },

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
@@ -6,6 +6,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ControllerLoader } from '../../components/ControllerLoader';
+import { useIsTextLarge } from '../../components/liveForm/useIsTextLarge';
 import { clamp } from '../../core/common/math';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
 import { MAX_PRESET_SLOT } from '../../core/controller/limits';
@@ -18,11 +19,13 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { type PresetDialog, PresetDialogs } from './PresetDialogs';
+import { listLevelModules } from './PresetLevels';
 import { PresetSettingsSheet } from './PresetSettingsSheet';
 import { PresetSlotCard } from './PresetSlotCard';
 
-const MIN_COLUMN_WIDTH = 260;
+const MIN_COLUMN_WIDTH = 280;
 const MAX_COLUMN_COUNT = 4;
+const SLOT_ROW_HEIGHT = 64;
 
 export function PresetsScreen({ route }: StackScreenProps<'Presets'>): ReactElement {
   return (
@@ -41,16 +44,26 @@ function PresetSlots({
   document: ControllerDocument;
   device: ModularDevice;
 }): ReactElement {
-  const { controller, presets } = document;
+  const { controller, pages, presets } = document;
   const canStore = useHasFeature('presets');
   const requireFeature = useFeatureGate();
   const current = useCurrentPreset(device, presets);
-  const { width, sizeClass } = useLayoutSize();
+  const { width, height, sizeClass } = useLayoutSize();
   const minColumnWidth = MIN_COLUMN_WIDTH * useColumnScale();
   const columnCount = clamp(Math.floor(width / minColumnWidth), 1, MAX_COLUMN_COUNT);
   const [dialog, setDialog] = useState<PresetDialog>();
   const [isSettingsVisible, setIsSettingsVisible] = useState(false);
   const freeSlot = findFreeSlot(presets);
+  const hasLargeText = useIsTextLarge();
+  const levelModules = useMemo(
+    () => (hasLargeText ? [] : listLevelModules(pages)),
+    [hasLargeText, pages]
+  );
+  // The slots below the first screenful render after the screen has appeared.
+  const slotCount = useDeferredValue(
+    MAX_PRESET_SLOT,
+    Math.ceil(height / SLOT_ROW_HEIGHT) * columnCount
+  );
 
   const openMenu = useCallback((slot: number) => setDialog({ kind: 'menu', slot }), [setDialog]);
   const storeInSlot = useCallback(
@@ -102,18 +115,20 @@ function PresetSlots({
         />
       )}
       <View style={styles.grid}>
-        {listPresetSlots().map((slot) => {
-          const preset = findPreset(presets, slot);
-          return (
-            <PresetSlotCard
-              key={slot}
-              {...{ slot, preset, columnCount }}
-              isCurrent={slot === current?.slot}
-              onPress={preset ? device.recallPreset : storeInSlot}
-              onOpenMenu={openMenu}
-            />
-          );
-        })}
+        {listPresetSlots()
+          .slice(0, slotCount)
+          .map((slot) => {
+            const preset = findPreset(presets, slot);
+            return (
+              <PresetSlotCard
+                key={slot}
+                {...{ slot, preset, columnCount, levelModules }}
+                isCurrent={slot === current?.slot}
+                onPress={preset ? device.recallPreset : storeInSlot}
+                onOpenMenu={openMenu}
+              />
+            );
+          })}
       </View>
       <PresetDialogs
         controllerId={controller.id}

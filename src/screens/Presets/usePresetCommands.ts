@@ -27,7 +27,7 @@ export function usePresetCommands(controllerId: string, device: ModularDevice): 
         return storePreset(document, { id, slot, name, values });
       });
       device.setPresetSlot(slot);
-      showToast(`Stored "${name}" in slot ${slot}`, { tone: 'success' });
+      showToast(`Stored “${name}” in slot ${slot}`, { tone: 'success' });
     },
     renameSlot: (slot, name) => applyEdit((document) => renamePreset(document, slot, name)),
     clearSlot(slot) {

@@ -8,7 +8,7 @@ import { findControl } from '../../../../tests/surfaceTouches';
 import { App } from '../../../App';
 import { MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
 
-async function press(name: string | RegExp, role = 'button') {
+async function pressElement(name: string | RegExp, role = 'button') {
   const element = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(element));
 }
@@ -18,8 +18,8 @@ function typeText(label: string, text: string) {
 }
 
 async function chooseEventType(typeName: string) {
-  await press(/^Type: /);
-  await press(typeName, 'radio');
+  await pressElement(/^Type: /);
+  await pressElement(typeName, 'radio');
 }
 
 async function openEditor(options: DevOptions = {}) {
@@ -29,18 +29,22 @@ async function openEditor(options: DevOptions = {}) {
   return { ...app, getSaved, getDraft, getFader: () => getDraft().pages[0].modules[0] };
 }
 
-/** Selects "Fader 1" the way a screen reader does. */
+/** Selects a module the way a screen reader does. */
+async function selectModule(name: string) {
+  const element = await findControl(name);
+  await act(async () => fireEvent(element, 'accessibilityTap'));
+}
+
 async function openFader() {
   const editor = await openEditor({ plan: 'pro' });
-  const element = await findControl('Fader 1');
-  await act(async () => fireEvent(element, 'accessibilityTap'));
+  await selectModule('Fader 1');
   return editor;
 }
 
 test('acceptance 4: selecting Retro on Essential shows a lock prompt and keeps the theme', async () => {
   const { getSaved, getDraft } = await openEditor();
-  await press('Default theme');
-  await press('Retro', 'radio');
+  await pressElement('Default theme');
+  await pressElement('Retro', 'radio');
   expect(await screen.findByText('Retro theme: part of the PRO plan')).toBeOnTheScreen();
   expect(getSaved().controller.themeId).toBe('default');
   expect(getDraft()).toBeUndefined();
@@ -74,7 +78,7 @@ test('the bytes follow the typed number, and Save commits it', async () => {
   const { getSaved } = await openFader();
   await typeText('Number', '74');
   expect(screen.getByLabelText('Sends B0 4A 00')).toBeOnTheScreen();
-  await press('Save');
+  await pressElement('Save');
   expect(getSaved().pages[0].modules[0].events[0].number).toBe(74);
 });
 
@@ -108,11 +112,11 @@ test('an empty page name has a message at the field, and the page keeps its name
 
 test('an image that cannot be decoded has a message, and the panel keeps its texture', async () => {
   const { services, getDraft } = await openEditor({ plan: 'pro' });
-  await press('Add Panel');
-  await press(/^Texture: /);
-  await press('Wood', 'radio');
+  await pressElement('Add Panel');
+  await pressElement(/^Texture: /);
+  await pressElement('Wood', 'radio');
   services.images.setNextPickedImage('undecodable');
-  await press('Choose an image');
+  await pressElement('Choose an image');
   expect(screen.getByRole('alert', { name: /could not be read/ })).toBeOnTheScreen();
   expect(getDraft().pages[0].modules[0].texture).toBe('wood');
 });
@@ -121,28 +125,28 @@ test('Save commits nothing while a field holds input that the draft could not ta
   const { getSaved } = await openFader();
   await typeText('Channel', '1');
   await typeText('Channel', '17');
-  await press('Save');
+  await pressElement('Save');
   expect(screen.getByText(/Correct the marked field first/)).toBeOnTheScreen();
   expect(getSaved().pages[0].modules[0].events[0].channel).toBeUndefined();
 });
 
 test('Bipolar moves a default at the minimum to the center', async () => {
   const { getFader } = await openFader();
-  await press('Bipolar', 'switch');
+  await pressElement('Bipolar', 'switch');
   expect(getFader()).toMatchObject({ isBipolar: true, defaultValues: [64] });
 });
 
 test('undo puts the earlier value back into the field', async () => {
   await openFader();
   await typeText('Channel', '5');
-  await press('Undo');
+  await pressElement('Undo');
   expect(screen.getByLabelText('Channel')).toHaveDisplayValue('');
 });
 
 test('an NRPN number typed as MSB and LSB reaches the draft as one number', async () => {
   const { getFader } = await openFader();
   await chooseEventType('NRPN');
-  await press('MSB + LSB', 'tab');
+  await pressElement('MSB + LSB', 'tab');
   await typeText('MSB', '1');
   await typeText('LSB', '32');
   expect(getFader().events[0].number).toBe(160);
@@ -150,17 +154,17 @@ test('an NRPN number typed as MSB and LSB reaches the draft as one number', asyn
 
 test('every kind of module is valid as it comes from the palette', async () => {
   const { getSaved } = await openEditor({ modules: 0 });
-  for (const name of Object.values(MODULE_KIND_NAMES)) await press(`Add ${name}`);
-  await press('Save');
+  for (const name of Object.values(MODULE_KIND_NAMES)) await pressElement(`Add ${name}`);
+  await pressElement('Save');
   expect(getSaved().pages[0].modules).toHaveLength(11);
 });
 
 test('pasted articulations become keyswitch entries that survive an edit of the bank', async () => {
   const { getDraft } = await openEditor();
-  await press('Add Keyswitch');
-  await press('Add entries');
+  await pressElement('Add Keyswitch');
+  await pressElement('Add entries');
   await typeText('Names', 'Spiccato\nTremolo');
-  await press('Add');
+  await pressElement('Add');
   await typeText('Columns', '3');
   const { columnCount, entries } = getDraft().pages[0].modules[1].keyswitch;
   expect(columnCount).toBe(3);
@@ -169,26 +173,100 @@ test('pasted articulations become keyswitch entries that survive an edit of the 
 
 test('a named step takes the typed label', async () => {
   const { getFader } = await openFader();
-  await press(/^Steps: /);
-  await press('Named steps', 'radio');
-  await press('Edit 3 steps');
+  await pressElement(/^Steps: /);
+  await pressElement('Named steps', 'radio');
+  await pressElement('Edit 3 steps');
   await typeText('Label 2', 'Square');
   expect(getFader().stepList[1]).toEqual({ label: 'Square', value: 64 });
 });
 
 test('a display shows the module that is chosen as its source', async () => {
   const { getDraft, getFader } = await openEditor();
-  await press('Add Display');
-  await press('Shows the value of');
-  await press('Fader 1', 'radio');
+  await pressElement('Add Display');
+  await pressElement('Shows the value of');
+  await pressElement('Fader 1', 'radio');
   expect(getDraft().pages[0].modules[1].sourceModuleId).toBe(getFader().id);
 });
 
 test('leaving with Discard removes the changes', async () => {
   const { getDraft, getSaved } = await openEditor();
-  await press('Add Knob');
-  await press('Back');
-  await press('Discard changes');
+  await pressElement('Add Knob');
+  await pressElement('Back');
+  await pressElement('Discard changes');
   expect(getDraft().pages).toBe(getSaved().pages);
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('the title renames the controller and keeps the draft', async () => {
+  const { getDraft, getSaved } = await openEditor();
+  await pressElement('Add Knob');
+  await pressElement(/, Draft$/);
+  await typeText('Name', 'Bass');
+  await pressElement('Rename');
+  expect(getSaved().controller.name).toBe('Bass');
+  expect(getDraft().pages[0].modules).toHaveLength(2);
+});
+
+test('a color from More colors stays selected in the collapsed row', async () => {
+  await openFader();
+  await pressElement('More colors');
+  await pressElement('Silver', 'radio');
+  await pressElement('More colors');
+  expect(screen.getByRole('radio', { name: 'Silver' })).toBeChecked();
+});
+
+test('a changed range reaches the bytes of the open event', async () => {
+  await openFader();
+  await typeText('Default', '100');
+  expect(screen.getByLabelText('Sends B0 07 64')).toBeOnTheScreen();
+});
+
+test('Save works again once the rejected input is corrected', async () => {
+  const { getSaved } = await openFader();
+  await typeText('Channel', '17');
+  await typeText('Channel', '7');
+  await pressElement('Save');
+  expect(getSaved().pages[0].modules[0].events[0].channel).toBe(7);
+});
+
+describe('without dragging, as with a screen reader', () => {
+  test('the inspector moves and resizes a module', async () => {
+    const { getFader } = await openFader();
+    await typeText('Width', '9');
+    await typeText('X', '20');
+    expect(getFader()).toMatchObject({ x: 20, w: 9 });
+  });
+
+  test('the arrows move a selection of several together', async () => {
+    const { getDraft, getSaved } = await openEditor({ modules: 2 });
+    await pressElement('Select several', 'switch');
+    await selectModule('Fader 1');
+    await selectModule('Fader 2');
+    await pressElement('Move right');
+    const listColumns = ({ pages }) => pages[0].modules.map(({ x }) => x);
+    expect(listColumns(getDraft())).toEqual(listColumns(getSaved()).map((x) => x + 1));
+  });
+
+  test('Delete removes the selected module', async () => {
+    const { getDraft } = await openFader();
+    await pressElement('Delete');
+    expect(getDraft().pages[0].modules).toEqual([]);
+  });
+
+  test('an event moves up', async () => {
+    const { getFader } = await openFader();
+    await pressElement('Add event');
+    await pressElement('Pitch Bend', 'radio');
+    await pressElement('Move event 2 up');
+    expect(getFader().events.map(({ type }) => type)).toEqual(['pitchBend', 'cc']);
+  });
+
+  test('Page settings leaves the selection, and moves the page', async () => {
+    const { getDraft } = await openEditor({ plan: 'pro' });
+    await pressElement('Add a page');
+    await pressElement('Add Knob');
+    await pressElement('Page settings');
+    await pressElement('Move page left');
+    expect(getDraft().pages.map(({ name }) => name)).toEqual(['Page 2', 'Main']);
+  });
 });

@@ -17,7 +17,7 @@ import { useSelectionActions } from '../useSelectionActions';
 
 const ZOOM_STEP = 1.4;
 
-interface ToolButtonProps {
+interface CanvasToolButtonProps {
   label: string;
   icon: IconGlyphName;
   hasLabel: boolean;
@@ -26,11 +26,11 @@ interface ToolButtonProps {
   onPress: () => void;
 }
 
-function ToolButton({ hasLabel, isOn, ...buttonProps }: ToolButtonProps): ReactElement {
-  const Button = hasLabel ? ActionButton : IconButton;
+function CanvasToolButton({ hasLabel, isOn, ...buttonProps }: CanvasToolButtonProps): ReactElement {
+  const ButtonComponent = hasLabel ? ActionButton : IconButton;
   const role = isOn === undefined ? 'button' : 'switch';
   return (
-    <Button
+    <ButtonComponent
       {...buttonProps}
       role={role}
       aria-checked={isOn}
@@ -91,14 +91,14 @@ export function CanvasTools({
         { backgroundColor },
       ]}
     >
-      <ToolButton
+      <CanvasToolButton
         label="Snap"
         icon="magnet"
         hasLabel={hasLabel}
         isOn={isSnapping}
         onPress={() => updateView({ isSnapping: !isSnapping })}
       />
-      <ToolButton
+      <CanvasToolButton
         label="Select several"
         icon="select-multiple"
         hasLabel={hasLabel}
@@ -106,7 +106,7 @@ export function CanvasTools({
         onPress={() => updateView({ isMultiSelect: !isMultiSelect })}
       />
       {canPaste && (
-        <ToolButton
+        <CanvasToolButton
           label="Paste"
           icon="content-paste"
           hasLabel={hasLabel}
@@ -114,7 +114,7 @@ export function CanvasTools({
         />
       )}
       {isSingle && hasLabel && (
-        <ToolButton
+        <CanvasToolButton
           label="Make a row"
           icon="view-column-outline"
           hasLabel

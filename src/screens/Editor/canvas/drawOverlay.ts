@@ -10,7 +10,7 @@ import { toViewRect } from '../../../core/surface/viewport';
 import { palette } from '../../../theme/tokens';
 
 const OUTLINE_WIDTH = 1.5;
-const BADGE_SIZE = { width: 76, height: 22 };
+const DRAG_BADGE_SIZE = { width: 76, height: 22 };
 const GUIDE_COLOR = `${palette.accent}70`;
 const MARQUEE_FILL = `${palette.accent}22`;
 
@@ -26,8 +26,8 @@ function drawHandles(painter: Painter, rect: Rect): void {
 }
 
 function drawBadge(painter: Painter, rect: Rect, text: string): void {
-  const y = Math.max(2, rect.y - BADGE_SIZE.height - 6);
-  const badge = { ...BADGE_SIZE, x: Math.max(2, rect.x), y };
+  const y = Math.max(2, rect.y - DRAG_BADGE_SIZE.height - 6);
+  const badge = { ...DRAG_BADGE_SIZE, x: Math.max(2, rect.x), y };
   painter.fillRect(badge, palette.accent, 6);
   painter.drawText(text, insetRect(badge, 4), { font: 'mono', size: 12, color: palette.onAccent });
 }

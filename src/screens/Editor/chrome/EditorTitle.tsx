@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
-import { PromptDialog } from '../../../components/common/PromptDialog';
 import { SpringPressable } from '../../../components/common/SpringPressable';
-import { nameSchema } from '../../../core/controller/fieldSchemas';
-import { useAppStore } from '../../../hooks/useAppContext';
+import { RenameControllerDialog } from '../../../components/RenameControllerDialog';
 import { palette, sizes, spacing } from '../../../theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 
@@ -18,7 +16,6 @@ export function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
   const { controllerId } = useEditorSession();
   const name = useSessionState(({ document }) => document.controller.name);
   const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
-  const renameController = useAppStore('library', (state) => state.renameController);
   const [isRenaming, setIsRenaming] = useState(false);
   const status = hasUnsavedChanges ? 'Draft' : 'Saved';
   const color = hasUnsavedChanges ? palette.accentText : palette.textSecondary;
@@ -45,19 +42,13 @@ export function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
           </AppText>
         </View>
       </SpringPressable>
-      <PromptDialog
-        isVisible={isRenaming}
-        title="Rename controller"
-        label="Name"
-        initialValue={name}
-        schema={nameSchema}
-        confirmLabel="Rename"
-        onCancel={() => setIsRenaming(false)}
-        onSubmit={(newName) => {
-          setIsRenaming(false);
-          void renameController(controllerId, newName);
-        }}
-      />
+      {isRenaming && (
+        <RenameControllerDialog
+          controllerId={controllerId}
+          name={name}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
     </>
   );
 }

@@ -28,7 +28,7 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
   const [openIndex, setOpenIndex] = useState<number>();
   const setSteps = (stepList: ModuleStep[]): void => form.setValues({ stepList });
 
-  function renderStep(step: ModuleStep, index: number): ReactElement {
+  function renderStepRow(step: ModuleStep, index: number): ReactElement {
     const name = `step ${index + 1}`;
     const isOpen = index === openIndex;
     const updateStep = (changes: Partial<ModuleStep>): void =>
@@ -124,7 +124,7 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
         data={steps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={formStyles.column}
-        renderItem={({ item, index }) => renderStep(item, index)}
+        renderItem={({ item, index }) => renderStepRow(item, index)}
       />
     </ModalSheet>
   );

@@ -118,6 +118,16 @@ describe('Play and the Editor', () => {
     await waitFor(() => expect(screen.queryByLabelText('Page name')).not.toBeOnTheScreen());
     expect(screen.getByRole('tab', { name: 'Effects' })).toBeSelected();
   });
+
+  test('Play keeps its page while another window chooses a different one', async () => {
+    const app = await openController({ plan: 'pro', starter: 'mono-lead' });
+    await chooseMenuAction('Notes');
+    await screen.findByText(/to type an exact value/);
+    const { device } = app.stores.runtime.getState().runtimes.get(OPENED_CONTROLLER_ID);
+    device.setLastPageId(app.getDocument().pages[1].id);
+    await pressButton('Back');
+    expect(await screen.findByRole('tab', { name: 'Voice' })).toBeSelected();
+  });
 });
 
 describe('a controller with PRO items on Essential', () => {
@@ -166,6 +176,20 @@ describe('Presets', () => {
     expect(app.getSentMessages().at(-1)).toBe('B0 07 7F');
     await waitFor(() =>
       expect(screen.getByLabelText('Fader 1')).toHaveAccessibilityValue({ now: 127 })
+    );
+  });
+
+  test('updates the current preset from the picker', async () => {
+    const app = await openController({ plan: 'pro' });
+    await app.changeDocument({ presets: [{ id: 'verse', slot: 1, name: 'Verse', values: {} }] });
+    await pressButton('Choose a preset');
+    await pressButton('Recall Verse');
+    await dragFaderTo(-1);
+    await pressButton('Preset 1: Verse');
+    await pressButton('Update “Verse”');
+    await pressButton('Replace');
+    await waitFor(() =>
+      expect(Object.values(app.getDocument().presets[0].values)).toEqual([[127]])
     );
   });
 
