@@ -46,6 +46,7 @@ function createAppStores(services: AppServices): AppStores {
   const hub = createPortHub([services.midi, portProvider]);
   const runtime = createRuntimeStore(
     { clock: services.clock, hub, createOscPort },
+    services.windows,
     library,
     storage
   );

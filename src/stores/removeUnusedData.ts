@@ -1,6 +1,6 @@
 import type { AppServices } from '../services/AppServices';
 import type { LibraryState } from './libraryStore';
-import { LIVE_STATE_KEY_PREFIX } from './runtimeStore';
+import { LIVE_STATE_KEY_PREFIX } from './liveStateRecord';
 
 /** The key prefixes of records that may refer to images which no library entry lists. */
 const UNLISTED_IMAGE_OWNERS = ['draft/'];

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createListeners, type Unsubscribe } from '../core/common/listeners';
@@ -10,10 +9,10 @@ import {
   type RuntimeStatus,
 } from '../core/runtime/controllerRuntime';
 import type { TrafficEntry } from '../core/runtime/ports';
+import type { WindowService } from '../services/windows/WindowService';
 import type { LibraryState } from './libraryStore';
-import type { StorageState, StoredRecord } from './storageStore';
-
-export const LIVE_STATE_KEY_PREFIX = 'live/';
+import { type LiveStateRecord, loadLiveStateRecord } from './liveStateRecord';
+import type { StorageState } from './storageStore';
 
 export interface RuntimeState {
   runtimes: ReadonlyMap<string, ControllerRuntime>;
@@ -33,11 +32,12 @@ export interface RuntimeState {
 
 export function createRuntimeStore(
   dependencies: Omit<RuntimeDependencies, 'onTraffic'>,
+  windows: WindowService,
   library: StoreApi<LibraryState>,
   storage: StoreApi<StorageState>
 ): StoreApi<RuntimeState> {
   const traffic = createListeners<[TrafficEntry]>();
-  const liveRecords = new Map<string, StoredRecord<unknown>>();
+  const liveRecords = new Map<string, LiveStateRecord>();
   const viewCounts = new Map<string, number>();
   // Controller ids, the one with the strongest claim on its port last.
   const claimOrder = new Set<string>();
@@ -69,9 +69,7 @@ export function createRuntimeStore(
     async startRuntime(id) {
       const running = get().runtimes.get(id);
       if (running) return running;
-      const { openRecord } = storage.getState();
-      const record = openRecord(LIVE_STATE_KEY_PREFIX + id, 'the last control values', z.unknown());
-      const liveState = await record.load();
+      const record = await loadLiveStateRecord(storage.getState(), id);
       await library.getState().loadDocument(id);
       // Two windows may start the same controller at once.
       const startedMeanwhile = get().runtimes.get(id);
@@ -84,7 +82,7 @@ export function createRuntimeStore(
         ...dependencies,
         onTraffic: traffic.emit,
       });
-      if (liveState !== undefined) runtime.device.restoreLiveState?.(liveState);
+      record.restoreDevice(runtime.device);
       runtime.onStatus(() => publishRuntimes(get().runtimes));
       liveRecords.set(id, record);
       publishRuntimes(new Map(get().runtimes).set(id, runtime));
@@ -100,8 +98,7 @@ export function createRuntimeStore(
         const runtime = get().runtimes.get(id);
         if (!runtime) return;
         if (viewCounts.get(id) === 0) runtime.releaseAll();
-        const liveState = runtime.device.getLiveState?.();
-        if (liveState !== undefined) void liveRecords.get(id)?.save(liveState);
+        liveRecords.get(id)?.saveDevice(runtime.device);
       };
     },
 
@@ -113,6 +110,13 @@ export function createRuntimeStore(
   }));
 
   dependencies.hub.onPortsChanged(resolvePortClaims);
+
+  // Feedback and the Presets screen change values while no surface is shown.
+  windows.onActiveChange(() => {
+    if (windows.isAppActive()) return;
+    for (const [id, { device }] of store.getState().runtimes)
+      liveRecords.get(id)?.saveDevice(device);
+  });
 
   library.subscribe(({ documents }, previous) => {
     if (documents === previous.documents) return;

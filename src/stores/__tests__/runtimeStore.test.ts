@@ -1,6 +1,6 @@
 import { getFakePortId } from '../../../dev/midi.fake';
 import { flushPromises } from '../../../tests/manualClock';
-import { startStores } from '../../../tests/testStores';
+import { restartApp, startStores } from '../../../tests/testStores';
 import { formatHex } from '../../core/midi/hex';
 import { createPortAssignment } from '../../core/runtime/controllerPorts';
 
@@ -73,4 +73,24 @@ test('deleting a controller closes its port', async () => {
   await app.stores.library.getState().deleteController(await startController('modular'));
   expect(openOutput).toHaveBeenCalledWith(getFakePortId('Monitor'));
   expect(close).toHaveBeenCalledTimes(1);
+});
+
+describe('backgrounding while no surface is shown', () => {
+  test('stores the values that changed meanwhile', async () => {
+    const id = await startController('modular');
+    app.services.midi.injectMessage([0xb0, 7, 100]);
+    app.services.windows.setAppActive(false);
+    const restarted = await (await restartApp(app)).stores.runtime.getState().startRuntime(id);
+    expect(Object.values(restarted.device.getLiveState().values)).toEqual([[100]]);
+  });
+
+  test('writes nothing when no value changed since the last time', async () => {
+    await startController('modular');
+    for (const isActive of [false, true]) app.services.windows.setAppActive(isActive);
+    await flushPromises();
+    const writeValue = jest.spyOn(app.services.storage, 'writeValue');
+    app.services.windows.setAppActive(false);
+    await flushPromises();
+    expect(writeValue).not.toHaveBeenCalled();
+  });
 });
