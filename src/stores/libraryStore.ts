@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createUniqueName } from '../core/controller/controllerNames';
 import { copyDocument } from '../core/controller/copyWithNewIds';
 import type { Controller, ControllerDocument } from '../core/controller/documentSchema';
-import { getLastOrder, ORDER_GAP, planMove } from '../core/controller/libraryOrder';
+import { chooseOrder, planMove } from '../core/controller/libraryOrder';
 import { canAddController, listLockedFeatures, type Plan } from '../core/plans/features';
 import type { PortSettings } from '../core/runtime/controllerPorts';
 import type { AppServices } from '../services/AppServices';
@@ -119,10 +119,7 @@ export function createLibraryStore(
       async addDocument(document) {
         const controllers = listControllers();
         if (!canAddController(getPlan(), controllers.length)) return 'limitReached';
-        const requestedOrder = document.controller.order;
-        const isOrderFree =
-          requestedOrder > 0 && controllers.every(({ order }) => order !== requestedOrder);
-        const order = isOrderFree ? requestedOrder : getLastOrder(controllers) + ORDER_GAP;
+        const order = chooseOrder(controllers, document.controller.order);
         const added = { ...document, controller: { ...document.controller, order } };
         return commitEntry(createLibraryEntry(added), added);
       },

@@ -1,12 +1,24 @@
 import type { Controller } from './documentSchema';
 
 /** Orders are spaced, so that moving a controller changes one record. 0 means unordered. */
-export const ORDER_GAP = 1024;
+const ORDER_GAP = 1024;
 
 type Ordered = Pick<Controller, 'id' | 'order'>;
 
-export function getLastOrder(controllers: readonly Ordered[]): number {
+/** Leaves room below the largest safe integer for any number of later additions and moves. */
+const MAX_REQUESTED_ORDER = 2 ** 40;
+
+function getLastOrder(controllers: readonly Ordered[]): number {
   return controllers.reduce((lastOrder, { order }) => Math.max(lastOrder, order), 0);
+}
+
+/** The order of a controller that is added: `requestedOrder` if it is usable, or else the last. */
+export function chooseOrder(controllers: readonly Ordered[], requestedOrder: number): number {
+  const isUsable =
+    requestedOrder > 0 &&
+    requestedOrder <= MAX_REQUESTED_ORDER &&
+    controllers.every(({ order }) => order !== requestedOrder);
+  return isUsable ? requestedOrder : getLastOrder(controllers) + ORDER_GAP;
 }
 
 /**

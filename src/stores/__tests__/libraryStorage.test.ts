@@ -162,3 +162,11 @@ test('an edit that could not be read back is never written', async () => {
   const [document] = await (await restartApp(app)).loadAllDocuments();
   expect(document.pages).toHaveLength(2);
 });
+
+test('a controller with the largest order does not keep the next one from being saved', async () => {
+  const app = await startStores();
+  const document = app.createDocument();
+  const controller = { ...document.controller, order: Number.MAX_SAFE_INTEGER };
+  await getLibrary(app).addDocument({ ...document, controller });
+  expect(await getLibrary(app).addDocument(app.createDocument())).toBe('saved');
+});
