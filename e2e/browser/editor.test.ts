@@ -174,3 +174,12 @@ test('on a phone the selected module stays visible above the inspector', async (
   await expect(page.getByRole('heading', { name: 'Fader 200' })).toBeVisible();
   await expect(getButton(page, 'Fader 200')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('on a phone a drag on the grabber enlarges the inspector', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  const { touchscreen, selectModule } = await openEditor(page);
+  await selectModule('Fader 1');
+  const start = await getPoint(getButton(page, 'Enlarge the inspector'));
+  await touchscreen.drag(start, { x: start.x, y: start.y - 80 });
+  expect((await getPoint(getButton(page, 'Shrink the inspector'))).y).toBeLessThan(start.y - 150);
+});

@@ -119,6 +119,8 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
   await getButton(page, 'Cancel').tap();
 
   await steps.addModule('Knob');
+  const enlargeButton = getButton(page, 'Enlarge the inspector');
+  if (await enlargeButton.isVisible()) await enlargeButton.tap();
   await getButton(page, 'Learn').tap();
   await capture('editor-learn');
   await getButton(page, 'Cancel').tap();
@@ -133,6 +135,7 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
   await getButton(page, 'Options').scrollIntoViewIfNeeded();
   await capture('editor-event-options');
   await getField(page, 'Address').fill('/synth/cut off');
+  await getField(page, 'Address').evaluate((field) => field.scrollIntoView({ block: 'center' }));
   await capture('editor-event-osc');
 
   await steps.showSection('Range');

@@ -7,11 +7,14 @@ import { formatHex, formatHexByte } from '../../core/midi/hex';
 import { createOscMessage } from '../../core/modular/encodeEvent';
 import { formatOscMessage } from '../../core/osc/oscPackets';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { palette, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { useIsTextLarge } from '../liveForm/useIsTextLarge';
 import type { EventEditorScope } from './eventEditorScope';
 
 const MAX_SHOWN_BYTES = 48;
+const BYTE_WIDTH = 74;
 
 interface BytePreviewProps {
   /** Undefined while the form is invalid. */
@@ -24,6 +27,7 @@ function getByteColor({ isValue }: AnnotatedByte): string {
 }
 
 function MessageBytes({ bytes }: { bytes: AnnotatedByte[] }): ReactElement {
+  const flexBasis = BYTE_WIDTH * useFontScale();
   if (bytes[0]?.caption === undefined) {
     return (
       <AppText variant="valueSmall" style={styles.packet}>
@@ -39,7 +43,7 @@ function MessageBytes({ bytes }: { bytes: AnnotatedByte[] }): ReactElement {
   return (
     <View style={styles.message}>
       {bytes.map((annotated, index) => (
-        <View key={index} style={styles.byte}>
+        <View key={index} style={[styles.byte, { flexBasis }]}>
           <AppText variant="valueLarge" color={getByteColor(annotated)}>
             {formatHexByte(annotated.byte)}
           </AppText>
@@ -54,6 +58,7 @@ function MessageBytes({ bytes }: { bytes: AnnotatedByte[] }): ReactElement {
 
 export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  const isTextLarge = useIsTextLarge();
   if (!event) {
     return (
       <View style={styles.box}>
@@ -69,11 +74,16 @@ export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
   );
   const title = event.sends ? 'Sends' : 'Matches';
   return (
-    <View accessible role="img" aria-label={`${title} ${hexTexts.join(', ')}`} style={styles.box}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${title} ${hexTexts.join(', ')}`}
+      style={[styles.box, isTextLarge && styles.stackedBox]}
+    >
       <AppText variant="label" color={palette.textSecondary}>
         {title}
       </AppText>
-      <View style={styles.messages}>
+      <View style={[styles.messages, !isTextLarge && styles.fill]}>
         {event.type === 'osc' && (
           <AppText variant="valueSmall" color={palette.accentText} style={styles.packet}>
             {formatOscMessage(createOscMessage(event, scope, [scope.previewPosition]))}
@@ -98,9 +108,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: palette.surfaceSunken,
   },
-  messages: { flex: 1, gap: 6 },
+  stackedBox: { flexDirection: 'column', alignItems: 'stretch' },
+  fill: { flex: 1 },
+  messages: { gap: 6 },
   message: { flexDirection: 'row', justifyContent: 'flex-end' },
-  byte: { flexBasis: 74, flexShrink: 1, alignItems: 'center' },
+  byte: { flexShrink: 1, alignItems: 'center' },
   caption: { fontSize: 11, textAlign: 'center' },
   packet: { textAlign: 'right', lineHeight: 19 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { OscArgument } from '../../core/controller/eventSchema';
 import { MAX_OSC_ARGUMENTS } from '../../core/controller/limits';
@@ -30,30 +30,34 @@ export function OscArgumentFields({ form }: Pick<EventFieldsProps, 'form'>): Rea
           style: formStyles.cell,
         };
         return (
-          <FieldRow key={index}>
-            <SelectField
-              label={`Argument ${index + 1}`}
-              options={TYPE_OPTIONS}
-              value={oscArgType}
-              style={styles.type}
-              onChange={(type) => setArgument({ oscArgType: type })}
-            />
-            {oscArgType === 's' ? (
-              <TextField
-                {...constantProps}
-                isMonospace
-                value={String(constant ?? '')}
-                onChange={(text) => setArgument({ oscArgType, constant: text || undefined })}
-              />
-            ) : (
-              <NumberField
-                {...constantProps}
-                allowsDecimal
-                allowsNegative
-                value={typeof constant === 'number' ? constant : undefined}
-                onChange={(number) => setArgument({ oscArgType, constant: number })}
-              />
-            )}
+          <View key={index} style={formStyles.row}>
+            <View style={formStyles.cell}>
+              <FieldRow largeTextColumnCount={1}>
+                <SelectField
+                  label={`Argument ${index + 1}`}
+                  options={TYPE_OPTIONS}
+                  value={oscArgType}
+                  style={styles.type}
+                  onChange={(type) => setArgument({ oscArgType: type })}
+                />
+                {oscArgType === 's' ? (
+                  <TextField
+                    {...constantProps}
+                    isMonospace
+                    value={String(constant ?? '')}
+                    onChange={(text) => setArgument({ oscArgType, constant: text || undefined })}
+                  />
+                ) : (
+                  <NumberField
+                    {...constantProps}
+                    allowsDecimal
+                    allowsNegative
+                    value={typeof constant === 'number' ? constant : undefined}
+                    onChange={(number) => setArgument({ oscArgType, constant: number })}
+                  />
+                )}
+              </FieldRow>
+            </View>
             <IconButton
               icon="close"
               label={`Remove argument ${index + 1}`}
@@ -61,7 +65,7 @@ export function OscArgumentFields({ form }: Pick<EventFieldsProps, 'form'>): Rea
               style={styles.removeButton}
               onPress={() => setArguments(removeItem(oscArguments, index))}
             />
-          </FieldRow>
+          </View>
         );
       })}
       <ActionButton

@@ -9,12 +9,10 @@ import type { ControllerDocument } from '../../core/controller/documentSchema';
 import type { ModularDevice } from '../../core/modular/modularDevice';
 import { useActiveEffect } from '../../hooks/useActiveEffect';
 import { useAppContext } from '../../hooks/useAppContext';
-import { useFontScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { fontScaleLimits, palette, radii } from '../../theme/tokens';
+import { palette } from '../../theme/tokens';
 import { CanvasTools } from './canvas/CanvasTools';
 import { EditorCanvas } from './canvas/EditorCanvas';
-import { AddModuleButton } from './chrome/AddModuleButton';
 import { EditorBottomBar, type EditorSheetName, EditorTopBar } from './chrome/EditorBars';
 import { LeaveDialog } from './chrome/LeaveDialog';
 import { PaletteBar } from './chrome/PaletteBar';
@@ -27,29 +25,22 @@ import {
   useNewEditorSession,
   useSessionState,
 } from './editorSession';
-import { Inspector } from './inspector/Inspector';
+import { InspectorPane } from './inspector/InspectorPane';
 import { PageSettings } from './inspector/PageSettings';
 import { isGroupSelection } from './sessionStore';
+import { useChromeScale } from './useChromeScale';
 import { useSaveFlow } from './useSaveFlow';
 
 const SIDE_INSPECTOR_WIDTH = 340;
-/** In a narrower window, the title needs the width of the top bar's add button. */
-const FULL_TOP_BAR_WIDTH = 385;
 const LABELED_TOOLS_WIDTH = 680;
-/** The fractions of the window's height that an inspector below the canvas takes. */
-const BOTTOM_INSPECTOR_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.32 };
 
-/**
- * The inspector takes its space from the canvas and never covers it, so the selected module stays
- * visible and can be dragged while its sheet is open.
- */
 const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
   const { canvas } = useEditorSession();
   const isPageWide = useSessionState(({ page }) => page.width > page.height);
   const isGroup = useSessionState(isGroupSelection);
   const hasSelection = useSessionState(({ selectedModules }) => selectedModules.length > 0);
   const { width, height, sizeClass } = useLayoutSize();
-  const chromeScale = Math.min(useFontScale(), fontScaleLimits.chrome);
+  const chromeScale = useChromeScale();
   const insets = useSafeAreaInsets();
   const saveFlow = useSaveFlow();
   const canvasViewRef = useRef<View>(null);
@@ -62,19 +53,10 @@ const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
   // On a tablet in portrait, a wide page is larger above the inspector and a tall one beside it.
   const isStacked = isPhonePortrait || (isRegular && height > width && isPageWide);
   const hasInspector = isRegular || isGroup || hasSelection;
-  const ratioName = isRegular ? 'tablet' : isGroup ? 'phoneGroup' : 'phone';
   const sideWidth = Math.min(SIDE_INSPECTOR_WIDTH * chromeScale, width / 2);
   const canvasWidth = isStacked ? width : width - sideWidth;
   const hasToolLabels = canvasWidth >= LABELED_TOOLS_WIDTH * chromeScale;
-  const hasFloatingAddButton = width < FULL_TOP_BAR_WIDTH;
   const barProps = { saveFlow, onOpenSheet: setOpenSheet };
-  const inspectorStyle = isStacked
-    ? [
-        styles.bottomInspector,
-        !isRegular && styles.bottomSheet,
-        { height: height * BOTTOM_INSPECTOR_RATIOS[ratioName] * chromeScale + insets.bottom },
-      ]
-    : [styles.sideInspector, { width: sideWidth }];
   const safePadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -85,7 +67,7 @@ const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.fill, safePadding]}>
         <ChromeTextScale>
-          <EditorTopBar {...barProps} hasAddButton={!isRegular && !hasFloatingAddButton} />
+          <EditorTopBar {...barProps} />
         </ChromeTextScale>
         <View style={[styles.fill, !isStacked && styles.row]}>
           {sizeClass === 'compactLandscape' && <CanvasTools variant="column" />}
@@ -96,20 +78,14 @@ const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
             ]}
           >
             <ChromeTextScale>
-              <EditorCanvas ref={canvasViewRef} onAddModule={isRegular ? undefined : openPalette}>
-                {hasFloatingAddButton && <AddModuleButton isFloating onPress={openPalette} />}
-              </EditorCanvas>
+              <EditorCanvas ref={canvasViewRef} onAddModule={isRegular ? undefined : openPalette} />
               {isRegular && <CanvasTools variant={hasToolLabels ? 'labeled' : 'icons'} />}
               {isRegular && <PaletteBar canvas={canvas} canvasViewRef={canvasViewRef} />}
               {isPhonePortrait && (isGroup || !hasInspector) && <CanvasTools variant="icons" />}
               {isPhonePortrait && !hasInspector && <EditorBottomBar {...barProps} />}
             </ChromeTextScale>
           </View>
-          {hasInspector && (
-            <View style={[styles.inspector, inspectorStyle, { paddingBottom: insets.bottom }]}>
-              <Inspector variant={isRegular ? (isStacked ? 'columns' : 'list') : 'tabs'} />
-            </View>
-          )}
+          {hasInspector && <InspectorPane sideWidth={isStacked ? undefined : sideWidth} />}
         </View>
       </View>
       {openSheet === 'palette' && <PaletteSheet onClose={closeSheet} />}
@@ -155,12 +131,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   canvasColumn: { flex: 1, minHeight: 96, overflow: 'hidden' },
-  inspector: {
-    overflow: 'hidden',
-    borderColor: palette.borderDefault,
-    backgroundColor: palette.surfaceCard,
-  },
-  sideInspector: { borderLeftWidth: 1 },
-  bottomInspector: { flexShrink: 1, borderTopWidth: 1 },
-  bottomSheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
 });

@@ -86,7 +86,7 @@ function PresetSlots({
   return (
     <ScreenFrame
       title="Presets"
-      subtitle={`${controller.name} · ${presets.length} of ${MAX_PRESET_SLOT}`}
+      subtitle={`${presets.length} of ${MAX_PRESET_SLOT} · ${controller.name}`}
       hasBackButton
       actions={
         <>

@@ -207,6 +207,14 @@ test('the title renames the controller and keeps the draft', async () => {
   expect(getDraft().pages[0].modules).toHaveLength(2);
 });
 
+test('the title does not say Saved after a failed write', async () => {
+  const { services } = await openEditor();
+  await pressElement('Add Knob');
+  services.storage.remainingWriteCount = 0;
+  await pressElement('Save');
+  expect(await screen.findByRole('button', { name: /, Not saved$/ })).toBeOnTheScreen();
+});
+
 test('a color from More colors stays selected in the collapsed row', async () => {
   await openFader();
   await pressElement('More colors');

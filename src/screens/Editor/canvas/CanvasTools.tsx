@@ -11,8 +11,10 @@ import { BACKGROUND_COLORS } from '../../../components/surface/drawing/backdrop'
 import type { CanvasController } from '../../../core/editor/canvasController';
 import { useAppStore } from '../../../hooks/useAppContext';
 import { radii, sizes, spacing } from '../../../theme/tokens';
+import { RedoButton } from '../chrome/HistoryButtons';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { RowDialog } from '../inspector/RowDialog';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { useSelectionActions } from '../useSelectionActions';
 
 const ZOOM_STEP = 1.4;
@@ -81,6 +83,7 @@ export function CanvasTools({
   const canPaste = useAppStore('editor', ({ clipboard }) => clipboard.length > 0);
   const { pasteClipboard } = useSelectionActions();
   const [isMakingRow, setIsMakingRow] = useState(false);
+  const isNarrowWindow = useIsNarrowWindow();
   const hasLabel = variant === 'labeled';
   const backgroundColor = BACKGROUND_COLORS[themeId];
   return (
@@ -105,6 +108,7 @@ export function CanvasTools({
         isOn={isMultiSelect}
         onPress={() => updateView({ isMultiSelect: !isMultiSelect })}
       />
+      {isNarrowWindow && <RedoButton />}
       {canPaste && (
         <CanvasToolButton
           label="Paste"
@@ -138,6 +142,7 @@ export function CanvasTools({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,

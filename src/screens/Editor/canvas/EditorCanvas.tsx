@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -12,14 +12,13 @@ import { CanvasContent } from './CanvasContent';
 
 const EDITOR_CANVAS_TEST_ID = 'editor-canvas';
 
-interface EditorCanvasProps extends PropsWithChildren {
+interface EditorCanvasProps {
   ref: Ref<View>;
   /** Opens the palette. Absent when the palette is always on screen. */
   onAddModule?: () => void;
 }
 
-/** `children` float over the canvas. */
-export function EditorCanvas({ ref, onAddModule, children }: EditorCanvasProps): ReactElement {
+export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElement {
   const { canvas } = useEditorSession();
   const themeId = useSessionState(({ layout }) => layout.themeId);
   const isEmpty = useSessionState(({ page }) => page.modules.length === 0);
@@ -58,7 +57,6 @@ export function EditorCanvas({ ref, onAddModule, children }: EditorCanvasProps):
           />
         </View>
       )}
-      {children}
     </View>
   );
 }

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/common/ActionButton';
 import { IconButton } from '../../../components/common/IconButton';
 import { THEME_NAMES } from '../../../content/themeNames';
-import { useAppContext } from '../../../hooks/useAppContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { palette, spacing } from '../../../theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { NO_SELECTION } from '../sessionStore';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import type { SaveFlow } from '../useSaveFlow';
-import { AddModuleButton } from './AddModuleButton';
 import { EditorTitle } from './EditorTitle';
+import { RedoButton, UndoButton } from './HistoryButtons';
 import { PageTabs } from './PageTabs';
 
 export type EditorSheetName = 'palette' | 'theme' | 'settings';
@@ -28,29 +28,6 @@ interface EditorBarProps {
 
 function useHasBarLabels(): boolean {
   return useLayoutSize().width >= LABELED_BAR_WIDTH * useFontScale();
-}
-
-function HistoryButtons(): ReactElement {
-  const { controllerId } = useEditorSession();
-  const { undoEdit, redoEdit } = useAppContext().stores.editor.getState();
-  const canUndo = useSessionState(({ history }) => Boolean(history?.past.length));
-  const canRedo = useSessionState(({ history }) => Boolean(history?.future.length));
-  return (
-    <>
-      <IconButton
-        icon="undo"
-        label="Undo"
-        isDisabled={!canUndo}
-        onPress={() => undoEdit(controllerId)}
-      />
-      <IconButton
-        icon="redo"
-        label="Redo"
-        isDisabled={!canRedo}
-        onPress={() => redoEdit(controllerId)}
-      />
-    </>
-  );
 }
 
 function SaveButton({ onPress }: { onPress: () => void }): ReactElement {
@@ -81,14 +58,12 @@ function DocumentButtons({ saveFlow, onOpenSheet }: EditorBarProps): ReactElemen
   );
 }
 
-export function EditorTopBar({
-  hasAddButton,
-  ...props
-}: EditorBarProps & { hasAddButton: boolean }): ReactElement {
+export function EditorTopBar(props: EditorBarProps): ReactElement {
   const navigation = useAppNavigation();
   const { sizeClass } = useLayoutSize();
   const hasLabels = useHasBarLabels();
-  const isNarrow = sizeClass === 'compactPortrait';
+  const isNarrowWindow = useIsNarrowWindow();
+  const isPhonePortrait = sizeClass === 'compactPortrait';
   const PlayButton = sizeClass === 'regular' ? ActionButton : IconButton;
   return (
     <View style={[styles.bar, styles.topBar, sizeClass === 'regular' && styles.regularBar]}>
@@ -97,11 +72,14 @@ export function EditorTopBar({
         label="Back"
         onPress={() => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'))}
       />
-      <EditorTitle fillsBar={isNarrow} />
-      {!isNarrow && <PageTabs isCompact={!hasLabels} />}
-      <HistoryButtons />
-      {!isNarrow && <DocumentButtons {...props} />}
-      {hasAddButton && <AddModuleButton onPress={() => props.onOpenSheet('palette')} />}
+      <EditorTitle fillsBar={isPhonePortrait} />
+      {!isPhonePortrait && <PageTabs isCompact={!hasLabels} />}
+      <UndoButton />
+      {!isNarrowWindow && <RedoButton />}
+      {!isPhonePortrait && <DocumentButtons {...props} />}
+      {sizeClass !== 'regular' && (
+        <IconButton icon="plus" label="Add a module" onPress={() => props.onOpenSheet('palette')} />
+      )}
       <PlayButton icon="play" label="Play" variant="primary" onPress={props.saveFlow.saveAndPlay} />
     </View>
   );

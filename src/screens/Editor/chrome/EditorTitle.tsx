@@ -5,11 +5,18 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { RenameControllerDialog } from '../../../components/RenameControllerDialog';
+import { useAppStore } from '../../../hooks/useAppContext';
 import { palette, sizes, spacing } from '../../../theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 
 /** Two lines must fit the bar. */
 const TITLE_FONT_SCALE = 1.15;
+
+const STATUSES = {
+  saved: { text: 'Saved', icon: 'check', color: palette.textSecondary },
+  draft: { text: 'Draft', icon: 'pencil-outline', color: palette.accentText },
+  failed: { text: 'Not saved', icon: 'alert-circle-outline', color: palette.textError },
+} as const;
 
 /** The controller's name above the state of its draft. A tap renames the controller. */
 export function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
@@ -17,12 +24,13 @@ export function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
   const name = useSessionState(({ document }) => document.controller.name);
   const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
   const [isRenaming, setIsRenaming] = useState(false);
-  const status = hasUnsavedChanges ? 'Draft' : 'Saved';
-  const color = hasUnsavedChanges ? palette.accentText : palette.textSecondary;
+  const hasWriteFailed = useAppStore('storage', ({ writeFailure }) => writeFailure !== undefined);
+  const { text, icon, color } =
+    STATUSES[hasWriteFailed ? 'failed' : hasUnsavedChanges ? 'draft' : 'saved'];
   return (
     <>
       <SpringPressable
-        aria-label={`${name}, ${status}`}
+        aria-label={`${name}, ${text}`}
         accessibilityHint="Renames the controller"
         style={[styles.title, fillsBar ? styles.filling : styles.limited]}
         onPress={() => setIsRenaming(true)}
@@ -36,9 +44,9 @@ export function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
           {name}
         </AppText>
         <View style={styles.status}>
-          <Icon name={hasUnsavedChanges ? 'pencil-outline' : 'check'} size={13} color={color} />
+          <Icon name={icon} size={13} color={color} />
           <AppText variant="label" color={color} maxFontSizeMultiplier={TITLE_FONT_SCALE}>
-            {status}
+            {text}
           </AppText>
         </View>
       </SpringPressable>

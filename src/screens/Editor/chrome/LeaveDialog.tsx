@@ -7,7 +7,7 @@ import { ModalSheet } from '../../../components/common/ModalSheet';
 import { runAfterSheetCloses } from '../../../components/common/runAfterSheetCloses';
 import { useAppStore } from '../../../hooks/useAppContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { palette } from '../../../theme/tokens';
+import { palette, spacing } from '../../../theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import type { SaveFlow } from '../useSaveFlow';
 
@@ -35,10 +35,10 @@ export function LeaveDialog({ saveFlow }: { saveFlow: SaveFlow }): ReactElement 
       isVisible={leaveAction !== undefined}
       title="Save your changes?"
       maxWidth={400}
-      contentGap={8}
+      contentGap={spacing.sm}
       onClose={closeDialog}
     >
-      <AppText color={palette.textSecondary}>
+      <AppText color={palette.textSecondary} style={{ marginBottom: spacing.sm }}>
         Play and Share use the saved version. A draft waits here until you come back.
       </AppText>
       <ActionButton

@@ -7,12 +7,9 @@ import { IconButton } from '../../../components/common/IconButton';
 import { StripTabs } from '../../../components/surfaceFrame/StripTabs';
 import { addPage } from '../../../core/editor/pageEdits';
 import { useHasFeature } from '../../../hooks/useFeature';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { spacing } from '../../../theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
-
-/** Below this window width the tabs need the room of the add button. */
-const ADD_BUTTON_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 export function PageTabs({ isCompact }: { isCompact: boolean }): ReactElement {
   const { runEdit, updateView } = useEditorSession();
@@ -20,7 +17,7 @@ export function PageTabs({ isCompact }: { isCompact: boolean }): ReactElement {
   const pageIds = useSessionState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
   const names = useSessionState(useShallow(({ layout }) => layout.pages.map(({ name }) => name)));
   const hasMultiplePages = useHasFeature('multiplePages');
-  const hasAddIcon = useLayoutSize().width >= ADD_BUTTON_WINDOW_WIDTH && hasMultiplePages;
+  const hasAddIcon = !useIsNarrowWindow() && hasMultiplePages;
   const showPage = (id: string | undefined): void => updateView({ pageId: id, selectedIds: [] });
 
   function addAndShowPage(): void {

@@ -11,6 +11,7 @@ import type { CanvasController } from '../../../core/editor/canvasController';
 import type { Point } from '../../../core/surface/geometry';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { palette } from '../../../theme/tokens';
+import { useChromeScale } from '../useChromeScale';
 import { createPaletteTemplate, PaletteTile } from './PaletteTile';
 
 /** A vertical movement of this many points starts a drag; a horizontal one scrolls the bar. */
@@ -53,9 +54,9 @@ function createDragGesture(
 }
 
 /** A tile width at which the bar's edge cuts a tile in half, which shows that the bar scrolls. */
-function getScrollingTileWidth(barWidth: number): number {
+function getScrollingTileWidth(barWidth: number, minTileWidth: number): number {
   const visibleWidth = barWidth - BAR_PADDING;
-  const wholeTileCount = Math.floor(visibleWidth / (MIN_TILE_WIDTH + TILE_GAP) - 0.5);
+  const wholeTileCount = Math.floor(visibleWidth / (minTileWidth + TILE_GAP) - 0.5);
   return visibleWidth / (wholeTileCount + 0.5) - TILE_GAP;
 }
 
@@ -89,11 +90,12 @@ function DraggableTile({
 /** Tap a module to add it, or drag it onto the canvas. */
 export const PaletteBar = memo(function PaletteBar(props: PaletteBarProps) {
   const [barWidth, setBarWidth] = useState(0);
+  const minTileWidth = MIN_TILE_WIDTH * useChromeScale();
   const kinds = moduleKindSchema.options;
-  const contentWidth = kinds.length * (MIN_TILE_WIDTH + TILE_GAP) - TILE_GAP + 2 * BAR_PADDING;
+  const contentWidth = kinds.length * (minTileWidth + TILE_GAP) - TILE_GAP + 2 * BAR_PADDING;
   // While every tile fits, a diagonal drag must not be taken for a scroll.
   const isScrollable = barWidth > 0 && contentWidth > barWidth;
-  const minWidth = isScrollable ? getScrollingTileWidth(barWidth) : MIN_TILE_WIDTH;
+  const minWidth = isScrollable ? getScrollingTileWidth(barWidth, minTileWidth) : minTileWidth;
   return (
     <View style={styles.bar}>
       <ScrollView

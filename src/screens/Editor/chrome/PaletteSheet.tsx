@@ -4,17 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { ModalSheet } from '../../../components/common/ModalSheet';
 import { moduleKindSchema } from '../../../core/controller/moduleSchema';
 import { useAppContext } from '../../../hooks/useAppContext';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useEditorSession } from '../editorSession';
 import { createPaletteTemplate, PaletteTile } from './PaletteTile';
 
 export function PaletteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { createId } = useAppContext().services;
   const { canvas } = useEditorSession();
+  const hasLargeText = useFontScale() > 1;
   return (
     <ModalSheet isVisible title="Add a module" placement="side" maxWidth={400} onClose={onClose}>
       <View style={styles.grid}>
         {moduleKindSchema.options.map((kind) => (
-          <View key={kind} style={styles.cell}>
+          <View key={kind} style={[styles.cell, hasLargeText && styles.wideCell]}>
             <PaletteTile
               kind={kind}
               onPress={() => {
@@ -32,4 +34,5 @@ export function PaletteSheet({ onClose }: { onClose: () => void }): ReactElement
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
   cell: { width: '25%', padding: 3 },
+  wideCell: { width: '33.3%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { BUTTON_VARIANTS } from '../../../components/common/buttonVariants';
@@ -14,7 +14,7 @@ import {
   moduleKindSchema,
 } from '../../../core/controller/moduleSchema';
 import { MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
-import { radii } from '../../../theme/tokens';
+import { fontScaleLimits, radii } from '../../../theme/tokens';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 
 /** Each kind starts in its own color, so a new surface is readable before any is chosen. */
@@ -26,30 +26,20 @@ export function createPaletteTemplate(kind: ModuleKind, createId: CreateId): Con
 interface PaletteTileProps {
   kind: ModuleKind;
   isDragged?: boolean;
-  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
-export function PaletteTile({
-  kind,
-  isDragged = false,
-  style,
-  onPress,
-}: PaletteTileProps): ReactElement {
+export function PaletteTile({ kind, isDragged = false, onPress }: PaletteTileProps): ReactElement {
   const { container, contentColor } = BUTTON_VARIANTS[isDragged ? 'selected' : 'secondary'];
   const name = MODULE_KIND_NAMES[kind];
   return (
-    <SpringPressable
-      aria-label={`Add ${name}`}
-      style={[styles.tile, container, style]}
-      onPress={onPress}
-    >
+    <SpringPressable aria-label={`Add ${name}`} style={[styles.tile, container]} onPress={onPress}>
       <Icon name={MODULE_KIND_ICONS[kind]} size={26} color={contentColor} />
       <AppText
         variant="label"
         color={contentColor}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
         style={styles.name}
       >
         {name}

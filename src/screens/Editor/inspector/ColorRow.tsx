@@ -67,7 +67,7 @@ export function ColorRow({
 }
 
 const styles = StyleSheet.create({
-  // A swatch is smaller than its target, so the margin aligns it with the fields.
-  row: { flexDirection: 'row', marginLeft: -4 },
+  // A swatch is smaller than its target, so the margins align the row with the fields.
+  row: { flexDirection: 'row', marginLeft: -6, marginRight: -14 },
   swatches: { flex: 1 },
 });

@@ -171,7 +171,7 @@ function SettingsForm({ pageId, ...props }: PageSettingsProps & { pageId: string
       <SectionHeader title="Controller" />
       <NumberField
         label="Base channel"
-        hint="Every event without a channel of its own uses it."
+        hint="For events without a channel of their own."
         {...form.bindField('baseChannel')}
       />
       <ControllerActions {...props} />
