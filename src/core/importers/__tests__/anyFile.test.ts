@@ -38,9 +38,9 @@ const name = mixUnusual(
   '🎻'.repeat(300),
   'Local on/off'
 );
-const listOf = <TItem>(item: fc.Arbitrary<TItem>, maxLength = 12) =>
+const createListArbitrary = <TItem>(item: fc.Arbitrary<TItem>, maxLength = 12) =>
   fc.array(item, { maxLength, size: 'max' });
-const recordOf = (
+const createRecordArbitrary = (
   fields: Record<string, fc.Arbitrary<string | number>>,
   requiredKeys: string[] = []
 ) => fc.record(fields, { requiredKeys }) as fc.Arbitrary<Record<string, string | number>>;
@@ -58,13 +58,13 @@ const soundSlot = fc.record({
   name,
   remoteKey: byte,
   channelIndex: channel,
-  outputs: listOf(fc.tuple(fc.constantFrom(144, 176, 192, 224), byte, byte), 40),
+  outputs: createListArbitrary(fc.tuple(fc.constantFrom(144, 176, 192, 224), byte, byte), 40),
 });
 
 const articulation = fc.record({
   Name: name,
-  Output: listOf(
-    recordOf(
+  Output: createListArbitrary(
+    createRecordArbitrary(
       {
         Status: fc.constantFrom('Note On', 'Controller', 'Program', ''),
         MB1: byte,
@@ -77,14 +77,14 @@ const articulation = fc.record({
   ),
 });
 
-const usage = listOf(
+const usage = createListArbitrary(
   fc.tuple(fc.constantFrom('0', '1', '2', '0-63', '64-127', '127', '9~99', '9-1', '16383'), name),
   4
 ).map((items) => items.map((item) => item.join(': ')).join('; '));
 const NUMBER_COLUMNS = ['msb', 'lsb', 'min_value', 'max_value', 'default_value'].flatMap(
   (column) => [`cc_${column}`, `nrpn_${column}`]
 );
-const chartRow = recordOf({
+const chartRow = createRecordArbitrary({
   ...Object.fromEntries(
     NUMBER_COLUMNS.map((column) => [column, mixUnusual<string | number>(byte, '', '', 0, 1)])
   ),
@@ -97,7 +97,7 @@ const chartRow = recordOf({
 
 const sourceType = fc.constantFrom('CONSTANT', 'CONSTANT', 'VALUE', 'INDEX', 'PROPERTY');
 const valueKey = fc.constantFrom('x', 'x', 'y', 'touch', 'text', 'name', 'parent.parent.tag');
-const source = recordOf(
+const source = createRecordArbitrary(
   { type: sourceType, key: valueKey, value: valueKey, scaleMin: byte, scaleMax: byte },
   ['type']
 );
@@ -121,8 +121,8 @@ const message = fc.oneof(
     .map((parameters) => createMidiMessage(...parameters)),
   fc
     .tuple(
-      listOf(fc.oneof(name, source), 2),
-      listOf(valueKey, 2),
+      createListArbitrary(fc.oneof(name, source), 2),
+      createListArbitrary(valueKey, 2),
       fc.constantFrom('FLOAT', 'STRING', 'BOOLEAN')
     )
     .map(([path, keys, conversion]) => createOscMessage(['/a', ...path], keys, conversion))
@@ -146,7 +146,7 @@ function createNodeArbitrary(depth: number): fc.Arbitrary<NodeSpec> {
       'NEW'
     ),
     frame: fc.tuple(length, length, length, length),
-    properties: recordOf({
+    properties: createRecordArbitrary({
       name,
       tabLabel: name,
       color: name,
@@ -159,16 +159,17 @@ function createNodeArbitrary(depth: number): fc.Arbitrary<NodeSpec> {
     }),
     text: name,
     messages: fc.oneof(
-      { weight: 30, arbitrary: listOf(message, 4) },
+      { weight: 30, arbitrary: createListArbitrary(message, 4) },
       message.map((xml) => Array(40).fill(xml))
     ),
-    children: depth === 0 ? fc.constant([]) : listOf(createNodeArbitrary(depth - 1), 2),
+    children:
+      depth === 0 ? fc.constant([]) : createListArbitrary(createNodeArbitrary(depth - 1), 2),
   });
 }
 
 const mk1Control = fc
   .tuple(
-    recordOf(
+    createRecordArbitrary(
       {
         type: fc.constantFrom(
           'push',
@@ -203,8 +204,8 @@ const mk1Control = fc
       },
       ['type']
     ),
-    listOf(
-      recordOf(
+    createListArbitrary(
+      createRecordArbitrary(
         {
           var: fc.constantFrom('x', 'y', 'z', 'c', 'x2'),
           type: channel,
@@ -229,7 +230,7 @@ const createFiles = <TItem>(
   format: (items: TItem[]) => string,
   maxLength?: number
 ) =>
-  listOf(item, maxLength).map((items) => ({
+  createListArbitrary(item, maxLength).map((items) => ({
     bytes: toBytes(format(items)),
     itemCount: items.length,
   }));
@@ -238,12 +239,15 @@ const FILES = {
   'expression map': createFiles(soundSlot, createExpressionMap),
   'articulation set': createFiles(articulation, createArticulationSet),
   chart: createFiles(chartRow, createChart, 60),
-  'Mk2 layout': listOf(createNodeArbitrary(2), 7).map((nodes) => ({
+  'Mk2 layout': createListArbitrary(createNodeArbitrary(2), 7).map((nodes) => ({
     bytes: createMk2File(nodes),
     itemCount: 1 + countNodes(nodes),
   })),
   'Mk1 layout': fc
-    .tuple(listOf(listOf(mk1Control, 6), 3), fc.constantFrom('horizontal', 'vertical'))
+    .tuple(
+      createListArbitrary(createListArbitrary(mk1Control, 6), 3),
+      fc.constantFrom('horizontal', 'vertical')
+    )
     .map(([pages, orientation]) => ({
       bytes: createMk1File(pages, orientation),
       itemCount: pages.flat().length,
@@ -285,7 +289,7 @@ describe.each(Object.entries(FILES))('any %s', (_, files) => {
   });
 
   test('with damaged bytes is refused or still valid', async () => {
-    const damage = listOf(fc.tuple(fc.nat(), fc.nat(255)), 3);
+    const damage = createListArbitrary(fc.tuple(fc.nat(), fc.nat(255)), 3);
     const property = fc.asyncProperty(files, damage, async ({ bytes }, changes) => {
       const damaged = bytes.slice();
       for (const [offset, value] of changes) damaged[offset % bytes.length] = value;

@@ -128,6 +128,58 @@ describe('a .tosc layout', () => {
     expect(document.pages.map(({ name }) => name)).toEqual(['Main', 'Shift']);
   });
 
+  describe('with overlapping controls', () => {
+    const createNamed = (type: string, name: string, frame: NodeSpec['frame']): NodeSpec => ({
+      ...createControl(type, [createMidiMessage(CC_7)], { name }),
+      frame,
+    });
+    const createGroup = (children: NodeSpec[]): NodeSpec => ({
+      type: 'GROUP',
+      frame: [0, 0, 500, 500],
+      properties: { background: 1 },
+      children,
+    });
+    const FADER = createNamed('FADER', 'Master', [40, 40, 80, 400]);
+
+    test('reports a control that an opaque group of controls hides', async () => {
+      const group = createGroup([createNamed('RADIAL', 'Drive', [0, 0, 160, 160])]);
+      const { report } = await convertFile(createMk2File([FADER, group]));
+      expect(report.entries).toContainEqual({
+        category: 'item',
+        name: 'Master',
+        reason: 'It is hidden behind a group.',
+      });
+    });
+
+    test('keeps a control behind a group that only decorates it', async () => {
+      const { findModule } = await convertFile(createMk2File([FADER, createGroup([])]));
+      expect(findModule('Master')).toBeDefined();
+    });
+
+    test('shrinks a button to the largest area that the controls on it leave', async () => {
+      const { findModule } = await convertFile(
+        createMk2File([
+          createNamed('BUTTON', 'Select', [0, 0, 160, 320]),
+          createNamed('FADER', 'Level', [96, 0, 64, 160]),
+          createNamed('BUTTON', 'Solo', [0, 80, 96, 80]),
+        ])
+      );
+      const { x, y, h } = findModule('Solo')!;
+      expect(findModule('Select')).toMatchObject({ x, y: y + h, w: 20, h: 20 });
+    });
+
+    test('keeps the size of a piano key below another', async () => {
+      const messages = [createMidiMessage({ type: 'NOTE_ON', channel: 0, data1: 60 })];
+      const { findModule } = await convertFile(
+        createMk2File([
+          { ...createNamed('BUTTON', 'White', [0, 0, 80, 320]), messages },
+          { ...createNamed('BUTTON', 'Black', [56, 0, 48, 200]), messages },
+        ])
+      );
+      expect(findModule('White')).toMatchObject({ w: 10, h: 40 });
+    });
+  });
+
   test('reports a scripted control and its script by name', async () => {
     const { report } = await convertFile(createMk2File(createMixerNodes(1, 1)));
     expect(report.entries).toEqual([

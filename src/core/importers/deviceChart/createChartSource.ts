@@ -23,33 +23,33 @@ const NRPN_SUFFIX = / \(NRPN\)$/i;
 /** The last of the control hues is gray. */
 const SECTION_HUE_COUNT = 8;
 
-function getTwinKey({ name }: ChartParameter): string {
+function getDuplicateKey({ name }: ChartParameter): string {
   return name.replace(NRPN_SUFFIX, '').toLowerCase();
 }
 
-/** Some charts give a parameter's CC and its NRPN a row each. Returns the rows that have a twin. */
-function findTwinRows(parameters: readonly ChartParameter[]): Set<ChartParameter> {
+/** Some charts give a parameter's CC and its NRPN a row each. Returns the rows that are listed twice. */
+function findDuplicateRows(parameters: readonly ChartParameter[]): Set<ChartParameter> {
   const ccRows = parameters.filter(({ cc, nrpn }) => cc && !nrpn);
   const nrpnRows = parameters.filter(({ cc, nrpn }) => nrpn && !cc);
-  const ccKeys = new Set(ccRows.map(getTwinKey));
-  const nrpnKeys = new Set(nrpnRows.map(getTwinKey));
+  const ccKeys = new Set(ccRows.map(getDuplicateKey));
+  const nrpnKeys = new Set(nrpnRows.map(getDuplicateKey));
   return new Set([
-    ...ccRows.filter((row) => nrpnKeys.has(getTwinKey(row))),
-    ...nrpnRows.filter((row) => ccKeys.has(getTwinKey(row))),
+    ...ccRows.filter((row) => nrpnKeys.has(getDuplicateKey(row))),
+    ...nrpnRows.filter((row) => ccKeys.has(getDuplicateKey(row))),
   ]);
 }
 
 /** The address to send, or for the user the reason why the row gets no control. */
 function chooseAddress(
   { name, cc, nrpn, addressProblems }: ChartParameter,
-  hasTwin: boolean,
+  isDuplicate: boolean,
   { isEssential, prefersNrpn }: ImportOptions
 ): ParameterAddress | string {
   const usesNrpn = prefersNrpn === true && !isEssential;
   const address = usesNrpn ? (nrpn ?? cc) : (cc ?? nrpn);
   if (!address) return addressProblems[0] ?? 'The chart gives it no CC or NRPN number.';
   const isNrpn = address.type === 'nrpn';
-  if (hasTwin && isNrpn !== usesNrpn) {
+  if (isDuplicate && isNrpn !== usesNrpn) {
     return `The chart lists it twice. Its ${usesNrpn ? 'NRPN' : 'CC'} row has the control.`;
   }
   if (isNrpn && isEssential) return 'It has only an NRPN, which is not in the Essential version.';
@@ -71,10 +71,10 @@ function* createSectionControls(
   report: ImportReport,
   createId: CreateId
 ): Generator<(ParameterControl & { name: string }) | undefined> {
-  const twinRows = findTwinRows(section.parameters);
+  const duplicateRows = findDuplicateRows(section.parameters);
   for (const parameter of section.parameters) {
     const { name } = parameter;
-    const address = chooseAddress(parameter, twinRows.has(parameter), options);
+    const address = chooseAddress(parameter, duplicateRows.has(parameter), options);
     if (typeof address === 'string') {
       addReportEntry(report, 'item', name, address);
       yield undefined;
@@ -148,7 +148,7 @@ function getDefaultOptions(
   const nrpnMaxima = parameters.flatMap(({ nrpn }) => nrpn?.max ?? []);
   const hasBothAddresses =
     parameters.some(({ cc, nrpn }) => cc && nrpn) ||
-    sections.some((section) => findTwinRows(section.parameters).size > 0);
+    sections.some((section) => findDuplicateRows(section.parameters).size > 0);
   // A device that needs 14 bits for some values reads all of them as 14-bit numbers.
   const shortNrpnByte = nrpnMaxima.some((max) => max > MAX_7_BIT) ? 'lsb' : 'msb';
   return {

@@ -62,6 +62,18 @@ function createPlacements(item: LayoutItem, includesMessage: MessageFilter): Pla
   });
 }
 
+/** Drops what an opaque group with controls of its own covers. `modules` is back to front. */
+async function dropCoveredModules(modules: readonly Placement[], task: ImportTask): Promise<void> {
+  const searchModules = createPlacementIndex(modules);
+  for (const group of modules.filter(({ part }) => part.isOpaqueGroup)) {
+    const stack = searchModules(group.frame).filter(({ frame }) => isInside(frame, group.frame));
+    const groupIndex = stack.indexOf(group);
+    const covered = stack.slice(groupIndex).some(isSending) ? stack.slice(0, groupIndex) : [];
+    for (const placement of covered) dropPlacement(placement, 'It is hidden behind a group.');
+    await task.reportProgress(0);
+  }
+}
+
 /** Modules are opaque, so a lamp or meter cannot share its area with a control as it does in TouchOSC. */
 function resolveIndicator(indicator: Placement, senders: readonly Placement[]): void {
   const { frame, part } = indicator;
@@ -117,6 +129,7 @@ export async function arrangePage(
   const placements = items.flatMap((item) => createPlacements(item, includesMessage));
   const listModules = (): Placement[] => placements.filter(({ status }) => status === 'module');
 
+  await dropCoveredModules(listModules(), task);
   const controls = listModules().filter(({ part }) => isControlPart(part));
   const searchSenders = createPlacementIndex(controls.filter(isSending));
   for (const indicator of controls.filter((control) => !isSending(control))) {

@@ -3,7 +3,7 @@ import type { ImportTask } from '../importTask';
 import { isControlPart } from './layoutModel';
 import { dropPlacement, type Placement } from './placement';
 import { createPlacementIndex, type SearchPlacements } from './placementIndex';
-import { getArea, getCoveredRatio, getLargestRemainder, getUnion } from './rectangles';
+import { findLargestRemainder, getArea, getCoveredRatio, getUnion } from './rectangles';
 
 // TouchOSC controls have no captions: authors put separate labels on them or beside them.
 // Distances are in the layout's pixels.
@@ -15,7 +15,6 @@ const MIN_TITLE_HEIGHT = 24;
 const MAX_TITLE_HEIGHT = 48;
 const MIN_STACKED_BUTTON_HEIGHT = 64;
 const MAX_STACKED_LABEL_HEIGHT = 32;
-const MIN_REMAINING_RATIO = 0.4;
 
 function findSmallest(candidates: readonly Placement[]): Placement | undefined {
   return candidates.reduce<Placement | undefined>(
@@ -82,21 +81,15 @@ function mergeLabel(label: Placement, host: Placement): void {
   label.status = 'merged';
 }
 
-/** Shrinks `placement` so that `obstacle` covers none of it, unless too little would remain. */
-function avoidObstacle(placement: Placement, obstacle: Rect): boolean {
-  const remainder = getLargestRemainder(placement.frame, obstacle);
-  if (getArea(remainder) < getArea(placement.frame) * MIN_REMAINING_RATIO) return false;
-  placement.frame = remainder;
-  return true;
-}
-
 /** Moves `label` to the nearer end of `host`, which gives up that much of its height. */
 function stackLabel(label: Placement, host: Placement): boolean {
   const { x, y, width, height } = host.frame;
   const labelHeight = Math.min(label.frame.height, MAX_STACKED_LABEL_HEIGHT);
   const isInLowerHalf = getRectCenter(label.frame).y > y + height * 0.6;
   const frame = { x, y: isInLowerHalf ? y + height - labelHeight : y, width, height: labelHeight };
-  if (!avoidObstacle(host, frame)) return false;
+  const remainder = findLargestRemainder(host.frame, [frame]);
+  if (remainder === host.frame) return false;
+  host.frame = remainder;
   label.frame = frame;
   return true;
 }
@@ -131,15 +124,6 @@ function attachSidewaysLabel(label: Placement, searchControls: SearchPlacements)
   );
   if (fader) mergeLabel(label, fader);
   else dropPlacement(label, 'It is written sideways.');
-}
-
-/** Displays are opaque, so one gives way to the smaller ones that its author put on top. */
-function separateDisplay(display: Placement, displays: readonly Placement[]): void {
-  for (const { frame } of displays) {
-    const isOnTop =
-      getArea(frame) < getArea(display.frame) && getCoveredRatio(frame, display.frame) > 0.2;
-    if (isOnTop) avoidObstacle(display, frame);
-  }
 }
 
 function attachToNeighbor(
@@ -184,11 +168,5 @@ export async function attachLabels(
     if (isSideways) attachSidewaysLabel(label, searchControls);
     else attachToNeighbor(label, searchControls, searchPanels);
     await task.reportProgress(0.5 + (0.5 * index) / freeLabels.length);
-  }
-  const displays = labels.filter(({ status }) => status === 'module');
-  const searchDisplays = createPlacementIndex(displays);
-  for (const display of displays) {
-    separateDisplay(display, searchDisplays(display.frame));
-    await task.reportProgress(1);
   }
 }

@@ -1,13 +1,15 @@
-import type { CreateId } from '../../controller/createDocument';
 import { createEvent } from '../../controller/createEvent';
 import { createModule } from '../../controller/createModule';
 import type { ControllerPage } from '../../controller/documentSchema';
 import type { ControlModule } from '../../controller/moduleSchema';
 import { clampFrame, type GridFrame, MIN_MODULE_SIDE, scaleFrame } from '../../editor/gridFrames';
+import type { Point } from '../../surface/geometry';
+import type { ConversionContext } from '../importSource';
 import { cleanText } from '../importText';
 import { deriveCaption } from './captionText';
 import type { Mapping, Placement } from './placement';
 import { getUnion } from './rectangles';
+import { separateModules } from './separateModules';
 
 // In grid units. A finer grid would keep positions more exactly, but would shrink the text.
 const MAX_LONG_SIDE = 108;
@@ -40,12 +42,24 @@ function getTextFrame(frame: GridFrame): GridFrame {
   return { ...frame, y: frame.y + Math.floor((frame.h - h) / 2), h };
 }
 
+function getGridFrame(
+  { part, frame, mappings }: Placement,
+  origin: Point,
+  pixelsPerUnit: number
+): GridFrame {
+  const pixels = { x: frame.x - origin.x, y: frame.y - origin.y, w: frame.width, h: frame.height };
+  const { x, y, w, h } = scaleFrame(pixels, 1 / pixelsPerUnit);
+  const gridFrame = { x, y, w: Math.max(MIN_MODULE_SIDE, w), h: Math.max(MIN_MODULE_SIDE, h) };
+  const isFixedText = part.kind === 'display' && mappings.length === 0;
+  return isFixedText ? getTextFrame(gridFrame) : gridFrame;
+}
+
 /** Crops the page to `placements`, which must not be empty, and keeps their proportions. */
-export function createLayoutPage(
+export async function createLayoutPage(
   name: string,
   placements: readonly Placement[],
-  createId: CreateId
-): ControllerPage {
+  { createId, task }: ConversionContext
+): Promise<ControllerPage> {
   const bounds = placements.map(({ frame }) => frame).reduce(getUnion);
   const isPortrait = bounds.height > bounds.width;
   const [longSide, shortSide] = isPortrait
@@ -64,18 +78,28 @@ export function createLayoutPage(
     isPortrait ? MIN_LONG_SIDE : MIN_SHORT_SIDE,
     Math.round(bounds.height / pixelsPerUnit)
   );
-  const left = bounds.x - (width * pixelsPerUnit - bounds.width) / 2;
-  const top = bounds.y - (height * pixelsPerUnit - bounds.height) / 2;
+  const origin = {
+    x: bounds.x - (width * pixelsPerUnit - bounds.width) / 2,
+    y: bounds.y - (height * pixelsPerUnit - bounds.height) / 2,
+  };
 
-  const modules = placements.map((placement) => {
+  const gridPlacements = placements.map((placement) => {
+    const { x, y, w, h } = clampFrame(getGridFrame(placement, origin, pixelsPerUnit), {
+      width,
+      height,
+    });
+    return { ...placement, frame: { x, y, width: w, height: h } };
+  });
+  await separateModules(gridPlacements, task);
+
+  const modules = gridPlacements.map((placement) => {
     const { part, frame, mappings } = placement;
-    const pixels = { x: frame.x - left, y: frame.y - top, w: frame.width, h: frame.height };
-    const { x, y, w, h } = scaleFrame(pixels, 1 / pixelsPerUnit);
-    const gridFrame = { x, y, w: Math.max(MIN_MODULE_SIDE, w), h: Math.max(MIN_MODULE_SIDE, h) };
-    const isFixedText = part.kind === 'display' && mappings.length === 0;
     return createModule(createId(), part.kind, {
       ...part.fields,
-      ...clampFrame(isFixedText ? getTextFrame(gridFrame) : gridFrame, { width, height }),
+      x: frame.x,
+      y: frame.y,
+      w: frame.width,
+      h: frame.height,
       ...getTextFields(placement),
       color: part.color,
       events: mappings.flatMap(({ events }) =>

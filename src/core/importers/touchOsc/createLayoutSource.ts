@@ -54,11 +54,8 @@ async function convertLayout(
       dropPage(page, outcome, 'The Essential version has one page: the first that you chose.');
       continue;
     }
-    const placements = await arrangePage(
-      page,
-      includesMessage,
-      createSubtask(task, index * pageShare, (index + 1) * pageShare)
-    );
+    const pageTask = createSubtask(task, index * pageShare, (index + 1) * pageShare);
+    const placements = await arrangePage(page, includesMessage, createSubtask(pageTask, 0, 0.7));
     const modules = placements.filter(({ status }) => status === 'module');
     if (modules.some(({ mappings }) => mappings.length > 0)) {
       recordPlacements(outcome, placements);
@@ -66,7 +63,8 @@ async function convertLayout(
         page.name,
         pages.map((other) => other.name)
       );
-      pages.push(createLayoutPage(name, modules, createId));
+      const context = { createId, task: createSubtask(pageTask, 0.7, 1) };
+      pages.push(await createLayoutPage(name, modules, context));
     } else {
       recordPlacements(
         outcome,

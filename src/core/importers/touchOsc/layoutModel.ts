@@ -20,6 +20,8 @@ export interface LayoutPart {
   /** A display's text. For a control: its label when the layout has no caption for it. */
   text: string;
   fields: Partial<ControlModule>;
+  /** A panel that hides what lies behind it. */
+  isOpaqueGroup?: boolean;
 }
 
 export interface LayoutMessage {

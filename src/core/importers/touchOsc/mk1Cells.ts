@@ -10,7 +10,7 @@ import { decodeAttribute, type Mk1Cell } from './mk1Messages';
 const MAX_CELLS_PER_SIDE = 64;
 export const MK1_GRAY = '#B2B2B2';
 
-const COLORS = new Map([
+const MK1_COLORS = new Map([
   ['red', '#FF4545'],
   ['green', '#75CC26'],
   ['blue', '#00C4A8'],
@@ -115,7 +115,7 @@ export function listCells(
       part: {
         kind,
         frame: toDisplayRect(getCellRect(frame, column, row, columnCount, rowCount), canvas),
-        color: COLORS.get(color) ?? MK1_GRAY,
+        color: MK1_COLORS.get(color) ?? MK1_GRAY,
         text: cleanCaption(decodeAttribute(kind === 'display' ? text : ownName)),
         fields,
       },

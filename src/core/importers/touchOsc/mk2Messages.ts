@@ -66,22 +66,22 @@ export function readMk2Message(
 ): LayoutMessage {
   const { node } = scope;
   const name = getMessageName(message, scope);
-  const refuse = (problem: string): LayoutMessage => createProblemMessage(name, problem);
-  if (message.flags.enabled === '0') return refuse('It is turned off in the layout.');
+  const createProblem = (problem: string): LayoutMessage => createProblemMessage(name, problem);
+  if (message.flags.enabled === '0') return createProblem('It is turned off in the layout.');
   if (message.protocol === 'local')
-    return refuse('Messages from one control to another have no equivalent.');
+    return createProblem('Messages from one control to another have no equivalent.');
   if (message.protocol !== 'midi' && message.protocol !== 'osc')
-    return refuse('Only MIDI and OSC are converted.');
+    return createProblem('Only MIDI and OSC are converted.');
   if (node.type === 'GRID')
-    return refuse('A grid repeats the message of its cells, which have their own.');
+    return createProblem('A grid repeats the message of its cells, which have their own.');
 
-  if (parts.length === 0) return refuse(CONTAINER_MESSAGE_PROBLEM);
+  if (parts.length === 0) return createProblem(CONTAINER_MESSAGE_PROBLEM);
 
   const source =
     message.protocol === 'midi' ? readMidiBinding(message, scope) : readOscBinding(message, scope);
-  if (typeof source === 'string') return refuse(source);
+  if (typeof source === 'string') return createProblem(source);
   const binding = completeBinding(source, message, node);
-  if (!binding.event.sends && !binding.event.receives) return refuse('Nothing triggers it.');
+  if (!binding.event.sends && !binding.event.receives) return createProblem('Nothing triggers it.');
 
   const results = parts.map(({ kind }, index) =>
     node.type === 'RADIO' ? createRadioEvents(binding, index) : createBindingEvents(binding, kind)

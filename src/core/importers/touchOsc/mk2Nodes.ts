@@ -25,7 +25,8 @@ export interface Mk2Node {
   properties: Map<string, string>;
   /** Relative to the parent. */
   frame: Rect;
-  isTransparent: boolean;
+  /** The alpha of `color`, in 0..1. */
+  opacity?: number;
   /** The default of each value, by key. */
   values: Map<string, string>;
   messages: Mk2Message[];
@@ -63,7 +64,6 @@ function readNode(element: XmlElement, children: Mk2Node[]): Mk2Node {
     type: element.attributes.type ?? '',
     properties: new Map(),
     frame: readRect({}),
-    isTransparent: false,
     values: new Map(
       readList(element, 'values').map((value) => [value.key ?? '', value.default ?? ''])
     ),
@@ -78,7 +78,7 @@ function readNode(element: XmlElement, children: Mk2Node[]): Mk2Node {
     } else if (property.attributes.type === 'c') {
       const channels = getChildTexts(value);
       node.properties.set(key, readColor(channels));
-      if (key === 'color') node.isTransparent = parseNumber(channels.a) === 0;
+      if (key === 'color') node.opacity = parseNumber(channels.a);
     } else {
       node.properties.set(key, value?.text.trim() ?? '');
     }

@@ -122,8 +122,8 @@ export function createMk2Parts(
     case 'BOX':
       return [createPart('panel')];
     case 'GROUP':
-      return properties.get('background') === '1' && !node.isTransparent
-        ? [createPart('panel')]
+      return properties.get('background') === '1' && node.opacity !== 0
+        ? [{ ...createPart('panel'), isOpaqueGroup: node.opacity === 1 }]
         : [];
     case 'PAGER':
     case 'GRID':

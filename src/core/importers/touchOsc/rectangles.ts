@@ -1,5 +1,9 @@
 import type { Rect } from '../../surface/geometry';
 
+const MIN_REMAINING_RATIO = 0.4;
+/** Bounds the search, which each obstacle could otherwise multiply. */
+const MAX_CANDIDATE_COUNT = 8;
+
 export function getArea({ width, height }: Rect): number {
   return width * height;
 }
@@ -32,14 +36,36 @@ export function getUnion(first: Rect, second: Rect): Rect {
   return { x, y, width, height: Math.max(first.y + first.height, second.y + second.height) - y };
 }
 
-/** The largest rectangle in `rect` that `obstacle` does not overlap. Its area can be 0. */
-export function getLargestRemainder(rect: Rect, obstacle: Rect): Rect {
+function listRemainders(rect: Rect, obstacle: Rect): Rect[] {
   const right = obstacle.x + obstacle.width;
   const bottom = obstacle.y + obstacle.height;
   return [
-    { ...rect, height: Math.max(0, obstacle.y - rect.y) },
-    { ...rect, y: bottom, height: Math.max(0, rect.y + rect.height - bottom) },
-    { ...rect, width: Math.max(0, obstacle.x - rect.x) },
-    { ...rect, x: right, width: Math.max(0, rect.x + rect.width - right) },
-  ].reduce((largest, candidate) => (getArea(candidate) > getArea(largest) ? candidate : largest));
+    { ...rect, height: obstacle.y - rect.y },
+    { ...rect, y: bottom, height: rect.y + rect.height - bottom },
+    { ...rect, width: obstacle.x - rect.x },
+    { ...rect, x: right, width: rect.x + rect.width - right },
+  ];
+}
+
+/**
+ * The largest usable rectangle in `rect` that is clear of `obstacles`. An obstacle that would leave
+ * too little is ignored, so the result is `rect` itself when none can be avoided.
+ */
+export function findLargestRemainder(
+  rect: Rect,
+  obstacles: readonly Rect[],
+  isUsable: (remainder: Rect) => boolean = () => true
+): Rect {
+  const minArea = getArea(rect) * MIN_REMAINING_RATIO;
+  let candidates = [rect];
+  for (const obstacle of obstacles.filter((other) => getIntersection(rect, other))) {
+    const remainders = candidates
+      .flatMap((candidate) =>
+        getIntersection(candidate, obstacle) ? listRemainders(candidate, obstacle) : candidate
+      )
+      .filter((remainder) => getArea(remainder) >= minArea && isUsable(remainder))
+      .sort((first, second) => getArea(second) - getArea(first));
+    if (remainders.length > 0) candidates = remainders.slice(0, MAX_CANDIDATE_COUNT);
+  }
+  return candidates[0] ?? rect;
 }
