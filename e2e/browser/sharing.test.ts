@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 
-import { expect, openApp, test } from '../support/app';
-import { importFile, loadAllDocuments } from '../support/files';
-
-const BACKUP_TEXT = readFileSync(
-  'src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json',
-  'utf8'
-);
+import { expect, getSentMessages, openApp, test } from '../support/app';
+import { dragFaderToTop } from '../support/connections';
+import { BACKUP_TEXT, importFile, loadAllDocuments, SHARED_TEXT } from '../support/files';
+import { chooseMenuAction } from '../support/play';
+import { VIEWPORTS } from '../support/screenshots';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
@@ -65,6 +62,33 @@ test('an import at the plan limit opens Plans and adds nothing', async ({ page }
   await expect(page.getByRole('button', { name: /Unlock PRO/ })).toBeVisible();
   expect(await loadAllDocuments(page)).toHaveLength(4);
 });
+
+test('an import at the plan limit is completed after the purchase', async ({ page }) => {
+  await openApp(page, { library: 4 });
+  await importFile(page, 'Synth.json', SHARED_TEXT);
+  await getButton(page, 'Add to library').click();
+  await page.getByRole('button', { name: /Unlock PRO/ }).click();
+  await expect.poll(() => loadAllDocuments(page)).toHaveLength(5);
+});
+
+for (const viewportName of ['tablet', 'phone'] as const) {
+  test(`a collaborator reads the notes and plays through their own port on a ${viewportName}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(VIEWPORTS[viewportName]);
+    await openApp(page);
+    await importFile(page, 'Synth.json', SHARED_TEXT);
+    for (const name of ['Add to library', 'Open']) await getButton(page, name).click();
+    await chooseMenuAction(page, 'Notes');
+    await expect(page.getByText('Load the patch first.')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Choose a port').click();
+    await page.getByRole('checkbox', { name: 'Send to Monitor' }).click();
+    await getButton(page, 'Back').click();
+    await dragFaderToTop(page, page.getByRole('slider', { name: 'Level' }));
+    await expect.poll(() => getSentMessages(page)).not.toEqual([]);
+  });
+}
 
 test('a file from a newer version gets a message that says so', async ({ page }) => {
   await openApp(page);

@@ -5,6 +5,7 @@ import {
   createMk2File,
 } from '../../tests/importFixtures';
 import { openApp } from '../support/app';
+import { pressButton } from '../support/connections';
 import { importFile } from '../support/files';
 import { defineScreenshots } from '../support/screenshots';
 
@@ -23,8 +24,6 @@ const MAP = createExpressionMap(
 );
 
 defineScreenshots('import from other products', async (page, capture) => {
-  const clickButton = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).click();
   const openReview = async (name: string, content: string | Uint8Array) => {
     await importFile(page, name, content);
     await page.getByRole('button', { name: 'Add to library' }).waitFor();
@@ -33,26 +32,26 @@ defineScreenshots('import from other products', async (page, capture) => {
 
   await openReview('Violins.expressionmap', MAP);
   await capture('import-bank');
-  await clickButton(/^Add to an existing controller/);
+  await pressButton(page, /^Add to an existing controller/);
   await capture('import-bank-target');
-  await clickButton('Close');
+  await pressButton(page, 'Close');
   await page.getByRole('tab', { name: 'Remote keys' }).click();
   await capture('import-option-problem');
-  await clickButton('Back');
+  await pressButton(page, 'Back');
 
   await openReview('Mono.csv', createLargeChart(120));
   await capture('import-chart');
-  await clickButton(/^Sections/);
+  await pressButton(page, /^Sections/);
   await capture('import-sections');
-  await clickButton('Done');
-  await clickButton('Back');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
 
   await openReview('Mixer.tosc', createMk2File(createMixerNodes(12, 16)));
   await capture('import-layout');
-  await clickButton(/^Show the full report/);
+  await pressButton(page, /^Show the full report/);
   await capture('import-report');
-  await clickButton('Close');
-  await clickButton('Back');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
 
   await importFile(page, 'Large.tosc', createMk2File(createMixerNodes(60, 300)));
   await capture('import-progress');

@@ -1,13 +1,6 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, openApp } from '../support/app';
-import { importFile } from '../support/files';
+import { BACKUP_TEXT, importFile, SHARED_TEXT } from '../support/files';
 import { defineScreenshots } from '../support/screenshots';
-
-const BACKUP_TEXT = readFileSync(
-  'src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json',
-  'utf8'
-);
 
 defineScreenshots('import', async (page, capture) => {
   const goBack = () => page.getByRole('button', { name: 'Back' }).click();
@@ -21,12 +14,18 @@ defineScreenshots('import', async (page, capture) => {
   await importFile(page, 'Library backup 2027-01-10.faderloom.json', BACKUP_TEXT);
   await capture('import-backup');
   await goBack();
-  const backup = JSON.parse(BACKUP_TEXT);
-  const sharedText = JSON.stringify({ ...backup, controllers: backup.controllers.slice(0, 1) });
-  await importFile(page, 'Stage Synth.faderloom.json', sharedText);
+  await importFile(page, 'Stage Synth.faderloom.json', SHARED_TEXT);
   await capture('import-preview');
+  await page.getByRole('button', { name: 'Add to library' }).click();
+  await expect(page.getByText('Added the controller')).toBeVisible();
+  await capture('import-added');
+  await importFile(page, 'Stage Synth.faderloom.json', SHARED_TEXT);
+  await page.getByText('It will be added as a copy').scrollIntoViewIfNeeded();
+  await capture('import-copy');
   await page.evaluate(() => (devHarness.storage.remainingWriteCount = 0));
   await page.getByRole('button', { name: 'Add to library' }).click();
   await expect(page.getByText('Your latest changes are not saved')).toBeVisible();
   await capture('storage-write-failed');
+  await importFile(page, 'Stage Synth.faderloom.json', SHARED_TEXT);
+  await capture('import-limit');
 });

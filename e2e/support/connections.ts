@@ -4,7 +4,7 @@ import type { ControlEvent } from '../../src/core/controller/eventSchema';
 import { expect } from './app';
 import { createTouchscreen, getPoint } from './touch';
 
-export function pressButton(page: Page, name: string) {
+export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 

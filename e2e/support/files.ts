@@ -1,4 +1,18 @@
 import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+
+export const BACKUP_TEXT = readFileSync(
+  'src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json',
+  'utf8'
+);
+
+const backup = JSON.parse(BACKUP_TEXT);
+
+/** One controller, with notes, PRO items and a port that only its author has. */
+export const SHARED_TEXT = JSON.stringify({
+  ...backup,
+  controllers: backup.controllers.slice(0, 1),
+});
 
 /** Chooses `content` in the next file picker and opens the Import screen from the Library. */
 export async function importFile(page: Page, name: string, content: string | Uint8Array) {

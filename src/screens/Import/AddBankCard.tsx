@@ -9,6 +9,7 @@ import type { Controller, ControllerDocument } from '../../core/controller/docum
 import { useAppContext, useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
+import { useUpgrade } from '../../hooks/useUpgrade';
 import { addBankToController } from '../../stores/addBankToController';
 
 interface AddBankCardProps {
@@ -21,6 +22,7 @@ export function AddBankCard({ document, isDisabled }: AddBankCardProps): ReactEl
   const { stores } = useAppContext();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const openUpgrade = useUpgrade();
   const entries = useAppStore('library', (state) => state.entries);
   const [isOpen, setIsOpen] = useState(false);
   const controllers = entries
@@ -28,7 +30,8 @@ export function AddBankCard({ document, isDisabled }: AddBankCardProps): ReactEl
     .filter(({ type }) => type === 'modular');
   if (controllers.length === 0) return null;
 
-  async function addBank({ id: controllerId, name }: Controller): Promise<void> {
+  async function addBank(controller: Controller): Promise<void> {
+    const { id: controllerId, name } = controller;
     setIsOpen(false);
     const result = await addBankToController(stores, controllerId, document).catch(
       (error: unknown) => ({
@@ -38,7 +41,7 @@ export function AddBankCard({ document, isDisabled }: AddBankCardProps): ReactEl
     );
     if (result.status === 'refused') return showToast(result.message, { tone: 'error' });
     if (result.status === 'locked')
-      return navigation.navigate('Upgrade', { reason: result.feature });
+      return openUpgrade(result.feature, () => void addBank(controller));
     if (result.status === 'drafted') {
       navigation.replace('Editor', { controllerId });
       return showToast('Added the bank to your unsaved changes. Save to play it.');

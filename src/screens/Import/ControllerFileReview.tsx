@@ -1,16 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { ActionButton } from '../../components/common/ActionButton';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import type { ControllerFile } from '../../core/controllerFile/controllerFile';
-import { useAppStore } from '../../hooks/useAppContext';
 import { describeDocument } from './describeDocument';
 import { DocumentDetails } from './DocumentDetails';
-import { PlanLimitNotice } from './PlanLimitNotice';
 import { PreviewColumns } from './PreviewColumns';
-import { useAddToLibrary } from './useAddToLibrary';
+import { ReviewFrame } from './ReviewFrame';
+import { useInitialLibraryIds } from './useInitialLibraryIds';
 
 interface ControllerFileReviewProps {
   fileName: string;
@@ -25,9 +22,7 @@ export function ControllerFileReview({
   onPickFile,
 }: ControllerFileReviewProps): ReactElement {
   const { controllers, images } = file;
-  const entries = useAppStore('library', (state) => state.entries);
-  const { isAdding, addToLibrary } = useAddToLibrary();
-  const libraryIds = new Set(entries.map((entry) => entry.controller.id));
+  const libraryIds = useInitialLibraryIds();
   const isBackup = controllers.length > 1;
   const [selected, setSelected] = useState(() =>
     controllers.filter(({ controller }) => !isBackup || !libraryIds.has(controller.id))
@@ -35,24 +30,12 @@ export function ControllerFileReview({
   const [previewed, setPreviewed] = useState(selected[0] ?? controllers[0]);
 
   return (
-    <ScreenFrame
+    <ReviewFrame
       title={isBackup ? 'Restore a backup' : 'Import'}
       subtitle={fileName}
-      hasBackButton
-      footer={
-        <>
-          <ActionButton label="Other file" onPress={onPickFile} />
-          <ActionButton
-            label="Add to library"
-            variant="primary"
-            isBusy={isAdding}
-            isDisabled={selected.length === 0}
-            onPress={() => void addToLibrary({ controllers: selected, images })}
-          />
-        </>
-      }
+      file={{ controllers: selected, images }}
+      onPickFile={onPickFile}
     >
-      {!isAdding && <PlanLimitNotice addedCount={selected.length} />}
       {previewed && (
         <PreviewColumns document={previewed} images={images}>
           {isBackup && (
@@ -86,6 +69,6 @@ export function ControllerFileReview({
           <DocumentDetails document={previewed} />
         </PreviewColumns>
       )}
-    </ScreenFrame>
+    </ReviewFrame>
   );
 }

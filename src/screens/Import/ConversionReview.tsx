@@ -1,8 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { ActionButton } from '../../components/common/ActionButton';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { formatCount } from '../../core/common/formatCount';
 import { countReportEntries } from '../../core/importers/importReport';
 import type { Conversion, ImportSource } from '../../core/importers/importSource';
@@ -10,11 +8,10 @@ import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
 import { AddBankCard } from './AddBankCard';
 import { DocumentDetails } from './DocumentDetails';
 import { OptionsCard } from './OptionsCard';
-import { PlanLimitNotice } from './PlanLimitNotice';
 import { PreviewColumns } from './PreviewColumns';
 import { ReportCard } from './ReportCard';
+import { ReviewFrame } from './ReviewFrame';
 import { SectionsRow } from './SectionsRow';
-import { useAddToLibrary } from './useAddToLibrary';
 import { useConversion } from './useConversion';
 
 interface ConversionReviewProps {
@@ -33,7 +30,6 @@ export function ConversionReview({
 }: ConversionReviewProps): ReactElement {
   const [options, setOptions] = useState(source.defaultOptions);
   const { conversion, problem, isConverting } = useConversion(source, options, initialConversion);
-  const { isAdding, addToLibrary } = useAddToLibrary();
   const { document, report } = conversion;
   const fullFeatures = useMemo(
     () => listRequiredFeatures(initialConversion.document),
@@ -43,24 +39,13 @@ export function ConversionReview({
   const isCurrent = !isConverting && problem === undefined;
 
   return (
-    <ScreenFrame
+    <ReviewFrame
       title="Import"
       subtitle={`${source.formatName} · ${fileName}`}
-      hasBackButton
-      footer={
-        <>
-          <ActionButton label="Other file" onPress={onPickFile} />
-          <ActionButton
-            label="Add to library"
-            variant="primary"
-            isBusy={isAdding || isConverting}
-            isDisabled={problem !== undefined}
-            onPress={() => void addToLibrary({ controllers: [document], images: {} })}
-          />
-        </>
-      }
+      file={{ controllers: problem === undefined ? [document] : [], images: {} }}
+      isBusy={isConverting}
+      onPickFile={onPickFile}
     >
-      {!isAdding && <PlanLimitNotice addedCount={1} />}
       <PreviewColumns
         document={document}
         isOutdated={!isCurrent}
@@ -69,7 +54,7 @@ export function ConversionReview({
         {problem === undefined && omittedCount > 0 && (
           <NoticeBanner
             tone="warning"
-            message={`The result leaves out ${formatCount(omittedCount, source.itemNoun)}. The report below says which, and why.`}
+            message={`The result leaves out ${formatCount(omittedCount, source.itemNoun)}. The report says which, and why.`}
           />
         )}
         <OptionsCard
@@ -95,8 +80,8 @@ export function ConversionReview({
             message="A layout stores no OSC destination. Enter yours in the controller’s connections; nothing is sent until you do."
           />
         )}
-        {!isAdding && <DocumentDetails document={document} />}
+        <DocumentDetails document={document} />
       </PreviewColumns>
-    </ScreenFrame>
+    </ReviewFrame>
   );
 }

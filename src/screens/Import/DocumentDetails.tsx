@@ -10,14 +10,13 @@ import { FEATURES, listLockedFeatures } from '../../core/plans/features';
 import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
 import { useAppStore } from '../../hooks/useAppContext';
 import { palette, spacing } from '../../theme/tokens';
+import { useInitialLibraryIds } from './useInitialLibraryIds';
 
 /** What a user should know before adding `document`: its notes, paid items and OSC destination. */
 export function DocumentDetails({ document }: { document: ControllerDocument }): ReactElement {
   const { id, notes, oscHost, oscPort } = document.controller;
   const plan = useAppStore('plan', (state) => state.plan);
-  const isInLibrary = useAppStore('library', ({ entries }) =>
-    entries.some((entry) => entry.controller.id === id)
-  );
+  const isInLibrary = useInitialLibraryIds().has(id);
   const features = useMemo(() => listRequiredFeatures(document), [document]);
   const isPlayOnly = listLockedFeatures(plan, features).length > 0;
 
@@ -31,7 +30,7 @@ export function DocumentDetails({ document }: { document: ControllerDocument }):
           tone="warning"
           icon="access-point"
           title={`OSC destination: ${[oscHost, oscPort].filter(Boolean).join(':')}`}
-          message="Nothing is sent there until you turn OSC on in this controller's connections."
+          message="Nothing is sent there until you turn OSC on in this controller’s connections."
         />
       )}
       {notes ? (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ControllerFileReview } from './ControllerFileReview';
 import { ConversionReview } from './ConversionReview';
-import { FormatList } from './FormatList';
+import { FilePrompt } from './FilePrompt';
 import { ImportProgress } from './ImportProgress';
 import { useIncomingFile } from './useIncomingFile';
 
@@ -33,26 +32,14 @@ export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElemen
       subtitle={state.status === 'idle' ? undefined : state.fileName}
       hasBackButton
     >
-      {state.status === 'idle' && (
-        <EmptyState
-          icon="tray-arrow-down"
-          title="Bring in what you already own"
-          message="Choose a file of one of these kinds. You see the result before anything is added."
-          action={{ label: 'Choose a file', icon: 'folder-open-outline', onPress: pickFile }}
-        />
-      )}
-      {state.status === 'reading' && (
+      {state.status === 'reading' ? (
         <ImportProgress progress={state.progress} onCancel={cancelReading} />
-      )}
-      {state.status === 'failed' && (
-        <EmptyState
-          icon="file-alert-outline"
-          title="This file cannot be imported"
-          message={`${state.message} Your library is unchanged.`}
-          action={{ label: 'Choose another file', icon: 'folder-open-outline', onPress: pickFile }}
+      ) : (
+        <FilePrompt
+          problem={state.status === 'failed' ? state.message : undefined}
+          onPickFile={pickFile}
         />
       )}
-      {state.status !== 'reading' && <FormatList />}
     </ScreenFrame>
   );
 }

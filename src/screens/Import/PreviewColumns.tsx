@@ -7,11 +7,12 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
 import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, spacing } from '../../theme/tokens';
 import { describeDocument } from './describeDocument';
 
-const TWO_COLUMN_WIDTH = 840;
+const MIN_TWO_COLUMN_WIDTH = 780;
 
 interface PreviewColumnsProps {
   document: ControllerDocument;
@@ -31,7 +32,7 @@ export function PreviewColumns({
   details,
   children,
 }: PreviewColumnsProps): ReactElement {
-  const hasTwoColumns = useLayoutSize().width >= TWO_COLUMN_WIDTH;
+  const hasTwoColumns = useLayoutSize().width >= MIN_TWO_COLUMN_WIDTH * useColumnScale();
   const { name, type } = document.controller;
   const [chosenIndex, setChosenIndex] = useState<number>();
   const firstIndex = Math.max(

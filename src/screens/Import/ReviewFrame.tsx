@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton } from '../../components/common/ActionButton';
+import { ScreenFrame } from '../../components/common/ScreenFrame';
+import type { ControllerFile } from '../../core/controllerFile/controllerFile';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { PlanLimitNotice } from './PlanLimitNotice';
+import { useAddToLibrary } from './useAddToLibrary';
+
+interface ReviewFrameProps {
+  title: string;
+  subtitle: string;
+  /** What "Add to library" adds. Without controllers, that button is disabled. */
+  file: ControllerFile;
+  isBusy?: boolean;
+  onPickFile: () => void;
+  children: ReactNode;
+}
+
+/** The screen around a preview: the plan's limit above it, and the buttons below it. */
+export function ReviewFrame({
+  title,
+  subtitle,
+  file,
+  isBusy = false,
+  onPickFile,
+  children,
+}: ReviewFrameProps): ReactElement {
+  const { isAdding, addToLibrary } = useAddToLibrary();
+  const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
+  return (
+    <ScreenFrame
+      title={title}
+      subtitle={subtitle}
+      hasBackButton
+      footer={
+        <>
+          <ActionButton label="Other file" onPress={onPickFile} />
+          <ActionButton
+            label="Add to library"
+            variant="primary"
+            isBusy={isAdding || isBusy}
+            isDisabled={file.controllers.length === 0}
+            style={isNarrow && styles.fill}
+            onPress={() => void addToLibrary(file)}
+          />
+        </>
+      }
+    >
+      {!isAdding && <PlanLimitNotice addedCount={file.controllers.length} />}
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
