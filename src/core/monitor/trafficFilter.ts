@@ -37,3 +37,7 @@ export function createMessagePredicate(filter: TrafficFilter, middleC: MiddleC):
     return text.toLowerCase().includes(searchText);
   };
 }
+
+export function isDefaultFilter(filter: TrafficFilter): boolean {
+  return JSON.stringify(filter) === JSON.stringify(DEFAULT_TRAFFIC_FILTER);
+}

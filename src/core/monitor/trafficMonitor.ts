@@ -41,7 +41,7 @@ export function createTrafficMonitor(clock: Clock): TrafficMonitor {
   // Oldest first. Each is trimmed to MAX_LOGGED_COUNT in batches, not for every message.
   let loggedMessages: LoggedMessage[] = [];
   let newMessages: LoggedMessage[] = [];
-  let predicate: MessagePredicate = () => true;
+  let matchesFilter: MessagePredicate = () => true;
   let isPaused = false;
   let cancelTimer: CancelTimer | undefined;
   let snapshot = createSnapshot([]);
@@ -108,14 +108,14 @@ export function createTrafficMonitor(clock: Clock): TrafficMonitor {
         byteCount: bytes.length,
         timeMs,
       };
-      if (!predicate(message)) return;
+      if (!matchesFilter(message)) return;
       newMessages.push(message);
       if (newMessages.length >= 2 * MAX_LOGGED_COUNT) newMessages.splice(0, MAX_LOGGED_COUNT);
     },
     setPredicate(nextPredicate) {
-      predicate = nextPredicate;
-      newMessages = newMessages.filter(predicate);
-      publishSnapshot(loggedMessages.filter(predicate).reverse());
+      matchesFilter = nextPredicate;
+      newMessages = newMessages.filter(matchesFilter);
+      publishSnapshot(loggedMessages.filter(matchesFilter).reverse());
     },
     setPaused(nextIsPaused) {
       isPaused = nextIsPaused;

@@ -9,16 +9,16 @@ import { IconTile } from '../../components/common/IconTile';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ControllerLoader } from '../../components/ControllerLoader';
 import type { Controller } from '../../core/controller/documentSchema';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePorts } from '../../hooks/usePorts';
 import type { StackScreenProps } from '../../navigation/routes';
 import { palette } from '../../theme/tokens';
 import { usePortSelection } from '../Connections/usePortSelection';
-import { assignOutput } from './assignOutput';
 import { ChooseStep } from './ChooseStep';
 import { ScanStep } from './ScanStep';
-import { SelectStep } from './SelectStep';
+import { SelectPortStep } from './SelectPortStep';
 import { SetupProgress } from './SetupProgress';
 import { TestStep } from './TestStep';
 import type { Transport } from './transports';
@@ -61,6 +61,7 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
       ? ports.length > 0
       : ports.some(({ id }) => id === selection.portIds.midiOut);
 
+  useAnnouncement(step.heading);
   // The Back button, Android's back key and the swipe all go to the previous step.
   usePreventRemove(isMiddleStep, () => setStepIndex(stepIndex - 1));
 
@@ -72,10 +73,13 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
 
   function continueSetup(): void {
     const [output, ...otherOutputs] = ports.filter((port) => port.hasOutput);
-    if (step.id === 'scan' && selection.isUnassigned && output && otherOutputs.length === 0) {
-      assignOutput(selection, ports, output);
+    const isOnlyChoice = output !== undefined && otherOutputs.length === 0 && !selection.hasOutput;
+    if (step.id === 'scan' && isOnlyChoice) {
+      selection.assignDevice(output);
+      setStepIndex(STEPS.findIndex(({ id }) => id === 'test'));
+    } else {
+      setStepIndex(stepIndex + 1);
     }
-    setStepIndex(stepIndex + 1);
   }
 
   return (
@@ -106,7 +110,7 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
       )}
       {step.id === 'choose' && <ChooseStep onChoose={chooseTransport} />}
       {step.id === 'scan' && <ScanStep transport={transport} ports={ports} />}
-      {step.id === 'select' && <SelectStep ports={ports} selection={selection} />}
+      {step.id === 'select' && <SelectPortStep ports={ports} selection={selection} />}
       {step.id === 'test' && <TestStep selection={selection} />}
       {step.id === 'done' && <DoneStep controller={controller} />}
     </ScreenFrame>

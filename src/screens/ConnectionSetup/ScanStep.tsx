@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { ListRow } from '../../components/common/ListRow';
@@ -9,11 +9,12 @@ import { StepList } from '../../components/common/StepList';
 import type { PortInfo } from '../../core/runtime/ports';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { palette, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { BluetoothSection } from '../Connections/Bluetooth/BluetoothSection';
 import { AddSessionDialog } from '../Connections/Network/AddSessionDialog';
 import { SessionList } from '../Connections/Network/SessionList';
 import { PortRows } from '../Connections/PortRows';
+import { RowSpinner } from '../Connections/RowSpinner';
 import { type ComputerKind, listSetupSteps, type Transport } from './transports';
 
 const COMPUTER_OPTIONS = [
@@ -48,7 +49,7 @@ function ScanResults({ transport, ports }: ScanStepProps): ReactElement {
         <ListRow
           title="Waiting for a cable"
           subtitle="Its port appears here by itself."
-          leading={<ActivityIndicator size="small" color={palette.accent} />}
+          leading={<RowSpinner />}
           hasDivider
         />
       )}

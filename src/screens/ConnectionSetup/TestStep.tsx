@@ -9,10 +9,12 @@ import { StatusDot } from '../../components/common/StatusDot';
 import { encodeNoteOff, encodeNoteOn } from '../../core/midi/messages';
 import type { TrafficFilter } from '../../core/monitor/trafficFilter';
 import type { PortProvider } from '../../core/runtime/ports';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useConnectionSummary } from '../../hooks/usePorts';
 import { useTrafficMonitor } from '../../hooks/useTrafficMonitor';
 import { spacing } from '../../theme/tokens';
+import { ActionRow } from '../Connections/ActionRow';
 import { PortNotices } from '../Connections/PortNotices';
 import type { PortSelection } from '../Connections/usePortSelection';
 import { ActivityGraph } from '../Monitor/ActivityGraph';
@@ -39,6 +41,7 @@ async function sendTestNote(hub: PortProvider, portId: string, channel: number):
 function TestNoteRow({ selection }: { selection: PortSelection }): ReactElement {
   const { hub } = useAppContext().stores;
   const [result, setResult] = useState<keyof typeof TEST_NOTE_TEXTS>('unsent');
+  useAnnouncement(result === 'unsent' ? undefined : TEST_NOTE_TEXTS[result]);
   function runTest(): void {
     sendTestNote(hub, selection.portIds.midiOut ?? '', selection.controller.baseChannel).then(
       () => setResult('sent'),
@@ -46,18 +49,10 @@ function TestNoteRow({ selection }: { selection: PortSelection }): ReactElement 
     );
   }
   return (
-    <ListRow
+    <ActionRow
       title="Test the output"
       subtitle={TEST_NOTE_TEXTS[result]}
-      trailing={
-        <ActionButton
-          label="Send a note"
-          icon="music-note"
-          style={styles.testButton}
-          onPress={runTest}
-        />
-      }
-      hasDivider
+      trailing={<ActionButton label="Send a note" icon="music-note" onPress={runTest} />}
     />
   );
 }
@@ -74,7 +69,12 @@ function IncomingTest({ selection: { controller } }: { selection: PortSelection 
       <ActivityGraph {...traffic} />
       {latestMessage ? (
         <>
-          <NoticeBanner tone="success" title="MIDI is arriving" message="The input works." />
+          <NoticeBanner
+            tone="success"
+            isAnnounced
+            title="MIDI is arriving"
+            message="The input works."
+          />
           <MessageRow message={latestMessage} />
         </>
       ) : (
@@ -106,5 +106,4 @@ export function TestStep({ selection }: { selection: PortSelection }): ReactElem
 const styles = StyleSheet.create({
   status: { paddingVertical: spacing.xs },
   activity: { gap: 12 },
-  testButton: { maxWidth: '52%' },
 });

@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
 import type { Controller } from '../../core/controller/documentSchema';
 import { useControllerRuntime } from '../../hooks/useControllerRuntime';
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 import { MESSAGE_ROW_HEIGHT } from '../Monitor/MessageRow';
-import { ActivityCard } from './ActivityCard';
 import { NetworkCard } from './Network/NetworkCard';
 import { OscCard } from './Osc/OscCard';
-import { PortNotices } from './PortNotices';
+import { NoPortNotice, PortNotices } from './PortNotices';
 import { BluetoothCard, WiredCard } from './SystemPortCards';
+import { TrafficCard } from './TrafficCard';
 import { usePortSelection } from './usePortSelection';
 
 const MIN_TWO_COLUMN_WIDTH = 740;
@@ -41,8 +42,9 @@ export function ConnectionsBody({
 }): ReactElement {
   const { width, height } = useLayoutSize();
   const selection = usePortSelection(controller);
-  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
-  const hasThreeColumns = width >= MIN_THREE_COLUMN_WIDTH;
+  const columnScale = useColumnScale();
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH * columnScale;
+  const hasThreeColumns = width >= MIN_THREE_COLUMN_WIDTH * columnScale;
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   const hasOsc = controller !== undefined && controller.type !== 'grid';
   // Without the OSC card, the Network card gets a column for its list of sessions.
@@ -54,6 +56,9 @@ export function ConnectionsBody({
   return (
     <>
       {controller && <RuntimeStarter controllerId={controller.id} />}
+      {selection?.isUnassigned && !selection.controller.isOscEnabled && (
+        <NoPortNotice controllerId={selection.controller.id} />
+      )}
       {selection && <PortNotices selection={selection} />}
       <View style={[styles.stack, hasThreeColumns && styles.row]}>
         <View style={[styles.stack, hasTwoColumns && styles.row, hasThreeColumns && styles.column]}>
@@ -67,7 +72,7 @@ export function ConnectionsBody({
             {hasOsc && <OscCard key={controller.id} controller={controller} />}
           </View>
         </View>
-        <ActivityCard
+        <TrafficCard
           key={controller?.id}
           controllerId={controller?.id}
           rowCount={Math.max(MIN_ACTIVITY_ROW_COUNT, hasThreeColumns ? fittingRowCount : 0)}

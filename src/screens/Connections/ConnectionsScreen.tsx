@@ -5,6 +5,7 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { findEntry } from '../../stores/libraryEntry';
 import { ConnectionsBody } from './ConnectionsBody';
 import { ControllerPicker } from './ControllerPicker';
 import { SetupButton } from './SetupButton';
@@ -13,11 +14,9 @@ import { SetupButton } from './SetupButton';
 export function ConnectionsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
-  const [chosenId, setChosenId] = useState<string>();
+  const [chosenId, setChosenId] = useState('');
   const controller = useAppStore('library', ({ entries, recentIds }) => {
-    const [entry] = [chosenId, recentIds[0]].flatMap((id) =>
-      entries.filter((candidate) => candidate.controller.id === id)
-    );
+    const entry = findEntry(entries, chosenId) ?? findEntry(entries, recentIds[0] ?? '');
     return (entry ?? entries[0])?.controller;
   });
   const picker = controller && <ControllerPicker controller={controller} onChange={setChosenId} />;

@@ -7,6 +7,7 @@ import { ChoiceSheet } from '../../components/common/ChoiceSheet';
 import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
 import type { Controller } from '../../core/controller/documentSchema';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, spacing } from '../../theme/tokens';
 
 interface ControllerPickerProps {
@@ -16,6 +17,7 @@ interface ControllerPickerProps {
 
 export function ControllerPicker({ controller, onChange }: ControllerPickerProps): ReactElement {
   const entries = useAppStore('library', (state) => state.entries);
+  const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={styles.picker}>
@@ -27,7 +29,7 @@ export function ControllerPicker({ controller, onChange }: ControllerPickerProps
         label={controller.name}
         icon={CONTROLLER_TYPE_ICONS[controller.type]}
         trailingIcon="chevron-down"
-        style={styles.button}
+        style={isNarrow ? styles.rowButton : styles.headerButton}
         onPress={() => setIsOpen(true)}
       />
       <ChoiceSheet
@@ -47,7 +49,14 @@ export function ControllerPicker({ controller, onChange }: ControllerPickerProps
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  picker: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: spacing.xs,
+  },
   caption: { flexShrink: 0, marginLeft: spacing.xs },
-  button: { flexShrink: 1, maxWidth: 240 },
+  headerButton: { maxWidth: 240 },
+  rowButton: { flexGrow: 1, flexShrink: 1 },
 });

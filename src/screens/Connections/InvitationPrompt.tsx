@@ -5,16 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
+import { ChromeTextScale } from '../../components/common/ChromeTextScale';
 import { Icon } from '../../components/common/Icon';
 import { IconTile } from '../../components/common/IconTile';
 import { cardStyles } from '../../components/common/OutlinedCard';
 import { useScreenMargins } from '../../components/common/ScreenFrame';
 import type { PeerAddress } from '../../core/network/peers';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppContext';
 import { palette, radii, spacing } from '../../theme/tokens';
-
-/** The card does not scroll, and its buttons must stay in view on a phone in landscape. */
-const MAX_PROMPT_FONT_SCALE = 1.4;
 
 function useIsSurfaceShown(): boolean {
   const container = useContext(NavigationContainerRefContext);
@@ -31,15 +30,12 @@ function ConsentCard({ inviter }: { inviter: PeerAddress }): ReactElement {
   const acceptInvitation = useAppStore('network', (state) => state.acceptInvitation);
   const declineInvitation = useAppStore('network', (state) => state.declineInvitation);
   return (
-    <View role="alert" aria-live="polite" style={[cardStyles.outline, styles.card]}>
+    <View role="alert" style={[cardStyles.outline, styles.card]}>
       <View style={styles.row}>
         <IconTile icon="lan-connect" hue={palette.accent} />
         <View style={styles.fill}>
-          <AppText
-            variant="heading"
-            maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}
-          >{`${inviter.name} wants to connect`}</AppText>
-          <AppText color={palette.textSecondary} maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}>
+          <AppText variant="heading">{`${inviter.name} wants to connect`}</AppText>
+          <AppText color={palette.textSecondary}>
             {`Allow ${inviter.host} to exchange MIDI, now and later? You can undo this in Connections.`}
           </AppText>
         </View>
@@ -65,7 +61,7 @@ function ConsentCard({ inviter }: { inviter: PeerAddress }): ReactElement {
 /** Lets touches through, so it can neither block a control nor be answered by accident. */
 function PassiveNotice({ inviter }: { inviter: PeerAddress }): ReactElement {
   return (
-    <View role="status" aria-live="polite" style={[cardStyles.outline, styles.row, styles.pill]}>
+    <View role="status" style={[cardStyles.outline, styles.row, styles.pill]}>
       <Icon name="lan-connect" size={18} color={palette.accent} />
       <AppText variant="label" style={styles.pillText}>
         {`${inviter.name} wants to connect. Answer in Connections.`}
@@ -80,13 +76,16 @@ export function InvitationPrompt(): ReactElement | null {
   const isSurfaceShown = useIsSurfaceShown();
   const insets = useSafeAreaInsets();
   const margins = useScreenMargins();
+  useAnnouncement(inviter && `${inviter.name} wants to connect`);
   if (!inviter) return null;
   const position = isSurfaceShown
     ? { bottom: insets.bottom + spacing.sm }
     : { top: insets.top + spacing.sm };
   return (
     <View style={[styles.overlay, margins, position]}>
-      {isSurfaceShown ? <PassiveNotice inviter={inviter} /> : <ConsentCard inviter={inviter} />}
+      <ChromeTextScale>
+        {isSurfaceShown ? <PassiveNotice inviter={inviter} /> : <ConsentCard inviter={inviter} />}
+      </ChromeTextScale>
     </View>
   );
 }

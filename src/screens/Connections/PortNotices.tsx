@@ -5,6 +5,7 @@ import { NoticeBanner } from '../../components/common/NoticeBanner';
 import type { Controller } from '../../core/controller/documentSchema';
 import type { MissingPort } from '../../core/network/portChoices';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNetworkJoin } from '../../hooks/useNetworkJoin';
 import type { PortSelection } from './usePortSelection';
 
@@ -47,6 +48,22 @@ function JoinSessionNotice({ controller }: { controller: Controller }): ReactEle
       title={`${controller.name} uses ${join.sessionName}`}
       message="Join that network session to play."
       action={{ label: `Join ${join.sessionName} now`, onPress: join.joinSession }}
+    />
+  );
+}
+
+export function NoPortNotice({ controllerId }: { controllerId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <NoticeBanner
+      tone="accent"
+      icon="midi-port"
+      title="No port yet"
+      message="Tap Out beside your computer or instrument. Not in the list?"
+      action={{
+        label: 'Show me how',
+        onPress: () => navigation.navigate('ConnectionSetup', { controllerId }),
+      }}
     />
   );
 }

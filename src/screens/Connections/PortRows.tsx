@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../components/common/ListRow';
 import { StatusDot } from '../../components/common/StatusDot';
 import type { MissingPort } from '../../core/network/portChoices';
 import type { PortInfo } from '../../core/runtime/ports';
 import { palette } from '../../theme/tokens';
+import { ActionRow } from './ActionRow';
 import { RoleToggles } from './RoleToggles';
 import type { PortSelection } from './usePortSelection';
 
@@ -16,13 +16,12 @@ interface PortRowsProps {
 export function PortRows({ ports, selection }: PortRowsProps): ReactElement[] {
   const chosenIds = Object.values(selection?.portIds ?? {});
   return ports.map((port) => (
-    <ListRow
+    <ActionRow
       key={port.id}
       title={port.name}
       subtitle={chosenIds.includes(port.id) && !selection?.isPreempted ? 'Connected' : 'Available'}
       leading={<StatusDot status="connected" />}
       trailing={selection ? <RoleToggles port={port} selection={selection} /> : null}
-      hasDivider
     />
   ));
 }
@@ -38,7 +37,7 @@ export function MissingPortRow({ missingPort, selection }: MissingPortRowProps):
   const hasInput = roles.includes('midiIn');
   const hasOutput = roles.includes('midiOut');
   return (
-    <ListRow
+    <ActionRow
       title={reference.name}
       subtitle={
         kind === 'network' ? 'Not found on this network' : 'Lost. Reconnects when it returns'
@@ -48,7 +47,6 @@ export function MissingPortRow({ missingPort, selection }: MissingPortRowProps):
       trailing={
         <RoleToggles port={{ ...reference, kind, hasInput, hasOutput }} selection={selection} />
       }
-      hasDivider
     />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { supportsRole } from '../../core/network/portChoices';
+import type { PortRole } from '../../core/runtime/controllerPorts';
 import type { PortInfo } from '../../core/runtime/ports';
 import { spacing } from '../../theme/tokens';
 import type { PortSelection } from './usePortSelection';
@@ -17,7 +18,13 @@ interface RoleTogglesProps {
   selection: PortSelection;
 }
 
+/** A controller's first output also becomes its input, because most setups need both. */
 export function RoleToggles({ port, selection }: RoleTogglesProps): ReactElement {
+  function toggleRole(role: PortRole, isChecked: boolean): void {
+    if (role === 'midiOut' && selection.isUnassigned) selection.assignDevice(port);
+    else selection.assignPort([role], isChecked ? undefined : port);
+  }
+
   return (
     <View style={styles.toggles}>
       {TOGGLES.filter(({ role }) => supportsRole(port, role)).map(
@@ -32,7 +39,7 @@ export function RoleToggles({ port, selection }: RoleTogglesProps): ReactElement
               label={label}
               variant={isChecked ? 'selected' : 'secondary'}
               style={styles.toggle}
-              onPress={() => selection.assignPort([role], isChecked ? undefined : port)}
+              onPress={() => toggleRole(role, isChecked)}
             />
           );
         }

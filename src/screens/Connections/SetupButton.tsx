@@ -7,9 +7,9 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 export function SetupButton({ controllerId }: { controllerId: string }): ReactElement {
   const navigation = useAppNavigation();
-  const Button = useLayoutSize().sizeClass === 'compactPortrait' ? IconButton : ActionButton;
+  const SizedButton = useLayoutSize().sizeClass === 'compactPortrait' ? IconButton : ActionButton;
   return (
-    <Button
+    <SizedButton
       icon="auto-fix"
       label="Guided setup"
       onPress={() => navigation.navigate('ConnectionSetup', { controllerId })}

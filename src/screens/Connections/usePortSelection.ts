@@ -10,8 +10,20 @@ export interface PortSelection extends PortChoices {
   isPreempted: boolean;
   /** The controller has neither an input nor an output, so a default replaces nothing. */
   isUnassigned: boolean;
+  /** The output is set and present. */
+  hasOutput: boolean;
   /** Undefined clears `roles`. */
   assignPort: (roles: readonly PortRole[], port: PortInfo | undefined) => void;
+  /** Assigns `output`, and the input that belongs to the same device. */
+  assignDevice: (output: PortInfo) => void;
+}
+
+/** Some systems list the two directions of a device as separate ports with one name. */
+function findInput(output: PortInfo, ports: readonly PortInfo[]): PortInfo | undefined {
+  if (output.hasInput) return output;
+  return ports.find(
+    ({ name, kind, hasInput }) => hasInput && name === output.name && kind === output.kind
+  );
 }
 
 /** Which ports `controller` is set to, and how to change them. Undefined without a controller. */
@@ -22,15 +34,23 @@ export function usePortSelection(controller: Controller | undefined): PortSelect
   const status = useAppStore('runtime', ({ statuses }) => statuses.get(controller?.id ?? ''));
   const configurePorts = useAppStore('library', (state) => state.configurePorts);
   if (!controller) return undefined;
+  const choices = resolvePortChoices(controller, ports, status?.midi === 'lost');
   return {
-    ...resolvePortChoices(controller, ports, status?.midi === 'lost'),
+    ...choices,
     controller,
     isPreempted: status?.isPreempted ?? false,
     isUnassigned: controller.midiInPort === undefined && controller.midiOutPort === undefined,
+    hasOutput: ports.some(({ id }) => id === choices.portIds.midiOut),
     assignPort(roles, port) {
       const assignments = roles.map((role) => createPortAssignment(role, port));
       const settings = assignments.reduce((merged, assignment) => ({ ...merged, ...assignment }));
       void configurePorts(controller.id, settings);
+    },
+    assignDevice(output) {
+      void configurePorts(controller.id, {
+        ...createPortAssignment('midiOut', output),
+        ...createPortAssignment('midiIn', findInput(output, ports)),
+      });
     },
   };
 }

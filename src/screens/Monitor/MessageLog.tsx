@@ -4,57 +4,50 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ModalSheet } from '../../components/common/ModalSheet';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { SpringPressable } from '../../components/common/SpringPressable';
-import {
-  describeMessage,
-  formatMessageHex,
-  type LoggedMessage,
-} from '../../core/monitor/describeMessage';
-import { MAX_LOGGED_BYTES } from '../../core/monitor/trafficMonitor';
+import type { LoggedMessage } from '../../core/monitor/describeMessage';
+import { isDefaultFilter, type TrafficFilter } from '../../core/monitor/trafficFilter';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { MonitoredTraffic } from '../../hooks/useTrafficMonitor';
+import { useTrafficMonitor } from '../../hooks/useTrafficMonitor';
 import { palette, spacing } from '../../theme/tokens';
 import { ActivityGraph, MessageRates } from './ActivityGraph';
 import { MESSAGE_ROW_HEIGHT, MessageRow } from './MessageRow';
+import { MessageSheet } from './MessageSheet';
 
 /** More rows than a screen holds. The rest of the log is listed while the monitor is paused. */
 const LIVE_ROW_COUNT = 24;
 
 interface MessageLogProps {
-  traffic: MonitoredTraffic;
+  controllerId: string | undefined;
+  filter: TrafficFilter;
   isPaused: boolean;
-  isFiltered: boolean;
-  isWide: boolean;
   onClear: () => void;
+  onResetFilter: () => void;
 }
 
-function MessageSheet(props: { message: LoggedMessage; onClose: () => void }): ReactElement {
-  const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
-  const { title, detail } = describeMessage(props.message, middleC);
-  return (
-    <ModalSheet isVisible title={title} onClose={props.onClose}>
-      <AppText color={palette.textSecondary}>{detail}</AppText>
-      <AppText selectable variant="valueSmall" style={styles.hex}>
-        {formatMessageHex(props.message, MAX_LOGGED_BYTES)}
-      </AppText>
-    </ModalSheet>
-  );
-}
-
-function describeLog({ traffic, isPaused }: MessageLogProps, droppedCount: number): string {
+function describeLog(isPaused: boolean, messageCount: number, droppedCount: number): string {
   const state = isPaused
-    ? `Paused with ${traffic.messages.length} listed. Tap one for all its bytes.`
+    ? `Paused with ${messageCount} listed. Tap one for all its bytes.`
     : 'Live. Pause to scroll back and see all bytes.';
   return droppedCount > 0 ? `${state} Network packets ignored: ${droppedCount}.` : state;
 }
 
-export function MessageLog(props: MessageLogProps): ReactElement {
-  const { traffic, isPaused, isFiltered, isWide, onClear } = props;
+/** Holds the traffic, so that the screen's header and filters do not render with it. */
+export function MessageLog({
+  controllerId,
+  filter,
+  isPaused,
+  onClear,
+  onResetFilter,
+}: MessageLogProps): ReactElement {
+  const traffic = useTrafficMonitor(controllerId, filter, isPaused);
+  const isFiltered = !isDefaultFilter(filter);
   const getDroppedCount = useAppStore('network', (state) => state.getDroppedCount);
-  const isShort = useLayoutSize().sizeClass === 'compactLandscape';
+  const { sizeClass } = useLayoutSize();
+  const isShort = sizeClass === 'compactLandscape';
+  const isWide = sizeClass !== 'compactPortrait';
   const [openedMessage, setOpenedMessage] = useState<LoggedMessage>();
 
   function renderMessage({ item }: { item: LoggedMessage }): ReactElement {
@@ -97,13 +90,16 @@ export function MessageLog(props: MessageLogProps): ReactElement {
                   ? 'Nothing has passed the filter yet. Widen it to see more.'
                   : 'Play a note or move a fader on your computer, and it appears here.'
               }
+              secondaryAction={
+                isFiltered ? { label: 'Reset the filter', onPress: onResetFilter } : undefined
+              }
             />
           }
         />
       </View>
       <View style={styles.footer}>
         <AppText variant="label" color={palette.textTertiary} style={styles.footerText}>
-          {describeLog(props, getDroppedCount())}
+          {describeLog(isPaused, traffic.messages.length, getDroppedCount())}
         </AppText>
         <ActionButton label="Clear" variant="text" style={styles.clearButton} onPress={onClear} />
       </View>
@@ -121,5 +117,4 @@ const styles = StyleSheet.create({
   footerText: { flex: 1 },
   clearButton: { marginVertical: -12, marginRight: -spacing.sm },
   listContent: { flexGrow: 1 },
-  hex: { lineHeight: 22, marginBottom: spacing.sm },
 });

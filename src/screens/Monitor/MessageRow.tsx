@@ -9,12 +9,10 @@ import {
   type LoggedMessage,
 } from '../../core/monitor/describeMessage';
 import { useAppStore } from '../../hooks/useAppContext';
-import { palette, sizes, spacing, textStyles } from '../../theme/tokens';
+import { fontScaleLimits, palette, sizes, spacing, textStyles } from '../../theme/tokens';
 import { DIRECTION_STYLES } from './directionStyles';
 
 export const MESSAGE_ROW_HEIGHT = sizes.touchTarget;
-/** Rows have a fixed height, so their text cannot grow further. */
-const MAX_ROW_FONT_SCALE = 1.4;
 const EN_SPACE = '\u2002';
 
 interface MessageRowProps {
@@ -34,7 +32,12 @@ export const MessageRow = memo(function MessageRow({
   const { title, detail } = describeMessage(message, middleC);
   const { label, icon, color } = DIRECTION_STYLES[message.direction];
   return (
-    <View accessible role="listitem" aria-label={`${label}: ${title} ${detail}`} style={styles.row}>
+    <View
+      accessible
+      role="listitem"
+      aria-label={[label, controlLabel, title, detail].filter(Boolean).join(', ')}
+      style={styles.row}
+    >
       <Icon name={icon} size={15} color={color} />
       {isWide && (
         <AppText variant="valueSmall" maxFontSizeMultiplier={1} style={[styles.code, styles.time]}>
@@ -44,14 +47,14 @@ export const MessageRow = memo(function MessageRow({
       <AppText
         variant="button"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
         style={styles.title}
       >
         {controlLabel ?? title}
         <AppText
           variant="label"
           color={palette.textTertiary}
-          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+          maxFontSizeMultiplier={fontScaleLimits.chrome}
         >
           {controlLabel === undefined ? `${EN_SPACE}${detail}` : `${EN_SPACE}${title} · ${detail}`}
         </AppText>

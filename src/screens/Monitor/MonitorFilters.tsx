@@ -6,7 +6,10 @@ import { SearchField } from '../../components/common/SearchField';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import type { MessageCategory } from '../../core/monitor/describeMessage';
 import type { TrafficFilter } from '../../core/monitor/trafficFilter';
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../theme/tokens';
+
+const MIN_CATEGORY_WIDTH = 100;
 
 const DIRECTION_OPTIONS = [
   { value: 'both', label: 'Both' },
@@ -29,6 +32,8 @@ interface MonitorFiltersProps {
 }
 
 export function MonitorFilters({ filter, onChange }: MonitorFiltersProps): ReactElement {
+  const minWidth = MIN_CATEGORY_WIDTH * useFontScale();
+
   function toggleCategory(category: MessageCategory): void {
     const hiddenCategories = filter.hiddenCategories.includes(category)
       ? filter.hiddenCategories.filter((other) => other !== category)
@@ -60,7 +65,7 @@ export function MonitorFilters({ filter, onChange }: MonitorFiltersProps): React
               label={label}
               icon={isShown ? 'check' : 'eye-off-outline'}
               variant={isShown ? 'selected' : 'secondary'}
-              style={styles.category}
+              style={[styles.category, { minWidth }]}
               onPress={() => toggleCategory(category)}
             />
           );

@@ -6,50 +6,25 @@ import { IconButton } from '../../components/common/IconButton';
 import { ModalSheet } from '../../components/common/ModalSheet';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { DEFAULT_TRAFFIC_FILTER, type TrafficFilter } from '../../core/monitor/trafficFilter';
+import { DEFAULT_TRAFFIC_FILTER, isDefaultFilter } from '../../core/monitor/trafficFilter';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useTrafficMonitor } from '../../hooks/useTrafficMonitor';
 import type { StackScreenProps } from '../../navigation/routes';
+import { findEntry } from '../../stores/libraryEntry';
 import { spacing } from '../../theme/tokens';
 import { MessageLog } from './MessageLog';
 import { MonitorFilters } from './MonitorFilters';
 
 const MIN_SIDE_PANEL_WINDOW_WIDTH = 1000;
 
-interface LiveLogProps {
-  controllerId: string | undefined;
-  filter: TrafficFilter;
-  isPaused: boolean;
-  onClear: () => void;
-}
-
-/** Holds the traffic below the screen, so that the header and filters do not render with it. */
-function LiveLog({ controllerId, filter, isPaused, onClear }: LiveLogProps): ReactElement {
-  const traffic = useTrafficMonitor(controllerId, filter, isPaused);
-  const isWide = useLayoutSize().sizeClass !== 'compactPortrait';
-  return (
-    <MessageLog
-      traffic={traffic}
-      isPaused={isPaused}
-      isFiltered={hasChanges(filter)}
-      isWide={isWide}
-      onClear={onClear}
-    />
-  );
-}
-
-function hasChanges(filter: TrafficFilter): boolean {
-  return JSON.stringify(filter) !== JSON.stringify(DEFAULT_TRAFFIC_FILTER);
-}
-
 export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElement {
   const { controllerId } = route.params;
   const controllerName = useAppStore(
     'library',
-    ({ entries }) => entries.find((entry) => entry.controller.id === controllerId)?.controller.name
+    ({ entries }) => findEntry(entries, controllerId ?? '')?.controller.name
   );
-  const hasSidePanel = useLayoutSize().width >= MIN_SIDE_PANEL_WINDOW_WIDTH;
+  const hasSidePanel = useLayoutSize().width >= MIN_SIDE_PANEL_WINDOW_WIDTH * useColumnScale();
   const [filter, setFilter] = useState(DEFAULT_TRAFFIC_FILTER);
   const [isPaused, setIsPaused] = useState(false);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -63,7 +38,7 @@ export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElem
         <IconButton
           icon="filter-variant"
           label="Filter"
-          variant={hasChanges(filter) ? 'selected' : 'secondary'}
+          variant={isDefaultFilter(filter) ? 'secondary' : 'selected'}
           onPress={() => setIsFilterSheetOpen(true)}
         />
       )}
@@ -85,12 +60,13 @@ export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElem
       actions={actions}
     >
       <View style={styles.columns}>
-        <LiveLog
+        <MessageLog
           key={clearCount}
           controllerId={controllerId}
           filter={filter}
           isPaused={isPaused}
           onClear={() => setClearCount(clearCount + 1)}
+          onResetFilter={() => setFilter(DEFAULT_TRAFFIC_FILTER)}
         />
         {hasSidePanel && (
           <OutlinedCard title="Filter" icon="filter-variant" style={styles.sidePanel}>

@@ -1,12 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { ListRow } from '../../../components/common/ListRow';
 import { NoticeBanner } from '../../../components/common/NoticeBanner';
 import { useAppContext } from '../../../hooks/useAppContext';
 import type { NearbyDevice } from '../../../services/bluetooth/BluetoothService';
-import { palette, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
+import { ActionRow } from '../ActionRow';
+import { RowSpinner } from '../RowSpinner';
 import { AdvertisingRow } from './AdvertisingRow';
 import { type BluetoothProblem, getAvailabilityNotice, getProblemNotice } from './bluetoothNotices';
 import { NearbyDeviceRow } from './NearbyDeviceRow';
@@ -57,11 +59,10 @@ export function BluetoothSection(): ReactElement {
   );
   return (
     <View>
-      <ListRow
-        hasDivider
+      <ActionRow
         title={isScanning ? 'Scanning…' : 'Nearby devices'}
         subtitle="Keyboards, pedals and adapters"
-        leading={isScanning ? <ActivityIndicator color={palette.accent} /> : undefined}
+        leading={isScanning ? <RowSpinner /> : undefined}
         trailing={
           isScanning ? (
             <ActionButton

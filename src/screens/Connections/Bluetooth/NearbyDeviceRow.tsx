@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '../../../components/common/ActionButton';
-import { ListRow } from '../../../components/common/ListRow';
 import { StatusDot } from '../../../components/common/StatusDot';
 import type { NearbyDevice } from '../../../services/bluetooth/BluetoothService';
+import { ActionRow } from '../ActionRow';
 
 const MIN_STRONG_RSSI = -70;
 
@@ -28,8 +28,7 @@ export function NearbyDeviceRow({ device, onConnect }: NearbyDeviceRowProps): Re
   }
 
   return (
-    <ListRow
-      hasDivider
+    <ActionRow
       title={device.name}
       subtitle={isConnecting ? 'Connecting…' : describeSignal(device.rssi)}
       leading={<StatusDot status={isConnecting ? 'connecting' : 'closed'} />}

@@ -53,7 +53,7 @@ export function AddSessionDialog({ selection, onClose }: AddSessionDialogProps):
     >
       <TextField
         label="Address"
-        placeholder="192.168.1.20 or studio.local"
+        placeholder="192.168.1.20"
         keyboardType="url"
         isMonospace
         {...host.field}

@@ -62,6 +62,7 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
           label: 'Open the guide',
           onPress: () => navigation.navigate('Guide', { guideId: 'network-windows' }),
         }}
+        style={styles.footer}
       />
       {isAdding && <AddSessionDialog selection={selection} onClose={() => setIsAdding(false)} />}
     </OutlinedCard>
@@ -71,5 +72,6 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   addButton: { margin: -spacing.sm },
+  footer: { marginTop: 'auto' },
   lastRow: { marginBottom: spacing.sm },
 });

@@ -1,14 +1,13 @@
 import { Fragment, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { ListRow } from '../../../components/common/ListRow';
 import { findPeerOfPort } from '../../../core/network/peers';
 import { listSessionEntries } from '../../../core/network/sessionList';
 import { useAppStore } from '../../../hooks/useAppContext';
-import { palette } from '../../../theme/tokens';
 import { getNetworkHint, getSessionHint } from '../connectionHints';
 import { HintBanner } from '../HintBanner';
 import { MissingPortRow } from '../PortRows';
+import { RowSpinner } from '../RowSpinner';
 import { useLocalAddresses } from '../useLocalAddresses';
 import type { PortSelection } from '../usePortSelection';
 import { SessionRow } from './SessionRow';
@@ -52,7 +51,7 @@ export function SessionList({ selection }: { selection: PortSelection | undefine
         <ListRow
           title="Looking for computers"
           subtitle="Enable a network session on your computer, or add it by its address."
-          leading={<ActivityIndicator size="small" color={palette.accent} />}
+          leading={<RowSpinner />}
           hasDivider
         />
       )}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { IconButton } from '../../../components/common/IconButton';
-import { ListRow } from '../../../components/common/ListRow';
 import { MenuSheet } from '../../../components/common/MenuSheet';
 import { StatusDot } from '../../../components/common/StatusDot';
 import { createPeerPort, type NetworkPeer } from '../../../core/network/peers';
 import type { SessionListEntry } from '../../../core/network/sessionList';
 import type { PortStatus } from '../../../core/runtime/ports';
 import { useAppStore } from '../../../hooks/useAppContext';
+import { ActionRow } from '../ActionRow';
 import { RoleToggles } from '../RoleToggles';
 import type { PortSelection } from '../usePortSelection';
 import { useJoinSession } from './useJoinSession';
@@ -102,7 +102,7 @@ function SessionAction({ entry, selection }: SessionRowProps): ReactElement | nu
 export function SessionRow({ entry, selection }: SessionRowProps): ReactElement {
   const [dotStatus, statusText] = describeEntry(entry);
   return (
-    <ListRow
+    <ActionRow
       title={entry.address.name}
       subtitle={`${entry.address.host} · ${statusText}`}
       leading={<StatusDot status={dotStatus} />}
@@ -112,7 +112,6 @@ export function SessionRow({ entry, selection }: SessionRowProps): ReactElement 
           <SessionAction entry={entry} selection={selection} />
         </View>
       }
-      hasDivider
     />
   );
 }

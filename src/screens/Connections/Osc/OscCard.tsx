@@ -15,6 +15,8 @@ import type { PortStatus } from '../../../core/runtime/ports';
 import { useAppStore } from '../../../hooks/useAppContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useHasFeature } from '../../../hooks/useFeature';
+import { useUpgrade } from '../../../hooks/useUpgrade';
+import { findEntry } from '../../../stores/libraryEntry';
 import { palette, spacing } from '../../../theme/tokens';
 import { getOscHint } from '../connectionHints';
 import { DeviceAddressRow } from '../DeviceAddressRow';
@@ -65,11 +67,10 @@ function OscSwitches({ controller }: OscCardProps): ReactElement {
 
 export function OscCard({ controller }: OscCardProps): ReactElement {
   const navigation = useAppNavigation();
+  const openUpgrade = useUpgrade();
   const isConfigured = controller.oscHost !== undefined;
   const hasOscEvents = useAppStore('library', ({ entries }) =>
-    entries.some(
-      (entry) => entry.controller.id === controller.id && entry.requiredFeatures.includes('osc')
-    )
+    findEntry(entries, controller.id)?.requiredFeatures.includes('osc')
   );
   // A controller that came with OSC plays on every plan, so its destination can be set.
   const isLocked = !useHasFeature('osc') && !isConfigured && !hasOscEvents;
@@ -94,14 +95,14 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
               label="See plans"
               icon="star-four-points"
               variant="tonal"
-              onPress={() => navigation.navigate('Upgrade', { reason: 'osc' })}
+              onPress={() => openUpgrade('osc')}
             />
           </>
         ) : (
           <NoticeBanner
             message="Nothing arriving? Allow the send port in your computer’s firewall."
             action={{
-              label: 'Open the OSC guide',
+              label: 'OSC guide',
               onPress: () => navigation.navigate('Guide', { guideId: 'osc' }),
             }}
           />
@@ -113,5 +114,5 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  footer: { paddingTop: spacing.sm, gap: spacing.md },
+  footer: { marginTop: 'auto', paddingTop: spacing.sm, gap: spacing.md },
 });

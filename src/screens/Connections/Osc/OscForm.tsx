@@ -10,10 +10,12 @@ import { TextField } from '../../../components/common/TextField';
 import type { Controller } from '../../../core/controller/documentSchema';
 import { hostSchema, udpPortSchema } from '../../../core/controller/fieldSchemas';
 import { useAppStore } from '../../../hooks/useAppContext';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { spacing } from '../../../theme/tokens';
 
 const DEFAULT_SEND_PORT = 8000;
 const DEFAULT_RECEIVE_PORT = 9000;
+const MIN_PORT_FIELD_WIDTH = 110;
 
 // A blank port is null, because react-hook-form replaces undefined with the default value.
 const oscFormSchema = z.object({
@@ -30,6 +32,7 @@ interface OscFormProps {
 /** Saving turns OSC on, so nothing is ever sent to a half-typed address. */
 export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement {
   const configurePorts = useAppStore('library', (state) => state.configurePorts);
+  const portStyle = [styles.port, { minWidth: MIN_PORT_FIELD_WIDTH * useFontScale() }];
   const isConfigured = controller.oscHost !== undefined;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(oscFormSchema),
@@ -55,7 +58,7 @@ export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement 
     <View style={styles.form}>
       <TextField
         label="Host"
-        placeholder="Your computer’s address"
+        placeholder="Computer’s address"
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}
@@ -67,7 +70,7 @@ export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement 
         <NumberField
           label="Send port"
           readOnly={isReadOnly}
-          style={styles.port}
+          style={portStyle}
           {...sendPort.field}
           error={sendPort.fieldState.error?.message}
         />
@@ -75,7 +78,7 @@ export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement 
           label="Receive port"
           placeholder="None"
           readOnly={isReadOnly}
-          style={styles.port}
+          style={portStyle}
           {...receivePort.field}
           value={receivePort.field.value ?? undefined}
           error={receivePort.fieldState.error?.message}
@@ -95,6 +98,6 @@ export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement 
 
 const styles = StyleSheet.create({
   form: { gap: spacing.sm, marginBottom: spacing.md },
-  ports: { flexDirection: 'row', gap: spacing.sm },
+  ports: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   port: { flex: 1 },
 });

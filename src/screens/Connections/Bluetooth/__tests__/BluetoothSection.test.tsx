@@ -8,7 +8,7 @@ import { SCAN_DURATION_MS } from '../useBluetoothScan';
 
 const DENIED_TITLE = 'Bluetooth access is not allowed';
 
-async function press(role: 'button' | 'switch' | 'tab', name: string) {
+async function pressControl(role: 'button' | 'switch' | 'tab', name: string) {
   const element = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(element));
 }
@@ -18,10 +18,10 @@ async function openConnections(availability: BluetoothAvailability = 'notAsked')
   const services = createDevServices({}, { clock });
   services.bluetooth.setAvailability(availability);
   await renderApp({}, services);
-  await press('tab', 'Connections');
+  await pressControl('tab', 'Connections');
   const advanceClock = (durationMs = 1_000) => act(async () => clock.advance(durationMs));
   async function scanForDevices() {
-    await press('button', 'Scan');
+    await pressControl('button', 'Scan');
     await advanceClock();
   }
   return { ...services, advanceClock, scanForDevices };
@@ -31,7 +31,7 @@ test('acceptance 11: a scan without permission shows the explanation and a setti
   const { device, scanForDevices } = await openConnections('denied');
   await scanForDevices();
   expect(screen.getByText(/Faderloom needs it to find wireless MIDI devices/)).toBeOnTheScreen();
-  await press('button', 'Open Settings');
+  await pressControl('button', 'Open Settings');
   expect(device.openSettingsCount).toBe(1);
 });
 
@@ -72,7 +72,7 @@ test('offers no scan on a device without Bluetooth', async () => {
 test('turns a nearby device into a port', async () => {
   const { midi, advanceClock, scanForDevices } = await openConnections();
   await scanForDevices();
-  await press('button', 'Connect Stage Piano');
+  await pressControl('button', 'Connect Stage Piano');
   await advanceClock();
   expect(midi.listPorts().at(-1)).toMatchObject({ name: 'Stage Piano', kind: 'bluetooth' });
   expect(screen.queryByRole('button', { name: 'Connect Stage Piano' })).toBeNull();
@@ -82,7 +82,7 @@ test('names the device that did not connect', async () => {
   const { bluetooth, advanceClock, scanForDevices } = await openConnections();
   await scanForDevices();
   bluetooth.isFailing = true;
-  await press('button', 'Connect Stage Piano');
+  await pressControl('button', 'Connect Stage Piano');
   await advanceClock();
   expect(screen.getByText('Stage Piano did not connect')).toBeOnTheScreen();
 });
@@ -99,13 +99,13 @@ test('ends a scan that finds nothing with advice', async () => {
 test('stops scanning when the user leaves the screen', async () => {
   const { bluetooth, scanForDevices } = await openConnections();
   await scanForDevices();
-  await press('tab', 'Library');
+  await pressControl('tab', 'Library');
   expect(bluetooth.activeScanCount).toBe(0);
 });
 
 test('makes this device visible to a computer', async () => {
   const { advanceClock } = await openConnections();
-  await press('switch', 'Connect from a computer');
+  await pressControl('switch', 'Connect from a computer');
   await advanceClock();
   expect(screen.getByRole('switch', { name: 'Connect from a computer' })).toBeChecked();
 });

@@ -8,16 +8,15 @@ import { SelectField } from '../../components/common/SelectField';
 import type { PortInfo } from '../../core/runtime/ports';
 import { palette, spacing } from '../../theme/tokens';
 import type { PortSelection } from '../Connections/usePortSelection';
-import { assignOutput } from './assignOutput';
 
 const NO_INPUT = '';
 
-interface SelectStepProps {
+interface SelectPortStepProps {
   ports: readonly PortInfo[];
   selection: PortSelection;
 }
 
-export function SelectStep({ ports, selection }: SelectStepProps): ReactElement {
+export function SelectPortStep({ ports, selection }: SelectPortStepProps): ReactElement {
   const inputs = ports.filter((port) => port.hasInput);
   const outputs = ports.filter((port) => port.hasOutput);
 
@@ -39,7 +38,7 @@ export function SelectStep({ ports, selection }: SelectStepProps): ReactElement 
                 />
               }
               hasDivider
-              onPress={() => assignOutput(selection, ports, port)}
+              onPress={() => selection.assignDevice(port)}
             />
           );
         })}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { DEFAULT_TRAFFIC_FILTER } from '../../core/monitor/trafficFilter';
@@ -12,12 +13,12 @@ import { palette, spacing } from '../../theme/tokens';
 import { ActivityGraph } from '../Monitor/ActivityGraph';
 import { MESSAGE_ROW_HEIGHT, MessageRow } from '../Monitor/MessageRow';
 
-interface ActivityCardProps extends Pick<ViewProps, 'style'> {
+interface TrafficCardProps extends Pick<ViewProps, 'style'> {
   controllerId: string | undefined;
   rowCount: number;
 }
 
-interface RecentTrafficProps extends ActivityCardProps {
+interface RecentTrafficProps extends TrafficCardProps {
   isPaused: boolean;
 }
 
@@ -35,16 +36,20 @@ function RecentTraffic({ controllerId, rowCount, isPaused }: RecentTrafficProps)
           />
         ))}
         {traffic.messages.length === 0 && (
-          <AppText color={palette.textTertiary} style={styles.emptyText}>
-            No messages yet. Play a note or move a fader on your computer to test the connection.
-          </AppText>
+          <View style={styles.empty}>
+            <Icon name="ear-hearing" size={28} color={palette.textTertiary} />
+            <AppText variant="button">No messages yet</AppText>
+            <AppText color={palette.textTertiary} style={styles.emptyText}>
+              Play a note or move a fader on your computer to test the connection.
+            </AppText>
+          </View>
         )}
       </View>
     </>
   );
 }
 
-export function ActivityCard({ controllerId, rowCount, style }: ActivityCardProps): ReactElement {
+export function TrafficCard({ controllerId, rowCount, style }: TrafficCardProps): ReactElement {
   const navigation = useAppNavigation();
   const [isPaused, setIsPaused] = useState(false);
   const pauseButton = (
@@ -72,5 +77,6 @@ export function ActivityCard({ controllerId, rowCount, style }: ActivityCardProp
 const styles = StyleSheet.create({
   pauseButton: { margin: -spacing.sm },
   rows: { flexGrow: 1, marginVertical: 12 },
-  emptyText: { marginVertical: 'auto', paddingHorizontal: spacing.md, textAlign: 'center' },
+  empty: { marginVertical: 'auto', padding: spacing.md, alignItems: 'center', gap: spacing.sm },
+  emptyText: { textAlign: 'center' },
 });
