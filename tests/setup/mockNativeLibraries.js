@@ -6,3 +6,8 @@ jest.mock(
 );
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+// The preset reports a font scale of 2, which would give every test the large-text layouts.
+const { Dimensions } = require('react-native');
+
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
