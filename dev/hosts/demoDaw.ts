@@ -40,7 +40,7 @@ import type { CreateHost } from './SimulatedHost';
 
 const PLAYBACK_INTERVAL_MS = 100;
 const JOG_TICK_MS = 125;
-const MODEL_ID = getModelId('mackieControl', false);
+const MACKIE_MODEL_ID = getModelId('mackieControl', false);
 const STRIP_BUTTON_KINDS = ['record', 'solo', 'mute', 'select'] as const;
 const PAN_NOTE = 0x2a;
 const BANK_STEPS: Record<number, number> = { 0x2e: -8, 0x2f: 8, 0x30: -1, 0x31: 1 };
@@ -68,7 +68,7 @@ export const createDemoDaw: CreateHost = (clock, send) => {
 
   function sendCell(offset: number, text: string): void {
     const data = [offset, ...encodeAscii(text.padEnd(CELL_LENGTH))];
-    send(encodeMackieSysex(MODEL_ID, SYSEX_COMMANDS.displayText, data));
+    send(encodeMackieSysex(MACKIE_MODEL_ID, SYSEX_COMMANDS.displayText, data));
   }
 
   function sendStrip(stripIndex: number): void {

@@ -46,7 +46,7 @@ function findGeometryProblems() {
 
   const problems = new Set<string>();
   const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
-  const quote = (text: string) => JSON.stringify(text.trim().slice(0, 50));
+  const quoteText = (text: string) => JSON.stringify(text.trim().slice(0, 50));
   const isShown = (element: Element) => element.checkVisibility({ opacityProperty: true });
   const hasBackground = (element: Element) =>
     getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)';
@@ -99,12 +99,12 @@ function findGeometryProblems() {
       (block.scrollWidth > block.clientWidth + 1 ||
         block.scrollHeight > block.clientHeight + fontSize / 2);
     if (isTruncated && block.clientWidth < MIN_TRUNCATED_EMS * fontSize) {
-      problems.add(`truncated to ${block.clientWidth} points: ${quote(text)}`);
+      problems.add(`truncated to ${block.clientWidth} points: ${quoteText(text)}`);
     }
     for (const word of text.matchAll(/\p{L}+/gu)) {
       if (isTruncated || word[0].length > MAX_WORD_LENGTH) continue;
       const tops = getMatchRects(node, word).map((rect) => rect.top);
-      if (new Set(tops).size > 1) problems.add(`word broken across lines: ${quote(word[0])}`);
+      if (new Set(tops).size > 1) problems.add(`word broken across lines: ${quoteText(word[0])}`);
     }
     // Spaces are left out, because they may hang over the end of a line.
     const wordRects = [...text.matchAll(/\S+/g)].flatMap((word) => getMatchRects(node, word));
@@ -113,7 +113,7 @@ function findGeometryProblems() {
       const inset = Math.max(0, line.height - fontSize * 0.8) / 2;
       const rect = new DOMRect(line.x, line.y + inset, line.width, line.height - 2 * inset);
       if (AXES.some((axis) => isClipped(rect, element, axis))) {
-        problems.add(`clipped or outside its box: ${quote(text)}`);
+        problems.add(`clipped or outside its box: ${quoteText(text)}`);
       }
       textRuns.push({ rect, element: block, text });
     }
@@ -133,7 +133,7 @@ function findGeometryProblems() {
         Math.min(x.end - x.start, y.end - y.start) > TOLERANCE &&
         areBothVisible(first.element, second.element, (x.start + x.end) / 2, (y.start + y.end) / 2)
       ) {
-        problems.add(`overlapping text: ${quote(first.text)} and ${quote(second.text)}`);
+        problems.add(`overlapping text: ${quoteText(first.text)} and ${quoteText(second.text)}`);
       }
     }
   }
@@ -142,7 +142,7 @@ function findGeometryProblems() {
   for (const target of root.querySelectorAll<HTMLElement>(TARGET_SELECTOR)) {
     // The surface engine extends the hit area of its own controls.
     if (!isShown(target) || target.closest('[data-testid=accessibility-layer]')) continue;
-    const name = quote(target.ariaLabel ?? target.textContent);
+    const name = quoteText(target.ariaLabel ?? target.textContent);
     // A text field's box passes a press on to its input.
     const fieldBox = target.matches('input, textarea') && target.parentElement.parentElement;
     const { offsetWidth: width, offsetHeight: height } =

@@ -57,9 +57,9 @@ export function defineScreenshots(
       if (fontScale) await setFontScale(page, fontScale);
       const problems: string[] = [];
       const capture = async (stateName: string) => {
+        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
         // Previews are drawn one at a time.
         await expect(page.getByLabel('Loading preview').filter({ visible: true })).toHaveCount(0);
-        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
         await page.screenshot({ path: `screenshots/${name}/${stateName}.png` });
         for (const problem of await findLayoutProblems(page)) {
           problems.push(`${stateName}: ${problem}`);

@@ -7,9 +7,9 @@ import { createRadialGradient } from '../surface/drawing/paints';
 import {
   applyOpacity,
   BLACK,
-  darkenColor,
+  mixWithBlack,
   getShades,
-  lightenColor,
+  mixWithWhite,
   WHITE,
 } from '../surface/drawing/shades';
 import type { GridPadVisual, PadMark } from '../../core/launchpad/scene/gridVisuals';
@@ -72,9 +72,9 @@ function getBodyColors({ fill, color, label }: GridPadVisual, themeId: ThemeId):
     case 'static':
       return createColors(dimColor(color, 0.78), dimColor(color, 0.5), [0.15, 1]);
     case 'bright':
-      return createColors(lightenColor(color, 0.62), darkenColor(color, 0.06), [0, 0.7]);
+      return createColors(mixWithWhite(color, 0.62), mixWithBlack(color, 0.06), [0, 0.7]);
     case 'outline':
-      return createColors(darkenColor(color, 0.66), darkenColor(color, 0.84));
+      return createColors(mixWithBlack(color, 0.66), mixWithBlack(color, 0.84));
   }
 }
 
@@ -92,7 +92,7 @@ function drawBody(painter: Painter, visual: GridPadVisual, bounds: Rect): void {
   painter.fillRect(bounds, source, radius);
   if (fill === 'off') painter.strokeRect(bounds, UNLIT_COLORS[themeId].border, radius);
   else if (fill === 'static') painter.strokeRect(bounds, dimColor(color, 0.74), radius);
-  else if (fill === 'bright') painter.strokeRect(bounds, lightenColor(color, 0.6), radius, 1.5);
+  else if (fill === 'bright') painter.strokeRect(bounds, mixWithWhite(color, 0.6), radius, 1.5);
   else painter.strokeRect(bounds, color, radius, 2.5);
 }
 
@@ -104,7 +104,7 @@ function listOverlays({ fill, color, level, isTouched }: GridPadVisual): Overlay
     overlays.push(
       fill === 'outline'
         ? { color, opacity: 0.3 * stepped }
-        : { color: darkenColor(color, 0.4), opacity: 0.7 * (1 - stepped) }
+        : { color: mixWithBlack(color, 0.4), opacity: 0.7 * (1 - stepped) }
     );
   }
   if (isTouched) overlays.push({ color: WHITE, opacity: 0.16 });
@@ -112,8 +112,8 @@ function listOverlays({ fill, color, level, isTouched }: GridPadVisual): Overlay
 }
 
 function getMarkColor({ fill, color }: GridPadVisual): string {
-  if (fill === 'off') return darkenColor(palette.stateRecord, 0.15);
-  if (fill === 'outline') return lightenColor(color, 0.6);
+  if (fill === 'off') return mixWithBlack(palette.stateRecord, 0.15);
+  if (fill === 'outline') return mixWithWhite(color, 0.6);
   return BLACK;
 }
 

@@ -20,7 +20,7 @@ import { type EventScope, getEventValue } from './eventValues';
 
 const MMC_HEADER = [SYSEX_START, 0x7f, 0x7f, 0x06];
 
-const MMC_COMMAND_BYTES: Record<MmcCommand, number> = {
+export const MMC_COMMAND_BYTES: Record<MmcCommand, number> = {
   stop: 0x01,
   play: 0x02,
   deferredPlay: 0x03,

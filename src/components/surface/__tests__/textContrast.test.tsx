@@ -17,7 +17,7 @@ import { createScenePreview } from '../SurfacePreview';
 
 const FRAME = { x: 0, y: 0, width: 220, height: 130 };
 /** The default hue, and custom colors at the extremes of lightness and saturation. */
-const COLORS = [CONTROL_HUES[0], '#000000', '#0000FF', '#FF0000', '#FFFFFF'];
+const TESTED_COLORS = [CONTROL_HUES[0], '#000000', '#0000FF', '#FF0000', '#FFFFFF'];
 const ACTIVE_FIELDS = {
   isLit: true,
   intensity: 1,
@@ -48,7 +48,7 @@ function listProblems(name: string, themeId: ThemeId, visuals: ControlVisual[]) 
 
 describe.each(themeIdSchema.options)('the %s theme', (themeId) => {
   test.each(moduleKindSchema.options)('the text of a %s has enough contrast', (kind) => {
-    const problems = COLORS.flatMap((color) =>
+    const problems = TESTED_COLORS.flatMap((color) =>
       (STYLES_BY_KIND[kind] ?? ['standard']).flatMap((style) =>
         Object.entries(STATES).flatMap(([stateName, fields]) => {
           const visual = { ...createVisual(kind, { color, style }), ...fields } as ControlVisual;
@@ -62,7 +62,7 @@ describe.each(themeIdSchema.options)('the %s theme', (themeId) => {
   test.each([undefined, ...textureSchema.options])(
     'captions have enough contrast on a panel with the texture %s',
     (texture) => {
-      const problems = COLORS.flatMap((color) =>
+      const problems = TESTED_COLORS.flatMap((color) =>
         listProblems(color, themeId, [
           createVisual('panel', { color, texture }),
           createVisual('fader', { color }),

@@ -1,6 +1,6 @@
 import type { Rect } from '../../../core/surface/geometry';
 import type { Painter } from './Painter';
-import { applyOpacity, lightenColor } from './shades';
+import { applyOpacity, mixWithWhite } from './shades';
 
 // A cell is drawn 1 high. All lengths are fractions of that height.
 const DIGIT_WIDTH = 0.46;
@@ -57,11 +57,11 @@ function getSegmentPath(name: string, height: number): string {
 }
 
 function drawCell(painter: Painter, cell: string, height: number, color: string): void {
-  const getPath = (segments: string): string =>
+  const formatSegmentPath = (segments: string): string =>
     [...segments].map((name) => getSegmentPath(name, height)).join('');
-  const litPath = getPath(SEGMENTS_BY_CHARACTER[cell.charAt(0)] ?? '');
-  const litColor = lightenColor(color, 0.2);
-  painter.drawPath(getPath('abcdefg'), applyOpacity(color, 0.08));
+  const litPath = formatSegmentPath(SEGMENTS_BY_CHARACTER[cell.charAt(0)] ?? '');
+  const litColor = mixWithWhite(color, 0.2);
+  painter.drawPath(formatSegmentPath('abcdefg'), applyOpacity(color, 0.08));
   painter.drawPath(litPath, color, { blurSigma: height * 0.11 });
   painter.drawPath(litPath, litColor);
   if (cell.endsWith('.')) {

@@ -71,10 +71,10 @@ export function applyOpacity(color: string, opacity: number): string {
   return color + alpha.toString(16).padStart(2, '0');
 }
 
-export function lightenColor(color: string, ratio: number): string {
+export function mixWithWhite(color: string, ratio: number): string {
   return mixColors(color, WHITE, ratio);
 }
 
-export function darkenColor(color: string, ratio: number): string {
+export function mixWithBlack(color: string, ratio: number): string {
   return mixColors(color, BLACK, ratio);
 }

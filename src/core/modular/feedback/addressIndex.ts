@@ -86,7 +86,10 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
   const lastValues = new Map<EventAddress, number>();
   let currentSender: ModuleState | undefined;
 
-  function dispatch<TPayload>(bindings: Binding<TPayload>[] | undefined, payload: TPayload): void {
+  function notifyBindings<TPayload>(
+    bindings: Binding<TPayload>[] | undefined,
+    payload: TPayload
+  ): void {
     if (!bindings) return;
     for (const { owner, receive } of bindings) {
       // A latched note outlasts another module's Note Off, which the output holds back.
@@ -97,7 +100,7 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
 
   function dispatchValue(address: number, value: number): void {
     lastValues.set(address, value);
-    dispatch(midiBindings.get(address), value);
+    notifyBindings(midiBindings.get(address), value);
   }
 
   // Each direction has its own RPN and NRPN selection.
@@ -105,7 +108,8 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
   const decodeSent = createMidiValueDecoder(dispatchValue);
 
   function dispatchMidi(message: Uint8Array, decode: (message: Uint8Array) => void): void {
-    if (message[0] === SYSEX_START) dispatch(sysexBindingsByLength.get(message.length), message);
+    if (message[0] === SYSEX_START)
+      notifyBindings(sysexBindingsByLength.get(message.length), message);
     else decode(message);
   }
 
@@ -114,7 +118,7 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
       const addresses = isOscPattern(address)
         ? [...oscBindings.keys()].filter(createOscAddressMatcher(address))
         : [address];
-      for (const match of addresses) dispatch(oscBindings.get(match), args);
+      for (const match of addresses) notifyBindings(oscBindings.get(match), args);
     }
   }
 

@@ -19,7 +19,8 @@ function createKeyswitchElements(
   geometry: KeyswitchGeometry
 ): ControlAccessibility[] {
   const entries = state.module.keyswitch?.entries ?? [];
-  const select = (entryIndex: number): void => device.pressKeyswitch(state, entryIndex)?.release();
+  const selectEntry = (entryIndex: number): void =>
+    device.pressKeyswitch(state, entryIndex)?.release();
   if (!geometry.scrollBar) {
     return entries.map((entry, entryIndex) => ({
       label: entry.label,
@@ -27,7 +28,7 @@ function createKeyswitchElements(
       hint: state.module.helpText,
       frame: toSceneRect(frame, getKeyswitchCell(geometry, entryIndex, 0)),
       getState: () => ({ isChecked: state.selectedIndex === entryIndex }),
-      activate: () => select(entryIndex),
+      activate: () => selectEntry(entryIndex),
     }));
   }
   // A bank in hold mode keeps no selection to step from.
@@ -44,7 +45,7 @@ function createKeyswitchElements(
       }),
       adjust(direction) {
         adjustedIndex = clamp(getIndex() + direction, 0, entries.length - 1);
-        if (adjustedIndex !== state.selectedIndex) select(adjustedIndex);
+        if (adjustedIndex !== state.selectedIndex) selectEntry(adjustedIndex);
       },
     },
   ];
@@ -74,9 +75,9 @@ export function createKeyswitchParts(context: ControlContext): ControlParts {
   }
 
   function beginScrollBarDrag(start: Point): PointerDrag {
-    const move = ({ y }: Point): void => scrollTo(getScrollOffsetAt(geometry, y));
-    move(start);
-    return { move, end: () => undefined };
+    const scrollToPoint = ({ y }: Point): void => scrollTo(getScrollOffsetAt(geometry, y));
+    scrollToPoint(start);
+    return { move: scrollToPoint, end: () => undefined };
   }
 
   /** Selects on lift, because only then is it clear that the finger did not mean to scroll. */

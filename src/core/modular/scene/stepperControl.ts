@@ -23,14 +23,14 @@ export function createStepperParts(context: ControlContext): ControlParts {
         const touch = device.beginValueTouch(state);
         let cancelRepeat: CancelTimer | undefined;
 
-        function step(nextDelayMs: number): void {
+        function repeatStep(nextDelayMs: number): void {
           if (!touch.isActive()) return;
           touch.moveBySteps(direction);
-          cancelRepeat = device.clock.startTimer(() => step(REPEAT_INTERVAL_MS), nextDelayMs);
+          cancelRepeat = device.clock.startTimer(() => repeatStep(REPEAT_INTERVAL_MS), nextDelayMs);
         }
 
         pressedDirection = direction;
-        step(REPEAT_DELAY_MS);
+        repeatStep(REPEAT_DELAY_MS);
         return {
           end() {
             cancelRepeat?.();

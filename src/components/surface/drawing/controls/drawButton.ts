@@ -10,12 +10,12 @@ import {
 import type { ButtonVisual } from '../../../../core/surface/visuals';
 import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
-import { applyOpacity, darkenColor, getShades } from '../shades';
+import { applyOpacity, mixWithBlack, getShades } from '../shades';
 import { shrinkTextStyle, type SurfaceTextStyle, wrapText } from '../text';
 import type { ControlTheme, KeyShape, KeyTextColors } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 
-const INDICATOR_HEIGHT = 10;
+const LAMP_ROW_HEIGHT = 10;
 const DETAIL_HEIGHT = 15;
 
 export type KeyLegend = Pick<ButtonVisual, 'label' | 'detail' | 'icon' | 'hasIndicator'>;
@@ -52,13 +52,13 @@ export function drawKeyLegend(
   const hasIcon = icon !== undefined && reserveHeight(iconSize + 2);
   const hasDetail = Boolean(detail) && reserveHeight(DETAIL_HEIGHT);
   const { drawIndicator } = theme;
-  if (drawIndicator && legend.hasIndicator && reserveHeight(INDICATOR_HEIGHT)) {
-    rows.push({ height: INDICATOR_HEIGHT, draw: (rect) => drawIndicator(painter, rect, key) });
+  if (drawIndicator && legend.hasIndicator && reserveHeight(LAMP_ROW_HEIGHT)) {
+    rows.push({ height: LAMP_ROW_HEIGHT, draw: (rect) => drawIndicator(painter, rect, key) });
   }
   if (hasIcon) {
-    const draw = (rect: Rect): void =>
+    const drawIconRow = (rect: Rect): void =>
       painter.drawIcon(icon, getRectCenter(rect), iconSize, colors.label);
-    rows.push({ height: iconSize + 2, draw });
+    rows.push({ height: iconSize + 2, draw: drawIconRow });
   }
   const lines = wrapText(label, labelStyle, freeHeight >= lineHeight ? area.width : Infinity);
   const lineStyle = shrinkTextStyle(lines, labelStyle, area.width);
@@ -86,7 +86,7 @@ function drawOutlineKey(painter: Painter, key: KeyShape, theme: ControlTheme): K
     if (isLit) painter.drawGlow(rect, applyOpacity(shades.active, 0.5), radius, 6);
     painter.fillRect(rect, isLit || isTouched ? shades.border : shades.track, radius);
   }
-  const borderColor = isLit || isTouched ? shades.active : darkenColor(shades.active, 0.5);
+  const borderColor = isLit || isTouched ? shades.active : mixWithBlack(shades.active, 0.5);
   painter.strokeRect(rect, borderColor, radius, isLit ? theme.lineWidth : theme.lineWidth * 0.7);
   return { label: isLit ? palette.textPrimary : shades.light, detail: shades.light };
 }

@@ -4,7 +4,7 @@ import type { KeyboardVisual } from '../../../../core/surface/visuals';
 import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
 import { createVerticalGradient } from '../paints';
-import { BLACK, darkenColor, getShades, type Shades } from '../shades';
+import { BLACK, mixWithBlack, getShades, type Shades } from '../shades';
 import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
 import { drawIconKey } from './drawStepper';
@@ -33,7 +33,7 @@ const drawBlackKey: DrawKey = (painter, rect, theme, litShades) => {
     painter.strokeRect(rect, OUTLINE_COLOR);
     return;
   }
-  const base = litShades ? darkenColor(litShades.active, 0.55) : '#0C0C0D';
+  const base = litShades ? mixWithBlack(litShades.active, 0.55) : '#0C0C0D';
   painter.fillRect(
     { ...rect, x: rect.x + 1.5, height: rect.height + 2.5 },
     `${BLACK}40`,
@@ -43,7 +43,7 @@ const drawBlackKey: DrawKey = (painter, rect, theme, litShades) => {
   painter.fillRect({ ...rect, height: radius }, base);
   const top = { ...insetRect(rect, rect.width * 0.11, 0), height: rect.height * 0.92 };
   const colors = litShades
-    ? [darkenColor(litShades.active, 0.15), litShades.active]
+    ? [mixWithBlack(litShades.active, 0.15), litShades.active]
     : ['#1A1A1D', '#39393E'];
   painter.fillRect(top, createVerticalGradient(top, colors), radius * 0.6);
 };

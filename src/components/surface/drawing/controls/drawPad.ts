@@ -1,7 +1,7 @@
 import { getBounds, insetRect, type Size } from '../../../../core/surface/geometry';
 import type { PadVisual } from '../../../../core/surface/visuals';
 import type { Painter } from '../Painter';
-import { darkenColor, getShades } from '../shades';
+import { mixWithBlack, getShades } from '../shades';
 import { shrinkTextStyle, wrapText } from '../text';
 import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
@@ -21,7 +21,7 @@ export function drawPad(
   const rect = getBounds(size);
   const isLit = visual.intensity > 0;
   const level = Math.ceil(visual.intensity * INTENSITY_LEVELS) / INTENSITY_LEVELS;
-  const color = isLit ? darkenColor(visual.color, MAX_DIMMING * (1 - level)) : visual.color;
+  const color = isLit ? mixWithBlack(visual.color, MAX_DIMMING * (1 - level)) : visual.color;
   const radius = fitRadius(rect, theme.radii.pad, 0.25);
   const key = { rect, radius, shades: getShades(color), isLit, isTouched: false, isPad: true };
   const colors = theme.drawKey(painter, key);

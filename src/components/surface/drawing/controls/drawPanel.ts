@@ -10,7 +10,7 @@ import {
 import type { PanelVisual } from '../../../../core/surface/visuals';
 import type { Painter } from '../Painter';
 import { createVerticalGradient, getPaint } from '../paints';
-import { applyOpacity, BLACK, darkenColor, getShades } from '../shades';
+import { applyOpacity, BLACK, mixWithBlack, getShades } from '../shades';
 import { drawTexture } from '../textures';
 import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
@@ -65,7 +65,10 @@ export function drawPanel(
       if (hasImage) drawCoverImage(painter, image, rect);
       else if (texture) drawTexture(painter, texture, rect, blur);
       if (effect?.tint)
-        painter.fillRect(rect, applyOpacity(darkenColor(color, TINT_DARKENING), effect.tint / 100));
+        painter.fillRect(
+          rect,
+          applyOpacity(mixWithBlack(color, TINT_DARKENING), effect.tint / 100)
+        );
       // Keeps the title readable on a light image.
       const scrim = { ...rect, height: title === '' ? 0 : TITLE_SCRIM_HEIGHT };
       const top = hasImage ? '#000000C0' : '#00000050';

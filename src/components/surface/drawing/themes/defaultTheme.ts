@@ -4,7 +4,7 @@ import { centerRect, getRectCenter, insetRect } from '../../../../core/surface/g
 import { palette, radii } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
 import { createRadialGradient, createVerticalGradient } from '../paints';
-import { applyOpacity, darkenColor, lightenColor } from '../shades';
+import { applyOpacity, mixWithBlack, mixWithWhite } from '../shades';
 import type { ControlTheme, FaderShape, KeyShape, KeyTextColors, KnobShape } from './ControlTheme';
 import {
   drawFaderScale,
@@ -41,13 +41,13 @@ function drawFaderCap(painter: Painter, fader: FaderShape): void {
   else drawShadow(painter, cap, radius, 3);
   // A concave top between a lit upper edge and a shaded lower edge.
   const colors = [
-    lightenColor(active, 0.55),
-    lightenColor(active, 0.25),
-    darkenColor(active, 0.24),
+    mixWithWhite(active, 0.55),
+    mixWithWhite(active, 0.25),
+    mixWithBlack(active, 0.24),
     active,
-    lightenColor(active, 0.2),
-    darkenColor(active, 0.25),
-    darkenColor(active, 0.48),
+    mixWithWhite(active, 0.2),
+    mixWithBlack(active, 0.25),
+    mixWithBlack(active, 0.48),
   ];
   const stops = [0, 0.13, 0.16, 0.5, 0.84, 0.87, 1];
   painter.fillRect(cap, createVerticalGradient(cap, colors, stops), radius);
@@ -104,18 +104,18 @@ function drawKnob(painter: Painter, knob: KnobShape): void {
 function drawKey(painter: Painter, key: KeyShape): KeyTextColors {
   const { rect, radius, shades } = key;
   if (!key.isLit) {
-    const base = key.isTouched ? lightenColor(shades.border, 0.06) : shades.idle;
-    painter.fillRect(rect, createVerticalGradient(rect, [lightenColor(base, 0.045), base]), radius);
+    const base = key.isTouched ? mixWithWhite(shades.border, 0.06) : shades.idle;
+    painter.fillRect(rect, createVerticalGradient(rect, [mixWithWhite(base, 0.045), base]), radius);
     painter.strokeRect(rect, key.isTouched ? shades.active : shades.border, radius);
     return key.isTouched
       ? { label: palette.textPrimary, detail: palette.textPrimary }
       : { label: shades.light, detail: palette.textSecondary };
   }
-  const base = key.isTouched ? lightenColor(shades.active, 0.12) : shades.active;
+  const base = key.isTouched ? mixWithWhite(shades.active, 0.12) : shades.active;
   const glowRadius = Math.max(rect.width, rect.height) * 0.6;
   const source = key.isPad
     ? createRadialGradient(getRectCenter(rect), glowRadius, [shades.light, base])
-    : createVerticalGradient(rect, [lightenColor(base, 0.2), base]);
+    : createVerticalGradient(rect, [mixWithWhite(base, 0.2), base]);
   painter.drawGlow(rect, applyOpacity(shades.active, 0.45), radius, 6);
   painter.fillRect(rect, source, radius);
   painter.strokeRect(rect, shades.light, radius);
@@ -148,7 +148,7 @@ export const defaultTheme: ControlTheme = {
   },
 
   drawPanelGround(painter, rect, { tint }, radius) {
-    const colors = [lightenColor(tint, 0.008), mixColors(tint, '#111113', 0.72)];
+    const colors = [mixWithWhite(tint, 0.008), mixColors(tint, '#111113', 0.72)];
     painter.fillRect(rect, createVerticalGradient(rect, colors), radius);
   },
 

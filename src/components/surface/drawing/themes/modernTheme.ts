@@ -4,7 +4,7 @@ import { centerRect, getPolarPoint } from '../../../../core/surface/geometry';
 import { palette } from '../../../../theme/tokens';
 import type { Painter } from '../Painter';
 import { createDiagonalGradient, createVerticalGradient } from '../paints';
-import { applyOpacity, lightenColor } from '../shades';
+import { applyOpacity, mixWithWhite } from '../shades';
 import type { ControlTheme, FaderShape, KnobShape } from './ControlTheme';
 import {
   drawKnobArcs,
@@ -58,7 +58,7 @@ function drawKnob(painter: Painter, knob: KnobShape): void {
   const { radius, shades } = knob;
   const width = radius * 0.42;
   const source = createVerticalGradient(getCircleBounds(radius), [shades.light, shades.active]);
-  const trackColor = knob.isTouched ? lightenColor(shades.border, 0.08) : shades.border;
+  const trackColor = knob.isTouched ? mixWithWhite(shades.border, 0.08) : shades.border;
   drawKnobArcs(painter, knob, { trackColor, trackWidth: width, source, width });
   const tip = getPolarPoint(ORIGIN, radius - width / 2, knob.angle);
   painter.fillCircle(tip, width / 2, source);
@@ -88,8 +88,8 @@ export const modernTheme: ControlTheme = {
 
   drawKey(painter, { rect, radius, shades, isLit, isTouched }) {
     if (!isLit) {
-      painter.fillRect(rect, isTouched ? lightenColor(shades.border, 0.14) : shades.border, radius);
-      return { label: palette.textPrimary, detail: lightenColor(shades.light, 0.3) };
+      painter.fillRect(rect, isTouched ? mixWithWhite(shades.border, 0.14) : shades.border, radius);
+      return { label: palette.textPrimary, detail: mixWithWhite(shades.light, 0.3) };
     }
     const colors = [shades.light, isTouched ? shades.light : shades.active];
     painter.drawGlow({ ...rect, y: rect.y + 3 }, applyOpacity(shades.active, 0.55), radius, 8);

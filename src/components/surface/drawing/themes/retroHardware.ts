@@ -1,7 +1,7 @@
 import { centerRect, getPolarPoint, insetRect } from '../../../../core/surface/geometry';
 import type { Painter } from '../Painter';
 import { createDiagonalGradient, createVerticalGradient } from '../paints';
-import { darkenColor } from '../shades';
+import { mixWithBlack } from '../shades';
 import type { FaderShape, KnobShape } from './ControlTheme';
 import {
   drawFaderScale,
@@ -33,7 +33,7 @@ function drawFaderCap(painter: Painter, fader: FaderShape): void {
   for (const offset of isSlim ? [] : [-0.3, -0.18, 0.18, 0.3]) {
     painter.fillRect(centerRect({ x: 0, y: offset * cap.height }, width - 4, 1), '#00000038');
   }
-  const stripeColor = isSlim ? shades.active : darkenColor(shades.active, 0.2);
+  const stripeColor = isSlim ? shades.active : mixWithBlack(shades.active, 0.2);
   painter.fillRect(centerRect(ORIGIN, width, 3), stripeColor);
 }
 

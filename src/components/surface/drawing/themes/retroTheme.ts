@@ -7,7 +7,7 @@ import {
 } from '../../../../core/surface/geometry';
 import type { Painter } from '../Painter';
 import { createRadialGradient, createVerticalGradient } from '../paints';
-import { applyOpacity, darkenColor, lightenColor } from '../shades';
+import { applyOpacity, mixWithBlack, mixWithWhite } from '../shades';
 import { drawTexture } from '../textures';
 import type { ControlTheme, KeyShape, KeyTextColors, PanelShape } from './ControlTheme';
 import { CREAM, drawRetroDial, drawRetroFader, drawRetroKnob, INK } from './retroHardware';
@@ -90,10 +90,10 @@ export const retroTheme: ControlTheme = {
   drawIndicator(painter, rect, { shades, isLit }) {
     const lamp = centerRect(getRectCenter(rect), Math.min(26, rect.width), 7);
     if (isLit) painter.drawGlow(insetRect(lamp, -2), shades.active, 4, 3.5);
-    painter.fillRect(lamp, isLit ? darkenColor(shades.active, 0.55) : INK, 2.5);
+    painter.fillRect(lamp, isLit ? mixWithBlack(shades.active, 0.55) : INK, 2.5);
     painter.fillRect(
       insetRect(lamp, 1.25),
-      isLit ? lightenColor(shades.active, 0.15) : shades.border,
+      isLit ? mixWithWhite(shades.active, 0.15) : shades.border,
       1.5
     );
   },
