@@ -40,8 +40,6 @@ export interface ButtonVisual {
   hasIndicator: boolean;
   isLit: boolean;
   isTouched: boolean;
-  /** Draws a lock mark. */
-  isLocked?: boolean;
 }
 
 export interface PadVisual {

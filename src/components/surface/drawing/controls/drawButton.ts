@@ -138,8 +138,4 @@ export function drawButton(
   const colors = isOutline ? drawOutlineKey(painter, key, theme) : theme.drawKey(painter, key);
   const area = insetRect(rect, clamp(size.width * 0.07, 2, 10), 2);
   drawKeyLegend(painter, legend, { area, key, colors, theme });
-  if (visual.isLocked) {
-    const inset = 7 + radius * 0.2;
-    painter.drawIcon('lock', { x: size.width - inset, y: inset }, 10, colors.detail);
-  }
 }
