@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 
+import { FontScaleLimitContext } from '../../hooks/useFontScale';
 import { useIsScreenCovered } from '../../hooks/useIsScreenCovered';
+import { fontScaleLimits } from '../../theme/tokens';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { SheetToastLayer } from './ToastLayer';
 
@@ -35,7 +37,10 @@ export function ModalSheet({ isVisible, ...panelProps }: ModalSheetProps): React
       supportedOrientations={[...ORIENTATIONS]}
       onRequestClose={panelProps.onClose}
     >
-      <SheetPanel {...panelProps} />
+      {/* A sheet that a header's button opens must not inherit the header's limit. */}
+      <FontScaleLimitContext value={fontScaleLimits.content}>
+        <SheetPanel {...panelProps} />
+      </FontScaleLimitContext>
       <SheetToastLayer />
     </Modal>
   );

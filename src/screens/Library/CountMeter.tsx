@@ -12,15 +12,12 @@ export function CountMeter({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
   const count = useAppStore('library', ({ entries }) => entries.length);
   const limit = CONTROLLER_LIMITS[plan];
   const isLimited = Number.isFinite(limit);
-  const filledSegments = isLimited
-    ? Array.from({ length: limit }, (_, index) => index < count)
-    : [true];
   return (
     <View
       accessible
       role="group"
       aria-label={`${count} of ${isLimited ? limit : 'unlimited'} controllers, ${PLAN_NAMES[plan]} plan`}
-      style={[styles.meter, style]}
+      style={[styles.meter, isLimited && styles.limitedMeter, style]}
     >
       <View style={styles.texts}>
         <AppText style={styles.count}>{`${count} / ${isLimited ? limit : '∞'}`}</AppText>
@@ -28,17 +25,20 @@ export function CountMeter({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
           {`${PLAN_NAMES[plan]} plan`}
         </AppText>
       </View>
-      <View style={styles.segments}>
-        {filledSegments.map((isFilled, index) => (
-          <View key={index} style={[styles.segment, isFilled && styles.filledSegment]} />
-        ))}
-      </View>
+      {isLimited && (
+        <View style={styles.segments}>
+          {Array.from({ length: limit }, (_, index) => (
+            <View key={index} style={[styles.segment, index < count && styles.filledSegment]} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  meter: { minWidth: 148, gap: 6 },
+  meter: { gap: 6 },
+  limitedMeter: { minWidth: 148 },
   texts: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,18 +5,19 @@ import { LoadingPlaceholder } from '../../components/common/LoadingPlaceholder';
 import { cardStyles } from '../../components/common/OutlinedCard';
 import { PREVIEW_ASPECT_RATIO } from '../../components/common/PreviewCard';
 import { useCardGrid } from '../../components/common/useCardGrid';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, radii, sizes, spacing } from '../../theme/tokens';
-
-const ROW_COUNT = 2;
 
 /** The outline of the toolbar and the first cards, as one element for screen readers. */
 export function LibrarySkeleton(): ReactElement {
   const { columnCount, cardWidth, gap, isCompact } = useCardGrid();
+  // A card is about as high as it is wide, and the bars take about one row.
+  const rowCount = Math.max(1, Math.floor(useLayoutSize().height / cardWidth) - 1);
   return (
     <LoadingPlaceholder label="Loading controllers" style={{ gap }}>
       <View style={styles.toolbar} />
       <View style={[styles.grid, { gap }]}>
-        {Array.from({ length: ROW_COUNT * columnCount }, (_, index) => (
+        {Array.from({ length: rowCount * columnCount }, (_, index) => (
           <View key={index} style={[cardStyles.outline, styles.card, { width: cardWidth }]}>
             <View style={styles.preview} />
             <View style={styles.titleRow}>
