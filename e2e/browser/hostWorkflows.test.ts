@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, test } from '../support/app';
+import { expect, getSentMessages, openApp, test } from '../support/app';
 import { choosePort, pressButton } from '../support/connections';
 import { createDawTouches, expectText, getControl, getControlValue } from '../support/daw';
 import { VIEWPORTS } from '../support/screenshots';
@@ -45,6 +45,17 @@ for (const viewportName of ['tablet', 'phone'] as const) {
       await expect(getControl(page, 'Fader 1')).toHaveAttribute('aria-valuenow', '108');
       await touches.dragControl('Fader 1', -60);
       await expect.poll(() => getControlValue(page, 'Fader 1')).toBeLessThan(108);
+    });
+
+    test('a new user turns the grid for Logic Pro in the set-up steps', async ({ page }) => {
+      const touches = await createConnectedController(page, [/^Grid/], 'Monitor');
+      await pressButton(page, 'Show steps');
+      await page.getByRole('tab', { name: 'Logic Pro' }).tap();
+      await page.getByRole('tab', { name: '90° right' }).tap();
+      await pressButton(page, 'Done');
+      await expect(page.getByRole('dialog')).toBeHidden();
+      await touches.tapControl('Pad row 1 column 1');
+      await expect.poll(() => getSentMessages(page)).toContain('90 12 7F');
     });
   });
 }

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { themeIdSchema } from '../../src/core/controller/documentSchema';
 import { openApp } from '../support/app';
+import { pressButton } from '../support/connections';
 import { chooseDawAction, createDawTouches, expectText, getControl } from '../support/daw';
 import { defineScreenshots } from '../support/screenshots';
 
@@ -68,19 +69,36 @@ defineScreenshots('DAW sheets', async (page, capture) => {
   await page.getByLabel('Label', { exact: true }).fill('Talkback');
   await page.getByLabel('Channel', { exact: true }).fill('1');
   await capture('daw-custom-button');
-  await page.getByRole('button', { name: 'Save button' }).tap();
+  await page.getByLabel('Label', { exact: true }).fill('');
+  await pressButton(page, 'Save button');
+  await capture('daw-custom-button-error');
+  await page.getByLabel('Label', { exact: true }).fill('Talkback');
+  await pressButton(page, 'Save button');
 
   await chooseDawAction(page, 'Template Settings');
   await capture('daw-template-settings');
+  await pressButton(page, 'Reset all to template');
+  await capture('daw-reset-buttons');
+  await pressButton(page, 'Cancel');
+
+  await page.evaluate(() => {
+    devHarness.billing.ownedProductIds = [];
+    return devHarness.stores.plan.getState().refreshEntitlements();
+  });
+  await page.getByText('You can play this controller').scrollIntoViewIfNeeded();
+  await capture('daw-template-settings-read-only');
 });
 
 defineScreenshots('DAW states', async (page, capture) => {
-  await openApp(page, { open: 'daw', template: 'cubase' });
+  await openApp(page, { open: 'daw', template: 'logic' });
   await getControl(page, 'Fader 1').waitFor();
   await capture('daw-waiting-essential');
-  await page.getByRole('button', { name: 'Show steps' }).tap();
+  await pressButton(page, 'Show steps');
   await capture('daw-setup-steps');
   await closeSheet(page);
+  await chooseDawAction(page, 'Template Settings');
+  await capture('daw-template-settings-essential');
+  await pressButton(page, 'Back');
   await page.evaluate(() => devHarness.midi.dropPort());
   await capture('daw-lost');
   await editController(page, {
@@ -89,4 +107,6 @@ defineScreenshots('DAW states', async (page, capture) => {
     midiOutPortName: undefined,
   });
   await capture('daw-no-port');
+  await pressButton(page, 'Performance lock');
+  await capture('daw-performance-lock');
 });

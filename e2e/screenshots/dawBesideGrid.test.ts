@@ -16,17 +16,26 @@ defineScreenshots('DAW beside grid', async (page, capture, viewportName) => {
   await expect(getControl(page, 'Pad row 8 column 1')).toBeChecked();
   await capture('daw-beside-grid');
 
-  if (viewportName === 'phone' || viewportName === 'phoneLandscape') {
-    const { tapControl } = await createDawTouches(page);
-    await tapControl('More');
-    await page.getByRole('tab', { name: 'Note' }).tap();
-    await capture('daw-beside-grid-more');
-    await page.evaluate(() => {
-      devHarness.midi.dropPort('Demo DAW');
-      devHarness.midi.dropPort('Demo Clip Host');
-    });
-    await tapControl('More');
-    await page.getByRole('tab', { name: 'Session' }).tap();
-    await capture('daw-beside-grid-lost');
-  }
+  const { tapControl } = await createDawTouches(page);
+  await tapControl('More');
+  await tapControl('Note button');
+  await capture('daw-beside-grid-more');
+  await tapControl('More');
+  await tapControl('Session button');
+  await page.evaluate(() => {
+    devHarness.midi.dropPort('Demo DAW');
+    devHarness.midi.dropPort('Demo Clip Host');
+  });
+  await capture('daw-beside-grid-lost');
+  await page.evaluate(() => {
+    const { entries, configurePorts } = devHarness.stores.library.getState();
+    const [daw, grid] = ['daw', 'grid'].map(
+      (type) => entries.find(({ controller }) => controller.type === type).controller
+    );
+    const { midiInPort, midiInPortName, midiOutPort, midiOutPortName } = daw;
+    devHarness.midi.restorePort('Demo DAW');
+    return configurePorts(grid.id, { midiInPort, midiInPortName, midiOutPort, midiOutPortName });
+  });
+  await expect(page.getByRole('button', { name: 'Use here' })).toBeVisible();
+  await capture('daw-beside-grid-port-in-use');
 });

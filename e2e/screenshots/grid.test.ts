@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { MAX_BILLBOARD_MESSAGES } from '../../src/core/controller/gridStateSchema';
 import { expect, test } from '../support/app';
 import { openGrid } from '../support/grid';
 import { defineScreenshots } from '../support/screenshots';
@@ -11,6 +12,9 @@ async function openMenuItem(page: Page, name: string) {
   await page.getByRole('button', { name: 'Friday Set menu' }).click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
+
+const startMessage = (page: Page) =>
+  page.getByRole('button', { name: 'Start', exact: true }).last().click();
 
 defineScreenshots('grid modes', async (page, capture) => {
   const grid = await openGrid(page, { port: 'Demo Clip Host' });
@@ -45,6 +49,9 @@ defineScreenshots('grid states', async (page, capture) => {
   await capture('grid-waiting');
   await grid.pressButton('Show steps');
   await capture('grid-setup-steps');
+  await grid.selectTab('Logic Pro');
+  await page.getByRole('tab', { name: 'Upright' }).scrollIntoViewIfNeeded();
+  await capture('grid-setup-steps-logic');
   await grid.pressButton('Close');
   await page.evaluate(() =>
     devHarness.stores.library
@@ -52,15 +59,47 @@ defineScreenshots('grid states', async (page, capture) => {
       .configurePorts('dev-controller', { midiInPort: undefined, midiOutPort: undefined })
   );
   await capture('grid-no-port');
+  await grid.selectTab('Note');
+  await grid.pressButton('Performance lock');
+  await capture('grid-performance-lock');
+  await grid.pressButton('Unlock');
+  await page.evaluate(() => {
+    devHarness.billing.ownedProductIds = [];
+    return devHarness.stores.plan.getState().refreshEntitlements();
+  });
+  await capture('grid-read-only');
 });
 
 defineScreenshots('grid billboard', async (page, capture) => {
   const grid = await openGrid(page, { port: 'Demo Clip Host' });
   await grid.selectTab('Billboard');
+  await startMessage(page);
+  await capture('grid-billboard-error');
   await page.getByLabel('Message', { exact: true }).fill('Hello Berlin');
   await grid.pressButton('Save message');
   await page.getByRole('switch', { name: 'Loop' }).click();
   await capture('grid-billboard-editor');
-  await grid.pressButton('Start');
+  await startMessage(page);
   await capture('grid-billboard-running');
+
+  await page.evaluate(
+    (length) =>
+      devHarness.stores.library.getState().updateDocument('dev-controller', (document) => {
+        const [message] = document.grid.billboardMessages;
+        const billboardMessages = Array.from({ length }, (_, index) => ({
+          ...message,
+          id: `message-${index}`,
+          text: `Thank you, Berlin, and get home safely after encore number ${index + 1}`,
+        }));
+        return { ...document, grid: { ...document.grid, billboardMessages } };
+      }),
+    MAX_BILLBOARD_MESSAGES
+  );
+  await grid.selectTab('Billboard');
+  await grid.pressButton('Save message');
+  await page
+    .getByText(/^You can save/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('grid-billboard-full');
 });

@@ -4,6 +4,7 @@ import { getFaderGeometry } from '../../core/surface/faderGeometry';
 import { centerRect, getBounds, insetRect, type Size } from '../../core/surface/geometry';
 import type { FaderVisual } from '../../core/surface/visuals';
 import { palette } from '../../theme/tokens';
+import { drawHostButton } from '../host/drawHostButton';
 import { drawControlVisual } from '../surface/drawing/drawControlVisual';
 import type { Painter } from '../surface/drawing/Painter';
 import { applyOpacity, getShades } from '../surface/drawing/shades';
@@ -17,7 +18,12 @@ const STRIP_LABEL_HEIGHT = 28;
 const DOT_PITCH = 9;
 
 /** The theme's panel without its title and screws, which would lie under the controls. */
-function drawGround(painter: Painter, size: Size, color: string, theme: ControlTheme): number {
+function drawCardBackground(
+  painter: Painter,
+  size: Size,
+  color: string,
+  theme: ControlTheme
+): number {
   const bounds = getBounds(size);
   const shades = getShades(color);
   const radius = Math.min(14, fitRadius(bounds, theme.radii.panel, 0.25));
@@ -29,7 +35,7 @@ function drawGround(painter: Painter, size: Size, color: string, theme: ControlT
 function drawStrip(painter: Painter, visual: StripVisual, size: Size, theme: ControlTheme): void {
   const bounds = getBounds(size);
   const shades = getShades(visual.color);
-  const radius = drawGround(painter, size, visual.color, theme);
+  const radius = drawCardBackground(painter, size, visual.color, theme);
   if (visual.isSelected) {
     if (theme.hasFills) painter.fillRect(bounds, applyOpacity(shades.active, 0.09), radius);
     painter.strokeRect(bounds, applyOpacity(shades.active, 0.75), radius);
@@ -47,6 +53,13 @@ function drawUnityLabel(painter: Painter, { unityPosition = 0 }: FaderVisual, si
   const center = { x: -6, y: size.height / 2 + travel * (0.5 - unityPosition) };
   const style = { font: 'mono', size: 10, color: palette.textSecondary } as const;
   painter.drawText('0', centerRect(center, 10, 12), style);
+}
+
+/** On the corner, where it covers no part of a long label. */
+function drawLockBadge(painter: Painter, { width }: Size): void {
+  const center = { x: width - 4.5, y: 3.5 };
+  painter.fillCircle(center, 6.5, palette.accentSurface);
+  painter.drawIcon('lock', center, 9, palette.accentText);
 }
 
 function drawTab(painter: Painter, visual: TabVisual, size: Size, theme: ControlTheme): void {
@@ -77,7 +90,9 @@ export function drawDawVisual(painter: Painter, visual: DawVisual, size: Size): 
       drawControlVisual(painter, visual, size);
       return drawUnityLabel(painter, visual, size);
     case 'button':
-      return drawControlVisual(painter, visual, size);
+      drawHostButton(painter, visual, size);
+      if (visual.hasLockBadge) drawLockBadge(painter, size);
+      return;
     case 'vpot':
       return drawVpot(painter, visual, size, theme);
     case 'jog':
@@ -96,7 +111,7 @@ export function drawDawVisual(painter: Painter, visual: DawVisual, size: Size): 
     case 'bezel':
       return drawBezel(painter, size, theme);
     case 'card':
-      drawGround(painter, size, 'neutral', theme);
+      drawCardBackground(painter, size, 'neutral', theme);
       return;
     case 'masterLabel':
       painter.drawText('Master', bounds, { font: 'bold', size: 12, color: palette.textPrimary });

@@ -6,14 +6,14 @@ import type { GridRotation } from '../../core/controller/gridStateSchema';
 import type { GridLayout } from '../../core/launchpad/gridLayout';
 import type { LaunchpadDevice, LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
 import { isInstrumentLayout } from '../../core/launchpad/protocol';
+import { createButtonControls } from '../../core/launchpad/scene/buttonControls';
+import { createFaderControls } from '../../core/launchpad/scene/faderControls';
+import { createGridScene } from '../../core/launchpad/scene/gridScene';
+import { createPadControls } from '../../core/launchpad/scene/padControls';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { SurfaceView } from '../surface/SurfaceView';
-import { createButtonControls } from '../../core/launchpad/scene/buttonControls';
-import { createGridScene } from '../../core/launchpad/scene/gridScene';
 import { drawGridVisual } from './drawGridVisual';
-import { createFaderControls } from '../../core/launchpad/scene/faderControls';
-import { createPadControls } from '../../core/launchpad/scene/padControls';
 
 export interface GridSurfaceProps {
   device: LaunchpadDevice;

@@ -1,6 +1,7 @@
 import { getBounds, insetRect, type Rect, type Size } from '../../core/surface/geometry';
 import type { ButtonVisual } from '../../core/surface/visuals';
 import { palette, radii } from '../../theme/tokens';
+import { drawHostButton } from '../host/drawHostButton';
 import { BACKGROUND_COLORS } from '../surface/drawing/backdrop';
 import { drawControlVisual } from '../surface/drawing/drawControlVisual';
 import type { Painter } from '../surface/drawing/Painter';
@@ -52,7 +53,7 @@ function drawButton(painter: Painter, visual: GridButtonVisual, size: Size): voi
   const maxRadius = CONTROL_THEMES[painter.themeId].radii.button;
   const radius = fitRadius(bounds, maxRadius, maxRadius > radii.card ? 0.5 : 0.25);
   if (visual.button.detail) drawTwoLineKey(painter, visual.button, bounds, radius);
-  else drawControlVisual(painter, visual.button, size);
+  else drawHostButton(painter, visual.button, size);
   if (visual.outlineColor) painter.strokeRect(bounds, visual.outlineColor, radius, 1.5);
   if (visual.isDimmed) {
     painter.fillRect(bounds, applyOpacity(BACKGROUND_COLORS[painter.themeId], 0.55));

@@ -29,12 +29,12 @@ function getSamplePad(trackIndex: number, sceneIndex: number): GridPadVisual {
     : { kind: 'gridPad', fill: 'static', color };
 }
 
-function createStillControl(frame: Rect, visual: GridVisual): GridControl {
+function createStaticControl(frame: Rect, visual: GridVisual): GridControl {
   return { key: `${frame.x} ${frame.y}`, frame, getVisual: () => visual };
 }
 
-function createStillButton(frame: Rect, icon: string | undefined): GridControl {
-  return createStillControl(frame, {
+function createStaticButton(frame: Rect, icon: string | undefined): GridControl {
+  return createStaticControl(frame, {
     kind: 'gridButton',
     isDimmed: false,
     button: {
@@ -62,15 +62,15 @@ export function createGridPreview(document: ControllerDocument): SurfacePreview 
   const pads = divideRect(padArea, GRID_SIZE, GRID_SIZE, gap).map((frame, index) => {
     const row = Math.floor(index / GRID_SIZE);
     const column = index % GRID_SIZE;
-    return createStillControl(
+    return createStaticControl(
       frame,
       isRotated ? getSamplePad(row, column) : getSamplePad(column, row)
     );
   });
   const arrows = ['menu-up', 'menu-down', 'menu-left', 'menu-right'];
   const controls = [
-    ...topButtons.map((frame, index) => createStillButton(frame, arrows[index])),
-    ...sideButtons.map((frame) => createStillButton(frame, 'play')),
+    ...topButtons.map((frame, index) => createStaticButton(frame, arrows[index])),
+    ...sideButtons.map((frame) => createStaticButton(frame, 'play')),
     ...pads,
   ];
   return createScenePreview({ ...PREVIEW_SIZE, controls }, drawGridVisual);

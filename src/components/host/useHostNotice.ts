@@ -67,7 +67,7 @@ export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undef
       icon: 'midi-port',
       hue: palette.accent,
       title: 'Choose a MIDI port',
-      message: 'Set an input and an output.',
+      message: isLocked ? 'Unlock the surface first.' : 'Set an input and an output.',
       action: createPortAction('Choose port'),
     };
   }

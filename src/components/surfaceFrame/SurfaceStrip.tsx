@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFeatureGate } from '../../hooks/useFeature';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 import { ConnectionButton } from './ConnectionButton';
 import { ControllerMenuButton } from './ControllerMenuButton';
-import { StripButton } from './StripButton';
+import { STRIP_FONT_SCALE, StripButton } from './StripButton';
 import { computeStripLayout, STACKED_STRIP_LAYOUT, STRIP_GAP } from './stripLayout';
 import type { SurfaceAction } from './surfaceActions';
 import { useOtherControllers } from './useOtherControllers';
@@ -35,6 +36,7 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
   const { controller, isLocked, otherPaneId } = session;
   const { width, sizeClass } = useLayoutSize();
   const insets = usePaneInsets();
+  const fontScale = Math.min(useFontScale(), STRIP_FONT_SCALE);
   const requireFeature = useFeatureGate();
   const otherControllers = useOtherControllers();
 
@@ -51,6 +53,7 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
         fixedButtonCount: hasPanic ? 4 : 3,
         optionalButtonCount: switchButtonCount + stripActions.length,
         centerWidth,
+        fontScale,
       });
   const visibleActionCount = Math.max(0, layout.visibleButtonCount - switchButtonCount);
   const fillStyle = isStacked && styles.fill;

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Controller } from '../../core/controller/documentSchema';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useConnectionSummary } from '../../hooks/usePorts';
-import { palette, spacing } from '../../theme/tokens';
+import { fontScaleLimits, palette, spacing } from '../../theme/tokens';
 import { ActionButton } from '../common/ActionButton';
+import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { CONTROLLER_TYPE_ICONS } from '../controllerTypes';
 
@@ -20,6 +22,9 @@ export function SwitcherRow({
   onOpenBeside,
 }: SwitcherRowProps): ReactElement {
   const { status, text } = useConnectionSummary(controller);
+  // Large text needs the row for the name.
+  const showsIconOnly = useFontScale() > fontScaleLimits.chrome;
+  const besideLabel = `Open ${controller.name} side by side`;
   return (
     <View style={styles.row}>
       <View style={styles.name}>
@@ -32,16 +37,18 @@ export function SwitcherRow({
           onPress={onSwitch}
         />
       </View>
-      {onOpenBeside && (
-        <ActionButton
-          label="Side by side"
-          aria-label={`Open ${controller.name} side by side`}
-          icon="view-split-vertical"
-          variant="text"
-          style={styles.besideButton}
-          onPress={onOpenBeside}
-        />
-      )}
+      {onOpenBeside &&
+        (showsIconOnly ? (
+          <IconButton icon="view-split-vertical" label={besideLabel} onPress={onOpenBeside} />
+        ) : (
+          <ActionButton
+            label="Side by side"
+            aria-label={besideLabel}
+            icon="view-split-vertical"
+            variant="text"
+            onPress={onOpenBeside}
+          />
+        ))}
     </View>
   );
 }
@@ -55,6 +62,4 @@ const styles = StyleSheet.create({
     borderTopColor: palette.borderDivider,
   },
   name: { flex: 1 },
-  // With large text the label wraps, which leaves room for the name.
-  besideButton: { maxWidth: '48%' },
 });

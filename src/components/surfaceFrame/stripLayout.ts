@@ -17,6 +17,8 @@ export interface StripContents {
   /** The buttons that may be left to the controller menu. */
   optionalButtonCount: number;
   centerWidth: number;
+  /** The factor by which the strip's text has grown. */
+  fontScale: number;
 }
 
 export interface StripLayout {
@@ -36,7 +38,8 @@ export const STACKED_STRIP_LAYOUT: StripLayout = {
 };
 
 export function computeStripLayout(width: number, contents: StripContents): StripLayout {
-  const { fixedButtonCount, optionalButtonCount, centerWidth } = contents;
+  const { fixedButtonCount, optionalButtonCount, centerWidth, fontScale } = contents;
+  const labelWidth = LABEL_WIDTH * fontScale;
   const isCenterInline = width >= INLINE_CENTER_WIDTH;
   const reservedWidth = isCenterInline ? FULL_SWITCHER_WIDTH + centerWidth : MIN_SWITCHER_WIDTH;
   const freeWidth = width - reservedWidth - fixedButtonCount * ICON_WIDTH;
@@ -45,7 +48,7 @@ export function computeStripLayout(width: number, contents: StripContents): Stri
   return {
     isCenterInline,
     visibleButtonCount,
-    showsStatusText: isCenterInline && spareWidth >= LABEL_WIDTH,
-    showsLabels: isCenterInline && spareWidth >= (visibleButtonCount + 2) * LABEL_WIDTH,
+    showsStatusText: isCenterInline && spareWidth >= labelWidth,
+    showsLabels: isCenterInline && spareWidth >= (visibleButtonCount + 2) * labelWidth,
   };
 }

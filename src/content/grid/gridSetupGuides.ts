@@ -59,7 +59,7 @@ export const GRID_SETUP_GUIDES: readonly GridSetupGuide[] = [
       {
         title: 'Match the rotation',
         detail:
-          'Choose 90° right in Logic’s inspector and in Grid settings here, so the scene buttons sit below their scenes. Then show the Live Loops grid.',
+          'Choose 90° right in Logic’s inspector and on this device (Grid settings), so the scene buttons sit below their scenes. Then show the Live Loops grid.',
       },
     ],
   },

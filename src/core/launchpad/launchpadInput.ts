@@ -53,7 +53,7 @@ function trackHold(holds: Set<Hold>, onRelease: () => void): Hold {
 export function createLaunchpadInput(dependencies: InputDependencies): LaunchpadInput {
   const { state, context, holds, isTextShown, markAll, markNote, markFader } = dependencies;
 
-  function wakeLeds(): void {
+  function exitSleepMode(): void {
     if (getRegisterByte(state, 'sleep') === 1) return;
     state.registers.sleep = [1];
     markAll();
@@ -103,12 +103,12 @@ export function createLaunchpadInput(dependencies: InputDependencies): Launchpad
   }
 
   function pressButton(buttonId: number): Hold | undefined {
-    wakeLeds();
+    exitSleepMode();
     if (SIDE_BUTTONS.includes(buttonId) && isTextShown()) return undefined;
     const localButton = getLocalButton(state, buttonId);
     if (localButton) {
-      if (!localButton.apply) return undefined;
-      localButton.apply();
+      if (!localButton.applyAction) return undefined;
+      localButton.applyAction();
       markAll();
       return trackHold(holds.buttons, () => undefined);
     }
@@ -120,14 +120,14 @@ export function createLaunchpadInput(dependencies: InputDependencies): Launchpad
   return {
     pressButton,
     pressPad(padId, strength) {
-      wakeLeds();
+      exitSleepMode();
       const note = getPadNote(state, padId);
       if (note === undefined || isTextShown()) return undefined;
       if (isInstrumentLayout(state.layout)) return playNote(note, strength);
       return trackHold(holds.pads, sendPress(encodeNoteOn, note).release);
     },
     touchFader(faderIndex) {
-      wakeLeds();
+      exitSleepMode();
       const fader = state.faders[faderIndex];
       if (state.layout !== 'faders' || !fader?.paletteIndex || isTextShown()) return undefined;
       const { controlNumber } = fader;

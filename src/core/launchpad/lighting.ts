@@ -57,7 +57,7 @@ function getButtonLed(state: LaunchpadState, buttonId: number): Led | undefined 
   }
   const localButton = getLocalButton(state, buttonId);
   if (!localButton) return state.sessionLeds[buttonId];
-  const canScrollDrums = isDrumRackShown(state) && localButton.apply !== undefined;
+  const canScrollDrums = isDrumRackShown(state) && localButton.applyAction !== undefined;
   return canScrollDrums ? createStaticLed(PALETTE_INDICES.yellow) : undefined;
 }
 

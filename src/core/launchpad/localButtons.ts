@@ -19,7 +19,7 @@ export interface LocalButton {
   label: string;
   isSelected: boolean;
   /** Absent while the button has no effect. */
-  apply?: () => void;
+  applyAction?: () => void;
 }
 
 const UNUSED_BUTTON: LocalButton = { label: '', isSelected: false };
@@ -61,11 +61,11 @@ function getArrowButton(state: LaunchpadState, buttonId: number): LocalButton | 
 
   if (drumRackMode === DRUM_RACK_MODES.intelligent) {
     const position = getRegisterByte(state, 'drumRackPosition') + step.drumNotes;
-    const apply = (): void => {
+    const applyAction = (): void => {
       state.registers.drumRackPosition = [position];
     };
     const isInRange = position >= 0 && position <= MAX_DRUM_RACK_POSITION;
-    return { label: '', isSelected: false, apply: isInRange ? apply : undefined };
+    return { label: '', isSelected: false, applyAction: isInRange ? applyAction : undefined };
   }
 
   const octave = state.noteSettings.octave + step.octave;
@@ -75,7 +75,7 @@ function getArrowButton(state: LaunchpadState, buttonId: number): LocalButton | 
   return {
     label: step.label,
     isSelected: false,
-    apply: isInRange ? createNoteChange(state, { octave, transposition }) : undefined,
+    applyAction: isInRange ? createNoteChange(state, { octave, transposition }) : undefined,
   };
 }
 
@@ -83,14 +83,18 @@ function getScaleButton(state: LaunchpadState, sideIndex: number): LocalButton {
   const settings = state.noteSettings;
   const scaleIndex = SHORTCUT_SCALE_INDICES[sideIndex - 1];
   if (scaleIndex === undefined) {
-    const apply = createNoteChange(state, { isScaleLayout: false });
-    return { label: 'Chromatic', isSelected: !settings.isScaleLayout, apply };
+    const applyAction = createNoteChange(state, { isScaleLayout: false });
+    return { label: 'Chromatic', isSelected: !settings.isScaleLayout, applyAction };
   }
   return {
     label: SCALES[scaleIndex]?.name ?? '',
     isSelected:
       settings.isScaleLayout && !settings.customScale && settings.scaleIndex === scaleIndex,
-    apply: createNoteChange(state, { isScaleLayout: true, scaleIndex, customScale: undefined }),
+    applyAction: createNoteChange(state, {
+      isScaleLayout: true,
+      scaleIndex,
+      customScale: undefined,
+    }),
   };
 }
 
@@ -100,7 +104,7 @@ function getCustomLayoutButton(state: LaunchpadState, sideIndex: number): LocalB
   return {
     label: custom.label,
     isSelected: state.layout === custom.layout,
-    apply: () => selectLayout(state, custom.layout),
+    applyAction: () => selectLayout(state, custom.layout),
   };
 }
 

@@ -3,7 +3,7 @@ import { formatHexColor } from '../common/color';
 // LED drive levels as 0xRRGGBB, from Akai's APC40 Mk2 Communications Protocol v1.2. Novation's
 // palette differs by at most 6 in any channel.
 // prettier-ignore
-const PALETTE = [
+const LED_DRIVE_LEVELS = [
   0x000000, 0x1e1e1e, 0x7f7f7f, 0xffffff, 0xff4c4c, 0xff0000, 0x590000, 0x190000,
   0xffbd6c, 0xff5400, 0x591d00, 0x271b00, 0xffff4c, 0xffff00, 0x595900, 0x191900,
   0x88ff4c, 0x54ff00, 0x1d5900, 0x142b00, 0x4cff4c, 0x00ff00, 0x005900, 0x001900,
@@ -41,7 +41,7 @@ const WHITE_RATIO = 0.25;
 
 /** The drive levels of palette entry `index`, as 0xRRGGBB. */
 export function getPaletteRgb(index: number): number {
-  return PALETTE[index] ?? 0;
+  return LED_DRIVE_LEVELS[index] ?? 0;
 }
 
 /** Expands three channels in 0..127 to 0xRRGGBB. */

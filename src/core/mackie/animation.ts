@@ -14,8 +14,8 @@ export interface IndicatorAnimation {
   /** Counts one more view until the returned function is called. */
   addView: () => () => void;
   /** Starts the timer if a view exists and something blinks or decays. */
-  resume: () => void;
-  stop: () => void;
+  resumeTimer: () => void;
+  stopTimer: () => void;
 }
 
 /** Reports blinking LEDs and decaying meters, so that a surface redraws only when they change. */
@@ -34,30 +34,30 @@ export function createIndicatorAnimation(
     const isPhaseLit = isBlinkPhaseLit(clock.getTimeMs());
     if (isPhaseLit !== wasPhaseLit) blinkingNotes.forEach((note) => reportChange('button', note));
     meters.reportDecay();
-    resume();
+    resumeTimer();
   }
 
-  function resume(): void {
+  function resumeTimer(): void {
     if (cancelTimer || viewCount === 0) return;
     if (blinkingNotes.size === 0 && !meters.isDecaying()) return;
     wasPhaseLit = isBlinkPhaseLit(clock.getTimeMs());
     cancelTimer = clock.startTimer(handleTick, TICK_INTERVAL_MS);
   }
 
-  function stop(): void {
+  function stopTimer(): void {
     cancelTimer?.();
     cancelTimer = undefined;
   }
 
   return {
-    resume,
-    stop,
+    resumeTimer,
+    stopTimer,
     addView() {
       viewCount++;
-      resume();
+      resumeTimer();
       return () => {
         viewCount--;
-        if (viewCount === 0) stop();
+        if (viewCount === 0) stopTimer();
       };
     },
   };

@@ -112,9 +112,13 @@ function decodeRgbColor(data: Uint8Array, stripIndex: number): string {
   const blue = data[2 * stripIndex + 1] ?? 0;
   if (redAndGreen === 0 && blue === 0) return STRIP_COLORS[0];
   // The floor keeps dark colors readable on the dark surface.
-  const scale = (component: number): number =>
+  const scaleComponent = (component: number): number =>
     95 + (160 * Math.min(component, MAX_RGB_COMPONENT)) / MAX_RGB_COMPONENT;
-  return formatHexColor([scale(redAndGreen & 0x0f), scale(redAndGreen >> 4), scale(blue)]);
+  return formatHexColor([
+    scaleComponent(redAndGreen & 0x0f),
+    scaleComponent(redAndGreen >> 4),
+    scaleComponent(blue),
+  ]);
 }
 
 function hasValidLength(command: number, data: Uint8Array): boolean {

@@ -186,7 +186,7 @@ export function createMackieDevice(
       if (reply) midi.send([reply]);
       const result = decodeHostMessage(message, hostCommands);
       if (result !== 'ignored') setHostOnline(result === 'applied');
-      animation.resume();
+      animation.resumeTimer();
     },
     setDocument(nextDocument) {
       const previousModelId = getIdentity().modelId;
@@ -211,7 +211,7 @@ export function createMackieDevice(
       setHostOnline(false);
     },
     dispose() {
-      animation.stop();
+      animation.stopTimer();
       eventPlayer.cancelDelayed();
     },
   };

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -13,13 +13,14 @@ import {
   searchCheatSheet,
 } from '../../core/mackie/cheatSheet';
 import type { DawSettings } from '../../core/mackie/dawSettings';
+import { useFontScale } from '../../hooks/useFontScale';
 import { palette, radii, spacing } from '../../theme/tokens';
 
 /** Above this font scale, a key's label no longer fits the column beside its description. */
 const MAX_INLINE_FONT_SCALE = 1.2;
 
 function EntryRow({ labels, description, variants }: CheatSheetEntry): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isInline = labels.length === 1 && fontScale <= MAX_INLINE_FONT_SCALE;
   return (
     <View accessible style={[styles.entry, isInline && styles.inlineEntry]}>

@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { ColorSwatches } from '../../components/common/ColorSwatches';
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { DiscardDialog } from '../../components/common/DiscardDialog';
 import { ModalSheet } from '../../components/common/ModalSheet';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
 import { TextField } from '../../components/common/TextField';
@@ -122,12 +122,8 @@ export function CustomButtonSheet({
           </RejectedInputContext>
         )}
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
         onConfirm={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />

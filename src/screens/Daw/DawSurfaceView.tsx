@@ -110,7 +110,7 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
       icon="pencil-outline"
       hue={palette.accent}
       title="Customize"
-      message="Tap a button to give it your own function."
+      message="Tap any button to reassign it."
       action={{ label: 'Done', onPress: () => setIsCustomizeSelected(false) }}
     />
   ) : (

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   flush: { paddingRight: 0 },
-  text: { flex: 1, gap: 1 },
+  text: { flex: 1, gap: 1, paddingVertical: 2 },
 });

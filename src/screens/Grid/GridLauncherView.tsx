@@ -21,6 +21,7 @@ import { GridSettingsSheet } from './GridSettingsSheet';
 import { GridStage } from './GridStage';
 import { type GridSheetName, GridStrip, type GridTab } from './GridStrip';
 import { ModeCard } from './ModeCard';
+import type { RotationProps } from './RotationField';
 import { getGridArrangement, getPanelPlacement } from './screenLayout';
 import { SetupStepsSheet } from './SetupStepsSheet';
 import { TempoCard } from './TempoCard';
@@ -60,7 +61,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
   const closeSheet = (): void => setOpenSheet(undefined);
   const connectionNotice = useHostNotice({
     isHostOnline: snapshot.hasHost,
-    waitingMessage: 'Add it as a Launchpad\u00A0X.',
+    waitingMessage: 'Add this as a Launchpad\u00A0X.',
     onShowSteps: () => setOpenSheet('setup'),
   });
   // A dismissal lasts until the state changes, so that the next loss is reported again.
@@ -97,6 +98,10 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
     updateGrid(() => ({ noteSettings: { ...device.state.noteSettings, ...changes } }));
   }
 
+  const rotationProps: RotationProps = {
+    rotation: grid.rotation,
+    onRotationChange: (rotation) => updateGrid(() => ({ rotation })),
+  };
   const hostCard = connectionNotice ? (
     <GridNotice notice={connectionNotice} isRow={placement === 'below'} style={styles.noticeCard} />
   ) : (
@@ -164,15 +169,15 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
         onClose={() => setIsEditingBillboard(false)}
       />
       <GridSettingsSheet
+        {...rotationProps}
         isVisible={openSheet === 'settings'}
         snapshot={snapshot}
-        rotation={grid.rotation}
         onNoteChange={changeNoteSettings}
-        onRotationChange={(rotation) => updateGrid(() => ({ rotation }))}
         onProgrammerModeChange={device.setProgrammerMode}
         onClose={closeSheet}
       />
       <SetupStepsSheet
+        {...rotationProps}
         isVisible={openSheet === 'setup'}
         isConnected={connectionNotice === undefined}
         onClose={closeSheet}

@@ -6,7 +6,6 @@ import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { cardStyles } from '../../components/common/OutlinedCard';
 import type { SurfaceNotice } from '../../components/host/useHostNotice';
-import { STRIP_FONT_SCALE } from '../../components/surfaceFrame/StripButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette, spacing } from '../../theme/tokens';
 
@@ -14,11 +13,14 @@ interface GridNoticeProps {
   notice: SurfaceNotice;
   /** Puts the buttons beside the text instead of below it. */
   isRow?: boolean;
+  /** Leaves the message to the screen reader's announcement, where it has no room. */
+  isTitleOnly?: boolean;
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function GridNotice({ notice, isRow, onDismiss, style }: GridNoticeProps): ReactElement {
+export function GridNotice(props: GridNoticeProps): ReactElement {
+  const { notice, isRow, isTitleOnly, onDismiss, style } = props;
   const { title, message, hue, action } = notice;
   useAnnouncement(`${title}. ${message}`);
   return (
@@ -26,20 +28,17 @@ export function GridNotice({ notice, isRow, onDismiss, style }: GridNoticeProps)
       <View style={[styles.texts, isRow && styles.fill]}>
         <View style={styles.titleRow}>
           <View style={[styles.dot, { backgroundColor: hue }]} />
-          <AppText variant="button" maxFontSizeMultiplier={STRIP_FONT_SCALE} style={styles.title}>
+          <AppText variant="button" style={styles.title}>
             {title}
           </AppText>
         </View>
-        <AppText
-          variant="label"
-          color={palette.textSecondary}
-          numberOfLines={isRow ? 2 : 5}
-          maxFontSizeMultiplier={STRIP_FONT_SCALE}
-        >
-          {message}
-        </AppText>
+        {!isTitleOnly && (
+          <AppText variant="label" color={palette.textSecondary} numberOfLines={isRow ? 2 : 5}>
+            {message}
+          </AppText>
+        )}
       </View>
-      {action && <ActionButton {...action} variant="tonal" />}
+      {action && <ActionButton {...action} variant="tonal" style={styles.action} />}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -59,9 +58,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 12,
-    paddingVertical: 2,
   },
   column: { flexGrow: 1, justifyContent: 'center', gap: 12, padding: spacing.md },
+  action: { paddingHorizontal: 12 },
   fill: { flex: 1 },
   texts: { gap: 3 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

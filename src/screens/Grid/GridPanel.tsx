@@ -2,6 +2,7 @@ import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ChromeTextScale } from '../../components/common/ChromeTextScale';
 import { STRIP_HEIGHT } from './screenLayout';
 
 const GAP = 12;
@@ -25,13 +26,15 @@ export function SidePanel({ children }: PropsWithChildren): ReactElement {
 /** Columns of cards below the pads. Its height is fixed, so that a mode change moves no pad. */
 export function BottomPanel({ children }: PropsWithChildren): ReactElement {
   return (
-    <View style={styles.bottom}>
-      {Children.map(children, (column) => (
-        <ScrollView style={styles.cell} contentContainerStyle={styles.cellContent}>
-          {column}
-        </ScrollView>
-      ))}
-    </View>
+    <ChromeTextScale>
+      <View style={styles.bottom}>
+        {Children.map(children, (column) => (
+          <ScrollView style={styles.cell} contentContainerStyle={styles.cellContent}>
+            {column}
+          </ScrollView>
+        ))}
+      </View>
+    </ChromeTextScale>
   );
 }
 

@@ -3,31 +3,22 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { ModalSheet } from '../../components/common/ModalSheet';
 import { SectionHeader } from '../../components/common/SectionHeader';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import { ThemeField } from '../../components/ThemeField';
-import type { GridRotation } from '../../core/controller/gridStateSchema';
 import type { LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
 import { palette } from '../../theme/tokens';
 import { type NoteFieldsProps, NoteLayoutFields } from './NoteLayoutFields';
 import { NoteOutputFields } from './NoteOutputFields';
+import { RotationField, type RotationProps } from './RotationField';
 
-interface GridSettingsSheetProps {
+interface GridSettingsSheetProps extends RotationProps {
   isVisible: boolean;
   snapshot: LaunchpadSnapshot;
-  rotation: GridRotation;
   onNoteChange: NoteFieldsProps['onChange'];
-  onRotationChange: (rotation: GridRotation) => void;
   onProgrammerModeChange: (isOn: boolean) => void;
   onClose: () => void;
 }
-
-const ROTATION_OPTIONS = [
-  { value: 'none', label: 'Upright' },
-  { value: 'left', label: '90° left' },
-  { value: 'right', label: '90° right' },
-] as const;
 
 export function GridSettingsSheet(props: GridSettingsSheetProps): ReactElement {
   const { isVisible, snapshot, rotation, onNoteChange, onClose } = props;
@@ -40,12 +31,7 @@ export function GridSettingsSheet(props: GridSettingsSheetProps): ReactElement {
       <SectionHeader title="Appearance" />
       <ThemeField controller={controller} />
       <SectionHeader title="Rotation" />
-      <SegmentedControl
-        label="Rotation"
-        options={ROTATION_OPTIONS}
-        value={rotation}
-        onChange={props.onRotationChange}
-      />
+      <RotationField rotation={rotation} onRotationChange={props.onRotationChange} />
       <AppText variant="label" color={palette.textTertiary}>
         For Logic’s Live Loops. Choose the same rotation in Logic’s Control Surface Setup.
       </AppText>

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { ChromeTextScale } from '../../components/common/ChromeTextScale';
 import { GridSurface, type GridSurfaceProps } from '../../components/grid/GridSurface';
 import type { SurfaceNotice } from '../../components/host/useHostNotice';
 import { BACKGROUND_COLORS, fitThemedViewport } from '../../components/surface/drawing/backdrop';
@@ -8,6 +9,7 @@ import { useMeasuredSize } from '../../components/surface/useMeasuredSize';
 import { computeGridLayout, type GridArrangement } from '../../core/launchpad/gridLayout';
 import { insetRect, type Rect } from '../../core/surface/geometry';
 import { toViewRect } from '../../core/surface/viewport';
+import { useFontScale } from '../../hooks/useFontScale';
 import { GridNotice } from './GridNotice';
 
 interface GridStageProps extends Omit<GridSurfaceProps, 'layout'> {
@@ -22,6 +24,7 @@ interface GridStageProps extends Omit<GridSurfaceProps, 'layout'> {
 /** Fits the whole grid into the space that it is given. */
 export function GridStage(props: GridStageProps): ReactElement {
   const { notice, onDismissNotice, arrangement, strip, ...surface } = props;
+  const fontScale = useFontScale();
   const isRotated = surface.rotation !== 'none';
   const { size, handleLayout } = useMeasuredSize();
   const { themeId } = surface;
@@ -42,17 +45,20 @@ export function GridStage(props: GridStageProps): ReactElement {
     <View style={styles.stage} onLayout={handleLayout}>
       {layout.stripArea && <View style={getOverlayStyle(layout.stripArea)}>{strip}</View>}
       {notice && (
-        <GridNotice
-          notice={notice}
-          isRow={arrangement !== 'flanked'}
-          style={[
-            styles.notice,
-            getOverlayStyle(insetRect(layout.noticeArea, -1)),
-            // Hides the glow of a lit button beneath.
-            { boxShadow: `0 0 2px 3px ${BACKGROUND_COLORS[themeId]}` },
-          ]}
-          onDismiss={onDismissNotice}
-        />
+        <ChromeTextScale>
+          <GridNotice
+            notice={notice}
+            isRow={arrangement !== 'flanked'}
+            style={[
+              styles.notice,
+              getOverlayStyle(insetRect(layout.noticeArea, -1)),
+              // Hides the glow of a lit button beneath.
+              { boxShadow: `0 0 2px 3px ${BACKGROUND_COLORS[themeId]}` },
+            ]}
+            isTitleOnly={arrangement === 'compact' && fontScale > 1}
+            onDismiss={onDismissNotice}
+          />
+        </ChromeTextScale>
       )}
       <GridSurface {...surface} layout={layout} />
     </View>

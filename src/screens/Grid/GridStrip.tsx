@@ -7,6 +7,7 @@ import { SurfaceStrip } from '../../components/surfaceFrame/SurfaceStrip';
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import type { GridArrangement } from '../../core/launchpad/gridLayout';
 import type { GridMode } from '../../core/launchpad/launchpadInput';
+import { useLockedFeatures } from '../../hooks/useFeature';
 
 export type GridTab = GridMode | 'billboard';
 export type GridSheetName = 'settings' | 'setup';
@@ -30,7 +31,7 @@ interface GridStripProps {
 /** Half of a phone has the modes in the menu, because a row of tabs would shrink every pad. */
 export function GridStrip(props: GridStripProps): ReactElement {
   const { arrangement, tab, onSelectTab, onOpenSheet } = props;
-  const { isEditable } = useSurfaceSession();
+  const [lockedFeature] = useLockedFeatures(useSurfaceSession().controller.id);
   const hasTabs = arrangement !== 'compact';
   const isStacked = arrangement === 'flanked';
   const modeActions = TABS.map<SurfaceAction>(({ value, label, icon }) => ({
@@ -61,9 +62,10 @@ export function GridStrip(props: GridStripProps): ReactElement {
       }
       actions={[
         ...(hasTabs ? [] : modeActions),
-        isEditable && {
+        {
           label: 'Grid settings',
           icon: 'tune-variant',
+          feature: lockedFeature,
           onPress: () => onOpenSheet('settings'),
         },
         {

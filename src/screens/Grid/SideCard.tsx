@@ -19,14 +19,11 @@ export function SideCard({ title, note, style, children }: SideCardProps): React
         <AppText variant="caption" role="heading" color={palette.textTertiary}>
           {title}
         </AppText>
-        <AppText
-          variant="label"
-          color={palette.textSecondary}
-          numberOfLines={1}
-          style={styles.note}
-        >
-          {note}
-        </AppText>
+        {note !== undefined && (
+          <AppText variant="label" color={palette.textSecondary}>
+            {note}
+          </AppText>
+        )}
       </View>
       {children}
     </OutlinedCard>
@@ -35,6 +32,12 @@ export function SideCard({ title, note, style, children }: SideCardProps): React
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 2 },
-  note: { flex: 1, textAlign: 'right' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginBottom: 2,
+  },
 });

@@ -10,6 +10,7 @@ import { SelectField } from '../../components/common/SelectField';
 import { StepList } from '../../components/common/StepList';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { ControllerLoader } from '../../components/ControllerLoader';
+import { ControllerThumbnail } from '../../components/ControllerThumbnail/ControllerThumbnail';
 import { ThemeField } from '../../components/ThemeField';
 import { DAW_TEMPLATES } from '../../content/daw/dawTemplates';
 import type { DawState, MackieModel } from '../../core/controller/dawStateSchema';
@@ -25,8 +26,9 @@ import { FEATURES } from '../../core/plans/features';
 import { getTemplateFeature } from '../../core/plans/requiredFeatures';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useFeatureGate, useLockedFeatures } from '../../hooks/useFeature';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { StackScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme/tokens';
+import { palette, spacing } from '../../theme/tokens';
 import { CustomButtonsCard } from './CustomButtonsCard';
 
 const TEMPLATE_OPTIONS = DAW_TEMPLATES.map(({ id, name }) => ({
@@ -46,6 +48,7 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
   const requireFeature = useFeatureGate();
   const [lockedFeature] = useLockedFeatures(id);
   const isDisabled = lockedFeature !== undefined;
+  const isRegular = useLayoutSize().sizeClass === 'regular';
   const settings = getDawSettings(document);
 
   // The storage banner reports a failed write and offers Retry.
@@ -108,9 +111,16 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
           </>
         }
         end={
-          <OutlinedCard title={`Set up ${getHostName(settings)}`} icon="format-list-numbered">
-            <StepList steps={listSetupSteps(settings)} />
-          </OutlinedCard>
+          <>
+            {isRegular && (
+              <OutlinedCard style={styles.preview}>
+                <ControllerThumbnail controller={document.controller} />
+              </OutlinedCard>
+            )}
+            <OutlinedCard title={`Set up ${getHostName(settings)}`} icon="format-list-numbered">
+              <StepList steps={listSetupSteps(settings)} />
+            </OutlinedCard>
+          </>
         }
       />
     </ScreenFrame>
@@ -127,4 +137,7 @@ export function TemplateSettingsScreen({
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  preview: { height: 260, padding: spacing.sm, backgroundColor: palette.surfaceSunken },
+});

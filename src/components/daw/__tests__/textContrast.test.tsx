@@ -27,7 +27,7 @@ const BUTTON_STATES = [
   { isLit: true, isTouched: true },
   {},
   { isTouched: true },
-  { idleColor: 'neutral', isLocked: true },
+  { idleColor: 'neutral', hasLockBadge: true },
   { idleColor: 'neutral', isTouched: true },
 ];
 

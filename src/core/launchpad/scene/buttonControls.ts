@@ -100,7 +100,7 @@ function createButtonControl(context: GridControlContext, spec: ButtonSpec): Gri
     return {
       kind: 'gridButton',
       outlineColor: isLit ? undefined : ledColor,
-      isDimmed: localButton !== undefined && !localButton.apply,
+      isDimmed: localButton !== undefined && !localButton.applyAction,
       button: {
         ...getFace(),
         kind: 'button',

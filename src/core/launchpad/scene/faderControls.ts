@@ -81,7 +81,11 @@ function createFaderControl(
       {
         label: `Fader ${faderIndex + 1}`,
         role: 'adjustable',
-        getState: () => ({ value: { min: 0, max: MAX_7_BIT, now: getValue() } }),
+        getState() {
+          const setup = state.faders[faderIndex];
+          const text = setup?.paletteIndex ? formatFaderValue(setup, getValue()) : 'Unused';
+          return { value: { min: 0, max: MAX_7_BIT, now: getValue() }, text };
+        },
         adjust(direction) {
           const adjustment = device.touchFader(faderIndex);
           adjustment?.setValue(clamp(getValue() + direction * ACCESSIBLE_STEP, 0, MAX_7_BIT));

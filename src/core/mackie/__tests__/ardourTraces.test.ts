@@ -51,9 +51,9 @@ describe.each(['ardour-startup', 'ardour-mixing'])('after replaying %s', (name) 
 
   test('the timecode shows the position of the stopped transport', () => {
     const { bars, beats, ticks } = expected.transport.bbt;
-    const pad = (value: number, length: number) => String(value).padStart(length, '0');
+    const padNumber = (value: number, length: number) => String(value).padStart(length, '0');
     expect(formatSegmentDigits(indicators.getTimecodeDigits())).toBe(
-      `${pad(bars, 3)}${pad(beats, 2)} ${pad(ticks, 4)}`
+      `${padNumber(bars, 3)}${padNumber(beats, 2)} ${padNumber(ticks, 4)}`
     );
     expect(indicators.getLed(NOTES.play)).toBe('off');
   });

@@ -197,12 +197,17 @@ describe('malformed input', () => {
     expect(sentMidi).toEqual([]);
   });
 
-  const dataBytes = (maxLength: number) => fc.array(fc.nat(127), { maxLength });
+  const createDataArbitrary = (maxLength: number) => fc.array(fc.nat(127), { maxLength });
   const arbitraryMessage = fc.oneof(
     fc.array(fc.nat(255), { maxLength: 8 }),
-    fc.tuple(fc.constantFrom(0x90, 0xb0, 0xd0, 0xe8), dataBytes(3)).map((parts) => parts.flat()),
     fc
-      .tuple(fc.constantFrom(0x00, 0x08, 0x10, 0x11, 0x12, 0x61, 0x63, 0x72, 0x73), dataBytes(140))
+      .tuple(fc.constantFrom(0x90, 0xb0, 0xd0, 0xe8), createDataArbitrary(3))
+      .map((parts) => parts.flat()),
+    fc
+      .tuple(
+        fc.constantFrom(0x00, 0x08, 0x10, 0x11, 0x12, 0x61, 0x63, 0x72, 0x73),
+        createDataArbitrary(140)
+      )
       .map(([command, data]) => [0xf0, 0x00, 0x00, 0x66, 0x14, command, ...data, 0xf7])
   );
 

@@ -34,13 +34,13 @@ function setUpSurface(options: Partial<DawSceneOptions> = {}, templateId: DawTem
   const getCenter = (label: string) => getRectCenter(findControl(label)!.frame);
   const touch = (phase: TouchPhase, point: Point, id = 0) =>
     router.routeTouches(phase, [{ id, ...point }], clock.getTimeMs());
-  function tap(label: string, id = 0) {
+  function tapControl(label: string, id = 0) {
     const center = getCenter(label);
     touch('down', center, id);
     touch('up', center, id);
   }
   const getVisual = (label: string) => findControl(label)!.getVisual(clock.getTimeMs());
-  return { ...daw, ...callbacks, scene, findControl, getCenter, getVisual, touch, tap };
+  return { ...daw, ...callbacks, scene, findControl, getCenter, getVisual, touch, tapControl };
 }
 
 test('grabbing a fader away from its cap sends only the touch', () => {
@@ -65,9 +65,9 @@ test.each([
   ['ardour', 'E0 08 64'],
   ['generic', 'E0 1C 63'],
 ] as const)("a double tap sends %s's 0 dB while touched", (templateId, expectedMessage) => {
-  const { tap, sentMidi } = setUpSurface({}, templateId);
-  tap('Fader 1');
-  tap('Fader 1');
+  const { tapControl, sentMidi } = setUpSurface({}, templateId);
+  tapControl('Fader 1');
+  tapControl('Fader 1');
   expect(sentMidi.slice(2)).toEqual(['90 68 7F', expectedMessage, '90 68 00']);
 });
 
@@ -82,8 +82,8 @@ test('a swipe along the Mute row presses each Mute once and nothing between them
 });
 
 test('tapping a V-pot pushes it', () => {
-  const { tap, sentMidi } = setUpSurface();
-  tap('V-pot 3');
+  const { tapControl, sentMidi } = setUpSurface();
+  tapControl('V-pot 3');
   expect(sentMidi).toEqual(['90 22 7F', '90 22 00']);
 });
 
@@ -106,9 +106,9 @@ test('a cancelled touch releases a modifier instead of latching it', () => {
 });
 
 test('a held modifier survives a tab change and relabels and tints the buttons', () => {
-  const { touch, tap, getCenter, getVisual, sentMidi } = setUpSurface();
+  const { touch, tapControl, getCenter, getVisual, sentMidi } = setUpSurface();
   touch('down', getCenter('Shift'));
-  tap('Utility tab', 1);
+  tapControl('Utility tab', 1);
   expect(getVisual('Undo')).toMatchObject({ label: 'Redo', idleColor: '#FF7A33' });
   expect(sentMidi).toEqual(['90 46 7F']);
 });
@@ -160,16 +160,19 @@ describe('with the long press', () => {
 });
 
 test('Customize mode opens the assignment of a timed button and sends nothing', () => {
-  const { tap, onOpenAssignment, sentMidi } = setUpSurface({ assignmentGesture: 'tap' });
-  tap('Play');
+  const { tapControl, onOpenAssignment, sentMidi } = setUpSurface({ assignmentGesture: 'tap' });
+  tapControl('Play');
   expect(onOpenAssignment.mock.calls).toEqual([[0x5e]]);
   expect(sentMidi).toEqual([]);
 });
 
 test('without the extended maps a function key is locked and the transport works', () => {
-  const { tap, onLockedButton, sentMidi } = setUpSurface({ hasExtendedButtons: false }, 'generic');
-  tap('F1');
-  tap('Play');
+  const { tapControl, onLockedButton, sentMidi } = setUpSurface(
+    { hasExtendedButtons: false },
+    'generic'
+  );
+  tapControl('F1');
+  tapControl('Play');
   expect(onLockedButton).toHaveBeenCalledTimes(1);
   expect(sentMidi).toEqual(['90 5E 7F', '90 5E 00']);
 });

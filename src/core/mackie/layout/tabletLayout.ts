@@ -31,7 +31,8 @@ import { splitColumns, splitRows } from '../../surface/splitRect';
 import { chooseStripButtons, layoutDisplay, layoutStrips } from './stripLayout';
 
 const SIDE_PANEL_WIDTH = 284;
-const MORE_PANEL_HEIGHT = 240;
+const MIN_MORE_PANEL_HEIGHT = 240;
+const MAX_MORE_PANEL_HEIGHT = 290;
 const MIN_TALL_PANEL_HEIGHT = 480;
 const MIN_STRIP_HEIGHTS = { block: 400, column: 460 };
 
@@ -89,9 +90,11 @@ export function arrangeWide(
 /** More opens below the strips where both fit, and otherwise in their place. */
 function layoutMediumBody(body: Rect, { showsMore, panelTab }: DawViewState): DawElement[] {
   if (!showsMore) return layoutMixerStrips(body);
-  const [strips, panel] = splitRows(body, ['fill', MORE_PANEL_HEIGHT], GAP);
-  const buttons = chooseStripButtons(splitMaster(strips)[0].width);
-  if (strips.height >= MIN_STRIP_HEIGHTS[buttons]) {
+  const buttons = chooseStripButtons(splitMaster(body)[0].width);
+  const spareHeight = body.height - MIN_STRIP_HEIGHTS[buttons] - GAP;
+  if (spareHeight >= MIN_MORE_PANEL_HEIGHT) {
+    const panelHeight = Math.min(spareHeight, MAX_MORE_PANEL_HEIGHT);
+    const [strips, panel] = splitRows(body, ['fill', panelHeight], GAP);
     return [...layoutMixerStrips(strips), ...layoutWideMorePanel(panel, panelTab, [])];
   }
   return body.height >= MIN_TALL_PANEL_HEIGHT

@@ -119,7 +119,7 @@ export function createButtonControl(context: SceneContext, note: number, frame: 
       hasIndicator: false,
       isLit: isHeldLit() || (followsLed && isLedLit(context, note, timeMs)),
       isTouched: input.isPending() || device.buttons.isButtonHeld(note),
-      isLocked,
+      hasLockBadge: isLocked,
     }),
     accessibility: [
       {

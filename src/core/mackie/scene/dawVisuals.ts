@@ -2,6 +2,10 @@ import type { ButtonVisual, FaderVisual } from '../../surface/visuals';
 import type { RingLeds, SegmentDigit } from '../glyphs';
 import type { MeterReading } from '../meters';
 
+export interface DawButtonVisual extends ButtonVisual {
+  hasLockBadge?: boolean;
+}
+
 export interface VpotVisual extends RingLeds {
   kind: 'vpot';
   color: string;
@@ -54,7 +58,7 @@ export interface TabVisual {
 
 export type DawVisual =
   | FaderVisual
-  | ButtonVisual
+  | DawButtonVisual
   | VpotVisual
   | MeterVisual
   | DisplayCellVisual

@@ -22,7 +22,7 @@ export function createVpotControl(
   const { vpotTickCount = DEFAULT_VPOT_TICK_COUNT } = settings.template;
   let isTouched = false;
   const addTicks = createTickAccumulator((tickCount) => device.turnVpot(index, tickCount));
-  const push = (): void => tapButton(device, VPOT_PUSH_BASE_NOTE + index);
+  const pushVpot = (): void => tapButton(device, VPOT_PUSH_BASE_NOTE + index);
   function setTouched(nextIsTouched: boolean): void {
     isTouched = nextIsTouched;
     invalidate(key);
@@ -37,7 +37,7 @@ export function createVpotControl(
     ],
     behavior: createEncoderBehavior({
       onTicks: (tickCount) => addTicks((tickCount * vpotTickCount) / DEFAULT_VPOT_TICK_COUNT),
-      onTap: push,
+      onTap: pushVpot,
       onTouch: () => setTouched(true),
       onRelease: () => setTouched(false),
     }),
@@ -52,7 +52,7 @@ export function createVpotControl(
         label: `V-pot ${index + 1}`,
         role: 'adjustable',
         adjust: (direction) => device.turnVpot(index, direction),
-        activate: push,
+        activate: pushVpot,
         getState: () => ({
           value: { min: 0, max: RING_LED_COUNT, now: device.indicators.getRing(index).position },
         }),
@@ -73,7 +73,7 @@ export function createJogControl(
     isTouched = nextIsTouched;
     invalidate(key);
   }
-  function turn(tickCount: number): void {
+  function turnWheel(tickCount: number): void {
     device.turnJog(tickCount);
     angle = (angle + tickCount * JOG_DEGREES_PER_TICK) % 360;
     invalidate(key);
@@ -83,11 +83,13 @@ export function createJogControl(
     frame,
     sources: [],
     behavior: createJogBehavior(frame, {
-      onTicks: turn,
+      onTicks: turnWheel,
       onTouch: () => setTouched(true),
       onRelease: () => setTouched(false),
     }),
     getVisual: () => ({ kind: 'jog', color, angle, isTouched }),
-    accessibility: [{ label: 'Jog wheel', role: 'adjustable', adjust: turn, getState: () => ({}) }],
+    accessibility: [
+      { label: 'Jog wheel', role: 'adjustable', adjust: turnWheel, getState: () => ({}) },
+    ],
   };
 }

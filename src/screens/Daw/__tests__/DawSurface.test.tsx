@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { DevOptions } from '../../../../dev/createDevServices';
 import { createManualClock } from '../../../../tests/manualClock';
+import { pressButtons } from '../../../../tests/pressElement';
 import { renderApp } from '../../../../tests/renderApp';
 import { findControl, tapControl } from '../../../../tests/surfaceTouches';
 import { drawDawVisual } from '../../../components/daw/drawDawVisual';
@@ -25,13 +26,9 @@ async function openSurface(options: DevOptions = {}) {
   };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function chooseAction(name: string) {
-  await pressButton('Studio Mix menu');
-  fireEvent.press((await screen.findAllByText(name)).at(-1)!);
+  await pressButtons('Studio Mix menu');
+  await pressButtons(name);
 }
 
 test('acceptance 6: display SysEx "Vox" appears on strip 1', async () => {
@@ -71,7 +68,7 @@ test('asks for a port when it has none', async () => {
 
 test("shows the DAW's set-up steps until it answers", async () => {
   const { receive } = await openSurface({ template: 'cubase' });
-  await pressButton('Show steps');
+  await pressButtons('Show steps');
   expect(await screen.findByText(/Studio Setup/)).toBeOnTheScreen();
   await receive('90 5D 7F');
   expect(screen.getByText('Connected')).toBeOnTheScreen();
@@ -100,7 +97,7 @@ describe('custom buttons', () => {
   async function openAssignment(label: string) {
     const surface = await openSurface({ plan: 'pro' });
     await chooseAction('Customize');
-    await screen.findByText(/^Tap a button/);
+    await screen.findByText(/^Tap any button/);
     await tapControl(label);
     await screen.findByText(`Customize ${label}`);
     return surface;
@@ -109,9 +106,9 @@ describe('custom buttons', () => {
   test('can be saved and reset to the template', async () => {
     const { getDocument } = await openAssignment('Mute 1');
     fireEvent.changeText(screen.getByLabelText('Label'), 'Talkback');
-    await pressButton('Save button');
+    await pressButtons('Save button');
     await tapControl('Talkback');
-    await pressButton('Reset to template');
+    await pressButtons('Reset to template');
     expect(await findControl('Mute 1')).toBeOnTheScreen();
     expect(getDocument().daw!.customButtons).toEqual({});
   });
@@ -126,7 +123,7 @@ describe('custom buttons', () => {
     const { getDocument } = await openAssignment('Play');
     fireEvent.changeText(screen.getByLabelText('Channel'), '17');
     await screen.findByText('Choose a channel from 1 to 16.');
-    await pressButton('Save button');
+    await pressButtons('Save button');
     await waitFor(() =>
       expect(screen.getAllByText('Choose a channel from 1 to 16.').length).toBe(2)
     );
@@ -137,7 +134,7 @@ describe('custom buttons', () => {
 describe('Template Settings', () => {
   test('changes the template, and with it the device id', async () => {
     const { getDocument, listSent } = await openSurface({ screen: 'TemplateSettings' });
-    await pressButton(/^Template: /);
+    await pressButtons(/^Template: /);
     fireEvent.press(await screen.findByRole('radio', { name: /Logic Pro/ }));
     await screen.findByRole('button', { name: 'Device ID: Logic Control' });
     expect(getDocument().controller.templateId).toBe('logic');
@@ -146,7 +143,7 @@ describe('Template Settings', () => {
 
   test('keeps the template when the chosen one needs the DAW expansion', async () => {
     const { getDocument } = await openSurface({ screen: 'TemplateSettings' });
-    await pressButton(/^Template: /);
+    await pressButtons(/^Template: /);
     fireEvent.press(await screen.findByRole('radio', { name: /Bitwig/ }));
     await screen.findByRole('button', { name: 'Restore purchases' });
     expect(getDocument().controller.templateId).toBe('generic');

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/common/ActionButton';
 import { ColorSwatches } from '../../../components/common/ColorSwatches';
 import { SelectField } from '../../../components/common/SelectField';
 import { TextField } from '../../../components/common/TextField';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
 import { MAX_BILLBOARD_LENGTH } from '../../../core/controller/gridStateSchema';
 import { getPadsPerSecond, listMissingCharacters } from '../../../core/launchpad/billboardText';
+import { useFontScale } from '../../../hooks/useFontScale';
+import { spacing } from '../../../theme/tokens';
 import { BillboardPreview, PLACEHOLDER_TEXT } from './BillboardPreview';
 import type { BillboardForm } from './useBillboardForm';
 
+const MIN_CELL_WIDTH = 80;
 const MAX_LISTED_CHARACTERS = 6;
 const SPEED_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((speed) => ({
   value: speed,
@@ -43,6 +46,7 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
   const { field: loop } = useController({ control, name: 'loop' });
   const { field: look } = useController({ control, name: 'look' });
   const { field: color } = useController({ control, name: 'color' });
+  const cellStyle = { flexGrow: 1, flexBasis: MIN_CELL_WIDTH * useFontScale() };
   return (
     <>
       <BillboardPreview
@@ -53,6 +57,7 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
         isAnimated={isExpanded}
       />
       <TextField
+        ref={text.ref}
         label="Message"
         value={text.value}
         placeholder={PLACEHOLDER_TEXT}
@@ -62,12 +67,12 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
         returnKeyType="done"
         onChange={text.onChange}
       />
-      <FieldRow>
+      <View style={styles.row}>
         <SelectField
           label="Speed"
           options={SPEED_OPTIONS}
           value={speed.value}
-          style={formStyles.cell}
+          style={cellStyle}
           onChange={speed.onChange}
         />
         <ActionButton
@@ -76,10 +81,10 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
           label="Loop"
           icon="repeat"
           variant={loop.value ? 'selected' : 'secondary'}
-          style={[formStyles.cell, formStyles.fieldButton]}
+          style={cellStyle}
           onPress={() => loop.onChange(!loop.value)}
         />
-      </FieldRow>
+      </View>
       {isExpanded && (
         <SelectField
           label="Look"
@@ -94,3 +99,7 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -15,6 +15,7 @@ import { GRID_SIZE } from '../../../core/launchpad/protocol';
 import { getBounds } from '../../../core/surface/geometry';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { palette } from '../../../theme/tokens';
 
 export const PLACEHOLDER_TEXT = 'Hello';
@@ -39,12 +40,12 @@ function createPreviewDrawing(content: PreviewContent, clock: Clock | undefined)
     },
     subscribe(redraw) {
       if (!clock || columns.length <= COLUMN_COUNT) return () => undefined;
-      const advance = (): void => {
+      const advanceColumn = (): void => {
         firstColumn = firstColumn < columns.length ? firstColumn + 1 : -COLUMN_COUNT;
         redraw();
-        cancelTimer = clock.startTimer(advance, 1000 / getPadsPerSecond(content.speed));
+        cancelTimer = clock.startTimer(advanceColumn, 1000 / getPadsPerSecond(content.speed));
       };
-      let cancelTimer = clock.startTimer(advance, START_DELAY_MS);
+      let cancelTimer = clock.startTimer(advanceColumn, START_DELAY_MS);
       return () => cancelTimer();
     },
   };
@@ -54,6 +55,7 @@ export function BillboardPreview(props: PreviewContent & { isAnimated: boolean }
   const { speed, color, look } = props;
   const text = props.text || PLACEHOLDER_TEXT;
   const { clock } = useAppContext().services;
+  const isShortWindow = useLayoutSize().sizeClass === 'compactLandscape';
   const isFocused = useIsFocused();
   const isMotionReduced = useIsMotionReduced();
   const isAnimated = props.isAnimated && isFocused && !isMotionReduced;
@@ -61,7 +63,7 @@ export function BillboardPreview(props: PreviewContent & { isAnimated: boolean }
     () => createPreviewDrawing({ text, speed, color, look }, isAnimated ? clock : undefined),
     [text, speed, color, look, isAnimated, clock]
   );
-  return <CardCanvas drawing={drawing} style={styles.canvas} />;
+  return <CardCanvas drawing={drawing} style={[styles.canvas, isShortWindow && styles.small]} />;
 }
 
 const styles = StyleSheet.create({
@@ -71,4 +73,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     aspectRatio: COLUMN_COUNT / GRID_SIZE,
   },
+  small: { maxWidth: 200 },
 });

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
+import { NoticeBanner } from '../../../components/common/NoticeBanner';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { SpringPressable } from '../../../components/common/SpringPressable';
 import { useSurfaceSession } from '../../../components/surfaceFrame/useSurfaceSession';
+import { MAX_BILLBOARD_MESSAGES } from '../../../core/controller/gridStateSchema';
 import { palette, sizes, spacing } from '../../../theme/tokens';
 import type { BillboardForm } from './useBillboardForm';
 
@@ -14,11 +16,23 @@ export function SavedMessageList({ form }: { form: BillboardForm }): ReactElemen
   const { isLocked, isEditable } = useSurfaceSession();
   const canChange = isEditable && !isLocked;
   const saveButton = (
-    <ActionButton label="Save message" icon="plus" variant="text" onPress={form.saveMessage} />
+    <ActionButton
+      label="Save"
+      aria-label="Save message"
+      icon="plus"
+      variant="text"
+      onPress={form.saveMessage}
+    />
   );
   return (
     <View>
       <SectionHeader title="Saved" accessory={canChange && saveButton} />
+      {form.isSaveRefused && (
+        <NoticeBanner
+          tone="warning"
+          message={`You can save ${MAX_BILLBOARD_MESSAGES} messages. Delete one first.`}
+        />
+      )}
       {form.savedMessages.length === 0 && (
         <AppText variant="label" color={palette.textSecondary}>
           Save a message to show it again with one tap.

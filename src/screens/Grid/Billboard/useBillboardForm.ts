@@ -20,6 +20,8 @@ export interface BillboardForm {
   savedMessages: readonly BillboardMessage[];
   /** What `undoDeletion` restores. The list offers it, because the sheet would cover a toast. */
   deletedMessage: BillboardMessage | undefined;
+  /** The last save found the list full. */
+  isSaveRefused: boolean;
   /** Starts the typed message, or shows why it is invalid. */
   startMessage: () => void;
   stopMessage: () => void;
@@ -50,7 +52,8 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
   const { device, grid, updateGrid, onStart } = options;
   const { createId } = useAppContext().services;
   const [deletedMessage, setDeletedMessage] = useState<BillboardMessage>();
-  const { control, handleSubmit, reset, setError } = useForm<BillboardContent>({
+  const [isSaveRefused, setIsSaveRefused] = useState(false);
+  const { control, handleSubmit, reset } = useForm<BillboardContent>({
     resolver: zodResolver(billboardContentSchema),
     defaultValues: grid.billboardMessages[0] ?? BLANK_CONTENT,
   });
@@ -65,12 +68,9 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
   function addMessage(message: BillboardMessage): void {
     updateGrid(({ billboardMessages }) => {
       const others = billboardMessages.filter(({ text }) => text !== message.text);
-      const hasRoom = others.length < MAX_BILLBOARD_MESSAGES;
-      if (!hasRoom) {
-        const error = `You can save ${MAX_BILLBOARD_MESSAGES} messages. Delete one first.`;
-        setError('text', { message: error });
-      }
-      return hasRoom ? { billboardMessages: [message, ...others] } : {};
+      const hasCapacity = others.length < MAX_BILLBOARD_MESSAGES;
+      setIsSaveRefused(!hasCapacity);
+      return hasCapacity ? { billboardMessages: [message, ...others] } : {};
     });
   }
 
@@ -78,6 +78,7 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
     control,
     savedMessages: grid.billboardMessages,
     deletedMessage,
+    isSaveRefused,
     startMessage: () => void handleSubmit(playContent)(),
     stopMessage: device.scroller.stop,
     saveMessage: () => void handleSubmit((content) => addMessage({ ...content, id: createId() }))(),
@@ -88,6 +89,7 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
         billboardMessages: billboardMessages.filter(({ id }) => id !== message.id),
       }));
       setDeletedMessage(message);
+      setIsSaveRefused(false);
     },
     undoDeletion() {
       if (deletedMessage) addMessage(deletedMessage);

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createDevServices, type DevOptions } from '../../../../dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
 import { getHelloFrame } from '../../../../tests/helloFrames';
+import { pressElement } from '../../../../tests/pressElement';
 import { renderApp } from '../../../../tests/renderApp';
 import { findControl, tapControl } from '../../../../tests/surfaceTouches';
 import { systemClock } from '../../../core/common/clock';
@@ -24,11 +25,6 @@ async function openGrid(options: DevOptions = {}) {
   };
 }
 
-async function press(role: string, name: string | RegExp) {
-  const element = (await screen.findAllByRole(role, { name })).at(-1)!;
-  await act(async () => fireEvent.press(element));
-}
-
 function getLitPads() {
   const litLabels = screen
     .queryAllByRole('switch', { checked: true })
@@ -42,11 +38,11 @@ function getLitPads() {
 
 test('acceptance 8: "Hello" at speed 5 scrolls across the grid at 14 pads per second', async () => {
   const { time } = await openGrid();
-  await press('tab', 'Billboard');
+  await pressElement('tab', 'Billboard');
   fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
-  await press('button', /^Speed/);
-  await press('radio', /^5/);
-  await press('button', 'Start');
+  await pressElement('button', /^Speed/);
+  await pressElement('radio', /^5/);
+  await pressElement('button', 'Start');
   for (const stepCount of [4, 9, 14, 19]) {
     time.nowMs = ((stepCount + 0.5) * 1000) / 14;
     await waitFor(() => expect(getLitPads()).toEqual(getHelloFrame(stepCount)), {
@@ -57,21 +53,21 @@ test('acceptance 8: "Hello" at speed 5 scrolls across the grid at 14 pads per se
 
 test('Start without a message asks for one', async () => {
   await openGrid();
-  await press('tab', 'Billboard');
-  await press('button', 'Start');
+  await pressElement('tab', 'Billboard');
+  await pressElement('button', 'Start');
   expect(await screen.findByText('Enter a message.')).toBeTruthy();
 });
 
 test('a saved message is stored with the controller, and Undo restores a deleted one', async () => {
   const { getDocument } = await openGrid();
-  await press('tab', 'Billboard');
+  await pressElement('tab', 'Billboard');
   fireEvent.changeText(screen.getByLabelText('Message'), 'Encore');
-  await press('button', 'Save message');
+  await pressElement('button', 'Save message');
   const saved = getDocument().grid?.billboardMessages;
   expect(saved).toMatchObject([{ text: 'Encore', speed: 4, look: 'solid', loop: false }]);
-  await press('button', 'Delete Encore');
+  await pressElement('button', 'Delete Encore');
   expect(getDocument().grid?.billboardMessages).toEqual([]);
-  await press('button', 'Undo');
+  await pressElement('button', 'Undo');
   expect(getDocument().grid?.billboardMessages).toEqual(saved);
 });
 
@@ -92,11 +88,11 @@ test('without a port, offers to choose one', async () => {
 test('notes go to the second output that Grid settings chooses', async () => {
   const { services } = await openGrid();
   const sent: string[] = [];
-  await press('tab', 'Note');
-  await press('button', 'Grid settings');
-  await press('button', /^Note output/);
-  await press('radio', 'Loopback');
-  await press('button', 'Close');
+  await pressElement('tab', 'Note');
+  await pressElement('button', 'Grid settings');
+  await pressElement('button', /^Note output/);
+  await pressElement('radio', 'Loopback');
+  await pressElement('button', 'Close');
   services.midi.addSendListener((bytes, portName) => sent.push(`${portName} ${formatHex(bytes)}`));
   await tapControl('Pad row 1 column 1', 0.5, 0.1);
   expect(sent).toEqual(['Loopback 93 24 7F', 'Loopback 93 24 00']);
@@ -104,15 +100,23 @@ test('notes go to the second output that Grid settings chooses', async () => {
 
 test('rotation moves the pads on screen and keeps their numbers', async () => {
   const { listSent } = await openGrid();
-  await press('button', 'Grid settings');
-  await press('tab', '90° right');
-  await press('button', 'Close');
+  await pressElement('button', 'Grid settings');
+  await pressElement('tab', '90° right');
+  await pressElement('button', 'Close');
   await tapControl('Pad row 8 column 1');
   expect(listSent()).toEqual(['90 0B 7F', '90 0B 00']);
 });
 
 test('Panic silences only the note channel', async () => {
   const { listSent } = await openGrid();
-  await press('button', 'Panic');
+  await pressElement('button', 'Panic');
   expect(listSent()).toEqual(['B3 40 00', 'B3 7B 00', 'B3 78 00']);
+});
+
+test('a controller above the plan shows a lock on Grid settings', async () => {
+  const { services, stores } = await openGrid({ theme: 'retro', plan: 'pro' });
+  services.billing.ownedProductIds = [];
+  await act(() => stores.plan.getState().refreshEntitlements());
+  const button = await screen.findByRole('button', { name: 'Grid settings' });
+  expect(button.props.accessibilityHint).toBe('Needs PRO');
 });
