@@ -17,28 +17,36 @@ beforeEach(() => {
 const measuredViews = new WeakSet<ReactTestInstance>();
 
 /** Jest has no layout engine. This reports `size` to each view that has not had an `onLayout`. */
-export async function layOutViews(size: Size = TABLET_SIZE) {
-  const listUnmeasuredViews = () =>
-    screen.UNSAFE_root.findAll(
-      (node) => typeof node.type === 'string' && node.props.onLayout && !measuredViews.has(node)
-    );
+function measureNewViews(size: Size = TABLET_SIZE) {
+  const views = screen.UNSAFE_root.findAll(
+    (node) => typeof node.type === 'string' && node.props.onLayout && !measuredViews.has(node)
+  );
   const event = { nativeEvent: { layout: { x: 0, y: 0, ...size } }, persist: () => undefined };
-  for (let views = listUnmeasuredViews(); views.length > 0; views = listUnmeasuredViews()) {
-    await act(async () => {
-      for (const view of views) {
-        measuredViews.add(view);
-        view.props.onLayout(event);
-      }
-    });
-  }
+  act(() => {
+    for (const view of views) {
+      measuredViews.add(view);
+      view.props.onLayout(event);
+    }
+  });
+  return views.length;
+}
+
+/** Lays out every view, also those that appear only once their parent has a size. */
+export function layOutViews(size?: Size) {
+  return waitFor(() => expect(measureNewViews(size)).toBe(0));
+}
+
+/** Like `waitFor`, but lays out the views that appear meanwhile. */
+export function waitAfterLayout<TResult>(getResult: () => TResult, size?: Size) {
+  return waitFor(() => {
+    expect(measureNewViews(size)).toBe(0);
+    return getResult();
+  });
 }
 
 /** Waits for a surface, lays it out, and resolves to the accessibility element of a control. */
 export function findControl(label: string, size?: Size) {
-  return waitFor(async () => {
-    await layOutViews(size);
-    return screen.getByLabelText(label);
-  });
+  return waitAfterLayout(() => screen.getByLabelText(label), size);
 }
 
 /** A point in the surface's view, given as fractions of the control's width and height. */

@@ -1,13 +1,11 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDevServices } from '../../dev/createDevServices';
 import { seedLibrary } from '../../dev/seedLibrary';
 import { createModule } from '../../src/core/controller/createModule';
+import { pressButtons, pressElement } from '../pressElement';
 import { renderApp } from '../renderApp';
 import { dragControl, findControl } from '../surfaceTouches';
-
-const pressButton = async (name: string | RegExp) =>
-  fireEventAsync.press((await screen.findAllByRole('button', { name })).at(-1)!);
 
 async function expectFaderToPlay({ midi }: ReturnType<typeof createDevServices>) {
   await dragControl('Fader 1', { x: 0.5, y: 0.5 }, { x: 0.5, y: -1 });
@@ -27,9 +25,9 @@ async function renderWithDamagedRecord(keyPrefix: string) {
 describe('a full disk', () => {
   async function saveEditOnFullDisk() {
     const app = await renderApp({ open: 'modular', screen: 'Editor' });
-    await pressButton('Add Knob');
+    await pressButtons('Add Knob');
     app.services.storage.remainingWriteCount = 0;
-    await pressButton('Save');
+    await pressButtons('Save');
     await screen.findByText('Your latest changes are not saved');
     return app;
   }
@@ -42,18 +40,18 @@ describe('a full disk', () => {
   test('loses no edit once Retry succeeds', async () => {
     const { services, unmount } = await saveEditOnFullDisk();
     services.storage.remainingWriteCount = Infinity;
-    await pressButton('Retry');
+    await pressButtons('Retry');
     await waitFor(() => expect(screen.queryByText('Your latest changes are not saved')).toBeNull());
     unmount();
     await renderApp({}, createDevServices({}, { storage: services.storage }));
-    await pressButton('Test Surface');
+    await pressButtons('Test Surface');
     expect(await findControl('Knob 1')).toBeOnTheScreen();
   });
 
   test('does not stop a controller from playing', async () => {
     const { services } = await renderApp({ library: 1 });
     services.storage.remainingWriteCount = 0;
-    await pressButton('Controller 1');
+    await pressButtons('Controller 1');
     await expectFaderToPlay(services);
   });
 });
@@ -61,16 +59,16 @@ describe('a full disk', () => {
 describe('a damaged record', () => {
   test('of a page is explained, and the other controller plays', async () => {
     const { services } = await renderWithDamagedRecord('controller-part/generated-1/');
-    await pressButton('Controller 1');
+    await pressButtons('Controller 1');
     await screen.findByText('This controller is damaged');
-    await pressButton('Go to the Library');
-    await pressButton('Controller 2');
+    await pressButtons('Go to the Library');
+    await pressButtons('Controller 2');
     await expectFaderToPlay(services);
   });
 
   test('of the last values is named, and its controller plays', async () => {
     const { services } = await renderWithDamagedRecord('live/generated-1');
-    await pressButton('Controller 1');
+    await pressButtons('Controller 1');
     await screen.findByText('Could not read the last control values');
     await expectFaderToPlay(services);
   });
@@ -92,8 +90,8 @@ describe('a damaged record', () => {
     ['a controller', 'controller/generated-1', /Unreadable controllers were left out/],
   ])('of %s is left out of a backup with a warning', async (_name, keyPrefix, warning) => {
     const { services } = await renderWithDamagedRecord(keyPrefix);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
-    await pressButton('Back up library');
+    await pressElement('tab', 'Settings');
+    await pressButtons('Back up library');
     await screen.findByText(warning);
     expect(services.files.sharedFiles[0]?.text).toContain('Controller 2');
   });
@@ -114,14 +112,14 @@ describe('a missing image', () => {
 
   test('does not stop its controller from playing', async () => {
     const { services } = await renderWithMissingImage();
-    await pressButton('Controller 1');
+    await pressButtons('Controller 1');
     await expectFaderToPlay(services);
   });
 
   test('is left out of a shared file with a warning', async () => {
     const { services } = await renderWithMissingImage();
-    await pressButton('Actions for Controller 1');
-    await pressButton(/^Share/);
+    await pressButtons('Actions for Controller 1');
+    await pressButtons(/^Share/);
     await screen.findByText('A background image of “Controller 1” is missing and was left out.');
     expect(services.files.sharedFiles[0]?.text).toContain('Fader 1');
   });

@@ -4,6 +4,7 @@ import type { DevOptions } from '../../dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '../../dev/seedLibrary';
 import { type Feature, FEATURES, hasFeature, planSchema } from '../../src/core/plans/features';
 import { exportControllers } from '../../src/stores/exportControllers';
+import { pressButtons, pressElement } from '../pressElement';
 import { renderApp } from '../renderApp';
 import { findControl, tapControl } from '../surfaceTouches';
 
@@ -18,14 +19,10 @@ interface GateCase {
 
 const EDITOR = { open: 'modular', screen: 'Editor' } as const;
 
-async function pressElement(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press((await screen.findAllByRole(role, { name })).at(-1)!);
-}
-
 async function chooseFaderOption(fieldName: RegExp, optionName: string) {
   await fireEventAsync(await findControl('Fader 1'), 'accessibilityTap');
-  await pressElement(fieldName);
-  await pressElement(optionName, 'radio');
+  await pressButtons(fieldName);
+  await pressElement('radio', optionName);
 }
 
 const getDraft = ({ stores }: TestApp) =>
@@ -38,7 +35,7 @@ const GATE_CASES: Record<Feature, GateCase> = {
   advancedTemplates: {
     options: {},
     async tryFeature() {
-      for (const name of ['New', 'DAW', 'FL Studio']) await pressElement(name);
+      await pressButtons('New', 'DAW', 'FL Studio');
     },
     isFeatureInUse: (app) => listControllers(app)[0]?.templateId === 'flStudio',
   },
@@ -51,8 +48,8 @@ const GATE_CASES: Record<Feature, GateCase> = {
   retroTheme: {
     options: EDITOR,
     async tryFeature() {
-      await pressElement('Default theme');
-      await pressElement('Retro', 'radio');
+      await pressButtons('Default theme');
+      await pressElement('radio', 'Retro');
     },
     isFeatureInUse: (app) => getDraft(app)?.themeId === 'retro',
   },
@@ -63,12 +60,12 @@ const GATE_CASES: Record<Feature, GateCase> = {
   },
   multiplePages: {
     options: EDITOR,
-    tryFeature: () => pressElement('Add a page'),
+    tryFeature: () => pressButtons('Add a page'),
     isFeatureInUse: (app) => getDraft(app)?.pages.length === 2,
   },
   presets: {
     options: { open: 'modular', screen: 'Presets' },
-    tryFeature: () => pressElement('Store in the first free slot'),
+    tryFeature: () => pressButtons('Store in the first free slot'),
     isFeatureInUse: () => screen.queryByLabelText('Name'),
   },
   osc: {
@@ -90,14 +87,14 @@ const GATE_CASES: Record<Feature, GateCase> = {
     options: EDITOR,
     async tryFeature({ services }) {
       services.images.setNextPickedImage({ base64: 'AAAA' });
-      await pressElement('Add Panel');
-      await pressElement('Choose an image');
+      await pressButtons('Add Panel');
+      await pressButtons('Choose an image');
     },
     isFeatureInUse: (app) => getDraft(app)?.pages[0]?.modules.some((module) => module.imageUri),
   },
   notes: {
     options: { open: 'modular', screen: 'Notes' },
-    tryFeature: () => pressElement('Edit notes'),
+    tryFeature: () => pressButtons('Edit notes'),
     isFeatureInUse: () => screen.queryByLabelText('Controller notes'),
   },
   vuMeters: {
@@ -106,8 +103,8 @@ const GATE_CASES: Record<Feature, GateCase> = {
       await findControl('Fader 1');
       // Unlocked meters are simply shown. Locked ones are offered in the menu.
       if (screen.queryByLabelText('Meter 1')) return;
-      await pressElement('Studio Mix menu');
-      await pressElement('VU meters');
+      await pressButtons('Studio Mix menu');
+      await pressButtons('VU meters');
     },
     isFeatureInUse: () => screen.queryByLabelText('Meter 1', { includeHiddenElements: true }),
   },
@@ -115,21 +112,21 @@ const GATE_CASES: Record<Feature, GateCase> = {
     options: { open: 'daw' },
     async tryFeature() {
       await findControl('Fader 1');
-      await pressElement('Studio Mix menu');
-      await pressElement('Customize');
+      await pressButtons('Studio Mix menu');
+      await pressButtons('Customize');
     },
-    isFeatureInUse: () => screen.queryByText(/^Tap a button/, { includeHiddenElements: true }),
+    isFeatureInUse: () => screen.queryByText(/^Tap any button/, { includeHiddenElements: true }),
   },
   networkAutoJoin: {
     options: { open: 'modular', screen: 'ControllerConnections' },
-    tryFeature: () => pressElement('Join automatically', 'switch'),
+    tryFeature: () => pressElement('switch', 'Join automatically'),
     isFeatureInUse: ({ stores }) => stores.network.getState().joinsAutomatically,
   },
   cloudSave: {
     options: { library: 1 },
     async tryFeature() {
-      await pressElement('Actions for Controller 1');
-      await pressElement('Save to cloud');
+      await pressButtons('Actions for Controller 1');
+      await pressButtons('Save to cloud');
     },
     isFeatureInUse: ({ services }) => services.files.savedFiles.length > 0,
   },
@@ -165,13 +162,13 @@ describe.each(Object.entries(GATE_CASES) as [Feature, GateCase][])(
 
 const ADDING_PATHS: Record<string, (app: TestApp) => Promise<void>> = {
   async New() {
-    await pressElement('New');
+    await pressButtons('New');
     const gridCard = screen.queryByRole('button', { name: 'Grid' });
     if (gridCard) await fireEventAsync.press(gridCard);
   },
   async Duplicate() {
-    await pressElement('Actions for Controller 1');
-    await pressElement('Duplicate');
+    await pressButtons('Actions for Controller 1');
+    await pressButtons('Duplicate');
   },
   async Import({ services, stores }) {
     const { text } = await act(() => exportControllers(services, stores.library, ['generated-1']));
@@ -179,8 +176,8 @@ const ADDING_PATHS: Record<string, (app: TestApp) => Promise<void>> = {
       name: 'shared.json',
       base64: Buffer.from(text).toString('base64'),
     });
-    await pressElement('Import');
-    await pressElement('Add to library');
+    await pressButtons('Import');
+    await pressButtons('Add to library');
   },
 };
 

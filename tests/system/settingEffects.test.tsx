@@ -1,11 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { pressElement } from '../pressElement';
 import { renderApp } from '../renderApp';
 import { findControl } from '../surfaceTouches';
-
-const pressElement = async (role: string, name: string) =>
-  fireEventAsync.press(await screen.findByRole(role, { name }));
 
 async function openSynthWithSetting(role: string, name: string) {
   const app = await renderApp({ library: 'sample' });
