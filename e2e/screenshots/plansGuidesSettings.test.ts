@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { openApp } from '../support/app';
+import { expect, openApp } from '../support/app';
 import { pressButton } from '../support/connections';
 import { defineScreenshots } from '../support/screenshots';
 
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+async function openTab(page: Page, name: string) {
+  // A tab that is left stops drawing its previews, and `capture` would wait for them.
+  await expect(page.getByLabel('Loading preview').filter({ visible: true })).toHaveCount(0);
+  await page.getByRole('tab', { name, exact: true }).click();
+}
 
 defineScreenshots('plans', async (page, capture) => {
   await openApp(page, { library: 4 });

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { mixColors } from '../../core/common/color';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFontScale } from '../../hooks/useFontScale';
 import { palette, radii, spacing } from '../../theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -23,6 +24,9 @@ export interface NoticeBannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** With less room beside it, the action goes below the text. */
+const MIN_TEXT_WIDTH = 240;
+
 export function NoticeBanner({
   tone = 'info',
   icon = NOTICE_TONES[tone].icon,
@@ -34,6 +38,7 @@ export function NoticeBanner({
   style,
 }: NoticeBannerProps): ReactElement {
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
   const { hue } = NOTICE_TONES[tone];
   const colors = {
     backgroundColor: mixColors(palette.surfaceCard, hue, 0.06),
@@ -43,7 +48,7 @@ export function NoticeBanner({
     <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, colors, style]}>
       <Icon name={icon} size={20} color={hue} />
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: minTextWidth }]}>
           {title ? <AppText variant="button">{title}</AppText> : null}
           <AppText color={palette.textSecondary} style={styles.message}>
             {message}
@@ -82,7 +87,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   message: { fontSize: 13, lineHeight: 18 },
   action: { marginHorizontal: -9, marginVertical: -10 },
   dismissButton: { margin: -10 },

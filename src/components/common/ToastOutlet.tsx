@@ -1,4 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { announceText } from '../../hooks/useAnnouncement';
 import { type ShowToast, ToastContext, type ToastOptions } from '../../hooks/useToast';
@@ -45,10 +46,14 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
   };
   return (
     <ToastContext value={showToast}>
-      <ToastLayerContext value={{ banner, topSheetId, registerSheet }}>
-        {children}
-      </ToastLayerContext>
-      {banner && topSheetId === undefined && <ToastLayer banner={banner} edge="bottom" />}
+      <View style={styles.container}>
+        <ToastLayerContext value={{ banner, topSheetId, registerSheet }}>
+          {children}
+        </ToastLayerContext>
+        {banner && topSheetId === undefined && <ToastLayer banner={banner} edge="bottom" />}
+      </View>
     </ToastContext>
   );
 }
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -14,7 +14,7 @@ export interface CardGrid {
 const MIN_CARD_WIDTHS = { regular: 240, compactPortrait: 136, compactLandscape: 160 };
 
 /** The columns of preview cards that fill the width of a ScreenFrame. */
-export function useCardGrid(): CardGrid {
+export function useCardGrid(maxRegularColumnCount = 6): CardGrid {
   const { width, sizeClass } = useLayoutSize();
   const { paddingLeft, paddingRight } = useScreenMargins();
   const isCompact = sizeClass !== 'regular';
@@ -22,6 +22,6 @@ export function useCardGrid(): CardGrid {
   const availableWidth = width - paddingLeft - paddingRight + gap;
   const minCardWidth = MIN_CARD_WIDTHS[sizeClass] * useColumnScale();
   const fittingCount = Math.floor(availableWidth / (minCardWidth + gap));
-  const columnCount = clamp(fittingCount, 1, isCompact ? 4 : 6);
+  const columnCount = clamp(fittingCount, 1, isCompact ? 4 : maxRegularColumnCount);
   return { columnCount, cardWidth: Math.floor(availableWidth / columnCount - gap), gap, isCompact };
 }

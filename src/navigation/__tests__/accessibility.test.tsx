@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
+import { pressButtons, pressElement } from '../../../tests/pressElement';
 import { renderApp } from '../../../tests/renderApp';
 
 const announceMock = jest.mocked(
@@ -10,10 +11,6 @@ const announceMock = jest.mocked(
     : AccessibilityInfo.announceForAccessibility
 );
 const listAnnouncements = () => announceMock.mock.calls.map(([text]) => text);
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => {
   announceMock.mockClear();
@@ -38,7 +35,7 @@ test('the error of a field is announced', async () => {
 test('a failed purchase is announced only by the screen in front', async () => {
   const { services } = await renderApp({ library: 4, modules: 1 });
   for (const name of ['Plans', 'Library']) {
-    await fireEventAsync.press(screen.getByRole('tab', { name }));
+    await pressElement('tab', name);
   }
   await pressButtons('New');
   services.billing.failure = 'refused';

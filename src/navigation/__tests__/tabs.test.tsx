@@ -1,13 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_PRODUCT_IDS } from '../../../dev/billing.fake';
 import { createDevServices } from '../../../dev/createDevServices';
 import { createManualClock } from '../../../tests/manualClock';
+import { pressButtons, pressElement } from '../../../tests/pressElement';
 import { renderApp } from '../../../tests/renderApp';
 import { VENDOR_LINKS } from '../../content/guides/guideLinks';
-
-const press = async (role: string, name: string) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 const BUY_PRO = 'Unlock PRO for $29.99';
 
@@ -16,32 +14,32 @@ describe('Plans', () => {
     const { services } = await renderApp();
     await screen.findByText('0 / 4');
     services.billing.ownedProductIds = [FAKE_PRODUCT_IDS.daw];
-    await press('tab', 'Plans');
-    await press('button', 'Restore purchases');
+    await pressElement('tab', 'Plans');
+    await pressButtons('Restore purchases');
     await screen.findByText('Purchases restored');
-    await press('tab', 'Library');
+    await pressElement('tab', 'Library');
     expect(screen.getByText('0 / 10')).toBeOnTheScreen();
   });
 
   test('Retry completes a refused purchase', async () => {
     const { services } = await renderApp();
-    await press('tab', 'Plans');
+    await pressElement('tab', 'Plans');
     await screen.findByRole('button', { name: BUY_PRO });
     services.billing.failure = 'refused';
-    await press('button', BUY_PRO);
+    await pressButtons(BUY_PRO);
     await screen.findByText(/The store declined it/);
     services.billing.failure = undefined;
-    await press('button', 'Retry');
+    await pressButtons('Retry');
     expect(await screen.findByText('PRO is unlocked')).toBeOnTheScreen();
   });
 
   test('a slow purchase shows progress, then Retry after 20 s', async () => {
     const clock = createManualClock();
     const { services } = await renderApp({}, createDevServices({}, { clock }));
-    await press('tab', 'Plans');
+    await pressElement('tab', 'Plans');
     await screen.findByRole('button', { name: BUY_PRO });
     services.billing.delayMs = 60_000;
-    await press('button', BUY_PRO);
+    await pressButtons(BUY_PRO);
     expect(screen.getByRole('button', { name: 'Waiting for the store' })).toBeBusy();
     act(() => clock.advance(20_000));
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
@@ -52,10 +50,10 @@ describe('Plans', () => {
     services.billing.failure = 'unreachable';
     services.billing.legacyReceipts = [{ productId: 'earlier.modular', plan: 'pro' }];
     await renderApp({}, services);
-    await press('tab', 'Plans');
+    await pressElement('tab', 'Plans');
     await screen.findByText('We couldn’t check for earlier purchases');
     services.billing.failure = undefined;
-    await press('button', 'Retry');
+    await pressButtons('Retry');
     expect(await screen.findByText(/unlocked the PRO plan free of charge/)).toBeOnTheScreen();
   });
 
@@ -71,40 +69,40 @@ describe('Plans', () => {
 describe('Guides', () => {
   test('a guide shows the steps of the chosen device', async () => {
     await renderApp();
-    await press('tab', 'Guides');
-    await press('button', 'USB cable to a Mac');
+    await pressElement('tab', 'Guides');
+    await pressButtons('USB cable to a Mac');
     expect(await screen.findByText(/IDAM MIDI Host/)).toBeOnTheScreen();
-    await press('tab', 'Android');
+    await pressElement('tab', 'Android');
     expect(screen.queryByText(/IDAM MIDI Host/)).toBeNull();
     expect(screen.getByText(/USB notification/)).toBeOnTheScreen();
   });
 
   test('a guide leads an empty library to a new controller', async () => {
     await renderApp();
-    await press('button', 'Read the guides');
-    await press('button', 'Build your first controller');
-    await press('button', 'New controller');
+    await pressButtons('Read the guides');
+    await pressButtons('Build your first controller');
+    await pressButtons('New controller');
     expect(await screen.findByText('What do you want to control?')).toBeOnTheScreen();
   });
 
   test('a connection guide leads to Connections', async () => {
     await renderApp({ library: 1, modules: 1 });
-    await press('tab', 'Guides');
-    await press('button', 'USB cable to a Mac');
-    await press('button', 'Open Connections');
+    await pressElement('tab', 'Guides');
+    await pressButtons('USB cable to a Mac');
+    await pressButtons('Open Connections');
     expect(await screen.findByRole('tab', { name: 'Connections' })).toBeSelected();
   });
 
   test('a video opens in the browser', async () => {
     const { services } = await renderApp();
-    await press('tab', 'Guides');
-    await press('link', VENDOR_LINKS.macNetwork.title);
+    await pressElement('tab', 'Guides');
+    await pressElement('link', VENDOR_LINKS.macNetwork.title);
     expect(services.device.openedUrls).toEqual([VENDOR_LINKS.macNetwork.url]);
   });
 
   test('offline, a notice appears and links are disabled', async () => {
     const { services } = await renderApp();
-    await press('tab', 'Guides');
+    await pressElement('tab', 'Guides');
     act(() => services.device.setOnline(false));
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
     expect(screen.getByRole('link', { name: VENDOR_LINKS.macNetwork.title })).toBeDisabled();
@@ -114,10 +112,10 @@ describe('Guides', () => {
 describe('Settings', () => {
   test('turning haptics off stops them', async () => {
     const { services } = await renderApp();
-    await press('tab', 'Settings');
-    await press('switch', 'Haptics');
+    await pressElement('tab', 'Settings');
+    await pressElement('switch', 'Haptics');
     const hapticCount = services.device.playedHaptics.length;
-    await press('tab', 'Library');
+    await pressElement('tab', 'Library');
     expect(hapticCount).toBeGreaterThan(0);
     expect(services.device.playedHaptics).toHaveLength(hapticCount);
   });
@@ -127,20 +125,20 @@ describe('Settings', () => {
     ['does not keep', 1, 0],
   ])('a surface %s the display on after %i toggles', async (_, toggleCount, keepAwakeCount) => {
     const { services } = await renderApp({ library: 1 });
-    await press('tab', 'Settings');
-    if (toggleCount > 0) await press('switch', 'Keep the display on');
-    await press('tab', 'Library');
-    await press('button', 'Controller 1');
+    await pressElement('tab', 'Settings');
+    if (toggleCount > 0) await pressElement('switch', 'Keep the display on');
+    await pressElement('tab', 'Library');
+    await pressButtons('Controller 1');
     await screen.findByRole('button', { name: 'Controller 1 menu' });
     expect(services.device.keepAwakeCount).toBe(keepAwakeCount);
   });
 
   test('each choice is saved', async () => {
     const { stores } = await renderApp();
-    await press('tab', 'Settings');
-    await press('radio', 'Modern');
-    await press('tab', 'C4');
-    await press('switch', 'Accessibility labels on surfaces');
+    await pressElement('tab', 'Settings');
+    await pressElement('radio', 'Modern');
+    await pressElement('tab', 'C4');
+    await pressElement('switch', 'Accessibility labels on surfaces');
     expect(stores.settings.getState().settings).toMatchObject({
       defaultThemeId: 'modern',
       middleC: 'C4',
@@ -150,8 +148,8 @@ describe('Settings', () => {
 
   test('Back up library shares one file', async () => {
     const { services } = await renderApp({ library: 2 });
-    await press('tab', 'Settings');
-    await press('button', 'Back up library');
+    await pressElement('tab', 'Settings');
+    await pressButtons('Back up library');
     await waitFor(() => expect(services.files.sharedFiles).toHaveLength(1));
   });
 });

@@ -1,17 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButtons, pressElement } from '../../../tests/pressElement';
 import { renderApp } from '../../../tests/renderApp';
 
 const BUY_DAW = 'Unlock DAW for $14.99';
 const BUY_PRO = 'Unlock PRO for $29.99';
-
-async function pressElement(role: string, name: string) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await pressElement('button', name);
-}
 
 async function openRetroLock() {
   const app = await renderApp();

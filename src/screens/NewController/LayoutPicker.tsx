@@ -15,6 +15,8 @@ import { palette, spacing } from '../../theme/tokens';
 import { listStarterChoices } from './listStarterChoices';
 import type { ControllerChoice } from './useCreateController';
 
+const MAX_COLUMN_COUNT = 4;
+
 interface LayoutCardProps {
   name: string;
   description: string;
@@ -30,7 +32,7 @@ function LayoutCard({
   feature,
   onSelect,
 }: LayoutCardProps): ReactElement {
-  const { cardWidth } = useCardGrid();
+  const { cardWidth } = useCardGrid(MAX_COLUMN_COUNT);
   const requireFeature = useFeatureGate();
   return (
     <PreviewCard
@@ -63,7 +65,7 @@ export function LayoutPicker({
 }): ReactElement {
   const { createId } = useAppContext().services;
   const windowSize = useLayoutSize();
-  const { gap } = useCardGrid();
+  const { gap } = useCardGrid(MAX_COLUMN_COUNT);
   const [choices] = useState(() => listStarterChoices(windowSize));
   return (
     <View style={[styles.grid, { gap }]}>

@@ -12,6 +12,8 @@ import { getTemplateFeature } from '../../core/plans/requiredFeatures';
 import { useFeatureGate } from '../../hooks/useFeature';
 import type { ControllerChoice } from './useCreateController';
 
+const MAX_COLUMN_COUNT = 3;
+
 const TEMPLATE_GROUPS = [
   { title: 'In every plan', templates: DAW_TEMPLATES.filter(({ id }) => !getTemplateFeature(id)) },
   { title: 'DAW expansion', templates: DAW_TEMPLATES.filter(({ id }) => getTemplateFeature(id)) },
@@ -23,7 +25,7 @@ export function TemplatePicker({
   onSelect: (choice: ControllerChoice) => void;
 }): ReactElement[] {
   const requireFeature = useFeatureGate();
-  const { cardWidth, gap, isCompact } = useCardGrid();
+  const { cardWidth, gap, isCompact } = useCardGrid(MAX_COLUMN_COUNT);
   // A row needs the width of two compact cards.
   const width = isCompact ? 2 * cardWidth + gap : cardWidth;
   return TEMPLATE_GROUPS.map(({ title, templates }) => (

@@ -2,12 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { createDevServices } from '../../../../dev/createDevServices';
+import { pressButtons } from '../../../../tests/pressElement';
 import { renderApp } from '../../../../tests/renderApp';
 import { acceptEdit } from '../../../core/editor/edit';
 import type { AppStores } from '../../../stores/appStores';
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const listControllers = (stores: AppStores) =>
   stores.library.getState().entries.map(({ controller }) => controller);
@@ -19,12 +17,12 @@ const listCardNames = () =>
     .map((button) => button.props.accessibilityLabel.replace('Actions for ', ''));
 
 async function selectMenuItem(controllerName: string, label: string) {
-  await pressButton(`Actions for ${controllerName}`);
-  await pressButton(label);
+  await pressButtons(`Actions for ${controllerName}`);
+  await pressButtons(label);
 }
 
 async function createController(stores: AppStores, ...choices: string[]) {
-  for (const choice of ['New', ...choices]) await pressButton(choice);
+  await pressButtons('New', ...choices);
   await waitFor(() => expect(screen.queryByRole('button', { name: choices.at(-1) })).toBeNull());
   return listControllers(stores).at(-1);
 }
@@ -37,7 +35,7 @@ test('acceptance 1: a fresh install shows the empty state and 0 / 4', async () =
 
 test('acceptance 2: New at the Essential limit opens Plans and creates nothing', async () => {
   const { stores } = await renderApp({ library: 4 });
-  await pressButton('New');
+  await pressButtons('New');
   expect(await screen.findByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
   expect(listControllers(stores)).toHaveLength(4);
 });
@@ -60,7 +58,7 @@ test('Retry opens the library after a failed start', async () => {
   await renderApp({}, services);
   await screen.findByText('Your library could not be opened');
   services.storage.failsReads = false;
-  await pressButton('Retry');
+  await pressButtons('Retry');
   expect(await screen.findByText('0 / 4')).toBeOnTheScreen();
 });
 
@@ -68,7 +66,7 @@ test('a damaged record is shown and stays stored until the user deletes it', asy
   const services = createDevServices();
   await services.storage.writeValue('controller/broken', '{');
   await renderApp({}, services);
-  await pressButton('Delete unreadable controller');
+  await pressButtons('Delete unreadable controller');
   expect(await services.storage.listKeys()).toContain('controller/broken');
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
   await screen.findByText('Create your first controller');
@@ -80,7 +78,7 @@ describe('card menu', () => {
     await renderApp({ library: 1 });
     await selectMenuItem('Controller 1', 'Rename');
     fireEvent.changeText(await screen.findByLabelText('Name'), '  Bass  ');
-    await pressButton('Rename');
+    await pressButtons('Rename');
     expect(listCardNames()).toEqual(['Bass']);
   });
 
@@ -88,7 +86,7 @@ describe('card menu', () => {
     await renderApp({ library: 1 });
     await selectMenuItem('Controller 1', 'Rename');
     fireEvent.changeText(await screen.findByLabelText('Name'), 'x'.repeat(41));
-    await pressButton('Rename');
+    await pressButtons('Rename');
     expect(screen.getByText('Use at most 40 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('x'.repeat(41));
   });
@@ -110,7 +108,7 @@ describe('card menu', () => {
     await renderApp({ library: 2 });
     await selectMenuItem('Controller 1', 'Delete');
     await screen.findByText('Delete “Controller 1”?');
-    await pressButton('Delete');
+    await pressButtons('Delete');
     expect(listCardNames()).toEqual(['Controller 2']);
   });
 
@@ -141,7 +139,7 @@ test('a link to an unknown controller shows a message until it is dismissed', as
   const { services } = await renderApp();
   await screen.findByText('0 / 4');
   act(() => services.windows.deliverLink('faderloom://controller/unknown'));
-  await pressButton('Dismiss');
+  await pressButtons('Dismiss');
   expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
 });
 
@@ -153,31 +151,31 @@ test('search narrows the cards', async () => {
 
 test('the arrows of the reorder sheet move a controller', async () => {
   await renderApp({ library: 3 });
-  await pressButton('Sort: My order');
-  await pressButton('Reorder controllers');
-  await pressButton('Move Controller 3 up');
-  await pressButton('Close');
+  await pressButtons('Sort: My order');
+  await pressButtons('Reorder controllers');
+  await pressButtons('Move Controller 3 up');
+  await pressButtons('Close');
   expect(listCardNames()).toEqual(['Controller 1', 'Controller 3', 'Controller 2']);
 });
 
 describe('New', () => {
   test('a DAW template becomes the template of the controller', async () => {
     const { stores } = await renderApp();
-    for (const choice of ['New', 'DAW', 'Reaper']) await pressButton(choice);
+    await pressButtons('New', 'DAW', 'Reaper');
     await screen.findByRole('button', { name: 'Reaper menu' });
     expect(listControllers(stores)).toMatchObject([{ type: 'daw', templateId: 'reaper' }]);
   });
 
   test('a locked template opens Plans and creates nothing', async () => {
     const { stores } = await renderApp();
-    for (const choice of ['New', 'DAW', 'FL Studio']) await pressButton(choice);
+    await pressButtons('New', 'DAW', 'FL Studio');
     await screen.findByText(/^All DAW templates: /);
     expect(listControllers(stores)).toEqual([]);
   });
 
   test('a double tap creates one controller', async () => {
     const { stores } = await renderApp();
-    await pressButton('New');
+    await pressButtons('New');
     const gridCard = await screen.findByRole('button', { name: 'Grid' });
     fireEvent.press(gridCard);
     fireEvent.press(gridCard);
