@@ -149,7 +149,7 @@ export function EventListEditor({
           feature="advancedMidi"
           trailing={null}
           style={styles.lockedTypes}
-          onPress={() => requireFeature('advancedMidi')}
+          onPress={() => requireFeature('advancedMidi', () => setIsAdding(true))}
         />
       )}
       <ChoiceSheet

@@ -6,11 +6,12 @@ import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
 import type { ControllerDocument, ControllerPage } from '../../core/controller/documentSchema';
 import { getModuleName, MODULE_KIND_NAMES } from '../../core/controller/moduleNames';
+import type { ControlModule } from '../../core/controller/moduleSchema';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, radii, spacing } from '../../theme/tokens';
 
-const MAX_PREVIEW_HEIGHT = 280;
-const MAX_PREVIEW_WINDOW_RATIO = 0.35;
+/** A tall page is fitted into a square, so that it leaves room for the texts. */
+const MIN_PREVIEW_ASPECT_RATIO = 1;
 
 interface ModuleHelpCardProps {
   document: ControllerDocument;
@@ -18,48 +19,52 @@ interface ModuleHelpCardProps {
   helpPage: ControllerPage;
 }
 
-/** The help texts of one page, below a picture in which the reader finds their controls. */
+function ModuleHelp({ module }: { module: ControlModule }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={[styles.colorMark, { backgroundColor: module.color }]} />
+      <View style={styles.texts}>
+        <AppText variant="button">
+          {getModuleName(module)}
+          <AppText variant="label" color={palette.textTertiary}>
+            {`  ${MODULE_KIND_NAMES[module.kind]}`}
+          </AppText>
+        </AppText>
+        <AppText selectable color={palette.textSecondary}>
+          {module.helpText}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+/** The help texts of one page, with a picture in which the reader finds their controls. */
 export function ModuleHelpCard({ document, helpPage }: ModuleHelpCardProps): ReactElement {
   const { id, width, height, modules } = helpPage;
-  const maxHeight = Math.min(MAX_PREVIEW_HEIGHT, useLayoutSize().height * MAX_PREVIEW_WINDOW_RATIO);
+  const isWide = useLayoutSize().sizeClass !== 'compactPortrait';
   const pageIndex = document.pages.findIndex((page) => page.id === id);
+  const aspectRatio = Math.max(MIN_PREVIEW_ASPECT_RATIO, width / height);
   return (
-    <OutlinedCard style={styles.card}>
-      <View style={styles.backdrop}>
-        <View
-          style={{
-            width: '100%',
-            maxWidth: (maxHeight * width) / height,
-            aspectRatio: width / height,
-          }}
-        >
+    <OutlinedCard style={[styles.stack, isWide && styles.columns]}>
+      <View style={[styles.backdrop, isWide && styles.column]}>
+        <View style={{ aspectRatio }}>
           <DocumentPreview document={document} pageIndex={pageIndex} />
         </View>
       </View>
-      {modules.map((module) => (
-        <View key={module.id} style={styles.row}>
-          <View style={[styles.colorMark, { backgroundColor: module.color }]} />
-          <View style={styles.texts}>
-            <AppText variant="button">
-              {getModuleName(module)}
-              <AppText variant="label" color={palette.textTertiary}>
-                {`  ${MODULE_KIND_NAMES[module.kind]}`}
-              </AppText>
-            </AppText>
-            <AppText selectable color={palette.textSecondary}>
-              {module.helpText}
-            </AppText>
-          </View>
-        </View>
-      ))}
+      <View style={[styles.stack, isWide && styles.column]}>
+        {modules.map((module) => (
+          <ModuleHelp key={module.id} module={module} />
+        ))}
+      </View>
     </OutlinedCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  stack: { gap: spacing.md },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  column: { flex: 1 },
   backdrop: {
-    alignItems: 'center',
     padding: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: palette.surfaceSunken,

@@ -10,8 +10,10 @@ import { TextField } from '../../components/common/TextField';
 import { type Controller, controllerSchema } from '../../core/controller/documentSchema';
 import { setControllerNotes } from '../../core/modular/notes';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useColumnScale } from '../../hooks/useFontScale';
 
 export const NOTES_CONTENT_WIDTH = 760;
+const MIN_INPUT_HEIGHT = 280;
 
 const notesSchema = controllerSchema.pick({ notes: true });
 
@@ -22,6 +24,7 @@ interface NotesEditorProps {
 
 export function NotesEditor({ controller, onClose }: NotesEditorProps): ReactElement {
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
+  const minInputHeight = MIN_INPUT_HEIGHT * useColumnScale();
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(notesSchema),
@@ -63,7 +66,7 @@ export function NotesEditor({ controller, onClose }: NotesEditorProps): ReactEle
         placeholder="What it controls, how to set it up, and what to watch for on stage"
         multiline
         autoFocus
-        minInputHeight={280}
+        minInputHeight={minInputHeight}
       />
       <DiscardDialog
         isVisible={isDiscardVisible}

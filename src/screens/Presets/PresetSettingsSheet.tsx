@@ -19,8 +19,8 @@ type ProgramTarget = NonNullable<Controller['programChangeTarget']> | 'nothing';
 
 const TARGET_OPTIONS = [
   { value: 'nothing', label: 'Nothing' },
-  { value: 'preset', label: 'A preset' },
-  { value: 'page', label: 'A page' },
+  { value: 'preset', label: 'Preset' },
+  { value: 'page', label: 'Page' },
 ] as const;
 
 function describeTarget(target: ProgramTarget, channel: number): string {

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 8,
   },
-  titles: { flex: 1, marginLeft: 10, gap: 1 },
+  titles: { flex: 1, marginLeft: 10, marginRight: 6, gap: 1 },
 });

@@ -12,7 +12,7 @@ import { InspectorGrabber } from './InspectorGrabber';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** The fractions of the window's height that an inspector below the canvas takes. */
-const HEIGHT_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.36, expanded: 0.72 };
+const HEIGHT_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.38, expanded: 0.72 };
 
 /**
  * Takes its space from the canvas and never covers it, so the selected module stays visible and

@@ -10,6 +10,7 @@ import { SpringPressable } from '../../../components/common/SpringPressable';
 import { TextField } from '../../../components/common/TextField';
 import { formStyles } from '../../../components/liveForm/FieldRow';
 import { ListItemActions } from '../../../components/liveForm/ListItemActions';
+import { useIsTextLarge } from '../../../components/liveForm/useIsTextLarge';
 import { useLiveFields } from '../../../components/liveForm/useLiveFields';
 import { MAX_STEP_LIST_ENTRIES } from '../../../core/controller/limits';
 import type { ModuleStep } from '../../../core/controller/moduleSchema';
@@ -25,6 +26,7 @@ interface StepListSheetProps extends ModuleFieldsProps {
 export function StepListSheet({ control, onClose }: StepListSheetProps): ReactElement {
   const form = useLiveFields(control, ['min', 'max', 'color', 'stepList']);
   const { stepList: steps = [] } = form.values;
+  const isTextLarge = useIsTextLarge();
   const [openIndex, setOpenIndex] = useState<number>();
   const setSteps = (stepList: ModuleStep[]): void => form.setValues({ stepList });
 
@@ -41,7 +43,7 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
             value={step.label}
             error={form.getError(`stepList.${index}.label`)}
             selectTextOnFocus
-            style={formStyles.wideCell}
+            style={isTextLarge ? formStyles.cell : formStyles.wideCell}
             onChange={(label) => updateStep({ label })}
           />
           <NumberField
