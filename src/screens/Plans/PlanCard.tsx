@@ -10,6 +10,7 @@ import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPr
 import { PLAN_ILLUSTRATIONS } from '../../content/illustrations';
 import { type Plan, PLAN_NAMES } from '../../core/plans/features';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { fontScaleLimits, palette, radii, spacing } from '../../theme/tokens';
 import { PlanButton } from './PlanButton';
@@ -25,8 +26,8 @@ export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactEl
   const price = useAppStore('plan', ({ prices }) => (plan === 'essential' ? 'Free' : prices[plan]));
   const isLoadingPrices = useAppStore('plan', ({ priceStatus }) => priceStatus === 'loading');
   const { sizeClass } = useLayoutSize();
-  // On a phone, a button below the list would be out of view.
-  const isCompact = sizeClass !== 'regular';
+  // On a phone or with large text, a button below the list would be out of view.
+  const isButtonFirst = useFontScale() > fontScaleLimits.chrome || sizeClass !== 'regular';
   const button = <PlanButton plan={plan} isHighlighted={isHighlighted} />;
   return (
     <View style={[cardStyles.outline, styles.card, isHighlighted && styles.highlightedCard, style]}>
@@ -44,7 +45,7 @@ export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactEl
         <DocumentPreview document={PLAN_ILLUSTRATIONS[plan]} />
       </View>
       <View style={styles.body}>
-        <View style={[styles.header, !isCompact && styles.dividedHeader]}>
+        <View style={[styles.header, !isButtonFirst && styles.dividedHeader]}>
           <View style={styles.headerRow}>
             <AppText
               variant="titleMedium"
@@ -74,14 +75,14 @@ export function PlanCard({ plan, isHighlighted, style }: PlanCardProps): ReactEl
             </AppText>
           </View>
         </View>
-        {isCompact && button}
+        {isButtonFirst && button}
         <View style={styles.highlights}>
           <CheckList
             items={PLAN_HIGHLIGHTS[plan]}
             checkColor={isHighlighted ? palette.accent : undefined}
           />
         </View>
-        {!isCompact && button}
+        {!isButtonFirst && button}
       </View>
     </View>
   );
