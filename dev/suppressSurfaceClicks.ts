@@ -1,13 +1,16 @@
 import { SURFACE_TEST_ID } from '../src/components/surface/useSurfaceGesture';
 
+/** A surface, or a button that is itself a gesture's view, as those of the top strip are. */
+const GESTURE_TARGET_SELECTOR = `[data-testid="${SURFACE_TEST_ID}"], [role][style*="touch-action: none"]`;
+
 /**
  * After a tap, a browser synthesizes a click on whatever is then under the finger, such as a field
  * of the sheet that the tap opened. A phone has no such click.
  */
 export function suppressSurfaceClicks(): void {
   document.addEventListener('touchend', (event) => {
-    const isOnSurface =
-      event.target instanceof Element && event.target.closest(`[data-testid="${SURFACE_TEST_ID}"]`);
-    if (isOnSurface && event.cancelable) event.preventDefault();
+    const isGestureTap =
+      event.target instanceof Element && event.target.closest(GESTURE_TARGET_SELECTOR);
+    if (isGestureTap && event.cancelable) event.preventDefault();
   });
 }

@@ -8,8 +8,8 @@ import {
   dragControl,
   findControl,
   findControlPoint,
-  layOutViews,
   tapControl,
+  waitAfterLayout,
 } from '../../../../tests/surfaceTouches';
 import { formatHex } from '../../../core/midi/hex';
 
@@ -36,10 +36,7 @@ test('a screen reader adjusts a fader and hears the new value at once', async ()
 test('without a screen reader the elements exist only when the setting asks for them', async () => {
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
   const { stores } = await renderApp({ open: 'modular' });
-  await waitFor(async () => {
-    await layOutViews();
-    screen.getByTestId('accessibility-layer');
-  });
+  await waitAfterLayout(() => screen.getByTestId('accessibility-layer'));
   expect(screen.queryByLabelText('Fader 1')).toBeNull();
   await act(async () => stores.settings.getState().updateSettings({ labelsSurfaces: true }));
   expect(await screen.findByLabelText('Fader 1')).toBeOnTheScreen();
@@ -66,15 +63,14 @@ test('a pad gives a haptic tick when the finger lands', async () => {
 test('a thumbnail is drawn once and then read from the cache', async () => {
   const services = createDevServices();
   const writeThumbnail = jest.spyOn(services.images, 'writeThumbnail');
-  const findThumbnail = async () => {
-    await layOutViews();
-    return screen.getByTestId('preview-image', { includeHiddenElements: true });
-  };
   const { unmount } = await renderApp({ library: 1 }, services);
-  await waitFor(() => layOutViews().then(() => expect(writeThumbnail).toHaveBeenCalled()));
+  await waitAfterLayout(() => expect(writeThumbnail).toHaveBeenCalled());
   unmount();
 
   await renderApp({}, services);
-  expect((await waitFor(findThumbnail)).props.source.uri).toMatch(/^data:image\/png;base64,iVBOR/);
+  const thumbnail = await waitAfterLayout(() =>
+    screen.getByTestId('preview-image', { includeHiddenElements: true })
+  );
+  expect(thumbnail.props.source.uri).toMatch(/^data:image\/png;base64,iVBOR/);
   expect(writeThumbnail).toHaveBeenCalledTimes(1);
 });
