@@ -3,23 +3,19 @@ import { View } from 'react-native';
 
 import type { DevOptions } from '../../../../dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
+import { pressButtons, pressElement } from '../../../../tests/pressElement';
 import { renderApp } from '../../../../tests/renderApp';
 import { findControl } from '../../../../tests/surfaceTouches';
 import { App } from '../../../App';
 import { MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
-
-async function pressElement(name: string | RegExp, role = 'button') {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
 
 function typeText(label: string, text: string) {
   return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 async function chooseEventType(typeName: string) {
-  await pressElement(/^Type: /);
-  await pressElement(typeName, 'radio');
+  await pressButtons(/^Type: /);
+  await pressElement('radio', typeName);
 }
 
 async function openEditor(options: DevOptions = {}) {
@@ -43,8 +39,8 @@ async function openFader() {
 
 test('acceptance 4: selecting Retro on Essential shows a lock prompt and keeps the theme', async () => {
   const { getSaved, getDraft } = await openEditor();
-  await pressElement('Default theme');
-  await pressElement('Retro', 'radio');
+  await pressButtons('Default theme');
+  await pressElement('radio', 'Retro');
   expect(await screen.findByText('Retro theme: part of the PRO plan')).toBeOnTheScreen();
   expect(getSaved().controller.themeId).toBe('default');
   expect(getDraft()).toBeUndefined();
@@ -78,7 +74,7 @@ test('the bytes follow the typed number, and Save commits it', async () => {
   const { getSaved } = await openFader();
   await typeText('Number', '74');
   expect(screen.getByLabelText('Sends B0 4A 00')).toBeOnTheScreen();
-  await pressElement('Save');
+  await pressButtons('Save');
   expect(getSaved().pages[0].modules[0].events[0].number).toBe(74);
 });
 
@@ -112,11 +108,11 @@ test('an empty page name has a message at the field, and the page keeps its name
 
 test('an image that cannot be decoded has a message, and the panel keeps its texture', async () => {
   const { services, getDraft } = await openEditor({ plan: 'pro' });
-  await pressElement('Add Panel');
-  await pressElement(/^Texture: /);
-  await pressElement('Wood', 'radio');
+  await pressButtons('Add Panel');
+  await pressButtons(/^Texture: /);
+  await pressElement('radio', 'Wood');
   services.images.setNextPickedImage('undecodable');
-  await pressElement('Choose an image');
+  await pressButtons('Choose an image');
   expect(screen.getByRole('alert', { name: /could not be read/ })).toBeOnTheScreen();
   expect(getDraft().pages[0].modules[0].texture).toBe('wood');
 });
@@ -125,28 +121,28 @@ test('Save commits nothing while a field holds input that the draft could not ta
   const { getSaved } = await openFader();
   await typeText('Channel', '1');
   await typeText('Channel', '17');
-  await pressElement('Save');
+  await pressButtons('Save');
   expect(screen.getByText(/Correct the marked field first/)).toBeOnTheScreen();
   expect(getSaved().pages[0].modules[0].events[0].channel).toBeUndefined();
 });
 
 test('Bipolar moves a default at the minimum to the center', async () => {
   const { getFader } = await openFader();
-  await pressElement('Bipolar', 'switch');
+  await pressElement('switch', 'Bipolar');
   expect(getFader()).toMatchObject({ isBipolar: true, defaultValues: [64] });
 });
 
 test('undo puts the earlier value back into the field', async () => {
   await openFader();
   await typeText('Channel', '5');
-  await pressElement('Undo');
+  await pressButtons('Undo');
   expect(screen.getByLabelText('Channel')).toHaveDisplayValue('');
 });
 
 test('an NRPN number typed as MSB and LSB reaches the draft as one number', async () => {
   const { getFader } = await openFader();
   await chooseEventType('NRPN');
-  await pressElement('MSB + LSB', 'tab');
+  await pressElement('tab', 'MSB + LSB');
   await typeText('MSB', '1');
   await typeText('LSB', '32');
   expect(getFader().events[0].number).toBe(160);
@@ -154,17 +150,17 @@ test('an NRPN number typed as MSB and LSB reaches the draft as one number', asyn
 
 test('every kind of module is valid as it comes from the palette', async () => {
   const { getSaved } = await openEditor({ modules: 0 });
-  for (const name of Object.values(MODULE_KIND_NAMES)) await pressElement(`Add ${name}`);
-  await pressElement('Save');
+  for (const name of Object.values(MODULE_KIND_NAMES)) await pressButtons(`Add ${name}`);
+  await pressButtons('Save');
   expect(getSaved().pages[0].modules).toHaveLength(11);
 });
 
 test('pasted articulations become keyswitch entries that survive an edit of the bank', async () => {
   const { getDraft } = await openEditor();
-  await pressElement('Add Keyswitch');
-  await pressElement('Add entries');
+  await pressButtons('Add Keyswitch');
+  await pressButtons('Add entries');
   await typeText('Names', 'Spiccato\nTremolo');
-  await pressElement('Add');
+  await pressButtons('Add');
   await typeText('Columns', '3');
   const { columnCount, entries } = getDraft().pages[0].modules[1].keyswitch;
   expect(columnCount).toBe(3);
@@ -173,53 +169,53 @@ test('pasted articulations become keyswitch entries that survive an edit of the 
 
 test('a named step takes the typed label', async () => {
   const { getFader } = await openFader();
-  await pressElement(/^Steps: /);
-  await pressElement('Named steps', 'radio');
-  await pressElement('Edit 3 steps');
+  await pressButtons(/^Steps: /);
+  await pressElement('radio', 'Named steps');
+  await pressButtons('Edit 3 steps');
   await typeText('Label 2', 'Square');
   expect(getFader().stepList[1]).toEqual({ label: 'Square', value: 64 });
 });
 
 test('a display shows the module that is chosen as its source', async () => {
   const { getDraft, getFader } = await openEditor();
-  await pressElement('Add Display');
-  await pressElement('Shows the value of');
-  await pressElement('Fader 1', 'radio');
+  await pressButtons('Add Display');
+  await pressButtons('Shows the value of');
+  await pressElement('radio', 'Fader 1');
   expect(getDraft().pages[0].modules[1].sourceModuleId).toBe(getFader().id);
 });
 
 test('leaving with Discard removes the changes', async () => {
   const { getDraft, getSaved } = await openEditor();
-  await pressElement('Add Knob');
-  await pressElement('Back');
-  await pressElement('Discard changes');
+  await pressButtons('Add Knob');
+  await pressButtons('Back');
+  await pressButtons('Discard changes');
   expect(getDraft().pages).toBe(getSaved().pages);
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 test('the title renames the controller and keeps the draft', async () => {
   const { getDraft, getSaved } = await openEditor();
-  await pressElement('Add Knob');
-  await pressElement(/, Draft$/);
+  await pressButtons('Add Knob');
+  await pressButtons(/, Draft$/);
   await typeText('Name', 'Bass');
-  await pressElement('Rename');
+  await pressButtons('Rename');
   expect(getSaved().controller.name).toBe('Bass');
   expect(getDraft().pages[0].modules).toHaveLength(2);
 });
 
 test('the title does not say Saved after a failed write', async () => {
   const { services } = await openEditor();
-  await pressElement('Add Knob');
+  await pressButtons('Add Knob');
   services.storage.remainingWriteCount = 0;
-  await pressElement('Save');
+  await pressButtons('Save');
   expect(await screen.findByRole('button', { name: /, Not saved$/ })).toBeOnTheScreen();
 });
 
 test('a color from More colors stays selected in the collapsed row', async () => {
   await openFader();
-  await pressElement('More colors');
-  await pressElement('Silver', 'radio');
-  await pressElement('More colors');
+  await pressButtons('More colors');
+  await pressElement('radio', 'Silver');
+  await pressButtons('More colors');
   expect(screen.getByRole('radio', { name: 'Silver' })).toBeChecked();
 });
 
@@ -233,7 +229,7 @@ test('Save works again once the rejected input is corrected', async () => {
   const { getSaved } = await openFader();
   await typeText('Channel', '17');
   await typeText('Channel', '7');
-  await pressElement('Save');
+  await pressButtons('Save');
   expect(getSaved().pages[0].modules[0].events[0].channel).toBe(7);
 });
 
@@ -247,34 +243,34 @@ describe('without dragging, as with a screen reader', () => {
 
   test('the arrows move a selection of several together', async () => {
     const { getDraft, getSaved } = await openEditor({ modules: 2 });
-    await pressElement('Select several', 'switch');
+    await pressElement('switch', 'Select several');
     await selectModule('Fader 1');
     await selectModule('Fader 2');
-    await pressElement('Move right');
+    await pressButtons('Move right');
     const listColumns = ({ pages }) => pages[0].modules.map(({ x }) => x);
     expect(listColumns(getDraft())).toEqual(listColumns(getSaved()).map((x) => x + 1));
   });
 
   test('Delete removes the selected module', async () => {
     const { getDraft } = await openFader();
-    await pressElement('Delete');
+    await pressButtons('Delete');
     expect(getDraft().pages[0].modules).toEqual([]);
   });
 
   test('an event moves up', async () => {
     const { getFader } = await openFader();
-    await pressElement('Add event');
-    await pressElement('Pitch Bend', 'radio');
-    await pressElement('Move event 2 up');
+    await pressButtons('Add event');
+    await pressElement('radio', 'Pitch Bend');
+    await pressButtons('Move event 2 up');
     expect(getFader().events.map(({ type }) => type)).toEqual(['pitchBend', 'cc']);
   });
 
   test('Page settings leaves the selection, and moves the page', async () => {
     const { getDraft } = await openEditor({ plan: 'pro' });
-    await pressElement('Add a page');
-    await pressElement('Add Knob');
-    await pressElement('Page settings');
-    await pressElement('Move page left');
+    await pressButtons('Add a page');
+    await pressButtons('Add Knob');
+    await pressButtons('Page settings');
+    await pressButtons('Move page left');
     expect(getDraft().pages.map(({ name }) => name)).toEqual(['Page 2', 'Main']);
   });
 });

@@ -60,11 +60,11 @@ function DocumentButtons({ saveFlow, onOpenSheet }: EditorBarProps): ReactElemen
 
 export function EditorTopBar(props: EditorBarProps): ReactElement {
   const navigation = useAppNavigation();
-  const { sizeClass } = useLayoutSize();
+  const { width, height, sizeClass } = useLayoutSize();
   const hasLabels = useHasBarLabels();
   const isNarrowWindow = useIsNarrowWindow();
   const isPhonePortrait = sizeClass === 'compactPortrait';
-  const PlayButton = sizeClass === 'regular' ? ActionButton : IconButton;
+  const PlayButton = sizeClass === 'regular' && width > height ? ActionButton : IconButton;
   return (
     <View style={[styles.bar, styles.topBar, sizeClass === 'regular' && styles.regularBar]}>
       <IconButton

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import {
   ColorSwatches,
@@ -37,15 +37,18 @@ export function ColorRow({
 }: ColorRowProps): ReactElement {
   const [swatchCount, setSwatchCount] = useState(MIN_SWATCH_COUNT);
   const [isExpanded, setIsExpanded] = useState(false);
+
+  function countSwatches({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const targetCount = Math.floor(layout.width / sizes.touchTarget);
+    // The last target is the button.
+    setSwatchCount(Math.max(MIN_SWATCH_COUNT, targetCount - 1));
+  }
+
+  const hasMore = children !== undefined || swatchCount < CONTROL_COLORS.length;
   return (
     <>
-      <View style={styles.row}>
-        <View
-          style={styles.swatches}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setSwatchCount(Math.max(MIN_SWATCH_COUNT, Math.floor(layout.width / sizes.touchTarget)))
-          }
-        >
+      <View style={styles.row} onLayout={countSwatches}>
+        <View style={styles.swatches}>
           <ColorSwatches
             label="Color"
             colors={isExpanded ? CONTROL_COLORS : listShownColors(value, swatchCount)}
@@ -53,13 +56,15 @@ export function ColorRow({
             onChange={onChange}
           />
         </View>
-        <IconButton
-          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          label="More colors"
-          variant="plain"
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        {hasMore && (
+          <IconButton
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            label="More colors"
+            variant="plain"
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </View>
       {(isExpanded || showsChildren) && children}
     </>

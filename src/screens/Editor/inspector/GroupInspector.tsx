@@ -22,6 +22,7 @@ import { useSelectionActions } from '../useSelectionActions';
 import { ColorRow } from './ColorRow';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
+import { InspectorSections } from './InspectorSections';
 
 const ALIGN_BUTTONS: {
   label: string;
@@ -49,7 +50,6 @@ function ArrangeFields(): ReactElement {
   const { page, selectedModules } = useSessionState((state) => state);
   const { moveSelection } = useSelectionActions();
   const ids = selectedModules.map((module) => module.id);
-  const colors = new Set(selectedModules.map((module) => module.color));
   return (
     <>
       <View style={styles.buttonRow}>
@@ -87,6 +87,17 @@ function ArrangeFields(): ReactElement {
           />
         ))}
       </View>
+    </>
+  );
+}
+
+function GroupColorField(): ReactElement {
+  const { runEdit } = useEditorSession();
+  const { page, selectedModules } = useSessionState((state) => state);
+  const ids = selectedModules.map((module) => module.id);
+  const colors = new Set(selectedModules.map((module) => module.color));
+  return (
+    <>
       <SectionHeader title="Color" />
       <ColorRow
         value={colors.size === 1 ? [...colors][0] : undefined}
@@ -97,7 +108,7 @@ function ArrangeFields(): ReactElement {
 }
 
 /** For several modules, and while the user is choosing them. */
-export function GroupInspector(): ReactElement {
+export function GroupInspector({ hasColumns }: { hasColumns: boolean }): ReactElement {
   const count = useSessionState(({ selectedModules }) => selectedModules.length);
   const { selectAll } = useSelectionActions();
   return (
@@ -109,14 +120,24 @@ export function GroupInspector(): ReactElement {
         subtitle={count === 0 ? 'Nothing selected' : 'Selected'}
       />
       <InspectorScroll>
-        {count > 0 ? (
-          <ArrangeFields />
-        ) : (
-          <AppText color={palette.textSecondary}>
-            Tap modules to add them to the selection, or drag a box around them.
-          </AppText>
-        )}
-        <ActionButton label="Select all" icon="select-all" onPress={selectAll} />
+        <InspectorSections
+          isSideBySide={hasColumns}
+          first={
+            count > 0 ? (
+              <ArrangeFields />
+            ) : (
+              <AppText color={palette.textSecondary}>
+                Tap modules to add them to the selection, or drag a box around them.
+              </AppText>
+            )
+          }
+          second={
+            <>
+              {count > 0 && <GroupColorField />}
+              <ActionButton label="Select all" icon="select-all" onPress={selectAll} />
+            </>
+          }
+        />
       </InspectorScroll>
     </>
   );

@@ -26,7 +26,8 @@ export function Inspector({ variant }: { variant: InspectorVariant }): ReactElem
   const isGroup = useSessionState(isGroupSelection);
   const module = useSessionState(getSingleModule);
   const jumpCount = useSessionState(({ view }) => view.jumpCount);
-  if (isGroup) return <GroupInspector />;
+  const hasColumns = variant === 'columns';
+  if (isGroup) return <GroupInspector hasColumns={hasColumns} />;
   if (module) {
     return <ModuleInspector key={`${module.id} ${jumpCount}`} module={module} variant={variant} />;
   }
@@ -34,7 +35,7 @@ export function Inspector({ variant }: { variant: InspectorVariant }): ReactElem
     <>
       <PageHeader />
       <InspectorScroll>
-        <PageSettings />
+        <PageSettings hasColumns={hasColumns} />
       </InspectorScroll>
     </>
   );

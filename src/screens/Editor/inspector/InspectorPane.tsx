@@ -32,7 +32,7 @@ export function InspectorPane({ sideWidth }: { sideWidth: number | undefined }):
   const restingRatio = HEIGHT_RATIOS[isRegular ? 'tablet' : isGroup ? 'phoneGroup' : 'phone'];
   const heightRatio = isExpanded ? HEIGHT_RATIOS.expanded : restingRatio * chromeScale;
   const frameStyle = isBelow
-    ? [styles.below, { height: height * heightRatio + paddingBottom }]
+    ? [styles.below, !isRegular && styles.sheet, { height: height * heightRatio + paddingBottom }]
     : [styles.beside, { width: sideWidth }];
   return (
     <View style={[styles.pane, frameStyle, { paddingBottom }]}>
@@ -49,10 +49,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surfaceCard,
   },
   beside: { borderLeftWidth: 1 },
-  below: {
-    flexShrink: 1,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
+  below: { flexShrink: 1, borderTopWidth: 1 },
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
 });

@@ -8,7 +8,6 @@ import { ListRow } from '../../../components/common/ListRow';
 import { NumberField } from '../../../components/common/NumberField';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { TextField } from '../../../components/common/TextField';
-import { formStyles } from '../../../components/liveForm/FieldRow';
 import { useLiveForm } from '../../../components/liveForm/useLiveForm';
 import { channelSchema, nameSchema } from '../../../core/controller/fieldSchemas';
 import type { LayoutEdit } from '../../../core/editor/edit';
@@ -26,16 +25,21 @@ import { useFeatureGate } from '../../../hooks/useFeature';
 import { useToast } from '../../../hooks/useToast';
 import { palette } from '../../../theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
+import { InspectorSections } from './InspectorSections';
 import { PageSizeFields } from './PageSizeFields';
 
 const settingsSchema = z.object({ name: nameSchema, baseChannel: channelSchema });
 
-interface PageSettingsProps {
+interface ActionsProps {
   /** Called after an action whose result is on the canvas. */
   onDone?: () => void;
 }
 
-const PageActions = memo(function PageActions({ onDone }: PageSettingsProps): ReactElement {
+interface PageSettingsProps extends ActionsProps {
+  hasColumns?: boolean;
+}
+
+const PageActions = memo(function PageActions({ onDone }: ActionsProps): ReactElement {
   const { runEdit, updateView } = useEditorSession();
   const pageId = useSessionState(({ page }) => page.id);
   const pageIds = useSessionState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
@@ -101,9 +105,7 @@ const PageActions = memo(function PageActions({ onDone }: PageSettingsProps): Re
   );
 });
 
-const ControllerActions = memo(function ControllerActions({
-  onDone,
-}: PageSettingsProps): ReactElement {
+const ControllerActions = memo(function ControllerActions({ onDone }: ActionsProps): ReactElement {
   const { controllerId } = useEditorSession();
   const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
   const discardDraft = useAppStore('editor', (state) => state.discardDraft);
@@ -143,7 +145,11 @@ const ControllerActions = memo(function ControllerActions({
   );
 });
 
-function SettingsForm({ pageId, ...props }: PageSettingsProps & { pageId: string }): ReactElement {
+function SettingsForm({
+  pageId,
+  hasColumns = false,
+  onDone,
+}: PageSettingsProps & { pageId: string }): ReactElement {
   const { runEdit } = useEditorSession();
   const value = useSessionState(
     useShallow(({ layout, page }) => ({ name: page.name, baseChannel: layout.baseChannel }))
@@ -159,23 +165,32 @@ function SettingsForm({ pageId, ...props }: PageSettingsProps & { pageId: string
     },
   });
   return (
-    <View style={formStyles.column}>
-      <TextField
-        label="Page name"
-        selectTextOnFocus
-        returnKeyType="done"
-        {...form.bindField('name')}
-      />
-      <PageSizeFields />
-      <PageActions {...props} />
-      <SectionHeader title="Controller" />
-      <NumberField
-        label="Base channel"
-        hint="For events without a channel of their own."
-        {...form.bindField('baseChannel')}
-      />
-      <ControllerActions {...props} />
-    </View>
+    <InspectorSections
+      isSideBySide={hasColumns}
+      first={
+        <>
+          <TextField
+            label="Page name"
+            selectTextOnFocus
+            returnKeyType="done"
+            {...form.bindField('name')}
+          />
+          <PageSizeFields />
+          <PageActions onDone={onDone} />
+        </>
+      }
+      second={
+        <>
+          <SectionHeader title="Controller" />
+          <NumberField
+            label="Base channel"
+            hint="For events without a channel of their own."
+            {...form.bindField('baseChannel')}
+          />
+          <ControllerActions onDone={onDone} />
+        </>
+      }
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { DevOptions } from '../../../../dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
 import { createFixturePage, createLargeBank } from '../../../../tests/modularFixtures';
+import { pressButtons, pressElement } from '../../../../tests/pressElement';
 import { renderApp } from '../../../../tests/renderApp';
 import {
   createSurfaceTouches,
@@ -30,14 +31,8 @@ async function openController(options: DevOptions = {}) {
   };
 }
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const dragFaderTo = (y: number) => dragControl('Fader 1', { x: 0.5, y: 0.5 }, { x: 0.5, y });
-
-async function chooseMenuAction(label: string) {
-  await pressButton(/ menu$/);
-  fireEvent.press((await screen.findAllByRole('button', { name: label })).at(-1)!);
-}
+const chooseMenuAction = (label: string) => pressButtons(/ menu$/, label);
 
 describe('Play', () => {
   test('acceptance 3: a fader on CC 7, channel 1, moved to the top sends B0 07 7F', async () => {
@@ -63,7 +58,7 @@ describe('Play', () => {
     const app = await openController({ plan: 'pro', starter: 'mono-lead' });
     await tapControl('Frequency');
     fireEvent.changeText(await screen.findByLabelText('Value'), '20000');
-    await pressButton('Send');
+    await pressButtons('Send');
     expect(app.getSentMessages()).toEqual(['B0 4A 7F']);
   });
 
@@ -72,7 +67,7 @@ describe('Play', () => {
     await app.changeDocument({ pages: [createFixturePage('Main', [createLargeBank(512)])] });
     await chooseMenuAction('Find a keyswitch');
     fireEvent.changeText(await screen.findByLabelText('Search by name or note'), 'basses 512');
-    await pressButton('Basses tremolo 512');
+    await pressButtons('Basses tremolo 512');
     expect(app.getSentMessages()).toEqual(['93 7F 64', '83 7F 00']);
   });
 
@@ -104,7 +99,7 @@ describe('Play', () => {
 describe('Play and the Editor', () => {
   test('the Editor opens on the page that was playing', async () => {
     await openController({ plan: 'pro', starter: 'mono-lead' });
-    fireEvent.press(await screen.findByRole('tab', { name: 'Effects' }));
+    await pressElement('tab', 'Effects');
     await chooseMenuAction('Edit');
     expect(await screen.findByLabelText('Page name')).toHaveDisplayValue('Effects');
   });
@@ -113,8 +108,8 @@ describe('Play and the Editor', () => {
     await openController({ plan: 'pro', starter: 'mono-lead' });
     await chooseMenuAction('Edit');
     await screen.findByLabelText('Page name');
-    fireEvent.press(screen.getByRole('tab', { name: 'Effects' }));
-    await pressButton('Play');
+    await pressElement('tab', 'Effects');
+    await pressButtons('Play');
     await waitFor(() => expect(screen.queryByLabelText('Page name')).not.toBeOnTheScreen());
     expect(screen.getByRole('tab', { name: 'Effects' })).toBeSelected();
   });
@@ -125,7 +120,7 @@ describe('Play and the Editor', () => {
     await screen.findByText(/to type an exact value/);
     const { device } = app.stores.runtime.getState().runtimes.get(OPENED_CONTROLLER_ID);
     device.setLastPageId(app.getDocument().pages[1].id);
-    await pressButton('Back');
+    await pressButtons('Back');
     expect(await screen.findByRole('tab', { name: 'Voice' })).toBeSelected();
   });
 });
@@ -133,7 +128,7 @@ describe('Play and the Editor', () => {
 describe('a controller with PRO items on Essential', () => {
   test('changes pages', async () => {
     await openController({ starter: 'mono-lead' });
-    fireEvent.press(await screen.findByRole('tab', { name: 'Effects' }));
+    await pressElement('tab', 'Effects');
     expect(await findControl('Delay mix')).toBeTruthy();
   });
 
@@ -142,8 +137,8 @@ describe('a controller with PRO items on Essential', () => {
     const values = { [app.getDocument().pages[0]!.modules[0]!.id]: [100] };
     await app.changeDocument({ presets: [{ id: 'verse', slot: 1, name: 'Verse', values }] });
     await act(async () => app.stores.plan.setState({ plan: 'essential' }));
-    await pressButton('Choose a preset');
-    await pressButton('Recall Verse');
+    await pressButtons('Choose a preset');
+    await pressButtons('Recall Verse');
     expect(app.getSentMessages()).toEqual(['B0 07 64']);
   });
 
@@ -171,8 +166,8 @@ describe('Presets', () => {
     await dragFaderTo(2);
     expect(app.getSentMessages().at(-1)).toBe('B0 07 00');
 
-    await pressButton('Preset 128: Preset 128');
-    await pressButton('Recall Preset 128');
+    await pressButtons('Preset 128: Preset 128');
+    await pressButtons('Recall Preset 128');
     expect(app.getSentMessages().at(-1)).toBe('B0 07 7F');
     await waitFor(() =>
       expect(screen.getByLabelText('Fader 1')).toHaveAccessibilityValue({ now: 127 })
@@ -182,12 +177,12 @@ describe('Presets', () => {
   test('updates the current preset from the picker', async () => {
     const app = await openController({ plan: 'pro' });
     await app.changeDocument({ presets: [{ id: 'verse', slot: 1, name: 'Verse', values: {} }] });
-    await pressButton('Choose a preset');
-    await pressButton('Recall Verse');
+    await pressButtons('Choose a preset');
+    await pressButtons('Recall Verse');
     await dragFaderTo(-1);
-    await pressButton('Preset 1: Verse');
-    await pressButton('Update “Verse”');
-    await pressButton('Replace');
+    await pressButtons('Preset 1: Verse');
+    await pressButtons('Update “Verse”');
+    await pressButtons('Replace');
     await waitFor(() =>
       expect(Object.values(app.getDocument().presets[0].values)).toEqual([[127]])
     );
@@ -204,7 +199,7 @@ describe('Presets', () => {
 describe('Notes', () => {
   async function typeNotes() {
     const app = await openController({ plan: 'pro', screen: 'Notes' });
-    await pressButton('Write notes');
+    await pressButtons('Write notes');
     await act(async () =>
       fireEvent.changeText(screen.getByLabelText('Controller notes'), 'Use bank A.')
     );
@@ -213,13 +208,13 @@ describe('Notes', () => {
 
   test('saves the controller notes', async () => {
     const app = await typeNotes();
-    await pressButton('Save');
+    await pressButtons('Save');
     await waitFor(() => expect(app.getDocument().controller.notes).toBe('Use bank A.'));
   });
 
   test('asks before it discards typed text', async () => {
     await typeNotes();
-    await pressButton('Back');
+    await pressButtons('Back');
     expect(await screen.findByText('Discard your changes?')).toBeTruthy();
   });
 });
