@@ -6,6 +6,7 @@ import { CONTROL_THEMES } from '../surface/drawing/themes/controlThemes';
 
 /** A lower key has no room for an LED, an icon and a label. */
 const MIN_THREE_ROW_HEIGHT = 52;
+const MIN_ONE_LINE_WIDTH = 110;
 
 /** Icons that a label cannot do without, as the text before and after it. */
 const AFFIXES_BY_ICON: Record<string, [string, string] | undefined> = {
@@ -17,15 +18,25 @@ const AFFIXES_BY_ICON: Record<string, [string, string] | undefined> = {
   'skip-next': ['', '\u00A0›'],
 };
 
+/** Adds a space after the slash of a label such as "Name/Value", where the line may then break. */
+function allowLineBreak(label: string): string {
+  return label.replace(/(?<=\w{4})\/(?=\w{4})/, '/ ');
+}
+
 /** The surface engine's button. In a theme with an LED on every key, a low key drops its icon. */
 export function drawHostButton(painter: Painter, button: ButtonVisual, size: Size): void {
-  const { icon, label } = button;
-  const lacksRoom =
+  const { icon } = button;
+  const label = size.width < MIN_ONE_LINE_WIDTH ? allowLineBreak(button.label) : button.label;
+  const isLowLedKey =
     CONTROL_THEMES[painter.themeId].needsIndicator && size.height < MIN_THREE_ROW_HEIGHT;
-  if (!lacksRoom || icon === undefined || label === '') {
-    drawControlVisual(painter, button, size);
-    return;
+  if (isLowLedKey && icon !== undefined && label !== '') {
+    const [prefix, suffix] = AFFIXES_BY_ICON[icon] ?? ['', ''];
+    drawControlVisual(
+      painter,
+      { ...button, icon: undefined, label: prefix + label + suffix },
+      size
+    );
+  } else {
+    drawControlVisual(painter, { ...button, label }, size);
   }
-  const [prefix, suffix] = AFFIXES_BY_ICON[icon] ?? ['', ''];
-  drawControlVisual(painter, { ...button, icon: undefined, label: prefix + label + suffix }, size);
 }

@@ -29,7 +29,7 @@ export function ControllerMenuButton({ style, ...menu }: ControllerMenuButtonPro
       <StripPressable
         label={`${controller.name} menu`}
         onPress={() => setIsMenuVisible(true)}
-        style={[stripStyles.raised, styles.button, style]}
+        style={[stripStyles.raised, styles.button, isRegular && styles.regular, style]}
       >
         {isRegular && <Icon name={CONTROLLER_TYPE_ICONS[controller.type]} size={20} />}
         <AppText
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     paddingRight: STRIP_GAP,
   },
+  regular: { gap: spacing.sm, paddingRight: spacing.sm },
 });

@@ -38,15 +38,19 @@ export function GridNotice(props: GridNoticeProps): ReactElement {
           </AppText>
         )}
       </View>
-      {action && <ActionButton {...action} variant="tonal" style={styles.action} />}
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          variant="plain"
-          style={isRow ? styles.rowDismiss : styles.columnDismiss}
-          onPress={onDismiss}
-        />
+      {(action || onDismiss) && (
+        <View style={[styles.buttons, onDismiss && styles.flushEnd]}>
+          {action && (
+            <ActionButton
+              {...action}
+              variant="tonal"
+              style={[styles.action, !isRow && styles.fill]}
+            />
+          )}
+          {onDismiss && (
+            <IconButton icon="close" label="Dismiss" variant="plain" onPress={onDismiss} />
+          )}
+        </View>
       )}
     </View>
   );
@@ -59,13 +63,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: 12,
   },
-  column: { flexGrow: 1, justifyContent: 'center', gap: 12, padding: spacing.md },
+  column: { flexGrow: 1, justifyContent: 'center', gap: 10, padding: 12 },
   action: { paddingHorizontal: 12 },
   fill: { flex: 1 },
   texts: { gap: 3 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  rowDismiss: { marginLeft: -spacing.sm, marginRight: -12 },
-  columnDismiss: { position: 'absolute', top: 0, right: 0 },
+  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  // The Dismiss icon has padding of its own.
+  flushEnd: { marginRight: -11 },
 });

@@ -25,6 +25,7 @@ interface GridStageProps extends Omit<GridSurfaceProps, 'layout'> {
 export function GridStage(props: GridStageProps): ReactElement {
   const { notice, onDismissNotice, arrangement, strip, ...surface } = props;
   const fontScale = useFontScale();
+  const isShortWindow = arrangement === 'compact' || arrangement === 'flanked';
   const isRotated = surface.rotation !== 'none';
   const { size, handleLayout } = useMeasuredSize();
   const { themeId } = surface;
@@ -55,7 +56,7 @@ export function GridStage(props: GridStageProps): ReactElement {
               // Hides the glow of a lit button beneath.
               { boxShadow: `0 0 2px 3px ${BACKGROUND_COLORS[themeId]}` },
             ]}
-            isTitleOnly={arrangement === 'compact' && fontScale > 1}
+            isTitleOnly={isShortWindow && fontScale > 1}
             onDismiss={onDismissNotice}
           />
         </ChromeTextScale>

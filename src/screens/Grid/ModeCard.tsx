@@ -41,7 +41,7 @@ export function ModeCard({ snapshot, onNoteChange }: ModeCardProps): ReactElemen
   }
   if (snapshot.hasDrumRack) return <PadLegendCard title="Drum rack" entries={DRUM_RACK_ENTRIES} />;
   if (isLocked || !isEditable) {
-    const { name } = getScale(noteSettings);
+    const name = noteSettings.isScaleLayout ? getScale(noteSettings).name : 'Chromatic';
     return <PadLegendCard title={name} note={channelText} entries={NOTE_ENTRIES} />;
   }
   return (

@@ -93,8 +93,7 @@ export function getButtonAppearance(
   const color = COLORS_BY_NAME[name] ?? template.color;
   const isModeButton = note >= NOTES.marker && note < NOTES.rewind;
   return {
-    // The space lets a narrow button break the line.
-    label: name.replace(/(?<=\w{4})\/(?=\w{4})/, '/ '),
+    label: name,
     icon: isModeButton ? MODE_ICONS_BY_NAME[name] : undefined,
     ...SYMBOLS_BY_NAME[name],
     color,
