@@ -64,7 +64,7 @@ test('the report finds a control that was not converted', async ({ page }) => {
   await openApp(page);
   await importFile(page, 'Mixer.tosc', createMk2File(createMixerNodes(3, 4)));
   await getButton(page, /^Show the full report/).click();
-  await page.getByLabel('Search names and reasons').fill('mixer 2');
+  await page.getByLabel('Search the report').fill('mixer 2');
   await expect(page.getByRole('dialog').getByText(/Randomize/)).toHaveText(
     Array(2).fill('pager › Mixer 2 › Randomize')
   );

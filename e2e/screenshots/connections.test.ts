@@ -144,6 +144,8 @@ defineScreenshots('connections with nothing attached', async (page, capture) => 
 
 defineScreenshots('connections without a controller', async (page, capture) => {
   await openApp(page, { storage: 'memory' });
+  await expect(page.getByText('Create your first controller')).toBeVisible();
+  await expect(page.getByLabel('Loading preview')).toHaveCount(0);
   await page.getByRole('tab', { name: 'Connections' }).click();
   await capture('connections-no-controller');
 });

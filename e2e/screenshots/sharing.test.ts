@@ -19,6 +19,7 @@ defineScreenshots('import', async (page, capture) => {
   await page.getByRole('button', { name: 'Add to library' }).click();
   await expect(page.getByText('Added the controller')).toBeVisible();
   await capture('import-added');
+  await page.getByRole('button', { name: 'Dismiss' }).click();
   await importFile(page, 'Stage Synth.faderloom.json', SHARED_TEXT);
   await page.getByText('It will be added as a copy').scrollIntoViewIfNeeded();
   await capture('import-copy');
@@ -26,6 +27,8 @@ defineScreenshots('import', async (page, capture) => {
   await page.getByRole('button', { name: 'Add to library' }).click();
   await expect(page.getByText('Your latest changes are not saved')).toBeVisible();
   await capture('storage-write-failed');
+  await page.evaluate(() => (devHarness.storage.remainingWriteCount = Infinity));
+  await page.getByRole('button', { name: 'Retry' }).click();
   await importFile(page, 'Stage Synth.faderloom.json', SHARED_TEXT);
   await capture('import-limit');
 });

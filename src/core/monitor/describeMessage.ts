@@ -1,3 +1,5 @@
+import type { MmcCommand } from '../controller/eventSchema';
+import { MMC_COMMAND_NAMES } from '../editor/eventNames';
 import { formatHex } from '../midi/hex';
 import {
   CHANNEL_PRESSURE,
@@ -14,6 +16,7 @@ import {
   SYSEX_START,
 } from '../midi/messages';
 import { formatNoteName, type MiddleC } from '../midi/noteNames';
+import { MMC_COMMAND_BYTES } from '../modular/encodeEvent';
 import { decodeOscPacket, formatOscMessage } from '../osc/oscPackets';
 import type { TrafficEntry } from '../runtime/ports';
 
@@ -62,6 +65,14 @@ const SYSEX_NAMES: readonly (readonly [RegExp, string])[] = [
   [/^F0 00 00 66/, 'Mackie SysEx'],
   [/^F0 00 20 29/, 'Novation SysEx'],
 ];
+
+const MMC_COMMAND_INDEX = 4;
+const MMC_NAMES_BY_BYTE = new Map(
+  Object.entries(MMC_COMMAND_BYTES).map(([command, byte]) => [
+    byte,
+    MMC_COMMAND_NAMES[command as MmcCommand],
+  ])
+);
 
 export function getMessageCategory({ protocol, bytes }: TrafficEntry): MessageCategory {
   return protocol === 'osc' ? 'osc' : (CATEGORIES_BY_TYPE[getMessageType(bytes)] ?? 'other');
@@ -112,7 +123,9 @@ export function describeMessage(message: LoggedMessage, middleC: MiddleC): Messa
   if (type === SYSEX_START) {
     const header = formatHex(bytes.subarray(0, 5));
     const name = SYSEX_NAMES.find(([pattern]) => pattern.test(header))?.[1];
-    return { title: name ?? 'SysEx', detail: `${byteCount} bytes` };
+    const command =
+      name === 'MMC' ? MMC_NAMES_BY_BYTE.get(bytes[MMC_COMMAND_INDEX] ?? 0) : undefined;
+    return { title: name ?? 'SysEx', detail: command ?? `${byteCount} bytes` };
   }
   if (type > SYSEX_START) return { title: SYSTEM_MESSAGE_NAMES[type] ?? 'Undefined', detail: '' };
   const [title, detail] = describeChannelMessage(bytes, middleC);

@@ -5,25 +5,35 @@ import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { cardStyles } from '../../components/common/OutlinedCard';
 import { palette, spacing } from '../../theme/tokens';
+import { StepColumns } from './StepColumns';
 import { type Transport, TRANSPORTS } from './transports';
 
 export function ChooseStep({
   onChoose,
 }: {
   onChoose: (transport: Transport) => void;
-}): ReactElement[] {
-  return TRANSPORTS.map(({ transport, title, description, icon }) => (
-    <ListRow
-      key={transport}
-      title={title}
-      subtitle={description}
-      leading={<IconTile icon={icon} hue={palette.accent} size={52} />}
-      style={[cardStyles.outline, styles.option]}
-      onPress={() => onChoose(transport)}
-    />
-  ));
+}): ReactElement {
+  return (
+    <StepColumns>
+      {TRANSPORTS.map(({ transport, title, description, icon }) => (
+        <ListRow
+          key={transport}
+          title={title}
+          subtitle={description}
+          leading={<IconTile icon={icon} hue={palette.accent} size={52} />}
+          style={[cardStyles.outline, styles.option]}
+          onPress={() => onChoose(transport)}
+        />
+      ))}
+    </StepColumns>
+  );
 }
 
 const styles = StyleSheet.create({
-  option: { paddingHorizontal: spacing.md, paddingVertical: spacing.md, gap: spacing.md },
+  option: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+    gap: spacing.md,
+  },
 });

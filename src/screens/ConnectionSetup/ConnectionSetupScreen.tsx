@@ -4,19 +4,17 @@ import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
-import { EmptyState } from '../../components/common/EmptyState';
-import { IconTile } from '../../components/common/IconTile';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ControllerLoader } from '../../components/ControllerLoader';
 import type { Controller } from '../../core/controller/documentSchema';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePorts } from '../../hooks/usePorts';
 import type { StackScreenProps } from '../../navigation/routes';
-import { palette } from '../../theme/tokens';
 import { usePortSelection } from '../Connections/usePortSelection';
 import { ChooseStep } from './ChooseStep';
+import { DoneStep } from './DoneStep';
 import { ScanStep } from './ScanStep';
 import { SelectPortStep } from './SelectPortStep';
 import { SetupProgress } from './SetupProgress';
@@ -31,25 +29,9 @@ const STEPS = [
   { id: 'done', label: 'Done', heading: undefined },
 ] as const;
 
-function DoneStep({ controller }: { controller: Controller }): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <EmptyState
-      illustration={<IconTile icon="check-bold" hue={palette.statusConnected} size={88} />}
-      title="Ready to play"
-      message={`${controller.name} sends to ${controller.midiOutPortName ?? 'its port'}. If the connection drops, it reconnects by itself.`}
-      action={{
-        label: 'Open controller',
-        onPress: () =>
-          navigation.popTo('Surface', { controllerId: controller.id }, { merge: true }),
-      }}
-      secondaryAction={{ label: 'Close', onPress: () => navigation.goBack() }}
-    />
-  );
-}
-
 function SetupFlow({ controller }: { controller: Controller }): ReactElement {
   const setNetworkEnabled = useAppStore('network', (state) => state.setEnabled);
+  const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   const [stepIndex, setStepIndex] = useState(0);
   const [transport, setTransport] = useState<Transport>('wired');
   const ports = usePorts().filter((port) => port.kind === transport);
@@ -82,6 +64,16 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
     }
   }
 
+  const continueButton = isMiddleStep && (
+    <ActionButton
+      label="Continue"
+      variant="primary"
+      isDisabled={!canContinue}
+      style={!isShort && styles.continueButton}
+      onPress={continueSetup}
+    />
+  );
+
   return (
     <ScreenFrame
       // Each step starts scrolled to the top.
@@ -89,18 +81,9 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
       title="Guided setup"
       subtitle={controller.name}
       hasBackButton
-      maxContentWidth={620}
-      footer={
-        isMiddleStep && (
-          <ActionButton
-            label="Continue"
-            variant="primary"
-            isDisabled={!canContinue}
-            style={styles.continueButton}
-            onPress={continueSetup}
-          />
-        )
-      }
+      maxContentWidth={isShort ? undefined : 620}
+      actions={isShort && continueButton}
+      footer={!isShort && continueButton}
     >
       <SetupProgress labels={STEPS.map(({ label }) => label)} stepIndex={stepIndex} />
       {step.heading && (

@@ -15,6 +15,7 @@ import { AddSessionDialog } from '../Connections/Network/AddSessionDialog';
 import { SessionList } from '../Connections/Network/SessionList';
 import { PortRows } from '../Connections/PortRows';
 import { RowSpinner } from '../Connections/RowSpinner';
+import { StepColumns } from './StepColumns';
 import { type ComputerKind, listSetupSteps, type Transport } from './transports';
 
 const COMPUTER_OPTIONS = [
@@ -63,16 +64,20 @@ export function ScanStep({ transport, ports }: ScanStepProps): ReactElement {
   const [computer, setComputer] = useState<ComputerKind>('mac');
   return (
     <>
-      <SegmentedControl
-        label="Your computer"
-        options={COMPUTER_OPTIONS}
-        value={computer}
-        onChange={setComputer}
-      />
-      <StepList steps={listSetupSteps(transport, computer, platform)} />
-      <OutlinedCard title="Found" icon="radar" style={styles.results}>
-        <ScanResults transport={transport} ports={ports} />
-      </OutlinedCard>
+      <StepColumns>
+        <>
+          <SegmentedControl
+            label="Your computer"
+            options={COMPUTER_OPTIONS}
+            value={computer}
+            onChange={setComputer}
+          />
+          <StepList steps={listSetupSteps(transport, computer, platform)} />
+        </>
+        <OutlinedCard title="Found" icon="radar" style={styles.results}>
+          <ScanResults transport={transport} ports={ports} />
+        </OutlinedCard>
+      </StepColumns>
       <ActionButton
         label="Open the full guide"
         icon="book-open-variant"

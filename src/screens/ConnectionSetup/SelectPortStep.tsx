@@ -8,6 +8,7 @@ import { SelectField } from '../../components/common/SelectField';
 import type { PortInfo } from '../../core/runtime/ports';
 import { palette, spacing } from '../../theme/tokens';
 import type { PortSelection } from '../Connections/usePortSelection';
+import { StepColumns } from './StepColumns';
 
 const NO_INPUT = '';
 
@@ -21,7 +22,7 @@ export function SelectPortStep({ ports, selection }: SelectPortStepProps): React
   const outputs = ports.filter((port) => port.hasOutput);
 
   return (
-    <>
+    <StepColumns>
       <OutlinedCard title="Send to" icon="arrow-up" role="radiogroup" style={styles.card}>
         {outputs.map((port) => {
           const isChecked = selection.portIds.midiOut === port.id;
@@ -66,7 +67,7 @@ export function SelectPortStep({ ports, selection }: SelectPortStepProps): React
           )
         }
       />
-    </>
+    </StepColumns>
   );
 }
 

@@ -19,6 +19,7 @@ import { PortNotices } from '../Connections/PortNotices';
 import type { PortSelection } from '../Connections/usePortSelection';
 import { ActivityGraph } from '../Monitor/ActivityGraph';
 import { MessageRow } from '../Monitor/MessageRow';
+import { StepColumns } from './StepColumns';
 
 const TEST_NOTE = 60;
 const TEST_VELOCITY = 100;
@@ -52,7 +53,7 @@ function TestNoteRow({ selection }: { selection: PortSelection }): ReactElement 
     <ActionRow
       title="Test the output"
       subtitle={TEST_NOTE_TEXTS[result]}
-      trailing={<ActionButton label="Send a note" icon="music-note" onPress={runTest} />}
+      trailing={<ActionButton label="Send a note" onPress={runTest} />}
     />
   );
 }
@@ -66,20 +67,18 @@ function IncomingTest({ selection: { controller } }: { selection: PortSelection 
       : 'Add this port as a control surface in your DAW, then move a fader or launch a clip there.';
   return (
     <OutlinedCard style={styles.activity}>
-      <ActivityGraph {...traffic} />
       {latestMessage ? (
-        <>
-          <NoticeBanner
-            tone="success"
-            isAnnounced
-            title="MIDI is arriving"
-            message="The input works."
-          />
-          <MessageRow message={latestMessage} />
-        </>
+        <NoticeBanner
+          tone="success"
+          isAnnounced
+          title="MIDI is arriving"
+          message="The input works."
+        />
       ) : (
         <NoticeBanner icon="ear-hearing" title="Listening" message={instruction} />
       )}
+      <ActivityGraph {...traffic} />
+      {latestMessage && <MessageRow message={latestMessage} />}
     </OutlinedCard>
   );
 }
@@ -89,16 +88,18 @@ export function TestStep({ selection }: { selection: PortSelection }): ReactElem
   return (
     <>
       <PortNotices selection={selection} />
-      <OutlinedCard style={styles.status}>
-        <ListRow
-          title={text}
-          subtitle={status === 'connected' ? 'Connected' : 'Not connected'}
-          leading={<StatusDot status={status} />}
-        />
-        {/* To a DAW or clip host, a note is a button press. */}
-        {selection.controller.type === 'modular' && <TestNoteRow selection={selection} />}
-      </OutlinedCard>
-      {selection.portIds.midiIn !== undefined && <IncomingTest selection={selection} />}
+      <StepColumns>
+        <OutlinedCard style={styles.status}>
+          <ListRow
+            title={text}
+            subtitle={status === 'connected' ? 'Connected' : 'Not connected'}
+            leading={<StatusDot status={status} />}
+          />
+          {/* To a DAW or clip host, a note is a button press. */}
+          {selection.controller.type === 'modular' && <TestNoteRow selection={selection} />}
+        </OutlinedCard>
+        {selection.portIds.midiIn !== undefined && <IncomingTest selection={selection} />}
+      </StepColumns>
     </>
   );
 }

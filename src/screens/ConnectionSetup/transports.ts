@@ -33,12 +33,12 @@ const NETWORK_STEPS: Record<ComputerKind, string[]> = {
   mac: [
     'Put this device and your Mac on the same network.',
     'In Audio MIDI Setup, open MIDI Studio, then Network. Add a session and enable it.',
-    'Set “Who may connect to me” to Anyone, then tap Join below.',
+    'Set “Who may connect to me” to Anyone, then tap Join here.',
   ],
   windows: [
     'Put this device and your PC on the same network.',
     'Install the free rtpMIDI driver with Bonjour. Add a session there and enable it.',
-    'Set “Who may connect to me” to Anyone, then tap Join below.',
+    'Set “Who may connect to me” to Anyone, then tap Join here.',
   ],
 };
 
@@ -66,7 +66,7 @@ export function listSetupSteps(
   if (transport === 'network') return NETWORK_STEPS[computer];
   if (transport === 'wired') return listWiredSteps(computer, platform);
   return [
-    'Make this device visible below, or scan for a Bluetooth MIDI adapter.',
+    'Tap “Connect from a computer”, or scan for a Bluetooth MIDI adapter.',
     computer === 'mac'
       ? 'In Audio MIDI Setup, open MIDI Studio, then Bluetooth, and click Connect.'
       : 'Pair this device in the Bluetooth settings of Windows.',

@@ -7,7 +7,7 @@ import { useControllerRuntime } from '../../hooks/useControllerRuntime';
 import { useColumnScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
-import { MESSAGE_ROW_HEIGHT } from '../Monitor/MessageRow';
+import { useMessageRowLayout } from '../Monitor/useMessageRowLayout';
 import { NetworkCard } from './Network/NetworkCard';
 import { OscCard } from './Osc/OscCard';
 import { NoPortNotice, PortNotices } from './PortNotices';
@@ -51,7 +51,8 @@ export function ConnectionsBody({
   const hasNetworkColumn = hasTwoColumns && !hasOsc;
   const networkCard = <NetworkCard selection={selection} />;
   const bluetoothCard = <BluetoothCard selection={selection} />;
-  const fittingRowCount = Math.floor((height - ACTIVITY_CHROME_HEIGHT) / MESSAGE_ROW_HEIGHT);
+  const rowHeight = useMessageRowLayout().height;
+  const fittingRowCount = Math.floor((height - ACTIVITY_CHROME_HEIGHT) / rowHeight);
 
   return (
     <>
@@ -67,8 +68,7 @@ export function ConnectionsBody({
             {hasNetworkColumn ? bluetoothCard : networkCard}
           </View>
           <View style={columnStyle}>
-            {/* The wrapper keeps a lone card from growing to the height of its column. */}
-            {hasNetworkColumn ? <View>{networkCard}</View> : bluetoothCard}
+            {hasNetworkColumn ? networkCard : bluetoothCard}
             {hasOsc && <OscCard key={controller.id} controller={controller} />}
           </View>
         </View>

@@ -11,7 +11,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTrafficMonitor } from '../../hooks/useTrafficMonitor';
 import { palette, spacing } from '../../theme/tokens';
 import { ActivityGraph } from '../Monitor/ActivityGraph';
-import { MESSAGE_ROW_HEIGHT, MessageRow } from '../Monitor/MessageRow';
+import { MessageRow } from '../Monitor/MessageRow';
+import { useMessageRowLayout } from '../Monitor/useMessageRowLayout';
 
 interface TrafficCardProps extends Pick<ViewProps, 'style'> {
   controllerId: string | undefined;
@@ -24,10 +25,11 @@ interface RecentTrafficProps extends TrafficCardProps {
 
 function RecentTraffic({ controllerId, rowCount, isPaused }: RecentTrafficProps): ReactElement {
   const traffic = useTrafficMonitor(controllerId, DEFAULT_TRAFFIC_FILTER, isPaused);
+  const rowHeight = useMessageRowLayout().height;
   return (
     <>
       <ActivityGraph {...traffic} />
-      <View role="list" style={[styles.rows, { minHeight: rowCount * MESSAGE_ROW_HEIGHT }]}>
+      <View role="list" style={[styles.rows, { minHeight: rowCount * rowHeight }]}>
         {traffic.messages.slice(0, rowCount).map((message, index) => (
           <MessageRow
             key={index}

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
 
 import { ListRow } from '../../components/common/ListRow';
-import { ModalSheet } from '../../components/common/ModalSheet';
+import { MenuSheet } from '../../components/common/MenuSheet';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
+import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
 import { getErrorMessage } from '../../core/common/errors';
 import type { Controller, ControllerDocument } from '../../core/controller/documentSchema';
 import { useAppContext, useAppStore } from '../../hooks/useAppContext';
@@ -32,7 +32,6 @@ export function AddBankCard({ document, isDisabled }: AddBankCardProps): ReactEl
 
   async function addBank(controller: Controller): Promise<void> {
     const { id: controllerId, name } = controller;
-    setIsOpen(false);
     const result = await addBankToController(stores, controllerId, document).catch(
       (error: unknown) => ({
         status: 'refused' as const,
@@ -60,21 +59,16 @@ export function AddBankCard({ document, isDisabled }: AddBankCardProps): ReactEl
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
       />
-      <ModalSheet
+      <MenuSheet
         isVisible={isOpen}
         title="Add the bank to"
-        placement="side"
-        isScrollable={false}
+        items={controllers.map((controller) => ({
+          label: controller.name,
+          icon: CONTROLLER_TYPE_ICONS.modular,
+          onSelect: () => void addBank(controller),
+        }))}
         onClose={() => setIsOpen(false)}
-      >
-        <FlatList
-          data={controllers}
-          initialNumToRender={16}
-          renderItem={({ item, index }) => (
-            <ListRow title={item.name} hasDivider={index > 0} onPress={() => void addBank(item)} />
-          )}
-        />
-      </ModalSheet>
+      />
     </OutlinedCard>
   );
 }

@@ -6,7 +6,7 @@ import type { IconGlyphName } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useColumnScale } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 
@@ -28,7 +28,7 @@ interface FilePromptProps {
 /** Asks for a file, and lists the formats that can be read. */
 export function FilePrompt({ problem, onPickFile }: FilePromptProps): ReactElement {
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
-  const maxWidth = MAX_LIST_WIDTH * useColumnScale();
+  const maxWidth = MAX_LIST_WIDTH * useFontScale();
   useAnnouncement(problem);
   const action = { icon: 'folder-open-outline', onPress: onPickFile } as const;
   return (

@@ -12,11 +12,14 @@ export function PlanLimitNotice({ addedCount }: { addedCount: number }): ReactEl
   const openUpgrade = useUpgrade();
   const freeCount = Math.max(0, CONTROLLER_LIMITS[plan] - controllerCount);
   if (addedCount <= freeCount) return null;
-  const remedy = freeCount > 0 ? 'Choose fewer' : 'Delete one';
+  const remedy =
+    freeCount > 0
+      ? `you have room for ${freeCount} more. Choose fewer`
+      : 'your library is full. Delete one';
   return (
     <NoticeBanner
       tone="accent"
-      message={`The ${PLAN_NAMES[plan]} plan holds ${CONTROLLER_LIMITS[plan]} controllers, and you have room for ${freeCount || 'no'} more. ${remedy}, or unlock an expansion.`}
+      message={`The ${PLAN_NAMES[plan]} plan holds ${CONTROLLER_LIMITS[plan]} controllers, and ${remedy}, or unlock an expansion.`}
       action={{ label: 'See plans', onPress: () => openUpgrade('controllerLimit') }}
     />
   );

@@ -13,6 +13,8 @@ import { palette, spacing } from '../../theme/tokens';
 import { describeDocument } from './describeDocument';
 
 const MIN_TWO_COLUMN_WIDTH = 780;
+/** The header and the footer of a phone in landscape. */
+const SHORT_CHROME_HEIGHT = 160;
 
 interface PreviewColumnsProps {
   document: ControllerDocument;
@@ -32,7 +34,12 @@ export function PreviewColumns({
   details,
   children,
 }: PreviewColumnsProps): ReactElement {
-  const hasTwoColumns = useLayoutSize().width >= MIN_TWO_COLUMN_WIDTH * useColumnScale();
+  const { width, height, sizeClass } = useLayoutSize();
+  const pictureSize =
+    sizeClass === 'compactLandscape'
+      ? { height: height - SHORT_CHROME_HEIGHT }
+      : { aspectRatio: 1.5 };
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH * useColumnScale();
   const { name, type } = document.controller;
   const [chosenIndex, setChosenIndex] = useState<number>();
   const firstIndex = Math.max(
@@ -45,7 +52,7 @@ export function PreviewColumns({
     <View style={[styles.columns, hasTwoColumns && styles.row]}>
       <View style={[styles.columns, hasTwoColumns && styles.wideColumn]}>
         <View style={[cardStyles.outline, styles.card]}>
-          <View style={[styles.picture, isOutdated && styles.outdated]}>
+          <View style={[styles.picture, pictureSize, isOutdated && styles.outdated]}>
             <DocumentPreview document={document} images={images} pageIndex={pageIndex} />
           </View>
           {document.pages.length > 1 && (
@@ -80,7 +87,7 @@ const styles = StyleSheet.create({
   columns: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   card: { overflow: 'hidden' },
-  picture: { aspectRatio: 1.5, padding: spacing.sm, backgroundColor: palette.surfaceSunken },
+  picture: { padding: spacing.sm, backgroundColor: palette.surfaceSunken },
   outdated: { opacity: 0.35 },
   pageTabs: { flexGrow: 1, padding: spacing.sm, paddingBottom: 0 },
   pageTrack: { flexGrow: 1 },

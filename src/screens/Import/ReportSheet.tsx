@@ -36,7 +36,7 @@ export function ReportSheet({ groups, describeGroup, onClose }: ReportSheetProps
       isScrollable={false}
       onClose={onClose}
     >
-      <SearchField label="Search names and reasons" value={query} onChange={setQuery} />
+      <SearchField label="Search the report" value={query} onChange={setQuery} />
       <SectionList
         sections={sections}
         stickySectionHeadersEnabled={false}

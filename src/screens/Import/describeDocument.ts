@@ -3,8 +3,10 @@ import { getDawTemplate } from '../../content/daw/dawTemplates';
 import { formatCount } from '../../core/common/formatCount';
 import type { ControllerDocument } from '../../core/controller/documentSchema';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function formatNonZeroCount(count: number, noun: string): string | undefined {
-  return count === 0 ? undefined : formatCount(count, noun);
+  return count === 0 ? undefined : formatCount(count, noun).replace(' ', NO_BREAK_SPACE);
 }
 
 /** One line such as "Modular · 2 pages · 34 modules". */

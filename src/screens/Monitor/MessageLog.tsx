@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
+import { ChromeTextScale } from '../../components/common/ChromeTextScale';
 import { EmptyState } from '../../components/common/EmptyState';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { SpringPressable } from '../../components/common/SpringPressable';
@@ -13,8 +14,9 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTrafficMonitor } from '../../hooks/useTrafficMonitor';
 import { palette, spacing } from '../../theme/tokens';
 import { ActivityGraph, MessageRates } from './ActivityGraph';
-import { MESSAGE_ROW_HEIGHT, MessageRow } from './MessageRow';
+import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
+import { useMessageRowLayout } from './useMessageRowLayout';
 
 /** More rows than a screen holds. The rest of the log is listed while the monitor is paused. */
 const LIVE_ROW_COUNT = 24;
@@ -48,6 +50,7 @@ export function MessageLog({
   const { sizeClass } = useLayoutSize();
   const isShort = sizeClass === 'compactLandscape';
   const isWide = sizeClass !== 'compactPortrait';
+  const rowHeight = useMessageRowLayout().height;
   const [openedMessage, setOpenedMessage] = useState<LoggedMessage>();
 
   function renderMessage({ item }: { item: LoggedMessage }): ReactElement {
@@ -74,8 +77,8 @@ export function MessageLog({
           keyExtractor={(_message, index) => `${index}`}
           getItemLayout={(_data, index) => ({
             index,
-            length: MESSAGE_ROW_HEIGHT,
-            offset: MESSAGE_ROW_HEIGHT * index,
+            length: rowHeight,
+            offset: rowHeight * index,
           })}
           initialNumToRender={LIVE_ROW_COUNT}
           windowSize={5}
@@ -98,10 +101,12 @@ export function MessageLog({
         />
       </View>
       <View style={styles.footer}>
-        <AppText variant="label" color={palette.textTertiary} style={styles.footerText}>
-          {describeLog(isPaused, traffic.messages.length, getDroppedCount())}
-        </AppText>
-        <ActionButton label="Clear" variant="text" style={styles.clearButton} onPress={onClear} />
+        <ChromeTextScale>
+          <AppText variant="label" color={palette.textTertiary} style={styles.footerText}>
+            {describeLog(isPaused, traffic.messages.length, getDroppedCount())}
+          </AppText>
+          <ActionButton label="Clear" variant="text" style={styles.clearButton} onPress={onClear} />
+        </ChromeTextScale>
       </View>
       {openedMessage && (
         <MessageSheet message={openedMessage} onClose={() => setOpenedMessage(undefined)} />

@@ -9,10 +9,10 @@ import {
   type LoggedMessage,
 } from '../../core/monitor/describeMessage';
 import { useAppStore } from '../../hooks/useAppContext';
-import { fontScaleLimits, palette, sizes, spacing, textStyles } from '../../theme/tokens';
+import { fontScaleLimits, palette, spacing, textStyles } from '../../theme/tokens';
 import { DIRECTION_STYLES } from './directionStyles';
+import { useMessageRowLayout } from './useMessageRowLayout';
 
-export const MESSAGE_ROW_HEIGHT = sizes.touchTarget;
 const EN_SPACE = '\u2002';
 
 interface MessageRowProps {
@@ -31,35 +31,42 @@ export const MessageRow = memo(function MessageRow({
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const { title, detail } = describeMessage(message, middleC);
   const { label, icon, color } = DIRECTION_STYLES[message.direction];
+  const { hasTwoLines, height } = useMessageRowLayout();
+  const detailText = controlLabel === undefined ? detail : `${title} · ${detail}`;
+  const details = (
+    <AppText
+      variant="label"
+      color={palette.textTertiary}
+      numberOfLines={hasTwoLines ? 1 : undefined}
+    >
+      {hasTwoLines ? detailText : EN_SPACE + detailText}
+    </AppText>
+  );
   return (
     <View
       accessible
       role="listitem"
       aria-label={[label, controlLabel, title, detail].filter(Boolean).join(', ')}
-      style={styles.row}
+      style={[styles.row, { height }]}
     >
       <Icon name={icon} size={15} color={color} />
       {isWide && (
-        <AppText variant="valueSmall" maxFontSizeMultiplier={1} style={[styles.code, styles.time]}>
+        <AppText variant="valueSmall" style={[styles.code, styles.time]}>
           {(message.timeMs / 1000).toFixed(3)}
         </AppText>
       )}
-      <AppText
-        variant="button"
-        numberOfLines={1}
-        maxFontSizeMultiplier={fontScaleLimits.chrome}
-        style={styles.title}
-      >
-        {controlLabel ?? title}
-        <AppText
-          variant="label"
-          color={palette.textTertiary}
-          maxFontSizeMultiplier={fontScaleLimits.chrome}
-        >
-          {controlLabel === undefined ? `${EN_SPACE}${detail}` : `${EN_SPACE}${title} · ${detail}`}
+      <View style={styles.texts}>
+        <AppText variant="button" numberOfLines={1}>
+          {controlLabel ?? title}
+          {!hasTwoLines && details}
         </AppText>
-      </AppText>
-      <AppText variant="valueSmall" maxFontSizeMultiplier={1} style={styles.code}>
+        {hasTwoLines && detailText !== '' && details}
+      </View>
+      <AppText
+        variant="valueSmall"
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
+        style={styles.code}
+      >
         {formatMessageHex(message, isWide ? 12 : 3)}
       </AppText>
     </View>
@@ -68,14 +75,13 @@ export const MessageRow = memo(function MessageRow({
 
 const styles = StyleSheet.create({
   row: {
-    height: MESSAGE_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: palette.borderDivider,
   },
-  title: { flex: 1 },
+  texts: { flex: 1 },
   code: { fontSize: textStyles.label.fontSize, color: palette.textSecondary },
   time: { minWidth: 64, color: palette.textTertiary },
 });

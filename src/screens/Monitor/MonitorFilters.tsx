@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import type { MessageCategory } from '../../core/monitor/describeMessage';
 import type { TrafficFilter } from '../../core/monitor/trafficFilter';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 
 const MIN_CATEGORY_WIDTH = 100;
@@ -32,6 +33,7 @@ interface MonitorFiltersProps {
 }
 
 export function MonitorFilters({ filter, onChange }: MonitorFiltersProps): ReactElement {
+  const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   const minWidth = MIN_CATEGORY_WIDTH * useFontScale();
 
   function toggleCategory(category: MessageCategory): void {
@@ -65,7 +67,7 @@ export function MonitorFilters({ filter, onChange }: MonitorFiltersProps): React
               label={label}
               icon={isShown ? 'check' : 'eye-off-outline'}
               variant={isShown ? 'selected' : 'secondary'}
-              style={[styles.category, { minWidth }]}
+              style={[styles.category, { minWidth, flexBasis: isShort ? '30%' : '45%' }]}
               onPress={() => toggleCategory(category)}
             />
           );
@@ -78,5 +80,5 @@ export function MonitorFilters({ filter, onChange }: MonitorFiltersProps): React
 const styles = StyleSheet.create({
   filters: { gap: 12 },
   categories: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  category: { flexGrow: 1, flexBasis: '45%', justifyContent: 'flex-start', paddingHorizontal: 10 },
+  category: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: 10 },
 });

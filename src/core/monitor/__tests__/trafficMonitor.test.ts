@@ -41,7 +41,8 @@ test.each([
   ['90 3C 60', 'Note on', 'C3 (60) · velocity 96 · ch 1'],
   ['90 3C 00', 'Note off', 'C3 (60) · ch 1'],
   ['E0 00 40', 'Pitch bend', 'center · ch 1'],
-  ['F0 7F 7F 06 02 F7', 'MMC', '6 bytes'],
+  ['F0 7F 7F 06 02 F7', 'MMC', 'Play'],
+  ['F0 7F 7F 06 7E F7', 'MMC', '6 bytes'],
   ['FA', 'Start', ''],
 ])('describes %s', (hex, title, detail) => {
   expect(describeBytes(parseHex(hex))).toEqual({ title, detail });

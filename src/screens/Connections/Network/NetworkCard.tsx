@@ -35,7 +35,7 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
   );
 
   return (
-    <OutlinedCard title="Network" icon="lan" accessory={addButton} style={styles.card}>
+    <OutlinedCard title="Network" icon="lan" accessory={addButton}>
       <SwitchRow
         title="Network MIDI"
         subtitle={
@@ -62,7 +62,6 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
           label: 'Open the guide',
           onPress: () => navigation.navigate('Guide', { guideId: 'network-windows' }),
         }}
-        style={styles.footer}
       />
       {isAdding && <AddSessionDialog selection={selection} onClose={() => setIsAdding(false)} />}
     </OutlinedCard>
@@ -70,8 +69,6 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   addButton: { margin: -spacing.sm },
-  footer: { marginTop: 'auto' },
   lastRow: { marginBottom: spacing.sm },
 });

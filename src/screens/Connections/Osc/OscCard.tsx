@@ -80,7 +80,6 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
       title="OSC"
       icon="access-point"
       accessory={isLocked && <LockBadge feature="osc" />}
-      style={styles.card}
     >
       <OscForm controller={controller} isReadOnly={isLocked} />
       {isConfigured && <OscSwitches controller={controller} />}
@@ -113,6 +112,5 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-  footer: { marginTop: 'auto', paddingTop: spacing.sm, gap: spacing.md },
+  footer: { paddingTop: spacing.sm, gap: spacing.md },
 });

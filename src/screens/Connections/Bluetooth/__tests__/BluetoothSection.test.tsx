@@ -1,27 +1,23 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createDevServices } from '../../../../../dev/createDevServices';
 import { createManualClock } from '../../../../../tests/manualClock';
+import { pressElement } from '../../../../../tests/pressElement';
 import { renderApp } from '../../../../../tests/renderApp';
 import type { BluetoothAvailability } from '../../../../services/bluetooth/BluetoothService';
 import { SCAN_DURATION_MS } from '../useBluetoothScan';
 
 const DENIED_TITLE = 'Bluetooth access is not allowed';
 
-async function pressControl(role: 'button' | 'switch' | 'tab', name: string) {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
-
 async function openConnections(availability: BluetoothAvailability = 'notAsked') {
   const clock = createManualClock();
   const services = createDevServices({}, { clock });
   services.bluetooth.setAvailability(availability);
   await renderApp({}, services);
-  await pressControl('tab', 'Connections');
+  await pressElement('tab', 'Connections');
   const advanceClock = (durationMs = 1_000) => act(async () => clock.advance(durationMs));
   async function scanForDevices() {
-    await pressControl('button', 'Scan');
+    await pressElement('button', 'Scan');
     await advanceClock();
   }
   return { ...services, advanceClock, scanForDevices };
@@ -31,7 +27,7 @@ test('acceptance 11: a scan without permission shows the explanation and a setti
   const { device, scanForDevices } = await openConnections('denied');
   await scanForDevices();
   expect(screen.getByText(/Faderloom needs it to find wireless MIDI devices/)).toBeOnTheScreen();
-  await pressControl('button', 'Open Settings');
+  await pressElement('button', 'Open Settings');
   expect(device.openSettingsCount).toBe(1);
 });
 
@@ -72,7 +68,7 @@ test('offers no scan on a device without Bluetooth', async () => {
 test('turns a nearby device into a port', async () => {
   const { midi, advanceClock, scanForDevices } = await openConnections();
   await scanForDevices();
-  await pressControl('button', 'Connect Stage Piano');
+  await pressElement('button', 'Connect Stage Piano');
   await advanceClock();
   expect(midi.listPorts().at(-1)).toMatchObject({ name: 'Stage Piano', kind: 'bluetooth' });
   expect(screen.queryByRole('button', { name: 'Connect Stage Piano' })).toBeNull();
@@ -82,7 +78,7 @@ test('names the device that did not connect', async () => {
   const { bluetooth, advanceClock, scanForDevices } = await openConnections();
   await scanForDevices();
   bluetooth.isFailing = true;
-  await pressControl('button', 'Connect Stage Piano');
+  await pressElement('button', 'Connect Stage Piano');
   await advanceClock();
   expect(screen.getByText('Stage Piano did not connect')).toBeOnTheScreen();
 });
@@ -99,13 +95,13 @@ test('ends a scan that finds nothing with advice', async () => {
 test('stops scanning when the user leaves the screen', async () => {
   const { bluetooth, scanForDevices } = await openConnections();
   await scanForDevices();
-  await pressControl('tab', 'Library');
+  await pressElement('tab', 'Library');
   expect(bluetooth.activeScanCount).toBe(0);
 });
 
 test('makes this device visible to a computer', async () => {
   const { advanceClock } = await openConnections();
-  await pressControl('switch', 'Connect from a computer');
+  await pressElement('switch', 'Connect from a computer');
   await advanceClock();
   expect(screen.getByRole('switch', { name: 'Connect from a computer' })).toBeChecked();
 });
