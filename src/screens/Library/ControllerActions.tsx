@@ -37,7 +37,8 @@ export function ControllerActions({
   async function duplicateController(): Promise<void> {
     try {
       const result = await stores.library.getState().duplicateController(controllerId);
-      if (result === 'limitReached') openUpgrade('controllerLimit', duplicateController);
+      if (result === 'limitReached')
+        openUpgrade('controllerLimit', () => void duplicateController());
       else if (result === 'saved') showToast(`Duplicated “${name}”.`, { tone: 'success' });
     } catch {
       showToast(`“${name}” could not be read, so it was not duplicated.`, { tone: 'error' });
