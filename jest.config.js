@@ -11,7 +11,11 @@ const createPlatformProject = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   resolver: RESOLVER,
   setupFiles: ['<rootDir>/tests/setup/loadCanvasKit.js'],
+  // A real timer of a list or a navigator could fire between two steps of a test, outside `act`.
+  // Fake timers advance only inside `waitFor` and `findBy…`, however busy the machine is.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   setupFilesAfterEnv: [
+    '<rootDir>/tests/setup/failOnConsole.js',
     '<rootDir>/tests/setup/mockNativeLibraries.js',
     '<rootDir>/tests/setup/mockPreviewQueue.js',
     '<rootDir>/tests/setup/mockSurfaceFonts.js',
@@ -30,7 +34,10 @@ const logicProject = {
   testMatch: ['**/*.test.ts'],
   resolver: RESOLVER,
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
-  setupFilesAfterEnv: ['<rootDir>/tests/setup/seedPropertyTests.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/setup/failOnConsole.js',
+    '<rootDir>/tests/setup/seedPropertyTests.js',
+  ],
 };
 
 module.exports = {
