@@ -57,15 +57,13 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
         isAnimated={isExpanded}
       />
       <TextField
-        ref={text.ref}
+        {...text}
         label="Message"
-        value={text.value}
         placeholder={PLACEHOLDER_TEXT}
         maxLength={MAX_BILLBOARD_LENGTH}
         hint={getTextHint(text.value, isExpanded)}
         error={fieldState.error?.message}
         returnKeyType="done"
-        onChange={text.onChange}
       />
       <View style={styles.row}>
         <SelectField
