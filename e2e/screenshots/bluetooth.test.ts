@@ -1,4 +1,4 @@
-import { openApp } from '../support/app';
+import { expect, openApp } from '../support/app';
 import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('Bluetooth', async (page, capture) => {
@@ -10,6 +10,9 @@ defineScreenshots('Bluetooth', async (page, capture) => {
   }
 
   await openApp(page, { library: 1, storage: 'memory' });
+  // The Library draws its previews only while it is in front, and a capture waits for them.
+  await expect(page.getByText('Controller 1')).toBeVisible();
+  await expect(page.getByLabel('Loading preview')).toHaveCount(0);
   await page.getByRole('tab', { name: 'Connections' }).tap();
   await findButton('Scan').tap();
   await captureCard('scanning', 'Foot Controller');
