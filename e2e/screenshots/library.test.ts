@@ -24,6 +24,10 @@ defineScreenshots('first launch', async (page, capture) => {
     devHarness.stores.startup.setState({ status: 'failed', failure: 'disk I/O error' })
   );
   await capture('library-failed');
+  // The Library throws when it formats this failure.
+  await page.evaluate(() => devHarness.stores.startup.setState({ failure: Object.create(null) }));
+  await page.getByText('Something went wrong').waitFor();
+  await capture('render-error');
 });
 
 defineScreenshots('library', async (page, capture) => {
