@@ -10,7 +10,7 @@ const scrollToText = (page: Page, text: string) =>
     .last()
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
-/** Keeps a varied stream arriving on the port "Monitor", and a fader's values going out. */
+/** Keeps a varied stream arriving on the port "Monitor". */
 function startTraffic(page: Page) {
   return page.evaluate(() => {
     const messages = [
