@@ -39,7 +39,8 @@ export function PreviewColumns({
     sizeClass === 'compactLandscape'
       ? { height: height - SHORT_CHROME_HEIGHT }
       : { aspectRatio: 1.5 };
-  const hasTwoColumns = width > height && width >= MIN_TWO_COLUMN_WIDTH * useColumnScale();
+  const columnScale = useColumnScale();
+  const hasTwoColumns = width > height && width >= MIN_TWO_COLUMN_WIDTH * columnScale;
   const { name, type } = document.controller;
   const [chosenIndex, setChosenIndex] = useState<number>();
   const firstIndex = Math.max(
