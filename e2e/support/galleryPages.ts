@@ -115,7 +115,7 @@ const createBackgroundsPage = () =>
       { label: 'Plain' },
       { label: 'Image', imageUri: GALLERY_IMAGE_URI },
       { label: 'Blurred image', imageUri: GALLERY_IMAGE_URI, effect: { blur: 16, tint: 0 } },
-      { label: 'Tinted image', imageUri: GALLERY_IMAGE_URI, effect: { blur: 4, tint: 45 } },
+      { label: 'Tinted image', imageUri: GALLERY_IMAGE_URI, effect: { blur: 4, tint: 70 } },
       { label: 'Missing image', imageUri: 'images/missing.png' },
     ];
     backgrounds.forEach((fields, index) => {

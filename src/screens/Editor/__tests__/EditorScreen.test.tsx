@@ -117,6 +117,16 @@ test('an image that cannot be decoded has a message, and the panel keeps its tex
   expect(getDraft().pages[0].modules[0].texture).toBe('wood');
 });
 
+test('an image that replaces a texture starts out darkened', async () => {
+  const { services, getDraft } = await openEditor({ plan: 'pro' });
+  await pressButtons('Add Panel');
+  await pressButtons(/^Texture: /);
+  await pressElement('radio', 'Wood');
+  services.images.setNextPickedImage({ base64: '/9j/' });
+  await pressButtons('Choose an image');
+  expect(getDraft().pages[0].modules[0].effect).toEqual({ blur: 0, tint: 70 });
+});
+
 test('Save commits nothing while a field holds input that the draft could not take', async () => {
   const { getSaved } = await openFader();
   await typeText('Channel', '1');

@@ -13,7 +13,9 @@ import { useAppContext } from '../../../hooks/useAppContext';
 import { useFeatureGate } from '../../../hooks/useFeature';
 import type { ModuleFieldsProps } from './useModuleForm';
 
-const DEFAULT_EFFECT = { blur: 0, tint: 15 };
+const TEXTURE_EFFECT = { blur: 0, tint: 15 };
+/** The controls' labels are light, so a photo starts out darkened. */
+const IMAGE_EFFECT = { blur: 0, tint: 70 };
 
 const TEXTURE_OPTIONS: ChoiceOption<PanelTexture | undefined>[] = [
   { value: undefined, label: 'None' },
@@ -36,10 +38,13 @@ export function BackgroundFields({ control }: ModuleFieldsProps): ReactElement {
 
   function setBackground(nextTexture?: PanelTexture, nextImageUri?: string): void {
     setImageError(undefined);
+    const isSameKind = Boolean(nextImageUri) === Boolean(imageUri);
+    const defaultEffect = nextImageUri ? IMAGE_EFFECT : TEXTURE_EFFECT;
+    const nextEffect = isSameKind ? (effect ?? defaultEffect) : defaultEffect;
     form.setValues({
       texture: nextTexture,
       imageUri: nextImageUri,
-      effect: (nextTexture ?? nextImageUri) ? (effect ?? DEFAULT_EFFECT) : undefined,
+      effect: (nextTexture ?? nextImageUri) ? nextEffect : undefined,
     });
   }
 
