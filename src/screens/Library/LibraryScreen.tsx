@@ -62,7 +62,6 @@ export function LibraryScreen({
       )}
       {message ? (
         <ChromeTextScale>
-          {' '}
           <NoticeBanner
             tone="warning"
             message={message}
