@@ -9,7 +9,7 @@ import type { SocketRole } from './socketPair';
 
 const INVITE_INTERVAL_MS = 1_000;
 const MAX_INVITE_COUNT = 5;
-const DATA_INVITATION_TIMEOUT_MS = 6_000;
+const DATA_INVITATION_TIMEOUT_MS = 5_500;
 const FIRST_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 10_000;
 
@@ -58,6 +58,11 @@ function getAddresses({ host, port }: SocketAddress): Attempt['addresses'] {
   return { control: { host, port }, data: { host, port: port + 1 } };
 }
 
+/** Keeps two devices from inviting each other at the same moment every time. */
+function addJitter(delayMs: number, maxJitterMs: number): number {
+  return delayMs + Math.random() * maxJitterMs;
+}
+
 export function createPeerSession(
   initialPeer: NetworkPeer,
   options: PeerSessionOptions
@@ -104,8 +109,7 @@ export function createPeerSession(
 
   function retryAfterBackoff(failure: SessionFailure): void {
     endAttempt();
-    // The jitter keeps two devices from inviting each other at the same moment every time.
-    restartTimer(() => void startInviting(), backoffMs * (1 + Math.random() / 2));
+    restartTimer(() => void startInviting(), addJitter(backoffMs, backoffMs / 2));
     backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
     setStatus({ state: 'joining', failure });
   }
@@ -210,8 +214,10 @@ export function createPeerSession(
       remoteSsrc: ssrc,
       addresses: getAddresses(sender),
     };
-    // The computer may have stopped inviting while the user was deciding.
-    restartTimer(() => void startInviting(), DATA_INVITATION_TIMEOUT_MS);
+    // The peer may have stopped inviting while the user was deciding, or have accepted an
+    // invitation that crossed its own.
+    const timeoutMs = addJitter(DATA_INVITATION_TIMEOUT_MS, INVITE_INTERVAL_MS);
+    restartTimer(() => void startInviting(), timeoutMs);
     sendHandshake(attempt, 'control', 'accept');
   }
 
