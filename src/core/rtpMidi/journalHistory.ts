@@ -1,7 +1,7 @@
 import { MAX_7_BIT, NOTE_ON, PITCH_BEND, PITCH_BEND_CENTER, SUSTAIN_PEDAL } from '../midi/messages';
 import { encodeJournal, type JournalEntry } from './encodeJournal';
 import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
-import { listSupersededKeys } from './parameterKeys';
+import { isParameterKey, listSupersededKeys } from './parameterKeys';
 
 /** Keeps a journal under 900 bytes when the peer's feedback is late or absent. */
 const MAX_ENTRY_COUNT = 256;
@@ -26,6 +26,8 @@ interface HistoryEntry extends JournalEntry {
 function isRelease({ key, value, previousValue }: HistoryEntry): boolean {
   const type = (key >> 8) & 0xf0;
   if (type === PITCH_BEND) return value === PITCH_BEND_CENTER;
+  // Repeated alone, data entry would change the parameter that the peer last saw selected.
+  if (isParameterKey(key)) return false;
   // A button jumps from 127 to 0, which tells it from a fader that is moved to 0.
   const isSwitch = (key & 0x7f) === SUSTAIN_PEDAL || previousValue === MAX_7_BIT;
   return value === 0 && (type === NOTE_ON || isSwitch);

@@ -7,6 +7,7 @@ const DATA_DECREMENT = 97;
 const DATA_CONTROLLERS = [dataEntryMsb, dataEntryLsb, DATA_INCREMENT, DATA_DECREMENT];
 const SUPERSEDED_BY_NRPN = [...DATA_CONTROLLERS, rpnMsb, rpnLsb];
 const SUPERSEDED_BY_RPN = [...DATA_CONTROLLERS, nrpnMsb, nrpnLsb];
+const PARAMETER_CONTROLLERS = new Set([...DATA_CONTROLLERS, nrpnMsb, nrpnLsb, rpnMsb, rpnLsb]);
 const NO_KEYS: readonly number[] = [];
 
 const SUPERSEDED_CONTROLLERS = new Map<number, readonly number[]>([
@@ -25,4 +26,9 @@ export function listSupersededKeys(key: number): readonly number[] {
   if (((key >> 8) & 0xf0) !== CONTROL_CHANGE) return NO_KEYS;
   const controllers = SUPERSEDED_CONTROLLERS.get(key & 0x7f);
   return controllers?.map((controller) => (key & 0xff00) | controller) ?? NO_KEYS;
+}
+
+/** True when `key` selects an RPN or NRPN, or sets the value of the selected one. */
+export function isParameterKey(key: number): boolean {
+  return ((key >> 8) & 0xf0) === CONTROL_CHANGE && PARAMETER_CONTROLLERS.has(key & 0x7f);
 }

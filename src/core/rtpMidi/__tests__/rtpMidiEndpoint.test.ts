@@ -85,6 +85,14 @@ test('removes the port of a silent peer', async () => {
   expect(tablet.endpoint.portProvider.listPorts()).toEqual([]);
 });
 
+test('connects two peers whose invitations cross', async () => {
+  const { clock, tablet, computer } = await createTestPeers();
+  tablet.join(computer.host.address);
+  computer.join(tablet.host.address);
+  await advanceTime(clock, 60_000);
+  expect(tablet.getStatus()?.state).toBe('connected');
+});
+
 test('reconnects after an outage, and sends nothing from it', async () => {
   const { clock, tablet, computer, connect } = await createTestPeers();
   await connect();
@@ -123,6 +131,21 @@ test.each([
   computer.host.isOnline = true;
   await advanceTime(clock, 40_000);
   expect(computer.receivedMessages).toEqual([press, release]);
+});
+
+test('repeats no data entry whose parameter selection was lost', async () => {
+  const { clock, tablet, computer, connect } = await createTestPeers();
+  await connect();
+  const firstParameterAtMaximum = ['B0 63 00', 'B0 62 01', 'B0 06 7F'];
+  const secondParameterAtZero = ['B0 63 00', 'B0 62 02', 'B0 06 00'];
+  tablet.send(...firstParameterAtMaximum);
+  await advanceTime(clock, 1_000);
+  computer.host.isOnline = false;
+  tablet.send(...secondParameterAtZero);
+  await advanceTime(clock, 10_000);
+  computer.host.isOnline = true;
+  await advanceTime(clock, 40_000);
+  expect(computer.receivedMessages).toEqual(firstParameterAtMaximum);
 });
 
 test('lists no port until a clock exchange has completed', async () => {
