@@ -27,6 +27,7 @@ function createSlowClock() {
 test.each([
   ['uncompressed', createMk2Xml(NODES)],
   ['saved by a text editor', `\uFEFF\r\n${createMk2Xml(NODES).replaceAll('\n', '\r\n')}`],
+  ['written with spaces around "="', createMk2Xml(NODES).replaceAll(/ type=/g, ' type\n = ')],
 ])('a layout that is %s gives the same controller', async (_, variant) => {
   expect((await convertFile(variant)).document).toEqual((await convertFile(LAYOUT)).document);
 });
@@ -53,6 +54,11 @@ test('expands predefined and numeric entities', async () => {
   );
 });
 
+test('keeps the spaces inside an attribute value that has spaces around its "="', async () => {
+  const { modules } = await convertFile(createMap("A = 'B'").replaceAll(' value=', ' value = '));
+  expect(modules.find(({ keyswitch }) => keyswitch)?.keyswitch?.entries[0]?.label).toBe("A = 'B'");
+});
+
 test('reads an attribute value with ">" that spans two decoded parts', async () => {
   const name = 'Long >'.padEnd(20_000);
   const { modules } = await convertFile(createMap(name));
@@ -70,6 +76,9 @@ test.each([
   ['truncated XML', createMap('Long').slice(0, -40), 'damaged or incomplete near line'],
   ['a wrong closing tag far down', `<a>${'<b/>\n'.repeat(9000)}</c>`, 'near line 9001'],
   ['an attribute without quotes', '<plist version=1/>', 'missing attribute value quotes'],
+  ['a repeated attribute', '<plist version = "1" version = "2"/>', 'already defined'],
+  ['a reference to NUL', createMap('&#0;'), 'undefined entity “&#0;”'],
+  ['a reference to a surrogate', createMap('&#xD800;'), 'undefined entity “&#xD800;”'],
   ['two documents', '<plist/><plist/>', 'more than one root element'],
   ['a bare ampersand', createMap('Horns & tuba'), 'undefined entity “&”'],
   ['a truncated layout', LAYOUT.subarray(0, -20), 'damaged or incomplete'],

@@ -9,11 +9,15 @@ const PREDEFINED_ENTITIES = new Map([
   ['quot', '"'],
 ]);
 
+/** False for NaN, NUL and surrogates, which no text may contain. */
+function isCharacter(codePoint: number): boolean {
+  const isSurrogate = codePoint >= 0xd800 && codePoint <= 0xdfff;
+  return codePoint > 0 && codePoint <= MAX_CODE_POINT && !isSurrogate;
+}
+
 function expandReference(hex?: string, decimal?: string, name = ''): string | undefined {
   const codePoint = hex ? Number.parseInt(hex, 16) : Number(decimal);
-  return codePoint <= MAX_CODE_POINT
-    ? String.fromCodePoint(codePoint)
-    : PREDEFINED_ENTITIES.get(name);
+  return isCharacter(codePoint) ? String.fromCodePoint(codePoint) : PREDEFINED_ENTITIES.get(name);
 }
 
 /**

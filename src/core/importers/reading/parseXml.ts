@@ -1,4 +1,4 @@
-import { Parser } from 'saxen';
+import { type Attributes, type GetContext, Parser } from 'saxen';
 
 import { MAX_NESTING_DEPTH } from '../../controller/limits';
 import { FileProblemError } from '../../controllerFile/FileProblemError';
@@ -8,6 +8,7 @@ import { expandEntities } from './expandEntities';
 
 /** Bounds the memory of a small file that unpacks to millions of empty elements. */
 const MAX_RETAINED_ELEMENTS = 500_000;
+const ATTRIBUTE_ASSIGNMENT = /(\S)\s*=\s*("[^"]*"|'[^']*')/g;
 
 export interface XmlElement {
   name: string;
@@ -34,6 +35,16 @@ function checkLimits(depth: number, retainedCount: number): void {
   }
 }
 
+/** Parses `tag` again without white space around "=", which XML allows and saxen does not. */
+function reparseAttributes(tag: string, onMalformed: (warning: Error) => never): Attributes {
+  let attributes: Attributes = {};
+  new Parser()
+    .on('warn', onMalformed)
+    .on('openTag', (_name, getAttributes) => (attributes = getAttributes()))
+    .write(tag.replace(ATTRIBUTE_ASSIGNMENT, '$1=$2'));
+  return attributes;
+}
+
 /**
  * Returns the root element. Only predefined and numeric entities are expanded; a reference to any
  * other is an error. When `consumeElement` returns true for a complete element, its children are
@@ -50,9 +61,18 @@ export async function parseXml(
   let retainedCount = 0;
   let root: XmlElement | undefined;
   let parsedLineCount = 0;
+  let reparsedAttributes: Attributes | undefined;
 
-  function reportSyntaxError({ message }: Error, getContext: () => { line: number }): never {
+  function reportSyntaxError({ message }: Error, getContext: GetContext): never {
     throw createDamageError(` near line ${parsedLineCount + getContext().line + 1}: ${message}`);
+  }
+
+  function readAttributes(getAttributes: () => Attributes): Attributes {
+    // `getAttributes` emits the warnings that set `reparsedAttributes`.
+    const parsedAttributes = getAttributes();
+    const attributes = reparsedAttributes ?? parsedAttributes;
+    reparsedAttributes = undefined;
+    return attributes;
   }
 
   function appendText(text: string): void {
@@ -64,7 +84,7 @@ export async function parseXml(
   parser.on('cdata', appendText);
   parser.on('openTag', (name, getAttributes) => {
     checkLimits(openElements.length + 1, ++retainedCount);
-    const attributes = getAttributes();
+    const attributes = readAttributes(getAttributes);
     for (const key in attributes) {
       attributes[key] = expandEntities(attributes[key] ?? '', refuseEntity);
     }
@@ -86,7 +106,10 @@ export async function parseXml(
   parser.on('error', reportSyntaxError);
   // A warning is a malformed attribute, or text outside the root such as the end of a DOCTYPE.
   parser.on('warn', (warning, getContext) => {
-    if (!warning.message.includes('outside of root')) reportSyntaxError(warning, getContext);
+    if (warning.message.includes('outside of root')) return;
+    reparsedAttributes ??= reparseAttributes(getContext().data, (cause) =>
+      reportSyntaxError(cause, getContext)
+    );
   });
 
   // Each write ends with "<", which no attribute value contains. saxen would end a tag at a ">" in
