@@ -55,8 +55,8 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
 
   function continueSetup(): void {
     const [output, ...otherOutputs] = ports.filter((port) => port.hasOutput);
-    const isOnlyChoice = output !== undefined && otherOutputs.length === 0 && !selection.hasOutput;
-    if (step.id === 'scan' && isOnlyChoice) {
+    const isOnlyChoice = output !== undefined && otherOutputs.length === 0;
+    if (step.id === 'scan' && isOnlyChoice && !selection.hasPresentPort) {
       selection.assignDevice(output);
       setStepIndex(STEPS.findIndex(({ id }) => id === 'test'));
     } else {

@@ -10,8 +10,8 @@ export interface PortSelection extends PortChoices {
   isPreempted: boolean;
   /** The controller has neither an input nor an output, so a default replaces nothing. */
   isUnassigned: boolean;
-  /** The output is set and present. */
-  hasOutput: boolean;
+  /** The input or the output is set and present. */
+  hasPresentPort: boolean;
   /** Undefined clears `roles`. */
   assignPort: (roles: readonly PortRole[], port: PortInfo | undefined) => void;
   /** Assigns `output`, and the input that belongs to the same device. */
@@ -35,12 +35,13 @@ export function usePortSelection(controller: Controller | undefined): PortSelect
   const configurePorts = useAppStore('library', (state) => state.configurePorts);
   if (!controller) return undefined;
   const choices = resolvePortChoices(controller, ports, status?.midi === 'lost');
+  const { midiIn, midiOut } = choices.portIds;
   return {
     ...choices,
     controller,
     isPreempted: status?.isPreempted ?? false,
     isUnassigned: controller.midiInPort === undefined && controller.midiOutPort === undefined,
-    hasOutput: ports.some(({ id }) => id === choices.portIds.midiOut),
+    hasPresentPort: ports.some(({ id }) => id === midiIn || id === midiOut),
     assignPort(roles, port) {
       const assignments = roles.map((role) => createPortAssignment(role, port));
       const settings = assignments.reduce((merged, assignment) => ({ ...merged, ...assignment }));
