@@ -46,6 +46,7 @@ export function StripTabs<TValue extends string | number>({
         horizontal={!isStacked}
         scrollEnabled={!isStacked}
         showsHorizontalScrollIndicator={false}
+        style={styles.scroll}
         contentContainerStyle={isStacked ? styles.stackedTabs : styles.tabs}
       >
         {options.map((option) => {
@@ -103,6 +104,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineColor: palette.borderDefault,
   },
+  // In Yoga, unlike CSS, a growing child stretches `track` to the height of the bar around it.
+  scroll: { flexGrow: 0 },
   tabs: { flexGrow: 1 },
   cell: { flexGrow: 1, flexDirection: 'row' },
   stackedTabs: { flexDirection: 'row', flexWrap: 'wrap' },
