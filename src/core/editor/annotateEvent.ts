@@ -32,6 +32,11 @@ const SELECTOR_CAPTIONS: Record<number, string | undefined> = {
   [CONTROLLERS.rpnLsb]: 'RPN LSB',
 };
 
+const DATA_ENTRY_CAPTIONS: Record<number, string | undefined> = {
+  [CONTROLLERS.dataEntryMsb]: 'data MSB',
+  [CONTROLLERS.dataEntryLsb]: 'data LSB',
+};
+
 function annotateChannelMessage(
   event: ControlEvent,
   message: Uint8Array,
@@ -63,9 +68,10 @@ function annotateChannelMessage(
       return [annotateStatus('Bend'), annotateValue('LSB', first), annotateValue('MSB', second)];
     default: {
       const selector = event.type === 'cc' ? undefined : SELECTOR_CAPTIONS[first];
+      const dataEntry = event.type === 'cc' ? undefined : DATA_ENTRY_CAPTIONS[first];
       return [
         annotateStatus('CC'),
-        { byte: first, caption: selector ?? `no. ${first}` },
+        { byte: first, caption: selector ?? dataEntry ?? `no. ${first}` },
         selector ? { byte: second, caption: `${second}` } : annotateValue('value', second),
       ];
     }

@@ -29,6 +29,7 @@ test.each([
     createEvent('e', 'programChange', { bankMsb: 2 }),
     ['B0 CC, ch 1|00 bank MSB|02 2', 'C0 Program, ch 1|7F no. 127'],
   ],
+  [createEvent('e', 'nrpn'), expect.arrayContaining(['B0 CC, ch 1|06 data MSB|7F value 127'])],
 ])('annotates the bytes of event %#', (event, expected) => {
   const messages = annotateEvent(event, { ...RANGE, baseChannel: 1 }, 1, 'C3');
   const texts = messages.map((bytes) =>
