@@ -15,6 +15,8 @@ export interface ActionButtonProps extends Omit<SpringPressableProps, 'children'
   trailingIcon?: IconGlyphName;
   /** Shows progress in place of the icon and ignores presses. */
   isBusy?: boolean;
+  /** Truncates the label. For labels that the user wrote, which can be of any length. */
+  numberOfLines?: number;
 }
 
 export function ActionButton({
@@ -23,12 +25,15 @@ export function ActionButton({
   icon,
   trailingIcon,
   isBusy = false,
+  numberOfLines,
   feature,
   onPress,
   style,
   ...pressableProps
 }: ActionButtonProps): ReactElement {
-  const { container, contentColor } = BUTTON_VARIANTS[variant];
+  // The dark label of a primary button is unreadable on the dimmed accent color.
+  const shownVariant = variant === 'primary' && pressableProps.isDisabled ? 'tonal' : variant;
+  const { container, contentColor } = BUTTON_VARIANTS[shownVariant];
   return (
     <SpringPressable
       aria-label={label}
@@ -42,7 +47,12 @@ export function ActionButton({
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={contentColor} />}
       {!isBusy && icon && <Icon name={icon} size={20} color={contentColor} />}
-      <AppText variant="button" color={contentColor} style={styles.label}>
+      <AppText
+        variant="button"
+        color={contentColor}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={20} color={contentColor} />}

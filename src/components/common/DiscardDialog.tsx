@@ -10,6 +10,7 @@ export function DiscardDialog(
     <ConfirmDialog
       {...props}
       title="Discard your changes?"
+      message="They have not been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -16,6 +16,7 @@ export interface NoticeBannerProps {
   icon?: IconGlyphName;
   title?: string;
   message: string;
+  messageColor?: string;
   action?: LabeledAction;
   /** Whether a screen reader speaks it when it appears. By default, warnings and errors. */
   isAnnounced?: boolean;
@@ -32,6 +33,7 @@ export function NoticeBanner({
   icon = NOTICE_TONES[tone].icon,
   title,
   message,
+  messageColor = palette.textSecondary,
   action,
   isAnnounced = tone === 'warning' || tone === 'error',
   onDismiss,
@@ -50,7 +52,7 @@ export function NoticeBanner({
       <View style={styles.body}>
         <View style={[styles.texts, { flexBasis: minTextWidth }]}>
           {title ? <AppText variant="button">{title}</AppText> : null}
-          <AppText color={palette.textSecondary} style={styles.message}>
+          <AppText color={messageColor} style={styles.message}>
             {message}
           </AppText>
         </View>

@@ -23,5 +23,5 @@ export function SectionHeader({ title, accessory }: SectionHeaderProps): ReactEl
 
 const styles = StyleSheet.create({
   row: { minHeight: spacing.xl, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingLeft: SHEET_PADDING,
     paddingRight: spacing.sm,
   },
-  titles: { flex: 1, gap: 2 },
+  titles: { flex: 1, gap: 2, paddingVertical: spacing.sm },
 });

@@ -30,7 +30,7 @@ export function ToastLayer({ banner, edge }: ToastLayerProps): ReactElement {
   return (
     <View style={[styles.layer, !banner.onDismiss && styles.passiveLayer, position]}>
       <ChromeTextScale>
-        <NoticeBanner {...banner} style={styles.toast} />
+        <NoticeBanner {...banner} messageColor={palette.textPrimary} style={styles.toast} />
       </ChromeTextScale>
     </View>
   );
