@@ -5,7 +5,7 @@ const CHOOSE_PORTS: GuideSection = {
   title: 'Choose the port',
   steps: [
     'In Faderloom, open Connections and choose your controller at the top.',
-    'Turn on In and Out for the port. Its dot turns green.',
+    'Turn on In and Out for the port. Both buttons light up.',
     'In your music software, enable the same port as a MIDI input and output.',
     'Move a control. Activity in Connections shows every message that is sent and received.',
   ],

@@ -74,7 +74,7 @@ export function ScanStep({ transport, ports }: ScanStepProps): ReactElement {
           />
           <StepList steps={listSetupSteps(transport, computer, platform)} />
         </>
-        <OutlinedCard title="Found" icon="radar" style={styles.results}>
+        <OutlinedCard title="Devices" icon="radar" style={styles.results}>
           <ScanResults transport={transport} ports={ports} />
         </OutlinedCard>
       </StepColumns>

@@ -31,6 +31,12 @@ const TEST_NOTE_TEXTS = {
   failed: 'The port is not open. Check the connection.',
 };
 
+const LISTENING_TEXTS = {
+  modular: 'Send any MIDI to this port from your computer. Skip this if you only send.',
+  daw: 'Add this port as a control surface in your DAW, then move a fader there.',
+  grid: 'Add this port as a Launchpad X in your DAW, then launch a clip there.',
+};
+
 /** The Note Off follows at once, so the test can never leave a note sounding. */
 async function sendTestNote(hub: PortProvider, portId: string, channel: number): Promise<void> {
   const output = await hub.openOutput(portId);
@@ -61,10 +67,7 @@ function TestNoteRow({ selection }: { selection: PortSelection }): ReactElement 
 function IncomingTest({ selection: { controller } }: { selection: PortSelection }): ReactElement {
   const traffic = useTrafficMonitor(controller.id, INCOMING_FILTER);
   const [latestMessage] = traffic.messages;
-  const instruction =
-    controller.type === 'modular'
-      ? 'Send any MIDI to this port from your computer. Skip this if you only send.'
-      : 'Add this port as a control surface in your DAW, then move a fader or launch a clip there.';
+  const instruction = LISTENING_TEXTS[controller.type];
   return (
     <OutlinedCard style={styles.activity}>
       {latestMessage ? (

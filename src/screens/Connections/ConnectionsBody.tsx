@@ -53,6 +53,8 @@ export function ConnectionsBody({
   const bluetoothCard = <BluetoothCard selection={selection} />;
   const rowHeight = useMessageRowLayout().height;
   const fittingRowCount = Math.floor((height - ACTIVITY_CHROME_HEIGHT) / rowHeight);
+  // Without a controller there are no messages to fill the column with.
+  const isActivityFullHeight = hasThreeColumns && controller !== undefined;
 
   return (
     <>
@@ -75,7 +77,7 @@ export function ConnectionsBody({
         <TrafficCard
           key={controller?.id}
           controllerId={controller?.id}
-          rowCount={Math.max(MIN_ACTIVITY_ROW_COUNT, hasThreeColumns ? fittingRowCount : 0)}
+          rowCount={Math.max(MIN_ACTIVITY_ROW_COUNT, isActivityFullHeight ? fittingRowCount : 0)}
           style={hasThreeColumns && styles.activityColumn}
         />
       </View>

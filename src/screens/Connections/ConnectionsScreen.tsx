@@ -38,6 +38,7 @@ export function ConnectionsScreen(): ReactElement {
       {!controller && (
         <NoticeBanner
           tone="accent"
+          icon="view-grid-plus-outline"
           title="No controller yet"
           message="Create one, then choose here where it sends and receives."
           action={{

@@ -27,6 +27,7 @@ export function ControllerPicker({ controller, onChange }: ControllerPickerProps
       <ActionButton
         aria-label={`Ports for ${controller.name}`}
         label={controller.name}
+        numberOfLines={1}
         icon={CONTROLLER_TYPE_ICONS[controller.type]}
         trailingIcon="chevron-down"
         style={isNarrow ? styles.rowButton : styles.headerButton}

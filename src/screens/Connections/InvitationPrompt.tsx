@@ -13,7 +13,8 @@ import { useScreenMargins } from '../../components/common/ScreenFrame';
 import type { PeerAddress } from '../../core/network/peers';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppContext';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { palette, radii, sizes, spacing } from '../../theme/tokens';
 
 function useIsSurfaceShown(): boolean {
   const container = useContext(NavigationContainerRefContext);
@@ -76,10 +77,13 @@ export function InvitationPrompt(): ReactElement | null {
   const isSurfaceShown = useIsSurfaceShown();
   const insets = useSafeAreaInsets();
   const margins = useScreenMargins();
+  const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
   useAnnouncement(inviter && `${inviter.name} wants to connect`);
   if (!inviter) return null;
+  // On a phone the notice spans the width, so it goes above the surface's bottom row of buttons.
+  const bottomOffset = isNarrow ? sizes.touchTarget + spacing.xl : spacing.sm;
   const position = isSurfaceShown
-    ? { bottom: insets.bottom + spacing.sm }
+    ? { bottom: insets.bottom + bottomOffset }
     : { top: insets.top + spacing.sm };
   return (
     <View style={[styles.overlay, margins, position]}>

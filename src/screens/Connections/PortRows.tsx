@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { StatusDot } from '../../components/common/StatusDot';
 import type { MissingPort } from '../../core/network/portChoices';
+import type { ConnectionSummary } from '../../core/runtime/connectionSummary';
 import type { PortInfo } from '../../core/runtime/ports';
 import { palette } from '../../theme/tokens';
 import { ActionRow } from './ActionRow';
@@ -13,17 +14,25 @@ interface PortRowsProps {
   selection: PortSelection | undefined;
 }
 
+function describePort(port: PortInfo, selection: PortSelection | undefined): ConnectionSummary {
+  const isChosen = Object.values(selection?.portIds ?? {}).includes(port.id);
+  if (isChosen && selection?.isPreempted) return { status: 'preempted', text: 'In use' };
+  return { status: 'connected', text: isChosen ? 'Connected' : 'Available' };
+}
+
 export function PortRows({ ports, selection }: PortRowsProps): ReactElement[] {
-  const chosenIds = Object.values(selection?.portIds ?? {});
-  return ports.map((port) => (
-    <ActionRow
-      key={port.id}
-      title={port.name}
-      subtitle={chosenIds.includes(port.id) && !selection?.isPreempted ? 'Connected' : 'Available'}
-      leading={<StatusDot status="connected" />}
-      trailing={selection ? <RoleToggles port={port} selection={selection} /> : null}
-    />
-  ));
+  return ports.map((port) => {
+    const { status, text } = describePort(port, selection);
+    return (
+      <ActionRow
+        key={port.id}
+        title={port.name}
+        subtitle={text}
+        leading={<StatusDot status={status} />}
+        trailing={selection ? <RoleToggles port={port} selection={selection} /> : null}
+      />
+    );
+  });
 }
 
 interface MissingPortRowProps {

@@ -7,6 +7,7 @@ import { ChromeTextScale } from '../../components/common/ChromeTextScale';
 import { EmptyState } from '../../components/common/EmptyState';
 import { OutlinedCard } from '../../components/common/OutlinedCard';
 import { SpringPressable } from '../../components/common/SpringPressable';
+import { formatCount } from '../../core/common/formatCount';
 import type { LoggedMessage } from '../../core/monitor/describeMessage';
 import { isDefaultFilter, type TrafficFilter } from '../../core/monitor/trafficFilter';
 import { useAppStore } from '../../hooks/useAppContext';
@@ -31,7 +32,7 @@ interface MessageLogProps {
 
 function describeLog(isPaused: boolean, messageCount: number, droppedCount: number): string {
   const state = isPaused
-    ? `Paused with ${messageCount} listed. Tap one for all its bytes.`
+    ? `Paused. ${formatCount(messageCount, 'message')}. Tap one for details.`
     : 'Live. Pause to scroll back and see all bytes.';
   return droppedCount > 0 ? `${state} Network packets ignored: ${droppedCount}.` : state;
 }

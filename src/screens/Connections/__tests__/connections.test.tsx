@@ -29,6 +29,16 @@ async function renderConnections(options: DevOptions = {}) {
   return { ...app, network: app.services.network, runAction, pressControl, getController };
 }
 
+async function renderPreemptedController() {
+  const app = await renderConnections({ open: 'daw' });
+  const { library, runtime } = app.stores;
+  await app.runAction(async () => {
+    await library.getState().duplicateController(OPENED_CONTROLLER_ID);
+    await runtime.getState().startRuntime(library.getState().entries[1]!.controller.id);
+  });
+  return app;
+}
+
 describe('ports', () => {
   test('sets the input and the output separately', async () => {
     const { pressControl, getController } = await renderConnections({ port: 'none' });
@@ -74,14 +84,13 @@ describe('ports', () => {
     });
   });
 
+  test('shows the port of another DAW controller as in use', async () => {
+    await renderPreemptedController();
+    expect(screen.getByText('In use')).toBeOnTheScreen();
+  });
+
   test('takes a port back from another DAW controller', async () => {
-    const { stores, runAction, pressControl } = await renderConnections({ open: 'daw' });
-    await runAction(async () => {
-      await stores.library.getState().duplicateController(OPENED_CONTROLLER_ID);
-      await stores.runtime
-        .getState()
-        .startRuntime(stores.library.getState().entries[1]!.controller.id);
-    });
+    const { stores, pressControl } = await renderPreemptedController();
     await pressControl('Use this port here');
     expect(stores.runtime.getState().statuses.get(OPENED_CONTROLLER_ID)).toMatchObject({
       midi: 'connected',
@@ -148,6 +157,18 @@ describe('network MIDI', () => {
     const { stores, pressControl } = await renderConnections();
     await pressControl('Join automatically');
     expect(stores.network.getState().joinsAutomatically).toBe(false);
+  });
+});
+
+describe('guided setup', () => {
+  test('keeps a working input when it finds one new output', async () => {
+    const { services, runAction, pressControl, getController } = await renderConnections();
+    await pressControl('Send to Monitor');
+    await runAction(() => services.midi.addPort('Pedal', 'bluetooth'));
+    await pressControl('Guided setup');
+    await pressControl('Bluetooth');
+    await pressControl('Continue');
+    expect(getController().midiInPortName).toBe('Monitor');
   });
 });
 
