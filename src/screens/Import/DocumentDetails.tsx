@@ -44,7 +44,7 @@ export function DocumentDetails({ document }: { document: ControllerDocument }):
         <OutlinedCard title="Expansion items" icon="star-four-points">
           <AppText color={palette.textSecondary} style={styles.explanation}>
             {isPlayOnly
-              ? 'It plays in full on your plan. To edit it, unlock the marked items.'
+              ? 'This controller plays in full on your plan. To edit it, unlock the marked items.'
               : 'Your plan includes all of these.'}
           </AppText>
           {features.map((feature) => (

@@ -13,8 +13,8 @@ import { palette, spacing } from '../../theme/tokens';
 import { describeDocument } from './describeDocument';
 
 const MIN_TWO_COLUMN_WIDTH = 780;
-/** The header and the footer of a phone in landscape. */
-const SHORT_CHROME_HEIGHT = 160;
+/** The header, the page tabs and the caption, on a phone in landscape. */
+const SHORT_CHROME_HEIGHT = 180;
 
 interface PreviewColumnsProps {
   document: ControllerDocument;

@@ -18,7 +18,7 @@ interface ReviewFrameProps {
   children: ReactNode;
 }
 
-/** The screen around a preview: the plan's limit above it, and the buttons below it. */
+/** The screen around a preview: the plan's limit and the buttons. */
 export function ReviewFrame({
   title,
   subtitle,
@@ -28,25 +28,28 @@ export function ReviewFrame({
   children,
 }: ReviewFrameProps): ReactElement {
   const { isAdding, addToLibrary } = useAddToLibrary();
-  const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
+  const { sizeClass } = useLayoutSize();
+  const isShort = sizeClass === 'compactLandscape';
+  const buttons = (
+    <>
+      <ActionButton label="Other file" onPress={onPickFile} />
+      <ActionButton
+        label="Add to library"
+        variant="primary"
+        isBusy={isAdding || isBusy}
+        isDisabled={file.controllers.length === 0}
+        style={sizeClass === 'compactPortrait' && styles.fill}
+        onPress={() => void addToLibrary(file)}
+      />
+    </>
+  );
   return (
     <ScreenFrame
       title={title}
       subtitle={subtitle}
       hasBackButton
-      footer={
-        <>
-          <ActionButton label="Other file" onPress={onPickFile} />
-          <ActionButton
-            label="Add to library"
-            variant="primary"
-            isBusy={isAdding || isBusy}
-            isDisabled={file.controllers.length === 0}
-            style={isNarrow && styles.fill}
-            onPress={() => void addToLibrary(file)}
-          />
-        </>
-      }
+      actions={isShort && buttons}
+      footer={!isShort && buttons}
     >
       {!isAdding && <PlanLimitNotice addedCount={file.controllers.length} />}
       {children}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { ListRow } from '../../components/common/ListRow';
@@ -38,9 +38,15 @@ export function SectionsRow({
           <>
             <ActionButton
               label={isComplete ? 'Choose none' : 'Choose all'}
+              style={styles.button}
               onPress={() => onChange(isComplete ? [...sections.keys()] : [])}
             />
-            <ActionButton label="Done" variant="primary" onPress={() => setIsOpen(false)} />
+            <ActionButton
+              label="Done"
+              variant="primary"
+              style={styles.button}
+              onPress={() => setIsOpen(false)}
+            />
           </>
         }
       >
@@ -68,3 +74,5 @@ export function SectionsRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flex: 1 } });
