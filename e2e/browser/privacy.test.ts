@@ -85,7 +85,7 @@ const VISITS: Record<RouteName, (page: Page) => Promise<void>> = {
     await clickButtons(page, 'Back');
   },
   async TemplateSettings(page) {
-    await chooseCardAction(page, 'Studio Mix', 'Template settings');
+    await chooseCardAction(page, 'Studio Mix', 'Template Settings');
     await getButton(page, /^Template: /).waitFor();
     await clickButtons(page, 'Back');
   },

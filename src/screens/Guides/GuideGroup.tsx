@@ -24,6 +24,7 @@ const ICONS_BY_ID_PREFIX: Record<string, IconGlyphName> = {
   osc: 'access-point',
   first: 'pencil-ruler',
   troubleshooting: 'wrench-outline',
+  grid: 'play-outline',
 };
 
 interface GuideGroupProps {

@@ -60,7 +60,7 @@ export function ControllerActions({
             onSelect: () => navigation.navigate('Editor', { controllerId }),
           },
           type === 'daw' && {
-            label: 'Template settings',
+            label: 'Template Settings',
             icon: 'tune-variant',
             onSelect: () => navigation.navigate('TemplateSettings', { controllerId }),
           },

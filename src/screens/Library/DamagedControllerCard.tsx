@@ -29,7 +29,7 @@ export function DamagedControllerCard({
         Can’t be read
       </AppText>
       <AppText variant="label" color={palette.textSecondary} style={styles.text}>
-        It is damaged or from a newer version. Update the app or restore a backup.
+        It is damaged, or it needs an app update.
       </AppText>
       <View style={styles.actions}>
         <ActionButton
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    marginHorizontal: -12,
+    marginHorizontal: -spacing.md,
   },
   text: { textAlign: 'center' },
 });

@@ -71,7 +71,7 @@ export function LayoutPicker({
     <View style={[styles.grid, { gap }]}>
       <LayoutCard
         name="Blank"
-        description="An empty page, opened in the Editor."
+        description="An empty page, opened in the Editor"
         preview={
           <View style={styles.blankPreview}>
             <IconTile icon="plus" hue={palette.accent} size={52} />

@@ -12,6 +12,7 @@ import { SwitchRow } from '../../components/common/SwitchRow';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useControllerSharing } from '../../hooks/useControllerSharing';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { AppSettings } from '../../stores/settingsStore';
 import { palette, spacing } from '../../theme/tokens';
 import { AboutCard } from './AboutCard';
@@ -23,8 +24,12 @@ const MIDDLE_C_OPTIONS: ChoiceOption<AppSettings['middleC']>[] = [
 ];
 
 export function SettingsScreen(): ReactElement {
+  const isRegular = useLayoutSize().sizeClass === 'regular';
   return (
-    <ScreenFrame title="Settings">
+    <ScreenFrame
+      title="Settings"
+      subtitle={isRegular ? 'Preferences and backups for this device' : undefined}
+    >
       <CardColumns
         start={
           <OutlinedCard title="Default theme" icon="palette-outline">
