@@ -100,6 +100,17 @@ describe.each(AREAS)('%s in %j', (arrangement, area) => {
   });
 });
 
+test('Bank and Cycle keep their frames in every view of an upright phone', () => {
+  const shortcutNotes: number[] = [NOTES.bankLeft, NOTES.bankRight, NOTES.cycle];
+  const [expected, ...others] = listReachableLayouts('portrait', { width: 374, height: 700 }).map(
+    ({ elements }) =>
+      elements.filter(
+        (element) => element.kind === 'button' && shortcutNotes.includes(element.note)
+      )
+  );
+  for (const shortcuts of others) expect(shortcuts).toEqual(expected);
+});
+
 test('half of a tablet shows every fader, with strip buttons of 44 points', () => {
   const [{ elements }] = listReachableLayouts('tall', { width: 573, height: 755 });
   const buttonSides = elements

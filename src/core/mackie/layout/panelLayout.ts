@@ -53,9 +53,13 @@ function layoutNavigation(rect: Rect): DawElement[] {
   ];
 }
 
-function layoutTabContent(rect: Rect, tab: PanelTab): DawElement[] {
+function layoutTabContent(
+  rect: Rect,
+  tab: PanelTab,
+  omittedNotes: readonly number[]
+): DawElement[] {
   if (tab === 'Jog') return layoutNavigation(rect);
-  const notes = NOTES_BY_TAB[tab];
+  const notes = NOTES_BY_TAB[tab].filter((note) => !omittedNotes.includes(note));
   const fitsFourRows = rect.height >= 2 * TWO_ROW_HEIGHT;
   return layoutButtons(rect, notes, fitsFourRows ? 2 : Math.ceil(notes.length / 2));
 }
@@ -63,7 +67,8 @@ function layoutTabContent(rect: Rect, tab: PanelTab): DawElement[] {
 function layoutTabCard(
   frame: Rect,
   tabs: readonly PanelTab[],
-  requestedTab: PanelTab
+  requestedTab: PanelTab,
+  omittedNotes: readonly number[] = []
 ): DawElement[] {
   const selectedTab = tabs.includes(requestedTab) ? requestedTab : 'Function';
   const [tabRow, content] = splitRows(
@@ -82,7 +87,7 @@ function layoutTabCard(
   return [
     { kind: 'card', frame },
     ...layoutViewSwitches(tabRow, switches),
-    ...layoutTabContent(content, selectedTab),
+    ...layoutTabContent(content, selectedTab, omittedNotes),
   ];
 }
 
@@ -116,11 +121,15 @@ export function layoutSidePanel(rect: Rect, tab: PanelTab, modifierHeading: stri
   ];
 }
 
-/** The same buttons behind More, stacked for a narrow area, with a row for `extraNotes`. */
+/**
+ * The same buttons behind More, stacked for a narrow area, with a row for `extraNotes`. The tabs
+ * leave out `omittedNotes`, which the rest of the layout shows.
+ */
 export function layoutTallMorePanel(
   rect: Rect,
   tab: PanelTab,
-  extraNotes: readonly number[]
+  extraNotes: readonly number[],
+  omittedNotes: readonly number[] = []
 ): DawElement[] {
   const [assignments, extras, tabCard, modifiers] = splitRows(
     rect,
@@ -130,7 +139,7 @@ export function layoutTallMorePanel(
   return [
     ...layoutButtons(assignments, ASSIGNMENT_NOTES, 3),
     ...layoutButtons(extras, extraNotes),
-    ...layoutTabCard(tabCard, MORE_PANEL_TABS, tab),
+    ...layoutTabCard(tabCard, MORE_PANEL_TABS, tab, omittedNotes),
     ...layoutButtons(modifiers, MODIFIER_NOTES),
   ];
 }

@@ -39,6 +39,7 @@ const PAGE_STRIP_COUNT = 4;
 const SIDE_COLUMN_WIDTH = 138;
 const PHONE_COLUMN_HEIGHT = 330;
 const MORE_ROWS = [CHANNEL_NOTES, DISPLAY_NOTES];
+const SHORTCUT_NOTES = [...BANK_NOTES, NOTES.cycle];
 const STRIP_BUTTON_LABELS = { record: 'Rec', solo: 'Solo', mute: 'Mute', select: 'Select' };
 
 function listPageSwitches(view: DawViewState): ViewSwitch[] {
@@ -93,12 +94,9 @@ export function arrangePortrait(bounds: Rect, view: DawViewState): Arrangement {
     ...layoutViewSwitches(pages, listPageSwitches(view)),
     ...layoutDisplay(display, faderIndexes),
     ...(view.showsMore
-      ? layoutTallMorePanel(body, view.panelTab, MORE_ROWS.flat())
+      ? layoutTallMorePanel(body, view.panelTab, MORE_ROWS.flat(), SHORTCUT_NOTES)
       : layoutStrips(body, faderIndexes)),
-    // The Modes tab has the same note, and a scene shows each button once.
-    ...(view.showsMore
-      ? layoutButtons(buttons, BANK_NOTES)
-      : layoutButtons(buttons, [...BANK_NOTES, NOTES.cycle])),
+    ...layoutButtons(buttons, SHORTCUT_NOTES),
     ...layoutViewSwitches(switches, [createMasterSwitch(view), createMoreSwitch(view)]),
     ...layoutButtons(transport, TRANSPORT_NOTES),
   ];
