@@ -63,15 +63,16 @@ export function ControllerMenu({
     >
       <View style={styles.actions}>
         {[...actions, ...(isLocked ? [] : frameActions)].map((action) => (
-          <ActionButton
-            key={action.label}
-            label={action.label}
-            icon={action.icon}
-            feature={action.feature}
-            variant={action.isSelected ? 'selected' : 'tonal'}
-            style={styles.action}
-            onPress={() => runAction(action)}
-          />
+          <View key={action.label} style={styles.cell}>
+            <ActionButton
+              label={action.label}
+              icon={action.icon}
+              feature={action.feature}
+              variant={action.isSelected ? 'selected' : 'tonal'}
+              style={styles.action}
+              onPress={() => runAction(action)}
+            />
+          </View>
         ))}
       </View>
       {otherControllers.length > 0 && (
@@ -96,6 +97,8 @@ export function ControllerMenu({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '45%' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  // Two cells in a row are exactly half each; a longer label takes the whole row.
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: spacing.xs },
+  action: { paddingHorizontal: spacing.sm },
 });

@@ -100,7 +100,7 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
         <StripButton
           icon="alert-octagon-outline"
           label="Panic"
-          showsLabel={layout.showsLabels}
+          showsLabel={layout.showsPanicLabel}
           style={fillStyle}
           onPress={session.panic}
         />

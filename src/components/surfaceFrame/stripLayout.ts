@@ -26,6 +26,8 @@ export interface StripLayout {
   /** How many of the optional buttons fit. */
   visibleButtonCount: number;
   showsStatusText: boolean;
+  /** Panic is needed in a hurry, so it gets its label before the other buttons do. */
+  showsPanicLabel: boolean;
   showsLabels: boolean;
 }
 
@@ -34,6 +36,7 @@ export const STACKED_STRIP_LAYOUT: StripLayout = {
   isCenterInline: false,
   visibleButtonCount: 1,
   showsStatusText: false,
+  showsPanicLabel: false,
   showsLabels: false,
 };
 
@@ -49,6 +52,7 @@ export function computeStripLayout(width: number, contents: StripContents): Stri
     isCenterInline,
     visibleButtonCount,
     showsStatusText: isCenterInline && spareWidth >= labelWidth,
+    showsPanicLabel: isCenterInline && spareWidth >= 2 * labelWidth,
     showsLabels: isCenterInline && spareWidth >= (visibleButtonCount + 2) * labelWidth,
   };
 }
