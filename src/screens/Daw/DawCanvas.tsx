@@ -8,7 +8,7 @@ import { useMeasuredSize } from '../../components/surface/useMeasuredSize';
 import type { ThemeId } from '../../core/controller/documentSchema';
 import { type DawArrangement, layoutDawSurface } from '../../core/mackie/layout/dawLayout';
 import type { DawViewState } from '../../core/mackie/layout/elements';
-import type { Size } from '../../core/surface/geometry';
+import { insetRect, type Size } from '../../core/surface/geometry';
 import { toViewRect } from '../../core/surface/viewport';
 import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
 
@@ -47,7 +47,8 @@ function MeasuredCanvas(props: DawCanvasProps & { size: Size }): ReactElement {
     };
   }, [arrangement, size.width, size.height, view, settings, themeId]);
   const scene = useMemo(() => createScene(layout), [createScene, layout]);
-  const { x, y, width, height } = toViewRect(viewport, layout.displayFrame);
+  // The extra point covers the displays' edge pixels at a fractional scale.
+  const { x, y, width, height } = insetRect(toViewRect(viewport, layout.displayFrame), -1);
 
   return (
     <>

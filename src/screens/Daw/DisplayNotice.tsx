@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
+import { getNoticeColors } from '../../components/host/noticeColors';
 import type { SurfaceNotice } from '../../components/host/useHostNotice';
 import { STRIP_FONT_SCALE, StripButton } from '../../components/surfaceFrame/StripButton';
-import { mixColors } from '../../core/common/color';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { palette, radii, spacing } from '../../theme/tokens';
@@ -14,10 +14,7 @@ import { palette, radii, spacing } from '../../theme/tokens';
 export function DisplayNotice({ icon, hue, title, message, action }: SurfaceNotice): ReactElement {
   const { sizeClass } = useLayoutSize();
   useAnnouncement(`${title}. ${message}`);
-  const colors = {
-    backgroundColor: mixColors(palette.surfaceSunken, hue, 0.08),
-    borderColor: mixColors(palette.surfaceSunken, hue, 0.4),
-  };
+  const colors = getNoticeColors(hue);
   return (
     <View style={[styles.notice, sizeClass === 'compactLandscape' && styles.flush, colors]}>
       {sizeClass !== 'compactPortrait' && <Icon name={icon} color={hue} />}

@@ -5,6 +5,7 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { cardStyles } from '../../components/common/OutlinedCard';
+import { getNoticeColors } from '../../components/host/noticeColors';
 import type { SurfaceNotice } from '../../components/host/useHostNotice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette, spacing } from '../../theme/tokens';
@@ -24,7 +25,10 @@ export function GridNotice(props: GridNoticeProps): ReactElement {
   const { title, message, hue, action } = notice;
   useAnnouncement(`${title}. ${message}`);
   return (
-    <View role="status" style={[cardStyles.outline, isRow ? styles.row : styles.column, style]}>
+    <View
+      role="status"
+      style={[cardStyles.outline, isRow ? styles.row : styles.column, getNoticeColors(hue), style]}
+    >
       <View style={[styles.texts, isRow && styles.fill]}>
         <View style={styles.titleRow}>
           <View style={[styles.dot, { backgroundColor: hue }]} />
