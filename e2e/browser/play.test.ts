@@ -115,6 +115,13 @@ test('a Program Change selects a page', async ({ page }) => {
 test.describe('on a phone', () => {
   test.use({ viewport: { width: 390, height: 844 } });
 
+  test('a wide page suggests turning the device until it is turned', async ({ page }) => {
+    await openApp(page, { open: 'modular', starter: 'poly-synth' });
+    await expect(page.getByText('Too small? Turn your device.')).toBeVisible();
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect(page.getByText('Controls too small?')).toBeVisible();
+  });
+
   test('zoom makes the narrowest fader a full touch target', async ({ page }) => {
     await openApp(page, { open: 'modular', starter: 'poly-synth' });
     await getButton(page, 'Zoom in').click();

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { NoticeBanner } from '../../components/common/NoticeBanner';
 import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useNetworkJoin } from '../../hooks/useNetworkJoin';
 import { useConnectionSummary } from '../../hooks/usePorts';
 import { spacing } from '../../theme/tokens';
@@ -12,6 +13,7 @@ import { spacing } from '../../theme/tokens';
 export function NoPortHint(): ReactElement | null {
   const { controller, isLocked } = useSurfaceSession();
   const { status } = useConnectionSummary(controller);
+  const isRegular = useLayoutSize().sizeClass === 'regular';
   const navigation = useAppNavigation();
   const [isDismissed, setIsDismissed] = useState(false);
   const [hasConnected, setHasConnected] = useState(false);
@@ -34,9 +36,13 @@ export function NoPortHint(): ReactElement | null {
           navigation.navigate('ControllerConnections', { controllerId: controller.id }),
       }}
       onDismiss={() => setIsDismissed(true)}
-      style={styles.banner}
+      style={[styles.banner, isRegular && styles.wideMargin]}
     />
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginHorizontal: 12, marginBottom: spacing.sm } });
+// The margins match those of the strip above.
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
+  wideMargin: { marginHorizontal: 12 },
+});

@@ -74,6 +74,7 @@ export function PageSurface({ device, page, themeId }: PageSurfaceProps): ReactE
         {zoomScale !== undefined && (
           <ZoomBar
             isBeside={isBarBeside}
+            suggestsRotation={isBarBeside ? page.height > page.width : page.width > page.height}
             onToggle={() => setFocus(focus ? undefined : { x: 0, y: 0 })}
             overview={
               viewport &&

@@ -12,12 +12,19 @@ export const ZOOM_BAR_PADDING = 6;
 
 interface ZoomBarProps {
   isBeside: boolean;
+  /** The page is wide and its area tall, or the reverse. */
+  suggestsRotation: boolean;
   /** Present while zoomed. */
   overview?: ReactNode;
   onToggle: () => void;
 }
 
-export function ZoomBar({ isBeside, overview, onToggle }: ZoomBarProps): ReactElement {
+export function ZoomBar({
+  isBeside,
+  suggestsRotation,
+  overview,
+  onToggle,
+}: ZoomBarProps): ReactElement {
   return (
     <View style={[styles.bar, isBeside ? styles.beside : styles.below]}>
       {overview ?? (
@@ -27,7 +34,7 @@ export function ZoomBar({ isBeside, overview, onToggle }: ZoomBarProps): ReactEl
           maxFontSizeMultiplier={STRIP_FONT_SCALE}
           style={[styles.hint, isBeside && styles.centeredText]}
         >
-          Controls too small?
+          {suggestsRotation ? 'Too small? Turn your device.' : 'Controls too small?'}
         </AppText>
       )}
       <StripButton
