@@ -21,7 +21,7 @@ export function FieldRow({ largeTextColumnCount = 2, children }: FieldRowProps):
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: { flexWrap: 'wrap' },
+  wrappingRow: { flexWrap: 'wrap', alignItems: 'stretch' },
   wrappingCell: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', gap: spacing.sm },
   fullLine: { flexBasis: '100%' },
 });

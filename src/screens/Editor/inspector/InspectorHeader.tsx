@@ -6,7 +6,7 @@ import type { IconGlyphName } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { IconTile } from '../../../components/common/IconTile';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { fontScaleLimits, palette } from '../../../theme/tokens';
+import { fontScaleLimits, palette, sizes } from '../../../theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { NO_SELECTION } from '../sessionStore';
 import { SelectionButtons } from './SelectionButtons';
@@ -70,5 +70,13 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 8,
   },
-  titles: { flex: 1, marginLeft: 10, marginRight: 6, gap: 1 },
+  // As high as the buttons, so that the header keeps its height without a selection.
+  titles: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginLeft: 10,
+    marginRight: 6,
+    gap: 1,
+  },
 });

@@ -33,6 +33,7 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
   function renderStepRow(step: ModuleStep, index: number): ReactElement {
     const name = `step ${index + 1}`;
     const isOpen = index === openIndex;
+    const shownColor = step.color ?? form.values.color;
     const updateStep = (changes: Partial<ModuleStep>): void =>
       setSteps(replaceItem(steps, index, { ...step, ...changes }));
     return (
@@ -59,7 +60,7 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
             style={styles.toggle}
             onPress={() => setOpenIndex(isOpen ? undefined : index)}
           >
-            <View style={[styles.swatch, { backgroundColor: step.color ?? form.values.color }]} />
+            <View style={[styles.swatch, { backgroundColor: shownColor }]} />
             <Icon
               name={isOpen ? 'chevron-up' : 'chevron-down'}
               size={18}
@@ -71,7 +72,7 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
           <>
             <ColorSwatches
               label={`Color of ${name}`}
-              value={step.color}
+              value={shownColor}
               onChange={(color) => updateStep({ color })}
             />
             <View style={styles.actions}>
@@ -99,7 +100,7 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
     <ModalSheet
       isVisible
       title="Named steps"
-      subtitle={form.getError('stepList') ?? `${steps.length} of at most ${MAX_STEP_LIST_ENTRIES}`}
+      subtitle={form.getError('stepList') ?? `${steps.length} of ${MAX_STEP_LIST_ENTRIES}`}
       placement="side"
       maxWidth={440}
       isScrollable={false}
