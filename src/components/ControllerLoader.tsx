@@ -7,6 +7,7 @@ import { useAppStore } from '../hooks/useAppContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useControllerRuntime } from '../hooks/useControllerRuntime';
 import { findEntry } from '../stores/libraryEntry';
+import { palette } from '../theme/tokens';
 import { EmptyState } from './common/EmptyState';
 import { LoadingPlaceholder } from './common/LoadingPlaceholder';
 import { ScreenFrame } from './common/ScreenFrame';
@@ -65,4 +66,7 @@ export function ControllerLoader({ controllerId, children }: ControllerLoaderPro
   );
 }
 
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1, minHeight: 200 } });
+const styles = StyleSheet.create({
+  // The default fill would be a bright flash at this size, on a dark stage.
+  placeholder: { flexGrow: 1, minHeight: 200, backgroundColor: palette.surfaceCard },
+});

@@ -5,7 +5,14 @@ import { encodeAscii, encodeFaderValue, encodeMackieSysex } from '../../core/mac
 import { layoutDawSurface } from '../../core/mackie/layout/dawLayout';
 import { INITIAL_VIEW_STATE } from '../../core/mackie/layout/elements';
 import { createMackieDevice } from '../../core/mackie/mackieDevice';
-import { FADER_COUNT, getModelId, SYSEX_COMMANDS } from '../../core/mackie/protocol';
+import {
+  CELL_LENGTH,
+  FADER_COUNT,
+  getModelId,
+  listConsecutive,
+  STRIP_COUNT,
+  SYSEX_COMMANDS,
+} from '../../core/mackie/protocol';
 import { createDawSceneFactory } from '../../core/mackie/scene/dawScene';
 import { createMessageOutput } from '../../core/midi/createMessageOutput';
 import { createScenePreview, type SurfacePreview } from '../surface/SurfacePreview';
@@ -13,7 +20,7 @@ import { drawDawVisual } from './drawDawVisual';
 
 const PREVIEW_SIZE = { width: 1156, height: 748 };
 
-/** The tablet layout at rest: every fader at 0 dB and the template's name on the display. */
+/** The tablet layout at rest: every fader at 0 dB and a track name on each strip's display. */
 export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const clock = systemClock;
   const output = createMessageOutput(clock, () => undefined);
@@ -24,7 +31,10 @@ export function createDawPreview(document: ControllerDocument): SurfacePreview {
     device.receiveMidi(encodeFaderValue(index, settings.unityValue));
   }
   const modelId = getModelId(settings.model, settings.isExtender);
-  const displayData = [0, ...encodeAscii(settings.template.name)];
+  const trackNames = listConsecutive(1, STRIP_COUNT).map((number) =>
+    `Track ${number}`.padEnd(CELL_LENGTH)
+  );
+  const displayData = [0, ...encodeAscii(trackNames.join(''))];
   device.receiveMidi(encodeMackieSysex(modelId, SYSEX_COMMANDS.displayText, displayData));
 
   const createScene = createDawSceneFactory({ device, settings, clock });
