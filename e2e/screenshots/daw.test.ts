@@ -85,7 +85,7 @@ defineScreenshots('DAW sheets', async (page, capture) => {
     devHarness.billing.ownedProductIds = [];
     return devHarness.stores.plan.getState().refreshEntitlements();
   });
-  await page.getByText('You can play this controller').scrollIntoViewIfNeeded();
+  await page.getByText('This controller is play-only').scrollIntoViewIfNeeded();
   await capture('daw-template-settings-read-only');
 });
 
@@ -93,7 +93,7 @@ defineScreenshots('DAW states', async (page, capture) => {
   await openApp(page, { open: 'daw', template: 'logic' });
   await getControl(page, 'Fader 1').waitFor();
   await capture('daw-waiting-essential');
-  await pressButton(page, 'Show steps');
+  await page.getByRole('button', { name: 'Show steps' }).tap();
   await capture('daw-setup-steps');
   await closeSheet(page);
   await chooseDawAction(page, 'Template Settings');

@@ -25,7 +25,7 @@ export function OscArgumentFields({ form }: Pick<EventFieldsProps, 'form'>): Rea
           setArguments(replaceItem(oscArguments, index, argument));
         const constantProps = {
           label: `Constant ${index + 1}`,
-          placeholder: 'Value',
+          placeholder: 'None',
           error: form.getError(`oscArguments.${index}.constant`),
           style: formStyles.cell,
         };

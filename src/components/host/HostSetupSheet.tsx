@@ -4,6 +4,7 @@ import { ActionButton } from '../common/ActionButton';
 import { ModalSheet } from '../common/ModalSheet';
 import { NoticeBanner } from '../common/NoticeBanner';
 import type { LabeledAction } from '../common/noticeTones';
+import { formStyles } from '../liveForm/FieldRow';
 
 interface HostSetupSheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -27,6 +28,7 @@ export function HostSetupSheet(props: HostSetupSheetProps): ReactElement {
         <ActionButton
           label="Done"
           variant={isConnected ? 'primary' : 'secondary'}
+          style={formStyles.cell}
           onPress={onClose}
         />
       }

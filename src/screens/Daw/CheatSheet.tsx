@@ -88,7 +88,7 @@ export function CheatSheet({ settings, onClose }: CheatSheetProps): ReactElement
           <EmptyState
             icon="magnify"
             title="No matching buttons"
-            message={`Nothing in the ${template.name} template mentions "${query.trim()}".`}
+            message={`Nothing in the ${template.name} template mentions “${query.trim()}”.`}
             action={{ label: 'Show all buttons', onPress: () => setQuery('') }}
           />
         )}

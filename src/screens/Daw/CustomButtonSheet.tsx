@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { ColorSwatches } from '../../components/common/ColorSwatches';
@@ -70,17 +71,22 @@ export function CustomButtonSheet({
     <ModalSheet
       isVisible
       title={`Customize ${templateName}`}
-      subtitle="Your events replace this button's function in the DAW."
+      subtitle="Your events replace this button’s function in the DAW."
       placement="side"
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       footer={
         <>
           {savedButton && (
-            <ActionButton label="Reset to template" onPress={() => saveButton(undefined)} />
+            <ActionButton
+              label="Reset to template"
+              style={styles.footerButton}
+              onPress={() => saveButton(undefined)}
+            />
           )}
           <ActionButton
             label="Save button"
             variant="primary"
+            style={styles.footerButton}
             onPress={() => void handleSubmit(submitButton)()}
           />
         </>
@@ -130,3 +136,5 @@ export function CustomButtonSheet({
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({ footerButton: { flexGrow: 1, flexShrink: 1 } });

@@ -22,7 +22,7 @@ export function PlayOnlyNotice({ controller, lockedFeatures }: PlayOnlyNoticePro
       <EmptyState
         icon="lock-outline"
         title="This controller is play-only"
-        message={`It plays in full, and nothing has been removed. Editing it needs PRO, because it uses: ${titles}.`}
+        message={`It plays in full, and nothing has been removed. Editing needs PRO, which includes what it uses: ${titles}.`}
         action={{
           label: 'Play',
           icon: 'play',

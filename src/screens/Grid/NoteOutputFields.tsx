@@ -83,7 +83,7 @@ export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps):
         hint={
           hasNotePort
             ? undefined
-            : 'These channels can’t launch a clip. A second output allows all 16.'
+            : 'Channels that would launch clips are left out. A separate note output allows all 16.'
         }
         options={createNumberOptions(hasNotePort ? ALL_CHANNELS : FREE_CHANNELS)}
         value={noteChannel}

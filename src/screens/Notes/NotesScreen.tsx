@@ -62,7 +62,7 @@ function ControllerNotes({ document }: { document: ControllerDocument }): ReactE
       ) : null}
       {listHelpPages(document).map((page) => (
         <Fragment key={page.id}>
-          <SectionHeader title={pages.length > 1 ? `Controls on ${page.name}` : 'Controls'} />
+          <SectionHeader title={pages.length > 1 ? `Controls · ${page.name}` : 'Controls'} />
           <ModuleHelpCard document={document} helpPage={page} />
         </Fragment>
       ))}

@@ -64,7 +64,7 @@ export function CustomButtonsCard({ document, onResetAll }: CustomButtonsCardPro
       <ConfirmDialog
         isVisible={isConfirmingReset}
         title="Reset all custom buttons?"
-        message={`Each returns to its function in the ${template.name} template. This can't be undone.`}
+        message={`Each returns to its function in the ${template.name} template. This cannot be undone.`}
         confirmLabel="Reset all"
         isDestructive
         onConfirm={() => {

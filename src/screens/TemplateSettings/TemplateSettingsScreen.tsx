@@ -70,7 +70,7 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
         />
         <SelectField
           label="Device ID"
-          hint="What your DAW sees. Change it if the DAW doesn't recognize the surface."
+          hint="What your DAW sees. Change it if the DAW doesn’t recognize the surface."
           options={MODEL_OPTIONS}
           value={settings.model}
           isDisabled={isDisabled}
@@ -95,8 +95,8 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
         <NoticeBanner
           tone="accent"
           icon="lock"
-          title="You can play this controller, but not change it"
-          message={`It uses a feature that your plan doesn't include: ${FEATURES[lockedFeature].title}.`}
+          title="This controller is play-only"
+          message={`It uses a feature that your plan doesn’t include: ${FEATURES[lockedFeature].title}.`}
           action={{ label: 'See plans', onPress: () => requireFeature(lockedFeature) }}
         />
       )}
