@@ -53,7 +53,7 @@ export function ConnectionsBody({
   const bluetoothCard = <BluetoothCard selection={selection} />;
   const rowHeight = useMessageRowLayout().height;
   const fittingRowCount = Math.floor((height - ACTIVITY_CHROME_HEIGHT) / rowHeight);
-  // Without a controller there are no messages to fill the column with.
+  // Without a controller, a notice above the cards takes part of the height.
   const isActivityFullHeight = hasThreeColumns && controller !== undefined;
 
   return (
