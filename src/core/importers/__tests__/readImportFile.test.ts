@@ -27,6 +27,10 @@ function createSlowClock() {
 test.each([
   ['uncompressed', createMk2Xml(NODES)],
   ['saved by a text editor', `\uFEFF\r\n${createMk2Xml(NODES).replaceAll('\n', '\r\n')}`],
+  [
+    'with a long comment full of tags',
+    createMk2Xml(NODES).replace('<node', `<!--${'<x> '.repeat(100_000)}--><node`),
+  ],
   ['written with spaces around "="', createMk2Xml(NODES).replaceAll(/ type=/g, ' type\n = ')],
 ])('a layout that is %s gives the same controller', async (_, variant) => {
   expect((await convertFile(variant)).document).toEqual((await convertFile(LAYOUT)).document);

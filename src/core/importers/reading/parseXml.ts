@@ -62,6 +62,7 @@ export async function parseXml(
   let root: XmlElement | undefined;
   let parsedLineCount = 0;
   let reparsedAttributes: Attributes | undefined;
+  let lengthSinceOpenTag = 0;
 
   function reportSyntaxError({ message }: Error, getContext: GetContext): never {
     throw createDamageError(` near line ${parsedLineCount + getContext().line + 1}: ${message}`);
@@ -84,6 +85,7 @@ export async function parseXml(
   parser.on('cdata', appendText);
   parser.on('openTag', (name, getAttributes) => {
     checkLimits(openElements.length + 1, ++retainedCount);
+    lengthSinceOpenTag = 0;
     const attributes = readAttributes(getAttributes);
     for (const key in attributes) {
       attributes[key] = expandEntities(attributes[key] ?? '', refuseEntity);
@@ -117,13 +119,16 @@ export async function parseXml(
   let pendingText = '';
   await decodeText(chunks, task, (text) => {
     const end = text.lastIndexOf('<') + 1;
-    if (end > 0) {
+    // saxen rescans an unfinished tag or section on each write, so writes double while one lasts.
+    if (end > 0 && pendingText.length + end >= lengthSinceOpenTag) {
       const content = pendingText + text.slice(0, end);
+      lengthSinceOpenTag += content.length;
       parser.write(content);
       parsedLineCount += content.split('\n').length - 1;
-      pendingText = '';
+      pendingText = text.slice(end);
+    } else {
+      pendingText += text;
     }
-    pendingText += text.slice(end);
   });
   parser.write(pendingText).end();
   if (!root) throw createDamageError(': no root element');
