@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement, type ReactElement } from 'react';
 
-import { App } from './src/App';
-import { createNativeServices } from './src/services/createNativeServices';
+import { App } from '@/App';
+import { createNativeServices } from '@/services/createNativeServices';
 
 // All windows run in one JavaScript runtime, and share these.
 const services = createNativeServices();

@@ -1,5 +1,10 @@
 const ROOTS = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'];
 const RESOLVER = '<rootDir>/tests/setup/resolveModule.js';
+// The `paths` of tsconfig.json.
+const PATH_ALIASES = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@(modules|dev|tests)/(.*)$': '<rootDir>/$1/$2',
+};
 // Published only as ES modules, so Babel has to compile them.
 const ES_MODULE_PACKAGES = 'osc-min|saxen|flatbush|flatqueue';
 
@@ -10,6 +15,7 @@ const createPlatformProject = (platform) => ({
   roots: ROOTS,
   testMatch: ['**/*.test.tsx'],
   resolver: RESOLVER,
+  moduleNameMapper: PATH_ALIASES,
   setupFiles: ['<rootDir>/tests/setup/loadCanvasKit.js'],
   // A real timer of a list or a navigator could fire between two steps of a test, outside `act`.
   // Fake timers advance only inside `waitFor` and `findBy…`, however busy the machine is.
@@ -33,6 +39,7 @@ const logicProject = {
   roots: ROOTS,
   testMatch: ['**/*.test.ts'],
   resolver: RESOLVER,
+  moduleNameMapper: PATH_ALIASES,
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
   setupFilesAfterEnv: [
     '<rootDir>/tests/setup/failOnConsole.js',

@@ -1,14 +1,14 @@
-import type { Clock } from '../src/core/common/clock';
-import { createListeners } from '../src/core/common/listeners';
-import type { Plan } from '../src/core/plans/features';
+import type { Clock } from '@/core/common/clock';
+import { createListeners } from '@/core/common/listeners';
+import type { Plan } from '@/core/document/plans/features';
 import {
   BillingError,
   type BillingFailure,
   type BillingService,
   type LegacyReceipt,
   type StoreReceipt,
-} from '../src/services/billing/BillingService';
-import type { KeyValueStorage } from '../src/services/storage/KeyValueStorage';
+} from '@/services/billing/BillingService';
+import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 export const FAKE_PRODUCT_IDS = { daw: 'app.faderloom.daw', pro: 'app.faderloom.pro' };
 

@@ -1,10 +1,10 @@
-import type { Clock } from '../src/core/common/clock';
-import { createListeners } from '../src/core/common/listeners';
+import type { Clock } from '@/core/common/clock';
+import { createListeners } from '@/core/common/listeners';
 import type {
   BluetoothAvailability,
   BluetoothService,
   NearbyDevice,
-} from '../src/services/bluetooth/BluetoothService';
+} from '@/services/bluetooth/BluetoothService';
 import type { FakeMidi } from './midi.fake';
 
 const RESPONSE_DELAY_MS = 200;

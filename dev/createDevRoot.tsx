@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import { AppState, Platform } from 'react-native';
 
-import { App } from '../src/App';
-import { deviceStorage } from '../src/services/storage/deviceStorage';
-import { getAppStores } from '../src/stores/appStores';
+import { App } from '@/App';
+import { deviceStorage } from '@/services/storage/deviceStorage';
+import { getAppStores } from '@/stores/appStores';
 import { createDevServices, devOptionsSchema } from './createDevServices';
 import { seedLibrary } from './seedLibrary';
 import { simulateFontScale } from './simulateFontScale';

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { type Clock, systemClock } from '../src/core/common/clock';
-import { dawTemplateIdSchema } from '../src/core/controller/dawStateSchema';
-import { controllerTypeSchema, themeIdSchema } from '../src/core/controller/documentSchema';
-import { planSchema } from '../src/core/plans/features';
-import type { AppServices } from '../src/services/AppServices';
-import type { KeyValueStorage } from '../src/services/storage/KeyValueStorage';
+import { type Clock, systemClock } from '@/core/common/clock';
+import { dawTemplateIdSchema } from '@/core/document/dawStateSchema';
+import { controllerTypeSchema, themeIdSchema } from '@/core/document/documentSchema';
+import { planSchema } from '@/core/document/plans/features';
+import type { AppServices } from '@/services/AppServices';
+import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { createFakeBluetooth, type FakeBluetooth } from './bluetooth.fake';
 import { createFakeDevice, type FakeDevice } from './device.fake';

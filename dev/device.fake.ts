@@ -1,5 +1,5 @@
-import { createListeners } from '../src/core/common/listeners';
-import type { DeviceService, HapticKind } from '../src/services/device/DeviceService';
+import { createListeners } from '@/core/common/listeners';
+import type { DeviceService, HapticKind } from '@/services/device/DeviceService';
 
 export interface FakeDevice extends DeviceService {
   playedHaptics: HapticKind[];

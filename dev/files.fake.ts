@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
-import type { FileService, IncomingFile } from '../src/services/files/FileService';
+import type { FileService, IncomingFile } from '@/services/files/FileService';
 
 export interface FakeFile {
   name: string;

@@ -1,5 +1,5 @@
-import type { CreateId } from '../src/core/controller/createDocument';
-import type { ImageService } from '../src/services/files/ImageService';
+import type { CreateId } from '@/core/document/createDocument';
+import type { ImageService } from '@/services/files/ImageService';
 
 export interface FakeImages extends ImageService {
   /** Base64 by `imageUri`. */

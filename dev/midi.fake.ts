@@ -1,6 +1,6 @@
-import type { Clock } from '../src/core/common/clock';
-import { createListeners, type Listeners, type Unsubscribe } from '../src/core/common/listeners';
-import type { PortInfo, PortKind, PortProvider } from '../src/core/runtime/ports';
+import type { Clock } from '@/core/common/clock';
+import { createListeners, type Listeners, type Unsubscribe } from '@/core/common/listeners';
+import type { PortInfo, PortKind, PortProvider } from '@/core/runtime/ports';
 import { createDemoClipHost } from './hosts/demoClipHost';
 import { createDemoDaw } from './hosts/demoDaw';
 import type { CreateHost, SimulatedHost } from './hosts/SimulatedHost';

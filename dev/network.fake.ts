@@ -1,10 +1,10 @@
-import type { Clock } from '../src/core/common/clock';
-import { DEFAULT_CONTROL_PORT } from '../src/core/rtpMidi/socketPair';
+import type { Clock } from '@/core/common/clock';
+import { DEFAULT_CONTROL_PORT } from '@/core/runtime/network/rtpMidi/socketPair';
 import type {
   BrowseListener,
   DiscoveredSession,
   NetworkService,
-} from '../src/services/network/NetworkService';
+} from '@/services/network/NetworkService';
 import { createDemoDaw } from './hosts/demoDaw';
 import type { CreateHost } from './hosts/SimulatedHost';
 import { createDemoComputer, type DemoComputer } from './network/demoComputer';

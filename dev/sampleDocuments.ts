@@ -1,10 +1,10 @@
-import { STARTER_LAYOUTS } from '../src/content/starters/starterLayouts';
-import { getControlHue } from '../src/core/common/color';
-import { type CreateId, createPage } from '../src/core/controller/createDocument';
-import { createEvent } from '../src/core/controller/createEvent';
-import { createModule } from '../src/core/controller/createModule';
-import type { ControllerPage } from '../src/core/controller/documentSchema';
-import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from '../src/core/controller/limits';
+import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
+import { getControlHue } from '@/core/common/color';
+import { type CreateId, createPage } from '@/core/document/createDocument';
+import { createEvent } from '@/core/document/createEvent';
+import { createModule } from '@/core/document/createModule';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from '@/core/document/limits';
 
 const FADER_WIDTH = 6;
 const FADER_HEIGHT = 15;

@@ -1,12 +1,9 @@
 import type { InitialState } from '@react-navigation/native';
 
-import { STARTER_LAYOUTS } from '../src/content/starters/starterLayouts';
-import {
-  createControllerDocument,
-  type NewDocumentOptions,
-} from '../src/core/controller/createDocument';
-import type { ControllerDocument } from '../src/core/controller/documentSchema';
-import { getAppStores } from '../src/stores/appStores';
+import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
+import { createControllerDocument, type NewDocumentOptions } from '@/core/document/createDocument';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { getAppStores } from '@/stores/appStores';
 import type { DevOptions, DevServices } from './createDevServices';
 import { getFakePortId } from './midi.fake';
 import { createFaderPage, getStarterLayout } from './sampleDocuments';

@@ -1,5 +1,5 @@
-import type { ShortcutCatalog } from '../src/core/links/shortcutCatalog';
-import type { ShortcutService } from '../src/services/shortcuts/ShortcutService';
+import type { ShortcutCatalog } from '@/core/document/links/shortcutCatalog';
+import type { ShortcutService } from '@/services/shortcuts/ShortcutService';
 
 export interface FakeShortcuts extends ShortcutService {
   /** Oldest first. */

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../src/services/storage/KeyValueStorage';
+import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 export interface FakeStorage extends KeyValueStorage {
   /** Writes and removals fail once this many have succeeded, as on a full disk or a crash. */

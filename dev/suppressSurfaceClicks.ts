@@ -1,4 +1,4 @@
-import { SURFACE_TEST_ID } from '../src/components/surface/useSurfaceGesture';
+import { SURFACE_TEST_ID } from '@/components/surface/useSurfaceGesture';
 
 /** A surface, or a button that is itself a gesture's view, as those of the top strip are. */
 const GESTURE_TARGET_SELECTOR = `[data-testid="${SURFACE_TEST_ID}"], [role][style*="touch-action: none"]`;

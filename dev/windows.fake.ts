@@ -1,5 +1,5 @@
-import { createListeners } from '../src/core/common/listeners';
-import { MAIN_WINDOW_ID, type WindowService } from '../src/services/windows/WindowService';
+import { createListeners } from '@/core/common/listeners';
+import { MAIN_WINDOW_ID, type WindowService } from '@/services/windows/WindowService';
 
 export interface FakeWindows extends WindowService {
   /** The controllers passed to `openInNewWindow`. No window opens. */

@@ -6,15 +6,15 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { LayoutSizeProvider } from './components/common/LayoutSizeProvider';
-import { RootErrorBoundary } from './components/common/RootErrorBoundary';
-import { AppContext } from './hooks/useAppContext';
-import { WindowNavigator } from './navigation/WindowNavigator';
-import type { AppServices } from './services/AppServices';
-import { MAIN_WINDOW_ID } from './services/windows/WindowService';
-import { getAppStores } from './stores/appStores';
-import { fontAssets } from './theme/fontAssets';
-import { palette } from './theme/tokens';
+import { LayoutSizeProvider } from '@/components/layout/LayoutSizeProvider';
+import { RootErrorBoundary } from '@/components/common/RootErrorBoundary';
+import { AppContext } from '@/hooks/useAppContext';
+import { WindowNavigator } from '@/navigation/WindowNavigator';
+import type { AppServices } from '@/services/AppServices';
+import { MAIN_WINDOW_ID } from '@/services/windows/WindowService';
+import { getAppStores } from '@/stores/appStores';
+import { fontAssets } from '@/theme/fontAssets';
+import { palette } from '@/theme/tokens';
 
 export interface AppProps {
   services: AppServices;

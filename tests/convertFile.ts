@@ -1,6 +1,6 @@
-import { convertSource, type ImportOptions } from '../src/core/importers/importSource';
-import type { ImportTask } from '../src/core/importers/importTask';
-import { readImportFile } from '../src/core/importers/readImportFile';
+import { convertSource, type ImportOptions } from '@/core/importers/importSource';
+import type { ImportTask } from '@/core/importers/importTask';
+import { readImportFile } from '@/core/importers/readImportFile';
 import { toBytes } from './importFixtures';
 
 const UNSLICED_TASK: ImportTask = { reportProgress: () => Promise.resolve() };

@@ -1,5 +1,5 @@
-import { createMessageOutput } from '../src/core/midi/createMessageOutput';
-import { formatHex } from '../src/core/midi/hex';
+import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
+import { formatHex } from '@/core/protocols/midi/hex';
 import { createManualClock } from './manualClock';
 
 /** A connected DeviceContext with the real throttle. Timers fire on 17 ms frames. */

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
-import { createControllerDocument, createPage } from '../src/core/controller/createDocument';
-import { createEvent } from '../src/core/controller/createEvent';
-import { createModule } from '../src/core/controller/createModule';
-import { dawTemplateIdSchema } from '../src/core/controller/dawStateSchema';
-import { controllerTypeSchema, themeIdSchema } from '../src/core/controller/documentSchema';
-import { eventTypeSchema } from '../src/core/controller/eventSchema';
-import { TRIGGERS_BY_KIND } from '../src/core/controller/eventTriggers';
-import { createGridState } from '../src/core/controller/gridStateSchema';
-import { moduleKindSchema } from '../src/core/controller/moduleSchema';
+import { createControllerDocument, createPage } from '@/core/document/createDocument';
+import { createEvent } from '@/core/document/createEvent';
+import { createModule } from '@/core/document/createModule';
+import { dawTemplateIdSchema } from '@/core/document/dawStateSchema';
+import { controllerTypeSchema, themeIdSchema } from '@/core/document/documentSchema';
+import { eventTypeSchema } from '@/core/document/eventSchema';
+import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
+import { createGridState } from '@/core/document/gridStateSchema';
+import { moduleKindSchema } from '@/core/document/moduleSchema';
 
 export const IMAGE_URI = 'images/backdrop.png';
 /** A PNG of one pixel. */

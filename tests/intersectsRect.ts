@@ -1,4 +1,4 @@
-import type { Rect } from '../src/core/surface/geometry';
+import type { Rect } from '@/core/surface/geometry';
 
 export function intersectsRect(first: Rect, second: Rect): boolean {
   return (

@@ -1,9 +1,9 @@
-import { createControllerDocument } from '../src/core/controller/createDocument';
-import type { Controller } from '../src/core/controller/documentSchema';
-import { createLaunchpadDevice } from '../src/core/launchpad/launchpadDevice';
-import { getVisibleLed } from '../src/core/launchpad/lighting';
-import { parseHex } from '../src/core/midi/hex';
-import { createStreamParser } from '../src/core/midi/streamParser';
+import { createControllerDocument } from '@/core/document/createDocument';
+import type { Controller } from '@/core/document/documentSchema';
+import { createGridDevice } from '@/core/controllers/grid/gridDevice';
+import { getVisibleLed } from '@/core/controllers/grid/lighting';
+import { parseHex } from '@/core/protocols/midi/hex';
+import { createStreamParser } from '@/core/protocols/midi/streamParser';
 import { createTestContext } from './deviceContext';
 
 export const LAUNCHPAD_HEADER = 'F0 00 20 29 02 0C';
@@ -19,7 +19,7 @@ export function createTestLaunchpad(controllerChanges: Partial<Controller> = {})
     timestamp: testContext.clock.getTimestamp(),
   });
   const document = { ...created, controller: { ...created.controller, ...controllerChanges } };
-  const device = createLaunchpadDevice(document, testContext.context);
+  const device = createGridDevice(document, testContext.context);
   const parser = createStreamParser(device.receiveMidi);
   const receive = (hex: string) => parser.parse(parseHex(hex));
   return {

@@ -1,7 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 
-import type { UdpNetwork } from '../src/core/network/udp';
+import type { UdpNetwork } from '@/core/runtime/network/udp';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 const RECEIVE_BUFFER_BYTES = 4 * 1024 * 1024;

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { createControllerDocument } from '../src/core/controller/createDocument';
-import type { DawState, DawTemplateId } from '../src/core/controller/dawStateSchema';
-import { createMackieDevice } from '../src/core/mackie/mackieDevice';
-import { formatHex, parseHex } from '../src/core/midi/hex';
+import { createControllerDocument } from '@/core/document/createDocument';
+import type { DawState, DawTemplateId } from '@/core/document/dawStateSchema';
+import { createDawDevice } from '@/core/controllers/daw/dawDevice';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { createTestContext } from './deviceContext';
 
-export const TRACE_DIRECTORY = 'src/core/mackie/__tests__/fixtures';
+export const TRACE_DIRECTORY = 'src/core/controllers/daw/__tests__/fixtures';
 
 export interface TraceEntry {
   timeMs: number;
@@ -35,7 +35,7 @@ export function createDawDocument(templateId: DawTemplateId, daw: Partial<DawSta
 /** A connected device on a manual clock. `receive` takes one message per hex string. */
 export function createTestDaw(templateId: DawTemplateId = 'generic', daw?: Partial<DawState>) {
   const testContext = createTestContext();
-  const device = createMackieDevice(createDawDocument(templateId, daw), testContext.context);
+  const device = createDawDevice(createDawDocument(templateId, daw), testContext.context);
   const receive = (...messages: string[]) =>
     messages.forEach((hex) => device.receiveMidi(parseHex(hex)));
   return { ...testContext, device, receive };

@@ -1,4 +1,4 @@
-import type { Clock } from '../src/core/common/clock';
+import type { Clock } from '@/core/common/clock';
 
 const EPOCH_MS = Date.UTC(2027, 0, 1);
 

@@ -1,7 +1,7 @@
-import { createModuleFactory, HUES } from '../src/content/starters/starterBuilder';
-import { createPage } from '../src/core/controller/createDocument';
-import { createKeyswitchEntry } from '../src/core/controller/createPlayableModule';
-import type { ControlModule } from '../src/core/controller/moduleSchema';
+import { createModuleFactory, HUES } from '@/content/starters/starterBuilder';
+import { createPage } from '@/core/document/createDocument';
+import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import type { ControlModule } from '@/core/document/moduleSchema';
 
 let idCount = 0;
 export const createFixtureId = () => `fixture-${++idCount}`;

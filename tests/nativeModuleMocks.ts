@@ -1,8 +1,8 @@
-import type { AppIntegrationEvents } from '../modules/app-integration/AppIntegrationModule';
+import type { AppIntegrationEvents } from '@modules/app-integration/AppIntegrationModule';
 import type {
   MidiTransportEvents,
   NativeEndpoint,
-} from '../modules/midi-transport/MidiTransportModule';
+} from '@modules/midi-transport/MidiTransportModule';
 
 function createEventEmitter<TEvents extends Record<keyof TEvents, (event: never) => void>>() {
   const subscriptions = new Set<{ eventName: keyof TEvents; listener: (event: never) => void }>();

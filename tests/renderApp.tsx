@@ -1,9 +1,9 @@
 import { act, render } from '@testing-library/react-native';
 
-import { createDevServices, type DevOptions } from '../dev/createDevServices';
-import { seedLibrary } from '../dev/seedLibrary';
-import { App } from '../src/App';
-import { getAppStores } from '../src/stores/appStores';
+import { createDevServices, type DevOptions } from '@dev/createDevServices';
+import { seedLibrary } from '@dev/seedLibrary';
+import { App } from '@/App';
+import { getAppStores } from '@/stores/appStores';
 
 /** Renders the whole app on fakes. `options` are the dev entry's query parameters. */
 export async function renderApp(options: DevOptions = {}, services = createDevServices(options)) {

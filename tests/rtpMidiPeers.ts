@@ -1,9 +1,9 @@
-import { createVirtualLan } from '../dev/network/virtualLan';
-import type { Clock } from '../src/core/common/clock';
-import { formatHex, parseHex } from '../src/core/midi/hex';
-import { getPeerPortId } from '../src/core/network/peers';
-import type { UdpNetwork } from '../src/core/network/udp';
-import { createRtpMidiEndpoint } from '../src/core/rtpMidi/rtpMidiEndpoint';
+import { createVirtualLan } from '@dev/network/virtualLan';
+import type { Clock } from '@/core/common/clock';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
+import { getPeerPortId } from '@/core/runtime/network/peers';
+import type { UdpNetwork } from '@/core/runtime/network/udp';
+import { createRtpMidiEndpoint } from '@/core/runtime/network/rtpMidi/rtpMidiEndpoint';
 import { createManualClock } from './manualClock';
 import { advanceTime } from './networkTime';
 

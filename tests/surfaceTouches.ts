@@ -3,9 +3,9 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { ACCESSIBILITY_LAYER_TEST_ID } from '../src/components/surface/AccessibilityLayer';
-import { SURFACE_TEST_ID } from '../src/components/surface/useSurfaceGesture';
-import type { Point, Size } from '../src/core/surface/geometry';
+import { ACCESSIBILITY_LAYER_TEST_ID } from '@/components/surface/AccessibilityLayer';
+import { SURFACE_TEST_ID } from '@/components/surface/useSurfaceGesture';
+import type { Point, Size } from '@/core/surface/geometry';
 
 const TABLET_SIZE = { width: 1180, height: 760 };
 

@@ -1,11 +1,8 @@
-import { createDevServices, type DevOverrides } from '../dev/createDevServices';
-import { createFaderPage } from '../dev/sampleDocuments';
-import {
-  createControllerDocument,
-  type NewDocumentOptions,
-} from '../src/core/controller/createDocument';
-import type { Plan } from '../src/core/plans/features';
-import { getAppStores } from '../src/stores/appStores';
+import { createDevServices, type DevOverrides } from '@dev/createDevServices';
+import { createFaderPage } from '@dev/sampleDocuments';
+import { createControllerDocument, type NewDocumentOptions } from '@/core/document/createDocument';
+import type { Plan } from '@/core/document/plans/features';
+import { getAppStores } from '@/stores/appStores';
 import { createManualClock, flushPromises } from './manualClock';
 
 export type TestApp = ReturnType<typeof createStores>;

@@ -1,11 +1,11 @@
-import { readPixels } from '../src/components/surface/__tests__/readPixels';
-import { BACKGROUND_COLORS } from '../src/components/surface/drawing/backdrop';
-import { Painter } from '../src/components/surface/drawing/Painter';
-import { CAP_HEIGHT, measureTextWidth } from '../src/components/surface/drawing/text';
-import type { SurfacePreview } from '../src/components/surface/SurfacePreview';
-import { getContrastRatio } from '../src/core/common/color';
-import type { ThemeId } from '../src/core/controller/documentSchema';
-import { centerRect, getBounds, type Point, type Rect } from '../src/core/surface/geometry';
+import { readPixels } from '@/components/surface/__tests__/readPixels';
+import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
+import { Painter } from '@/components/surface/drawing/Painter';
+import { CAP_HEIGHT, measureTextWidth } from '@/components/surface/drawing/text';
+import type { SurfacePreview } from '@/components/surface/SurfacePreview';
+import { getContrastRatio } from '@/core/common/color';
+import type { ThemeId } from '@/core/document/documentSchema';
+import { centerRect, getBounds, type Point, type Rect } from '@/core/surface/geometry';
 
 const MIN_TEXT_CONTRAST = 4.5;
 /** WCAG's minimum for a graphic that carries meaning. */

@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/core/common/clock';
+import type { Clock } from '@/core/common/clock';
 
 /** The program at the other end of a fake port. It runs while the port's input is open. */
 export interface SimulatedHost {

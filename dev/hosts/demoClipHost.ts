@@ -1,4 +1,4 @@
-import { clamp } from '../../src/core/common/math';
+import { clamp } from '@/core/common/math';
 import {
   COMMAND_IDS,
   DAW_CHANNELS,
@@ -11,8 +11,8 @@ import {
   LAYOUT_IDS,
   SIDE_BUTTONS,
   TOP_BUTTONS,
-} from '../../src/core/launchpad/protocol';
-import { parseHex } from '../../src/core/midi/hex';
+} from '@/core/protocols/launchpad/protocol';
+import { parseHex } from '@/core/protocols/midi/hex';
 import {
   CONTROL_CHANGE,
   encodeControlChange,
@@ -21,7 +21,7 @@ import {
   getMessageType,
   NOTE_ON,
   TIMING_CLOCK,
-} from '../../src/core/midi/messages';
+} from '@/core/protocols/midi/messages';
 import { type DemoView, getTogglePage, listDemoLights, MIXER_PAGES } from './demoClipLighting';
 import {
   captureClips,

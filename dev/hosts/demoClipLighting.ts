@@ -1,4 +1,4 @@
-import { PALETTE_INDICES } from '../../src/core/launchpad/palette';
+import { PALETTE_INDICES } from '@/core/protocols/launchpad/palette';
 import {
   getPadId,
   GRID_INDICES,
@@ -6,7 +6,7 @@ import {
   LOGO_LED,
   SIDE_BUTTONS,
   TOP_BUTTONS,
-} from '../../src/core/launchpad/protocol';
+} from '@/core/protocols/launchpad/protocol';
 import {
   type DemoTrack,
   FADER_PAGES,

@@ -1,4 +1,4 @@
-import { SAMPLE_TRACKS } from '../../src/content/grid/sampleSet';
+import { SAMPLE_TRACKS } from '@/content/grid/sampleSet';
 
 export const SCENE_COUNT = 12;
 export const FADER_PAGES = ['volume', 'pan', 'sendA', 'sendB'] as const;

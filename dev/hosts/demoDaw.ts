@@ -1,6 +1,6 @@
-import type { CancelTimer } from '../../src/core/common/clock';
-import { clamp } from '../../src/core/common/math';
-import { encodeAscii, encodeFaderValue, encodeMackieSysex } from '../../src/core/mackie/encoder';
+import type { CancelTimer } from '@/core/common/clock';
+import { clamp } from '@/core/common/math';
+import { encodeAscii, encodeFaderValue, encodeMackieSysex } from '@/core/protocols/mackie/encoder';
 import {
   CELL_LENGTH,
   COMMAND_INDEX,
@@ -18,7 +18,7 @@ import {
   SYSEX_COMMANDS,
   VPOT_BASE_CONTROLLER,
   VPOT_PUSH_BASE_NOTE,
-} from '../../src/core/mackie/protocol';
+} from '@/core/protocols/mackie/protocol';
 import {
   CONTROL_CHANGE,
   decodePitchBend,
@@ -27,7 +27,7 @@ import {
   encodeNoteOn,
   NOTE_ON,
   PITCH_BEND,
-} from '../../src/core/midi/messages';
+} from '@/core/protocols/midi/messages';
 import {
   BAR_MS,
   createDemoTracks,

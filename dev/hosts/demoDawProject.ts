@@ -1,4 +1,4 @@
-import { MAX_METER_LEVEL } from '../../src/core/mackie/protocol';
+import { MAX_METER_LEVEL } from '@/core/protocols/mackie/protocol';
 
 const TEMPO_BPM = 120;
 const BEAT_MS = 60_000 / TEMPO_BPM;

@@ -1,7 +1,7 @@
-import type { Clock } from '../../src/core/common/clock';
-import type { SocketAddress } from '../../src/core/network/udp';
-import { createRtpMidiEndpoint } from '../../src/core/rtpMidi/rtpMidiEndpoint';
-import type { OpenOutput } from '../../src/core/runtime/ports';
+import type { Clock } from '@/core/common/clock';
+import type { SocketAddress } from '@/core/runtime/network/udp';
+import { createRtpMidiEndpoint } from '@/core/runtime/network/rtpMidi/rtpMidiEndpoint';
+import type { OpenOutput } from '@/core/runtime/ports';
 import type { CreateHost, SimulatedHost } from '../hosts/SimulatedHost';
 import type { VirtualHost } from './virtualLan';
 

@@ -1,5 +1,5 @@
-import type { Clock } from '../../src/core/common/clock';
-import type { SocketAddress, UdpListener, UdpNetwork } from '../../src/core/network/udp';
+import type { Clock } from '@/core/common/clock';
+import type { SocketAddress, UdpListener, UdpNetwork } from '@/core/runtime/network/udp';
 
 const FIRST_EPHEMERAL_PORT = 49152;
 const LATENCY_MS = 1;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { parseHex } from '../../src/core/midi/hex';
+import { parseHex } from '@/core/protocols/midi/hex';
 import { expect, getSentMessages, injectMessage, openApp, test } from '../support/app';
 import {
   assignOscEvent,

@@ -1,4 +1,4 @@
-import { parseHex } from '../../src/core/midi/hex';
+import { parseHex } from '@/core/protocols/midi/hex';
 import { expect, getSentMessages, injectMessage, openApp, test } from '../support/app';
 import {
   chooseDawAction,

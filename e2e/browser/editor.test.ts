@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { DevOptions } from '../../dev/createDevServices';
+import type { DevOptions } from '@dev/createDevServices';
 import { expect, getSentMessages, injectMessage, openApp, test } from '../support/app';
 import { choosePort, openConnections } from '../support/connections';
 import {

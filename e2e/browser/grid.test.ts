@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { parseHex } from '../../src/core/midi/hex';
-import { getHelloFrame } from '../../tests/helloFrames';
+import { parseHex } from '@/core/protocols/midi/hex';
+import { getHelloFrame } from '@tests/helloFrames';
 import { expect, getSentMessages, injectMessage, test } from '../support/app';
 import { openGrid } from '../support/grid';
 import { getReactCommits, trackReactCommits } from '../support/reactCommits';

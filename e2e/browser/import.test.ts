@@ -5,7 +5,7 @@ import {
   createLargeChart,
   createMixerNodes,
   createMk2File,
-} from '../../tests/importFixtures';
+} from '@tests/importFixtures';
 import { expect, getSentMessages, openApp, test } from '../support/app';
 import { importFile, loadAllDocuments } from '../support/files';
 import { createTouchscreen, getPoint } from '../support/touch';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createFixturePage } from '../../tests/modularFixtures';
+import { createFixturePage } from '@tests/modularFixtures';
 import { expect, getSentMessages, injectMessage, openApp, test } from '../support/app';
 import { changeOpenedController, chooseMenuAction } from '../support/play';
 import { createTouchscreen, getPoint } from '../support/touch';

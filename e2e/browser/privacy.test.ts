@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import type { StackRoutes, TabRoutes } from '../../src/navigation/routes';
+import type { StackRoutes, TabRoutes } from '@/navigation/routes';
 import { expect, openApp, test } from '../support/app';
 import { getButton } from '../support/editor';
 import { importFile } from '../support/files';
@@ -9,7 +9,7 @@ import { importFile } from '../support/files';
 type RouteName = keyof StackRoutes | keyof TabRoutes;
 
 const BACKUP_TEXT = readFileSync(
-  'src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json',
+  'src/core/document/file/__tests__/fixtures/version-1.faderloom.json',
   'utf8'
 );
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { DawTemplateId } from '../../src/core/controller/dawStateSchema';
+import type { DawTemplateId } from '@/core/document/dawStateSchema';
 import { expect, getSentMessages, openApp } from '../support/app';
 import { createDawTouches, expectText, getControl, getControlValue } from '../support/daw';
 import { connectPageToArdour, test } from './support/ardourFixture';

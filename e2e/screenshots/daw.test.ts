@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { themeIdSchema } from '../../src/core/controller/documentSchema';
+import { themeIdSchema } from '@/core/document/documentSchema';
 import { openApp } from '../support/app';
 import { pressButton } from '../support/connections';
 import { chooseDawAction, createDawTouches, expectText, getControl } from '../support/daw';

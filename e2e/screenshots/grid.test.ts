@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { MAX_BILLBOARD_MESSAGES } from '../../src/core/controller/gridStateSchema';
+import { MAX_BILLBOARD_MESSAGES } from '@/core/document/gridStateSchema';
 import { expect, test } from '../support/app';
 import { openGrid } from '../support/grid';
 import { defineScreenshots } from '../support/screenshots';

@@ -3,7 +3,7 @@ import {
   createLargeChart,
   createMixerNodes,
   createMk2File,
-} from '../../tests/importFixtures';
+} from '@tests/importFixtures';
 import { openApp } from '../support/app';
 import { pressButton } from '../support/connections';
 import { importFile } from '../support/files';

@@ -1,5 +1,5 @@
-import { getStarterLayout } from '../../dev/sampleDocuments';
-import { createFixtureId, createFixturePage } from '../../tests/modularFixtures';
+import { getStarterLayout } from '@dev/sampleDocuments';
+import { createFixtureId, createFixturePage } from '@tests/modularFixtures';
 import { openApp } from '../support/app';
 import { getButton } from '../support/editor';
 import { changeOpenedController, chooseMenuAction } from '../support/play';

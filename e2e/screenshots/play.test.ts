@@ -1,7 +1,7 @@
-import { getStarterLayout } from '../../dev/sampleDocuments';
-import { STARTER_LAYOUTS } from '../../src/content/starters/starterLayouts';
-import { listPresetSlots } from '../../src/core/modular/presetEdits';
-import { createFixtureId, createFixturePage, createLargeBank } from '../../tests/modularFixtures';
+import { getStarterLayout } from '@dev/sampleDocuments';
+import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
+import { listPresetSlots } from '@/core/controllers/modular/presetEdits';
+import { createFixtureId, createFixturePage, createLargeBank } from '@tests/modularFixtures';
 import { expect, openApp } from '../support/app';
 import { changeOpenedController, chooseMenuAction } from '../support/play';
 import { defineScreenshots } from '../support/screenshots';

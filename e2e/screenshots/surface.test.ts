@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import { type ControllerPage, themeIdSchema } from '../../src/core/controller/documentSchema';
+import { type ControllerPage, themeIdSchema } from '@/core/document/documentSchema';
 import { expect, openApp } from '../support/app';
 import { createGalleryPages, GALLERY_IMAGE_URI } from '../support/galleryPages';
 import { defineScreenshots } from '../support/screenshots';

@@ -1,8 +1,8 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import type { DevOptions, DevServices } from '../../dev/createDevServices';
-import { formatHex } from '../../src/core/midi/hex';
-import type { AppStores } from '../../src/stores/appStores';
+import type { DevOptions, DevServices } from '@dev/createDevServices';
+import { formatHex } from '@/core/protocols/midi/hex';
+import type { AppStores } from '@/stores/appStores';
 
 declare global {
   var devHarness: DevServices & { stores: AppStores };

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
 export const BACKUP_TEXT = readFileSync(
-  'src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json',
+  'src/core/document/file/__tests__/fixtures/version-1.faderloom.json',
   'utf8'
 );
 

@@ -1,13 +1,13 @@
-import { getControlHue } from '../../src/core/common/color';
-import { createPage } from '../../src/core/controller/createDocument';
-import { createModule } from '../../src/core/controller/createModule';
-import type { ControllerPage } from '../../src/core/controller/documentSchema';
+import { getControlHue } from '@/core/common/color';
+import { createPage } from '@/core/document/createDocument';
+import { createModule } from '@/core/document/createModule';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import {
   type ControlModule,
   type ModuleKind,
   STYLES_BY_KIND,
   textureSchema,
-} from '../../src/core/controller/moduleSchema';
+} from '@/core/document/moduleSchema';
 
 export const GALLERY_IMAGE_URI = 'images/gallery.png';
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { DevOptions } from '../../dev/createDevServices';
+import type { DevOptions } from '@dev/createDevServices';
 import { openApp } from './app';
 import { createTouchscreen, getPoint } from './touch';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Controller, ControllerDocument } from '../../src/core/controller/documentSchema';
+import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 
 type DocumentChanges = Partial<Pick<ControllerDocument, 'pages' | 'presets'>> & {
   controller?: Partial<Controller>;

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Point } from '../../src/core/surface/geometry';
+import type { Point } from '@/core/surface/geometry';
 
 /** A point inside `locator`, given as fractions of its width and height. */
 export async function getPoint(locator: Locator, xFraction = 0.5, yFraction = 0.5): Promise<Point> {

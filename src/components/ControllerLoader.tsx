@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ControllerDocument } from '../core/controller/documentSchema';
-import type { ControllerRuntime } from '../core/runtime/controllerRuntime';
-import { useAppStore } from '../hooks/useAppContext';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useControllerRuntime } from '../hooks/useControllerRuntime';
-import { findEntry } from '../stores/libraryEntry';
-import { palette } from '../theme/tokens';
-import { EmptyState } from './common/EmptyState';
-import { LoadingPlaceholder } from './common/LoadingPlaceholder';
-import { ScreenFrame } from './common/ScreenFrame';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { ControllerRuntime } from '@/core/runtime/controllerRuntime';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useControllerRuntime } from '@/hooks/useControllerRuntime';
+import { findEntry } from '@/stores/libraryEntry';
+import { palette } from '@/theme/tokens';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { LoadingPlaceholder } from '@/components/notices/LoadingPlaceholder';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
 
 export interface LoadedController {
   document: ControllerDocument;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { nameSchema } from '../core/controller/fieldSchemas';
-import { useAppStore } from '../hooks/useAppContext';
-import { PromptDialog } from './common/PromptDialog';
+import { nameSchema } from '@/core/document/fieldSchemas';
+import { useAppStore } from '@/hooks/useAppContext';
+import { PromptDialog } from '@/components/sheets/PromptDialog';
 
 interface RenameControllerDialogProps {
   controllerId: string;

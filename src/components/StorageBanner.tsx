@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppStore } from '../hooks/useAppContext';
-import { palette, spacing } from '../theme/tokens';
-import { ChromeTextScale } from './common/ChromeTextScale';
-import { NoticeBanner } from './common/NoticeBanner';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette, spacing } from '@/theme/tokens';
+import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
 
 /** Reports failed writes and unreadable records. It takes its own space, so it covers no control. */
 export function StorageBanner(): ReactElement | null {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { THEME_NAMES } from '../content/themeNames';
-import { type Controller, type ThemeId, themeIdSchema } from '../core/controller/documentSchema';
-import { getThemeFeature } from '../core/plans/requiredFeatures';
-import { useAppStore } from '../hooks/useAppContext';
-import { SelectField } from './common/SelectField';
+import { THEME_NAMES } from '@/content/themeNames';
+import { type Controller, type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
+import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
+import { useAppStore } from '@/hooks/useAppContext';
+import { SelectField } from '@/components/fields/SelectField';
 
 const THEME_OPTIONS = themeIdSchema.options.map((themeId) => ({
   value: themeId,

@@ -1,5 +1,5 @@
-import type { ControllerType } from '../core/controller/documentSchema';
-import type { IconGlyphName } from './common/Icon';
+import type { ControllerType } from '@/core/document/documentSchema';
+import type { IconGlyphName } from '@/components/common/Icon';
 
 export const CONTROLLER_TYPE_ICONS: Record<ControllerType, IconGlyphName> = {
   modular: 'view-dashboard',

@@ -1,9 +1,9 @@
-import { getControlHue } from '../core/common/color';
-import { createControllerDocument } from '../core/controller/createDocument';
-import { createModule } from '../core/controller/createModule';
-import type { ControllerDocument, ThemeId } from '../core/controller/documentSchema';
-import type { ControlModule, ModuleKind } from '../core/controller/moduleSchema';
-import type { Plan } from '../core/plans/features';
+import { getControlHue } from '@/core/common/color';
+import { createControllerDocument } from '@/core/document/createDocument';
+import { createModule } from '@/core/document/createModule';
+import type { ControllerDocument, ThemeId } from '@/core/document/documentSchema';
+import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
+import type { Plan } from '@/core/document/plans/features';
 
 // Small documents that are drawn by the surface engine as pictures. They are never saved.
 

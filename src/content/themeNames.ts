@@ -1,4 +1,4 @@
-import type { ThemeId } from '../core/controller/documentSchema';
+import type { ThemeId } from '@/core/document/documentSchema';
 
 export const THEME_NAMES: Record<ThemeId, string> = {
   default: 'Default',

@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 import { type ExtractState, useStore } from 'zustand';
 
-import type { AppServices } from '../services/AppServices';
-import type { AppStores } from '../stores/appStores';
+import type { AppServices } from '@/services/AppServices';
+import type { AppStores } from '@/stores/appStores';
 
 export interface AppContextValue {
   services: AppServices;

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { ControllerDocument } from '../core/controller/documentSchema';
-import type { ControllerRuntime } from '../core/runtime/controllerRuntime';
-import { DamagedRecordError } from '../services/storage/storedJson';
-import { findEntry } from '../stores/libraryEntry';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { ControllerRuntime } from '@/core/runtime/controllerRuntime';
+import { DamagedRecordError } from '@/services/storage/storedJson';
+import { findEntry } from '@/stores/libraryEntry';
 import { useAppStore } from './useAppContext';
 
 export type ControllerLoadState =

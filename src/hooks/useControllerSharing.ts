@@ -1,8 +1,8 @@
-import { getErrorMessage } from '../core/common/errors';
-import { createFileName } from '../core/controllerFile/fileNames';
-import { FileProblemError } from '../core/controllerFile/FileProblemError';
-import { exportControllers } from '../stores/exportControllers';
-import { findEntry } from '../stores/libraryEntry';
+import { getErrorMessage } from '@/core/common/errors';
+import { createFileName } from '@/core/document/file/fileNames';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import { exportControllers } from '@/stores/exportControllers';
+import { findEntry } from '@/stores/libraryEntry';
 import { useAppContext } from './useAppContext';
 import { useFeatureGate } from './useFeature';
 import { useToast } from './useToast';

@@ -6,8 +6,8 @@ import {
   hasFeature,
   listLockedFeatures,
   PLAN_NAMES,
-} from '../core/plans/features';
-import { findEntry } from '../stores/libraryEntry';
+} from '@/core/document/plans/features';
+import { findEntry } from '@/stores/libraryEntry';
 import { useAppContext, useAppStore } from './useAppContext';
 import { useUpgrade } from './useUpgrade';
 

@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { clamp } from '../core/common/math';
-import { fontScaleLimits } from '../theme/tokens';
+import { clamp } from '@/core/common/math';
+import { fontScaleLimits } from '@/theme/tokens';
 
 /** The largest factor by which the text below it follows the system size. */
 export const FontScaleLimitContext = createContext<number>(fontScaleLimits.content);

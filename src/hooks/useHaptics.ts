@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { HapticKind } from '../services/device/DeviceService';
+import type { HapticKind } from '@/services/device/DeviceService';
 import { useAppContext } from './useAppContext';
 
 /** Returns a stable function that plays a haptic unless the user turned haptics off. */

@@ -1,8 +1,8 @@
-import type { Controller } from '../core/controller/documentSchema';
-import { findPeerOfPort } from '../core/network/peers';
-import { getPortReference } from '../core/runtime/controllerPorts';
-import type { PortReference } from '../core/runtime/ports';
-import type { NetworkState } from '../stores/networkStore';
+import type { Controller } from '@/core/document/documentSchema';
+import { findPeerOfPort } from '@/core/runtime/network/peers';
+import { getPortReference } from '@/core/runtime/controllerPorts';
+import type { PortReference } from '@/core/runtime/ports';
+import type { NetworkState } from '@/stores/networkStore';
 import { useAppContext, useAppStore } from './useAppContext';
 
 export interface NetworkJoin {

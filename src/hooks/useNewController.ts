@@ -1,4 +1,4 @@
-import { canAddController } from '../core/plans/features';
+import { canAddController } from '@/core/document/plans/features';
 import { useAppStore } from './useAppContext';
 import { useAppNavigation } from './useAppNavigation';
 import { useUpgrade } from './useUpgrade';

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Controller } from '../core/controller/documentSchema';
-import { type ConnectionSummary, summarizeConnection } from '../core/runtime/connectionSummary';
-import type { PortInfo } from '../core/runtime/ports';
+import type { Controller } from '@/core/document/documentSchema';
+import { type ConnectionSummary, summarizeConnection } from '@/core/runtime/connectionSummary';
+import type { PortInfo } from '@/core/runtime/ports';
 import { useAppContext, useAppStore } from './useAppContext';
 
 /** Every MIDI port that is usable now. */

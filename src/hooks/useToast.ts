@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { LabeledAction, NoticeTone } from '../components/common/noticeTones';
+import type { LabeledAction, NoticeTone } from '@/components/notices/noticeTones';
 
 export interface ToastOptions {
   tone?: NoticeTone;

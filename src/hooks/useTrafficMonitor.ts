@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 
-import { createControlLabelFinder, type FindControlLabel } from '../core/monitor/controlLabels';
-import { createMessagePredicate, type TrafficFilter } from '../core/monitor/trafficFilter';
-import { createTrafficMonitor, type TrafficSnapshot } from '../core/monitor/trafficMonitor';
+import { createControlLabelFinder, type FindControlLabel } from '@/core/monitor/controlLabels';
+import { createMessagePredicate, type TrafficFilter } from '@/core/monitor/trafficFilter';
+import { createTrafficMonitor, type TrafficSnapshot } from '@/core/monitor/trafficMonitor';
 import { useActiveEffect } from './useActiveEffect';
 import { useAppContext, useAppStore } from './useAppContext';
 

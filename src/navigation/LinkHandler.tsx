@@ -1,10 +1,10 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { parseLink } from '../core/links/links';
-import { useAppContext, useAppStore } from '../hooks/useAppContext';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { findEntry } from '../stores/libraryEntry';
+import { parseLink } from '@/core/document/links/links';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { findEntry } from '@/stores/libraryEntry';
 
 const UNKNOWN_CONTROLLER_MESSAGE =
   'That controller is not in your library. It may have been deleted.';

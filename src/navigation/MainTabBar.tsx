@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { AppText } from '../components/common/AppText';
-import { Icon, type IconGlyphName } from '../components/common/Icon';
-import { SpringPressable } from '../components/common/SpringPressable';
-import { useFontScale } from '../hooks/useFontScale';
-import { useMotionMode } from '../hooks/useIsMotionReduced';
-import { useLayoutSize } from '../hooks/useLayoutSize';
-import { durationsMs, fontFamilies, palette, sizes } from '../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconGlyphName } from '@/components/common/Icon';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useMotionMode } from '@/hooks/useIsMotionReduced';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { durationsMs, fontFamilies, palette, sizes } from '@/theme/tokens';
 import type { TabRoutes } from './routes';
 import { computeTabLayout, TAB_FONT_SIZE } from './tabLayout';
 

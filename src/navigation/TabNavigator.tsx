@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { useAppStore } from '../hooks/useAppContext';
-import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
-import { GuidesScreen } from '../screens/Guides/GuidesScreen';
-import { LibraryScreen } from '../screens/Library/LibraryScreen';
-import { PlansScreen } from '../screens/Plans/PlansScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { useAppStore } from '@/hooks/useAppContext';
+import { ConnectionsScreen } from '@/screens/Connections/ConnectionsScreen';
+import { GuidesScreen } from '@/screens/Guides/GuidesScreen';
+import { LibraryScreen } from '@/screens/Library/LibraryScreen';
+import { PlansScreen } from '@/screens/Plans/PlansScreen';
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { MainTabBar } from './MainTabBar';
 import type { TabRoutes } from './routes';
 

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Feature } from '../core/plans/features';
+import type { Feature } from '@/core/document/plans/features';
 
 export type UpgradeReason = Feature | 'controllerLimit';
 

@@ -1,4 +1,4 @@
-import { clamp } from '../core/common/math';
+import { clamp } from '@/core/common/math';
 
 export const TAB_FONT_SIZE = 11;
 

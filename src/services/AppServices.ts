@@ -1,6 +1,6 @@
-import type { Clock } from '../core/common/clock';
-import type { CreateId } from '../core/controller/createDocument';
-import type { PortProvider } from '../core/runtime/ports';
+import type { Clock } from '@/core/common/clock';
+import type { CreateId } from '@/core/document/createDocument';
+import type { PortProvider } from '@/core/runtime/ports';
 import type { BillingService } from './billing/BillingService';
 import type { BluetoothService } from './bluetooth/BluetoothService';
 import type { DeviceService } from './device/DeviceService';

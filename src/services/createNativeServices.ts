@@ -3,10 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
-import { requireAppIntegration } from '../../modules/app-integration/AppIntegrationModule';
-import { requireMidiTransport } from '../../modules/midi-transport/MidiTransportModule';
-import { systemClock } from '../core/common/clock';
-import { createPortHub } from '../core/runtime/portHub';
+import { requireAppIntegration } from '@modules/app-integration/AppIntegrationModule';
+import { requireMidiTransport } from '@modules/midi-transport/MidiTransportModule';
+import { systemClock } from '@/core/common/clock';
+import { createPortHub } from '@/core/runtime/portHub';
 import type { AppServices } from './AppServices';
 import { createStoreBilling } from './billing/createStoreBilling';
 import { createBluetoothPermission } from './bluetooth/bluetoothPermission';

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { requireAppIntegration } from '../../modules/app-integration/AppIntegrationModule';
+import { requireAppIntegration } from '@modules/app-integration/AppIntegrationModule';
 
 /**
  * Reads a string from the user defaults that apps of one iOS app group share. `appGroupId` must be

@@ -1,9 +1,9 @@
-import type { ControllerDocument } from '../core/controller/documentSchema';
-import type { EditResult } from '../core/editor/edit';
-import { getLayout, isSameLayout } from '../core/editor/layout';
-import { insertBank } from '../core/importers/articulations/insertBank';
-import { listLockedFeatures } from '../core/plans/features';
-import { listRequiredFeatures } from '../core/plans/requiredFeatures';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { EditResult } from '@/core/editor/edits/edit';
+import { getLayout, isSameLayout } from '@/core/editor/layout';
+import { insertBank } from '@/core/importers/articulations/insertBank';
+import { listLockedFeatures } from '@/core/document/plans/features';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import type { AppStores } from './appStores';
 
 /** `drafted`: the bank is among the Editor's unsaved changes. `failed`: the storage banner offers Retry. */

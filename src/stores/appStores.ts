@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getErrorMessage } from '../core/common/errors';
-import { createPortHub } from '../core/runtime/portHub';
-import type { PortProvider } from '../core/runtime/ports';
-import type { AppServices } from '../services/AppServices';
+import { getErrorMessage } from '@/core/common/errors';
+import { createPortHub } from '@/core/runtime/portHub';
+import type { PortProvider } from '@/core/runtime/ports';
+import type { AppServices } from '@/services/AppServices';
 import { createEditorStore, type EditorState } from './editorStore';
 import { createLibraryStore, type LibraryState } from './libraryStore';
 import { createNetworkStore, type NetworkState } from './networkStore';

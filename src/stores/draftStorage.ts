@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { CancelTimer } from '../core/common/clock';
-import { type ControllerDocument, controllerSchema } from '../core/controller/documentSchema';
-import type { AppServices } from '../services/AppServices';
-import { createDocumentRepository } from '../services/storage/documentRepository';
-import { DamagedRecordError } from '../services/storage/storedJson';
+import type { CancelTimer } from '@/core/common/clock';
+import { type ControllerDocument, controllerSchema } from '@/core/document/documentSchema';
+import type { AppServices } from '@/services/AppServices';
+import { createDocumentRepository } from '@/services/storage/documentRepository';
+import { DamagedRecordError } from '@/services/storage/storedJson';
 import type { StorageState } from './storageStore';
 
 export const DRAFT_WRITE_DELAY_MS = 1_000;

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ControllerDocument } from '../core/controller/documentSchema';
-import type { ControlModule } from '../core/controller/moduleSchema';
-import { acceptEdit, type EditResult, type LayoutEdit, refuseEdit } from '../core/editor/edit';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { acceptEdit, type EditResult, type LayoutEdit, refuseEdit } from '@/core/editor/edits/edit';
 import {
   createHistory,
   mapHistory,
@@ -10,13 +10,13 @@ import {
   redoChange,
   undoChange,
   type UndoHistory,
-} from '../core/editor/history';
-import { applyLayout, type ControllerLayout, getLayout, isSameLayout } from '../core/editor/layout';
-import { findLayoutProblems, type LayoutProblem } from '../core/editor/layoutProblems';
-import { createRebase } from '../core/editor/rebaseLayout';
-import { type Feature, listLockedFeatures, type Plan } from '../core/plans/features';
-import { listRequiredFeatures } from '../core/plans/requiredFeatures';
-import type { AppServices } from '../services/AppServices';
+} from '@/core/editor/history';
+import { applyLayout, type ControllerLayout, getLayout, isSameLayout } from '@/core/editor/layout';
+import { findLayoutProblems, type LayoutProblem } from '@/core/editor/layoutProblems';
+import { createRebase } from '@/core/editor/rebaseLayout';
+import { type Feature, listLockedFeatures, type Plan } from '@/core/document/plans/features';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
+import type { AppServices } from '@/services/AppServices';
 import { createDraftStorage } from './draftStorage';
 import { findEntry } from './libraryEntry';
 import type { LibraryState } from './libraryStore';

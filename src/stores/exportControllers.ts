@@ -1,11 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ControllerDocument } from '../core/controller/documentSchema';
-import { listImageUris, replaceImageUris } from '../core/controller/listImageUris';
-import { serializeControllerFile } from '../core/controllerFile/controllerFile';
-import { FileProblemError } from '../core/controllerFile/FileProblemError';
-import type { AppServices } from '../services/AppServices';
-import { DamagedRecordError } from '../services/storage/storedJson';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { listImageUris, replaceImageUris } from '@/core/document/listImageUris';
+import { serializeControllerFile } from '@/core/document/file/controllerFile';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import type { AppServices } from '@/services/AppServices';
+import { DamagedRecordError } from '@/services/storage/storedJson';
 import type { LibraryState } from './libraryStore';
 
 export interface ExportedFile {

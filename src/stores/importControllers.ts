@@ -1,10 +1,10 @@
-import { createUniqueName } from '../core/controller/controllerNames';
-import { copyDocument } from '../core/controller/copyWithNewIds';
-import type { ControllerDocument } from '../core/controller/documentSchema';
-import { listImageUris, replaceImageUris } from '../core/controller/listImageUris';
-import type { ControllerFile } from '../core/controllerFile/controllerFile';
-import { canAddController } from '../core/plans/features';
-import type { AppServices } from '../services/AppServices';
+import { createUniqueName } from '@/core/document/controllerNames';
+import { copyDocument } from '@/core/document/copyWithNewIds';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { listImageUris, replaceImageUris } from '@/core/document/listImageUris';
+import type { ControllerFile } from '@/core/document/file/controllerFile';
+import { canAddController } from '@/core/document/plans/features';
+import type { AppServices } from '@/services/AppServices';
 import type { AppStores } from './appStores';
 import { findEntry } from './libraryEntry';
 import type { SaveResult } from './libraryStore';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { type ControllerDocument, controllerSchema } from '../core/controller/documentSchema';
-import { listImageUris } from '../core/controller/listImageUris';
-import { featureSchema } from '../core/plans/features';
-import { listRequiredFeatures } from '../core/plans/requiredFeatures';
+import { type ControllerDocument, controllerSchema } from '@/core/document/documentSchema';
+import { listImageUris } from '@/core/document/listImageUris';
+import { featureSchema } from '@/core/document/plans/features';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 
 /** What the Library knows about a controller without reading its pages. */
 export const libraryEntrySchema = z.object({

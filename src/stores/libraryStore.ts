@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createUniqueName } from '../core/controller/controllerNames';
-import { copyDocument } from '../core/controller/copyWithNewIds';
-import type { Controller, ControllerDocument } from '../core/controller/documentSchema';
-import { chooseOrder, planMove } from '../core/controller/libraryOrder';
-import { canAddController, listLockedFeatures, type Plan } from '../core/plans/features';
-import type { PortSettings } from '../core/runtime/controllerPorts';
-import type { AppServices } from '../services/AppServices';
-import { createDocumentRepository } from '../services/storage/documentRepository';
+import { createUniqueName } from '@/core/document/controllerNames';
+import { copyDocument } from '@/core/document/copyWithNewIds';
+import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
+import { chooseOrder, planMove } from '@/core/document/libraryOrder';
+import { canAddController, listLockedFeatures, type Plan } from '@/core/document/plans/features';
+import type { PortSettings } from '@/core/runtime/controllerPorts';
+import type { AppServices } from '@/services/AppServices';
+import { createDocumentRepository } from '@/services/storage/documentRepository';
 import {
   createLibraryEntry,
   findEntry,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { DeviceModel } from '../core/runtime/DeviceModel';
+import type { DeviceModel } from '@/core/runtime/DeviceModel';
 import type { StorageState } from './storageStore';
 
 export const LIVE_STATE_KEY_PREFIX = 'live/';

@@ -1,18 +1,21 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createOscPorts, type OscProblem } from '../core/network/oscPorts';
+import { createOscPorts, type OscProblem } from '@/core/runtime/network/oscPorts';
 import {
   findPeerOfPort,
   findPeerOnHost,
   hasSameAddress,
   networkPeerSchema,
   type PeerAddress,
-} from '../core/network/peers';
-import { hasFeature, type Plan } from '../core/plans/features';
-import { createRtpMidiEndpoint, type EndpointState } from '../core/rtpMidi/rtpMidiEndpoint';
-import type { OscPort, PortProvider, PortReference } from '../core/runtime/ports';
-import type { AppServices } from '../services/AppServices';
+} from '@/core/runtime/network/peers';
+import { hasFeature, type Plan } from '@/core/document/plans/features';
+import {
+  createRtpMidiEndpoint,
+  type EndpointState,
+} from '@/core/runtime/network/rtpMidi/rtpMidiEndpoint';
+import type { OscPort, PortProvider, PortReference } from '@/core/runtime/ports';
+import type { AppServices } from '@/services/AppServices';
 import { createSessionDiscovery, type DiscoveryState } from './sessionDiscovery';
 import type { StorageState } from './storageStore';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { rejectAfterTimeout } from '../core/common/rejectAfterTimeout';
-import { timestampSchema } from '../core/controller/fieldSchemas';
+import { rejectAfterTimeout } from '@/core/common/rejectAfterTimeout';
+import { timestampSchema } from '@/core/document/fieldSchemas';
 import {
   type Entitlement,
   entitlementSchema,
@@ -10,14 +10,14 @@ import {
   mergeEntitlements,
   type PaidPlan,
   paidPlanSchema,
-} from '../core/plans/entitlements';
-import { includesPlan, type Plan } from '../core/plans/features';
-import type { AppServices } from '../services/AppServices';
+} from '@/core/document/plans/entitlements';
+import { includesPlan, type Plan } from '@/core/document/plans/features';
+import type { AppServices } from '@/services/AppServices';
 import {
   BillingError,
   type BillingFailure,
   type StoreReceipt,
-} from '../services/billing/BillingService';
+} from '@/services/billing/BillingService';
 import type { StorageState } from './storageStore';
 
 export const STORE_TIMEOUT_MS = 20_000;

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createShortcutCatalog } from '../core/links/shortcutCatalog';
-import type { AppServices } from '../services/AppServices';
+import { createShortcutCatalog } from '@/core/document/links/shortcutCatalog';
+import type { AppServices } from '@/services/AppServices';
 import type { LibraryState } from './libraryStore';
 
 /** Publishes the loaded library to the widget and shortcuts, now and whenever their data changes. */

@@ -1,4 +1,4 @@
-import type { AppServices } from '../services/AppServices';
+import type { AppServices } from '@/services/AppServices';
 import type { LibraryState } from './libraryStore';
 import { LIVE_STATE_KEY_PREFIX } from './liveStateRecord';
 

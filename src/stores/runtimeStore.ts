@@ -1,15 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createListeners, type Unsubscribe } from '../core/common/listeners';
-import { sharesMidiPort } from '../core/runtime/controllerPorts';
+import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import { sharesMidiPort } from '@/core/runtime/controllerPorts';
 import {
   type ControllerRuntime,
   createControllerRuntime,
   type RuntimeDependencies,
   type RuntimeStatus,
-} from '../core/runtime/controllerRuntime';
-import type { TrafficEntry } from '../core/runtime/ports';
-import type { WindowService } from '../services/windows/WindowService';
+} from '@/core/runtime/controllerRuntime';
+import type { TrafficEntry } from '@/core/runtime/ports';
+import type { WindowService } from '@/services/windows/WindowService';
 import type { LibraryState } from './libraryStore';
 import { type LiveStateRecord, loadLiveStateRecord } from './liveStateRecord';
 import type { StorageState } from './storageStore';

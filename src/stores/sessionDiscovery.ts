@@ -1,6 +1,6 @@
-import type { Unsubscribe } from '../core/common/listeners';
-import { createPeerName, type PeerAddress } from '../core/network/peers';
-import type { NetworkService } from '../services/network/NetworkService';
+import type { Unsubscribe } from '@/core/common/listeners';
+import { createPeerName, type PeerAddress } from '@/core/runtime/network/peers';
+import type { NetworkService } from '@/services/network/NetworkService';
 
 const MAX_NEARBY_COUNT = 64;
 

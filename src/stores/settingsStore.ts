@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { themeIdSchema } from '../core/controller/documentSchema';
+import { themeIdSchema } from '@/core/document/documentSchema';
 import type { StorageState } from './storageStore';
 
 const settingsSchema = z.object({

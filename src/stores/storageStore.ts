@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getErrorMessage } from '../core/common/errors';
-import type { AppServices } from '../services/AppServices';
-import { parseRecord, serializeRecord } from '../services/storage/storedJson';
+import { getErrorMessage } from '@/core/common/errors';
+import type { AppServices } from '@/services/AppServices';
+import { parseRecord, serializeRecord } from '@/services/storage/storedJson';
 
 /** One small JSON value, such as the settings. Documents use DocumentRepository instead. */
 export interface StoredRecord<TData> {

@@ -1,5 +1,5 @@
 // Jest replaces font assets with stubs, so the typefaces are read from their files.
-jest.mock('../../src/components/surface/drawing/loadTypefaces', () => ({
+jest.mock('@/components/surface/drawing/loadTypefaces', () => ({
   async loadTypefaces() {
     const { readFileSync } = require('node:fs');
     const { Skia } = require('@shopify/react-native-skia');

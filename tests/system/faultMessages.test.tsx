@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createDevServices } from '../../dev/createDevServices';
-import { seedLibrary } from '../../dev/seedLibrary';
-import { createModule } from '../../src/core/controller/createModule';
+import { createDevServices } from '@dev/createDevServices';
+import { seedLibrary } from '@dev/seedLibrary';
+import { createModule } from '@/core/document/createModule';
 import { pressButtons, pressElement } from '../pressElement';
 import { renderApp } from '../renderApp';
 import { dragControl, findControl } from '../surfaceTouches';

@@ -3,11 +3,11 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { zipSync, zlibSync } from 'fflate';
 
-import { findDocumentProblems } from '../../src/core/controller/documentValidation';
-import { FileProblemError } from '../../src/core/controllerFile/FileProblemError';
-import { parseControllerFile } from '../../src/core/controllerFile/parseControllerFile';
-import { createStreamParser } from '../../src/core/midi/streamParser';
-import { importControllers } from '../../src/stores/importControllers';
+import { findDocumentProblems } from '@/core/document/documentValidation';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import { parseControllerFile } from '@/core/document/file/parseControllerFile';
+import { createStreamParser } from '@/core/protocols/midi/streamParser';
+import { importControllers } from '@/stores/importControllers';
 import { convertFile } from '../convertFile';
 import { createDamageArbitrary } from '../damageArbitrary';
 import {
@@ -22,7 +22,7 @@ import { restartApp, startStores, type TestApp } from '../testStores';
 import { openSoakWindow } from './soak/soakWindow';
 
 const VERSION_1_BYTES = readFileSync(
-  'src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json'
+  'src/core/document/file/__tests__/fixtures/version-1.faderloom.json'
 );
 const MK1_FADER: Mk1Control = [
   { type: 'faderv', name: 'Level', osc_cs: '/level', scalef: 0, scalet: 1 },

@@ -1,26 +1,26 @@
 import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 
-import { createFaderPage } from '../../dev/sampleDocuments';
-import type { ControllerDocument } from '../../src/core/controller/documentSchema';
-import { createGridState } from '../../src/core/controller/gridStateSchema';
-import { listImageUris } from '../../src/core/controller/listImageUris';
-import { parseControllerFile } from '../../src/core/controllerFile/parseControllerFile';
-import { acceptEdit } from '../../src/core/editor/edit';
-import { createCustomButton, setCustomButton } from '../../src/core/mackie/customButtons';
-import { getDawSettings } from '../../src/core/mackie/dawSettings';
-import { setControllerNotes } from '../../src/core/modular/notes';
-import { clearPreset, storePreset } from '../../src/core/modular/presetEdits';
-import { addBankToController } from '../../src/stores/addBankToController';
-import { DRAFT_WRITE_DELAY_MS } from '../../src/stores/draftStorage';
-import { importControllers } from '../../src/stores/importControllers';
+import { createFaderPage } from '@dev/sampleDocuments';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { createGridState } from '@/core/document/gridStateSchema';
+import { listImageUris } from '@/core/document/listImageUris';
+import { parseControllerFile } from '@/core/document/file/parseControllerFile';
+import { acceptEdit } from '@/core/editor/edits/edit';
+import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
+import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { setControllerNotes } from '@/core/controllers/modular/notes';
+import { clearPreset, storePreset } from '@/core/controllers/modular/presetEdits';
+import { addBankToController } from '@/stores/addBankToController';
+import { DRAFT_WRITE_DELAY_MS } from '@/stores/draftStorage';
+import { importControllers } from '@/stores/importControllers';
 import { convertFile } from '../convertFile';
 import { createExpressionMap } from '../importFixtures';
 import { flushPromises } from '../manualClock';
 import { restartApp, startStores, type TestApp } from '../testStores';
 
 const BACKUP = parseControllerFile(
-  readFileSync('src/core/controllerFile/__tests__/fixtures/version-1.faderloom.json')
+  readFileSync('src/core/document/file/__tests__/fixtures/version-1.faderloom.json')
 );
 const PRESET = { id: 'verse', slot: 1, name: 'Verse', values: {} };
 const BILLBOARD_MESSAGE = {

@@ -1,17 +1,14 @@
 import fc from 'fast-check';
 
-import { getStarterLayout } from '../../dev/sampleDocuments';
-import { STARTER_LAYOUTS } from '../../src/content/starters/starterLayouts';
-import { parseNumberText } from '../../src/components/common/numberText';
-import {
-  parseSysexTemplate,
-  SYSEX_VALUE_PLACEHOLDER,
-} from '../../src/core/controller/sysexTemplate';
-import { parseParameterHex } from '../../src/core/editor/parameterNumber';
-import { formatHex, parseHex } from '../../src/core/midi/hex';
-import { canTypeValue, parseValueText } from '../../src/core/modular/valueText';
-import { createOscAddressMatcher } from '../../src/core/osc/oscAddress';
-import { DamagedRecordError } from '../../src/services/storage/storedJson';
+import { getStarterLayout } from '@dev/sampleDocuments';
+import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
+import { parseNumberText } from '@/components/fields/numberText';
+import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
+import { parseParameterHex } from '@/core/editor/parameterNumber';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
+import { canTypeValue, parseValueText } from '@/core/controllers/modular/valueText';
+import { createOscAddressMatcher } from '@/core/protocols/osc/oscAddress';
+import { DamagedRecordError } from '@/services/storage/storedJson';
 import { flushPromises } from '../manualClock';
 import { startStores } from '../testStores';
 

@@ -1,9 +1,9 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import type { DevOptions } from '../../dev/createDevServices';
-import { OPENED_CONTROLLER_ID } from '../../dev/seedLibrary';
-import { type Feature, FEATURES, hasFeature, planSchema } from '../../src/core/plans/features';
-import { exportControllers } from '../../src/stores/exportControllers';
+import type { DevOptions } from '@dev/createDevServices';
+import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
+import { type Feature, FEATURES, hasFeature, planSchema } from '@/core/document/plans/features';
+import { exportControllers } from '@/stores/exportControllers';
 import { pressButtons, pressElement } from '../pressElement';
 import { renderApp } from '../renderApp';
 import { findControl, tapControl } from '../surfaceTouches';

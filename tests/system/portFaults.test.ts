@@ -1,6 +1,6 @@
-import { getStarterLayout } from '../../dev/sampleDocuments';
-import { formatHex } from '../../src/core/midi/hex';
-import { createPortAssignment } from '../../src/core/runtime/controllerPorts';
+import { getStarterLayout } from '@dev/sampleDocuments';
+import { formatHex } from '@/core/protocols/midi/hex';
+import { createPortAssignment } from '@/core/runtime/controllerPorts';
 import { flushPromises } from '../manualClock';
 import { startStores, type TestApp } from '../testStores';
 

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { createNativeDevice } from '../../src/services/device/createNativeDevice';
+import { createNativeDevice } from '@/services/device/createNativeDevice';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')

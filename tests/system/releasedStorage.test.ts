@@ -1,4 +1,4 @@
-import { formatHex } from '../../src/core/midi/hex';
+import { formatHex } from '@/core/protocols/midi/hex';
 import { flushPromises } from '../manualClock';
 import { advanceTime } from '../networkTime';
 import { createStores, restartApp, type TestApp } from '../testStores';

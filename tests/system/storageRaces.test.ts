@@ -1,8 +1,8 @@
-import { createFaderPage } from '../../dev/sampleDocuments';
-import type { ControllerDocument } from '../../src/core/controller/documentSchema';
-import { acceptEdit } from '../../src/core/editor/edit';
-import { DRAFT_WRITE_DELAY_MS } from '../../src/stores/draftStorage';
-import { removeUnusedData } from '../../src/stores/removeUnusedData';
+import { createFaderPage } from '@dev/sampleDocuments';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { acceptEdit } from '@/core/editor/edits/edit';
+import { DRAFT_WRITE_DELAY_MS } from '@/stores/draftStorage';
+import { removeUnusedData } from '@/stores/removeUnusedData';
 import { flushPromises } from '../manualClock';
 import { restartApp, startStores, type TestApp } from '../testStores';
 

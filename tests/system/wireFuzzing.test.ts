@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { formatHex, parseHex } from '../../src/core/midi/hex';
-import { decodeOscPacket, formatOscMessage } from '../../src/core/osc/oscPackets';
-import { decodeRtpPacket } from '../../src/core/rtpMidi/rtpPacket';
-import { createRtpReceiver } from '../../src/core/rtpMidi/rtpReceiver';
-import { createRtpSender } from '../../src/core/rtpMidi/rtpSender';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
+import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
+import { decodeRtpPacket } from '@/core/protocols/rtpMidi/rtpPacket';
+import { createRtpReceiver } from '@/core/protocols/rtpMidi/rtpReceiver';
+import { createRtpSender } from '@/core/protocols/rtpMidi/rtpSender';
 import { createDamageArbitrary } from '../damageArbitrary';
 import { createManualClock } from '../manualClock';
 import { playPages } from '../modularHarness';

@@ -1,5 +1,5 @@
-import { parseHex } from '../../../src/core/midi/hex';
-import { createTestLaunchpad } from '../../../tests/launchpad';
+import { parseHex } from '@/core/protocols/midi/hex';
+import { createTestLaunchpad } from '@tests/launchpad';
 import { createDemoClipHost } from '../demoClipHost';
 
 const BAR_MS = 2000;

@@ -1,17 +1,17 @@
-import { createMackieDevice } from '../../../src/core/mackie/mackieDevice';
-import { NOTES } from '../../../src/core/mackie/protocol';
-import { tapButton } from '../../../src/core/mackie/scene/buttonControls';
-import { formatSegmentDigits } from '../../../src/core/mackie/glyphs';
-import { createMessageOutput } from '../../../src/core/midi/createMessageOutput';
-import { createDawDocument } from '../../../tests/mackieHost';
-import { createManualClock } from '../../../tests/manualClock';
+import { createDawDevice } from '@/core/controllers/daw/dawDevice';
+import { NOTES } from '@/core/protocols/mackie/protocol';
+import { tapButton } from '@/core/controllers/daw/scene/buttonControls';
+import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
+import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
+import { createDawDocument } from '@tests/mackieHost';
+import { createManualClock } from '@tests/manualClock';
 import { createDemoDaw } from '../demoDaw';
 
 function connectToDemoDaw() {
   const clock = createManualClock();
   const host = createDemoDaw(clock, (message) => device.receiveMidi(message));
   const midi = createMessageOutput(clock, host.receive);
-  const device = createMackieDevice(createDawDocument('logic'), {
+  const device = createDawDevice(createDawDocument('logic'), {
     clock,
     midi,
     osc: midi,

@@ -1,4 +1,4 @@
-import { LOOPBACK_ADDRESS } from '../../../tests/loopbackNetwork';
+import { LOOPBACK_ADDRESS } from '@tests/loopbackNetwork';
 import { expect, openApp } from '../../support/app';
 import {
   choosePort,

@@ -2,10 +2,10 @@ import { expect, test } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 
-import type { Datagram } from '../../../dev/network/virtualLan';
-import { formatHex } from '../../../src/core/midi/hex';
-import { advanceTime } from '../../../tests/networkTime';
-import { createTestPeers } from '../../../tests/rtpMidiPeers';
+import type { Datagram } from '@dev/network/virtualLan';
+import { formatHex } from '@/core/protocols/midi/hex';
+import { advanceTime } from '@tests/networkTime';
+import { createTestPeers } from '@tests/rtpMidiPeers';
 
 const RAW_IPV4_LINK_TYPE = 228;
 const UDP_PROTOCOL = 17;

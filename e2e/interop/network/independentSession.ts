@@ -4,8 +4,8 @@ import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
 
-import { formatHex } from '../../../src/core/midi/hex';
-import { LOOPBACK_ADDRESS } from '../../../tests/loopbackNetwork';
+import { formatHex } from '@/core/protocols/midi/hex';
+import { LOOPBACK_ADDRESS } from '@tests/loopbackNetwork';
 
 export const INDEPENDENT_PORT = 5104;
 export const INDEPENDENT_NAME = 'Node Session';

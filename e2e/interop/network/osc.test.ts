@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { LOOPBACK_ADDRESS } from '../../../tests/loopbackNetwork';
+import { LOOPBACK_ADDRESS } from '@tests/loopbackNetwork';
 import { expect, openApp } from '../../support/app';
 import {
   assignOscEvent,

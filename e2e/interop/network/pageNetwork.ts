@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { SocketAddress, UdpListener, UdpSocket } from '../../../src/core/network/udp';
-import { loopbackNetwork } from '../../../tests/loopbackNetwork';
+import type { SocketAddress, UdpListener, UdpSocket } from '@/core/runtime/network/udp';
+import { loopbackNetwork } from '@tests/loopbackNetwork';
 import { test as ardourTest } from '../support/ardourFixture';
 
 interface ReceivedDatagram {

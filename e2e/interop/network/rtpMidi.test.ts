@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { systemClock } from '../../../src/core/common/clock';
-import { parseHex } from '../../../src/core/midi/hex';
-import { LOOPBACK_ADDRESS, loopbackNetwork } from '../../../tests/loopbackNetwork';
-import { startTestEndpoint } from '../../../tests/rtpMidiPeers';
+import { systemClock } from '@/core/common/clock';
+import { parseHex } from '@/core/protocols/midi/hex';
+import { LOOPBACK_ADDRESS, loopbackNetwork } from '@tests/loopbackNetwork';
+import { startTestEndpoint } from '@tests/rtpMidiPeers';
 import {
   INDEPENDENT_PORT,
   type IndependentSession,

@@ -4,8 +4,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { networkInterfaces, tmpdir } from 'node:os';
 import { promisify } from 'node:util';
 
-import { createListeners, type Unsubscribe } from '../../../src/core/common/listeners';
-import { formatHex, parseHex } from '../../../src/core/midi/hex';
+import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { type ArdourDeviceName, writeArdourConfig } from './ardourConfig';
 import { type LineProcess, startLineProcess } from './lineProcess';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback } from 'react';
 
-import type { Controller } from '../../core/controller/documentSchema';
-import { useAppContext } from '../../hooks/useAppContext';
-import { renderPreviewPng } from '../surface/SurfacePreview';
+import type { Controller } from '@/core/document/documentSchema';
+import { useAppContext } from '@/hooks/useAppContext';
+import { renderPreviewPng } from '@/components/surface/SurfacePreview';
 import { createDocumentPreview } from './createDocumentPreview';
 import { type LoadPreviewUri, PreviewImage, toPngUri } from './PreviewImage';
 import { enqueuePreview } from './previewQueue';

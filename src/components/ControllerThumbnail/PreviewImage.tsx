@@ -1,11 +1,11 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useActiveEffect } from '../../hooks/useActiveEffect';
-import { palette } from '../../theme/tokens';
-import { Icon } from '../common/Icon';
-import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
-import { useSurfaceFonts } from '../surface/useSurfaceFonts';
+import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { palette } from '@/theme/tokens';
+import { Icon } from '@/components/common/Icon';
+import { LoadingPlaceholder } from '@/components/notices/LoadingPlaceholder';
+import { useSurfaceFonts } from '@/components/surface/useSurfaceFonts';
 
 /** Resolves to an image URI, or to undefined when `signal` aborted first. */
 export type LoadPreviewUri = (signal: AbortSignal) => Promise<string | undefined>;

@@ -1,13 +1,13 @@
-import type { ControllerDocument, ControllerPage } from '../../core/controller/documentSchema';
-import { GRID_UNIT } from '../../core/controller/limits';
-import type { MiddleC } from '../../core/midi/noteNames';
-import { createRestingVisual } from '../../core/modular/moduleVisual';
-import { getModuleFrame } from '../../core/modular/scene/controlParts';
-import { palette } from '../../theme/tokens';
-import { createDawPreview } from '../daw/dawPreview';
-import { createGridPreview } from '../grid/gridPreview';
-import { drawControlVisual } from '../surface/drawing/drawControlVisual';
-import { createScenePreview, type SurfacePreview } from '../surface/SurfacePreview';
+import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
+import { GRID_UNIT } from '@/core/document/limits';
+import type { MiddleC } from '@/core/protocols/midi/noteNames';
+import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
+import { getModuleFrame } from '@/core/controllers/modular/scene/controlParts';
+import { palette } from '@/theme/tokens';
+import { createDawPreview } from '@/components/daw/dawPreview';
+import { createGridPreview } from '@/components/grid/gridPreview';
+import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
+import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
 
 const EMPTY_PAGE_PREVIEW: SurfacePreview = {
   width: 240,

@@ -1,5 +1,5 @@
-import type { Clock } from '../../core/common/clock';
-import { getTouchActivity } from '../surface/touchActivity';
+import type { Clock } from '@/core/common/clock';
+import { getTouchActivity } from '@/components/surface/touchActivity';
 
 /** The pause before each task, in which a scrolling list renders and touches are handled. */
 const TASK_GAP_MS = 20;

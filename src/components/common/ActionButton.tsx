@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { BUTTON_VARIANTS, type ActionButtonVariant } from './buttonVariants';
 import { Icon, type IconGlyphName } from './Icon';

@@ -1,8 +1,8 @@
 import { type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { FontScaleLimitContext } from '../../hooks/useFontScale';
-import { palette, textStyles } from '../../theme/tokens';
+import { FontScaleLimitContext } from '@/hooks/useFontScale';
+import { palette, textStyles } from '@/theme/tokens';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;

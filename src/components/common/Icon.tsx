@@ -4,7 +4,7 @@ import {
 } from '@react-native-vector-icons/material-design-icons';
 import type { ReactElement } from 'react';
 
-import { palette, sizes } from '../../theme/tokens';
+import { palette, sizes } from '@/theme/tokens';
 
 export type IconGlyphName = MaterialDesignIconsIconName;
 

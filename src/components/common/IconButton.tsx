@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { palette, radii, sizes } from '../../theme/tokens';
+import { palette, radii, sizes } from '@/theme/tokens';
 import { BUTTON_VARIANTS, type ActionButtonVariant } from './buttonVariants';
 import { Icon, type IconGlyphName } from './Icon';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';

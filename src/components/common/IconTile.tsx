@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { mixColors } from '../../core/common/color';
-import { palette } from '../../theme/tokens';
+import { mixColors } from '@/core/common/color';
+import { palette } from '@/theme/tokens';
 import { Icon, type IconGlyphName } from './Icon';
 
 interface IconTileProps {

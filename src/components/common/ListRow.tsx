@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { palette, spacing } from '../../theme/tokens';
+import { palette, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconGlyphName } from './Icon';
 import { LockBadge } from './LockBadge';

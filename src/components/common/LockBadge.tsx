@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Feature, FEATURES, PLAN_NAMES } from '../../core/plans/features';
-import { useLockHint } from '../../hooks/useFeature';
-import { fontScaleLimits, palette, radii } from '../../theme/tokens';
+import { type Feature, FEATURES, PLAN_NAMES } from '@/core/document/plans/features';
+import { useLockHint } from '@/hooks/useFeature';
+import { fontScaleLimits, palette, radii } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

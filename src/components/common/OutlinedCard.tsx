@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useFontScale } from '../../hooks/useFontScale';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { useFontScale } from '@/hooks/useFontScale';
+import { palette, radii, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import type { IconGlyphName } from './Icon';
 import { IconTile } from './IconTile';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, spacing } from '../../theme/tokens';
+import { palette, spacing } from '@/theme/tokens';
 import { cardStyles } from './OutlinedCard';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 

@@ -2,10 +2,10 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from '../../core/common/errors';
-import { palette, spacing } from '../../theme/tokens';
+import { getErrorMessage } from '@/core/common/errors';
+import { palette, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
-import { EmptyState } from './EmptyState';
+import { EmptyState } from '@/components/notices/EmptyState';
 
 interface BoundaryState {
   errorMessage: string | undefined;

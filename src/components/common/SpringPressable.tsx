@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import type { Feature } from '../../core/plans/features';
-import { useLockHint } from '../../hooks/useFeature';
-import { useHaptics } from '../../hooks/useHaptics';
-import { useMotionMode } from '../../hooks/useIsMotionReduced';
-import { durationsMs } from '../../theme/tokens';
+import type { Feature } from '@/core/document/plans/features';
+import { useLockHint } from '@/hooks/useFeature';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useMotionMode } from '@/hooks/useIsMotionReduced';
+import { durationsMs } from '@/theme/tokens';
 
 const ReanimatedPressable = Animated.createAnimatedComponent(Pressable);
 

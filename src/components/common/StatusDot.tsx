@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ConnectionSummary } from '../../core/runtime/connectionSummary';
-import { palette } from '../../theme/tokens';
+import type { ConnectionSummary } from '@/core/runtime/connectionSummary';
+import { palette } from '@/theme/tokens';
 
 type DotStatus = ConnectionSummary['status'];
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFontScale } from '../../hooks/useFontScale';
-import { fontScaleLimits, palette, spacing } from '../../theme/tokens';
+import { useFontScale } from '@/hooks/useFontScale';
+import { fontScaleLimits, palette, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 
 const MARKER_SIZE = 28;

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import { palette } from '../../theme/tokens';
+import { palette } from '@/theme/tokens';
 
 export type ActionButtonVariant =
   'primary' | 'secondary' | 'tonal' | 'selected' | 'text' | 'destructive';

@@ -1,10 +1,10 @@
-import { systemClock } from '../../core/common/clock';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { getDawSettings } from '../../core/mackie/dawSettings';
-import { encodeAscii, encodeFaderValue, encodeMackieSysex } from '../../core/mackie/encoder';
-import { layoutDawSurface } from '../../core/mackie/layout/dawLayout';
-import { INITIAL_VIEW_STATE } from '../../core/mackie/layout/elements';
-import { createMackieDevice } from '../../core/mackie/mackieDevice';
+import { systemClock } from '@/core/common/clock';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { encodeAscii, encodeFaderValue, encodeMackieSysex } from '@/core/protocols/mackie/encoder';
+import { layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
+import { INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
+import { createDawDevice } from '@/core/controllers/daw/dawDevice';
 import {
   CELL_LENGTH,
   FADER_COUNT,
@@ -12,10 +12,10 @@ import {
   listConsecutive,
   STRIP_COUNT,
   SYSEX_COMMANDS,
-} from '../../core/mackie/protocol';
-import { createDawSceneFactory } from '../../core/mackie/scene/dawScene';
-import { createMessageOutput } from '../../core/midi/createMessageOutput';
-import { createScenePreview, type SurfacePreview } from '../surface/SurfacePreview';
+} from '@/core/protocols/mackie/protocol';
+import { createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
+import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
+import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
 import { drawDawVisual } from './drawDawVisual';
 
 const PREVIEW_SIZE = { width: 1156, height: 748 };
@@ -24,7 +24,7 @@ const PREVIEW_SIZE = { width: 1156, height: 748 };
 export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const clock = systemClock;
   const output = createMessageOutput(clock, () => undefined);
-  const device = createMackieDevice(document, { clock, midi: output, osc: output, notes: output });
+  const device = createDawDevice(document, { clock, midi: output, osc: output, notes: output });
   const settings = getDawSettings(document);
 
   for (let index = 0; index < FADER_COUNT; index++) {

@@ -1,17 +1,17 @@
-import { formatSegmentDigits } from '../../core/mackie/glyphs';
-import { CELL_LENGTH, MAX_METER_LEVEL } from '../../core/mackie/protocol';
+import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
+import { CELL_LENGTH, MAX_METER_LEVEL } from '@/core/protocols/mackie/protocol';
 import type {
   DisplayCellVisual,
   MeterVisual,
   TimecodeVisual,
-} from '../../core/mackie/scene/dawVisuals';
-import { getBounds, insetRect, type Rect, type Size } from '../../core/surface/geometry';
-import { palette } from '../../theme/tokens';
-import type { Painter } from '../surface/drawing/Painter';
-import { drawSevenSegment } from '../surface/drawing/sevenSegment';
-import { getShades } from '../surface/drawing/shades';
-import type { ControlTheme } from '../surface/drawing/themes/ControlTheme';
-import { fitRadius } from '../surface/drawing/themes/sharedParts';
+} from '@/core/controllers/daw/scene/dawVisuals';
+import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import { palette } from '@/theme/tokens';
+import type { Painter } from '@/components/surface/drawing/Painter';
+import { drawSevenSegment } from '@/components/surface/drawing/sevenSegment';
+import { getShades } from '@/components/surface/drawing/shades';
+import type { ControlTheme } from '@/components/surface/drawing/themes/ControlTheme';
+import { fitRadius } from '@/components/surface/drawing/themes/sharedParts';
 
 /** JetBrains Mono's advance, in ems. */
 const MONO_ADVANCE = 0.6;

@@ -1,18 +1,18 @@
-import { RING_LED_COUNT } from '../../core/mackie/protocol';
-import type { JogVisual, VpotVisual } from '../../core/mackie/scene/dawVisuals';
+import { RING_LED_COUNT } from '@/core/protocols/mackie/protocol';
+import type { JogVisual, VpotVisual } from '@/core/controllers/daw/scene/dawVisuals';
 import {
   centerRect,
   getBounds,
   getPolarPoint,
   getRectCenter,
   type Size,
-} from '../../core/surface/geometry';
-import { palette } from '../../theme/tokens';
-import type { Painter } from '../surface/drawing/Painter';
-import { createVerticalGradient } from '../surface/drawing/paints';
-import { getShades } from '../surface/drawing/shades';
-import type { ControlTheme } from '../surface/drawing/themes/ControlTheme';
-import { ORIGIN } from '../surface/drawing/themes/sharedParts';
+} from '@/core/surface/geometry';
+import { palette } from '@/theme/tokens';
+import type { Painter } from '@/components/surface/drawing/Painter';
+import { createVerticalGradient } from '@/components/surface/drawing/paints';
+import { getShades } from '@/components/surface/drawing/shades';
+import type { ControlTheme } from '@/components/surface/drawing/themes/ControlTheme';
+import { ORIGIN } from '@/components/surface/drawing/themes/sharedParts';
 
 const RING_LED_ANGLE = 26;
 const RING_RANGE = { startAngle: -143, sweepAngle: RING_LED_COUNT * RING_LED_ANGLE };

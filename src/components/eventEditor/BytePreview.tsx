@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ControlEvent } from '../../core/controller/eventSchema';
-import { type AnnotatedByte, annotateEvent } from '../../core/editor/annotateEvent';
-import { formatHex, formatHexByte } from '../../core/midi/hex';
-import { createOscMessage } from '../../core/modular/encodeEvent';
-import { formatOscMessage } from '../../core/osc/oscPackets';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useFontScale } from '../../hooks/useFontScale';
-import { palette, radii, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { useIsTextLarge } from '../liveForm/useIsTextLarge';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { type AnnotatedByte, annotateEvent } from '@/core/editor/annotateEvent';
+import { formatHex, formatHexByte } from '@/core/protocols/midi/hex';
+import { createOscMessage } from '@/core/controllers/modular/encodeEvent';
+import { formatOscMessage } from '@/core/protocols/osc/oscPackets';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFontScale } from '@/hooks/useFontScale';
+import { palette, radii, spacing } from '@/theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';
 import type { EventEditorScope } from './eventEditorScope';
 
 const MAX_SHOWN_BYTES = 48;

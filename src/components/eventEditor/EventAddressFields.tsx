@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { MMC_COMMAND_NAMES, REALTIME_COMMAND_NAMES } from '../../core/editor/eventNames';
-import { NumberField } from '../common/NumberField';
-import { SegmentedControl } from '../common/SegmentedControl';
-import { SelectField } from '../common/SelectField';
-import { TextField } from '../common/TextField';
-import { FieldRow, formStyles } from '../liveForm/FieldRow';
+import { MMC_COMMAND_NAMES, REALTIME_COMMAND_NAMES } from '@/core/editor/eventNames';
+import { NumberField } from '@/components/fields/NumberField';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { SelectField } from '@/components/fields/SelectField';
+import { TextField } from '@/components/fields/TextField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { type EventFieldsProps, listNamedOptions } from './eventEditorScope';
 import { NoteField } from './NoteField';
 import { OscArgumentFields } from './OscArgumentFields';

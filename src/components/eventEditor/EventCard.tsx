@@ -1,16 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { mixColors } from '../../core/common/color';
-import type { ControlEvent } from '../../core/controller/eventSchema';
-import { changeEventType } from '../../core/editor/eventEdits';
-import { EVENT_TYPE_NAMES, TRIGGER_NAMES } from '../../core/editor/eventNames';
-import { palette, radii, sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { ChoiceSheet } from '../common/ChoiceSheet';
-import { Icon } from '../common/Icon';
-import { NoticeBanner } from '../common/NoticeBanner';
-import { SpringPressable } from '../common/SpringPressable';
+import { mixColors } from '@/core/common/color';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { changeEventType } from '@/core/editor/edits/eventEdits';
+import { EVENT_TYPE_NAMES, TRIGGER_NAMES } from '@/core/editor/eventNames';
+import { palette, radii, sizes, spacing } from '@/theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { Icon } from '@/components/common/Icon';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { SpringPressable } from '@/components/common/SpringPressable';
 import type { EventEditorScope } from './eventEditorScope';
 import { EventForm } from './EventForm';
 import { EVENT_TYPE_OPTIONS } from './eventTypeOptions';

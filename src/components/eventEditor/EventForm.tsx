@@ -1,15 +1,15 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ControlEvent, eventFieldsSchema } from '../../core/controller/eventSchema';
-import { createEventSchema } from '../../core/controller/eventValidation';
-import { applyLearnedAddress } from '../../core/editor/eventEdits';
-import { getEventTypeFeature } from '../../core/plans/requiredFeatures';
-import { useFeatureGate } from '../../hooks/useFeature';
-import { useToast } from '../../hooks/useToast';
-import { ActionButton } from '../common/ActionButton';
-import { FieldButton } from '../liveForm/FieldButton';
-import { useLiveForm } from '../liveForm/useLiveForm';
+import { type ControlEvent, eventFieldsSchema } from '@/core/document/eventSchema';
+import { createEventSchema } from '@/core/document/eventValidation';
+import { applyLearnedAddress } from '@/core/editor/edits/eventEdits';
+import { getEventTypeFeature } from '@/core/document/plans/requiredFeatures';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { useToast } from '@/hooks/useToast';
+import { ActionButton } from '@/components/common/ActionButton';
+import { FieldButton } from '@/components/liveForm/FieldButton';
+import { useLiveForm } from '@/components/liveForm/useLiveForm';
 import { BytePreview } from './BytePreview';
 import { EventAddressFields } from './EventAddressFields';
 import type { EventEditorScope } from './eventEditorScope';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { carriesValue, getLsbNumber } from '../../core/controller/eventProperties';
-import type { ControlEvent } from '../../core/controller/eventSchema';
-import { getSuitableRange } from '../../core/editor/eventEdits';
-import type { ChoiceOption } from '../common/choiceOption';
-import { NumberField } from '../common/NumberField';
-import { SegmentedControl } from '../common/SegmentedControl';
-import { SelectField } from '../common/SelectField';
-import { SwitchRow } from '../common/SwitchRow';
-import { FieldRow, formStyles } from '../liveForm/FieldRow';
+import { carriesValue, getLsbNumber } from '@/core/document/eventProperties';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { getSuitableRange } from '@/core/editor/edits/eventEdits';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import { NumberField } from '@/components/fields/NumberField';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { SelectField } from '@/components/fields/SelectField';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { type EventFieldsProps, listNamedOptions } from './eventEditorScope';
 
 /** The fields that sit behind "Options". An error in one of them opens that section. */

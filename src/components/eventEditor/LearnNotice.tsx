@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { NoticeBanner } from '../common/NoticeBanner';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
 
 /** Says what to do while Learn is listening, or why nothing can arrive. */
 export function LearnNotice({ controllerId }: { controllerId: string }): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { dataByteSchema } from '../../core/controller/fieldSchemas';
-import { formatNoteName } from '../../core/midi/noteNames';
-import { useAppStore } from '../../hooks/useAppContext';
-import { palette } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { NumberField } from '../common/NumberField';
-import { formStyles } from '../liveForm/FieldRow';
-import type { FieldBinding } from '../liveForm/useLiveFields';
+import { dataByteSchema } from '@/core/document/fieldSchemas';
+import { formatNoteName } from '@/core/protocols/midi/noteNames';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette } from '@/theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { NumberField } from '@/components/fields/NumberField';
+import { formStyles } from '@/components/liveForm/FieldRow';
+import type { FieldBinding } from '@/components/liveForm/useLiveFields';
 
 interface NoteFieldProps extends FieldBinding<number | undefined> {
   label: string;

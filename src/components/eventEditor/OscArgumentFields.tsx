@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { OscArgument } from '../../core/controller/eventSchema';
-import { MAX_OSC_ARGUMENTS } from '../../core/controller/limits';
-import { removeItem, replaceItem } from '../../core/editor/listItems';
-import { ActionButton } from '../common/ActionButton';
-import { IconButton } from '../common/IconButton';
-import { NumberField } from '../common/NumberField';
-import { SelectField } from '../common/SelectField';
-import { TextField } from '../common/TextField';
-import { FieldRow, formStyles } from '../liveForm/FieldRow';
+import type { OscArgument } from '@/core/document/eventSchema';
+import { MAX_OSC_ARGUMENTS } from '@/core/document/limits';
+import { removeItem, replaceItem } from '@/core/editor/edits/listItems';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconButton } from '@/components/common/IconButton';
+import { NumberField } from '@/components/fields/NumberField';
+import { SelectField } from '@/components/fields/SelectField';
+import { TextField } from '@/components/fields/TextField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { type EventFieldsProps, listNamedOptions } from './eventEditorScope';
 
 const TYPE_OPTIONS = listNamedOptions({ f: 'Float', i: 'Integer', s: 'String' });

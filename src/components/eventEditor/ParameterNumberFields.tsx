@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { combineParameterBytes, parseParameterHex } from '../../core/editor/parameterNumber';
-import { formatHex } from '../../core/midi/hex';
-import { MAX_7_BIT } from '../../core/midi/messages';
-import { NumberField } from '../common/NumberField';
-import { SegmentedControl } from '../common/SegmentedControl';
-import { TextField } from '../common/TextField';
-import { FieldRow, formStyles } from '../liveForm/FieldRow';
-import type { FieldBinding } from '../liveForm/useLiveFields';
+import { combineParameterBytes, parseParameterHex } from '@/core/editor/parameterNumber';
+import { formatHex } from '@/core/protocols/midi/hex';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import { NumberField } from '@/components/fields/NumberField';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { TextField } from '@/components/fields/TextField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import type { FieldBinding } from '@/components/liveForm/useLiveFields';
 import { listNamedOptions } from './eventEditorScope';
 
 type NumberBinding = FieldBinding<number, number | undefined>;

@@ -1,7 +1,7 @@
-import type { ControlEvent, EventTrigger } from '../../core/controller/eventSchema';
-import type { EventScope } from '../../core/modular/eventValues';
-import type { ChoiceOption } from '../common/choiceOption';
-import type { LiveForm } from '../liveForm/useLiveFields';
+import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
+import type { EventScope } from '@/core/controllers/modular/eventValues';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import type { LiveForm } from '@/components/liveForm/useLiveFields';
 
 /** What every event of one list has in common. */
 export interface EventEditorScope extends EventScope {

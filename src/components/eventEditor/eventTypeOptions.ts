@@ -1,7 +1,7 @@
-import { type EventType, eventTypeSchema } from '../../core/controller/eventSchema';
-import { EVENT_TYPE_NAMES } from '../../core/editor/eventNames';
-import { getEventTypeFeature } from '../../core/plans/requiredFeatures';
-import type { ChoiceOption } from '../common/choiceOption';
+import { type EventType, eventTypeSchema } from '@/core/document/eventSchema';
+import { EVENT_TYPE_NAMES } from '@/core/editor/eventNames';
+import { getEventTypeFeature } from '@/core/document/plans/requiredFeatures';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
 
 const DESCRIPTIONS: Record<EventType, string> = {
   cc: 'A parameter, in 7 or 14 bits',

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { LearnedAddress } from '../../core/editor/learnMidi';
-import { createLearnSession } from '../../core/editor/learnSession';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useHaptics } from '../../hooks/useHaptics';
+import type { LearnedAddress } from '@/core/editor/learn/learnMidi';
+import { createLearnSession } from '@/core/editor/learn/learnSession';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useHaptics } from '@/hooks/useHaptics';
 
 export interface LearnState {
   isLearning: boolean;

@@ -1,15 +1,15 @@
 import { type ReactElement, useMemo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import type { Unsubscribe } from '../../core/common/listeners';
-import { getBounds, type Size } from '../../core/surface/geometry';
-import type { ControlAccessibility, SurfaceScene } from '../../core/surface/scene';
-import { IDENTITY_VIEWPORT } from '../../core/surface/viewport';
-import { palette } from '../../theme/tokens';
-import { AccessibilityLayer } from '../surface/AccessibilityLayer';
-import type { DrawVisual, Painter } from '../surface/drawing/Painter';
-import { SurfaceCanvas } from '../surface/SurfaceCanvas';
-import { useMeasuredSize } from '../surface/useMeasuredSize';
+import type { Unsubscribe } from '@/core/common/listeners';
+import { getBounds, type Size } from '@/core/surface/geometry';
+import type { ControlAccessibility, SurfaceScene } from '@/core/surface/scene';
+import { IDENTITY_VIEWPORT } from '@/core/surface/viewport';
+import { palette } from '@/theme/tokens';
+import { AccessibilityLayer } from '@/components/surface/AccessibilityLayer';
+import type { DrawVisual, Painter } from '@/components/surface/drawing/Painter';
+import { SurfaceCanvas } from '@/components/surface/SurfaceCanvas';
+import { useMeasuredSize } from '@/components/surface/useMeasuredSize';
 
 export interface CardDrawing {
   draw: (painter: Painter, size: Size) => void;

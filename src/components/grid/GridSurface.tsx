@@ -1,22 +1,22 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
 
-import { createListeners } from '../../core/common/listeners';
-import type { ThemeId } from '../../core/controller/documentSchema';
-import type { GridRotation } from '../../core/controller/gridStateSchema';
-import type { GridLayout } from '../../core/launchpad/gridLayout';
-import type { LaunchpadDevice, LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
-import { isInstrumentLayout } from '../../core/launchpad/protocol';
-import { createButtonControls } from '../../core/launchpad/scene/buttonControls';
-import { createFaderControls } from '../../core/launchpad/scene/faderControls';
-import { createGridScene } from '../../core/launchpad/scene/gridScene';
-import { createPadControls } from '../../core/launchpad/scene/padControls';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
-import { SurfaceView } from '../surface/SurfaceView';
+import { createListeners } from '@/core/common/listeners';
+import type { ThemeId } from '@/core/document/documentSchema';
+import type { GridRotation } from '@/core/document/gridStateSchema';
+import type { GridLayout } from '@/core/controllers/grid/gridLayout';
+import type { GridDevice, LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import { isInstrumentLayout } from '@/core/protocols/launchpad/protocol';
+import { createButtonControls } from '@/core/controllers/grid/scene/buttonControls';
+import { createFaderControls } from '@/core/controllers/grid/scene/faderControls';
+import { createGridScene } from '@/core/controllers/grid/scene/gridScene';
+import { createPadControls } from '@/core/controllers/grid/scene/padControls';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { SurfaceView } from '@/components/surface/SurfaceView';
 import { drawGridVisual } from './drawGridVisual';
 
 export interface GridSurfaceProps {
-  device: LaunchpadDevice;
+  device: GridDevice;
   snapshot: LaunchpadSnapshot;
   layout: GridLayout;
   rotation: GridRotation;

@@ -1,9 +1,9 @@
-import { getContrastRatio, mixColors } from '../../core/common/color';
-import type { ThemeId } from '../../core/controller/documentSchema';
-import { getBounds, getRectCenter, type Rect, type Size } from '../../core/surface/geometry';
-import { palette } from '../../theme/tokens';
-import type { Painter } from '../surface/drawing/Painter';
-import { createRadialGradient } from '../surface/drawing/paints';
+import { getContrastRatio, mixColors } from '@/core/common/color';
+import type { ThemeId } from '@/core/document/documentSchema';
+import { getBounds, getRectCenter, type Rect, type Size } from '@/core/surface/geometry';
+import { palette } from '@/theme/tokens';
+import type { Painter } from '@/components/surface/drawing/Painter';
+import { createRadialGradient } from '@/components/surface/drawing/paints';
 import {
   applyOpacity,
   BLACK,
@@ -11,8 +11,8 @@ import {
   getShades,
   mixWithWhite,
   WHITE,
-} from '../surface/drawing/shades';
-import type { GridPadVisual, PadMark } from '../../core/launchpad/scene/gridVisuals';
+} from '@/components/surface/drawing/shades';
+import type { GridPadVisual, PadMark } from '@/core/controllers/grid/scene/gridVisuals';
 
 /** Corner radii, as fractions of a pad's shorter side. */
 const RADIUS_RATIOS: Record<ThemeId, number> = {

@@ -1,14 +1,14 @@
-import { getBounds, insetRect, type Rect, type Size } from '../../core/surface/geometry';
-import type { ButtonVisual } from '../../core/surface/visuals';
-import { palette, radii } from '../../theme/tokens';
-import { drawHostButton } from '../host/drawHostButton';
-import { BACKGROUND_COLORS } from '../surface/drawing/backdrop';
-import { drawControlVisual } from '../surface/drawing/drawControlVisual';
-import type { Painter } from '../surface/drawing/Painter';
-import { applyOpacity, getShades } from '../surface/drawing/shades';
-import { measureTextWidth } from '../surface/drawing/text';
-import { CONTROL_THEMES } from '../surface/drawing/themes/controlThemes';
-import { fitRadius } from '../surface/drawing/themes/sharedParts';
+import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import type { ButtonVisual } from '@/core/surface/visuals';
+import { palette, radii } from '@/theme/tokens';
+import { drawHostButton } from '@/components/host/drawHostButton';
+import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
+import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
+import type { Painter } from '@/components/surface/drawing/Painter';
+import { applyOpacity, getShades } from '@/components/surface/drawing/shades';
+import { measureTextWidth } from '@/components/surface/drawing/text';
+import { CONTROL_THEMES } from '@/components/surface/drawing/themes/controlThemes';
+import { fitRadius } from '@/components/surface/drawing/themes/sharedParts';
 import { drawGridPad, getPadRadius } from './drawGridPad';
 import {
   FADER_INSET,
@@ -17,7 +17,7 @@ import {
   type GridVisual,
   type HostLampVisual,
   UNLIT_PAD,
-} from '../../core/launchpad/scene/gridVisuals';
+} from '@/core/controllers/grid/scene/gridVisuals';
 
 const CORNER_LABEL_FRAME = { x: 3, y: 1, width: 12, height: 12 };
 const LAMP_RADIUS = 4;

@@ -1,19 +1,19 @@
-import { SAMPLE_TRACKS } from '../../content/grid/sampleSet';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { computeGridLayout } from '../../core/launchpad/gridLayout';
-import { divideRect } from '../../core/surface/splitRect';
-import { getPaletteRgb, getScreenColor, PALETTE_INDICES } from '../../core/launchpad/palette';
-import { GRID_SIZE } from '../../core/launchpad/protocol';
-import type { Rect } from '../../core/surface/geometry';
-import { palette } from '../../theme/tokens';
-import { createScenePreview, type SurfacePreview } from '../surface/SurfacePreview';
+import { SAMPLE_TRACKS } from '@/content/grid/sampleSet';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { computeGridLayout } from '@/core/controllers/grid/gridLayout';
+import { divideRect } from '@/core/surface/splitRect';
+import { getPaletteRgb, getScreenColor, PALETTE_INDICES } from '@/core/protocols/launchpad/palette';
+import { GRID_SIZE } from '@/core/protocols/launchpad/protocol';
+import type { Rect } from '@/core/surface/geometry';
+import { palette } from '@/theme/tokens';
+import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
 import { drawGridVisual } from './drawGridVisual';
-import type { GridControl } from '../../core/launchpad/scene/sceneContext';
+import type { GridControl } from '@/core/controllers/grid/scene/sceneContext';
 import {
   type GridPadVisual,
   type GridVisual,
   UNLIT_PAD,
-} from '../../core/launchpad/scene/gridVisuals';
+} from '@/core/controllers/grid/scene/gridVisuals';
 
 const PREVIEW_SIZE = { width: 800, height: 600 };
 

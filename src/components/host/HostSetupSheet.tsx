@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { ActionButton } from '../common/ActionButton';
-import { ModalSheet } from '../common/ModalSheet';
-import { NoticeBanner } from '../common/NoticeBanner';
-import type { LabeledAction } from '../common/noticeTones';
-import { formStyles } from '../liveForm/FieldRow';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import type { LabeledAction } from '@/components/notices/noticeTones';
+import { formStyles } from '@/components/liveForm/FieldRow';
 
 interface HostSetupSheetProps extends PropsWithChildren {
   isVisible: boolean;

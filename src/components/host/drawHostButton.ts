@@ -1,8 +1,8 @@
-import type { Size } from '../../core/surface/geometry';
-import type { ButtonVisual } from '../../core/surface/visuals';
-import { drawControlVisual } from '../surface/drawing/drawControlVisual';
-import type { Painter } from '../surface/drawing/Painter';
-import { CONTROL_THEMES } from '../surface/drawing/themes/controlThemes';
+import type { Size } from '@/core/surface/geometry';
+import type { ButtonVisual } from '@/core/surface/visuals';
+import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
+import type { Painter } from '@/components/surface/drawing/Painter';
+import { CONTROL_THEMES } from '@/components/surface/drawing/themes/controlThemes';
 
 /** A lower key has no room for an LED, an icon and a label. */
 const MIN_THREE_ROW_HEIGHT = 52;

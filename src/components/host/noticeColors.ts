@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 
-import { mixColors } from '../../core/common/color';
-import { palette } from '../../theme/tokens';
+import { mixColors } from '@/core/common/color';
+import { palette } from '@/theme/tokens';
 
 /** The opaque fill and the border of a notice on a surface, tinted with `hue`. */
 export function getNoticeColors(hue: string): ViewStyle {

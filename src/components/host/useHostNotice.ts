@@ -1,11 +1,11 @@
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useNetworkJoin } from '../../hooks/useNetworkJoin';
-import { useConnectionSummary } from '../../hooks/usePorts';
-import { palette } from '../../theme/tokens';
-import type { IconGlyphName } from '../common/Icon';
-import type { LabeledAction } from '../common/noticeTones';
-import { useSurfaceSession } from '../surfaceFrame/useSurfaceSession';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNetworkJoin } from '@/hooks/useNetworkJoin';
+import { useConnectionSummary } from '@/hooks/usePorts';
+import { palette } from '@/theme/tokens';
+import type { IconGlyphName } from '@/components/common/Icon';
+import type { LabeledAction } from '@/components/notices/noticeTones';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
 
 export interface SurfaceNotice {
   icon: IconGlyphName;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useFontScale } from '../../hooks/useFontScale';
-import { ActionButton, type ActionButtonProps } from '../common/ActionButton';
+import { useFontScale } from '@/hooks/useFontScale';
+import { ActionButton, type ActionButtonProps } from '@/components/common/ActionButton';
 import { formStyles } from './FieldRow';
 import { useIsTextLarge } from './useIsTextLarge';
 

@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { useIsTextLarge } from './useIsTextLarge';
 
 interface FieldRowProps extends PropsWithChildren {

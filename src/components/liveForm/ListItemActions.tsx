@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '../common/IconButton';
-import { MoveButtons, type MoveButtonsProps } from '../common/MoveButtons';
+import { IconButton } from '@/components/common/IconButton';
+import { MoveButtons, type MoveButtonsProps } from '@/components/common/MoveButtons';
 
 interface ListItemActionsProps extends MoveButtonsProps {
   onDelete: () => void;

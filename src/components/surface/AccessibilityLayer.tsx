@@ -1,9 +1,9 @@
 import { memo, type ReactElement, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import type { SurfaceScene } from '../../core/surface/scene';
-import type { Viewport } from '../../core/surface/viewport';
-import { useAppContext, useAppStore } from '../../hooks/useAppContext';
+import type { SurfaceScene } from '@/core/surface/scene';
+import type { Viewport } from '@/core/surface/viewport';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { createAccessibilityUpdates } from './accessibilityUpdates';
 import { AccessibleControl } from './AccessibleControl';
 

@@ -1,12 +1,8 @@
 import { memo, type ReactElement, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 
-import type { Rect } from '../../core/surface/geometry';
-import type {
-  AccessibleState,
-  ControlAccessibility,
-  SurfaceControl,
-} from '../../core/surface/scene';
+import type { Rect } from '@/core/surface/geometry';
+import type { AccessibleState, ControlAccessibility, SurfaceControl } from '@/core/surface/scene';
 import type { AccessibilityUpdates } from './accessibilityUpdates';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo } from 'react';
 
-import { useAppContext } from '../../hooks/useAppContext';
+import { useAppContext } from '@/hooks/useAppContext';
 import { PictureCanvas, useSharedPicture } from './PictureCanvas';
 import { createSurfaceRenderer, type SurfaceContent } from './surfaceRenderer';
 import { useSurfaceFonts } from './useSurfaceFonts';

@@ -1,9 +1,9 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import type { ThemeId } from '../../core/controller/documentSchema';
-import type { Size } from '../../core/surface/geometry';
-import type { SurfaceControl } from '../../core/surface/scene';
-import type { ImageService } from '../../services/files/ImageService';
+import type { ThemeId } from '@/core/document/documentSchema';
+import type { Size } from '@/core/surface/geometry';
+import type { SurfaceControl } from '@/core/surface/scene';
+import type { ImageService } from '@/services/files/ImageService';
 import { loadSurfaceFonts } from './drawing/fonts';
 import { type DrawVisual, Painter } from './drawing/Painter';
 import { createPanelImages } from './drawing/panelImages';

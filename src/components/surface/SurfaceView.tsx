@@ -2,9 +2,9 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import type { ThemeId } from '../../core/controller/documentSchema';
-import type { SurfaceScene } from '../../core/surface/scene';
-import type { Viewport } from '../../core/surface/viewport';
+import type { ThemeId } from '@/core/document/documentSchema';
+import type { SurfaceScene } from '@/core/surface/scene';
+import type { Viewport } from '@/core/surface/viewport';
 import { AccessibilityLayer } from './AccessibilityLayer';
 import { BACKGROUND_COLORS, fitThemedViewport } from './drawing/backdrop';
 import type { DrawVisual } from './drawing/Painter';

@@ -1,5 +1,5 @@
-import type { CancelTimer, Clock } from '../../core/common/clock';
-import type { Unsubscribe } from '../../core/common/listeners';
+import type { CancelTimer, Clock } from '@/core/common/clock';
+import type { Unsubscribe } from '@/core/common/listeners';
 
 const UPDATE_INTERVAL_MS = 300;
 

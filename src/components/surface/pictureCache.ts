@@ -1,6 +1,6 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import type { SurfaceControl } from '../../core/surface/scene';
+import type { SurfaceControl } from '@/core/surface/scene';
 import type { Painter } from './drawing/Painter';
 import { recordPicture } from './drawing/recordPicture';
 

@@ -1,12 +1,12 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import type { Clock } from '../../core/common/clock';
-import type { Unsubscribe } from '../../core/common/listeners';
-import type { ThemeId } from '../../core/controller/documentSchema';
-import { insetRect, type Size } from '../../core/surface/geometry';
-import type { SurfaceControl, SurfaceScene } from '../../core/surface/scene';
-import type { Viewport } from '../../core/surface/viewport';
-import type { ImageService } from '../../services/files/ImageService';
+import type { Clock } from '@/core/common/clock';
+import type { Unsubscribe } from '@/core/common/listeners';
+import type { ThemeId } from '@/core/document/documentSchema';
+import { insetRect, type Size } from '@/core/surface/geometry';
+import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
+import type { Viewport } from '@/core/surface/viewport';
+import type { ImageService } from '@/services/files/ImageService';
 import { drawOnBackdrop } from './drawing/backdrop';
 import { type DrawVisual, Painter } from './drawing/Painter';
 import { createPanelImages } from './drawing/panelImages';

@@ -1,5 +1,5 @@
-import type { Clock } from '../../core/common/clock';
-import { memoizeByIdentity } from '../../core/common/memoizeByIdentity';
+import type { Clock } from '@/core/common/clock';
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 
 /** Long enough to bridge the gaps between drum hits. */
 const PLAYING_TIMEOUT_MS = 2_000;

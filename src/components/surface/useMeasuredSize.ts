@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from '../../core/surface/geometry';
+import type { Size } from '@/core/surface/geometry';
 
 export interface MeasuredSize {
   /** Undefined until the first layout. It keeps its identity while the view only moves. */

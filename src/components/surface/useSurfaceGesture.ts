@@ -1,12 +1,12 @@
 import { useCallback, useLayoutEffect, useMemo } from 'react';
 import type { ManualGesture } from 'react-native-gesture-handler';
 
-import { createPointerRouter } from '../../core/surface/pointerRouter';
-import type { SurfaceScene } from '../../core/surface/scene';
-import type { Viewport } from '../../core/surface/viewport';
-import { useActiveEffect } from '../../hooks/useActiveEffect';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useHaptics } from '../../hooks/useHaptics';
+import { createPointerRouter } from '@/core/surface/pointerRouter';
+import type { SurfaceScene } from '@/core/surface/scene';
+import type { Viewport } from '@/core/surface/viewport';
+import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useHaptics } from '@/hooks/useHaptics';
 import { getTouchActivity } from './touchActivity';
 import { type TouchHandler, useTouchForwarder } from './useTouchForwarder';
 

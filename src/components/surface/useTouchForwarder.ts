@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Gesture, type ManualGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { SurfaceTouch, TouchPhase } from '../../core/surface/pointerRouter';
+import type { SurfaceTouch, TouchPhase } from '@/core/surface/pointerRouter';
 
 export type TouchHandler = (phase: TouchPhase, touches: readonly SurfaceTouch[]) => void;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useNetworkJoin } from '../../hooks/useNetworkJoin';
-import { useConnectionSummary } from '../../hooks/usePorts';
-import { palette } from '../../theme/tokens';
-import { StatusDot } from '../common/StatusDot';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNetworkJoin } from '@/hooks/useNetworkJoin';
+import { useConnectionSummary } from '@/hooks/usePorts';
+import { palette } from '@/theme/tokens';
+import { StatusDot } from '@/components/common/StatusDot';
 import { StripLabel, stripStyles } from './StripButton';
 import { StripPressable } from './StripPressable';
 import { useSurfaceSession } from './useSurfaceSession';

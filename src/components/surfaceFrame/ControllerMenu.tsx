@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Controller } from '../../core/controller/documentSchema';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFeatureGate } from '../../hooks/useFeature';
-import { spacing } from '../../theme/tokens';
-import { ActionButton } from '../common/ActionButton';
-import { ModalSheet } from '../common/ModalSheet';
-import { runAfterSheetCloses } from '../common/runAfterSheetCloses';
-import { SectionHeader } from '../common/SectionHeader';
+import type { Controller } from '@/core/document/documentSchema';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { spacing } from '@/theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { runAfterSheetCloses } from '@/components/sheets/runAfterSheetCloses';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import type { SurfaceAction } from './surfaceActions';
 import { SwitcherRow } from './SwitcherRow';
 import { useSurfaceSession } from './useSurfaceSession';

@@ -1,11 +1,11 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { CONTROLLER_TYPE_ICONS } from '../controllerTypes';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
 import { ControllerMenu } from './ControllerMenu';
 import { STRIP_FONT_SCALE, stripStyles } from './StripButton';
 import { STRIP_GAP } from './stripLayout';

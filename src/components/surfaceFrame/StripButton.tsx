@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Feature } from '../../core/plans/features';
-import { useLockHint } from '../../hooks/useFeature';
-import { fontScaleLimits, palette, radii, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Icon, type IconGlyphName } from '../common/Icon';
-import { LockBadge } from '../common/LockBadge';
+import type { Feature } from '@/core/document/plans/features';
+import { useLockHint } from '@/hooks/useFeature';
+import { fontScaleLimits, palette, radii, spacing } from '@/theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconGlyphName } from '@/components/common/Icon';
+import { LockBadge } from '@/components/common/LockBadge';
 import { StripPressable, type StripPressableProps } from './StripPressable';
 
 /** The strip has a fixed height, so its text grows less than other text. */

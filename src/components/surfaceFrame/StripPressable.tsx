@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useHaptics } from '../../hooks/useHaptics';
-import { sizes } from '../../theme/tokens';
+import { useHaptics } from '@/hooks/useHaptics';
+import { sizes } from '@/theme/tokens';
 
 export interface StripPressableProps {
   label: string;

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { palette, radii, sizes } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { palette, radii, sizes } from '@/theme/tokens';
+import { AppText } from '@/components/common/AppText';
 import { STRIP_FONT_SCALE } from './StripButton';
 import { StripPressable } from './StripPressable';
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palette } from '../../theme/tokens';
+import { palette } from '@/theme/tokens';
 import { usePaneInsets } from './usePaneInsets';
 
 /** Fills the pane and keeps `children` clear of the system bars that the pane touches. */

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFeatureGate } from '../../hooks/useFeature';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { spacing } from '../../theme/tokens';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme/tokens';
 import { ConnectionButton } from './ConnectionButton';
 import { ControllerMenuButton } from './ControllerMenuButton';
 import { STRIP_FONT_SCALE, StripButton } from './StripButton';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Controller } from '../../core/controller/documentSchema';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useConnectionSummary } from '../../hooks/usePorts';
-import { fontScaleLimits, palette, spacing } from '../../theme/tokens';
-import { ActionButton } from '../common/ActionButton';
-import { IconButton } from '../common/IconButton';
-import { ListRow } from '../common/ListRow';
-import { CONTROLLER_TYPE_ICONS } from '../controllerTypes';
+import type { Controller } from '@/core/document/documentSchema';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useConnectionSummary } from '@/hooks/usePorts';
+import { fontScaleLimits, palette, spacing } from '@/theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconButton } from '@/components/common/IconButton';
+import { ListRow } from '@/components/common/ListRow';
+import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
 
 interface SwitcherRowProps {
   controller: Controller;

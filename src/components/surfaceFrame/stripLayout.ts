@@ -1,5 +1,5 @@
-import { clamp } from '../../core/common/math';
-import { sizes } from '../../theme/tokens';
+import { clamp } from '@/core/common/math';
+import { sizes } from '@/theme/tokens';
 
 export const STRIP_GAP = 6;
 

@@ -1,5 +1,5 @@
-import type { Feature } from '../../core/plans/features';
-import type { IconGlyphName } from '../common/Icon';
+import type { Feature } from '@/core/document/plans/features';
+import type { IconGlyphName } from '@/components/common/Icon';
 
 /** A command of one surface. It is always in the controller menu, and in the strip if it fits. */
 export interface SurfaceAction {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import type { Controller } from '../../core/controller/documentSchema';
-import { useAppStore } from '../../hooks/useAppContext';
+import type { Controller } from '@/core/document/documentSchema';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useSurfaceSession } from './useSurfaceSession';
 
 const MAX_LISTED_COUNT = 8;

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Edge } from 'react-native-safe-area-context';
 
-import type { Controller } from '../../core/controller/documentSchema';
+import type { Controller } from '@/core/document/documentSchema';
 
 /** One controller as one pane of one window shows it. */
 export interface SurfaceSession {

@@ -1,4 +1,4 @@
-import type { DawTemplateId, MackieModel } from '../../core/controller/dawStateSchema';
+import type { DawTemplateId, MackieModel } from '@/core/document/dawStateSchema';
 
 /** Buttons with consecutive note numbers that share one Cheat Sheet entry. */
 export interface ButtonRow {

@@ -1,4 +1,4 @@
-import type { DawTemplateId } from '../../core/controller/dawStateSchema';
+import type { DawTemplateId } from '@/core/document/dawStateSchema';
 import type { DawTemplate } from './DawTemplate';
 import { ARDOUR_TEMPLATE } from './templates/ardour';
 import { AUDITION_TEMPLATE } from './templates/audition';

@@ -1,5 +1,5 @@
-import { createSearchMatcher } from '../../core/common/createSearchMatcher';
-import type { DawTemplateId } from '../../core/controller/dawStateSchema';
+import { createSearchMatcher } from '@/core/common/createSearchMatcher';
+import type { DawTemplateId } from '@/core/document/dawStateSchema';
 import type { DawTemplate } from '../daw/DawTemplate';
 import { DAW_TEMPLATES } from '../daw/dawTemplates';
 import { GRID_SETUP_GUIDES, type GridSetupGuide } from '../grid/gridSetupGuides';

@@ -1,5 +1,5 @@
-import { type CreateId, createPage } from '../../core/controller/createDocument';
-import type { ControllerPage } from '../../core/controller/documentSchema';
+import { type CreateId, createPage } from '@/core/document/createDocument';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import { createModuleFactory, getGridFrame, HUES, type StarterFields } from './starterBuilder';
 
 /** General MIDI puts drums on this channel, at the note numbers below. */

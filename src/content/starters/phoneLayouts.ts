@@ -1,5 +1,5 @@
-import { type CreateId, createPage } from '../../core/controller/createDocument';
-import type { ControllerPage } from '../../core/controller/documentSchema';
+import { type CreateId, createPage } from '@/core/document/createDocument';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import { MINOR_CHORDS } from './polySynth';
 import {
   createKeyboardFields,

@@ -1,7 +1,7 @@
-import { type CreateId, createPage } from '../../core/controller/createDocument';
-import { createKeyswitchEntry } from '../../core/controller/createPlayableModule';
-import type { ControllerPage } from '../../core/controller/documentSchema';
-import type { ControlModule } from '../../core/controller/moduleSchema';
+import { type CreateId, createPage } from '@/core/document/createDocument';
+import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
 import {
   createKeyboardFields,
   createModuleFactory,

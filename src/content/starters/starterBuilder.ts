@@ -1,10 +1,10 @@
-import { CONTROL_HUES } from '../../core/common/color';
-import type { CreateId } from '../../core/controller/createDocument';
-import { createEvent } from '../../core/controller/createEvent';
-import { createModule } from '../../core/controller/createModule';
-import type { ControlEvent, EventType } from '../../core/controller/eventSchema';
-import { AXIS_TRIGGERS_BY_KIND } from '../../core/controller/eventTriggers';
-import type { ControlModule, ModuleKind } from '../../core/controller/moduleSchema';
+import { CONTROL_HUES } from '@/core/common/color';
+import type { CreateId } from '@/core/document/createDocument';
+import { createEvent } from '@/core/document/createEvent';
+import { createModule } from '@/core/document/createModule';
+import type { ControlEvent, EventType } from '@/core/document/eventSchema';
+import { AXIS_TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
+import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
 
 const [orange, yellow, lime, green, cyan, blue, purple, pink, gray] = CONTROL_HUES;
 export const HUES = { orange, yellow, lime, green, cyan, blue, purple, pink, gray };

@@ -1,5 +1,5 @@
-import type { CreateId } from '../../core/controller/createDocument';
-import type { ControllerPage, ThemeId } from '../../core/controller/documentSchema';
+import type { CreateId } from '@/core/document/createDocument';
+import type { ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import { createDrumKitPages } from './drumKit';
 import { createMonoLeadPages } from './monoLead';
 import { createPocketChordsPages, createPocketSynthPages } from './phoneLayouts';

@@ -1,8 +1,8 @@
-import { getControlHue } from '../../core/common/color';
-import { type CreateId, createPage } from '../../core/controller/createDocument';
-import type { ControllerPage } from '../../core/controller/documentSchema';
-import type { MmcCommand } from '../../core/controller/eventSchema';
-import type { ControlModule } from '../../core/controller/moduleSchema';
+import { getControlHue } from '@/core/common/color';
+import { type CreateId, createPage } from '@/core/document/createDocument';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { MmcCommand } from '@/core/document/eventSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
 import { createModuleFactory, getGridFrame, HUES, type StarterEvent } from './starterBuilder';
 
 const STRIP_WIDTH = 12;

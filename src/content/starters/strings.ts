@@ -1,6 +1,6 @@
-import { type CreateId, createPage } from '../../core/controller/createDocument';
-import { createKeyswitchEntry } from '../../core/controller/createPlayableModule';
-import type { ControllerPage } from '../../core/controller/documentSchema';
+import { type CreateId, createPage } from '@/core/document/createDocument';
+import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import { createModuleFactory, getGridFrame, HUES } from './starterBuilder';
 
 const ARTICULATIONS = [

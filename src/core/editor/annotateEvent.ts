@@ -1,5 +1,5 @@
-import type { ControlEvent } from '../controller/eventSchema';
-import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '../controller/sysexTemplate';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
 import {
   CHANNEL_PRESSURE,
   getMessageChannel,
@@ -9,11 +9,11 @@ import {
   PITCH_BEND,
   POLY_PRESSURE,
   PROGRAM_CHANGE,
-} from '../midi/messages';
-import { formatNoteName, type MiddleC } from '../midi/noteNames';
-import { CONTROLLERS } from '../modular/controllerNumbers';
-import { encodeEvent, encodeEventTicks } from '../modular/encodeEvent';
-import type { EventScope } from '../modular/eventValues';
+} from '@/core/protocols/midi/messages';
+import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
+import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
+import { encodeEvent, encodeEventTicks } from '@/core/controllers/modular/encodeEvent';
+import type { EventScope } from '@/core/controllers/modular/eventValues';
 import { hasChannel } from './eventNames';
 
 export interface AnnotatedByte {

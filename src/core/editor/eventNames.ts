@@ -4,8 +4,8 @@ import type {
   EventType,
   MmcCommand,
   RealtimeCommand,
-} from '../controller/eventSchema';
-import { formatNoteName, type MiddleC } from '../midi/noteNames';
+} from '@/core/document/eventSchema';
+import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
 
 export const EVENT_TYPE_NAMES: Record<EventType, string> = {
   cc: 'Control Change',

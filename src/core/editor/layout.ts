@@ -1,5 +1,5 @@
-import type { ControllerDocument, ControllerPage, ThemeId } from '../controller/documentSchema';
-import type { ControlModule } from '../controller/moduleSchema';
+import type { ControllerDocument, ControllerPage, ThemeId } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
 
 /** The part of a controller that the Editor owns. */
 export interface ControllerLayout {

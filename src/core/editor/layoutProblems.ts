@@ -1,8 +1,8 @@
-import type { ControllerDocument } from '../controller/documentSchema';
-import { findDocumentProblems } from '../controller/documentValidation';
-import type { FieldProblem } from '../controller/eventValidation';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { findDocumentProblems } from '@/core/document/documentValidation';
+import type { FieldProblem } from '@/core/document/eventValidation';
 import { EVENT_TYPE_NAMES } from './eventNames';
-import { getModuleName } from '../controller/moduleNames';
+import { getModuleName } from '@/core/document/moduleNames';
 
 /** Where the Editor shows a problem. */
 export interface ProblemTarget {

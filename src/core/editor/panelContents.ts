@@ -1,6 +1,6 @@
-import type { ControllerPage } from '../controller/documentSchema';
-import type { ControlModule } from '../controller/moduleSchema';
-import { containsFrame } from './gridFrames';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { containsFrame } from '@/core/document/layoutFrames';
 
 /** The modules that are wholly inside `module` and in front of it. Only a panel has contents. */
 export function listPanelContents(page: ControllerPage, module: ControlModule): ControlModule[] {

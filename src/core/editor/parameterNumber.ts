@@ -1,4 +1,4 @@
-import { MAX_7_BIT } from '../midi/messages';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 
 /** Manuals give an RPN or NRPN number as one number, as MSB and LSB, or in hexadecimal. */
 export function combineParameterBytes(msb: number | undefined, lsb: number | undefined): number {

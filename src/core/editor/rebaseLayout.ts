@@ -1,4 +1,4 @@
-import type { ControlModule } from '../controller/moduleSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
 import { type ControllerLayout, listModules, mapPageModules } from './layout';
 
 function listChangedFields(previous: ControlModule, next: ControlModule): Partial<ControlModule> {

@@ -1,5 +1,5 @@
-import { truncateText } from '../controller/controllerNames';
-import { MAX_LABEL_LENGTH } from '../controller/limits';
+import { truncateText } from '@/core/document/controllerNames';
+import { MAX_LABEL_LENGTH } from '@/core/document/limits';
 
 /** `item` is a control, parameter or articulation. `adjustment` was converted with a difference. */
 export type ReportCategory = 'page' | 'item' | 'message' | 'script' | 'setting' | 'adjustment';

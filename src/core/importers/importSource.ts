@@ -1,6 +1,6 @@
-import { type CreateId, createControllerDocument } from '../controller/createDocument';
-import type { ControllerDocument, ControllerPage } from '../controller/documentSchema';
-import { MAX_NAME_LENGTH } from '../controller/limits';
+import { type CreateId, createControllerDocument } from '@/core/document/createDocument';
+import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
+import { MAX_NAME_LENGTH } from '@/core/document/limits';
 import type { ImportReport } from './importReport';
 import type { ImportTask } from './importTask';
 import { cleanText } from './importText';

@@ -1,4 +1,4 @@
-import type { Clock } from '../common/clock';
+import type { Clock } from '@/core/common/clock';
 
 /** Longer than a frame, because a yield on a phone lasts until the next frame. */
 const SLICE_DURATION_MS = 24;

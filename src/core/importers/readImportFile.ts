@@ -1,6 +1,6 @@
-import type { ControllerFile } from '../controllerFile/controllerFile';
-import { FileProblemError } from '../controllerFile/FileProblemError';
-import { parseControllerFile } from '../controllerFile/parseControllerFile';
+import type { ControllerFile } from '@/core/document/file/controllerFile';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import { parseControllerFile } from '@/core/document/file/parseControllerFile';
 import { readArticulationSet } from './articulations/readArticulationSet';
 import { readExpressionMap } from './articulations/readExpressionMap';
 import { isDeviceChart, readDeviceChart } from './deviceChart/readDeviceChart';

@@ -1,8 +1,8 @@
-import type { ControllerDocument } from '../controller/documentSchema';
-import type { EventType } from '../controller/eventSchema';
-import { encodeControlChange, encodeNoteOn, encodePitchBend } from '../midi/messages';
-import { getStateKey } from '../rtpMidi/journalFormat';
-import type { TrafficEntry } from '../runtime/ports';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { EventType } from '@/core/document/eventSchema';
+import { encodeControlChange, encodeNoteOn, encodePitchBend } from '@/core/protocols/midi/messages';
+import { getStateKey } from '@/core/protocols/rtpMidi/journalFormat';
+import type { TrafficEntry } from '@/core/runtime/ports';
 
 type EncodeMessage = (channel: number, number: number, value: number) => Uint8Array;
 

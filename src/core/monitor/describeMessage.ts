@@ -1,6 +1,6 @@
-import type { MmcCommand } from '../controller/eventSchema';
-import { MMC_COMMAND_NAMES } from '../editor/eventNames';
-import { formatHex } from '../midi/hex';
+import type { MmcCommand } from '@/core/document/eventSchema';
+import { MMC_COMMAND_NAMES } from '@/core/editor/eventNames';
+import { formatHex } from '@/core/protocols/midi/hex';
 import {
   CHANNEL_PRESSURE,
   CONTROL_CHANGE,
@@ -14,11 +14,11 @@ import {
   POLY_PRESSURE,
   PROGRAM_CHANGE,
   SYSEX_START,
-} from '../midi/messages';
-import { formatNoteName, type MiddleC } from '../midi/noteNames';
-import { MMC_COMMAND_BYTES } from '../modular/encodeEvent';
-import { decodeOscPacket, formatOscMessage } from '../osc/oscPackets';
-import type { TrafficEntry } from '../runtime/ports';
+} from '@/core/protocols/midi/messages';
+import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
+import { MMC_COMMAND_BYTES } from '@/core/controllers/modular/encodeEvent';
+import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
+import type { TrafficEntry } from '@/core/runtime/ports';
 
 export type MessageCategory = 'notes' | 'controllers' | 'sysex' | 'clock' | 'osc' | 'other';
 

@@ -1,5 +1,5 @@
-import type { MiddleC } from '../midi/noteNames';
-import type { TrafficEntry } from '../runtime/ports';
+import type { MiddleC } from '@/core/protocols/midi/noteNames';
+import type { TrafficEntry } from '@/core/runtime/ports';
 import {
   describeMessage,
   formatMessageHex,

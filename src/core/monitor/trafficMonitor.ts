@@ -1,6 +1,6 @@
-import type { CancelTimer, Clock } from '../common/clock';
-import { createListeners, type Unsubscribe } from '../common/listeners';
-import type { TrafficEntry } from '../runtime/ports';
+import type { CancelTimer, Clock } from '@/core/common/clock';
+import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import type { TrafficEntry } from '@/core/runtime/ports';
 import type { LoggedMessage } from './describeMessage';
 import type { MessagePredicate } from './trafficFilter';
 

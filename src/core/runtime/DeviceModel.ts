@@ -1,6 +1,6 @@
-import type { Clock } from '../common/clock';
-import type { ControllerDocument } from '../controller/documentSchema';
-import type { MessageOutput } from '../midi/MessageOutput';
+import type { Clock } from '@/core/common/clock';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { MessageOutput } from './output/MessageOutput';
 
 export interface DeviceContext {
   clock: Clock;

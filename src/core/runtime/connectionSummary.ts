@@ -1,4 +1,4 @@
-import type { Controller } from '../controller/documentSchema';
+import type { Controller } from '@/core/document/documentSchema';
 import { getOscEndpoint, getPortReference, isPortAllowed } from './controllerPorts';
 import type { RuntimeStatus } from './controllerRuntime';
 import { combineStatuses } from './createMidiPort';

@@ -1,4 +1,4 @@
-import type { Controller } from '../controller/documentSchema';
+import type { Controller } from '@/core/document/documentSchema';
 import { findPort } from './matchPort';
 import type { OscEndpoint, PortInfo, PortReference } from './ports';
 

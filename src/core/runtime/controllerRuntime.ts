@@ -1,11 +1,16 @@
-import type { Clock } from '../common/clock';
-import { createListeners, type Unsubscribe } from '../common/listeners';
-import type { Controller, ControllerDocument } from '../controller/documentSchema';
-import { createMessageOutput, type ManagedOutput } from '../midi/createMessageOutput';
-import { ALL_NOTES_OFF, ALL_SOUND_OFF, encodeControlChange, SUSTAIN_PEDAL } from '../midi/messages';
-import { createStreamParser } from '../midi/streamParser';
+import type { Clock } from '@/core/common/clock';
+import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
+import { createMessageOutput, type ManagedOutput } from './output/createMessageOutput';
+import {
+  ALL_NOTES_OFF,
+  ALL_SOUND_OFF,
+  encodeControlChange,
+  SUSTAIN_PEDAL,
+} from '@/core/protocols/midi/messages';
+import { createStreamParser } from '@/core/protocols/midi/streamParser';
 import { getOscEndpoint, getPortReference, isPortAllowed } from './controllerPorts';
-import { type ControllerDevice, createDevice } from './createDevice';
+import { type ControllerDevice, createDevice } from '@/core/controllers/createDevice';
 import { combineStatuses, createMidiPort } from './createMidiPort';
 import type {
   MessagePort,

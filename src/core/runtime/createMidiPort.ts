@@ -1,5 +1,5 @@
-import type { Clock } from '../common/clock';
-import { createListeners, type Unsubscribe } from '../common/listeners';
+import type { Clock } from '@/core/common/clock';
+import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { createPortLink } from './portLink';
 import type { MidiPort, PortInfo, PortProvider, PortStatus } from './ports';
 

@@ -1,4 +1,4 @@
-import { createListeners, type Listeners, type Unsubscribe } from '../common/listeners';
+import { createListeners, type Listeners, type Unsubscribe } from '@/core/common/listeners';
 import type { OpenInput, OpenOutput, PortInfo, PortProvider } from './ports';
 
 interface SharedConnection<TConnection> {

@@ -1,4 +1,4 @@
-import type { CancelTimer, Clock } from '../common/clock';
+import type { CancelTimer, Clock } from '@/core/common/clock';
 import { findPort } from './matchPort';
 import type { PortInfo, PortReference, PortStatus } from './ports';
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../common/listeners';
+import type { Unsubscribe } from '@/core/common/listeners';
 
 export type PortKind = 'wired' | 'network' | 'bluetooth' | 'osc';
 

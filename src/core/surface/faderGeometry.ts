@@ -1,4 +1,4 @@
-import { clamp } from '../common/math';
+import { clamp } from '@/core/common/math';
 import { alignCaptions, type CaptionLayout, type Captions, stackCaptions } from './captionLayout';
 import type { Point, Size } from './geometry';
 

@@ -1,4 +1,4 @@
-import { clamp } from '../common/math';
+import { clamp } from '@/core/common/math';
 import { centerRect, containsPoint, insetRect, type Point, type Rect } from './geometry';
 import type { PointerBehavior, SurfaceControl, SurfaceScene } from './scene';
 

@@ -1,4 +1,4 @@
-import { clamp } from '../common/math';
+import { clamp } from '@/core/common/math';
 import { containsPoint, type Point, type Rect, type Size } from './geometry';
 import { getTouchVelocity } from './pressBehavior';
 

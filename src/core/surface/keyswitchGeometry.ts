@@ -1,4 +1,4 @@
-import { clamp, normalizeValue } from '../common/math';
+import { clamp, normalizeValue } from '@/core/common/math';
 import type { Point, Rect, Size } from './geometry';
 
 const CELL_GAP = 5;

@@ -1,4 +1,4 @@
-import { clamp } from '../common/math';
+import { clamp } from '@/core/common/math';
 import type { DragEndReason, PointerBehavior } from './scene';
 
 const MIN_VELOCITY = 0.2;

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../common/listeners';
+import type { Unsubscribe } from '@/core/common/listeners';
 import type { Point, Rect, Size } from './geometry';
 
 /** `lift`: the finger left the glass. `glide`: it slid to another control. */

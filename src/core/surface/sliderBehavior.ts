@@ -1,4 +1,4 @@
-import { clamp } from '../common/math';
+import { clamp } from '@/core/common/math';
 import { createAxisTracker, createDragBehavior, type DragCallbacks } from './dragBehavior';
 import { type FaderGeometry, getFaderPositionAt } from './faderGeometry';
 import type { Point } from './geometry';

@@ -1,4 +1,4 @@
-import { clamp } from '../common/math';
+import { clamp } from '@/core/common/math';
 import type { Point, Rect, Size } from './geometry';
 
 /** Maps scene coordinates to view coordinates: view = scene × `scale` + offset. */

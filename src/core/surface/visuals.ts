@@ -1,4 +1,4 @@
-import type { ModuleStyle, PanelTexture } from '../controller/moduleSchema';
+import type { ModuleStyle, PanelTexture } from '@/core/document/moduleSchema';
 
 // Plain data for the draw functions. Colors are #RRGGBB and positions are in 0..1.
 

@@ -1,4 +1,4 @@
-import { normalizeValue } from '../common/math';
+import { normalizeValue } from '@/core/common/math';
 import { insetRect, type Point, type Rect, type Size } from './geometry';
 
 const READOUT_HEIGHT = 24;

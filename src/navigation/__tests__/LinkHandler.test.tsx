@@ -1,10 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { createDevServices } from '../../../dev/createDevServices';
-import { seedLibrary } from '../../../dev/seedLibrary';
-import { renderApp } from '../../../tests/renderApp';
-import { findControl } from '../../../tests/surfaceTouches';
-import { App } from '../../App';
+import { createDevServices } from '@dev/createDevServices';
+import { seedLibrary } from '@dev/seedLibrary';
+import { renderApp } from '@tests/renderApp';
+import { findControl } from '@tests/surfaceTouches';
+import { App } from '@/App';
 
 const UNKNOWN_MESSAGE = /That controller is not in your library/;
 

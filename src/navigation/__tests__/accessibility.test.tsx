@@ -2,8 +2,8 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
-import { pressButtons, pressElement } from '../../../tests/pressElement';
-import { renderApp } from '../../../tests/renderApp';
+import { pressButtons, pressElement } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
 
 const announceMock = jest.mocked(
   Platform.OS === 'ios'

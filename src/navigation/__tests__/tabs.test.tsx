@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { FAKE_PRODUCT_IDS } from '../../../dev/billing.fake';
-import { createDevServices } from '../../../dev/createDevServices';
-import { createManualClock } from '../../../tests/manualClock';
-import { pressButtons, pressElement } from '../../../tests/pressElement';
-import { renderApp } from '../../../tests/renderApp';
-import { VENDOR_LINKS } from '../../content/guides/guideLinks';
+import { FAKE_PRODUCT_IDS } from '@dev/billing.fake';
+import { createDevServices } from '@dev/createDevServices';
+import { createManualClock } from '@tests/manualClock';
+import { pressButtons, pressElement } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
+import { VENDOR_LINKS } from '@/content/guides/guideLinks';
 
 const BUY_PRO = 'Unlock PRO for $29.99';
 

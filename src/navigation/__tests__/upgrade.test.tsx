@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButtons, pressElement } from '../../../tests/pressElement';
-import { renderApp } from '../../../tests/renderApp';
+import { pressButtons, pressElement } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
 
 const BUY_DAW = 'Unlock DAW for $14.99';
 const BUY_PRO = 'Unlock PRO for $29.99';

@@ -1,14 +1,14 @@
 import { act, fireEvent, render, type RenderResult, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { createDevServices } from '../../../dev/createDevServices';
-import { seedLibrary } from '../../../dev/seedLibrary';
-import { createSurfaceTouches, findControlPoint } from '../../../tests/surfaceTouches';
-import { App } from '../../App';
-import { createEvent } from '../../core/controller/createEvent';
-import { createModule } from '../../core/controller/createModule';
-import { formatHex } from '../../core/midi/hex';
-import { getAppStores } from '../../stores/appStores';
+import { createDevServices } from '@dev/createDevServices';
+import { seedLibrary } from '@dev/seedLibrary';
+import { createSurfaceTouches, findControlPoint } from '@tests/surfaceTouches';
+import { App } from '@/App';
+import { createEvent } from '@/core/document/createEvent';
+import { createModule } from '@/core/document/createModule';
+import { formatHex } from '@/core/protocols/midi/hex';
+import { getAppStores } from '@/stores/appStores';
 
 const FIRST_ID = 'generated-1';
 const SECOND_ID = 'generated-2';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconTile } from '../../components/common/IconTile';
-import { ListRow } from '../../components/common/ListRow';
-import { cardStyles } from '../../components/common/OutlinedCard';
-import { palette, spacing } from '../../theme/tokens';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { cardStyles } from '@/components/common/OutlinedCard';
+import { palette, spacing } from '@/theme/tokens';
 import { StepColumns } from './StepColumns';
 import { type Transport, TRANSPORTS } from './transports';
 

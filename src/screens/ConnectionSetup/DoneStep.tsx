@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/common/EmptyState';
-import { IconTile } from '../../components/common/IconTile';
-import type { Controller } from '../../core/controller/documentSchema';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette } from '../../theme/tokens';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { IconTile } from '@/components/common/IconTile';
+import type { Controller } from '@/core/document/documentSchema';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette } from '@/theme/tokens';
 
 export function DoneStep({ controller }: { controller: Controller }): ReactElement {
   const navigation = useAppNavigation();

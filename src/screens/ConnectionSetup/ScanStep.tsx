@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { ListRow } from '../../components/common/ListRow';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { StepList } from '../../components/common/StepList';
-import type { PortInfo } from '../../core/runtime/ports';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { spacing } from '../../theme/tokens';
-import { BluetoothSection } from '../Connections/Bluetooth/BluetoothSection';
-import { AddSessionDialog } from '../Connections/Network/AddSessionDialog';
-import { SessionList } from '../Connections/Network/SessionList';
-import { PortRows } from '../Connections/PortRows';
-import { RowSpinner } from '../Connections/RowSpinner';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ListRow } from '@/components/common/ListRow';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { StepList } from '@/components/common/StepList';
+import type { PortInfo } from '@/core/runtime/ports';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { spacing } from '@/theme/tokens';
+import { BluetoothSection } from '@/screens/Connections/Bluetooth/BluetoothSection';
+import { AddSessionDialog } from '@/screens/Connections/Network/AddSessionDialog';
+import { SessionList } from '@/screens/Connections/Network/SessionList';
+import { PortRows } from '@/screens/Connections/PortRows';
+import { RowSpinner } from '@/screens/Connections/RowSpinner';
 import { StepColumns } from './StepColumns';
 import { type ComputerKind, listSetupSteps, type Transport } from './transports';
 

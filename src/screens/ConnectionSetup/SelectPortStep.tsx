@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { SelectField } from '../../components/common/SelectField';
-import type { PortInfo } from '../../core/runtime/ports';
-import { palette, spacing } from '../../theme/tokens';
-import type { PortSelection } from '../Connections/usePortSelection';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { SelectField } from '@/components/fields/SelectField';
+import type { PortInfo } from '@/core/runtime/ports';
+import { palette, spacing } from '@/theme/tokens';
+import type { PortSelection } from '@/screens/Connections/usePortSelection';
 import { StepColumns } from './StepColumns';
 
 const NO_INPUT = '';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { palette, spacing } from '@/theme/tokens';
 
 interface SetupProgressProps {
   labels: readonly string[];

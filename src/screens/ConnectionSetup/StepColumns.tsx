@@ -1,8 +1,8 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { spacing } from '../../theme/tokens';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme/tokens';
 
 /** Stacks its children. In a short window they are side by side, so that none is out of view. */
 export function StepColumns({ children }: PropsWithChildren): ReactElement {

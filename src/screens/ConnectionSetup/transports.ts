@@ -1,4 +1,4 @@
-import type { IconGlyphName } from '../../components/common/Icon';
+import type { IconGlyphName } from '@/components/common/Icon';
 
 export type Transport = 'wired' | 'network' | 'bluetooth';
 export type ComputerKind = 'mac' | 'windows';

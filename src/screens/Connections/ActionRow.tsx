@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, type ListRowProps } from '../../components/common/ListRow';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { fontScaleLimits, spacing } from '../../theme/tokens';
+import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { fontScaleLimits, spacing } from '@/theme/tokens';
 
 /** A row below a rule. With large text in a narrow window, `trailing` goes below the texts. */
 export function ActionRow({

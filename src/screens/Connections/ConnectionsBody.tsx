@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import type { Controller } from '../../core/controller/documentSchema';
-import { useControllerRuntime } from '../../hooks/useControllerRuntime';
-import { useColumnScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { spacing } from '../../theme/tokens';
-import { useMessageRowLayout } from '../Monitor/useMessageRowLayout';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import type { Controller } from '@/core/document/documentSchema';
+import { useControllerRuntime } from '@/hooks/useControllerRuntime';
+import { useColumnScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme/tokens';
+import { useMessageRowLayout } from '@/screens/Monitor/useMessageRowLayout';
 import { NetworkCard } from './Network/NetworkCard';
 import { OscCard } from './Osc/OscCard';
 import { NoPortNotice, PortNotices } from './PortNotices';

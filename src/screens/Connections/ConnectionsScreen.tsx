@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { findEntry } from '../../stores/libraryEntry';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { findEntry } from '@/stores/libraryEntry';
 import { ConnectionsBody } from './ConnectionsBody';
 import { ControllerPicker } from './ControllerPicker';
 import { SetupButton } from './SetupButton';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { ControllerLoader } from '../../components/ControllerLoader';
-import type { StackScreenProps } from '../../navigation/routes';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { ControllerLoader } from '@/components/ControllerLoader';
+import type { StackScreenProps } from '@/navigation/routes';
 import { ConnectionsBody } from './ConnectionsBody';
 import { SetupButton } from './SetupButton';
 

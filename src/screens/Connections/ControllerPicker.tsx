@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { ChoiceSheet } from '../../components/common/ChoiceSheet';
-import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
-import type { Controller } from '../../core/controller/documentSchema';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import type { Controller } from '@/core/document/documentSchema';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 
 interface ControllerPickerProps {
   controller: Controller;

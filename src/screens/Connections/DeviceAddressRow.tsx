@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../components/common/AppText';
-import { palette } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { palette } from '@/theme/tokens';
 import { ActionRow } from './ActionRow';
 import { useLocalAddresses } from './useLocalAddresses';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { spacing } from '../../theme/tokens';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { spacing } from '@/theme/tokens';
 import type { ConnectionHint } from './connectionHints';
 
 export function HintBanner({ hint }: { hint: ConnectionHint }): ReactElement {

@@ -3,18 +3,18 @@ import { type ReactElement, useCallback, useContext, useSyncExternalStore } from
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { ChromeTextScale } from '../../components/common/ChromeTextScale';
-import { Icon } from '../../components/common/Icon';
-import { IconTile } from '../../components/common/IconTile';
-import { cardStyles } from '../../components/common/OutlinedCard';
-import { useScreenMargins } from '../../components/common/ScreenFrame';
-import type { PeerAddress } from '../../core/network/peers';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, radii, sizes, spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { cardStyles } from '@/components/common/OutlinedCard';
+import { useScreenMargins } from '@/components/layout/ScreenFrame';
+import type { PeerAddress } from '@/core/runtime/network/peers';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, radii, sizes, spacing } from '@/theme/tokens';
 
 function useIsSurfaceShown(): boolean {
   const container = useContext(NavigationContainerRefContext);

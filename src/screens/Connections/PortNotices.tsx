@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { ChoiceSheet } from '../../components/common/ChoiceSheet';
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import type { Controller } from '../../core/controller/documentSchema';
-import type { MissingPort } from '../../core/network/portChoices';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useNetworkJoin } from '../../hooks/useNetworkJoin';
+import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import type { Controller } from '@/core/document/documentSchema';
+import type { MissingPort } from '@/core/runtime/network/portChoices';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNetworkJoin } from '@/hooks/useNetworkJoin';
 import type { PortSelection } from './usePortSelection';
 
 interface MissingPortProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { StatusDot } from '../../components/common/StatusDot';
-import type { MissingPort } from '../../core/network/portChoices';
-import type { ConnectionSummary } from '../../core/runtime/connectionSummary';
-import type { PortInfo } from '../../core/runtime/ports';
-import { palette } from '../../theme/tokens';
+import { StatusDot } from '@/components/common/StatusDot';
+import type { MissingPort } from '@/core/runtime/network/portChoices';
+import type { ConnectionSummary } from '@/core/runtime/connectionSummary';
+import type { PortInfo } from '@/core/runtime/ports';
+import { palette } from '@/theme/tokens';
 import { ActionRow } from './ActionRow';
 import { RoleToggles } from './RoleToggles';
 import type { PortSelection } from './usePortSelection';

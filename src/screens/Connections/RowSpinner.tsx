@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { palette } from '../../theme/tokens';
+import { palette } from '@/theme/tokens';
 
 /** Hidden from screen readers, because the title of its row says what is in progress. */
 export function RowSpinner(): ReactElement {

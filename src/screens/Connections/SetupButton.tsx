@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { IconButton } from '../../components/common/IconButton';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconButton } from '@/components/common/IconButton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 export function SetupButton({ controllerId }: { controllerId: string }): ReactElement {
   const navigation = useAppNavigation();

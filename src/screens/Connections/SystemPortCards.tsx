@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../components/common/AppText';
-import { ListRow } from '../../components/common/ListRow';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import type { PortKind } from '../../core/runtime/ports';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePorts } from '../../hooks/usePorts';
-import { palette } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { ListRow } from '@/components/common/ListRow';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import type { PortKind } from '@/core/runtime/ports';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePorts } from '@/hooks/usePorts';
+import { palette } from '@/theme/tokens';
 import { BluetoothSection } from './Bluetooth/BluetoothSection';
 import { MissingPortRow, PortRows } from './PortRows';
 import type { PortSelection } from './usePortSelection';

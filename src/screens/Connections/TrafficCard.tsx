@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { IconButton } from '../../components/common/IconButton';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { DEFAULT_TRAFFIC_FILTER } from '../../core/monitor/trafficFilter';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTrafficMonitor } from '../../hooks/useTrafficMonitor';
-import { palette, spacing } from '../../theme/tokens';
-import { ActivityGraph } from '../Monitor/ActivityGraph';
-import { MessageRow } from '../Monitor/MessageRow';
-import { useMessageRowLayout } from '../Monitor/useMessageRowLayout';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { DEFAULT_TRAFFIC_FILTER } from '@/core/monitor/trafficFilter';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTrafficMonitor } from '@/hooks/useTrafficMonitor';
+import { palette, spacing } from '@/theme/tokens';
+import { ActivityGraph } from '@/screens/Monitor/ActivityGraph';
+import { MessageRow } from '@/screens/Monitor/MessageRow';
+import { useMessageRowLayout } from '@/screens/Monitor/useMessageRowLayout';
 
 interface TrafficCardProps extends Pick<ViewProps, 'style'> {
   controllerId: string | undefined;

@@ -1,8 +1,8 @@
-import type { OscProblem } from '../../core/network/oscPorts';
-import type { PeerAddress } from '../../core/network/peers';
-import type { SessionFailure } from '../../core/rtpMidi/sessionStatus';
-import type { OscEndpoint } from '../../core/runtime/ports';
-import type { NetworkState } from '../../stores/networkStore';
+import type { OscProblem } from '@/core/runtime/network/oscPorts';
+import type { PeerAddress } from '@/core/runtime/network/peers';
+import type { SessionFailure } from '@/core/runtime/network/rtpMidi/sessionStatus';
+import type { OscEndpoint } from '@/core/runtime/ports';
+import type { NetworkState } from '@/stores/networkStore';
 
 export interface ConnectionHint {
   title: string;

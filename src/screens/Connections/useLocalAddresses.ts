@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import { useActiveEffect } from '../../hooks/useActiveEffect';
-import { useAppContext, useAppStore } from '../../hooks/useAppContext';
+import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 
 /** This device's addresses, read again on focus and when the network changes. */
 export function useLocalAddresses(): string[] | undefined {

@@ -1,9 +1,9 @@
-import type { Controller } from '../../core/controller/documentSchema';
-import { type PortChoices, resolvePortChoices } from '../../core/network/portChoices';
-import { createPortAssignment, type PortRole } from '../../core/runtime/controllerPorts';
-import type { PortInfo } from '../../core/runtime/ports';
-import { useAppStore } from '../../hooks/useAppContext';
-import { usePorts } from '../../hooks/usePorts';
+import type { Controller } from '@/core/document/documentSchema';
+import { type PortChoices, resolvePortChoices } from '@/core/runtime/network/portChoices';
+import { createPortAssignment, type PortRole } from '@/core/runtime/controllerPorts';
+import type { PortInfo } from '@/core/runtime/ports';
+import { useAppStore } from '@/hooks/useAppContext';
+import { usePorts } from '@/hooks/usePorts';
 
 export interface PortSelection extends PortChoices {
   controller: Controller;

@@ -1,20 +1,20 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { EmptyState } from '../../components/common/EmptyState';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { SearchField } from '../../components/common/SearchField';
-import { SectionHeader } from '../../components/common/SectionHeader';
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { SearchField } from '@/components/fields/SearchField';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import {
   type CheatSheetEntry,
   createCheatSheet,
   searchCheatSheet,
-} from '../../core/mackie/cheatSheet';
-import type { DawSettings } from '../../core/mackie/dawSettings';
-import { useFontScale } from '../../hooks/useFontScale';
-import { palette, radii, spacing } from '../../theme/tokens';
+} from '@/core/controllers/daw/cheatSheet';
+import type { DawSettings } from '@/core/controllers/daw/dawSettings';
+import { useFontScale } from '@/hooks/useFontScale';
+import { palette, radii, spacing } from '@/theme/tokens';
 
 /** Above this font scale, a key's label no longer fits the column beside its description. */
 const MAX_INLINE_FONT_SCALE = 1.2;

@@ -3,26 +3,26 @@ import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { ColorSwatches } from '../../components/common/ColorSwatches';
-import { DiscardDialog } from '../../components/common/DiscardDialog';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { TextField } from '../../components/common/TextField';
-import { EventListEditor } from '../../components/eventEditor/EventListEditor';
-import { RejectedInputContext } from '../../components/liveForm/useLiveForm';
-import type { CustomButton } from '../../core/controller/dawStateSchema';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { TRIGGERS_BY_KIND } from '../../core/controller/eventTriggers';
-import { getButtonName } from '../../core/mackie/buttonMap';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ColorSwatches } from '@/components/fields/ColorSwatches';
+import { DiscardDialog } from '@/components/sheets/DiscardDialog';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { TextField } from '@/components/fields/TextField';
+import { EventListEditor } from '@/components/eventEditor/EventListEditor';
+import { RejectedInputContext } from '@/components/liveForm/useLiveForm';
+import type { CustomButton } from '@/core/document/dawStateSchema';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
+import { getButtonName } from '@/core/controllers/daw/buttonMap';
 import {
   createCustomButton,
   customButtonFormSchema,
   setCustomButton,
-} from '../../core/mackie/customButtons';
-import { getDawSettings } from '../../core/mackie/dawSettings';
-import { getConflictWarning } from '../../core/mackie/eventConflicts';
-import { useAppContext } from '../../hooks/useAppContext';
+} from '@/core/controllers/daw/customButtons';
+import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { getConflictWarning } from '@/core/controllers/daw/eventConflicts';
+import { useAppContext } from '@/hooks/useAppContext';
 
 interface CustomButtonSheetProps {
   document: ControllerDocument;

@@ -1,15 +1,15 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { drawDawVisual } from '../../components/daw/drawDawVisual';
-import { fitThemedViewport } from '../../components/surface/drawing/backdrop';
-import { SurfaceView } from '../../components/surface/SurfaceView';
-import { useMeasuredSize } from '../../components/surface/useMeasuredSize';
-import type { ThemeId } from '../../core/controller/documentSchema';
-import { type DawArrangement, layoutDawSurface } from '../../core/mackie/layout/dawLayout';
-import type { DawViewState } from '../../core/mackie/layout/elements';
-import { insetRect, type Size } from '../../core/surface/geometry';
-import { toViewRect } from '../../core/surface/viewport';
+import { drawDawVisual } from '@/components/daw/drawDawVisual';
+import { fitThemedViewport } from '@/components/surface/drawing/backdrop';
+import { SurfaceView } from '@/components/surface/SurfaceView';
+import { useMeasuredSize } from '@/components/surface/useMeasuredSize';
+import type { ThemeId } from '@/core/document/documentSchema';
+import { type DawArrangement, layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
+import type { DawViewState } from '@/core/controllers/daw/layout/elements';
+import { insetRect, type Size } from '@/core/surface/geometry';
+import { toViewRect } from '@/core/surface/viewport';
 import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
 
 const TOP_MARGIN = 3;

@@ -1,19 +1,19 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { STRIP_FONT_SCALE } from '../../components/surfaceFrame/StripButton';
-import type { SurfaceAction } from '../../components/surfaceFrame/surfaceActions';
-import { SurfaceFrame } from '../../components/surfaceFrame/SurfaceFrame';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { getDawSettings } from '../../core/mackie/dawSettings';
-import { type DawViewState, INITIAL_VIEW_STATE } from '../../core/mackie/layout/elements';
-import type { MackieDevice } from '../../core/mackie/mackieDevice';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { STRIP_FONT_SCALE } from '@/components/surfaceFrame/StripButton';
+import type { SurfaceAction } from '@/components/surfaceFrame/surfaceActions';
+import { SurfaceFrame } from '@/components/surfaceFrame/SurfaceFrame';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { type DawViewState, INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
+import type { DawDevice } from '@/core/controllers/daw/dawDevice';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 import { CheatSheet } from './CheatSheet';
 import { chooseArrangement } from './chooseArrangement';
 import { CustomButtonSheet } from './CustomButtonSheet';
@@ -25,7 +25,7 @@ import { useHeldModifierName } from './useHeldModifierName';
 
 interface DawSurfaceViewProps {
   document: ControllerDocument;
-  device: MackieDevice;
+  device: DawDevice;
 }
 
 export function DawSurfaceView({ document, device }: DawSurfaceViewProps): ReactElement {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { getNoticeColors } from '../../components/host/noticeColors';
-import type { SurfaceNotice } from '../../components/host/useHostNotice';
-import { STRIP_FONT_SCALE, StripButton } from '../../components/surfaceFrame/StripButton';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { getNoticeColors } from '@/components/host/noticeColors';
+import type { SurfaceNotice } from '@/components/host/useHostNotice';
+import { STRIP_FONT_SCALE, StripButton } from '@/components/surfaceFrame/StripButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, radii, spacing } from '@/theme/tokens';
 
 /** A message over the strip displays. The controls below it stay usable. */
 export function DisplayNotice({ icon, hue, title, message, action }: SurfaceNotice): ReactElement {

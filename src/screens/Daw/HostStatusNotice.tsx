@@ -1,14 +1,14 @@
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 
-import { StepList } from '../../components/common/StepList';
-import { HostSetupSheet } from '../../components/host/HostSetupSheet';
-import { useHostNotice } from '../../components/host/useHostNotice';
-import { type DawSettings, getHostName, listSetupSteps } from '../../core/mackie/dawSettings';
-import type { MackieDevice } from '../../core/mackie/mackieDevice';
+import { StepList } from '@/components/common/StepList';
+import { HostSetupSheet } from '@/components/host/HostSetupSheet';
+import { useHostNotice } from '@/components/host/useHostNotice';
+import { type DawSettings, getHostName, listSetupSteps } from '@/core/controllers/daw/dawSettings';
+import type { DawDevice } from '@/core/controllers/daw/dawDevice';
 import { DisplayNotice } from './DisplayNotice';
 
 interface HostStatusNoticeProps {
-  device: MackieDevice;
+  device: DawDevice;
   settings: DawSettings;
 }
 

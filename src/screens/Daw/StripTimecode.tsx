@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { drawDawVisual } from '../../components/daw/drawDawVisual';
-import { SurfaceView } from '../../components/surface/SurfaceView';
-import type { ThemeId } from '../../core/controller/documentSchema';
-import { getBounds } from '../../core/surface/geometry';
-import { IDENTITY_VIEWPORT } from '../../core/surface/viewport';
-import { sizes } from '../../theme/tokens';
+import { drawDawVisual } from '@/components/daw/drawDawVisual';
+import { SurfaceView } from '@/components/surface/SurfaceView';
+import type { ThemeId } from '@/core/document/documentSchema';
+import { getBounds } from '@/core/surface/geometry';
+import { IDENTITY_VIEWPORT } from '@/core/surface/viewport';
+import { sizes } from '@/theme/tokens';
 import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
 
 export const STRIP_TIMECODE_SIZE = { width: 224, height: sizes.touchTarget };

@@ -1,5 +1,5 @@
-import type { DawArrangement } from '../../core/mackie/layout/dawLayout';
-import { isHalfPhone, type LayoutSize } from '../../hooks/useLayoutSize';
+import type { DawArrangement } from '@/core/controllers/daw/layout/dawLayout';
+import { isHalfPhone, type LayoutSize } from '@/hooks/useLayoutSize';
 
 const MIN_EIGHT_STRIP_WIDTH = 552;
 const MIN_MEDIUM_WIDTH = 780;

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import type { DawSettings } from '../../core/mackie/dawSettings';
-import type { DawViewState } from '../../core/mackie/layout/elements';
-import type { MackieDevice } from '../../core/mackie/mackieDevice';
-import { type CreateDawScene, createDawSceneFactory } from '../../core/mackie/scene/dawScene';
-import type { AssignmentGesture } from '../../core/mackie/scene/sceneContext';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useFeatureGate, useHasFeature } from '../../hooks/useFeature';
-import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import type { DawSettings } from '@/core/controllers/daw/dawSettings';
+import type { DawViewState } from '@/core/controllers/daw/layout/elements';
+import type { DawDevice } from '@/core/controllers/daw/dawDevice';
+import { type CreateDawScene, createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
+import type { AssignmentGesture } from '@/core/controllers/daw/scene/sceneContext';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 /** The callbacks must be stable, because a new factory cancels every touch. */
 export interface DawSceneInputs {
-  device: MackieDevice;
+  device: DawDevice;
   settings: DawSettings;
   isCustomizing: boolean;
   onChangeView: (change: Partial<DawViewState>) => void;

@@ -1,9 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { MackieDevice } from '../../core/mackie/mackieDevice';
+import type { DawDevice } from '@/core/controllers/daw/dawDevice';
 
 /** The name of the held modifier. Without `isEnabled` it is undefined, and a press renders nothing. */
-export function useHeldModifierName(device: MackieDevice, isEnabled: boolean): string | undefined {
+export function useHeldModifierName(device: DawDevice, isEnabled: boolean): string | undefined {
   const subscribe = useCallback(
     (onChange: () => void) =>
       device.subscribe((part) => {

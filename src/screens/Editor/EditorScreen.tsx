@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ControllerLoader } from '../../components/ControllerLoader';
-import { useLockedFeatures } from '../../hooks/useFeature';
-import type { StackScreenProps } from '../../navigation/routes';
+import { ControllerLoader } from '@/components/ControllerLoader';
+import { useLockedFeatures } from '@/hooks/useFeature';
+import type { StackScreenProps } from '@/navigation/routes';
 import { EditorWorkspace } from './EditorWorkspace';
 import { PlayOnlyNotice } from './PlayOnlyNotice';
 

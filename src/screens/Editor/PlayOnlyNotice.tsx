@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/common/EmptyState';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import type { Controller } from '../../core/controller/documentSchema';
-import { type Feature, FEATURES } from '../../core/plans/features';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFeatureGate } from '../../hooks/useFeature';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import type { Controller } from '@/core/document/documentSchema';
+import { type Feature, FEATURES } from '@/core/document/plans/features';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFeatureGate } from '@/hooks/useFeature';
 
 interface PlayOnlyNoticeProps {
   controller: Controller;

@@ -8,16 +8,19 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { type CanvasController, createCanvasController } from '../../core/editor/canvasController';
-import type { LayoutEdit } from '../../core/editor/edit';
-import { describeModules } from '../../core/editor/moduleDescriptions';
-import type { ModularDevice } from '../../core/modular/modularDevice';
-import { announceText } from '../../hooks/useAnnouncement';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useFeatureGate } from '../../hooks/useFeature';
-import { useHaptics } from '../../hooks/useHaptics';
-import { useToast } from '../../hooks/useToast';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import {
+  type CanvasController,
+  createCanvasController,
+} from '@/core/editor/canvas/canvasController';
+import type { LayoutEdit } from '@/core/editor/edits/edit';
+import { describeModules } from '@/core/editor/moduleDescriptions';
+import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import { announceText } from '@/hooks/useAnnouncement';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useToast } from '@/hooks/useToast';
 import { createSessionStore, type SessionState, type SessionStore } from './sessionStore';
 
 interface EditOptions {

@@ -1,5 +1,5 @@
-import type { IconGlyphName } from '../../components/common/Icon';
-import type { ModuleKind } from '../../core/controller/moduleSchema';
+import type { IconGlyphName } from '@/components/common/Icon';
+import type { ModuleKind } from '@/core/document/moduleSchema';
 
 export const MODULE_KIND_ICONS: Record<ModuleKind, IconGlyphName> = {
   fader: 'tune-vertical-variant',

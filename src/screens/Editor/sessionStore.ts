@@ -1,17 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Unsubscribe } from '../../core/common/listeners';
-import type { ControllerDocument, ControllerPage } from '../../core/controller/documentSchema';
-import type { ControlModule } from '../../core/controller/moduleSchema';
+import type { Unsubscribe } from '@/core/common/listeners';
+import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
 import {
   type ControllerLayout,
   filterModules,
   getLayout,
   isSameLayout,
-} from '../../core/editor/layout';
-import type { ProblemTarget } from '../../core/editor/layoutProblems';
-import type { AppStores } from '../../stores/appStores';
-import type { DraftHistory } from '../../stores/editorStore';
+} from '@/core/editor/layout';
+import type { ProblemTarget } from '@/core/editor/layoutProblems';
+import type { AppStores } from '@/stores/appStores';
+import type { DraftHistory } from '@/stores/editorStore';
 
 export type InspectorTab = 'look' | 'range' | 'events';
 

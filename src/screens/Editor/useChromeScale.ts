@@ -1,5 +1,5 @@
-import { useFontScale } from '../../hooks/useFontScale';
-import { fontScaleLimits } from '../../theme/tokens';
+import { useFontScale } from '@/hooks/useFontScale';
+import { fontScaleLimits } from '@/theme/tokens';
 
 /** The factor by which large text enlarges the Editor's bars, palette and inspector. */
 export function useChromeScale(): number {

@@ -1,12 +1,12 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 
-import { RejectedInputContext } from '../../components/liveForm/useLiveForm';
-import type { LayoutProblem } from '../../core/editor/layoutProblems';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFeatureGate } from '../../hooks/useFeature';
-import { useHaptics } from '../../hooks/useHaptics';
-import { useToast } from '../../hooks/useToast';
+import { RejectedInputContext } from '@/components/liveForm/useLiveForm';
+import type { LayoutProblem } from '@/core/editor/layoutProblems';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useToast } from '@/hooks/useToast';
 import { useEditorSession } from './editorSession';
 
 export interface SaveFlow {

@@ -1,13 +1,13 @@
-import type { ControlModule } from '../../core/controller/moduleSchema';
-import { restackModules } from '../../core/editor/arrangeEdits';
-import { duplicateModules, pasteModules } from '../../core/editor/insertEdits';
-import { describeModules } from '../../core/editor/moduleDescriptions';
-import { deleteModules, moveModules } from '../../core/editor/moduleEdits';
-import { includePanelContents, listPanelContents } from '../../core/editor/panelContents';
-import type { Point } from '../../core/surface/geometry';
-import { announceText } from '../../hooks/useAnnouncement';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useToast } from '../../hooks/useToast';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { restackModules } from '@/core/editor/edits/arrangeEdits';
+import { duplicateModules, pasteModules } from '@/core/editor/edits/insertEdits';
+import { describeModules } from '@/core/editor/moduleDescriptions';
+import { deleteModules, moveModules } from '@/core/editor/edits/moduleEdits';
+import { includePanelContents, listPanelContents } from '@/core/editor/panelContents';
+import type { Point } from '@/core/surface/geometry';
+import { announceText } from '@/hooks/useAnnouncement';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useToast } from '@/hooks/useToast';
 import { useEditorSession } from './editorSession';
 
 export interface SelectionActions {

@@ -1,16 +1,16 @@
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type SurfaceNotice, useHostNotice } from '../../components/host/useHostNotice';
-import { BACKGROUND_COLORS } from '../../components/surface/drawing/backdrop';
-import { SurfaceSafeArea } from '../../components/surfaceFrame/SurfaceSafeArea';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import type { NoteSettings } from '../../core/controller/gridStateSchema';
-import type { LaunchpadDevice, LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
-import type { GridMode } from '../../core/launchpad/launchpadInput';
-import { isInstrumentLayout } from '../../core/launchpad/protocol';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, spacing } from '../../theme/tokens';
+import { type SurfaceNotice, useHostNotice } from '@/components/host/useHostNotice';
+import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
+import { SurfaceSafeArea } from '@/components/surfaceFrame/SurfaceSafeArea';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { NoteSettings } from '@/core/document/gridStateSchema';
+import type { GridDevice, LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridMode } from '@/core/controllers/grid/gridInput';
+import { isInstrumentLayout } from '@/core/protocols/launchpad/protocol';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 import { BillboardCard } from './Billboard/BillboardCard';
 import { BillboardSheet } from './Billboard/BillboardSheet';
 import { BillboardShortcutCard } from './Billboard/BillboardShortcutCard';
@@ -29,7 +29,7 @@ import { useGridState } from './useGridState';
 
 interface GridLauncherViewProps {
   document: ControllerDocument;
-  device: LaunchpadDevice;
+  device: GridDevice;
 }
 
 function getGridMode({ layout, isMixer }: LaunchpadSnapshot): GridMode {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { IconButton } from '../../components/common/IconButton';
-import { cardStyles } from '../../components/common/OutlinedCard';
-import { getNoticeColors } from '../../components/host/noticeColors';
-import type { SurfaceNotice } from '../../components/host/useHostNotice';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { palette, spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
+import { cardStyles } from '@/components/common/OutlinedCard';
+import { getNoticeColors } from '@/components/host/noticeColors';
+import type { SurfaceNotice } from '@/components/host/useHostNotice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { palette, spacing } from '@/theme/tokens';
 
 interface GridNoticeProps {
   notice: SurfaceNotice;

@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ChromeTextScale } from '../../components/common/ChromeTextScale';
+import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { STRIP_HEIGHT } from './screenLayout';
 
 const GAP = 12;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../components/common/AppText';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { SectionHeader } from '../../components/common/SectionHeader';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import { ThemeField } from '../../components/ThemeField';
-import type { LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
-import { palette } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { ThemeField } from '@/components/ThemeField';
+import type { LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import { palette } from '@/theme/tokens';
 import { type NoteFieldsProps, NoteLayoutFields } from './NoteLayoutFields';
 import { NoteOutputFields } from './NoteOutputFields';
 import { RotationField, type RotationProps } from './RotationField';

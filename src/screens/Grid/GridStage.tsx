@@ -1,15 +1,15 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { ChromeTextScale } from '../../components/common/ChromeTextScale';
-import { GridSurface, type GridSurfaceProps } from '../../components/grid/GridSurface';
-import type { SurfaceNotice } from '../../components/host/useHostNotice';
-import { BACKGROUND_COLORS, fitThemedViewport } from '../../components/surface/drawing/backdrop';
-import { useMeasuredSize } from '../../components/surface/useMeasuredSize';
-import { computeGridLayout, type GridArrangement } from '../../core/launchpad/gridLayout';
-import { insetRect, type Rect } from '../../core/surface/geometry';
-import { toViewRect } from '../../core/surface/viewport';
-import { useFontScale } from '../../hooks/useFontScale';
+import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
+import { GridSurface, type GridSurfaceProps } from '@/components/grid/GridSurface';
+import type { SurfaceNotice } from '@/components/host/useHostNotice';
+import { BACKGROUND_COLORS, fitThemedViewport } from '@/components/surface/drawing/backdrop';
+import { useMeasuredSize } from '@/components/surface/useMeasuredSize';
+import { computeGridLayout, type GridArrangement } from '@/core/controllers/grid/gridLayout';
+import { insetRect, type Rect } from '@/core/surface/geometry';
+import { toViewRect } from '@/core/surface/viewport';
+import { useFontScale } from '@/hooks/useFontScale';
 import { GridNotice } from './GridNotice';
 
 interface GridStageProps extends Omit<GridSurfaceProps, 'layout'> {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StripTabs } from '../../components/surfaceFrame/StripTabs';
-import type { SurfaceAction } from '../../components/surfaceFrame/surfaceActions';
-import { SurfaceStrip } from '../../components/surfaceFrame/SurfaceStrip';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import type { GridArrangement } from '../../core/launchpad/gridLayout';
-import type { GridMode } from '../../core/launchpad/launchpadInput';
-import { useLockedFeatures } from '../../hooks/useFeature';
+import { StripTabs } from '@/components/surfaceFrame/StripTabs';
+import type { SurfaceAction } from '@/components/surfaceFrame/surfaceActions';
+import { SurfaceStrip } from '@/components/surfaceFrame/SurfaceStrip';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import type { GridArrangement } from '@/core/controllers/grid/gridLayout';
+import type { GridMode } from '@/core/controllers/grid/gridInput';
+import { useLockedFeatures } from '@/hooks/useFeature';
 
 export type GridTab = GridMode | 'billboard';
 export type GridSheetName = 'settings' | 'setup';

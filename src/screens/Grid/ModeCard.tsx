@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import type { LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
-import { getScale } from '../../core/launchpad/scales';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import type { LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import { getScale } from '@/core/controllers/grid/scales';
 import {
   CLIP_ENTRIES,
   CUSTOM_ENTRIES,

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { SelectField } from '../../components/common/SelectField';
-import { FieldRow, formStyles } from '../../components/liveForm/FieldRow';
-import { MAX_OCTAVE, MIN_OCTAVE, type NoteSettings } from '../../core/controller/gridStateSchema';
-import { getBaseNote, getRootPitchClass } from '../../core/launchpad/noteLayouts';
-import { GRID_INDICES } from '../../core/launchpad/protocol';
-import { SCALES } from '../../core/launchpad/scales';
-import { formatNoteName, PITCH_CLASS_NAMES } from '../../core/midi/noteNames';
-import { useAppStore } from '../../hooks/useAppContext';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { SelectField } from '@/components/fields/SelectField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { MAX_OCTAVE, MIN_OCTAVE, type NoteSettings } from '@/core/document/gridStateSchema';
+import { getBaseNote, getRootPitchClass } from '@/core/controllers/grid/noteLayouts';
+import { GRID_INDICES } from '@/core/protocols/launchpad/protocol';
+import { SCALES } from '@/core/controllers/grid/scales';
+import { formatNoteName, PITCH_CLASS_NAMES } from '@/core/protocols/midi/noteNames';
+import { useAppStore } from '@/hooks/useAppContext';
 
 export interface NoteFieldsProps {
   settings: NoteSettings;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { SelectField } from '../../components/common/SelectField';
-import { FieldRow, formStyles } from '../../components/liveForm/FieldRow';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import type { LaunchpadSnapshot } from '../../core/launchpad/launchpadDevice';
-import { FREE_CHANNELS } from '../../core/launchpad/protocol';
-import { CHANNEL_COUNT } from '../../core/midi/messages';
-import { createPortAssignment, getPortReference } from '../../core/runtime/controllerPorts';
-import { useAppStore } from '../../hooks/useAppContext';
-import { usePorts } from '../../hooks/usePorts';
+import { SelectField } from '@/components/fields/SelectField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import type { LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import { FREE_CHANNELS } from '@/core/protocols/launchpad/protocol';
+import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
+import { createPortAssignment, getPortReference } from '@/core/runtime/controllerPorts';
+import { useAppStore } from '@/hooks/useAppContext';
+import { usePorts } from '@/hooks/usePorts';
 import type { NoteFieldsProps } from './NoteLayoutFields';
 
 const SAME_PORT = '';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { mixColors } from '../../core/common/color';
-import { palette, radii } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { mixColors } from '@/core/common/color';
+import { palette, radii } from '@/theme/tokens';
 import type { LegendEntry } from './legendEntries';
 import { SideCard } from './SideCard';
 

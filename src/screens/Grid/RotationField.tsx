@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import type { GridRotation } from '../../core/controller/gridStateSchema';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import type { GridRotation } from '@/core/document/gridStateSchema';
 
 export interface RotationProps {
   rotation: GridRotation;

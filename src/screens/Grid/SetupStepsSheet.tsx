@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { StepList } from '../../components/common/StepList';
-import { HostSetupSheet } from '../../components/host/HostSetupSheet';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import { GRID_SETUP_GUIDES, type GridSetupGuide } from '../../content/grid/gridSetupGuides';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { StepList } from '@/components/common/StepList';
+import { HostSetupSheet } from '@/components/host/HostSetupSheet';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { GRID_SETUP_GUIDES, type GridSetupGuide } from '@/content/grid/gridSetupGuides';
 import { RotationField, type RotationProps } from './RotationField';
 
 const HOST_OPTIONS = GRID_SETUP_GUIDES.map(({ id, hostName }) => ({ value: id, label: hostName }));

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { palette, spacing } from '@/theme/tokens';
 
 interface SideCardProps extends PropsWithChildren {
   title: string;

@@ -1,19 +1,19 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardCanvas, type CardDrawing } from '../../components/grid/CardCanvas';
-import type { Clock } from '../../core/common/clock';
-import { divideRect } from '../../core/surface/splitRect';
-import type { LaunchpadDevice } from '../../core/launchpad/launchpadDevice';
-import { useAppContext } from '../../hooks/useAppContext';
-import { palette } from '../../theme/tokens';
+import { CardCanvas, type CardDrawing } from '@/components/grid/CardCanvas';
+import type { Clock } from '@/core/common/clock';
+import { divideRect } from '@/core/surface/splitRect';
+import type { GridDevice } from '@/core/controllers/grid/gridDevice';
+import { useAppContext } from '@/hooks/useAppContext';
+import { palette } from '@/theme/tokens';
 import { SideCard } from './SideCard';
 
 const BEATS_PER_BAR = 4;
 const BAR_HEIGHT = 6;
 const NO_CLOCK_TEXT = 'Turn on Sync to follow the tempo';
 
-function createTempoDrawing({ beatClock, onBeat }: LaunchpadDevice, clock: Clock): CardDrawing {
+function createTempoDrawing({ beatClock, onBeat }: GridDevice, clock: Clock): CardDrawing {
   return {
     subscribe: onBeat,
     accessibility: {
@@ -48,7 +48,7 @@ function createTempoDrawing({ beatClock, onBeat }: LaunchpadDevice, clock: Clock
   };
 }
 
-export function TempoCard({ device }: { device: LaunchpadDevice }): ReactElement {
+export function TempoCard({ device }: { device: GridDevice }): ReactElement {
   const { clock } = useAppContext().services;
   const drawing = useMemo(() => createTempoDrawing(device, clock), [device, clock]);
   return (

@@ -1,6 +1,6 @@
-import type { IconGlyphName } from '../../components/common/Icon';
-import { mixColors } from '../../core/common/color';
-import { palette } from '../../theme/tokens';
+import type { IconGlyphName } from '@/components/common/Icon';
+import { mixColors } from '@/core/common/color';
+import { palette } from '@/theme/tokens';
 
 export interface LegendEntry {
   title: string;

@@ -1,5 +1,5 @@
-import type { GridArrangement } from '../../core/launchpad/gridLayout';
-import { isHalfPhone, type LayoutSize } from '../../hooks/useLayoutSize';
+import type { GridArrangement } from '@/core/controllers/grid/gridLayout';
+import { isHalfPhone, type LayoutSize } from '@/hooks/useLayoutSize';
 
 export type PanelPlacement = 'side' | 'below' | 'none';
 

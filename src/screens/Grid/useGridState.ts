@@ -1,6 +1,6 @@
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { createGridState, type GridState } from '../../core/controller/gridStateSchema';
-import { useAppStore } from '../../hooks/useAppContext';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { createGridState, type GridState } from '@/core/document/gridStateSchema';
+import { useAppStore } from '@/hooks/useAppContext';
 
 export type UpdateGridState = (getChanges: (grid: GridState) => Partial<GridState>) => void;
 

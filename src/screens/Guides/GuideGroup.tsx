@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconGlyphName } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
-import type { Guide, GuideCategory } from '../../content/guides/Guide';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFontScale } from '../../hooks/useFontScale';
-import { spacing } from '../../theme/tokens';
+import type { IconGlyphName } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import type { Guide, GuideCategory } from '@/content/guides/Guide';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFontScale } from '@/hooks/useFontScale';
+import { spacing } from '@/theme/tokens';
 
 export const GUIDE_CATEGORIES: Record<GuideCategory, { title: string; icon: IconGlyphName }> = {
   basics: { title: 'Get started', icon: 'flag-outline' },

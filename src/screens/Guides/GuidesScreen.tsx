@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardColumns } from '../../components/common/CardColumns';
-import { EmptyState } from '../../components/common/EmptyState';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { SearchField } from '../../components/common/SearchField';
-import type { GuideCategory } from '../../content/guides/Guide';
-import { searchGuides } from '../../content/guides/guideCatalog';
-import { TUTORIAL_LINKS } from '../../content/guides/guideLinks';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { CardColumns } from '@/components/layout/CardColumns';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { SearchField } from '@/components/fields/SearchField';
+import type { GuideCategory } from '@/content/guides/Guide';
+import { searchGuides } from '@/content/guides/guideCatalog';
+import { TUTORIAL_LINKS } from '@/content/guides/guideLinks';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { GuideGroup } from './GuideGroup';
 import { OnlineLinks } from './OnlineLinks';
 

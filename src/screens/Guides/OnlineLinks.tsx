@@ -1,14 +1,14 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import type { GuideLink } from '../../content/guides/Guide';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useToast } from '../../hooks/useToast';
-import { palette, spacing } from '../../theme/tokens';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import type { GuideLink } from '@/content/guides/Guide';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useToast } from '@/hooks/useToast';
+import { palette, spacing } from '@/theme/tokens';
 
 /** Links that open in the system browser, with a notice while the device is offline. */
 export function OnlineLinks({ links }: { links: readonly GuideLink[] }): ReactElement {

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { ListRow } from '../../components/common/ListRow';
-import { MenuSheet } from '../../components/common/MenuSheet';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
-import { getErrorMessage } from '../../core/common/errors';
-import type { Controller, ControllerDocument } from '../../core/controller/documentSchema';
-import { useAppContext, useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useToast } from '../../hooks/useToast';
-import { useUpgrade } from '../../hooks/useUpgrade';
-import { addBankToController } from '../../stores/addBankToController';
+import { ListRow } from '@/components/common/ListRow';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { getErrorMessage } from '@/core/common/errors';
+import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToast } from '@/hooks/useToast';
+import { useUpgrade } from '@/hooks/useUpgrade';
+import { addBankToController } from '@/stores/addBankToController';
 
 interface AddBankCardProps {
   document: ControllerDocument;

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import type { ControllerFile } from '../../core/controllerFile/controllerFile';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { describeDocument } from './describeDocument';
 import { DocumentDetails } from './DocumentDetails';
 import { PreviewColumns } from './PreviewColumns';

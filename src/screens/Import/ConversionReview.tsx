@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { formatCount } from '../../core/common/formatCount';
-import { countReportEntries } from '../../core/importers/importReport';
-import type { Conversion, ImportSource } from '../../core/importers/importSource';
-import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { formatCount } from '@/core/common/formatCount';
+import { countReportEntries } from '@/core/importers/importReport';
+import type { Conversion, ImportSource } from '@/core/importers/importSource';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { AddBankCard } from './AddBankCard';
 import { DocumentDetails } from './DocumentDetails';
 import { OptionsCard } from './OptionsCard';

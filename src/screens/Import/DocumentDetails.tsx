@@ -1,15 +1,15 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { ListRow } from '../../components/common/ListRow';
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { FEATURES, listLockedFeatures } from '../../core/plans/features';
-import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
-import { useAppStore } from '../../hooks/useAppContext';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { ListRow } from '@/components/common/ListRow';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { FEATURES, listLockedFeatures } from '@/core/document/plans/features';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette, spacing } from '@/theme/tokens';
 import { useInitialLibraryIds } from './useInitialLibraryIds';
 
 /** What a user should know before adding `document`: its notes, paid items and OSC destination. */

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../components/common/EmptyState';
-import type { IconGlyphName } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { spacing } from '../../theme/tokens';
+import { EmptyState } from '@/components/notices/EmptyState';
+import type { IconGlyphName } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme/tokens';
 
 const MAX_LIST_WIDTH = 440;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { IconTile } from '../../components/common/IconTile';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { IconTile } from '@/components/common/IconTile';
+import { palette, radii, spacing } from '@/theme/tokens';
 
 interface ImportProgressProps {
   /** In 0..1. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import type { StackScreenProps } from '../../navigation/routes';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import type { StackScreenProps } from '@/navigation/routes';
 import { ControllerFileReview } from './ControllerFileReview';
 import { ConversionReview } from './ConversionReview';
 import { FilePrompt } from './FilePrompt';

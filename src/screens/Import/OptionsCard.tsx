@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import type { ImportOptions } from '../../core/importers/importSource';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import type { ImportOptions } from '@/core/importers/importSource';
+import { palette, spacing } from '@/theme/tokens';
 
 const KEYSWITCH_TARGETS = [
   { value: 'remote', label: 'Remote keys' },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { CONTROLLER_LIMITS, PLAN_NAMES } from '../../core/plans/features';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useUpgrade } from '../../hooks/useUpgrade';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { CONTROLLER_LIMITS, PLAN_NAMES } from '@/core/document/plans/features';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useUpgrade } from '@/hooks/useUpgrade';
 
 /** Shown when the plan has no room for `addedCount` more controllers. */
 export function PlanLimitNotice({ addedCount }: { addedCount: number }): ReactElement | null {

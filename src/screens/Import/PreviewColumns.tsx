@@ -1,15 +1,15 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ListRow } from '../../components/common/ListRow';
-import { cardStyles } from '../../components/common/OutlinedCard';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
-import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { useColumnScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, spacing } from '../../theme/tokens';
+import { ListRow } from '@/components/common/ListRow';
+import { cardStyles } from '@/components/common/OutlinedCard';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { useColumnScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 import { describeDocument } from './describeDocument';
 
 const MIN_TWO_COLUMN_WIDTH = 780;

@@ -1,17 +1,17 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { ListRow } from '../../components/common/ListRow';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { formatCount } from '../../core/common/formatCount';
+import { AppText } from '@/components/common/AppText';
+import { ListRow } from '@/components/common/ListRow';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { formatCount } from '@/core/common/formatCount';
 import {
   countReportEntries,
   groupReportEntries,
   type ImportReport,
   type ReportGroup,
-} from '../../core/importers/importReport';
-import { palette, spacing } from '../../theme/tokens';
+} from '@/core/importers/importReport';
+import { palette, spacing } from '@/theme/tokens';
 import { ReportSheet } from './ReportSheet';
 
 const MAX_SUMMARY_GROUPS = 6;

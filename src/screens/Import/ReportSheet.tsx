@@ -1,12 +1,12 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { SearchField } from '../../components/common/SearchField';
-import { createSearchMatcher } from '../../core/common/createSearchMatcher';
-import type { ReportGroup } from '../../core/importers/importReport';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { SearchField } from '@/components/fields/SearchField';
+import { createSearchMatcher } from '@/core/common/createSearchMatcher';
+import type { ReportGroup } from '@/core/importers/importReport';
+import { palette, radii, spacing } from '@/theme/tokens';
 
 interface ReportSheetProps {
   groups: readonly ReportGroup[];

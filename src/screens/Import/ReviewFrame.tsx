@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import type { ControllerFile } from '../../core/controllerFile/controllerFile';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import type { ControllerFile } from '@/core/document/file/controllerFile';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { PlanLimitNotice } from './PlanLimitNotice';
 import { useAddToLibrary } from './useAddToLibrary';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { ListRow } from '../../components/common/ListRow';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { formatCount } from '../../core/common/formatCount';
-import type { ImportSource } from '../../core/importers/importSource';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ListRow } from '@/components/common/ListRow';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { formatCount } from '@/core/common/formatCount';
+import type { ImportSource } from '@/core/importers/importSource';
 
 interface SectionsRowProps {
   source: ImportSource;

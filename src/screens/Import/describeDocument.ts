@@ -1,7 +1,7 @@
-import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
-import { getDawTemplate } from '../../content/daw/dawTemplates';
-import { formatCount } from '../../core/common/formatCount';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
+import { getDawTemplate } from '@/content/daw/dawTemplates';
+import { formatCount } from '@/core/common/formatCount';
+import type { ControllerDocument } from '@/core/document/documentSchema';
 
 const NO_BREAK_SPACE = '\u00a0';
 

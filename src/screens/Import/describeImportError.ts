@@ -1,5 +1,5 @@
-import { getErrorMessage } from '../../core/common/errors';
-import { FileProblemError } from '../../core/controllerFile/FileProblemError';
+import { getErrorMessage } from '@/core/common/errors';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
 
 export function describeImportError(error: unknown): string {
   const prefix = error instanceof FileProblemError ? '' : 'The file could not be read: ';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../core/common/errors';
-import type { ControllerFile } from '../../core/controllerFile/controllerFile';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useToast } from '../../hooks/useToast';
-import { useUpgrade } from '../../hooks/useUpgrade';
-import { importControllers } from '../../stores/importControllers';
+import { getErrorMessage } from '@/core/common/errors';
+import type { ControllerFile } from '@/core/document/file/controllerFile';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToast } from '@/hooks/useToast';
+import { useUpgrade } from '@/hooks/useUpgrade';
+import { importControllers } from '@/stores/importControllers';
 
 export function useAddToLibrary(): {
   isAdding: boolean;

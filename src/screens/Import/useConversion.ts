@@ -5,9 +5,9 @@ import {
   convertSource,
   type ImportOptions,
   type ImportSource,
-} from '../../core/importers/importSource';
-import { createImportTask } from '../../core/importers/importTask';
-import { useAppContext } from '../../hooks/useAppContext';
+} from '@/core/importers/importSource';
+import { createImportTask } from '@/core/importers/importTask';
+import { useAppContext } from '@/hooks/useAppContext';
 import { describeImportError } from './describeImportError';
 
 interface ConversionResult {

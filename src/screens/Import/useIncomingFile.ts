@@ -1,18 +1,14 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { MAX_IMPORT_BYTES } from '../../core/controller/limits';
-import type { ControllerFile } from '../../core/controllerFile/controllerFile';
-import { FileProblemError, formatMegabytes } from '../../core/controllerFile/FileProblemError';
-import {
-  type Conversion,
-  convertSource,
-  type ImportSource,
-} from '../../core/importers/importSource';
-import { createImportTask, createSubtask, type ImportTask } from '../../core/importers/importTask';
-import { readImportFile } from '../../core/importers/readImportFile';
-import { useAppContext } from '../../hooks/useAppContext';
-import type { AppServices } from '../../services/AppServices';
-import type { IncomingFile } from '../../services/files/FileService';
+import { MAX_IMPORT_BYTES } from '@/core/document/limits';
+import type { ControllerFile } from '@/core/document/file/controllerFile';
+import { FileProblemError, formatMegabytes } from '@/core/document/file/FileProblemError';
+import { type Conversion, convertSource, type ImportSource } from '@/core/importers/importSource';
+import { createImportTask, createSubtask, type ImportTask } from '@/core/importers/importTask';
+import { readImportFile } from '@/core/importers/readImportFile';
+import { useAppContext } from '@/hooks/useAppContext';
+import type { AppServices } from '@/services/AppServices';
+import type { IncomingFile } from '@/services/files/FileService';
 import { describeImportError } from './describeImportError';
 
 const READING_SHARE = 0.85;

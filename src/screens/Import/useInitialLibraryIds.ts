@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppContext } from '../../hooks/useAppContext';
+import { useAppContext } from '@/hooks/useAppContext';
 
 /** The ids in the library at mount, so that adding a file does not mark it as already there. */
 export function useInitialLibraryIds(): ReadonlySet<string> {

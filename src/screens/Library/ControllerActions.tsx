@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
-import { MenuSheet } from '../../components/common/MenuSheet';
-import { RenameControllerDialog } from '../../components/RenameControllerDialog';
-import { useAppContext, useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useControllerSharing } from '../../hooks/useControllerSharing';
-import { useToast } from '../../hooks/useToast';
-import { useUpgrade } from '../../hooks/useUpgrade';
-import type { LibraryEntry } from '../../stores/libraryEntry';
+import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { RenameControllerDialog } from '@/components/RenameControllerDialog';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useControllerSharing } from '@/hooks/useControllerSharing';
+import { useToast } from '@/hooks/useToast';
+import { useUpgrade } from '@/hooks/useUpgrade';
+import type { LibraryEntry } from '@/stores/libraryEntry';
 import { findBlockingFeature } from './findBlockingFeature';
 import { describeController } from './selectEntries';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/common/EmptyState';
-import { useCardGrid } from '../../components/common/useCardGrid';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { findEntry, type LibraryEntry } from '../../stores/libraryEntry';
-import { spacing } from '../../theme/tokens';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { useCardGrid } from '@/components/layout/useCardGrid';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { findEntry, type LibraryEntry } from '@/stores/libraryEntry';
+import { spacing } from '@/theme/tokens';
 import { ControllerActions } from './ControllerActions';
 import { ControllerCard } from './ControllerCard';
 import { DamagedControllerCard } from './DamagedControllerCard';

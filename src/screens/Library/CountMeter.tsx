@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { CONTROLLER_LIMITS, PLAN_NAMES } from '../../core/plans/features';
-import { useAppStore } from '../../hooks/useAppContext';
-import { fontFamilies, palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { CONTROLLER_LIMITS, PLAN_NAMES } from '@/core/document/plans/features';
+import { useAppStore } from '@/hooks/useAppContext';
+import { fontFamilies, palette, spacing } from '@/theme/tokens';
 
 /** The number of controllers against the plan's limit. */
 export function CountMeter({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {

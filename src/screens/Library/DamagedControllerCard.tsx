@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
-import { IconTile } from '../../components/common/IconTile';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { palette, spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { IconTile } from '@/components/common/IconTile';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { palette, spacing } from '@/theme/tokens';
 
 interface DamagedControllerCardProps {
   controllerId: string;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../components/common/EmptyState';
-import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
-import { EMPTY_LIBRARY_ILLUSTRATION } from '../../content/illustrations';
-import { clamp } from '../../core/common/math';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useColumnScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useNewController } from '../../hooks/useNewController';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import { EMPTY_LIBRARY_ILLUSTRATION } from '@/content/illustrations';
+import { clamp } from '@/core/common/math';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useColumnScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useNewController } from '@/hooks/useNewController';
 
 const ILLUSTRATION_ASPECT_RATIO = 26 / 19;
 /** What the header, the tab bar, the texts and the buttons need. */

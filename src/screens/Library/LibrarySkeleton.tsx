@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LoadingPlaceholder } from '../../components/common/LoadingPlaceholder';
-import { cardStyles } from '../../components/common/OutlinedCard';
-import { PREVIEW_ASPECT_RATIO } from '../../components/common/PreviewCard';
-import { useCardGrid } from '../../components/common/useCardGrid';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, radii, sizes, spacing } from '../../theme/tokens';
+import { LoadingPlaceholder } from '@/components/notices/LoadingPlaceholder';
+import { cardStyles } from '@/components/common/OutlinedCard';
+import { PREVIEW_ASPECT_RATIO } from '@/components/common/PreviewCard';
+import { useCardGrid } from '@/components/layout/useCardGrid';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, radii, sizes, spacing } from '@/theme/tokens';
 
 /** The outline of the toolbar and the first cards, as one element for screen readers. */
 export function LibrarySkeleton(): ReactElement {

@@ -1,19 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import type { ChoiceOption } from '../../components/common/choiceOption';
-import { IconButton } from '../../components/common/IconButton';
-import { MenuSheet } from '../../components/common/MenuSheet';
-import { SearchField } from '../../components/common/SearchField';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
-import { controllerTypeSchema } from '../../core/controller/documentSchema';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useColumnScale, useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { AppSettings } from '../../stores/settingsStore';
-import { spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import { IconButton } from '@/components/common/IconButton';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { SearchField } from '@/components/fields/SearchField';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
+import { controllerTypeSchema } from '@/core/document/documentSchema';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useColumnScale, useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { AppSettings } from '@/stores/settingsStore';
+import { spacing } from '@/theme/tokens';
 import type { LibraryFilter } from './selectEntries';
 
 const TYPE_OPTIONS: ChoiceOption<LibraryFilter['type']>[] = [

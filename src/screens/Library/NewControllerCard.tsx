@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { SpringPressable } from '../../components/common/SpringPressable';
-import { useNewController } from '../../hooks/useNewController';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import { useNewController } from '@/hooks/useNewController';
+import { palette, radii, spacing } from '@/theme/tokens';
 
 export function NewControllerCard({ width }: { width: number }): ReactElement {
   const { isLibraryFull, startNewController } = useNewController();

@@ -4,12 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { IconButton } from '../../components/common/IconButton';
-import { MoveButtons } from '../../components/common/MoveButtons';
-import type { Controller } from '../../core/controller/documentSchema';
-import { fontScaleLimits, palette, radii, sizes } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { MoveButtons } from '@/components/common/MoveButtons';
+import type { Controller } from '@/core/document/documentSchema';
+import { fontScaleLimits, palette, radii, sizes } from '@/theme/tokens';
 
 export const REORDER_ROW_HEIGHT = 52;
 

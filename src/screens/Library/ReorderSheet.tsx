@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { announceText } from '../../hooks/useAnnouncement';
-import { useAppStore } from '../../hooks/useAppContext';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { announceText } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useAppContext';
 import { REORDER_ROW_HEIGHT, ReorderRow, type RowDrag } from './ReorderRow';
 
 export function ReorderSheet({ onClose }: { onClose: () => void }): ReactElement {

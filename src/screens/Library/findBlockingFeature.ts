@@ -1,5 +1,10 @@
-import { type Feature, FEATURES, listLockedFeatures, type Plan } from '../../core/plans/features';
-import type { LibraryEntry } from '../../stores/libraryEntry';
+import {
+  type Feature,
+  FEATURES,
+  listLockedFeatures,
+  type Plan,
+} from '@/core/document/plans/features';
+import type { LibraryEntry } from '@/stores/libraryEntry';
 
 /** A locked feature of `entry` whose plan makes the whole controller editable. */
 export function findBlockingFeature(plan: Plan, entry: LibraryEntry): Feature | undefined {

@@ -1,10 +1,10 @@
-import { getDawTemplate } from '../../content/daw/dawTemplates';
-import { THEME_NAMES } from '../../content/themeNames';
-import { createSearchMatcher } from '../../core/common/createSearchMatcher';
-import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
-import type { Controller, ControllerType } from '../../core/controller/documentSchema';
-import type { LibraryEntry } from '../../stores/libraryEntry';
-import type { AppSettings } from '../../stores/settingsStore';
+import { getDawTemplate } from '@/content/daw/dawTemplates';
+import { THEME_NAMES } from '@/content/themeNames';
+import { createSearchMatcher } from '@/core/common/createSearchMatcher';
+import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
+import type { Controller, ControllerType } from '@/core/document/documentSchema';
+import type { LibraryEntry } from '@/stores/libraryEntry';
+import type { AppSettings } from '@/stores/settingsStore';
 
 export interface LibraryFilter {
   type: ControllerType | 'all';

@@ -1,5 +1,5 @@
-import { getLayout, isSameLayout } from '../../core/editor/layout';
-import { useAppStore } from '../../hooks/useAppContext';
+import { getLayout, isSameLayout } from '@/core/editor/layout';
+import { useAppStore } from '@/hooks/useAppContext';
 
 /** True while the Editor holds changes that playing the controller does not include. */
 export function useHasUnsavedDraft(controllerId: string): boolean {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import type { TrafficSnapshot } from '../../core/monitor/trafficMonitor';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import type { TrafficSnapshot } from '@/core/monitor/trafficMonitor';
+import { palette, radii, spacing } from '@/theme/tokens';
 import { DIRECTION_STYLES } from './directionStyles';
 
 const DIRECTIONS = ['out', 'in'] as const;

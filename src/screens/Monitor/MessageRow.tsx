@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
 import {
   describeMessage,
   formatMessageHex,
   type LoggedMessage,
-} from '../../core/monitor/describeMessage';
-import { useAppStore } from '../../hooks/useAppContext';
-import { fontScaleLimits, palette, spacing, textStyles } from '../../theme/tokens';
+} from '@/core/monitor/describeMessage';
+import { useAppStore } from '@/hooks/useAppContext';
+import { fontScaleLimits, palette, spacing, textStyles } from '@/theme/tokens';
 import { DIRECTION_STYLES } from './directionStyles';
 import { useMessageRowLayout } from './useMessageRowLayout';
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { formatCount } from '../../core/common/formatCount';
+import { AppText } from '@/components/common/AppText';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { formatCount } from '@/core/common/formatCount';
 import {
   describeMessage,
   formatMessageHex,
   type LoggedMessage,
-} from '../../core/monitor/describeMessage';
-import { MAX_LOGGED_BYTES } from '../../core/monitor/trafficMonitor';
-import { useAppStore } from '../../hooks/useAppContext';
-import { palette, radii, spacing } from '../../theme/tokens';
+} from '@/core/monitor/describeMessage';
+import { MAX_LOGGED_BYTES } from '@/core/monitor/trafficMonitor';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette, radii, spacing } from '@/theme/tokens';
 import { DIRECTION_STYLES } from './directionStyles';
 
 interface MessageSheetProps {

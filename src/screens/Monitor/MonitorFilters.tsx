@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { SearchField } from '../../components/common/SearchField';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import type { MessageCategory } from '../../core/monitor/describeMessage';
-import type { TrafficFilter } from '../../core/monitor/trafficFilter';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { SearchField } from '@/components/fields/SearchField';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import type { MessageCategory } from '@/core/monitor/describeMessage';
+import type { TrafficFilter } from '@/core/monitor/trafficFilter';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { spacing } from '@/theme/tokens';
 
 const MIN_CATEGORY_WIDTH = 100;
 

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { IconButton } from '../../components/common/IconButton';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { DEFAULT_TRAFFIC_FILTER, isDefaultFilter } from '../../core/monitor/trafficFilter';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useColumnScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { StackScreenProps } from '../../navigation/routes';
-import { findEntry } from '../../stores/libraryEntry';
-import { spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconButton } from '@/components/common/IconButton';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { DEFAULT_TRAFFIC_FILTER, isDefaultFilter } from '@/core/monitor/trafficFilter';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useColumnScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { StackScreenProps } from '@/navigation/routes';
+import { findEntry } from '@/stores/libraryEntry';
+import { spacing } from '@/theme/tokens';
 import { MessageLog } from './MessageLog';
 import { MonitorFilters } from './MonitorFilters';
 

@@ -1,6 +1,6 @@
-import type { IconGlyphName } from '../../components/common/Icon';
-import type { TrafficEntry } from '../../core/runtime/ports';
-import { palette } from '../../theme/tokens';
+import type { IconGlyphName } from '@/components/common/Icon';
+import type { TrafficEntry } from '@/core/runtime/ports';
+import { palette } from '@/theme/tokens';
 
 export const DIRECTION_STYLES = {
   out: { label: 'Out', icon: 'arrow-up', color: palette.accent },

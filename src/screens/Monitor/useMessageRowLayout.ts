@@ -1,6 +1,6 @@
-import { useColumnScale, useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { sizes } from '../../theme/tokens';
+import { useColumnScale, useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { sizes } from '@/theme/tokens';
 
 /** Every row has the same `height`, so that a list need not measure them. */
 export function useMessageRowLayout(): { hasTwoLines: boolean; height: number } {

@@ -1,17 +1,17 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { IconTile } from '../../components/common/IconTile';
-import { LockBadge } from '../../components/common/LockBadge';
-import { PreviewCard } from '../../components/common/PreviewCard';
-import { useCardGrid } from '../../components/common/useCardGrid';
-import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
-import type { Feature } from '../../core/plans/features';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useFeatureGate } from '../../hooks/useFeature';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { IconTile } from '@/components/common/IconTile';
+import { LockBadge } from '@/components/common/LockBadge';
+import { PreviewCard } from '@/components/common/PreviewCard';
+import { useCardGrid } from '@/components/layout/useCardGrid';
+import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import type { Feature } from '@/core/document/plans/features';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 import { listStarterChoices } from './listStarterChoices';
 import type { ControllerChoice } from './useCreateController';
 

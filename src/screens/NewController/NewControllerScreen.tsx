@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import type { ControllerType } from '../../core/controller/documentSchema';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import type { ControllerType } from '@/core/document/documentSchema';
 import { LayoutPicker } from './LayoutPicker';
 import { TemplatePicker } from './TemplatePicker';
 import { TypePicker } from './TypePicker';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '../../components/common/IconTile';
-import { ListRow } from '../../components/common/ListRow';
-import { cardStyles } from '../../components/common/OutlinedCard';
-import { SectionHeader } from '../../components/common/SectionHeader';
-import { useCardGrid } from '../../components/common/useCardGrid';
-import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
-import { DAW_TEMPLATES } from '../../content/daw/dawTemplates';
-import { getTemplateFeature } from '../../core/plans/requiredFeatures';
-import { useFeatureGate } from '../../hooks/useFeature';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { cardStyles } from '@/components/common/OutlinedCard';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { useCardGrid } from '@/components/layout/useCardGrid';
+import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { DAW_TEMPLATES } from '@/content/daw/dawTemplates';
+import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
+import { useFeatureGate } from '@/hooks/useFeature';
 import type { ControllerChoice } from './useCreateController';
 
 const MAX_COLUMN_COUNT = 3;

@@ -1,23 +1,23 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { CheckList } from '../../components/common/CheckList';
-import { Icon } from '../../components/common/Icon';
-import { IconTile } from '../../components/common/IconTile';
-import { PreviewCard } from '../../components/common/PreviewCard';
-import { CONTROLLER_TYPE_ICONS } from '../../components/controllerTypes';
-import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
-import { STARTER_LAYOUTS } from '../../content/starters/starterLayouts';
-import { CONTROLLER_TYPE_NAMES } from '../../core/controller/controllerTypeNames';
+import { AppText } from '@/components/common/AppText';
+import { CheckList } from '@/components/fields/CheckList';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { PreviewCard } from '@/components/common/PreviewCard';
+import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
+import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
 import {
   type ControllerDocument,
   type ControllerType,
   controllerTypeSchema,
-} from '../../core/controller/documentSchema';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, spacing } from '../../theme/tokens';
+} from '@/core/document/documentSchema';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 import { createPreviewDocument } from './createPreviewDocument';
 
 const TYPE_DESCRIPTIONS: Record<ControllerType, string> = {

@@ -1,6 +1,6 @@
-import type { StarterLayout } from '../../content/starters/starterLayouts';
-import { createControllerDocument } from '../../core/controller/createDocument';
-import type { ControllerDocument, ControllerType } from '../../core/controller/documentSchema';
+import type { StarterLayout } from '@/content/starters/starterLayouts';
+import { createControllerDocument } from '@/core/document/createDocument';
+import type { ControllerDocument, ControllerType } from '@/core/document/documentSchema';
 
 /** An unsaved document for a picker's picture. Its ids are stable, so the picture stays cached. */
 export function createPreviewDocument(

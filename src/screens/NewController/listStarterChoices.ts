@@ -1,9 +1,9 @@
-import { STARTER_LAYOUTS, type StarterLayout } from '../../content/starters/starterLayouts';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { GRID_UNIT } from '../../core/controller/limits';
-import type { Feature } from '../../core/plans/features';
-import { listRequiredFeatures } from '../../core/plans/requiredFeatures';
-import type { Size } from '../../core/surface/geometry';
+import { STARTER_LAYOUTS, type StarterLayout } from '@/content/starters/starterLayouts';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { GRID_UNIT } from '@/core/document/limits';
+import type { Feature } from '@/core/document/plans/features';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
+import type { Size } from '@/core/surface/geometry';
 import { createPreviewDocument } from './createPreviewDocument';
 
 export interface StarterChoice {

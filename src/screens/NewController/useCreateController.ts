@@ -1,21 +1,21 @@
 import { useRef } from 'react';
 
-import { createUniqueName } from '../../core/controller/controllerNames';
+import { createUniqueName } from '@/core/document/controllerNames';
 import {
   createControllerDocument,
   createPage,
   type NewDocumentOptions,
-} from '../../core/controller/createDocument';
-import type { ThemeId } from '../../core/controller/documentSchema';
-import { getPageSizeForWindow } from '../../core/editor/pageEdits';
-import { hasFeature, type Plan } from '../../core/plans/features';
-import { getThemeFeature } from '../../core/plans/requiredFeatures';
-import { createPortAssignment, type PortSettings } from '../../core/runtime/controllerPorts';
-import type { PortInfo } from '../../core/runtime/ports';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useUpgrade } from '../../hooks/useUpgrade';
+} from '@/core/document/createDocument';
+import type { ThemeId } from '@/core/document/documentSchema';
+import { getPageSizeForWindow } from '@/core/editor/edits/pageEdits';
+import { hasFeature, type Plan } from '@/core/document/plans/features';
+import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
+import { createPortAssignment, type PortSettings } from '@/core/runtime/controllerPorts';
+import type { PortInfo } from '@/core/runtime/ports';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useUpgrade } from '@/hooks/useUpgrade';
 
 /** Without `themeId`, the controller gets the default theme of Settings. */
 export type ControllerChoice = Pick<

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
-import type { ControllerDocument, ControllerPage } from '../../core/controller/documentSchema';
-import { getModuleName, MODULE_KIND_NAMES } from '../../core/controller/moduleNames';
-import type { ControlModule } from '../../core/controller/moduleSchema';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
+import { getModuleName, MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, radii, spacing } from '@/theme/tokens';
 
 /** A tall page is fitted into a square, so that it leaves room for the texts. */
 const MIN_PREVIEW_ASPECT_RATIO = 1;

@@ -3,14 +3,14 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { DiscardDialog } from '../../components/common/DiscardDialog';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { TextField } from '../../components/common/TextField';
-import { type Controller, controllerSchema } from '../../core/controller/documentSchema';
-import { setControllerNotes } from '../../core/modular/notes';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useColumnScale } from '../../hooks/useFontScale';
+import { ActionButton } from '@/components/common/ActionButton';
+import { DiscardDialog } from '@/components/sheets/DiscardDialog';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { TextField } from '@/components/fields/TextField';
+import { type Controller, controllerSchema } from '@/core/document/documentSchema';
+import { setControllerNotes } from '@/core/controllers/modular/notes';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useColumnScale } from '@/hooks/useFontScale';
 
 export const NOTES_CONTENT_WIDTH = 760;
 const MIN_INPUT_HEIGHT = 280;

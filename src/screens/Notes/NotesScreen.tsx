@@ -1,16 +1,16 @@
 import { Fragment, type ReactElement, useState } from 'react';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { EmptyState } from '../../components/common/EmptyState';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { SectionHeader } from '../../components/common/SectionHeader';
-import { ControllerLoader } from '../../components/ControllerLoader';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { hasAnyNotes, listHelpPages } from '../../core/modular/notes';
-import { useFeatureGate } from '../../hooks/useFeature';
-import type { StackScreenProps } from '../../navigation/routes';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { ControllerLoader } from '@/components/ControllerLoader';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { hasAnyNotes, listHelpPages } from '@/core/controllers/modular/notes';
+import { useFeatureGate } from '@/hooks/useFeature';
+import type { StackScreenProps } from '@/navigation/routes';
 import { ModuleHelpCard } from './ModuleHelpCard';
 import { NOTES_CONTENT_WIDTH, NotesEditor } from './NotesEditor';
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { ChromeTextScale } from '../../components/common/ChromeTextScale';
-import { Icon } from '../../components/common/Icon';
-import { cardStyles } from '../../components/common/OutlinedCard';
+import { AppText } from '@/components/common/AppText';
+import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
+import { Icon } from '@/components/common/Icon';
+import { cardStyles } from '@/components/common/OutlinedCard';
 import {
   CONTROLLER_LIMITS,
   FEATURES,
@@ -12,11 +12,11 @@ import {
   type Plan,
   PLAN_NAMES,
   planSchema,
-} from '../../core/plans/features';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { palette, spacing } from '../../theme/tokens';
+} from '@/core/document/plans/features';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 import { describeLimit } from './planDescriptions';
 
 /** In a narrower window, the cells of a row go below its title. */

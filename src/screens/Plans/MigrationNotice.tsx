@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { getHighestPlan } from '../../core/plans/entitlements';
-import { PLAN_NAMES } from '../../core/plans/features';
-import { useAppStore } from '../../hooks/useAppContext';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { getHighestPlan } from '@/core/document/plans/entitlements';
+import { PLAN_NAMES } from '@/core/document/plans/features';
+import { useAppStore } from '@/hooks/useAppContext';
 
 export function MigrationNotice(): ReactElement {
   const { entitlements, migrationStatus, migrationCheckedAt, checkMigration } = useAppStore(

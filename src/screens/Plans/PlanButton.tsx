@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { mixColors } from '../../core/common/color';
-import { includesPlan, type Plan, PLAN_NAMES } from '../../core/plans/features';
-import { useAppStore } from '../../hooks/useAppContext';
-import { palette, radii, sizes, spacing } from '../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { mixColors } from '@/core/common/color';
+import { includesPlan, type Plan, PLAN_NAMES } from '@/core/document/plans/features';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette, radii, sizes, spacing } from '@/theme/tokens';
 
 interface PlanButtonProps {
   plan: Plan;

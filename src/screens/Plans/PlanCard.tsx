@@ -2,17 +2,17 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { CheckList } from '../../components/common/CheckList';
-import { LoadingPlaceholder } from '../../components/common/LoadingPlaceholder';
-import { cardStyles } from '../../components/common/OutlinedCard';
-import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
-import { PLAN_ILLUSTRATIONS } from '../../content/illustrations';
-import { type Plan, PLAN_NAMES } from '../../core/plans/features';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { fontScaleLimits, palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { CheckList } from '@/components/fields/CheckList';
+import { LoadingPlaceholder } from '@/components/notices/LoadingPlaceholder';
+import { cardStyles } from '@/components/common/OutlinedCard';
+import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import { PLAN_ILLUSTRATIONS } from '@/content/illustrations';
+import { type Plan, PLAN_NAMES } from '@/core/document/plans/features';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { fontScaleLimits, palette, radii, spacing } from '@/theme/tokens';
 import { PlanButton } from './PlanButton';
 import { describeLimit, PLAN_HIGHLIGHTS } from './planDescriptions';
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { NoticeBanner } from '../../components/common/NoticeBanner';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import {
   canAddController,
   FEATURES,
@@ -9,10 +9,10 @@ import {
   type Plan,
   PLAN_NAMES,
   planSchema,
-} from '../../core/plans/features';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useToast } from '../../hooks/useToast';
-import type { StackScreenProps, UpgradeReason } from '../../navigation/routes';
+} from '@/core/document/plans/features';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useToast } from '@/hooks/useToast';
+import type { StackScreenProps, UpgradeReason } from '@/navigation/routes';
 import { describeLimit } from './planDescriptions';
 import { PlansView } from './PlansView';
 

@@ -1,7 +1,7 @@
-import type { NoticeTone } from '../../components/common/noticeTones';
-import { type Plan, PLAN_NAMES } from '../../core/plans/features';
-import type { BillingFailure } from '../../services/billing/BillingService';
-import type { BillingActivity } from '../../stores/planStore';
+import type { NoticeTone } from '@/components/notices/noticeTones';
+import { type Plan, PLAN_NAMES } from '@/core/document/plans/features';
+import type { BillingFailure } from '@/services/billing/BillingService';
+import type { BillingActivity } from '@/stores/planStore';
 import { describeLimit } from './planDescriptions';
 
 export interface ActivityNotice {

@@ -1,7 +1,7 @@
-import type { CheckListItem } from '../../components/common/CheckList';
-import { DAW_TEMPLATES } from '../../content/daw/dawTemplates';
-import { CONTROLLER_LIMITS, FEATURES, type Plan } from '../../core/plans/features';
-import { getTemplateFeature } from '../../core/plans/requiredFeatures';
+import type { CheckListItem } from '@/components/fields/CheckList';
+import { DAW_TEMPLATES } from '@/content/daw/dawTemplates';
+import { CONTROLLER_LIMITS, FEATURES, type Plan } from '@/core/document/plans/features';
+import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
 
 const ADVANCED_TEMPLATE_NAMES = DAW_TEMPLATES.filter(({ id }) => getTemplateFeature(id)).map(
   ({ name }) => name

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { EmptyState } from '../../components/common/EmptyState';
-import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { SearchField } from '../../components/common/SearchField';
-import type { ControlModule } from '../../core/controller/moduleSchema';
-import { type KeyswitchMatch, searchKeyswitches } from '../../core/modular/keyswitchSearch';
-import type { ModularDevice } from '../../core/modular/modularDevice';
-import { useAppStore } from '../../hooks/useAppContext';
-import { palette } from '../../theme/tokens';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { SearchField } from '@/components/fields/SearchField';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { type KeyswitchMatch, searchKeyswitches } from '@/core/controllers/modular/keyswitchSearch';
+import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette } from '@/theme/tokens';
 
 interface KeyswitchSearchSheetProps {
   device: ModularDevice;

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useNetworkJoin } from '../../hooks/useNetworkJoin';
-import { useConnectionSummary } from '../../hooks/usePorts';
-import { spacing } from '../../theme/tokens';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useNetworkJoin } from '@/hooks/useNetworkJoin';
+import { useConnectionSummary } from '@/hooks/usePorts';
+import { spacing } from '@/theme/tokens';
 
 /** Explains why nothing is heard. A port lost during play gets no banner, so the controls stay put. */
 export function NoPortHint(): ReactElement | null {

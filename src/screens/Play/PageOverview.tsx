@@ -2,16 +2,16 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { drawControlVisual } from '../../components/surface/drawing/drawControlVisual';
-import { SurfaceCanvas } from '../../components/surface/SurfaceCanvas';
-import { type TouchHandler, useTouchForwarder } from '../../components/surface/useTouchForwarder';
-import { clamp } from '../../core/common/math';
-import type { ThemeId } from '../../core/controller/documentSchema';
-import type { Point, Rect, Size } from '../../core/surface/geometry';
-import type { SurfaceScene } from '../../core/surface/scene';
-import { fitViewport, toScenePoint, toViewRect } from '../../core/surface/viewport';
-import type { ControlVisual } from '../../core/surface/visuals';
-import { palette, radii } from '../../theme/tokens';
+import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
+import { SurfaceCanvas } from '@/components/surface/SurfaceCanvas';
+import { type TouchHandler, useTouchForwarder } from '@/components/surface/useTouchForwarder';
+import { clamp } from '@/core/common/math';
+import type { ThemeId } from '@/core/document/documentSchema';
+import type { Point, Rect, Size } from '@/core/surface/geometry';
+import type { SurfaceScene } from '@/core/surface/scene';
+import { fitViewport, toScenePoint, toViewRect } from '@/core/surface/viewport';
+import type { ControlVisual } from '@/core/surface/visuals';
+import { palette, radii } from '@/theme/tokens';
 
 interface PageOverviewProps {
   scene: SurfaceScene<ControlVisual>;

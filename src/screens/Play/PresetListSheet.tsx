@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
-import { runAfterSheetCloses } from '../../components/common/runAfterSheetCloses';
-import { ListSheet } from '../../components/ListSheet';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import type { Preset } from '../../core/controller/documentSchema';
-import { findFreeSlot, formatPresetSlot, sortPresets } from '../../core/modular/presetEdits';
-import { useFeatureGate } from '../../hooks/useFeature';
-import { palette } from '../../theme/tokens';
-import type { PresetDialog } from '../Presets/PresetDialogs';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { runAfterSheetCloses } from '@/components/sheets/runAfterSheetCloses';
+import { ListSheet } from '@/components/sheets/ListSheet';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import type { Preset } from '@/core/document/documentSchema';
+import {
+  findFreeSlot,
+  formatPresetSlot,
+  sortPresets,
+} from '@/core/controllers/modular/presetEdits';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { palette } from '@/theme/tokens';
+import type { PresetDialog } from '@/screens/Presets/PresetDialogs';
 
 interface PresetListSheetProps {
   presets: readonly Preset[];

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { STRIP_FONT_SCALE, stripStyles } from '../../components/surfaceFrame/StripButton';
-import { StripPressable } from '../../components/surfaceFrame/StripPressable';
-import { useSurfaceSession } from '../../components/surfaceFrame/useSurfaceSession';
-import type { Preset } from '../../core/controller/documentSchema';
-import type { ModularDevice } from '../../core/modular/modularDevice';
-import { findAdjacentPreset, formatPresetSlot } from '../../core/modular/presetEdits';
-import { useCurrentPreset } from '../../hooks/useCurrentPreset';
-import { palette, radii, spacing } from '../../theme/tokens';
-import { type PresetDialog, PresetDialogs } from '../Presets/PresetDialogs';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { STRIP_FONT_SCALE, stripStyles } from '@/components/surfaceFrame/StripButton';
+import { StripPressable } from '@/components/surfaceFrame/StripPressable';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import type { Preset } from '@/core/document/documentSchema';
+import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import { findAdjacentPreset, formatPresetSlot } from '@/core/controllers/modular/presetEdits';
+import { useCurrentPreset } from '@/hooks/useCurrentPreset';
+import { palette, radii, spacing } from '@/theme/tokens';
+import { type PresetDialog, PresetDialogs } from '@/screens/Presets/PresetDialogs';
 import { PresetListSheet } from './PresetListSheet';
 
 export const PRESET_PICKER_WIDTH = 224;

@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { ChoiceSheet } from '../../components/common/ChoiceSheet';
-import { PromptDialog } from '../../components/common/PromptDialog';
-import { getModuleName } from '../../core/controller/moduleNames';
-import type { ModularDevice } from '../../core/modular/modularDevice';
-import { getPosition, type ModuleState } from '../../core/modular/moduleState';
-import { getStepIndex, getStepPosition, hasStepList } from '../../core/modular/moduleValues';
-import { formatPosition, getDisplayRange, parseValueText } from '../../core/modular/valueText';
+import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { PromptDialog } from '@/components/sheets/PromptDialog';
+import { getModuleName } from '@/core/document/moduleNames';
+import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import { getPosition, type ModuleState } from '@/core/controllers/modular/moduleState';
+import {
+  getStepIndex,
+  getStepPosition,
+  hasStepList,
+} from '@/core/controllers/modular/moduleValues';
+import {
+  formatPosition,
+  getDisplayRange,
+  parseValueText,
+} from '@/core/controllers/modular/valueText';
 
 interface ValuePromptProps {
   device: ModularDevice;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { STRIP_FONT_SCALE, StripButton } from '../../components/surfaceFrame/StripButton';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { STRIP_FONT_SCALE, StripButton } from '@/components/surfaceFrame/StripButton';
+import { palette, spacing } from '@/theme/tokens';
 
 /** The extent of the bar across its length: beside the surface, and below it. */
 export const ZOOM_BAR_WIDTH = 132;

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { ControllerPage } from '../../core/controller/documentSchema';
-import type { ModularDevice } from '../../core/modular/modularDevice';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
 
 interface CurrentPage {
   page: ControllerPage | undefined;

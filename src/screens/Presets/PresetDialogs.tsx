@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
-import { MenuSheet } from '../../components/common/MenuSheet';
-import { PromptDialog } from '../../components/common/PromptDialog';
-import type { Preset } from '../../core/controller/documentSchema';
-import { nameSchema } from '../../core/controller/fieldSchemas';
-import type { ModularDevice } from '../../core/modular/modularDevice';
-import { findPreset } from '../../core/modular/presetEdits';
+import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { PromptDialog } from '@/components/sheets/PromptDialog';
+import type { Preset } from '@/core/document/documentSchema';
+import { nameSchema } from '@/core/document/fieldSchemas';
+import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import { findPreset } from '@/core/controllers/modular/presetEdits';
 import { usePresetCommands } from './usePresetCommands';
 
 export interface PresetDialog {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clamp, normalizeValue } from '../../core/common/math';
-import type { ControllerPage, Preset } from '../../core/controller/documentSchema';
-import type { ControlModule } from '../../core/controller/moduleSchema';
+import { clamp, normalizeValue } from '@/core/common/math';
+import type { ControllerPage, Preset } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
 
 const MAX_BAR_COUNT = 8;
 const MIN_BAR_HEIGHT = 3;

@@ -1,19 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { SearchField } from '../../components/common/SearchField';
-import { SectionHeader } from '../../components/common/SectionHeader';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { createSearchMatcher } from '../../core/common/createSearchMatcher';
-import type { Controller, ControllerDocument } from '../../core/controller/documentSchema';
-import { getModuleName, MODULE_KIND_NAMES } from '../../core/controller/moduleNames';
-import { setPresetExclusion } from '../../core/modular/presetEdits';
-import { hasStoredValue } from '../../core/modular/storedValues';
-import { useAppStore } from '../../hooks/useAppContext';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { SearchField } from '@/components/fields/SearchField';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { createSearchMatcher } from '@/core/common/createSearchMatcher';
+import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
+import { getModuleName, MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import { setPresetExclusion } from '@/core/controllers/modular/presetEdits';
+import { hasStoredValue } from '@/core/controllers/modular/storedValues';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette, spacing } from '@/theme/tokens';
 
 type ProgramTarget = NonNullable<Controller['programChangeTarget']> | 'nothing';
 

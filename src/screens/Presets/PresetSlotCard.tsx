@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { IconButton } from '../../components/common/IconButton';
-import { SpringPressable } from '../../components/common/SpringPressable';
-import type { Preset } from '../../core/controller/documentSchema';
-import type { ControlModule } from '../../core/controller/moduleSchema';
-import { formatPresetSlot } from '../../core/modular/presetEdits';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import type { Preset } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { formatPresetSlot } from '@/core/controllers/modular/presetEdits';
+import { palette, radii, spacing } from '@/theme/tokens';
 import { PresetLevels } from './PresetLevels';
 
 interface PresetSlotCardProps {

@@ -1,8 +1,13 @@
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import type { ModularDevice } from '../../core/modular/modularDevice';
-import { clearPreset, findPreset, renamePreset, storePreset } from '../../core/modular/presetEdits';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useToast } from '../../hooks/useToast';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import {
+  clearPreset,
+  findPreset,
+  renamePreset,
+  storePreset,
+} from '@/core/controllers/modular/presetEdits';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useToast } from '@/hooks/useToast';
 
 export interface PresetCommands {
   storeSlot: (slot: number, name: string) => void;

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { ListRow } from '../../components/common/ListRow';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { type LegalNotice, PRIVACY_NOTICE, TRADEMARK_NOTICE } from '../../content/legalNotices';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { ListRow } from '@/components/common/ListRow';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { type LegalNotice, PRIVACY_NOTICE, TRADEMARK_NOTICE } from '@/content/legalNotices';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { palette, spacing } from '@/theme/tokens';
 
 export function AboutCard(): ReactElement {
   const { appVersion } = useAppContext().services.device;

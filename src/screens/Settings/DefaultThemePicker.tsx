@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
-import { LockBadge } from '../../components/common/LockBadge';
-import { PreviewCard } from '../../components/common/PreviewCard';
-import { DocumentPreview } from '../../components/ControllerThumbnail/DocumentPreview';
-import { createThemeIllustration } from '../../content/illustrations';
-import { THEME_NAMES } from '../../content/themeNames';
-import { themeIdSchema } from '../../core/controller/documentSchema';
-import { getThemeFeature } from '../../core/plans/requiredFeatures';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useFeatureGate } from '../../hooks/useFeature';
-import { palette, radii, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { LockBadge } from '@/components/common/LockBadge';
+import { PreviewCard } from '@/components/common/PreviewCard';
+import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import { createThemeIllustration } from '@/content/illustrations';
+import { THEME_NAMES } from '@/content/themeNames';
+import { themeIdSchema } from '@/core/document/documentSchema';
+import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { palette, radii, spacing } from '@/theme/tokens';
 
 const THEMES = themeIdSchema.options.map((id) => ({
   id,

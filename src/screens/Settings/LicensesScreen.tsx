@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { ListRow } from '../../components/common/ListRow';
-import { ModalSheet } from '../../components/common/ModalSheet';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import licenses from '../../content/licenses.json';
-import { palette } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { ListRow } from '@/components/common/ListRow';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import licenses from '@/content/licenses.json';
+import { palette } from '@/theme/tokens';
 
 type LicensedPackage = (typeof licenses.packages)[number];
 

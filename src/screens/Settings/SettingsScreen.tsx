@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
-import { CardColumns } from '../../components/common/CardColumns';
-import type { ChoiceOption } from '../../components/common/choiceOption';
-import { ListRow } from '../../components/common/ListRow';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useControllerSharing } from '../../hooks/useControllerSharing';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { AppSettings } from '../../stores/settingsStore';
-import { palette, spacing } from '../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { CardColumns } from '@/components/layout/CardColumns';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import { ListRow } from '@/components/common/ListRow';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useControllerSharing } from '@/hooks/useControllerSharing';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { AppSettings } from '@/stores/settingsStore';
+import { palette, spacing } from '@/theme/tokens';
 import { AboutCard } from './AboutCard';
 import { DefaultThemePicker } from './DefaultThemePicker';
 

@@ -1,16 +1,16 @@
 import { type ReactElement, useCallback } from 'react';
 
-import type { LoadedController } from '../../components/ControllerLoader';
+import type { LoadedController } from '@/components/ControllerLoader';
 import {
   type SurfaceSession,
   SurfaceSessionContext,
-} from '../../components/surfaceFrame/useSurfaceSession';
-import { useActiveEffect } from '../../hooks/useActiveEffect';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useLockedFeatures } from '../../hooks/useFeature';
-import { DawSurfaceView } from '../Daw/DawSurfaceView';
-import { GridLauncherView } from '../Grid/GridLauncherView';
-import { ModularPlayView } from '../Play/ModularPlayView';
+} from '@/components/surfaceFrame/useSurfaceSession';
+import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useLockedFeatures } from '@/hooks/useFeature';
+import { DawSurfaceView } from '@/screens/Daw/DawSurfaceView';
+import { GridLauncherView } from '@/screens/Grid/GridLauncherView';
+import { ModularPlayView } from '@/screens/Play/ModularPlayView';
 
 type SurfacePaneProps = LoadedController &
   Omit<SurfaceSession, 'controller' | 'isEditable' | 'panic'>;

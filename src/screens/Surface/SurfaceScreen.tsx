@@ -2,13 +2,13 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import type { Edge } from 'react-native-safe-area-context';
 
-import { LayoutSizeProvider } from '../../components/common/LayoutSizeProvider';
-import { ControllerLoader } from '../../components/ControllerLoader';
-import { useActiveEffect } from '../../hooks/useActiveEffect';
-import { useAppContext, useAppStore } from '../../hooks/useAppContext';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { StackScreenProps } from '../../navigation/routes';
-import { palette } from '../../theme/tokens';
+import { LayoutSizeProvider } from '@/components/layout/LayoutSizeProvider';
+import { ControllerLoader } from '@/components/ControllerLoader';
+import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { StackScreenProps } from '@/navigation/routes';
+import { palette } from '@/theme/tokens';
 import { SurfacePane } from './SurfacePane';
 
 const ALL_EDGES: readonly Edge[] = ['top', 'right', 'bottom', 'left'];

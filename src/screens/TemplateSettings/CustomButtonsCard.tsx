@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
-import { ActionButton } from '../../components/common/ActionButton';
-import { AppText } from '../../components/common/AppText';
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
-import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
-import { LockBadge } from '../../components/common/LockBadge';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
-import { getButtonName } from '../../core/mackie/buttonMap';
-import { getDawSettings } from '../../core/mackie/dawSettings';
-import { useFeatureGate } from '../../hooks/useFeature';
-import { palette } from '../../theme/tokens';
-import { CustomButtonSheet } from '../Daw/CustomButtonSheet';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { LockBadge } from '@/components/common/LockBadge';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { getButtonName } from '@/core/controllers/daw/buttonMap';
+import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { palette } from '@/theme/tokens';
+import { CustomButtonSheet } from '@/screens/Daw/CustomButtonSheet';
 
 interface CustomButtonsCardProps {
   document: ControllerDocument;

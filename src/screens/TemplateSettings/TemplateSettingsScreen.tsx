@@ -1,34 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardColumns } from '../../components/common/CardColumns';
-import type { ChoiceOption } from '../../components/common/choiceOption';
-import { NoticeBanner } from '../../components/common/NoticeBanner';
-import { OutlinedCard } from '../../components/common/OutlinedCard';
-import { ScreenFrame } from '../../components/common/ScreenFrame';
-import { SelectField } from '../../components/common/SelectField';
-import { StepList } from '../../components/common/StepList';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { ControllerLoader } from '../../components/ControllerLoader';
-import { ControllerThumbnail } from '../../components/ControllerThumbnail/ControllerThumbnail';
-import { ThemeField } from '../../components/ThemeField';
-import { DAW_TEMPLATES } from '../../content/daw/dawTemplates';
-import type { DawState, MackieModel } from '../../core/controller/dawStateSchema';
-import type { ControllerDocument } from '../../core/controller/documentSchema';
+import { CardColumns } from '@/components/layout/CardColumns';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { SelectField } from '@/components/fields/SelectField';
+import { StepList } from '@/components/common/StepList';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { ControllerLoader } from '@/components/ControllerLoader';
+import { ControllerThumbnail } from '@/components/ControllerThumbnail/ControllerThumbnail';
+import { ThemeField } from '@/components/ThemeField';
+import { DAW_TEMPLATES } from '@/content/daw/dawTemplates';
+import type { DawState, MackieModel } from '@/core/document/dawStateSchema';
+import type { ControllerDocument } from '@/core/document/documentSchema';
 import {
   changeDawTemplate,
   getDawSettings,
   getHostName,
   listSetupSteps,
   updateDawState,
-} from '../../core/mackie/dawSettings';
-import { FEATURES } from '../../core/plans/features';
-import { getTemplateFeature } from '../../core/plans/requiredFeatures';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useFeatureGate, useLockedFeatures } from '../../hooks/useFeature';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { StackScreenProps } from '../../navigation/routes';
-import { palette, spacing } from '../../theme/tokens';
+} from '@/core/controllers/daw/dawSettings';
+import { FEATURES } from '@/core/document/plans/features';
+import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFeatureGate, useLockedFeatures } from '@/hooks/useFeature';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { StackScreenProps } from '@/navigation/routes';
+import { palette, spacing } from '@/theme/tokens';
 import { CustomButtonsCard } from './CustomButtonsCard';
 
 const TEMPLATE_OPTIONS = DAW_TEMPLATES.map(({ id, name }) => ({

@@ -1,19 +1,16 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
-import { requireAppIntegration } from '../../../modules/app-integration/AppIntegrationModule';
-import { requireMidiTransport } from '../../../modules/midi-transport/MidiTransportModule';
-import {
-  createAppIntegrationMock,
-  createMidiTransportMock,
-} from '../../../tests/nativeModuleMocks';
-import { createShortcutCatalog } from '../../core/links/shortcutCatalog';
+import { requireAppIntegration } from '@modules/app-integration/AppIntegrationModule';
+import { requireMidiTransport } from '@modules/midi-transport/MidiTransportModule';
+import { createAppIntegrationMock, createMidiTransportMock } from '@tests/nativeModuleMocks';
+import { createShortcutCatalog } from '@/core/document/links/shortcutCatalog';
 import { listAndroidPermissions } from '../bluetooth/bluetoothPermission';
 import { createNativeServices } from '../createNativeServices';
 import { readAppGroupString } from '../readAppGroupString';
 
-jest.mock('../../../modules/app-integration/AppIntegrationModule');
-jest.mock('../../../modules/midi-transport/MidiTransportModule');
+jest.mock('@modules/app-integration/AppIntegrationModule');
+jest.mock('@modules/midi-transport/MidiTransportModule');
 jest.mock('../billing/createStoreBilling', () => ({ createStoreBilling: jest.fn() }));
 jest.mock('../shortcuts/updateWidget', () => ({ updateWidget: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () =>

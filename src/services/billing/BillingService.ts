@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../core/common/listeners';
-import type { PaidPlan } from '../../core/plans/entitlements';
+import type { Unsubscribe } from '@/core/common/listeners';
+import type { PaidPlan } from '@/core/document/plans/entitlements';
 
 export interface StoreProduct {
   productId: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { paidPlanSchema } from '../../core/plans/entitlements';
+import { paidPlanSchema } from '@/core/document/plans/entitlements';
 
 /** `expo.extra.billing` in app.json. docs/plans-and-purchases.md describes each key. */
 export const billingConfigSchema = z.object({

@@ -14,7 +14,7 @@ import {
 } from 'expo-iap';
 import { Platform } from 'react-native';
 
-import { createListeners } from '../../core/common/listeners';
+import { createListeners } from '@/core/common/listeners';
 import { readAppGroupString } from '../readAppGroupString';
 import { billingConfigSchema } from './billingConfig';
 import {

@@ -1,4 +1,4 @@
-import { paidPlanSchema } from '../../core/plans/entitlements';
+import { paidPlanSchema } from '@/core/document/plans/entitlements';
 import type { BillingConfig } from './billingConfig';
 import type { LegacyReceipt, StoreReceipt } from './BillingService';
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../core/common/listeners';
+import type { Unsubscribe } from '@/core/common/listeners';
 
 export type BluetoothAvailability = 'notAsked' | 'denied' | 'off' | 'unsupported' | 'ready';
 

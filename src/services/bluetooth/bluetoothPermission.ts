@@ -1,6 +1,6 @@
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 
-import type { MidiTransportModule } from '../../../modules/midi-transport/MidiTransportModule';
+import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
 
 export interface BluetoothPermission {
   /** Never shows the prompt. */

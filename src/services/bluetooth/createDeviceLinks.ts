@@ -1,8 +1,11 @@
 import type { BleManager, ConnectionOptions, Subscription } from 'react-native-ble-plx';
 
-import type { MidiTransportModule } from '../../../modules/midi-transport/MidiTransportModule';
-import { BLE_MIDI_CHARACTERISTIC_UUID, BLE_MIDI_SERVICE_UUID } from '../../core/bleMidi/blePackets';
-import type { CancelTimer, Clock } from '../../core/common/clock';
+import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
+import {
+  BLE_MIDI_CHARACTERISTIC_UUID,
+  BLE_MIDI_SERVICE_UUID,
+} from '@/core/protocols/bleMidi/blePackets';
+import type { CancelTimer, Clock } from '@/core/common/clock';
 import type { BluetoothService, NearbyDevice } from './BluetoothService';
 
 const CONNECT_TIMEOUT_MS = 15_000;

@@ -1,9 +1,12 @@
 import type { BleManager, State } from 'react-native-ble-plx';
 
-import type { MidiTransportModule } from '../../../modules/midi-transport/MidiTransportModule';
-import { BLE_MIDI_CHARACTERISTIC_UUID, BLE_MIDI_SERVICE_UUID } from '../../core/bleMidi/blePackets';
-import type { Clock } from '../../core/common/clock';
-import { createListeners } from '../../core/common/listeners';
+import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
+import {
+  BLE_MIDI_CHARACTERISTIC_UUID,
+  BLE_MIDI_SERVICE_UUID,
+} from '@/core/protocols/bleMidi/blePackets';
+import type { Clock } from '@/core/common/clock';
+import { createListeners } from '@/core/common/listeners';
 import type { BluetoothPermission } from './bluetoothPermission';
 import type { BluetoothAvailability, BluetoothService } from './BluetoothService';
 import { createDeviceLinks } from './createDeviceLinks';

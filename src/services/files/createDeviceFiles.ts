@@ -2,8 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { AppIntegrationModule } from '../../../modules/app-integration/AppIntegrationModule';
-import { createUniqueFileName } from '../../core/controllerFile/fileNames';
+import type { AppIntegrationModule } from '@modules/app-integration/AppIntegrationModule';
+import { createUniqueFileName } from '@/core/document/file/fileNames';
 import type { FileService, IncomingFile } from './FileService';
 
 const JSON_MIME_TYPE = 'application/json';

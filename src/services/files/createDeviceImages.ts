@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import type { CreateId } from '../../core/controller/createDocument';
-import { MAX_IMAGE_SIDE_PIXELS } from '../../core/controller/limits';
+import type { CreateId } from '@/core/document/createDocument';
+import { MAX_IMAGE_SIDE_PIXELS } from '@/core/document/limits';
 import type { ImageService } from './ImageService';
 
 const IMAGE_DIRECTORY = 'images';

@@ -1,12 +1,12 @@
 import type {
   MidiTransportModule,
   PeripheralStatus,
-} from '../../../modules/midi-transport/MidiTransportModule';
-import { createBlePacketSender } from '../../core/bleMidi/blePacketSender';
-import { decodeBlePacket, getPacketSize } from '../../core/bleMidi/blePackets';
-import type { Clock } from '../../core/common/clock';
-import { createListeners } from '../../core/common/listeners';
-import type { PortProvider } from '../../core/runtime/ports';
+} from '@modules/midi-transport/MidiTransportModule';
+import { createBlePacketSender } from '@/core/protocols/bleMidi/blePacketSender';
+import { decodeBlePacket, getPacketSize } from '@/core/protocols/bleMidi/blePackets';
+import type { Clock } from '@/core/common/clock';
+import { createListeners } from '@/core/common/listeners';
+import type { PortProvider } from '@/core/runtime/ports';
 
 /** One id for any computer, because Bluetooth addresses change for privacy. */
 const PERIPHERAL_PORT_ID = 'bluetooth-peripheral';

@@ -1,6 +1,6 @@
-import type { MidiTransportModule } from '../../../modules/midi-transport/MidiTransportModule';
-import { createListeners } from '../../core/common/listeners';
-import type { PortProvider } from '../../core/runtime/ports';
+import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
+import { createListeners } from '@/core/common/listeners';
+import type { PortProvider } from '@/core/runtime/ports';
 import type { WindowService } from '../windows/WindowService';
 import { listSystemPorts, type SystemPort } from './systemPortList';
 

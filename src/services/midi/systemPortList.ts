@@ -1,5 +1,5 @@
-import type { NativeEndpoint } from '../../../modules/midi-transport/MidiTransportModule';
-import type { PortInfo } from '../../core/runtime/ports';
+import type { NativeEndpoint } from '@modules/midi-transport/MidiTransportModule';
+import type { PortInfo } from '@/core/runtime/ports';
 
 const UNNAMED_DEVICE_NAME = 'MIDI device';
 const BLUETOOTH_DRIVER_PATTERN = /bluetooth/i;

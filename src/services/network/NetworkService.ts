@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../core/common/listeners';
-import type { UdpNetwork } from '../../core/network/udp';
+import type { Unsubscribe } from '@/core/common/listeners';
+import type { UdpNetwork } from '@/core/runtime/network/udp';
 
 /** An RTP-MIDI session that Bonjour found (`_apple-midi._udp`). */
 export interface DiscoveredSession {

@@ -1,5 +1,5 @@
-import type { MidiTransportModule } from '../../../modules/midi-transport/MidiTransportModule';
-import type { Clock } from '../../core/common/clock';
+import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
+import type { Clock } from '@/core/common/clock';
 import { createNativeUdp } from './createNativeUdp';
 import { createSessionBrowser, SESSION_SERVICE_TYPE } from './createSessionBrowser';
 import type { DiscoveredSession, NetworkService } from './NetworkService';

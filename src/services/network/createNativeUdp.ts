@@ -1,5 +1,5 @@
-import type { MidiTransportModule } from '../../../modules/midi-transport/MidiTransportModule';
-import type { UdpListener, UdpNetwork } from '../../core/network/udp';
+import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
+import type { UdpListener, UdpNetwork } from '@/core/runtime/network/udp';
 
 export function createNativeUdp(native: MidiTransportModule): UdpNetwork {
   const listeners = new Map<number, UdpListener>();

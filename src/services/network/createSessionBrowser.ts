@@ -1,6 +1,6 @@
-import type { MidiTransportModule } from '../../../modules/midi-transport/MidiTransportModule';
-import type { Clock } from '../../core/common/clock';
-import { rejectAfterTimeout } from '../../core/common/rejectAfterTimeout';
+import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
+import type { Clock } from '@/core/common/clock';
+import { rejectAfterTimeout } from '@/core/common/rejectAfterTimeout';
 import type { BrowseListener, DiscoveredSession, NetworkService } from './NetworkService';
 
 export const SESSION_SERVICE_TYPE = '_apple-midi._udp';

@@ -1,4 +1,4 @@
-import type { ShortcutCatalog } from '../../core/links/shortcutCatalog';
+import type { ShortcutCatalog } from '@/core/document/links/shortcutCatalog';
 
 /** The home-screen widget, the app icon's menu and the voice assistant. */
 export interface ShortcutService {

@@ -1,5 +1,5 @@
-import type { AppIntegrationModule } from '../../../modules/app-integration/AppIntegrationModule';
-import type { ControllerShortcut } from '../../core/links/shortcutCatalog';
+import type { AppIntegrationModule } from '@modules/app-integration/AppIntegrationModule';
+import type { ControllerShortcut } from '@/core/document/links/shortcutCatalog';
 import type { ShortcutService } from './ShortcutService';
 
 export function createNativeShortcuts(

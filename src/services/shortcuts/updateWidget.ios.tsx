@@ -13,7 +13,7 @@ import {
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { ControllerShortcut } from '../../core/links/shortcutCatalog';
+import type { ControllerShortcut } from '@/core/document/links/shortcutCatalog';
 
 interface WidgetProps {
   /** Absent in the widget gallery's placeholder. */

@@ -1,4 +1,4 @@
-import type { ControllerShortcut } from '../../core/links/shortcutCatalog';
+import type { ControllerShortcut } from '@/core/document/links/shortcutCatalog';
 
 /**
  * Android's widget is drawn by modules/app-integration from the published catalog, so it needs no

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { CreateId } from '../../core/controller/createDocument';
-import { dawStateSchema } from '../../core/controller/dawStateSchema';
+import type { CreateId } from '@/core/document/createDocument';
+import { dawStateSchema } from '@/core/document/dawStateSchema';
 import {
   type Controller,
   type ControllerDocument,
@@ -9,8 +9,8 @@ import {
   memoizedPageSchema,
   pageSchema,
   presetSchema,
-} from '../../core/controller/documentSchema';
-import { gridStateSchema } from '../../core/controller/gridStateSchema';
+} from '@/core/document/documentSchema';
+import { gridStateSchema } from '@/core/document/gridStateSchema';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { parseRecord, readPart, serializeRecord, writePart } from './storedJson';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { truncateText } from '../../core/controller/controllerNames';
+import { truncateText } from '@/core/document/controllerNames';
 import type { KeyValueStorage } from './KeyValueStorage';
 
 export const STORAGE_SCHEMA_VERSION = 1;

@@ -1,6 +1,6 @@
-import type { AppIntegrationModule } from '../../../modules/app-integration/AppIntegrationModule';
-import { createListeners } from '../../core/common/listeners';
-import { createControllerLink } from '../../core/links/links';
+import type { AppIntegrationModule } from '@modules/app-integration/AppIntegrationModule';
+import { createListeners } from '@/core/common/listeners';
+import { createControllerLink } from '@/core/document/links/links';
 import type { WindowService } from './WindowService';
 
 export function createNativeWindows(

@@ -1,11 +1,11 @@
-import { convertFile } from '../../../tests/convertFile';
-import { createExpressionMap } from '../../../tests/importFixtures';
-import { createFixtureModule, createFixturePage } from '../../../tests/modularFixtures';
-import { startStores } from '../../../tests/testStores';
-import type { NewDocumentOptions } from '../../core/controller/createDocument';
-import { findDocumentProblems } from '../../core/controller/documentValidation';
-import { acceptEdit } from '../../core/editor/edit';
-import type { Plan } from '../../core/plans/features';
+import { convertFile } from '@tests/convertFile';
+import { createExpressionMap } from '@tests/importFixtures';
+import { createFixtureModule, createFixturePage } from '@tests/modularFixtures';
+import { startStores } from '@tests/testStores';
+import type { NewDocumentOptions } from '@/core/document/createDocument';
+import { findDocumentProblems } from '@/core/document/documentValidation';
+import { acceptEdit } from '@/core/editor/edits/edit';
+import type { Plan } from '@/core/document/plans/features';
 import { addBankToController } from '../addBankToController';
 
 const FULL_PAGE = createFixturePage('Main', [createFixtureModule('xy', 'Pad', [0, 0, 96, 62])]);

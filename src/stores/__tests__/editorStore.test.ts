@@ -1,10 +1,10 @@
-import { flushPromises } from '../../../tests/manualClock';
-import { startStores } from '../../../tests/testStores';
-import { createEvent } from '../../core/controller/createEvent';
-import { COALESCE_TIMEOUT_MS } from '../../core/editor/history';
-import { pasteModules } from '../../core/editor/insertEdits';
-import { type ModuleChanges, updateModules } from '../../core/editor/moduleEdits';
-import { selectTheme } from '../../core/editor/pageEdits';
+import { flushPromises } from '@tests/manualClock';
+import { startStores } from '@tests/testStores';
+import { createEvent } from '@/core/document/createEvent';
+import { COALESCE_TIMEOUT_MS } from '@/core/editor/history';
+import { pasteModules } from '@/core/editor/edits/insertEdits';
+import { type ModuleChanges, updateModules } from '@/core/editor/edits/moduleEdits';
+import { selectTheme } from '@/core/editor/edits/pageEdits';
 import { DRAFT_WRITE_DELAY_MS } from '../draftStorage';
 
 /** Opens the first stored controller, or a new one with the fader "Fader 1". */

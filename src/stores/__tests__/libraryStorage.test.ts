@@ -1,6 +1,6 @@
-import { createFaderPage } from '../../../dev/sampleDocuments';
-import { restartApp, startStores } from '../../../tests/testStores';
-import { DamagedRecordError } from '../../services/storage/storedJson';
+import { createFaderPage } from '@dev/sampleDocuments';
+import { restartApp, startStores } from '@tests/testStores';
+import { DamagedRecordError } from '@/services/storage/storedJson';
 
 const getLibrary = (app) => app.stores.library.getState();
 const listNames = (app) => getLibrary(app).entries.map((entry) => entry.controller.name);

@@ -1,11 +1,11 @@
-import { advanceTime } from '../../../tests/networkTime';
-import { startStores } from '../../../tests/testStores';
-import { createPeerPort } from '../../core/network/peers';
-import { listSessionEntries } from '../../core/network/sessionList';
-import type { Plan } from '../../core/plans/features';
-import { encodeSessionPacket } from '../../core/rtpMidi/sessionPackets';
-import { createPortAssignment } from '../../core/runtime/controllerPorts';
-import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
+import { advanceTime } from '@tests/networkTime';
+import { startStores } from '@tests/testStores';
+import { createPeerPort } from '@/core/runtime/network/peers';
+import { listSessionEntries } from '@/core/runtime/network/sessionList';
+import type { Plan } from '@/core/document/plans/features';
+import { encodeSessionPacket } from '@/core/protocols/rtpMidi/sessionPackets';
+import { createPortAssignment } from '@/core/runtime/controllerPorts';
+import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 const STUDIO_MAC = { name: 'Studio Mac', host: '192.168.1.20', port: 5004 };
 const REHEARSAL_PC = { name: 'Rehearsal PC', host: '192.168.1.34', port: 5004 };

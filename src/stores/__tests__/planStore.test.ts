@@ -1,9 +1,9 @@
-import { FAKE_PRODUCT_IDS } from '../../../dev/billing.fake';
-import { createDevServices, type DevServices } from '../../../dev/createDevServices';
-import { createFakeStorage } from '../../../dev/storage.fake';
-import { createManualClock, flushPromises } from '../../../tests/manualClock';
-import { startStores } from '../../../tests/testStores';
-import type { Plan } from '../../core/plans/features';
+import { FAKE_PRODUCT_IDS } from '@dev/billing.fake';
+import { createDevServices, type DevServices } from '@dev/createDevServices';
+import { createFakeStorage } from '@dev/storage.fake';
+import { createManualClock, flushPromises } from '@tests/manualClock';
+import { startStores } from '@tests/testStores';
+import type { Plan } from '@/core/document/plans/features';
 import { createPlanStore, STORE_TIMEOUT_MS } from '../planStore';
 import { createStorageStore } from '../storageStore';
 

@@ -1,5 +1,5 @@
-import { flushPromises } from '../../../tests/manualClock';
-import { startStores } from '../../../tests/testStores';
+import { flushPromises } from '@tests/manualClock';
+import { startStores } from '@tests/testStores';
 
 async function startWithControllers(names: string[]) {
   const { services, stores, addController } = await startStores();

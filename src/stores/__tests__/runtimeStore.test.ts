@@ -1,8 +1,8 @@
-import { getFakePortId } from '../../../dev/midi.fake';
-import { flushPromises } from '../../../tests/manualClock';
-import { restartApp, startStores } from '../../../tests/testStores';
-import { formatHex } from '../../core/midi/hex';
-import { createPortAssignment } from '../../core/runtime/controllerPorts';
+import { getFakePortId } from '@dev/midi.fake';
+import { flushPromises } from '@tests/manualClock';
+import { restartApp, startStores } from '@tests/testStores';
+import { formatHex } from '@/core/protocols/midi/hex';
+import { createPortAssignment } from '@/core/runtime/controllerPorts';
 
 let app;
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { documentArbitrary, IMAGE_BASE64, IMAGE_URI } from '../../../tests/documentArbitraries';
-import { startStores } from '../../../tests/testStores';
-import { createPage } from '../../core/controller/createDocument';
-import { createModule } from '../../core/controller/createModule';
-import { listImageUris } from '../../core/controller/listImageUris';
-import { parseControllerFile } from '../../core/controllerFile/parseControllerFile';
+import { documentArbitrary, IMAGE_BASE64, IMAGE_URI } from '@tests/documentArbitraries';
+import { startStores } from '@tests/testStores';
+import { createPage } from '@/core/document/createDocument';
+import { createModule } from '@/core/document/createModule';
+import { listImageUris } from '@/core/document/listImageUris';
+import { parseControllerFile } from '@/core/document/file/parseControllerFile';
 import { exportControllers } from '../exportControllers';
 import { importControllers } from '../importControllers';
 

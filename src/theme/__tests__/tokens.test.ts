@@ -1,4 +1,4 @@
-import { getContrastRatio } from '../../core/common/color';
+import { getContrastRatio } from '@/core/common/color';
 import { palette } from '../tokens';
 
 type ColorName = keyof typeof palette;

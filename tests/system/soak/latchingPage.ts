@@ -1,6 +1,6 @@
-import { PITCH_WHEEL } from '../../../src/content/starters/starterBuilder';
-import { createKeyswitchEntry } from '../../../src/core/controller/createPlayableModule';
-import type { ControllerPage } from '../../../src/core/controller/documentSchema';
+import { PITCH_WHEEL } from '@/content/starters/starterBuilder';
+import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import { createFixtureId } from '../../modularFixtures';
 import { createModuleRow, createWidePage } from '../../modularHarness';
 

@@ -1,4 +1,4 @@
-import type { VirtualLan } from '../../../dev/network/virtualLan';
+import type { VirtualLan } from '@dev/network/virtualLan';
 
 export const OSC_HOST_ADDRESS = '192.168.1.99';
 export const OSC_HOST_PORTS = [7000, 7001];

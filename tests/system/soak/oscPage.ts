@@ -1,8 +1,5 @@
-import {
-  createKeyboardFields,
-  type StarterEvent,
-} from '../../../src/content/starters/starterBuilder';
-import type { ControllerPage } from '../../../src/core/controller/documentSchema';
+import { createKeyboardFields, type StarterEvent } from '@/content/starters/starterBuilder';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import { createModuleRow, createWidePage } from '../../modularHarness';
 
 /** Addresses of the page below, and patterns that match several of them. */

@@ -1,8 +1,8 @@
-import type { ControllerDocument } from '../../../src/core/controller/documentSchema';
-import { createCustomButton, setCustomButton } from '../../../src/core/mackie/customButtons';
-import { getDawSettings } from '../../../src/core/mackie/dawSettings';
-import { storePreset } from '../../../src/core/modular/presetEdits';
-import type { SurfaceScene } from '../../../src/core/surface/scene';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
+import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { storePreset } from '@/core/controllers/modular/presetEdits';
+import type { SurfaceScene } from '@/core/surface/scene';
 import { flushPromises } from '../../manualClock';
 import { encodeBundle, encodeFloatMessage, OSC_HOST_PORTS } from './oscHost';
 import { OSC_FEEDBACK_ADDRESSES } from './oscPage';

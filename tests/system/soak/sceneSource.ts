@@ -1,21 +1,21 @@
-import { createButtonControls } from '../../../src/core/launchpad/scene/buttonControls';
-import { createGridScene } from '../../../src/core/launchpad/scene/gridScene';
-import { createFaderControls } from '../../../src/core/launchpad/scene/faderControls';
-import { createPadControls } from '../../../src/core/launchpad/scene/padControls';
-import type { Clock } from '../../../src/core/common/clock';
-import { createListeners } from '../../../src/core/common/listeners';
-import type { ControllerDocument } from '../../../src/core/controller/documentSchema';
-import { computeGridLayout } from '../../../src/core/launchpad/gridLayout';
-import type { LaunchpadDevice } from '../../../src/core/launchpad/launchpadDevice';
-import { getDawSettings } from '../../../src/core/mackie/dawSettings';
-import { layoutDawSurface } from '../../../src/core/mackie/layout/dawLayout';
-import { INITIAL_VIEW_STATE } from '../../../src/core/mackie/layout/elements';
-import type { MackieDevice } from '../../../src/core/mackie/mackieDevice';
-import { createDawSceneFactory } from '../../../src/core/mackie/scene/dawScene';
-import type { ModularDevice } from '../../../src/core/modular/modularDevice';
-import { createPageScene } from '../../../src/core/modular/scene/pageScene';
-import type { ControllerDevice } from '../../../src/core/runtime/createDevice';
-import type { SurfaceScene } from '../../../src/core/surface/scene';
+import { createButtonControls } from '@/core/controllers/grid/scene/buttonControls';
+import { createGridScene } from '@/core/controllers/grid/scene/gridScene';
+import { createFaderControls } from '@/core/controllers/grid/scene/faderControls';
+import { createPadControls } from '@/core/controllers/grid/scene/padControls';
+import type { Clock } from '@/core/common/clock';
+import { createListeners } from '@/core/common/listeners';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { computeGridLayout } from '@/core/controllers/grid/gridLayout';
+import type { GridDevice } from '@/core/controllers/grid/gridDevice';
+import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
+import { INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
+import type { DawDevice } from '@/core/controllers/daw/dawDevice';
+import { createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
+import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import { createPageScene } from '@/core/controllers/modular/scene/pageScene';
+import type { ControllerDevice } from '@/core/controllers/createDevice';
+import type { SurfaceScene } from '@/core/surface/scene';
 
 const TABLET_SIZE = { width: 1180, height: 760 };
 
@@ -37,7 +37,7 @@ function createModularSource(device: ModularDevice, { pages }: ControllerDocumen
   return (pageIndex) => getScene(pageIndex % pages.length);
 }
 
-function createDawSource(device: MackieDevice, document: ControllerDocument, clock: Clock) {
+function createDawSource(device: DawDevice, document: ControllerDocument, clock: Clock) {
   const settings = getDawSettings(document);
   let view = INITIAL_VIEW_STATE;
   const createScene = createDawSceneFactory({
@@ -55,7 +55,7 @@ function createDawSource(device: MackieDevice, document: ControllerDocument, clo
   return () => getScene(view);
 }
 
-function createGridSource(device: LaunchpadDevice): GetScene {
+function createGridSource(device: GridDevice): GetScene {
   const context = {
     device,
     layout: computeGridLayout(TABLET_SIZE, 'hardware', false),

@@ -1,8 +1,8 @@
-import type { Clock } from '../../../src/core/common/clock';
-import type { ControllerDocument } from '../../../src/core/controller/documentSchema';
-import { createPointerRouter } from '../../../src/core/surface/pointerRouter';
-import type { SurfaceControl, SurfaceScene } from '../../../src/core/surface/scene';
-import type { AppStores } from '../../../src/stores/appStores';
+import type { Clock } from '@/core/common/clock';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { createPointerRouter } from '@/core/surface/pointerRouter';
+import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
+import type { AppStores } from '@/stores/appStores';
 import { createSceneSource, type GetScene } from './sceneSource';
 
 /** Does for one controller what the Surface screen does while it is focused and active. */

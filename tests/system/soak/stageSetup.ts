@@ -1,8 +1,8 @@
-import { createDemoClipHost } from '../../../dev/hosts/demoClipHost';
-import { createDemoDaw } from '../../../dev/hosts/demoDaw';
-import { getStarterLayout } from '../../../dev/sampleDocuments';
-import type { NewDocumentOptions } from '../../../src/core/controller/createDocument';
-import { createPortAssignment, type PortRole } from '../../../src/core/runtime/controllerPorts';
+import { createDemoClipHost } from '@dev/hosts/demoClipHost';
+import { createDemoDaw } from '@dev/hosts/demoDaw';
+import { getStarterLayout } from '@dev/sampleDocuments';
+import type { NewDocumentOptions } from '@/core/document/createDocument';
+import { createPortAssignment, type PortRole } from '@/core/runtime/controllerPorts';
 import { startStores } from '../../testStores';
 import { createLatchingPage } from './latchingPage';
 import { createOscHost, OSC_HOST_ADDRESS, OSC_HOST_PORTS, OSC_RECEIVE_PORT } from './oscHost';

@@ -1,5 +1,5 @@
-import { createManualClock, flushPromises, type ManualClock } from '../../../../tests/manualClock';
-import { getTouchActivity } from '../../surface/touchActivity';
+import { createManualClock, flushPromises, type ManualClock } from '@tests/manualClock';
+import { getTouchActivity } from '@/components/surface/touchActivity';
 import { enqueuePreview } from '../previewQueue';
 
 const { signal } = new AbortController();

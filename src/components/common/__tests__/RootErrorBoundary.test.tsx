@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { createDevServices } from '../../../../dev/createDevServices';
-import { AppContext } from '../../../hooks/useAppContext';
-import { getAppStores } from '../../../stores/appStores';
+import { createDevServices } from '@dev/createDevServices';
+import { AppContext } from '@/hooks/useAppContext';
+import { getAppStores } from '@/stores/appStores';
 import { RootErrorBoundary } from '../RootErrorBoundary';
 
 test('Try again renders the children again after an error', () => {

@@ -1,15 +1,15 @@
-import { listLowContrasts } from '../../../../tests/textContrast';
-import { type ThemeId, themeIdSchema } from '../../../core/controller/documentSchema';
-import { getPaletteRgb, getScreenColor } from '../../../core/launchpad/palette';
+import { listLowContrasts } from '@tests/textContrast';
+import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
+import { getPaletteRgb, getScreenColor } from '@/core/protocols/launchpad/palette';
 import {
   type GridPadVisual,
   type GridVisual,
   UNLIT_PAD,
-} from '../../../core/launchpad/scene/gridVisuals';
-import type { Size } from '../../../core/surface/geometry';
-import type { ButtonVisual } from '../../../core/surface/visuals';
-import { loadSurfaceFonts } from '../../surface/drawing/fonts';
-import type { Painter } from '../../surface/drawing/Painter';
+} from '@/core/controllers/grid/scene/gridVisuals';
+import type { Size } from '@/core/surface/geometry';
+import type { ButtonVisual } from '@/core/surface/visuals';
+import { loadSurfaceFonts } from '@/components/surface/drawing/fonts';
+import type { Painter } from '@/components/surface/drawing/Painter';
 import { drawGridVisual } from '../drawGridVisual';
 
 const PAD_SIZE = { width: 40, height: 40 };

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createDevServices } from '../../../../dev/createDevServices';
-import { renderApp } from '../../../../tests/renderApp';
+import { createDevServices } from '@dev/createDevServices';
+import { renderApp } from '@tests/renderApp';
 import {
   createSurfaceTouches,
   dragControl,
@@ -10,10 +10,10 @@ import {
   findControlPoint,
   tapControl,
   waitAfterLayout,
-} from '../../../../tests/surfaceTouches';
-import { formatHex } from '../../../core/midi/hex';
+} from '@tests/surfaceTouches';
+import { formatHex } from '@/core/protocols/midi/hex';
 
-jest.unmock('../../ControllerThumbnail/previewQueue');
+jest.unmock('@/components/ControllerThumbnail/previewQueue');
 
 const getLastMessage = (messages: number[][]) => formatHex(messages.at(-1) ?? []);
 

@@ -1,18 +1,18 @@
 import { Skia } from '@shopify/react-native-skia';
 import fc from 'fast-check';
 
-import { formatHexColor, getContrastRatio } from '../../../core/common/color';
-import { createModule } from '../../../core/controller/createModule';
-import { type ThemeId, themeIdSchema } from '../../../core/controller/documentSchema';
+import { formatHexColor, getContrastRatio } from '@/core/common/color';
+import { createModule } from '@/core/document/createModule';
+import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import {
   type ControlModule,
   type ModuleKind,
   moduleKindSchema,
   STYLES_BY_KIND,
   textureSchema,
-} from '../../../core/controller/moduleSchema';
-import { createRestingVisual } from '../../../core/modular/moduleVisual';
-import type { ControlVisual } from '../../../core/surface/visuals';
+} from '@/core/document/moduleSchema';
+import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
+import type { ControlVisual } from '@/core/surface/visuals';
 import { drawControlVisual } from '../drawing/drawControlVisual';
 import { loadSurfaceFonts } from '../drawing/fonts';
 import { Painter } from '../drawing/Painter';

@@ -1,7 +1,7 @@
 import { AlphaType, ColorType, type SkCanvas } from '@shopify/react-native-skia';
 
-import { formatHexColor } from '../../../core/common/color';
-import type { Size } from '../../../core/surface/geometry';
+import { formatHexColor } from '@/core/common/color';
+import type { Size } from '@/core/surface/geometry';
 import { rasterizeImage } from '../drawing/recordPicture';
 
 /** Draws at one pixel per point. */

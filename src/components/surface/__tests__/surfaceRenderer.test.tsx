@@ -1,7 +1,7 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import type { SurfaceControl } from '../../../core/surface/scene';
-import { IDENTITY_VIEWPORT } from '../../../core/surface/viewport';
+import type { SurfaceControl } from '@/core/surface/scene';
+import { IDENTITY_VIEWPORT } from '@/core/surface/viewport';
 import type { DrawVisual } from '../drawing/Painter';
 import { createSurfaceRenderer } from '../surfaceRenderer';
 import { getTouchActivity } from '../touchActivity';

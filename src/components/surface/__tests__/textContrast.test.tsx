@@ -1,16 +1,16 @@
-import { listLowContrasts } from '../../../../tests/textContrast';
-import { CONTROL_HUES } from '../../../core/common/color';
-import { createModule } from '../../../core/controller/createModule';
-import { type ThemeId, themeIdSchema } from '../../../core/controller/documentSchema';
+import { listLowContrasts } from '@tests/textContrast';
+import { CONTROL_HUES } from '@/core/common/color';
+import { createModule } from '@/core/document/createModule';
+import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import {
   type ControlModule,
   type ModuleKind,
   moduleKindSchema,
   STYLES_BY_KIND,
   textureSchema,
-} from '../../../core/controller/moduleSchema';
-import { createRestingVisual } from '../../../core/modular/moduleVisual';
-import type { ControlVisual } from '../../../core/surface/visuals';
+} from '@/core/document/moduleSchema';
+import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
+import type { ControlVisual } from '@/core/surface/visuals';
 import { drawControlVisual } from '../drawing/drawControlVisual';
 import { loadSurfaceFonts } from '../drawing/fonts';
 import { createScenePreview } from '../SurfacePreview';

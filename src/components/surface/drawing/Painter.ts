@@ -7,14 +7,8 @@ import {
   type SkPicture,
 } from '@shopify/react-native-skia';
 
-import type { ThemeId } from '../../../core/controller/documentSchema';
-import {
-  centerRect,
-  insetRect,
-  type Point,
-  type Rect,
-  type Size,
-} from '../../../core/surface/geometry';
+import type { ThemeId } from '@/core/document/documentSchema';
+import { centerRect, insetRect, type Point, type Rect, type Size } from '@/core/surface/geometry';
 import { createSkiaCache } from './boundedCache';
 import { getFont } from './fonts';
 import { getPaint, type PaintOptions, type PaintSource } from './paints';

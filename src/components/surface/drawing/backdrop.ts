@@ -1,7 +1,7 @@
-import type { ThemeId } from '../../../core/controller/documentSchema';
-import { getBounds, type Size } from '../../../core/surface/geometry';
-import { fitViewport, type Viewport } from '../../../core/surface/viewport';
-import { palette } from '../../../theme/tokens';
+import type { ThemeId } from '@/core/document/documentSchema';
+import { getBounds, type Size } from '@/core/surface/geometry';
+import { fitViewport, type Viewport } from '@/core/surface/viewport';
+import { palette } from '@/theme/tokens';
 import type { Painter } from './Painter';
 import { drawTexture } from './textures';
 

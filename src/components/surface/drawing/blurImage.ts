@@ -6,7 +6,7 @@ import {
   type TileMode,
 } from '@shopify/react-native-skia';
 
-import { getBounds, insetRect, type Size } from '../../../core/surface/geometry';
+import { getBounds, insetRect, type Size } from '@/core/surface/geometry';
 import { rasterizeImage } from './recordPicture';
 
 /**

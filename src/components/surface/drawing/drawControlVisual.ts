@@ -1,5 +1,5 @@
-import type { Size } from '../../../core/surface/geometry';
-import type { ControlVisual } from '../../../core/surface/visuals';
+import type { Size } from '@/core/surface/geometry';
+import type { ControlVisual } from '@/core/surface/visuals';
 import { drawButton } from './controls/drawButton';
 import { drawDisplay } from './controls/drawDisplay';
 import { drawEnvelope } from './controls/drawEnvelope';

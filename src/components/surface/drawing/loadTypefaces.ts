@@ -1,8 +1,8 @@
 import iconFontAsset from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { type DataSourceParam, loadData, Skia, type SkTypeface } from '@shopify/react-native-skia';
 
-import { fontAssets } from '../../../theme/fontAssets';
-import { fontFamilies } from '../../../theme/tokens';
+import { fontAssets } from '@/theme/fontAssets';
+import { fontFamilies } from '@/theme/tokens';
 
 export type SurfaceFont = keyof typeof fontFamilies;
 

@@ -9,7 +9,7 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 
-import { getDistance, type Point, type Rect } from '../../../core/surface/geometry';
+import { getDistance, type Point, type Rect } from '@/core/surface/geometry';
 import { createSkiaCache } from './boundedCache';
 
 /** Each distinct gradient allocates a shader, so keep its points independent of a live value. */

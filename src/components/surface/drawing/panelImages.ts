@@ -1,6 +1,6 @@
 import { Skia, type SkImage, TileMode } from '@shopify/react-native-skia';
 
-import type { ImageService } from '../../../services/files/ImageService';
+import type { ImageService } from '@/services/files/ImageService';
 import { createBlurredImage } from './blurImage';
 import { createSkiaCache } from './boundedCache';
 

@@ -6,7 +6,7 @@ import {
   type SkPictureRecorder,
 } from '@shopify/react-native-skia';
 
-import type { Rect, Size } from '../../../core/surface/geometry';
+import type { Rect, Size } from '@/core/surface/geometry';
 
 // A recorder reports 1 MB to the garbage collector, so they are reused: one per nesting level.
 const idleRecorders: SkPictureRecorder[] = [];

@@ -1,4 +1,4 @@
-import type { Rect } from '../../../core/surface/geometry';
+import type { Rect } from '@/core/surface/geometry';
 import type { Painter } from './Painter';
 import { applyOpacity, mixWithWhite } from './shades';
 

@@ -1,5 +1,5 @@
-import { getContrastRatio, mixColors } from '../../../core/common/color';
-import { palette } from '../../../theme/tokens';
+import { getContrastRatio, mixColors } from '@/core/common/color';
+import { palette } from '@/theme/tokens';
 import { createBoundedCache } from './boundedCache';
 
 export const BLACK = '#000000';

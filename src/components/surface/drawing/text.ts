@@ -6,8 +6,8 @@ import {
   type SkTextBlob,
 } from '@shopify/react-native-skia';
 
-import { clamp } from '../../../core/common/math';
-import type { Point, Rect } from '../../../core/surface/geometry';
+import { clamp } from '@/core/common/math';
+import type { Point, Rect } from '@/core/surface/geometry';
 import { createBoundedCache, createSkiaCache } from './boundedCache';
 import { getFont, getTypeface } from './fonts';
 import type { SurfaceFont } from './loadTypefaces';

@@ -9,9 +9,9 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 
-import type { RgbChannels } from '../../../core/common/color';
-import type { PanelTexture } from '../../../core/controller/moduleSchema';
-import type { Rect } from '../../../core/surface/geometry';
+import type { RgbChannels } from '@/core/common/color';
+import type { PanelTexture } from '@/core/document/moduleSchema';
+import type { Rect } from '@/core/surface/geometry';
 import { createBlurredImage } from './blurImage';
 import { createSkiaCache } from './boundedCache';
 import type { Painter } from './Painter';

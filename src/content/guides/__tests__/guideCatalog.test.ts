@@ -1,4 +1,4 @@
-import { dawTemplateIdSchema } from '../../../core/controller/dawStateSchema';
+import { dawTemplateIdSchema } from '@/core/document/dawStateSchema';
 import { findGuide, GUIDES, searchGuides } from '../guideCatalog';
 
 const listTitles = (query: string) => searchGuides(query).map(({ title }) => title);

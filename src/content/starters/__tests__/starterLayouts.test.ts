@@ -1,10 +1,10 @@
-import { intersectsRect } from '../../../../tests/intersectsRect';
-import { createFixtureId } from '../../../../tests/modularFixtures';
-import { createModularDocument } from '../../../../tests/modularHarness';
-import { findDocumentProblems } from '../../../core/controller/documentValidation';
-import { convertToRect } from '../../../core/editor/gridFrames';
-import { getEventAddress } from '../../../core/modular/eventAddress';
-import { listRequiredFeatures } from '../../../core/plans/requiredFeatures';
+import { intersectsRect } from '@tests/intersectsRect';
+import { createFixtureId } from '@tests/modularFixtures';
+import { createModularDocument } from '@tests/modularHarness';
+import { findDocumentProblems } from '@/core/document/documentValidation';
+import { convertToRect } from '@/core/document/layoutFrames';
+import { getEventAddress } from '@/core/controllers/modular/eventAddress';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { STARTER_LAYOUTS } from '../starterLayouts';
 
 const starters = STARTER_LAYOUTS.map(({ id, themeId, createPages }) => ({

@@ -1,7 +1,7 @@
-import { createModule } from '../../controller/createModule';
-import { createCanvasController } from '../canvasController';
-import { convertToRect } from '../gridFrames';
-import { toViewRect } from '../../surface/viewport';
+import { createModule } from '@/core/document/createModule';
+import { createCanvasController } from '../canvas/canvasController';
+import { convertToRect } from '@/core/document/layoutFrames';
+import { toViewRect } from '@/core/surface/viewport';
 import { applyEdits, createFader, createLayout, getModules } from './editorFixtures';
 
 /** The 96 × 62 page fits this view at 100%, 14 points from each edge. */

@@ -1,9 +1,9 @@
-import { createPage } from '../../controller/createDocument';
-import { createEvent } from '../../controller/createEvent';
-import { createModule } from '../../controller/createModule';
-import type { ControlModule } from '../../controller/moduleSchema';
-import type { Plan } from '../../plans/features';
-import type { LayoutEdit } from '../edit';
+import { createPage } from '@/core/document/createDocument';
+import { createEvent } from '@/core/document/createEvent';
+import { createModule } from '@/core/document/createModule';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { Plan } from '@/core/document/plans/features';
+import type { LayoutEdit } from '../edits/edit';
 import type { ControllerLayout } from '../layout';
 
 export const PAGE_ID = 'page';

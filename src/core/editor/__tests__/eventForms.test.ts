@@ -1,12 +1,12 @@
-import { createEvent } from '../../controller/createEvent';
-import { eventTypeSchema } from '../../controller/eventSchema';
-import { listEventProblems } from '../../controller/eventValidation';
-import { formatHexByte } from '../../midi/hex';
+import { createEvent } from '@/core/document/createEvent';
+import { eventTypeSchema } from '@/core/document/eventSchema';
+import { listEventProblems } from '@/core/document/eventValidation';
+import { formatHexByte } from '@/core/protocols/midi/hex';
 import { annotateEvent } from '../annotateEvent';
-import { changeEventType, createListEvent } from '../eventEdits';
-import { createEntryBatch, createEntryBatchSchema } from '../keyswitchEntries';
+import { changeEventType, createListEvent } from '../edits/eventEdits';
+import { createEntryBatch, createEntryBatchSchema } from '../edits/keyswitchEntries';
 import { combineParameterBytes, parseParameterHex } from '../parameterNumber';
-import { appendStep, createStepList } from '../stepListEdits';
+import { appendStep, createStepList } from '../edits/stepListEdits';
 
 const RANGE = { min: 0, max: 127 };
 

@@ -1,10 +1,10 @@
-import { createEvent } from '../../controller/createEvent';
-import { createModule } from '../../controller/createModule';
-import { MAX_MODULES_PER_PAGE } from '../../controller/limits';
-import { containsFrame, intersectsFrame } from '../gridFrames';
-import { addModule, duplicateModules, pasteModules } from '../insertEdits';
-import { resizePage } from '../pageEdits';
-import { addModuleRow } from '../rowEdit';
+import { createEvent } from '@/core/document/createEvent';
+import { createModule } from '@/core/document/createModule';
+import { MAX_MODULES_PER_PAGE } from '@/core/document/limits';
+import { containsFrame, intersectsFrame } from '@/core/document/layoutFrames';
+import { addModule, duplicateModules, pasteModules } from '../edits/insertEdits';
+import { resizePage } from '../edits/pageEdits';
+import { addModuleRow } from '../edits/rowEdit';
 import {
   applyEdits,
   createFader,

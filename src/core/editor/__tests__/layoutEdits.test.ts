@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
-import { createModule } from '../../controller/createModule';
-import { pageSchema } from '../../controller/documentSchema';
-import { MAX_PAGE_COUNT } from '../../controller/limits';
-import { moduleKindSchema } from '../../controller/moduleSchema';
-import { alignModules, distributeModules, restackModules } from '../arrangeEdits';
-import { containsFrame } from '../gridFrames';
-import { addModule, duplicateModules, pasteModules } from '../insertEdits';
+import { createModule } from '@/core/document/createModule';
+import { pageSchema } from '@/core/document/documentSchema';
+import { MAX_PAGE_COUNT } from '@/core/document/limits';
+import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { alignModules, distributeModules, restackModules } from '../edits/arrangeEdits';
+import { containsFrame } from '@/core/document/layoutFrames';
+import { addModule, duplicateModules, pasteModules } from '../edits/insertEdits';
 import { isSameLayout } from '../layout';
-import { deleteModules, moveModules, updateModules } from '../moduleEdits';
+import { deleteModules, moveModules, updateModules } from '../edits/moduleEdits';
 import {
   addPage,
   deletePage,
@@ -19,8 +19,8 @@ import {
   resizePage,
   selectTheme,
   setBaseChannel,
-} from '../pageEdits';
-import { addModuleRow } from '../rowEdit';
+} from '../edits/pageEdits';
+import { addModuleRow } from '../edits/rowEdit';
 import {
   applyEdits,
   createFader,

@@ -1,10 +1,10 @@
-import { createManualClock } from '../../../../tests/manualClock';
-import { createEvent } from '../../controller/createEvent';
-import { parseHex } from '../../midi/hex';
-import { encodeOscMessage } from '../../osc/oscPackets';
-import type { TrafficEntry } from '../../runtime/ports';
-import { applyLearnedAddress } from '../eventEdits';
-import { createLearnSession, LEARN_BURST_MS } from '../learnSession';
+import { createManualClock } from '@tests/manualClock';
+import { createEvent } from '@/core/document/createEvent';
+import { parseHex } from '@/core/protocols/midi/hex';
+import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
+import type { TrafficEntry } from '@/core/runtime/ports';
+import { applyLearnedAddress } from '../edits/eventEdits';
+import { createLearnSession, LEARN_BURST_MS } from '../learn/learnSession';
 
 function learnFrom(entries: Partial<TrafficEntry>[]) {
   const clock = createManualClock();

@@ -1,6 +1,6 @@
-import { createModule } from '../../controller/createModule';
-import { alignModules } from '../arrangeEdits';
-import { duplicateModules } from '../insertEdits';
+import { createModule } from '@/core/document/createModule';
+import { alignModules } from '../edits/arrangeEdits';
+import { duplicateModules } from '../edits/insertEdits';
 import { includePanelContents, listPanelContents } from '../panelContents';
 import { applyEdits, createFader, createLayout, getModules, PAGE_ID } from './editorFixtures';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { convertFile } from '../../../../tests/convertFile';
+import { convertFile } from '@tests/convertFile';
 import {
   createArticulationSet,
   createChart,
@@ -12,11 +12,11 @@ import {
   type Mk1Control,
   type NodeSpec,
   toBytes,
-} from '../../../../tests/importFixtures';
-import { findDocumentProblems } from '../../controller/documentValidation';
-import { FileProblemError } from '../../controllerFile/FileProblemError';
-import { containsFrame } from '../../editor/gridFrames';
-import { listRequiredFeatures } from '../../plans/requiredFeatures';
+} from '@tests/importFixtures';
+import { findDocumentProblems } from '@/core/document/documentValidation';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import { containsFrame } from '@/core/document/layoutFrames';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { countReportEntries } from '../importReport';
 import type { ImportOptions } from '../importSource';
 

@@ -1,5 +1,5 @@
-import { convertFile } from '../../../../tests/convertFile';
-import { createArticulationSet, createExpressionMap } from '../../../../tests/importFixtures';
+import { convertFile } from '@tests/convertFile';
+import { createArticulationSet, createExpressionMap } from '@tests/importFixtures';
 import { playFile } from './playFile';
 
 const MAP = createExpressionMap([

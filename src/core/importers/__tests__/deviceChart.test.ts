@@ -1,7 +1,7 @@
-import { convertFile } from '../../../../tests/convertFile';
-import { CHART_HEADER, createChart, createLargeChart } from '../../../../tests/importFixtures';
-import { containsFrame, intersectsFrame } from '../../editor/gridFrames';
-import { listRequiredFeatures } from '../../plans/requiredFeatures';
+import { convertFile } from '@tests/convertFile';
+import { CHART_HEADER, createChart, createLargeChart } from '@tests/importFixtures';
+import { containsFrame, intersectsFrame } from '@/core/document/layoutFrames';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { playFile } from './playFile';
 
 const ROWS = [

@@ -1,16 +1,16 @@
 import { zipSync, zlibSync } from 'fflate';
 
-import { convertFile } from '../../../../tests/convertFile';
+import { convertFile } from '@tests/convertFile';
 import {
   createExpressionMap,
   createMixerNodes,
   createMk2File,
   createMk2Xml,
   toBytes,
-} from '../../../../tests/importFixtures';
-import { systemClock } from '../../common/clock';
-import { MAX_DECOMPRESSED_BYTES } from '../../controller/limits';
-import { serializeControllerFile } from '../../controllerFile/controllerFile';
+} from '@tests/importFixtures';
+import { systemClock } from '@/core/common/clock';
+import { MAX_DECOMPRESSED_BYTES } from '@/core/document/limits';
+import { serializeControllerFile } from '@/core/document/file/controllerFile';
 import { createImportTask, ImportCancelledError } from '../importTask';
 import { readImportFile } from '../readImportFile';
 

@@ -1,4 +1,4 @@
-import { convertFile } from '../../../../tests/convertFile';
+import { convertFile } from '@tests/convertFile';
 import {
   CONSTANT_SOURCE,
   createMidiMessage,
@@ -8,8 +8,8 @@ import {
   createOscMessage,
   createValueSource,
   type NodeSpec,
-} from '../../../../tests/importFixtures';
-import { listRequiredFeatures } from '../../plans/requiredFeatures';
+} from '@tests/importFixtures';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { playFile } from './playFile';
 
 const CC_7 = { type: 'CONTROLCHANGE', channel: 2, data1: 7 };

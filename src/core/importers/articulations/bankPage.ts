@@ -1,10 +1,10 @@
-import { getControlHue } from '../../common/color';
-import { clamp } from '../../common/math';
-import { type CreateId, createPage } from '../../controller/createDocument';
-import { createEvent } from '../../controller/createEvent';
-import { createModule } from '../../controller/createModule';
-import type { ControllerPage } from '../../controller/documentSchema';
-import type { KeyswitchEntry } from '../../controller/moduleSchema';
+import { getControlHue } from '@/core/common/color';
+import { clamp } from '@/core/common/math';
+import { type CreateId, createPage } from '@/core/document/createDocument';
+import { createEvent } from '@/core/document/createEvent';
+import { createModule } from '@/core/document/createModule';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { KeyswitchEntry } from '@/core/document/moduleSchema';
 
 export const BANK_HUE_INDEX = 6;
 const FADER_HUE_INDEX = 4;

@@ -1,12 +1,12 @@
-import { createUniqueName } from '../../controller/controllerNames';
-import { copyModules } from '../../controller/copyWithNewIds';
-import type { ControllerDocument, ControllerPage } from '../../controller/documentSchema';
-import { MAX_PAGE_COUNT, MAX_PAGE_SIZE } from '../../controller/limits';
-import type { ControlModule } from '../../controller/moduleSchema';
-import { acceptEdit, type LayoutEdit, refuseEdit } from '../../editor/edit';
-import { insertModules } from '../../editor/insertEdits';
-import { findFreePosition } from '../../editor/placement';
-import { hasFeature } from '../../plans/features';
+import { createUniqueName } from '@/core/document/controllerNames';
+import { copyModules } from '@/core/document/copyWithNewIds';
+import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
+import { MAX_PAGE_COUNT, MAX_PAGE_SIZE } from '@/core/document/limits';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { acceptEdit, type LayoutEdit, refuseEdit } from '@/core/editor/edits/edit';
+import { insertModules } from '@/core/editor/edits/insertEdits';
+import { findFreePosition } from '@/core/editor/edits/placement';
+import { hasFeature } from '@/core/document/plans/features';
 
 /** In grid units. */
 const KEY_WIDTH = 12;

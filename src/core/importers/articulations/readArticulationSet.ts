@@ -1,4 +1,4 @@
-import { FileProblemError } from '../../controllerFile/FileProblemError';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { ReportEntry } from '../importReport';
 import type { ImportSource } from '../importSource';
 import { cleanText, parseNumber } from '../importText';

@@ -1,4 +1,4 @@
-import { CONTROL_CHANGE, MAX_7_BIT, NOTE_ON, PROGRAM_CHANGE } from '../../midi/messages';
+import { CONTROL_CHANGE, MAX_7_BIT, NOTE_ON, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
 import type { ReportEntry } from '../importReport';
 import type { ImportSource } from '../importSource';
 import { cleanText, parseNumber } from '../importText';

@@ -1,5 +1,5 @@
-import { MAX_HELP_TEXT_LENGTH, MAX_NAME_LENGTH } from '../../controller/limits';
-import { MAX_14_BIT, MAX_7_BIT } from '../../midi/messages';
+import { MAX_HELP_TEXT_LENGTH, MAX_NAME_LENGTH } from '@/core/document/limits';
+import { MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { cleanText, isIntegerInRange, parseNumber } from '../importText';
 
 /** Cells by column name, in lower case and with letters only. */

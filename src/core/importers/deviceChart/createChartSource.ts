@@ -1,8 +1,8 @@
-import { getControlHue } from '../../common/color';
-import type { CreateId } from '../../controller/createDocument';
-import type { ControlModule } from '../../controller/moduleSchema';
-import { FileProblemError } from '../../controllerFile/FileProblemError';
-import { MAX_7_BIT } from '../../midi/messages';
+import { getControlHue } from '@/core/common/color';
+import type { CreateId } from '@/core/document/createDocument';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { addReportEntry, createReport, type ImportReport } from '../importReport';
 import type {
   ConversionContext,

@@ -1,10 +1,10 @@
-import { createUniqueName } from '../../controller/controllerNames';
-import type { CreateId } from '../../controller/createDocument';
-import { createModule } from '../../controller/createModule';
-import type { ControllerPage } from '../../controller/documentSchema';
-import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH, MAX_PAGE_COUNT } from '../../controller/limits';
-import type { ControlModule } from '../../controller/moduleSchema';
-import type { GridFrame } from '../../editor/gridFrames';
+import { createUniqueName } from '@/core/document/controllerNames';
+import type { CreateId } from '@/core/document/createDocument';
+import { createModule } from '@/core/document/createModule';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH, MAX_PAGE_COUNT } from '@/core/document/limits';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { GridFrame } from '@/core/document/layoutFrames';
 import type { ConversionContext } from '../importSource';
 import {
   getCellArea,

@@ -1,5 +1,5 @@
-import type { ControlModule } from '../../controller/moduleSchema';
-import type { GridFrame } from '../../editor/gridFrames';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { GridFrame } from '@/core/document/layoutFrames';
 
 // The most characters that a control of the usual width shows.
 const MAX_KNOB_LABEL_LENGTH = 19;

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { FileProblemError } from '../../controllerFile/FileProblemError';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { ImportSource } from '../importSource';
 import { createSubtask, type ImportTask } from '../importTask';
 import { decodeText } from '../reading/decodeText';

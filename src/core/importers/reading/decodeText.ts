@@ -1,4 +1,4 @@
-import { FileProblemError } from '../../controllerFile/FileProblemError';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { ImportTask } from '../importTask';
 
 const DECODE_STEP_BYTES = 16 * 1024;

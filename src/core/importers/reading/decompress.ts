@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate, Unzlib } from 'fflate';
 
-import { MAX_DECOMPRESSED_BYTES } from '../../controller/limits';
-import { FileProblemError, formatMegabytes } from '../../controllerFile/FileProblemError';
+import { MAX_DECOMPRESSED_BYTES } from '@/core/document/limits';
+import { FileProblemError, formatMegabytes } from '@/core/document/file/FileProblemError';
 import { createSubtask, type ImportTask } from '../importTask';
 
 /** Deflate expands at most 1,032 times, so one step overshoots the limit by at most 1 MB. */

@@ -1,7 +1,7 @@
 import { type Attributes, type GetContext, Parser } from 'saxen';
 
-import { MAX_NESTING_DEPTH } from '../../controller/limits';
-import { FileProblemError } from '../../controllerFile/FileProblemError';
+import { MAX_NESTING_DEPTH } from '@/core/document/limits';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { ImportTask } from '../importTask';
 import { decodeText } from './decodeText';
 import { expandEntities } from './expandEntities';

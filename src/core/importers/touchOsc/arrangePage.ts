@@ -1,5 +1,5 @@
-import { MAX_EVENTS_PER_MODULE, MAX_MODULES_PER_PAGE } from '../../controller/limits';
-import { FileProblemError } from '../../controllerFile/FileProblemError';
+import { MAX_EVENTS_PER_MODULE, MAX_MODULES_PER_PAGE } from '@/core/document/limits';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { createSubtask, type ImportTask } from '../importTask';
 import { attachLabels } from './attachLabels';
 import { isControlPart, type LayoutItem, type LayoutMessage, type LayoutPage } from './layoutModel';

@@ -1,4 +1,4 @@
-import { getRectCenter, insetRect, type Rect } from '../../surface/geometry';
+import { getRectCenter, insetRect, type Rect } from '@/core/surface/geometry';
 import type { ImportTask } from '../importTask';
 import { isControlPart } from './layoutModel';
 import { dropPlacement, type Placement } from './placement';

@@ -1,6 +1,6 @@
-import { createEvent } from '../../controller/createEvent';
-import { eventFieldsSchema, type EventTrigger } from '../../controller/eventSchema';
-import { listEventProblems } from '../../controller/eventValidation';
+import { createEvent } from '@/core/document/createEvent';
+import { eventFieldsSchema, type EventTrigger } from '@/core/document/eventSchema';
+import { listEventProblems } from '@/core/document/eventValidation';
 import {
   createProblemMessage,
   type EventTemplate,

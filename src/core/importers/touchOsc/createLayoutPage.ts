@@ -1,9 +1,14 @@
-import { createEvent } from '../../controller/createEvent';
-import { createModule } from '../../controller/createModule';
-import type { ControllerPage } from '../../controller/documentSchema';
-import type { ControlModule } from '../../controller/moduleSchema';
-import { clampFrame, type GridFrame, MIN_MODULE_SIDE, scaleFrame } from '../../editor/gridFrames';
-import type { Point } from '../../surface/geometry';
+import { createEvent } from '@/core/document/createEvent';
+import { createModule } from '@/core/document/createModule';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import {
+  clampFrame,
+  type GridFrame,
+  MIN_MODULE_SIDE,
+  scaleFrame,
+} from '@/core/document/layoutFrames';
+import type { Point } from '@/core/surface/geometry';
 import type { ConversionContext } from '../importSource';
 import { cleanText } from '../importText';
 import { deriveCaption } from './captionText';

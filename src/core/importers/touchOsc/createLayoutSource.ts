@@ -1,6 +1,6 @@
-import { createUniqueName } from '../../controller/controllerNames';
-import type { ControllerPage } from '../../controller/documentSchema';
-import { FileProblemError } from '../../controllerFile/FileProblemError';
+import { createUniqueName } from '@/core/document/controllerNames';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { addReportEntry } from '../importReport';
 import type {
   ConversionContext,

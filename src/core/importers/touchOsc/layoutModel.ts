@@ -1,8 +1,8 @@
-import type { ControlEvent, EventType } from '../../controller/eventSchema';
-import { MAX_PAGE_COUNT } from '../../controller/limits';
-import type { ControlModule } from '../../controller/moduleSchema';
-import { FileProblemError } from '../../controllerFile/FileProblemError';
-import type { Rect } from '../../surface/geometry';
+import type { ControlEvent, EventType } from '@/core/document/eventSchema';
+import { MAX_PAGE_COUNT } from '@/core/document/limits';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import type { Rect } from '@/core/surface/geometry';
 import type { ReportEntry } from '../importReport';
 
 // Both generations of TouchOSC are read into this model, which one conversion turns into pages.

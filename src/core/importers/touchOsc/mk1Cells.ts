@@ -1,6 +1,6 @@
-import { clamp } from '../../common/math';
-import type { ControlModule } from '../../controller/moduleSchema';
-import type { Rect } from '../../surface/geometry';
+import { clamp } from '@/core/common/math';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { Rect } from '@/core/surface/geometry';
 import { parseNumber } from '../importText';
 import type { XmlElement } from '../reading/parseXml';
 import { cleanCaption } from './captionText';

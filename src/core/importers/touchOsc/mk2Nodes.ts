@@ -1,6 +1,6 @@
-import { formatHexColor } from '../../common/color';
-import { clamp } from '../../common/math';
-import type { Rect } from '../../surface/geometry';
+import { formatHexColor } from '@/core/common/color';
+import { clamp } from '@/core/common/math';
+import type { Rect } from '@/core/surface/geometry';
 import { parseNumber } from '../importText';
 import { findChild, getChildTexts, listChildren, type XmlElement } from '../reading/parseXml';
 import { MAX_COORDINATE } from './layoutModel';

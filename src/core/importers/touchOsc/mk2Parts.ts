@@ -1,9 +1,9 @@
-import { clamp, scalePosition } from '../../common/math';
-import type { CreateId } from '../../controller/createDocument';
-import { MAX_STEP_LIST_ENTRIES } from '../../controller/limits';
-import type { ControlModule } from '../../controller/moduleSchema';
-import { MAX_7_BIT } from '../../midi/messages';
-import type { Rect } from '../../surface/geometry';
+import { clamp, scalePosition } from '@/core/common/math';
+import type { CreateId } from '@/core/document/createDocument';
+import { MAX_STEP_LIST_ENTRIES } from '@/core/document/limits';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import type { Rect } from '@/core/surface/geometry';
 import { cleanText, parseNumber } from '../importText';
 import { cleanCaption } from './captionText';
 import { getCellRect, isDescriptiveName, type LayoutPart, type PartKind } from './layoutModel';

@@ -1,4 +1,4 @@
-import type { Rect } from '../../surface/geometry';
+import type { Rect } from '@/core/surface/geometry';
 import type { EventTemplate, LayoutItem, LayoutMessage, LayoutPart } from './layoutModel';
 
 export interface Mapping {

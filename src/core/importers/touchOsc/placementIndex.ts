@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 
-import type { Rect } from '../../surface/geometry';
+import type { Rect } from '@/core/surface/geometry';
 import type { Placement } from './placement';
 
 /** The placements that touch `area`, in their original order. */

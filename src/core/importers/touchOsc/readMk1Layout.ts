@@ -1,5 +1,5 @@
-import { clamp } from '../../common/math';
-import { insetRect } from '../../surface/geometry';
+import { clamp } from '@/core/common/math';
+import { insetRect } from '@/core/surface/geometry';
 import type { ImportSource } from '../importSource';
 import type { ImportTask } from '../importTask';
 import { parseNumber } from '../importText';

@@ -1,5 +1,5 @@
-import { FileProblemError } from '../../controllerFile/FileProblemError';
-import type { Point, Rect } from '../../surface/geometry';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import type { Point, Rect } from '@/core/surface/geometry';
 import type { ImportSource } from '../importSource';
 import type { ImportTask } from '../importTask';
 import { cleanText } from '../importText';

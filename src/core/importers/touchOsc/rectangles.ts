@@ -1,4 +1,4 @@
-import type { Rect } from '../../surface/geometry';
+import type { Rect } from '@/core/surface/geometry';
 
 const MIN_REMAINING_RATIO = 0.4;
 /** Bounds the search, which each obstacle could otherwise multiply. */

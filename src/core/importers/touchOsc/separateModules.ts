@@ -1,5 +1,5 @@
-import { MIN_MODULE_SIDE } from '../../editor/gridFrames';
-import type { Rect } from '../../surface/geometry';
+import { MIN_MODULE_SIDE } from '@/core/document/layoutFrames';
+import type { Rect } from '@/core/surface/geometry';
 import type { ImportTask } from '../importTask';
 import type { Placement } from './placement';
 import { createPlacementIndex } from './placementIndex';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { createManualClock } from '../../../../tests/manualClock';
-import { formatHex, parseHex } from '../../midi/hex';
-import { encodeOscMessage } from '../../osc/oscPackets';
-import type { TrafficEntry } from '../../runtime/ports';
+import { createManualClock } from '@tests/manualClock';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
+import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
+import type { TrafficEntry } from '@/core/runtime/ports';
 import { describeMessage } from '../describeMessage';
 import {
   createMessagePredicate,

@@ -1,5 +1,5 @@
-import { createFakeMidi, getFakePortId } from '../../../../dev/midi.fake';
-import { createManualClock, flushPromises } from '../../../../tests/manualClock';
+import { createFakeMidi, getFakePortId } from '@dev/midi.fake';
+import { createManualClock, flushPromises } from '@tests/manualClock';
 import { createMidiPort } from '../createMidiPort';
 import { findPort } from '../matchPort';
 import { createPortHub } from '../portHub';

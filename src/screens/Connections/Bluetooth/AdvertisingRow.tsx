@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../../components/common/ListRow';
-import { SwitchRow } from '../../../components/common/SwitchRow';
-import { useAppContext } from '../../../hooks/useAppContext';
+import { ListRow } from '@/components/common/ListRow';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { useAppContext } from '@/hooks/useAppContext';
 
 const TITLE = 'Connect from a computer';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { ListRow } from '../../../components/common/ListRow';
-import { NoticeBanner } from '../../../components/common/NoticeBanner';
-import { useAppContext } from '../../../hooks/useAppContext';
-import type { NearbyDevice } from '../../../services/bluetooth/BluetoothService';
-import { spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ListRow } from '@/components/common/ListRow';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { useAppContext } from '@/hooks/useAppContext';
+import type { NearbyDevice } from '@/services/bluetooth/BluetoothService';
+import { spacing } from '@/theme/tokens';
 import { ActionRow } from '../ActionRow';
 import { RowSpinner } from '../RowSpinner';
 import { AdvertisingRow } from './AdvertisingRow';

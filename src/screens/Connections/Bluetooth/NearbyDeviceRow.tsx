@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { StatusDot } from '../../../components/common/StatusDot';
-import type { NearbyDevice } from '../../../services/bluetooth/BluetoothService';
+import { ActionButton } from '@/components/common/ActionButton';
+import { StatusDot } from '@/components/common/StatusDot';
+import type { NearbyDevice } from '@/services/bluetooth/BluetoothService';
 import { ActionRow } from '../ActionRow';
 
 const MIN_STRONG_RSSI = -70;

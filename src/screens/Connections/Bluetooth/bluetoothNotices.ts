@@ -1,6 +1,6 @@
-import type { NoticeBannerProps } from '../../../components/common/NoticeBanner';
-import type { BluetoothAvailability } from '../../../services/bluetooth/BluetoothService';
-import type { DeviceService } from '../../../services/device/DeviceService';
+import type { NoticeBannerProps } from '@/components/notices/NoticeBanner';
+import type { BluetoothAvailability } from '@/services/bluetooth/BluetoothService';
+import type { DeviceService } from '@/services/device/DeviceService';
 
 type Notice = Pick<NoticeBannerProps, 'tone' | 'icon' | 'title' | 'message'>;
 

@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 
-import { useActiveEffect } from '../../../hooks/useActiveEffect';
-import { useAppContext } from '../../../hooks/useAppContext';
-import type { NearbyDevice } from '../../../services/bluetooth/BluetoothService';
+import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useAppContext } from '@/hooks/useAppContext';
+import type { NearbyDevice } from '@/services/bluetooth/BluetoothService';
 import type { BluetoothProblem } from './bluetoothNotices';
 
 /** Scanning drains the battery and adds latency to connected devices, so it ends by itself. */

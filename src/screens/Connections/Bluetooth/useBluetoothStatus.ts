@@ -1,11 +1,8 @@
 import { useCallback, useState } from 'react';
 
-import { useActiveEffect } from '../../../hooks/useActiveEffect';
-import { useAppContext } from '../../../hooks/useAppContext';
-import type {
-  BluetoothAvailability,
-  NearbyDevice,
-} from '../../../services/bluetooth/BluetoothService';
+import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useAppContext } from '@/hooks/useAppContext';
+import type { BluetoothAvailability, NearbyDevice } from '@/services/bluetooth/BluetoothService';
 
 interface BluetoothStatus {
   availability: BluetoothAvailability;

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
-import { NumberField } from '../../../components/common/NumberField';
-import { TextField } from '../../../components/common/TextField';
-import { createTextSchema, hostSchema } from '../../../core/controller/fieldSchemas';
+import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { NumberField } from '@/components/fields/NumberField';
+import { TextField } from '@/components/fields/TextField';
+import { createTextSchema, hostSchema } from '@/core/document/fieldSchemas';
 import {
   controlPortSchema,
   createPeerName,
   MAX_PEER_NAME_LENGTH,
-} from '../../../core/network/peers';
-import { DEFAULT_CONTROL_PORT } from '../../../core/rtpMidi/socketPair';
+} from '@/core/runtime/network/peers';
+import { DEFAULT_CONTROL_PORT } from '@/core/runtime/network/rtpMidi/socketPair';
 import type { PortSelection } from '../usePortSelection';
 import { useJoinSession } from './useJoinSession';
 

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { NoticeBanner } from '../../../components/common/NoticeBanner';
-import { OutlinedCard } from '../../../components/common/OutlinedCard';
-import { SwitchRow } from '../../../components/common/SwitchRow';
-import { useAppStore } from '../../../hooks/useAppContext';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useHasFeature } from '../../../hooks/useFeature';
-import { spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useHasFeature } from '@/hooks/useFeature';
+import { spacing } from '@/theme/tokens';
 import { DeviceAddressRow } from '../DeviceAddressRow';
 import type { PortCardProps } from '../SystemPortCards';
 import { AddSessionDialog } from './AddSessionDialog';

@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { ListRow } from '../../../components/common/ListRow';
-import { findPeerOfPort } from '../../../core/network/peers';
-import { listSessionEntries } from '../../../core/network/sessionList';
-import { useAppStore } from '../../../hooks/useAppContext';
+import { ListRow } from '@/components/common/ListRow';
+import { findPeerOfPort } from '@/core/runtime/network/peers';
+import { listSessionEntries } from '@/core/runtime/network/sessionList';
+import { useAppStore } from '@/hooks/useAppContext';
 import { getNetworkHint, getSessionHint } from '../connectionHints';
 import { HintBanner } from '../HintBanner';
 import { MissingPortRow } from '../PortRows';

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { IconButton } from '../../../components/common/IconButton';
-import { MenuSheet } from '../../../components/common/MenuSheet';
-import { StatusDot } from '../../../components/common/StatusDot';
-import { createPeerPort, type NetworkPeer } from '../../../core/network/peers';
-import type { SessionListEntry } from '../../../core/network/sessionList';
-import type { PortStatus } from '../../../core/runtime/ports';
-import { useAppStore } from '../../../hooks/useAppContext';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconButton } from '@/components/common/IconButton';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { StatusDot } from '@/components/common/StatusDot';
+import { createPeerPort, type NetworkPeer } from '@/core/runtime/network/peers';
+import type { SessionListEntry } from '@/core/runtime/network/sessionList';
+import type { PortStatus } from '@/core/runtime/ports';
+import { useAppStore } from '@/hooks/useAppContext';
 import { ActionRow } from '../ActionRow';
 import { RoleToggles } from '../RoleToggles';
 import type { PortSelection } from '../usePortSelection';

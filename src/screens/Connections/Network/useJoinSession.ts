@@ -1,5 +1,5 @@
-import { createPeerPort, type PeerAddress } from '../../../core/network/peers';
-import { useAppStore } from '../../../hooks/useAppContext';
+import { createPeerPort, type PeerAddress } from '@/core/runtime/network/peers';
+import { useAppStore } from '@/hooks/useAppContext';
 import type { PortSelection } from '../usePortSelection';
 
 /** Returns a function that joins a session and assigns it to a controller that has no ports. */

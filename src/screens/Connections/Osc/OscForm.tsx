@@ -4,14 +4,14 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { NumberField } from '../../../components/common/NumberField';
-import { TextField } from '../../../components/common/TextField';
-import type { Controller } from '../../../core/controller/documentSchema';
-import { hostSchema, udpPortSchema } from '../../../core/controller/fieldSchemas';
-import { useAppStore } from '../../../hooks/useAppContext';
-import { useFontScale } from '../../../hooks/useFontScale';
-import { spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { NumberField } from '@/components/fields/NumberField';
+import { TextField } from '@/components/fields/TextField';
+import type { Controller } from '@/core/document/documentSchema';
+import { hostSchema, udpPortSchema } from '@/core/document/fieldSchemas';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFontScale } from '@/hooks/useFontScale';
+import { spacing } from '@/theme/tokens';
 
 const DEFAULT_SEND_PORT = 8000;
 const DEFAULT_RECEIVE_PORT = 9000;

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createDevServices, type DevOptions } from '../../../../dev/createDevServices';
-import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
-import { createManualClock } from '../../../../tests/manualClock';
-import { advanceTime } from '../../../../tests/networkTime';
-import { renderApp } from '../../../../tests/renderApp';
+import { createDevServices, type DevOptions } from '@dev/createDevServices';
+import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
+import { createManualClock } from '@tests/manualClock';
+import { advanceTime } from '@tests/networkTime';
+import { renderApp } from '@tests/renderApp';
 
 async function renderConnections(options: DevOptions = {}) {
   const clock = createManualClock();

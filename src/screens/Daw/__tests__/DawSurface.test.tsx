@@ -1,16 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { DevOptions } from '../../../../dev/createDevServices';
-import { createManualClock } from '../../../../tests/manualClock';
-import { pressButtons } from '../../../../tests/pressElement';
-import { renderApp } from '../../../../tests/renderApp';
-import { findControl, tapControl } from '../../../../tests/surfaceTouches';
-import { drawDawVisual } from '../../../components/daw/drawDawVisual';
-import { formatHex, parseHex } from '../../../core/midi/hex';
+import type { DevOptions } from '@dev/createDevServices';
+import { createManualClock } from '@tests/manualClock';
+import { pressButtons } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
+import { findControl, tapControl } from '@tests/surfaceTouches';
+import { drawDawVisual } from '@/components/daw/drawDawVisual';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 
 // The real drawing, with its calls recorded.
-jest.mock('../../../components/daw/drawDawVisual', () => ({
-  drawDawVisual: jest.fn(jest.requireActual('../../../components/daw/drawDawVisual').drawDawVisual),
+jest.mock('@/components/daw/drawDawVisual', () => ({
+  drawDawVisual: jest.fn(jest.requireActual('@/components/daw/drawDawVisual').drawDawVisual),
 }));
 
 const listDrawnVisuals = () => jest.mocked(drawDawVisual).mock.calls.map(([, visual]) => visual);

@@ -1,13 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import type { DevOptions } from '../../../../dev/createDevServices';
-import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
-import { pressButtons, pressElement } from '../../../../tests/pressElement';
-import { renderApp } from '../../../../tests/renderApp';
-import { findControl } from '../../../../tests/surfaceTouches';
-import { App } from '../../../App';
-import { MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
+import type { DevOptions } from '@dev/createDevServices';
+import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
+import { pressButtons, pressElement } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
+import { findControl } from '@tests/surfaceTouches';
+import { App } from '@/App';
+import { MODULE_KIND_NAMES } from '@/core/document/moduleNames';
 
 function typeText(label: string, text: string) {
   return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

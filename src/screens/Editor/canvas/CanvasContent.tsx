@@ -6,11 +6,11 @@ import {
   useSyncExternalStore,
 } from 'react';
 
-import { AccessibilityLayer } from '../../../components/surface/AccessibilityLayer';
-import { getFrameBounds } from '../../../core/editor/gridFrames';
-import { createSelectionSceneBuilder } from '../../../core/editor/selectionScene';
-import type { Size } from '../../../core/surface/geometry';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { AccessibilityLayer } from '@/components/surface/AccessibilityLayer';
+import { getFrameBounds } from '@/core/document/layoutFrames';
+import { createSelectionSceneBuilder } from '@/core/editor/canvas/selectionScene';
+import type { Size } from '@/core/surface/geometry';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { EditorPicture } from './EditorPicture';
 

@@ -1,16 +1,16 @@
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { AppText } from '../../../components/common/AppText';
-import { BUTTON_VARIANTS } from '../../../components/common/buttonVariants';
-import type { IconGlyphName } from '../../../components/common/Icon';
-import { IconButton } from '../../../components/common/IconButton';
-import { SpringPressable } from '../../../components/common/SpringPressable';
-import { BACKGROUND_COLORS } from '../../../components/surface/drawing/backdrop';
-import type { CanvasController } from '../../../core/editor/canvasController';
-import { useAppStore } from '../../../hooks/useAppContext';
-import { radii, sizes, spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { BUTTON_VARIANTS } from '@/components/common/buttonVariants';
+import type { IconGlyphName } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
+import type { CanvasController } from '@/core/editor/canvas/canvasController';
+import { useAppStore } from '@/hooks/useAppContext';
+import { radii, sizes, spacing } from '@/theme/tokens';
 import { RedoButton } from '../chrome/HistoryButtons';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { RowDialog } from '../inspector/RowDialog';

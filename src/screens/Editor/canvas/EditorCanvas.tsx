@@ -2,11 +2,11 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { EmptyState } from '../../../components/common/EmptyState';
-import { BACKGROUND_COLORS } from '../../../components/surface/drawing/backdrop';
-import { useTouchForwarder } from '../../../components/surface/useTouchForwarder';
-import type { Size } from '../../../core/surface/geometry';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { EmptyState } from '@/components/notices/EmptyState';
+import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
+import { useTouchForwarder } from '@/components/surface/useTouchForwarder';
+import type { Size } from '@/core/surface/geometry';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { CanvasContent } from './CanvasContent';
 

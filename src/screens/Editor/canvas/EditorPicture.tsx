@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useLayoutEffect, useMemo } from 'react';
 
-import { PictureCanvas, useSharedPicture } from '../../../components/surface/PictureCanvas';
-import { useSurfaceFonts } from '../../../components/surface/useSurfaceFonts';
-import { useAppContext, useAppStore } from '../../../hooks/useAppContext';
+import { PictureCanvas, useSharedPicture } from '@/components/surface/PictureCanvas';
+import { useSurfaceFonts } from '@/components/surface/useSurfaceFonts';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { createEditorRenderer } from './editorRenderer';
 

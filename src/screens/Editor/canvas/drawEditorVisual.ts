@@ -1,13 +1,13 @@
 import { PointMode } from '@shopify/react-native-skia';
 
-import { drawControlVisual } from '../../../components/surface/drawing/drawControlVisual';
-import type { DrawVisual, Painter } from '../../../components/surface/drawing/Painter';
-import { getPaint } from '../../../components/surface/drawing/paints';
-import { GRID_UNIT } from '../../../core/controller/limits';
-import type { EditorVisual } from '../../../core/editor/editorScene';
-import { DOT_SPACING } from '../../../core/editor/snapping';
-import { getBounds, type Point, type Size } from '../../../core/surface/geometry';
-import { palette } from '../../../theme/tokens';
+import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
+import type { DrawVisual, Painter } from '@/components/surface/drawing/Painter';
+import { getPaint } from '@/components/surface/drawing/paints';
+import { GRID_UNIT } from '@/core/document/limits';
+import type { EditorVisual } from '@/core/editor/canvas/editorScene';
+import { DOT_SPACING } from '@/core/editor/canvas/snapping';
+import { getBounds, type Point, type Size } from '@/core/surface/geometry';
+import { palette } from '@/theme/tokens';
 
 /** A larger page has only every second or third dot, because every frame replays them all. */
 const MAX_DOTS_PER_SIDE = 64;

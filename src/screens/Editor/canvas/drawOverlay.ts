@@ -1,13 +1,13 @@
-import type { Painter } from '../../../components/surface/drawing/Painter';
-import type { ControlModule } from '../../../core/controller/moduleSchema';
-import type { CanvasSnapshot } from '../../../core/editor/canvasController';
-import type { DragPreview } from '../../../core/editor/canvasDrags';
-import { getHandleCenter, listHandles } from '../../../core/editor/canvasHitTest';
-import { convertToRect, type GridFrame } from '../../../core/editor/gridFrames';
-import { filterModules } from '../../../core/editor/layout';
-import { centerRect, insetRect, type Rect } from '../../../core/surface/geometry';
-import { toViewRect } from '../../../core/surface/viewport';
-import { palette } from '../../../theme/tokens';
+import type { Painter } from '@/components/surface/drawing/Painter';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { CanvasSnapshot } from '@/core/editor/canvas/canvasController';
+import type { DragPreview } from '@/core/editor/canvas/canvasDrags';
+import { getHandleCenter, listHandles } from '@/core/editor/canvas/canvasHitTest';
+import { convertToRect, type GridFrame } from '@/core/document/layoutFrames';
+import { filterModules } from '@/core/editor/layout';
+import { centerRect, insetRect, type Rect } from '@/core/surface/geometry';
+import { toViewRect } from '@/core/surface/viewport';
+import { palette } from '@/theme/tokens';
 
 const OUTLINE_WIDTH = 1.5;
 const DRAG_BADGE_SIZE = { width: 76, height: 22 };

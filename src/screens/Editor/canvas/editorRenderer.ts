@@ -1,20 +1,20 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import { Painter, type PainterContext } from '../../../components/surface/drawing/Painter';
-import { recordPicture } from '../../../components/surface/drawing/recordPicture';
-import { createSurfaceRenderer } from '../../../components/surface/surfaceRenderer';
-import type { ControllerPage } from '../../../core/controller/documentSchema';
-import type { ControlModule } from '../../../core/controller/moduleSchema';
-import type { CanvasController, CanvasSnapshot } from '../../../core/editor/canvasController';
+import { Painter, type PainterContext } from '@/components/surface/drawing/Painter';
+import { recordPicture } from '@/components/surface/drawing/recordPicture';
+import { createSurfaceRenderer } from '@/components/surface/surfaceRenderer';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { CanvasController, CanvasSnapshot } from '@/core/editor/canvas/canvasController';
 import {
   applyPreview,
   createEditorSceneBuilder,
   type EditorVisual,
-} from '../../../core/editor/editorScene';
-import { type ControllerLayout, listModules } from '../../../core/editor/layout';
-import type { MiddleC } from '../../../core/midi/noteNames';
-import type { SurfaceScene } from '../../../core/surface/scene';
-import type { AppServices } from '../../../services/AppServices';
+} from '@/core/editor/canvas/editorScene';
+import { type ControllerLayout, listModules } from '@/core/editor/layout';
+import type { MiddleC } from '@/core/protocols/midi/noteNames';
+import type { SurfaceScene } from '@/core/surface/scene';
+import type { AppServices } from '@/services/AppServices';
 import { drawEditorVisual } from './drawEditorVisual';
 import { drawOverlay } from './drawOverlay';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { IconButton } from '../../../components/common/IconButton';
-import { THEME_NAMES } from '../../../content/themeNames';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFontScale } from '../../../hooks/useFontScale';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { palette, spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconButton } from '@/components/common/IconButton';
+import { THEME_NAMES } from '@/content/themeNames';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { NO_SELECTION } from '../sessionStore';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';

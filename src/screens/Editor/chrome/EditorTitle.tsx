@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
-import { SpringPressable } from '../../../components/common/SpringPressable';
-import { RenameControllerDialog } from '../../../components/RenameControllerDialog';
-import { useAppStore } from '../../../hooks/useAppContext';
-import { palette, sizes, spacing } from '../../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import { RenameControllerDialog } from '@/components/RenameControllerDialog';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette, sizes, spacing } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 
 /** Two lines must fit the bar. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '../../../components/common/IconButton';
-import { useAppStore } from '../../../hooks/useAppContext';
+import { IconButton } from '@/components/common/IconButton';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useEditorSession, useSessionState } from '../editorSession';
 
 export function UndoButton(): ReactElement {

@@ -1,13 +1,13 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { AppText } from '../../../components/common/AppText';
-import { ModalSheet } from '../../../components/common/ModalSheet';
-import { runAfterSheetCloses } from '../../../components/common/runAfterSheetCloses';
-import { useAppStore } from '../../../hooks/useAppContext';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { palette, spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { runAfterSheetCloses } from '@/components/sheets/runAfterSheetCloses';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { palette, spacing } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import type { SaveFlow } from '../useSaveFlow';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { IconButton } from '../../../components/common/IconButton';
-import { StripTabs } from '../../../components/surfaceFrame/StripTabs';
-import { addPage } from '../../../core/editor/pageEdits';
-import { useHasFeature } from '../../../hooks/useFeature';
-import { spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconButton } from '@/components/common/IconButton';
+import { StripTabs } from '@/components/surfaceFrame/StripTabs';
+import { addPage } from '@/core/editor/edits/pageEdits';
+import { useHasFeature } from '@/hooks/useFeature';
+import { spacing } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 

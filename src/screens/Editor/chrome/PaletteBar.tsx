@@ -6,11 +6,11 @@ import {
   type ControlModule,
   type ModuleKind,
   moduleKindSchema,
-} from '../../../core/controller/moduleSchema';
-import type { CanvasController } from '../../../core/editor/canvasController';
-import type { Point } from '../../../core/surface/geometry';
-import { useAppContext } from '../../../hooks/useAppContext';
-import { palette } from '../../../theme/tokens';
+} from '@/core/document/moduleSchema';
+import type { CanvasController } from '@/core/editor/canvas/canvasController';
+import type { Point } from '@/core/surface/geometry';
+import { useAppContext } from '@/hooks/useAppContext';
+import { palette } from '@/theme/tokens';
 import { useChromeScale } from '../useChromeScale';
 import { createPaletteTemplate, PaletteTile } from './PaletteTile';
 

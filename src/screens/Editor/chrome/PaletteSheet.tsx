@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ModalSheet } from '../../../components/common/ModalSheet';
-import { moduleKindSchema } from '../../../core/controller/moduleSchema';
-import { useAppContext } from '../../../hooks/useAppContext';
-import { useFontScale } from '../../../hooks/useFontScale';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useEditorSession } from '../editorSession';
 import { createPaletteTemplate, PaletteTile } from './PaletteTile';
 

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
-import { BUTTON_VARIANTS } from '../../../components/common/buttonVariants';
-import { Icon } from '../../../components/common/Icon';
-import { SpringPressable } from '../../../components/common/SpringPressable';
-import { getControlHue } from '../../../core/common/color';
-import type { CreateId } from '../../../core/controller/createDocument';
-import { createPlayableModule } from '../../../core/controller/createPlayableModule';
+import { AppText } from '@/components/common/AppText';
+import { BUTTON_VARIANTS } from '@/components/common/buttonVariants';
+import { Icon } from '@/components/common/Icon';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import { getControlHue } from '@/core/common/color';
+import type { CreateId } from '@/core/document/createDocument';
+import { createPlayableModule } from '@/core/document/createPlayableModule';
 import {
   type ControlModule,
   type ModuleKind,
   moduleKindSchema,
-} from '../../../core/controller/moduleSchema';
-import { MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
-import { fontScaleLimits, radii } from '../../../theme/tokens';
+} from '@/core/document/moduleSchema';
+import { MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import { fontScaleLimits, radii } from '@/theme/tokens';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 
 /** Each kind starts in its own color, so a new surface is readable before any is chosen. */

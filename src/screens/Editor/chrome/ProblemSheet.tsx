@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../../components/common/ListRow';
-import { ListSheet } from '../../../components/ListSheet';
-import type { LayoutProblem } from '../../../core/editor/layoutProblems';
-import { palette } from '../../../theme/tokens';
+import { ListRow } from '@/components/common/ListRow';
+import { ListSheet } from '@/components/sheets/ListSheet';
+import type { LayoutProblem } from '@/core/editor/layoutProblems';
+import { palette } from '@/theme/tokens';
 import { useEditorSession } from '../editorSession';
 import type { SaveFlow } from '../useSaveFlow';
 

@@ -1,26 +1,22 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
-import { LockBadge } from '../../../components/common/LockBadge';
-import { ModalSheet } from '../../../components/common/ModalSheet';
-import { PreviewCard } from '../../../components/common/PreviewCard';
-import { DocumentPreview } from '../../../components/ControllerThumbnail/DocumentPreview';
-import { THEME_NAMES } from '../../../content/themeNames';
-import { getControlHue } from '../../../core/common/color';
-import { createPage } from '../../../core/controller/createDocument';
-import { createModule } from '../../../core/controller/createModule';
-import {
-  type ControllerPage,
-  type ThemeId,
-  themeIdSchema,
-} from '../../../core/controller/documentSchema';
-import { applyLayout } from '../../../core/editor/layout';
-import { selectTheme } from '../../../core/editor/pageEdits';
-import { getThemeFeature } from '../../../core/plans/requiredFeatures';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { palette, spacing } from '../../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { LockBadge } from '@/components/common/LockBadge';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { PreviewCard } from '@/components/common/PreviewCard';
+import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import { THEME_NAMES } from '@/content/themeNames';
+import { getControlHue } from '@/core/common/color';
+import { createPage } from '@/core/document/createDocument';
+import { createModule } from '@/core/document/createModule';
+import { type ControllerPage, type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
+import { applyLayout } from '@/core/editor/layout';
+import { selectTheme } from '@/core/editor/edits/pageEdits';
+import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, spacing } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 
 /** A few large controls show a theme's shapes better than the user's whole page would. */

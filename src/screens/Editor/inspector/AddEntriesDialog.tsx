@@ -2,18 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
-import { TextField } from '../../../components/common/TextField';
-import { NoteField } from '../../../components/eventEditor/NoteField';
-import { FieldRow } from '../../../components/liveForm/FieldRow';
-import type { KeyswitchEntry } from '../../../core/controller/moduleSchema';
+import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { TextField } from '@/components/fields/TextField';
+import { NoteField } from '@/components/eventEditor/NoteField';
+import { FieldRow } from '@/components/liveForm/FieldRow';
+import type { KeyswitchEntry } from '@/core/document/moduleSchema';
 import {
   createEntryBatch,
   createEntryBatchSchema,
   type EntryBatch,
   getNextEntryNote,
-} from '../../../core/editor/keyswitchEntries';
-import { useAppContext } from '../../../hooks/useAppContext';
+} from '@/core/editor/edits/keyswitchEntries';
+import { useAppContext } from '@/hooks/useAppContext';
 
 interface AddEntriesDialogProps {
   entries: readonly KeyswitchEntry[];

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import type { ChoiceOption } from '../../../components/common/choiceOption';
-import { FieldFrame } from '../../../components/common/FieldFrame';
-import { NumberField } from '../../../components/common/NumberField';
-import { SectionHeader } from '../../../components/common/SectionHeader';
-import { SelectField } from '../../../components/common/SelectField';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
-import { useLiveFields } from '../../../components/liveForm/useLiveFields';
-import type { PanelTexture } from '../../../core/controller/moduleSchema';
-import { useAppContext } from '../../../hooks/useAppContext';
-import { useFeatureGate } from '../../../hooks/useFeature';
+import { ActionButton } from '@/components/common/ActionButton';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { NumberField } from '@/components/fields/NumberField';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { SelectField } from '@/components/fields/SelectField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { useLiveFields } from '@/components/liveForm/useLiveFields';
+import type { PanelTexture } from '@/core/document/moduleSchema';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useFeatureGate } from '@/hooks/useFeature';
 import type { ModuleFieldsProps } from './useModuleForm';
 
 const TEXTURE_EFFECT = { blur: 0, tint: 15 };

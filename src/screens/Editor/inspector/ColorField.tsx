@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { TextField } from '../../../components/common/TextField';
-import type { FieldBinding } from '../../../components/liveForm/useLiveFields';
+import { TextField } from '@/components/fields/TextField';
+import type { FieldBinding } from '@/components/liveForm/useLiveFields';
 import { ColorRow } from './ColorRow';
 
 /** The standard colors, and any other as hex. */

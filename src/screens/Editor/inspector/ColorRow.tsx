@@ -1,13 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import {
-  ColorSwatches,
-  CONTROL_COLORS,
-  type NamedColor,
-} from '../../../components/common/ColorSwatches';
-import { IconButton } from '../../../components/common/IconButton';
-import { sizes } from '../../../theme/tokens';
+import { ColorSwatches, CONTROL_COLORS, type NamedColor } from '@/components/fields/ColorSwatches';
+import { IconButton } from '@/components/common/IconButton';
+import { sizes } from '@/theme/tokens';
 
 /** Until the row is measured. The narrowest inspector has room for these. */
 const MIN_SWATCH_COUNT = 5;

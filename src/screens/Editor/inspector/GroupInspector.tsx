@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { AppText } from '../../../components/common/AppText';
-import type { IconGlyphName } from '../../../components/common/Icon';
-import { IconButton } from '../../../components/common/IconButton';
-import { SectionHeader } from '../../../components/common/SectionHeader';
-import { FieldRow } from '../../../components/liveForm/FieldRow';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import type { IconGlyphName } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { FieldRow } from '@/components/liveForm/FieldRow';
 import {
   type Alignment,
   alignModules,
   distributeModules,
   type GridAxis,
-} from '../../../core/editor/arrangeEdits';
-import { updateModules } from '../../../core/editor/moduleEdits';
-import { formatModuleCount } from '../../../core/editor/moduleDescriptions';
-import type { Point } from '../../../core/surface/geometry';
-import { palette, spacing } from '../../../theme/tokens';
+} from '@/core/editor/edits/arrangeEdits';
+import { updateModules } from '@/core/editor/edits/moduleEdits';
+import { formatModuleCount } from '@/core/editor/moduleDescriptions';
+import type { Point } from '@/core/surface/geometry';
+import { palette, spacing } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { useSelectionActions } from '../useSelectionActions';
 import { ColorRow } from './ColorRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatModuleCount } from '../../../core/editor/moduleDescriptions';
+import { formatModuleCount } from '@/core/editor/moduleDescriptions';
 import { useSessionState } from '../editorSession';
 import { getSingleModule, isGroupSelection } from '../sessionStore';
 import { GroupInspector } from './GroupInspector';

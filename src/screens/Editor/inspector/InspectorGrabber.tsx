@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { SpringPressable } from '../../../components/common/SpringPressable';
-import { palette, sizes } from '../../../theme/tokens';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import { palette, sizes } from '@/theme/tokens';
 
 const DRAG_THRESHOLD = 12;
 

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
-import type { IconGlyphName } from '../../../components/common/Icon';
-import { IconButton } from '../../../components/common/IconButton';
-import { IconTile } from '../../../components/common/IconTile';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { fontScaleLimits, palette, sizes } from '../../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import type { IconGlyphName } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { fontScaleLimits, palette, sizes } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { NO_SELECTION } from '../sessionStore';
 import { SelectionButtons } from './SelectionButtons';

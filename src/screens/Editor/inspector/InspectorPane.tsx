@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { palette, radii } from '../../../theme/tokens';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette, radii } from '@/theme/tokens';
 import { useSessionState } from '../editorSession';
 import { isGroupSelection } from '../sessionStore';
 import { useChromeScale } from '../useChromeScale';

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '../../../theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 export function InspectorScroll({
   ref,

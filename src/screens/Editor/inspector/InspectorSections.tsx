@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formStyles } from '../../../components/liveForm/FieldRow';
-import { spacing } from '../../../theme/tokens';
+import { formStyles } from '@/components/liveForm/FieldRow';
+import { spacing } from '@/theme/tokens';
 
 interface InspectorSectionsProps {
   first: ReactNode;

@@ -1,25 +1,25 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { AppText } from '../../../components/common/AppText';
-import { IconButton } from '../../../components/common/IconButton';
-import { SectionHeader } from '../../../components/common/SectionHeader';
-import { TextField } from '../../../components/common/TextField';
-import { EventListEditor } from '../../../components/eventEditor/EventListEditor';
-import { formStyles } from '../../../components/liveForm/FieldRow';
-import { ListItemActions } from '../../../components/liveForm/ListItemActions';
-import { useLiveForm } from '../../../components/liveForm/useLiveForm';
-import { KEYSWITCH_ENTRY_TRIGGERS } from '../../../core/controller/eventTriggers';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { TextField } from '@/components/fields/TextField';
+import { EventListEditor } from '@/components/eventEditor/EventListEditor';
+import { formStyles } from '@/components/liveForm/FieldRow';
+import { ListItemActions } from '@/components/liveForm/ListItemActions';
+import { useLiveForm } from '@/components/liveForm/useLiveForm';
+import { KEYSWITCH_ENTRY_TRIGGERS } from '@/core/document/eventTriggers';
 import {
   type ControlModule,
   type KeyswitchEntry,
   keyswitchEntrySchema,
-} from '../../../core/controller/moduleSchema';
-import { moveItem, removeItem, replaceItem } from '../../../core/editor/listItems';
-import { describeKeyswitchEntry } from '../../../core/modular/moduleVisual';
-import { useAppStore } from '../../../hooks/useAppContext';
-import { palette } from '../../../theme/tokens';
+} from '@/core/document/moduleSchema';
+import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
+import { describeKeyswitchEntry } from '@/core/controllers/modular/moduleVisual';
+import { useAppStore } from '@/hooks/useAppContext';
+import { palette } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { AddEntriesDialog } from './AddEntriesDialog';
 import { ColorField } from './ColorField';

@@ -1,18 +1,14 @@
 import { memo, type ReactElement } from 'react';
 
-import { ListRow } from '../../../components/common/ListRow';
-import { NumberField } from '../../../components/common/NumberField';
-import { SectionHeader } from '../../../components/common/SectionHeader';
-import { SelectField } from '../../../components/common/SelectField';
-import { TextField } from '../../../components/common/TextField';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
-import { useLiveFields, useLiveValue } from '../../../components/liveForm/useLiveFields';
-import {
-  type ModuleKind,
-  type ModuleStyle,
-  STYLES_BY_KIND,
-} from '../../../core/controller/moduleSchema';
-import { useFeatureGate, useHasFeature } from '../../../hooks/useFeature';
+import { ListRow } from '@/components/common/ListRow';
+import { NumberField } from '@/components/fields/NumberField';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { SelectField } from '@/components/fields/SelectField';
+import { TextField } from '@/components/fields/TextField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { useLiveFields, useLiveValue } from '@/components/liveForm/useLiveFields';
+import { type ModuleKind, type ModuleStyle, STYLES_BY_KIND } from '@/core/document/moduleSchema';
+import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { BackgroundFields } from './BackgroundFields';
 import { ColorField } from './ColorField';
 import type { ModuleFieldsProps } from './useModuleForm';

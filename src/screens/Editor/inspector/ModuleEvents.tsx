@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 
-import { EventListEditor } from '../../../components/eventEditor/EventListEditor';
-import { TRIGGERS_BY_KIND } from '../../../core/controller/eventTriggers';
-import type { ControlModule } from '../../../core/controller/moduleSchema';
-import { listModuleProblems } from '../../../core/controller/moduleValidation';
-import { getDefaultPositions } from '../../../core/modular/moduleValues';
+import { EventListEditor } from '@/components/eventEditor/EventListEditor';
+import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { listModuleProblems } from '@/core/document/moduleValidation';
+import { getDefaultPositions } from '@/core/controllers/modular/moduleValues';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { KeyswitchEntries } from './KeyswitchEntries';
 import { useUpdateModule } from './useModuleForm';

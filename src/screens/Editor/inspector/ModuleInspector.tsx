@@ -1,13 +1,13 @@
 import { type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
-import { ChromeTextScale } from '../../../components/common/ChromeTextScale';
-import { SegmentedControl } from '../../../components/common/SegmentedControl';
-import { listNamedOptions } from '../../../components/eventEditor/eventEditorScope';
-import { formStyles } from '../../../components/liveForm/FieldRow';
-import type { ControlModule } from '../../../core/controller/moduleSchema';
-import { getModuleName, MODULE_KIND_NAMES } from '../../../core/controller/moduleNames';
-import { spacing } from '../../../theme/tokens';
+import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { listNamedOptions } from '@/components/eventEditor/eventEditorScope';
+import { formStyles } from '@/components/liveForm/FieldRow';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { getModuleName, MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import { spacing } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 import type { InspectorTab } from '../sessionStore';

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { ListRow } from '../../../components/common/ListRow';
-import { NumberField } from '../../../components/common/NumberField';
-import { SectionHeader } from '../../../components/common/SectionHeader';
-import { TextField } from '../../../components/common/TextField';
-import { useLiveForm } from '../../../components/liveForm/useLiveForm';
-import { channelSchema, nameSchema } from '../../../core/controller/fieldSchemas';
-import type { LayoutEdit } from '../../../core/editor/edit';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ListRow } from '@/components/common/ListRow';
+import { NumberField } from '@/components/fields/NumberField';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { TextField } from '@/components/fields/TextField';
+import { useLiveForm } from '@/components/liveForm/useLiveForm';
+import { channelSchema, nameSchema } from '@/core/document/fieldSchemas';
+import type { LayoutEdit } from '@/core/editor/edits/edit';
 import {
   addPage,
   deletePage,
@@ -18,12 +18,12 @@ import {
   movePage,
   renamePage,
   setBaseChannel,
-} from '../../../core/editor/pageEdits';
-import { useAppStore } from '../../../hooks/useAppContext';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFeatureGate } from '../../../hooks/useFeature';
-import { useToast } from '../../../hooks/useToast';
-import { palette } from '../../../theme/tokens';
+} from '@/core/editor/edits/pageEdits';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { useToast } from '@/hooks/useToast';
+import { palette } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { InspectorSections } from './InspectorSections';
 import { PageSizeFields } from './PageSizeFields';

@@ -1,12 +1,12 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { NumberField } from '../../../components/common/NumberField';
-import { SelectField } from '../../../components/common/SelectField';
-import { FieldButton } from '../../../components/liveForm/FieldButton';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
-import { useLiveForm } from '../../../components/liveForm/useLiveForm';
-import { PAGE_SIZE_PRESETS, pageSizeSchema, resizePage } from '../../../core/editor/pageEdits';
+import { NumberField } from '@/components/fields/NumberField';
+import { SelectField } from '@/components/fields/SelectField';
+import { FieldButton } from '@/components/liveForm/FieldButton';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { useLiveForm } from '@/components/liveForm/useLiveForm';
+import { PAGE_SIZE_PRESETS, pageSizeSchema, resizePage } from '@/core/editor/edits/pageEdits';
 import { useEditorSession, useSessionState } from '../editorSession';
 
 const PRESET_OPTIONS = PAGE_SIZE_PRESETS.map((preset) => ({

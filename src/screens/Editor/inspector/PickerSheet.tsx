@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
-import type { ChoiceOption } from '../../../components/common/choiceOption';
-import { Icon } from '../../../components/common/Icon';
-import { ListRow } from '../../../components/common/ListRow';
-import { ModalSheet } from '../../../components/common/ModalSheet';
-import { SearchField } from '../../../components/common/SearchField';
-import { createSearchMatcher } from '../../../core/common/createSearchMatcher';
-import { palette } from '../../../theme/tokens';
+import { AppText } from '@/components/common/AppText';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { SearchField } from '@/components/fields/SearchField';
+import { createSearchMatcher } from '@/core/common/createSearchMatcher';
+import { palette } from '@/theme/tokens';
 
 interface PickerSheetProps<TValue> {
   title: string;

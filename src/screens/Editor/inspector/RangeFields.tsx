@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 
-import { NumberField } from '../../../components/common/NumberField';
-import { SwitchRow } from '../../../components/common/SwitchRow';
-import { TextField } from '../../../components/common/TextField';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
-import { useLiveFields } from '../../../components/liveForm/useLiveFields';
-import type { ModuleKind } from '../../../core/controller/moduleSchema';
+import { NumberField } from '@/components/fields/NumberField';
+import { SwitchRow } from '@/components/fields/SwitchRow';
+import { TextField } from '@/components/fields/TextField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { useLiveFields } from '@/components/liveForm/useLiveFields';
+import type { ModuleKind } from '@/core/document/moduleSchema';
 import { StepFields } from './StepFields';
 import type { ModuleFieldsProps } from './useModuleForm';
 

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
-import { NumberField } from '../../../components/common/NumberField';
-import { SegmentedControl } from '../../../components/common/SegmentedControl';
-import type { ControlModule } from '../../../core/controller/moduleSchema';
-import { getModuleName } from '../../../core/controller/moduleNames';
-import { addModuleRow, type RowOptions, rowOptionsSchema } from '../../../core/editor/rowEdit';
-import { useAppStore } from '../../../hooks/useAppContext';
-import { useFeatureGate } from '../../../hooks/useFeature';
+import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { NumberField } from '@/components/fields/NumberField';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { getModuleName } from '@/core/document/moduleNames';
+import { addModuleRow, type RowOptions, rowOptionsSchema } from '@/core/editor/edits/rowEdit';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFeatureGate } from '@/hooks/useFeature';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { getSingleModule } from '../sessionStore';
 

@@ -1,9 +1,9 @@
 import { memo, type ReactElement, useState } from 'react';
 
-import { IconButton } from '../../../components/common/IconButton';
-import { MenuSheet } from '../../../components/common/MenuSheet';
-import { describeModules } from '../../../core/editor/moduleDescriptions';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { IconButton } from '@/components/common/IconButton';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { describeModules } from '@/core/editor/moduleDescriptions';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useSessionState } from '../editorSession';
 import { useSelectionActions } from '../useSelectionActions';
 import { RowDialog } from './RowDialog';

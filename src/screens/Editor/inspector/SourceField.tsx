@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ChoiceOption } from '../../../components/common/choiceOption';
-import { ListRow } from '../../../components/common/ListRow';
-import { useLiveFields } from '../../../components/liveForm/useLiveFields';
-import { type ControllerLayout, listModules } from '../../../core/editor/layout';
-import { getModuleName } from '../../../core/controller/moduleNames';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import { ListRow } from '@/components/common/ListRow';
+import { useLiveFields } from '@/components/liveForm/useLiveFields';
+import { type ControllerLayout, listModules } from '@/core/editor/layout';
+import { getModuleName } from '@/core/document/moduleNames';
 import { useSessionState } from '../editorSession';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 import { PickerSheet } from './PickerSheet';

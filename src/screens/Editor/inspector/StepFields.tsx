@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ChoiceOption } from '../../../components/common/choiceOption';
-import { NumberField } from '../../../components/common/NumberField';
-import { SelectField } from '../../../components/common/SelectField';
-import { FieldButton } from '../../../components/liveForm/FieldButton';
-import { FieldRow, formStyles } from '../../../components/liveForm/FieldRow';
-import { useLiveFields } from '../../../components/liveForm/useLiveFields';
-import type { ModuleKind } from '../../../core/controller/moduleSchema';
-import { createStepList } from '../../../core/editor/stepListEdits';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
+import { NumberField } from '@/components/fields/NumberField';
+import { SelectField } from '@/components/fields/SelectField';
+import { FieldButton } from '@/components/liveForm/FieldButton';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { useLiveFields } from '@/components/liveForm/useLiveFields';
+import type { ModuleKind } from '@/core/document/moduleSchema';
+import { createStepList } from '@/core/editor/edits/stepListEdits';
 import { StepListSheet } from './StepListSheet';
 import type { ModuleFieldsProps } from './useModuleForm';
 

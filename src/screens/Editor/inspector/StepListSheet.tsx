@@ -1,22 +1,22 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { ColorSwatches } from '../../../components/common/ColorSwatches';
-import { Icon } from '../../../components/common/Icon';
-import { ModalSheet } from '../../../components/common/ModalSheet';
-import { NumberField } from '../../../components/common/NumberField';
-import { SpringPressable } from '../../../components/common/SpringPressable';
-import { TextField } from '../../../components/common/TextField';
-import { formStyles } from '../../../components/liveForm/FieldRow';
-import { ListItemActions } from '../../../components/liveForm/ListItemActions';
-import { useIsTextLarge } from '../../../components/liveForm/useIsTextLarge';
-import { useLiveFields } from '../../../components/liveForm/useLiveFields';
-import { MAX_STEP_LIST_ENTRIES } from '../../../core/controller/limits';
-import type { ModuleStep } from '../../../core/controller/moduleSchema';
-import { moveItem, removeItem, replaceItem } from '../../../core/editor/listItems';
-import { appendStep, spreadSteps } from '../../../core/editor/stepListEdits';
-import { palette, sizes, spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ColorSwatches } from '@/components/fields/ColorSwatches';
+import { Icon } from '@/components/common/Icon';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { NumberField } from '@/components/fields/NumberField';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import { TextField } from '@/components/fields/TextField';
+import { formStyles } from '@/components/liveForm/FieldRow';
+import { ListItemActions } from '@/components/liveForm/ListItemActions';
+import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';
+import { useLiveFields } from '@/components/liveForm/useLiveFields';
+import { MAX_STEP_LIST_ENTRIES } from '@/core/document/limits';
+import type { ModuleStep } from '@/core/document/moduleSchema';
+import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
+import { appendStep, spreadSteps } from '@/core/editor/edits/stepListEdits';
+import { palette, sizes, spacing } from '@/theme/tokens';
 import type { ModuleFieldsProps } from './useModuleForm';
 
 interface StepListSheetProps extends ModuleFieldsProps {

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import type { LiveFormControl } from '../../../components/liveForm/useLiveFields';
-import { useLiveFormControl } from '../../../components/liveForm/useLiveForm';
-import { type ControlModule, moduleFieldsSchema } from '../../../core/controller/moduleSchema';
-import { moduleSchema } from '../../../core/controller/moduleValidation';
-import { type ModuleChanges, updateModules } from '../../../core/editor/moduleEdits';
+import type { LiveFormControl } from '@/components/liveForm/useLiveFields';
+import { useLiveFormControl } from '@/components/liveForm/useLiveForm';
+import { type ControlModule, moduleFieldsSchema } from '@/core/document/moduleSchema';
+import { moduleSchema } from '@/core/document/moduleValidation';
+import { type ModuleChanges, updateModules } from '@/core/editor/edits/moduleEdits';
 import { useEditorSession } from '../editorSession';
 
 const NO_ITEMS: never[] = [];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { formStyles } from '../../../components/liveForm/FieldRow';
+import { ActionButton } from '@/components/common/ActionButton';
+import { formStyles } from '@/components/liveForm/FieldRow';
 import type { BillboardForm } from './useBillboardForm';
 
 export interface BillboardViewProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FieldRow } from '../../../components/liveForm/FieldRow';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { FieldRow } from '@/components/liveForm/FieldRow';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SideCard } from '../SideCard';
 import { BillboardButtons, type BillboardViewProps } from './BillboardButtons';
 import { BillboardFields } from './BillboardFields';

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { ColorSwatches } from '../../../components/common/ColorSwatches';
-import { SelectField } from '../../../components/common/SelectField';
-import { TextField } from '../../../components/common/TextField';
-import { MAX_BILLBOARD_LENGTH } from '../../../core/controller/gridStateSchema';
-import { getPadsPerSecond, listMissingCharacters } from '../../../core/launchpad/billboardText';
-import { useFontScale } from '../../../hooks/useFontScale';
-import { spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { ColorSwatches } from '@/components/fields/ColorSwatches';
+import { SelectField } from '@/components/fields/SelectField';
+import { TextField } from '@/components/fields/TextField';
+import { MAX_BILLBOARD_LENGTH } from '@/core/document/gridStateSchema';
+import { getPadsPerSecond, listMissingCharacters } from '@/core/controllers/grid/billboardText';
+import { useFontScale } from '@/hooks/useFontScale';
+import { spacing } from '@/theme/tokens';
 import { BillboardPreview, PLACEHOLDER_TEXT } from './BillboardPreview';
 import type { BillboardForm } from './useBillboardForm';
 

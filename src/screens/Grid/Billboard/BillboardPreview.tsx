@@ -2,21 +2,21 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardCanvas, type CardDrawing } from '../../../components/grid/CardCanvas';
-import type { Clock } from '../../../core/common/clock';
-import type { BillboardContent } from '../../../core/controller/gridStateSchema';
+import { CardCanvas, type CardDrawing } from '@/components/grid/CardCanvas';
+import type { Clock } from '@/core/common/clock';
+import type { BillboardContent } from '@/core/document/gridStateSchema';
 import {
   getPadsPerSecond,
   getPixelColor,
   rasterizeText,
-} from '../../../core/launchpad/billboardText';
-import { divideRect } from '../../../core/surface/splitRect';
-import { GRID_SIZE } from '../../../core/launchpad/protocol';
-import { getBounds } from '../../../core/surface/geometry';
-import { useAppContext } from '../../../hooks/useAppContext';
-import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { palette } from '../../../theme/tokens';
+} from '@/core/controllers/grid/billboardText';
+import { divideRect } from '@/core/surface/splitRect';
+import { GRID_SIZE } from '@/core/protocols/launchpad/protocol';
+import { getBounds } from '@/core/surface/geometry';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { palette } from '@/theme/tokens';
 
 export const PLACEHOLDER_TEXT = 'Hello';
 const COLUMN_COUNT = 20;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ModalSheet } from '../../../components/common/ModalSheet';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { BillboardButtons, type BillboardViewProps } from './BillboardButtons';
 import { BillboardFields } from './BillboardFields';
 import { SavedMessageList } from './SavedMessageList';

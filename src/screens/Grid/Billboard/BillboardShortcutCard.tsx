@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { IconButton } from '../../../components/common/IconButton';
-import { spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconButton } from '@/components/common/IconButton';
+import { spacing } from '@/theme/tokens';
 import { SideCard } from '../SideCard';
 import type { BillboardViewProps } from './BillboardButtons';
 import { BillboardPreview } from './BillboardPreview';

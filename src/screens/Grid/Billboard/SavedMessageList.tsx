@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/common/ActionButton';
-import { AppText } from '../../../components/common/AppText';
-import { IconButton } from '../../../components/common/IconButton';
-import { NoticeBanner } from '../../../components/common/NoticeBanner';
-import { SectionHeader } from '../../../components/common/SectionHeader';
-import { SpringPressable } from '../../../components/common/SpringPressable';
-import { useSurfaceSession } from '../../../components/surfaceFrame/useSurfaceSession';
-import { MAX_BILLBOARD_MESSAGES } from '../../../core/controller/gridStateSchema';
-import { palette, sizes, spacing } from '../../../theme/tokens';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { SpringPressable } from '@/components/common/SpringPressable';
+import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { MAX_BILLBOARD_MESSAGES } from '@/core/document/gridStateSchema';
+import { palette, sizes, spacing } from '@/theme/tokens';
 import type { BillboardForm } from './useBillboardForm';
 
 export function SavedMessageList({ form }: { form: BillboardForm }): ReactElement {

@@ -9,10 +9,10 @@ import {
   type BillboardMessage,
   type GridState,
   MAX_BILLBOARD_MESSAGES,
-} from '../../../core/controller/gridStateSchema';
-import type { LaunchpadDevice } from '../../../core/launchpad/launchpadDevice';
-import { useAppContext } from '../../../hooks/useAppContext';
-import { palette } from '../../../theme/tokens';
+} from '@/core/document/gridStateSchema';
+import type { GridDevice } from '@/core/controllers/grid/gridDevice';
+import { useAppContext } from '@/hooks/useAppContext';
+import { palette } from '@/theme/tokens';
 import type { UpdateGridState } from '../useGridState';
 
 export interface BillboardForm {
@@ -33,7 +33,7 @@ export interface BillboardForm {
 }
 
 interface BillboardFormOptions {
-  device: LaunchpadDevice;
+  device: GridDevice;
   grid: GridState;
   updateGrid: UpdateGridState;
   onStart: () => void;

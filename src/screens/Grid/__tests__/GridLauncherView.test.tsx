@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createDevServices, type DevOptions } from '../../../../dev/createDevServices';
-import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
-import { getHelloFrame } from '../../../../tests/helloFrames';
-import { pressElement } from '../../../../tests/pressElement';
-import { renderApp } from '../../../../tests/renderApp';
-import { findControl, tapControl } from '../../../../tests/surfaceTouches';
-import { systemClock } from '../../../core/common/clock';
-import { GRID_INDICES } from '../../../core/launchpad/protocol';
-import { formatHex, parseHex } from '../../../core/midi/hex';
+import { createDevServices, type DevOptions } from '@dev/createDevServices';
+import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
+import { getHelloFrame } from '@tests/helloFrames';
+import { pressElement } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
+import { findControl, tapControl } from '@tests/surfaceTouches';
+import { systemClock } from '@/core/common/clock';
+import { GRID_INDICES } from '@/core/protocols/launchpad/protocol';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 
 async function openGrid(options: DevOptions = {}) {
   // The test sets the time that the app reads; its timers keep running.

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { fromByteArray } from 'base64-js';
 
-import { createMixerNodes, createMk2File, toBytes } from '../../../../tests/importFixtures';
-import { pressButtons } from '../../../../tests/pressElement';
-import { renderApp } from '../../../../tests/renderApp';
+import { createMixerNodes, createMk2File, toBytes } from '@tests/importFixtures';
+import { pressButtons } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
 
 async function importBytes(name: string, bytes: Uint8Array) {
   const app = await renderApp();

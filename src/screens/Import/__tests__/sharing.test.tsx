@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButtons } from '../../../../tests/pressElement';
-import { renderApp } from '../../../../tests/renderApp';
-import { MAX_IMPORT_BYTES } from '../../../core/controller/limits';
+import { pressButtons } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
+import { MAX_IMPORT_BYTES } from '@/core/document/limits';
 
 test('acceptance 9: a controller is identical after export, delete and import', async () => {
   const { services, stores } = await renderApp({ library: 1 });

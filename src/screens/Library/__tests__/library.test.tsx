@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { createDevServices } from '../../../../dev/createDevServices';
-import { pressButtons } from '../../../../tests/pressElement';
-import { renderApp } from '../../../../tests/renderApp';
-import { acceptEdit } from '../../../core/editor/edit';
-import type { AppStores } from '../../../stores/appStores';
+import { createDevServices } from '@dev/createDevServices';
+import { pressButtons } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
+import { acceptEdit } from '@/core/editor/edits/edit';
+import type { AppStores } from '@/stores/appStores';
 
 const listControllers = (stores: AppStores) =>
   stores.library.getState().entries.map(({ controller }) => controller);

@@ -1,8 +1,5 @@
-import {
-  createControllerDocument,
-  type NewDocumentOptions,
-} from '../../../core/controller/createDocument';
-import { createLibraryEntry, type LibraryEntry } from '../../../stores/libraryEntry';
+import { createControllerDocument, type NewDocumentOptions } from '@/core/document/createDocument';
+import { createLibraryEntry, type LibraryEntry } from '@/stores/libraryEntry';
 import { filterEntries, orderEntries } from '../selectEntries';
 
 function createEntry(name: string, options: Partial<NewDocumentOptions> = {}) {

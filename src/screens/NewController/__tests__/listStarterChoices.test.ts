@@ -1,4 +1,4 @@
-import { STARTER_LAYOUTS } from '../../../content/starters/starterLayouts';
+import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
 import { listStarterChoices } from '../listStarterChoices';
 
 const listNames = (width: number, height: number) =>

@@ -1,19 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { DevOptions } from '../../../../dev/createDevServices';
-import { OPENED_CONTROLLER_ID } from '../../../../dev/seedLibrary';
-import { createFixturePage, createLargeBank } from '../../../../tests/modularFixtures';
-import { pressButtons, pressElement } from '../../../../tests/pressElement';
-import { renderApp } from '../../../../tests/renderApp';
+import type { DevOptions } from '@dev/createDevServices';
+import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
+import { createFixturePage, createLargeBank } from '@tests/modularFixtures';
+import { pressButtons, pressElement } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
 import {
   createSurfaceTouches,
   dragControl,
   findControl,
   findControlPoint,
   tapControl,
-} from '../../../../tests/surfaceTouches';
-import type { ControllerDocument } from '../../../core/controller/documentSchema';
-import { formatHex } from '../../../core/midi/hex';
+} from '@tests/surfaceTouches';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { formatHex } from '@/core/protocols/midi/hex';
 
 async function openController(options: DevOptions = {}) {
   const app = await renderApp({ open: 'modular', ...options });

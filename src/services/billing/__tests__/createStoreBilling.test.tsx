@@ -1,7 +1,7 @@
 import { ErrorCode } from 'expo-iap';
 import { Platform } from 'react-native';
 
-import { flushPromises } from '../../../../tests/manualClock';
+import { flushPromises } from '@tests/manualClock';
 import { createStoreBilling } from '../createStoreBilling';
 
 // Only the native module is replaced, so the adapter runs against expo-iap's own JavaScript.

@@ -1,11 +1,11 @@
 import type { BleManager } from 'react-native-ble-plx';
 
-import { createManualClock, flushPromises } from '../../../../tests/manualClock';
-import { createMidiTransportMock } from '../../../../tests/nativeModuleMocks';
+import { createManualClock, flushPromises } from '@tests/manualClock';
+import { createMidiTransportMock } from '@tests/nativeModuleMocks';
 import {
   BLE_MIDI_CHARACTERISTIC_UUID,
   BLE_MIDI_SERVICE_UUID,
-} from '../../../core/bleMidi/blePackets';
+} from '@/core/protocols/bleMidi/blePackets';
 import { RECONNECT_DELAY_MS } from '../createDeviceLinks';
 import { createNativeBluetooth, type NativeBluetoothOptions } from '../createNativeBluetooth';
 

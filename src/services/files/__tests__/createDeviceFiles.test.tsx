@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { createAppIntegrationMock } from '../../../../tests/nativeModuleMocks';
+import { createAppIntegrationMock } from '@tests/nativeModuleMocks';
 import { createDeviceFiles } from '../createDeviceFiles';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

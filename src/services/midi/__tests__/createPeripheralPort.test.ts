@@ -1,6 +1,6 @@
-import { createManualClock, flushPromises } from '../../../../tests/manualClock';
-import { createMidiTransportMock } from '../../../../tests/nativeModuleMocks';
-import { formatHex, parseHex } from '../../../core/midi/hex';
+import { createManualClock, flushPromises } from '@tests/manualClock';
+import { createMidiTransportMock } from '@tests/nativeModuleMocks';
+import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { createPeripheralPort } from '../createPeripheralPort';
 
 const CONNECTED = { isAdvertising: true, hasCentral: true, centralName: 'Studio Mac', mtu: 23 };

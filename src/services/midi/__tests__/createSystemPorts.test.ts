@@ -1,7 +1,7 @@
-import { createFakeWindows } from '../../../../dev/windows.fake';
-import type { NativeEndpoint } from '../../../../modules/midi-transport/MidiTransportModule';
-import { flushPromises } from '../../../../tests/manualClock';
-import { createMidiTransportMock } from '../../../../tests/nativeModuleMocks';
+import { createFakeWindows } from '@dev/windows.fake';
+import type { NativeEndpoint } from '@modules/midi-transport/MidiTransportModule';
+import { flushPromises } from '@tests/manualClock';
+import { createMidiTransportMock } from '@tests/nativeModuleMocks';
 import { createSystemPorts } from '../createSystemPorts';
 
 function createDevice(attachmentKey: string, overrides: Partial<NativeEndpoint> = {}) {

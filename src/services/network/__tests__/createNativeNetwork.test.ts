@@ -1,5 +1,5 @@
-import { createManualClock, flushPromises } from '../../../../tests/manualClock';
-import { createMidiTransportMock } from '../../../../tests/nativeModuleMocks';
+import { createManualClock, flushPromises } from '@tests/manualClock';
+import { createMidiTransportMock } from '@tests/nativeModuleMocks';
 import { createNativeNetwork } from '../createNativeNetwork';
 
 const PEER = { host: '192.0.2.20', port: 5004 };

@@ -5,7 +5,7 @@ import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import { jsx, jsxs } from 'react/jsx-runtime';
 
 import appConfig from '../../../../app.json';
-import { createShortcutCatalog } from '../../../core/links/shortcutCatalog';
+import { createShortcutCatalog } from '@/core/document/links/shortcutCatalog';
 import { updateWidget } from '../updateWidget.ios';
 
 jest.mock('expo-widgets', () => ({

@@ -1,5 +1,5 @@
-import { flushPromises } from '../../../../tests/manualClock';
-import { createAppIntegrationMock } from '../../../../tests/nativeModuleMocks';
+import { flushPromises } from '@tests/manualClock';
+import { createAppIntegrationMock } from '@tests/nativeModuleMocks';
 import { createNativeWindows } from '../createNativeWindows';
 
 const LINK = 'faderloom://controller/a';

@@ -1,4 +1,4 @@
-import { clamp } from '../../../../core/common/math';
+import { clamp } from '@/core/common/math';
 import {
   centerRect,
   getBounds,
@@ -6,9 +6,9 @@ import {
   insetRect,
   type Rect,
   type Size,
-} from '../../../../core/surface/geometry';
-import type { ButtonVisual } from '../../../../core/surface/visuals';
-import { palette } from '../../../../theme/tokens';
+} from '@/core/surface/geometry';
+import type { ButtonVisual } from '@/core/surface/visuals';
+import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';
 import { applyOpacity, mixWithBlack, getShades } from '../shades';
 import { shrinkTextStyle, type SurfaceTextStyle, wrapText } from '../text';

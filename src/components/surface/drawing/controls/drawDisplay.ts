@@ -1,6 +1,6 @@
-import { clamp } from '../../../../core/common/math';
-import { getBounds, insetRect, type Rect, type Size } from '../../../../core/surface/geometry';
-import type { DisplayVisual } from '../../../../core/surface/visuals';
+import { clamp } from '@/core/common/math';
+import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import type { DisplayVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { drawSevenSegment } from '../sevenSegment';
 import { getShades } from '../shades';

@@ -2,9 +2,9 @@ import {
   ENVELOPE_STAGE_NAMES,
   getEnvelopeGeometry,
   getEnvelopeHandles,
-} from '../../../../core/surface/envelopeGeometry';
-import { insetRect, type Point, type Rect, type Size } from '../../../../core/surface/geometry';
-import type { EnvelopeVisual } from '../../../../core/surface/visuals';
+} from '@/core/surface/envelopeGeometry';
+import { insetRect, type Point, type Rect, type Size } from '@/core/surface/geometry';
+import type { EnvelopeVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { createVerticalGradient } from '../paints';
 import { applyOpacity, getShades } from '../shades';

@@ -1,6 +1,6 @@
-import { getFaderGeometry } from '../../../../core/surface/faderGeometry';
-import { centerRect, getRectCenter, insetRect, type Size } from '../../../../core/surface/geometry';
-import type { FaderVisual } from '../../../../core/surface/visuals';
+import { getFaderGeometry } from '@/core/surface/faderGeometry';
+import { centerRect, getRectCenter, insetRect, type Size } from '@/core/surface/geometry';
+import type { FaderVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { applyOpacity, getShades } from '../shades';
 import type { ControlTheme, FaderShape } from '../themes/ControlTheme';

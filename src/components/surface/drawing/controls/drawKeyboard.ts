@@ -1,7 +1,7 @@
-import { getBounds, insetRect, type Rect, type Size } from '../../../../core/surface/geometry';
-import { getKeyboardGeometry } from '../../../../core/surface/keyboardGeometry';
-import type { KeyboardVisual } from '../../../../core/surface/visuals';
-import { palette } from '../../../../theme/tokens';
+import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import { getKeyboardGeometry } from '@/core/surface/keyboardGeometry';
+import type { KeyboardVisual } from '@/core/surface/visuals';
+import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';
 import { createVerticalGradient } from '../paints';
 import { BLACK, mixWithBlack, getShades, type Shades } from '../shades';

@@ -1,12 +1,12 @@
-import { getBounds, insetRect, type Rect, type Size } from '../../../../core/surface/geometry';
+import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
 import {
   getKeyswitchCell,
   getKeyswitchGeometry,
   getScrollThumbHeight,
   getVisibleKeyswitchRange,
   type KeyswitchGeometry,
-} from '../../../../core/surface/keyswitchGeometry';
-import type { KeyswitchVisual } from '../../../../core/surface/visuals';
+} from '@/core/surface/keyswitchGeometry';
+import type { KeyswitchVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { getShades } from '../shades';
 import type { ControlTheme } from '../themes/ControlTheme';

@@ -1,7 +1,7 @@
-import { clamp } from '../../../../core/common/math';
-import { getPolarPoint, type Size } from '../../../../core/surface/geometry';
-import { getKnobGeometry } from '../../../../core/surface/knobGeometry';
-import type { KnobVisual } from '../../../../core/surface/visuals';
+import { clamp } from '@/core/common/math';
+import { getPolarPoint, type Size } from '@/core/surface/geometry';
+import { getKnobGeometry } from '@/core/surface/knobGeometry';
+import type { KnobVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { getShades } from '../shades';
 import type { ControlTheme, KnobShape } from '../themes/ControlTheme';

@@ -1,5 +1,5 @@
-import { getBounds, insetRect, type Size } from '../../../../core/surface/geometry';
-import type { PadVisual } from '../../../../core/surface/visuals';
+import { getBounds, insetRect, type Size } from '@/core/surface/geometry';
+import type { PadVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { mixWithBlack, getShades } from '../shades';
 import { shrinkTextStyle, wrapText } from '../text';

@@ -6,8 +6,8 @@ import {
   getRectCenter,
   type Rect,
   type Size,
-} from '../../../../core/surface/geometry';
-import type { PanelVisual } from '../../../../core/surface/visuals';
+} from '@/core/surface/geometry';
+import type { PanelVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { createVerticalGradient, getPaint } from '../paints';
 import { applyOpacity, BLACK, mixWithBlack, getShades } from '../shades';

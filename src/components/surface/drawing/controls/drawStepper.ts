@@ -1,13 +1,7 @@
-import {
-  getBounds,
-  getRectCenter,
-  insetRect,
-  type Rect,
-  type Size,
-} from '../../../../core/surface/geometry';
-import { getStepperGeometry } from '../../../../core/surface/stepperGeometry';
-import type { StepperVisual } from '../../../../core/surface/visuals';
-import { palette } from '../../../../theme/tokens';
+import { getBounds, getRectCenter, insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import { getStepperGeometry } from '@/core/surface/stepperGeometry';
+import type { StepperVisual } from '@/core/surface/visuals';
+import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';
 import { getShades, type Shades } from '../shades';
 import type { ControlTheme } from '../themes/ControlTheme';

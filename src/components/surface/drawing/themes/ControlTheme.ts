@@ -1,4 +1,4 @@
-import type { Rect } from '../../../../core/surface/geometry';
+import type { Rect } from '@/core/surface/geometry';
 import type { Painter } from '../Painter';
 import type { Shades } from '../shades';
 import type { SurfaceTextStyle } from '../text';

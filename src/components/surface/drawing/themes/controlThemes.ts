@@ -1,4 +1,4 @@
-import type { ThemeId } from '../../../../core/controller/documentSchema';
+import type { ThemeId } from '@/core/document/documentSchema';
 import type { ControlTheme } from './ControlTheme';
 import { defaultTheme } from './defaultTheme';
 import { minimalTheme } from './minimalTheme';

@@ -1,7 +1,7 @@
-import { mixColors } from '../../../../core/common/color';
-import { clamp } from '../../../../core/common/math';
-import { centerRect, getRectCenter, insetRect } from '../../../../core/surface/geometry';
-import { palette, radii } from '../../../../theme/tokens';
+import { mixColors } from '@/core/common/color';
+import { clamp } from '@/core/common/math';
+import { centerRect, getRectCenter, insetRect } from '@/core/surface/geometry';
+import { palette, radii } from '@/theme/tokens';
 import type { Painter } from '../Painter';
 import { createRadialGradient, createVerticalGradient } from '../paints';
 import { applyOpacity, mixWithBlack, mixWithWhite } from '../shades';

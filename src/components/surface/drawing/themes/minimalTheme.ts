@@ -1,5 +1,5 @@
-import { centerRect } from '../../../../core/surface/geometry';
-import { palette } from '../../../../theme/tokens';
+import { centerRect } from '@/core/surface/geometry';
+import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';
 import { BLACK, WHITE } from '../shades';
 import type { ControlTheme, FaderShape, KnobShape } from './ControlTheme';

@@ -1,7 +1,7 @@
-import { mixColors } from '../../../../core/common/color';
-import { clamp } from '../../../../core/common/math';
-import { centerRect, getPolarPoint } from '../../../../core/surface/geometry';
-import { palette } from '../../../../theme/tokens';
+import { mixColors } from '@/core/common/color';
+import { clamp } from '@/core/common/math';
+import { centerRect, getPolarPoint } from '@/core/surface/geometry';
+import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';
 import { createDiagonalGradient, createVerticalGradient } from '../paints';
 import { applyOpacity, mixWithWhite } from '../shades';

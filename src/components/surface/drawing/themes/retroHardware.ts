@@ -1,4 +1,4 @@
-import { centerRect, getPolarPoint, insetRect } from '../../../../core/surface/geometry';
+import { centerRect, getPolarPoint, insetRect } from '@/core/surface/geometry';
 import type { Painter } from '../Painter';
 import { createDiagonalGradient, createVerticalGradient } from '../paints';
 import { mixWithBlack } from '../shades';

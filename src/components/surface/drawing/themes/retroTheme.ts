@@ -4,7 +4,7 @@ import {
   getRectCenter,
   insetRect,
   type Point,
-} from '../../../../core/surface/geometry';
+} from '@/core/surface/geometry';
 import type { Painter } from '../Painter';
 import { createRadialGradient, createVerticalGradient } from '../paints';
 import { applyOpacity, mixWithBlack, mixWithWhite } from '../shades';

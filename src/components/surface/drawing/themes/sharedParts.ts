@@ -1,5 +1,5 @@
-import { centerRect, getPolarPoint, insetRect, type Rect } from '../../../../core/surface/geometry';
-import { palette } from '../../../../theme/tokens';
+import { centerRect, getPolarPoint, insetRect, type Rect } from '@/core/surface/geometry';
+import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';
 import type { PaintSource } from '../paints';
 import { applyOpacity } from '../shades';

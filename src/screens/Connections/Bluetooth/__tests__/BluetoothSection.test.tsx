@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createDevServices } from '../../../../../dev/createDevServices';
-import { createManualClock } from '../../../../../tests/manualClock';
-import { pressElement } from '../../../../../tests/pressElement';
-import { renderApp } from '../../../../../tests/renderApp';
-import type { BluetoothAvailability } from '../../../../services/bluetooth/BluetoothService';
+import { createDevServices } from '@dev/createDevServices';
+import { createManualClock } from '@tests/manualClock';
+import { pressElement } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
+import type { BluetoothAvailability } from '@/services/bluetooth/BluetoothService';
 import { SCAN_DURATION_MS } from '../useBluetoothScan';
 
 const DENIED_TITLE = 'Bluetooth access is not allowed';

@@ -1,0 +1,198 @@
+import { createDawDocument, createTestDaw } from '@tests/mackieHost';
+import type { DawTemplateId } from '@/core/document/dawStateSchema';
+import { getRectCenter, type Point } from '@/core/surface/geometry';
+import { createPointerRouter, type TouchPhase } from '@/core/surface/pointerRouter';
+import { getDawSettings } from '../dawSettings';
+import { layoutDawSurface } from '../layout/dawLayout';
+import { type DawViewState, INITIAL_VIEW_STATE } from '../layout/elements';
+import { createDawSceneFactory } from '../scene/dawScene';
+import type { DawSceneOptions } from '../scene/sceneContext';
+
+function setUpSurface(options: Partial<DawSceneOptions> = {}, templateId: DawTemplateId = 'logic') {
+  const daw = createTestDaw(templateId);
+  const { device, clock } = daw;
+  const settings = getDawSettings(createDawDocument(templateId));
+  const callbacks = { onOpenAssignment: jest.fn(), onLockedButton: jest.fn() };
+  const router = createPointerRouter();
+  const createScene = createDawSceneFactory({
+    ...{ device, clock, settings, ...callbacks },
+    onChangeView: (change) => (scene = showView(change)),
+    ...options,
+  });
+  function showView(change: Partial<DawViewState>) {
+    const view = { ...INITIAL_VIEW_STATE, ...change };
+    const nextScene = createScene(
+      layoutDawSurface('wide', { width: 1156, height: 745 }, view, settings)
+    );
+    router.setScene(nextScene, clock.getTimeMs());
+    return nextScene;
+  }
+  let scene = showView({});
+
+  const findControl = (label: string) =>
+    scene.controls.find((control) => control.accessibility?.some((part) => part.label === label));
+  const getCenter = (label: string) => getRectCenter(findControl(label)!.frame);
+  const touch = (phase: TouchPhase, point: Point, id = 0) =>
+    router.routeTouches(phase, [{ id, ...point }], clock.getTimeMs());
+  function tapControl(label: string, id = 0) {
+    const center = getCenter(label);
+    touch('down', center, id);
+    touch('up', center, id);
+  }
+  const getVisual = (label: string) => findControl(label)!.getVisual(clock.getTimeMs());
+  return { ...daw, ...callbacks, scene, findControl, getCenter, getVisual, touch, tapControl };
+}
+
+test('grabbing a fader away from its cap sends only the touch', () => {
+  const { touch, getCenter, sentMidi } = setUpSurface();
+  touch('down', getCenter('Fader 2'));
+  expect(sentMidi).toEqual(['90 69 7F']);
+});
+
+test('a drag away from the fader moves it in finer steps', () => {
+  const measureDrag = (sidewaysDistance: number) => {
+    const { touch, getCenter, device } = setUpSurface();
+    const { x, y } = getCenter('Fader 1');
+    touch('down', { x, y });
+    touch('move', { x: x + sidewaysDistance, y: y - 100 });
+    return device.faders.getFaderValue(0);
+  };
+  expect(measureDrag(300)).toBeLessThan(measureDrag(0) / 5);
+});
+
+test.each([
+  ['logic', 'E0 1B 61'],
+  ['ardour', 'E0 08 64'],
+  ['generic', 'E0 1C 63'],
+] as const)("a double tap sends %s's 0 dB while touched", (templateId, expectedMessage) => {
+  const { tapControl, sentMidi } = setUpSurface({}, templateId);
+  tapControl('Fader 1');
+  tapControl('Fader 1');
+  expect(sentMidi.slice(2)).toEqual(['90 68 7F', expectedMessage, '90 68 00']);
+});
+
+test('a swipe along the Mute row presses each Mute once and nothing between them', () => {
+  const { touch, getCenter, sentMidi } = setUpSurface();
+  touch('down', getCenter('Mute 1'));
+  for (const label of ['Select 1', 'Mute 2', 'Select 2', 'Mute 3']) touch('move', getCenter(label));
+  touch('up', getCenter('Mute 3'));
+  expect(sentMidi).toEqual(
+    ['10', '11', '12'].flatMap((note) => [`90 ${note} 7F`, `90 ${note} 00`])
+  );
+});
+
+test('tapping a V-pot pushes it', () => {
+  const { tapControl, sentMidi } = setUpSurface();
+  tapControl('V-pot 3');
+  expect(sentMidi).toEqual(['90 22 7F', '90 22 00']);
+});
+
+test('a V-pot drag sends fewer ticks to a host with coarse steps', () => {
+  const dragVpot = (templateId: DawTemplateId) => {
+    const { touch, getCenter, sentMidi } = setUpSurface({}, templateId);
+    const { x, y } = getCenter('V-pot 1');
+    touch('down', { x, y });
+    touch('move', { x, y: y - 30 });
+    return sentMidi;
+  };
+  expect([dragVpot('generic'), dragVpot('resolve')]).toEqual([['B0 10 0A'], ['B0 10 04']]);
+});
+
+test('a cancelled touch releases a modifier instead of latching it', () => {
+  const { touch, getCenter, sentMidi } = setUpSurface();
+  touch('down', getCenter('Shift'));
+  touch('cancel', getCenter('Shift'));
+  expect(sentMidi).toEqual(['90 46 7F', '90 46 00']);
+});
+
+test('a held modifier survives a tab change and relabels and tints the buttons', () => {
+  const { touch, tapControl, getCenter, getVisual, sentMidi } = setUpSurface();
+  touch('down', getCenter('Shift'));
+  tapControl('Utility tab', 1);
+  expect(getVisual('Undo')).toMatchObject({ label: 'Redo', idleColor: '#FF7A33' });
+  expect(sentMidi).toEqual(['90 46 7F']);
+});
+
+test('a blinking LED alternates every 250 ms', () => {
+  const { receive, clock, getVisual } = setUpSurface();
+  receive('90 08 01');
+  expect(getVisual('Solo 1')).toMatchObject({ isLit: true });
+  clock.advance(250);
+  expect(getVisual('Solo 1')).toMatchObject({ isLit: false });
+});
+
+test('a host message invalidates only the control that shows it', () => {
+  const { receive, scene } = setUpSurface();
+  const invalidate = jest.fn();
+  scene.subscribe(invalidate);
+  receive('E2 00 40');
+  expect(invalidate.mock.calls).toEqual([['fader 2']]);
+});
+
+describe('with the long press', () => {
+  test('a button sends on lift', () => {
+    const { touch, getCenter, sentMidi } = setUpSurface({ assignmentGesture: 'longPress' });
+    touch('down', getCenter('Click'));
+    expect(sentMidi).toEqual([]);
+    touch('up', getCenter('Click'));
+    expect(sentMidi).toEqual(['90 59 7F', '90 59 00']);
+  });
+
+  test('holding a button opens its assignment and sends nothing', () => {
+    const surface = setUpSurface({ assignmentGesture: 'longPress' });
+    surface.touch('down', surface.getCenter('Click'));
+    surface.clock.advance(600);
+    surface.touch('up', surface.getCenter('Click'));
+    expect(surface.onOpenAssignment.mock.calls).toEqual([[0x59]]);
+    expect(surface.sentMidi).toEqual([]);
+  });
+
+  test.each(['Mute 1', 'Rewind', 'Shift', 'Up', 'Marker', 'Cycle'])(
+    '%s sends on touch-down',
+    (label) => {
+      const surface = setUpSurface({ assignmentGesture: 'longPress' });
+      surface.touch('down', surface.getCenter(label));
+      surface.clock.advance(600);
+      expect(surface.sentMidi).toHaveLength(1);
+      expect(surface.onOpenAssignment).not.toHaveBeenCalled();
+    }
+  );
+});
+
+test('Customize mode opens the assignment of a timed button and sends nothing', () => {
+  const { tapControl, onOpenAssignment, sentMidi } = setUpSurface({ assignmentGesture: 'tap' });
+  tapControl('Play');
+  expect(onOpenAssignment.mock.calls).toEqual([[0x5e]]);
+  expect(sentMidi).toEqual([]);
+});
+
+test('without the extended maps a function key is locked and the transport works', () => {
+  const { tapControl, onLockedButton, sentMidi } = setUpSurface(
+    { hasExtendedButtons: false },
+    'generic'
+  );
+  tapControl('F1');
+  tapControl('Play');
+  expect(onLockedButton).toHaveBeenCalledTimes(1);
+  expect(sentMidi).toEqual(['90 5E 7F', '90 5E 00']);
+});
+
+test('without meters a level is not shown', () => {
+  const { receive, scene } = setUpSurface({ showsMeters: false });
+  receive('D0 0C');
+  const meter = scene.controls.find((control) => control.key === 'meter 0')!;
+  expect(meter.getVisual(0)).toMatchObject({ level: 0, isLocked: true });
+});
+
+test('with reduced motion a blinking LED stays lit', () => {
+  const { receive, clock, getVisual } = setUpSurface({ isMotionReduced: true });
+  receive('90 08 01');
+  clock.advance(250);
+  expect(getVisual('Solo 1')).toMatchObject({ isLit: true });
+});
+
+test("a screen reader's activation of a fader sends 0 dB inside a touch", () => {
+  const { findControl, sentMidi } = setUpSurface();
+  findControl('Fader 1')?.accessibility?.[0]?.activate?.();
+  expect(sentMidi).toEqual(['90 68 7F', 'E0 1B 61', '90 68 00']);
+});

@@ -1,0 +1,94 @@
+import { createDawDocument, createTestDaw } from '@tests/mackieHost';
+import { DAW_TEMPLATES, getDawTemplate } from '@/content/daw/dawTemplates';
+import { createEvent } from '@/core/document/createEvent';
+import { getButtonName } from '../buttonMap';
+import { createCheatSheet, searchCheatSheet } from '../cheatSheet';
+import { getDawSettings } from '../dawSettings';
+import { getConflictWarning } from '../eventConflicts';
+import { listConsecutive, NOTES } from '@/core/protocols/mackie/protocol';
+
+describe.each(DAW_TEMPLATES)('$name', (template) => {
+  test('gives every button its own name', () => {
+    const names = listConsecutive(0, NOTES.scrub + 1).map((note) => getButtonName(template, note));
+    expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
+  });
+
+  test('has rows in note order that do not overlap', () => {
+    const notes = template.rows.flatMap((row) => listConsecutive(row.note, row.labels.length));
+    expect(notes).toEqual([...new Set(notes)].sort((first, second) => first - second));
+  });
+
+  test('describes every button that a layer relabels', () => {
+    const notes = template.rows.flatMap((row) => listConsecutive(row.note, row.labels.length));
+    const layerNotes = template.layers.flatMap((layer) => Object.keys(layer.labels).map(Number));
+    expect(notes).toEqual(expect.arrayContaining(layerNotes));
+  });
+});
+
+test.each([
+  ['logic', 0x51, 'Undo'],
+  ['cubase', 0x49, 'Revert'],
+  ['cubase', 0x53, 'Shift'],
+  ['live', 0x4c, 'Undo'],
+  ['waveform', 0x28, 'Pan'],
+  ['waveform', 0x3d, 'Delete'],
+  ['flStudio', 0x54, 'Shift'],
+  ['resolve', 0x36, 'F1'],
+] as const)('%s names note %i %s', (templateId, note, expectedName) => {
+  expect(getButtonName(getDawTemplate(templateId), note)).toBe(expectedName);
+});
+
+test.each([
+  ['an LED', ['90 54 7F'], 'Marker mode'],
+  ['a blinking LED', ['90 65 01'], 'Shuttle mode'],
+  ['the assignment display', ['B0 4B 10', 'B0 4A 31'], 'Insert slot view'],
+])('%s activates a layer', (_description, messages, expectedName) => {
+  const { device, receive } = createTestDaw('logic');
+  receive(...messages);
+  expect(device.getActiveLayers().map((layer) => layer.name)).toEqual([expectedName]);
+});
+
+describe('Cheat Sheet', () => {
+  const listEntries = (templateId, query) => {
+    const sections = createCheatSheet(getDawSettings(createDawDocument(templateId)));
+    return searchCheatSheet(sections, query).flatMap((section) => section.entries);
+  };
+
+  test('finds a button by its function in a layer', () => {
+    expect(listEntries('logic', 'REDO shift')).toEqual([
+      expect.objectContaining({
+        labels: ['Undo'],
+        variants: expect.arrayContaining([{ name: 'Shift', text: 'Redo' }]),
+      }),
+    ]);
+  });
+
+  test('leaves out buttons whose function is unknown', () => {
+    expect(listEntries('resolve', 'F1')).toEqual([]);
+  });
+});
+
+describe('getConflictWarning', () => {
+  const getWarning = (type, fields) =>
+    getConflictWarning(createEvent('event', type, fields), 1, getDawTemplate('cubase'));
+
+  test.each([
+    ['note', { number: 0x49 }, 'the Revert button'],
+    ['note', { number: 0x70 }, 'a touch on the master fader'],
+    ['cc', { number: 17 }, 'V-pot 2'],
+    ['cc', { number: 28, isHighResolution: true }, 'the jog wheel'],
+    ['pitchBend', { channel: 3 }, 'fader 3'],
+    ['mmc', {}, 'SysEx and MMC'],
+  ])('warns that %s %j is read as %s', (type, fields, expectedText) => {
+    expect(getWarning(type, fields)).toContain(expectedText);
+  });
+
+  test.each([
+    ['note', { channel: 10 }],
+    ['cc', { number: 7 }],
+    ['pitchBend', { channel: 10 }],
+    ['osc', {}],
+  ])('accepts %s %j', (type, fields) => {
+    expect(getWarning(type, fields)).toBeUndefined();
+  });
+});

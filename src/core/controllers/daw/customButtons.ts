@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import type { DawTemplate } from '@/content/daw/DawTemplate';
+import { createEvent } from '@/core/document/createEvent';
+import { type CustomButton, customButtonSchema } from '@/core/document/dawStateSchema';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { eventSchema } from '@/core/document/eventValidation';
+import { labelSchema } from '@/core/document/fieldSchemas';
+import { getButtonName } from './buttonMap';
+import { updateDawState } from './dawSettings';
+
+/** The Mackie Control protocol uses channels 1 to 9, so the host cannot misread this one. */
+const FREE_CHANNEL = 16;
+
+/** What a custom button must satisfy to be saved. */
+export const customButtonFormSchema = customButtonSchema.extend({
+  label: labelSchema.regex(/\S/, { error: 'Enter a label.' }),
+  events: z.array(eventSchema).min(1, { error: 'Add an event for this button to send.' }),
+});
+
+/** A starting point that is safe to send: the button's own note number, on a free channel. */
+export function createCustomButton(
+  eventId: string,
+  template: DawTemplate,
+  note: number
+): CustomButton {
+  return {
+    label: getButtonName(template, note),
+    color: template.color,
+    events: [
+      createEvent(eventId, 'note', { channel: FREE_CHANNEL, number: note, receives: false }),
+    ],
+  };
+}
+
+/** An undefined `button` returns `note` to its function in the template. */
+export function setCustomButton(
+  document: ControllerDocument,
+  note: number,
+  button: CustomButton | undefined
+): ControllerDocument {
+  const customButtons = { ...document.daw?.customButtons };
+  if (button) customButtons[note] = button;
+  else delete customButtons[note];
+  return updateDawState(document, { customButtons });
+}

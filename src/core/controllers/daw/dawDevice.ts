@@ -1,0 +1,218 @@
+import type { ButtonLayer } from '@/content/daw/DawTemplate';
+import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { Hold } from '@/core/runtime/output/MessageOutput';
+import { MAX_7_BIT, SYSEX_START } from '@/core/protocols/midi/messages';
+import { createEventPlayer } from '../modular/eventPlayer';
+import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
+import { createIndicatorAnimation } from './animation';
+import { getButtonName, type HostContext, listActiveLayers } from './buttonMap';
+import { type ButtonControls, createButtons } from './buttons';
+import type { MackiePart, ReportChange } from './changes';
+import { getDawSettings } from './dawSettings';
+import { decodeHostMessage, type HostCommands } from '@/core/protocols/mackie/decoder';
+import {
+  encodeButtonPress,
+  encodeButtonRelease,
+  encodeJogRotation,
+  encodeVpotRotation,
+} from '@/core/protocols/mackie/encoder';
+import { createFaders, type FaderControls } from './faders';
+import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
+import {
+  createSerialNumber,
+  encodeConnectionQuery,
+  getHandshakeReply,
+  type SurfaceIdentity,
+} from './handshake';
+import { createIndicators, type IndicatorReader } from './indicators';
+import { createMeters, type MeterReading } from './meters';
+import { FADER_COUNT, getModelId } from '@/core/protocols/mackie/protocol';
+
+export interface DawDevice extends DeviceModel {
+  type: 'daw';
+  indicators: IndicatorReader;
+  faders: FaderControls;
+  buttons: ButtonControls;
+  getMeter: (stripIndex: number) => MeterReading;
+  /** The template's layers whose conditions hold now, strongest first. */
+  getActiveLayers: () => readonly ButtonLayer[];
+  /** The name of a modifier that a finger or a latch holds, such as "Shift". */
+  getHeldModifierName: () => string | undefined;
+  /** True from the host's first message on this connection until it goes offline. */
+  isHostOnline: () => boolean;
+  onHostChange: (listener: () => void) => Unsubscribe;
+  turnVpot: (stripIndex: number, tickCount: number) => void;
+  turnJog: (tickCount: number) => void;
+  /** Asks the host to resend its state. */
+  requestRefresh: () => void;
+  /** LEDs blink and meters decay, on a timer, only while a listener exists. */
+  subscribe: (listener: ReportChange) => Unsubscribe;
+}
+
+/** One Mackie Control: what the host has shown on it, and what the user holds. */
+export function createDawDevice(
+  initialDocument: ControllerDocument,
+  context: DeviceContext
+): DawDevice {
+  const { clock, midi } = context;
+  let document = initialDocument;
+  let settings = getDawSettings(document);
+  let activeLayers: readonly ButtonLayer[] = [];
+  let isHostOnline = false;
+  const changes = createListeners<[MackiePart, number]>();
+  const hostChanges = createListeners();
+  const serialNumber = createSerialNumber(document.controller.id);
+  const eventPlayer = createEventPlayer(context);
+
+  const reportChange: ReportChange = (part, index) => {
+    if (part === 'button' || part === 'digits') updateLayers();
+    changes.emit(part, index);
+  };
+  const indicators = createIndicators(reportChange);
+  const faders = createFaders(midi, reportChange);
+  const meters = createMeters(clock, () => settings.template.holdsMeters === true, reportChange);
+  const isModifier = (note: number): boolean =>
+    settings.template.modifierNotes.includes(note) && !settings.customButtons[note];
+  const buttons = createButtons({ clock, sendPress, isModifier, reportChange });
+  const animation = createIndicatorAnimation(clock, indicators.blinkingNotes, meters, changes.emit);
+
+  const hostContext: HostContext = {
+    // A custom button does not send its note, so the host does not know that it is held.
+    isButtonHeld: (note) => buttons.isButtonHeld(note) && !settings.customButtons[note],
+    getLed: indicators.getLed,
+    getAssignmentText: () => formatSegmentDigits(indicators.getAssignmentDigits()),
+  };
+
+  const hostCommands: HostCommands = {
+    setFaderValue: faders.setFaderValue,
+    setLed: indicators.setLed,
+    setRing: indicators.setRing,
+    setDigit: indicators.setDigit,
+    writeDisplay: indicators.writeDisplay,
+    setStripColor: indicators.setStripColor,
+    setMeterLevel: meters.setMeterLevel,
+    setOverload: meters.setOverload,
+    clearSurface() {
+      for (let index = 0; index < FADER_COUNT; index++) faders.setFaderValue(index, 0);
+      indicators.clear();
+      meters.clear();
+    },
+  };
+
+  function updateLayers(): void {
+    const layers = listActiveLayers(settings.template, hostContext);
+    const isUnchanged =
+      layers.length === activeLayers.length &&
+      layers.every((layer, index) => layer === activeLayers[index]);
+    if (isUnchanged) return;
+    activeLayers = layers;
+    changes.emit('layers', 0);
+  }
+
+  function sendPress(note: number): Hold {
+    const events = settings.customButtons[note]?.events;
+    if (!events) return midi.sendHeld([encodeButtonPress(note)], [encodeButtonRelease(note)]);
+    const { baseChannel } = document.controller;
+    return eventPlayer.press({ events, baseChannel, min: 0, max: MAX_7_BIT });
+  }
+
+  function setHostOnline(isOnline: boolean): void {
+    if (isOnline === isHostOnline) return;
+    isHostOnline = isOnline;
+    hostChanges.emit();
+  }
+
+  function getIdentity(): SurfaceIdentity {
+    return { modelId: getModelId(settings.model, settings.isExtender), serialNumber };
+  }
+
+  function requestRefresh(): void {
+    midi.send([encodeConnectionQuery(getIdentity())]);
+  }
+
+  function releaseAll(): void {
+    faders.releaseAll();
+    buttons.releaseAll();
+    eventPlayer.cancelDelayed();
+  }
+
+  return {
+    type: 'daw',
+    indicators,
+    buttons,
+    faders: {
+      ...faders,
+      touchFader(faderIndex) {
+        buttons.preventLatching();
+        faders.touchFader(faderIndex);
+      },
+    },
+    getMeter: meters.getMeter,
+    getActiveLayers: () => activeLayers,
+    getHeldModifierName() {
+      const note = settings.template.modifierNotes.find(hostContext.isButtonHeld);
+      return note === undefined ? undefined : getButtonName(settings.template, note);
+    },
+    isHostOnline: () => isHostOnline,
+    onHostChange: hostChanges.subscribe,
+    requestRefresh,
+    releaseAll,
+    cancelScheduledOutput: eventPlayer.cancelDelayed,
+    // A host would read All Notes Off as V-pot or pedal data, or record it.
+    listPanicChannels: () => [],
+
+    turnVpot(stripIndex, tickCount) {
+      buttons.preventLatching();
+      midi.sendRelative(`vpot ${stripIndex}`, tickCount, (sum) =>
+        encodeVpotRotation(stripIndex, sum)
+      );
+    },
+    turnJog(tickCount) {
+      buttons.preventLatching();
+      midi.sendRelative('jog', tickCount, encodeJogRotation);
+    },
+    subscribe(listener) {
+      const unsubscribe = changes.subscribe(listener);
+      const removeView = animation.addView();
+      return () => {
+        unsubscribe();
+        removeView();
+      };
+    },
+
+    receiveMidi(message) {
+      const reply = message[0] === SYSEX_START && getHandshakeReply(message, getIdentity());
+      if (reply) midi.send([reply]);
+      const result = decodeHostMessage(message, hostCommands);
+      if (result !== 'ignored') setHostOnline(result === 'applied');
+      animation.resumeTimer();
+    },
+    setDocument(nextDocument) {
+      const previousModelId = getIdentity().modelId;
+      // A held note can mean something else afterwards: Shift is Undo in Cubase.
+      const isRemapped =
+        nextDocument.daw !== document.daw ||
+        nextDocument.controller.templateId !== document.controller.templateId;
+      if (isRemapped) releaseAll();
+      document = nextDocument;
+      settings = getDawSettings(document);
+      updateLayers();
+      // The host learns a new model id only from a new handshake.
+      if (getIdentity().modelId !== previousModelId) requestRefresh();
+    },
+    handleConnect() {
+      releaseAll();
+      requestRefresh();
+    },
+    handleDisconnect() {
+      releaseAll();
+      meters.clear();
+      setHostOnline(false);
+    },
+    dispose() {
+      animation.stopTimer();
+      eventPlayer.cancelDelayed();
+    },
+  };
+}

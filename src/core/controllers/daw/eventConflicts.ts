@@ -1,0 +1,69 @@
+import type { DawTemplate } from '@/content/daw/DawTemplate';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { eventSchema } from '@/core/document/eventValidation';
+import {
+  CONTROL_CHANGE,
+  MAX_7_BIT,
+  NOTE_OFF,
+  NOTE_ON,
+  PITCH_BEND,
+  SYSEX_START,
+} from '@/core/protocols/midi/messages';
+import { encodeEvent } from '../modular/encodeEvent';
+import { getButtonName } from './buttonMap';
+import {
+  FADER_COUNT,
+  FADER_TOUCH_BASE_NOTE,
+  JOG_CONTROLLER,
+  MASTER_FADER_INDEX,
+  NOTES,
+  PEDAL_CONTROLLER,
+  STRIP_COUNT,
+  VPOT_BASE_CONTROLLER,
+} from '@/core/protocols/mackie/protocol';
+
+const OTHER_CHANNEL_ADVICE = 'Use a channel from 10 to 16, unless you want that.';
+
+function describeFader(faderIndex: number): string {
+  return faderIndex === MASTER_FADER_INDEX ? 'the master fader' : `fader ${faderIndex + 1}`;
+}
+
+function describeNote(note: number, template: DawTemplate): string | undefined {
+  if (note <= NOTES.scrub) return `the ${getButtonName(template, note)} button`;
+  if (note < FADER_TOUCH_BASE_NOTE) return 'a foot switch';
+  const faderIndex = note - FADER_TOUCH_BASE_NOTE;
+  return faderIndex < FADER_COUNT ? `a touch on ${describeFader(faderIndex)}` : undefined;
+}
+
+function describeController(controller: number): string | undefined {
+  if (controller === JOG_CONTROLLER) return 'the jog wheel';
+  if (controller === PEDAL_CONTROLLER) return 'the pedal';
+  const stripIndex = controller - VPOT_BASE_CONTROLLER;
+  return stripIndex >= 0 && stripIndex < STRIP_COUNT ? `V-pot ${stripIndex + 1}` : undefined;
+}
+
+/** The Mackie Control input that `message` is identical to, if any. */
+function describeInput(message: Uint8Array, template: DawTemplate): string | undefined {
+  const [status = 0, data1 = 0] = message;
+  if (status === NOTE_ON || status === NOTE_OFF) return describeNote(data1, template);
+  if (status === CONTROL_CHANGE) return describeController(data1);
+  const faderIndex = status - PITCH_BEND;
+  return faderIndex >= 0 && faderIndex < FADER_COUNT ? describeFader(faderIndex) : undefined;
+}
+
+/** A warning for the user when the host would misread `event` on the Mackie Control port. */
+export function getConflictWarning(
+  event: ControlEvent,
+  baseChannel: number,
+  template: DawTemplate
+): string | undefined {
+  if (event.type === 'osc' || !event.sends || !eventSchema.safeParse(event).success) {
+    return undefined;
+  }
+  const messages = encodeEvent(event, { baseChannel, min: 0, max: MAX_7_BIT }, [1]);
+  if (messages[0]?.[0] === SYSEX_START) {
+    return 'Most DAWs ignore SysEx and MMC on a Mackie Control port, and in Ardour they stop the displays until you reconnect.';
+  }
+  const input = messages.map((message) => describeInput(message, template)).find(Boolean);
+  return input && `Your DAW will read this as ${input}. ${OTHER_CHANNEL_ADVICE}`;
+}

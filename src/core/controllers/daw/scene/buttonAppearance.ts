@@ -1,0 +1,102 @@
+import type { ButtonVisual } from '@/core/surface/visuals';
+import { getButtonName, isStripButton } from '../buttonMap';
+import type { DawDevice } from '../dawDevice';
+import { NOTES, STRIP_COUNT } from '@/core/protocols/mackie/protocol';
+import type { SceneContext } from './sceneContext';
+
+export const STATE_COLORS = {
+  record: '#FF4D4F',
+  solo: '#FFD43B',
+  mute: '#38C8F2',
+  select: '#F5F5F6',
+} as const;
+
+export type ButtonAppearance = Pick<ButtonVisual, 'label' | 'icon' | 'color' | 'idleColor'>;
+
+/** In note order, eight notes each. */
+const STRIP_BUTTONS = [
+  { label: 'Rec', color: STATE_COLORS.record },
+  { label: 'Solo', color: STATE_COLORS.solo },
+  { label: 'Mute', color: STATE_COLORS.mute },
+  { label: 'Sel', color: STATE_COLORS.select },
+];
+
+const COLORS_BY_NAME: Record<string, string | undefined> = {
+  Play: '#3DDC84',
+  Stop: '#94949C',
+  Record: STATE_COLORS.record,
+  Solo: STATE_COLORS.solo,
+  'Clear Solo': STATE_COLORS.solo,
+  'Solo Defeat': STATE_COLORS.solo,
+};
+
+/** Buttons that an icon names, with the text that remains. */
+const SYMBOLS_BY_NAME: Record<string, { icon: string; label: string } | undefined> = {
+  'Bank Left': { icon: 'chevron-double-left', label: 'Bank' },
+  'Bank Right': { icon: 'chevron-double-right', label: 'Bank' },
+  'Channel Left': { icon: 'chevron-left', label: 'Channel' },
+  'Channel Right': { icon: 'chevron-right', label: 'Channel' },
+  'Previous Marker': { icon: 'skip-previous', label: 'Marker' },
+  'Next Marker': { icon: 'skip-next', label: 'Marker' },
+  Rewind: { icon: 'rewind', label: '' },
+  Forward: { icon: 'fast-forward', label: '' },
+  Stop: { icon: 'stop', label: '' },
+  Play: { icon: 'play', label: '' },
+  Record: { icon: 'record', label: '' },
+  Up: { icon: 'menu-up', label: '' },
+  Down: { icon: 'menu-down', label: '' },
+  Left: { icon: 'menu-left', label: '' },
+  Right: { icon: 'menu-right', label: '' },
+};
+
+/** Icons above the labels of the buttons beside the transport. */
+const MODE_ICONS_BY_NAME: Record<string, string | undefined> = {
+  Marker: 'map-marker-outline',
+  Nudge: 'arrow-left-right',
+  Cycle: 'repeat',
+  Loop: 'repeat',
+  Repeat: 'repeat',
+  Drop: 'tray-arrow-down',
+  Punch: 'tray-arrow-down',
+  Autopunch: 'tray-arrow-down',
+  Replace: 'swap-horizontal',
+  Click: 'metronome',
+  Metronome: 'metronome',
+  Solo: 'headphones',
+  'Clear Solo': 'headphones-off',
+  Snap: 'magnet',
+  Home: 'page-first',
+  End: 'page-last',
+};
+
+/** The label that an active layer gives `note`, if any. */
+export function findLayerLabel(device: DawDevice, note: number): string | undefined {
+  return device.getActiveLayers().find((layer) => note in layer.labels)?.labels[note];
+}
+
+/** The host never sends labels or button colors: they follow from the template and its layers. */
+export function getButtonAppearance(
+  { device, settings }: SceneContext,
+  note: number
+): ButtonAppearance {
+  const { template, customButtons } = settings;
+  const customButton = customButtons[note];
+  if (customButton) return { label: customButton.label, color: customButton.color };
+
+  const stripButton = isStripButton(note) && STRIP_BUTTONS[Math.floor(note / STRIP_COUNT)];
+  if (stripButton) {
+    return { ...stripButton, idleColor: device.indicators.getStripColor(note % STRIP_COUNT) };
+  }
+
+  const layerLabel = findLayerLabel(device, note);
+  const name = layerLabel ?? getButtonName(template, note);
+  const color = COLORS_BY_NAME[name] ?? template.color;
+  const isModeButton = note >= NOTES.marker && note < NOTES.rewind;
+  return {
+    label: name,
+    icon: isModeButton ? MODE_ICONS_BY_NAME[name] : undefined,
+    ...SYMBOLS_BY_NAME[name],
+    color,
+    idleColor: layerLabel !== undefined || name === 'Record' ? color : 'neutral',
+  };
+}

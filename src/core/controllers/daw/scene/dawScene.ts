@@ -1,0 +1,120 @@
+import { createListeners } from '@/core/common/listeners';
+import type { Size } from '@/core/surface/geometry';
+import type { SurfaceScene } from '@/core/surface/scene';
+import type { MackiePart } from '../changes';
+import type { DawElement } from '../layout/elements';
+import { createButtonControl, createTimecodeControl } from './buttonControls';
+import type { DawVisual } from './dawVisuals';
+import { createJogControl, createVpotControl } from './rotaryControls';
+import type { DawControl, DawSceneOptions, DawSceneSource, SceneContext } from './sceneContext';
+import {
+  createDisplayControl,
+  createFaderControl,
+  createMeterControl,
+  createStripBackground,
+} from './stripControls';
+import { createViewSwitchControl } from './viewSwitchControl';
+
+export type CreateDawScene = (
+  layout: Size & { elements: readonly DawElement[] }
+) => SurfaceScene<DawVisual>;
+
+/** A surface with every feature and no screen around it. */
+const DEFAULT_OPTIONS: DawSceneOptions = {
+  showsMeters: true,
+  hasExtendedButtons: true,
+  isMotionReduced: false,
+  assignmentGesture: 'none',
+  onChangeView: () => undefined,
+  onOpenAssignment: () => undefined,
+  onLockedButton: () => undefined,
+};
+
+function createControl(context: SceneContext, element: DawElement): DawControl {
+  const { frame } = element;
+  const createDecoration = (visual: DawVisual): DawControl => ({
+    key: `${element.kind} ${frame.x} ${frame.y}`,
+    frame,
+    sources: [],
+    getVisual: () => visual,
+  });
+  switch (element.kind) {
+    case 'button':
+      return createButtonControl(context, element.note, frame);
+    case 'fader':
+      return createFaderControl(context, element.index, element);
+    case 'vpot':
+      return createVpotControl(context, element.index, frame);
+    case 'meter':
+      return createMeterControl(context, element.index, frame);
+    case 'display':
+      return createDisplayControl(context, element.index, frame);
+    case 'strip':
+      return createStripBackground(context, element);
+    case 'timecode':
+      return createTimecodeControl(context, frame);
+    case 'jog':
+      return createJogControl(context, frame);
+    case 'viewSwitch':
+      return createViewSwitchControl(context, element, frame);
+    case 'heading':
+      return createDecoration({ kind: 'heading', text: element.text });
+    case 'card':
+    case 'bezel':
+    case 'masterLabel':
+      return createDecoration({ kind: element.kind });
+  }
+}
+
+/** The keys of the controls to redraw, by device part and index. */
+function indexKeysBySource(controls: readonly DawControl[]): Map<MackiePart, string[][]> {
+  const keysByPart = new Map<MackiePart, string[][]>();
+  for (const { key, sources } of controls) {
+    for (const [part, index] of sources) {
+      const keysByIndex = keysByPart.get(part) ?? [];
+      (keysByIndex[index] ??= []).push(key);
+      keysByPart.set(part, keysByIndex);
+    }
+  }
+  return keysByPart;
+}
+
+/**
+ * Returns a function from layouts to scenes. An element that two successive layouts share keeps
+ * its control, so a finger stays on a fader or a modifier while another one changes the tab.
+ */
+export function createDawSceneFactory(
+  options: DawSceneSource & Partial<DawSceneOptions>
+): CreateDawScene {
+  const localChanges = createListeners<[string]>();
+  const context: SceneContext = { ...DEFAULT_OPTIONS, ...options, invalidate: localChanges.emit };
+  let controlsByElement = new Map<string, DawControl>();
+
+  return ({ width, height, elements }) => {
+    const previousControls = controlsByElement;
+    controlsByElement = new Map(
+      elements.map((element) => {
+        const signature = JSON.stringify(element);
+        return [signature, previousControls.get(signature) ?? createControl(context, element)];
+      })
+    );
+    const controls = [...controlsByElement.values()];
+    const keysByPart = indexKeysBySource(controls);
+    return {
+      width,
+      height,
+      controls,
+      subscribe(invalidate) {
+        const unsubscribeLocal = localChanges.subscribe(invalidate);
+        const unsubscribeDevice = options.device.subscribe((part, index) => {
+          const keys = keysByPart.get(part)?.[index];
+          if (keys) for (const key of keys) invalidate(key);
+        });
+        return () => {
+          unsubscribeLocal();
+          unsubscribeDevice();
+        };
+      },
+    };
+  };
+}

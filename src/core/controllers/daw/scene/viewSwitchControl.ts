@@ -1,0 +1,51 @@
+import type { Rect } from '@/core/surface/geometry';
+import { createPressBehavior } from '@/core/surface/pressBehavior';
+import type { ViewSwitch } from '../layout/elements';
+import type { DawVisual } from './dawVisuals';
+import type { DawControl, SceneContext } from './sceneContext';
+
+export function createViewSwitchControl(
+  { device, settings, onChangeView }: SceneContext,
+  viewSwitch: ViewSwitch,
+  frame: Rect
+): DawControl {
+  const { label, accessibilityLabel = label, icon, look, isSelected, hidesModifiers } = viewSwitch;
+  const { color, modifierNotes } = settings.template;
+  const activate = (): void => onChangeView(viewSwitch.change);
+  const getModifierText = (): string | undefined => {
+    const name = hidesModifiers ? device.getHeldModifierName() : undefined;
+    return name && `${name} on`;
+  };
+
+  function getVisual(): DawVisual {
+    if (look !== 'button') return { kind: look, label, color, isSelected };
+    const modifierText = getModifierText();
+    return {
+      kind: 'button',
+      style: 'standard',
+      label: modifierText ?? label,
+      icon,
+      color,
+      idleColor: 'neutral',
+      hasIndicator: false,
+      isLit: isSelected || modifierText !== undefined,
+      isTouched: false,
+    };
+  }
+
+  return {
+    key: `view ${accessibilityLabel}`,
+    frame,
+    sources: hidesModifiers ? modifierNotes.map((note) => ['button', note] as const) : [],
+    behavior: createPressBehavior({ onPress: activate }),
+    getVisual,
+    accessibility: [
+      {
+        label: accessibilityLabel,
+        role: 'switch',
+        activate,
+        getState: () => ({ isChecked: isSelected, text: getModifierText() }),
+      },
+    ],
+  };
+}

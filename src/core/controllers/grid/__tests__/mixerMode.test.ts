@@ -1,0 +1,51 @@
+import { createTestLaunchpad } from '@tests/launchpad';
+
+const MUTE_BUTTON = 39;
+
+function createConnectedLaunchpad() {
+  const launchpad = createTestLaunchpad();
+  launchpad.command('10 01');
+  return { ...launchpad, isMixer: () => launchpad.device.getSnapshot().isMixer };
+}
+
+test('the fader layout means Mixer, even without a toggle', () => {
+  const { command, isMixer } = createConnectedLaunchpad();
+  command('00 0D');
+  expect(isMixer()).toBe(true);
+});
+
+test('late answers to two quick toggles end in Session', () => {
+  const { device, command, isMixer } = createConnectedLaunchpad();
+  device.selectMode('mixer');
+  device.selectMode('session');
+  command('00 0D');
+  command('00 00');
+  expect(isMixer()).toBe(false);
+});
+
+test('leaving the faders for a requested page of switches stays in Mixer', () => {
+  const { device, command, isMixer } = createConnectedLaunchpad();
+  command('00 0D');
+  device.pressButton(MUTE_BUTTON)?.release();
+  command('00 00');
+  expect(isMixer()).toBe(true);
+});
+
+test('follows a host that returns to a known Session button color', () => {
+  const { device, command, isMixer } = createConnectedLaunchpad();
+  command('14 15 01');
+  device.selectMode('mixer');
+  command('14 09 01');
+  command('14 15 01');
+  expect(isMixer()).toBe(false);
+  command('14 09 01');
+  expect(isMixer()).toBe(true);
+});
+
+test('ignores a Session button color that is the same in both modes', () => {
+  const { device, command, isMixer } = createConnectedLaunchpad();
+  command('14 15 01');
+  device.selectMode('mixer');
+  command('14 15 01');
+  expect(isMixer()).toBe(true);
+});

@@ -1,0 +1,48 @@
+import type { Led } from './leds';
+import { getPaletteRgb, packRgb } from '@/core/protocols/launchpad/palette';
+
+const STATIC = 0;
+const FLASHING = 1;
+const PULSING = 2;
+/** By lighting type; the last is RGB. */
+const ENTRY_LENGTHS = [3, 4, 3, 5];
+
+function decodeEntry(data: Uint8Array, offset: number): Led {
+  const type = data[offset];
+  const first = data[offset + 2] ?? 0;
+  const second = data[offset + 3] ?? 0;
+  if (type === STATIC || type === PULSING) {
+    return { rgb: getPaletteRgb(first), isPulsing: type === PULSING && first !== 0 };
+  }
+  if (type === FLASHING) {
+    const flashRgb = first === 0 && second === 0 ? undefined : getPaletteRgb(first);
+    return { rgb: getPaletteRgb(second), isPulsing: false, flashRgb };
+  }
+  return { rgb: packRgb(first, second, data[offset + 4] ?? 0), isPulsing: false };
+}
+
+/** Returns undefined when an entry of `data` is truncated or has an unknown type. */
+function listEntryOffsets(data: Uint8Array): number[] | undefined {
+  const offsets: number[] = [];
+  let offset = 0;
+  while (offset < data.length) {
+    offsets.push(offset);
+    offset += ENTRY_LENGTHS[data[offset] ?? 0] ?? Infinity;
+  }
+  return offset === data.length ? offsets : undefined;
+}
+
+/** Applies all entries of an LED lighting command to `bank`, or none. Returns whether it did. */
+export function applyLightingCommand(
+  bank: Led[],
+  data: Uint8Array,
+  markLed: (ledId: number) => void
+): boolean {
+  const offsets = listEntryOffsets(data) ?? [];
+  for (const offset of offsets) {
+    const ledId = data[offset + 1] ?? 0;
+    bank[ledId] = decodeEntry(data, offset);
+    markLed(ledId);
+  }
+  return offsets.length > 0;
+}

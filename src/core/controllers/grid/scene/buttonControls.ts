@@ -1,0 +1,190 @@
+import type { GridDeviceState } from '../gridState';
+import { isFlashPhase, isLedLit, type Led } from '../leds';
+import { getActiveModeButton, getVisibleLed } from '../lighting';
+import { getLocalButton } from '../localButtons';
+import { GRID_SIZE, LOGO_LED, SIDE_BUTTONS } from '@/core/protocols/launchpad/protocol';
+import { listRotatedSideButtons, listRotatedTopButtons } from '../rotation';
+import type { Rect, Size } from '@/core/surface/geometry';
+import type { ButtonVisual } from '@/core/surface/visuals';
+import { CONTROL_HUES } from '@/core/common/color';
+import {
+  createHeldPress,
+  getLedColor,
+  getLedKey,
+  getTextPixelVisual,
+  type GridControl,
+  type GridControlContext,
+  isTextShown,
+} from './sceneContext';
+import type { GridButtonVisual, HostLampVisual } from './gridVisuals';
+
+type ButtonFace = Pick<ButtonVisual, 'label' | 'detail' | 'icon'>;
+
+interface ButtonSpec {
+  buttonId: number;
+  frame: Rect;
+  name: string;
+  getFace: () => ButtonFace;
+}
+
+const [DEFAULT_BUTTON_COLOR] = CONTROL_HUES;
+
+/** In screen order. */
+const TOP_BUTTON_FACES: readonly (ButtonFace & { name: string })[] = [
+  { name: 'Up', label: '', icon: 'menu-up' },
+  { name: 'Down', label: '', icon: 'menu-down' },
+  { name: 'Left', label: '', icon: 'menu-left' },
+  { name: 'Right', label: '', icon: 'menu-right' },
+  { name: 'Session button', label: 'Session' },
+  { name: 'Note button', label: 'Note' },
+  { name: 'Custom button', label: 'Custom' },
+  { name: 'Capture MIDI', label: 'Capture', icon: 'circle-outline' },
+];
+
+/** In the order of SIDE_BUTTONS. */
+const MIXER_FUNCTIONS = [
+  'Volume',
+  'Pan',
+  'Send A',
+  'Send B',
+  'Stop Clip',
+  'Mute',
+  'Solo',
+  'Record Arm',
+];
+
+const SHORT_NAMES: Record<string, string> = {
+  Volume: 'Vol',
+  'Send A': 'Snd A',
+  'Send B': 'Snd B',
+  'Stop Clip': 'Stop',
+  'Record Arm': 'Arm',
+};
+const MIN_FULL_NAME_WIDTH = 70;
+const MIN_TWO_LINE_HEIGHT = 30;
+
+/** Shows both meanings where they fit, because only the host knows which one applies. */
+function getSideFace(
+  state: GridDeviceState,
+  buttonId: number,
+  sceneNumber: number,
+  { width, height }: Size
+): ButtonFace {
+  const localButton = getLocalButton(state, buttonId);
+  if (localButton) return { label: localButton.label };
+  const scene = `▶ ${sceneNumber}`;
+  const fullName = MIXER_FUNCTIONS[SIDE_BUTTONS.indexOf(buttonId)] ?? '';
+  const mixerFunction = (width < MIN_FULL_NAME_WIDTH && SHORT_NAMES[fullName]) || fullName;
+  const [label, detail] = state.isMixer ? [mixerFunction, scene] : [scene, mixerFunction];
+  return height < MIN_TWO_LINE_HEIGHT ? { label } : { label, detail };
+}
+
+function createButtonControl(context: GridControlContext, spec: ButtonSpec): GridControl {
+  const { device, isMotionReduced } = context;
+  const { state } = device;
+  const { buttonId, frame, name, getFace } = spec;
+  const key = getLedKey(buttonId);
+  const press = createHeldPress(context, key, () => device.pressButton(buttonId));
+  const getLed = (): Led => getVisibleLed(state, buttonId);
+  const isFlashing = (): boolean => !isMotionReduced && getLed().flashRgb !== undefined;
+  const isSelected = (): boolean =>
+    getActiveModeButton(state) === buttonId || getLocalButton(state, buttonId)?.isSelected === true;
+
+  function getVisual(timeMs: number): GridButtonVisual {
+    const { rgb, flashRgb = rgb } = getLed();
+    const showsFlash = !isFlashing() || isFlashPhase(device.beatClock.getBeatPosition(timeMs));
+    const ledRgb = showsFlash ? flashRgb : rgb;
+    const ledColor = ledRgb === 0 ? undefined : getLedColor(device, ledRgb);
+    const localButton = getLocalButton(state, buttonId);
+    const isLit = isSelected();
+    return {
+      kind: 'gridButton',
+      outlineColor: isLit ? undefined : ledColor,
+      isDimmed: localButton !== undefined && !localButton.applyAction,
+      button: {
+        ...getFace(),
+        kind: 'button',
+        style: 'standard',
+        color: ledColor ?? DEFAULT_BUTTON_COLOR,
+        idleColor: 'neutral',
+        hasIndicator: false,
+        isLit,
+        isTouched: press.isTouched(),
+      },
+    };
+  }
+
+  return {
+    key,
+    frame,
+    getVisual,
+    behavior: press.behavior,
+    isAnimating: isFlashing,
+    accessibility: [
+      {
+        label: name,
+        role: 'switch',
+        activate: press.activate,
+        getState: () => ({
+          isChecked: isSelected() || isLedLit(getLed()),
+          text: getLocalButton(state, buttonId)?.label ?? (state.isMixer ? getFace().label : ''),
+        }),
+      },
+    ],
+  };
+}
+
+function createTopButtons(context: GridControlContext): GridControl[] {
+  const { state } = context.device;
+  const buttonIds = listRotatedTopButtons(context.rotation);
+  return context.layout.topButtons.flatMap((frame, index) => {
+    const buttonId = buttonIds[index];
+    const face = TOP_BUTTON_FACES[index];
+    if (buttonId === undefined || !face) return [];
+    const getFace = (): ButtonFace => {
+      const label = getLocalButton(state, buttonId)?.label;
+      return label ? { label } : { icon: face.icon, label: face.label };
+    };
+    return createButtonControl(context, { buttonId, frame, name: face.name, getFace });
+  });
+}
+
+function createSideButtons(context: GridControlContext): GridControl[] {
+  const { device, layout } = context;
+  const buttonIds = listRotatedSideButtons(context.rotation);
+  return layout.sideButtons.map((frame, index) => {
+    const buttonId = buttonIds[index] ?? 0;
+    const getFace = (): ButtonFace => getSideFace(device.state, buttonId, index + 1, frame);
+    const name = `Scene ${index + 1}`;
+    const control = createButtonControl(context, { buttonId, frame, name, getFace });
+    return {
+      ...control,
+      getVisual: (timeMs) =>
+        layout.hasSideColumn && isTextShown(device)
+          ? getTextPixelVisual(device, GRID_SIZE - 1 - index, GRID_SIZE)
+          : control.getVisual(timeMs),
+    };
+  });
+}
+
+/** Takes the position of the hardware's logo, and shows its LED. */
+function createHostLamp({ device }: GridControlContext, frame: Rect): GridControl {
+  const { state } = device;
+  function getVisual(): HostLampVisual {
+    if (!state.hasHost) return { kind: 'hostLamp', status: 'waiting' };
+    if (state.isInterrupted) return { kind: 'hostLamp', status: 'lost' };
+    const { rgb } = getVisibleLed(state, LOGO_LED);
+    const ledColor = rgb === 0 ? undefined : getLedColor(device, rgb);
+    return { kind: 'hostLamp', status: 'connected', ledColor };
+  }
+  return { key: getLedKey(LOGO_LED), frame, getVisual };
+}
+
+export function createButtonControls(context: GridControlContext): GridControl[] {
+  const { logo } = context.layout;
+  return [
+    ...createTopButtons(context),
+    ...createSideButtons(context),
+    ...(logo ? [createHostLamp(context, logo)] : []),
+  ];
+}

@@ -1,0 +1,25 @@
+import type { SurfaceScene } from '@/core/surface/scene';
+import { getFaderKey, getLedKey, type GridControl, type GridControlContext } from './sceneContext';
+import type { GridVisual } from './gridVisuals';
+
+export function createGridScene(
+  { device, layout, touchChanges }: GridControlContext,
+  controls: readonly GridControl[]
+): SurfaceScene<GridVisual> {
+  return {
+    width: layout.width,
+    height: layout.height,
+    controls,
+    subscribe(invalidate) {
+      const invalidateAll = (): void => controls.forEach(({ key }) => invalidate(key));
+      const unsubscribes = [
+        touchChanges.subscribe(invalidate),
+        device.onLedChange((ledId) => invalidate(getLedKey(ledId))),
+        device.onFaderChange((faderIndex) => invalidate(getFaderKey(faderIndex))),
+        device.onRedraw(invalidateAll),
+        device.scroller.onStep(invalidateAll),
+      ];
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

@@ -1,0 +1,228 @@
+import { carriesValue } from '@/core/document/eventProperties';
+import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
+import { isTouchTrigger } from '@/core/document/eventTriggers';
+import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
+import type { DeviceContext } from '@/core/runtime/DeviceModel';
+import { createDelayQueue } from './delayQueue';
+import { encodeEvent, encodeEventOff, encodeEventTicks } from './encodeEvent';
+import { getEventAddress } from './eventAddress';
+import type { EventScope } from './eventValues';
+
+type Messages = readonly Uint8Array[];
+
+/** An ordered event list with what its events inherit. */
+export interface EventSource extends EventScope {
+  events: readonly ControlEvent[];
+}
+
+/** Returns the positions at which an event is to be sent, or undefined to skip it. */
+export type PositionSelector = (event: ControlEvent) => readonly number[] | undefined;
+
+export type SendListener<TSource> = (
+  source: TSource,
+  event: ControlEvent,
+  messages: Messages
+) => void;
+
+/**
+ * Sends event lists in order. An event's `delayMs` counts from the event before it, so it also
+ * delays those after it.
+ */
+export interface EventPlayer<TSource extends EventSource = EventSource> {
+  /**
+   * A momentary press: sends the `press` and `change` events at `position`, 1 by default. The
+   * hold ends the notes, turns the `change` events off and sends the `release` events.
+   */
+  press: (source: TSource, position?: number) => Hold;
+  /** Like `press`, but only the notes are held, so nothing else is undone by a release. */
+  latch: (source: TSource) => Hold;
+  /** Turns the `change` events off and sends the `release` events. Pass the hold of `latch`. */
+  unlatch: (source: TSource, latchHold: Hold | undefined) => void;
+  /** Sends values through the throttle. A note is struck and ended at once. */
+  sendValues: (source: TSource, selectPositions: PositionSelector) => void;
+  /** Sends `tickCount` to the relative CC events. */
+  sendTicks: (source: TSource, tickCount: number) => void;
+  /** Sends nothing now. The hold sends the selected values, as a spring control does. */
+  holdValues: (source: TSource, selectPositions: PositionSelector) => Hold;
+  /** Sends what `encode` returns for each event, unthrottled. Returns the count of messages. */
+  sendEncoded: (source: TSource, encode: (event: ControlEvent) => Messages) => number;
+  /** Drops the delayed events. Delayed releases are sent now, so that no note is left sounding. */
+  cancelDelayed: () => void;
+}
+
+const ON_TRIGGERS: readonly EventTrigger[] = ['press', 'change'];
+
+export function isRelativeEvent(event: ControlEvent): boolean {
+  return event.type === 'cc' && event.relativeMode !== undefined;
+}
+
+function combineReleases(releases: (() => void)[]): Hold {
+  return { release: () => releases.splice(0).forEach((release) => release()) };
+}
+
+/** Calls `visit` for the sending events that `isIncluded` accepts. Returns the last delay. */
+function visitEvents(
+  source: EventSource,
+  isIncluded: (event: ControlEvent) => boolean,
+  visit: (event: ControlEvent, delayMs: number) => void
+): number {
+  let delayMs = 0;
+  for (const event of source.events) {
+    if (!event.sends || !isIncluded(event)) continue;
+    delayMs += event.delayMs ?? 0;
+    visit(event, delayMs);
+  }
+  return delayMs;
+}
+
+const isOnEvent = (event: ControlEvent): boolean => ON_TRIGGERS.includes(event.trigger);
+const isReleaseEvent = (event: ControlEvent): boolean => event.trigger === 'release';
+const isValueEvent = (event: ControlEvent): boolean => !isTouchTrigger(event.trigger);
+
+/** `onSend` is told of every absolute value that is sent, so that other controls can follow it. */
+export function createEventPlayer<TSource extends EventSource = EventSource>(
+  { clock, midi, osc }: DeviceContext,
+  onSend?: SendListener<TSource>
+): EventPlayer<TSource> {
+  const queue = createDelayQueue(clock);
+  const getOutput = (event: ControlEvent): MessageOutput => (event.type === 'osc' ? osc : midi);
+
+  /** Sends `onMessages` after `delayMs`. Returns a function that schedules `offMessages`. */
+  function holdMessages(
+    source: TSource,
+    event: ControlEvent,
+    [onMessages, offMessages]: [Messages, Messages],
+    delayMs: number
+  ): (releaseDelayMs: number) => void {
+    let hold: Hold | undefined;
+    queue.schedule(() => {
+      hold = getOutput(event).sendHeld(onMessages, offMessages);
+      onSend?.(source, event, onMessages);
+    }, delayMs);
+    return (releaseDelayMs) =>
+      queue.scheduleRelease(() => {
+        hold?.release();
+        onSend?.(source, event, offMessages);
+      }, releaseDelayMs);
+  }
+
+  /** Holds an event for as long as the control is on: both edges have the same delay. */
+  function holdEvent(source: TSource, event: ControlEvent, position: number, delayMs: number) {
+    const onMessages = encodeEvent(event, source, [position]);
+    const offMessages = encodeEventOff(event, source);
+    const release = holdMessages(source, event, [onMessages, offMessages], delayMs);
+    return () => release(delayMs);
+  }
+
+  function sendOnce(
+    source: TSource,
+    event: ControlEvent,
+    messages: Messages,
+    delayMs: number
+  ): void {
+    const offMessages = event.type === 'note' ? encodeEventOff(event, source) : [];
+    if (offMessages.length > 0 && messages[0]?.[2]) {
+      holdMessages(source, event, [messages, offMessages], delayMs)(delayMs);
+      return;
+    }
+    queue.schedule(() => {
+      getOutput(event).send(messages);
+      onSend?.(source, event, messages);
+    }, delayMs);
+  }
+
+  /** The `release` events are registered at the press, so that a reconnect can still send them. */
+  function holdReleaseEvent(source: TSource, event: ControlEvent): (delayMs: number) => void {
+    const messages = encodeEvent(event, source, [0]);
+    if (event.type === 'note' && messages[0]?.[2]) {
+      return (delayMs) => sendOnce(source, event, messages, delayMs);
+    }
+    return holdMessages(source, event, [[], messages], 0);
+  }
+
+  return {
+    press(source, position = 1) {
+      const releases: (() => void)[] = [];
+      const lastDelayMs = visitEvents(source, isOnEvent, (event, delayMs) => {
+        releases.push(holdEvent(source, event, position, delayMs));
+      });
+      const pressEndMs = clock.getTimeMs() + lastDelayMs;
+      visitEvents(source, isReleaseEvent, (event, delayMs) => {
+        const release = holdReleaseEvent(source, event);
+        releases.push(() => release(Math.max(0, pressEndMs - clock.getTimeMs()) + delayMs));
+      });
+      return combineReleases(releases);
+    },
+
+    latch(source) {
+      const releases: (() => void)[] = [];
+      visitEvents(source, isOnEvent, (event, delayMs) => {
+        if (event.type === 'note') releases.push(holdEvent(source, event, 1, delayMs));
+        else sendOnce(source, event, encodeEvent(event, source, [1]), delayMs);
+      });
+      return combineReleases(releases);
+    },
+
+    unlatch(source, latchHold) {
+      latchHold?.release();
+      const lastDelayMs = visitEvents(source, isOnEvent, (event, delayMs) => {
+        const isEndedByHold = event.type === 'note' && latchHold !== undefined;
+        if (!isEndedByHold) sendOnce(source, event, encodeEventOff(event, source), delayMs);
+      });
+      visitEvents(source, isReleaseEvent, (event, delayMs) =>
+        sendOnce(source, event, encodeEvent(event, source, [0]), lastDelayMs + delayMs)
+      );
+    },
+
+    sendValues(source, selectPositions) {
+      visitEvents(source, isValueEvent, (event, delayMs) => {
+        const positions = selectPositions(event);
+        if (!positions) return;
+        const messages = encodeEvent(event, source, positions);
+        if (event.type === 'note' || !carriesValue(event)) {
+          sendOnce(source, event, messages, delayMs);
+          return;
+        }
+        queue.schedule(() => {
+          // The key is the address, so of two controls on one parameter the newest value wins.
+          getOutput(event).sendAbsolute(getEventAddress(event, source.baseChannel), messages);
+          onSend?.(source, event, messages);
+        }, delayMs);
+      });
+    },
+
+    sendTicks(source, tickCount) {
+      visitEvents(source, isValueEvent, (event, delayMs) => {
+        if (!isRelativeEvent(event)) return;
+        const encode = (sum: number): Messages => encodeEventTicks(event, source, sum);
+        queue.schedule(() => midi.sendRelative(event, tickCount, encode), delayMs);
+      });
+    },
+
+    holdValues(source, selectPositions) {
+      const releases: (() => void)[] = [];
+      visitEvents(source, isValueEvent, (event, delayMs) => {
+        const positions = selectPositions(event);
+        if (!positions || event.type === 'note' || !carriesValue(event)) return;
+        const release = holdMessages(source, event, [[], encodeEvent(event, source, positions)], 0);
+        releases.push(() => release(delayMs));
+      });
+      return combineReleases(releases);
+    },
+
+    sendEncoded(source, encode) {
+      let messageCount = 0;
+      let delayMs = 0;
+      for (const event of source.events) {
+        const messages = event.sends ? encode(event) : [];
+        if (messages.length === 0) continue;
+        delayMs += event.delayMs ?? 0;
+        messageCount += messages.length;
+        sendOnce(source, event, messages, delayMs);
+      }
+      return messageCount;
+    },
+
+    cancelDelayed: queue.cancel,
+  };
+}

@@ -1,0 +1,171 @@
+import { getLsbNumber } from '@/core/document/eventProperties';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
+import { SYSEX_START } from '@/core/protocols/midi/messages';
+import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
+import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
+import { type EventAddress, getEventAddress } from '../eventAddress';
+import type { ModuleState } from '../moduleState';
+import { createMidiValueDecoder } from './midiValueDecoder';
+
+/** Undefined when the message has no value, as with constant OSC arguments. */
+export type FeedbackValue = number | string | undefined;
+
+/** `valueIndex` counts the value arguments of an OSC message, and is otherwise 0. */
+export type FeedbackReceiver = (value: FeedbackValue, valueIndex: number) => void;
+
+/** A module does not receive what it sends itself. A binding without an owner receives everything. */
+type BindingOwner = ModuleState | undefined;
+
+interface Binding<TPayload> {
+  owner: BindingOwner;
+  receive: (payload: TPayload) => void;
+}
+
+/** Finds the receivers of a message by its address, in constant time. */
+export interface AddressIndex {
+  bind: (owner: BindingOwner, event: ControlEvent, receive: FeedbackReceiver) => void;
+  receiveMidi: (message: Uint8Array) => void;
+  receiveOsc: (packet: Uint8Array) => void;
+  /** Delivers what `sender` has sent to every other owner on the same address. */
+  receiveSent: (sender: ModuleState, event: ControlEvent, messages: readonly Uint8Array[]) => void;
+}
+
+/** OSC floats have 32 bits, so a value does not come back exactly as it was sent. */
+export function isSameValue(first: FeedbackValue, second: FeedbackValue): boolean {
+  if (typeof first !== 'number' || typeof second !== 'number') return first === second;
+  return Math.fround(first) === Math.fround(second);
+}
+
+function addBinding<TKey, TBinding>(
+  map: Map<TKey, TBinding[]>,
+  key: TKey,
+  binding: TBinding
+): void {
+  const bindings = map.get(key);
+  if (bindings) bindings.push(binding);
+  else map.set(key, [binding]);
+}
+
+function createOscReceiver(event: ControlEvent, receive: FeedbackReceiver) {
+  const expectedArguments = event.oscArguments ?? [];
+  const constants = expectedArguments.map(({ oscArgType, constant }) =>
+    oscArgType === 's' && constant !== undefined ? String(constant) : constant
+  );
+  const valueIndexes = constants.flatMap((constant, index) =>
+    constant === undefined ? index : []
+  );
+  return (args: readonly OscValue[]): void => {
+    const isAddressed = constants.every(
+      (constant, index) => constant === undefined || isSameValue(constant, args[index]?.value)
+    );
+    if (!isAddressed) return;
+    if (valueIndexes.length === 0) receive(undefined, 0);
+    valueIndexes.forEach((argumentIndex, valueIndex) => {
+      const value = args[argumentIndex]?.value;
+      if (value !== undefined) receive(value, valueIndex);
+    });
+  };
+}
+
+function createSysexReceiver(template: readonly number[], receive: FeedbackReceiver) {
+  const valueOffset = template.indexOf(SYSEX_VALUE_PLACEHOLDER);
+  return (message: Uint8Array): void => {
+    const isMatch = template.every(
+      (byte, offset) => byte === SYSEX_VALUE_PLACEHOLDER || byte === message[offset]
+    );
+    if (isMatch) receive(message[valueOffset], 0);
+  };
+}
+
+export function createAddressIndex(baseChannel: number): AddressIndex {
+  const midiBindings = new Map<EventAddress, Binding<number>[]>();
+  const oscBindings = new Map<string, Binding<readonly OscValue[]>[]>();
+  const sysexBindingsByLength = new Map<number, Binding<Uint8Array>[]>();
+  // Shared by both directions: a host may send an LSB alone, after an MSB that was sent from here.
+  const lastValues = new Map<EventAddress, number>();
+  let currentSender: ModuleState | undefined;
+
+  function notifyBindings<TPayload>(
+    bindings: Binding<TPayload>[] | undefined,
+    payload: TPayload
+  ): void {
+    if (!bindings) return;
+    for (const { owner, receive } of bindings) {
+      // A latched note outlasts another module's Note Off, which the output holds back.
+      const isSkipped = currentSender && (owner === currentSender || owner?.latchHold);
+      if (!isSkipped) receive(payload);
+    }
+  }
+
+  function dispatchValue(address: number, value: number): void {
+    lastValues.set(address, value);
+    notifyBindings(midiBindings.get(address), value);
+  }
+
+  // Each direction has its own RPN and NRPN selection.
+  const decodeReceived = createMidiValueDecoder(dispatchValue);
+  const decodeSent = createMidiValueDecoder(dispatchValue);
+
+  function dispatchMidi(message: Uint8Array, decode: (message: Uint8Array) => void): void {
+    if (message[0] === SYSEX_START)
+      notifyBindings(sysexBindingsByLength.get(message.length), message);
+    else decode(message);
+  }
+
+  function receiveOsc(packet: Uint8Array): void {
+    for (const { address, args } of decodeOscPacket(packet)) {
+      const addresses = isOscPattern(address)
+        ? [...oscBindings.keys()].filter(createOscAddressMatcher(address))
+        : [address];
+      for (const match of addresses) notifyBindings(oscBindings.get(match), args);
+    }
+  }
+
+  function bindChannelMessage(
+    owner: BindingOwner,
+    event: ControlEvent,
+    receive: FeedbackReceiver
+  ): void {
+    const address = getEventAddress(event, baseChannel);
+    const bindAt = (boundAddress: EventAddress, convert: (value: number) => number): void =>
+      addBinding(midiBindings, boundAddress, {
+        owner,
+        receive: (value) => receive(convert(value), 0),
+      });
+    const isParameter = event.type === 'rpn' || event.type === 'nrpn';
+    if (event.type === 'cc' && event.isHighResolution) {
+      const lsbAddress = getEventAddress({ ...event, number: getLsbNumber(event) }, baseChannel);
+      bindAt(address, (msb) => msb << 7);
+      bindAt(lsbAddress, (lsb) => ((lastValues.get(address) ?? 0) << 7) | lsb);
+    } else {
+      bindAt(address, (value) => (isParameter && !event.isHighResolution ? value >> 7 : value));
+    }
+  }
+
+  return {
+    bind(owner, event, receive) {
+      if (event.type === 'osc') {
+        const binding = { owner, receive: createOscReceiver(event, receive) };
+        addBinding(oscBindings, event.oscAddress ?? '', binding);
+      } else if (event.type === 'sysex') {
+        const template = parseSysexTemplate(event.sysexHex ?? '') ?? [];
+        const binding = { owner, receive: createSysexReceiver(template, receive) };
+        addBinding(sysexBindingsByLength, template.length, binding);
+      } else {
+        bindChannelMessage(owner, event, receive);
+      }
+    },
+    receiveMidi: (message) => dispatchMidi(message, decodeReceived),
+    receiveOsc,
+    receiveSent(sender, event, messages) {
+      currentSender = sender;
+      if (event.type !== 'osc') {
+        for (const message of messages) dispatchMidi(message, decodeSent);
+      } else if (oscBindings.get(event.oscAddress ?? '')?.some(({ owner }) => owner !== sender)) {
+        messages.forEach(receiveOsc);
+      }
+      currentSender = undefined;
+    },
+  };
+}

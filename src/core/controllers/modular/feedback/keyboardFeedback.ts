@@ -1,0 +1,54 @@
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import type { ModuleRegistry } from '../moduleRegistry';
+import { getFirstNote, type KeyboardChannel, type ModuleState } from '../moduleState';
+import type { AddressIndex } from './addressIndex';
+
+function listKeyboardsWithNote(channel: KeyboardChannel, note: number): ModuleState[] {
+  const cached = channel.keyboardsByNote.get(note);
+  if (cached) return cached;
+  const keyboards = channel.keyboards.filter((state) => {
+    const keyIndex = note - getFirstNote(state);
+    return keyIndex >= 0 && keyIndex < (state.module.keyboard?.keyCount ?? 0);
+  });
+  channel.keyboardsByNote.set(note, keyboards);
+  return keyboards;
+}
+
+function bindChannel(
+  index: AddressIndex,
+  registry: ModuleRegistry,
+  event: ControlEvent
+): KeyboardChannel {
+  const channel: KeyboardChannel = { notes: new Set(), keyboards: [], keyboardsByNote: new Map() };
+  for (let note = 0; note <= MAX_7_BIT; note++) {
+    index.bind(undefined, { ...event, number: note }, (velocity) => {
+      if (velocity === 0) channel.notes.delete(note);
+      else channel.notes.add(note);
+      listKeyboardsWithNote(channel, note).forEach(registry.notifyChange);
+    });
+  }
+  return channel;
+}
+
+/** Lights the keys of the notes that the host or any module plays on a keyboard's channels. */
+export function bindKeyboardFeedback(
+  index: AddressIndex,
+  registry: ModuleRegistry,
+  baseChannel: number
+): void {
+  const channels = new Map<number, KeyboardChannel>();
+  for (const state of registry.listStates()) {
+    const { keyboard, events } = state.module;
+    if (!keyboard) continue;
+    state.channels = events
+      .filter((event) => event.type === 'note' && event.receives)
+      .map((event) => {
+        const channelNumber = event.channel ?? baseChannel;
+        const channel = channels.get(channelNumber) ?? bindChannel(index, registry, event);
+        channels.set(channelNumber, channel);
+        channel.keyboards.push(state);
+        return channel;
+      });
+  }
+}

@@ -1,0 +1,85 @@
+import { carriesValue } from '@/core/document/eventProperties';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { MAX_EVENTS_PER_MODULE } from '@/core/document/limits';
+import { type EventAddress, getEventAddress } from '../eventAddress';
+import { getEventValue } from '../eventValues';
+import type { ModuleRegistry } from '../moduleRegistry';
+import type { ModuleState } from '../moduleState';
+import { type AddressIndex, type FeedbackValue, isSameValue } from './addressIndex';
+
+interface AddressedValue {
+  address: EventAddress;
+  value: FeedbackValue;
+}
+
+interface EntrySequence {
+  entryIndex: number;
+  steps: (AddressedValue & { event: ControlEvent })[];
+}
+
+function endsWithSequence(
+  history: readonly AddressedValue[],
+  { steps }: EntrySequence,
+  ignoresVelocity: boolean
+): boolean {
+  return steps.every(({ address, value, event }, stepIndex) => {
+    const received = history[history.length - steps.length + stepIndex];
+    if (received?.address !== address) return false;
+    return isSameValue(received.value, value) || (ignoresVelocity && event.type === 'note');
+  });
+}
+
+/**
+ * Selects the entry whose `press` events arrive in order. The longest sequence wins. Velocity
+ * counts only where entries differ in nothing else.
+ */
+export function bindKeyswitchFeedback(
+  index: AddressIndex,
+  registry: ModuleRegistry,
+  state: ModuleState
+): void {
+  const { keyswitch } = state.module;
+  if (!keyswitch || keyswitch.mode === 'hold') return;
+  const scope = registry.createSource(state);
+  const sequences = keyswitch.entries
+    .map(({ events }, entryIndex) => ({
+      entryIndex,
+      steps: events
+        .filter((event) => event.receives && event.trigger === 'press')
+        .map((event) => ({
+          event,
+          address: getEventAddress(event, scope.baseChannel),
+          value: carriesValue(event) ? getEventValue(event, scope, 1) : undefined,
+        })),
+    }))
+    .sort((first, second) => second.steps.length - first.steps.length);
+  const history: AddressedValue[] = [];
+
+  function receive(received: AddressedValue, candidates: readonly EntrySequence[]): void {
+    history.push(received);
+    if (history.length > MAX_EVENTS_PER_MODULE) history.shift();
+    const matches = candidates.filter((sequence) => endsWithSequence(history, sequence, true));
+    const match =
+      matches.length === 1
+        ? matches[0]
+        : matches.find((sequence) => endsWithSequence(history, sequence, false));
+    // A latched entry stays selected, because its notes are still sounding.
+    if (!match || state.isQueuedForSend || state.latchHold) return;
+    state.selectedIndex = match.entryIndex;
+    registry.notifyChange(state);
+  }
+
+  const candidatesByAddress = new Map<EventAddress, EntrySequence[]>();
+  for (const sequence of sequences) {
+    sequence.steps.forEach(({ address, event }, stepIndex) => {
+      const candidates = candidatesByAddress.get(address) ?? [];
+      if (stepIndex === sequence.steps.length - 1) candidates.push(sequence);
+      if (candidatesByAddress.has(address)) return;
+      candidatesByAddress.set(address, candidates);
+      index.bind(state, event, (value) => {
+        const isNoteOff = event.type === 'note' && value === 0;
+        if (!isNoteOff) receive({ address, value }, candidates);
+      });
+    });
+  }
+}

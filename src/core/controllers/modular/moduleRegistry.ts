@@ -1,0 +1,73 @@
+import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { EventSource } from './eventPlayer';
+import { createModuleState, type ModuleState } from './moduleState';
+import { isToggle } from './moduleValues';
+import { applyStoredValues, getStoredValues } from './storedValues';
+
+export interface ModuleEventSource extends EventSource {
+  state: ModuleState;
+}
+
+/** The states of the modules of every page. */
+export interface ModuleRegistry {
+  /** In document order. */
+  listStates: () => readonly ModuleState[];
+  findState: (moduleId: string) => ModuleState | undefined;
+  /** The other toggles of the exclusive group of `state`. */
+  listGroupPeers: (state: ModuleState) => ModuleState[];
+  /** `events` defaults to the module's own. */
+  createSource: (state: ModuleState, events?: readonly ControlEvent[]) => ModuleEventSource;
+  /** Keeps the state, and where it still fits the value, of each module that keeps its id. */
+  setDocument: (document: ControllerDocument) => void;
+  notifyChange: (state: ModuleState) => void;
+  onChange: (listener: (moduleId: string) => void) => Unsubscribe;
+}
+
+function replaceModule(state: ModuleState, module: ControlModule): void {
+  const previous = state.module;
+  const keepsValue =
+    previous.kind === module.kind && previous.defaultValues.join() === module.defaultValues.join();
+  const values = keepsValue ? getStoredValues(state) : undefined;
+  const keepsOctave = JSON.stringify(previous.keyboard) === JSON.stringify(module.keyboard);
+  const octaveShift = keepsOctave ? state.octaveShift : 0;
+  Object.assign(state, createModuleState(module), { octaveShift });
+  if (values) applyStoredValues(state, values);
+}
+
+export function createModuleRegistry(): ModuleRegistry {
+  let states: ModuleState[] = [];
+  let statesById = new Map<string, ModuleState>();
+  let groupedStates: ModuleState[] = [];
+  let baseChannel = 1;
+  const changes = createListeners<[string]>();
+
+  return {
+    listStates: () => states,
+    findState: (moduleId) => statesById.get(moduleId),
+    listGroupPeers(state) {
+      const group = state.module.exclusiveGroup;
+      if (!group) return [];
+      return groupedStates.filter((peer) => peer !== state && peer.module.exclusiveGroup === group);
+    },
+    createSource(state, events = state.module.events) {
+      return { state, events, baseChannel, min: state.module.min, max: state.module.max };
+    },
+    setDocument({ controller, pages }) {
+      baseChannel = controller.baseChannel;
+      states = pages
+        .flatMap((page) => page.modules)
+        .map((module) => {
+          const state = statesById.get(module.id) ?? createModuleState(module);
+          if (state.module !== module) replaceModule(state, module);
+          return state;
+        });
+      statesById = new Map(states.map((state) => [state.module.id, state]));
+      groupedStates = states.filter(({ module }) => module.exclusiveGroup && isToggle(module));
+    },
+    notifyChange: (state) => changes.emit(state.module.id),
+    onChange: changes.subscribe,
+  };
+}

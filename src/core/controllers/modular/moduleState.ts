@@ -1,0 +1,96 @@
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { Hold } from '@/core/runtime/output/MessageOutput';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import { getDefaultPositions } from './moduleValues';
+
+/** A host that rounds differently echoes a value one 7-bit step away. */
+const ECHO_TOLERANCE = 1.5 / MAX_7_BIT;
+
+/** The sounding notes of one channel, which all keyboards on it share. */
+export interface KeyboardChannel {
+  notes: Set<number>;
+  keyboards: ModuleState[];
+  /** The keyboards that have a key for a note. Filled on demand. */
+  keyboardsByNote: Map<number, ModuleState[]>;
+}
+
+/** The live, mutable state of one module. Every window that shows the module shares it. */
+export interface ModuleState {
+  module: ControlModule;
+  /** One per axis, in 0..1. They stay fractional, whatever the resolution of the events. */
+  positions: readonly number[];
+  /** Where the user last put each axis. */
+  userPositions: readonly number[];
+  /** Feedback that arrived during a touch, by axis. */
+  deferredPositions: (number | undefined)[];
+  touchCount: number;
+  /** The value waits for its turn in a paced recall, so feedback for it is out of date. */
+  isQueuedForSend: boolean;
+  /** Holds the notes of a toggle that is on, or of a latched keyswitch entry. */
+  latchHold?: Hold;
+  /** Keyswitch: the index of the selected entry. */
+  selectedIndex?: number;
+  /** Display: the last string received, or the caption until a value arrives. */
+  text?: string;
+  /** Keyboard: the distance from `firstNote`, in octaves. */
+  octaveShift: number;
+  /** Keyboard: one entry per finger. */
+  pressedNotes: number[];
+  /** Keyboard: each channel that it receives. */
+  channels: readonly KeyboardChannel[];
+}
+
+export function createModuleState(module: ControlModule): ModuleState {
+  const positions = getDefaultPositions(module);
+  const defaultIndex = module.defaultValues[0] ?? 0;
+  const hasDefaultEntry =
+    module.keyswitch?.mode === 'tap' && module.keyswitch.entries[defaultIndex];
+  return {
+    module,
+    positions,
+    userPositions: positions,
+    deferredPositions: [],
+    touchCount: 0,
+    isQueuedForSend: false,
+    selectedIndex: hasDefaultEntry ? defaultIndex : undefined,
+    text: module.kind === 'display' ? module.caption : undefined,
+    octaveShift: 0,
+    pressedNotes: [],
+    channels: [],
+  };
+}
+
+export function getPosition(state: ModuleState, axisIndex = 0): number {
+  return state.positions[axisIndex] ?? 0;
+}
+
+/** The note of a keyboard's lowest key. */
+export function getFirstNote({ module, octaveShift }: ModuleState): number {
+  return (module.keyboard?.firstNote ?? 0) + octaveShift * 12;
+}
+
+export function setOctaveShift(state: ModuleState, octaveShift: number): void {
+  state.octaveShift = octaveShift;
+  for (const { keyboardsByNote } of state.channels) keyboardsByNote.clear();
+}
+
+/** Where a drag starts. It ignores the rounding of an echo, which would add up over many drags. */
+export function getDragOrigin(state: ModuleState, axisIndex = 0): number {
+  const position = getPosition(state, axisIndex);
+  const userPosition = state.userPositions[axisIndex] ?? position;
+  return Math.abs(position - userPosition) <= ECHO_TOLERANCE ? userPosition : position;
+}
+
+/** A copy of the positions in which one axis is at `position`. */
+export function replacePosition(state: ModuleState, axisIndex: number, position: number): number[] {
+  const positions = state.positions.slice();
+  positions[axisIndex] = position;
+  return positions;
+}
+
+/** Whether every key of a keyboard stays within notes 0..127 at `octaveShift`. */
+export function canShiftOctave({ keyboard }: ControlModule, octaveShift: number): boolean {
+  if (!keyboard) return false;
+  const firstNote = keyboard.firstNote + octaveShift * 12;
+  return firstNote >= 0 && firstNote + keyboard.keyCount - 1 <= MAX_7_BIT;
+}

@@ -1,0 +1,106 @@
+import { clamp, normalizeValue, scalePosition } from '@/core/common/math';
+import { AXIS_TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlModule, ModuleStep } from '@/core/document/moduleSchema';
+
+// A position is a value's fraction of the module's range. A travel is the fraction of the way
+// along the control. They differ only with a step list, whose values need not be evenly spaced.
+
+function getAxisCount(module: ControlModule): number {
+  return AXIS_TRIGGERS_BY_KIND[module.kind]?.length ?? 1;
+}
+
+/** The axis that `event` follows. Undefined for a `change` event, which follows all of them. */
+export function findAxisIndex(module: ControlModule, event: ControlEvent): number | undefined {
+  const axisIndex = AXIS_TRIGGERS_BY_KIND[module.kind]?.indexOf(event.trigger) ?? -1;
+  return axisIndex === -1 ? undefined : axisIndex;
+}
+
+/** The part of a module's `positions` that `event` sends. */
+export function selectEventPositions(
+  module: ControlModule,
+  event: ControlEvent,
+  positions: readonly number[]
+): readonly number[] {
+  const axisIndex = findAxisIndex(module, event);
+  return axisIndex === undefined ? positions : [positions[axisIndex] ?? 0];
+}
+
+export function getRawValue(module: ControlModule, position: number): number {
+  return scalePosition(position, module.min, module.max);
+}
+
+/** The middle value maps to exactly 0.5, so that a 7-bit module centers a 14-bit pitch bend. */
+export function getValuePosition(module: ControlModule, value: number): number {
+  const isMiddle = value === getRawValue(module, 0.5) && value !== module.max;
+  return isMiddle ? 0.5 : normalizeValue(value, module.min, module.max);
+}
+
+/** Momentary buttons, pads and keys have no value to keep, store or recall. */
+export function isMomentary(module: ControlModule): boolean {
+  if (module.kind === 'button') return module.buttonMode !== 'toggle' && !hasStepList(module);
+  return module.kind === 'pad' || module.kind === 'keyboard';
+}
+
+export function isToggle(module: ControlModule): boolean {
+  return module.kind === 'button' && module.buttonMode === 'toggle' && !hasStepList(module);
+}
+
+export function hasStepList({ stepList }: ControlModule): boolean {
+  return stepList !== undefined && stepList.length > 1;
+}
+
+/** Undefined for a continuous control. */
+export function getStepCount(module: ControlModule): number | undefined {
+  if (hasStepList(module)) return module.stepList?.length;
+  return module.steps ?? (module.kind === 'stepper' ? module.max - module.min + 1 : undefined);
+}
+
+/** The count of values that one increment moves between. */
+export function getIncrementCount(module: ControlModule): number {
+  return Math.max(2, getStepCount(module) ?? module.max - module.min + 1);
+}
+
+/** The index of the step nearest to `position`. A continuous control has one step per value. */
+export function getStepIndex(module: ControlModule, position: number): number {
+  if (!hasStepList(module)) return Math.round(position * (getIncrementCount(module) - 1));
+  const value = getRawValue(module, position);
+  const distances = (module.stepList ?? []).map((step) => Math.abs(step.value - value));
+  return distances.indexOf(Math.min(...distances));
+}
+
+export function getStepPosition(module: ControlModule, stepIndex: number): number {
+  const lastIndex = getIncrementCount(module) - 1;
+  const index = clamp(stepIndex, 0, lastIndex);
+  const step = hasStepList(module) ? module.stepList?.[index] : undefined;
+  return step ? normalizeValue(step.value, module.min, module.max) : index / lastIndex;
+}
+
+export function findStep(module: ControlModule, position: number): ModuleStep | undefined {
+  return hasStepList(module) ? module.stepList?.[getStepIndex(module, position)] : undefined;
+}
+
+export function quantizePosition(module: ControlModule, position: number): number {
+  if (getStepCount(module) === undefined) return position;
+  return getStepPosition(module, getStepIndex(module, position));
+}
+
+export function convertPositionToTravel(module: ControlModule, position: number): number {
+  if (!hasStepList(module)) return position;
+  return getStepIndex(module, position) / (getIncrementCount(module) - 1);
+}
+
+export function convertTravelToPosition(module: ControlModule, travel: number): number {
+  const stepCount = getStepCount(module);
+  if (stepCount === undefined) return travel;
+  return getStepPosition(module, Math.round(travel * (stepCount - 1)));
+}
+
+export function getDefaultPositions(module: ControlModule): number[] {
+  return Array.from({ length: getAxisCount(module) }, (_, axisIndex) => {
+    if (isMomentary(module)) return 0;
+    const value = module.defaultValues[axisIndex] ?? module.min;
+    if (isToggle(module)) return value > module.min ? 1 : 0;
+    return quantizePosition(module, getValuePosition(module, value));
+  });
+}

@@ -1,0 +1,114 @@
+import { clamp } from '@/core/common/math';
+import { TAP_SLOP } from '@/core/surface/dragBehavior';
+import type { Point } from '@/core/surface/geometry';
+import {
+  findKeyswitchIndex,
+  getKeyswitchCell,
+  getKeyswitchGeometry,
+  getRevealingScrollOffset,
+  getScrollOffsetAt,
+  type KeyswitchGeometry,
+} from '@/core/surface/keyswitchGeometry';
+import type { ControlAccessibility, PointerDrag } from '@/core/surface/scene';
+import { createModuleVisual } from '../moduleVisual';
+import { type ControlContext, type ControlParts, toSceneRect } from './controlParts';
+
+/** Entries that scroll have no fixed frame, so a scrolling bank is one adjustable element. */
+function createKeyswitchElements(
+  { device, state, frame, label }: ControlContext,
+  geometry: KeyswitchGeometry
+): ControlAccessibility[] {
+  const entries = state.module.keyswitch?.entries ?? [];
+  const selectEntry = (entryIndex: number): void =>
+    device.pressKeyswitch(state, entryIndex)?.release();
+  if (!geometry.scrollBar) {
+    return entries.map((entry, entryIndex) => ({
+      label: entry.label,
+      role: 'switch',
+      hint: state.module.helpText,
+      frame: toSceneRect(frame, getKeyswitchCell(geometry, entryIndex, 0)),
+      getState: () => ({ isChecked: state.selectedIndex === entryIndex }),
+      activate: () => selectEntry(entryIndex),
+    }));
+  }
+  // A bank in hold mode keeps no selection to step from.
+  let adjustedIndex = -1;
+  const getIndex = (): number => state.selectedIndex ?? adjustedIndex;
+  return [
+    {
+      label,
+      role: 'adjustable',
+      hint: state.module.helpText,
+      getState: () => ({
+        value: { min: 0, max: entries.length, now: getIndex() + 1 },
+        text: entries[getIndex()]?.label ?? 'Nothing selected',
+      }),
+      adjust(direction) {
+        adjustedIndex = clamp(getIndex() + direction, 0, entries.length - 1);
+        if (adjustedIndex !== state.selectedIndex) selectEntry(adjustedIndex);
+      },
+    },
+  ];
+}
+
+export function createKeyswitchParts(context: ControlContext): ControlParts {
+  const { device, state, frame, middleC, invalidate } = context;
+  const { keyswitch } = state.module;
+  if (!keyswitch) return {};
+  const geometry = getKeyswitchGeometry(frame, keyswitch.entries.length, keyswitch.columnCount);
+  let scrollOffset = 0;
+  let revealedIndex: number | undefined;
+
+  /** Follows a selection made elsewhere: by search, a preset, the host or another window. */
+  function getScrollOffset(): number {
+    const { selectedIndex } = state;
+    if (selectedIndex !== undefined && selectedIndex !== revealedIndex) {
+      scrollOffset = getRevealingScrollOffset(geometry, selectedIndex, scrollOffset);
+    }
+    revealedIndex = selectedIndex;
+    return scrollOffset;
+  }
+
+  function scrollTo(offset: number): void {
+    scrollOffset = clamp(offset, 0, geometry.maxScrollOffset);
+    invalidate();
+  }
+
+  function beginScrollBarDrag(start: Point): PointerDrag {
+    const scrollToPoint = ({ y }: Point): void => scrollTo(getScrollOffsetAt(geometry, y));
+    scrollToPoint(start);
+    return { move: scrollToPoint, end: () => undefined };
+  }
+
+  /** Selects on lift, because only then is it clear that the finger did not mean to scroll. */
+  function beginScrollOrTap(start: Point, entryIndex: number): PointerDrag {
+    const startOffset = scrollOffset;
+    let isScrolling = false;
+    return {
+      move({ y }) {
+        isScrolling ||= Math.abs(y - start.y) > TAP_SLOP;
+        if (isScrolling) scrollTo(startOffset + start.y - y);
+      },
+      end(reason) {
+        if (reason === 'lift' && !isScrolling) device.pressKeyswitch(state, entryIndex);
+      },
+    };
+  }
+
+  return {
+    getVisual: () => ({ ...createModuleVisual(state, middleC), scrollOffset: getScrollOffset() }),
+    accessibility: createKeyswitchElements(context, geometry),
+    behavior: {
+      haptic: 'tap',
+      begin(point) {
+        const { scrollBar } = geometry;
+        if (scrollBar && point.x >= scrollBar.x) return beginScrollBarDrag(point);
+        const entryIndex = findKeyswitchIndex(geometry, point, getScrollOffset());
+        if (entryIndex === undefined) return undefined;
+        if (scrollBar && keyswitch.mode !== 'hold') return beginScrollOrTap(point, entryIndex);
+        const hold = device.pressKeyswitch(state, entryIndex);
+        return { end: () => hold?.release() };
+      },
+    },
+  };
+}

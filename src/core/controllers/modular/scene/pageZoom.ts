@@ -1,0 +1,58 @@
+import type { ControllerPage } from '@/core/document/documentSchema';
+import { GRID_UNIT } from '@/core/document/limits';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { convertToRect } from '@/core/document/layoutFrames';
+import type { Point, Size } from '@/core/surface/geometry';
+import { getKeyboardGeometry } from '@/core/surface/keyboardGeometry';
+import { getKeyswitchGeometry } from '@/core/surface/keyswitchGeometry';
+import { MIN_TOUCH_TARGET } from '@/core/surface/pointerRouter';
+import { clampViewport, fitViewport, type Viewport } from '@/core/surface/viewport';
+import { getModuleFrame } from './controlParts';
+
+const MAX_ZOOM_SCALE = 1.5;
+/** A smaller gain in size is not worth losing sight of the whole page. */
+const MIN_ZOOM_GAIN = 1.15;
+
+export function getPageSize({ width, height }: ControllerPage): Size {
+  return { width: width * GRID_UNIT, height: height * GRID_UNIT };
+}
+
+/** The shorter side of what a finger must hit: a keyswitch, a white key or the whole module. */
+function getTargetSide(module: ControlModule): number {
+  const { kind, keyswitch, keyboard } = module;
+  if (kind === 'panel' || kind === 'display') return Infinity;
+  const frame = getModuleFrame(module);
+  if (keyswitch) {
+    const geometry = getKeyswitchGeometry(frame, keyswitch.entries.length, keyswitch.columnCount);
+    return Math.min(geometry.columnPitch, geometry.rowPitch);
+  }
+  const whiteKey = keyboard && getKeyboardGeometry(frame, keyboard).whiteKeys[0];
+  const { width, height } = whiteKey?.frame ?? convertToRect(module);
+  return Math.min(width, height);
+}
+
+/** The scale at which the smallest control is a full touch target, if fitting falls short of it. */
+export function findZoomScale(page: ControllerPage, view: Size): number | undefined {
+  const sides = page.modules.map(getTargetSide);
+  const scale = Math.min(MAX_ZOOM_SCALE, MIN_TOUCH_TARGET / Math.min(...sides));
+  // At 100%, a small control is the author's choice, and the router widens its touch area.
+  const fitScale = fitViewport(getPageSize(page), view).scale;
+  return Math.min(1, scale) >= fitScale * MIN_ZOOM_GAIN ? scale : undefined;
+}
+
+/**
+ * Centers `focus`, a scene point, as far as the edges allow. Up to 100%, the scale grows from
+ * `minScale` until the page covers the view.
+ */
+export function getZoomedViewport(
+  scene: Size,
+  view: Size,
+  minScale: number,
+  focus: Point
+): Viewport {
+  const coverScale = Math.max(view.width / scene.width, view.height / scene.height);
+  const scale = Math.max(minScale, Math.min(1, coverScale));
+  const offsetX = view.width / 2 - focus.x * scale;
+  const offsetY = view.height / 2 - focus.y * scale;
+  return clampViewport({ scale, offsetX, offsetY }, scene, view);
+}

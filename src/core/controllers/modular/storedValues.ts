@@ -1,0 +1,51 @@
+import { normalizeValue } from '@/core/common/math';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ModuleState } from './moduleState';
+import { isMomentary, isToggle, quantizePosition } from './moduleValues';
+
+/** Four decimals keep a 14-bit position exact on a module with the range 0..127. */
+const VALUE_PRECISION = 10_000;
+
+/** Whether presets and the live state keep a value for `module`. */
+export function hasStoredValue(module: ControlModule): boolean {
+  switch (module.kind) {
+    case 'panel':
+      return false;
+    case 'display':
+      return module.sourceModuleId === undefined && module.events.length > 0;
+    case 'keyswitch':
+      return module.keyswitch?.mode !== 'hold';
+    default:
+      return !isMomentary(module) && !module.hasSpringReturn;
+  }
+}
+
+/** In the units of `defaultValues`, but fractional. A bank without a selection has none. */
+export function getStoredValues(state: ModuleState): number[] | undefined {
+  const { module, positions, selectedIndex } = state;
+  if (!hasStoredValue(module) || state.text !== undefined) return undefined;
+  if (module.kind === 'keyswitch') return selectedIndex === undefined ? [] : [selectedIndex];
+  return positions.map((position) => {
+    const value = module.min + position * (module.max - module.min);
+    return Math.round(value * VALUE_PRECISION) / VALUE_PRECISION;
+  });
+}
+
+/** Fits `values` to the module as it is now, which may differ from when they were stored. */
+export function applyStoredValues(state: ModuleState, values: readonly number[]): void {
+  const { module } = state;
+  if (!hasStoredValue(module)) return;
+  if (module.keyswitch) {
+    const [index = -1] = values;
+    state.selectedIndex = module.keyswitch.entries[index] ? index : undefined;
+    return;
+  }
+  state.text = undefined;
+  state.positions = state.positions.map((currentPosition, axisIndex) => {
+    const value = values[axisIndex];
+    if (value === undefined) return currentPosition;
+    const position = normalizeValue(value, module.min, module.max);
+    return isToggle(module) ? Math.round(position) : quantizePosition(module, position);
+  });
+  state.userPositions = state.positions;
+}

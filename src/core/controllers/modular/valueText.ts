@@ -1,0 +1,91 @@
+import { normalizeValue } from '@/core/common/math';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import {
+  findStep,
+  getIncrementCount,
+  getRawValue,
+  getValuePosition,
+  hasStepList,
+  quantizePosition,
+} from './moduleValues';
+
+type DisplayRange = NonNullable<ControlModule['displayRange']>;
+
+/** The unit that takes over from 1,000 upwards. */
+const THOUSANDFOLD_UNITS: Partial<Record<string, string>> = { Hz: 'kHz', ms: 's' };
+const SUSTAIN_AXIS_INDEX = 2;
+
+/** The range that the user reads. A bipolar control without one counts from its center. */
+export function getDisplayRange(module: ControlModule): DisplayRange {
+  if (module.displayRange) return module.displayRange;
+  const center = module.isBipolar ? getRawValue(module, 0.5) : 0;
+  return { min: module.min - center, max: module.max - center, unit: '' };
+}
+
+function getDisplayValue(module: ControlModule, position: number): number {
+  const { min, max, isLogarithmic } = getDisplayRange(module);
+  if (!module.displayRange) return min + getRawValue(module, position) - module.min;
+  return isLogarithmic ? min * (max / min) ** position : min + position * (max - min);
+}
+
+function getDecimalCount(module: ControlModule, value: number): number {
+  const { min, max, isLogarithmic } = getDisplayRange(module);
+  if (isLogarithmic) return value < 1 ? 2 : Number(value < 10);
+  const span = Math.abs(max - min);
+  const increment = span / (getIncrementCount(module) - 1);
+  if (!module.displayRange || span >= 100) return 0;
+  if (Number.isInteger(increment) && Number.isInteger(min)) return 0;
+  return span < 10 ? 2 : 1;
+}
+
+/** The number or step name for `position`, and its unit. */
+export function getValueParts(
+  module: ControlModule,
+  position: number
+): { text: string; unit: string } {
+  const step = findStep(module, position);
+  if (step) return { text: step.label, unit: '' };
+  const { min, max, unit } = getDisplayRange(module);
+  const value = getDisplayValue(module, position);
+  const largerUnit = Math.round(value) >= 1000 ? THOUSANDFOLD_UNITS[unit] : undefined;
+  if (largerUnit) return { text: (value / 1000).toPrecision(3), unit: largerUnit };
+  const digits = Math.abs(value).toFixed(getDecimalCount(module, value));
+  const positiveSign = Math.min(min, max) < 0 ? '+' : '';
+  const sign = value < 0 ? '-' : positiveSign;
+  return { text: Number(digits) === 0 ? digits : sign + digits, unit };
+}
+
+export function formatPosition(module: ControlModule, position: number, axisIndex = 0): string {
+  // An envelope's display range is a time, and its sustain is a level.
+  if (module.kind === 'envelope' && module.displayRange && axisIndex === SUSTAIN_AXIS_INDEX) {
+    return `${Math.round(position * 100)} %`;
+  }
+  const { text, unit } = getValueParts(module, position);
+  return unit === '' ? text : `${text} ${unit}`;
+}
+
+/** The position for a step name, or for a number in the display range. Otherwise undefined. */
+export function parseValueText(module: ControlModule, text: string): number | undefined {
+  const input = text.trim().toLowerCase();
+  if (hasStepList(module)) {
+    const step = module.stepList?.find(({ label }) => label.toLowerCase() === input);
+    return step && normalizeValue(step.value, module.min, module.max);
+  }
+  const { min, max, isLogarithmic } = getDisplayRange(module);
+  const value = input === '' ? NaN : Number(input.replace(',', '.'));
+  if (!(value >= Math.min(min, max) && value <= Math.max(min, max))) return undefined;
+  if (!module.displayRange) {
+    return quantizePosition(module, getValuePosition(module, module.min + Math.round(value) - min));
+  }
+  const position = isLogarithmic
+    ? Math.log(value / min) / Math.log(max / min)
+    : normalizeValue(value, min, max);
+  return quantizePosition(module, position);
+}
+
+/** Whether `module` has one value that the user can type into a display. */
+export function canTypeValue(module: ControlModule): boolean {
+  if (module.kind === 'display') return module.events.some((event) => event.sends);
+  const isSingleValued = ['fader', 'knob', 'stepper'].includes(module.kind);
+  return isSingleValued && !module.hasSpringReturn;
+}

@@ -1,0 +1,63 @@
+import type { DawTemplateId } from '../dawStateSchema';
+import type { ControllerDocument, ThemeId } from '../documentSchema';
+import type { EventType } from '../eventSchema';
+import { listModuleEvents } from '../listEvents';
+import type { ControlModule } from '../moduleSchema';
+import type { Feature } from './features';
+
+const BASIC_TEMPLATE_IDS: readonly DawTemplateId[] = [
+  'generic',
+  'logic',
+  'live',
+  'cubase',
+  'reaper',
+  'ardour',
+];
+
+const FEATURE_BY_EVENT_TYPE: Partial<Record<EventType, Feature>> = {
+  osc: 'osc',
+  rpn: 'advancedMidi',
+  nrpn: 'advancedMidi',
+  sysex: 'advancedMidi',
+};
+
+export function getTemplateFeature(templateId: DawTemplateId): Feature | undefined {
+  return BASIC_TEMPLATE_IDS.includes(templateId) ? undefined : 'advancedTemplates';
+}
+
+export function getThemeFeature(themeId: ThemeId): Feature | undefined {
+  return themeId === 'retro' ? 'retroTheme' : undefined;
+}
+
+export function getEventTypeFeature(type: EventType): Feature | undefined {
+  return FEATURE_BY_EVENT_TYPE[type];
+}
+
+function listDistinctFeatures(candidates: (Feature | undefined)[]): Feature[] {
+  return [...new Set(candidates)].filter((feature) => feature !== undefined);
+}
+
+export function listModuleFeatures(module: ControlModule): Feature[] {
+  const hasBackground = module.texture ?? module.imageUri ?? module.effect;
+  return listDistinctFeatures([
+    module.style === 'standard' ? undefined : 'controlStyles',
+    module.stepList?.length ? 'multiStep' : undefined,
+    hasBackground ? 'backgrounds' : undefined,
+    module.helpText ? 'notes' : undefined,
+    ...listModuleEvents(module).map((event) => getEventTypeFeature(event.type)),
+  ]);
+}
+
+/** The paid features that `document` uses. A plan that lacks one can play it but not edit it. */
+export function listRequiredFeatures(document: ControllerDocument): Feature[] {
+  const { controller, pages, presets, daw } = document;
+  return listDistinctFeatures([
+    getThemeFeature(controller.themeId),
+    controller.templateId && getTemplateFeature(controller.templateId),
+    controller.notes ? 'notes' : undefined,
+    pages.length > 1 ? 'multiplePages' : undefined,
+    presets.length > 0 ? 'presets' : undefined,
+    Object.keys(daw?.customButtons ?? {}).length > 0 ? 'customDawButtons' : undefined,
+    ...pages.flatMap((page) => page.modules.flatMap(listModuleFeatures)),
+  ]);
+}

@@ -1,0 +1,93 @@
+import { GRID_UNIT } from '@/core/document/limits';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { MiddleC } from '@/core/protocols/midi/noteNames';
+import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
+import { getModuleFrame } from '@/core/controllers/modular/scene/controlParts';
+import type { Size } from '@/core/surface/geometry';
+import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
+import type { ControlVisual } from '@/core/surface/visuals';
+import type { DragPreview } from './canvasDrags';
+import { translateFrame } from '@/core/document/layoutFrames';
+
+/** The dotted sheet behind the modules. */
+interface PageVisual {
+  kind: 'page';
+}
+
+export type EditorVisual = ControlVisual | PageVisual;
+type EditorControl = SurfaceControl<EditorVisual>;
+
+interface CachedControl {
+  module: ControlModule;
+  source: ControlModule | undefined;
+  control: EditorControl;
+}
+
+/** A scene whose controls never change by themselves. `page` is in grid units. */
+export function createStaticScene<TVisual>(
+  page: Size,
+  controls: SurfaceControl<TVisual>[]
+): SurfaceScene<TVisual> {
+  const size = { width: page.width * GRID_UNIT, height: page.height * GRID_UNIT };
+  return { ...size, controls, subscribe: () => () => undefined };
+}
+
+/** The modules as they look during `preview`. Those that it does not touch keep their identity. */
+export function applyPreview(
+  modules: readonly ControlModule[],
+  preview: DragPreview | undefined
+): readonly ControlModule[] {
+  switch (preview?.kind) {
+    case 'move':
+      return modules.map((module) =>
+        preview.modules.has(module) ? translateFrame(module, preview.offset) : module
+      );
+    case 'resize':
+      return modules.map((module) =>
+        module === preview.module ? { ...module, ...preview.frame } : module
+      );
+    case 'insert': {
+      const inserted = { ...preview.module, ...preview.frame };
+      return inserted.kind === 'panel' ? [inserted, ...modules] : [...modules, inserted];
+    }
+    default:
+      return modules;
+  }
+}
+
+export type BuildEditorScene = (
+  page: Size,
+  modules: readonly ControlModule[],
+  findSource: (moduleId: string) => ControlModule | undefined
+) => SurfaceScene<EditorVisual>;
+
+/** An unchanged module gets the same control in every scene, and so keeps its recorded picture. */
+export function createEditorSceneBuilder(middleC: MiddleC): BuildEditorScene {
+  const cache = new Map<string, CachedControl>();
+  let pageControl: EditorControl | undefined;
+
+  function getPageControl(page: Size): EditorControl {
+    const frame = { x: 0, y: 0, width: page.width * GRID_UNIT, height: page.height * GRID_UNIT };
+    if (pageControl?.frame.width !== frame.width || pageControl.frame.height !== frame.height) {
+      // No module id can begin with a colon.
+      pageControl = { key: ':page', frame, getVisual: () => ({ kind: 'page' }) };
+    }
+    return pageControl;
+  }
+
+  return (page, modules, findSource) => {
+    const controls = modules.map((module) => {
+      const source = module.sourceModuleId ? findSource(module.sourceModuleId) : undefined;
+      const cached = cache.get(module.id);
+      if (cached?.module === module && cached.source === source) return cached.control;
+      const control = {
+        key: module.id,
+        frame: getModuleFrame(module),
+        getVisual: () => createRestingVisual(module, middleC, source),
+      };
+      cache.set(module.id, { module, source, control });
+      return control;
+    });
+    return createStaticScene(page, [getPageControl(page), ...controls]);
+  };
+}

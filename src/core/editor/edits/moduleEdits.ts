@@ -1,0 +1,75 @@
+import { type ControlModule, moduleFieldsSchema } from '@/core/document/moduleSchema';
+import { listModuleFeatures } from '@/core/document/plans/requiredFeatures';
+import type { Point } from '@/core/surface/geometry';
+import {
+  acceptEdit,
+  checkFeatures,
+  checkSchema,
+  createPageEdit,
+  type LayoutEdit,
+  refuseEdit,
+} from './edit';
+import {
+  clampFrame,
+  clampOffset,
+  getFrameBounds,
+  translateFrame,
+} from '@/core/document/layoutFrames';
+import { filterModules, mapPageModules, removeDanglingSources, replacePage } from '../layout';
+
+export type ModuleChanges = Partial<Omit<ControlModule, 'id' | 'kind'>>;
+
+const moduleChangesSchema = moduleFieldsSchema.partial();
+
+/**
+ * Sets fields of modules, their frames included. `changes` may break a rule between fields, such
+ * as min equal to max: the draft keeps it and Save reports it.
+ */
+export function updateModules(
+  pageId: string,
+  moduleIds: readonly string[],
+  changes: ModuleChanges
+): LayoutEdit {
+  return createPageEdit(pageId, (page, layout, { plan }) => {
+    const changedKeys = Object.keys(changes) as (keyof ModuleChanges)[];
+    const updated = filterModules(page, moduleIds).map((module) =>
+      changedKeys.every((key) => module[key] === changes[key])
+        ? module
+        : clampFrame({ ...module, ...changes }, page)
+    );
+    if (updated.length === 0) return refuseEdit('This module has been deleted.');
+    const updatedById = new Map(updated.map((module) => [module.id, module]));
+    const updatedPage = mapPageModules(page, (module) => updatedById.get(module.id) ?? module);
+    return (
+      checkSchema(moduleChangesSchema, changes) ??
+      checkFeatures(plan, updated.flatMap(listModuleFeatures)) ??
+      acceptEdit(replacePage(layout, updatedPage))
+    );
+  });
+}
+
+/** Moves modules together by `offset` in grid units, as far as the page allows. */
+export function moveModules(
+  pageId: string,
+  moduleIds: readonly string[],
+  offset: Point
+): LayoutEdit {
+  return createPageEdit(pageId, (page, layout) => {
+    const moved = new Set(filterModules(page, moduleIds));
+    if (moved.size === 0) return acceptEdit(layout);
+    const clampedOffset = clampOffset(getFrameBounds([...moved]), offset, page);
+    const movedPage = mapPageModules(page, (module) =>
+      moved.has(module) ? translateFrame(module, clampedOffset) : module
+    );
+    return acceptEdit(replacePage(layout, movedPage));
+  });
+}
+
+export function deleteModules(pageId: string, moduleIds: readonly string[]): LayoutEdit {
+  return createPageEdit(pageId, (page, layout) => {
+    const deletedIds = new Set(moduleIds);
+    const modules = page.modules.filter((module) => !deletedIds.has(module.id));
+    if (modules.length === page.modules.length) return acceptEdit(layout);
+    return acceptEdit(removeDanglingSources(replacePage(layout, { ...page, modules })));
+  });
+}

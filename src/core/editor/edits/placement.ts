@@ -1,0 +1,58 @@
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { Point } from '@/core/surface/geometry';
+import { containsFrame, type GridFrame, intersectsFrame } from '@/core/document/layoutFrames';
+
+const PAGE_MARGIN = 2;
+const PANEL_MARGIN = 1;
+const PANEL_TITLE_HEIGHT = 3;
+export const MODULE_GAP = 1;
+
+/** The first position in reading order where `w` × `h` fits in `area` beside `obstacles`. */
+function findGap(
+  { w, h }: GridFrame,
+  area: GridFrame,
+  obstacles: readonly GridFrame[]
+): Point | undefined {
+  const sorted = [...obstacles].sort((first, second) => first.x - second.x);
+  const tops = new Set([area.y, ...obstacles.map((frame) => frame.y + frame.h + MODULE_GAP)]);
+  for (const y of [...tops].sort((first, second) => first - second)) {
+    if (y < area.y || y + h > area.y + area.h) continue;
+    let x = area.x;
+    for (const frame of sorted) {
+      if (frame.x >= x + w) break;
+      if (frame.y < y + h && y < frame.y + frame.h) x = Math.max(x, frame.x + frame.w + MODULE_GAP);
+    }
+    if (x + w <= area.x + area.w) return { x, y };
+  }
+  return undefined;
+}
+
+function insetFrame({ x, y, w, h }: GridFrame, margin: number, top = margin): GridFrame {
+  return { x: x + margin, y: y + top, w: w - 2 * margin, h: h - top - margin };
+}
+
+/** Whether `frame` is on the page and covers no control. Panels are backgrounds, so they may be covered. */
+export function isFrameFree(page: ControllerPage, frame: GridFrame): boolean {
+  return (
+    containsFrame({ x: 0, y: 0, w: page.width, h: page.height }, frame) &&
+    !page.modules.some((module) => module.kind !== 'panel' && intersectsFrame(module, frame))
+  );
+}
+
+/**
+ * A position for something of the size of `frame`: inside `panel` when it has room, otherwise on
+ * an empty part of the page, otherwise over a panel. Undefined when the page is full.
+ */
+export function findFreePosition(
+  page: ControllerPage,
+  frame: GridFrame,
+  panel?: GridFrame
+): Point | undefined {
+  const pageFrame = { x: 0, y: 0, w: page.width, h: page.height };
+  const controls = page.modules.filter((module) => module.kind !== 'panel');
+  return (
+    (panel && findGap(frame, insetFrame(panel, PANEL_MARGIN, PANEL_TITLE_HEIGHT), controls)) ??
+    findGap(frame, insetFrame(pageFrame, PAGE_MARGIN), page.modules) ??
+    findGap(frame, pageFrame, controls)
+  );
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { truncateText } from '@/core/document/controllerNames';
+import { createIntegerSchema, hostSchema } from '@/core/document/fieldSchemas';
+import type { PortInfo, PortReference } from '../ports';
+import type { SocketAddress } from './udp';
+
+const PORT_ID_PREFIX = 'network:';
+/** The longest name that Bonjour allows. */
+export const MAX_PEER_NAME_LENGTH = 63;
+
+/** A session also uses the port after its control port. */
+export const controlPortSchema = createIntegerSchema('a port', 1, 65534);
+
+/** Where a session on a computer is. `host` is a host name or a numeric address. */
+export interface PeerAddress extends SocketAddress {
+  name: string;
+}
+
+export const networkPeerSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  host: hostSchema,
+  port: z.int(),
+});
+
+/** A session that the user has joined or allowed. Its id outlives its address. */
+export type NetworkPeer = z.infer<typeof networkPeerSchema>;
+
+export function getPeerPortId(peerId: string): string {
+  return PORT_ID_PREFIX + peerId;
+}
+
+export function createPeerPort({ id, name }: NetworkPeer): PortInfo {
+  return { id: getPeerPortId(id), name, kind: 'network', hasInput: true, hasOutput: true };
+}
+
+/** Makes `text`, which another computer chose, fit for display. A blank name becomes the address. */
+export function createPeerName(text: string, { host, port }: SocketAddress): string {
+  const name = text.replace(/[\p{Cc}\p{Cf}]/gu, '').trim();
+  return name === '' ? `${host}:${port}` : truncateText(name, MAX_PEER_NAME_LENGTH);
+}
+
+export function hasSameAddress(first: SocketAddress, second: SocketAddress): boolean {
+  return first.host === second.host && first.port === second.port;
+}
+
+/** Consent covers one host, so a known name at another address does not inherit it. */
+export function findPeerOnHost<TPeer extends PeerAddress>(
+  peers: readonly TPeer[],
+  target: PeerAddress
+): TPeer | undefined {
+  return (
+    peers.find((peer) => peer.host === target.host && peer.name === target.name) ??
+    peers.find((peer) => hasSameAddress(peer, target))
+  );
+}
+
+/** The peer that a controller's network port means, by id or else by name. */
+export function findPeerOfPort<TPeer extends NetworkPeer>(
+  peers: readonly TPeer[],
+  reference: PortReference
+): TPeer | undefined {
+  if (reference.kind !== 'network') return undefined;
+  return (
+    peers.find((peer) => getPeerPortId(peer.id) === reference.id) ??
+    peers.find((peer) => peer.name === reference.name)
+  );
+}

@@ -1,0 +1,51 @@
+import type { Controller } from '@/core/document/documentSchema';
+import { getPortReference, isPortAllowed, type PortRole } from '../controllerPorts';
+import { listMatchingPorts } from '../matchPort';
+import type { PortInfo, PortKind, PortReference } from '../ports';
+
+const PORT_ROLES: readonly PortRole[] = ['midiIn', 'midiOut', 'noteOut'];
+
+/** A port that a controller is set to and does not have. */
+export interface MissingPort {
+  reference: PortReference;
+  kind: PortKind;
+  roles: PortRole[];
+  /** Present ports with a similar name, among which the user has to choose. */
+  candidates: PortInfo[];
+}
+
+export interface PortChoices {
+  /** The port that each role is set to: the present one that matches, or else the missing one. */
+  portIds: Partial<Record<PortRole, string>>;
+  missingPorts: MissingPort[];
+}
+
+export function supportsRole(port: PortInfo, role: PortRole): boolean {
+  return role === 'midiIn' ? port.hasInput : port.hasOutput;
+}
+
+/** `isLost` is the runtime's status. It has then refused any port that matches by name only. */
+export function resolvePortChoices(
+  controller: Controller,
+  ports: readonly PortInfo[],
+  isLost: boolean
+): PortChoices {
+  const choices: PortChoices = { portIds: {}, missingPorts: [] };
+  for (const role of PORT_ROLES) {
+    const reference = getPortReference(controller, role);
+    if (!reference) continue;
+    const candidates = listMatchingPorts(
+      reference,
+      ports.filter((port) => supportsRole(port, role) && isPortAllowed(controller, port))
+    );
+    const match = candidates.length === 1 ? candidates[0] : undefined;
+    const isPresent = match !== undefined && (match.id === reference.id || !isLost);
+    choices.portIds[role] = isPresent ? match.id : reference.id;
+    if (isPresent) continue;
+    const missing = choices.missingPorts.find((port) => port.reference.id === reference.id);
+    const kind = reference.kind ?? 'wired';
+    if (missing) missing.roles.push(role);
+    else choices.missingPorts.push({ reference, kind, roles: [role], candidates });
+  }
+  return choices;
+}

@@ -1,0 +1,53 @@
+import type { Clock } from '@/core/common/clock';
+import { createHoldTracker } from './holds';
+import type { Hold, MessageOutput } from './MessageOutput';
+import { createOutputThrottle } from './throttle';
+
+export interface ManagedOutput extends MessageOutput {
+  /** On a loss, remembers what was held. On a reconnect, releases exactly that. */
+  setConnected: (isConnected: boolean) => void;
+  /** Sends pending values and releases every hold. */
+  releaseHolds: () => void;
+  /** Forgets and returns the releases that wait for a reconnect. */
+  takePendingReleases: () => Uint8Array[];
+}
+
+const INERT_HOLD: Hold = { release: () => undefined };
+
+/** The output starts disconnected. */
+export function createMessageOutput(
+  clock: Clock,
+  transmit: (message: Uint8Array) => void
+): ManagedOutput {
+  let isConnected = false;
+  let pendingReleases: Uint8Array[] = [];
+  const throttle = createOutputThrottle(clock, (message) => {
+    if (isConnected) transmit(message);
+  });
+  const holds = createHoldTracker(throttle.send);
+
+  return {
+    send: throttle.send,
+    sendAbsolute: throttle.sendAbsolute,
+    sendRelative: throttle.sendRelative,
+    flush: throttle.flush,
+    sendHeld(pressMessages, releaseMessages) {
+      if (!isConnected) return INERT_HOLD;
+      const hold = holds.addHold(releaseMessages);
+      throttle.send(pressMessages);
+      return hold;
+    },
+    setConnected(nextIsConnected) {
+      if (nextIsConnected === isConnected) return;
+      throttle.reset();
+      isConnected = nextIsConnected;
+      if (isConnected) throttle.send(pendingReleases);
+      pendingReleases = isConnected ? [] : holds.takeReleaseMessages();
+    },
+    releaseHolds() {
+      throttle.send(holds.takeReleaseMessages());
+      throttle.reset();
+    },
+    takePendingReleases: () => pendingReleases.splice(0),
+  };
+}

@@ -1,0 +1,95 @@
+import type { CancelTimer, Clock } from '@/core/common/clock';
+import type { MessageOutput, ThrottleKey } from './MessageOutput';
+
+export const THROTTLE_INTERVAL_MS = 5;
+
+type Messages = readonly Uint8Array[];
+
+interface ThrottleSlot {
+  lastSentMs: number;
+  pendingTickCount: number;
+  pendingMessages: Messages;
+  encodeTicks?: (tickCount: number) => Messages;
+}
+
+export interface OutputThrottle extends Omit<MessageOutput, 'sendHeld'> {
+  /** Forgets every key and its pending value. */
+  reset: () => void;
+}
+
+/**
+ * Throttles by timestamps, because a phone's timers fire only on display frames. The timer
+ * serves the trailing value alone.
+ */
+export function createOutputThrottle(
+  clock: Clock,
+  transmit: (message: Uint8Array) => void
+): OutputThrottle {
+  const slots = new Map<ThrottleKey, ThrottleSlot>();
+  const pendingSlots = new Set<ThrottleSlot>();
+  let cancelTimer: CancelTimer | undefined;
+
+  function getSlot(key: ThrottleKey): ThrottleSlot {
+    let slot = slots.get(key);
+    if (!slot) {
+      slot = { lastSentMs: -Infinity, pendingTickCount: 0, pendingMessages: [] };
+      slots.set(key, slot);
+    }
+    return slot;
+  }
+
+  function sendSlot(slot: ThrottleSlot, timeMs: number): void {
+    const { pendingTickCount, encodeTicks } = slot;
+    const messages =
+      encodeTicks && pendingTickCount !== 0 ? encodeTicks(pendingTickCount) : slot.pendingMessages;
+    pendingSlots.delete(slot);
+    slot.lastSentMs = timeMs;
+    slot.pendingTickCount = 0;
+    slot.pendingMessages = [];
+    for (const message of messages) transmit(message);
+  }
+
+  function sendOrDefer(slot: ThrottleSlot): void {
+    const timeMs = clock.getTimeMs();
+    if (timeMs - slot.lastSentMs >= THROTTLE_INTERVAL_MS) {
+      sendSlot(slot, timeMs);
+      return;
+    }
+    pendingSlots.add(slot);
+    cancelTimer ??= clock.startTimer(sendDueSlots, THROTTLE_INTERVAL_MS);
+  }
+
+  function sendDueSlots(): void {
+    cancelTimer = undefined;
+    for (const slot of [...pendingSlots]) sendOrDefer(slot);
+  }
+
+  function flush(): void {
+    for (const slot of pendingSlots) sendSlot(slot, clock.getTimeMs());
+  }
+
+  return {
+    send(messages) {
+      flush();
+      for (const message of messages) transmit(message);
+    },
+    sendAbsolute(key, messages) {
+      const slot = getSlot(key);
+      slot.pendingMessages = messages;
+      sendOrDefer(slot);
+    },
+    sendRelative(key, tickCount, encode) {
+      const slot = getSlot(key);
+      slot.pendingTickCount += tickCount;
+      slot.encodeTicks = encode;
+      sendOrDefer(slot);
+    },
+    flush,
+    reset() {
+      slots.clear();
+      pendingSlots.clear();
+      cancelTimer?.();
+      cancelTimer = undefined;
+    },
+  };
+}
