@@ -4,7 +4,7 @@ import { createListeners } from '@/core/common/listeners';
 import type { ThemeId } from '@/core/document/documentSchema';
 import type { GridRotation } from '@/core/document/gridStateSchema';
 import type { GridLayout } from '@/core/controllers/grid/gridLayout';
-import type { GridDevice, LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridDevice, GridSnapshot } from '@/core/controllers/grid/gridDevice';
 import { isInstrumentLayout } from '@/core/protocols/launchpad/protocol';
 import { createButtonControls } from '@/core/controllers/grid/scene/buttonControls';
 import { createFaderControls } from '@/core/controllers/grid/scene/faderControls';
@@ -17,7 +17,7 @@ import { drawGridVisual } from './drawGridVisual';
 
 export interface GridSurfaceProps {
   device: GridDevice;
-  snapshot: LaunchpadSnapshot;
+  snapshot: GridSnapshot;
   layout: GridLayout;
   rotation: GridRotation;
   themeId: ThemeId;

@@ -1,7 +1,7 @@
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
 import type { DawTemplateId } from '@/core/document/dawStateSchema';
-import type { DawTemplate } from '../daw/DawTemplate';
-import { DAW_TEMPLATES } from '../daw/dawTemplates';
+import type { DawTemplate } from '@/core/controllers/daw/DawTemplate';
+import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
 import { GRID_SETUP_GUIDES, type GridSetupGuide } from '../grid/gridSetupGuides';
 import { BASIC_GUIDES } from './basicGuides';
 import { CONNECTION_GUIDES } from './connectionGuides';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MACKIE_MODELS } from '@/core/protocols/mackie/protocol';
 import { colorSchema, labelSchema } from './fieldSchemas';
 import { eventListSchema } from './moduleSchema';
 
@@ -31,7 +32,7 @@ export const customButtonSchema = z.object({
 });
 
 /** Which product the surface identifies as: SysEx header byte 14 or 10. */
-export const mackieModelSchema = z.enum(['mackieControl', 'logicControl']);
+export const mackieModelSchema = z.enum(MACKIE_MODELS);
 
 /** The decimal note number of a Mackie Control button, 0..101. */
 const buttonIdSchema = z.string().regex(/^(\d|[1-9]\d|10[01])$/, {
@@ -47,7 +48,6 @@ export const dawStateSchema = z.object({
 });
 
 export type DawTemplateId = z.infer<typeof dawTemplateIdSchema>;
-export type MackieModel = z.infer<typeof mackieModelSchema>;
 export type CustomButton = z.infer<typeof customButtonSchema>;
 export type DawState = z.infer<typeof dawStateSchema>;
 

@@ -6,7 +6,7 @@ import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
 import { SurfaceSafeArea } from '@/components/surfaceFrame/SurfaceSafeArea';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { NoteSettings } from '@/core/document/gridStateSchema';
-import type { GridDevice, LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridDevice, GridSnapshot } from '@/core/controllers/grid/gridDevice';
 import type { GridMode } from '@/core/controllers/grid/gridInput';
 import { isInstrumentLayout } from '@/core/protocols/launchpad/protocol';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -32,7 +32,7 @@ interface GridLauncherViewProps {
   device: GridDevice;
 }
 
-function getGridMode({ layout, isMixer }: LaunchpadSnapshot): GridMode {
+function getGridMode({ layout, isMixer }: GridSnapshot): GridMode {
   if (isInstrumentLayout(layout)) return 'note';
   return isMixer ? 'mixer' : 'session';
 }

@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
 import { ThemeField } from '@/components/ThemeField';
-import type { LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
 import { palette } from '@/theme/tokens';
 import { type NoteFieldsProps, NoteLayoutFields } from './NoteLayoutFields';
 import { NoteOutputFields } from './NoteOutputFields';
@@ -14,7 +14,7 @@ import { RotationField, type RotationProps } from './RotationField';
 
 interface GridSettingsSheetProps extends RotationProps {
   isVisible: boolean;
-  snapshot: LaunchpadSnapshot;
+  snapshot: GridSnapshot;
   onNoteChange: NoteFieldsProps['onChange'];
   onProgrammerModeChange: (isOn: boolean) => void;
   onClose: () => void;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
-import type { LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
 import { getScale } from '@/core/controllers/grid/scales';
 import {
   CLIP_ENTRIES,
@@ -16,7 +16,7 @@ import { PadLegendCard } from './PadLegendCard';
 import { SideCard } from './SideCard';
 
 interface ModeCardProps {
-  snapshot: LaunchpadSnapshot;
+  snapshot: GridSnapshot;
   onNoteChange: NoteFieldsProps['onChange'];
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
-import type { LaunchpadSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
 import { FREE_CHANNELS } from '@/core/protocols/launchpad/protocol';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { createPortAssignment, getPortReference } from '@/core/runtime/controllerPorts';
@@ -27,7 +27,7 @@ function createNumberOptions(values: Iterable<number>): { value: number; label: 
 }
 
 interface NoteOutputFieldsProps {
-  snapshot: LaunchpadSnapshot;
+  snapshot: GridSnapshot;
   onChange: NoteFieldsProps['onChange'];
 }
 

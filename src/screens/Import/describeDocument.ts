@@ -1,5 +1,5 @@
 import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
-import { getDawTemplate } from '@/content/daw/dawTemplates';
+import { getDawTemplate } from '@/core/controllers/daw/dawTemplates';
 import { formatCount } from '@/core/common/formatCount';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 

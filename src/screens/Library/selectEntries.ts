@@ -1,4 +1,4 @@
-import { getDawTemplate } from '@/content/daw/dawTemplates';
+import { getDawTemplate } from '@/core/controllers/daw/dawTemplates';
 import { THEME_NAMES } from '@/content/themeNames';
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
 import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';

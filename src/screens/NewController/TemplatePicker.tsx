@@ -7,7 +7,7 @@ import { cardStyles } from '@/components/common/OutlinedCard';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { useCardGrid } from '@/components/layout/useCardGrid';
 import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
-import { DAW_TEMPLATES } from '@/content/daw/dawTemplates';
+import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
 import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
 import { useFeatureGate } from '@/hooks/useFeature';
 import type { ControllerChoice } from './useCreateController';

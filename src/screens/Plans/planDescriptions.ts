@@ -1,5 +1,5 @@
 import type { CheckListItem } from '@/components/fields/CheckList';
-import { DAW_TEMPLATES } from '@/content/daw/dawTemplates';
+import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
 import { CONTROLLER_LIMITS, FEATURES, type Plan } from '@/core/document/plans/features';
 import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
 

@@ -12,8 +12,9 @@ import { SwitchRow } from '@/components/fields/SwitchRow';
 import { ControllerLoader } from '@/components/ControllerLoader';
 import { ControllerThumbnail } from '@/components/ControllerThumbnail/ControllerThumbnail';
 import { ThemeField } from '@/components/ThemeField';
-import { DAW_TEMPLATES } from '@/content/daw/dawTemplates';
-import type { DawState, MackieModel } from '@/core/document/dawStateSchema';
+import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
+import type { DawState } from '@/core/document/dawStateSchema';
+import type { MackieModel } from '@/core/protocols/mackie/protocol';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import {
   changeDawTemplate,

@@ -1,6 +1,6 @@
 import { createDawDocument, createTestDaw, formatDisplayWrite } from '@tests/mackieHost';
 import { getLightestColor, listLowContrasts } from '@tests/textContrast';
-import { DAW_TEMPLATES } from '@/content/daw/dawTemplates';
+import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
 import { CONTROL_HUES, getContrastRatio } from '@/core/common/color';
 import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';

@@ -1,5 +1,5 @@
-import type { ButtonLayer, ButtonRow, DawTemplate } from '@/content/daw/DawTemplate';
-import { getDawTemplate } from '@/content/daw/dawTemplates';
+import type { ButtonLayer, ButtonRow, DawTemplate } from './DawTemplate';
+import { getDawTemplate } from './dawTemplates';
 import type { LedState } from '@/core/protocols/mackie/decoder';
 import { NOTES, STRIP_COUNT, VPOT_PUSH_BASE_NOTE } from '@/core/protocols/mackie/protocol';
 

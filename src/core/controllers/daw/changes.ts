@@ -1,5 +1,5 @@
 /** The index of a change is a strip or fader index, a note for `button`, and otherwise 0. */
-export type MackiePart =
+export type DawPart =
   'fader' | 'ring' | 'meter' | 'display' | 'color' | 'button' | 'digits' | 'layers';
 
-export type ReportChange = (part: MackiePart, index: number) => void;
+export type ReportChange = (part: DawPart, index: number) => void;

@@ -1,4 +1,4 @@
-import type { ButtonRow, DawTemplate } from '@/content/daw/DawTemplate';
+import type { ButtonRow, DawTemplate } from './DawTemplate';
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
 import { getButtonName, isRowNote } from './buttonMap';
 import type { DawSettings } from './dawSettings';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { DawTemplate } from '@/content/daw/DawTemplate';
+import type { DawTemplate } from './DawTemplate';
 import { createEvent } from '@/core/document/createEvent';
 import { type CustomButton, customButtonSchema } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';

@@ -1,4 +1,4 @@
-import type { ButtonLayer } from '@/content/daw/DawTemplate';
+import type { ButtonLayer } from './DawTemplate';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
@@ -8,7 +8,7 @@ import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
 import { createIndicatorAnimation } from './animation';
 import { getButtonName, type HostContext, listActiveLayers } from './buttonMap';
 import { type ButtonControls, createButtons } from './buttons';
-import type { MackiePart, ReportChange } from './changes';
+import type { DawPart, ReportChange } from './changes';
 import { getDawSettings } from './dawSettings';
 import { decodeHostMessage, type HostCommands } from '@/core/protocols/mackie/decoder';
 import {
@@ -24,7 +24,7 @@ import {
   encodeConnectionQuery,
   getHandshakeReply,
   type SurfaceIdentity,
-} from './handshake';
+} from '@/core/protocols/mackie/handshake';
 import { createIndicators, type IndicatorReader } from './indicators';
 import { createMeters, type MeterReading } from './meters';
 import { FADER_COUNT, getModelId } from '@/core/protocols/mackie/protocol';
@@ -60,7 +60,7 @@ export function createDawDevice(
   let settings = getDawSettings(document);
   let activeLayers: readonly ButtonLayer[] = [];
   let isHostOnline = false;
-  const changes = createListeners<[MackiePart, number]>();
+  const changes = createListeners<[DawPart, number]>();
   const hostChanges = createListeners();
   const serialNumber = createSerialNumber(document.controller.id);
   const eventPlayer = createEventPlayer(context);

@@ -1,13 +1,8 @@
-import type { DawTemplate } from '@/content/daw/DawTemplate';
-import { getDawTemplate } from '@/content/daw/dawTemplates';
-import {
-  createDawState,
-  type DawState,
-  type DawTemplateId,
-  type MackieModel,
-} from '@/core/document/dawStateSchema';
+import type { DawTemplate } from './DawTemplate';
+import { getDawTemplate } from './dawTemplates';
+import { createDawState, type DawState, type DawTemplateId } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { DEFAULT_UNITY_VALUE } from '@/core/protocols/mackie/protocol';
+import { DEFAULT_UNITY_VALUE, type MackieModel } from '@/core/protocols/mackie/protocol';
 
 const EXTENDER_STEP =
   'This surface is an extender: add it as a Mackie Control Extender (XT), on a port of its own.';

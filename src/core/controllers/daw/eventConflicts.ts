@@ -1,4 +1,4 @@
-import type { DawTemplate } from '@/content/daw/DawTemplate';
+import type { DawTemplate } from './DawTemplate';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { eventSchema } from '@/core/document/eventValidation';
 import {

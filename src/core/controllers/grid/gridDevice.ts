@@ -30,7 +30,7 @@ import { isInstrumentLayout, type LayoutName, PAD_IDS } from '@/core/protocols/l
 import { createTextScroller, type TextScroller } from './textScroller';
 
 /** The state that decides which controls and cards are shown. Lighting and clock never change it. */
-export interface LaunchpadSnapshot {
+export interface GridSnapshot {
   layout: LayoutName;
   isMixer: boolean;
   hasHost: boolean;
@@ -50,7 +50,7 @@ export interface GridDevice extends DeviceModel, GridInput {
   startBillboard: (content: BillboardContent) => void;
   setProgrammerMode: (isOn: boolean) => void;
   /** Returns the same object until one of its fields changes. */
-  getSnapshot: () => LaunchpadSnapshot;
+  getSnapshot: () => GridSnapshot;
   onSnapshot: (listener: () => void) => Unsubscribe;
   onLedChange: (listener: (ledId: number) => void) => Unsubscribe;
   onFaderChange: (listener: (faderIndex: number) => void) => Unsubscribe;
@@ -94,7 +94,7 @@ export function createGridDevice(
   let padNotes = listPadNotes();
   let faders = state.faders;
 
-  function createSnapshot(): LaunchpadSnapshot {
+  function createSnapshot(): GridSnapshot {
     const { layout, isMixer, hasHost, areFadersHorizontal, noteSettings, hasNotePort } = state;
     return {
       layout,
@@ -118,14 +118,14 @@ export function createGridDevice(
     const previous = snapshot;
     const next = createSnapshot();
     const nextPadNotes = listPadNotes();
-    const hasChanged = (field: keyof LaunchpadSnapshot): boolean => next[field] !== previous[field];
+    const hasChanged = (field: keyof GridSnapshot): boolean => next[field] !== previous[field];
     const isCovered = hasChanged('layout') || hasChanged('scrollingText');
     const hasNewNotes = nextPadNotes.some((note, index) => note !== padNotes[index]);
     if (isCovered || hasNewNotes || hasChanged('noteChannel')) releaseHolds(holds.pads);
     if (isCovered || state.faders !== faders) releaseHolds(holds.faders);
     padNotes = nextPadNotes;
     faders = state.faders;
-    if ((Object.keys(next) as (keyof LaunchpadSnapshot)[]).some(hasChanged)) {
+    if ((Object.keys(next) as (keyof GridSnapshot)[]).some(hasChanged)) {
       snapshot = next;
       snapshots.emit();
     }

@@ -1,5 +1,3 @@
-import type { MackieModel } from '@/core/document/dawStateSchema';
-
 export const STRIP_COUNT = 8;
 export const MASTER_FADER_INDEX = 8;
 export const FADER_COUNT = 9;
@@ -83,6 +81,9 @@ export const SYSEX_COMMANDS = {
   stripColors: 0x72,
   stripRgbColors: 0x73,
 } as const;
+
+export const MACKIE_MODELS = ['mackieControl', 'logicControl'] as const;
+export type MackieModel = (typeof MACKIE_MODELS)[number];
 
 const MAIN_MODEL_IDS: Record<MackieModel, number> = { logicControl: 0x10, mackieControl: 0x14 };
 const KNOWN_MODEL_IDS = [0x10, 0x11, 0x14, 0x15];

@@ -1,5 +1,5 @@
 import { createDawDocument, createTestDaw } from '@tests/mackieHost';
-import { DAW_TEMPLATES, getDawTemplate } from '@/content/daw/dawTemplates';
+import { DAW_TEMPLATES, getDawTemplate } from '../dawTemplates';
 import { createEvent } from '@/core/document/createEvent';
 import { getButtonName } from '../buttonMap';
 import { createCheatSheet, searchCheatSheet } from '../cheatSheet';

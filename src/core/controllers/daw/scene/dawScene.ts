@@ -1,7 +1,7 @@
 import { createListeners } from '@/core/common/listeners';
 import type { Size } from '@/core/surface/geometry';
 import type { SurfaceScene } from '@/core/surface/scene';
-import type { MackiePart } from '../changes';
+import type { DawPart } from '../changes';
 import type { DawElement } from '../layout/elements';
 import { createButtonControl, createTimecodeControl } from './buttonControls';
 import type { DawVisual } from './dawVisuals';
@@ -67,8 +67,8 @@ function createControl(context: SceneContext, element: DawElement): DawControl {
 }
 
 /** The keys of the controls to redraw, by device part and index. */
-function indexKeysBySource(controls: readonly DawControl[]): Map<MackiePart, string[][]> {
-  const keysByPart = new Map<MackiePart, string[][]>();
+function indexKeysBySource(controls: readonly DawControl[]): Map<DawPart, string[][]> {
+  const keysByPart = new Map<DawPart, string[][]>();
   for (const { key, sources } of controls) {
     for (const [part, index] of sources) {
       const keysByIndex = keysByPart.get(part) ?? [];

@@ -1,6 +1,6 @@
 import type { Clock } from '@/core/common/clock';
 import type { SurfaceControl } from '@/core/surface/scene';
-import type { MackiePart } from '../changes';
+import type { DawPart } from '../changes';
 import type { DawSettings } from '../dawSettings';
 import type { DawViewState } from '../layout/elements';
 import type { DawDevice } from '../dawDevice';
@@ -33,5 +33,5 @@ export interface SceneContext extends DawSceneSource, DawSceneOptions {
 
 export interface DawControl extends SurfaceControl<DawVisual> {
   /** The device changes that alter this control. */
-  sources: readonly (readonly [MackiePart, number])[];
+  sources: readonly (readonly [DawPart, number])[];
 }

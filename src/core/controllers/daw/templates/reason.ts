@@ -1,5 +1,5 @@
 import type { DawTemplate } from '../DawTemplate';
-import { BANK_ROW, CHANNEL_ROW, FLIP_ROW, SHUTTLE_ROW, TRANSPORT_ROW } from '../standardButtons';
+import { BANK_ROW, CHANNEL_ROW, FLIP_ROW, SHUTTLE_ROW, TRANSPORT_ROW } from './standardButtons';
 
 export const REASON_TEMPLATE: DawTemplate = {
   id: 'reason',

@@ -5,7 +5,7 @@ import {
   SHUTTLE_ROW,
   STANDARD_MODIFIER_NOTES,
   TRANSPORT_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const PREMIERE_TEMPLATE: DawTemplate = {
   id: 'premiere',

@@ -10,7 +10,7 @@ import {
   STANDARD_MODIFIER_NOTES,
   TRANSPORT_ROW,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const AUDITION_TEMPLATE: DawTemplate = {
   id: 'audition',

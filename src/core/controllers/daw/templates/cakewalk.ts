@@ -11,7 +11,7 @@ import {
   TRANSPORT_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const CAKEWALK_TEMPLATE: DawTemplate = {
   id: 'cakewalk',

@@ -1,4 +1,4 @@
-import type { ButtonLayer, ButtonRow } from './DawTemplate';
+import type { ButtonLayer, ButtonRow } from '../DawTemplate';
 
 export const STANDARD_MODIFIER_NOTES = [0x46, 0x47, 0x48, 0x49];
 

@@ -10,7 +10,7 @@ import {
   TRANSPORT_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const BITWIG_TEMPLATE: DawTemplate = {
   id: 'bitwig',

@@ -11,7 +11,7 @@ import {
   STANDARD_MODIFIER_NOTES,
   TRANSPORT_ROW,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const VEGAS_TEMPLATE: DawTemplate = {
   id: 'vegas',

@@ -7,7 +7,7 @@ import {
   TRANSPORT_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const WAVEFORM_TEMPLATE: DawTemplate = {
   id: 'waveform',

@@ -1,4 +1,5 @@
-import type { DawTemplateId, MackieModel } from '@/core/document/dawStateSchema';
+import type { DawTemplateId } from '@/core/document/dawStateSchema';
+import type { MackieModel } from '@/core/protocols/mackie/protocol';
 
 /** Buttons with consecutive note numbers that share one Cheat Sheet entry. */
 export interface ButtonRow {

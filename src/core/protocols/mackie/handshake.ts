@@ -1,12 +1,7 @@
-import { isIdentityRequest } from '@/core/protocols/midi/identityRequest';
-import { SYSEX_END } from '@/core/protocols/midi/messages';
-import { encodeAscii, encodeMackieSysex } from '@/core/protocols/mackie/encoder';
-import {
-  COMMAND_INDEX,
-  isMackieSysex,
-  MODEL_ID_INDEX,
-  SYSEX_COMMANDS,
-} from '@/core/protocols/mackie/protocol';
+import { isIdentityRequest } from '../midi/identityRequest';
+import { SYSEX_END } from '../midi/messages';
+import { encodeAscii, encodeMackieSysex } from './encoder';
+import { COMMAND_INDEX, isMackieSysex, MODEL_ID_INDEX, SYSEX_COMMANDS } from './protocol';
 
 /** Reaper and Bitwig resend their state only to a serial number with this prefix. */
 const SERIAL_PREFIX = 'XYZ';

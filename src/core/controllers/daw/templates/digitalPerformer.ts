@@ -9,7 +9,7 @@ import {
   STANDARD_MODIFIER_NOTES,
   TRANSPORT_ROW,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const DIGITAL_PERFORMER_TEMPLATE: DawTemplate = {
   id: 'digitalPerformer',

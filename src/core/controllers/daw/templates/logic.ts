@@ -11,7 +11,7 @@ import {
   UNDO_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const LOGIC_TEMPLATE: DawTemplate = {
   id: 'logic',

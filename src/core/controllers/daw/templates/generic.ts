@@ -16,7 +16,7 @@ import {
   TRANSPORT_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const GENERIC_TEMPLATE: DawTemplate = {
   id: 'generic',

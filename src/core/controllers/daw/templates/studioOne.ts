@@ -12,7 +12,7 @@ import {
   TRANSPORT_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const STUDIO_ONE_TEMPLATE: DawTemplate = {
   id: 'studioOne',

@@ -12,7 +12,7 @@ import {
   UNDO_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const ARDOUR_TEMPLATE: DawTemplate = {
   id: 'ardour',

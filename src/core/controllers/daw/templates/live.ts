@@ -9,7 +9,7 @@ import {
   STANDARD_MODIFIER_NOTES,
   TIME_FORMAT_ROW,
   TRANSPORT_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const LIVE_TEMPLATE: DawTemplate = {
   id: 'live',

@@ -9,7 +9,7 @@ import {
   UNDO_ROW,
   ZOOM_LAYER,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const REAPER_TEMPLATE: DawTemplate = {
   id: 'reaper',

@@ -12,7 +12,7 @@ import {
   STANDARD_MODIFIER_NOTES,
   TRANSPORT_ROW,
   ZOOM_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const LUNA_TEMPLATE: DawTemplate = {
   id: 'luna',

@@ -7,7 +7,7 @@ import {
   SCRUB_ROW,
   SHUTTLE_ROW,
   TRANSPORT_ROW,
-} from '../standardButtons';
+} from './standardButtons';
 
 export const FL_STUDIO_TEMPLATE: DawTemplate = {
   id: 'flStudio',
