@@ -36,7 +36,7 @@ export interface ImportSource {
   formatName: string;
   /** Empty when the file stores no name. */
   name: string;
-  itemNoun: 'articulation' | 'parameter' | 'control';
+  itemNoun: 'articulation' | 'parameter' | 'sound' | 'control';
   /** What `excludedSections` chooses from: a chart's sections or a layout's pages. */
   sections: { name: string; itemCount: number }[];
   defaultOptions: ImportOptions;

@@ -3,7 +3,8 @@ import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { parseControllerFile } from '@/core/document/file/parseControllerFile';
 import { readArticulationSet } from './articulations/readArticulationSet';
 import { readExpressionMap } from './articulations/readExpressionMap';
-import { isDeviceChart, readDeviceChart } from './deviceChart/readDeviceChart';
+import { findChartHeader } from './deviceChart/chartColumns';
+import { readDeviceChart } from './deviceChart/readDeviceChart';
 import type { ImportSource } from './importSource';
 import { createSubtask, type ImportTask } from './importTask';
 import { extractZipEntry, inflateZlib, isZipArchive, isZlibStream } from './reading/decompress';
@@ -14,10 +15,12 @@ import { createNodeCollector } from './touchOsc/mk2Nodes';
 
 const HEAD_BYTE_COUNT = 8 * 1024;
 const DECOMPRESSION_SHARE = 0.15;
-const KNOWN_EXTENSION = /\.(tosc|touchosc|expressionmap|plist|csv|xml)$/i;
+const KNOWN_EXTENSION = /\.(tosc|touchosc|expressionmap|plist|csv|tsv|txt|xml)$/i;
 const SUPPORTED_FORMATS =
   'a Faderloom controller, a TouchOSC layout, a Cubase expression map, a Logic articulation set ' +
-  'or a MIDI Guide chart';
+  'or a device chart';
+/** An HTML doctype or root element, after any XML declaration and comments. */
+const WEB_PAGE_START = /^(<\?xml[^>]*>\s*)?(<!--[^>]*>\s*)*<(!doctype\s+html|html|head|body)\b/i;
 
 export type ImportedFile =
   { kind: 'native'; file: ControllerFile } | { kind: 'foreign'; source: ImportSource };
@@ -55,8 +58,14 @@ async function readCompressedSource(bytes: Uint8Array, task: ImportTask): Promis
 
 function readSource(bytes: Uint8Array, head: string, task: ImportTask): Promise<ImportSource> {
   if (isZipArchive(bytes) || isZlibStream(bytes)) return readCompressedSource(bytes, task);
+  if (WEB_PAGE_START.test(head)) {
+    throw new FileProblemError(
+      'This is a web page; download the file itself. On the page, look for Download or Raw.'
+    );
+  }
   if (head.startsWith('<')) return readXmlSource([bytes], task);
-  if (isDeviceChart(head)) return readDeviceChart(bytes, task);
+  const chartHeader = findChartHeader(head.split(/\r\n?|\n/));
+  if (chartHeader) return readDeviceChart(bytes, chartHeader, task);
   if (head.startsWith('bplist')) {
     throw new FileProblemError(
       'This is a binary property list. Save the articulation set from Logic Pro again, which writes XML.'
@@ -64,7 +73,7 @@ function readSource(bytes: Uint8Array, head: string, task: ImportTask): Promise<
   }
   if (bytes.length === 0) throw new FileProblemError('This file is empty.');
   throw new FileProblemError(
-    `This file is not ${SUPPORTED_FORMATS}. A chart needs a parameter_name column, and text must be saved as UTF-8.`
+    `This file is not ${SUPPORTED_FORMATS}. A chart needs a header such as “Parameter,CC”, and text must be saved as UTF-8.`
   );
 }
 

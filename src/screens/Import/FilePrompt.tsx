@@ -16,7 +16,7 @@ const FORMATS: { icon: IconGlyphName; title: string; subtitle: string }[] = [
   { icon: 'tune-vertical', title: 'Faderloom controller or backup', subtitle: '.faderloom.json' },
   { icon: 'view-dashboard-outline', title: 'TouchOSC layout', subtitle: '.tosc or .touchosc' },
   { icon: 'violin', title: 'Cubase or Logic articulations', subtitle: '.expressionmap or .plist' },
-  { icon: 'knob', title: 'MIDI Guide synthesizer chart', subtitle: '.csv' },
+  { icon: 'knob', title: 'MIDI Guide chart, or your own', subtitle: '.csv' },
 ];
 
 interface FilePromptProps {

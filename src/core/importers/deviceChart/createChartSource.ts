@@ -15,7 +15,11 @@ import type { ChartParameter, ParameterAddress } from './chartParameter';
 import { type ChartSection, listChartSections, shortenLabel } from './chartSections';
 import { layOutPanels } from './layOutPanels';
 import type { PanelContent } from './packPanel';
-import { createParameterControl, type ParameterControl } from './parameterModule';
+import {
+  createParameterControl,
+  createSoundControl,
+  type ParameterControl,
+} from './parameterModule';
 
 const TRANSACTION_CONTROLLERS = [6, 38, 96, 97, 98, 99, 100, 101];
 const TRANSACTION_NAME = /^data (entry|inc|dec)|^n?rpn\b/i;
@@ -74,6 +78,10 @@ function* createSectionControls(
   const duplicateRows = findDuplicateRows(section.parameters);
   for (const parameter of section.parameters) {
     const { name } = parameter;
+    if (parameter.note !== undefined) {
+      yield { name, ...createSoundControl(parameter, parameter.note, options, createId) };
+      continue;
+    }
     const address = chooseAddress(parameter, duplicateRows.has(parameter), options);
     if (typeof address === 'string') {
       addReportEntry(report, 'item', name, address);
@@ -115,7 +123,7 @@ async function convertSections(
     throw new FileProblemError(
       options.excludedSections?.length
         ? 'Choose at least one section that has a control.'
-        : 'No row of this chart has a CC or NRPN number that can be used.'
+        : 'No row of this chart has a CC, NRPN or note number that can be used.'
     );
   }
 
@@ -153,18 +161,22 @@ function getDefaultOptions(
   const shortNrpnByte = nrpnMaxima.some((max) => max > MAX_7_BIT) ? 'lsb' : 'msb';
   return {
     ...(sections.length > 1 && { excludedSections: [] }),
-    ...(parameters.some(({ cc }) => cc) && { isEssential: false }),
+    ...(parameters.some(({ cc, note }) => (cc ?? note) !== undefined) && { isEssential: false }),
     ...(hasBothAddresses && { prefersNrpn: false }),
     ...(nrpnMaxima.some((max) => max <= MAX_7_BIT) && { shortNrpnByte }),
   };
 }
 
-export function createChartSource(parameters: readonly ChartParameter[]): ImportSource {
+export function createChartSource(
+  parameters: readonly ChartParameter[],
+  itemNoun: 'parameter' | 'sound'
+): ImportSource {
   const sections = listChartSections(parameters);
   return {
-    formatName: 'MIDI Guide chart',
-    name: parameters.find(({ cc, nrpn }) => cc ?? nrpn)?.deviceName ?? '',
-    itemNoun: 'parameter',
+    formatName: 'Device chart',
+    name:
+      parameters.find(({ cc, nrpn, note }) => (cc ?? nrpn ?? note) !== undefined)?.deviceName ?? '',
+    itemNoun,
     sections: sections.map((section) => ({
       name: section.name,
       itemCount: section.parameters.length,

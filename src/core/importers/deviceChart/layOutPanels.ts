@@ -135,12 +135,11 @@ function placePanel(
   const columnWidth = (frame.w - 2 * PANEL_PADDING) / usedColumns;
   const bodyHeight = frame.h - TITLE_HEIGHT - PANEL_PADDING;
   const rowHeight = bodyHeight / Math.max(rowCount, shelfRowCount / MAX_ROW_STRETCH);
-  const knobHeight = Math.floor(Math.min(2 * rowHeight, columnWidth + KNOB_CAPTION_HEIGHT));
+  const tallHeight = Math.floor(Math.min(2 * rowHeight, columnWidth + KNOB_CAPTION_HEIGHT));
   const controls = cells.map(({ module, frame: cell }) => {
     // Sizes are rounded down, so that equal cells give equal controls.
     const w = Math.floor(cell.w * columnWidth);
-    const h =
-      module.kind === 'knob' ? knobHeight : Math.min(Math.floor(rowHeight), MAX_SWITCH_HEIGHT);
+    const h = cell.h === 2 ? tallHeight : Math.min(Math.floor(rowHeight), MAX_SWITCH_HEIGHT);
     const x = frame.x + PANEL_PADDING + Math.round((cell.x + cell.w / 2) * columnWidth - w / 2);
     const y = frame.y + TITLE_HEIGHT + Math.round((cell.y + cell.h / 2) * rowHeight - h / 2);
     return { ...module, color, x, y, w, h };

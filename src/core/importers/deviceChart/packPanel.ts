@@ -6,7 +6,7 @@ const MAX_KNOB_LABEL_LENGTH = 19;
 const MAX_BUTTON_LABEL_LENGTH = 22;
 const MAX_STEP_LABEL_LENGTH = 11;
 
-const KIND_ORDER = ['knob', 'stepper', 'button'];
+const KIND_ORDER = ['knob', 'stepper', 'button', 'pad'];
 
 export interface PanelContent {
   title: string;
@@ -14,7 +14,7 @@ export interface PanelContent {
   modules: ControlModule[];
 }
 
-/** Frames count columns and rows. A knob is two rows high; a stepper is at least two columns wide. */
+/** Frames count columns and rows. A knob or pad is two rows high; a stepper is at least two columns wide. */
 export interface PackedPanel extends PanelContent {
   columnCount: number;
   rowCount: number;
@@ -23,6 +23,7 @@ export interface PackedPanel extends PanelContent {
 
 function getCellSize({ kind, label, stepList = [] }: ControlModule): { w: number; h: number } {
   if (kind === 'knob') return { w: label.length > MAX_KNOB_LABEL_LENGTH ? 2 : 1, h: 2 };
+  if (kind === 'pad') return { w: 1, h: 2 };
   if (kind === 'button') return { w: label.length > MAX_BUTTON_LABEL_LENGTH ? 2 : 1, h: 1 };
   const hasLongText =
     label.length > MAX_KNOB_LABEL_LENGTH ||
@@ -31,7 +32,7 @@ function getCellSize({ kind, label, stepList = [] }: ControlModule): { w: number
 }
 
 /**
- * Puts each module in the first free cell in reading order: knobs, then steppers, then buttons.
+ * Puts each module in the first free cell in reading order: knobs, then steppers, buttons and pads.
  * `columnCount` must be at least getMinColumnCount.
  */
 export function packPanel(content: PanelContent, columnCount: number): PackedPanel {

@@ -16,6 +16,7 @@ const FIRST_CHANNEL_MODE_CC = 120;
 const LOCAL_CONTROL_CC = 122;
 const CHANNEL_MODE_NAME = /all .*off|reset|omni|mono|poly|local/i;
 const SWITCH_NAME = /\bon\W+off\b|\b(mute|solo)$/i;
+const NO_HELP_TEXT = 'The Essential version has no help text.';
 
 interface ControlShape {
   kind: ModuleKind;
@@ -153,6 +154,7 @@ export function createParameterControl(
     events: [
       createEvent(createId(), address.type, {
         ...getAddressFields(address, options, usesPair),
+        ...(parameter.channel !== undefined && { channel: parameter.channel }),
         ...eventFields,
       }),
     ],
@@ -162,11 +164,26 @@ export function createParameterControl(
   }
   const adjustments = [
     adjustment,
-    helpText !== '' && isEssential && 'The Essential version has no help text.',
+    helpText !== '' && isEssential && NO_HELP_TEXT,
     !hasValidDefault && 'Its default value is outside its range and was left out.',
     lsbNumber !== undefined &&
       !usesPair &&
       'It is a switch or selector, so it sends only the first CC of its pair.',
   ];
   return { module, adjustments: adjustments.filter((reason) => typeof reason === 'string') };
+}
+
+export function createSoundControl(
+  { name, helpText, channel, addressProblems }: ChartParameter,
+  note: number,
+  { isEssential }: ImportOptions,
+  createId: CreateId
+): ParameterControl {
+  const module = createModule(createId(), 'pad', {
+    label: name,
+    ...(helpText !== '' && !isEssential && { helpText }),
+    events: [createEvent(createId(), 'note', { number: note, ...(channel && { channel }) })],
+  });
+  const omitsHelpText = helpText !== '' && isEssential;
+  return { module, adjustments: [...addressProblems, ...(omitsHelpText ? [NO_HELP_TEXT] : [])] };
 }

@@ -24,7 +24,7 @@ test('a layout is previewed with its report, and added without network access', 
 });
 
 test('a file of another kind gets a message and leaves the library unchanged', async () => {
-  const { stores } = await importBytes('notes.csv', toBytes('<html/>'));
+  const { stores } = await importBytes('notes.csv', toBytes('<svg/>'));
   await screen.findByText(/This XML file is not .* Your library is unchanged\./);
   expect(stores.library.getState().entries).toEqual([]);
 });
