@@ -1,7 +1,7 @@
 import { advanceTime } from '@tests/networkTime';
 import { startStores } from '@tests/testStores';
 import { createPeerPort } from '@/core/runtime/network/peers';
-import { listSessionEntries } from '@/core/runtime/network/sessionList';
+import { listSessionEntries } from '@/core/runtime/network/rtpMidi/sessionList';
 import type { Plan } from '@/core/document/plans/features';
 import { encodeSessionPacket } from '@/core/protocols/rtpMidi/sessionPackets';
 import { createPortAssignment } from '@/core/runtime/controllerPorts';

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import { findPeerOfPort } from '@/core/runtime/network/peers';
-import { listSessionEntries } from '@/core/runtime/network/sessionList';
+import { listSessionEntries } from '@/core/runtime/network/rtpMidi/sessionList';
 import { useAppStore } from '@/hooks/useAppContext';
 import { getNetworkHint, getSessionHint } from '../connectionHints';
 import { HintBanner } from '../HintBanner';

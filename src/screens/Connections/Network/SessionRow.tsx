@@ -6,7 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { StatusDot } from '@/components/common/StatusDot';
 import { createPeerPort, type NetworkPeer } from '@/core/runtime/network/peers';
-import type { SessionListEntry } from '@/core/runtime/network/sessionList';
+import type { SessionListEntry } from '@/core/runtime/network/rtpMidi/sessionList';
 import type { PortStatus } from '@/core/runtime/ports';
 import { useAppStore } from '@/hooks/useAppContext';
 import { ActionRow } from '../ActionRow';

@@ -1,5 +1,5 @@
-import type { SessionStatus } from './rtpMidi/sessionStatus';
-import { hasSameAddress, type NetworkPeer, type PeerAddress } from './peers';
+import type { SessionStatus } from './sessionStatus';
+import { hasSameAddress, type NetworkPeer, type PeerAddress } from '../peers';
 
 /** One row of the list of network sessions. */
 export interface SessionListEntry {
