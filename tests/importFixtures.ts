@@ -135,20 +135,21 @@ export const createValueSource = (scaleMin = 0, scaleMax = 127, key = 'x') => ({
   scaleMax,
 });
 
-const formatCommonFields = (condition: string) =>
+const formatCommonFields = (condition: string, triggerKey = 'x') =>
   formatFields({ enabled: 1, send: 1, receive: 1 }) +
-  `<triggers><trigger>${formatFields({ var: 'x', condition })}</trigger></triggers>`;
+  `<triggers><trigger>${formatFields({ var: triggerKey, condition })}</trigger></triggers>`;
 
 /** `sources` are those of the two data fields. */
 export function createMidiMessage(
   message: { type: string; channel: number; data1?: number },
   sources: Fields[] = [CONSTANT_SOURCE, createValueSource()],
-  condition = 'ANY'
+  condition = 'ANY',
+  triggerKey = 'x'
 ) {
   const values = [CONSTANT_SOURCE, ...sources].map(
     (source) => `<value>${formatFields(source)}</value>`
   );
-  return `<midi>${formatCommonFields(condition)}<message>${formatFields(message)}</message><values>${values.join('')}</values></midi>`;
+  return `<midi>${formatCommonFields(condition, triggerKey)}<message>${formatFields(message)}</message><values>${values.join('')}</values></midi>`;
 }
 
 /** A string in `path` is a constant. `valueKeys` are the control's values that it sends as floats. */

@@ -4,8 +4,9 @@ import { listEventProblems } from '@/core/document/eventValidation';
 import {
   createProblemMessage,
   type EventTemplate,
+  isTogglePart,
   type LayoutMessage,
-  type PartKind,
+  type LayoutPart,
 } from './layoutModel';
 
 /** One message of a control, in TouchOSC's terms. */
@@ -18,6 +19,8 @@ export interface Binding {
   max: number;
   sendsOnRise: boolean;
   sendsOnFall: boolean;
+  /** A finger's landing and lifting are its rise and fall, and not a change of the value. */
+  isTriggeredByTouch: boolean;
 }
 
 /** By the values for one step counterclockwise and one step clockwise. */
@@ -53,6 +56,25 @@ function createEdgeEvents(binding: Binding): EventTemplate[] {
   ];
 }
 
+/** Whether `binding` sends the same with every tap of a button, whatever the button's state. */
+export function followsTouch({ event, variable, isTriggeredByTouch }: Binding): boolean {
+  return (
+    event.sends === true && (variable === 'touch' || (variable === 'none' && isTriggeredByTouch))
+  );
+}
+
+/** A toggle has no trigger for a lifted finger, so it sends a whole tap as it turns on and off. */
+function createTapEvents(binding: Binding): EventTemplate[] {
+  const { event, variable, min, max, sendsOnRise, sendsOnFall } = binding;
+  const values = [
+    ...(sendsOnRise ? [max] : []),
+    ...(sendsOnFall ? [variable === 'none' ? max : min] : []),
+  ];
+  return (['press', 'release'] as const).flatMap((trigger) =>
+    values.map((value) => createFixedEvent({ ...event, receives: false }, trigger, value))
+  );
+}
+
 function createRelativeEvents({ event, min, max }: Binding): EventTemplate[] | string {
   const invertedMode = RELATIVE_MODES.get(`${max},${min}`);
   const relativeMode = RELATIVE_MODES.get(`${min},${max}`) ?? invertedMode;
@@ -61,9 +83,26 @@ function createRelativeEvents({ event, min, max }: Binding): EventTemplate[] | s
   return [{ ...event, relativeMode, receives: false, isInverted: invertedMode !== undefined }];
 }
 
-/** The events of `binding` on a module of `kind`, or for the user the reason why it has none. */
-export function createBindingEvents(binding: Binding, kind: PartKind): EventTemplate[] | string {
+/** For the user: how the events of `binding` on `part` differ from the layout's message. */
+export function describeAdjustment(
+  binding: Binding,
+  part: LayoutPart | undefined
+): string | undefined {
+  if (!part || !binding.event.sends) return undefined;
+  if (isTogglePart(part) && followsTouch(binding) && binding.sendsOnFall) {
+    return 'What TouchOSC sends when the finger lifts is sent as it lands, because the button is a toggle.';
+  }
+  const carriesValue = !['touch', 'none', 'direction'].includes(binding.variable);
+  const isMomentary = part.kind === 'button' && !isTogglePart(part);
+  return binding.isTriggeredByTouch && carriesValue && !isMomentary
+    ? 'TouchOSC sends its value when a finger lands or lifts. Here it is sent when it changes.'
+    : undefined;
+}
+
+/** The events of `binding` on `part`, or for the user the reason why it has none. */
+export function createBindingEvents(binding: Binding, part: LayoutPart): EventTemplate[] | string {
   const { event, variable, sendsOnRise, sendsOnFall } = binding;
+  const { kind } = part;
   if (kind === 'panel') return CONTAINER_MESSAGE_PROBLEM;
   if (kind === 'display') {
     const receivesText = variable === 'text' && event.type === 'osc' && event.receives;
@@ -73,9 +112,13 @@ export function createBindingEvents(binding: Binding, kind: PartKind): EventTemp
   }
   if (variable === 'text') return 'Only a label has text.';
   if (variable === 'direction') return createRelativeEvents(binding);
+  if (isTogglePart(part) && followsTouch(binding)) return createTapEvents(binding);
   const followsBothEdges = !event.sends || (sendsOnRise && sendsOnFall);
   if (kind === 'button' && followsBothEdges && variable !== 'none') {
     return [createRangeEvent(binding, 'change')];
+  }
+  if (kind !== 'button' && variable === 'none' && event.sends && !binding.isTriggeredByTouch) {
+    return [createFixedEvent(event, 'change', binding.max)];
   }
   if (kind === 'button' || variable === 'touch' || variable === 'none') {
     return event.sends ? createEdgeEvents(binding) : 'It receives nothing that a control can show.';

@@ -33,6 +33,8 @@ export interface LayoutMessage {
   /** For the user: how the converted message differs. */
   adjustment?: string;
   isDefaultMidi?: boolean;
+  /** It sends the same with every tap of a button, whatever the button's state. */
+  followsTouch?: boolean;
 }
 
 /** One node of the file. A radio or a multi-control has several parts, and a container may have none. */
@@ -82,14 +84,20 @@ export function isControlPart({ kind }: LayoutPart): boolean {
   return kind !== 'display' && kind !== 'panel';
 }
 
+export function isTogglePart({ fields }: LayoutPart): boolean {
+  return fields.buttonMode === 'toggle';
+}
+
 export function listMessageEvents({ eventsByPart }: LayoutMessage): EventTemplate[] {
   return eventsByPart.flat();
 }
 
+export function isSendingMessage(message: LayoutMessage): boolean {
+  return listMessageEvents(message).some(({ sends }) => sends);
+}
+
 export function isSendingItem({ messages, problem }: LayoutItem): boolean {
-  return (
-    !problem && messages.some((message) => listMessageEvents(message).some(({ sends }) => sends))
-  );
+  return !problem && messages.some(isSendingMessage);
 }
 
 export function checkPageCount(pageCount: number): void {

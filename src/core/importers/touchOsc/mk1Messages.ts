@@ -2,7 +2,13 @@ import { toByteArray } from 'base64-js';
 
 import { cleanText, parseNumber } from '../importText';
 import { listChildren, type XmlElement } from '../reading/parseXml';
-import { type Binding, createBindingEvents, createLayoutMessage } from './bindingEvents';
+import {
+  type Binding,
+  createBindingEvents,
+  createFixedEvent,
+  createLayoutMessage,
+  describeAdjustment,
+} from './bindingEvents';
 import {
   createProblemMessage,
   type EventTemplate,
@@ -38,7 +44,7 @@ export function decodeAttribute(text = ''): string {
 
 function createBinding(
   { attributes }: XmlElement,
-  source: Pick<Binding, 'event' | 'variable' | 'min' | 'max'>
+  source: Pick<Binding, 'event' | 'variable' | 'min' | 'max' | 'isTriggeredByTouch'>
 ): Binding {
   const { event, variable } = source;
   const isInverted =
@@ -57,38 +63,52 @@ function createBinding(
   };
 }
 
+function isCommandEvent({ type }: EventTemplate): boolean {
+  return type === 'realtime' || type === 'sysex';
+}
+
+/** The type and address of a MIDI message. Undefined for an unknown `type` attribute. */
+function readMidiEvent(attributes: XmlElement['attributes']): EventTemplate | undefined {
+  const template = MIDI_EVENTS[parseNumber(attributes.type) ?? -1];
+  if (template?.type === 'sysex') {
+    return {
+      ...template,
+      sysexHex: attributes.sysex?.replace(/\s/g, '').replace(/..(?!$)/g, '$& '),
+    };
+  }
+  if (!template || isCommandEvent(template)) return template;
+  return {
+    ...template,
+    channel: parseNumber(attributes.channel) ?? 1,
+    number: parseNumber(attributes.data1) ?? 0,
+  };
+}
+
 function readMidiMessage(
   { attributes }: XmlElement,
   control: XmlElement,
   cells: readonly Mk1Cell[]
 ): LayoutMessage {
   const name = `MIDI message ${cleanText(attributes.var ?? '')}`;
-  const template = MIDI_EVENTS[parseNumber(attributes.type) ?? -1];
+  const event = readMidiEvent(attributes);
   const [, key, cellNumber] = /^([xyz])(\d*)$/.exec(attributes.var ?? '') ?? [];
-  if (!template || !key)
+  if (!event || !key)
     return createProblemMessage(name, 'Only a control’s value and touch are converted.');
-  const isCommand = template.type === 'realtime' || template.type === 'sysex';
-  const sysexHex = attributes.sysex?.replace(/\s/g, '').replace(/..(?!$)/g, '$& ');
   const binding = createBinding(control, {
-    event: {
-      ...template,
-      ...(template.type === 'sysex' && { sysexHex }),
-      ...(!isCommand && {
-        channel: parseNumber(attributes.channel) ?? 1,
-        number: parseNumber(attributes.data1) ?? 0,
-      }),
-    },
-    variable: isCommand ? 'none' : key === 'z' ? 'touch' : key === 'y' ? 'y' : 'x',
+    event,
+    isTriggeredByTouch: key === 'z',
+    variable: isCommandEvent(event) ? 'none' : key === 'z' ? 'touch' : key === 'y' ? 'y' : 'x',
     min: parseNumber(attributes.data2f) ?? 0,
     max: parseNumber(attributes.data2t) ?? 127,
   });
   const isAddressed = (index: number): boolean => !cellNumber || Number(cellNumber) === index + 1;
-  return createLayoutMessage(
-    name,
-    cells.map(({ part }, index) =>
-      isAddressed(index) ? createBindingEvents(binding, part.kind) : []
-    )
+  const results = cells.map(({ part }, index) =>
+    isAddressed(index) ? createBindingEvents(binding, part) : []
   );
+  return {
+    ...createLayoutMessage(name, results),
+    adjustment: describeAdjustment(binding, cells[0]?.part),
+  };
 }
 
 function readOscMessage(
@@ -97,13 +117,20 @@ function readOscMessage(
   address: string
 ): LayoutMessage {
   const { scalef, scalet } = control.attributes;
-  const results = cells.map(({ part: { kind }, addressSuffix }) => {
+  const results = cells.map(({ part, addressSuffix }) => {
+    const { kind } = part;
     const variable = kind === 'display' ? 'text' : kind === 'xy' ? 'xy' : 'x';
     const argument = { oscArgType: kind === 'display' ? 's' : 'f' } as const;
     const oscArguments = kind === 'xy' ? [argument, argument] : [argument];
     const event: EventTemplate = { type: 'osc', oscAddress: address + addressSuffix, oscArguments };
     const range = { min: parseNumber(scalef) ?? 0, max: parseNumber(scalet) ?? 1 };
-    return createBindingEvents(createBinding(control, { event, variable, ...range }), kind);
+    const binding = createBinding(control, {
+      event,
+      variable,
+      isTriggeredByTouch: false,
+      ...range,
+    });
+    return createBindingEvents(binding, part);
   });
   const isXyPad = cells[0]?.part.kind === 'xy';
   return {
@@ -112,6 +139,50 @@ function readOscMessage(
       ? 'It sends the horizontal value first. Check the axes with your receiver.'
       : undefined,
   };
+}
+
+function listKeystrokeMessages({ attributes }: XmlElement): LayoutMessage[] {
+  return attributes.key
+    ? [createProblemMessage('Keystroke', 'Only MIDI and OSC are converted.')]
+    : [];
+}
+
+function createTabMessage(
+  name: string,
+  template: EventTemplate | undefined,
+  value: number
+): LayoutMessage {
+  if (!template) return createProblemMessage(name, 'This kind of MIDI message is not known.');
+  const event = createFixedEvent({ ...template, sends: true, receives: false }, 'press', value);
+  return {
+    ...createLayoutMessage(name, [[event]]),
+    adjustment: 'TouchOSC sends this when the page opens. Here, tap “Announce page”.',
+  };
+}
+
+/** What a page sends when it opens. Its MIDI message is in the attributes named `midi_…`. */
+export function readMk1TabMessages(tab: XmlElement): LayoutMessage[] {
+  const { osc_cs, midi_type, midi_channel, midi_data1, midi_data2, midi_data2t, midi_sysex } =
+    tab.attributes;
+  const messages = listKeystrokeMessages(tab);
+  const oscAddress = decodeAttribute(osc_cs);
+  if (oscAddress !== '') {
+    messages.push(
+      createTabMessage(`OSC ${oscAddress}`, { type: 'osc', oscAddress, oscArguments: [] }, 1)
+    );
+  }
+  if (midi_type !== undefined) {
+    const event = readMidiEvent({
+      type: midi_type,
+      channel: midi_channel,
+      data1: midi_data1,
+      sysex: midi_sysex,
+    });
+    messages.push(
+      createTabMessage('MIDI message', event, parseNumber(midi_data2 ?? midi_data2t) ?? 127)
+    );
+  }
+  return messages;
 }
 
 /** The control's `midi` elements, and the OSC message that every control has without declaring it. */
@@ -128,5 +199,6 @@ export function readMk1Messages(
   return [
     ...listChildren(control, 'midi').map((midi) => readMidiMessage(midi, control, cells)),
     ...(hasOsc ? [readOscMessage(control, cells, address)] : []),
+    ...listKeystrokeMessages(control),
   ];
 }

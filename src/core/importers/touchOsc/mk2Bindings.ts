@@ -11,7 +11,7 @@ export interface NodeScope {
   parent?: NodeScope;
 }
 
-export type BindingSource = Omit<Binding, 'sendsOnRise' | 'sendsOnFall'>;
+export type BindingSource = Omit<Binding, 'sendsOnRise' | 'sendsOnFall' | 'isTriggeredByTouch'>;
 
 /** `valueIndex` is the position among the message's sources of the one that carries the value. */
 const MIDI_TYPES = new Map<string, { event: EventTemplate; valueIndex: 1 | 2 }>([

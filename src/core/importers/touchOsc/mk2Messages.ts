@@ -5,10 +5,15 @@ import {
   createBindingEvents,
   createFixedEvent,
   createLayoutMessage,
+  describeAdjustment,
+  followsTouch,
 } from './bindingEvents';
 import {
   createProblemMessage,
   type EventTemplate,
+  isSendingMessage,
+  isTogglePart,
+  type LayoutItem,
   type LayoutMessage,
   type LayoutPart,
 } from './layoutModel';
@@ -48,6 +53,7 @@ function completeBinding(
     variable: type === 'ENCODER' && source.variable === 'y' ? 'direction' : source.variable,
     sendsOnRise: hasEdge('RISE', 'press'),
     sendsOnFall: hasEdge('FALL', 'release'),
+    isTriggeredByTouch: triggers.every((trigger) => trigger.var === 'touch'),
   };
 }
 
@@ -59,7 +65,7 @@ function createRadioEvents(
   return [createFixedEvent(event, 'press', variable === 'x' ? min + cellIndex * (max - min) : max)];
 }
 
-export function readMk2Message(
+function readMk2Message(
   message: Mk2Message,
   scope: NodeScope,
   parts: readonly LayoutPart[]
@@ -83,8 +89,9 @@ export function readMk2Message(
   const binding = completeBinding(source, message, node);
   if (!binding.event.sends && !binding.event.receives) return createProblem('Nothing triggers it.');
 
-  const results = parts.map(({ kind }, index) =>
-    node.type === 'RADIO' ? createRadioEvents(binding, index) : createBindingEvents(binding, kind)
+  const isRadio = node.type === 'RADIO';
+  const results = parts.map((part, index) =>
+    isRadio ? createRadioEvents(binding, index) : createBindingEvents(binding, part)
   );
   const hasBoolean = message.sources.some(({ conversion }) => conversion === 'BOOLEAN');
   return {
@@ -92,6 +99,23 @@ export function readMk2Message(
     isDefaultMidi: isDefaultMidi(message),
     adjustment: hasBoolean
       ? 'Its true or false argument is sent as the integer 1 or 0.'
-      : undefined,
+      : describeAdjustment(binding, isRadio ? undefined : parts[0]),
+    followsTouch: !isRadio && followsTouch(binding),
   };
+}
+
+/** The node's messages. A toggle whose state no message sends becomes a momentary button. */
+export function readMk2Messages(
+  scope: NodeScope,
+  parts: LayoutPart[]
+): Pick<LayoutItem, 'parts' | 'messages'> {
+  const messages = scope.node.messages.map((message) => readMk2Message(message, scope, parts));
+  const sentMessages = messages.filter(isSendingMessage);
+  const isStateless =
+    sentMessages.length > 0 && sentMessages.every((message) => message.followsTouch);
+  if (!isStateless || !parts.some(isTogglePart)) return { parts, messages };
+  return readMk2Messages(
+    scope,
+    parts.map((part) => ({ ...part, fields: {} }))
+  );
 }

@@ -18,7 +18,7 @@ import {
   type PartKind,
 } from './layoutModel';
 import { type Canvas, getBaseType, listCells, MK1_GRAY } from './mk1Cells';
-import { decodeAttribute, readMk1Messages } from './mk1Messages';
+import { decodeAttribute, readMk1Messages, readMk1TabMessages } from './mk1Messages';
 
 /** The stored canvas width, by the layout's `mode`. Mode 3 has its own `w`. */
 const CANVAS_WIDTHS = [320, 768, 320];
@@ -109,26 +109,18 @@ function getTabName({ attributes }: XmlElement): string {
   );
 }
 
-/** Hosts such as Ardour set up their feedback when they receive a page's address. */
+/** Hosts such as Ardour set up their feedback when they receive a page's messages. */
 function listTabButtons(tab: XmlElement): LayoutItem[] {
-  const oscAddress = decodeAttribute(tab.attributes.osc_cs);
-  if (oscAddress === '') return [];
-  const event = createFixedEvent(
-    { type: 'osc', oscAddress, oscArguments: [], sends: true, receives: false },
-    'press',
-    1
-  );
-  const adjustment = 'TouchOSC sends this when the page opens. Here, tap “Announce page”.';
-  return [
-    {
-      name: getTabName(tab),
-      role: 'synthetic',
-      parts: [
-        { kind: 'button', frame: TAB_FRAME, color: MK1_GRAY, text: 'Announce page', fields: {} },
-      ],
-      messages: [{ ...createLayoutMessage(`OSC ${oscAddress}`, [[event]]), adjustment }],
-    },
-  ];
+  const messages = readMk1TabMessages(tab);
+  if (messages.length === 0) return [];
+  const part: LayoutPart = {
+    kind: 'button',
+    frame: TAB_FRAME,
+    color: MK1_GRAY,
+    text: 'Announce page',
+    fields: {},
+  };
+  return [{ name: getTabName(tab), role: 'synthetic', parts: [part], messages }];
 }
 
 export async function readMk1Layout(root: XmlElement, task: ImportTask): Promise<ImportSource> {

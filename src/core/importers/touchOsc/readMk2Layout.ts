@@ -14,7 +14,7 @@ import {
   type TouchOscLayout,
 } from './layoutModel';
 import type { NodeScope } from './mk2Bindings';
-import { readMk2Message } from './mk2Messages';
+import { readMk2Messages } from './mk2Messages';
 import type { Mk2Node } from './mk2Nodes';
 import { createMk2Parts, isReversed } from './mk2Parts';
 import { getIntersection } from './rectangles';
@@ -59,17 +59,17 @@ function invertMessage(message: LayoutMessage): LayoutMessage {
 function readItem(scope: NodeScope, frame: Rect | undefined, { layout }: ReadContext): LayoutItem {
   const { node } = scope;
   const name = getNodePath(scope);
-  const parts = createMk2Parts(node, frame ?? node.frame, () => `Radio ${layout.items.length}`);
-  const messages = node.messages.map((message) => readMk2Message(message, scope, parts ?? []));
+  const nodeParts = createMk2Parts(node, frame ?? node.frame, () => `Radio ${layout.items.length}`);
+  const { parts, messages } = readMk2Messages(scope, nodeParts ?? []);
   if (node.type === 'RADAR')
     layout.notes.push({ category: 'adjustment', name, reason: 'A radar became an XY pad.' });
   return {
     name,
-    parts: parts ?? [],
+    parts,
     messages: isReversed(node) ? messages.map(invertMessage) : messages,
     role: CONTAINER_TYPES.includes(node.type) ? 'container' : undefined,
     hasScript: Boolean(node.properties.get('script')),
-    problem: parts
+    problem: nodeParts
       ? frame
         ? undefined
         : 'It lies outside the visible area.'
