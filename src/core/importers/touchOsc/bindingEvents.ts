@@ -118,7 +118,7 @@ export function createBindingEvents(binding: Binding, part: LayoutPart): EventTe
     return [createRangeEvent(binding, 'change')];
   }
   if (kind !== 'button' && variable === 'none' && event.sends && !binding.isTriggeredByTouch) {
-    return [createFixedEvent(event, 'change', binding.max)];
+    return [createFixedEvent(event, kind === 'xy' ? 'axisX' : 'change', binding.max)];
   }
   if (kind === 'button' || variable === 'touch' || variable === 'none') {
     return event.sends ? createEdgeEvents(binding) : 'It receives nothing that a control can show.';
