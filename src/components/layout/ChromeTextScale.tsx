@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { FontScaleLimitContext } from '@/hooks/useFontScale';
 import { fontScaleLimits } from '@/theme/tokens';
 
-/** Limits the growth of all text in a header, footer or strip that does not scroll. */
+/** Limits the growth of all text in a header, footer or toolbar that does not scroll. */
 export function ChromeTextScale({ children }: PropsWithChildren): ReactElement {
   return <FontScaleLimitContext value={fontScaleLimits.chrome}>{children}</FontScaleLimitContext>;
 }

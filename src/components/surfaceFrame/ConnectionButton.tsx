@@ -6,8 +6,8 @@ import { useNetworkJoin } from '@/hooks/useNetworkJoin';
 import { useConnectionSummary } from '@/hooks/usePorts';
 import { palette } from '@/theme/tokens';
 import { StatusDot } from '@/components/common/StatusDot';
-import { StripLabel, stripStyles } from './StripButton';
-import { StripPressable } from './StripPressable';
+import { ToolbarLabel, toolbarStyles } from './ToolbarButton';
+import { ToolbarPressable } from './ToolbarPressable';
 import { useSurfaceSession } from './useSurfaceSession';
 
 interface ConnectionButtonProps {
@@ -26,22 +26,22 @@ export function ConnectionButton({ showsText, style }: ConnectionButtonProps): R
   if (join) {
     const label = `Join ${join.sessionName}`;
     return (
-      <StripPressable
+      <ToolbarPressable
         label={label}
         onPress={join.joinSession}
         style={[
-          stripStyles.raised,
+          toolbarStyles.raised,
           styles.lost,
-          showsText && [stripStyles.padded, styles.text],
+          showsText && [toolbarStyles.padded, styles.text],
           style,
         ]}
       >
-        <StripLabel color={palette.textError} text={showsText ? label : 'Join'} />
-      </StripPressable>
+        <ToolbarLabel color={palette.textError} text={showsText ? label : 'Join'} />
+      </ToolbarPressable>
     );
   }
   return (
-    <StripPressable
+    <ToolbarPressable
       label={`Connection: ${text}`}
       // Not disabled under the lock, because the status must stay at full brightness.
       onPress={() => {
@@ -49,15 +49,17 @@ export function ConnectionButton({ showsText, style }: ConnectionButtonProps): R
           navigation.navigate('ControllerConnections', { controllerId: controller.id });
       }}
       style={[
-        showsText ? [stripStyles.padded, styles.text] : [stripStyles.raised, isLost && styles.lost],
+        showsText
+          ? [toolbarStyles.padded, styles.text]
+          : [toolbarStyles.raised, isLost && styles.lost],
         style,
       ]}
     >
       <StatusDot status={status} />
       {showsText && (
-        <StripLabel color={isLost ? palette.textError : palette.textSecondary} text={text} />
+        <ToolbarLabel color={isLost ? palette.textError : palette.textSecondary} text={text} />
       )}
-    </StripPressable>
+    </ToolbarPressable>
   );
 }
 

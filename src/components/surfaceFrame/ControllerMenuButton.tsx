@@ -7,9 +7,9 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
 import { ControllerMenu } from './ControllerMenu';
-import { STRIP_FONT_SCALE, stripStyles } from './StripButton';
-import { STRIP_GAP } from './stripLayout';
-import { StripPressable } from './StripPressable';
+import { TOOLBAR_FONT_SCALE, toolbarStyles } from './ToolbarButton';
+import { TOOLBAR_GAP } from './toolbarLayout';
+import { ToolbarPressable } from './ToolbarPressable';
 import { useSurfaceSession } from './useSurfaceSession';
 
 interface ControllerMenuButtonProps extends Pick<
@@ -26,22 +26,22 @@ export function ControllerMenuButton({ style, ...menu }: ControllerMenuButtonPro
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   return (
     <>
-      <StripPressable
+      <ToolbarPressable
         label={`${controller.name} menu`}
         onPress={() => setIsMenuVisible(true)}
-        style={[stripStyles.raised, styles.button, isRegular && styles.regular, style]}
+        style={[toolbarStyles.raised, styles.button, isRegular && styles.regular, style]}
       >
         {isRegular && <Icon name={CONTROLLER_TYPE_ICONS[controller.type]} size={20} />}
         <AppText
           variant={isRegular ? 'heading' : 'button'}
           numberOfLines={1}
-          maxFontSizeMultiplier={STRIP_FONT_SCALE}
-          style={stripStyles.label}
+          maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
+          style={toolbarStyles.label}
         >
           {controller.name}
         </AppText>
         <Icon name="chevron-down" size={18} color={palette.textSecondary} />
-      </StripPressable>
+      </ToolbarPressable>
       <ControllerMenu {...menu} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
     </>
   );
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     maxWidth: 260,
     gap: spacing.xs,
     paddingLeft: 12,
-    paddingRight: STRIP_GAP,
+    paddingRight: TOOLBAR_GAP,
   },
   regular: { gap: spacing.sm, paddingRight: spacing.sm },
 });

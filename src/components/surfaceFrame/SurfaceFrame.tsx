@@ -2,15 +2,15 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SurfaceSafeArea } from './SurfaceSafeArea';
-import { SurfaceStrip, type SurfaceStripProps } from './SurfaceStrip';
+import { SurfaceToolbar, type SurfaceToolbarProps } from './SurfaceToolbar';
 
-type SurfaceFrameProps = PropsWithChildren<Omit<SurfaceStripProps, 'isStacked'>>;
+type SurfaceFrameProps = PropsWithChildren<Omit<SurfaceToolbarProps, 'isStacked'>>;
 
-/** The strip above `children`, which fill the rest of the safe area with no margin. */
-export function SurfaceFrame({ children, ...strip }: SurfaceFrameProps): ReactElement {
+/** The toolbar above `children`, which fill the rest of the safe area with no margin. */
+export function SurfaceFrame({ children, ...toolbar }: SurfaceFrameProps): ReactElement {
   return (
     <SurfaceSafeArea>
-      <SurfaceStrip {...strip} />
+      <SurfaceToolbar {...toolbar} />
       <View style={styles.content}>{children}</View>
     </SurfaceSafeArea>
   );

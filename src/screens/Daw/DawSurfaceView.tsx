@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { STRIP_FONT_SCALE } from '@/components/surfaceFrame/StripButton';
+import { TOOLBAR_FONT_SCALE } from '@/components/surfaceFrame/ToolbarButton';
 import type { SurfaceAction } from '@/components/surfaceFrame/surfaceActions';
 import { SurfaceFrame } from '@/components/surfaceFrame/SurfaceFrame';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
@@ -20,7 +20,7 @@ import { CustomButtonSheet } from './CustomButtonSheet';
 import { DawCanvas } from './DawCanvas';
 import { DisplayNotice } from './DisplayNotice';
 import { HostStatusNotice } from './HostStatusNotice';
-import { STRIP_TIMECODE_SIZE, StripTimecode } from './StripTimecode';
+import { TOOLBAR_TIMECODE_SIZE, ToolbarTimecode } from './ToolbarTimecode';
 import { useHeldModifierName } from './useHeldModifierName';
 
 interface DawSurfaceViewProps {
@@ -46,9 +46,9 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
 
   const { id: controllerId, themeId } = document.controller;
   const isCustomizing = isCustomizeSelected && !isLocked;
-  const hasStripTimecode = arrangement === 'landscape' && !settings.isExtender;
-  const hasStripMore = hasStripTimecode || (arrangement === 'square' && !settings.isExtender);
-  const hiddenModifierName = useHeldModifierName(device, hasStripMore && !view.showsMore);
+  const hasToolbarTimecode = arrangement === 'landscape' && !settings.isExtender;
+  const hasToolbarMore = hasToolbarTimecode || (arrangement === 'square' && !settings.isExtender);
+  const hiddenModifierName = useHeldModifierName(device, hasToolbarMore && !view.showsMore);
   const sceneInputs = {
     device,
     settings,
@@ -58,7 +58,7 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
   };
 
   const actions: (SurfaceAction | false)[] = [
-    hasStripMore && {
+    hasToolbarMore && {
       label: hiddenModifierName ? `${hiddenModifierName} on` : 'More',
       icon: hiddenModifierName ? 'apple-keyboard-shift' : 'dots-grid',
       isSelected: view.showsMore || hiddenModifierName !== undefined,
@@ -98,7 +98,7 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
       variant="label"
       color={palette.textSecondary}
       numberOfLines={1}
-      maxFontSizeMultiplier={STRIP_FONT_SCALE}
+      maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
       style={styles.caption}
     >
       {settings.template.name} {settings.isExtender ? 'extender' : 'template'}
@@ -121,9 +121,13 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
     <SurfaceFrame
       actions={actions}
       center={
-        hasStripTimecode ? <StripTimecode {...sceneInputs} themeId={themeId} /> : templateCaption
+        hasToolbarTimecode ? (
+          <ToolbarTimecode {...sceneInputs} themeId={themeId} />
+        ) : (
+          templateCaption
+        )
       }
-      centerWidth={hasStripTimecode ? STRIP_TIMECODE_SIZE.width : 0}
+      centerWidth={hasToolbarTimecode ? TOOLBAR_TIMECODE_SIZE.width : 0}
     >
       <DawCanvas {...sceneInputs} {...{ arrangement, view, themeId, notice }} />
       {isCheatSheetVisible && (

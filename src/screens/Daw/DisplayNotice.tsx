@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { getNoticeColors } from '@/components/host/noticeColors';
 import type { SurfaceNotice } from '@/components/host/useHostNotice';
-import { STRIP_FONT_SCALE, StripButton } from '@/components/surfaceFrame/StripButton';
+import { TOOLBAR_FONT_SCALE, ToolbarButton } from '@/components/surfaceFrame/ToolbarButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, radii, spacing } from '@/theme/tokens';
@@ -19,18 +19,18 @@ export function DisplayNotice({ icon, hue, title, message, action }: SurfaceNoti
     <View style={[styles.notice, sizeClass === 'compactLandscape' && styles.flush, colors]}>
       {sizeClass !== 'compactPortrait' && <Icon name={icon} color={hue} />}
       <View accessible role="status" style={styles.text}>
-        <AppText variant="button" maxFontSizeMultiplier={STRIP_FONT_SCALE}>
+        <AppText variant="button" maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}>
           {title}
         </AppText>
         <AppText
           variant="label"
           color={palette.textSecondary}
-          maxFontSizeMultiplier={STRIP_FONT_SCALE}
+          maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
         >
           {message}
         </AppText>
       </View>
-      {action && <StripButton label={action.label} onPress={action.onPress} />}
+      {action && <ToolbarButton label={action.label} onPress={action.onPress} />}
     </View>
   );
 }

@@ -19,7 +19,7 @@ import { GridNotice } from './GridNotice';
 import { BottomPanel, SidePanel } from './GridPanel';
 import { GridSettingsSheet } from './GridSettingsSheet';
 import { GridStage } from './GridStage';
-import { type GridSheetName, GridStrip, type GridTab } from './GridStrip';
+import { type GridSheetName, GridToolbar, type GridTab } from './GridToolbar';
 import { ModeCard } from './ModeCard';
 import type { RotationProps } from './RotationField';
 import { getGridArrangement, getPanelPlacement } from './screenLayout';
@@ -83,7 +83,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
     isRunning && placement === 'none'
       ? createTextNotice(scrollingText, form.stopMessage)
       : undefined;
-  // Notes need the buttons that the notice would cover, and the strip still shows the status.
+  // Notes need the buttons that the notice would cover, and the toolbar still shows the status.
   const overlaysConnection =
     placement === 'none' && mode !== 'note' && dismissedTitle === undefined;
 
@@ -109,8 +109,8 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
   );
   const modeCard = <ModeCard snapshot={snapshot} onNoteChange={changeNoteSettings} />;
 
-  const strip = (
-    <GridStrip
+  const toolbar = (
+    <GridToolbar
       arrangement={arrangement}
       tab={isEditingBillboard || isRunning ? 'billboard' : mode}
       onSelectTab={selectTab}
@@ -120,7 +120,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
 
   return (
     <SurfaceSafeArea>
-      {arrangement !== 'flanked' && strip}
+      {arrangement !== 'flanked' && toolbar}
       <View
         style={[
           styles.content,
@@ -134,7 +134,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
           rotation={grid.rotation}
           themeId={themeId}
           arrangement={arrangement}
-          strip={strip}
+          toolbar={toolbar}
           notice={textNotice ?? (overlaysConnection ? connectionNotice : undefined)}
           onDismissNotice={
             textNotice ? undefined : () => setDismissedTitle(connectionNotice?.title)

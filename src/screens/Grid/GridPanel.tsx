@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
-import { STRIP_HEIGHT } from './screenLayout';
+import { TOOLBAR_HEIGHT } from './screenLayout';
 
 const GAP = 12;
 
@@ -13,7 +13,7 @@ export function SidePanel({ children }: PropsWithChildren): ReactElement {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={insets.top + STRIP_HEIGHT}
+      keyboardVerticalOffset={insets.top + TOOLBAR_HEIGHT}
       style={styles.side}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>

@@ -18,12 +18,12 @@ interface GridStageProps extends Omit<GridSurfaceProps, 'layout'> {
   onDismissNotice: (() => void) | undefined;
   arrangement: GridArrangement;
   /** Shown only by an arrangement that has a corner for it. */
-  strip: ReactNode;
+  toolbar: ReactNode;
 }
 
 /** Fits the whole grid into the space that it is given. */
 export function GridStage(props: GridStageProps): ReactElement {
-  const { notice, onDismissNotice, arrangement, strip, ...surface } = props;
+  const { notice, onDismissNotice, arrangement, toolbar, ...surface } = props;
   const fontScale = useFontScale();
   const isShortWindow = arrangement === 'compact' || arrangement === 'flanked';
   const isRotated = surface.rotation !== 'none';
@@ -44,7 +44,7 @@ export function GridStage(props: GridStageProps): ReactElement {
   };
   return (
     <View style={styles.stage} onLayout={handleLayout}>
-      {layout.stripArea && <View style={getOverlayStyle(layout.stripArea)}>{strip}</View>}
+      {layout.toolbarArea && <View style={getOverlayStyle(layout.toolbarArea)}>{toolbar}</View>}
       {notice && (
         <ChromeTextScale>
           <GridNotice

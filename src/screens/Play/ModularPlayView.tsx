@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { EmptyState } from '@/components/notices/EmptyState';
-import { STRIP_GAP } from '@/components/surfaceFrame/stripLayout';
-import { StripTabs } from '@/components/surfaceFrame/StripTabs';
+import { TOOLBAR_GAP } from '@/components/surfaceFrame/toolbarLayout';
+import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
 import { SurfaceFrame } from '@/components/surfaceFrame/SurfaceFrame';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -23,8 +23,8 @@ import { PRESET_PICKER_WIDTH, PresetPicker } from './PresetPicker';
 import { useCurrentPage } from './useCurrentPage';
 
 const TAB_WIDTH = 84;
-/** The strip's other buttons need this much of its width. */
-const STRIP_RESERVED_WIDTH = 420;
+/** The toolbar's other buttons need this much of its width. */
+const TOOLBAR_RESERVED_WIDTH = 420;
 const MAX_CENTER_WIDTH = 560;
 
 interface ModularPlayViewProps {
@@ -48,11 +48,11 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
   const hasPresets = presets.length > 0;
   const tabWidth = TAB_WIDTH * Math.min(useFontScale(), fontScaleLimits.chrome);
   const tabsWidth = pages.length > 1 ? pages.length * tabWidth : 0;
-  const contentWidth = tabsWidth + (hasPresets ? PRESET_PICKER_WIDTH + STRIP_GAP : 0);
+  const contentWidth = tabsWidth + (hasPresets ? PRESET_PICKER_WIDTH + TOOLBAR_GAP : 0);
   const centerWidth = Math.min(
     contentWidth,
     MAX_CENTER_WIDTH,
-    Math.max(0, width - STRIP_RESERVED_WIDTH)
+    Math.max(0, width - TOOLBAR_RESERVED_WIDTH)
   );
   const editAction = {
     label: 'Edit',
@@ -76,7 +76,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
             ]}
           >
             {page && tabsWidth > 0 && (
-              <StripTabs
+              <ToolbarTabs
                 label="Pages"
                 options={pages.map(({ id, name }) => ({ value: id, label: name }))}
                 value={page.id}
@@ -154,6 +154,6 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
 }
 
 const styles = StyleSheet.create({
-  center: { flex: 1, flexDirection: 'row', gap: STRIP_GAP },
+  center: { flex: 1, flexDirection: 'row', gap: TOOLBAR_GAP },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { STRIP_FONT_SCALE, stripStyles } from '@/components/surfaceFrame/StripButton';
-import { StripPressable } from '@/components/surfaceFrame/StripPressable';
+import { TOOLBAR_FONT_SCALE, toolbarStyles } from '@/components/surfaceFrame/ToolbarButton';
+import { ToolbarPressable } from '@/components/surfaceFrame/ToolbarPressable';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
 import type { Preset } from '@/core/document/documentSchema';
 import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
@@ -30,7 +30,7 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
   const [dialog, setDialog] = useState<PresetDialog>();
 
   const renderArrow = (direction: 1 | -1): ReactElement => (
-    <StripPressable
+    <ToolbarPressable
       label={direction === 1 ? 'Next preset' : 'Previous preset'}
       onPress={() => {
         const preset = findAdjacentPreset(presets, device.getPresetSlot(), direction);
@@ -42,14 +42,14 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
         size={20}
         color={palette.textSecondary}
       />
-    </StripPressable>
+    </ToolbarPressable>
   );
 
   return (
     <View style={styles.picker}>
       {renderArrow(-1)}
       <View style={styles.current}>
-        <StripPressable
+        <ToolbarPressable
           label={current ? `Preset ${current.slot}: ${current.name}` : 'Choose a preset'}
           onPress={() => setIsListVisible(true)}
           style={styles.currentButton}
@@ -58,7 +58,7 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
             <AppText
               variant="valueSmall"
               color={palette.accent}
-              maxFontSizeMultiplier={STRIP_FONT_SCALE}
+              maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
             >
               {formatPresetSlot(current.slot)}
             </AppText>
@@ -67,12 +67,12 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
             variant="button"
             color={current ? palette.textPrimary : palette.textSecondary}
             numberOfLines={1}
-            maxFontSizeMultiplier={STRIP_FONT_SCALE}
-            style={stripStyles.label}
+            maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
+            style={toolbarStyles.label}
           >
             {current?.name ?? 'No preset'}
           </AppText>
-        </StripPressable>
+        </ToolbarPressable>
       </View>
       {renderArrow(1)}
       {isListVisible && (

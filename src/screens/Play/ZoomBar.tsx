@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { STRIP_FONT_SCALE, StripButton } from '@/components/surfaceFrame/StripButton';
+import { TOOLBAR_FONT_SCALE, ToolbarButton } from '@/components/surfaceFrame/ToolbarButton';
 import { palette, spacing } from '@/theme/tokens';
 
 /** The extent of the bar across its length: beside the surface, and below it. */
@@ -31,13 +31,13 @@ export function ZoomBar({
         <AppText
           variant="label"
           color={palette.textSecondary}
-          maxFontSizeMultiplier={STRIP_FONT_SCALE}
+          maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
           style={[styles.hint, isBeside && styles.centeredText]}
         >
           {suggestsRotation ? 'Too small? Turn your device.' : 'Controls too small?'}
         </AppText>
       )}
-      <StripButton
+      <ToolbarButton
         icon={overview ? 'fit-to-screen-outline' : 'magnify-plus-outline'}
         label={overview ? 'Fit page' : 'Zoom in'}
         showsLabel

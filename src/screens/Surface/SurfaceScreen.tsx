@@ -28,7 +28,7 @@ const PANE_EDGES: Record<'row' | 'column', readonly Edge[][]> = {
 /** Each of two panes needs about the room of a small phone. */
 const MIN_SPLIT_LENGTH = 700;
 
-/** One controller, or two side by side, each with its own strip and touches. */
+/** One controller, or two side by side, each with its own toolbar and touches. */
 export function SurfaceScreen({ navigation, route }: StackScreenProps<'Surface'>): ReactElement {
   const { controllerId, companionId } = route.params;
   const { services, windowId } = useAppContext();

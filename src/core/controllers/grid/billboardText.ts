@@ -33,11 +33,11 @@ export function getPadsPerSecond(speed: number): number {
 
 /** Splits `text` into characters, without accents and variation selectors. */
 function listBaseCharacters(text: string): string[] {
-  const stripped = text
+  const toolbarped = text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]|\ufe0f/g, '')
     .replace(/\s/g, ' ');
-  return [...stripped].flatMap((character) => [...(SUBSTITUTIONS[character] ?? character)]);
+  return [...toolbarped].flatMap((character) => [...(SUBSTITUTIONS[character] ?? character)]);
 }
 
 /** The distinct characters of `text` that are drawn as a block. */

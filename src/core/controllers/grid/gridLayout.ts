@@ -5,7 +5,7 @@ import { GRID_SIZE } from '@/core/protocols/launchpad/protocol';
 
 /**
  * `hardware`: top row and right column. `stacked`: buttons above and below. `flanked`: beside,
- * with the strip in the corner, so that the pads get the whole height of a phone in landscape.
+ * with the toolbar in the corner, so that the pads get the whole height of a phone in landscape.
  * `compact`: like `hardware` without the logo, for half of a phone's screen.
  */
 export type GridArrangement = 'hardware' | 'stacked' | 'flanked' | 'compact';
@@ -19,8 +19,8 @@ export interface GridLayout extends Size {
   hasSideColumn: boolean;
   /** Only the hardware arrangement has room for it. */
   logo?: Rect;
-  /** Left free for the strip. Only the flanked arrangement has it. */
-  stripArea?: Rect;
+  /** Left free for the toolbar. Only the flanked arrangement has it. */
+  toolbarArea?: Rect;
   /** The top buttons. A late tap on a notice that covered them cannot launch anything. */
   noticeArea: Rect;
 }
@@ -28,8 +28,8 @@ export interface GridLayout extends Size {
 type ControlAreas = Omit<GridLayout, keyof Size | 'gap' | 'hasSideColumn'>;
 
 const BUTTON_HEIGHT = 44;
-/** Four rows of four strip buttons. */
-const STRIP_SIZE = { width: 202, height: 192 };
+/** Four rows of four toolbar buttons. */
+const TOOLBAR_SIZE = { width: 202, height: 192 };
 const MAX_PAD_ASPECT = 1.35;
 
 /** Side buttons go right of the rows, or below the columns when the pads are rotated. */
@@ -78,13 +78,13 @@ function arrangeStacked(area: Rect, isRotated: boolean, gap: number): ControlAre
 }
 
 function arrangeFlanked(area: Rect, isRotated: boolean, gap: number): ControlAreas {
-  const [flank, body] = splitColumns(area, [STRIP_SIZE.width, 'fill'], 2.5 * gap);
-  const [stripArea, topBlock] = splitRows(flank, [STRIP_SIZE.height, 'fill'], 1.5 * gap);
+  const [flank, body] = splitColumns(area, [TOOLBAR_SIZE.width, 'fill'], 2.5 * gap);
+  const [toolbarArea, topBlock] = splitRows(flank, [TOOLBAR_SIZE.height, 'fill'], 1.5 * gap);
   const [arrows, modes] = splitRows(topBlock, [(topBlock.height - 2 * gap) / 3, 'fill'], gap);
   return {
     ...addSideButtons(body, isRotated, clamp(area.width * 0.115, 60, 110), gap),
     topButtons: [...divideRect(arrows, 4, 1, gap), ...divideRect(modes, 2, 2, gap)],
-    stripArea,
+    toolbarArea,
     noticeArea: topBlock,
   };
 }

@@ -3,13 +3,13 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 
 import { palette, radii, sizes } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
-import { STRIP_FONT_SCALE } from './StripButton';
-import { StripPressable } from './StripPressable';
+import { TOOLBAR_FONT_SCALE } from './ToolbarButton';
+import { ToolbarPressable } from './ToolbarPressable';
 
 /** How much of the previous tab stays visible beside the selected one. */
 const PREVIOUS_TAB_WIDTH = 32;
 
-interface StripTabsProps<TValue> {
+interface ToolbarTabsProps<TValue> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: TValue; label: string }[];
@@ -21,14 +21,14 @@ interface StripTabsProps<TValue> {
 }
 
 /** Tabs that work while a control is held. They scroll when they do not fit. */
-export function StripTabs<TValue extends string | number>({
+export function ToolbarTabs<TValue extends string | number>({
   label,
   options,
   value,
   onChange,
   isStacked = false,
   style,
-}: StripTabsProps<TValue>): ReactElement {
+}: ToolbarTabsProps<TValue>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<ReadonlyMap<TValue, number>>(new Map());
   const selectedOffset = tabOffsets.get(value) ?? 0;
@@ -59,7 +59,7 @@ export function StripTabs<TValue extends string | number>({
                 setTabOffsets((offsets) => new Map(offsets).set(option.value, layout.x))
               }
             >
-              <StripPressable
+              <ToolbarPressable
                 role="tab"
                 label={option.label}
                 isSelected={isSelected}
@@ -77,13 +77,13 @@ export function StripTabs<TValue extends string | number>({
                     variant="button"
                     color={isSelected ? palette.accentText : palette.textSecondary}
                     numberOfLines={1}
-                    maxFontSizeMultiplier={STRIP_FONT_SCALE}
+                    maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
                     style={styles.label}
                   >
                     {option.label}
                   </AppText>
                 </View>
-              </StripPressable>
+              </ToolbarPressable>
             </View>
           );
         })}

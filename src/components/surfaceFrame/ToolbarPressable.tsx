@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useHaptics } from '@/hooks/useHaptics';
 import { sizes } from '@/theme/tokens';
 
-export interface StripPressableProps {
+export interface ToolbarPressableProps {
   label: string;
   hint?: string;
   role?: 'button' | 'tab';
@@ -22,7 +22,7 @@ const MAX_TAP_DISTANCE = 16;
 const MAX_TAP_DURATION_MS = 10_000;
 
 /** A gesture-handler button: a held fader cancels React Native's own touches, but not these. */
-export function StripPressable({
+export function ToolbarPressable({
   label,
   hint,
   role = 'button',
@@ -31,7 +31,7 @@ export function StripPressable({
   onPress,
   style,
   children,
-}: StripPressableProps): ReactElement {
+}: ToolbarPressableProps): ReactElement {
   const playHaptic = useHaptics();
   const [isPressed, setIsPressed] = useState(false);
 

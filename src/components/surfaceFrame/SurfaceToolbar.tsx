@@ -7,8 +7,8 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme/tokens';
 import { ConnectionButton } from './ConnectionButton';
 import { ControllerMenuButton } from './ControllerMenuButton';
-import { STRIP_FONT_SCALE, StripButton } from './StripButton';
-import { computeStripLayout, STACKED_STRIP_LAYOUT, STRIP_GAP } from './stripLayout';
+import { TOOLBAR_FONT_SCALE, ToolbarButton } from './ToolbarButton';
+import { computeToolbarLayout, STACKED_TOOLBAR_LAYOUT, TOOLBAR_GAP } from './toolbarLayout';
 import type { SurfaceAction } from './surfaceActions';
 import { useOtherControllers } from './useOtherControllers';
 import { usePaneInsets } from './usePaneInsets';
@@ -17,8 +17,8 @@ import { useSurfaceSession } from './useSurfaceSession';
 const REGULAR_PADDING = { paddingHorizontal: 12, paddingVertical: spacing.sm };
 const COMPACT_PADDING = { paddingHorizontal: spacing.sm, paddingVertical: 5 };
 
-export interface SurfaceStripProps {
-  /** Shown in the middle of the strip, or in a row below it in a narrow window. */
+export interface SurfaceToolbarProps {
+  /** Shown in the middle of the toolbar, or in a row below it in a narrow window. */
   center?: ReactNode;
   /** The width to keep free for `center`. */
   centerWidth?: number;
@@ -30,13 +30,13 @@ export interface SurfaceStripProps {
 }
 
 /** Back, the controller's menu, the connection status, the surface's actions and the lock. */
-export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
+export function SurfaceToolbar(props: SurfaceToolbarProps): ReactElement {
   const { center, centerWidth = center ? 280 : 0, actions = [], hasPanic, isStacked } = props;
   const session = useSurfaceSession();
   const { controller, isLocked, otherPaneId } = session;
   const { width, sizeClass } = useLayoutSize();
   const insets = usePaneInsets();
-  const fontScale = Math.min(useFontScale(), STRIP_FONT_SCALE);
+  const fontScale = Math.min(useFontScale(), TOOLBAR_FONT_SCALE);
   const requireFeature = useFeatureGate();
   const otherControllers = useOtherControllers();
 
@@ -44,14 +44,14 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
   const availableActions = actions
     .filter((action) => action !== false)
     .filter((action) => !isLocked || action.isPerformanceSafe);
-  const stripActions = availableActions.filter((action) => !action.isMenuOnly);
+  const toolbarActions = availableActions.filter((action) => !action.isMenuOnly);
   const [previousController] = otherControllers;
   const switchButtonCount = previousController ? 1 : 0;
   const layout = isStacked
-    ? STACKED_STRIP_LAYOUT
-    : computeStripLayout(width - insets.left - insets.right - 2 * padding.paddingHorizontal, {
+    ? STACKED_TOOLBAR_LAYOUT
+    : computeToolbarLayout(width - insets.left - insets.right - 2 * padding.paddingHorizontal, {
         fixedButtonCount: hasPanic ? 4 : 3,
-        optionalButtonCount: switchButtonCount + stripActions.length,
+        optionalButtonCount: switchButtonCount + toolbarActions.length,
         centerWidth,
         fontScale,
       });
@@ -60,7 +60,7 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
 
   const navigationButtons = (
     <>
-      <StripButton
+      <ToolbarButton
         icon={otherPaneId ? 'close' : 'chevron-left'}
         label={otherPaneId ? `Close ${controller.name}` : 'Back'}
         isDisabled={isLocked}
@@ -74,7 +74,7 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
     </>
   );
   const switchButton = previousController && layout.visibleButtonCount > 0 && (
-    <StripButton
+    <ToolbarButton
       icon="swap-horizontal"
       label={`Switch to ${previousController.name}`}
       style={fillStyle}
@@ -84,8 +84,8 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
   const commandButtons = (
     <>
       <ConnectionButton showsText={layout.showsStatusText} style={fillStyle} />
-      {stripActions.slice(0, visibleActionCount).map((action) => (
-        <StripButton
+      {toolbarActions.slice(0, visibleActionCount).map((action) => (
+        <ToolbarButton
           key={action.label}
           icon={action.icon}
           label={action.label}
@@ -97,7 +97,7 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
         />
       ))}
       {hasPanic && (
-        <StripButton
+        <ToolbarButton
           icon="alert-octagon-outline"
           label="Panic"
           showsLabel={layout.showsPanicLabel}
@@ -105,7 +105,7 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
           onPress={session.panic}
         />
       )}
-      <StripButton
+      <ToolbarButton
         icon={isLocked ? 'lock' : 'lock-open-variant-outline'}
         label={isLocked ? 'Unlock' : 'Performance lock'}
         isSelected={isLocked}
@@ -145,15 +145,15 @@ export function SurfaceStrip(props: SurfaceStripProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: STRIP_GAP },
-  row: { flexDirection: 'row', alignItems: 'center', gap: STRIP_GAP },
+  rows: { gap: TOOLBAR_GAP },
+  row: { flexDirection: 'row', alignItems: 'center', gap: TOOLBAR_GAP },
   center: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: STRIP_GAP,
+    gap: TOOLBAR_GAP,
   },
-  spacer: { marginLeft: -STRIP_GAP },
+  spacer: { marginLeft: -TOOLBAR_GAP },
   fill: { flexGrow: 1 },
 });

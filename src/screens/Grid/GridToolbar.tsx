@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StripTabs } from '@/components/surfaceFrame/StripTabs';
+import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
 import type { SurfaceAction } from '@/components/surfaceFrame/surfaceActions';
-import { SurfaceStrip } from '@/components/surfaceFrame/SurfaceStrip';
+import { SurfaceToolbar } from '@/components/surfaceFrame/SurfaceToolbar';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
 import type { GridArrangement } from '@/core/controllers/grid/gridLayout';
 import type { GridMode } from '@/core/controllers/grid/gridInput';
@@ -21,7 +21,7 @@ const TABS = [
 
 const TABS_WIDTH = 360;
 
-interface GridStripProps {
+interface GridToolbarProps {
   arrangement: GridArrangement;
   tab: GridTab;
   onSelectTab: (tab: GridTab) => void;
@@ -29,7 +29,7 @@ interface GridStripProps {
 }
 
 /** Half of a phone has the modes in the menu, because a row of tabs would shrink every pad. */
-export function GridStrip(props: GridStripProps): ReactElement {
+export function GridToolbar(props: GridToolbarProps): ReactElement {
   const { arrangement, tab, onSelectTab, onOpenSheet } = props;
   const [lockedFeature] = useLockedFeatures(useSurfaceSession().controller.id);
   const hasTabs = arrangement !== 'compact';
@@ -44,13 +44,13 @@ export function GridStrip(props: GridStripProps): ReactElement {
   }));
 
   return (
-    <SurfaceStrip
+    <SurfaceToolbar
       hasPanic
       isStacked={isStacked}
       centerWidth={TABS_WIDTH}
       center={
         hasTabs && (
-          <StripTabs
+          <ToolbarTabs
             label="Grid mode"
             options={TABS}
             value={tab}

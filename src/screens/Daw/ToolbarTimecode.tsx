@@ -9,17 +9,17 @@ import { IDENTITY_VIEWPORT } from '@/core/surface/viewport';
 import { sizes } from '@/theme/tokens';
 import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
 
-export const STRIP_TIMECODE_SIZE = { width: 224, height: sizes.touchTarget };
+export const TOOLBAR_TIMECODE_SIZE = { width: 224, height: sizes.touchTarget };
 
-/** The timecode in the top strip, where a phone in landscape has room for it. */
-export function StripTimecode(props: DawSceneInputs & { themeId: ThemeId }): ReactElement {
+/** The timecode in the top toolbar, where a phone in landscape has room for it. */
+export function ToolbarTimecode(props: DawSceneInputs & { themeId: ThemeId }): ReactElement {
   const createScene = useDawSceneFactory(props);
   const scene = useMemo(() => {
-    const frame = getBounds(STRIP_TIMECODE_SIZE);
-    return createScene({ ...STRIP_TIMECODE_SIZE, elements: [{ kind: 'timecode', frame }] });
+    const frame = getBounds(TOOLBAR_TIMECODE_SIZE);
+    return createScene({ ...TOOLBAR_TIMECODE_SIZE, elements: [{ kind: 'timecode', frame }] });
   }, [createScene]);
   return (
-    <View style={STRIP_TIMECODE_SIZE}>
+    <View style={TOOLBAR_TIMECODE_SIZE}>
       <SurfaceView
         scene={scene}
         drawVisual={drawDawVisual}

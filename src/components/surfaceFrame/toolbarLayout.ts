@@ -1,27 +1,27 @@
 import { clamp } from '@/core/common/math';
 import { sizes } from '@/theme/tokens';
 
-export const STRIP_GAP = 6;
+export const TOOLBAR_GAP = 6;
 
-const ICON_WIDTH = sizes.touchTarget + STRIP_GAP;
+const ICON_WIDTH = sizes.touchTarget + TOOLBAR_GAP;
 /** What a label adds to an icon button, on average. */
 const LABEL_WIDTH = 84;
 const MIN_SWITCHER_WIDTH = 104;
 const FULL_SWITCHER_WIDTH = 180;
-/** Below this strip width, the center content gets a row of its own. */
+/** Below this toolbar width, the center content gets a row of its own. */
 const INLINE_CENTER_WIDTH = 700;
 
-export interface StripContents {
+export interface ToolbarContents {
   /** Back, status, lock, and Panic where the surface has it. */
   fixedButtonCount: number;
   /** The buttons that may be left to the controller menu. */
   optionalButtonCount: number;
   centerWidth: number;
-  /** The factor by which the strip's text has grown. */
+  /** The factor by which the toolbar's text has grown. */
   fontScale: number;
 }
 
-export interface StripLayout {
+export interface ToolbarLayout {
   isCenterInline: boolean;
   /** How many of the optional buttons fit. */
   visibleButtonCount: number;
@@ -32,7 +32,7 @@ export interface StripLayout {
 }
 
 /** Status, Panic and the lock leave room for one more button in their row. */
-export const STACKED_STRIP_LAYOUT: StripLayout = {
+export const STACKED_TOOLBAR_LAYOUT: ToolbarLayout = {
   isCenterInline: false,
   visibleButtonCount: 1,
   showsStatusText: false,
@@ -40,7 +40,7 @@ export const STACKED_STRIP_LAYOUT: StripLayout = {
   showsLabels: false,
 };
 
-export function computeStripLayout(width: number, contents: StripContents): StripLayout {
+export function computeToolbarLayout(width: number, contents: ToolbarContents): ToolbarLayout {
   const { fixedButtonCount, optionalButtonCount, centerWidth, fontScale } = contents;
   const labelWidth = LABEL_WIDTH * fontScale;
   const isCenterInline = width >= INLINE_CENTER_WIDTH;

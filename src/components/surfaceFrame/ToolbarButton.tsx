@@ -7,26 +7,26 @@ import { fontScaleLimits, palette, radii, spacing } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconGlyphName } from '@/components/common/Icon';
 import { LockBadge } from '@/components/common/LockBadge';
-import { StripPressable, type StripPressableProps } from './StripPressable';
+import { ToolbarPressable, type ToolbarPressableProps } from './ToolbarPressable';
 
-/** The strip has a fixed height, so its text grows less than other text. */
-export const STRIP_FONT_SCALE = fontScaleLimits.chrome;
+/** The toolbar has a fixed height, so its text grows less than other text. */
+export const TOOLBAR_FONT_SCALE = fontScaleLimits.chrome;
 
-export function StripLabel({ text, color }: { text: string; color: string }): ReactElement {
+export function ToolbarLabel({ text, color }: { text: string; color: string }): ReactElement {
   return (
     <AppText
       variant="button"
       color={color}
       numberOfLines={1}
-      maxFontSizeMultiplier={STRIP_FONT_SCALE}
-      style={stripStyles.label}
+      maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
+      style={toolbarStyles.label}
     >
       {text}
     </AppText>
   );
 }
 
-interface StripButtonProps extends Omit<StripPressableProps, 'role' | 'hint' | 'children'> {
+interface ToolbarButtonProps extends Omit<ToolbarPressableProps, 'role' | 'hint' | 'children'> {
   icon?: IconGlyphName;
   /** Shows `label` beside the icon. A button without an icon always shows it. */
   showsLabel?: boolean;
@@ -34,40 +34,40 @@ interface StripButtonProps extends Omit<StripPressableProps, 'role' | 'hint' | '
   feature?: Feature;
 }
 
-export function StripButton({
+export function ToolbarButton({
   icon,
   showsLabel = icon === undefined,
   feature,
   style,
   ...pressableProps
-}: StripButtonProps): ReactElement {
+}: ToolbarButtonProps): ReactElement {
   const { label, isSelected } = pressableProps;
   const lockHint = useLockHint(feature);
   const color = isSelected ? palette.accentText : palette.textPrimary;
   return (
-    <StripPressable
+    <ToolbarPressable
       {...pressableProps}
       hint={lockHint}
       style={[
-        stripStyles.raised,
-        showsLabel && stripStyles.padded,
+        toolbarStyles.raised,
+        showsLabel && toolbarStyles.padded,
         isSelected && styles.selected,
         style,
       ]}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
-      {showsLabel && <StripLabel color={color} text={label} />}
+      {showsLabel && <ToolbarLabel color={color} text={label} />}
       {showsLabel && <LockBadge feature={feature} />}
       {!showsLabel && lockHint && (
         <View style={styles.lockMark}>
           <Icon name="lock" size={11} color={palette.accentText} />
         </View>
       )}
-    </StripPressable>
+    </ToolbarPressable>
   );
 }
 
-export const stripStyles = StyleSheet.create({
+export const toolbarStyles = StyleSheet.create({
   raised: {
     borderRadius: radii.button,
     borderWidth: 1,
