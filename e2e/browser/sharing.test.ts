@@ -95,7 +95,7 @@ test('a file from a newer version gets a message that says so', async ({ page })
   await importFile(
     page,
     'new.json',
-    BACKUP_TEXT.replace('"schemaVersion": 1', '"schemaVersion": 2')
+    BACKUP_TEXT.replace('"schemaVersion": 1', '"schemaVersion": 99')
   );
   await expect(page.getByText(/newer version of Faderloom/)).toBeVisible();
 });

@@ -88,7 +88,10 @@ export function createDraftStorage(
 
     async loadDrafts(controllerIds) {
       const index = await repository.loadIndex();
-      const readableIds = index.headers.map(({ controller }) => controller.id);
+      const readableIds = [
+        ...index.headers.map(({ controller }) => controller.id),
+        ...index.outdatedIds,
+      ];
       for (const id of [...readableIds, ...index.damagedIds]) storedIds.add(id);
       for (const id of index.damagedIds) damagedIds.add(id);
       const ownedIds = readableIds.filter((id) => controllerIds.has(id));

@@ -9,6 +9,7 @@ import { canAddController, listLockedFeatures, type Plan } from '@/core/document
 import type { PortSettings } from '@/core/runtime/controllerPorts';
 import type { AppServices } from '@/services/AppServices';
 import { createDocumentRepository } from '@/services/storage/documentRepository';
+import { DamagedRecordError } from '@/services/storage/storedJson';
 import {
   createLibraryEntry,
   findEntry,
@@ -98,10 +99,22 @@ export function createLibraryStore(
       recentIds: [],
 
       async load() {
-        const { headers, damagedIds } = await repository.loadIndex();
+        const { headers, damagedIds, outdatedIds } = await repository.loadIndex();
+        const documents = new Map<string, ControllerDocument>();
+        for (const id of outdatedIds) {
+          try {
+            const document = await repository.loadDocument(id);
+            documents.set(id, document);
+            headers.push(createLibraryEntry(document));
+          } catch (error) {
+            if (!(error instanceof DamagedRecordError)) throw error;
+            damagedIds.push(id);
+          }
+        }
         const ids = new Set(headers.map((entry) => entry.controller.id));
         const recentIds = ((await recentsRecord.load()) ?? []).filter((id) => ids.has(id));
-        set({ entries: sortEntries(headers), damagedIds, recentIds });
+        set({ entries: sortEntries(headers), damagedIds, recentIds, documents });
+        for (const id of documents.keys()) await persistController(id);
       },
 
       async loadDocument(id) {

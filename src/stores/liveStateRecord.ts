@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { migrateLiveState } from '@/core/document/migrations/migrate';
 import type { DeviceModel } from '@/core/runtime/DeviceModel';
 import type { StorageState } from './storageStore';
 
@@ -14,10 +16,12 @@ export interface LiveStateRecord {
 
 export async function loadLiveStateRecord(
   { openRecord }: StorageState,
-  controllerId: string
+  document: ControllerDocument
 ): Promise<LiveStateRecord> {
-  const key = LIVE_STATE_KEY_PREFIX + controllerId;
-  const record = openRecord(key, 'the last control values', z.unknown());
+  const key = LIVE_STATE_KEY_PREFIX + document.controller.id;
+  const record = openRecord(key, 'the last control values', z.unknown(), (data, version) =>
+    migrateLiveState(data, version, document)
+  );
   const storedState = await record.load();
   let savedJson: string | undefined;
 

@@ -69,8 +69,8 @@ export function createRuntimeStore(
     async startRuntime(id) {
       const running = get().runtimes.get(id);
       if (running) return running;
-      const record = await loadLiveStateRecord(storage.getState(), id);
-      await library.getState().loadDocument(id);
+      const loaded = await library.getState().loadDocument(id);
+      const record = await loadLiveStateRecord(storage.getState(), loaded);
       // Two windows may start the same controller at once.
       const startedMeanwhile = get().runtimes.get(id);
       if (startedMeanwhile) return startedMeanwhile;

@@ -2,8 +2,9 @@ import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getErrorMessage } from '@/core/common/errors';
+import { migrateRecord } from '@/core/document/migrations/migrate';
 import type { AppServices } from '@/services/AppServices';
-import { parseRecord, serializeRecord } from '@/services/storage/storedJson';
+import { parseEnvelope, serializeRecord } from '@/services/storage/storedJson';
 
 /** One small JSON value, such as the settings. Documents use DocumentRepository instead. */
 export interface StoredRecord<TData> {
@@ -25,7 +26,12 @@ export interface StorageState {
   enqueueWrite: (key: string, write: () => Promise<void>) => Promise<boolean>;
   retryWrites: () => Promise<void>;
   /** `name` tells the user what was damaged. */
-  openRecord: <TData>(key: string, name: string, schema: z.ZodType<TData>) => StoredRecord<TData>;
+  openRecord: <TData>(
+    key: string,
+    name: string,
+    schema: z.ZodType<TData>,
+    migrate?: typeof migrateRecord
+  ) => StoredRecord<TData>;
   reportDamage: (name: string) => void;
   dismissDamage: () => void;
 }
@@ -73,14 +79,15 @@ export function createStorageStore({
         for (const [key, { write }] of [...failedWrites]) await runWrite(key, write);
       }),
 
-    openRecord(key, name, schema) {
+    openRecord(key, name, schema, migrate = migrateRecord) {
       let damagedText: string | undefined;
       return {
         async load() {
           const [text] = await storage.readValues([key]);
           if (text === undefined) return undefined;
           try {
-            return parseRecord(key, text, schema);
+            const { schemaVersion, data } = parseEnvelope(key, text);
+            return schema.parse(migrate(data, schemaVersion, key));
           } catch {
             damagedText = text;
             get().reportDamage(name);

@@ -1,49 +1,66 @@
 import { z } from 'zod';
 
 import type { CreateId } from '@/core/document/createDocument';
-import { dawStateSchema } from '@/core/document/dawStateSchema';
 import {
   type Controller,
   type ControllerDocument,
+  controllerDocumentSchema,
   markModulesValid,
   memoizedPageSchema,
-  pageSchema,
   presetSchema,
 } from '@/core/document/documentSchema';
-import { gridStateSchema } from '@/core/document/gridStateSchema';
+import { FORMAT_VERSION, migrateDocument } from '@/core/document/migrations/migrate';
+import { isRawDocument } from '@/core/document/migrations/rawDocument';
 import type { KeyValueStorage } from './KeyValueStorage';
-import { parseRecord, readPart, serializeRecord, writePart } from './storedJson';
+import {
+  parseEnvelope,
+  readChunks,
+  readOrThrowDamage,
+  serializeRecord,
+  writeChunks,
+} from './storedJson';
 
 const partKeysSchema = z.array(z.string());
+const FIELD_SCHEMAS: Record<string, z.ZodType> = controllerDocumentSchema.shape;
 
-/** The record that commits a save: it names the keys of the parts that belong to it. */
-function createManifestSchema<THeader>(
-  headerSchema: z.ZodType<THeader>
-): z.ZodType<Manifest<THeader>> {
-  return z.object({
-    header: headerSchema,
-    pageKeys: z.array(partKeysSchema),
-    presetKeys: z.array(partKeysSchema),
-    dawKeys: partKeysSchema.optional(),
-    gridKeys: partKeysSchema.optional(),
-  });
-}
+const manifestSchema = z.object({
+  header: z.looseObject({ controller: z.looseObject({ id: z.string() }) }),
+  pageKeys: z.array(partKeysSchema),
+  presetKeys: z.array(partKeysSchema),
+  fieldKeys: z.record(z.string(), partKeysSchema).default({}),
+  dawKeys: partKeysSchema.optional(),
+  gridKeys: partKeysSchema.optional(),
+});
 
 interface PartKeys {
   pageKeys: string[][];
   presetKeys: string[][];
-  dawKeys?: string[];
-  gridKeys?: string[];
+  fieldKeys: Record<string, string[]>;
 }
 
-interface Manifest<THeader> extends PartKeys {
-  header: THeader;
+/** The record that commits a save: it names the keys of the parts that belong to it. */
+interface Manifest extends PartKeys {
+  version: number;
+  header: { controller: { id: string } };
+}
+
+function parseManifest(key: string, text: string): Manifest {
+  const { schemaVersion, data } = parseEnvelope(key, text);
+  const { dawKeys, gridKeys, ...manifest } = manifestSchema.parse(data);
+  const fieldKeys = {
+    ...manifest.fieldKeys,
+    ...(dawKeys && { daw: dawKeys }),
+    ...(gridKeys && { grid: gridKeys }),
+  };
+  return { ...manifest, fieldKeys, version: schemaVersion };
 }
 
 export interface RepositoryIndex<THeader> {
   headers: THeader[];
   /** The ids of the records that failed to parse. They are left untouched. */
   damagedIds: string[];
+  /** The ids of the records of an earlier version. `loadDocument` migrates them. */
+  outdatedIds: string[];
 }
 
 /**
@@ -63,8 +80,8 @@ export interface DocumentRepository<THeader> {
 
 function listPartKeys(manifest: PartKeys | undefined): string[] {
   if (!manifest) return [];
-  const { pageKeys, presetKeys, dawKeys = [], gridKeys = [] } = manifest;
-  return [...pageKeys, ...presetKeys, dawKeys, gridKeys].flat();
+  const { pageKeys, presetKeys, fieldKeys } = manifest;
+  return [...pageKeys, ...presetKeys, ...Object.values(fieldKeys)].flat();
 }
 
 /** Manifests are stored under `<namespace>/<id>`, and parts under `<namespace>-part/<id>/…`. */
@@ -74,10 +91,9 @@ export function createDocumentRepository<THeader extends { controller: Controlle
   headerSchema: z.ZodType<THeader>,
   createId: CreateId
 ): DocumentRepository<THeader> {
-  const manifestSchema = createManifestSchema(headerSchema);
   const manifestPrefix = `${namespace}/`;
   const partPrefix = `${namespace}-part/`;
-  const manifests = new Map<string, Manifest<THeader>>();
+  const manifests = new Map<string, Manifest>();
   const damagedIds = new Set<string>();
   // Parts are immutable, so an object that is already stored needs no new write.
   const storedParts = new Map<string, WeakMap<object, string[]>>();
@@ -109,7 +125,7 @@ export function createDocumentRepository<THeader extends { controller: Controlle
   }
 
   async function writeParts(document: ControllerDocument): Promise<PartKeys> {
-    const { controller, pages, presets, daw, grid } = document;
+    const { controller, pages, presets, ...otherFields } = document;
     const previousParts = storedParts.get(controller.id);
     const parts = new WeakMap<object, string[]>();
     const newKeys: string[] = [];
@@ -118,15 +134,13 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       newKeys.push(key);
       return key;
     }
-    async function writeAll<TPart extends object>(
-      values: readonly TPart[],
-      schema: z.ZodType<TPart>
-    ): Promise<string[][]> {
+    async function writeAll(values: readonly unknown[], schema: z.ZodType): Promise<string[][]> {
       const keyLists: string[][] = [];
       for (const value of values) {
         const keys =
-          previousParts?.get(value) ?? (await writePart(storage, createKey, value, schema));
-        parts.set(value, keys);
+          previousParts?.get(Object(value)) ??
+          (await writeChunks(storage, createKey, serializeRecord(value, schema)));
+        parts.set(Object(value), keys);
         keyLists.push(keys);
       }
       return keyLists;
@@ -134,11 +148,14 @@ export function createDocumentRepository<THeader extends { controller: Controlle
     try {
       const pageKeys = await writeAll(pages, memoizedPageSchema);
       const presetKeys = await writeAll(presets, presetSchema);
-      const [dawKeys] = await writeAll(daw ? [daw] : [], dawStateSchema);
-      const [gridKeys] = await writeAll(grid ? [grid] : [], gridStateSchema);
+      const fieldKeys: PartKeys['fieldKeys'] = {};
+      for (const [field, value] of Object.entries(otherFields)) {
+        if (value === undefined) continue;
+        fieldKeys[field] = (await writeAll([value], FIELD_SCHEMAS[field] ?? z.unknown())).flat();
+      }
       storedParts.set(controller.id, parts);
       uncommittedKeys.set(controller.id, newKeys.concat(uncommittedKeys.get(controller.id) ?? []));
-      return { pageKeys, presetKeys, dawKeys, gridKeys };
+      return { pageKeys, presetKeys, fieldKeys };
     } catch (error) {
       // On a full disk, each retry would otherwise take the space that the user has freed.
       await removeUnreferencedKeys(newKeys);
@@ -151,49 +168,51 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       const allKeys = await storage.listKeys();
       const manifestKeys = allKeys.filter((key) => key.startsWith(manifestPrefix));
       const texts = await storage.readValues(manifestKeys);
+      const headers: THeader[] = [];
+      const outdatedIds: string[] = [];
       manifestKeys.forEach((key, index) => {
         const id = key.slice(manifestPrefix.length);
         try {
-          const manifest = parseRecord(key, texts[index] ?? '', manifestSchema);
-          if (manifest.header.controller.id === id) manifests.set(id, manifest);
-          else damagedIds.add(id);
+          const manifest = parseManifest(key, texts[index] ?? '');
+          if (manifest.header.controller.id !== id)
+            throw new Error(`record "${key}" has another id`);
+          if (manifest.version < FORMAT_VERSION) outdatedIds.push(id);
+          else headers.push(headerSchema.parse(manifest.header));
+          manifests.set(id, manifest);
         } catch {
           damagedIds.add(id);
         }
       });
       await removeOrphanParts(allKeys);
-      const headers = [...manifests.values()].map((manifest) => manifest.header);
-      return { headers, damagedIds: [...damagedIds] };
+      return { headers, outdatedIds, damagedIds: [...damagedIds] };
     },
 
     async loadDocument(id) {
       const manifest = manifests.get(id);
       if (!manifest) throw new Error(`no ${namespace} record has id "${id}"`);
-      const parts = new WeakMap<object, string[]>();
-      async function readTrackedPart<TPart extends object>(
-        keys: string[],
-        schema: z.ZodType<TPart>
-      ) {
-        const part = await readPart(storage, keys, schema);
-        parts.set(part, keys);
-        return part;
-      }
-      const { pageKeys, presetKeys, dawKeys, gridKeys } = manifest;
-      const [pages, presets, daw, grid] = await Promise.all([
-        Promise.all(pageKeys.map((keys) => readTrackedPart(keys, pageSchema))),
-        Promise.all(presetKeys.map((keys) => readTrackedPart(keys, presetSchema))),
-        dawKeys && readTrackedPart(dawKeys, dawStateSchema),
-        gridKeys && readTrackedPart(gridKeys, gridStateSchema),
-      ]);
-      pages.forEach(markModulesValid);
-      if (manifests.get(id) === manifest) storedParts.set(id, parts);
-      return {
-        controller: manifest.header.controller,
-        pages,
-        presets,
-        ...(daw && { daw }),
-        ...(grid && { grid }),
+      const { version, header, pageKeys, presetKeys, fieldKeys } = manifest;
+      const readPart = async (keys: string[]): Promise<unknown> =>
+        parseEnvelope(keys.join(), await readChunks(storage, keys)).data;
+      const stored: Record<string, unknown> = {
+        controller: header.controller,
+        pages: await Promise.all(pageKeys.map(readPart)),
+        presets: await Promise.all(presetKeys.map(readPart)),
       };
+      for (const [field, keys] of Object.entries(fieldKeys)) stored[field] = await readPart(keys);
+      const document = readOrThrowDamage(manifestPrefix + id, () =>
+        controllerDocumentSchema.parse(isRawDocument(stored) && migrateDocument(stored, version))
+      );
+      document.pages.forEach(markModulesValid);
+      if (version === FORMAT_VERSION && manifests.get(id) === manifest) {
+        const parts = new WeakMap<object, string[]>();
+        document.pages.forEach((page, index) => parts.set(page, pageKeys[index] ?? []));
+        document.presets.forEach((preset, index) => parts.set(preset, presetKeys[index] ?? []));
+        for (const [field, value] of Object.entries(document)) {
+          if (fieldKeys[field]) parts.set(Object(value), fieldKeys[field]);
+        }
+        storedParts.set(id, parts);
+      }
+      return document;
     },
 
     async save(header, document) {
@@ -202,9 +221,11 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       const previous = manifests.get(id);
       const keys = document ? await writeParts(document) : previous;
       if (!keys) throw new Error(`document is required for the new ${namespace} record "${id}"`);
-      const manifest = { ...keys, header };
-      await storage.writeValue(manifestPrefix + id, serializeRecord(manifest, manifestSchema));
-      manifests.set(id, manifest);
+      const { pageKeys, presetKeys, fieldKeys } = keys;
+      const manifest = { pageKeys, presetKeys, fieldKeys, header };
+      const text = serializeRecord(manifest, z.object({ header: headerSchema }));
+      await storage.writeValue(manifestPrefix + id, text);
+      manifests.set(id, { ...manifest, version: FORMAT_VERSION });
       if (document) await removeReplacedParts(id, previous);
     },
 

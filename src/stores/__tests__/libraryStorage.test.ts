@@ -80,7 +80,7 @@ test('a page of several megabytes is stored in values below 1.5 MB and read back
 
 describe.each([
   ['truncated', '{"schemaVersion":1,"da'],
-  ['from a newer version', '{"schemaVersion":2,"data":{}}'],
+  ['from a newer version', '{"schemaVersion":99,"data":{}}'],
 ])('a controller record that is %s', (_description, text) => {
   async function startWithDamagedRecord() {
     const app = await startWithLibrary();

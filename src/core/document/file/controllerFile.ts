@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { controllerDocumentSchema } from '../documentSchema';
 import { MAX_IMPORT_BYTES } from '../limits';
+import { FORMAT_VERSION } from '../migrations/migrate';
 import { imageUriSchema } from '../moduleSchema';
 import { FileProblemError, formatMegabytes } from './FileProblemError';
 
 export const FILE_FORMAT_NAME = 'faderloom';
-export const FILE_SCHEMA_VERSION = 1;
 
 /** The base64 of the first bytes of a JPEG and of a PNG file. */
 const IMAGE_SIGNATURES = ['/9j/', 'iVBORw0KGgo'];
@@ -36,7 +36,7 @@ export type ControllerFile = z.infer<typeof controllerFileSchema>;
 
 /** Throws FileProblemError when the result would be too large to import again. */
 export function serializeControllerFile({ controllers, images }: ControllerFile): string {
-  const header = { format: FILE_FORMAT_NAME, schemaVersion: FILE_SCHEMA_VERSION };
+  const header = { format: FILE_FORMAT_NAME, schemaVersion: FORMAT_VERSION };
   const text = JSON.stringify({ ...header, controllers, images });
   const byteCount = new TextEncoder().encode(text).length;
   if (byteCount > MAX_IMPORT_BYTES) {

@@ -2,12 +2,9 @@ import { type ControllerDocument, controllerTypeSchema } from '../documentSchema
 import { findDocumentProblems } from '../documentValidation';
 import { MAX_NESTING_DEPTH } from '../limits';
 import { listImageUris } from '../listImageUris';
-import {
-  type ControllerFile,
-  controllerFileSchema,
-  FILE_FORMAT_NAME,
-  FILE_SCHEMA_VERSION,
-} from './controllerFile';
+import { FORMAT_VERSION, migrateDocument } from '../migrations/migrate';
+import { isRawDocument, mapObjects } from '../migrations/rawDocument';
+import { type ControllerFile, controllerFileSchema, FILE_FORMAT_NAME } from './controllerFile';
 import { FileProblemError } from './FileProblemError';
 
 type FieldPath = readonly PropertyKey[];
@@ -39,7 +36,7 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function checkHeader(json: unknown): void {
+function migrateFile(json: unknown): unknown {
   if (exceedsDepth(json, MAX_NESTING_DEPTH)) {
     throw new FileProblemError(`This file is nested more than ${MAX_NESTING_DEPTH} levels deep.`);
   }
@@ -49,15 +46,19 @@ function checkHeader(json: unknown): void {
     );
   }
   const { schemaVersion } = json;
-  if (typeof schemaVersion === 'number' && schemaVersion > FILE_SCHEMA_VERSION) {
+  if (typeof schemaVersion === 'number' && schemaVersion > FORMAT_VERSION) {
     throw new FileProblemError(
       `This file comes from a newer version of Faderloom (schemaVersion ${schemaVersion}). ` +
         'Update the app to open it.'
     );
   }
-  if (schemaVersion !== FILE_SCHEMA_VERSION) {
-    throw createFieldError(['schemaVersion'], `It must be ${FILE_SCHEMA_VERSION}.`);
+  if (typeof schemaVersion !== 'number' || !Number.isInteger(schemaVersion) || schemaVersion < 1) {
+    throw createFieldError(['schemaVersion'], `It must be from 1 to ${FORMAT_VERSION}.`);
   }
+  const controllers = mapObjects(json.controllers, (document) =>
+    isRawDocument(document) ? migrateDocument(document, schemaVersion) : document
+  );
+  return { ...json, controllers };
 }
 
 function checkPartsMatchType(
@@ -97,8 +98,7 @@ function checkReferences({ controllers, images }: ControllerFile): void {
 
 /** Throws FileProblemError, naming the cause and the field, unless the whole file is valid. */
 export function parseControllerFile(bytes: Uint8Array): ControllerFile {
-  const json = parseJson(bytes);
-  checkHeader(json);
+  const json = migrateFile(parseJson(bytes));
   const result = controllerFileSchema.safeParse(json);
   if (!result.success) {
     const [issue] = result.error.issues;

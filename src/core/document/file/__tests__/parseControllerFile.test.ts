@@ -39,7 +39,7 @@ test.each([
 });
 
 test.each([
-  ['a newer version', (json) => (json.schemaVersion = 2), 'newer version of Faderloom'],
+  ['a newer version', (json) => (json.schemaVersion = 99), 'newer version of Faderloom'],
   ['no version', (json) => delete json.schemaVersion, 'field schemaVersion'],
   [
     'a channel out of range',

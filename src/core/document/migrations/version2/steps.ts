@@ -1,0 +1,4 @@
+import type { MigrationStep } from '../MigrationStep';
+
+/** From version 1 to version 2, in order. */
+export const VERSION_2_STEPS: readonly MigrationStep[] = [];
