@@ -89,6 +89,8 @@ export const moduleFieldsSchema = z.object({
   max: rangeValueSchema,
   /** In `min`..`max`. XY pad: x, y. Envelope: its four stages. Keyswitch: an entry index. */
   defaultValues: z.array(rangeValueSchema).max(4),
+  /** The device's value is not known until something sets it; `defaultValues` is only drawn. */
+  startsUnknown: z.boolean().optional(),
   /** What the user reads instead of `min`..`max`. */
   displayRange: z
     .object({

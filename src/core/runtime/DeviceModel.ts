@@ -1,4 +1,5 @@
 import type { Clock } from '@/core/common/clock';
+import type { Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { MessageOutput } from './output/MessageOutput';
 
@@ -24,12 +25,21 @@ export interface DeviceModel {
   handleDisconnect?: () => void;
   /** An output opened or closed. Drops delayed events and paced batches without sending them. */
   cancelScheduledOutput?: () => void;
+  /**
+   * The first view attached, or the last one detached. Off screen a model releases what it holds
+   * and starts no output. Absent: `releaseAll` is called on leaving.
+   */
+  setOnScreen?: (isOnScreen: boolean) => void;
+  /** The app enters the background, where timers stop. Sends the rest of a paced batch now. */
+  flushScheduledOutput?: () => void;
   /** Releases everything held or latched and cancels delayed events. */
   releaseAll: () => void;
   /** The channels (1..16) that Panic may silence. Empty where the host would misread that. */
   listPanicChannels: () => number[];
-  /** JSON state to keep between launches. The runtime stores it on leaving and backgrounding. */
+  /** JSON state to keep between launches. */
   getLiveState?: () => unknown;
+  /** `getLiveState` may have changed. Listeners run on the touch path. */
+  onLiveStateChange?: (listener: () => void) => Unsubscribe;
   /** Receives stored JSON that it must validate. Sends nothing. */
   restoreLiveState?: (state: unknown) => void;
   /** Stops every timer. */

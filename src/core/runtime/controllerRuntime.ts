@@ -47,6 +47,8 @@ export interface ControllerRuntime {
   onStatus: (listener: () => void) => Unsubscribe;
   setDocument: (document: ControllerDocument) => void;
   setPreempted: (isPreempted: boolean) => void;
+  /** Leaving releases everything held or latched, and lets a paced recall finish. */
+  setOnScreen: (isOnScreen: boolean) => void;
   releaseAll: () => void;
   /** Releases everything, then silences the channels that the controller uses. */
   panic: () => void;
@@ -181,6 +183,12 @@ export function createControllerRuntime(
       isPreempted = nextIsPreempted;
       openPorts();
       publishStatus();
+    },
+    setOnScreen(isOnScreen) {
+      device.setOnScreen?.(isOnScreen);
+      if (isOnScreen) return;
+      if (!device.setOnScreen) device.releaseAll();
+      for (const output of [midi, notes, osc]) output.releaseHolds();
     },
     releaseAll,
     panic() {

@@ -12,7 +12,7 @@ import {
   hasStepList,
 } from '@/core/controllers/modular/moduleValues';
 import {
-  formatPosition,
+  formatStateValue,
   getDisplayRange,
   parseValueText,
 } from '@/core/controllers/modular/valueText';
@@ -55,11 +55,13 @@ export function ValuePrompt({ device, state, onClose }: ValuePromptProps): React
     <PromptDialog
       isVisible
       title={title}
-      message={`Now ${formatPosition(module, getPosition(state))}`}
+      message={state.isUnknown ? 'Not known yet' : `Now ${formatStateValue(state)}`}
       label="Value"
       placeholder={rangeText}
-      // The decimal pad has no minus key.
-      keyboardType={Math.min(min, max) < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+      // The decimal pad has no minus key, and no letters for a unit.
+      keyboardType={
+        Math.min(min, max) < 0 || unit !== '' ? 'numbers-and-punctuation' : 'decimal-pad'
+      }
       schema={schema}
       confirmLabel="Send"
       onSubmit={(text) => submitPosition(parseValueText(module, text))}

@@ -12,6 +12,8 @@ export interface DelayQueue {
   schedule: (task: () => void, delayMs: number) => void;
   /** Like `schedule`, but `cancel` runs the task instead of dropping it. */
   scheduleRelease: (task: () => void, delayMs: number) => void;
+  /** Runs every task now, in order. */
+  flush: () => void;
   cancel: () => void;
 }
 
@@ -41,6 +43,10 @@ export function createDelayQueue(clock: Clock): DelayQueue {
   return {
     schedule: (task, delayMs) => addTask(task, delayMs, false),
     scheduleRelease: (task, delayMs) => addTask(task, delayMs, true),
+    flush() {
+      cancelTimer?.();
+      for (const task of tasks.splice(0)) task.run();
+    },
     cancel() {
       cancelTimer?.();
       for (const task of tasks.splice(0)) if (task.isRelease) task.run();

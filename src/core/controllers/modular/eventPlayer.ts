@@ -46,6 +46,8 @@ export interface EventPlayer<TSource extends EventSource = EventSource> {
   holdValues: (source: TSource, selectPositions: PositionSelector) => Hold;
   /** Sends what `encode` returns for each event, unthrottled. Returns the count of messages. */
   sendEncoded: (source: TSource, encode: (event: ControlEvent) => Messages) => number;
+  /** Sends the delayed events now, in order. */
+  flushDelayed: () => void;
   /** Drops the delayed events. Delayed releases are sent now, so that no note is left sounding. */
   cancelDelayed: () => void;
 }
@@ -223,6 +225,7 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
       return messageCount;
     },
 
+    flushDelayed: queue.flush,
     cancelDelayed: queue.cancel,
   };
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import type { ModuleRegistry } from './moduleRegistry';
 import { canShiftOctave, createModuleState, type ModuleState, setOctaveShift } from './moduleState';
-import { applyStoredValues, getStoredValues } from './storedValues';
+import { setModuleValue, type ValueDependencies } from './setModuleValue';
+import { getStoredValues, parseStoredValues } from './storedValues';
 
 export const liveStateSchema = z.object({
   pageId: z.string().optional(),
@@ -14,28 +16,48 @@ export const liveStateSchema = z.object({
 export type ModularLiveState = z.infer<typeof liveStateSchema>;
 type LiveModuleValues = Pick<ModularLiveState, 'values' | 'octaveShifts'>;
 
-export function getLiveModuleValues(states: readonly ModuleState[]): LiveModuleValues {
-  const live: LiveModuleValues = { values: {}, octaveShifts: {} };
-  for (const state of states) {
-    const { module, octaveShift } = state;
-    const values = getStoredValues(state);
-    const isChanged = values?.join() !== getStoredValues(createModuleState(module))?.join();
-    if (values && isChanged) live.values[module.id] = values;
-    if (octaveShift !== 0) live.octaveShifts[module.id] = octaveShift;
-  }
-  return live;
+function findLiveValues(state: ModuleState): number[] | undefined {
+  // A latched note does not sound after a restart, so it must not be shown then.
+  const values = state.latchHold ? undefined : getStoredValues(state);
+  const isDefault = values?.join() === getStoredValues(createModuleState(state.module))?.join();
+  return isDefault ? undefined : values;
+}
+
+/** Returns a function that gives the live values. It reads only the modules that changed since. */
+export function trackLiveModuleValues(registry: ModuleRegistry): () => LiveModuleValues {
+  const changedIds = new Set<string>();
+  const values = new Map<string, number[]>();
+  const octaveShifts = new Map<string, number>();
+  registry.onValueChange((moduleId) => changedIds.add(moduleId));
+
+  return () => {
+    for (const moduleId of changedIds) {
+      const state = registry.findState(moduleId);
+      const liveValues = state && findLiveValues(state);
+      if (liveValues) values.set(moduleId, liveValues);
+      else values.delete(moduleId);
+      if (state?.octaveShift) octaveShifts.set(moduleId, state.octaveShift);
+      else octaveShifts.delete(moduleId);
+    }
+    changedIds.clear();
+    return { values: Object.fromEntries(values), octaveShifts: Object.fromEntries(octaveShifts) };
+  };
 }
 
 export function restoreLiveModuleValues(
-  findState: (moduleId: string) => ModuleState | undefined,
+  dependencies: ValueDependencies,
   { values, octaveShifts }: LiveModuleValues
 ): void {
-  for (const [moduleId, moduleValues] of Object.entries(values)) {
-    const state = findState(moduleId);
-    if (state) applyStoredValues(state, moduleValues);
+  const { registry } = dependencies;
+  for (const [moduleId, storedValues] of Object.entries(values)) {
+    const state = registry.findState(moduleId);
+    const value = state && parseStoredValues(state, storedValues);
+    if (state && value) setModuleValue(dependencies, state, value, 'storage');
   }
   for (const [moduleId, octaveShift] of Object.entries(octaveShifts)) {
-    const state = findState(moduleId);
-    if (state && canShiftOctave(state.module, octaveShift)) setOctaveShift(state, octaveShift);
+    const state = registry.findState(moduleId);
+    if (!state || !canShiftOctave(state.module, octaveShift)) continue;
+    setOctaveShift(state, octaveShift);
+    registry.notifyValueChange(state);
   }
 }

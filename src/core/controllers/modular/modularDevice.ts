@@ -5,21 +5,24 @@ import { listModuleEvents } from '@/core/document/listEvents';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { getMessageChannel, getMessageType, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
 import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
-import { createEventPlayer } from './eventPlayer';
+import { createEventPlayer, type SendListener } from './eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
 import {
-  getLiveModuleValues,
   liveStateSchema,
   type ModularLiveState,
   restoreLiveModuleValues,
+  trackLiveModuleValues,
 } from './liveState';
 import { createModuleRegistry, type ModuleEventSource } from './moduleRegistry';
 import type { ModuleState } from './moduleState';
 import { findPreset } from './presetEdits';
-import { applyStoredValues, getStoredValues, hasStoredValue } from './storedValues';
-import { pressKey, pressKeyswitch, pressModule, releaseLatch, shiftOctave } from './switchInput';
+import { getPresetValues, recallValues } from './presetRecall';
+import type { EventFilter } from './recallRules';
+import { setModuleValue } from './setModuleValue';
+import { getStoredValues } from './storedValues';
+import { pressKey, pressKeyswitch, pressModule, shiftOctave } from './switchInput';
 import { createTouchTracker } from './touchTracker';
-import { beginValueTouch, enterPosition, type ValueTouch } from './valueInput';
+import { beginValueTouch, type ValueTouch } from './valueInput';
 import { createValueSender } from './valueSender';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
@@ -62,48 +65,54 @@ export function createModularDevice(
   let document = initialDocument;
   let lastPageId: string | undefined;
   let presetSlot: number | undefined;
+  let isOnScreen = true;
+  const liveStateChanges = createListeners();
   const presetSlotChanges = createListeners();
   const pageRequests = createListeners<[string]>();
 
   const registry = createModuleRegistry();
   registry.setDocument(document);
-  let feedback = createFeedbackIndex(registry, document.controller.baseChannel);
-  const player = createEventPlayer<ModuleEventSource>(context, (source, event, messages) =>
-    feedback.receiveSent(source.state, event, messages)
-  );
-  const touches = createTouchTracker(registry);
-  const input = { context, registry, player, touches };
-  const valueSender = createValueSender(input);
+  registry.onValueChange(() => liveStateChanges.emit());
+  const getLiveModuleValues = trackLiveModuleValues(registry);
+  const followSent: SendListener<ModuleEventSource> = (source, event, messages) =>
+    feedback.receiveSent(source.state, event, messages);
+  const player = createEventPlayer(context, followSent);
+  const dependencies = { context, registry, player };
+  let feedback = createFeedbackIndex(dependencies, document.controller.baseChannel);
+  const touches = createTouchTracker(dependencies);
+  const valueSender = createValueSender({
+    ...dependencies,
+    player: createEventPlayer(context, followSent),
+  });
+  const input = { ...dependencies, touches, valueSender };
 
   function setPresetSlot(slot: number | undefined): void {
     presetSlot = slot;
     presetSlotChanges.emit();
+    liveStateChanges.emit();
   }
 
-  function recallPreset(slot: number, skipsPrograms: boolean): void {
+  function setLastPageId(pageId: string): void {
+    lastPageId = pageId;
+    liveStateChanges.emit();
+  }
+
+  function recallPreset(slot: number, isLeftOut?: EventFilter): void {
     const preset = findPreset(document.presets, slot);
     if (!preset) return;
-    const recalledStates = registry.listStates().filter(({ module, touchCount }) => {
-      const isRecallable = hasStoredValue(module) && !module.isExcludedFromPresets;
-      return isRecallable && touchCount === 0 && Object.hasOwn(preset.values, module.id);
-    });
-    for (const state of recalledStates) {
-      const values = preset.values[state.module.id] ?? [];
-      if (state.latchHold && values[0] !== getStoredValues(state)?.[0]) releaseLatch(state);
-      applyStoredValues(state, values);
-      registry.notifyChange(state);
-    }
-    valueSender.sendStates(recalledStates, { skipsPrograms });
+    recallValues(input, preset.values, document.controller.baseChannel, isLeftOut);
     setPresetSlot(slot);
   }
 
   function selectByProgram(program: number): void {
     const { programChangeTarget } = document.controller;
-    // A host that echoes would turn a Program Change in the preset into an endless loop.
-    if (programChangeTarget === 'preset') recallPreset(program + 1, true);
+    if (programChangeTarget === 'preset' && isOnScreen) {
+      // A host that echoes would turn a Program Change in the preset into an endless loop.
+      recallPreset(program + 1, (event) => event.type === 'programChange');
+    }
     const page = programChangeTarget === 'page' ? document.pages[program] : undefined;
     if (!page) return;
-    lastPageId = page.id;
+    setLastPageId(page.id);
     pageRequests.emit(page.id);
   }
 
@@ -112,18 +121,15 @@ export function createModularDevice(
     for (const state of registry.listStates()) {
       const { kind } = state.module;
       if (kind !== 'keyboard' && (kind !== 'pad' || state.touchCount > 0)) continue;
-      state.positions = [0];
       for (const { notes } of state.channels) notes.clear();
-      registry.notifyChange(state);
+      setModuleValue(input, state, { positions: [0] }, 'release');
     }
   }
 
-  function releaseLatches(): void {
-    for (const state of registry.listStates().filter(({ latchHold }) => latchHold)) {
-      releaseLatch(state);
-      state.positions = [0];
-      state.selectedIndex = undefined;
-      registry.notifyChange(state);
+  function releaseLatches(isAffected: (state: ModuleState) => boolean = () => true): void {
+    for (const state of registry.listStates()) {
+      if (!state.latchHold || !isAffected(state)) continue;
+      setModuleValue(input, state, { positions: [0] }, 'release');
     }
   }
 
@@ -132,11 +138,23 @@ export function createModularDevice(
     player.cancelDelayed();
   }
 
-  function releaseAll(): void {
+  /** Ends touches, latches and their delayed events. A paced recall continues. */
+  function releaseInput(): void {
     touches.endTouches(() => true);
     releaseLatches();
-    cancelScheduledOutput();
+    player.cancelDelayed();
     clearReceivedNotes();
+  }
+
+  /** Ends the touches and latches of the modules that `nextDocument` changes or removes. */
+  function releaseChangedModules({ controller, pages }: ControllerDocument): void {
+    const hasNewChannel = controller.baseChannel !== document.controller.baseChannel;
+    const nextModules = new Set(pages.flatMap((page) => page.modules));
+    const isChanged = ({ module }: ModuleState): boolean =>
+      hasNewChannel || !nextModules.has(module);
+    touches.endTouches(isChanged);
+    releaseLatches(isChanged);
+    if (hasNewChannel) player.cancelDelayed();
   }
 
   return {
@@ -146,7 +164,8 @@ export function createModularDevice(
     onModuleChange: registry.onChange,
 
     beginValueTouch: (state) => beginValueTouch(input, state),
-    enterPosition: (state, position) => enterPosition(input, state, position),
+    enterPosition: (state, position) =>
+      setModuleValue(input, state, { positions: [position] }, 'entry'),
     pressModule: (state, velocity) => pressModule(input, state, velocity),
     pressKey: (state, note, velocity) => pressKey(input, state, note, velocity),
     pressKeyswitch: (state, entryIndex) => pressKeyswitch(input, state, entryIndex),
@@ -158,36 +177,26 @@ export function createModularDevice(
           .filter((state) => getStoredValues(state) ?? state.module.hasSpringReturn)
       ),
 
-    getPresetValues() {
-      const values: Preset['values'] = {};
-      for (const state of registry.listStates()) {
-        const moduleValues = state.module.isExcludedFromPresets
-          ? undefined
-          : getStoredValues(state);
-        if (moduleValues) values[state.module.id] = moduleValues;
-      }
-      return values;
-    },
-    recallPreset: (slot) => recallPreset(slot, false),
+    getPresetValues: () => getPresetValues(registry.listStates()),
+    recallPreset: (slot) => recallPreset(slot),
     getPresetSlot: () => presetSlot,
     setPresetSlot,
     onPresetSlotChange: presetSlotChanges.subscribe,
 
     getLastPageId: () => lastPageId,
-    setLastPageId(pageId) {
-      lastPageId = pageId;
-    },
+    setLastPageId,
     onPageRequest: pageRequests.subscribe,
 
     setDocument(nextDocument) {
       const { baseChannel } = nextDocument.controller;
       const changesModules =
         nextDocument.pages !== document.pages || baseChannel !== document.controller.baseChannel;
+      if (changesModules) releaseChangedModules(nextDocument);
       document = nextDocument;
       if (!changesModules) return;
-      releaseAll();
       registry.setDocument(document);
-      feedback = createFeedbackIndex(registry, baseChannel);
+      valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
+      feedback = createFeedbackIndex(dependencies, baseChannel);
     },
     receiveMidi(message) {
       feedback.receiveMidi(message);
@@ -202,11 +211,20 @@ export function createModularDevice(
       clearReceivedNotes();
     },
     cancelScheduledOutput() {
-      // The output has forgotten the return of a spring control, so its finger must let go.
+      // A reconnect clears the registered release messages, so end the touches of modules with
+      // `hasSpringReturn`.
       touches.endTouches(({ module }) => module.hasSpringReturn === true);
       cancelScheduledOutput();
     },
-    releaseAll,
+    setOnScreen(nextIsOnScreen) {
+      isOnScreen = nextIsOnScreen;
+      if (!isOnScreen) releaseInput();
+    },
+    flushScheduledOutput: valueSender.flush,
+    releaseAll() {
+      releaseInput();
+      valueSender.cancel();
+    },
     listPanicChannels() {
       const { baseChannel } = document.controller;
       const noteChannels = registry
@@ -218,14 +236,15 @@ export function createModularDevice(
     getLiveState: (): ModularLiveState => ({
       pageId: lastPageId,
       presetSlot,
-      ...getLiveModuleValues(registry.listStates()),
+      ...getLiveModuleValues(),
     }),
+    onLiveStateChange: liveStateChanges.subscribe,
     restoreLiveState(storedState) {
       const liveState = liveStateSchema.safeParse(storedState).data;
       if (!liveState) return;
       lastPageId = liveState.pageId;
       presetSlot = liveState.presetSlot;
-      restoreLiveModuleValues(registry.findState, liveState);
+      restoreLiveModuleValues(input, liveState);
     },
     dispose: cancelScheduledOutput,
   };

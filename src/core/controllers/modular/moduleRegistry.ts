@@ -3,9 +3,9 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { EventSource } from './eventPlayer';
-import { createModuleState, type ModuleState } from './moduleState';
+import { assignValue, createModuleState, type ModuleState } from './moduleState';
 import { isToggle } from './moduleValues';
-import { applyStoredValues, getStoredValues } from './storedValues';
+import { getStoredValues, hasStoredValue, parseStoredValues } from './storedValues';
 
 export interface ModuleEventSource extends EventSource {
   state: ModuleState;
@@ -22,19 +22,27 @@ export interface ModuleRegistry {
   createSource: (state: ModuleState, events?: readonly ControlEvent[]) => ModuleEventSource;
   /** Keeps the state, and where it still fits the value, of each module that keeps its id. */
   setDocument: (document: ControllerDocument) => void;
+  /** The module must be redrawn. */
   notifyChange: (state: ModuleState) => void;
   onChange: (listener: (moduleId: string) => void) => Unsubscribe;
+  /** Like `notifyChange`, when what is kept between launches may have changed too. */
+  notifyValueChange: (state: ModuleState) => void;
+  onValueChange: (listener: (moduleId: string) => void) => Unsubscribe;
 }
 
 function replaceModule(state: ModuleState, module: ControlModule): void {
   const previous = state.module;
   const keepsValue =
-    previous.kind === module.kind && previous.defaultValues.join() === module.defaultValues.join();
+    previous.kind === module.kind &&
+    previous.startsUnknown === module.startsUnknown &&
+    previous.defaultValues.join() === module.defaultValues.join();
   const values = keepsValue ? getStoredValues(state) : undefined;
   const keepsOctave = JSON.stringify(previous.keyboard) === JSON.stringify(module.keyboard);
   const octaveShift = keepsOctave ? state.octaveShift : 0;
-  Object.assign(state, createModuleState(module), { octaveShift });
-  if (values) applyStoredValues(state, values);
+  const { isQueuedForSend } = state;
+  Object.assign(state, createModuleState(module), { octaveShift, isQueuedForSend });
+  const value = values && parseStoredValues(state, values);
+  if (value) assignValue(state, value);
 }
 
 export function createModuleRegistry(): ModuleRegistry {
@@ -43,6 +51,7 @@ export function createModuleRegistry(): ModuleRegistry {
   let groupedStates: ModuleState[] = [];
   let baseChannel = 1;
   const changes = createListeners<[string]>();
+  const valueChanges = createListeners<[string]>();
 
   return {
     listStates: () => states,
@@ -57,6 +66,7 @@ export function createModuleRegistry(): ModuleRegistry {
     },
     setDocument({ controller, pages }) {
       baseChannel = controller.baseChannel;
+      const previousModules = states.map(({ module }) => module);
       states = pages
         .flatMap((page) => page.modules)
         .map((module) => {
@@ -66,8 +76,16 @@ export function createModuleRegistry(): ModuleRegistry {
         });
       statesById = new Map(states.map((state) => [state.module.id, state]));
       groupedStates = states.filter(({ module }) => module.exclusiveGroup && isToggle(module));
+      for (const module of previousModules) {
+        if (statesById.get(module.id)?.module !== module) valueChanges.emit(module.id);
+      }
     },
     notifyChange: (state) => changes.emit(state.module.id),
     onChange: changes.subscribe,
+    notifyValueChange({ module }) {
+      changes.emit(module.id);
+      if (module.keyboard ?? hasStoredValue(module)) valueChanges.emit(module.id);
+    },
+    onValueChange: valueChanges.subscribe,
   };
 }

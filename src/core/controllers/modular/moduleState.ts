@@ -1,3 +1,4 @@
+import type { ControlEvent } from '@/core/document/eventSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
@@ -14,24 +15,32 @@ export interface KeyboardChannel {
   keyboardsByNote: Map<number, ModuleState[]>;
 }
 
-/** The live, mutable state of one module. Every window that shows the module shares it. */
-export interface ModuleState {
-  module: ControlModule;
+export interface ModuleValue {
   /** One per axis, in 0..1. They stay fractional, whatever the resolution of the events. */
-  positions: readonly number[];
+  readonly positions: readonly number[];
+  /** Keyswitch: the index of the selected entry. */
+  readonly selectedIndex?: number;
+  /** Display: the last string received, or the caption until a value arrives. */
+  readonly text?: string;
+  /** The module has `startsUnknown`, and nothing has set it yet. */
+  readonly isUnknown?: boolean;
+}
+
+/**
+ * The live, mutable state of one module. Every window that shows the module shares it. Change its
+ * value with `setModuleValue`.
+ */
+export interface ModuleState extends ModuleValue {
+  module: ControlModule;
   /** Where the user last put each axis. */
   userPositions: readonly number[];
-  /** Feedback that arrived during a touch, by axis. */
-  deferredPositions: (number | undefined)[];
+  /** Feedback that arrived during a touch. */
+  deferredValue?: ModuleValue;
   touchCount: number;
   /** The value waits for its turn in a paced recall, so feedback for it is out of date. */
   isQueuedForSend: boolean;
   /** Holds the notes of a toggle that is on, or of a latched keyswitch entry. */
   latchHold?: Hold;
-  /** Keyswitch: the index of the selected entry. */
-  selectedIndex?: number;
-  /** Display: the last string received, or the caption until a value arrives. */
-  text?: string;
   /** Keyboard: the distance from `firstNote`, in octaves. */
   octaveShift: number;
   /** Keyboard: one entry per finger. */
@@ -49,7 +58,7 @@ export function createModuleState(module: ControlModule): ModuleState {
     module,
     positions,
     userPositions: positions,
-    deferredPositions: [],
+    isUnknown: module.startsUnknown === true,
     touchCount: 0,
     isQueuedForSend: false,
     selectedIndex: hasDefaultEntry ? defaultIndex : undefined,
@@ -58,6 +67,40 @@ export function createModuleState(module: ControlModule): ModuleState {
     pressedNotes: [],
     channels: [],
   };
+}
+
+/** Sends and notifies nothing. Only `setModuleValue` and a replaced module call it. */
+export function assignValue(
+  state: { -readonly [TField in keyof ModuleValue]: ModuleValue[TField] },
+  value: ModuleValue
+): void {
+  state.positions = value.positions;
+  state.selectedIndex = value.selectedIndex;
+  state.text = value.text;
+  state.isUnknown = false;
+}
+
+export function isCurrentValue(state: ModuleState, value: ModuleValue): boolean {
+  return (
+    Boolean(state.isUnknown) === Boolean(value.isUnknown) &&
+    state.selectedIndex === value.selectedIndex &&
+    state.text === value.text &&
+    value.positions.every((position, index) => position === state.positions[index])
+  );
+}
+
+/** The events that send `value`: those of a bank's selected entry, or else the module's own. */
+export function listValueEvents(
+  { keyswitch, events }: ControlModule,
+  { selectedIndex = -1 }: ModuleValue
+): readonly ControlEvent[] {
+  return keyswitch ? (keyswitch.entries[selectedIndex]?.events ?? []) : events;
+}
+
+/** Ends the notes of a toggle or a latched keyswitch entry. The caller updates the value. */
+export function releaseLatch(state: ModuleState): void {
+  state.latchHold?.release();
+  state.latchHold = undefined;
 }
 
 export function getPosition(state: ModuleState, axisIndex = 0): number {
@@ -82,8 +125,8 @@ export function getDragOrigin(state: ModuleState, axisIndex = 0): number {
 }
 
 /** A copy of the positions in which one axis is at `position`. */
-export function replacePosition(state: ModuleState, axisIndex: number, position: number): number[] {
-  const positions = state.positions.slice();
+export function replacePosition(value: ModuleValue, axisIndex: number, position: number): number[] {
+  const positions = value.positions.slice();
   positions[axisIndex] = position;
   return positions;
 }

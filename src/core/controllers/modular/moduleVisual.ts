@@ -10,7 +10,7 @@ import {
   hasStepList,
   isToggle,
 } from './moduleValues';
-import { formatPosition, getValueParts } from './valueText';
+import { formatStateValue, getValueParts, NO_VALUE_TEXT } from './valueText';
 
 type EntryVisuals = KeyswitchVisual['entries'];
 
@@ -63,7 +63,10 @@ function getPadDetail({ caption, events }: ControlModule, middleC: MiddleC): str
 export function getDisplayContent(state: ModuleState): Pick<DisplayVisual, 'valueText' | 'unit'> {
   const { module, positions, selectedIndex = -1 } = state;
   if (state.text !== undefined) return { valueText: state.text };
-  if (module.keyswitch) return { valueText: module.keyswitch.entries[selectedIndex]?.label ?? '–' };
+  if (state.isUnknown) return { valueText: NO_VALUE_TEXT };
+  if (module.keyswitch) {
+    return { valueText: module.keyswitch.entries[selectedIndex]?.label ?? NO_VALUE_TEXT };
+  }
   if (module.kind === 'button' && !hasStepList(module)) {
     return { valueText: getPosition(state) > 0 ? 'On' : 'Off' };
   }
@@ -72,8 +75,8 @@ export function getDisplayContent(state: ModuleState): Pick<DisplayVisual, 'valu
   return { valueText: text, unit: unit === '' ? undefined : unit };
 }
 
-function listValueTexts({ module, positions }: ModuleState): string[] {
-  return positions.map((position, axisIndex) => formatPosition(module, position, axisIndex));
+function listValueTexts(state: ModuleState): string[] {
+  return state.positions.map((_, axisIndex) => formatStateValue(state, axisIndex));
 }
 
 function createContinuousVisual(state: ModuleState, kind: 'fader' | 'knob'): ControlVisual {
@@ -84,7 +87,7 @@ function createContinuousVisual(state: ModuleState, kind: 'fader' | 'knob'): Con
     color: findStep(module, position)?.color ?? module.color,
     style: module.style,
     label: module.label,
-    valueText: formatPosition(module, position),
+    valueText: formatStateValue(state),
     position: convertPositionToTravel(module, position),
     isBipolar: module.isBipolar === true,
     isTouched: state.touchCount > 0,
@@ -115,8 +118,8 @@ export function createModuleVisual(
         kind,
         color,
         style: module.style,
-        label: step?.label ?? label,
-        detail: step ? label : module.caption,
+        label: step ? formatStateValue(state) : label,
+        detail: step ? label : state.isUnknown ? NO_VALUE_TEXT : module.caption,
         hasIndicator: isToggle(module),
         isLit: convertPositionToTravel(module, position) > 0,
         isTouched,
@@ -147,7 +150,7 @@ export function createModuleVisual(
         isTouched,
       };
     case 'stepper':
-      return { kind, color, label, valueText: formatPosition(module, position) };
+      return { kind, color, label, valueText: formatStateValue(state) };
     case 'display':
       return { kind, color, label, ...getDisplayContent(sourceState) };
     case 'keyboard':

@@ -1,6 +1,6 @@
 import { normalizeValue } from '@/core/common/math';
 import type { ControlModule } from '@/core/document/moduleSchema';
-import type { ModuleState } from './moduleState';
+import type { ModuleState, ModuleValue } from './moduleState';
 import { isMomentary, isToggle, quantizePosition } from './moduleValues';
 
 /** Four decimals keep a 14-bit position exact on a module with the range 0..127. */
@@ -23,7 +23,7 @@ export function hasStoredValue(module: ControlModule): boolean {
 /** In the units of `defaultValues`, but fractional. A bank without a selection has none. */
 export function getStoredValues(state: ModuleState): number[] | undefined {
   const { module, positions, selectedIndex } = state;
-  if (!hasStoredValue(module) || state.text !== undefined) return undefined;
+  if (!hasStoredValue(module) || state.isUnknown || state.text !== undefined) return undefined;
   if (module.kind === 'keyswitch') return selectedIndex === undefined ? [] : [selectedIndex];
   return positions.map((position) => {
     const value = module.min + position * (module.max - module.min);
@@ -32,20 +32,22 @@ export function getStoredValues(state: ModuleState): number[] | undefined {
 }
 
 /** Fits `values` to the module as it is now, which may differ from when they were stored. */
-export function applyStoredValues(state: ModuleState, values: readonly number[]): void {
+export function parseStoredValues(
+  state: ModuleState,
+  values: readonly number[]
+): ModuleValue | undefined {
   const { module } = state;
-  if (!hasStoredValue(module)) return;
+  if (!hasStoredValue(module)) return undefined;
   if (module.keyswitch) {
     const [index = -1] = values;
-    state.selectedIndex = module.keyswitch.entries[index] ? index : undefined;
-    return;
+    const selectedIndex = module.keyswitch.entries[index] ? index : undefined;
+    return { positions: state.positions, selectedIndex };
   }
-  state.text = undefined;
-  state.positions = state.positions.map((currentPosition, axisIndex) => {
+  const positions = state.positions.map((currentPosition, axisIndex) => {
     const value = values[axisIndex];
     if (value === undefined) return currentPosition;
     const position = normalizeValue(value, module.min, module.max);
     return isToggle(module) ? Math.round(position) : quantizePosition(module, position);
   });
-  state.userPositions = state.positions;
+  return { positions };
 }

@@ -2,40 +2,13 @@ import type { ControlEvent } from '@/core/document/eventSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { canShiftOctave, getPosition, type ModuleState, setOctaveShift } from './moduleState';
 import { hasStepList, isToggle } from './moduleValues';
+import { setModuleValue } from './setModuleValue';
 import { beginValueTouch, type InputDependencies } from './valueInput';
-
-/** Ends the notes of a toggle or a latched keyswitch entry. The caller updates the value. */
-export function releaseLatch(state: ModuleState): void {
-  state.latchHold?.release();
-  state.latchHold = undefined;
-}
-
-function setToggle(
-  { registry, player }: InputDependencies,
-  state: ModuleState,
-  isOn: boolean
-): void {
-  const source = registry.createSource(state);
-  state.positions = [Number(isOn)];
-  if (isOn) {
-    // Feedback can turn a toggle off without ending its note.
-    releaseLatch(state);
-    const hold = player.latch(source);
-    if (source.events.some((event) => event.type === 'note')) state.latchHold = hold;
-  } else {
-    player.unlatch(source, state.latchHold);
-    state.latchHold = undefined;
-  }
-  registry.notifyChange(state);
-}
 
 function pressToggle(input: InputDependencies, state: ModuleState): Hold {
   // A member of an exclusive group is turned off only by another member.
   const isOn = Boolean(state.module.exclusiveGroup) || getPosition(state) === 0;
-  for (const peer of input.registry.listGroupPeers(state)) {
-    if (getPosition(peer) > 0) setToggle(input, peer, false);
-  }
-  setToggle(input, state, isOn);
+  setModuleValue(input, state, { positions: [Number(isOn)] }, 'touch');
   return input.touches.addTouch(state);
 }
 
@@ -49,10 +22,10 @@ export function pressModule(input: InputDependencies, state: ModuleState, veloci
     return touch;
   }
   const hold = player.press(registry.createSource(state), velocity);
-  state.positions = [velocity];
+  setModuleValue(input, state, { positions: [velocity] }, 'touch');
   return touches.addTouch(state, () => {
     hold.release();
-    if (state.touchCount === 0) state.positions = [0];
+    if (state.touchCount === 0) setModuleValue(input, state, { positions: [0] }, 'release');
   });
 }
 
@@ -91,7 +64,7 @@ export function shiftOctave(
 ): void {
   if (!canShiftOctave(state.module, state.octaveShift + direction)) return;
   setOctaveShift(state, state.octaveShift + direction);
-  registry.notifyChange(state);
+  registry.notifyValueChange(state);
 }
 
 /**
@@ -99,28 +72,23 @@ export function shiftOctave(
  * and `latch` ends both when this or another entry is pressed.
  */
 export function pressKeyswitch(
-  { registry, player, touches }: InputDependencies,
+  input: InputDependencies,
   state: ModuleState,
   entryIndex: number
 ): Hold | undefined {
-  const { keyswitch } = state.module;
-  const entry = keyswitch?.entries[entryIndex];
+  const { registry, player, touches } = input;
+  const { module, positions } = state;
+  const entry = module.keyswitch?.entries[entryIndex];
   if (!entry) return undefined;
   const isUnlatching = state.latchHold !== undefined && state.selectedIndex === entryIndex;
-  releaseLatch(state);
   touches.endTouches((touchedState) => touchedState === state);
-  state.selectedIndex = isUnlatching ? undefined : entryIndex;
-  registry.notifyChange(state);
-  if (isUnlatching) return undefined;
+  const selectedIndex = isUnlatching ? undefined : entryIndex;
+  setModuleValue(input, state, { positions, selectedIndex }, 'touch');
+  if (module.keyswitch?.mode !== 'hold') return undefined;
 
   const hold = player.press(registry.createSource(state, entry.events));
-  if (keyswitch.mode === 'hold') {
-    return touches.addTouch(state, () => {
-      hold.release();
-      state.selectedIndex = undefined;
-    });
-  }
-  if (keyswitch.mode === 'latch') state.latchHold = hold;
-  else hold.release();
-  return undefined;
+  return touches.addTouch(state, () => {
+    hold.release();
+    setModuleValue(input, state, { positions }, 'release');
+  });
 }

@@ -1,7 +1,6 @@
 import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { receivePosition } from './feedback/moduleFeedback';
-import type { ModuleRegistry } from './moduleRegistry';
 import type { ModuleState } from './moduleState';
+import { setModuleValue, type ValueDependencies } from './setModuleValue';
 
 /** One finger on one module. `release` ends it; Panic can do so while the finger is still down. */
 export interface ModuleTouch extends Hold {
@@ -14,13 +13,14 @@ export interface TouchTracker {
   endTouches: (isAffected: (state: ModuleState) => boolean) => void;
 }
 
-export function createTouchTracker(registry: ModuleRegistry): TouchTracker {
+export function createTouchTracker(dependencies: ValueDependencies): TouchTracker {
+  const { registry } = dependencies;
   const statesByTouch = new Map<ModuleTouch, ModuleState>();
 
   function applyDeferredFeedback(state: ModuleState): void {
-    state.deferredPositions.splice(0).forEach((position, axisIndex) => {
-      if (position !== undefined) receivePosition(registry, state, axisIndex, position);
-    });
+    const { deferredValue } = state;
+    state.deferredValue = undefined;
+    if (deferredValue) setModuleValue(dependencies, state, deferredValue, 'feedback');
   }
 
   return {

@@ -1,13 +1,11 @@
 import type { CancelTimer } from '@/core/common/clock';
-import { carriesValue } from '@/core/document/eventProperties';
-import type { ControlEvent, EventType } from '@/core/document/eventSchema';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
+import type { ControlEvent } from '@/core/document/eventSchema';
 import { encodeEvent, encodeEventOff } from './encodeEvent';
-import { isRelativeEvent } from './eventPlayer';
 import type { EventScope } from './eventValues';
-import { getPosition, type ModuleState } from './moduleState';
+import { getPosition, listValueEvents, type ModuleState } from './moduleState';
 import { isToggle, selectEventPositions } from './moduleValues';
-import type { InputDependencies } from './valueInput';
+import { type EventFilter, isRecallableEvent } from './recallRules';
+import type { ValueDependencies } from './setModuleValue';
 
 /** About what a 5-pin MIDI cable carries: 3,125 bytes per second. */
 const MESSAGES_PER_MS = 1;
@@ -15,18 +13,15 @@ const BATCH_INTERVAL_MS = 10;
 /** Sizes the first batch, and caps the one after a late timer. */
 const MAX_BATCH_MS = 50;
 
-/** Types that start something instead of setting a value. */
-const ACTION_TYPES: readonly EventType[] = ['note', 'mmc', 'realtime'];
-
 /** Sends the current values of many modules, no faster than hardware takes them. */
 export interface ValueSender {
   /** Each module is sent with the value that it has when its turn comes. */
-  sendStates: (states: readonly ModuleState[], options?: { skipsPrograms: boolean }) => void;
+  sendStates: (states: readonly ModuleState[], isSkipped?: EventFilter) => void;
+  /** Sends the rest now, with its delayed events. Timers do not run in the background. */
+  flush: () => void;
+  /** Forgets the queued modules that `isRemoved` accepts. */
+  removeStates: (isRemoved: (state: ModuleState) => boolean) => void;
   cancel: () => void;
-}
-
-function listCurrentEvents({ module, selectedIndex = -1 }: ModuleState): readonly ControlEvent[] {
-  return module.keyswitch ? (module.keyswitch.entries[selectedIndex]?.events ?? []) : module.events;
 }
 
 function encodeCurrentValue(
@@ -35,7 +30,6 @@ function encodeCurrentValue(
   scope: EventScope
 ): Uint8Array[] {
   const { module } = state;
-  if (ACTION_TYPES.includes(event.type)) return [];
   if (module.keyswitch || (isToggle(module) && getPosition(state) > 0)) {
     return event.trigger === 'release' ? [] : encodeEvent(event, scope, [1]);
   }
@@ -43,68 +37,94 @@ function encodeCurrentValue(
     if (event.trigger === 'release') return encodeEvent(event, scope, [0]);
     return encodeEventOff(event, scope);
   }
-  const isRelative = module.isEndless === true && isRelativeEvent(event);
-  if (isTouchTrigger(event.trigger) || isRelative || !carriesValue(event)) return [];
   return encodeEvent(event, scope, selectEventPositions(module, event, state.positions));
 }
 
 /**
  * A Program Change goes first because it replaces every other value. Toggles that are off come
- * next, so that the lit member of an exclusive group has the last word on a shared address.
+ * next, so that the lit member of an exclusive group is the last to send on a shared address.
  */
 function getSendRank(state: ModuleState): number {
-  if (listCurrentEvents(state).some((event) => event.type === 'programChange')) return 0;
+  const events = listValueEvents(state.module, state);
+  if (events.some((event) => event.type === 'programChange')) return 0;
   return isToggle(state.module) && getPosition(state) === 0 ? 1 : 2;
 }
 
-export function createValueSender({ context, registry, player }: InputDependencies): ValueSender {
+/** Pass a `player` that nothing else uses, so that leaving the surface keeps its delayed events. */
+export function createValueSender({ context, registry, player }: ValueDependencies): ValueSender {
   const { clock } = context;
-  const queuedStates = new Set<ModuleState>();
-  let skipsPrograms = false;
+  let filtersByState = new Map<ModuleState, EventFilter | undefined>();
   let cancelTimer: CancelTimer | undefined;
 
-  function sendState(state: ModuleState): number {
-    const source = registry.createSource(state, listCurrentEvents(state));
-    return player.sendEncoded(source, (event) =>
-      skipsPrograms && event.type === 'programChange'
-        ? []
-        : encodeCurrentValue(state, event, source)
+  /** Returns the count of messages. */
+  function sendState(state: ModuleState, isSkipped: EventFilter | undefined): number {
+    const { module } = state;
+    const events = listValueEvents(module, state).filter(
+      (event) => isRecallableEvent(module, event) && !isSkipped?.(event)
     );
+    if (events.length === 0) return 0;
+    const source = registry.createSource(state, events);
+    if (!module.keyswitch || state.latchHold) {
+      return player.sendEncoded(source, (event) => encodeCurrentValue(state, event, source));
+    }
+    const hold = player.press(source);
+    if (module.keyswitch.mode === 'latch') state.latchHold = hold;
+    else hold.release();
+    // Each event has at most an on and an off message.
+    return events.length * 2;
+  }
+
+  function dequeueState(state: ModuleState): void {
+    filtersByState.delete(state);
+    state.isQueuedForSend = false;
+  }
+
+  function sendBatch(maxMessageCount: number): void {
+    let remainingCount = maxMessageCount;
+    for (const [state, isSkipped] of filtersByState) {
+      if (remainingCount <= 0) break;
+      dequeueState(state);
+      remainingCount -= sendState(state, isSkipped);
+    }
+    cancelTimer?.();
+    cancelTimer = filtersByState.size > 0 ? scheduleBatch() : undefined;
   }
 
   // The batch is sized by the elapsed time, because a phone's timers fire only once per frame.
-  function sendBatch(elapsedMs: number): void {
-    let remainingCount = Math.min(elapsedMs, MAX_BATCH_MS) * MESSAGES_PER_MS;
-    for (const state of queuedStates) {
-      if (remainingCount <= 0) break;
-      queuedStates.delete(state);
-      state.isQueuedForSend = false;
-      remainingCount -= sendState(state);
-    }
+  function scheduleBatch(): CancelTimer {
     const startMs = clock.getTimeMs();
-    cancelTimer =
-      queuedStates.size > 0
-        ? clock.startTimer(() => sendBatch(clock.getTimeMs() - startMs), BATCH_INTERVAL_MS)
-        : undefined;
+    return clock.startTimer(
+      () => sendBatch(Math.min(clock.getTimeMs() - startMs, MAX_BATCH_MS) * MESSAGES_PER_MS),
+      BATCH_INTERVAL_MS
+    );
+  }
+
+  function removeStates(isRemoved: (state: ModuleState) => boolean): void {
+    for (const state of filtersByState.keys()) if (isRemoved(state)) dequeueState(state);
   }
 
   return {
-    sendStates(states, options) {
-      skipsPrograms = options?.skipsPrograms ?? false;
-      const statesByRank: ModuleState[][] = [[], [], []];
-      for (const state of new Set([...states, ...queuedStates])) {
+    sendStates(states, isSkipped) {
+      for (const state of states) {
+        filtersByState.delete(state);
+        filtersByState.set(state, isSkipped);
         state.isQueuedForSend = true;
-        statesByRank[getSendRank(state)]?.push(state);
       }
-      queuedStates.clear();
-      for (const state of statesByRank.flat()) queuedStates.add(state);
-      if (!cancelTimer) sendBatch(MAX_BATCH_MS);
+      const entriesByRank: [ModuleState, EventFilter | undefined][][] = [[], [], []];
+      for (const entry of filtersByState) entriesByRank[getSendRank(entry[0])]?.push(entry);
+      filtersByState = new Map(entriesByRank.flat());
+      if (!cancelTimer) sendBatch(MAX_BATCH_MS * MESSAGES_PER_MS);
     },
+    flush() {
+      sendBatch(Infinity);
+      player.flushDelayed();
+    },
+    removeStates,
     cancel() {
       cancelTimer?.();
       cancelTimer = undefined;
-      for (const state of queuedStates) state.isQueuedForSend = false;
-      queuedStates.clear();
+      removeStates(() => true);
+      player.cancelDelayed();
     },
   };
 }

@@ -1,5 +1,6 @@
 import { normalizeValue } from '@/core/common/math';
 import type { ControlModule } from '@/core/document/moduleSchema';
+import { getPosition, type ModuleState } from './moduleState';
 import {
   findStep,
   getIncrementCount,
@@ -14,6 +15,7 @@ type DisplayRange = NonNullable<ControlModule['displayRange']>;
 /** The unit that takes over from 1,000 upwards. */
 const THOUSANDFOLD_UNITS: Partial<Record<string, string>> = { Hz: 'kHz', ms: 's' };
 const SUSTAIN_AXIS_INDEX = 2;
+export const NO_VALUE_TEXT = '–';
 
 /** The range that the user reads. A bipolar control without one counts from its center. */
 export function getDisplayRange(module: ControlModule): DisplayRange {
@@ -64,6 +66,24 @@ export function formatPosition(module: ControlModule, position: number, axisInde
   return unit === '' ? text : `${text} ${unit}`;
 }
 
+export function formatStateValue(state: ModuleState, axisIndex = 0): string {
+  if (state.isUnknown) return NO_VALUE_TEXT;
+  return formatPosition(state.module, getPosition(state, axisIndex), axisIndex);
+}
+
+/** Parses a number with no unit, with `unit`, or with its thousandfold. Otherwise gives NaN. */
+function parseQuantity(input: string, unit: string): number {
+  const largerUnit = THOUSANDFOLD_UNITS[unit];
+  const factorsByUnit = new Map([
+    ['', 1],
+    [unit.trim().toLowerCase(), 1],
+  ]);
+  if (largerUnit) factorsByUnit.set(largerUnit.toLowerCase(), 1000);
+  const [, digits = '', typedUnit = ''] = /^([+-]?[\d.,]+)\s*(.*)$/.exec(input) ?? [];
+  if (digits === '') return NaN;
+  return Number(digits.replace(',', '.')) * (factorsByUnit.get(typedUnit) ?? NaN);
+}
+
 /** The position for a step name, or for a number in the display range. Otherwise undefined. */
 export function parseValueText(module: ControlModule, text: string): number | undefined {
   const input = text.trim().toLowerCase();
@@ -71,8 +91,11 @@ export function parseValueText(module: ControlModule, text: string): number | un
     const step = module.stepList?.find(({ label }) => label.toLowerCase() === input);
     return step && normalizeValue(step.value, module.min, module.max);
   }
-  const { min, max, isLogarithmic } = getDisplayRange(module);
-  const value = input === '' ? NaN : Number(input.replace(',', '.'));
+  const { min, max, unit, isLogarithmic } = getDisplayRange(module);
+  // The text of an end is rounded, and can lie just outside the range.
+  const endPosition = [0, 1].find((end) => formatPosition(module, end).toLowerCase() === input);
+  if (endPosition !== undefined) return endPosition;
+  const value = parseQuantity(input, unit);
   if (!(value >= Math.min(min, max) && value <= Math.max(min, max))) return undefined;
   if (!module.displayRange) {
     return quantizePosition(module, getValuePosition(module, module.min + Math.round(value) - min));

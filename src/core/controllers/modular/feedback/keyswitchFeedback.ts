@@ -3,8 +3,8 @@ import type { ControlEvent } from '@/core/document/eventSchema';
 import { MAX_EVENTS_PER_MODULE } from '@/core/document/limits';
 import { type EventAddress, getEventAddress } from '../eventAddress';
 import { getEventValue } from '../eventValues';
-import type { ModuleRegistry } from '../moduleRegistry';
 import type { ModuleState } from '../moduleState';
+import { setModuleValue, type ValueDependencies } from '../setModuleValue';
 import { type AddressIndex, type FeedbackValue, isSameValue } from './addressIndex';
 
 interface AddressedValue {
@@ -35,12 +35,12 @@ function endsWithSequence(
  */
 export function bindKeyswitchFeedback(
   index: AddressIndex,
-  registry: ModuleRegistry,
+  dependencies: ValueDependencies,
   state: ModuleState
 ): void {
   const { keyswitch } = state.module;
   if (!keyswitch || keyswitch.mode === 'hold') return;
-  const scope = registry.createSource(state);
+  const scope = dependencies.registry.createSource(state);
   const sequences = keyswitch.entries
     .map(({ events }, entryIndex) => ({
       entryIndex,
@@ -64,9 +64,9 @@ export function bindKeyswitchFeedback(
         ? matches[0]
         : matches.find((sequence) => endsWithSequence(history, sequence, false));
     // A latched entry stays selected, because its notes are still sounding.
-    if (!match || state.isQueuedForSend || state.latchHold) return;
-    state.selectedIndex = match.entryIndex;
-    registry.notifyChange(state);
+    if (!match || state.latchHold) return;
+    const value = { positions: state.positions, selectedIndex: match.entryIndex };
+    setModuleValue(dependencies, state, value, 'feedback');
   }
 
   const candidatesByAddress = new Map<EventAddress, EntrySequence[]>();

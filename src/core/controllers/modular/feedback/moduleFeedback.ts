@@ -3,9 +3,9 @@ import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { MAX_LABEL_LENGTH } from '@/core/document/limits';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { getEventPosition, getEventValue } from '../eventValues';
-import type { ModuleRegistry } from '../moduleRegistry';
 import { getPosition, type ModuleState, replacePosition } from '../moduleState';
 import { findAxisIndex, isMomentary, isToggle, quantizePosition } from '../moduleValues';
+import { setModuleValue, type ValueDependencies } from '../setModuleValue';
 import { parseValueText } from '../valueText';
 import {
   type AddressIndex,
@@ -16,28 +16,19 @@ import {
 import { bindKeyboardFeedback } from './keyboardFeedback';
 import { bindKeyswitchFeedback } from './keyswitchFeedback';
 
-/** Moves a control without sending. A touched control keeps the position for its release. */
-export function receivePosition(
-  registry: ModuleRegistry,
+function receivePosition(
+  dependencies: ValueDependencies,
   state: ModuleState,
   axisIndex: number,
   position: number
 ): void {
-  if (state.isQueuedForSend || axisIndex >= state.positions.length) return;
-  if (state.touchCount > 0) {
-    state.deferredPositions[axisIndex] = position;
-    return;
-  }
-  if (position === state.positions[axisIndex] && state.text === undefined) return;
-  state.positions = replacePosition(state, axisIndex, position);
-  state.text = undefined;
-  registry.notifyChange(state);
-  if (position === 0 || !isToggle(state.module)) return;
-  for (const peer of registry.listGroupPeers(state)) receivePosition(registry, peer, 0, 0);
+  if (axisIndex >= state.positions.length) return;
+  const positions = replacePosition(state.deferredValue ?? state, axisIndex, position);
+  setModuleValue(dependencies, state, { positions }, 'feedback');
 }
 
 function createValueReceiver(
-  registry: ModuleRegistry,
+  dependencies: ValueDependencies,
   state: ModuleState,
   event: ControlEvent
 ): FeedbackReceiver | undefined {
@@ -51,18 +42,18 @@ function createValueReceiver(
     const position = isSameValue(value, getEventValue(event, module, current))
       ? current
       : quantizePosition(module, getEventPosition(event, module, value));
-    receivePosition(registry, state, axisIndex, position);
+    receivePosition(dependencies, state, axisIndex, position);
   }
 
   function receiveText(text: string, axisIndex: number): void {
     if (module.kind === 'display') {
-      state.text = text.slice(0, MAX_LABEL_LENGTH);
-      registry.notifyChange(state);
+      const value = { positions: state.positions, text: text.slice(0, MAX_LABEL_LENGTH) };
+      setModuleValue(dependencies, state, value, 'feedback');
     } else if (Number.isFinite(Number.parseFloat(text))) {
       receiveNumber(Number.parseFloat(text), axisIndex);
     } else {
       const stepPosition = parseValueText(module, text);
-      if (stepPosition !== undefined) receivePosition(registry, state, axisIndex, stepPosition);
+      if (stepPosition !== undefined) receivePosition(dependencies, state, axisIndex, stepPosition);
     }
   }
 
@@ -76,7 +67,7 @@ function createValueReceiver(
 
 /** For buttons and pads, which are on or off. */
 function createSwitchReceiver(
-  registry: ModuleRegistry,
+  dependencies: ValueDependencies,
   state: ModuleState,
   event: ControlEvent
 ): FeedbackReceiver | undefined {
@@ -94,32 +85,40 @@ function createSwitchReceiver(
   }
 
   return (value) => {
-    if (typeof value === 'number') receivePosition(registry, state, 0, getIntensity(value));
-    else if (value === undefined && isToggle(module)) receivePosition(registry, state, 0, 1);
+    if (typeof value === 'number') receivePosition(dependencies, state, 0, getIntensity(value));
+    else if (value === undefined && isToggle(module)) receivePosition(dependencies, state, 0, 1);
   };
 }
 
 function bindEventFeedback(
   index: AddressIndex,
-  registry: ModuleRegistry,
+  dependencies: ValueDependencies,
   state: ModuleState,
   event: ControlEvent
 ): void {
   const { module } = state;
   const isSwitch = isMomentary(module) || isToggle(module);
-  const receive = (isSwitch ? createSwitchReceiver : createValueReceiver)(registry, state, event);
+  const receive = (isSwitch ? createSwitchReceiver : createValueReceiver)(
+    dependencies,
+    state,
+    event
+  );
   if (receive) index.bind(state, event, receive);
 }
 
 /** Binds every receiving event of every page. Nothing that it reaches can send. */
-export function createFeedbackIndex(registry: ModuleRegistry, baseChannel: number): AddressIndex {
+export function createFeedbackIndex(
+  dependencies: ValueDependencies,
+  baseChannel: number
+): AddressIndex {
+  const { registry } = dependencies;
   const index = createAddressIndex(baseChannel);
   bindKeyboardFeedback(index, registry, baseChannel);
   for (const state of registry.listStates()) {
     if (state.module.kind === 'keyboard') continue;
-    bindKeyswitchFeedback(index, registry, state);
+    bindKeyswitchFeedback(index, dependencies, state);
     for (const event of state.module.events) {
-      if (event.receives) bindEventFeedback(index, registry, state, event);
+      if (event.receives) bindEventFeedback(index, dependencies, state, event);
     }
   }
   return index;

@@ -26,7 +26,7 @@ import {
   getStepCount,
 } from '../moduleValues';
 import type { ValueTouch } from '../valueInput';
-import { formatPosition } from '../valueText';
+import { formatStateValue } from '../valueText';
 import { type ControlContext, type ControlParts, getFrameColumn } from './controlParts';
 
 /** A screen reader crosses a continuous range in about this many swipes. */
@@ -75,7 +75,7 @@ export function createAdjustableElement(
       const position = getPosition(state, axisIndex);
       return {
         value: { min: module.min, max: module.max, now: getRawValue(module, position) },
-        text: formatPosition(module, position, axisIndex),
+        text: state.isUnknown ? 'Unknown' : formatStateValue(state, axisIndex),
       };
     },
     adjust(direction) {

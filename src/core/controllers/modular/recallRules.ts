@@ -1,0 +1,104 @@
+/** Decides what a recall sends, and so which of a preset's values it may show. */
+
+import { carriesValue } from '@/core/document/eventProperties';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { listModuleEvents } from '@/core/document/listEvents';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { getEventAddress } from './eventAddress';
+import { isRelativeEvent } from './eventPlayer';
+import type { ModuleRegistry } from './moduleRegistry';
+import { getPosition, listValueEvents, type ModuleState, type ModuleValue } from './moduleState';
+import { findAxisIndex, isToggle } from './moduleValues';
+import { hasStoredValue } from './storedValues';
+
+/** Returns true for an event that one recall leaves out. */
+export type EventFilter = (event: ControlEvent) => boolean;
+
+const isTransport = ({ type }: ControlEvent): boolean => type === 'mmc' || type === 'realtime';
+
+/** Whether a recall can send `event`. It runs no transport and leaves no note sounding. */
+export function isRecallableEvent(module: ControlModule, event: ControlEvent): boolean {
+  if (!event.sends || isTransport(event)) return false;
+  if (event.type === 'note') return module.keyswitch?.mode === 'tap';
+  if (module.keyswitch || isToggle(module)) return true;
+  const isRelative = module.isEndless === true && isRelativeEvent(event);
+  return !isTouchTrigger(event.trigger) && !isRelative && carriesValue(event);
+}
+
+const isExcluded = ({ module }: ModuleState): boolean =>
+  module.isExcludedFromPresets === true && hasStoredValue(module);
+
+/** A recall leaves a module alone that is excluded from presets or under a finger. */
+export const isProtected = (state: ModuleState): boolean =>
+  state.touchCount > 0 || isExcluded(state);
+
+/** Accepts the events on the address of a protected module, which would change it indirectly. */
+export function createProtectedAddressFilter(
+  registry: ModuleRegistry,
+  baseChannel: number
+): EventFilter {
+  const addresses = new Set(
+    registry
+      .listStates()
+      .filter(isProtected)
+      .flatMap((state) =>
+        listModuleEvents(state.module).filter((event) => isRecallableEvent(state.module, event))
+      )
+      .map((event) => getEventAddress(event, baseChannel))
+  );
+  return (event) => addresses.size > 0 && addresses.has(getEventAddress(event, baseChannel));
+}
+
+function canRecallToggle(state: ModuleState, isOn: boolean, isSkipped: EventFilter): boolean {
+  const events = state.module.events.filter((event) => event.sends);
+  if (events.length === 0) return state.module.events.length === 0;
+  return events.every((event) => {
+    const startsNote = event.type === 'note' && isOn !== (event.trigger === 'release');
+    return !startsNote && !isTransport(event) && !isSkipped(event);
+  });
+}
+
+function canRecallSelection(
+  state: ModuleState,
+  value: ModuleValue,
+  isSkipped: EventFilter
+): boolean {
+  // No message deselects an entry of a `tap` bank.
+  if (value.selectedIndex === undefined) return state.module.keyswitch?.mode === 'latch';
+  return listValueEvents(state.module, value).every(
+    (event) => !event.sends || (isRecallableEvent(state.module, event) && !isSkipped(event))
+  );
+}
+
+/** The part of `value` that a recall can send for `state`, or undefined when there is none. */
+export function findRecallableValue(
+  registry: ModuleRegistry,
+  state: ModuleState,
+  value: ModuleValue,
+  isSkipped: EventFilter
+): ModuleValue | undefined {
+  const { module } = state;
+  if (module.keyswitch) return canRecallSelection(state, value, isSkipped) ? value : undefined;
+  if (isToggle(module)) {
+    const isOn = value.positions[0] !== 0;
+    const hasProtectedPeer = registry
+      .listGroupPeers(state)
+      .some((peer) => isProtected(peer) && getPosition(peer) > 0);
+    const isUnchanged = !state.isUnknown && isOn === getPosition(state) > 0;
+    const canChange = canRecallToggle(state, isOn, isSkipped) && !(isOn && hasProtectedPeer);
+    return isUnchanged || canChange ? value : undefined;
+  }
+  if (module.events.length === 0) return value;
+  const sentEvents = module.events.filter(
+    (event) => isRecallableEvent(module, event) && !isSkipped(event)
+  );
+  if (sentEvents.length === 0) return undefined;
+  const positions = value.positions.map((position, axisIndex) => {
+    const followsAxis = (event: ControlEvent): boolean =>
+      (findAxisIndex(module, event) ?? axisIndex) === axisIndex;
+    const isSent = sentEvents.some(followsAxis) || !module.events.some(followsAxis);
+    return isSent ? position : getPosition(state, axisIndex);
+  });
+  return { positions };
+}

@@ -1,0 +1,121 @@
+/** What a change of value sends at once. `setModuleValue` chooses among these by origin. */
+
+import { carriesValue } from '@/core/document/eventProperties';
+import type { ControlEvent } from '@/core/document/eventSchema';
+import { isTouchTrigger } from '@/core/document/eventTriggers';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import type { Hold } from '@/core/runtime/output/MessageOutput';
+import { encodeEventOff } from './encodeEvent';
+import { isRelativeEvent } from './eventPlayer';
+import { getEventValue } from './eventValues';
+import {
+  getPosition,
+  isCurrentValue,
+  listValueEvents,
+  type ModuleState,
+  type ModuleValue,
+  releaseLatch,
+} from './moduleState';
+import { getRawValue, isMomentary, isToggle, selectEventPositions } from './moduleValues';
+import type { ValueDependencies } from './setModuleValue';
+
+/** What tells two positions apart for `event`: its own value, or else the module's. */
+function getComparedValue(module: ControlModule, event: ControlEvent, position: number): number {
+  const sendsPosition = event.valueMode === 'direct' && carriesValue(event);
+  return sendsPosition ? getEventValue(event, module, position) : getRawValue(module, position);
+}
+
+/** Sends the events whose value differs from that at `previousPositions`, or without them all. */
+function sendPositions(
+  { registry, player }: ValueDependencies,
+  state: ModuleState,
+  previousPositions?: readonly number[]
+): void {
+  const { module, positions } = state;
+  player.sendValues(registry.createSource(state), (event) => {
+    if (isRelativeEvent(event) && module.isEndless) return undefined;
+    const next = selectEventPositions(module, event, positions);
+    if (!previousPositions) return next;
+    const previous = selectEventPositions(module, event, previousPositions);
+    const isChanged = next.some(
+      (position, index) =>
+        getComparedValue(module, event, position) !==
+        getComparedValue(module, event, previous[index] ?? 0)
+    );
+    return isChanged ? next : undefined;
+  });
+}
+
+function sendToggle({ registry, player }: ValueDependencies, state: ModuleState): void {
+  const source = registry.createSource(state);
+  if (getPosition(state) === 0) {
+    player.unlatch(source, state.latchHold);
+    state.latchHold = undefined;
+    return;
+  }
+  // Feedback can turn a toggle off without ending its note.
+  releaseLatch(state);
+  const hold = player.latch(source);
+  if (source.events.some((event) => event.type === 'note')) state.latchHold = hold;
+}
+
+/** `tap` ends the entry's notes at once; `latch` keeps them until the selection changes. */
+function sendSelection({ registry, player }: ValueDependencies, state: ModuleState): void {
+  releaseLatch(state);
+  if (state.selectedIndex === undefined) return;
+  const hold = player.press(registry.createSource(state, listValueEvents(state.module, state)));
+  if (state.module.keyswitch?.mode === 'latch') state.latchHold = hold;
+  else hold.release();
+}
+
+/** Sends nothing for a momentary module or a `hold` bank, whose finger owns the messages. */
+export function sendTouchedValue(
+  dependencies: ValueDependencies,
+  state: ModuleState,
+  previous: ModuleValue
+): void {
+  const { module } = state;
+  if (isMomentary(module) || module.keyswitch?.mode === 'hold') return;
+  if (module.keyswitch) sendSelection(dependencies, state);
+  else if (isToggle(module)) sendToggle(dependencies, state);
+  else sendPositions(dependencies, state, previous.isUnknown ? undefined : previous.positions);
+}
+
+/** Sends the `press` events of a module with a value. The hold sends its `release` events. */
+export function pressTouchEvents(
+  { context, registry, player }: ValueDependencies,
+  state: ModuleState
+): Hold {
+  const touchEvents = state.module.events.filter((event) => isTouchTrigger(event.trigger));
+  const hold = player.press(registry.createSource(state, touchEvents));
+  return {
+    release() {
+      context.midi.flush();
+      context.osc.flush();
+      hold.release();
+    },
+  };
+}
+
+/** A host records automation only between the `press` and `release` events, so both are sent. */
+export function sendEnteredValue(dependencies: ValueDependencies, state: ModuleState): void {
+  const hold = pressTouchEvents(dependencies, state);
+  sendPositions(dependencies, state);
+  hold.release();
+}
+
+/** Ends the notes of the value that a recall replaced, also those that the host reported. */
+export function endRecalledLatch(
+  { registry, player }: ValueDependencies,
+  state: ModuleState,
+  previous: ModuleValue
+): void {
+  if (isCurrentValue(state, previous)) return;
+  if (!state.latchHold && isToggle(state.module) && previous.positions[0] !== 0) {
+    const source = registry.createSource(state);
+    player.sendEncoded(source, (event) =>
+      event.type === 'note' ? encodeEventOff(event, source) : []
+    );
+  }
+  releaseLatch(state);
+}

@@ -1,0 +1,83 @@
+/** The one way in which a module's value changes. The origin of the change decides what is sent. */
+
+import type { DeviceContext } from '@/core/runtime/DeviceModel';
+import type { EventPlayer } from './eventPlayer';
+import type { ModuleEventSource, ModuleRegistry } from './moduleRegistry';
+import {
+  assignValue,
+  getPosition,
+  isCurrentValue,
+  type ModuleState,
+  type ModuleValue,
+  releaseLatch,
+} from './moduleState';
+import { isToggle } from './moduleValues';
+import { endRecalledLatch, sendEnteredValue, sendTouchedValue } from './sendValueChange';
+
+/**
+ * - `touch`: a finger. Sends the events whose value changes.
+ * - `entry`: a typed value. Fires `press`, every value event, and `release`.
+ * - `feedback`: the host, or another module on the same address. Sends nothing.
+ * - `preset`: a recall. Ends a latch; the paced sender sends the value afterwards.
+ * - `release`: a hold ended and has sent its own messages. Sends nothing.
+ * - `storage`: the value of the last launch. Sends nothing.
+ */
+export type ValueOrigin = 'touch' | 'entry' | 'feedback' | 'preset' | 'release' | 'storage';
+
+export interface ValueDependencies {
+  context: DeviceContext;
+  registry: ModuleRegistry;
+  player: EventPlayer<ModuleEventSource>;
+}
+
+/** Sends what the change from `previous` to the current value of `state` calls for. */
+type ChangeSender = (
+  dependencies: ValueDependencies,
+  state: ModuleState,
+  previous: ModuleValue
+) => void;
+
+const SENDERS_BY_ORIGIN: Record<ValueOrigin, ChangeSender | undefined> = {
+  touch: sendTouchedValue,
+  entry: sendEnteredValue,
+  preset: endRecalledLatch,
+  release: (_dependencies, state) => releaseLatch(state),
+  feedback: undefined,
+  storage: undefined,
+};
+
+export function setModuleValue(
+  dependencies: ValueDependencies,
+  state: ModuleState,
+  value: ModuleValue,
+  origin: ValueOrigin
+): void {
+  const { registry } = dependencies;
+  if (origin === 'feedback') {
+    // A value that waits in a paced recall is newer than what the host reports.
+    if (state.isQueuedForSend) return;
+    if (state.touchCount > 0) {
+      state.deferredValue = value;
+      return;
+    }
+    if (isCurrentValue(state, value)) return;
+  }
+
+  // The other members of an exclusive group turn off first, so that this one sends last.
+  const isTurningOn = isToggle(state.module) && value.positions[0] !== 0;
+  if (isTurningOn && (origin === 'touch' || origin === 'feedback')) {
+    for (const peer of registry.listGroupPeers(state)) {
+      if (getPosition(peer) > 0) setModuleValue(dependencies, peer, { positions: [0] }, origin);
+    }
+  }
+
+  const { positions, selectedIndex, isUnknown } = state;
+  assignValue(state, value);
+  if (origin !== 'feedback') {
+    state.userPositions = state.positions;
+    // The host is about to receive a newer value than the one that it reported.
+    if (origin !== 'release') state.deferredValue = undefined;
+  }
+  SENDERS_BY_ORIGIN[origin]?.(dependencies, state, { positions, selectedIndex, isUnknown });
+  registry.notifyValueChange(state);
+}
