@@ -104,3 +104,23 @@ test('tshark reads the state of the sender from the journal of a guard packet', 
   );
   expect(fields?.split('\t').map(Number)).toEqual([2, 7, 0x21, 0x08, 0x64, 0x3c, 0x64, 7, 0x02]);
 });
+
+test('tshark reads the program, bank and pressures from the journal of a guard packet', async () => {
+  const { readFields } = await captureSession([
+    'B2 00 03',
+    'B2 20 04',
+    'C2 05',
+    'D2 30',
+    'A2 3C 11',
+  ]);
+  const [fields] = readFields(
+    'rtpmidi.cmd_length_short == 0',
+    'rtpmidi.cj_chapter_p_program',
+    'rtpmidi.cj_chapter_p_bank_msb',
+    'rtpmidi.cj_chapter_p_bank_lsb',
+    'rtpmidi.cj_chapter_t_pressure',
+    'rtpmidi.cj_chapter_a_log_note',
+    'rtpmidi.cj_chapter_a_log_pressure'
+  );
+  expect(fields?.split('\t').map(Number)).toEqual([5, 3, 4, 0x30, 0x3c, 0x11]);
+});

@@ -1,6 +1,15 @@
-import { encodeControlChange, encodeNoteOn, encodePitchBend, MAX_7_BIT } from '../midi/messages';
+import {
+  encodeChannelPressure,
+  encodeControlChange,
+  encodeNoteOn,
+  encodePitchBend,
+  encodePolyPressure,
+  encodeProgramChange,
+  MAX_7_BIT,
+} from '../midi/messages';
 import { CONTROLLERS } from '../midi/controllerNumbers';
 import {
+  BANK_BIT,
   CHANNEL_JOURNALS_FLAG,
   CHAPTER_FLAGS,
   EMPTY_NOTE_OFF_RANGE,
@@ -11,15 +20,16 @@ import {
 import { listSupersededKeys } from './parameterKeys';
 
 const HEADER_LENGTH = 3;
-const PROGRAM_CHAPTER_LENGTH = 3;
 /** The A bit: the log holds a toggle or command count instead of a value. */
 const ALTERNATIVE_LOG_BIT = 0x80;
 const COUNT_TOOL_BIT = 0x40;
 
-/** A message that brings one note, controller or pitch bend to the sender's state. */
+/** A message that brings one state key to the sender's state. */
 export interface JournalRepair {
   message: Uint8Array;
-  /** A controller from the packet just before this one. It was lost even if its value is not new. */
+  /** Of a Program Change with a bank: the controllers that selected its bank, and its state value. */
+  program?: { bankSelects: Uint8Array[]; value: number };
+  /** A controller or program from the packet just before this one. It was lost even if its value is not new. */
   isFromPreviousPacket: boolean;
 }
 
@@ -44,9 +54,32 @@ function getLengthField(firstByte = 0, secondByte = 0): number {
   return ((firstByte & 0x03) << 8) | secondByte;
 }
 
+function readProgram(reader: ByteReader, channel: number): JournalRepair {
+  const programByte = reader.readByte();
+  const bankByte = reader.readByte();
+  const bankLsb = reader.readByte() & 0x7f;
+  const program = programByte & 0x7f;
+  const hasBank = (bankByte & BANK_BIT) !== 0;
+  const bankSelects = [
+    encodeControlChange(channel, CONTROLLERS.bankMsb, bankByte & 0x7f),
+    encodeControlChange(channel, CONTROLLERS.bankLsb, bankLsb),
+  ];
+  return {
+    message: encodeProgramChange(channel, program),
+    program: hasBank
+      ? { bankSelects, value: (program << 16) | (bankByte << 8) | bankLsb }
+      : undefined,
+    isFromPreviousPacket: (programByte & SINGLE_LOSS_BIT) === 0,
+  };
+}
+
+function readLogCount(reader: ByteReader): number {
+  return (reader.readByte() & 0x7f) + 1;
+}
+
 function readControllers(reader: ByteReader, channel: number): JournalRepair[] {
   const repairs = new Map<number, JournalRepair>();
-  const logCount = (reader.readByte() & 0x7f) + 1;
+  const logCount = readLogCount(reader);
   for (let index = 0; index < logCount; index++) {
     const number = reader.readByte();
     let value = reader.readByte();
@@ -97,22 +130,33 @@ function readNotes(reader: ByteReader, channel: number): Uint8Array[] {
   return [...noteOffs, ...noteOns];
 }
 
+function readPolyPressures(reader: ByteReader, channel: number): Uint8Array[] {
+  return Array.from({ length: readLogCount(reader) }, () =>
+    encodePolyPressure(channel, reader.readByte() & 0x7f, reader.readByte() & 0x7f)
+  );
+}
+
 function decodeChannelJournal(bytes: Uint8Array): JournalRepair[] | undefined {
   const reader = createByteReader(bytes);
   const channel = ((reader.readByte() >> 3) & 0x0f) + 1;
   reader.skipBytes(1);
   const flags = reader.readByte();
 
-  if (flags & CHAPTER_FLAGS.program) reader.skipBytes(PROGRAM_CHAPTER_LENGTH);
-  const repairs = flags & CHAPTER_FLAGS.controllers ? readControllers(reader, channel) : [];
+  const repairs = flags & CHAPTER_FLAGS.program ? [readProgram(reader, channel)] : [];
+  if (flags & CHAPTER_FLAGS.controllers) repairs.push(...readControllers(reader, channel));
   const messages = flags & CHAPTER_FLAGS.parameters ? skipParameters(reader, channel) : [];
   if (flags & CHAPTER_FLAGS.pitchBend) messages.push(readPitchBend(reader, channel));
   if (flags & CHAPTER_FLAGS.notes) messages.push(...readNotes(reader, channel));
+  if (flags & CHAPTER_FLAGS.noteExtras) reader.skipBytes(2 * readLogCount(reader));
+  if (flags & CHAPTER_FLAGS.channelPressure) {
+    messages.push(encodeChannelPressure(channel, reader.readByte() & 0x7f));
+  }
+  if (flags & CHAPTER_FLAGS.polyPressure) messages.push(...readPolyPressures(reader, channel));
   for (const message of messages) repairs.push({ message, isFromPreviousPacket: false });
   return reader.isOverrun() ? undefined : repairs;
 }
 
-/** Reads chapters C, W and N and skips the others. Returns undefined for a malformed journal. */
+/** Reads chapters P, C, W, N, T and A and skips the others. Returns undefined for a malformed journal. */
 export function decodeJournal(bytes: Uint8Array): JournalRepair[] | undefined {
   const flags = bytes[0] ?? 0;
   let offset = HEADER_LENGTH;

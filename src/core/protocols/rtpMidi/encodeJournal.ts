@@ -1,4 +1,10 @@
-import { CONTROL_CHANGE, NOTE_ON } from '../midi/messages';
+import {
+  CHANNEL_PRESSURE,
+  CONTROL_CHANGE,
+  PITCH_BEND,
+  POLY_PRESSURE,
+  PROGRAM_CHANGE,
+} from '../midi/messages';
 import {
   CHANNEL_JOURNALS_FLAG,
   CHAPTER_FLAGS,
@@ -10,7 +16,7 @@ import {
 const PLAY_NOTE_BIT = 0x80;
 const NOTE_COUNT = 128;
 
-/** The latest value of one note, controller or pitch bend. */
+/** The latest value of one state key. */
 export interface JournalEntry {
   /** See `getStateKey`. */
   key: number;
@@ -20,23 +26,31 @@ export interface JournalEntry {
 }
 
 interface ChannelChapters {
+  program: number[];
   controllerLogs: number[];
   controllersBit: number;
   pitchBend: number[];
   noteLogs: number[];
   offNotes: number[];
   offNotesBit: number;
+  channelPressure: number[];
+  polyPressureLogs: number[];
+  polyPressureBit: number;
   channelBit: number;
 }
 
 function createChapters(): ChannelChapters {
   return {
+    program: [],
     controllerLogs: [],
     controllersBit: SINGLE_LOSS_BIT,
     pitchBend: [],
     noteLogs: [],
     offNotes: [],
     offNotesBit: SINGLE_LOSS_BIT,
+    channelPressure: [],
+    polyPressureLogs: [],
+    polyPressureBit: SINGLE_LOSS_BIT,
     channelBit: SINGLE_LOSS_BIT,
   };
 }
@@ -52,7 +66,14 @@ function addJournalEntry(
   if (type === CONTROL_CHANGE) {
     chapters.controllersBit &= lossBit;
     chapters.controllerLogs.push(lossBit | number, value);
-  } else if (type !== NOTE_ON) {
+  } else if (type === PROGRAM_CHANGE) {
+    chapters.program.push(lossBit | (value >> 16), (value >> 8) & 0xff, value & 0x7f);
+  } else if (type === CHANNEL_PRESSURE) {
+    chapters.channelPressure.push(lossBit | value);
+  } else if (type === POLY_PRESSURE) {
+    chapters.polyPressureBit &= lossBit;
+    chapters.polyPressureLogs.push(lossBit | number, value);
+  } else if (type === PITCH_BEND) {
     chapters.pitchBend.push(lossBit | (value & 0x7f), value >> 7);
   } else if (value > 0) {
     chapters.noteLogs.push(lossBit | number, PLAY_NOTE_BIT | value);
@@ -81,28 +102,40 @@ function encodeNoteChapter({ noteLogs, offNotes, offNotesBit }: ChannelChapters)
   return [offNotesBit | logCount, (low << 4) | high].concat(noteLogs, octets);
 }
 
+/** Chapters C and A: a count and two-byte logs. Empty without logs. */
+function encodeLogChapter(lossBit: number, logs: number[]): number[] {
+  return logs.length === 0 ? logs : [lossBit | (logs.length / 2 - 1)].concat(logs);
+}
+
 function encodeChannelJournal(channelIndex: number, chapters: ChannelChapters): number[] {
-  const { controllerLogs, controllersBit, pitchBend, noteLogs, offNotes, channelBit } = chapters;
+  const { noteLogs, offNotes, channelBit } = chapters;
   let flags = 0;
   let body: number[] = [];
-  if (controllerLogs.length > 0) {
-    flags |= CHAPTER_FLAGS.controllers;
-    body = body.concat(controllersBit | (controllerLogs.length / 2 - 1), controllerLogs);
+  function addChapter(flag: number, bytes: number[]): void {
+    if (bytes.length === 0) return;
+    flags |= flag;
+    body = body.concat(bytes);
   }
-  if (pitchBend.length > 0) {
-    flags |= CHAPTER_FLAGS.pitchBend;
-    body = body.concat(pitchBend);
-  }
+  addChapter(CHAPTER_FLAGS.program, chapters.program);
+  addChapter(
+    CHAPTER_FLAGS.controllers,
+    encodeLogChapter(chapters.controllersBit, chapters.controllerLogs)
+  );
+  addChapter(CHAPTER_FLAGS.pitchBend, chapters.pitchBend);
   if (noteLogs.length > 0 || offNotes.length > 0) {
-    flags |= CHAPTER_FLAGS.notes;
-    body = body.concat(encodeNoteChapter(chapters));
+    addChapter(CHAPTER_FLAGS.notes, encodeNoteChapter(chapters));
   }
+  addChapter(CHAPTER_FLAGS.channelPressure, chapters.channelPressure);
+  addChapter(
+    CHAPTER_FLAGS.polyPressure,
+    encodeLogChapter(chapters.polyPressureBit, chapters.polyPressureLogs)
+  );
   const length = body.length + 3;
   return [channelBit | (channelIndex << 3) | (length >> 8), length & 0xff, flags].concat(body);
 }
 
 /**
- * Encodes chapters C, W and N for the packet `packetNumber`. `entries` are oldest first, which is
+ * Encodes chapters P, C, W, N, T and A for the packet `packetNumber`. `entries` are oldest first, which is
  * the order in which a receiver replays controllers. Without entries the result is empty.
  */
 export function encodeJournal(

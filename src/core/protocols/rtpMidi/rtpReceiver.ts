@@ -32,7 +32,7 @@ function getSequenceDistance(from: number, to: number): number {
 
 export function createRtpReceiver(options: RtpReceiverOptions): RtpReceiver {
   const sysexParser = createStreamParser(options.onMessage);
-  // By state key, so there are at most 16 × 257 of them.
+  // By state key, so there are at most 16 × 387 of them.
   const deliveredValues = new Map<number, number>();
   let lastSequenceNumber: number | undefined;
   let lastDroppedNumber = NaN;
@@ -42,7 +42,7 @@ export function createRtpReceiver(options: RtpReceiverOptions): RtpReceiver {
     const key = getStateKey(message);
     if (key !== undefined) {
       for (const supersededKey of listSupersededKeys(key)) deliveredValues.delete(supersededKey);
-      deliveredValues.set(key, getStateValue(message));
+      deliveredValues.set(key, getStateValue(message, deliveredValues));
     }
     const silencedStatus = getSilencedNoteStatus(message);
     if (silencedStatus !== undefined) {
@@ -58,9 +58,19 @@ export function createRtpReceiver(options: RtpReceiverOptions): RtpReceiver {
     else if (marker !== SYSEX_START) sysexParser.reset();
   }
 
-  function applyRepair({ message, isFromPreviousPacket }: JournalRepair): void {
-    const deliveredValue = deliveredValues.get(getStateKey(message) ?? 0);
-    if (isFromPreviousPacket || deliveredValue !== getStateValue(message)) deliverMessage(message);
+  function isDelivered(
+    message: Uint8Array,
+    value = getStateValue(message, deliveredValues)
+  ): boolean {
+    return deliveredValues.get(getStateKey(message) ?? 0) === value;
+  }
+
+  function applyRepair({ message, program, isFromPreviousPacket }: JournalRepair): void {
+    if (!isFromPreviousPacket && isDelivered(message, program?.value)) return;
+    for (const bankSelect of program?.bankSelects ?? []) {
+      if (!isDelivered(bankSelect)) deliverMessage(bankSelect);
+    }
+    deliverMessage(message);
   }
 
   function isStale(sequenceNumber: number, distance: number): boolean {

@@ -7,6 +7,8 @@ import { encodeRtpPacket } from './rtpPacket';
 const MAX_SEGMENT_DATA_BYTES = 496;
 const FIRST_GUARD_DELAY_MS = 30;
 const MAX_GUARD_DELAY_MS = 1_000;
+/** After a gap of one packet, a receiver may read only the elements whose S bit is clear. */
+const FORCED_GAP_LENGTH = 2;
 const NO_COMMAND = new Uint8Array(0);
 
 export interface RtpSenderOptions {
@@ -82,19 +84,35 @@ export function createRtpSender(options: RtpSenderOptions): RtpSender {
     scheduleGuard();
   }
 
+  function restartGuard(): void {
+    // A short timer that is running is kept, so a drag does not restart it for every value.
+    if (cancelGuard && guardDelayMs === FIRST_GUARD_DELAY_MS) return;
+    cancelGuard?.();
+    guardDelayMs = FIRST_GUARD_DELAY_MS;
+    scheduleGuard();
+  }
+
+  /**
+   * Sends entries that did not fit into the journal. A receiver reads a journal only after a gap
+   * in the sequence, and then applies only the values that it lacks.
+   */
+  function sendEvictedEntries(): void {
+    if (!history.restoreEvicted(nextPacketNumber)) return;
+    nextPacketNumber += FORCED_GAP_LENGTH;
+    sendCommand(NO_COMMAND);
+    restartGuard();
+  }
+
   return {
     sendMessage(message) {
       if (message.length > MAX_SEGMENT_DATA_BYTES + 2) splitSysex(message).forEach(sendCommand);
       else sendCommand(message);
-      // A short timer that is running is kept, so a drag does not restart it for every value.
-      if (cancelGuard && guardDelayMs === FIRST_GUARD_DELAY_MS) return;
-      cancelGuard?.();
-      guardDelayMs = FIRST_GUARD_DELAY_MS;
-      scheduleGuard();
+      restartGuard();
     },
     confirmPacket(sequenceNumber) {
       const lastPacketNumber = nextPacketNumber - 1;
       history.discardThrough(lastPacketNumber - ((lastPacketNumber - sequenceNumber) & 0xffff));
+      sendEvictedEntries();
     },
     listUnconfirmedReleases: history.listReleases,
     stop: () => cancelGuard?.(),

@@ -89,14 +89,26 @@ describe('journal', () => {
     expect(formatHex(journal)).toBe('20 00 01 08 0D 58 00 07 7F 88 64 81 77 BC E4 02');
   });
 
+  test('encodes chapters P, T and A', () => {
+    const journal = encodeHistory(['B0 00 02', 'C0 05', 'D0 30', 'A0 3C 11'].map(parseHex));
+    expect(formatHex(journal)).toBe('20 00 01 00 0D C3 85 82 00 80 80 02 B0 00 3C 11');
+  });
+
   test.each([127, 128])('round-trips %i sounding notes', (noteCount) => {
     const notes = Array.from({ length: noteCount }, (_, note) => Uint8Array.of(0x90, note, 1));
     expect(decodeRepairs(encodeHistory(notes))).toEqual(notes.map(formatHex));
   });
 
-  test('skips the system journal and chapters P and T, and clears the selection for chapter M', () => {
+  test('skips the system journal, reads chapters P and T, and clears the selection for chapter M', () => {
     const journal = parseHex('60 00 01  20 03 05  00 0F F2 05 00 00 80 87 40 00 03 00 80 40 90');
-    expect(decodeRepairs(journal)).toEqual(['B0 07 40', 'B0 65 7F', 'B0 64 7F', 'E0 00 40']);
+    expect(decodeRepairs(journal)).toEqual([
+      'C0 05',
+      'B0 07 40',
+      'B0 65 7F',
+      'B0 64 7F',
+      'E0 00 40',
+      'D0 10',
+    ]);
   });
 
   test('reads an even toggle count as a released pedal', () => {
@@ -139,7 +151,7 @@ describe('arbitrary bytes', () => {
   test.each(['', '20 00 01 00 08'])('decode to valid repairs after "%s"', (prefix) =>
     assertProperty(prefix, (bytes) => {
       const invalidRepairs = decodeRepairs(bytes)?.filter(
-        (hex) => !/^[9BE]. [0-7]. [0-7].$/.test(hex)
+        (hex) => !/^([9ABE]. [0-7].|[CD].) [0-7].$/.test(hex)
       );
       expect(invalidRepairs ?? []).toEqual([]);
     })

@@ -225,3 +225,65 @@ test('ends with the state of the sender after 100,000 messages with 10% loss, du
   expect(computer.endpoint.getDroppedCount()).toBeGreaterThan(10_000);
   expect(getFinalState(computer.receivedMessages)).toEqual(getFinalState(sentMessages));
 });
+
+test.each([
+  ['a Program Change', 'C2 05'],
+  ['channel pressure', 'D2 30'],
+  ['polyphonic pressure', 'A2 3C 30'],
+])('repairs the loss of %s', (_name, message) => {
+  const { send, deliver, receivedMessages } = createStream();
+  send('F8', message, 'F8', 'FA');
+  deliver(0, 3);
+  expect(receivedMessages).toEqual(['F8', message, 'FA']);
+});
+
+test('repairs the same program in another bank, with the bank first', () => {
+  const { send, deliver, receivedMessages } = createStream();
+  send('B0 00 01', 'B0 20 00', 'C0 05', 'B0 00 02', 'C0 05', 'F8', 'FA');
+  deliver(0, 1, 2, 6);
+  expect(receivedMessages.slice(3)).toEqual(['B0 00 02', 'C0 05', 'FA']);
+});
+
+test('does not repeat a Program Change that arrived', () => {
+  const { send, deliver, receivedMessages } = createStream();
+  send('B0 00 01', 'C0 05', 'B0 00 02', 'F8', 'FA');
+  deliver(0, 1, 2, 4);
+  expect(receivedMessages).toEqual(['B0 00 01', 'C0 05', 'B0 00 02', 'FA']);
+});
+
+describe('more values than the journal holds', () => {
+  const createRecall = (valueCount: number) =>
+    Array.from({ length: valueCount }, (_, index) =>
+      formatHex([0xb0 | (index % 16), 8 + (index >> 4) + (index >= 24 * 16 ? 7 : 0), 1])
+    );
+
+  async function sendDuringOutage(messages: string[]) {
+    const peers = await createTestPeers();
+    await peers.connect();
+    peers.computer.host.isOnline = false;
+    peers.tablet.send(...messages);
+    peers.clock.advance(300);
+    peers.computer.host.isOnline = true;
+    return peers;
+  }
+
+  test('keep a lost Note Off in the next packet', async () => {
+    const { clock, tablet, computer } = await sendDuringOutage(['80 3C 00', ...createRecall(300)]);
+    tablet.send('F8');
+    clock.advance(1);
+    expect(computer.receivedMessages).toContain('90 3C 00');
+  });
+
+  test('all arrive after an outage', async () => {
+    const { clock, computer } = await sendDuringOutage(createRecall(1000));
+    clock.advance(2000);
+    expect(computer.receivedMessages.sort()).toEqual(createRecall(1000).sort());
+  });
+
+  test('arrive once when nothing is lost', async () => {
+    const { clock, tablet, computer } = await sendDuringOutage([]);
+    tablet.send(...createRecall(1000));
+    clock.advance(2000);
+    expect(computer.receivedMessages).toEqual(createRecall(1000));
+  });
+});

@@ -22,6 +22,11 @@ export interface PeerSessionOptions {
   resolveHost: UdpNetwork['resolveHost'];
   localName: string;
   sendDatagram: (role: SocketRole, bytes: Uint8Array, destination: SocketAddress) => void;
+  /**
+   * Releases that the peer has not confirmed, sent after the next handshake. A drop is detected
+   * seconds late, and a Note Off sent in that time would leave its note stuck.
+   */
+  pendingReleases: Uint8Array[];
   onMessage: (message: Uint8Array) => void;
   onStatusChange: () => void;
 }
@@ -71,13 +76,11 @@ export function createPeerSession(
   initialPeer: NetworkPeer,
   options: PeerSessionOptions
 ): PeerSession {
-  const { clock, sendDatagram } = options;
+  const { clock, sendDatagram, pendingReleases } = options;
   let peer = initialPeer;
   let status: SessionStatus = { state: 'joining' };
   let attempt: Attempt | undefined;
   let resolution: Promise<string | undefined> | undefined;
-  // A drop is noticed seconds late, and a Note Off sent in that time would leave its note stuck.
-  const pendingReleases: Uint8Array[] = [];
   let backoffMs = FIRST_BACKOFF_MS;
   let cancelTimer: CancelTimer | undefined;
 

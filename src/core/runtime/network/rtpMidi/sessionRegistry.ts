@@ -12,9 +12,11 @@ export interface SessionRegistry {
 }
 
 export function createSessionRegistry(
-  options: Omit<PeerSessionOptions, 'onMessage'>
+  options: Omit<PeerSessionOptions, 'onMessage' | 'pendingReleases'>
 ): SessionRegistry {
   const sessionsByPortId = new Map<string, PeerSession>();
+  // Outlives a session, so that leaving and joining again loses no release.
+  const pendingReleasesByPortId = new Map<string, Uint8Array[]>();
   const portChanges = createListeners();
   const inputs = createListeners<[string, Uint8Array]>();
   const listSessions = (): PeerSession[] => [...sessionsByPortId.values()];
@@ -36,10 +38,13 @@ export function createSessionRegistry(
     listSessions,
     getOrCreateSession(peer) {
       const portId = getPeerPortId(peer.id);
+      const pendingReleases = pendingReleasesByPortId.get(portId) ?? [];
+      pendingReleasesByPortId.set(portId, pendingReleases);
       const session =
         sessionsByPortId.get(portId) ??
         createPeerSession(peer, {
           ...options,
+          pendingReleases,
           onMessage: (message) => inputs.emit(portId, message),
           onStatusChange: publishStatus,
         });

@@ -208,3 +208,18 @@ test('counts arbitrary datagrams as dropped and keeps the session', async () => 
   expect(tablet.endpoint.getDroppedCount()).toBe(samples.length);
   expect(tablet.getStatus()?.state).toBe('connected');
 });
+
+test.each(['leave', 'stop'])('repeats a lost release after %s and another join', async (action) => {
+  const { clock, tablet, computer, connect } = await createTestPeers();
+  await connect();
+  computer.host.isOnline = false;
+  tablet.send('80 3C 00', 'D0 00');
+  await advanceTime(clock, 8_000);
+  if (action === 'leave') tablet.leave();
+  else tablet.endpoint.stop();
+  computer.host.isOnline = true;
+  await tablet.endpoint.start();
+  await connect();
+  await advanceTime(clock, 1_000);
+  expect(computer.receivedMessages).toEqual(['90 3C 00', 'D0 00']);
+});
