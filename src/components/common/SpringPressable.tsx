@@ -6,6 +6,7 @@ import type { Feature } from '@/core/document/plans/features';
 import { useLockHint } from '@/hooks/useFeature';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useMotionMode } from '@/hooks/useIsMotionReduced';
+import { useActionAfterInput } from '@/hooks/usePendingInput';
 import { durationsMs } from '@/theme/tokens';
 
 const ReanimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -41,6 +42,7 @@ export function SpringPressable({
   const playHaptic = useHaptics();
   const reduceMotion = useMotionMode();
   const lockHint = useLockHint(feature);
+  const runPress = useActionAfterInput(onPress);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: isDisabled ? DISABLED_OPACITY : 1 - PRESSED_OPACITY_DROP * pressProgress.get(),
@@ -59,7 +61,7 @@ export function SpringPressable({
       }
       onPress={() => {
         playHaptic('selection');
-        onPress();
+        runPress();
       }}
     />
   );

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { MMC_COMMAND_NAMES, REALTIME_COMMAND_NAMES } from '@/core/editor/eventNames';
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SelectField } from '@/components/fields/SelectField';
-import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { type EventFieldsProps, listNamedOptions } from './eventEditorScope';
 import { NoteField } from './NoteField';
@@ -33,27 +32,31 @@ function ChannelMessageFields({ form, scope, learnButton }: EventAddressFieldsPr
         />
       )}
       <FieldRow>
-        <NumberField
+        <BufferedNumberField
           label="Channel"
           placeholder={`${scope.baseChannel} (base)`}
           style={formStyles.cell}
           {...form.bindField('channel')}
         />
         {type === 'cc' && (
-          <NumberField label="Number" style={formStyles.cell} {...form.bindField('number')} />
+          <BufferedNumberField
+            label="Number"
+            style={formStyles.cell}
+            {...form.bindField('number')}
+          />
         )}
         {hasNote && <NoteField label="Note" {...form.bindField('number')} />}
         {learnButton}
       </FieldRow>
       {type === 'programChange' && (
         <FieldRow>
-          <NumberField
+          <BufferedNumberField
             label="Bank MSB"
             placeholder="None"
             style={formStyles.cell}
             {...form.bindField('bankMsb')}
           />
-          <NumberField
+          <BufferedNumberField
             label="Bank LSB"
             placeholder="None"
             style={formStyles.cell}
@@ -86,7 +89,7 @@ export function EventAddressFields(props: EventAddressFieldsProps): ReactElement
       );
     case 'sysex':
       return (
-        <TextField
+        <BufferedTextField
           label="Bytes in hex"
           hint="From F0 to F7. VV stands for the value."
           isMonospace
@@ -100,7 +103,7 @@ export function EventAddressFields(props: EventAddressFieldsProps): ReactElement
       return (
         <>
           <FieldRow largeTextColumnCount={1}>
-            <TextField
+            <BufferedTextField
               label="Address"
               isMonospace
               keyboardType="url"

@@ -9,7 +9,6 @@ import { palette, radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
 import { Icon } from '@/components/common/Icon';
-import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { SpringPressable } from '@/components/common/SpringPressable';
 import type { EventEditorScope } from './eventEditorScope';
 import { EventForm } from './EventForm';
@@ -18,8 +17,8 @@ import { EVENT_TYPE_OPTIONS } from './eventTypeOptions';
 interface EventCardProps {
   event: ControlEvent;
   scope: EventEditorScope;
-  warning: string | undefined;
-  onChange: (event: ControlEvent, fieldKey?: string) => void;
+  getWarning?: (event: ControlEvent) => string | undefined;
+  onChange: (event: ControlEvent) => void;
   actions: ReactNode;
 }
 
@@ -27,7 +26,7 @@ interface EventCardProps {
 export function EventCard({
   event,
   scope,
-  warning,
+  getWarning,
   onChange,
   actions,
 }: EventCardProps): ReactElement {
@@ -64,12 +63,12 @@ export function EventCard({
           <Icon name="chevron-down" size={16} color={palette.textTertiary} />
         </SpringPressable>
       </View>
-      {warning !== undefined && <NoticeBanner tone="warning" message={warning} />}
-      {/* Each type has other fields, so rejected input must not outlive a change of type. */}
+      {/* Each type has other fields, so refused text must not outlive a change of type. */}
       <EventForm
         key={event.type}
         event={event}
         scope={scope}
+        getWarning={getWarning}
         onChange={onChange}
         actions={actions}
       />

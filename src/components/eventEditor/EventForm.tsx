@@ -1,15 +1,16 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ControlEvent, eventFieldsSchema } from '@/core/document/eventSchema';
-import { createEventSchema } from '@/core/document/eventValidation';
+import { listEventProblems } from '@/core/document/eventValidation';
 import { applyLearnedAddress } from '@/core/editor/edits/eventEdits';
 import { getEventTypeFeature } from '@/core/document/plans/requiredFeatures';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useToast } from '@/hooks/useToast';
 import { ActionButton } from '@/components/common/ActionButton';
 import { FieldButton } from '@/components/liveForm/FieldButton';
-import { useLiveForm } from '@/components/liveForm/useLiveForm';
+import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { BytePreview } from './BytePreview';
 import { EventAddressFields } from './EventAddressFields';
 import type { EventEditorScope } from './eventEditorScope';
@@ -20,23 +21,29 @@ import { useLearn } from './useLearn';
 interface EventFormProps {
   event: ControlEvent;
   scope: EventEditorScope;
-  /** `fieldKey` names the typed fields. It is absent when the whole event was replaced. */
-  onChange: (event: ControlEvent, fieldKey?: string) => void;
+  getWarning?: (event: ControlEvent) => string | undefined;
+  onChange: (event: ControlEvent) => void;
   /** Buttons at the end of the last row. */
   actions: ReactNode;
 }
 
-export function EventForm({ event, scope, onChange, actions }: EventFormProps): ReactElement {
+export function EventForm({
+  event,
+  scope,
+  getWarning,
+  onChange,
+  actions,
+}: EventFormProps): ReactElement {
   const requireFeature = useFeatureGate();
   const showToast = useToast();
-  const { min, max } = scope;
-  const schema = useMemo(() => createEventSchema({ min, max }), [min, max]);
-  const form = useLiveForm({
-    value: event,
-    schema,
-    fieldSchemas: eventFieldsSchema.shape,
-    onChange: (changes) => onChange({ ...event, ...changes }, Object.keys(changes).join()),
+  const form = useFieldBindings({
+    values: event,
+    listRefusals: (candidate) => listSchemaIssues(eventFieldsSchema, candidate),
+    listProblems: (values) => listEventProblems(values, scope),
+    onChange: (changes) => onChange({ ...event, ...changes }),
   });
+  const warning = getWarning?.(form.previewValues);
+  const isValid = listEventProblems(form.previewValues, scope).length === 0;
   const { isLearning, toggleLearning } = useLearn(scope.controllerId, (address) => {
     const learned = eventFieldsSchema.safeParse(applyLearnedAddress(event, address, scope)).data;
     if (!learned) showToast('That message is too long to learn.', { tone: 'warning' });
@@ -55,9 +62,10 @@ export function EventForm({ event, scope, onChange, actions }: EventFormProps): 
   );
   return (
     <>
+      {warning !== undefined && <NoticeBanner tone="warning" message={warning} />}
       <EventAddressFields form={form} scope={scope} learnButton={learnButton} />
       {isLearning && <LearnNotice controllerId={scope.controllerId} />}
-      <BytePreview event={schema.safeParse(form.values).data} scope={scope} />
+      <BytePreview event={isValid ? form.previewValues : undefined} scope={scope} />
       {isExpanded && <EventOptionFields form={form} scope={scope} />}
       <View style={styles.footer}>
         <ActionButton

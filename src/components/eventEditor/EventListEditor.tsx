@@ -31,9 +31,9 @@ export interface EventListEditorProps {
   triggers: readonly EventTrigger[];
   /**
    * The events match `eventFieldsSchema` but may break a rule of their type, which the form shows
-   * at the field. `fieldKey` is the same for successive keystrokes in one field.
+   * at the field.
    */
-  onChange: (events: ControlEvent[], fieldKey?: string) => void;
+  onChange: (events: ControlEvent[]) => void;
   getWarning?: (event: ControlEvent) => string | undefined;
   /** The range that events inherit. */
   range?: ValueRange;
@@ -77,9 +77,8 @@ export function EventListEditor({
   }
 
   function renderEvent(event: ControlEvent, index: number): ReactElement {
-    const warning = getWarning?.(event);
     if (event !== openEvent) {
-      const problem = listEventProblems(event, range)[0]?.message ?? warning;
+      const problem = listEventProblems(event, range)[0]?.message ?? getWarning?.(event);
       return (
         <ListRow
           key={event.id}
@@ -98,10 +97,8 @@ export function EventListEditor({
         key={event.id}
         event={event}
         scope={scope}
-        warning={warning}
-        onChange={(changed, fieldKey) =>
-          onChange(replaceItem(events, index, changed), fieldKey && `${event.id}.${fieldKey}`)
-        }
+        getWarning={getWarning}
+        onChange={(changed) => onChange(replaceItem(events, index, changed))}
         actions={
           <ListItemActions
             itemName={`event ${index + 1}`}

@@ -5,7 +5,7 @@ import { carriesValue, getLsbNumber } from '@/core/document/eventProperties';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { getSuitableRange } from '@/core/editor/edits/eventEdits';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SelectField } from '@/components/fields/SelectField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
@@ -52,7 +52,7 @@ function ValueFields({ form, scope }: EventFieldsProps): ReactElement {
         }
       />
       {valueMode === 'fixed' ? (
-        <NumberField
+        <BufferedNumberField
           label={type === 'note' ? 'Velocity' : type === 'programChange' ? 'Program' : 'Value'}
           {...numberProps}
           {...form.bindField('fixedValue')}
@@ -60,14 +60,14 @@ function ValueFields({ form, scope }: EventFieldsProps): ReactElement {
       ) : (
         <>
           <FieldRow>
-            <NumberField
+            <BufferedNumberField
               label="Event min"
               placeholder={`${scope.min}`}
               style={formStyles.cell}
               {...numberProps}
               {...form.bindField('min')}
             />
-            <NumberField
+            <BufferedNumberField
               label="Event max"
               placeholder={`${scope.max}`}
               style={formStyles.cell}
@@ -109,14 +109,14 @@ export function EventOptionFields({ form, scope }: EventFieldsProps): ReactEleme
         />
       )}
       <FieldRow>
-        <NumberField
+        <BufferedNumberField
           label="Delay in ms"
           placeholder="0"
           style={formStyles.cell}
           {...form.bindField('delayMs')}
         />
         {type === 'cc' && isHighResolution && (
-          <NumberField
+          <BufferedNumberField
             label="LSB number"
             placeholder={`${getLsbNumber({ ...values, lsbNumber: undefined }) || ''}`}
             style={formStyles.cell}

@@ -6,9 +6,8 @@ import { MAX_OSC_ARGUMENTS } from '@/core/document/limits';
 import { removeItem, replaceItem } from '@/core/editor/edits/listItems';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SelectField } from '@/components/fields/SelectField';
-import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { type EventFieldsProps, listNamedOptions } from './eventEditorScope';
 
@@ -23,10 +22,13 @@ export function OscArgumentFields({ form }: Pick<EventFieldsProps, 'form'>): Rea
       {oscArguments.map(({ oscArgType, constant }, index) => {
         const setArgument = (argument: OscArgument): void =>
           setArguments(replaceItem(oscArguments, index, argument));
+        const path = `oscArguments.${index}.constant`;
+        const getConstantChanges = (input: OscArgument['constant']): object => ({
+          oscArguments: replaceItem(oscArguments, index, { oscArgType, constant: input }),
+        });
         const constantProps = {
           label: `Constant ${index + 1}`,
           placeholder: 'None',
-          error: form.getError(`oscArguments.${index}.constant`),
           style: formStyles.cell,
         };
         return (
@@ -41,19 +43,23 @@ export function OscArgumentFields({ form }: Pick<EventFieldsProps, 'form'>): Rea
                   onChange={(type) => setArgument({ oscArgType: type })}
                 />
                 {oscArgType === 's' ? (
-                  <TextField
+                  <BufferedTextField
                     {...constantProps}
                     isMonospace
-                    value={String(constant ?? '')}
-                    onChange={(text) => setArgument({ oscArgType, constant: text || undefined })}
+                    {...form.bindValue(path, String(constant ?? ''), (text) =>
+                      getConstantChanges(text || undefined)
+                    )}
                   />
                 ) : (
-                  <NumberField
+                  <BufferedNumberField
                     {...constantProps}
                     allowsDecimal
                     allowsNegative
-                    value={typeof constant === 'number' ? constant : undefined}
-                    onChange={(number) => setArgument({ oscArgType, constant: number })}
+                    {...form.bindValue(
+                      path,
+                      typeof constant === 'number' ? constant : undefined,
+                      getConstantChanges
+                    )}
                   />
                 )}
               </FieldRow>

@@ -3,11 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { combineParameterBytes, parseParameterHex } from '@/core/editor/parameterNumber';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedField, BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
-import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import type { FieldBinding } from '@/components/liveForm/useLiveFields';
+import type { FieldBinding } from '@/components/liveForm/useFieldBindings';
 import { listNamedOptions } from './eventEditorScope';
 
 type NumberBinding = FieldBinding<number, number | undefined>;
@@ -19,50 +18,43 @@ function splitParameterNumber(number: number): [number, number] {
   return [number >> 7, number & MAX_7_BIT];
 }
 
-function ByteFields({ value, onChange, error }: NumberBinding): ReactElement {
-  const [typed, setTyped] = useState<(number | undefined)[]>();
-  const isTypedCurrent = typed && Object.is(combineParameterBytes(typed[0], typed[1]), value);
-  const [msb, lsb] = isTypedCurrent ? typed : splitParameterNumber(value);
-  function changeBytes(nextMsb: number | undefined, nextLsb: number | undefined): void {
-    setTyped([nextMsb, nextLsb]);
-    onChange(combineParameterBytes(nextMsb, nextLsb));
-  }
-  const getByteError = (byte: number | undefined): string | undefined =>
-    error && Number.isNaN(combineParameterBytes(byte, 0)) ? 'Choose 0 to 127.' : undefined;
+function ByteFields(binding: NumberBinding): ReactElement {
+  const [msb, lsb] = splitParameterNumber(binding.value);
+  const bindByte = (value: number, combine: (byte?: number) => number): NumberBinding => ({
+    value,
+    error: undefined,
+    validate: (byte) => binding.validate(combine(byte)) && 'Choose 0 to 127.',
+    onInput: (byte) => binding.onInput(combine(byte)),
+    onChange: (byte) => binding.onChange(combine(byte)),
+  });
   return (
     <FieldRow>
-      <NumberField
+      <BufferedNumberField
         label="MSB"
-        value={msb}
-        error={getByteError(msb)}
         style={formStyles.cell}
-        onChange={(byte) => changeBytes(byte, lsb)}
+        {...bindByte(msb, (byte) => combineParameterBytes(byte, lsb))}
       />
-      <NumberField
+      <BufferedNumberField
         label="LSB"
-        value={lsb}
-        error={getByteError(lsb)}
         style={formStyles.cell}
-        onChange={(byte) => changeBytes(msb, byte)}
+        {...bindByte(lsb, (byte) => combineParameterBytes(msb, byte))}
       />
     </FieldRow>
   );
 }
 
-function HexField({ value, onChange, error }: NumberBinding): ReactElement {
-  const [typed, setTyped] = useState<string>();
-  const isTypedCurrent = typed !== undefined && Object.is(parseParameterHex(typed), value);
+function HexField(binding: NumberBinding): ReactElement {
   return (
-    <TextField
+    <BufferedField
       label="Parameter in hex"
       isMonospace
-      value={isTypedCurrent ? typed : formatHex(splitParameterNumber(value))}
-      error={error && 'Enter two bytes up to 7F 7F, or one number up to 3FFF.'}
-      hint={`Parameter ${value}. Two bytes, as in 01 20, or one number, as in A0.`}
-      onChange={(text) => {
-        setTyped(text);
-        onChange(parseParameterHex(text));
-      }}
+      hint={`Parameter ${binding.value}. Two bytes, as in 01 20, or one number, as in A0.`}
+      {...binding}
+      format={(number) => formatHex(splitParameterNumber(number))}
+      parse={parseParameterHex}
+      validate={(number) =>
+        binding.validate(number) && 'Enter two bytes up to 7F 7F, or one number up to 3FFF.'
+      }
     />
   );
 }
@@ -78,7 +70,7 @@ export function ParameterNumberFields(binding: NumberBinding): ReactElement {
         value={format}
         onChange={setFormat}
       />
-      {format === 'decimal' && <NumberField label="Parameter" {...binding} />}
+      {format === 'decimal' && <BufferedNumberField label="Parameter" {...binding} />}
       {format === 'bytes' && <ByteFields {...binding} />}
       {format === 'hex' && <HexField {...binding} />}
     </>

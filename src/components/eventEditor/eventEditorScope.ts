@@ -1,7 +1,7 @@
 import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
 import type { EventScope } from '@/core/controllers/modular/eventValues';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
-import type { LiveForm } from '@/components/liveForm/useLiveFields';
+import type { FieldBindings } from '@/components/liveForm/useFieldBindings';
 
 /** What every event of one list has in common. */
 export interface EventEditorScope extends EventScope {
@@ -13,7 +13,7 @@ export interface EventEditorScope extends EventScope {
 }
 
 export interface EventFieldsProps {
-  form: LiveForm<ControlEvent>;
+  form: FieldBindings<ControlEvent>;
   scope: EventEditorScope;
 }
 

@@ -1,29 +1,21 @@
 import { type ReactElement, useState } from 'react';
-import { type KeyboardTypeOptions, Platform } from 'react-native';
 
+import { getNumberInputProps, type NumberKeypadOptions } from './numberInputProps';
 import { formatNumberText, parseNumberText } from './numberText';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
+interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'>, NumberKeypadOptions {
   value: number | undefined;
   /** Receives `undefined` for blank text and `NaN` for text that is not a number. */
   onChange: (value: number | undefined) => void;
-  allowsDecimal?: boolean;
-  allowsNegative?: boolean;
-}
-
-function getKeyboardType(allowsDecimal: boolean, allowsNegative: boolean): KeyboardTypeOptions {
-  // The number pads of iOS have no minus sign.
-  if (allowsNegative) return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-  return allowsDecimal ? 'decimal-pad' : 'number-pad';
 }
 
 /** Keeps the typed text, valid or not, until `value` changes to a different number. */
 export function NumberField({
   value,
   onChange,
-  allowsDecimal = false,
-  allowsNegative = false,
+  allowsDecimal,
+  allowsNegative,
   onBlur,
   ...fieldProps
 }: NumberFieldProps): ReactElement {
@@ -36,10 +28,7 @@ export function NumberField({
   }
   return (
     <TextField
-      autoCorrect={false}
-      keyboardType={getKeyboardType(allowsDecimal, allowsNegative)}
-      returnKeyType="done"
-      selectTextOnFocus
+      {...getNumberInputProps({ allowsDecimal, allowsNegative })}
       {...fieldProps}
       value={draft.text}
       onBlur={() => {

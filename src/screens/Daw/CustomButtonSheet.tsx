@@ -10,7 +10,7 @@ import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { TextField } from '@/components/fields/TextField';
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
-import { RejectedInputContext } from '@/components/liveForm/useLiveForm';
+import { PendingInputProvider } from '@/components/liveForm/PendingInputProvider';
 import type { CustomButton } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
@@ -23,6 +23,7 @@ import {
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { getConflictWarning } from '@/core/controllers/daw/eventConflicts';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useActionAfterInput, useFocusRefusedField } from '@/hooks/usePendingInput';
 
 interface CustomButtonSheetProps {
   document: ControllerDocument;
@@ -30,12 +31,7 @@ interface CustomButtonSheetProps {
   onClose: () => void;
 }
 
-/** Gives button `note` a label, a color and events of the user's own. */
-export function CustomButtonSheet({
-  document,
-  note,
-  onClose,
-}: CustomButtonSheetProps): ReactElement {
+function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): ReactElement {
   const { services, stores } = useAppContext();
   const { id, baseChannel } = document.controller;
   const { template, customButtons } = getDawSettings(document);
@@ -49,8 +45,9 @@ export function CustomButtonSheet({
     resolver: zodResolver(customButtonFormSchema),
   });
   const { isDirty, errors } = formState;
-  const [rejectedInputs] = useState(() => new Map<string, string>());
+  const focusRefusedField = useFocusRefusedField();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = useActionAfterInput(isDirty ? () => setIsConfirmingDiscard(true) : onClose);
 
   function saveButton(button: CustomButton | undefined): void {
     // The storage banner reports a failed write and offers Retry.
@@ -62,7 +59,7 @@ export function CustomButtonSheet({
 
   function submitButton(button: CustomButton): void {
     // Input such as channel 17 stays in its field and never reaches `button`.
-    const [message] = rejectedInputs.values();
+    const message = focusRefusedField();
     if (message === undefined) saveButton(button);
     else setError('events', { message });
   }
@@ -73,7 +70,7 @@ export function CustomButtonSheet({
       title={`Customize ${templateName}`}
       subtitle="Your events replace this button’s function in the DAW."
       placement="side"
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={requestClose}
       footer={
         <>
           {savedButton && (
@@ -116,16 +113,14 @@ export function CustomButtonSheet({
         control={control}
         name="events"
         render={({ field }) => (
-          <RejectedInputContext value={rejectedInputs}>
-            <EventListEditor
-              controllerId={id}
-              baseChannel={baseChannel}
-              events={field.value}
-              triggers={TRIGGERS_BY_KIND.button}
-              onChange={(events) => field.onChange(events)}
-              getWarning={(event) => getConflictWarning(event, baseChannel, template)}
-            />
-          </RejectedInputContext>
+          <EventListEditor
+            controllerId={id}
+            baseChannel={baseChannel}
+            events={field.value}
+            triggers={TRIGGERS_BY_KIND.button}
+            onChange={(events) => field.onChange(events)}
+            getWarning={(event) => getConflictWarning(event, baseChannel, template)}
+          />
         )}
       />
       <DiscardDialog
@@ -134,6 +129,15 @@ export function CustomButtonSheet({
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     </ModalSheet>
+  );
+}
+
+/** Gives button `note` a label, a color and events of the user's own. */
+export function CustomButtonSheet(props: CustomButtonSheetProps): ReactElement {
+  return (
+    <PendingInputProvider>
+      <CustomButtonForm {...props} />
+    </PendingInputProvider>
   );
 }
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { RejectedInputContext } from '@/components/liveForm/useLiveForm';
+import { PendingInputProvider } from '@/components/liveForm/PendingInputProvider';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
 import { useActiveEffect } from '@/hooks/useActiveEffect';
@@ -113,15 +113,14 @@ interface EditorWorkspaceProps {
 export function EditorWorkspace({ document, device }: EditorWorkspaceProps): ReactElement {
   const { services, windowId } = useAppContext();
   const session = useNewEditorSession(document, device);
-  const [rejectedInputs] = useState(() => new Map<string, string>());
   useActiveEffect(
     useCallback(() => services.windows.deferSystemGestures(windowId), [services, windowId])
   );
   return (
     <EditorSessionContext value={session}>
-      <RejectedInputContext value={rejectedInputs}>
+      <PendingInputProvider>
         <WorkspaceLayout />
-      </RejectedInputContext>
+      </PendingInputProvider>
     </EditorSessionContext>
   );
 }

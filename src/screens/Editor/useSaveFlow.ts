@@ -1,11 +1,11 @@
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { RejectedInputContext } from '@/components/liveForm/useLiveForm';
 import type { LayoutProblem } from '@/core/editor/layoutProblems';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useFocusRefusedField } from '@/hooks/usePendingInput';
 import { useToast } from '@/hooks/useToast';
 import { useEditorSession } from './editorSession';
 
@@ -24,7 +24,7 @@ export interface SaveFlow {
 export function useSaveFlow(): SaveFlow {
   const { controllerId, device, getState } = useEditorSession();
   const { saveDraft } = useAppContext().stores.editor.getState();
-  const rejectedInputs = useContext(RejectedInputContext);
+  const focusRefusedField = useFocusRefusedField();
   const navigation = useAppNavigation();
   const requireFeature = useFeatureGate();
   const playHaptic = useHaptics();
@@ -39,10 +39,10 @@ export function useSaveFlow(): SaveFlow {
   );
 
   async function saveDraftThen(leave?: () => void): Promise<void> {
-    const [rejection] = rejectedInputs?.values() ?? [];
-    if (rejection !== undefined) {
+    const refusal = focusRefusedField();
+    if (refusal !== undefined) {
       playHaptic('warning');
-      showToast(`Correct the marked field first. ${rejection}`, { tone: 'warning' });
+      showToast(`Correct the marked field first. ${refusal}`, { tone: 'warning' });
       return;
     }
     const result = await saveDraft(controllerId);

@@ -13,6 +13,12 @@ function typeText(label: string, text: string) {
   return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
+/** Types `text` and leaves the field. */
+async function enterText(label: string, text: string) {
+  await typeText(label, text);
+  await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
+}
+
 async function chooseEventType(typeName: string) {
   await pressButtons(/^Type: /);
   await pressElement('radio', typeName);
@@ -101,7 +107,7 @@ test('an empty page name has a message at the field, and the page keeps its name
   const { getDraft } = await openEditor();
   await screen.findByLabelText('Page name');
   await typeText('Page name', '');
-  await typeText('Base channel', '3');
+  await enterText('Base channel', '3');
   expect(screen.getByRole('alert', { name: 'Enter a name.' })).toBeOnTheScreen();
   expect(getDraft()).toMatchObject({ baseChannel: 3, pages: [{ name: 'Main' }] });
 });
@@ -144,7 +150,7 @@ test('Bipolar moves a default at the minimum to the center', async () => {
 
 test('undo puts the earlier value back into the field', async () => {
   await openFader();
-  await typeText('Channel', '5');
+  await enterText('Channel', '5');
   await pressButtons('Undo');
   expect(screen.getByLabelText('Channel')).toHaveDisplayValue('');
 });
@@ -153,8 +159,8 @@ test('an NRPN number typed as MSB and LSB reaches the draft as one number', asyn
   const { getFader } = await openFader();
   await chooseEventType('NRPN');
   await pressElement('tab', 'MSB + LSB');
-  await typeText('MSB', '1');
-  await typeText('LSB', '32');
+  await enterText('MSB', '1');
+  await enterText('LSB', '32');
   expect(getFader().events[0].number).toBe(160);
 });
 
@@ -171,7 +177,7 @@ test('pasted articulations become keyswitch entries that survive an edit of the 
   await pressButtons('Add entries');
   await typeText('Names', 'Spiccato\nTremolo');
   await pressButtons('Add');
-  await typeText('Columns', '3');
+  await enterText('Columns', '3');
   const { columnCount, entries } = getDraft().pages[0].modules[1].keyswitch;
   expect(columnCount).toBe(3);
   expect(entries.at(-1)).toMatchObject({ label: 'Tremolo', events: [{ number: 29 }] });
@@ -182,7 +188,7 @@ test('a named step takes the typed label', async () => {
   await pressButtons(/^Steps: /);
   await pressElement('radio', 'Named steps');
   await pressButtons('Edit 3 steps');
-  await typeText('Label 2', 'Square');
+  await enterText('Label 2', 'Square');
   expect(getFader().stepList[1]).toEqual({ label: 'Square', value: 64 });
 });
 
@@ -231,7 +237,7 @@ test('a color from More colors stays selected in the collapsed row', async () =>
 
 test('a changed range reaches the bytes of the open event', async () => {
   await openFader();
-  await typeText('Default', '100');
+  await enterText('Default', '100');
   expect(screen.getByLabelText('Sends B0 07 64')).toBeOnTheScreen();
 });
 
@@ -243,11 +249,89 @@ test('Save works again once the rejected input is corrected', async () => {
   expect(getSaved().pages[0].modules[0].events[0].channel).toBe(7);
 });
 
+describe('typed text', () => {
+  async function typeKeystrokes(label: string, text: string) {
+    for (let length = 1; length <= text.length; length += 1) {
+      await typeText(label, text.slice(0, length));
+    }
+  }
+
+  test('a refused channel keeps the old one, and a selection change reports it', async () => {
+    const { getFader } = await openEditor({ modules: 2 });
+    await selectModule('Fader 1');
+    await enterText('Channel', '10');
+    await typeKeystrokes('Channel', '20');
+    await selectModule('Fader 2');
+    expect(getFader().events[0].channel).toBe(10);
+    expect(screen.getByText(/^Channel was not changed. Choose a channel/)).toBeOnTheScreen();
+  });
+
+  test('a selection change commits it', async () => {
+    const { getFader } = await openEditor({ modules: 2 });
+    await selectModule('Fader 1');
+    await typeKeystrokes('Channel', '12');
+    await selectModule('Fader 2');
+    expect(getFader().events[0].channel).toBe(12);
+  });
+
+  test('a button acts on the committed value', async () => {
+    const { getFader } = await openFader();
+    await typeText('Channel', '12');
+    await pressButtons('Add event');
+    await pressElement('radio', 'Pitch Bend');
+    expect(getFader().events).toMatchObject([{ channel: 12 }, { type: 'pitchBend' }]);
+  });
+
+  test('a corrected width leaves X alone', async () => {
+    const { getFader } = await openFader();
+    await enterText('X', '40');
+    await typeKeystrokes('Width', '100');
+    await enterText('Width', '10');
+    expect(getFader()).toMatchObject({ x: 40, w: 10 });
+  });
+
+  test('a position beyond the page has a message', async () => {
+    await openFader();
+    await enterText('Width', '6');
+    await enterText('X', '200');
+    expect(screen.getByRole('alert', { name: 'Choose a position from 0 to 90.' })).toBeTruthy();
+  });
+
+  test('a toggle that is on by default follows a new max', async () => {
+    const { getSaved } = await openEditor({ modules: 0 });
+    await pressButtons('Add Button');
+    await pressElement('tab', 'Toggle');
+    await typeKeystrokes('Min', '10');
+    await pressElement('switch', 'On by default');
+    await typeKeystrokes('Max', '100');
+    await pressButtons('Save');
+    expect(getSaved().pages[0].modules[0]).toMatchObject({ min: 10, defaultValues: [100] });
+  });
+
+  test('refused text in a field that is gone does not block Save', async () => {
+    const { getSaved } = await openFader();
+    await chooseEventType('Aftertouch');
+    await pressElement('tab', 'Polyphonic');
+    await typeText('Note', '');
+    await pressElement('tab', 'Channel');
+    await pressButtons('Save');
+    expect(getSaved().pages[0].modules[0].events[0].type).toBe('aftertouch');
+  });
+
+  test('Save applies a typed page width', async () => {
+    const { getSaved } = await openEditor();
+    await screen.findByLabelText('Page name');
+    await typeKeystrokes('Width', '120');
+    await pressButtons('Save');
+    expect(getSaved().pages[0].width).toBe(120);
+  });
+});
+
 describe('without dragging, as with a screen reader', () => {
   test('the inspector moves and resizes a module', async () => {
     const { getFader } = await openFader();
-    await typeText('Width', '9');
-    await typeText('X', '20');
+    await enterText('Width', '9');
+    await enterText('X', '20');
     expect(getFader()).toMatchObject({ x: 20, w: 9 });
   });
 

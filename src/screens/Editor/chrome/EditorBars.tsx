@@ -7,6 +7,7 @@ import { THEME_NAMES } from '@/content/themeNames';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useHasPendingInput } from '@/hooks/usePendingInput';
 import { palette, spacing } from '@/theme/tokens';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { NO_SELECTION } from '../sessionStore';
@@ -32,7 +33,8 @@ function useHasBarLabels(): boolean {
 
 function SaveButton({ onPress }: { onPress: () => void }): ReactElement {
   const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
-  return <ActionButton label="Save" isDisabled={!hasUnsavedChanges} onPress={onPress} />;
+  const canSave = useHasPendingInput() || hasUnsavedChanges;
+  return <ActionButton label="Save" isDisabled={!canSave} onPress={onPress} />;
 }
 
 function DocumentButtons({ saveFlow, onOpenSheet }: EditorBarProps): ReactElement {

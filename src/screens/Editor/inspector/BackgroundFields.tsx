@@ -3,15 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { FieldFrame } from '@/components/fields/FieldFrame';
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { useLiveFields } from '@/components/liveForm/useLiveFields';
 import type { PanelTexture } from '@/core/document/moduleSchema';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
-import type { ModuleFieldsProps } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 
 const TEXTURE_EFFECT = { blur: 0, tint: 15 };
 /** The controls' labels are light, so a photo starts out darkened. */
@@ -27,8 +26,8 @@ const TEXTURE_OPTIONS: ChoiceOption<PanelTexture | undefined>[] = [
 ];
 
 /** A panel has a texture, an image or neither. */
-export function BackgroundFields({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['texture', 'imageUri', 'effect']);
+export function BackgroundFields({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
   const { images } = useAppContext().services;
   const requireFeature = useFeatureGate();
   const [isPicking, setIsPicking] = useState(false);
@@ -92,13 +91,13 @@ export function BackgroundFields({ control }: ModuleFieldsProps): ReactElement {
       {(texture ?? imageUri) && (
         <FieldRow>
           {(['blur', 'tint'] as const).map((key) => (
-            <NumberField
+            <BufferedNumberField
               key={key}
               label={key === 'blur' ? 'Blur, 0 to 40' : 'Tint in %'}
-              value={shownEffect[key]}
-              error={form.getError(`effect.${key}`)}
               style={formStyles.cell}
-              onChange={(value) => form.setValues({ effect: { ...shownEffect, [key]: value } })}
+              {...form.bindValue(`effect.${key}`, shownEffect[key], (value) => ({
+                effect: { ...shownEffect, [key]: value },
+              }))}
             />
           ))}
         </FieldRow>

@@ -1,22 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SelectField } from '@/components/fields/SelectField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
-import { TextField } from '@/components/fields/TextField';
 import { listNamedOptions } from '@/components/eventEditor/eventEditorScope';
 import { NoteField } from '@/components/eventEditor/NoteField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { useLiveFields, useLiveValue } from '@/components/liveForm/useLiveFields';
 import { scalePosition } from '@/core/common/math';
+import { createIntegerSchema } from '@/core/document/fieldSchemas';
 import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
 import { isMomentary } from '@/core/controllers/modular/moduleValues';
 import { DisplayRangeFields } from './RangeFields';
 import { SourceField } from './SourceField';
-import type { ModuleFieldsProps } from './useModuleForm';
+import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 
 interface FlagField {
   key: keyof ControlModule;
@@ -66,8 +65,8 @@ const KEYSWITCH_MODE_OPTIONS = [
   { value: 'latch', label: 'Latch', description: 'The note sounds until you choose another' },
 ] as const;
 
-function OrientationField({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['isHorizontal', 'w', 'h']);
+function OrientationField({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
   const { isHorizontal = false, w, h } = form.values;
   return (
     <SegmentedControl
@@ -83,8 +82,8 @@ function OrientationField({ control }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function BipolarField({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['isBipolar', 'min', 'max', 'defaultValues']);
+function BipolarField({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
   const { min, max, defaultValues, isBipolar = false } = form.values;
   // A pitch wheel or a pan knob must rest at the center, unless the user chose another default.
   const centeredDefault = defaultValues[0] === min && {
@@ -100,14 +99,8 @@ function BipolarField({ control }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function ButtonFields({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, [
-    'buttonMode',
-    'exclusiveGroup',
-    'min',
-    'max',
-    'defaultValues',
-  ]);
+function ButtonFields({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
   const { buttonMode = 'momentary', min, max, defaultValues } = form.values;
   return (
     <>
@@ -119,12 +112,13 @@ function ButtonFields({ control }: ModuleFieldsProps): ReactElement {
       />
       {buttonMode === 'toggle' && (
         <>
-          <TextField
+          <BufferedTextField
             label="Exclusive group"
             placeholder="None"
             hint="Of the buttons with the same group name, only one is on."
-            {...form.bindField('exclusiveGroup')}
-            onChange={(name) => form.setValues({ exclusiveGroup: name || undefined })}
+            {...form.bindValue('exclusiveGroup', module.exclusiveGroup, (name: string) => ({
+              exclusiveGroup: name || undefined,
+            }))}
           />
           <SwitchRow
             title="On by default"
@@ -137,13 +131,13 @@ function ButtonFields({ control }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function KeyboardFields({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['keyboard']);
+function KeyboardFields({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
   return (
     <>
       <FieldRow>
         <NoteField label="Lowest note" {...form.bindPart('keyboard', 'firstNote')} />
-        <NumberField
+        <BufferedNumberField
           label="Keys"
           style={formStyles.cell}
           {...form.bindPart('keyboard', 'keyCount')}
@@ -161,9 +155,11 @@ function KeyboardFields({ control }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function KeyswitchBankFields({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['keyswitch', 'defaultValues']);
-  const [defaultIndex = 0] = form.values.defaultValues;
+function KeyswitchBankFields({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
+  const [defaultIndex = 0] = module.defaultValues;
+  const entryCount = module.keyswitch?.entries.length ?? 0;
+  const entryNumberSchema = createIntegerSchema('an entry', 1, Math.max(1, entryCount));
   return (
     <>
       <FieldRow largeTextColumnCount={1}>
@@ -173,7 +169,7 @@ function KeyswitchBankFields({ control }: ModuleFieldsProps): ReactElement {
           style={formStyles.cell}
           {...form.bindPart('keyswitch', 'mode')}
         />
-        <NumberField
+        <BufferedNumberField
           label="Columns"
           placeholder="Automatic"
           style={formStyles.cell}
@@ -181,46 +177,49 @@ function KeyswitchBankFields({ control }: ModuleFieldsProps): ReactElement {
         />
       </FieldRow>
       {form.values.keyswitch?.mode === 'tap' && (
-        <NumberField
+        <BufferedNumberField
           label="Entry selected at first"
-          value={defaultIndex + 1}
-          error={form.getError('defaultValues.0') && 'Enter the number of an entry, from 1.'}
-          onChange={(number = Number.NaN) => form.setValues({ defaultValues: [number - 1] })}
+          {...form.bindValue('defaultValues.0', defaultIndex + 1, (number = Number.NaN) => ({
+            defaultValues: [number - 1],
+          }))}
+          validate={(number) => entryNumberSchema.safeParse(number).error?.issues[0]?.message}
         />
       )}
     </>
   );
 }
 
-export const BehaviorFields = memo(function BehaviorFields({
-  control,
-}: ModuleFieldsProps): ReactElement {
-  const flagKeys = FLAG_FIELDS.map(({ key }) => key);
-  const form = useLiveFields(control, ['kind', 'stepList', 'isExcludedFromPresets', ...flagKeys]);
-  const hasStoredValue = !useLiveValue(control, isMomentary);
-  const { kind, stepList } = form.values;
-  return (
-    <>
-      <SectionHeader title="Behavior" />
-      {kind === 'fader' && <OrientationField control={control} />}
-      {kind === 'button' && !stepList && <ButtonFields control={control} />}
-      {kind === 'keyboard' && <KeyboardFields control={control} />}
-      {kind === 'keyswitch' && <KeyswitchBankFields control={control} />}
-      {kind === 'display' && <SourceField control={control} />}
-      <View>
-        {(kind === 'fader' || kind === 'knob') && <BipolarField control={control} />}
-        {FLAG_FIELDS.filter(({ kinds }) => kinds.includes(kind)).map(({ key, title, subtitle }) => (
-          <SwitchRow key={key} title={title} subtitle={subtitle} {...form.bindFlag(key)} />
-        ))}
-        {hasStoredValue && (
-          <SwitchRow
-            title="Leave out of presets"
-            feature="presets"
-            {...form.bindFlag('isExcludedFromPresets')}
-          />
-        )}
-        <DisplayRangeFields control={control} />
-      </View>
-    </>
-  );
-});
+export const BehaviorFields = memo(
+  function BehaviorFields({ module }: ModuleFieldsProps): ReactElement {
+    const form = useModuleForm(module);
+    const hasStoredValue = !isMomentary(module);
+    const { kind, stepList } = form.values;
+    return (
+      <>
+        <SectionHeader title="Behavior" />
+        {kind === 'fader' && <OrientationField module={module} />}
+        {kind === 'button' && !stepList && <ButtonFields module={module} />}
+        {kind === 'keyboard' && <KeyboardFields module={module} />}
+        {kind === 'keyswitch' && <KeyswitchBankFields module={module} />}
+        {kind === 'display' && <SourceField module={module} />}
+        <View>
+          {(kind === 'fader' || kind === 'knob') && <BipolarField module={module} />}
+          {FLAG_FIELDS.filter(({ kinds }) => kinds.includes(kind)).map(
+            ({ key, title, subtitle }) => (
+              <SwitchRow key={key} title={title} subtitle={subtitle} {...form.bindFlag(key)} />
+            )
+          )}
+          {hasStoredValue && (
+            <SwitchRow
+              title="Leave out of presets"
+              feature="presets"
+              {...form.bindFlag('isExcludedFromPresets')}
+            />
+          )}
+          <DisplayRangeFields module={module} />
+        </View>
+      </>
+    );
+  },
+  createModuleComparison(['label', 'color', 'x', 'y', 'events'])
+);

@@ -11,8 +11,6 @@ const MIN_SWATCH_COUNT = 5;
 interface ColorRowProps extends PropsWithChildren {
   value: string | undefined;
   onChange: (color: string) => void;
-  /** Shows `children` also while the row is collapsed. */
-  showsChildren?: boolean;
 }
 
 /** The first `swatchCount` standard colors. `value` replaces the last when it is not among them. */
@@ -25,12 +23,7 @@ function listShownColors(value: string | undefined, swatchCount: number): NamedC
 }
 
 /** As many colors as fit in one line. More colors shows the others, and `children`. */
-export function ColorRow({
-  value,
-  onChange,
-  showsChildren = false,
-  children,
-}: ColorRowProps): ReactElement {
+export function ColorRow({ value, onChange, children }: ColorRowProps): ReactElement {
   const [swatchCount, setSwatchCount] = useState(MIN_SWATCH_COUNT);
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -62,7 +55,7 @@ export function ColorRow({
           />
         )}
       </View>
-      {(isExpanded || showsChildren) && children}
+      {isExpanded && children}
     </>
   );
 }

@@ -5,11 +5,11 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import { TextField } from '@/components/fields/TextField';
+import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
 import { formStyles } from '@/components/liveForm/FieldRow';
 import { ListItemActions } from '@/components/liveForm/ListItemActions';
-import { useLiveForm } from '@/components/liveForm/useLiveForm';
+import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
 import { KEYSWITCH_ENTRY_TRIGGERS } from '@/core/document/eventTriggers';
 import {
   type ControlModule,
@@ -30,23 +30,21 @@ interface EntryFormProps {
   module: ControlModule;
   entry: KeyswitchEntry;
   actions: ReactElement;
-  onChange: (entry: KeyswitchEntry, fieldKey?: string) => void;
+  onChange: (entry: KeyswitchEntry) => void;
 }
 
 function EntryForm({ module, entry, actions, onChange }: EntryFormProps): ReactElement {
   const { controllerId, getState } = useEditorSession();
   const baseChannel = useSessionState(({ layout }) => layout.baseChannel);
-  const form = useLiveForm({
-    value: entry,
-    schema: keyswitchEntrySchema,
-    fieldSchemas: keyswitchEntrySchema.shape,
-    onChange: (changes) =>
-      onChange({ ...entry, ...changes }, `${entry.id}.${Object.keys(changes).join()}`),
+  const form = useFieldBindings({
+    values: entry,
+    listRefusals: (candidate) => listSchemaIssues(keyswitchEntrySchema, candidate),
+    onChange: (changes) => onChange({ ...entry, ...changes }),
   });
   return (
     <>
       <View style={styles.nameRow}>
-        <TextField
+        <BufferedTextField
           label="Entry name"
           selectTextOnFocus
           style={formStyles.cell}
@@ -62,7 +60,7 @@ function EntryForm({ module, entry, actions, onChange }: EntryFormProps): ReactE
         triggers={KEYSWITCH_ENTRY_TRIGGERS}
         range={module}
         initialEventId={getState().view.problemTarget?.eventId}
-        onChange={(events, fieldKey) => onChange({ ...entry, events }, fieldKey)}
+        onChange={(events) => onChange({ ...entry, events })}
       />
     </>
   );
@@ -88,13 +86,9 @@ export function KeyswitchEntries({ module, bank }: KeyswitchEntriesProps): React
   );
   const entry = entries[index];
 
-  function setEntries(
-    next: KeyswitchEntry[],
-    shownEntry?: KeyswitchEntry,
-    fieldKey?: string
-  ): void {
+  function setEntries(next: KeyswitchEntry[], shownEntry?: KeyswitchEntry): void {
     setOpenEntryId(shownEntry?.id);
-    updateModule({ keyswitch: { ...bank, entries: next } }, fieldKey);
+    updateModule({ keyswitch: { ...bank, entries: next } });
   }
 
   return (
@@ -137,8 +131,10 @@ export function KeyswitchEntries({ module, bank }: KeyswitchEntriesProps): React
             key={entry.id}
             module={module}
             entry={entry}
-            onChange={(changed, fieldKey) =>
-              setEntries(replaceItem(entries, index, changed), changed, fieldKey)
+            onChange={(changed) =>
+              updateModule({
+                keyswitch: { ...bank, entries: replaceItem(entries, index, changed) },
+              })
             }
             actions={
               <ListItemActions

@@ -1,17 +1,21 @@
 import { memo, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
-import { NumberField } from '@/components/fields/NumberField';
-import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SelectField } from '@/components/fields/SelectField';
+import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { useLiveFields, useLiveValue } from '@/components/liveForm/useLiveFields';
+import { MAX_LABEL_LENGTH } from '@/core/document/limits';
 import { type ModuleKind, type ModuleStyle, STYLES_BY_KIND } from '@/core/document/moduleSchema';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { BackgroundFields } from './BackgroundFields';
 import { ColorField } from './ColorField';
-import type { ModuleFieldsProps } from './useModuleForm';
+import {
+  createModuleComparison,
+  type ModuleFieldsProps,
+  useModuleForm,
+  useUpdateModule,
+} from './useModuleForm';
 
 const STYLE_NAMES: Record<ModuleStyle, string> = {
   standard: 'Standard',
@@ -31,10 +35,9 @@ const CAPTION_PLACEHOLDERS: Partial<Record<ModuleKind, string>> = {
   display: 'Its value',
 };
 
-const FRAME_LABELS = { x: 'X', y: 'Y', w: 'Width', h: 'Height' } as const;
-
-function LabelFields({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['kind', 'label', 'style', 'caption', 'axisLabels']);
+function LabelFields({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
+  const updateModule = useUpdateModule(module.id);
   const { kind, axisLabels = ['X', 'Y'] } = form.values;
   const captionPlaceholder = CAPTION_PLACEHOLDERS[kind];
   const styleOptions = STYLES_BY_KIND[kind]?.map((style) => ({
@@ -45,12 +48,15 @@ function LabelFields({ control }: ModuleFieldsProps): ReactElement {
   return (
     <>
       <FieldRow largeTextColumnCount={1}>
+        {/* Every text up to `maxLength` is a valid label, so the canvas follows each keystroke. */}
         <TextField
           label="Label"
+          maxLength={MAX_LABEL_LENGTH}
           selectTextOnFocus
           returnKeyType="done"
           style={formStyles.cell}
-          {...form.bindField('label')}
+          value={module.label}
+          onChange={(label) => updateModule({ label }, 'label')}
         />
         {styleOptions && (
           <SelectField
@@ -62,28 +68,29 @@ function LabelFields({ control }: ModuleFieldsProps): ReactElement {
         )}
       </FieldRow>
       {captionPlaceholder !== undefined && (
-        <TextField
+        <BufferedTextField
           label="Caption"
           placeholder={captionPlaceholder}
-          {...form.bindField('caption')}
-          onChange={(text) => form.setValues({ caption: text || undefined })}
+          {...form.bindValue('caption', module.caption, (text: string) => ({
+            caption: text || undefined,
+          }))}
         />
       )}
       {kind === 'xy' && (
         <FieldRow>
-          <TextField
+          <BufferedTextField
             label="X label"
-            value={axisLabels[0]}
-            error={form.getError('axisLabels.0')}
             style={formStyles.cell}
-            onChange={(text) => form.setValues({ axisLabels: [text, axisLabels[1]] })}
+            {...form.bindValue('axisLabels.0', axisLabels[0], (text) => ({
+              axisLabels: [text, axisLabels[1]],
+            }))}
           />
-          <TextField
+          <BufferedTextField
             label="Y label"
-            value={axisLabels[1]}
-            error={form.getError('axisLabels.1')}
             style={formStyles.cell}
-            onChange={(text) => form.setValues({ axisLabels: [axisLabels[0], text] })}
+            {...form.bindValue('axisLabels.1', axisLabels[1], (text) => ({
+              axisLabels: [axisLabels[0], text],
+            }))}
           />
         </FieldRow>
       )}
@@ -91,67 +98,54 @@ function LabelFields({ control }: ModuleFieldsProps): ReactElement {
   );
 }
 
-function ModuleColorField({ control }: ModuleFieldsProps): ReactElement {
-  return <ColorField {...useLiveFields(control, ['color']).bindField('color')} />;
-}
+const ModuleColorField = memo(
+  function ModuleColorField({ module }: ModuleFieldsProps): ReactElement {
+    return <ColorField {...useModuleForm(module).bindField('color')} />;
+  },
+  createModuleComparison(['label', 'x', 'y', 'w', 'h', 'events'])
+);
 
-export const LookFields = memo(function LookFields({ control }: ModuleFieldsProps): ReactElement {
-  const isPanel = useLiveValue(control, ({ kind }) => kind === 'panel');
-  return (
-    <>
-      <LabelFields control={control} />
-      <ModuleColorField control={control} />
-      {isPanel && <BackgroundFields control={control} />}
-    </>
-  );
-});
-
-/** Also how a screen reader user moves and resizes a module. */
-export const FrameFields = memo(function FrameFields({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['x', 'y', 'w', 'h']);
-  return (
-    <>
-      <SectionHeader title="Position and size" />
-      <FieldRow>
-        {(['x', 'y', 'w', 'h'] as const).map((key) => (
-          <NumberField
-            key={key}
-            label={FRAME_LABELS[key]}
-            style={formStyles.cell}
-            {...form.bindField(key)}
-          />
-        ))}
-      </FieldRow>
-    </>
-  );
-});
-
-export const HelpTextField = memo(function HelpTextField({
-  control,
-}: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['helpText']);
-  const hasNotes = useHasFeature('notes');
-  const requireFeature = useFeatureGate();
-  const label = 'Help text for collaborators';
-  if (!hasNotes) {
+export const LookFields = memo(
+  function LookFields({ module }: ModuleFieldsProps): ReactElement {
     return (
-      <ListRow
-        title={label}
-        icon="file-document-outline"
-        feature="notes"
-        trailing={null}
-        onPress={() => requireFeature('notes')}
+      <>
+        <LabelFields module={module} />
+        <ModuleColorField module={module} />
+        {module.kind === 'panel' && <BackgroundFields module={module} />}
+      </>
+    );
+  },
+  createModuleComparison(['x', 'y', 'w', 'h', 'events'])
+);
+
+export const HelpTextField = memo(
+  function HelpTextField({ module }: ModuleFieldsProps): ReactElement {
+    const form = useModuleForm(module);
+    const hasNotes = useHasFeature('notes');
+    const requireFeature = useFeatureGate();
+    const label = 'Help text for collaborators';
+    if (!hasNotes) {
+      return (
+        <ListRow
+          title={label}
+          icon="file-document-outline"
+          feature="notes"
+          trailing={null}
+          onPress={() => requireFeature('notes')}
+        />
+      );
+    }
+    return (
+      <BufferedTextField
+        label={label}
+        placeholder="What it does, and when to use it"
+        multiline
+        minInputHeight={56}
+        {...form.bindValue('helpText', module.helpText, (text: string) => ({
+          helpText: text || undefined,
+        }))}
       />
     );
-  }
-  return (
-    <TextField
-      label={label}
-      placeholder="What it does, and when to use it"
-      multiline
-      minInputHeight={56}
-      {...form.bindField('helpText')}
-      onChange={(text) => form.setValues({ helpText: text || undefined })}
-    />
-  );
-});
+  },
+  createModuleComparison(['label', 'color', 'x', 'y', 'w', 'h', 'events'])
+);

@@ -7,10 +7,10 @@ import { listModuleProblems } from '@/core/document/moduleValidation';
 import { getDefaultPositions } from '@/core/controllers/modular/moduleValues';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { KeyswitchEntries } from './KeyswitchEntries';
-import { useUpdateModule } from './useModuleForm';
+import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from './useModuleForm';
 
 /** The fields of a module on which no event depends. */
-const LOOK_KEYS: ReadonlySet<string> = new Set<keyof ControlModule>([
+const LOOK_KEYS: (keyof ControlModule)[] = [
   'label',
   'caption',
   'axisLabels',
@@ -21,16 +21,7 @@ const LOOK_KEYS: ReadonlySet<string> = new Set<keyof ControlModule>([
   'y',
   'w',
   'h',
-]);
-
-interface ModuleEventsProps {
-  module: ControlModule;
-}
-
-function differsOnlyInLook(first: ControlModule, second: ControlModule): boolean {
-  const keys = Object.keys({ ...first, ...second }) as (keyof ControlModule)[];
-  return keys.every((key) => first[key] === second[key] || LOOK_KEYS.has(key));
-}
+];
 
 /** Buttons, pads and keys are previewed pressed; everything else at its default. */
 function getPreviewPosition(module: ControlModule): number {
@@ -38,7 +29,7 @@ function getPreviewPosition(module: ControlModule): number {
   return isPressed ? 1 : (getDefaultPositions(module)[0] ?? 0);
 }
 
-function EventFields({ module }: ModuleEventsProps): ReactElement {
+function EventFields({ module }: ModuleFieldsProps): ReactElement {
   const { controllerId, getState } = useEditorSession();
   const baseChannel = useSessionState(({ layout }) => layout.baseChannel);
   const updateModule = useUpdateModule(module.id);
@@ -58,13 +49,11 @@ function EventFields({ module }: ModuleEventsProps): ReactElement {
       isKeyboard={module.kind === 'keyboard'}
       initialEventId={getState().view.problemTarget?.eventId}
       getWarning={(event) =>
-        triggerProblems.find(({ path }) => path[1] === module.events.indexOf(event))?.message
+        triggerProblems.find(({ path }) => module.events[Number(path[1])]?.id === event.id)?.message
       }
-      onChange={(events, fieldKey) => updateModule({ events }, fieldKey)}
+      onChange={(events) => updateModule({ events })}
     />
   );
 }
 
-export const ModuleEvents = memo(EventFields, (previous, next) =>
-  differsOnlyInLook(previous.module, next.module)
-);
+export const ModuleEvents = memo(EventFields, createModuleComparison(LOOK_KEYS));

@@ -12,13 +12,13 @@ import { useEditorSession, useSessionState } from '../editorSession';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 import type { InspectorTab } from '../sessionStore';
 import { BehaviorFields } from './BehaviorFields';
+import { FrameFields } from './FrameFields';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
-import { FrameFields, HelpTextField, LookFields } from './LookFields';
+import { HelpTextField, LookFields } from './LookFields';
 import { ModuleEvents } from './ModuleEvents';
 import { RangeFields } from './RangeFields';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
-import { useModuleForm } from './useModuleForm';
 
 /** One scrolling list, two lists side by side, or a tab per section on a phone. */
 export type InspectorVariant = 'list' | 'columns' | 'tabs';
@@ -37,7 +37,6 @@ interface ModuleInspectorProps {
 export function ModuleInspector({ module, variant }: ModuleInspectorProps): ReactElement {
   const { getState, updateView } = useEditorSession();
   const inspectorTab = useSessionState(({ view }) => view.inspectorTab);
-  const control = useModuleForm(module);
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledToProblem = useRef(false);
   const isPanel = module.kind === 'panel';
@@ -58,8 +57,8 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   }
 
-  const look = <LookFields control={control} />;
-  const range = <RangeFields control={control} />;
+  const look = <LookFields module={module} />;
+  const range = <RangeFields module={module} />;
   const events = !isPanel && (
     <View
       style={formStyles.column}
@@ -70,13 +69,13 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
   );
   const behavior = !isPanel && (
     <View style={formStyles.column} onLayout={(event) => scrollToProblem('behavior', event)}>
-      <BehaviorFields control={control} />
+      <BehaviorFields module={module} />
     </View>
   );
   const details = (
     <>
-      <FrameFields control={control} />
-      <HelpTextField control={control} />
+      <FrameFields module={module} />
+      <HelpTextField module={module} />
     </>
   );
 

@@ -5,10 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { ListRow } from '@/components/common/ListRow';
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import { TextField } from '@/components/fields/TextField';
-import { useLiveForm } from '@/components/liveForm/useLiveForm';
+import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
 import { channelSchema, nameSchema } from '@/core/document/fieldSchemas';
 import type { LayoutEdit } from '@/core/editor/edits/edit';
 import {
@@ -151,17 +150,15 @@ function SettingsForm({
   onDone,
 }: PageSettingsProps & { pageId: string }): ReactElement {
   const { runEdit } = useEditorSession();
-  const value = useSessionState(
+  const values = useSessionState(
     useShallow(({ layout, page }) => ({ name: page.name, baseChannel: layout.baseChannel }))
   );
-  const form = useLiveForm({
-    value,
-    schema: settingsSchema,
-    fieldSchemas: settingsSchema.shape,
+  const form = useFieldBindings({
+    values,
+    listRefusals: (candidate) => listSchemaIssues(settingsSchema, candidate),
     onChange({ name, baseChannel }) {
-      if (name !== undefined) runEdit(renamePage(pageId, name), { coalesceKey: `${pageId}.name` });
-      if (baseChannel !== undefined)
-        runEdit(setBaseChannel(baseChannel), { coalesceKey: 'baseChannel' });
+      if (name !== undefined) runEdit(renamePage(pageId, name));
+      if (baseChannel !== undefined) runEdit(setBaseChannel(baseChannel));
     },
   });
   return (
@@ -169,7 +166,7 @@ function SettingsForm({
       isSideBySide={hasColumns}
       first={
         <>
-          <TextField
+          <BufferedTextField
             label="Page name"
             selectTextOnFocus
             returnKeyType="done"
@@ -182,7 +179,7 @@ function SettingsForm({
       second={
         <>
           <SectionHeader title="Controller" />
-          <NumberField
+          <BufferedNumberField
             label="Base channel"
             hint="For events without a channel of their own."
             {...form.bindField('baseChannel')}

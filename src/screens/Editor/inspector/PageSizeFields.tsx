@@ -1,11 +1,12 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldButton } from '@/components/liveForm/FieldButton';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { useLiveForm } from '@/components/liveForm/useLiveForm';
+import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
 import { PAGE_SIZE_PRESETS, pageSizeSchema, resizePage } from '@/core/editor/edits/pageEdits';
 import { useEditorSession, useSessionState } from '../editorSession';
 
@@ -16,21 +17,17 @@ const PRESET_OPTIONS = PAGE_SIZE_PRESETS.map((preset) => ({
   icon: preset.name.startsWith('Tablet') ? ('tablet' as const) : ('cellphone' as const),
 }));
 
-/** A typed size waits for Resize, because "12" on the way to "120" would shrink every module. */
 export const PageSizeFields = memo(function PageSizeFields(): ReactElement {
   const { runEdit } = useEditorSession();
   const { id, width, height } = useSessionState(
     useShallow(({ page }) => ({ id: page.id, width: page.width, height: page.height }))
   );
-  const form = useLiveForm({
-    value: useMemo(() => ({ width, height }), [width, height]),
-    schema: pageSizeSchema,
-    fieldSchemas: pageSizeSchema.shape,
-    onChange: () => undefined,
+  const form = useFieldBindings({
+    values: { width, height },
+    listRefusals: (candidate) => listSchemaIssues(pageSizeSchema, candidate),
+    onChange: (changes) => runEdit(resizePage(id, { width, height, ...changes })),
   });
-  const typedSize = pageSizeSchema.safeParse(form.values).data;
-  const isChanged =
-    typedSize !== undefined && (typedSize.width !== width || typedSize.height !== height);
+  const isChanged = form.previewValues.width !== width || form.previewValues.height !== height;
   return (
     <>
       <SelectField
@@ -44,13 +41,10 @@ export const PageSizeFields = memo(function PageSizeFields(): ReactElement {
         onChange={(preset) => runEdit(resizePage(id, preset))}
       />
       <FieldRow>
-        <NumberField label="Width" style={formStyles.cell} {...form.bindField('width')} />
-        <NumberField label="Height" style={formStyles.cell} {...form.bindField('height')} />
-        <FieldButton
-          label="Resize"
-          isDisabled={!isChanged}
-          onPress={() => runEdit(resizePage(id, form.values))}
-        />
+        <BufferedNumberField label="Width" style={formStyles.cell} {...form.bindField('width')} />
+        <BufferedNumberField label="Height" style={formStyles.cell} {...form.bindField('height')} />
+        {/* Like every button, it commits the typed text. */}
+        <FieldButton label="Resize" isDisabled={!isChanged} onPress={() => Keyboard.dismiss()} />
       </FieldRow>
     </>
   );

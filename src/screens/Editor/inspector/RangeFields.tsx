@@ -1,13 +1,11 @@
 import { memo, type ReactElement } from 'react';
 
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
-import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { useLiveFields } from '@/components/liveForm/useLiveFields';
 import type { ModuleKind } from '@/core/document/moduleSchema';
 import { StepFields } from './StepFields';
-import type { ModuleFieldsProps } from './useModuleForm';
+import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 
 const SINGLE_DEFAULT_KINDS: ModuleKind[] = ['fader', 'knob', 'stepper', 'display'];
 const STEPPED_KINDS: ModuleKind[] = ['fader', 'knob', 'button', 'stepper'];
@@ -18,69 +16,66 @@ const AXIS_DEFAULT_LABELS: Partial<Record<ModuleKind, string[]>> = {
   envelope: ['Attack', 'Decay', 'Sustain', 'Release'],
 };
 
-export const RangeFields = memo(function RangeFields({
-  control,
-}: ModuleFieldsProps): ReactElement | null {
-  const form = useLiveFields(control, ['kind', 'min', 'max', 'defaultValues', 'stepList']);
-  const { kind, stepList } = form.values;
-  if (kind === 'panel') return null;
-  const hasDefault = SINGLE_DEFAULT_KINDS.includes(kind) || stepList !== undefined;
-  const axisLabels = AXIS_DEFAULT_LABELS[kind];
+export const RangeFields = memo(
+  function RangeFields({ module }: ModuleFieldsProps): ReactElement | null {
+    const form = useModuleForm(module);
+    const { kind, stepList } = form.values;
+    if (kind === 'panel') return null;
+    const hasDefault = SINGLE_DEFAULT_KINDS.includes(kind) || stepList !== undefined;
+    const axisLabels = AXIS_DEFAULT_LABELS[kind];
 
-  // Without a field for the default, nothing else could bring it into a new range.
-  function setLimit(key: 'min' | 'max', value: number | undefined): void {
-    const { min, defaultValues } = form.values;
-    const hasHiddenDefault = !hasDefault && !axisLabels && kind !== 'keyswitch';
-    const defaultKey = (defaultValues[0] ?? min) > min ? 'max' : 'min';
-    const follows = hasHiddenDefault && defaultKey === key && value !== undefined && value >= 0;
-    form.setValues({ [key]: value, ...(follows && { defaultValues: [value] }) });
-  }
+    // A default without a field of its own is either limit, and follows that limit.
+    function getLimitChanges(limits: { min?: number; max?: number }): object {
+      if (hasDefault || axisLabels || kind === 'keyswitch') return limits;
+      const { min, max } = { ...module, ...limits };
+      const defaultValues = module.defaultValues.map((value) => (value === module.min ? min : max));
+      return { ...limits, defaultValues };
+    }
 
-  return (
-    <>
-      <FieldRow>
-        <NumberField
-          label="Min"
-          style={formStyles.cell}
-          {...form.bindField('min')}
-          onChange={(value) => setLimit('min', value)}
-        />
-        <NumberField
-          label="Max"
-          style={formStyles.cell}
-          {...form.bindField('max')}
-          onChange={(value) => setLimit('max', value)}
-        />
-        {hasDefault && (
-          <NumberField
-            label="Default"
-            style={formStyles.cell}
-            {...form.bindPart('defaultValues', 0)}
-          />
-        )}
-      </FieldRow>
-      {axisLabels && (
+    return (
+      <>
         <FieldRow>
-          {axisLabels.map((label, index) => (
-            <NumberField
-              key={label}
-              label={label}
+          <BufferedNumberField
+            label="Min"
+            style={formStyles.cell}
+            {...form.bindValue('min', module.min, (min) => getLimitChanges({ min }))}
+          />
+          <BufferedNumberField
+            label="Max"
+            style={formStyles.cell}
+            {...form.bindValue('max', module.max, (max) => getLimitChanges({ max }))}
+          />
+          {hasDefault && (
+            <BufferedNumberField
+              label="Default"
               style={formStyles.cell}
-              {...form.bindPart('defaultValues', index)}
+              {...form.bindPart('defaultValues', 0)}
             />
-          ))}
+          )}
         </FieldRow>
-      )}
-      {STEPPED_KINDS.includes(kind) && <StepFields control={control} />}
-    </>
-  );
-});
+        {axisLabels && (
+          <FieldRow>
+            {axisLabels.map((label, index) => (
+              <BufferedNumberField
+                key={label}
+                label={label}
+                style={formStyles.cell}
+                {...form.bindPart('defaultValues', index)}
+              />
+            ))}
+          </FieldRow>
+        )}
+        {STEPPED_KINDS.includes(kind) && <StepFields module={module} />}
+      </>
+    );
+  },
+  createModuleComparison(['label', 'x', 'y', 'w', 'h', 'events'])
+);
 
-export function DisplayRangeFields({ control }: ModuleFieldsProps): ReactElement | null {
-  const form = useLiveFields(control, ['kind', 'displayRange']);
+export function DisplayRangeFields({ module }: ModuleFieldsProps): ReactElement | null {
+  const form = useModuleForm(module);
   const { kind, displayRange } = form.values;
   if (!SINGLE_DEFAULT_KINDS.includes(kind) && !AXIS_DEFAULT_LABELS[kind]) return null;
-  const isLogarithmic = form.bindPart('displayRange', 'isLogarithmic');
   return (
     <>
       <SwitchRow
@@ -94,21 +89,21 @@ export function DisplayRangeFields({ control }: ModuleFieldsProps): ReactElement
       {displayRange && (
         <>
           <FieldRow>
-            <NumberField
+            <BufferedNumberField
               label="From"
               allowsDecimal
               allowsNegative
               style={formStyles.cell}
               {...form.bindPart('displayRange', 'min')}
             />
-            <NumberField
+            <BufferedNumberField
               label="To"
               allowsDecimal
               allowsNegative
               style={formStyles.cell}
               {...form.bindPart('displayRange', 'max')}
             />
-            <TextField
+            <BufferedTextField
               label="Unit"
               autoCapitalize="none"
               autoCorrect={false}
@@ -119,8 +114,8 @@ export function DisplayRangeFields({ control }: ModuleFieldsProps): ReactElement
           <SwitchRow
             title="Logarithmic"
             subtitle="For frequencies and times"
-            value={isLogarithmic.value === true}
-            onChange={isLogarithmic.onChange}
+            value={displayRange.isLogarithmic === true}
+            onChange={form.bindPart('displayRange', 'isLogarithmic').onChange}
           />
         </>
       )}

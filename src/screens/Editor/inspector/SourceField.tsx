@@ -2,13 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { ListRow } from '@/components/common/ListRow';
-import { useLiveFields } from '@/components/liveForm/useLiveFields';
 import { type ControllerLayout, listModules } from '@/core/editor/layout';
 import { getModuleName } from '@/core/document/moduleNames';
 import { useSessionState } from '../editorSession';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 import { PickerSheet } from './PickerSheet';
-import type { ModuleFieldsProps } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 
 const OWN_VALUE_LABEL = 'Its own events';
 
@@ -27,8 +26,8 @@ function listSourceOptions({ pages }: ControllerLayout): ChoiceOption<string | u
 }
 
 /** Chooses the module whose value a display shows. */
-export function SourceField({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['sourceModuleId']);
+export function SourceField({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
   const layout = useSessionState((state) => state.layout);
   const [isOpen, setIsOpen] = useState(false);
   const { value, onChange } = form.bindField('sourceModuleId');

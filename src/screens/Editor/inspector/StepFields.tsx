@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import type { ChoiceOption } from '@/components/fields/choiceOption';
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldButton } from '@/components/liveForm/FieldButton';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { useLiveFields } from '@/components/liveForm/useLiveFields';
 import type { ModuleKind } from '@/core/document/moduleSchema';
 import { createStepList } from '@/core/editor/edits/stepListEdits';
 import { StepListSheet } from './StepListSheet';
-import type { ModuleFieldsProps } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 
 type StepMode = 'none' | 'equal' | 'named';
 
@@ -32,8 +31,8 @@ function listModeOptions(kind: ModuleKind): ChoiceOption<StepMode>[] {
   ];
 }
 
-export function StepFields({ control }: ModuleFieldsProps): ReactElement {
-  const form = useLiveFields(control, ['kind', 'min', 'max', 'steps', 'stepList']);
+export function StepFields({ module }: ModuleFieldsProps): ReactElement {
+  const form = useModuleForm(module);
   const { kind, steps, stepList } = form.values;
   const [isListOpen, setIsListOpen] = useState(false);
   const mode = stepList ? 'named' : steps === undefined ? 'none' : 'equal';
@@ -60,19 +59,18 @@ export function StepFields({ control }: ModuleFieldsProps): ReactElement {
         onChange={setMode}
       />
       {mode === 'equal' && (
-        <NumberField
+        <BufferedNumberField
           label="Count"
           style={formStyles.cell}
-          {...form.bindField('steps')}
-          // Undefined would mean continuous, and remove this field while the user types.
-          onChange={(count) => form.setValues({ steps: count ?? Number.NaN })}
+          // Undefined would mean continuous, which only the Steps menu chooses.
+          {...form.bindValue('steps', steps, (count) => ({ steps: count ?? Number.NaN }))}
         />
       )}
       {stepList && (
         <FieldButton label={`Edit ${stepList.length} steps`} onPress={() => setIsListOpen(true)} />
       )}
       {stepList && isListOpen && (
-        <StepListSheet control={control} onClose={() => setIsListOpen(false)} />
+        <StepListSheet module={module} onClose={() => setIsListOpen(false)} />
       )}
     </FieldRow>
   );

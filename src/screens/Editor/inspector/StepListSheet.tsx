@@ -5,26 +5,24 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { ColorSwatches } from '@/components/fields/ColorSwatches';
 import { Icon } from '@/components/common/Icon';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { NumberField } from '@/components/fields/NumberField';
+import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SpringPressable } from '@/components/common/SpringPressable';
-import { TextField } from '@/components/fields/TextField';
 import { formStyles } from '@/components/liveForm/FieldRow';
 import { ListItemActions } from '@/components/liveForm/ListItemActions';
 import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';
-import { useLiveFields } from '@/components/liveForm/useLiveFields';
 import { MAX_STEP_LIST_ENTRIES } from '@/core/document/limits';
 import type { ModuleStep } from '@/core/document/moduleSchema';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
 import { appendStep, spreadSteps } from '@/core/editor/edits/stepListEdits';
 import { palette, sizes, spacing } from '@/theme/tokens';
-import type { ModuleFieldsProps } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 
 interface StepListSheetProps extends ModuleFieldsProps {
   onClose: () => void;
 }
 
-export function StepListSheet({ control, onClose }: StepListSheetProps): ReactElement {
-  const form = useLiveFields(control, ['min', 'max', 'color', 'stepList']);
+export function StepListSheet({ module, onClose }: StepListSheetProps): ReactElement {
+  const form = useModuleForm(module);
   const { stepList: steps = [] } = form.values;
   const isTextLarge = useIsTextLarge();
   const [openIndex, setOpenIndex] = useState<number>();
@@ -34,25 +32,26 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
     const name = `step ${index + 1}`;
     const isOpen = index === openIndex;
     const shownColor = step.color ?? form.values.color;
-    const updateStep = (changes: Partial<ModuleStep>): void =>
-      setSteps(replaceItem(steps, index, { ...step, ...changes }));
+    const getStepChanges = (changes: Partial<ModuleStep>): { stepList: ModuleStep[] } => ({
+      stepList: replaceItem(steps, index, { ...step, ...changes }),
+    });
     return (
       <View>
         <View style={formStyles.row}>
-          <TextField
+          <BufferedTextField
             label={`Label ${index + 1}`}
-            value={step.label}
-            error={form.getError(`stepList.${index}.label`)}
             selectTextOnFocus
             style={isTextLarge ? formStyles.cell : formStyles.wideCell}
-            onChange={(label) => updateStep({ label })}
+            {...form.bindValue(`stepList.${index}.label`, step.label, (label) =>
+              getStepChanges({ label })
+            )}
           />
-          <NumberField
+          <BufferedNumberField
             label={`Value ${index + 1}`}
-            value={step.value}
-            error={form.getError(`stepList.${index}.value`)}
             style={formStyles.cell}
-            onChange={(value) => updateStep({ value })}
+            {...form.bindValue(`stepList.${index}.value`, step.value, (value) =>
+              getStepChanges({ value })
+            )}
           />
           <SpringPressable
             aria-label={`Color and order of ${name}`}
@@ -73,7 +72,7 @@ export function StepListSheet({ control, onClose }: StepListSheetProps): ReactEl
             <ColorSwatches
               label={`Color of ${name}`}
               value={shownColor}
-              onChange={(color) => updateStep({ color })}
+              onChange={(color) => form.setValues(getStepChanges({ color }))}
             />
             <View style={styles.actions}>
               <ListItemActions

@@ -1,47 +1,53 @@
-import { useMemo } from 'react';
-
-import type { LiveFormControl } from '@/components/liveForm/useLiveFields';
-import { useLiveFormControl } from '@/components/liveForm/useLiveForm';
+import {
+  type FieldBindings,
+  listSchemaIssues,
+  useFieldBindings,
+} from '@/components/liveForm/useFieldBindings';
 import { type ControlModule, moduleFieldsSchema } from '@/core/document/moduleSchema';
-import { moduleSchema } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/moduleValidation';
 import { type ModuleChanges, updateModules } from '@/core/editor/edits/moduleEdits';
-import { useEditorSession } from '../editorSession';
-
-const NO_ITEMS: never[] = [];
+import { useEditorSession, useSessionState } from '../editorSession';
 
 export interface ModuleFieldsProps {
-  control: LiveFormControl<ControlModule>;
+  module: ControlModule;
 }
 
 /** Returns a function that edits `moduleId`. Changes with the same `fieldKey` are one undo step. */
 export function useUpdateModule(
   moduleId: string
 ): (changes: ModuleChanges, fieldKey?: string) => void {
-  const { getState, runEdit } = useEditorSession();
+  const { runEdit } = useEditorSession();
+  // A field that commits on unmount does so after another page is shown.
+  const pageId = useSessionState(({ page }) => page.id);
   return (changes, fieldKey) =>
-    runEdit(updateModules(getState().page.id, [moduleId], changes), {
+    runEdit(updateModules(pageId, [moduleId], changes), {
       coalesceKey: fieldKey && `${moduleId}.${fieldKey}`,
     });
 }
 
-/**
- * Events and keyswitch entries have forms of their own. Leaving them out here spares every
- * keystroke from copying and validating up to 512 entries.
- */
-export function useModuleForm(module: ControlModule): LiveFormControl<ControlModule> {
-  const updateModule = useUpdateModule(module.id);
+/** Events and up to 512 keyswitch entries have forms of their own, so a keystroke skips them. */
+function omitEvents(module: ControlModule): ControlModule {
   const { keyswitch } = module;
-  const bank = useMemo(() => keyswitch && { ...keyswitch, entries: NO_ITEMS }, [keyswitch]);
-  const value = useMemo(() => ({ ...module, events: NO_ITEMS, keyswitch: bank }), [bank, module]);
-  return useLiveFormControl<ControlModule>({
-    value,
-    schema: moduleSchema,
-    fieldSchemas: moduleFieldsSchema.shape,
-    onChange(changes) {
-      const restored = changes.keyswitch && {
-        keyswitch: { ...changes.keyswitch, entries: keyswitch?.entries ?? [] },
-      };
-      updateModule({ ...changes, ...restored }, Object.keys(changes).join());
-    },
+  return { ...module, events: [], keyswitch: keyswitch && { ...keyswitch, entries: [] } };
+}
+
+/** Call it in each group of fields, so that a keystroke renders only that group. */
+export function useModuleForm(module: ControlModule): FieldBindings<ControlModule> {
+  const updateModule = useUpdateModule(module.id);
+  return useFieldBindings({
+    values: module,
+    listRefusals: (candidate) => listSchemaIssues(moduleFieldsSchema, omitEvents(candidate)),
+    listProblems: (values) => listModuleProblems(omitEvents(values)),
+    onChange: (changes) => updateModule(changes),
   });
+}
+
+/** A comparison for `memo`: fields that neither show nor read `ignoredKeys` skip their changes. */
+export function createModuleComparison(
+  ignoredKeys: readonly (keyof ControlModule)[]
+): (previous: ModuleFieldsProps, next: ModuleFieldsProps) => boolean {
+  return ({ module: previous }, { module: next }) => {
+    const keys = Object.keys({ ...previous, ...next }) as (keyof ControlModule)[];
+    return keys.every((key) => previous[key] === next[key] || ignoredKeys.includes(key));
+  };
 }
