@@ -18,7 +18,7 @@ export function useAppContext(): AppContextValue {
   return value;
 }
 
-type StoreName = Exclude<keyof AppStores, 'hub'>;
+type StoreName = Exclude<keyof AppStores, 'hub' | 'trafficLog'>;
 
 /** Subscribes to one store: `useAppStore('plan', (state) => state.plan)`. */
 export function useAppStore<TName extends StoreName, TSlice>(

@@ -2,7 +2,11 @@ import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { createControlLabelFinder, type FindControlLabel } from '@/core/monitor/controlLabels';
 import { createMessagePredicate, type TrafficFilter } from '@/core/monitor/trafficFilter';
-import { createTrafficMonitor, type TrafficSnapshot } from '@/core/monitor/trafficMonitor';
+import {
+  createTrafficMonitor,
+  type TrafficMonitorOptions,
+  type TrafficSnapshot,
+} from '@/core/monitor/trafficMonitor';
 import { useActiveEffect } from './useActiveEffect';
 import { useAppContext, useAppStore } from './useAppContext';
 
@@ -10,21 +14,29 @@ export interface MonitoredTraffic extends TrafficSnapshot {
   findControlLabel: FindControlLabel;
 }
 
+interface TrafficOptions extends Pick<TrafficMonitorOptions, 'skipsHistory'> {
+  isPaused?: boolean;
+}
+
 /**
- * The traffic of one controller, or of all when `controllerId` is undefined. It listens only while
- * its screen is focused, so a covered monitor adds nothing to the touch path. A new `key` on
- * the calling component starts an empty log.
+ * The logged traffic of one controller, or of all when `controllerId` is undefined. It follows the
+ * log only while its screen is focused, so a covered monitor adds nothing to the touch path.
  */
 export function useTrafficMonitor(
   controllerId: string | undefined,
   filter: TrafficFilter,
-  isPaused = false
+  { isPaused = false, skipsHistory }: TrafficOptions = {}
 ): MonitoredTraffic {
-  const { clock } = useAppContext().services;
-  const onTraffic = useAppStore('runtime', (state) => state.onTraffic);
+  const {
+    services: { clock },
+    stores: { trafficLog },
+  } = useAppContext();
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const document = useAppStore('library', ({ documents }) => documents.get(controllerId ?? ''));
-  const monitor = useMemo(() => createTrafficMonitor(clock), [clock]);
+  const monitor = useMemo(
+    () => createTrafficMonitor(clock, trafficLog, { controllerId, skipsHistory }),
+    [clock, trafficLog, controllerId, skipsHistory]
+  );
 
   useEffect(() => monitor.setPaused(isPaused), [monitor, isPaused]);
   useEffect(
@@ -34,14 +46,8 @@ export function useTrafficMonitor(
   useActiveEffect(
     useCallback(() => {
       monitor.start();
-      const unsubscribe = onTraffic((entry) => {
-        if ((controllerId ?? entry.controllerId) === entry.controllerId) monitor.recordEntry(entry);
-      });
-      return () => {
-        unsubscribe();
-        monitor.stop();
-      };
-    }, [controllerId, monitor, onTraffic])
+      return monitor.stop;
+    }, [monitor])
   );
 
   return {

@@ -3,9 +3,8 @@ import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { TrafficEntry } from '@/core/runtime/ports';
 import type { LoggedMessage } from './describeMessage';
 import type { MessagePredicate } from './trafficFilter';
+import { MAX_LOGGED_COUNT, type SequencedMessage, type TrafficLog } from './trafficLog';
 
-export const MAX_LOGGED_COUNT = 1_000;
-export const MAX_LOGGED_BYTES = 1_024;
 /** The length of one bar of the activity graph, and the least time between two snapshots. */
 const INTERVAL_MS = 125;
 const INTERVAL_COUNT = 44;
@@ -21,22 +20,31 @@ export interface TrafficSnapshot {
   messagesPerSecond: Record<Direction, number>;
 }
 
-/** Keeps the latest messages, and publishes a snapshot a few times a second at any message rate. */
+export interface TrafficMonitorOptions {
+  /** Undefined shows all controllers. */
+  controllerId?: string;
+  /** Leaves out the messages that `log` held when the monitor was created. */
+  skipsHistory?: boolean;
+}
+
+/** A view of the traffic log. It publishes a snapshot a few times a second at any message rate. */
 export interface TrafficMonitor {
-  recordEntry: (entry: TrafficEntry) => void;
   /** Hides logged messages that fail `predicate`, and keeps new ones from displacing the rest. */
   setPredicate: (predicate: MessagePredicate) => void;
   setPaused: (isPaused: boolean) => void;
   getSnapshot: () => TrafficSnapshot;
   subscribe: (listener: () => void) => Unsubscribe;
-  /** Brings the snapshot up to date after `stop`. */
+  /** Reads what the log recorded since `stop`, and follows it. */
   start: () => void;
   stop: () => void;
 }
 
-export function createTrafficMonitor(clock: Clock): TrafficMonitor {
+export function createTrafficMonitor(
+  clock: Clock,
+  log: TrafficLog,
+  { controllerId, skipsHistory }: TrafficMonitorOptions = {}
+): TrafficMonitor {
   const changes = createListeners();
-  const startTimeMs = clock.getTimeMs();
   const countsByInterval = new Map<number, Record<Direction, number>>();
   // Oldest first. Each is trimmed to MAX_LOGGED_COUNT in batches, not for every message.
   let loggedMessages: LoggedMessage[] = [];
@@ -44,6 +52,8 @@ export function createTrafficMonitor(clock: Clock): TrafficMonitor {
   let matchesFilter: MessagePredicate = () => true;
   let isPaused = false;
   let cancelTimer: CancelTimer | undefined;
+  let lastSequenceNumber = skipsHistory ? log.getLastSequenceNumber() : 0;
+  let unsubscribe: Unsubscribe | undefined;
   let snapshot = createSnapshot([]);
 
   function getIntervalIndex(timeMs: number): number {
@@ -51,7 +61,7 @@ export function createTrafficMonitor(clock: Clock): TrafficMonitor {
   }
 
   function createSnapshot(messages: LoggedMessage[]): TrafficSnapshot {
-    const firstIndex = getIntervalIndex(clock.getTimeMs() - startTimeMs) - INTERVAL_COUNT;
+    const firstIndex = getIntervalIndex(log.getTimeMs()) - INTERVAL_COUNT;
     for (const index of countsByInterval.keys()) {
       if (index < firstIndex) countsByInterval.delete(index);
     }
@@ -89,29 +99,22 @@ export function createTrafficMonitor(clock: Clock): TrafficMonitor {
       countsByInterval.size > 0 ? clock.startTimer(refreshSnapshot, INTERVAL_MS) : undefined;
   }
 
+  function addMessage(message: SequencedMessage): void {
+    lastSequenceNumber = message.sequenceNumber;
+    if (controllerId !== undefined && message.controllerId !== controllerId) return;
+    const intervalIndex = getIntervalIndex(message.timeMs);
+    const counts = countsByInterval.get(intervalIndex) ?? { in: 0, out: 0 };
+    countsByInterval.set(intervalIndex, counts);
+    counts[message.direction]++;
+    cancelTimer ??= clock.startTimer(refreshSnapshot, INTERVAL_MS);
+    if (isPaused || !matchesFilter(message)) return;
+    newMessages.push(message);
+    if (newMessages.length >= 2 * MAX_LOGGED_COUNT) newMessages.splice(0, MAX_LOGGED_COUNT);
+  }
+
   return {
     subscribe: changes.subscribe,
     getSnapshot: () => snapshot,
-    recordEntry({ controllerId, direction, protocol, bytes }) {
-      const timeMs = clock.getTimeMs() - startTimeMs;
-      const counts = countsByInterval.get(getIntervalIndex(timeMs)) ?? { in: 0, out: 0 };
-      countsByInterval.set(getIntervalIndex(timeMs), counts);
-      counts[direction]++;
-      cancelTimer ??= clock.startTimer(refreshSnapshot, INTERVAL_MS);
-      if (isPaused) return;
-
-      const message = {
-        controllerId,
-        direction,
-        protocol,
-        bytes: bytes.length > MAX_LOGGED_BYTES ? bytes.slice(0, MAX_LOGGED_BYTES) : bytes,
-        byteCount: bytes.length,
-        timeMs,
-      };
-      if (!matchesFilter(message)) return;
-      newMessages.push(message);
-      if (newMessages.length >= 2 * MAX_LOGGED_COUNT) newMessages.splice(0, MAX_LOGGED_COUNT);
-    },
     setPredicate(nextPredicate) {
       matchesFilter = nextPredicate;
       newMessages = newMessages.filter(matchesFilter);
@@ -122,8 +125,14 @@ export function createTrafficMonitor(clock: Clock): TrafficMonitor {
       // Pending messages appear now, so that no row moves after the pause.
       publishSnapshot(snapshot.messages);
     },
-    start: refreshSnapshot,
+    start() {
+      log.listMessagesAfter(lastSequenceNumber).forEach(addMessage);
+      unsubscribe = log.onMessage(addMessage);
+      cancelTimer?.();
+      refreshSnapshot();
+    },
     stop() {
+      unsubscribe?.();
       cancelTimer?.();
       cancelTimer = undefined;
     },

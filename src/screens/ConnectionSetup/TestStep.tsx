@@ -65,7 +65,7 @@ function TestNoteRow({ selection }: { selection: PortSelection }): ReactElement 
 }
 
 function IncomingTest({ selection: { controller } }: { selection: PortSelection }): ReactElement {
-  const traffic = useTrafficMonitor(controller.id, INCOMING_FILTER);
+  const traffic = useTrafficMonitor(controller.id, INCOMING_FILTER, { skipsHistory: true });
   const [latestMessage] = traffic.messages;
   const instruction = LISTENING_TEXTS[controller.type];
   return (

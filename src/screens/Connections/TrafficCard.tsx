@@ -24,7 +24,7 @@ interface RecentTrafficProps extends TrafficCardProps {
 }
 
 function RecentTraffic({ controllerId, rowCount, isPaused }: RecentTrafficProps): ReactElement {
-  const traffic = useTrafficMonitor(controllerId, DEFAULT_TRAFFIC_FILTER, isPaused);
+  const traffic = useTrafficMonitor(controllerId, DEFAULT_TRAFFIC_FILTER, { isPaused });
   const rowHeight = useMessageRowLayout().height;
   return (
     <>

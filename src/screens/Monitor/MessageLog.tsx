@@ -45,7 +45,7 @@ export function MessageLog({
   onClear,
   onResetFilter,
 }: MessageLogProps): ReactElement {
-  const traffic = useTrafficMonitor(controllerId, filter, isPaused);
+  const traffic = useTrafficMonitor(controllerId, filter, { isPaused });
   const isFiltered = !isDefaultFilter(filter);
   const getDroppedCount = useAppStore('network', (state) => state.getDroppedCount);
   const { sizeClass } = useLayoutSize();

@@ -9,7 +9,7 @@ import {
   formatMessageHex,
   type LoggedMessage,
 } from '@/core/monitor/describeMessage';
-import { MAX_LOGGED_BYTES } from '@/core/monitor/trafficMonitor';
+import { MAX_LOGGED_BYTES } from '@/core/monitor/trafficLog';
 import { useAppStore } from '@/hooks/useAppContext';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { DIRECTION_STYLES } from './directionStyles';

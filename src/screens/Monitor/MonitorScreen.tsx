@@ -7,7 +7,7 @@ import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { DEFAULT_TRAFFIC_FILTER, isDefaultFilter } from '@/core/monitor/trafficFilter';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useColumnScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -20,6 +20,7 @@ const MIN_SIDE_PANEL_WINDOW_WIDTH = 1000;
 
 export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElement {
   const { controllerId } = route.params;
+  const { trafficLog } = useAppContext().stores;
   const controllerName = useAppStore(
     'library',
     ({ entries }) => findEntry(entries, controllerId ?? '')?.controller.name
@@ -31,6 +32,11 @@ export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElem
   const [clearCount, setClearCount] = useState(0);
   const filters = <MonitorFilters filter={filter} onChange={setFilter} />;
   const closeFilterSheet = (): void => setIsFilterSheetOpen(false);
+
+  function clearMessages(): void {
+    trafficLog.clearMessages(controllerId);
+    setClearCount(clearCount + 1);
+  }
 
   const actions = (
     <>
@@ -65,7 +71,7 @@ export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElem
           controllerId={controllerId}
           filter={filter}
           isPaused={isPaused}
-          onClear={() => setClearCount(clearCount + 1)}
+          onClear={clearMessages}
           onResetFilter={() => setFilter(DEFAULT_TRAFFIC_FILTER)}
         />
         {hasSidePanel && (

@@ -10,7 +10,8 @@ import {
   DEFAULT_TRAFFIC_FILTER,
   type TrafficFilter,
 } from '../trafficFilter';
-import { createTrafficMonitor, MAX_LOGGED_BYTES, MAX_LOGGED_COUNT } from '../trafficMonitor';
+import { createTrafficLog, MAX_LOGGED_BYTES, MAX_LOGGED_COUNT } from '../trafficLog';
+import { createTrafficMonitor } from '../trafficMonitor';
 
 function describeBytes(bytes: Uint8Array, protocol: TrafficEntry['protocol'] = 'midi') {
   const entry = { controllerId: 'a', direction: 'in', protocol, bytes } as const;
@@ -19,12 +20,15 @@ function describeBytes(bytes: Uint8Array, protocol: TrafficEntry['protocol'] = '
 
 function createTestMonitor() {
   const clock = createManualClock();
-  const monitor = createTrafficMonitor(clock);
+  const log = createTrafficLog(clock);
+  const monitor = createTrafficMonitor(clock, log);
+  monitor.start();
   return {
+    log,
     clock,
     monitor,
     record(hex: string, direction: TrafficEntry['direction'] = 'in') {
-      monitor.recordEntry({ controllerId: 'a', direction, protocol: 'midi', bytes: parseHex(hex) });
+      log.recordEntry({ controllerId: 'a', direction, protocol: 'midi', bytes: parseHex(hex) });
     },
     setFilter(changes: Partial<TrafficFilter>) {
       monitor.setPredicate(createMessagePredicate({ ...DEFAULT_TRAFFIC_FILTER, ...changes }, 'C3'));
@@ -126,4 +130,55 @@ test('runs no timer once the traffic has left the graph', () => {
   record('B0 07 01');
   clock.advance(10_000);
   expect(clock.getTimerCount()).toBe(0);
+});
+
+describe('messages from before the monitor was shown', () => {
+  function createHiddenMonitor() {
+    const testMonitor = createTestMonitor();
+    testMonitor.monitor.stop();
+    return testMonitor;
+  }
+
+  test('appear once, in order', () => {
+    const { monitor, record, listShownMessages } = createTestMonitor();
+    record('B0 07 01', 'out');
+    monitor.stop();
+    record('B0 07 02', 'out');
+    record('B0 07 03');
+    monitor.start();
+    expect(listShownMessages()).toEqual(['B0 07 03', 'B0 07 02', 'B0 07 01']);
+  });
+
+  test('are recorded without a timer', () => {
+    const { clock, record } = createHiddenMonitor();
+    record('B0 07 01');
+    expect(clock.getTimerCount()).toBe(0);
+  });
+
+  test('are bounded, and incoming ones displace no outgoing one', () => {
+    const { log, record } = createHiddenMonitor();
+    record('B0 07 01', 'out');
+    for (let index = 0; index < 3 * MAX_LOGGED_COUNT; index++) record('D0 0C');
+    const messages = log.listMessagesAfter(0);
+    expect([messages.length, messages[0]?.direction]).toEqual([MAX_LOGGED_COUNT + 1, 'out']);
+  });
+
+  test.each([
+    ['a', []],
+    ['b', ['B0 07 01']],
+  ])('after clearing controller %s are %j', (controllerId, expectedMessages) => {
+    const { log, monitor, record, listShownMessages } = createHiddenMonitor();
+    record('B0 07 01');
+    log.clearMessages(controllerId);
+    monitor.start();
+    expect(listShownMessages()).toEqual(expectedMessages);
+  });
+
+  test('are left out of a live test', () => {
+    const { clock, log, record } = createHiddenMonitor();
+    record('B0 07 01');
+    const monitor = createTrafficMonitor(clock, log, { skipsHistory: true });
+    monitor.start();
+    expect(monitor.getSnapshot().messages).toEqual([]);
+  });
 });
