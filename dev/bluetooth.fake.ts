@@ -31,6 +31,12 @@ export function createFakeBluetooth(clock: Clock, midi: FakeMidi): FakeBluetooth
     if (bluetooth.isFailing) throw new Error('the fake is set to fail');
   }
 
+  function attachDevice(device: NearbyDevice): void {
+    connectedDevices.set(device.id, device);
+    midi.addPort(device.name, 'bluetooth');
+    changes.emit();
+  }
+
   function setAdvertising(nextIsAdvertising: boolean): void {
     isAdvertising = nextIsAdvertising;
     changes.emit();
@@ -72,10 +78,9 @@ export function createFakeBluetooth(clock: Clock, midi: FakeMidi): FakeBluetooth
     },
     async connect(device) {
       await waitForResponse();
-      connectedDevices.set(device.id, device);
-      midi.addPort(device.name, 'bluetooth');
-      changes.emit();
+      attachDevice(device);
     },
+    restoreDevices: (devices) => devices.forEach(attachDevice),
     disconnect(deviceId) {
       const device = connectedDevices.get(deviceId);
       if (device) midi.dropPort(device.name);

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getErrorMessage } from '@/core/common/errors';
+import { createTrafficLog, type TrafficLog } from '@/core/monitor/trafficLog';
 import { createPortHub } from '@/core/runtime/portHub';
 import type { PortProvider } from '@/core/runtime/ports';
 import type { AppServices } from '@/services/AppServices';
@@ -9,6 +10,7 @@ import { createLibraryStore, type LibraryState } from './libraryStore';
 import { createNetworkStore, type NetworkState } from './networkStore';
 import { createPlanStore, type PlanState } from './planStore';
 import { publishShortcuts } from './publishShortcuts';
+import { rememberBluetoothDevices } from './rememberBluetoothDevices';
 import { removeUnusedData } from './removeUnusedData';
 import { createRuntimeStore, type RuntimeState } from './runtimeStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -32,6 +34,7 @@ export interface AppStores {
   runtime: StoreApi<RuntimeState>;
   /** Every MIDI port that is usable now. */
   hub: PortProvider;
+  trafficLog: TrafficLog;
 }
 
 function createAppStores(services: AppServices): AppStores {
@@ -50,6 +53,8 @@ function createAppStores(services: AppServices): AppStores {
     library,
     storage
   );
+  const trafficLog = createTrafficLog(services.clock);
+  runtime.getState().onTraffic(trafficLog.recordEntry);
 
   let loading: Promise<void> | undefined;
   async function loadStores(): Promise<void> {
@@ -58,6 +63,7 @@ function createAppStores(services: AppServices): AppStores {
       await Promise.all([settings, plan, library].map((store) => store.getState().load()));
       // These two read the plan and the library.
       await Promise.all([editor, network].map((store) => store.getState().load()));
+      await rememberBluetoothDevices(services.bluetooth, storage.getState());
     } catch (error) {
       loading = undefined;
       startup.setState({ status: 'failed', failure: getErrorMessage(error) });
@@ -73,7 +79,7 @@ function createAppStores(services: AppServices): AppStores {
     start: () => (loading ??= loadStores()),
   }));
 
-  return { startup, storage, settings, plan, library, editor, network, runtime, hub };
+  return { startup, storage, settings, plan, library, editor, network, runtime, hub, trafficLog };
 }
 
 const storesByServices = new WeakMap<AppServices, AppStores>();

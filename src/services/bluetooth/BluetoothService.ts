@@ -32,8 +32,10 @@ export interface BluetoothService {
    * Rejects when it does not answer.
    */
   connect: (device: NearbyDevice) => Promise<void>;
+  /** Reconnects `devices` of an earlier launch when they are in range. Never shows the prompt. */
+  restoreDevices: (devices: readonly NearbyDevice[]) => void;
   disconnect: (deviceId: string) => void;
-  /** From `connect` until `disconnect`, also while a device is out of range. */
+  /** From `connect` or `restoreDevices` until `disconnect`, also while a device is out of range. */
   listConnectedDevices: () => NearbyDevice[];
   /** `systemScreen`: `startAdvertising` shows a screen of the system, which has the switch. */
   advertisingMode: 'systemScreen' | 'inApp';

@@ -13,7 +13,8 @@ export const RECONNECT_DELAY_MS = 2_000;
 
 interface DeviceLink {
   device: NearbyDevice;
-  disconnection: Subscription;
+  /** Undefined for a restored device until the radio is first on. */
+  disconnection?: Subscription;
   cancelReconnect?: CancelTimer;
 }
 
@@ -29,6 +30,8 @@ export interface DeviceLinks extends Pick<
   BluetoothService,
   'connect' | 'disconnect' | 'listConnectedDevices'
 > {
+  /** Lists `devices` as connected without using the manager. `reconnectAll` connects them. */
+  addDevices: (devices: readonly NearbyDevice[]) => void;
   /** Call when the radio is on again: turning it off ends all attempts to reconnect. */
   reconnectAll: () => void;
 }
@@ -50,10 +53,15 @@ export function createDeviceLinks(options: DeviceLinksOptions): DeviceLinks {
     await native.attachBluetoothDevice(deviceId);
   }
 
+  function watchDisconnection(deviceId: string): Subscription {
+    return getManager().onDeviceDisconnected(deviceId, () => scheduleReconnect(deviceId));
+  }
+
   /** A failed attempt is reported as another disconnection, so the delay prevents a busy loop. */
   function scheduleReconnect(deviceId: string): void {
     const link = links.get(deviceId);
     if (!link) return;
+    link.disconnection ??= watchDisconnection(deviceId);
     link.cancelReconnect?.();
     link.cancelReconnect = clock.startTimer(() => {
       // Without a timeout the system waits until the device is in range.
@@ -76,18 +84,22 @@ export function createDeviceLinks(options: DeviceLinksOptions): DeviceLinks {
         cancelConnection(device.id);
         throw error;
       }
-      const disconnection = getManager().onDeviceDisconnected(device.id, () =>
-        scheduleReconnect(device.id)
-      );
-      links.set(device.id, { device, disconnection });
+      links.set(device.id, { device, disconnection: watchDisconnection(device.id) });
+      onChange();
+    },
+    addDevices(devices) {
+      for (const device of devices) links.set(device.id, { device });
       onChange();
     },
     disconnect(deviceId) {
-      links.get(deviceId)?.disconnection.remove();
-      links.get(deviceId)?.cancelReconnect?.();
+      const link = links.get(deviceId);
       links.delete(deviceId);
-      void native.detachBluetoothDevice(deviceId);
-      cancelConnection(deviceId);
+      if (link?.disconnection) {
+        link.disconnection.remove();
+        link.cancelReconnect?.();
+        void native.detachBluetoothDevice(deviceId);
+        cancelConnection(deviceId);
+      }
       onChange();
     },
     listConnectedDevices: () => [...links.values()].map((link) => link.device),

@@ -36,7 +36,7 @@ export interface NativeBluetoothOptions {
 export function createNativeBluetooth(options: NativeBluetoothOptions): BluetoothService {
   const { native, clock, permission, advertisingMode } = options;
   const changes = createListeners();
-  const { reconnectAll, ...deviceLinks } = createDeviceLinks({
+  const { addDevices, reconnectAll, ...deviceLinks } = createDeviceLinks({
     native,
     clock,
     getManager,
@@ -96,6 +96,13 @@ export function createNativeBluetooth(options: NativeBluetoothOptions): Bluetoot
     stopAdvertising,
     isAdvertising: () => isAdvertising,
     onChange: changes.subscribe,
+
+    restoreDevices(devices) {
+      if (devices.length === 0) return;
+      addDevices(devices);
+      // With the permission granted, this creates the manager, which reports the radio's state.
+      void getAvailability();
+    },
 
     async requestAccess() {
       if (!permission.request) return waitForRadioAvailability();
