@@ -1,10 +1,13 @@
-import { containsPoint, type Point } from './geometry';
+import { containsPoint, getDistance, type Point } from './geometry';
 import { createHitIndex, type HitIndex, type HitTarget } from './hitIndex';
 import type { DragEndReason, PointerBehavior, PointerDrag, SurfaceScene } from './scene';
 import { IDENTITY_VIEWPORT, toScenePoint, type Viewport } from './viewport';
 
 /** In view points. */
 export const MIN_TOUCH_TARGET = 44;
+
+/** The distance between the tested points of a path, in scene units. */
+const PATH_STEP = 4;
 
 export type TouchPhase = 'down' | 'move' | 'up' | 'cancel';
 
@@ -28,6 +31,8 @@ interface ActivePointer {
   drag: PointerDrag | undefined;
   /** The viewport at touch-down, so that panning with another finger moves no value. */
   viewport: Viewport;
+  /** In scene coordinates. */
+  lastPoint: Point;
 }
 
 function toControlPoint({ control }: HitTarget, point: Point): Point {
@@ -60,7 +65,7 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
       hitIndex?.findTarget(point) ??
       hitIndex?.findNearTarget(point, MIN_TOUCH_TARGET / viewport.scale);
     if (!target) return;
-    const pointer: ActivePointer = { target, drag: undefined, viewport };
+    const pointer: ActivePointer = { target, drag: undefined, viewport, lastPoint: point };
     pointers.set(touch.id, pointer);
     beginDrag(pointer, point, timeMs);
   }
@@ -72,18 +77,35 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
     return target?.behavior.glideGroup === glideGroup ? target : undefined;
   }
 
+  /** Moves `pointer` to another control of its glide group at `point`. Returns whether it did. */
+  function glidePointer(pointer: ActivePointer, point: Point, timeMs: number): boolean {
+    const glideTarget = findGlideTarget(pointer.target, point);
+    if (!glideTarget) return false;
+    pointer.drag?.end('glide', timeMs);
+    pointer.target = glideTarget;
+    beginDrag(pointer, point, timeMs);
+    return true;
+  }
+
+  function glideAlongPath(pointer: ActivePointer, end: Point, timeMs: number): void {
+    const start = pointer.lastPoint;
+    const length = getDistance(start, end);
+    for (let distance = PATH_STEP; distance < length; distance += PATH_STEP) {
+      const fraction = distance / length;
+      const x = start.x + (end.x - start.x) * fraction;
+      const y = start.y + (end.y - start.y) * fraction;
+      glidePointer(pointer, { x, y }, timeMs);
+    }
+  }
+
   function movePointer(touch: SurfaceTouch, timeMs: number): void {
     const pointer = pointers.get(touch.id);
     if (!pointer) return;
     const point = toScenePoint(pointer.viewport, touch);
-    const glideTarget = findGlideTarget(pointer.target, point);
-    if (!glideTarget) {
-      pointer.drag?.move?.(toControlPoint(pointer.target, point), timeMs);
-      return;
-    }
-    pointer.drag?.end('glide', timeMs);
-    pointer.target = glideTarget;
-    beginDrag(pointer, point, timeMs);
+    if (pointer.target.behavior.followsPath) glideAlongPath(pointer, point, timeMs);
+    pointer.lastPoint = point;
+    if (glidePointer(pointer, point, timeMs)) return;
+    pointer.drag?.move?.(toControlPoint(pointer.target, point), timeMs);
   }
 
   return {

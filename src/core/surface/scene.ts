@@ -16,6 +16,8 @@ export interface PointerBehavior {
   begin: (point: Point, timeMs: number) => PointerDrag | undefined;
   /** A pointer that slides onto another control of the same group begins again there. */
   glideGroup?: string;
+  /** A glide also begins on each control of the group that lies between two touch events. */
+  followsPath?: boolean;
   /** `tap` gives a haptic tick when the pointer lands. */
   haptic?: 'tap';
 }

@@ -29,6 +29,13 @@ const SECTION_STARTS = [
   { title: 'Navigation', firstNote: NOTES.up },
 ];
 
+const STRIP_BUTTONS: [string, string][] = [
+  ['Rec', 'Arm the track for recording.'],
+  ['Solo', 'Solo the track.'],
+  ['Mute', 'Mute the track.'],
+  ['Sel', 'Select the track.'],
+];
+
 const GESTURES: [string, string][] = [
   ['Fader', 'Drag anywhere on it. Move sideways for fine control. Double-tap for 0 dB.'],
   ['V-pot', 'Drag up or down to turn it. Tap to push it.'],
@@ -36,6 +43,10 @@ const GESTURES: [string, string][] = [
   ['Modifiers', 'Hold one while you press another button, or tap it to keep it on.'],
   ['Timecode', 'Tap it to change the time format.'],
 ];
+
+function createPlainEntry([label, description]: [string, string]): CheatSheetEntry {
+  return { labels: [label], description, variants: [] };
+}
 
 function createRowEntry(row: ButtonRow, template: DawTemplate): CheatSheetEntry {
   const variants = template.layers.flatMap(({ name, labels }) => {
@@ -61,11 +72,6 @@ export function createCheatSheet({ template, customButtons }: DawSettings): Chea
     const rows = template.rows.filter(({ note }) => note >= firstNote && note < endNote);
     return { title, entries: rows.map((row) => createRowEntry(row, template)) };
   });
-  const gestureEntries = GESTURES.map(([label, description]) => ({
-    labels: [label],
-    description,
-    variants: [],
-  }));
   const tipEntries = template.tips.map((description) => ({
     labels: [],
     description,
@@ -74,25 +80,48 @@ export function createCheatSheet({ template, customButtons }: DawSettings): Chea
   return [
     { title: 'Your buttons', entries: customEntries },
     ...buttonSections,
+    { title: 'Strips', entries: STRIP_BUTTONS.map(createPlainEntry) },
     { title: 'Good to know', entries: tipEntries },
-    { title: 'Gestures', entries: gestureEntries },
+    { title: 'Gestures', entries: GESTURES.map(createPlainEntry) },
   ].filter((section) => section.entries.length > 0);
 }
 
-/** Keeps the entries that contain every word of `query`. */
+/** Keeps the entries that contain every word of `query`, with the closest matches first. */
 export function searchCheatSheet(
   sections: readonly CheatSheetSection[],
   query: string
-): CheatSheetSection[] {
+): readonly CheatSheetSection[] {
+  const queryWords = listWords(query);
   const matchesQuery = createSearchMatcher(query);
-  const isMatch = (title: string, { labels, description, variants }: CheatSheetEntry): boolean => {
-    const variantTexts = variants.flatMap(({ name, text }) => [name, text]);
-    return matchesQuery([title, ...labels, description, ...variantTexts].join(' '));
+  const matchesWordStarts = (text: string): boolean => {
+    const words = listWords(text);
+    return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
   };
+
+  /** 3: words of a label. 2: words of the entry. 1: parts of words. 0: no match. */
+  function getScore(title: string, { labels, description, variants }: CheatSheetEntry): number {
+    const variantTexts = variants.flatMap(({ name, text }) => [name, text]);
+    const text = [title, ...labels, description, ...variantTexts].join(' ');
+    if (!matchesQuery(text)) return 0;
+    if (matchesWordStarts(labels.join(' '))) return 3;
+    return matchesWordStarts(text) ? 2 : 1;
+  }
+
   return sections
-    .map(({ title, entries }) => ({
-      title,
-      entries: entries.filter((entry) => isMatch(title, entry)),
-    }))
-    .filter((section) => section.entries.length > 0);
+    .map(({ title, entries }) => {
+      const matches = entries
+        .map((entry) => ({ entry, score: getScore(title, entry) }))
+        .filter(({ score }) => score > 0)
+        .sort((first, second) => second.score - first.score);
+      return { title, entries: matches.map(({ entry }) => entry), score: matches[0]?.score ?? 0 };
+    })
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score);
+}
+
+function listWords(text: string): string[] {
+  return text
+    .toLowerCase()
+    .split(/[\s/,.]+/)
+    .filter(Boolean);
 }

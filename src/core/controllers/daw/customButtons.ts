@@ -6,6 +6,8 @@ import { type CustomButton, customButtonSchema } from '@/core/document/dawStateS
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { eventSchema } from '@/core/document/eventValidation';
 import { labelSchema } from '@/core/document/fieldSchemas';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import { encodeEventOff } from '../modular/encodeEvent';
 import { getButtonName } from './buttonMap';
 import { updateDawState } from './dawSettings';
 
@@ -31,6 +33,15 @@ export function createCustomButton(
       createEvent(eventId, 'note', { channel: FREE_CHANNEL, number: note, receives: false }),
     ],
   };
+}
+
+/** True when the release of `button` sends something, so the receiver reads how long it is held. */
+export function hasOffMessage({ events }: CustomButton): boolean {
+  const scope = { baseChannel: FREE_CHANNEL, min: 0, max: MAX_7_BIT };
+  return events.some(
+    (event) =>
+      event.sends && (event.trigger === 'release' || encodeEventOff(event, scope).length > 0)
+  );
 }
 
 /** An undefined `button` returns `note` to its function in the template. */

@@ -3,6 +3,7 @@ import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { MAX_7_BIT, SYSEX_START } from '@/core/protocols/midi/messages';
+import { hasDifferentHostPort } from '../hostPort';
 import { createEventPlayer } from '../modular/eventPlayer';
 import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
 import { createIndicatorAnimation } from './animation';
@@ -26,6 +27,7 @@ import {
   type SurfaceIdentity,
 } from '@/core/protocols/mackie/handshake';
 import { createIndicators, type IndicatorReader } from './indicators';
+import { createPointerTracker, type PointerTracker } from './pointerTracker';
 import { createMeters, type MeterReading } from './meters';
 import { FADER_COUNT, getModelId } from '@/core/protocols/mackie/protocol';
 
@@ -34,11 +36,12 @@ export interface DawDevice extends DeviceModel {
   indicators: IndicatorReader;
   faders: FaderControls;
   buttons: ButtonControls;
+  pointers: PointerTracker;
   getMeter: (stripIndex: number) => MeterReading;
   /** The template's layers whose conditions hold now, strongest first. */
   getActiveLayers: () => readonly ButtonLayer[];
-  /** The name of a modifier that a finger or a latch holds, such as "Shift". */
-  getHeldModifierName: () => string | undefined;
+  /** The name of a modifier that a finger or a latch holds, such as "Shift". `notes` limits the search. */
+  getHeldModifierName: (notes?: readonly number[]) => string | undefined;
   /** True from the host's first message on this connection until it goes offline. */
   isHostOnline: () => boolean;
   onHostChange: (listener: () => void) => Unsubscribe;
@@ -46,6 +49,8 @@ export interface DawDevice extends DeviceModel {
   turnJog: (tickCount: number) => void;
   /** Asks the host to resend its state. */
   requestRefresh: () => void;
+  /** The app returned from the background, where it may have missed the host's messages. */
+  handleResume: () => void;
   /** LEDs blink and meters decay, on a timer, only while a listener exists. */
   subscribe: (listener: ReportChange) => Unsubscribe;
 }
@@ -60,6 +65,7 @@ export function createDawDevice(
   let settings = getDawSettings(document);
   let activeLayers: readonly ButtonLayer[] = [];
   let isHostOnline = false;
+  let isPortLost = false;
   const changes = createListeners<[DawPart, number]>();
   const hostChanges = createListeners();
   const serialNumber = createSerialNumber(document.controller.id);
@@ -141,17 +147,22 @@ export function createDawDevice(
     type: 'daw',
     indicators,
     buttons,
+    pointers: createPointerTracker(),
     faders: {
       ...faders,
       touchFader(faderIndex) {
         buttons.preventLatching();
-        faders.touchFader(faderIndex);
+        if (!isPortLost) faders.touchFader(faderIndex);
+      },
+      // A position that cannot reach the host is not shown.
+      moveFader(faderIndex, value) {
+        if (!isPortLost) faders.moveFader(faderIndex, value);
       },
     },
     getMeter: meters.getMeter,
     getActiveLayers: () => activeLayers,
-    getHeldModifierName() {
-      const note = settings.template.modifierNotes.find(hostContext.isButtonHeld);
+    getHeldModifierName(notes = settings.template.modifierNotes) {
+      const note = notes.find(hostContext.isButtonHeld);
       return note === undefined ? undefined : getButtonName(settings.template, note);
     },
     isHostOnline: () => isHostOnline,
@@ -195,17 +206,27 @@ export function createDawDevice(
         nextDocument.daw !== document.daw ||
         nextDocument.controller.templateId !== document.controller.templateId;
       if (isRemapped) releaseAll();
+      if (hasDifferentHostPort(document.controller, nextDocument.controller)) {
+        hostCommands.clearSurface();
+        setHostOnline(false);
+      }
       document = nextDocument;
       settings = getDawSettings(document);
       updateLayers();
       // The host learns a new model id only from a new handshake.
       if (getIdentity().modelId !== previousModelId) requestRefresh();
     },
+    handleResume() {
+      setHostOnline(false);
+      requestRefresh();
+    },
     handleConnect() {
+      isPortLost = false;
       releaseAll();
       requestRefresh();
     },
     handleDisconnect() {
+      isPortLost = true;
       releaseAll();
       meters.clear();
       setHostOnline(false);

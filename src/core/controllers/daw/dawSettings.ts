@@ -3,6 +3,7 @@ import { getDawTemplate } from './dawTemplates';
 import { createDawState, type DawState, type DawTemplateId } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { DEFAULT_UNITY_VALUE, type MackieModel } from '@/core/protocols/mackie/protocol';
+import { getOscEndpoint } from '@/core/runtime/controllerPorts';
 
 const EXTENDER_STEP =
   'This surface is an extender: add it as a Mackie Control Extender (XT), on a port of its own.';
@@ -14,6 +15,7 @@ export interface DawSettings {
   isExtender: boolean;
   unityValue: number;
   customButtons: DawState['customButtons'];
+  hasOscHost: boolean;
 }
 
 export function getDawSettings({ controller, daw }: ControllerDocument): DawSettings {
@@ -24,6 +26,7 @@ export function getDawSettings({ controller, daw }: ControllerDocument): DawSett
     isExtender: daw?.isExtender ?? false,
     unityValue: template.unityValue ?? DEFAULT_UNITY_VALUE,
     customButtons: daw?.customButtons ?? {},
+    hasOscHost: getOscEndpoint(controller) !== undefined,
   };
 }
 

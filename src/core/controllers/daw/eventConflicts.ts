@@ -11,6 +11,7 @@ import {
 } from '@/core/protocols/midi/messages';
 import { encodeEvent } from '../modular/encodeEvent';
 import { getButtonName } from './buttonMap';
+import type { DawSettings } from './dawSettings';
 import {
   FADER_COUNT,
   FADER_TOUCH_BASE_NOTE,
@@ -66,4 +67,13 @@ export function getConflictWarning(
   }
   const input = messages.map((message) => describeInput(message, template)).find(Boolean);
   return input && `Your DAW will read this as ${input}. ${OTHER_CHANNEL_ADVICE}`;
+}
+
+/** A warning for the user when `event` is OSC and the controller has no host to send it to. */
+export function getOscHostWarning(
+  event: ControlEvent,
+  { hasOscHost }: DawSettings
+): string | undefined {
+  if (event.type !== 'osc' || !event.sends || hasOscHost) return undefined;
+  return 'This event is not sent until you turn on OSC and enter a host in Connections.';
 }

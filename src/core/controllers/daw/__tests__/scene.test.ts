@@ -1,57 +1,15 @@
-import { createDawDocument, createTestDaw } from '@tests/mackieHost';
+import { setUpDawSurface } from '@tests/dawSurface';
 import type { DawTemplateId } from '@/core/document/dawStateSchema';
-import { getRectCenter, type Point } from '@/core/surface/geometry';
-import { createPointerRouter, type TouchPhase } from '@/core/surface/pointerRouter';
-import { getDawSettings } from '../dawSettings';
-import { layoutDawSurface } from '../layout/dawLayout';
-import { type DawViewState, INITIAL_VIEW_STATE } from '../layout/elements';
-import { createDawSceneFactory } from '../scene/dawScene';
-import type { DawSceneOptions } from '../scene/sceneContext';
-
-function setUpSurface(options: Partial<DawSceneOptions> = {}, templateId: DawTemplateId = 'logic') {
-  const daw = createTestDaw(templateId);
-  const { device, clock } = daw;
-  const settings = getDawSettings(createDawDocument(templateId));
-  const callbacks = { onOpenAssignment: jest.fn(), onLockedButton: jest.fn() };
-  const router = createPointerRouter();
-  const createScene = createDawSceneFactory({
-    ...{ device, clock, settings, ...callbacks },
-    onChangeView: (change) => (scene = showView(change)),
-    ...options,
-  });
-  function showView(change: Partial<DawViewState>) {
-    const view = { ...INITIAL_VIEW_STATE, ...change };
-    const nextScene = createScene(
-      layoutDawSurface('wide', { width: 1156, height: 745 }, view, settings)
-    );
-    router.setScene(nextScene, clock.getTimeMs());
-    return nextScene;
-  }
-  let scene = showView({});
-
-  const findControl = (label: string) =>
-    scene.controls.find((control) => control.accessibility?.some((part) => part.label === label));
-  const getCenter = (label: string) => getRectCenter(findControl(label)!.frame);
-  const touch = (phase: TouchPhase, point: Point, id = 0) =>
-    router.routeTouches(phase, [{ id, ...point }], clock.getTimeMs());
-  function tapControl(label: string, id = 0) {
-    const center = getCenter(label);
-    touch('down', center, id);
-    touch('up', center, id);
-  }
-  const getVisual = (label: string) => findControl(label)!.getVisual(clock.getTimeMs());
-  return { ...daw, ...callbacks, scene, findControl, getCenter, getVisual, touch, tapControl };
-}
 
 test('grabbing a fader away from its cap sends only the touch', () => {
-  const { touch, getCenter, sentMidi } = setUpSurface();
+  const { touch, getCenter, sentMidi } = setUpDawSurface();
   touch('down', getCenter('Fader 2'));
   expect(sentMidi).toEqual(['90 69 7F']);
 });
 
 test('a drag away from the fader moves it in finer steps', () => {
   const measureDrag = (sidewaysDistance: number) => {
-    const { touch, getCenter, device } = setUpSurface();
+    const { touch, getCenter, device } = setUpDawSurface();
     const { x, y } = getCenter('Fader 1');
     touch('down', { x, y });
     touch('move', { x: x + sidewaysDistance, y: y - 100 });
@@ -65,14 +23,14 @@ test.each([
   ['ardour', 'E0 08 64'],
   ['generic', 'E0 1C 63'],
 ] as const)("a double tap sends %s's 0 dB while touched", (templateId, expectedMessage) => {
-  const { tapControl, sentMidi } = setUpSurface({}, templateId);
+  const { tapControl, sentMidi } = setUpDawSurface({}, templateId);
   tapControl('Fader 1');
   tapControl('Fader 1');
   expect(sentMidi.slice(2)).toEqual(['90 68 7F', expectedMessage, '90 68 00']);
 });
 
 test('a swipe along the Mute row presses each Mute once and nothing between them', () => {
-  const { touch, getCenter, sentMidi } = setUpSurface();
+  const { touch, getCenter, sentMidi } = setUpDawSurface();
   touch('down', getCenter('Mute 1'));
   for (const label of ['Select 1', 'Mute 2', 'Select 2', 'Mute 3']) touch('move', getCenter(label));
   touch('up', getCenter('Mute 3'));
@@ -82,14 +40,14 @@ test('a swipe along the Mute row presses each Mute once and nothing between them
 });
 
 test('tapping a V-pot pushes it', () => {
-  const { tapControl, sentMidi } = setUpSurface();
+  const { tapControl, sentMidi } = setUpDawSurface();
   tapControl('V-pot 3');
   expect(sentMidi).toEqual(['90 22 7F', '90 22 00']);
 });
 
 test('a V-pot drag sends fewer ticks to a host with coarse steps', () => {
   const dragVpot = (templateId: DawTemplateId) => {
-    const { touch, getCenter, sentMidi } = setUpSurface({}, templateId);
+    const { touch, getCenter, sentMidi } = setUpDawSurface({}, templateId);
     const { x, y } = getCenter('V-pot 1');
     touch('down', { x, y });
     touch('move', { x, y: y - 30 });
@@ -99,14 +57,14 @@ test('a V-pot drag sends fewer ticks to a host with coarse steps', () => {
 });
 
 test('a cancelled touch releases a modifier instead of latching it', () => {
-  const { touch, getCenter, sentMidi } = setUpSurface();
+  const { touch, getCenter, sentMidi } = setUpDawSurface();
   touch('down', getCenter('Shift'));
   touch('cancel', getCenter('Shift'));
   expect(sentMidi).toEqual(['90 46 7F', '90 46 00']);
 });
 
 test('a held modifier survives a tab change and relabels and tints the buttons', () => {
-  const { touch, tapControl, getCenter, getVisual, sentMidi } = setUpSurface();
+  const { touch, tapControl, getCenter, getVisual, sentMidi } = setUpDawSurface();
   touch('down', getCenter('Shift'));
   tapControl('Utility tab', 1);
   expect(getVisual('Undo')).toMatchObject({ label: 'Redo', idleColor: '#FF7A33' });
@@ -114,7 +72,7 @@ test('a held modifier survives a tab change and relabels and tints the buttons',
 });
 
 test('a blinking LED alternates every 250 ms', () => {
-  const { receive, clock, getVisual } = setUpSurface();
+  const { receive, clock, getVisual } = setUpDawSurface();
   receive('90 08 01');
   expect(getVisual('Solo 1')).toMatchObject({ isLit: true });
   clock.advance(250);
@@ -122,7 +80,7 @@ test('a blinking LED alternates every 250 ms', () => {
 });
 
 test('a host message invalidates only the control that shows it', () => {
-  const { receive, scene } = setUpSurface();
+  const { receive, scene } = setUpDawSurface();
   const invalidate = jest.fn();
   scene.subscribe(invalidate);
   receive('E2 00 40');
@@ -131,7 +89,7 @@ test('a host message invalidates only the control that shows it', () => {
 
 describe('with the long press', () => {
   test('a button sends on lift', () => {
-    const { touch, getCenter, sentMidi } = setUpSurface({ assignmentGesture: 'longPress' });
+    const { touch, getCenter, sentMidi } = setUpDawSurface({ assignmentGesture: 'longPress' });
     touch('down', getCenter('Click'));
     expect(sentMidi).toEqual([]);
     touch('up', getCenter('Click'));
@@ -139,7 +97,7 @@ describe('with the long press', () => {
   });
 
   test('holding a button opens its assignment and sends nothing', () => {
-    const surface = setUpSurface({ assignmentGesture: 'longPress' });
+    const surface = setUpDawSurface({ assignmentGesture: 'longPress' });
     surface.touch('down', surface.getCenter('Click'));
     surface.clock.advance(600);
     surface.touch('up', surface.getCenter('Click'));
@@ -150,7 +108,7 @@ describe('with the long press', () => {
   test.each(['Mute 1', 'Rewind', 'Shift', 'Up', 'Marker', 'Cycle'])(
     '%s sends on touch-down',
     (label) => {
-      const surface = setUpSurface({ assignmentGesture: 'longPress' });
+      const surface = setUpDawSurface({ assignmentGesture: 'longPress' });
       surface.touch('down', surface.getCenter(label));
       surface.clock.advance(600);
       expect(surface.sentMidi).toHaveLength(1);
@@ -160,14 +118,14 @@ describe('with the long press', () => {
 });
 
 test('Customize mode opens the assignment of a timed button and sends nothing', () => {
-  const { tapControl, onOpenAssignment, sentMidi } = setUpSurface({ assignmentGesture: 'tap' });
+  const { tapControl, onOpenAssignment, sentMidi } = setUpDawSurface({ assignmentGesture: 'tap' });
   tapControl('Play');
   expect(onOpenAssignment.mock.calls).toEqual([[0x5e]]);
   expect(sentMidi).toEqual([]);
 });
 
 test('without the extended maps a function key is locked and the transport works', () => {
-  const { tapControl, onLockedButton, sentMidi } = setUpSurface(
+  const { tapControl, onLockedButton, sentMidi } = setUpDawSurface(
     { hasExtendedButtons: false },
     'generic'
   );
@@ -178,21 +136,21 @@ test('without the extended maps a function key is locked and the transport works
 });
 
 test('without meters a level is not shown', () => {
-  const { receive, scene } = setUpSurface({ showsMeters: false });
+  const { receive, scene } = setUpDawSurface({ showsMeters: false });
   receive('D0 0C');
   const meter = scene.controls.find((control) => control.key === 'meter 0')!;
   expect(meter.getVisual(0)).toMatchObject({ level: 0, isLocked: true });
 });
 
 test('with reduced motion a blinking LED stays lit', () => {
-  const { receive, clock, getVisual } = setUpSurface({ isMotionReduced: true });
+  const { receive, clock, getVisual } = setUpDawSurface({ isMotionReduced: true });
   receive('90 08 01');
   clock.advance(250);
   expect(getVisual('Solo 1')).toMatchObject({ isLit: true });
 });
 
 test("a screen reader's activation of a fader sends 0 dB inside a touch", () => {
-  const { findControl, sentMidi } = setUpSurface();
+  const { findControl, sentMidi } = setUpDawSurface();
   findControl('Fader 1')?.accessibility?.[0]?.activate?.();
   expect(sentMidi).toEqual(['90 68 7F', 'E0 1B 61', '90 68 00']);
 });

@@ -63,6 +63,14 @@ describe('Cheat Sheet', () => {
     ]);
   });
 
+  test.each(DAW_TEMPLATES)('finds Rec for "arm" in $name', ({ id }) => {
+    expect(listEntries(id, 'arm').flatMap(({ labels }) => labels)).toContain('Rec');
+  });
+
+  test('ranks Play above the entries that mention a display', () => {
+    expect(listEntries('logic', 'play')[0].labels).toContain('Play');
+  });
+
   test('leaves out buttons whose function is unknown', () => {
     expect(listEntries('resolve', 'F1')).toEqual([]);
   });

@@ -9,6 +9,8 @@ export const MASTER_WIDTH = 72;
 
 export const ALL_STRIPS = listConsecutive(0, STRIP_COUNT);
 export const TRANSPORT_NOTES = listConsecutive(NOTES.rewind, 5);
+/** The function, view, modifier, automation, utility and mode buttons. */
+const MORE_NOTES = listConsecutive(NOTES.firstFunction, NOTES.rewind - NOTES.firstFunction);
 
 export interface Arrangement {
   /** Back to front. */
@@ -24,7 +26,7 @@ export function createMoreSwitch({ showsMore }: DawViewState): ViewSwitch {
     icon: 'dots-grid',
     look: 'button',
     isSelected: showsMore,
-    hidesModifiers: !showsMore,
+    hiddenNotes: showsMore ? undefined : MORE_NOTES,
     change,
   };
 }

@@ -33,8 +33,8 @@ export interface ViewSwitch {
   icon?: string;
   look: 'button' | 'tab' | 'segment';
   isSelected: boolean;
-  /** The modifiers are behind this switch now, so it names one that is latched. */
-  hidesModifiers?: boolean;
+  /** The buttons that are behind this switch now. It names a latched modifier among them. */
+  hiddenNotes?: readonly number[];
   change: Partial<DawViewState>;
 }
 

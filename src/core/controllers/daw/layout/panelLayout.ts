@@ -53,13 +53,17 @@ function layoutNavigation(rect: Rect): DawElement[] {
   ];
 }
 
+function listTabNotes(tab: PanelTab, omittedNotes: readonly number[]): number[] {
+  return tab === 'Jog' ? [] : NOTES_BY_TAB[tab].filter((note) => !omittedNotes.includes(note));
+}
+
 function layoutTabContent(
   rect: Rect,
   tab: PanelTab,
   omittedNotes: readonly number[]
 ): DawElement[] {
   if (tab === 'Jog') return layoutNavigation(rect);
-  const notes = NOTES_BY_TAB[tab].filter((note) => !omittedNotes.includes(note));
+  const notes = listTabNotes(tab, omittedNotes);
   const fitsFourRows = rect.height >= 2 * TWO_ROW_HEIGHT;
   return layoutButtons(rect, notes, fitsFourRows ? 2 : Math.ceil(notes.length / 2));
 }
@@ -82,6 +86,7 @@ function layoutTabCard(
     accessibilityLabel: `${panelTab} tab`,
     look: 'tab' as const,
     isSelected: panelTab === selectedTab,
+    hiddenNotes: panelTab === selectedTab ? undefined : listTabNotes(panelTab, omittedNotes),
     change: { panelTab },
   }));
   return [

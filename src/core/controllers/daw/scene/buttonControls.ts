@@ -1,29 +1,12 @@
-import type { CancelTimer } from '@/core/common/clock';
-import type { Rect } from '@/core/surface/geometry';
-import { createPressBehavior } from '@/core/surface/pressBehavior';
-import type { PointerBehavior } from '@/core/surface/scene';
-import { isBlinkPhaseLit } from '../animation';
-import { getButtonName, isExtendedButton, isStripButton, isTimedButton } from '../buttonMap';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
-import type { DawDevice } from '../dawDevice';
-import { NOTES, STRIP_COUNT, STRIP_NOTES } from '@/core/protocols/mackie/protocol';
+import { NOTES, STRIP_COUNT } from '@/core/protocols/mackie/protocol';
+import type { Rect } from '@/core/surface/geometry';
+import { isBlinkPhaseLit } from '../animation';
+import { getButtonName, isStripButton } from '../buttonMap';
+import { getOscHostWarning } from '../eventConflicts';
 import { findLayerLabel, getButtonAppearance } from './buttonAppearance';
+import { createButtonInput, isLockedButton } from './buttonInput';
 import type { DawControl, SceneContext } from './sceneContext';
-
-const LONG_PRESS_MS = 500;
-
-interface ButtonInput {
-  behavior: PointerBehavior;
-  /** What a screen reader's activation does. */
-  activate: () => void;
-  /** A finger is down and nothing has been sent yet. */
-  isPending: () => boolean;
-}
-
-export function tapButton({ buttons }: DawDevice, note: number): void {
-  buttons.pressButton(note);
-  buttons.liftButton(note);
-}
 
 /** With reduced motion, a blinking LED stays lit. */
 function isLedLit(
@@ -35,70 +18,16 @@ function isLedLit(
   return state === 'on' || (state === 'blinking' && (isMotionReduced || isBlinkPhaseLit(timeMs)));
 }
 
-function isLockedButton({ settings, hasExtendedButtons }: SceneContext, note: number): boolean {
-  return !hasExtendedButtons && isExtendedButton(note) && !settings.customButtons[note];
-}
-
-/** Runs `onTap` on lift, unless the finger stayed long enough for `onLongPress`. */
-function createTapInput(
-  { clock, invalidate }: SceneContext,
-  key: string,
-  onTap: () => void,
-  onLongPress?: () => void
-): ButtonInput {
-  let isPending = false;
-  let cancelTimer: CancelTimer | undefined;
-  function setPending(nextIsPending: boolean): void {
-    isPending = nextIsPending;
-    invalidate(key);
-  }
-  const behavior = createPressBehavior({
-    onPress() {
-      setPending(true);
-      if (!onLongPress) return;
-      cancelTimer = clock.startTimer(() => {
-        setPending(false);
-        onLongPress();
-      }, LONG_PRESS_MS);
-    },
-    onRelease(reason) {
-      const isTap = isPending && reason === 'lift';
-      cancelTimer?.();
-      setPending(false);
-      if (isTap) onTap();
-    },
-  });
-  return { behavior, activate: onTap, isPending: () => isPending };
-}
-
-function createButtonInput(context: SceneContext, key: string, note: number): ButtonInput {
-  const { device, settings, assignmentGesture } = context;
-  const sendTap = (): void => tapButton(device, note);
-  const openAssignment = (): void => context.onOpenAssignment(note);
-  if (assignmentGesture === 'tap') return createTapInput(context, key, openAssignment);
-  if (isLockedButton(context, note)) return createTapInput(context, key, context.onLockedButton);
-  if (assignmentGesture === 'longPress' && !isTimedButton(settings.template, note)) {
-    return createTapInput(context, key, sendTap, openAssignment);
-  }
-  const behavior = createPressBehavior({
-    onPress: () => device.buttons.pressButton(note),
-    onRelease(reason) {
-      if (reason === 'lift') device.buttons.liftButton(note);
-      else device.buttons.releaseButton(note);
-    },
-    // A swipe along the Rec, Solo or Mute row presses each button that it crosses.
-    glideGroup: note < STRIP_NOTES.select ? `row ${Math.floor(note / STRIP_COUNT)}` : undefined,
-  });
-  return { behavior, activate: sendTap, isPending: () => false };
-}
-
 export function createButtonControl(context: SceneContext, note: number, frame: Rect): DawControl {
   const { device, settings } = context;
   const { template, customButtons } = settings;
   const key = `button ${note}`;
-  const input = createButtonInput(context, key, note);
+  const input = createButtonInput(context, key, note, frame);
   const isLocked = isLockedButton(context, note);
   const customButton = customButtons[note];
+  const oscWarning = customButton?.events
+    .map((event) => getOscHostWarning(event, settings))
+    .find(Boolean);
   // The host's LED belongs to the function that a custom button replaced.
   const followsLed = !customButton;
   const lightsWhileHeld = !followsLed || template.modifierNotes.includes(note);
@@ -116,6 +45,7 @@ export function createButtonControl(context: SceneContext, note: number, frame: 
       kind: 'button',
       style: 'standard',
       ...getButtonAppearance(context, note),
+      detail: oscWarning && 'No host',
       hasIndicator: false,
       isLit: isHeldLit() || (followsLed && isLedLit(context, note, timeMs)),
       isTouched: input.isPending() || device.buttons.isButtonHeld(note),
@@ -125,7 +55,7 @@ export function createButtonControl(context: SceneContext, note: number, frame: 
       {
         label: customButton?.label ?? getButtonName(template, note),
         role: 'switch',
-        hint: isLocked ? 'Needs the DAW expansion' : undefined,
+        hint: isLocked ? 'Needs the DAW expansion' : oscWarning,
         activate: input.activate,
         getState: () => ({
           isChecked: isHeldLit() || (followsLed && device.indicators.getLed(note) !== 'off'),
@@ -141,7 +71,7 @@ export function createTimecodeControl(context: SceneContext, frame: Rect): DawCo
   const { device } = context;
   const { getAssignmentDigits, getTimecodeDigits } = device.indicators;
   const key = 'timecode';
-  const { behavior, activate } = createButtonInput(context, key, NOTES.timeFormat);
+  const { behavior, activate } = createButtonInput(context, key, NOTES.timeFormat, frame);
   const assignmentWidth = frame.width / 5;
   return {
     key,

@@ -30,6 +30,9 @@ const DEFAULT_OPTIONS: DawSceneOptions = {
   onLockedButton: () => undefined,
 };
 
+/** These have no assignment, and must not change the mix in Customize mode. */
+const CONTINUOUS_KINDS: readonly DawElement['kind'][] = ['fader', 'vpot', 'jog'];
+
 function createControl(context: SceneContext, element: DawElement): DawControl {
   const { frame } = element;
   const createDecoration = (visual: DawVisual): DawControl => ({
@@ -66,6 +69,28 @@ function createControl(context: SceneContext, element: DawElement): DawControl {
   }
 }
 
+/** Keeps the touch area of `control`, so that a touch on it does not reach a nearby button. */
+function disableControl(control: DawControl): DawControl {
+  return {
+    ...control,
+    behavior: { begin: () => undefined },
+    accessibility: control.accessibility?.map(({ label, role, getState }) => ({
+      label,
+      role,
+      getState,
+    })),
+  };
+}
+
+function createInteractiveControl(context: SceneContext, element: DawElement): DawControl {
+  const control = createControl(context, element);
+  if (!control.behavior) return control;
+  if (context.assignmentGesture === 'tap' && CONTINUOUS_KINDS.includes(element.kind)) {
+    return disableControl(control);
+  }
+  return { ...control, behavior: context.device.pointers.trackBehavior(control.behavior) };
+}
+
 /** The keys of the controls to redraw, by device part and index. */
 function indexKeysBySource(controls: readonly DawControl[]): Map<DawPart, string[][]> {
   const keysByPart = new Map<DawPart, string[][]>();
@@ -95,7 +120,10 @@ export function createDawSceneFactory(
     controlsByElement = new Map(
       elements.map((element) => {
         const signature = JSON.stringify(element);
-        return [signature, previousControls.get(signature) ?? createControl(context, element)];
+        return [
+          signature,
+          previousControls.get(signature) ?? createInteractiveControl(context, element),
+        ];
       })
     );
     const controls = [...controlsByElement.values()];

@@ -5,7 +5,7 @@ import {
   createTickAccumulator,
 } from '@/core/surface/tickBehavior';
 import { RING_LED_COUNT, VPOT_PUSH_BASE_NOTE } from '@/core/protocols/mackie/protocol';
-import { tapButton } from './buttonControls';
+import { tapButton } from './buttonInput';
 import type { DawControl, SceneContext } from './sceneContext';
 
 /** A drag of this many behavior ticks sends the template's `vpotTickCount`. */

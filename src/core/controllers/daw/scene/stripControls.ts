@@ -1,6 +1,7 @@
 import { MAX_14_BIT } from '@/core/protocols/midi/messages';
 import { getFaderGeometry } from '@/core/surface/faderGeometry';
 import type { Rect } from '@/core/surface/geometry';
+import { createResumableBehavior } from '@/core/surface/resumableBehavior';
 import { createFaderBehavior } from '@/core/surface/sliderBehavior';
 import { MASTER_FADER_INDEX, MAX_METER_LEVEL, STRIP_NOTES } from '@/core/protocols/mackie/protocol';
 import { STATE_COLORS } from './buttonAppearance';
@@ -27,6 +28,13 @@ export function createFaderControl(
     faders.moveFader(index, value);
     faders.releaseFader(index);
   }
+  const dragBehavior = createFaderBehavior(geometry, {
+    getPosition,
+    setPosition: (position) => faders.moveFader(index, position * MAX_14_BIT),
+    onTouch: () => faders.touchFader(index),
+    onDoubleTap: () => faders.moveFader(index, unityValue),
+    onRelease: () => faders.releaseFader(index),
+  });
   return {
     key: `fader ${index}`,
     frame: frames.frame,
@@ -35,13 +43,7 @@ export function createFaderControl(
       ['fader', index],
       ['color', index],
     ],
-    behavior: createFaderBehavior(geometry, {
-      getPosition,
-      setPosition: (position) => faders.moveFader(index, position * MAX_14_BIT),
-      onTouch: () => faders.touchFader(index),
-      onDoubleTap: () => faders.moveFader(index, unityValue),
-      onRelease: () => faders.releaseFader(index),
-    }),
+    behavior: createResumableBehavior(dragBehavior, () => !faders.isFaderTouched(index)),
     getVisual: () => ({
       kind: 'fader',
       style: 'standard',

@@ -9,17 +9,18 @@ export function createViewSwitchControl(
   viewSwitch: ViewSwitch,
   frame: Rect
 ): DawControl {
-  const { label, accessibilityLabel = label, icon, look, isSelected, hidesModifiers } = viewSwitch;
+  const { label, accessibilityLabel = label, icon, look, isSelected, hiddenNotes } = viewSwitch;
   const { color, modifierNotes } = settings.template;
   const activate = (): void => onChangeView(viewSwitch.change);
+  const hiddenModifierNotes = modifierNotes.filter((note) => hiddenNotes?.includes(note));
   const getModifierText = (): string | undefined => {
-    const name = hidesModifiers ? device.getHeldModifierName() : undefined;
+    const name = device.getHeldModifierName(hiddenModifierNotes);
     return name && `${name} on`;
   };
 
   function getVisual(): DawVisual {
-    if (look !== 'button') return { kind: look, label, color, isSelected };
     const modifierText = getModifierText();
+    if (look !== 'button' && !modifierText) return { kind: look, label, color, isSelected };
     return {
       kind: 'button',
       style: 'standard',
@@ -36,7 +37,7 @@ export function createViewSwitchControl(
   return {
     key: `view ${accessibilityLabel}`,
     frame,
-    sources: hidesModifiers ? modifierNotes.map((note) => ['button', note] as const) : [],
+    sources: hiddenModifierNotes.map((note) => ['button', note] as const),
     behavior: createPressBehavior({ onPress: activate }),
     getVisual,
     accessibility: [
