@@ -22,6 +22,7 @@ const createPlatformProject = (platform) => ({
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   setupFilesAfterEnv: [
     '<rootDir>/tests/setup/failOnConsole.js',
+    '<rootDir>/tests/setup/failOnSecondModal.js',
     '<rootDir>/tests/setup/mockNativeLibraries.js',
     '<rootDir>/tests/setup/mockPreviewQueue.js',
     '<rootDir>/tests/setup/mockSurfaceFonts.js',

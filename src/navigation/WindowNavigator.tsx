@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ToastOutlet } from '@/components/notices/ToastOutlet';
+import { SheetOutlet } from '@/components/sheets/SheetOutlet';
 import { StorageBanner } from '@/components/StorageBanner';
 import { ReducedMotionContext, useSystemReducedMotion } from '@/hooks/useIsMotionReduced';
 import { ConnectionSetupScreen } from '@/screens/ConnectionSetup/ConnectionSetupScreen';
@@ -41,28 +42,34 @@ export function WindowNavigator({ initialState }: { initialState?: InitialState 
     <ReducedMotionContext value={isMotionReduced}>
       <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
         <ToastOutlet>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="NewController" component={NewControllerScreen} />
-            <Stack.Screen
-              name="Surface"
-              component={SurfaceScreen}
-              options={TOUCH_SURFACE_OPTIONS}
-            />
-            <Stack.Screen name="Editor" component={EditorScreen} options={TOUCH_SURFACE_OPTIONS} />
-            <Stack.Screen name="Presets" component={PresetsScreen} />
-            <Stack.Screen name="Notes" component={NotesScreen} />
-            <Stack.Screen name="TemplateSettings" component={TemplateSettingsScreen} />
-            <Stack.Screen name="ControllerConnections" component={ControllerConnectionsScreen} />
-            <Stack.Screen name="ConnectionSetup" component={ConnectionSetupScreen} />
-            <Stack.Screen name="Monitor" component={MonitorScreen} />
-            <Stack.Screen name="Upgrade" component={UpgradeScreen} />
-            <Stack.Screen name="Guide" component={GuideScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="Licenses" component={LicensesScreen} />
-          </Stack.Navigator>
-          <LinkHandler />
-          <InvitationPrompt />
+          <SheetOutlet>
+            <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="NewController" component={NewControllerScreen} />
+              <Stack.Screen
+                name="Surface"
+                component={SurfaceScreen}
+                options={TOUCH_SURFACE_OPTIONS}
+              />
+              <Stack.Screen
+                name="Editor"
+                component={EditorScreen}
+                options={TOUCH_SURFACE_OPTIONS}
+              />
+              <Stack.Screen name="Presets" component={PresetsScreen} />
+              <Stack.Screen name="Notes" component={NotesScreen} />
+              <Stack.Screen name="TemplateSettings" component={TemplateSettingsScreen} />
+              <Stack.Screen name="ControllerConnections" component={ControllerConnectionsScreen} />
+              <Stack.Screen name="ConnectionSetup" component={ConnectionSetupScreen} />
+              <Stack.Screen name="Monitor" component={MonitorScreen} />
+              <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+              <Stack.Screen name="Guide" component={GuideScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="Licenses" component={LicensesScreen} />
+            </Stack.Navigator>
+            <LinkHandler />
+            <InvitationPrompt />
+          </SheetOutlet>
         </ToastOutlet>
         <StorageBanner />
       </NavigationContainer>

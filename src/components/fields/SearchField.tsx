@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'rea
 import { FontScaleLimitContext } from '@/hooks/useFontScale';
 import { fontFamilies, palette, radii, sizes } from '@/theme/tokens';
 import { fieldStyles } from './FieldFrame';
+import { useTypedText } from './useTypedText';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 
@@ -24,6 +25,7 @@ export function SearchField({
   style,
 }: SearchFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useTypedText(value, onChange);
   return (
     <View style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focusedBox, style]}>
       <Icon name="magnify" size={20} color={palette.textTertiary} />
@@ -40,8 +42,7 @@ export function SearchField({
         placeholderTextColor={palette.textTertiary}
         returnKeyType="search"
         selectionColor={palette.accent}
-        value={value}
-        onChangeText={onChange}
+        {...textProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[fieldStyles.input, styles.input]}

@@ -11,6 +11,7 @@ import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'rea
 import { fontFamilies, fontScaleLimits, palette } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { FieldFrame, type FieldFrameProps, fieldStyles } from './FieldFrame';
+import { useTypedText } from './useTypedText';
 
 export interface TextFieldProps
   extends FieldFrameProps, Omit<TextInputProps, 'style' | 'value' | 'onChange' | 'onBlur'> {
@@ -45,6 +46,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useTypedText(value, onChange);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }), []);
 
@@ -76,8 +78,7 @@ export function TextField({
             placeholderTextColor={palette.textPlaceholder}
             selectionColor={palette.accent}
             {...inputProps}
-            value={value}
-            onChangeText={onChange}
+            {...textProps}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);

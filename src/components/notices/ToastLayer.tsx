@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useContext, useEffect, useId } from 'react';
+import { createContext, type ReactElement, useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,10 +8,7 @@ import { NoticeBanner, type NoticeBannerProps } from './NoticeBanner';
 
 export interface ToastLayerState {
   banner: NoticeBannerProps | undefined;
-  /** The layer of the sheet that opened last. Undefined while no sheet is open. */
-  topSheetId: string | undefined;
-  /** Returns a function that unregisters the sheet. */
-  registerSheet: (sheetId: string) => () => void;
+  setIsSheetOpen: (isOpen: boolean) => void;
 }
 
 export const ToastLayerContext = createContext<ToastLayerState | undefined>(undefined);
@@ -36,12 +33,14 @@ export function ToastLayer({ banner, edge }: ToastLayerProps): ReactElement {
   );
 }
 
-/** A native modal covers the window's toast, so the top sheet draws it, clear of its own buttons. */
+/** A native modal covers the window's toast, so the modal draws it, clear of a sheet's buttons. */
 export function SheetToastLayer(): ReactElement | null {
-  const sheetId = useId();
-  const { banner, topSheetId, registerSheet } = useContext(ToastLayerContext) ?? {};
-  useEffect(() => registerSheet?.(sheetId), [registerSheet, sheetId]);
-  return banner && topSheetId === sheetId ? <ToastLayer banner={banner} edge="top" /> : null;
+  const { banner, setIsSheetOpen } = useContext(ToastLayerContext) ?? {};
+  useEffect(() => {
+    setIsSheetOpen?.(true);
+    return () => setIsSheetOpen?.(false);
+  }, [setIsSheetOpen]);
+  return banner ? <ToastLayer banner={banner} edge="top" /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { announceText } from '@/hooks/useAnnouncement';
 import { type ShowToast, ToastContext, type ToastOptions } from '@/hooks/useToast';
@@ -8,18 +8,19 @@ import { ToastLayer, ToastLayerContext } from './ToastLayer';
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;
 
+/** react-native-web cannot detect one, and always reports true. */
+async function detectScreenReader(): Promise<boolean> {
+  return Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
+}
+
 /** Provides `useToast` to one window, and draws its toast while no sheet is open. */
 export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<ToastOptions & { message: string }>();
-  const [sheetIds, setSheetIds] = useState<readonly string[]>([]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const showToast = useCallback<ShowToast>(
     (message, options) => setToast({ message, ...options }),
     []
   );
-  const registerSheet = useCallback((sheetId: string) => {
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
-  }, []);
   const action = toast?.action;
   const isDismissible = action !== undefined || toast?.tone === 'error';
 
@@ -28,6 +29,8 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
     announceText(toast.message);
     const durationMs = isDismissible ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(() => setToast(undefined), durationMs);
+    // A screen reader's user needs unlimited time to reach the button (WCAG 2.2.1).
+    if (toast.action) void detectScreenReader().then((isOn) => isOn && clearTimeout(timer));
     return () => clearTimeout(timer);
   }, [toast, isDismissible]);
 
@@ -36,7 +39,6 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
     action?.onPress();
   }
 
-  const topSheetId = sheetIds.at(-1);
   const banner = toast && {
     ...toast,
     // The banner mounts again when a sheet opens or closes.
@@ -47,10 +49,8 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       <View style={styles.container}>
-        <ToastLayerContext value={{ banner, topSheetId, registerSheet }}>
-          {children}
-        </ToastLayerContext>
-        {banner && topSheetId === undefined && <ToastLayer banner={banner} edge="bottom" />}
+        <ToastLayerContext value={{ banner, setIsSheetOpen }}>{children}</ToastLayerContext>
+        {banner && !isSheetOpen && <ToastLayer banner={banner} edge="bottom" />}
       </View>
     </ToastContext>
   );

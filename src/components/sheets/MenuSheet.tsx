@@ -8,7 +8,7 @@ import { palette } from '@/theme/tokens';
 import { Icon, type IconGlyphName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { ModalSheet, type ModalSheetProps } from './ModalSheet';
-import { runAfterSheetCloses } from './runAfterSheetCloses';
+import { useAfterSheetCloses } from './useAfterSheetCloses';
 
 export interface SheetMenuItem {
   label: string;
@@ -19,7 +19,7 @@ export interface SheetMenuItem {
   isChecked?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  /** Runs shortly after the sheet has closed, so it may open another sheet. */
+  /** Runs after the sheet has closed, so it may open a share sheet or a picker. */
   onSelect: () => void;
 }
 
@@ -35,6 +35,7 @@ const MAX_SHORT_COLUMN_LENGTH = 5;
 
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElement {
   const requireFeature = useFeatureGate();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   const shownItems = items.filter((item) => item !== false);
   const hasTwoColumns = isShort && shownItems.length > MAX_SHORT_COLUMN_LENGTH;

@@ -1,47 +1,35 @@
-import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { type ReactElement, useId, useLayoutEffect } from 'react';
 
-import { FontScaleLimitContext } from '@/hooks/useFontScale';
 import { useIsScreenCovered } from '@/hooks/useIsScreenCovered';
-import { fontScaleLimits } from '@/theme/tokens';
+import { useForwardedContexts } from './forwardedContexts';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
-import { SheetToastLayer } from '@/components/notices/ToastLayer';
+import { useSheetStack } from './sheetStack';
 
 export interface ModalSheetProps extends SheetPanelProps {
   isVisible: boolean;
 }
 
-const ORIENTATIONS = [
-  'portrait',
-  'portrait-upside-down',
-  'landscape-left',
-  'landscape-right',
-] as const;
+function SheetPortal(props: SheetPanelProps): null {
+  const { title, onClose } = props;
+  const { setSheet, removeSheet } = useSheetStack().getState();
+  const id = useId();
+  const content = useForwardedContexts(<SheetPanel {...props} />);
+  useLayoutEffect(
+    () => setSheet({ id, title, onClose, content }),
+    [setSheet, id, title, onClose, content]
+  );
+  useLayoutEffect(() => () => removeSheet(id), [removeSheet, id]);
+  return null;
+}
 
 /**
- * A bottom sheet in compactPortrait, otherwise a centered or side sheet.
+ * A bottom sheet in compactPortrait, otherwise a centered or side sheet. The window's `SheetOutlet`
+ * shows it above the sheets that opened earlier, whether it is rendered inside or beside them.
  *
- * A modal covers every screen, so the sheet unmounts its children while another screen (such as
- * Upgrade) covers its own: keep form state above the sheet. iOS presents one sibling modal at a
- * time, so a sheet that opens over another must be rendered inside it.
+ * A sheet covers every screen, so it unmounts its children while another screen (such as Upgrade)
+ * covers its own: keep form state above the sheet.
  */
 export function ModalSheet({ isVisible, ...panelProps }: ModalSheetProps): ReactElement | null {
   const isScreenCovered = useIsScreenCovered();
-  if (!isVisible || isScreenCovered) return null;
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panelProps.title}
-      supportedOrientations={[...ORIENTATIONS]}
-      onRequestClose={panelProps.onClose}
-    >
-      {/* A sheet that a header's button opens must not inherit the header's limit. */}
-      <FontScaleLimitContext value={fontScaleLimits.content}>
-        <SheetPanel {...panelProps} />
-      </FontScaleLimitContext>
-      <SheetToastLayer />
-    </Modal>
-  );
+  return isVisible && !isScreenCovered ? <SheetPortal {...panelProps} /> : null;
 }

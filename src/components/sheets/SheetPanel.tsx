@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -95,8 +95,7 @@ export function SheetPanel({
   );
 
   return (
-    // An Android modal is a separate native window, which needs its own gesture root.
-    <GestureHandlerRootView style={styles.fill}>
+    <>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
@@ -141,7 +140,7 @@ export function SheetPanel({
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+    </>
   );
 }
 

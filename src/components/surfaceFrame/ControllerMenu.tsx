@@ -8,7 +8,7 @@ import { useFeatureGate } from '@/hooks/useFeature';
 import { spacing } from '@/theme/tokens';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { runAfterSheetCloses } from '@/components/sheets/runAfterSheetCloses';
+import { useAfterSheetCloses } from '@/components/sheets/useAfterSheetCloses';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import type { SurfaceAction } from './surfaceActions';
 import { SwitcherRow } from './SwitcherRow';
@@ -31,6 +31,7 @@ export function ControllerMenu({
   const { windows } = useAppContext().services;
   const { controller, isLocked, switchController, openBeside } = useSurfaceSession();
   const navigation = useAppNavigation();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const requireFeature = useFeatureGate();
 
   const connectionsAction: SurfaceAction = {

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Edge } from 'react-native-safe-area-context';
 
+import { forwardToSheets } from '@/components/sheets/forwardedContexts';
 import type { Controller } from '@/core/document/documentSchema';
 
 /** One controller as one pane of one window shows it. */
@@ -23,7 +24,9 @@ export interface SurfaceSession {
   close: () => void;
 }
 
-export const SurfaceSessionContext = createContext<SurfaceSession | undefined>(undefined);
+export const SurfaceSessionContext = forwardToSheets(
+  createContext<SurfaceSession | undefined>(undefined)
+);
 
 export function useSurfaceSession(): SurfaceSession {
   const session = useContext(SurfaceSessionContext);

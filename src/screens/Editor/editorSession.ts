@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
+import { forwardToSheets } from '@/components/sheets/forwardedContexts';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import {
   type CanvasController,
@@ -41,7 +42,9 @@ export interface EditorSession extends SessionStore {
   runInsert: (edit: LayoutEdit) => void;
 }
 
-export const EditorSessionContext = createContext<EditorSession | undefined>(undefined);
+export const EditorSessionContext = forwardToSheets(
+  createContext<EditorSession | undefined>(undefined)
+);
 
 export function useEditorSession(): EditorSession {
   const session = useContext(EditorSessionContext);

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { runAfterSheetCloses } from '@/components/sheets/runAfterSheetCloses';
+import { useAfterSheetCloses } from '@/components/sheets/useAfterSheetCloses';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
 import type { Preset } from '@/core/document/documentSchema';
@@ -37,6 +37,7 @@ export function PresetListSheet({
 }: PresetListSheetProps): ReactElement {
   const { isLocked } = useSurfaceSession();
   const requireFeature = useFeatureGate();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const freeSlot = findFreeSlot(presets);
 
   function openDialog(dialog: PresetDialog): void {

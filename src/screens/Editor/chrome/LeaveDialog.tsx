@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { runAfterSheetCloses } from '@/components/sheets/runAfterSheetCloses';
+import { useAfterSheetCloses } from '@/components/sheets/useAfterSheetCloses';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { palette, spacing } from '@/theme/tokens';
@@ -17,6 +17,7 @@ export function LeaveDialog({ saveFlow }: { saveFlow: SaveFlow }): ReactElement 
   const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
   const discardDraft = useAppStore('editor', (state) => state.discardDraft);
   const navigation = useAppNavigation();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const [leaveAction, setLeaveAction] = useState<NavigationAction>();
   const closeDialog = (): void => setLeaveAction(undefined);
 
