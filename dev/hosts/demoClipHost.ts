@@ -101,10 +101,13 @@ export const createDemoClipHost: CreateHost = (clock, send) => {
 
   function startSession(): void {
     isDeviceFound = true;
+    isSessionShown = true;
     cancelTimer();
+    sentLights.clear();
     send(encodeCommand(COMMAND_IDS.dawMode, [1]));
     showMixerPage(undefined);
     send(parseHex('FA'));
+    tickCount = 0;
     nextTickMs = clock.getTimeMs();
     sendDueTicks();
   }
@@ -145,10 +148,9 @@ export const createDemoClipHost: CreateHost = (clock, send) => {
 
   return {
     receive(message) {
-      if (!isDeviceFound) {
-        if (message.join() === IDENTITY_REPLY.join()) startSession();
-        return;
-      }
+      // As in Bitwig's extension, every inquiry reply repeats the handshake.
+      if (message.join() === IDENTITY_REPLY.join()) return startSession();
+      if (!isDeviceFound) return;
       const [, number = 0, value = 0] = message;
       const type = getMessageType(message);
       const channel = getMessageChannel(message);

@@ -1,6 +1,6 @@
 import { createDawDevice } from '@/core/controllers/daw/dawDevice';
 import { NOTES } from '@/core/protocols/mackie/protocol';
-import { tapButton } from '@/core/controllers/daw/scene/buttonControls';
+import { tapButton } from '@/core/controllers/daw/scene/buttonInput';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
 import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
 import { createDawDocument } from '@tests/mackieHost';

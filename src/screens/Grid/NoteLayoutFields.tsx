@@ -4,7 +4,11 @@ import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { MAX_OCTAVE, MIN_OCTAVE, type NoteSettings } from '@/core/document/gridStateSchema';
-import { getBaseNote, getRootPitchClass } from '@/core/controllers/grid/noteLayouts';
+import {
+  getBaseNote,
+  getRootChanges,
+  getRootPitchClass,
+} from '@/core/controllers/grid/noteLayouts';
 import { GRID_INDICES } from '@/core/protocols/launchpad/protocol';
 import { SCALES } from '@/core/controllers/grid/scales';
 import { formatNoteName, PITCH_CLASS_NAMES } from '@/core/protocols/midi/noteNames';
@@ -57,7 +61,7 @@ export function NoteLayoutFields({ settings, onChange }: NoteFieldsProps): React
           options={ROOT_OPTIONS}
           value={getRootPitchClass(settings)}
           style={formStyles.cell}
-          onChange={(transposition) => onChange({ transposition })}
+          onChange={(pitchClass) => onChange(getRootChanges(settings, pitchClass))}
         />
         <SelectField
           label="Scale"

@@ -21,6 +21,7 @@ export interface BeatClock {
   getBeatPosition: (timeMs: number) => number;
   /** Beats per minute; undefined until a beat of MIDI clock has arrived. */
   getTempo: () => number | undefined;
+  resetTempo: () => void;
 }
 
 export function createBeatClock(clock: Clock): BeatClock {
@@ -71,5 +72,10 @@ export function createBeatClock(clock: Clock): BeatClock {
     getBeatPosition: (timeMs) =>
       anchorBeat + Math.max(0, timeMs - anchorMs) / (measuredBeatMs ?? 500),
     getTempo: () => measuredBeatMs && 60_000 / measuredBeatMs,
+    resetTempo() {
+      samples = [];
+      lastTick = { index: 0, timeMs: -Infinity };
+      measuredBeatMs = undefined;
+    },
   };
 }

@@ -4,29 +4,37 @@ import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import {
   areNoteSettingsEqual,
-  type BillboardContent,
+  billboardContentSchema,
   DEFAULT_NOTE_SETTINGS,
   type NoteSettings,
   noteSettingsSchema,
 } from '@/core/document/gridStateSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { SYSEX_START } from '@/core/protocols/midi/messages';
+import { decodeHostMessage } from '@/core/protocols/launchpad/decoder';
 import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
+import { hasDifferentHostPort } from '../hostPort';
+import { applyHostMessage } from './applyHostMessage';
 import { type BeatClock, createBeatClock } from './beatClock';
-import { getPadsPerSecond } from './billboardText';
-import { decodeChannelMessage } from './decodeChannelMessage';
-import { decodeSysex } from './decodeSysex';
+import { type BillboardPlayer, createBillboardPlayer } from './billboardPlayer';
 import { createGridInput, type GridInput } from './gridInput';
 import {
   createGridDeviceState,
   getNoteChannel,
   isDrumRackShown,
   type GridDeviceState,
+  markHostUnconfirmed,
+  selectLayout,
   setDawMode,
-  setProgrammerMode,
+  setUserProgrammerMode,
 } from './gridState';
+import { forgetHostMode } from './mixerMode';
 import { getPadNote } from './noteLayouts';
-import { isInstrumentLayout, type LayoutName, PAD_IDS } from '@/core/protocols/launchpad/protocol';
+import {
+  IDENTITY_REPLY,
+  isInstrumentLayout,
+  type LayoutName,
+  PAD_IDS,
+} from '@/core/protocols/launchpad/protocol';
 import { createTextScroller, type TextScroller } from './textScroller';
 
 /** The state that decides which controls and cards are shown. Lighting and clock never change it. */
@@ -34,6 +42,8 @@ export interface GridSnapshot {
   layout: LayoutName;
   isMixer: boolean;
   hasHost: boolean;
+  /** The pads show what a host drew before an interruption, and it has not drawn since. */
+  isUnconfirmed: boolean;
   hasDrumRack: boolean;
   areFadersHorizontal: boolean;
   scrollingText: string | undefined;
@@ -42,12 +52,15 @@ export interface GridSnapshot {
   hasNotePort: boolean;
 }
 
-export interface GridDevice extends DeviceModel, GridInput {
+export interface GridDevice extends DeviceModel, GridInput, BillboardPlayer {
   type: 'grid';
   state: Readonly<GridDeviceState>;
   beatClock: Omit<BeatClock, 'receive'>;
   scroller: Omit<TextScroller, 'start' | 'update'>;
-  startBillboard: (content: BillboardContent) => void;
+  /** Sends the inquiry reply, on which some hosts repeat their handshake. The protocol has no request. */
+  requestRefresh: () => void;
+  /** The app returned from the background, where it may have missed the host's messages. */
+  handleResume: () => void;
   setProgrammerMode: (isOn: boolean) => void;
   /** Returns the same object until one of its fields changes. */
   getSnapshot: () => GridSnapshot;
@@ -61,7 +74,11 @@ export interface GridDevice extends DeviceModel, GridInput {
 }
 
 /** The note settings as the buttons and the host left them, and the saved ones that they changed. */
-const liveStateSchema = z.object({ current: noteSettingsSchema, saved: noteSettingsSchema });
+const liveStateSchema = z.object({
+  current: noteSettingsSchema,
+  saved: noteSettingsSchema,
+  lastBillboard: billboardContentSchema.optional(),
+});
 
 function getSavedNoteSettings({ grid }: ControllerDocument): NoteSettings {
   return grid?.noteSettings ?? DEFAULT_NOTE_SETTINGS;
@@ -103,6 +120,7 @@ export function createGridDevice(
       areFadersHorizontal,
       noteSettings,
       hasNotePort,
+      isUnconfirmed: state.hasMissedMessages && !hasHost,
       hasDrumRack: isDrumRackShown(state),
       scrollingText: scroller.getText(),
       noteChannel: getNoteChannel(state),
@@ -123,6 +141,7 @@ export function createGridDevice(
     const hasNewNotes = nextPadNotes.some((note, index) => note !== padNotes[index]);
     if (isCovered || hasNewNotes || hasChanged('noteChannel')) releaseHolds(holds.pads);
     if (isCovered || state.faders !== faders) releaseHolds(holds.faders);
+    if (previous.hasHost && !next.hasHost) beatClock.resetTempo();
     padNotes = nextPadNotes;
     faders = state.faders;
     if ((Object.keys(next) as (keyof GridSnapshot)[]).some(hasChanged)) {
@@ -148,11 +167,15 @@ export function createGridDevice(
     },
   };
   const sendReply = (message: Uint8Array): void => context.midi.send([message]);
-  const sysexTarget = { ...changes, state, scroller, sendReply };
+  const messageTarget = { ...changes, state, scroller, sendReply };
   const isTextShown = (): boolean => scroller.getText() !== undefined;
+  const input = createGridInput({ ...changes, state, context, holds, isTextShown });
+  const requestRefresh = (): void => sendReply(IDENTITY_REPLY);
 
   return {
-    ...createGridInput({ ...changes, state, context, holds, isTextShown }),
+    ...input,
+    ...createBillboardPlayer(scroller, state),
+    requestRefresh,
     type: 'grid',
     state,
     beatClock,
@@ -163,12 +186,8 @@ export function createGridDevice(
     onFaderChange: faderChanges.subscribe,
     onRedraw: redraws.subscribe,
     onBeat: beats.subscribe,
-    startBillboard({ text, speed, color, look, loop }) {
-      const padsPerSecond = getPadsPerSecond(speed);
-      scroller.start({ text, color, look, padsPerSecond, isLooping: loop });
-    },
     setProgrammerMode(isOn) {
-      setProgrammerMode(state, isOn);
+      setUserProgrammerMode(state, isOn);
       markAll();
     },
     setDocument(nextDocument) {
@@ -177,39 +196,55 @@ export function createGridDevice(
       if (noteSettings !== getSavedNoteSettings(document)) {
         state.noteSettings = noteSettings;
       }
-      if (nextDocument.controller.midiInPort !== document.controller.midiInPort) {
+      if (hasDifferentHostPort(document.controller, nextDocument.controller)) {
         // Another port has another host, which has drawn nothing yet.
         setDawMode(state, false);
-        state.layout = 'session';
+        selectLayout(state, 'session');
+        beatClock.resetTempo();
       }
       state.hasNotePort = hasOwnNotePort(nextDocument.controller);
       document = nextDocument;
       markAll();
     },
-    getLiveState: () => ({ current: state.noteSettings, saved: getSavedNoteSettings(document) }),
+    getLiveState: () => ({
+      current: state.noteSettings,
+      saved: getSavedNoteSettings(document),
+      lastBillboard: state.lastBillboard,
+    }),
     restoreLiveState(liveState) {
       const { data } = liveStateSchema.safeParse(liveState);
+      state.lastBillboard = data?.lastBillboard;
       // An edit that was saved after `liveState` was stored is the newer of the two.
       if (!data || !areNoteSettingsEqual(data.saved, getSavedNoteSettings(document))) return;
       state.noteSettings = data.current;
       markAll();
     },
     receiveMidi(message) {
-      const status = message[0] ?? 0;
-      if (status < SYSEX_START) decodeChannelMessage(state, message, changes);
-      else if (status === SYSEX_START) decodeSysex(message, sysexTarget);
+      const hostMessage = decodeHostMessage(message);
+      if (hostMessage) applyHostMessage(hostMessage, messageTarget);
       else if (beatClock.receive(message)) beats.emit();
-      if (state.hasHost !== snapshot.hasHost) markAll();
+      if (state.hasHost !== snapshot.hasHost || state.isMixer !== snapshot.isMixer) markAll();
+      if (state.toggleRepeat === 'due') {
+        state.toggleRepeat = 'used';
+        input.selectMode('mixer');
+      }
     },
     handleConnect() {
       state.isInterrupted = false;
+      if (snapshot.isUnconfirmed) requestRefresh();
       redraws.emit();
     },
-    // The host's state is kept, because a host may not repeat its handshake after a loss.
     handleDisconnect() {
       state.isInterrupted = true;
-      state.receivedNotes.fill(0);
+      markHostUnconfirmed(state);
+      forgetHostMode(state);
+      beatClock.resetTempo();
       markAll();
+    },
+    handleResume() {
+      markHostUnconfirmed(state);
+      markAll();
+      requestRefresh();
     },
     releaseAll: () => Object.values(holds).forEach(releaseHolds),
     // On a channel of the DAW protocol, a host could read Panic's CCs as buttons or faders.

@@ -1,8 +1,9 @@
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { encodeControlChange, encodeNoteOn, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { DeviceContext } from '@/core/runtime/DeviceModel';
-import type { ChangeSink } from './decodeChannelMessage';
+import type { ChangeSink } from './applyHostMessage';
 import {
+  disarmToggleRepeat,
   getNoteChannel,
   getRegisterByte,
   isDrumRackShown,
@@ -10,7 +11,7 @@ import {
   selectLayout,
 } from './gridState';
 import { getLocalButton } from './localButtons';
-import { applySessionPress } from './mixerMode';
+import { applySessionPress, forgetHostMode } from './mixerMode';
 import { applyVelocityCurve, getPadNote } from './noteLayouts';
 import {
   DAW_CHANNELS,
@@ -42,7 +43,6 @@ interface InputDependencies extends ChangeSink {
   /** The pads, buttons and faders that are down. */
   holds: Record<'pads' | 'buttons' | 'faders', Set<Hold>>;
   isTextShown: () => boolean;
-  markAll: () => void;
 }
 
 function trackHold(holds: Set<Hold>, onRelease: () => void): Hold {
@@ -95,7 +95,11 @@ export function createGridInput(dependencies: InputDependencies): GridInput {
 
   /** The layout changes before the CC is sent, so that the host's readback sees the new one. */
   function applyModeButton(buttonId: number): void {
-    if (buttonId === TOP_BUTTONS.session) {
+    if (state.layout === 'programmer') {
+      if (buttonId !== TOP_BUTTONS.session || !state.layoutBeforeProgrammer) return;
+      // The host reads the press as a toggle.
+      forgetHostMode(state);
+    } else if (buttonId === TOP_BUTTONS.session) {
       applySessionPress(state);
     } else if (buttonId === TOP_BUTTONS.note) {
       selectLayout(state, 'note');
@@ -117,8 +121,9 @@ export function createGridInput(dependencies: InputDependencies): GridInput {
       markAll();
       return trackHold(holds.buttons, () => undefined);
     }
+    disarmToggleRepeat(state);
     if (SIDE_BUTTONS.includes(buttonId)) state.isMixerPageRequested = state.isMixer;
-    else if (state.layout !== 'programmer') applyModeButton(buttonId);
+    else applyModeButton(buttonId);
     return trackHold(holds.buttons, sendPress(encodeControlChange, buttonId).release);
   }
 
@@ -134,6 +139,7 @@ export function createGridInput(dependencies: InputDependencies): GridInput {
     touchFader(faderIndex) {
       exitSleepMode();
       const fader = state.faders[faderIndex];
+      if (state.isInterrupted) return undefined;
       if (state.layout !== 'faders' || !fader?.paletteIndex || isTextShown()) return undefined;
       const { controlNumber } = fader;
       const { deferredFaderValues, faderValues } = state;
@@ -164,10 +170,14 @@ export function createGridInput(dependencies: InputDependencies): GridInput {
         if (state.layout !== 'note') pressButton(TOP_BUTTONS.note)?.release();
         return;
       }
-      if (isInstrumentLayout(state.layout)) pressButton(TOP_BUTTONS.session)?.release();
-      if (state.layout === 'programmer' || state.isMixer !== (mode === 'mixer')) {
-        pressButton(TOP_BUTTONS.session)?.release();
-      }
+      const isLeavingInstrument = isInstrumentLayout(state.layout);
+      if (isLeavingInstrument) pressButton(TOP_BUTTONS.session)?.release();
+      if (mode === 'session') disarmToggleRepeat(state);
+      if (state.layout !== 'programmer' && state.isMixerExpected === (mode === 'mixer')) return;
+      pressButton(TOP_BUTTONS.session)?.release();
+      // The press that leaves an instrument layout is itself answered with Session.
+      const mayLeaveMixer = state.isMixerExpected && !state.isHostModeKnown && !isLeavingInstrument;
+      if (mayLeaveMixer && state.toggleRepeat === 'available') state.toggleRepeat = 'armed';
     },
   };
 }

@@ -1,5 +1,6 @@
-import type { NoteSettings } from '@/core/document/gridStateSchema';
-import { createLedBank, type Led, UNLIT_LED } from './leds';
+import type { BillboardContent, NoteSettings } from '@/core/document/gridStateSchema';
+import { createLedBank, stopLedAnimation, UNLIT_LED } from './leds';
+import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { PALETTE_INDICES } from '@/core/protocols/launchpad/palette';
 import { FREE_CHANNELS, isButtonLed, type LayoutName } from '@/core/protocols/launchpad/protocol';
 
@@ -46,8 +47,21 @@ export interface GridDeviceState {
   isDawMode: boolean;
   /** A host has selected a mode or lit an LED, and has not left since. */
   hasHost: boolean;
-  /** Inferred in mixerMode.ts, because the host never reports it. */
+  /** The host's messages may have been missed since it last drew. */
+  hasMissedMessages: boolean;
+  /** The host has confirmed Mixer mode; see mixerMode.ts. */
   isMixer: boolean;
+  /** The Session toggles sent so far lead to Mixer mode, if the host began in Session mode. */
+  isMixerExpected: boolean;
+  /** A handshake or the fader layout has shown the host's mode since the port connected. */
+  isHostModeKnown: boolean;
+  /**
+   * A host in an unknown mode may answer the Mixer tab with Session (`armed`), which makes a second
+   * toggle `due`. That happens once per connection, because some hosts answer both modes alike.
+   */
+  toggleRepeat: 'available' | 'armed' | 'due' | 'used';
+  /** Set while Programmer mode was selected by the user, without the host's knowledge. */
+  layoutBeforeProgrammer: LayoutName | undefined;
   /** A side button was sent in Mixer mode since the last press of Session. */
   isMixerPageRequested: boolean;
   /** By palette index: the mode in which the host first gave the Session button that color. */
@@ -69,6 +83,7 @@ export interface GridDeviceState {
   /** By CC number, for each fader under a finger: the position received since it last moved. */
   deferredFaderValues: Map<number, number | undefined>;
   noteSettings: NoteSettings;
+  lastBillboard: BillboardContent | undefined;
   /** By note: the count of fingers on it. */
   playedNoteCounts: Uint8Array;
   /** By note: 1 while the host reports it as sounding. */
@@ -82,7 +97,12 @@ export function createGridDeviceState(noteSettings: NoteSettings): GridDeviceSta
     lastCustomLayout: 'customDrums',
     isDawMode: false,
     hasHost: false,
+    hasMissedMessages: false,
     isMixer: false,
+    isMixerExpected: false,
+    isHostModeKnown: false,
+    toggleRepeat: 'available',
+    layoutBeforeProgrammer: undefined,
     isMixerPageRequested: false,
     isMixerBySessionColor: new Map(),
     isInterrupted: false,
@@ -95,22 +115,49 @@ export function createGridDeviceState(noteSettings: NoteSettings): GridDeviceSta
     faderValues: new Uint8Array(128),
     deferredFaderValues: new Map(),
     noteSettings,
+    lastBillboard: undefined,
     playedNoteCounts: new Uint8Array(128),
     receivedNotes: new Uint8Array(128),
     registers: createRegisters(),
   };
 }
 
+export function disarmToggleRepeat(state: GridDeviceState): void {
+  if (state.toggleRepeat === 'armed') state.toggleRepeat = 'available';
+}
+
 export function selectLayout(state: GridDeviceState, layout: LayoutName): void {
   state.layout = layout;
-  if (layout === 'faders') state.isMixer = true;
-  else if (layout !== 'session') state.isMixer = false;
+  state.layoutBeforeProgrammer = undefined;
+  if (layout !== 'session') {
+    state.isMixer = layout === 'faders';
+    state.isMixerExpected = state.isMixer;
+    state.isHostModeKnown ||= state.isMixer;
+    disarmToggleRepeat(state);
+  }
   if (layout.startsWith('custom')) state.lastCustomLayout = layout;
 }
 
 export function setProgrammerMode(state: GridDeviceState, isOn: boolean): void {
   const liveLayout = state.isDawMode ? 'session' : 'note';
   selectLayout(state, isOn ? 'programmer' : liveLayout);
+}
+
+/** The host is not told of the user's switch, so its layout and Mixer mode return afterwards. */
+export function setUserProgrammerMode(state: GridDeviceState, isOn: boolean): void {
+  const { layout, layoutBeforeProgrammer } = state;
+  if (isOn === (layout === 'programmer')) return;
+  if (!isOn && !layoutBeforeProgrammer) return setProgrammerMode(state, false);
+  state.layout = layoutBeforeProgrammer ?? 'programmer';
+  state.layoutBeforeProgrammer = isOn ? layout : undefined;
+}
+
+/** Keeps the clips' colors, because a host may never repeat them, but not what was playing. */
+export function markHostUnconfirmed(state: GridDeviceState): void {
+  state.hasMissedMessages ||= state.hasHost;
+  state.hasHost = false;
+  state.sessionLeds = state.sessionLeds.map(stopLedAnimation);
+  state.receivedNotes.fill(0);
 }
 
 export function clearSessionLeds(state: GridDeviceState, area: 'pads' | 'buttons'): void {
@@ -123,7 +170,12 @@ export function clearSessionLeds(state: GridDeviceState, area: 'pads' | 'buttons
 export function setDawMode(state: GridDeviceState, isOn: boolean): void {
   state.isDawMode = isOn;
   state.hasHost = isOn;
+  state.hasMissedMessages = false;
   state.isMixer = false;
+  state.isMixerExpected = false;
+  state.isHostModeKnown = isOn;
+  state.toggleRepeat = 'available';
+  if (state.layoutBeforeProgrammer) state.layoutBeforeProgrammer = isOn ? 'session' : 'note';
   state.isMixerPageRequested = false;
   state.isMixerBySessionColor.clear();
   state.sessionLeds = createLedBank();

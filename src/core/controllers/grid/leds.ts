@@ -1,12 +1,5 @@
+import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { getPaletteRgb } from '@/core/protocols/launchpad/palette';
-
-/** Colors are drive levels as 0xRRGGBB; 0 is off. */
-export interface Led {
-  rgb: number;
-  isPulsing: boolean;
-  /** Replaces `rgb` during the first half of each beat. */
-  flashRgb?: number;
-}
 
 export const UNLIT_LED: Led = { rgb: 0, isPulsing: false };
 
@@ -24,6 +17,11 @@ export function applyLedEffect(previous: Led, effect: number, paletteIndex: numb
   const rgb = getPaletteRgb(paletteIndex);
   if (effect !== 1) return { rgb, isPulsing: effect === 2 && rgb !== 0 };
   return { ...previous, flashRgb: rgb === previous.rgb && rgb === 0 ? undefined : rgb };
+}
+
+/** Keeps the color of `led` and drops the effect that means playing or queued. */
+export function stopLedAnimation({ rgb }: Led): Led {
+  return { rgb, isPulsing: false };
 }
 
 export function isLedLit(led: Led): boolean {

@@ -1,5 +1,6 @@
 import { getRegisterByte, isDrumRackShown, type GridDeviceState } from './gridState';
-import { createStaticLed, type Led, UNLIT_LED } from './leds';
+import { createStaticLed, UNLIT_LED } from './leds';
+import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { getLocalButton } from './localButtons';
 import { getNoteRole, getPadNote, type NoteRole } from './noteLayouts';
 import { PALETTE_INDICES } from '@/core/protocols/launchpad/palette';

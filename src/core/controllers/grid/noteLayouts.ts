@@ -1,5 +1,5 @@
-import { scalePosition } from '@/core/common/math';
-import type { NoteSettings } from '@/core/document/gridStateSchema';
+import { clamp, scalePosition } from '@/core/common/math';
+import { MAX_OCTAVE, MIN_OCTAVE, type NoteSettings } from '@/core/document/gridStateSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { getRegisterByte, isDrumRackShown, type GridDeviceState } from './gridState';
 import { getPadColumn, getPadRow } from '@/core/protocols/launchpad/protocol';
@@ -20,6 +20,19 @@ export function getBaseNote({ octave, transposition }: NoteSettings): number {
 
 export function getRootPitchClass({ transposition }: NoteSettings): number {
   return (transposition + 12) % 12;
+}
+
+/** The changes that make `pitchClass` the root, less than an octave from the current root. */
+export function getRootChanges(
+  settings: NoteSettings,
+  pitchClass: number
+): Pick<NoteSettings, 'octave' | 'transposition'> {
+  const octave = settings.octave + Math.trunc(settings.transposition / 12);
+  const isBelowC = settings.transposition % 12 < 0 && pitchClass > 0;
+  return {
+    octave: clamp(octave, MIN_OCTAVE, MAX_OCTAVE),
+    transposition: isBelowC ? pitchClass - 12 : pitchClass,
+  };
 }
 
 export function getNoteRole(settings: NoteSettings, note: number): NoteRole {

@@ -75,7 +75,7 @@ const layoutCommand: SettingCommand = {
     const layout = LAYOUT_NAMES.find((name) => LAYOUT_IDS[name] === data[0]);
     if (!layout || data.length !== 1) return;
     applyHostLayout(state, layout);
-    state.hasHost ||= layout === 'programmer' || layout === 'faders';
+    state.hasHost ||= layout === 'programmer' || layout === 'faders' || state.hasMissedMessages;
   },
 };
 

@@ -44,8 +44,9 @@ describe('modes', () => {
   });
 
   test('Mixer is reached from Note through Session', () => {
-    const { device, sentMidi } = createNoteLaunchpad();
+    const { device, receive, sentMidi } = createNoteLaunchpad();
     device.selectMode('mixer');
+    receive('B0 59 03');
     expect(sentMidi).toEqual(['B0 5F 7F', 'B0 5F 00', 'B0 5F 7F', 'B0 5F 00']);
     expect(device.getSnapshot()).toMatchObject({ layout: 'session', isMixer: true });
   });

@@ -58,13 +58,13 @@ describe('connection sequences', () => {
     expect(sentMidi).toEqual(['B0 60 7F', 'B0 60 00', '90 58 7F', '90 58 00']);
   });
 
-  test('keeps what the host drew across a lost port', () => {
+  test('keeps what the host drew across a lost port, as unconfirmed', () => {
     const { device, command, receive, getLed } = createTestLaunchpad();
     command('10 01');
     receive('90 0B 05');
     device.handleDisconnect?.();
     device.handleConnect?.();
-    expect(device.getSnapshot().hasHost).toBe(true);
+    expect(device.getSnapshot()).toMatchObject({ hasHost: false, isUnconfirmed: true });
     expect(getLed(11).rgb).toBe(0xff0000);
   });
 

@@ -49,3 +49,38 @@ test('ignores a Session button color that is the same in both modes', () => {
   command('14 15 01');
   expect(isMixer()).toBe(true);
 });
+
+test('Mixer is shown only once the host has answered the toggle', () => {
+  const { device, receive, isMixer } = createConnectedLaunchpad();
+  device.selectMode('mixer');
+  expect(isMixer()).toBe(false);
+  receive('B0 59 03');
+  expect(isMixer()).toBe(true);
+});
+
+test('a recolored column does not confirm Mixer for a host in an unknown mode', () => {
+  const { device, receive } = createTestLaunchpad();
+  device.selectMode('mixer');
+  receive('B0 59 03');
+  expect(device.getSnapshot().isMixer).toBe(false);
+});
+
+test('the toggle is repeated only once for a host that always answers with Session', () => {
+  const { device, command, sentMidi } = createTestLaunchpad();
+  device.selectMode('mixer');
+  command('00 00');
+  command('00 00');
+  device.selectMode('mixer');
+  command('00 00');
+  expect(sentMidi.filter((hex) => hex === 'B0 5F 7F')).toHaveLength(3);
+});
+
+test('a fader that is dragged while the port is lost keeps its value', () => {
+  const { device, command } = createConnectedLaunchpad();
+  command('01 00 00  00 00 15 05');
+  command('00 0D');
+  const touch = device.touchFader(0);
+  device.handleDisconnect();
+  touch.setValue(100);
+  expect(device.state.faderValues[0x15]).toBe(0);
+});

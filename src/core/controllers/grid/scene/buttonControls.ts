@@ -1,5 +1,6 @@
 import type { GridDeviceState } from '../gridState';
-import { isFlashPhase, isLedLit, type Led } from '../leds';
+import { isFlashPhase, isLedLit } from '../leds';
+import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { getActiveModeButton, getVisibleLed } from '../lighting';
 import { getLocalButton } from '../localButtons';
 import { GRID_SIZE, LOGO_LED, SIDE_BUTTONS } from '@/core/protocols/launchpad/protocol';
@@ -171,8 +172,8 @@ function createSideButtons(context: GridControlContext): GridControl[] {
 function createHostLamp({ device }: GridControlContext, frame: Rect): GridControl {
   const { state } = device;
   function getVisual(): HostLampVisual {
+    if (state.isInterrupted && state.hasMissedMessages) return { kind: 'hostLamp', status: 'lost' };
     if (!state.hasHost) return { kind: 'hostLamp', status: 'waiting' };
-    if (state.isInterrupted) return { kind: 'hostLamp', status: 'lost' };
     const { rgb } = getVisibleLed(state, LOGO_LED);
     const ledColor = rgb === 0 ? undefined : getLedColor(device, rgb);
     return { kind: 'hostLamp', status: 'connected', ledColor };

@@ -1,6 +1,7 @@
 import { divideRect } from '@/core/surface/splitRect';
 import { isDrumRackShown } from '../gridState';
-import { getPulseLevel, isFlashPhase, isLedAnimated, isLedLit, type Led } from '../leds';
+import { getPulseLevel, isFlashPhase, isLedAnimated, isLedLit } from '../leds';
+import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { getVisibleLed } from '../lighting';
 import { getNoteRole, getPadNote } from '../noteLayouts';
 import { getPaletteRgb, isRedHue, PALETTE_INDICES } from '@/core/protocols/launchpad/palette';

@@ -1,5 +1,17 @@
-import type { Led } from './leds';
-import { getPaletteRgb, packRgb } from '@/core/protocols/launchpad/palette';
+import { getPaletteRgb, packRgb } from './palette';
+
+/** Colors are drive levels as 0xRRGGBB; 0 is off. */
+export interface Led {
+  rgb: number;
+  isPulsing: boolean;
+  /** Replaces `rgb` during the first half of each beat. */
+  flashRgb?: number;
+}
+
+export interface LightingEntry {
+  ledId: number;
+  led: Led;
+}
 
 const STATIC = 0;
 const FLASHING = 1;
@@ -32,17 +44,10 @@ function listEntryOffsets(data: Uint8Array): number[] | undefined {
   return offset === data.length ? offsets : undefined;
 }
 
-/** Applies all entries of an LED lighting command to `bank`, or none. Returns whether it did. */
-export function applyLightingCommand(
-  bank: Led[],
-  data: Uint8Array,
-  markLed: (ledId: number) => void
-): boolean {
-  const offsets = listEntryOffsets(data) ?? [];
-  for (const offset of offsets) {
-    const ledId = data[offset + 1] ?? 0;
-    bank[ledId] = decodeEntry(data, offset);
-    markLed(ledId);
-  }
-  return offsets.length > 0;
+/** Returns all entries of an LED lighting command, or none when one of them is invalid. */
+export function decodeLightingCommand(data: Uint8Array): LightingEntry[] {
+  return (listEntryOffsets(data) ?? []).map((offset) => ({
+    ledId: data[offset + 1] ?? 0,
+    led: decodeEntry(data, offset),
+  }));
 }

@@ -1,0 +1,60 @@
+import { createTestLaunchpad } from '@tests/launchpad';
+import { MAX_BILLBOARD_MESSAGES } from '@/core/document/gridStateSchema';
+import { putBillboardMessage } from '../billboardMessages';
+
+const CONTENT = { text: 'Hi', speed: 7, color: '#FF7A33', look: 'solid', loop: true };
+const createMessage = (id, text = id) => ({ ...CONTENT, id, text });
+const listTexts = (messages) => messages?.map(({ text }) => text);
+
+describe('putBillboardMessage', () => {
+  const messages = [createMessage('A'), createMessage('B'), createMessage('C')];
+
+  test('replaces an edited message at its index', () => {
+    expect(listTexts(putBillboardMessage(messages, createMessage('B', 'D')))).toEqual([
+      'A',
+      'D',
+      'C',
+    ]);
+  });
+
+  test('replaces another message with the same text', () => {
+    expect(listTexts(putBillboardMessage(messages, createMessage('D', 'C')))).toEqual([
+      'C',
+      'A',
+      'B',
+    ]);
+  });
+
+  test('inserts a new message at the given index', () => {
+    expect(listTexts(putBillboardMessage(messages, createMessage('D'), 2))).toEqual([
+      'A',
+      'B',
+      'D',
+      'C',
+    ]);
+  });
+
+  test('refuses a new message when the list is full', () => {
+    const fullList = Array.from({ length: MAX_BILLBOARD_MESSAGES }, (_, index) =>
+      createMessage(`${index}`)
+    );
+    expect(putBillboardMessage(fullList, createMessage('new'))).toBeUndefined();
+  });
+});
+
+test('a running message ends after Loop is turned off', () => {
+  const { device, clock } = createTestLaunchpad();
+  device.startBillboard(CONTENT);
+  clock.advance(5000);
+  device.updateBillboard({ loop: false });
+  clock.advance(5000);
+  expect(device.scroller.getText()).toBeUndefined();
+});
+
+test('the last started message survives a restart', () => {
+  const { device } = createTestLaunchpad();
+  device.startBillboard(CONTENT);
+  const restarted = createTestLaunchpad().device;
+  restarted.restoreLiveState(JSON.parse(JSON.stringify(device.getLiveState())));
+  expect(restarted.getLastBillboard()).toEqual(CONTENT);
+});
