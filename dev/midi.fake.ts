@@ -11,7 +11,10 @@ const MAX_RECORDED_COUNT = 200_000;
 export interface FakeMidi extends PortProvider {
   /** Everything sent to any fake port. */
   sentMessages: number[][];
-  addSendListener: (listener: (message: number[], portName: string) => void) => Unsubscribe;
+  /** `timeMs` is when the port transmits, on the clock that the fake was created with. */
+  addSendListener: (
+    listener: (message: number[], portName: string, timeMs: number) => void
+  ) => Unsubscribe;
   /** Delivers `bytes` as input from a port. `portName` defaults to "Monitor", here and below. */
   injectMessage: (bytes: ArrayLike<number>, portName?: string) => void;
   dropPort: (portName?: string) => void;
@@ -40,7 +43,7 @@ export function getFakePortId(name: string): string {
 export function createFakeMidi(clock: Clock): FakeMidi {
   const ports = new Map<string, FakePort>();
   const portChanges = createListeners();
-  const sends = createListeners<[number[], string]>();
+  const sends = createListeners<[number[], string, number]>();
 
   function getPort(predicate: (port: FakePort, name: string) => boolean): FakePort {
     const entry = [...ports].find(([name, port]) => predicate(port, name));
@@ -78,7 +81,7 @@ export function createFakeMidi(clock: Clock): FakeMidi {
           const message = Array.from(bytes);
           if (midi.sentMessages.length >= MAX_RECORDED_COUNT) midi.sentMessages.length = 0;
           midi.sentMessages.push(message);
-          sends.emit(message, port.info.name);
+          sends.emit(message, port.info.name, clock.getTimeMs());
           port.host?.receive(bytes);
         },
         close: () => undefined,
@@ -104,6 +107,7 @@ export function createFakeMidi(clock: Clock): FakeMidi {
     },
   };
   midi.addPort(DEFAULT_PORT_NAME);
+  midi.addPort('Monitor 2');
   midi.addPort('Loopback', 'wired', createLoopbackHost);
   midi.addPort('Demo DAW', 'wired', createDemoDaw);
   midi.addPort('Demo Clip Host', 'wired', createDemoClipHost);

@@ -1,6 +1,7 @@
 import type { InitialState } from '@react-navigation/native';
 
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
+import { configureDestination } from '@/core/document/destinations';
 import { createControllerDocument, type NewDocumentOptions } from '@/core/document/createDocument';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { getAppStores } from '@/stores/appStores';
@@ -33,7 +34,10 @@ function createSeed(
     midiOutPort: portId,
     midiOutPortName: portName,
   };
-  return { ...document, controller: { ...document.controller, id, ...ports } };
+  return {
+    ...document,
+    controller: configureDestination({ ...document.controller, id }, ports || {}),
+  };
 }
 
 function listSampleDocuments(services: DevServices): ControllerDocument[] {

@@ -1,5 +1,6 @@
 import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
 import { formatHex } from '@/core/protocols/midi/hex';
+import { DEFAULT_MIDI_ROUTE_ID, DEFAULT_OSC_ROUTE_ID } from '@/core/runtime/routes/routeIds';
 import { createManualClock } from './manualClock';
 
 /** A connected DeviceContext with the real throttle. Timers fire on 17 ms frames. */
@@ -12,5 +13,7 @@ export function createTestContext() {
   const notes = createMessageOutput(clock, (message) => sentNotes.push(formatHex(message)));
   const osc = createMessageOutput(clock, (packet) => sentOsc.push(packet));
   for (const output of [midi, notes, osc]) output.setConnected(true);
-  return { context: { clock, midi, notes, osc }, clock, sentMidi, sentNotes, sentOsc };
+  const getOutput = (routeId: string) =>
+    ({ [DEFAULT_MIDI_ROUTE_ID]: midi, [DEFAULT_OSC_ROUTE_ID]: osc })[routeId] ?? notes;
+  return { context: { clock, midi, osc, getOutput }, clock, sentMidi, sentNotes, sentOsc };
 }

@@ -9,6 +9,7 @@ import { eventTypeSchema } from '@/core/document/eventSchema';
 import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
 import { createGridState } from '@/core/document/gridStateSchema';
 import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { changeController } from './changeController';
 
 export const IMAGE_URI = 'images/backdrop.png';
 /** A PNG of one pixel. */
@@ -126,6 +127,6 @@ export const documentArbitrary = fc.constantFrom(...controllerTypeSchema.options
         createId: () => 'id',
         timestamp,
       });
-      return { ...document, ...parts, controller: { ...document.controller, ...fields } };
+      return { ...document, ...parts, controller: changeController(document.controller, fields) };
     })
 );

@@ -1,15 +1,15 @@
 import { createControllerDocument } from '@/core/document/createDocument';
-import type { Controller } from '@/core/document/documentSchema';
 import { createGridDevice } from '@/core/controllers/grid/gridDevice';
 import { getVisibleLed } from '@/core/controllers/grid/lighting';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { createStreamParser } from '@/core/protocols/midi/streamParser';
+import { changeController, type ControllerChanges } from './changeController';
 import { createTestContext } from './deviceContext';
 
 export const LAUNCHPAD_HEADER = 'F0 00 20 29 02 0C';
 
 /** A connected Launchpad X model. `command` wraps its argument in the SysEx frame. */
-export function createTestLaunchpad(controllerChanges: Partial<Controller> = {}) {
+export function createTestLaunchpad(controllerChanges: ControllerChanges = {}) {
   const testContext = createTestContext();
   const created = createControllerDocument({
     name: 'Grid',
@@ -18,7 +18,10 @@ export function createTestLaunchpad(controllerChanges: Partial<Controller> = {})
     createId: () => 'grid',
     timestamp: testContext.clock.getTimestamp(),
   });
-  const document = { ...created, controller: { ...created.controller, ...controllerChanges } };
+  const document = {
+    ...created,
+    controller: changeController(created.controller, controllerChanges),
+  };
   const device = createGridDevice(document, testContext.context);
   const parser = createStreamParser(device.receiveMidi);
   const receive = (hex: string) => parser.parse(parseHex(hex));

@@ -1,12 +1,13 @@
 import type { StarterFields } from '@/content/starters/starterBuilder';
 import { createControllerDocument } from '@/core/document/createDocument';
-import type { Controller, ControllerPage } from '@/core/document/documentSchema';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { createModularDevice, type ModularDevice } from '@/core/controllers/modular/modularDevice';
 import { createPageScene } from '@/core/controllers/modular/scene/pageScene';
 import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
 import { createPointerRouter } from '@/core/surface/pointerRouter';
+import { changeController, type ControllerChanges } from './changeController';
 import { createTestContext } from './deviceContext';
 import type { ManualClock } from './manualClock';
 import { createFixtureId, createFixtureModule, createFixturePage } from './modularFixtures';
@@ -23,10 +24,7 @@ export function createModuleRow(specs: ModuleSpec[]) {
   );
 }
 
-export function createModularDocument(
-  pages: ControllerPage[],
-  controller: Partial<Controller> = {}
-) {
+export function createModularDocument(pages: ControllerPage[], controller: ControllerChanges = {}) {
   const document = createControllerDocument({
     name: 'Synth',
     type: 'modular',
@@ -35,7 +33,7 @@ export function createModularDocument(
     createId: createFixtureId,
     timestamp: '2027-01-01T00:00:00.000Z',
   });
-  return { ...document, controller: { ...document.controller, ...controller } };
+  return { ...document, controller: changeController(document.controller, controller) };
 }
 
 export function createWidePage(modules: ControlModule[]) {
@@ -107,7 +105,7 @@ export function openPageWindow(
 }
 
 /** A connected device that shows the first of `pages`. */
-export function playPages(pages: ControllerPage[], controller?: Partial<Controller>) {
+export function playPages(pages: ControllerPage[], controller?: ControllerChanges) {
   const { context, clock, sentMidi, sentOsc } = createTestContext();
   const document = createModularDocument(pages, controller);
   const device = createModularDevice(document, context);

@@ -44,9 +44,9 @@ test('a lost port keeps its name, and reconnects under a changed id and suffix',
   await expect(page.getByRole('checkbox', { name: 'Send to Monitor' })).toBeChecked();
 
   await page.evaluate(() =>
-    devHarness.midi.restorePort('Monitor', { id: 'new', name: 'Monitor 2' })
+    devHarness.midi.restorePort('Monitor', { id: 'new', name: 'Monitor 3' })
   );
-  await expect(page.getByRole('checkbox', { name: 'Send to Monitor 2' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Send to Monitor 3' })).toBeChecked();
   await expect(page.getByText('Lost. Reconnects when it returns')).toBeHidden();
 });
 

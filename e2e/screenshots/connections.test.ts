@@ -88,7 +88,7 @@ defineScreenshots('connection failures', async (page, capture) => {
   });
   await page.evaluate(() => {
     devHarness.midi.dropPort();
-    for (const name of ['Monitor 2', 'Monitor 3']) devHarness.midi.addPort(name);
+    for (const name of ['Monitor 3', 'Monitor 4']) devHarness.midi.addPort(name);
   });
   await capture('connections-port-lost');
 

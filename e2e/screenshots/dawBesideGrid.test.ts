@@ -32,7 +32,7 @@ defineScreenshots('DAW beside grid', async (page, capture, viewportName) => {
     const [daw, grid] = ['daw', 'grid'].map(
       (type) => entries.find(({ controller }) => controller.type === type).controller
     );
-    const { midiInPort, midiInPortName, midiOutPort, midiOutPortName } = daw;
+    const { midiInPort, midiInPortName, midiOutPort, midiOutPortName } = daw.destinations[0];
     devHarness.midi.restorePort('Demo DAW');
     return configurePorts(grid.id, { midiInPort, midiInPortName, midiOutPort, midiOutPortName });
   });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { ControllerRuntime } from '@/core/runtime/controllerRuntime';
+import type { ControllerRuntime } from '@/core/controllers/createDevice';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useControllerRuntime } from '@/hooks/useControllerRuntime';

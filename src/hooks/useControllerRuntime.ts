@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { ControllerRuntime } from '@/core/runtime/controllerRuntime';
+import type { ControllerRuntime } from '@/core/controllers/createDevice';
 import { DamagedRecordError } from '@/services/storage/storedJson';
 import { findEntry } from '@/stores/libraryEntry';
 import { useAppStore } from './useAppContext';

@@ -1,6 +1,8 @@
+import { listMidiDestinations } from '@/core/document/destinations';
+import type { MidiDestination } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { findPeerOfPort } from '@/core/runtime/network/peers';
-import { getPortReference } from '@/core/runtime/controllerPorts';
+import { listPortReferences } from '@/core/runtime/destinationPorts';
 import type { PortReference } from '@/core/runtime/ports';
 import type { NetworkState } from '@/stores/networkStore';
 import { useAppContext, useAppStore } from './useAppContext';
@@ -10,14 +12,18 @@ export interface NetworkJoin {
   joinSession: () => void;
 }
 
-function canJoin(network: NetworkState, controller: Controller, reference: PortReference): boolean {
+function canJoin(
+  network: NetworkState,
+  destination: MidiDestination,
+  reference: PortReference
+): boolean {
   if (reference.kind !== 'network') return false;
   const peer = findPeerOfPort(network.peers, reference);
   if (!peer) return network.nearbySessions.some(({ name }) => name === reference.name);
   const status = network.sessions.get(peer.id);
   // A refusal needs its hint in Connections, not another invitation.
   const isIdle = status === undefined || (status.state === 'ended' && !status.failure);
-  return isIdle || !controller.isNetworkMidiEnabled;
+  return isIdle || !destination.isNetworkMidiEnabled;
 }
 
 /**
@@ -26,18 +32,21 @@ function canJoin(network: NetworkState, controller: Controller, reference: PortR
  */
 export function useNetworkJoin(controller: Controller): NetworkJoin | undefined {
   const { library, network } = useAppContext().stores;
-  const references = (['midiOut', 'midiIn', 'noteOut'] as const).flatMap(
-    (role) => getPortReference(controller, role) ?? []
+  const candidates = listMidiDestinations(controller).flatMap((destination) =>
+    listPortReferences(destination).map((reference) => ({ destination, reference }))
   );
-  const referenceIndex = useAppStore('network', (state) =>
-    references.findIndex((reference) => canJoin(state, controller, reference))
+  const candidateIndex = useAppStore('network', (state) =>
+    candidates.findIndex(({ destination, reference }) => canJoin(state, destination, reference))
   );
-  const reference = references[referenceIndex];
-  if (!reference) return undefined;
+  const candidate = candidates[candidateIndex];
+  if (!candidate) return undefined;
+  const { destination, reference } = candidate;
   return {
     sessionName: reference.name,
     joinSession() {
-      void library.getState().configurePorts(controller.id, { isNetworkMidiEnabled: true });
+      void library
+        .getState()
+        .configurePorts(controller.id, { isNetworkMidiEnabled: true }, destination.id);
       network.getState().joinPort(reference);
     },
   };

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import type { Controller } from '@/core/document/documentSchema';
-import { type ConnectionSummary, summarizeConnection } from '@/core/runtime/connectionSummary';
+import { type ControllerSummary, summarizeConnection } from '@/core/runtime/connectionSummary';
 import type { PortInfo } from '@/core/runtime/ports';
 import { useAppContext, useAppStore } from './useAppContext';
 
@@ -11,7 +11,7 @@ export function usePorts(): PortInfo[] {
   return useSyncExternalStore(hub.onPortsChanged, hub.listPorts);
 }
 
-export function useConnectionSummary(controller: Controller): ConnectionSummary {
+export function useConnectionSummary(controller: Controller): ControllerSummary {
   const status = useAppStore('runtime', ({ statuses }) => statuses.get(controller.id));
   return summarizeConnection(controller, status, usePorts());
 }

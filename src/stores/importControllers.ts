@@ -1,3 +1,4 @@
+import { revokeNetworkAccess } from '@/core/document/destinations';
 import { createUniqueName } from '@/core/document/controllerNames';
 import { copyDocument } from '@/core/document/copyWithNewIds';
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -12,15 +13,6 @@ import type { SaveResult } from './libraryStore';
 export interface ImportOutcome {
   result: SaveResult;
   addedIds: string[];
-}
-
-/** Permission to use the network is given on this device by its user, never by a file. */
-function revokeNetworkAccess(document: ControllerDocument): ControllerDocument {
-  const controller = { ...document.controller };
-  delete controller.isOscEnabled;
-  delete controller.oscAcceptsAnyHost;
-  delete controller.isNetworkMidiEnabled;
-  return { ...document, controller };
 }
 
 /** Stores the images that `file` uses, and returns the new names of those whose name was taken. */
@@ -60,7 +52,10 @@ export async function importControllers(
 
   for (const imported of file.controllers) {
     const { entries, damagedIds, addDocument } = library.getState();
-    let document = revokeNetworkAccess(replaceImageUris(imported, renamedUris));
+    let document: ControllerDocument = {
+      ...replaceImageUris(imported, renamedUris),
+      controller: revokeNetworkAccess(imported.controller),
+    };
     const { id, name } = document.controller;
     if (damagedIds.includes(id) || findEntry(entries, id)) {
       const copy = copyDocument(document, services.createId, services.clock.getTimestamp());

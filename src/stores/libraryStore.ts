@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { configureDestination, type DestinationSettings } from '@/core/document/destinations';
 import { createUniqueName } from '@/core/document/controllerNames';
 import { copyDocument } from '@/core/document/copyWithNewIds';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import { chooseOrder, planMove } from '@/core/document/libraryOrder';
 import { canAddController, listLockedFeatures, type Plan } from '@/core/document/plans/features';
-import type { PortSettings } from '@/core/runtime/controllerPorts';
 import type { AppServices } from '@/services/AppServices';
 import { createDocumentRepository } from '@/services/storage/documentRepository';
 import { DamagedRecordError } from '@/services/storage/storedJson';
@@ -47,7 +47,12 @@ export interface LibraryState {
     edit: (document: ControllerDocument) => ControllerDocument
   ) => Promise<SaveResult>;
   renameController: (id: string, name: string) => Promise<SaveResult>;
-  configurePorts: (id: string, settings: PortSettings) => Promise<SaveResult>;
+  /** Without `destinationId`, each field goes to the default destination of its protocol. */
+  configurePorts: (
+    id: string,
+    settings: DestinationSettings,
+    destinationId?: string
+  ) => Promise<SaveResult>;
   moveController: (id: string, targetIndex: number) => Promise<void>;
   deleteController: (id: string) => Promise<SaveResult>;
   markOpened: (id: string) => void;
@@ -163,7 +168,11 @@ export function createLibraryStore(
       renameController: (id, name) =>
         patchController(id, { name, updatedAt: clock.getTimestamp() }),
 
-      configurePorts: patchController,
+      async configurePorts(id, settings, destinationId) {
+        const entry = findEntry(get().entries, id);
+        if (!entry) return 'failed';
+        return patchController(id, configureDestination(entry.controller, settings, destinationId));
+      },
 
       async moveController(id, targetIndex) {
         for (const step of planMove(listControllers(), id, targetIndex)) {

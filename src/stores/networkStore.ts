@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createOscPorts, type OscProblem } from '@/core/runtime/network/oscPorts';
+import { createOscPorts } from '@/core/runtime/network/oscPorts';
 import {
   findPeerOfPort,
   findPeerOnHost,
@@ -38,8 +38,6 @@ export type RememberedPeer = NetworkPreferences['peers'][number];
 export interface NetworkState extends NetworkPreferences, EndpointState, DiscoveryState {
   /** Undefined until `refreshLocalAddresses` has run. */
   localAddresses: string[] | undefined;
-  /** By `getEndpointKey`. */
-  oscProblems: ReadonlyMap<string, OscProblem>;
   portProvider: PortProvider;
   createOscPort: () => OscPort;
   /** Not part of the state, so that a flood of bad datagrams causes no rendering. */
@@ -82,16 +80,7 @@ export function createNetworkStore(
         followMovedPeers();
       },
     });
-    const oscPorts = createOscPorts({
-      network,
-      clock,
-      onProblem(endpointKey, problem) {
-        const oscProblems = new Map(get().oscProblems);
-        if (problem) oscProblems.set(endpointKey, problem);
-        else oscProblems.delete(endpointKey);
-        set({ oscProblems });
-      },
-    });
+    const oscPorts = createOscPorts({ network, clock });
 
     function savePreferences(changes: Partial<NetworkPreferences>): void {
       set(changes);
@@ -153,7 +142,6 @@ export function createNetworkStore(
       nearbySessions: [],
       browseFailure: undefined,
       localAddresses: undefined,
-      oscProblems: new Map(),
       portProvider: endpoint.portProvider,
       createOscPort: oscPorts.createOscPort,
       getDroppedCount: () => endpoint.getDroppedCount() + oscPorts.getDroppedCount(),

@@ -1,13 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { sharesMidiPort } from '@/core/runtime/controllerPorts';
-import {
-  type ControllerRuntime,
-  createControllerRuntime,
-  type RuntimeDependencies,
-  type RuntimeStatus,
-} from '@/core/runtime/controllerRuntime';
+import { type ControllerRuntime, createControllerRuntime } from '@/core/controllers/createDevice';
+import { type RuntimeDependencies, type RuntimeStatus } from '@/core/runtime/controllerRuntime';
+import { arbitratePorts } from '@/core/runtime/portArbitration';
 import type { TrafficEntry } from '@/core/runtime/ports';
 import type { WindowService } from '@/services/windows/WindowService';
 import type { LibraryState } from './libraryStore';
@@ -44,16 +40,8 @@ export function createRuntimeStore(
 
   function resolvePortClaims(): void {
     const { runtimes } = store.getState();
-    const owners: ControllerRuntime[] = [];
-    for (const id of [...claimOrder].reverse()) {
-      const runtime = runtimes.get(id);
-      if (!runtime || runtime.device.type === 'modular') continue;
-      const isPreempted = owners.some((owner) =>
-        sharesMidiPort(owner.getController(), runtime.getController(), dependencies.hub.listPorts())
-      );
-      runtime.setPreempted(isPreempted);
-      if (!isPreempted) owners.push(runtime);
-    }
+    const claimants = [...claimOrder].reverse().flatMap((id) => runtimes.get(id) ?? []);
+    arbitratePorts(claimants, dependencies.hub.listPorts());
   }
 
   function publishRuntimes(runtimes: ReadonlyMap<string, ControllerRuntime>): void {

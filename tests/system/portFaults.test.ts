@@ -1,6 +1,6 @@
 import { getStarterLayout } from '@dev/sampleDocuments';
 import { formatHex } from '@/core/protocols/midi/hex';
-import { createPortAssignment } from '@/core/runtime/controllerPorts';
+import { createPortAssignment } from '@/core/runtime/destinationPorts';
 import { flushPromises } from '../manualClock';
 import { startStores, type TestApp } from '../testStores';
 

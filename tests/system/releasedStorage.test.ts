@@ -1,3 +1,4 @@
+import { flattenDocument } from '../flattenDestinations';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { flushPromises } from '../manualClock';
 import { advanceTime } from '../networkTime';
@@ -36,7 +37,7 @@ describe('the storage of release 1.0.0', () => {
   });
 
   test('opens every controller whole and in order', async () => {
-    expect(await app.loadAllDocuments()).toMatchObject(expected.documents);
+    expect((await app.loadAllDocuments()).map(flattenDocument)).toMatchObject(expected.documents);
   });
 
   test('keeps the images of the controllers and of the draft', () => {
@@ -96,7 +97,8 @@ describe('the storage of release 1.0.0', () => {
     await app.loadAllDocuments();
     await app.stores.editor.getState().saveDraft('synth');
     const [grid, modular, daw] = expected.documents;
-    expect(await (await restartApp(app)).loadAllDocuments()).toMatchObject([
+    const documents = await (await restartApp(app)).loadAllDocuments();
+    expect(documents.map(flattenDocument)).toMatchObject([
       grid,
       { pages: expected.draft.pages, presets: modular!.presets },
       daw,

@@ -143,7 +143,7 @@ test('a controller that starts during an edit in another window gets that edit',
     const starting = app.stores.runtime.getState().startRuntime(id);
     for (let tick = 0; tick < tickCount; tick++) await Promise.resolve();
     await getLibrary(app).configurePorts(id, { oscPort: 9000 });
-    oscPorts.add((await starting).getController().oscPort ?? 0);
+    oscPorts.add((await starting).getController().destinations[1]?.oscPort ?? 0);
   }
   expect([...oscPorts]).toEqual([9000]);
 });

@@ -1,5 +1,6 @@
 import { createTestLaunchpad } from '@tests/launchpad';
 import { createManualClock } from '@tests/manualClock';
+import { changeController } from '@tests/changeController';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { IDENTITY_REPLY } from '@/core/protocols/launchpad/protocol';
 import { createDemoClipHost } from '../demoClipHost';
@@ -119,6 +120,9 @@ test('the return from the background shows the clip that started meanwhile', () 
 
 test('another port has no tempo', () => {
   const { device, document } = setUpRig().app;
-  device.setDocument({ ...document, controller: { ...document.controller, midiInPort: 'other' } });
+  device.setDocument({
+    ...document,
+    controller: changeController(document.controller, { midiInPort: 'other' }),
+  });
   expect(device.beatClock.getTempo()).toBeUndefined();
 });

@@ -1,5 +1,6 @@
 import { createDawDocument, createTestDaw } from '@tests/mackieHost';
 import { createManualClock } from '@tests/manualClock';
+import { changeController } from '@tests/changeController';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { NOTES } from '@/core/protocols/mackie/protocol';
 import { createDemoDaw } from '../demoDaw';
@@ -72,7 +73,10 @@ test('another port starts with a cleared surface', () => {
   const { device } = rig.app;
   const document = createDawDocument('generic');
   rig.tapButton(NOTES.record);
-  device.setDocument({ ...document, controller: { ...document.controller, midiInPort: 'other' } });
+  device.setDocument({
+    ...document,
+    controller: changeController(document.controller, { midiInPort: 'other' }),
+  });
   expect(device.indicators.getLed(NOTES.record)).toBe('off');
   expect(device.indicators.getDisplayRows(0).join('').trim()).toBe('');
   expect(device.isHostOnline()).toBe(false);

@@ -24,7 +24,12 @@ const PREVIEW_SIZE = { width: 1156, height: 748 };
 export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const clock = systemClock;
   const output = createMessageOutput(clock, () => undefined);
-  const device = createDawDevice(document, { clock, midi: output, osc: output, notes: output });
+  const device = createDawDevice(document, {
+    clock,
+    midi: output,
+    osc: output,
+    getOutput: () => output,
+  });
   const settings = getDawSettings(document);
 
   for (let index = 0; index < FADER_COUNT; index++) {

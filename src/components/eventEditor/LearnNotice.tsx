@@ -8,10 +8,16 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 export function LearnNotice({ controllerId }: { controllerId: string }): ReactElement {
   const navigation = useAppNavigation();
   const status = useAppStore('runtime', ({ statuses }) => statuses.get(controllerId));
-  const hasMidiInput = useAppStore('library', ({ documents }) =>
-    Boolean(documents.get(controllerId)?.controller.midiInPort)
+  const controller = useAppStore(
+    'library',
+    ({ documents }) => documents.get(controllerId)?.controller
   );
-  if ((hasMidiInput && status?.midi === 'connected') || status?.osc === 'connected') {
+  const canReceive = controller?.destinations.some(
+    (destination) =>
+      status?.destinations.get(destination.id)?.status === 'connected' &&
+      (destination.protocol === 'osc' || destination.midiInPort !== undefined)
+  );
+  if (canReceive) {
     return (
       <NoticeBanner
         icon="ear-hearing"

@@ -1,3 +1,4 @@
+import { getMidiDestination } from '@/core/document/destinations';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNetworkJoin } from '@/hooks/useNetworkJoin';
@@ -27,7 +28,8 @@ export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undef
   const navigation = useAppNavigation();
   const { controller, isLocked } = useSurfaceSession();
   const claimPorts = useAppStore('runtime', (state) => state.claimPorts);
-  const { status } = useConnectionSummary(controller);
+  const { status, text, unavailableDestinations } = useConnectionSummary(controller);
+  const hostDestination = getMidiDestination(controller);
   const join = useNetworkJoin(controller);
   const controllerId = controller.id;
   const createPortAction = (label: string): LabeledAction | undefined =>
@@ -57,12 +59,12 @@ export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undef
     return {
       icon: 'lan-disconnect',
       hue: palette.statusLost,
-      title: 'Connection lost',
+      title: unavailableDestinations.includes(hostDestination) ? 'Connection lost' : text,
       message: 'It reconnects by itself.',
       action: createPortAction('Check port'),
     };
   }
-  if (controller.midiInPort === undefined || controller.midiOutPort === undefined) {
+  if (hostDestination.midiInPort === undefined || hostDestination.midiOutPort === undefined) {
     return {
       icon: 'midi-port',
       hue: palette.accent,

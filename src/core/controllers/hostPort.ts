@@ -1,6 +1,7 @@
+import { getMidiDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 
 /** True when `next` listens to another MIDI port, so that what the host of `previous` sent is void. */
 export function hasDifferentHostPort(previous: Controller, next: Controller): boolean {
-  return previous.midiInPort !== next.midiInPort;
+  return getMidiDestination(previous).midiInPort !== getMidiDestination(next).midiInPort;
 }

@@ -1,4 +1,5 @@
 import { createDawState, type DawTemplateId } from './dawStateSchema';
+import { createDestination } from './destinations';
 import type { ControllerDocument, ControllerPage, ControllerType, ThemeId } from './documentSchema';
 import { createGridState } from './gridStateSchema';
 import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from './limits';
@@ -27,7 +28,7 @@ export function createControllerDocument(options: NewDocumentOptions): Controlle
     name,
     type,
     themeId,
-    baseChannel: 1,
+    destinations: [createDestination('midi')],
     createdAt: timestamp,
     updatedAt: timestamp,
     order: 0,

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
 import { dawStateSchema, dawTemplateIdSchema } from './dawStateSchema';
+import { destinationListSchema } from './destinationSchema';
 import {
-  channelSchema,
   createIntegerSchema,
   createTextSchema,
-  hostSchema,
   idSchema,
   nameSchema,
   timestampSchema,
-  udpPortSchema,
 } from './fieldSchemas';
 import { gridStateSchema } from './gridStateSchema';
 import {
@@ -24,35 +22,14 @@ import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
 export const controllerTypeSchema = z.enum(['modular', 'daw', 'grid']);
 export const themeIdSchema = z.enum(['default', 'minimal', 'modern', 'retro']);
 
-const portTextSchema = createTextSchema(512).optional();
-const portKindSchema = z.enum(['wired', 'network', 'bluetooth', 'osc']).optional();
-
 export const controllerSchema = z.object({
   id: idSchema,
   name: nameSchema,
   type: controllerTypeSchema,
   themeId: themeIdSchema,
   templateId: dawTemplateIdSchema.optional(),
-  midiInPort: portTextSchema,
-  midiInPortName: portTextSchema,
-  midiInPortKind: portKindSchema,
-  midiOutPort: portTextSchema,
-  midiOutPortName: portTextSchema,
-  midiOutPortKind: portKindSchema,
-  /** Grid: an optional second output for Note mode. */
-  noteOutPort: portTextSchema,
-  noteOutPortName: portTextSchema,
-  noteOutPortKind: portKindSchema,
-  /** The user allowed this controller to use network MIDI ports on this device. */
-  isNetworkMidiEnabled: z.boolean().optional(),
-  baseChannel: channelSchema,
-  oscHost: hostSchema.optional(),
-  oscPort: udpPortSchema.optional(),
-  oscReceivePort: udpPortSchema.optional(),
-  oscAcceptsAnyHost: z.boolean().optional(),
-  /** The user turned OSC on for this controller on this device. */
-  isOscEnabled: z.boolean().optional(),
-  /** What an incoming Program Change on `baseChannel` selects. */
+  destinations: destinationListSchema,
+  /** What an incoming Program Change on a MIDI destination's `baseChannel` selects. */
   programChangeTarget: z.enum(['page', 'preset']).optional(),
   notes: createTextSchema(MAX_NOTES_LENGTH).optional(),
   createdAt: timestampSchema,

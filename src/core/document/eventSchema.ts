@@ -68,7 +68,9 @@ export const eventFieldsSchema = z.object({
   id: idSchema,
   trigger: eventTriggerSchema,
   type: eventTypeSchema,
-  /** Absent: the controller's `baseChannel`. */
+  /** Absent: the first destination of the event's protocol. */
+  destinationId: idSchema.optional(),
+  /** Absent: the destination's `baseChannel`. */
   channel: channelSchema.optional(),
   /** The controller, note or parameter number. */
   number: createIntegerSchema('a number', 0, MAX_14_BIT),

@@ -1,15 +1,21 @@
+import { configureDestination, getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument, ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 
 /** The part of a controller that the Editor owns. */
 export interface ControllerLayout {
   themeId: ThemeId;
+  /** That of the default MIDI destination. */
   baseChannel: number;
   pages: ControllerPage[];
 }
 
 export function getLayout({ controller, pages }: ControllerDocument): ControllerLayout {
-  return { themeId: controller.themeId, baseChannel: controller.baseChannel, pages };
+  return {
+    themeId: controller.themeId,
+    baseChannel: getMidiDestination(controller).baseChannel,
+    pages,
+  };
 }
 
 /** Compares pages by identity: edits are immutable, and an undo restores the same objects. */
@@ -26,7 +32,8 @@ export function applyLayout(
   document: ControllerDocument,
   { themeId, baseChannel, pages }: ControllerLayout
 ): ControllerDocument {
-  return { ...document, controller: { ...document.controller, themeId, baseChannel }, pages };
+  const controller = configureDestination(document.controller, { baseChannel });
+  return { ...document, controller: { ...controller, themeId }, pages };
 }
 
 export function listModules(layout: ControllerLayout): ControlModule[] {

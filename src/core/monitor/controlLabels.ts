@@ -1,3 +1,4 @@
+import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { EventType } from '@/core/document/eventSchema';
 import { encodeControlChange, encodeNoteOn, encodePitchBend } from '@/core/protocols/midi/messages';
@@ -19,13 +20,15 @@ export function createControlLabelFinder(
   document: ControllerDocument | undefined
 ): FindControlLabel {
   if (!document) return () => undefined;
-  const labelsByKey = new Map<number | undefined, string>();
+  const labelsByKey = new Map<string, string>();
   for (const { label, events } of document.pages.flatMap((page) => page.modules)) {
-    for (const { type, channel = document.controller.baseChannel, number } of events) {
+    for (const event of events) {
+      const { id, baseChannel } = getMidiDestination(document.controller, event.destinationId);
+      const { type, channel = baseChannel, number } = event;
       const message = ENCODERS_BY_EVENT_TYPE[type]?.(channel, number, 0);
-      if (message && label !== '') labelsByKey.set(getStateKey(message), label);
+      if (message && label !== '') labelsByKey.set(`${id} ${getStateKey(message)}`, label);
     }
   }
-  return ({ protocol, bytes }) =>
-    protocol === 'midi' ? labelsByKey.get(getStateKey(bytes)) : undefined;
+  return ({ protocol, destinationId, bytes }) =>
+    protocol === 'midi' ? labelsByKey.get(`${destinationId} ${getStateKey(bytes)}`) : undefined;
 }

@@ -2,29 +2,36 @@ import type { Clock } from '@/core/common/clock';
 import type { Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { MessageOutput } from './output/MessageOutput';
+import type { RouteId } from './routes/routeIds';
 
 export interface DeviceContext {
   clock: Clock;
+  /** The outputs of the default MIDI and OSC destinations. */
   midi: MessageOutput;
   osc: MessageOutput;
-  /** The controller's second MIDI output. Silent unless `controller.noteOutPort` is set. */
-  notes: MessageOutput;
+  /** The output of any destination of the current document. */
+  getOutput: (routeId: RouteId) => MessageOutput;
 }
 
-/** What a controller runtime needs from the modular, Mackie and Launchpad models. */
+/** What a controller runtime needs from the modular, DAW and grid models. */
 export interface DeviceModel {
-  /** Applies a saved edit. Sends nothing except releases. */
+  /**
+   * The routes on which the model speaks a host's protocol. Their ports serve one controller at a
+   * time, and the model receives from no other route. Absent: it receives from every route.
+   */
+  hostRouteIds?: readonly RouteId[];
+  /** Applies a saved edit, with its events resolved. Sends nothing except releases. */
   setDocument: (document: ControllerDocument) => void;
-  /** Receives one complete MIDI message. */
-  receiveMidi: (message: Uint8Array) => void;
+  /** Receives one complete MIDI message. An omitted `routeId` is the default route, also below. */
+  receiveMidi: (message: Uint8Array, routeId?: RouteId) => void;
   /** Receives one OSC packet, which may be malformed. */
-  receiveOsc?: (packet: Uint8Array) => void;
-  /** The MIDI port connected, or reconnected after a loss. */
-  handleConnect?: () => void;
-  /** The MIDI port was lost or closed. */
-  handleDisconnect?: () => void;
-  /** An output opened or closed. Drops delayed events and paced batches without sending them. */
-  cancelScheduledOutput?: () => void;
+  receiveOsc?: (packet: Uint8Array, routeId?: RouteId) => void;
+  /** A MIDI port connected, or reconnected after a loss. */
+  handleConnect?: (routeId?: RouteId) => void;
+  /** A MIDI port was lost or closed. */
+  handleDisconnect?: (routeId?: RouteId) => void;
+  /** An output opened or closed. Drops its delayed events and paced batches without sending them. */
+  cancelScheduledOutput?: (routeId?: RouteId) => void;
   /**
    * The first view attached, or the last one detached. Off screen a model releases what it holds
    * and starts no output. Absent: `releaseAll` is called on leaving.
@@ -35,7 +42,7 @@ export interface DeviceModel {
   /** Releases everything held or latched and cancels delayed events. */
   releaseAll: () => void;
   /** The channels (1..16) that Panic may silence. Empty where the host would misread that. */
-  listPanicChannels: () => number[];
+  listPanicChannels: (routeId?: RouteId) => number[];
   /** JSON state to keep between launches. */
   getLiveState?: () => unknown;
   /** `getLiveState` may have changed. Listeners run on the touch path. */

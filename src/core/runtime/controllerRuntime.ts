@@ -1,213 +1,195 @@
-import type { Clock } from '@/core/common/clock';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import { listMidiDestinations } from '@/core/document/destinations';
+import type { DestinationProtocol } from '@/core/document/destinationSchema';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
-import { createMessageOutput, type ManagedOutput } from './output/createMessageOutput';
 import {
   ALL_NOTES_OFF,
   ALL_SOUND_OFF,
   encodeControlChange,
   SUSTAIN_PEDAL,
 } from '@/core/protocols/midi/messages';
-import { createStreamParser } from '@/core/protocols/midi/streamParser';
-import { getOscEndpoint, getPortReference, isPortAllowed } from './controllerPorts';
-import { type ControllerDevice, createDevice } from '@/core/controllers/createDevice';
-import { combineStatuses, createMidiPort } from './createMidiPort';
-import type {
-  MessagePort,
-  MidiPort,
-  OscPort,
-  PortProvider,
-  PortStatus,
-  TrafficEntry,
-} from './ports';
-import { sendOnReconnect } from './sendOnReconnect';
+import type { DeviceContext, DeviceModel } from './DeviceModel';
+import type { PortClaimant } from './portArbitration';
+import type { PortStatus, TrafficEntry } from './ports';
+import { createEventResolver } from './routes/eventResolver';
+import type { DestinationStatus, Route, RouteListener } from './routes/Route';
+import { getRouteId, type RouteId } from './routes/routeIds';
+import { createRouteTable, type RouteDependencies } from './routes/routeTable';
 
-const MIDI_OUTPUT_ROLES = ['midiOut', 'noteOut'] as const;
-
-export interface RuntimeDependencies {
-  clock: Clock;
-  hub: PortProvider;
-  createOscPort: () => OscPort;
+export interface RuntimeDependencies extends RouteDependencies {
   onTraffic: (entry: TrafficEntry) => void;
 }
 
 export interface RuntimeStatus {
+  /** The status of the default destination of each protocol. */
   midi: PortStatus;
   osc: PortStatus;
+  /** By destination id. A preempted destination has no entry. */
+  destinations: ReadonlyMap<string, DestinationStatus>;
   /** Another DAW or grid controller, opened later, has taken this one's MIDI port. */
   isPreempted: boolean;
 }
 
-/** One controller's device model, ports, throttles and held controls. It outlives screens. */
-export interface ControllerRuntime {
-  device: ControllerDevice;
+/** One controller's model and the routes to its destinations. It outlives screens. */
+export interface Runtime<TModel extends DeviceModel> extends PortClaimant {
+  device: TModel;
   getController: () => Controller;
   /** Returns the same object until the status changes. */
   getStatus: () => RuntimeStatus;
   onStatus: (listener: () => void) => Unsubscribe;
   setDocument: (document: ControllerDocument) => void;
-  setPreempted: (isPreempted: boolean) => void;
   /** Leaving releases everything held or latched, and lets a paced recall finish. */
   setOnScreen: (isOnScreen: boolean) => void;
   releaseAll: () => void;
-  /** Releases everything, then silences the channels that the controller uses. */
+  /** Releases everything, then silences the channels that the controller uses on each destination. */
   panic: () => void;
   dispose: () => void;
 }
 
-export function createControllerRuntime(
+function encodePanic(channel: number): Uint8Array[] {
+  return [SUSTAIN_PEDAL, ALL_NOTES_OFF, ALL_SOUND_OFF].map((number) =>
+    encodeControlChange(channel, number, 0)
+  );
+}
+
+export function createRuntime<TModel extends DeviceModel>(
   initialDocument: ControllerDocument,
-  { clock, hub, createOscPort, onTraffic }: RuntimeDependencies
-): ControllerRuntime {
-  let document = initialDocument;
-  let status: RuntimeStatus = { midi: 'closed', osc: 'closed', isPreempted: false };
-  let isPreempted = false;
-  const controllerId = document.controller.id;
+  createModel: (document: ControllerDocument, context: DeviceContext) => TModel,
+  dependencies: RuntimeDependencies
+): Runtime<TModel> {
+  const { clock, onTraffic } = dependencies;
+  const controllerId = initialDocument.controller.id;
   const statusChanges = createListeners();
+  const resolveEvents = createEventResolver();
+  const routes = createRouteTable(dependencies, createRouteListener);
+  let document = initialDocument;
+  let isPreempted = false;
+  let isOnScreen = false;
+  let status = readStatus();
 
-  const createPort = (): MidiPort =>
-    createMidiPort(hub, clock, (port) => isPortAllowed(document.controller, port));
-  const midiPort = createPort();
-  const notePort = createPort();
-  const oscPort = createOscPort();
+  const model = createModel(resolveEvents(document), {
+    clock,
+    midi: routes.defaultMidiRoute.output,
+    osc: routes.defaultOscRoute.output,
+    getOutput: (routeId) => getRoute(routeId).output,
+  });
+  const isHostRoute = (routeId: RouteId): boolean => model.hostRouteIds?.includes(routeId) === true;
 
-  function createOutput(port: MessagePort, protocol: TrafficEntry['protocol']): ManagedOutput {
-    const output = createMessageOutput(clock, (bytes) => {
-      port.send(bytes);
-      onTraffic({ controllerId, direction: 'out', protocol, bytes });
-    });
-    let wasOpen = false;
-    port.onStatus(() => {
-      const isOpen = port.isOutputOpen();
-      output.setConnected(isOpen);
-      // Both edges cancel what is scheduled: nothing done while disconnected is ever sent.
-      if (isOpen !== wasOpen) device.cancelScheduledOutput?.();
-      wasOpen = isOpen;
-      publishStatus();
-    });
-    return output;
+  function getRoute(routeId: RouteId): Omit<Route, 'setDestination'> {
+    const route = routes.midiRoutes.get(routeId) ?? routes.oscRoutes.get(routeId);
+    if (!route) throw new Error(`controller "${controllerId}" has no route "${routeId}"`);
+    return route;
   }
 
-  const midi = createOutput(midiPort, 'midi');
-  const notes = createOutput(notePort, 'midi');
-  const osc = createOutput(oscPort, 'osc');
-  const device = createDevice(document, { clock, midi, osc, notes });
+  function listRoutes(): Omit<Route, 'setDestination'>[] {
+    return [...routes.midiRoutes.values(), ...routes.oscRoutes.values()];
+  }
 
-  const parser = createStreamParser((bytes) => {
-    onTraffic({ controllerId, direction: 'in', protocol: 'midi', bytes });
-    device.receiveMidi(bytes);
-  });
-  midiPort.onMessage(parser.parse);
-  oscPort.onMessage((bytes) => {
-    onTraffic({ controllerId, direction: 'in', protocol: 'osc', bytes });
-    device.receiveOsc?.(bytes);
-  });
+  function createRouteListener(routeId: RouteId, protocol: DestinationProtocol): RouteListener {
+    let destinationId = routeId;
+    let isConnected = false;
+    let isHeard = false;
+    return {
+      onSend: (bytes) =>
+        onTraffic({ controllerId, destinationId, direction: 'out', protocol, bytes }),
+      onReceive(bytes) {
+        onTraffic({ controllerId, destinationId, direction: 'in', protocol, bytes });
+        if (!isHeard) return;
+        if (protocol === 'midi') model.receiveMidi(bytes, routeId);
+        else model.receiveOsc?.(bytes, routeId);
+      },
+      onDestinationChange(destination) {
+        destinationId = destination.id;
+        isHeard = model.hostRouteIds === undefined || isHostRoute(routeId);
+      },
+      // Both edges cancel what is scheduled: nothing done while disconnected is ever sent.
+      onOutputChange: () => model.cancelScheduledOutput?.(routeId),
+      onStatusChange() {
+        const wasConnected = isConnected;
+        isConnected = getRoute(routeId).getStatus().status === 'connected';
+        publishStatus();
+        if (isConnected === wasConnected || protocol !== 'midi' || !isHeard) return;
+        if (isConnected) model.handleConnect?.(routeId);
+        else model.handleDisconnect?.(routeId);
+      },
+    };
+  }
 
-  let isMidiConnected = false;
-  midiPort.onStatus((midiStatus) => {
-    if (isMidiConnected === (midiStatus === 'connected')) return;
-    isMidiConnected = !isMidiConnected;
-    if (isMidiConnected) {
-      device.handleConnect?.();
-    } else {
-      parser.reset();
-      device.handleDisconnect?.();
+  function readStatus(): RuntimeStatus {
+    const destinations = new Map<string, DestinationStatus>();
+    for (const route of listRoutes()) {
+      const destination = route.getDestination();
+      if (destination) destinations.set(destination.id, route.getStatus());
     }
-  });
-
-  function publishStatus(): void {
-    status = {
-      midi: combineStatuses([midiPort.getStatus(), notePort.getStatus()]),
-      osc: oscPort.getStatus(),
+    return {
+      midi: routes.defaultMidiRoute.getStatus().status,
+      osc: routes.defaultOscRoute.getStatus().status,
+      destinations,
       isPreempted,
     };
+  }
+
+  function publishStatus(): void {
+    status = readStatus();
     statusChanges.emit();
   }
 
-  function openPorts(): void {
-    const { controller } = document;
-    const input = getPortReference(controller, 'midiIn');
-    const output = getPortReference(controller, 'midiOut');
-    if (isPreempted) midiPort.close();
-    else midiPort.open(input, output);
-    notePort.open(undefined, getPortReference(controller, 'noteOut'));
-    const endpoint = getOscEndpoint(controller);
-    if (endpoint) oscPort.open(endpoint);
-    else oscPort.close();
+  function openRoutes(): void {
+    routes.openRoutes(document.controller, (routeId) => !isPreempted || !isHostRoute(routeId));
+    for (const route of routes.oscRoutes.values()) route.setOnScreen(isOnScreen);
+    publishStatus();
   }
 
   function releaseAll(): void {
-    device.releaseAll();
-    for (const output of [midi, notes, osc]) output.releaseHolds();
+    model.releaseAll();
+    for (const { output } of listRoutes()) output.releaseHolds();
   }
 
-  /** Call before giving up the port of `role`: if it is lost, its receiver still needs releases. */
-  function detachPendingReleases(role: 'midiOut' | 'noteOut'): void {
-    const messages = (role === 'midiOut' ? midi : notes).takePendingReleases();
-    const reference = getPortReference(document.controller, role);
-    if (reference && messages.length > 0) sendOnReconnect(createPort(), reference, messages);
-  }
-
-  function releaseChangedDestinations(previous: Controller, next: Controller): void {
-    const changedRoles = MIDI_OUTPUT_ROLES.filter(
-      (role) => previous[`${role}Port`] !== next[`${role}Port`]
-    );
-    const hasNewOscEndpoint =
-      JSON.stringify(getOscEndpoint(previous)) !== JSON.stringify(getOscEndpoint(next));
-    const hasNewNetworkAccess = previous.isNetworkMidiEnabled !== next.isNetworkMidiEnabled;
-    if (changedRoles.length > 0 || hasNewOscEndpoint || hasNewNetworkAccess) releaseAll();
-    changedRoles.forEach(detachPendingReleases);
-    if (hasNewOscEndpoint) osc.takePendingReleases();
-  }
-
-  // A port that was matched by name is left when the chosen one returns.
-  for (const port of [midiPort, notePort]) port.onLeaveOutput(releaseAll);
-  openPorts();
+  openRoutes();
 
   return {
-    device,
+    device: model,
     getController: () => document.controller,
     getStatus: () => status,
     onStatus: statusChanges.subscribe,
     setDocument(nextDocument) {
       if (nextDocument === document) return;
-      releaseChangedDestinations(document.controller, nextDocument.controller);
+      const hasNewDestinations =
+        nextDocument.controller.destinations !== document.controller.destinations;
       document = nextDocument;
-      device.setDocument(document);
-      openPorts();
+      // Routes first: the model may send to a new destination, and never to one that was left.
+      if (hasNewDestinations) openRoutes();
+      model.setDocument(resolveEvents(document));
     },
+    setOnScreen(nextIsOnScreen) {
+      isOnScreen = nextIsOnScreen;
+      for (const route of routes.oscRoutes.values()) route.setOnScreen(isOnScreen);
+      model.setOnScreen?.(isOnScreen);
+      if (isOnScreen) return;
+      if (!model.setOnScreen) model.releaseAll();
+      for (const { output } of listRoutes()) output.releaseHolds();
+    },
+    listExclusiveDestinations: () =>
+      listMidiDestinations(document.controller).filter((destination) =>
+        isHostRoute(getRouteId(document.controller, destination))
+      ),
     setPreempted(nextIsPreempted) {
       if (nextIsPreempted === isPreempted) return;
       releaseAll();
-      detachPendingReleases('midiOut');
       isPreempted = nextIsPreempted;
-      openPorts();
-      publishStatus();
-    },
-    setOnScreen(isOnScreen) {
-      device.setOnScreen?.(isOnScreen);
-      if (isOnScreen) return;
-      if (!device.setOnScreen) device.releaseAll();
-      for (const output of [midi, notes, osc]) output.releaseHolds();
+      openRoutes();
     },
     releaseAll,
     panic() {
       releaseAll();
-      const messages = device
-        .listPanicChannels()
-        .flatMap((channel) =>
-          [SUSTAIN_PEDAL, ALL_NOTES_OFF, ALL_SOUND_OFF].map((number) =>
-            encodeControlChange(channel, number, 0)
-          )
-        );
-      const noteOutput = document.controller.noteOutPort === undefined ? midi : notes;
-      noteOutput.send(messages);
+      for (const [routeId, { output }] of routes.midiRoutes) {
+        output.send(model.listPanicChannels(routeId).flatMap(encodePanic));
+      }
     },
     dispose() {
       releaseAll();
-      MIDI_OUTPUT_ROLES.forEach(detachPendingReleases);
-      for (const port of [midiPort, notePort, oscPort]) port.close();
-      device.dispose();
+      routes.openRoutes(document.controller, () => false);
+      model.dispose();
     },
   };
 }

@@ -1,4 +1,5 @@
 import { createListeners, type Listeners, type Unsubscribe } from '@/core/common/listeners';
+import { createStreamParser } from '@/core/protocols/midi/streamParser';
 import type { OpenInput, OpenOutput, PortInfo, PortProvider } from './ports';
 
 interface SharedConnection<TConnection> {
@@ -50,8 +51,9 @@ interface SharedInput extends OpenInput {
 }
 
 /**
- * Merges `providers` into one. Each port is opened once and reference-counted. `listPorts`
- * returns the same array until the ports change.
+ * Merges `providers` into one. Each port is opened once and reference-counted, and its input is
+ * parsed once: every listener receives the same complete message. `listPorts` returns
+ * the same array until the ports change.
  */
 export function createPortHub(providers: readonly PortProvider[]): PortProvider {
   const changes = createListeners();
@@ -69,7 +71,7 @@ export function createPortHub(providers: readonly PortProvider[]): PortProvider 
   const outputs = createConnectionPool(async (portId) => getProvider(portId).openOutput(portId));
   const inputs = createConnectionPool<SharedInput>(async (portId) => {
     const { subscribe, emit } = createListeners<[Uint8Array]>();
-    const { close } = await getProvider(portId).openInput(portId, emit);
+    const { close } = await getProvider(portId).openInput(portId, createStreamParser(emit).parse);
     return { subscribe, close };
   });
 

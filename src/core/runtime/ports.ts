@@ -24,7 +24,7 @@ export interface PortReference {
 /** `closed`: no port is chosen. `lost`: a chosen port is absent or failed to open. */
 export type PortStatus = 'closed' | 'connecting' | 'connected' | 'lost';
 
-/** A two-way connection. MIDI ports carry a byte stream; OSC ports carry one packet per call. */
+/** A two-way connection. Each call carries one complete MIDI message or one OSC packet. */
 export interface MessagePort {
   /** Discards `bytes` unless `isOutputOpen()`. */
   send: (bytes: Uint8Array) => void;
@@ -53,7 +53,16 @@ export interface OscEndpoint {
   acceptsAnyHost: boolean;
 }
 
+export type OscProblem =
+  | { type: 'hostNotFound' | 'portInUse' | 'unreachable' }
+  /** Packets arrive from `host`, which the endpoint does not accept. */
+  | { type: 'foreignHost'; host: string };
+
+/** `onStatus` also reports changes of `getProblem()` and `hasReply()`. */
 export interface OscPort extends MessagePort {
+  getProblem: () => OscProblem | undefined;
+  /** True from the first packet that the current endpoint accepts. */
+  hasReply: () => boolean;
   /** Opens the socket for `endpoint`. Does nothing when an equal endpoint is already open. */
   open: (endpoint: OscEndpoint) => void;
 }
@@ -84,6 +93,7 @@ export interface PortProvider {
 /** One message that a controller sent or received, for the monitor and for Learn. */
 export interface TrafficEntry {
   controllerId: string;
+  destinationId: string;
   direction: 'in' | 'out';
   protocol: 'midi' | 'osc';
   /** One complete MIDI message or one OSC packet. */

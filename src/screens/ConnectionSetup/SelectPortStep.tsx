@@ -59,7 +59,7 @@ export function SelectPortStep({ ports, selection }: SelectPortStepProps): React
           ...inputs.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         value={selection.portIds.midiIn ?? NO_INPUT}
-        placeholder={selection.controller.midiInPortName}
+        placeholder={selection.destination.midiInPortName}
         onChange={(portId) =>
           selection.assignPort(
             ['midiIn'],

@@ -50,7 +50,7 @@ function TestNoteRow({ selection }: { selection: PortSelection }): ReactElement 
   const [result, setResult] = useState<keyof typeof TEST_NOTE_TEXTS>('unsent');
   useAnnouncement(result === 'unsent' ? undefined : TEST_NOTE_TEXTS[result]);
   function runTest(): void {
-    sendTestNote(hub, selection.portIds.midiOut ?? '', selection.controller.baseChannel).then(
+    sendTestNote(hub, selection.portIds.midiOut ?? '', selection.destination.baseChannel).then(
       () => setResult('sent'),
       () => setResult('failed')
     );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { getOscDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { useControllerRuntime } from '@/hooks/useControllerRuntime';
 import { useColumnScale } from '@/hooks/useFontScale';
@@ -59,7 +60,7 @@ export function ConnectionsBody({
   return (
     <>
       {controller && <RuntimeStarter controllerId={controller.id} />}
-      {selection?.isUnassigned && !selection.controller.isOscEnabled && (
+      {selection?.isUnassigned && !getOscDestination(selection.controller)?.isOscEnabled && (
         <NoPortNotice controllerId={selection.controller.id} />
       )}
       {selection && <PortNotices selection={selection} />}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
-import { supportsRole } from '@/core/runtime/network/portChoices';
-import type { PortRole } from '@/core/runtime/controllerPorts';
+import { type PortRole, supportsRole } from '@/core/runtime/destinationPorts';
 import type { PortInfo } from '@/core/runtime/ports';
 import { spacing } from '@/theme/tokens';
 import type { PortSelection } from './usePortSelection';

@@ -1,7 +1,6 @@
-import type { OscProblem } from '@/core/runtime/network/oscPorts';
 import type { PeerAddress } from '@/core/runtime/network/peers';
 import type { SessionFailure } from '@/core/runtime/network/rtpMidi/sessionStatus';
-import type { OscEndpoint } from '@/core/runtime/ports';
+import type { OscEndpoint, OscProblem } from '@/core/runtime/ports';
 import type { NetworkState } from '@/stores/networkStore';
 
 export interface ConnectionHint {

@@ -1,14 +1,17 @@
+import { getMidiDestination } from '@/core/document/destinations';
+import type { MidiDestination } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { type PortChoices, resolvePortChoices } from '@/core/runtime/network/portChoices';
-import { createPortAssignment, type PortRole } from '@/core/runtime/controllerPorts';
+import { createPortAssignment, type PortRole } from '@/core/runtime/destinationPorts';
 import type { PortInfo } from '@/core/runtime/ports';
 import { useAppStore } from '@/hooks/useAppContext';
 import { usePorts } from '@/hooks/usePorts';
 
 export interface PortSelection extends PortChoices {
   controller: Controller;
+  destination: MidiDestination;
   isPreempted: boolean;
-  /** The controller has neither an input nor an output, so a default replaces nothing. */
+  /** The destination has neither an input nor an output, so a default replaces nothing. */
   isUnassigned: boolean;
   /** The input or the output is set and present. */
   hasPresentPort: boolean;
@@ -26,32 +29,45 @@ function findInput(output: PortInfo, ports: readonly PortInfo[]): PortInfo | und
   );
 }
 
-/** Which ports `controller` is set to, and how to change them. Undefined without a controller. */
-export function usePortSelection(controller: Controller): PortSelection;
-export function usePortSelection(controller: Controller | undefined): PortSelection | undefined;
-export function usePortSelection(controller: Controller | undefined): PortSelection | undefined {
+/** The ports of a MIDI destination, by default the first, and how to change them. */
+export function usePortSelection(controller: Controller, destinationId?: string): PortSelection;
+export function usePortSelection(
+  controller: Controller | undefined,
+  destinationId?: string
+): PortSelection | undefined;
+export function usePortSelection(
+  controller: Controller | undefined,
+  destinationId?: string
+): PortSelection | undefined {
   const ports = usePorts();
   const status = useAppStore('runtime', ({ statuses }) => statuses.get(controller?.id ?? ''));
   const configurePorts = useAppStore('library', (state) => state.configurePorts);
   if (!controller) return undefined;
-  const choices = resolvePortChoices(controller, ports, status?.midi === 'lost');
+  const destination = getMidiDestination(controller, destinationId);
+  const isLost = status?.destinations.get(destination.id)?.status === 'lost';
+  const choices = resolvePortChoices(controller, destination, ports, isLost);
   const { midiIn, midiOut } = choices.portIds;
   return {
     ...choices,
     controller,
+    destination,
     isPreempted: status?.isPreempted ?? false,
-    isUnassigned: controller.midiInPort === undefined && controller.midiOutPort === undefined,
+    isUnassigned: destination.midiInPort === undefined && destination.midiOutPort === undefined,
     hasPresentPort: ports.some(({ id }) => id === midiIn || id === midiOut),
     assignPort(roles, port) {
       const assignments = roles.map((role) => createPortAssignment(role, port));
       const settings = assignments.reduce((merged, assignment) => ({ ...merged, ...assignment }));
-      void configurePorts(controller.id, settings);
+      void configurePorts(controller.id, settings, destination.id);
     },
     assignDevice(output) {
-      void configurePorts(controller.id, {
-        ...createPortAssignment('midiOut', output),
-        ...createPortAssignment('midiIn', findInput(output, ports)),
-      });
+      void configurePorts(
+        controller.id,
+        {
+          ...createPortAssignment('midiOut', output),
+          ...createPortAssignment('midiIn', findInput(output, ports)),
+        },
+        destination.id
+      );
     },
   };
 }

@@ -11,6 +11,7 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { TextField } from '@/components/fields/TextField';
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
 import { PendingInputProvider } from '@/components/liveForm/PendingInputProvider';
+import { getMidiDestination } from '@/core/document/destinations';
 import type { CustomButton } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
@@ -33,7 +34,8 @@ interface CustomButtonSheetProps {
 
 function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): ReactElement {
   const { services, stores } = useAppContext();
-  const { id, baseChannel } = document.controller;
+  const { id } = document.controller;
+  const { baseChannel } = getMidiDestination(document.controller);
   const { template, customButtons } = getDawSettings(document);
   const savedButton = customButtons[note];
   const templateName = getButtonName(template, note);

@@ -4,9 +4,10 @@ import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
 import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
+import { findNoteDestination, getMidiDestination } from '@/core/document/destinations';
 import { FREE_CHANNELS } from '@/core/protocols/launchpad/protocol';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
-import { createPortAssignment, getPortReference } from '@/core/runtime/controllerPorts';
+import { getPortReference, setNoteOutput } from '@/core/runtime/destinationPorts';
 import { useAppStore } from '@/hooks/useAppContext';
 import { usePorts } from '@/hooks/usePorts';
 import type { NoteFieldsProps } from './NoteLayoutFields';
@@ -34,11 +35,14 @@ interface NoteOutputFieldsProps {
 export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps): ReactElement {
   const { noteSettings, noteChannel, hasNotePort } = snapshot;
   const { controller } = useSurfaceSession();
-  const configurePorts = useAppStore('library', (state) => state.configurePorts);
+  const updateDocument = useAppStore('library', (state) => state.updateDocument);
+  const noteDestination = findNoteDestination(controller);
   const ports = usePorts().filter(
-    ({ id, kind, hasOutput }) => hasOutput && kind !== 'osc' && id !== controller.midiOutPort
+    ({ id, kind, hasOutput }) =>
+      hasOutput && kind !== 'osc' && id !== getMidiDestination(controller).midiOutPort
   );
-  const chosenPort = hasNotePort ? getPortReference(controller, 'noteOut') : undefined;
+  const chosenPort =
+    hasNotePort && noteDestination ? getPortReference(noteDestination, 'midiOut') : undefined;
   const portOptions = [
     { value: SAME_PORT, label: 'Same port as the clips' },
     ...ports.map(({ id, name }) => ({ value: id, label: name })),
@@ -46,7 +50,10 @@ export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps):
 
   function choosePort(portId: string): void {
     const port = ports.find(({ id }) => id === portId);
-    void configurePorts(controller.id, createPortAssignment('noteOut', port));
+    void updateDocument(controller.id, (document) => ({
+      ...document,
+      controller: setNoteOutput(document.controller, port),
+    }));
   }
 
   return (

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
+import { listOscDestinations } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { FEATURES, listLockedFeatures } from '@/core/document/plans/features';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
@@ -14,7 +15,8 @@ import { useInitialLibraryIds } from './useInitialLibraryIds';
 
 /** What a user should know before adding `document`: its notes, paid items and OSC destination. */
 export function DocumentDetails({ document }: { document: ControllerDocument }): ReactElement {
-  const { id, notes, oscHost, oscPort } = document.controller;
+  const { id, notes } = document.controller;
+  const oscDestinations = listOscDestinations(document.controller).filter(({ oscHost }) => oscHost);
   const plan = useAppStore('plan', (state) => state.plan);
   const isInLibrary = useInitialLibraryIds().has(id);
   const features = useMemo(() => listRequiredFeatures(document), [document]);
@@ -25,14 +27,15 @@ export function DocumentDetails({ document }: { document: ControllerDocument }):
       {isInLibrary && (
         <NoticeBanner message="This controller is already in your library. It will be added as a copy." />
       )}
-      {oscHost !== undefined && (
+      {oscDestinations.map(({ id: destinationId, oscHost, oscPort }) => (
         <NoticeBanner
+          key={destinationId}
           tone="warning"
           icon="access-point"
           title={`OSC destination: ${[oscHost, oscPort].filter(Boolean).join(':')}`}
           message="Nothing is sent there until you turn OSC on in this controller’s connections."
         />
-      )}
+      ))}
       {notes ? (
         <OutlinedCard title="Notes" icon="note-text-outline">
           <AppText color={palette.textSecondary} selectable>

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { configureDestination, type DestinationSettings } from '@/core/document/destinations';
 import { createUniqueName } from '@/core/document/controllerNames';
 import {
   createControllerDocument,
@@ -10,7 +11,7 @@ import type { ThemeId } from '@/core/document/documentSchema';
 import { getPageSizeForWindow } from '@/core/editor/edits/pageEdits';
 import { hasFeature, type Plan } from '@/core/document/plans/features';
 import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
-import { createPortAssignment, type PortSettings } from '@/core/runtime/controllerPorts';
+import { createPortAssignment } from '@/core/runtime/destinationPorts';
 import type { PortInfo } from '@/core/runtime/ports';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -31,7 +32,7 @@ function getAllowedTheme(plan: Plan, themeId: ThemeId): ThemeId {
 }
 
 /** Connects to the wired port when there is exactly one, because nothing else could be meant. */
-function getDefaultPorts(ports: readonly PortInfo[]): PortSettings {
+function getDefaultPorts(ports: readonly PortInfo[]): DestinationSettings {
   const [port, ...otherPorts] = ports.filter(({ kind }) => kind === 'wired');
   if (!port || otherPorts.length > 0) return {};
   return {
@@ -65,7 +66,10 @@ export function useCreateController(): (choice: ControllerChoice) => void {
       createId: services.createId,
       timestamp: services.clock.getTimestamp(),
     });
-    const controller = { ...document.controller, ...getDefaultPorts(stores.hub.listPorts()) };
+    const controller = configureDestination(
+      document.controller,
+      getDefaultPorts(stores.hub.listPorts())
+    );
 
     isCreating.current = true;
     const result = await library.addDocument({ ...document, controller });

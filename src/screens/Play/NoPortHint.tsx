@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { getDestinationName } from '@/core/document/destinations';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNetworkJoin } from '@/hooks/useNetworkJoin';
@@ -12,7 +13,7 @@ import { spacing } from '@/theme/tokens';
 /** Explains why nothing is heard. A port lost during play gets no banner, so the controls stay put. */
 export function NoPortHint(): ReactElement | null {
   const { controller, isLocked } = useSurfaceSession();
-  const { status } = useConnectionSummary(controller);
+  const { status, unavailableDestinations } = useConnectionSummary(controller);
   const isRegular = useLayoutSize().sizeClass === 'regular';
   const navigation = useAppNavigation();
   const [isDismissed, setIsDismissed] = useState(false);
@@ -23,12 +24,13 @@ export function NoPortHint(): ReactElement | null {
   const isPortMissing = status === 'lost' && !hasConnected && !canJoin;
   if ((status !== 'closed' && !isPortMissing) || isDismissed || isLocked) return null;
 
-  const portName = controller.midiOutPortName ?? controller.midiInPortName ?? 'The port';
+  const names = unavailableDestinations.map(getDestinationName).join(', ');
+  const verb = unavailableDestinations.length > 1 ? 'are' : 'is';
   return (
     <NoticeBanner
       icon="midi-port"
       message={
-        isPortMissing ? `${portName} is not connected.` : 'Nothing is sent until you choose a port.'
+        names ? `${names} ${verb} not connected.` : 'Nothing is sent until you choose a port.'
       }
       action={{
         label: 'Choose a port',

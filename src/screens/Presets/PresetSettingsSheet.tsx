@@ -8,6 +8,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
+import { getMidiDestination } from '@/core/document/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import { getModuleName, MODULE_KIND_NAMES } from '@/core/document/moduleNames';
 import { setPresetExclusion } from '@/core/controllers/modular/presetEdits';
@@ -36,7 +37,8 @@ interface PresetSettingsSheetProps {
 }
 
 export function PresetSettingsSheet({ document, onClose }: PresetSettingsSheetProps): ReactElement {
-  const { id, baseChannel, programChangeTarget: target = 'nothing' } = document.controller;
+  const { id, programChangeTarget: target = 'nothing' } = document.controller;
+  const { baseChannel } = getMidiDestination(document.controller);
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
   const [query, setQuery] = useState('');
   const matchesQuery = createSearchMatcher(query);

@@ -159,7 +159,12 @@ describe('Save', () => {
     }));
     await editor.saveDraft(editor.id);
     expect(editor.getSaved()).toMatchObject({
-      controller: { themeId: 'modern', name: 'Renamed', midiOutPort: 'port', notes: 'Read me' },
+      controller: {
+        themeId: 'modern',
+        name: 'Renamed',
+        destinations: [{ midiOutPort: 'port' }],
+        notes: 'Read me',
+      },
       presets,
     });
   });

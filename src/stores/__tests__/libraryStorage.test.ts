@@ -147,9 +147,9 @@ test('two simultaneous edits both take effect', async () => {
       ...document,
       controller: { ...document.controller, ...changes },
     }));
-  await Promise.all([editController({ notes: 'Hello' }), editController({ baseChannel: 5 })]);
+  await Promise.all([editController({ notes: 'Hello' }), editController({ themeId: 'modern' })]);
   const [document] = await (await restartApp(app)).loadAllDocuments();
-  expect(document.controller).toMatchObject({ notes: 'Hello', baseChannel: 5 });
+  expect(document.controller).toMatchObject({ notes: 'Hello', themeId: 'modern' });
 });
 
 test('an edit that could not be read back is never written', async () => {

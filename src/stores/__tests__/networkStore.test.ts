@@ -4,7 +4,7 @@ import { createPeerPort } from '@/core/runtime/network/peers';
 import { listSessionEntries } from '@/core/runtime/network/rtpMidi/sessionList';
 import type { Plan } from '@/core/document/plans/features';
 import { encodeSessionPacket } from '@/core/protocols/rtpMidi/sessionPackets';
-import { createPortAssignment } from '@/core/runtime/controllerPorts';
+import { createPortAssignment } from '@/core/runtime/destinationPorts';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 const STUDIO_MAC = { name: 'Studio Mac', host: '192.168.1.20', port: 5004 };

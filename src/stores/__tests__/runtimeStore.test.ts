@@ -2,7 +2,7 @@ import { getFakePortId } from '@dev/midi.fake';
 import { flushPromises } from '@tests/manualClock';
 import { restartApp, startStores } from '@tests/testStores';
 import { formatHex } from '@/core/protocols/midi/hex';
-import { createPortAssignment } from '@/core/runtime/controllerPorts';
+import { createPortAssignment } from '@/core/runtime/destinationPorts';
 
 let app;
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { documentArbitrary, IMAGE_BASE64, IMAGE_URI } from '@tests/documentArbitraries';
 import { startStores } from '@tests/testStores';
+import { flattenDestinations } from '@tests/flattenDestinations';
 import { createPage } from '@/core/document/createDocument';
 import { createModule } from '@/core/document/createModule';
 import { listImageUris } from '@/core/document/listImageUris';
@@ -84,7 +85,8 @@ test('network destinations in a file stay off', async () => {
   });
   await importText(target, (await exportAll(source)).text);
   const [{ controller }] = await target.loadAllDocuments();
-  const { oscHost, isOscEnabled, oscAcceptsAnyHost, isNetworkMidiEnabled } = controller;
+  const { oscHost, isOscEnabled, oscAcceptsAnyHost, isNetworkMidiEnabled } =
+    flattenDestinations(controller);
   expect({ oscHost, isOscEnabled, oscAcceptsAnyHost, isNetworkMidiEnabled }).toEqual({
     oscHost: '192.0.2.10',
   });

@@ -1,3 +1,4 @@
+import { configureDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
@@ -67,7 +68,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     if (controller.type === 'modular') {
       return {
         ...document,
-        controller: { ...controller, baseChannel: channel },
+        controller: configureDestination(controller, { baseChannel: channel }),
         pages: [...pages].reverse(),
       };
     }

@@ -2,7 +2,11 @@ import { createDemoClipHost } from '@dev/hosts/demoClipHost';
 import { createDemoDaw } from '@dev/hosts/demoDaw';
 import { getStarterLayout } from '@dev/sampleDocuments';
 import type { NewDocumentOptions } from '@/core/document/createDocument';
-import { createPortAssignment, type PortRole } from '@/core/runtime/controllerPorts';
+import {
+  createPortAssignment,
+  type PortRole,
+  setNoteOutput,
+} from '@/core/runtime/destinationPorts';
 import { startStores } from '../../testStores';
 import { createLatchingPage } from './latchingPage';
 import { createOscHost, OSC_HOST_ADDRESS, OSC_HOST_PORTS, OSC_RECEIVE_PORT } from './oscHost';
@@ -46,9 +50,20 @@ export async function createStageSetup() {
   midi.addSendListener((message, portName) => receivers.get(portName)!.receive(message));
 
   /** Does nothing while the port is absent, because the user cannot choose it then. */
-  async function assignPort(controllerId: string, roles: PortRole[], portName: string) {
+  async function assignPort(
+    controllerId: string,
+    roles: (PortRole | 'noteOut')[],
+    portName: string
+  ) {
     const port = midi.listPorts().find(({ name }) => name === portName);
     if (!port) return;
+    if (roles.includes('noteOut')) {
+      await app.stores.library.getState().updateDocument(controllerId, (document) => ({
+        ...document,
+        controller: setNoteOutput(document.controller, port),
+      }));
+      return;
+    }
     const settings = Object.assign({}, ...roles.map((role) => createPortAssignment(role, port)));
     await app.stores.library.getState().configurePorts(controllerId, settings);
   }

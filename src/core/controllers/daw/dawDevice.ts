@@ -1,3 +1,5 @@
+import { DEFAULT_MIDI_ROUTE_ID } from '@/core/runtime/routes/routeIds';
+import { getMidiDestination } from '@/core/document/destinations';
 import type { ButtonLayer } from './DawTemplate';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -119,7 +121,7 @@ export function createDawDevice(
   function sendPress(note: number): Hold {
     const events = settings.customButtons[note]?.events;
     if (!events) return midi.sendHeld([encodeButtonPress(note)], [encodeButtonRelease(note)]);
-    const { baseChannel } = document.controller;
+    const { baseChannel } = getMidiDestination(document.controller);
     return eventPlayer.press({ events, baseChannel, min: 0, max: MAX_7_BIT });
   }
 
@@ -145,6 +147,7 @@ export function createDawDevice(
 
   return {
     type: 'daw',
+    hostRouteIds: [DEFAULT_MIDI_ROUTE_ID],
     indicators,
     buttons,
     pointers: createPointerTracker(),

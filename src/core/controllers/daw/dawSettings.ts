@@ -1,9 +1,10 @@
+import { listOscDestinations } from '@/core/document/destinations';
 import type { DawTemplate } from './DawTemplate';
 import { getDawTemplate } from './dawTemplates';
 import { createDawState, type DawState, type DawTemplateId } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { DEFAULT_UNITY_VALUE, type MackieModel } from '@/core/protocols/mackie/protocol';
-import { getOscEndpoint } from '@/core/runtime/controllerPorts';
+import { getOscEndpoint } from '@/core/runtime/destinationPorts';
 
 const EXTENDER_STEP =
   'This surface is an extender: add it as a Mackie Control Extender (XT), on a port of its own.';
@@ -26,7 +27,7 @@ export function getDawSettings({ controller, daw }: ControllerDocument): DawSett
     isExtender: daw?.isExtender ?? false,
     unityValue: template.unityValue ?? DEFAULT_UNITY_VALUE,
     customButtons: daw?.customButtons ?? {},
-    hasOscHost: getOscEndpoint(controller) !== undefined,
+    hasOscHost: listOscDestinations(controller).some(getOscEndpoint),
   };
 }
 

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import { DEFAULT_MIDI_ROUTE_ID } from '@/core/runtime/routes/routeIds';
+import {
+  findNoteDestination,
+  getMidiDestination,
+  NOTE_DESTINATION_ID,
+} from '@/core/document/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import {
   areNoteSettingsEqual,
@@ -84,8 +90,9 @@ function getSavedNoteSettings({ grid }: ControllerDocument): NoteSettings {
   return grid?.noteSettings ?? DEFAULT_NOTE_SETTINGS;
 }
 
-function hasOwnNotePort({ noteOutPort, midiOutPort }: Controller): boolean {
-  return noteOutPort !== undefined && noteOutPort !== midiOutPort;
+function hasOwnNotePort(controller: Controller): boolean {
+  const portId = findNoteDestination(controller)?.midiOutPort;
+  return portId !== undefined && portId !== getMidiDestination(controller).midiOutPort;
 }
 
 function releaseHolds(holds: Set<Hold>): void {
@@ -177,6 +184,7 @@ export function createGridDevice(
     ...createBillboardPlayer(scroller, state),
     requestRefresh,
     type: 'grid',
+    hostRouteIds: [DEFAULT_MIDI_ROUTE_ID],
     state,
     beatClock,
     scroller,
@@ -248,7 +256,10 @@ export function createGridDevice(
     },
     releaseAll: () => Object.values(holds).forEach(releaseHolds),
     // On a channel of the DAW protocol, a host could read Panic's CCs as buttons or faders.
-    listPanicChannels: () => [getNoteChannel(state)],
+    listPanicChannels(routeId = DEFAULT_MIDI_ROUTE_ID) {
+      const noteRouteId = state.hasNotePort ? NOTE_DESTINATION_ID : DEFAULT_MIDI_ROUTE_ID;
+      return routeId === noteRouteId ? [getNoteChannel(state)] : [];
+    },
     dispose: scroller.stop,
   };
 }

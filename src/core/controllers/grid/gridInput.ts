@@ -1,3 +1,4 @@
+import { NOTE_DESTINATION_ID } from '@/core/document/destinations';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { encodeControlChange, encodeNoteOn, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { DeviceContext } from '@/core/runtime/DeviceModel';
@@ -71,7 +72,8 @@ export function createGridInput(dependencies: InputDependencies): GridInput {
 
   function playNote(note: number, strength: number): Hold {
     const isDrumRack = isDrumRackShown(state);
-    const output = state.hasNotePort && !isDrumRack ? context.notes : context.midi;
+    const output =
+      state.hasNotePort && !isDrumRack ? context.getOutput(NOTE_DESTINATION_ID) : context.midi;
     const channel = isDrumRack ? DAW_CHANNELS.drumRack : getNoteChannel(state);
     const velocity = applyVelocityCurve(state.noteSettings, strength);
     const sent = output.sendHeld(

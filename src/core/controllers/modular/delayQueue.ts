@@ -4,17 +4,19 @@ interface DelayedTask {
   dueMs: number;
   run: () => void;
   isRelease: boolean;
+  group: string;
 }
 
 /** Runs tasks in the order of their due times, and those due together in the order given. */
 export interface DelayQueue {
   /** Runs `task` at once when `delayMs` is 0. */
-  schedule: (task: () => void, delayMs: number) => void;
+  schedule: (task: () => void, delayMs: number, group: string) => void;
   /** Like `schedule`, but `cancel` runs the task instead of dropping it. */
-  scheduleRelease: (task: () => void, delayMs: number) => void;
+  scheduleRelease: (task: () => void, delayMs: number, group: string) => void;
   /** Runs every task now, in order. */
   flush: () => void;
-  cancel: () => void;
+  /** Without `group`, cancels every task. */
+  cancel: (group?: string) => void;
 }
 
 export function createDelayQueue(clock: Clock): DelayQueue {
@@ -28,28 +30,32 @@ export function createDelayQueue(clock: Clock): DelayQueue {
     cancelTimer = tasks[0] && clock.startTimer(runDueTasks, tasks[0].dueMs - timeMs);
   }
 
-  function addTask(run: () => void, delayMs: number, isRelease: boolean): void {
+  function addTask(run: () => void, delayMs: number, isRelease: boolean, group: string): void {
     if (delayMs <= 0 && tasks.length === 0) {
       run();
       return;
     }
     const dueMs = clock.getTimeMs() + delayMs;
     const index = tasks.findLastIndex((task) => task.dueMs <= dueMs) + 1;
-    tasks.splice(index, 0, { dueMs, run, isRelease });
+    tasks.splice(index, 0, { dueMs, run, isRelease, group });
     // A timer can be a frame late, so overdue tasks run here, ahead of the new one.
     runDueTasks();
   }
 
   return {
-    schedule: (task, delayMs) => addTask(task, delayMs, false),
-    scheduleRelease: (task, delayMs) => addTask(task, delayMs, true),
+    schedule: (task, delayMs, group) => addTask(task, delayMs, false, group),
+    scheduleRelease: (task, delayMs, group) => addTask(task, delayMs, true, group),
     flush() {
       cancelTimer?.();
       for (const task of tasks.splice(0)) task.run();
     },
-    cancel() {
-      cancelTimer?.();
-      for (const task of tasks.splice(0)) if (task.isRelease) task.run();
+    cancel(group) {
+      const isCancelled = (task: DelayedTask): boolean =>
+        group === undefined || task.group === group;
+      const previousTasks = tasks.splice(0);
+      tasks.push(...previousTasks.filter((task) => !isCancelled(task)));
+      for (const task of previousTasks) if (task.isRelease && isCancelled(task)) task.run();
+      runDueTasks();
     },
   };
 }

@@ -3,6 +3,7 @@ import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
 import type { DeviceContext } from '@/core/runtime/DeviceModel';
+import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { createDelayQueue } from './delayQueue';
 import { encodeEvent, encodeEventOff, encodeEventTicks } from './encodeEvent';
 import { getEventAddress } from './eventAddress';
@@ -48,8 +49,8 @@ export interface EventPlayer<TSource extends EventSource = EventSource> {
   sendEncoded: (source: TSource, encode: (event: ControlEvent) => Messages) => number;
   /** Sends the delayed events now, in order. */
   flushDelayed: () => void;
-  /** Drops the delayed events. Delayed releases are sent now, so that no note is left sounding. */
-  cancelDelayed: () => void;
+  /** Drops the delayed events of `routeId`, or of every route. Delayed releases are sent now. */
+  cancelDelayed: (routeId?: RouteId) => void;
 }
 
 const ON_TRIGGERS: readonly EventTrigger[] = ['press', 'change'];
@@ -83,11 +84,13 @@ const isValueEvent = (event: ControlEvent): boolean => !isTouchTrigger(event.tri
 
 /** `onSend` is told of every absolute value that is sent, so that other controls can follow it. */
 export function createEventPlayer<TSource extends EventSource = EventSource>(
-  { clock, midi, osc }: DeviceContext,
+  context: DeviceContext,
   onSend?: SendListener<TSource>
 ): EventPlayer<TSource> {
+  const { clock } = context;
   const queue = createDelayQueue(clock);
-  const getOutput = (event: ControlEvent): MessageOutput => (event.type === 'osc' ? osc : midi);
+  const getOutput = (event: ControlEvent): MessageOutput =>
+    context.getOutput(getEventRouteId(event));
 
   /** Sends `onMessages` after `delayMs`. Returns a function that schedules `offMessages`. */
   function holdMessages(
@@ -97,15 +100,23 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
     delayMs: number
   ): (releaseDelayMs: number) => void {
     let hold: Hold | undefined;
-    queue.schedule(() => {
-      hold = getOutput(event).sendHeld(onMessages, offMessages);
-      onSend?.(source, event, onMessages);
-    }, delayMs);
+    queue.schedule(
+      () => {
+        hold = getOutput(event).sendHeld(onMessages, offMessages);
+        onSend?.(source, event, onMessages);
+      },
+      delayMs,
+      getEventRouteId(event)
+    );
     return (releaseDelayMs) =>
-      queue.scheduleRelease(() => {
-        hold?.release();
-        onSend?.(source, event, offMessages);
-      }, releaseDelayMs);
+      queue.scheduleRelease(
+        () => {
+          hold?.release();
+          onSend?.(source, event, offMessages);
+        },
+        releaseDelayMs,
+        getEventRouteId(event)
+      );
   }
 
   /** Holds an event for as long as the control is on: both edges have the same delay. */
@@ -127,10 +138,14 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
       holdMessages(source, event, [messages, offMessages], delayMs)(delayMs);
       return;
     }
-    queue.schedule(() => {
-      getOutput(event).send(messages);
-      onSend?.(source, event, messages);
-    }, delayMs);
+    queue.schedule(
+      () => {
+        getOutput(event).send(messages);
+        onSend?.(source, event, messages);
+      },
+      delayMs,
+      getEventRouteId(event)
+    );
   }
 
   /** The `release` events are registered at the press, so that a reconnect can still send them. */
@@ -185,11 +200,15 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
           sendOnce(source, event, messages, delayMs);
           return;
         }
-        queue.schedule(() => {
-          // The key is the address, so of two controls on one parameter the newest value wins.
-          getOutput(event).sendAbsolute(getEventAddress(event, source.baseChannel), messages);
-          onSend?.(source, event, messages);
-        }, delayMs);
+        queue.schedule(
+          () => {
+            // The key is the address, so of two controls on one parameter the newest value wins.
+            getOutput(event).sendAbsolute(getEventAddress(event, source.baseChannel), messages);
+            onSend?.(source, event, messages);
+          },
+          delayMs,
+          getEventRouteId(event)
+        );
       });
     },
 
@@ -197,7 +216,11 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
       visitEvents(source, isValueEvent, (event, delayMs) => {
         if (!isRelativeEvent(event)) return;
         const encode = (sum: number): Messages => encodeEventTicks(event, source, sum);
-        queue.schedule(() => midi.sendRelative(event, tickCount, encode), delayMs);
+        queue.schedule(
+          () => getOutput(event).sendRelative(event, tickCount, encode),
+          delayMs,
+          getEventRouteId(event)
+        );
       });
     },
 

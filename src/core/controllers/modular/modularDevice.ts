@@ -1,10 +1,17 @@
 import type { Clock } from '@/core/common/clock';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { getMessageChannel, getMessageType, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
 import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
+import {
+  DEFAULT_MIDI_ROUTE_ID,
+  DEFAULT_OSC_ROUTE_ID,
+  getEventRouteId,
+  type RouteId,
+} from '@/core/runtime/routes/routeIds';
 import { createEventPlayer, type SendListener } from './eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
 import {
@@ -58,6 +65,15 @@ export interface ModularDevice extends DeviceModel {
   onPageRequest: (listener: (pageId: string) => void) => Unsubscribe;
 }
 
+/** The base channel of the MIDI destination of `routeId`, or of the default one. */
+function getBaseChannel({ controller }: ControllerDocument, routeId?: RouteId): number {
+  return getMidiDestination(controller, routeId).baseChannel;
+}
+
+function listRouteIds({ module }: ModuleState): RouteId[] {
+  return listModuleEvents(module).map(getEventRouteId);
+}
+
 export function createModularDevice(
   initialDocument: ControllerDocument,
   context: DeviceContext
@@ -78,7 +94,7 @@ export function createModularDevice(
     feedback.receiveSent(source.state, event, messages);
   const player = createEventPlayer(context, followSent);
   const dependencies = { context, registry, player };
-  let feedback = createFeedbackIndex(dependencies, document.controller.baseChannel);
+  let feedback = createFeedbackIndex(dependencies, getBaseChannel(document));
   const touches = createTouchTracker(dependencies);
   const valueSender = createValueSender({
     ...dependencies,
@@ -100,7 +116,7 @@ export function createModularDevice(
   function recallPreset(slot: number, isLeftOut?: EventFilter): void {
     const preset = findPreset(document.presets, slot);
     if (!preset) return;
-    recallValues(input, preset.values, document.controller.baseChannel, isLeftOut);
+    recallValues(input, preset.values, getBaseChannel(document), isLeftOut);
     setPresetSlot(slot);
   }
 
@@ -117,8 +133,8 @@ export function createModularDevice(
   }
 
   /** Darkens the pads and keys that incoming notes lit, whose Note Off may never arrive. */
-  function clearReceivedNotes(): void {
-    for (const state of registry.listStates()) {
+  function clearReceivedNotes(isAffected: (state: ModuleState) => boolean = () => true): void {
+    for (const state of registry.listStates().filter(isAffected)) {
       const { kind } = state.module;
       if (kind !== 'keyboard' && (kind !== 'pad' || state.touchCount > 0)) continue;
       for (const { notes } of state.channels) notes.clear();
@@ -147,9 +163,9 @@ export function createModularDevice(
   }
 
   /** Ends the touches and latches of the modules that `nextDocument` changes or removes. */
-  function releaseChangedModules({ controller, pages }: ControllerDocument): void {
-    const hasNewChannel = controller.baseChannel !== document.controller.baseChannel;
-    const nextModules = new Set(pages.flatMap((page) => page.modules));
+  function releaseChangedModules(nextDocument: ControllerDocument): void {
+    const hasNewChannel = getBaseChannel(nextDocument) !== getBaseChannel(document);
+    const nextModules = new Set(nextDocument.pages.flatMap((page) => page.modules));
     const isChanged = ({ module }: ModuleState): boolean =>
       hasNewChannel || !nextModules.has(module);
     touches.endTouches(isChanged);
@@ -188,9 +204,9 @@ export function createModularDevice(
     onPageRequest: pageRequests.subscribe,
 
     setDocument(nextDocument) {
-      const { baseChannel } = nextDocument.controller;
+      const baseChannel = getBaseChannel(nextDocument);
       const changesModules =
-        nextDocument.pages !== document.pages || baseChannel !== document.controller.baseChannel;
+        nextDocument.pages !== document.pages || baseChannel !== getBaseChannel(document);
       if (changesModules) releaseChangedModules(nextDocument);
       document = nextDocument;
       if (!changesModules) return;
@@ -198,23 +214,28 @@ export function createModularDevice(
       valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
       feedback = createFeedbackIndex(dependencies, baseChannel);
     },
-    receiveMidi(message) {
-      feedback.receiveMidi(message);
+    receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID) {
+      feedback.findIndex(routeId)?.receiveMidi(message);
       const isProgramChange = getMessageType(message) === PROGRAM_CHANGE;
-      if (isProgramChange && getMessageChannel(message) === document.controller.baseChannel) {
+      if (isProgramChange && getMessageChannel(message) === getBaseChannel(document, routeId)) {
         selectByProgram(message[1] ?? 0);
       }
     },
-    receiveOsc: (packet) => feedback.receiveOsc(packet),
-    handleDisconnect() {
-      releaseLatches();
-      clearReceivedNotes();
+    receiveOsc: (packet, routeId = DEFAULT_OSC_ROUTE_ID) =>
+      feedback.findIndex(routeId)?.receiveOsc(packet),
+    handleDisconnect(routeId = DEFAULT_MIDI_ROUTE_ID) {
+      const isAffected = (state: ModuleState): boolean => listRouteIds(state).includes(routeId);
+      releaseLatches(isAffected);
+      clearReceivedNotes(isAffected);
     },
-    cancelScheduledOutput() {
+    cancelScheduledOutput(routeId = DEFAULT_MIDI_ROUTE_ID) {
       // A reconnect clears the registered release messages, so end the touches of modules with
       // `hasSpringReturn`.
-      touches.endTouches(({ module }) => module.hasSpringReturn === true);
-      cancelScheduledOutput();
+      touches.endTouches(
+        (state) => state.module.hasSpringReturn === true && listRouteIds(state).includes(routeId)
+      );
+      valueSender.cancelRoute(routeId);
+      player.cancelDelayed(routeId);
     },
     setOnScreen(nextIsOnScreen) {
       isOnScreen = nextIsOnScreen;
@@ -225,11 +246,12 @@ export function createModularDevice(
       releaseInput();
       valueSender.cancel();
     },
-    listPanicChannels() {
-      const { baseChannel } = document.controller;
+    listPanicChannels(routeId = DEFAULT_MIDI_ROUTE_ID) {
+      const baseChannel = getBaseChannel(document, routeId);
       const noteChannels = registry
         .listStates()
         .flatMap(({ module }) => listModuleEvents(module))
+        .filter((event) => getEventRouteId(event) === routeId)
         .flatMap((event) => (event.type === 'note' ? (event.channel ?? baseChannel) : []));
       return [...new Set([baseChannel, ...noteChannels])];
     },

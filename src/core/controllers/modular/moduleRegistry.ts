@@ -1,4 +1,5 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
@@ -65,7 +66,7 @@ export function createModuleRegistry(): ModuleRegistry {
       return { state, events, baseChannel, min: state.module.min, max: state.module.max };
     },
     setDocument({ controller, pages }) {
-      baseChannel = controller.baseChannel;
+      baseChannel = getMidiDestination(controller).baseChannel;
       const previousModules = states.map(({ module }) => module);
       states = pages
         .flatMap((page) => page.modules)

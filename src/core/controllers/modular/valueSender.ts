@@ -1,4 +1,5 @@
 import type { CancelTimer } from '@/core/common/clock';
+import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { encodeEvent, encodeEventOff } from './encodeEvent';
 import type { EventScope } from './eventValues';
@@ -21,6 +22,8 @@ export interface ValueSender {
   flush: () => void;
   /** Forgets the queued modules that `isRemoved` accepts. */
   removeStates: (isRemoved: (state: ModuleState) => boolean) => void;
+  /** Leaves the events of `routeId` out of everything that is queued now. */
+  cancelRoute: (routeId: RouteId) => void;
   cancel: () => void;
 }
 
@@ -120,6 +123,15 @@ export function createValueSender({ context, registry, player }: ValueDependenci
       player.flushDelayed();
     },
     removeStates,
+    cancelRoute(routeId) {
+      for (const [state, isSkipped] of filtersByState) {
+        filtersByState.set(
+          state,
+          (event) => getEventRouteId(event) === routeId || isSkipped?.(event) === true
+        );
+      }
+      player.cancelDelayed(routeId);
+    },
     cancel() {
       cancelTimer?.();
       cancelTimer = undefined;

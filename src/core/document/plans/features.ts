@@ -24,6 +24,7 @@ export const FEATURES = {
   vuMeters: { plan: 'pro', title: 'VU meters' },
   customDawButtons: { plan: 'pro', title: 'Custom DAW buttons' },
   networkAutoJoin: { plan: 'pro', title: 'Network auto-join' },
+  multipleDestinations: { plan: 'pro', title: 'Several MIDI or OSC devices' },
   cloudSave: { plan: 'pro', title: 'Save to cloud' },
 } as const satisfies Record<string, { plan: Plan; title: string }>;
 

@@ -1,4 +1,5 @@
 import type { DawTemplateId } from '../dawStateSchema';
+import { hasSeveralDestinations } from '../destinations';
 import type { ControllerDocument, ThemeId } from '../documentSchema';
 import type { EventType } from '../eventSchema';
 import { listModuleEvents } from '../listEvents';
@@ -55,6 +56,7 @@ export function listRequiredFeatures(document: ControllerDocument): Feature[] {
     getThemeFeature(controller.themeId),
     controller.templateId && getTemplateFeature(controller.templateId),
     controller.notes ? 'notes' : undefined,
+    hasSeveralDestinations(controller) ? 'multipleDestinations' : undefined,
     pages.length > 1 ? 'multiplePages' : undefined,
     presets.length > 0 ? 'presets' : undefined,
     Object.keys(daw?.customButtons ?? {}).length > 0 ? 'customDawButtons' : undefined,

@@ -1,6 +1,6 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import { createListeners } from '@/core/common/listeners';
-import type { OscEndpoint, OscPort, PortStatus } from '../ports';
+import type { OscEndpoint, OscPort, OscProblem, PortStatus } from '../ports';
 import { createSharedSockets, type SharedSockets, type SocketUser } from './sharedSockets';
 import type { SocketAddress, UdpNetwork, UdpSocket } from './udp';
 
@@ -9,15 +9,9 @@ const WARNING_DURATION_MS = 10_000;
 const ADDRESS_START = '/'.charCodeAt(0);
 const BUNDLE_START = '#'.charCodeAt(0);
 
-export type OscProblem =
-  | { type: 'hostNotFound' | 'portInUse' | 'unreachable' }
-  /** Packets arrive from `host`, which the endpoint does not accept. */
-  | { type: 'foreignHost'; host: string };
-
 export interface OscPortsOptions {
   network: UdpNetwork;
   clock: Clock;
-  onProblem: (endpointKey: string, problem: OscProblem | undefined) => void;
 }
 
 export interface OscPorts {
@@ -28,11 +22,11 @@ export interface OscPorts {
   getDroppedCount: () => number;
 }
 
-export function getEndpointKey(endpoint: OscEndpoint): string {
+function getEndpointKey(endpoint: OscEndpoint): string {
   return [endpoint.host, endpoint.sendPort, endpoint.receivePort, endpoint.acceptsAnyHost].join();
 }
 
-/** A check of the framing only. The device model decodes the content. */
+/** A check of the framing only. The controller model decodes the content. */
 function isOscFrame(bytes: Uint8Array): boolean {
   return bytes.length % 4 === 0 && (bytes[0] === ADDRESS_START || bytes[0] === BUNDLE_START);
 }
@@ -44,7 +38,7 @@ interface Attempt {
 }
 
 function createPort(
-  { network, clock, onProblem }: OscPortsOptions,
+  { network, clock }: OscPortsOptions,
   sockets: SharedSockets,
   pendingRetries: Set<() => void>
 ): OscPort {
@@ -54,6 +48,7 @@ function createPort(
   let attempt: Attempt = {};
   let status: PortStatus = 'closed';
   let problem: OscProblem | undefined;
+  let hasReply = false;
   let cancelTimer: CancelTimer | undefined;
 
   function setStatus(nextStatus: PortStatus): void {
@@ -65,7 +60,7 @@ function createPort(
   function setProblem(nextProblem: OscProblem | undefined): void {
     if (nextProblem?.type === problem?.type) return;
     problem = nextProblem;
-    if (endpoint) onProblem(getEndpointKey(endpoint), problem);
+    statusChanges.emit(status);
   }
 
   /** UDP never reports success, so a warning expires instead of being cleared. */
@@ -94,6 +89,10 @@ function createPort(
     acceptDatagram(bytes, sender) {
       const isHostAccepted = endpoint?.acceptsAnyHost || sender.host === attempt.destination?.host;
       if (!isHostAccepted || !isOscFrame(bytes)) return false;
+      if (!hasReply) {
+        hasReply = true;
+        statusChanges.emit(status);
+      }
       messages.emit(bytes);
       return true;
     },
@@ -127,6 +126,7 @@ function createPort(
 
   function setEndpoint(nextEndpoint: OscEndpoint | undefined): void {
     setProblem(undefined);
+    hasReply = false;
     endpoint = nextEndpoint;
     reopenConnection();
     setStatus(endpoint ? 'connecting' : 'closed');
@@ -145,6 +145,8 @@ function createPort(
     onMessage: messages.subscribe,
     onStatus: statusChanges.subscribe,
     getStatus: () => status,
+    getProblem: () => problem,
+    hasReply: () => hasReply,
   };
 }
 

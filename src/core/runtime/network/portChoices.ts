@@ -1,11 +1,16 @@
+import type { MidiDestination } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
-import { getPortReference, isPortAllowed, type PortRole } from '../controllerPorts';
+import {
+  getPortReference,
+  isPortAllowed,
+  PORT_ROLES,
+  type PortRole,
+  supportsRole,
+} from '../destinationPorts';
 import { listMatchingPorts } from '../matchPort';
 import type { PortInfo, PortKind, PortReference } from '../ports';
 
-const PORT_ROLES: readonly PortRole[] = ['midiIn', 'midiOut', 'noteOut'];
-
-/** A port that a controller is set to and does not have. */
+/** A port that a destination is set to and does not have. */
 export interface MissingPort {
   reference: PortReference;
   kind: PortKind;
@@ -20,23 +25,22 @@ export interface PortChoices {
   missingPorts: MissingPort[];
 }
 
-export function supportsRole(port: PortInfo, role: PortRole): boolean {
-  return role === 'midiIn' ? port.hasInput : port.hasOutput;
-}
-
 /** `isLost` is the runtime's status. It has then refused any port that matches by name only. */
 export function resolvePortChoices(
   controller: Controller,
+  destination: MidiDestination,
   ports: readonly PortInfo[],
   isLost: boolean
 ): PortChoices {
   const choices: PortChoices = { portIds: {}, missingPorts: [] };
   for (const role of PORT_ROLES) {
-    const reference = getPortReference(controller, role);
+    const reference = getPortReference(destination, role);
     if (!reference) continue;
     const candidates = listMatchingPorts(
       reference,
-      ports.filter((port) => supportsRole(port, role) && isPortAllowed(controller, port))
+      ports.filter(
+        (port) => supportsRole(port, role) && isPortAllowed(controller, destination, port)
+      )
     );
     const match = candidates.length === 1 ? candidates[0] : undefined;
     const isPresent = match !== undefined && (match.id === reference.id || !isLost);

@@ -8,9 +8,9 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { StatusDot } from '@/components/common/StatusDot';
 import { SwitchRow } from '@/components/fields/SwitchRow';
+import { getOscDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import { getEndpointKey } from '@/core/runtime/network/oscPorts';
-import { getOscEndpoint } from '@/core/runtime/controllerPorts';
+import { getOscEndpoint } from '@/core/runtime/destinationPorts';
 import type { PortStatus } from '@/core/runtime/ports';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -38,10 +38,12 @@ function OscSwitches({ controller }: OscCardProps): ReactElement {
   const configurePorts = useAppStore('library', (state) => state.configurePorts);
   const status =
     useAppStore('runtime', ({ statuses }) => statuses.get(controller.id)?.osc) ?? 'closed';
-  const endpoint = getOscEndpoint(controller);
+  const endpoint = getOscEndpoint(getOscDestination(controller));
   const problem = useAppStore(
-    'network',
-    ({ oscProblems }) => endpoint && oscProblems.get(getEndpointKey(endpoint))
+    'runtime',
+    ({ statuses }) =>
+      statuses.get(controller.id)?.destinations.get(getOscDestination(controller)?.id ?? '')
+        ?.oscProblem
   );
   return (
     <>
@@ -49,7 +51,7 @@ function OscSwitches({ controller }: OscCardProps): ReactElement {
         title="Use OSC"
         subtitle={STATUS_TEXTS[status]}
         leading={<StatusDot status={status} />}
-        value={controller.isOscEnabled ?? false}
+        value={getOscDestination(controller)?.isOscEnabled ?? false}
         hasDivider
         onChange={(isOscEnabled) => void configurePorts(controller.id, { isOscEnabled })}
       />
@@ -57,7 +59,7 @@ function OscSwitches({ controller }: OscCardProps): ReactElement {
       <SwitchRow
         title="Accept from any computer"
         subtitle="Anyone on this network could move your controls."
-        value={controller.oscAcceptsAnyHost ?? false}
+        value={getOscDestination(controller)?.oscAcceptsAnyHost ?? false}
         hasDivider
         onChange={(oscAcceptsAnyHost) => void configurePorts(controller.id, { oscAcceptsAnyHost })}
       />
@@ -68,7 +70,7 @@ function OscSwitches({ controller }: OscCardProps): ReactElement {
 export function OscCard({ controller }: OscCardProps): ReactElement {
   const navigation = useAppNavigation();
   const openUpgrade = useUpgrade();
-  const isConfigured = controller.oscHost !== undefined;
+  const isConfigured = getOscDestination(controller)?.oscHost !== undefined;
   const hasOscEvents = useAppStore('library', ({ entries }) =>
     findEntry(entries, controller.id)?.requiredFeatures.includes('osc')
   );
@@ -83,7 +85,7 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
     >
       <OscForm controller={controller} isReadOnly={isLocked} />
       {isConfigured && <OscSwitches controller={controller} />}
-      <DeviceAddressRow port={controller.oscReceivePort} />
+      <DeviceAddressRow port={getOscDestination(controller)?.oscReceivePort} />
       <View style={styles.footer}>
         {isLocked ? (
           <>

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { ActionButton } from '@/components/common/ActionButton';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
+import { getOscDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { hostSchema, udpPortSchema } from '@/core/document/fieldSchemas';
 import { useAppStore } from '@/hooks/useAppContext';
@@ -33,13 +34,15 @@ interface OscFormProps {
 export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement {
   const configurePorts = useAppStore('library', (state) => state.configurePorts);
   const portStyle = [styles.port, { minWidth: MIN_PORT_FIELD_WIDTH * useFontScale() }];
-  const isConfigured = controller.oscHost !== undefined;
+  const isConfigured = getOscDestination(controller)?.oscHost !== undefined;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(oscFormSchema),
     values: {
-      host: controller.oscHost ?? '',
-      sendPort: controller.oscPort ?? DEFAULT_SEND_PORT,
-      receivePort: isConfigured ? (controller.oscReceivePort ?? null) : DEFAULT_RECEIVE_PORT,
+      host: getOscDestination(controller)?.oscHost ?? '',
+      sendPort: getOscDestination(controller)?.oscPort ?? DEFAULT_SEND_PORT,
+      receivePort: isConfigured
+        ? (getOscDestination(controller)?.oscReceivePort ?? null)
+        : DEFAULT_RECEIVE_PORT,
     },
   });
   const host = useController({ control, name: 'host' });
@@ -87,7 +90,7 @@ export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement 
       </View>
       {!isReadOnly && (formState.isDirty || !isConfigured) && (
         <ActionButton
-          label={controller.isOscEnabled ? 'Save changes' : 'Turn on OSC'}
+          label={getOscDestination(controller)?.isOscEnabled ? 'Save changes' : 'Turn on OSC'}
           variant={formState.isDirty ? 'primary' : 'tonal'}
           onPress={() => void submitForm()}
         />

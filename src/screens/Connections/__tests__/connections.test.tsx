@@ -1,3 +1,4 @@
+import { flattenDestinations } from '@tests/flattenDestinations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createDevServices, type DevOptions } from '@dev/createDevServices';
@@ -25,7 +26,9 @@ async function renderConnections(options: DevOptions = {}) {
   }
 
   const getController = () =>
-    app.stores.library.getState().documents.get(OPENED_CONTROLLER_ID)!.controller;
+    flattenDestinations(
+      app.stores.library.getState().documents.get(OPENED_CONTROLLER_ID)!.controller
+    );
   return { ...app, network: app.services.network, runAction, pressControl, getController };
 }
 
@@ -73,7 +76,7 @@ describe('ports', () => {
   test('asks which port is meant when two names match', async () => {
     const { services, runAction, pressControl, getController } = await renderConnections();
     await runAction(() => {
-      for (const name of ['Monitor 2', 'Monitor 3']) services.midi.addPort(name);
+      for (const name of ['Monitor 3', 'Monitor 4']) services.midi.addPort(name);
       services.midi.dropPort();
     });
     await pressControl('Choose port');

@@ -1,3 +1,4 @@
+import { flattenDestinations } from '@tests/flattenDestinations';
 import { screen } from '@testing-library/react-native';
 import { fromByteArray } from 'base64-js';
 
@@ -20,7 +21,10 @@ test('a layout is previewed with its report, and added without network access', 
   await pressButtons('Add to library');
   await screen.findByText('1 / 4');
   const { controller } = stores.library.getState().entries[0]!;
-  expect([controller.name, controller.isOscEnabled]).toEqual(['Mixer', undefined]);
+  expect([controller.name, flattenDestinations(controller).isOscEnabled]).toEqual([
+    'Mixer',
+    undefined,
+  ]);
 });
 
 test('a file of another kind gets a message and leaves the library unchanged', async () => {

@@ -195,16 +195,19 @@ describe('New', () => {
   test('the only wired port is assigned', async () => {
     const { stores, services } = await renderApp();
     act(() =>
-      ['Loopback', 'Demo DAW', 'Demo Clip Host'].forEach((name) => services.midi.dropPort(name))
+      ['Monitor 2', 'Loopback', 'Demo DAW', 'Demo Clip Host'].forEach((name) =>
+        services.midi.dropPort(name)
+      )
     );
     expect(await createController(stores, 'Modular', 'Blank')).toMatchObject({
-      midiInPortName: 'Monitor',
-      midiOutPortName: 'Monitor',
+      destinations: [{ midiInPortName: 'Monitor', midiOutPortName: 'Monitor' }],
     });
   });
 
   test('no port is assigned when several are present', async () => {
     const { stores } = await renderApp();
-    expect(await createController(stores, 'Modular', 'Blank')).not.toHaveProperty('midiOutPort');
+    expect(await createController(stores, 'Modular', 'Blank')).not.toHaveProperty(
+      'destinations.0.midiOutPort'
+    );
   });
 });

@@ -162,8 +162,13 @@ describe('Note', () => {
     );
   });
 
+  const listOutputs = (hostPort, notePort) => [
+    { id: 'midi', protocol: 'midi', baseChannel: 1, midiOutPort: hostPort },
+    { id: 'notes', protocol: 'midi', baseChannel: 1, midiOutPort: notePort },
+  ];
+
   test('a second output carries notes on any channel', () => {
-    const launchpad = createNoteLaunchpad({ midiOutPort: 'host', noteOutPort: 'synth' });
+    const launchpad = createNoteLaunchpad({ destinations: listOutputs('host', 'synth') });
     launchpad.command('16 00 00 00 00 05 00 01');
     launchpad.device.pressPad(11, 1)?.release();
     expect(launchpad.sentNotes).toEqual(['90 24 7F', '90 24 00']);
@@ -171,7 +176,7 @@ describe('Note', () => {
   });
 
   test("a second output that is the host's port keeps the free channel", () => {
-    const launchpad = createNoteLaunchpad({ midiOutPort: 'host', noteOutPort: 'host' });
+    const launchpad = createNoteLaunchpad({ destinations: listOutputs('host', 'host') });
     launchpad.command('16 00 00 00 00 05 00 01');
     launchpad.device.pressPad(11, 1);
     expect(launchpad.sentMidi).toEqual(['93 24 7F']);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createTestLaunchpad, LAUNCHPAD_HEADER } from '@tests/launchpad';
+import { changeController } from '@tests/changeController';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { noteSettingsSchema } from '@/core/document/gridStateSchema';
 import { UNLIT_LED } from '../leds';
@@ -71,7 +72,10 @@ describe('connection sequences', () => {
   test('waits for a new host after another port is chosen', () => {
     const { device, document, receive, getLed } = createTestLaunchpad({ midiInPort: 'first' });
     receive('90 0B 05');
-    device.setDocument({ ...document, controller: { ...document.controller, midiInPort: 'next' } });
+    device.setDocument({
+      ...document,
+      controller: changeController(document.controller, { midiInPort: 'next' }),
+    });
     expect(device.getSnapshot()).toMatchObject({ hasHost: false, layout: 'session' });
     expect(getLed(11)).toEqual(UNLIT_LED);
   });

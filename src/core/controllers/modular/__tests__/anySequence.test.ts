@@ -15,6 +15,7 @@ import {
   listChordEvents,
   PITCH_WHEEL,
 } from '@/content/starters/starterBuilder';
+import { changeController } from '@tests/changeController';
 import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ModularDevice } from '../modularDevice';
@@ -95,7 +96,10 @@ async function playSteps(sequence: Steps) {
     const { controller, ...document } = createDocument({ pages: createPages() });
     await stores.library.getState().addDocument({
       ...document,
-      controller: { ...controller, baseChannel, midiOutPort: getFakePortId('Monitor') },
+      controller: changeController(controller, {
+        baseChannel,
+        midiOutPort: getFakePortId('Monitor'),
+      }),
     });
     const { device } = await stores.runtime.getState().startRuntime(controller.id);
     controllers.push({ id: controller.id, pages: document.pages, device: device as ModularDevice });

@@ -8,6 +8,7 @@ import {
   playPages,
 } from '@tests/modularHarness';
 import { createKeyboardFields, listChordEvents } from '@/content/starters/starterBuilder';
+import { changeController } from '@tests/changeController';
 import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
 import { listSearchableBanks, searchKeyswitches } from '../keyswitchSearch';
 import { describeKeyswitchEntry } from '../moduleVisual';
@@ -190,7 +191,7 @@ describe('keyboard', () => {
     play.press('Keys C3', 0.5, 0.9);
     play.device.setDocument({
       ...play.document,
-      controller: { ...play.document.controller, baseChannel: 2 },
+      controller: changeController(play.document.controller, { baseChannel: 2 }),
     });
     play.lift();
     expect(play.sentMidi).toEqual(['90 3C 7F', '80 3C 00']);

@@ -1,8 +1,9 @@
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import type { ModuleRegistry } from '../moduleRegistry';
 import { getFirstNote, type KeyboardChannel, type ModuleState } from '../moduleState';
-import type { AddressIndex } from './addressIndex';
+import type { RoutedIndex } from './routedIndex';
 
 function listKeyboardsWithNote(channel: KeyboardChannel, note: number): ModuleState[] {
   const cached = channel.keyboardsByNote.get(note);
@@ -16,7 +17,7 @@ function listKeyboardsWithNote(channel: KeyboardChannel, note: number): ModuleSt
 }
 
 function bindChannel(
-  index: AddressIndex,
+  index: RoutedIndex,
   registry: ModuleRegistry,
   event: ControlEvent
 ): KeyboardChannel {
@@ -33,20 +34,20 @@ function bindChannel(
 
 /** Lights the keys of the notes that the host or any module plays on a keyboard's channels. */
 export function bindKeyboardFeedback(
-  index: AddressIndex,
+  index: RoutedIndex,
   registry: ModuleRegistry,
   baseChannel: number
 ): void {
-  const channels = new Map<number, KeyboardChannel>();
+  const channels = new Map<string, KeyboardChannel>();
   for (const state of registry.listStates()) {
     const { keyboard, events } = state.module;
     if (!keyboard) continue;
     state.channels = events
       .filter((event) => event.type === 'note' && event.receives)
       .map((event) => {
-        const channelNumber = event.channel ?? baseChannel;
-        const channel = channels.get(channelNumber) ?? bindChannel(index, registry, event);
-        channels.set(channelNumber, channel);
+        const channelKey = `${getEventRouteId(event)} ${event.channel ?? baseChannel}`;
+        const channel = channels.get(channelKey) ?? bindChannel(index, registry, event);
+        channels.set(channelKey, channel);
         channel.keyboards.push(state);
         return channel;
       });

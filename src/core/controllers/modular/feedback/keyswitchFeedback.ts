@@ -1,3 +1,4 @@
+import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import { carriesValue } from '@/core/document/eventProperties';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { MAX_EVENTS_PER_MODULE } from '@/core/document/limits';
@@ -5,7 +6,8 @@ import { type EventAddress, getEventAddress } from '../eventAddress';
 import { getEventValue } from '../eventValues';
 import type { ModuleState } from '../moduleState';
 import { setModuleValue, type ValueDependencies } from '../setModuleValue';
-import { type AddressIndex, type FeedbackValue, isSameValue } from './addressIndex';
+import { type FeedbackValue, isSameValue } from './addressIndex';
+import type { RoutedIndex } from './routedIndex';
 
 interface AddressedValue {
   address: EventAddress;
@@ -34,7 +36,7 @@ function endsWithSequence(
  * counts only where entries differ in nothing else.
  */
 export function bindKeyswitchFeedback(
-  index: AddressIndex,
+  index: RoutedIndex,
   dependencies: ValueDependencies,
   state: ModuleState
 ): void {
@@ -48,7 +50,7 @@ export function bindKeyswitchFeedback(
         .filter((event) => event.receives && event.trigger === 'press')
         .map((event) => ({
           event,
-          address: getEventAddress(event, scope.baseChannel),
+          address: `${getEventRouteId(event)} ${getEventAddress(event, scope.baseChannel)}`,
           value: carriesValue(event) ? getEventValue(event, scope, 1) : undefined,
         })),
     }))

@@ -7,14 +7,10 @@ import { getPosition, type ModuleState, replacePosition } from '../moduleState';
 import { findAxisIndex, isMomentary, isToggle, quantizePosition } from '../moduleValues';
 import { setModuleValue, type ValueDependencies } from '../setModuleValue';
 import { parseValueText } from '../valueText';
-import {
-  type AddressIndex,
-  createAddressIndex,
-  type FeedbackReceiver,
-  isSameValue,
-} from './addressIndex';
+import { type FeedbackReceiver, isSameValue } from './addressIndex';
 import { bindKeyboardFeedback } from './keyboardFeedback';
 import { bindKeyswitchFeedback } from './keyswitchFeedback';
+import { createRoutedIndex, type RoutedIndex } from './routedIndex';
 
 function receivePosition(
   dependencies: ValueDependencies,
@@ -91,7 +87,7 @@ function createSwitchReceiver(
 }
 
 function bindEventFeedback(
-  index: AddressIndex,
+  index: RoutedIndex,
   dependencies: ValueDependencies,
   state: ModuleState,
   event: ControlEvent
@@ -110,9 +106,9 @@ function bindEventFeedback(
 export function createFeedbackIndex(
   dependencies: ValueDependencies,
   baseChannel: number
-): AddressIndex {
+): RoutedIndex {
   const { registry } = dependencies;
-  const index = createAddressIndex(baseChannel);
+  const index = createRoutedIndex(baseChannel);
   bindKeyboardFeedback(index, registry, baseChannel);
   for (const state of registry.listStates()) {
     if (state.module.kind === 'keyboard') continue;

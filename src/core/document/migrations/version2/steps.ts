@@ -1,4 +1,5 @@
 import type { MigrationStep } from '../MigrationStep';
+import { moveConnectionsToDestinations } from './moveConnectionsToDestinations';
 
 /** From version 1 to version 2, in order. */
-export const VERSION_2_STEPS: readonly MigrationStep[] = [];
+export const VERSION_2_STEPS: readonly MigrationStep[] = [moveConnectionsToDestinations];

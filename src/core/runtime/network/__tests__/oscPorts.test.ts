@@ -2,8 +2,8 @@ import { createVirtualLan } from '@dev/network/virtualLan';
 import { createManualClock } from '@tests/manualClock';
 import { advanceTime } from '@tests/networkTime';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
-import type { OscEndpoint } from '../../ports';
-import { createOscPorts, type OscProblem } from '../oscPorts';
+import type { OscEndpoint, OscProblem } from '../../ports';
+import { createOscPorts } from '../oscPorts';
 
 const PACKET = encodeOscMessage({ address: '/fader/1', args: [{ type: 'f', value: 0.5 }] });
 const ENDPOINT = { host: 'studio.local', sendPort: 8000, receivePort: 9000, acceptsAnyHost: false };
@@ -13,8 +13,7 @@ async function createTestNetwork() {
   const lan = createVirtualLan(clock);
   const device = lan.addHost('10.0.0.1');
   const problems: (OscProblem | undefined)[] = [];
-  const onProblem = (_key: string, problem: OscProblem | undefined) => void problems.push(problem);
-  const oscPorts = createOscPorts({ network: device, clock, onProblem });
+  const oscPorts = createOscPorts({ network: device, clock });
 
   async function addComputer(address: string, hostName?: string) {
     const senderPorts: number[] = [];
@@ -33,6 +32,9 @@ async function createTestNetwork() {
     const port = oscPorts.createOscPort();
     const receivedPackets: Uint8Array[] = [];
     port.onMessage((bytes) => receivedPackets.push(bytes));
+    port.onStatus(() => {
+      if (port.getProblem() !== problems.at(-1)) problems.push(port.getProblem());
+    });
     port.open({ ...ENDPOINT, ...changes });
     await advanceTime(clock, 100);
     return { port, receivedPackets };

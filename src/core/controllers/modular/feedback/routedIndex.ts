@@ -1,0 +1,24 @@
+import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
+import { type AddressIndex, createAddressIndex } from './addressIndex';
+
+/** One address index for each destination, so that CC 7 of two synthesizers stays apart. */
+export interface RoutedIndex extends Pick<AddressIndex, 'bind' | 'receiveSent'> {
+  /** Undefined when no event receives from `routeId`. */
+  findIndex: (routeId: RouteId) => AddressIndex | undefined;
+}
+
+export function createRoutedIndex(baseChannel: number): RoutedIndex {
+  const indexes = new Map<RouteId, AddressIndex>();
+  return {
+    findIndex: (routeId) => indexes.get(routeId),
+    bind(owner, event, receive) {
+      const routeId = getEventRouteId(event);
+      const index = indexes.get(routeId) ?? createAddressIndex(baseChannel);
+      indexes.set(routeId, index);
+      index.bind(owner, event, receive);
+    },
+    receiveSent(sender, event, messages) {
+      indexes.get(getEventRouteId(event))?.receiveSent(sender, event, messages);
+    },
+  };
+}

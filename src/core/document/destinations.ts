@@ -1,0 +1,172 @@
+import {
+  type Destination,
+  type DestinationProtocol,
+  type MidiDestination,
+  midiDestinationSchema,
+  type OscDestination,
+  oscDestinationSchema,
+} from './destinationSchema';
+import type { Controller } from './documentSchema';
+import type { ControlEvent } from './eventSchema';
+
+/** The id of a grid controller's optional second output, for Note mode. */
+export const NOTE_DESTINATION_ID = 'notes';
+
+type Settings<TDestination> = Partial<Omit<TDestination, 'id' | 'protocol'>>;
+
+/** Fields of a destination. Changing them is never an edit of the layout. */
+export type DestinationSettings = Settings<MidiDestination> & Settings<OscDestination>;
+
+type DestinationOwner = Pick<Controller, 'destinations'>;
+
+/** The default `id` is that of a controller's first destination of `protocol`. */
+export function createDestination(
+  protocol: DestinationProtocol,
+  id: string = protocol
+): Destination {
+  return protocol === 'midi' ? { id, protocol, baseChannel: 1 } : { id, protocol };
+}
+
+export function listMidiDestinations({ destinations }: DestinationOwner): MidiDestination[] {
+  return destinations.filter((destination) => destination.protocol === 'midi');
+}
+
+export function listOscDestinations({ destinations }: DestinationOwner): OscDestination[] {
+  return destinations.filter((destination) => destination.protocol === 'osc');
+}
+
+/** The MIDI destination with `destinationId`, or else the default one, which always exists. */
+export function getMidiDestination(
+  controller: DestinationOwner,
+  destinationId?: string
+): MidiDestination {
+  const destinations = listMidiDestinations(controller);
+  const destination = destinations.find(({ id }) => id === destinationId) ?? destinations[0];
+  if (!destination) throw new Error('controller.destinations has no MIDI destination');
+  return destination;
+}
+
+/** The OSC destination with `destinationId`, or else the default one. */
+export function getOscDestination(
+  controller: DestinationOwner,
+  destinationId?: string
+): OscDestination | undefined {
+  const destinations = listOscDestinations(controller);
+  return destinations.find(({ id }) => id === destinationId) ?? destinations[0];
+}
+
+export function findNoteDestination(controller: DestinationOwner): MidiDestination | undefined {
+  return listMidiDestinations(controller).find(({ id }) => id === NOTE_DESTINATION_ID);
+}
+
+export function getEventProtocol(event: Pick<ControlEvent, 'type'>): DestinationProtocol {
+  return event.type === 'osc' ? 'osc' : 'midi';
+}
+
+/** An event whose `destinationId` was deleted, or is of the other protocol, uses the default. */
+export function getEventDestination(
+  controller: DestinationOwner,
+  event: Pick<ControlEvent, 'type' | 'destinationId'>
+): Destination | undefined {
+  const getDestination = getEventProtocol(event) === 'osc' ? getOscDestination : getMidiDestination;
+  return getDestination(controller, event.destinationId);
+}
+
+/** The user's name for `destination`, or else the name of its port. */
+export function getDestinationName(destination: Destination): string {
+  if (destination.name !== undefined) return destination.name;
+  if (destination.protocol === 'osc') return 'OSC';
+  return destination.midiOutPortName ?? destination.midiInPortName ?? 'MIDI';
+}
+
+/** True when an event has a choice: `protocol`, or else either protocol, has several destinations. */
+export function hasSeveralDestinations(
+  { destinations }: DestinationOwner,
+  protocol?: DestinationProtocol
+): boolean {
+  const protocols = destinations
+    .filter(({ id }) => id !== NOTE_DESTINATION_ID)
+    .map((destination) => destination.protocol)
+    .filter((candidate) => protocol === undefined || candidate === protocol);
+  return new Set(protocols).size < protocols.length;
+}
+
+function pickSettings(settings: DestinationSettings, protocol: DestinationProtocol): object {
+  const { shape } = protocol === 'midi' ? midiDestinationSchema : oscDestinationSchema;
+  return Object.fromEntries(Object.entries(settings).filter(([field]) => field in shape));
+}
+
+/**
+ * Applies `settings` to the destination with `destinationId`. Without an id, each field goes to the
+ * default destination of its protocol. A first OSC destination is added when `settings` needs one.
+ */
+export function configureDestination(
+  controller: Controller,
+  settings: DestinationSettings,
+  destinationId?: string
+): Controller {
+  const needsOscDestination =
+    destinationId === undefined &&
+    !getOscDestination(controller) &&
+    Object.keys(settings).some((field) => !(field in midiDestinationSchema.shape));
+  const destinations = needsOscDestination
+    ? [...controller.destinations, createDestination('osc')]
+    : controller.destinations;
+  const targetIds = destinationId
+    ? [destinationId]
+    : [getMidiDestination(controller).id, getOscDestination({ destinations })?.id];
+  return {
+    ...controller,
+    destinations: destinations.map((destination) =>
+      targetIds.includes(destination.id)
+        ? { ...destination, ...pickSettings(settings, destination.protocol) }
+        : destination
+    ),
+  };
+}
+
+/** Replaces the destination that has the id of `destination`, or else appends it. */
+export function putDestination(controller: Controller, destination: Destination): Controller {
+  const { destinations } = controller;
+  return {
+    ...controller,
+    destinations: destinations.some(({ id }) => id === destination.id)
+      ? destinations.map((other) => (other.id === destination.id ? destination : other))
+      : [...destinations, destination],
+  };
+}
+
+/** The last MIDI destination stays. */
+export function canRemoveDestination(
+  controller: DestinationOwner,
+  destination: Destination
+): boolean {
+  return (
+    destination.protocol === 'osc' ||
+    destination.id === NOTE_DESTINATION_ID ||
+    hasSeveralDestinations(controller, 'midi')
+  );
+}
+
+export function removeDestination(controller: Controller, destinationId: string): Controller {
+  const destinations = controller.destinations.filter(
+    (destination) =>
+      destination.id !== destinationId || !canRemoveDestination(controller, destination)
+  );
+  return { ...controller, destinations };
+}
+
+/** Permission to use the network is given on this phone or tablet by its user, never by a file. */
+export function revokeNetworkAccess(controller: Controller): Controller {
+  const destinations = controller.destinations.map((destination) => {
+    const revoked = { ...destination };
+    if (revoked.protocol === 'midi') {
+      delete revoked.isNetworkMidiEnabled;
+    } else {
+      delete revoked.isOscEnabled;
+      delete revoked.oscAcceptsAnyHost;
+    }
+    return revoked;
+  });
+  return { ...controller, destinations };
+}

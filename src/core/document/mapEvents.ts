@@ -1,0 +1,66 @@
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
+import type { CustomButton, DawState } from './dawStateSchema';
+import type { ControllerDocument, ControllerPage } from './documentSchema';
+import type { ControlEvent } from './eventSchema';
+import type { ControlModule } from './moduleSchema';
+
+export type EventTransform = (event: ControlEvent) => ControlEvent;
+
+/** Returns `items` itself when `transform` changes no item. */
+function mapItems<TItem>(items: TItem[], transform: (item: TItem) => TItem): TItem[] {
+  const mapped = items.map((item) => transform(item));
+  return mapped.every((item, index) => item === items[index]) ? items : mapped;
+}
+
+function mapOwnEvents<TOwner extends { events: ControlEvent[] }>(
+  owner: TOwner,
+  transform: EventTransform
+): TOwner {
+  const events = mapItems(owner.events, transform);
+  return events === owner.events ? owner : { ...owner, events };
+}
+
+/** Includes the events of keyswitch entries. Returns `module` itself when no event changes. */
+export function mapModuleEvents(module: ControlModule, transform: EventTransform): ControlModule {
+  const mapped = mapOwnEvents(module, transform);
+  const { keyswitch } = mapped;
+  if (!keyswitch) return mapped;
+  const entries = mapItems(keyswitch.entries, (entry) => mapOwnEvents(entry, transform));
+  return entries === keyswitch.entries
+    ? mapped
+    : { ...mapped, keyswitch: { ...keyswitch, entries } };
+}
+
+function mapCustomButtonEvents(daw: DawState, transform: EventTransform): DawState {
+  const buttons = Object.entries(daw.customButtons);
+  const mapped = mapItems(buttons, (entry): [string, CustomButton] => {
+    const button = mapOwnEvents(entry[1], transform);
+    return button === entry[1] ? entry : [entry[0], button];
+  });
+  return mapped === buttons ? daw : { ...daw, customButtons: Object.fromEntries(mapped) };
+}
+
+/**
+ * Returns a function that applies `transform` to every event of a document. A page, module or DAW
+ * state that it has seen before maps to the same object again.
+ */
+export function createEventMapper(
+  transform: EventTransform
+): (document: ControllerDocument) => ControllerDocument {
+  const mapModule = memoizeByIdentity((module: ControlModule) =>
+    mapModuleEvents(module, transform)
+  );
+  const mapPage = memoizeByIdentity((page: ControllerPage) => {
+    const modules = mapItems(page.modules, mapModule);
+    return modules === page.modules ? page : { ...page, modules };
+  });
+  const mapPages = memoizeByIdentity((pages: ControllerPage[]) => mapItems(pages, mapPage));
+  const mapDaw = memoizeByIdentity((daw: DawState) => mapCustomButtonEvents(daw, transform));
+  return (document) => {
+    const pages = mapPages(document.pages);
+    const daw = document.daw && mapDaw(document.daw);
+    return pages === document.pages && daw === document.daw
+      ? document
+      : { ...document, pages, daw };
+  };
+}

@@ -1,0 +1,67 @@
+import type { Clock } from '@/core/common/clock';
+import type { MidiDestination } from '@/core/document/destinationSchema';
+import { createMidiPort } from '../createMidiPort';
+import { getPortReference, isPortAllowed } from '../destinationPorts';
+import type { MidiPort, PortInfo, PortProvider, PortReference } from '../ports';
+import { connectPort, type Route, type RouteListener } from './Route';
+
+/** Opens `port` on `reference`, sends `messages` when that output returns, and closes it again. */
+function sendOnReconnect(
+  port: MidiPort,
+  reference: PortReference,
+  messages: readonly Uint8Array[]
+): void {
+  port.onStatus(() => {
+    if (!port.isOutputOpen()) return;
+    for (const message of messages) port.send(message);
+    port.close();
+  });
+  port.open(undefined, reference);
+}
+
+export function createMidiRoute(
+  clock: Clock,
+  hub: PortProvider,
+  listener: RouteListener
+): Route<MidiDestination> {
+  let destination: MidiDestination | undefined;
+  let isAllowed = (_port: PortInfo): boolean => false;
+  const port = createMidiPort(hub, clock, (candidate) => isAllowed(candidate));
+  const output = connectPort(clock, port, listener);
+  // A port that was matched by name is left when the chosen one returns.
+  port.onLeaveOutput(output.releaseHolds);
+
+  /** If the output of `previous` is lost, its receiver still needs the releases when it returns. */
+  function detachPendingReleases(previous: MidiDestination): void {
+    const messages = output.takePendingReleases();
+    const reference = getPortReference(previous, 'midiOut');
+    if (!reference || messages.length === 0) return;
+    // A port that is present while the output is lost is another device, whatever its name.
+    const otherIds = new Set(hub.listPorts().map(({ id }) => id));
+    otherIds.delete(reference.id);
+    const wasAllowed = isAllowed;
+    const isCandidate = (other: PortInfo): boolean => wasAllowed(other) && !otherIds.has(other.id);
+    sendOnReconnect(createMidiPort(hub, clock, isCandidate), reference, messages);
+  }
+
+  return {
+    output,
+    getDestination: () => destination,
+    getStatus: () => ({ status: port.getStatus() }),
+    setDestination(next, controller) {
+      const hasNewOutput = destination?.midiOutPort !== next?.midiOutPort;
+      const losesNetwork = destination?.isNetworkMidiEnabled && !next?.isNetworkMidiEnabled;
+      if (hasNewOutput || losesNetwork) output.releaseHolds();
+      if (hasNewOutput && destination) detachPendingReleases(destination);
+      if (!next) {
+        port.close();
+        destination = undefined;
+        return;
+      }
+      destination = next;
+      listener.onDestinationChange(next);
+      isAllowed = (candidate) => isPortAllowed(controller, next, candidate);
+      port.open(getPortReference(next, 'midiIn'), getPortReference(next, 'midiOut'));
+    },
+  };
+}

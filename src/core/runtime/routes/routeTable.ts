@@ -1,0 +1,71 @@
+import type { Clock } from '@/core/common/clock';
+import { listMidiDestinations, listOscDestinations } from '@/core/document/destinations';
+import type {
+  Destination,
+  DestinationProtocol,
+  MidiDestination,
+} from '@/core/document/destinationSchema';
+import type { Controller } from '@/core/document/documentSchema';
+import type { OscPort, PortProvider } from '../ports';
+import { createMidiRoute } from './midiRoute';
+import { createOscRoute, type OscRoute } from './oscRoute';
+import type { Route, RouteListener } from './Route';
+import { DEFAULT_MIDI_ROUTE_ID, DEFAULT_OSC_ROUTE_ID, getRouteId, type RouteId } from './routeIds';
+
+export interface RouteDependencies {
+  clock: Clock;
+  /** Delivers input as complete messages, as `createPortHub` does. */
+  hub: PortProvider;
+  createOscPort: () => OscPort;
+}
+
+/** The routes of one controller. A route is kept, closed, after its destination is removed. */
+export interface RouteTable {
+  midiRoutes: ReadonlyMap<RouteId, Route<MidiDestination>>;
+  oscRoutes: ReadonlyMap<RouteId, OscRoute>;
+  defaultMidiRoute: Route<MidiDestination>;
+  defaultOscRoute: OscRoute;
+  /** Opens the route of each destination for which `isOpen` is true, and closes every other. */
+  openRoutes: (controller: Controller, isOpen: (routeId: RouteId) => boolean) => void;
+}
+
+export function createRouteTable(
+  { clock, hub, createOscPort }: RouteDependencies,
+  createListener: (routeId: RouteId, protocol: DestinationProtocol) => RouteListener
+): RouteTable {
+  const createMidi = (routeId: RouteId): Route<MidiDestination> =>
+    createMidiRoute(clock, hub, createListener(routeId, 'midi'));
+  const createOsc = (routeId: RouteId): OscRoute =>
+    createOscRoute(clock, createOscPort(), createListener(routeId, 'osc'));
+  const defaultMidiRoute = createMidi(DEFAULT_MIDI_ROUTE_ID);
+  const defaultOscRoute = createOsc(DEFAULT_OSC_ROUTE_ID);
+  const midiRoutes = new Map([[DEFAULT_MIDI_ROUTE_ID, defaultMidiRoute]]);
+  const oscRoutes = new Map([[DEFAULT_OSC_ROUTE_ID, defaultOscRoute]]);
+
+  return {
+    midiRoutes,
+    oscRoutes,
+    defaultMidiRoute,
+    defaultOscRoute,
+    openRoutes(controller, isOpen) {
+      function updateRoutes<TDestination extends Destination, TRoute extends Route<TDestination>>(
+        routes: Map<RouteId, TRoute>,
+        destinations: readonly TDestination[],
+        createRoute: (routeId: RouteId) => TRoute
+      ): void {
+        const destinationsByRouteId = new Map(
+          destinations.map((destination) => [getRouteId(controller, destination), destination])
+        );
+        for (const routeId of destinationsByRouteId.keys()) {
+          if (!routes.has(routeId)) routes.set(routeId, createRoute(routeId));
+        }
+        for (const [routeId, route] of routes) {
+          const destination = isOpen(routeId) ? destinationsByRouteId.get(routeId) : undefined;
+          route.setDestination(destination, controller);
+        }
+      }
+      updateRoutes(midiRoutes, listMidiDestinations(controller), createMidi);
+      updateRoutes(oscRoutes, listOscDestinations(controller), createOsc);
+    },
+  };
+}
