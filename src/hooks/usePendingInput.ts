@@ -1,5 +1,14 @@
-import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
+
+import { forwardToSheets } from '@/components/sheets/forwardedContexts';
 
 /** A field whose typed text has not been committed. */
 export interface PendingField {
@@ -14,7 +23,7 @@ export function createPendingFieldStore(): StoreApi<{ fields: readonly PendingFi
   return createStore<{ fields: readonly PendingField[] }>(() => ({ fields: [] }));
 }
 
-export const PendingFieldsContext = createContext(createPendingFieldStore());
+export const PendingFieldsContext = forwardToSheets(createContext(createPendingFieldStore()));
 
 export function useHasPendingInput(): boolean {
   return useStore(useContext(PendingFieldsContext), ({ fields }) => fields.length > 0);
@@ -35,7 +44,8 @@ export function useActionAfterInput(action: () => void): () => void {
   return () => {
     // Only the focused field can hold valid text, because a blur commits it.
     const hasCommitted = store.getState().fields.some((field) => field.commitText());
-    if (hasCommitted) setDeferredCallCount(deferredCallCount + 1);
+    // A transition renders after every synchronous render, that of a sheet's content included.
+    if (hasCommitted) startTransition(() => setDeferredCallCount(deferredCallCount + 1));
     else action();
   };
 }
