@@ -39,6 +39,7 @@ export function ActionButton({
       aria-label={label}
       aria-busy={isBusy}
       feature={feature}
+      isDestructive={variant === 'destructive'}
       {...pressableProps}
       style={[styles.button, container, variant === 'text' && styles.textButton, style]}
       onPress={() => {

@@ -9,7 +9,13 @@ import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 export interface ListRowProps extends Pick<
   SpringPressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'aria-selected' | 'isDisabled' | 'feature'
+  | 'role'
+  | 'aria-label'
+  | 'aria-checked'
+  | 'aria-selected'
+  | 'isDisabled'
+  | 'isDestructive'
+  | 'feature'
 > {
   title: string;
   subtitle?: string;

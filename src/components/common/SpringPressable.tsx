@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { Feature } from '@/core/document/plans/features';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLockHint } from '@/hooks/useFeature';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useMotionMode } from '@/hooks/useIsMotionReduced';
@@ -20,6 +21,8 @@ export interface SpringPressableProps extends Omit<
 > {
   onPress: () => void;
   isDisabled?: boolean;
+  /** It removes something. The second tap of a double tap then presses no button. */
+  isDestructive?: boolean;
   /** While the plan lacks it, the hint names the plan that is needed. The caller gates `onPress`. */
   feature?: Feature;
   /** Use 1 for full-width rows, which only dim. */
@@ -32,6 +35,7 @@ export interface SpringPressableProps extends Omit<
 export function SpringPressable({
   onPress,
   isDisabled = false,
+  isDestructive = false,
   feature,
   accessibilityHint,
   pressedScale = 0.97,
@@ -42,6 +46,7 @@ export function SpringPressable({
   const playHaptic = useHaptics();
   const reduceMotion = useMotionMode();
   const lockHint = useLockHint(feature);
+  const acceptPress = useDoubleTapGuard(isDestructive);
   const runPress = useActionAfterInput(onPress);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
@@ -59,7 +64,8 @@ export function SpringPressable({
       onPressOut={() =>
         pressProgress.set(withSpring(0, { duration: durationsMs.pressOut, reduceMotion }))
       }
-      onPress={() => {
+      onPress={(event) => {
+        if (!acceptPress(event)) return;
         playHaptic('selection');
         runPress();
       }}

@@ -68,6 +68,7 @@ export function OscArgumentFields({ form }: Pick<EventFieldsProps, 'form'>): Rea
               icon="close"
               label={`Remove argument ${index + 1}`}
               variant="plain"
+              isDestructive
               style={styles.removeButton}
               onPress={() => setArguments(removeItem(oscArguments, index))}
             />

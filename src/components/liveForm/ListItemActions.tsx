@@ -16,6 +16,7 @@ export function ListItemActions({ onDelete, ...moveProps }: ListItemActionsProps
         icon="trash-can-outline"
         label={`Delete ${moveProps.itemName}`}
         variant="plain"
+        isDestructive
         onPress={onDelete}
       />
     </>

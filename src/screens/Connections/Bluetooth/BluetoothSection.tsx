@@ -91,6 +91,7 @@ export function BluetoothSection(): ReactElement {
           hasDivider
           title={`Disconnect ${device.name}`}
           icon="bluetooth-off"
+          isDestructive
           trailing={null}
           onPress={() => bluetooth.disconnect(device.id)}
         />

@@ -249,6 +249,12 @@ test('Save works again once the rejected input is corrected', async () => {
   expect(getSaved().pages[0].modules[0].events[0].channel).toBe(7);
 });
 
+test('a double tap on Delete page deletes one page', async () => {
+  const { getDraft } = await openEditor({ plan: 'pro' });
+  await pressButtons('Add a page', 'Add a page', 'Delete page', 'Delete page');
+  expect(getDraft().pages).toHaveLength(2);
+});
+
 describe('typed text', () => {
   async function typeKeystrokes(label: string, text: string) {
     for (let length = 1; length <= text.length; length += 1) {
@@ -280,6 +286,17 @@ describe('typed text', () => {
     await pressButtons('Add event');
     await pressElement('radio', 'Pitch Bend');
     expect(getFader().events).toMatchObject([{ channel: 12 }, { type: 'pitchBend' }]);
+  });
+
+  test('a button in a sheet acts on the committed value', async () => {
+    const { getFader } = await openFader();
+    await pressButtons(/^Steps: /);
+    await pressElement('radio', 'Named steps');
+    await pressButtons('Edit 3 steps');
+    await typeText('Label 2', 'Square');
+    await pressButtons('Add step');
+    const labels = getFader().stepList.map(({ label }) => label);
+    expect(labels).toEqual(['Step 1', 'Square', 'Step 3', 'Step 4']);
   });
 
   test('a corrected width leaves X alone', async () => {

@@ -83,6 +83,7 @@ export function BackgroundFields({ module }: ModuleFieldsProps): ReactElement {
             <ActionButton
               label="Remove"
               aria-label="Remove image"
+              isDestructive
               onPress={() => setBackground()}
             />
           )}

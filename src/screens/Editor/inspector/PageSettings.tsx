@@ -93,6 +93,7 @@ const PageActions = memo(function PageActions({ onDone }: ActionsProps): ReactEl
       {pageCount > 1 && (
         <ListRow
           title="Delete page"
+          isDestructive
           titleColor={palette.textError}
           icon="trash-can-outline"
           trailing={null}

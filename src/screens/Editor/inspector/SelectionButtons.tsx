@@ -70,6 +70,7 @@ export const SelectionButtons = memo(function SelectionButtons(): ReactElement {
       <IconButton
         icon="trash-can-outline"
         label="Delete"
+        isDestructive
         variant="plain"
         onPress={actions.deleteSelection}
       />
