@@ -3,11 +3,14 @@ import { formatHex } from '@/core/protocols/midi/hex';
 import { flushPromises } from '../manualClock';
 import { advanceTime } from '../networkTime';
 import { createStores, restartApp, type TestApp } from '../testStores';
-import expected from './fixtures/version-1.expected.json';
+import { parseVersion1Json } from '../parseVersion1Json';
+import expectedJson from './fixtures/version-1.expected.json';
 import snapshot from './fixtures/version-1.storage.json';
 
 // Release 1.0.0 wrote both fixtures: its storage, and what it held in memory then. They stand for
 // the data on users' devices, so they are never regenerated. A new format needs a migration.
+
+const expected: typeof expectedJson = parseVersion1Json(JSON.stringify(expectedJson));
 
 let app: TestApp;
 

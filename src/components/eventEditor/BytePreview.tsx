@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { type AnnotatedByte, annotateEvent } from '@/core/editor/annotateEvent';
 import { formatHex, formatHexByte } from '@/core/protocols/midi/hex';
-import { createOscMessage } from '@/core/controllers/modular/encodeEvent';
-import { formatOscMessage } from '@/core/protocols/osc/oscPackets';
+import { encodeEvent } from '@/core/eventTypes/encodeEvent';
+import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFontScale } from '@/hooks/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
@@ -86,7 +86,9 @@ export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
       <View style={[styles.messages, !isTextLarge && styles.fill]}>
         {event.type === 'osc' && (
           <AppText variant="valueSmall" color={palette.accentText} style={styles.packet}>
-            {formatOscMessage(createOscMessage(event, scope, [scope.previewPosition]))}
+            {encodeEvent(event, scope, [scope.previewPosition])
+              .flatMap(decodeOscPacket)
+              .map(formatOscMessage)}
           </AppText>
         )}
         {messages.map((bytes, index) => (

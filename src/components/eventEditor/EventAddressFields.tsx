@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { MMC_COMMAND_NAMES, REALTIME_COMMAND_NAMES } from '@/core/editor/eventNames';
+import { MMC_COMMAND_NAMES } from '@/core/eventTypes/definitions/mmc';
+import { REALTIME_COMMAND_NAMES } from '@/core/eventTypes/definitions/realtime';
 import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SelectField } from '@/components/fields/SelectField';
@@ -65,7 +66,7 @@ function ChannelMessageFields({ form, scope, learnButton }: EventAddressFieldsPr
         </FieldRow>
       )}
       {(type === 'rpn' || type === 'nrpn') && (
-        <ParameterNumberFields {...form.bindField('number')} />
+        <ParameterNumberFields {...form.bindField('number')} value={form.values.number} />
       )}
     </>
   );

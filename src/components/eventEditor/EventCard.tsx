@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { mixColors } from '@/core/common/color';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { changeEventType } from '@/core/editor/edits/eventEdits';
-import { EVENT_TYPE_NAMES, TRIGGER_NAMES } from '@/core/editor/eventNames';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
+import { TRIGGER_NAMES } from '@/core/editor/eventNames';
 import { palette, radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
@@ -32,7 +33,7 @@ export function EventCard({
 }: EventCardProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'type' | 'trigger'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const typeName = EVENT_TYPE_NAMES[event.type];
+  const typeName = getEventDefinition(event.type).name;
   const triggerName = TRIGGER_NAMES[event.trigger];
   return (
     <View style={styles.card}>

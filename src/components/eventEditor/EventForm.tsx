@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ControlEvent, eventFieldsSchema } from '@/core/document/eventSchema';
+import { updateEvent } from '@/core/eventTypes/createEvent';
 import { listEventProblems } from '@/core/document/eventValidation';
 import { applyLearnedAddress } from '@/core/editor/edits/eventEdits';
 import { getEventTypeFeature } from '@/core/document/plans/requiredFeatures';
@@ -40,7 +41,7 @@ export function EventForm({
     values: event,
     listRefusals: (candidate) => listSchemaIssues(eventFieldsSchema, candidate),
     listProblems: (values) => listEventProblems(values, scope),
-    onChange: (changes) => onChange({ ...event, ...changes }),
+    onChange: (changes) => onChange(updateEvent(event, changes)),
   });
   const warning = getWarning?.(form.previewValues);
   const isValid = listEventProblems(form.previewValues, scope).length === 0;

@@ -6,7 +6,8 @@ import type { ControlEvent, EventTrigger, EventType } from '@/core/document/even
 import { listEventProblems } from '@/core/document/eventValidation';
 import { MAX_EVENTS_PER_MODULE } from '@/core/document/limits';
 import { createListEvent } from '@/core/editor/edits/eventEdits';
-import { EVENT_TYPE_NAMES, summarizeEvent } from '@/core/editor/eventNames';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
+import { summarizeEvent } from '@/core/editor/eventNames';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
@@ -82,8 +83,8 @@ export function EventListEditor({
       return (
         <ListRow
           key={event.id}
-          aria-label={`Event ${index + 1}: ${EVENT_TYPE_NAMES[event.type]}`}
-          title={EVENT_TYPE_NAMES[event.type]}
+          aria-label={`Event ${index + 1}: ${getEventDefinition(event.type).name}`}
+          title={getEventDefinition(event.type).name}
           subtitle={problem ?? summarizeEvent(event, scope.baseChannel, middleC).slice(0, 80)}
           subtitleColor={problem === undefined ? undefined : palette.textError}
           icon={problem === undefined ? undefined : 'alert-circle-outline'}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { carriesValue, getLsbNumber } from '@/core/document/eventProperties';
+import { updateEvent } from '@/core/eventTypes/createEvent';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { getSuitableRange } from '@/core/editor/edits/eventEdits';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
@@ -33,6 +34,7 @@ const RELATIVE_MODE_OPTIONS: ChoiceOption<ControlEvent['relativeMode']>[] = [
   { value: 'twosComplement', label: 'Two’s complement', description: 'Up 1, down 127' },
   { value: 'signedBit', label: 'Signed bit', description: 'Up 1, down 65' },
   { value: 'binaryOffset', label: 'Binary offset', description: 'Up 65, down 63' },
+  { value: 'minMax', label: 'Min and max', description: 'Up sends max, down sends min' },
 ];
 
 function ValueFields({ form, scope }: EventFieldsProps): ReactElement {
@@ -94,7 +96,7 @@ export function EventOptionFields({ form, scope }: EventFieldsProps): ReactEleme
   const hasValue = carriesValue(values);
 
   function setResolution(isOn: boolean): void {
-    const range = getSuitableRange({ ...values, isHighResolution: isOn }, scope);
+    const range = getSuitableRange(updateEvent(values, { isHighResolution: isOn }), scope);
     form.setValues({ isHighResolution: isOn, lsbNumber: undefined, ...range });
   }
 

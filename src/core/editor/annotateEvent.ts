@@ -14,7 +14,7 @@ import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
 import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
 import { encodeEvent, encodeEventTicks } from '@/core/controllers/modular/encodeEvent';
 import type { EventScope } from '@/core/controllers/modular/eventValues';
-import { hasChannel } from './eventNames';
+import { hasChannel } from '@/core/eventTypes/eventProperties';
 
 export interface AnnotatedByte {
   byte: number;

@@ -1,7 +1,7 @@
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { findDocumentProblems } from '@/core/document/documentValidation';
 import type { FieldProblem } from '@/core/document/eventValidation';
-import { EVENT_TYPE_NAMES } from './eventNames';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { getModuleName } from '@/core/document/moduleNames';
 
 /** Where the Editor shows a problem. */
@@ -44,7 +44,7 @@ function locateProblem(
     (pages.length > 1 || !module) && page?.name,
     module && getModuleName(module),
     entry?.label,
-    event && events && `event ${events.indexOf(event) + 1}, ${EVENT_TYPE_NAMES[event.type]}`,
+    event && events && `event ${events.indexOf(event) + 1}, ${getEventDefinition(event.type).name}`,
   ].filter(Boolean);
   return {
     target: {

@@ -24,7 +24,7 @@ export function createControlLabelFinder(
   for (const { label, events } of document.pages.flatMap((page) => page.modules)) {
     for (const event of events) {
       const { id, baseChannel } = getMidiDestination(document.controller, event.destinationId);
-      const { type, channel = baseChannel, number } = event;
+      const { type, channel = baseChannel, number = 0 } = event;
       const message = ENCODERS_BY_EVENT_TYPE[type]?.(channel, number, 0);
       if (message && label !== '') labelsByKey.set(`${id} ${getStateKey(message)}`, label);
     }

@@ -1,5 +1,5 @@
 import type { MmcCommand } from '@/core/document/eventSchema';
-import { MMC_COMMAND_NAMES } from '@/core/editor/eventNames';
+import { MMC_COMMAND_NAMES } from '@/core/eventTypes/definitions/mmc';
 import { formatHex } from '@/core/protocols/midi/hex';
 import {
   CHANNEL_PRESSURE,

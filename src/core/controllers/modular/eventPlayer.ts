@@ -41,7 +41,7 @@ export interface EventPlayer<TSource extends EventSource = EventSource> {
   unlatch: (source: TSource, latchHold: Hold | undefined) => void;
   /** Sends values through the throttle. A note is struck and ended at once. */
   sendValues: (source: TSource, selectPositions: PositionSelector) => void;
-  /** Sends `tickCount` to the relative CC events. */
+  /** Sends `tickCount` to the relative events. */
   sendTicks: (source: TSource, tickCount: number) => void;
   /** Sends nothing now. The hold sends the selected values, as a spring control does. */
   holdValues: (source: TSource, selectPositions: PositionSelector) => Hold;
@@ -56,7 +56,7 @@ export interface EventPlayer<TSource extends EventSource = EventSource> {
 const ON_TRIGGERS: readonly EventTrigger[] = ['press', 'change'];
 
 export function isRelativeEvent(event: ControlEvent): boolean {
-  return event.type === 'cc' && event.relativeMode !== undefined;
+  return event.relativeMode !== undefined;
 }
 
 function combineReleases(releases: (() => void)[]): Hold {

@@ -1,5 +1,5 @@
 import { getLsbNumber } from '@/core/document/eventProperties';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent, EventOfType } from '@/core/document/eventSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
@@ -26,7 +26,10 @@ const ASSIGNABLE_NUMBERS = {
 };
 
 /** A keyboard plays a range of notes, so the `number` of its note events is not an address. */
-function hasAddress(module: ControlModule, event: ControlEvent): boolean {
+function hasAddress(
+  module: ControlModule,
+  event: ControlEvent
+): event is EventOfType<'cc' | 'note'> {
   return event.type === 'cc' || (event.type === 'note' && module.kind !== 'keyboard');
 }
 
@@ -39,7 +42,7 @@ function createAddressAllocator(layout: ControllerLayout): (event: ControlEvent)
   for (const module of listModules(layout)) {
     for (const event of listModuleEvents(module)) {
       if (!hasAddress(module, event)) continue;
-      const type = event.type === 'cc' ? 'cc' : 'note';
+      const { type } = event;
       const channel = event.channel ?? layout.baseChannel;
       usedKeys.add(getMidiAddress(type, channel, event.number));
       if (type === 'cc' && event.isHighResolution) {

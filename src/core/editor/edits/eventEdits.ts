@@ -1,8 +1,14 @@
 import { clamp } from '@/core/common/math';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent, updateEvent } from '@/core/document/createEvent';
 import { getValueLimit, type ValueRange } from '@/core/document/eventProperties';
-import type { ControlEvent, EventTrigger, EventType } from '@/core/document/eventSchema';
+import type {
+  ControlEvent,
+  EventFields,
+  EventTrigger,
+  EventType,
+} from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { EventScope } from '@/core/controllers/modular/eventValues';
 import type { LearnedAddress } from '../learn/learnMidi';
@@ -25,11 +31,14 @@ export function changeEventType(
   event: ControlEvent,
   type: EventType,
   range: ValueRange,
-  fields: Partial<ControlEvent> = {}
+  fields: EventFields = {}
 ): ControlEvent {
   const { id, trigger, channel, valueMode, fixedValue, delayMs, sends, receives } = event;
   const kept = { trigger, channel, valueMode, fixedValue, delayMs, sends, receives };
-  const changed = createEvent(id, type, { ...kept, ...fields });
+  const isSameProtocol =
+    getEventDefinition(type).protocol === getEventDefinition(event.type).protocol;
+  const destinationId = isSameProtocol ? event.destinationId : undefined;
+  const changed = createEvent(id, type, { ...kept, destinationId, ...fields });
   if (type === 'osc') return changed;
   return {
     ...changed,
@@ -59,8 +68,8 @@ export function applyLearnedAddress(
 ): ControlEvent {
   const channel = address.channel === scope.baseChannel ? undefined : address.channel;
   const fields = { ...address, channel, lsbNumber: undefined };
-  const learned = { ...event, ...fields };
+  const learned = updateEvent(event, fields);
   const isSameFormat =
-    event.type === learned.type && getValueLimit(event) === getValueLimit(learned);
+    event.type === address.type && getValueLimit(event) === getValueLimit(learned);
   return isSameFormat ? learned : changeEventType(event, address.type, scope, fields);
 }

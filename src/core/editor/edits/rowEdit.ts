@@ -7,6 +7,7 @@ import { createIntegerSchema } from '@/core/document/fieldSchemas';
 import { MAX_LABEL_LENGTH } from '@/core/document/limits';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
+import { updateEvent } from '@/core/eventTypes/createEvent';
 import { CHANNEL_COUNT, MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { checkSchema, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
 import { getFrameBounds } from '@/core/document/layoutFrames';
@@ -54,7 +55,7 @@ function incrementText(text: string, increment: number, separator: string): stri
 /** An XY pad on CC 20 and 21 is followed by one on 22 and 23. */
 function getNumberStride(module: ControlModule, type: EventType): number {
   const events = listModuleEvents(module).filter((event) => event.type === type);
-  const numbers = new Set(events.map((event) => event.number));
+  const numbers = new Set(events.map((event) => event.number ?? 0));
   const isConsecutive = Math.max(...numbers) - Math.min(...numbers) === numbers.size - 1;
   return isConsecutive ? numbers.size : 1;
 }
@@ -73,13 +74,12 @@ function advanceEvent(
   if (type === 'programChange' && event.valueMode === 'fixed') {
     return { ...event, fixedValue: (event.fixedValue ?? 0) + index };
   }
-  if (MAX_NUMBER_BY_TYPE[type] === undefined) return event;
+  if (event.number === undefined) return event;
   const increment = index * getNumberStride(source, type);
-  return {
-    ...event,
+  return updateEvent(event, {
     number: event.number + increment,
     ...(lsbNumber !== undefined && { lsbNumber: lsbNumber + increment }),
-  };
+  });
 }
 
 function describeOverflow(event: ControlEvent): string | undefined {
@@ -87,7 +87,7 @@ function describeOverflow(event: ControlEvent): string | undefined {
     return `The row would go past channel ${CHANNEL_COUNT}. Choose a lower count.`;
   }
   const maxNumber = MAX_NUMBER_BY_TYPE[event.type] ?? MAX_14_BIT;
-  if (event.number <= maxNumber && (event.lsbNumber ?? 0) <= MAX_7_BIT) return undefined;
+  if ((event.number ?? 0) <= maxNumber && (event.lsbNumber ?? 0) <= MAX_7_BIT) return undefined;
   return `The row would go past number ${maxNumber}. Choose a lower count.`;
 }
 

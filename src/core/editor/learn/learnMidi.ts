@@ -1,4 +1,4 @@
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { EventFields, EventType } from '@/core/document/eventSchema';
 import {
   CHANNEL_PRESSURE,
   CONTROL_CHANGE,
@@ -13,7 +13,7 @@ import {
 import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
 
 /** The fields of an event that say which message it is. */
-export type LearnedAddress = Pick<ControlEvent, 'type'> & Partial<ControlEvent>;
+export type LearnedAddress = EventFields & { type: EventType };
 
 const LSB_OFFSET = 32;
 const BANK_SELECT_NUMBERS: number[] = [CONTROLLERS.bankMsb, CONTROLLERS.bankLsb];

@@ -21,9 +21,9 @@ function learnOscAddress(packet: Uint8Array): LearnedAddress | undefined {
   const [message] = decodeOscPacket(packet);
   if (!message) return undefined;
   const args = message.args.filter((argument) => argument.type !== 'other');
-  const hasFloat = args.some(({ type }) => type === 'f');
+  const hasFloat = args.some(({ type }) => type === 'f' || type === 'd');
   const oscArguments = args.map(({ type, value }, index): OscArgument => {
-    const isValue = hasFloat ? type === 'f' : index === args.length - 1;
+    const isValue = hasFloat ? type === 'f' || type === 'd' : index === args.length - 1;
     return isValue ? { oscArgType: type } : { oscArgType: type, constant: value };
   });
   return {

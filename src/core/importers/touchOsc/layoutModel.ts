@@ -1,4 +1,4 @@
-import type { ControlEvent, EventType } from '@/core/document/eventSchema';
+import type { EventFields, EventType } from '@/core/document/eventSchema';
 import { MAX_PAGE_COUNT } from '@/core/document/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
@@ -7,7 +7,7 @@ import type { ReportEntry } from '../importReport';
 
 // Both generations of TouchOSC are read into this model, which one conversion turns into pages.
 
-export type EventTemplate = Partial<ControlEvent> & { type: EventType };
+export type EventTemplate = EventFields & { type: EventType };
 
 export type PartKind = 'fader' | 'knob' | 'button' | 'xy' | 'display' | 'panel';
 

@@ -1,3 +1,4 @@
+import { updateEvent } from '@/core/eventTypes/createEvent';
 import { getEventDestination } from '@/core/document/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/document/eventSchema';
@@ -11,7 +12,7 @@ export function resolveEvent(controller: Controller, event: ControlEvent): Contr
     return { ...event, destinationId: undefined };
   }
   const baseChannel = destination.protocol === 'midi' ? destination.baseChannel : undefined;
-  return { ...event, channel: event.channel ?? baseChannel };
+  return updateEvent(event, { channel: event.channel ?? baseChannel });
 }
 
 /** Everything in `controller` that `resolveEvent` reads. */

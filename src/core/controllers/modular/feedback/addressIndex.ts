@@ -1,6 +1,7 @@
 import { getLsbNumber } from '@/core/document/eventProperties';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
+import { createOscValue } from '@/core/eventTypes/definitions/osc';
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
 import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
@@ -50,7 +51,7 @@ function addBinding<TKey, TBinding>(
 function createOscReceiver(event: ControlEvent, receive: FeedbackReceiver) {
   const expectedArguments = event.oscArguments ?? [];
   const constants = expectedArguments.map(({ oscArgType, constant }) =>
-    oscArgType === 's' && constant !== undefined ? String(constant) : constant
+    constant === undefined ? undefined : createOscValue(oscArgType, constant).value
   );
   const valueIndexes = constants.flatMap((constant, index) =>
     constant === undefined ? index : []

@@ -1,4 +1,4 @@
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { NoteEvent } from '@/core/eventTypes/definitions/note';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import type { ModuleRegistry } from '../moduleRegistry';
@@ -19,7 +19,7 @@ function listKeyboardsWithNote(channel: KeyboardChannel, note: number): ModuleSt
 function bindChannel(
   index: RoutedIndex,
   registry: ModuleRegistry,
-  event: ControlEvent
+  event: NoteEvent
 ): KeyboardChannel {
   const channel: KeyboardChannel = { notes: new Set(), keyboards: [], keyboardsByNote: new Map() };
   for (let note = 0; note <= MAX_7_BIT; note++) {
@@ -43,7 +43,8 @@ export function bindKeyboardFeedback(
     const { keyboard, events } = state.module;
     if (!keyboard) continue;
     state.channels = events
-      .filter((event) => event.type === 'note' && event.receives)
+      .filter((event) => event.type === 'note')
+      .filter((event) => event.receives)
       .map((event) => {
         const channelKey = `${getEventRouteId(event)} ${event.channel ?? baseChannel}`;
         const channel = channels.get(channelKey) ?? bindChannel(index, registry, event);

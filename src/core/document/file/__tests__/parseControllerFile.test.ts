@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { flattenDocument } from '@tests/flattenDestinations';
 import { serializeControllerFile } from '../controllerFile';
 import { FileProblemError } from '../FileProblemError';
+import { parseVersion1Json } from '@tests/parseVersion1Json';
 import { parseControllerFile } from '../parseControllerFile';
 
 // Every later release must open this file. Never regenerate it.
@@ -18,7 +19,7 @@ function reverseKeys(_key, value) {
 }
 
 test('opens a version 1 file whole', () => {
-  const { controllers, images } = JSON.parse(VERSION_1_TEXT);
+  const { controllers, images } = parseVersion1Json(VERSION_1_TEXT);
   const file = parseText(VERSION_1_TEXT);
   expect({ ...file, controllers: file.controllers.map(flattenDocument) }).toMatchObject({
     controllers,

@@ -1,5 +1,9 @@
 import type { MigrationStep } from '../MigrationStep';
+import { completeEvents } from './completeEvents';
 import { moveConnectionsToDestinations } from './moveConnectionsToDestinations';
 
 /** From version 1 to version 2, in order. */
-export const VERSION_2_STEPS: readonly MigrationStep[] = [moveConnectionsToDestinations];
+export const VERSION_2_STEPS: readonly MigrationStep[] = [
+  moveConnectionsToDestinations,
+  completeEvents,
+];

@@ -34,8 +34,24 @@ describe('decodeOscPacket', () => {
     expect(decodeAsText(FADER_PACKET)).toEqual(['/fader/1 0.5']);
   });
 
-  test('reads true and false as 1 and 0', () => {
-    expect(decodeAsText(parseHex('2F 61 00 00 2C 54 46 00'))).toEqual(['/a 1 0']);
+  test.each([
+    ['booleans', '2C 54 46 00', '/a true false'],
+    ['a 64-bit integer', '2C 68 00 00 FF FF FF FE 00 00 00 00', '/a -8589934592'],
+    ['a double', '2C 64 00 00 3F B9 99 99 99 99 99 9A', '/a 0.1'],
+    ['UTF-8 text', '2C 73 00 00 C3 A9 00 00', '/a "é"'],
+    ['a value after a blob', '2C 62 69 00 00 00 00 01 07 00 00 00 00 00 00 05', '/a … 5'],
+    ['a value after an array', '2C 5B 69 5D 54 00 00 00 00 00 00 05', '/a … true'],
+    ['a message without type tags', '', '/a'],
+  ])('reads %s', (_name, hex, expected) => {
+    expect(decodeAsText(parseHex(`2F 61 00 00 ${hex}`))).toEqual([expected]);
+  });
+
+  test.each([
+    ['an unknown type tag', '2C 78 00 00'],
+    ['a truncated value', '2C 64 00 00 3F B9 99 99'],
+    ['a blob longer than the packet', '2C 62 00 00 FF FF FF FF'],
+  ])('discards a message with %s', (_name, hex) => {
+    expect(decodeOscPacket(parseHex(`2F 61 00 00 ${hex}`))).toEqual([]);
   });
 
   test('flattens nested bundles in order', () => {

@@ -1,0 +1,23 @@
+export const MAX_NAME_LENGTH = 40;
+export const MAX_LABEL_LENGTH = 120;
+export const MAX_NOTES_LENGTH = 20_000;
+export const MAX_HELP_TEXT_LENGTH = 2_000;
+export const MAX_PAGE_COUNT = 64;
+export const MAX_MODULES_PER_PAGE = 1_000;
+export const MAX_EVENTS_PER_MODULE = 32;
+export const MAX_KEYSWITCH_ENTRIES = 512;
+export const MAX_STEP_LIST_ENTRIES = 128;
+export const MAX_OSC_ARGUMENTS = 16;
+export const MAX_EVENT_DELAY_MS = 10_000;
+export const MAX_PRESET_SLOT = 128;
+/** The largest page side, in grid units. */
+export const MAX_PAGE_SIZE = 1_024;
+export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
+export const MAX_DECOMPRESSED_BYTES = 64 * 1024 * 1024;
+export const MAX_NESTING_DEPTH = 64;
+export const MAX_IMAGE_SIDE_PIXELS = 2_732;
+
+/** Points per grid unit when a page is shown at 100%. */
+export const GRID_UNIT = 12;
+export const DEFAULT_PAGE_WIDTH = 96;
+export const DEFAULT_PAGE_HEIGHT = 62;

@@ -1,0 +1,40 @@
+import type { FieldProblem } from '@/core/common/fieldProblems';
+import type { MiddleC } from '@/core/protocols/midi/noteNames';
+import type { CommonEventFields } from './commonFields';
+import type { EventAddress } from './midiAddress';
+
+/** The keys of FEATURES that an event can require. */
+export type EventFeature = 'osc' | 'advancedMidi';
+
+/**
+ * What a message does at its receiver. A `parameter` holds a value, and returns to the start of
+ * its range when a button turns off. A `program` replaces every other value. A `note` sounds until
+ * it is sent with the value 0. A `command` leaves no state.
+ */
+export type EventRole = 'parameter' | 'program' | 'note' | 'command';
+
+/** One value for each axis of the control, already scaled to the event's range. */
+export type EventValues = readonly [number, ...number[]];
+
+/** Everything in `core` that depends on an event's type. */
+export interface EventTypeDefinition<TEvent> {
+  /** The name and the one-line description that the user reads. */
+  name: string;
+  description: string;
+  protocol: 'midi' | 'osc';
+  role: EventRole;
+  requiredFeature: EventFeature | undefined;
+  /** The fields of a new event. */
+  defaults: Omit<TEvent, keyof CommonEventFields | 'type'> & Partial<CommonEventFields>;
+  /** The rules of the type's own fields that a draft may break. */
+  listProblems: (event: TEvent) => FieldProblem[];
+  /** False when the bytes are the same at every value. */
+  carriesValue: (event: TEvent) => boolean;
+  /** The largest integer that the message holds. Infinity: any number, also a fraction. */
+  getValueLimit: (event: TEvent) => number;
+  /** The messages of a valid `event`, to be sent as one unit. */
+  encode: (event: TEvent, values: EventValues, baseChannel: number) => Uint8Array[];
+  getAddress: (event: TEvent, baseChannel: number) => EventAddress;
+  /** As in "CC 74". Undefined when the type and the channel say everything. */
+  describeAddress: (event: TEvent, middleC: MiddleC) => string | undefined;
+}

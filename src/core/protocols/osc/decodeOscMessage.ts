@@ -1,0 +1,113 @@
+// Replaces the decoder of osc-min, which runs every address and type tag string through
+// TextDecoder. Hermes implements that in JavaScript, where it takes half the time of a message.
+
+import type { OscMessage, OscValue } from './oscMessage';
+
+const WORD_BYTES = 4;
+const COMMA = 0x2c;
+const MAX_ASCII_CODE = 0x7f;
+/** Bounds the argument count of String.fromCharCode. */
+const MAX_DIRECT_TEXT_BYTES = 512;
+const OTHER_VALUE: OscValue = { type: 'other', value: undefined };
+
+const utf8Decoder = new TextDecoder();
+
+interface Reader {
+  packet: Uint8Array;
+  view: DataView;
+  offset: number;
+}
+
+/** Returns the offset of the next `byteCount` bytes, and advances to the word after them. */
+function takeBytes(reader: Reader, byteCount: number): number {
+  const { offset, packet } = reader;
+  if (offset + byteCount > packet.length) {
+    throw new RangeError(`${byteCount} bytes at offset ${offset} exceed length ${packet.length}`);
+  }
+  reader.offset += Math.ceil(byteCount / WORD_BYTES) * WORD_BYTES;
+  return offset;
+}
+
+function readString(reader: Reader): string {
+  const { packet, offset } = reader;
+  const codes: number[] = [];
+  let combinedBits = 0;
+  for (let code = packet[offset]; code; code = packet[offset + codes.length]) {
+    codes.push(code);
+    combinedBits |= code;
+  }
+  takeBytes(reader, codes.length + 1);
+  return combinedBits <= MAX_ASCII_CODE && codes.length <= MAX_DIRECT_TEXT_BYTES
+    ? String.fromCharCode.apply(undefined, codes)
+    : utf8Decoder.decode(packet.subarray(offset, offset + codes.length));
+}
+
+function createFloatValue(type: 'f' | 'd', value: number): OscValue {
+  return Number.isFinite(value) ? { type, value } : OTHER_VALUE;
+}
+
+function readValue(reader: Reader, tag: string): OscValue {
+  const { view } = reader;
+  switch (tag) {
+    case 'f':
+      return createFloatValue(tag, view.getFloat32(takeBytes(reader, 4)));
+    case 'd':
+      return createFloatValue(tag, view.getFloat64(takeBytes(reader, 8)));
+    case 'i':
+      return { type: tag, value: view.getInt32(takeBytes(reader, 4)) };
+    case 'h':
+      return { type: tag, value: Number(view.getBigInt64(takeBytes(reader, 8))) };
+    case 'T':
+    case 'F':
+      return { type: 'T', value: Number(tag === 'T') };
+    case 's':
+    case 'S':
+      return { type: 's', value: readString(reader) };
+    case 'c':
+      return { type: 's', value: String.fromCharCode(view.getUint32(takeBytes(reader, 4))) };
+    case 'b':
+      takeBytes(reader, view.getUint32(takeBytes(reader, 4)));
+      return OTHER_VALUE;
+    case 't':
+    case 'r':
+    case 'm':
+      takeBytes(reader, tag === 't' ? 8 : 4);
+      return OTHER_VALUE;
+    case 'N':
+    case 'I':
+      return OTHER_VALUE;
+    default:
+      throw new RangeError(`tag must be an OSC type tag, received "${tag}"`);
+  }
+}
+
+/** An array counts as one `other` argument. */
+function readArguments(reader: Reader, tags: string): OscValue[] {
+  const args: OscValue[] = [];
+  let arrayDepth = 0;
+  for (let index = 1; index < tags.length; index++) {
+    const tag = tags.charAt(index);
+    if (tag === ']') {
+      arrayDepth--;
+      continue;
+    }
+    const value = tag === '[' ? OTHER_VALUE : readValue(reader, tag);
+    if (arrayDepth === 0) args.push(value);
+    if (tag === '[') arrayDepth++;
+  }
+  return args;
+}
+
+/** Undefined for a malformed message, which OSC 1.0 says to discard. */
+export function decodeOscMessage(packet: Uint8Array): OscMessage | undefined {
+  const view = new DataView(packet.buffer, packet.byteOffset, packet.byteLength);
+  const reader = { packet, view, offset: 0 };
+  try {
+    const address = readString(reader);
+    // Senders that predate OSC 1.0 omit the type tags.
+    const hasTags = packet[reader.offset] === COMMA;
+    return { address, args: hasTags ? readArguments(reader, readString(reader)) : [] };
+  } catch {
+    return undefined;
+  }
+}
