@@ -8,5 +8,5 @@ export interface SimulatedHost {
   stop: () => void;
 }
 
-/** The app listens only after the port has opened, so a host starts talking from a timer. */
+/** The app listens only after the port has opened, so a host sends its first message from a timer. */
 export type CreateHost = (clock: Clock, send: (bytes: Uint8Array) => void) => SimulatedHost;

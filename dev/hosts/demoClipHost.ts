@@ -39,7 +39,7 @@ const TICK_MS = 60_000 / 124 / 24;
 const TICKS_PER_BAR = 96;
 const FIRST_FADER_CONTROL = 21;
 
-/** A clip launcher that drives a Launchpad X: it shakes hands, sends clock and has a mixer. */
+/** A clip launcher that drives a Launchpad X: it sends the handshake and clock, and has a mixer. */
 export const createDemoClipHost: CreateHost = (clock, send) => {
   const tracks = createDemoTracks();
   const view: DemoView = { firstScene: 0 };

@@ -50,7 +50,7 @@ const ASSIGNMENT_TEXT = 'PN';
 /** The ends of the first three timecode groups, counted from the start of ASSIGNMENT_TEXT. */
 const DOTTED_CHARACTER_INDEXES = [4, 6, 8];
 
-/** A 40-track project behind a Mackie Control port. The V-pots always control pan. */
+/** A 40-track project on a Mackie Control port. The V-pots always control pan. */
 export const createDemoDaw: CreateHost = (clock, send) => {
   const tracks = createDemoTracks();
   const toggledNotes = new Set<number>([NOTES.cycle]);

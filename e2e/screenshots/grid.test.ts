@@ -70,6 +70,18 @@ defineScreenshots('grid states', async (page, capture) => {
   await capture('grid-read-only');
 });
 
+defineScreenshots('grid unconfirmed', async (page, capture) => {
+  await openGrid(page);
+  await page.evaluate(() => {
+    devHarness.midi.injectMessage([0x90, 81, 45, 0x90, 72, 9, 0x92, 63, 21]);
+    devHarness.midi.dropPort();
+  });
+  await expect(page.getByText('Connection lost')).toBeVisible();
+  await page.evaluate(() => devHarness.midi.restorePort());
+  await expect(page.getByText('Waiting for your DAW')).toBeVisible();
+  await capture('grid-unconfirmed');
+});
+
 defineScreenshots('grid billboard', async (page, capture) => {
   const grid = await openGrid(page, { port: 'Demo Clip Host' });
   await grid.selectTab('Billboard');
@@ -81,6 +93,12 @@ defineScreenshots('grid billboard', async (page, capture) => {
   await capture('grid-billboard-editor');
   await startMessage(page);
   await capture('grid-billboard-running');
+  await grid.selectTab('Billboard');
+  await page.getByLabel('Message', { exact: true }).fill('Last song');
+  await grid.pressButton('Edit Hello Berlin');
+  await page.getByRole('button', { name: 'Restore' }).scrollIntoViewIfNeeded();
+  await capture('grid-billboard-editing');
+  await grid.pressButton('Restart');
 
   await page.evaluate(
     (length) =>

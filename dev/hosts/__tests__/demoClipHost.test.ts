@@ -22,7 +22,7 @@ function connectDemoHost() {
   return { ...launchpad, host, exchangeMessages, tap };
 }
 
-test('shakes hands and sends clock at 124 BPM', () => {
+test('completes the handshake and sends clock at 124 BPM', () => {
   const { device, exchangeMessages } = connectDemoHost();
   exchangeMessages(2 * BAR_MS);
   expect(device.state.isDawMode).toBe(true);

@@ -22,7 +22,7 @@ import {
   setCustomButton,
 } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
-import { getConflictWarning } from '@/core/controllers/daw/eventConflicts';
+import { getConflictWarning, getOscHostWarning } from '@/core/controllers/daw/eventConflicts';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useActionAfterInput, useFocusRefusedField } from '@/hooks/usePendingInput';
 
@@ -36,7 +36,8 @@ function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): 
   const { services, stores } = useAppContext();
   const { id } = document.controller;
   const { baseChannel } = getMidiDestination(document.controller);
-  const { template, customButtons } = getDawSettings(document);
+  const settings = getDawSettings(document);
+  const { template, customButtons } = settings;
   const savedButton = customButtons[note];
   const templateName = getButtonName(template, note);
   const [defaultValues] = useState(
@@ -121,7 +122,9 @@ function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): 
             events={field.value}
             triggers={TRIGGERS_BY_KIND.button}
             onChange={(events) => field.onChange(events)}
-            getWarning={(event) => getConflictWarning(event, baseChannel, template)}
+            getWarning={(event) =>
+              getOscHostWarning(event, settings) ?? getConflictWarning(event, baseChannel, template)
+            }
           />
         )}
       />

@@ -11,7 +11,7 @@ import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
 
 export const TOOLBAR_TIMECODE_SIZE = { width: 224, height: sizes.touchTarget };
 
-/** The timecode in the top toolbar, where a phone in landscape has room for it. */
+/** The timecode in the toolbar, where a phone in landscape has room for it. */
 export function ToolbarTimecode(props: DawSceneInputs & { themeId: ThemeId }): ReactElement {
   const createScene = useDawSceneFactory(props);
   const scene = useMemo(() => {

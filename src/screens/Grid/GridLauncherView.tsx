@@ -61,7 +61,9 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
   const closeSheet = (): void => setOpenSheet(undefined);
   const connectionNotice = useHostNotice({
     isHostOnline: snapshot.hasHost,
-    waitingMessage: 'Add this as a Launchpad\u00A0X.',
+    waitingMessage: snapshot.isUnconfirmed
+      ? 'The pads are unconfirmed.'
+      : 'Add this as a Launchpad\u00A0X.',
     onShowSteps: () => setOpenSheet('setup'),
   });
   // A dismissal lasts until the state changes, so that the next loss is reported again.
@@ -145,7 +147,11 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
             {/* The wrappers keep these cards at their own height, so that only Billboard grows. */}
             {!isEditingBillboard && <View>{hostCard}</View>}
             {!isEditingBillboard && <View>{modeCard}</View>}
-            <BillboardCard form={form} isRunning={isRunning} isExpanded={isEditingBillboard} />
+            <BillboardCard
+              form={form}
+              runningText={scrollingText}
+              isExpanded={isEditingBillboard}
+            />
           </SidePanel>
         )}
         {placement === 'below' && (
@@ -154,7 +160,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
               {hostCard}
               <BillboardShortcutCard
                 form={form}
-                isRunning={isRunning}
+                runningText={scrollingText}
                 onEdit={() => selectTab('billboard')}
               />
             </>
@@ -165,7 +171,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
       <BillboardSheet
         isVisible={isEditingBillboard && placement !== 'side'}
         form={form}
-        isRunning={isRunning}
+        runningText={scrollingText}
         onClose={() => setIsEditingBillboard(false)}
       />
       <GridSettingsSheet
@@ -180,6 +186,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
         {...rotationProps}
         isVisible={openSheet === 'setup'}
         isConnected={connectionNotice === undefined}
+        retryAction={{ label: 'Try again', onPress: device.requestRefresh }}
         onClose={closeSheet}
       />
     </SurfaceSafeArea>

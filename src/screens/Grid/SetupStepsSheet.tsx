@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { StepList } from '@/components/common/StepList';
 import { HostSetupSheet } from '@/components/host/HostSetupSheet';
+import type { LabeledAction } from '@/components/notices/noticeTones';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
 import { GRID_SETUP_GUIDES, type GridSetupGuide } from '@/content/grid/gridSetupGuides';
 import { RotationField, type RotationProps } from './RotationField';
@@ -12,6 +13,7 @@ const HOST_OPTIONS = GRID_SETUP_GUIDES.map(({ id, hostName }) => ({ value: id, l
 interface SetupStepsSheetProps extends RotationProps {
   isVisible: boolean;
   isConnected: boolean;
+  retryAction: LabeledAction;
   onClose: () => void;
 }
 
@@ -24,7 +26,7 @@ export function SetupStepsSheet(props: SetupStepsSheetProps): ReactElement {
     <HostSetupSheet
       {...sheet}
       hostName="your DAW"
-      retryMessage="Already set up? Choose this device’s port again in your DAW."
+      retryMessage="Already set up? Try again, or choose this device’s port again in your DAW."
     >
       <SegmentedControl label="DAW" options={HOST_OPTIONS} value={guideId} onChange={setGuideId} />
       <StepList steps={steps.map(({ title, detail }) => `${title}. ${detail}`)} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { formStyles } from '@/components/liveForm/FieldRow';
@@ -6,16 +7,24 @@ import type { BillboardForm } from './useBillboardForm';
 
 export interface BillboardViewProps {
   form: BillboardForm;
-  isRunning: boolean;
+  /** The text on the pads, which may be the host's. */
+  runningText: string | undefined;
+}
+
+/** True while the pads show the text of the Message field. */
+export function useIsDraftRunning({ form, runningText }: BillboardViewProps): boolean {
+  return useWatch({ control: form.control, name: 'text' }) === runningText;
 }
 
 /** Start, and Stop while a text scrolls. The parent lays them out in a row. */
 export function BillboardButtons(props: BillboardViewProps & { isPrimary: boolean }): ReactElement {
-  const { form, isRunning, isPrimary } = props;
+  const { form, runningText, isPrimary } = props;
+  const isRunning = runningText !== undefined;
+  const isDraftRunning = useIsDraftRunning(props);
   return (
     <>
       <ActionButton
-        label={isRunning ? 'Restart' : 'Start'}
+        label={isDraftRunning ? 'Restart' : 'Start'}
         icon="play"
         variant={isPrimary && !isRunning ? 'primary' : 'tonal'}
         style={formStyles.cell}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { FieldRow } from '@/components/liveForm/FieldRow';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SideCard } from '../SideCard';
-import { BillboardButtons, type BillboardViewProps } from './BillboardButtons';
+import { BillboardButtons, type BillboardViewProps, useIsDraftRunning } from './BillboardButtons';
 import { BillboardFields } from './BillboardFields';
 import { SavedMessageList } from './SavedMessageList';
 
@@ -12,18 +12,19 @@ import { SavedMessageList } from './SavedMessageList';
 const MIN_SAVED_LIST_HEIGHT = 940;
 
 export function BillboardCard(props: BillboardViewProps & { isExpanded: boolean }): ReactElement {
-  const { form, isRunning, isExpanded } = props;
+  const { form, runningText, isExpanded } = props;
+  const isDraftRunning = useIsDraftRunning(props);
   const { height } = useLayoutSize();
   const showsSaved = isExpanded || height >= MIN_SAVED_LIST_HEIGHT;
   return (
     <SideCard
       title="Billboard"
-      note={isRunning ? 'On the pads' : 'Preview'}
+      note={isDraftRunning ? 'On the pads' : 'Preview'}
       style={!showsSaved && styles.spread}
     >
       <BillboardFields form={form} isExpanded={isExpanded} />
       <FieldRow>
-        <BillboardButtons form={form} isRunning={isRunning} isPrimary={isExpanded} />
+        <BillboardButtons form={form} runningText={runningText} isPrimary={isExpanded} />
       </FieldRow>
       {showsSaved && <SavedMessageList form={form} />}
     </SideCard>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
@@ -10,7 +10,7 @@ import { MAX_BILLBOARD_LENGTH } from '@/core/document/gridStateSchema';
 import { getPadsPerSecond, listMissingCharacters } from '@/core/controllers/grid/billboardText';
 import { useFontScale } from '@/hooks/useFontScale';
 import { spacing } from '@/theme/tokens';
-import { BillboardPreview, PLACEHOLDER_TEXT } from './BillboardPreview';
+import { BillboardPreview } from './BillboardPreview';
 import type { BillboardForm } from './useBillboardForm';
 
 const MIN_CELL_WIDTH = 80;
@@ -40,26 +40,26 @@ interface BillboardFieldsProps {
 }
 
 export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): ReactElement {
-  const { control } = form;
+  const { control, changeStyle } = form;
   const { field: text, fieldState } = useController({ control, name: 'text' });
-  const { field: speed } = useController({ control, name: 'speed' });
-  const { field: loop } = useController({ control, name: 'loop' });
-  const { field: look } = useController({ control, name: 'look' });
-  const { field: color } = useController({ control, name: 'color' });
+  const [speed, loop, look, color] = useWatch({
+    control,
+    name: ['speed', 'loop', 'look', 'color'],
+  });
   const cellStyle = { flexGrow: 1, flexBasis: MIN_CELL_WIDTH * useFontScale() };
   return (
     <>
       <BillboardPreview
         text={text.value}
-        speed={speed.value}
-        color={color.value}
-        look={look.value}
+        speed={speed}
+        color={color}
+        look={look}
         isAnimated={isExpanded}
       />
       <TextField
         {...text}
         label="Message"
-        placeholder={PLACEHOLDER_TEXT}
+        placeholder="Type a message"
         maxLength={MAX_BILLBOARD_LENGTH}
         hint={getTextHint(text.value, isExpanded)}
         error={fieldState.error?.message}
@@ -69,30 +69,34 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
         <SelectField
           label="Speed"
           options={SPEED_OPTIONS}
-          value={speed.value}
+          value={speed}
           style={cellStyle}
-          onChange={speed.onChange}
+          onChange={(value) => changeStyle({ speed: value })}
         />
         <ActionButton
           role="switch"
-          aria-checked={loop.value}
+          aria-checked={loop}
           label="Loop"
           icon="repeat"
-          variant={loop.value ? 'selected' : 'secondary'}
+          variant={loop ? 'selected' : 'secondary'}
           style={cellStyle}
-          onPress={() => loop.onChange(!loop.value)}
+          onPress={() => changeStyle({ loop: !loop })}
         />
       </View>
       {isExpanded && (
         <SelectField
           label="Look"
           options={LOOK_OPTIONS}
-          value={look.value}
-          onChange={look.onChange}
+          value={look}
+          onChange={(value) => changeStyle({ look: value })}
         />
       )}
-      {isExpanded && look.value !== 'rainbow' && (
-        <ColorSwatches label="Color" value={color.value} onChange={color.onChange} />
+      {isExpanded && look !== 'rainbow' && (
+        <ColorSwatches
+          label="Color"
+          value={color}
+          onChange={(value) => changeStyle({ color: value })}
+        />
       )}
     </>
   );

@@ -18,7 +18,6 @@ import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette } from '@/theme/tokens';
 
-export const PLACEHOLDER_TEXT = 'Hello';
 const COLUMN_COUNT = 20;
 /** The start of the text stays still for this long, so that it can be read. */
 const START_DELAY_MS = 1200;
@@ -52,8 +51,7 @@ function createPreviewDrawing(content: PreviewContent, clock: Clock | undefined)
 }
 
 export function BillboardPreview(props: PreviewContent & { isAnimated: boolean }): ReactElement {
-  const { speed, color, look } = props;
-  const text = props.text || PLACEHOLDER_TEXT;
+  const { text, speed, color, look } = props;
   const { clock } = useAppContext().services;
   const isShortWindow = useLayoutSize().sizeClass === 'compactLandscape';
   const isFocused = useIsFocused();

@@ -10,13 +10,13 @@ interface BillboardSheetProps extends BillboardViewProps {
   onClose: () => void;
 }
 
-export function BillboardSheet({ form, isRunning, ...sheet }: BillboardSheetProps): ReactElement {
+export function BillboardSheet({ form, runningText, ...sheet }: BillboardSheetProps): ReactElement {
   return (
     <ModalSheet
       {...sheet}
       title="Billboard"
       placement="side"
-      footer={<BillboardButtons form={form} isRunning={isRunning} isPrimary />}
+      footer={<BillboardButtons form={form} runningText={runningText} isPrimary />}
     >
       <BillboardFields form={form} isExpanded />
       <SavedMessageList form={form} />

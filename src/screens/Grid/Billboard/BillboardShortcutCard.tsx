@@ -15,7 +15,8 @@ interface BillboardShortcutCardProps extends BillboardViewProps {
 
 /** The current message in one row, to start it without opening the editor. */
 export function BillboardShortcutCard(props: BillboardShortcutCardProps): ReactElement {
-  const { form, isRunning, onEdit } = props;
+  const { form, runningText, onEdit } = props;
+  const isRunning = runningText !== undefined;
   const [text, speed, color, look] = useWatch({
     control: form.control,
     name: ['text', 'speed', 'color', 'look'],

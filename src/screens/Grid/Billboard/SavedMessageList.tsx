@@ -5,6 +5,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import type { LabeledAction } from '@/components/notices/noticeTones';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SpringPressable } from '@/components/common/SpringPressable';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
@@ -12,43 +13,65 @@ import { MAX_BILLBOARD_MESSAGES } from '@/core/document/gridStateSchema';
 import { palette, sizes, spacing } from '@/theme/tokens';
 import type { BillboardForm } from './useBillboardForm';
 
+function RecoveryRow({ text, ...action }: LabeledAction & { text: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AppText color={palette.textSecondary} numberOfLines={1} style={styles.text}>
+        {text}
+      </AppText>
+      <ActionButton {...action} variant="text" />
+    </View>
+  );
+}
+
 export function SavedMessageList({ form }: { form: BillboardForm }): ReactElement {
   const { isLocked, isEditable } = useSurfaceSession();
   const canChange = isEditable && !isLocked;
-  const saveButton = (
-    <ActionButton
-      label="Save"
-      aria-label="Save message"
-      icon="plus"
-      variant="text"
-      onPress={form.saveMessage}
-    />
+  const { saved, editedId, replacedDraft } = form;
+  const saveButtons = (
+    <View style={styles.buttons}>
+      {editedId !== undefined && (
+        <ActionButton label="Save as new" variant="text" onPress={form.saveNewMessage} />
+      )}
+      <ActionButton
+        label="Save"
+        aria-label="Save message"
+        icon={editedId === undefined ? 'plus' : 'check'}
+        variant="text"
+        onPress={form.saveMessage}
+      />
+    </View>
   );
   return (
     <View>
-      <SectionHeader title="Saved" accessory={canChange && saveButton} />
-      {form.isSaveRefused && (
+      <SectionHeader title="Saved" accessory={canChange && saveButtons} />
+      {saved.isSaveRefused && (
         <NoticeBanner
           tone="warning"
           message={`You can save ${MAX_BILLBOARD_MESSAGES} messages. Delete one first.`}
         />
       )}
-      {form.savedMessages.length === 0 && (
+      {saved.messages.length === 0 && (
         <AppText variant="label" color={palette.textSecondary}>
           Save a message to show it again with one tap.
         </AppText>
       )}
-      {form.savedMessages.map((message) => (
+      {saved.messages.map((message) => (
         <View key={message.id} style={styles.row}>
           <SpringPressable
             aria-label={`Edit ${message.text}`}
             style={styles.message}
-            onPress={() => form.loadMessage(message)}
+            onPress={() => form.editMessage(message)}
           >
             <View style={[styles.swatch, { backgroundColor: message.color }]} />
             <AppText variant="button" numberOfLines={1} style={styles.text}>
               {message.text}
             </AppText>
+            {message.id === editedId && (
+              <AppText variant="label" color={palette.accent}>
+                Editing
+              </AppText>
+            )}
           </SpringPressable>
           <IconButton
             icon="play"
@@ -61,18 +84,25 @@ export function SavedMessageList({ form }: { form: BillboardForm }): ReactElemen
               icon="trash-can-outline"
               label={`Delete ${message.text}`}
               variant="plain"
-              onPress={() => form.deleteMessage(message)}
+              isDestructive
+              onPress={() => saved.deleteMessage(message)}
             />
           )}
         </View>
       ))}
-      {canChange && form.deletedMessage && (
-        <View style={styles.row}>
-          <AppText color={palette.textSecondary} numberOfLines={1} style={styles.text}>
-            Deleted “{form.deletedMessage.text}”
-          </AppText>
-          <ActionButton label="Undo" variant="text" onPress={form.undoDeletion} />
-        </View>
+      {canChange && saved.deletedMessage && (
+        <RecoveryRow
+          text={`Deleted “${saved.deletedMessage.text}”`}
+          label="Undo"
+          onPress={saved.undoDeletion}
+        />
+      )}
+      {replacedDraft && (
+        <RecoveryRow
+          text={`Unsaved “${replacedDraft.text}”`}
+          label="Restore"
+          onPress={form.restoreDraft}
+        />
       )}
     </View>
   );
@@ -92,6 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', flexShrink: 1 },
   swatch: { width: 12, height: 12, borderRadius: 3 },
   text: { flex: 1 },
 });

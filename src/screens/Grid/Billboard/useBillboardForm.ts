@@ -3,33 +3,36 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import type { BillboardStyle } from '@/core/controllers/grid/billboardPlayer';
+import type { GridDevice } from '@/core/controllers/grid/gridDevice';
 import {
   type BillboardContent,
   billboardContentSchema,
   type BillboardMessage,
   type GridState,
-  MAX_BILLBOARD_MESSAGES,
 } from '@/core/document/gridStateSchema';
-import type { GridDevice } from '@/core/controllers/grid/gridDevice';
 import { useAppContext } from '@/hooks/useAppContext';
 import { palette } from '@/theme/tokens';
 import type { UpdateGridState } from '../useGridState';
+import { type SavedMessages, useSavedMessages } from './useSavedMessages';
 
 export interface BillboardForm {
   control: UseFormReturn<BillboardContent>['control'];
-  savedMessages: readonly BillboardMessage[];
-  /** What `undoDeletion` restores. The list offers it, because the sheet would cover a toast. */
-  deletedMessage: BillboardMessage | undefined;
-  /** The last save found the list full. */
-  isSaveRefused: boolean;
+  saved: SavedMessages;
+  /** The saved message that `saveMessage` replaces. */
+  editedId: string | undefined;
+  /** Unsaved text that a saved message replaced in the field. */
+  replacedDraft: BillboardContent | undefined;
   /** Starts the typed message, or shows why it is invalid. */
   startMessage: () => void;
   stopMessage: () => void;
+  /** Sets the fields, and applies `changes` to the user's running message. */
+  changeStyle: (changes: Partial<BillboardStyle>) => void;
   saveMessage: () => void;
-  loadMessage: (message: BillboardMessage) => void;
+  saveNewMessage: () => void;
+  editMessage: (message: BillboardMessage) => void;
   playMessage: (message: BillboardMessage) => void;
-  deleteMessage: (message: BillboardMessage) => void;
-  undoDeletion: () => void;
+  restoreDraft: () => void;
 }
 
 interface BillboardFormOptions {
@@ -47,16 +50,18 @@ const BLANK_CONTENT: BillboardContent = {
   loop: false,
 };
 
-/** The draft lives above the sheet, so closing the sheet keeps what was typed. */
+/** Call it in the sheet's parent, so that the form values outlast the sheet. */
 export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
   const { device, grid, updateGrid, onStart } = options;
   const { createId } = useAppContext().services;
-  const [deletedMessage, setDeletedMessage] = useState<BillboardMessage>();
-  const [isSaveRefused, setIsSaveRefused] = useState(false);
-  const { control, handleSubmit, reset } = useForm<BillboardContent>({
+  const saved = useSavedMessages(grid, updateGrid);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [replacedDraft, setReplacedDraft] = useState<BillboardContent>();
+  const { control, getValues, handleSubmit, reset } = useForm<BillboardContent>({
     resolver: zodResolver(billboardContentSchema),
-    defaultValues: grid.billboardMessages[0] ?? BLANK_CONTENT,
+    defaultValues: device.getLastBillboard() ?? saved.messages[0] ?? BLANK_CONTENT,
   });
+  const editedId = saved.messages.find(({ id }) => id === selectedId)?.id;
 
   function playContent(content: BillboardContent): void {
     Keyboard.dismiss();
@@ -64,36 +69,42 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
     onStart();
   }
 
-  /** A saved message with the same text is replaced. */
-  function addMessage(message: BillboardMessage): void {
-    updateGrid(({ billboardMessages }) => {
-      const others = billboardMessages.filter(({ text }) => text !== message.text);
-      const hasCapacity = others.length < MAX_BILLBOARD_MESSAGES;
-      setIsSaveRefused(!hasCapacity);
-      return hasCapacity ? { billboardMessages: [message, ...others] } : {};
-    });
+  function loadContent(content: BillboardContent, messageId?: string): void {
+    const draft = getValues();
+    const isSaved = saved.messages.some(({ text }) => text === draft.text);
+    if (draft.text.trim() !== '' && !isSaved) setReplacedDraft(draft);
+    setSelectedId(messageId);
+    reset(content);
+  }
+
+  function saveContent(id: string): void {
+    void handleSubmit((content) => saved.putMessage({ ...content, id }))();
   }
 
   return {
     control,
-    savedMessages: grid.billboardMessages,
-    deletedMessage,
-    isSaveRefused,
+    saved,
+    editedId,
+    replacedDraft,
     startMessage: () => void handleSubmit(playContent)(),
     stopMessage: device.scroller.stop,
-    saveMessage: () => void handleSubmit((content) => addMessage({ ...content, id: createId() }))(),
-    loadMessage: (message) => reset(message),
-    playMessage: playContent,
-    deleteMessage(message) {
-      updateGrid(({ billboardMessages }) => ({
-        billboardMessages: billboardMessages.filter(({ id }) => id !== message.id),
-      }));
-      setDeletedMessage(message);
-      setIsSaveRefused(false);
+    changeStyle(changes) {
+      reset({ ...getValues(), ...changes }, { keepErrors: true, keepIsSubmitted: true });
+      device.updateBillboard(changes);
     },
-    undoDeletion() {
-      if (deletedMessage) addMessage(deletedMessage);
-      setDeletedMessage(undefined);
+    saveMessage: () => saveContent(editedId ?? createId()),
+    saveNewMessage() {
+      setSelectedId(undefined);
+      saveContent(createId());
+    },
+    editMessage: (message) => loadContent(message, message.id),
+    playMessage(message) {
+      loadContent(message);
+      playContent(message);
+    },
+    restoreDraft() {
+      setReplacedDraft(undefined);
+      if (replacedDraft) loadContent(replacedDraft);
     },
   };
 }

@@ -1,0 +1,31 @@
+import { createEvent } from '@/core/document/createEvent';
+import { openApp } from '../support/app';
+import { chooseDawAction, createDawTouches, expectText, getControl } from '../support/daw';
+import { defineScreenshots } from '../support/screenshots';
+
+const REWIND_NOTE = 0x5b;
+const OSC_BUTTON = { label: 'Lights', color: '#38C8F2', events: [createEvent('event', 'osc', {})] };
+
+defineScreenshots('DAW button states', async (page, capture) => {
+  await openApp(page, { open: 'daw', plan: 'pro', template: 'cubase', port: 'Demo DAW' });
+  const { tapControl } = await createDawTouches(page);
+  await expectText(page, 'Display 1', /Kick/);
+  await page.evaluate(
+    (customButtons) =>
+      devHarness.stores.library.getState().updateDocument('dev-controller', (document) => ({
+        ...document,
+        daw: { ...document.daw!, customButtons },
+      })),
+    { [REWIND_NOTE]: OSC_BUTTON }
+  );
+  await getControl(page, 'Lights').waitFor();
+  if (await getControl(page, 'More').count()) await tapControl('More');
+  await tapControl('Utility tab');
+  await tapControl('Shift');
+  await tapControl('Auto tab');
+  await capture('daw-hidden-modifier');
+
+  await chooseDawAction(page, 'Cheat Sheet');
+  await page.getByLabel('Search buttons').fill('play');
+  await capture('daw-cheat-sheet-search');
+});

@@ -1,0 +1,63 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
+import { pressElement } from '@tests/pressElement';
+import { renderApp } from '@tests/renderApp';
+import { findControl } from '@tests/surfaceTouches';
+
+const STYLE = { speed: 1, color: '#FF7A33', look: 'solid', loop: true };
+
+async function openBillboard() {
+  const { stores } = await renderApp({ open: 'grid' });
+  await findControl('Pad row 1 column 1');
+  const billboardMessages = ['Intro', 'Encore', 'Bye'].map((text) => ({
+    ...STYLE,
+    id: text,
+    text,
+  }));
+  await act(() =>
+    stores.library.getState().updateDocument(OPENED_CONTROLLER_ID, (document) => ({
+      ...document,
+      grid: { ...document.grid, billboardMessages },
+    }))
+  );
+  await pressElement('tab', 'Billboard');
+  const getGrid = () => stores.library.getState().documents.get(OPENED_CONTROLLER_ID).grid;
+  return { listSavedTexts: () => getGrid().billboardMessages.map(({ text }) => text) };
+}
+
+const getField = () => screen.getByLabelText('Message');
+
+test('saving an edited message replaces it', async () => {
+  const { listSavedTexts } = await openBillboard();
+  await pressElement('button', 'Edit Encore');
+  fireEvent.changeText(getField(), 'Encore 2');
+  await pressElement('button', 'Save message');
+  expect(listSavedTexts()).toEqual(['Intro', 'Encore 2', 'Bye']);
+});
+
+test('a started saved message becomes the one that Restart uses', async () => {
+  await openBillboard();
+  fireEvent.changeText(getField(), 'Draft');
+  await pressElement('button', 'Show Encore');
+  await pressElement('tab', 'Billboard');
+  expect(getField().props.value).toBe('Encore');
+  expect(screen.getByRole('button', { name: 'Restart' })).toBeTruthy();
+});
+
+test('Restore returns the unsaved text that a saved message replaced', async () => {
+  await openBillboard();
+  fireEvent.changeText(getField(), 'Draft');
+  await pressElement('button', 'Edit Encore');
+  await pressElement('button', 'Restore');
+  expect(getField().props.value).toBe('Draft');
+});
+
+test('a double tap on Delete removes one message, which Undo restores at its index', async () => {
+  const { listSavedTexts } = await openBillboard();
+  await pressElement('button', 'Delete Encore');
+  await pressElement('button', 'Delete Bye');
+  expect(listSavedTexts()).toEqual(['Intro', 'Bye']);
+  await pressElement('button', 'Undo');
+  expect(listSavedTexts()).toEqual(['Intro', 'Encore', 'Bye']);
+});
