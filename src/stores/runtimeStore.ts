@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createDeferredTask } from '@/core/common/createDeferredTask';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { type ControllerRuntime, createControllerRuntime } from '@/core/controllers/createDevice';
 import { type RuntimeDependencies, type RuntimeStatus } from '@/core/runtime/controllerRuntime';
@@ -10,6 +11,9 @@ import type { LibraryState } from './libraryStore';
 import { type LiveStateRecord, loadLiveStateRecord } from './liveStateRecord';
 import type { StorageState } from './storageStore';
 
+/** Leaves two seconds for the write, so that a change is stored within five. */
+const LIVE_SAVE_DELAY_MS = 3_000;
+
 export interface RuntimeState {
   runtimes: ReadonlyMap<string, ControllerRuntime>;
   statuses: ReadonlyMap<string, RuntimeStatus>;
@@ -17,7 +21,7 @@ export interface RuntimeState {
   startRuntime: (controllerId: string) => Promise<ControllerRuntime>;
   /**
    * Marks a started controller as shown in one more view, and gives it its port. When the last
-   * view detaches, everything held is released and the values are stored.
+   * view detaches, everything held is released, the values are stored, and it starts no more output.
    */
   attachView: (controllerId: string) => Unsubscribe;
   /** Gives a DAW or grid controller its MIDI port, taking it from any other that has it. */
@@ -70,7 +74,12 @@ export function createRuntimeStore(
         ...dependencies,
         onTraffic: traffic.emit,
       });
+      runtime.setOnScreen(Boolean(viewCounts.get(id)));
       record.restoreDevice(runtime.device);
+      const saveLiveState = (): void => liveRecords.get(id)?.saveDevice(runtime.device);
+      runtime.device.onLiveStateChange?.(
+        createDeferredTask(dependencies.clock, saveLiveState, LIVE_SAVE_DELAY_MS).request
+      );
       runtime.onStatus(() => publishRuntimes(get().runtimes));
       liveRecords.set(id, record);
       publishRuntimes(new Map(get().runtimes).set(id, runtime));
@@ -80,12 +89,13 @@ export function createRuntimeStore(
 
     attachView(id) {
       viewCounts.set(id, (viewCounts.get(id) ?? 0) + 1);
+      get().runtimes.get(id)?.setOnScreen(true);
       get().claimPorts(id);
       return () => {
         viewCounts.set(id, (viewCounts.get(id) ?? 1) - 1);
         const runtime = get().runtimes.get(id);
         if (!runtime) return;
-        if (viewCounts.get(id) === 0) runtime.releaseAll();
+        if (viewCounts.get(id) === 0) runtime.setOnScreen(false);
         liveRecords.get(id)?.saveDevice(runtime.device);
       };
     },
@@ -99,11 +109,13 @@ export function createRuntimeStore(
 
   dependencies.hub.onPortsChanged(resolvePortClaims);
 
-  // Feedback and the Presets screen change values while no surface is shown.
+  // Timers stop in the background, so paced output and the deferred save must happen now.
   windows.onActiveChange(() => {
     if (windows.isAppActive()) return;
-    for (const [id, { device }] of store.getState().runtimes)
+    for (const [id, { device }] of store.getState().runtimes) {
+      device.flushScheduledOutput?.();
       liveRecords.get(id)?.saveDevice(device);
+    }
   });
 
   library.subscribe(({ documents }, previous) => {

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useIsScreenCovered } from '@/hooks/useIsScreenCovered';
 import { palette, radii } from '@/theme/tokens';
 
 const PULSE_DURATION_MS = 800;
@@ -26,11 +27,12 @@ export function LoadingPlaceholder({
 }: PropsWithChildren<LoadingPlaceholderProps>): ReactElement {
   const opacity = useSharedValue(1);
   const isMotionReduced = useIsMotionReduced();
+  const isScreenCovered = useIsScreenCovered();
   useEffect(() => {
-    if (isMotionReduced) return undefined;
+    if (isMotionReduced || isScreenCovered) return undefined;
     opacity.set(withRepeat(withTiming(PULSE_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
     return () => opacity.set(1);
-  }, [isMotionReduced, opacity]);
+  }, [isMotionReduced, isScreenCovered, opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View

@@ -8,6 +8,7 @@ import { ToolbarPressable } from './ToolbarPressable';
 
 /** How much of the previous tab stays visible beside the selected one. */
 const PREVIOUS_TAB_WIDTH = 32;
+export const MAX_TAB_LABEL_WIDTH = 200;
 
 interface ToolbarTabsProps<TValue> {
   /** Names the group for screen readers. */
@@ -120,7 +121,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control - 1,
   },
   // One long name must not hide the other tabs.
-  label: { maxWidth: 120 },
+  label: { maxWidth: MAX_TAB_LABEL_WIDTH },
   stackedSegment: { paddingHorizontal: 0 },
   selectedSegment: { backgroundColor: palette.accentSurface },
 });

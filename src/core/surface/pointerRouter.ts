@@ -1,6 +1,7 @@
 import { containsPoint, getDistance, type Point } from './geometry';
 import { createHitIndex, type HitIndex, type HitTarget } from './hitIndex';
 import type { DragEndReason, PointerBehavior, PointerDrag, SurfaceScene } from './scene';
+import { createTremorFilter, type TremorFilter } from './tremorFilter';
 import { IDENTITY_VIEWPORT, toScenePoint, type Viewport } from './viewport';
 
 /** In view points. */
@@ -33,6 +34,7 @@ interface ActivePointer {
   viewport: Viewport;
   /** In scene coordinates. */
   lastPoint: Point;
+  filterTremor: TremorFilter;
 }
 
 function toControlPoint({ control }: HitTarget, point: Point): Point {
@@ -65,7 +67,13 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
       hitIndex?.findTarget(point) ??
       hitIndex?.findNearTarget(point, MIN_TOUCH_TARGET / viewport.scale);
     if (!target) return;
-    const pointer: ActivePointer = { target, drag: undefined, viewport, lastPoint: point };
+    const pointer: ActivePointer = {
+      target,
+      drag: undefined,
+      viewport,
+      lastPoint: point,
+      filterTremor: createTremorFilter(touch),
+    };
     pointers.set(touch.id, pointer);
     beginDrag(pointer, point, timeMs);
   }
@@ -101,7 +109,7 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
   function movePointer(touch: SurfaceTouch, timeMs: number): void {
     const pointer = pointers.get(touch.id);
     if (!pointer) return;
-    const point = toScenePoint(pointer.viewport, touch);
+    const point = toScenePoint(pointer.viewport, pointer.filterTremor(touch));
     if (pointer.target.behavior.followsPath) glideAlongPath(pointer, point, timeMs);
     pointer.lastPoint = point;
     if (glidePointer(pointer, point, timeMs)) return;

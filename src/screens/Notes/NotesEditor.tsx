@@ -8,9 +8,8 @@ import { DiscardDialog } from '@/components/sheets/DiscardDialog';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { TextField } from '@/components/fields/TextField';
 import { type Controller, controllerSchema } from '@/core/document/documentSchema';
-import { setControllerNotes } from '@/core/controllers/modular/notes';
-import { useAppStore } from '@/hooks/useAppContext';
 import { useColumnScale } from '@/hooks/useFontScale';
+import { useNotesAutosave } from './useNotesAutosave';
 
 export const NOTES_CONTENT_WIDTH = 760;
 const MIN_INPUT_HEIGHT = 280;
@@ -23,7 +22,7 @@ interface NotesEditorProps {
 }
 
 export function NotesEditor({ controller, onClose }: NotesEditorProps): ReactElement {
-  const updateDocument = useAppStore('library', (state) => state.updateDocument);
+  const autosave = useNotesAutosave(controller);
   const minInputHeight = MIN_INPUT_HEIGHT * useColumnScale();
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const { control, handleSubmit } = useForm({
@@ -36,9 +35,18 @@ export function NotesEditor({ controller, onClose }: NotesEditorProps): ReactEle
   const requestClose = (): void => (fieldState.isDirty ? setIsDiscardVisible(true) : onClose());
   usePreventRemove(fieldState.isDirty, requestClose);
 
+  function changeNotes(notes: string): void {
+    field.onChange(notes);
+    if (notesSchema.safeParse({ notes }).success) autosave.saveSoon(notes);
+  }
+
+  function discardChanges(): void {
+    autosave.revert();
+    onClose();
+  }
+
   const saveNotes = handleSubmit(({ notes = '' }) => {
-    // A failed write keeps the text in memory, and the storage banner offers Retry.
-    void updateDocument(controller.id, (document) => setControllerNotes(document, notes));
+    autosave.saveNow(notes);
     onClose();
   });
 
@@ -61,7 +69,7 @@ export function NotesEditor({ controller, onClose }: NotesEditorProps): ReactEle
       <TextField
         label="Controller notes"
         value={field.value}
-        onChange={field.onChange}
+        onChange={changeNotes}
         error={fieldState.error?.message}
         placeholder="What it controls, how to set it up, and what to watch for on stage"
         multiline
@@ -70,7 +78,7 @@ export function NotesEditor({ controller, onClose }: NotesEditorProps): ReactEle
       />
       <DiscardDialog
         isVisible={isDiscardVisible}
-        onConfirm={onClose}
+        onConfirm={discardChanges}
         onCancel={() => setIsDiscardVisible(false)}
       />
     </ScreenFrame>

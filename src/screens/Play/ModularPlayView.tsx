@@ -16,13 +16,13 @@ import { useLockedFeatures } from '@/hooks/useFeature';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { fontScaleLimits } from '@/theme/tokens';
+import { estimateTabsWidth } from './estimateTabsWidth';
 import { KeyswitchSearchSheet } from './KeyswitchSearchSheet';
 import { NoPortHint } from './NoPortHint';
 import { PageSurface } from './PageSurface';
 import { PRESET_PICKER_WIDTH, PresetPicker } from './PresetPicker';
 import { useCurrentPage } from './useCurrentPage';
 
-const TAB_WIDTH = 84;
 /** The toolbar's other buttons need this much of its width. */
 const TOOLBAR_RESERVED_WIDTH = 420;
 const MAX_CENTER_WIDTH = 560;
@@ -46,8 +46,8 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
   const banks = useMemo(() => listSearchableBanks(pages), [pages]);
   const hasNotes = hasAnyNotes(document);
   const hasPresets = presets.length > 0;
-  const tabWidth = TAB_WIDTH * Math.min(useFontScale(), fontScaleLimits.chrome);
-  const tabsWidth = pages.length > 1 ? pages.length * tabWidth : 0;
+  const fontScale = Math.min(useFontScale(), fontScaleLimits.chrome);
+  const tabsWidth = pages.length > 1 ? estimateTabsWidth(pages, fontScale) : 0;
   const contentWidth = tabsWidth + (hasPresets ? PRESET_PICKER_WIDTH + TOOLBAR_GAP : 0);
   const centerWidth = Math.min(
     contentWidth,

@@ -8,7 +8,7 @@ import { useMeasuredSize } from '@/components/surface/useMeasuredSize';
 import type { ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
 import type { ModuleState } from '@/core/controllers/modular/moduleState';
-import { createPageScene } from '@/core/controllers/modular/scene/pageScene';
+import { createPageSceneBuilder } from '@/core/controllers/modular/scene/pageScene';
 import { findZoomScale, getZoomedViewport } from '@/core/controllers/modular/scene/pageZoom';
 import type { Point, Size } from '@/core/surface/geometry';
 import { fitViewport, getVisibleRect } from '@/core/surface/viewport';
@@ -48,10 +48,11 @@ export function PageSurface({ device, page, themeId }: PageSurfaceProps): ReactE
   // Undefined while the whole page is shown.
   const [focus, setFocus] = useState<Point>();
   const [promptedState, setPromptedState] = useState<ModuleState>();
-  const scene = useMemo(
-    () => createPageScene(device, page, { middleC, onTypeValue: setPromptedState }),
-    [device, page, middleC]
+  const buildScene = useMemo(
+    () => createPageSceneBuilder(device, { middleC, onTypeValue: setPromptedState }),
+    [device, middleC]
   );
+  const scene = useMemo(() => buildScene(page), [buildScene, page]);
 
   const zoomScale = useMemo(() => area && findZoomScale(page, area), [page, area]);
   const isBarBeside = area !== undefined && area.width > area.height;

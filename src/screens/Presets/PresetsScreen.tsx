@@ -12,6 +12,7 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import { MAX_PRESET_SLOT } from '@/core/document/limits';
 import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
 import { findFreeSlot, findPreset, listPresetSlots } from '@/core/controllers/modular/presetEdits';
+import { useAttachedView } from '@/hooks/useAttachedView';
 import { useCurrentPreset } from '@/hooks/useCurrentPreset';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { useColumnScale } from '@/hooks/useFontScale';
@@ -45,6 +46,7 @@ function PresetSlots({
   device: ModularDevice;
 }): ReactElement {
   const { controller, pages, presets } = document;
+  useAttachedView(controller.id);
   const canStore = useHasFeature('presets');
   const requireFeature = useFeatureGate();
   const current = useCurrentPreset(device, presets);

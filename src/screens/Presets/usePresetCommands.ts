@@ -8,6 +8,7 @@ import {
 } from '@/core/controllers/modular/presetEdits';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
+import type { SaveResult } from '@/stores/libraryStore';
 
 export interface PresetCommands {
   storeSlot: (slot: number, name: string) => void;
@@ -20,23 +21,28 @@ export function usePresetCommands(controllerId: string, device: ModularDevice): 
   const { services, stores } = useAppContext();
   const showToast = useToast();
 
-  function applyEdit(edit: (document: ControllerDocument) => ControllerDocument): void {
-    void stores.library.getState().updateDocument(controllerId, edit);
+  function applyEdit(
+    edit: (document: ControllerDocument) => ControllerDocument
+  ): Promise<SaveResult> {
+    return stores.library.getState().updateDocument(controllerId, edit);
+  }
+
+  async function storeSlot(slot: number, name: string): Promise<void> {
+    const values = device.getPresetValues();
+    const saving = applyEdit((document) => {
+      const id = findPreset(document.presets, slot)?.id ?? services.createId();
+      return storePreset(document, { id, slot, name, values });
+    });
+    device.setPresetSlot(slot);
+    if ((await saving) !== 'saved') return;
+    showToast(`Stored “${name}” in slot ${slot}`, { tone: 'success' });
   }
 
   return {
-    storeSlot(slot, name) {
-      const values = device.getPresetValues();
-      applyEdit((document) => {
-        const id = findPreset(document.presets, slot)?.id ?? services.createId();
-        return storePreset(document, { id, slot, name, values });
-      });
-      device.setPresetSlot(slot);
-      showToast(`Stored “${name}” in slot ${slot}`, { tone: 'success' });
-    },
-    renameSlot: (slot, name) => applyEdit((document) => renamePreset(document, slot, name)),
+    storeSlot: (slot, name) => void storeSlot(slot, name),
+    renameSlot: (slot, name) => void applyEdit((document) => renamePreset(document, slot, name)),
     clearSlot(slot) {
-      applyEdit((document) => clearPreset(document, slot));
+      void applyEdit((document) => clearPreset(document, slot));
       if (device.getPresetSlot() === slot) device.setPresetSlot(undefined);
     },
   };

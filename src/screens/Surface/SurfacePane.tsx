@@ -7,6 +7,7 @@ import {
 } from '@/components/surfaceFrame/useSurfaceSession';
 import { useActiveEffect } from '@/hooks/useActiveEffect';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useAttachedView } from '@/hooks/useAttachedView';
 import { useLockedFeatures } from '@/hooks/useFeature';
 import { DawSurfaceView } from '@/screens/Daw/DawSurfaceView';
 import { GridLauncherView } from '@/screens/Grid/GridLauncherView';
@@ -21,10 +22,11 @@ export function SurfacePane({ document, runtime, ...pane }: SurfacePaneProps): R
   const { device, panic } = runtime;
   const isEditable = useLockedFeatures(controller.id).length === 0;
 
+  useAttachedView(controller.id);
   useActiveEffect(
     useCallback(() => {
       stores.library.getState().markOpened(controller.id);
-      return stores.runtime.getState().attachView(controller.id);
+      return undefined;
     }, [controller.id, stores])
   );
 

@@ -19,6 +19,7 @@ const MIN_SHRINK_BEFORE_WRAP = 0.88;
 /** The height of a capital letter in Inter and JetBrains Mono, in ems. */
 export const CAP_HEIGHT = 0.727;
 const ELLIPSIS = '…';
+const COMBINING_MARK = /\p{M}/u;
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 export interface SurfaceTextStyle {
@@ -36,6 +37,8 @@ export interface SurfaceTextStyle {
 
 /** Advances in ems, or undefined when the font lacks one of the characters. */
 function getAdvances(characters: string[], name: SurfaceFont): number[] | undefined {
+  // Only a paragraph places a combining mark over its letter.
+  if (characters.some((character) => COMBINING_MARK.test(character))) return undefined;
   const font = getFont(name, 100);
   const glyphs = font?.getGlyphIDs(characters.join(''));
   if (!font || !glyphs || glyphs.includes(0)) return undefined;
@@ -115,17 +118,18 @@ function createGlyphRun(text: string, font: SkFont, spacing: number): GlyphRun {
   return { glyphs, positions };
 }
 
-function applyCase(text: string, style: SurfaceTextStyle): string {
-  return style.isUppercase ? text.toUpperCase() : text;
+/** Applies the case, and composes a letter and its accent into one character where one exists. */
+function prepareText(text: string, style: SurfaceTextStyle): string {
+  return (style.isUppercase ? text.toUpperCase() : text).normalize();
 }
 
 /** The width of `text` on one line, without shrinking. */
 export function measureTextWidth(text: string, style: SurfaceTextStyle): number {
   if (text === '') return 0;
-  const casedText = applyCase(text, style);
-  const emWidth = getEmWidth(casedText, style);
+  const preparedText = prepareText(text, style);
+  const emWidth = getEmWidth(preparedText, style);
   if (emWidth !== null) return emWidth * style.size;
-  const paragraph = createParagraph(casedText, style, Number.MAX_SAFE_INTEGER);
+  const paragraph = createParagraph(preparedText, style, Number.MAX_SAFE_INTEGER);
   const width = paragraph.getLongestLine();
   paragraph.dispose();
   return Math.ceil(width);
@@ -139,7 +143,7 @@ export function drawFittedText(
   style: SurfaceTextStyle
 ): number {
   if (source === '' || rect.width <= 0) return 0;
-  let text = applyCase(source, style);
+  let text = prepareText(source, style);
   let emWidth = getEmWidth(text, style);
   if (emWidth === null) return drawParagraph(canvas, text, rect, style);
 

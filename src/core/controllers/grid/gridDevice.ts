@@ -219,6 +219,7 @@ export function createGridDevice(
       saved: getSavedNoteSettings(document),
       lastBillboard: state.lastBillboard,
     }),
+    onLiveStateChange: snapshots.subscribe,
     restoreLiveState(liveState) {
       const { data } = liveStateSchema.safeParse(liveState);
       state.lastBillboard = data?.lastBillboard;

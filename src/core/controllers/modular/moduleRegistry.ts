@@ -40,8 +40,8 @@ function replaceModule(state: ModuleState, module: ControlModule): void {
   const values = keepsValue ? getStoredValues(state) : undefined;
   const keepsOctave = JSON.stringify(previous.keyboard) === JSON.stringify(module.keyboard);
   const octaveShift = keepsOctave ? state.octaveShift : 0;
-  const { isQueuedForSend } = state;
-  Object.assign(state, createModuleState(module), { octaveShift, isQueuedForSend });
+  const { isEventQueued } = state;
+  Object.assign(state, createModuleState(module), { octaveShift, isEventQueued });
   const value = values && parseStoredValues(state, values);
   if (value) assignValue(state, value);
 }

@@ -37,8 +37,8 @@ export interface ModuleState extends ModuleValue {
   /** Feedback that arrived during a touch. */
   deferredValue?: ModuleValue;
   touchCount: number;
-  /** The value waits for its turn in a paced recall, so feedback for it is out of date. */
-  isQueuedForSend: boolean;
+  /** Present while the value waits in a paced recall. Feedback for such an event is out of date. */
+  isEventQueued?: (event: ControlEvent) => boolean;
   /** Holds the notes of a toggle that is on, or of a latched keyswitch entry. */
   latchHold?: Hold;
   /** Keyboard: the distance from `firstNote`, in octaves. */
@@ -60,7 +60,6 @@ export function createModuleState(module: ControlModule): ModuleState {
     userPositions: positions,
     isUnknown: module.startsUnknown === true,
     touchCount: 0,
-    isQueuedForSend: false,
     selectedIndex: hasDefaultEntry ? defaultIndex : undefined,
     text: module.kind === 'display' ? module.caption : undefined,
     octaveShift: 0,

@@ -39,7 +39,7 @@ export function recallValues(
   });
   for (const { state, value } of recalls) {
     // Set first, because the release of one latch is feedback for modules on the same address.
-    state.isQueuedForSend = true;
+    state.isEventQueued = () => true;
     setModuleValue(dependencies, state, value, 'preset');
   }
   valueSender.sendStates(

@@ -5,6 +5,7 @@ import type { ControlEvent } from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
+import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import { getEventAddress } from './eventAddress';
 import { isRelativeEvent } from './eventPlayer';
 import type { ModuleRegistry } from './moduleRegistry';
@@ -38,6 +39,8 @@ export function createProtectedAddressFilter(
   registry: ModuleRegistry,
   baseChannel: number
 ): EventFilter {
+  const getRoutedAddress = (event: ControlEvent): string =>
+    `${getEventRouteId(event)} ${getEventAddress(event, baseChannel)}`;
   const addresses = new Set(
     registry
       .listStates()
@@ -45,9 +48,9 @@ export function createProtectedAddressFilter(
       .flatMap((state) =>
         listModuleEvents(state.module).filter((event) => isRecallableEvent(state.module, event))
       )
-      .map((event) => getEventAddress(event, baseChannel))
+      .map(getRoutedAddress)
   );
-  return (event) => addresses.size > 0 && addresses.has(getEventAddress(event, baseChannel));
+  return (event) => addresses.size > 0 && addresses.has(getRoutedAddress(event));
 }
 
 function canRecallToggle(state: ModuleState, isOn: boolean, isSkipped: EventFilter): boolean {

@@ -54,8 +54,6 @@ export function setModuleValue(
 ): void {
   const { registry } = dependencies;
   if (origin === 'feedback') {
-    // A value that waits in a paced recall is newer than what the host reports.
-    if (state.isQueuedForSend) return;
     if (state.touchCount > 0) {
       state.deferredValue = value;
       return;

@@ -79,7 +79,7 @@ export function createValueSender({ context, registry, player }: ValueDependenci
 
   function dequeueState(state: ModuleState): void {
     filtersByState.delete(state);
-    state.isQueuedForSend = false;
+    state.isEventQueued = undefined;
   }
 
   function sendBatch(maxMessageCount: number): void {
@@ -108,10 +108,11 @@ export function createValueSender({ context, registry, player }: ValueDependenci
 
   return {
     sendStates(states, isSkipped) {
+      const isEventQueued: EventFilter = (event) => !isSkipped?.(event);
       for (const state of states) {
         filtersByState.delete(state);
         filtersByState.set(state, isSkipped);
-        state.isQueuedForSend = true;
+        state.isEventQueued = isEventQueued;
       }
       const entriesByRank: [ModuleState, EventFilter | undefined][][] = [[], [], []];
       for (const entry of filtersByState) entriesByRank[getSendRank(entry[0])]?.push(entry);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { DevOptions } from '@dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
-import { createFixturePage, createLargeBank } from '@tests/modularFixtures';
+import { createFixtureModule, createFixturePage, createLargeBank } from '@tests/modularFixtures';
 import { pressButtons, pressElement } from '@tests/pressElement';
 import { renderApp } from '@tests/renderApp';
 import {
@@ -188,6 +188,28 @@ describe('Presets', () => {
     );
   });
 
+  test('shows only the failure when the disk is full', async () => {
+    const app = await openController({ plan: 'pro', screen: 'Presets' });
+    fireEvent.press(await screen.findByLabelText('Store in slot 1'));
+    app.services.storage.remainingWriteCount = 0;
+    fireEvent(await screen.findByLabelText('Name'), 'submitEditing');
+    await waitFor(() => expect(app.stores.storage.getState().writeFailure).toBeDefined());
+    expect(screen.queryByText(/^Stored “/)).toBeNull();
+  });
+
+  test('keeps a latched note sounding while Presets covers the surface', async () => {
+    const app = await openController({ plan: 'pro' });
+    const drone = createFixtureModule('button', 'Drone', [0, 0, 20, 20], {
+      buttonMode: 'toggle',
+      events: [{ type: 'note' }],
+    });
+    await app.changeDocument({ pages: [createFixturePage('Main', [drone])] });
+    await tapControl('Drone');
+    await chooseMenuAction('Presets');
+    await screen.findByLabelText('Store in slot 1');
+    expect(app.getSentMessages()).toEqual(['90 3C 7F']);
+  });
+
   test('stores nothing without PRO', async () => {
     const app = await openController({ screen: 'Presets' });
     fireEvent.press(await screen.findByLabelText('Store in slot 1'));
@@ -210,6 +232,23 @@ describe('Notes', () => {
     const app = await typeNotes();
     await pressButtons('Save');
     await waitFor(() => expect(app.getDocument().controller.notes).toBe('Use bank A.'));
+  });
+
+  test('stores typed text without Save', async () => {
+    const app = await typeNotes();
+    await waitFor(() => expect(app.getDocument().controller.notes).toBe('Use bank A.'), {
+      timeout: 5000,
+    });
+  });
+
+  test('Discard removes text that was already stored', async () => {
+    const app = await typeNotes();
+    for (const isActive of [false, true]) {
+      await act(async () => app.services.windows.setAppActive(isActive));
+    }
+    await pressButtons('Back');
+    await pressButtons('Discard');
+    await waitFor(() => expect(app.getDocument().controller.notes).toBeUndefined());
   });
 
   test('asks before it discards typed text', async () => {

@@ -6,6 +6,7 @@ import {
 } from '@tests/modularFixtures';
 import { createPocketChordsPages } from '@/content/starters/phoneLayouts';
 import { createPolySynthPages } from '@/content/starters/polySynth';
+import { createStringsPages } from '@/content/starters/strings';
 import { findZoomScale, getZoomedViewport } from '../scene/pageZoom';
 
 const PHONE = { width: 382, height: 700 };
@@ -20,6 +21,10 @@ test('offers zoom for the small entries of a large bank', () => {
   expect(findZoomScale(createFixturePage('Main', [createLargeBank(512)]), PHONE)).toBeGreaterThan(
     0.8
   );
+});
+
+test('offers zoom where controls are large enough but labels are not', () => {
+  expect(findZoomScale(createStringsPages(createFixtureId)[0]!, PHONE)).toBeCloseTo(2 / 3);
 });
 
 test('offers no zoom for a tablet page on a tablet', () => {

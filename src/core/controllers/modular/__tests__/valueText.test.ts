@@ -23,12 +23,16 @@ test.each<[Partial<ControlModule>, string, string]>([
   [{}, '100', '100'],
   [{ isBipolar: true }, '-20', '-20'],
   [{ displayRange: CUTOFF_RANGE }, '440', '440 Hz'],
+  [{ displayRange: CUTOFF_RANGE }, '1.39 kHz', '1.39 kHz'],
+  [{ displayRange: CUTOFF_RANGE }, '440hz', '440 Hz'],
+  [{ displayRange: PERCENT_RANGE }, '38 %', '38 %'],
+  [{ displayRange: { min: -12, max: 12, unit: 'dB' } }, '+6.0 dB', '+6.0 dB'],
   [{ displayRange: { min: 0, max: 1, unit: '' } }, '0,25', '0.25'],
 ])('shows what was typed for %j: %s', (fields, text, expected) => {
   const knob = createKnob(fields);
   expect(formatPosition(knob, parseValueText(knob, text)!)).toBe(expected);
 });
 
-test.each(['', '128', '-1', 'loud'])('refuses the text "%s"', (text) => {
+test.each(['', '128', '-1', 'loud', '5 kHz'])('refuses the text "%s"', (text) => {
   expect(parseValueText(createKnob({}), text)).toBeUndefined();
 });

@@ -66,7 +66,7 @@ export function bindKeyswitchFeedback(
         ? matches[0]
         : matches.find((sequence) => endsWithSequence(history, sequence, false));
     // A latched entry stays selected, because its notes are still sounding.
-    if (!match || state.latchHold) return;
+    if (!match || state.isEventQueued || state.latchHold) return;
     const value = { positions: state.positions, selectedIndex: match.entryIndex };
     setModuleValue(dependencies, state, value, 'feedback');
   }

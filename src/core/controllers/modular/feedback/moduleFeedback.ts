@@ -99,7 +99,10 @@ function bindEventFeedback(
     state,
     event
   );
-  if (receive) index.bind(state, event, receive);
+  if (!receive) return;
+  index.bind(state, event, (value, valueIndex) => {
+    if (!state.isEventQueued?.(event)) receive(value, valueIndex);
+  });
 }
 
 /** Binds every receiving event of every page. Nothing that it reaches can send. */

@@ -1,6 +1,7 @@
 import { createListeners } from '@/core/common/listeners';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { getModuleName } from '@/core/document/moduleNames';
+import type { ControlModule } from '@/core/document/moduleSchema';
 import { convertToRect } from '@/core/document/layoutFrames';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
@@ -53,48 +54,71 @@ function createControlParts(context: ControlContext, options: PageSceneOptions):
   }
 }
 
-/** The playable scene of one page in one window. Controls are keyed by module id. */
-export function createPageScene(
+/**
+ * Returns a function that gives the playable scene of a page in one window, with controls keyed by
+ * module id. A module that is unchanged since the last call keeps its control, and so its pointers.
+ */
+export function createPageSceneBuilder(
   device: ModularDevice,
-  page: ControllerPage,
   options: PageSceneOptions
-): SurfaceScene<ControlVisual> {
+): (page: ControllerPage) => SurfaceScene<ControlVisual> {
   const { middleC } = options;
   const localChanges = createListeners<[string]>();
-  // A display is redrawn when its source changes, which may be on another page.
-  const keysByModuleId = new Map<string, string[]>();
-  const controls: SurfaceControl<ControlVisual>[] = [];
+  let controlsByModule = new Map<ControlModule, SurfaceControl<ControlVisual>>();
 
-  for (const module of page.modules) {
-    const { id: key, sourceModuleId } = module;
+  function createControl(module: ControlModule): SurfaceControl<ControlVisual> | undefined {
+    const key = module.id;
     const state = device.findModuleState(key);
-    if (!state) continue;
+    if (!state) return undefined;
     const frame = getModuleFrame(module);
     const invalidate = (): void => localChanges.emit(key);
     const context = { device, state, frame, middleC, label: getModuleName(module), invalidate };
-    controls.push({
+    return {
       key,
       frame,
       hitFrame: convertToRect(module),
       getVisual: () => createModuleVisual(state, middleC),
       ...createControlParts(context, options),
-    });
-    const shownId = sourceModuleId ?? key;
-    keysByModuleId.set(shownId, [...(keysByModuleId.get(shownId) ?? []), key]);
+    };
   }
 
-  return {
-    ...getPageSize(page),
-    controls,
-    subscribe(invalidate) {
-      const unsubscribeLocal = localChanges.subscribe(invalidate);
-      const unsubscribeDevice = device.onModuleChange((moduleId) => {
-        keysByModuleId.get(moduleId)?.forEach((key) => invalidate(key));
-      });
-      return () => {
-        unsubscribeLocal();
-        unsubscribeDevice();
-      };
-    },
+  return (page) => {
+    const previousControls = controlsByModule;
+    controlsByModule = new Map();
+    // A display is redrawn when its source changes, which may be on another page.
+    const keysByModuleId = new Map<string, string[]>();
+    for (const module of page.modules) {
+      const { id, sourceModuleId } = module;
+      // A bound display depends on its source too, which may have been edited.
+      const reusedControl = sourceModuleId ? undefined : previousControls.get(module);
+      const control = reusedControl ?? createControl(module);
+      if (!control) continue;
+      controlsByModule.set(module, control);
+      const shownId = sourceModuleId ?? id;
+      keysByModuleId.set(shownId, [...(keysByModuleId.get(shownId) ?? []), id]);
+    }
+    return {
+      ...getPageSize(page),
+      controls: [...controlsByModule.values()],
+      subscribe(invalidate) {
+        const unsubscribeLocal = localChanges.subscribe(invalidate);
+        const unsubscribeDevice = device.onModuleChange((moduleId) => {
+          keysByModuleId.get(moduleId)?.forEach((key) => invalidate(key));
+        });
+        return () => {
+          unsubscribeLocal();
+          unsubscribeDevice();
+        };
+      },
+    };
   };
+}
+
+/** The scene of a page that is not edited while it is shown. */
+export function createPageScene(
+  device: ModularDevice,
+  page: ControllerPage,
+  options: PageSceneOptions
+): SurfaceScene<ControlVisual> {
+  return createPageSceneBuilder(device, options)(page);
 }

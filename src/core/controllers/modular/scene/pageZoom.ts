@@ -1,3 +1,4 @@
+import { clamp } from '@/core/common/math';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { GRID_UNIT } from '@/core/document/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
@@ -10,6 +11,8 @@ import { clampViewport, fitViewport, type Viewport } from '@/core/surface/viewpo
 import { getModuleFrame } from './controlParts';
 
 const MAX_ZOOM_SCALE = 1.5;
+/** A 12-point label is 8 points at this scale. */
+const MIN_READABLE_SCALE = 2 / 3;
 /** A smaller gain in size is not worth losing sight of the whole page. */
 const MIN_ZOOM_GAIN = 1.15;
 
@@ -31,10 +34,10 @@ function getTargetSide(module: ControlModule): number {
   return Math.min(width, height);
 }
 
-/** The scale at which the smallest control is a full touch target, if fitting falls short of it. */
+/** The scale at which labels read and every control is a full touch target, if fitting is smaller. */
 export function findZoomScale(page: ControllerPage, view: Size): number | undefined {
   const sides = page.modules.map(getTargetSide);
-  const scale = Math.min(MAX_ZOOM_SCALE, MIN_TOUCH_TARGET / Math.min(...sides));
+  const scale = clamp(MIN_TOUCH_TARGET / Math.min(...sides), MIN_READABLE_SCALE, MAX_ZOOM_SCALE);
   // At 100%, a small control is the author's choice, and the router widens its touch area.
   const fitScale = fitViewport(getPageSize(page), view).scale;
   return Math.min(1, scale) >= fitScale * MIN_ZOOM_GAIN ? scale : undefined;
