@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createContext, use, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { Modal, Platform, Text, TextInput } from 'react-native';
 
 import { useTypedText } from '@/components/fields/useTypedText';
+import { PendingFieldsContext, createPendingFieldStore, useActionAfterInput } from '@/hooks/usePendingInput';
 import { forwardToSheets } from '../forwardedContexts';
 import { ModalSheet } from '../ModalSheet';
 import { SheetOutlet } from '../SheetOutlet';
@@ -132,6 +133,32 @@ test('a field whose state is above its sheet never renders the text from before 
   renderedValues.clear();
   fireEvent.changeText(screen.getByTestId('field'), 'ab');
   expect([...renderedValues]).toEqual(['ab']);
+});
+
+test('a button in a sheet acts on the text that its press committed', () => {
+  const save = jest.fn();
+  const store = createPendingFieldStore();
+  const SaveButton = ({ onPress }) => <Text onPress={useActionAfterInput(onPress)}>Save</Text>;
+  function Form() {
+    const [text, setText] = useState('old');
+    useEffect(() => {
+      function commitText() {
+        setText('typed');
+        return true;
+      }
+      store.setState({ fields: [{ commitText }] });
+    }, []);
+    return (
+      <PendingFieldsContext value={store}>
+        <Sheet title="Form">
+          <SaveButton onPress={() => save(text)} />
+        </Sheet>
+      </PendingFieldsContext>
+    );
+  }
+  renderInOutlet(<Form />);
+  fireEvent.press(screen.getByText('Save'));
+  expect(save.mock.calls).toEqual([['typed']]);
 });
 
 test('any test fails when a second native modal mounts', () => {
