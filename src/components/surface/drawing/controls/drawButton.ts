@@ -73,9 +73,14 @@ export function drawKeyLegend(
     });
   }
 
-  let y = area.y + (area.height - rows.reduce((sum, row) => sum + row.height, 0)) / 2;
-  for (const { height, draw } of rows) {
-    draw({ x: area.x, y, width: area.width, height });
+  // Above a bevel the rows move closer together, so that none is left out.
+  const faceHeight = Math.min(area.height, (colors.faceBottom ?? Infinity) - area.y);
+  const rowsHeight = rows.reduce((sum, row) => sum + row.height, 0);
+  const rowScale = Math.min(1, faceHeight / rowsHeight);
+  let y = area.y + (faceHeight - rowsHeight * rowScale) / 2;
+  for (const row of rows) {
+    const height = row.height * rowScale;
+    row.draw({ x: area.x, y, width: area.width, height });
     y += height;
   }
 }

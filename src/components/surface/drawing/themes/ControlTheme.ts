@@ -47,6 +47,8 @@ export interface KeyShape {
 }
 
 export interface KeyTextColors {
+  /** The y coordinate where a bevel begins. The legend stays above it. */
+  faceBottom?: number;
   label: string;
   detail: string;
 }

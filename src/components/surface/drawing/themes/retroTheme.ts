@@ -13,6 +13,9 @@ import type { ControlTheme, KeyShape, KeyTextColors, PanelShape } from './Contro
 import { CREAM, drawRetroDial, drawRetroFader, drawRetroKnob, INK } from './retroHardware';
 
 const LEGEND = { font: 'bold', size: 10.5, letterSpacing: 0.06, isUppercase: true } as const;
+/** Where the front edge of a raised key begins, as a fraction of its height. */
+const FRONT_EDGE_START = 0.86;
+const FRONT_EDGE_GAP = 1;
 
 function drawRubberPad(painter: Painter, key: KeyShape): KeyTextColors {
   const { rect, radius, shades } = key;
@@ -42,9 +45,10 @@ function drawKey(painter: Painter, key: KeyShape): KeyTextColors {
   const source =
     key.isLit || key.isTouched
       ? createVerticalGradient(face, ['#C2B9A2', '#E0D8C3', '#A0977F'], [0, 0.93, 0.96])
-      : createVerticalGradient(face, ['#F7F0DD', '#D8CFB8', '#8F8773'], [0, 0.86, 0.9]);
+      : createVerticalGradient(face, ['#F7F0DD', '#D8CFB8', '#8F8773'], [0, FRONT_EDGE_START, 0.9]);
   painter.fillRect(face, source, radius - 2);
-  return { label: INK, detail: '#4A4439' };
+  const faceBottom = face.y + face.height * FRONT_EDGE_START - FRONT_EDGE_GAP;
+  return { label: INK, detail: '#4A4439', faceBottom };
 }
 
 function drawScrew(painter: Painter, center: Point, angle: number): void {
