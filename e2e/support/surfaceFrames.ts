@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 export interface SurfaceFrame {
   startMs: number;
   endMs: number;
-  /** The pictures of controls, parts and groups that were recorded for it. */
+  /** The pictures of controls, parts and the base layer that were recorded for it. */
   nestedCount: number;
 }
 
@@ -43,4 +43,14 @@ export function waitForFrames(page: Page, frameCount: number) {
   return page.evaluate(async (count) => {
     for (let index = 0; index < count; index++) await new Promise(requestAnimationFrame);
   }, frameCount);
+}
+
+/** Returns a function that reads the main thread's CPU time, which other processes do not inflate. */
+export async function createCpuClock(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Performance.enable', { timeDomain: 'threadTicks' });
+  return async function getCpuTimeMs() {
+    const { metrics } = await session.send('Performance.getMetrics');
+    return metrics.find(({ name }) => name === 'TaskDuration')!.value * 1000;
+  };
 }

@@ -84,7 +84,7 @@ interface AccessibleControlProps {
   updates: AccessibilityUpdates;
 }
 
-/** The invisible elements that stand for one control, in scene coordinates. */
+/** The invisible elements of one control, in scene coordinates. */
 export const AccessibleControl = memo(function AccessibleControl({
   control,
   updates,

@@ -2,19 +2,21 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo } from 'react';
 
 import { useAppContext } from '@/hooks/useAppContext';
-import { PictureCanvas, useSharedPicture } from './PictureCanvas';
+import { LayeredCanvas, useSharedLayers } from './LayeredCanvas';
 import { createSurfaceRenderer, type SurfaceContent } from './surfaceRenderer';
 import { useSurfaceFonts } from './useSurfaceFonts';
 
 /** Draws a scene and follows its changes without rendering in React. It fills its parent. */
-export function SurfaceCanvas<TVisual>(props: SurfaceContent<TVisual>): ReactElement {
+export function SurfaceCanvas<TVisual>(
+  props: Omit<SurfaceContent<TVisual>, 'drawForeground'>
+): ReactElement {
   const { scene, drawVisual, themeId, viewport, size } = props;
   const { services } = useAppContext();
   const areFontsLoaded = useSurfaceFonts();
-  const { picture, publishPicture } = useSharedPicture();
+  const layers = useSharedLayers();
   const renderer = useMemo(
-    () => createSurfaceRenderer<TVisual>(services, publishPicture),
-    [services, publishPicture]
+    () => createSurfaceRenderer<TVisual>(services, layers),
+    [services, layers]
   );
 
   useLayoutEffect(() => {
@@ -30,5 +32,6 @@ export function SurfaceCanvas<TVisual>(props: SurfaceContent<TVisual>): ReactEle
     }, [renderer])
   );
 
-  return <PictureCanvas picture={picture} />;
+  // A change of the only control replaces the base, so a card needs no second canvas.
+  return <LayeredCanvas layers={layers} hasPatchLayer={scene.controls.length > 1} />;
 }

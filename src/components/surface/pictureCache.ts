@@ -1,130 +1,110 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
+import type { Rect } from '@/core/surface/geometry';
 import type { SurfaceControl } from '@/core/surface/scene';
-import type { Painter } from './drawing/Painter';
-import { recordPicture } from './drawing/recordPicture';
 
-/** With groups, one change on a page of 1,000 controls costs 64 draw calls instead of 1,000. */
-const GROUP_SIZE = 32;
-
-interface PictureOwner {
-  /** Undefined: the next `draw` must record it. */
-  picture: SkPicture | undefined;
+/** A control as it was drawn, in scene coordinates. */
+export interface ControlRecording {
+  picture: SkPicture;
+  /** Contains every pixel of `picture`, glows included. */
+  bounds: Rect;
 }
 
-interface ControlEntry<TVisual> extends PictureOwner {
+interface ControlEntry<TVisual> {
   control: SurfaceControl<TVisual>;
-  group: ControlGroup<TVisual>;
-}
-
-interface ControlGroup<TVisual> extends PictureOwner {
-  entries: ControlEntry<TVisual>[];
+  /** The position in the scene, back to front. */
+  index: number;
+  recording?: ControlRecording;
 }
 
 export interface ControlRecorder<TVisual> {
-  /** Returns a picture of the control in scene coordinates. */
-  recordControl: (control: SurfaceControl<TVisual>) => SkPicture;
-  /** Once false, outdated pictures stay in use until a later `draw`. */
+  recordControl: (control: SurfaceControl<TVisual>) => ControlRecording;
+  /** Once false, the other outdated pictures stay in use until a later `update`. */
   hasTimeLeft: () => boolean;
+}
+
+export interface PictureChangeListener {
+  /** A bounds argument is undefined for a control that was added or removed. */
+  markChanged: (key: string, previousBounds: Rect | undefined, bounds: Rect | undefined) => void;
+  markAllChanged: () => void;
 }
 
 /** One picture per control, recorded again only after it changed. */
 export interface PictureCache<TVisual> {
   /** A control that the previous list also held keeps its picture. */
   setControls: (controls: readonly SurfaceControl<TVisual>[]) => void;
-  /** An urgent control is recorded by the next `draw`, whatever time is left. False: unknown key. */
+  /** An urgent control is recorded by the next `update`, whatever time is left. False: unknown key. */
   invalidate: (key: string, isUrgent: boolean) => boolean;
   invalidateAll: () => void;
   hasOutdatedPictures: () => boolean;
-  draw: (painter: Painter, recorder: ControlRecorder<TVisual>) => void;
+  /** Records what is outdated, and returns the recordings of all controls, back to front. */
+  update: (recorder: ControlRecorder<TVisual>) => readonly ControlRecording[];
 }
 
-function discardPicture(owner: PictureOwner): void {
-  owner.picture?.dispose();
-  owner.picture = undefined;
-}
-
-function movePicture(source: PictureOwner, destination: PictureOwner): void {
-  destination.picture = source.picture;
-  source.picture = undefined;
-}
-
-function hasSameControls<TVisual>(
-  first: ControlGroup<TVisual>,
-  second: ControlGroup<TVisual>
-): boolean {
-  return (
-    first.entries.length === second.entries.length &&
-    first.entries.every(({ control }, index) => control === second.entries[index]?.control)
-  );
-}
-
-export function createPictureCache<TVisual>(): PictureCache<TVisual> {
+export function createPictureCache<TVisual>(
+  listener: PictureChangeListener
+): PictureCache<TVisual> {
   let entries = new Map<string, ControlEntry<TVisual>>();
-  let groups: ControlGroup<TVisual>[] = [];
+  let recordings: ControlRecording[] = [];
+  const urgentKeys = new Set<string>();
   // Oldest first, so that a control which changes constantly cannot starve the others.
   const outdatedKeys = new Set<string>();
 
-  function discardEntry(entry: ControlEntry<TVisual>): void {
-    discardPicture(entry);
-    discardPicture(entry.group);
+  function recordEntry(key: string, recorder: ControlRecorder<TVisual>): void {
+    urgentKeys.delete(key);
+    outdatedKeys.delete(key);
+    const entry = entries.get(key);
+    if (!entry) return;
+    const previous = entry.recording;
+    entry.recording = recorder.recordControl(entry.control);
+    recordings[entry.index] = entry.recording;
+    previous?.picture.dispose();
+    listener.markChanged(key, previous?.bounds, entry.recording.bounds);
   }
 
   return {
     setControls(controls) {
       const previousEntries = entries;
-      const previousGroups = groups;
+      let lastPreviousIndex = -1;
       entries = new Map();
-      groups = [];
-      for (let startIndex = 0; startIndex < controls.length; startIndex += GROUP_SIZE) {
-        const group: ControlGroup<TVisual> = { entries: [], picture: undefined };
-        for (const control of controls.slice(startIndex, startIndex + GROUP_SIZE)) {
-          const entry: ControlEntry<TVisual> = { control, group, picture: undefined };
-          const previous = previousEntries.get(control.key);
-          if (previous?.control === control) movePicture(previous, entry);
-          entries.set(control.key, entry);
-          group.entries.push(entry);
-        }
-        const previousGroup = previousGroups[groups.length];
-        if (previousGroup && hasSameControls(previousGroup, group)) {
-          movePicture(previousGroup, group);
-        }
-        groups.push(group);
+      recordings = new Array<ControlRecording>(controls.length);
+      controls.forEach((control, index) => {
+        const previous = previousEntries.get(control.key);
+        const recording = previous?.recording;
+        entries.set(control.key, { control, index, recording });
+        if (recording) recordings[index] = recording;
+        if (previous?.control !== control) urgentKeys.add(control.key);
+        if (!previous) return;
+        previousEntries.delete(control.key);
+        // Two controls have swapped their stacking order.
+        if (previous.index < lastPreviousIndex) listener.markAllChanged();
+        lastPreviousIndex = previous.index;
+      });
+      for (const [key, { recording }] of previousEntries) {
+        recording?.picture.dispose();
+        listener.markChanged(key, recording?.bounds, undefined);
       }
-      previousEntries.forEach(discardPicture);
-      previousGroups.forEach(discardPicture);
     },
 
     invalidate(key, isUrgent) {
-      const entry = entries.get(key);
-      if (!entry) return false;
-      if (isUrgent) discardEntry(entry);
-      else outdatedKeys.add(key);
+      if (!entries.has(key)) return false;
+      (isUrgent ? urgentKeys : outdatedKeys).add(key);
       return true;
     },
 
-    invalidateAll: () => entries.forEach(discardEntry),
+    invalidateAll() {
+      for (const key of entries.keys()) urgentKeys.add(key);
+    },
 
     hasOutdatedPictures: () => outdatedKeys.size > 0,
 
-    draw(painter, { recordControl, hasTimeLeft }) {
+    update(recorder) {
+      for (const key of urgentKeys) recordEntry(key, recorder);
       for (const key of outdatedKeys) {
-        outdatedKeys.delete(key);
-        const entry = entries.get(key);
-        if (!entry) continue;
-        discardEntry(entry);
-        entry.picture = recordControl(entry.control);
-        if (!hasTimeLeft()) break;
+        if (!recorder.hasTimeLeft()) break;
+        recordEntry(key, recorder);
       }
-      for (const group of groups) {
-        group.picture ??= recordPicture((canvas) => {
-          for (const entry of group.entries) {
-            entry.picture ??= recordControl(entry.control);
-            canvas.drawPicture(entry.picture);
-          }
-        });
-        painter.canvas.drawPicture(group.picture);
-      }
+      return recordings;
     },
   };
 }

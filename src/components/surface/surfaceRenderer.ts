@@ -1,21 +1,25 @@
-import type { SkPicture } from '@shopify/react-native-skia';
+import { ClipOp, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 
 import type { Clock } from '@/core/common/clock';
 import type { Unsubscribe } from '@/core/common/listeners';
 import type { ThemeId } from '@/core/document/documentSchema';
 import { insetRect, type Size } from '@/core/surface/geometry';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
-import type { Viewport } from '@/core/surface/viewport';
+import { toViewRect, type Viewport } from '@/core/surface/viewport';
 import type { ImageService } from '@/services/files/ImageService';
 import { drawOnBackdrop } from './drawing/backdrop';
 import { type DrawVisual, Painter } from './drawing/Painter';
 import { createPanelImages } from './drawing/panelImages';
 import { recordPicture } from './drawing/recordPicture';
-import { createPictureCache } from './pictureCache';
+import { createFrameScheduler } from './frameScheduler';
+import { createPatchPlanner } from './patchPlanner';
+import { type ControlRecording, createPictureCache } from './pictureCache';
 import { getTouchActivity } from './touchActivity';
 
-/** How far a control's glow may reach beyond its frame. */
-const GLOW_MARGIN = 32;
+/** Skia skips a control whose frame is further than this from the clip. */
+const CULL_MARGIN = 40;
+/** Added around a patch for antialiased edges, in points of the view. */
+const PATCH_PADDING = 1;
 /**
  * A touch that arrives during recording waits for it. So while the user plays, feedback gets this
  * much of each frame, and a larger burst is spread over the following frames.
@@ -30,89 +34,152 @@ export interface SurfaceContent<TVisual> {
   viewport: Viewport;
   /** The size of the view. */
   size: Size;
+  /** Draws above the controls, in view coordinates, on every frame. */
+  drawForeground?: (canvas: SkCanvas) => void;
+}
+
+/** Two stacked canvases. Each function takes ownership of its picture. */
+export interface SurfaceLayers {
+  /** The whole surface, published rarely. */
+  publishBase: (picture: SkPicture) => void;
+  /** Transparent, except for the rectangles that changed since the base, and the foreground. */
+  publishPatches: (picture: SkPicture) => void;
 }
 
 export interface SurfaceRenderer<TVisual> {
-  /** Publishes a picture at once, and another on each frame in which a control changed. */
+  /** Publishes at once, and again on each frame in which a control changed. */
   setContent: (content: SurfaceContent<TVisual>) => void;
-  /** While hidden, changes are remembered but not drawn. */
+  /** While hidden, changes are tracked but not drawn. */
   setVisible: (isVisible: boolean) => void;
   /** Frees every picture and image. `setContent` starts the renderer again. */
   release: () => void;
 }
 
-/** `publish` takes ownership of the picture. */
+/** Equal for two contents whose controls and backdrop lie on the same pixels. */
+function getPlacementKey<TVisual>({ scene, viewport, size }: SurfaceContent<TVisual>): string {
+  const { scale, offsetX, offsetY } = viewport;
+  return [scene.width, scene.height, size.width, size.height, scale, offsetX, offsetY].join();
+}
+
 export function createSurfaceRenderer<TVisual>(
   services: { clock: Pick<Clock, 'getTimeMs'>; images: Pick<ImageService, 'readImage'> },
-  publish: (picture: SkPicture) => void
+  layers: SurfaceLayers
 ): SurfaceRenderer<TVisual> {
   const { clock } = services;
   const touchActivity = getTouchActivity(clock);
-  const pictures = createPictureCache<TVisual>();
+  const planner = createPatchPlanner(clock);
+  const pictures = createPictureCache<TVisual>(planner);
+  const scheduler = createFrameScheduler(renderFrame);
   const images = createPanelImages(services.images, () => {
     pictures.invalidateAll();
     requestFrame();
   });
   let content: SurfaceContent<TVisual> | undefined;
   let unsubscribe: Unsubscribe | undefined;
-  let frameRequest: number | undefined;
   let isVisible = true;
   let isStale = false;
+  let isPatchLayerEmpty = true;
 
-  function requestFrame(): void {
+  function requestFrame(isImmediate = false): void {
     isStale = true;
-    if (isVisible) frameRequest ??= requestAnimationFrame(renderFrame);
-  }
-
-  function cancelFrame(): void {
-    if (frameRequest !== undefined) cancelAnimationFrame(frameRequest);
-    frameRequest = undefined;
+    if (!isVisible) return;
+    if (isImmediate) scheduler.requestImmediateFrame();
+    else scheduler.requestFrame();
   }
 
   function invalidateControl(key: string): void {
-    if (pictures.invalidate(key, touchActivity.isHandlingTouch())) requestFrame();
+    const isTouched = touchActivity.isHandlingTouch();
+    if (pictures.invalidate(key, isTouched)) requestFrame(isTouched);
   }
 
-  function renderFrame(): void {
-    cancelFrame();
-    isStale = false;
-    if (!content) return;
-    const { scene, drawVisual, themeId, viewport, size } = content;
+  /** With `isImmediate`, records only the touched controls, to keep the touch's task short. */
+  function updateRecordings(
+    { drawVisual, themeId }: SurfaceContent<TVisual>,
+    isImmediate: boolean
+  ): readonly ControlRecording[] {
     const context = { themeId, images };
     const timeMs = clock.getTimeMs();
     const isPlaying = touchActivity.isPlaying();
-    const hasTimeLeft = (): boolean => !isPlaying || clock.getTimeMs() - timeMs < PLAYING_BUDGET_MS;
     const animatingKeys: string[] = [];
+    const hasTimeLeft = (): boolean =>
+      !isImmediate && (!isPlaying || clock.getTimeMs() - timeMs < PLAYING_BUDGET_MS);
 
-    function recordControl(control: SurfaceControl<TVisual>): SkPicture {
+    function recordControl(control: SurfaceControl<TVisual>): ControlRecording {
       const { frame } = control;
+      let overhang = 0;
       const picture = recordPicture(
         (canvas) => {
           const painter = new Painter(canvas, context);
           painter.drawAt(frame, () => drawVisual(painter, control.getVisual(timeMs), frame));
+          overhang = painter.getOverhang();
         },
-        insetRect(frame, -GLOW_MARGIN)
+        insetRect(frame, -CULL_MARGIN)
       );
       if (control.isAnimating?.(timeMs)) animatingKeys.push(control.key);
-      return picture;
+      return { picture, bounds: insetRect(frame, -overhang) };
     }
 
-    const picture = recordPicture((canvas) => {
-      const painter = new Painter(canvas, context);
-      drawOnBackdrop(painter, { scene, view: size, viewport }, () =>
-        pictures.draw(painter, { recordControl, hasTimeLeft })
-      );
-    });
-    publish(picture);
+    const recordings = pictures.update({ recordControl, hasTimeLeft });
     animatingKeys.forEach(invalidateControl);
     if (pictures.hasOutdatedPictures()) requestFrame();
+    return recordings;
+  }
+
+  function drawRecordings(
+    canvas: SkCanvas,
+    { scene, size, viewport, themeId }: SurfaceContent<TVisual>,
+    recordings: readonly ControlRecording[]
+  ): void {
+    const painter = new Painter(canvas, { themeId, images });
+    drawOnBackdrop(painter, { scene, view: size, viewport }, () => {
+      const sceneCanvas = painter.canvas;
+      for (const { picture } of recordings) sceneCanvas.drawPicture(picture);
+    });
+  }
+
+  /** Returns the count of patches. It is 0 after publishing a new base instead. */
+  function drawChanges(
+    canvas: SkCanvas,
+    shown: SurfaceContent<TVisual>,
+    isImmediate: boolean
+  ): number {
+    const recordings = updateRecordings(shown, isImmediate);
+    const patches = planner.planPatches(recordings, PATCH_PADDING / shown.viewport.scale);
+    if (!patches) {
+      layers.publishBase(recordPicture((base) => drawRecordings(base, shown, recordings)));
+      return 0;
+    }
+    for (const { rect, items } of patches) {
+      canvas.save();
+      // Without antialiasing, each pixel comes wholly from the patch or wholly from the base.
+      canvas.clipRect(toViewRect(shown.viewport, rect), ClipOp.Intersect, false);
+      drawRecordings(canvas, shown, items);
+      canvas.restore();
+    }
+    return patches.length;
+  }
+
+  function renderFrame(isImmediate: boolean): void {
+    const shown = content;
+    if (!shown) return;
+    isStale = false;
+    const wasPatchLayerEmpty = isPatchLayerEmpty;
+    const picture = recordPicture((canvas) => {
+      isPatchLayerEmpty = drawChanges(canvas, shown, isImmediate) === 0 && !shown.drawForeground;
+      shown.drawForeground?.(canvas);
+    });
+    // After the base, so that clearing the patches never uncovers an outdated base.
+    if (isPatchLayerEmpty && wasPatchLayerEmpty) picture.dispose();
+    else layers.publishPatches(picture);
   }
 
   return {
     setContent(nextContent) {
       const { scene, themeId, drawVisual } = nextContent;
-      if (themeId !== content?.themeId || drawVisual !== content.drawVisual) {
-        pictures.invalidateAll();
+      const isRestyled = themeId !== content?.themeId || drawVisual !== content.drawVisual;
+      if (isRestyled) pictures.invalidateAll();
+      if (!content || isRestyled || getPlacementKey(nextContent) !== getPlacementKey(content)) {
+        planner.markAllChanged();
       }
       if (scene !== content?.scene) {
         unsubscribe?.();
@@ -120,14 +187,15 @@ export function createSurfaceRenderer<TVisual>(
         unsubscribe = scene.subscribe(invalidateControl);
       }
       content = nextContent;
-      renderFrame();
+      scheduler.cancel();
+      renderFrame(false);
     },
     setVisible(nextIsVisible) {
       isVisible = nextIsVisible;
       if (isStale) requestFrame();
     },
     release() {
-      cancelFrame();
+      scheduler.cancel();
       unsubscribe?.();
       unsubscribe = undefined;
       content = undefined;

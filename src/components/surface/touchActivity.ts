@@ -1,12 +1,12 @@
 import type { Clock } from '@/core/common/clock';
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 
-/** Long enough to bridge the gaps between drum hits. */
+/** Longer than the interval between two drum hits. */
 const PLAYING_TIMEOUT_MS = 2_000;
 
 type TimeSource = Pick<Clock, 'getTimeMs'>;
 
-/** Tells drawing when to give way to touches, which share the JavaScript thread with it. */
+/** Reports recent touches, so that drawing can limit its use of the shared JavaScript thread. */
 export interface TouchActivity {
   /** Runs `handleTouch` with the current time. */
   trackTouch: (handleTouch: (timeMs: number) => void) => void;

@@ -14,7 +14,7 @@ export function useMeasuredSize(): MeasuredSize {
   const [size, setSize] = useState<Size>();
   const handleLayout = useCallback((event: LayoutChangeEvent) => {
     const { width, height } = event.nativeEvent.layout;
-    // A covered screen can report an empty layout, which is not worth drawing.
+    // A covered screen can report an empty layout, which must not replace the last size.
     if (width === 0 || height === 0) return;
     setSize((previous) =>
       previous?.width === width && previous.height === height ? previous : { width, height }

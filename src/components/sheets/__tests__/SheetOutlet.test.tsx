@@ -3,7 +3,11 @@ import { createContext, use, useEffect, useState } from 'react';
 import { Modal, Platform, Text, TextInput } from 'react-native';
 
 import { useTypedText } from '@/components/fields/useTypedText';
-import { PendingFieldsContext, createPendingFieldStore, useActionAfterInput } from '@/hooks/usePendingInput';
+import {
+  PendingFieldsContext,
+  createPendingFieldStore,
+  useActionAfterInput,
+} from '@/hooks/usePendingInput';
 import { forwardToSheets } from '../forwardedContexts';
 import { ModalSheet } from '../ModalSheet';
 import { SheetOutlet } from '../SheetOutlet';

@@ -54,6 +54,12 @@ test('a finger that was down before backgrounding moves nothing afterwards', asy
   expect(services.midi.sentMessages).toEqual([]);
 });
 
+test('a thirteenth finger, whose lift iOS may never report, plays nothing', async () => {
+  const { services } = await renderApp({ open: 'modular', starter: 'poly-synth', plan: 'pro' });
+  await createSurfaceTouches().press(-1, await findControlPoint('Am7'));
+  expect(services.midi.sentMessages).toEqual([]);
+});
+
 test('a pad gives a haptic tick when the finger lands', async () => {
   const { services } = await renderApp({ open: 'modular', starter: 'poly-synth', plan: 'pro' });
   await tapControl('Am7');

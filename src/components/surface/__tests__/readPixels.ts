@@ -12,6 +12,7 @@ export function readPixels(size: Size, draw: (canvas: SkCanvas) => void) {
   image.dispose();
   const getOffset = (x: number, y: number) => (y * size.width + x) * 4;
   return {
+    bytes,
     /** Equal for equal pictures. */
     signature: bytes.toString('base64'),
     getAlpha: (x: number, y: number) => bytes[getOffset(x, y) + 3],

@@ -9,14 +9,17 @@ import {
 
 import type { ThemeId } from '@/core/document/documentSchema';
 import { centerRect, insetRect, type Point, type Rect, type Size } from '@/core/surface/geometry';
-import { createSkiaCache } from './boundedCache';
+import { createBoundedCache } from './boundedCache';
 import { getFont } from './fonts';
 import { getPaint, type PaintOptions, type PaintSource } from './paints';
 import type { PanelImages } from './panelImages';
 import { recordPicture } from './recordPicture';
 import { drawFittedText, type SurfaceTextStyle } from './text';
 
-/** Draws `visual` into the rectangle of `size` at the origin. A glow may reach beyond it. */
+/**
+ * Draws `visual` into the rectangle of `size` at the origin.
+ * Only a blur may reach further than `EDGE_OVERHANG` beyond it.
+ */
 export type DrawVisual<TVisual> = (painter: Painter, visual: TVisual, size: Size) => void;
 
 export interface PainterContext {
@@ -34,11 +37,18 @@ export interface ArcShape {
 
 /** How far an icon glyph's baseline lies below its center, in ems. */
 const ICON_BASELINE = 0.375;
+/** How far a sharp shape, such as a stroke or a shadow, may lie outside its control's frame. */
+const EDGE_OVERHANG = 10;
+/** Skia cuts a blur off at three times its sigma. */
+const BLUR_RADIUS_PER_SIGMA = 3;
 /** A part's origin can be anywhere in it. */
 const PART_BOUNDS = centerRect({ x: 0, y: 0 }, 40_000, 40_000);
 
 const codePointsByName: Record<string, number | undefined> = iconCodePoints;
-const getCachedPart = createSkiaCache<SkPicture>(4096);
+const getCachedPart = createBoundedCache<{ picture: SkPicture; maxBlurSigma: number }>(
+  4096,
+  (part) => part.picture.dispose()
+);
 
 /** Drawing primitives on shared paints and fonts. A class, because one is created per picture. */
 export class Painter {
@@ -46,6 +56,7 @@ export class Painter {
   // Calls into Skia dominate recording, so moves of the origin are summed until something is drawn.
   private pendingX = 0;
   private pendingY = 0;
+  private maxBlurSigma = 0;
 
   constructor(
     private readonly target: SkCanvas,
@@ -64,6 +75,11 @@ export class Painter {
     return this.target;
   }
 
+  /** How far the shapes drawn so far may reach beyond the control's frame. */
+  getOverhang(): number {
+    return EDGE_OVERHANG + this.maxBlurSigma * BLUR_RADIUS_PER_SIGMA;
+  }
+
   fillRect(rect: Rect, source: PaintSource, radius = 0): void {
     this.drawRect(rect, radius, getPaint(source));
   }
@@ -76,7 +92,7 @@ export class Painter {
 
   /** A blurred rectangle: a glow, or in black a shadow. A radius of half the side is a circle. */
   drawGlow(rect: Rect, color: string, radius: number, blurSigma = 7): void {
-    this.drawRect(rect, radius, getPaint(color, { blurSigma }));
+    this.drawRect(rect, radius, this.getTrackedPaint(color, { blurSigma }));
   }
 
   fillCircle({ x, y }: Point, radius: number, source: PaintSource): void {
@@ -89,7 +105,7 @@ export class Painter {
 
   strokeArc(arc: ArcShape, source: PaintSource, options: PaintOptions): void {
     const oval = centerRect(arc.center, 2 * arc.radius, 2 * arc.radius);
-    const paint = getPaint(source, options);
+    const paint = this.getTrackedPaint(source, options);
     this.canvas.drawArc(oval, arc.startAngle - 90, arc.sweepAngle, false, paint);
   }
 
@@ -103,7 +119,7 @@ export class Painter {
   drawPath(commands: string, source: PaintSource, options?: PaintOptions): void {
     const path = commands === '' ? null : Skia.Path.MakeFromSVGString(commands);
     if (!path) return;
-    this.canvas.drawPath(path, getPaint(source, options));
+    this.canvas.drawPath(path, this.getTrackedPaint(source, options));
     path.dispose();
   }
 
@@ -128,10 +144,17 @@ export class Painter {
    * the parts that do not follow a live value. `key` must name everything that `draw` reads.
    */
   drawCached(key: string, draw: (painter: Painter) => void): void {
-    const picture = getCachedPart(`${this.themeId} ${key}`, () =>
-      recordPicture((canvas) => draw(new Painter(canvas, this.context)), PART_BOUNDS)
-    );
-    this.canvas.drawPicture(picture);
+    const part = getCachedPart(`${this.themeId} ${key}`, () => {
+      let maxBlurSigma = 0;
+      const picture = recordPicture((canvas) => {
+        const painter = new Painter(canvas, this.context);
+        draw(painter);
+        maxBlurSigma = painter.maxBlurSigma;
+      }, PART_BOUNDS);
+      return { picture, maxBlurSigma };
+    });
+    this.maxBlurSigma = Math.max(this.maxBlurSigma, part.maxBlurSigma);
+    this.canvas.drawPicture(part.picture);
   }
 
   /** Runs `draw` with the origin moved to `origin` and turned clockwise by `angle` degrees. */
@@ -153,6 +176,11 @@ export class Painter {
       (canvas) => canvas.clipRRect({ rect, rx: radius, ry: radius }, ClipOp.Intersect, true),
       draw
     );
+  }
+
+  private getTrackedPaint(source: PaintSource, options?: PaintOptions): SkPaint {
+    this.maxBlurSigma = Math.max(this.maxBlurSigma, options?.blurSigma ?? 0);
+    return getPaint(source, options);
   }
 
   private drawWithCanvasState(setState: (canvas: SkCanvas) => void, draw: () => void): void {

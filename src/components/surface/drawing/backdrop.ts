@@ -47,7 +47,11 @@ export function drawOnBackdrop(
   painter.fillRect(getBounds(view), BACKGROUND_COLORS[painter.themeId]);
   painter.drawAt({ x: viewport.offsetX, y: viewport.offsetY }, () =>
     painter.drawScaled(viewport.scale, () => {
-      if (painter.themeId === 'retro') drawSidePanels(painter, scene);
+      if (painter.themeId === 'retro') {
+        painter.drawCached(`sidePanels ${scene.width} ${scene.height}`, (part) =>
+          drawSidePanels(part, scene)
+        );
+      }
       drawControls();
     })
   );

@@ -4,6 +4,13 @@ import { createStore } from 'zustand/vanilla';
 import { createSkiaCache } from './boundedCache';
 import { loadTypefaces, type Typefaces } from './loadTypefaces';
 
+declare module '@shopify/react-native-skia' {
+  interface SkFont {
+    /** The native binding of version 2.6 reads a number and throws on the declared boolean. */
+    setSubpixel(isEnabled: 0 | 1): void;
+  }
+}
+
 /** Loaded once and shared by every surface and window. */
 export const typefaceStore = createStore<Typefaces | undefined>(() => undefined);
 
@@ -28,11 +35,7 @@ export function getFont(name: keyof Typefaces, size: number): SkFont | undefined
     // A scene is drawn at any scale, so glyph advances must not snap to pixels.
     font.setHinting(FontHinting.None);
     font.setLinearMetrics(true);
-    try {
-      font.setSubpixel(true);
-    } catch {
-      // The native binding of React Native Skia 2.6 throws on a boolean. Glyphs then start on whole pixels.
-    }
+    font.setSubpixel(1);
     return font;
   });
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useLayoutEffect, useMemo } from 'react';
 
-import { PictureCanvas, useSharedPicture } from '@/components/surface/PictureCanvas';
+import { LayeredCanvas, useSharedLayers } from '@/components/surface/LayeredCanvas';
 import { useSurfaceFonts } from '@/components/surface/useSurfaceFonts';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useEditorSession, useSessionState } from '../editorSession';
@@ -13,14 +13,14 @@ export function EditorPicture(): ReactElement {
   const layout = useSessionState((state) => state.layout);
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const areFontsLoaded = useSurfaceFonts();
-  const { picture, publishPicture } = useSharedPicture();
+  const layers = useSharedLayers();
   const renderer = useMemo(
-    () => createEditorRenderer(services, canvas, middleC, publishPicture),
-    [canvas, middleC, publishPicture, services]
+    () => createEditorRenderer(services, canvas, middleC, layers),
+    [canvas, middleC, layers, services]
   );
   useLayoutEffect(() => {
     if (areFontsLoaded) renderer.setLayout(layout);
   }, [areFontsLoaded, layout, renderer]);
   useEffect(() => renderer.release, [renderer]);
-  return <PictureCanvas picture={picture} />;
+  return <LayeredCanvas layers={layers} />;
 }

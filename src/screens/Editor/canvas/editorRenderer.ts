@@ -1,8 +1,6 @@
-import type { SkPicture } from '@shopify/react-native-skia';
-
 import { Painter, type PainterContext } from '@/components/surface/drawing/Painter';
-import { recordPicture } from '@/components/surface/drawing/recordPicture';
-import { createSurfaceRenderer } from '@/components/surface/surfaceRenderer';
+import { createFrameScheduler } from '@/components/surface/frameScheduler';
+import { createSurfaceRenderer, type SurfaceLayers } from '@/components/surface/surfaceRenderer';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { CanvasController, CanvasSnapshot } from '@/core/editor/canvas/canvasController';
@@ -24,18 +22,18 @@ const OVERLAY_CONTEXT: PainterContext = {
 };
 
 export interface EditorRenderer {
-  /** Starts or continues to draw every change of the canvas, at most once per frame. */
+  /** Starts or continues to draw every change of the canvas. */
   setLayout: (layout: ControllerLayout) => void;
   /** Frees every picture. `setLayout` starts the renderer again. */
   release: () => void;
 }
 
-/** Draws the page with the surface renderer, and the selection over it. `publish` owns the picture. */
+/** Draws the page with the surface renderer, and the selection over it. */
 export function createEditorRenderer(
   services: AppServices,
   canvas: CanvasController,
   middleC: MiddleC,
-  publish: (picture: SkPicture) => void
+  layers: SurfaceLayers
 ): EditorRenderer {
   const buildScene = createEditorSceneBuilder(middleC);
   let layout: ControllerLayout | undefined;
@@ -43,18 +41,8 @@ export function createEditorRenderer(
   let built:
     { page: ControllerPage; previewKey: string; scene: SurfaceScene<EditorVisual> } | undefined;
   let unsubscribe: (() => void) | undefined;
-  let frameRequest: number | undefined;
-
-  const surfaceRenderer = createSurfaceRenderer<EditorVisual>(services, (pagePicture) => {
-    const snapshot = canvas.getSnapshot();
-    publish(
-      recordPicture((target) => {
-        target.drawPicture(pagePicture);
-        if (snapshot) drawOverlay(new Painter(target, OVERLAY_CONTEXT), snapshot);
-      })
-    );
-    pagePicture.dispose();
-  });
+  const surfaceRenderer = createSurfaceRenderer<EditorVisual>(services, layers);
+  const scheduler = createFrameScheduler(renderFrame);
 
   function findSource(moduleId: string): ControlModule | undefined {
     modulesById ??= new Map(layout && listModules(layout).map((module) => [module.id, module]));
@@ -81,7 +69,6 @@ export function createEditorRenderer(
   }
 
   function renderFrame(): void {
-    frameRequest = undefined;
     const snapshot = canvas.getSnapshot();
     if (!snapshot || !layout) return;
     surfaceRenderer.setContent({
@@ -90,11 +77,8 @@ export function createEditorRenderer(
       themeId: layout.themeId,
       viewport: snapshot.viewport,
       size: snapshot.viewSize,
+      drawForeground: (target) => drawOverlay(new Painter(target, OVERLAY_CONTEXT), snapshot),
     });
-  }
-
-  function requestFrame(): void {
-    frameRequest ??= requestAnimationFrame(renderFrame);
   }
 
   return {
@@ -102,12 +86,11 @@ export function createEditorRenderer(
       layout = nextLayout;
       modulesById = undefined;
       built = undefined;
-      unsubscribe ??= canvas.subscribe(requestFrame);
-      requestFrame();
+      unsubscribe ??= canvas.subscribe(scheduler.requestImmediateFrame);
+      scheduler.requestImmediateFrame();
     },
     release() {
-      if (frameRequest !== undefined) cancelAnimationFrame(frameRequest);
-      frameRequest = undefined;
+      scheduler.cancel();
       unsubscribe?.();
       unsubscribe = undefined;
       surfaceRenderer.release();
