@@ -15,6 +15,7 @@ import { createFakeMidi, type FakeMidi } from './midi.fake';
 import { createFakeNetwork, type FakeNetwork } from './network.fake';
 import { createFakeShortcuts, type FakeShortcuts } from './shortcuts.fake';
 import { createFakeStorage, type FakeStorage } from './storage.fake';
+import type { ThumbnailCache } from './thumbnailCache';
 import { createFakeWindows, type FakeWindows } from './windows.fake';
 
 /** The dev entry's query parameters. docs/development.md describes them. */
@@ -53,11 +54,13 @@ export interface DevOverrides {
   clock?: Clock;
   /** Absent: an empty store in memory. */
   storage?: KeyValueStorage;
+  /** Absent: thumbnails are kept in memory. */
+  thumbnails?: ThumbnailCache;
 }
 
 export function createDevServices(
   options: DevOptions = {},
-  { clock = systemClock, storage }: DevOverrides = {}
+  { clock = systemClock, storage, thumbnails }: DevOverrides = {}
 ): DevServices {
   const idPrefix = Math.random().toString(36).slice(2, 10);
   let idCount = 0;
@@ -72,7 +75,7 @@ export function createDevServices(
     bluetooth: createFakeBluetooth(clock, midi),
     billing: createFakeBilling(clock, options.plan, storage),
     files: createFakeFiles(),
-    images: createFakeImages(createId),
+    images: createFakeImages(createId, thumbnails),
     device: createFakeDevice(),
     windows: createFakeWindows(),
     shortcuts: createFakeShortcuts(),

@@ -1,5 +1,6 @@
 import type { CreateId } from '@/core/document/createDocument';
 import type { ImageService } from '@/services/files/ImageService';
+import type { Thumbnail, ThumbnailCache } from './thumbnailCache';
 
 export interface FakeImages extends ImageService {
   /** Base64 by `imageUri`. */
@@ -8,9 +9,11 @@ export interface FakeImages extends ImageService {
   setNextPickedImage: (image: { base64: string } | 'undecodable') => void;
 }
 
-export function createFakeImages(createId: CreateId): FakeImages {
+export function createFakeImages(
+  createId: CreateId,
+  thumbnails: ThumbnailCache = new Map<string, Thumbnail>()
+): FakeImages {
   const storedImages = new Map<string, string>();
-  const thumbnails = new Map<string, { version: string; uri: string }>();
   let nextImage: { base64: string } | 'undecodable' | undefined;
   return {
     storedImages,
@@ -32,14 +35,14 @@ export function createFakeImages(createId: CreateId): FakeImages {
       for (const uri of storedImages.keys()) if (!referencedUris.has(uri)) storedImages.delete(uri);
       return Promise.resolve();
     },
-    findThumbnail(controllerId, version) {
-      const thumbnail = thumbnails.get(controllerId);
-      return Promise.resolve(thumbnail?.version === version ? thumbnail.uri : undefined);
+    async findThumbnail(controllerId, version) {
+      const thumbnail = await thumbnails.get(controllerId);
+      return thumbnail?.version === version ? thumbnail.uri : undefined;
     },
-    writeThumbnail(controllerId, version, pngBase64) {
+    async writeThumbnail(controllerId, version, pngBase64) {
       const uri = `data:image/png;base64,${pngBase64}`;
-      thumbnails.set(controllerId, { version, uri });
-      return Promise.resolve(uri);
+      await thumbnails.set(controllerId, { version, uri });
+      return uri;
     },
   };
 }
