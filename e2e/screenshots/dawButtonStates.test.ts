@@ -1,10 +1,19 @@
-import { createEvent } from '@/core/document/createEvent';
 import { openApp } from '../support/app';
 import { chooseDawAction, createDawTouches, expectText, getControl } from '../support/daw';
 import { defineScreenshots } from '../support/screenshots';
 
 const REWIND_NOTE = 0x5b;
-const OSC_BUTTON = { label: 'Lights', color: '#38C8F2', events: [createEvent('event', 'osc', {})] };
+const OSC_EVENT = {
+  id: 'event',
+  type: 'osc',
+  trigger: 'change',
+  valueMode: 'direct',
+  sends: true,
+  receives: false,
+  oscAddress: '/lights',
+  oscArguments: [{ oscArgType: 'f' }],
+};
+const OSC_BUTTON = { label: 'Lights', color: '#38C8F2', events: [OSC_EVENT] };
 
 defineScreenshots('DAW button states', async (page, capture) => {
   await openApp(page, { open: 'daw', plan: 'pro', template: 'cubase', port: 'Demo DAW' });

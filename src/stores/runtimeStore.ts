@@ -118,6 +118,13 @@ export function createRuntimeStore(
     }
   });
 
+  let wasAppActive = windows.isAppActive();
+  windows.onActiveChange(() => {
+    const hasReturned = windows.isAppActive() && !wasAppActive;
+    wasAppActive = windows.isAppActive();
+    if (hasReturned) store.getState().runtimes.forEach(({ device }) => device.handleResume?.());
+  });
+
   library.subscribe(({ documents }, previous) => {
     if (documents === previous.documents) return;
     const runtimes = new Map(store.getState().runtimes);

@@ -39,6 +39,8 @@ export interface DeviceModel {
   setOnScreen?: (isOnScreen: boolean) => void;
   /** The app enters the background, where timers stop. Sends the rest of a paced batch now. */
   flushScheduledOutput?: () => void;
+  /** The app returned from the background, where it may have missed incoming messages. */
+  handleResume?: () => void;
   /** Releases everything held or latched and cancels delayed events. */
   releaseAll: () => void;
   /** The channels (1..16) that Panic may silence. Empty where the host would misread that. */

@@ -51,8 +51,6 @@ export interface DawDevice extends DeviceModel {
   turnJog: (tickCount: number) => void;
   /** Asks the host to resend its state. */
   requestRefresh: () => void;
-  /** The app returned from the background, where it may have missed the host's messages. */
-  handleResume: () => void;
   /** LEDs blink and meters decay, on a timer, only while a listener exists. */
   subscribe: (listener: ReportChange) => Unsubscribe;
 }

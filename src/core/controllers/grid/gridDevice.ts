@@ -65,8 +65,6 @@ export interface GridDevice extends DeviceModel, GridInput, BillboardPlayer {
   scroller: Omit<TextScroller, 'start' | 'update'>;
   /** Sends the inquiry reply, on which some hosts repeat their handshake. The protocol has no request. */
   requestRefresh: () => void;
-  /** The app returned from the background, where it may have missed the host's messages. */
-  handleResume: () => void;
   setProgrammerMode: (isOn: boolean) => void;
   /** Returns the same object until one of its fields changes. */
   getSnapshot: () => GridSnapshot;
