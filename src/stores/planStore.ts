@@ -24,9 +24,16 @@ export const STORE_TIMEOUT_MS = 20_000;
 
 /** The latest purchase or restore that the user started. */
 export type BillingActivity =
-  | { status: 'idle' | 'restoring' | 'restored' | 'nothingToRestore' | 'restoreFailed' }
+  | { status: 'idle' | 'restoring' | 'restoreTimedOut' }
+  | { status: 'restored' | 'nothingToRestore' | 'restoreFailed' }
   | { status: 'purchasing' | 'pending' | 'timedOut' | 'purchased'; plan: PaidPlan }
   | { status: 'purchaseFailed'; plan: PaidPlan; reason: BillingFailure };
+
+/** These say that the plan is unchanged, which a late answer of the store can make untrue. */
+const UNRESTORED_STATUSES: readonly BillingActivity['status'][] = [
+  'nothingToRestore',
+  'restoreFailed',
+];
 
 export interface PlanState {
   /** The highest plan among `entitlements`. */
@@ -52,7 +59,13 @@ export interface PlanState {
 const storedPlanSchema = z.object({
   entitlements: z.array(entitlementSchema),
   migrationCheckedAt: timestampSchema.optional(),
+  /** A purchase that waits for approval. The App Store does not report it after a restart. */
+  pendingPlan: paidPlanSchema.optional(),
 });
+
+function getPendingPlan(activity: BillingActivity): PaidPlan | undefined {
+  return activity.status === 'pending' ? activity.plan : undefined;
+}
 
 function getFailureReason(error: unknown): BillingFailure {
   return error instanceof BillingError ? error.reason : 'unreachable';
@@ -70,15 +83,52 @@ export function createPlanStore(
   let isLoaded = false;
 
   return createStore<PlanState>((set, get) => {
+    function saveRecord(): Promise<boolean> {
+      const { entitlements, migrationCheckedAt, activity } = get();
+      return record.save({
+        entitlements,
+        migrationCheckedAt,
+        pendingPlan: getPendingPlan(activity),
+      });
+    }
+
+    function setActivity(activity: BillingActivity): void {
+      const hasPendingPlanChanged = getPendingPlan(activity) !== getPendingPlan(get().activity);
+      set({ activity });
+      if (hasPendingPlanChanged) void saveRecord();
+    }
+
+    /** Shows `timedOut` when `request` is slow. Nothing can cancel it, so its result still counts. */
+    async function runActivity(
+      started: BillingActivity,
+      timedOut: BillingActivity,
+      request: () => Promise<BillingActivity>
+    ): Promise<void> {
+      // A granted plan or a later request replaces the activity, and then takes precedence.
+      const isCurrent = (): boolean => [started, timedOut].includes(get().activity);
+      setActivity(started);
+      const cancelTimer = clock.startTimer(() => {
+        if (isCurrent()) setActivity(timedOut);
+      }, STORE_TIMEOUT_MS);
+      const result = await request();
+      cancelTimer();
+      if (isCurrent()) setActivity(result);
+    }
+
     /** Resolves to whether they were stored. */
     async function commitEntitlements(entitlements: Entitlement[]): Promise<boolean> {
       const plan = getHighestPlan(entitlements);
-      const { activity, migrationCheckedAt } = get();
+      const { activity, plan: previousPlan } = get();
       set({ entitlements, plan });
       if ('plan' in activity && includesPlan(plan, activity.plan)) {
         set({ activity: { status: 'purchased', plan: activity.plan } });
+      } else if (
+        UNRESTORED_STATUSES.includes(activity.status) &&
+        !includesPlan(previousPlan, plan)
+      ) {
+        set({ activity: { status: 'restored' } });
       }
-      return record.save({ entitlements, migrationCheckedAt });
+      return saveRecord();
     }
 
     async function applyReceipts(
@@ -131,6 +181,16 @@ export function createPlanStore(
       }
     }
 
+    async function requestRestore(): Promise<BillingActivity> {
+      try {
+        await syncPurchases(billing.restore);
+      } catch (error) {
+        return { status: getFailureReason(error) === 'cancelled' ? 'idle' : 'restoreFailed' };
+      }
+      await get().checkMigration();
+      return { status: get().plan === 'essential' ? 'nothingToRestore' : 'restored' };
+    }
+
     return {
       plan: 'essential',
       entitlements: [],
@@ -142,9 +202,10 @@ export function createPlanStore(
 
       async load() {
         if (isLoaded) return;
-        const { entitlements = [], migrationCheckedAt } = (await record.load()) ?? {};
+        const { entitlements = [], migrationCheckedAt, pendingPlan } = (await record.load()) ?? {};
         isLoaded = true;
         set({ entitlements, migrationCheckedAt, plan: getHighestPlan(entitlements) });
+        if (pendingPlan) set({ activity: { status: 'pending', plan: pendingPlan } });
         billing.onReceipt((receipt) => void applyReceipts([receipt]));
         windows.onActiveChange(() => {
           if (windows.isAppActive()) void get().refreshEntitlements();
@@ -169,42 +230,20 @@ export function createPlanStore(
 
       async purchasePlan(plan) {
         if (get().activity.status === 'purchasing') return;
-        let activity: BillingActivity = { status: 'purchasing', plan };
-        set({ activity });
-        // A granted plan, a retry or a restore replaces `activity`, and then takes precedence.
-        function advanceActivity(nextActivity: BillingActivity): void {
-          if (get().activity !== activity) return;
-          activity = nextActivity;
-          set({ activity });
-        }
-        // The timeout cannot close the store's sheet, so the answer still counts after it.
-        const cancelTimer = clock.startTimer(
-          () => advanceActivity({ status: 'timedOut', plan }),
-          STORE_TIMEOUT_MS
+        await runActivity({ status: 'purchasing', plan }, { status: 'timedOut', plan }, () =>
+          requestPlan(plan)
         );
-        advanceActivity(await requestPlan(plan));
-        cancelTimer();
       },
 
-      async restorePurchases() {
-        set({ activity: { status: 'restoring' } });
-        try {
-          await awaitStore(syncPurchases(billing.restore));
-        } catch (error) {
-          const isCancelled = getFailureReason(error) === 'cancelled';
-          set({ activity: { status: isCancelled ? 'idle' : 'restoreFailed' } });
-          return;
-        }
-        await get().checkMigration();
-        set({ activity: { status: get().plan === 'essential' ? 'nothingToRestore' : 'restored' } });
-      },
+      restorePurchases: () =>
+        runActivity({ status: 'restoring' }, { status: 'restoreTimedOut' }, requestRestore),
 
       async checkMigration() {
         set({ migrationStatus: 'checking' });
         await awaitStore(migrateReceipts()).catch(() => set({ migrationStatus: 'failed' }));
       },
 
-      dismissActivity: () => set({ activity: { status: 'idle' } }),
+      dismissActivity: () => setActivity({ status: 'idle' }),
     };
   });
 }

@@ -20,6 +20,7 @@ interface PlansViewProps {
   lock?: { notice: ReactNode; plan: Plan };
 }
 
+const OPEN_STATUSES = ['purchasing', 'pending', 'timedOut', 'restoring', 'restoreTimedOut'];
 const MIN_THREE_COLUMN_WIDTH = 740;
 
 export function PlansView({ lock }: PlansViewProps): ReactElement {
@@ -44,9 +45,9 @@ export function PlansView({ lock }: PlansViewProps): ReactElement {
     useCallback(() => {
       void loadPrices();
       return () => {
-        // A purchase that is still open keeps its notice for the next visit.
+        // A request that is still open keeps its notice for the next visit.
         const { status } = stores.plan.getState().activity;
-        if (!['purchasing', 'pending', 'timedOut', 'restoring'].includes(status)) dismissActivity();
+        if (!OPEN_STATUSES.includes(status)) dismissActivity();
       };
     }, [stores, loadPrices, dismissActivity])
   );

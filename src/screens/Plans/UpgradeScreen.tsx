@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import {
   canAddController,
+  CONTROLLER_LIMITS,
   FEATURES,
   includesPlan,
   type Plan,
@@ -33,10 +34,13 @@ function describeLock(
   const plan = planSchema.options.find(
     (other) => !includesPlan(currentPlan, other) && canAddController(other, controllerCount)
   );
+  // After a refund, the library can hold more than the plan's limit.
+  const excessCount = controllerCount - CONTROLLER_LIMITS[currentPlan];
+  const deletion = excessCount > 0 ? `${excessCount + 1} controllers` : 'a controller';
   return {
     plan: plan ?? 'pro',
     title: `The ${PLAN_NAMES[currentPlan]} plan holds ${describeLimit(currentPlan).toLowerCase()}`,
-    message: `You have ${controllerCount}. Unlock a larger plan, or delete a controller to make room.`,
+    message: `You have ${controllerCount}. Unlock a larger plan, or delete ${deletion} to make room.`,
   };
 }
 

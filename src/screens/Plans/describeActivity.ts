@@ -55,6 +55,14 @@ export function describeActivity(
         message: `${FAILURE_MESSAGES[activity.reason]} Your plan is unchanged.`,
         canRetry: activity.reason !== 'alreadyOwned',
       };
+    case 'restoreTimedOut':
+      return {
+        tone: 'warning',
+        title: 'The store has not answered yet',
+        message:
+          'Your purchases unlock by themselves when it does. Check your internet connection.',
+        canRetry: true,
+      };
     case 'restored':
       return {
         tone: 'success',

@@ -9,6 +9,7 @@ import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPrevie
 import { createThemeIllustration } from '@/content/illustrations';
 import { THEME_NAMES } from '@/content/themeNames';
 import { themeIdSchema } from '@/core/document/documentSchema';
+import { getAllowedTheme } from '@/core/document/plans/allowedTheme';
 import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
@@ -21,7 +22,10 @@ const THEMES = themeIdSchema.options.map((id) => ({
 
 export function DefaultThemePicker(): ReactElement {
   const requireFeature = useFeatureGate();
-  const defaultThemeId = useAppStore('settings', ({ settings }) => settings.defaultThemeId);
+  const plan = useAppStore('plan', (state) => state.plan);
+  const defaultThemeId = useAppStore('settings', ({ settings }) =>
+    getAllowedTheme(plan, settings.defaultThemeId)
+  );
   const updateSettings = useAppStore('settings', (state) => state.updateSettings);
   return (
     <View role="radiogroup" aria-label="Default theme" style={styles.group}>

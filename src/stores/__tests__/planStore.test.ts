@@ -127,6 +127,29 @@ describe('purchase', () => {
     expect(getState()).toMatchObject({ plan: 'pro', activity: { status: 'purchased' } });
   });
 
+  async function startPendingPurchase() {
+    const app = await launchApp();
+    app.billing.defersPurchases = true;
+    await app.getState().purchasePlan('pro');
+    await flushPromises();
+    return app;
+  }
+
+  test.each<[Plan, string]>([
+    ['essential', 'pending'],
+    ['pro', 'purchased'],
+  ])('after a restart on an account with %s, a pending purchase is %s', async (plan, status) => {
+    const { storage } = await startPendingPurchase();
+    expect((await launchApp(plan, storage)).getState().activity).toEqual({ status, plan: 'pro' });
+  });
+
+  test('does not show a dismissed pending purchase after a restart', async () => {
+    const { getState, storage } = await startPendingPurchase();
+    getState().dismissActivity();
+    await flushPromises();
+    expect((await launchApp('essential', storage)).getState().activity.status).toBe('idle');
+  });
+
   async function startSlowPurchase() {
     const app = await launchApp();
     app.billing.delayMs = 30_000;
@@ -202,7 +225,25 @@ describe('restore', () => {
     billing.delayMs = 60_000;
     void getState().restorePurchases();
     await advanceTime(STORE_TIMEOUT_MS);
-    expect(getState().activity.status).toBe('restoreFailed');
+    expect(getState().activity.status).toBe('restoreTimedOut');
+  });
+
+  test('reports a success that comes after the timeout', async () => {
+    const { getState, billing, advanceTime } = await launchApp();
+    billing.ownedProductIds = [FAKE_PRODUCT_IDS.pro];
+    billing.delayMs = 22_000;
+    void getState().restorePurchases();
+    billing.delayMs = 0;
+    await advanceTime(22_000);
+    expect(getState()).toMatchObject({ plan: 'pro', activity: { status: 'restored' } });
+  });
+
+  test('withdraws its failure when the plan is granted later', async () => {
+    const { getState, billing, services } = await launchApp();
+    disconnectStore(services);
+    await getState().restorePurchases();
+    billing.completePurchase(FAKE_PRODUCT_IDS.pro);
+    expect(getState().activity.status).toBe('restored');
   });
 
   test('checks for earlier purchases again', async () => {
