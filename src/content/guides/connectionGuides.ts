@@ -25,7 +25,7 @@ const JOIN_SESSION: GuideSection = {
   title: 'Join the session',
   steps: [
     'Put this device on the same network as the computer.',
-    'Open Connections. If the system asks for local network access, allow it.',
+    'Open Connections and turn on Network MIDI. If the system asks for local network access, allow it.',
     'Under Network, tap Join beside the session. If it is not listed, tap Add and enter the computer’s address and the session’s port, usually 5004.',
   ],
 };

@@ -34,3 +34,12 @@ test('finds a guide by a word in its steps', () => {
 test('needs every word of the query, in any order', () => {
   expect(listTitles('  WINDOWS  bluetooth ')).toEqual(['Bluetooth to Windows']);
 });
+
+test.each(['wifi', 'wi-fi', 'wi fi'])('finds the network guides for "%s"', (query) => {
+  expect(listTitles(query)).toContain('Wi-Fi or LAN to a Mac');
+});
+
+test.each(['network-mac', 'network-windows'])('%s names the Network MIDI switch', (guideId) => {
+  const steps = findGuide(guideId)?.sections.flatMap((section) => section.steps);
+  expect(steps).toContainEqual(expect.stringContaining('turn on Network MIDI'));
+});
