@@ -45,6 +45,14 @@ test.each(['deleted', '..%2F'])('the id "%s" opens the Library with a message', 
   expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
 });
 
+test('an unknown id shows the message over the Editor, which stays open', async () => {
+  const { services } = await renderApp({ open: 'modular', screen: 'Editor' });
+  await screen.findByLabelText('Undo');
+  await act(async () => services.windows.deliverLink('faderloom://controller/deleted'));
+  expect(await screen.findByText(UNKNOWN_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
+});
+
 test('a URL that is not a link of the app changes nothing', async () => {
   const { services } = await renderApp({ open: 'modular' });
   await act(async () => services.windows.deliverLink('faderloom://expo-development-client/'));
