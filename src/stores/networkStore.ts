@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createOscPorts } from '@/core/runtime/network/oscPorts';
+import { rejectAfterTimeout } from '@/core/common/rejectAfterTimeout';
 import {
   findPeerOfPort,
   findPeerOnHost,
-  hasSameAddress,
+  hasSameHost,
   networkPeerSchema,
   type PeerAddress,
 } from '@/core/runtime/network/peers';
@@ -14,10 +15,13 @@ import {
   createRtpMidiEndpoint,
   type EndpointState,
 } from '@/core/runtime/network/rtpMidi/rtpMidiEndpoint';
+import { isRetrying } from '@/core/runtime/network/rtpMidi/sessionStatus';
 import type { OscPort, PortProvider, PortReference } from '@/core/runtime/ports';
 import type { AppServices } from '@/services/AppServices';
 import { createSessionDiscovery, type DiscoveryState } from './sessionDiscovery';
 import type { StorageState } from './storageStore';
+
+const ADD_RESOLVE_TIMEOUT_MS = 1_000;
 
 const preferencesSchema = z.object({
   /** While false, no RTP-MIDI socket is open and nothing is advertised or browsed. */
@@ -38,6 +42,8 @@ export type RememberedPeer = NetworkPreferences['peers'][number];
 export interface NetworkState extends NetworkPreferences, EndpointState, DiscoveryState {
   /** Undefined until `refreshLocalAddresses` has run. */
   localAddresses: string[] | undefined;
+  /** Sessions of `listMovedSessions` that the user has declined since the launch. */
+  declinedSessions: PeerAddress[];
   portProvider: PortProvider;
   createOscPort: () => OscPort;
   /** Not part of the state, so that a flood of bad datagrams causes no rendering. */
@@ -48,6 +54,8 @@ export interface NetworkState extends NetworkPreferences, EndpointState, Discove
   setJoinsAutomatically: (joinsAutomatically: boolean) => void;
   /** Turns network MIDI on, remembers the session at `address` and invites it. */
   joinSession: (address: PeerAddress) => RememberedPeer;
+  /** `joinSession` for a typed address, whose host name may be that of a known computer. */
+  addSession: (address: PeerAddress) => Promise<RememberedPeer>;
   /** Joins the nearby or remembered session that a controller's network port refers to. */
   joinPort: (reference: PortReference) => void;
   leaveSession: (peerId: string) => void;
@@ -55,6 +63,7 @@ export interface NetworkState extends NetworkPreferences, EndpointState, Discove
   forgetPeer: (peerId: string) => void;
   acceptInvitation: (inviter: PeerAddress) => void;
   declineInvitation: (inviter: PeerAddress) => void;
+  declineMovedSession: (session: PeerAddress) => void;
 }
 
 export function createNetworkStore(
@@ -69,7 +78,7 @@ export function createNetworkStore(
   return createStore<NetworkState>((set, get) => {
     const discovery = createSessionDiscovery(network, set);
     const endpoint = createRtpMidiEndpoint({
-      network,
+      network: { openSocket: network.openSocket, resolveHost: resolvePeerHost },
       clock,
       localName: network.getDeviceName(),
       findTrustedPeer: (inviter) => findPeerOnHost(get().peers, inviter),
@@ -77,7 +86,7 @@ export function createNetworkStore(
         const hasNewPort = state.localPort !== get().localPort;
         set(state);
         if (hasNewPort) discovery.restart(state.localPort);
-        followMovedPeers();
+        followPortChanges();
       },
     });
     const oscPorts = createOscPorts({ network, clock });
@@ -93,6 +102,16 @@ export function createNetworkStore(
       savePreferences({ peers });
     }
 
+    /** Records the result, by which a peer with a host name is matched with numeric addresses. */
+    async function resolvePeerHost(host: string): Promise<string> {
+      const resolvedHost = await network.resolveHost(host);
+      for (const peer of get().peers) {
+        const hasChanged = peer.host === host && (peer.resolvedHost ?? host) !== resolvedHost;
+        if (hasChanged) updatePeer(peer.id, { resolvedHost });
+      }
+      return resolvedHost;
+    }
+
     /** A peer whose address has changed keeps its id, so its controllers keep their port. */
     function findMovedPeer({ name }: PeerAddress): RememberedPeer | undefined {
       const { peers, sessions } = get();
@@ -103,22 +122,31 @@ export function createNetworkStore(
 
     function rememberPeer(address: PeerAddress): RememberedPeer {
       const known = findPeerOnHost(get().peers, address) ?? findMovedPeer(address);
-      const { name, host, port } = address;
-      const peer = { id: createId(), name, ...known, host, port, isJoined: true };
+      const { name, port } = address;
+      // A host name outlives a numeric address, so a known peer on the same host keeps its own.
+      const { host, resolvedHost } = known && hasSameHost(known, address) ? known : address;
+      const peer = { id: createId(), name, ...known, host, resolvedHost, port, isJoined: true };
       if (known) updatePeer(known.id, peer);
       else savePreferences({ peers: [...get().peers, peer] });
       return peer;
     }
 
-    /** Invites a peer that does not answer at the address where Bonjour now finds it. */
-    function followMovedPeers(): void {
-      for (const session of get().nearbySessions) {
-        const peer = findMovedPeer(session);
-        if (!peer || hasSameAddress(peer, session)) continue;
-        const status = get().sessions.get(peer.id);
-        if (status?.state !== 'joining' || !status.failure) continue;
-        updatePeer(peer.id, session);
-        endpoint.join({ ...peer, ...session });
+    /** Invites a peer that does not answer at the port that its host now announces. */
+    function followPortChanges(): void {
+      for (const peer of get().peers) {
+        const port = findPeerOnHost(get().nearbySessions, peer)?.port ?? peer.port;
+        if (port === peer.port || !isRetrying(get().sessions.get(peer.id))) continue;
+        updatePeer(peer.id, { port });
+        // The endpoint publishes its state at once, which calls this again for the other peers.
+        return endpoint.join({ ...peer, port });
+      }
+    }
+
+    function startEndpoint(): void {
+      void endpoint.start();
+      if (!get().joinsAutomatically || !hasFeature(getPlan(), 'networkAutoJoin')) return;
+      for (const peer of get().peers) {
+        if (peer.isJoined && !get().sessions.has(peer.id)) endpoint.join(peer);
       }
     }
 
@@ -142,17 +170,14 @@ export function createNetworkStore(
       nearbySessions: [],
       browseFailure: undefined,
       localAddresses: undefined,
+      declinedSessions: [],
       portProvider: endpoint.portProvider,
       createOscPort: oscPorts.createOscPort,
       getDroppedCount: () => endpoint.getDroppedCount() + oscPorts.getDroppedCount(),
 
       async load() {
         set((await record.load()) ?? {});
-        const { isEnabled, joinsAutomatically, peers } = get();
-        if (!isEnabled) return;
-        void endpoint.start();
-        if (!joinsAutomatically || !hasFeature(getPlan(), 'networkAutoJoin')) return;
-        for (const peer of peers) if (peer.isJoined) endpoint.join(peer);
+        if (get().isEnabled) startEndpoint();
       },
 
       async refreshLocalAddresses() {
@@ -162,7 +187,7 @@ export function createNetworkStore(
 
       setEnabled(isEnabled) {
         savePreferences({ isEnabled });
-        if (isEnabled) void endpoint.start();
+        if (isEnabled) startEndpoint();
         else endpoint.stop();
       },
 
@@ -175,10 +200,20 @@ export function createNetworkStore(
         return peer;
       },
 
+      async addSession(address) {
+        const resolution = network.resolveHost(address.host);
+        // The session reports a host name that does not resolve, and keeps trying it.
+        const resolvedHost = await rejectAfterTimeout(
+          clock,
+          ADD_RESOLVE_TIMEOUT_MS,
+          resolution
+        ).catch(() => undefined);
+        return get().joinSession({ ...address, resolvedHost });
+      },
+
       joinPort(reference) {
         const peer = findPeerOfPort(get().peers, reference);
-        const name = peer?.name ?? reference.name;
-        const address = get().nearbySessions.find((session) => session.name === name) ?? peer;
+        const address = peer ?? get().nearbySessions.find(({ name }) => name === reference.name);
         if (address) get().joinSession(address);
       },
 
@@ -194,6 +229,8 @@ export function createNetworkStore(
 
       acceptInvitation: (inviter) => endpoint.acceptInvitation(inviter, rememberPeer(inviter)),
       declineInvitation: endpoint.declineInvitation,
+      declineMovedSession: (session) =>
+        set({ declinedSessions: [...get().declinedSessions, session] }),
     };
   });
 }

@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { ControllerLoader } from '@/components/ControllerLoader';
 import type { Controller } from '@/core/document/documentSchema';
+import { listUnconnectedPeers } from '@/core/runtime/network/rtpMidi/sessionList';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -31,10 +33,13 @@ const STEPS = [
 
 function SetupFlow({ controller }: { controller: Controller }): ReactElement {
   const setNetworkEnabled = useAppStore('network', (state) => state.setEnabled);
+  const peers = useAppStore('network', (state) => state.peers);
+  const sessions = useAppStore('network', (state) => state.sessions);
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   const [stepIndex, setStepIndex] = useState(0);
   const [transport, setTransport] = useState<Transport>('wired');
   const ports = usePorts().filter((port) => port.kind === transport);
+  const unconnectedPeers = transport === 'network' ? listUnconnectedPeers(peers, sessions) : [];
   const selection = usePortSelection(controller);
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isMiddleStep = step.id !== 'choose' && step.id !== 'done';
@@ -55,7 +60,9 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
 
   function continueSetup(): void {
     const [output, ...otherOutputs] = ports.filter((port) => port.hasOutput);
-    const isOnlyChoice = output !== undefined && otherOutputs.length === 0;
+    // A wireless device that the user chose may still be connecting, or may have failed to.
+    const mayLackPort = transport === 'bluetooth' || unconnectedPeers.length > 0;
+    const isOnlyChoice = output !== undefined && otherOutputs.length === 0 && !mayLackPort;
     if (step.id === 'scan' && isOnlyChoice && !selection.hasPresentPort) {
       selection.assignDevice(output);
       setStepIndex(STEPS.findIndex(({ id }) => id === 'test'));
@@ -93,6 +100,15 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
       )}
       {step.id === 'choose' && <ChooseStep onChoose={chooseTransport} />}
       {step.id === 'scan' && <ScanStep transport={transport} ports={ports} />}
+      {step.id === 'select' &&
+        unconnectedPeers.map(({ id, name }) => (
+          <NoticeBanner
+            key={id}
+            tone="warning"
+            title={`${name} is not connected`}
+            message="It appears below once it answers. Go back to see why it hasn’t, or choose another computer."
+          />
+        ))}
       {step.id === 'select' && <SelectPortStep ports={ports} selection={selection} />}
       {step.id === 'test' && <TestStep selection={selection} />}
       {step.id === 'done' && <DoneStep controller={controller} />}

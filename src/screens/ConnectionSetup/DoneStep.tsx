@@ -6,11 +6,20 @@ import { getMidiDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { StackRoutes } from '@/navigation/routes';
 import { palette } from '@/theme/tokens';
 
 export function DoneStep({ controller }: { controller: Controller }): ReactElement {
   const navigation = useAppNavigation();
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
+
+  function openController(): void {
+    const surfaceRoute = navigation.getState().routes.findLast(({ name }) => name === 'Surface');
+    const panes = surfaceRoute?.params as StackRoutes['Surface'] | undefined;
+    const controllerId = panes?.companionId === controller.id ? panes.controllerId : controller.id;
+    navigation.popTo('Surface', { controllerId }, { merge: true });
+  }
+
   return (
     <EmptyState
       illustration={
@@ -20,8 +29,7 @@ export function DoneStep({ controller }: { controller: Controller }): ReactEleme
       message={`${controller.name} sends to ${getMidiDestination(controller).midiOutPortName ?? 'its port'}. If the connection drops, it reconnects by itself.`}
       action={{
         label: 'Open controller',
-        onPress: () =>
-          navigation.popTo('Surface', { controllerId: controller.id }, { merge: true }),
+        onPress: openController,
       }}
       secondaryAction={{ label: 'Close', onPress: () => navigation.goBack() }}
     />

@@ -10,9 +10,9 @@ import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { cardStyles } from '@/components/common/OutlinedCard';
 import { useScreenMargins } from '@/components/layout/ScreenFrame';
-import type { PeerAddress } from '@/core/runtime/network/peers';
+import { listMovedSessions } from '@/core/runtime/network/rtpMidi/sessionList';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, radii, sizes, spacing } from '@/theme/tokens';
 
@@ -27,18 +27,43 @@ function useIsSurfaceShown(): boolean {
   );
 }
 
-function ConsentCard({ inviter }: { inviter: PeerAddress }): ReactElement {
-  const acceptInvitation = useAppStore('network', (state) => state.acceptInvitation);
-  const declineInvitation = useAppStore('network', (state) => state.declineInvitation);
+interface ConsentRequest {
+  title: string;
+  message: string;
+  allow: () => void;
+  decline: () => void;
+}
+
+function useConsentRequest(): ConsentRequest | undefined {
+  const { getState } = useAppContext().stores.network;
+  const inviter = useAppStore('network', ({ inviters }) => inviters[0]);
+  const movedSession = useAppStore('network', (state) => listMovedSessions(state)[0]);
+  if (inviter) {
+    return {
+      title: `${inviter.name} wants to connect`,
+      message: `Allow ${inviter.host} to exchange MIDI, now and later? You can undo this in Connections.`,
+      allow: () => getState().acceptInvitation(inviter),
+      decline: () => getState().declineInvitation(inviter),
+    };
+  }
+  return (
+    movedSession && {
+      title: `${movedSession.name} may have moved`,
+      message: `It no longer answers, and a computer at ${movedSession.host} now has its name. Allow it only if that computer is yours.`,
+      allow: () => getState().joinSession(movedSession),
+      decline: () => getState().declineMovedSession(movedSession),
+    }
+  );
+}
+
+function ConsentCard({ request }: { request: ConsentRequest }): ReactElement {
   return (
     <View role="alert" style={[cardStyles.outline, styles.card]}>
       <View style={styles.row}>
         <IconTile icon="lan-connect" hue={palette.accent} />
         <View style={styles.fill}>
-          <AppText variant="heading">{`${inviter.name} wants to connect`}</AppText>
-          <AppText color={palette.textSecondary}>
-            {`Allow ${inviter.host} to exchange MIDI, now and later? You can undo this in Connections.`}
-          </AppText>
+          <AppText variant="heading">{request.title}</AppText>
+          <AppText color={palette.textSecondary}>{request.message}</AppText>
         </View>
       </View>
       <View style={styles.row}>
@@ -46,40 +71,35 @@ function ConsentCard({ inviter }: { inviter: PeerAddress }): ReactElement {
           label="Decline"
           variant="tonal"
           style={styles.fill}
-          onPress={() => declineInvitation(inviter)}
+          onPress={request.decline}
         />
-        <ActionButton
-          label="Allow"
-          variant="primary"
-          style={styles.fill}
-          onPress={() => acceptInvitation(inviter)}
-        />
+        <ActionButton label="Allow" variant="primary" style={styles.fill} onPress={request.allow} />
       </View>
     </View>
   );
 }
 
 /** Lets touches through, so it can neither block a control nor be answered by accident. */
-function PassiveNotice({ inviter }: { inviter: PeerAddress }): ReactElement {
+function PassiveNotice({ request }: { request: ConsentRequest }): ReactElement {
   return (
     <View role="status" style={[cardStyles.outline, styles.row, styles.pill]}>
       <Icon name="lan-connect" size={18} color={palette.accent} />
       <AppText variant="label" style={styles.pillText}>
-        {`${inviter.name} wants to connect. Answer in Connections.`}
+        {`${request.title}. Answer in Connections.`}
       </AppText>
     </View>
   );
 }
 
-/** Asks for consent when an unknown computer invites this device. It is never modal. */
+/** Asks for consent before MIDI is exchanged with an unknown computer. It is never modal. */
 export function InvitationPrompt(): ReactElement | null {
-  const inviter = useAppStore('network', ({ inviters }) => inviters[0]);
+  const request = useConsentRequest();
   const isSurfaceShown = useIsSurfaceShown();
   const insets = useSafeAreaInsets();
   const margins = useScreenMargins();
   const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
-  useAnnouncement(inviter && `${inviter.name} wants to connect`);
-  if (!inviter) return null;
+  useAnnouncement(request?.title);
+  if (!request) return null;
   // On a phone the notice spans the width, so it goes above the surface's bottom row of buttons.
   const bottomOffset = isNarrow ? sizes.touchTarget + spacing.xl : spacing.sm;
   const position = isSurfaceShown
@@ -88,7 +108,7 @@ export function InvitationPrompt(): ReactElement | null {
   return (
     <View style={[styles.overlay, margins, position]}>
       <ChromeTextScale>
-        {isSurfaceShown ? <PassiveNotice inviter={inviter} /> : <ConsentCard inviter={inviter} />}
+        {isSurfaceShown ? <PassiveNotice request={request} /> : <ConsentCard request={request} />}
       </ChromeTextScale>
     </View>
   );

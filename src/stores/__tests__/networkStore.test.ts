@@ -1,7 +1,7 @@
 import { advanceTime } from '@tests/networkTime';
 import { startStores } from '@tests/testStores';
 import { createPeerPort } from '@/core/runtime/network/peers';
-import { listSessionEntries } from '@/core/runtime/network/rtpMidi/sessionList';
+import { listMovedSessions, listSessionEntries } from '@/core/runtime/network/rtpMidi/sessionList';
 import type { Plan } from '@/core/document/plans/features';
 import { encodeSessionPacket } from '@/core/protocols/rtpMidi/sessionPackets';
 import { createPortAssignment } from '@/core/runtime/destinationPorts';
@@ -143,6 +143,17 @@ describe('joining', () => {
     expect((await app.relaunch()).listPortNames()).toEqual(expectedNames);
   });
 
+  test('auto-join resumes when network MIDI is turned on again', async () => {
+    const { getState, join, wait, listPortNames } = await startApp('pro');
+    getState().setJoinsAutomatically(true);
+    await join();
+    getState().setEnabled(false);
+    await wait();
+    getState().setEnabled(true);
+    await wait();
+    expect(listPortNames()).toEqual(['Studio Mac']);
+  });
+
   test('gives a session the same port id after a relaunch', async () => {
     const app = await startApp();
     const port = createPeerPort(await app.join());
@@ -177,11 +188,12 @@ describe('joining', () => {
 });
 
 describe('reconnecting on every plan', () => {
-  test('follows a computer to its new address', async () => {
+  test('follows a computer to its new address once the user allows it', async () => {
     const { network, getState, join, wait } = await startApp();
     const port = createPeerPort(await join());
     network.moveComputer(network.studioMac, '192.168.1.99');
     await wait(20_000);
+    await join(listMovedSessions(getState())[0]);
     expect(getState().portProvider.listPorts()).toEqual([port]);
   });
 
@@ -206,5 +218,64 @@ describe('reconnecting on every plan', () => {
     services.windows.setAppActive(true);
     await wait();
     expect([getState().browseFailure, listPortNames()]).toEqual([undefined, ['Studio Mac']]);
+  });
+});
+
+describe('another computer that announces a saved name', () => {
+  const NAMESAKE = { ...STUDIO_MAC, host: REHEARSAL_PC.host };
+
+  async function announceNamesake() {
+    const app = await startApp();
+    const peer = await app.join();
+    app.network.studioMac.host.isOnline = false;
+    for (const listener of app.network.browseListeners) listener.onFound(NAMESAKE);
+    await app.wait(20_000);
+    return { ...app, peer };
+  }
+
+  test('is offered to the user, and neither joined nor trusted', async () => {
+    const { getState, listPortNames } = await announceNamesake();
+    expect(listMovedSessions(getState())).toEqual([NAMESAKE]);
+    expect([listPortNames(), getState().peers]).toMatchObject([[], [STUDIO_MAC]]);
+  });
+
+  test('is not joined for the port of a controller', async () => {
+    const { getState, peer, wait, listPortNames } = await announceNamesake();
+    getState().joinPort(createPeerPort(peer));
+    await wait();
+    expect(listPortNames()).toEqual([]);
+  });
+
+  test('is not offered again after the user declines', async () => {
+    const { getState } = await announceNamesake();
+    getState().declineMovedSession(NAMESAKE);
+    expect(listMovedSessions(getState())).toEqual([]);
+  });
+});
+
+describe('a computer that is added by host name', () => {
+  const BY_HOST_NAME = { name: 'studio.local:5004', host: 'studio.local', port: 5004 };
+
+  test('has one row when it is discovered later', async () => {
+    const { getState, wait } = await startApp();
+    await getState().addSession(BY_HOST_NAME);
+    await getState().refreshLocalAddresses();
+    await wait();
+    expect(listSessionEntries(getState())).toHaveLength(3);
+  });
+
+  test('stays one connected peer when it was joined before', async () => {
+    const { getState, join, wait } = await startApp();
+    const port = createPeerPort(await join());
+    await getState().addSession(BY_HOST_NAME);
+    await wait();
+    expect([getState().peers.length, getState().portProvider.listPorts()]).toEqual([1, [port]]);
+  });
+
+  test('keeps its host name when it is joined by address', async () => {
+    const { getState, join } = await startApp();
+    await getState().addSession(BY_HOST_NAME);
+    await join();
+    expect(getState().peers).toMatchObject([{ host: 'studio.local' }]);
   });
 });

@@ -15,12 +15,15 @@ export const controlPortSchema = createIntegerSchema('a port', 1, 65534);
 /** Where a session on a computer is. `host` is a host name or a numeric address. */
 export interface PeerAddress extends SocketAddress {
   name: string;
+  /** The numeric address that a host name last resolved to. */
+  resolvedHost?: string;
 }
 
 export const networkPeerSchema = z.object({
   id: z.string(),
   name: z.string(),
   host: hostSchema,
+  resolvedHost: hostSchema.optional(),
   port: z.int(),
 });
 
@@ -41,8 +44,13 @@ export function createPeerName(text: string, { host, port }: SocketAddress): str
   return name === '' ? `${host}:${port}` : truncateText(name, MAX_PEER_NAME_LENGTH);
 }
 
-export function hasSameAddress(first: SocketAddress, second: SocketAddress): boolean {
-  return first.host === second.host && first.port === second.port;
+export function hasSameHost(first: PeerAddress, second: PeerAddress): boolean {
+  const getNumericHost = ({ host, resolvedHost }: PeerAddress): string => resolvedHost ?? host;
+  return first.host === second.host || getNumericHost(first) === getNumericHost(second);
+}
+
+export function hasSameAddress(first: PeerAddress, second: PeerAddress): boolean {
+  return hasSameHost(first, second) && first.port === second.port;
 }
 
 /** Consent covers one host, so a known name at another address does not inherit it. */
@@ -51,7 +59,7 @@ export function findPeerOnHost<TPeer extends PeerAddress>(
   target: PeerAddress
 ): TPeer | undefined {
   return (
-    peers.find((peer) => peer.host === target.host && peer.name === target.name) ??
+    peers.find((peer) => hasSameHost(peer, target) && peer.name === target.name) ??
     peers.find((peer) => hasSameAddress(peer, target))
   );
 }

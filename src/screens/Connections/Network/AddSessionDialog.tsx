@@ -29,7 +29,7 @@ interface AddSessionDialogProps {
 
 /** Joins a session that Bonjour does not find. Mount it to show it. */
 export function AddSessionDialog({ selection, onClose }: AddSessionDialogProps): ReactElement {
-  const joinSession = useJoinSession(selection);
+  const { addSession } = useJoinSession(selection);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(sessionFormSchema),
     defaultValues: { host: '', port: DEFAULT_CONTROL_PORT, name: '' },
@@ -38,7 +38,7 @@ export function AddSessionDialog({ selection, onClose }: AddSessionDialogProps):
   const port = useController({ control, name: 'port' });
   const name = useController({ control, name: 'name' });
   const submitForm = handleSubmit((address) => {
-    joinSession({ ...address, name: createPeerName(address.name, address) });
+    void addSession({ ...address, name: createPeerName(address.name, address) });
     onClose();
   });
 

@@ -49,7 +49,7 @@ export function NetworkCard({ selection }: PortCardProps): ReactElement {
       {isEnabled && <DeviceAddressRow port={localPort} />}
       <SwitchRow
         title="Join automatically"
-        subtitle="When Faderloom starts"
+        subtitle="When Faderloom or Network MIDI starts"
         feature="networkAutoJoin"
         value={joinsAutomatically && hasAutoJoin}
         hasDivider

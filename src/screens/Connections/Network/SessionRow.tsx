@@ -75,7 +75,7 @@ function PeerMenu({
 }
 
 function SessionAction({ entry, selection }: SessionRowProps): ReactElement | null {
-  const joinSession = useJoinSession(selection);
+  const { joinSession } = useJoinSession(selection);
   const leaveSession = useAppStore('network', (state) => state.leaveSession);
   const { address, peer, status } = entry;
   if (peer && status?.state === 'connected') {

@@ -7,3 +7,7 @@ export interface SessionStatus {
   failure?: SessionFailure;
   roundTripMs?: number;
 }
+
+export function isRetrying(status: SessionStatus | undefined): boolean {
+  return status?.state === 'joining' && status.failure !== undefined;
+}

@@ -1,0 +1,43 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createDevServices } from '@dev/createDevServices';
+import { seedLibrary } from '@dev/seedLibrary';
+import { createManualClock } from '@tests/manualClock';
+import { advanceTime } from '@tests/networkTime';
+import { App } from '@/App';
+import { getAppStores } from '@/stores/appStores';
+
+/** Guided setup for Controller 2, opened from the second of two panes. */
+async function renderGuidedSetup() {
+  const clock = createManualClock();
+  const services = createDevServices({ plan: 'pro' }, { clock });
+  await seedLibrary(services, { library: 2, port: 'none' });
+  const routes = [
+    { name: 'Tabs' },
+    { name: 'Surface', params: { controllerId: 'generated-1', companionId: 'generated-2' } },
+    { name: 'ConnectionSetup', params: { controllerId: 'generated-2' } },
+  ];
+  render(<App services={services} initialState={{ routes }} />);
+  await act(() => getAppStores(services).startup.getState().start());
+  await screen.findByText('How do you want to connect?');
+  return async function pressControls(...labels: string[]) {
+    for (const label of labels) {
+      fireEvent.press(screen.getByLabelText(label));
+      await act(() => advanceTime(clock, 500));
+    }
+  };
+}
+
+test('asks for the port when the chosen computer has not answered', async () => {
+  const pressControls = await renderGuidedSetup();
+  await pressControls('Wi-Fi', 'Join Studio Mac', 'Join Front of House', 'Continue');
+  expect(screen.getByText('Front of House is not connected')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Continue')).toBeDisabled();
+});
+
+test('returns to both panes', async () => {
+  const pressControls = await renderGuidedSetup();
+  await pressControls('Wi-Fi', 'Join Studio Mac', 'Continue', 'Continue', 'Open controller');
+  expect(await screen.findByLabelText('Controller 1 menu')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Controller 2 menu')).toBeOnTheScreen();
+});
