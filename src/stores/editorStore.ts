@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
+import type { DisplayLinks } from '@/core/editor/displayLinks';
 import { acceptEdit, type EditResult, type LayoutEdit, refuseEdit } from '@/core/editor/edits/edit';
 import {
   createHistory,
@@ -35,12 +36,14 @@ export interface EditorState {
   /** By controller id; shared by all windows. Absent until the first edit, unless a draft was stored. */
   histories: ReadonlyMap<string, DraftHistory>;
   clipboard: readonly ControlModule[];
+  /** The displays that showed a module of `clipboard`. */
+  clipboardLinks: DisplayLinks;
   load: () => Promise<void>;
   /** Quick successive edits with the same `coalesceKey` are one undo step. */
   applyEdit: (controllerId: string, edit: LayoutEdit, coalesceKey?: string) => EditResult;
   undoEdit: (controllerId: string) => void;
   redoEdit: (controllerId: string) => void;
-  copyToClipboard: (modules: readonly ControlModule[]) => void;
+  copyToClipboard: (modules: readonly ControlModule[], links?: DisplayLinks) => void;
   saveDraft: (controllerId: string) => Promise<DraftSaveResult>;
   /** Returns to the saved layout. This is an edit, so it can be undone. */
   discardDraft: (controllerId: string) => void;
@@ -83,6 +86,7 @@ export function createEditorStore(
   const store = createStore<EditorState>((set, get) => ({
     histories: new Map(),
     clipboard: [],
+    clipboardLinks: new Map(),
 
     async load() {
       const { entries, damagedIds } = library.getState();
@@ -110,7 +114,7 @@ export function createEditorStore(
 
     undoEdit: (id) => updateHistory(id, undoChange),
     redoEdit: (id) => updateHistory(id, redoChange),
-    copyToClipboard: (clipboard) => set({ clipboard }),
+    copyToClipboard: (clipboard, clipboardLinks = new Map()) => set({ clipboard, clipboardLinks }),
 
     async saveDraft(id) {
       const draft = getUnsavedDocument(id);

@@ -59,6 +59,23 @@ export function replacePage(layout: ControllerLayout, page: ControllerPage): Con
   return { ...layout, pages: layout.pages.map((other) => (other.id === page.id ? page : other)) };
 }
 
+/**
+ * The page on which the user sees the change from `previous` to `next`: a page that came back,
+ * otherwise a changed one, which is `shownPageId` if possible. Undefined when no page changed.
+ */
+export function findChangedPageId(
+  previous: ControllerLayout,
+  next: ControllerLayout,
+  shownPageId: string
+): string | undefined {
+  const changedPages = next.pages.filter((page) => !previous.pages.includes(page));
+  const page =
+    changedPages.find(({ id }) => !previous.pages.some((other) => other.id === id)) ??
+    changedPages.find(({ id }) => id === shownPageId) ??
+    changedPages[0];
+  return page?.id;
+}
+
 /** Unbinds every display whose source module is not in `layout`. */
 export function removeDanglingSources(layout: ControllerLayout): ControllerLayout {
   const ids = new Set(listModules(layout).map((module) => module.id));

@@ -73,9 +73,14 @@ export function useNewEditorSession(
   const session = useMemo(() => {
     function runEdit(edit: LayoutEdit, options: EditOptions = {}): void {
       const result = stores.editor.getState().applyEdit(controllerId, edit, options.coalesceKey);
-      if (result.status === 'applied') options.onApplied?.(result.addedIds);
-      else if (result.status === 'refused') showToast(result.message, { tone: 'warning' });
-      else requireFeature(result.feature, () => runEdit(edit, options));
+      if (result.status === 'applied') {
+        if (result.notice) showToast(result.notice, { tone: 'warning' });
+        options.onApplied?.(result.addedIds);
+      } else if (result.status === 'refused') {
+        showToast(result.message, { tone: 'warning' });
+      } else {
+        requireFeature(result.feature, () => runEdit(edit, options));
+      }
     }
     function selectAdded(addedIds: string[] | undefined): void {
       if (!addedIds) return;

@@ -1,4 +1,5 @@
 import type { ControlModule } from '@/core/document/moduleSchema';
+import { findDisplayLinks } from '@/core/editor/displayLinks';
 import { restackModules } from '@/core/editor/edits/arrangeEdits';
 import { duplicateModules, pasteModules } from '@/core/editor/edits/insertEdits';
 import { describeModules } from '@/core/editor/moduleDescriptions';
@@ -38,6 +39,10 @@ export function useSelectionActions(): SelectionActions {
   const listWithContents = (): ControlModule[] =>
     includePanelContents(getState().page, getState().selectedModules);
 
+  function copyModules(modules: readonly ControlModule[]): void {
+    editor.getState().copyToClipboard(modules, findDisplayLinks(getState().layout, modules));
+  }
+
   function removeModules(modules: readonly ControlModule[]): void {
     runEdit(deleteModules(getPageId(), listIds(modules)));
     announceText(`Removed ${describeModules(modules)}`);
@@ -46,15 +51,18 @@ export function useSelectionActions(): SelectionActions {
   return {
     copySelection() {
       const modules = listWithContents();
-      editor.getState().copyToClipboard(modules);
+      copyModules(modules);
       showToast(`Copied ${describeModules(modules)}. Paste on any page or controller.`);
     },
     cutSelection() {
       const modules = listWithContents();
-      editor.getState().copyToClipboard(modules);
+      copyModules(modules);
       removeModules(modules);
     },
-    pasteClipboard: () => runInsert(pasteModules(getPageId(), editor.getState().clipboard)),
+    pasteClipboard() {
+      const { clipboard, clipboardLinks } = editor.getState();
+      runInsert(pasteModules(getPageId(), clipboard, clipboardLinks));
+    },
     duplicateSelection: () => runInsert(duplicateModules(getPageId(), listSelectedIds())),
     deleteSelection: () => removeModules(getState().selectedModules),
     moveSelection(offset) {

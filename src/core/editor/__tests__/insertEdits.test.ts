@@ -4,6 +4,8 @@ import { MAX_MODULES_PER_PAGE } from '@/core/document/limits';
 import { containsFrame, intersectsFrame } from '@/core/document/layoutFrames';
 import { addModule, duplicateModules, pasteModules } from '../edits/insertEdits';
 import { resizePage } from '../edits/pageEdits';
+import { findDisplayLinks } from '../displayLinks';
+import { deleteModules } from '../edits/moduleEdits';
 import { addModuleRow } from '../edits/rowEdit';
 import {
   applyEdits,
@@ -70,6 +72,11 @@ describe('addModule', () => {
     expect(getModules(layout).map((module) => module.kind)).toEqual(['panel', 'fader']);
   });
 
+  test('reports that a module covers others on a page without free space', () => {
+    const layout = createLayout(createFader('a', { w: 96, h: 60 }));
+    expect(runEdit(layout, addFader).notice).toMatch(/no free space/);
+  });
+
   test('names the limit when the page is full', () => {
     const modules = Array.from({ length: MAX_MODULES_PER_PAGE }, (_, index) =>
       createFader(`m${index}`)
@@ -126,6 +133,14 @@ describe('pasteModules', () => {
     expect(copy.sourceModuleId).toBe(fader.id);
   });
 
+  test('binds a display to its source again after a cut', () => {
+    const fader = createFader('a');
+    const layout = createLayout(fader, display);
+    const paste = pasteModules(PAGE_ID, [fader], findDisplayLinks(layout, [fader]));
+    const [shown, pasted] = getModules(applyEdits(layout, deleteModules(PAGE_ID, ['a']), paste));
+    expect(shown.sourceModuleId).toBe(pasted.id);
+  });
+
   test('unbinds a display whose source is in another controller', () => {
     const [copy] = getModules(applyEdits(createLayout(), pasteModules(PAGE_ID, [display])));
     expect(copy.sourceModuleId).toBeUndefined();
@@ -171,16 +186,58 @@ describe('addModuleRow', () => {
     expect(second.events.map((event) => event.number)).toEqual([22, 23]);
   });
 
+  const createCcFader = (id: string, fields, y = 0) =>
+    createFader(id, { y, h: 8, events: [createEvent('e', 'cc', fields)] });
+  const listNumbers = (modules) => modules.map(({ events }) => events[0].number);
+
+  test('skips the numbers of other modules', () => {
+    const sources = [20, 21, 22].map((number, index) =>
+      createCcFader(`m${index}`, { number }, index * 10)
+    );
+    const edits = sources.map(({ id }) =>
+      addModuleRow(PAGE_ID, id, { count: 4, ascending: 'number' })
+    );
+    const numbers = listNumbers(getModules(applyEdits(createLayout(...sources), ...edits)));
+    expect(numbers).toEqual([20, 21, 22, 23, 24, 25, 26, 27, 28, 29, 30, 31]);
+  });
+
+  test.each([
+    ['channel mode messages', { number: 118 }, [118, 119, 20, 21]],
+    ['bank select', { number: 30 }, [30, 31, 33, 34]],
+    ['data entry and volume', { number: 4, isHighResolution: true }, [4, 5, 8, 9]],
+  ])('skips %s', (_name, fields, expected) => {
+    expect(listNumbers(createRow(createCcFader('a', fields), 4))).toEqual(expected);
+  });
+
+  test('keeps the leading zeros of an OSC address', () => {
+    const events = [createEvent('e', 'osc', { oscAddress: '/ch/08/mix/fader' })];
+    const row = createRow(createFader('a', { events }), 3);
+    expect(row.map(({ events }) => events[0].oscAddress)).toEqual([
+      '/ch/08/mix/fader',
+      '/ch/09/mix/fader',
+      '/ch/10/mix/fader',
+    ]);
+  });
+
+  test('ascends the programs of a button that sends its value', () => {
+    const events = [createEvent('e', 'programChange')];
+    const [, ...copies] = createRow(createModule('a', 'button', { max: 4, events }), 3);
+    expect(copies.map(({ events }) => events[0])).toMatchObject([
+      { trigger: 'press', valueMode: 'fixed', fixedValue: 5 },
+      { trigger: 'press', valueMode: 'fixed', fixedValue: 6 },
+    ]);
+  });
+
   test('wraps at the edge of the page', () => {
     expect(createRow(createFader('a'), 14).at(-1)).toMatchObject({ x: 0, y: 23 });
   });
 
   test.each([
-    [{ count: 9, ascending: 'number' }, /past number 127/],
+    [{ count: 9, ascending: 'number' }, /not enough free numbers/],
     [{ count: 17, ascending: 'channel' }, /past channel 16/],
     [{ count: 1, ascending: 'number' }, /from 2 to 128/],
   ] as const)('refuses %j', (options, message) => {
-    const source = createFader('a', { events: [createEvent('e', 'cc', { number: 120 })] });
+    const source = createFader('a', { events: [createEvent('e', 'note', { number: 120 })] });
     expect(runEdit(createLayout(source), addModuleRow(PAGE_ID, 'a', options))).toEqual({
       status: 'refused',
       message: expect.stringMatching(message),

@@ -1,20 +1,46 @@
-import { getLsbNumber } from '@/core/document/eventProperties';
-import type { ControlEvent, EventOfType } from '@/core/document/eventSchema';
+import { getLsbNumber } from '@/core/eventTypes/eventProperties';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
-import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
-import { getMidiAddress } from '@/core/controllers/modular/eventAddress';
+import { CHANNEL_COUNT, MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { type ControllerLayout, listModules } from '../layout';
+
+/** A range of numbers, per channel. Polyphonic aftertouch uses that of the notes. */
+type NumberSpace = 'cc' | 'note' | 'rpn' | 'nrpn';
+
+export interface NumberAddress {
+  space: NumberSpace;
+  channel: number;
+  number: number;
+}
+
+/** The numbers that a layout uses. */
+export interface NumberRegistry {
+  /** Marks the first of `numbers` that is free, with its LSB at `lsbOffset`, as used. */
+  allocate: (
+    address: Omit<NumberAddress, 'number'>,
+    numbers: readonly number[],
+    lsbOffset?: number
+  ) => number | undefined;
+}
 
 function createRange(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
 /**
- * In order of preference. Controllers that MIDI 1.0 leaves undefined come first. Bank select, data
- * entry, pedals, parameter numbers and channel mode messages are never assigned.
+ * Controllers that are never assigned: bank select, data entry, volume, pan, expression, pedals,
+ * parameter numbers and channel mode messages.
  */
-const ASSIGNABLE_NUMBERS = {
+const RESERVED_CONTROLLERS: ReadonlySet<number> = new Set([
+  ...[0, 32, 6, 38, 7, 39, 10, 11],
+  ...createRange(64, 69),
+  ...createRange(96, 101),
+  ...createRange(120, 127),
+]);
+
+/** In order of preference. Controllers that MIDI 1.0 leaves undefined come first. */
+const PREFERRED_NUMBERS = {
   cc: [
     ...createRange(20, 31),
     ...createRange(102, 119),
@@ -25,55 +51,90 @@ const ASSIGNABLE_NUMBERS = {
   note: [...createRange(36, 127), ...createRange(0, 35)],
 };
 
-/** A keyboard plays a range of notes, so the `number` of its note events is not an address. */
-function hasAddress(
+/** Undefined for an event without a number, and for the notes of a keyboard, which its keys choose. */
+export function getNumberAddress(
   module: ControlModule,
-  event: ControlEvent
-): event is EventOfType<'cc' | 'note'> {
-  return event.type === 'cc' || (event.type === 'note' && module.kind !== 'keyboard');
+  event: ControlEvent,
+  baseChannel: number
+): NumberAddress | undefined {
+  const channel = event.channel ?? baseChannel;
+  if (event.type === 'cc' || event.type === 'rpn' || event.type === 'nrpn') {
+    return { space: event.type, channel, number: event.number };
+  }
+  if (module.kind === 'keyboard') return undefined;
+  if (event.type === 'note' || (event.type === 'aftertouch' && event.isPolyphonic)) {
+    return { space: 'note', channel, number: event.number };
+  }
+  return undefined;
 }
 
-/**
- * Returns a function that gives a CC or Note event the next number that `layout` does not use.
- * When a channel is full it continues on the next one. Other event types pass through.
- */
-function createAddressAllocator(layout: ControllerLayout): (event: ControlEvent) => ControlEvent {
-  const usedKeys = new Set<number>();
+/** The numbers above that of `address`. Controllers then continue with the preferred ones. */
+export function listFollowingNumbers({ space, number }: NumberAddress): number[] {
+  const isParameter = space === 'rpn' || space === 'nrpn';
+  const higherNumbers = createRange(number + 1, isParameter ? MAX_14_BIT : MAX_7_BIT);
+  return space === 'cc' ? [...higherNumbers, ...PREFERRED_NUMBERS.cc] : higherNumbers;
+}
+
+export function getAddressKey({ space, channel, number }: NumberAddress): string {
+  return `${space}/${channel}/${number}`;
+}
+
+/** The distance from the controller of a 14-bit CC to that of its LSB; 0 for any other event. */
+export function getLsbOffset(event: ControlEvent): number {
+  return event.type === 'cc' && event.isHighResolution ? getLsbNumber(event) - event.number : 0;
+}
+
+export function createNumberRegistry(layout: ControllerLayout): NumberRegistry {
+  const usedKeys = new Set<string>();
+  function markUsed(address: NumberAddress, lsbOffset: number): void {
+    usedKeys.add(getAddressKey(address));
+    usedKeys.add(getAddressKey({ ...address, number: address.number + lsbOffset }));
+  }
+  function isFree(address: NumberAddress): boolean {
+    const { space, number } = address;
+    const isReserved = number < 0 || number > MAX_7_BIT || RESERVED_CONTROLLERS.has(number);
+    return !(space === 'cc' && isReserved) && !usedKeys.has(getAddressKey(address));
+  }
+
   for (const module of listModules(layout)) {
     for (const event of listModuleEvents(module)) {
-      if (!hasAddress(module, event)) continue;
-      const { type } = event;
-      const channel = event.channel ?? layout.baseChannel;
-      usedKeys.add(getMidiAddress(type, channel, event.number));
-      if (type === 'cc' && event.isHighResolution) {
-        usedKeys.add(getMidiAddress(type, channel, getLsbNumber(event)));
-      }
+      const address = getNumberAddress(module, event, layout.baseChannel);
+      if (address) markUsed(address, getLsbOffset(event));
     }
   }
-  return (event) => {
-    const { type } = event;
-    if (type !== 'cc' && type !== 'note') return event;
-    for (let offset = 0; offset < CHANNEL_COUNT; offset++) {
-      const channel = ((layout.baseChannel - 1 + offset) % CHANNEL_COUNT) + 1;
-      const number = ASSIGNABLE_NUMBERS[type].find(
-        (candidate) => !usedKeys.has(getMidiAddress(type, channel, candidate))
+  return {
+    allocate(address, numbers, lsbOffset = 0) {
+      const number = numbers.find(
+        (candidate) =>
+          isFree({ ...address, number: candidate }) &&
+          isFree({ ...address, number: candidate + lsbOffset })
       );
-      if (number === undefined) continue;
-      usedKeys.add(getMidiAddress(type, channel, number));
-      return offset === 0 ? { ...event, number } : { ...event, number, channel };
-    }
-    return event;
+      if (number !== undefined) markUsed({ ...address, number }, lsbOffset);
+      return number;
+    },
   };
 }
 
-/** Keyswitch entries keep their notes, which the instrument dictates. */
+/**
+ * Gives each CC and Note event the next number that `layout` does not use. When a channel is full
+ * it continues on the next one. Keyswitch entries keep their notes, which the instrument dictates.
+ */
 export function assignUnusedAddresses(
   module: ControlModule,
   layout: ControllerLayout
 ): ControlModule {
-  const allocateAddress = createAddressAllocator(layout);
-  const events = module.events.map((event) =>
-    hasAddress(module, event) ? allocateAddress(event) : event
-  );
+  const registry = createNumberRegistry(layout);
+  const events = module.events.map((event) => {
+    if (event.type !== 'cc' && event.type !== 'note') return event;
+    if (!getNumberAddress(module, event, layout.baseChannel)) return event;
+    const space = event.type;
+    for (let offset = 0; offset < CHANNEL_COUNT; offset++) {
+      const channel = ((layout.baseChannel - 1 + offset) % CHANNEL_COUNT) + 1;
+      const number = registry.allocate({ space, channel }, PREFERRED_NUMBERS[space]);
+      if (number === undefined) continue;
+      return offset === 0 ? { ...event, number } : { ...event, number, channel };
+    }
+    return event;
+  });
   return { ...module, events };
 }

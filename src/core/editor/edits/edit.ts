@@ -10,9 +10,9 @@ export interface EditContext {
   createId: CreateId;
 }
 
-/** `locked` and `refused` change nothing. `message` is for the user. */
+/** `locked` and `refused` change nothing. `message` and `notice` are for the user. */
 export type EditResult =
-  | { status: 'applied'; layout: ControllerLayout; addedIds?: string[] }
+  | { status: 'applied'; layout: ControllerLayout; addedIds?: string[]; notice?: string }
   | { status: 'locked'; feature: Feature }
   | { status: 'refused'; message: string };
 

@@ -27,6 +27,7 @@ import {
   removeDanglingSources,
   replacePage,
 } from '../layout';
+import { type DisplayLinks, restoreDisplayLinks } from '../displayLinks';
 import { includePanelContents } from '../panelContents';
 import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
 
@@ -35,6 +36,8 @@ const OVERLAP_OFFSET = 2;
 /** Below this page width in grid units, two octaves of keys are too narrow to play. */
 const MIN_TWO_OCTAVE_WIDTH = 48;
 const ONE_OCTAVE_KEY_COUNT = 13;
+const FULL_PAGE_NOTICE =
+  'This page has no free space, so this lies on other modules. Make room, or enlarge the page.';
 
 /** Every operation that adds modules ends here, so none bypasses the plan or the limit. */
 export function insertModules(
@@ -85,6 +88,18 @@ function placeModules(
   );
 }
 
+/** Tells the user when `placeModules` found no free area for the controls among `placed`. */
+function reportOverlap(
+  result: EditResult,
+  page: ControllerPage,
+  placed: readonly ControlModule[]
+): EditResult {
+  const hasOverlap = placed.some((module) => module.kind !== 'panel' && !isFrameFree(page, module));
+  return result.status === 'applied' && hasOverlap
+    ? { ...result, notice: FULL_PAGE_NOTICE }
+    : result;
+}
+
 function findPanel(page: ControllerPage, inner: ControlModule): ControlModule | undefined {
   return page.modules
     .filter((module) => module.kind === 'panel' && containsFrame(module, inner))
@@ -128,12 +143,20 @@ export function addModule(
     const placed = position ? fitFrames(copies, page) : placeModules(page, copies, [], panel);
     const target = placed[0] && template.kind !== 'panel' ? findPanel(page, placed[0]) : undefined;
     const added = target ? placed.map((module) => ({ ...module, color: target.color })) : placed;
-    return insertModules(layout, page, added, plan);
+    const result = insertModules(layout, page, added, plan);
+    return position ? result : reportOverlap(result, page, added);
   });
 }
 
-/** Adds copies of `modules`, which may come from another page or controller. They keep their messages. */
-export function pasteModules(pageId: string, modules: readonly ControlModule[]): LayoutEdit {
+/**
+ * Adds `modules`, which may come from another page or controller. They keep their messages. Modules
+ * that were cut keep their ids too, and with them their preset values and their `displayLinks`.
+ */
+export function pasteModules(
+  pageId: string,
+  modules: readonly ControlModule[],
+  displayLinks: DisplayLinks = new Map()
+): LayoutEdit {
   return createPageEdit(pageId, (page, layout, { plan, createId }) => {
     if (modules.length === 0) return refuseEdit('Copy a module first.');
     const { x, y, w, h } = getFrameBounds(modules);
@@ -144,13 +167,14 @@ export function pasteModules(pageId: string, modules: readonly ControlModule[]):
     ];
     // isFrameFree ignores panels, so a copied panel would otherwise land on its original.
     const isOnPage = modules.some(({ id }) => page.modules.some((module) => module.id === id));
-    const copies = copyModules(modules, createId);
+    const usedIds = new Set(listModules(layout).map(({ id }) => id));
+    const isMove = !modules.some(({ id }) => usedIds.has(id));
+    const copies = isMove ? [...modules] : copyModules(modules, createId);
     const placed = placeModules(page, copies, isOnPage ? candidates.slice(1) : candidates);
-    const result = insertModules(layout, page, placed, plan);
-    const hasSources = modules.some((module) => module.sourceModuleId !== undefined);
-    return result.status === 'applied' && hasSources
-      ? acceptEdit(removeDanglingSources(result.layout), result.addedIds)
-      : result;
+    const result = reportOverlap(insertModules(layout, page, placed, plan), page, placed);
+    if (result.status !== 'applied') return result;
+    const linked = isMove ? restoreDisplayLinks(result.layout, displayLinks) : result.layout;
+    return { ...result, layout: removeDanglingSources(linked) };
   });
 }
 

@@ -255,6 +255,14 @@ test('a double tap on Delete page deletes one page', async () => {
   expect(getDraft().pages).toHaveLength(2);
 });
 
+test('Undo shows the page that it changes', async () => {
+  await openEditor({ plan: 'pro' });
+  await pressButtons('Add a page', 'Add Knob');
+  await pressElement('tab', 'Main');
+  await pressButtons('Undo');
+  expect(screen.getByRole('tab', { name: 'Page 2' })).toBeSelected();
+});
+
 describe('typed text', () => {
   async function typeKeystrokes(label: string, text: string) {
     for (let length = 1; length <= text.length; length += 1) {

@@ -1,33 +1,30 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
-import { useAppStore } from '@/hooks/useAppContext';
+import { findChangedPageId } from '@/core/editor/layout';
+import { useAppContext } from '@/hooks/useAppContext';
 import { useEditorSession, useSessionState } from '../editorSession';
 
+/** Returns a function that undoes or redoes an edit and shows the page that it changed. */
+function useHistoryAction(action: 'undoEdit' | 'redoEdit'): () => void {
+  const { controllerId, getState, updateView } = useEditorSession();
+  const { editor } = useAppContext().stores;
+  return () => {
+    const { layout, page } = getState();
+    editor.getState()[action](controllerId);
+    const pageId = findChangedPageId(layout, getState().layout, page.id) ?? page.id;
+    if (pageId !== page.id) updateView({ pageId, selectedIds: [] });
+  };
+}
+
 export function UndoButton(): ReactElement {
-  const { controllerId } = useEditorSession();
-  const undoEdit = useAppStore('editor', (state) => state.undoEdit);
+  const undoEdit = useHistoryAction('undoEdit');
   const canUndo = useSessionState(({ history }) => Boolean(history?.past.length));
-  return (
-    <IconButton
-      icon="undo"
-      label="Undo"
-      isDisabled={!canUndo}
-      onPress={() => undoEdit(controllerId)}
-    />
-  );
+  return <IconButton icon="undo" label="Undo" isDisabled={!canUndo} onPress={undoEdit} />;
 }
 
 export function RedoButton(): ReactElement {
-  const { controllerId } = useEditorSession();
-  const redoEdit = useAppStore('editor', (state) => state.redoEdit);
+  const redoEdit = useHistoryAction('redoEdit');
   const canRedo = useSessionState(({ history }) => Boolean(history?.future.length));
-  return (
-    <IconButton
-      icon="redo"
-      label="Redo"
-      isDisabled={!canRedo}
-      onPress={() => redoEdit(controllerId)}
-    />
-  );
+  return <IconButton icon="redo" label="Redo" isDisabled={!canRedo} onPress={redoEdit} />;
 }

@@ -12,7 +12,7 @@ import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { scalePosition } from '@/core/common/math';
 import { createIntegerSchema } from '@/core/document/fieldSchemas';
 import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
-import { isMomentary } from '@/core/controllers/modular/moduleValues';
+import { hasStoredValue } from '@/core/controllers/modular/storedValues';
 import { DisplayRangeFields } from './RangeFields';
 import { SourceField } from './SourceField';
 import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from './useModuleForm';
@@ -123,7 +123,9 @@ function ButtonFields({ module }: ModuleFieldsProps): ReactElement {
           <SwitchRow
             title="On by default"
             value={(defaultValues[0] ?? min) > min}
-            onChange={(isOn) => form.setValues({ defaultValues: [isOn ? max : min] })}
+            onChange={(isOn) =>
+              form.setValues({ defaultValues: [isOn ? max : min], startsUnknown: undefined })
+            }
           />
         </>
       )}
@@ -192,7 +194,6 @@ function KeyswitchBankFields({ module }: ModuleFieldsProps): ReactElement {
 export const BehaviorFields = memo(
   function BehaviorFields({ module }: ModuleFieldsProps): ReactElement {
     const form = useModuleForm(module);
-    const hasStoredValue = !isMomentary(module);
     const { kind, stepList } = form.values;
     return (
       <>
@@ -209,7 +210,7 @@ export const BehaviorFields = memo(
               <SwitchRow key={key} title={title} subtitle={subtitle} {...form.bindFlag(key)} />
             )
           )}
-          {hasStoredValue && (
+          {hasStoredValue(module) && (
             <SwitchRow
               title="Leave out of presets"
               feature="presets"
@@ -221,5 +222,5 @@ export const BehaviorFields = memo(
       </>
     );
   },
-  createModuleComparison(['label', 'color', 'x', 'y', 'events'])
+  createModuleComparison(['label', 'color', 'x', 'y'])
 );

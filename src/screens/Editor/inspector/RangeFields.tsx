@@ -16,6 +16,28 @@ const AXIS_DEFAULT_LABELS: Partial<Record<ModuleKind, string[]>> = {
   envelope: ['Attack', 'Decay', 'Sustain', 'Release'],
 };
 
+/** Two in a row, because four would break the word "Release". */
+function AxisDefaultFields({
+  module,
+  labels,
+}: ModuleFieldsProps & { labels: string[] }): ReactElement {
+  const form = useModuleForm(module);
+  const fields = labels.map((label, index) => (
+    <BufferedNumberField
+      key={label}
+      label={label}
+      style={formStyles.cell}
+      {...form.bindPart('defaultValues', index)}
+    />
+  ));
+  return (
+    <>
+      <FieldRow>{fields.slice(0, 2)}</FieldRow>
+      {fields.length > 2 && <FieldRow>{fields.slice(2)}</FieldRow>}
+    </>
+  );
+}
+
 export const RangeFields = memo(
   function RangeFields({ module }: ModuleFieldsProps): ReactElement | null {
     const form = useModuleForm(module);
@@ -48,23 +70,17 @@ export const RangeFields = memo(
           {hasDefault && (
             <BufferedNumberField
               label="Default"
+              placeholder={module.startsUnknown ? 'None' : undefined}
               style={formStyles.cell}
-              {...form.bindPart('defaultValues', 0)}
+              {...form.bindValue(
+                'defaultValues.0',
+                module.startsUnknown ? undefined : module.defaultValues[0],
+                (value) => ({ defaultValues: [value], startsUnknown: undefined })
+              )}
             />
           )}
         </FieldRow>
-        {axisLabels && (
-          <FieldRow>
-            {axisLabels.map((label, index) => (
-              <BufferedNumberField
-                key={label}
-                label={label}
-                style={formStyles.cell}
-                {...form.bindPart('defaultValues', index)}
-              />
-            ))}
-          </FieldRow>
-        )}
+        {axisLabels && <AxisDefaultFields module={module} labels={axisLabels} />}
         {STEPPED_KINDS.includes(kind) && <StepFields module={module} />}
       </>
     );

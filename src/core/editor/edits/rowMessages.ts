@@ -1,0 +1,88 @@
+// Gives each module of a row the messages that follow those of the module before it.
+
+import { updateEvent } from '@/core/eventTypes/createEvent';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { listModuleEvents } from '@/core/document/listEvents';
+import type { ControlModule } from '@/core/document/moduleSchema';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import {
+  getAddressKey,
+  getLsbOffset,
+  getNumberAddress,
+  listFollowingNumbers,
+  type NumberRegistry,
+} from './addresses';
+
+/** Applies `transform` to the module's own events and to those of its keyswitch entries. */
+function mapModuleEvents(
+  module: ControlModule,
+  transform: (event: ControlEvent) => ControlEvent
+): ControlModule {
+  const { keyswitch } = module;
+  const events = module.events.map(transform);
+  if (!keyswitch) return { ...module, events };
+  const entries = keyswitch.entries.map((entry) => ({
+    ...entry,
+    events: entry.events.map(transform),
+  }));
+  return { ...module, events, keyswitch: { ...keyswitch, entries } };
+}
+
+/** Adds 1 to the last number in `text` and keeps its leading zeros. A text without one counts as 1. */
+export function incrementText(text: string, separator: string): string {
+  const [, prefix, digits, suffix] = /^(.*?)(\d+)(\D*)$/.exec(text) ?? [];
+  if (digits === undefined) return `${text}${separator}2`;
+  return `${prefix}${String(Number(digits) + 1).padStart(digits.length, '0')}${suffix}`;
+}
+
+function advanceOscAddress(event: ControlEvent): ControlEvent {
+  if (event.type !== 'osc') return event;
+  return { ...event, oscAddress: incrementText(event.oscAddress ?? '', '/') };
+}
+
+/** A switch that sends its value sends its max as the program. Program 0 follows 127. */
+function advanceProgram(module: ControlModule, event: ControlEvent, stride: number): ControlEvent {
+  const isSwitch = (module.kind === 'button' && !module.stepList) || module.kind === 'pad';
+  const isFixed = event.valueMode === 'fixed';
+  if (!isFixed && !isSwitch) return event;
+  const program = (isFixed ? event.fixedValue : event.max) ?? module.max;
+  const trigger = !isFixed && event.trigger === 'change' ? 'press' : event.trigger;
+  const fixedValue = (program + stride) % (MAX_7_BIT + 1);
+  return { ...event, trigger, valueMode: 'fixed', fixedValue };
+}
+
+/** The result may be above the last channel. */
+export function advanceChannels(module: ControlModule, baseChannel: number): ControlModule {
+  return mapModuleEvents(module, (event) => {
+    const { type } = event;
+    const hasChannel = type !== 'osc' && type !== 'mmc' && type !== 'realtime' && type !== 'sysex';
+    if (!hasChannel) return advanceOscAddress(event);
+    return { ...event, channel: (event.channel ?? baseChannel) + 1 };
+  });
+}
+
+/** Events that share a number share the next one too. Undefined when no number is free. */
+export function advanceNumbers(
+  module: ControlModule,
+  baseChannel: number,
+  registry: NumberRegistry
+): ControlModule | undefined {
+  const numbersByKey = new Map<string, number | undefined>();
+  const programs = listModuleEvents(module).filter(({ type }) => type === 'programChange');
+  const programCount = new Set(programs.map(({ fixedValue }) => fixedValue)).size;
+
+  const advanced = mapModuleEvents(module, (event) => {
+    if (event.type === 'programChange') return advanceProgram(module, event, programCount);
+    const address = getNumberAddress(module, event, baseChannel);
+    if (!address) return advanceOscAddress(event);
+    const key = getAddressKey(address);
+    const lsbOffset = getLsbOffset(event);
+    if (!numbersByKey.has(key)) {
+      numbersByKey.set(key, registry.allocate(address, listFollowingNumbers(address), lsbOffset));
+    }
+    const number = numbersByKey.get(key) ?? address.number;
+    const hasOwnLsb = lsbOffset !== 0 && event.lsbNumber !== undefined;
+    return updateEvent(event, { number, ...(hasOwnLsb && { lsbNumber: number + lsbOffset }) });
+  });
+  return [...numbersByKey.values()].includes(undefined) ? undefined : advanced;
+}
