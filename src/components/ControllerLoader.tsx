@@ -5,12 +5,29 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControllerRuntime } from '@/core/controllers/createDevice';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useControllerRuntime } from '@/hooks/useControllerRuntime';
+import { type LoadFailureCause, useControllerRuntime } from '@/hooks/useControllerRuntime';
 import { findEntry } from '@/stores/libraryEntry';
 import { palette } from '@/theme/tokens';
 import { EmptyState } from '@/components/notices/EmptyState';
 import { LoadingPlaceholder } from '@/components/notices/LoadingPlaceholder';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+
+const FAILURE_TEXTS: Record<LoadFailureCause, { title: string; message: string }> = {
+  newer: {
+    title: 'This controller needs an app update',
+    message:
+      'A newer version of Faderloom saved it. It is kept as it is. Update the app to open it.',
+  },
+  damaged: {
+    title: 'This controller is damaged',
+    message:
+      'Part of it cannot be read. Its data is kept as it is, and your other controllers are not affected. Import a shared copy or a backup to get it back.',
+  },
+  storage: {
+    title: 'Could not open this controller',
+    message: 'The storage of this device did not answer. Nothing was changed.',
+  },
+};
 
 export interface LoadedController {
   document: ControllerDocument;
@@ -52,12 +69,7 @@ export function ControllerLoader({ controllerId, children }: ControllerLoaderPro
       {state.status === 'failed' && (
         <EmptyState
           icon="file-alert-outline"
-          title={state.isDamaged ? 'This controller is damaged' : 'Could not open this controller'}
-          message={
-            state.isDamaged
-              ? 'Part of it cannot be read. Its data is kept as it is, and your other controllers are not affected. Import a shared copy or a backup to get it back.'
-              : 'The storage of this device did not answer. Nothing was changed.'
-          }
+          {...FAILURE_TEXTS[state.cause]}
           action={{ label: 'Try again', onPress: state.retry }}
           secondaryAction={showLibrary}
         />

@@ -2,15 +2,22 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControllerRuntime } from '@/core/controllers/createDevice';
-import { DamagedRecordError } from '@/services/storage/storedJson';
+import { DamagedRecordError, NewerRecordError } from '@/services/storage/storedJson';
 import { findEntry } from '@/stores/libraryEntry';
 import { useAppStore } from './useAppContext';
+
+export type LoadFailureCause = 'newer' | 'damaged' | 'storage';
 
 export type ControllerLoadState =
   | { status: 'loading' }
   | { status: 'missing' }
-  | { status: 'failed'; isDamaged: boolean; retry: () => void }
+  | { status: 'failed'; cause: LoadFailureCause; retry: () => void }
   | { status: 'ready'; document: ControllerDocument; runtime: ControllerRuntime };
+
+function getFailureCause(error: unknown): LoadFailureCause {
+  if (error instanceof NewerRecordError) return 'newer';
+  return error instanceof DamagedRecordError ? 'damaged' : 'storage';
+}
 
 /** Loads a controller and starts its runtime. Screens use it through `<ControllerLoader>`. */
 export function useControllerRuntime(controllerId: string): ControllerLoadState {
@@ -33,5 +40,5 @@ export function useControllerRuntime(controllerId: string): ControllerLoadState 
   if (!exists) return { status: 'missing' };
   if (document && runtime) return { status: 'ready', document, runtime };
   if (!hasFailed) return { status: 'loading' };
-  return { status: 'failed', isDamaged: failure.error instanceof DamagedRecordError, retry };
+  return { status: 'failed', cause: getFailureCause(failure.error), retry };
 }

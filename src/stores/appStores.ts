@@ -69,7 +69,7 @@ function createAppStores(services: AppServices): AppStores {
       startup.setState({ status: 'failed', failure: getErrorMessage(error) });
       return;
     }
-    await removeUnusedData(services, library.getState());
+    await removeUnusedData(services, library.getState(), storage.getState());
     startup.setState({ status: 'ready' });
     publishShortcuts(services, library);
   }

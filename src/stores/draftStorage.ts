@@ -5,10 +5,12 @@ import type { CancelTimer } from '@/core/common/clock';
 import { type ControllerDocument, controllerSchema } from '@/core/document/documentSchema';
 import type { AppServices } from '@/services/AppServices';
 import { createDocumentRepository } from '@/services/storage/documentRepository';
-import { DamagedRecordError } from '@/services/storage/storedJson';
+import { NewerRecordError, UnreadableRecordError } from '@/services/storage/storedJson';
 import type { StorageState } from './storageStore';
 
 export const DRAFT_WRITE_DELAY_MS = 1_000;
+
+const RECORD_NAME = 'unsaved changes from the Editor';
 
 const draftHeaderSchema = z.object({ controller: controllerSchema });
 
@@ -27,18 +29,25 @@ export function createDraftStorage(
   storageStore: StoreApi<StorageState>,
   getDraft: (controllerId: string) => ControllerDocument | undefined
 ): DraftStorage {
-  const repository = createDocumentRepository(storage, 'draft', draftHeaderSchema, createId);
-  const { enqueueWrite, reportDamage } = storageStore.getState();
+  const repository = createDocumentRepository({
+    storage,
+    namespace: 'draft',
+    headerSchema: draftHeaderSchema,
+    createId,
+  });
+  const { enqueueWrite, reportDamage, reportNewerData } = storageStore.getState();
   const timers = new Map<string, CancelTimer>();
   const storedIds = new Set<string>();
   const damagedIds = new Set<string>();
+  // A newer version wrote these drafts, so they are neither replaced nor removed.
+  const newerIds = new Set<string>();
 
   async function removeDraft(id: string): Promise<void> {
     if (storedIds.has(id)) await repository.remove(id);
     storedIds.delete(id);
   }
 
-  /** Unreadable data is moved aside, never overwritten. */
+  /** Damaged data is moved aside, never overwritten. */
   async function moveDamagedDraft(id: string): Promise<void> {
     const keys = (await storage.listKeys()).filter(
       (key) => key === `draft/${id}` || key.startsWith(`draft-part/${id}/`)
@@ -55,6 +64,7 @@ export function createDraftStorage(
     timers.get(id)?.();
     timers.delete(id);
     return enqueueWrite(`draft/${id}`, async () => {
+      if (newerIds.has(id)) return;
       if (damagedIds.has(id)) await moveDamagedDraft(id);
       const draft = getDraft(id);
       if (!draft) return removeDraft(id);
@@ -67,8 +77,8 @@ export function createDraftStorage(
     try {
       return [await repository.loadDocument(id)];
     } catch (error) {
-      if (!(error instanceof DamagedRecordError)) throw error;
-      damagedIds.add(id);
+      if (!(error instanceof UnreadableRecordError)) throw error;
+      (error instanceof NewerRecordError ? newerIds : damagedIds).add(id);
       return [];
     }
   }
@@ -92,11 +102,14 @@ export function createDraftStorage(
         ...index.headers.map(({ controller }) => controller.id),
         ...index.outdatedIds,
       ];
-      for (const id of [...readableIds, ...index.damagedIds]) storedIds.add(id);
-      for (const id of index.damagedIds) damagedIds.add(id);
+      for (const id of [...readableIds, ...index.unreadableIds]) storedIds.add(id);
+      for (const id of index.unreadableIds) {
+        (index.newerIds.includes(id) ? newerIds : damagedIds).add(id);
+      }
       const ownedIds = readableIds.filter((id) => controllerIds.has(id));
       const drafts = (await Promise.all(ownedIds.map(readDraft))).flat();
-      if (damagedIds.size > 0) reportDamage('unsaved changes from the Editor');
+      if (damagedIds.size > 0) reportDamage(RECORD_NAME);
+      if ([...newerIds].some((id) => controllerIds.has(id))) reportNewerData(RECORD_NAME);
       for (const id of storedIds) {
         if (damagedIds.has(id) || !controllerIds.has(id)) void writeNow(id);
       }

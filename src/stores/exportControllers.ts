@@ -5,7 +5,7 @@ import { listImageUris, replaceImageUris } from '@/core/document/listImageUris';
 import { serializeControllerFile } from '@/core/document/file/controllerFile';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { AppServices } from '@/services/AppServices';
-import { DamagedRecordError } from '@/services/storage/storedJson';
+import { UnreadableRecordError } from '@/services/storage/storedJson';
 import type { LibraryState } from './libraryStore';
 
 export interface ExportedFile {
@@ -33,7 +33,7 @@ export async function exportControllers(
     try {
       document = await library.getState().loadDocument(controller.id);
     } catch (error) {
-      if (!(error instanceof DamagedRecordError)) throw error;
+      if (!(error instanceof UnreadableRecordError)) throw error;
       warnings.push(`“${controller.name}” is damaged and was left out.`);
       continue;
     }

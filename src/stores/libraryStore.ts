@@ -9,7 +9,6 @@ import { chooseOrder, planMove } from '@/core/document/libraryOrder';
 import { canAddController, listLockedFeatures, type Plan } from '@/core/document/plans/features';
 import type { AppServices } from '@/services/AppServices';
 import { createDocumentRepository } from '@/services/storage/documentRepository';
-import { DamagedRecordError } from '@/services/storage/storedJson';
 import {
   createLibraryEntry,
   findEntry,
@@ -17,6 +16,8 @@ import {
   libraryEntrySchema,
   sortEntries,
 } from './libraryEntry';
+import { migrateControllers } from './migrateControllers';
+import { preloadPresets } from './preloadPresets';
 import type { StorageState } from './storageStore';
 
 const MAX_RECENT_COUNT = 50;
@@ -34,12 +35,22 @@ export interface LibraryState {
   documents: ReadonlyMap<string, ControllerDocument>;
   /** Controllers whose record cannot be read. They stay in storage until the user deletes them. */
   damagedIds: string[];
+  /** Those of `damagedIds` that a newer version of the app wrote. */
+  newerIds: string[];
   /** Most recently opened first. */
   recentIds: string[];
   load: () => Promise<void>;
-  /** Rejects with DamagedRecordError when a page or preset cannot be read. */
+  /** Keeps the document in `documents`. Rejects with UnreadableRecordError. */
   loadDocument: (id: string) => Promise<ControllerDocument>;
+  /** Like `loadDocument`, but keeps nothing. A `preview` may lack presets and later pages. */
+  readDocument: (id: string, extent?: 'whole' | 'preview') => Promise<ControllerDocument>;
   addDocument: (document: ControllerDocument) => Promise<SaveResult>;
+  /**
+   * Stores a validated document without keeping it in memory, and resolves to the id that it got,
+   * or to undefined at the plan's limit. If its id is taken, it becomes a copy. Rejects, with the
+   * library unchanged, when the write fails.
+   */
+  importDocument: (document: ControllerDocument) => Promise<string | undefined>;
   duplicateController: (id: string) => Promise<SaveResult>;
   /** Applies `edit` to the latest document, so edits from two windows never replace each other. */
   updateDocument: (
@@ -63,8 +74,14 @@ export function createLibraryStore(
   storageStore: StoreApi<StorageState>,
   getPlan: () => Plan
 ): StoreApi<LibraryState> {
-  const repository = createDocumentRepository(storage, 'controller', libraryEntrySchema, createId);
-  const { enqueueWrite, openRecord } = storageStore.getState();
+  const { enqueueWrite, enqueueTask, openRecord, reportDamage } = storageStore.getState();
+  const repository = createDocumentRepository({
+    storage,
+    namespace: 'controller',
+    headerSchema: libraryEntrySchema,
+    createId,
+    onDamagedPreset: (name) => reportDamage(`the preset “${name}”`),
+  });
   const recentsRecord = openRecord('recents', 'your recent controllers', z.array(z.string()));
 
   return createStore<LibraryState>((set, get) => {
@@ -97,33 +114,51 @@ export function createLibraryStore(
       return commitEntry({ ...entry, controller }, document && { ...document, controller });
     }
 
+    /** `document` with a free order, or undefined when the plan allows no further controller. */
+    function assignOrder(document: ControllerDocument): ControllerDocument | undefined {
+      const controllers = listControllers();
+      if (!canAddController(getPlan(), controllers.length)) return undefined;
+      const order = chooseOrder(controllers, document.controller.order);
+      return { ...document, controller: { ...document.controller, order } };
+    }
+
     return {
       entries: [],
       documents: new Map(),
       damagedIds: [],
+      newerIds: [],
       recentIds: [],
 
       async load() {
-        const { headers, damagedIds, outdatedIds } = await repository.loadIndex();
-        const documents = new Map<string, ControllerDocument>();
-        for (const id of outdatedIds) {
-          try {
-            const document = await repository.loadDocument(id);
-            documents.set(id, document);
-            headers.push(createLibraryEntry(document));
-          } catch (error) {
-            if (!(error instanceof DamagedRecordError)) throw error;
-            damagedIds.push(id);
-          }
-        }
-        const ids = new Set(headers.map((entry) => entry.controller.id));
+        const { headers, outdatedIds, unreadableIds, newerIds } = await repository.loadIndex();
+        const migration = await migrateControllers(
+          repository,
+          storageStore.getState(),
+          outdatedIds
+        );
+        const entries = sortEntries([...headers, ...migration.entries]);
+        const ids = new Set(entries.map((entry) => entry.controller.id));
         const recentIds = ((await recentsRecord.load()) ?? []).filter((id) => ids.has(id));
-        set({ entries: sortEntries(headers), damagedIds, recentIds, documents });
-        for (const id of documents.keys()) await persistController(id);
+        const damagedIds = [...unreadableIds, ...migration.unreadableIds];
+        set({ entries, documents: migration.unsavedDocuments, damagedIds, newerIds, recentIds });
+      },
+
+      async readDocument(id, extent) {
+        const loaded = get().documents.get(id);
+        if (loaded) return loaded;
+        const stored = await repository.loadDocument(id, extent).catch((error: unknown) => {
+          // A save during the read removes the parts that it replaces.
+          const saved = get().documents.get(id);
+          if (saved) return saved;
+          throw error;
+        });
+        const entry = findEntry(get().entries, id);
+        if (!entry) throw new Error(`no controller has id "${id}"`);
+        return { ...stored, controller: entry.controller };
       },
 
       async loadDocument(id) {
-        const stored = get().documents.get(id) ?? (await repository.loadDocument(id));
+        const stored = await get().readDocument(id);
         // Another caller may have loaded, changed or deleted the controller during the read.
         const loaded = get().documents.get(id);
         if (loaded) return loaded;
@@ -131,16 +166,28 @@ export function createLibraryStore(
         if (!entry) throw new Error(`no controller has id "${id}"`);
         const document = { ...stored, controller: entry.controller };
         set({ documents: new Map(get().documents).set(id, document) });
+        preloadPresets(clock, document.presets);
         return document;
       },
 
       async addDocument(document) {
-        const controllers = listControllers();
-        if (!canAddController(getPlan(), controllers.length)) return 'limitReached';
-        const order = chooseOrder(controllers, document.controller.order);
-        const added = { ...document, controller: { ...document.controller, order } };
-        return commitEntry(createLibraryEntry(added), added);
+        const added = assignOrder(document);
+        return added ? commitEntry(createLibraryEntry(added), added) : 'limitReached';
       },
+
+      importDocument: (document) =>
+        enqueueTask(async () => {
+          const { id } = document.controller;
+          const isIdTaken = get().damagedIds.includes(id) || findEntry(get().entries, id);
+          const added = assignOrder(
+            isIdTaken ? copyDocument(document, createId, clock.getTimestamp()) : document
+          );
+          if (!added) return undefined;
+          const entry = createLibraryEntry(added);
+          await repository.save(entry, added, true);
+          set({ entries: sortEntries([...get().entries, entry]) });
+          return added.controller.id;
+        }),
 
       async duplicateController(id) {
         const copy = copyDocument(await get().loadDocument(id), createId, clock.getTimestamp());
@@ -189,6 +236,7 @@ export function createLibraryStore(
           entries: get().entries.filter((entry) => entry.controller.id !== id),
           documents,
           damagedIds: get().damagedIds.filter((other) => other !== id),
+          newerIds: get().newerIds.filter((other) => other !== id),
           recentIds: get().recentIds.filter((other) => other !== id),
         });
         return saving;

@@ -1,42 +1,57 @@
-import { z } from 'zod';
-
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { migrateLiveState } from '@/core/document/migrations/migrate';
 import type { DeviceModel } from '@/core/runtime/DeviceModel';
-import type { StorageState } from './storageStore';
-
-export const LIVE_STATE_KEY_PREFIX = 'live/';
+import { createSplitFormat } from '@/services/storage/splitFormat';
+import type { StorageState, StoredRecord } from './storageStore';
 
 /** The control values that one controller keeps between launches. */
 export interface LiveStateRecord {
   restoreDevice: (device: DeviceModel) => void;
-  /** Writes nothing when the state of `device` is the one that was last restored or saved. */
+  /** Writes only what differs from the state that was last restored or saved. */
   saveDevice: (device: DeviceModel) => void;
 }
 
+/** The id of the controller whose live values the storage key `key` holds. */
+export function findLiveStateOwner(key: string): string | undefined {
+  return /^live(?:-part)?\/([^/]+)/.exec(key)?.[1];
+}
+
+function openLiveStateRecord(
+  { openFormattedRecord }: StorageState,
+  document: ControllerDocument
+): StoredRecord<unknown> {
+  const { id } = document.controller;
+  const key = `live/${id}`;
+  return openFormattedRecord(key, 'the last control values', (storage) =>
+    createSplitFormat(storage, key, `live-part/${id}/`, (liveState, version) =>
+      migrateLiveState(liveState, version, document)
+    )
+  );
+}
+
+/** Rewrites the live values of `document` in the current format, before it can be edited. */
+export async function migrateLiveStateRecord(
+  storage: StorageState,
+  document: ControllerDocument
+): Promise<void> {
+  const record = openLiveStateRecord(storage, document);
+  const liveState = await record.load();
+  if (liveState !== undefined) await record.save(liveState);
+}
+
 export async function loadLiveStateRecord(
-  { openRecord }: StorageState,
+  storage: StorageState,
   document: ControllerDocument
 ): Promise<LiveStateRecord> {
-  const key = LIVE_STATE_KEY_PREFIX + document.controller.id;
-  const record = openRecord(key, 'the last control values', z.unknown(), (data, version) =>
-    migrateLiveState(data, version, document)
-  );
+  const record = openLiveStateRecord(storage, document);
   const storedState = await record.load();
-  let savedJson: string | undefined;
-
   return {
     restoreDevice(device) {
-      if (storedState === undefined) return;
-      device.restoreLiveState?.(storedState);
-      savedJson = JSON.stringify(storedState);
+      if (storedState !== undefined) device.restoreLiveState?.(storedState);
     },
     saveDevice(device) {
       const liveState = device.getLiveState?.();
-      const json = JSON.stringify(liveState);
-      if (json === savedJson) return;
-      savedJson = json;
-      void record.save(liveState);
+      if (liveState !== undefined) void record.save(liveState);
     },
   };
 }

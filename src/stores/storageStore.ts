@@ -2,15 +2,23 @@ import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getErrorMessage } from '@/core/common/errors';
-import { migrateRecord } from '@/core/document/migrations/migrate';
 import type { AppServices } from '@/services/AppServices';
-import { parseEnvelope, serializeRecord } from '@/services/storage/storedJson';
+import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import { createSingleValueFormat, type RecordFormat } from '@/services/storage/recordFormat';
+import {
+  NewerRecordError,
+  parseEnvelope,
+  UnreadableRecordError,
+} from '@/services/storage/storedJson';
 
-/** One small JSON value, such as the settings. Documents use DocumentRepository instead. */
+/** One JSON value, such as the settings. Documents use DocumentRepository instead. */
 export interface StoredRecord<TData> {
-  /** Resolves to undefined when the record is absent or damaged. Rejects when storage fails. */
+  /** Resolves to undefined when the record is absent or unreadable. Rejects when storage fails. */
   load: () => Promise<TData | undefined>;
-  /** Never rejects: a failure is shown to the user with Retry, and resolves to false. */
+  /**
+   * Never rejects: a failure is shown to the user with Retry, and resolves to false. It also
+   * resolves to false, and writes nothing, when a newer version of the app wrote the record.
+   */
   save: (data: TData) => Promise<boolean>;
 }
 
@@ -19,21 +27,27 @@ export interface StorageState {
   writeFailure: string | undefined;
   /** What could not be read, in the user's words, such as "settings". */
   damagedRecordNames: string[];
+  /** What a newer version of the app wrote, in the user's words. */
+  newerRecordNames: string[];
   /**
    * Runs `write` after every earlier write. A failure is kept under `key` until a retry or a
    * later write with that key succeeds, so `write` must store the whole latest state.
    */
   enqueueWrite: (key: string, write: () => Promise<void>) => Promise<boolean>;
+  /** Runs `task` after every earlier write. Its failure goes to the caller and is not retried. */
+  enqueueTask: <TResult>(task: () => Promise<TResult>) => Promise<TResult>;
   retryWrites: () => Promise<void>;
-  /** `name` tells the user what was damaged. */
-  openRecord: <TData>(
+  /** Opens a small record. `name` tells the user what could not be read. */
+  openRecord: <TData>(key: string, name: string, schema: z.ZodType<TData>) => StoredRecord<TData>;
+  openFormattedRecord: <TData>(
     key: string,
     name: string,
-    schema: z.ZodType<TData>,
-    migrate?: typeof migrateRecord
+    createFormat: (storage: KeyValueStorage) => RecordFormat<TData>
   ) => StoredRecord<TData>;
   reportDamage: (name: string) => void;
   dismissDamage: () => void;
+  reportNewerData: (name: string) => void;
+  dismissNewerData: () => void;
 }
 
 interface FailedWrite {
@@ -51,7 +65,7 @@ export function createStorageStore({
 
   function enqueueTask<TResult>(task: () => Promise<TResult>): Promise<TResult> {
     const result = queue.then(task);
-    queue = result;
+    queue = result.catch(() => undefined);
     return result;
   }
 
@@ -70,7 +84,9 @@ export function createStorageStore({
   const store = createStore<StorageState>((set, get) => ({
     writeFailure: undefined,
     damagedRecordNames: [],
+    newerRecordNames: [],
 
+    enqueueTask,
     enqueueWrite: (key, write) => enqueueTask(() => runWrite(key, write)),
 
     // One task in the queue, so that an outdated write never runs after the one that replaces it.
@@ -79,36 +95,51 @@ export function createStorageStore({
         for (const [key, { write }] of [...failedWrites]) await runWrite(key, write);
       }),
 
-    openRecord(key, name, schema, migrate = migrateRecord) {
+    openRecord: (key, name, schema) =>
+      get().openFormattedRecord(key, name, () => createSingleValueFormat(storage, key, schema)),
+
+    openFormattedRecord(key, name, createFormat) {
+      const format = createFormat(storage);
       let damagedText: string | undefined;
+      let isNewer = false;
       return {
         async load() {
           const [text] = await storage.readValues([key]);
           if (text === undefined) return undefined;
           try {
-            const { schemaVersion, data } = parseEnvelope(key, text);
-            return schema.parse(migrate(data, schemaVersion, key));
-          } catch {
-            damagedText = text;
-            get().reportDamage(name);
+            return await format.read(parseEnvelope(key, text));
+          } catch (error) {
+            if (!(error instanceof UnreadableRecordError)) throw error;
+            isNewer = error instanceof NewerRecordError;
+            if (isNewer) {
+              get().reportNewerData(name);
+            } else {
+              damagedText = text;
+              get().reportDamage(name);
+            }
             return undefined;
           }
         },
-        save: (data) =>
-          get().enqueueWrite(key, async () => {
-            // Unreadable data is moved aside, never overwritten.
+        async save(data) {
+          if (isNewer) return false;
+          return get().enqueueWrite(key, async () => {
+            // Damaged data is moved aside, never overwritten.
             if (damagedText !== undefined) {
               await storage.writeValue(`damaged/${key}/${createId()}`, damagedText);
               damagedText = undefined;
             }
-            await storage.writeValue(key, serializeRecord(data, schema));
-          }),
+            await format.write(data);
+          });
+        },
       };
     },
 
     reportDamage: (name) =>
       set({ damagedRecordNames: [...new Set([...get().damagedRecordNames, name])] }),
     dismissDamage: () => set({ damagedRecordNames: [] }),
+    reportNewerData: (name) =>
+      set({ newerRecordNames: [...new Set([...get().newerRecordNames, name])] }),
+    dismissNewerData: () => set({ newerRecordNames: [] }),
   }));
 
   // The system may end the app in the background, and the user may have freed space meanwhile.

@@ -18,6 +18,7 @@ import { convertFile } from '../convertFile';
 import { createExpressionMap } from '../importFixtures';
 import { flushPromises } from '../manualClock';
 import { restartApp, startStores, type TestApp } from '../testStores';
+import { createReleasedApp, startReleasedApp } from './releasedApp';
 
 const BACKUP = parseControllerFile(
   readFileSync('src/core/document/file/__tests__/fixtures/version-1.faderloom.json')
@@ -241,6 +242,20 @@ test.each(Object.entries(OPERATIONS))(
     expect([...outcomes]).toEqual(['old', 'new']);
   }
 );
+
+test('interrupting the migration from version 1 at each write loses nothing', async () => {
+  const expected = await describeUserData(await startReleasedApp());
+  let writeCount = 0;
+  for (let isComplete = false; !isComplete; writeCount++) {
+    const app = await createReleasedApp();
+    app.services.storage.remainingWriteCount = writeCount;
+    await app.stores.startup.getState().start();
+    isComplete = app.services.storage.remainingWriteCount > 0;
+    expect(await describeUserData(app)).toEqual(expected);
+    expect(await describeUserData(await restartApp(app))).toEqual(expected);
+  }
+  expect(writeCount).toBeGreaterThan(10);
+});
 
 test('interrupting the restore of a backup leaves each of its controllers whole or absent', async () => {
   const documentCounts = new Set<number>();

@@ -18,7 +18,7 @@ export function ControllerThumbnail({ controller }: { controller: Controller }):
     async (signal) => {
       const { images, clock } = services;
       async function drawThumbnail(): Promise<string> {
-        const document = await stores.library.getState().loadDocument(id);
+        const document = await stores.library.getState().readDocument(id, 'preview');
         const preview = createDocumentPreview(
           document,
           stores.settings.getState().settings.middleC

@@ -20,24 +20,27 @@ export function DamagedControllerCard({
   width,
 }: DamagedControllerCardProps): ReactElement {
   const deleteController = useAppStore('library', (state) => state.deleteController);
+  const isNewer = useAppStore('library', ({ newerIds }) => newerIds.includes(controllerId));
   const navigation = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <OutlinedCard style={[styles.card, { width }]}>
-      <IconTile icon="file-alert-outline" hue={palette.statusWaiting} />
+      <IconTile icon={isNewer ? 'update' : 'file-alert-outline'} hue={palette.statusWaiting} />
       <AppText variant="button" style={styles.text}>
-        Can’t be read
+        {isNewer ? 'Update the app' : 'Can’t be read'}
       </AppText>
       <AppText variant="label" color={palette.textSecondary} style={styles.text}>
-        It is damaged, or it needs an app update.
+        {isNewer ? 'A newer version saved this controller.' : 'This controller is damaged.'}
       </AppText>
       <View style={styles.actions}>
-        <ActionButton
-          label="Restore"
-          aria-label="Restore from backup"
-          variant="text"
-          onPress={() => navigation.navigate('Import')}
-        />
+        {!isNewer && (
+          <ActionButton
+            label="Restore"
+            aria-label="Restore from backup"
+            variant="text"
+            onPress={() => navigation.navigate('Import')}
+          />
+        )}
         <ActionButton
           label="Delete"
           aria-label="Delete unreadable controller"
@@ -48,7 +51,7 @@ export function DamagedControllerCard({
       <ConfirmDialog
         isVisible={isConfirming}
         title="Delete the unreadable controller?"
-        message="A later version of Faderloom might be able to open it. Deleting can’t be undone."
+        message={`${isNewer ? 'It opens again after you update Faderloom.' : 'A later version of Faderloom might be able to open it.'} Deleting can’t be undone.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={() => void deleteController(controllerId)}

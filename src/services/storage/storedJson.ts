@@ -1,39 +1,44 @@
 import { z } from 'zod';
 
-import { truncateText } from '@/core/document/controllerNames';
 import { FORMAT_VERSION } from '@/core/document/migrations/migrate';
-import type { KeyValueStorage } from './KeyValueStorage';
 
-/** Android cannot read back a value of about 2 MB. A UTF-16 unit takes at most 3 bytes. */
-const MAX_CHUNK_LENGTH = 480_000;
-
-const envelopeSchema = z.object({ schemaVersion: z.int().min(1), data: z.unknown().optional() });
+const envelopeSchema = z.looseObject({
+  schemaVersion: z.int().min(1),
+  data: z.unknown().optional(),
+});
 
 export type Envelope = z.infer<typeof envelopeSchema>;
 
+/** A stored value that this version of the app cannot read. */
+export class UnreadableRecordError extends Error {}
+
 /** A stored value that is missing or malformed. */
-export class DamagedRecordError extends Error {}
+export class DamagedRecordError extends UnreadableRecordError {}
 
 /** A stored value that a newer version of the app wrote. It must stay as it is. */
-export class NewerRecordError extends Error {}
+export class NewerRecordError extends UnreadableRecordError {}
 
 /** Throws when `data` does not match `schema`, because such a record could never be read back. */
-export function serializeRecord<TData>(data: TData, schema: z.ZodType<TData>): string {
+export function assertStorable(data: unknown, schema: z.ZodType): void {
   const { error } = schema.safeParse(data);
   if (error) throw new Error(z.prettifyError(error));
-  return JSON.stringify({ schemaVersion: FORMAT_VERSION, data });
 }
 
-/** Runs `read`, and reports whatever it throws as damage to the record `key`. */
+export function serializeEnvelope(data: unknown, otherFields?: object): string {
+  return JSON.stringify({ schemaVersion: FORMAT_VERSION, ...otherFields, data });
+}
+
+/** Runs `read`, and reports any error of its own as damage to the record `key`. */
 export function readOrThrowDamage<TData>(key: string, read: () => TData): TData {
   try {
     return read();
   } catch (cause) {
+    if (cause instanceof UnreadableRecordError) throw cause;
     throw new DamagedRecordError(`record "${key}" does not match its schema`, { cause });
   }
 }
 
-/** The data is neither migrated nor validated. Throws DamagedRecordError or NewerRecordError. */
+/** The data is neither migrated nor validated. Throws UnreadableRecordError. */
 export function parseEnvelope(key: string, text: string): Envelope {
   const envelope = readOrThrowDamage(key, () => envelopeSchema.parse(JSON.parse(text)));
   if (envelope.schemaVersion > FORMAT_VERSION) {
@@ -42,34 +47,12 @@ export function parseEnvelope(key: string, text: string): Envelope {
   return envelope;
 }
 
-function splitIntoChunks(text: string): string[] {
-  const chunks: string[] = [];
-  for (let start = 0; start < text.length;) {
-    const chunk = truncateText(text.slice(start), MAX_CHUNK_LENGTH);
-    chunks.push(chunk);
-    start += chunk.length;
-  }
-  return chunks;
-}
-
-/** Writes `text` under new keys from `createKey`, and returns those keys. */
-export async function writeChunks(
-  storage: KeyValueStorage,
-  createKey: () => string,
-  text: string
-): Promise<string[]> {
-  const keys: string[] = [];
-  for (const chunk of splitIntoChunks(text)) {
-    const key = createKey();
-    await storage.writeValue(key, chunk);
-    keys.push(key);
-  }
-  return keys;
-}
-
-export async function readChunks(
-  storage: KeyValueStorage,
-  keys: readonly string[]
-): Promise<string> {
-  return (await storage.readValues(keys)).join('');
+/** Validates `data` and returns it unchanged, so the fields that `schema` lacks are kept. */
+export function checkStoredData<TData>(
+  key: string,
+  data: unknown,
+  schema: z.ZodType<TData>
+): TData {
+  readOrThrowDamage(key, () => schema.parse(data));
+  return data as TData;
 }
