@@ -18,7 +18,10 @@ export async function createDevRoot(): Promise<ComponentType> {
     options,
     options.storage === 'memory' ? {} : { storage: deviceStorage }
   );
-  AppState.addEventListener('change', (state) => services.windows.setAppActive(state === 'active'));
+  AppState.addEventListener('change', (state) => {
+    services.windows.setAppFocused(state === 'active');
+    services.windows.setAppActive(state !== 'background');
+  });
   const initialState = await seedLibrary(services, options);
   Object.assign(globalThis, { devHarness: { ...services, stores: getAppStores(services) } });
   return function DevRoot() {

@@ -6,7 +6,10 @@ export interface FakeWindows extends WindowService {
   openedControllerIds: string[];
   /** The number of unreleased `deferSystemGestures` calls. */
   gestureDeferralCount: number;
+  /** False sends the app to the background. */
   setAppActive: (isActive: boolean) => void;
+  /** False covers the app with a system overlay. */
+  setAppFocused: (isFocused: boolean) => void;
   setWindowActive: (windowId: string, isActive: boolean) => void;
   /** Gives `url` to a window, as the system does. It waits until that window watches. */
   deliverLink: (url: string, windowId?: string) => void;
@@ -18,6 +21,7 @@ export function createFakeWindows(): FakeWindows {
   const inactiveWindowIds = new Set<string>();
   const pendingLinks = new Set<{ url: string; windowId: string }>();
   let isAppActive = true;
+  let isAppFocused = true;
 
   const windows: FakeWindows = {
     supportsMultipleWindows: true,
@@ -25,6 +29,7 @@ export function createFakeWindows(): FakeWindows {
     gestureDeferralCount: 0,
     isAppActive: () => isAppActive,
     isWindowActive: (windowId) => isAppActive && !inactiveWindowIds.has(windowId),
+    isWindowFocused: (windowId) => isAppFocused && windows.isWindowActive(windowId),
     onActiveChange: changes.subscribe,
     openInNewWindow: (controllerId) => void windows.openedControllerIds.push(controllerId),
     deferSystemGestures() {
@@ -48,6 +53,10 @@ export function createFakeWindows(): FakeWindows {
     },
     setAppActive(isActive) {
       isAppActive = isActive;
+      changes.emit();
+    },
+    setAppFocused(isFocused) {
+      isAppFocused = isFocused;
       changes.emit();
     },
     setWindowActive(windowId, isActive) {

@@ -11,6 +11,16 @@ const { generateNativeProject, readAutolinking } = require('./generateNativeProj
 
 const { getMainActivityOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
+const PERMISSION_ELEMENTS = ['uses-permission', 'uses-permission-sdk-23'];
+/** The location entries of RxAndroidBle. Maven libraries are not in node_modules. */
+const MAVEN_MANIFEST = {
+  manifest: {
+    'uses-permission-sdk-23': ['COARSE', 'FINE'].map((accuracy) => ({
+      $: { 'android:name': `android.permission.ACCESS_${accuracy}_LOCATION` },
+    })),
+  },
+};
+
 const androidRoot = path.join(generateNativeProject('android'), 'android');
 const linkedModules = readAutolinking('resolve', 'android').modules;
 
@@ -33,7 +43,7 @@ function findLibraryManifest(sourceDirectory) {
     .find(existsSync);
 }
 
-/** Merges the app's and the npm libraries' permissions as Gradle does. Maven's are not visible. */
+/** Merges the app's and the libraries' permissions as Gradle does. */
 async function listMergedPermissions() {
   const libraries = Object.values(readAutolinking('react-native-config', 'android').dependencies);
   const sourceDirectories = [
@@ -45,15 +55,20 @@ async function listMergedPermissions() {
     readAppManifest(),
     ...manifestPaths.map((manifestPath) => XML.readXMLAsync({ path: manifestPath })),
   ]);
-  const entries = manifests
-    .flatMap(({ manifest }) => [manifest['uses-permission'], manifest['uses-permission-sdk-23']])
-    .flatMap((elements) => elements ?? [])
-    .map((element) => element.$);
-  const removedNames = entries
+  const entries = [...manifests, MAVEN_MANIFEST].flatMap(({ manifest }) =>
+    PERMISSION_ELEMENTS.flatMap((elementName) =>
+      (manifest[elementName] ?? []).map(({ $ }) => ({
+        ...$,
+        // The manifest merger matches on the element's type as well as on its name.
+        key: `${elementName} ${$['android:name']}`,
+      }))
+    )
+  );
+  const removedKeys = entries
     .filter((entry) => entry['tools:node'] === 'remove')
-    .map((entry) => entry['android:name']);
+    .map(({ key }) => key);
   const descriptions = entries
-    .filter((entry) => !removedNames.includes(entry['android:name']))
+    .filter(({ key }) => !removedKeys.includes(key))
     .map((entry) => {
       const maxSdkVersion = entry['android:maxSdkVersion'];
       const name = entry['android:name'].replace('android.permission.', '');
@@ -146,6 +161,25 @@ test('resizes in split screen without restarting the activity', async () => {
   for (const change of ['orientation', 'screenLayout', 'screenSize', 'smallestScreenSize']) {
     assert.ok(handledChanges.includes(change), `configChanges lacks ${change}`);
   }
+});
+
+test('does not restart the activity when a keyboard or pedal connects', async () => {
+  const handledChanges = (await readMainActivity()).$['android:configChanges'].split('|');
+  const changes = ['keyboard', 'keyboardHidden', 'navigation', 'density'];
+  assert.deepEqual(
+    changes.filter((change) => !handledChanges.includes(change)),
+    []
+  );
+});
+
+test('publishes a MIDI device with one port in each direction', async () => {
+  const { sourceDir } = findLinkedProject('midi-transport');
+  const { manifest } = await readAndroidManifestAsync(findLibraryManifest(sourceDir));
+  const [metadata] = manifest.application[0].service[0]['meta-data'];
+  const { devices } = await XML.readXMLAsync({
+    path: path.join(sourceDir, 'src/main/res', `${metadata.$['android:resource'].slice(1)}.xml`),
+  });
+  assert.deepEqual(Object.keys(devices.device[0]), ['$', 'input-port', 'output-port']);
 });
 
 test('resizes for the keyboard', async () => {

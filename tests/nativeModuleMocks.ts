@@ -2,6 +2,7 @@ import type { AppIntegrationEvents } from '@modules/app-integration/AppIntegrati
 import type {
   MidiTransportEvents,
   NativeEndpoint,
+  NativePacket,
 } from '@modules/midi-transport/MidiTransportModule';
 
 function createEventEmitter<TEvents extends Record<keyof TEvents, (event: never) => void>>() {
@@ -24,8 +25,15 @@ const createAsyncMock = () => jest.fn().mockResolvedValue(undefined);
 
 /** These mocks test our side of the contract. They say nothing about the Swift and Kotlin. */
 export function createMidiTransportMock() {
+  const emitter = createEventEmitter<MidiTransportEvents>();
+  const packets: NativePacket[] = [];
   return {
-    ...createEventEmitter<MidiTransportEvents>(),
+    ...emitter,
+    deliverPacket(packet: Pick<NativePacket, 'source' | 'bytes'> & Partial<NativePacket>) {
+      packets.push({ host: '', port: 0, ...packet });
+      emitter.emit('onPacketsPending');
+    },
+    takePackets: jest.fn((maxCount: number) => packets.splice(0, maxCount)),
     startMidi: createAsyncMock(),
     listEndpoints: jest.fn((): NativeEndpoint[] => []),
     openEndpoint: createAsyncMock(),
@@ -33,6 +41,7 @@ export function createMidiTransportMock() {
     sendMidi: jest.fn(),
     openSocket: jest.fn((_socketId: number, port: number) => Promise.resolve(port || 50_000)),
     sendDatagram: jest.fn(),
+    bindSocket: jest.fn(),
     closeSocket: jest.fn(),
     resolveHost: jest.fn().mockResolvedValue([]),
     listInterfaces: jest.fn().mockResolvedValue([]),
@@ -51,10 +60,30 @@ export function createMidiTransportMock() {
   };
 }
 
+/** Makes `native` list an endpoint for each peripheral that is handed to it, as the system does. */
+export function listAttachedPeripherals(
+  native: ReturnType<typeof createMidiTransportMock>,
+  name: string
+) {
+  const endpoint = {
+    direction: 'input',
+    portIndex: 0,
+    name,
+    portName: '',
+    driver: 'bluetooth',
+  } as const;
+  native.attachBluetoothDevice.mockImplementation(async (key: string) => {
+    native.listEndpoints.mockReturnValue([
+      { ...endpoint, handle: key, deviceKey: key, attachmentKey: key },
+    ]);
+    native.emit('onMidiEndpointsChanged');
+  });
+}
+
 export function createAppIntegrationMock() {
   return {
     ...createEventEmitter<AppIntegrationEvents>(),
-    listActiveWindowIds: jest.fn(() => ['main']),
+    listActiveWindows: jest.fn(() => [{ windowId: 'main', isFocused: true }]),
     takeLinks: jest.fn((_windowId: string): string[] => []),
     openWindow: createAsyncMock(),
     setSystemGesturesDeferred: createAsyncMock(),

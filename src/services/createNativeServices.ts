@@ -11,6 +11,7 @@ import type { AppServices } from './AppServices';
 import { createStoreBilling } from './billing/createStoreBilling';
 import { createBluetoothPermission } from './bluetooth/bluetoothPermission';
 import { createNativeBluetooth } from './bluetooth/createNativeBluetooth';
+import { createPacketReceiver } from './createPacketReceiver';
 import { createNativeDevice } from './device/createNativeDevice';
 import { createDeviceFiles } from './files/createDeviceFiles';
 import { createDeviceImages } from './files/createDeviceImages';
@@ -25,6 +26,7 @@ import { createNativeWindows } from './windows/createNativeWindows';
 /** The real services. Creating them opens no socket and shows no permission prompt. */
 export function createNativeServices(): AppServices {
   const transport = requireMidiTransport();
+  const packets = createPacketReceiver(transport);
   const integration = requireAppIntegration();
   // The development client has one root view, which a second window would take from the first.
   const supportsMultipleWindows = Platform.OS === 'ios' && Platform.isPad && !__DEV__;
@@ -34,10 +36,20 @@ export function createNativeServices(): AppServices {
     createId: randomUUID,
     storage: deviceStorage,
     midi: createPortHub([
-      createSystemPorts(transport, windows),
-      createPeripheralPort(transport, systemClock),
+      createSystemPorts({
+        native: transport,
+        packets,
+        windows,
+        hasExclusiveOutputs: Platform.OS === 'android',
+      }),
+      createPeripheralPort(transport, packets, systemClock),
     ]),
-    network: createNativeNetwork(transport, systemClock, Constants.deviceName ?? 'Faderloom'),
+    network: createNativeNetwork(
+      transport,
+      packets,
+      systemClock,
+      Constants.deviceName ?? 'Faderloom'
+    ),
     bluetooth: createNativeBluetooth({
       native: transport,
       clock: systemClock,

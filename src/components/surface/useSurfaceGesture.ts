@@ -12,9 +12,10 @@ import { type TouchHandler, useTouchForwarder } from './useTouchForwarder';
 
 export const SURFACE_TEST_ID = 'surface';
 
-/** Routes touches to the scene's controls. Leaving the screen or the app cancels them all. */
+/** Routes touches to the scene's controls. Leaving the screen or losing focus cancels them. */
 export function useSurfaceGesture(scene: SurfaceScene<unknown>, viewport: Viewport): ManualGesture {
-  const { clock } = useAppContext().services;
+  const { services, windowId } = useAppContext();
+  const { clock, windows } = services;
   const playHaptic = useHaptics();
   const router = useMemo(
     () =>
@@ -27,13 +28,19 @@ export function useSurfaceGesture(scene: SurfaceScene<unknown>, viewport: Viewpo
   useLayoutEffect(() => router.setScene(scene, clock.getTimeMs()), [router, scene, clock]);
   useLayoutEffect(() => router.setViewport(viewport), [router, viewport]);
   useActiveEffect(
-    useCallback(
-      () => () => {
+    useCallback(() => {
+      function cancelTouches(): void {
         router.cancelAll(clock.getTimeMs());
         getTouchActivity(clock).reset();
-      },
-      [router, clock]
-    )
+      }
+      const unsubscribe = windows.onActiveChange(() => {
+        if (!windows.isWindowFocused(windowId)) cancelTouches();
+      });
+      return () => {
+        unsubscribe();
+        cancelTouches();
+      };
+    }, [router, clock, windows, windowId])
   );
 
   const handleTouches = useCallback<TouchHandler>(

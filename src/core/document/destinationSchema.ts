@@ -17,7 +17,7 @@ const MAX_SUBSCRIPTION_MESSAGE_COUNT = 16;
 export const DEFAULT_REPEAT_INTERVAL_SECONDS = 9;
 
 const portTextSchema = createTextSchema(512).optional();
-const portKindSchema = z.enum(['wired', 'network', 'bluetooth', 'osc']).optional();
+const portKindSchema = z.enum(['wired', 'network', 'bluetooth', 'app', 'osc']).optional();
 
 const identityShape = {
   id: idSchema,

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/core/common/listeners';
 
-export type PortKind = 'wired' | 'network' | 'bluetooth' | 'osc';
+export type PortKind = 'wired' | 'network' | 'bluetooth' | 'app' | 'osc';
 
 export interface PortInfo {
   /** Unique across all providers, and stable across launches where the system allows. */
@@ -11,6 +11,8 @@ export interface PortInfo {
   hasInput: boolean;
   /** The app can send to this port. */
   hasOutput: boolean;
+  /** Another app holds its output. */
+  isBusy?: boolean;
 }
 
 /** The port that a controller was set to. It is found again by `name` when its `id` changes. */

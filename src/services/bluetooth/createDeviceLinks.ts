@@ -1,4 +1,4 @@
-import type { BleManager, ConnectionOptions, Subscription } from 'react-native-ble-plx';
+import type { BleManager, Subscription } from 'react-native-ble-plx';
 
 import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
 import {
@@ -6,8 +6,11 @@ import {
   BLE_MIDI_SERVICE_UUID,
 } from '@/core/protocols/bleMidi/blePackets';
 import type { CancelTimer, Clock } from '@/core/common/clock';
+import { listBluetoothEndpoints, waitForEndpoint } from './bluetoothEndpoints';
 import type { BluetoothService, NearbyDevice } from './BluetoothService';
 
+/** react-native-ble-plx's ConnectionPriority.High, the shortest interval. Only Android reads it. */
+const HIGH_CONNECTION_PRIORITY = 1;
 const CONNECT_TIMEOUT_MS = 15_000;
 export const RECONNECT_DELAY_MS = 2_000;
 
@@ -16,6 +19,8 @@ interface DeviceLink {
   /** Undefined for a restored device until the radio is first on. */
   disconnection?: Subscription;
   cancelReconnect?: CancelTimer;
+  /** Identifies its MIDI endpoints while it is attached. */
+  attachmentKey?: string;
 }
 
 export interface DeviceLinksOptions {
@@ -41,9 +46,10 @@ export function createDeviceLinks(options: DeviceLinksOptions): DeviceLinks {
   const { native, clock, getManager, isRadioOn, onChange } = options;
   const links = new Map<string, DeviceLink>();
 
-  async function attachDevice(deviceId: string, connection: ConnectionOptions): Promise<void> {
+  /** Hands a connected peripheral to the system. Resolves to the attachment key of its port. */
+  async function attachDevice({ id: deviceId, name }: NearbyDevice): Promise<string> {
     const manager = getManager();
-    await manager.connectToDevice(deviceId, connection);
+    const earlierKeys = listBluetoothEndpoints(native).map(({ attachmentKey }) => attachmentKey);
     // Core MIDI takes over only a peripheral whose MIDI characteristic has been discovered.
     await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
     const characteristics = await manager.characteristicsForDevice(deviceId, BLE_MIDI_SERVICE_UUID);
@@ -51,6 +57,34 @@ export function createDeviceLinks(options: DeviceLinksOptions): DeviceLinks {
       throw new Error(`deviceId "${deviceId}" has no MIDI characteristic`);
     }
     await native.attachBluetoothDevice(deviceId);
+    // An endpoint does not name its peripheral, and the system may have attached it earlier.
+    const { attachmentKey } = await waitForEndpoint(
+      native,
+      clock,
+      (endpoint) => endpoint.name.startsWith(name) || !earlierKeys.includes(endpoint.attachmentKey)
+    );
+    // The port works at the default interval too.
+    manager
+      .requestConnectionPriorityForDevice(deviceId, HIGH_CONNECTION_PRIORITY)
+      .catch(() => undefined);
+    return attachmentKey;
+  }
+
+  async function reconnectDevice(link: DeviceLink): Promise<void> {
+    // Without a timeout the system waits until the device is in range.
+    await getManager().connectToDevice(link.device.id, { autoConnect: true });
+    try {
+      link.attachmentKey = await attachDevice(link.device);
+    } catch {
+      restartLink(link);
+    }
+  }
+
+  /** Ends a connection that has no port, and connects again. */
+  function restartLink({ device }: DeviceLink): void {
+    void native.detachBluetoothDevice(device.id);
+    cancelConnection(device.id);
+    scheduleReconnect(device.id);
   }
 
   function watchDisconnection(deviceId: string): Subscription {
@@ -62,10 +96,10 @@ export function createDeviceLinks(options: DeviceLinksOptions): DeviceLinks {
     const link = links.get(deviceId);
     if (!link) return;
     link.disconnection ??= watchDisconnection(deviceId);
+    link.attachmentKey = undefined;
     link.cancelReconnect?.();
     link.cancelReconnect = clock.startTimer(() => {
-      // Without a timeout the system waits until the device is in range.
-      if (isRadioOn()) attachDevice(deviceId, { autoConnect: true }).catch(() => undefined);
+      if (isRadioOn()) reconnectDevice(link).catch(() => undefined);
     }, RECONNECT_DELAY_MS);
   }
 
@@ -76,15 +110,27 @@ export function createDeviceLinks(options: DeviceLinksOptions): DeviceLinks {
       .catch(() => undefined);
   }
 
+  native.addListener('onMidiEndpointsChanged', () => {
+    const keys = listBluetoothEndpoints(native).map(({ attachmentKey }) => attachmentKey);
+    for (const link of links.values()) {
+      if (link.attachmentKey !== undefined && !keys.includes(link.attachmentKey)) restartLink(link);
+    }
+  });
+
   return {
     async connect(device) {
       try {
-        await attachDevice(device.id, { timeout: CONNECT_TIMEOUT_MS });
+        await getManager().connectToDevice(device.id, { timeout: CONNECT_TIMEOUT_MS });
+        const attachmentKey = await attachDevice(device);
+        links.set(device.id, {
+          device,
+          attachmentKey,
+          disconnection: watchDisconnection(device.id),
+        });
       } catch (error) {
         cancelConnection(device.id);
         throw error;
       }
-      links.set(device.id, { device, disconnection: watchDisconnection(device.id) });
       onChange();
     },
     addDevices(devices) {

@@ -13,6 +13,8 @@ import { createDeviceLinks } from './createDeviceLinks';
 
 /** react-native-ble-plx's BleErrorCode.LocationServicesDisabled. */
 const LOCATION_OFF_CODE = 601;
+/** Its ScanMode.LowLatency. Only Android reads it. */
+const LOW_LATENCY_SCAN_MODE = 2;
 
 /** The state is `Unknown` until the system has answered, and while its prompt is shown. */
 const AVAILABILITIES: Record<`${State}`, BluetoothAvailability | undefined> = {
@@ -112,15 +114,19 @@ export function createNativeBluetooth(options: NativeBluetoothOptions): Bluetoot
 
     startScan(listener) {
       getManager()
-        .startDeviceScan([BLE_MIDI_SERVICE_UUID], null, (error, device) => {
-          if (error) {
-            const isLocationOff = Number(error.errorCode) === LOCATION_OFF_CODE;
-            listener.onError(isLocationOff ? 'locationOff' : 'failed');
-          } else if (device) {
-            const name = device.localName ?? device.name ?? 'Unnamed MIDI device';
-            listener.onDevice({ id: device.id, name, rssi: device.rssi ?? undefined });
+        .startDeviceScan(
+          [BLE_MIDI_SERVICE_UUID],
+          { scanMode: LOW_LATENCY_SCAN_MODE },
+          (error, device) => {
+            if (error) {
+              const isLocationOff = Number(error.errorCode) === LOCATION_OFF_CODE;
+              listener.onError(isLocationOff ? 'locationOff' : 'failed');
+            } else if (device) {
+              const name = device.localName ?? device.name ?? 'Unnamed MIDI device';
+              listener.onDevice({ id: device.id, name, rssi: device.rssi ?? undefined });
+            }
           }
-        })
+        )
         .catch(() => listener.onError('failed'));
       return () => void getManager().stopDeviceScan();
     },

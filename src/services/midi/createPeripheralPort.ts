@@ -7,12 +7,17 @@ import { decodeBlePacket, getPacketSize } from '@/core/protocols/bleMidi/blePack
 import type { Clock } from '@/core/common/clock';
 import { createListeners } from '@/core/common/listeners';
 import type { PortProvider } from '@/core/runtime/ports';
+import type { PacketReceiver } from '../createPacketReceiver';
 
 /** One id for any computer, because Bluetooth addresses change for privacy. */
 const PERIPHERAL_PORT_ID = 'bluetooth-peripheral';
 
 /** The port of the computer that is connected to the app's GATT server. Only Android has one. */
-export function createPeripheralPort(native: MidiTransportModule, clock: Clock): PortProvider {
+export function createPeripheralPort(
+  native: MidiTransportModule,
+  packets: PacketReceiver,
+  clock: Clock
+): PortProvider {
   const changes = createListeners();
   let status: PeripheralStatus | undefined;
   // It outlives an open output, whose last messages are the Note Offs of a port change.
@@ -36,10 +41,10 @@ export function createPeripheralPort(native: MidiTransportModule, clock: Clock):
     },
     onPortsChanged: changes.subscribe,
     openInput(_portId, onBytes) {
-      const subscription = native.addListener('onPeripheralPacket', ({ bytes }) =>
+      const close = packets.receivePackets('peripheral', ({ bytes }) =>
         onBytes(decodeBlePacket(bytes))
       );
-      return Promise.resolve({ close: () => subscription.remove() });
+      return Promise.resolve({ close });
     },
     openOutput: () => Promise.resolve({ send: sender.send, close: () => undefined }),
   };

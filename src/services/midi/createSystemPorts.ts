@@ -1,11 +1,22 @@
 import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
 import { createListeners } from '@/core/common/listeners';
-import type { PortProvider } from '@/core/runtime/ports';
+import type { OpenInput, PortProvider } from '@/core/runtime/ports';
+import type { PacketReceiver } from '../createPacketReceiver';
 import type { WindowService } from '../windows/WindowService';
+import { createSystemOutput, type SystemOutput } from './createSystemOutput';
 import { listSystemPorts, type SystemPort } from './systemPortList';
 
-/** The size of one Core MIDI packet. Longer SysEx is sent as consecutive chunks. */
-const MAX_CHUNK_BYTES = 256;
+export interface SystemPortOptions {
+  native: MidiTransportModule;
+  packets: PacketReceiver;
+  windows: Pick<WindowService, 'isAppActive' | 'onActiveChange'>;
+  /** Only one app can send to a port, as on Android. */
+  hasExclusiveOutputs: boolean;
+}
+
+function isBusyError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_ENDPOINT_BUSY';
+}
 
 function isSamePort(first: SystemPort, second: SystemPort): boolean {
   return (
@@ -16,12 +27,16 @@ function isSamePort(first: SystemPort, second: SystemPort): boolean {
 }
 
 /** The ports of Core MIDI or android.media.midi. */
-export function createSystemPorts(
-  native: MidiTransportModule,
-  windows: Pick<WindowService, 'isAppActive' | 'onActiveChange'>
-): PortProvider {
+export function createSystemPorts({
+  native,
+  packets,
+  windows,
+  hasExclusiveOutputs,
+}: SystemPortOptions): PortProvider {
   const changes = createListeners();
-  const receivers = new Map<string, (bytes: Uint8Array) => void>();
+  const inputs = new Map<string, OpenInput>();
+  const outputs = new Map<string, SystemOutput>();
+  const busyPortIds = new Set<string>();
   let ports: SystemPort[] = [];
   let status: 'stopped' | 'starting' | 'started' = 'stopped';
 
@@ -52,53 +67,86 @@ export function createSystemPorts(
     }
   }
 
-  async function openHandle(
-    portId: string,
-    direction: 'inputHandle' | 'outputHandle'
-  ): Promise<string> {
+  function getHandle(portId: string, direction: 'inputHandle' | 'outputHandle'): string {
     const handle = ports.find((port) => port.info.id === portId)?.[direction];
     if (handle === undefined) throw new Error(`portId "${portId}" has no ${direction}`);
-    await native.openEndpoint(handle);
     return handle;
   }
 
-  native.addListener('onMidiBytes', ({ handle, bytes }) => receivers.get(handle)?.(bytes));
+  function setBusy(portId: string, isBusy: boolean): void {
+    if (busyPortIds.has(portId) === isBusy) return;
+    if (isBusy) busyPortIds.add(portId);
+    else busyPortIds.delete(portId);
+    changes.emit();
+  }
+
+  async function suspendOutputs(): Promise<void> {
+    // The other listeners of this change send their releases first.
+    await Promise.resolve();
+    if (!windows.isAppActive()) for (const output of outputs.values()) output.suspend();
+  }
+
+  function resumeOutputs(): void {
+    for (const [portId, output] of outputs) {
+      output.resume().catch(() => {
+        // Listing the port as absent makes its users open it again, and learn why that fails.
+        setPorts(ports.filter(({ info }) => info.id !== portId));
+        refreshPorts();
+      });
+    }
+  }
+
   native.addListener('onMidiEndpointsChanged', refreshPorts);
-  // A suspended app can miss notifications.
   windows.onActiveChange(() => {
-    if (!windows.isAppActive()) return;
+    if (!windows.isAppActive()) {
+      if (hasExclusiveOutputs) void suspendOutputs();
+      return;
+    }
+    // A suspended app can miss notifications.
     if (status === 'stopped') void startMidi();
     else refreshPorts();
+    resumeOutputs();
   });
   void startMidi();
 
   return {
-    listPorts: () => ports.map((port) => port.info),
+    listPorts: () =>
+      ports.map(({ info }) => (busyPortIds.has(info.id) ? { ...info, isBusy: true } : info)),
     onPortsChanged: changes.subscribe,
 
     async openInput(portId, onBytes) {
-      const handle = await openHandle(portId, 'inputHandle');
-      receivers.set(handle, onBytes);
-      return {
+      const handle = getHandle(portId, 'inputHandle');
+      await native.openEndpoint(handle);
+      const stopReceiving = packets.receivePackets(handle, ({ bytes }) => onBytes(bytes));
+      const input = {
         close() {
           // iOS reuses the handle of a replugged port, which may have been opened again by now.
-          if (receivers.get(handle) !== onBytes) return;
-          receivers.delete(handle);
+          if (inputs.get(handle) !== input) return;
+          inputs.delete(handle);
+          stopReceiving();
           void native.closeEndpoint(handle);
         },
       };
+      inputs.set(handle, input);
+      return input;
     },
 
     async openOutput(portId) {
-      const handle = await openHandle(portId, 'outputHandle');
+      const handle = getHandle(portId, 'outputHandle');
+      await native.openEndpoint(handle).catch((error: unknown) => {
+        setBusy(portId, isBusyError(error));
+        throw error;
+      });
+      setBusy(portId, false);
+      const output = createSystemOutput(native, handle);
+      outputs.set(portId, output);
+      if (hasExclusiveOutputs) void suspendOutputs();
       return {
-        send(bytes) {
-          if (bytes.length <= MAX_CHUNK_BYTES) return native.sendMidi(handle, bytes);
-          for (let offset = 0; offset < bytes.length; offset += MAX_CHUNK_BYTES) {
-            native.sendMidi(handle, bytes.slice(offset, offset + MAX_CHUNK_BYTES));
-          }
+        send: output.send,
+        close() {
+          if (outputs.get(portId) === output) outputs.delete(portId);
+          output.close();
         },
-        close: () => void native.closeEndpoint(handle),
       };
     },
   };

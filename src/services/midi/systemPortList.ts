@@ -1,10 +1,14 @@
 import type { NativeEndpoint } from '@modules/midi-transport/MidiTransportModule';
-import type { PortInfo } from '@/core/runtime/ports';
+import type { PortInfo, PortKind } from '@/core/runtime/ports';
 
 const UNNAMED_DEVICE_NAME = 'MIDI device';
 const BLUETOOTH_DRIVER_PATTERN = /bluetooth/i;
 /** iOS lists its own network session even when it has no peer. The app has its own sessions. */
 const NETWORK_DRIVER_PATTERN = /rtp|network/i;
+/** Android appends this to the name of some USB devices, with a new number at each attachment. */
+const ATTACHMENT_SUFFIX_PATTERN = /\s*#\d+ MIDI [12]\.0/g;
+/** Other apps list this app's own port as "Faderloom". */
+const OWN_PORT_NAME = 'Faderloom port';
 
 export interface SystemPort {
   info: PortInfo;
@@ -46,22 +50,52 @@ function assignInstanceNumbers(
   return numbers;
 }
 
+function normalizeEndpoint(endpoint: NativeEndpoint): NativeEndpoint {
+  const name = endpoint.driver === 'own' ? OWN_PORT_NAME : endpoint.name;
+  return {
+    ...endpoint,
+    deviceKey: endpoint.deviceKey.replace(ATTACHMENT_SUFFIX_PATTERN, ''),
+    name: name.replace(ATTACHMENT_SUFFIX_PATTERN, '').trim() || UNNAMED_DEVICE_NAME,
+    portName: endpoint.portName.trim(),
+  };
+}
+
+export function isBluetoothDriver(driver: string): boolean {
+  return BLUETOOTH_DRIVER_PATTERN.test(driver);
+}
+
+function getPortKind(driver: string): PortKind {
+  if (driver === 'virtual' || driver === 'own') return 'app';
+  return isBluetoothDriver(driver) ? 'bluetooth' : 'wired';
+}
+
+/** Tells a port from the device's `others` by its own name where that differs, or else by number. */
+function getPortName(
+  { name, portName, portIndex }: NativeEndpoint,
+  others: readonly NativeEndpoint[]
+): string {
+  if (others.every((other) => other.name !== name)) return name;
+  if (portName === '' || others.some((other) => other.portName === portName)) {
+    return `${name} Port ${portIndex + 1}`;
+  }
+  return portName.startsWith(name) ? portName : `${name} ${portName}`;
+}
+
 function createDevicePorts(
   endpoints: readonly NativeEndpoint[],
   instanceNumber: number
 ): SystemPort[] {
   const groups = groupEndpoints(endpoints, (endpoint) => endpoint.portIndex);
   return groups.map((group) => {
-    const [{ attachmentKey, deviceKey, driver, name, portIndex }] = group;
+    const [{ attachmentKey, deviceKey, driver, portIndex }] = group;
     const inputHandle = group.find(({ direction }) => direction === 'input')?.handle;
     const outputHandle = group.find(({ direction }) => direction === 'output')?.handle;
-    const isNameShared = groups.some((other) => other !== group && other[0].name === name);
-    const portSuffix = isNameShared ? ` Port ${portIndex + 1}` : '';
+    const others = endpoints.filter((endpoint) => endpoint.portIndex !== portIndex);
     const instanceSuffix = instanceNumber > 1 ? ` (${instanceNumber})` : '';
     const info: PortInfo = {
       id: `system:${deviceKey}:${instanceNumber}:${portIndex}`,
-      name: (name.trim() || UNNAMED_DEVICE_NAME) + portSuffix + instanceSuffix,
-      kind: BLUETOOTH_DRIVER_PATTERN.test(driver) ? 'bluetooth' : 'wired',
+      name: getPortName(group[0], others) + instanceSuffix,
+      kind: getPortKind(driver),
       hasInput: inputHandle !== undefined,
       hasOutput: outputHandle !== undefined,
     };
@@ -74,7 +108,9 @@ export function listSystemPorts(
   allEndpoints: readonly NativeEndpoint[],
   previousPorts: readonly SystemPort[]
 ): SystemPort[] {
-  const endpoints = allEndpoints.filter(({ driver }) => !NETWORK_DRIVER_PATTERN.test(driver));
+  const endpoints = allEndpoints
+    .filter(({ driver }) => !NETWORK_DRIVER_PATTERN.test(driver))
+    .map(normalizeEndpoint);
   const instanceNumbers = assignInstanceNumbers(endpoints, previousPorts);
   return groupEndpoints(endpoints, (endpoint) => endpoint.attachmentKey).flatMap((group) =>
     createDevicePorts(group, instanceNumbers.get(group[0].attachmentKey) ?? 1)

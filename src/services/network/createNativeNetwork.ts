@@ -1,5 +1,6 @@
 import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
 import type { Clock } from '@/core/common/clock';
+import type { PacketReceiver } from '../createPacketReceiver';
 import { createNativeUdp } from './createNativeUdp';
 import { createSessionBrowser, SESSION_SERVICE_TYPE } from './createSessionBrowser';
 import type { DiscoveredSession, NetworkService } from './NetworkService';
@@ -9,6 +10,7 @@ const UNREACHABLE_INTERFACE_PATTERN = /^(lo|pdp_ip|rmnet|ccmni|v4-|clat|u?tun|ip
 
 export function createNativeNetwork(
   native: MidiTransportModule,
+  packets: PacketReceiver,
   clock: Clock,
   deviceName: string
 ): NetworkService {
@@ -21,7 +23,7 @@ export function createNativeNetwork(
   }
 
   return {
-    ...createNativeUdp(native),
+    ...createNativeUdp(native, packets),
     browseSessions: createSessionBrowser(native, clock, isOwnSession),
     advertiseSession(name, port) {
       advertisedPorts.add(port);

@@ -6,17 +6,19 @@ export const MAIN_WINDOW_ID = 'main';
 export interface WindowService {
   /** True on iPad only. Offer `openInNewWindow` only where this is true. */
   supportsMultipleWindows: boolean;
-  /** False while the window is in the background or covered by a system overlay. */
+  /** False while the window is in the background. */
   isWindowActive: (windowId: string) => boolean;
+  /** False also while a system overlay, such as Control Center, covers the window. */
+  isWindowFocused: (windowId: string) => boolean;
   /** False while no window is active. */
   isAppActive: () => boolean;
-  /** Called synchronously whenever either of the above may have changed. */
+  /** Called synchronously whenever any of the above may have changed. */
   onActiveChange: (listener: () => void) => Unsubscribe;
   /** Asks the system for another window that shows the controller. */
   openInNewWindow: (controllerId: string) => void;
   /**
-   * Makes the system's edge gestures need a second swipe in this window, and dims or hides the
-   * home indicator, until every caller has called the returned function.
+   * Makes the system's edge gestures need a second swipe in this window, dims or hides the home
+   * indicator and turns off the three-finger editing gestures, until every caller has called the returned function.
    */
   deferSystemGestures: (windowId: string) => Unsubscribe;
   /**

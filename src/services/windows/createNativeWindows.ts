@@ -10,10 +10,10 @@ export function createNativeWindows(
   const activeChanges = createListeners();
   const deferrals = new Set<{ windowId: string }>();
   native.addListener('onWindowsChanged', (event) => {
-    activeWindowIds = event.activeWindowIds;
+    activeWindows = event.activeWindows;
     activeChanges.emit();
   });
-  let activeWindowIds = native.listActiveWindowIds();
+  let activeWindows = native.listActiveWindows();
 
   async function applyDeferral(windowId: string): Promise<void> {
     // One screen releases just before the next one defers. Waiting keeps Android's bar hidden.
@@ -24,8 +24,10 @@ export function createNativeWindows(
 
   return {
     supportsMultipleWindows,
-    isWindowActive: (windowId) => activeWindowIds.includes(windowId),
-    isAppActive: () => activeWindowIds.length > 0,
+    isWindowActive: (windowId) => activeWindows.some((window) => window.windowId === windowId),
+    isWindowFocused: (windowId) =>
+      activeWindows.some((window) => window.windowId === windowId && window.isFocused),
+    isAppActive: () => activeWindows.length > 0,
     onActiveChange: activeChanges.subscribe,
     openInNewWindow: (controllerId) => void native.openWindow(createControllerLink(controllerId)),
 

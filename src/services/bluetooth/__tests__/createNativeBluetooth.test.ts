@@ -1,11 +1,12 @@
 import type { BleManager } from 'react-native-ble-plx';
 
 import { createManualClock, flushPromises } from '@tests/manualClock';
-import { createMidiTransportMock } from '@tests/nativeModuleMocks';
+import { createMidiTransportMock, listAttachedPeripherals } from '@tests/nativeModuleMocks';
 import {
   BLE_MIDI_CHARACTERISTIC_UUID,
   BLE_MIDI_SERVICE_UUID,
 } from '@/core/protocols/bleMidi/blePackets';
+import { ENDPOINT_TIMEOUT_MS } from '../bluetoothEndpoints';
 import { RECONNECT_DELAY_MS } from '../createDeviceLinks';
 import { createNativeBluetooth, type NativeBluetoothOptions } from '../createNativeBluetooth';
 
@@ -18,6 +19,7 @@ function createPermission(status: 'notAsked' | 'denied' | 'granted') {
 
 function createBluetooth(options: Partial<NativeBluetoothOptions> = {}, radioState = 'PoweredOn') {
   const native = createMidiTransportMock();
+  listAttachedPeripherals(native, PIANO.name);
   const clock = createManualClock();
   const manager = {
     onStateChange: jest.fn((listener) => void Promise.resolve(radioState).then(listener)),
@@ -26,6 +28,7 @@ function createBluetooth(options: Partial<NativeBluetoothOptions> = {}, radioSta
     connectToDevice: jest.fn().mockResolvedValue({}),
     discoverAllServicesAndCharacteristicsForDevice: jest.fn().mockResolvedValue({}),
     characteristicsForDevice: jest.fn().mockResolvedValue([{ uuid: BLE_MIDI_CHARACTERISTIC_UUID }]),
+    requestConnectionPriorityForDevice: jest.fn().mockResolvedValue({}),
     cancelDeviceConnection: jest.fn().mockResolvedValue({}),
     onDeviceDisconnected: jest.fn().mockReturnValue({ remove: jest.fn() }),
   };
@@ -40,6 +43,7 @@ function createBluetooth(options: Partial<NativeBluetoothOptions> = {}, radioSta
   });
   return {
     native,
+    clock,
     manager,
     createManager,
     bluetooth,
@@ -187,5 +191,43 @@ describe('advertising', () => {
     native.emit('onPeripheralStatus', ADVERTISING);
     setRadioState('PoweredOff');
     expect(native.stopPeripheral).toHaveBeenCalled();
+  });
+});
+
+describe('a link without a MIDI port', () => {
+  async function connectPiano() {
+    const context = createBluetooth();
+    await context.bluetooth.getAvailability();
+    await context.bluetooth.connect(PIANO);
+    return context;
+  }
+
+  test('is not reported as connected', async () => {
+    const { native, clock, bluetooth } = createBluetooth();
+    native.attachBluetoothDevice.mockResolvedValue(undefined);
+    const connection = bluetooth.connect(PIANO).catch(() => undefined);
+    await flushPromises();
+    clock.advance(2 * ENDPOINT_TIMEOUT_MS);
+    await connection;
+    expect(bluetooth.listConnectedDevices()).toEqual([]);
+  });
+
+  test('is attached again after the system dropped its port', async () => {
+    const { native, waitForReconnect } = await connectPiano();
+    native.listEndpoints.mockReturnValue([]);
+    native.emit('onMidiEndpointsChanged');
+    await waitForReconnect();
+    expect(native.listEndpoints()).toHaveLength(1);
+  });
+
+  test('is retried after a failed attachment', async () => {
+    const { native, loseDevice, waitForReconnect } = await connectPiano();
+    native.listEndpoints.mockReturnValue([]);
+    native.attachBluetoothDevice.mockRejectedValueOnce(new Error('attach failed'));
+    loseDevice();
+    await waitForReconnect();
+    await waitForReconnect();
+    await waitForReconnect();
+    expect(native.listEndpoints()).toHaveLength(1);
   });
 });

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { createDevServices } from '@dev/createDevServices';
 import { createFakeStorage } from '@dev/storage.fake';
 import { createManualClock, flushPromises } from '@tests/manualClock';
-import { createMidiTransportMock } from '@tests/nativeModuleMocks';
+import { createMidiTransportMock, listAttachedPeripherals } from '@tests/nativeModuleMocks';
 import { BLE_MIDI_CHARACTERISTIC_UUID } from '@/core/protocols/bleMidi/blePackets';
 import { getAppStores } from '@/stores/appStores';
 import { RECONNECT_DELAY_MS } from '../createDeviceLinks';
@@ -40,6 +40,7 @@ async function launchApp(storage = createFakeStorage(), permissionStatus = 'gran
   nativeBle.createClient.mockClear();
   const clock = createManualClock();
   const native = createMidiTransportMock();
+  listAttachedPeripherals(native, PIANO.name);
   const bluetooth = createNativeBluetooth({
     native,
     clock,

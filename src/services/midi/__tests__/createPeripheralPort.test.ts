@@ -1,13 +1,14 @@
 import { createManualClock, flushPromises } from '@tests/manualClock';
 import { createMidiTransportMock } from '@tests/nativeModuleMocks';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
+import { createPacketReceiver } from '../../createPacketReceiver';
 import { createPeripheralPort } from '../createPeripheralPort';
 
 const CONNECTED = { isAdvertising: true, hasCentral: true, centralName: 'Studio Mac', mtu: 23 };
 
 function connectCentral(status = CONNECTED) {
   const native = createMidiTransportMock();
-  const provider = createPeripheralPort(native, createManualClock());
+  const provider = createPeripheralPort(native, createPacketReceiver(native), createManualClock());
   native.emit('onPeripheralStatus', status);
   return { native, provider, portId: provider.listPorts()[0].id };
 }
@@ -28,7 +29,7 @@ test('decodes incoming packets', async () => {
   const { native, provider, portId } = connectCentral();
   const onBytes = jest.fn();
   await provider.openInput(portId, onBytes);
-  native.emit('onPeripheralPacket', { bytes: parseHex('80 80 B0 07 7F') });
+  native.deliverPacket({ source: 'peripheral', bytes: parseHex('80 80 B0 07 7F') });
   expect(onBytes).toHaveBeenCalledWith(parseHex('B0 07 7F'));
 });
 

@@ -2,6 +2,7 @@ import { createFakeWindows } from '@dev/windows.fake';
 import type { NativeEndpoint } from '@modules/midi-transport/MidiTransportModule';
 import { flushPromises } from '@tests/manualClock';
 import { createMidiTransportMock } from '@tests/nativeModuleMocks';
+import { createPacketReceiver } from '../../createPacketReceiver';
 import { createSystemPorts } from '../createSystemPorts';
 
 function createDevice(attachmentKey: string, overrides: Partial<NativeEndpoint> = {}) {
@@ -13,15 +14,21 @@ function createDevice(attachmentKey: string, overrides: Partial<NativeEndpoint> 
     attachmentKey,
     portIndex,
     name: 'Synth',
+    portName: '',
     driver: 'usb',
     ...overrides,
   }));
 }
 
+function createProvider(native, windows) {
+  const packets = createPacketReceiver(native);
+  return createSystemPorts({ native, packets, windows, hasExclusiveOutputs: true });
+}
+
 async function startProvider(endpoints: NativeEndpoint[], native = createMidiTransportMock()) {
   const windows = createFakeWindows();
   native.listEndpoints.mockReturnValue(endpoints);
-  const provider = createSystemPorts(native, windows);
+  const provider = createProvider(native, windows);
   await flushPromises();
   function setEndpoints(nextEndpoints: NativeEndpoint[]) {
     native.listEndpoints.mockReturnValue(nextEndpoints);
@@ -50,6 +57,19 @@ describe('the port list', () => {
     expect((await startProvider(endpoints)).listNames()).toEqual(['Synth Port 1', 'Synth Port 2']);
   });
 
+  test('names the ports of an interface as the interface does', async () => {
+    const endpoints = [
+      ...createDevice('1', { portName: 'Synth Keys' }),
+      ...createDevice('1', { portIndex: 1, portName: 'DAW' }),
+    ];
+    expect((await startProvider(endpoints)).listNames()).toEqual(['Synth Keys', 'Synth DAW']);
+  });
+
+  test.each(['virtual', 'own'])('treats the driver %s as an app', async (driver) => {
+    const { provider } = await startProvider(createDevice('1', { driver }));
+    expect(provider.listPorts()).toMatchObject([{ kind: 'app' }]);
+  });
+
   test('tells two devices of one model apart', async () => {
     const { listNames } = await startProvider([...createDevice('1'), ...createDevice('2')]);
     expect(listNames()).toEqual(['Synth', 'Synth (2)']);
@@ -73,7 +93,7 @@ describe('the port list', () => {
 
   test('is not read before the MIDI client exists', () => {
     const native = createMidiTransportMock();
-    createSystemPorts(native, createFakeWindows()).listPorts();
+    createProvider(native, createFakeWindows()).listPorts();
     expect(native.listEndpoints).not.toHaveBeenCalled();
   });
 });
@@ -85,6 +105,18 @@ describe('hot-plugging', () => {
     setEndpoints([]);
     setEndpoints(createDevice('7'));
     expect(listIds()).toEqual(expected);
+  });
+
+  test('ignores the number that Android changes in a USB name', async () => {
+    const createNumberedDevice = (key: string) =>
+      createDevice(key, {
+        name: `Synth#${key} MIDI 1.0`,
+        deviceKey: `Acme/Synth#${key} MIDI 1.0/`,
+      });
+    const { provider, setEndpoints } = await startProvider(createNumberedDevice('123'));
+    const expected = provider.listPorts();
+    setEndpoints(createNumberedDevice('456'));
+    expect(provider.listPorts()).toEqual(expected);
   });
 
   test('does not give the id of an unplugged device to another of its model', async () => {
@@ -151,8 +183,8 @@ describe('an open port', () => {
     const { native, provider, listIds } = await startProvider(createDevice('1'));
     const onBytes = jest.fn();
     await provider.openInput(listIds()[0], onBytes);
-    native.emit('onMidiBytes', { handle: '2/input/0', bytes: Uint8Array.of(0xfc) });
-    native.emit('onMidiBytes', { handle: '1/input/0', bytes: Uint8Array.of(0xfa) });
+    native.deliverPacket({ source: '2/input/0', bytes: Uint8Array.of(0xfc) });
+    native.deliverPacket({ source: '1/input/0', bytes: Uint8Array.of(0xfa) });
     expect(onBytes.mock.calls).toEqual([[Uint8Array.of(0xfa)]]);
   });
 
@@ -168,6 +200,63 @@ describe('an open port', () => {
     await provider.openInput(listIds()[0], jest.fn());
     staleInput.close();
     expect(native.closeEndpoint).not.toHaveBeenCalled();
+  });
+});
+
+describe('an exclusive output', () => {
+  const NOTE_OFF = Uint8Array.of(0x80, 60, 0);
+  const BUSY_ERROR = Object.assign(new Error('busy'), { code: 'ERR_ENDPOINT_BUSY' });
+
+  async function openAndEnterBackground() {
+    const context = await startProvider(createDevice('1'));
+    const output = await context.provider.openOutput(context.listIds()[0]);
+    context.windows.setAppActive(false);
+    await flushPromises();
+    return { ...context, output };
+  }
+
+  test('is closed in the background after its releases', async () => {
+    const { native, provider, windows, listIds } = await startProvider(createDevice('1'));
+    const output = await provider.openOutput(listIds()[0]);
+    const calls: string[] = [];
+    native.sendMidi.mockImplementation(() => calls.push('send'));
+    native.closeEndpoint.mockImplementation(() => calls.push('close'));
+    windows.onActiveChange(() => output.send(NOTE_OFF));
+    windows.setAppActive(false);
+    await flushPromises();
+    expect(calls).toEqual(['send', 'close']);
+  });
+
+  test('delivers what is sent while it opens again', async () => {
+    const { native, windows, output } = await openAndEnterBackground();
+    windows.setAppActive(true);
+    output.send(NOTE_OFF);
+    await flushPromises();
+    expect(native.sendMidi.mock.calls).toEqual([['1/output/0', NOTE_OFF]]);
+  });
+
+  test('is reported as absent when another app has taken it meanwhile', async () => {
+    const { native, provider, windows } = await openAndEnterBackground();
+    const portCounts: number[] = [];
+    provider.onPortsChanged(() => portCounts.push(provider.listPorts().length));
+    native.openEndpoint.mockRejectedValue(BUSY_ERROR);
+    windows.setAppActive(true);
+    await flushPromises();
+    expect(portCounts).toEqual([0, 1]);
+  });
+
+  test('is busy while another app holds it', async () => {
+    const { native, provider, listIds } = await startProvider(createDevice('1'));
+    native.openEndpoint.mockRejectedValueOnce(BUSY_ERROR);
+    await provider.openOutput(listIds()[0]).catch(() => undefined);
+    expect(provider.listPorts()).toMatchObject([{ isBusy: true }]);
+  });
+
+  test('is no longer busy once it opens', async () => {
+    const { native, provider, listIds } = await startProvider(createDevice('1'));
+    native.openEndpoint.mockRejectedValueOnce(BUSY_ERROR);
+    await provider.openOutput(listIds()[0]).catch(() => provider.openOutput(listIds()[0]));
+    expect(provider.listPorts()[0].isBusy).toBeUndefined();
   });
 });
 

@@ -1,5 +1,6 @@
 import { createManualClock, flushPromises } from '@tests/manualClock';
 import { createMidiTransportMock } from '@tests/nativeModuleMocks';
+import { createPacketReceiver } from '../../createPacketReceiver';
 import { createNativeNetwork } from '../createNativeNetwork';
 
 const PEER = { host: '192.0.2.20', port: 5004 };
@@ -8,7 +9,7 @@ function createNetwork() {
   const native = createMidiTransportMock();
   const clock = createManualClock();
   native.resolveService.mockResolvedValue({ addresses: [PEER.host], port: PEER.port });
-  const network = createNativeNetwork(native, clock, 'Tablet');
+  const network = createNativeNetwork(native, createPacketReceiver(native), clock, 'Tablet');
 
   async function openSocket() {
     const listener = { onDatagram: jest.fn(), onError: jest.fn() };
@@ -46,7 +47,7 @@ describe('sockets', () => {
   test('receive only their own datagrams', async () => {
     const { native, openSocket } = createNetwork();
     const [first, second] = [await openSocket(), await openSocket()];
-    native.emit('onUdpDatagram', { socketId: second.socketId, bytes: Uint8Array.of(1), ...PEER });
+    native.deliverPacket({ source: `udp:${second.socketId}`, bytes: Uint8Array.of(1), ...PEER });
     expect(first.onDatagram).not.toHaveBeenCalled();
     expect(second.onDatagram).toHaveBeenCalledWith(Uint8Array.of(1), PEER);
   });
@@ -55,7 +56,7 @@ describe('sockets', () => {
     const { native, openSocket } = createNetwork();
     const { socket, socketId, onDatagram } = await openSocket();
     socket.close();
-    native.emit('onUdpDatagram', { socketId, bytes: Uint8Array.of(1), ...PEER });
+    native.deliverPacket({ source: `udp:${socketId}`, bytes: Uint8Array.of(1), ...PEER });
     expect(onDatagram).not.toHaveBeenCalled();
   });
 
@@ -136,6 +137,27 @@ describe('browsing', () => {
     expect(onFound.mock.calls).toEqual([[{ name: 'Studio', ...PEER }]]);
   });
 
+  test('retries a failed resolution', async () => {
+    const { native, clock, startBrowsing, findService } = createNetwork();
+    const { onFound } = startBrowsing();
+    native.resolveService.mockResolvedValueOnce({ addresses: [], port: 0 });
+    await findService('Studio');
+    clock.advance(1_100);
+    await flushPromises();
+    expect(onFound.mock.calls).toEqual([[{ name: 'Studio', ...PEER }]]);
+  });
+
+  test('does not retry a service that was lost', async () => {
+    const { native, clock, startBrowsing, findService } = createNetwork();
+    startBrowsing();
+    native.resolveService.mockResolvedValueOnce({ addresses: [], port: 0 });
+    await findService('Studio');
+    native.emit('onBonjourLost', { name: 'Studio' });
+    clock.advance(60_000);
+    await flushPromises();
+    expect(native.resolveService).toHaveBeenCalledTimes(1);
+  });
+
   test('gives a later listener the sessions found so far', async () => {
     const { startBrowsing, findService } = createNetwork();
     startBrowsing();
@@ -160,6 +182,34 @@ describe('browsing', () => {
     const { onError } = startBrowsing();
     native.emit('onBonjourError', { code });
     expect(onError).toHaveBeenCalledWith(expected);
+  });
+});
+
+describe('a socket beside a Wi-Fi network', () => {
+  async function sendTo(host: string) {
+    const { native, openSocket } = createNetwork();
+    const subnets = [{ networkId: 'wifi', address: '192.0.2.7', prefixLength: 24 }];
+    native.emit('onLocalSubnetsChanged', { subnets });
+    const opened = await openSocket();
+    opened.socket.send(Uint8Array.of(1), { host, port: 9000 });
+    opened.socket.send(Uint8Array.of(2), { host, port: 9000 });
+    return { native, ...opened };
+  }
+
+  test('is bound once to the network of its peer', async () => {
+    const { native, socketId } = await sendTo(PEER.host);
+    expect(native.bindSocket.mock.calls).toEqual([[socketId, 'wifi']]);
+  });
+
+  test('stays unbound for a peer on the hotspot', async () => {
+    const { native } = await sendTo('198.51.100.4');
+    expect(native.bindSocket).not.toHaveBeenCalled();
+  });
+
+  test('is reported as closed when its network is lost', async () => {
+    const { native, onError } = await sendTo(PEER.host);
+    native.emit('onLocalSubnetsChanged', { subnets: [] });
+    expect(onError.mock.calls).toEqual([['closed']]);
   });
 });
 

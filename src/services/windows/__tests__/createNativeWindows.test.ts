@@ -11,15 +11,21 @@ function createWindows() {
 
 test('keeps the app active while one of its windows is', () => {
   const { native, windows } = createWindows();
-  native.emit('onWindowsChanged', { activeWindowIds: ['second'] });
+  native.emit('onWindowsChanged', { activeWindows: [{ windowId: 'second', isFocused: true }] });
   expect([windows.isWindowActive('main'), windows.isAppActive()]).toEqual([false, true]);
+});
+
+test('keeps a window active under a system overlay', () => {
+  const { native, windows } = createWindows();
+  native.emit('onWindowsChanged', { activeWindows: [{ windowId: 'main', isFocused: false }] });
+  expect([windows.isWindowActive('main'), windows.isWindowFocused('main')]).toEqual([true, false]);
 });
 
 test('has the new state by the time that listeners run', () => {
   const { native, windows } = createWindows();
   const states: boolean[] = [];
   windows.onActiveChange(() => states.push(windows.isAppActive()));
-  native.emit('onWindowsChanged', { activeWindowIds: [] });
+  native.emit('onWindowsChanged', { activeWindows: [] });
   expect(states).toEqual([false]);
 });
 
@@ -74,7 +80,7 @@ describe('links', () => {
     const listener = jest.fn();
     windows.watchLinks('main', listener);
     native.takeLinks.mockReturnValueOnce([LINK]);
-    native.emit(eventName, { activeWindowIds: ['main'] });
+    native.emit(eventName, { activeWindows: [{ windowId: 'main', isFocused: true }] });
     expect(listener.mock.calls).toEqual([[LINK]]);
   });
 
