@@ -8,6 +8,7 @@ import { createDevServices, devOptionsSchema } from './createDevServices';
 import { seedLibrary } from './seedLibrary';
 import { simulateFontScale } from './simulateFontScale';
 import { suppressSurfaceClicks } from './suppressSurfaceClicks';
+import { openThumbnailCache } from './thumbnailCache';
 
 export async function createDevRoot(): Promise<ComponentType> {
   if (Platform.OS === 'web') suppressSurfaceClicks();
@@ -16,7 +17,9 @@ export async function createDevRoot(): Promise<ComponentType> {
   if (options.fontScale) simulateFontScale(options.fontScale);
   const services = createDevServices(
     options,
-    options.storage === 'memory' ? {} : { storage: deviceStorage }
+    options.storage === 'memory'
+      ? {}
+      : { storage: deviceStorage, thumbnails: await openThumbnailCache() }
   );
   AppState.addEventListener('change', (state) => {
     services.windows.setAppFocused(state === 'active');
