@@ -2,63 +2,30 @@ import { configureDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
-import { storePreset } from '@/core/controllers/modular/presetEdits';
-import type { SurfaceScene } from '@/core/surface/scene';
 import { flushPromises } from '../../manualClock';
 import { encodeBundle, encodeFloatMessage, OSC_HOST_PORTS } from './oscHost';
 import { OSC_FEEDBACK_ADDRESSES } from './oscPage';
+import { createRandomPlayer } from './randomPlayer';
 import { openSoakWindow } from './soakWindow';
 import { createStageSetup, PORT_NAMES, RECEIVER_KINDS } from './stageSetup';
 
 const FRAME_MS = 17;
-const POINTER_COUNT = 10;
-const PRESET_SLOT_COUNT = 4;
 /** Long enough for every delayed event and paced preset to be sent. */
 const SETTLE_MS = 2_000;
 
-/** A Park-Miller generator of integers in 0..count - 1. */
-function createRandomSource(seed: number) {
-  let state = seed;
-  return (count: number) => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state % count;
-  };
-}
-
 /** Plays all three surfaces at random for `minuteCount` simulated minutes. */
 export async function runSoak(seed: number, minuteCount: number, onMinute?: () => void) {
-  const { clock, services, stores, controllerIds, receivers, oscHost, assignPort } =
-    await createStageSetup();
+  const stage = await createStageSetup();
+  const { clock, services, stores, controllerIds, receivers, oscHost, assignPort } = stage;
   const { midi, network, windows, createId } = services;
-  const getRandomIndex = createRandomSource(seed);
-  const chooseItem = <TItem>(items: readonly TItem[]) => items[getRandomIndex(items.length)]!;
+  const { getRandomIndex, chooseItem, movePointer, storeOrRecallPreset } = createRandomPlayer(
+    stage,
+    seed
+  );
   const portNames = [...receivers.keys()];
   const openWindow = (id = chooseItem(controllerIds)) => openSoakWindow(stores, clock, id);
-  const pointers = new Map<number, { id: number; x: number; y: number }>();
   const stuckControls: string[] = [];
   let window = await openWindow();
-
-  function movePointer({ controls }: SurfaceScene<unknown>) {
-    const id = getRandomIndex(POINTER_COUNT);
-    const previous = pointers.get(id);
-    const { x, y, width, height } = chooseItem(controls).frame;
-    const touch = previous
-      ? { id, x: previous.x + getRandomIndex(41) - 20, y: previous.y + getRandomIndex(41) - 20 }
-      : {
-          id,
-          x: x + (width * getRandomIndex(100)) / 100,
-          y: y + (height * getRandomIndex(100)) / 100,
-        };
-    const endPhase =
-      previous && getRandomIndex(8) === 0 && chooseItem(['up', 'up', 'cancel'] as const);
-    if (endPhase) pointers.delete(id);
-    else pointers.set(id, touch);
-    window.router.routeTouches(
-      endPhase || (previous ? 'move' : 'down'),
-      [touch],
-      clock.getTimeMs()
-    );
-  }
 
   function editDocument(document: ControllerDocument): ControllerDocument {
     const { controller, pages, grid } = document;
@@ -75,17 +42,6 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     const note = getRandomIndex(32);
     const button = createCustomButton(createId(), getDawSettings(document).template, note);
     return setCustomButton(document, note, chooseItem([button, undefined]));
-  }
-
-  async function storeOrRecallPreset() {
-    const { device } = window.runtime;
-    if (device.type !== 'modular') return;
-    const slot = 1 + getRandomIndex(PRESET_SLOT_COUNT);
-    if (getRandomIndex(4) > 0) return device.recallPreset(slot);
-    const preset = { id: createId(), slot, name: 'Sound', values: device.getPresetValues() };
-    await stores.library
-      .getState()
-      .updateDocument(window.controllerId, (document) => storePreset(document, preset));
   }
 
   async function restorePorts() {
@@ -133,7 +89,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
   const randomActions: (() => unknown)[] = [
     () => window.showNextPage(),
     () => window.runtime.panic(),
-    storeOrRecallPreset,
+    () => storeOrRecallPreset(window),
     () => stores.library.getState().updateDocument(window.controllerId, editDocument),
     () => midi.dropPort(chooseItem(getControllerPorts())),
     () => midi.restorePort(chooseItem(getControllerPorts())),
@@ -166,8 +122,8 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
   for (let minute = 1; minute <= minuteCount; minute++) {
     while (clock.getTimeMs() < minute * 60_000) {
       const scene = window.renderFrame();
-      movePointer(scene);
-      movePointer(scene);
+      movePointer(window, scene);
+      movePointer(window, scene);
       if (getRandomIndex(10) === 0) sendOscFeedback();
       if (getRandomIndex(40) === 0) await chooseItem(randomActions)();
       clock.advance(FRAME_MS);
