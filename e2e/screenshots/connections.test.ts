@@ -150,6 +150,25 @@ defineScreenshots('connections without a controller', async (page, capture) => {
   await capture('connections-no-controller');
 });
 
+defineScreenshots('unanswered computers', async (page, capture) => {
+  await openApp(page, {
+    open: 'modular',
+    port: 'none',
+    screen: 'ControllerConnections',
+    storage: 'memory',
+  });
+  for (const name of ['Guided setup', 'Wi-Fi', 'Join Studio Mac', 'Join Front of House']) {
+    await pressButton(page, name);
+  }
+  await pressButton(page, 'Continue');
+  await capture('setup-unanswered');
+  await page.evaluate(() =>
+    devHarness.network.moveComputer(devHarness.network.studioMac, '192.168.1.99')
+  );
+  await expect(page.getByText('Studio Mac may have moved')).toBeVisible({ timeout: 15_000 });
+  await capture('connections-moved-computer');
+});
+
 defineScreenshots('connection setup', async (page, capture) => {
   await openApp(page, {
     open: 'modular',

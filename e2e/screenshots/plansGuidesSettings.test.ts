@@ -36,6 +36,10 @@ defineScreenshots('plans', async (page, capture) => {
     devHarness.stores.plan.setState({ activity: { status: 'timedOut', plan: 'pro' } })
   );
   await capture('plans-timeout');
+  await page.evaluate(() =>
+    devHarness.stores.plan.setState({ activity: { status: 'restoreTimedOut' } })
+  );
+  await capture('plans-restore-timeout');
   await page.evaluate(async () => {
     Object.assign(devHarness.billing, { delayMs: 0, failure: 'unreachable' });
     devHarness.stores.plan.setState({ prices: {} });

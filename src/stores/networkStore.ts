@@ -123,7 +123,7 @@ export function createNetworkStore(
     function rememberPeer(address: PeerAddress): RememberedPeer {
       const known = findPeerOnHost(get().peers, address) ?? findMovedPeer(address);
       const { name, port } = address;
-      // A host name outlives a numeric address, so a known peer on the same host keeps its own.
+      // A host name stays valid after a DHCP change, so a numeric `address` does not replace it.
       const { host, resolvedHost } = known && hasSameHost(known, address) ? known : address;
       const peer = { id: createId(), name, ...known, host, resolvedHost, port, isJoined: true };
       if (known) updatePeer(known.id, peer);

@@ -22,6 +22,16 @@ function describeUnknownHost(host: string): ConnectionHint {
   };
 }
 
+function describePortUser(
+  { receivePort }: OscEndpoint,
+  midiControlPort: number | undefined
+): string {
+  const midiPorts = midiControlPort === undefined ? [] : [midiControlPort, midiControlPort + 1];
+  return midiPorts.some((port) => port === receivePort)
+    ? `Faderloom’s Network MIDI uses ports ${midiPorts.join(' and ')}.`
+    : 'Another app may be using it.';
+}
+
 /** A failure that affects every session. */
 export function getNetworkHint({
   browseFailure,
@@ -86,7 +96,12 @@ export function getSessionHint(
   }
 }
 
-export function getOscHint(problem: OscProblem, endpoint: OscEndpoint): ConnectionHint {
+/** `midiControlPort` is the first of the two local ports that Network MIDI has bound. */
+export function getOscHint(
+  problem: OscProblem,
+  endpoint: OscEndpoint,
+  midiControlPort: number | undefined
+): ConnectionHint {
   switch (problem.type) {
     case 'hostNotFound':
       return describeUnknownHost(endpoint.host);
@@ -95,8 +110,7 @@ export function getOscHint(problem: OscProblem, endpoint: OscEndpoint): Connecti
     case 'portInUse':
       return {
         title: 'The receive port can’t be opened',
-        message:
-          'Another app may be using it. Choose another port above 1024, here and on the computer.',
+        message: `${describePortUser(endpoint, midiControlPort)} Choose another port above 1024, here and on the computer.`,
       };
     case 'foreignHost':
       return {

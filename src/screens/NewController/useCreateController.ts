@@ -9,8 +9,7 @@ import {
 } from '@/core/document/createDocument';
 import type { ThemeId } from '@/core/document/documentSchema';
 import { getPageSizeForWindow } from '@/core/editor/edits/pageEdits';
-import { hasFeature, type Plan } from '@/core/document/plans/features';
-import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
+import { getAllowedTheme } from '@/core/document/plans/allowedTheme';
 import { createPortAssignment } from '@/core/runtime/destinationPorts';
 import type { PortInfo } from '@/core/runtime/ports';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -25,11 +24,6 @@ export type ControllerChoice = Pick<
 > & {
   themeId?: ThemeId;
 };
-
-function getAllowedTheme(plan: Plan, themeId: ThemeId): ThemeId {
-  const feature = getThemeFeature(themeId);
-  return feature === undefined || hasFeature(plan, feature) ? themeId : 'default';
-}
 
 /** Connects to the wired port when there is exactly one, because nothing else could be meant. */
 function getDefaultPorts(ports: readonly PortInfo[]): DestinationSettings {

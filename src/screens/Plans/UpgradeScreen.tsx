@@ -30,7 +30,7 @@ function describeLock(
       message: 'Unlock it once, and carry on where you left off.',
     };
   }
-  // A backup with several controllers can exceed a plan that still has room for one.
+  // A backup with several controllers can exceed a limit that `controllerCount` is still below.
   const plan = planSchema.options.find(
     (other) => !includesPlan(currentPlan, other) && canAddController(other, controllerCount)
   );

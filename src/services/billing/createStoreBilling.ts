@@ -77,7 +77,7 @@ export function createStoreBilling(
   const unfinishedPurchases = new Map<string, Purchase>();
   const receiptListeners = createListeners<[StoreReceipt]>();
 
-  /** Drops revoked purchases, and remembers those that `acknowledge` has to finish. */
+  /** Drops revoked purchases, and caches those that `acknowledge` has to finish. */
   function readReceipts(purchases: readonly Purchase[]): StoreReceipt[] {
     return purchases.flatMap((purchase) => {
       const isRevoked = 'revocationDateIOS' in purchase && Boolean(purchase.revocationDateIOS);

@@ -22,7 +22,7 @@ export interface JournalHistory {
   /** Discards what the packets up to and including `packetNumber` changed. */
   discardThrough: (packetNumber: number) => void;
   /**
-   * Moves evicted entries back into the journal while it has room, as changes of `packetNumber`.
+   * Moves evicted entries back into the journal up to MAX_ENTRY_COUNT, as changes of `packetNumber`.
    * Returns whether any was moved.
    */
   restoreEvicted: (packetNumber: number) => boolean;

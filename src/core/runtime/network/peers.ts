@@ -27,7 +27,7 @@ export const networkPeerSchema = z.object({
   port: z.int(),
 });
 
-/** A session that the user has joined or allowed. Its id outlives its address. */
+/** A session that the user has joined or allowed. `id` stays the same when `host` changes. */
 export type NetworkPeer = z.infer<typeof networkPeerSchema>;
 
 export function getPeerPortId(peerId: string): string {

@@ -39,6 +39,7 @@ function OscSwitches({ controller }: OscCardProps): ReactElement {
   const status =
     useAppStore('runtime', ({ statuses }) => statuses.get(controller.id)?.osc) ?? 'closed';
   const endpoint = getOscEndpoint(getOscDestination(controller));
+  const midiControlPort = useAppStore('network', (state) => state.localPort);
   const problem = useAppStore(
     'runtime',
     ({ statuses }) =>
@@ -55,7 +56,7 @@ function OscSwitches({ controller }: OscCardProps): ReactElement {
         hasDivider
         onChange={(isOscEnabled) => void configurePorts(controller.id, { isOscEnabled })}
       />
-      {endpoint && problem && <HintBanner hint={getOscHint(problem, endpoint)} />}
+      {endpoint && problem && <HintBanner hint={getOscHint(problem, endpoint, midiControlPort)} />}
       <SwitchRow
         title="Accept from any computer"
         subtitle="Anyone on this network could move your controls."

@@ -108,7 +108,7 @@ export function createPeerSession(
     resolution = undefined;
   }
 
-  /** Tells the peer, so that it does not list this device twice after the next handshake. */
+  /** Sends BY, so that the peer does not list this device twice after the next handshake. */
   function endAttempt(): void {
     if (attempt?.remoteSsrc !== undefined) sendHandshake(attempt, 'control', 'end');
     discardAttempt();
@@ -211,7 +211,7 @@ export function createPeerSession(
     { token, ssrc }: HandshakePacket,
     sender: SocketAddress
   ): void {
-    // The peer has already given up the earlier connection, and BY could end its new one.
+    // The peer has already discarded the earlier connection, and BY could end its new one.
     discardAttempt();
     resetSession(nextPeer);
     attempt = {

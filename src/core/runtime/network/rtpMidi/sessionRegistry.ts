@@ -15,7 +15,7 @@ export function createSessionRegistry(
   options: Omit<PeerSessionOptions, 'onMessage' | 'pendingReleases'>
 ): SessionRegistry {
   const sessionsByPortId = new Map<string, PeerSession>();
-  // Outlives a session, so that leaving and joining again loses no release.
+  // Kept after `removeSession`, so that leaving and joining again loses no release.
   const pendingReleasesByPortId = new Map<string, Uint8Array[]>();
   const portChanges = createListeners();
   const inputs = createListeners<[string, Uint8Array]>();
