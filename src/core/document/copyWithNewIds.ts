@@ -13,9 +13,9 @@ function copyModule(
   createId: CreateId
 ): ControlModule {
   const { keyswitch, sourceModuleId } = module;
+  // An entry keeps its id, which presets hold and which is unique only within its bank.
   const entries = keyswitch?.entries.map((entry) => ({
     ...entry,
-    id: createId(),
     events: copyEvents(entry.events, createId),
   }));
   return {

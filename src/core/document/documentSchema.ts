@@ -76,12 +76,15 @@ export const memoizedPageSchema = pageSchema.extend({
   ),
 });
 
+/** In the units of the module's `defaultValues`. For a keyswitch bank, the selected entry's id. */
+export const storedValuesSchema = z.array(z.union([z.number().min(0).max(16383), idSchema])).max(4);
+
 export const presetSchema = z.object({
   id: idSchema,
   slot: createIntegerSchema('a slot', 1, MAX_PRESET_SLOT),
   name: nameSchema,
-  /** By module id, in the units of the module's `defaultValues`. Unknown ids are ignored. */
-  values: z.record(idSchema, z.array(z.number().min(0).max(16383)).max(4)),
+  /** By module id. Unknown ids are ignored. */
+  values: z.record(idSchema, storedValuesSchema),
 });
 
 function createPageListSchema<TPage extends z.ZodType>(schema: TPage): z.ZodArray<TPage> {
@@ -111,5 +114,6 @@ export type ControllerType = z.infer<typeof controllerTypeSchema>;
 export type ThemeId = z.infer<typeof themeIdSchema>;
 export type Controller = z.infer<typeof controllerSchema>;
 export type ControllerPage = z.infer<typeof pageSchema>;
+export type StoredValues = z.infer<typeof storedValuesSchema>;
 export type Preset = z.infer<typeof presetSchema>;
 export type ControllerDocument = z.infer<typeof controllerDocumentSchema>;

@@ -29,7 +29,7 @@ export function PresetLevels({ modules, preset }: PresetLevelsProps): ReactEleme
     <View style={styles.bars}>
       {modules.map(({ id, min, max, color }) => {
         const [value] = preset.values[id] ?? [];
-        if (value === undefined) return null;
+        if (typeof value !== 'number') return null;
         const level = MAX_BAR_HEIGHT * normalizeValue(value, min, max);
         const height = clamp(level, MIN_BAR_HEIGHT, MAX_BAR_HEIGHT);
         return <View key={id} style={[styles.bar, { height, backgroundColor: color }]} />;

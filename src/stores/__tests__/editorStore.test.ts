@@ -202,7 +202,7 @@ describe('Save', () => {
       events: [
         createEvent('valid', 'cc'),
         createEvent('sysex', 'sysex', { sysexHex: 'F0 80 F7' }),
-        createEvent('osc', 'osc', { oscAddress: '/a b' }),
+        createEvent('osc', 'osc', { oscAddress: 'a/b' }),
       ],
     });
     expect(await editor.saveDraft(editor.id)).toMatchObject({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { type StoredValues, storedValuesSchema } from '@/core/document/documentSchema';
 import type { ModuleRegistry } from './moduleRegistry';
 import { canShiftOctave, createModuleState, type ModuleState, setOctaveShift } from './moduleState';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
@@ -9,14 +10,14 @@ export const liveStateSchema = z.object({
   pageId: z.string().optional(),
   presetSlot: z.int().optional(),
   /** By module id, only those that differ from the default. */
-  values: z.record(z.string(), z.array(z.number())),
+  values: z.record(z.string(), storedValuesSchema),
   octaveShifts: z.record(z.string(), z.int()),
 });
 
 export type ModularLiveState = z.infer<typeof liveStateSchema>;
 type LiveModuleValues = Pick<ModularLiveState, 'values' | 'octaveShifts'>;
 
-function findLiveValues(state: ModuleState): number[] | undefined {
+function findLiveValues(state: ModuleState): StoredValues | undefined {
   // A latched note does not sound after a restart, so it must not be shown then.
   const values = state.latchHold ? undefined : getStoredValues(state);
   const isDefault = values?.join() === getStoredValues(createModuleState(state.module))?.join();
@@ -26,7 +27,7 @@ function findLiveValues(state: ModuleState): number[] | undefined {
 /** Returns a function that gives the live values. It reads only the modules that changed since. */
 export function trackLiveModuleValues(registry: ModuleRegistry): () => LiveModuleValues {
   const changedIds = new Set<string>();
-  const values = new Map<string, number[]>();
+  const values = new Map<string, StoredValues>();
   const octaveShifts = new Map<string, number>();
   registry.onValueChange((moduleId) => changedIds.add(moduleId));
 

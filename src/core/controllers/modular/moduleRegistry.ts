@@ -31,12 +31,17 @@ export interface ModuleRegistry {
   onValueChange: (listener: (moduleId: string) => void) => Unsubscribe;
 }
 
+/** A bank's default is the same while it names the same entry, at whatever index. */
+function getDefaultKey({ keyswitch, defaultValues }: ControlModule): string | undefined {
+  return keyswitch ? keyswitch.entries[defaultValues[0] ?? 0]?.id : defaultValues.join();
+}
+
 function replaceModule(state: ModuleState, module: ControlModule): void {
   const previous = state.module;
   const keepsValue =
     previous.kind === module.kind &&
     previous.startsUnknown === module.startsUnknown &&
-    previous.defaultValues.join() === module.defaultValues.join();
+    getDefaultKey(previous) === getDefaultKey(module);
   const values = keepsValue ? getStoredValues(state) : undefined;
   const keepsOctave = JSON.stringify(previous.keyboard) === JSON.stringify(module.keyboard);
   const octaveShift = keepsOctave ? state.octaveShift : 0;

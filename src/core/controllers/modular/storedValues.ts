@@ -1,4 +1,5 @@
 import { normalizeValue } from '@/core/common/math';
+import type { StoredValues } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { ModuleState, ModuleValue } from './moduleState';
 import { isMomentary, isToggle, quantizePosition } from './moduleValues';
@@ -20,11 +21,14 @@ export function hasStoredValue(module: ControlModule): boolean {
   }
 }
 
-/** In the units of `defaultValues`, but fractional. A bank without a selection has none. */
-export function getStoredValues(state: ModuleState): number[] | undefined {
+/** In the units of `defaultValues`, but fractional. A bank has its selected entry's id, or none. */
+export function getStoredValues(state: ModuleState): StoredValues | undefined {
   const { module, positions, selectedIndex } = state;
   if (!hasStoredValue(module) || state.isUnknown || state.text !== undefined) return undefined;
-  if (module.kind === 'keyswitch') return selectedIndex === undefined ? [] : [selectedIndex];
+  if (module.keyswitch) {
+    const entry = selectedIndex === undefined ? undefined : module.keyswitch.entries[selectedIndex];
+    return entry ? [entry.id] : [];
+  }
   return positions.map((position) => {
     const value = module.min + position * (module.max - module.min);
     return Math.round(value * VALUE_PRECISION) / VALUE_PRECISION;
@@ -34,18 +38,18 @@ export function getStoredValues(state: ModuleState): number[] | undefined {
 /** Fits `values` to the module as it is now, which may differ from when they were stored. */
 export function parseStoredValues(
   state: ModuleState,
-  values: readonly number[]
+  values: Readonly<StoredValues>
 ): ModuleValue | undefined {
   const { module } = state;
   if (!hasStoredValue(module)) return undefined;
   if (module.keyswitch) {
-    const [index = -1] = values;
-    const selectedIndex = module.keyswitch.entries[index] ? index : undefined;
+    const index = module.keyswitch.entries.findIndex(({ id }) => id === values[0]);
+    const selectedIndex = index === -1 ? undefined : index;
     return { positions: state.positions, selectedIndex };
   }
   const positions = state.positions.map((currentPosition, axisIndex) => {
     const value = values[axisIndex];
-    if (value === undefined) return currentPosition;
+    if (typeof value !== 'number') return currentPosition;
     const position = normalizeValue(value, module.min, module.max);
     return isToggle(module) ? Math.round(position) : quantizePosition(module, position);
   });

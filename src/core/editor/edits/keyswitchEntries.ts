@@ -4,8 +4,9 @@ import type { CreateId } from '@/core/document/createDocument';
 import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
 import { dataByteSchema } from '@/core/document/fieldSchemas';
 import { MAX_KEYSWITCH_ENTRIES, MAX_LABEL_LENGTH } from '@/core/document/limits';
-import type { KeyswitchEntry } from '@/core/document/moduleSchema';
+import type { ControlModule, KeyswitchEntry } from '@/core/document/moduleSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import type { ModuleChanges } from './moduleEdits';
 
 export interface EntryBatch {
   /** One name per line. */
@@ -26,6 +27,16 @@ export function getNextEntryNote(entries: readonly KeyswitchEntry[]): number {
     events.filter((event) => event.type === 'note').map((event) => event.number)
   );
   return Math.min(MAX_7_BIT, Math.max(-1, ...notes) + 1);
+}
+
+/** Replaces the entries of a bank. Its default follows its entry, or else becomes the first. */
+export function getEntryListChanges(
+  { keyswitch, defaultValues: [defaultIndex = 0] }: ControlModule,
+  entries: KeyswitchEntry[]
+): ModuleChanges {
+  const defaultId = keyswitch?.entries[defaultIndex]?.id;
+  const index = entries.findIndex(({ id }) => id === defaultId);
+  return { keyswitch: keyswitch && { ...keyswitch, entries }, defaultValues: [Math.max(0, index)] };
 }
 
 function describeNamesProblem(

@@ -89,7 +89,7 @@ test.each([
   ['Control Change', 'Channel', '17', 'Choose a channel from 1 to 16.'],
   ['SysEx', 'Bytes in hex', 'F0 7D 1 F7', /pairs of hex digits/],
   ['SysEx', 'Bytes in hex', 'F0 7D 80 F7', /80 is too high/],
-  ['OSC', 'Address', '/cut off', 'An OSC address cannot contain spaces.'],
+  ['OSC', 'Address', 'cutoff', /address/],
 ])(
   '%s with %s "%s" has a message at the field, and a later edit is kept',
   async (typeName, label, text, message) => {

@@ -16,6 +16,7 @@ import {
   type KeyswitchEntry,
   keyswitchEntrySchema,
 } from '@/core/document/moduleSchema';
+import { getEntryListChanges } from '@/core/editor/edits/keyswitchEntries';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
 import { describeKeyswitchEntry } from '@/core/controllers/modular/moduleVisual';
 import { useAppStore } from '@/hooks/useAppContext';
@@ -88,7 +89,7 @@ export function KeyswitchEntries({ module, bank }: KeyswitchEntriesProps): React
 
   function setEntries(next: KeyswitchEntry[], shownEntry?: KeyswitchEntry): void {
     setOpenEntryId(shownEntry?.id);
-    updateModule({ keyswitch: { ...bank, entries: next } });
+    updateModule(getEntryListChanges(module, next));
   }
 
   return (
