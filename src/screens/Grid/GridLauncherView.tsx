@@ -62,7 +62,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
   const connectionNotice = useHostNotice({
     isHostOnline: snapshot.hasHost,
     waitingMessage: snapshot.isUnconfirmed
-      ? 'The pads are unconfirmed.'
+      ? 'Unconfirmed: the pads may be out of date.'
       : 'Add this as a Launchpad\u00A0X.',
     onShowSteps: () => setOpenSheet('setup'),
   });

@@ -75,6 +75,7 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
     if (draft.text.trim() !== '' && !isSaved) setReplacedDraft(draft);
     setSelectedId(messageId);
     reset(content);
+    if (content.text === device.scroller.getText()) device.updateBillboard(content);
   }
 
   function saveContent(id: string): void {
