@@ -178,6 +178,41 @@ export const CONNECTION_GUIDES: readonly Guide[] = [
     links: [createVideoSearch('Bluetooth MIDI Windows')],
   },
   {
+    id: 'app-ports',
+    category: 'connection',
+    title: 'Another app on this device',
+    summary: 'Play a synthesizer or recording app without a cable or a computer.',
+    sections: [
+      {
+        title: 'Prepare the other app',
+        platform: 'ios',
+        steps: [
+          'Open the app and turn on its background audio, or put it beside Faderloom.',
+          'If it has a switch for virtual MIDI, turn that on.',
+        ],
+      },
+      {
+        title: 'Prepare the other app',
+        platform: 'android',
+        steps: [
+          'Open the app and keep it running, for example in split screen.',
+          'If it offers no port of its own, choose Faderloom as its MIDI input. Here, that port is named “Faderloom port”.',
+        ],
+      },
+      {
+        title: 'Choose the port',
+        steps: [
+          'In Faderloom, open Connections and choose your controller at the top.',
+          'Under Apps on this device, turn on Out for the port. Turn on In if the app sends values back.',
+        ],
+      },
+    ],
+    tips: [
+      'Faderloom sends only while it is on screen, so keep it in front or beside the other app.',
+    ],
+    links: [createVideoSearch('virtual MIDI between apps on a tablet')],
+  },
+  {
     id: 'osc',
     category: 'connection',
     title: 'Send and receive OSC',

@@ -46,9 +46,9 @@ function ScanResults({ transport, ports }: ScanStepProps): ReactElement {
     <>
       <PortRows ports={ports} selection={undefined} />
       {transport === 'bluetooth' && <BluetoothSection />}
-      {transport === 'wired' && ports.length === 0 && (
+      {transport !== 'bluetooth' && ports.length === 0 && (
         <ListRow
-          title="Waiting for a cable"
+          title={transport === 'app' ? 'Waiting for an app' : 'Waiting for a cable'}
           subtitle="Its port appears here by itself."
           leading={<RowSpinner />}
           hasDivider
@@ -62,16 +62,20 @@ export function ScanStep({ transport, ports }: ScanStepProps): ReactElement {
   const navigation = useAppNavigation();
   const { platform } = useAppContext().services.device;
   const [computer, setComputer] = useState<ComputerKind>('mac');
+  const usesComputer = transport !== 'app';
+  const guideId = usesComputer ? `${transport}-${computer}` : 'app-ports';
   return (
     <>
       <StepColumns>
         <>
-          <SegmentedControl
-            label="Your computer"
-            options={COMPUTER_OPTIONS}
-            value={computer}
-            onChange={setComputer}
-          />
+          {usesComputer && (
+            <SegmentedControl
+              label="Your computer"
+              options={COMPUTER_OPTIONS}
+              value={computer}
+              onChange={setComputer}
+            />
+          )}
           <StepList steps={listSetupSteps(transport, computer, platform)} />
         </>
         <OutlinedCard title="Devices" icon="radar" style={styles.results}>
@@ -82,7 +86,7 @@ export function ScanStep({ transport, ports }: ScanStepProps): ReactElement {
         label="Open the full guide"
         icon="book-open-variant"
         variant="text"
-        onPress={() => navigation.navigate('Guide', { guideId: `${transport}-${computer}` })}
+        onPress={() => navigation.navigate('Guide', { guideId })}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import type { IconGlyphName } from '@/components/common/Icon';
 
-export type Transport = 'wired' | 'network' | 'bluetooth';
+export type Transport = 'wired' | 'network' | 'bluetooth' | 'app';
 export type ComputerKind = 'mac' | 'windows';
 
 export const TRANSPORTS: readonly {
@@ -27,6 +27,12 @@ export const TRANSPORTS: readonly {
     description: 'Needs no network. Best within a few steps of the computer.',
     icon: 'bluetooth',
   },
+  {
+    transport: 'app',
+    title: 'An app on this device',
+    description: 'Play a synthesizer or recording app. Needs no computer.',
+    icon: 'apps',
+  },
 ];
 
 const NETWORK_STEPS: Record<ComputerKind, string[]> = {
@@ -39,6 +45,17 @@ const NETWORK_STEPS: Record<ComputerKind, string[]> = {
     'Put this device and your PC on the same network.',
     'Install the free rtpMIDI driver with Bonjour. Add a session there and enable it.',
     'Set “Who may connect to me” to Anyone, then tap Join here.',
+  ],
+};
+
+const APP_STEPS = {
+  ios: [
+    'Open the other app, and turn on its background audio so that it keeps running.',
+    'If it has a switch for virtual MIDI, turn that on. Then come back here.',
+  ],
+  android: [
+    'Open the other app, and keep it running, for example in split screen.',
+    'Choose its port here. If it has none, choose “Faderloom port” here and “Faderloom” there.',
   ],
 };
 
@@ -64,6 +81,7 @@ export function listSetupSteps(
   platform: 'ios' | 'android'
 ): string[] {
   if (transport === 'network') return NETWORK_STEPS[computer];
+  if (transport === 'app') return APP_STEPS[platform];
   if (transport === 'wired') return listWiredSteps(computer, platform);
   return [
     'Tap “Connect from a computer”, or scan for a Bluetooth MIDI adapter.',

@@ -21,6 +21,7 @@ const ICONS_BY_ID_PREFIX: Record<string, IconGlyphName> = {
   wired: 'usb',
   network: 'wifi',
   bluetooth: 'bluetooth',
+  app: 'apps',
   osc: 'access-point',
   first: 'pencil-ruler',
   troubleshooting: 'wrench-outline',
