@@ -54,7 +54,7 @@ export function divideRect(rect: Rect, columnCount: number, rowCount: number, ga
 }
 
 /** Gives each item one cell of an even grid, row by row. The default is a single row. */
-export function mapToGrid<TItem, TResult>(
+export function mapToCells<TItem, TResult>(
   rect: Rect,
   items: readonly TItem[],
   { columnCount = items.length, gap }: { columnCount?: number; gap: number },

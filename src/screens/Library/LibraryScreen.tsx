@@ -14,7 +14,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNewController } from '@/hooks/useNewController';
 import type { TabRoutes } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
-import { ControllerGrid } from './ControllerGrid';
+import { ControllerCardList } from './ControllerCardList';
 import { CountMeter } from './CountMeter';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibrarySkeleton } from './LibrarySkeleton';
@@ -69,7 +69,7 @@ export function LibraryScreen({
           />
         </ChromeTextScale>
       ) : null}
-      {isEmpty ? <EmptyLibrary /> : <ControllerGrid />}
+      {isEmpty ? <EmptyLibrary /> : <ControllerCardList />}
     </ScreenFrame>
   );
 }

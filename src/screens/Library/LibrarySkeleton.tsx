@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { LoadingPlaceholder } from '@/components/notices/LoadingPlaceholder';
 import { cardStyles } from '@/components/common/OutlinedCard';
 import { PREVIEW_ASPECT_RATIO } from '@/components/common/PreviewCard';
-import { useCardGrid } from '@/components/layout/useCardGrid';
+import { useCardLayout } from '@/components/layout/useCardLayout';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, radii, sizes, spacing } from '@/theme/tokens';
 
 /** The outline of the toolbar and the first cards, as one element for screen readers. */
 export function LibrarySkeleton(): ReactElement {
-  const { columnCount, cardWidth, gap, isCompact } = useCardGrid();
+  const { columnCount, cardWidth, gap, isCompact } = useCardLayout();
   // A card is about as high as it is wide, and the bars take about one row.
   const rowCount = Math.max(1, Math.floor(useLayoutSize().height / cardWidth) - 1);
   return (
     <LoadingPlaceholder label="Loading controllers" style={{ gap }}>
       <View style={styles.toolbar} />
-      <View style={[styles.grid, { gap }]}>
+      <View style={[styles.cardLayout, { gap }]}>
         {Array.from({ length: rowCount * columnCount }, (_, index) => (
           <View key={index} style={[cardStyles.outline, styles.card, { width: cardWidth }]}>
             <View style={styles.preview} />
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: palette.surfaceControl,
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cardLayout: { flexDirection: 'row', flexWrap: 'wrap' },
   card: { overflow: 'hidden' },
   preview: { aspectRatio: PREVIEW_ASPECT_RATIO, backgroundColor: palette.surfaceControl },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14 },

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { LockBadge } from '@/components/common/LockBadge';
 import { PreviewCard } from '@/components/common/PreviewCard';
-import { useCardGrid } from '@/components/layout/useCardGrid';
+import { useCardLayout } from '@/components/layout/useCardLayout';
 import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
 import type { Feature } from '@/core/document/plans/features';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -32,7 +32,7 @@ function LayoutCard({
   feature,
   onSelect,
 }: LayoutCardProps): ReactElement {
-  const { cardWidth } = useCardGrid(MAX_COLUMN_COUNT);
+  const { cardWidth } = useCardLayout(MAX_COLUMN_COUNT);
   const requireFeature = useFeatureGate();
   return (
     <PreviewCard
@@ -65,10 +65,10 @@ export function LayoutPicker({
 }): ReactElement {
   const { createId } = useAppContext().services;
   const windowSize = useLayoutSize();
-  const { gap } = useCardGrid(MAX_COLUMN_COUNT);
+  const { gap } = useCardLayout(MAX_COLUMN_COUNT);
   const [choices] = useState(() => listStarterChoices(windowSize));
   return (
-    <View style={[styles.grid, { gap }]}>
+    <View style={[styles.cardLayout, { gap }]}>
       <LayoutCard
         name="Blank"
         description="An empty page, opened in the Editor"
@@ -98,7 +98,7 @@ export function LayoutPicker({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cardLayout: { flexDirection: 'row', flexWrap: 'wrap' },
   blankPreview: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   texts: { gap: spacing.xs, padding: 12 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

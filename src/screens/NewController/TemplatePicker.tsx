@@ -5,7 +5,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { cardStyles } from '@/components/common/OutlinedCard';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import { useCardGrid } from '@/components/layout/useCardGrid';
+import { useCardLayout } from '@/components/layout/useCardLayout';
 import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
 import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
 import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
@@ -25,13 +25,13 @@ export function TemplatePicker({
   onSelect: (choice: ControllerChoice) => void;
 }): ReactElement[] {
   const requireFeature = useFeatureGate();
-  const { cardWidth, gap, isCompact } = useCardGrid(MAX_COLUMN_COUNT);
+  const { cardWidth, gap, isCompact } = useCardLayout(MAX_COLUMN_COUNT);
   // A row needs the width of two compact cards.
   const width = isCompact ? 2 * cardWidth + gap : cardWidth;
   return TEMPLATE_GROUPS.map(({ title, templates }) => (
     <View key={title}>
       <SectionHeader title={title} />
-      <View style={[styles.grid, { gap }]}>
+      <View style={[styles.cardLayout, { gap }]}>
         {templates.map(({ id, name, color }) => (
           <ListRow
             key={id}
@@ -54,6 +54,6 @@ export function TemplatePicker({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cardLayout: { flexDirection: 'row', flexWrap: 'wrap' },
   row: { minHeight: 60, maxWidth: '100%', paddingHorizontal: 13 },
 });

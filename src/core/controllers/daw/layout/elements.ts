@@ -1,6 +1,6 @@
 import type { Rect } from '@/core/surface/geometry';
 import type { StripButtonKind } from '@/core/protocols/mackie/protocol';
-import { mapToGrid } from '@/core/surface/splitRect';
+import { mapToCells } from '@/core/surface/splitRect';
 
 export const BUTTON_GAP = 4;
 export const BUTTON_HEIGHT = 44;
@@ -54,7 +54,7 @@ export function layoutButtons(
   notes: readonly number[],
   columnCount?: number
 ): DawElement[] {
-  return mapToGrid(rect, notes, { columnCount, gap: BUTTON_GAP }, (note, frame) => ({
+  return mapToCells(rect, notes, { columnCount, gap: BUTTON_GAP }, (note, frame) => ({
     kind: 'button',
     note,
     frame,
@@ -66,7 +66,7 @@ export function layoutViewSwitches(
   switches: readonly ViewSwitch[],
   columnCount?: number
 ): DawElement[] {
-  return mapToGrid(rect, switches, { columnCount, gap: BUTTON_GAP }, (viewSwitch, frame) => ({
+  return mapToCells(rect, switches, { columnCount, gap: BUTTON_GAP }, (viewSwitch, frame) => ({
     kind: 'viewSwitch',
     ...viewSwitch,
     frame,

@@ -8,7 +8,7 @@ import {
   layoutViewSwitches,
   type PanelTab,
 } from './elements';
-import { mapToGrid, splitColumns, splitRows } from '@/core/surface/splitRect';
+import { mapToCells, splitColumns, splitRows } from '@/core/surface/splitRect';
 
 const CARD_PADDING = 5;
 const SECTION_GAP = 8;
@@ -162,7 +162,7 @@ export function layoutWideMorePanel(
     ...extraRows,
     MODIFIER_NOTES,
   ];
-  const rows = mapToGrid(buttons, noteRows, { columnCount: 1, gap: BUTTON_GAP }, (notes, row) =>
+  const rows = mapToCells(buttons, noteRows, { columnCount: 1, gap: BUTTON_GAP }, (notes, row) =>
     layoutButtons(row, notes)
   );
   return [...rows.flat(), ...layoutTabCard(tabCard, MORE_PANEL_TABS, tab)];

@@ -7,7 +7,7 @@ import {
   type StripButtonKind,
 } from '@/core/protocols/mackie/protocol';
 import { BUTTON_GAP, BUTTON_HEIGHT, type DawElement, layoutButtons } from './elements';
-import { mapToGrid, splitRows } from '@/core/surface/splitRect';
+import { mapToCells, splitRows } from '@/core/surface/splitRect';
 
 const STRIP_GAP = 4;
 const STRIP_PADDING = 4;
@@ -91,7 +91,7 @@ export function layoutStrips(
   faderIndexes: readonly number[],
   buttons: StripButtons = 'block'
 ): DawElement[] {
-  return mapToGrid(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame) => {
+  return mapToCells(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame) => {
     if (buttons === 'block' || buttons === 'column') {
       return layoutFullStrip(frame, index, buttons === 'column');
     }
@@ -111,7 +111,7 @@ export function layoutMasterFader(frame: Rect): DawElement[] {
 
 /** One bezel with a cell above each strip of `layoutStrips`. */
 export function layoutDisplay(rect: Rect, faderIndexes: readonly number[]): DawElement[] {
-  const cells = mapToGrid(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame): DawElement =>
+  const cells = mapToCells(rect, faderIndexes, { gap: STRIP_GAP }, (index, frame): DawElement =>
     index === MASTER_FADER_INDEX
       ? { kind: 'masterLabel', frame }
       : { kind: 'display', index, frame }

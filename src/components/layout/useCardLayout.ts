@@ -4,7 +4,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme/tokens';
 import { useScreenMargins } from './ScreenFrame';
 
-export interface CardGrid {
+export interface CardLayout {
   columnCount: number;
   cardWidth: number;
   gap: number;
@@ -14,7 +14,7 @@ export interface CardGrid {
 const MIN_CARD_WIDTHS = { regular: 240, compactPortrait: 136, compactLandscape: 160 };
 
 /** The columns of preview cards that fill the width of a ScreenFrame. */
-export function useCardGrid(maxRegularColumnCount = 6): CardGrid {
+export function useCardLayout(maxRegularColumnCount = 6): CardLayout {
   const { width, sizeClass } = useLayoutSize();
   const { paddingLeft, paddingRight } = useScreenMargins();
   const isCompact = sizeClass !== 'regular';

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/notices/EmptyState';
-import { useCardGrid } from '@/components/layout/useCardGrid';
+import { useCardLayout } from '@/components/layout/useCardLayout';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { findEntry, type LibraryEntry } from '@/stores/libraryEntry';
@@ -21,9 +21,9 @@ type GridItem =
 /** Ids of controllers cannot contain a slash. */
 const NEW_ITEM: GridItem = { kind: 'new', id: '/new' };
 
-export function ControllerGrid(): ReactElement {
+export function ControllerCardList(): ReactElement {
   const { height } = useLayoutSize();
-  const { columnCount, cardWidth, gap, isCompact } = useCardGrid();
+  const { columnCount, cardWidth, gap, isCompact } = useCardLayout();
   const entries = useAppStore('library', (state) => state.entries);
   const damagedIds = useAppStore('library', (state) => state.damagedIds);
   const recentIds = useAppStore('library', (state) => state.recentIds);
