@@ -3,11 +3,17 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import type { Rect } from '@/core/surface/geometry';
 import type { SurfaceControl } from '@/core/surface/scene';
 
+/** Enough for four full pages, at about a kilobyte each. */
+const MAX_RETIRED_COUNT = 4096;
+
 /** A control as it was drawn, in scene coordinates. */
 export interface ControlRecording {
   picture: SkPicture;
   /** Contains every pixel of `picture`, glows included. */
   bounds: Rect;
+  /** What `picture` was drawn from. */
+  frame: Rect;
+  visual: unknown;
 }
 
 interface ControlEntry<TVisual> {
@@ -18,7 +24,8 @@ interface ControlEntry<TVisual> {
 }
 
 export interface ControlRecorder<TVisual> {
-  recordControl: (control: SurfaceControl<TVisual>) => ControlRecording;
+  /** May return `retired`, the last recording of this key in an earlier scene, if it still fits. */
+  recordControl: (control: SurfaceControl<TVisual>, retired?: ControlRecording) => ControlRecording;
   /** Once false, the other outdated pictures stay in use until a later `update`. */
   hasTimeLeft: () => boolean;
 }
@@ -35,6 +42,7 @@ export interface PictureCache<TVisual> {
   setControls: (controls: readonly SurfaceControl<TVisual>[]) => void;
   /** An urgent control is recorded by the next `update`, whatever time is left. False: unknown key. */
   invalidate: (key: string, isUrgent: boolean) => boolean;
+  /** Also frees the pictures of controls that have left the scene. */
   invalidateAll: () => void;
   hasOutdatedPictures: () => boolean;
   /** Records what is outdated, and returns the recordings of all controls, back to front. */
@@ -49,6 +57,17 @@ export function createPictureCache<TVisual>(
   const urgentKeys = new Set<string>();
   // Oldest first, so that a control which changes constantly cannot starve the others.
   const outdatedKeys = new Set<string>();
+  // Of controls that left the scene, oldest first. They make the return to a page cheap.
+  const retiredRecordings = new Map<string, ControlRecording>();
+
+  function retireRecording(key: string, recording: ControlRecording): void {
+    retiredRecordings.set(key, recording);
+    for (const [oldestKey, { picture }] of retiredRecordings) {
+      if (retiredRecordings.size <= MAX_RETIRED_COUNT) break;
+      retiredRecordings.delete(oldestKey);
+      picture.dispose();
+    }
+  }
 
   function recordEntry(key: string, recorder: ControlRecorder<TVisual>): void {
     urgentKeys.delete(key);
@@ -56,7 +75,10 @@ export function createPictureCache<TVisual>(
     const entry = entries.get(key);
     if (!entry) return;
     const previous = entry.recording;
-    entry.recording = recorder.recordControl(entry.control);
+    const retired = retiredRecordings.get(key);
+    retiredRecordings.delete(key);
+    entry.recording = recorder.recordControl(entry.control, retired);
+    if (retired !== entry.recording) retired?.picture.dispose();
     recordings[entry.index] = entry.recording;
     previous?.picture.dispose();
     listener.markChanged(key, previous?.bounds, entry.recording.bounds);
@@ -81,8 +103,11 @@ export function createPictureCache<TVisual>(
         lastPreviousIndex = previous.index;
       });
       for (const [key, { recording }] of previousEntries) {
-        recording?.picture.dispose();
-        listener.markChanged(key, recording?.bounds, undefined);
+        if (!recording) continue;
+        // After `invalidateAll`, an equal visual no longer means an equal picture.
+        if (urgentKeys.has(key)) recording.picture.dispose();
+        else retireRecording(key, recording);
+        listener.markChanged(key, recording.bounds, undefined);
       }
     },
 
@@ -94,6 +119,8 @@ export function createPictureCache<TVisual>(
 
     invalidateAll() {
       for (const key of entries.keys()) urgentKeys.add(key);
+      for (const { picture } of retiredRecordings.values()) picture.dispose();
+      retiredRecordings.clear();
     },
 
     hasOutdatedPictures: () => outdatedKeys.size > 0,

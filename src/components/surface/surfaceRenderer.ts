@@ -3,7 +3,7 @@ import { ClipOp, type SkCanvas, type SkPicture } from '@shopify/react-native-ski
 import type { Clock } from '@/core/common/clock';
 import type { Unsubscribe } from '@/core/common/listeners';
 import type { ThemeId } from '@/core/document/documentSchema';
-import { insetRect, type Size } from '@/core/surface/geometry';
+import { insetRect, type Rect, type Size } from '@/core/surface/geometry';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import { toViewRect, type Viewport } from '@/core/surface/viewport';
 import type { ImageService } from '@/services/files/ImageService';
@@ -12,6 +12,7 @@ import { type DrawVisual, Painter } from './drawing/Painter';
 import { createPanelImages } from './drawing/panelImages';
 import { recordPicture } from './drawing/recordPicture';
 import { createFrameScheduler } from './frameScheduler';
+import { hasSameFlatFields } from './hasSameFlatFields';
 import { createPatchPlanner } from './patchPlanner';
 import { type ControlRecording, createPictureCache } from './pictureCache';
 import { getTouchActivity } from './touchActivity';
@@ -104,19 +105,32 @@ export function createSurfaceRenderer<TVisual>(
     const hasTimeLeft = (): boolean =>
       !isImmediate && (!isPlaying || clock.getTimeMs() - timeMs < PLAYING_BUDGET_MS);
 
-    function recordControl(control: SurfaceControl<TVisual>): ControlRecording {
-      const { frame } = control;
+    function recordVisual(visual: TVisual, frame: Rect): ControlRecording {
       let overhang = 0;
       const picture = recordPicture(
         (canvas) => {
           const painter = new Painter(canvas, context);
-          painter.drawAt(frame, () => drawVisual(painter, control.getVisual(timeMs), frame));
+          painter.drawAt(frame, () => drawVisual(painter, visual, frame));
           overhang = painter.getOverhang();
         },
         insetRect(frame, -CULL_MARGIN)
       );
+      return { picture, bounds: insetRect(frame, -overhang), frame, visual };
+    }
+
+    function recordControl(
+      control: SurfaceControl<TVisual>,
+      retired?: ControlRecording
+    ): ControlRecording {
+      const { frame } = control;
+      const visual = control.getVisual(timeMs);
+      const isReusable =
+        retired &&
+        hasSameFlatFields(retired.frame, frame) &&
+        hasSameFlatFields(retired.visual, visual);
+      const recording = isReusable ? retired : recordVisual(visual, frame);
       if (control.isAnimating?.(timeMs)) animatingKeys.push(control.key);
-      return { picture, bounds: insetRect(frame, -overhang) };
+      return recording;
     }
 
     const recordings = pictures.update({ recordControl, hasTimeLeft });
@@ -199,6 +213,7 @@ export function createSurfaceRenderer<TVisual>(
       unsubscribe?.();
       unsubscribe = undefined;
       content = undefined;
+      pictures.invalidateAll();
       pictures.setControls([]);
       images.dispose();
     },

@@ -233,3 +233,41 @@ test('a scene with one moved control keeps the base', () => {
   renderer.setContent({ ...content, scene, viewport: { ...content.viewport } });
   expect(publications).toEqual(['patches']);
 });
+
+describe('returning to a page', () => {
+  /** Shows a page of one control, another page, and the first again. Counts its recordings. */
+  function countRecordings(getVisual: () => object, changes = {}) {
+    const drawVisual = jest.fn();
+    const services = { clock: { getTimeMs: () => 0 }, images: NO_IMAGES };
+    const renderer = createSurfaceRenderer(services, createTestLayers(SIZE));
+    const content = { drawVisual, themeId: 'default', viewport: IDENTITY_VIEWPORT, size: SIZE };
+    const createScene = (key: string) => ({
+      ...SIZE,
+      controls: [{ key, frame: { x: 0, y: 0, ...SIZE }, getVisual }],
+      subscribe: () => () => undefined,
+    });
+    renderer.setContent({ ...content, scene: createScene('first') });
+    renderer.setContent({ ...content, ...changes, scene: createScene('second') });
+    drawVisual.mockClear();
+    renderer.setContent({ ...content, ...changes, scene: createScene('first') });
+    return drawVisual.mock.calls.length;
+  }
+
+  test('reuses the picture of an unchanged control', () => {
+    expect(countRecordings(() => ({ position: 0.5 }))).toBe(0);
+  });
+
+  test('records a control whose value changed meanwhile', () => {
+    let position = 0;
+    expect(countRecordings(() => ({ position: position++ }))).toBe(1);
+  });
+
+  test('records a control whose visual holds a mutable list', () => {
+    const heldNotes = [60];
+    expect(countRecordings(() => ({ heldNotes }))).toBe(1);
+  });
+
+  test('records a control after a change of theme', () => {
+    expect(countRecordings(() => ({ position: 0.5 }), { themeId: 'retro' })).toBe(1);
+  });
+});
