@@ -6,9 +6,9 @@ import { createModule } from '@/core/document/createModule';
 import { dawTemplateIdSchema } from '@/core/document/dawStateSchema';
 import { controllerTypeSchema, themeIdSchema } from '@/core/document/documentSchema';
 import { eventTypeSchema } from '@/core/document/eventSchema';
-import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
 import { createGridState } from '@/core/document/gridStateSchema';
 import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { changeController } from './changeController';
 
 export const IMAGE_URI = 'images/backdrop.png';
@@ -42,7 +42,7 @@ function createEventArbitrary(trigger) {
 }
 
 const moduleArbitrary = fc.constantFrom(...moduleKindSchema.options).chain((kind) => {
-  const [trigger] = TRIGGERS_BY_KIND[kind];
+  const [trigger] = getModuleDefinition(kind).triggers;
   const entries = listById(
     fc.record({ id, label: text, events: listById(createEventArbitrary('press')) })
   );

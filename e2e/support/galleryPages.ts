@@ -2,12 +2,8 @@ import { getControlHue } from '@/core/common/color';
 import { createPage } from '@/core/document/createDocument';
 import { createModule } from '@/core/document/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import {
-  type ControlModule,
-  type ModuleKind,
-  STYLES_BY_KIND,
-  textureSchema,
-} from '@/core/document/moduleSchema';
+import { type ControlModule, type ModuleKind, textureSchema } from '@/core/document/moduleSchema';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 
 export const GALLERY_IMAGE_URI = 'images/gallery.png';
 
@@ -36,7 +32,7 @@ const createModulesPage = () =>
       const x = index * 32;
       const color = getControlHue([0, 4, 7][index]!);
       const [fader, knob, button] = (['fader', 'knob', 'button'] as const).map((kind) => ({
-        style: STYLES_BY_KIND[kind]![index]!,
+        style: getModuleDefinition(kind).styles[index]!,
         color,
       }));
       add('panel', [x, 0, 32, 30], {

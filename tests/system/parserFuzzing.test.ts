@@ -6,9 +6,10 @@ import { parseNumberText } from '@/components/fields/numberText';
 import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
 import { parseParameterHex } from '@/core/editor/parameterNumber';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
-import { canTypeValue, parseValueText } from '@/core/controllers/modular/valueText';
 import { createOscAddressMatcher } from '@/core/protocols/osc/oscAddress';
 import { DamagedRecordError } from '@/services/storage/storedJson';
+import { canTypeValue } from '@/core/moduleKinds/moduleProperties';
+import { parseValueText } from '@/core/moduleKinds/valueText';
 import { flushPromises } from '../manualClock';
 import { startStores } from '../testStores';
 

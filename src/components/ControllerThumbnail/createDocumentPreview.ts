@@ -1,13 +1,13 @@
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { GRID_UNIT } from '@/core/document/limits';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
-import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
-import { getModuleFrame } from '@/core/controllers/modular/scene/controlParts';
 import { palette } from '@/theme/tokens';
 import { createDawPreview } from '@/components/daw/dawPreview';
 import { createGridPreview } from '@/components/grid/gridPreview';
 import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
 import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
+import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
+import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 
 const EMPTY_PAGE_PREVIEW: SurfacePreview = {
   width: 240,

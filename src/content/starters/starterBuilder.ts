@@ -3,8 +3,8 @@ import type { CreateId } from '@/core/document/createDocument';
 import { createEvent } from '@/core/document/createEvent';
 import { createModule } from '@/core/document/createModule';
 import type { ControlEvent, EventType } from '@/core/document/eventSchema';
-import { AXIS_TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
 import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 
 const [orange, yellow, lime, green, cyan, blue, purple, pink, gray] = CONTROL_HUES;
 export const HUES = { orange, yellow, lime, green, cyan, blue, purple, pink, gray };
@@ -37,7 +37,7 @@ export function createModuleFactory(createId: CreateId, color: string): StarterM
     const ccEvents = [cc].flat().map((number, axisIndex): StarterEvent => ({
       type: 'cc',
       number,
-      trigger: AXIS_TRIGGERS_BY_KIND[kind]?.[axisIndex] ?? 'change',
+      trigger: getModuleDefinition(kind).axisTriggers[axisIndex] ?? 'change',
     }));
     return createModule(createId(), kind, {
       ...{ label, color, x, y, w, h },

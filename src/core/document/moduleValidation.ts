@@ -1,5 +1,6 @@
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import type { ControlEvent, EventTrigger } from './eventSchema';
-import { AXIS_TRIGGERS_BY_KIND, KEYSWITCH_ENTRY_TRIGGERS, TRIGGERS_BY_KIND } from './eventTriggers';
+import { KEYSWITCH_ENTRY_TRIGGERS } from './eventTriggers';
 import {
   type FieldProblem,
   listEventProblems,
@@ -7,7 +8,7 @@ import {
   prefixProblems,
   reportProblems,
 } from './eventValidation';
-import { type ControlModule, moduleFieldsSchema, STYLES_BY_KIND } from './moduleSchema';
+import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
 
 /** Reports every item whose key an earlier item has, at `[index, field]`. */
 export function listDuplicateProblems<TItem>(
@@ -61,7 +62,8 @@ function describeTriggerProblem(
   triggers: readonly EventTrigger[]
 ): string | false {
   if (!triggers.includes(event.trigger)) return 'Choose a trigger that this module has.';
-  const sendsEveryAxis = event.trigger === 'change' && module.kind in AXIS_TRIGGERS_BY_KIND;
+  const sendsEveryAxis =
+    event.trigger === 'change' && getModuleDefinition(module.kind).axisTriggers.length > 0;
   return sendsEveryAxis && event.type !== 'osc' && 'Only OSC can send all values in one message.';
 }
 
@@ -85,17 +87,15 @@ function listEventListProblems(
 
 function listKindProblems(module: ControlModule): FieldProblem[] {
   const { kind, style, keyboard, keyswitch } = module;
-  const hasStyle = style === 'standard' || STYLES_BY_KIND[kind]?.includes(style);
+  const hasStyle = getModuleDefinition(kind).styles.includes(style);
   const lastNote = keyboard ? keyboard.firstNote + keyboard.keyCount - 1 : 0;
   const entries = keyswitch?.entries ?? [];
   return [
     ...listProblemAt(['style'], !hasStyle && 'Choose a style that this module has.'),
-    ...listProblemAt(['keyboard'], kind === 'keyboard' && !keyboard && 'The keys are missing.'),
     ...listProblemAt(
       ['keyboard', 'keyCount'],
       lastNote > 127 && 'The top key would be above note 127. Use fewer keys or start lower.'
     ),
-    ...listProblemAt(['keyswitch'], kind === 'keyswitch' && !keyswitch && 'The bank is missing.'),
     ...prefixProblems(
       ['keyswitch', 'entries'],
       [
@@ -114,7 +114,7 @@ export function listModuleProblems(module: ControlModule): FieldProblem[] {
     ...listRangeProblems(module),
     ...listProblemAt(['displayRange', 'max'], describeDisplayRangeProblem(module)),
     ...listKindProblems(module),
-    ...listEventListProblems(module, module.events, TRIGGERS_BY_KIND[module.kind]),
+    ...listEventListProblems(module, module.events, getModuleDefinition(module.kind).triggers),
   ];
 }
 

@@ -1,4 +1,5 @@
 import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ModuleChanges } from './edits/moduleEdits';
 import { type ControllerLayout, listModules, mapPageModules } from './layout';
 
 function listChangedFields(previous: ControlModule, next: ControlModule): Partial<ControlModule> {
@@ -16,7 +17,7 @@ export function createRebase(
   next: ControllerLayout
 ): (draft: ControllerLayout) => ControllerLayout {
   const previousModules = new Map(listModules(previous).map((module) => [module.id, module]));
-  const changesById = new Map<string, Partial<ControlModule>>();
+  const changesById = new Map<string, ModuleChanges>();
   for (const module of listModules(next)) {
     const previousModule = previousModules.get(module.id);
     if (previousModule && previousModule !== module) {

@@ -1,8 +1,20 @@
-import type { ModuleStyle, PanelTexture } from '@/core/document/moduleSchema';
+export const MODULE_STYLES = [
+  'standard',
+  'slim',
+  'ladder',
+  'segmented',
+  'dot',
+  'outline',
+  'round',
+] as const;
+export const PANEL_TEXTURES = ['brushedMetal', 'carbon', 'wood', 'grain', 'perforated'] as const;
+
+export type ModuleStyle = (typeof MODULE_STYLES)[number];
+export type PanelTexture = (typeof PANEL_TEXTURES)[number];
 
 // Plain data for the draw functions. Colors are #RRGGBB and positions are in 0..1.
 
-interface ContinuousVisual {
+export interface ContinuousVisual {
   color: string;
   style: ModuleStyle;
   /** An empty label or value text takes no space. */

@@ -5,10 +5,11 @@ import { AppText } from '@/components/common/AppText';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
-import { getModuleName, MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/moduleNames';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, radii, spacing } from '@/theme/tokens';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 
 /** A tall page is fitted into a square, so that it leaves room for the texts. */
 const MIN_PREVIEW_ASPECT_RATIO = 1;
@@ -27,7 +28,7 @@ function ModuleHelp({ module }: { module: ControlModule }): ReactElement {
         <AppText variant="button">
           {getModuleName(module)}
           <AppText variant="label" color={palette.textTertiary}>
-            {`  ${MODULE_KIND_NAMES[module.kind]}`}
+            {`  ${getModuleDefinition(module.kind).name}`}
           </AppText>
         </AppText>
         <AppText selectable color={palette.textSecondary}>

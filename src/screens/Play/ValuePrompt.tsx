@@ -5,17 +5,9 @@ import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
 import { PromptDialog } from '@/components/sheets/PromptDialog';
 import { getModuleName } from '@/core/document/moduleNames';
 import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
-import { getPosition, type ModuleState } from '@/core/controllers/modular/moduleState';
-import {
-  getStepIndex,
-  getStepPosition,
-  hasStepList,
-} from '@/core/controllers/modular/moduleValues';
-import {
-  formatStateValue,
-  getDisplayRange,
-  parseValueText,
-} from '@/core/controllers/modular/valueText';
+import { getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';
+import { getStepIndex, getStepPosition, hasStepList } from '@/core/moduleKinds/positions';
+import { formatStateValue, getDisplayRange, parseValueText } from '@/core/moduleKinds/valueText';
 
 interface ValuePromptProps {
   device: ModularDevice;

@@ -10,11 +10,12 @@ import { SwitchRow } from '@/components/fields/SwitchRow';
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
 import { getMidiDestination } from '@/core/document/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
-import { getModuleName, MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/moduleNames';
 import { setPresetExclusion } from '@/core/controllers/modular/presetEdits';
-import { hasStoredValue } from '@/core/controllers/modular/storedValues';
 import { useAppStore } from '@/hooks/useAppContext';
 import { palette, spacing } from '@/theme/tokens';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
 
 type ProgramTarget = NonNullable<Controller['programChangeTarget']> | 'nothing';
 
@@ -97,7 +98,7 @@ export function PresetSettingsSheet({ document, onClose }: PresetSettingsSheetPr
         renderItem={({ item: { page, module }, index }) => (
           <SwitchRow
             title={getModuleName(module)}
-            subtitle={`${MODULE_KIND_NAMES[module.kind]} · ${page.name}`}
+            subtitle={`${getModuleDefinition(module.kind).name} · ${page.name}`}
             hasDivider={index > 0}
             value={!module.isExcludedFromPresets}
             onChange={(isIncluded) =>

@@ -8,11 +8,11 @@ import {
   type ControlModule,
   type ModuleKind,
   moduleKindSchema,
-  STYLES_BY_KIND,
   textureSchema,
 } from '@/core/document/moduleSchema';
-import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
 import type { ControlVisual } from '@/core/surface/visuals';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 import { drawControlVisual } from '../drawing/drawControlVisual';
 import { loadSurfaceFonts } from '../drawing/fonts';
 import { Painter } from '../drawing/Painter';
@@ -55,7 +55,7 @@ describe('controls', () => {
 
   test.each(themeIdSchema.options)('the %s theme shows every style, value and touch', (themeId) => {
     const pictures = (['fader', 'knob', 'button'] as const).flatMap((kind) =>
-      STYLES_BY_KIND[kind]!.flatMap((style) => {
+      getModuleDefinition(kind).styles.flatMap((style) => {
         const visual = { ...createVisual(kind, { style }), valueText: '' };
         const variants = [{}, { position: 0.8, isLit: true }, { isTouched: true }];
         return variants.map((variant) => drawPixels({ ...visual, ...variant }, themeId));

@@ -1,9 +1,10 @@
 import { ClipOp } from '@shopify/react-native-skia';
 
-import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
 import { createModule } from '@/core/document/createModule';
 import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
-import { moduleKindSchema, STYLES_BY_KIND } from '@/core/document/moduleSchema';
+import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 import { drawControlVisual } from '../drawing/drawControlVisual';
 import { loadSurfaceFonts } from '../drawing/fonts';
 import { Painter } from '../drawing/Painter';
@@ -28,7 +29,7 @@ beforeAll(async () => {
 });
 
 const RESTING_VISUALS = moduleKindSchema.options.flatMap((kind) =>
-  (STYLES_BY_KIND[kind] ?? [undefined]).map((style) =>
+  getModuleDefinition(kind).styles.map((style) =>
     createRestingVisual(
       createModule('module', kind, { color: '#38C8F2', ...(style && { style }) }),
       'C3'

@@ -6,11 +6,11 @@ import {
   type ControlModule,
   type ModuleKind,
   moduleKindSchema,
-  STYLES_BY_KIND,
   textureSchema,
 } from '@/core/document/moduleSchema';
-import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
 import type { ControlVisual } from '@/core/surface/visuals';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 import { drawControlVisual } from '../drawing/drawControlVisual';
 import { loadSurfaceFonts } from '../drawing/fonts';
 import { createScenePreview } from '../SurfacePreview';
@@ -49,7 +49,7 @@ function listProblems(name: string, themeId: ThemeId, visuals: ControlVisual[]) 
 describe.each(themeIdSchema.options)('the %s theme', (themeId) => {
   test.each(moduleKindSchema.options)('the text of a %s has enough contrast', (kind) => {
     const problems = TESTED_COLORS.flatMap((color) =>
-      (STYLES_BY_KIND[kind] ?? ['standard']).flatMap((style) =>
+      getModuleDefinition(kind).styles.flatMap((style) =>
         Object.entries(STATES).flatMap(([stateName, fields]) => {
           const visual = { ...createVisual(kind, { color, style }), ...fields } as ControlVisual;
           return listProblems(`${color} ${style} ${stateName}`, themeId, [visual]);

@@ -2,8 +2,8 @@ import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule, KeyswitchEntry } from '@/core/document/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import { getKeyswitchGeometry } from '@/core/surface/keyswitchGeometry';
-import { describeKeyswitchEntry } from './moduleVisual';
-import { getModuleFrame } from './scene/controlParts';
+import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
+import { getModuleFrame } from './scene/moduleFrame';
 
 /** Up to this many visible entries are quicker to scan than to search. */
 const MAX_SCANNABLE_COUNT = 24;
@@ -20,7 +20,7 @@ export function listSearchableBanks(pages: readonly ControllerPage[]): ControlMo
   return pages
     .flatMap((page) => page.modules)
     .filter((module) => {
-      if (!module.keyswitch) return false;
+      if (module.kind !== 'keyswitch') return false;
       const { entries, columnCount } = module.keyswitch;
       const { scrollBar } = getKeyswitchGeometry(
         getModuleFrame(module),

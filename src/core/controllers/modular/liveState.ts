@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { type StoredValues, storedValuesSchema } from '@/core/document/documentSchema';
+import { createModuleState } from '@/core/moduleKinds/createModuleState';
+import { canShiftOctave, type ModuleState, setOctaveShift } from '@/core/moduleKinds/moduleState';
 import type { ModuleRegistry } from './moduleRegistry';
-import { canShiftOctave, createModuleState, type ModuleState, setOctaveShift } from './moduleState';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
 import { getStoredValues, parseStoredValues } from './storedValues';
 

@@ -1,9 +1,7 @@
-import type { Clock } from '@/core/common/clock';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
-import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { getMessageChannel, getMessageType, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
 import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
 import {
@@ -12,6 +10,8 @@ import {
   getEventRouteId,
   type RouteId,
 } from '@/core/runtime/routes/routeIds';
+import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
+import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { createEventPlayer, type SendListener } from './eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
 import {
@@ -21,7 +21,6 @@ import {
   trackLiveModuleValues,
 } from './liveState';
 import { createModuleRegistry, type ModuleEventSource } from './moduleRegistry';
-import type { ModuleState } from './moduleState';
 import { findPreset } from './presetEdits';
 import { getPresetValues, recallValues } from './presetRecall';
 import type { EventFilter } from './recallRules';
@@ -29,25 +28,14 @@ import { setModuleValue } from './setModuleValue';
 import { getStoredValues } from './storedValues';
 import { pressKey, pressKeyswitch, pressModule, shiftOctave } from './switchInput';
 import { createTouchTracker } from './touchTracker';
-import { beginValueTouch, type ValueTouch } from './valueInput';
+import { beginValueTouch } from './valueInput';
 import { createValueSender } from './valueSender';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
-export interface ModularDevice extends DeviceModel {
+export interface ModularDevice extends DeviceModel, ModuleInput {
   type: 'modular';
-  clock: Clock;
-  findModuleState: (moduleId: string) => ModuleState | undefined;
   onModuleChange: (listener: (moduleId: string) => void) => Unsubscribe;
 
-  beginValueTouch: (state: ModuleState) => ValueTouch;
-  /** Sets and sends a typed value, even when the module already has it. */
-  enterPosition: (state: ModuleState, position: number) => void;
-  /** `velocity` is in 0..1, here and in `pressKey`. */
-  pressModule: (state: ModuleState, velocity: number) => Hold;
-  pressKey: (state: ModuleState, note: number, velocity: number) => Hold;
-  /** Returns a hold only in `hold` mode. */
-  pressKeyswitch: (state: ModuleState, entryIndex: number) => Hold | undefined;
-  shiftOctave: (state: ModuleState, direction: 1 | -1) => void;
   sendAllValues: () => void;
 
   /** The values that a preset stored now would hold. */

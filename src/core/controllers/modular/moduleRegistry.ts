@@ -3,10 +3,12 @@ import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
+import { createModuleState } from '@/core/moduleKinds/createModuleState';
+import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
+import { assignValue, type ModuleState } from '@/core/moduleKinds/moduleState';
+import { isToggle } from '@/core/moduleKinds/positions';
 import type { EventSource } from './eventPlayer';
-import { assignValue, createModuleState, type ModuleState } from './moduleState';
-import { isToggle } from './moduleValues';
-import { getStoredValues, hasStoredValue, parseStoredValues } from './storedValues';
+import { getStoredValues, parseStoredValues } from './storedValues';
 
 export interface ModuleEventSource extends EventSource {
   state: ModuleState;

@@ -1,5 +1,5 @@
 import type { Preset } from '@/core/document/documentSchema';
-import type { ModuleState } from './moduleState';
+import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import {
   createProtectedAddressFilter,
   type EventFilter,

@@ -6,12 +6,18 @@ import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { getEventRouteId } from '@/core/runtime/routes/routeIds';
+import { findAxisIndex, hasStoredValue } from '@/core/moduleKinds/moduleProperties';
+import {
+  findBank,
+  getPosition,
+  listValueEvents,
+  type ModuleState,
+  type ModuleValue,
+} from '@/core/moduleKinds/moduleState';
+import { isToggle } from '@/core/moduleKinds/positions';
 import { getEventAddress } from './eventAddress';
 import { isRelativeEvent } from './eventPlayer';
 import type { ModuleRegistry } from './moduleRegistry';
-import { getPosition, listValueEvents, type ModuleState, type ModuleValue } from './moduleState';
-import { findAxisIndex, isToggle } from './moduleValues';
-import { hasStoredValue } from './storedValues';
 
 /** Returns true for an event that one recall leaves out. */
 export type EventFilter = (event: ControlEvent) => boolean;
@@ -21,8 +27,8 @@ const isTransport = ({ type }: ControlEvent): boolean => type === 'mmc' || type 
 /** Whether a recall can send `event`. It runs no transport and leaves no note sounding. */
 export function isRecallableEvent(module: ControlModule, event: ControlEvent): boolean {
   if (!event.sends || isTransport(event)) return false;
-  if (event.type === 'note') return module.keyswitch?.mode === 'tap';
-  if (module.keyswitch || isToggle(module)) return true;
+  if (event.type === 'note') return findBank(module)?.mode === 'tap';
+  if (findBank(module) || isToggle(module)) return true;
   const isRelative = module.isEndless === true && isRelativeEvent(event);
   return !isTouchTrigger(event.trigger) && !isRelative && carriesValue(event);
 }
@@ -68,7 +74,7 @@ function canRecallSelection(
   isSkipped: EventFilter
 ): boolean {
   // No message deselects an entry of a `tap` bank.
-  if (value.selectedIndex === undefined) return state.module.keyswitch?.mode === 'latch';
+  if (value.selectedIndex === undefined) return findBank(state.module)?.mode === 'latch';
   return listValueEvents(state.module, value).every(
     (event) => !event.sends || (isRecallableEvent(state.module, event) && !isSkipped(event))
   );
@@ -82,7 +88,7 @@ export function findRecallableValue(
   isSkipped: EventFilter
 ): ModuleValue | undefined {
   const { module } = state;
-  if (module.keyswitch) return canRecallSelection(state, value, isSkipped) ? value : undefined;
+  if (findBank(module)) return canRecallSelection(state, value, isSkipped) ? value : undefined;
   if (isToggle(module)) {
     const isOn = value.positions[0] !== 0;
     const hasProtectedPeer = registry

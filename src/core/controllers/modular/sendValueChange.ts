@@ -5,18 +5,20 @@ import type { ControlEvent } from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { encodeEventOff } from './encodeEvent';
-import { isRelativeEvent } from './eventPlayer';
-import { getEventValue } from './eventValues';
+import { isMomentary, selectEventPositions } from '@/core/moduleKinds/moduleProperties';
 import {
+  findBank,
   getPosition,
   isCurrentValue,
   listValueEvents,
   type ModuleState,
   type ModuleValue,
   releaseLatch,
-} from './moduleState';
-import { getRawValue, isMomentary, isToggle, selectEventPositions } from './moduleValues';
+} from '@/core/moduleKinds/moduleState';
+import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
+import { encodeEventOff } from './encodeEvent';
+import { isRelativeEvent } from './eventPlayer';
+import { getEventValue } from './eventValues';
 import type { ValueDependencies } from './setModuleValue';
 
 /** What tells two positions apart for `event`: its own value, or else the module's. */
@@ -64,7 +66,7 @@ function sendSelection({ registry, player }: ValueDependencies, state: ModuleSta
   releaseLatch(state);
   if (state.selectedIndex === undefined) return;
   const hold = player.press(registry.createSource(state, listValueEvents(state.module, state)));
-  if (state.module.keyswitch?.mode === 'latch') state.latchHold = hold;
+  if (findBank(state.module)?.mode === 'latch') state.latchHold = hold;
   else hold.release();
 }
 
@@ -75,8 +77,8 @@ export function sendTouchedValue(
   previous: ModuleValue
 ): void {
   const { module } = state;
-  if (isMomentary(module) || module.keyswitch?.mode === 'hold') return;
-  if (module.keyswitch) sendSelection(dependencies, state);
+  if (isMomentary(module) || findBank(module)?.mode === 'hold') return;
+  if (findBank(module)) sendSelection(dependencies, state);
   else if (isToggle(module)) sendToggle(dependencies, state);
   else sendPositions(dependencies, state, previous.isUnknown ? undefined : previous.positions);
 }

@@ -1,8 +1,6 @@
 /** The one way in which a module's value changes. The origin of the change decides what is sent. */
 
 import type { DeviceContext } from '@/core/runtime/DeviceModel';
-import type { EventPlayer } from './eventPlayer';
-import type { ModuleEventSource, ModuleRegistry } from './moduleRegistry';
 import {
   assignValue,
   getPosition,
@@ -10,8 +8,10 @@ import {
   type ModuleState,
   type ModuleValue,
   releaseLatch,
-} from './moduleState';
-import { isToggle } from './moduleValues';
+} from '@/core/moduleKinds/moduleState';
+import { isToggle } from '@/core/moduleKinds/positions';
+import type { EventPlayer } from './eventPlayer';
+import type { ModuleEventSource, ModuleRegistry } from './moduleRegistry';
 import { endRecalledLatch, sendEnteredValue, sendTouchedValue } from './sendValueChange';
 
 /**

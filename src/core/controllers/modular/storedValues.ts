@@ -1,31 +1,17 @@
 import { normalizeValue } from '@/core/common/math';
 import type { StoredValues } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
-import type { ModuleState, ModuleValue } from './moduleState';
-import { isMomentary, isToggle, quantizePosition } from './moduleValues';
+import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
+import type { ModuleState, ModuleValue } from '@/core/moduleKinds/moduleState';
+import { isToggle, quantizePosition } from '@/core/moduleKinds/positions';
 
 /** Four decimals keep a 14-bit position exact on a module with the range 0..127. */
 const VALUE_PRECISION = 10_000;
-
-/** Whether presets and the live state keep a value for `module`. */
-export function hasStoredValue(module: ControlModule): boolean {
-  switch (module.kind) {
-    case 'panel':
-      return false;
-    case 'display':
-      return module.sourceModuleId === undefined && module.events.length > 0;
-    case 'keyswitch':
-      return module.keyswitch?.mode !== 'hold';
-    default:
-      return !isMomentary(module) && !module.hasSpringReturn;
-  }
-}
 
 /** In the units of `defaultValues`, but fractional. A bank has its selected entry's id, or none. */
 export function getStoredValues(state: ModuleState): StoredValues | undefined {
   const { module, positions, selectedIndex } = state;
   if (!hasStoredValue(module) || state.isUnknown || state.text !== undefined) return undefined;
-  if (module.keyswitch) {
+  if (module.kind === 'keyswitch') {
     const entry = selectedIndex === undefined ? undefined : module.keyswitch.entries[selectedIndex];
     return entry ? [entry.id] : [];
   }
@@ -42,7 +28,7 @@ export function parseStoredValues(
 ): ModuleValue | undefined {
   const { module } = state;
   if (!hasStoredValue(module)) return undefined;
-  if (module.keyswitch) {
+  if (module.kind === 'keyswitch') {
     const index = module.keyswitch.entries.findIndex(({ id }) => id === values[0]);
     const selectedIndex = index === -1 ? undefined : index;
     return { positions: state.positions, selectedIndex };

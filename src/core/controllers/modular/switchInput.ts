@@ -1,7 +1,13 @@
 import type { ControlEvent } from '@/core/document/eventSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { canShiftOctave, getPosition, type ModuleState, setOctaveShift } from './moduleState';
-import { hasStepList, isToggle } from './moduleValues';
+import {
+  canShiftOctave,
+  findBank,
+  getPosition,
+  type ModuleState,
+  setOctaveShift,
+} from '@/core/moduleKinds/moduleState';
+import { hasStepList, isToggle } from '@/core/moduleKinds/positions';
 import { setModuleValue } from './setModuleValue';
 import { beginValueTouch, type InputDependencies } from './valueInput';
 
@@ -78,13 +84,13 @@ export function pressKeyswitch(
 ): Hold | undefined {
   const { registry, player, touches } = input;
   const { module, positions } = state;
-  const entry = module.keyswitch?.entries[entryIndex];
+  const entry = findBank(module)?.entries[entryIndex];
   if (!entry) return undefined;
   const isUnlatching = state.latchHold !== undefined && state.selectedIndex === entryIndex;
   touches.endTouches((touchedState) => touchedState === state);
   const selectedIndex = isUnlatching ? undefined : entryIndex;
   setModuleValue(input, state, { positions, selectedIndex }, 'touch');
-  if (module.keyswitch?.mode !== 'hold') return undefined;
+  if (findBank(module)?.mode !== 'hold') return undefined;
 
   const hold = player.press(registry.createSource(state, entry.events));
   return touches.addTouch(state, () => {

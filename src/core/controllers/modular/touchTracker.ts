@@ -1,11 +1,6 @@
-import type { Hold } from '@/core/runtime/output/MessageOutput';
-import type { ModuleState } from './moduleState';
+import type { ModuleTouch } from '@/core/moduleKinds/ModuleInput';
+import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
-
-/** One finger on one module. `release` ends it; Panic can do so while the finger is still down. */
-export interface ModuleTouch extends Hold {
-  isActive: () => boolean;
-}
 
 export interface TouchTracker {
   /** `onEnd` runs once, before the feedback that was deferred during the touch is applied. */

@@ -1,25 +1,18 @@
-import { getPosition, isCurrentValue, type ModuleState, replacePosition } from './moduleState';
+import type { ValueTouch } from '@/core/moduleKinds/ModuleInput';
+import { selectEventPositions } from '@/core/moduleKinds/moduleProperties';
 import {
-  getDefaultPositions,
-  getIncrementCount,
-  getStepIndex,
-  getStepPosition,
-  selectEventPositions,
-} from './moduleValues';
+  getPosition,
+  isCurrentValue,
+  type ModuleState,
+  replacePosition,
+} from '@/core/moduleKinds/moduleState';
+import { getIncrementCount, getStepIndex, getStepPosition } from '@/core/moduleKinds/positions';
 import { pressTouchEvents } from './sendValueChange';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
-import type { ModuleTouch, TouchTracker } from './touchTracker';
+import type { TouchTracker } from './touchTracker';
 
 export interface InputDependencies extends ValueDependencies {
   touches: TouchTracker;
-}
-
-/** A finger on a control with a value. After the touch has ended, its methods do nothing. */
-export interface ValueTouch extends ModuleTouch {
-  /** Sends the events whose value changes. */
-  setPositions: (positions: readonly number[]) => void;
-  /** Moves one axis by whole steps. An endless knob also sends them to its relative events. */
-  moveBySteps: (stepCount: number, axisIndex?: number) => void;
 }
 
 function getSteppedPosition(state: ModuleState, axisIndex: number, stepCount: number): number {
@@ -37,7 +30,7 @@ export function beginValueTouch(input: InputDependencies, state: ModuleState): V
   const { module } = state;
   const source = registry.createSource(state);
   const touchHold = pressTouchEvents(input, state);
-  const springPositions = module.hasSpringReturn ? getDefaultPositions(module) : undefined;
+  const springPositions = module.hasSpringReturn ? state.defaultPositions : undefined;
   const springHold =
     springPositions &&
     player.holdValues(source, (event) => selectEventPositions(module, event, springPositions));

@@ -1,10 +1,16 @@
 import type { CancelTimer } from '@/core/common/clock';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import type { ControlEvent } from '@/core/document/eventSchema';
+import { selectEventPositions } from '@/core/moduleKinds/moduleProperties';
+import {
+  findBank,
+  getPosition,
+  listValueEvents,
+  type ModuleState,
+} from '@/core/moduleKinds/moduleState';
+import { isToggle } from '@/core/moduleKinds/positions';
 import { encodeEvent, encodeEventOff } from './encodeEvent';
 import type { EventScope } from './eventValues';
-import { getPosition, listValueEvents, type ModuleState } from './moduleState';
-import { isToggle, selectEventPositions } from './moduleValues';
 import { type EventFilter, isRecallableEvent } from './recallRules';
 import type { ValueDependencies } from './setModuleValue';
 
@@ -33,7 +39,7 @@ function encodeCurrentValue(
   scope: EventScope
 ): Uint8Array[] {
   const { module } = state;
-  if (module.keyswitch || (isToggle(module) && getPosition(state) > 0)) {
+  if (findBank(module) || (isToggle(module) && getPosition(state) > 0)) {
     return event.trigger === 'release' ? [] : encodeEvent(event, scope, [1]);
   }
   if (isToggle(module)) {
@@ -67,11 +73,11 @@ export function createValueSender({ context, registry, player }: ValueDependenci
     );
     if (events.length === 0) return 0;
     const source = registry.createSource(state, events);
-    if (!module.keyswitch || state.latchHold) {
+    if (!findBank(module) || state.latchHold) {
       return player.sendEncoded(source, (event) => encodeCurrentValue(state, event, source));
     }
     const hold = player.press(source);
-    if (module.keyswitch.mode === 'latch') state.latchHold = hold;
+    if (findBank(module)?.mode === 'latch') state.latchHold = hold;
     else hold.release();
     // Each event has at most an on and an off message.
     return events.length * 2;

@@ -1,13 +1,13 @@
 import { GRID_UNIT } from '@/core/document/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
-import { createRestingVisual } from '@/core/controllers/modular/moduleVisual';
-import { getModuleFrame } from '@/core/controllers/modular/scene/controlParts';
 import type { Size } from '@/core/surface/geometry';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import type { ControlVisual } from '@/core/surface/visuals';
 import type { DragPreview } from './canvasDrags';
 import { translateFrame } from '@/core/document/layoutFrames';
+import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
+import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 
 /** The dotted sheet behind the modules. */
 interface PageVisual {

@@ -3,7 +3,8 @@ import type { ControlModule } from '@/core/document/moduleSchema';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import { createStaticScene } from './editorScene';
 import { convertToRect } from '@/core/document/layoutFrames';
-import { getModuleName, MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/moduleNames';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 
 export type BuildSelectionScene = (
   page: ControllerPage,
@@ -22,7 +23,7 @@ function createControl(
   activate: () => void
 ): SurfaceControl<undefined> {
   const { id, kind, x, y, w, h } = module;
-  const text = `${isSelected ? 'Selected. ' : ''}${MODULE_KIND_NAMES[kind]} at ${x}, ${y}, ${w} by ${h}`;
+  const text = `${isSelected ? 'Selected. ' : ''}${getModuleDefinition(kind).name} at ${x}, ${y}, ${w} by ${h}`;
   return {
     key: id,
     frame: convertToRect(module),

@@ -1,4 +1,4 @@
-import { type ControlModule, moduleFieldsSchema } from '@/core/document/moduleSchema';
+import { commonFieldsSchema, type ControlModule } from '@/core/document/moduleSchema';
 import { listModuleFeatures } from '@/core/document/plans/requiredFeatures';
 import type { Point } from '@/core/surface/geometry';
 import {
@@ -19,7 +19,7 @@ import { filterModules, mapPageModules, removeDanglingSources, replacePage } fro
 
 export type ModuleChanges = Partial<Omit<ControlModule, 'id' | 'kind'>>;
 
-const moduleChangesSchema = moduleFieldsSchema.partial();
+const moduleChangesSchema = commonFieldsSchema.partial();
 
 /**
  * Sets fields of modules, their frames included. `changes` may break a rule between fields, such

@@ -1,8 +1,6 @@
-/** Something held down: a note, a momentary button, a fader touch or a spring control. */
-export interface Hold {
-  /** Sends the release messages once. Further calls do nothing. */
-  release: () => void;
-}
+import type { Hold } from '@/core/common/Hold';
+
+export type { Hold };
 
 /** Any value that identifies one stream of values, such as an event object or a strip index. */
 export type ThrottleKey = object | string | number;

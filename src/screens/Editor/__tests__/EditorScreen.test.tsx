@@ -7,7 +7,8 @@ import { pressButtons, pressElement } from '@tests/pressElement';
 import { renderApp } from '@tests/renderApp';
 import { findControl } from '@tests/surfaceTouches';
 import { App } from '@/App';
-import { MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 
 function typeText(label: string, text: string) {
   return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
@@ -166,7 +167,9 @@ test('an NRPN number typed as MSB and LSB reaches the draft as one number', asyn
 
 test('every kind of module is valid as it comes from the palette', async () => {
   const { getSaved } = await openEditor({ modules: 0 });
-  for (const name of Object.values(MODULE_KIND_NAMES)) await pressButtons(`Add ${name}`);
+  for (const kind of moduleKindSchema.options) {
+    await pressButtons(`Add ${getModuleDefinition(kind).name}`);
+  }
   await pressButtons('Save');
   expect(getSaved().pages[0].modules).toHaveLength(11);
 });

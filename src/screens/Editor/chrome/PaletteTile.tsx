@@ -13,8 +13,8 @@ import {
   type ModuleKind,
   moduleKindSchema,
 } from '@/core/document/moduleSchema';
-import { MODULE_KIND_NAMES } from '@/core/document/moduleNames';
 import { fontScaleLimits, radii } from '@/theme/tokens';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 
 /** Each kind starts in its own color, so a new surface is readable before any is chosen. */
@@ -31,7 +31,7 @@ interface PaletteTileProps {
 
 export function PaletteTile({ kind, isDragged = false, onPress }: PaletteTileProps): ReactElement {
   const { container, contentColor } = BUTTON_VARIANTS[isDragged ? 'selected' : 'secondary'];
-  const name = MODULE_KIND_NAMES[kind];
+  const name = getModuleDefinition(kind).name;
   return (
     <SpringPressable aria-label={`Add ${name}`} style={[styles.tile, container]} onPress={onPress}>
       <Icon name={MODULE_KIND_ICONS[kind]} size={26} color={contentColor} />

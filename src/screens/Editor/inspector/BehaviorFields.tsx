@@ -12,7 +12,7 @@ import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { scalePosition } from '@/core/common/math';
 import { createIntegerSchema } from '@/core/document/fieldSchemas';
 import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
-import { hasStoredValue } from '@/core/controllers/modular/storedValues';
+import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
 import { DisplayRangeFields } from './RangeFields';
 import { SourceField } from './SourceField';
 import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from './useModuleForm';

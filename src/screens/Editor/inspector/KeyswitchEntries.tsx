@@ -18,9 +18,9 @@ import {
 } from '@/core/document/moduleSchema';
 import { getEntryListChanges } from '@/core/editor/edits/keyswitchEntries';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
-import { describeKeyswitchEntry } from '@/core/controllers/modular/moduleVisual';
 import { useAppStore } from '@/hooks/useAppContext';
 import { palette } from '@/theme/tokens';
+import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { AddEntriesDialog } from './AddEntriesDialog';
 import { ColorField } from './ColorField';

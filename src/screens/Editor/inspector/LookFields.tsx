@@ -6,8 +6,9 @@ import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { MAX_LABEL_LENGTH } from '@/core/document/limits';
-import { type ModuleKind, type ModuleStyle, STYLES_BY_KIND } from '@/core/document/moduleSchema';
+import type { ModuleKind, ModuleStyle } from '@/core/document/moduleSchema';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { BackgroundFields } from './BackgroundFields';
 import { ColorField } from './ColorField';
 import {
@@ -40,7 +41,7 @@ function LabelFields({ module }: ModuleFieldsProps): ReactElement {
   const updateModule = useUpdateModule(module.id);
   const { kind, axisLabels = ['X', 'Y'] } = form.values;
   const captionPlaceholder = CAPTION_PLACEHOLDERS[kind];
-  const styleOptions = STYLES_BY_KIND[kind]?.map((style) => ({
+  const styleOptions = getModuleDefinition(kind).styles.map((style) => ({
     value: style,
     label: STYLE_NAMES[style],
     feature: style === 'standard' ? undefined : ('controlStyles' as const),
@@ -58,7 +59,7 @@ function LabelFields({ module }: ModuleFieldsProps): ReactElement {
           value={module.label}
           onChange={(label) => updateModule({ label }, 'label')}
         />
-        {styleOptions && (
+        {styleOptions.length > 1 && (
           <SelectField
             label="Style"
             options={styleOptions}

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
-import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { listModuleProblems } from '@/core/document/moduleValidation';
-import { getDefaultPositions } from '@/core/controllers/modular/moduleValues';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { getDefaultPositions } from '@/core/moduleKinds/moduleProperties';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { KeyswitchEntries } from './KeyswitchEntries';
 import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from './useModuleForm';
@@ -42,7 +42,7 @@ function EventFields({ module }: ModuleFieldsProps): ReactElement {
       controllerId={controllerId}
       baseChannel={baseChannel}
       events={module.events}
-      triggers={TRIGGERS_BY_KIND[module.kind]}
+      triggers={getModuleDefinition(module.kind).triggers}
       range={module}
       previewPosition={getPreviewPosition(module)}
       isEndless={module.isEndless}

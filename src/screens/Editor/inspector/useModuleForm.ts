@@ -28,7 +28,7 @@ export function useUpdateModule(
 /** Events and up to 512 keyswitch entries have forms of their own, so a keystroke skips them. */
 function omitEvents(module: ControlModule): ControlModule {
   const { keyswitch } = module;
-  return { ...module, events: [], keyswitch: keyswitch && { ...keyswitch, entries: [] } };
+  return { ...module, events: [], ...(keyswitch && { keyswitch: { ...keyswitch, entries: [] } }) };
 }
 
 /** Call it in each group of fields, so that a keystroke renders only that group. */

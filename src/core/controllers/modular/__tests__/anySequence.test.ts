@@ -18,9 +18,9 @@ import {
 import { changeController } from '@tests/changeController';
 import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
+import { getPosition } from '@/core/moduleKinds/moduleState';
+import { getRawValue } from '@/core/moduleKinds/positions';
 import type { ModularDevice } from '../modularDevice';
-import { getPosition } from '../moduleState';
-import { getRawValue } from '../moduleValues';
 
 const MODULES_PER_PAGE = 7;
 const MODULE_WIDTH = 360;

@@ -10,8 +10,8 @@ import {
 import { createKeyboardFields, listChordEvents } from '@/content/starters/starterBuilder';
 import { changeController } from '@tests/changeController';
 import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { listSearchableBanks, searchKeyswitches } from '../keyswitchSearch';
-import { describeKeyswitchEntry } from '../moduleVisual';
 
 const KEYBOARD: ModuleSpec = [
   'keyboard',

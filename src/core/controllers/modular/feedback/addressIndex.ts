@@ -5,8 +5,8 @@ import { createOscValue } from '@/core/eventTypes/definitions/osc';
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
 import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
+import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { type EventAddress, getEventAddress } from '../eventAddress';
-import type { ModuleState } from '../moduleState';
 import { createMidiValueDecoder } from './midiValueDecoder';
 
 /** Undefined when the message has no value, as with constant OSC arguments. */

@@ -1,8 +1,12 @@
 import type { NoteEvent } from '@/core/eventTypes/definitions/note';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { getEventRouteId } from '@/core/runtime/routes/routeIds';
+import {
+  getFirstNote,
+  type KeyboardChannel,
+  type ModuleState,
+} from '@/core/moduleKinds/moduleState';
 import type { ModuleRegistry } from '../moduleRegistry';
-import { getFirstNote, type KeyboardChannel, type ModuleState } from '../moduleState';
 import type { RoutedIndex } from './routedIndex';
 
 function listKeyboardsWithNote(channel: KeyboardChannel, note: number): ModuleState[] {

@@ -2,9 +2,9 @@ import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import { carriesValue } from '@/core/document/eventProperties';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { MAX_EVENTS_PER_MODULE } from '@/core/document/limits';
+import { findBank, type ModuleState } from '@/core/moduleKinds/moduleState';
 import { type EventAddress, getEventAddress } from '../eventAddress';
 import { getEventValue } from '../eventValues';
-import type { ModuleState } from '../moduleState';
 import { setModuleValue, type ValueDependencies } from '../setModuleValue';
 import { type FeedbackValue, isSameValue } from './addressIndex';
 import type { RoutedIndex } from './routedIndex';
@@ -40,7 +40,7 @@ export function bindKeyswitchFeedback(
   dependencies: ValueDependencies,
   state: ModuleState
 ): void {
-  const { keyswitch } = state.module;
+  const keyswitch = findBank(state.module);
   if (!keyswitch || keyswitch.mode === 'hold') return;
   const scope = dependencies.registry.createSource(state);
   const sequences = keyswitch.entries

@@ -6,52 +6,15 @@ import { convertToRect } from '@/core/document/layoutFrames';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import type { ControlVisual } from '@/core/surface/visuals';
+import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import type { ModularDevice } from '../modularDevice';
-import type { ModuleState } from '../moduleState';
-import { createModuleVisual } from '../moduleVisual';
-import { type ControlContext, type ControlParts, getModuleFrame } from './controlParts';
-import { createKeyboardParts } from './keyboardControl';
-import { createKeyswitchParts } from './keyswitchControl';
 import { getPageSize } from './pageZoom';
-import { createDisplayParts, createPressParts } from './pressControls';
-import { createStepperParts } from './stepperControl';
-import {
-  createEnvelopeParts,
-  createFaderParts,
-  createKnobParts,
-  createXyParts,
-} from './valueControls';
+import { getModuleFrame } from './moduleFrame';
 
 export interface PageSceneOptions {
   middleC: MiddleC;
   /** The user tapped a display to type a value for the module with `state`. */
   onTypeValue?: (state: ModuleState) => void;
-}
-
-function createControlParts(context: ControlContext, options: PageSceneOptions): ControlParts {
-  switch (context.state.module.kind) {
-    case 'fader':
-      return createFaderParts(context);
-    case 'knob':
-      return createKnobParts(context);
-    case 'button':
-    case 'pad':
-      return createPressParts(context);
-    case 'keyswitch':
-      return createKeyswitchParts(context);
-    case 'xy':
-      return createXyParts(context);
-    case 'envelope':
-      return createEnvelopeParts(context);
-    case 'stepper':
-      return createStepperParts(context);
-    case 'display':
-      return createDisplayParts(context, options.onTypeValue);
-    case 'keyboard':
-      return createKeyboardParts(context);
-    case 'panel':
-      return {};
-  }
 }
 
 /**
@@ -62,7 +25,7 @@ export function createPageSceneBuilder(
   device: ModularDevice,
   options: PageSceneOptions
 ): (page: ControllerPage) => SurfaceScene<ControlVisual> {
-  const { middleC } = options;
+  const { middleC, onTypeValue } = options;
   const localChanges = createListeners<[string]>();
   let controlsByModule = new Map<ControlModule, SurfaceControl<ControlVisual>>();
 
@@ -72,13 +35,21 @@ export function createPageSceneBuilder(
     if (!state) return undefined;
     const frame = getModuleFrame(module);
     const invalidate = (): void => localChanges.emit(key);
-    const context = { device, state, frame, middleC, label: getModuleName(module), invalidate };
+    const context = {
+      device,
+      state,
+      frame,
+      middleC,
+      label: getModuleName(module),
+      invalidate,
+      onTypeValue,
+    };
     return {
       key,
       frame,
       hitFrame: convertToRect(module),
-      getVisual: () => createModuleVisual(state, middleC),
-      ...createControlParts(context, options),
+      getVisual: () => state.definition.createVisual(state, middleC, state),
+      ...state.definition.createControl(context),
     };
   }
 

@@ -4,11 +4,10 @@ import { GRID_UNIT } from '@/core/document/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { convertToRect } from '@/core/document/layoutFrames';
 import type { Point, Size } from '@/core/surface/geometry';
-import { getKeyboardGeometry } from '@/core/surface/keyboardGeometry';
-import { getKeyswitchGeometry } from '@/core/surface/keyswitchGeometry';
 import { MIN_TOUCH_TARGET } from '@/core/surface/pointerRouter';
 import { clampViewport, fitViewport, type Viewport } from '@/core/surface/viewport';
-import { getModuleFrame } from './controlParts';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { getModuleFrame } from './moduleFrame';
 
 const MAX_ZOOM_SCALE = 1.5;
 /** A 12-point label is 8 points at this scale. */
@@ -22,16 +21,8 @@ export function getPageSize({ width, height }: ControllerPage): Size {
 
 /** The shorter side of what a finger must hit: a keyswitch, a white key or the whole module. */
 function getTargetSide(module: ControlModule): number {
-  const { kind, keyswitch, keyboard } = module;
-  if (kind === 'panel' || kind === 'display') return Infinity;
-  const frame = getModuleFrame(module);
-  if (keyswitch) {
-    const geometry = getKeyswitchGeometry(frame, keyswitch.entries.length, keyswitch.columnCount);
-    return Math.min(geometry.columnPitch, geometry.rowPitch);
-  }
-  const whiteKey = keyboard && getKeyboardGeometry(frame, keyboard).whiteKeys[0];
-  const { width, height } = whiteKey?.frame ?? convertToRect(module);
-  return Math.min(width, height);
+  const definition = getModuleDefinition(module.kind);
+  return definition.getTargetSide(module, convertToRect(module), getModuleFrame(module));
 }
 
 /** The scale at which labels read and every control is a full touch target, if fitting is smaller. */

@@ -1,8 +1,10 @@
-import type { ControlEvent } from '@/core/document/eventSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
-import type { Hold } from '@/core/runtime/output/MessageOutput';
+import type { Hold } from '@/core/common/Hold';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
-import { getDefaultPositions } from './moduleValues';
+import type { KeyswitchBank } from './commonFields';
+import type { ModuleKindDefinition } from './ModuleKindDefinition';
+import type { ControlModule } from './moduleSchema';
+import { findStep } from './positions';
 
 /** A host that rounds differently echoes a value one 7-bit step away. */
 const ECHO_TOLERANCE = 1.5 / MAX_7_BIT;
@@ -30,8 +32,10 @@ export interface ModuleValue {
  * The live, mutable state of one module. Every window that shows the module shares it. Change its
  * value with `setModuleValue`.
  */
-export interface ModuleState extends ModuleValue {
-  module: ControlModule;
+export interface ModuleState<TModule extends ControlModule = ControlModule> extends ModuleValue {
+  module: TModule;
+  definition: ModuleKindDefinition;
+  defaultPositions: readonly number[];
   /** Where the user last put each axis. */
   userPositions: readonly number[];
   /** Feedback that arrived during a touch. */
@@ -47,25 +51,6 @@ export interface ModuleState extends ModuleValue {
   pressedNotes: number[];
   /** Keyboard: each channel that it receives. */
   channels: readonly KeyboardChannel[];
-}
-
-export function createModuleState(module: ControlModule): ModuleState {
-  const positions = getDefaultPositions(module);
-  const defaultIndex = module.defaultValues[0] ?? 0;
-  const hasDefaultEntry =
-    module.keyswitch?.mode === 'tap' && module.keyswitch.entries[defaultIndex];
-  return {
-    module,
-    positions,
-    userPositions: positions,
-    isUnknown: module.startsUnknown === true,
-    touchCount: 0,
-    selectedIndex: hasDefaultEntry ? defaultIndex : undefined,
-    text: module.kind === 'display' ? module.caption : undefined,
-    octaveShift: 0,
-    pressedNotes: [],
-    channels: [],
-  };
 }
 
 /** Sends and notifies nothing. Only `setModuleValue` and a replaced module call it. */
@@ -88,12 +73,18 @@ export function isCurrentValue(state: ModuleState, value: ModuleValue): boolean 
   );
 }
 
+/** Undefined for other kinds, even when a stored module of theirs has the `keyswitch` field. */
+export function findBank(module: ControlModule): KeyswitchBank | undefined {
+  return module.kind === 'keyswitch' ? module.keyswitch : undefined;
+}
+
 /** The events that send `value`: those of a bank's selected entry, or else the module's own. */
 export function listValueEvents(
-  { keyswitch, events }: ControlModule,
+  module: ControlModule,
   { selectedIndex = -1 }: ModuleValue
 ): readonly ControlEvent[] {
-  return keyswitch ? (keyswitch.entries[selectedIndex]?.events ?? []) : events;
+  const bank = findBank(module);
+  return bank ? (bank.entries[selectedIndex]?.events ?? []) : module.events;
 }
 
 /** Ends the notes of a toggle or a latched keyswitch entry. The caller updates the value. */
@@ -104,6 +95,11 @@ export function releaseLatch(state: ModuleState): void {
 
 export function getPosition(state: ModuleState, axisIndex = 0): number {
   return state.positions[axisIndex] ?? 0;
+}
+
+/** The color of the current named step, or else the module's. */
+export function getValueColor(state: ModuleState): string {
+  return findStep(state.module, getPosition(state))?.color ?? state.module.color;
 }
 
 /** The note of a keyboard's lowest key. */

@@ -1,5 +1,6 @@
 import { normalizeValue } from '@/core/common/math';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ValueReadout } from './ModuleKindDefinition';
+import type { ControlModule } from './moduleSchema';
 import { getPosition, type ModuleState } from './moduleState';
 import {
   findStep,
@@ -8,13 +9,12 @@ import {
   getValuePosition,
   hasStepList,
   quantizePosition,
-} from './moduleValues';
+} from './positions';
 
 type DisplayRange = NonNullable<ControlModule['displayRange']>;
 
 /** The unit that takes over from 1,000 upwards. */
 const THOUSANDFOLD_UNITS: Partial<Record<string, string>> = { Hz: 'kHz', ms: 's' };
-const SUSTAIN_AXIS_INDEX = 2;
 export const NO_VALUE_TEXT = '–';
 
 /** The range that the user reads. A bipolar control without one counts from its center. */
@@ -57,18 +57,26 @@ export function getValueParts(
   return { text: Number(digits) === 0 ? digits : sign + digits, unit };
 }
 
-export function formatPosition(module: ControlModule, position: number, axisIndex = 0): string {
-  // An envelope's display range is a time, and its sustain is a level.
-  if (module.kind === 'envelope' && module.displayRange && axisIndex === SUSTAIN_AXIS_INDEX) {
-    return `${Math.round(position * 100)} %`;
-  }
+export function formatPosition(module: ControlModule, position: number): string {
   const { text, unit } = getValueParts(module, position);
   return unit === '' ? text : `${text} ${unit}`;
 }
 
 export function formatStateValue(state: ModuleState, axisIndex = 0): string {
   if (state.isUnknown) return NO_VALUE_TEXT;
-  return formatPosition(state.module, getPosition(state, axisIndex), axisIndex);
+  return state.definition.formatPosition(state.module, getPosition(state, axisIndex), axisIndex);
+}
+
+export function listValueTexts(state: ModuleState): string[] {
+  return state.positions.map((_, axisIndex) => formatStateValue(state, axisIndex));
+}
+
+/** The readout of a module whose value is its positions. */
+export function getPositionReadout(state: ModuleState): ValueReadout {
+  if (state.isUnknown) return { valueText: NO_VALUE_TEXT };
+  if (state.positions.length > 1) return { valueText: listValueTexts(state).join(' · ') };
+  const { text, unit } = getValueParts(state.module, getPosition(state));
+  return { valueText: text, unit: unit === '' ? undefined : unit };
 }
 
 /** Parses a number with no unit, with `unit`, or with its thousandfold. Otherwise gives NaN. */
@@ -104,11 +112,4 @@ export function parseValueText(module: ControlModule, text: string): number | un
     ? Math.log(value / min) / Math.log(max / min)
     : normalizeValue(value, min, max);
   return quantizePosition(module, position);
-}
-
-/** Whether `module` has one value that the user can type into a display. */
-export function canTypeValue(module: ControlModule): boolean {
-  if (module.kind === 'display') return module.events.some((event) => event.sends);
-  const isSingleValued = ['fader', 'knob', 'stepper'].includes(module.kind);
-  return isSingleValued && !module.hasSpringReturn;
 }

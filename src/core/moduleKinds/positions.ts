@@ -1,30 +1,9 @@
 import { clamp, normalizeValue, scalePosition } from '@/core/common/math';
-import { AXIS_TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
-import type { ControlEvent } from '@/core/document/eventSchema';
-import type { ControlModule, ModuleStep } from '@/core/document/moduleSchema';
+import type { ModuleStep } from './commonFields';
+import type { ControlModule } from './moduleSchema';
 
 // A position is a value's fraction of the module's range. A travel is the fraction of the way
 // along the control. They differ only with a step list, whose values need not be evenly spaced.
-
-function getAxisCount(module: ControlModule): number {
-  return AXIS_TRIGGERS_BY_KIND[module.kind]?.length ?? 1;
-}
-
-/** The axis that `event` follows. Undefined for a `change` event, which follows all of them. */
-export function findAxisIndex(module: ControlModule, event: ControlEvent): number | undefined {
-  const axisIndex = AXIS_TRIGGERS_BY_KIND[module.kind]?.indexOf(event.trigger) ?? -1;
-  return axisIndex === -1 ? undefined : axisIndex;
-}
-
-/** The part of a module's `positions` that `event` sends. */
-export function selectEventPositions(
-  module: ControlModule,
-  event: ControlEvent,
-  positions: readonly number[]
-): readonly number[] {
-  const axisIndex = findAxisIndex(module, event);
-  return axisIndex === undefined ? positions : [positions[axisIndex] ?? 0];
-}
 
 export function getRawValue(module: ControlModule, position: number): number {
   return scalePosition(position, module.min, module.max);
@@ -34,12 +13,6 @@ export function getRawValue(module: ControlModule, position: number): number {
 export function getValuePosition(module: ControlModule, value: number): number {
   const isMiddle = value === getRawValue(module, 0.5) && value !== module.max;
   return isMiddle ? 0.5 : normalizeValue(value, module.min, module.max);
-}
-
-/** Momentary buttons, pads and keys have no value to keep, store or recall. */
-export function isMomentary(module: ControlModule): boolean {
-  if (module.kind === 'button') return module.buttonMode !== 'toggle' && !hasStepList(module);
-  return module.kind === 'pad' || module.kind === 'keyboard';
 }
 
 export function isToggle(module: ControlModule): boolean {
@@ -94,13 +67,4 @@ export function convertTravelToPosition(module: ControlModule, travel: number): 
   const stepCount = getStepCount(module);
   if (stepCount === undefined) return travel;
   return getStepPosition(module, Math.round(travel * (stepCount - 1)));
-}
-
-export function getDefaultPositions(module: ControlModule): number[] {
-  return Array.from({ length: getAxisCount(module) }, (_, axisIndex) => {
-    if (isMomentary(module)) return 0;
-    const value = module.defaultValues[axisIndex] ?? module.min;
-    if (isToggle(module)) return value > module.min ? 1 : 0;
-    return quantizePosition(module, getValuePosition(module, value));
-  });
 }

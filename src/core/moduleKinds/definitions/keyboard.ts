@@ -1,28 +1,63 @@
-import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { formatNoteName } from '@/core/protocols/midi/noteNames';
-import type { Point } from '@/core/surface/geometry';
+import { z } from 'zod';
+
+import type { Hold } from '@/core/common/Hold';
+import { createEvent } from '@/core/eventTypes/createEvent';
+import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
+import type { Point, Size } from '@/core/surface/geometry';
 import {
   findOctaveDirection,
   findPianoKey,
   getKeyboardGeometry,
   getKeyVelocity,
-  type KeyboardGeometry,
   type KeyArea,
+  type KeyboardGeometry,
 } from '@/core/surface/keyboardGeometry';
 import type { ControlAccessibility, PointerDrag } from '@/core/surface/scene';
-import { getFirstNote } from '../moduleState';
-import { type ControlContext, type ControlParts, toSceneRect } from './controlParts';
+import type { KeyboardVisual } from '@/core/surface/visuals';
+import { commonFieldsSchema, keyboardKeysSchema } from '../commonFields';
+import { type ControlContext, type ControlParts, toSceneRect } from '../controlContext';
+import type { ModuleKindDefinition } from '../ModuleKindDefinition';
+import { getFirstNote, type ModuleState } from '../moduleState';
+import { VALUELESS_MEMBERS } from '../sharedMembers';
 
 const ACCESSIBLE_VELOCITY = 0.8;
 
+export const keyboardSchema = commonFieldsSchema.extend({
+  kind: z.literal('keyboard'),
+  keyboard: keyboardKeysSchema,
+});
+
+type KeyboardModule = z.infer<typeof keyboardSchema>;
+
+function createVisual(state: ModuleState<KeyboardModule>, middleC: MiddleC): KeyboardVisual {
+  const { color, keyboard } = state.module;
+  return {
+    kind: 'keyboard',
+    color,
+    firstNote: getFirstNote(state),
+    keyCount: keyboard.keyCount,
+    hasOctaveButtons: keyboard.hasOctaveButtons,
+    activeNotes: new Set([
+      ...state.pressedNotes,
+      ...state.channels.flatMap(({ notes }) => [...notes]),
+    ]),
+    formatNote: (note) => formatNoteName(note, middleC),
+  };
+}
+
+function getWhiteKeySide({ keyboard }: KeyboardModule, cell: Size, frame: Size): number {
+  const { width, height } = getKeyboardGeometry(frame, keyboard).whiteKeys[0]?.frame ?? cell;
+  return Math.min(width, height);
+}
+
 function createKeyboardElements(
-  { device, state, frame, middleC, label }: ControlContext,
+  { device, state, frame, middleC, label }: ControlContext<KeyboardModule>,
   { whiteKeys, blackKeys, octaveButtons }: KeyboardGeometry
 ): ControlAccessibility[] {
   // The label is the key's name without the octave shift; the text is the note that it plays now.
   const keyElements = [...whiteKeys, ...blackKeys].map((key): ControlAccessibility => {
     const getNote = (): number => getFirstNote(state) + key.index;
-    const unshiftedNote = (state.module.keyboard?.firstNote ?? 0) + key.index;
+    const unshiftedNote = state.module.keyboard.firstNote + key.index;
     return {
       label: `${label} ${formatNoteName(unshiftedNote, middleC)}`,
       role: 'button',
@@ -43,10 +78,9 @@ function createKeyboardElements(
   return [...octaveElements, ...keyElements];
 }
 
-export function createKeyboardParts(context: ControlContext): ControlParts {
+function createControl(context: ControlContext<KeyboardModule>): ControlParts {
   const { device, state, frame } = context;
   const { keyboard, isVelocitySensitive } = state.module;
-  if (!keyboard) return {};
   const geometry = getKeyboardGeometry(frame, keyboard);
 
   function pressKeyAt(key: KeyArea, point: Point): Hold {
@@ -65,7 +99,7 @@ export function createKeyboardParts(context: ControlContext): ControlParts {
       heldKey = key;
       hold = pressKeyAt(key, point);
     }
-    return { move: keyboard?.hasGlide ? glideTo : undefined, end: () => hold.release() };
+    return { move: keyboard.hasGlide ? glideTo : undefined, end: () => hold.release() };
   }
 
   return {
@@ -84,3 +118,21 @@ export function createKeyboardParts(context: ControlContext): ControlParts {
     },
   };
 }
+
+export const keyboardDefinition: ModuleKindDefinition<KeyboardModule> = {
+  ...VALUELESS_MEMBERS,
+  name: 'Keyboard',
+  defaults: {
+    w: 64,
+    h: 14,
+    isVelocitySensitive: true,
+    keyboard: { firstNote: 48, keyCount: 25, hasGlide: true, hasOctaveButtons: true },
+  },
+  styles: ['standard'],
+  triggers: ['change'],
+  createPlayableFields: (createId) => ({ events: [createEvent(createId(), 'note')] }),
+  isMomentary: () => true,
+  getTargetSide: getWhiteKeySide,
+  createVisual,
+  createControl,
+};

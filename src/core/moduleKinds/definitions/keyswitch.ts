@@ -1,6 +1,9 @@
+import { z } from 'zod';
+
 import { clamp } from '@/core/common/math';
+import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import { TAP_SLOP } from '@/core/surface/dragBehavior';
-import type { Point } from '@/core/surface/geometry';
+import type { Point, Size } from '@/core/surface/geometry';
 import {
   findKeyswitchIndex,
   getKeyswitchCell,
@@ -10,15 +13,47 @@ import {
   type KeyswitchGeometry,
 } from '@/core/surface/keyswitchGeometry';
 import type { ControlAccessibility, PointerDrag } from '@/core/surface/scene';
-import { createModuleVisual } from '../moduleVisual';
-import { type ControlContext, type ControlParts, toSceneRect } from './controlParts';
+import type { KeyswitchVisual } from '@/core/surface/visuals';
+import { commonFieldsSchema, keyswitchBankSchema } from '../commonFields';
+import { type ControlContext, type ControlParts, toSceneRect } from '../controlContext';
+import { createKeyswitchEntry, getEntryVisuals } from '../keyswitchEntries';
+import type { ModuleKindDefinition } from '../ModuleKindDefinition';
+import type { ModuleState } from '../moduleState';
+import { formatPosition, NO_VALUE_TEXT } from '../valueText';
+
+const FIRST_KEYSWITCH_NOTE = 24;
+const DEFAULT_ARTICULATIONS = ['Legato', 'Sustain', 'Staccato', 'Pizzicato'];
+
+export const keyswitchSchema = commonFieldsSchema.extend({
+  kind: z.literal('keyswitch'),
+  keyswitch: keyswitchBankSchema,
+});
+
+type KeyswitchModule = z.infer<typeof keyswitchSchema>;
+
+function createVisual(state: ModuleState<KeyswitchModule>, middleC: MiddleC): KeyswitchVisual {
+  const { color, keyswitch } = state.module;
+  return {
+    kind: 'keyswitch',
+    color,
+    entries: getEntryVisuals(keyswitch.entries, middleC),
+    columnCount: keyswitch.columnCount,
+    selectedIndex: state.selectedIndex,
+    scrollOffset: 0,
+  };
+}
+
+function getEntrySide({ keyswitch }: KeyswitchModule, _cell: Size, frame: Size): number {
+  const geometry = getKeyswitchGeometry(frame, keyswitch.entries.length, keyswitch.columnCount);
+  return Math.min(geometry.columnPitch, geometry.rowPitch);
+}
 
 /** Entries that scroll have no fixed frame, so a scrolling bank is one adjustable element. */
 function createKeyswitchElements(
-  { device, state, frame, label }: ControlContext,
+  { device, state, frame, label }: ControlContext<KeyswitchModule>,
   geometry: KeyswitchGeometry
 ): ControlAccessibility[] {
-  const entries = state.module.keyswitch?.entries ?? [];
+  const { entries } = state.module.keyswitch;
   const selectEntry = (entryIndex: number): void =>
     device.pressKeyswitch(state, entryIndex)?.release();
   if (!geometry.scrollBar) {
@@ -51,10 +86,9 @@ function createKeyswitchElements(
   ];
 }
 
-export function createKeyswitchParts(context: ControlContext): ControlParts {
+function createControl(context: ControlContext<KeyswitchModule>): ControlParts {
   const { device, state, frame, middleC, invalidate } = context;
   const { keyswitch } = state.module;
-  if (!keyswitch) return {};
   const geometry = getKeyswitchGeometry(frame, keyswitch.entries.length, keyswitch.columnCount);
   let scrollOffset = 0;
   let revealedIndex: number | undefined;
@@ -96,7 +130,7 @@ export function createKeyswitchParts(context: ControlContext): ControlParts {
   }
 
   return {
-    getVisual: () => ({ ...createModuleVisual(state, middleC), scrollOffset: getScrollOffset() }),
+    getVisual: () => ({ ...createVisual(state, middleC), scrollOffset: getScrollOffset() }),
     accessibility: createKeyswitchElements(context, geometry),
     behavior: {
       haptic: 'tap',
@@ -112,3 +146,27 @@ export function createKeyswitchParts(context: ControlContext): ControlParts {
     },
   };
 }
+
+export const keyswitchDefinition: ModuleKindDefinition<KeyswitchModule> = {
+  name: 'Keyswitch',
+  defaults: { w: 24, h: 16, keyswitch: { mode: 'tap', entries: [] } },
+  styles: ['standard'],
+  triggers: [],
+  axisTriggers: [],
+  createPlayableFields(createId) {
+    const entries = DEFAULT_ARTICULATIONS.map((label, index) =>
+      createKeyswitchEntry(createId, label, FIRST_KEYSWITCH_NOTE + index)
+    );
+    return { keyswitch: { mode: 'tap', entries } };
+  },
+  isMomentary: () => false,
+  hasStoredValue: (module) => module.keyswitch.mode !== 'hold',
+  canTypeValue: () => false,
+  formatPosition,
+  getReadout: ({ module, selectedIndex = -1 }) => ({
+    valueText: module.keyswitch.entries[selectedIndex]?.label ?? NO_VALUE_TEXT,
+  }),
+  getTargetSide: getEntrySide,
+  createVisual,
+  createControl,
+};

@@ -1,0 +1,31 @@
+import type { Clock } from '@/core/common/clock';
+import type { Hold } from '@/core/common/Hold';
+import type { ModuleState } from './moduleState';
+
+/** One finger on one module. `release` ends it; Panic can do so while the finger is still down. */
+export interface ModuleTouch extends Hold {
+  isActive: () => boolean;
+}
+
+/** A finger on a control with a value. After the touch has ended, its methods do nothing. */
+export interface ValueTouch extends ModuleTouch {
+  /** Sends the events whose value changes. */
+  setPositions: (positions: readonly number[]) => void;
+  /** Moves one axis by whole steps. An endless knob also sends them to its relative events. */
+  moveBySteps: (stepCount: number, axisIndex?: number) => void;
+}
+
+/** What a control can do to its module. */
+export interface ModuleInput {
+  clock: Clock;
+  findModuleState: (moduleId: string) => ModuleState | undefined;
+  beginValueTouch: (state: ModuleState) => ValueTouch;
+  /** Sets and sends a typed value, even when the module already has it. */
+  enterPosition: (state: ModuleState, position: number) => void;
+  /** `velocity` is in 0..1, here and in `pressKey`. */
+  pressModule: (state: ModuleState, velocity: number) => Hold;
+  pressKey: (state: ModuleState, note: number, velocity: number) => Hold;
+  /** Returns a hold only in `hold` mode. */
+  pressKeyswitch: (state: ModuleState, entryIndex: number) => Hold | undefined;
+  shiftOctave: (state: ModuleState, direction: 1 | -1) => void;
+}

@@ -1,0 +1,25 @@
+import { getModuleDefinition } from './moduleDefinitions';
+import { getDefaultPositions } from './moduleProperties';
+import type { ControlModule } from './moduleSchema';
+import { findBank, type ModuleState } from './moduleState';
+
+export function createModuleState(module: ControlModule): ModuleState {
+  const positions = getDefaultPositions(module);
+  const defaultIndex = module.defaultValues[0] ?? 0;
+  const bank = findBank(module);
+  const hasDefaultEntry = bank?.mode === 'tap' && bank.entries[defaultIndex];
+  return {
+    module,
+    definition: getModuleDefinition(module.kind),
+    positions,
+    defaultPositions: positions,
+    userPositions: positions,
+    isUnknown: module.startsUnknown === true,
+    touchCount: 0,
+    selectedIndex: hasDefaultEntry ? defaultIndex : undefined,
+    text: module.kind === 'display' ? module.caption : undefined,
+    octaveShift: 0,
+    pressedNotes: [],
+    channels: [],
+  };
+}

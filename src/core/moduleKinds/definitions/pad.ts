@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { createEvent } from '@/core/eventTypes/createEvent';
+import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
+import type { PadVisual } from '@/core/surface/visuals';
+import { commonFieldsSchema } from '../commonFields';
+import type { ModuleKindDefinition } from '../ModuleKindDefinition';
+import { getPosition, getValueColor, type ModuleState } from '../moduleState';
+import { createPressControl } from '../pressControl';
+import { getCellSide, TOUCH_TRIGGERS, VALUELESS_MEMBERS } from '../sharedMembers';
+
+const FIRST_PAD_NOTE = 36;
+
+export const padSchema = commonFieldsSchema.extend({ kind: z.literal('pad') });
+
+type PadModule = z.infer<typeof padSchema>;
+
+function createVisual(state: ModuleState<PadModule>, middleC: MiddleC): PadVisual {
+  const { label, caption, events } = state.module;
+  const note = events.find((event) => event.type === 'note');
+  const detail = caption ?? (note && formatNoteName(note.number, middleC));
+  return { kind: 'pad', color: getValueColor(state), label, detail, intensity: getPosition(state) };
+}
+
+export const padDefinition: ModuleKindDefinition<PadModule> = {
+  ...VALUELESS_MEMBERS,
+  name: 'Pad',
+  defaults: { w: 10, h: 10, isVelocitySensitive: true },
+  styles: ['standard'],
+  triggers: ['change', ...TOUCH_TRIGGERS],
+  createPlayableFields: (createId) => ({
+    events: [createEvent(createId(), 'note', { number: FIRST_PAD_NOTE })],
+  }),
+  isMomentary: () => true,
+  getTargetSide: getCellSide,
+  createVisual,
+  createControl: (context) =>
+    createPressControl(context, {
+      retriggers: true,
+      velocityHeight: context.state.module.isVelocitySensitive ? context.frame.height : undefined,
+    }),
+};

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import type { PanelVisual } from '@/core/surface/visuals';
+import { commonFieldsSchema } from '../commonFields';
+import type { ModuleKindDefinition } from '../ModuleKindDefinition';
+import type { ModuleState } from '../moduleState';
+import { VALUELESS_MEMBERS } from '../sharedMembers';
+
+export const panelSchema = commonFieldsSchema.extend({ kind: z.literal('panel') });
+
+type PanelModule = z.infer<typeof panelSchema>;
+
+function createVisual({ module }: ModuleState<PanelModule>): PanelVisual {
+  const { color, label, caption, texture, imageUri, effect } = module;
+  return { kind: 'panel', color, label, detail: caption, texture, imageUri, effect };
+}
+
+export const panelDefinition: ModuleKindDefinition<PanelModule> = {
+  ...VALUELESS_MEMBERS,
+  name: 'Panel',
+  defaults: { w: 30, h: 24, defaultValues: [] },
+  styles: ['standard'],
+  triggers: [],
+  createPlayableFields: () => ({}),
+  isMomentary: () => false,
+  getTargetSide: () => Infinity,
+  createVisual,
+  createControl: () => ({}),
+};

@@ -1,0 +1,32 @@
+import { buttonDefinition } from './definitions/button';
+import { displayDefinition } from './definitions/display';
+import { envelopeDefinition } from './definitions/envelope';
+import { faderDefinition } from './definitions/fader';
+import { keyboardDefinition } from './definitions/keyboard';
+import { keyswitchDefinition } from './definitions/keyswitch';
+import { knobDefinition } from './definitions/knob';
+import { padDefinition } from './definitions/pad';
+import { panelDefinition } from './definitions/panel';
+import { stepperDefinition } from './definitions/stepper';
+import { xyDefinition } from './definitions/xy';
+import type { ModuleKindDefinition } from './ModuleKindDefinition';
+import type { ModuleKind, ModuleOfKind } from './moduleSchema';
+
+const DEFINITIONS: { [TKind in ModuleKind]: ModuleKindDefinition<ModuleOfKind<TKind>> } = {
+  fader: faderDefinition,
+  knob: knobDefinition,
+  button: buttonDefinition,
+  pad: padDefinition,
+  keyswitch: keyswitchDefinition,
+  xy: xyDefinition,
+  envelope: envelopeDefinition,
+  stepper: stepperDefinition,
+  display: displayDefinition,
+  keyboard: keyboardDefinition,
+  panel: panelDefinition,
+};
+
+/** Pass the definition only modules of `kind`. */
+export function getModuleDefinition(kind: ModuleKind): ModuleKindDefinition {
+  return DEFINITIONS[kind];
+}

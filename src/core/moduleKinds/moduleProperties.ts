@@ -1,0 +1,44 @@
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { getModuleDefinition } from './moduleDefinitions';
+import type { ControlModule } from './moduleSchema';
+import { getValuePosition, isToggle, quantizePosition } from './positions';
+
+/** The axis that `event` follows. Undefined for a `change` event, which follows all of them. */
+export function findAxisIndex(module: ControlModule, event: ControlEvent): number | undefined {
+  const axisIndex = getModuleDefinition(module.kind).axisTriggers.indexOf(event.trigger);
+  return axisIndex === -1 ? undefined : axisIndex;
+}
+
+/** The part of a module's `positions` that `event` sends. */
+export function selectEventPositions(
+  module: ControlModule,
+  event: ControlEvent,
+  positions: readonly number[]
+): readonly number[] {
+  const axisIndex = findAxisIndex(module, event);
+  return axisIndex === undefined ? positions : [positions[axisIndex] ?? 0];
+}
+
+/** Momentary buttons, pads and keys have no value to keep, store or recall. */
+export function isMomentary(module: ControlModule): boolean {
+  return getModuleDefinition(module.kind).isMomentary(module);
+}
+
+/** Whether presets and the live state keep a value for `module`. */
+export function hasStoredValue(module: ControlModule): boolean {
+  return getModuleDefinition(module.kind).hasStoredValue(module);
+}
+
+export function canTypeValue(module: ControlModule): boolean {
+  return getModuleDefinition(module.kind).canTypeValue(module);
+}
+
+export function getDefaultPositions(module: ControlModule): number[] {
+  const axisCount = Math.max(1, getModuleDefinition(module.kind).axisTriggers.length);
+  return Array.from({ length: axisCount }, (_, axisIndex) => {
+    if (isMomentary(module)) return 0;
+    const value = module.defaultValues[axisIndex] ?? module.min;
+    if (isToggle(module)) return value > module.min ? 1 : 0;
+    return quantizePosition(module, getValuePosition(module, value));
+  });
+}

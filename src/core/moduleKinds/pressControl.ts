@@ -1,0 +1,36 @@
+import type { Hold } from '@/core/common/Hold';
+import { createPressBehavior } from '@/core/surface/pressBehavior';
+import type { ControlContext, ControlParts } from './controlContext';
+import { getPosition } from './moduleState';
+import { findStep, isToggle } from './positions';
+
+/** Buttons and pads. */
+export function createPressControl(
+  { device, state, label }: ControlContext,
+  options: { retriggers: boolean; velocityHeight?: number }
+): ControlParts {
+  const { module } = state;
+  let hold: Hold | undefined;
+  return {
+    behavior: createPressBehavior({
+      onPress(velocity) {
+        hold?.release();
+        hold = device.pressModule(state, velocity);
+      },
+      onRelease: () => hold?.release(),
+      ...options,
+    }),
+    accessibility: [
+      {
+        label,
+        role: isToggle(module) ? 'switch' : 'button',
+        hint: module.helpText,
+        getState: () =>
+          isToggle(module)
+            ? { isChecked: getPosition(state) > 0 }
+            : { text: findStep(module, getPosition(state))?.label },
+        activate: () => device.pressModule(state, 1).release(),
+      },
+    ],
+  };
+}
