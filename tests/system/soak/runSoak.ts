@@ -12,6 +12,8 @@ import { createStageSetup, PORT_NAMES, RECEIVER_KINDS } from './stageSetup';
 const FRAME_MS = 17;
 /** Long enough for every delayed event and paced preset to be sent. */
 const SETTLE_MS = 2_000;
+/** Live values are stored within this time of a change. */
+const LIVE_SAVE_DEADLINE_MS = 5_000;
 
 /** Plays all three surfaces at random for `minuteCount` simulated minutes. */
 export async function runSoak(seed: number, minuteCount: number, onMinute?: () => void) {
@@ -140,7 +142,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
   // The simulated hosts have timers of their own, which stop with their ports.
   for (const name of portNames) midi.dropPort(name);
   await flushPromises();
-  clock.advance(SETTLE_MS);
+  clock.advance(LIVE_SAVE_DEADLINE_MS);
   return {
     stuckControls,
     timerCount: clock.getTimerCount(),
