@@ -25,7 +25,7 @@ export type StackRoutes = {
   TemplateSettings: { controllerId: string };
   ControllerConnections: { controllerId: string };
   ConnectionSetup: { controllerId: string };
-  Monitor: { controllerId?: string };
+  Monitor: { controllerId?: string; destinationId?: string };
   /** Plans, opened from a lock. It returns to the previous screen after a purchase. */
   Upgrade: { reason: UpgradeReason };
   /** Without `showsNextStep`, the reader came from a task and returns to it with Back. */

@@ -1,3 +1,5 @@
+import { getMidiDestination } from '@/core/document/destinations';
+import type { Controller } from '@/core/document/documentSchema';
 import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
 import type { EventScope } from '@/core/controllers/modular/eventValues';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
@@ -15,6 +17,17 @@ export interface EventEditorScope extends EventScope {
 export interface EventFieldsProps {
   form: FieldBindings<ControlEvent>;
   scope: EventEditorScope;
+}
+
+/** `scope` with the base channel of `destinationId`. The default's is that of the unsaved draft. */
+export function getDestinationScope(
+  scope: EventEditorScope,
+  controller: Controller,
+  destinationId: string | undefined
+): EventEditorScope {
+  const destination = getMidiDestination(controller, destinationId);
+  const isDefault = destination === getMidiDestination(controller);
+  return isDefault ? scope : { ...scope, baseChannel: destination.baseChannel };
 }
 
 export function listNamedOptions<TValue extends string>(

@@ -1,7 +1,7 @@
-import { createDawState, type DawTemplateId } from './dawStateSchema';
+import { CONTROLLER_TYPES } from './controllerTypes';
+import type { DawTemplateId } from './dawStateSchema';
 import { createDestination } from './destinations';
 import type { ControllerDocument, ControllerPage, ControllerType, ThemeId } from './documentSchema';
-import { createGridState } from './gridStateSchema';
 import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from './limits';
 
 export type CreateId = () => string;
@@ -23,27 +23,22 @@ export function createPage(id: string, name: string): ControllerPage {
 
 export function createControllerDocument(options: NewDocumentOptions): ControllerDocument {
   const { name, type, themeId, createId, timestamp } = options;
+  const { hasPages, defaultTemplateId, createState } = CONTROLLER_TYPES[type];
   const controller = {
     id: createId(),
     name,
     type,
     themeId,
+    ...(defaultTemplateId && { templateId: options.templateId ?? defaultTemplateId }),
     destinations: [createDestination('midi')],
     createdAt: timestamp,
     updatedAt: timestamp,
     order: 0,
   };
-  switch (type) {
-    case 'modular':
-      return { controller, pages: options.pages ?? [createPage(createId(), 'Main')], presets: [] };
-    case 'daw':
-      return {
-        controller: { ...controller, templateId: options.templateId ?? 'generic' },
-        pages: [],
-        presets: [],
-        daw: createDawState(),
-      };
-    case 'grid':
-      return { controller, pages: [], presets: [], grid: createGridState() };
-  }
+  return {
+    controller,
+    pages: hasPages ? (options.pages ?? [createPage(createId(), 'Main')]) : [],
+    presets: [],
+    ...createState(),
+  };
 }

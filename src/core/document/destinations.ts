@@ -1,6 +1,9 @@
+import { createUniqueName } from './controllerNames';
+import { CONTROLLER_TYPES } from './controllerTypes';
 import {
   type Destination,
   type DestinationProtocol,
+  MAX_DESTINATION_COUNT,
   type MidiDestination,
   midiDestinationSchema,
   type OscDestination,
@@ -72,6 +75,15 @@ export function getEventDestination(
   return getDestination(controller, event.destinationId);
 }
 
+/** The `destinationId` for an event that goes to destination `id`: undefined for a default one. */
+export function getStoredDestinationId(
+  controller: DestinationOwner,
+  id: string
+): string | undefined {
+  const defaults = [getMidiDestination(controller), getOscDestination(controller)];
+  return defaults.some((destination) => destination?.id === id) ? undefined : id;
+}
+
 /** The user's name for `destination`, or else the name of its port. */
 export function getDestinationName(destination: Destination): string {
   if (destination.name !== undefined) return destination.name;
@@ -136,16 +148,39 @@ export function putDestination(controller: Controller, destination: Destination)
   };
 }
 
-/** The last MIDI destination stays. */
-export function canRemoveDestination(
-  controller: DestinationOwner,
-  destination: Destination
-): boolean {
+/** The DAW or clip host of a controller that speaks a control surface protocol. */
+export function isHostDestination(controller: Controller, destination: Destination): boolean {
   return (
-    destination.protocol === 'osc' ||
-    destination.id === NOTE_DESTINATION_ID ||
-    hasSeveralDestinations(controller, 'midi')
+    CONTROLLER_TYPES[controller.type].hasHost && destination === getMidiDestination(controller)
   );
+}
+
+export function isHostEvent(controller: Controller, event: ControlEvent): boolean {
+  const destination = getEventDestination(controller, event);
+  return destination !== undefined && isHostDestination(controller, destination);
+}
+
+/** False while `controller` has at most one port pair and one OSC host, and has named neither. */
+export function hasAddedDestinations(controller: DestinationOwner): boolean {
+  return hasSeveralDestinations(controller) || controller.destinations.some(({ name }) => name);
+}
+
+/** Appends a destination named "Device 2" or so. At MAX_DESTINATION_COUNT, returns `controller`. */
+export function addDestination(
+  controller: Controller,
+  protocol: DestinationProtocol,
+  id: string
+): Controller {
+  const { destinations } = controller;
+  if (destinations.length >= MAX_DESTINATION_COUNT) return controller;
+  const name = createUniqueName('Device', ['Device', ...destinations.map(getDestinationName)]);
+  return putDestination(controller, { ...createDestination(protocol, id), name });
+}
+
+/** A host and the last MIDI destination stay. */
+export function canRemoveDestination(controller: Controller, destination: Destination): boolean {
+  if (destination.protocol === 'osc') return true;
+  return !isHostDestination(controller, destination) && listMidiDestinations(controller).length > 1;
 }
 
 export function removeDestination(controller: Controller, destinationId: string): Controller {

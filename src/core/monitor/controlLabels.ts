@@ -1,4 +1,8 @@
-import { getMidiDestination } from '@/core/document/destinations';
+import {
+  getDestinationName,
+  getMidiDestination,
+  hasAddedDestinations,
+} from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { EventType } from '@/core/document/eventSchema';
 import { encodeControlChange, encodeNoteOn, encodePitchBend } from '@/core/protocols/midi/messages';
@@ -15,7 +19,10 @@ const ENCODERS_BY_EVENT_TYPE: Partial<Record<EventType, EncodeMessage>> = {
 
 export type FindControlLabel = (entry: TrafficEntry) => string | undefined;
 
-/** Looks up the label of the module in `document` that a CC, note or pitch bend belongs to. */
+/**
+ * Looks up the label of the module in `document` that a CC, note or pitch bend belongs to. With
+ * added destinations, every message's label starts with the name of its destination.
+ */
 export function createControlLabelFinder(
   document: ControllerDocument | undefined
 ): FindControlLabel {
@@ -29,6 +36,15 @@ export function createControlLabelFinder(
       if (message && label !== '') labelsByKey.set(`${id} ${getStateKey(message)}`, label);
     }
   }
-  return ({ protocol, destinationId, bytes }) =>
-    protocol === 'midi' ? labelsByKey.get(`${destinationId} ${getStateKey(bytes)}`) : undefined;
+  const namedDestinations = hasAddedDestinations(document.controller)
+    ? document.controller.destinations
+    : [];
+  return ({ protocol, destinationId, bytes }) => {
+    const label =
+      protocol === 'midi' ? labelsByKey.get(`${destinationId} ${getStateKey(bytes)}`) : undefined;
+    const destination = namedDestinations.find(({ id }) => id === destinationId);
+    if (!destination) return label;
+    const name = getDestinationName(destination);
+    return label === undefined ? name : `${name} · ${label}`;
+  };
 }

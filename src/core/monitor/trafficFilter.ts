@@ -12,6 +12,8 @@ const SEARCHED_BYTE_COUNT = 32;
 
 export interface TrafficFilter {
   direction: TrafficEntry['direction'] | 'both';
+  /** Absent: every destination. */
+  destinationId?: string;
   hiddenCategories: readonly MessageCategory[];
   /** Matched against the decoded text and the hex, ignoring case. */
   searchText: string;
@@ -30,6 +32,7 @@ export function createMessagePredicate(filter: TrafficFilter, middleC: MiddleC):
   const searchText = filter.searchText.trim().toLowerCase();
   return (message) => {
     if (filter.direction !== 'both' && filter.direction !== message.direction) return false;
+    if (filter.destinationId && filter.destinationId !== message.destinationId) return false;
     if (filter.hiddenCategories.includes(getMessageCategory(message))) return false;
     if (searchText === '') return true;
     const { title, detail } = describeMessage(message, middleC);

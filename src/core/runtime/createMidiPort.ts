@@ -6,7 +6,7 @@ import type { MidiPort, PortInfo, PortProvider, PortStatus } from './ports';
 const STATUSES_BY_SEVERITY: readonly PortStatus[] = ['lost', 'connecting', 'connected'];
 
 /** The worst status among the links that are in use. */
-export function combineStatuses(statuses: readonly PortStatus[]): PortStatus {
+function combineStatuses(statuses: readonly PortStatus[]): PortStatus {
   return STATUSES_BY_SEVERITY.find((status) => statuses.includes(status)) ?? 'closed';
 }
 

@@ -26,6 +26,7 @@ export function getPortReference(
   return { id, name: destination[`${role}PortName`] ?? id, kind: destination[`${role}PortKind`] };
 }
 
+/** The input's reference, then the output's, where they are set. */
 export function listPortReferences(destination: MidiDestination): PortReference[] {
   return PORT_ROLES.flatMap((role) => getPortReference(destination, role) ?? []);
 }

@@ -2,11 +2,17 @@ import { type ReactElement, useState } from 'react';
 
 import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import {
+  getDestinationName,
+  NOTE_DESTINATION_ID,
+  removeDestination,
+} from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import type { MissingPort } from '@/core/runtime/network/portChoices';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNetworkJoin } from '@/hooks/useNetworkJoin';
+import { useConnectionSummary } from '@/hooks/usePorts';
 import type { PortSelection } from './usePortSelection';
 
 interface MissingPortProps {
@@ -63,6 +69,30 @@ export function NoPortNotice({ controllerId }: { controllerId: string }): ReactE
       action={{
         label: 'Show me how',
         onPress: () => navigation.navigate('ConnectionSetup', { controllerId }),
+      }}
+    />
+  );
+}
+
+/** A grid controller's separate note output is chosen on its surface, so no port row shows it. */
+export function NoteOutputNotice({ controller }: { controller: Controller }): ReactElement | null {
+  const updateDocument = useAppStore('library', (state) => state.updateDocument);
+  const lostOutput = useConnectionSummary(controller).unavailableDestinations.find(
+    ({ id }) => id === NOTE_DESTINATION_ID
+  );
+  if (!lostOutput) return null;
+  return (
+    <NoticeBanner
+      tone="warning"
+      title={`The note output “${getDestinationName(lostOutput)}” is lost`}
+      message="It reconnects when it returns. Until then, Note mode is silent."
+      action={{
+        label: 'Use the clips’ port',
+        onPress: () =>
+          void updateDocument(controller.id, (document) => ({
+            ...document,
+            controller: removeDestination(document.controller, NOTE_DESTINATION_ID),
+          })),
       }}
     />
   );

@@ -17,6 +17,7 @@ interface PortRowsProps {
 function describePort(port: PortInfo, selection: PortSelection | undefined): ConnectionSummary {
   const isChosen = Object.values(selection?.portIds ?? {}).includes(port.id);
   if (isChosen && selection?.isPreempted) return { status: 'preempted', text: 'In use' };
+  if (port.isBusy) return { status: 'preempted', text: 'In use by another app' };
   return { status: 'connected', text: isChosen ? 'Connected' : 'Available' };
 }
 

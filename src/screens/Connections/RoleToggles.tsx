@@ -17,10 +17,9 @@ interface RoleTogglesProps {
   selection: PortSelection;
 }
 
-/** A controller's first output also becomes its input, because most setups need both. */
 export function RoleToggles({ port, selection }: RoleTogglesProps): ReactElement {
   function toggleRole(role: PortRole, isChecked: boolean): void {
-    if (role === 'midiOut' && selection.isUnassigned) selection.assignDevice(port);
+    if (role === 'midiOut' && !isChecked) selection.assignOutput(port);
     else selection.assignPort([role], isChecked ? undefined : port);
   }
 

@@ -64,3 +64,14 @@ export function BluetoothCard({ selection }: PortCardProps): ReactElement {
     </OutlinedCard>
   );
 }
+
+/** Virtual ports of apps on this phone or tablet. Renders nothing when there is none. */
+export function AppPortsCard({ selection }: PortCardProps): ReactElement | null {
+  const ports = [...usePorts(), ...(selection?.missingPorts ?? [])];
+  if (!ports.some(({ kind }) => kind === 'app')) return null;
+  return (
+    <OutlinedCard title="Apps on this device" icon="apps-box">
+      <KindRows kind="app" selection={selection} />
+    </OutlinedCard>
+  );
+}

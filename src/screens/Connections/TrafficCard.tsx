@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
@@ -16,6 +16,8 @@ import { useMessageRowLayout } from '@/screens/Monitor/useMessageRowLayout';
 
 interface TrafficCardProps extends Pick<ViewProps, 'style'> {
   controllerId: string | undefined;
+  /** Absent: every device. */
+  destinationId?: string;
   rowCount: number;
 }
 
@@ -23,8 +25,14 @@ interface RecentTrafficProps extends TrafficCardProps {
   isPaused: boolean;
 }
 
-function RecentTraffic({ controllerId, rowCount, isPaused }: RecentTrafficProps): ReactElement {
-  const traffic = useTrafficMonitor(controllerId, DEFAULT_TRAFFIC_FILTER, { isPaused });
+function RecentTraffic({
+  controllerId,
+  destinationId,
+  rowCount,
+  isPaused,
+}: RecentTrafficProps): ReactElement {
+  const filter = useMemo(() => ({ ...DEFAULT_TRAFFIC_FILTER, destinationId }), [destinationId]);
+  const traffic = useTrafficMonitor(controllerId, filter, { isPaused });
   const rowHeight = useMessageRowLayout().height;
   return (
     <>
@@ -51,7 +59,12 @@ function RecentTraffic({ controllerId, rowCount, isPaused }: RecentTrafficProps)
   );
 }
 
-export function TrafficCard({ controllerId, rowCount, style }: TrafficCardProps): ReactElement {
+export function TrafficCard({
+  controllerId,
+  destinationId,
+  rowCount,
+  style,
+}: TrafficCardProps): ReactElement {
   const navigation = useAppNavigation();
   const [isPaused, setIsPaused] = useState(false);
   const pauseButton = (
@@ -65,12 +78,17 @@ export function TrafficCard({ controllerId, rowCount, style }: TrafficCardProps)
   );
   return (
     <OutlinedCard title="Activity" icon="pulse" accessory={pauseButton} style={style}>
-      <RecentTraffic controllerId={controllerId} rowCount={rowCount} isPaused={isPaused} />
+      <RecentTraffic
+        controllerId={controllerId}
+        destinationId={destinationId}
+        rowCount={rowCount}
+        isPaused={isPaused}
+      />
       <ActionButton
         label="Open monitor"
         icon="text-box-search-outline"
         variant="tonal"
-        onPress={() => navigation.navigate('Monitor', { controllerId })}
+        onPress={() => navigation.navigate('Monitor', { controllerId, destinationId })}
       />
     </OutlinedCard>
   );

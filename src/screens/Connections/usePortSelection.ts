@@ -1,8 +1,12 @@
-import { getMidiDestination } from '@/core/document/destinations';
+import { type DestinationSettings, getMidiDestination } from '@/core/document/destinations';
 import type { MidiDestination } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { type PortChoices, resolvePortChoices } from '@/core/runtime/network/portChoices';
-import { createPortAssignment, type PortRole } from '@/core/runtime/destinationPorts';
+import {
+  createPortAssignment,
+  getPortReference,
+  type PortRole,
+} from '@/core/runtime/destinationPorts';
 import type { PortInfo } from '@/core/runtime/ports';
 import { useAppStore } from '@/hooks/useAppContext';
 import { usePorts } from '@/hooks/usePorts';
@@ -19,6 +23,8 @@ export interface PortSelection extends PortChoices {
   assignPort: (roles: readonly PortRole[], port: PortInfo | undefined) => void;
   /** Assigns `output`, and the input that belongs to the same device. */
   assignDevice: (output: PortInfo) => void;
+  /** Like `assignDevice`, but keeps an input that the user has set apart from the output. */
+  assignOutput: (output: PortInfo) => void;
 }
 
 /** Some systems list the two directions of a device as separate ports with one name. */
@@ -47,27 +53,36 @@ export function usePortSelection(
   const isLost = status?.destinations.get(destination.id)?.status === 'lost';
   const choices = resolvePortChoices(controller, destination, ports, isLost);
   const { midiIn, midiOut } = choices.portIds;
+  const isUnassigned = midiIn === undefined && midiOut === undefined;
+  const isInputPaired =
+    getPortReference(destination, 'midiIn')?.name ===
+    getPortReference(destination, 'midiOut')?.name;
+  const controllerId = controller.id;
+
+  function assignPorts(...assignments: [PortRole, PortInfo | undefined][]): void {
+    const settings = assignments.reduce<DestinationSettings>(
+      (merged, [role, port]) => ({ ...merged, ...createPortAssignment(role, port) }),
+      {}
+    );
+    void configurePorts(controllerId, settings, destination.id);
+  }
+
+  const assignDevice = (output: PortInfo): void =>
+    assignPorts(['midiOut', output], ['midiIn', findInput(output, ports)]);
+
   return {
     ...choices,
     controller,
     destination,
     isPreempted: status?.isPreempted ?? false,
-    isUnassigned: destination.midiInPort === undefined && destination.midiOutPort === undefined,
+    isUnassigned,
     hasPresentPort: ports.some(({ id }) => id === midiIn || id === midiOut),
-    assignPort(roles, port) {
-      const assignments = roles.map((role) => createPortAssignment(role, port));
-      const settings = assignments.reduce((merged, assignment) => ({ ...merged, ...assignment }));
-      void configurePorts(controller.id, settings, destination.id);
-    },
-    assignDevice(output) {
-      void configurePorts(
-        controller.id,
-        {
-          ...createPortAssignment('midiOut', output),
-          ...createPortAssignment('midiIn', findInput(output, ports)),
-        },
-        destination.id
-      );
+    assignPort: (roles, port) =>
+      assignPorts(...roles.map((role): [PortRole, PortInfo | undefined] => [role, port])),
+    assignDevice,
+    assignOutput(output) {
+      if (isInputPaired) assignDevice(output);
+      else assignPorts(['midiOut', output]);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
+import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { getDawTemplate } from '@/core/controllers/daw/dawTemplates';
 import { formatCount } from '@/core/common/formatCount';
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -19,7 +19,7 @@ export function describeDocument({
 }: ControllerDocument): string {
   const moduleCount = pages.reduce((count, page) => count + page.modules.length, 0);
   return [
-    CONTROLLER_TYPE_NAMES[controller.type],
+    CONTROLLER_TYPES[controller.type].name,
     controller.templateId && getDawTemplate(controller.templateId).name,
     formatNonZeroCount(pages.length, 'page'),
     formatNonZeroCount(moduleCount, 'module'),

@@ -10,7 +10,7 @@ import { PREVIEW_ASPECT_RATIO, PreviewCard } from '@/components/common/PreviewCa
 import { StatusDot } from '@/components/common/StatusDot';
 import { ControllerThumbnail } from '@/components/ControllerThumbnail/ControllerThumbnail';
 import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
-import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
+import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColumnScale, useFontScale } from '@/hooks/useFontScale';
@@ -45,7 +45,7 @@ export const ControllerCard = memo(function ControllerCard({
   const description = describeController(controller);
   const isLost = connection.status === 'lost';
   // The dot's color must not be the only sign of a lost port.
-  const compactDetail = isLost ? connection.text : CONTROLLER_TYPE_NAMES[controller.type];
+  const compactDetail = isLost ? connection.text : CONTROLLER_TYPES[controller.type].name;
   const hintParts = [
     description,
     connection.text,

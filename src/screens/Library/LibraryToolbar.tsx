@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { SearchField } from '@/components/fields/SearchField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
-import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
+import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { controllerTypeSchema } from '@/core/document/documentSchema';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useColumnScale, useFontScale } from '@/hooks/useFontScale';
@@ -18,7 +18,7 @@ import type { LibraryFilter } from './selectEntries';
 
 const TYPE_OPTIONS: ChoiceOption<LibraryFilter['type']>[] = [
   { value: 'all', label: 'All' },
-  ...controllerTypeSchema.options.map((value) => ({ value, label: CONTROLLER_TYPE_NAMES[value] })),
+  ...controllerTypeSchema.options.map((value) => ({ value, label: CONTROLLER_TYPES[value].name })),
 ];
 
 const SORT_LABELS: Record<AppSettings['librarySort'], string> = {

@@ -1,7 +1,7 @@
 import { getDawTemplate } from '@/core/controllers/daw/dawTemplates';
 import { THEME_NAMES } from '@/content/themeNames';
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
-import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
+import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import type { Controller, ControllerType } from '@/core/document/documentSchema';
 import type { LibraryEntry } from '@/stores/libraryEntry';
 import type { AppSettings } from '@/stores/settingsStore';
@@ -19,7 +19,7 @@ const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 
 /** The second line of a card, such as "DAW · Logic Pro". */
 export function describeController({ type, templateId, themeId }: Controller): string {
   const detail = type === 'daw' ? getDawTemplate(templateId).name : THEME_NAMES[themeId];
-  return `${CONTROLLER_TYPE_NAMES[type]} · ${detail}`;
+  return `${CONTROLLER_TYPES[type].name} · ${detail}`;
 }
 
 export function filterEntries(

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { SearchField } from '@/components/fields/SearchField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { SelectField } from '@/components/fields/SelectField';
+import { getDestinationName, hasAddedDestinations } from '@/core/document/destinations';
+import type { Controller } from '@/core/document/documentSchema';
 import type { MessageCategory } from '@/core/monitor/describeMessage';
 import type { TrafficFilter } from '@/core/monitor/trafficFilter';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -28,11 +31,16 @@ const CATEGORY_OPTIONS: readonly { category: MessageCategory; label: string }[] 
 ];
 
 interface MonitorFiltersProps {
+  controller: Controller | undefined;
   filter: TrafficFilter;
   onChange: (filter: TrafficFilter) => void;
 }
 
-export function MonitorFilters({ filter, onChange }: MonitorFiltersProps): ReactElement {
+export function MonitorFilters({
+  controller,
+  filter,
+  onChange,
+}: MonitorFiltersProps): ReactElement {
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   const minWidth = MIN_CATEGORY_WIDTH * useFontScale();
 
@@ -50,6 +58,20 @@ export function MonitorFilters({ filter, onChange }: MonitorFiltersProps): React
         value={filter.searchText}
         onChange={(searchText) => onChange({ ...filter, searchText })}
       />
+      {controller && hasAddedDestinations(controller) && (
+        <SelectField
+          label="Device"
+          options={[
+            { value: undefined, label: 'All devices' },
+            ...controller.destinations.map((destination) => ({
+              value: destination.id,
+              label: getDestinationName(destination),
+            })),
+          ]}
+          value={filter.destinationId}
+          onChange={(destinationId) => onChange({ ...filter, destinationId })}
+        />
+      )}
       <SegmentedControl
         label="Direction"
         options={DIRECTION_OPTIONS}

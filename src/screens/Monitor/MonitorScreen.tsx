@@ -6,7 +6,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { DEFAULT_TRAFFIC_FILTER, isDefaultFilter } from '@/core/monitor/trafficFilter';
+import {
+  DEFAULT_TRAFFIC_FILTER,
+  isDefaultFilter,
+  type TrafficFilter,
+} from '@/core/monitor/trafficFilter';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useColumnScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -19,18 +23,18 @@ import { MonitorFilters } from './MonitorFilters';
 const MIN_SIDE_PANEL_WINDOW_WIDTH = 1000;
 
 export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElement {
-  const { controllerId } = route.params;
+  const { controllerId, destinationId } = route.params;
   const { trafficLog } = useAppContext().stores;
-  const controllerName = useAppStore(
+  const controller = useAppStore(
     'library',
-    ({ entries }) => findEntry(entries, controllerId ?? '')?.controller.name
+    ({ entries }) => findEntry(entries, controllerId ?? '')?.controller
   );
   const hasSidePanel = useLayoutSize().width >= MIN_SIDE_PANEL_WINDOW_WIDTH * useColumnScale();
-  const [filter, setFilter] = useState(DEFAULT_TRAFFIC_FILTER);
+  const [filter, setFilter] = useState<TrafficFilter>({ ...DEFAULT_TRAFFIC_FILTER, destinationId });
   const [isPaused, setIsPaused] = useState(false);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const [clearCount, setClearCount] = useState(0);
-  const filters = <MonitorFilters filter={filter} onChange={setFilter} />;
+  const filters = <MonitorFilters controller={controller} filter={filter} onChange={setFilter} />;
   const closeFilterSheet = (): void => setIsFilterSheetOpen(false);
 
   function clearMessages(): void {
@@ -60,7 +64,7 @@ export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElem
   return (
     <ScreenFrame
       title="Monitor"
-      subtitle={controllerName ?? 'All controllers'}
+      subtitle={controller?.name ?? 'All controllers'}
       hasBackButton
       isScrollable={false}
       actions={actions}

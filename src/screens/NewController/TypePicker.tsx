@@ -9,7 +9,7 @@ import { PreviewCard } from '@/components/common/PreviewCard';
 import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
 import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
-import { CONTROLLER_TYPE_NAMES } from '@/core/document/controllerTypeNames';
+import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import {
   type ControllerDocument,
   type ControllerType,
@@ -73,7 +73,7 @@ export function TypePicker({
         return (
           <PreviewCard
             key={type}
-            aria-label={CONTROLLER_TYPE_NAMES[type]}
+            aria-label={CONTROLLER_TYPES[type].name}
             accessibilityHint={TYPE_DESCRIPTIONS[type]}
             preview={<DocumentPreview document={document} />}
             isHorizontal={isHorizontal}
@@ -86,7 +86,7 @@ export function TypePicker({
               <View style={styles.titleRow}>
                 {isRegular && <IconTile icon={CONTROLLER_TYPE_ICONS[type]} hue={palette.accent} />}
                 <AppText variant={isRegular ? 'titleSmall' : 'heading'} style={styles.fill}>
-                  {CONTROLLER_TYPE_NAMES[type]}
+                  {CONTROLLER_TYPES[type].name}
                 </AppText>
                 <Icon name="chevron-right" color={palette.textTertiary} />
               </View>

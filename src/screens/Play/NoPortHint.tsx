@@ -3,43 +3,59 @@ import { StyleSheet } from 'react-native';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
-import { getDestinationName } from '@/core/document/destinations';
+import { getDestinationName, hasAddedDestinations } from '@/core/document/destinations';
+import type { Destination } from '@/core/document/destinationSchema';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNetworkJoin } from '@/hooks/useNetworkJoin';
 import { useConnectionSummary } from '@/hooks/usePorts';
+import { DevicePortsSheet } from '@/screens/Connections/Devices/DevicePortsSheet';
 import { spacing } from '@/theme/tokens';
 
+function describeUnavailable(destinations: readonly Destination[]): string {
+  if (destinations.length === 0) return 'Nothing is sent until you choose a port.';
+  const names = destinations.map(getDestinationName).join(', ');
+  return `${names} ${destinations.length > 1 ? 'are' : 'is'} not connected.`;
+}
+
 /** Explains why nothing is heard. A port lost during play gets no banner, so the controls stay put. */
-export function NoPortHint(): ReactElement | null {
+export function NoPortHint(): ReactElement {
   const { controller, isLocked } = useSurfaceSession();
   const { status, unavailableDestinations } = useConnectionSummary(controller);
   const isRegular = useLayoutSize().sizeClass === 'regular';
   const navigation = useAppNavigation();
   const [isDismissed, setIsDismissed] = useState(false);
+  const [isChoosing, setIsChoosing] = useState(false);
   const [hasConnected, setHasConnected] = useState(false);
-  if (status === 'connected' && !hasConnected) setHasConnected(true);
+  if ((status === 'connected' || status === 'unconfirmed') && !hasConnected) setHasConnected(true);
   // The strip offers Join for a known network session.
   const canJoin = useNetworkJoin(controller) !== undefined;
   const isPortMissing = status === 'lost' && !hasConnected && !canJoin;
-  if ((status !== 'closed' && !isPortMissing) || isDismissed || isLocked) return null;
+  const isShown = (status === 'closed' || isPortMissing) && !isDismissed && !isLocked;
+  const hasDevices = hasAddedDestinations(controller);
 
-  const names = unavailableDestinations.map(getDestinationName).join(', ');
-  const verb = unavailableDestinations.length > 1 ? 'are' : 'is';
+  function choosePorts(): void {
+    if (hasDevices) setIsChoosing(true);
+    else navigation.navigate('ControllerConnections', { controllerId: controller.id });
+  }
+
   return (
-    <NoticeBanner
-      icon="midi-port"
-      message={
-        names ? `${names} ${verb} not connected.` : 'Nothing is sent until you choose a port.'
-      }
-      action={{
-        label: 'Choose a port',
-        onPress: () =>
-          navigation.navigate('ControllerConnections', { controllerId: controller.id }),
-      }}
-      onDismiss={() => setIsDismissed(true)}
-      style={[styles.banner, isRegular && styles.wideMargin]}
-    />
+    <>
+      {isShown && (
+        <NoticeBanner
+          icon="midi-port"
+          message={describeUnavailable(unavailableDestinations)}
+          action={{ label: hasDevices ? 'Choose ports' : 'Choose a port', onPress: choosePorts }}
+          onDismiss={() => setIsDismissed(true)}
+          style={[styles.banner, isRegular && styles.wideMargin]}
+        />
+      )}
+      <DevicePortsSheet
+        controller={controller}
+        isVisible={isChoosing}
+        onClose={() => setIsChoosing(false)}
+      />
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { CONTROLLER_TYPE_NAMES } from '../controllerTypeNames';
+import { CONTROLLER_TYPES } from '../controllerTypes';
 import type { Controller } from '../documentSchema';
 import { createControllerLink } from './links';
 
@@ -34,7 +34,7 @@ export function createShortcutCatalog(
       id,
       name,
       type,
-      typeLabel: CONTROLLER_TYPE_NAMES[type],
+      typeLabel: CONTROLLER_TYPES[type].name,
       url: createControllerLink(id),
     }));
   return { recent: all.slice(0, MAX_RECENT_SHORTCUT_COUNT), all };

@@ -6,72 +6,21 @@ import { AppText } from '@/components/common/AppText';
 import { LockBadge } from '@/components/common/LockBadge';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
-import { StatusDot } from '@/components/common/StatusDot';
-import { SwitchRow } from '@/components/fields/SwitchRow';
 import { getOscDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import { getOscEndpoint } from '@/core/runtime/destinationPorts';
-import type { PortStatus } from '@/core/runtime/ports';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useUpgrade } from '@/hooks/useUpgrade';
 import { findEntry } from '@/stores/libraryEntry';
 import { palette, spacing } from '@/theme/tokens';
-import { getOscHint } from '../connectionHints';
-import { DeviceAddressRow } from '../DeviceAddressRow';
-import { HintBanner } from '../HintBanner';
-import { OscForm } from './OscForm';
+import { OscSettings } from './OscSettings';
 
-const STATUS_TEXTS: Record<PortStatus, string> = {
-  closed: 'Off. Nothing is sent or received',
-  connecting: 'Starting…',
-  connected: 'On',
-  lost: 'Not working. Retrying…',
-};
-
-interface OscCardProps {
-  controller: Controller;
-}
-
-function OscSwitches({ controller }: OscCardProps): ReactElement {
-  const configurePorts = useAppStore('library', (state) => state.configurePorts);
-  const status =
-    useAppStore('runtime', ({ statuses }) => statuses.get(controller.id)?.osc) ?? 'closed';
-  const endpoint = getOscEndpoint(getOscDestination(controller));
-  const midiControlPort = useAppStore('network', (state) => state.localPort);
-  const problem = useAppStore(
-    'runtime',
-    ({ statuses }) =>
-      statuses.get(controller.id)?.destinations.get(getOscDestination(controller)?.id ?? '')
-        ?.oscProblem
-  );
-  return (
-    <>
-      <SwitchRow
-        title="Use OSC"
-        subtitle={STATUS_TEXTS[status]}
-        leading={<StatusDot status={status} />}
-        value={getOscDestination(controller)?.isOscEnabled ?? false}
-        hasDivider
-        onChange={(isOscEnabled) => void configurePorts(controller.id, { isOscEnabled })}
-      />
-      {endpoint && problem && <HintBanner hint={getOscHint(problem, endpoint, midiControlPort)} />}
-      <SwitchRow
-        title="Accept from any computer"
-        subtitle="Anyone on this network could move your controls."
-        value={getOscDestination(controller)?.oscAcceptsAnyHost ?? false}
-        hasDivider
-        onChange={(oscAcceptsAnyHost) => void configurePorts(controller.id, { oscAcceptsAnyHost })}
-      />
-    </>
-  );
-}
-
-export function OscCard({ controller }: OscCardProps): ReactElement {
+export function OscCard({ controller }: { controller: Controller }): ReactElement {
   const navigation = useAppNavigation();
   const openUpgrade = useUpgrade();
-  const isConfigured = getOscDestination(controller)?.oscHost !== undefined;
+  const destination = getOscDestination(controller);
+  const isConfigured = destination?.oscHost !== undefined;
   const hasOscEvents = useAppStore('library', ({ entries }) =>
     findEntry(entries, controller.id)?.requiredFeatures.includes('osc')
   );
@@ -84,9 +33,7 @@ export function OscCard({ controller }: OscCardProps): ReactElement {
       icon="access-point"
       accessory={isLocked && <LockBadge feature="osc" />}
     >
-      <OscForm controller={controller} isReadOnly={isLocked} />
-      {isConfigured && <OscSwitches controller={controller} />}
-      <DeviceAddressRow port={getOscDestination(controller)?.oscReceivePort} />
+      <OscSettings controllerId={controller.id} destination={destination} isReadOnly={isLocked} />
       <View style={styles.footer}>
         {isLocked ? (
           <>

@@ -2,60 +2,43 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
-import { getOscDestination } from '@/core/document/destinations';
-import type { Controller } from '@/core/document/documentSchema';
-import { hostSchema, udpPortSchema } from '@/core/document/fieldSchemas';
-import { useAppStore } from '@/hooks/useAppContext';
+import type { DestinationSettings } from '@/core/document/destinations';
+import type { OscDestination } from '@/core/document/destinationSchema';
 import { useFontScale } from '@/hooks/useFontScale';
 import { spacing } from '@/theme/tokens';
+import { getOscFormValues, getOscSettings, oscFormSchema } from './oscFormValues';
+import { OscSubscriptionFields } from './OscSubscriptionFields';
 
-const DEFAULT_SEND_PORT = 8000;
-const DEFAULT_RECEIVE_PORT = 9000;
 const MIN_PORT_FIELD_WIDTH = 110;
 
-// A blank port is null, because react-hook-form replaces undefined with the default value.
-const oscFormSchema = z.object({
-  host: z.string().trim().pipe(hostSchema),
-  sendPort: udpPortSchema,
-  receivePort: udpPortSchema.nullable(),
-});
-
 interface OscFormProps {
-  controller: Controller;
+  destination: OscDestination | undefined;
   isReadOnly: boolean;
+  onSave: (settings: DestinationSettings) => void;
 }
 
 /** Saving turns OSC on, so nothing is ever sent to a half-typed address. */
-export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement {
-  const configurePorts = useAppStore('library', (state) => state.configurePorts);
+export function OscForm({ destination, isReadOnly, onSave }: OscFormProps): ReactElement {
   const portStyle = [styles.port, { minWidth: MIN_PORT_FIELD_WIDTH * useFontScale() }];
-  const isConfigured = getOscDestination(controller)?.oscHost !== undefined;
-  const { control, formState, handleSubmit } = useForm({
+  const isConfigured = destination?.oscHost !== undefined;
+  const form = useForm({
     resolver: zodResolver(oscFormSchema),
-    values: {
-      host: getOscDestination(controller)?.oscHost ?? '',
-      sendPort: getOscDestination(controller)?.oscPort ?? DEFAULT_SEND_PORT,
-      receivePort: isConfigured
-        ? (getOscDestination(controller)?.oscReceivePort ?? null)
-        : DEFAULT_RECEIVE_PORT,
-    },
+    values: getOscFormValues(destination),
   });
-  const host = useController({ control, name: 'host' });
+  const { control, formState } = form;
+  const host = useController({ control, name: 'address' });
   const sendPort = useController({ control, name: 'sendPort' });
   const receivePort = useController({ control, name: 'receivePort' });
-  const submitForm = handleSubmit((values) =>
-    configurePorts(controller.id, {
-      oscHost: values.host,
-      oscPort: values.sendPort,
-      oscReceivePort: values.receivePort ?? undefined,
-      isOscEnabled: true,
-    })
-  );
+  const submitForm = form.handleSubmit((values) => {
+    const settings = getOscSettings(values);
+    // Also when the typed text normalizes to what is already stored.
+    form.reset(getOscFormValues(settings));
+    onSave(settings);
+  });
 
   return (
     <View style={styles.form}>
@@ -88,9 +71,12 @@ export function OscForm({ controller, isReadOnly }: OscFormProps): ReactElement 
           onChange={(port) => receivePort.field.onChange(port ?? null)}
         />
       </View>
+      {(destination !== undefined || formState.isDirty) && !isReadOnly && (
+        <OscSubscriptionFields form={form} />
+      )}
       {!isReadOnly && (formState.isDirty || !isConfigured) && (
         <ActionButton
-          label={getOscDestination(controller)?.isOscEnabled ? 'Save changes' : 'Turn on OSC'}
+          label={destination?.isOscEnabled ? 'Save changes' : 'Turn on OSC'}
           variant={formState.isDirty ? 'primary' : 'tonal'}
           onPress={() => void submitForm()}
         />

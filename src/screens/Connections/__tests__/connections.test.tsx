@@ -59,10 +59,31 @@ describe('ports', () => {
     expect(getController().midiInPortName).toBe('Monitor');
   });
 
-  test('keeps the input when the output changes', async () => {
+  test('moves the input with the output when both were on one port', async () => {
     const { pressControl, getController } = await renderConnections();
     await pressControl('Send to Loopback');
-    expect(getController().midiInPortName).toBe('Monitor');
+    expect(getController().midiInPortName).toBe('Loopback');
+  });
+
+  test('keeps an input that was set apart when the output changes', async () => {
+    const { pressControl, getController } = await renderConnections();
+    await pressControl('Receive from Monitor 2');
+    await pressControl('Send to Loopback');
+    expect(getController().midiInPortName).toBe('Monitor 2');
+  });
+
+  test('lists the port of another app apart from the wired ones', async () => {
+    const { services, runAction } = await renderConnections();
+    expect(screen.queryByText('Apps on this device')).toBeNull();
+    await runAction(() => services.midi.addPort('Synth App', 'app'));
+    expect(screen.getByText('Apps on this device')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Send to Synth App')).toBeOnTheScreen();
+  });
+
+  test('says that another app holds a port', async () => {
+    const { services, runAction } = await renderConnections();
+    await runAction(() => services.midi.restorePort('Loopback', { isBusy: true }));
+    expect(screen.getByText('In use by another app')).toBeOnTheScreen();
   });
 
   test('shows a port as lost until it returns', async () => {
@@ -175,6 +196,44 @@ describe('guided setup', () => {
   });
 });
 
+describe('devices', () => {
+  async function renderWithAddedDevice() {
+    const app = await renderConnections({ plan: 'pro' });
+    await app.pressControl('Add device');
+    await app.pressControl('MIDI device');
+    await screen.findByText('Devices');
+    const { library } = app.stores;
+    return {
+      ...app,
+      listDestinations: () => library.getState().entries[0]!.controller.destinations,
+    };
+  }
+
+  test('cannot be added without PRO', async () => {
+    const { stores, pressControl } = await renderConnections();
+    await pressControl('Add device');
+    await pressControl('MIDI device');
+    expect(stores.library.getState().entries[0]!.controller.destinations).toHaveLength(1);
+  });
+
+  test('one choice gives an added device its output and its input', async () => {
+    const { pressControl, listDestinations } = await renderWithAddedDevice();
+    await pressControl('Out: None');
+    await pressControl('Monitor 2');
+    expect(listDestinations()).toMatchObject([
+      { midiOutPortName: 'Monitor' },
+      { name: 'Device 2', midiOutPortName: 'Monitor 2', midiInPortName: 'Monitor 2' },
+    ]);
+  });
+
+  test('removing the added device brings the port list back', async () => {
+    const { pressControl } = await renderWithAddedDevice();
+    await pressControl('Remove Device 2');
+    await pressControl('Remove');
+    expect(screen.getByLabelText('Send to Monitor')).toBeOnTheScreen();
+  });
+});
+
 describe('OSC', () => {
   test('cannot be set up without PRO', async () => {
     await renderConnections();
@@ -200,6 +259,41 @@ describe('OSC', () => {
     await pressControl('Turn on OSC');
     expect(screen.getByText('Choose a port from 1 to 65535.')).toBeOnTheScreen();
     expect(getController().isOscEnabled).toBeUndefined();
+  });
+
+  test('refuses an IP address with a number above 255', async () => {
+    const { pressControl, getController } = await renderConnections({ plan: 'pro' });
+    fireEvent.changeText(screen.getByLabelText('Host'), '192.168.1.300');
+    await pressControl('Turn on OSC');
+    expect(screen.getByText(/four numbers from 0 to 255/)).toBeOnTheScreen();
+    expect(getController().isOscEnabled).toBeUndefined();
+  });
+
+  test('takes the send port from the host', async () => {
+    const { pressControl, getController } = await renderConnections({ plan: 'pro' });
+    fireEvent.changeText(screen.getByLabelText('Host'), '192.168.1.20:7700');
+    await pressControl('Turn on OSC');
+    expect(getController()).toMatchObject({ oscHost: '192.168.1.20', oscPort: 7700 });
+  });
+
+  test('says that an address has not replied', async () => {
+    const { pressControl } = await renderConnections({ plan: 'pro' });
+    fireEvent.changeText(screen.getByLabelText('Host'), '192.168.1.77');
+    await pressControl('Turn on OSC');
+    expect(screen.getByText('On. No reply from this address yet')).toBeOnTheScreen();
+  });
+
+  test('a ready choice sets the port and the messages', async () => {
+    const { pressControl, getController } = await renderConnections({ plan: 'pro' });
+    fireEvent.changeText(screen.getByLabelText('Host'), '192.168.1.77');
+    await pressControl('Feedback request: None');
+    await pressControl('X Air');
+    await pressControl('Turn on OSC');
+    expect(getController()).toMatchObject({
+      oscHost: '192.168.1.77',
+      oscPort: 10024,
+      repeatMessages: ['/xremote'],
+    });
   });
 
   test('saves a blank receive port as none', async () => {

@@ -23,6 +23,7 @@ import { ColorRow } from './ColorRow';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
 import { InspectorSections } from './InspectorSections';
+import { SelectionDestinationFields } from './SelectionDestinationFields';
 
 const ALIGN_BUTTONS: {
   label: string;
@@ -133,6 +134,7 @@ export function GroupInspector({ hasColumns }: { hasColumns: boolean }): ReactEl
           }
           second={
             <>
+              <SelectionDestinationFields />
               {count > 0 && <GroupColorField />}
               <ActionButton label="Select all" icon="select-all" onPress={selectAll} />
             </>

@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openApp } from '../support/app';
+import { openConnections, pressButton } from '../support/connections';
+import { defineScreenshots } from '../support/screenshots';
+
+const OPTIONS = { plan: 'pro', open: 'modular', modules: 4, storage: 'memory' } as const;
+
+/** As a collaborator receives it: "Module" is on a port that is absent here, and OSC is off. */
+function addSharedDevices(page: Page) {
+  return page.evaluate(() =>
+    devHarness.stores.library.getState().updateDocument('dev-controller', (document) => {
+      const edited = structuredClone(document);
+      const [keys] = edited.controller.destinations;
+      const rack = { midiInPort: 'rack', midiInPortName: 'FM Rack' };
+      edited.controller.destinations = [
+        { ...keys, name: 'Keys' },
+        {
+          id: 'module',
+          name: 'Module',
+          protocol: 'midi',
+          baseChannel: 3,
+          ...rack,
+          midiOutPort: 'rack',
+          midiOutPortName: 'FM Rack',
+        },
+        { id: 'lights', name: 'Lights', protocol: 'osc', oscHost: '192.168.1.40', oscPort: 8000 },
+      ];
+      edited.pages[0].modules[0].events[0].destinationId = 'module';
+      return edited;
+    })
+  );
+}
+
+const scrollToLabel = (page: Page, label: string) =>
+  page
+    .getByLabel(label)
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+defineScreenshots('devices', async (page, capture) => {
+  await openApp(page, { ...OPTIONS, screen: 'ControllerConnections' });
+  await capture('devices-one-port');
+  await pressButton(page, 'Add device');
+  await capture('devices-add');
+  await pressButton(page, 'MIDI device');
+  await expect(page.getByText('1 of 2 ready')).toBeVisible();
+  await capture('devices-added');
+
+  await addSharedDevices(page);
+  await pressButton(page, 'Module: Missing');
+  await capture('devices-missing');
+  await pressButton(page, 'Remove Module');
+  await capture('devices-remove');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Lights: Off');
+  await pressButton(page, 'Feedback request: None');
+  await capture('devices-osc-choices');
+  await page.getByText('Eos', { exact: true }).click();
+  await pressButton(page, 'Turn on OSC');
+  await capture('devices-osc');
+  await pressButton(page, 'Feedback request: Eos');
+  await page.getByText('My own messages').click();
+  await page.getByLabel('Repeat', { exact: true }).fill('ping');
+  await pressButton(page, 'Save changes');
+  await scrollToLabel(page, 'Send on connection');
+  await capture('devices-osc-messages');
+
+  await pressButton(page, 'Network');
+  await scrollToLabel(page, 'Network MIDI');
+  await capture('devices-network');
+  await pressButton(page, 'Keys: Connected');
+  await page.evaluate(() => devHarness.midi.injectMessage([0xb0, 8, 100]));
+  await pressButton(page, 'Open monitor');
+  await capture('devices-monitor');
+});
+
+defineScreenshots('devices of a shared controller', async (page, capture) => {
+  await openApp(page, { ...OPTIONS, port: 'Stage Interface' });
+  await addSharedDevices(page);
+  await capture('devices-play-missing');
+  await pressButton(page, 'Choose ports');
+  await capture('devices-choose-ports');
+  await pressButton(page, 'Port for Keys: Stage Interface');
+  await capture('devices-port-list');
+  await page.getByText('Loopback', { exact: true }).click();
+  await pressButton(page, 'Done');
+  await openConnections(page);
+  await expect(page.getByText('1 of 3 ready')).toBeVisible();
+});

@@ -1,0 +1,43 @@
+import { createDawState, type DawTemplateId } from './dawStateSchema';
+import type { ControllerDocument, ControllerType } from './documentSchema';
+import { createGridState } from './gridStateSchema';
+
+/** What a document needs to know of its type. The live model is in `controllers/`. */
+export interface ControllerTypeDefinition {
+  /** For the user. */
+  name: string;
+  /** It has at least one page of modules, and opens in the Editor. */
+  hasPages: boolean;
+  /** The user can give its controls events, so it can use OSC and added destinations. */
+  hasEvents: boolean;
+  /** Its default MIDI destination is a host that speaks a control surface protocol. */
+  hasHost: boolean;
+  defaultTemplateId?: DawTemplateId;
+  /** The parts of a new document that only this type has. */
+  createState: () => Pick<ControllerDocument, 'daw' | 'grid'>;
+}
+
+export const CONTROLLER_TYPES: Record<ControllerType, ControllerTypeDefinition> = {
+  modular: {
+    name: 'Modular',
+    hasPages: true,
+    hasEvents: true,
+    hasHost: false,
+    createState: () => ({}),
+  },
+  daw: {
+    name: 'DAW',
+    hasPages: false,
+    hasEvents: true,
+    hasHost: true,
+    defaultTemplateId: 'generic',
+    createState: () => ({ daw: createDawState() }),
+  },
+  grid: {
+    name: 'Grid',
+    hasPages: false,
+    hasEvents: false,
+    hasHost: true,
+    createState: () => ({ grid: createGridState() }),
+  },
+};

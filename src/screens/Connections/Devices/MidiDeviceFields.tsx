@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { SelectField } from '@/components/fields/SelectField';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { isHostDestination } from '@/core/document/destinations';
+import type { Controller } from '@/core/document/documentSchema';
+import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
+import { useAppStore } from '@/hooks/useAppContext';
+import { TestNoteRow } from '../TestNoteRow';
+import { usePortSelection } from '../usePortSelection';
+import { PortSelect } from './PortSelect';
+
+const CHANNEL_OPTIONS = Array.from({ length: CHANNEL_COUNT }, (_, index) => ({
+  value: index + 1,
+  label: `${index + 1}`,
+}));
+
+interface MidiDeviceFieldsProps {
+  controller: Controller;
+  destinationId: string;
+}
+
+export function MidiDeviceFields({
+  controller,
+  destinationId,
+}: MidiDeviceFieldsProps): ReactElement {
+  const configurePorts = useAppStore('library', (state) => state.configurePorts);
+  const selection = usePortSelection(controller, destinationId);
+  const { destination, portIds } = selection;
+  // To a DAW or clip host, a note is a button press.
+  const canPlayNote = portIds.midiOut !== undefined && !isHostDestination(controller, destination);
+  return (
+    <>
+      <SectionHeader title="Ports" />
+      <PortSelect label="Out" role="midiOut" selection={selection} />
+      <PortSelect label="In" role="midiIn" selection={selection} />
+      <SelectField
+        label="Channel"
+        hint="For events that have no channel of their own."
+        options={CHANNEL_OPTIONS}
+        value={destination.baseChannel}
+        onChange={(baseChannel) =>
+          void configurePorts(controller.id, { baseChannel }, destinationId)
+        }
+      />
+      {canPlayNote && <TestNoteRow key={portIds.midiOut} selection={selection} />}
+    </>
+  );
+}
