@@ -6,7 +6,7 @@ import { useConnectionSummary } from '@/hooks/usePorts';
 import { palette } from '@/theme/tokens';
 import type { IconGlyphName } from '@/components/common/Icon';
 import type { LabeledAction } from '@/components/notices/noticeTones';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 
 export interface SurfaceNotice {
   icon: IconGlyphName;
@@ -26,7 +26,7 @@ interface HostNoticeOptions {
 /** Why a DAW or grid controller has no host, and the next step. Undefined while it has one. */
 export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undefined {
   const navigation = useAppNavigation();
-  const { controller, isLocked } = useSurfaceSession();
+  const { controller, isLocked } = useSurfacePane();
   const claimPorts = useAppStore('runtime', (state) => state.claimPorts);
   const { status, text, unavailableDestinations } = useConnectionSummary(controller);
   const hostDestination = getMidiDestination(controller);

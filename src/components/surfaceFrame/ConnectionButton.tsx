@@ -8,7 +8,7 @@ import { palette } from '@/theme/tokens';
 import { StatusDot } from '@/components/common/StatusDot';
 import { ToolbarLabel, toolbarStyles } from './ToolbarButton';
 import { ToolbarPressable } from './ToolbarPressable';
-import { useSurfaceSession } from './useSurfaceSession';
+import { useSurfacePane } from './useSurfacePane';
 
 interface ConnectionButtonProps {
   showsText: boolean;
@@ -18,7 +18,7 @@ interface ConnectionButtonProps {
 /** Opens Connections, or joins the controller's network session when that is what it lacks. */
 export function ConnectionButton({ showsText, style }: ConnectionButtonProps): ReactElement {
   const navigation = useAppNavigation();
-  const { controller, isLocked } = useSurfaceSession();
+  const { controller, isLocked } = useSurfacePane();
   const { status, text } = useConnectionSummary(controller);
   const join = useNetworkJoin(controller);
   const isLost = status === 'lost';

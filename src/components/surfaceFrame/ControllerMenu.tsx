@@ -12,7 +12,7 @@ import { useAfterSheetCloses } from '@/components/sheets/useAfterSheetCloses';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import type { SurfaceAction } from './surfaceActions';
 import { SwitcherRow } from './SwitcherRow';
-import { useSurfaceSession } from './useSurfaceSession';
+import { useSurfacePane } from './useSurfacePane';
 
 interface ControllerMenuProps {
   isVisible: boolean;
@@ -29,7 +29,7 @@ export function ControllerMenu({
   onClose,
 }: ControllerMenuProps): ReactElement {
   const { windows } = useAppContext().services;
-  const { controller, isLocked, switchController, openBeside } = useSurfaceSession();
+  const { controller, isLocked, switchController, openBeside } = useSurfacePane();
   const navigation = useAppNavigation();
   const runAfterSheetCloses = useAfterSheetCloses();
   const requireFeature = useFeatureGate();

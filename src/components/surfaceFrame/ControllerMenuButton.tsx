@@ -10,7 +10,7 @@ import { ControllerMenu } from './ControllerMenu';
 import { TOOLBAR_FONT_SCALE, toolbarStyles } from './ToolbarButton';
 import { TOOLBAR_GAP } from './toolbarLayout';
 import { ToolbarPressable } from './ToolbarPressable';
-import { useSurfaceSession } from './useSurfaceSession';
+import { useSurfacePane } from './useSurfacePane';
 
 interface ControllerMenuButtonProps extends Pick<
   ComponentProps<typeof ControllerMenu>,
@@ -21,7 +21,7 @@ interface ControllerMenuButtonProps extends Pick<
 
 /** The controller's name, which opens its menu. */
 export function ControllerMenuButton({ style, ...menu }: ControllerMenuButtonProps): ReactElement {
-  const { controller } = useSurfaceSession();
+  const { controller } = useSurfacePane();
   const isRegular = useLayoutSize().sizeClass === 'regular';
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   return (

@@ -12,7 +12,7 @@ import { computeToolbarLayout, STACKED_TOOLBAR_LAYOUT, TOOLBAR_GAP } from './too
 import type { SurfaceAction } from './surfaceActions';
 import { useOtherControllers } from './useOtherControllers';
 import { usePaneInsets } from './usePaneInsets';
-import { useSurfaceSession } from './useSurfaceSession';
+import { useSurfacePane } from './useSurfacePane';
 
 const REGULAR_PADDING = { paddingHorizontal: 12, paddingVertical: spacing.sm };
 const COMPACT_PADDING = { paddingHorizontal: spacing.sm, paddingVertical: 5 };
@@ -32,8 +32,8 @@ export interface SurfaceToolbarProps {
 /** Back, the controller's menu, the connection status, the surface's actions and the lock. */
 export function SurfaceToolbar(props: SurfaceToolbarProps): ReactElement {
   const { center, centerWidth = center ? 280 : 0, actions = [], hasPanic, isStacked } = props;
-  const session = useSurfaceSession();
-  const { controller, isLocked, otherPaneId } = session;
+  const pane = useSurfacePane();
+  const { controller, isLocked, otherPaneId } = pane;
   const { width, sizeClass } = useLayoutSize();
   const insets = usePaneInsets();
   const fontScale = Math.min(useFontScale(), TOOLBAR_FONT_SCALE);
@@ -64,7 +64,7 @@ export function SurfaceToolbar(props: SurfaceToolbarProps): ReactElement {
         icon={otherPaneId ? 'close' : 'chevron-left'}
         label={otherPaneId ? `Close ${controller.name}` : 'Back'}
         isDisabled={isLocked}
-        onPress={session.close}
+        onPress={pane.close}
       />
       <ControllerMenuButton
         actions={availableActions}
@@ -78,7 +78,7 @@ export function SurfaceToolbar(props: SurfaceToolbarProps): ReactElement {
       icon="swap-horizontal"
       label={`Switch to ${previousController.name}`}
       style={fillStyle}
-      onPress={() => session.switchController(previousController.id)}
+      onPress={() => pane.switchController(previousController.id)}
     />
   );
   const commandButtons = (
@@ -102,7 +102,7 @@ export function SurfaceToolbar(props: SurfaceToolbarProps): ReactElement {
           label="Panic"
           showsLabel={layout.showsPanicLabel}
           style={fillStyle}
-          onPress={session.panic}
+          onPress={pane.panic}
         />
       )}
       <ToolbarButton
@@ -110,7 +110,7 @@ export function SurfaceToolbar(props: SurfaceToolbarProps): ReactElement {
         label={isLocked ? 'Unlock' : 'Performance lock'}
         isSelected={isLocked}
         style={fillStyle}
-        onPress={() => session.setLocked(!isLocked)}
+        onPress={() => pane.setLocked(!isLocked)}
       />
     </>
   );

@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 
 import type { Controller } from '@/core/document/documentSchema';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useSurfaceSession } from './useSurfaceSession';
+import { useSurfacePane } from './useSurfacePane';
 
 const MAX_LISTED_COUNT = 8;
 
 /** The controllers that this pane can switch to, the most recently opened first. */
 export function useOtherControllers(): Controller[] {
-  const { controller, otherPaneId } = useSurfaceSession();
+  const { controller, otherPaneId } = useSurfacePane();
   const entries = useAppStore('library', (state) => state.entries);
   const recentIds = useAppStore('library', (state) => state.recentIds);
   return useMemo(() => {

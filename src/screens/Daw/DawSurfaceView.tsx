@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { TOOLBAR_FONT_SCALE } from '@/components/surfaceFrame/ToolbarButton';
 import type { SurfaceAction } from '@/components/surfaceFrame/surfaceActions';
 import { SurfaceFrame } from '@/components/surfaceFrame/SurfaceFrame';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { type DawViewState, INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
@@ -32,7 +32,7 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
   const navigation = useAppNavigation();
   const requireFeature = useFeatureGate();
   const hasMeters = useHasFeature('vuMeters');
-  const { isLocked } = useSurfaceSession();
+  const { isLocked } = useSurfacePane();
   const arrangement = chooseArrangement(useLayoutSize());
   const settings = useMemo(() => getDawSettings(document), [document]);
   const [view, setView] = useState(INITIAL_VIEW_STATE);

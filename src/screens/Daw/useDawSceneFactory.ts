@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { DawSettings } from '@/core/controllers/daw/dawSettings';
 import type { DawViewState } from '@/core/controllers/daw/layout/elements';
 import type { DawDevice } from '@/core/controllers/daw/dawDevice';
@@ -23,7 +23,7 @@ export interface DawSceneInputs {
 export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
   const { device, settings, isCustomizing, onChangeView, onOpenAssignment } = inputs;
   const { clock } = useAppContext().services;
-  const { isLocked } = useSurfaceSession();
+  const { isLocked } = useSurfacePane();
   const requireFeature = useFeatureGate();
   const showsMeters = useHasFeature('vuMeters');
   const hasExtendedButtons = useHasFeature('extendedButtonMaps');

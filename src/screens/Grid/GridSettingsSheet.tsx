@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SwitchRow } from '@/components/fields/SwitchRow';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import { ThemeField } from '@/components/ThemeField';
 import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
 import { palette } from '@/theme/tokens';
@@ -22,7 +22,7 @@ interface GridSettingsSheetProps extends RotationProps {
 
 export function GridSettingsSheet(props: GridSettingsSheetProps): ReactElement {
   const { isVisible, snapshot, rotation, onNoteChange, onClose } = props;
-  const { controller } = useSurfaceSession();
+  const { controller } = useSurfacePane();
   return (
     <ModalSheet isVisible={isVisible} title="Grid settings" placement="side" onClose={onClose}>
       <SectionHeader title="Note mode" />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
 import type { SurfaceAction } from '@/components/surfaceFrame/surfaceActions';
 import { SurfaceToolbar } from '@/components/surfaceFrame/SurfaceToolbar';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { GridArrangement } from '@/core/controllers/grid/gridLayout';
 import type { GridMode } from '@/core/controllers/grid/gridInput';
 import { useLockedFeatures } from '@/hooks/useFeature';
@@ -31,7 +31,7 @@ interface GridToolbarProps {
 /** Half of a phone has the modes in the menu, because a row of tabs would shrink every pad. */
 export function GridToolbar(props: GridToolbarProps): ReactElement {
   const { arrangement, tab, onSelectTab, onOpenSheet } = props;
-  const [lockedFeature] = useLockedFeatures(useSurfaceSession().controller.id);
+  const [lockedFeature] = useLockedFeatures(useSurfacePane().controller.id);
   const hasTabs = arrangement !== 'compact';
   const isStacked = arrangement === 'flanked';
   const modeActions = TABS.map<SurfaceAction>(({ value, label, icon }) => ({

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
 import { getScale } from '@/core/controllers/grid/scales';
 import {
@@ -23,7 +23,7 @@ interface ModeCardProps {
 /** Explains or configures the layout that the pads show. */
 export function ModeCard({ snapshot, onNoteChange }: ModeCardProps): ReactElement {
   const { layout, isMixer, noteSettings } = snapshot;
-  const { isLocked, isEditable } = useSurfaceSession();
+  const { isLocked, isEditable } = useSurfacePane();
   const channelText = `Channel ${snapshot.noteChannel}`;
 
   if (layout === 'session' || layout === 'faders') {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
 import { findNoteDestination, getMidiDestination } from '@/core/document/destinations';
 import { FREE_CHANNELS } from '@/core/protocols/launchpad/protocol';
@@ -34,7 +34,7 @@ interface NoteOutputFieldsProps {
 
 export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps): ReactElement {
   const { noteSettings, noteChannel, hasNotePort } = snapshot;
-  const { controller } = useSurfaceSession();
+  const { controller } = useSurfacePane();
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
   const noteDestination = findNoteDestination(controller);
   const ports = usePorts().filter(

@@ -4,7 +4,7 @@ import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { StepList } from '@/components/common/StepList';
 import { HostSetupSheet } from '@/components/host/HostSetupSheet';
 import type { LabeledAction } from '@/components/notices/noticeTones';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import { GRID_SETUP_GUIDES, type GridSetupGuide } from '@/content/grid/gridSetupGuides';
 import { RotationField, type RotationProps } from './RotationField';
 
@@ -19,7 +19,7 @@ interface SetupStepsSheetProps extends RotationProps {
 
 export function SetupStepsSheet(props: SetupStepsSheetProps): ReactElement {
   const { rotation, onRotationChange, ...sheet } = props;
-  const { isEditable, isLocked } = useSurfaceSession();
+  const { isEditable, isLocked } = useSurfacePane();
   const [guideId, setGuideId] = useState<GridSetupGuide['id']>('grid-live');
   const steps = GRID_SETUP_GUIDES.find(({ id }) => id === guideId)?.steps ?? [];
   return (

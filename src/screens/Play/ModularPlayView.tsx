@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/notices/EmptyState';
 import { TOOLBAR_GAP } from '@/components/surfaceFrame/toolbarLayout';
 import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
 import { SurfaceFrame } from '@/components/surfaceFrame/SurfaceFrame';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { listSearchableBanks } from '@/core/controllers/modular/keyswitchSearch';
 import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
@@ -36,7 +36,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
   const { controller, pages, presets } = document;
   const navigation = useAppNavigation();
   const { width, sizeClass } = useLayoutSize();
-  const { isLocked, isEditable } = useSurfaceSession();
+  const { isLocked, isEditable } = useSurfacePane();
   const [lockedFeature] = useLockedFeatures(controller.id);
   const { page, selectPage, shareWithEditor } = useCurrentPage(device, pages);
   const [isSearchVisible, setIsSearchVisible] = useState(false);

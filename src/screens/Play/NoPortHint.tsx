@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import { getDestinationName, hasAddedDestinations } from '@/core/document/destinations';
 import type { Destination } from '@/core/document/destinationSchema';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -20,7 +20,7 @@ function describeUnavailable(destinations: readonly Destination[]): string {
 
 /** Explains why nothing is heard. A port lost during play gets no banner, so the controls stay put. */
 export function NoPortHint(): ReactElement {
-  const { controller, isLocked } = useSurfaceSession();
+  const { controller, isLocked } = useSurfacePane();
   const { status, unavailableDestinations } = useConnectionSummary(controller);
   const isRegular = useLayoutSize().sizeClass === 'regular';
   const navigation = useAppNavigation();

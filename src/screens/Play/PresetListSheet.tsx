@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { useAfterSheetCloses } from '@/components/sheets/useAfterSheetCloses';
 import { ListSheet } from '@/components/sheets/ListSheet';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { Preset } from '@/core/document/documentSchema';
 import {
   findFreeSlot,
@@ -35,7 +35,7 @@ export function PresetListSheet({
   onManage,
   onClose,
 }: PresetListSheetProps): ReactElement {
-  const { isLocked } = useSurfaceSession();
+  const { isLocked } = useSurfacePane();
   const requireFeature = useFeatureGate();
   const runAfterSheetCloses = useAfterSheetCloses();
   const freeSlot = findFreeSlot(presets);

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { TOOLBAR_FONT_SCALE, toolbarStyles } from '@/components/surfaceFrame/ToolbarButton';
 import { ToolbarPressable } from '@/components/surfaceFrame/ToolbarPressable';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { Preset } from '@/core/document/documentSchema';
 import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
 import { findAdjacentPreset, formatPresetSlot } from '@/core/controllers/modular/presetEdits';
@@ -24,7 +24,7 @@ interface PresetPickerProps {
 }
 
 export function PresetPicker({ device, presets, onManage }: PresetPickerProps): ReactElement {
-  const { controller } = useSurfaceSession();
+  const { controller } = useSurfacePane();
   const current = useCurrentPreset(device, presets);
   const [isListVisible, setIsListVisible] = useState(false);
   const [dialog, setDialog] = useState<PresetDialog>();

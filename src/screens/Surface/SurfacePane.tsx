@@ -2,9 +2,9 @@ import { type ReactElement, useCallback } from 'react';
 
 import type { LoadedController } from '@/components/ControllerLoader';
 import {
-  type SurfaceSession,
-  SurfaceSessionContext,
-} from '@/components/surfaceFrame/useSurfaceSession';
+  type SurfacePaneState,
+  SurfacePaneContext,
+} from '@/components/surfaceFrame/useSurfacePane';
 import { useActiveEffect } from '@/hooks/useActiveEffect';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAttachedView } from '@/hooks/useAttachedView';
@@ -14,7 +14,7 @@ import { GridLauncherView } from '@/screens/Grid/GridLauncherView';
 import { ModularPlayView } from '@/screens/Play/ModularPlayView';
 
 type SurfacePaneProps = LoadedController &
-  Omit<SurfaceSession, 'controller' | 'isEditable' | 'panic'>;
+  Omit<SurfacePaneState, 'controller' | 'isEditable' | 'panic'>;
 
 export function SurfacePane({ document, runtime, ...pane }: SurfacePaneProps): ReactElement {
   const { stores } = useAppContext();
@@ -31,10 +31,10 @@ export function SurfacePane({ document, runtime, ...pane }: SurfacePaneProps): R
   );
 
   return (
-    <SurfaceSessionContext value={{ ...pane, controller, isEditable, panic }}>
+    <SurfacePaneContext value={{ ...pane, controller, isEditable, panic }}>
       {device.type === 'modular' && <ModularPlayView document={document} device={device} />}
       {device.type === 'daw' && <DawSurfaceView document={document} device={device} />}
       {device.type === 'grid' && <GridLauncherView document={document} device={device} />}
-    </SurfaceSessionContext>
+    </SurfacePaneContext>
   );
 }

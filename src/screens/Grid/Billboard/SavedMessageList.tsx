@@ -8,7 +8,7 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import type { LabeledAction } from '@/components/notices/noticeTones';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SpringPressable } from '@/components/common/SpringPressable';
-import { useSurfaceSession } from '@/components/surfaceFrame/useSurfaceSession';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import { MAX_BILLBOARD_MESSAGES } from '@/core/document/gridStateSchema';
 import { palette, sizes, spacing } from '@/theme/tokens';
 import type { BillboardForm } from './useBillboardForm';
@@ -25,7 +25,7 @@ function RecoveryRow({ text, ...action }: LabeledAction & { text: string }): Rea
 }
 
 export function SavedMessageList({ form }: { form: BillboardForm }): ReactElement {
-  const { isLocked, isEditable } = useSurfaceSession();
+  const { isLocked, isEditable } = useSurfacePane();
   const canChange = isEditable && !isLocked;
   const { saved, editedId, replacedDraft } = form;
   const saveButtons = (

@@ -5,7 +5,7 @@ import { forwardToSheets } from '@/components/sheets/forwardedContexts';
 import type { Controller } from '@/core/document/documentSchema';
 
 /** One controller as one pane of one window shows it. */
-export interface SurfaceSession {
+export interface SurfacePaneState {
   controller: Controller;
   /** The performance lock: nothing may leave the surface or change the controller. */
   isLocked: boolean;
@@ -24,12 +24,12 @@ export interface SurfaceSession {
   close: () => void;
 }
 
-export const SurfaceSessionContext = forwardToSheets(
-  createContext<SurfaceSession | undefined>(undefined)
+export const SurfacePaneContext = forwardToSheets(
+  createContext<SurfacePaneState | undefined>(undefined)
 );
 
-export function useSurfaceSession(): SurfaceSession {
-  const session = useContext(SurfaceSessionContext);
-  if (!session) throw new Error('useSurfaceSession must be called below the Surface screen');
-  return session;
+export function useSurfacePane(): SurfacePaneState {
+  const pane = useContext(SurfacePaneContext);
+  if (!pane) throw new Error('useSurfacePane must be called below the Surface screen');
+  return pane;
 }
