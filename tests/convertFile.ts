@@ -1,9 +1,9 @@
 import { convertSource, type ImportOptions } from '@/core/importers/importSource';
-import type { ImportTask } from '@/core/importers/importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 import { readImportFile } from '@/core/importers/readImportFile';
 import { toBytes } from './importFixtures';
 
-const UNSLICED_TASK: ImportTask = { reportProgress: () => Promise.resolve() };
+const UNSLICED_TASK: SlicedTask = { reportProgress: () => Promise.resolve() };
 
 /** Reads and converts a file of another product. Ids count up, so equal files give equal results. */
 export async function convertFile(

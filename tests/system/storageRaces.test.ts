@@ -173,7 +173,7 @@ test('a start that failed while reading a draft loses nothing when it is retried
 describe('the clean-up of images at launch', () => {
   async function listImagesAfterCleanUp(app: TestApp) {
     await app.services.images.writeImage('images/unlisted.jpg', 'AAAA');
-    await removeUnusedData(app.services, getLibrary(app));
+    await removeUnusedData(app.services, getLibrary(app), app.stores.storage.getState());
     return [...app.services.images.storedImages.keys()];
   }
 

@@ -2,8 +2,9 @@ export const MAX_NAME_LENGTH = 40;
 export const MAX_LABEL_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 20_000;
 export const MAX_HELP_TEXT_LENGTH = 2_000;
-export const MAX_PAGE_COUNT = 64;
+export const MAX_PAGE_COUNT = 512;
 export const MAX_MODULES_PER_PAGE = 1_000;
+export const MAX_MODULES_PER_CONTROLLER = 64_000;
 export const MAX_EVENTS_PER_MODULE = 32;
 export const MAX_KEYSWITCH_ENTRIES = 512;
 export const MAX_STEP_LIST_ENTRIES = 128;
@@ -15,6 +16,8 @@ export const MAX_PAGE_SIZE = 1_024;
 export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 export const MAX_DECOMPRESSED_BYTES = 64 * 1024 * 1024;
 export const MAX_NESTING_DEPTH = 64;
+/** The most members of one list or object in a controller file. */
+export const MAX_JSON_MEMBERS = 100_000;
 export const MAX_IMAGE_SIDE_PIXELS = 2_732;
 
 /** Points per grid unit when a page is shown at 100%. */

@@ -6,6 +6,7 @@ import {
   listProblemAt,
   prefixProblems,
 } from './eventValidation';
+import { findModuleCountProblem } from './moduleCount';
 import { listDuplicateProblems, listModuleProblems } from './moduleValidation';
 
 const listMemoizedProblems = memoizeByIdentity(listModuleProblems);
@@ -18,17 +19,18 @@ function listSchemaProblems(document: ControllerDocument): FieldProblem[] {
   }));
 }
 
-function listPageProblems({ pages }: ControllerDocument): FieldProblem[] {
-  const moduleIds = new Set(pages.flatMap((page) => page.modules.map(({ id }) => id)));
+function* checkModules({ pages }: ControllerDocument): Generator<FieldProblem[]> {
+  const moduleIds = new Set<string>();
+  for (const page of pages) for (const { id } of page.modules) moduleIds.add(id);
   const seenIds = new Set<string>();
-  const moduleProblems = pages.flatMap((page, pageIndex) =>
-    page.modules.flatMap((module, moduleIndex) => {
+  for (const [pageIndex, page] of pages.entries()) {
+    for (const [moduleIndex, module] of page.modules.entries()) {
       const { id, sourceModuleId } = module;
       const isDuplicate = seenIds.has(id);
       seenIds.add(id);
       const isDangling = sourceModuleId !== undefined && !moduleIds.has(sourceModuleId);
-      return prefixProblems(
-        [pageIndex, 'modules', moduleIndex],
+      yield prefixProblems(
+        ['pages', pageIndex, 'modules', moduleIndex],
         [
           ...listProblemAt(['id'], isDuplicate && 'Another module has this id.'),
           ...listProblemAt(
@@ -38,10 +40,8 @@ function listPageProblems({ pages }: ControllerDocument): FieldProblem[] {
           ...listMemoizedProblems(module),
         ]
       );
-    })
-  );
-  const duplicates = listDuplicateProblems(pages, 'id', 'Another page has this id.');
-  return prefixProblems(['pages'], [...duplicates, ...moduleProblems]);
+    }
+  }
 }
 
 function listCustomButtonProblems({ daw }: ControllerDocument): FieldProblem[] {
@@ -52,24 +52,28 @@ function listCustomButtonProblems({ daw }: ControllerDocument): FieldProblem[] {
   );
 }
 
+/** Checks the rules that the schemas cannot express. It yields the problems of one check at a time. */
+export function* checkDocumentRules(document: ControllerDocument): Generator<FieldProblem[]> {
+  const { controller, pages, presets } = document;
+  const lacksPage = controller.type === 'modular' && pages.length === 0;
+  yield listProblemAt(['pages'], lacksPage && 'A modular controller needs at least one page.');
+  yield listProblemAt(['pages'], findModuleCountProblem(pages));
+  yield prefixProblems(['pages'], listDuplicateProblems(pages, 'id', 'Another page has this id.'));
+  yield* checkModules(document);
+  yield prefixProblems(
+    ['presets'],
+    [
+      ...listDuplicateProblems(presets, 'id', 'Another preset has this id.'),
+      ...listDuplicateProblems(presets, 'slot', 'Another preset is in this slot.'),
+    ]
+  );
+  yield listCustomButtonProblems(document);
+}
+
 /**
  * Everything that stops `document` from being saved or imported. Paths start at the document, as
  * in `['pages', 0, 'modules', 3, 'events', 1, 'number']`.
  */
 export function findDocumentProblems(document: ControllerDocument): FieldProblem[] {
-  const { controller, pages, presets } = document;
-  const lacksPage = controller.type === 'modular' && pages.length === 0;
-  return [
-    ...listSchemaProblems(document),
-    ...listProblemAt(['pages'], lacksPage && 'A modular controller needs at least one page.'),
-    ...listPageProblems(document),
-    ...prefixProblems(
-      ['presets'],
-      [
-        ...listDuplicateProblems(presets, 'id', 'Another preset has this id.'),
-        ...listDuplicateProblems(presets, 'slot', 'Another preset is in this slot.'),
-      ]
-    ),
-    ...listCustomButtonProblems(document),
-  ];
+  return [listSchemaProblems(document), ...checkDocumentRules(document)].flat();
 }

@@ -1,8 +1,10 @@
 import { type CreateId, createControllerDocument } from '@/core/document/createDocument';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
+import { FileProblemError } from '@/core/document/file/FileProblemError';
+import { findModuleCountProblem } from '@/core/document/moduleCount';
 import { MAX_NAME_LENGTH } from '@/core/document/limits';
 import type { ImportReport } from './importReport';
-import type { ImportTask } from './importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 import { cleanText } from './importText';
 
 /** A source's `defaultOptions` has exactly the options that apply to it. */
@@ -23,7 +25,7 @@ export interface ImportOptions {
 
 export interface ConversionContext {
   createId: CreateId;
-  task: ImportTask;
+  task: SlicedTask;
 }
 
 export interface ConvertedPages {
@@ -55,6 +57,8 @@ export async function convertSource(
   context: ConversionContext & { timestamp: string }
 ): Promise<Conversion> {
   const { pages, report } = await source.convertPages(options, context);
+  const countProblem = findModuleCountProblem(pages);
+  if (countProblem) throw new FileProblemError(countProblem);
   const document = createControllerDocument({
     name: cleanText(source.name, MAX_NAME_LENGTH) || source.formatName,
     type: 'modular',

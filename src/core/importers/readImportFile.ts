@@ -6,7 +6,7 @@ import { readExpressionMap } from './articulations/readExpressionMap';
 import { findChartHeader } from './deviceChart/chartColumns';
 import { readDeviceChart } from './deviceChart/readDeviceChart';
 import type { ImportSource } from './importSource';
-import { createSubtask, type ImportTask } from './importTask';
+import { createSubtask, type SlicedTask } from '@/core/common/slicedTask';
 import { extractZipEntry, inflateZlib, isZipArchive, isZlibStream } from './reading/decompress';
 import { parseXml } from './reading/parseXml';
 import { readMk1Layout } from './touchOsc/readMk1Layout';
@@ -25,7 +25,7 @@ const WEB_PAGE_START = /^(<\?xml[^>]*>\s*)?(<!--[^>]*>\s*)*<(!doctype\s+html|htm
 export type ImportedFile =
   { kind: 'native'; file: ControllerFile } | { kind: 'foreign'; source: ImportSource };
 
-async function readXmlSource(chunks: Uint8Array[], task: ImportTask): Promise<ImportSource> {
+async function readXmlSource(chunks: Uint8Array[], task: SlicedTask): Promise<ImportSource> {
   const collector = createNodeCollector();
   const root = await parseXml(chunks, createSubtask(task, 0, 0.85), collector.consumeElement);
   const remainingTask = createSubtask(task, 0.85, 1);
@@ -43,7 +43,7 @@ async function readXmlSource(chunks: Uint8Array[], task: ImportTask): Promise<Im
   }
 }
 
-async function readCompressedSource(bytes: Uint8Array, task: ImportTask): Promise<ImportSource> {
+async function readCompressedSource(bytes: Uint8Array, task: SlicedTask): Promise<ImportSource> {
   const decompression = createSubtask(task, 0, DECOMPRESSION_SHARE);
   const chunks = await (isZipArchive(bytes)
     ? extractZipEntry(bytes, 'index.xml', decompression)
@@ -56,7 +56,7 @@ async function readCompressedSource(bytes: Uint8Array, task: ImportTask): Promis
   return readXmlSource(chunks, createSubtask(task, DECOMPRESSION_SHARE, 1));
 }
 
-function readSource(bytes: Uint8Array, head: string, task: ImportTask): Promise<ImportSource> {
+function readSource(bytes: Uint8Array, head: string, task: SlicedTask): Promise<ImportSource> {
   if (isZipArchive(bytes) || isZlibStream(bytes)) return readCompressedSource(bytes, task);
   if (WEB_PAGE_START.test(head)) {
     throw new FileProblemError(
@@ -84,7 +84,7 @@ function readSource(bytes: Uint8Array, head: string, task: ImportTask): Promise<
 export async function readImportFile(
   bytes: Uint8Array,
   fileName: string,
-  task: ImportTask
+  task: SlicedTask
 ): Promise<ImportedFile> {
   const head = new TextDecoder().decode(bytes.subarray(0, HEAD_BYTE_COUNT)).trimStart();
   if (/^[{[]/.test(head)) return { kind: 'native', file: parseControllerFile(bytes) };

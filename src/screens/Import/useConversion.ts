@@ -6,7 +6,7 @@ import {
   type ImportOptions,
   type ImportSource,
 } from '@/core/importers/importSource';
-import { createImportTask } from '@/core/importers/importTask';
+import { createSlicedTask } from '@/core/common/slicedTask';
 import { useAppContext } from '@/hooks/useAppContext';
 import { describeImportError } from './describeImportError';
 
@@ -32,7 +32,7 @@ export function useConversion(
     if (!isConverting) return undefined;
     const controller = new AbortController();
     const { signal } = controller;
-    const task = createImportTask(clock, signal);
+    const task = createSlicedTask(clock, signal);
     convertSource(source, options, { createId, task, timestamp: clock.getTimestamp() }).then(
       (conversion) => signal.aborted || setResult({ options, conversion }),
       (error: unknown) =>

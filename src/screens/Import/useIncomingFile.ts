@@ -4,7 +4,7 @@ import { MAX_IMPORT_BYTES } from '@/core/document/limits';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { FileProblemError, formatMegabytes } from '@/core/document/file/FileProblemError';
 import { type Conversion, convertSource, type ImportSource } from '@/core/importers/importSource';
-import { createImportTask, createSubtask, type ImportTask } from '@/core/importers/importTask';
+import { createSlicedTask, createSubtask, type SlicedTask } from '@/core/common/slicedTask';
 import { readImportFile } from '@/core/importers/readImportFile';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { AppServices } from '@/services/AppServices';
@@ -23,7 +23,7 @@ export type IncomingFileState =
 async function readFile(
   { name: fileName, size, readBytes }: IncomingFile,
   { createId, clock }: AppServices,
-  task: ImportTask
+  task: SlicedTask
 ): Promise<IncomingFileState> {
   if (size > MAX_IMPORT_BYTES) {
     throw new FileProblemError(
@@ -73,7 +73,7 @@ export function useIncomingFile(uri: string | undefined): {
           publishState({ status: 'reading', fileName: incoming.name, progress });
         showProgress(0);
         publishState(
-          await readFile(incoming, services, createImportTask(clock, signal, showProgress))
+          await readFile(incoming, services, createSlicedTask(clock, signal, showProgress))
         );
       } catch (error) {
         publishState({ status: 'failed', fileName, message: describeImportError(error) });

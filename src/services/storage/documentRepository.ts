@@ -55,6 +55,10 @@ interface RepositoryOptions<THeader> {
   onDamagedPreset?: (name: string) => void;
 }
 
+function isObject(value: unknown): value is object {
+  return typeof value === 'object' && value !== null;
+}
+
 export function createDocumentRepository<THeader extends { controller: Controller }>({
   storage,
   namespace,
@@ -75,8 +79,12 @@ export function createDocumentRepository<THeader extends { controller: Controlle
   const readContext: ReadContext = {
     storage,
     onDamagedPreset,
-    onPart: (value, keys) => keysByPart.set(Object(value), keys),
+    onPart: rememberKeys,
   };
+
+  function rememberKeys(part: unknown, keys: string[]): void {
+    if (isObject(part)) keysByPart.set(part, keys);
+  }
 
   function listOwnedKeys(id: string): string[] {
     return [...listPartKeys(manifests.get(id)?.parts), ...(uncommittedKeys.get(id) ?? [])];
@@ -119,11 +127,11 @@ export function createDocumentRepository<THeader extends { controller: Controlle
     }
     try {
       const parts = await writeDocumentParts(document, async (value, schema) => {
-        const storedKeys = keysByPart.get(Object(value));
+        const storedKeys = isObject(value) ? keysByPart.get(value) : undefined;
         if (storedKeys?.every((key) => ownedKeys.has(key))) return storedKeys;
         if (!isValidated) assertStorable(value, schema);
         const keys = await writePart(storage, createKey, value);
-        keysByPart.set(Object(value), keys);
+        rememberKeys(value, keys);
         return keys;
       });
       uncommittedKeys.set(id, newKeys.concat(uncommittedKeys.get(id) ?? []));

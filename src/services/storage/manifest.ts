@@ -48,7 +48,7 @@ export function parseManifest(key: string, text: string): Manifest {
     manifestSchema.parse(data)
   );
   const unknownName =
-    Object.keys(Object(data)).find((name) => !(name in manifestSchema.shape)) ??
+    Object.keys(data ?? {}).find((name) => !(name in manifestSchema.shape)) ??
     Object.keys(parts.fieldKeys).find((field) => !findFieldSchema(field));
   if (unknownName !== undefined) {
     throw new NewerRecordError(`record "${key}" has the unknown part "${unknownName}"`);

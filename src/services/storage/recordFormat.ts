@@ -7,8 +7,8 @@ import { assertStorable, type Envelope, readOrThrowDamage, serializeEnvelope } f
 
 /** How the data of one record is laid out in storage. */
 export interface RecordFormat<TData> {
-  /** Migrates and validates the stored record. Rejects with UnreadableRecordError. */
-  read: (envelope: Envelope) => Promise<TData>;
+  /** Migrates and validates the stored record. Fails with UnreadableRecordError. */
+  read: (envelope: Envelope) => TData | Promise<TData>;
   write: (data: TData) => Promise<void>;
 }
 
@@ -20,7 +20,7 @@ export function createSingleValueFormat<TData>(
 ): RecordFormat<TData> {
   let unknownFields = {};
   return {
-    async read({ schemaVersion, data }) {
+    read({ schemaVersion, data }) {
       const parsed = readOrThrowDamage(key, () =>
         schema.parse(migrateRecord(data, schemaVersion, key))
       );

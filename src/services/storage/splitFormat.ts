@@ -28,7 +28,7 @@ interface Segment {
 
 function createSegment(data: unknown = {}, slot: Slot = 'b'): Segment {
   const entries: Segment['entries'] = new Map();
-  for (const [field, record] of Object.entries(Object(data))) {
+  for (const [field, record] of Object.entries(isJsonObject(data) ? data : {})) {
     if (isJsonObject(record)) entries.set(field, new Map(Object.entries(record)));
   }
   return { entries, slot, isChanged: false };

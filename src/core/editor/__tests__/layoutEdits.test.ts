@@ -129,7 +129,18 @@ describe('page and controller edits', () => {
   test('names the page limit', () => {
     const full = applyEdits(layout, ...Array(MAX_PAGE_COUNT - 1).fill(addPage(PAGE_ID)));
     expect(runEdit(full, addPage(PAGE_ID))).toMatchObject({
-      message: expect.stringContaining('64'),
+      message: expect.stringContaining('512'),
+    });
+  });
+
+  test.each([
+    ['a duplicated page', duplicatePage(PAGE_ID)],
+    ['a new module', addModule(PAGE_ID, createFader('Fader'))],
+  ])('names the limit of modules in all pages for %s', (_description, edit) => {
+    const page = { ...layout.pages[0], modules: Array(500).fill(createFader('Fader')) };
+    expect(runEdit({ ...layout, pages: Array(128).fill(page) }, edit)).toEqual({
+      status: 'refused',
+      message: 'A controller can have at most 64000 modules.',
     });
   });
 

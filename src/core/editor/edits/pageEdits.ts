@@ -8,6 +8,7 @@ import {
   GRID_UNIT,
   MAX_PAGE_COUNT,
 } from '@/core/document/limits';
+import { findModuleCountProblem } from '@/core/document/moduleCount';
 import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
 import type { Size } from '@/core/surface/geometry';
 import {
@@ -54,6 +55,8 @@ function appendPage(
       return refuseEdit(`A controller can have at most ${MAX_PAGE_COUNT} pages.`);
     }
     const { name, modules } = createFields(source, layout.pages.length);
+    const countProblem = findModuleCountProblem(layout.pages, modules.length);
+    if (countProblem) return refuseEdit(countProblem);
     const existingNames = layout.pages.map((page) => page.name);
     const page = {
       ...source,

@@ -11,7 +11,7 @@ import {
 import { systemClock } from '@/core/common/clock';
 import { MAX_DECOMPRESSED_BYTES } from '@/core/document/limits';
 import { serializeControllerFile } from '@/core/document/file/controllerFile';
-import { createImportTask, ImportCancelledError } from '../importTask';
+import { createSlicedTask, TaskCancelledError } from '@/core/common/slicedTask';
 import { readImportFile } from '../readImportFile';
 
 const NODES = createMixerNodes(1, 2);
@@ -47,7 +47,7 @@ test('accepts a controller file whose timestamps have a UTC offset', async () =>
   const { document } = await convertFile(LAYOUT);
   const text = serializeControllerFile({ controllers: [document], images: {} });
   const bytes = toBytes(text.replaceAll('.000Z', '+00:00'));
-  const task = createImportTask(systemClock, new AbortController().signal);
+  const task = createSlicedTask(systemClock, new AbortController().signal);
   expect((await readImportFile(bytes, 'content', task)).kind).toBe('native');
 });
 
@@ -111,7 +111,7 @@ test('reports progress between slices', async () => {
   await convertFile(
     LAYOUT,
     {},
-    { task: createImportTask(createSlowClock(), new AbortController().signal, onProgress) }
+    { task: createSlicedTask(createSlowClock(), new AbortController().signal, onProgress) }
   );
   const values = onProgress.mock.calls.flat();
   expect([Math.min(...values), Math.max(...values)]).toEqual([0, 1]);
@@ -120,7 +120,7 @@ test('reports progress between slices', async () => {
 test('stops at the first slice after a cancellation', async () => {
   const controller = new AbortController();
   const onProgress = jest.fn(() => controller.abort());
-  const task = createImportTask(createSlowClock(), controller.signal, onProgress);
-  await expect(convertFile(LAYOUT, {}, { task })).rejects.toThrow(ImportCancelledError);
+  const task = createSlicedTask(createSlowClock(), controller.signal, onProgress);
+  await expect(convertFile(LAYOUT, {}, { task })).rejects.toThrow(TaskCancelledError);
   expect(onProgress).toHaveBeenCalledTimes(1);
 });

@@ -218,7 +218,7 @@ describe('a .tosc layout', () => {
   });
 
   test.each([
-    ['pages', createMixerNodes(65, 1), 'limit of 64 pages'],
+    ['pages', createMixerNodes(513, 1), 'limit of 512 pages'],
     ['modules on a page', createMixerNodes(1, 1001), 'A page holds up to 1000'],
   ])('is refused with too many %s', async (_, nodes, message) => {
     await expect(convertFile(createMk2File(nodes))).rejects.toThrow(message);

@@ -10,7 +10,7 @@ import type {
   ImportOptions,
   ImportSource,
 } from '../importSource';
-import { createSubtask } from '../importTask';
+import { createSubtask } from '@/core/common/slicedTask';
 import type { ChartParameter, ParameterAddress } from './chartParameter';
 import { type ChartSection, listChartSections, shortenLabel } from './chartSections';
 import { layOutPanels } from './layOutPanels';

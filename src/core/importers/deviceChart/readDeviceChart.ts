@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { ImportSource } from '../importSource';
-import { createSubtask, type ImportTask } from '../importTask';
+import { createSubtask, type SlicedTask } from '@/core/common/slicedTask';
 import { decodeText } from '../reading/decodeText';
 import { type ChartHeader, readChartRow } from './chartColumns';
 import { type ChartParameter, readParameter, readSounds } from './chartParameter';
@@ -36,7 +36,7 @@ function parseRecords(text: string, { lineIndex, delimiter }: ChartHeader): stri
 export async function readDeviceChart(
   bytes: Uint8Array,
   header: ChartHeader,
-  task: ImportTask
+  task: SlicedTask
 ): Promise<ImportSource> {
   const parts: string[] = [];
   await decodeText([bytes], createSubtask(task, 0, 0.3), (part) => parts.push(part));

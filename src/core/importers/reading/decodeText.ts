@@ -1,12 +1,12 @@
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import type { ImportTask } from '../importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 
 const DECODE_STEP_BYTES = 16 * 1024;
 
 /** Decodes `chunks` as UTF-8 without a byte-order mark, and passes the text on in small parts. */
 export async function decodeText(
   chunks: readonly Uint8Array[],
-  task: ImportTask,
+  task: SlicedTask,
   onText: (text: string) => void
 ): Promise<void> {
   const decoder = new TextDecoder('utf-8', { fatal: true });

@@ -2,7 +2,7 @@ import { Unzip, UnzipInflate, Unzlib } from 'fflate';
 
 import { MAX_DECOMPRESSED_BYTES } from '@/core/document/limits';
 import { FileProblemError, formatMegabytes } from '@/core/document/file/FileProblemError';
-import { createSubtask, type ImportTask } from '../importTask';
+import { createSubtask, type SlicedTask } from '@/core/common/slicedTask';
 
 /** Deflate expands at most 1,032 times, so one step overshoots the limit by at most 1 MB. */
 const INPUT_STEP_BYTES = 1024;
@@ -26,7 +26,7 @@ export function isZipArchive([first, second, third]: Uint8Array): boolean {
 
 async function collectOutput(
   bytes: Uint8Array,
-  task: ImportTask,
+  task: SlicedTask,
   createDecompressor: (onOutput: (chunk: Uint8Array) => void) => Decompressor
 ): Promise<Uint8Array[]> {
   const chunks: Uint8Array[] = [];
@@ -53,7 +53,7 @@ async function collectOutput(
 }
 
 /** fflate skips the checksum, and damage can otherwise change a number unnoticed. */
-async function computeAdler32(chunks: readonly Uint8Array[], task: ImportTask): Promise<number> {
+async function computeAdler32(chunks: readonly Uint8Array[], task: SlicedTask): Promise<number> {
   let byteSum = 1;
   let runningSum = 0;
   for (const [chunkIndex, chunk] of chunks.entries()) {
@@ -71,7 +71,7 @@ async function computeAdler32(chunks: readonly Uint8Array[], task: ImportTask): 
   return runningSum * 0x10000 + byteSum;
 }
 
-export async function inflateZlib(bytes: Uint8Array, task: ImportTask): Promise<Uint8Array[]> {
+export async function inflateZlib(bytes: Uint8Array, task: SlicedTask): Promise<Uint8Array[]> {
   const chunks = await collectOutput(
     bytes,
     createSubtask(task, 0, 0.5),
@@ -88,7 +88,7 @@ export async function inflateZlib(bytes: Uint8Array, task: ImportTask): Promise<
 export function extractZipEntry(
   bytes: Uint8Array,
   entryName: string,
-  task: ImportTask
+  task: SlicedTask
 ): Promise<Uint8Array[]> {
   return collectOutput(bytes, task, (onOutput) => {
     const archive = new Unzip((entry) => {

@@ -2,7 +2,7 @@ import { type Attributes, type GetContext, Parser } from 'saxen';
 
 import { MAX_NESTING_DEPTH } from '@/core/document/limits';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import type { ImportTask } from '../importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 import { decodeText } from './decodeText';
 import { expandEntities } from './expandEntities';
 
@@ -52,7 +52,7 @@ function reparseAttributes(tag: string, onMalformed: (warning: Error) => never):
  */
 export async function parseXml(
   chunks: readonly Uint8Array[],
-  task: ImportTask,
+  task: SlicedTask,
   consumeElement: (element: XmlElement) => boolean
 ): Promise<XmlElement> {
   const parser = new Parser();

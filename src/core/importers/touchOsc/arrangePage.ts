@@ -1,6 +1,6 @@
 import { MAX_EVENTS_PER_MODULE, MAX_MODULES_PER_PAGE } from '@/core/document/limits';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import { createSubtask, type ImportTask } from '../importTask';
+import { createSubtask, type SlicedTask } from '@/core/common/slicedTask';
 import { attachLabels } from './attachLabels';
 import { isControlPart, type LayoutItem, type LayoutMessage, type LayoutPage } from './layoutModel';
 import { dropPlacement, isSending, type Mapping, type Placement } from './placement';
@@ -63,7 +63,7 @@ function createPlacements(item: LayoutItem, includesMessage: MessageFilter): Pla
 }
 
 /** Drops what an opaque group with controls of its own covers. `modules` is back to front. */
-async function dropCoveredModules(modules: readonly Placement[], task: ImportTask): Promise<void> {
+async function dropCoveredModules(modules: readonly Placement[], task: SlicedTask): Promise<void> {
   const searchModules = createPlacementIndex(modules);
   for (const group of modules.filter(({ part }) => part.isOpaqueGroup)) {
     const stack = searchModules(group.frame).filter(({ frame }) => isInside(frame, group.frame));
@@ -88,7 +88,7 @@ function resolveIndicator(indicator: Placement, senders: readonly Placement[]): 
 }
 
 /** Keeps each panel that has a title or frames something, unless it repeats one that is kept. */
-async function resolvePanels(modules: readonly Placement[], task: ImportTask): Promise<void> {
+async function resolvePanels(modules: readonly Placement[], task: SlicedTask): Promise<void> {
   const panels = modules.filter(({ part }) => part.kind === 'panel');
   const contents = modules.filter(({ part }) => part.kind !== 'panel');
   const searchPanels = createPlacementIndex(panels);
@@ -118,7 +118,7 @@ async function resolvePanels(modules: readonly Placement[], task: ImportTask): P
 export async function arrangePage(
   page: LayoutPage,
   includesMessage: MessageFilter,
-  task: ImportTask
+  task: SlicedTask
 ): Promise<Placement[]> {
   const items = page.items.filter(({ problem }) => !problem);
   checkModuleCount(

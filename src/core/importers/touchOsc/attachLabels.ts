@@ -1,5 +1,5 @@
 import { getRectCenter, insetRect, type Rect } from '@/core/surface/geometry';
-import type { ImportTask } from '../importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 import { isControlPart } from './layoutModel';
 import { dropPlacement, type Placement } from './placement';
 import { createPlacementIndex, type SearchPlacements } from './placementIndex';
@@ -142,7 +142,7 @@ function attachToNeighbor(
 /** Turns the labels of one page into captions of controls and titles of panels, where they are such. */
 export async function attachLabels(
   placements: readonly Placement[],
-  task: ImportTask
+  task: SlicedTask
 ): Promise<void> {
   const searchControls = createPlacementIndex(
     placements.filter(({ part, status }) => isControlPart(part) && status !== 'merged')

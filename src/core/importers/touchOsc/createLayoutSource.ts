@@ -8,7 +8,7 @@ import type {
   ImportOptions,
   ImportSource,
 } from '../importSource';
-import { createSubtask } from '../importTask';
+import { createSubtask } from '@/core/common/slicedTask';
 import { arrangePage, type MessageFilter } from './arrangePage';
 import { createLayoutPage } from './createLayoutPage';
 import {

@@ -1,6 +1,6 @@
 import { addReportEntry, createReport, type ImportReport } from '../importReport';
 import type { ImportOptions } from '../importSource';
-import type { ImportTask } from '../importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 import {
   type LayoutItem,
   type LayoutMessage,
@@ -50,7 +50,7 @@ export async function createLayoutReport(
   { items, notes }: TouchOscLayout,
   { convertedItems, convertedMessages, problems }: LayoutOutcome,
   options: ImportOptions,
-  task: ImportTask
+  task: SlicedTask
 ): Promise<ImportReport> {
   const report = createReport(notes);
   for (const [index, item] of items.entries()) {

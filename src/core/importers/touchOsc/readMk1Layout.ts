@@ -1,7 +1,7 @@
 import { clamp } from '@/core/common/math';
 import { insetRect } from '@/core/surface/geometry';
 import type { ImportSource } from '../importSource';
-import type { ImportTask } from '../importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 import { parseNumber } from '../importText';
 import { listChildren, type XmlElement } from '../reading/parseXml';
 import { createFixedEvent, createLayoutMessage } from './bindingEvents';
@@ -123,7 +123,7 @@ function listTabButtons(tab: XmlElement): LayoutItem[] {
   return [{ name: getTabName(tab), role: 'synthetic', parts: [part], messages }];
 }
 
-export async function readMk1Layout(root: XmlElement, task: ImportTask): Promise<ImportSource> {
+export async function readMk1Layout(root: XmlElement, task: SlicedTask): Promise<ImportSource> {
   const { mode, orientation, w } = root.attributes;
   const canvas = {
     isRotated: orientation === 'vertical',

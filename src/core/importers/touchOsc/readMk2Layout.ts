@@ -1,7 +1,7 @@
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { Point, Rect } from '@/core/surface/geometry';
 import type { ImportSource } from '../importSource';
-import type { ImportTask } from '../importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 import { cleanText } from '../importText';
 import { createLayoutSource } from './createLayoutSource';
 import {
@@ -29,7 +29,7 @@ interface ReadContext {
   layout: TouchOscLayout;
   hiddenPages: LayoutPage[];
   nodeCount: number;
-  task: ImportTask;
+  task: SlicedTask;
 }
 
 function countNodes(node: Mk2Node): number {
@@ -166,7 +166,7 @@ async function readPages(
 
 export async function readMk2Layout(
   [root]: readonly Mk2Node[],
-  task: ImportTask
+  task: SlicedTask
 ): Promise<ImportSource> {
   if (!root) throw new FileProblemError('This TouchOSC layout has no controls.');
   const layout: TouchOscLayout = { formatName: 'TouchOSC layout', pages: [], items: [], notes: [] };

@@ -1,6 +1,6 @@
 import { MIN_MODULE_SIDE } from '@/core/document/layoutFrames';
 import type { Rect } from '@/core/surface/geometry';
-import type { ImportTask } from '../importTask';
+import type { SlicedTask } from '@/core/common/slicedTask';
 import type { Placement } from './placement';
 import { createPlacementIndex } from './placementIndex';
 import { findLargestRemainder, getArea } from './rectangles';
@@ -22,7 +22,7 @@ function isModuleSize({ width, height }: Rect): boolean {
  */
 export async function separateModules(
   placements: readonly Placement[],
-  task: ImportTask
+  task: SlicedTask
 ): Promise<void> {
   const modules = placements.filter(({ part }) => part.kind !== 'panel');
   const searchModules = createPlacementIndex(modules);

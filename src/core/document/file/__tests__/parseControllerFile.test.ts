@@ -96,8 +96,8 @@ test.each([
   ],
   [
     'too many pages',
-    (json) => (json.controllers[0].pages = Array(65).fill(json.controllers[0].pages[1])),
-    'at most 64 pages',
+    (json) => (json.controllers[0].pages = Array(513).fill(json.controllers[0].pages[1])),
+    'at most 512 pages',
   ],
 ])('refuses %s and names the field', (_description, corruptJson, expectedMessage) => {
   const json = JSON.parse(VERSION_1_TEXT);

@@ -1,23 +1,23 @@
-import type { Clock } from '@/core/common/clock';
+import type { Clock } from './clock';
 
 /** Longer than a frame, because a yield on a phone lasts until the next frame. */
 const SLICE_DURATION_MS = 24;
 
-export class ImportCancelledError extends Error {}
+export class TaskCancelledError extends Error {}
 
-export interface ImportTask {
+export interface SlicedTask {
   /**
    * Yields to the UI when the current slice is used up. `progress` is in 0..1. Rejects with
-   * ImportCancelledError after a cancellation.
+   * TaskCancelledError after a cancellation.
    */
   reportProgress: (progress: number) => Promise<void>;
 }
 
-export function createImportTask(
+export function createSlicedTask(
   clock: Clock,
   signal: AbortSignal,
   onProgress?: (progress: number) => void
-): ImportTask {
+): SlicedTask {
   let sliceStartMs = clock.getTimeMs();
   return {
     async reportProgress(progress) {
@@ -26,12 +26,12 @@ export function createImportTask(
         await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
         sliceStartMs = clock.getTimeMs();
       }
-      if (signal.aborted) throw new ImportCancelledError('signal was aborted');
+      if (signal.aborted) throw new TaskCancelledError('signal was aborted');
     },
   };
 }
 
 /** A task whose progress 0..1 is `start`..`end` of `task`. */
-export function createSubtask(task: ImportTask, start: number, end: number): ImportTask {
+export function createSubtask(task: SlicedTask, start: number, end: number): SlicedTask {
   return { reportProgress: (progress) => task.reportProgress(start + progress * (end - start)) };
 }
