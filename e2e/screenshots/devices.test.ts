@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { expect, openApp } from '../support/app';
 import { openConnections, pressButton } from '../support/connections';
+import { getButton } from '../support/editor';
 import { defineScreenshots } from '../support/screenshots';
+import { createTouchscreen, getPoint } from '../support/touch';
 
 const OPTIONS = { plan: 'pro', open: 'modular', modules: 4, storage: 'memory' } as const;
 
@@ -88,4 +90,25 @@ defineScreenshots('devices of a shared controller', async (page, capture) => {
   await pressButton(page, 'Done');
   await openConnections(page);
   await expect(page.getByText('1 of 3 ready')).toBeVisible();
+});
+
+defineScreenshots('devices in the Editor', async (page, capture, viewportName) => {
+  await openApp(page, { ...OPTIONS, screen: 'Editor' });
+  await addSharedDevices(page);
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.tap(await getPoint(getButton(page, 'Fader 1')));
+  const isTablet = viewportName.toLowerCase().includes('tablet');
+  if (!isTablet) await page.getByRole('tab', { name: 'Events' }).tap();
+  await scrollToLabel(page, 'To: Module');
+  await capture('devices-event');
+  if (!isTablet) await getButton(page, 'Close the inspector').tap();
+
+  await page.getByRole('switch', { name: 'Select several' }).tap();
+  await getButton(page, 'Select all').tap();
+  await scrollToLabel(page, 'To: Several devices');
+  await capture('devices-selection');
+  await getButton(page, 'To: Several devices').tap();
+  await capture('devices-selection-choices');
+  await page.getByRole('radio', { name: 'Module' }).tap();
+  await expect(getButton(page, 'To: Module')).toBeVisible();
 });

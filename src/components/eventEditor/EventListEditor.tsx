@@ -1,6 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  getDestinationName,
+  getEventDestination,
+  hasSeveralDestinations,
+} from '@/core/document/destinations';
 import type { ValueRange } from '@/core/document/eventProperties';
 import type { ControlEvent, EventTrigger, EventType } from '@/core/document/eventSchema';
 import { listEventProblems } from '@/core/document/eventValidation';
@@ -12,6 +17,7 @@ import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
+import { useLibraryController } from '@/hooks/useLibraryController';
 import { palette, radii } from '@/theme/tokens';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
@@ -21,6 +27,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { formStyles } from '@/components/liveForm/FieldRow';
 import { ListItemActions } from '@/components/liveForm/ListItemActions';
 import { EventCard } from './EventCard';
+import { getDestinationScope } from './eventEditorScope';
 import { EVENT_TYPE_OPTIONS } from './eventTypeOptions';
 
 export interface EventListEditorProps {
@@ -62,6 +69,7 @@ export function EventListEditor({
 }: EventListEditorProps): ReactElement {
   const { createId } = useAppContext().services;
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  const controller = useLibraryController(listProps.controllerId);
   const requireFeature = useFeatureGate();
   const hasAdvancedMidi = useHasFeature('advancedMidi');
   const [openEventId, setOpenEventId] = useState(initialEventId);
@@ -77,6 +85,15 @@ export function EventListEditor({
     onChange([...events, event]);
   }
 
+  function describeEvent(event: ControlEvent): string {
+    const destination = controller && getEventDestination(controller, event);
+    if (!destination || !hasSeveralDestinations(controller, destination.protocol)) {
+      return summarizeEvent(event, scope.baseChannel, middleC);
+    }
+    const { baseChannel } = getDestinationScope(scope, controller, destination.id);
+    return `To ${getDestinationName(destination)} · ${summarizeEvent(event, baseChannel, middleC)}`;
+  }
+
   function renderEvent(event: ControlEvent, index: number): ReactElement {
     if (event !== openEvent) {
       const problem = listEventProblems(event, range)[0]?.message ?? getWarning?.(event);
@@ -85,7 +102,7 @@ export function EventListEditor({
           key={event.id}
           aria-label={`Event ${index + 1}: ${getEventDefinition(event.type).name}`}
           title={getEventDefinition(event.type).name}
-          subtitle={problem ?? summarizeEvent(event, scope.baseChannel, middleC).slice(0, 80)}
+          subtitle={problem ?? describeEvent(event).slice(0, 80)}
           subtitleColor={problem === undefined ? undefined : palette.textError}
           icon={problem === undefined ? undefined : 'alert-circle-outline'}
           style={styles.closedEvent}

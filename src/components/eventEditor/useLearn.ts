@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { LearnedAddress } from '@/core/editor/learn/learnMidi';
-import { createLearnSession } from '@/core/editor/learn/learnSession';
+import { createLearnSession, type LearnListener } from '@/core/editor/learn/learnSession';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
 
@@ -11,23 +10,20 @@ export interface LearnState {
 }
 
 /** While learning, waits for the next control that the controller's ports receive. */
-export function useLearn(
-  controllerId: string,
-  onLearn: (address: LearnedAddress) => void
-): LearnState {
+export function useLearn(controllerId: string, onLearn: LearnListener): LearnState {
   const { services, stores } = useAppContext();
   const playHaptic = useHaptics();
   const [isLearning, setIsLearning] = useState(false);
-  const finishLearning = useEffectEvent((address: LearnedAddress) => {
+  const finishLearning = useEffectEvent<LearnListener>((address, destinationId) => {
     setIsLearning(false);
     playHaptic('success');
-    onLearn(address);
+    onLearn(address, destinationId);
   });
 
   useEffect(() => {
     if (!isLearning) return undefined;
-    const session = createLearnSession(services.clock, controllerId, (address) =>
-      finishLearning(address)
+    const session = createLearnSession(services.clock, controllerId, (address, destinationId) =>
+      finishLearning(address, destinationId)
     );
     const unsubscribe = stores.runtime.getState().onTraffic(session.receiveTraffic);
     return () => {

@@ -11,7 +11,7 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { TextField } from '@/components/fields/TextField';
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
 import { PendingInputProvider } from '@/components/liveForm/PendingInputProvider';
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination, isHostEvent } from '@/core/document/destinations';
 import type { CustomButton } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
@@ -123,7 +123,9 @@ function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): 
             triggers={TRIGGERS_BY_KIND.button}
             onChange={(events) => field.onChange(events)}
             getWarning={(event) =>
-              getOscHostWarning(event, settings) ?? getConflictWarning(event, baseChannel, template)
+              (getOscHostWarning(event, settings) ?? isHostEvent(document.controller, event))
+                ? getConflictWarning(event, baseChannel, template)
+                : undefined
             }
           />
         )}

@@ -14,7 +14,7 @@ function learnFrom(entries: Partial<TrafficEntry>[]) {
     session.receiveTraffic({ controllerId: 'synth', direction: 'in', protocol: 'midi', ...entry });
   }
   clock.advance(LEARN_BURST_MS);
-  return onLearn.mock.calls.flat();
+  return onLearn.mock.calls.map(([address]) => address);
 }
 
 const listEntries = (hex: string) => hex.split(',').map((text) => ({ bytes: parseHex(text) }));

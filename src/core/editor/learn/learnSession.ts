@@ -8,6 +8,9 @@ import { isLearnableMessage, type LearnedAddress, learnMidiAddress } from './lea
 /** How long after the first MIDI message the rest of a 14-bit pair or an NRPN may arrive. */
 export const LEARN_BURST_MS = 80;
 
+/** `destinationId` is the destination that sent the message. */
+export type LearnListener = (address: LearnedAddress, destinationId: string) => void;
+
 export interface LearnSession {
   receiveTraffic: (entry: TrafficEntry) => void;
   cancelLearning: () => void;
@@ -38,9 +41,10 @@ function learnOscAddress(packet: Uint8Array): LearnedAddress | undefined {
 export function createLearnSession(
   clock: Clock,
   controllerId: string,
-  onLearn: (address: LearnedAddress) => void
+  onLearn: LearnListener
 ): LearnSession {
   let burst: Uint8Array[] = [];
+  let burstDestinationId: string | undefined;
   let cancelTimer: CancelTimer | undefined;
   let isFinished = false;
 
@@ -49,11 +53,11 @@ export function createLearnSession(
     cancelTimer?.();
   }
 
-  function finishLearning(address: LearnedAddress | undefined): void {
+  function finishLearning(address: LearnedAddress | undefined, destinationId: string): void {
     burst = [];
     if (!address) return;
     cancelLearning();
-    onLearn(address);
+    onLearn(address, destinationId);
   }
 
   return {
@@ -61,12 +65,14 @@ export function createLearnSession(
     receiveTraffic(entry) {
       if (isFinished || entry.direction !== 'in' || entry.controllerId !== controllerId) return;
       if (entry.protocol === 'osc') {
-        finishLearning(learnOscAddress(entry.bytes));
+        finishLearning(learnOscAddress(entry.bytes), entry.destinationId);
       } else if (isLearnableMessage(entry.bytes)) {
+        if (burst.length > 0 && entry.destinationId !== burstDestinationId) return;
+        burstDestinationId = entry.destinationId;
         burst.push(entry.bytes);
         if (burst.length > 1) return;
         cancelTimer = clock.startTimer(
-          () => finishLearning(learnMidiAddress(burst)),
+          () => finishLearning(learnMidiAddress(burst), entry.destinationId),
           LEARN_BURST_MS
         );
       }

@@ -18,6 +18,7 @@ import { InspectorScroll } from './InspectorScroll';
 import { HelpTextField, LookFields } from './LookFields';
 import { ModuleEvents } from './ModuleEvents';
 import { RangeFields } from './RangeFields';
+import { SelectionDestinationFields } from './SelectionDestinationFields';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** One scrolling list, two lists side by side, or a tab per section on a phone. */
@@ -57,7 +58,12 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   }
 
-  const look = <LookFields module={module} />;
+  const look = (
+    <>
+      {isPanel && <SelectionDestinationFields />}
+      <LookFields module={module} />
+    </>
+  );
   const range = <RangeFields module={module} />;
   const events = !isPanel && (
     <View
