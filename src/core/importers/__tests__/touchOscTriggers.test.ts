@@ -4,6 +4,7 @@ import {
   createMidiMessage,
   createMk1Xml,
   createMk2File,
+  createOscMessage,
   createValueSource,
 } from '@tests/importFixtures';
 import { playFile } from './playFile';
@@ -61,6 +62,31 @@ test('a fader value that only a touch sends is reported as changed', async () =>
   const message = createMidiMessage(CC_7, undefined, 'FALL', 'touch');
   const { report } = await convertFile(createLayout('FADER', [message]));
   expect(report.entries).toMatchObject([{ category: 'adjustment' }]);
+});
+
+test('a Mk1 encoder sends its own value for each direction', async () => {
+  const midi = { var: 'x', type: 0, channel: 1, data1: 0, data2f: 4, data2t: 5 };
+  const { getElement, clock, sentMidi } = await playFile(
+    createMk1Xml([[[{ type: 'encoder', name: 'Jog' }, midi]]])
+  );
+  getElement('Jog').adjust?.(-1);
+  clock.advance(100);
+  getElement('Jog').adjust?.(1);
+  expect(sentMidi).toEqual(['B0 00 04', 'B0 00 05']);
+});
+
+test.each(['/eos/cmd/effect 901 enter', '/*S', '/eos/cmd/Chan#', '/fx/2,3', '/écho', '/'])(
+  'the address %s is imported as written',
+  async (address) => {
+    const { modules } = await convertFile(createLayout('BUTTON', [createOscMessage([address])]));
+    expect(modules[0]?.events).toMatchObject([{ oscAddress: address }]);
+  }
+);
+
+test('a boolean argument stays a boolean', async () => {
+  const message = createOscMessage(['/mute'], ['x'], 'BOOLEAN');
+  const { modules } = await convertFile(createLayout('BUTTON', [message]));
+  expect(modules[0]?.events).toMatchObject([{ oscArguments: [{ oscArgType: 'T' }] }]);
 });
 
 describe('a Mk1 page', () => {

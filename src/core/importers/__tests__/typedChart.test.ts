@@ -28,6 +28,13 @@ describe('a chart typed by its user', () => {
     expect(sentMidi.slice(-3)).toEqual(['B0 63 01', 'B0 62 20', 'B0 06 7F']);
   });
 
+  test('sends only the values that it gives with Send all values', async () => {
+    const { device, clock, sentMidi } = await playFile('Name,CC,Default\nVolume,7,\nPan,10,64');
+    device.sendAllValues();
+    clock.advance(100);
+    expect(sentMidi).toEqual(['B0 0A 40']);
+  });
+
   test('reports a row whose channel does not exist', async () => {
     const { report } = await convertFile('Name,CC,Channel\nCutoff,74,17\nLevel,7,1');
     expect(report.entries).toEqual([

@@ -144,12 +144,14 @@ export function createParameterControl(
 
   const isContinuous = kind === 'knob' && positions.length === 0;
   const usesPair = lsbNumber !== undefined && (isContinuous || max > MAX_7_BIT);
+  const startsUnknown = address.defaultValue === undefined && eventFields?.trigger !== 'press';
   const usage = positions.length === 0 ? parameter.usage : '';
   const helpText = cleanText(`${parameter.helpText} ${usage}`, MAX_HELP_TEXT_LENGTH);
   const module = createModule(createId(), kind, {
     label: parameter.name,
     ...fields,
     ...(usesPair && max <= MAX_7_BIT && widenToPair(fields)),
+    ...(startsUnknown && { startsUnknown }),
     ...(helpText !== '' && !isEssential && { helpText }),
     events: [
       createEvent(createId(), address.type, {

@@ -76,11 +76,16 @@ function createTapEvents(binding: Binding): EventTemplate[] {
 }
 
 function createRelativeEvents({ event, min, max }: Binding): EventTemplate[] | string {
-  const invertedMode = RELATIVE_MODES.get(`${max},${min}`);
-  const relativeMode = RELATIVE_MODES.get(`${min},${max}`) ?? invertedMode;
-  if (event.type !== 'cc' || !relativeMode)
-    return 'An encoder can send its direction only as a standard relative CC.';
-  return [{ ...event, relativeMode, receives: false, isInverted: invertedMode !== undefined }];
+  if (event.type !== 'cc' && event.type !== 'osc') {
+    return 'An encoder can send its direction only as a CC or by OSC.';
+  }
+  const [counterclockwise, clockwise] = event.isInverted ? [max, min] : [min, max];
+  const relativeEvent = { ...event, receives: false, isInverted: false };
+  const standardMode =
+    event.type === 'cc' && RELATIVE_MODES.get(`${counterclockwise},${clockwise}`);
+  return standardMode
+    ? [{ ...relativeEvent, relativeMode: standardMode }]
+    : [{ ...relativeEvent, relativeMode: 'minMax', min: counterclockwise, max: clockwise }];
 }
 
 /** For the user: how the events of `binding` on `part` differ from the layout's message. */
@@ -134,7 +139,7 @@ function describeEventProblem(template: EventTemplate): string | undefined {
   if (eventFieldsSchema.safeParse(event).success && listEventProblems(event).length === 0)
     return undefined;
   return template.type === 'osc'
-    ? 'Its OSC address or arguments are not valid. An address cannot contain spaces, accents or wildcards.'
+    ? 'Its OSC address or arguments are not valid. An address starts with “/”.'
     : 'Its channel, number or value is outside the MIDI range.';
 }
 

@@ -37,9 +37,18 @@ export interface Mk1Cell {
 }
 
 /** Names, captions and addresses are stored as base64. Text that is not base64 is used as it is. */
-export function decodeAttribute(text = ''): string {
+function decodeBase64(text: string): string {
   const isBase64 = text.length % 4 === 0 && /^[A-Za-z0-9+/]*={0,2}$/.test(text);
-  return cleanText(isBase64 ? new TextDecoder().decode(toByteArray(text)) : text, 512);
+  return isBase64 ? new TextDecoder().decode(toByteArray(text)) : text;
+}
+
+export function decodeAttribute(text = ''): string {
+  return cleanText(decodeBase64(text), 512);
+}
+
+/** Keeps inner spaces and accents as written, because a receiver compares bytes. */
+export function decodeAddress(text = ''): string {
+  return decodeBase64(text).trim();
 }
 
 function createBinding(
@@ -165,7 +174,7 @@ export function readMk1TabMessages(tab: XmlElement): LayoutMessage[] {
   const { osc_cs, midi_type, midi_channel, midi_data1, midi_data2, midi_data2t, midi_sysex } =
     tab.attributes;
   const messages = listKeystrokeMessages(tab);
-  const oscAddress = decodeAttribute(osc_cs);
+  const oscAddress = decodeAddress(osc_cs);
   if (oscAddress !== '') {
     messages.push(
       createTabMessage(`OSC ${oscAddress}`, { type: 'osc', oscAddress, oscArguments: [] }, 1)

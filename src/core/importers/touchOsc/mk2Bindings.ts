@@ -22,6 +22,11 @@ const MIDI_TYPES = new Map<string, { event: EventTemplate; valueIndex: 1 | 2 }>(
   ['CHANNELPRESSURE', { event: { type: 'aftertouch' }, valueIndex: 1 }],
   ['PITCHBEND', { event: { type: 'pitchBend' }, valueIndex: 1 }],
 ]);
+const OSC_ARGUMENT_TYPES = new Map<string | undefined, OscArgument['oscArgType']>([
+  ['STRING', 's'],
+  ['FLOAT', 'f'],
+  ['BOOLEAN', 'T'],
+]);
 const MIDI_FIELDS = ['channel', 'data1', 'data2'];
 const VARIABLES = ['x', 'y', 'touch', 'text'] as const;
 const UNRESOLVED_SOURCE = 'Part of it comes from a property or value that changes while playing.';
@@ -115,8 +120,7 @@ export function readMidiBinding(
 }
 
 function readOscArgument(partial: TextFields, scope: NodeScope): OscArgument | undefined {
-  const oscArgType =
-    partial.conversion === 'STRING' ? 's' : partial.conversion === 'FLOAT' ? 'f' : 'i';
+  const oscArgType = OSC_ARGUMENT_TYPES.get(partial.conversion) ?? 'i';
   if (partial.type === 'VALUE') return { oscArgType };
   if (oscArgType === 's') {
     const constant = resolveText(partial, scope);
@@ -124,6 +128,7 @@ function readOscArgument(partial: TextFields, scope: NodeScope): OscArgument | u
   }
   const number = resolveNumber(partial, partial.value === 'true' ? '1' : partial.value, scope);
   if (number === undefined) return undefined;
+  if (oscArgType === 'T') return { oscArgType, constant: number !== 0 };
   return { oscArgType, constant: oscArgType === 'i' ? Math.trunc(number) : number };
 }
 

@@ -93,13 +93,10 @@ function readMk2Message(
   const results = parts.map((part, index) =>
     isRadio ? createRadioEvents(binding, index) : createBindingEvents(binding, part)
   );
-  const hasBoolean = message.sources.some(({ conversion }) => conversion === 'BOOLEAN');
   return {
     ...createLayoutMessage(name, results),
     isDefaultMidi: isDefaultMidi(message),
-    adjustment: hasBoolean
-      ? 'Its true or false argument is sent as the integer 1 or 0.'
-      : describeAdjustment(binding, isRadio ? undefined : parts[0]),
+    adjustment: describeAdjustment(binding, isRadio ? undefined : parts[0]),
     followsTouch: !isRadio && followsTouch(binding),
   };
 }

@@ -1,16 +1,11 @@
 import { clamp } from '@/core/common/math';
-import { insetRect } from '@/core/surface/geometry';
 import type { ImportSource } from '../importSource';
 import type { SlicedTask } from '@/core/common/slicedTask';
 import { parseNumber } from '../importText';
 import { listChildren, type XmlElement } from '../reading/parseXml';
-import { createFixedEvent, createLayoutMessage } from './bindingEvents';
-import { cleanCaption, deriveCaption } from './captionText';
 import { createLayoutSource } from './createLayoutSource';
 import {
   checkPageCount,
-  type EventTemplate,
-  getCellRect,
   type LayoutItem,
   type LayoutPage,
   type LayoutPart,
@@ -18,7 +13,7 @@ import {
   type PartKind,
 } from './layoutModel';
 import { type Canvas, getBaseType, listCells, MK1_GRAY } from './mk1Cells';
-import { decodeAttribute, readMk1Messages, readMk1TabMessages } from './mk1Messages';
+import { decodeAddress, decodeAttribute, readMk1Messages, readMk1TabMessages } from './mk1Messages';
 
 /** The stored canvas width, by the layout's `mode`. Mode 3 has its own `w`. */
 const CANVAS_WIDTHS = [320, 768, 320];
@@ -37,38 +32,6 @@ const KINDS = new Map<string, PartKind>([
   ['label', 'display'],
 ]);
 
-/** An OSC event cannot be relative, so each direction of the encoder becomes a button. */
-function createEncoderButtons(
-  { attributes }: XmlElement,
-  part: LayoutPart,
-  oscAddress: string
-): Pick<LayoutItem, 'parts' | 'messages'> {
-  const event: EventTemplate = {
-    type: 'osc',
-    oscAddress,
-    oscArguments: [{ oscArgType: 'f' }],
-    sends: true,
-    receives: false,
-  };
-  const values = [parseNumber(attributes.scalef) ?? 0, parseNumber(attributes.scalet) ?? 1];
-  const message = createLayoutMessage(
-    `OSC ${oscAddress}`,
-    values.map((value) => [createFixedEvent(event, 'press', value)])
-  );
-  return {
-    parts: ['-', '+'].map((sign, column) => ({
-      kind: 'button',
-      frame: insetRect(getCellRect(part.frame, column, 0, 2, 1), 0, part.frame.height / 4),
-      color: part.color,
-      text: cleanCaption(`${deriveCaption(oscAddress)} ${sign}`),
-      fields: {},
-    })),
-    messages: [
-      { ...message, adjustment: 'The encoder became two buttons, one for each direction.' },
-    ],
-  };
-}
-
 function readControl(
   control: XmlElement,
   tab: XmlElement,
@@ -83,12 +46,7 @@ function readControl(
   const cells = kind ? listCells(control, kind, canvas, groupName) : [];
   const itemName = `${getTabName(tab)} › ${name || type}`;
   const address =
-    decodeAttribute(control.attributes.osc_cs) ||
-    `/${decodeAttribute(tab.attributes.name)}/${name}`;
-  const [cell] = cells;
-  if (cell && type === 'encoder' && control.children.length === 0) {
-    return { name: itemName, ...createEncoderButtons(control, cell.part, address) };
-  }
+    decodeAddress(control.attributes.osc_cs) || `/${decodeAttribute(tab.attributes.name)}/${name}`;
   const isStatus = baseType === 'time' || baseType === 'battery';
   const problem = isStatus
     ? 'Clocks and battery gauges have no equivalent.'
