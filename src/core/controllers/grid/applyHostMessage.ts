@@ -12,7 +12,7 @@ import {
 } from '@/core/protocols/launchpad/protocol';
 import type { TextCommand } from '@/core/protocols/launchpad/textCommand';
 import { getNoteChannel, type GridDeviceState } from './gridState';
-import { applyLedEffect, UNLIT_LED } from './leds';
+import { applyLedEffect, isLedLit, UNLIT_LED } from './leds';
 import { applyToggleAnswer } from './mixerMode';
 import { getPadNote } from './noteLayouts';
 import { SETTING_COMMANDS } from './settingCommands';
@@ -44,11 +44,16 @@ function updateLed(
   bank[index] = applyLedEffect(bank[index] ?? UNLIT_LED, effect, paletteIndex);
 }
 
+/** A host that outlived the app has lit Session LEDs without selecting DAW mode again. */
+function hasSessionHost({ isDawMode, sessionLeds }: GridDeviceState): boolean {
+  return isDawMode || sessionLeds.some(isLedLit);
+}
+
 /** One port stands for both of the hardware's interfaces, so the mode selects the bank. */
 function applySessionLed(message: MessageOfType<'sessionLed'>, target: HostMessageTarget): void {
   const { state } = target;
   const { number, isNote, paletteIndex } = message;
-  const isCustomLighting = !state.isDawMode && state.layout.endsWith('Lights');
+  const isCustomLighting = state.layout.endsWith('Lights') && !hasSessionHost(state);
   const isProgrammer = state.layout === 'programmer';
   // Outside Programmer mode a CC addresses only buttons; CC 64 must not light pad 64.
   const isSessionAddress = isNote || isButtonLed(number);

@@ -69,6 +69,15 @@ describe('connection sequences', () => {
     expect(getLed(11).rgb).toBe(0xff0000);
   });
 
+  test('follows the Session of a host without a handshake while a Lights layout is shown', () => {
+    const { device, receive, getLed } = createTestLaunchpad();
+    receive('92 0B 15');
+    for (const buttonId of [97, 69]) device.pressButton(buttonId)?.release();
+    receive('90 0B 05');
+    device.selectMode('session');
+    expect(getLed(11)).toEqual({ rgb: 0xff0000, isPulsing: false });
+  });
+
   test('waits for a new host after another port is chosen', () => {
     const { device, document, receive, getLed } = createTestLaunchpad({ midiInPort: 'first' });
     receive('90 0B 05');
