@@ -16,7 +16,7 @@ export const BACKGROUND_COLORS: Record<ThemeId, string> = {
   retro: '#131110',
 };
 
-/** Like `fitViewport`, with room for what the theme draws beside the scene. */
+/** Like `fitViewport`, with a margin for what the theme draws beside the scene. */
 export function fitThemedViewport(scene: Size, view: Size, themeId: ThemeId, margin = 0): Viewport {
   const sideWidth = themeId === 'retro' ? SIDE_PANEL_WIDTH : 0;
   const outerSize = { width: scene.width + 2 * sideWidth, height: scene.height };

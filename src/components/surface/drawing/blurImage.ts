@@ -10,8 +10,8 @@ import { getBounds, insetRect, type Size } from '@/core/surface/geometry';
 import { rasterizeImage } from './recordPicture';
 
 /**
- * A copy of `image` at `size` pixels, blurred by `sigma` of those pixels. The whole canvas is
- * repainted on every change, so a blur filter in a picture would run on every frame.
+ * A copy of `image` at `size` pixels, blurred by `sigma` of those pixels. A blur filter in a picture
+ * would run again for every patch that overlaps the image.
  */
 export function createBlurredImage(
   image: SkImage,

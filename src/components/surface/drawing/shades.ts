@@ -22,7 +22,7 @@ export interface Shades {
   active: string;
   /** The far end of a value bar's gradient. */
   deep: string;
-  /** Text on a dark ground. */
+  /** Text on a dark background. */
   light: string;
   /** Text on `active`. */
   dark: string;

@@ -100,7 +100,7 @@ function createTexturePaint(tile: TextureTile, blur: number): SkPaint {
   const paint = Skia.Paint();
   const sharpImage = createTileImage(tile);
   if (!sharpImage) return paint;
-  // A tile's detail is so fine that the blur of a photograph would erase it at the first step.
+  // The smallest blur sigma for images would remove all of a tile's detail.
   const sigma = blur / 10 / tile.pointsPerPixel;
   const image = createBlurredImage(sharpImage, tile, sigma, TileMode.Repeat);
   const shader = image.makeShaderOptions(

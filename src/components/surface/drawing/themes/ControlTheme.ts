@@ -89,10 +89,10 @@ export interface ControlTheme {
   drawIndicator?: (painter: Painter, rect: Rect, key: KeyShape) => void;
   /** The key looks the same when lit, so every button needs its lamp. */
   needsIndicator?: boolean;
-  /** The recessed ground of a display, an XY pad or an envelope. */
+  /** The recessed background of a display, an XY pad or an envelope. */
   drawWell: (painter: Painter, rect: Rect, shades: Shades, radius: number) => void;
   drawPanelGround: (painter: Painter, rect: Rect, shades: Shades, radius: number) => void;
-  /** The border and the title, over the ground, texture or image. */
+  /** The border and the title, over the fill, texture or image. */
   drawPanelTrim: (painter: Painter, panel: PanelShape) => void;
   /** The margin of a panel's title row, which is 20 high. */
   titleMargin: { x: number; y: number };
@@ -102,8 +102,8 @@ export interface PanelShape {
   rect: Rect;
   radius: number;
   shades: Shades;
-  /** Empty when the panel has no title or no room for it. */
+  /** Empty when the panel has no title or no space for it. */
   title: string;
-  /** The title row, without the room of the panel's detail text. */
+  /** The title row, without the width of the panel's detail text. */
   titleRect: Rect;
 }
