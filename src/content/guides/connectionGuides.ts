@@ -237,6 +237,7 @@ export const CONNECTION_GUIDES: readonly Guide[] = [
     ],
     tips: [
       'If OSC works in one direction only, check the computer’s firewall and that the two ports are not swapped.',
+      'X32, X Air, Wing, QLab, Eos and Ardour send feedback only when asked. Choose yours under Feedback request.',
       'An imported controller sends no OSC until you turn it on in Connections.',
     ],
     links: [VENDOR_LINKS.reaperOsc, createVideoSearch('Ardour OSC control')],

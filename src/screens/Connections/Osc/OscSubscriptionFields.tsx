@@ -59,7 +59,13 @@ export function OscSubscriptionFields({ form }: OscSubscriptionFieldsProps): Rea
 
   return (
     <>
-      <SelectField label="Feedback request" options={OPTIONS} value={choice} onChange={choose} />
+      <SelectField
+        label="Feedback request"
+        hint={hasMessages ? 'Sent while the controller is open for playing.' : undefined}
+        options={OPTIONS}
+        value={choice}
+        onChange={choose}
+      />
       {choice === 'custom' && (
         <>
           <TextField
