@@ -7,7 +7,7 @@ test('has a guide for every transport, host and template', () => {
   const expectedIds = [
     ...['wired', 'network', 'bluetooth'].flatMap((kind) => [`${kind}-mac`, `${kind}-windows`]),
     ...dawTemplateIdSchema.options.map((id) => `daw-${id}`),
-    ...['grid-live', 'grid-logic', 'osc', 'first-controller', 'troubleshooting'],
+    ...['grid-live', 'grid-logic', 'osc', 'app-ports', 'first-controller', 'troubleshooting'],
   ];
   expect(GUIDES.map(({ id }) => id).sort()).toEqual(expectedIds.sort());
 });
