@@ -85,7 +85,13 @@ export async function startQlc(): Promise<QlcPeer> {
   async function probeLevel() {
     if (level === 128) return level;
     for (const value of ['0', '128']) {
-      await runProgram('oscsend', [LOOPBACK_ADDRESS, `${QLC_OSC_PORT}`, QLC_FADER_ADDRESS, 'i', value]);
+      await runProgram('oscsend', [
+        LOOPBACK_ADDRESS,
+        `${QLC_OSC_PORT}`,
+        QLC_FADER_ADDRESS,
+        'i',
+        value,
+      ]);
     }
     return undefined;
   }
