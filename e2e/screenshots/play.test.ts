@@ -45,6 +45,23 @@ defineScreenshots('starter layouts', async (page, capture) => {
   await capture('starter-mono-lead-effects');
 });
 
+defineScreenshots('long page names and unknown values', async (page, capture) => {
+  await openApp(page, { plan: 'pro', open: 'modular', starter: 'strings' });
+  const [strings] = getStarterLayout('strings').createPages(createFixtureId);
+  const modules = strings.modules.map((module) => ({
+    ...module,
+    startsUnknown: module.kind === 'knob',
+  }));
+  await changeOpenedController(page, {
+    pages: [
+      { ...strings, name: 'Violins and violas', modules },
+      createFixturePage('WOODWIND MIX', []),
+    ],
+  });
+  await expect(page.getByRole('tab', { name: 'Violins and violas' })).toBeVisible();
+  await capture('play-long-page-names');
+});
+
 defineScreenshots('Play', async (page, capture) => {
   await openApp(page, { plan: 'pro', open: 'modular', starter: 'poly-synth' });
   const pages = [

@@ -1,4 +1,3 @@
-import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { TOUCH_TRIGGERS } from '@/core/moduleKinds/sharedMembers';
 import type { EventTrigger } from './eventSchema';
 
@@ -7,5 +6,3 @@ export const KEYSWITCH_ENTRY_TRIGGERS: readonly EventTrigger[] = TOUCH_TRIGGERS;
 export function isTouchTrigger(trigger: EventTrigger): boolean {
   return trigger === 'press' || trigger === 'release';
 }
-
-export const TRIGGERS_BY_KIND = { button: getModuleDefinition('button').triggers };

@@ -14,7 +14,6 @@ import { PendingInputProvider } from '@/components/liveForm/PendingInputProvider
 import { getMidiDestination, isHostEvent } from '@/core/document/destinations';
 import type { CustomButton } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { TRIGGERS_BY_KIND } from '@/core/document/eventTriggers';
 import { getButtonName } from '@/core/controllers/daw/buttonMap';
 import {
   createCustomButton,
@@ -25,6 +24,7 @@ import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { getConflictWarning, getOscHostWarning } from '@/core/controllers/daw/eventConflicts';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useActionAfterInput, useFocusRefusedField } from '@/hooks/usePendingInput';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 
 interface CustomButtonSheetProps {
   document: ControllerDocument;
@@ -120,7 +120,7 @@ function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): 
             controllerId={id}
             baseChannel={baseChannel}
             events={field.value}
-            triggers={TRIGGERS_BY_KIND.button}
+            triggers={getModuleDefinition('button').triggers}
             onChange={(events) => field.onChange(events)}
             getWarning={(event) =>
               (getOscHostWarning(event, settings) ?? isHostEvent(document.controller, event))

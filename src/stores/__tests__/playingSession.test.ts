@@ -96,6 +96,19 @@ test('values, page and preset survive a kill five seconds after the change', asy
   expect([Object.values(values)[0][0] >= 20, pageId, presetSlot]).toEqual([true, 'chorus', 1]);
 });
 
+test('a held note keeps sounding when the library saves a label on another page', async () => {
+  const app = await startStores();
+  const pad = createModuleRow([['pad', 'Kick', { events: [{ type: 'note' }] }]]);
+  const { id, device, pages, attachView } = await startController(app, [pad, createFaders(1)], []);
+  attachView();
+  openPageWindow(device, app.clock, pages[0]).press('Kick', 0.5, 0);
+  const renamedPage = { ...pages[1], modules: [{ ...pages[1].modules[0], label: 'New' }] };
+  await app.stores.library
+    .getState()
+    .updateDocument(id, (document) => ({ ...document, pages: [document.pages[0], renamedPage] }));
+  expect(app.services.midi.sentMessages.map(formatHex)).toEqual(['90 3C 7F']);
+});
+
 describe('after any sequence of touches, recalls, leaving and backgrounding', () => {
   const LATCH_NOTES = [40, 41];
   const DRONE_NOTE = 50;

@@ -14,7 +14,7 @@ import { drawXyPad } from './controls/drawXyPad';
 import type { Painter } from './Painter';
 import { CONTROL_THEMES } from './themes/controlThemes';
 
-/** The `DrawVisual` of the 11 module kinds, in the painter's theme. */
+/** The `DrawVisual` of every module kind, in the painter's theme. */
 export function drawControlVisual(painter: Painter, visual: ControlVisual, size: Size): void {
   const theme = CONTROL_THEMES[painter.themeId];
   switch (visual.kind) {
@@ -40,5 +40,8 @@ export function drawControlVisual(painter: Painter, visual: ControlVisual, size:
       return drawKeyboard(painter, visual, size, theme);
     case 'panel':
       return drawPanel(painter, visual, size, theme);
+    default:
+      // Makes a missing case a type error.
+      return visual satisfies never;
   }
 }

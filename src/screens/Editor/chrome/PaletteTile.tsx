@@ -15,7 +15,7 @@ import {
 } from '@/core/document/moduleSchema';
 import { fontScaleLimits, radii } from '@/theme/tokens';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import { MODULE_KIND_ICONS } from '../moduleKindIcons';
+import { getKindEditor } from '../moduleKinds/kindEditors';
 
 /** Each kind starts in its own color, so a new surface is readable before any is chosen. */
 export function createPaletteTemplate(kind: ModuleKind, createId: CreateId): ControlModule {
@@ -34,7 +34,7 @@ export function PaletteTile({ kind, isDragged = false, onPress }: PaletteTilePro
   const name = getModuleDefinition(kind).name;
   return (
     <SpringPressable aria-label={`Add ${name}`} style={[styles.tile, container]} onPress={onPress}>
-      <Icon name={MODULE_KIND_ICONS[kind]} size={26} color={contentColor} />
+      <Icon name={getKindEditor(kind).icon} size={26} color={contentColor} />
       <AppText
         variant="label"
         color={contentColor}

@@ -6,10 +6,9 @@ import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { MAX_LABEL_LENGTH } from '@/core/document/limits';
-import type { ModuleKind, ModuleStyle } from '@/core/document/moduleSchema';
+import type { ModuleStyle } from '@/core/document/moduleSchema';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import { BackgroundFields } from './BackgroundFields';
 import { ColorField } from './ColorField';
 import {
   createModuleComparison,
@@ -17,6 +16,7 @@ import {
   useModuleForm,
   useUpdateModule,
 } from './useModuleForm';
+import { getKindEditor } from '../moduleKinds/kindEditors';
 
 const STYLE_NAMES: Record<ModuleStyle, string> = {
   standard: 'Standard',
@@ -28,19 +28,11 @@ const STYLE_NAMES: Record<ModuleStyle, string> = {
   round: 'Round',
 };
 
-/** The kinds that have a caption, and what each shows without one. */
-const CAPTION_PLACEHOLDERS: Partial<Record<ModuleKind, string>> = {
-  button: 'None',
-  panel: 'None',
-  pad: 'The name of its note',
-  display: 'Its value',
-};
-
 function LabelFields({ module }: ModuleFieldsProps): ReactElement {
   const form = useModuleForm(module);
   const updateModule = useUpdateModule(module.id);
-  const { kind, axisLabels = ['X', 'Y'] } = form.values;
-  const captionPlaceholder = CAPTION_PLACEHOLDERS[kind];
+  const { kind } = module;
+  const { captionPlaceholder } = getKindEditor(kind);
   const styleOptions = getModuleDefinition(kind).styles.map((style) => ({
     value: style,
     label: STYLE_NAMES[style],
@@ -77,24 +69,6 @@ function LabelFields({ module }: ModuleFieldsProps): ReactElement {
           }))}
         />
       )}
-      {kind === 'xy' && (
-        <FieldRow>
-          <BufferedTextField
-            label="X label"
-            style={formStyles.cell}
-            {...form.bindValue('axisLabels.0', axisLabels[0], (text) => ({
-              axisLabels: [text, axisLabels[1]],
-            }))}
-          />
-          <BufferedTextField
-            label="Y label"
-            style={formStyles.cell}
-            {...form.bindValue('axisLabels.1', axisLabels[1], (text) => ({
-              axisLabels: [axisLabels[0], text],
-            }))}
-          />
-        </FieldRow>
-      )}
     </>
   );
 }
@@ -112,7 +86,9 @@ export const LookFields = memo(
       <>
         <LabelFields module={module} />
         <ModuleColorField module={module} />
-        {module.kind === 'panel' && <BackgroundFields module={module} />}
+        {getKindEditor(module.kind).lookFields.map((Fields, index) => (
+          <Fields key={index} module={module} />
+        ))}
       </>
     );
   },

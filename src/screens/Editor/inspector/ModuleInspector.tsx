@@ -6,10 +6,10 @@ import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { listNamedOptions } from '@/components/eventEditor/eventEditorScope';
 import { formStyles } from '@/components/liveForm/FieldRow';
 import type { ControlModule } from '@/core/document/moduleSchema';
-import { getModuleName, MODULE_KIND_NAMES } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/moduleNames';
 import { spacing } from '@/theme/tokens';
+import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { useEditorSession, useSessionState } from '../editorSession';
-import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 import type { InspectorTab } from '../sessionStore';
 import { BehaviorFields } from './BehaviorFields';
 import { FrameFields } from './FrameFields';
@@ -20,6 +20,7 @@ import { ModuleEvents } from './ModuleEvents';
 import { RangeFields } from './RangeFields';
 import { SelectionDestinationFields } from './SelectionDestinationFields';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { getKindEditor } from '../moduleKinds/kindEditors';
 
 /** One scrolling list, two lists side by side, or a tab per section on a phone. */
 export type InspectorVariant = 'list' | 'columns' | 'tabs';
@@ -89,10 +90,10 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
     <>
       <View style={chromeStyle}>
         <InspectorHeader
-          icon={MODULE_KIND_ICONS[module.kind]}
+          icon={getKindEditor(module.kind).icon}
           hue={module.color}
           title={getModuleName(module)}
-          subtitle={MODULE_KIND_NAMES[module.kind]}
+          subtitle={getModuleDefinition(module.kind).name}
         />
         {variant === 'tabs' && !isPanel && (
           <ChromeTextScale>

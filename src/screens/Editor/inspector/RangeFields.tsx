@@ -3,24 +3,15 @@ import { memo, type ReactElement } from 'react';
 import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import type { ModuleKind } from '@/core/document/moduleSchema';
 import { StepFields } from './StepFields';
 import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from './useModuleForm';
-
-const SINGLE_DEFAULT_KINDS: ModuleKind[] = ['fader', 'knob', 'stepper', 'display'];
-const STEPPED_KINDS: ModuleKind[] = ['fader', 'knob', 'button', 'stepper'];
-
-/** The labels of `defaultValues`, for the kinds that have several. */
-const AXIS_DEFAULT_LABELS: Partial<Record<ModuleKind, string[]>> = {
-  xy: ['Default X', 'Default Y'],
-  envelope: ['Attack', 'Decay', 'Sustain', 'Release'],
-};
+import { getKindEditor } from '../moduleKinds/kindEditors';
 
 /** Two in a row, because four would break the word "Release". */
 function AxisDefaultFields({
   module,
   labels,
-}: ModuleFieldsProps & { labels: string[] }): ReactElement {
+}: ModuleFieldsProps & { labels: readonly string[] }): ReactElement {
   const form = useModuleForm(module);
   const fields = labels.map((label, index) => (
     <BufferedNumberField
@@ -43,8 +34,9 @@ export const RangeFields = memo(
     const form = useModuleForm(module);
     const { kind, stepList } = form.values;
     if (kind === 'panel') return null;
-    const hasDefault = SINGLE_DEFAULT_KINDS.includes(kind) || stepList !== undefined;
-    const axisLabels = AXIS_DEFAULT_LABELS[kind];
+    const { defaultLabels, steps } = getKindEditor(kind);
+    const hasDefault = defaultLabels.length === 1 || stepList !== undefined;
+    const axisLabels = defaultLabels.length > 1 ? defaultLabels : undefined;
 
     // A default without a field of its own is either limit, and follows that limit.
     function getLimitChanges(limits: { min?: number; max?: number }): object {
@@ -81,7 +73,7 @@ export const RangeFields = memo(
           )}
         </FieldRow>
         {axisLabels && <AxisDefaultFields module={module} labels={axisLabels} />}
-        {STEPPED_KINDS.includes(kind) && <StepFields module={module} />}
+        {steps && <StepFields module={module} {...steps} />}
       </>
     );
   },
@@ -91,7 +83,7 @@ export const RangeFields = memo(
 export function DisplayRangeFields({ module }: ModuleFieldsProps): ReactElement | null {
   const form = useModuleForm(module);
   const { kind, displayRange } = form.values;
-  if (!SINGLE_DEFAULT_KINDS.includes(kind) && !AXIS_DEFAULT_LABELS[kind]) return null;
+  if (getKindEditor(kind).defaultLabels.length === 0) return null;
   return (
     <>
       <SwitchRow

@@ -5,21 +5,21 @@ import { ListRow } from '@/components/common/ListRow';
 import { type ControllerLayout, listModules } from '@/core/editor/layout';
 import { getModuleName } from '@/core/document/moduleNames';
 import { useSessionState } from '../editorSession';
-import { MODULE_KIND_ICONS } from '../moduleKindIcons';
 import { PickerSheet } from './PickerSheet';
 import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
+import { getKindEditor } from '../moduleKinds/kindEditors';
 
 const OWN_VALUE_LABEL = 'Its own events';
 
 function listSourceOptions({ pages }: ControllerLayout): ChoiceOption<string | undefined>[] {
   const moduleOptions = pages.flatMap((page) =>
     page.modules
-      .filter(({ kind }) => kind !== 'panel' && kind !== 'display' && kind !== 'keyboard')
+      .filter(({ kind }) => getKindEditor(kind).displayRole === 'source')
       .map((module) => ({
         value: module.id,
         label: getModuleName(module),
         description: pages.length > 1 ? page.name : undefined,
-        icon: MODULE_KIND_ICONS[module.kind],
+        icon: getKindEditor(module.kind).icon,
       }))
   );
   return [{ value: undefined, label: OWN_VALUE_LABEL, icon: 'swap-horizontal' }, ...moduleOptions];

@@ -5,23 +5,21 @@ import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldButton } from '@/components/liveForm/FieldButton';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import type { ModuleKind } from '@/core/document/moduleSchema';
 import { createStepList } from '@/core/editor/edits/stepListEdits';
+import type { KindEditor } from '../moduleKinds/KindEditor';
 import { StepListSheet } from './StepListSheet';
 import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 
 type StepMode = 'none' | 'equal' | 'named';
 
 const DEFAULT_STEP_COUNT = 8;
-const UNSTEPPED_NAMES: Partial<Record<ModuleKind, string>> = {
-  button: 'Off and on',
-  stepper: 'Every value',
-};
 
-function listModeOptions(kind: ModuleKind): ChoiceOption<StepMode>[] {
+type StepOptions = NonNullable<KindEditor['steps']>;
+
+function listModeOptions({ unsteppedName, hasEqualSteps }: StepOptions): ChoiceOption<StepMode>[] {
   return [
-    { value: 'none', label: UNSTEPPED_NAMES[kind] ?? 'Continuous' },
-    ...(kind === 'button' ? [] : [{ value: 'equal' as const, label: 'Equal steps' }]),
+    { value: 'none', label: unsteppedName },
+    ...(hasEqualSteps ? [{ value: 'equal' as const, label: 'Equal steps' }] : []),
     {
       value: 'named',
       label: 'Named steps',
@@ -31,9 +29,9 @@ function listModeOptions(kind: ModuleKind): ChoiceOption<StepMode>[] {
   ];
 }
 
-export function StepFields({ module }: ModuleFieldsProps): ReactElement {
+export function StepFields({ module, ...options }: ModuleFieldsProps & StepOptions): ReactElement {
   const form = useModuleForm(module);
-  const { kind, steps, stepList } = form.values;
+  const { steps, stepList } = form.values;
   const [isListOpen, setIsListOpen] = useState(false);
   const mode = stepList ? 'named' : steps === undefined ? 'none' : 'equal';
 
@@ -50,7 +48,7 @@ export function StepFields({ module }: ModuleFieldsProps): ReactElement {
     <FieldRow largeTextColumnCount={1}>
       <SelectField
         label="Steps"
-        options={listModeOptions(kind)}
+        options={listModeOptions(options)}
         value={mode}
         error={
           form.getError('stepList') ?? (hasStepError ? 'A step has a wrong value.' : undefined)

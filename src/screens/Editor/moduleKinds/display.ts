@@ -1,0 +1,12 @@
+import type { KindEditor } from './KindEditor';
+
+export const displayEditor: KindEditor = {
+  icon: 'counter',
+  captionPlaceholder: 'Its value',
+  defaultLabels: ['Default'],
+  steps: undefined,
+  displayRole: 'display',
+  lookFields: [],
+  modeFields: [],
+  switchFields: [],
+};

@@ -1,0 +1,12 @@
+import type { KindEditor } from './KindEditor';
+
+export const envelopeEditor: KindEditor = {
+  icon: 'chart-bell-curve',
+  captionPlaceholder: undefined,
+  defaultLabels: ['Attack', 'Decay', 'Sustain', 'Release'],
+  steps: undefined,
+  displayRole: 'source',
+  lookFields: [],
+  modeFields: [],
+  switchFields: [],
+};

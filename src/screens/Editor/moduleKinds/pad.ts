@@ -1,0 +1,13 @@
+import type { KindEditor } from './KindEditor';
+import { VelocitySwitch } from './sharedSwitches';
+
+export const padEditor: KindEditor = {
+  icon: 'view-grid',
+  captionPlaceholder: 'The name of its note',
+  defaultLabels: [],
+  steps: undefined,
+  displayRole: 'source',
+  lookFields: [],
+  modeFields: [],
+  switchFields: [VelocitySwitch],
+};

@@ -1,0 +1,13 @@
+import { BackgroundFields } from '../inspector/BackgroundFields';
+import type { KindEditor } from './KindEditor';
+
+export const panelEditor: KindEditor = {
+  icon: 'rectangle-outline',
+  captionPlaceholder: 'None',
+  defaultLabels: [],
+  steps: undefined,
+  displayRole: 'none',
+  lookFields: [BackgroundFields],
+  modeFields: [],
+  switchFields: [],
+};
