@@ -4,6 +4,7 @@ import { AppState, Platform } from 'react-native';
 import { App } from '@/App';
 import { deviceStorage } from '@/services/storage/deviceStorage';
 import { getAppStores } from '@/stores/appStores';
+import { addPreviewStyles } from './addPreviewStyles';
 import { createDevServices, devOptionsSchema } from './createDevServices';
 import { seedLibrary } from './seedLibrary';
 import { simulateFontScale } from './simulateFontScale';
@@ -11,7 +12,10 @@ import { suppressSurfaceClicks } from './suppressSurfaceClicks';
 import { openThumbnailCache } from './thumbnailCache';
 
 export async function createDevRoot(): Promise<ComponentType> {
-  if (Platform.OS === 'web') suppressSurfaceClicks();
+  if (Platform.OS === 'web') {
+    addPreviewStyles();
+    suppressSurfaceClicks();
+  }
   const query = new URLSearchParams(Platform.OS === 'web' ? globalThis.location.search : '');
   const options = devOptionsSchema.parse(Object.fromEntries(query));
   if (options.fontScale) simulateFontScale(options.fontScale);

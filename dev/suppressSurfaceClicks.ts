@@ -1,7 +1,8 @@
 import { SURFACE_TEST_ID } from '@/components/surface/useSurfaceGesture';
+import { EDITOR_CANVAS_TEST_ID } from '@/screens/Editor/canvas/EditorCanvas';
 
-/** A surface, or a button that is itself a gesture's view, as those of the top strip are. */
-const GESTURE_TARGET_SELECTOR = `[data-testid="${SURFACE_TEST_ID}"], [role][style*="touch-action: none"]`;
+/** A surface, the Editor's canvas, or a button that is itself a gesture's view, as those of the top strip are. */
+const GESTURE_TARGET_SELECTOR = `[data-testid="${SURFACE_TEST_ID}"], [data-testid="${EDITOR_CANVAS_TEST_ID}"], [role][style*="touch-action: none"]`;
 
 /**
  * After a tap, a browser synthesizes a click on whatever is then under the finger, such as a field

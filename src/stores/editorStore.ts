@@ -1,3 +1,4 @@
+import { deepEqual } from 'fast-equals';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -153,7 +154,7 @@ export function createEditorStore(
     if (isSameLayout(saved, history.present)) return;
     if (!previous) {
       // A save that was interrupted after its commit leaves a draft equal to the document.
-      if (JSON.stringify(saved) === JSON.stringify(history.present)) setHistory(id, undefined);
+      if (deepEqual(saved, history.present)) setHistory(id, undefined);
     } else if (!isSameLayout(saved, previous)) {
       const hasDraft = !isSameLayout(previous, history.present);
       setHistory(id, hasDraft ? mapHistory(history, createRebase(previous, saved)) : undefined);

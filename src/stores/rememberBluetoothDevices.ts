@@ -1,3 +1,4 @@
+import { deepEqual } from 'fast-equals';
 import { z } from 'zod';
 
 import type { BluetoothService } from '@/services/bluetooth/BluetoothService';
@@ -17,7 +18,7 @@ export async function rememberBluetoothDevices(
   bluetooth.restoreDevices(storedDevices.map((device) => ({ ...device, rssi: undefined })));
   bluetooth.onChange(() => {
     const devices = bluetooth.listConnectedDevices().map(({ id, name }) => ({ id, name }));
-    if (JSON.stringify(devices) === JSON.stringify(storedDevices)) return;
+    if (deepEqual(devices, storedDevices)) return;
     storedDevices = devices;
     void record.save({ devices });
   });

@@ -53,15 +53,12 @@ export const fieldStyles = StyleSheet.create({
   focusedBox: { borderColor: palette.accent },
   invalidBox: { borderColor: palette.textError },
   content: { flex: 1, paddingVertical: 6, gap: 1 },
-  // The box's border shows focus, so the input draws no outline of its own.
   input: {
     padding: 0,
     minWidth: 0,
     fontFamily: fontFamilies.semibold,
     fontSize: 15,
     color: palette.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
 

@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { useFeatureGate } from '@/hooks/useFeature';
-import { useMotionMode } from '@/hooks/useIsMotionReduced';
-import { durationsMs, palette } from '@/theme/tokens';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { palette } from '@/theme/tokens';
 
-const TRACK_WIDTH = 48;
-const TRACK_PADDING = 3;
-const THUMB_SIZE = 22;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const TRACK_COLORS = { false: palette.trackIdle, true: palette.accent };
 
 interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
   value: boolean;
@@ -20,17 +15,6 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
 /** The whole row is the switch. Turning it on without `feature` in the plan opens Plans. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const requireFeature = useFeatureGate();
-  const reduceMotion = useMotionMode();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateX: withTiming(value ? THUMB_TRAVEL : 0, {
-          duration: durationsMs.pressOut,
-          reduceMotion,
-        }),
-      },
-    ],
-  }));
   return (
     <ListRow
       {...rowProps}
@@ -38,26 +22,17 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       aria-checked={value}
       onPress={() => requireFeature(value ? undefined : rowProps.feature, () => onChange(!value))}
       trailing={
-        <View style={[styles.track, value && styles.checkedTrack]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            trackColor={TRACK_COLORS}
+            thumbColor={palette.textPrimary}
+            ios_backgroundColor={palette.trackIdle}
+          />
         </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({
-  track: {
-    width: TRACK_WIDTH,
-    padding: TRACK_PADDING,
-    borderRadius: THUMB_SIZE,
-    backgroundColor: palette.trackIdle,
-  },
-  checkedTrack: { backgroundColor: palette.accent },
-  thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: THUMB_SIZE / 2,
-    backgroundColor: palette.textPrimary,
-  },
-});
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

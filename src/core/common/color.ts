@@ -1,3 +1,5 @@
+import { getContrast } from 'color2k';
+
 /** The colors offered for modules, and the default colors of DAW strips. */
 export const CONTROL_HUES = [
   '#FF7A33',
@@ -29,7 +31,10 @@ export function formatHexColor([red, green, blue]: RgbChannels): string {
   return `#${packed.toString(16).padStart(6, '0').toUpperCase()}`;
 }
 
-/** Interpolates sRGB channels: `ratio` 0 gives `from`, 1 gives `to`. */
+/**
+ * Interpolates sRGB channels: `ratio` 0 gives `from`, 1 gives `to`. Pads call it on every redraw,
+ * and the `mix` of color2k takes about ten times as long without a JIT.
+ */
 export function mixColors(from: string, to: string, ratio: number): string {
   const start = parseHexColor(from);
   const end = parseHexColor(to);
@@ -38,19 +43,5 @@ export function mixColors(from: string, to: string, ratio: number): string {
   return formatHexColor([mixChannel(0), mixChannel(1), mixChannel(2)]);
 }
 
-function getRelativeLuminance(color: string): number {
-  const linearizeChannel = (channel: number): number =>
-    channel <= 10 ? channel / 255 / 12.92 : ((channel / 255 + 0.055) / 1.055) ** 2.4;
-  const [red, green, blue] = parseHexColor(color);
-  return (
-    0.2126 * linearizeChannel(red) +
-    0.7152 * linearizeChannel(green) +
-    0.0722 * linearizeChannel(blue)
-  );
-}
-
 /** The WCAG 2 contrast ratio, in 1..21. */
-export function getContrastRatio(first: string, second: string): number {
-  const luminances = [getRelativeLuminance(first), getRelativeLuminance(second)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
+export const getContrastRatio = getContrast;

@@ -1,23 +1,16 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { DraggableList } from '@/components/common/DraggableList';
+import { IconButton } from '@/components/common/IconButton';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { announceText } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
-import { REORDER_ROW_HEIGHT, ReorderRow, type RowDrag } from './ReorderRow';
+import { fontScaleLimits } from '@/theme/tokens';
 
 export function ReorderSheet({ onClose }: { onClose: () => void }): ReactElement {
   const entries = useAppStore('library', (state) => state.entries);
   const moveController = useAppStore('library', (state) => state.moveController);
-  const drag = useSharedValue<RowDrag | undefined>(undefined);
-
-  function moveRow(controllerId: string, targetIndex: number): void {
-    void moveController(controllerId, targetIndex);
-    drag.set(undefined);
-    announceText(`Moved to position ${targetIndex + 1} of ${entries.length}`);
-  }
-
   return (
     <ModalSheet
       isVisible
@@ -27,26 +20,33 @@ export function ReorderSheet({ onClose }: { onClose: () => void }): ReactElement
       isScrollable={false}
       onClose={onClose}
     >
-      <FlatList
-        data={entries}
-        keyExtractor={(entry) => entry.controller.id}
-        getItemLayout={(_, index) => ({
-          index,
-          length: REORDER_ROW_HEIGHT,
-          offset: index * REORDER_ROW_HEIGHT,
-        })}
-        initialNumToRender={14}
-        windowSize={3}
-        renderItem={({ item, index }) => (
-          <ReorderRow
-            controller={item.controller}
-            index={index}
-            lastIndex={entries.length - 1}
-            drag={drag}
-            onMove={(targetIndex) => moveRow(item.controller.id, targetIndex)}
-          />
+      <DraggableList
+        items={entries}
+        getKey={({ controller }) => controller.id}
+        getName={({ controller }) => controller.name}
+        onMove={({ controller }, targetIndex) => void moveController(controller.id, targetIndex)}
+        renderItem={({ controller: { name } }, { index, onMove }) => (
+          <>
+            <AppText
+              variant="button"
+              numberOfLines={2}
+              maxFontSizeMultiplier={fontScaleLimits.chrome}
+              style={styles.name}
+            >
+              {name}
+            </AppText>
+            <IconButton
+              icon="arrow-collapse-up"
+              label={`Move ${name} to the top`}
+              variant="plain"
+              isDisabled={index === 0}
+              onPress={() => onMove(0)}
+            />
+          </>
         )}
       />
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({ name: { flex: 1 } });

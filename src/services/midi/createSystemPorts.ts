@@ -1,3 +1,5 @@
+import { deepEqual } from 'fast-equals';
+
 import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
 import { createListeners } from '@/core/common/listeners';
 import type { OpenInput, PortProvider } from '@/core/runtime/ports';
@@ -41,7 +43,7 @@ export function createSystemPorts({
   let status: 'stopped' | 'starting' | 'started' = 'stopped';
 
   function setPorts(nextPorts: SystemPort[]): void {
-    if (JSON.stringify(nextPorts) === JSON.stringify(ports)) return;
+    if (deepEqual(nextPorts, ports)) return;
     ports = nextPorts;
     changes.emit();
   }

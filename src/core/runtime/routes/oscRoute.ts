@@ -1,3 +1,5 @@
+import { deepEqual } from 'fast-equals';
+
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import {
   DEFAULT_REPEAT_INTERVAL_SECONDS,
@@ -59,7 +61,7 @@ export function createOscRoute(clock: Clock, port: OscPort, listener: RouteListe
     }),
     setDestination(next) {
       const endpoint = getOscEndpoint(next);
-      if (JSON.stringify(endpoint) !== JSON.stringify(getOscEndpoint(destination))) {
+      if (!deepEqual(endpoint, getOscEndpoint(destination))) {
         output.releaseHolds();
         output.takePendingReleases();
       }

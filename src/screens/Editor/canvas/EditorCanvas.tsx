@@ -10,7 +10,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { CanvasContent } from './CanvasContent';
 
-const EDITOR_CANVAS_TEST_ID = 'editor-canvas';
+export const EDITOR_CANVAS_TEST_ID = 'editor-canvas';
 
 interface EditorCanvasProps {
   ref: Ref<View>;
@@ -38,8 +38,6 @@ export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElem
           testID={EDITOR_CANVAS_TEST_ID}
           collapsable={false}
           onLayout={handleLayout}
-          // A browser follows a tap with a click, which would hit the inspector that the tap opened.
-          onTouchEnd={(event) => event.preventDefault()}
           style={[styles.canvas, { backgroundColor: BACKGROUND_COLORS[themeId] }]}
         >
           <CanvasContent size={size} />
