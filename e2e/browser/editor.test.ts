@@ -78,6 +78,23 @@ test('a typed label renders a small part of the Editor', async ({ page }) => {
   expect((await getReactCommits(page)).renderCount - renderCount).toBeLessThan(250);
 });
 
+test('a double tap on Delete page deletes one page', async ({ page }) => {
+  await openApp(page, { open: 'modular', screen: 'Editor', plan: 'pro', storage: 'memory' });
+  for (let count = 0; count < 2; count++) await getButton(page, 'Add page').tap();
+  const touchscreen = await createTouchscreen(page);
+  const point = await getPoint(getButton(page, 'Delete page'));
+  // The clock stands still, so a busy machine cannot separate the taps.
+  await page.evaluate(() => {
+    const timeMs = devHarness.clock.getTimeMs();
+    devHarness.clock.getTimeMs = () => timeMs;
+  });
+  await touchscreen.tap(point);
+  await expect(page.getByRole('tab', { name: 'Page 3' })).toBeHidden();
+  await touchscreen.tap(point);
+  await getButton(page, 'Save').tap();
+  await expect(page.getByRole('tab', { name: 'Page 2' })).toBeVisible();
+});
+
 test('a dragged panel takes its knob along', async ({ page }) => {
   await openApp(page);
   await createBlankController(page);

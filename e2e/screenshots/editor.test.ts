@@ -138,6 +138,8 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
   await getField(page, 'Address').evaluate((field) => field.scrollIntoView({ block: 'center' }));
   await capture('editor-event-osc');
 
+  await getField(page, 'Address').fill('synth');
+
   await steps.showSection('Range');
   await steps.chooseOption(/^Steps: /, 'Named steps');
   await getButton(page, 'Edit 3 steps').tap();
@@ -147,6 +149,21 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
 
   await getButton(page, 'Play').tap();
   await capture('editor-problems');
+});
+
+defineScreenshots('editor with refused input', async (page, capture, viewportName) => {
+  const steps = createEditorSteps(page, viewportName);
+  await openApp(page, { open: 'modular', screen: 'Editor', storage: 'memory', modules: 0 });
+  await steps.addModule('Envelope');
+  await steps.showSection('Range');
+  await capture('editor-envelope');
+  await steps.showSection('Look');
+  await getField(page, 'X').fill('200');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('editor-refused-field');
+  await (steps.isTablet ? getButton(page, 'Page settings').tap() : steps.showSection('Range'));
+  await expect(page.getByText(/^X was not changed/).first()).toBeVisible();
+  await capture('editor-refused-toast');
 });
 
 defineScreenshots('editor above the plan', async (page, capture) => {

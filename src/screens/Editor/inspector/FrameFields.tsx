@@ -22,19 +22,19 @@ export const FrameFields = memo(
       listRefusals: (candidate) => listSchemaIssues(createFrameSchema(module, pageSize), candidate),
       onChange: useUpdateModule(module.id),
     });
+    const renderField = (key: keyof typeof FRAME_LABELS): ReactElement => (
+      <BufferedNumberField
+        key={key}
+        label={FRAME_LABELS[key]}
+        style={formStyles.cell}
+        {...form.bindField(key)}
+      />
+    );
     return (
       <>
         <SectionHeader title="Position and size" />
-        <FieldRow>
-          {(['x', 'y', 'w', 'h'] as const).map((key) => (
-            <BufferedNumberField
-              key={key}
-              label={FRAME_LABELS[key]}
-              style={formStyles.cell}
-              {...form.bindField(key)}
-            />
-          ))}
-        </FieldRow>
+        <FieldRow>{(['x', 'y'] as const).map(renderField)}</FieldRow>
+        <FieldRow>{(['w', 'h'] as const).map(renderField)}</FieldRow>
       </>
     );
   },
