@@ -89,6 +89,16 @@ describe('decodeOscPacket', () => {
   });
 });
 
+test('any received pattern can be matched', () => {
+  const pattern = fc.string({ unit: fc.constantFrom(...'/*?[]{},!-^\\(a1\n') });
+  fc.assert(
+    fc.property(pattern, (text) => {
+      expect(() => createOscAddressMatcher(text)('/a/1')).not.toThrow();
+    }),
+    { numRuns: 1000 }
+  );
+});
+
 test.each([
   ['/f/?', '/f/1', true],
   ['/f/?', '/f/12', false],
@@ -103,6 +113,14 @@ test.each([
   ['/{mute,solo}/1', '/rec/1', false],
   ['/a.c', '/abc', false],
   ['/[a', '/a', false],
+  ['/[z-a]', '/b', false],
+  ['/a[+-9]b', '/a/b', false],
+  ['/[*]', '/a', false],
+  ['/*{abc,b}*c', '/abc', true],
+  ['/*a*1/*b*2', '/xaxa1/b2', true],
+  ['/(a|b)*', '/a', false],
+  [`/${'{a,a}'.repeat(100)}b`, `/${'a'.repeat(100)}`, false],
+  [`${'/{a,a,*}'.repeat(60)}b`, `${'/a'.repeat(60)}/c`, false],
   [`/${'*a'.repeat(60)}b`, `/${'a'.repeat(100)}`, false],
 ])('pattern %s against %s is %s', (pattern, address, expected) => {
   expect(createOscAddressMatcher(pattern)(address)).toBe(expected);
