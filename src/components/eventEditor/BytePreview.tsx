@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ControlEvent } from '@/core/document/eventSchema';
-import { type AnnotatedByte, annotateEvent } from '@/core/editor/annotateEvent';
+import { type AnnotatedByte, annotateMessages } from '@/core/editor/annotateEvent';
 import { formatHex, formatHexByte } from '@/core/protocols/midi/hex';
-import { encodeEvent } from '@/core/eventTypes/encodeEvent';
+import { previewEvent } from '@/core/editor/previewEvent';
 import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -68,11 +68,12 @@ export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
       </View>
     );
   }
-  const messages = annotateEvent(event, scope, scope.previewPosition, middleC);
+  const sentMessages = previewEvent(event, scope);
+  const messages = annotateMessages(event, sentMessages, middleC);
   const hexTexts = messages.map((bytes) =>
     formatHex(bytes.slice(0, MAX_SHOWN_BYTES).map(({ byte }) => byte))
   );
-  const title = event.sends ? 'Sends' : 'Matches';
+  const title = event.sends && scope.module?.kind !== 'display' ? 'Sends' : 'Matches';
   return (
     <View
       accessible
@@ -86,9 +87,7 @@ export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
       <View style={[styles.messages, !isTextLarge && styles.fill]}>
         {event.type === 'osc' && (
           <AppText variant="valueSmall" color={palette.accentText} style={styles.packet}>
-            {encodeEvent(event, scope, [scope.previewPosition])
-              .flatMap(decodeOscPacket)
-              .map(formatOscMessage)}
+            {sentMessages.flatMap(decodeOscPacket).map(formatOscMessage)}
           </AppText>
         )}
         {messages.map((bytes, index) => (

@@ -1,12 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEventProtocol, getStoredDestinationId } from '@/core/document/destinations';
+import { getEventProtocol } from '@/core/document/destinations';
 import { type ControlEvent, eventFieldsSchema } from '@/core/document/eventSchema';
 import { updateEvent } from '@/core/eventTypes/createEvent';
 import { listEventProblems } from '@/core/document/eventValidation';
-import { applyLearnedAddress } from '@/core/editor/edits/eventEdits';
-import { getEventTypeFeature } from '@/core/document/plans/requiredFeatures';
+import { applyLearnedMessage } from '@/core/editor/learn/applyLearnedMessage';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useLibraryController } from '@/hooks/useLibraryController';
 import { useToast } from '@/hooks/useToast';
@@ -16,9 +16,9 @@ import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFie
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { BytePreview } from './BytePreview';
 import { DestinationField } from './DestinationField';
-import { EventAddressFields } from './EventAddressFields';
 import { type EventEditorScope, getDestinationScope } from './eventEditorScope';
 import { EventOptionFields, OPTION_FIELD_NAMES } from './EventOptionFields';
+import { EVENT_VIEWS } from './eventTypes/eventViews';
 import { LearnNotice } from './LearnNotice';
 import { useLearn } from './useLearn';
 
@@ -31,6 +31,13 @@ interface EventFormProps {
   actions: ReactNode;
 }
 
+/** A number out of range is refused, although the schema admits it for the sake of older drafts. */
+function listRefusals(candidate: ControlEvent): ReturnType<typeof listSchemaIssues> {
+  const issues = listSchemaIssues(eventFieldsSchema, candidate);
+  if (issues.length > 0) return issues;
+  return listEventProblems(candidate).filter(({ path }) => path[0] === 'number');
+}
+
 export function EventForm({
   event,
   scope: listScope,
@@ -41,26 +48,27 @@ export function EventForm({
   const requireFeature = useFeatureGate();
   const showToast = useToast();
   const controller = useLibraryController(listScope.controllerId);
-  const getScope = (destinationId: string | undefined): EventEditorScope =>
-    controller ? getDestinationScope(listScope, controller, destinationId) : listScope;
-  const scope = getScope(event.destinationId);
+  const scope = controller
+    ? getDestinationScope(listScope, controller, event.destinationId)
+    : listScope;
   const form = useFieldBindings({
     values: event,
-    listRefusals: (candidate) => listSchemaIssues(eventFieldsSchema, candidate),
+    listRefusals,
     listProblems: (values) => listEventProblems(values, scope),
     onChange: (changes) => onChange(updateEvent(event, changes)),
   });
   const warning = getWarning?.(form.previewValues);
   const isValid = listEventProblems(form.previewValues, scope).length === 0;
-  const { isLearning, toggleLearning } = useLearn(scope.controllerId, (message, sourceId) => {
-    const destinationId = controller && getStoredDestinationId(controller, sourceId);
-    const address = { ...message, destinationId };
+  const learn = useLearn(scope.controllerId, (message) => {
+    if (!controller) return;
     const learned = eventFieldsSchema.safeParse(
-      applyLearnedAddress(event, address, getScope(destinationId))
+      applyLearnedMessage(event, message, listScope, controller)
     ).data;
     if (!learned) showToast('That message is too long to learn.', { tone: 'warning' });
-    else requireFeature(getEventTypeFeature(learned.type), () => onChange(learned));
+    else requireFeature(getEventDefinition(learned.type).requiredFeature, () => onChange(learned));
   });
+  const { isLearning, toggleLearning } = learn;
+  const { AddressFields } = EVENT_VIEWS[event.type];
 
   const [isExpanded, setIsExpanded] = useState(event.valueMode === 'fixed');
   if (!isExpanded && OPTION_FIELD_NAMES.some(form.getError)) setIsExpanded(true);
@@ -83,8 +91,8 @@ export function EventForm({
           onChange={(destinationId) => form.setValues({ destinationId })}
         />
       )}
-      <EventAddressFields form={form} scope={scope} learnButton={learnButton} />
-      {isLearning && <LearnNotice controllerId={scope.controllerId} />}
+      <AddressFields form={form} scope={scope} learnButton={learnButton} />
+      {isLearning && <LearnNotice controllerId={scope.controllerId} learn={learn} />}
       <BytePreview event={isValid ? form.previewValues : undefined} scope={scope} />
       {isExpanded && <EventOptionFields form={form} scope={scope} />}
       <View style={styles.footer}>

@@ -10,6 +10,7 @@ import type { ValueRange } from '@/core/document/eventProperties';
 import type { ControlEvent, EventTrigger, EventType } from '@/core/document/eventSchema';
 import { listEventProblems } from '@/core/document/eventValidation';
 import { MAX_EVENTS_PER_MODULE } from '@/core/document/limits';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { createListEvent } from '@/core/editor/edits/eventEdits';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { summarizeEvent } from '@/core/editor/eventNames';
@@ -29,6 +30,7 @@ import { ListItemActions } from '@/components/liveForm/ListItemActions';
 import { EventCard } from './EventCard';
 import { getDestinationScope } from './eventEditorScope';
 import { EVENT_TYPE_OPTIONS } from './eventTypeOptions';
+import { EVENT_VIEWS } from './eventTypes/eventViews';
 
 export interface EventListEditorProps {
   /** Learn listens to this controller's ports. */
@@ -45,12 +47,8 @@ export interface EventListEditorProps {
   getWarning?: (event: ControlEvent) => string | undefined;
   /** The range that events inherit. */
   range?: ValueRange;
-  /** The control's position, in 0..1, at which the bytes are shown. */
-  previewPosition?: number;
-  /** Offers the relative modes of a CC. */
-  isEndless?: boolean;
-  /** The keys choose the note, so it has no field. */
-  isKeyboard?: boolean;
+  /** The module whose own events these are. Absent for a keyswitch entry or a DAW button. */
+  module?: ControlModule;
   /** The event that is open at first. Absent: the first. */
   initialEventId?: string;
 }
@@ -61,9 +59,6 @@ export function EventListEditor({
   onChange,
   getWarning,
   range = { min: 0, max: MAX_7_BIT },
-  previewPosition = 1,
-  isEndless = false,
-  isKeyboard = false,
   initialEventId,
   ...listProps
 }: EventListEditorProps): ReactElement {
@@ -75,7 +70,7 @@ export function EventListEditor({
   const [openEventId, setOpenEventId] = useState(initialEventId);
   const [isAdding, setIsAdding] = useState(false);
   const { min, max } = range;
-  const scope = { ...listProps, min, max, previewPosition, isEndless, isKeyboard };
+  const scope = { ...listProps, min, max };
   const openEvent = events.find(({ id }) => id === openEventId) ?? events[0];
   const isFull = events.length >= MAX_EVENTS_PER_MODULE;
 
@@ -104,7 +99,7 @@ export function EventListEditor({
           title={getEventDefinition(event.type).name}
           subtitle={problem ?? describeEvent(event).slice(0, 80)}
           subtitleColor={problem === undefined ? undefined : palette.textError}
-          icon={problem === undefined ? undefined : 'alert-circle-outline'}
+          icon={problem === undefined ? EVENT_VIEWS[event.type].icon : 'alert-circle-outline'}
           style={styles.closedEvent}
           onPress={() => setOpenEventId(event.id)}
         />

@@ -3,9 +3,15 @@ import type { ReactElement } from 'react';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import type { LearnState } from './useLearn';
+
+interface LearnNoticeProps {
+  controllerId: string;
+  learn: LearnState;
+}
 
 /** Says what to do while Learn is listening, or why nothing can arrive. */
-export function LearnNotice({ controllerId }: { controllerId: string }): ReactElement {
+export function LearnNotice({ controllerId, learn }: LearnNoticeProps): ReactElement {
   const navigation = useAppNavigation();
   const status = useAppStore('runtime', ({ statuses }) => statuses.get(controllerId));
   const controller = useAppStore(
@@ -17,6 +23,23 @@ export function LearnNotice({ controllerId }: { controllerId: string }): ReactEl
       status?.destinations.get(destination.id)?.status === 'connected' &&
       (destination.protocol === 'osc' || destination.midiInPort !== undefined)
   );
+  if (canReceive && learn.reselectionRequest) {
+    const { dataEntry, otherParameter } = learn.reselectionRequest;
+    return (
+      <NoticeBanner
+        icon="ear-hearing"
+        message={
+          otherParameter
+            ? 'Now move the first knob again.'
+            : 'That knob sent no parameter number. Move another knob, then this one again.'
+        }
+        action={{
+          label: `Use CC ${dataEntry.number}`,
+          onPress: () => learn.finishLearning(dataEntry),
+        }}
+      />
+    );
+  }
   if (canReceive) {
     return (
       <NoticeBanner

@@ -1,17 +1,14 @@
 import { getMidiDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
-import type { EventScope } from '@/core/controllers/modular/eventValues';
+import type { EventOwner } from '@/core/editor/previewEvent';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
 import type { FieldBindings } from '@/components/liveForm/useFieldBindings';
 
 /** What every event of one list has in common. */
-export interface EventEditorScope extends EventScope {
+export interface EventEditorScope extends EventOwner {
   controllerId: string;
   triggers: readonly EventTrigger[];
-  previewPosition: number;
-  isEndless: boolean;
-  isKeyboard: boolean;
 }
 
 export interface EventFieldsProps {

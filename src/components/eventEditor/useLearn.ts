@@ -1,30 +1,45 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { createLearnSession, type LearnListener } from '@/core/editor/learn/learnSession';
+import type { LearnedMessage } from '@/core/editor/learn/LearnedMessage';
+import { createLearnSession, type ReselectionRequest } from '@/core/editor/learn/learnSession';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
 
 export interface LearnState {
   isLearning: boolean;
+  reselectionRequest: ReselectionRequest | undefined;
   toggleLearning: () => void;
+  finishLearning: (message: LearnedMessage) => void;
 }
 
 /** While learning, waits for the next control that the controller's ports receive. */
-export function useLearn(controllerId: string, onLearn: LearnListener): LearnState {
+export function useLearn(
+  controllerId: string,
+  onLearn: (message: LearnedMessage) => void
+): LearnState {
   const { services, stores } = useAppContext();
   const playHaptic = useHaptics();
   const [isLearning, setIsLearning] = useState(false);
-  const finishLearning = useEffectEvent<LearnListener>((address, destinationId) => {
+  const [reselectionRequest, setReselectionRequest] = useState<ReselectionRequest>();
+
+  function finishLearning(message: LearnedMessage): void {
     setIsLearning(false);
     playHaptic('success');
-    onLearn(address, destinationId);
-  });
+    onLearn(message);
+  }
 
+  function toggleLearning(): void {
+    setReselectionRequest(undefined);
+    setIsLearning(!isLearning);
+  }
+
+  const finishWithLatestProps = useEffectEvent(finishLearning);
   useEffect(() => {
     if (!isLearning) return undefined;
-    const session = createLearnSession(services.clock, controllerId, (address, destinationId) =>
-      finishLearning(address, destinationId)
-    );
+    const session = createLearnSession(services.clock, controllerId, {
+      onLearn: (message) => finishWithLatestProps(message),
+      onReselectionRequest: setReselectionRequest,
+    });
     const unsubscribe = stores.runtime.getState().onTraffic(session.receiveTraffic);
     return () => {
       unsubscribe();
@@ -32,5 +47,5 @@ export function useLearn(controllerId: string, onLearn: LearnListener): LearnSta
     };
   }, [controllerId, isLearning, services, stores]);
 
-  return { isLearning, toggleLearning: () => setIsLearning(!isLearning) };
+  return { isLearning, reselectionRequest, toggleLearning, finishLearning };
 }

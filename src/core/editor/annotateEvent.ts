@@ -12,8 +12,6 @@ import {
 } from '@/core/protocols/midi/messages';
 import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
 import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
-import { encodeEvent, encodeEventTicks } from '@/core/controllers/modular/encodeEvent';
-import type { EventScope } from '@/core/controllers/modular/eventValues';
 import { hasChannel } from '@/core/eventTypes/eventProperties';
 
 export interface AnnotatedByte {
@@ -78,21 +76,16 @@ function annotateChannelMessage(
   }
 }
 
-/** The messages that a valid `event` sends at `position`. A relative CC shows one tick upward. */
-export function annotateEvent(
+/** Captions the bytes of `messages`, which `event` has sent. */
+export function annotateMessages(
   event: ControlEvent,
-  scope: EventScope,
-  position: number,
+  messages: readonly Uint8Array[],
   middleC: MiddleC
 ): AnnotatedByte[][] {
-  const isRelative = event.type === 'cc' && event.relativeMode !== undefined;
-  const messages = isRelative
-    ? encodeEventTicks(event, scope, 1)
-    : encodeEvent(event, scope, [position]);
   if (hasChannel(event)) {
     return messages.map((message) => annotateChannelMessage(event, message, middleC));
   }
-  const template = event.type === 'sysex' ? parseSysexTemplate(event.sysexHex ?? '') : undefined;
+  const template = event.type === 'sysex' ? parseSysexTemplate(event.sysexHex) : undefined;
   return messages.map((message) =>
     Array.from(message, (byte, index) => ({
       byte,

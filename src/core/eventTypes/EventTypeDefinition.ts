@@ -30,6 +30,8 @@ export interface EventTypeDefinition<TEvent> {
   listProblems: (event: TEvent) => FieldProblem[];
   /** False when the bytes are the same at every value. */
   carriesValue: (event: TEvent) => boolean;
+  /** False when no incoming message can match `event`. */
+  canReceive: (event: TEvent) => boolean;
   /** The largest integer that the message holds. Infinity: any number, also a fraction. */
   getValueLimit: (event: TEvent) => number;
   /** The messages of a valid `event`, to be sent as one unit. */

@@ -18,6 +18,10 @@ export function getValueLimit(event: ControlEvent): number {
   return getEventDefinition(event.type).getValueLimit(event);
 }
 
+export function canReceive(event: ControlEvent): boolean {
+  return getEventDefinition(event.type).canReceive(event);
+}
+
 export function hasChannel({ type }: ControlEvent): boolean {
   return hasEventField(type, 'channel');
 }

@@ -42,16 +42,35 @@ function ConstantField({ form, argument, index }: ConstantFieldProps): ReactElem
   const getChanges = (input: OscArgument['constant']): object => ({
     oscArguments: replaceItem(oscArguments, index, { oscArgType, constant: input }),
   });
-  const fieldProps = { label: `Constant ${index + 1}`, placeholder: 'None', style: formStyles.cell };
+  const fieldProps = {
+    label: `Constant ${index + 1}`,
+    placeholder: 'None',
+    style: formStyles.cell,
+  };
   if (oscArgType === 'T') {
-    return <SelectField {...fieldProps} options={BOOLEAN_OPTIONS} {...form.bindValue(path, constant, getChanges)} />;
+    return (
+      <SelectField
+        {...fieldProps}
+        options={BOOLEAN_OPTIONS}
+        {...form.bindValue(path, constant, getChanges)}
+      />
+    );
   }
   if (oscArgType === 's') {
-    const binding = form.bindValue(path, String(constant ?? ''), (text) => getChanges(text || undefined));
+    const binding = form.bindValue(path, String(constant ?? ''), (text) =>
+      getChanges(text || undefined)
+    );
     return <BufferedTextField {...fieldProps} isMonospace {...binding} />;
   }
   const number = typeof constant === 'number' ? constant : undefined;
-  return <BufferedNumberField {...fieldProps} allowsDecimal allowsNegative {...form.bindValue(path, number, getChanges)} />;
+  return (
+    <BufferedNumberField
+      {...fieldProps}
+      allowsDecimal
+      allowsNegative
+      {...form.bindValue(path, number, getChanges)}
+    />
+  );
 }
 
 /** An argument whose constant is blank carries the control's value. */

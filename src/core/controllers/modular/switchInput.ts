@@ -1,4 +1,4 @@
-import type { ControlEvent } from '@/core/document/eventSchema';
+import { bindEventToNote } from '@/core/eventTypes/bindEventToNote';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import {
   canShiftOctave,
@@ -33,18 +33,6 @@ export function pressModule(input: InputDependencies, state: ModuleState, veloci
     hold.release();
     if (state.touchCount === 0) setModuleValue(input, state, { positions: [0] }, 'release');
   });
-}
-
-/** Addresses a keyboard's event to one key. */
-function bindEventToNote(event: ControlEvent, note: number): ControlEvent {
-  if (event.type === 'note' || event.type === 'aftertouch') return { ...event, number: note };
-  const valueArguments = event.oscArguments?.filter(({ constant }) => constant === undefined) ?? [];
-  if (event.type !== 'osc' || valueArguments.length < 2) return event;
-  const noteIndex = event.oscArguments?.findIndex(({ constant }) => constant === undefined);
-  const oscArguments = event.oscArguments?.map((argument, index) =>
-    index === noteIndex ? { ...argument, constant: note } : argument
-  );
-  return { ...event, oscArguments };
 }
 
 /** The hold ends the note that started, whatever the octave is by then. */

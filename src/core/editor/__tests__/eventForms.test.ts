@@ -2,10 +2,11 @@ import { createEvent } from '@/core/document/createEvent';
 import { eventTypeSchema } from '@/core/document/eventSchema';
 import { listEventProblems } from '@/core/document/eventValidation';
 import { formatHexByte } from '@/core/protocols/midi/hex';
-import { annotateEvent } from '../annotateEvent';
+import { annotateMessages } from '../annotateEvent';
 import { changeEventType, createListEvent } from '../edits/eventEdits';
 import { createEntryBatch, createEntryBatchSchema } from '../edits/keyswitchEntries';
 import { combineParameterBytes, parseParameterHex } from '../parameterNumber';
+import { previewEvent } from '../previewEvent';
 import { appendStep, createStepList } from '../edits/stepListEdits';
 
 const RANGE = { min: 0, max: 127 };
@@ -31,7 +32,7 @@ test.each([
   ],
   [createEvent('e', 'nrpn'), expect.arrayContaining(['B0 CC, ch 1|06 data MSB|7F value 127'])],
 ])('annotates the bytes of event %#', (event, expected) => {
-  const messages = annotateEvent(event, { ...RANGE, baseChannel: 1 }, 1, 'C3');
+  const messages = annotateMessages(event, previewEvent(event, { ...RANGE, baseChannel: 1 }), 'C3');
   const texts = messages.map((bytes) =>
     bytes.map(({ byte, caption }) => `${formatHexByte(byte)} ${caption}`).join('|')
   );

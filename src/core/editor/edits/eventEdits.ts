@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import { createEvent, updateEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/document/createEvent';
 import { getValueLimit, type ValueRange } from '@/core/document/eventProperties';
 import type {
   ControlEvent,
@@ -8,10 +8,14 @@ import type {
   EventType,
 } from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
+import {
+  getDefaultOscRange,
+  type OscArgument,
+  type OscEvent,
+} from '@/core/eventTypes/definitions/osc';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
-import type { EventScope } from '@/core/controllers/modular/eventValues';
-import type { LearnedAddress } from '../learn/learnMidi';
+import { replaceItem } from './listItems';
 
 /**
  * The range that suits the resolution of `event`. It is absent, and so inherited, where the
@@ -39,7 +43,7 @@ export function changeEventType(
     getEventDefinition(type).protocol === getEventDefinition(event.type).protocol;
   const destinationId = isSameProtocol ? event.destinationId : undefined;
   const changed = createEvent(id, type, { ...kept, destinationId, ...fields });
-  if (type === 'osc') return changed;
+  if (getValueLimit(changed) === Infinity) return changed;
   return {
     ...changed,
     ...getSuitableRange(changed, range),
@@ -60,16 +64,19 @@ export function createListEvent(
   return { ...event, valueMode: 'fixed', fixedValue: event.max ?? range.max };
 }
 
-/** The event keeps its range and curve when the learned message has the same type and resolution. */
-export function applyLearnedAddress(
+/**
+ * The changes that give argument `index` of an OSC `event` another type and no constant. A range
+ * that was the default of the old type becomes that of the new one.
+ */
+export function changeOscArgumentType(
   event: ControlEvent,
-  address: LearnedAddress,
-  scope: EventScope
-): ControlEvent {
-  const channel = address.channel === scope.baseChannel ? undefined : address.channel;
-  const fields = { ...address, channel, lsbNumber: undefined };
-  const learned = updateEvent(event, fields);
-  const isSameFormat =
-    event.type === address.type && getValueLimit(event) === getValueLimit(learned);
-  return isSameFormat ? learned : changeEventType(event, address.type, scope, fields);
+  index: number,
+  oscArgType: OscArgument['oscArgType']
+): Pick<OscEvent, 'oscArguments' | 'min' | 'max'> {
+  const { oscArguments: previous = [], min, max } = event;
+  if (previous[index]?.oscArgType === oscArgType) return { oscArguments: previous };
+  const oscArguments = replaceItem(previous, index, { oscArgType });
+  const previousRange = getDefaultOscRange(previous);
+  const hasDefaultRange = min === previousRange.min && max === previousRange.max;
+  return { oscArguments, ...(hasDefaultRange && getDefaultOscRange(oscArguments)) };
 }

@@ -1,7 +1,9 @@
-import type { EventFields, EventType } from '@/core/document/eventSchema';
+import { LSB_CONTROLLER_OFFSET } from '@/core/eventTypes/definitions/cc';
+import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
 import {
   CHANNEL_PRESSURE,
   CONTROL_CHANGE,
+  decodePitchBend,
   getMessageChannel,
   getMessageType,
   MAX_7_BIT,
@@ -10,44 +12,29 @@ import {
   POLY_PRESSURE,
   PROGRAM_CHANGE,
 } from '@/core/protocols/midi/messages';
-import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
+import type { LearnedMessage } from './LearnedMessage';
 
-/** The fields of an event that say which message it is. */
-export type LearnedAddress = EventFields & { type: EventType };
+const { bankMsb, bankLsb, dataEntryMsb, dataEntryLsb } = CONTROLLERS;
+const BANK_SELECT_NUMBERS: readonly number[] = [bankMsb, bankLsb];
+const DATA_ENTRY_NUMBERS: readonly number[] = [dataEntryMsb, dataEntryLsb];
+const SELECTORS: Record<number, { type: 'rpn' | 'nrpn'; byte: 'msb' | 'lsb' } | undefined> = {
+  [CONTROLLERS.nrpnMsb]: { type: 'nrpn', byte: 'msb' },
+  [CONTROLLERS.nrpnLsb]: { type: 'nrpn', byte: 'lsb' },
+  [CONTROLLERS.rpnMsb]: { type: 'rpn', byte: 'msb' },
+  [CONTROLLERS.rpnLsb]: { type: 'rpn', byte: 'lsb' },
+};
 
-const LSB_OFFSET = 32;
-const BANK_SELECT_NUMBERS: number[] = [CONTROLLERS.bankMsb, CONTROLLERS.bankLsb];
-const PARAMETER_SELECTORS = [
-  { type: 'nrpn', msbNumber: CONTROLLERS.nrpnMsb, lsbNumber: CONTROLLERS.nrpnLsb },
-  { type: 'rpn', msbNumber: CONTROLLERS.rpnMsb, lsbNumber: CONTROLLERS.rpnLsb },
-] as const;
-
-function learnControlChange(channel: number, messages: Uint8Array[]): LearnedAddress | undefined {
-  // The first value of each controller: a null terminator follows the real parameter number.
-  const values = new Map<number, number>();
-  for (const [, number = 0, value = 0] of messages) {
-    if (!values.has(number)) values.set(number, value);
-  }
-  for (const { type, msbNumber, lsbNumber } of PARAMETER_SELECTORS) {
-    const msb = values.get(msbNumber);
-    const lsb = values.get(lsbNumber);
-    if (msb === undefined || lsb === undefined) continue;
-    if (msb === MAX_7_BIT && lsb === MAX_7_BIT) continue;
-    if (!values.has(CONTROLLERS.dataEntryMsb)) continue;
-    return {
-      type,
-      channel,
-      number: (msb << 7) | lsb,
-      isHighResolution: values.has(CONTROLLERS.dataEntryLsb),
-    };
-  }
-  const [number] = values.keys();
-  if (number === undefined) return undefined;
-  const msbNumber = number % LSB_OFFSET;
-  const isPair =
-    number < 2 * LSB_OFFSET && values.has(msbNumber) && values.has(msbNumber + LSB_OFFSET);
-  return { type: 'cc', channel, number: isPair ? msbNumber : number, isHighResolution: isPair };
+/** As much of a channel's RPN or NRPN selection as has arrived. */
+interface ParameterSelection {
+  type?: 'rpn' | 'nrpn';
+  msb?: number;
+  lsb?: number;
 }
+
+export type MidiLearner = (burst: readonly Uint8Array[]) => LearnedMessage | undefined;
+
+const isControlChange = (message: Uint8Array): boolean =>
+  getMessageType(message) === CONTROL_CHANGE;
 
 /** Clock, Active Sensing and Note Off arrive without the user moving anything. */
 export function isLearnableMessage(message: Uint8Array): boolean {
@@ -55,31 +42,115 @@ export function isLearnableMessage(message: Uint8Array): boolean {
   return type >= NOTE_ON && type <= PITCH_BEND && !(type === NOTE_ON && message[2] === 0);
 }
 
-/** Identifies the control that sent `messages`, which arrived in one burst. */
-export function learnMidiAddress(messages: readonly Uint8Array[]): LearnedAddress | undefined {
-  const first = messages.find(isLearnableMessage);
-  if (!first) return undefined;
-  const channel = getMessageChannel(first);
-  const [, number = 0] = first;
-  const listMessages = (type: number): Uint8Array[] =>
-    messages.filter(
-      (message) => getMessageType(message) === type && getMessageChannel(message) === channel
-    );
+/** True when `message` is the value of an RPN or NRPN whose selection did not arrive. */
+export function isUnselectedDataEntry(message: LearnedMessage): boolean {
+  return message.type === 'cc' && DATA_ENTRY_NUMBERS.includes(message.number ?? -1);
+}
+
+/** The first value of each controller, in order of arrival. */
+function collectFirstValues(controlChanges: readonly Uint8Array[]): Map<number, number> {
+  const values = new Map<number, number>();
+  for (const [, number = 0, value = 0] of controlChanges) {
+    if (!values.has(number)) values.set(number, value);
+  }
+  return values;
+}
+
+function learnResolution(
+  msb: number | undefined,
+  lsb: number | undefined
+): Partial<LearnedMessage> {
+  if (msb === undefined || lsb === undefined) return { isHighResolution: false, value: msb };
+  return { isHighResolution: true, value: (msb << 7) | lsb };
+}
+
+function learnController(number: number, values: Map<number, number>): LearnedMessage {
+  const msbNumber = number % LSB_CONTROLLER_OFFSET;
+  const resolution = learnResolution(
+    values.get(msbNumber),
+    values.get(msbNumber + LSB_CONTROLLER_OFFSET)
+  );
+  const isPair = number < 2 * LSB_CONTROLLER_OFFSET && resolution.isHighResolution;
+  if (isPair) return { type: 'cc', number: msbNumber, ...resolution };
+  return { type: 'cc', number, isHighResolution: false, value: values.get(number) };
+}
+
+function learnControlChange(
+  values: Map<number, number>,
+  { type, msb, lsb }: ParameterSelection
+): LearnedMessage | undefined {
+  const [firstNumber = 0] = values.keys();
+  if (!SELECTORS[firstNumber] && !DATA_ENTRY_NUMBERS.includes(firstNumber)) {
+    return learnController(firstNumber, values);
+  }
+  const dataNumber = DATA_ENTRY_NUMBERS.find((number) => values.has(number));
+  if (dataNumber === undefined) {
+    // One selector alone is a knob that is assigned to that controller. A pair precedes a value.
+    return values.size === 1 ? learnController(firstNumber, values) : undefined;
+  }
+  const isNull = msb === MAX_7_BIT && lsb === MAX_7_BIT;
+  if (!type || msb === undefined || lsb === undefined || isNull) {
+    return learnController(dataNumber, values);
+  }
+  const valueMsb = values.get(dataEntryMsb) ?? 0;
+  return { type, number: (msb << 7) | lsb, ...learnResolution(valueMsb, values.get(dataEntryLsb)) };
+}
+
+/** `messages` start with `first` and have its channel. */
+function learnBurst(
+  first: Uint8Array,
+  messages: readonly Uint8Array[],
+  selection: ParameterSelection
+): LearnedMessage | undefined {
+  const [, data1 = 0, data2 = 0] = first;
   switch (getMessageType(first)) {
     case NOTE_ON:
-      return { type: 'note', channel, number };
+      return { type: 'note', number: data1, value: data2 };
     case POLY_PRESSURE:
-      return { type: 'aftertouch', channel, number, isPolyphonic: true };
+      return { type: 'aftertouch', number: data1, isPolyphonic: true, value: data2 };
     case CHANNEL_PRESSURE:
-      return { type: 'aftertouch', channel, isPolyphonic: false };
+      return { type: 'aftertouch', isPolyphonic: false, value: data1 };
     case PITCH_BEND:
-      return { type: 'pitchBend', channel };
+      return { type: 'pitchBend', value: decodePitchBend(first) };
     default: {
-      const [program] = listMessages(PROGRAM_CHANGE);
-      const selectsProgram = first === program || BANK_SELECT_NUMBERS.includes(number);
-      return program && selectsProgram
-        ? { type: 'programChange', channel, fixedValue: program[1] }
-        : learnControlChange(channel, listMessages(CONTROL_CHANGE));
+      const values = collectFirstValues(messages.filter(isControlChange));
+      const program = messages.find((message) => getMessageType(message) === PROGRAM_CHANGE);
+      if (!program || (first !== program && !BANK_SELECT_NUMBERS.includes(data1))) {
+        return learnControlChange(values, selection);
+      }
+      const bank = { bankMsb: values.get(bankMsb), bankLsb: values.get(bankLsb) };
+      return { type: 'programChange', ...bank, value: program[1] };
     }
   }
+}
+
+/**
+ * Returns a function that identifies the control that sent one burst of learnable messages. It
+ * keeps each channel's RPN or NRPN selection, because many devices send that only when it changes.
+ */
+export function createMidiLearner(): MidiLearner {
+  const selections = new Map<number, ParameterSelection>();
+
+  function followSelector(channel: number, number: number, value: number): void {
+    const selector = SELECTORS[number];
+    if (!selector) return;
+    const previous = selections.get(channel);
+    const kept = previous?.type === selector.type ? previous : { type: selector.type };
+    selections.set(channel, { ...kept, [selector.byte]: value });
+  }
+
+  return (burst) => {
+    const [first] = burst;
+    if (!first) return undefined;
+    const channel = getMessageChannel(first);
+    const messages = burst.filter((message) => getMessageChannel(message) === channel);
+    // The selection at the first value counts, because a null terminator may follow it.
+    let selection: ParameterSelection | undefined;
+    for (const [, number = 0, value = 0] of messages.filter(isControlChange)) {
+      if (DATA_ENTRY_NUMBERS.includes(number)) selection ??= selections.get(channel) ?? {};
+      followSelector(channel, number, value);
+    }
+    const learned = learnBurst(first, messages, selection ?? {});
+    return learned && { ...learned, channel };
+  };
 }

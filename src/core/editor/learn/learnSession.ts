@@ -1,50 +1,51 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
-import type { OscArgument } from '@/core/document/eventSchema';
-import { MAX_OSC_ARGUMENTS } from '@/core/document/limits';
-import { decodeOscPacket } from '@/core/protocols/osc/oscPackets';
 import type { TrafficEntry } from '@/core/runtime/ports';
-import { isLearnableMessage, type LearnedAddress, learnMidiAddress } from './learnMidi';
+import type { LearnedMessage } from './LearnedMessage';
+import {
+  createMidiLearner,
+  isLearnableMessage,
+  isUnselectedDataEntry,
+  type MidiLearner,
+} from './learnMidi';
+import { learnOscMessage } from './learnOsc';
 
 /** How long after the first MIDI message the rest of a 14-bit pair or an NRPN may arrive. */
 export const LEARN_BURST_MS = 80;
 
-/** `destinationId` is the destination that sent the message. */
-export type LearnListener = (address: LearnedAddress, destinationId: string) => void;
+/**
+ * A device that selected its parameter before Learn began sends only `dataEntry`. It selects the
+ * parameter again after the user has moved another one.
+ */
+export interface ReselectionRequest {
+  dataEntry: LearnedMessage;
+  /** Absent until the user has moved the other parameter. */
+  otherParameter?: LearnedMessage;
+}
+
+export interface LearnListeners {
+  /** Called once. */
+  onLearn: (message: LearnedMessage) => void;
+  onReselectionRequest: (request: ReselectionRequest) => void;
+}
 
 export interface LearnSession {
   receiveTraffic: (entry: TrafficEntry) => void;
   cancelLearning: () => void;
 }
 
-/**
- * Floats carry the value. Without a float the last argument does. The others select the parameter,
- * as in `/strip/gain 3 0.5`, and become constants.
- */
-function learnOscAddress(packet: Uint8Array): LearnedAddress | undefined {
-  const [message] = decodeOscPacket(packet);
-  if (!message) return undefined;
-  const args = message.args.filter((argument) => argument.type !== 'other');
-  const hasFloat = args.some(({ type }) => type === 'f' || type === 'd');
-  const oscArguments = args.map(({ type, value }, index): OscArgument => {
-    const isValue = hasFloat ? type === 'f' || type === 'd' : index === args.length - 1;
-    return isValue ? { oscArgType: type } : { oscArgType: type, constant: value };
-  });
-  return {
-    type: 'osc',
-    oscAddress: message.address,
-    oscArguments: oscArguments.slice(0, MAX_OSC_ARGUMENTS),
-    ...(!hasFloat && { min: 0, max: 127 }),
-  };
+function isSameParameter(first: LearnedMessage, second: LearnedMessage): boolean {
+  return first.type === second.type && first.number === second.number;
 }
 
-/** Calls `onLearn` once, with the first control that controller `controllerId` receives. */
+/** Learns the first control that controller `controllerId` receives, from any destination. */
 export function createLearnSession(
   clock: Clock,
   controllerId: string,
-  onLearn: LearnListener
+  { onLearn, onReselectionRequest }: LearnListeners
 ): LearnSession {
-  let burst: Uint8Array[] = [];
-  let burstDestinationId: string | undefined;
+  const learners = new Map<string, MidiLearner>();
+  let burst: { destinationId: string; messages: Uint8Array[] } | undefined;
+  let request: ReselectionRequest | undefined;
   let cancelTimer: CancelTimer | undefined;
   let isFinished = false;
 
@@ -53,28 +54,46 @@ export function createLearnSession(
     cancelTimer?.();
   }
 
-  function finishLearning(address: LearnedAddress | undefined, destinationId: string): void {
-    burst = [];
-    if (!address) return;
+  function requestReselection(nextRequest: ReselectionRequest): void {
+    request = nextRequest;
+    onReselectionRequest(nextRequest);
+  }
+
+  function handleMessage(message: LearnedMessage): void {
+    if (request) {
+      if (message.type !== 'rpn' && message.type !== 'nrpn') return;
+      if (!request.otherParameter)
+        return requestReselection({ ...request, otherParameter: message });
+      if (isSameParameter(message, request.otherParameter)) return;
+    } else if (isUnselectedDataEntry(message)) {
+      return requestReselection({ dataEntry: message });
+    }
     cancelLearning();
-    onLearn(address, destinationId);
+    onLearn(message);
+  }
+
+  function finishBurst(): void {
+    if (!burst) return;
+    const { destinationId, messages } = burst;
+    burst = undefined;
+    const learnMidi = learners.get(destinationId) ?? createMidiLearner();
+    learners.set(destinationId, learnMidi);
+    const message = learnMidi(messages);
+    if (message) handleMessage({ ...message, destinationId });
   }
 
   return {
     cancelLearning,
     receiveTraffic(entry) {
+      const { destinationId, bytes } = entry;
       if (isFinished || entry.direction !== 'in' || entry.controllerId !== controllerId) return;
       if (entry.protocol === 'osc') {
-        finishLearning(learnOscAddress(entry.bytes), entry.destinationId);
-      } else if (isLearnableMessage(entry.bytes)) {
-        if (burst.length > 0 && entry.destinationId !== burstDestinationId) return;
-        burstDestinationId = entry.destinationId;
-        burst.push(entry.bytes);
-        if (burst.length > 1) return;
-        cancelTimer = clock.startTimer(
-          () => finishLearning(learnMidiAddress(burst), entry.destinationId),
-          LEARN_BURST_MS
-        );
+        const message = learnOscMessage(bytes);
+        if (message) handleMessage({ ...message, destinationId });
+      } else if (isLearnableMessage(bytes)) {
+        if (!burst) cancelTimer = clock.startTimer(finishBurst, LEARN_BURST_MS);
+        burst ??= { destinationId, messages: [] };
+        if (burst.destinationId === destinationId) burst.messages.push(bytes);
       }
     },
   };

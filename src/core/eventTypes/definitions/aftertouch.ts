@@ -28,6 +28,7 @@ export const aftertouchDefinition: EventTypeDefinition<AftertouchEvent> = {
   defaults: { number: 0 },
   listProblems: (event) => (event.isPolyphonic ? listNumberProblems(event.number, 'a note') : []),
   carriesValue: () => true,
+  canReceive: () => true,
   getValueLimit: () => MAX_7_BIT,
   encode(event, values, baseChannel) {
     const channel = event.channel ?? baseChannel;

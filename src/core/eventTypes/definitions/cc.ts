@@ -75,6 +75,7 @@ export const ccDefinition: EventTypeDefinition<CcEvent> = {
     ...(event.isHighResolution ? listHighResolutionProblems(event) : []),
   ],
   carriesValue: () => true,
+  canReceive: () => true,
   getValueLimit: ({ isHighResolution }) => (isHighResolution ? MAX_14_BIT : MAX_7_BIT),
   encode(event, values, baseChannel) {
     const channel = event.channel ?? baseChannel;

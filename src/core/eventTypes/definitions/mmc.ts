@@ -71,6 +71,7 @@ export const mmcDefinition: EventTypeDefinition<MmcEvent> = {
   defaults: { mmcCommand: 'play' },
   listProblems: () => [],
   carriesValue: () => false,
+  canReceive: () => false,
   getValueLimit: () => MAX_7_BIT,
   encode: ({ mmcCommand }) => [
     Uint8Array.of(...MMC_HEADER, MMC_COMMAND_BYTES[mmcCommand], SYSEX_END),

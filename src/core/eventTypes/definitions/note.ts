@@ -27,6 +27,7 @@ export const noteDefinition: EventTypeDefinition<NoteEvent> = {
   defaults: { number: 60 },
   listProblems: ({ number }) => listNumberProblems(number, 'a note'),
   carriesValue: () => true,
+  canReceive: () => true,
   getValueLimit: () => MAX_7_BIT,
   encode(event, values, baseChannel) {
     const channel = event.channel ?? baseChannel;

@@ -4,6 +4,8 @@ import { listProblemAt } from '@/core/common/fieldProblems';
 import { createTextSchema, numberSchema } from '@/core/common/fieldSchemas';
 import { MAX_OSC_ARGUMENTS } from '@/core/common/limits';
 import { clamp } from '@/core/common/math';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import { isOscPattern } from '@/core/protocols/osc/oscAddress';
 import { encodeOscMessage, type OscValue } from '@/core/protocols/osc/oscPackets';
 import { commonFieldsSchema } from '../commonFields';
 import type { EventTypeDefinition, EventValues } from '../EventTypeDefinition';
@@ -36,6 +38,22 @@ export function describeOscAddressProblem(address: string): string | undefined {
   return CONTROL_CHARACTER.test(address)
     ? 'Remove the tab, line break or control character.'
     : undefined;
+}
+
+/** For a valid `address` that OSC 1.0 does not define as a plain address. */
+export function describeOscAddressHint(address: string): string | undefined {
+  if (isOscPattern(address)) return 'With a wildcard it only sends.';
+  if (!/[ #]/.test(address)) return undefined;
+  return 'Sent as written. Some programs ignore an address with a space or #.';
+}
+
+/** 0..127 when the value is sent as an integer, and otherwise 0..1. */
+export function getDefaultOscRange(oscArguments: readonly OscArgument[]): {
+  min: number;
+  max: number;
+} {
+  const type = oscArguments.find(({ constant }) => constant === undefined)?.oscArgType;
+  return { min: 0, max: type === 'i' || type === 'h' ? MAX_7_BIT : 1 };
 }
 
 function describeConstantProblem({ oscArgType, constant }: OscArgument): string | false {
@@ -86,6 +104,7 @@ export const oscDefinition: EventTypeDefinition<OscEvent> = {
     ),
   ],
   carriesValue: ({ oscArguments }) => oscArguments.some(({ constant }) => constant === undefined),
+  canReceive: ({ oscAddress }) => !isOscPattern(oscAddress),
   getValueLimit: () => Infinity,
   encode: (event, values) => [
     encodeOscMessage({ address: event.oscAddress, args: listOscValues(event, values) }),

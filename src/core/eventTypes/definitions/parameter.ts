@@ -54,6 +54,7 @@ export const rpnDefinition: EventTypeDefinition<ParameterEvent> = {
   defaults: { number: 0, isHighResolution: true, min: 0, max: MAX_14_BIT },
   listProblems: () => [],
   carriesValue: () => true,
+  canReceive: () => true,
   getValueLimit: ({ isHighResolution }) => (isHighResolution ? MAX_14_BIT : MAX_7_BIT),
   encode: encodeParameter,
   getAddress: ({ type, channel, number }, baseChannel) =>

@@ -18,6 +18,7 @@ export const pitchBendDefinition: EventTypeDefinition<PitchBendEvent> = {
   defaults: { min: 0, max: MAX_14_BIT },
   listProblems: () => [],
   carriesValue: () => true,
+  canReceive: () => true,
   getValueLimit: () => MAX_14_BIT,
   encode: ({ channel }, values, baseChannel) => [
     encodePitchBend(channel ?? baseChannel, values[0]),

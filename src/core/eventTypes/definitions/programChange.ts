@@ -29,6 +29,7 @@ export const programChangeDefinition: EventTypeDefinition<ProgramChangeEvent> = 
   defaults: {},
   listProblems: () => [],
   carriesValue: () => true,
+  canReceive: () => true,
   getValueLimit: () => MAX_7_BIT,
   encode(event, values, baseChannel) {
     const channel = event.channel ?? baseChannel;

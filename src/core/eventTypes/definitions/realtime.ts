@@ -35,6 +35,7 @@ export const realtimeDefinition: EventTypeDefinition<RealtimeEvent> = {
   defaults: { realtimeCommand: 'start' },
   listProblems: () => [],
   carriesValue: () => false,
+  canReceive: () => false,
   getValueLimit: () => MAX_7_BIT,
   encode: ({ realtimeCommand }) => [Uint8Array.of(REALTIME_BYTES[realtimeCommand])],
   getAddress: ({ realtimeCommand }) => `realtime ${realtimeCommand}`,

@@ -44,6 +44,7 @@ export const sysexDefinition: EventTypeDefinition<SysexEvent> = {
   defaults: { sysexHex: 'F0 7D VV F7' },
   listProblems: ({ sysexHex }) => listProblemAt(['sysexHex'], describeSysexProblem(sysexHex)),
   carriesValue: ({ sysexHex }) => /v/i.test(sysexHex),
+  canReceive: () => true,
   getValueLimit: () => MAX_7_BIT,
   encode: (event, values) => [
     new Uint8Array(

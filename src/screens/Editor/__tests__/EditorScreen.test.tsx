@@ -88,7 +88,7 @@ test('the bytes follow the typed number, and Save commits it', async () => {
 test.each([
   ['Control Change', 'Min', '127', 'Max must be greater than min.'],
   ['Control Change', 'Channel', '17', 'Choose a channel from 1 to 16.'],
-  ['SysEx', 'Bytes in hex', 'F0 7D 1 F7', /pairs of hex digits/],
+  ['SysEx', 'Bytes in hex', 'F0 43 1 4 F7', /two digits/],
   ['SysEx', 'Bytes in hex', 'F0 7D 80 F7', /80 is too high/],
   ['OSC', 'Address', 'cutoff', /address/],
 ])(

@@ -4,7 +4,6 @@ import { EventListEditor } from '@/components/eventEditor/EventListEditor';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { listModuleProblems } from '@/core/document/moduleValidation';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import { getDefaultPositions } from '@/core/moduleKinds/moduleProperties';
 import { useEditorSession, useSessionState } from '../editorSession';
 import { KeyswitchEntries } from './KeyswitchEntries';
 import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from './useModuleForm';
@@ -23,12 +22,6 @@ const LOOK_KEYS: (keyof ControlModule)[] = [
   'h',
 ];
 
-/** Buttons, pads and keys are previewed pressed; everything else at its default. */
-function getPreviewPosition(module: ControlModule): number {
-  const isPressed = module.kind === 'button' || module.kind === 'pad' || module.kind === 'keyboard';
-  return isPressed ? 1 : (getDefaultPositions(module)[0] ?? 0);
-}
-
 function EventFields({ module }: ModuleFieldsProps): ReactElement {
   const { controllerId, getState } = useEditorSession();
   const baseChannel = useSessionState(({ layout }) => layout.baseChannel);
@@ -44,9 +37,7 @@ function EventFields({ module }: ModuleFieldsProps): ReactElement {
       events={module.events}
       triggers={getModuleDefinition(module.kind).triggers}
       range={module}
-      previewPosition={getPreviewPosition(module)}
-      isEndless={module.isEndless}
-      isKeyboard={module.kind === 'keyboard'}
+      module={module}
       initialEventId={getState().view.problemTarget?.eventId}
       getWarning={(event) =>
         triggerProblems.find(({ path }) => module.events[Number(path[1])]?.id === event.id)?.message

@@ -2,6 +2,7 @@ import { getLsbNumber } from '@/core/document/eventProperties';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
 import { createOscValue } from '@/core/eventTypes/definitions/osc';
+import { canReceive } from '@/core/eventTypes/eventProperties';
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
 import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
@@ -146,6 +147,7 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
 
   return {
     bind(owner, event, receive) {
+      if (!canReceive(event)) return;
       if (event.type === 'osc') {
         const binding = { owner, receive: createOscReceiver(event, receive) };
         addBinding(oscBindings, event.oscAddress ?? '', binding);

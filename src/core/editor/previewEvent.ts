@@ -1,0 +1,73 @@
+/** Plays one event through the event player that Play uses, into an output that records. */
+
+import type { Clock } from '@/core/common/clock';
+import { clamp } from '@/core/common/math';
+import { createEventPlayer, type EventPlayer } from '@/core/controllers/modular/eventPlayer';
+import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { bindEventToNote } from '@/core/eventTypes/bindEventToNote';
+import { isRelativeEvent } from '@/core/eventTypes/eventProperties';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import type { EventScope } from '@/core/eventTypes/eventValues';
+import {
+  getDefaultPositions,
+  isMomentary,
+  selectEventPositions,
+} from '@/core/moduleKinds/moduleProperties';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import { isToggle } from '@/core/moduleKinds/positions';
+import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
+
+const MIDDLE_C_NOTE = 60;
+
+/** A preview has no delay and no second value to throttle, so no timer needs to fire. */
+const STOPPED_CLOCK: Clock = {
+  getTimeMs: () => 0,
+  getTimestamp: () => '',
+  startTimer: () => () => undefined,
+};
+
+export interface EventOwner extends EventScope {
+  /** Absent for a keyswitch entry or a DAW button, whose events are sent by a press. */
+  module?: ControlModule;
+}
+
+/** True when `event` sends a value that the user moves, rather than one for a press or release. */
+export function followsValue(event: ControlEvent, module: ControlModule | undefined): boolean {
+  if (!module || isTouchTrigger(event.trigger)) return false;
+  return !isMomentary(module) && !isToggle(module);
+}
+
+function bindPreviewKey(event: ControlEvent, module: ControlModule | undefined): ControlEvent {
+  if (!module?.keyboard) return event;
+  const { firstNote, keyCount } = module.keyboard;
+  return bindEventToNote(event, clamp(MIDDLE_C_NOTE, firstNote, firstNote + keyCount - 1));
+}
+
+function playEvent(player: EventPlayer, event: ControlEvent, owner: EventOwner): void {
+  const { module } = owner;
+  const source = { ...owner, events: [event] };
+  if (!module || !followsValue(event, module)) {
+    const hold = player.press(source);
+    if (event.trigger === 'release') hold.release();
+  } else if (module.isEndless && isRelativeEvent(event)) {
+    player.sendTicks(source, 1);
+  } else {
+    player.sendValues(source, () =>
+      selectEventPositions(module, event, getDefaultPositions(module))
+    );
+  }
+}
+
+/**
+ * The messages that a valid `event` sends: for a press at full velocity, for a release, for one
+ * clockwise tick, or at the module's default value. A keyboard plays the key nearest to middle C.
+ */
+export function previewEvent(event: ControlEvent, owner: EventOwner): Uint8Array[] {
+  const messages: Uint8Array[] = [];
+  const output = createMessageOutput(STOPPED_CLOCK, (message) => messages.push(message));
+  output.setConnected(true);
+  const context = { clock: STOPPED_CLOCK, midi: output, osc: output, getOutput: () => output };
+  const immediateEvent = { ...bindPreviewKey(event, owner.module), sends: true, delayMs: 0 };
+  playEvent(createEventPlayer(context), immediateEvent, owner);
+  return messages;
+}
