@@ -28,6 +28,7 @@ export function useControllerRuntime(controllerId: string): ControllerLoadState 
   const document = useAppStore('library', ({ documents }) => documents.get(controllerId));
   const runtime = useAppStore('runtime', ({ runtimes }) => runtimes.get(controllerId));
   const startRuntime = useAppStore('runtime', (state) => state.startRuntime);
+  const retainRuntime = useAppStore('runtime', (state) => state.retainRuntime);
   const [failure, setFailure] = useState<{ controllerId: string; error: unknown }>();
   const hasFailed = failure?.controllerId === controllerId;
   const retry = useCallback(() => setFailure(undefined), []);
@@ -36,6 +37,8 @@ export function useControllerRuntime(controllerId: string): ControllerLoadState 
     if (!exists || hasFailed) return;
     startRuntime(controllerId).catch((error: unknown) => setFailure({ controllerId, error }));
   }, [controllerId, exists, hasFailed, startRuntime]);
+
+  useEffect(() => retainRuntime(controllerId), [controllerId, retainRuntime]);
 
   if (!exists) return { status: 'missing' };
   if (document && runtime) return { status: 'ready', document, runtime };

@@ -24,8 +24,9 @@ export type StackRoutes = {
   Notes: { controllerId: string };
   TemplateSettings: { controllerId: string };
   ControllerConnections: { controllerId: string };
-  ConnectionSetup: { controllerId: string };
-  Monitor: { controllerId?: string; destinationId?: string };
+  /** Without `destinationId`, it sets up the default MIDI destination. */
+  ConnectionSetup: { controllerId: string; destinationId?: string };
+  Monitor: { controllerId?: string };
   /** Plans, opened from a lock. It returns to the previous screen after a purchase. */
   Upgrade: { reason: UpgradeReason };
   /** Without `showsNextStep`, the reader came from a task and returns to it with Back. */

@@ -24,6 +24,8 @@ export interface RuntimeState {
    * view detaches, everything held is released, the values are stored, and it starts no more output.
    */
   attachView: (controllerId: string) => Unsubscribe;
+  /** Keeps a controller from idling while a screen has it loaded, such as the Editor for Learn. */
+  retainRuntime: (controllerId: string) => Unsubscribe;
   /** Gives a DAW or grid controller its MIDI port, taking it from any other that has it. */
   claimPorts: (controllerId: string) => void;
   /** Every message that any controller sends or receives. Listeners run on the touch path. */
@@ -39,6 +41,7 @@ export function createRuntimeStore(
   const traffic = createListeners<[TrafficEntry]>();
   const liveRecords = new Map<string, LiveStateRecord>();
   const viewCounts = new Map<string, number>();
+  const retainCounts = new Map<string, number>();
   // Controller ids, the one with the strongest claim on its port last.
   const claimOrder = new Set<string>();
 
@@ -46,6 +49,14 @@ export function createRuntimeStore(
     const { runtimes } = store.getState();
     const claimants = [...claimOrder].reverse().flatMap((id) => runtimes.get(id) ?? []);
     arbitratePorts(claimants, dependencies.hub.listPorts());
+  }
+
+  /** The controller that was opened last stays awake, so that the monitor has its input. */
+  function updateIdleRuntimes(): void {
+    const lastId = [...claimOrder].at(-1);
+    for (const [id, runtime] of store.getState().runtimes) {
+      runtime.setIdle(id !== lastId && !viewCounts.get(id) && !retainCounts.get(id));
+    }
   }
 
   function publishRuntimes(runtimes: ReadonlyMap<string, ControllerRuntime>): void {
@@ -96,14 +107,25 @@ export function createRuntimeStore(
         const runtime = get().runtimes.get(id);
         if (!runtime) return;
         if (viewCounts.get(id) === 0) runtime.setOnScreen(false);
+        updateIdleRuntimes();
         liveRecords.get(id)?.saveDevice(runtime.device);
       };
+    },
+
+    retainRuntime(id) {
+      function changeRetainCount(change: 1 | -1): void {
+        retainCounts.set(id, (retainCounts.get(id) ?? 0) + change);
+        updateIdleRuntimes();
+      }
+      changeRetainCount(1);
+      return () => changeRetainCount(-1);
     },
 
     claimPorts(id) {
       claimOrder.delete(id);
       claimOrder.add(id);
       resolvePortClaims();
+      updateIdleRuntimes();
     },
   }));
 

@@ -154,6 +154,21 @@ describe('feedback', () => {
     expect(getPositions(rig)).toEqual([keysPosition, 1]);
   });
 
+  test('a controller that was left shows the latest value when it is opened again', async () => {
+    const rig = await startRig();
+    rig.detachView();
+    await startRig();
+    app.services.midi.injectMessage(parseHex('B0 07 10 07 7F'), 'Monitor 2');
+    app.stores.runtime.getState().attachView(rig.id);
+    expect(getPositions(rig)[1]).toBe(1);
+  });
+
+  test('controllers that were left do not repeat a message in the traffic log', async () => {
+    for (let index = 0; index < 3; index++) (await startRig()).detachView();
+    app.services.midi.injectMessage(parseHex('B0 07 10'));
+    expect(app.stores.trafficLog.listMessagesAfter(0)).toHaveLength(1);
+  });
+
   test('a DAW controller does not read an added device as its host', async () => {
     const rig = await startRig([KEYS, MODULE], 'daw');
     app.services.midi.injectMessage(parseHex('E0 00 40'), 'Monitor 2');

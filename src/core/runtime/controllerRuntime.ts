@@ -9,6 +9,7 @@ import {
   SUSTAIN_PEDAL,
 } from '@/core/protocols/midi/messages';
 import type { DeviceContext, DeviceModel } from './DeviceModel';
+import { createFeedbackBacklog, type FeedbackBacklog } from './midi/feedbackBacklog';
 import type { PortClaimant } from './portArbitration';
 import type { PortStatus, TrafficEntry } from './ports';
 import { createEventResolver } from './routes/eventResolver';
@@ -40,6 +41,11 @@ export interface Runtime<TModel extends DeviceModel> extends PortClaimant {
   setDocument: (document: ControllerDocument) => void;
   /** Leaving releases everything held or latched, and lets a paced recall finish. */
   setOnScreen: (isOnScreen: boolean) => void;
+  /**
+   * While idle, MIDI feedback is coalesced and not reported as traffic, so that many opened
+   * controllers on one port cost little. A model that speaks a host's protocol is never idle.
+   */
+  setIdle: (isIdle: boolean) => void;
   releaseAll: () => void;
   /** Releases everything, then silences the channels that the controller uses on each destination. */
   panic: () => void;
@@ -61,10 +67,12 @@ export function createRuntime<TModel extends DeviceModel>(
   const controllerId = initialDocument.controller.id;
   const statusChanges = createListeners();
   const resolveEvents = createEventResolver();
+  const backlogs: FeedbackBacklog[] = [];
   const routes = createRouteTable(dependencies, createRouteListener);
   let document = initialDocument;
   let isPreempted = false;
   let isOnScreen = false;
+  let isIdle = false;
   let status = readStatus();
 
   const model = createModel(resolveEvents(document), {
@@ -89,10 +97,13 @@ export function createRuntime<TModel extends DeviceModel>(
     let destinationId = routeId;
     let isConnected = false;
     let isHeard = false;
+    const backlog = createFeedbackBacklog(clock, (message) => model.receiveMidi(message, routeId));
+    backlogs.push(backlog);
     return {
       onSend: (bytes) =>
         onTraffic({ controllerId, destinationId, direction: 'out', protocol, bytes }),
       onReceive(bytes) {
+        if (isIdle && protocol === 'midi') return backlog.addMessage(bytes);
         onTraffic({ controllerId, destinationId, direction: 'in', protocol, bytes });
         if (!isHeard) return;
         if (protocol === 'midi') model.receiveMidi(bytes, routeId);
@@ -140,6 +151,11 @@ export function createRuntime<TModel extends DeviceModel>(
     publishStatus();
   }
 
+  function setIdle(nextIsIdle: boolean): void {
+    isIdle = nextIsIdle && model.hostRouteIds === undefined;
+    if (!isIdle) for (const backlog of backlogs) backlog.flush();
+  }
+
   function releaseAll(): void {
     model.releaseAll();
     for (const { output } of listRoutes()) output.releaseHolds();
@@ -169,6 +185,7 @@ export function createRuntime<TModel extends DeviceModel>(
       if (!model.setOnScreen) model.releaseAll();
       for (const { output } of listRoutes()) output.releaseHolds();
     },
+    setIdle,
     listExclusiveDestinations: () =>
       listMidiDestinations(document.controller).filter((destination) =>
         isHostRoute(getRouteId(document.controller, destination))
@@ -187,6 +204,7 @@ export function createRuntime<TModel extends DeviceModel>(
       }
     },
     dispose() {
+      setIdle(false);
       releaseAll();
       routes.openRoutes(document.controller, () => false);
       model.dispose();

@@ -7,6 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { ControllerLoader } from '@/components/ControllerLoader';
+import { getDestinationName, hasAddedDestinations } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { listUnconnectedPeers } from '@/core/runtime/network/rtpMidi/sessionList';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -31,7 +32,12 @@ const STEPS = [
   { id: 'done', label: 'Done', heading: undefined },
 ] as const;
 
-function SetupFlow({ controller }: { controller: Controller }): ReactElement {
+interface SetupFlowProps {
+  controller: Controller;
+  destinationId: string | undefined;
+}
+
+function SetupFlow({ controller, destinationId }: SetupFlowProps): ReactElement {
   const setNetworkEnabled = useAppStore('network', (state) => state.setEnabled);
   const peers = useAppStore('network', (state) => state.peers);
   const sessions = useAppStore('network', (state) => state.sessions);
@@ -40,7 +46,7 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
   const [transport, setTransport] = useState<Transport>('wired');
   const ports = usePorts().filter((port) => port.kind === transport);
   const unconnectedPeers = transport === 'network' ? listUnconnectedPeers(peers, sessions) : [];
-  const selection = usePortSelection(controller);
+  const selection = usePortSelection(controller, destinationId);
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isMiddleStep = step.id !== 'choose' && step.id !== 'done';
   const canContinue =
@@ -86,7 +92,11 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
       // Each step starts scrolled to the top.
       key={step.id}
       title="Guided setup"
-      subtitle={controller.name}
+      subtitle={
+        hasAddedDestinations(controller)
+          ? `${controller.name} · ${getDestinationName(selection.destination)}`
+          : controller.name
+      }
       hasBackButton
       maxContentWidth={isShort ? undefined : 620}
       actions={isShort && continueButton}
@@ -111,7 +121,7 @@ function SetupFlow({ controller }: { controller: Controller }): ReactElement {
         ))}
       {step.id === 'select' && <SelectPortStep ports={ports} selection={selection} />}
       {step.id === 'test' && <TestStep selection={selection} />}
-      {step.id === 'done' && <DoneStep controller={controller} />}
+      {step.id === 'done' && <DoneStep selection={selection} />}
     </ScreenFrame>
   );
 }
@@ -121,7 +131,9 @@ export function ConnectionSetupScreen({
 }: StackScreenProps<'ConnectionSetup'>): ReactElement {
   return (
     <ControllerLoader controllerId={route.params.controllerId}>
-      {({ document }) => <SetupFlow controller={document.controller} />}
+      {({ document }) => (
+        <SetupFlow controller={document.controller} destinationId={route.params.destinationId} />
+      )}
     </ControllerLoader>
   );
 }

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/notices/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
-import { getMidiDestination } from '@/core/document/destinations';
-import type { Controller } from '@/core/document/documentSchema';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { StackRoutes } from '@/navigation/routes';
+import type { PortSelection } from '@/screens/Connections/usePortSelection';
 import { palette } from '@/theme/tokens';
 
-export function DoneStep({ controller }: { controller: Controller }): ReactElement {
+export function DoneStep({ selection }: { selection: PortSelection }): ReactElement {
+  const { controller, destination } = selection;
   const navigation = useAppNavigation();
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
 
@@ -26,7 +26,7 @@ export function DoneStep({ controller }: { controller: Controller }): ReactEleme
         !isShort && <IconTile icon="check-bold" hue={palette.statusConnected} size={88} />
       }
       title="Ready to play"
-      message={`${controller.name} sends to ${getMidiDestination(controller).midiOutPortName ?? 'its port'}. If the connection drops, it reconnects by itself.`}
+      message={`${controller.name} sends to ${destination.midiOutPortName ?? 'its port'}. If the connection drops, it reconnects by itself.`}
       action={{
         label: 'Open controller',
         onPress: openController,

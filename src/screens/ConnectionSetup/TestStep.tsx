@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListRow } from '@/components/common/ListRow';
@@ -6,9 +6,10 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { StatusDot } from '@/components/common/StatusDot';
 import type { TrafficFilter } from '@/core/monitor/trafficFilter';
-import { useConnectionSummary } from '@/hooks/usePorts';
+import { getTargetName } from '@/core/runtime/connectionSummary';
 import { useTrafficMonitor } from '@/hooks/useTrafficMonitor';
 import { spacing } from '@/theme/tokens';
+import { useDeviceSummaries } from '@/screens/Connections/Devices/useDeviceSummaries';
 import { PortNotices } from '@/screens/Connections/PortNotices';
 import { TestNoteRow } from '@/screens/Connections/TestNoteRow';
 import type { PortSelection } from '@/screens/Connections/usePortSelection';
@@ -24,8 +25,13 @@ const LISTENING_TEXTS = {
   grid: 'Add this port as a Launchpad X in your DAW, then launch a clip there.',
 };
 
-function IncomingTest({ selection: { controller } }: { selection: PortSelection }): ReactElement {
-  const traffic = useTrafficMonitor(controller.id, INCOMING_FILTER, { skipsHistory: true });
+function IncomingTest({ selection }: { selection: PortSelection }): ReactElement {
+  const { controller, destination } = selection;
+  const filter = useMemo(
+    () => ({ ...INCOMING_FILTER, destinationId: destination.id }),
+    [destination.id]
+  );
+  const traffic = useTrafficMonitor(controller.id, filter, { skipsHistory: true });
   const [latestMessage] = traffic.messages;
   const instruction = LISTENING_TEXTS[controller.type];
   return (
@@ -47,14 +53,16 @@ function IncomingTest({ selection: { controller } }: { selection: PortSelection 
 }
 
 export function TestStep({ selection }: { selection: PortSelection }): ReactElement {
-  const { status, text } = useConnectionSummary(selection.controller);
+  const { controller, destination } = selection;
+  const summary = useDeviceSummaries(controller).find((other) => other.destination === destination);
+  const status = summary?.status ?? 'closed';
   return (
     <>
       <PortNotices selection={selection} />
       <StepColumns>
         <OutlinedCard style={styles.status}>
           <ListRow
-            title={text}
+            title={getTargetName(destination) ?? 'No port'}
             subtitle={status === 'connected' ? 'Connected' : 'Not connected'}
             leading={<StatusDot status={status} />}
           />

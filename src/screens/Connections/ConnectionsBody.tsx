@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { hasAddedDestinations } from '@/core/document/destinations';
@@ -20,13 +20,19 @@ function RuntimeStarter({ controllerId }: { controllerId: string }): ReactElemen
   );
 }
 
+interface ConnectionsBodyProps {
+  controller: Controller | undefined;
+  /** The id of the selected device, where there is a device list. */
+  selectedId: string | undefined;
+  onSelect: (destinationId: string) => void;
+}
+
 /** Without a controller, network sessions and Bluetooth devices can still be connected. */
 export function ConnectionsBody({
   controller,
-}: {
-  controller: Controller | undefined;
-}): ReactElement {
-  const [selectedId, setSelectedId] = useState<string>();
+  selectedId,
+  onSelect,
+}: ConnectionsBodyProps): ReactElement {
   return (
     <>
       {controller && <RuntimeStarter controllerId={controller.id} />}
@@ -35,10 +41,10 @@ export function ConnectionsBody({
           key={controller.id}
           controller={controller}
           selectedId={selectedId}
-          onSelect={setSelectedId}
+          onSelect={onSelect}
         />
       ) : (
-        <PortsView controller={controller} onAddDevice={setSelectedId} />
+        <PortsView controller={controller} onAddDevice={onSelect} />
       )}
     </>
   );

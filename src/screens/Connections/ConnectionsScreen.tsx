@@ -12,6 +12,7 @@ import { SetupButton } from './SetupButton';
 
 /** The Connections tab. It starts on the controller that was opened last. */
 export function ConnectionsScreen(): ReactElement {
+  const [destinationId, setDestinationId] = useState<string>();
   const navigation = useAppNavigation();
   const isNarrow = useLayoutSize().sizeClass === 'compactPortrait';
   const [chosenId, setChosenId] = useState('');
@@ -29,7 +30,7 @@ export function ConnectionsScreen(): ReactElement {
         controller && (
           <>
             {!isNarrow && picker}
-            <SetupButton controllerId={controller.id} />
+            <SetupButton controllerId={controller.id} destinationId={destinationId} />
           </>
         )
       }
@@ -47,7 +48,11 @@ export function ConnectionsScreen(): ReactElement {
           }}
         />
       )}
-      <ConnectionsBody controller={controller} />
+      <ConnectionsBody
+        controller={controller}
+        selectedId={destinationId}
+        onSelect={setDestinationId}
+      />
     </ScreenFrame>
   );
 }

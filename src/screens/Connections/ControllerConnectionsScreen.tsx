@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ControllerLoader } from '@/components/ControllerLoader';
@@ -9,6 +9,7 @@ import { SetupButton } from './SetupButton';
 export function ControllerConnectionsScreen({
   route,
 }: StackScreenProps<'ControllerConnections'>): ReactElement {
+  const [destinationId, setDestinationId] = useState<string>();
   return (
     <ControllerLoader controllerId={route.params.controllerId}>
       {({ document: { controller } }) => (
@@ -16,9 +17,13 @@ export function ControllerConnectionsScreen({
           title="Connections"
           subtitle={controller.name}
           hasBackButton
-          actions={<SetupButton controllerId={controller.id} />}
+          actions={<SetupButton controllerId={controller.id} destinationId={destinationId} />}
         >
-          <ConnectionsBody controller={controller} />
+          <ConnectionsBody
+            controller={controller}
+            selectedId={destinationId}
+            onSelect={setDestinationId}
+          />
         </ScreenFrame>
       )}
     </ControllerLoader>

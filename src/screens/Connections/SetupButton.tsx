@@ -4,15 +4,16 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import type { StackRoutes } from '@/navigation/routes';
 
-export function SetupButton({ controllerId }: { controllerId: string }): ReactElement {
+export function SetupButton(params: StackRoutes['ConnectionSetup']): ReactElement {
   const navigation = useAppNavigation();
   const SizedButton = useLayoutSize().sizeClass === 'compactPortrait' ? IconButton : ActionButton;
   return (
     <SizedButton
       icon="auto-fix"
       label="Guided setup"
-      onPress={() => navigation.navigate('ConnectionSetup', { controllerId })}
+      onPress={() => navigation.navigate('ConnectionSetup', params)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
@@ -16,8 +16,6 @@ import { useMessageRowLayout } from '@/screens/Monitor/useMessageRowLayout';
 
 interface TrafficCardProps extends Pick<ViewProps, 'style'> {
   controllerId: string | undefined;
-  /** Absent: every device. */
-  destinationId?: string;
   rowCount: number;
 }
 
@@ -25,14 +23,8 @@ interface RecentTrafficProps extends TrafficCardProps {
   isPaused: boolean;
 }
 
-function RecentTraffic({
-  controllerId,
-  destinationId,
-  rowCount,
-  isPaused,
-}: RecentTrafficProps): ReactElement {
-  const filter = useMemo(() => ({ ...DEFAULT_TRAFFIC_FILTER, destinationId }), [destinationId]);
-  const traffic = useTrafficMonitor(controllerId, filter, { isPaused });
+function RecentTraffic({ controllerId, rowCount, isPaused }: RecentTrafficProps): ReactElement {
+  const traffic = useTrafficMonitor(controllerId, DEFAULT_TRAFFIC_FILTER, { isPaused });
   const rowHeight = useMessageRowLayout().height;
   return (
     <>
@@ -59,12 +51,7 @@ function RecentTraffic({
   );
 }
 
-export function TrafficCard({
-  controllerId,
-  destinationId,
-  rowCount,
-  style,
-}: TrafficCardProps): ReactElement {
+export function TrafficCard({ controllerId, rowCount, style }: TrafficCardProps): ReactElement {
   const navigation = useAppNavigation();
   const [isPaused, setIsPaused] = useState(false);
   const pauseButton = (
@@ -78,17 +65,12 @@ export function TrafficCard({
   );
   return (
     <OutlinedCard title="Activity" icon="pulse" accessory={pauseButton} style={style}>
-      <RecentTraffic
-        controllerId={controllerId}
-        destinationId={destinationId}
-        rowCount={rowCount}
-        isPaused={isPaused}
-      />
+      <RecentTraffic controllerId={controllerId} rowCount={rowCount} isPaused={isPaused} />
       <ActionButton
         label="Open monitor"
         icon="text-box-search-outline"
         variant="tonal"
-        onPress={() => navigation.navigate('Monitor', { controllerId, destinationId })}
+        onPress={() => navigation.navigate('Monitor', { controllerId })}
       />
     </OutlinedCard>
   );

@@ -6,11 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import {
-  DEFAULT_TRAFFIC_FILTER,
-  isDefaultFilter,
-  type TrafficFilter,
-} from '@/core/monitor/trafficFilter';
+import { DEFAULT_TRAFFIC_FILTER, isDefaultFilter } from '@/core/monitor/trafficFilter';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useColumnScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -23,14 +19,14 @@ import { MonitorFilters } from './MonitorFilters';
 const MIN_SIDE_PANEL_WINDOW_WIDTH = 1000;
 
 export function MonitorScreen({ route }: StackScreenProps<'Monitor'>): ReactElement {
-  const { controllerId, destinationId } = route.params;
+  const { controllerId } = route.params;
   const { trafficLog } = useAppContext().stores;
   const controller = useAppStore(
     'library',
     ({ entries }) => findEntry(entries, controllerId ?? '')?.controller
   );
   const hasSidePanel = useLayoutSize().width >= MIN_SIDE_PANEL_WINDOW_WIDTH * useColumnScale();
-  const [filter, setFilter] = useState<TrafficFilter>({ ...DEFAULT_TRAFFIC_FILTER, destinationId });
+  const [filter, setFilter] = useState(DEFAULT_TRAFFIC_FILTER);
   const [isPaused, setIsPaused] = useState(false);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const [clearCount, setClearCount] = useState(0);

@@ -14,8 +14,10 @@ import { spacing } from '@/theme/tokens';
 
 function describeUnavailable(destinations: readonly Destination[]): string {
   if (destinations.length === 0) return 'Nothing is sent until you choose a port.';
-  const names = destinations.map(getDestinationName).join(', ');
-  return `${names} ${destinations.length > 1 ? 'are' : 'is'} not connected.`;
+  const names = destinations.map(getDestinationName);
+  const lastName = names.pop();
+  if (names.length === 0) return `${lastName} is not connected.`;
+  return `${names.join(', ')} and ${lastName} are not connected.`;
 }
 
 /** Explains why nothing is heard. A port lost during play gets no banner, so the controls stay put. */

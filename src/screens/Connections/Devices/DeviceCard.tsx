@@ -35,7 +35,7 @@ function describeRemoval({ controller, destination }: DeviceCardProps, userCount
     ({ id, protocol }) => id !== destination.id && protocol === destination.protocol
   );
   const outcome = fallback ? `to ${getDestinationName(fallback)} instead` : 'no OSC';
-  return `Its ${formatCount(userCount, 'control')} will send ${outcome}.`;
+  return `${formatCount(userCount, 'control')} will send ${outcome}.`;
 }
 
 function validateName(
@@ -62,9 +62,7 @@ export function DeviceCard(props: DeviceCardProps): ReactElement {
   const name = getDestinationName(destination);
   const { icon, hue } = PROTOCOL_APPEARANCES[destination.protocol];
   const usage =
-    userCount > 0
-      ? `Used by ${formatCount(userCount, 'control')}`
-      : 'Choose it under “To” in an event';
+    userCount > 0 ? `Used by ${formatCount(userCount, 'control')}` : 'No control uses it yet';
 
   function removeDevice(): void {
     setIsRemoving(false);

@@ -117,13 +117,7 @@ export function DevicesView({ controller, selectedId, onSelect }: DevicesViewPro
     </OutlinedCard>
   );
 
-  const activity = (
-    <TrafficCard
-      controllerId={controller.id}
-      destinationId={openKind ? undefined : selected?.id}
-      rowCount={ACTIVITY_ROW_COUNT}
-    />
-  );
+  const activity = <TrafficCard controllerId={controller.id} rowCount={ACTIVITY_ROW_COUNT} />;
   const columnStyle = [styles.stack, !isInline && styles.column];
 
   return (

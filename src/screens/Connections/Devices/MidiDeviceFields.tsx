@@ -6,6 +6,7 @@ import { isHostDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { useAppStore } from '@/hooks/useAppContext';
+import { usePorts } from '@/hooks/usePorts';
 import { TestNoteRow } from '../TestNoteRow';
 import { usePortSelection } from '../usePortSelection';
 import { PortSelect } from './PortSelect';
@@ -27,8 +28,9 @@ export function MidiDeviceFields({
   const configurePorts = useAppStore('library', (state) => state.configurePorts);
   const selection = usePortSelection(controller, destinationId);
   const { destination, portIds } = selection;
+  const hasOutput = usePorts().some(({ id }) => id === portIds.midiOut);
   // To a DAW or clip host, a note is a button press.
-  const canPlayNote = portIds.midiOut !== undefined && !isHostDestination(controller, destination);
+  const canPlayNote = hasOutput && !isHostDestination(controller, destination);
   return (
     <>
       <SectionHeader title="Ports" />

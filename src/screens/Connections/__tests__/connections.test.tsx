@@ -226,6 +226,17 @@ describe('devices', () => {
     ]);
   });
 
+  test('guided setup sets the port of the selected device', async () => {
+    const { pressControl, listDestinations } = await renderWithAddedDevice();
+    for (const label of ['Guided setup', 'USB cable', 'Continue', 'Loopback']) {
+      await pressControl(label);
+    }
+    expect(listDestinations()).toMatchObject([
+      { midiOutPortName: 'Monitor' },
+      { midiOutPortName: 'Loopback' },
+    ]);
+  });
+
   test('removing the added device brings the port list back', async () => {
     const { pressControl } = await renderWithAddedDevice();
     await pressControl('Remove Device 2');
