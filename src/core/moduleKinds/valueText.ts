@@ -13,7 +13,7 @@ import {
 
 type DisplayRange = NonNullable<ControlModule['displayRange']>;
 
-/** The unit that takes over from 1,000 upwards. */
+/** The unit that is shown for values from 1,000 upwards. */
 const THOUSANDFOLD_UNITS: Partial<Record<string, string>> = { Hz: 'kHz', ms: 's' };
 export const NO_VALUE_TEXT = '–';
 

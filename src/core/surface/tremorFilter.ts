@@ -1,6 +1,6 @@
 import type { Point } from './geometry';
 
-/** In view points. A resting finger wanders by about 0.6 to either side. */
+/** In view points. A resting finger moves by about 0.6 in either direction. */
 const MIN_REVERSAL_DISTANCE = 1.5;
 
 /** Receives each point of one finger, and returns the point to act on. */

@@ -95,7 +95,7 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
 const styles = StyleSheet.create({
   picker: {
     flexGrow: 1,
-    // The page tabs can scroll, so they give way first.
+    // The page tabs can scroll, so they shrink first.
     flexShrink: 0.4,
     flexBasis: PRESET_PICKER_WIDTH,
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
 interface CurrentPage {
   page: ControllerPage | undefined;
   selectPage: (pageId: string) => void;
-  /** Call before opening the Editor. It opens on this page, and this window follows it back. */
+  /** Call before opening the Editor. It opens on this page, and afterwards this window shows its last page. */
   shareWithEditor: () => void;
 }
 

@@ -120,7 +120,7 @@ export function createModularDevice(
     pageRequests.emit(page.id);
   }
 
-  /** Darkens the pads and keys that incoming notes lit, whose Note Off may never arrive. */
+  /** Clears the incoming notes of pads and keyboards, whose Note Off may never arrive. */
   function clearReceivedNotes(isAffected: (state: ModuleState) => boolean = () => true): void {
     for (const state of registry.listStates().filter(isAffected)) {
       const { kind } = state.module;

@@ -22,7 +22,7 @@ const MAX_BATCH_MS = 50;
 
 /** Sends the current values of many modules, no faster than hardware takes them. */
 export interface ValueSender {
-  /** Each module is sent with the value that it has when its turn comes. */
+  /** Each module is sent with the value that it has when it is dequeued. */
   sendStates: (states: readonly ModuleState[], isSkipped?: EventFilter) => void;
   /** Sends the rest now, with its delayed events. Timers do not run in the background. */
   flush: () => void;

@@ -94,7 +94,7 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
   ): void {
     if (!bindings) return;
     for (const { owner, receive } of bindings) {
-      // A latched note outlasts another module's Note Off, which the output holds back.
+      // The output does not send another module's Note Off while `latchHold` has that note.
       const isSkipped = currentSender && (owner === currentSender || owner?.latchHold);
       if (!isSkipped) receive(payload);
     }

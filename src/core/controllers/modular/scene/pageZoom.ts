@@ -12,7 +12,7 @@ import { getModuleFrame } from './moduleFrame';
 const MAX_ZOOM_SCALE = 1.5;
 /** A 12-point label is 8 points at this scale. */
 const MIN_READABLE_SCALE = 2 / 3;
-/** A smaller gain in size is not worth losing sight of the whole page. */
+/** Zoom hides part of the page, so it is offered only when it enlarges by at least this factor. */
 const MIN_ZOOM_GAIN = 1.15;
 
 export function getPageSize({ width, height }: ControllerPage): Size {
