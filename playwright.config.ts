@@ -10,6 +10,7 @@ const chromiumPath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 export default defineConfig({
+  tsconfig: './e2e/tsconfig.json',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: 2,
