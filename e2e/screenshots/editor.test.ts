@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { MAX_MODULES_PER_PAGE } from '@/core/document/limits';
-import { expect, openApp } from '../support/app';
+import { expect, injectMessage, openApp } from '../support/app';
 import { chooseEventType, createBlankController, getButton, getField } from '../support/editor';
 import { defineScreenshots, type ViewportName } from '../support/screenshots';
 import { createTouchscreen, getPoint } from '../support/touch';
@@ -123,6 +123,9 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
   if (await enlargeButton.isVisible()) await enlargeButton.tap();
   await getButton(page, 'Learn').tap();
   await capture('editor-learn');
+  await injectMessage(page, [0xb0, 6, 64]);
+  await getButton(page, 'Use CC 6').scrollIntoViewIfNeeded();
+  await capture('editor-learn-reselect');
   await getButton(page, 'Cancel').tap();
   await getButton(page, 'Add event').tap();
   await capture('editor-event-types');
@@ -137,6 +140,10 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
   await getField(page, 'Address').fill('/synth/cut off');
   await getField(page, 'Address').evaluate((field) => field.scrollIntoView({ block: 'center' }));
   await capture('editor-event-osc');
+  await getField(page, 'Address').fill('/cue/*/stop');
+  await steps.chooseOption(/^Argument 1: /, 'Boolean');
+  await getField(page, 'Address').evaluate((field) => field.scrollIntoView({ block: 'center' }));
+  await capture('editor-event-osc-boolean');
 
   await getField(page, 'Address').fill('synth');
 

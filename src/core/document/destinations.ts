@@ -1,5 +1,6 @@
 import { createUniqueName } from './controllerNames';
 import { CONTROLLER_TYPES } from './controllerTypes';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import {
   type Destination,
   type DestinationProtocol,
@@ -63,7 +64,7 @@ export function findNoteDestination(controller: DestinationOwner): MidiDestinati
 }
 
 export function getEventProtocol(event: Pick<ControlEvent, 'type'>): DestinationProtocol {
-  return event.type === 'osc' ? 'osc' : 'midi';
+  return getEventDefinition(event.type).protocol;
 }
 
 /** An event whose `destinationId` was deleted, or is of the other protocol, uses the default. */

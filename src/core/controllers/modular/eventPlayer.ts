@@ -1,4 +1,4 @@
-import { carriesValue } from '@/core/document/eventProperties';
+import { carriesValue, isRelativeEvent } from '@/core/document/eventProperties';
 import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
@@ -54,10 +54,6 @@ export interface EventPlayer<TSource extends EventSource = EventSource> {
 }
 
 const ON_TRIGGERS: readonly EventTrigger[] = ['press', 'change'];
-
-export function isRelativeEvent(event: ControlEvent): boolean {
-  return event.relativeMode !== undefined;
-}
 
 function combineReleases(releases: (() => void)[]): Hold {
   return { release: () => releases.splice(0).forEach((release) => release()) };

@@ -1,6 +1,7 @@
 /** Decides what a recall sends, and so which of a preset's values it may show. */
 
-import { carriesValue } from '@/core/document/eventProperties';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
+import { carriesValue, isRelativeEvent } from '@/core/document/eventProperties';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { listModuleEvents } from '@/core/document/listEvents';
@@ -16,13 +17,13 @@ import {
 } from '@/core/moduleKinds/moduleState';
 import { isToggle } from '@/core/moduleKinds/positions';
 import { getEventAddress } from './eventAddress';
-import { isRelativeEvent } from './eventPlayer';
 import type { ModuleRegistry } from './moduleRegistry';
 
 /** Returns true for an event that one recall leaves out. */
 export type EventFilter = (event: ControlEvent) => boolean;
 
-const isTransport = ({ type }: ControlEvent): boolean => type === 'mmc' || type === 'realtime';
+const isTransport = ({ type }: ControlEvent): boolean =>
+  getEventDefinition(type).role === 'command';
 
 /** Whether a recall can send `event`. It runs no transport and leaves no note sounding. */
 export function isRecallableEvent(module: ControlModule, event: ControlEvent): boolean {

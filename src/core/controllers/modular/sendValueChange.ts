@@ -1,6 +1,6 @@
 /** What a change of value sends at once. `setModuleValue` chooses among these by origin. */
 
-import { carriesValue } from '@/core/document/eventProperties';
+import { carriesValue, isRelativeEvent } from '@/core/document/eventProperties';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import type { ControlModule } from '@/core/document/moduleSchema';
@@ -17,7 +17,6 @@ import {
 } from '@/core/moduleKinds/moduleState';
 import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
 import { encodeEventOff } from './encodeEvent';
-import { isRelativeEvent } from './eventPlayer';
 import { getEventValue } from './eventValues';
 import type { ValueDependencies } from './setModuleValue';
 

@@ -1,7 +1,7 @@
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import type { DawTemplateId } from '../dawStateSchema';
 import { hasSeveralDestinations } from '../destinations';
 import type { ControllerDocument, ThemeId } from '../documentSchema';
-import type { EventType } from '../eventSchema';
 import { listModuleEvents } from '../listEvents';
 import type { ControlModule } from '../moduleSchema';
 import type { Feature } from './features';
@@ -15,23 +15,12 @@ const BASIC_TEMPLATE_IDS: readonly DawTemplateId[] = [
   'ardour',
 ];
 
-const FEATURE_BY_EVENT_TYPE: Partial<Record<EventType, Feature>> = {
-  osc: 'osc',
-  rpn: 'advancedMidi',
-  nrpn: 'advancedMidi',
-  sysex: 'advancedMidi',
-};
-
 export function getTemplateFeature(templateId: DawTemplateId): Feature | undefined {
   return BASIC_TEMPLATE_IDS.includes(templateId) ? undefined : 'advancedTemplates';
 }
 
 export function getThemeFeature(themeId: ThemeId): Feature | undefined {
   return themeId === 'retro' ? 'retroTheme' : undefined;
-}
-
-export function getEventTypeFeature(type: EventType): Feature | undefined {
-  return FEATURE_BY_EVENT_TYPE[type];
 }
 
 function listDistinctFeatures(candidates: (Feature | undefined)[]): Feature[] {
@@ -45,7 +34,7 @@ export function listModuleFeatures(module: ControlModule): Feature[] {
     module.stepList?.length ? 'multiStep' : undefined,
     hasBackground ? 'backgrounds' : undefined,
     module.helpText ? 'notes' : undefined,
-    ...listModuleEvents(module).map((event) => getEventTypeFeature(event.type)),
+    ...listModuleEvents(module).map((event) => getEventDefinition(event.type).requiredFeature),
   ]);
 }
 
