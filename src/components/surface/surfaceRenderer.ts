@@ -1,5 +1,4 @@
 import { ClipOp, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
-import { PixelRatio } from 'react-native';
 
 import type { Clock } from '@/core/common/clock';
 import type { Unsubscribe } from '@/core/common/listeners';
@@ -61,15 +60,6 @@ export interface SurfaceRenderer<TVisual> {
 function getPlacementKey<TVisual>({ scene, viewport, size }: SurfaceContent<TVisual>): string {
   const { scale, offsetX, offsetY } = viewport;
   return [scene.width, scene.height, size.width, size.height, scale, offsetX, offsetY].join();
-}
-
-/** On the GPU a clip edge inside a pixel blends the patch with the base, which shows as a seam. */
-function snapToPixels(rect: Rect): Rect {
-  const x = PixelRatio.roundToNearestPixel(rect.x);
-  const y = PixelRatio.roundToNearestPixel(rect.y);
-  const width = PixelRatio.roundToNearestPixel(rect.x + rect.width) - x;
-  const height = PixelRatio.roundToNearestPixel(rect.y + rect.height) - y;
-  return { x, y, width, height };
 }
 
 export function createSurfaceRenderer<TVisual>(
@@ -175,7 +165,8 @@ export function createSurfaceRenderer<TVisual>(
     }
     for (const { rect, items } of patches) {
       canvas.save();
-      canvas.clipRect(snapToPixels(toViewRect(shown.viewport, rect)), ClipOp.Intersect, false);
+      // Without antialiasing, each pixel comes wholly from the patch or wholly from the base.
+      canvas.clipRect(toViewRect(shown.viewport, rect), ClipOp.Intersect, false);
       drawRecordings(canvas, shown, items);
       canvas.restore();
     }
