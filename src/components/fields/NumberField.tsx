@@ -22,7 +22,7 @@ export function NumberField({
   const [draft, setDraft] = useState({ value, text: formatNumberText(value), isCleared: false });
   if (!Object.is(draft.value, value)) {
     const isTypedValue = Object.is(parseNumberText(draft.text), value);
-    // react-hook-form answers `undefined` with the field's default value, which must not refill it.
+    // react-hook-form replaces `undefined` with the default value, which must not replace blank text.
     const keepsText = isTypedValue || draft.isCleared;
     setDraft({ value, text: keepsText ? draft.text : formatNumberText(value), isCleared: false });
   }

@@ -60,7 +60,7 @@ export function replacePage(layout: ControllerLayout, page: ControllerPage): Con
 }
 
 /**
- * The page on which the user sees the change from `previous` to `next`: a page that came back,
+ * The page on which the user sees the change from `previous` to `next`: a restored page,
  * otherwise a changed one, which is `shownPageId` if possible. Undefined when no page changed.
  */
 export function findChangedPageId(

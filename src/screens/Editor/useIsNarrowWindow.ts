@@ -2,7 +2,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 const NARROW_WINDOW_WIDTH = 360;
 
-/** True where each of the Editor's bars must give up a button, so that its text stays readable. */
+/** True where each of the Editor's bars omits one button, so that its text stays readable. */
 export function useIsNarrowWindow(): boolean {
   return useLayoutSize().width < NARROW_WINDOW_WIDTH;
 }

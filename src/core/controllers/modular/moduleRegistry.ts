@@ -1,3 +1,5 @@
+import { deepEqual } from 'fast-equals';
+
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -45,7 +47,7 @@ function replaceModule(state: ModuleState, module: ControlModule): void {
     previous.startsUnknown === module.startsUnknown &&
     getDefaultKey(previous) === getDefaultKey(module);
   const values = keepsValue ? getStoredValues(state) : undefined;
-  const keepsOctave = JSON.stringify(previous.keyboard) === JSON.stringify(module.keyboard);
+  const keepsOctave = deepEqual(previous.keyboard, module.keyboard);
   const octaveShift = keepsOctave ? state.octaveShift : 0;
   const { isEventQueued } = state;
   Object.assign(state, createModuleState(module), { octaveShift, isEventQueued });

@@ -97,7 +97,7 @@ export function createCanvasController(): CanvasController {
     if (outcome) outcomes.emit(outcome);
   }
 
-  /** A second finger abandons the drag. When it lifts, the remaining finger pans. */
+  /** A second finger cancels the drag. When it lifts, the remaining finger pans. */
   function restartGesture(phase: TouchPhase): void {
     const [first, second] = fingers.values();
     dragState = undefined;

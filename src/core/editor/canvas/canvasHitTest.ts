@@ -24,7 +24,7 @@ const CORNER_HANDLES: readonly ResizeHandle[] = [
   { x: -1, y: -1 },
 ];
 
-/** Edge handles appear only where they do not crowd the corners. `rect` is in view points. */
+/** Edge handles appear only where they are clear of the corner handles. `rect` is in view points. */
 export function listHandles(rect: Rect): ResizeHandle[] {
   const handles = [...CORNER_HANDLES];
   if (rect.width >= MIN_TOUCH_TARGET) handles.push({ x: 0, y: -1 }, { x: 0, y: 1 });
@@ -54,7 +54,7 @@ export function findHandle(
     .sort((first, second) => getHandleDistance(first) - getHandleDistance(second))[0];
 }
 
-/** The frontmost module under the view point `point`. Controls win over panels. */
+/** The frontmost module under the view point `point`. Controls take precedence over panels. */
 export function findModuleAt(
   page: ControllerPage,
   viewport: Viewport,

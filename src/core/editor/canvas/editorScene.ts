@@ -9,7 +9,7 @@ import { translateFrame } from '@/core/document/layoutFrames';
 import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 
-/** The dotted sheet behind the modules. */
+/** The dotted page background behind the modules. */
 interface PageVisual {
   kind: 'page';
 }

@@ -2,7 +2,7 @@ import type { Point, Size } from '@/core/surface/geometry';
 import { clamp } from '@/core/common/math';
 import { clampOffset, type GridFrame, MIN_MODULE_SIDE } from '@/core/document/layoutFrames';
 
-/** The canvas draws a dot every this many grid units, and snapping prefers them. */
+/** The canvas draws a dot every this many grid units, and snapping rounds to them. */
 export const DOT_SPACING = 2;
 /** In grid units. */
 const EDGE_SNAP_DISTANCE = 0.9;

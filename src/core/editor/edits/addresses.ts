@@ -117,7 +117,7 @@ export function createNumberRegistry(layout: ControllerLayout): NumberRegistry {
 
 /**
  * Gives each CC and Note event the next number that `layout` does not use. When a channel is full
- * it continues on the next one. Keyswitch entries keep their notes, which the instrument dictates.
+ * it continues on the next one. Keyswitch entries keep their notes, which the instrument defines.
  */
 export function assignUnusedAddresses(
   module: ControlModule,

@@ -125,7 +125,7 @@ function fitKeyboard(template: ControlModule, page: ControllerPage): ControlModu
 export interface AddPlacement {
   /** In grid units. Absent: a free position. */
   position?: Point;
-  /** Without `position`, the module prefers this panel, or the panel that this module is on. */
+  /** Without `position`, this panel, or the panel that contains this module, is searched first. */
   neighborId?: string;
 }
 
@@ -168,7 +168,7 @@ export function pasteModules(
       { x: x + w + MODULE_GAP, y },
       { x, y: y + h + MODULE_GAP },
     ];
-    // isFrameFree ignores panels, so a copied panel would otherwise land on its original.
+    // isFrameFree ignores panels, so a copied panel would otherwise get the position of its original.
     const isOnPage = modules.some(({ id }) => page.modules.some((module) => module.id === id));
     const usedIds = new Set(listModules(layout).map(({ id }) => id));
     const isMove = !modules.some(({ id }) => usedIds.has(id));

@@ -51,7 +51,7 @@ const SHORTAGE_MESSAGES = {
 
 /**
  * Repeats a module to its right with ascending labels and messages, and wraps at the page's edge.
- * When other controls are in the way, the whole row moves to a free area.
+ * When it would overlap other controls, the whole row moves to a free area.
  */
 export function addModuleRow(pageId: string, sourceId: string, options: RowOptions): LayoutEdit {
   return createPageEdit(pageId, (page, layout, { plan, createId }) => {

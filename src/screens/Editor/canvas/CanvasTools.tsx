@@ -69,7 +69,7 @@ function ZoomControl({ canvas }: { canvas: CanvasController }): ReactElement {
   );
 }
 
-/** `column` stands beside the canvas where height is scarce. */
+/** `column` is laid out beside the canvas, for a window of low height. */
 export function CanvasTools({
   variant,
 }: {

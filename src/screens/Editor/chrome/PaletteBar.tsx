@@ -93,7 +93,7 @@ export const PaletteBar = memo(function PaletteBar(props: PaletteBarProps) {
   const minTileWidth = MIN_TILE_WIDTH * useChromeScale();
   const kinds = moduleKindSchema.options;
   const contentWidth = kinds.length * (minTileWidth + TILE_GAP) - TILE_GAP + 2 * BAR_PADDING;
-  // While every tile fits, a diagonal drag must not be taken for a scroll.
+  // While every tile fits, a diagonal drag must not be recognized as a scroll.
   const isScrollable = barWidth > 0 && contentWidth > barWidth;
   const minWidth = isScrollable ? getScrollingTileWidth(barWidth, minTileWidth) : minTileWidth;
   return (

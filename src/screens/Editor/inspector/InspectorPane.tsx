@@ -15,7 +15,7 @@ import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 const HEIGHT_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.38, expanded: 0.72 };
 
 /**
- * Takes its space from the canvas and never covers it, so the selected module stays visible and
+ * Shrinks the canvas instead of covering it, so the selected module stays visible and
  * can be dragged. Without `sideWidth` it lies below the canvas.
  */
 export function InspectorPane({ sideWidth }: { sideWidth: number | undefined }): ReactElement {
