@@ -42,7 +42,7 @@ export function createRuntimeStore(
   const liveRecords = new Map<string, LiveStateRecord>();
   const viewCounts = new Map<string, number>();
   const retainCounts = new Map<string, number>();
-  // Controller ids, the one with the strongest claim on its port last.
+  // Controller ids, in ascending priority for port arbitration.
   const claimOrder = new Set<string>();
 
   function resolvePortClaims(): void {
@@ -51,7 +51,7 @@ export function createRuntimeStore(
     arbitratePorts(claimants, dependencies.hub.listPorts());
   }
 
-  /** The controller that was opened last stays awake, so that the monitor has its input. */
+  /** The controller that was opened last is never idle, so that the monitor has its input. */
   function updateIdleRuntimes(): void {
     const lastId = [...claimOrder].at(-1);
     for (const [id, runtime] of store.getState().runtimes) {

@@ -19,7 +19,7 @@ import type { DestinationStatus } from './routes/Route';
 /** `unconfirmed`: OSC is being sent, and the address has never replied. */
 export type ShownStatus = PortStatus | 'unconfirmed';
 
-/** A working port hides that an OSC host is silent, because many hosts never reply. */
+/** `connected` precedes `unconfirmed`, because many OSC hosts never reply. */
 const STATUSES_BY_PRIORITY: readonly ShownStatus[] = ['connecting', 'connected', 'unconfirmed'];
 
 const STATUS_TEXTS = {

@@ -96,7 +96,7 @@ export function createRuntime<TModel extends DeviceModel>(
   function createRouteListener(routeId: RouteId, protocol: DestinationProtocol): RouteListener {
     let destinationId = routeId;
     let isConnected = false;
-    let isHeard = false;
+    let isRoutedToModel = false;
     const backlog = createFeedbackBacklog(clock, (message) => model.receiveMidi(message, routeId));
     backlogs.push(backlog);
     return {
@@ -105,13 +105,13 @@ export function createRuntime<TModel extends DeviceModel>(
       onReceive(bytes) {
         if (isIdle && protocol === 'midi') return backlog.addMessage(bytes);
         onTraffic({ controllerId, destinationId, direction: 'in', protocol, bytes });
-        if (!isHeard) return;
+        if (!isRoutedToModel) return;
         if (protocol === 'midi') model.receiveMidi(bytes, routeId);
         else model.receiveOsc?.(bytes, routeId);
       },
       onDestinationChange(destination) {
         destinationId = destination.id;
-        isHeard = model.hostRouteIds === undefined || isHostRoute(routeId);
+        isRoutedToModel = model.hostRouteIds === undefined || isHostRoute(routeId);
       },
       // Both edges cancel what is scheduled: nothing done while disconnected is ever sent.
       onOutputChange: () => model.cancelScheduledOutput?.(routeId),
@@ -119,7 +119,7 @@ export function createRuntime<TModel extends DeviceModel>(
         const wasConnected = isConnected;
         isConnected = getRoute(routeId).getStatus().status === 'connected';
         publishStatus();
-        if (isConnected === wasConnected || protocol !== 'midi' || !isHeard) return;
+        if (isConnected === wasConnected || protocol !== 'midi' || !isRoutedToModel) return;
         if (isConnected) model.handleConnect?.(routeId);
         else model.handleDisconnect?.(routeId);
       },

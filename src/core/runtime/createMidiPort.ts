@@ -10,7 +10,7 @@ function combineStatuses(statuses: readonly PortStatus[]): PortStatus {
   return STATUSES_BY_SEVERITY.find((status) => statuses.includes(status)) ?? 'closed';
 }
 
-/** `isPortAllowed` hides ports from this instance. It is asked again on every `open`. */
+/** `isPortAllowed` hides ports from this instance. It is called again on every `open`. */
 export function createMidiPort(
   hub: PortProvider,
   clock: Clock,

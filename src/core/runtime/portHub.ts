@@ -9,7 +9,7 @@ interface SharedConnection<TConnection> {
 
 interface ConnectionPool<TConnection> {
   acquire: (portId: string) => Promise<{ connection: TConnection; release: () => void }>;
-  /** Forgets the connections of absent ports, so that a returning port is opened again. */
+  /** Removes the connections of absent ports, so that a returning port is opened again. */
   evictAbsent: (ports: readonly PortInfo[]) => void;
 }
 

@@ -20,7 +20,7 @@ export interface FeedbackBacklog {
 }
 
 /**
- * For a controller that nobody looks at. Keeps only the last value of each controller, bend and
+ * For an idle runtime. Keeps only the last value of each controller, bend and
  * pressure, and drops realtime messages. Any other message is delivered at once, after the backlog.
  */
 export function createFeedbackBacklog(

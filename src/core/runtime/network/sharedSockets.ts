@@ -52,14 +52,14 @@ export function createSharedSockets(network: UdpNetwork): SharedSockets {
     getUnclaimedCount: () => unclaimedCount,
     acquire(localPort, user) {
       const shared = socketsByPort.get(localPort) ?? openSharedSocket(localPort);
-      // Port 0 means any free port, which nobody else needs to share.
+      // Port 0 means any free port, so that socket is not shared.
       if (localPort !== 0) socketsByPort.set(localPort, shared);
       shared.users.add(user);
       return {
         opening: shared.opening,
         release() {
           shared.users.delete(user);
-          // Closing after the open has settled lets a user who comes meanwhile keep the socket.
+          // `users` is checked after `opening` settles, so that a later `acquire` keeps the socket.
           void shared.opening.then((socket) => {
             if (shared.users.size > 0) return;
             if (socketsByPort.get(localPort) === shared) socketsByPort.delete(localPort);

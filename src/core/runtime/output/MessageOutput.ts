@@ -5,7 +5,7 @@ export type { Hold };
 /** Any value that identifies one stream of values, such as an event object or a strip index. */
 export type ThrottleKey = object | string | number;
 
-/** Where a device model sends. While the port is disconnected, everything is discarded. */
+/** Where a controller model sends. While the port is disconnected, everything is discarded. */
 export interface MessageOutput {
   /** Sends at once, after any pending throttled values. Never dropped or reordered. */
   send: (messages: readonly Uint8Array[]) => void;

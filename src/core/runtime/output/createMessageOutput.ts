@@ -4,11 +4,11 @@ import type { Hold, MessageOutput } from './MessageOutput';
 import { createOutputThrottle } from './throttle';
 
 export interface ManagedOutput extends MessageOutput {
-  /** On a loss, remembers what was held. On a reconnect, releases exactly that. */
+  /** A disconnect keeps the release messages of all holds, and the next connect sends them. */
   setConnected: (isConnected: boolean) => void;
   /** Sends pending values and releases every hold. */
   releaseHolds: () => void;
-  /** Forgets and returns the releases that wait for a reconnect. */
+  /** Removes and returns the release messages that were kept at the disconnect. */
   takePendingReleases: () => Uint8Array[];
 }
 

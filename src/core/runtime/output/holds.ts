@@ -3,7 +3,7 @@ import { getMessageType, NOTE_OFF, NOTE_ON } from '@/core/protocols/midi/message
 
 export interface HoldTracker {
   addHold: (releaseMessages: readonly Uint8Array[]) => Hold;
-  /** Forgets every hold and returns the distinct release messages, the latest hold's first. */
+  /** Removes every hold and returns the distinct release messages, the latest hold's first. */
   takeReleaseMessages: () => Uint8Array[];
 }
 
@@ -23,7 +23,7 @@ export function createHoldTracker(send: (messages: readonly Uint8Array[]) => voi
     const messages = messagesByHold.get(hold) ?? [];
     messagesByHold.delete(hold);
     for (const message of messages) changeHoldCount(message, -1);
-    // A Note Off waits for the last finger on that note. Other messages may belong to a group,
+    // A Note Off is sent only by the last hold of that note. Other messages may belong to a group,
     // such as an NRPN, so they go out together or not at all.
     const isNeeded = (message: Uint8Array): boolean => !holdCounts.has(message.join());
     const sendsGroup = messages.some((message) => !isNoteMessage(message) && isNeeded(message));

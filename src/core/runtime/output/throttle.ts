@@ -13,13 +13,13 @@ interface ThrottleSlot {
 }
 
 export interface OutputThrottle extends Omit<MessageOutput, 'sendHeld'> {
-  /** Forgets every key and its pending value. */
+  /** Removes every key and its pending value. */
   reset: () => void;
 }
 
 /**
  * Throttles by timestamps, because a phone's timers fire only on display frames. The timer
- * serves the trailing value alone.
+ * sends only the trailing value.
  */
 export function createOutputThrottle(
   clock: Clock,

@@ -20,9 +20,9 @@ function encodeMessageTexts(texts: readonly string[] = []): Uint8Array[] {
   return texts.flatMap((text) => parseOscMessageText(text) ?? []).map(encodeOscMessage);
 }
 
-function getSubscriptionKey(destination: OscDestination | undefined): string {
+function getSubscription(destination: OscDestination | undefined): Partial<OscDestination> {
   const { connectMessages, repeatMessages, repeatIntervalSeconds } = destination ?? {};
-  return JSON.stringify([connectMessages, repeatMessages, repeatIntervalSeconds]);
+  return { connectMessages, repeatMessages, repeatIntervalSeconds };
 }
 
 export function createOscRoute(clock: Clock, port: OscPort, listener: RouteListener): OscRoute {
@@ -65,7 +65,7 @@ export function createOscRoute(clock: Clock, port: OscPort, listener: RouteListe
         output.releaseHolds();
         output.takePendingReleases();
       }
-      const hasNewSubscription = getSubscriptionKey(next) !== getSubscriptionKey(destination);
+      const hasNewSubscription = !deepEqual(getSubscription(next), getSubscription(destination));
       destination = next;
       if (next) listener.onDestinationChange(next);
       if (endpoint) port.open(endpoint);

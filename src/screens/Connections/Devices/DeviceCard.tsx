@@ -89,6 +89,7 @@ export function DeviceCard(props: DeviceCardProps): ReactElement {
             icon="delete-outline"
             label={`Remove ${name}`}
             variant="plain"
+            isDestructive
             onPress={() => setIsRemoving(true)}
           />
         )}
