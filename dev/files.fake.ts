@@ -1,5 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
+import { createMemorySource } from '@/core/document/file/scanJson';
 import type { FileService, IncomingFile } from '@/services/files/FileService';
 
 export interface FakeFile {
@@ -14,7 +15,9 @@ export interface FakeFiles extends FileService {
   savedFiles: (FakeFile & { text: string })[];
 }
 
-function createOutgoingFile(name: string, text: string): FakeFile & { text: string } {
+function joinChunks(name: string, chunks: readonly Uint8Array[]): FakeFile & { text: string } {
+  const decoder = new TextDecoder();
+  const text = chunks.map((chunk) => decoder.decode(chunk, { stream: true })).join('');
   return {
     name,
     text,
@@ -32,7 +35,7 @@ export function createFakeFiles(): FakeFiles {
     const { name, base64 } = nextFile;
     nextFile = undefined;
     const bytes = toByteArray(base64);
-    return { name, size: bytes.length, readBytes: () => Promise.resolve(bytes) };
+    return { ...createMemorySource(bytes), name, readBytes: () => Promise.resolve(bytes) };
   }
 
   const files: FakeFiles = {
@@ -47,11 +50,17 @@ export function createFakeFiles(): FakeFiles {
       if (!file) throw new Error(`no file exists at uri "${uri}"`);
       return file;
     },
-    shareFile: (name, text) =>
-      Promise.resolve(void files.sharedFiles.push(createOutgoingFile(name, text))),
-    saveFile(name, text) {
-      files.savedFiles.push(createOutgoingFile(name, text));
-      return Promise.resolve('saved');
+    createFile(name) {
+      const chunks: Uint8Array[] = [];
+      return {
+        appendBytes: (bytes) => void chunks.push(bytes),
+        share: () => Promise.resolve(void files.sharedFiles.push(joinChunks(name, chunks))),
+        save() {
+          files.savedFiles.push(joinChunks(name, chunks));
+          return Promise.resolve('saved');
+        },
+        discard: () => void chunks.splice(0),
+      };
     },
   };
   return files;

@@ -29,6 +29,7 @@ export function createFakeImages(
       storedImages.set(imageUri, image.base64);
       return Promise.resolve(imageUri);
     },
+    hasImage: (imageUri) => Promise.resolve(storedImages.has(imageUri)),
     readImage: (imageUri) => Promise.resolve(storedImages.get(imageUri)),
     writeImage: (imageUri, base64) => Promise.resolve(void storedImages.set(imageUri, base64)),
     deleteOtherImages(referencedUris) {

@@ -1,9 +1,7 @@
 import { convertSource, type ImportOptions } from '@/core/importers/importSource';
-import type { SlicedTask } from '@/core/common/slicedTask';
 import { readImportFile } from '@/core/importers/readImportFile';
+import { UNSLICED_TASK } from './unslicedTask';
 import { toBytes } from './importFixtures';
-
-const UNSLICED_TASK: SlicedTask = { reportProgress: () => Promise.resolve() };
 
 /** Reads and converts a file of another product. Ids count up, so equal files give equal results. */
 export async function convertFile(

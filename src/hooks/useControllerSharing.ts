@@ -1,10 +1,11 @@
 import { getErrorMessage } from '@/core/common/errors';
-import { createFileName } from '@/core/document/file/fileNames';
+import { TaskCancelledError } from '@/core/common/slicedTask';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import { exportControllers } from '@/stores/exportControllers';
+import { exportControllers, type ExportRequest } from '@/stores/exportControllers';
 import { findEntry } from '@/stores/libraryEntry';
 import { useAppContext } from './useAppContext';
 import { useFeatureGate } from './useFeature';
+import { useSlicedTask } from './useSlicedTask';
 import { useToast } from './useToast';
 
 /** Each function reports its own result to the user and never rejects. */
@@ -12,47 +13,53 @@ export interface ControllerSharing {
   shareController: (controllerId: string) => Promise<void>;
   saveToCloud: (controllerId: string) => void;
   backUpLibrary: () => Promise<void>;
+  /** In 0..100 while a file takes noticeable time to write. */
+  exportPercent: number | undefined;
+  cancelExport: () => void;
 }
 
 export function useControllerSharing(): ControllerSharing {
   const { services, stores } = useAppContext();
   const showToast = useToast();
   const requireFeature = useFeatureGate();
-  const getName = (id: string): string =>
-    findEntry(stores.library.getState().entries, id)?.controller.name ?? '';
+  const { percent, runTask, cancelTask } = useSlicedTask();
 
-  async function exportFile(
-    ids: string[],
-    title: string,
-    destination: 'share' | 'save'
-  ): Promise<void> {
-    const { files } = services;
+  function createRequest(controllerId: string): ExportRequest {
+    const entry = findEntry(stores.library.getState().entries, controllerId);
+    return { controllerId, title: entry?.controller.name ?? '' };
+  }
+
+  async function exportFile(request: ExportRequest, destination: 'share' | 'save'): Promise<void> {
     try {
-      const fileName = createFileName(title);
-      const { text, warnings } = await exportControllers(services, stores.library, ids);
-      if (destination === 'share') await files.shareFile(fileName, text);
-      else if ((await files.saveFile(fileName, text)) === 'cancelled') return;
+      const exported = await runTask((task) =>
+        exportControllers(services, stores.library, request, task)
+      );
+      if (!exported) return;
+      const { file, warnings } = exported;
+      if (destination === 'share') await file.share();
+      else if ((await file.save()) === 'cancelled') return;
       if (warnings.length > 0) showToast(warnings.join(' '), { tone: 'warning' });
-      else if (destination === 'save') showToast(`Saved “${title}”.`, { tone: 'success' });
+      else if (destination === 'save') showToast(`Saved “${request.title}”.`, { tone: 'success' });
     } catch (error) {
+      if (error instanceof TaskCancelledError) {
+        showToast('Cancelled. No file was saved.');
+        return;
+      }
       const prefix = error instanceof FileProblemError ? '' : 'The file could not be written: ';
       showToast(prefix + getErrorMessage(error), { tone: 'error' });
     }
   }
 
   return {
-    shareController: (id) => exportFile([id], getName(id), 'share'),
+    shareController: (id) => exportFile(createRequest(id), 'share'),
     saveToCloud(id) {
-      requireFeature('cloudSave', () => void exportFile([id], getName(id), 'save'));
+      requireFeature('cloudSave', () => void exportFile(createRequest(id), 'save'));
     },
     backUpLibrary() {
-      const { entries, damagedIds } = stores.library.getState();
-      const ids = [...entries.map(({ controller }) => controller.id), ...damagedIds];
-      return exportFile(
-        ids,
-        `Library backup ${services.clock.getTimestamp().slice(0, 10)}`,
-        'share'
-      );
+      const title = `Library backup ${services.clock.getTimestamp().slice(0, 10)}`;
+      return exportFile({ title }, 'share');
     },
+    exportPercent: percent,
+    cancelExport: cancelTask,
   };
 }

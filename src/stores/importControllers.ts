@@ -1,31 +1,30 @@
-import { revokeNetworkAccess } from '@/core/document/destinations';
+import { divideTask, type SlicedTask } from '@/core/common/slicedTask';
+import { runSteps } from '@/core/common/steps';
 import { createUniqueName } from '@/core/document/controllerNames';
-import { copyDocument } from '@/core/document/copyWithNewIds';
-import type { ControllerDocument } from '@/core/document/documentSchema';
-import { listImageUris, replaceImageUris } from '@/core/document/listImageUris';
+import { revokeNetworkAccess } from '@/core/document/destinations';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
+import { replaceImageUris } from '@/core/document/listImageUris';
 import { canAddController } from '@/core/document/plans/features';
 import type { AppServices } from '@/services/AppServices';
 import type { AppStores } from './appStores';
-import { findEntry } from './libraryEntry';
-import type { SaveResult } from './libraryStore';
 
-export interface ImportOutcome {
-  result: SaveResult;
-  addedIds: string[];
-}
+/** `stopped`: `error` is the failure or the cancellation. The controllers added before it stay. */
+export type ImportOutcome =
+  | { result: 'saved' | 'limitReached'; addedIds: string[] }
+  | { result: 'stopped'; addedIds: string[]; error: unknown };
 
-/** Stores the images that `file` uses, and returns the new names of those whose name was taken. */
+/** Stores the images in `imageUris`, and returns the new names of those whose name was taken. */
 async function storeImages(
   { images, createId }: AppServices,
-  file: ControllerFile
+  file: ControllerFile,
+  imageUris: ReadonlySet<string>,
+  createItemTask: () => SlicedTask
 ): Promise<Map<string, string>> {
-  const usedUris = new Set(file.controllers.flatMap(listImageUris));
   const renamedUris = new Map<string, string>();
-  for (const [imageUri, base64] of Object.entries(file.images)) {
-    if (!usedUris.has(imageUri)) continue;
+  for (const imageUri of imageUris) {
+    const base64 = await runSteps(file.readImage(imageUri), createItemTask());
     const storedBase64 = await images.readImage(imageUri);
-    if (storedBase64 === base64) continue;
+    if (base64 === undefined || storedBase64 === base64) continue;
     if (storedBase64 !== undefined) {
       renamedUris.set(imageUri, imageUri.replace(/[\w-]+(?=\.)/, createId()));
     }
@@ -35,37 +34,43 @@ async function storeImages(
 }
 
 /**
- * Adds every controller of `file`, or none when they exceed the plan's limit. A controller whose
- * id is taken is added as a copy. Rejects, with the library unchanged, when an image cannot be stored.
+ * Adds the controllers of `file` one at a time, or none when they exceed the plan's limit. Every
+ * image is stored before the first controller. A name that the library has already gets a number.
  */
 export async function importControllers(
   services: AppServices,
   { library, plan }: AppStores,
-  file: ControllerFile
+  file: ControllerFile,
+  task: SlicedTask
 ): Promise<ImportOutcome> {
-  const countBeforeLast = library.getState().entries.length + file.controllers.length - 1;
-  if (!canAddController(plan.getState().plan, countBeforeLast)) {
-    return { result: 'limitReached', addedIds: [] };
+  const listNames = (): string[] =>
+    library.getState().entries.map((entry) => entry.controller.name);
+  const initialNames = listNames();
+  const addedIds: string[] = [];
+  if (!canAddController(plan.getState().plan, initialNames.length + file.entries.length - 1)) {
+    return { result: 'limitReached', addedIds };
   }
-  const renamedUris = await storeImages(services, file);
-  const outcome: ImportOutcome = { result: 'saved', addedIds: [] };
+  const fileNames = file.entries.map((entry) => entry.controller.name);
+  const imageUris = new Set(file.entries.flatMap((entry) => entry.imageUris));
+  const createItemTask = divideTask(task, imageUris.size + file.entries.length);
 
-  for (const imported of file.controllers) {
-    const { entries, damagedIds, addDocument } = library.getState();
-    let document: ControllerDocument = {
-      ...replaceImageUris(imported, renamedUris),
-      controller: revokeNetworkAccess(imported.controller),
-    };
-    const { id, name } = document.controller;
-    if (damagedIds.includes(id) || findEntry(entries, id)) {
-      const copy = copyDocument(document, services.createId, services.clock.getTimestamp());
-      const existingNames = entries.map((entry) => entry.controller.name);
-      const controller = { ...copy.controller, name: createUniqueName(name, existingNames) };
-      document = { ...copy, controller };
+  try {
+    const renamedUris = await storeImages(services, file, imageUris, createItemTask);
+    for (const entry of file.entries) {
+      const imported = await runSteps(entry.readDocument(), createItemTask());
+      const controller = revokeNetworkAccess(imported.controller);
+      const name = initialNames.includes(controller.name)
+        ? createUniqueName(controller.name, [...listNames(), ...fileNames])
+        : controller.name;
+      const id = await library.getState().importDocument({
+        ...replaceImageUris(imported, renamedUris),
+        controller: { ...controller, name },
+      });
+      if (id === undefined) return { result: 'limitReached', addedIds };
+      addedIds.push(id);
     }
-    const result = await addDocument(document);
-    if (result !== 'limitReached') outcome.addedIds.push(document.controller.id);
-    if (result !== 'saved') outcome.result = result;
+  } catch (error) {
+    return { result: 'stopped', addedIds, error };
   }
-  return outcome;
+  return { result: 'saved', addedIds };
 }

@@ -5,9 +5,8 @@ import { zipSync, zlibSync } from 'fflate';
 
 import { findDocumentProblems } from '@/core/document/documentValidation';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import { parseControllerFile } from '@/core/document/file/parseControllerFile';
 import { createStreamParser } from '@/core/protocols/midi/streamParser';
-import { importControllers } from '@/stores/importControllers';
+import { importFile, openFile, parseControllerFile } from '../controllerFiles';
 import { convertFile } from '../convertFile';
 import { createDamageArbitrary } from '../damageArbitrary';
 import {
@@ -100,11 +99,11 @@ test('a controller file that opens with other numbers is stored, and sends valid
       const text = modularText.replace(numberPattern, (digits) =>
         String(replacements.get(numberIndex++) ?? digits)
       );
-      const opened = await readOrRefuse(() => parseControllerFile(Buffer.from(text)));
+      const opened = await readOrRefuse(() => openFile(text));
       if (!opened) return;
       openedFileCount++;
       const original = await startStores();
-      await importControllers(original.services, original.stores, opened);
+      await importFile(original, opened);
       const app = await restartApp(original);
       await playEveryControl(app, 'synth');
 

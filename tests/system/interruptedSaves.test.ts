@@ -5,7 +5,6 @@ import { createFaderPage } from '@dev/sampleDocuments';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createGridState } from '@/core/document/gridStateSchema';
 import { listImageUris } from '@/core/document/listImageUris';
-import { parseControllerFile } from '@/core/document/file/parseControllerFile';
 import { acceptEdit } from '@/core/editor/edits/edit';
 import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
@@ -13,14 +12,14 @@ import { setControllerNotes } from '@/core/controllers/modular/notes';
 import { clearPreset, storePreset } from '@/core/controllers/modular/presetEdits';
 import { addBankToController } from '@/stores/addBankToController';
 import { DRAFT_WRITE_DELAY_MS } from '@/stores/draftStorage';
-import { importControllers } from '@/stores/importControllers';
+import { importFile, openFile } from '../controllerFiles';
 import { convertFile } from '../convertFile';
 import { createExpressionMap } from '../importFixtures';
 import { flushPromises } from '../manualClock';
 import { restartApp, startStores, type TestApp } from '../testStores';
 import { createReleasedApp, startReleasedApp } from './releasedApp';
 
-const BACKUP = parseControllerFile(
+const BACKUP = openFile(
   readFileSync('src/core/document/file/__tests__/fixtures/version-1.faderloom.json')
 );
 const PRESET = { id: 'verse', slot: 1, name: 'Verse', values: {} };
@@ -192,11 +191,7 @@ const OPERATIONS: Record<string, SavingOperation> = {
       })),
   },
   'importing a controller with an image': {
-    run: ({ services, stores }) =>
-      importControllers(services, stores, {
-        ...BACKUP,
-        controllers: BACKUP.controllers.slice(0, 1),
-      }),
+    run: (app) => importFile(app, { ...BACKUP, entries: BACKUP.entries.slice(0, 1) }),
   },
   'changing settings': {
     run: ({ stores }) =>
@@ -260,7 +255,7 @@ test('interrupting the migration from version 1 at each write loses nothing', as
 test('interrupting the restore of a backup leaves each of its controllers whole or absent', async () => {
   const documentCounts = new Set<number>();
   const operation: SavingOperation = {
-    run: ({ services, stores }) => importControllers(services, stores, BACKUP),
+    run: (app) => importFile(app, BACKUP),
   };
   for await (const { oldData, newData, restoredData } of interruptAtEachWrite(operation)) {
     expect(restoredData.controllers).toEqual(expect.arrayContaining(oldData.controllers));
@@ -284,8 +279,8 @@ test('interrupting the import of a bank leaves it absent, in the draft, or saved
 
 test('an import whose image cannot be stored adds no controller', async () => {
   const app = await startStores();
-  expect(BACKUP.controllers.flatMap(listImageUris)).not.toEqual([]);
+  expect(BACKUP.entries.flatMap((entry) => entry.imageUris)).not.toEqual([]);
   jest.spyOn(app.services.images, 'writeImage').mockRejectedValue(new Error('disk is full'));
-  await expect(importControllers(app.services, app.stores, BACKUP)).rejects.toThrow('disk is full');
+  expect(await importFile(app, BACKUP)).toMatchObject({ error: new Error('disk is full') });
   expect(await (await restartApp(app)).loadAllDocuments()).toEqual([]);
 });

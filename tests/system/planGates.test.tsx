@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import type { DevOptions } from '@dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
 import { type Feature, FEATURES, hasFeature, planSchema } from '@/core/document/plans/features';
-import { exportControllers } from '@/stores/exportControllers';
+import { exportText } from '../controllerFiles';
 import { pressButtons, pressElement } from '../pressElement';
 import { renderApp } from '../renderApp';
 import { findControl, tapControl } from '../surfaceTouches';
@@ -171,7 +171,7 @@ const ADDING_PATHS: Record<string, (app: TestApp) => Promise<void>> = {
     await pressButtons('Duplicate');
   },
   async Import({ services, stores }) {
-    const { text } = await act(() => exportControllers(services, stores.library, ['generated-1']));
+    const { text } = await act(() => exportText({ services, stores }, 'generated-1'));
     services.files.setNextPickedFile({
       name: 'shared.json',
       base64: Buffer.from(text).toString('base64'),

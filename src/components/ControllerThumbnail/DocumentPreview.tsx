@@ -13,15 +13,15 @@ export interface DocumentPreviewProps {
   /** Memoize it: a different object is drawn again. */
   document: ControllerDocument;
   pageIndex?: number;
-  /** Base64 by `imageUri`, for images that are not stored yet. */
-  images?: Readonly<Record<string, string>>;
+  /** Resolves to base64, for images that are not stored yet. Memoize it too. */
+  readImage?: (imageUri: string, signal: AbortSignal) => Promise<string | undefined>;
 }
 
 /** A picture of a document that need not be saved. It fills its parent. */
 export function DocumentPreview({
   document,
   pageIndex,
-  images,
+  readImage: readUnstoredImage,
 }: DocumentPreviewProps): ReactElement {
   const { services } = useAppContext();
   const middleC = useAppStore('settings', (state) => state.settings.middleC);
@@ -29,7 +29,7 @@ export function DocumentPreview({
   const loadUri = useCallback<LoadPreviewUri>(
     (signal) => {
       const readImage = async (imageUri: string): Promise<string | undefined> =>
-        images?.[imageUri] ?? services.images.readImage(imageUri);
+        (await readUnstoredImage?.(imageUri, signal)) ?? services.images.readImage(imageUri);
       const drawPreview = (): Promise<string> =>
         renderPreviewPng(createDocumentPreview(document, middleC, pageIndex), {
           themeId: document.controller.themeId,
@@ -38,7 +38,7 @@ export function DocumentPreview({
         }).then(toPngUri);
       return enqueuePreview(services.clock, signal, drawPreview);
     },
-    [services, document, middleC, pageIndex, images]
+    [services, document, middleC, pageIndex, readUnstoredImage]
   );
 
   return <PreviewImage loadUri={loadUri} />;

@@ -1,7 +1,7 @@
 import type { Clock } from './clock';
 
 /** Longer than a frame, because a yield on a phone lasts until the next frame. */
-const SLICE_DURATION_MS = 24;
+const SLICE_DURATION_MS = 20;
 
 export class TaskCancelledError extends Error {}
 
@@ -34,4 +34,10 @@ export function createSlicedTask(
 /** A task whose progress 0..1 is `start`..`end` of `task`. */
 export function createSubtask(task: SlicedTask, start: number, end: number): SlicedTask {
   return { reportProgress: (progress) => task.reportProgress(start + progress * (end - start)) };
+}
+
+/** Returns a function whose calls give the next of `itemCount` equal subtasks of `task`. */
+export function divideTask(task: SlicedTask, itemCount: number): () => SlicedTask {
+  let itemIndex = 0;
+  return () => createSubtask(task, itemIndex / itemCount, ++itemIndex / itemCount);
 }

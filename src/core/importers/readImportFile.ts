@@ -1,6 +1,8 @@
 import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import { parseControllerFile } from '@/core/document/file/parseControllerFile';
+import { openControllerFile } from '@/core/document/file/openControllerFile';
+import { createMemorySource } from '@/core/document/file/scanJson';
+import { runSteps } from '@/core/common/steps';
 import { readArticulationSet } from './articulations/readArticulationSet';
 import { readExpressionMap } from './articulations/readExpressionMap';
 import { findChartHeader } from './deviceChart/chartColumns';
@@ -87,7 +89,10 @@ export async function readImportFile(
   task: SlicedTask
 ): Promise<ImportedFile> {
   const head = new TextDecoder().decode(bytes.subarray(0, HEAD_BYTE_COUNT)).trimStart();
-  if (/^[{[]/.test(head)) return { kind: 'native', file: parseControllerFile(bytes) };
+  if (/^[{[]/.test(head)) {
+    const file = await runSteps(openControllerFile(createMemorySource(bytes)), task);
+    return { kind: 'native', file };
+  }
   const source = await readSource(bytes, head, task);
   const fileStem = KNOWN_EXTENSION.test(fileName) ? fileName.replace(KNOWN_EXTENSION, '') : '';
   const name = source.name.replace(KNOWN_EXTENSION, '').trim() || fileStem.replace(/_/g, ' ');

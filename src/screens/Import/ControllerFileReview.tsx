@@ -1,12 +1,16 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { SwitchRow } from '@/components/fields/SwitchRow';
+import { createSlicedTask } from '@/core/common/slicedTask';
+import { runSteps } from '@/core/common/steps';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
-import { describeDocument } from './describeDocument';
+import { useAppContext } from '@/hooks/useAppContext';
+import { describeContent } from './describeContent';
 import { DocumentDetails } from './DocumentDetails';
 import { PreviewColumns } from './PreviewColumns';
 import { ReviewFrame } from './ReviewFrame';
+import { useEntryDocument } from './useEntryDocument';
 import { useInitialLibraryIds } from './useInitialLibraryIds';
 
 interface ControllerFileReviewProps {
@@ -21,44 +25,51 @@ export function ControllerFileReview({
   file,
   onPickFile,
 }: ControllerFileReviewProps): ReactElement {
-  const { controllers, images } = file;
+  const { clock } = useAppContext().services;
+  const { entries } = file;
   const libraryIds = useInitialLibraryIds();
-  const isBackup = controllers.length > 1;
+  const isBackup = entries.length > 1;
   const [selected, setSelected] = useState(() =>
-    controllers.filter(({ controller }) => !isBackup || !libraryIds.has(controller.id))
+    entries.filter(({ controller }) => !isBackup || !libraryIds.has(controller.id))
   );
-  const [previewed, setPreviewed] = useState(selected[0] ?? controllers[0]);
+  const [previewed, setPreviewed] = useState(selected[0] ?? entries[0]);
+  const { document, isOutdated } = useEntryDocument(previewed, entries[0]);
+  const readImage = useCallback(
+    (imageUri: string, signal: AbortSignal) =>
+      runSteps(file.readImage(imageUri), createSlicedTask(clock, signal)),
+    [file, clock]
+  );
 
   return (
     <ReviewFrame
       title={isBackup ? 'Restore a backup' : 'Import'}
       subtitle={fileName}
-      file={{ controllers: selected, images }}
+      file={{ ...file, entries: selected }}
       onPickFile={onPickFile}
     >
-      {previewed && (
-        <PreviewColumns document={previewed} images={images}>
+      {document && (
+        <PreviewColumns document={document} readImage={readImage} isOutdated={isOutdated}>
           {isBackup && (
             <OutlinedCard
-              title={`${selected.length} of ${controllers.length} chosen`}
+              title={`${selected.length} of ${entries.length} chosen`}
               icon="backup-restore"
             >
-              {controllers.map((document) => (
+              {entries.map((entry) => (
                 <SwitchRow
-                  key={document.controller.id}
-                  title={document.controller.name}
+                  key={entry.controller.id}
+                  title={entry.controller.name}
                   subtitle={
-                    libraryIds.has(document.controller.id)
+                    libraryIds.has(entry.controller.id)
                       ? 'Already in your library'
-                      : describeDocument(document)
+                      : describeContent(entry.controller, entry.counts)
                   }
                   hasDivider
-                  value={selected.includes(document)}
+                  value={selected.includes(entry)}
                   onChange={(isChosen) => {
-                    setPreviewed(document);
+                    setPreviewed(entry);
                     setSelected(
-                      controllers.filter((other) =>
-                        other === document ? isChosen : selected.includes(other)
+                      entries.filter((other) =>
+                        other === entry ? isChosen : selected.includes(other)
                       )
                     );
                   }}
@@ -66,7 +77,7 @@ export function ControllerFileReview({
               ))}
             </OutlinedCard>
           )}
-          <DocumentDetails document={previewed} />
+          <DocumentDetails document={document} />
         </PreviewColumns>
       )}
     </ReviewFrame>

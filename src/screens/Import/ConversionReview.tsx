@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { formatCount } from '@/core/common/formatCount';
+import { createControllerFile } from '@/core/document/file/controllerFile';
 import { countReportEntries } from '@/core/importers/importReport';
 import type { Conversion, ImportSource } from '@/core/importers/importSource';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
@@ -35,6 +36,10 @@ export function ConversionReview({
     () => listRequiredFeatures(initialConversion.document),
     [initialConversion]
   );
+  const file = useMemo(
+    () => createControllerFile(problem === undefined ? [document] : []),
+    [problem, document]
+  );
   const omittedCount = countReportEntries(report, 'item');
   const isCurrent = !isConverting && problem === undefined;
 
@@ -42,7 +47,7 @@ export function ConversionReview({
     <ReviewFrame
       title="Import"
       subtitle={`${source.formatName} · ${fileName}`}
-      file={{ controllers: problem === undefined ? [document] : [], images: {} }}
+      file={file}
       isBusy={isConverting}
       onPickFile={onPickFile}
     >

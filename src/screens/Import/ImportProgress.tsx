@@ -4,32 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
-import { palette, radii, spacing } from '@/theme/tokens';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { palette, spacing } from '@/theme/tokens';
 
 interface ImportProgressProps {
-  /** In 0..1. */
-  progress: number;
+  title: string;
+  /** An integer in 0..100. */
+  percent: number;
   onCancel: () => void;
 }
 
-export function ImportProgress({ progress, onCancel }: ImportProgressProps): ReactElement {
-  const percent = Math.floor(progress * 100);
+export function ImportProgress({ title, percent, onCancel }: ImportProgressProps): ReactElement {
   return (
     <View style={styles.container}>
       <IconTile icon="file-sync-outline" hue={palette.accent} size={64} />
-      <AppText variant="titleSmall" role="heading">
-        Reading the file
+      <AppText variant="titleSmall" role="heading" style={styles.title}>
+        {title}
       </AppText>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Import progress"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={styles.bar}>
+        <ProgressBar label="Import progress" percent={percent} />
       </View>
       <AppText variant="valueSmall" color={palette.textSecondary}>
         {percent}%
@@ -41,13 +34,6 @@ export function ImportProgress({ progress, onCancel }: ImportProgressProps): Rea
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-  track: {
-    width: '100%',
-    maxWidth: 320,
-    height: 8,
-    borderRadius: radii.badge,
-    overflow: 'hidden',
-    backgroundColor: palette.surfaceControl,
-  },
-  fill: { height: '100%', backgroundColor: palette.accent },
+  title: { textAlign: 'center' },
+  bar: { width: '100%', maxWidth: 320 },
 });

@@ -12,7 +12,12 @@ export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElemen
   const { state, pickFile, cancelReading } = useIncomingFile(route.params?.uri);
   if (state.status === 'ready') {
     return (
-      <ControllerFileReview fileName={state.fileName} file={state.file} onPickFile={pickFile} />
+      <ControllerFileReview
+        key={state.readId}
+        fileName={state.fileName}
+        file={state.file}
+        onPickFile={pickFile}
+      />
     );
   }
   if (state.status === 'converted') {
@@ -33,7 +38,7 @@ export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElemen
       hasBackButton
     >
       {state.status === 'reading' ? (
-        <ImportProgress progress={state.progress} onCancel={cancelReading} />
+        <ImportProgress title="Reading the file" percent={state.percent} onCancel={cancelReading} />
       ) : (
         <FilePrompt
           problem={state.status === 'failed' ? state.message : undefined}

@@ -4,13 +4,17 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/common/ListRow';
 import { cardStyles } from '@/components/common/OutlinedCard';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
-import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import {
+  DocumentPreview,
+  type DocumentPreviewProps,
+} from '@/components/ControllerThumbnail/DocumentPreview';
 import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { countContent } from '@/core/document/countContent';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { useColumnScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
-import { describeDocument } from './describeDocument';
+import { describeContent } from './describeContent';
 
 const MIN_TWO_COLUMN_WIDTH = 780;
 /** The header, the page tabs and the caption, on a phone in landscape. */
@@ -18,8 +22,8 @@ const SHORT_CHROME_HEIGHT = 180;
 
 interface PreviewColumnsProps {
   document: ControllerDocument;
-  images?: Record<string, string>;
-  /** Dims the picture while it does not match the chosen options. */
+  readImage?: DocumentPreviewProps['readImage'];
+  /** Dims the picture while it does not match what is chosen. */
   isOutdated?: boolean;
   /** Shown below the picture, or last in a narrow window. */
   details?: ReactNode;
@@ -29,7 +33,7 @@ interface PreviewColumnsProps {
 
 export function PreviewColumns({
   document,
-  images,
+  readImage,
   isOutdated = false,
   details,
   children,
@@ -54,7 +58,7 @@ export function PreviewColumns({
       <View style={[styles.columns, hasTwoColumns && styles.wideColumn]}>
         <View style={[cardStyles.outline, styles.card]}>
           <View style={[styles.picture, pictureSize, isOutdated && styles.outdated]}>
-            <DocumentPreview document={document} images={images} pageIndex={pageIndex} />
+            <DocumentPreview document={document} readImage={readImage} pageIndex={pageIndex} />
           </View>
           {document.pages.length > 1 && (
             <ScrollView horizontal contentContainerStyle={styles.pageTabs}>
@@ -70,7 +74,7 @@ export function PreviewColumns({
           <ListRow
             icon={CONTROLLER_TYPE_ICONS[type]}
             title={name}
-            subtitle={describeDocument(document)}
+            subtitle={describeContent(document.controller, countContent(document))}
             style={styles.caption}
           />
         </View>

@@ -5,6 +5,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { ImportProgress } from './ImportProgress';
 import { PlanLimitNotice } from './PlanLimitNotice';
 import { useAddToLibrary } from './useAddToLibrary';
 
@@ -27,9 +28,16 @@ export function ReviewFrame({
   onPickFile,
   children,
 }: ReviewFrameProps): ReactElement {
-  const { isAdding, addToLibrary } = useAddToLibrary();
+  const { isAdding, percent, addToLibrary, cancelAdding } = useAddToLibrary();
   const { sizeClass } = useLayoutSize();
   const isShort = sizeClass === 'compactLandscape';
+  if (percent !== undefined) {
+    return (
+      <ScreenFrame title={title} subtitle={subtitle} hasBackButton>
+        <ImportProgress title="Adding to your library" percent={percent} onCancel={cancelAdding} />
+      </ScreenFrame>
+    );
+  }
   const buttons = (
     <>
       <ActionButton label="Other file" onPress={onPickFile} />
@@ -37,7 +45,7 @@ export function ReviewFrame({
         label="Add to library"
         variant="primary"
         isBusy={isAdding || isBusy}
-        isDisabled={file.controllers.length === 0}
+        isDisabled={file.entries.length === 0}
         style={sizeClass === 'compactPortrait' && styles.fill}
         onPress={() => void addToLibrary(file)}
       />
@@ -51,7 +59,7 @@ export function ReviewFrame({
       actions={isShort && buttons}
       footer={!isShort && buttons}
     >
-      {!isAdding && <PlanLimitNotice addedCount={file.controllers.length} />}
+      {!isAdding && <PlanLimitNotice addedCount={file.entries.length} />}
       {children}
     </ScreenFrame>
   );

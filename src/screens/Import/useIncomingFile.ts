@@ -3,6 +3,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { MAX_IMPORT_BYTES } from '@/core/document/limits';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { FileProblemError, formatMegabytes } from '@/core/document/file/FileProblemError';
+import { hasBackupHeader, openControllerFile } from '@/core/document/file/openControllerFile';
+import { runSteps } from '@/core/common/steps';
 import { type Conversion, convertSource, type ImportSource } from '@/core/importers/importSource';
 import { createSlicedTask, createSubtask, type SlicedTask } from '@/core/common/slicedTask';
 import { readImportFile } from '@/core/importers/readImportFile';
@@ -15,17 +17,22 @@ const READING_SHARE = 0.85;
 
 export type IncomingFileState =
   | { status: 'idle' }
-  | { status: 'reading'; fileName: string; progress: number }
+  | { status: 'reading'; fileName: string; percent: number }
   | { status: 'failed'; fileName?: string; message: string }
-  | { status: 'ready'; fileName: string; file: ControllerFile }
+  | { status: 'ready'; fileName: string; file: ControllerFile; readId: string }
   | { status: 'converted'; fileName: string; source: ImportSource; conversion: Conversion };
 
 async function readFile(
-  { name: fileName, size, readBytes }: IncomingFile,
+  incoming: IncomingFile,
   { createId, clock }: AppServices,
   task: SlicedTask
 ): Promise<IncomingFileState> {
+  const { name: fileName, size, readBytes } = incoming;
   if (size > MAX_IMPORT_BYTES) {
+    if (hasBackupHeader(incoming)) {
+      const file = await runSteps(openControllerFile(incoming), task);
+      return { status: 'ready', fileName, file, readId: createId() };
+    }
     throw new FileProblemError(
       `This file is ${formatMegabytes(size)}. The limit is ${formatMegabytes(MAX_IMPORT_BYTES)}.`
     );
@@ -35,7 +42,9 @@ async function readFile(
     fileName,
     createSubtask(task, 0, READING_SHARE)
   );
-  if (imported.kind === 'native') return { status: 'ready', fileName, file: imported.file };
+  if (imported.kind === 'native') {
+    return { status: 'ready', fileName, file: imported.file, readId: createId() };
+  }
   const { source } = imported;
   const conversion = await convertSource(source, source.defaultOptions, {
     createId,
@@ -70,7 +79,11 @@ export function useIncomingFile(uri: string | undefined): {
         if (!incoming) return;
         fileName = incoming.name;
         const showProgress = (progress: number): void =>
-          publishState({ status: 'reading', fileName: incoming.name, progress });
+          publishState({
+            status: 'reading',
+            fileName: incoming.name,
+            percent: Math.floor(progress * 100),
+          });
         showProgress(0);
         publishState(
           await readFile(incoming, services, createSlicedTask(clock, signal, showProgress))

@@ -14,6 +14,7 @@ import { LibraryToolbar } from './LibraryToolbar';
 import { NewControllerCard } from './NewControllerCard';
 import { ReorderSheet } from './ReorderSheet';
 import { filterEntries, NO_FILTER, orderEntries } from './selectEntries';
+import { useLibraryFilter } from './useLibraryFilter';
 
 type GridItem =
   { kind: 'controller'; id: string; entry: LibraryEntry } | { kind: 'damaged' | 'new'; id: string };
@@ -28,7 +29,7 @@ export function ControllerCardList(): ReactElement {
   const damagedIds = useAppStore('library', (state) => state.damagedIds);
   const recentIds = useAppStore('library', (state) => state.recentIds);
   const librarySort = useAppStore('settings', ({ settings }) => settings.librarySort);
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, setFilter] = useLibraryFilter(entries);
   const [isReordering, setIsReordering] = useState(false);
   const [menu, setMenu] = useState({ controllerId: '', isVisible: false });
   const openMenu = useCallback(

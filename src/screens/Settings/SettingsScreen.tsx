@@ -10,12 +10,11 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useControllerSharing } from '@/hooks/useControllerSharing';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { AppSettings } from '@/stores/settingsStore';
 import { palette, spacing } from '@/theme/tokens';
 import { AboutCard } from './AboutCard';
+import { BackupCard } from './BackupCard';
 import { DefaultThemePicker } from './DefaultThemePicker';
 
 const MIDDLE_C_OPTIONS: ChoiceOption<AppSettings['middleC']>[] = [
@@ -42,7 +41,7 @@ export function SettingsScreen(): ReactElement {
         end={
           <>
             <PlayingCard />
-            <BackupCard />
+            <BackupCard style={styles.listCard} />
             <AboutCard />
           </>
         }
@@ -89,31 +88,6 @@ function PlayingCard(): ReactElement {
             onChange={(middleC) => updateSettings({ middleC })}
           />
         }
-      />
-    </OutlinedCard>
-  );
-}
-
-function BackupCard(): ReactElement {
-  const navigation = useAppNavigation();
-  const { backUpLibrary } = useControllerSharing();
-  const isLibraryEmpty = useAppStore('library', ({ entries }) => entries.length === 0);
-  return (
-    <OutlinedCard title="Backup" icon="archive-outline" style={styles.listCard}>
-      <ListRow
-        title="Back up library"
-        subtitle={
-          isLibraryEmpty ? 'Create a controller first' : 'Save every controller in one file'
-        }
-        titleColor={isLibraryEmpty ? palette.textSecondary : undefined}
-        hasDivider
-        onPress={isLibraryEmpty ? undefined : () => void backUpLibrary()}
-      />
-      <ListRow
-        title="Restore from backup"
-        subtitle="Add the controllers of a backup file to your library"
-        hasDivider
-        onPress={() => navigation.navigate('Import')}
       />
     </OutlinedCard>
   );

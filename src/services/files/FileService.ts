@@ -1,8 +1,18 @@
-export interface IncomingFile {
+import type { ByteSource } from '@/core/document/file/scanJson';
+
+/** `size` is known before reading, so that an oversized file is refused at once. */
+export interface IncomingFile extends ByteSource {
   name: string;
-  /** In bytes. Known before reading, so that an oversized file is refused at once. */
-  size: number;
   readBytes: () => Promise<Uint8Array>;
+}
+
+/** A temporary file that is written piece by piece, and then leaves the app or is discarded. */
+export interface OutgoingFile {
+  appendBytes: (bytes: Uint8Array) => void;
+  share: () => Promise<void>;
+  /** Lets the user choose a destination, such as a cloud drive. */
+  save: () => Promise<'saved' | 'cancelled'>;
+  discard: () => void;
 }
 
 /** The system's document picker and share sheet. */
@@ -11,7 +21,5 @@ export interface FileService {
   pickFile: () => Promise<IncomingFile | undefined>;
   /** A `file:` or `content:` URI that another app handed over. */
   openFile: (uri: string) => IncomingFile;
-  shareFile: (fileName: string, text: string) => Promise<void>;
-  /** Lets the user choose a destination, such as a cloud drive. */
-  saveFile: (fileName: string, text: string) => Promise<'saved' | 'cancelled'>;
+  createFile: (fileName: string) => OutgoingFile;
 }

@@ -5,6 +5,7 @@ export interface ImageService {
    * undefined on cancel. Rejects when the image cannot be decoded or stored.
    */
   pickImage: () => Promise<string | undefined>;
+  hasImage: (imageUri: string) => Promise<boolean>;
   /** Resolves to base64, or to undefined when the file is missing. */
   readImage: (imageUri: string) => Promise<string | undefined>;
   writeImage: (imageUri: string, base64: string) => Promise<void>;

@@ -1,18 +1,33 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { AppIntegrationModule } from '@modules/app-integration/AppIntegrationModule';
 import { createUniqueFileName } from '@/core/document/file/fileNames';
-import type { FileService, IncomingFile } from './FileService';
+import type { FileService, IncomingFile, OutgoingFile } from './FileService';
 
 const JSON_MIME_TYPE = 'application/json';
 
 /** The codes of expo-file-system's cancellation errors on iOS and on Android. */
 const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
+function readRange(file: File, start: number, end: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  } finally {
+    handle.close();
+  }
+}
+
 function describeFile(file: File, name: string): IncomingFile {
-  return { name, size: file.size, readBytes: () => file.bytes() };
+  return {
+    name,
+    size: file.size,
+    readBytes: () => file.bytes(),
+    readRange: (start, end) => readRange(file, start, end),
+  };
 }
 
 async function pickDirectory(): Promise<Directory | undefined> {
@@ -26,7 +41,31 @@ async function pickDirectory(): Promise<Directory | undefined> {
   }
 }
 
+function createOutgoingFile(directory: Directory, fileName: string): OutgoingFile {
+  // expo-file-system leaves [, ] and ^ unescaped in a path segment, and Android rejects that URI.
+  const file = new File(`${directory.uri.replace(/\/$/, '')}/${encodeURIComponent(fileName)}`);
+  file.create({ intermediates: true, overwrite: true });
+  return {
+    appendBytes: (bytes) => file.write(bytes, { append: true }),
+    share: () => shareAsync(file.uri, { mimeType: JSON_MIME_TYPE, UTI: 'public.json' }),
+    async save() {
+      const destination = await pickDirectory();
+      if (!destination) return 'cancelled';
+      const bytes = await file.bytes();
+      const existingNames = destination.list().map((entry) => entry.name);
+      destination
+        .createFile(createUniqueFileName(fileName, existingNames), JSON_MIME_TYPE)
+        .write(bytes);
+      return 'saved';
+    },
+    discard() {
+      if (file.exists) file.delete();
+    },
+  };
+}
+
 export function createDeviceFiles(native: AppIntegrationModule): FileService {
+  let hasCreatedFile = false;
   return {
     async pickFile() {
       // Most importable formats have no registered MIME type, so the picker filters nothing.
@@ -41,23 +80,12 @@ export function createDeviceFiles(native: AppIntegrationModule): FileService {
       return describeFile(file, contentName ?? file.name);
     },
 
-    async shareFile(fileName, text) {
-      // expo-file-system leaves [, ] and ^ unescaped in a path segment, and Android rejects that URI.
+    createFile(fileName) {
       const directory = new Directory(Paths.cache, 'shared');
-      const file = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
-      file.create({ intermediates: true, overwrite: true });
-      file.write(text);
-      await shareAsync(file.uri, { mimeType: JSON_MIME_TYPE, UTI: 'public.json' });
-    },
-
-    async saveFile(fileName, text) {
-      const directory = await pickDirectory();
-      if (!directory) return 'cancelled';
-      const existingNames = directory.list().map((entry) => entry.name);
-      directory
-        .createFile(createUniqueFileName(fileName, existingNames), JSON_MIME_TYPE)
-        .write(text);
-      return 'saved';
+      // The receiving app may read a shared file at any time, so only those of earlier launches go.
+      if (!hasCreatedFile && directory.exists) directory.delete();
+      hasCreatedFile = true;
+      return createOutgoingFile(directory, fileName);
     },
   };
 }

@@ -42,6 +42,8 @@ export function createDeviceImages(createId: CreateId): ImageService {
       return imageUri;
     },
 
+    hasImage: (imageUri) => Promise.resolve(new File(Paths.document, imageUri).exists),
+
     async readImage(imageUri) {
       const file = new File(Paths.document, imageUri);
       return file.exists ? await file.base64() : undefined;

@@ -1,52 +1,45 @@
-import { z } from 'zod';
-
-import { controllerDocumentSchema } from '../documentSchema';
-import { MAX_IMPORT_BYTES } from '../limits';
+import { createFinishedSteps, type Steps } from '@/core/common/steps';
+import { countContent, type DocumentCounts } from '../countContent';
+import type { Controller, ControllerDocument } from '../documentSchema';
+import { listImageUris } from '../listImageUris';
 import { FORMAT_VERSION } from '../migrations/migrate';
-import { imageUriSchema } from '../moduleSchema';
-import { FileProblemError, formatMegabytes } from './FileProblemError';
+import { parseDocument } from './parseDocument';
 
 export const FILE_FORMAT_NAME = 'faderloom';
 
-/** The base64 of the first bytes of a JPEG and of a PNG file. */
-const IMAGE_SIGNATURES = ['/9j/', 'iVBORw0KGgo'];
-
-function isImageBase64(text: string): boolean {
-  if (!IMAGE_SIGNATURES.some((signature) => text.startsWith(signature))) return false;
-  try {
-    // atob alone would also accept white space and missing padding.
-    return btoa(atob(text)) === text;
-  } catch {
-    return false;
-  }
+/** One controller of a file. Everything but its document is always in memory. */
+export interface FileEntry {
+  controller: Controller;
+  counts: DocumentCounts;
+  imageUris: string[];
+  /** Absent where keeping it would take too much memory. */
+  document?: ControllerDocument;
+  /** The result is validated. Throws FileProblemError. */
+  readDocument: () => Steps<ControllerDocument>;
 }
 
-const imageDataSchema = z
-  .string()
-  .refine(isImageBase64, { error: 'An image must be a JPEG or PNG file in base64.' });
-
 /** A shared controller, or a backup of many. docs/file-format.md describes it. */
-export const controllerFileSchema = z.object({
-  controllers: z.array(controllerDocumentSchema).min(1, { error: 'The list is empty.' }),
-  /** Base64 by `imageUri`. */
-  images: z.record(imageUriSchema, imageDataSchema),
-});
+export interface ControllerFile {
+  entries: FileEntry[];
+  /** Base64, or undefined when the file has no image `imageUri`. */
+  readImage: (imageUri: string) => Steps<string | undefined>;
+}
 
-export type ControllerFile = z.infer<typeof controllerFileSchema>;
+export function summarizeDocument(
+  document: ControllerDocument
+): Pick<FileEntry, 'controller' | 'counts' | 'imageUris'> {
+  const { controller } = document;
+  return { controller, counts: countContent(document), imageUris: listImageUris(document) };
+}
 
-/** Throws FileProblemError when the result would be too large to import again. */
-export function serializeControllerFile({ controllers, images }: ControllerFile): string {
-  const header = { format: FILE_FORMAT_NAME, schemaVersion: FORMAT_VERSION };
-  const text = JSON.stringify({ ...header, controllers, images });
-  const byteCount = new TextEncoder().encode(text).length;
-  if (byteCount > MAX_IMPORT_BYTES) {
-    throw new FileProblemError(
-      `The file would be ${formatMegabytes(byteCount)}, and only files up to ` +
-        `${formatMegabytes(MAX_IMPORT_BYTES)} can be imported again. ` +
-        (controllers.length > 1
-          ? 'Share the controllers with large background images one at a time.'
-          : 'Remove some background images and try again.')
-    );
-  }
-  return text;
+/** A file of `documents` that have no images, such as the result of a conversion. */
+export function createControllerFile(documents: readonly ControllerDocument[]): ControllerFile {
+  return {
+    entries: documents.map((document, index) => ({
+      ...summarizeDocument(document),
+      document,
+      readDocument: () => parseDocument(document, FORMAT_VERSION, ['controllers', index]),
+    })),
+    readImage: () => createFinishedSteps(undefined),
+  };
 }

@@ -10,7 +10,6 @@ import {
 } from '@tests/importFixtures';
 import { systemClock } from '@/core/common/clock';
 import { MAX_DECOMPRESSED_BYTES } from '@/core/document/limits';
-import { serializeControllerFile } from '@/core/document/file/controllerFile';
 import { createSlicedTask, TaskCancelledError } from '@/core/common/slicedTask';
 import { readImportFile } from '../readImportFile';
 
@@ -45,7 +44,12 @@ test.each([
 
 test('accepts a controller file whose timestamps have a UTC offset', async () => {
   const { document } = await convertFile(LAYOUT);
-  const text = serializeControllerFile({ controllers: [document], images: {} });
+  const text = JSON.stringify({
+    format: 'faderloom',
+    schemaVersion: 2,
+    controllers: [document],
+    images: {},
+  });
   const bytes = toBytes(text.replaceAll('.000Z', '+00:00'));
   const task = createSlicedTask(systemClock, new AbortController().signal);
   expect((await readImportFile(bytes, 'content', task)).kind).toBe('native');

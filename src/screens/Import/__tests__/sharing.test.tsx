@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButtons } from '@tests/pressElement';
+import { exportText } from '@tests/controllerFiles';
+import { pressButtons, pressElement } from '@tests/pressElement';
 import { renderApp } from '@tests/renderApp';
 import { MAX_IMPORT_BYTES } from '@/core/document/limits';
 
@@ -25,12 +26,92 @@ test('acceptance 9: a controller is identical after export, delete and import', 
   expect(await loadDocument()).toEqual(original);
 });
 
-test('a file past the size limit is refused without being read', async () => {
+test('a file past the size limit is refused without being read whole', async () => {
   const { services } = await renderApp();
   const readBytes = jest.fn();
-  const file = { name: 'large.json', size: MAX_IMPORT_BYTES + 1, readBytes };
+  const file = {
+    name: 'large.json',
+    size: MAX_IMPORT_BYTES + 1,
+    readBytes,
+    readRange: () => new Uint8Array(1),
+  };
   jest.spyOn(services.files, 'pickFile').mockResolvedValue(file);
   await pressButtons('Import');
   await screen.findByText(/This file is 51 MB. The limit is 50 MB./);
   expect(readBytes).not.toHaveBeenCalled();
+});
+
+async function pickExportedFile(app, name, controllerId?) {
+  const { text } = await act(() => exportText(app, controllerId));
+  app.services.files.setNextPickedFile({ name, base64: Buffer.from(text).toString('base64') });
+  return Buffer.from(text);
+}
+
+const listNames = ({ stores }) =>
+  stores.library.getState().entries.map(({ controller }) => controller.name);
+
+/** Every slice is used up at once, as with a large library. */
+function slowDownClock({ services }) {
+  let timeMs = 0;
+  jest.spyOn(services.clock, 'getTimeMs').mockImplementation(() => (timeMs += 100));
+}
+
+test('a backup past the size limit is read in ranges', async () => {
+  const app = await renderApp({ library: 2 });
+  const backup = await pickExportedFile(app, 'backup.json');
+  const bytes = Buffer.concat([
+    backup.subarray(0, -1),
+    Buffer.from(`,"padding":"${'a'.repeat(MAX_IMPORT_BYTES)}"}`),
+  ]);
+  const readRange = (start, end) => bytes.subarray(start, end);
+  const file = { name: 'backup.json', size: bytes.length, readRange, readBytes: jest.fn() };
+  jest.spyOn(app.services.files, 'pickFile').mockResolvedValue(file);
+  await pressButtons('Import');
+  await screen.findByText('Restore a backup');
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+test('after Other file, the second file is the one that is added', async () => {
+  const app = await renderApp({ library: 2 });
+  await pickExportedFile(app, 'first.json', 'generated-1');
+  await pressButtons('Import');
+  await screen.findByText('first.json');
+  await pickExportedFile(app, 'second.json', 'generated-2');
+  await pressButtons('Other file');
+  await screen.findByText('second.json');
+  await pressButtons('Add to library');
+  await screen.findByText('3 / 4');
+  expect(listNames(app).at(-1)).toBe('Controller 2 2');
+});
+
+test('a Library search that would hide the imported controller is cleared', async () => {
+  const app = await renderApp({ library: 2 });
+  await pickExportedFile(app, 'first.json', 'generated-1');
+  fireEvent.changeText(await screen.findByLabelText(/^Search/), 'Drums');
+  await screen.findByText('No controllers match');
+  await pressButtons('Import');
+  await pressButtons('Add to library');
+  expect(await screen.findByText('Controller 1 2')).toBeOnTheScreen();
+});
+
+test('Cancel stops a backup, and nothing is shared', async () => {
+  const app = await renderApp({ library: 4 });
+  await pressElement('tab', 'Settings');
+  slowDownClock(app);
+  await pressButtons('Back up library');
+  await pressButtons('Cancel');
+  await screen.findByText('Cancelled. No file was saved.');
+  expect(app.services.files.sharedFiles).toEqual([]);
+});
+
+test('Cancel stops an import that is being added', async () => {
+  const app = await renderApp({ library: 1 });
+  await pickExportedFile(app, 'first.json', 'generated-1');
+  await pressButtons('Import');
+  await screen.findByText('Add to library');
+  slowDownClock(app);
+  await pressButtons('Add to library');
+  await pressButtons('Cancel');
+  await screen.findByText('Nothing was added.');
+  expect(listNames(app)).toEqual(['Controller 1']);
 });
