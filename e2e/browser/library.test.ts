@@ -98,6 +98,21 @@ test('dragging a handle reorders the library', async ({ page }) => {
   await expect(getMenuButtons(page).last()).toHaveAccessibleName('Actions for Controller 1');
 });
 
+test('a row that is dragged to the edge scrolls the list', async ({ page }) => {
+  await openApp(page, { plan: 'pro', library: 40, modules: 1, storage: 'memory' });
+  await getButton(page, 'Sort: My order').tap();
+  await getButton(page, 'Reorder controllers').tap();
+  const firstHandle = page.getByTestId('drag-handle-0');
+  await firstHandle.tap({ trial: true });
+  const start = await getPoint(firstHandle);
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.press(0, start);
+  await touchscreen.move({ 0: { x: start.x, y: page.viewportSize()!.height - 30 } }, 30);
+  await expect(page.getByTestId('drag-handle-39')).toBeInViewport();
+  await touchscreen.lift(0);
+  await expect(getButton(page, 'Move Controller 1 up')).toBeEnabled();
+});
+
 test('dragging a bottom sheet down closes it', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await openApp(page, { library: 1 });
