@@ -96,6 +96,19 @@ test('values, page and preset survive a kill five seconds after the change', asy
   expect([Object.values(values)[0][0] >= 20, pageId, presetSlot]).toEqual([true, 'chorus', 1]);
 });
 
+test('the state of a grid controller survives a kill five seconds after the change', async () => {
+  const app = await startStores();
+  const id = await app.addController({ type: 'grid' });
+  const { device } = await app.stores.runtime.getState().startRuntime(id);
+  device.startBillboard({ text: 'Encore', speed: 4, color: '#FF7A33', look: 'solid', loop: true });
+  for (let second = 0; second < 5; second++) {
+    app.clock.advance(1000);
+    await flushPromises();
+  }
+  const restarted = await (await restartApp(app)).stores.runtime.getState().startRuntime(id);
+  expect(restarted.device.getLiveState().lastBillboard.text).toBe('Encore');
+});
+
 test('a held note keeps sounding when the library saves a label on another page', async () => {
   const app = await startStores();
   const pad = createModuleRow([['pad', 'Kick', { events: [{ type: 'note' }] }]]);

@@ -1,5 +1,5 @@
 import type { Preset } from '@/core/document/documentSchema';
-import type { ModuleState } from '@/core/moduleKinds/moduleState';
+import type { ModuleState, ModuleValue } from '@/core/moduleKinds/moduleState';
 import {
   createProtectedAddressFilter,
   type EventFilter,
@@ -9,6 +9,8 @@ import {
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
 import { getStoredValues, parseStoredValues } from './storedValues';
 import type { ValueSender } from './valueSender';
+
+const acceptEvent: EventFilter = () => true;
 
 /** The values that a preset stored now would hold. */
 export function getPresetValues(states: readonly ModuleState[]): Preset['values'] {
@@ -31,19 +33,16 @@ export function recallValues(
   const hasProtectedAddress = createProtectedAddressFilter(registry, baseChannel);
   const isSkipped: EventFilter = (event) =>
     hasProtectedAddress(event) || isLeftOut?.(event) === true;
-  const recalls = registry.listStates().flatMap((state) => {
+  const valuesByState = new Map<ModuleState, ModuleValue>();
+  for (const state of registry.listStates()) {
     const storedValues = isProtected(state) ? undefined : values[state.module.id];
     const storedValue = storedValues && parseStoredValues(state, storedValues);
     const value = storedValue && findRecallableValue(registry, state, storedValue, isSkipped);
-    return value ? { state, value } : [];
-  });
-  for (const { state, value } of recalls) {
+    if (!value) continue;
+    valuesByState.set(state, value);
     // Set first, because the release of one latch is feedback for modules on the same address.
-    state.isEventQueued = () => true;
-    setModuleValue(dependencies, state, value, 'preset');
+    state.isEventQueued = acceptEvent;
   }
-  valueSender.sendStates(
-    recalls.map(({ state }) => state),
-    isSkipped
-  );
+  valuesByState.forEach((value, state) => setModuleValue(dependencies, state, value, 'preset'));
+  valueSender.sendStates([...valuesByState.keys()], isSkipped);
 }

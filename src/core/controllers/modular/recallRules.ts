@@ -104,6 +104,7 @@ export function findRecallableValue(
     (event) => isRecallableEvent(module, event) && !isSkipped(event)
   );
   if (sentEvents.length === 0) return undefined;
+  if (value.positions.length === 1) return value;
   const positions = value.positions.map((position, axisIndex) => {
     const followsAxis = (event: ControlEvent): boolean =>
       (findAxisIndex(module, event) ?? axisIndex) === axisIndex;
