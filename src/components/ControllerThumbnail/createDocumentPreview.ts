@@ -1,5 +1,5 @@
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
-import { GRID_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/document/limits';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import { palette } from '@/theme/tokens';
 import { createDawPreview } from '@/components/daw/dawPreview';
@@ -30,7 +30,7 @@ function createPagePreview(page: ControllerPage, middleC: MiddleC): SurfacePrevi
       return createRestingVisual(module, middleC, source);
     },
   }));
-  const size = { width: page.width * GRID_UNIT, height: page.height * GRID_UNIT };
+  const size = { width: page.width * LAYOUT_UNIT, height: page.height * LAYOUT_UNIT };
   return createScenePreview({ ...size, controls }, drawControlVisual);
 }
 

@@ -1,6 +1,6 @@
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { createModuleFactory, getGridFrame, HUES, type StarterFields } from './starterBuilder';
+import { createModuleFactory, getCellFrame, HUES, type StarterFields } from './starterBuilder';
 
 /** General MIDI puts drums on this channel, at the note numbers below. */
 const DRUM_CHANNEL = 10;
@@ -39,14 +39,14 @@ export function createDrumKitPages(createId: CreateId): ControllerPage[] {
       caption: 'General MIDI · channel 10',
     }),
     ...pads.map(({ color, label, number }, index) =>
-      create('pad', label, getGridFrame([1, 4, 16, 14], 4, index), {
+      create('pad', label, getCellFrame([1, 4, 16, 14], 4, index), {
         color,
         events: [{ type: 'note', number, channel: DRUM_CHANNEL }],
       })
     ),
     create('panel', 'Kit', [66, 0, 30, 50]),
     ...KNOBS.map(({ label, number, fields }, index) =>
-      create('knob', label, getGridFrame([67, 4, 14, 15], 2, index), {
+      create('knob', label, getCellFrame([67, 4, 14, 15], 2, index), {
         ...fields,
         events: [{ type: 'cc', number, channel: DRUM_CHANNEL }],
       })

@@ -5,7 +5,7 @@ import {
   createKeyboardFields,
   createModuleFactory,
   CUTOFF_RANGE,
-  getGridFrame,
+  getCellFrame,
   HUES,
   OCTAVE_STEPPER,
   PERCENT_RANGE,
@@ -92,7 +92,7 @@ function createVoiceModules(createId: CreateId): ControlModule[] {
     ),
     createEnvelope('panel', 'Envelope', [70, 0, 26, 43]),
     ...ENVELOPE_FADERS.map(({ label, cc, value }, index) =>
-      createEnvelope('fader', label, getGridFrame([71, 4, 6, 37], 4, index), {
+      createEnvelope('fader', label, getCellFrame([71, 4, 6, 37], 4, index), {
         cc,
         defaultValues: [value],
       })

@@ -6,7 +6,7 @@ import {
   createModuleFactory,
   CUTOFF_RANGE,
   ENVELOPE_RANGE,
-  getGridFrame,
+  getCellFrame,
   HUES,
   listChordEvents,
 } from './starterBuilder';
@@ -63,7 +63,7 @@ export function createPocketChordsPages(createId: CreateId): ControllerPage[] {
     createSpace('knob', 'Reverb', [21, 24, 10, 10], { cc: 91, defaultValues: [58] }),
     createChord('panel', 'Chords', [0, 35, 32, 22], { caption: 'A minor' }),
     ...MINOR_CHORDS.map(({ label, caption, notes }, index) =>
-      createChord('pad', label, getGridFrame([1, 38, 10, 9], 3, index), {
+      createChord('pad', label, getCellFrame([1, 38, 10, 9], 3, index), {
         caption,
         events: listChordEvents(notes),
       })

@@ -7,7 +7,7 @@ import {
   createModuleFactory,
   CUTOFF_RANGE,
   ENVELOPE_RANGE,
-  getGridFrame,
+  getCellFrame,
   HUES,
   listChordEvents,
   OCTAVE_STEPPER,
@@ -95,7 +95,7 @@ function createShapingSections(createId: CreateId): ControlModule[] {
     }),
     createMixer('panel', 'Mixer', [0, 24, 29, 25]),
     ...MIXER_LEVELS.map(({ label, cc, value }, index) =>
-      createMixer('fader', label, getGridFrame([2, 27, 5, 21], 5, index), {
+      createMixer('fader', label, getCellFrame([2, 27, 5, 21], 5, index), {
         cc,
         defaultValues: [value],
       })
@@ -127,7 +127,7 @@ function createPerformanceSections(createId: CreateId): ControlModule[] {
     bank,
     createChord('panel', 'Chords', [74, 24, 22, 25]),
     ...MINOR_CHORDS.map(({ label, caption, notes }, index) =>
-      createChord('pad', label, getGridFrame([75, 27, 10, 7], 2, index), {
+      createChord('pad', label, getCellFrame([75, 27, 10, 7], 2, index), {
         caption,
         events: listChordEvents(notes),
       })

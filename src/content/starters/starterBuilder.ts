@@ -77,7 +77,7 @@ export function listChordEvents(notes: readonly number[]): StarterEvent[] {
 }
 
 /** Cell `index` of a grid of `columnCount` columns whose first cell is `first`. */
-export function getGridFrame(
+export function getCellFrame(
   [x, y, w, h]: StarterFrame,
   columnCount: number,
   index: number

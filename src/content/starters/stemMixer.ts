@@ -3,7 +3,7 @@ import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { MmcCommand } from '@/core/document/eventSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
-import { createModuleFactory, getGridFrame, HUES, type StarterEvent } from './starterBuilder';
+import { createModuleFactory, getCellFrame, HUES, type StarterEvent } from './starterBuilder';
 
 const STRIP_WIDTH = 12;
 
@@ -62,7 +62,7 @@ export function createStemMixerPages(createId: CreateId): ControllerPage[] {
   const modules = [
     ...STEMS.flatMap(({ name, level }, index) => createStrip(createId, name, level, index)),
     ...TRANSPORT_BUTTONS.map(({ label, mmcCommand }, index) =>
-      createButton('button', label, getGridFrame([0, 56, 16, 6], 6, index), {
+      createButton('button', label, getCellFrame([0, 56, 16, 6], 6, index), {
         events: [{ type: 'mmc', mmcCommand }],
       })
     ),

@@ -1,7 +1,7 @@
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { createModuleFactory, getGridFrame, HUES } from './starterBuilder';
+import { createModuleFactory, getCellFrame, HUES } from './starterBuilder';
 
 const ARTICULATIONS = [
   ...['Legato', 'Sustain', 'Con sordino', 'Flautando', 'Spiccato', 'Staccato'],
@@ -34,14 +34,14 @@ export function createStringsPages(createId: CreateId): ControllerPage[] {
     bank,
     createFader('panel', 'Performance', [58, 0, 38, 44]),
     ...PERFORMANCE_FADERS.map(({ label, cc, value }, index) =>
-      createFader('fader', label, getGridFrame([59, 4, 12, 39], 3, index), {
+      createFader('fader', label, getCellFrame([59, 4, 12, 39], 3, index), {
         cc,
         defaultValues: [value],
       })
     ),
     createMicrophone('panel', 'Microphones', [58, 44, 38, 18]),
     ...MICROPHONES.map(({ label, cc, value }, index) =>
-      createMicrophone('knob', label, getGridFrame([59, 48, 12, 13], 3, index), {
+      createMicrophone('knob', label, getCellFrame([59, 48, 12, 13], 3, index), {
         cc,
         defaultValues: [value],
       })

@@ -21,6 +21,6 @@ export const MAX_JSON_MEMBERS = 100_000;
 export const MAX_IMAGE_SIDE_PIXELS = 2_732;
 
 /** Points per grid unit when a page is shown at 100%. */
-export const GRID_UNIT = 12;
+export const LAYOUT_UNIT = 12;
 export const DEFAULT_PAGE_WIDTH = 96;
 export const DEFAULT_PAGE_HEIGHT = 62;

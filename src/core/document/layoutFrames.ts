@@ -1,9 +1,9 @@
 import { clamp } from '@/core/common/math';
-import { GRID_UNIT } from './limits';
+import { LAYOUT_UNIT } from './limits';
 import type { Point, Rect, Size } from '@/core/surface/geometry';
 
 /** A rectangle in grid units. Every module is one. */
-export interface GridFrame {
+export interface LayoutFrame {
   x: number;
   y: number;
   w: number;
@@ -14,12 +14,17 @@ export interface GridFrame {
 export const MIN_MODULE_SIDE = 2;
 
 /** Converts grid units to scene points. */
-export function convertToRect({ x, y, w, h }: GridFrame): Rect {
-  return { x: x * GRID_UNIT, y: y * GRID_UNIT, width: w * GRID_UNIT, height: h * GRID_UNIT };
+export function convertToRect({ x, y, w, h }: LayoutFrame): Rect {
+  return {
+    x: x * LAYOUT_UNIT,
+    y: y * LAYOUT_UNIT,
+    width: w * LAYOUT_UNIT,
+    height: h * LAYOUT_UNIT,
+  };
 }
 
 /** The smallest frame around `frames`, which must not be empty. */
-export function getFrameBounds(frames: readonly GridFrame[]): GridFrame {
+export function getFrameBounds(frames: readonly LayoutFrame[]): LayoutFrame {
   const x = Math.min(...frames.map((frame) => frame.x));
   const y = Math.min(...frames.map((frame) => frame.y));
   const right = Math.max(...frames.map((frame) => frame.x + frame.w));
@@ -27,7 +32,7 @@ export function getFrameBounds(frames: readonly GridFrame[]): GridFrame {
   return { x, y, w: right - x, h: bottom - y };
 }
 
-export function intersectsFrame(first: GridFrame, second: GridFrame): boolean {
+export function intersectsFrame(first: LayoutFrame, second: LayoutFrame): boolean {
   return (
     first.x < second.x + second.w &&
     second.x < first.x + first.w &&
@@ -36,7 +41,7 @@ export function intersectsFrame(first: GridFrame, second: GridFrame): boolean {
   );
 }
 
-export function containsFrame(outer: GridFrame, inner: GridFrame): boolean {
+export function containsFrame(outer: LayoutFrame, inner: LayoutFrame): boolean {
   return (
     inner.x >= outer.x &&
     inner.y >= outer.y &&
@@ -45,13 +50,13 @@ export function containsFrame(outer: GridFrame, inner: GridFrame): boolean {
   );
 }
 
-export function translateFrame<TFrame extends GridFrame>(frame: TFrame, offset: Point): TFrame {
+export function translateFrame<TFrame extends LayoutFrame>(frame: TFrame, offset: Point): TFrame {
   if (offset.x === 0 && offset.y === 0) return frame;
   return { ...frame, x: frame.x + offset.x, y: frame.y + offset.y };
 }
 
 /** Limits `offset` so that `bounds` stays on the page. */
-export function clampOffset(bounds: GridFrame, offset: Point, page: Size): Point {
+export function clampOffset(bounds: LayoutFrame, offset: Point, page: Size): Point {
   return {
     x: clamp(bounds.x + offset.x, 0, Math.max(0, page.width - bounds.w)) - bounds.x,
     y: clamp(bounds.y + offset.y, 0, Math.max(0, page.height - bounds.h)) - bounds.y,
@@ -59,7 +64,7 @@ export function clampOffset(bounds: GridFrame, offset: Point, page: Size): Point
 }
 
 /** Moves `frame` onto the page, and shrinks it where it is larger than the page. */
-export function clampFrame<TFrame extends GridFrame>(frame: TFrame, page: Size): TFrame {
+export function clampFrame<TFrame extends LayoutFrame>(frame: TFrame, page: Size): TFrame {
   const w = Math.min(frame.w, page.width);
   const h = Math.min(frame.h, page.height);
   const x = clamp(frame.x, 0, page.width - w);
@@ -69,7 +74,7 @@ export function clampFrame<TFrame extends GridFrame>(frame: TFrame, page: Size):
 }
 
 /** Scales `frame` about the origin. Edges are rounded, so frames that touched still touch. */
-export function scaleFrame<TFrame extends GridFrame>(frame: TFrame, scale: number): TFrame {
+export function scaleFrame<TFrame extends LayoutFrame>(frame: TFrame, scale: number): TFrame {
   const x = Math.round(frame.x * scale);
   const y = Math.round(frame.y * scale);
   const w = Math.max(1, Math.round((frame.x + frame.w) * scale) - x);
@@ -78,7 +83,7 @@ export function scaleFrame<TFrame extends GridFrame>(frame: TFrame, scale: numbe
 }
 
 /** Scales `frames` down together, without distortion, when they do not fit on the page. */
-export function fitFrames<TFrame extends GridFrame>(frames: TFrame[], page: Size): TFrame[] {
+export function fitFrames<TFrame extends LayoutFrame>(frames: TFrame[], page: Size): TFrame[] {
   if (frames.length === 0) return frames;
   const bounds = getFrameBounds(frames);
   const scale = Math.min(page.width / bounds.w, page.height / bounds.h);

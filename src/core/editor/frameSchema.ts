@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { createIntegerSchema } from '@/core/document/fieldSchemas';
-import type { GridFrame } from '@/core/document/layoutFrames';
+import type { LayoutFrame } from '@/core/document/layoutFrames';
 import type { Size } from '@/core/surface/geometry';
 
 /** The values that keep `frame` on the page when one of its fields changes. */
-export function createFrameSchema(frame: GridFrame, page: Size): z.ZodType<GridFrame> {
+export function createFrameSchema(frame: LayoutFrame, page: Size): z.ZodType<LayoutFrame> {
   return z.object({
     x: createIntegerSchema('a position', 0, page.width - frame.w),
     y: createIntegerSchema('a position', 0, page.height - frame.h),

@@ -16,11 +16,11 @@ import { ReorderSheet } from './ReorderSheet';
 import { filterEntries, NO_FILTER, orderEntries } from './selectEntries';
 import { useLibraryFilter } from './useLibraryFilter';
 
-type GridItem =
+type CardItem =
   { kind: 'controller'; id: string; entry: LibraryEntry } | { kind: 'damaged' | 'new'; id: string };
 
 /** Ids of controllers cannot contain a slash. */
-const NEW_ITEM: GridItem = { kind: 'new', id: '/new' };
+const NEW_ITEM: CardItem = { kind: 'new', id: '/new' };
 
 export function ControllerCardList(): ReactElement {
   const { height } = useLayoutSize();
@@ -43,17 +43,17 @@ export function ControllerCardList(): ReactElement {
     [entries, librarySort, recentIds]
   );
   const items = useMemo(() => {
-    const controllerItems = filterEntries(orderedEntries, filter).map((entry): GridItem => ({
+    const controllerItems = filterEntries(orderedEntries, filter).map((entry): CardItem => ({
       kind: 'controller',
       id: entry.controller.id,
       entry,
     }));
     if (filter.type !== 'all' || filter.query !== '') return controllerItems;
-    const damagedItems = damagedIds.map((id): GridItem => ({ kind: 'damaged', id }));
+    const damagedItems = damagedIds.map((id): CardItem => ({ kind: 'damaged', id }));
     return [...controllerItems, ...damagedItems, NEW_ITEM];
   }, [orderedEntries, damagedIds, filter]);
 
-  function renderCard({ item }: { item: GridItem }): ReactElement {
+  function renderCard({ item }: { item: CardItem }): ReactElement {
     switch (item.kind) {
       case 'new':
         return <NewControllerCard width={cardWidth} />;

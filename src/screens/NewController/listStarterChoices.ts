@@ -1,6 +1,6 @@
 import { STARTER_LAYOUTS, type StarterLayout } from '@/content/starters/starterLayouts';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { GRID_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/document/limits';
 import type { Feature } from '@/core/document/plans/features';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import type { Size } from '@/core/surface/geometry';
@@ -26,7 +26,7 @@ export function listStarterChoices(windowSize: Size): StarterChoice[] {
   });
   const fitsWindow = ({ document }: StarterChoice): boolean =>
     document.pages.every(
-      (page) => getShortSide(page) * GRID_UNIT * MIN_PAGE_SCALE <= getShortSide(windowSize)
+      (page) => getShortSide(page) * LAYOUT_UNIT * MIN_PAGE_SCALE <= getShortSide(windowSize)
     );
   return [...choices.filter(fitsWindow), ...choices.filter((choice) => !fitsWindow(choice))];
 }

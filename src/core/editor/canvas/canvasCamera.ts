@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import { GRID_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/document/limits';
 import {
   getDistance,
   getRectCenter,
@@ -97,7 +97,7 @@ export function revealRect(
 }
 
 /** Converts a view point to fractional grid units. */
-export function toGridPoint(viewport: Viewport, point: Point): Point {
+export function toLayoutPoint(viewport: Viewport, point: Point): Point {
   const { x, y } = toScenePoint(viewport, point);
-  return { x: x / GRID_UNIT, y: y / GRID_UNIT };
+  return { x: x / LAYOUT_UNIT, y: y / LAYOUT_UNIT };
 }

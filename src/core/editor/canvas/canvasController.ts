@@ -1,5 +1,5 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { GRID_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/document/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { TAP_SLOP } from '@/core/surface/dragBehavior';
 import {
@@ -19,7 +19,7 @@ import {
   panCamera,
   pinchCamera,
   revealRect,
-  toGridPoint,
+  toLayoutPoint,
   zoomCamera,
 } from './canvasCamera';
 import {
@@ -32,7 +32,7 @@ import {
   getSelectionAfterTap,
 } from './canvasDrags';
 import { findModuleAt } from './canvasHitTest';
-import { convertToRect, type GridFrame } from '@/core/document/layoutFrames';
+import { convertToRect, type LayoutFrame } from '@/core/document/layoutFrames';
 import { addModule } from '../edits/insertEdits';
 
 const VIEWPORT_KEYS = ['scale', 'offsetX', 'offsetY'] as const;
@@ -57,7 +57,7 @@ export interface CanvasController {
   endTemplateDrag: (isDropped: boolean) => void;
   zoomBy: (factor: number) => void;
   showWholePage: () => void;
-  revealFrame: (frame: GridFrame, minScale: number) => void;
+  revealFrame: (frame: LayoutFrame, minScale: number) => void;
   getSnapshot: () => CanvasSnapshot | undefined;
   /** The viewport as of the last moment when no finger was down. */
   getRestingViewport: () => Viewport;
@@ -115,7 +115,7 @@ export function createCanvasController(): CanvasController {
       gesture = drag ? { kind: 'drag', drag } : { kind: 'pan', start: gesture.start, viewport };
     }
     if (gesture?.kind === 'drag') {
-      dragState = gesture.drag(toGridPoint(viewport, first));
+      dragState = gesture.drag(toLayoutPoint(viewport, first));
     } else if (gesture?.kind === 'pan') {
       const offset = { x: first.x - gesture.start.x, y: first.y - gesture.start.y };
       viewport = panCamera(gesture.viewport, offset, bounds);
@@ -143,7 +143,7 @@ export function createCanvasController(): CanvasController {
       const wasFitted = viewport.scale === fitPage(bounds).scale;
       input = nextInput;
       if (isSamePage && isSameView) return publishChange();
-      bounds = { scene: { width: width * GRID_UNIT, height: height * GRID_UNIT }, view };
+      bounds = { scene: { width: width * LAYOUT_UNIT, height: height * LAYOUT_UNIT }, view };
       const keepsZoom = isSamePage && !wasFitted;
       publishChange(keepsZoom ? zoomCamera(viewport, 1, { x: 0, y: 0 }, bounds) : fitPage(bounds));
     },
@@ -173,7 +173,7 @@ export function createCanvasController(): CanvasController {
       if (!input) return;
       templateDrag ??= createInsertDrag(input, template);
       const isOverCanvas = containsPoint(getBounds(bounds.view), point);
-      dragState = isOverCanvas ? templateDrag(toGridPoint(viewport, point)) : undefined;
+      dragState = isOverCanvas ? templateDrag(toLayoutPoint(viewport, point)) : undefined;
       publishChange();
     },
 

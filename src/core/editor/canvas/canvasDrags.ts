@@ -2,13 +2,13 @@ import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { Point } from '@/core/surface/geometry';
 import type { Viewport } from '@/core/surface/viewport';
-import { toGridPoint } from './canvasCamera';
+import { toLayoutPoint } from './canvasCamera';
 import { findHandle, findModuleAt, listMarqueeModules } from './canvasHitTest';
 import type { LayoutEdit } from '../edits/edit';
 import {
   clampFrame,
   getFrameBounds,
-  type GridFrame,
+  type LayoutFrame,
   translateFrame,
 } from '@/core/document/layoutFrames';
 import { addModule } from '../edits/insertEdits';
@@ -32,10 +32,10 @@ export interface CanvasInput {
 
 /** What the canvas shows during a drag, before the draft changes. `frame` is in grid units. */
 export type DragPreview =
-  | { kind: 'move'; frame: GridFrame; modules: ReadonlySet<ControlModule>; offset: Point }
-  | { kind: 'resize'; frame: GridFrame; module: ControlModule }
-  | { kind: 'insert'; frame: GridFrame; module: ControlModule }
-  | { kind: 'marquee'; frame: GridFrame };
+  | { kind: 'move'; frame: LayoutFrame; modules: ReadonlySet<ControlModule>; offset: Point }
+  | { kind: 'resize'; frame: LayoutFrame; module: ControlModule }
+  | { kind: 'insert'; frame: LayoutFrame; module: ControlModule }
+  | { kind: 'marquee'; frame: LayoutFrame };
 
 export interface DragOutcome {
   edit?: LayoutEdit;
@@ -125,7 +125,7 @@ export function createCanvasDrag(
   viewport: Viewport,
   point: Point
 ): CanvasDrag | undefined {
-  const start = toGridPoint(viewport, point);
+  const start = toLayoutPoint(viewport, point);
   const selected = filterModules(input.page, input.selectedIds);
   const [single] = selected.length === 1 && !input.isMultiSelect ? selected : [];
   const handle = single && findHandle(single, viewport, point);

@@ -12,7 +12,7 @@ import { toScenePoint, toViewRect, type Viewport } from '@/core/surface/viewport
 import {
   containsFrame,
   convertToRect,
-  type GridFrame,
+  type LayoutFrame,
   intersectsFrame,
 } from '@/core/document/layoutFrames';
 import type { ResizeHandle } from './snapping';
@@ -41,7 +41,7 @@ export function getHandleCenter(rect: Rect, handle: ResizeHandle): Point {
 
 /** The handle under the view point `point`. The middle of a small module stays free for moving it. */
 export function findHandle(
-  frame: GridFrame,
+  frame: LayoutFrame,
   viewport: Viewport,
   point: Point
 ): ResizeHandle | undefined {
@@ -66,7 +66,7 @@ export function findModuleAt(
 }
 
 /** The controls that `marquee` touches, and the panels that it encloses. */
-export function listMarqueeModules(page: ControllerPage, marquee: GridFrame): ControlModule[] {
+export function listMarqueeModules(page: ControllerPage, marquee: LayoutFrame): ControlModule[] {
   return page.modules.filter((module) =>
     module.kind === 'panel' ? containsFrame(marquee, module) : intersectsFrame(marquee, module)
   );

@@ -1,4 +1,4 @@
-import { GRID_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/document/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { Size } from '@/core/surface/geometry';
@@ -28,7 +28,7 @@ export function createStaticScene<TVisual>(
   page: Size,
   controls: SurfaceControl<TVisual>[]
 ): SurfaceScene<TVisual> {
-  const size = { width: page.width * GRID_UNIT, height: page.height * GRID_UNIT };
+  const size = { width: page.width * LAYOUT_UNIT, height: page.height * LAYOUT_UNIT };
   return { ...size, controls, subscribe: () => () => undefined };
 }
 
@@ -67,7 +67,12 @@ export function createEditorSceneBuilder(middleC: MiddleC): BuildEditorScene {
   let pageControl: EditorControl | undefined;
 
   function getPageControl(page: Size): EditorControl {
-    const frame = { x: 0, y: 0, width: page.width * GRID_UNIT, height: page.height * GRID_UNIT };
+    const frame = {
+      x: 0,
+      y: 0,
+      width: page.width * LAYOUT_UNIT,
+      height: page.height * LAYOUT_UNIT,
+    };
     if (pageControl?.frame.width !== frame.width || pageControl.frame.height !== frame.height) {
       // No module id can begin with a colon.
       pageControl = { key: ':page', frame, getVisual: () => ({ kind: 'page' }) };

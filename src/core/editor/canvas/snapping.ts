@@ -1,6 +1,6 @@
 import type { Point, Size } from '@/core/surface/geometry';
 import { clamp } from '@/core/common/math';
-import { clampOffset, type GridFrame, MIN_MODULE_SIDE } from '@/core/document/layoutFrames';
+import { clampOffset, type LayoutFrame, MIN_MODULE_SIDE } from '@/core/document/layoutFrames';
 
 /** The canvas draws a dot every this many grid units, and snapping rounds to them. */
 export const DOT_SPACING = 2;
@@ -19,7 +19,7 @@ export interface SnapEdges {
   y: ReadonlySet<number>;
 }
 
-export function collectSnapEdges(frames: readonly GridFrame[]): SnapEdges {
+export function collectSnapEdges(frames: readonly LayoutFrame[]): SnapEdges {
   const edges = { x: new Set<number>(), y: new Set<number>() };
   for (const { x, y, w, h } of frames) {
     edges.x.add(x).add(x + w);
@@ -50,7 +50,7 @@ function snapDistance(
 }
 
 /** The whole-unit offset for dragging `bounds` by `drag`, in fractional grid units. */
-export function snapMove(bounds: GridFrame, drag: Point, page: Size, edges?: SnapEdges): Point {
+export function snapMove(bounds: LayoutFrame, drag: Point, page: Size, edges?: SnapEdges): Point {
   const x = snapDistance([bounds.x, bounds.x + bounds.w], drag.x, edges?.x);
   const y = snapDistance([bounds.y, bounds.y + bounds.h], drag.y, edges?.y);
   return clampOffset(bounds, { x, y }, page);
@@ -58,12 +58,12 @@ export function snapMove(bounds: GridFrame, drag: Point, page: Size, edges?: Sna
 
 /** The frame after dragging `handle` by `drag`, in fractional grid units. */
 export function snapResize(
-  frame: GridFrame,
+  frame: LayoutFrame,
   handle: ResizeHandle,
   drag: Point,
   page: Size,
   edges?: SnapEdges
-): GridFrame {
+): LayoutFrame {
   function resizeAxis(axis: 'x' | 'y', size: number, pageSize: number): [number, number] {
     const start = frame[axis];
     const end = start + size;

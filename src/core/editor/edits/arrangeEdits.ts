@@ -5,7 +5,7 @@ import { clampFrame, getFrameBounds } from '@/core/document/layoutFrames';
 import { filterModules, mapPageModules, replacePage } from '../layout';
 import { listPanelContents } from '../panelContents';
 
-export type GridAxis = 'x' | 'y';
+export type LayoutAxis = 'x' | 'y';
 export type Alignment = 'start' | 'center' | 'end';
 
 const SIZE_KEYS = { x: 'w', y: 'h' } as const;
@@ -14,7 +14,7 @@ const ALIGNMENT_RATIOS: Record<Alignment, number> = { start: 0, center: 0.5, end
 /** Moves each module of `positions` along `axis`. Other modules follow the panel that they are on. */
 function applyPositions(
   page: ControllerPage,
-  axis: GridAxis,
+  axis: LayoutAxis,
   positions: ReadonlyMap<ControlModule, number>
 ): ControllerPage {
   const offsets = new Map<ControlModule, number>();
@@ -34,7 +34,7 @@ function applyPositions(
 export function alignModules(
   pageId: string,
   moduleIds: readonly string[],
-  axis: GridAxis,
+  axis: LayoutAxis,
   alignment: Alignment
 ): LayoutEdit {
   return createPageEdit(pageId, (page, layout) => {
@@ -53,7 +53,7 @@ export function alignModules(
 export function distributeModules(
   pageId: string,
   moduleIds: readonly string[],
-  axis: GridAxis
+  axis: LayoutAxis
 ): LayoutEdit {
   return createPageEdit(pageId, (page, layout) => {
     const modules = filterModules(page, moduleIds).sort(

@@ -5,7 +5,7 @@ import { channelSchema, nameSchema } from '@/core/document/fieldSchemas';
 import {
   DEFAULT_PAGE_HEIGHT,
   DEFAULT_PAGE_WIDTH,
-  GRID_UNIT,
+  LAYOUT_UNIT,
   MAX_PAGE_COUNT,
 } from '@/core/document/limits';
 import { findModuleCountProblem } from '@/core/document/moduleCount';
@@ -34,7 +34,7 @@ export const PAGE_SIZE_PRESETS = [
 /** The preset whose shape and size are closest to those of a window, in points. */
 export function getPageSizeForWindow(window: Size): Size {
   const getMismatch = ({ width, height }: Size): number =>
-    Math.hypot(width * GRID_UNIT - window.width, height * GRID_UNIT - window.height);
+    Math.hypot(width * LAYOUT_UNIT - window.width, height * LAYOUT_UNIT - window.height);
   const { width, height } = PAGE_SIZE_PRESETS.reduce((best, preset) =>
     getMismatch(preset) < getMismatch(best) ? preset : best
   );

@@ -1,6 +1,6 @@
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { Point } from '@/core/surface/geometry';
-import { containsFrame, type GridFrame, intersectsFrame } from '@/core/document/layoutFrames';
+import { containsFrame, type LayoutFrame, intersectsFrame } from '@/core/document/layoutFrames';
 
 const PAGE_MARGIN = 2;
 const PANEL_MARGIN = 1;
@@ -9,9 +9,9 @@ export const MODULE_GAP = 1;
 
 /** The first position in reading order where `w` × `h` fits in `area` beside `obstacles`. */
 function findGap(
-  { w, h }: GridFrame,
-  area: GridFrame,
-  obstacles: readonly GridFrame[]
+  { w, h }: LayoutFrame,
+  area: LayoutFrame,
+  obstacles: readonly LayoutFrame[]
 ): Point | undefined {
   const sorted = [...obstacles].sort((first, second) => first.x - second.x);
   const tops = new Set([area.y, ...obstacles.map((frame) => frame.y + frame.h + MODULE_GAP)]);
@@ -27,12 +27,12 @@ function findGap(
   return undefined;
 }
 
-function insetFrame({ x, y, w, h }: GridFrame, margin: number, top = margin): GridFrame {
+function insetFrame({ x, y, w, h }: LayoutFrame, margin: number, top = margin): LayoutFrame {
   return { x: x + margin, y: y + top, w: w - 2 * margin, h: h - top - margin };
 }
 
 /** Whether `frame` is on the page and covers no control. Panels are backgrounds, so they may be covered. */
-export function isFrameFree(page: ControllerPage, frame: GridFrame): boolean {
+export function isFrameFree(page: ControllerPage, frame: LayoutFrame): boolean {
   return (
     containsFrame({ x: 0, y: 0, w: page.width, h: page.height }, frame) &&
     !page.modules.some((module) => module.kind !== 'panel' && intersectsFrame(module, frame))
@@ -45,8 +45,8 @@ export function isFrameFree(page: ControllerPage, frame: GridFrame): boolean {
  */
 export function findFreePosition(
   page: ControllerPage,
-  frame: GridFrame,
-  panel?: GridFrame
+  frame: LayoutFrame,
+  panel?: LayoutFrame
 ): Point | undefined {
   const pageFrame = { x: 0, y: 0, w: page.width, h: page.height };
   const controls = page.modules.filter((module) => module.kind !== 'panel');

@@ -4,7 +4,7 @@ import { createModule } from '@/core/document/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH, MAX_PAGE_COUNT } from '@/core/document/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
-import type { GridFrame } from '@/core/document/layoutFrames';
+import type { LayoutFrame } from '@/core/document/layoutFrames';
 import type { ConversionContext } from '../importSource';
 import {
   getCellArea,
@@ -126,7 +126,7 @@ function divideLength(
 /** `shelfRowCount` keeps a panel with few rows from spreading them over the whole shelf. */
 function placePanel(
   panel: PackedPanel,
-  frame: GridFrame,
+  frame: LayoutFrame,
   shelfRowCount: number,
   createId: CreateId
 ): ControlModule[] {

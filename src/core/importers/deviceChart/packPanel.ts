@@ -1,5 +1,5 @@
 import type { ControlModule } from '@/core/document/moduleSchema';
-import type { GridFrame } from '@/core/document/layoutFrames';
+import type { LayoutFrame } from '@/core/document/layoutFrames';
 
 // The most characters that a control of the usual width shows.
 const MAX_KNOB_LABEL_LENGTH = 19;
@@ -18,7 +18,7 @@ export interface PanelContent {
 export interface PackedPanel extends PanelContent {
   columnCount: number;
   rowCount: number;
-  cells: { module: ControlModule; frame: GridFrame }[];
+  cells: { module: ControlModule; frame: LayoutFrame }[];
 }
 
 function getCellSize({ kind, label, stepList = [] }: ControlModule): { w: number; h: number } {
@@ -39,7 +39,7 @@ export function packPanel(content: PanelContent, columnCount: number): PackedPan
   // One bit per occupied column.
   const rowMasks: number[] = [];
   let firstOpenRow = 0;
-  function claimCell(w: number, h: number): GridFrame {
+  function claimCell(w: number, h: number): LayoutFrame {
     while (rowMasks[firstOpenRow] === 2 ** columnCount - 1) firstOpenRow++;
     for (let y = firstOpenRow; ; y++) {
       const occupied = (rowMasks[y] ?? 0) | (rowMasks[y + h - 1] ?? 0);

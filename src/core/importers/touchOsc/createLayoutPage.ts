@@ -4,7 +4,7 @@ import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import {
   clampFrame,
-  type GridFrame,
+  type LayoutFrame,
   MIN_MODULE_SIDE,
   scaleFrame,
 } from '@/core/document/layoutFrames';
@@ -42,16 +42,16 @@ function getTextFields({ part, captions, mappings }: Placement): Partial<Control
 }
 
 /** A display's text grows with its height, so fixed text gets one height. */
-function getTextFrame(frame: GridFrame): GridFrame {
+function getTextFrame(frame: LayoutFrame): LayoutFrame {
   const h = Math.min(frame.h, FIXED_TEXT_HEIGHT);
   return { ...frame, y: frame.y + Math.floor((frame.h - h) / 2), h };
 }
 
-function getGridFrame(
+function getLayoutFrame(
   { part, frame, mappings }: Placement,
   origin: Point,
   pixelsPerUnit: number
-): GridFrame {
+): LayoutFrame {
   const pixels = { x: frame.x - origin.x, y: frame.y - origin.y, w: frame.width, h: frame.height };
   const { x, y, w, h } = scaleFrame(pixels, 1 / pixelsPerUnit);
   const gridFrame = { x, y, w: Math.max(MIN_MODULE_SIDE, w), h: Math.max(MIN_MODULE_SIDE, h) };
@@ -89,7 +89,7 @@ export async function createLayoutPage(
   };
 
   const gridPlacements = placements.map((placement) => {
-    const { x, y, w, h } = clampFrame(getGridFrame(placement, origin, pixelsPerUnit), {
+    const { x, y, w, h } = clampFrame(getLayoutFrame(placement, origin, pixelsPerUnit), {
       width,
       height,
     });

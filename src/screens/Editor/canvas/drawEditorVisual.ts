@@ -3,7 +3,7 @@ import { PointMode } from '@shopify/react-native-skia';
 import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
 import type { DrawVisual, Painter } from '@/components/surface/drawing/Painter';
 import { getPaint } from '@/components/surface/drawing/paints';
-import { GRID_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/document/limits';
 import type { EditorVisual } from '@/core/editor/canvas/editorScene';
 import { DOT_SPACING } from '@/core/editor/canvas/snapping';
 import { getBounds, type Point, type Size } from '@/core/surface/geometry';
@@ -16,7 +16,7 @@ const DOTS_PER_TILE_SIDE = 6;
 const DOT_DIAMETER = 2.6;
 
 function drawPage(painter: Painter, size: Size): void {
-  const basePitch = DOT_SPACING * GRID_UNIT;
+  const basePitch = DOT_SPACING * LAYOUT_UNIT;
   const stride = Math.ceil(Math.max(size.width, size.height) / basePitch / MAX_DOTS_PER_SIDE);
   const pitch = basePitch * stride;
   const paint = getPaint(palette.trackIdle, { strokeWidth: DOT_DIAMETER * stride, isRound: true });

@@ -3,7 +3,7 @@ import type { ControlModule } from '@/core/document/moduleSchema';
 import type { CanvasSnapshot } from '@/core/editor/canvas/canvasController';
 import type { DragPreview } from '@/core/editor/canvas/canvasDrags';
 import { getHandleCenter, listHandles } from '@/core/editor/canvas/canvasHitTest';
-import { convertToRect, type GridFrame } from '@/core/document/layoutFrames';
+import { convertToRect, type LayoutFrame } from '@/core/document/layoutFrames';
 import { filterModules } from '@/core/editor/layout';
 import { centerRect, insetRect, type Rect } from '@/core/surface/geometry';
 import { toViewRect } from '@/core/surface/viewport';
@@ -60,14 +60,14 @@ function drawGuides(
   }
 }
 
-function listOutlinedFrames({ page, selectedIds, preview }: CanvasSnapshot): GridFrame[] {
+function listOutlinedFrames({ page, selectedIds, preview }: CanvasSnapshot): LayoutFrame[] {
   return preview && preview.kind !== 'marquee' ? [preview.frame] : filterModules(page, selectedIds);
 }
 
 /** The selection, its handles and the drag feedback, in view coordinates so they keep their size. */
 export function drawOverlay(painter: Painter, snapshot: CanvasSnapshot): void {
   const { viewport, preview, isMultiSelect } = snapshot;
-  const getViewRect = (frame: GridFrame): Rect => toViewRect(viewport, convertToRect(frame));
+  const getViewRect = (frame: LayoutFrame): Rect => toViewRect(viewport, convertToRect(frame));
   const rects = listOutlinedFrames(snapshot).map(getViewRect);
   for (const rect of rects) painter.strokeRect(rect, palette.accent, 0, OUTLINE_WIDTH);
   const [firstRect] = rects;

@@ -11,7 +11,7 @@ import {
   type Alignment,
   alignModules,
   distributeModules,
-  type GridAxis,
+  type LayoutAxis,
 } from '@/core/editor/edits/arrangeEdits';
 import { updateModules } from '@/core/editor/edits/moduleEdits';
 import { formatModuleCount } from '@/core/editor/moduleDescriptions';
@@ -28,7 +28,7 @@ import { SelectionDestinationFields } from './SelectionDestinationFields';
 const ALIGN_BUTTONS: {
   label: string;
   icon: IconGlyphName;
-  axis: GridAxis;
+  axis: LayoutAxis;
   alignment: Alignment;
 }[] = [
   { label: 'Align left', icon: 'align-horizontal-left', axis: 'x', alignment: 'start' },

@@ -1,6 +1,6 @@
 import { clamp } from '@/core/common/math';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { GRID_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/document/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { convertToRect } from '@/core/document/layoutFrames';
 import type { Point, Size } from '@/core/surface/geometry';
@@ -16,7 +16,7 @@ const MIN_READABLE_SCALE = 2 / 3;
 const MIN_ZOOM_GAIN = 1.15;
 
 export function getPageSize({ width, height }: ControllerPage): Size {
-  return { width: width * GRID_UNIT, height: height * GRID_UNIT };
+  return { width: width * LAYOUT_UNIT, height: height * LAYOUT_UNIT };
 }
 
 /** The shorter side of what a finger must hit: a keyswitch, a white key or the whole module. */
