@@ -1,47 +1,16 @@
-import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
-import { LAYOUT_UNIT } from '@/core/document/limits';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
+import type { SurfacePreview } from '@/components/surface/SurfacePreview';
+import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
-import { palette } from '@/theme/tokens';
-import { createDawPreview } from '@/components/daw/dawPreview';
-import { createGridPreview } from '@/components/grid/gridPreview';
-import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
-import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
-import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
-import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 
-const EMPTY_PAGE_PREVIEW: SurfacePreview = {
-  width: 240,
-  height: 156,
-  draw(painter) {
-    painter.drawIcon('view-grid-plus-outline', { x: 120, y: 64 }, 36, palette.textTertiary);
-    const style = { font: 'medium', size: 14, color: palette.textTertiary } as const;
-    painter.drawText('No controls yet', { x: 0, y: 90, width: 240, height: 24 }, style);
-  },
-};
-
-function createPagePreview(page: ControllerPage, middleC: MiddleC): SurfacePreview {
-  const controls = page.modules.map((module) => ({
-    frame: getModuleFrame(module),
-    getVisual() {
-      const { sourceModuleId } = module;
-      const source = sourceModuleId
-        ? page.modules.find(({ id }) => id === sourceModuleId)
-        : undefined;
-      return createRestingVisual(module, middleC, source);
-    },
-  }));
-  const size = { width: page.width * LAYOUT_UNIT, height: page.height * LAYOUT_UNIT };
-  return createScenePreview({ ...size, controls }, drawControlVisual);
-}
-
-/** Without `pageIndex`, a modular controller shows its first page that has modules. */
 export function createDocumentPreview(
   document: ControllerDocument,
   middleC: MiddleC,
-  pageIndex = document.pages.findIndex((page) => page.modules.length > 0)
+  pageIndex?: number
 ): SurfacePreview {
-  if (document.controller.type === 'daw') return createDawPreview(document);
-  if (document.controller.type === 'grid') return createGridPreview(document);
-  const page = document.pages[pageIndex];
-  return page?.modules.length ? createPagePreview(page, middleC) : EMPTY_PAGE_PREVIEW;
+  return CONTROLLER_TYPE_VIEWS[document.controller.type].createPreview(
+    document,
+    middleC,
+    pageIndex
+  );
 }

@@ -5,7 +5,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import { ControllerMenu } from './ControllerMenu';
 import { TOOLBAR_FONT_SCALE, toolbarStyles } from './ToolbarButton';
 import { TOOLBAR_GAP } from './toolbarLayout';
@@ -31,7 +31,7 @@ export function ControllerMenuButton({ style, ...menu }: ControllerMenuButtonPro
         onPress={() => setIsMenuVisible(true)}
         style={[toolbarStyles.raised, styles.button, isRegular && styles.regular, style]}
       >
-        {isRegular && <Icon name={CONTROLLER_TYPE_ICONS[controller.type]} size={20} />}
+        {isRegular && <Icon name={CONTROLLER_TYPE_VIEWS[controller.type].icon} size={20} />}
         <AppText
           variant={isRegular ? 'heading' : 'button'}
           numberOfLines={1}

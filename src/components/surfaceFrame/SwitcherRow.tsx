@@ -8,7 +8,7 @@ import { fontScaleLimits, palette, spacing } from '@/theme/tokens';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 
 interface SwitcherRowProps {
   controller: Controller;
@@ -29,7 +29,7 @@ export function SwitcherRow({
     <View style={styles.row}>
       <View style={styles.name}>
         <ListRow
-          icon={CONTROLLER_TYPE_ICONS[controller.type]}
+          icon={CONTROLLER_TYPE_VIEWS[controller.type].icon}
           title={controller.name}
           subtitle={text}
           subtitleColor={status === 'lost' ? palette.textError : undefined}

@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
+import { CONTROLLER_TYPES } from './controllerTypes';
 import { type ControllerDocument, memoizedDocumentSchema } from './documentSchema';
 import {
   type FieldProblem,
@@ -55,7 +56,7 @@ function listCustomButtonProblems({ daw }: ControllerDocument): FieldProblem[] {
 /** Checks the rules that the schemas cannot express. It yields the problems of one check at a time. */
 export function* checkDocumentRules(document: ControllerDocument): Generator<FieldProblem[]> {
   const { controller, pages, presets } = document;
-  const lacksPage = controller.type === 'modular' && pages.length === 0;
+  const lacksPage = CONTROLLER_TYPES[controller.type].hasPages && pages.length === 0;
   yield listProblemAt(['pages'], lacksPage && 'A modular controller needs at least one page.');
   yield listProblemAt(['pages'], findModuleCountProblem(pages));
   yield prefixProblems(['pages'], listDuplicateProblems(pages, 'id', 'Another page has this id.'));

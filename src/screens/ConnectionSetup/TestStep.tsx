@@ -5,6 +5,8 @@ import { ListRow } from '@/components/common/ListRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { StatusDot } from '@/components/common/StatusDot';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
+import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import type { TrafficFilter } from '@/core/monitor/trafficFilter';
 import { getTargetName } from '@/core/runtime/connectionSummary';
 import { useTrafficMonitor } from '@/hooks/useTrafficMonitor';
@@ -19,12 +21,6 @@ import { StepColumns } from './StepColumns';
 
 const INCOMING_FILTER: TrafficFilter = { direction: 'in', hiddenCategories: [], searchText: '' };
 
-const LISTENING_TEXTS = {
-  modular: 'Send any MIDI to this port from your computer. Skip this if you only send.',
-  daw: 'Add this port as a control surface in your DAW, then move a fader there.',
-  grid: 'Add this port as a Launchpad X in your DAW, then launch a clip there.',
-};
-
 function IncomingTest({ selection }: { selection: PortSelection }): ReactElement {
   const { controller, destination } = selection;
   const filter = useMemo(
@@ -33,7 +29,7 @@ function IncomingTest({ selection }: { selection: PortSelection }): ReactElement
   );
   const traffic = useTrafficMonitor(controller.id, filter, { skipsHistory: true });
   const [latestMessage] = traffic.messages;
-  const instruction = LISTENING_TEXTS[controller.type];
+  const instruction = CONTROLLER_TYPE_VIEWS[controller.type].inputTestInstruction;
   return (
     <OutlinedCard style={styles.activity}>
       {latestMessage ? (
@@ -67,7 +63,9 @@ export function TestStep({ selection }: { selection: PortSelection }): ReactElem
             leading={<StatusDot status={status} />}
           />
           {/* To a DAW or clip host, a note is a button press. */}
-          {selection.controller.type === 'modular' && <TestNoteRow selection={selection} />}
+          {!CONTROLLER_TYPES[selection.controller.type].hasHost && (
+            <TestNoteRow selection={selection} />
+          )}
         </OutlinedCard>
         {selection.portIds.midiIn !== undefined && <IncomingTest selection={selection} />}
       </StepColumns>

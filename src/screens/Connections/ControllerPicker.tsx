@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import type { Controller } from '@/core/document/documentSchema';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -28,7 +28,7 @@ export function ControllerPicker({ controller, onChange }: ControllerPickerProps
         aria-label={`Ports for ${controller.name}`}
         label={controller.name}
         numberOfLines={1}
-        icon={CONTROLLER_TYPE_ICONS[controller.type]}
+        icon={CONTROLLER_TYPE_VIEWS[controller.type].icon}
         trailingIcon="chevron-down"
         style={isNarrow ? styles.rowButton : styles.headerButton}
         onPress={() => setIsOpen(true)}
@@ -39,7 +39,7 @@ export function ControllerPicker({ controller, onChange }: ControllerPickerProps
         options={entries.map(({ controller: { id, name, type } }) => ({
           value: id,
           label: name,
-          icon: CONTROLLER_TYPE_ICONS[type],
+          icon: CONTROLLER_TYPE_VIEWS[type].icon,
         }))}
         value={controller.id}
         onChange={onChange}

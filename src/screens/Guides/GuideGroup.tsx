@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconGlyphName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import type { Guide, GuideCategory } from '@/content/guides/Guide';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -13,8 +13,8 @@ import { spacing } from '@/theme/tokens';
 export const GUIDE_CATEGORIES: Record<GuideCategory, { title: string; icon: IconGlyphName }> = {
   basics: { title: 'Get started', icon: 'flag-outline' },
   connection: { title: 'Connect', icon: 'midi-port' },
-  daw: { title: 'Set up your DAW', icon: CONTROLLER_TYPE_ICONS.daw },
-  grid: { title: 'Grid launcher', icon: CONTROLLER_TYPE_ICONS.grid },
+  daw: { title: 'Set up your DAW', icon: CONTROLLER_TYPE_VIEWS.daw.icon },
+  grid: { title: 'Grid launcher', icon: CONTROLLER_TYPE_VIEWS.grid.icon },
 };
 
 const ICONS_BY_ID_PREFIX: Record<string, IconGlyphName> = {

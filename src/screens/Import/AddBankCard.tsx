@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import { getErrorMessage } from '@/core/common/errors';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
@@ -64,7 +64,7 @@ export function AddBankCard({ document, isDisabled }: AddBankCardProps): ReactEl
         title="Add the bank to"
         items={controllers.map((controller) => ({
           label: controller.name,
-          icon: CONTROLLER_TYPE_ICONS.modular,
+          icon: CONTROLLER_TYPE_VIEWS.modular.icon,
           onSelect: () => void addBank(controller),
         }))}
         onClose={() => setIsOpen(false)}

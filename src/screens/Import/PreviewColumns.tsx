@@ -8,7 +8,7 @@ import {
   DocumentPreview,
   type DocumentPreviewProps,
 } from '@/components/ControllerThumbnail/DocumentPreview';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import { countContent } from '@/core/document/countContent';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { useColumnScale } from '@/hooks/useFontScale';
@@ -72,7 +72,7 @@ export function PreviewColumns({
             </ScrollView>
           )}
           <ListRow
-            icon={CONTROLLER_TYPE_ICONS[type]}
+            icon={CONTROLLER_TYPE_VIEWS[type].icon}
             title={name}
             subtitle={describeContent(document.controller, countContent(document))}
             style={styles.caption}

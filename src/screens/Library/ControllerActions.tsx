@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { RenameControllerDialog } from '@/components/RenameControllerDialog';
+import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useControllerSharing } from '@/hooks/useControllerSharing';
@@ -53,7 +54,7 @@ export function ControllerActions({
         subtitle={describeController(entry.controller)}
         onClose={onCloseMenu}
         items={[
-          type === 'modular' && {
+          CONTROLLER_TYPES[type].hasPages && {
             label: 'Edit',
             icon: 'pencil-outline',
             feature: blockingFeature,

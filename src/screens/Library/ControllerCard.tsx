@@ -9,7 +9,7 @@ import { LockBadge } from '@/components/common/LockBadge';
 import { PREVIEW_ASPECT_RATIO, PreviewCard } from '@/components/common/PreviewCard';
 import { StatusDot } from '@/components/common/StatusDot';
 import { ControllerThumbnail } from '@/components/ControllerThumbnail/ControllerThumbnail';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -41,7 +41,7 @@ export const ControllerCard = memo(function ControllerCard({
   const connection = useConnectionSummary(controller);
   const blockingFeature = useAppStore('plan', ({ plan }) => findBlockingFeature(plan, entry));
   const hasUnsavedDraft = useHasUnsavedDraft(controller.id);
-  const typeIcon = CONTROLLER_TYPE_ICONS[controller.type];
+  const typeIcon = CONTROLLER_TYPE_VIEWS[controller.type].icon;
   const description = describeController(controller);
   const isLost = connection.status === 'lost';
   // The dot's color must not be the only sign of a lost port.

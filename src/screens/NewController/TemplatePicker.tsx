@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { cardStyles } from '@/components/common/OutlinedCard';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { useCardLayout } from '@/components/layout/useCardLayout';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
 import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
 import { useFeatureGate } from '@/hooks/useFeature';
@@ -37,7 +37,7 @@ export function TemplatePicker({
             key={id}
             title={name}
             subtitle={id === 'generic' ? 'Any Mackie Control host' : undefined}
-            leading={<IconTile icon={CONTROLLER_TYPE_ICONS.daw} hue={color} />}
+            leading={<IconTile icon={CONTROLLER_TYPE_VIEWS.daw.icon} hue={color} />}
             trailing={null}
             feature={getTemplateFeature(id)}
             style={[cardStyles.outline, styles.row, { width }]}

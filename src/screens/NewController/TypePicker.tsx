@@ -6,7 +6,7 @@ import { CheckList } from '@/components/fields/CheckList';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { PreviewCard } from '@/components/common/PreviewCard';
-import { CONTROLLER_TYPE_ICONS } from '@/components/controllerTypes';
+import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
 import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
@@ -19,30 +19,6 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { createPreviewDocument } from './createPreviewDocument';
-
-const TYPE_DESCRIPTIONS: Record<ControllerType, string> = {
-  modular: 'Build your own surface from faders, knobs, pads, keys and more.',
-  daw: 'Mix and run the transport of your DAW, with faders that follow it.',
-  grid: 'Launch clips in Ableton Live and Live Loops in Logic Pro from 64 pads.',
-};
-
-const TYPE_HIGHLIGHTS: Record<ControllerType, readonly string[]> = {
-  modular: [
-    'Synths, effects and sample libraries',
-    'Ready-made layouts or a blank page',
-    'Notes, CC, pitch bend, MMC and more',
-  ],
-  daw: [
-    'Eight channel strips and a master',
-    'Track names, timecode and a jog wheel',
-    'Connects as a Mackie Control',
-  ],
-  grid: [
-    'Session, Note and Mixer modes',
-    'A billboard for scrolling text',
-    'Connects as a Launchpad X',
-  ],
-};
 
 const MIN_HORIZONTAL_CARD_WIDTH = 300;
 /** From this window height, all three cards of a phone stay in view with their highlights. */
@@ -69,12 +45,14 @@ export function TypePicker({
   return (
     <View style={[styles.cards, !isStacked && styles.cardRow]}>
       {previews.map(({ type, document }) => {
-        const highlights = <CheckList items={TYPE_HIGHLIGHTS[type].map((text) => ({ text }))} />;
+        const highlights = (
+          <CheckList items={CONTROLLER_TYPE_VIEWS[type].highlights.map((text) => ({ text }))} />
+        );
         return (
           <PreviewCard
             key={type}
             aria-label={CONTROLLER_TYPES[type].name}
-            accessibilityHint={TYPE_DESCRIPTIONS[type]}
+            accessibilityHint={CONTROLLER_TYPE_VIEWS[type].description}
             preview={<DocumentPreview document={document} />}
             isHorizontal={isHorizontal}
             style={!isStacked && styles.fill}
@@ -84,7 +62,9 @@ export function TypePicker({
               style={[styles.texts, isRegular && styles.regularTexts, isHorizontal && styles.fill]}
             >
               <View style={styles.titleRow}>
-                {isRegular && <IconTile icon={CONTROLLER_TYPE_ICONS[type]} hue={palette.accent} />}
+                {isRegular && (
+                  <IconTile icon={CONTROLLER_TYPE_VIEWS[type].icon} hue={palette.accent} />
+                )}
                 <AppText variant={isRegular ? 'titleSmall' : 'heading'} style={styles.fill}>
                   {CONTROLLER_TYPES[type].name}
                 </AppText>
@@ -94,7 +74,7 @@ export function TypePicker({
                 color={palette.textSecondary}
                 style={!isRegular && styles.compactDescription}
               >
-                {TYPE_DESCRIPTIONS[type]}
+                {CONTROLLER_TYPE_VIEWS[type].description}
               </AppText>
               {isRegular && highlights}
             </View>

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { configureDestination, type DestinationSettings } from '@/core/document/destinations';
 import { createUniqueName } from '@/core/document/controllerNames';
 import {
@@ -47,7 +48,7 @@ export function useCreateController(): (choice: ControllerChoice) => void {
     const library = stores.library.getState();
     const existingNames = library.entries.map(({ controller }) => controller.name);
     const themeId = choice.themeId ?? stores.settings.getState().settings.defaultThemeId;
-    const isBlank = choice.type === 'modular' && !choice.pages;
+    const isBlank = CONTROLLER_TYPES[choice.type].hasPages && !choice.pages;
     const blankPage = {
       ...createPage(services.createId(), 'Main'),
       ...getPageSizeForWindow(windowSize),

@@ -16,10 +16,22 @@ import { ModularPlayView } from '@/screens/Play/ModularPlayView';
 type SurfacePaneProps = LoadedController &
   Omit<SurfacePaneState, 'controller' | 'isEditable' | 'panic'>;
 
+/** The return type makes a missing case a compile error. */
+function SurfaceOfType({ document, runtime: { device } }: LoadedController): ReactElement {
+  switch (device.type) {
+    case 'modular':
+      return <ModularPlayView document={document} device={device} />;
+    case 'daw':
+      return <DawSurfaceView document={document} device={device} />;
+    case 'grid':
+      return <GridLauncherView document={document} device={device} />;
+  }
+}
+
 export function SurfacePane({ document, runtime, ...pane }: SurfacePaneProps): ReactElement {
   const { stores } = useAppContext();
   const { controller } = document;
-  const { device, panic } = runtime;
+  const { panic } = runtime;
   const isEditable = useLockedFeatures(controller.id).length === 0;
 
   useAttachedView(controller.id);
@@ -32,9 +44,7 @@ export function SurfacePane({ document, runtime, ...pane }: SurfacePaneProps): R
 
   return (
     <SurfacePaneContext value={{ ...pane, controller, isEditable, panic }}>
-      {device.type === 'modular' && <ModularPlayView document={document} device={device} />}
-      {device.type === 'daw' && <DawSurfaceView document={document} device={device} />}
-      {device.type === 'grid' && <GridLauncherView document={document} device={device} />}
+      <SurfaceOfType document={document} runtime={runtime} />
     </SurfacePaneContext>
   );
 }
