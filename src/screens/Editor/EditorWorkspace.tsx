@@ -19,15 +19,10 @@ import { PaletteBar } from './chrome/PaletteBar';
 import { PaletteSheet } from './chrome/PaletteSheet';
 import { ProblemSheet } from './chrome/ProblemSheet';
 import { ThemeSheet } from './chrome/ThemeSheet';
-import {
-  EditorSessionContext,
-  useEditorSession,
-  useNewEditorSession,
-  useSessionState,
-} from './editorSession';
+import { WorkspaceContext, useWorkspace, useNewWorkspace, useWorkspaceState } from './workspace';
 import { InspectorPane } from './inspector/InspectorPane';
 import { PageSettings } from './inspector/PageSettings';
-import { isGroupSelection } from './sessionStore';
+import { isGroupSelection } from './workspaceStore';
 import { useChromeScale } from './useChromeScale';
 import { useSaveFlow } from './useSaveFlow';
 
@@ -35,10 +30,10 @@ const SIDE_INSPECTOR_WIDTH = 340;
 const LABELED_TOOLS_WIDTH = 680;
 
 const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
-  const { canvas } = useEditorSession();
-  const isPageWide = useSessionState(({ page }) => page.width > page.height);
-  const isGroup = useSessionState(isGroupSelection);
-  const hasSelection = useSessionState(({ selectedModules }) => selectedModules.length > 0);
+  const { canvas } = useWorkspace();
+  const isPageWide = useWorkspaceState(({ page }) => page.width > page.height);
+  const isGroup = useWorkspaceState(isGroupSelection);
+  const hasSelection = useWorkspaceState(({ selectedModules }) => selectedModules.length > 0);
   const { width, height, sizeClass } = useLayoutSize();
   const chromeScale = useChromeScale();
   const insets = useSafeAreaInsets();
@@ -112,16 +107,16 @@ interface EditorWorkspaceProps {
 
 export function EditorWorkspace({ document, device }: EditorWorkspaceProps): ReactElement {
   const { services, windowId } = useAppContext();
-  const session = useNewEditorSession(document, device);
+  const workspace = useNewWorkspace(document, device);
   useActiveEffect(
     useCallback(() => services.windows.deferSystemGestures(windowId), [services, windowId])
   );
   return (
-    <EditorSessionContext value={session}>
+    <WorkspaceContext value={workspace}>
       <PendingInputProvider>
         <WorkspaceLayout />
       </PendingInputProvider>
-    </EditorSessionContext>
+    </WorkspaceContext>
   );
 }
 

@@ -7,7 +7,7 @@ import { useFeatureGate } from '@/hooks/useFeature';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useFocusRefusedField } from '@/hooks/usePendingInput';
 import { useToast } from '@/hooks/useToast';
-import { useEditorSession } from './editorSession';
+import { useWorkspace } from './workspace';
 
 export interface SaveFlow {
   save: () => void;
@@ -22,7 +22,7 @@ export interface SaveFlow {
 }
 
 export function useSaveFlow(): SaveFlow {
-  const { controllerId, device, getState } = useEditorSession();
+  const { controllerId, device, getState } = useWorkspace();
   const { saveDraft } = useAppContext().stores.editor.getState();
   const focusRefusedField = useFocusRefusedField();
   const navigation = useAppNavigation();

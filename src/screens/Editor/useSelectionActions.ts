@@ -9,7 +9,7 @@ import type { Point } from '@/core/surface/geometry';
 import { announceText } from '@/hooks/useAnnouncement';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
-import { useEditorSession } from './editorSession';
+import { useWorkspace } from './workspace';
 
 export interface SelectionActions {
   copySelection: () => void;
@@ -31,7 +31,7 @@ function listIds(modules: readonly ControlModule[]): string[] {
 
 /** The actions read the selection when they run, so an edit does not render the caller. */
 export function useSelectionActions(): SelectionActions {
-  const { getState, runEdit, runInsert, updateView } = useEditorSession();
+  const { getState, runEdit, runInsert, updateView } = useWorkspace();
   const { editor } = useAppContext().stores;
   const showToast = useToast();
   const getPageId = (): string => getState().page.id;

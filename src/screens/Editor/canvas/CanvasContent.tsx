@@ -11,7 +11,7 @@ import { getFrameBounds } from '@/core/document/layoutFrames';
 import { createSelectionSceneBuilder } from '@/core/editor/canvas/selectionScene';
 import type { Size } from '@/core/surface/geometry';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { EditorPicture } from './EditorPicture';
 
 /** On a phone, selecting a module zooms to this scale, at which its handles are usable. */
@@ -19,8 +19,8 @@ const COMPACT_SELECTION_SCALE = 0.75;
 
 /** Passes the page and the selection to the canvas, and shows them. `size` is the view's. */
 export function CanvasContent({ size }: { size: Size | undefined }): ReactElement {
-  const { canvas } = useEditorSession();
-  const { page, selectedModules, view } = useSessionState((state) => state);
+  const { canvas } = useWorkspace();
+  const { page, selectedModules, view } = useWorkspaceState((state) => state);
   const { selectedIds, isMultiSelect, isSnapping } = view;
   const { sizeClass } = useLayoutSize();
   const viewport = useSyncExternalStore(canvas.subscribe, canvas.getRestingViewport);

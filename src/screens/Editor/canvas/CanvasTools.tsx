@@ -12,7 +12,7 @@ import type { CanvasController } from '@/core/editor/canvas/canvasController';
 import { useAppStore } from '@/hooks/useAppContext';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { RedoButton } from '../chrome/HistoryButtons';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { RowDialog } from '../inspector/RowDialog';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { useSelectionActions } from '../useSelectionActions';
@@ -75,11 +75,11 @@ export function CanvasTools({
 }: {
   variant: 'labeled' | 'icons' | 'column';
 }): ReactElement {
-  const { canvas, updateView } = useEditorSession();
-  const themeId = useSessionState(({ layout }) => layout.themeId);
-  const isSnapping = useSessionState(({ view }) => view.isSnapping);
-  const isMultiSelect = useSessionState(({ view }) => view.isMultiSelect);
-  const isSingle = useSessionState(({ selectedModules }) => selectedModules.length === 1);
+  const { canvas, updateView } = useWorkspace();
+  const themeId = useWorkspaceState(({ layout }) => layout.themeId);
+  const isSnapping = useWorkspaceState(({ view }) => view.isSnapping);
+  const isMultiSelect = useWorkspaceState(({ view }) => view.isMultiSelect);
+  const isSingle = useWorkspaceState(({ selectedModules }) => selectedModules.length === 1);
   const canPaste = useAppStore('editor', ({ clipboard }) => clipboard.length > 0);
   const { pasteClipboard } = useSelectionActions();
   const [isMakingRow, setIsMakingRow] = useState(false);

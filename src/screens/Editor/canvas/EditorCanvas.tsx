@@ -7,7 +7,7 @@ import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
 import { useTouchForwarder } from '@/components/surface/useTouchForwarder';
 import type { Size } from '@/core/surface/geometry';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { CanvasContent } from './CanvasContent';
 
 export const EDITOR_CANVAS_TEST_ID = 'editor-canvas';
@@ -19,9 +19,9 @@ interface EditorCanvasProps {
 }
 
 export function EditorCanvas({ ref, onAddModule }: EditorCanvasProps): ReactElement {
-  const { canvas } = useEditorSession();
-  const themeId = useSessionState(({ layout }) => layout.themeId);
-  const isEmpty = useSessionState(({ page }) => page.modules.length === 0);
+  const { canvas } = useWorkspace();
+  const themeId = useWorkspaceState(({ layout }) => layout.themeId);
+  const isEmpty = useWorkspaceState(({ page }) => page.modules.length === 0);
   const { sizeClass } = useLayoutSize();
   const [size, setSize] = useState<Size>();
   const gesture = useTouchForwarder(canvas.routeTouches, EDITOR_CANVAS_TEST_ID);

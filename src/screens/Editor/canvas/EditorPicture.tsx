@@ -3,14 +3,14 @@ import { type ReactElement, useEffect, useLayoutEffect, useMemo } from 'react';
 import { LayeredCanvas, useSharedLayers } from '@/components/surface/LayeredCanvas';
 import { useSurfaceFonts } from '@/components/surface/useSurfaceFonts';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { createEditorRenderer } from './editorRenderer';
 
 /** Follows drags and pinches without rendering in React. It fills its parent. */
 export function EditorPicture(): ReactElement {
   const { services } = useAppContext();
-  const { canvas } = useEditorSession();
-  const layout = useSessionState((state) => state.layout);
+  const { canvas } = useWorkspace();
+  const layout = useWorkspaceState((state) => state.layout);
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const areFontsLoaded = useSurfaceFonts();
   const layers = useSharedLayers();

@@ -9,8 +9,8 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useHasPendingInput } from '@/hooks/usePendingInput';
 import { palette, spacing } from '@/theme/tokens';
-import { useEditorSession, useSessionState } from '../editorSession';
-import { NO_SELECTION } from '../sessionStore';
+import { useWorkspace, useWorkspaceState } from '../workspace';
+import { NO_SELECTION } from '../workspaceStore';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import type { SaveFlow } from '../useSaveFlow';
 import { EditorTitle } from './EditorTitle';
@@ -32,14 +32,14 @@ function useHasBarLabels(): boolean {
 }
 
 function SaveButton({ onPress }: { onPress: () => void }): ReactElement {
-  const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
+  const hasUnsavedChanges = useWorkspaceState((state) => state.hasUnsavedChanges);
   const canSave = useHasPendingInput() || hasUnsavedChanges;
   return <ActionButton label="Save" isDisabled={!canSave} onPress={onPress} />;
 }
 
 function DocumentButtons({ saveFlow, onOpenSheet }: EditorBarProps): ReactElement {
-  const { updateView } = useEditorSession();
-  const themeId = useSessionState(({ layout }) => layout.themeId);
+  const { updateView } = useWorkspace();
+  const themeId = useWorkspaceState(({ layout }) => layout.themeId);
   const isRegular = useLayoutSize().sizeClass === 'regular';
   const ThemeButton = useHasBarLabels() ? ActionButton : IconButton;
   return (

@@ -7,7 +7,7 @@ import { SpringPressable } from '@/components/common/SpringPressable';
 import { RenameControllerDialog } from '@/components/RenameControllerDialog';
 import { useAppStore } from '@/hooks/useAppContext';
 import { palette, sizes, spacing } from '@/theme/tokens';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 
 /** Two lines must fit the bar. */
 const TITLE_FONT_SCALE = 1.15;
@@ -20,9 +20,9 @@ const STATUSES = {
 
 /** The controller's name above the state of its draft. A tap renames the controller. */
 export function EditorTitle({ fillsBar }: { fillsBar: boolean }): ReactElement {
-  const { controllerId } = useEditorSession();
-  const name = useSessionState(({ document }) => document.controller.name);
-  const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
+  const { controllerId } = useWorkspace();
+  const name = useWorkspaceState(({ document }) => document.controller.name);
+  const hasUnsavedChanges = useWorkspaceState((state) => state.hasUnsavedChanges);
   const [isRenaming, setIsRenaming] = useState(false);
   const hasWriteFailed = useAppStore('storage', ({ writeFailure }) => writeFailure !== undefined);
   const { text, icon, color } =

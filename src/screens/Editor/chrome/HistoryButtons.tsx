@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { findChangedPageId } from '@/core/editor/layout';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 
 /** Returns a function that undoes or redoes an edit and shows the page that it changed. */
 function useHistoryAction(action: 'undoEdit' | 'redoEdit'): () => void {
-  const { controllerId, getState, updateView } = useEditorSession();
+  const { controllerId, getState, updateView } = useWorkspace();
   const { editor } = useAppContext().stores;
   return () => {
     const { layout, page } = getState();
@@ -19,12 +19,12 @@ function useHistoryAction(action: 'undoEdit' | 'redoEdit'): () => void {
 
 export function UndoButton(): ReactElement {
   const undoEdit = useHistoryAction('undoEdit');
-  const canUndo = useSessionState(({ history }) => Boolean(history?.past.length));
+  const canUndo = useWorkspaceState(({ history }) => Boolean(history?.past.length));
   return <IconButton icon="undo" label="Undo" isDisabled={!canUndo} onPress={undoEdit} />;
 }
 
 export function RedoButton(): ReactElement {
   const redoEdit = useHistoryAction('redoEdit');
-  const canRedo = useSessionState(({ history }) => Boolean(history?.future.length));
+  const canRedo = useWorkspaceState(({ history }) => Boolean(history?.future.length));
   return <IconButton icon="redo" label="Redo" isDisabled={!canRedo} onPress={redoEdit} />;
 }

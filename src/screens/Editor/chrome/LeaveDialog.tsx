@@ -8,13 +8,13 @@ import { useAfterSheetCloses } from '@/components/sheets/useAfterSheetCloses';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { palette, spacing } from '@/theme/tokens';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import type { SaveFlow } from '../useSaveFlow';
 
 /** Asks what becomes of unsaved changes when the user leaves the Editor. */
 export function LeaveDialog({ saveFlow }: { saveFlow: SaveFlow }): ReactElement {
-  const { controllerId } = useEditorSession();
-  const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
+  const { controllerId } = useWorkspace();
+  const hasUnsavedChanges = useWorkspaceState((state) => state.hasUnsavedChanges);
   const discardDraft = useAppStore('editor', (state) => state.discardDraft);
   const navigation = useAppNavigation();
   const runAfterSheetCloses = useAfterSheetCloses();

@@ -8,14 +8,14 @@ import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
 import { addPage } from '@/core/editor/edits/pageEdits';
 import { useHasFeature } from '@/hooks/useFeature';
 import { spacing } from '@/theme/tokens';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 export function PageTabs({ isCompact }: { isCompact: boolean }): ReactElement {
-  const { runEdit, updateView } = useEditorSession();
-  const pageId = useSessionState(({ page }) => page.id);
-  const pageIds = useSessionState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
-  const names = useSessionState(useShallow(({ layout }) => layout.pages.map(({ name }) => name)));
+  const { runEdit, updateView } = useWorkspace();
+  const pageId = useWorkspaceState(({ page }) => page.id);
+  const pageIds = useWorkspaceState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
+  const names = useWorkspaceState(useShallow(({ layout }) => layout.pages.map(({ name }) => name)));
   const hasMultiplePages = useHasFeature('multiplePages');
   const hasAddIcon = !useIsNarrowWindow() && hasMultiplePages;
   const showPage = (id: string | undefined): void => updateView({ pageId: id, selectedIds: [] });

@@ -5,12 +5,12 @@ import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { moduleKindSchema } from '@/core/document/moduleSchema';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFontScale } from '@/hooks/useFontScale';
-import { useEditorSession } from '../editorSession';
+import { useWorkspace } from '../workspace';
 import { createPaletteTemplate, PaletteTile } from './PaletteTile';
 
 export function PaletteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { createId } = useAppContext().services;
-  const { canvas } = useEditorSession();
+  const { canvas } = useWorkspace();
   const hasLargeText = useFontScale() > 1;
   return (
     <ModalSheet isVisible title="Add a module" placement="side" maxWidth={400} onClose={onClose}>

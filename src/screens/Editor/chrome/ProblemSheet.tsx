@@ -4,12 +4,12 @@ import { ListRow } from '@/components/common/ListRow';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import type { LayoutProblem } from '@/core/editor/layoutProblems';
 import { palette } from '@/theme/tokens';
-import { useEditorSession } from '../editorSession';
+import { useWorkspace } from '../workspace';
 import type { SaveFlow } from '../useSaveFlow';
 
 export function ProblemSheet({ saveFlow }: { saveFlow: SaveFlow }): ReactElement {
   const { problems, dismissProblems } = saveFlow;
-  const { getState, updateView } = useEditorSession();
+  const { getState, updateView } = useWorkspace();
 
   function renderProblem({ target, location, message }: LayoutProblem): ReactElement {
     return (

@@ -17,7 +17,7 @@ import { selectTheme } from '@/core/editor/edits/pageEdits';
 import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 
 /** A few large controls show a theme's shapes better than the user's whole page would. */
 const SAMPLE_PAGE: ControllerPage = {
@@ -63,8 +63,8 @@ function ThemeCard({
   themeId: ThemeId;
   onSelect: () => void;
 }): ReactElement {
-  const document = useSessionState((state) => state.document);
-  const isChecked = useSessionState(({ layout }) => layout.themeId === themeId);
+  const document = useWorkspaceState((state) => state.document);
+  const isChecked = useWorkspaceState(({ layout }) => layout.themeId === themeId);
   const sample = useMemo(
     () => applyLayout(document, { themeId, baseChannel: 1, pages: [SAMPLE_PAGE] }),
     [document, themeId]
@@ -90,7 +90,7 @@ function ThemeCard({
 }
 
 export function ThemeSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { runEdit } = useEditorSession();
+  const { runEdit } = useWorkspace();
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   return (
     <ModalSheet isVisible title="Theme" maxWidth={isShort ? 800 : 560} onClose={onClose}>

@@ -6,7 +6,7 @@ import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
 import { createFrameSchema } from '@/core/editor/frameSchema';
-import { useSessionState } from '../editorSession';
+import { useWorkspaceState } from '../workspace';
 import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from './useModuleForm';
 
 const FRAME_LABELS = { x: 'X', y: 'Y', w: 'Width', h: 'Height' } as const;
@@ -14,7 +14,7 @@ const FRAME_LABELS = { x: 'X', y: 'Y', w: 'Width', h: 'Height' } as const;
 /** Also how a screen reader user moves and resizes a module. */
 export const FrameFields = memo(
   function FrameFields({ module }: ModuleFieldsProps): ReactElement {
-    const pageSize = useSessionState(
+    const pageSize = useWorkspaceState(
       useShallow(({ page }) => ({ width: page.width, height: page.height }))
     );
     const form = useFieldBindings({

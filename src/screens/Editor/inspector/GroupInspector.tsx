@@ -17,7 +17,7 @@ import { updateModules } from '@/core/editor/edits/moduleEdits';
 import { formatModuleCount } from '@/core/editor/moduleDescriptions';
 import type { Point } from '@/core/surface/geometry';
 import { palette, spacing } from '@/theme/tokens';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { useSelectionActions } from '../useSelectionActions';
 import { ColorRow } from './ColorRow';
 import { InspectorHeader } from './InspectorHeader';
@@ -47,8 +47,8 @@ const MOVE_BUTTONS: { label: string; icon: IconGlyphName; offset: Point }[] = [
 ];
 
 function ArrangeFields(): ReactElement {
-  const { runEdit } = useEditorSession();
-  const { page, selectedModules } = useSessionState((state) => state);
+  const { runEdit } = useWorkspace();
+  const { page, selectedModules } = useWorkspaceState((state) => state);
   const { moveSelection } = useSelectionActions();
   const ids = selectedModules.map((module) => module.id);
   return (
@@ -93,8 +93,8 @@ function ArrangeFields(): ReactElement {
 }
 
 function GroupColorField(): ReactElement {
-  const { runEdit } = useEditorSession();
-  const { page, selectedModules } = useSessionState((state) => state);
+  const { runEdit } = useWorkspace();
+  const { page, selectedModules } = useWorkspaceState((state) => state);
   const ids = selectedModules.map((module) => module.id);
   const colors = new Set(selectedModules.map((module) => module.color));
   return (
@@ -110,7 +110,7 @@ function GroupColorField(): ReactElement {
 
 /** For several modules, and while the user is choosing them. */
 export function GroupInspector({ hasColumns }: { hasColumns: boolean }): ReactElement {
-  const count = useSessionState(({ selectedModules }) => selectedModules.length);
+  const count = useWorkspaceState(({ selectedModules }) => selectedModules.length);
   const { selectAll } = useSelectionActions();
   return (
     <>

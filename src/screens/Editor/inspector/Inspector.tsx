@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatModuleCount } from '@/core/editor/moduleDescriptions';
-import { useSessionState } from '../editorSession';
-import { getSingleModule, isGroupSelection } from '../sessionStore';
+import { useWorkspaceState } from '../workspace';
+import { getSingleModule, isGroupSelection } from '../workspaceStore';
 import { GroupInspector } from './GroupInspector';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
@@ -10,8 +10,8 @@ import { type InspectorVariant, ModuleInspector } from './ModuleInspector';
 import { PageSettings } from './PageSettings';
 
 function PageHeader(): ReactElement {
-  const name = useSessionState(({ page }) => page.name);
-  const moduleCount = useSessionState(({ page }) => page.modules.length);
+  const name = useWorkspaceState(({ page }) => page.name);
+  const moduleCount = useWorkspaceState(({ page }) => page.modules.length);
   return (
     <InspectorHeader
       icon="file-outline"
@@ -23,9 +23,9 @@ function PageHeader(): ReactElement {
 
 /** Shows the selected module, the selected group, or the page when nothing is selected. */
 export function Inspector({ variant }: { variant: InspectorVariant }): ReactElement {
-  const isGroup = useSessionState(isGroupSelection);
-  const module = useSessionState(getSingleModule);
-  const jumpCount = useSessionState(({ view }) => view.jumpCount);
+  const isGroup = useWorkspaceState(isGroupSelection);
+  const module = useWorkspaceState(getSingleModule);
+  const jumpCount = useWorkspaceState(({ view }) => view.jumpCount);
   const hasColumns = variant === 'columns';
   if (isGroup) return <GroupInspector hasColumns={hasColumns} />;
   if (module) {

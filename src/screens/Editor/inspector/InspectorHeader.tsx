@@ -7,8 +7,8 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { fontScaleLimits, palette, sizes } from '@/theme/tokens';
-import { useEditorSession, useSessionState } from '../editorSession';
-import { NO_SELECTION } from '../sessionStore';
+import { useWorkspace, useWorkspaceState } from '../workspace';
+import { NO_SELECTION } from '../workspaceStore';
 import { SelectionButtons } from './SelectionButtons';
 
 interface InspectorHeaderProps {
@@ -24,8 +24,8 @@ export const InspectorHeader = memo(function InspectorHeader({
   title,
   subtitle,
 }: InspectorHeaderProps): ReactElement {
-  const { updateView } = useEditorSession();
-  const hasSelection = useSessionState(({ selectedModules }) => selectedModules.length > 0);
+  const { updateView } = useWorkspace();
+  const hasSelection = useWorkspaceState(({ selectedModules }) => selectedModules.length > 0);
   const isSheet = useLayoutSize().sizeClass !== 'regular';
   return (
     <View style={styles.header}>

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, radii } from '@/theme/tokens';
-import { useSessionState } from '../editorSession';
-import { isGroupSelection } from '../sessionStore';
+import { useWorkspaceState } from '../workspace';
+import { isGroupSelection } from '../workspaceStore';
 import { useChromeScale } from '../useChromeScale';
 import { Inspector } from './Inspector';
 import { InspectorGrabber } from './InspectorGrabber';
@@ -22,7 +22,7 @@ export function InspectorPane({ sideWidth }: { sideWidth: number | undefined }):
   const { height, sizeClass } = useLayoutSize();
   const { bottom: paddingBottom } = useSafeAreaInsets();
   const chromeScale = useChromeScale();
-  const isGroup = useSessionState(isGroupSelection);
+  const isGroup = useWorkspaceState(isGroupSelection);
   const [isExpanded, setIsExpanded] = useState(false);
   const isRegular = sizeClass === 'regular';
   const isBelow = sideWidth === undefined;

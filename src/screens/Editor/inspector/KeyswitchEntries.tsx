@@ -21,7 +21,7 @@ import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems
 import { useAppStore } from '@/hooks/useAppContext';
 import { palette } from '@/theme/tokens';
 import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { AddEntriesDialog } from './AddEntriesDialog';
 import { ColorField } from './ColorField';
 import { PickerSheet } from './PickerSheet';
@@ -35,8 +35,8 @@ interface EntryFormProps {
 }
 
 function EntryForm({ module, entry, actions, onChange }: EntryFormProps): ReactElement {
-  const { controllerId, getState } = useEditorSession();
-  const baseChannel = useSessionState(({ layout }) => layout.baseChannel);
+  const { controllerId, getState } = useWorkspace();
+  const baseChannel = useWorkspaceState(({ layout }) => layout.baseChannel);
   const form = useFieldBindings({
     values: entry,
     listRefusals: (candidate) => listSchemaIssues(keyswitchEntrySchema, candidate),
@@ -74,7 +74,7 @@ interface KeyswitchEntriesProps {
 
 /** A bank has up to 512 entries, so one is open at a time. */
 export function KeyswitchEntries({ module, bank }: KeyswitchEntriesProps): ReactElement {
-  const { problemTarget } = useEditorSession().getState().view;
+  const { problemTarget } = useWorkspace().getState().view;
   const updateModule = useUpdateModule(module.id);
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const [openEntryId, setOpenEntryId] = useState(problemTarget?.entryId);

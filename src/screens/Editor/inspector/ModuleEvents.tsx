@@ -4,7 +4,7 @@ import { EventListEditor } from '@/components/eventEditor/EventListEditor';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { listModuleProblems } from '@/core/document/moduleValidation';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { KeyswitchEntries } from './KeyswitchEntries';
 import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from './useModuleForm';
 
@@ -23,8 +23,8 @@ const LOOK_KEYS: (keyof ControlModule)[] = [
 ];
 
 function EventFields({ module }: ModuleFieldsProps): ReactElement {
-  const { controllerId, getState } = useEditorSession();
-  const baseChannel = useSessionState(({ layout }) => layout.baseChannel);
+  const { controllerId, getState } = useWorkspace();
+  const baseChannel = useWorkspaceState(({ layout }) => layout.baseChannel);
   const updateModule = useUpdateModule(module.id);
   if (module.keyswitch) return <KeyswitchEntries module={module} bank={module.keyswitch} />;
 

@@ -9,8 +9,8 @@ import type { ControlModule } from '@/core/document/moduleSchema';
 import { getModuleName } from '@/core/document/moduleNames';
 import { spacing } from '@/theme/tokens';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import { useEditorSession, useSessionState } from '../editorSession';
-import type { InspectorTab } from '../sessionStore';
+import { useWorkspace, useWorkspaceState } from '../workspace';
+import type { InspectorTab } from '../workspaceStore';
 import { BehaviorFields } from './BehaviorFields';
 import { FrameFields } from './FrameFields';
 import { InspectorHeader } from './InspectorHeader';
@@ -37,8 +37,8 @@ interface ModuleInspectorProps {
 }
 
 export function ModuleInspector({ module, variant }: ModuleInspectorProps): ReactElement {
-  const { getState, updateView } = useEditorSession();
-  const inspectorTab = useSessionState(({ view }) => view.inspectorTab);
+  const { getState, updateView } = useWorkspace();
+  const inspectorTab = useWorkspaceState(({ view }) => view.inspectorTab);
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledToProblem = useRef(false);
   const isPanel = module.kind === 'panel';

@@ -23,7 +23,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useToast } from '@/hooks/useToast';
 import { palette } from '@/theme/tokens';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { InspectorSections } from './InspectorSections';
 import { PageSizeFields } from './PageSizeFields';
 
@@ -39,9 +39,9 @@ interface PageSettingsProps extends ActionsProps {
 }
 
 const PageActions = memo(function PageActions({ onDone }: ActionsProps): ReactElement {
-  const { runEdit, updateView } = useEditorSession();
-  const pageId = useSessionState(({ page }) => page.id);
-  const pageIds = useSessionState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
+  const { runEdit, updateView } = useWorkspace();
+  const pageId = useWorkspaceState(({ page }) => page.id);
+  const pageIds = useWorkspaceState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
   const index = pageIds.indexOf(pageId);
   const pageCount = pageIds.length;
 
@@ -106,8 +106,8 @@ const PageActions = memo(function PageActions({ onDone }: ActionsProps): ReactEl
 });
 
 const ControllerActions = memo(function ControllerActions({ onDone }: ActionsProps): ReactElement {
-  const { controllerId } = useEditorSession();
-  const hasUnsavedChanges = useSessionState((state) => state.hasUnsavedChanges);
+  const { controllerId } = useWorkspace();
+  const hasUnsavedChanges = useWorkspaceState((state) => state.hasUnsavedChanges);
   const discardDraft = useAppStore('editor', (state) => state.discardDraft);
   const navigation = useAppNavigation();
   const requireFeature = useFeatureGate();
@@ -150,8 +150,8 @@ function SettingsForm({
   hasColumns = false,
   onDone,
 }: PageSettingsProps & { pageId: string }): ReactElement {
-  const { runEdit } = useEditorSession();
-  const values = useSessionState(
+  const { runEdit } = useWorkspace();
+  const values = useWorkspaceState(
     useShallow(({ layout, page }) => ({ name: page.name, baseChannel: layout.baseChannel }))
   );
   const form = useFieldBindings({
@@ -193,6 +193,6 @@ function SettingsForm({
 }
 
 export function PageSettings(props: PageSettingsProps): ReactElement {
-  const pageId = useSessionState(({ page }) => page.id);
+  const pageId = useWorkspaceState(({ page }) => page.id);
   return <SettingsForm key={pageId} pageId={pageId} {...props} />;
 }

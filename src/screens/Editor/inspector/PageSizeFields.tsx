@@ -8,7 +8,7 @@ import { FieldButton } from '@/components/liveForm/FieldButton';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
 import { PAGE_SIZE_PRESETS, pageSizeSchema, resizePage } from '@/core/editor/edits/pageEdits';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 
 const PRESET_OPTIONS = PAGE_SIZE_PRESETS.map((preset) => ({
   value: preset,
@@ -18,8 +18,8 @@ const PRESET_OPTIONS = PAGE_SIZE_PRESETS.map((preset) => ({
 }));
 
 export const PageSizeFields = memo(function PageSizeFields(): ReactElement {
-  const { runEdit } = useEditorSession();
-  const { id, width, height } = useSessionState(
+  const { runEdit } = useWorkspace();
+  const { id, width, height } = useWorkspaceState(
     useShallow(({ page }) => ({ id: page.id, width: page.width, height: page.height }))
   );
   const form = useFieldBindings({

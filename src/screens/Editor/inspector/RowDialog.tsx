@@ -10,8 +10,8 @@ import { getModuleName } from '@/core/document/moduleNames';
 import { addModuleRow, type RowOptions, rowOptionsSchema } from '@/core/editor/edits/rowEdit';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
-import { useEditorSession, useSessionState } from '../editorSession';
-import { getSingleModule } from '../sessionStore';
+import { useWorkspace, useWorkspaceState } from '../workspace';
+import { getSingleModule } from '../workspaceStore';
 
 const ASCENDING_OPTIONS = [
   { value: 'number', label: 'Next numbers' },
@@ -24,7 +24,7 @@ interface RowFormProps {
 }
 
 function RowForm({ module, onClose }: RowFormProps): ReactElement {
-  const { controllerId, getState, updateView } = useEditorSession();
+  const { controllerId, getState, updateView } = useWorkspace();
   const applyEdit = useAppStore('editor', (state) => state.applyEdit);
   const requireFeature = useFeatureGate();
   const [refusal, setRefusal] = useState<string>();
@@ -77,6 +77,6 @@ function RowForm({ module, onClose }: RowFormProps): ReactElement {
 
 /** Repeats the selected module. */
 export function RowDialog({ onClose }: { onClose: () => void }): ReactElement | undefined {
-  const module = useSessionState(getSingleModule);
+  const module = useWorkspaceState(getSingleModule);
   return module && <RowForm module={module} onClose={onClose} />;
 }

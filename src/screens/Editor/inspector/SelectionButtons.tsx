@@ -4,7 +4,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { describeModules } from '@/core/editor/moduleDescriptions';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useSessionState } from '../editorSession';
+import { useWorkspaceState } from '../workspace';
 import { useSelectionActions } from '../useSelectionActions';
 import { RowDialog } from './RowDialog';
 
@@ -14,7 +14,7 @@ interface SelectionMenuProps {
 }
 
 function SelectionMenu({ onMakeRow, onClose }: SelectionMenuProps): ReactElement {
-  const selectedModules = useSessionState((state) => state.selectedModules);
+  const selectedModules = useWorkspaceState((state) => state.selectedModules);
   const actions = useSelectionActions();
   return (
     <MenuSheet

@@ -8,13 +8,13 @@ import { listModuleEvents } from '@/core/document/listEvents';
 import { setModuleDestination } from '@/core/editor/edits/destinationEdits';
 import { listPanelContents } from '@/core/editor/panelContents';
 import { useLibraryController } from '@/hooks/useLibraryController';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 
 const PROTOCOLS: readonly DestinationProtocol[] = ['midi', 'osc'];
 
 function DestinationFields({ controller }: { controller: Controller }): ReactElement[] {
-  const { runEdit } = useEditorSession();
-  const { page, selectedModules } = useSessionState((state) => state);
+  const { runEdit } = useWorkspace();
+  const { page, selectedModules } = useWorkspaceState((state) => state);
   const modules = selectedModules.flatMap((module) => [module, ...listPanelContents(page, module)]);
   const moduleIds = modules.map(({ id }) => id);
   const events = modules.flatMap(listModuleEvents);
@@ -33,7 +33,7 @@ function DestinationFields({ controller }: { controller: Controller }): ReactEle
 
 /** Sets the device of every event in the selection, and on its panels. */
 export function SelectionDestinationFields(): ReactElement | null {
-  const controller = useLibraryController(useEditorSession().controllerId);
+  const controller = useLibraryController(useWorkspace().controllerId);
   if (!controller || !hasSeveralDestinations(controller)) return null;
   return <DestinationFields controller={controller} />;
 }

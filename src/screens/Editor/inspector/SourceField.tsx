@@ -4,7 +4,7 @@ import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { ListRow } from '@/components/common/ListRow';
 import { type ControllerLayout, listModules } from '@/core/editor/layout';
 import { getModuleName } from '@/core/document/moduleNames';
-import { useSessionState } from '../editorSession';
+import { useWorkspaceState } from '../workspace';
 import { PickerSheet } from './PickerSheet';
 import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 import { getKindEditor } from '../moduleKinds/kindEditors';
@@ -28,7 +28,7 @@ function listSourceOptions({ pages }: ControllerLayout): ChoiceOption<string | u
 /** Chooses the module whose value a display shows. */
 export function SourceField({ module }: ModuleFieldsProps): ReactElement {
   const form = useModuleForm(module);
-  const layout = useSessionState((state) => state.layout);
+  const layout = useWorkspaceState((state) => state.layout);
   const [isOpen, setIsOpen] = useState(false);
   const { value, onChange } = form.bindField('sourceModuleId');
   const source = listModules(layout).find(({ id }) => id === value);

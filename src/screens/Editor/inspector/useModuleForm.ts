@@ -6,7 +6,7 @@ import {
 import { type ControlModule, moduleFieldsSchema } from '@/core/document/moduleSchema';
 import { listModuleProblems } from '@/core/document/moduleValidation';
 import { type ModuleChanges, updateModules } from '@/core/editor/edits/moduleEdits';
-import { useEditorSession, useSessionState } from '../editorSession';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 
 export interface ModuleFieldsProps {
   module: ControlModule;
@@ -16,9 +16,9 @@ export interface ModuleFieldsProps {
 export function useUpdateModule(
   moduleId: string
 ): (changes: ModuleChanges, fieldKey?: string) => void {
-  const { runEdit } = useEditorSession();
+  const { runEdit } = useWorkspace();
   // A field that commits on unmount does so after another page is shown.
-  const pageId = useSessionState(({ page }) => page.id);
+  const pageId = useWorkspaceState(({ page }) => page.id);
   return (changes, fieldKey) =>
     runEdit(updateModules(pageId, [moduleId], changes), {
       coalesceKey: fieldKey && `${moduleId}.${fieldKey}`,

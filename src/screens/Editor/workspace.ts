@@ -22,7 +22,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useToast } from '@/hooks/useToast';
-import { createSessionStore, type SessionState, type SessionStore } from './sessionStore';
+import { createWorkspaceStore, type WorkspaceState, type WorkspaceStore } from './workspaceStore';
 
 interface EditOptions {
   /** Quick successive edits with the same key are one undo step. */
@@ -31,8 +31,8 @@ interface EditOptions {
   onApplied?: (addedIds: string[] | undefined) => void;
 }
 
-/** Keeps its identity across edits. Render from `useSessionState`; call `getState` in handlers. */
-export interface EditorSession extends SessionStore {
+/** Keeps its identity across edits. Render from `useWorkspaceState`; call `getState` in handlers. */
+export interface Workspace extends WorkspaceStore {
   controllerId: string;
   device: ModularDevice;
   canvas: CanvasController;
@@ -42,35 +42,30 @@ export interface EditorSession extends SessionStore {
   runInsert: (edit: LayoutEdit) => void;
 }
 
-export const EditorSessionContext = forwardToSheets(
-  createContext<EditorSession | undefined>(undefined)
-);
+export const WorkspaceContext = forwardToSheets(createContext<Workspace | undefined>(undefined));
 
-export function useEditorSession(): EditorSession {
-  const session = useContext(EditorSessionContext);
-  if (!session) throw new Error('useEditorSession must be called below <EditorWorkspace>');
-  return session;
+export function useWorkspace(): Workspace {
+  const workspace = useContext(WorkspaceContext);
+  if (!workspace) throw new Error('useWorkspace must be called below <EditorWorkspace>');
+  return workspace;
 }
 
 /** Renders the caller when the result of `select` changes in identity. */
-export function useSessionState<TSlice>(select: (state: SessionState) => TSlice): TSlice {
-  const { subscribe, getState } = useEditorSession();
+export function useWorkspaceState<TSlice>(select: (state: WorkspaceState) => TSlice): TSlice {
+  const { subscribe, getState } = useWorkspace();
   return useSyncExternalStore(subscribe, () => select(getState()));
 }
 
-export function useNewEditorSession(
-  document: ControllerDocument,
-  device: ModularDevice
-): EditorSession {
+export function useNewWorkspace(document: ControllerDocument, device: ModularDevice): Workspace {
   const controllerId = document.controller.id;
   const { stores } = useAppContext();
   const requireFeature = useFeatureGate();
   const playHaptic = useHaptics();
   const showToast = useToast();
   const [canvas] = useState(createCanvasController);
-  const [store] = useState(() => createSessionStore(stores, document, device.getLastPageId()));
+  const [store] = useState(() => createWorkspaceStore(stores, document, device.getLastPageId()));
 
-  const session = useMemo(() => {
+  const workspace = useMemo(() => {
     function runEdit(edit: LayoutEdit, options: EditOptions = {}): void {
       const result = stores.editor.getState().applyEdit(controllerId, edit, options.coalesceKey);
       if (result.status === 'applied') {
@@ -96,11 +91,11 @@ export function useNewEditorSession(
       canvas.onOutcome(({ edit, selectedIds }) => {
         playHaptic('selection');
         Keyboard.dismiss();
-        if (selectedIds) session.updateView({ selectedIds, problemTarget: undefined });
-        if (edit) session.runInsert(edit);
+        if (selectedIds) workspace.updateView({ selectedIds, problemTarget: undefined });
+        if (edit) workspace.runInsert(edit);
       }),
-    [canvas, playHaptic, session]
+    [canvas, playHaptic, workspace]
   );
 
-  return session;
+  return workspace;
 }

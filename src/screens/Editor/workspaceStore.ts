@@ -28,7 +28,7 @@ export interface EditorView {
   jumpCount: number;
 }
 
-export interface SessionState {
+export interface WorkspaceState {
   /** As saved. */
   document: ControllerDocument;
   /** Absent until the first edit. */
@@ -40,8 +40,8 @@ export interface SessionState {
   selectedModules: ControlModule[];
 }
 
-export interface SessionStore {
-  getState: () => SessionState;
+export interface WorkspaceStore {
+  getState: () => WorkspaceState;
   subscribe: (listener: () => void) => Unsubscribe;
   updateView: (changes: Partial<EditorView>) => void;
 }
@@ -56,19 +56,19 @@ const INITIAL_VIEW: EditorView = {
 };
 
 /** True for several modules, and while the user is choosing them. */
-export function isGroupSelection({ view, selectedModules }: SessionState): boolean {
+export function isGroupSelection({ view, selectedModules }: WorkspaceState): boolean {
   return view.isMultiSelect || selectedModules.length > 1;
 }
 
-export function getSingleModule({ selectedModules }: SessionState): ControlModule | undefined {
+export function getSingleModule({ selectedModules }: WorkspaceState): ControlModule | undefined {
   return selectedModules.length === 1 ? selectedModules[0] : undefined;
 }
 
-function createSessionState(
+function createWorkspaceState(
   document: ControllerDocument,
   history: DraftHistory | undefined,
   view: EditorView
-): SessionState {
+): WorkspaceState {
   const savedLayout = getLayout(document);
   const layout = history?.present ?? savedLayout;
   const page = layout.pages.find(({ id }) => id === view.pageId) ?? layout.pages[0];
@@ -85,22 +85,22 @@ function createSessionState(
 }
 
 /** Joins the saved document, the shared draft and one window's view, so that parts can select. */
-export function createSessionStore(
+export function createWorkspaceStore(
   { library, editor }: Pick<AppStores, 'library' | 'editor'>,
   initialDocument: ControllerDocument,
   pageId: string | undefined
-): SessionStore {
+): WorkspaceStore {
   const { id } = initialDocument.controller;
   const viewStore = createStore<EditorView>(() => ({ ...INITIAL_VIEW, pageId }));
-  let state = createSessionState(initialDocument, undefined, viewStore.getState());
+  let state = createWorkspaceState(initialDocument, undefined, viewStore.getState());
 
-  function getState(): SessionState {
+  function getState(): WorkspaceState {
     // A deleted controller keeps its last document until the screen unmounts.
     const document = library.getState().documents.get(id) ?? state.document;
     const history = editor.getState().histories.get(id);
     const view = viewStore.getState();
     if (document !== state.document || history !== state.history || view !== state.view) {
-      state = createSessionState(document, history, view);
+      state = createWorkspaceState(document, history, view);
     }
     return state;
   }
