@@ -81,12 +81,16 @@ function readValue(reader: Reader, tag: string): OscValue {
   }
 }
 
-/** An array counts as one `other` argument. */
-function readArguments(reader: Reader, tags: string): OscValue[] {
+/** `reader` is at the type tags. An array counts as one `other` argument. */
+function readArguments(reader: Reader): OscValue[] {
+  const { packet, offset } = reader;
+  const tagsEnd = packet.indexOf(0, offset);
+  if (tagsEnd === -1) throw new RangeError(`the type tags at offset ${offset} have no terminator`);
+  takeBytes(reader, tagsEnd - offset + 1);
   const args: OscValue[] = [];
   let arrayDepth = 0;
-  for (let index = 1; index < tags.length; index++) {
-    const tag = tags.charAt(index);
+  for (let tagOffset = offset + 1; tagOffset < tagsEnd; tagOffset++) {
+    const tag = String.fromCharCode(packet[tagOffset] ?? 0);
     if (tag === ']') {
       arrayDepth--;
       continue;
@@ -106,7 +110,7 @@ export function decodeOscMessage(packet: Uint8Array): OscMessage | undefined {
     const address = readString(reader);
     // Senders that predate OSC 1.0 omit the type tags.
     const hasTags = packet[reader.offset] === COMMA;
-    return { address, args: hasTags ? readArguments(reader, readString(reader)) : [] };
+    return { address, args: hasTags ? readArguments(reader) : [] };
   } catch {
     return undefined;
   }

@@ -1,7 +1,7 @@
 import { getLsbNumber } from '@/core/document/eventProperties';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
-import { createOscValue } from '@/core/eventTypes/definitions/osc';
+import { createOscValue, type OscEvent } from '@/core/eventTypes/definitions/osc';
 import { canReceive } from '@/core/eventTypes/eventProperties';
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
@@ -49,24 +49,22 @@ function addBinding<TKey, TBinding>(
   else map.set(key, [binding]);
 }
 
-function createOscReceiver(event: ControlEvent, receive: FeedbackReceiver) {
-  const expectedArguments = event.oscArguments ?? [];
-  const constants = expectedArguments.map(({ oscArgType, constant }) =>
-    constant === undefined ? undefined : createOscValue(oscArgType, constant).value
+function createOscReceiver({ oscArguments }: OscEvent, receive: FeedbackReceiver) {
+  const constants = oscArguments.flatMap(({ oscArgType, constant }, index) =>
+    constant === undefined ? [] : { index, value: createOscValue(oscArgType, constant).value }
   );
-  const valueIndexes = constants.flatMap((constant, index) =>
-    constant === undefined ? index : []
-  );
+  const valueIndexes = oscArguments.flatMap(({ constant }, index) => (constant === undefined ? index : []));
   return (args: readonly OscValue[]): void => {
-    const isAddressed = constants.every(
-      (constant, index) => constant === undefined || isSameValue(constant, args[index]?.value)
-    );
-    if (!isAddressed) return;
+    for (const { index, value } of constants) {
+      if (!isSameValue(value, args[index]?.value)) return;
+    }
     if (valueIndexes.length === 0) receive(undefined, 0);
-    valueIndexes.forEach((argumentIndex, valueIndex) => {
+    let valueIndex = 0;
+    for (const argumentIndex of valueIndexes) {
       const value = args[argumentIndex]?.value;
       if (value !== undefined) receive(value, valueIndex);
-    });
+      valueIndex++;
+    }
   };
 }
 
@@ -117,10 +115,14 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
 
   function receiveOsc(packet: Uint8Array): void {
     for (const { address, args } of decodeOscPacket(packet)) {
-      const addresses = isOscPattern(address)
-        ? [...oscBindings.keys()].filter(createOscAddressMatcher(address))
-        : [address];
-      for (const match of addresses) notifyBindings(oscBindings.get(match), args);
+      // No bound address is a pattern, so a hit needs no test for one.
+      const bindings = oscBindings.get(address);
+      if (bindings) {
+        notifyBindings(bindings, args);
+      } else if (isOscPattern(address)) {
+        const matches = [...oscBindings.keys()].filter(createOscAddressMatcher(address));
+        for (const match of matches) notifyBindings(oscBindings.get(match), args);
+      }
     }
   }
 
@@ -150,9 +152,9 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
       if (!canReceive(event)) return;
       if (event.type === 'osc') {
         const binding = { owner, receive: createOscReceiver(event, receive) };
-        addBinding(oscBindings, event.oscAddress ?? '', binding);
+        addBinding(oscBindings, event.oscAddress, binding);
       } else if (event.type === 'sysex') {
-        const template = parseSysexTemplate(event.sysexHex ?? '') ?? [];
+        const template = parseSysexTemplate(event.sysexHex) ?? [];
         const binding = { owner, receive: createSysexReceiver(template, receive) };
         addBinding(sysexBindingsByLength, template.length, binding);
       } else {
@@ -165,7 +167,7 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
       currentSender = sender;
       if (event.type !== 'osc') {
         for (const message of messages) dispatchMidi(message, decodeSent);
-      } else if (oscBindings.get(event.oscAddress ?? '')?.some(({ owner }) => owner !== sender)) {
+      } else if (oscBindings.get(event.oscAddress)?.some(({ owner }) => owner !== sender)) {
         messages.forEach(receiveOsc);
       }
       currentSender = undefined;
