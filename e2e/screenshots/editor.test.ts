@@ -123,9 +123,6 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
   if (await enlargeButton.isVisible()) await enlargeButton.tap();
   await getButton(page, 'Learn').tap();
   await capture('editor-learn');
-  await injectMessage(page, [0xb0, 6, 64]);
-  await getButton(page, 'Use CC 6').scrollIntoViewIfNeeded();
-  await capture('editor-learn-reselect');
   await getButton(page, 'Cancel').tap();
   await getButton(page, 'Add event').tap();
   await capture('editor-event-types');
@@ -156,6 +153,16 @@ defineScreenshots('editor from blank', async (page, capture, viewportName) => {
 
   await getButton(page, 'Play').tap();
   await capture('editor-problems');
+});
+
+defineScreenshots('editor learning a selected NRPN', async (page, capture, viewportName) => {
+  await openApp(page, { open: 'modular', screen: 'Editor', storage: 'memory' });
+  await createEditorSteps(page, viewportName).addModule('Knob');
+  await getButton(page, 'Learn').tap();
+  await expect(page.getByText(/^Listening/)).toBeVisible();
+  await injectMessage(page, [0xb0, 6, 64]);
+  await getButton(page, 'Use CC 6').scrollIntoViewIfNeeded();
+  await capture('editor-learn-reselect');
 });
 
 defineScreenshots('editor with refused input', async (page, capture, viewportName) => {

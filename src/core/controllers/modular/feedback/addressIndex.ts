@@ -53,7 +53,9 @@ function createOscReceiver({ oscArguments }: OscEvent, receive: FeedbackReceiver
   const constants = oscArguments.flatMap(({ oscArgType, constant }, index) =>
     constant === undefined ? [] : { index, value: createOscValue(oscArgType, constant).value }
   );
-  const valueIndexes = oscArguments.flatMap(({ constant }, index) => (constant === undefined ? index : []));
+  const valueIndexes = oscArguments.flatMap(({ constant }, index) =>
+    constant === undefined ? index : []
+  );
   return (args: readonly OscValue[]): void => {
     for (const { index, value } of constants) {
       if (!isSameValue(value, args[index]?.value)) return;
