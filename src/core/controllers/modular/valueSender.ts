@@ -110,6 +110,10 @@ export function createValueSender({ context, registry, player }: ValueDependenci
 
   function removeStates(isRemoved: (state: ModuleState) => boolean): void {
     for (const state of filtersByState.keys()) if (isRemoved(state)) dequeueState(state);
+    if (filtersByState.size > 0) return;
+    // Without a timer, the next recall sends its first batch at once.
+    cancelTimer?.();
+    cancelTimer = undefined;
   }
 
   return {
@@ -137,11 +141,12 @@ export function createValueSender({ context, registry, player }: ValueDependenci
           (event) => getEventRouteId(event) === routeId || isSkipped?.(event) === true
         );
       }
+      removeStates((state) =>
+        listValueEvents(state.module, state).every((event) => filtersByState.get(state)?.(event))
+      );
       player.cancelDelayed(routeId);
     },
     cancel() {
-      cancelTimer?.();
-      cancelTimer = undefined;
       removeStates(() => true);
       player.cancelDelayed();
     },

@@ -165,6 +165,13 @@ describe('recall', () => {
       expect(play.sentMidi.at(-1)).toBe('B4 63 01');
     });
 
+    test('that a lost port cancelled does not delay the next recall', () => {
+      const play = startRecall();
+      play.device.cancelScheduledOutput();
+      play.device.recallPreset(1);
+      expect(play.sentMidi).toHaveLength(100);
+    });
+
     test('stops at Panic', () => {
       const play = startRecall();
       play.device.releaseAll();
