@@ -6,7 +6,7 @@ import { BleManager } from 'react-native-ble-plx';
 import { requireAppIntegration } from '@modules/app-integration/AppIntegrationModule';
 import { requireMidiTransport } from '@modules/midi-transport/MidiTransportModule';
 import { systemClock } from '@/core/common/clock';
-import { createPortHub } from '@/core/runtime/portHub';
+import { mergePortProviders } from '@/core/runtime/midi/mergePortProviders';
 import type { AppServices } from './AppServices';
 import { createStoreBilling } from './billing/createStoreBilling';
 import { createBluetoothPermission } from './bluetooth/bluetoothPermission';
@@ -35,7 +35,7 @@ export function createNativeServices(): AppServices {
     clock: systemClock,
     createId: randomUUID,
     storage: deviceStorage,
-    midi: createPortHub([
+    midi: mergePortProviders([
       createSystemPorts({
         native: transport,
         packets,

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getErrorMessage } from '@/core/common/errors';
 import { createTrafficLog, type TrafficLog } from '@/core/monitor/trafficLog';
-import { createPortHub } from '@/core/runtime/portHub';
+import { mergePortProviders } from '@/core/runtime/midi/mergePortProviders';
 import type { PortProvider } from '@/core/runtime/ports';
 import type { AppServices } from '@/services/AppServices';
 import { createEditorStore, type EditorState } from './editorStore';
@@ -46,7 +46,7 @@ function createAppStores(services: AppServices): AppStores {
   const editor = createEditorStore(services, storage, library, getPlan);
   const network = createNetworkStore(services, storage, getPlan);
   const { portProvider, createOscPort } = network.getState();
-  const hub = createPortHub([services.midi, portProvider]);
+  const hub = mergePortProviders([services.midi, portProvider]);
   const runtime = createRuntimeStore(
     { clock: services.clock, hub, createOscPort },
     services.windows,

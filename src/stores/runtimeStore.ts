@@ -4,7 +4,7 @@ import { createDeferredTask } from '@/core/common/createDeferredTask';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { type ControllerRuntime, createControllerRuntime } from '@/core/controllers/createDevice';
 import { type RuntimeDependencies, type RuntimeStatus } from '@/core/runtime/controllerRuntime';
-import { arbitratePorts } from '@/core/runtime/portArbitration';
+import { arbitratePorts } from '@/core/runtime/midi/arbitratePorts';
 import type { TrafficEntry } from '@/core/runtime/ports';
 import type { WindowService } from '@/services/windows/WindowService';
 import type { LibraryState } from './libraryStore';

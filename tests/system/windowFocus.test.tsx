@@ -3,9 +3,9 @@ import { act } from '@testing-library/react-native';
 import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
 import { createModule } from '@/core/document/createModule';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createFixturePage } from '@tests/modularFixtures';
-import { renderApp } from '@tests/renderApp';
-import { createSurfaceTouches, findControlPoint } from '@tests/surfaceTouches';
+import { createFixturePage } from '../modularFixtures';
+import { renderApp } from '../renderApp';
+import { createSurfaceTouches, findControlPoint } from '../surfaceTouches';
 
 const NOTE_ON = 0x90;
 const NOTE_OFF = 0x80;

@@ -12,7 +12,7 @@ import {
   isPortAllowed,
   listPortReferences,
 } from './destinationPorts';
-import { findPort } from './matchPort';
+import { findPort } from './midi/matchPort';
 import type { PortInfo, PortStatus } from './ports';
 import type { DestinationStatus } from './routes/Route';
 

@@ -10,7 +10,7 @@ import {
 } from '@/core/protocols/midi/messages';
 import type { DeviceContext, DeviceModel } from './DeviceModel';
 import { createFeedbackBacklog, type FeedbackBacklog } from './midi/feedbackBacklog';
-import type { PortClaimant } from './portArbitration';
+import type { PortClaimant } from './midi/arbitratePorts';
 import type { PortStatus, TrafficEntry } from './ports';
 import { createEventResolver } from './routes/eventResolver';
 import type { DestinationStatus, Route, RouteListener } from './routes/Route';

@@ -8,7 +8,7 @@ import {
   removeDestination,
 } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import type { MissingPort } from '@/core/runtime/network/portChoices';
+import type { MissingPort } from '@/core/runtime/midi/resolvePortChoices';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNetworkJoin } from '@/hooks/useNetworkJoin';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StatusDot } from '@/components/common/StatusDot';
-import type { MissingPort } from '@/core/runtime/network/portChoices';
+import type { MissingPort } from '@/core/runtime/midi/resolvePortChoices';
 import type { ConnectionSummary } from '@/core/runtime/connectionSummary';
 import type { PortInfo } from '@/core/runtime/ports';
 import { palette } from '@/theme/tokens';

@@ -1,7 +1,7 @@
 import { type DestinationSettings, getMidiDestination } from '@/core/document/destinations';
 import type { MidiDestination } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
-import { type PortChoices, resolvePortChoices } from '@/core/runtime/network/portChoices';
+import { type PortChoices, resolvePortChoices } from '@/core/runtime/midi/resolvePortChoices';
 import {
   createPortAssignment,
   getPortReference,

@@ -1,6 +1,6 @@
 import type { Clock } from '@/core/common/clock';
 import type { MidiDestination } from '@/core/document/destinationSchema';
-import { createMidiPort } from '../createMidiPort';
+import { createMidiPort } from '../midi/createMidiPort';
 import { getPortReference, isPortAllowed } from '../destinationPorts';
 import type { MidiPort, PortInfo, PortProvider, PortReference } from '../ports';
 import { connectPort, type Route, type RouteListener } from './Route';

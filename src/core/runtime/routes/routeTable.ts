@@ -14,7 +14,7 @@ import { DEFAULT_MIDI_ROUTE_ID, DEFAULT_OSC_ROUTE_ID, getRouteId, type RouteId }
 
 export interface RouteDependencies {
   clock: Clock;
-  /** Delivers input as complete messages, as `createPortHub` does. */
+  /** Delivers input as complete messages, as `mergePortProviders` does. */
   hub: PortProvider;
   createOscPort: () => OscPort;
 }

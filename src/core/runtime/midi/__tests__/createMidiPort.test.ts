@@ -2,7 +2,7 @@ import { createFakeMidi, getFakePortId } from '@dev/midi.fake';
 import { createManualClock, flushPromises } from '@tests/manualClock';
 import { createMidiPort } from '../createMidiPort';
 import { findPort } from '../matchPort';
-import { createPortHub } from '../portHub';
+import { mergePortProviders } from '../mergePortProviders';
 
 const MONITOR = { id: getFakePortId('Monitor'), name: 'Monitor' };
 const MESSAGE = Uint8Array.of(0xb0, 7, 127);
@@ -12,7 +12,7 @@ let clock, midi, hub;
 beforeEach(() => {
   clock = createManualClock();
   midi = createFakeMidi(clock);
-  hub = createPortHub([midi]);
+  hub = mergePortProviders([midi]);
 });
 
 async function openPort(input = MONITOR, output = MONITOR) {

@@ -1,11 +1,11 @@
 import type { Clock } from '@/core/common/clock';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { createPortLink } from './portLink';
-import type { MidiPort, PortInfo, PortProvider, PortStatus } from './ports';
+import { keepPortOpen } from './keepPortOpen';
+import type { MidiPort, PortInfo, PortProvider, PortStatus } from '../ports';
 
 const STATUSES_BY_SEVERITY: readonly PortStatus[] = ['lost', 'connecting', 'connected'];
 
-/** The worst status among the links that are in use. */
+/** The worst status among the directions that are in use. */
 function combineStatuses(statuses: readonly PortStatus[]): PortStatus {
   return STATUSES_BY_SEVERITY.find((status) => statuses.includes(status)) ?? 'closed';
 }
@@ -24,13 +24,13 @@ export function createMidiPort(
   const onChange = (): void => statusChanges.emit(getStatus());
   let unsubscribe: Unsubscribe | undefined;
 
-  const input = createPortLink({
+  const input = keepPortOpen({
     clock,
     listCandidates: () => listPorts().filter((port) => port.hasInput),
     open: (portId) => hub.openInput(portId, messages.emit),
     onChange,
   });
-  const output = createPortLink({
+  const output = keepPortOpen({
     clock,
     listCandidates: () => listPorts().filter((port) => port.hasOutput),
     open: hub.openOutput,

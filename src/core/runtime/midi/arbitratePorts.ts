@@ -1,7 +1,7 @@
 import type { MidiDestination } from '@/core/document/destinationSchema';
-import { getPortReference, PORT_ROLES, supportsRole } from './destinationPorts';
+import { getPortReference, PORT_ROLES, supportsRole } from '../destinationPorts';
 import { findPort } from './matchPort';
-import type { PortInfo } from './ports';
+import type { PortInfo } from '../ports';
 
 export interface PortClaimant {
   /** The destinations whose ports no other claimant may use at the same time. */

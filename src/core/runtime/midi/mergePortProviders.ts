@@ -1,6 +1,6 @@
 import { createListeners, type Listeners, type Unsubscribe } from '@/core/common/listeners';
 import { createStreamParser } from '@/core/protocols/midi/streamParser';
-import type { OpenInput, OpenOutput, PortInfo, PortProvider } from './ports';
+import type { OpenInput, OpenOutput, PortInfo, PortProvider } from '../ports';
 
 interface SharedConnection<TConnection> {
   opening: Promise<TConnection>;
@@ -55,7 +55,7 @@ interface SharedInput extends OpenInput {
  * parsed once: every listener receives the same complete message. `listPorts` returns
  * the same array until the ports change.
  */
-export function createPortHub(providers: readonly PortProvider[]): PortProvider {
+export function mergePortProviders(providers: readonly PortProvider[]): PortProvider {
   const changes = createListeners();
   const readPorts = (): PortInfo[] => providers.flatMap((provider) => provider.listPorts());
   let ports = readPorts();

@@ -1,4 +1,4 @@
-import type { PortInfo, PortReference } from './ports';
+import type { PortInfo, PortReference } from '../ports';
 
 /** Removes the numbers that systems add to tell equal names apart: "2- Synth", "Synth (2)". */
 function normalizePortName(name: string): string {

@@ -1,20 +1,20 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import { findPort } from './matchPort';
-import type { PortInfo, PortReference, PortStatus } from './ports';
+import type { PortInfo, PortReference, PortStatus } from '../ports';
 
 const REOPEN_DELAY_MS = 2_000;
 
-export interface PortLinkOptions<TConnection> {
+export interface KeepPortOpenOptions<TConnection> {
   clock: Clock;
   listCandidates: () => PortInfo[];
   open: (portId: string) => Promise<TConnection>;
   onChange: () => void;
-  /** Called before the link leaves a port that is still present, while it can still use it. */
+  /** Called before it leaves a port that is still present, while it can still use it. */
   onLeave?: () => void;
 }
 
 /** One direction of a MIDI port, kept open for as long as the referenced port is present. */
-export interface PortLink<TConnection> {
+export interface ReopeningConnection<TConnection> {
   setReference: (reference: PortReference | undefined) => void;
   /** Call when the list of ports changed. */
   refreshPorts: () => void;
@@ -22,9 +22,9 @@ export interface PortLink<TConnection> {
   getConnection: () => TConnection | undefined;
 }
 
-export function createPortLink<TConnection extends { close: () => void }>(
-  options: PortLinkOptions<TConnection>
-): PortLink<TConnection> {
+export function keepPortOpen<TConnection extends { close: () => void }>(
+  options: KeepPortOpenOptions<TConnection>
+): ReopeningConnection<TConnection> {
   let reference: PortReference | undefined;
   let attempt: { portId: string } | undefined;
   let connection: TConnection | undefined;

@@ -7,7 +7,7 @@ import {
   type PortRole,
   supportsRole,
 } from '../destinationPorts';
-import { listMatchingPorts } from '../matchPort';
+import { listMatchingPorts } from './matchPort';
 import type { PortInfo, PortKind, PortReference } from '../ports';
 
 /** A port that a destination is set to and does not have. */
