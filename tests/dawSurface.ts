@@ -8,19 +8,19 @@ import { createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
 import type { DawSceneOptions } from '@/core/controllers/daw/scene/sceneContext';
 import { createDawDocument, createTestDaw } from './mackieHost';
 
-/** A DAW device laid out for a tablet, with a pointer router. */
+/** A DAW model laid out for a tablet, with a pointer router. */
 export function setUpDawSurface(
   options: Partial<DawSceneOptions> = {},
   templateId: DawTemplateId = 'logic',
   dawState?: Partial<DawState>
 ) {
   const daw = createTestDaw(templateId, dawState);
-  const { device, clock } = daw;
+  const { model, clock } = daw;
   const settings = getDawSettings(createDawDocument(templateId, dawState));
   const callbacks = { onOpenAssignment: jest.fn(), onLockedButton: jest.fn() };
   const router = createPointerRouter();
   const createScene = createDawSceneFactory({
-    ...{ device, clock, settings, ...callbacks },
+    ...{ model, clock, settings, ...callbacks },
     onChangeView: (change) => (scene = showView(change)),
     ...options,
   });

@@ -1,10 +1,10 @@
 import { createControllerDocument } from '@/core/document/createDocument';
-import { createGridDevice } from '@/core/controllers/grid/gridDevice';
+import { createGridModel } from '@/core/controllers/grid/gridModel';
 import { getVisibleLed } from '@/core/controllers/grid/lighting';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { createStreamParser } from '@/core/protocols/midi/streamParser';
 import { changeController, type ControllerChanges } from './changeController';
-import { createTestContext } from './deviceContext';
+import { createTestContext } from './modelContext';
 
 export const LAUNCHPAD_HEADER = 'F0 00 20 29 02 0C';
 
@@ -22,16 +22,16 @@ export function createTestLaunchpad(controllerChanges: ControllerChanges = {}) {
     ...created,
     controller: changeController(created.controller, controllerChanges),
   };
-  const device = createGridDevice(document, testContext.context);
-  const parser = createStreamParser(device.receiveMidi);
+  const model = createGridModel(document, testContext.context);
+  const parser = createStreamParser(model.receiveMidi);
   const receive = (hex: string) => parser.parse(parseHex(hex));
   return {
     ...testContext,
     document,
-    device,
+    model,
     parser,
     receive,
     command: (hex: string) => receive(`${LAUNCHPAD_HEADER} ${hex} F7`),
-    getLed: (ledId: number) => getVisibleLed(device.state, ledId),
+    getLed: (ledId: number) => getVisibleLed(model.state, ledId),
   };
 }

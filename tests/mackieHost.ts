@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { createControllerDocument } from '@/core/document/createDocument';
 import type { DawState, DawTemplateId } from '@/core/document/dawStateSchema';
-import { createDawDevice } from '@/core/controllers/daw/dawDevice';
+import { createDawModel } from '@/core/controllers/daw/dawModel';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
-import { createTestContext } from './deviceContext';
+import { createTestContext } from './modelContext';
 
 export const TRACE_DIRECTORY = 'src/core/controllers/daw/__tests__/fixtures';
 
@@ -32,13 +32,13 @@ export function createDawDocument(templateId: DawTemplateId, daw: Partial<DawSta
   return { ...document, daw: { customButtons: {}, ...daw } };
 }
 
-/** A connected device on a manual clock. `receive` takes one message per hex string. */
+/** A connected model on a manual clock. `receive` takes one message per hex string. */
 export function createTestDaw(templateId: DawTemplateId = 'generic', daw?: Partial<DawState>) {
   const testContext = createTestContext();
-  const device = createDawDevice(createDawDocument(templateId, daw), testContext.context);
+  const model = createDawModel(createDawDocument(templateId, daw), testContext.context);
   const receive = (...messages: string[]) =>
-    messages.forEach((hex) => device.receiveMidi(parseHex(hex)));
-  return { ...testContext, device, receive };
+    messages.forEach((hex) => model.receiveMidi(parseHex(hex)));
+  return { ...testContext, model, receive };
 }
 
 export function formatDisplayWrite(offset: number, text: string) {

@@ -3,12 +3,12 @@ import { createControllerDocument } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
 import { parseHex } from '@/core/protocols/midi/hex';
-import { createModularDevice, type ModularDevice } from '@/core/controllers/modular/modularDevice';
+import { createModularModel, type ModularModel } from '@/core/controllers/modular/modularModel';
 import { createPageScene } from '@/core/controllers/modular/scene/pageScene';
 import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
 import { createPointerRouter } from '@/core/surface/pointerRouter';
 import { changeController, type ControllerChanges } from './changeController';
-import { createTestContext } from './deviceContext';
+import { createTestContext } from './modelContext';
 import type { ManualClock } from './manualClock';
 import { createFixtureId, createFixtureModule, createFixturePage } from './modularFixtures';
 
@@ -40,15 +40,11 @@ export function createWidePage(modules: ControlModule[]) {
   return { ...createFixturePage('Main', modules), width: 1024 };
 }
 
-/** One window on `device`: the real scene and router. Points are fractions of an element's frame. */
-export function openPageWindow(
-  device: ModularDevice,
-  clock: ManualClock,
-  firstPage: ControllerPage
-) {
+/** One window on `model`: the real scene and router. Points are fractions of an element's frame. */
+export function openPageWindow(model: ModularModel, clock: ManualClock, firstPage: ControllerPage) {
   const router = createPointerRouter();
   const onTypeValue = jest.fn();
-  let scene = createPageScene(device, firstPage, { middleC: 'C3', onTypeValue });
+  let scene = createPageScene(model, firstPage, { middleC: 'C3', onTypeValue });
   router.setScene(scene, clock.getTimeMs());
 
   function findElement(label: string) {
@@ -93,7 +89,7 @@ export function openPageWindow(
       lift();
     },
     showPage(page: ControllerPage) {
-      scene = createPageScene(device, page, { middleC: 'C3', onTypeValue });
+      scene = createPageScene(model, page, { middleC: 'C3', onTypeValue });
       router.setScene(scene, clock.getTimeMs());
     },
     getElement: (label: string) => findElement(label).element,
@@ -104,21 +100,20 @@ export function openPageWindow(
   };
 }
 
-/** A connected device that shows the first of `pages`. */
+/** A connected model that shows the first of `pages`. */
 export function playPages(pages: ControllerPage[], controller?: ControllerChanges) {
   const { context, clock, sentMidi, sentOsc } = createTestContext();
   const document = createModularDocument(pages, controller);
-  const device = createModularDevice(document, context);
+  const model = createModularModel(document, context);
   return {
-    ...openPageWindow(device, clock, pages[0]!),
+    ...openPageWindow(model, clock, pages[0]!),
     context,
     clock,
-    device,
+    model,
     document,
     sentMidi,
     getSentOsc: () => sentOsc.flatMap(decodeOscPacket).map(formatOscMessage),
-    receive: (...messages: string[]) =>
-      messages.forEach((hex) => device.receiveMidi(parseHex(hex))),
+    receive: (...messages: string[]) => messages.forEach((hex) => model.receiveMidi(parseHex(hex))),
   };
 }
 

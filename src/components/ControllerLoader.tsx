@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { ControllerRuntime } from '@/core/controllers/createDevice';
+import type { ControllerRuntime } from '@/core/controllers/createControllerRuntime';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { type LoadFailureCause, useControllerRuntime } from '@/hooks/useControllerRuntime';

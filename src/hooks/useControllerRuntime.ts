@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { ControllerRuntime } from '@/core/controllers/createDevice';
+import type { ControllerRuntime } from '@/core/controllers/createControllerRuntime';
 import { DamagedRecordError, NewerRecordError } from '@/services/storage/storedJson';
 import { findEntry } from '@/stores/libraryEntry';
 import { useAppStore } from './useAppContext';

@@ -1,14 +1,14 @@
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { migrateLiveState } from '@/core/document/migrations/migrate';
-import type { DeviceModel } from '@/core/runtime/DeviceModel';
+import type { ControllerModel } from '@/core/runtime/ControllerModel';
 import { createSplitFormat } from '@/services/storage/splitFormat';
 import type { StorageState, StoredRecord } from './storageStore';
 
 /** The control values that one controller keeps between launches. */
 export interface LiveStateRecord {
-  restoreDevice: (device: DeviceModel) => void;
+  restoreModel: (model: ControllerModel) => void;
   /** Writes only what differs from the state that was last restored or saved. */
-  saveDevice: (device: DeviceModel) => void;
+  saveModel: (model: ControllerModel) => void;
 }
 
 /** The id of the controller whose live values the storage key `key` holds. */
@@ -46,11 +46,11 @@ export async function loadLiveStateRecord(
   const record = openLiveStateRecord(storage, document);
   const storedState = await record.load();
   return {
-    restoreDevice(device) {
-      if (storedState !== undefined) device.restoreLiveState?.(storedState);
+    restoreModel(model) {
+      if (storedState !== undefined) model.restoreLiveState?.(storedState);
     },
-    saveDevice(device) {
-      const liveState = device.getLiveState?.();
+    saveModel(model) {
+      const liveState = model.getLiveState?.();
       if (liveState !== undefined) void record.save(liveState);
     },
   };

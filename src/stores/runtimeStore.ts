@@ -2,7 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createDeferredTask } from '@/core/common/createDeferredTask';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { type ControllerRuntime, createControllerRuntime } from '@/core/controllers/createDevice';
+import {
+  type ControllerRuntime,
+  createControllerRuntime,
+} from '@/core/controllers/createControllerRuntime';
 import { type RuntimeDependencies, type RuntimeStatus } from '@/core/runtime/controllerRuntime';
 import { arbitratePorts } from '@/core/runtime/midi/arbitratePorts';
 import type { TrafficEntry } from '@/core/runtime/ports';
@@ -86,9 +89,9 @@ export function createRuntimeStore(
         onTraffic: traffic.emit,
       });
       runtime.setOnScreen(Boolean(viewCounts.get(id)));
-      record.restoreDevice(runtime.device);
-      const saveLiveState = (): void => liveRecords.get(id)?.saveDevice(runtime.device);
-      runtime.device.onLiveStateChange?.(
+      record.restoreModel(runtime.model);
+      const saveLiveState = (): void => liveRecords.get(id)?.saveModel(runtime.model);
+      runtime.model.onLiveStateChange?.(
         createDeferredTask(dependencies.clock, saveLiveState, LIVE_SAVE_DELAY_MS).request
       );
       runtime.onStatus(() => publishRuntimes(get().runtimes));
@@ -108,7 +111,7 @@ export function createRuntimeStore(
         if (!runtime) return;
         if (viewCounts.get(id) === 0) runtime.setOnScreen(false);
         updateIdleRuntimes();
-        liveRecords.get(id)?.saveDevice(runtime.device);
+        liveRecords.get(id)?.saveModel(runtime.model);
       };
     },
 
@@ -134,9 +137,9 @@ export function createRuntimeStore(
   // Timers stop in the background, so paced output and the deferred save must happen now.
   windows.onActiveChange(() => {
     if (windows.isAppActive()) return;
-    for (const [id, { device }] of store.getState().runtimes) {
-      device.flushScheduledOutput?.();
-      liveRecords.get(id)?.saveDevice(device);
+    for (const [id, { model }] of store.getState().runtimes) {
+      model.flushScheduledOutput?.();
+      liveRecords.get(id)?.saveModel(model);
     }
   });
 
@@ -144,7 +147,7 @@ export function createRuntimeStore(
   windows.onActiveChange(() => {
     const hasReturned = windows.isAppActive() && !wasAppActive;
     wasAppActive = windows.isAppActive();
-    if (hasReturned) store.getState().runtimes.forEach(({ device }) => device.handleResume?.());
+    if (hasReturned) store.getState().runtimes.forEach(({ model }) => model.handleResume?.());
   });
 
   library.subscribe(({ documents }, previous) => {

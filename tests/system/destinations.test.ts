@@ -69,7 +69,7 @@ async function startRig(destinations = [KEYS, MODULE], type = 'modular') {
   const runtime = await runtimes.getState().startRuntime(id);
   const detachView = runtimes.getState().attachView(id);
   await advanceTime(app.clock, 100);
-  const model = runtime.device;
+  const model = runtime.model;
   const getState = (label) =>
     model.findModuleState(MODULES.find((module) => module.label === label).id);
   return {

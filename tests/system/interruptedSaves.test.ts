@@ -57,13 +57,13 @@ async function describeUserData({ services, stores, loadAllDocuments }: TestApp)
   const { runtime, editor, settings, plan, network, storage, library } = stores;
   const describeController = async (document: ControllerDocument) => {
     const { controller, pages } = document;
-    const { device } = await runtime.getState().startRuntime(controller.id);
+    const { model } = await runtime.getState().startRuntime(controller.id);
     return {
       // A move may respace the order numbers, so only the sequence counts.
       document: { ...document, controller: { ...controller, order: 0 } },
       images: await Promise.all(listImageUris(document).map(services.images.readImage)),
       editorPages: editor.getState().histories.get(controller.id)?.present.pages ?? pages,
-      liveState: device.getLiveState?.(),
+      liveState: model.getLiveState?.(),
     };
   };
   const userData = {
@@ -217,8 +217,8 @@ const OPERATIONS: Record<string, SavingOperation> = {
   'storing live values': {
     run({ stores, services, ids }) {
       const detachView = stores.runtime.getState().attachView(ids.modular);
-      const { device } = stores.runtime.getState().runtimes.get(ids.modular)!;
-      device.receiveMidi(Uint8Array.of(0xb0, 7, 100));
+      const { model } = stores.runtime.getState().runtimes.get(ids.modular)!;
+      model.receiveMidi(Uint8Array.of(0xb0, 7, 100));
       services.windows.setAppActive(false);
       detachView();
     },

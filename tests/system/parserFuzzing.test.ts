@@ -83,7 +83,7 @@ test('a modular controller takes any bytes as feedback without sending or losing
   await stores.library
     .getState()
     .configurePorts(id, { midiInPort: 'fake:Monitor', midiOutPort: 'fake:Monitor' });
-  const { device } = await stores.runtime.getState().startRuntime(id);
+  const { model } = await stores.runtime.getState().startRuntime(id);
   await flushPromises();
   const modules = stores.library
     .getState()
@@ -94,7 +94,7 @@ test('a modular controller takes any bytes as feedback without sending or losing
     fc.property(fc.array(byte, { minLength: 50, maxLength: 200 }), (bytes) => {
       services.midi.injectMessage(bytes);
       const positions = modules.flatMap((module) =>
-        device.type === 'modular' ? device.findModuleState(module.id)!.positions : NaN
+        model.type === 'modular' ? model.findModuleState(module.id)!.positions : NaN
       );
       return positions.every((position) => position >= 0 && position <= 1);
     })

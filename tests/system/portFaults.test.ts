@@ -27,16 +27,16 @@ async function startController(options: Parameters<typeof app.addController>[0])
   await assignPort(id, 'Monitor');
   const runtime = await app.stores.runtime.getState().startRuntime(id);
   await flushPromises();
-  return { id, runtime, device: runtime.device };
+  return { id, runtime, model: runtime.model };
 }
 
 async function startDrumKit() {
   const pages = getStarterLayout('drum-kit').createPages(app.services.createId);
   const controller = await startController({ pages });
-  const { device } = controller;
-  if (device.type !== 'modular') throw new Error(`device.type is "${device.type}"`);
+  const { model } = controller;
+  if (model.type !== 'modular') throw new Error(`model.type is "${model.type}"`);
   const kick = pages[0]!.modules.find(({ label }) => label === 'Kick')!;
-  return { ...controller, holdKick: () => device.pressModule(device.findModuleState(kick.id)!, 1) };
+  return { ...controller, holdKick: () => model.pressModule(model.findModuleState(kick.id)!, 1) };
 }
 
 /** Returns the list that collects what reaches the port from now on. */
@@ -118,10 +118,10 @@ describe('a note that is held on a port which was matched by name', () => {
 });
 
 test('a fader touch ends although another controller took the lost port', async () => {
-  const { device } = await startController({ type: 'daw' });
+  const { model } = await startController({ type: 'daw' });
   const gridId = await app.addController({ type: 'grid' });
   await assignPort(gridId, 'Monitor');
-  if (device.type === 'daw') device.faders.touchFader(0);
+  if (model.type === 'daw') model.faders.touchFader(0);
   app.services.midi.dropPort();
   await app.stores.runtime.getState().startRuntime(gridId);
   expect(await restorePort()).toContain('90 68 00');

@@ -8,7 +8,7 @@ import { startReleasedApp } from './releasedApp';
 async function startController(controllerId: string) {
   const app = await startReleasedApp();
   const { midi } = app.services;
-  const { device } = await app.stores.runtime.getState().startRuntime(controllerId);
+  const { model } = await app.stores.runtime.getState().startRuntime(controllerId);
   app.stores.runtime.getState().attachView(controllerId);
   await advanceTime(app.clock, 3_000);
   const sentByPort: Record<string, string[]> = {};
@@ -16,12 +16,12 @@ async function startController(controllerId: string) {
     (sentByPort[portName] ??= []).push(formatHex(message))
   );
   const { pages } = await app.stores.library.getState().loadDocument(controllerId);
-  return { ...app, device, pages, sentByPort };
+  return { ...app, model, pages, sentByPort };
 }
 
 async function playSynth(play: (surface: ReturnType<typeof openPageWindow>) => void) {
-  const { device, clock, pages, sentByPort, services } = await startController('synth');
-  play(openPageWindow(device, clock, pages[0]!));
+  const { model, clock, pages, sentByPort, services } = await startController('synth');
+  play(openPageWindow(model, clock, pages[0]!));
   await advanceTime(clock, 500);
   return {
     midi: sentByPort.Monitor?.join(', '),
@@ -58,8 +58,8 @@ test('dragging the XY pad sends the released OSC packet to the stored host', asy
 });
 
 test('Send all values sends the released bytes of the stored live values', async () => {
-  const { device, clock, sentByPort } = await startController('synth');
-  device.sendAllValues();
+  const { model, clock, sentByPort } = await startController('synth');
+  model.sendAllValues();
   await advanceTime(clock, 500);
   expect(sentByPort.Monitor?.join(', ')).toBe(
     'B0 00 00, B0 20 01, C0 05, B0 07 21, B0 63 02, B0 62 2C, B0 06 20, B0 26 00, B0 65 7F, B0 64 7F, B0 01 08, B0 21 00, E1 7F 5F, D0 14, B0 65 00, B0 64 02, B0 06 18, B0 26 18, F0 7D 38 F7'
@@ -67,8 +67,8 @@ test('Send all values sends the released bytes of the stored live values', async
 });
 
 test('a recall sends the released bytes', async () => {
-  const { device, clock, sentByPort } = await startController('synth');
-  device.recallPreset(1);
+  const { model, clock, sentByPort } = await startController('synth');
+  model.recallPreset(1);
   await advanceTime(clock, 500);
   expect(sentByPort.Monitor?.join(', ')).toBe(
     'B0 00 00, B0 20 01, C0 00, B0 07 64, B0 63 02, B0 62 2C, B0 06 20, B0 26 00, B0 65 7F, B0 64 7F, B0 01 08, B0 21 00, E1 7F 5F, D0 40, B0 65 00, B0 64 02, B0 06 18, B0 26 18, F0 7D 38 F7'
@@ -76,17 +76,17 @@ test('a recall sends the released bytes', async () => {
 });
 
 test('the custom DAW button sends the released bytes to the stored network session', async () => {
-  const { device, clock, services } = await startController('mixer');
-  device.buttons.pressButton(54);
-  device.buttons.liftButton(54);
+  const { model, clock, services } = await startController('mixer');
+  model.buttons.pressButton(54);
+  model.buttons.liftButton(54);
   await advanceTime(clock, 500);
   expect(formatHex(services.network.studioMac.receivedMidi.at(-1)!)).toBe('BF 50 7F');
 });
 
 test('a pad in Note mode sends the released bytes to the stored note port', async () => {
-  const { device, clock, sentByPort } = await startController('launcher');
-  device.selectMode('note');
+  const { model, clock, sentByPort } = await startController('launcher');
+  model.selectMode('note');
   await advanceTime(clock, 500);
-  device.pressPad(11, 1)?.release();
+  model.pressPad(11, 1)?.release();
   expect(sentByPort.Loopback?.join(', ')).toBe('91 3F 7F, 91 3F 00');
 });

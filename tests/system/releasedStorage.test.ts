@@ -21,15 +21,15 @@ beforeEach(async () => {
 
 const getDraft = ({ stores }: TestApp) => stores.editor.getState().histories.get('synth')?.present;
 
-async function startDevice(controllerId: string) {
-  const { device } = await app.stores.runtime.getState().startRuntime(controllerId);
+async function startModel(controllerId: string) {
+  const { model } = await app.stores.runtime.getState().startRuntime(controllerId);
   await flushPromises();
-  return device;
+  return model;
 }
 
 describe('the storage of release 1.0.0', () => {
   test('has no damaged record', async () => {
-    await Promise.all(['synth', 'mixer', 'launcher'].map(startDevice));
+    await Promise.all(['synth', 'mixer', 'launcher'].map(startModel));
     expect(app.stores.library.getState().damagedIds).toEqual([]);
     expect(app.stores.storage.getState().damagedRecordNames).toEqual([]);
   });
@@ -54,7 +54,7 @@ describe('the storage of release 1.0.0', () => {
   });
 
   test('restores the values, page, preset and octave of a modular controller', async () => {
-    expect((await startDevice('synth')).getLiveState?.()).toMatchObject({
+    expect((await startModel('synth')).getLiveState?.()).toMatchObject({
       pageId: 'page-effects',
       presetSlot: 128,
       values: { fader: [33], knob: [4095.75], xy: [10, 20], stepper: [5] },
@@ -63,14 +63,14 @@ describe('the storage of release 1.0.0', () => {
   });
 
   test('restores the octave and root of a grid', async () => {
-    expect(await startDevice('launcher')).toMatchObject({
+    expect(await startModel('launcher')).toMatchObject({
       state: { noteSettings: { octave: 2, transposition: 3, scaleIndex: 3 } },
     });
   });
 
   test('recalls a preset to the stored port', async () => {
-    const device = await startDevice('synth');
-    if (device.type === 'modular') device.recallPreset(1);
+    const model = await startModel('synth');
+    if (model.type === 'modular') model.recallPreset(1);
     expect(app.services.midi.sentMessages.map(formatHex)).toContain('B0 07 64');
   });
 
@@ -92,7 +92,7 @@ describe('the storage of release 1.0.0', () => {
   });
 
   test('connects a controller to its remembered network session', async () => {
-    await startDevice('mixer');
+    await startModel('mixer');
     await advanceTime(app.clock, 3_000);
     expect(app.stores.runtime.getState().statuses.get('mixer')?.midi).toBe('connected');
   });

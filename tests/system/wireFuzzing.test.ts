@@ -46,11 +46,11 @@ describe('an OSC packet with any type tags and arguments', () => {
 
   test('keeps every control in range and causes no send', () => {
     const page = createOscPage();
-    const { device, sentMidi, getSentOsc } = playPages([page]);
-    const states = page.modules.map(({ id }) => device.findModuleState(id)!);
+    const { model, sentMidi, getSentOsc } = playPages([page]);
+    const states = page.modules.map(({ id }) => model.findModuleState(id)!);
     fc.assert(
       fc.property(damagedPackets, (packet) => {
-        device.receiveOsc?.(packet);
+        model.receiveOsc?.(packet);
         return states.every(({ positions }) =>
           positions.every((value) => value >= 0 && value <= 1)
         );

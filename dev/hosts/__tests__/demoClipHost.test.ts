@@ -12,10 +12,7 @@ function connectDemoHost() {
     for (const hex of launchpad.sentMidi.splice(0)) host.receive(parseHex(hex));
   }
   function tap(id: number, kind: 'pad' | 'button' = 'pad') {
-    (kind === 'pad'
-      ? launchpad.device.pressPad(id, 1)
-      : launchpad.device.pressButton(id)
-    )?.release();
+    (kind === 'pad' ? launchpad.model.pressPad(id, 1) : launchpad.model.pressButton(id))?.release();
     exchangeMessages();
   }
   exchangeMessages(20);
@@ -23,10 +20,10 @@ function connectDemoHost() {
 }
 
 test('completes the handshake and sends clock at 124 BPM', () => {
-  const { device, exchangeMessages } = connectDemoHost();
+  const { model, exchangeMessages } = connectDemoHost();
   exchangeMessages(2 * BAR_MS);
-  expect(device.state.isDawMode).toBe(true);
-  expect(Math.abs(device.beatClock.getTempo()! - 124)).toBeLessThan(1.5);
+  expect(model.state.isDawMode).toBe(true);
+  expect(Math.abs(model.beatClock.getTempo()! - 124)).toBeLessThan(1.5);
 });
 
 test('queues a clip and plays it on the next bar', () => {
@@ -45,21 +42,21 @@ test('records into an empty slot of an armed track', () => {
 });
 
 test('remembers a volume while another mixer page is shown', () => {
-  const { device, tap, exchangeMessages } = connectDemoHost();
-  device.selectMode('mixer');
+  const { model, tap, exchangeMessages } = connectDemoHost();
+  model.selectMode('mixer');
   exchangeMessages();
-  const touch = device.touchFader(0);
+  const touch = model.touchFader(0);
   touch?.setValue(33);
   touch?.release();
   tap(79, 'button');
-  expect(device.getSnapshot().areFadersHorizontal).toBe(true);
+  expect(model.getSnapshot().areFadersHorizontal).toBe(true);
   tap(89, 'button');
-  expect(device.state.faderValues[21]).toBe(33);
+  expect(model.state.faderValues[21]).toBe(33);
 });
 
 test('solos a track from the bottom row', () => {
-  const { device, tap, getLed } = connectDemoHost();
-  device.selectMode('mixer');
+  const { model, tap, getLed } = connectDemoHost();
+  model.selectMode('mixer');
   tap(29, 'button');
   tap(12);
   expect([getLed(11).rgb, getLed(12).rgb]).toEqual([0x191900, 0xffff00]);

@@ -1,4 +1,4 @@
-import { createDawDevice } from '@/core/controllers/daw/dawDevice';
+import { createDawModel } from '@/core/controllers/daw/dawModel';
 import { NOTES } from '@/core/protocols/mackie/protocol';
 import { tapButton } from '@/core/controllers/daw/scene/buttonInput';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
@@ -9,40 +9,40 @@ import { createDemoDaw } from '../demoDaw';
 
 function connectToDemoDaw() {
   const clock = createManualClock();
-  const host = createDemoDaw(clock, (message) => device.receiveMidi(message));
+  const host = createDemoDaw(clock, (message) => model.receiveMidi(message));
   const midi = createMessageOutput(clock, host.receive);
-  const device = createDawDevice(createDawDocument('logic'), {
+  const model = createDawModel(createDawDocument('logic'), {
     clock,
     midi,
     osc: midi,
     notes: midi,
   });
   midi.setConnected(true);
-  device.handleConnect!();
-  return { clock, device, host };
+  model.handleConnect!();
+  return { clock, model, host };
 }
 
 test('keeps a mute across a bank change', () => {
-  const { device } = connectToDemoDaw();
-  const readStrip = () => [device.indicators.getDisplayRows(0)[0], device.indicators.getLed(0x10)];
-  tapButton(device, 0x10);
-  tapButton(device, NOTES.bankRight);
+  const { model } = connectToDemoDaw();
+  const readStrip = () => [model.indicators.getDisplayRows(0)[0], model.indicators.getLed(0x10)];
+  tapButton(model, 0x10);
+  tapButton(model, NOTES.bankRight);
   expect(readStrip()).toEqual(['Tom1   ', 'off']);
-  tapButton(device, NOTES.bankLeft);
+  tapButton(model, NOTES.bankLeft);
   expect(readStrip()).toEqual(['Kick   ', 'on']);
 });
 
 test('moves the meters and the timecode during playback', () => {
-  const { device, clock } = connectToDemoDaw();
-  tapButton(device, NOTES.play);
+  const { model, clock } = connectToDemoDaw();
+  tapButton(model, NOTES.play);
   clock.advance(1900);
-  expect(formatSegmentDigits(device.indicators.getTimecodeDigits())).toBe(' 34.01.01.  1');
-  expect(device.getMeter(0).level).toBeGreaterThan(0);
+  expect(formatSegmentDigits(model.indicators.getTimecodeDigits())).toBe(' 34.01.01.  1');
+  expect(model.getMeter(0).level).toBeGreaterThan(0);
 });
 
 test('leaves no timer after it stops', () => {
-  const { device, clock, host } = connectToDemoDaw();
-  tapButton(device, NOTES.play);
+  const { model, clock, host } = connectToDemoDaw();
+  tapButton(model, NOTES.play);
   host.stop();
   expect(clock.getTimerCount()).toBe(0);
 });

@@ -39,22 +39,22 @@ function setUpRig({ ignoresRefresh = false } = {}) {
       inbox.length = 0;
     },
     interruptPort() {
-      rig.app.device.handleDisconnect();
+      rig.app.model.handleDisconnect();
       rig.dropMessages(BAR_MS);
-      rig.app.device.handleConnect();
+      rig.app.model.handleConnect();
       rig.exchangeMessages();
     },
     restartApp() {
       rig.app = createTestLaunchpad();
-      rig.app.device.handleConnect();
+      rig.app.model.handleConnect();
       rig.exchangeMessages();
     },
     selectMode(mode) {
-      rig.app.device.selectMode(mode);
+      rig.app.model.selectMode(mode);
       rig.exchangeMessages();
     },
     tapButton(buttonId) {
-      rig.app.device.pressButton(buttonId)?.release();
+      rig.app.model.pressButton(buttonId)?.release();
       rig.exchangeMessages();
     },
   };
@@ -77,15 +77,15 @@ describe.each([false, true])('with ignoresRefresh %s', (ignoresRefresh) => {
     rig[interruption]();
     rig.selectMode('mixer');
     rig.tapButton(VOLUME_BUTTON);
-    expect(rig.app.device.getSnapshot()).toMatchObject({ layout: 'faders', isMixer: true });
+    expect(rig.app.model.getSnapshot()).toMatchObject({ layout: 'faders', isMixer: true });
   });
 
   test('leaving Programmer mode shows the scene that was launched in it', () => {
     const rig = setUpRig({ ignoresRefresh });
-    rig.app.device.setProgrammerMode(true);
+    rig.app.model.setProgrammerMode(true);
     rig.tapButton(VOLUME_BUTTON);
     rig.advanceTime(BAR_MS);
-    rig.app.device.setProgrammerMode(false);
+    rig.app.model.setProgrammerMode(false);
     expect([81, PLAYING_PAD].map((padId) => rig.app.getLed(padId).isPulsing)).toEqual([
       true,
       false,
@@ -96,33 +96,33 @@ describe.each([false, true])('with ignoresRefresh %s', (ignoresRefresh) => {
 test('a regained port where nothing answers is unconfirmed, without playing clips or tempo', () => {
   const rig = setUpRig({ ignoresRefresh: true });
   rig.interruptPort();
-  expect(rig.app.device.getSnapshot()).toMatchObject({ hasHost: false, isUnconfirmed: true });
+  expect(rig.app.model.getSnapshot()).toMatchObject({ hasHost: false, isUnconfirmed: true });
   expect(rig.app.getLed(PLAYING_PAD).isPulsing).toBe(false);
-  expect(rig.app.device.beatClock.getTempo()).toBeUndefined();
+  expect(rig.app.model.beatClock.getTempo()).toBeUndefined();
 });
 
 test('a host that answers the refresh confirms its playing clips', () => {
   const rig = setUpRig();
   rig.interruptPort();
-  expect(rig.app.device.getSnapshot()).toMatchObject({ hasHost: true, isUnconfirmed: false });
+  expect(rig.app.model.getSnapshot()).toMatchObject({ hasHost: true, isUnconfirmed: false });
   expect(rig.app.getLed(PLAYING_PAD).isPulsing).toBe(true);
 });
 
 test('the return from the background shows the clip that started meanwhile', () => {
   const rig = setUpRig();
-  rig.app.device.pressPad(81, 1).release();
+  rig.app.model.pressPad(81, 1).release();
   rig.exchangeMessages();
   rig.dropMessages(BAR_MS);
-  rig.app.device.handleResume();
+  rig.app.model.handleResume();
   rig.exchangeMessages();
   expect(rig.app.getLed(81).isPulsing).toBe(true);
 });
 
 test('another port has no tempo', () => {
-  const { device, document } = setUpRig().app;
-  device.setDocument({
+  const { model, document } = setUpRig().app;
+  model.setDocument({
     ...document,
     controller: changeController(document.controller, { midiInPort: 'other' }),
   });
-  expect(device.beatClock.getTempo()).toBeUndefined();
+  expect(model.beatClock.getTempo()).toBeUndefined();
 });

@@ -15,10 +15,10 @@ function setUpRig() {
     app: undefined,
     host,
     deliverMessages: () => rig.app.sentMidi.splice(0).forEach((hex) => host.receive(parseHex(hex))),
-    setReceiving: (isReceiving) => (receiver = isReceiving ? rig.app.device : undefined),
+    setReceiving: (isReceiving) => (receiver = isReceiving ? rig.app.model : undefined),
     connectPort() {
       rig.setReceiving(true);
-      rig.app.device.handleConnect();
+      rig.app.model.handleConnect();
       rig.deliverMessages();
     },
     startApp() {
@@ -26,8 +26,8 @@ function setUpRig() {
       rig.connectPort();
     },
     tapButton(note) {
-      rig.app.device.buttons.pressButton(note);
-      rig.app.device.buttons.liftButton(note);
+      rig.app.model.buttons.pressButton(note);
+      rig.app.model.buttons.liftButton(note);
       rig.deliverMessages();
     },
   };
@@ -39,45 +39,45 @@ test('a restarted app shows the transport of the running host', () => {
   const rig = setUpRig();
   rig.tapButton(NOTES.play);
   rig.startApp();
-  expect(rig.app.device.indicators.getLed(NOTES.play)).toBe('on');
+  expect(rig.app.model.indicators.getLed(NOTES.play)).toBe('on');
 });
 
 test('a regained port shows what changed during the loss', () => {
   const rig = setUpRig();
   rig.setReceiving(false);
-  rig.app.device.handleDisconnect();
+  rig.app.model.handleDisconnect();
   rig.host.receive(parseHex('E0 00 10'));
   rig.connectPort();
-  expect(rig.app.device.faders.getFaderValue(0)).toBe(2048);
+  expect(rig.app.model.faders.getFaderValue(0)).toBe(2048);
 });
 
 test('the return from the background shows what changed meanwhile', () => {
   const rig = setUpRig();
-  const previousLed = rig.app.device.indicators.getLed(MUTE_1);
+  const previousLed = rig.app.model.indicators.getLed(MUTE_1);
   rig.setReceiving(false);
   rig.host.receive(parseHex('90 10 7F'));
   rig.setReceiving(true);
-  rig.app.device.handleResume();
+  rig.app.model.handleResume();
   rig.deliverMessages();
-  expect(rig.app.device.indicators.getLed(MUTE_1)).not.toBe(previousLed);
+  expect(rig.app.model.indicators.getLed(MUTE_1)).not.toBe(previousLed);
 });
 
 test('after the background the host is offline until it answers', () => {
-  const { device } = setUpRig().app;
-  device.handleResume();
-  expect(device.isHostOnline()).toBe(false);
+  const { model } = setUpRig().app;
+  model.handleResume();
+  expect(model.isHostOnline()).toBe(false);
 });
 
 test('another port starts with a cleared surface', () => {
   const rig = setUpRig();
-  const { device } = rig.app;
+  const { model } = rig.app;
   const document = createDawDocument('generic');
   rig.tapButton(NOTES.record);
-  device.setDocument({
+  model.setDocument({
     ...document,
     controller: changeController(document.controller, { midiInPort: 'other' }),
   });
-  expect(device.indicators.getLed(NOTES.record)).toBe('off');
-  expect(device.indicators.getDisplayRows(0).join('').trim()).toBe('');
-  expect(device.isHostOnline()).toBe(false);
+  expect(model.indicators.getLed(NOTES.record)).toBe('off');
+  expect(model.indicators.getDisplayRows(0).join('').trim()).toBe('');
+  expect(model.isHostOnline()).toBe(false);
 });

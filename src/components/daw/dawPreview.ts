@@ -4,7 +4,7 @@ import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { encodeAscii, encodeFaderValue, encodeMackieSysex } from '@/core/protocols/mackie/encoder';
 import { layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
 import { INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
-import { createDawDevice } from '@/core/controllers/daw/dawDevice';
+import { createDawModel } from '@/core/controllers/daw/dawModel';
 import {
   CELL_LENGTH,
   FADER_COUNT,
@@ -24,7 +24,7 @@ const PREVIEW_SIZE = { width: 1156, height: 748 };
 export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const clock = systemClock;
   const output = createMessageOutput(clock, () => undefined);
-  const device = createDawDevice(document, {
+  const model = createDawModel(document, {
     clock,
     midi: output,
     osc: output,
@@ -33,16 +33,16 @@ export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const settings = getDawSettings(document);
 
   for (let index = 0; index < FADER_COUNT; index++) {
-    device.receiveMidi(encodeFaderValue(index, settings.unityValue));
+    model.receiveMidi(encodeFaderValue(index, settings.unityValue));
   }
   const modelId = getModelId(settings.model, settings.isExtender);
   const trackNames = listConsecutive(1, STRIP_COUNT).map((number) =>
     `Track ${number}`.padEnd(CELL_LENGTH)
   );
   const displayData = [0, ...encodeAscii(trackNames.join(''))];
-  device.receiveMidi(encodeMackieSysex(modelId, SYSEX_COMMANDS.displayText, displayData));
+  model.receiveMidi(encodeMackieSysex(modelId, SYSEX_COMMANDS.displayText, displayData));
 
-  const createScene = createDawSceneFactory({ device, settings, clock });
+  const createScene = createDawSceneFactory({ model, settings, clock });
   const layout = layoutDawSurface('wide', PREVIEW_SIZE, INITIAL_VIEW_STATE, settings);
   return createScenePreview(createScene(layout), drawDawVisual);
 }

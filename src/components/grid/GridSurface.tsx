@@ -4,7 +4,7 @@ import { createListeners } from '@/core/common/listeners';
 import type { ThemeId } from '@/core/document/documentSchema';
 import type { GridRotation } from '@/core/document/gridStateSchema';
 import type { GridLayout } from '@/core/controllers/grid/gridLayout';
-import type { GridDevice, GridSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridModel, GridSnapshot } from '@/core/controllers/grid/gridModel';
 import { isInstrumentLayout } from '@/core/protocols/launchpad/protocol';
 import { createButtonControls } from '@/core/controllers/grid/scene/buttonControls';
 import { createFaderControls } from '@/core/controllers/grid/scene/faderControls';
@@ -16,7 +16,7 @@ import { SurfaceView } from '@/components/surface/SurfaceView';
 import { drawGridVisual } from './drawGridVisual';
 
 export interface GridSurfaceProps {
-  device: GridDevice;
+  model: GridModel;
   snapshot: GridSnapshot;
   layout: GridLayout;
   rotation: GridRotation;
@@ -25,7 +25,7 @@ export interface GridSurfaceProps {
 
 /** The pads or faders, and the sixteen buttons. */
 export const GridSurface = memo(function GridSurface(props: GridSurfaceProps): ReactElement {
-  const { device, snapshot, layout, themeId } = props;
+  const { model, snapshot, layout, themeId } = props;
   const { layout: layoutName, areFadersHorizontal } = snapshot;
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const isMotionReduced = useIsMotionReduced();
@@ -35,8 +35,8 @@ export const GridSurface = memo(function GridSurface(props: GridSurfaceProps): R
   const showsFaders = layoutName === 'faders' && snapshot.scrollingText === undefined;
 
   const context = useMemo(
-    () => ({ device, layout, rotation, middleC, isMotionReduced, touchChanges }),
-    [device, layout, rotation, middleC, isMotionReduced, touchChanges]
+    () => ({ model, layout, rotation, middleC, isMotionReduced, touchChanges }),
+    [model, layout, rotation, middleC, isMotionReduced, touchChanges]
   );
   // The buttons outlive a layout change, so that one can stay held while the host switches pages.
   const buttons = useMemo(() => createButtonControls(context), [context]);

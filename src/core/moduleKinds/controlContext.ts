@@ -8,7 +8,7 @@ import type { ModuleState } from './moduleState';
 
 /** What the builder of one control needs. */
 export interface ControlContext<TModule extends ControlModule = ControlModule> {
-  device: ModuleInput;
+  model: ModuleInput;
   state: ModuleState<TModule>;
   frame: Rect;
   middleC: MiddleC;

@@ -6,7 +6,7 @@ import { findStep, isToggle } from './positions';
 
 /** Buttons and pads. */
 export function createPressControl(
-  { device, state, label }: ControlContext,
+  { model, state, label }: ControlContext,
   options: { retriggers: boolean; velocityHeight?: number }
 ): ControlParts {
   const { module } = state;
@@ -15,7 +15,7 @@ export function createPressControl(
     behavior: createPressBehavior({
       onPress(velocity) {
         hold?.release();
-        hold = device.pressModule(state, velocity);
+        hold = model.pressModule(state, velocity);
       },
       onRelease: () => hold?.release(),
       ...options,
@@ -29,7 +29,7 @@ export function createPressControl(
           isToggle(module)
             ? { isChecked: getPosition(state) > 0 }
             : { text: findStep(module, getPosition(state))?.label },
-        activate: () => device.pressModule(state, 1).release(),
+        activate: () => model.pressModule(state, 1).release(),
       },
     ],
   };

@@ -26,14 +26,14 @@ import { formatStateValue } from './valueText';
 const ACCESSIBLE_INCREMENT_COUNT = 32;
 
 /** The callbacks of one drag at a time, and the touch that it has open. */
-export function createTouchCallbacks({ device, state }: ControlContext): {
+export function createTouchCallbacks({ model, state }: ControlContext): {
   callbacks: DragCallbacks;
   getTouch: () => ValueTouch | undefined;
 } {
   let touch: ValueTouch | undefined;
   const callbacks: DragCallbacks = {
     onTouch() {
-      touch = device.beginValueTouch(state);
+      touch = model.beginValueTouch(state);
     },
     onRelease: () => touch?.release(),
   };
@@ -55,7 +55,7 @@ export function createSliderCallbacks(context: ControlContext, axisIndex: number
 }
 
 export function createAdjustableElement(
-  { device, state, label }: ControlContext,
+  { model, state, label }: ControlContext,
   axisIndex = 0
 ): ControlAccessibility {
   const { module } = state;
@@ -75,7 +75,7 @@ export function createAdjustableElement(
       };
     },
     adjust(direction) {
-      const touch = device.beginValueTouch(state);
+      const touch = model.beginValueTouch(state);
       touch.moveBySteps(direction * stepCount, axisIndex);
       touch.release();
     },

@@ -8,7 +8,7 @@ import {
   encodeControlChange,
   SUSTAIN_PEDAL,
 } from '@/core/protocols/midi/messages';
-import type { DeviceContext, DeviceModel } from './DeviceModel';
+import type { ModelContext, ControllerModel } from './ControllerModel';
 import { createFeedbackBacklog, type FeedbackBacklog } from './midi/feedbackBacklog';
 import type { PortClaimant } from './midi/arbitratePorts';
 import type { PortStatus, TrafficEntry } from './ports';
@@ -32,8 +32,8 @@ export interface RuntimeStatus {
 }
 
 /** One controller's model and the routes to its destinations. It outlives screens. */
-export interface Runtime<TModel extends DeviceModel> extends PortClaimant {
-  device: TModel;
+export interface Runtime<TModel extends ControllerModel> extends PortClaimant {
+  model: TModel;
   getController: () => Controller;
   /** Returns the same object until the status changes. */
   getStatus: () => RuntimeStatus;
@@ -58,9 +58,9 @@ function encodePanic(channel: number): Uint8Array[] {
   );
 }
 
-export function createRuntime<TModel extends DeviceModel>(
+export function createRuntime<TModel extends ControllerModel>(
   initialDocument: ControllerDocument,
-  createModel: (document: ControllerDocument, context: DeviceContext) => TModel,
+  createModel: (document: ControllerDocument, context: ModelContext) => TModel,
   dependencies: RuntimeDependencies
 ): Runtime<TModel> {
   const { clock, onTraffic } = dependencies;
@@ -164,7 +164,7 @@ export function createRuntime<TModel extends DeviceModel>(
   openRoutes();
 
   return {
-    device: model,
+    model,
     getController: () => document.controller,
     getStatus: () => status,
     onStatus: statusChanges.subscribe,

@@ -9,7 +9,7 @@ import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { type DawViewState, INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
-import type { DawDevice } from '@/core/controllers/daw/dawDevice';
+import type { DawModel } from '@/core/controllers/daw/dawModel';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -25,10 +25,10 @@ import { useHeldModifierName } from './useHeldModifierName';
 
 interface DawSurfaceViewProps {
   document: ControllerDocument;
-  device: DawDevice;
+  model: DawModel;
 }
 
-export function DawSurfaceView({ document, device }: DawSurfaceViewProps): ReactElement {
+export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactElement {
   const navigation = useAppNavigation();
   const requireFeature = useFeatureGate();
   const hasMeters = useHasFeature('vuMeters');
@@ -48,9 +48,9 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
   const isCustomizing = isCustomizeSelected && !isLocked;
   const hasToolbarTimecode = arrangement === 'landscape' && !settings.isExtender;
   const hasToolbarMore = hasToolbarTimecode || (arrangement === 'square' && !settings.isExtender);
-  const hiddenModifierName = useHeldModifierName(device, hasToolbarMore && !view.showsMore);
+  const hiddenModifierName = useHeldModifierName(model, hasToolbarMore && !view.showsMore);
   const sceneInputs = {
-    device,
+    model,
     settings,
     isCustomizing,
     onChangeView: changeView,
@@ -114,7 +114,7 @@ export function DawSurfaceView({ document, device }: DawSurfaceViewProps): React
       action={{ label: 'Done', onPress: () => setIsCustomizeSelected(false) }}
     />
   ) : (
-    <HostStatusNotice device={device} settings={settings} />
+    <HostStatusNotice model={model} settings={settings} />
   );
 
   return (

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { DawSettings } from '@/core/controllers/daw/dawSettings';
 import type { DawViewState } from '@/core/controllers/daw/layout/elements';
-import type { DawDevice } from '@/core/controllers/daw/dawDevice';
+import type { DawModel } from '@/core/controllers/daw/dawModel';
 import { type CreateDawScene, createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
 import type { AssignmentGesture } from '@/core/controllers/daw/scene/sceneContext';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -12,7 +12,7 @@ import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 /** The callbacks must be stable, because a new factory cancels every touch. */
 export interface DawSceneInputs {
-  device: DawDevice;
+  model: DawModel;
   settings: DawSettings;
   isCustomizing: boolean;
   onChangeView: (change: Partial<DawViewState>) => void;
@@ -21,7 +21,7 @@ export interface DawSceneInputs {
 
 /** Applies the plan and the performance lock to the surface's controls. One factory serves one canvas. */
 export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
-  const { device, settings, isCustomizing, onChangeView, onOpenAssignment } = inputs;
+  const { model, settings, isCustomizing, onChangeView, onOpenAssignment } = inputs;
   const { clock } = useAppContext().services;
   const { isLocked } = useSurfacePane();
   const requireFeature = useFeatureGate();
@@ -35,7 +35,7 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
   return useMemo(
     () =>
       createDawSceneFactory({
-        device,
+        model,
         settings,
         clock,
         showsMeters,
@@ -49,7 +49,7 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
         },
       }),
     [
-      device,
+      model,
       settings,
       clock,
       showsMeters,

@@ -1,17 +1,17 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { DawDevice } from '@/core/controllers/daw/dawDevice';
+import type { DawModel } from '@/core/controllers/daw/dawModel';
 
 /** The name of the held modifier. Without `isEnabled` it is undefined, and a press renders nothing. */
-export function useHeldModifierName(device: DawDevice, isEnabled: boolean): string | undefined {
+export function useHeldModifierName(model: DawModel, isEnabled: boolean): string | undefined {
   const subscribe = useCallback(
     (onChange: () => void) =>
-      device.subscribe((part) => {
+      model.subscribe((part) => {
         if (part === 'button') onChange();
       }),
-    [device]
+    [model]
   );
   return useSyncExternalStore(subscribe, () =>
-    isEnabled ? device.getHeldModifierName() : undefined
+    isEnabled ? model.getHeldModifierName() : undefined
   );
 }

@@ -11,12 +11,12 @@ export function EditorScreen({ route }: StackScreenProps<'Editor'>): ReactElemen
   const lockedFeatures = useLockedFeatures(controllerId);
   return (
     <ControllerLoader controllerId={controllerId}>
-      {({ document, runtime: { device } }) =>
+      {({ document, runtime: { model } }) =>
         lockedFeatures.length > 0 ? (
           <PlayOnlyNotice controller={document.controller} lockedFeatures={lockedFeatures} />
         ) : (
-          device.type === 'modular' && (
-            <EditorWorkspace key={controllerId} document={document} device={device} />
+          model.type === 'modular' && (
+            <EditorWorkspace key={controllerId} document={document} model={model} />
           )
         )
       }

@@ -6,7 +6,7 @@ import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { PendingInputProvider } from '@/components/liveForm/PendingInputProvider';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { useActiveEffect } from '@/hooks/useActiveEffect';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -102,12 +102,12 @@ const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
 
 interface EditorWorkspaceProps {
   document: ControllerDocument;
-  device: ModularDevice;
+  model: ModularModel;
 }
 
-export function EditorWorkspace({ document, device }: EditorWorkspaceProps): ReactElement {
+export function EditorWorkspace({ document, model }: EditorWorkspaceProps): ReactElement {
   const { services, windowId } = useAppContext();
-  const workspace = useNewWorkspace(document, device);
+  const workspace = useNewWorkspace(document, model);
   useActiveEffect(
     useCallback(() => services.windows.deferSystemGestures(windowId), [services, windowId])
   );

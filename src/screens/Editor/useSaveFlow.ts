@@ -22,7 +22,7 @@ export interface SaveFlow {
 }
 
 export function useSaveFlow(): SaveFlow {
-  const { controllerId, device, getState } = useWorkspace();
+  const { controllerId, model, getState } = useWorkspace();
   const { saveDraft } = useAppContext().stores.editor.getState();
   const focusRefusedField = useFocusRefusedField();
   const navigation = useAppNavigation();
@@ -34,8 +34,8 @@ export function useSaveFlow(): SaveFlow {
 
   // Play continues on the page that was edited.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => device.setLastPageId(getState().page.id)),
-    [device, getState, navigation]
+    () => navigation.addListener('beforeRemove', () => model.setLastPageId(getState().page.id)),
+    [model, getState, navigation]
   );
 
   async function saveDraftThen(leave?: () => void): Promise<void> {

@@ -16,7 +16,7 @@ import {
 } from '@/core/editor/canvas/canvasController';
 import type { LayoutEdit } from '@/core/editor/edits/edit';
 import { describeModules } from '@/core/editor/moduleDescriptions';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { announceText } from '@/hooks/useAnnouncement';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
@@ -34,7 +34,7 @@ interface EditOptions {
 /** Keeps its identity across edits. Render from `useWorkspaceState`; call `getState` in handlers. */
 export interface Workspace extends WorkspaceStore {
   controllerId: string;
-  device: ModularDevice;
+  model: ModularModel;
   canvas: CanvasController;
   /** Applies `edit`, or tells the user why not. A locked edit runs again after a purchase. */
   runEdit: (edit: LayoutEdit, options?: EditOptions) => void;
@@ -56,14 +56,14 @@ export function useWorkspaceState<TSlice>(select: (state: WorkspaceState) => TSl
   return useSyncExternalStore(subscribe, () => select(getState()));
 }
 
-export function useNewWorkspace(document: ControllerDocument, device: ModularDevice): Workspace {
+export function useNewWorkspace(document: ControllerDocument, model: ModularModel): Workspace {
   const controllerId = document.controller.id;
   const { stores } = useAppContext();
   const requireFeature = useFeatureGate();
   const playHaptic = useHaptics();
   const showToast = useToast();
   const [canvas] = useState(createCanvasController);
-  const [store] = useState(() => createWorkspaceStore(stores, document, device.getLastPageId()));
+  const [store] = useState(() => createWorkspaceStore(stores, document, model.getLastPageId()));
 
   const workspace = useMemo(() => {
     function runEdit(edit: LayoutEdit, options: EditOptions = {}): void {
@@ -83,8 +83,8 @@ export function useNewWorkspace(document: ControllerDocument, device: ModularDev
       announceText(`Added ${describeModules(store.getState().selectedModules)}`);
     }
     const runInsert = (edit: LayoutEdit): void => runEdit(edit, { onApplied: selectAdded });
-    return { ...store, controllerId, device, canvas, runEdit, runInsert };
-  }, [canvas, controllerId, device, requireFeature, showToast, store, stores]);
+    return { ...store, controllerId, model, canvas, runEdit, runInsert };
+  }, [canvas, controllerId, model, requireFeature, showToast, store, stores]);
 
   useEffect(
     () =>

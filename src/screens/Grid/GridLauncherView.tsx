@@ -6,7 +6,7 @@ import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
 import { SurfaceSafeArea } from '@/components/surfaceFrame/SurfaceSafeArea';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { NoteSettings } from '@/core/document/gridStateSchema';
-import type { GridDevice, GridSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridModel, GridSnapshot } from '@/core/controllers/grid/gridModel';
 import type { GridMode } from '@/core/controllers/grid/gridInput';
 import { isInstrumentLayout } from '@/core/protocols/launchpad/protocol';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -29,7 +29,7 @@ import { useGridState } from './useGridState';
 
 interface GridLauncherViewProps {
   document: ControllerDocument;
-  device: GridDevice;
+  model: GridModel;
 }
 
 function getGridMode({ layout, isMixer }: GridSnapshot): GridMode {
@@ -48,12 +48,12 @@ function createTextNotice(text: string, stopText: () => void): SurfaceNotice {
   };
 }
 
-export function GridLauncherView({ document, device }: GridLauncherViewProps): ReactElement {
+export function GridLauncherView({ document, model }: GridLauncherViewProps): ReactElement {
   const { themeId } = document.controller;
   const layoutSize = useLayoutSize();
   const placement = getPanelPlacement(layoutSize);
   const arrangement = getGridArrangement(layoutSize);
-  const snapshot = useSyncExternalStore(device.onSnapshot, device.getSnapshot);
+  const snapshot = useSyncExternalStore(model.onSnapshot, model.getSnapshot);
   const [grid, updateGrid] = useGridState(document);
   const [openSheet, setOpenSheet] = useState<GridSheetName>();
   const [isEditingBillboard, setIsEditingBillboard] = useState(false);
@@ -71,7 +71,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
     setDismissedTitle(undefined);
   }
   const form = useBillboardForm({
-    device,
+    model,
     grid,
     updateGrid,
     // A sheet would hide the text.
@@ -93,11 +93,11 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
     setIsEditingBillboard(tab === 'billboard');
     if (tab === 'billboard') return;
     form.stopMessage();
-    device.selectMode(tab);
+    model.selectMode(tab);
   }
 
   function changeNoteSettings(changes: Partial<NoteSettings>): void {
-    updateGrid(() => ({ noteSettings: { ...device.state.noteSettings, ...changes } }));
+    updateGrid(() => ({ noteSettings: { ...model.state.noteSettings, ...changes } }));
   }
 
   const rotationProps: RotationProps = {
@@ -107,7 +107,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
   const hostCard = connectionNotice ? (
     <GridNotice notice={connectionNotice} isRow={placement === 'below'} style={styles.noticeCard} />
   ) : (
-    <TempoCard device={device} />
+    <TempoCard model={model} />
   );
   const modeCard = <ModeCard snapshot={snapshot} onNoteChange={changeNoteSettings} />;
 
@@ -131,7 +131,7 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
         ]}
       >
         <GridStage
-          device={device}
+          model={model}
           snapshot={snapshot}
           rotation={grid.rotation}
           themeId={themeId}
@@ -179,14 +179,14 @@ export function GridLauncherView({ document, device }: GridLauncherViewProps): R
         isVisible={openSheet === 'settings'}
         snapshot={snapshot}
         onNoteChange={changeNoteSettings}
-        onProgrammerModeChange={device.setProgrammerMode}
+        onProgrammerModeChange={model.setProgrammerMode}
         onClose={closeSheet}
       />
       <SetupStepsSheet
         {...rotationProps}
         isVisible={openSheet === 'setup'}
         isConnected={connectionNotice === undefined}
-        retryAction={{ label: 'Try again', onPress: device.requestRefresh }}
+        retryAction={{ label: 'Try again', onPress: model.requestRefresh }}
         onClose={closeSheet}
       />
     </SurfaceSafeArea>

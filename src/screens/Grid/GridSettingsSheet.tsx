@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import { ThemeField } from '@/components/ThemeField';
-import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridSnapshot } from '@/core/controllers/grid/gridModel';
 import { palette } from '@/theme/tokens';
 import { type NoteFieldsProps, NoteLayoutFields } from './NoteLayoutFields';
 import { NoteOutputFields } from './NoteOutputFields';

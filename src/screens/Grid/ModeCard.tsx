@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
-import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridSnapshot } from '@/core/controllers/grid/gridModel';
 import { getScale } from '@/core/controllers/grid/scales';
 import {
   CLIP_ENTRIES,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
-import type { GridSnapshot } from '@/core/controllers/grid/gridDevice';
+import type { GridSnapshot } from '@/core/controllers/grid/gridModel';
 import { findNoteDestination, getMidiDestination } from '@/core/document/destinations';
 import { FREE_CHANNELS } from '@/core/protocols/launchpad/protocol';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';

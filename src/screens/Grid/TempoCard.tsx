@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CardCanvas, type CardDrawing } from '@/components/grid/CardCanvas';
 import type { Clock } from '@/core/common/clock';
 import { divideRect } from '@/core/surface/splitRect';
-import type { GridDevice } from '@/core/controllers/grid/gridDevice';
+import type { GridModel } from '@/core/controllers/grid/gridModel';
 import { useAppContext } from '@/hooks/useAppContext';
 import { palette } from '@/theme/tokens';
 import { SideCard } from './SideCard';
@@ -13,7 +13,7 @@ const BEATS_PER_BAR = 4;
 const BAR_HEIGHT = 6;
 const NO_CLOCK_TEXT = 'Turn on Sync to follow the tempo';
 
-function createTempoDrawing({ beatClock, onBeat }: GridDevice, clock: Clock): CardDrawing {
+function createTempoDrawing({ beatClock, onBeat }: GridModel, clock: Clock): CardDrawing {
   return {
     subscribe: onBeat,
     accessibility: {
@@ -48,9 +48,9 @@ function createTempoDrawing({ beatClock, onBeat }: GridDevice, clock: Clock): Ca
   };
 }
 
-export function TempoCard({ device }: { device: GridDevice }): ReactElement {
+export function TempoCard({ model }: { model: GridModel }): ReactElement {
   const { clock } = useAppContext().services;
-  const drawing = useMemo(() => createTempoDrawing(device, clock), [device, clock]);
+  const drawing = useMemo(() => createTempoDrawing(model, clock), [model, clock]);
   return (
     <SideCard title="DAW connected" note="MIDI clock" style={styles.card}>
       <CardCanvas drawing={drawing} style={styles.canvas} />

@@ -8,18 +8,18 @@ import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { SearchField } from '@/components/fields/SearchField';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { type KeyswitchMatch, searchKeyswitches } from '@/core/controllers/modular/keyswitchSearch';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { useAppStore } from '@/hooks/useAppContext';
 import { palette } from '@/theme/tokens';
 
 interface KeyswitchSearchSheetProps {
-  device: ModularDevice;
+  model: ModularModel;
   banks: readonly ControlModule[];
   onClose: () => void;
 }
 
 export function KeyswitchSearchSheet({
-  device,
+  model,
   banks,
   onClose,
 }: KeyswitchSearchSheetProps): ReactElement {
@@ -30,7 +30,7 @@ export function KeyswitchSearchSheet({
     { bank, entry, entryIndex, detail }: KeyswitchMatch,
     index: number
   ): ReactElement {
-    const state = device.findModuleState(bank.id);
+    const state = model.findModuleState(bank.id);
     return (
       <ListRow
         title={entry.label}
@@ -40,7 +40,7 @@ export function KeyswitchSearchSheet({
           state?.selectedIndex === entryIndex && <Icon name="check" color={palette.accent} />
         }
         onPress={() => {
-          if (state) device.pressKeyswitch(state, entryIndex)?.release();
+          if (state) model.pressKeyswitch(state, entryIndex)?.release();
           onClose();
         }}
       />

@@ -9,7 +9,7 @@ import { SurfaceFrame } from '@/components/surfaceFrame/SurfaceFrame';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { listSearchableBanks } from '@/core/controllers/modular/keyswitchSearch';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { hasAnyNotes } from '@/core/controllers/modular/notes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLockedFeatures } from '@/hooks/useFeature';
@@ -29,16 +29,16 @@ const MAX_CENTER_WIDTH = 560;
 
 interface ModularPlayViewProps {
   document: ControllerDocument;
-  device: ModularDevice;
+  model: ModularModel;
 }
 
-export function ModularPlayView({ document, device }: ModularPlayViewProps): ReactElement {
+export function ModularPlayView({ document, model }: ModularPlayViewProps): ReactElement {
   const { controller, pages, presets } = document;
   const navigation = useAppNavigation();
   const { width, sizeClass } = useLayoutSize();
   const { isLocked, isEditable } = useSurfacePane();
   const [lockedFeature] = useLockedFeatures(controller.id);
-  const { page, selectPage, shareWithEditor } = useCurrentPage(device, pages);
+  const { page, selectPage, shareWithEditor } = useCurrentPage(model, pages);
   const [isSearchVisible, setIsSearchVisible] = useState(false);
 
   const openScreen = (name: 'Presets' | 'Notes') => (): void =>
@@ -88,7 +88,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
               />
             )}
             {hasPresets && (
-              <PresetPicker device={device} presets={presets} onManage={openScreen('Presets')} />
+              <PresetPicker model={model} presets={presets} onManage={openScreen('Presets')} />
             )}
           </View>
         )
@@ -121,7 +121,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
           icon: 'upload-outline',
           isMenuOnly: true,
           isPerformanceSafe: true,
-          onPress: device.sendAllValues,
+          onPress: model.sendAllValues,
         },
       ]}
     >
@@ -129,7 +129,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
         <NoPortHint />
       </ChromeTextScale>
       {page && page.modules.length > 0 ? (
-        <PageSurface device={device} page={page} themeId={controller.themeId} />
+        <PageSurface model={model} page={page} themeId={controller.themeId} />
       ) : (
         <EmptyState
           icon="tune-vertical"
@@ -144,7 +144,7 @@ export function ModularPlayView({ document, device }: ModularPlayViewProps): Rea
       )}
       {isSearchVisible && (
         <KeyswitchSearchSheet
-          device={device}
+          model={model}
           banks={banks}
           onClose={() => setIsSearchVisible(false)}
         />

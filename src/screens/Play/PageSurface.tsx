@@ -6,7 +6,7 @@ import { drawControlVisual } from '@/components/surface/drawing/drawControlVisua
 import { SurfaceView } from '@/components/surface/SurfaceView';
 import { useMeasuredSize } from '@/components/surface/useMeasuredSize';
 import type { ControllerPage, ThemeId } from '@/core/document/documentSchema';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { createPageSceneBuilder } from '@/core/controllers/modular/scene/pageScene';
 import { findZoomScale, getZoomedViewport } from '@/core/controllers/modular/scene/pageZoom';
 import type { Point, Size } from '@/core/surface/geometry';
@@ -21,7 +21,7 @@ import { ZOOM_BAR_HEIGHT, ZOOM_BAR_PADDING, ZOOM_BAR_WIDTH, ZoomBar } from './Zo
 const MAX_OVERVIEW_SIZE = { width: 170, height: 170 };
 
 interface PageSurfaceProps {
-  device: ModularDevice;
+  model: ModularModel;
   page: ControllerPage;
   themeId: ThemeId;
 }
@@ -41,7 +41,7 @@ function getOverviewSize(scene: Size, isBarBeside: boolean): Size {
 }
 
 /** One playable page, scaled to fit. Where that makes its controls too small, it offers zoom. */
-export function PageSurface({ device, page, themeId }: PageSurfaceProps): ReactElement {
+export function PageSurface({ model, page, themeId }: PageSurfaceProps): ReactElement {
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const { sizeClass } = useLayoutSize();
   const { size: area, handleLayout } = useMeasuredSize();
@@ -49,8 +49,8 @@ export function PageSurface({ device, page, themeId }: PageSurfaceProps): ReactE
   const [focus, setFocus] = useState<Point>();
   const [promptedState, setPromptedState] = useState<ModuleState>();
   const buildScene = useMemo(
-    () => createPageSceneBuilder(device, { middleC, onTypeValue: setPromptedState }),
-    [device, middleC]
+    () => createPageSceneBuilder(model, { middleC, onTypeValue: setPromptedState }),
+    [model, middleC]
   );
   const scene = useMemo(() => buildScene(page), [buildScene, page]);
 
@@ -94,7 +94,7 @@ export function PageSurface({ device, page, themeId }: PageSurfaceProps): ReactE
       </View>
       {promptedState && (
         <ValuePrompt
-          device={device}
+          model={model}
           state={promptedState}
           onClose={() => setPromptedState(undefined)}
         />

@@ -7,7 +7,7 @@ import { TOOLBAR_FONT_SCALE, toolbarStyles } from '@/components/surfaceFrame/Too
 import { ToolbarPressable } from '@/components/surfaceFrame/ToolbarPressable';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { Preset } from '@/core/document/documentSchema';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { findAdjacentPreset, formatPresetSlot } from '@/core/controllers/modular/presetEdits';
 import { useCurrentPreset } from '@/hooks/useCurrentPreset';
 import { palette, radii, spacing } from '@/theme/tokens';
@@ -17,15 +17,15 @@ import { PresetListSheet } from './PresetListSheet';
 export const PRESET_PICKER_WIDTH = 224;
 
 interface PresetPickerProps {
-  device: ModularDevice;
+  model: ModularModel;
   /** At least one. */
   presets: readonly Preset[];
   onManage: () => void;
 }
 
-export function PresetPicker({ device, presets, onManage }: PresetPickerProps): ReactElement {
+export function PresetPicker({ model, presets, onManage }: PresetPickerProps): ReactElement {
   const { controller } = useSurfacePane();
-  const current = useCurrentPreset(device, presets);
+  const current = useCurrentPreset(model, presets);
   const [isListVisible, setIsListVisible] = useState(false);
   const [dialog, setDialog] = useState<PresetDialog>();
 
@@ -33,8 +33,8 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
     <ToolbarPressable
       label={direction === 1 ? 'Next preset' : 'Previous preset'}
       onPress={() => {
-        const preset = findAdjacentPreset(presets, device.getPresetSlot(), direction);
-        if (preset) device.recallPreset(preset.slot);
+        const preset = findAdjacentPreset(presets, model.getPresetSlot(), direction);
+        if (preset) model.recallPreset(preset.slot);
       }}
     >
       <Icon
@@ -78,14 +78,14 @@ export function PresetPicker({ device, presets, onManage }: PresetPickerProps): 
       {isListVisible && (
         <PresetListSheet
           {...{ presets, current, onManage }}
-          onRecall={device.recallPreset}
+          onRecall={model.recallPreset}
           onOpenDialog={setDialog}
           onClose={() => setIsListVisible(false)}
         />
       )}
       <PresetDialogs
         controllerId={controller.id}
-        {...{ device, presets, dialog }}
+        {...{ model, presets, dialog }}
         onChange={setDialog}
       />
     </View>

@@ -4,24 +4,24 @@ import { z } from 'zod';
 import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
 import { PromptDialog } from '@/components/sheets/PromptDialog';
 import { getModuleName } from '@/core/document/moduleNames';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';
 import { getStepIndex, getStepPosition, hasStepList } from '@/core/moduleKinds/positions';
 import { formatStateValue, getDisplayRange, parseValueText } from '@/core/moduleKinds/valueText';
 
 interface ValuePromptProps {
-  device: ModularDevice;
+  model: ModularModel;
   state: ModuleState;
   onClose: () => void;
 }
 
 /** Sets a module to an exact value: a typed number, or one of its named steps. */
-export function ValuePrompt({ device, state, onClose }: ValuePromptProps): ReactElement {
+export function ValuePrompt({ model, state, onClose }: ValuePromptProps): ReactElement {
   const { module } = state;
   const title = getModuleName(module);
 
   function submitPosition(position: number | undefined): void {
-    if (position !== undefined) device.enterPosition(state, position);
+    if (position !== undefined) model.enterPosition(state, position);
     onClose();
   }
 

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 
 interface CurrentPage {
   page: ControllerPage | undefined;
@@ -12,28 +12,25 @@ interface CurrentPage {
 }
 
 /** The page of this window. A Program Change selects a page in every window. */
-export function useCurrentPage(
-  device: ModularDevice,
-  pages: readonly ControllerPage[]
-): CurrentPage {
-  const [pageId, setPageId] = useState(device.getLastPageId);
-  useEffect(() => device.onPageRequest(setPageId), [device]);
+export function useCurrentPage(model: ModularModel, pages: readonly ControllerPage[]): CurrentPage {
+  const [pageId, setPageId] = useState(model.getLastPageId);
+  useEffect(() => model.onPageRequest(setPageId), [model]);
   const isEditorOpen = useRef(false);
   useFocusEffect(
     useCallback(() => {
-      if (isEditorOpen.current) setPageId(device.getLastPageId());
+      if (isEditorOpen.current) setPageId(model.getLastPageId());
       isEditorOpen.current = false;
-    }, [device])
+    }, [model])
   );
   const page = pages.find(({ id }) => id === pageId) ?? pages[0];
   return {
     page,
     shareWithEditor() {
       isEditorOpen.current = true;
-      if (page) device.setLastPageId(page.id);
+      if (page) model.setLastPageId(page.id);
     },
     selectPage(nextPageId) {
-      device.setLastPageId(nextPageId);
+      model.setLastPageId(nextPageId);
       setPageId(nextPageId);
     },
   };

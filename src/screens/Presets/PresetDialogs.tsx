@@ -5,7 +5,7 @@ import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PromptDialog } from '@/components/sheets/PromptDialog';
 import type { Preset } from '@/core/document/documentSchema';
 import { nameSchema } from '@/core/document/fieldSchemas';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { findPreset } from '@/core/controllers/modular/presetEdits';
 import { usePresetCommands } from './usePresetCommands';
 
@@ -16,7 +16,7 @@ export interface PresetDialog {
 
 interface PresetDialogsProps {
   controllerId: string;
-  device: ModularDevice;
+  model: ModularModel;
   presets: readonly Preset[];
   dialog: PresetDialog | undefined;
   onChange: (dialog: PresetDialog | undefined) => void;
@@ -24,12 +24,12 @@ interface PresetDialogsProps {
 
 export function PresetDialogs({
   controllerId,
-  device,
+  model,
   presets,
   dialog,
   onChange,
 }: PresetDialogsProps): ReactElement {
-  const { storeSlot, renameSlot, clearSlot } = usePresetCommands(controllerId, device);
+  const { storeSlot, renameSlot, clearSlot } = usePresetCommands(controllerId, model);
   const { kind, slot = 1 } = dialog ?? {};
   const name = findPreset(presets, slot)?.name ?? `Preset ${slot}`;
   const closeDialog = (): void => onChange(undefined);
@@ -44,7 +44,7 @@ export function PresetDialogs({
         subtitle={`Slot ${slot}`}
         onClose={closeDialog}
         items={[
-          { label: 'Recall', icon: 'play-outline', onSelect: () => device.recallPreset(slot) },
+          { label: 'Recall', icon: 'play-outline', onSelect: () => model.recallPreset(slot) },
           {
             label: 'Store current values',
             icon: 'content-save-outline',

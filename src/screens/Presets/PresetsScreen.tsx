@@ -10,7 +10,7 @@ import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';
 import { clamp } from '@/core/common/math';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { MAX_PRESET_SLOT } from '@/core/document/limits';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { findFreeSlot, findPreset, listPresetSlots } from '@/core/controllers/modular/presetEdits';
 import { useAttachedView } from '@/hooks/useAttachedView';
 import { useCurrentPreset } from '@/hooks/useCurrentPreset';
@@ -31,8 +31,8 @@ const SLOT_ROW_HEIGHT = 64;
 export function PresetsScreen({ route }: StackScreenProps<'Presets'>): ReactElement {
   return (
     <ControllerLoader controllerId={route.params.controllerId}>
-      {({ document, runtime: { device } }) =>
-        device.type === 'modular' && <PresetSlots document={document} device={device} />
+      {({ document, runtime: { model } }) =>
+        model.type === 'modular' && <PresetSlots document={document} model={model} />
       }
     </ControllerLoader>
   );
@@ -40,16 +40,16 @@ export function PresetsScreen({ route }: StackScreenProps<'Presets'>): ReactElem
 
 function PresetSlots({
   document,
-  device,
+  model,
 }: {
   document: ControllerDocument;
-  device: ModularDevice;
+  model: ModularModel;
 }): ReactElement {
   const { controller, pages, presets } = document;
   useAttachedView(controller.id);
   const canStore = useHasFeature('presets');
   const requireFeature = useFeatureGate();
-  const current = useCurrentPreset(device, presets);
+  const current = useCurrentPreset(model, presets);
   const { width, height, sizeClass } = useLayoutSize();
   const minColumnWidth = MIN_COLUMN_WIDTH * useColumnScale();
   const columnCount = clamp(Math.floor(width / minColumnWidth), 1, MAX_COLUMN_COUNT);
@@ -126,7 +126,7 @@ function PresetSlots({
                 key={slot}
                 {...{ slot, preset, columnCount, levelModules }}
                 isCurrent={slot === current?.slot}
-                onPress={preset ? device.recallPreset : storeInSlot}
+                onPress={preset ? model.recallPreset : storeInSlot}
                 onOpenMenu={openMenu}
               />
             );
@@ -134,7 +134,7 @@ function PresetSlots({
       </View>
       <PresetDialogs
         controllerId={controller.id}
-        {...{ device, presets, dialog }}
+        {...{ model, presets, dialog }}
         onChange={setDialog}
       />
       {isSettingsVisible && (

@@ -1,5 +1,5 @@
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import {
   clearPreset,
   findPreset,
@@ -17,7 +17,7 @@ export interface PresetCommands {
 }
 
 /** A failed write is reported, with Retry, by the storage banner. */
-export function usePresetCommands(controllerId: string, device: ModularDevice): PresetCommands {
+export function usePresetCommands(controllerId: string, model: ModularModel): PresetCommands {
   const { services, stores } = useAppContext();
   const showToast = useToast();
 
@@ -28,12 +28,12 @@ export function usePresetCommands(controllerId: string, device: ModularDevice): 
   }
 
   async function storeSlot(slot: number, name: string): Promise<void> {
-    const values = device.getPresetValues();
+    const values = model.getPresetValues();
     const saving = applyEdit((document) => {
       const id = findPreset(document.presets, slot)?.id ?? services.createId();
       return storePreset(document, { id, slot, name, values });
     });
-    device.setPresetSlot(slot);
+    model.setPresetSlot(slot);
     if ((await saving) !== 'saved') return;
     showToast(`Stored “${name}” in slot ${slot}`, { tone: 'success' });
   }
@@ -43,7 +43,7 @@ export function usePresetCommands(controllerId: string, device: ModularDevice): 
     renameSlot: (slot, name) => void applyEdit((document) => renamePreset(document, slot, name)),
     clearSlot(slot) {
       void applyEdit((document) => clearPreset(document, slot));
-      if (device.getPresetSlot() === slot) device.setPresetSlot(undefined);
+      if (model.getPresetSlot() === slot) model.setPresetSlot(undefined);
     },
   };
 }

@@ -17,14 +17,14 @@ type SurfacePaneProps = LoadedController &
   Omit<SurfacePaneState, 'controller' | 'isEditable' | 'panic'>;
 
 /** The return type makes a missing case a compile error. */
-function SurfaceOfType({ document, runtime: { device } }: LoadedController): ReactElement {
-  switch (device.type) {
+function SurfaceOfType({ document, runtime: { model } }: LoadedController): ReactElement {
+  switch (model.type) {
     case 'modular':
-      return <ModularPlayView document={document} device={device} />;
+      return <ModularPlayView document={document} model={model} />;
     case 'daw':
-      return <DawSurfaceView document={document} device={device} />;
+      return <DawSurfaceView document={document} model={model} />;
     case 'grid':
-      return <GridLauncherView document={document} device={device} />;
+      return <GridLauncherView document={document} model={model} />;
   }
 }
 

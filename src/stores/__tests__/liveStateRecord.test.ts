@@ -25,13 +25,13 @@ async function startWithRecord() {
     ...app,
     id,
     async saveState(liveState) {
-      record.saveDevice({ getLiveState: () => liveState });
+      record.saveModel({ getLiveState: () => liveState });
       await flushPromises();
     },
     async reopenRecord() {
       let restoredState;
       record = await openRecord();
-      record.restoreDevice({ restoreLiveState: (liveState) => (restoredState = liveState) });
+      record.restoreModel({ restoreLiveState: (liveState) => (restoredState = liveState) });
       return restoredState;
     },
   };

@@ -33,10 +33,10 @@ async function startController(app, modules, presets) {
   await library.addDocument({ ...document, controller, presets });
   const portId = getFakePortId('Monitor');
   await library.configurePorts(id, { midiInPort: portId, midiOutPort: portId });
-  const { device } = await app.stores.runtime.getState().startRuntime(id);
+  const { model } = await app.stores.runtime.getState().startRuntime(id);
   await flushPromises();
   const attachView = () => app.stores.runtime.getState().attachView(id);
-  return { id, device, pages: document.pages, attachView };
+  return { id, model, pages: document.pages, attachView };
 }
 
 function startFaders(app, count: number, value: number) {
@@ -47,9 +47,9 @@ function startFaders(app, count: number, value: number) {
 describe('a recall of 1,000 values arrives whole', () => {
   async function startRecall() {
     const app = await startStores();
-    const { device, attachView } = await startFaders(app, 1000, 9);
+    const { model, attachView } = await startFaders(app, 1000, 9);
     const detachView = attachView();
-    device.recallPreset(1);
+    model.recallPreset(1);
     app.clock.advance(200);
     return { ...app, detachView };
   }
@@ -81,10 +81,10 @@ test('only the controller on screen recalls by Program Change', async () => {
 
 test('values, page and preset survive a kill five seconds after the change', async () => {
   const app = await startStores();
-  const { id, device, attachView } = await startFaders(app, 1, 9);
+  const { id, model, attachView } = await startFaders(app, 1, 9);
   attachView();
-  device.recallPreset(1);
-  device.setLastPageId('chorus');
+  model.recallPreset(1);
+  model.setLastPageId('chorus');
   // Continuous feedback must not postpone the save.
   for (let elapsedMs = 0; elapsedMs < 5000; elapsedMs += 100) {
     app.services.midi.injectMessage([0xb0, 0, elapsedMs % 200 ? 20 : 21]);
@@ -92,29 +92,29 @@ test('values, page and preset survive a kill five seconds after the change', asy
     await flushPromises();
   }
   const restarted = await (await restartApp(app)).stores.runtime.getState().startRuntime(id);
-  const { values, pageId, presetSlot } = restarted.device.getLiveState();
+  const { values, pageId, presetSlot } = restarted.model.getLiveState();
   expect([Object.values(values)[0][0] >= 20, pageId, presetSlot]).toEqual([true, 'chorus', 1]);
 });
 
 test('the state of a grid controller survives a kill five seconds after the change', async () => {
   const app = await startStores();
   const id = await app.addController({ type: 'grid' });
-  const { device } = await app.stores.runtime.getState().startRuntime(id);
-  device.startBillboard({ text: 'Encore', speed: 4, color: '#FF7A33', look: 'solid', loop: true });
+  const { model } = await app.stores.runtime.getState().startRuntime(id);
+  model.startBillboard({ text: 'Encore', speed: 4, color: '#FF7A33', look: 'solid', loop: true });
   for (let second = 0; second < 5; second++) {
     app.clock.advance(1000);
     await flushPromises();
   }
   const restarted = await (await restartApp(app)).stores.runtime.getState().startRuntime(id);
-  expect(restarted.device.getLiveState().lastBillboard.text).toBe('Encore');
+  expect(restarted.model.getLiveState().lastBillboard.text).toBe('Encore');
 });
 
 test('a held note keeps sounding when the library saves a label on another page', async () => {
   const app = await startStores();
   const pad = createModuleRow([['pad', 'Kick', { events: [{ type: 'note' }] }]]);
-  const { id, device, pages, attachView } = await startController(app, [pad, createFaders(1)], []);
+  const { id, model, pages, attachView } = await startController(app, [pad, createFaders(1)], []);
   attachView();
-  openPageWindow(device, app.clock, pages[0]).press('Kick', 0.5, 0);
+  openPageWindow(model, app.clock, pages[0]).press('Kick', 0.5, 0);
   const renamedPage = { ...pages[1], modules: [{ ...pages[1].modules[0], label: 'New' }] };
   await app.stores.library
     .getState()
@@ -166,12 +166,12 @@ describe('after any sequence of touches, recalls, leaving and backgrounding', ()
         keyswitch ? [index] : defaultValues.map(() => (index ? 127 : 20))
       )
     );
-    const { device, attachView, ...controller } = await startController(app, pages, presets);
-    const view = openPageWindow(device, clock, controller.pages[1]);
+    const { model, attachView, ...controller } = await startController(app, pages, presets);
+    const view = openPageWindow(model, clock, controller.pages[1]);
     let detachView = attachView();
     for (const { phase, slot, waitMs, exit, ...point } of steps) {
       if (phase) view.router.routeTouches(phase, [point], clock.getTimeMs());
-      if (slot) device.recallPreset(slot);
+      if (slot) model.recallPreset(slot);
       if (waitMs) clock.advance(waitMs);
       if (!exit) continue;
       if (exit === 'background') services.windows.setAppActive(false);
@@ -182,7 +182,7 @@ describe('after any sequence of touches, recalls, leaving and backgrounding', ()
     }
     view.cancelAll();
     clock.advance(1000);
-    return { view, device, faders: pages[0], messages: services.midi.sentMessages };
+    return { view, model, faders: pages[0], messages: services.midi.sentMessages };
   }
 
   function createReceiver(messages) {
@@ -199,11 +199,11 @@ describe('after any sequence of touches, recalls, leaving and backgrounding', ()
   test('a model receiver holds what the screen shows', async () => {
     await fc.assert(
       fc.asyncProperty(fc.array(step, { minLength: 10, maxLength: 60 }), async (steps) => {
-        const { view, device, faders, messages } = await playSteps(steps);
+        const { view, model, faders, messages } = await playSteps(steps);
         const { values, soundingNotes, keyswitch } = createReceiver(messages);
         const getReceived = (number: number, channel = 1) =>
           values.get(`${channel}/${number}`) ?? 0;
-        const shownValues = device.getPresetValues();
+        const shownValues = model.getPresetValues();
         expect({
           volume: [view.getValue('Volume'), view.getValue('Volume twin')],
           mod: [view.getValue('Mod'), view.getValue('Space X')],

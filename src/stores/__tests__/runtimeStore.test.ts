@@ -81,7 +81,7 @@ describe('backgrounding while no surface is shown', () => {
     app.services.midi.injectMessage([0xb0, 7, 100]);
     app.services.windows.setAppActive(false);
     const restarted = await (await restartApp(app)).stores.runtime.getState().startRuntime(id);
-    expect(Object.values(restarted.device.getLiveState().values)).toEqual([[100]]);
+    expect(Object.values(restarted.model.getLiveState().values)).toEqual([[100]]);
   });
 
   test('writes nothing when no value changed since the last time', async () => {

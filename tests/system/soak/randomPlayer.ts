@@ -49,11 +49,11 @@ export function createRandomPlayer(
   }
 
   async function storeOrRecallPreset(window: SoakWindow) {
-    const { device } = window.runtime;
-    if (device.type !== 'modular') return;
+    const { model } = window.runtime;
+    if (model.type !== 'modular') return;
     const slot = 1 + getRandomIndex(PRESET_SLOT_COUNT);
-    if (getRandomIndex(4) > 0) return device.recallPreset(slot);
-    const preset = { id: createId(), slot, name: 'Sound', values: device.getPresetValues() };
+    if (getRandomIndex(4) > 0) return model.recallPreset(slot);
+    const preset = { id: createId(), slot, name: 'Sound', values: model.getPresetValues() };
     await stores.library
       .getState()
       .updateDocument(window.controllerId, (document) => storePreset(document, preset));

@@ -87,7 +87,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     recordStuckControls('OSC', oscHost.listHeld());
   }
 
-  const getControllerPorts = () => PORT_NAMES[RECEIVER_KINDS[window.runtime.device.type]];
+  const getControllerPorts = () => PORT_NAMES[RECEIVER_KINDS[window.runtime.model.type]];
   const randomActions: (() => unknown)[] = [
     () => window.showNextPage(),
     () => window.runtime.panic(),
@@ -102,7 +102,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     },
     () => assignPort(window.controllerId, ['midiIn', 'midiOut'], chooseItem(getControllerPorts())),
     () =>
-      window.runtime.device.type === 'grid' &&
+      window.runtime.model.type === 'grid' &&
       assignPort(window.controllerId, ['noteOut'], chooseItem(PORT_NAMES.synthesizer)),
     () =>
       midi.injectMessage(

@@ -6,15 +6,15 @@ import type { Clock } from '@/core/common/clock';
 import { createListeners } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { computeGridLayout } from '@/core/controllers/grid/gridLayout';
-import type { GridDevice } from '@/core/controllers/grid/gridDevice';
+import type { GridModel } from '@/core/controllers/grid/gridModel';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
 import { INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
-import type { DawDevice } from '@/core/controllers/daw/dawDevice';
+import type { DawModel } from '@/core/controllers/daw/dawModel';
 import { createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
-import type { ModularDevice } from '@/core/controllers/modular/modularDevice';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { createPageScene } from '@/core/controllers/modular/scene/pageScene';
-import type { ControllerDevice } from '@/core/controllers/createDevice';
+import type { AnyControllerModel } from '@/core/controllers/createControllerRuntime';
 import type { SurfaceScene } from '@/core/surface/scene';
 
 const TABLET_SIZE = { width: 1180, height: 760 };
@@ -30,18 +30,18 @@ function memoizeLatest<TKey, TValue>(createValue: (key: TKey) => TValue) {
   };
 }
 
-function createModularSource(device: ModularDevice, { pages }: ControllerDocument): GetScene {
+function createModularSource(model: ModularModel, { pages }: ControllerDocument): GetScene {
   const getScene = memoizeLatest((index: number) =>
-    createPageScene(device, pages[index]!, { middleC: 'C3' })
+    createPageScene(model, pages[index]!, { middleC: 'C3' })
   );
   return (pageIndex) => getScene(pageIndex % pages.length);
 }
 
-function createDawSource(device: DawDevice, document: ControllerDocument, clock: Clock) {
+function createDawSource(model: DawModel, document: ControllerDocument, clock: Clock) {
   const settings = getDawSettings(document);
   let view = INITIAL_VIEW_STATE;
   const createScene = createDawSceneFactory({
-    device,
+    model,
     settings,
     clock,
     assignmentGesture: 'longPress',
@@ -55,9 +55,9 @@ function createDawSource(device: DawDevice, document: ControllerDocument, clock:
   return () => getScene(view);
 }
 
-function createGridSource(device: GridDevice): GetScene {
+function createGridSource(model: GridModel): GetScene {
   const context = {
-    device,
+    model,
     layout: computeGridLayout(TABLET_SIZE, 'hardware', false),
     rotation: 'none',
     middleC: 'C3',
@@ -66,7 +66,7 @@ function createGridSource(device: GridDevice): GetScene {
   } as const;
   const buttons = createButtonControls(context);
   const getScene = memoizeLatest(() => {
-    const { layout, areFadersHorizontal } = device.getSnapshot();
+    const { layout, areFadersHorizontal } = model.getSnapshot();
     const center =
       layout === 'faders'
         ? createFaderControls(context, areFadersHorizontal)
@@ -74,19 +74,17 @@ function createGridSource(device: GridDevice): GetScene {
     return createGridScene(context, [...buttons, ...center]);
   });
   return () => {
-    const { layout, areFadersHorizontal } = device.getSnapshot();
+    const { layout, areFadersHorizontal } = model.getSnapshot();
     return getScene(`${layout} ${areFadersHorizontal}`);
   };
 }
 
 /** The scenes that the screens build for one version of `document`, without React. */
 export function createSceneSource(
-  device: ControllerDevice,
+  model: AnyControllerModel,
   document: ControllerDocument,
   clock: Clock
 ): GetScene {
-  if (device.type === 'modular') return createModularSource(device, document);
-  return device.type === 'daw'
-    ? createDawSource(device, document, clock)
-    : createGridSource(device);
+  if (model.type === 'modular') return createModularSource(model, document);
+  return model.type === 'daw' ? createDawSource(model, document, clock) : createGridSource(model);
 }

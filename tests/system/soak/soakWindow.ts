@@ -19,7 +19,7 @@ export async function openSoakWindow(stores: AppStores, clock: Clock, controller
   function updateScene(): SurfaceScene<unknown> {
     const document = stores.library.getState().documents.get(controllerId)!;
     if (source?.document !== document) {
-      source = { document, getScene: createSceneSource(runtime.device, document, clock) };
+      source = { document, getScene: createSceneSource(runtime.model, document, clock) };
     }
     const scene = source.getScene(pageIndex);
     if (scene !== shown?.scene) {

@@ -42,11 +42,11 @@ const STRIP_COLOR_MESSAGES = [
 beforeAll(loadSurfaceFonts);
 
 function createSceneSource() {
-  const { device, clock, receive } = createTestDaw();
+  const { model, clock, receive } = createTestDaw();
   const settings = getDawSettings(createDawDocument('generic'));
   receive(formatDisplayWrite(0, 'Channel'.repeat(16)));
-  const createScene = createDawSceneFactory({ device, settings, clock, showsMeters: false });
-  return { device, receive, settings, createScene };
+  const createScene = createDawSceneFactory({ model, settings, clock, showsMeters: false });
+  return { model, receive, settings, createScene };
 }
 
 /** Measures strip 1 before and after the host lights its buttons, which also selects it. */

@@ -11,14 +11,14 @@ import {
   SIDE_BUTTONS,
 } from '@/core/protocols/launchpad/protocol';
 import type { TextCommand } from '@/core/protocols/launchpad/textCommand';
-import { getNoteChannel, type GridDeviceState } from './gridState';
+import { getNoteChannel, type GridModelState } from './gridState';
 import { applyLedEffect, isLedLit, UNLIT_LED } from './leds';
 import { applyToggleAnswer } from './mixerMode';
 import { getPadNote } from './noteLayouts';
 import { SETTING_COMMANDS } from './settingCommands';
 import type { TextScroller } from './textScroller';
 
-/** Receives the parts of the device whose appearance changed. */
+/** Receives the parts of the model whose appearance changed. */
 export interface ChangeSink {
   markLed: (ledId: number) => void;
   /** Every pad that plays `note`. */
@@ -29,7 +29,7 @@ export interface ChangeSink {
 }
 
 export interface HostMessageTarget extends ChangeSink {
-  state: GridDeviceState;
+  state: GridModelState;
   scroller: TextScroller;
   sendReply: (message: Uint8Array) => void;
 }
@@ -45,7 +45,7 @@ function updateLed(
 }
 
 /** A host that outlived the app has lit Session LEDs without selecting DAW mode again. */
-function hasSessionHost({ isDawMode, sessionLeds }: GridDeviceState): boolean {
+function hasSessionHost({ isDawMode, sessionLeds }: GridModelState): boolean {
   return isDawMode || sessionLeds.some(isLedLit);
 }
 
@@ -74,17 +74,13 @@ function applySessionLed(message: MessageOfType<'sessionLed'>, target: HostMessa
   target.markLed(ledId);
 }
 
-function applyFaderPosition(state: GridDeviceState, controlNumber: number, value: number): void {
+function applyFaderPosition(state: GridModelState, controlNumber: number, value: number): void {
   const { deferredFaderValues } = state;
   if (deferredFaderValues.has(controlNumber)) deferredFaderValues.set(controlNumber, value);
   else state.faderValues[controlNumber] = value;
 }
 
-function applyFaderColor(
-  state: GridDeviceState,
-  controlNumber: number,
-  paletteIndex: number
-): void {
+function applyFaderColor(state: GridModelState, controlNumber: number, paletteIndex: number): void {
   for (const fader of state.faders) {
     if (fader?.controlNumber === controlNumber) fader.paletteIndex = paletteIndex;
   }

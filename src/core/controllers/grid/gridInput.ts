@@ -1,14 +1,14 @@
 import { NOTE_DESTINATION_ID } from '@/core/document/destinations';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { encodeControlChange, encodeNoteOn, MAX_7_BIT } from '@/core/protocols/midi/messages';
-import type { DeviceContext } from '@/core/runtime/DeviceModel';
+import type { ModelContext } from '@/core/runtime/ControllerModel';
 import type { ChangeSink } from './applyHostMessage';
 import {
   disarmToggleRepeat,
   getNoteChannel,
   getRegisterByte,
   isDrumRackShown,
-  type GridDeviceState,
+  type GridModelState,
   selectLayout,
 } from './gridState';
 import { getLocalButton } from './localButtons';
@@ -39,8 +39,8 @@ export interface GridInput {
 }
 
 interface InputDependencies extends ChangeSink {
-  state: GridDeviceState;
-  context: DeviceContext;
+  state: GridModelState;
+  context: ModelContext;
   /** The pads, buttons and faders that are down. */
   holds: Record<'pads' | 'buttons' | 'faders', Set<Hold>>;
   isTextShown: () => boolean;

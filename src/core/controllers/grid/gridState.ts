@@ -41,7 +41,7 @@ function createRegisters() {
 
 export type RegisterName = keyof ReturnType<typeof createRegisters>;
 
-export interface GridDeviceState {
+export interface GridModelState {
   layout: LayoutName;
   lastCustomLayout: LayoutName;
   isDawMode: boolean;
@@ -91,7 +91,7 @@ export interface GridDeviceState {
   registers: Record<RegisterName, number[]>;
 }
 
-export function createGridDeviceState(noteSettings: NoteSettings): GridDeviceState {
+export function createGridModelState(noteSettings: NoteSettings): GridModelState {
   return {
     layout: 'session',
     lastCustomLayout: 'customDrums',
@@ -122,11 +122,11 @@ export function createGridDeviceState(noteSettings: NoteSettings): GridDeviceSta
   };
 }
 
-export function disarmToggleRepeat(state: GridDeviceState): void {
+export function disarmToggleRepeat(state: GridModelState): void {
   if (state.toggleRepeat === 'armed') state.toggleRepeat = 'available';
 }
 
-export function selectLayout(state: GridDeviceState, layout: LayoutName): void {
+export function selectLayout(state: GridModelState, layout: LayoutName): void {
   state.layout = layout;
   state.layoutBeforeProgrammer = undefined;
   if (layout !== 'session') {
@@ -138,13 +138,13 @@ export function selectLayout(state: GridDeviceState, layout: LayoutName): void {
   if (layout.startsWith('custom')) state.lastCustomLayout = layout;
 }
 
-export function setProgrammerMode(state: GridDeviceState, isOn: boolean): void {
+export function setProgrammerMode(state: GridModelState, isOn: boolean): void {
   const liveLayout = state.isDawMode ? 'session' : 'note';
   selectLayout(state, isOn ? 'programmer' : liveLayout);
 }
 
 /** The host is not told of the user's switch, so its layout and Mixer mode return afterwards. */
-export function setUserProgrammerMode(state: GridDeviceState, isOn: boolean): void {
+export function setUserProgrammerMode(state: GridModelState, isOn: boolean): void {
   const { layout, layoutBeforeProgrammer } = state;
   if (isOn === (layout === 'programmer')) return;
   if (!isOn && !layoutBeforeProgrammer) return setProgrammerMode(state, false);
@@ -153,21 +153,21 @@ export function setUserProgrammerMode(state: GridDeviceState, isOn: boolean): vo
 }
 
 /** Keeps the clips' colors, because a host may never repeat them, but not what was playing. */
-export function markHostUnconfirmed(state: GridDeviceState): void {
+export function markHostUnconfirmed(state: GridModelState): void {
   state.hasMissedMessages ||= state.hasHost;
   state.hasHost = false;
   state.sessionLeds = state.sessionLeds.map(stopLedAnimation);
   state.receivedNotes.fill(0);
 }
 
-export function clearSessionLeds(state: GridDeviceState, area: 'pads' | 'buttons'): void {
+export function clearSessionLeds(state: GridModelState, area: 'pads' | 'buttons'): void {
   state.sessionLeds = state.sessionLeds.map((led, ledId) =>
     isButtonLed(ledId) === (area === 'buttons') ? UNLIT_LED : led
   );
 }
 
 /** Entering and leaving DAW mode both clear everything that the host has drawn. */
-export function setDawMode(state: GridDeviceState, isOn: boolean): void {
+export function setDawMode(state: GridModelState, isOn: boolean): void {
   state.isDawMode = isOn;
   state.hasHost = isOn;
   state.hasMissedMessages = false;
@@ -190,18 +190,15 @@ export function setDawMode(state: GridDeviceState, isOn: boolean): void {
   }
 }
 
-export function getRegisterByte(state: GridDeviceState, name: RegisterName, index = 0): number {
+export function getRegisterByte(state: GridModelState, name: RegisterName, index = 0): number {
   return state.registers[name][index] ?? 0;
 }
 
-export function isDrumRackShown(state: GridDeviceState): boolean {
+export function isDrumRackShown(state: GridModelState): boolean {
   return state.layout === 'note' && getRegisterByte(state, 'drumRackMode') !== DRUM_RACK_MODES.off;
 }
 
 /** On the host's own port, a channel of the DAW protocol is replaced by a free one. */
-export function getNoteChannel({
-  noteSettings: { channel },
-  hasNotePort,
-}: GridDeviceState): number {
+export function getNoteChannel({ noteSettings: { channel }, hasNotePort }: GridModelState): number {
   return hasNotePort || FREE_CHANNELS.includes(channel) ? channel : Math.min(...FREE_CHANNELS);
 }

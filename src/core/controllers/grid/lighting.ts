@@ -1,4 +1,4 @@
-import { getRegisterByte, isDrumRackShown, type GridDeviceState } from './gridState';
+import { getRegisterByte, isDrumRackShown, type GridModelState } from './gridState';
 import { createStaticLed, UNLIT_LED } from './leds';
 import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { getLocalButton } from './localButtons';
@@ -14,14 +14,14 @@ const DRUM_QUADRANT_COLORS = [
   PALETTE_INDICES.orange,
 ];
 
-function isNoteShownAsActive(state: GridDeviceState, note: number): boolean {
+function isNoteShownAsActive(state: GridModelState, note: number): boolean {
   return (
     (state.playedNoteCounts[note] !== 0 && getRegisterByte(state, 'ledFeedback', 0) === 1) ||
     (state.receivedNotes[note] === 1 && getRegisterByte(state, 'ledFeedback', 1) === 1)
   );
 }
 
-function getInstrumentColor(state: GridDeviceState, padId: number, note: number): number {
+function getInstrumentColor(state: GridModelState, padId: number, note: number): number {
   if (isNoteShownAsActive(state, note)) {
     return getRegisterByte(state, 'activeNoteColor') || getRegisterByte(state, 'noteColors');
   }
@@ -33,7 +33,7 @@ function getInstrumentColor(state: GridDeviceState, padId: number, note: number)
   return getRegisterByte(state, 'noteColors', NOTE_COLOR_OFFSETS[role]);
 }
 
-function getPadLed(state: GridDeviceState, padId: number): Led | undefined {
+function getPadLed(state: GridModelState, padId: number): Led | undefined {
   if (state.layout === 'session') return state.sessionLeds[padId];
   if (state.layout.endsWith('Lights')) return state.programmerLeds[padId];
   const note = getPadNote(state, padId);
@@ -43,13 +43,13 @@ function getPadLed(state: GridDeviceState, padId: number): Led | undefined {
 }
 
 /** The mode button (Session, Note or Custom) of the current layout. */
-export function getActiveModeButton({ layout }: GridDeviceState): number | undefined {
+export function getActiveModeButton({ layout }: GridModelState): number | undefined {
   if (layout === 'programmer') return undefined;
   if (layout === 'session' || layout === 'faders') return TOP_BUTTONS.session;
   return layout === 'note' ? TOP_BUTTONS.note : TOP_BUTTONS.custom;
 }
 
-function getButtonLed(state: GridDeviceState, buttonId: number): Led | undefined {
+function getButtonLed(state: GridModelState, buttonId: number): Led | undefined {
   if (buttonId === TOP_BUTTONS.note || buttonId === TOP_BUTTONS.custom) return undefined;
   if (buttonId === TOP_BUTTONS.session) {
     const [activeColor = 0, inactiveColor = 0] = state.registers.sessionColor;
@@ -63,7 +63,7 @@ function getButtonLed(state: GridDeviceState, buttonId: number): Led | undefined
 }
 
 /** What the pad, button or logo `ledId` shows in the current layout, beneath any scrolling text. */
-export function getVisibleLed(state: GridDeviceState, ledId: number): Led {
+export function getVisibleLed(state: GridModelState, ledId: number): Led {
   if (getRegisterByte(state, 'sleep') === 0) return UNLIT_LED;
   if (state.layout === 'programmer') return state.programmerLeds[ledId] ?? UNLIT_LED;
   return (isButtonLed(ledId) ? getButtonLed(state, ledId) : getPadLed(state, ledId)) ?? UNLIT_LED;

@@ -7,7 +7,7 @@ import {
 import {
   DRUM_RACK_MODES,
   getRegisterByte,
-  type GridDeviceState,
+  type GridModelState,
   MAX_DRUM_RACK_POSITION,
   selectLayout,
 } from './gridState';
@@ -19,7 +19,7 @@ import {
 } from '@/core/protocols/launchpad/protocol';
 import { SCALES } from './scales';
 
-/** A button that the device handles by itself in the current layout. It sends nothing. */
+/** A button that the model handles by itself in the current layout. It sends nothing. */
 export interface LocalButton {
   label: string;
   isSelected: boolean;
@@ -53,13 +53,13 @@ const ARROW_STEPS: Record<number, ArrowStep> = {
   [TOP_BUTTONS.right]: { label: 'Root +', octave: 0, semitone: 1, drumNotes: 4 },
 };
 
-function createNoteChange(state: GridDeviceState, changes: Partial<NoteSettings>): () => void {
+function createNoteChange(state: GridModelState, changes: Partial<NoteSettings>): () => void {
   return () => {
     state.noteSettings = { ...state.noteSettings, ...changes };
   };
 }
 
-function getArrowButton(state: GridDeviceState, buttonId: number): LocalButton | undefined {
+function getArrowButton(state: GridModelState, buttonId: number): LocalButton | undefined {
   const step = ARROW_STEPS[buttonId];
   const drumRackMode = getRegisterByte(state, 'drumRackMode');
   if (!step || state.layout !== 'note' || drumRackMode === DRUM_RACK_MODES.simple) return undefined;
@@ -84,7 +84,7 @@ function getArrowButton(state: GridDeviceState, buttonId: number): LocalButton |
   };
 }
 
-function getScaleButton(state: GridDeviceState, sideIndex: number): LocalButton {
+function getScaleButton(state: GridModelState, sideIndex: number): LocalButton {
   const settings = state.noteSettings;
   const scaleIndex = SHORTCUT_SCALE_INDICES[sideIndex - 1];
   if (scaleIndex === undefined) {
@@ -103,7 +103,7 @@ function getScaleButton(state: GridDeviceState, sideIndex: number): LocalButton 
   };
 }
 
-function getCustomLayoutButton(state: GridDeviceState, sideIndex: number): LocalButton {
+function getCustomLayoutButton(state: GridModelState, sideIndex: number): LocalButton {
   const custom = CUSTOM_LAYOUTS[sideIndex];
   if (!custom) return UNUSED_BUTTON;
   return {
@@ -117,7 +117,7 @@ function getCustomLayoutButton(state: GridDeviceState, sideIndex: number): Local
  * Returns undefined for a button that goes to the host. The right column is local in every
  * instrument layout, so that a finger that misses a note cannot launch a scene.
  */
-export function getLocalButton(state: GridDeviceState, buttonId: number): LocalButton | undefined {
+export function getLocalButton(state: GridModelState, buttonId: number): LocalButton | undefined {
   if (!isInstrumentLayout(state.layout)) return undefined;
   const sideIndex = SIDE_BUTTONS.indexOf(buttonId);
   if (sideIndex < 0) return getArrowButton(state, buttonId);

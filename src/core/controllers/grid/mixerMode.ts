@@ -1,11 +1,11 @@
 import { isInstrumentLayout, type LayoutName } from '@/core/protocols/launchpad/protocol';
-import { type GridDeviceState, selectLayout } from './gridState';
+import { type GridModelState, selectLayout } from './gridState';
 
 // The host owns Mixer mode and has no message for it. These functions track the mode that the sent
 // Session toggles lead to, and set `isMixer` only when a message of the host confirms it.
 
 /** The Session button leaves an instrument layout, and otherwise toggles Mixer mode. */
-export function applySessionPress(state: GridDeviceState): void {
+export function applySessionPress(state: GridModelState): void {
   const isToggle = !isInstrumentLayout(state.layout);
   // A press on a lost port does not reach the host.
   state.isMixerExpected = isToggle && !state.isMixerExpected && !state.isInterrupted;
@@ -15,7 +15,7 @@ export function applySessionPress(state: GridDeviceState): void {
 }
 
 /** Call when a toggle may have been lost, or another controller may have sent one. */
-export function forgetHostMode(state: GridDeviceState): void {
+export function forgetHostMode(state: GridModelState): void {
   state.isMixer = false;
   state.isMixerExpected = false;
   state.isMixerPageRequested = false;
@@ -26,17 +26,17 @@ export function forgetHostMode(state: GridDeviceState): void {
 }
 
 /** The host redrew something that a toggle changes. That confirms only a toggle from a known mode. */
-export function applyToggleAnswer(state: GridDeviceState): void {
+export function applyToggleAnswer(state: GridModelState): void {
   if (state.isHostModeKnown) state.isMixer = state.isMixerExpected;
   else state.isMixerExpected = false;
 }
 
-function applySessionAnswer(state: GridDeviceState): void {
+function applySessionAnswer(state: GridModelState): void {
   if (state.toggleRepeat === 'armed') state.toggleRepeat = 'due';
 }
 
 /** A host leaves its faders for a page of switches when asked to, and otherwise for Session. */
-export function applyHostLayout(state: GridDeviceState, layout: LayoutName): void {
+export function applyHostLayout(state: GridModelState, layout: LayoutName): void {
   if (layout === 'session') {
     if (state.layout === 'faders') state.isMixerExpected = state.isMixerPageRequested;
     applyToggleAnswer(state);
@@ -49,7 +49,7 @@ export function applyHostLayout(state: GridDeviceState, layout: LayoutName): voi
  * Some hosts recolor the Session button for each mode, in colors of their own. A new color is
  * recorded with the known mode, and a change back to a recorded color restores that mode.
  */
-export function applySessionColor(state: GridDeviceState, colors: number[]): void {
+export function applySessionColor(state: GridModelState, colors: number[]): void {
   const [activeColor = 0] = colors;
   const hasChanged = activeColor !== state.registers.sessionColor[0];
   state.registers.sessionColor = colors;

@@ -1,7 +1,7 @@
 import { clamp, scalePosition } from '@/core/common/math';
 import { MAX_OCTAVE, MIN_OCTAVE, type NoteSettings } from '@/core/document/gridStateSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
-import { getRegisterByte, isDrumRackShown, type GridDeviceState } from './gridState';
+import { getRegisterByte, isDrumRackShown, type GridModelState } from './gridState';
 import { getPadColumn, getPadRow } from '@/core/protocols/launchpad/protocol';
 import { getScale } from './scales';
 
@@ -66,7 +66,7 @@ function getKeyboardNote(row: number, column: number): number | undefined {
   return interval === undefined ? undefined : BASE_NOTE + 12 * Math.floor(row / 2) + interval;
 }
 
-function getUnboundedNote(state: GridDeviceState, padId: number): number | undefined {
+function getUnboundedNote(state: GridModelState, padId: number): number | undefined {
   const row = getPadRow(padId);
   const column = getPadColumn(padId);
   switch (state.layout) {
@@ -87,7 +87,7 @@ function getUnboundedNote(state: GridDeviceState, padId: number): number | undef
 }
 
 /** The note that `padId` sends in the current layout. Undefined for a pad that sends nothing. */
-export function getPadNote(state: GridDeviceState, padId: number): number | undefined {
+export function getPadNote(state: GridModelState, padId: number): number | undefined {
   const note = getUnboundedNote(state, padId);
   return note !== undefined && note >= 0 && note <= MAX_7_BIT ? note : undefined;
 }

@@ -8,7 +8,7 @@ import {
   clearSessionLeds,
   type FaderSetup,
   getNoteChannel,
-  type GridDeviceState,
+  type GridModelState,
   MAX_DRUM_RACK_POSITION,
   type RegisterName,
   setDawMode,
@@ -28,9 +28,9 @@ export interface SettingCommand {
   /** The most data bytes that a readback request has. Absent: none. */
   maxRequestLength?: number;
   /** Returns the data of the reply. Absent: the command has no readback. */
-  read?: (state: GridDeviceState, request: number[]) => number[];
+  read?: (state: GridModelState, request: number[]) => number[];
   /** Leaves `state` unchanged when `data` is truncated or out of range. */
-  write: (state: GridDeviceState, data: number[]) => void;
+  write: (state: GridModelState, data: number[]) => void;
 }
 
 const FADER_ENTRY_LENGTH = 4;
@@ -52,8 +52,8 @@ function defineRegister(name: RegisterName, limits: number[]): SettingCommand {
 }
 
 function defineSwitch(
-  isOn: (state: GridDeviceState) => boolean,
-  setOn: (state: GridDeviceState, isOn: boolean) => void
+  isOn: (state: GridModelState) => boolean,
+  setOn: (state: GridModelState, isOn: boolean) => void
 ): SettingCommand {
   return {
     read: (state) => [Number(isOn(state))],
@@ -63,7 +63,7 @@ function defineSwitch(
   };
 }
 
-function changeNoteSettings(state: GridDeviceState, changes: Partial<NoteSettings>): void {
+function changeNoteSettings(state: GridModelState, changes: Partial<NoteSettings>): void {
   const { data } = noteSettingsSchema.safeParse({ ...state.noteSettings, ...changes });
   // Keeping the object when nothing differs keeps held notes sounding.
   if (data && !areNoteSettingsEqual(data, state.noteSettings)) state.noteSettings = data;

@@ -2,7 +2,7 @@ import { carriesValue, isRelativeEvent } from '@/core/document/eventProperties';
 import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
-import type { DeviceContext } from '@/core/runtime/DeviceModel';
+import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { createDelayQueue } from './delayQueue';
 import { encodeEvent, encodeEventOff, encodeEventTicks } from './encodeEvent';
@@ -80,7 +80,7 @@ const isValueEvent = (event: ControlEvent): boolean => !isTouchTrigger(event.tri
 
 /** `onSend` is told of every absolute value that is sent, so that other controls can follow it. */
 export function createEventPlayer<TSource extends EventSource = EventSource>(
-  context: DeviceContext,
+  context: ModelContext,
   onSend?: SendListener<TSource>
 ): EventPlayer<TSource> {
   const { clock } = context;

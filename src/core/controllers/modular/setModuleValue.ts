@@ -1,6 +1,6 @@
 /** The one way in which a module's value changes. The origin of the change decides what is sent. */
 
-import type { DeviceContext } from '@/core/runtime/DeviceModel';
+import type { ModelContext } from '@/core/runtime/ControllerModel';
 import {
   assignValue,
   getPosition,
@@ -25,7 +25,7 @@ import { endRecalledLatch, sendEnteredValue, sendTouchedValue } from './sendValu
 export type ValueOrigin = 'touch' | 'entry' | 'feedback' | 'preset' | 'release' | 'storage';
 
 export interface ValueDependencies {
-  context: DeviceContext;
+  context: ModelContext;
   registry: ModuleRegistry;
   player: EventPlayer<ModuleEventSource>;
 }

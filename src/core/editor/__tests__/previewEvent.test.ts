@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { createTestContext } from '@tests/deviceContext';
+import { createTestContext } from '@tests/modelContext';
 import { createModularDocument, createWidePage } from '@tests/modularHarness';
-import { createModularDevice } from '@/core/controllers/modular/modularDevice';
+import { createModularModel } from '@/core/controllers/modular/modularModel';
 import { createModule } from '@/core/document/createModule';
 import { KEYSWITCH_ENTRY_TRIGGERS } from '@/core/document/eventTriggers';
 import { listModuleProblems } from '@/core/document/moduleValidation';
@@ -31,8 +31,8 @@ function getPreview(module, event) {
 /** What Play sends for the gesture that the preview of `event` stands for. */
 function playModule(module, event) {
   const { context, clock, sentMidi, sentOsc } = createTestContext();
-  const device = createModularDevice(createModularDocument([createWidePage([module])]), context);
-  const state = device.findModuleState(module.id);
+  const model = createModularModel(createModularDocument([createWidePage([module])]), context);
+  const state = model.findModuleState(module.id);
   function recordMessages(act) {
     clock.advance(SETTLE_MS);
     sentMidi.length = sentOsc.length = 0;
@@ -42,11 +42,11 @@ function playModule(module, event) {
   }
   const press =
     {
-      button: () => device.pressModule(state, 1),
-      pad: () => device.pressModule(state, 1),
-      keyboard: () => device.pressKey(state, MIDDLE_C_NOTE, 1),
-      keyswitch: () => device.pressKeyswitch(state, 0),
-    }[module.kind] ?? (() => device.beginValueTouch(state));
+      button: () => model.pressModule(state, 1),
+      pad: () => model.pressModule(state, 1),
+      keyboard: () => model.pressKey(state, MIDDLE_C_NOTE, 1),
+      keyswitch: () => model.pressKeyswitch(state, 0),
+    }[module.kind] ?? (() => model.beginValueTouch(state));
 
   let touch;
   const pressMessages = recordMessages(() => (touch = press()));

@@ -25,13 +25,13 @@ function encodeAsHex(fields, position = 1) {
 }
 
 function receiveOnFader(fields, message) {
-  const { device, document } = playModules([
+  const { model, document } = playModules([
     'fader',
     'Level',
     { defaultValues: [0], events: [{ type: 'osc', ...fields }] },
   ]);
-  device.receiveOsc(encodeOscMessage(message));
-  return device.findModuleState(document.pages[0].modules[0].id).positions[0];
+  model.receiveOsc(encodeOscMessage(message));
+  return model.findModuleState(document.pages[0].modules[0].id).positions[0];
 }
 
 test.each(ADDRESSES)('accepts the address %s', (oscAddress) => {

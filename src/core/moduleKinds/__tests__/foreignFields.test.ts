@@ -19,7 +19,7 @@ function listSentMessages(module) {
   play.router.routeTouches('down', [{ id: 0, x: 60, y: 30 }], 0);
   play.router.routeTouches('move', [{ id: 0, x: 40, y: 10 }], 0);
   play.lift();
-  play.device.sendAllValues();
+  play.model.sendAllValues();
   return play.sentMidi;
 }
 

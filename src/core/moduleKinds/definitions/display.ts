@@ -24,9 +24,9 @@ function createVisual(
 
 /** A tap calls `onTypeValue` with the module that the display shows, if it has a value to type. */
 function createControl(context: ControlContext<DisplayModule>): ControlParts {
-  const { device, state, middleC, label, onTypeValue } = context;
+  const { model, state, middleC, label, onTypeValue } = context;
   const { sourceModuleId = state.module.id, helpText } = state.module;
-  const shownState = device.findModuleState(sourceModuleId) ?? state;
+  const shownState = model.findModuleState(sourceModuleId) ?? state;
   const onTap = shownState.definition.canTypeValue(shownState.module)
     ? () => onTypeValue?.(shownState)
     : undefined;

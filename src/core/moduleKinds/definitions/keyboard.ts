@@ -51,7 +51,7 @@ function getWhiteKeySide({ keyboard }: KeyboardModule, cell: Size, frame: Size):
 }
 
 function createKeyboardElements(
-  { device, state, frame, middleC, label }: ControlContext<KeyboardModule>,
+  { model, state, frame, middleC, label }: ControlContext<KeyboardModule>,
   { whiteKeys, blackKeys, octaveButtons }: KeyboardGeometry
 ): ControlAccessibility[] {
   // The label is the key's name without the octave shift; the text is the note that it plays now.
@@ -64,7 +64,7 @@ function createKeyboardElements(
       frame: toSceneRect(frame, key.frame),
       getState: () =>
         state.octaveShift === 0 ? {} : { text: `Plays ${formatNoteName(getNote(), middleC)}` },
-      activate: () => device.pressKey(state, getNote(), ACCESSIBLE_VELOCITY).release(),
+      activate: () => model.pressKey(state, getNote(), ACCESSIBLE_VELOCITY).release(),
     };
   });
   if (!octaveButtons) return keyElements;
@@ -73,19 +73,19 @@ function createKeyboardElements(
     role: 'button',
     frame: toSceneRect(frame, octaveButtons[name]),
     getState: () => ({}),
-    activate: () => device.shiftOctave(state, name === 'up' ? 1 : -1),
+    activate: () => model.shiftOctave(state, name === 'up' ? 1 : -1),
   }));
   return [...octaveElements, ...keyElements];
 }
 
 function createControl(context: ControlContext<KeyboardModule>): ControlParts {
-  const { device, state, frame } = context;
+  const { model, state, frame } = context;
   const { keyboard, isVelocitySensitive } = state.module;
   const geometry = getKeyboardGeometry(frame, keyboard);
 
   function pressKeyAt(key: KeyArea, point: Point): Hold {
     const velocity = isVelocitySensitive ? getKeyVelocity(key, point) : 1;
-    return device.pressKey(state, getFirstNote(state) + key.index, velocity);
+    return model.pressKey(state, getFirstNote(state) + key.index, velocity);
   }
 
   /** Each pointer owns one sounding note. */
@@ -109,7 +109,7 @@ function createControl(context: ControlContext<KeyboardModule>): ControlParts {
       begin(point) {
         const direction = findOctaveDirection(geometry, point);
         if (direction) {
-          device.shiftOctave(state, direction);
+          model.shiftOctave(state, direction);
           return { end: () => undefined };
         }
         const key = findPianoKey(geometry, point);

@@ -50,12 +50,12 @@ function getEntrySide({ keyswitch }: KeyswitchModule, _cell: Size, frame: Size):
 
 /** Entries that scroll have no fixed frame, so a scrolling bank is one adjustable element. */
 function createKeyswitchElements(
-  { device, state, frame, label }: ControlContext<KeyswitchModule>,
+  { model, state, frame, label }: ControlContext<KeyswitchModule>,
   geometry: KeyswitchGeometry
 ): ControlAccessibility[] {
   const { entries } = state.module.keyswitch;
   const selectEntry = (entryIndex: number): void =>
-    device.pressKeyswitch(state, entryIndex)?.release();
+    model.pressKeyswitch(state, entryIndex)?.release();
   if (!geometry.scrollBar) {
     return entries.map((entry, entryIndex) => ({
       label: entry.label,
@@ -87,7 +87,7 @@ function createKeyswitchElements(
 }
 
 function createControl(context: ControlContext<KeyswitchModule>): ControlParts {
-  const { device, state, frame, middleC, invalidate } = context;
+  const { model, state, frame, middleC, invalidate } = context;
   const { keyswitch } = state.module;
   const geometry = getKeyswitchGeometry(frame, keyswitch.entries.length, keyswitch.columnCount);
   let scrollOffset = 0;
@@ -124,7 +124,7 @@ function createControl(context: ControlContext<KeyswitchModule>): ControlParts {
         if (isScrolling) scrollTo(startOffset + start.y - y);
       },
       end(reason) {
-        if (reason === 'lift' && !isScrolling) device.pressKeyswitch(state, entryIndex);
+        if (reason === 'lift' && !isScrolling) model.pressKeyswitch(state, entryIndex);
       },
     };
   }
@@ -140,7 +140,7 @@ function createControl(context: ControlContext<KeyswitchModule>): ControlParts {
         const entryIndex = findKeyswitchIndex(geometry, point, getScrollOffset());
         if (entryIndex === undefined) return undefined;
         if (scrollBar && keyswitch.mode !== 'hold') return beginScrollOrTap(point, entryIndex);
-        const hold = device.pressKeyswitch(state, entryIndex);
+        const hold = model.pressKeyswitch(state, entryIndex);
         return { end: () => hold?.release() };
       },
     },

@@ -30,7 +30,7 @@ function createVisual(state: ModuleState<StepperModule>): StepperVisual {
 
 /** Steps at the touch, and repeatedly while the finger stays. */
 function createControl(context: ControlContext<StepperModule>): ControlParts {
-  const { device, state, frame, invalidate } = context;
+  const { model, state, frame, invalidate } = context;
   let pressedDirection: 1 | -1 | undefined;
 
   return {
@@ -41,13 +41,13 @@ function createControl(context: ControlContext<StepperModule>): ControlParts {
       begin(point) {
         if (pressedDirection !== undefined) return undefined;
         const direction = getStepperDirectionAt(frame, point);
-        const touch = device.beginValueTouch(state);
+        const touch = model.beginValueTouch(state);
         let cancelRepeat: CancelTimer | undefined;
 
         function repeatStep(nextDelayMs: number): void {
           if (!touch.isActive()) return;
           touch.moveBySteps(direction);
-          cancelRepeat = device.clock.startTimer(() => repeatStep(REPEAT_INTERVAL_MS), nextDelayMs);
+          cancelRepeat = model.clock.startTimer(() => repeatStep(REPEAT_INTERVAL_MS), nextDelayMs);
         }
 
         pressedDirection = direction;

@@ -1,4 +1,4 @@
-import { createTestContext } from '@tests/deviceContext';
+import { createTestContext } from '@tests/modelContext';
 import { parseHex } from '@/core/protocols/midi/hex';
 
 const toMessages = (...hexMessages) => hexMessages.map(parseHex);

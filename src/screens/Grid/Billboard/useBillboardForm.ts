@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import type { BillboardStyle } from '@/core/controllers/grid/billboardPlayer';
-import type { GridDevice } from '@/core/controllers/grid/gridDevice';
+import type { GridModel } from '@/core/controllers/grid/gridModel';
 import {
   type BillboardContent,
   billboardContentSchema,
@@ -36,7 +36,7 @@ export interface BillboardForm {
 }
 
 interface BillboardFormOptions {
-  device: GridDevice;
+  model: GridModel;
   grid: GridState;
   updateGrid: UpdateGridState;
   onStart: () => void;
@@ -52,20 +52,20 @@ const BLANK_CONTENT: BillboardContent = {
 
 /** Call it in the sheet's parent, so that the form values outlast the sheet. */
 export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
-  const { device, grid, updateGrid, onStart } = options;
+  const { model, grid, updateGrid, onStart } = options;
   const { createId } = useAppContext().services;
   const saved = useSavedMessages(grid, updateGrid);
   const [selectedId, setSelectedId] = useState<string>();
   const [replacedDraft, setReplacedDraft] = useState<BillboardContent>();
   const { control, getValues, handleSubmit, reset } = useForm<BillboardContent>({
     resolver: zodResolver(billboardContentSchema),
-    defaultValues: device.getLastBillboard() ?? saved.messages[0] ?? BLANK_CONTENT,
+    defaultValues: model.getLastBillboard() ?? saved.messages[0] ?? BLANK_CONTENT,
   });
   const editedId = saved.messages.find(({ id }) => id === selectedId)?.id;
 
   function playContent(content: BillboardContent): void {
     Keyboard.dismiss();
-    device.startBillboard(content);
+    model.startBillboard(content);
     onStart();
   }
 
@@ -75,7 +75,7 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
     if (draft.text.trim() !== '' && !isSaved) setReplacedDraft(draft);
     setSelectedId(messageId);
     reset(content);
-    if (content.text === device.scroller.getText()) device.updateBillboard(content);
+    if (content.text === model.scroller.getText()) model.updateBillboard(content);
   }
 
   function saveContent(id: string): void {
@@ -88,10 +88,10 @@ export function useBillboardForm(options: BillboardFormOptions): BillboardForm {
     editedId,
     replacedDraft,
     startMessage: () => void handleSubmit(playContent)(),
-    stopMessage: device.scroller.stop,
+    stopMessage: model.scroller.stop,
     changeStyle(changes) {
       reset({ ...getValues(), ...changes }, { keepErrors: true, keepIsSubmitted: true });
-      device.updateBillboard(changes);
+      model.updateBillboard(changes);
     },
     saveMessage: () => saveContent(editedId ?? createId()),
     saveNewMessage() {

@@ -118,8 +118,8 @@ describe('Play and the Editor', () => {
     const app = await openController({ plan: 'pro', starter: 'mono-lead' });
     await chooseMenuAction('Notes');
     await screen.findByText(/to type an exact value/);
-    const { device } = app.stores.runtime.getState().runtimes.get(OPENED_CONTROLLER_ID);
-    device.setLastPageId(app.getDocument().pages[1].id);
+    const { model } = app.stores.runtime.getState().runtimes.get(OPENED_CONTROLLER_ID);
+    model.setLastPageId(app.getDocument().pages[1].id);
     await pressButtons('Back');
     expect(await screen.findByRole('tab', { name: 'Voice' })).toBeSelected();
   });

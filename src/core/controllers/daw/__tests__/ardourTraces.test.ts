@@ -13,8 +13,8 @@ function convertGainToFaderValue(gain: number) {
 
 describe.each(['ardour-startup', 'ardour-mixing'])('after replaying %s', (name) => {
   const expected = JSON.parse(readFileSync(`${TRACE_DIRECTORY}/${name}.expected.json`, 'utf8'));
-  const { device, receive, sentMidi } = createTestDaw('ardour');
-  const { indicators } = device;
+  const { model, receive, sentMidi } = createTestDaw('ardour');
+  const { indicators } = model;
   beforeAll(() => {
     for (const { direction, hex } of readTrace(name)) if (direction === 'host') receive(hex);
   });
@@ -25,7 +25,7 @@ describe.each(['ardour-startup', 'ardour-mixing'])('after replaying %s', (name) 
   });
 
   test('the faders match the gains', () => {
-    expect(listConsecutive(0, 9).map(device.faders.getFaderValue)).toEqual(
+    expect(listConsecutive(0, 9).map(model.faders.getFaderValue)).toEqual(
       [...expected.bank, expected.master].map((route) => convertGainToFaderValue(route.gain))
     );
   });

@@ -33,8 +33,8 @@ test('answers the universal identity request', () => {
 });
 
 test('asks for a refresh when the port connects', () => {
-  const { device, sentMidi } = createTestDaw();
-  device.handleConnect!();
+  const { model, sentMidi } = createTestDaw();
+  model.handleConnect!();
   expect(sentMidi).toEqual([formatQuery('14')]);
 });
 
@@ -45,7 +45,7 @@ test('does not answer its own query on a looped port', () => {
 });
 
 test('announces a changed model id', () => {
-  const { device, sentMidi } = createTestDaw();
-  device.setDocument(createDawDocument('generic', { isExtender: true }));
+  const { model, sentMidi } = createTestDaw();
+  model.setDocument(createDawDocument('generic', { isExtender: true }));
   expect(sentMidi).toEqual([formatQuery('15')]);
 });

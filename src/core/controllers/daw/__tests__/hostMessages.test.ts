@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { createTestDaw, formatDisplayWrite } from '@tests/mackieHost';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
-import type { DawDevice } from '../dawDevice';
+import type { DawModel } from '../dawModel';
 import { listConsecutive } from '@/core/protocols/mackie/protocol';
 
-function readSurface({ indicators, faders, getMeter }: DawDevice) {
+function readSurface({ indicators, faders, getMeter }: DawModel) {
   const stripIndexes = listConsecutive(0, 8);
   return {
     faders: listConsecutive(0, 9).map(faders.getFaderValue),
@@ -20,55 +20,55 @@ function readSurface({ indicators, faders, getMeter }: DawDevice) {
 
 describe('display', () => {
   test('leaves the characters after a write unchanged', () => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive(formatDisplayWrite(0, 'Guitars'), formatDisplayWrite(0, 'Vox'));
-    expect(device.indicators.getDisplayRows(0)).toEqual(['Voxtars', '       ']);
+    expect(model.indicators.getDisplayRows(0)).toEqual(['Voxtars', '       ']);
   });
 
   test('continues from the upper row into the lower row', () => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive(formatDisplayWrite(54, 'abcd'));
-    expect(device.indicators.getDisplayRows(7)[0]).toBe('     ab');
-    expect(device.indicators.getDisplayRows(0)[1]).toBe('cd     ');
+    expect(model.indicators.getDisplayRows(7)[0]).toBe('     ab');
+    expect(model.indicators.getDisplayRows(0)[1]).toBe('cd     ');
   });
 
   test('discards the characters past the end', () => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive(formatDisplayWrite(110, 'abcd'));
-    expect(device.indicators.getDisplayRows(7)[1]).toBe('     ab');
-    expect(device.indicators.getDisplayRows(0)[0]).toBe('       ');
+    expect(model.indicators.getDisplayRows(7)[1]).toBe('     ab');
+    expect(model.indicators.getDisplayRows(0)[0]).toBe('       ');
   });
 
   test('shows arrows for 7E and 7F, and spaces for meter fragments', () => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive('F0 00 00 66 14 12 00 7E 05 7F F7');
-    expect(device.indicators.getDisplayRows(0)[0]).toBe('→ ←    ');
+    expect(model.indicators.getDisplayRows(0)[0]).toBe('→ ←    ');
   });
 
   test.each(['10', '11', '14', '15'])('accepts model id %s', (modelId) => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive(`F0 00 00 66 ${modelId} 12 00 41 F7`);
-    expect(device.indicators.getDisplayRows(0)[0]).toBe('A      ');
+    expect(model.indicators.getDisplayRows(0)[0]).toBe('A      ');
   });
 });
 
 describe('digits', () => {
   test.each(['B0', 'BF'])('reads the assignment from status %s', (status) => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive(`${status} 4B 10`, `${status} 4A 4E`);
-    expect(formatSegmentDigits(device.indicators.getAssignmentDigits())).toBe('PN.');
+    expect(formatSegmentDigits(model.indicators.getAssignmentDigits())).toBe('PN.');
   });
 
   test('reads timecode SysEx from right to left', () => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive('F0 00 00 66 10 10 36 32 31 71 30 72 30 79 30 31 F7');
-    expect(formatSegmentDigits(device.indicators.getTimecodeDigits())).toBe('109.02.01.126');
+    expect(formatSegmentDigits(model.indicators.getTimecodeDigits())).toBe('109.02.01.126');
   });
 
   test('shows code 00 as a blank', () => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive('B0 4B 00', 'B0 4A 31');
-    expect(formatSegmentDigits(device.indicators.getAssignmentDigits())).toBe(' 1');
+    expect(formatSegmentDigits(model.indicators.getAssignmentDigits())).toBe(' 1');
   });
 });
 
@@ -83,9 +83,9 @@ test.each([
   ['2F', 1, 11, false],
   ['30', 1, 0, false],
 ])('ring value %s lights LEDs %i to %i', (value, first, last, isCenterLit) => {
-  const { device, receive } = createTestDaw();
+  const { model, receive } = createTestDaw();
   receive(`B0 32 ${value}`);
-  expect(device.indicators.getRing(2)).toMatchObject({ first, last, isCenterLit });
+  expect(model.indicators.getRing(2)).toMatchObject({ first, last, isCenterLit });
 });
 
 test.each([
@@ -95,32 +95,32 @@ test.each([
   ['90 10 00', 'off'],
   ['80 10 7F', 'off'],
 ])('%s sets the LED to %s', (message, expectedState) => {
-  const { device, receive } = createTestDaw();
+  const { model, receive } = createTestDaw();
   receive('90 10 7F', message);
-  expect(device.indicators.getLed(0x10)).toBe(expectedState);
+  expect(model.indicators.getLed(0x10)).toBe(expectedState);
 });
 
 describe('meters', () => {
   test('decay by one level every 150 ms', () => {
-    const { device, receive, clock } = createTestDaw();
+    const { model, receive, clock } = createTestDaw();
     receive('D0 2C');
     clock.advance(450);
-    expect(device.getMeter(2).level).toBe(9);
+    expect(model.getMeter(2).level).toBe(9);
   });
 
   test('hold their level for a host that sends only changes', () => {
-    const { device, receive, clock } = createTestDaw('ardour');
+    const { model, receive, clock } = createTestDaw('ardour');
     receive('D0 2C');
     clock.advance(5000);
-    expect(device.getMeter(2).level).toBe(12);
+    expect(model.getMeter(2).level).toBe(12);
   });
 
   test('keep an overload until the host clears it', () => {
-    const { device, receive } = createTestDaw();
+    const { model, receive } = createTestDaw();
     receive('D0 0E', 'D0 03');
-    expect(device.getMeter(0)).toEqual({ level: 3, isOverloaded: true });
+    expect(model.getMeter(0)).toEqual({ level: 3, isOverloaded: true });
     receive('D0 0F');
-    expect(device.getMeter(0)).toEqual({ level: 3, isOverloaded: false });
+    expect(model.getMeter(0)).toEqual({ level: 3, isOverloaded: false });
   });
 });
 
@@ -132,9 +132,9 @@ describe('timers', () => {
   });
 
   test('report each step of a decay and then stop', () => {
-    const { device, receive, clock } = createTestDaw();
+    const { model, receive, clock } = createTestDaw();
     const levels: number[] = [];
-    device.subscribe((part) => part === 'meter' && levels.push(device.getMeter(0).level));
+    model.subscribe((part) => part === 'meter' && levels.push(model.getMeter(0).level));
     receive('D0 03');
     clock.advance(1000);
     expect(levels).toEqual([3, 2, 1, 0]);
@@ -142,10 +142,10 @@ describe('timers', () => {
   });
 
   test('report a blinking LED four times a second until the view leaves', () => {
-    const { device, receive, clock } = createTestDaw();
+    const { model, receive, clock } = createTestDaw();
     receive('90 08 01');
     const listener = jest.fn();
-    const unsubscribe = device.subscribe(listener);
+    const unsubscribe = model.subscribe(listener);
     clock.advance(1100);
     unsubscribe();
     expect(listener.mock.calls).toEqual(Array(4).fill(['button', 8]));
@@ -157,19 +157,19 @@ test.each([
   ['F0 00 00 66 14 72 01 02 03 04 05 06 07 00 F7', '#6BDC6B'],
   [`F0 00 00 66 14 73 00 00 04 00 ${'00 '.repeat(12)}F7`, '#FF5F5F'],
 ])('%s colors strip 2', (message, expectedColor) => {
-  const { device, receive } = createTestDaw();
+  const { model, receive } = createTestDaw();
   receive(message);
-  expect(device.indicators.getStripColor(1)).toBe(expectedColor);
+  expect(model.indicators.getStripColor(1)).toBe(expectedColor);
 });
 
 test('a host that quits leaves a blank surface that waits again', () => {
-  const { device, receive } = createTestDaw();
-  const blankSurface = readSurface(device);
+  const { model, receive } = createTestDaw();
+  const blankSurface = readSurface(model);
   receive('E0 00 40', '90 10 7F', 'B0 30 06', 'B0 40 31', 'D0 05', formatDisplayWrite(0, 'Vox'));
-  expect(device.isHostOnline()).toBe(true);
+  expect(model.isHostOnline()).toBe(true);
   receive('F0 00 00 66 14 08 00 F7');
-  expect(readSurface(device)).toEqual(blankSurface);
-  expect(device.isHostOnline()).toBe(false);
+  expect(readSurface(model)).toEqual(blankSurface);
+  expect(model.isHostOnline()).toBe(false);
 });
 
 describe('malformed input', () => {
@@ -188,12 +188,12 @@ describe('malformed input', () => {
     ['an unknown command', 'F0 00 00 66 14 55 F7'],
     ['a MIDI clock', 'F8'],
   ])('ignores %s', (_description, message) => {
-    const { device, receive, sentMidi } = createTestDaw();
+    const { model, receive, sentMidi } = createTestDaw();
     const listener = jest.fn();
-    device.subscribe(listener);
+    model.subscribe(listener);
     receive(message);
     expect(listener).not.toHaveBeenCalled();
-    expect(device.isHostOnline()).toBe(false);
+    expect(model.isHostOnline()).toBe(false);
     expect(sentMidi).toEqual([]);
   });
 
@@ -214,9 +214,9 @@ describe('malformed input', () => {
   test('keeps every value in range and sends only handshake replies', () => {
     fc.assert(
       fc.property(fc.array(arbitraryMessage, { maxLength: 60, size: 'max' }), (messages) => {
-        const { device, sentMidi } = createTestDaw();
-        for (const message of messages) device.receiveMidi(Uint8Array.from(message));
-        const { faders, cells, meters, rings, colors } = readSurface(device);
+        const { model, sentMidi } = createTestDaw();
+        for (const message of messages) model.receiveMidi(Uint8Array.from(message));
+        const { faders, cells, meters, rings, colors } = readSurface(model);
         expect(Math.max(...faders)).toBeLessThanOrEqual(16383);
         expect(cells.flat().join('')).toMatch(/^[ -}→←]{112}$/);
         expect(meters.every(({ level }) => level >= 0 && level <= 12)).toBe(true);

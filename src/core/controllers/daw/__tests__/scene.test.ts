@@ -9,11 +9,11 @@ test('grabbing a fader away from its cap sends only the touch', () => {
 
 test('a drag away from the fader moves it in finer steps', () => {
   const measureDrag = (sidewaysDistance: number) => {
-    const { touch, getCenter, device } = setUpDawSurface();
+    const { touch, getCenter, model } = setUpDawSurface();
     const { x, y } = getCenter('Fader 1');
     touch('down', { x, y });
     touch('move', { x: x + sidewaysDistance, y: y - 100 });
-    return device.faders.getFaderValue(0);
+    return model.faders.getFaderValue(0);
   };
   expect(measureDrag(300)).toBeLessThan(measureDrag(0) / 5);
 });

@@ -70,16 +70,16 @@ describe('with the long press', () => {
 });
 
 test('a fader that was dragged while the port was lost resumes from the value last sent', () => {
-  const { touch, getCenter, device, receive } = setUpDawSurface();
+  const { touch, getCenter, model, receive } = setUpDawSurface();
   const { x, y } = getCenter('Fader 1');
   receive('E0 6C 40');
   touch('down', { x, y });
-  device.handleDisconnect();
+  model.handleDisconnect();
   touch('move', { x, y: y - 150 });
-  device.handleConnect();
+  model.handleConnect();
   touch('move', { x, y: y - 152 });
-  expect(device.faders.getFaderValue(0)).toBeGreaterThan(8300);
-  expect(device.faders.getFaderValue(0)).toBeLessThan(8500);
+  expect(model.faders.getFaderValue(0)).toBeGreaterThan(8300);
+  expect(model.faders.getFaderValue(0)).toBeLessThan(8500);
 });
 
 test.each(['V-pot 1', 'Fader 1', 'Jog wheel'])('%s sends nothing in Customize mode', (label) => {

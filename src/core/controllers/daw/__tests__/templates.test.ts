@@ -43,9 +43,9 @@ test.each([
   ['a blinking LED', ['90 65 01'], 'Shuttle mode'],
   ['the assignment display', ['B0 4B 10', 'B0 4A 31'], 'Insert slot view'],
 ])('%s activates a layer', (_description, messages, expectedName) => {
-  const { device, receive } = createTestDaw('logic');
+  const { model, receive } = createTestDaw('logic');
   receive(...messages);
-  expect(device.getActiveLayers().map((layer) => layer.name)).toEqual([expectedName]);
+  expect(model.getActiveLayers().map((layer) => layer.name)).toEqual([expectedName]);
 });
 
 describe('Cheat Sheet', () => {

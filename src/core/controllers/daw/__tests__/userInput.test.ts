@@ -6,56 +6,56 @@ const UNDO = 0x51;
 
 describe('faders', () => {
   test('send the throttled last position before the touch ends', () => {
-    const { device, sentMidi } = createTestDaw();
-    device.faders.touchFader(8);
-    for (const value of [100, 200, 16383]) device.faders.moveFader(8, value);
-    device.faders.releaseFader(8);
+    const { model, sentMidi } = createTestDaw();
+    model.faders.touchFader(8);
+    for (const value of [100, 200, 16383]) model.faders.moveFader(8, value);
+    model.faders.releaseFader(8);
     expect(sentMidi).toEqual(['90 70 7F', 'E8 64 00', 'E8 7F 7F', '90 70 00']);
   });
 
   test('follow the host without echoing it', () => {
-    const { device, receive, sentMidi } = createTestDaw();
+    const { model, receive, sentMidi } = createTestDaw();
     receive('E2 08 64');
-    expect(device.faders.getFaderValue(2)).toBe(12808);
+    expect(model.faders.getFaderValue(2)).toBe(12808);
     expect(sentMidi).toEqual([]);
   });
 
   test("defer the host's value until the finger lifts", () => {
-    const { device, receive } = createTestDaw();
-    device.faders.moveFader(0, 5000);
+    const { model, receive } = createTestDaw();
+    model.faders.moveFader(0, 5000);
     receive('E0 00 40');
-    expect(device.faders.getFaderValue(0)).toBe(5000);
-    device.faders.releaseFader(0);
-    expect(device.faders.getFaderValue(0)).toBe(8192);
+    expect(model.faders.getFaderValue(0)).toBe(5000);
+    model.faders.releaseFader(0);
+    expect(model.faders.getFaderValue(0)).toBe(8192);
   });
 
   test('do not return to the echo of an earlier position', () => {
-    const { device, receive } = createTestDaw();
-    device.faders.moveFader(0, 8192);
+    const { model, receive } = createTestDaw();
+    model.faders.moveFader(0, 8192);
     receive('E0 00 40');
-    device.faders.moveFader(0, 9000);
-    device.faders.releaseFader(0);
-    expect(device.faders.getFaderValue(0)).toBe(9000);
+    model.faders.moveFader(0, 9000);
+    model.faders.releaseFader(0);
+    expect(model.faders.getFaderValue(0)).toBe(9000);
   });
 });
 
 describe('rotation', () => {
   test('splits a V-pot turn into messages of at most 15 ticks', () => {
-    const { device, sentMidi } = createTestDaw();
-    device.turnVpot(2, -18);
+    const { model, sentMidi } = createTestDaw();
+    model.turnVpot(2, -18);
     expect(sentMidi).toEqual(['B0 12 4F', 'B0 12 43']);
   });
 
   test('sums the V-pot ticks that the throttle holds back', () => {
-    const { device, sentMidi, clock } = createTestDaw();
-    for (const tickCount of [1, 2, 3]) device.turnVpot(0, tickCount);
+    const { model, sentMidi, clock } = createTestDaw();
+    for (const tickCount of [1, 2, 3]) model.turnVpot(0, tickCount);
     clock.advance(17);
     expect(sentMidi).toEqual(['B0 10 01', 'B0 10 05']);
   });
 
   test('sends the jog wheel as single ticks', () => {
-    const { device, sentMidi } = createTestDaw();
-    device.turnJog(-2);
+    const { model, sentMidi } = createTestDaw();
+    model.turnJog(-2);
     expect(sentMidi).toEqual(['B0 3C 41', 'B0 3C 41']);
   });
 });
@@ -64,17 +64,17 @@ describe('buttons', () => {
   function setUpButtons(...options: Parameters<typeof createTestDaw>) {
     const daw = createTestDaw(...options);
     const tapButton = (note: number) => {
-      daw.device.buttons.pressButton(note);
-      daw.device.buttons.liftButton(note);
+      daw.model.buttons.pressButton(note);
+      daw.model.buttons.liftButton(note);
     };
-    return { ...daw, tapButton, buttons: daw.device.buttons };
+    return { ...daw, tapButton, buttons: daw.model.buttons };
   }
 
   test('release with velocity 0 and leave the LED to the host', () => {
-    const { device, tapButton, sentMidi } = setUpButtons();
+    const { model, tapButton, sentMidi } = setUpButtons();
     tapButton(0x10);
     expect(sentMidi).toEqual(['90 10 7F', '90 10 00']);
-    expect(device.indicators.getLed(0x10)).toBe('off');
+    expect(model.indicators.getLed(0x10)).toBe('off');
   });
 
   test('latch a tapped modifier until its next tap', () => {
@@ -106,26 +106,26 @@ describe('buttons', () => {
   });
 
   test('release a latched modifier when the template changes', () => {
-    const { device, tapButton, sentMidi } = setUpButtons();
+    const { model, tapButton, sentMidi } = setUpButtons();
     tapButton(SHIFT);
-    device.setDocument(createDawDocument('cubase'));
+    model.setDocument(createDawDocument('cubase'));
     expect(sentMidi).toEqual(['90 46 7F', '90 46 00']);
   });
 
   test('release everything that is held on releaseAll', () => {
-    const { device, tapButton, sentMidi } = setUpButtons();
+    const { model, tapButton, sentMidi } = setUpButtons();
     tapButton(SHIFT);
-    device.buttons.pressButton(0x5b);
-    device.faders.touchFader(0);
-    device.releaseAll();
+    model.buttons.pressButton(0x5b);
+    model.faders.touchFader(0);
+    model.releaseAll();
     expect(sentMidi.slice(3).sort()).toEqual(['90 46 00', '90 5B 00', '90 68 00']);
   });
 
   test('release a fader touch after a reconnect', () => {
-    const { device, context, sentMidi } = setUpButtons();
-    device.faders.touchFader(0);
+    const { model, context, sentMidi } = setUpButtons();
+    model.faders.touchFader(0);
     context.midi.setConnected(false);
-    device.handleDisconnect!();
+    model.handleDisconnect!();
     context.midi.setConnected(true);
     expect(sentMidi).toEqual(['90 68 7F', '90 68 00']);
   });

@@ -1,6 +1,6 @@
 import type { ButtonVisual } from '@/core/surface/visuals';
 import { getButtonName, isStripButton } from '../buttonMap';
-import type { DawDevice } from '../dawDevice';
+import type { DawModel } from '../dawModel';
 import { NOTES, STRIP_COUNT } from '@/core/protocols/mackie/protocol';
 import type { SceneContext } from './sceneContext';
 
@@ -70,13 +70,13 @@ const MODE_ICONS_BY_NAME: Record<string, string | undefined> = {
 };
 
 /** The label that an active layer gives `note`, if any. */
-export function findLayerLabel(device: DawDevice, note: number): string | undefined {
-  return device.getActiveLayers().find((layer) => note in layer.labels)?.labels[note];
+export function findLayerLabel(model: DawModel, note: number): string | undefined {
+  return model.getActiveLayers().find((layer) => note in layer.labels)?.labels[note];
 }
 
 /** The host never sends labels or button colors: they follow from the template and its layers. */
 export function getButtonAppearance(
-  { device, settings }: SceneContext,
+  { model, settings }: SceneContext,
   note: number
 ): ButtonAppearance {
   const { template, customButtons } = settings;
@@ -85,10 +85,10 @@ export function getButtonAppearance(
 
   const stripButton = isStripButton(note) && STRIP_BUTTONS[Math.floor(note / STRIP_COUNT)];
   if (stripButton) {
-    return { ...stripButton, idleColor: device.indicators.getStripColor(note % STRIP_COUNT) };
+    return { ...stripButton, idleColor: model.indicators.getStripColor(note % STRIP_COUNT) };
   }
 
-  const layerLabel = findLayerLabel(device, note);
+  const layerLabel = findLayerLabel(model, note);
   const name = layerLabel ?? getButtonName(template, note);
   const color = COLORS_BY_NAME[name] ?? template.color;
   const isModeButton = note >= NOTES.marker && note < NOTES.rewind;

@@ -9,17 +9,13 @@ import { createButtonInput, isLockedButton } from './buttonInput';
 import type { DawControl, SceneContext } from './sceneContext';
 
 /** With reduced motion, a blinking LED stays lit. */
-function isLedLit(
-  { device, isMotionReduced }: SceneContext,
-  note: number,
-  timeMs: number
-): boolean {
-  const state = device.indicators.getLed(note);
+function isLedLit({ model, isMotionReduced }: SceneContext, note: number, timeMs: number): boolean {
+  const state = model.indicators.getLed(note);
   return state === 'on' || (state === 'blinking' && (isMotionReduced || isBlinkPhaseLit(timeMs)));
 }
 
 export function createButtonControl(context: SceneContext, note: number, frame: Rect): DawControl {
-  const { device, settings } = context;
+  const { model, settings } = context;
   const { template, customButtons } = settings;
   const key = `button ${note}`;
   const input = createButtonInput(context, key, note, frame);
@@ -31,7 +27,7 @@ export function createButtonControl(context: SceneContext, note: number, frame: 
   // The host's LED belongs to the function that a custom button replaced.
   const followsLed = !customButton;
   const lightsWhileHeld = !followsLed || template.modifierNotes.includes(note);
-  const isHeldLit = (): boolean => lightsWhileHeld && device.buttons.isButtonHeld(note);
+  const isHeldLit = (): boolean => lightsWhileHeld && model.buttons.isButtonHeld(note);
 
   return {
     key,
@@ -48,7 +44,7 @@ export function createButtonControl(context: SceneContext, note: number, frame: 
       detail: oscWarning && 'No host',
       hasIndicator: false,
       isLit: isHeldLit() || (followsLed && isLedLit(context, note, timeMs)),
-      isTouched: input.isPending() || device.buttons.isButtonHeld(note),
+      isTouched: input.isPending() || model.buttons.isButtonHeld(note),
       hasLockBadge: isLocked,
     }),
     accessibility: [
@@ -58,8 +54,8 @@ export function createButtonControl(context: SceneContext, note: number, frame: 
         hint: isLocked ? 'Needs the DAW expansion' : oscWarning,
         activate: input.activate,
         getState: () => ({
-          isChecked: isHeldLit() || (followsLed && device.indicators.getLed(note) !== 'off'),
-          text: followsLed ? findLayerLabel(device, note) : undefined,
+          isChecked: isHeldLit() || (followsLed && model.indicators.getLed(note) !== 'off'),
+          text: followsLed ? findLayerLabel(model, note) : undefined,
         }),
       },
     ],
@@ -68,8 +64,8 @@ export function createButtonControl(context: SceneContext, note: number, frame: 
 
 /** The assignment and position digits. Tapping them presses SMPTE/Beats. */
 export function createTimecodeControl(context: SceneContext, frame: Rect): DawControl {
-  const { device } = context;
-  const { getAssignmentDigits, getTimecodeDigits } = device.indicators;
+  const { model } = context;
+  const { getAssignmentDigits, getTimecodeDigits } = model.indicators;
   const key = 'timecode';
   const { behavior, activate } = createButtonInput(context, key, NOTES.timeFormat, frame);
   const assignmentWidth = frame.width / 5;

@@ -5,7 +5,7 @@ import { createPressBehavior } from '@/core/surface/pressBehavior';
 import type { PointerBehavior, PointerDrag } from '@/core/surface/scene';
 import { isExtendedButton, isTimedButton } from '../buttonMap';
 import { hasOffMessage } from '../customButtons';
-import type { DawDevice } from '../dawDevice';
+import type { DawModel } from '../dawModel';
 import type { SceneContext } from './sceneContext';
 
 const LONG_PRESS_MS = 500;
@@ -18,7 +18,7 @@ export interface ButtonInput {
   isPending: () => boolean;
 }
 
-export function tapButton({ buttons }: DawDevice, note: number): void {
+export function tapButton({ buttons }: DawModel, note: number): void {
   buttons.pressButton(note);
   buttons.liftButton(note);
 }
@@ -29,7 +29,7 @@ export function isLockedButton(context: SceneContext, note: number): boolean {
 }
 
 /** Sends the press on touch-down and the release on lift. */
-function createHoldBehavior({ buttons }: DawDevice, note: number): PointerBehavior {
+function createHoldBehavior({ buttons }: DawModel, note: number): PointerBehavior {
   const behavior = createPressBehavior({
     onPress: () => buttons.pressButton(note),
     onRelease(reason) {
@@ -57,10 +57,10 @@ export function createButtonInput(
   note: number,
   frame: Rect
 ): ButtonInput {
-  const { device, clock, invalidate, assignmentGesture } = context;
-  const sendTap = (): void => tapButton(device, note);
+  const { model, clock, invalidate, assignmentGesture } = context;
+  const sendTap = (): void => tapButton(model, note);
   const openAssignment = (): void => context.onOpenAssignment(note);
-  const holdBehavior = createHoldBehavior(device, note);
+  const holdBehavior = createHoldBehavior(model, note);
   const tapArea = insetRect(getBounds(frame), -2 * TAP_SLOP);
   let isPending = false;
 
@@ -86,7 +86,7 @@ export function createButtonInput(
 
   /** A tap that a timeout turns into the assignment, and a second finger into a held press. */
   const beginLongPress: PointerBehavior['begin'] = (point, timeMs) => {
-    const isOnlyInput = device.pointers.getPointerCount() === 0 && !device.getHeldModifierName();
+    const isOnlyInput = model.pointers.getPointerCount() === 0 && !model.getHeldModifierName();
     if (!isOnlyInput) return holdBehavior.begin(point, timeMs);
     let drag: PointerDrag | undefined = beginTap(sendTap);
     const cancelTimer = clock.startTimer(() => {
@@ -94,7 +94,7 @@ export function createButtonInput(
       setPending(false);
       openAssignment();
     }, LONG_PRESS_MS);
-    const unsubscribe = device.pointers.onPointerDown(() => {
+    const unsubscribe = model.pointers.onPointerDown(() => {
       if (!isPending) return;
       setPending(false);
       drag = holdBehavior.begin(point, clock.getTimeMs());

@@ -88,10 +88,10 @@ function createInteractiveControl(context: SceneContext, element: DawElement): D
   if (context.assignmentGesture === 'tap' && CONTINUOUS_KINDS.includes(element.kind)) {
     return disableControl(control);
   }
-  return { ...control, behavior: context.device.pointers.trackBehavior(control.behavior) };
+  return { ...control, behavior: context.model.pointers.trackBehavior(control.behavior) };
 }
 
-/** The keys of the controls to redraw, by device part and index. */
+/** The keys of the controls to redraw, by model part and index. */
 function indexKeysBySource(controls: readonly DawControl[]): Map<DawPart, string[][]> {
   const keysByPart = new Map<DawPart, string[][]>();
   for (const { key, sources } of controls) {
@@ -134,7 +134,7 @@ export function createDawSceneFactory(
       controls,
       subscribe(invalidate) {
         const unsubscribeLocal = localChanges.subscribe(invalidate);
-        const unsubscribeDevice = options.device.subscribe((part, index) => {
+        const unsubscribeDevice = options.model.subscribe((part, index) => {
           const keys = keysByPart.get(part)?.[index];
           if (keys) for (const key of keys) invalidate(key);
         });

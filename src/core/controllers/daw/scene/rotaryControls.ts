@@ -14,15 +14,15 @@ const JOG_DEGREES_PER_TICK = 6;
 const INITIAL_JOG_ANGLE = 48;
 
 export function createVpotControl(
-  { device, settings, invalidate }: SceneContext,
+  { model, settings, invalidate }: SceneContext,
   index: number,
   frame: Rect
 ): DawControl {
   const key = `vpot ${index}`;
   const { vpotTickCount = DEFAULT_VPOT_TICK_COUNT } = settings.template;
   let isTouched = false;
-  const addTicks = createTickAccumulator((tickCount) => device.turnVpot(index, tickCount));
-  const pushVpot = (): void => tapButton(device, VPOT_PUSH_BASE_NOTE + index);
+  const addTicks = createTickAccumulator((tickCount) => model.turnVpot(index, tickCount));
+  const pushVpot = (): void => tapButton(model, VPOT_PUSH_BASE_NOTE + index);
   function setTouched(nextIsTouched: boolean): void {
     isTouched = nextIsTouched;
     invalidate(key);
@@ -43,18 +43,18 @@ export function createVpotControl(
     }),
     getVisual: () => ({
       kind: 'vpot',
-      color: device.indicators.getStripColor(index),
-      ...device.indicators.getRing(index),
+      color: model.indicators.getStripColor(index),
+      ...model.indicators.getRing(index),
       isTouched,
     }),
     accessibility: [
       {
         label: `V-pot ${index + 1}`,
         role: 'adjustable',
-        adjust: (direction) => device.turnVpot(index, direction),
+        adjust: (direction) => model.turnVpot(index, direction),
         activate: pushVpot,
         getState: () => ({
-          value: { min: 0, max: RING_LED_COUNT, now: device.indicators.getRing(index).position },
+          value: { min: 0, max: RING_LED_COUNT, now: model.indicators.getRing(index).position },
         }),
       },
     ],
@@ -62,7 +62,7 @@ export function createVpotControl(
 }
 
 export function createJogControl(
-  { device, settings, invalidate }: SceneContext,
+  { model, settings, invalidate }: SceneContext,
   frame: Rect
 ): DawControl {
   const key = 'jog';
@@ -74,7 +74,7 @@ export function createJogControl(
     invalidate(key);
   }
   function turnWheel(tickCount: number): void {
-    device.turnJog(tickCount);
+    model.turnJog(tickCount);
     angle = (angle + tickCount * JOG_DEGREES_PER_TICK) % 360;
     invalidate(key);
   }

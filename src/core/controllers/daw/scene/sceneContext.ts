@@ -3,14 +3,14 @@ import type { SurfaceControl } from '@/core/surface/scene';
 import type { DawPart } from '../changes';
 import type { DawSettings } from '../dawSettings';
 import type { DawViewState } from '../layout/elements';
-import type { DawDevice } from '../dawDevice';
+import type { DawModel } from '../dawModel';
 import type { DawVisual } from './dawVisuals';
 
 /** `longPress`: a long press opens a button's assignment. `tap`: Customize mode. */
 export type AssignmentGesture = 'none' | 'longPress' | 'tap';
 
 export interface DawSceneSource {
-  device: DawDevice;
+  model: DawModel;
   settings: DawSettings;
   clock: Clock;
 }
@@ -32,6 +32,6 @@ export interface SceneContext extends DawSceneSource, DawSceneOptions {
 }
 
 export interface DawControl extends SurfaceControl<DawVisual> {
-  /** The device changes that alter this control. */
+  /** The model changes that alter this control. */
   sources: readonly (readonly [DawPart, number])[];
 }

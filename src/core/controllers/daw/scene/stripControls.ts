@@ -15,11 +15,11 @@ const FADER_STEP = 512;
 const DOT_KINDS = ['record', 'solo', 'mute'] as const;
 
 export function createFaderControl(
-  { device, settings }: SceneContext,
+  { model, settings }: SceneContext,
   index: number,
   frames: { frame: Rect; hitFrame: Rect }
 ): DawControl {
-  const { faders, indicators } = device;
+  const { faders, indicators } = model;
   const { unityValue } = settings;
   const isMaster = index === MASTER_FADER_INDEX;
   const geometry = getFaderGeometry(frames.frame, DAW_FADER_OPTIONS);
@@ -70,7 +70,7 @@ export function createFaderControl(
 }
 
 export function createMeterControl(
-  { device, showsMeters }: SceneContext,
+  { model, showsMeters }: SceneContext,
   index: number,
   frame: Rect
 ): DawControl {
@@ -80,14 +80,14 @@ export function createMeterControl(
     return { key, frame, sources: [], getVisual: () => visual };
   }
   function describeMeter(): string {
-    const { level, isOverloaded } = device.getMeter(index);
+    const { level, isOverloaded } = model.getMeter(index);
     return `${level} of ${MAX_METER_LEVEL}${isOverloaded ? ', overload' : ''}`;
   }
   return {
     key,
     frame,
     sources: [['meter', index]],
-    getVisual: () => ({ kind: 'meter', ...device.getMeter(index), isLocked: false }),
+    getVisual: () => ({ kind: 'meter', ...model.getMeter(index), isLocked: false }),
     accessibility: [
       { label: `Meter ${index + 1}`, role: 'text', getState: () => ({ text: describeMeter() }) },
     ],
@@ -95,7 +95,7 @@ export function createMeterControl(
 }
 
 export function createDisplayControl(
-  { device: { indicators } }: SceneContext,
+  { model: { indicators } }: SceneContext,
   index: number,
   frame: Rect
 ): DawControl {
@@ -120,7 +120,7 @@ export function createDisplayControl(
 }
 
 export function createStripBackground(
-  { device: { indicators } }: SceneContext,
+  { model: { indicators } }: SceneContext,
   { index, isCompact, frame }: { index: number; isCompact: boolean; frame: Rect }
 ): DawControl {
   const key = `strip ${index}`;

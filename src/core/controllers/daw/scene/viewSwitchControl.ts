@@ -5,7 +5,7 @@ import type { DawVisual } from './dawVisuals';
 import type { DawControl, SceneContext } from './sceneContext';
 
 export function createViewSwitchControl(
-  { device, settings, onChangeView }: SceneContext,
+  { model, settings, onChangeView }: SceneContext,
   viewSwitch: ViewSwitch,
   frame: Rect
 ): DawControl {
@@ -14,7 +14,7 @@ export function createViewSwitchControl(
   const activate = (): void => onChangeView(viewSwitch.change);
   const hiddenModifierNotes = modifierNotes.filter((note) => hiddenNotes?.includes(note));
   const getModifierText = (): string | undefined => {
-    const name = device.getHeldModifierName(hiddenModifierNotes);
+    const name = model.getHeldModifierName(hiddenModifierNotes);
     return name && `${name} on`;
   };
 

@@ -15,7 +15,7 @@ const HELLO: BillboardContent = {
 
 function createBillboard() {
   const launchpad = createTestLaunchpad();
-  const { scroller } = launchpad.device;
+  const { scroller } = launchpad.model;
   const getFrame = () => {
     scroller.getText();
     return GRID_INDICES.map((index) =>
@@ -61,32 +61,32 @@ describe('scrolling', () => {
   test.each([3, 5, 7, 10, 14, 19, 25].map((rate, index) => [index + 1, rate]))(
     'speed %d moves %d pads per second',
     (speed, padsPerSecond) => {
-      const { device, clock, getFrame } = createBillboard();
-      device.startBillboard({ ...HELLO, speed });
+      const { model, clock, getFrame } = createBillboard();
+      model.startBillboard({ ...HELLO, speed });
       clock.advance(1001);
       expect(getFrame()).toEqual(getHelloFrame(padsPerSecond));
     }
   );
 
   test('ends after the text has left, and stops its timer', () => {
-    const { device, scroller, clock } = createBillboard();
+    const { model, scroller, clock } = createBillboard();
     scroller.onStep(() => undefined);
-    device.startBillboard(HELLO);
+    model.startBillboard(HELLO);
     clock.advance(2100);
-    expect(device.getSnapshot().scrollingText).toBeUndefined();
+    expect(model.getSnapshot().scrollingText).toBeUndefined();
     expect(clock.getTimerCount()).toBe(0);
   });
 
   test('repeats with loop', () => {
-    const { device, clock, getFrame } = createBillboard();
-    device.startBillboard({ ...HELLO, loop: true });
+    const { model, clock, getFrame } = createBillboard();
+    model.startBillboard({ ...HELLO, loop: true });
     clock.advance(3001);
     expect(getFrame()).toEqual(getHelloFrame(14));
   });
 
   test('has a timer only while a view listens', () => {
-    const { device, scroller, clock } = createBillboard();
-    device.startBillboard({ ...HELLO, loop: true });
+    const { model, scroller, clock } = createBillboard();
+    model.startBillboard({ ...HELLO, loop: true });
     expect(clock.getTimerCount()).toBe(0);
     const unsubscribes = [scroller.onStep(jest.fn()), scroller.onStep(jest.fn())];
     unsubscribes[0]?.();
@@ -96,16 +96,16 @@ describe('scrolling', () => {
   });
 
   test('a touch on the text sends nothing', () => {
-    const { device, sentMidi } = createBillboard();
-    device.startBillboard(HELLO);
-    device.pressPad(11, 0.5);
-    device.pressButton(89);
+    const { model, sentMidi } = createBillboard();
+    model.startBillboard(HELLO);
+    model.pressPad(11, 0.5);
+    model.pressButton(89);
     expect(sentMidi).toEqual([]);
   });
 
   test('the host’s lighting is kept beneath the text', () => {
-    const { device, scroller, receive, getLed } = createBillboard();
-    device.startBillboard(HELLO);
+    const { model, scroller, receive, getLed } = createBillboard();
+    model.startBillboard(HELLO);
     receive('90 0B 05');
     scroller.stop();
     expect(getLed(11).rgb).toBe(0xff0000);
@@ -116,13 +116,13 @@ describe('the text command', () => {
   const HELLO_HEX = '48 65 6C 6C 6F';
 
   test('plays "Hi" once in palette color 21', () => {
-    const { device, scroller, clock, receive } = createBillboard();
+    const { model, scroller, clock, receive } = createBillboard();
     receive('F0 00 20 29 02 0C 07 00 0A 00 15 48 69 F7');
     clock.advance(950);
     expect(scroller.getText()).toBe('Hi');
     expect(scroller.getPixel(6, 0)).toBe('#40FF40');
     clock.advance(700);
-    expect(device.pressPad(11, 0.5)).toBeDefined();
+    expect(model.pressPad(11, 0.5)).toBeDefined();
   });
 
   test('scrolls left to right at a negative speed', () => {

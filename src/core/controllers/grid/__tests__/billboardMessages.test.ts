@@ -43,18 +43,18 @@ describe('putBillboardMessage', () => {
 });
 
 test('a running message ends after Loop is turned off', () => {
-  const { device, clock } = createTestLaunchpad();
-  device.startBillboard(CONTENT);
+  const { model, clock } = createTestLaunchpad();
+  model.startBillboard(CONTENT);
   clock.advance(5000);
-  device.updateBillboard({ loop: false });
+  model.updateBillboard({ loop: false });
   clock.advance(5000);
-  expect(device.scroller.getText()).toBeUndefined();
+  expect(model.scroller.getText()).toBeUndefined();
 });
 
 test('the last started message survives a restart', () => {
-  const { device } = createTestLaunchpad();
-  device.startBillboard(CONTENT);
-  const restarted = createTestLaunchpad().device;
-  restarted.restoreLiveState(JSON.parse(JSON.stringify(device.getLiveState())));
+  const { model } = createTestLaunchpad();
+  model.startBillboard(CONTENT);
+  const restarted = createTestLaunchpad().model;
+  restarted.restoreLiveState(JSON.parse(JSON.stringify(model.getLiveState())));
   expect(restarted.getLastBillboard()).toEqual(CONTENT);
 });

@@ -9,24 +9,23 @@ function createNoteLaunchpad(...args: Parameters<typeof createTestLaunchpad>) {
   const launchpad = createTestLaunchpad(...args);
   launchpad.command('10 01');
   launchpad.command('00 01');
-  const listNotes = (padIds: number[]) =>
-    padIds.map((id) => getPadNote(launchpad.device.state, id));
+  const listNotes = (padIds: number[]) => padIds.map((id) => getPadNote(launchpad.model.state, id));
   return { ...launchpad, listNotes };
 }
 
 describe('Session', () => {
   test('pads and buttons send on channel 1 whatever the base channel', () => {
-    const { device, sentMidi } = createTestLaunchpad({ baseChannel: 7 });
-    device.pressPad(11, 0.2)?.release();
-    device.pressButton(89)?.release();
+    const { model, sentMidi } = createTestLaunchpad({ baseChannel: 7 });
+    model.pressPad(11, 0.2)?.release();
+    model.pressButton(89)?.release();
     expect(sentMidi).toEqual(['90 0B 7F', '90 0B 00', 'B0 59 7F', 'B0 59 00']);
   });
 
   test('releaseAll releases each held control once', () => {
-    const { device, sentMidi } = createTestLaunchpad();
-    const pad = device.pressPad(11, 0.2);
-    device.pressButton(98);
-    device.releaseAll();
+    const { model, sentMidi } = createTestLaunchpad();
+    const pad = model.pressPad(11, 0.2);
+    model.pressButton(98);
+    model.releaseAll();
     pad?.release();
     expect(sentMidi.slice(2)).toEqual(['90 0B 00', 'B0 62 00']);
   });
@@ -34,35 +33,35 @@ describe('Session', () => {
 
 describe('modes', () => {
   test('Mixer sends the Session toggle once, and Session sends it again', () => {
-    const { device, sentMidi } = createTestLaunchpad();
-    device.selectMode('mixer');
-    device.selectMode('mixer');
+    const { model, sentMidi } = createTestLaunchpad();
+    model.selectMode('mixer');
+    model.selectMode('mixer');
     expect(sentMidi).toEqual(['B0 5F 7F', 'B0 5F 00']);
-    device.selectMode('session');
+    model.selectMode('session');
     expect(sentMidi).toHaveLength(4);
-    expect(device.getSnapshot().isMixer).toBe(false);
+    expect(model.getSnapshot().isMixer).toBe(false);
   });
 
   test('Mixer is reached from Note through Session', () => {
-    const { device, receive, sentMidi } = createNoteLaunchpad();
-    device.selectMode('mixer');
+    const { model, receive, sentMidi } = createNoteLaunchpad();
+    model.selectMode('mixer');
     receive('B0 59 03');
     expect(sentMidi).toEqual(['B0 5F 7F', 'B0 5F 00', 'B0 5F 7F', 'B0 5F 00']);
-    expect(device.getSnapshot()).toMatchObject({ layout: 'session', isMixer: true });
+    expect(model.getSnapshot()).toMatchObject({ layout: 'session', isMixer: true });
   });
 
   test('Mixer is not entered while the host is out of reach', () => {
-    const { device, command } = createTestLaunchpad();
+    const { model, command } = createTestLaunchpad();
     command('10 01');
-    device.handleDisconnect?.();
-    device.selectMode('mixer');
-    expect(device.getSnapshot().isMixer).toBe(false);
+    model.handleDisconnect?.();
+    model.selectMode('mixer');
+    expect(model.getSnapshot().isMixer).toBe(false);
   });
 
   test('the right column selects a Custom layout, which Custom returns to', () => {
-    const { device } = createTestLaunchpad();
-    for (const buttonId of [97, 79, 96, 97]) device.pressButton(buttonId)?.release();
-    expect(device.getSnapshot().layout).toBe('customKeys');
+    const { model } = createTestLaunchpad();
+    for (const buttonId of [97, 79, 96, 97]) model.pressButton(buttonId)?.release();
+    expect(model.getSnapshot().layout).toBe('customKeys');
   });
 
   test('no mode change, Note-mode touch or Panic can launch a clip or scene', () => {
@@ -74,19 +73,19 @@ describe('modes', () => {
     });
     fc.assert(
       fc.property(fc.array(step, { minLength: 5 }), (steps) => {
-        const { device, command, sentMidi } = createNoteLaunchpad();
+        const { model, command, sentMidi } = createNoteLaunchpad();
         for (const { mode, hostCommand, padId, buttonId } of steps) {
           command(hostCommand);
-          if (mode === 'custom') device.pressButton(97)?.release();
-          else if (mode) device.selectMode(mode);
-          if (!isInstrumentLayout(device.state.layout)) continue;
-          device.pressPad(padId, 1);
-          device.pressButton(buttonId)?.release();
+          if (mode === 'custom') model.pressButton(97)?.release();
+          else if (mode) model.selectMode(mode);
+          if (!isInstrumentLayout(model.state.layout)) continue;
+          model.pressPad(padId, 1);
+          model.pressButton(buttonId)?.release();
         }
-        device.releaseAll();
+        model.releaseAll();
         const launches = sentMidi.filter((hex) => /^(90|B0 (59|4F|45|3B|31|27|1D|13))/.test(hex));
         expect(launches).toEqual([]);
-        expect(device.listPanicChannels()).toEqual([4]);
+        expect(model.listPanicChannels()).toEqual([4]);
       })
     );
   });
@@ -99,15 +98,15 @@ describe('Note', () => {
   });
 
   test('the scale layout has only notes of the scale, from the root', () => {
-    const { device, listNotes } = createNoteLaunchpad();
-    for (const buttonId of [79, 94, 94]) device.pressButton(buttonId);
+    const { model, listNotes } = createNoteLaunchpad();
+    for (const buttonId of [79, 94, 94]) model.pressButton(buttonId);
     expect(listNotes([11, 12, 13, 14, 18, 21])).toEqual([38, 40, 42, 43, 50, 43]);
   });
 
   test('a pad above note 127 is silent', () => {
-    const { device, command, sentMidi } = createNoteLaunchpad();
+    const { model, command, sentMidi } = createNoteLaunchpad();
     command('16 00 06 00');
-    expect(device.pressPad(88, 1)).toBeUndefined();
+    expect(model.pressPad(88, 1)).toBeUndefined();
     expect(sentMidi).toEqual([]);
   });
 
@@ -119,17 +118,17 @@ describe('Note', () => {
   });
 
   test('the fixed curve ignores the touch position', () => {
-    const { device, command, sentMidi } = createNoteLaunchpad();
+    const { model, command, sentMidi } = createNoteLaunchpad();
     command('04 03 64');
-    device.pressPad(11, 0);
+    model.pressPad(11, 0);
     expect(sentMidi).toEqual(['93 24 64']);
   });
 
   test('two pads of one note light together and end with the last finger', () => {
-    const { device, getLed, sentMidi } = createNoteLaunchpad();
-    const first = device.pressPad(16, 1);
+    const { model, getLed, sentMidi } = createNoteLaunchpad();
+    const first = model.pressPad(16, 1);
     expect(getLed(21).rgb).toBe(0x00ff00);
-    const second = device.pressPad(21, 1);
+    const second = model.pressPad(21, 1);
     first?.release();
     expect(sentMidi).not.toContain('93 29 00');
     second?.release();
@@ -145,15 +144,15 @@ describe('Note', () => {
 
   type Launchpad = ReturnType<typeof createNoteLaunchpad>;
   test.each([
-    ['octave', ({ device }: Launchpad) => device.pressButton(91)],
-    ['scale', ({ device }: Launchpad) => device.pressButton(79)],
-    ['mode', ({ device }: Launchpad) => device.selectMode('session')],
+    ['octave', ({ model }: Launchpad) => model.pressButton(91)],
+    ['scale', ({ model }: Launchpad) => model.pressButton(79)],
+    ['mode', ({ model }: Launchpad) => model.selectMode('session')],
     ['layout by the host', ({ command }: Launchpad) => command('0F 01')],
     ['channel by the host', ({ command }: Launchpad) => command('16 00 00 00 06 05 00 01')],
   ])('changing the %s with ten fingers down leaves no note sounding', (_, change) => {
     const launchpad = createNoteLaunchpad();
     for (const padId of [11, 12, 13, 14, 15, 21, 22, 23, 24, 25])
-      launchpad.device.pressPad(padId, 1);
+      launchpad.model.pressPad(padId, 1);
     const noteOns = [...launchpad.sentMidi];
     change(launchpad);
     expect(new Set(noteOns).size).toBe(10);
@@ -170,7 +169,7 @@ describe('Note', () => {
   test('a second output carries notes on any channel', () => {
     const launchpad = createNoteLaunchpad({ destinations: listOutputs('host', 'synth') });
     launchpad.command('16 00 00 00 00 05 00 01');
-    launchpad.device.pressPad(11, 1)?.release();
+    launchpad.model.pressPad(11, 1)?.release();
     expect(launchpad.sentNotes).toEqual(['90 24 7F', '90 24 00']);
     expect(launchpad.sentMidi).toEqual([]);
   });
@@ -178,39 +177,39 @@ describe('Note', () => {
   test("a second output that is the host's port keeps the free channel", () => {
     const launchpad = createNoteLaunchpad({ destinations: listOutputs('host', 'host') });
     launchpad.command('16 00 00 00 00 05 00 01');
-    launchpad.device.pressPad(11, 1);
+    launchpad.model.pressPad(11, 1);
     expect(launchpad.sentMidi).toEqual(['93 24 7F']);
   });
 
   test('saving another part of the document keeps the octave', () => {
-    const { device, document, listNotes } = createNoteLaunchpad();
-    device.pressButton(91);
-    device.setDocument({ ...document, grid: { ...document.grid!, rotation: 'left' } });
+    const { model, document, listNotes } = createNoteLaunchpad();
+    model.pressButton(91);
+    model.setDocument({ ...document, grid: { ...document.grid!, rotation: 'left' } });
     expect(listNotes([11])).toEqual([48]);
   });
 });
 
 describe('the drum rack', () => {
   test('plays and lights on channel 9', () => {
-    const { device, command, receive, getLed, sentMidi } = createNoteLaunchpad();
+    const { model, command, receive, getLed, sentMidi } = createNoteLaunchpad();
     command('0F 01');
     receive('98 63 05');
-    device.pressPad(88, 1)?.release();
+    model.pressPad(88, 1)?.release();
     expect(sentMidi).toEqual(['98 63 7F', '98 63 00']);
     expect(getLed(88).rgb).toBe(0xff0000);
   });
 
   test('leaves the arrows to the host in simple mode', () => {
-    const { device, command, sentMidi } = createNoteLaunchpad();
+    const { model, command, sentMidi } = createNoteLaunchpad();
     command('0F 01');
-    device.pressButton(91);
+    model.pressButton(91);
     expect(sentMidi).toEqual(['B0 5B 7F']);
   });
 
   test('scrolls within 0..64 in intelligent mode, lighting the possible moves', () => {
-    const { device, command, getLed, listNotes } = createNoteLaunchpad();
+    const { model, command, getLed, listNotes } = createNoteLaunchpad();
     command('0F 02');
-    for (const buttonId of [91, 91, 94]) device.pressButton(buttonId);
+    for (const buttonId of [91, 91, 94]) model.pressButton(buttonId);
     expect(listNotes([11])).toEqual([56]);
     expect([getLed(91).rgb, getLed(92).rgb]).toEqual([0, 0xffff00]);
   });
@@ -225,33 +224,33 @@ describe('faders', () => {
   }
 
   test('send any value on the configured CC, and the last one on release', () => {
-    const { device, sentMidi } = createFaderLaunchpad();
-    const touch = device.touchFader(0);
+    const { model, sentMidi } = createFaderLaunchpad();
+    const touch = model.touchFader(0);
     for (const value of [50, 51, 53]) touch?.setValue(value);
     touch?.release();
     expect(sentMidi).toEqual(['B4 15 32', 'B4 15 35']);
   });
 
   test('keep the finger’s value and apply feedback on release', () => {
-    const { device, receive } = createFaderLaunchpad();
-    const touch = device.touchFader(0);
+    const { model, receive } = createFaderLaunchpad();
+    const touch = model.touchFader(0);
     touch?.setValue(50);
     receive('B4 15 10');
-    expect(device.state.faderValues[0x15]).toBe(50);
+    expect(model.state.faderValues[0x15]).toBe(50);
     touch?.release();
-    expect(device.state.faderValues[0x15]).toBe(0x10);
+    expect(model.state.faderValues[0x15]).toBe(0x10);
   });
 
   test('are disabled until they get a color', () => {
-    const { device, receive } = createFaderLaunchpad();
-    expect(device.touchFader(1)).toBeUndefined();
+    const { model, receive } = createFaderLaunchpad();
+    expect(model.touchFader(1)).toBeUndefined();
     receive('B5 30 15');
-    expect(device.touchFader(1)).toBeDefined();
+    expect(model.touchFader(1)).toBeDefined();
   });
 
   test('stop sending when the host replaces the bank under the finger', () => {
-    const { device, command, sentMidi } = createFaderLaunchpad();
-    const touch = device.touchFader(0);
+    const { model, command, sentMidi } = createFaderLaunchpad();
+    const touch = model.touchFader(0);
     command('01 00 01  00 01 15 05');
     touch?.setValue(50);
     expect(sentMidi).toEqual([]);

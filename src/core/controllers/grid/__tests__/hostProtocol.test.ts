@@ -17,75 +17,75 @@ describe('connection sequences', () => {
   });
 
   test('Bitwig connects with an inquiry, DAW mode and Session, and leaves with standalone', () => {
-    const { device, receive, getLed, sentMidi } = createTestLaunchpad();
+    const { model, receive, getLed, sentMidi } = createTestLaunchpad();
     receive('F0 7E 7F 06 01 F7');
     receive('F0 00 20 29 02 0C 10 01 F7  F0 00 20 29 02 0C 00 00 F7  90 51 05  B0 59 15');
     expect(sentMidi).toEqual([IDENTITY]);
-    expect(device.getSnapshot()).toMatchObject({ hasHost: true, layout: 'session' });
+    expect(model.getSnapshot()).toMatchObject({ hasHost: true, layout: 'session' });
     expect([getLed(81).rgb, getLed(89).rgb]).toEqual([0xff0000, 0x00ff00]);
 
     receive('F0 00 20 29 02 0C 10 00 F7');
-    expect(device.getSnapshot()).toMatchObject({ hasHost: false, layout: 'note' });
-    expect(device.state.sessionLeds[81]).toEqual(UNLIT_LED);
+    expect(model.getSnapshot()).toMatchObject({ hasHost: false, layout: 'note' });
+    expect(model.state.sessionLeds[81]).toEqual(UNLIT_LED);
   });
 
   test('Ardour connects with a fader bank before Session, and leaves through Live mode', () => {
-    const { device, receive, getLed } = createTestLaunchpad();
+    const { model, receive, getLed } = createTestLaunchpad();
     receive('F0 00 20 29 02 0C 10 01 F7  F0 00 20 29 02 0C 01 01 00 00 00 20 57 01 00 21 57 F7');
     receive('F0 00 20 29 02 0C 00 00 F7  90 0B 2D  90 5B 03');
-    expect(device.state.faders.map((fader) => fader?.controlNumber)).toEqual([0x20, 0x21]);
+    expect(model.state.faders.map((fader) => fader?.controlNumber)).toEqual([0x20, 0x21]);
     expect([getLed(11).rgb, getLed(91).rgb]).toEqual([0x0000ff, 0xffffff]);
 
     receive('90 0B 00  90 5B 00  F0 00 20 29 02 0C 0E 00 F7  F0 00 20 29 02 0C 10 00 F7');
-    expect(device.getSnapshot()).toMatchObject({ hasHost: false, layout: 'note' });
-    expect(device.state.faders).toEqual([]);
+    expect(model.getSnapshot()).toMatchObject({ hasHost: false, layout: 'note' });
+    expect(model.state.faders).toEqual([]);
   });
 
   test("Jengamon's script connects with Live mode, then DAW mode", () => {
-    const { device, receive } = createTestLaunchpad();
+    const { model, receive } = createTestLaunchpad();
     receive('F0 00 20 29 02 0C 0E 00 F7  F0 00 20 29 02 0C 10 01 F7');
-    expect(device.getSnapshot()).toMatchObject({ hasHost: true, layout: 'note' });
+    expect(model.getSnapshot()).toMatchObject({ hasHost: true, layout: 'note' });
     receive('F0 00 20 29 02 0C 10 00 F7');
-    expect(device.getSnapshot().hasHost).toBe(false);
+    expect(model.getSnapshot().hasHost).toBe(false);
   });
 
   test('DrivenByMoss connects in Programmer mode, where mode buttons only send', () => {
-    const { device, receive, getLed, sentMidi } = createTestLaunchpad();
+    const { model, receive, getLed, sentMidi } = createTestLaunchpad();
     receive('F0 00 20 29 02 0C 0E 01 F7  90 0B 05  B0 60 15');
-    device.pressButton(96)?.release();
-    device.pressPad(88, 0.5)?.release();
-    expect(device.getSnapshot()).toMatchObject({ hasHost: true, layout: 'programmer' });
+    model.pressButton(96)?.release();
+    model.pressPad(88, 0.5)?.release();
+    expect(model.getSnapshot()).toMatchObject({ hasHost: true, layout: 'programmer' });
     expect([getLed(11).rgb, getLed(96).rgb]).toEqual([0xff0000, 0x00ff00]);
     expect(sentMidi).toEqual(['B0 60 7F', 'B0 60 00', '90 58 7F', '90 58 00']);
   });
 
   test('keeps what the host drew across a lost port, as unconfirmed', () => {
-    const { device, command, receive, getLed } = createTestLaunchpad();
+    const { model, command, receive, getLed } = createTestLaunchpad();
     command('10 01');
     receive('90 0B 05');
-    device.handleDisconnect?.();
-    device.handleConnect?.();
-    expect(device.getSnapshot()).toMatchObject({ hasHost: false, isUnconfirmed: true });
+    model.handleDisconnect?.();
+    model.handleConnect?.();
+    expect(model.getSnapshot()).toMatchObject({ hasHost: false, isUnconfirmed: true });
     expect(getLed(11).rgb).toBe(0xff0000);
   });
 
   test('follows the Session of a host without a handshake while a Lights layout is shown', () => {
-    const { device, receive, getLed } = createTestLaunchpad();
+    const { model, receive, getLed } = createTestLaunchpad();
     receive('92 0B 15');
-    for (const buttonId of [97, 69]) device.pressButton(buttonId)?.release();
+    for (const buttonId of [97, 69]) model.pressButton(buttonId)?.release();
     receive('90 0B 05');
-    device.selectMode('session');
+    model.selectMode('session');
     expect(getLed(11)).toEqual({ rgb: 0xff0000, isPulsing: false });
   });
 
   test('waits for a new host after another port is chosen', () => {
-    const { device, document, receive, getLed } = createTestLaunchpad({ midiInPort: 'first' });
+    const { model, document, receive, getLed } = createTestLaunchpad({ midiInPort: 'first' });
     receive('90 0B 05');
-    device.setDocument({
+    model.setDocument({
       ...document,
       controller: changeController(document.controller, { midiInPort: 'next' }),
     });
-    expect(device.getSnapshot()).toMatchObject({ hasHost: false, layout: 'session' });
+    expect(model.getSnapshot()).toMatchObject({ hasHost: false, layout: 'session' });
     expect(getLed(11)).toEqual(UNLIT_LED);
   });
 });
@@ -157,9 +157,9 @@ describe('readbacks', () => {
   });
 
   test('polling redraws nothing', () => {
-    const { device, command } = createTestLaunchpad();
+    const { model, command } = createTestLaunchpad();
     const onRedraw = jest.fn();
-    device.onRedraw(onRedraw);
+    model.onRedraw(onRedraw);
     command('16');
     expect(onRedraw).not.toHaveBeenCalled();
   });
@@ -182,12 +182,12 @@ describe('malformed input', () => {
     ['a SysEx that a status byte interrupts', `${LAUNCHPAD_HEADER} 10 00 C0 01`],
     ['a CC with the number of a pad', 'B0 40 7F'],
   ])('ignores %s', (_, hex) => {
-    const { device, command, receive, sentMidi } = createTestLaunchpad();
+    const { model, command, receive, sentMidi } = createTestLaunchpad();
     command('10 01');
     receive('90 0B 05');
-    const before = JSON.stringify([device.state, device.getSnapshot()]);
+    const before = JSON.stringify([model.state, model.getSnapshot()]);
     receive(hex);
-    expect(JSON.stringify([device.state, device.getSnapshot()])).toBe(before);
+    expect(JSON.stringify([model.state, model.getSnapshot()])).toBe(before);
     expect(sentMidi).toEqual([]);
   });
 
@@ -202,14 +202,14 @@ describe('malformed input', () => {
     });
     fc.assert(
       fc.property(chunks, (received) => {
-        const { device, parser, clock, getLed, sentMidi } = createTestLaunchpad();
+        const { model, parser, clock, getLed, sentMidi } = createTestLaunchpad();
         for (const chunk of received) {
           parser.parse(chunk);
           clock.advance(20);
         }
-        expect(noteSettingsSchema.safeParse(device.state.noteSettings).success).toBe(true);
+        expect(noteSettingsSchema.safeParse(model.state.noteSettings).success).toBe(true);
         expect(PAD_IDS.every((padId) => getLed(padId).rgb <= 0xffffff)).toBe(true);
-        expect(device.beatClock.getBeatPosition(clock.getTimeMs())).toBeGreaterThanOrEqual(0);
+        expect(model.beatClock.getBeatPosition(clock.getTimeMs())).toBeGreaterThanOrEqual(0);
         for (const reply of sentMidi) {
           expect([...parseHex(reply)].filter((byte) => byte > 0x7f)).toEqual([0xf0, 0xf7]);
         }

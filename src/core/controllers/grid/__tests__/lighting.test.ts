@@ -18,10 +18,10 @@ describe('Session LEDs', () => {
   });
 
   test('keep updating while Note mode is shown', () => {
-    const { device, receive, getLed } = createTestLaunchpad();
-    device.selectMode('note');
+    const { model, receive, getLed } = createTestLaunchpad();
+    model.selectMode('note');
     receive('90 0B 05');
-    device.selectMode('session');
+    model.selectMode('session');
     expect(getLed(11).rgb).toBe(0xff0000);
   });
 
@@ -30,29 +30,29 @@ describe('Session LEDs', () => {
     ['00 01 00', [true, false, true]],
     ['00 00 01', [true, true, false]],
   ])('command 12 %s clears only its part', (flags, expected) => {
-    const { device, command, receive } = createTestLaunchpad();
+    const { model, command, receive } = createTestLaunchpad();
     receive('90 0B 05  98 24 05  B0 59 05');
     command(`12 ${flags}`);
-    const { sessionLeds, drumLeds } = device.state;
+    const { sessionLeds, drumLeds } = model.state;
     expect([sessionLeds[11], drumLeds[36], sessionLeds[89]].map((led) => led?.rgb !== 0)).toEqual(
       expected
     );
   });
 
   test('the Session button shows the active or inactive color of command 14', () => {
-    const { device, command, getLed } = createTestLaunchpad();
+    const { model, command, getLed } = createTestLaunchpad();
     command('14 05 2D');
     expect(getLed(95).rgb).toBe(0xff0000);
-    device.selectMode('note');
+    model.selectMode('note');
     expect(getLed(95).rgb).toBe(0x0000ff);
   });
 
   test('sleep hides the LEDs until a touch', () => {
-    const { device, command, receive, getLed } = createTestLaunchpad();
+    const { model, command, receive, getLed } = createTestLaunchpad();
     receive('90 0B 05');
     command('09 00');
     expect(getLed(11)).toEqual(UNLIT_LED);
-    device.pressPad(12, 0.5);
+    model.pressPad(12, 0.5);
     expect(getLed(11).rgb).toBe(0xff0000);
   });
 });
@@ -101,16 +101,16 @@ describe('animation', () => {
   }
 
   test('runs at 120 BPM before any clock', () => {
-    const { device } = createTestLaunchpad();
-    expect(device.beatClock.getBeatPosition(750)).toBe(1.5);
-    expect(device.beatClock.getTempo()).toBeUndefined();
+    const { model } = createTestLaunchpad();
+    expect(model.beatClock.getBeatPosition(750)).toBe(1.5);
+    expect(model.beatClock.getTempo()).toBeUndefined();
   });
 
   test('keeps the last tempo after the clock stops', () => {
     const launchpad = createTestLaunchpad();
     receiveTicks(launchpad, 48);
-    expect(launchpad.device.beatClock.getTempo()).toBeCloseTo(100);
-    expect(launchpad.device.beatClock.getBeatPosition(6000)).toBeCloseTo(10);
+    expect(launchpad.model.beatClock.getTempo()).toBeCloseTo(100);
+    expect(launchpad.model.beatClock.getBeatPosition(6000)).toBeCloseTo(10);
   });
 
   test('measures the same tempo after a stall delivers ticks in a burst', () => {
@@ -119,7 +119,7 @@ describe('animation', () => {
     launchpad.clock.advance(40 * 25);
     launchpad.receive('F8'.repeat(40));
     receiveTicks(launchpad, 30);
-    expect(launchpad.device.beatClock.getTempo()).toBeCloseTo(100);
+    expect(launchpad.model.beatClock.getTempo()).toBeCloseTo(100);
   });
 
   test.each([
@@ -129,15 +129,15 @@ describe('animation', () => {
     const launchpad = createTestLaunchpad();
     receiveTicks(launchpad, 30);
     launchpad.receive(`${hex} F8`);
-    expect(launchpad.device.beatClock.getBeatPosition(launchpad.clock.getTimeMs())).toBe(expected);
+    expect(launchpad.model.beatClock.getBeatPosition(launchpad.clock.getTimeMs())).toBe(expected);
   });
 
   test('clock reports beats, but changes no snapshot and starts no timer', () => {
     const launchpad = createTestLaunchpad();
     const onSnapshot = jest.fn();
     const onBeat = jest.fn();
-    launchpad.device.onSnapshot(onSnapshot);
-    launchpad.device.onBeat(onBeat);
+    launchpad.model.onSnapshot(onSnapshot);
+    launchpad.model.onBeat(onBeat);
     receiveTicks(launchpad, 96);
     expect(onBeat).toHaveBeenCalledTimes(4);
     expect(onSnapshot).not.toHaveBeenCalled();

@@ -1,4 +1,4 @@
-import type { GridDeviceState } from '../gridState';
+import type { GridModelState } from '../gridState';
 import { isFlashPhase, isLedLit } from '../leds';
 import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { getActiveModeButton, getVisibleLed } from '../lighting';
@@ -66,7 +66,7 @@ const MIN_TWO_LINE_HEIGHT = 30;
 
 /** Shows both meanings where they fit, because only the host knows which one applies. */
 function getSideFace(
-  state: GridDeviceState,
+  state: GridModelState,
   buttonId: number,
   sceneNumber: number,
   { width, height }: Size
@@ -81,11 +81,11 @@ function getSideFace(
 }
 
 function createButtonControl(context: GridControlContext, spec: ButtonSpec): GridControl {
-  const { device, isMotionReduced } = context;
-  const { state } = device;
+  const { model, isMotionReduced } = context;
+  const { state } = model;
   const { buttonId, frame, name, getFace } = spec;
   const key = getLedKey(buttonId);
-  const press = createHeldPress(context, key, () => device.pressButton(buttonId));
+  const press = createHeldPress(context, key, () => model.pressButton(buttonId));
   const getLed = (): Led => getVisibleLed(state, buttonId);
   const isFlashing = (): boolean => !isMotionReduced && getLed().flashRgb !== undefined;
   const isSelected = (): boolean =>
@@ -93,9 +93,9 @@ function createButtonControl(context: GridControlContext, spec: ButtonSpec): Gri
 
   function getVisual(timeMs: number): GridButtonVisual {
     const { rgb, flashRgb = rgb } = getLed();
-    const showsFlash = !isFlashing() || isFlashPhase(device.beatClock.getBeatPosition(timeMs));
+    const showsFlash = !isFlashing() || isFlashPhase(model.beatClock.getBeatPosition(timeMs));
     const ledRgb = showsFlash ? flashRgb : rgb;
-    const ledColor = ledRgb === 0 ? undefined : getLedColor(device, ledRgb);
+    const ledColor = ledRgb === 0 ? undefined : getLedColor(model, ledRgb);
     const localButton = getLocalButton(state, buttonId);
     const isLit = isSelected();
     return {
@@ -136,7 +136,7 @@ function createButtonControl(context: GridControlContext, spec: ButtonSpec): Gri
 }
 
 function createTopButtons(context: GridControlContext): GridControl[] {
-  const { state } = context.device;
+  const { state } = context.model;
   const buttonIds = listRotatedTopButtons(context.rotation);
   return context.layout.topButtons.flatMap((frame, index) => {
     const buttonId = buttonIds[index];
@@ -151,31 +151,31 @@ function createTopButtons(context: GridControlContext): GridControl[] {
 }
 
 function createSideButtons(context: GridControlContext): GridControl[] {
-  const { device, layout } = context;
+  const { model, layout } = context;
   const buttonIds = listRotatedSideButtons(context.rotation);
   return layout.sideButtons.map((frame, index) => {
     const buttonId = buttonIds[index] ?? 0;
-    const getFace = (): ButtonFace => getSideFace(device.state, buttonId, index + 1, frame);
+    const getFace = (): ButtonFace => getSideFace(model.state, buttonId, index + 1, frame);
     const name = `Scene ${index + 1}`;
     const control = createButtonControl(context, { buttonId, frame, name, getFace });
     return {
       ...control,
       getVisual: (timeMs) =>
-        layout.hasSideColumn && isTextShown(device)
-          ? getTextPixelVisual(device, GRID_SIZE - 1 - index, GRID_SIZE)
+        layout.hasSideColumn && isTextShown(model)
+          ? getTextPixelVisual(model, GRID_SIZE - 1 - index, GRID_SIZE)
           : control.getVisual(timeMs),
     };
   });
 }
 
 /** Takes the position of the hardware's logo, and shows its LED. */
-function createHostLamp({ device }: GridControlContext, frame: Rect): GridControl {
-  const { state } = device;
+function createHostLamp({ model }: GridControlContext, frame: Rect): GridControl {
+  const { state } = model;
   function getVisual(): HostLampVisual {
     if (state.isInterrupted && state.hasMissedMessages) return { kind: 'hostLamp', status: 'lost' };
     if (!state.hasHost) return { kind: 'hostLamp', status: 'waiting' };
     const { rgb } = getVisibleLed(state, LOGO_LED);
-    const ledColor = rgb === 0 ? undefined : getLedColor(device, rgb);
+    const ledColor = rgb === 0 ? undefined : getLedColor(model, rgb);
     return { kind: 'hostLamp', status: 'connected', ledColor };
   }
   return { key: getLedKey(LOGO_LED), frame, getVisual };

@@ -29,12 +29,12 @@ function formatFaderValue({ isBipolar }: FaderSetup, value: number): string {
 }
 
 function createFaderControl(
-  { device }: GridControlContext,
+  { model }: GridControlContext,
   faderIndex: number,
   frame: Rect,
   isHorizontal: boolean
 ): GridControl {
-  const { state } = device;
+  const { state } = model;
   const hasCaptions = frame.height >= MIN_CAPTIONED_HEIGHT;
   const captions = { hasLabel: hasCaptions, hasValue: hasCaptions };
   const geometry = getFaderGeometry(insetRect(frame, FADER_INSET), { ...captions, isHorizontal });
@@ -51,7 +51,7 @@ function createFaderControl(
       fader: {
         kind: 'fader',
         style: 'standard',
-        color: getLedColor(device, getPaletteRgb(setup.paletteIndex)),
+        color: getLedColor(model, getPaletteRgb(setup.paletteIndex)),
         label: hasCaptions ? `${faderIndex + 1}` : '',
         valueText: hasCaptions ? formatFaderValue(setup, getValue()) : '',
         position: getValue() / MAX_7_BIT,
@@ -70,7 +70,7 @@ function createFaderControl(
       getPosition: () => getValue() / MAX_7_BIT,
       setPosition: (position) => touch?.setValue(scalePosition(position, 0, MAX_7_BIT)),
       onTouch() {
-        touch = device.touchFader(faderIndex);
+        touch = model.touchFader(faderIndex);
       },
       onDoubleTap() {
         if (state.faders[faderIndex]?.isBipolar) touch?.setValue(CENTER_VALUE);
@@ -87,7 +87,7 @@ function createFaderControl(
           return { value: { min: 0, max: MAX_7_BIT, now: getValue() }, text };
         },
         adjust(direction) {
-          const adjustment = device.touchFader(faderIndex);
+          const adjustment = model.touchFader(faderIndex);
           adjustment?.setValue(clamp(getValue() + direction * ACCESSIBLE_STEP, 0, MAX_7_BIT));
           adjustment?.release();
         },

@@ -3,7 +3,7 @@ import { getFaderKey, getLedKey, type GridControl, type GridControlContext } fro
 import type { GridVisual } from './gridVisuals';
 
 export function createGridScene(
-  { device, layout, touchChanges }: GridControlContext,
+  { model, layout, touchChanges }: GridControlContext,
   controls: readonly GridControl[]
 ): SurfaceScene<GridVisual> {
   return {
@@ -14,10 +14,10 @@ export function createGridScene(
       const invalidateAll = (): void => controls.forEach(({ key }) => invalidate(key));
       const unsubscribes = [
         touchChanges.subscribe(invalidate),
-        device.onLedChange((ledId) => invalidate(getLedKey(ledId))),
-        device.onFaderChange((faderIndex) => invalidate(getFaderKey(faderIndex))),
-        device.onRedraw(invalidateAll),
-        device.scroller.onStep(invalidateAll),
+        model.onLedChange((ledId) => invalidate(getLedKey(ledId))),
+        model.onFaderChange((faderIndex) => invalidate(getFaderKey(faderIndex))),
+        model.onRedraw(invalidateAll),
+        model.scroller.onStep(invalidateAll),
       ];
       return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
     },

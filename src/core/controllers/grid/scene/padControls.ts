@@ -45,13 +45,13 @@ function getClipMark(led: Led): PadMark | undefined {
 }
 
 function getLedVisual(context: GridControlContext, led: Led, timeMs: number): GridPadVisual {
-  const { device, isMotionReduced } = context;
+  const { model, isMotionReduced } = context;
   if (!isLedLit(led)) return UNLIT_PAD;
-  const color = getLedColor(device, led.flashRgb || led.rgb);
+  const color = getLedColor(model, led.flashRgb || led.rgb);
   if (!isLedAnimated(led)) return { kind: 'gridPad', fill: 'static', color };
   const fill = led.flashRgb === undefined ? 'bright' : 'outline';
   if (isMotionReduced) return { kind: 'gridPad', fill, color };
-  const beat = device.beatClock.getBeatPosition(timeMs);
+  const beat = model.beatClock.getBeatPosition(timeMs);
   const level = fill === 'bright' ? getPulseLevel(beat) : Number(isFlashPhase(beat));
   return { kind: 'gridPad', fill, color, level };
 }
@@ -61,16 +61,16 @@ function createPadControl(
   layoutName: LayoutName,
   { frame, row, column }: { frame: Rect; row: number; column: number }
 ): GridControl {
-  const { device, middleC } = context;
-  const { state } = device;
+  const { model, middleC } = context;
+  const { state } = model;
   const padId = getRotatedPadId(context.rotation, row, column);
   const key = getLedKey(padId);
   const isInstrument = isInstrumentLayout(layoutName);
   const press = createHeldPress(
     context,
     key,
-    // The device changes layout before the view does. A note must not land on a clip meanwhile.
-    (strength) => (state.layout === layoutName ? device.pressPad(padId, strength) : undefined),
+    // The model changes layout before the view does. A note must not land on a clip meanwhile.
+    (strength) => (state.layout === layoutName ? model.pressPad(padId, strength) : undefined),
     isInstrument ? { velocityHeight: frame.height, glideGroup: 'notes' } : undefined
   );
 
@@ -96,7 +96,7 @@ function createPadControl(
   }
 
   function getVisual(timeMs: number): GridPadVisual {
-    if (isTextShown(device)) return getTextPixelVisual(device, row, column);
+    if (isTextShown(model)) return getTextPixelVisual(model, row, column);
     const led = getVisibleLed(state, padId);
     const note = isInstrument ? getPadNote(state, padId) : undefined;
     const isTouched = press.isTouched();
@@ -107,7 +107,7 @@ function createPadControl(
   }
 
   function getState(): AccessibleState {
-    if (isTextShown(device)) return { isChecked: Boolean(device.scroller.getPixel(row, column)) };
+    if (isTextShown(model)) return { isChecked: Boolean(model.scroller.getPixel(row, column)) };
     const led = getVisibleLed(state, padId);
     const note = isInstrument ? getPadNote(state, padId) : undefined;
     const mark = getMark(led);
@@ -122,14 +122,12 @@ function createPadControl(
     getVisual,
     behavior: press.behavior,
     isAnimating: () =>
-      !context.isMotionReduced &&
-      !isTextShown(device) &&
-      isLedAnimated(getVisibleLed(state, padId)),
+      !context.isMotionReduced && !isTextShown(model) && isLedAnimated(getVisibleLed(state, padId)),
     accessibility: [{ label, role: 'switch', getState, activate: press.activate }],
   };
 }
 
-/** The 64 pads, from the top left. They respond only while the device shows `layoutName`. */
+/** The 64 pads, from the top left. They respond only while the model shows `layoutName`. */
 export function createPadControls(
   context: GridControlContext,
   layoutName: LayoutName

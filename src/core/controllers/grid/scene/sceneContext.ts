@@ -2,7 +2,7 @@ import { mixColors } from '@/core/common/color';
 import type { Listeners } from '@/core/common/listeners';
 import type { GridRotation } from '@/core/document/gridStateSchema';
 import type { GridLayout } from '../gridLayout';
-import type { GridDevice } from '../gridDevice';
+import type { GridModel } from '../gridModel';
 import { getRegisterByte } from '../gridState';
 import { getScreenColor } from '@/core/protocols/launchpad/palette';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
@@ -16,7 +16,7 @@ export type GridControl = SurfaceControl<GridVisual>;
 
 /** What the controls of one view share. */
 export interface GridControlContext {
-  device: GridDevice;
+  model: GridModel;
   layout: GridLayout;
   rotation: GridRotation;
   middleC: MiddleC;
@@ -44,18 +44,18 @@ export function getFaderKey(faderIndex: number): string {
 }
 
 /** The screen color of drive levels `rgb` at the brightness that the host has set. */
-export function getLedColor({ state }: GridDevice, rgb: number): string {
+export function getLedColor({ state }: GridModel, rgb: number): string {
   const dimming = 1 - getRegisterByte(state, 'brightness') / MAX_7_BIT;
   const color = getScreenColor(rgb);
   return dimming === 0 ? color : mixColors(color, UNLIT_PAD.color, dimming * (1 - MIN_BRIGHTNESS));
 }
 
-export function isTextShown(device: GridDevice): boolean {
-  return device.getSnapshot().scrollingText !== undefined;
+export function isTextShown(model: GridModel): boolean {
+  return model.getSnapshot().scrollingText !== undefined;
 }
 
-export function getTextPixelVisual(device: GridDevice, row: number, column: number): GridPadVisual {
-  const color = device.scroller.getPixel(row, column);
+export function getTextPixelVisual(model: GridModel, row: number, column: number): GridPadVisual {
+  const color = model.scroller.getPixel(row, column);
   return color ? { kind: 'gridPad', fill: 'bright', color } : UNLIT_PAD;
 }
 

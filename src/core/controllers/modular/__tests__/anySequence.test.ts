@@ -20,7 +20,7 @@ import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { getPosition } from '@/core/moduleKinds/moduleState';
 import { getRawValue } from '@/core/moduleKinds/positions';
-import type { ModularDevice } from '../modularDevice';
+import type { ModularModel } from '../modularModel';
 
 const MODULES_PER_PAGE = 7;
 const MODULE_WIDTH = 360;
@@ -91,7 +91,7 @@ type Steps = typeof steps extends fc.Arbitrary<infer TSteps> ? TSteps : never;
 /** Two controllers, on channels 1 and 2 of one port, played through the real stores and router. */
 async function playSteps(sequence: Steps) {
   const { clock, services, stores, createDocument } = await startStores();
-  const controllers: { id: string; pages: ControllerPage[]; device: ModularDevice }[] = [];
+  const controllers: { id: string; pages: ControllerPage[]; model: ModularModel }[] = [];
   for (const baseChannel of [1, 2]) {
     const { controller, ...document } = createDocument({ pages: createPages() });
     await stores.library.getState().addDocument({
@@ -101,17 +101,17 @@ async function playSteps(sequence: Steps) {
         midiOutPort: getFakePortId('Monitor'),
       }),
     });
-    const { device } = await stores.runtime.getState().startRuntime(controller.id);
-    controllers.push({ id: controller.id, pages: document.pages, device: device as ModularDevice });
+    const { model } = await stores.runtime.getState().startRuntime(controller.id);
+    controllers.push({ id: controller.id, pages: document.pages, model: model as ModularModel });
   }
   await flushPromises();
 
   let controllerIndex = 0;
   let pageIndex = 0;
   function openController() {
-    const { id, device, pages } = controllers[controllerIndex]!;
+    const { id, model, pages } = controllers[controllerIndex]!;
     const detach = stores.runtime.getState().attachView(id);
-    return { ...openPageWindow(device, clock, pages[pageIndex]!), detach };
+    return { ...openPageWindow(model, clock, pages[pageIndex]!), detach };
   }
 
   let view = openController();
@@ -150,15 +150,15 @@ test('after any sequence of touches, cancels, page changes and controller switch
   await fc.assert(
     fc.asyncProperty(steps, async (sequence) => {
       const { controllers, messages } = await playSteps(sequence);
-      const latchedNotes = controllers.flatMap(({ device, pages }, channelIndex) =>
+      const latchedNotes = controllers.flatMap(({ model, pages }, channelIndex) =>
         pages[1]!.modules.flatMap(({ id, keyswitch, events }) => {
-          const { latchHold, selectedIndex = 0 } = device.findModuleState(id)!;
+          const { latchHold, selectedIndex = 0 } = model.findModuleState(id)!;
           const [event] = keyswitch?.entries[selectedIndex]!.events ?? events;
           return latchHold ? `${channelIndex}/${event!.number}` : [];
         })
       );
       expect(listSoundingNotes(messages).sort()).toEqual([...new Set(latchedNotes)].sort());
-      for (const { device } of controllers) device.releaseAll();
+      for (const { model } of controllers) model.releaseAll();
       expect(listSoundingNotes(messages)).toEqual([]);
     }),
     { numRuns: 150 }
@@ -169,7 +169,7 @@ test('after any such sequence, the last value sent is the value that each contro
   await fc.assert(
     fc.asyncProperty(steps, async (sequence) => {
       const { controllers, messages } = await playSteps(sequence);
-      controllers.forEach(({ device, pages }, channelIndex) => {
+      controllers.forEach(({ model, pages }, channelIndex) => {
         for (const module of pages.flatMap((page) => page.modules)) {
           module.events
             .filter((event) => event.type === 'cc')
@@ -179,7 +179,7 @@ test('after any such sequence, the last value sent is the value that each contro
               );
               const shown = getRawValue(
                 module,
-                getPosition(device.findModuleState(module.id)!, axisIndex)
+                getPosition(model.findModuleState(module.id)!, axisIndex)
               );
               expect([module.label, last?.[2] ?? module.defaultValues[axisIndex]]).toEqual([
                 module.label,

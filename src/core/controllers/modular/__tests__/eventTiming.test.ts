@@ -38,7 +38,7 @@ describe('delays', () => {
   test('are cancelled when everything is released', () => {
     const play = playModules(['button', 'Patch', { events: PATCH_EVENTS }]);
     play.tap('Patch');
-    play.device.releaseAll();
+    play.model.releaseAll();
     play.clock.advance(200);
     expect(play.sentMidi).toEqual(['F0 7D 01 F7']);
   });
@@ -48,7 +48,7 @@ describe('delays', () => {
     play.press('Echo');
     play.clock.advance(200);
     play.lift();
-    play.device.cancelScheduledOutput!();
+    play.model.cancelScheduledOutput!();
     expect(play.sentMidi).toEqual(['90 3C 7F', '80 3C 00']);
   });
 });
@@ -86,7 +86,7 @@ describe('after a port loss', () => {
   function reconnectDuring(play: ReturnType<typeof playModules>, act: () => void) {
     const setConnected = (isConnected: boolean) => {
       play.context.midi.setConnected(isConnected);
-      play.device.cancelScheduledOutput!();
+      play.model.cancelScheduledOutput!();
     };
     setConnected(false);
     play.sentMidi.length = 0;

@@ -97,7 +97,7 @@ describe('MIDI feedback', () => {
     const play = playModules(['keyboard', 'Keys', createKeyboardFields(60, 12, false)]);
     play.receive('90 3E 40');
     expect(play.getVisual('Keys C3')).toMatchObject({ activeNotes: new Set([62]) });
-    play.device.handleDisconnect!();
+    play.model.handleDisconnect!();
     expect(play.getVisual('Keys C3')).toMatchObject({ activeNotes: new Set() });
   });
 
@@ -259,7 +259,7 @@ describe('OSC feedback', () => {
     const args = values.map((value): OscValue =>
       typeof value === 'string' ? { type: 's', value } : { type: 'f', value }
     );
-    play.device.receiveOsc!(encodeOscMessage({ address, args }));
+    play.model.receiveOsc!(encodeOscMessage({ address, args }));
   }
 
   test('moves a fader and sends nothing', () => {

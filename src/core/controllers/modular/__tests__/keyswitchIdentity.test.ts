@@ -13,7 +13,7 @@ function playBank() {
   const keyswitch = { mode: 'tap', entries } as const;
   const play = playModules(['keyswitch', 'Bank', { keyswitch, defaultValues: [1] }]);
   play.tap('Tremolo');
-  const preset = { id: 'preset', slot: 1, name: 'Verse', values: play.device.getPresetValues() };
+  const preset = { id: 'preset', slot: 1, name: 'Verse', values: play.model.getPresetValues() };
   const document = storePreset(play.document, preset);
   const [page] = document.pages;
   const [bank] = page.modules;
@@ -23,9 +23,9 @@ function playBank() {
     document,
     editedBank,
     deleteFirstEntry: () =>
-      play.device.setDocument({ ...document, pages: [{ ...page, modules: [editedBank] }] }),
+      play.model.setDocument({ ...document, pages: [{ ...page, modules: [editedBank] }] }),
     getSelectedLabel() {
-      const { module, selectedIndex } = play.device.findModuleState(bank.id);
+      const { module, selectedIndex } = play.model.findModuleState(bank.id);
       return module.keyswitch.entries[selectedIndex].label;
     },
   };
@@ -36,7 +36,7 @@ describe('after an earlier entry is deleted', () => {
     const play = playBank();
     play.tap('Legato');
     play.deleteFirstEntry();
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect(play.getSelectedLabel()).toBe('Tremolo');
   });
 
@@ -48,10 +48,10 @@ describe('after an earlier entry is deleted', () => {
 
   test('stored live values restore the same entry', () => {
     const play = playBank();
-    const liveState = play.device.getLiveState();
+    const liveState = play.model.getLiveState();
     play.tap('Legato');
     play.deleteFirstEntry();
-    play.device.restoreLiveState(liveState);
+    play.model.restoreLiveState(liveState);
     expect(play.getSelectedLabel()).toBe('Tremolo');
   });
 

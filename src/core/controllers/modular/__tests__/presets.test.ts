@@ -29,8 +29,8 @@ function storeSlot(
   play: ReturnType<typeof playModules>,
   edit = (document: ControllerDocument) => document
 ) {
-  play.device.setDocument(
-    edit(storePreset(play.document, createPreset(1, play.device.getPresetValues())))
+  play.model.setDocument(
+    edit(storePreset(play.document, createPreset(1, play.model.getPresetValues())))
   );
   play.sentMidi.length = 0;
 }
@@ -40,7 +40,7 @@ describe('recall', () => {
     const play = playModules(VOLUME, ['xy', 'Space', { cc: [12, 13], defaultValues: [1, 2] }]);
     storeSlot(play);
     play.receive('B0 07 00', 'B0 0C 7F', 'B0 0D 7F');
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect([play.getValue('Volume'), play.sentMidi]).toEqual([
       100,
       ['B0 07 64', 'B0 0C 01', 'B0 0D 02'],
@@ -52,7 +52,7 @@ describe('recall', () => {
     play.receive('E0 11 22');
     storeSlot(play);
     play.receive('E0 00 00');
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect(play.sentMidi).toEqual(['E0 11 22']);
   });
 
@@ -64,7 +64,7 @@ describe('recall', () => {
       ['button', 'Sustain', { cc: 64 }]
     );
     storeSlot(play);
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect(play.sentMidi).toEqual([]);
   });
 
@@ -76,14 +76,14 @@ describe('recall', () => {
     ]);
     storeSlot(play);
     play.tap('Drone');
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect(play.sentMidi).toEqual(['90 3C 7F', '80 3C 00']);
   });
 
   test('sends a Program Change ahead of the values that it would replace', () => {
     const play = playModules(VOLUME, ['stepper', 'Patch', { events: [{ type: 'programChange' }] }]);
     storeSlot(play);
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect(play.sentMidi).toEqual(['C0 00', 'B0 07 64']);
   });
 
@@ -100,7 +100,7 @@ describe('recall', () => {
     ];
     const play = playModules(createOption('Saw', 10, 127), createOption('Square', 20, 0));
     storeSlot(play);
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect([play.sentMidi.at(-1), play.isChecked('Saw')]).toEqual(['B0 01 0A', true]);
   });
 
@@ -110,7 +110,7 @@ describe('recall', () => {
       setPresetExclusion(document, document.pages[0]!.modules[0]!.id, true)
     );
     play.receive('B0 07 05');
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect([play.getValue('Volume'), play.sentMidi]).toEqual([5, []]);
   });
 
@@ -119,7 +119,7 @@ describe('recall', () => {
     storeSlot(play);
     play.press('Volume');
     play.move('Volume', 0.5, -2);
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect(play.getValue('Volume')).toBe(127);
   });
 
@@ -130,7 +130,7 @@ describe('recall', () => {
       ...document,
       pages: [createWidePage([document.pages[0]!.modules[0]!, ...added])],
     }));
-    play.device.recallPreset(1);
+    play.model.recallPreset(1);
     expect(play.sentMidi).toEqual(['B0 07 64']);
   });
 
@@ -146,7 +146,7 @@ describe('recall', () => {
       ]);
       const play = playModules(...specs);
       storeSlot(play);
-      play.device.recallPreset(1);
+      play.model.recallPreset(1);
       return play;
     }
 
@@ -167,14 +167,14 @@ describe('recall', () => {
 
     test('that a lost port cancelled does not delay the next recall', () => {
       const play = startRecall();
-      play.device.cancelScheduledOutput();
-      play.device.recallPreset(1);
+      play.model.cancelScheduledOutput();
+      play.model.recallPreset(1);
       expect(play.sentMidi).toHaveLength(100);
     });
 
     test('stops at Panic', () => {
       const play = startRecall();
-      play.device.releaseAll();
+      play.model.releaseAll();
       play.clock.advance(1000);
       expect(play.sentMidi).toHaveLength(50);
     });
@@ -187,7 +187,7 @@ test('Send all values covers every page, also modules that presets exclude', () 
     [['fader', 'Volume', { cc: 7, isExcludedFromPresets: true }]],
   ];
   const play = playPages(rows.map((specs) => createWidePage(createModuleRow(specs))));
-  play.device.sendAllValues();
+  play.model.sendAllValues();
   expect(play.sentMidi).toEqual(['E0 00 40', 'B0 07 00']);
 });
 
@@ -202,7 +202,7 @@ describe('an incoming Program Change', () => {
   test('selects a page', () => {
     const play = playPages(pages, { programChangeTarget: 'page' });
     const listener = jest.fn();
-    play.device.onPageRequest(listener);
+    play.model.onPageRequest(listener);
     play.receive('C0 01', 'C0 02', 'C1 00');
     expect(listener.mock.calls).toEqual([[pages[1]!.id]]);
   });
@@ -211,7 +211,7 @@ describe('an incoming Program Change', () => {
     const play = playPages(pages, { programChangeTarget: 'preset' });
     storeSlot(play);
     play.receive('C0 00');
-    expect([play.device.getPresetSlot(), play.sentMidi]).toEqual([1, ['B0 07 64']]);
+    expect([play.model.getPresetSlot(), play.sentMidi]).toEqual([1, ['B0 07 64']]);
   });
 
   test('recalls nothing by default', () => {
@@ -233,22 +233,22 @@ describe('live state', () => {
     const first = playPages(pages);
     first.dragToEnd('Volume');
     first.tap('Keys octave down');
-    first.device.setLastPageId('page-2');
-    first.device.setPresetSlot(12);
+    first.model.setLastPageId('page-2');
+    first.model.setPresetSlot(12);
     const second = playPages(pages);
-    second.device.restoreLiveState!(JSON.parse(JSON.stringify(first.device.getLiveState!())));
+    second.model.restoreLiveState!(JSON.parse(JSON.stringify(first.model.getLiveState!())));
     expect([
       second.getValue('Volume'),
       second.getVisual('Keys C3'),
-      second.device.getLastPageId(),
-      second.device.getPresetSlot(),
+      second.model.getLastPageId(),
+      second.model.getPresetSlot(),
       second.sentMidi,
     ]).toMatchObject([127, { firstNote: 48 }, 'page-2', 12, []]);
   });
 
   test('ignores data of another shape', () => {
     const play = playPages(pages);
-    play.device.restoreLiveState!({ values: 'damaged' });
+    play.model.restoreLiveState!({ values: 'damaged' });
     expect(play.getValue('Volume')).toBe(100);
   });
 
@@ -256,7 +256,7 @@ describe('live state', () => {
     const play = playPages(pages);
     play.dragToEnd('Volume');
     const page = { ...pages[0]!, modules: [{ ...pages[0]!.modules[0]!, y: 5 }] };
-    play.device.setDocument({ ...play.document, pages: [page] });
+    play.model.setDocument({ ...play.document, pages: [page] });
     play.showPage(page);
     expect(play.getValue('Volume')).toBe(127);
   });

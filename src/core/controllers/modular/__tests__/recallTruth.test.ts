@@ -23,15 +23,15 @@ const createToggle = (label: string, fields): ModuleSpec => [
 ];
 
 function storeValues(play) {
-  const values = play.device.getPresetValues();
-  play.device.setDocument(storePreset(play.document, { id: 'a', slot: 1, name: 'A', values }));
+  const values = play.model.getPresetValues();
+  play.model.setDocument(storePreset(play.document, { id: 'a', slot: 1, name: 'A', values }));
 }
 
 /** Returns what the recall sent. */
 function recallValues(play) {
   play.clock.advance(100);
   play.sentMidi.length = 0;
-  play.device.recallPreset(1);
+  play.model.recallPreset(1);
   return play.sentMidi;
 }
 
@@ -49,7 +49,7 @@ describe('a tap bank', () => {
 
   test('sends its keyswitch with Send all values', () => {
     const play = playModules(createBank('tap'));
-    play.device.sendAllValues();
+    play.model.sendAllValues();
     expect(play.sentMidi).toEqual(['90 00 64', '80 00 00']);
   });
 });
@@ -158,14 +158,14 @@ describe('the delayed event of a recall', () => {
 
   test('is sent after leaving', () => {
     const play = startRecall();
-    play.device.setOnScreen(false);
+    play.model.setOnScreen(false);
     play.clock.advance(100);
     expect(play.sentMidi).toEqual(['B0 01 00']);
   });
 
   test('is sent before the background stops timers', () => {
     const play = startRecall();
-    play.device.flushScheduledOutput();
+    play.model.flushScheduledOutput();
     expect(play.sentMidi).toEqual(['B0 01 00']);
   });
 });
@@ -179,15 +179,15 @@ describe('a module with startsUnknown', () => {
 
   test('is left out of presets and Send all values', () => {
     const play = playUnknown();
-    play.device.sendAllValues();
-    expect([play.sentMidi, play.device.getPresetValues()]).toEqual([[], {}]);
+    play.model.sendAllValues();
+    expect([play.sentMidi, play.model.getPresetValues()]).toEqual([[], {}]);
   });
 
   test('is known once the host reports it, even at its default', () => {
     const play = playUnknown();
     play.receive('B0 4A 00');
-    play.device.sendAllValues();
-    expect([play.sentMidi, Object.values(play.device.getLiveState().values)]).toEqual([
+    play.model.sendAllValues();
+    expect([play.sentMidi, Object.values(play.model.getLiveState().values)]).toEqual([
       ['B0 4A 00'],
       [[0]],
     ]);

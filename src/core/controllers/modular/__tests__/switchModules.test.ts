@@ -58,7 +58,7 @@ describe('button', () => {
   test('keeps a CC toggle on when everything is released', () => {
     const play = playModules(['button', 'Mute', { cc: 80, buttonMode: 'toggle' }]);
     play.tap('Mute');
-    play.device.releaseAll();
+    play.model.releaseAll();
     expect([play.sentMidi, play.isChecked('Mute')]).toEqual([['B0 50 7F'], true]);
   });
 
@@ -69,7 +69,7 @@ describe('button', () => {
       { buttonMode: 'toggle', events: [{ type: 'note' }] },
     ]);
     play.tap('Drone');
-    play.device.releaseAll();
+    play.model.releaseAll();
     expect([play.sentMidi, play.isChecked('Drone')]).toEqual([['90 3C 7F', '80 3C 00'], false]);
   });
 
@@ -156,7 +156,7 @@ describe('keyboard', () => {
 
   test('ends each note once when a lift follows Panic', () => {
     const play = holdTenKeys();
-    play.device.releaseAll();
+    play.model.releaseAll();
     play.cancelAll();
     expect(listNoteOffs(play.sentMidi)).toHaveLength(10);
   });
@@ -189,7 +189,7 @@ describe('keyboard', () => {
   test('ends a note on its own channel when the base channel changes', () => {
     const play = playModules(KEYBOARD);
     play.press('Keys C3', 0.5, 0.9);
-    play.device.setDocument({
+    play.model.setDocument({
       ...play.document,
       controller: changeController(play.document.controller, { baseChannel: 2 }),
     });
@@ -235,7 +235,7 @@ describe('keyboard', () => {
   test('keeps the notes of one window when another changes its page', () => {
     const pages = [createWidePage(createModuleRow([KEYBOARD])), createWidePage([])];
     const play = playPages(pages);
-    const otherWindow = openPageWindow(play.device, play.clock, pages[0]!);
+    const otherWindow = openPageWindow(play.model, play.clock, pages[0]!);
     play.press('Keys C3', 0.5, 0.9);
     otherWindow.press('Keys D3', 0.5, 0.9);
     otherWindow.showPage(pages[1]!);

@@ -90,7 +90,7 @@ describe('fader', () => {
   test('ignores the finger that still holds a spring control after Panic', () => {
     const play = playModules(['fader', 'Pitch', PITCH_WHEEL]);
     play.press('Pitch');
-    play.device.releaseAll();
+    play.model.releaseAll();
     play.move('Pitch', 0.5, -1);
     expect(play.sentMidi).toEqual(['E0 00 40']);
   });
@@ -239,7 +239,7 @@ describe('display', () => {
   test('sends a typed value even when it already shows it', () => {
     const play = playModules(['display', 'Program', { events: [{ type: 'programChange' }] }]);
     play.tap('Program');
-    play.device.enterPosition(play.onTypeValue.mock.calls[0][0], 0);
+    play.model.enterPosition(play.onTypeValue.mock.calls[0][0], 0);
     expect(play.sentMidi).toEqual(['C0 00']);
   });
 });

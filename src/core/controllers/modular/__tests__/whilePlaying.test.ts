@@ -17,7 +17,7 @@ describe('an edit that another window saves', () => {
     const play = playPages(
       [[spec, LEVEL], [LEVEL]].map((row) => createWidePage(createModuleRow(row)))
     );
-    const buildScene = createPageSceneBuilder(play.device, { middleC: 'C3' });
+    const buildScene = createPageSceneBuilder(play.model, { middleC: 'C3' });
     play.router.setScene(buildScene(play.document.pages[0]), 0);
     function renameModule(pageIndex: number, moduleIndex: number) {
       const page = play.document.pages[pageIndex];
@@ -26,7 +26,7 @@ describe('an edit that another window saves', () => {
         label: 'New',
       });
       const pages = play.document.pages.with(pageIndex, { ...page, modules });
-      play.device.setDocument({ ...play.document, pages });
+      play.model.setDocument({ ...play.document, pages });
       play.router.setScene(buildScene(pages[0]), 0);
     }
     return { ...play, renameModule };
@@ -62,7 +62,7 @@ describe('an edit that another window saves', () => {
 test('a latched note is not among the live values, because a restart does not sound it', () => {
   const play = playModules(DRONE);
   play.tap('Drone');
-  expect(play.device.getLiveState().values).toEqual({});
+  expect(play.model.getLiveState().values).toEqual({});
 });
 
 describe('a finger that rests with 0.6 points of tremor', () => {

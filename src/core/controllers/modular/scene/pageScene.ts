@@ -7,7 +7,7 @@ import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import type { ControlVisual } from '@/core/surface/visuals';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
-import type { ModularDevice } from '../modularDevice';
+import type { ModularModel } from '../modularModel';
 import { getPageSize } from './pageZoom';
 import { getModuleFrame } from './moduleFrame';
 
@@ -22,7 +22,7 @@ export interface PageSceneOptions {
  * module id. A module that is unchanged since the last call keeps its control, and so its pointers.
  */
 export function createPageSceneBuilder(
-  device: ModularDevice,
+  model: ModularModel,
   options: PageSceneOptions
 ): (page: ControllerPage) => SurfaceScene<ControlVisual> {
   const { middleC, onTypeValue } = options;
@@ -31,12 +31,12 @@ export function createPageSceneBuilder(
 
   function createControl(module: ControlModule): SurfaceControl<ControlVisual> | undefined {
     const key = module.id;
-    const state = device.findModuleState(key);
+    const state = model.findModuleState(key);
     if (!state) return undefined;
     const frame = getModuleFrame(module);
     const invalidate = (): void => localChanges.emit(key);
     const context = {
-      device,
+      model,
       state,
       frame,
       middleC,
@@ -73,7 +73,7 @@ export function createPageSceneBuilder(
       controls: [...controlsByModule.values()],
       subscribe(invalidate) {
         const unsubscribeLocal = localChanges.subscribe(invalidate);
-        const unsubscribeDevice = device.onModuleChange((moduleId) => {
+        const unsubscribeDevice = model.onModuleChange((moduleId) => {
           keysByModuleId.get(moduleId)?.forEach((key) => invalidate(key));
         });
         return () => {
@@ -87,9 +87,9 @@ export function createPageSceneBuilder(
 
 /** The scene of a page that is not edited while it is shown. */
 export function createPageScene(
-  device: ModularDevice,
+  model: ModularModel,
   page: ControllerPage,
   options: PageSceneOptions
 ): SurfaceScene<ControlVisual> {
-  return createPageSceneBuilder(device, options)(page);
+  return createPageSceneBuilder(model, options)(page);
 }

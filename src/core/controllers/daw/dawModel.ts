@@ -7,7 +7,7 @@ import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { MAX_7_BIT, SYSEX_START } from '@/core/protocols/midi/messages';
 import { hasDifferentHostPort } from '../hostPort';
 import { createEventPlayer } from '../modular/eventPlayer';
-import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
+import type { ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
 import { createIndicatorAnimation } from './animation';
 import { getButtonName, type HostContext, listActiveLayers } from './buttonMap';
 import { type ButtonControls, createButtons } from './buttons';
@@ -33,7 +33,7 @@ import { createPointerTracker, type PointerTracker } from './pointerTracker';
 import { createMeters, type MeterReading } from './meters';
 import { FADER_COUNT, getModelId } from '@/core/protocols/mackie/protocol';
 
-export interface DawDevice extends DeviceModel {
+export interface DawModel extends ControllerModel {
   type: 'daw';
   indicators: IndicatorReader;
   faders: FaderControls;
@@ -56,10 +56,10 @@ export interface DawDevice extends DeviceModel {
 }
 
 /** One Mackie Control: what the host has shown on it, and what the user holds. */
-export function createDawDevice(
+export function createDawModel(
   initialDocument: ControllerDocument,
-  context: DeviceContext
-): DawDevice {
+  context: ModelContext
+): DawModel {
   const { clock, midi } = context;
   let document = initialDocument;
   let settings = getDawSettings(document);

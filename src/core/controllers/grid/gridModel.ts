@@ -17,17 +17,17 @@ import {
 } from '@/core/document/gridStateSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { decodeHostMessage } from '@/core/protocols/launchpad/decoder';
-import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
+import type { ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
 import { hasDifferentHostPort } from '../hostPort';
 import { applyHostMessage } from './applyHostMessage';
 import { type BeatClock, createBeatClock } from './beatClock';
 import { type BillboardPlayer, createBillboardPlayer } from './billboardPlayer';
 import { createGridInput, type GridInput } from './gridInput';
 import {
-  createGridDeviceState,
+  createGridModelState,
   getNoteChannel,
   isDrumRackShown,
-  type GridDeviceState,
+  type GridModelState,
   markHostUnconfirmed,
   selectLayout,
   setDawMode,
@@ -58,9 +58,9 @@ export interface GridSnapshot {
   hasNotePort: boolean;
 }
 
-export interface GridDevice extends DeviceModel, GridInput, BillboardPlayer {
+export interface GridModel extends ControllerModel, GridInput, BillboardPlayer {
   type: 'grid';
-  state: Readonly<GridDeviceState>;
+  state: Readonly<GridModelState>;
   beatClock: Omit<BeatClock, 'receive'>;
   scroller: Omit<TextScroller, 'start' | 'update'>;
   /** Sends the inquiry reply, on which some hosts repeat their handshake. The protocol has no request. */
@@ -97,12 +97,12 @@ function releaseHolds(holds: Set<Hold>): void {
   for (const hold of [...holds]) hold.release();
 }
 
-export function createGridDevice(
+export function createGridModel(
   initialDocument: ControllerDocument,
-  context: DeviceContext
-): GridDevice {
+  context: ModelContext
+): GridModel {
   let document = initialDocument;
-  const state = createGridDeviceState(getSavedNoteSettings(document));
+  const state = createGridModelState(getSavedNoteSettings(document));
   state.hasNotePort = hasOwnNotePort(document.controller);
   const holds = { pads: new Set<Hold>(), buttons: new Set<Hold>(), faders: new Set<Hold>() };
   const snapshots = createListeners();

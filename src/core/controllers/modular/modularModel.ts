@@ -3,7 +3,7 @@ import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
 import { getMessageChannel, getMessageType, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
-import type { DeviceContext, DeviceModel } from '@/core/runtime/DeviceModel';
+import type { ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
 import {
   DEFAULT_MIDI_ROUTE_ID,
   DEFAULT_OSC_ROUTE_ID,
@@ -32,7 +32,7 @@ import { beginValueTouch } from './valueInput';
 import { createValueSender } from './valueSender';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
-export interface ModularDevice extends DeviceModel, ModuleInput {
+export interface ModularModel extends ControllerModel, ModuleInput {
   type: 'modular';
   onModuleChange: (listener: (moduleId: string) => void) => Unsubscribe;
 
@@ -62,10 +62,10 @@ function listRouteIds({ module }: ModuleState): RouteId[] {
   return listModuleEvents(module).map(getEventRouteId);
 }
 
-export function createModularDevice(
+export function createModularModel(
   initialDocument: ControllerDocument,
-  context: DeviceContext
-): ModularDevice {
+  context: ModelContext
+): ModularModel {
   let document = initialDocument;
   let lastPageId: string | undefined;
   let presetSlot: number | undefined;

@@ -4,7 +4,7 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { MessageOutput } from './output/MessageOutput';
 import type { RouteId } from './routes/routeIds';
 
-export interface DeviceContext {
+export interface ModelContext {
   clock: Clock;
   /** The outputs of the default MIDI and OSC destinations. */
   midi: MessageOutput;
@@ -14,7 +14,7 @@ export interface DeviceContext {
 }
 
 /** What a controller runtime needs from the modular, DAW and grid models. */
-export interface DeviceModel {
+export interface ControllerModel {
   /**
    * The routes on which the model speaks a host's protocol. Their ports serve one controller at a
    * time, and the model receives from no other route. Absent: it receives from every route.
