@@ -36,8 +36,10 @@ defineScreenshots('import', async (page, capture) => {
 });
 
 /** Makes every slice end at once, and stops the work after `sliceCount` of them. */
-function pauseAfterSlices(page: Page, sliceCount: number) {
-  return page.evaluate((count) => {
+async function pauseAfterSlices(page: Page, sliceCount: number) {
+  // Previews use the same timers.
+  await expect(page.getByLabel('Loading preview')).toHaveCount(0);
+  await page.evaluate((count) => {
     const { clock } = devHarness;
     const { startTimer } = clock;
     let [timeMs, remainingCount] = [performance.now(), count];
@@ -49,8 +51,9 @@ function pauseAfterSlices(page: Page, sliceCount: number) {
 
 defineScreenshots('backup progress', async (page, capture) => {
   await openApp(page, { plan: 'pro', library: 4 });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('Controller 1')).toBeVisible();
   await pauseAfterSlices(page, 4);
+  await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /^Back up library/ }).click();
   await page.getByRole('button', { name: /^Restore from backup/ }).scrollIntoViewIfNeeded();
   await capture('settings-backup-progress');

@@ -5,7 +5,7 @@ import { listImageUris } from '@/core/document/listImageUris';
 import { featureSchema } from '@/core/document/plans/features';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 
-/** What the Library knows about a controller without reading its pages. */
+/** The fields of a controller that the Library lists without reading its pages. */
 export const libraryEntrySchema = z.object({
   controller: controllerSchema,
   requiredFeatures: z.array(featureSchema),

@@ -228,7 +228,7 @@ export function createLibraryStore(
       },
 
       deleteController(id) {
-        // Queued ahead of the draft's removal, so that a controller that survives keeps its draft.
+        // Queued ahead of the draft's removal, so the draft stays if this removal is interrupted.
         const saving = persistController(id);
         const documents = new Map(get().documents);
         documents.delete(id);

@@ -11,7 +11,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNewController } from '@/hooks/useNewController';
 
 const ILLUSTRATION_ASPECT_RATIO = 26 / 19;
-/** What the header, the tab bar, the texts and the buttons need. */
+/** The height in points of the header, the tab bar, the texts and the buttons. */
 const RESERVED_HEIGHT = 500;
 
 export function EmptyLibrary(): ReactElement {

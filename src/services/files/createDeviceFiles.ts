@@ -82,7 +82,7 @@ export function createDeviceFiles(native: AppIntegrationModule): FileService {
 
     createFile(fileName) {
       const directory = new Directory(Paths.cache, 'shared');
-      // The receiving app may read a shared file at any time, so only those of earlier launches go.
+      // The receiving app may read a shared file at any time, so only earlier launches' are deleted.
       if (!hasCreatedFile && directory.exists) directory.delete();
       hasCreatedFile = true;
       return createOutgoingFile(directory, fileName);

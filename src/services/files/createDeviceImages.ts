@@ -9,7 +9,7 @@ import type { ImageService } from './ImageService';
 const IMAGE_DIRECTORY = 'images';
 const JPEG_QUALITY = 0.85;
 
-/** Writes beside `target` first, so that an interruption never leaves half an image. */
+/** Writes a temporary file and renames it to `target`, so an interruption leaves no partial image. */
 async function writeBase64(target: File, base64: string): Promise<void> {
   const partial = new File(target.parentDirectory, `${target.name}.partial`);
   partial.create({ intermediates: true, overwrite: true });
@@ -33,7 +33,7 @@ export function createDeviceImages(createId: CreateId): ImageService {
       }
       const image = await context.renderAsync();
       const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-      // The garbage collector does not see the size of these native bitmaps.
+      // The garbage collector does not count the memory of these native bitmaps.
       image.release();
       context.release();
       const imageUri = `${IMAGE_DIRECTORY}/${createId()}.jpg`;

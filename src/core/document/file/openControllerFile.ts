@@ -1,3 +1,4 @@
+import { MAX_IMPORT_BYTES } from '@/core/common/limits';
 import { createFinishedSteps, scaleSteps, type Steps } from '@/core/common/steps';
 import type { ControllerDocument } from '../documentSchema';
 import { FORMAT_VERSION } from '../migrations/migrate';
@@ -104,7 +105,7 @@ function isBase64(text: string, allowsPadding: boolean): boolean {
   }
 }
 
-function* readImage(source: ByteSource, imageUri: string, range: ByteRange): Steps<string> {
+function* checkImage(source: ByteSource, imageUri: string, range: ByteRange): Steps<string> {
   const path = ['images', imageUri];
   parseField(imageUriSchema, imageUri, path);
   const text = yield* scaleSteps(readJson(source, range), 0, 0.5);
@@ -175,14 +176,16 @@ export function* openControllerFile(source: ByteSource): Steps<ControllerFile> {
     }
     entries.set(id, entry);
   }
+  const retainedImages = new Map<string, string>();
   for (const [imageUri, range] of outline.imageRanges) {
-    yield* trackProgress(readImage(source, imageUri, range), range);
+    const base64 = yield* trackProgress(checkImage(source, imageUri, range), range);
+    if (source.size <= MAX_IMPORT_BYTES) retainedImages.set(imageUri, base64);
   }
   return {
     entries: [...entries.values()],
-    readImage(imageUri) {
+    *readImage(imageUri) {
       const range = outline.imageRanges.get(imageUri);
-      return range ? readImage(source, imageUri, range) : createFinishedSteps(undefined);
+      return retainedImages.get(imageUri) ?? (range && String(yield* readJson(source, range)));
     },
   };
 }

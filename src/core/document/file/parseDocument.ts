@@ -12,6 +12,7 @@ import { createFieldError, type FieldPath } from './FileProblemError';
 import { parseInSteps } from './parseInSteps';
 
 const SCHEMA_SHARE = 0.8;
+const CHECKS_PER_STEP = 10;
 
 function checkPartsMatchType(
   { controller, pages, daw, grid }: ControllerDocument,
@@ -35,7 +36,7 @@ function* checkRules(document: ControllerDocument, path: FieldPath): Steps<void>
   let checkCount = 0;
   for (const [problem] of checkDocumentRules(document)) {
     if (problem) throw createFieldError([...path, ...problem.path], problem.message);
-    checkCount++;
+    if (++checkCount % CHECKS_PER_STEP > 0) continue;
     yield checkCount / Math.max(checkCount, moduleCount);
   }
 }

@@ -1,4 +1,4 @@
-// Parses JSON in steps of at most STEP_BYTE_COUNT bytes. Only a long string is parsed whole.
+// Parses JSON in pieces of at most MAX_PARSE_BYTE_COUNT bytes. Only a long string is parsed whole.
 
 import { scaleSteps, type Steps } from '@/core/common/steps';
 import {
@@ -11,6 +11,8 @@ import {
   STEP_BYTE_COUNT,
 } from './scanJson';
 
+/** JSON.parse is native, so one step can parse more than it can scan or decode. */
+export const MAX_PARSE_BYTE_COUNT = 512 * 1024;
 const SCAN_SHARE = 0.3;
 
 const isShort = ({ start, end }: ByteRange): boolean => end - start <= STEP_BYTE_COUNT;
@@ -28,12 +30,15 @@ function decodeRange(source: ByteSource, { start, end }: ByteRange): string {
 }
 
 function* decodeInSteps(source: ByteSource, { start, end }: ByteRange): Steps<string> {
-  const decoder = new TextDecoder();
+  const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
   const pieces: string[] = [];
-  for (let offset = start; offset < end; offset += STEP_BYTE_COUNT) {
-    const bytes = source.readRange(offset, Math.min(end, offset + STEP_BYTE_COUNT));
-    pieces.push(decoder.decode(bytes, { stream: true }));
-    yield (offset - start) / (end - start);
+  for (let offset = start; offset < end; yield (offset - start) / (end - start)) {
+    const bytes = source.readRange(offset, Math.min(end, offset + STEP_BYTE_COUNT + 3));
+    // Up to 3 continuation bytes complete the last character.
+    let length = STEP_BYTE_COUNT;
+    while (((bytes[length] ?? 0) & 0xc0) === 0x80) length++;
+    pieces.push(decoder.decode(bytes.subarray(0, length)));
+    offset = Math.min(end, offset + length);
   }
   return pieces.join('');
 }
@@ -82,9 +87,11 @@ function* readMembers(source: ByteSource, { isList, members }: JsonContainer): S
 
 /** The value in `range`, as JSON.parse gives it. Throws FileProblemError. */
 export function* readJson(source: ByteSource, range: ByteRange): Steps<unknown> {
-  if (isShort(range)) return parseText(decodeRange(source, range));
+  if (range.end - range.start <= MAX_PARSE_BYTE_COUNT) {
+    return parseText(yield* decodeInSteps(source, range));
+  }
   const container = yield* scaleSteps(scanContainer(source, range), 0, SCAN_SHARE);
-  if (!container) return parseText(yield* decodeInSteps(source, range));
+  if (!container) return parseText(yield* scaleSteps(decodeInSteps(source, range), SCAN_SHARE, 1));
   return yield* scaleSteps(readMembers(source, container), SCAN_SHARE, 1);
 }
 

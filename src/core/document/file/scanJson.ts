@@ -5,7 +5,7 @@ import { MAX_JSON_MEMBERS, MAX_NESTING_DEPTH } from '@/core/common/limits';
 import type { Steps } from '@/core/common/steps';
 import { FileProblemError } from './FileProblemError';
 
-/** How much one step scans, decodes or parses: a few milliseconds of work on a phone. */
+/** How much one step scans or decodes: a few milliseconds of work on a phone. */
 export const STEP_BYTE_COUNT = 64 * 1024;
 
 const QUOTE = 0x22;
@@ -63,9 +63,11 @@ function readChunk(source: ByteSource, offset: number, end: number): Uint8Array 
   return chunk;
 }
 
-function findByte(chunk: Uint8Array, byte: number, fromIndex: number): number {
-  const index = chunk.indexOf(byte, fromIndex);
-  return index < 0 ? chunk.length : index;
+/** Whether the bytes from index `start` to before index `end` end in an odd number of backslashes. */
+function endsInEscape(chunk: Uint8Array, start: number, end: number): boolean {
+  let index = end;
+  while (index > start && chunk[index - 1] === BACKSLASH) index--;
+  return (end - index) % 2 === 1;
 }
 
 /** The offset of the first byte in `range` that is not white space, or else `range.end`. */
@@ -89,20 +91,15 @@ function endMember(state: ScanState, end: number): void {
 
 /** Scans `chunk`, which starts at `offset`, and returns the offset at which to continue. */
 function scanChunk(state: ScanState, chunk: Uint8Array, offset: number): number {
-  // Most bytes are in strings. indexOf skips them natively, and its results are reused.
-  let quoteIndex = -1;
-  let backslashIndex = -1;
   let index = 0;
   while (index < chunk.length && state.depth > 0) {
     if (state.isInString) {
-      if (quoteIndex < index) quoteIndex = findByte(chunk, QUOTE, index);
-      if (backslashIndex < index) backslashIndex = findByte(chunk, BACKSLASH, index);
-      if (backslashIndex < quoteIndex) {
-        index = backslashIndex + 2;
-      } else {
-        state.isInString = quoteIndex === chunk.length;
-        index = state.isInString ? quoteIndex : quoteIndex + 1;
-      }
+      // Most bytes are in strings, and indexOf skips them natively.
+      const quoteIndex = chunk.indexOf(QUOTE, index);
+      const stopIndex = quoteIndex < 0 ? chunk.length : quoteIndex;
+      const isEscaped = chunk[stopIndex - 1] === BACKSLASH && endsInEscape(chunk, index, stopIndex);
+      state.isInString = isEscaped || quoteIndex < 0;
+      index = isEscaped || quoteIndex >= 0 ? stopIndex + 1 : stopIndex;
       continue;
     }
     const byte = chunk[index++] ?? 0;
