@@ -180,6 +180,17 @@ defineScreenshots('editor with refused input', async (page, capture, viewportNam
   await capture('editor-refused-toast');
 });
 
+defineScreenshots('editor without free space', async (page, capture, viewportName) => {
+  const steps = createEditorSteps(page, viewportName);
+  await openApp(page, { open: 'modular', screen: 'Editor', storage: 'memory', modules: 0 });
+  for (let count = 0; count < 5; count++) await steps.addModule('Keyboard');
+  await expect(page.getByText(/^This page has no free space/).first()).toBeVisible();
+  await capture('editor-no-space');
+  await steps.showSection('Range');
+  await page.getByRole('switch', { name: 'Octave buttons' }).scrollIntoViewIfNeeded();
+  await capture('editor-keyboard');
+});
+
 defineScreenshots('editor above the plan', async (page, capture) => {
   await openApp(page, { ...STARTER, theme: 'retro' });
   await expect(page.getByText('This controller is play-only')).toBeVisible();

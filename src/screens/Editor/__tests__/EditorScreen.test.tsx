@@ -325,6 +325,13 @@ describe('typed text', () => {
     expect(screen.getByRole('alert', { name: 'Choose a position from 0 to 90.' })).toBeTruthy();
   });
 
+  test('a default entry that the bank does not have has a message', async () => {
+    await openEditor();
+    await pressButtons('Add Keyswitch');
+    await enterText('Entry selected at first', '99');
+    expect(screen.getByRole('alert', { name: 'Choose an entry from 1 to 4.' })).toBeTruthy();
+  });
+
   test('a toggle that is on by default follows a new max', async () => {
     const { getSaved } = await openEditor({ modules: 0 });
     await pressButtons('Add Button');
