@@ -6,7 +6,6 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/document/eventSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { createModuleState } from '@/core/moduleKinds/createModuleState';
-import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
 import { assignValue, type ModuleState } from '@/core/moduleKinds/moduleState';
 import { isToggle } from '@/core/moduleKinds/positions';
 import type { EventSource } from './eventPlayer';
@@ -92,9 +91,9 @@ export function createModuleRegistry(): ModuleRegistry {
     },
     notifyChange: (state) => changes.emit(state.module.id),
     onChange: changes.subscribe,
-    notifyValueChange({ module }) {
+    notifyValueChange({ module, definition }) {
       changes.emit(module.id);
-      if (module.keyboard ?? hasStoredValue(module)) valueChanges.emit(module.id);
+      if (module.keyboard ?? definition.hasStoredValue(module)) valueChanges.emit(module.id);
     },
     onValueChange: valueChanges.subscribe,
   };

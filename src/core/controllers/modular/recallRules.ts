@@ -100,11 +100,10 @@ export function findRecallableValue(
     return isUnchanged || canChange ? value : undefined;
   }
   if (module.events.length === 0) return value;
-  const sentEvents = module.events.filter(
-    (event) => isRecallableEvent(module, event) && !isSkipped(event)
-  );
-  if (sentEvents.length === 0) return undefined;
+  const isSentEvent: EventFilter = (event) => isRecallableEvent(module, event) && !isSkipped(event);
+  if (!module.events.some(isSentEvent)) return undefined;
   if (value.positions.length === 1) return value;
+  const sentEvents = module.events.filter(isSentEvent);
   const positions = value.positions.map((position, axisIndex) => {
     const followsAxis = (event: ControlEvent): boolean =>
       (findAxisIndex(module, event) ?? axisIndex) === axisIndex;

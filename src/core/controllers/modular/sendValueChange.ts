@@ -111,8 +111,9 @@ export function endRecalledLatch(
   state: ModuleState,
   previous: ModuleValue
 ): void {
-  if (isCurrentValue(state, previous)) return;
-  if (!state.latchHold && isToggle(state.module) && previous.positions[0] !== 0) {
+  const canSound = state.latchHold !== undefined || isToggle(state.module);
+  if (!canSound || isCurrentValue(state, previous)) return;
+  if (!state.latchHold && previous.positions[0] !== 0) {
     const source = registry.createSource(state);
     player.sendEncoded(source, (event) =>
       event.type === 'note' ? encodeEventOff(event, source) : []

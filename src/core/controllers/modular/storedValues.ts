@@ -1,6 +1,5 @@
 import { normalizeValue } from '@/core/common/math';
 import type { StoredValues } from '@/core/document/documentSchema';
-import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
 import type { ModuleState, ModuleValue } from '@/core/moduleKinds/moduleState';
 import { isToggle, quantizePosition } from '@/core/moduleKinds/positions';
 
@@ -10,7 +9,8 @@ const VALUE_PRECISION = 10_000;
 /** In the units of `defaultValues`, but fractional. A bank has its selected entry's id, or none. */
 export function getStoredValues(state: ModuleState): StoredValues | undefined {
   const { module, positions, selectedIndex } = state;
-  if (!hasStoredValue(module) || state.isUnknown || state.text !== undefined) return undefined;
+  if (!state.definition.hasStoredValue(module) || state.isUnknown || state.text !== undefined)
+    return undefined;
   if (module.kind === 'keyswitch') {
     const entry = selectedIndex === undefined ? undefined : module.keyswitch.entries[selectedIndex];
     return entry ? [entry.id] : [];
@@ -27,7 +27,7 @@ export function parseStoredValues(
   values: Readonly<StoredValues>
 ): ModuleValue | undefined {
   const { module } = state;
-  if (!hasStoredValue(module)) return undefined;
+  if (!state.definition.hasStoredValue(module)) return undefined;
   if (module.kind === 'keyswitch') {
     const index = module.keyswitch.entries.findIndex(({ id }) => id === values[0]);
     const selectedIndex = index === -1 ? undefined : index;

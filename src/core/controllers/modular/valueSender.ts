@@ -119,14 +119,22 @@ export function createValueSender({ context, registry, player }: ValueDependenci
   return {
     sendStates(states, isSkipped) {
       const isEventQueued: EventFilter = (event) => !isSkipped?.(event);
+      const previousFilters = filtersByState;
+      const statesByRank: ModuleState[][] = [[], [], []];
       for (const state of states) {
-        filtersByState.delete(state);
-        filtersByState.set(state, isSkipped);
+        previousFilters.delete(state);
         state.isEventQueued = isEventQueued;
       }
-      const entriesByRank: [ModuleState, EventFilter | undefined][][] = [[], [], []];
-      for (const entry of filtersByState) entriesByRank[getSendRank(entry[0])]?.push(entry);
-      filtersByState = new Map(entriesByRank.flat());
+      for (const state of [...previousFilters.keys(), ...states]) {
+        statesByRank[getSendRank(state)]?.push(state);
+      }
+      filtersByState = new Map();
+      for (const state of statesByRank.flat()) {
+        filtersByState.set(
+          state,
+          previousFilters.has(state) ? previousFilters.get(state) : isSkipped
+        );
+      }
       if (!cancelTimer) sendBatch(MAX_BATCH_MS * MESSAGES_PER_MS);
     },
     flush() {
