@@ -1,10 +1,10 @@
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
 import { getControlHue } from '@/core/common/color';
 import { type CreateId, createPage } from '@/core/document/createDocument';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from '@/core/document/limits';
+import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from '@/core/common/limits';
 
 const FADER_WIDTH = 6;
 const FADER_HEIGHT = 15;

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { createControllerDocument, createPage } from '@/core/document/createDocument';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import { dawTemplateIdSchema } from '@/core/document/dawStateSchema';
 import { controllerTypeSchema, themeIdSchema } from '@/core/document/documentSchema';
-import { eventTypeSchema } from '@/core/document/eventSchema';
+import { eventTypeSchema } from '@/core/eventTypes/eventSchema';
 import { createGridState } from '@/core/document/gridStateSchema';
 import { moduleKindSchema } from '@/core/document/moduleSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { expect } from './app';
 import { createTouchscreen, getPoint } from './touch';
 

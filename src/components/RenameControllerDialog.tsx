@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { nameSchema } from '@/core/document/fieldSchemas';
+import { nameSchema } from '@/core/common/fieldSchemas';
 import { useAppStore } from '@/hooks/useAppContext';
 import { PromptDialog } from '@/components/sheets/PromptDialog';
 

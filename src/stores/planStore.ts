@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { rejectAfterTimeout } from '@/core/common/rejectAfterTimeout';
-import { timestampSchema } from '@/core/document/fieldSchemas';
+import { timestampSchema } from '@/core/common/fieldSchemas';
 import {
   type Entitlement,
   entitlementSchema,

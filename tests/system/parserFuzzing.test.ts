@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getStarterLayout } from '@dev/sampleDocuments';
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
 import { parseNumberText } from '@/components/fields/numberText';
-import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
+import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/eventTypes/sysexTemplate';
 import { parseParameterHex } from '@/core/editor/parameterNumber';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { createOscAddressMatcher } from '@/core/protocols/osc/oscAddress';

@@ -1,5 +1,5 @@
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
-import { LAYOUT_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import { palette } from '@/theme/tokens';
 import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { type AnnotatedByte, annotateMessages } from '@/core/editor/annotateEvent';
 import { formatHex, formatHexByte } from '@/core/protocols/midi/hex';
 import { previewEvent } from '@/core/editor/previewEvent';

@@ -9,7 +9,7 @@ import {
 } from '@/core/document/destinations';
 import type { DestinationProtocol } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { getTargetName } from '@/core/runtime/connectionSummary';
 
 interface DestinationFieldProps {

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { mixColors } from '@/core/common/color';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { changeEventType } from '@/core/editor/edits/eventEdits';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { TRIGGER_NAMES } from '@/core/editor/eventNames';

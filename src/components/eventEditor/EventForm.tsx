@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getEventProtocol } from '@/core/document/destinations';
-import { type ControlEvent, eventFieldsSchema } from '@/core/document/eventSchema';
+import { type ControlEvent, eventFieldsSchema } from '@/core/eventTypes/eventSchema';
 import { updateEvent } from '@/core/eventTypes/createEvent';
-import { listEventProblems } from '@/core/document/eventValidation';
+import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { applyLearnedMessage } from '@/core/editor/learn/applyLearnedMessage';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { useFeatureGate } from '@/hooks/useFeature';

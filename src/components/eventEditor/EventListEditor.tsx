@@ -6,10 +6,10 @@ import {
   getEventDestination,
   hasSeveralDestinations,
 } from '@/core/document/destinations';
-import type { ValueRange } from '@/core/document/eventProperties';
-import type { ControlEvent, EventTrigger, EventType } from '@/core/document/eventSchema';
-import { listEventProblems } from '@/core/document/eventValidation';
-import { MAX_EVENTS_PER_MODULE } from '@/core/document/limits';
+import type { ValueRange } from '@/core/eventTypes/eventProperties';
+import type { ControlEvent, EventTrigger, EventType } from '@/core/eventTypes/eventSchema';
+import { listEventProblems } from '@/core/eventTypes/eventValidation';
+import { MAX_EVENTS_PER_MODULE } from '@/core/common/limits';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { createListEvent } from '@/core/editor/edits/eventEdits';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';

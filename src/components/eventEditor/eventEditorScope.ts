@@ -1,6 +1,6 @@
 import { getMidiDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
+import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
 import type { EventOwner } from '@/core/editor/previewEvent';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
 import type { FieldBindings } from '@/components/liveForm/useFieldBindings';

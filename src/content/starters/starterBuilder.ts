@@ -1,8 +1,8 @@
 import { CONTROL_HUES } from '@/core/common/color';
 import type { CreateId } from '@/core/document/createDocument';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
-import type { ControlEvent, EventType } from '@/core/document/eventSchema';
+import type { ControlEvent, EventType } from '@/core/eventTypes/eventSchema';
 import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from './limits';
+import { MAX_NAME_LENGTH } from '@/core/common/limits';
 
 /** Cuts `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {

@@ -1,6 +1,6 @@
 import type { CreateId } from './createDocument';
 import type { ControllerDocument } from './documentSchema';
-import type { ControlEvent } from './eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from './moduleSchema';
 
 function copyEvents(events: readonly ControlEvent[], createId: CreateId): ControlEvent[] {

@@ -2,7 +2,7 @@ import { CONTROLLER_TYPES } from './controllerTypes';
 import type { DawTemplateId } from './dawStateSchema';
 import { createDestination } from './destinations';
 import type { ControllerDocument, ControllerPage, ControllerType, ThemeId } from './documentSchema';
-import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from './limits';
+import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from '@/core/common/limits';
 
 export type CreateId = () => string;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MACKIE_MODELS } from '@/core/protocols/mackie/protocol';
-import { colorSchema, labelSchema } from './fieldSchemas';
+import { colorSchema, labelSchema } from '@/core/common/fieldSchemas';
 import { eventListSchema } from './moduleSchema';
 
 export const dawTemplateIdSchema = z.enum([

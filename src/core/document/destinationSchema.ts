@@ -9,7 +9,7 @@ import {
   idSchema,
   nameSchema,
   udpPortSchema,
-} from './fieldSchemas';
+} from '@/core/common/fieldSchemas';
 
 export const MAX_DESTINATION_COUNT = 16;
 const MAX_SUBSCRIPTION_MESSAGE_COUNT = 16;

@@ -11,7 +11,7 @@ import {
   oscDestinationSchema,
 } from './destinationSchema';
 import type { Controller } from './documentSchema';
-import type { ControlEvent } from './eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 
 /** The id of a grid controller's optional second output, for Note mode. */
 export const NOTE_DESTINATION_ID = 'notes';

@@ -8,7 +8,7 @@ import {
   idSchema,
   nameSchema,
   timestampSchema,
-} from './fieldSchemas';
+} from '@/core/common/fieldSchemas';
 import { gridStateSchema } from './gridStateSchema';
 import {
   MAX_MODULES_PER_PAGE,
@@ -16,7 +16,7 @@ import {
   MAX_PAGE_COUNT,
   MAX_PAGE_SIZE,
   MAX_PRESET_SLOT,
-} from './limits';
+} from '@/core/common/limits';
 import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
 
 export const controllerTypeSchema = z.enum(['modular', 'daw', 'grid']);

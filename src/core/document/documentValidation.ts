@@ -1,12 +1,8 @@
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import { CONTROLLER_TYPES } from './controllerTypes';
 import { type ControllerDocument, memoizedDocumentSchema } from './documentSchema';
-import {
-  type FieldProblem,
-  listEventProblems,
-  listProblemAt,
-  prefixProblems,
-} from './eventValidation';
+import { type FieldProblem, listProblemAt, prefixProblems } from '@/core/common/fieldProblems';
+import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { findModuleCountProblem } from './moduleCount';
 import { listDuplicateProblems, listModuleProblems } from './moduleValidation';
 

@@ -1,5 +1,5 @@
 import { TOUCH_TRIGGERS } from '@/core/moduleKinds/sharedMembers';
-import type { EventTrigger } from './eventSchema';
+import type { EventTrigger } from '@/core/eventTypes/eventSchema';
 
 export const KEYSWITCH_ENTRY_TRIGGERS: readonly EventTrigger[] = TOUCH_TRIGGERS;
 

@@ -6,7 +6,7 @@ import {
   createIntegerSchema,
   createTextSchema,
   idSchema,
-} from './fieldSchemas';
+} from '@/core/common/fieldSchemas';
 
 export const MAX_BILLBOARD_LENGTH = 256;
 export const MAX_BILLBOARD_MESSAGES = 50;

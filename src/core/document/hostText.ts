@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { udpPortSchema } from './fieldSchemas';
+import { udpPortSchema } from '@/core/common/fieldSchemas';
 
 export interface HostAddress {
   host: string;

@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import { LAYOUT_UNIT } from './limits';
+import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { Point, Rect, Size } from '@/core/surface/geometry';
 
 /** A rectangle in grid units. Every module is one. */

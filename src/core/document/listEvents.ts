@@ -1,4 +1,4 @@
-import type { ControlEvent } from './eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from './moduleSchema';
 
 /** The module's own events, followed by those of its keyswitch entries. */

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import type { CustomButton, DawState } from './dawStateSchema';
 import type { ControllerDocument, ControllerPage } from './documentSchema';
-import type { ControlEvent } from './eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from './moduleSchema';
 
 export type EventTransform = (event: ControlEvent) => ControlEvent;

@@ -1,13 +1,13 @@
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import type { ControlEvent, EventTrigger } from './eventSchema';
+import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
 import { KEYSWITCH_ENTRY_TRIGGERS } from './eventTriggers';
 import {
   type FieldProblem,
-  listEventProblems,
   listProblemAt,
   prefixProblems,
   reportProblems,
-} from './eventValidation';
+} from '@/core/common/fieldProblems';
+import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
 
 /** Reports every item whose key an earlier item has, at `[index, field]`. */

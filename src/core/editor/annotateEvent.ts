@@ -1,5 +1,5 @@
-import type { ControlEvent } from '@/core/document/eventSchema';
-import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/eventTypes/sysexTemplate';
 import {
   CHANNEL_PRESSURE,
   getMessageChannel,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createIntegerSchema } from '@/core/document/fieldSchemas';
+import { createIntegerSchema } from '@/core/common/fieldSchemas';
 import type { LayoutFrame } from '@/core/document/layoutFrames';
 import type { Size } from '@/core/surface/geometry';
 

@@ -1,6 +1,6 @@
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { findDocumentProblems } from '@/core/document/documentValidation';
-import type { FieldProblem } from '@/core/document/eventValidation';
+import type { FieldProblem } from '@/core/common/fieldProblems';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { getModuleName } from '@/core/document/moduleNames';
 

@@ -1,5 +1,5 @@
 import { truncateText } from '@/core/document/controllerNames';
-import { MAX_LABEL_LENGTH } from '@/core/document/limits';
+import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 
 /** `item` is a control, parameter or articulation. `adjustment` was converted with a difference. */
 export type ReportCategory = 'page' | 'item' | 'message' | 'script' | 'setting' | 'adjustment';

@@ -2,7 +2,7 @@ import { type CreateId, createControllerDocument } from '@/core/document/createD
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { findModuleCountProblem } from '@/core/document/moduleCount';
-import { MAX_NAME_LENGTH } from '@/core/document/limits';
+import { MAX_NAME_LENGTH } from '@/core/common/limits';
 import type { ImportReport } from './importReport';
 import type { SlicedTask } from '@/core/common/slicedTask';
 import { cleanText } from './importText';

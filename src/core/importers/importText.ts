@@ -1,5 +1,5 @@
 import { truncateText } from '@/core/document/controllerNames';
-import { MAX_LABEL_LENGTH } from '@/core/document/limits';
+import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 
 /** One line of at most `maxLength` UTF-16 units, with composed accents and single spaces. */
 export function cleanText(text: string, maxLength = MAX_LABEL_LENGTH): string {

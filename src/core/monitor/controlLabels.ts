@@ -4,7 +4,7 @@ import {
   hasAddedDestinations,
 } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { EventType } from '@/core/document/eventSchema';
+import type { EventType } from '@/core/eventTypes/eventSchema';
 import { encodeControlChange, encodeNoteOn, encodePitchBend } from '@/core/protocols/midi/messages';
 import { getStateKey } from '@/core/protocols/rtpMidi/journalFormat';
 import type { TrafficEntry } from '@/core/runtime/ports';

@@ -1,4 +1,4 @@
-import type { MmcCommand } from '@/core/document/eventSchema';
+import type { MmcCommand } from '@/core/eventTypes/eventSchema';
 import { MMC_COMMAND_NAMES } from '@/core/eventTypes/definitions/mmc';
 import { formatHex } from '@/core/protocols/midi/hex';
 import {
@@ -16,7 +16,7 @@ import {
   SYSEX_START,
 } from '@/core/protocols/midi/messages';
 import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
-import { MMC_COMMAND_BYTES } from '@/core/controllers/modular/encodeEvent';
+import { MMC_COMMAND_BYTES } from '@/core/eventTypes/encodeEvent';
 import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
 import type { TrafficEntry } from '@/core/runtime/ports';
 

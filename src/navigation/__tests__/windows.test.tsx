@@ -5,7 +5,7 @@ import { createDevServices } from '@dev/createDevServices';
 import { seedLibrary } from '@dev/seedLibrary';
 import { createSurfaceTouches, findControlPoint } from '@tests/surfaceTouches';
 import { App } from '@/App';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { getAppStores } from '@/stores/appStores';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { MAX_IMPORT_BYTES } from '@/core/document/limits';
+import { MAX_IMPORT_BYTES } from '@/core/common/limits';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { FileProblemError, formatMegabytes } from '@/core/document/file/FileProblemError';
 import { hasBackupHeader, openControllerFile } from '@/core/document/file/openControllerFile';

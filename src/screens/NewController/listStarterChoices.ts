@@ -1,6 +1,6 @@
 import { STARTER_LAYOUTS, type StarterLayout } from '@/content/starters/starterLayouts';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { LAYOUT_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { Feature } from '@/core/document/plans/features';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import type { Size } from '@/core/surface/geometry';

@@ -4,7 +4,7 @@ import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PromptDialog } from '@/components/sheets/PromptDialog';
 import type { Preset } from '@/core/document/documentSchema';
-import { nameSchema } from '@/core/document/fieldSchemas';
+import { nameSchema } from '@/core/common/fieldSchemas';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { findPreset } from '@/core/controllers/modular/presetEdits';
 import { usePresetCommands } from './usePresetCommands';

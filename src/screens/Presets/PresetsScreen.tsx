@@ -9,7 +9,7 @@ import { ControllerLoader } from '@/components/ControllerLoader';
 import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';
 import { clamp } from '@/core/common/math';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { MAX_PRESET_SLOT } from '@/core/document/limits';
+import { MAX_PRESET_SLOT } from '@/core/common/limits';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { findFreeSlot, findPreset, listPresetSlots } from '@/core/controllers/modular/presetEdits';
 import { useAttachedView } from '@/hooks/useAttachedView';

@@ -1,6 +1,6 @@
 import { flushPromises } from '@tests/manualClock';
 import { startStores } from '@tests/testStores';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { COALESCE_TIMEOUT_MS } from '@/core/editor/history';
 import { pasteModules } from '@/core/editor/edits/insertEdits';
 import { type ModuleChanges, updateModules } from '@/core/editor/edits/moduleEdits';

@@ -25,7 +25,7 @@ const TYPE_OPTIONS: ChoiceOption<OscArgument['oscArgType']>[] = [
 ];
 
 const BOOLEAN_OPTIONS: ChoiceOption<OscArgument['constant']>[] = [
-  { value: undefined, label: 'None', description: 'Follows the control' },
+  { value: undefined, label: 'Control', description: 'Follows the control' },
   { value: true, label: 'True' },
   { value: false, label: 'False' },
 ];
@@ -51,6 +51,7 @@ function ConstantField({ form, argument, index }: ConstantFieldProps): ReactElem
     return (
       <SelectField
         {...fieldProps}
+        label={`Value ${index + 1}`}
         options={BOOLEAN_OPTIONS}
         {...form.bindValue(path, constant, getChanges)}
       />

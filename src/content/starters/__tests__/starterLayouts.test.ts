@@ -3,7 +3,7 @@ import { createFixtureId } from '@tests/modularFixtures';
 import { createModularDocument } from '@tests/modularHarness';
 import { findDocumentProblems } from '@/core/document/documentValidation';
 import { convertToRect } from '@/core/document/layoutFrames';
-import { getEventAddress } from '@/core/controllers/modular/eventAddress';
+import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { STARTER_LAYOUTS } from '../starterLayouts';
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import type { DawTemplate } from './DawTemplate';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { type CustomButton, customButtonSchema } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { eventSchema } from '@/core/document/eventValidation';
-import { labelSchema } from '@/core/document/fieldSchemas';
+import { eventSchema } from '@/core/eventTypes/eventValidation';
+import { labelSchema } from '@/core/common/fieldSchemas';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
-import { encodeEventOff } from '../modular/encodeEvent';
+import { encodeEventOff } from '@/core/eventTypes/encodeEvent';
 import { getButtonName } from './buttonMap';
 import { updateDawState } from './dawSettings';
 

@@ -1,6 +1,6 @@
 import type { DawTemplate } from './DawTemplate';
-import type { ControlEvent } from '@/core/document/eventSchema';
-import { eventSchema } from '@/core/document/eventValidation';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { eventSchema } from '@/core/eventTypes/eventValidation';
 import {
   CONTROL_CHANGE,
   MAX_7_BIT,
@@ -9,7 +9,7 @@ import {
   PITCH_BEND,
   SYSEX_START,
 } from '@/core/protocols/midi/messages';
-import { encodeEvent } from '../modular/encodeEvent';
+import { encodeEvent } from '@/core/eventTypes/encodeEvent';
 import { getButtonName } from './buttonMap';
 import type { DawSettings } from './dawSettings';
 import {

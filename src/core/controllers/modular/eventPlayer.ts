@@ -1,13 +1,13 @@
-import { carriesValue, isRelativeEvent } from '@/core/document/eventProperties';
-import type { ControlEvent, EventTrigger } from '@/core/document/eventSchema';
+import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
+import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { createDelayQueue } from './delayQueue';
-import { encodeEvent, encodeEventOff, encodeEventTicks } from './encodeEvent';
-import { getEventAddress } from './eventAddress';
-import type { EventScope } from './eventValues';
+import { encodeEvent, encodeEventOff, encodeEventTicks } from '@/core/eventTypes/encodeEvent';
+import { getEventAddress } from '@/core/eventTypes/eventAddress';
+import type { EventScope } from '@/core/eventTypes/eventValues';
 
 type Messages = readonly Uint8Array[];
 

@@ -1,5 +1,5 @@
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
-import { MAX_PRESET_SLOT } from '@/core/document/limits';
+import { MAX_PRESET_SLOT } from '@/core/common/limits';
 
 export function findPreset(
   presets: readonly Preset[],

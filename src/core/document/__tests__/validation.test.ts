@@ -1,11 +1,11 @@
 import { createFixtureId, createFixturePage } from '@tests/modularFixtures';
 import { createModularDocument } from '@tests/modularHarness';
-import { createEvent } from '../createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '../createModule';
 import { createPlayableModule } from '../createPlayableModule';
 import { findDocumentProblems } from '../documentValidation';
-import { type ControlEvent, type EventType, eventTypeSchema } from '../eventSchema';
-import { eventSchema } from '../eventValidation';
+import { type ControlEvent, type EventType, eventTypeSchema } from '@/core/eventTypes/eventSchema';
+import { eventSchema } from '@/core/eventTypes/eventValidation';
 import { type ControlModule, moduleKindSchema } from '../moduleSchema';
 import { moduleSchema } from '../moduleValidation';
 

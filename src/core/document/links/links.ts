@@ -1,4 +1,4 @@
-import { idSchema } from '../fieldSchemas';
+import { idSchema } from '@/core/common/fieldSchemas';
 
 const CONTROLLER_LINK_PREFIX = 'faderloom://controller/';
 const CONTROLLER_LINK_PATTERN = /^faderloom:\/\/controller(?:\/([^/?#]*))?(.*)$/is;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { timestampSchema } from '../fieldSchemas';
+import { timestampSchema } from '@/core/common/fieldSchemas';
 import { includesPlan, type Plan, planSchema } from './features';
 
 export const paidPlanSchema = planSchema.exclude(['essential']);

@@ -1,5 +1,5 @@
 import { createPage } from '@/core/document/createDocument';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { Plan } from '@/core/document/plans/features';

@@ -1,6 +1,6 @@
-import { createEvent } from '@/core/document/createEvent';
-import { eventTypeSchema } from '@/core/document/eventSchema';
-import { listEventProblems } from '@/core/document/eventValidation';
+import { createEvent } from '@/core/eventTypes/createEvent';
+import { eventTypeSchema } from '@/core/eventTypes/eventSchema';
+import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { formatHexByte } from '@/core/protocols/midi/hex';
 import { annotateMessages } from '../annotateEvent';
 import { changeEventType, createListEvent } from '../edits/eventEdits';

@@ -1,6 +1,6 @@
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
-import { MAX_MODULES_PER_PAGE } from '@/core/document/limits';
+import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import { containsFrame, intersectsFrame } from '@/core/document/layoutFrames';
 import { addModule, duplicateModules, pasteModules } from '../edits/insertEdits';
 import { resizePage } from '../edits/pageEdits';

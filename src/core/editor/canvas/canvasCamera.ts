@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import { LAYOUT_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/common/limits';
 import {
   getDistance,
   getRectCenter,

@@ -1,5 +1,5 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { LAYOUT_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { TAP_SLOP } from '@/core/surface/dragBehavior';
 import {

@@ -1,4 +1,4 @@
-import { LAYOUT_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { Size } from '@/core/surface/geometry';

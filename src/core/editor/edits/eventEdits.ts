@@ -1,12 +1,12 @@
 import { clamp } from '@/core/common/math';
-import { createEvent } from '@/core/document/createEvent';
-import { getValueLimit, type ValueRange } from '@/core/document/eventProperties';
+import { createEvent } from '@/core/eventTypes/createEvent';
+import { getValueLimit, type ValueRange } from '@/core/eventTypes/eventProperties';
 import type {
   ControlEvent,
   EventFields,
   EventTrigger,
   EventType,
-} from '@/core/document/eventSchema';
+} from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import {
   getDefaultOscRange,

@@ -1,13 +1,13 @@
 import { createUniqueName } from '@/core/document/controllerNames';
 import { copyModules } from '@/core/document/copyWithNewIds';
 import { type ControllerPage, pageSchema, type ThemeId } from '@/core/document/documentSchema';
-import { channelSchema, nameSchema } from '@/core/document/fieldSchemas';
+import { channelSchema, nameSchema } from '@/core/common/fieldSchemas';
 import {
   DEFAULT_PAGE_HEIGHT,
   DEFAULT_PAGE_WIDTH,
   LAYOUT_UNIT,
   MAX_PAGE_COUNT,
-} from '@/core/document/limits';
+} from '@/core/common/limits';
 import { findModuleCountProblem } from '@/core/document/moduleCount';
 import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
 import type { Size } from '@/core/surface/geometry';

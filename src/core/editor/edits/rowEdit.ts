@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { truncateText } from '@/core/document/controllerNames';
 import { copyModules } from '@/core/document/copyWithNewIds';
-import { createIntegerSchema } from '@/core/document/fieldSchemas';
-import { MAX_LABEL_LENGTH } from '@/core/document/limits';
+import { createIntegerSchema } from '@/core/common/fieldSchemas';
+import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';

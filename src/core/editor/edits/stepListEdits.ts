@@ -1,5 +1,5 @@
 import { scalePosition } from '@/core/common/math';
-import type { ValueRange } from '@/core/document/eventProperties';
+import type { ValueRange } from '@/core/eventTypes/eventProperties';
 import type { ModuleStep } from '@/core/document/moduleSchema';
 
 export function spreadSteps(steps: readonly ModuleStep[], { min, max }: ValueRange): ModuleStep[] {

@@ -44,7 +44,7 @@ export function describeOscAddressProblem(address: string): string | undefined {
 export function describeOscAddressHint(address: string): string | undefined {
   if (isOscPattern(address)) return 'With a wildcard it only sends.';
   if (!/[ #]/.test(address)) return undefined;
-  return 'Sent as written. Some programs ignore an address with a space or #.';
+  return 'Sent as written. Not every program accepts a space or #.';
 }
 
 /** 0..127 when the value is sent as an integer, and otherwise 0..1. */

@@ -9,7 +9,7 @@ import {
   toBytes,
 } from '@tests/importFixtures';
 import { systemClock } from '@/core/common/clock';
-import { MAX_DECOMPRESSED_BYTES } from '@/core/document/limits';
+import { MAX_DECOMPRESSED_BYTES } from '@/core/common/limits';
 import { createSlicedTask, TaskCancelledError } from '@/core/common/slicedTask';
 import { readImportFile } from '../readImportFile';
 

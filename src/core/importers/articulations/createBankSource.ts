@@ -1,8 +1,8 @@
 import { getControlHue } from '@/core/common/color';
 import type { CreateId } from '@/core/document/createDocument';
-import { createEvent } from '@/core/document/createEvent';
-import type { ControlEvent } from '@/core/document/eventSchema';
-import { MAX_EVENTS_PER_MODULE, MAX_KEYSWITCH_ENTRIES } from '@/core/document/limits';
+import { createEvent } from '@/core/eventTypes/createEvent';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { MAX_EVENTS_PER_MODULE, MAX_KEYSWITCH_ENTRIES } from '@/core/common/limits';
 import type { KeyswitchEntry } from '@/core/document/moduleSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { CHANNEL_COUNT, MAX_7_BIT } from '@/core/protocols/midi/messages';

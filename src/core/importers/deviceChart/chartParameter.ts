@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import { MAX_HELP_TEXT_LENGTH, MAX_NAME_LENGTH } from '@/core/document/limits';
+import { MAX_HELP_TEXT_LENGTH, MAX_NAME_LENGTH } from '@/core/common/limits';
 import { MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { cleanText, isIntegerInRange, parseNumber } from '../importText';
 import type { ChartRow } from './chartColumns';

@@ -1,5 +1,5 @@
-import { MAX_STEP_LIST_ENTRIES } from '@/core/document/limits';
-import type { ValueRange } from '@/core/document/eventProperties';
+import { MAX_STEP_LIST_ENTRIES } from '@/core/common/limits';
+import type { ValueRange } from '@/core/eventTypes/eventProperties';
 import { cleanText } from '../importText';
 
 export interface NamedValue extends ValueRange {

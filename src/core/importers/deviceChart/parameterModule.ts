@@ -1,9 +1,9 @@
 import { clamp } from '@/core/common/math';
 import type { CreateId } from '@/core/document/createDocument';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
-import type { ControlEvent } from '@/core/document/eventSchema';
-import { MAX_HELP_TEXT_LENGTH } from '@/core/document/limits';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { MAX_HELP_TEXT_LENGTH } from '@/core/common/limits';
 import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
 import { MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { ImportOptions } from '../importSource';

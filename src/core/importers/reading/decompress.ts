@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate, Unzlib } from 'fflate';
 
-import { MAX_DECOMPRESSED_BYTES } from '@/core/document/limits';
+import { MAX_DECOMPRESSED_BYTES } from '@/core/common/limits';
 import { FileProblemError, formatMegabytes } from '@/core/document/file/FileProblemError';
 import { createSubtask, type SlicedTask } from '@/core/common/slicedTask';
 

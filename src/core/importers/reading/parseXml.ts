@@ -1,6 +1,6 @@
 import { type Attributes, type GetContext, Parser } from 'saxen';
 
-import { MAX_NESTING_DEPTH } from '@/core/document/limits';
+import { MAX_NESTING_DEPTH } from '@/core/common/limits';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { SlicedTask } from '@/core/common/slicedTask';
 import { decodeText } from './decodeText';

@@ -1,4 +1,4 @@
-import { MAX_EVENTS_PER_MODULE, MAX_MODULES_PER_PAGE } from '@/core/document/limits';
+import { MAX_EVENTS_PER_MODULE, MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { createSubtask, type SlicedTask } from '@/core/common/slicedTask';
 import { attachLabels } from './attachLabels';

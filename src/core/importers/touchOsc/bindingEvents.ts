@@ -1,6 +1,6 @@
-import { createEvent } from '@/core/document/createEvent';
-import { eventFieldsSchema, type EventTrigger } from '@/core/document/eventSchema';
-import { listEventProblems } from '@/core/document/eventValidation';
+import { createEvent } from '@/core/eventTypes/createEvent';
+import { eventFieldsSchema, type EventTrigger } from '@/core/eventTypes/eventSchema';
+import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import {
   createProblemMessage,
   type EventTemplate,

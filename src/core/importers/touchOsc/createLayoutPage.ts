@@ -1,4 +1,4 @@
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';

@@ -1,5 +1,5 @@
-import type { EventFields, EventType } from '@/core/document/eventSchema';
-import { MAX_PAGE_COUNT } from '@/core/document/limits';
+import type { EventFields, EventType } from '@/core/eventTypes/eventSchema';
+import { MAX_PAGE_COUNT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { Rect } from '@/core/surface/geometry';

@@ -1,4 +1,4 @@
-import type { OscArgument } from '@/core/document/eventSchema';
+import type { OscArgument } from '@/core/eventTypes/eventSchema';
 import { parseNumber } from '../importText';
 import type { Binding } from './bindingEvents';
 import type { EventTemplate } from './layoutModel';

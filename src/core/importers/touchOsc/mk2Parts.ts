@@ -1,6 +1,6 @@
 import { clamp, scalePosition } from '@/core/common/math';
 import type { CreateId } from '@/core/document/createDocument';
-import { MAX_STEP_LIST_ENTRIES } from '@/core/document/limits';
+import { MAX_STEP_LIST_ENTRIES } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { Rect } from '@/core/surface/geometry';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { truncateText } from '@/core/document/controllerNames';
-import { createIntegerSchema, hostSchema } from '@/core/document/fieldSchemas';
+import { createIntegerSchema, hostSchema } from '@/core/common/fieldSchemas';
 import type { PortInfo, PortReference } from '../ports';
 import type { SocketAddress } from './udp';
 

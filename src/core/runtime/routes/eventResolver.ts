@@ -1,7 +1,7 @@
 import { updateEvent } from '@/core/eventTypes/createEvent';
 import { getEventDestination } from '@/core/document/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { createEventMapper } from '@/core/document/mapEvents';
 import { getRouteId } from './routeIds';
 

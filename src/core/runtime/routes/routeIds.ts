@@ -1,7 +1,7 @@
 import { getEventProtocol } from '@/core/document/destinations';
 import type { Destination, DestinationProtocol } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 
 /**
  * Identifies a running destination: by its id, except for the default of each protocol, which has

@@ -17,7 +17,7 @@ import {
 import type { Destination } from '@/core/document/destinationSchema';
 import { countDestinationUsers } from '@/core/document/destinationUsage';
 import type { Controller } from '@/core/document/documentSchema';
-import { nameSchema } from '@/core/document/fieldSchemas';
+import { nameSchema } from '@/core/common/fieldSchemas';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { palette, spacing } from '@/theme/tokens';
 import { OscSettings } from '../Osc/OscSettings';

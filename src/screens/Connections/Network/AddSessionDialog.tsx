@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
-import { createTextSchema, hostSchema } from '@/core/document/fieldSchemas';
+import { createTextSchema, hostSchema } from '@/core/common/fieldSchemas';
 import {
   controlPortSchema,
   createPeerName,

@@ -7,7 +7,7 @@ import {
   repeatIntervalSchema,
   subscriptionMessagesSchema,
 } from '@/core/document/destinationSchema';
-import { udpPortSchema } from '@/core/document/fieldSchemas';
+import { udpPortSchema } from '@/core/common/fieldSchemas';
 import { hostTextSchema } from '@/core/document/hostText';
 
 const DEFAULT_SEND_PORT = 8000;

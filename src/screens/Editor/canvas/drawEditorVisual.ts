@@ -3,7 +3,7 @@ import { PointMode } from '@shopify/react-native-skia';
 import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
 import type { DrawVisual, Painter } from '@/components/surface/drawing/Painter';
 import { getPaint } from '@/components/surface/drawing/paints';
-import { LAYOUT_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { EditorVisual } from '@/core/editor/canvas/editorScene';
 import { DOT_SPACING } from '@/core/editor/canvas/snapping';
 import { getBounds, type Point, type Size } from '@/core/surface/geometry';

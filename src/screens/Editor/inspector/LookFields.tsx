@@ -5,7 +5,7 @@ import { SelectField } from '@/components/fields/SelectField';
 import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { MAX_LABEL_LENGTH } from '@/core/document/limits';
+import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 import type { ModuleStyle } from '@/core/document/moduleSchema';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';

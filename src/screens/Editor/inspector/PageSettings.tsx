@@ -8,7 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/BufferedField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
-import { channelSchema, nameSchema } from '@/core/document/fieldSchemas';
+import { channelSchema, nameSchema } from '@/core/common/fieldSchemas';
 import type { LayoutEdit } from '@/core/editor/edits/edit';
 import {
   addPage,

@@ -10,7 +10,7 @@ import { SpringPressable } from '@/components/common/SpringPressable';
 import { formStyles } from '@/components/liveForm/FieldRow';
 import { ListItemActions } from '@/components/liveForm/ListItemActions';
 import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';
-import { MAX_STEP_LIST_ENTRIES } from '@/core/document/limits';
+import { MAX_STEP_LIST_ENTRIES } from '@/core/common/limits';
 import type { ModuleStep } from '@/core/document/moduleSchema';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
 import { appendStep, spreadSteps } from '@/core/editor/edits/stepListEdits';

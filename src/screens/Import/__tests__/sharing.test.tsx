@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { exportText } from '@tests/controllerFiles';
 import { pressButtons, pressElement } from '@tests/pressElement';
 import { renderApp } from '@tests/renderApp';
-import { MAX_IMPORT_BYTES } from '@/core/document/limits';
+import { MAX_IMPORT_BYTES } from '@/core/common/limits';
 
 test('acceptance 9: a controller is identical after export, delete and import', async () => {
   const { services, stores } = await renderApp({ library: 1 });

@@ -1,5 +1,5 @@
 import { setUpDawSurface } from '@tests/dawSurface';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 
 const CLICK_NOTE = 0x59;
 const LONG_PRESS = { assignmentGesture: 'longPress' } as const;

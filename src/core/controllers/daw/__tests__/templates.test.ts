@@ -1,6 +1,6 @@
 import { createDawDocument, createTestDaw } from '@tests/mackieHost';
 import { DAW_TEMPLATES, getDawTemplate } from '../dawTemplates';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { getButtonName } from '../buttonMap';
 import { createCheatSheet, searchCheatSheet } from '../cheatSheet';
 import { getDawSettings } from '../dawSettings';

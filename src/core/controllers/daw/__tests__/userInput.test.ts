@@ -1,5 +1,5 @@
 import { createDawDocument, createTestDaw } from '@tests/mackieHost';
-import { createEvent } from '@/core/document/createEvent';
+import { createEvent } from '@/core/eventTypes/createEvent';
 
 const SHIFT = 0x46;
 const UNDO = 0x51;

@@ -1,8 +1,8 @@
-import { createEvent } from '@/core/document/createEvent';
-import type { ControlEvent, EventType } from '@/core/document/eventSchema';
+import { createEvent } from '@/core/eventTypes/createEvent';
+import type { ControlEvent, EventType } from '@/core/eventTypes/eventSchema';
 import { formatHex } from '@/core/protocols/midi/hex';
-import { encodeEvent, encodeEventTicks } from '../encodeEvent';
-import { getEventPosition, getEventValue } from '../eventValues';
+import { encodeEvent, encodeEventTicks } from '@/core/eventTypes/encodeEvent';
+import { getEventPosition, getEventValue } from '@/core/eventTypes/eventValues';
 
 const SCOPE = { baseChannel: 1, min: 0, max: 127 };
 const FULL_14_BIT = { isHighResolution: true, min: 0, max: 16383 };

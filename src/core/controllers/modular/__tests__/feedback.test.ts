@@ -1,8 +1,8 @@
 import { createFixtureId } from '@tests/modularFixtures';
 import { type ModuleSpec, playModules } from '@tests/modularHarness';
 import { createKeyboardFields, type StarterEvent } from '@/content/starters/starterBuilder';
-import { createEvent } from '@/core/document/createEvent';
-import type { OscArgument } from '@/core/document/eventSchema';
+import { createEvent } from '@/core/eventTypes/createEvent';
+import type { OscArgument } from '@/core/eventTypes/eventSchema';
 import { encodeOscMessage, type OscValue } from '@/core/protocols/osc/oscPackets';
 
 const VOLUME: ModuleSpec = ['fader', 'Volume', { cc: 7 }];

@@ -1,13 +1,13 @@
-import { getLsbNumber } from '@/core/document/eventProperties';
-import type { ControlEvent } from '@/core/document/eventSchema';
-import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/document/sysexTemplate';
+import { getLsbNumber } from '@/core/eventTypes/eventProperties';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/eventTypes/sysexTemplate';
 import { createOscValue, type OscEvent } from '@/core/eventTypes/definitions/osc';
 import { canReceive } from '@/core/eventTypes/eventProperties';
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
 import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
-import { type EventAddress, getEventAddress } from '../eventAddress';
+import { type EventAddress, getEventAddress } from '@/core/eventTypes/eventAddress';
 import { createMidiValueDecoder } from './midiValueDecoder';
 
 /** Undefined when the message has no value, as with constant OSC arguments. */

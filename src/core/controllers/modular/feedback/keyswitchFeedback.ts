@@ -1,10 +1,10 @@
 import { getEventRouteId } from '@/core/runtime/routes/routeIds';
-import { carriesValue } from '@/core/document/eventProperties';
-import type { ControlEvent } from '@/core/document/eventSchema';
-import { MAX_EVENTS_PER_MODULE } from '@/core/document/limits';
+import { carriesValue } from '@/core/eventTypes/eventProperties';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { MAX_EVENTS_PER_MODULE } from '@/core/common/limits';
 import { findBank, type ModuleState } from '@/core/moduleKinds/moduleState';
-import { type EventAddress, getEventAddress } from '../eventAddress';
-import { getEventValue } from '../eventValues';
+import { type EventAddress, getEventAddress } from '@/core/eventTypes/eventAddress';
+import { getEventValue } from '@/core/eventTypes/eventValues';
 import { setModuleValue, type ValueDependencies } from '../setModuleValue';
 import { type FeedbackValue, isSameValue } from './addressIndex';
 import type { RoutedIndex } from './routedIndex';

@@ -13,7 +13,7 @@ import {
   PROGRAM_CHANGE,
 } from '@/core/protocols/midi/messages';
 import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
-import { getMidiAddress } from '../eventAddress';
+import { getMidiAddress } from '@/core/eventTypes/eventAddress';
 
 /** The parameter that CC 6 and CC 38 change on one channel. */
 interface ParameterSelection {

@@ -1,12 +1,12 @@
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
-import { MAX_LABEL_LENGTH } from '@/core/document/limits';
+import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { findAxisIndex, isMomentary } from '@/core/moduleKinds/moduleProperties';
 import { getPosition, type ModuleState, replacePosition } from '@/core/moduleKinds/moduleState';
 import { isToggle, quantizePosition } from '@/core/moduleKinds/positions';
 import { parseValueText } from '@/core/moduleKinds/valueText';
-import { getEventPosition, getEventValue } from '../eventValues';
+import { getEventPosition, getEventValue } from '@/core/eventTypes/eventValues';
 import { setModuleValue, type ValueDependencies } from '../setModuleValue';
 import { type FeedbackReceiver, isSameValue } from './addressIndex';
 import { bindKeyboardFeedback } from './keyboardFeedback';

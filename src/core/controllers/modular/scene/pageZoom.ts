@@ -1,6 +1,6 @@
 import { clamp } from '@/core/common/math';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { LAYOUT_UNIT } from '@/core/document/limits';
+import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { convertToRect } from '@/core/document/layoutFrames';
 import type { Point, Size } from '@/core/surface/geometry';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { idSchema } from '../../fieldSchemas';
+import { idSchema } from '@/core/common/fieldSchemas';
 import { createControllerLink, parseLink } from '../links';
 
 test('creates the controller link', () => {
