@@ -5,15 +5,42 @@ const typescriptEslint = require('typescript-eslint');
 const SOURCE_FILES = ['index.ts', 'src/**/*.{ts,tsx}', 'modules/**/*.ts', 'dev/**/*.{ts,tsx}'];
 const TEST_FILES = ['**/__tests__/**', 'tests/**', 'e2e/**', 'benchmarks/**'];
 
-// Each layer may import only from itself and from the layers after it.
-const LAYERS = [['screens'], ['components', 'hooks'], ['stores'], ['services'], ['core']];
+// In both lists, a layer may import only from itself and from the layers after it.
+const APP_LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks'],
+  ['routes'],
+  ['stores'],
+  ['services'],
+  ['content'],
+  ['core'],
+];
+const CORE_LAYERS = [
+  ['importers', 'monitor'],
+  ['editor'],
+  ['controllers'],
+  ['runtime'],
+  ['document'],
+  ['moduleKinds'],
+  ['eventTypes'],
+  ['surface'],
+  ['protocols'],
+  ['common'],
+];
 
-const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: layer.map((directory) => `./src/${directory}`),
-  from: LAYERS.slice(0, index + 1).flatMap((upperLayer) =>
-    upperLayer.map((directory) => `./src/${directory}`)
-  ),
-}));
+function listLayerZones(root, layers) {
+  const toPath = (directory) => `${root}/${directory}`;
+  return layers.slice(1).map((layer, index) => ({
+    target: layer.map(toPath),
+    from: layers
+      .slice(0, index + 1)
+      .flat()
+      .map(toPath),
+  }));
+}
+
+const DEEP_RELATIVE_IMPORTS = { regex: '^(\\.\\./){3}', message: 'Import it through "@/".' };
 
 module.exports = defineConfig([
   { ignores: ['**/dist/**', '**/.expo/**', 'ios/**', 'android/**', 'benchmarks/build/**'] },
@@ -27,6 +54,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { rules: { 'no-restricted-imports': ['error', { patterns: [DEEP_RELATIVE_IMPORTS] }] } },
   {
     files: SOURCE_FILES,
     ignores: TEST_FILES,
@@ -48,7 +76,8 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            ...layerZones,
+            ...listLayerZones('./src', APP_LAYERS),
+            ...listLayerZones('./src/core', CORE_LAYERS),
             { target: ['./index.ts', './src', './modules'], from: ['./dev', './tests'] },
           ],
         },
@@ -61,7 +90,12 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@shopify/*'] },
+        {
+          patterns: [
+            DEEP_RELATIVE_IMPORTS,
+            { group: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@shopify/*'] },
+          ],
+        },
       ],
     },
   },

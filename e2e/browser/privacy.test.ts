@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import type { StackRoutes, TabRoutes } from '@/navigation/routes';
+import type { StackRoutes, TabRoutes } from '@/routes/routes';
 import { expect, openApp, test } from '../support/app';
 import { getButton } from '../support/editor';
 import { importFile } from '../support/files';

@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import type { Unsubscribe } from '@/core/common/listeners';
-import { isControllerOnScreen } from '@/navigation/isControllerOnScreen';
+import { isControllerOnScreen } from '@/routes/isControllerOnScreen';
 import { useAppContext } from './useAppContext';
 import { useAppNavigation } from './useAppNavigation';
 

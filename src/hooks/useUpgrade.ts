@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 
 import { canAddController, hasFeature } from '@/core/document/plans/features';
-import type { UpgradeReason } from '@/navigation/routes';
+import type { UpgradeReason } from '@/routes/routes';
 import { useAppContext } from './useAppContext';
 import { useAppNavigation } from './useAppNavigation';
 

@@ -10,7 +10,7 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { useMotionMode } from '@/hooks/useIsMotionReduced';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { durationsMs, fontFamilies, palette, sizes } from '@/theme/tokens';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/routes/routes';
 import { computeTabLayout, TAB_FONT_SIZE } from './tabLayout';
 
 const ICONS_BY_ROUTE: Record<keyof TabRoutes, IconGlyphName> = {

@@ -8,7 +8,7 @@ import { LibraryScreen } from '@/screens/Library/LibraryScreen';
 import { PlansScreen } from '@/screens/Plans/PlansScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { MainTabBar } from './MainTabBar';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/routes/routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -22,7 +22,7 @@ import { SurfaceScreen } from '@/screens/Surface/SurfaceScreen';
 import { TemplateSettingsScreen } from '@/screens/TemplateSettings/TemplateSettingsScreen';
 import { palette } from '@/theme/tokens';
 import { LinkHandler } from './LinkHandler';
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '@/routes/routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

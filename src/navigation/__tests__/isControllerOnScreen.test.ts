@@ -1,4 +1,4 @@
-import { isControllerOnScreen } from '../isControllerOnScreen';
+import { isControllerOnScreen } from '@/routes/isControllerOnScreen';
 
 const SURFACE = { key: 'surface', name: 'Surface', params: { controllerId: 'synth' } };
 

@@ -14,7 +14,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePorts } from '@/hooks/usePorts';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { usePortSelection } from '@/screens/Connections/usePortSelection';
 import { ChooseStep } from './ChooseStep';
 import { DoneStep } from './DoneStep';

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/notices/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { StackRoutes } from '@/navigation/routes';
+import type { StackRoutes } from '@/routes/routes';
 import type { PortSelection } from '@/screens/Connections/usePortSelection';
 import { palette } from '@/theme/tokens';
 

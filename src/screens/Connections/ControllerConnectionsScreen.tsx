@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ControllerLoader } from '@/components/ControllerLoader';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { ConnectionsBody } from './ConnectionsBody';
 import { SetupButton } from './SetupButton';
 

@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { StackRoutes } from '@/navigation/routes';
+import type { StackRoutes } from '@/routes/routes';
 
 export function SetupButton(params: StackRoutes['ConnectionSetup']): ReactElement {
   const navigation = useAppNavigation();

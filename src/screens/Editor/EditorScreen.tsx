@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ControllerLoader } from '@/components/ControllerLoader';
 import { useLockedFeatures } from '@/hooks/useFeature';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { EditorWorkspace } from './EditorWorkspace';
 import { PlayOnlyNotice } from './PlayOnlyNotice';
 

@@ -11,7 +11,7 @@ import { StepList } from '@/components/common/StepList';
 import type { MobilePlatform } from '@/content/guides/Guide';
 import { findGuide } from '@/content/guides/guideCatalog';
 import { useAppContext } from '@/hooks/useAppContext';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { palette } from '@/theme/tokens';
 import { GUIDE_CATEGORIES } from './GuideGroup';
 import { GuideNextStep } from './GuideNextStep';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { ControllerFileReview } from './ControllerFileReview';
 import { ConversionReview } from './ConversionReview';
 import { FilePrompt } from './FilePrompt';

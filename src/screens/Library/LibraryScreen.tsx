@@ -12,7 +12,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useNewController } from '@/hooks/useNewController';
-import type { TabRoutes } from '@/navigation/routes';
+import type { TabRoutes } from '@/routes/routes';
 import { spacing } from '@/theme/tokens';
 import { ControllerCardList } from './ControllerCardList';
 import { CountMeter } from './CountMeter';

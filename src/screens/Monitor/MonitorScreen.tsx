@@ -10,7 +10,7 @@ import { DEFAULT_TRAFFIC_FILTER, isDefaultFilter } from '@/core/monitor/trafficF
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useColumnScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { findEntry } from '@/stores/libraryEntry';
 import { spacing } from '@/theme/tokens';
 import { MessageLog } from './MessageLog';

@@ -10,7 +10,7 @@ import { ControllerLoader } from '@/components/ControllerLoader';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { hasAnyNotes, listHelpPages } from '@/core/controllers/modular/notes';
 import { useFeatureGate } from '@/hooks/useFeature';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { ModuleHelpCard } from './ModuleHelpCard';
 import { NOTES_CONTENT_WIDTH, NotesEditor } from './NotesEditor';
 

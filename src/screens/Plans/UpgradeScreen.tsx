@@ -13,7 +13,7 @@ import {
 } from '@/core/document/plans/features';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
-import type { StackScreenProps, UpgradeReason } from '@/navigation/routes';
+import type { StackScreenProps, UpgradeReason } from '@/routes/routes';
 import { describeLimit } from './planDescriptions';
 import { PlansView } from './PlansView';
 

@@ -17,7 +17,7 @@ import { useCurrentPreset } from '@/hooks/useCurrentPreset';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { useColumnScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { spacing } from '@/theme/tokens';
 import { type PresetDialog, PresetDialogs } from './PresetDialogs';
 import { listLevelModules } from './PresetLevels';

@@ -7,7 +7,7 @@ import { ControllerLoader } from '@/components/ControllerLoader';
 import { useActiveEffect } from '@/hooks/useActiveEffect';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { palette } from '@/theme/tokens';
 import { SurfacePane } from './SurfacePane';
 

@@ -28,7 +28,7 @@ import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate, useLockedFeatures } from '@/hooks/useFeature';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackScreenProps } from '@/routes/routes';
 import { palette, spacing } from '@/theme/tokens';
 import { CustomButtonsCard } from './CustomButtonsCard';
 
