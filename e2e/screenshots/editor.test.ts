@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { MAX_MODULES_PER_PAGE } from '@/core/document/limits';
+import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import { expect, injectMessage, openApp } from '../support/app';
 import { chooseEventType, createBlankController, getButton, getField } from '../support/editor';
 import { defineScreenshots, type ViewportName } from '../support/screenshots';

@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { CreateId } from '@/core/document/createDocument';
-import { MAX_IMAGE_SIDE_PIXELS } from '@/core/document/limits';
+import { MAX_IMAGE_SIDE_PIXELS } from '@/core/common/limits';
 import type { ImageService } from './ImageService';
 
 const IMAGE_DIRECTORY = 'images';

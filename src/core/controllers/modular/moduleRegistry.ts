@@ -3,7 +3,7 @@ import { deepEqual } from 'fast-equals';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { createModuleState } from '@/core/moduleKinds/createModuleState';
 import { assignValue, type ModuleState } from '@/core/moduleKinds/moduleState';

@@ -1,8 +1,8 @@
 /** Decides what a recall sends, and so which of a preset's values it may show. */
 
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
-import { carriesValue, isRelativeEvent } from '@/core/document/eventProperties';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
@@ -16,7 +16,7 @@ import {
   type ModuleValue,
 } from '@/core/moduleKinds/moduleState';
 import { isToggle } from '@/core/moduleKinds/positions';
-import { getEventAddress } from './eventAddress';
+import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import type { ModuleRegistry } from './moduleRegistry';
 
 /** Returns true for an event that one recall leaves out. */

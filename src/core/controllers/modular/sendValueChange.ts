@@ -1,7 +1,7 @@
 /** What a change of value sends at once. `setModuleValue` chooses among these by origin. */
 
-import { carriesValue, isRelativeEvent } from '@/core/document/eventProperties';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
@@ -16,8 +16,8 @@ import {
   releaseLatch,
 } from '@/core/moduleKinds/moduleState';
 import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
-import { encodeEventOff } from './encodeEvent';
-import { getEventValue } from './eventValues';
+import { encodeEventOff } from '@/core/eventTypes/encodeEvent';
+import { getEventValue } from '@/core/eventTypes/eventValues';
 import type { ValueDependencies } from './setModuleValue';
 
 /** What tells two positions apart for `event`: its own value, or else the module's. */

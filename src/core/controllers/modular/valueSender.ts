@@ -1,6 +1,6 @@
 import type { CancelTimer } from '@/core/common/clock';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
-import type { ControlEvent } from '@/core/document/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { selectEventPositions } from '@/core/moduleKinds/moduleProperties';
 import {
   findBank,
@@ -9,8 +9,8 @@ import {
   type ModuleState,
 } from '@/core/moduleKinds/moduleState';
 import { isToggle } from '@/core/moduleKinds/positions';
-import { encodeEvent, encodeEventOff } from './encodeEvent';
-import type { EventScope } from './eventValues';
+import { encodeEvent, encodeEventOff } from '@/core/eventTypes/encodeEvent';
+import type { EventScope } from '@/core/eventTypes/eventValues';
 import { type EventFilter, isRecallableEvent } from './recallRules';
 import type { ValueDependencies } from './setModuleValue';
 

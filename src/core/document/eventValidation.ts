@@ -1,2 +1,0 @@
-export * from '@/core/eventTypes/eventValidation';
-export * from '@/core/common/fieldProblems';
