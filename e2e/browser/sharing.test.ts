@@ -83,7 +83,7 @@ for (const viewportName of ['tablet', 'phone'] as const) {
     await expect(page.getByText('Load the patch first.')).toBeVisible();
     await getButton(page, 'Back').click();
     await getButton(page, 'Choose a port').click();
-    await page.getByRole('checkbox', { name: 'Send to Monitor' }).click();
+    await page.getByRole('checkbox', { name: 'Send to Monitor', exact: true }).click();
     await getButton(page, 'Back').click();
     await dragFaderToTop(page, page.getByRole('slider', { name: 'Level' }));
     await expect.poll(() => getSentMessages(page)).not.toEqual([]);
