@@ -122,6 +122,11 @@ const GATE_CASES: Record<Feature, GateCase> = {
     tryFeature: () => pressElement('switch', 'Join automatically'),
     isFeatureInUse: ({ stores }) => stores.network.getState().joinsAutomatically,
   },
+  multipleDestinations: {
+    options: { open: 'modular', screen: 'ControllerConnections' },
+    tryFeature: () => pressButtons('Add device', 'MIDI device'),
+    isFeatureInUse: (app) => listControllers(app)[0]?.destinations.length === 2,
+  },
   cloudSave: {
     options: { library: 1 },
     async tryFeature() {
