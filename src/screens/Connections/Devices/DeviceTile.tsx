@@ -9,11 +9,13 @@ import { mixColors } from '@/core/common/color';
 import { getDestinationName } from '@/core/document/destinations';
 import type { Destination } from '@/core/document/destinationSchema';
 import { getPortReference } from '@/core/runtime/destinationPorts';
+import { useFontScale } from '@/hooks/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { PROTOCOL_APPEARANCES } from './deviceAppearance';
 import type { DeviceSummary } from './useDeviceSummaries';
 
 const NO_VALUE = 'None';
+const MIN_FACT_WIDTH = 70;
 
 interface DeviceTileProps {
   summary: DeviceSummary;
@@ -46,6 +48,7 @@ export function DeviceTile({
   const name = getDestinationName(destination);
   const appearance = PROTOCOL_APPEARANCES[destination.protocol];
   const facts = listFacts(destination);
+  const wideFactStyle = [styles.wideFact, { flexBasis: MIN_FACT_WIDTH * useFontScale() }];
   return (
     <SpringPressable
       aria-label={`${name}: ${text}`}
@@ -77,7 +80,7 @@ export function DeviceTile({
       </View>
       <View style={styles.facts}>
         {facts.map(([label, value], index) => (
-          <View key={label} style={index < facts.length - 1 ? styles.wideFact : styles.lastFact}>
+          <View key={label} style={index < facts.length - 1 ? wideFactStyle : styles.lastFact}>
             <AppText variant="label" color={palette.textTertiary}>
               {label}
             </AppText>
@@ -115,11 +118,12 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   facts: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: 12,
     paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: palette.borderDefault,
   },
-  wideFact: { flex: 1, gap: 2 },
+  wideFact: { flexGrow: 1, gap: 2 },
   lastFact: { minWidth: 56, gap: 2 },
 });
