@@ -1,6 +1,7 @@
 import type { Clock } from '@/core/common/clock';
 import { createListeners, type Listeners, type Unsubscribe } from '@/core/common/listeners';
 import type { PortInfo, PortKind, PortProvider } from '@/core/runtime/ports';
+import { createFakeTimerQueue } from './timerQueue.fake';
 import { createDemoClipHost } from './hosts/demoClipHost';
 import { createDemoDaw } from './hosts/demoDaw';
 import type { CreateHost, SimulatedHost } from './hosts/SimulatedHost';
@@ -11,7 +12,10 @@ const MAX_RECORDED_COUNT = 200_000;
 export interface FakeMidi extends PortProvider {
   /** Everything sent to any fake port. */
   sentMessages: number[][];
-  /** `timeMs` is when the port transmits, on the clock that the fake was created with. */
+  /**
+   * `timeMs` is when the port transmits, on the clock that the fake was created with. Scheduled
+   * output is reported with its due time, and cancelled output never.
+   */
   addSendListener: (
     listener: (message: number[], portName: string, timeMs: number) => void
   ) => Unsubscribe;
@@ -44,6 +48,7 @@ export function createFakeMidi(clock: Clock): FakeMidi {
   const ports = new Map<string, FakePort>();
   const portChanges = createListeners();
   const sends = createListeners<[number[], string, number]>();
+  const timerQueue = createFakeTimerQueue(clock);
 
   function getPort(predicate: (port: FakePort, name: string) => boolean): FakePort {
     const entry = [...ports].find(([name, port]) => predicate(port, name));
@@ -52,6 +57,14 @@ export function createFakeMidi(clock: Clock): FakeMidi {
   }
   const getPortById = (id: string): FakePort => getPort((port) => port.info.id === id);
   const getPortByName = (portName: string): FakePort => getPort((_port, name) => name === portName);
+
+  function transmit(port: FakePort, bytes: Uint8Array, timeMs: number): void {
+    const message = Array.from(bytes);
+    if (midi.sentMessages.length >= MAX_RECORDED_COUNT) midi.sentMessages.length = 0;
+    midi.sentMessages.push(message);
+    sends.emit(message, port.info.name, timeMs);
+    port.host?.receive(bytes);
+  }
 
   const midi: FakeMidi = {
     sentMessages: [],
@@ -78,12 +91,10 @@ export function createFakeMidi(clock: Clock): FakeMidi {
       const port = getPortById(portId);
       return Promise.resolve({
         send(bytes) {
-          const message = Array.from(bytes);
-          if (midi.sentMessages.length >= MAX_RECORDED_COUNT) midi.sentMessages.length = 0;
-          midi.sentMessages.push(message);
-          sends.emit(message, port.info.name, clock.getTimeMs());
-          port.host?.receive(bytes);
+          timerQueue.runDueTasks();
+          transmit(port, bytes, clock.getTimeMs());
         },
+        enqueue: (bytes, dueMs) => timerQueue.addTask(dueMs, () => transmit(port, bytes, dueMs)),
         close: () => undefined,
       });
     },
@@ -91,6 +102,7 @@ export function createFakeMidi(clock: Clock): FakeMidi {
       getPortByName(portName).input.emit(Uint8Array.from(bytes));
     },
     dropPort(portName = DEFAULT_PORT_NAME) {
+      timerQueue.runDueTasks();
       getPortByName(portName).isPresent = false;
       portChanges.emit();
     },

@@ -1,3 +1,4 @@
+import { createModelContext } from '@/core/runtime/createModelContext';
 import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { DEFAULT_MIDI_ROUTE_ID, DEFAULT_OSC_ROUTE_ID } from '@/core/runtime/routes/routeIds';
@@ -15,5 +16,11 @@ export function createTestContext() {
   for (const output of [midi, notes, osc]) output.setConnected(true);
   const getOutput = (routeId: string) =>
     ({ [DEFAULT_MIDI_ROUTE_ID]: midi, [DEFAULT_OSC_ROUTE_ID]: osc })[routeId] ?? notes;
-  return { context: { clock, midi, osc, getOutput }, clock, sentMidi, sentNotes, sentOsc };
+  return {
+    context: { ...createModelContext(clock, getOutput), midi, osc },
+    clock,
+    sentMidi,
+    sentNotes,
+    sentOsc,
+  };
 }

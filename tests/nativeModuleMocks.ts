@@ -30,7 +30,7 @@ export function createMidiTransportMock() {
   return {
     ...emitter,
     deliverPacket(packet: Pick<NativePacket, 'source' | 'bytes'> & Partial<NativePacket>) {
-      packets.push({ host: '', port: 0, ...packet });
+      packets.push({ host: '', port: 0, arrivalMs: 0, ...packet });
       emitter.emit('onPacketsPending');
     },
     takePackets: jest.fn((maxCount: number) => packets.splice(0, maxCount)),
@@ -39,6 +39,10 @@ export function createMidiTransportMock() {
     openEndpoint: createAsyncMock(),
     closeEndpoint: createAsyncMock(),
     sendMidi: jest.fn(),
+    getUptimeMs: jest.fn(() => 0),
+    scheduleMidi: jest.fn(),
+    scheduleTimer: jest.fn(),
+    cancelTask: jest.fn(() => true),
     openSocket: jest.fn((_socketId: number, port: number) => Promise.resolve(port || 50_000)),
     sendDatagram: jest.fn(),
     bindSocket: jest.fn(),

@@ -11,6 +11,7 @@ import type { AppServices } from './AppServices';
 import { createStoreBilling } from './billing/createStoreBilling';
 import { createBluetoothPermission } from './bluetooth/bluetoothPermission';
 import { createNativeBluetooth } from './bluetooth/createNativeBluetooth';
+import { createNativeTimers } from './createNativeTimers';
 import { createPacketReceiver } from './createPacketReceiver';
 import { createNativeDevice } from './device/createNativeDevice';
 import { createDeviceFiles } from './files/createDeviceFiles';
@@ -31,28 +32,26 @@ export function createNativeServices(): AppServices {
   // The development client has one root view, which a second window would take from the first.
   const supportsMultipleWindows = Platform.OS === 'ios' && Platform.isPad && !__DEV__;
   const windows = createNativeWindows(integration, supportsMultipleWindows);
+  const timers = createNativeTimers(transport, packets, windows, systemClock);
+  const { clock } = timers;
   return {
-    clock: systemClock,
+    clock,
     createId: randomUUID,
     storage: deviceStorage,
     midi: mergePortProviders([
       createSystemPorts({
         native: transport,
         packets,
+        timers,
         windows,
         hasExclusiveOutputs: Platform.OS === 'android',
       }),
-      createPeripheralPort(transport, packets, systemClock),
+      createPeripheralPort(transport, packets, clock),
     ]),
-    network: createNativeNetwork(
-      transport,
-      packets,
-      systemClock,
-      Constants.deviceName ?? 'Faderloom'
-    ),
+    network: createNativeNetwork(transport, packets, clock, Constants.deviceName ?? 'Faderloom'),
     bluetooth: createNativeBluetooth({
       native: transport,
-      clock: systemClock,
+      clock,
       permission: createBluetoothPermission(transport),
       createManager: () => new BleManager(),
       advertisingMode: Platform.OS === 'ios' ? 'systemScreen' : 'inApp',

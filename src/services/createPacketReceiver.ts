@@ -11,14 +11,22 @@ const MAX_BATCH_SIZE = 32;
 export interface PacketReceiver {
   /** `source` is that of a NativePacket. A later listener for it replaces an earlier one. */
   receivePackets: (source: string, listener: (packet: NativePacket) => void) => Unsubscribe;
+  /** The packet whose listener is running. */
+  getCurrentPacket: () => NativePacket | undefined;
 }
 
 export function createPacketReceiver(native: MidiTransportModule): PacketReceiver {
   const listeners = new Map<string, (packet: NativePacket) => void>();
+  let currentPacket: NativePacket | undefined;
   native.addListener('onPacketsPending', () => {
-    for (const packet of native.takePackets(MAX_BATCH_SIZE)) listeners.get(packet.source)?.(packet);
+    for (const packet of native.takePackets(MAX_BATCH_SIZE)) {
+      currentPacket = packet;
+      listeners.get(packet.source)?.(packet);
+    }
+    currentPacket = undefined;
   });
   return {
+    getCurrentPacket: () => currentPacket,
     receivePackets(source, listener) {
       listeners.set(source, listener);
       return () => {

@@ -14,6 +14,7 @@ import {
   SYSEX_COMMANDS,
 } from '@/core/protocols/mackie/protocol';
 import { createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
+import { createModelContext } from '@/core/runtime/createModelContext';
 import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
 import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
 import { drawDawVisual } from './drawDawVisual';
@@ -24,12 +25,10 @@ const PREVIEW_SIZE = { width: 1156, height: 748 };
 export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const clock = systemClock;
   const output = createMessageOutput(clock, () => undefined);
-  const model = createDawModel(document, {
-    clock,
-    midi: output,
-    osc: output,
-    getOutput: () => output,
-  });
+  const model = createDawModel(
+    document,
+    createModelContext(clock, () => output)
+  );
   const settings = getDawSettings(document);
 
   for (let index = 0; index < FADER_COUNT; index++) {

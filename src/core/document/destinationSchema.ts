@@ -37,6 +37,11 @@ export const midiDestinationSchema = z.object({
   /** The user allowed this destination to use network MIDI ports. A file never grants it. */
   isNetworkMidiEnabled: z.boolean().optional(),
   baseChannel: channelSchema,
+  /** Absent: true for the default destination only. */
+  sendsClock: z.boolean().optional(),
+  sendsClockWhileStopped: z.boolean().optional(),
+  /** The controller follows the clock that arrives from the first destination that has this. */
+  isClockSource: z.boolean().optional(),
 });
 
 export const subscriptionMessagesSchema = z

@@ -15,6 +15,7 @@ import {
 } from '@/core/moduleKinds/moduleProperties';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { isToggle } from '@/core/moduleKinds/positions';
+import { createModelContext } from '@/core/runtime/createModelContext';
 import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
 
 const MIDDLE_C_NOTE = 60;
@@ -24,6 +25,8 @@ const STOPPED_CLOCK: Clock = {
   getTimeMs: () => 0,
   getTimestamp: () => '',
   startTimer: () => () => undefined,
+  startPreciseTimer: () => () => undefined,
+  getArrivalTimeMs: () => 0,
 };
 
 export interface EventOwner extends EventScope {
@@ -66,7 +69,7 @@ export function previewEvent(event: ControlEvent, owner: EventOwner): Uint8Array
   const messages: Uint8Array[] = [];
   const output = createMessageOutput(STOPPED_CLOCK, (message) => messages.push(message));
   output.setConnected(true);
-  const context = { clock: STOPPED_CLOCK, midi: output, osc: output, getOutput: () => output };
+  const context = createModelContext(STOPPED_CLOCK, () => output);
   const immediateEvent = { ...bindPreviewKey(event, owner.module), sends: true, delayMs: 0 };
   playEvent(createEventPlayer(context), immediateEvent, owner);
   return messages;

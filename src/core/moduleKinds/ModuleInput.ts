@@ -1,5 +1,6 @@
 import type { Clock } from '@/core/common/clock';
 import type { Hold } from '@/core/common/Hold';
+import type { MidiClock } from '@/core/common/tempo';
 import type { ModuleState } from './moduleState';
 
 /** One finger on one module. `release` ends it; Panic can do so while the finger is still down. */
@@ -18,6 +19,7 @@ export interface ValueTouch extends ModuleTouch {
 /** What a control can do to its module. */
 export interface ModuleInput {
   clock: Clock;
+  midiClock: MidiClock;
   findModuleState: (moduleId: string) => ModuleState | undefined;
   beginValueTouch: (state: ModuleState) => ValueTouch;
   /** Sets and sends a typed value, even when the module already has it. */

@@ -1,8 +1,10 @@
 import type { Clock } from '@/core/common/clock';
 import type { Unsubscribe } from '@/core/common/listeners';
+import type { MidiClock } from '@/core/common/tempo';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { MessageOutput } from './output/MessageOutput';
+import type { MessageOutput, TimedOutput } from './output/MessageOutput';
 import type { RouteId } from './routes/routeIds';
+import type { Scheduler } from './scheduler';
 
 export interface ModelContext {
   clock: Clock;
@@ -10,7 +12,9 @@ export interface ModelContext {
   midi: MessageOutput;
   osc: MessageOutput;
   /** The output of any destination of the current document. */
-  getOutput: (routeId: RouteId) => MessageOutput;
+  getOutput: (routeId: RouteId) => TimedOutput;
+  scheduler: Scheduler;
+  midiClock: MidiClock;
 }
 
 /** What a controller runtime needs from the modular, DAW and grid models. */

@@ -1,4 +1,5 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import type { MidiClock } from '@/core/common/tempo';
 import { listMidiDestinations } from '@/core/document/destinations';
 import type { DestinationProtocol } from '@/core/document/destinationSchema';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
@@ -8,7 +9,9 @@ import {
   encodeControlChange,
   SUSTAIN_PEDAL,
 } from '@/core/protocols/midi/messages';
+import { getClockRouting } from './clock/clockRouting';
 import type { ModelContext, ControllerModel } from './ControllerModel';
+import { createModelContext } from './createModelContext';
 import { createFeedbackBacklog, type FeedbackBacklog } from './midi/feedbackBacklog';
 import type { PortClaimant } from './midi/arbitratePorts';
 import type { PortStatus, TrafficEntry } from './ports';
@@ -34,12 +37,13 @@ export interface RuntimeStatus {
 /** One controller's model and the routes to its destinations. It outlives screens. */
 export interface Runtime<TModel extends ControllerModel> extends PortClaimant {
   model: TModel;
+  midiClock: MidiClock;
   getController: () => Controller;
   /** Returns the same object until the status changes. */
   getStatus: () => RuntimeStatus;
   onStatus: (listener: () => void) => Unsubscribe;
   setDocument: (document: ControllerDocument) => void;
-  /** Leaving releases everything held or latched, and lets a paced recall finish. */
+  /** Leaving releases everything held or latched, stops the clock, and lets a paced recall finish. */
   setOnScreen: (isOnScreen: boolean) => void;
   /**
    * While idle, MIDI feedback is coalesced and not reported as traffic, so that many opened
@@ -75,12 +79,11 @@ export function createRuntime<TModel extends ControllerModel>(
   let isIdle = false;
   let status = readStatus();
 
-  const model = createModel(resolveEvents(document), {
-    clock,
-    midi: routes.defaultMidiRoute.output,
-    osc: routes.defaultOscRoute.output,
-    getOutput: (routeId) => getRoute(routeId).output,
-  });
+  const openOutputRouteIds = new Set<RouteId>();
+  const context = createModelContext(clock, (routeId) => getRoute(routeId).output);
+  const { scheduler, midiClock } = context;
+  midiClock.setOnScreen(isOnScreen);
+  const model = createModel(resolveEvents(document), context);
   const isHostRoute = (routeId: RouteId): boolean => model.hostRouteIds?.includes(routeId) === true;
 
   function getRoute(routeId: RouteId): Omit<Route, 'setDestination'> {
@@ -103,6 +106,7 @@ export function createRuntime<TModel extends ControllerModel>(
       onSend: (bytes) =>
         onTraffic({ controllerId, destinationId, direction: 'out', protocol, bytes }),
       onReceive(bytes) {
+        if (protocol === 'midi') midiClock.receiveMidi(bytes, routeId);
         if (isIdle && protocol === 'midi') return backlog.addMessage(bytes);
         onTraffic({ controllerId, destinationId, direction: 'in', protocol, bytes });
         if (!isRoutedToModel) return;
@@ -113,8 +117,14 @@ export function createRuntime<TModel extends ControllerModel>(
         destinationId = destination.id;
         isRoutedToModel = model.hostRouteIds === undefined || isHostRoute(routeId);
       },
+      onOutputLeave: () => scheduler.withdrawMessages(routeId),
       // Both edges cancel what is scheduled: nothing done while disconnected is ever sent.
-      onOutputChange: () => model.cancelScheduledOutput?.(routeId),
+      onOutputChange(isOpen) {
+        if (isOpen) openOutputRouteIds.add(routeId);
+        else openOutputRouteIds.delete(routeId);
+        routeClock();
+        model.cancelScheduledOutput?.(routeId);
+      },
       onStatusChange() {
         const wasConnected = isConnected;
         isConnected = getRoute(routeId).getStatus().status === 'connected';
@@ -145,9 +155,14 @@ export function createRuntime<TModel extends ControllerModel>(
     statusChanges.emit();
   }
 
+  function routeClock(): void {
+    midiClock.setRouting(getClockRouting(document.controller, openOutputRouteIds));
+  }
+
   function openRoutes(): void {
     routes.openRoutes(document.controller, (routeId) => !isPreempted || !isHostRoute(routeId));
     for (const route of routes.oscRoutes.values()) route.setOnScreen(isOnScreen);
+    routeClock();
     publishStatus();
   }
 
@@ -157,6 +172,7 @@ export function createRuntime<TModel extends ControllerModel>(
   }
 
   function releaseAll(): void {
+    midiClock.release();
     model.releaseAll();
     for (const { output } of listRoutes()) output.releaseHolds();
   }
@@ -165,6 +181,7 @@ export function createRuntime<TModel extends ControllerModel>(
 
   return {
     model,
+    midiClock,
     getController: () => document.controller,
     getStatus: () => status,
     onStatus: statusChanges.subscribe,
@@ -180,6 +197,7 @@ export function createRuntime<TModel extends ControllerModel>(
     setOnScreen(nextIsOnScreen) {
       isOnScreen = nextIsOnScreen;
       for (const route of routes.oscRoutes.values()) route.setOnScreen(isOnScreen);
+      midiClock.setOnScreen(isOnScreen);
       model.setOnScreen?.(isOnScreen);
       if (isOnScreen) return;
       if (!model.setOnScreen) model.releaseAll();

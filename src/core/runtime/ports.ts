@@ -26,10 +26,20 @@ export interface PortReference {
 /** `closed`: no port is chosen. `lost`: a chosen port is absent or failed to open. */
 export type PortStatus = 'closed' | 'connecting' | 'connected' | 'lost';
 
+/** Removes a message from its port's queue. Returns false if it has been sent. Call it once. */
+export type WithdrawMessage = () => boolean;
+
+/**
+ * Has one short MIDI message sent at `dueMs`, without the JavaScript thread. Returns undefined
+ * when the port cannot do that now.
+ */
+export type EnqueueMessage = (bytes: Uint8Array, dueMs: number) => WithdrawMessage | undefined;
+
 /** A two-way connection. Each call carries one complete MIDI message or one OSC packet. */
 export interface MessagePort {
   /** Discards `bytes` unless `isOutputOpen()`. */
   send: (bytes: Uint8Array) => void;
+  enqueue?: EnqueueMessage;
   /** An output keeps working when only the input is lost. */
   isOutputOpen: () => boolean;
   onMessage: (listener: (bytes: Uint8Array) => void) => Unsubscribe;
@@ -76,6 +86,8 @@ export interface OpenInput {
 export interface OpenOutput {
   /** Sends one complete MIDI message. */
   send: (bytes: Uint8Array) => void;
+  /** Absent where packets are numbered when they are encoded, so that none may be overtaken. */
+  enqueue?: EnqueueMessage;
   close: () => void;
 }
 

@@ -1,5 +1,6 @@
 import type { OpenOutput } from '@/core/runtime/ports';
 import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
+import type { NativeTimers } from '../createNativeTimers';
 
 /** The size of one Core MIDI packet. Longer SysEx is sent as consecutive chunks. */
 const MAX_CHUNK_BYTES = 256;
@@ -12,7 +13,11 @@ export interface SystemOutput extends OpenOutput {
 }
 
 /** `handle` must be open. */
-export function createSystemOutput(native: MidiTransportModule, handle: string): SystemOutput {
+export function createSystemOutput(
+  native: MidiTransportModule,
+  timers: NativeTimers,
+  handle: string
+): SystemOutput {
   let status: 'open' | 'suspended' | 'resuming' | 'closed' = 'open';
   const waitingMessages: Uint8Array[] = [];
 
@@ -41,6 +46,8 @@ export function createSystemOutput(native: MidiTransportModule, handle: string):
 
   return {
     send,
+    enqueue: (bytes, dueMs) =>
+      status === 'open' ? timers.sendMidiAt(handle, bytes, dueMs) : undefined,
     close: () => closeEndpoint('closed'),
     suspend: () => closeEndpoint('suspended'),
     async resume() {

@@ -3,6 +3,7 @@ import { deepEqual } from 'fast-equals';
 import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
 import { createListeners } from '@/core/common/listeners';
 import type { OpenInput, PortProvider } from '@/core/runtime/ports';
+import type { NativeTimers } from '../createNativeTimers';
 import type { PacketReceiver } from '../createPacketReceiver';
 import type { WindowService } from '../windows/WindowService';
 import { createSystemOutput, type SystemOutput } from './createSystemOutput';
@@ -11,6 +12,7 @@ import { listSystemPorts, type SystemPort } from './systemPortList';
 export interface SystemPortOptions {
   native: MidiTransportModule;
   packets: PacketReceiver;
+  timers: NativeTimers;
   windows: Pick<WindowService, 'isAppActive' | 'onActiveChange'>;
   /** Only one app can send to a port, as on Android. */
   hasExclusiveOutputs: boolean;
@@ -32,6 +34,7 @@ function isSamePort(first: SystemPort, second: SystemPort): boolean {
 export function createSystemPorts({
   native,
   packets,
+  timers,
   windows,
   hasExclusiveOutputs,
 }: SystemPortOptions): PortProvider {
@@ -140,11 +143,12 @@ export function createSystemPorts({
         throw error;
       });
       setBusy(portId, false);
-      const output = createSystemOutput(native, handle);
+      const output = createSystemOutput(native, timers, handle);
       outputs.set(portId, output);
       if (hasExclusiveOutputs) void suspendOutputs();
       return {
         send: output.send,
+        enqueue: output.enqueue,
         close() {
           if (outputs.get(portId) === output) outputs.delete(portId);
           output.close();

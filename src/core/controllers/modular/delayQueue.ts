@@ -1,61 +1,37 @@
-import type { CancelTimer, Clock } from '@/core/common/clock';
+import type { ModelContext } from '@/core/runtime/ControllerModel';
+import type { RouteId } from '@/core/runtime/routes/routeIds';
+import type { ScheduledTask, TaskGroup } from '@/core/runtime/scheduler';
 
-interface DelayedTask {
-  dueMs: number;
-  run: () => void;
-  isRelease: boolean;
-  group: string;
-}
+const NO_MESSAGES: readonly Uint8Array[] = [];
 
-/** Runs tasks in the order of their due times, and those due together in the order given. */
-export interface DelayQueue {
-  /** Runs `task` at once when `delayMs` is 0. */
-  schedule: (task: () => void, delayMs: number, group: string) => void;
+/** A group of the scheduler that takes delays. A task without one bypasses the scheduler. */
+export interface DelayQueue extends Pick<TaskGroup, 'flush' | 'cancel'> {
+  /** Pass `messages` when they are final, and have `run` send the ones that it receives. */
+  schedule: (
+    run: ScheduledTask['run'],
+    delayMs: number,
+    routeId: RouteId,
+    messages?: readonly Uint8Array[]
+  ) => void;
   /** Like `schedule`, but `cancel` runs the task instead of dropping it. */
-  scheduleRelease: (task: () => void, delayMs: number, group: string) => void;
-  /** Runs every task now, in order. */
-  flush: () => void;
-  /** Without `group`, cancels every task. */
-  cancel: (group?: string) => void;
+  scheduleRelease: (run: () => void, delayMs: number, routeId: RouteId) => void;
 }
 
-export function createDelayQueue(clock: Clock): DelayQueue {
-  const tasks: DelayedTask[] = [];
-  let cancelTimer: CancelTimer | undefined;
-
-  function runDueTasks(): void {
-    cancelTimer?.();
-    const timeMs = clock.getTimeMs();
-    while (tasks[0] && tasks[0].dueMs <= timeMs) tasks.shift()?.run();
-    cancelTimer = tasks[0] && clock.startTimer(runDueTasks, tasks[0].dueMs - timeMs);
-  }
-
-  function addTask(run: () => void, delayMs: number, isRelease: boolean, group: string): void {
-    if (delayMs <= 0 && tasks.length === 0) {
-      run();
-      return;
-    }
-    const dueMs = clock.getTimeMs() + delayMs;
-    const index = tasks.findLastIndex((task) => task.dueMs <= dueMs) + 1;
-    tasks.splice(index, 0, { dueMs, run, isRelease, group });
-    // A timer can be a frame late, so overdue tasks run here, ahead of the new one.
-    runDueTasks();
-  }
+export function createDelayQueue({ clock, scheduler }: ModelContext): DelayQueue {
+  const group = scheduler.createGroup();
+  // Behind other tasks, one without a delay is scheduled too, so that overdue ones run first.
+  const isImmediate = (delayMs: number): boolean => delayMs <= 0 && group.isEmpty();
 
   return {
-    schedule: (task, delayMs, group) => addTask(task, delayMs, false, group),
-    scheduleRelease: (task, delayMs, group) => addTask(task, delayMs, true, group),
-    flush() {
-      cancelTimer?.();
-      for (const task of tasks.splice(0)) task.run();
+    schedule(run, delayMs, routeId, messages) {
+      if (isImmediate(delayMs)) run(messages ?? NO_MESSAGES);
+      else group.schedule({ dueMs: clock.getTimeMs() + delayMs, routeId, messages, run });
     },
-    cancel(group) {
-      const isCancelled = (task: DelayedTask): boolean =>
-        group === undefined || task.group === group;
-      const previousTasks = tasks.splice(0);
-      tasks.push(...previousTasks.filter((task) => !isCancelled(task)));
-      for (const task of previousTasks) if (task.isRelease && isCancelled(task)) task.run();
-      runDueTasks();
+    scheduleRelease(run, delayMs, routeId) {
+      if (isImmediate(delayMs)) run();
+      else group.schedule({ dueMs: clock.getTimeMs() + delayMs, routeId, run, isRelease: true });
     },
+    flush: group.flush,
+    cancel: group.cancel,
   };
 }

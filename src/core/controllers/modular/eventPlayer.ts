@@ -84,7 +84,7 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
   onSend?: SendListener<TSource>
 ): EventPlayer<TSource> {
   const { clock } = context;
-  const queue = createDelayQueue(clock);
+  const queue = createDelayQueue(context);
   const getOutput = (event: ControlEvent): MessageOutput =>
     context.getOutput(getEventRouteId(event));
 
@@ -97,12 +97,13 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
   ): (releaseDelayMs: number) => void {
     let hold: Hold | undefined;
     queue.schedule(
-      () => {
-        hold = getOutput(event).sendHeld(onMessages, offMessages);
+      (unsentMessages) => {
+        hold = getOutput(event).sendHeld(unsentMessages, offMessages);
         onSend?.(source, event, onMessages);
       },
       delayMs,
-      getEventRouteId(event)
+      getEventRouteId(event),
+      onMessages
     );
     return (releaseDelayMs) =>
       queue.scheduleRelease(
@@ -135,12 +136,13 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
       return;
     }
     queue.schedule(
-      () => {
-        getOutput(event).send(messages);
+      (unsentMessages) => {
+        getOutput(event).send(unsentMessages);
         onSend?.(source, event, messages);
       },
       delayMs,
-      getEventRouteId(event)
+      getEventRouteId(event),
+      messages
     );
   }
 

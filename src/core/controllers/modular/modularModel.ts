@@ -164,6 +164,7 @@ export function createModularModel(
   return {
     type: 'modular',
     clock: context.clock,
+    midiClock: context.midiClock,
     findModuleState: registry.findState,
     onModuleChange: registry.onChange,
 

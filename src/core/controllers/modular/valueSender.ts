@@ -1,4 +1,3 @@
-import type { CancelTimer } from '@/core/common/clock';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { selectEventPositions } from '@/core/moduleKinds/moduleProperties';
@@ -63,7 +62,7 @@ function getSendRank(state: ModuleState): number {
 export function createValueSender({ context, registry, player }: ValueDependencies): ValueSender {
   const { clock } = context;
   let filtersByState = new Map<ModuleState, EventFilter | undefined>();
-  let cancelTimer: CancelTimer | undefined;
+  const batches = context.scheduler.createGroup();
 
   /** Returns the count of messages. */
   function sendState(state: ModuleState, isSkipped: EventFilter | undefined): number {
@@ -95,25 +94,23 @@ export function createValueSender({ context, registry, player }: ValueDependenci
       dequeueState(state);
       remainingCount -= sendState(state, isSkipped);
     }
-    cancelTimer?.();
-    cancelTimer = filtersByState.size > 0 ? scheduleBatch() : undefined;
+    batches.cancel();
+    if (filtersByState.size > 0) scheduleBatch();
   }
 
-  // The batch is sized by the elapsed time, because a phone's timers fire only once per frame.
-  function scheduleBatch(): CancelTimer {
+  // The batch is sized by the elapsed time, because a busy thread runs it late.
+  function scheduleBatch(): void {
     const startMs = clock.getTimeMs();
-    return clock.startTimer(
-      () => sendBatch(Math.min(clock.getTimeMs() - startMs, MAX_BATCH_MS) * MESSAGES_PER_MS),
-      BATCH_INTERVAL_MS
-    );
+    batches.schedule({
+      dueMs: startMs + BATCH_INTERVAL_MS,
+      run: () => sendBatch(Math.min(clock.getTimeMs() - startMs, MAX_BATCH_MS) * MESSAGES_PER_MS),
+    });
   }
 
   function removeStates(isRemoved: (state: ModuleState) => boolean): void {
     for (const state of filtersByState.keys()) if (isRemoved(state)) dequeueState(state);
-    if (filtersByState.size > 0) return;
-    // Without a timer, the next recall sends its first batch at once.
-    cancelTimer?.();
-    cancelTimer = undefined;
+    // With no batch scheduled, the next recall sends its first one at once.
+    if (filtersByState.size === 0) batches.cancel();
   }
 
   return {
@@ -135,7 +132,7 @@ export function createValueSender({ context, registry, player }: ValueDependenci
           previousFilters.has(state) ? previousFilters.get(state) : isSkipped
         );
       }
-      if (!cancelTimer) sendBatch(MAX_BATCH_MS * MESSAGES_PER_MS);
+      if (batches.isEmpty()) sendBatch(MAX_BATCH_MS * MESSAGES_PER_MS);
     },
     flush() {
       sendBatch(Infinity);

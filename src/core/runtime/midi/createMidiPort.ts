@@ -56,6 +56,7 @@ export function createMidiPort(
       input.setReference(undefined);
     },
     send: (bytes) => output.getConnection()?.send(bytes),
+    enqueue: (bytes, dueMs) => output.getConnection()?.enqueue?.(bytes, dueMs),
     isOutputOpen: () => output.getConnection() !== undefined,
     onMessage: messages.subscribe,
     onStatus: statusChanges.subscribe,

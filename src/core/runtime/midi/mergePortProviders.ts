@@ -99,7 +99,7 @@ export function mergePortProviders(providers: readonly PortProvider[]): PortProv
     },
     async openOutput(portId): Promise<OpenOutput> {
       const { connection, release } = await outputs.acquire(portId);
-      return { send: connection.send, close: release };
+      return { send: connection.send, enqueue: connection.enqueue, close: release };
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Hold } from '@/core/common/Hold';
+import type { WithdrawMessage } from '../ports';
 
 export type { Hold };
 
@@ -28,4 +29,12 @@ export interface MessageOutput {
   sendHeld: (pressMessages: readonly Uint8Array[], releaseMessages: readonly Uint8Array[]) => Hold;
   /** Sends pending throttled values now. Call it when a drag ends. */
   flush: () => void;
+}
+
+/** What the scheduler and the modulators need beyond `MessageOutput`. */
+export interface TimedOutput extends MessageOutput {
+  /** Gives `messages` to the port's own queue. Returns undefined when the port has none. */
+  enqueue: (messages: readonly Uint8Array[], dueMs: number) => WithdrawMessage[] | undefined;
+  /** Grows with everything that is sent or enqueued. */
+  getSentByteCount: () => number;
 }

@@ -1,9 +1,10 @@
 import type { Clock } from '@/core/common/clock';
+import type { EnqueueMessage } from '../ports';
 import { createHoldTracker } from './holds';
-import type { Hold, MessageOutput } from './MessageOutput';
+import type { Hold, TimedOutput } from './MessageOutput';
 import { createOutputThrottle } from './throttle';
 
-export interface ManagedOutput extends MessageOutput {
+export interface ManagedOutput extends TimedOutput {
   /** A disconnect keeps the release messages of all holds, and the next connect sends them. */
   setConnected: (isConnected: boolean) => void;
   /** Sends pending values and releases every hold. */
@@ -17,12 +18,16 @@ const INERT_HOLD: Hold = { release: () => undefined };
 /** The output starts disconnected. */
 export function createMessageOutput(
   clock: Clock,
-  transmit: (message: Uint8Array) => void
+  transmit: (message: Uint8Array) => void,
+  enqueueMessage?: EnqueueMessage
 ): ManagedOutput {
   let isConnected = false;
   let pendingReleases: Uint8Array[] = [];
+  let sentByteCount = 0;
   const throttle = createOutputThrottle(clock, (message) => {
-    if (isConnected) transmit(message);
+    if (!isConnected) return;
+    sentByteCount += message.length;
+    transmit(message);
   });
   const holds = createHoldTracker(throttle.send);
 
@@ -31,6 +36,13 @@ export function createMessageOutput(
     sendAbsolute: throttle.sendAbsolute,
     sendRelative: throttle.sendRelative,
     flush: throttle.flush,
+    enqueue(messages, dueMs) {
+      const withdrawals = messages.flatMap((message) => enqueueMessage?.(message, dueMs) ?? []);
+      if (withdrawals.length === 0) return undefined;
+      for (const message of messages) sentByteCount += message.length;
+      return withdrawals;
+    },
+    getSentByteCount: () => sentByteCount,
     sendHeld(pressMessages, releaseMessages) {
       if (!isConnected) return INERT_HOLD;
       const hold = holds.addHold(releaseMessages);

@@ -2,7 +2,7 @@ import type { Clock } from '@/core/common/clock';
 import type { Destination } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { createMessageOutput, type ManagedOutput } from '../output/createMessageOutput';
-import type { MessagePort, OscProblem, PortStatus } from '../ports';
+import type { EnqueueMessage, MessagePort, OscProblem, PortStatus } from '../ports';
 
 export interface DestinationStatus {
   status: PortStatus;
@@ -16,8 +16,10 @@ export interface RouteListener {
   onSend: (bytes: Uint8Array) => void;
   /** Called before the port of `destination` opens. */
   onDestinationChange: (destination: Destination) => void;
+  /** Called before the releases of a port that is lost or left are taken. */
+  onOutputLeave: () => void;
   /** The output opened or closed. */
-  onOutputChange: () => void;
+  onOutputChange: (isOpen: boolean) => void;
   onStatusChange: () => void;
 }
 
@@ -36,18 +38,29 @@ export function connectPort(
   port: MessagePort,
   listener: RouteListener
 ): ManagedOutput {
-  const output = createMessageOutput(clock, (bytes) => {
+  function transmit(bytes: Uint8Array): void {
     port.send(bytes);
     listener.onSend(bytes);
-  });
+  }
+  const enqueueMessage: EnqueueMessage = (bytes, dueMs) => {
+    const withdraw = port.enqueue?.(bytes, dueMs);
+    if (!withdraw) return undefined;
+    return () => {
+      const isWithdrawn = withdraw();
+      if (!isWithdrawn) listener.onSend(bytes);
+      return isWithdrawn;
+    };
+  };
+  const output = createMessageOutput(clock, transmit, enqueueMessage);
   let wasOpen = false;
   port.onMessage(listener.onReceive);
   port.onStatus(() => {
     const isOpen = port.isOutputOpen();
+    if (wasOpen && !isOpen) listener.onOutputLeave();
     output.setConnected(isOpen);
     if (isOpen !== wasOpen) {
       wasOpen = isOpen;
-      listener.onOutputChange();
+      listener.onOutputChange(isOpen);
     }
     listener.onStatusChange();
   });

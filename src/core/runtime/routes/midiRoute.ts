@@ -28,8 +28,13 @@ export function createMidiRoute(
   let isAllowed = (_port: PortInfo): boolean => false;
   const port = createMidiPort(hub, clock, (candidate) => isAllowed(candidate));
   const output = connectPort(clock, port, listener);
+
+  function leaveOutput(): void {
+    listener.onOutputLeave();
+    output.releaseHolds();
+  }
   // A port that was matched by name is left when the chosen one returns.
-  port.onLeaveOutput(output.releaseHolds);
+  port.onLeaveOutput(leaveOutput);
 
   /** If the output of `previous` is lost, its receiver still needs the releases when it returns. */
   function detachPendingReleases(previous: MidiDestination): void {
@@ -51,7 +56,7 @@ export function createMidiRoute(
     setDestination(next, controller) {
       const hasNewOutput = destination?.midiOutPort !== next?.midiOutPort;
       const losesNetwork = destination?.isNetworkMidiEnabled && !next?.isNetworkMidiEnabled;
-      if (hasNewOutput || losesNetwork) output.releaseHolds();
+      if (hasNewOutput || losesNetwork) leaveOutput();
       if (hasNewOutput && destination) detachPendingReleases(destination);
       if (!next) {
         port.close();

@@ -31,8 +31,8 @@ export function createOscRoute(clock: Clock, port: OscPort, listener: RouteListe
   let cancelRepeat: CancelTimer | undefined;
   const output = connectPort(clock, port, {
     ...listener,
-    onOutputChange() {
-      listener.onOutputChange();
+    onOutputChange(isOpen) {
+      listener.onOutputChange(isOpen);
       restartSubscription();
     },
   });

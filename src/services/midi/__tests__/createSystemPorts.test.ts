@@ -1,7 +1,8 @@
 import { createFakeWindows } from '@dev/windows.fake';
 import type { NativeEndpoint } from '@modules/midi-transport/MidiTransportModule';
-import { flushPromises } from '@tests/manualClock';
+import { createManualClock, flushPromises } from '@tests/manualClock';
 import { createMidiTransportMock } from '@tests/nativeModuleMocks';
+import { createNativeTimers } from '../../createNativeTimers';
 import { createPacketReceiver } from '../../createPacketReceiver';
 import { createSystemPorts } from '../createSystemPorts';
 
@@ -22,7 +23,8 @@ function createDevice(attachmentKey: string, overrides: Partial<NativeEndpoint> 
 
 function createProvider(native, windows) {
   const packets = createPacketReceiver(native);
-  return createSystemPorts({ native, packets, windows, hasExclusiveOutputs: true });
+  const timers = createNativeTimers(native, packets, windows, createManualClock());
+  return createSystemPorts({ native, packets, timers, windows, hasExclusiveOutputs: true });
 }
 
 async function startProvider(endpoints: NativeEndpoint[], native = createMidiTransportMock()) {

@@ -1,0 +1,110 @@
+/** Reads the tempo, position and transport of an incoming MIDI clock. */
+
+import type { CancelTimer, Clock } from '@/core/common/clock';
+import { clamp } from '@/core/common/math';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM, roundTempo } from '@/core/common/tempo';
+import {
+  CLOCK_CONTINUE,
+  CLOCK_START,
+  CLOCK_STOP,
+  getTempoBpm,
+  SONG_POSITION,
+  TICKS_PER_BEAT,
+  TICKS_PER_SONG_POSITION,
+} from '@/core/protocols/midi/clockMessages';
+import { TIMING_CLOCK } from '@/core/protocols/midi/messages';
+
+const MIN_FIT_TICK_COUNT = 12;
+const MAX_FIT_TICK_COUNT = 48;
+const LOSS_TIMEOUT_MS = 500;
+/** A smaller change of the fitted tempo is jitter, which would make the readout flicker. */
+const TEMPO_TOLERANCE_BPM = 0.15;
+
+export interface FollowerListener {
+  onTempo: (tempoBpm: number) => void;
+  onRunningChange: (isRunning: boolean) => void;
+  /** While running, the tick with `tickIndex` since the start of the song arrived at `timeMs`. */
+  onTick: (tickIndex: number, timeMs: number) => void;
+  onLoss: () => void;
+}
+
+export interface ClockFollower {
+  /** Ignores a `message` that is not part of a clock. */
+  receive: (message: Uint8Array, arrivalMs: number) => void;
+  reset: () => void;
+}
+
+/** The least-squares slope of `timesMs` over their indexes. */
+function fitIntervalMs(timesMs: readonly number[]): number {
+  const count = timesMs.length;
+  const [firstMs = 0] = timesMs;
+  const covariance = timesMs.reduce(
+    (sum, timeMs, index) => sum + (index - (count - 1) / 2) * (timeMs - firstMs),
+    0
+  );
+  return covariance / ((count * (count * count - 1)) / 12);
+}
+
+export function createClockFollower(clock: Clock, listener: FollowerListener): ClockFollower {
+  const arrivalTimesMs: number[] = [];
+  let reportedBpm: number | undefined;
+  let isRunning = false;
+  let nextTickIndex = 0;
+  let cancelLossTimer: CancelTimer | undefined;
+
+  function forgetTempo(): void {
+    cancelLossTimer?.();
+    arrivalTimesMs.length = 0;
+    reportedBpm = undefined;
+  }
+
+  function reportLoss(): void {
+    forgetTempo();
+    listener.onLoss();
+  }
+
+  function receiveTick(arrivalMs: number): void {
+    cancelLossTimer?.();
+    cancelLossTimer = clock.startTimer(reportLoss, LOSS_TIMEOUT_MS);
+    if (arrivalTimesMs.push(arrivalMs) > MAX_FIT_TICK_COUNT) arrivalTimesMs.shift();
+    if (arrivalTimesMs.length >= MIN_FIT_TICK_COUNT) {
+      const fittedBpm = getTempoBpm(fitIntervalMs(arrivalTimesMs) * TICKS_PER_BEAT);
+      const tempoBpm = clamp(fittedBpm, MIN_TEMPO_BPM, MAX_TEMPO_BPM);
+      if (reportedBpm === undefined || Math.abs(tempoBpm - reportedBpm) > TEMPO_TOLERANCE_BPM) {
+        reportedBpm = roundTempo(tempoBpm);
+        listener.onTempo(reportedBpm);
+      }
+    }
+    if (isRunning) listener.onTick(nextTickIndex++, arrivalMs);
+  }
+
+  function setRunning(nextIsRunning: boolean): void {
+    isRunning = nextIsRunning;
+    // Many sources restart their ticks at Start, and that gap is not a tempo.
+    if (isRunning) arrivalTimesMs.length = 0;
+    listener.onRunningChange(isRunning);
+  }
+
+  return {
+    receive(message, arrivalMs) {
+      switch (message[0]) {
+        case TIMING_CLOCK:
+          return receiveTick(arrivalMs);
+        case CLOCK_START:
+          nextTickIndex = 0;
+          return setRunning(true);
+        case CLOCK_CONTINUE:
+          return setRunning(true);
+        case CLOCK_STOP:
+          return setRunning(false);
+        case SONG_POSITION:
+          nextTickIndex = ((message[1] ?? 0) | ((message[2] ?? 0) << 7)) * TICKS_PER_SONG_POSITION;
+      }
+    },
+    reset() {
+      forgetTempo();
+      isRunning = false;
+      nextTickIndex = 0;
+    },
+  };
+}
