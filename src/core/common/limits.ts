@@ -11,6 +11,10 @@ export const MAX_STEP_LIST_ENTRIES = 128;
 export const MAX_OSC_ARGUMENTS = 16;
 export const MAX_EVENT_DELAY_MS = 10_000;
 export const MAX_PRESET_SLOT = 128;
+export const MAX_SET_LIST_COUNT = 32;
+export const MAX_SONGS_PER_SET_LIST = 256;
+export const MAX_SONG_KEY_LENGTH = 16;
+export const MAX_CUE_LENGTH = 240;
 /** The largest page side, in grid units. */
 export const MAX_PAGE_SIZE = 1_024;
 export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;

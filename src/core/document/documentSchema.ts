@@ -18,6 +18,7 @@ import {
   MAX_PRESET_SLOT,
 } from '@/core/common/limits';
 import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
+import { setListArraySchema } from './setListSchema';
 
 export const controllerTypeSchema = z.enum(['modular', 'daw', 'grid']);
 export const themeIdSchema = z.enum(['default', 'minimal', 'modern', 'retro']);
@@ -102,6 +103,7 @@ export const controllerDocumentSchema = z.object({
   /** At least one for a modular controller; otherwise empty. */
   pages: createPageListSchema(pageSchema),
   presets: z.array(presetSchema).max(MAX_PRESET_SLOT),
+  setLists: setListArraySchema.optional(),
   daw: dawStateSchema.optional(),
   grid: gridStateSchema.optional(),
 });

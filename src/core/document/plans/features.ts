@@ -16,6 +16,7 @@ export const FEATURES = {
   controlStyles: { plan: 'pro', title: 'More control styles' },
   multiplePages: { plan: 'pro', title: 'Multiple pages' },
   presets: { plan: 'pro', title: 'Presets' },
+  setLists: { plan: 'pro', title: 'Set lists' },
   osc: { plan: 'pro', title: 'OSC' },
   advancedMidi: { plan: 'pro', title: 'RPN, NRPN and SysEx' },
   multiStep: { plan: 'pro', title: 'Multi-step controls' },

@@ -48,6 +48,7 @@ export function listRequiredFeatures(document: ControllerDocument): Feature[] {
     hasSeveralDestinations(controller) ? 'multipleDestinations' : undefined,
     pages.length > 1 ? 'multiplePages' : undefined,
     presets.length > 0 ? 'presets' : undefined,
+    document.setLists?.length ? 'setLists' : undefined,
     Object.keys(daw?.customButtons ?? {}).length > 0 ? 'customDawButtons' : undefined,
     ...pages.flatMap((page) => page.modules.flatMap(listModuleFeatures)),
   ]);
