@@ -99,6 +99,8 @@ export interface PortProvider {
   /** The ports that are usable now. A lost port is absent until it returns. */
   listPorts: () => PortInfo[];
   onPortsChanged: (listener: () => void) => Unsubscribe;
+  /** The ids of all ports at the last time that `portId` was present. Empty if it never was. */
+  listSiblingIds?: (portId: string) => readonly string[];
   /** `onBytes` receives chunks of a byte stream, which need not be whole messages. */
   openInput: (portId: string, onBytes: (bytes: Uint8Array) => void) => Promise<OpenInput>;
   openOutput: (portId: string) => Promise<OpenOutput>;

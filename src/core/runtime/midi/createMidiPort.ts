@@ -26,12 +26,14 @@ export function createMidiPort(
 
   const input = keepPortOpen({
     clock,
+    listSiblingIds: hub.listSiblingIds,
     listCandidates: () => listPorts().filter((port) => port.hasInput),
     open: (portId) => hub.openInput(portId, messages.emit),
     onChange,
   });
   const output = keepPortOpen({
     clock,
+    listSiblingIds: hub.listSiblingIds,
     listCandidates: () => listPorts().filter((port) => port.hasOutput),
     open: hub.openOutput,
     onChange,

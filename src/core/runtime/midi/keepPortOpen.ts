@@ -1,12 +1,13 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import { findPort } from './matchPort';
-import type { PortInfo, PortReference, PortStatus } from '../ports';
+import type { PortInfo, PortProvider, PortReference, PortStatus } from '../ports';
 
 const REOPEN_DELAY_MS = 2_000;
 
 export interface KeepPortOpenOptions<TConnection> {
   clock: Clock;
   listCandidates: () => PortInfo[];
+  listSiblingIds?: PortProvider['listSiblingIds'];
   open: (portId: string) => Promise<TConnection>;
   onChange: () => void;
   /** Called before it leaves a port that is still present, while it can still use it. */
@@ -88,7 +89,9 @@ export function keepPortOpen<TConnection extends { close: () => void }>(
 
   return {
     setReference(nextReference) {
-      if (nextReference?.id !== reference?.id) siblingIds = new Set();
+      if (nextReference?.id !== reference?.id) {
+        siblingIds = new Set(nextReference && options.listSiblingIds?.(nextReference.id));
+      }
       reference = nextReference;
       followReference(options.listCandidates());
     },

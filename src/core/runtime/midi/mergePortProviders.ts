@@ -57,8 +57,15 @@ interface SharedInput extends OpenInput {
  */
 export function mergePortProviders(providers: readonly PortProvider[]): PortProvider {
   const changes = createListeners();
-  const readPorts = (): PortInfo[] => providers.flatMap((provider) => provider.listPorts());
+  const siblingIdsByPortId = new Map<string, readonly string[]>();
   let ports = readPorts();
+
+  function readPorts(): PortInfo[] {
+    const presentPorts = providers.flatMap((provider) => provider.listPorts());
+    const ids = presentPorts.map(({ id }) => id);
+    for (const id of ids) siblingIdsByPortId.set(id, ids);
+    return presentPorts;
+  }
 
   function getProvider(portId: string): PortProvider {
     const provider = providers.find((candidate) =>
@@ -87,6 +94,7 @@ export function mergePortProviders(providers: readonly PortProvider[]): PortProv
   return {
     listPorts: () => ports,
     onPortsChanged: changes.subscribe,
+    listSiblingIds: (portId) => siblingIdsByPortId.get(portId) ?? [],
     async openInput(portId, onBytes): Promise<OpenInput> {
       const { connection, release } = await inputs.acquire(portId);
       const unsubscribe: Unsubscribe = connection.subscribe(onBytes);

@@ -54,6 +54,11 @@ test('never switches to a second device with a similar name', async () => {
   expect(port.getStatus()).toBe('lost');
 });
 
+test('does not open a similarly named device when the port was lost beforehand', async () => {
+  midi.dropPort();
+  expect((await openPort()).getStatus()).toBe('lost');
+});
+
 test('an ambiguous name matches no port', () => {
   midi.addPort('Synth 1');
   midi.addPort('Synth 2');
