@@ -41,7 +41,7 @@ test('a lost port keeps its name, and reconnects under a changed id and suffix',
   await openApp(page, { open: 'modular', screen: 'ControllerConnections' });
   await page.evaluate(() => devHarness.midi.dropPort());
   await expect(page.getByText('Lost. Reconnects when it returns')).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: 'Send to Monitor' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Send to Monitor', exact: true })).toBeChecked();
 
   await page.evaluate(() =>
     devHarness.midi.restorePort('Monitor', { id: 'new', name: 'Monitor 3' })

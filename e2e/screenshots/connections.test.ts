@@ -40,7 +40,7 @@ defineScreenshots('connections', async (page, capture) => {
   await expect(page.getByText('Poly Synth')).toBeVisible();
   await expect(page.getByLabel('Loading preview')).toHaveCount(0);
   await page.getByRole('tab', { name: 'Connections' }).click();
-  await expect(page.getByRole('checkbox', { name: 'Send to Monitor' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Send to Monitor', exact: true })).toBeChecked();
   await capture('connections');
 
   await startTraffic(page);
