@@ -8,7 +8,7 @@ import {
   type PortRole,
 } from '@/core/runtime/destinationPorts';
 import type { PortInfo } from '@/core/runtime/ports';
-import { useAppStore } from '@/hooks/useAppContext';
+import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { usePorts } from '@/hooks/usePorts';
 
 export interface PortSelection extends PortChoices {
@@ -45,13 +45,14 @@ export function usePortSelection(
   controller: Controller | undefined,
   destinationId?: string
 ): PortSelection | undefined {
+  const { hub } = useAppContext().stores;
   const ports = usePorts();
   const status = useAppStore('runtime', ({ statuses }) => statuses.get(controller?.id ?? ''));
   const configurePorts = useAppStore('library', (state) => state.configurePorts);
   if (!controller) return undefined;
   const destination = getMidiDestination(controller, destinationId);
   const isLost = status?.destinations.get(destination.id)?.status === 'lost';
-  const choices = resolvePortChoices(controller, destination, ports, isLost);
+  const choices = resolvePortChoices(controller, destination, ports, isLost, hub.listSiblingIds);
   const { midiIn, midiOut } = choices.portIds;
   const isUnassigned = midiIn === undefined && midiOut === undefined;
   const isInputPaired =

@@ -8,7 +8,7 @@ import {
   supportsRole,
 } from '../destinationPorts';
 import { listMatchingPorts } from './matchPort';
-import type { PortInfo, PortKind, PortReference } from '../ports';
+import type { PortInfo, PortKind, PortProvider, PortReference } from '../ports';
 
 /** A port that a destination is set to and does not have. */
 export interface MissingPort {
@@ -30,7 +30,8 @@ export function resolvePortChoices(
   controller: Controller,
   destination: MidiDestination,
   ports: readonly PortInfo[],
-  isLost: boolean
+  isLost: boolean,
+  listSiblingIds: PortProvider['listSiblingIds']
 ): PortChoices {
   const choices: PortChoices = { portIds: {}, missingPorts: [] };
   for (const role of PORT_ROLES) {
@@ -42,7 +43,10 @@ export function resolvePortChoices(
         (port) => supportsRole(port, role) && isPortAllowed(controller, destination, port)
       )
     );
-    const match = candidates.length === 1 ? candidates[0] : undefined;
+    // As in `keepPortOpen`, a port that was present beside the referenced one is no match.
+    const siblingIds = listSiblingIds?.(reference.id) ?? [];
+    const matches = candidates.filter(({ id }) => id === reference.id || !siblingIds.includes(id));
+    const match = matches.length === 1 ? matches[0] : undefined;
     const isPresent = match !== undefined && (match.id === reference.id || !isLost);
     choices.portIds[role] = isPresent ? match.id : reference.id;
     if (isPresent) continue;
