@@ -29,8 +29,8 @@ describe('a chart typed by its user', () => {
   });
 
   test('sends only the values that it gives with Send all values', async () => {
-    const { device, clock, sentMidi } = await playFile('Name,CC,Default\nVolume,7,\nPan,10,64');
-    device.sendAllValues();
+    const { model, clock, sentMidi } = await playFile('Name,CC,Default\nVolume,7,\nPan,10,64');
+    model.sendAllValues();
     clock.advance(100);
     expect(sentMidi).toEqual(['B0 0A 40']);
   });
