@@ -6,6 +6,7 @@ import { deviceStorage } from '@/services/storage/deviceStorage';
 import { getAppStores } from '@/stores/appStores';
 import { addPreviewStyles } from './addPreviewStyles';
 import { createDevServices, devOptionsSchema } from './createDevServices';
+import { forwardBrowserKeys } from './forwardBrowserKeys';
 import { seedLibrary } from './seedLibrary';
 import { simulateFontScale } from './simulateFontScale';
 import { suppressSurfaceClicks } from './suppressSurfaceClicks';
@@ -25,6 +26,7 @@ export async function createDevRoot(): Promise<ComponentType> {
       ? {}
       : { storage: deviceStorage, thumbnails: await openThumbnailCache() }
   );
+  if (Platform.OS === 'web') forwardBrowserKeys(services.keys);
   AppState.addEventListener('change', (state) => {
     services.windows.setAppFocused(state === 'active');
     services.windows.setAppActive(state !== 'background');

@@ -11,6 +11,7 @@ import { createFakeBluetooth, type FakeBluetooth } from './bluetooth.fake';
 import { createFakeDevice, type FakeDevice } from './device.fake';
 import { createFakeFiles, type FakeFiles } from './files.fake';
 import { createFakeImages, type FakeImages } from './images.fake';
+import { createFakeKeys, type FakeKeys } from './keys.fake';
 import { createFakeMidi, type FakeMidi } from './midi.fake';
 import { createFakeNetwork, type FakeNetwork } from './network.fake';
 import { createFakeShortcuts, type FakeShortcuts } from './shortcuts.fake';
@@ -46,6 +47,7 @@ export interface DevServices extends AppServices {
   files: FakeFiles;
   images: FakeImages;
   device: FakeDevice;
+  keys: FakeKeys;
   windows: FakeWindows;
   shortcuts: FakeShortcuts;
 }
@@ -77,6 +79,7 @@ export function createDevServices(
     files: createFakeFiles(),
     images: createFakeImages(createId, thumbnails),
     device: createFakeDevice(),
+    keys: createFakeKeys(),
     windows: createFakeWindows(),
     shortcuts: createFakeShortcuts(),
   };

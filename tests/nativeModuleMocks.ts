@@ -91,6 +91,7 @@ export function createAppIntegrationMock() {
     takeLinks: jest.fn((_windowId: string): string[] => []),
     openWindow: createAsyncMock(),
     setSystemGesturesDeferred: createAsyncMock(),
+    setWatchedKeys: createAsyncMock(),
     publishShortcuts: createAsyncMock(),
     readAppGroupString: jest.fn().mockReturnValue(null),
     getContentName: jest.fn().mockReturnValue(null),

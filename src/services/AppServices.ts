@@ -6,6 +6,7 @@ import type { BluetoothService } from './bluetooth/BluetoothService';
 import type { DeviceService } from './device/DeviceService';
 import type { FileService } from './files/FileService';
 import type { ImageService } from './files/ImageService';
+import type { KeyService } from './keys/KeyService';
 import type { NetworkService } from './network/NetworkService';
 import type { ShortcutService } from './shortcuts/ShortcutService';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -24,6 +25,7 @@ export interface AppServices {
   files: FileService;
   images: ImageService;
   device: DeviceService;
+  keys: KeyService;
   windows: WindowService;
   shortcuts: ShortcutService;
 }

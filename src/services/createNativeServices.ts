@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
 import { requireAppIntegration } from '@modules/app-integration/AppIntegrationModule';
@@ -16,6 +16,7 @@ import { createPacketReceiver } from './createPacketReceiver';
 import { createNativeDevice } from './device/createNativeDevice';
 import { createDeviceFiles } from './files/createDeviceFiles';
 import { createDeviceImages } from './files/createDeviceImages';
+import { createNativeKeys } from './keys/createNativeKeys';
 import { createPeripheralPort } from './midi/createPeripheralPort';
 import { createSystemPorts } from './midi/createSystemPorts';
 import { createNativeNetwork } from './network/createNativeNetwork';
@@ -60,6 +61,10 @@ export function createNativeServices(): AppServices {
     files: createDeviceFiles(integration),
     images: createDeviceImages(randomUUID),
     device: createNativeDevice(),
+    keys: createNativeKeys(integration, {
+      codeField: Platform.OS === 'ios' ? 'hidUsage' : 'androidKeyCode',
+      isTyping: () => Boolean(TextInput.State.currentlyFocusedInput()),
+    }),
     windows,
     shortcuts: createNativeShortcuts(integration, updateWidget),
   };
