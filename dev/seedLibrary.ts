@@ -41,13 +41,14 @@ function createSeed(
 }
 
 function listSampleDocuments(services: DevServices): ControllerDocument[] {
-  const starters = STARTER_LAYOUTS.map(({ id, name, themeId, createPages }, index) =>
-    createSeed(
-      services,
-      `sample-${id}`,
-      { name, type: 'modular', themeId, pages: createPages(services.createId) },
-      ['Monitor', 'Loopback', 'Stage Interface'][index]
-    )
+  const starters = STARTER_LAYOUTS.map(
+    ({ id, name, themeId, createPages, completeDocument }, index) =>
+      createSeed(
+        services,
+        `sample-${id}`,
+        { name, type: 'modular', themeId, pages: createPages(services.createId), completeDocument },
+        ['Monitor', 'Loopback', 'Stage Interface'][index]
+      )
   );
   const mix = { name: 'Studio Mix', type: 'daw', themeId: 'default', templateId: 'logic' } as const;
   const grid = { name: 'Friday Set', type: 'grid', themeId: 'default' } as const;
@@ -88,6 +89,7 @@ function listSeedDocuments(services: DevServices, options: DevOptions): Controll
     type: open,
     themeId: options.theme ?? starter?.themeId ?? 'default',
     templateId: options.template,
+    completeDocument: starter?.completeDocument,
     pages: starter?.createPages(services.createId) ?? [
       createFaderPage(options.modules ?? 1, services.createId),
     ],

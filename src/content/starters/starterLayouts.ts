@@ -1,4 +1,4 @@
-import type { CreateId } from '@/core/document/createDocument';
+import type { CreateId, NewDocumentOptions } from '@/core/document/createDocument';
 import type { ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import { createDrumKitPages } from './drumKit';
 import { createMonoLeadPages } from './monoLead';
@@ -7,7 +7,7 @@ import { createPolySynthPages } from './polySynth';
 import { createStemMixerPages } from './stemMixer';
 import { createStringsPages } from './strings';
 
-export interface StarterLayout {
+export interface StarterLayout extends Pick<NewDocumentOptions, 'completeDocument'> {
   id: string;
   name: string;
   description: string;

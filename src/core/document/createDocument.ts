@@ -13,6 +13,8 @@ export interface NewDocumentOptions {
   templateId?: DawTemplateId;
   /** Modular only. Absent: one empty page. */
   pages?: ControllerPage[];
+  /** Adds what a starter has beside its pages, such as devices and presets. */
+  completeDocument?: (document: ControllerDocument, createId: CreateId) => ControllerDocument;
   createId: CreateId;
   timestamp: string;
 }
@@ -35,10 +37,11 @@ export function createControllerDocument(options: NewDocumentOptions): Controlle
     updatedAt: timestamp,
     order: 0,
   };
-  return {
+  const document = {
     controller,
     pages: hasPages ? (options.pages ?? [createPage(createId(), 'Main')]) : [],
     presets: [],
     ...createState(),
   };
+  return options.completeDocument?.(document, createId) ?? document;
 }

@@ -80,7 +80,11 @@ export function LayoutPicker({
         onSelect={() => onSelect({ type: 'modular', name: 'My Controller' })}
       />
       {choices.map(
-        ({ starter: { id, name, description, themeId, createPages }, document, feature }) => (
+        ({
+          starter: { id, name, description, themeId, createPages, completeDocument },
+          document,
+          feature,
+        }) => (
           <LayoutCard
             key={id}
             name={name}
@@ -88,7 +92,13 @@ export function LayoutPicker({
             preview={<DocumentPreview document={document} />}
             feature={feature}
             onSelect={() =>
-              onSelect({ type: 'modular', name, themeId, pages: createPages(createId) })
+              onSelect({
+                type: 'modular',
+                name,
+                themeId,
+                pages: createPages(createId),
+                completeDocument,
+              })
             }
           />
         )

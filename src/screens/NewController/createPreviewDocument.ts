@@ -14,6 +14,7 @@ export function createPreviewDocument(
     type,
     themeId: starter?.themeId ?? 'default',
     pages: starter?.createPages(createId),
+    completeDocument: starter?.completeDocument,
     createId,
     timestamp: new Date(0).toISOString(),
   });

@@ -21,7 +21,7 @@ import { useUpgrade } from '@/hooks/useUpgrade';
 /** Without `themeId`, the controller gets the default theme of Settings. */
 export type ControllerChoice = Pick<
   NewDocumentOptions,
-  'name' | 'type' | 'templateId' | 'pages'
+  'name' | 'type' | 'templateId' | 'pages' | 'completeDocument'
 > & {
   themeId?: ThemeId;
 };

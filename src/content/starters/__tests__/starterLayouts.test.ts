@@ -7,10 +7,10 @@ import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { STARTER_LAYOUTS } from '../starterLayouts';
 
-const starters = STARTER_LAYOUTS.map(({ id, themeId, createPages }) => ({
-  id,
-  document: createModularDocument(createPages(createFixtureId), { themeId }),
-}));
+const starters = STARTER_LAYOUTS.map(({ id, themeId, createPages, completeDocument }) => {
+  const document = createModularDocument(createPages(createFixtureId), { themeId });
+  return { id, document: completeDocument?.(document, createFixtureId) ?? document };
+});
 
 describe.each(starters)('$id', ({ document }) => {
   test('is valid', () => {
