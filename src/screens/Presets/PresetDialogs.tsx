@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
+import { z } from 'zod';
 
 import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PromptDialog } from '@/components/sheets/PromptDialog';
-import type { Preset } from '@/core/document/documentSchema';
+import { type Preset, presetSchema } from '@/core/document/documentSchema';
+import { listSongs } from '@/core/document/songs';
+import { formatCount } from '@/core/common/formatCount';
+import { useAppStore } from '@/hooks/useAppContext';
 import { nameSchema } from '@/core/common/fieldSchemas';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
-import { findPreset } from '@/core/controllers/modular/presetEdits';
+import { findFreeSlot, findPreset } from '@/core/controllers/modular/presetEdits';
 import { usePresetCommands } from './usePresetCommands';
 
 export interface PresetDialog {
-  kind: 'store' | 'menu' | 'overwrite' | 'rename' | 'clear';
+  kind: 'store' | 'menu' | 'overwrite' | 'rename' | 'move' | 'copy' | 'clear';
   slot: number;
 }
 
@@ -22,6 +26,8 @@ interface PresetDialogsProps {
   onChange: (dialog: PresetDialog | undefined) => void;
 }
 
+const slotTextSchema = z.string().transform(Number).pipe(presetSchema.shape.slot);
+
 export function PresetDialogs({
   controllerId,
   model,
@@ -29,9 +35,22 @@ export function PresetDialogs({
   dialog,
   onChange,
 }: PresetDialogsProps): ReactElement {
-  const { storeSlot, renameSlot, clearSlot } = usePresetCommands(controllerId, model);
+  const { storeSlot, renameSlot, moveSlot, copySlot, clearSlot } = usePresetCommands(
+    controllerId,
+    model
+  );
   const { kind, slot = 1 } = dialog ?? {};
   const name = findPreset(presets, slot)?.name ?? `Preset ${slot}`;
+  const songCount = useAppStore('library', ({ documents }) => {
+    const presetId = kind === 'clear' && findPreset(presets, slot)?.id;
+    return listSongs(documents.get(controllerId) ?? {}).filter((song) => song.presetId === presetId)
+      .length;
+  });
+  const songWarning =
+    songCount > 0 ? `, and ${formatCount(songCount, 'song')} will have no preset` : '';
+  const freeSlotTextSchema = slotTextSchema.refine((target) => !findPreset(presets, target), {
+    error: 'That slot is taken. Choose an empty one.',
+  });
   const closeDialog = (): void => onChange(undefined);
   const openDialog = (nextKind: PresetDialog['kind']) => (): void =>
     onChange({ kind: nextKind, slot });
@@ -58,6 +77,13 @@ export function PresetDialogs({
             onSelect: openDialog('rename'),
           },
           {
+            label: 'Move',
+            icon: 'swap-vertical',
+            feature: 'presets',
+            onSelect: openDialog('move'),
+          },
+          { label: 'Copy', icon: 'content-copy', feature: 'presets', onSelect: openDialog('copy') },
+          {
             label: 'Clear',
             icon: 'delete-outline',
             feature: 'presets',
@@ -79,6 +105,25 @@ export function PresetDialogs({
           closeDialog();
         }}
       />
+      <PromptDialog
+        isVisible={kind === 'move' || kind === 'copy'}
+        title={`${kind === 'move' ? 'Move' : 'Copy'} “${name}”`}
+        message={
+          kind === 'move'
+            ? 'A preset in that slot trades places with it. Songs and actions follow both.'
+            : undefined
+        }
+        label="To slot"
+        initialValue={String(findFreeSlot(presets) ?? '')}
+        keyboardType="number-pad"
+        schema={kind === 'move' ? slotTextSchema : freeSlotTextSchema}
+        confirmLabel={kind === 'move' ? 'Move' : 'Copy'}
+        onCancel={closeDialog}
+        onSubmit={(text) => {
+          (kind === 'move' ? moveSlot : copySlot)(slot, Number(text));
+          closeDialog();
+        }}
+      />
       <ConfirmDialog
         isVisible={kind === 'overwrite'}
         title={`Replace “${name}”?`}
@@ -93,7 +138,7 @@ export function PresetDialogs({
       <ConfirmDialog
         isVisible={kind === 'clear'}
         title={`Clear “${name}”?`}
-        message={`Slot ${slot} becomes empty. This cannot be undone.`}
+        message={`Slot ${slot} becomes empty${songWarning}. This cannot be undone.`}
         confirmLabel="Clear"
         isDestructive
         onCancel={closeDialog}

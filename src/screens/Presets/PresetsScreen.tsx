@@ -2,6 +2,9 @@ import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } f
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { SearchField } from '@/components/fields/SearchField';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { IconButton } from '@/components/common/IconButton';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
@@ -11,14 +14,19 @@ import { clamp } from '@/core/common/math';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { MAX_PRESET_SLOT } from '@/core/common/limits';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
-import { findFreeSlot, findPreset, listPresetSlots } from '@/core/controllers/modular/presetEdits';
+import {
+  findFreeSlot,
+  findPreset,
+  listPresetSlots,
+  searchPresets,
+} from '@/core/controllers/modular/presetEdits';
 import { useAttachedView } from '@/hooks/useAttachedView';
 import { useCurrentPreset } from '@/hooks/useCurrentPreset';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { useColumnScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { StackScreenProps } from '@/routes/routes';
-import { spacing } from '@/theme/tokens';
+import { palette, spacing } from '@/theme/tokens';
 import { type PresetDialog, PresetDialogs } from './PresetDialogs';
 import { listLevelModules } from './PresetLevels';
 import { PresetSettingsSheet } from './PresetSettingsSheet';
@@ -55,6 +63,12 @@ function PresetSlots({
   const columnCount = clamp(Math.floor(width / minColumnWidth), 1, MAX_COLUMN_COUNT);
   const [dialog, setDialog] = useState<PresetDialog>();
   const [isSettingsVisible, setIsSettingsVisible] = useState(false);
+  const [query, setQuery] = useState('');
+  const storedSlots = searchPresets(presets, query).map(({ slot }) => slot);
+  const isSearching = presets.length > 0 && query.trim() !== '';
+  const emptySlots = isSearching
+    ? []
+    : listPresetSlots().filter((slot) => !findPreset(presets, slot));
   const freeSlot = findFreeSlot(presets);
   const hasLargeText = useIsTextLarge();
   const levelModules = useMemo(
@@ -72,6 +86,25 @@ function PresetSlots({
     (slot: number) => requireFeature('presets', () => setDialog({ kind: 'store', slot })),
     [requireFeature, setDialog]
   );
+
+  function renderSlots(slots: readonly number[]): ReactElement {
+    return (
+      <View style={styles.grid}>
+        {slots.map((slot) => {
+          const preset = findPreset(presets, slot);
+          return (
+            <PresetSlotCard
+              key={slot}
+              {...{ slot, preset, columnCount, levelModules }}
+              isCurrent={slot === current?.slot}
+              onPress={preset ? model.recallPreset : storeInSlot}
+              onOpenMenu={openMenu}
+            />
+          );
+        })}
+      </View>
+    );
+  }
 
   function renderStoreButton(slot: number): ReactElement {
     const label = 'Store in the first free slot';
@@ -116,22 +149,15 @@ function PresetSlots({
           message="Set the controls in Play, then tap an empty slot. Recalling it sends the values of every page again."
         />
       )}
-      <View style={styles.grid}>
-        {listPresetSlots()
-          .slice(0, slotCount)
-          .map((slot) => {
-            const preset = findPreset(presets, slot);
-            return (
-              <PresetSlotCard
-                key={slot}
-                {...{ slot, preset, columnCount, levelModules }}
-                isCurrent={slot === current?.slot}
-                onPress={preset ? model.recallPreset : storeInSlot}
-                onOpenMenu={openMenu}
-              />
-            );
-          })}
-      </View>
+      {presets.length > 0 && (
+        <SearchField label="Search presets" value={query} onChange={setQuery} />
+      )}
+      {storedSlots.length > 0 && renderSlots(storedSlots.slice(0, slotCount))}
+      {presets.length > 0 && storedSlots.length === 0 && (
+        <AppText color={palette.textTertiary}>No preset has that name or number.</AppText>
+      )}
+      {presets.length > 0 && emptySlots.length > 0 && <SectionHeader title="Empty slots" />}
+      {renderSlots(emptySlots.slice(0, Math.max(0, slotCount - storedSlots.length)))}
       <PresetDialogs
         controllerId={controller.id}
         {...{ model, presets, dialog }}

@@ -2,7 +2,9 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import {
   clearPreset,
+  copyPreset,
   findPreset,
+  movePreset,
   renamePreset,
   storePreset,
 } from '@/core/controllers/modular/presetEdits';
@@ -13,6 +15,8 @@ import type { SaveResult } from '@/stores/libraryStore';
 export interface PresetCommands {
   storeSlot: (slot: number, name: string) => void;
   renameSlot: (slot: number, name: string) => void;
+  moveSlot: (slot: number, targetSlot: number) => void;
+  copySlot: (slot: number, targetSlot: number) => void;
   clearSlot: (slot: number) => void;
 }
 
@@ -41,6 +45,10 @@ export function usePresetCommands(controllerId: string, model: ModularModel): Pr
   return {
     storeSlot: (slot, name) => void storeSlot(slot, name),
     renameSlot: (slot, name) => void applyEdit((document) => renamePreset(document, slot, name)),
+    moveSlot: (slot, targetSlot) =>
+      void applyEdit((document) => movePreset(document, slot, targetSlot)),
+    copySlot: (slot, targetSlot) =>
+      void applyEdit((document) => copyPreset(document, slot, targetSlot, services.createId())),
     clearSlot(slot) {
       void applyEdit((document) => clearPreset(document, slot));
       if (model.getPresetSlot() === slot) model.setPresetSlot(undefined);

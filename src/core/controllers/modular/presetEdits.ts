@@ -1,5 +1,7 @@
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
 import { MAX_PRESET_SLOT } from '@/core/common/limits';
+import { createSearchMatcher } from '@/core/common/createSearchMatcher';
+import { createUniqueName } from '@/core/document/controllerNames';
 
 export function findPreset(
   presets: readonly Preset[],
@@ -56,6 +58,53 @@ export function renamePreset(
 ): ControllerDocument {
   const preset = findPreset(document.presets, slot);
   return preset ? storePreset(document, { ...preset, name }) : document;
+}
+
+/** A preset in `targetSlot` moves to `slot`. Both keep their ids, so what names them follows. */
+export function movePreset(
+  document: ControllerDocument,
+  slot: number,
+  targetSlot: number
+): ControllerDocument {
+  const preset = findPreset(document.presets, slot);
+  const displaced = findPreset(document.presets, targetSlot);
+  if (!preset || slot === targetSlot) return document;
+  const vacated = displaced
+    ? storePreset(document, { ...displaced, slot })
+    : clearPreset(document, slot);
+  return storePreset(vacated, { ...preset, slot: targetSlot });
+}
+
+/** Changes nothing when `targetSlot` is taken. */
+export function copyPreset(
+  document: ControllerDocument,
+  slot: number,
+  targetSlot: number,
+  id: string
+): ControllerDocument {
+  const preset = findPreset(document.presets, slot);
+  if (!preset || findPreset(document.presets, targetSlot)) return document;
+  const takenNames = document.presets.map(({ name }) => name);
+  const name = createUniqueName(preset.name, takenNames);
+  return storePreset(document, { ...preset, id, slot: targetSlot, name });
+}
+
+/** The slot that the preset in `slot` of `previous` has in `next`. Undefined when it was cleared. */
+export function findMovedSlot(
+  previous: readonly Preset[],
+  next: readonly Preset[],
+  slot: number | undefined
+): number | undefined {
+  const preset = findPreset(previous, slot);
+  return preset ? next.find(({ id }) => id === preset.id)?.slot : slot;
+}
+
+/** The presets whose name or slot matches `query`, by slot. */
+export function searchPresets(presets: readonly Preset[], query: string): Preset[] {
+  const matchesQuery = createSearchMatcher(query);
+  return sortPresets(presets).filter(({ slot, name }) =>
+    matchesQuery(`${formatPresetSlot(slot)} ${name}`)
+  );
 }
 
 export function setPresetExclusion(
