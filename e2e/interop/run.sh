@@ -19,6 +19,7 @@ require_program jackd jackd2
 require_program jack_lsp jackd2
 require_program tshark tshark
 require_program qlcplus qlcplus
+require_program fluidsynth fluidsynth
 require_program oscsend liblo-tools
 require_program oscdump liblo-tools
 require_program unshare util-linux

@@ -1,5 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 
+import { createJackEnvironment } from './jackServer';
+
 export const ARDOUR_OSC_PORT = 3819;
 export const ARDOUR_OSC_FEEDBACK_PORT = 8000;
 
@@ -29,14 +31,5 @@ export function writeArdourConfig(homeDirectory: string, deviceName: ArdourDevic
 </Ardour>
 `
   );
-  return {
-    PATH: '/usr/bin:/bin',
-    HOME: homeDirectory,
-    LANG: 'C.UTF-8',
-    JACK_DEFAULT_SERVER: `faderloom-${process.pid}`,
-    JACK_NO_AUDIO_RESERVATION: '1',
-    JACK_NO_START_SERVER: '1',
-    // The OSC surface announces itself through the system D-Bus, which a namespace does not block.
-    DBUS_SYSTEM_BUS_ADDRESS: `unix:path=${homeDirectory}/no-dbus`,
-  };
+  return createJackEnvironment(homeDirectory);
 }

@@ -1,24 +1,23 @@
-import { expect } from '@playwright/test';
-import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { networkInterfaces, tmpdir } from 'node:os';
-import { promisify } from 'node:util';
+import { tmpdir } from 'node:os';
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { formatHex, parseHex } from '@/core/protocols/midi/hex';
+import { formatHex } from '@/core/protocols/midi/hex';
 import { type ArdourDeviceName, writeArdourConfig } from './ardourConfig';
+import {
+  listJackPorts,
+  requireLoopbackOnly,
+  runProgram,
+  START_TIMEOUT_MS,
+  startJackServer,
+  startMidiBridge,
+  waitUntil,
+} from './jackServer';
 import { type LineProcess, startLineProcess } from './lineProcess';
 
 const HOST_SCRIPT = `${__dirname}/ardourHost.lua`;
-const BRIDGE_SCRIPT = `${__dirname}/jack_midi_bridge.py`;
 const RESULT_PREFIX = 'RESULT ';
-const START_TIMEOUT_MS = 60_000;
 const MAX_ATTEMPT_COUNT = 8;
-// Synchronous mode with a long client timeout loses no MIDI when the machine is busy. A longer
-// period makes each server call slower, and so makes failed starts more frequent.
-const JACK_ARGUMENTS = '--no-realtime --sync -t 10000 -d dummy -r 48000 -p 256'.split(' ');
-
-const runProgram = promisify(execFile);
 
 export const TRACK_NAMES = 'Vox Guitar Bass Kick Snare HiHat Keys Pad Violin Brass Perc FX'.split(
   ' '
@@ -69,10 +68,6 @@ export function convertGainToFaderValue(gain: number): number {
   return gain === 0 ? 0 : Math.round(16383 * ((6 * Math.log2(gain) + 192) / 198) ** 8);
 }
 
-async function waitUntil(isDone: () => boolean | Promise<boolean>, message: string) {
-  await expect.poll(isDone, { message, timeout: START_TIMEOUT_MS, intervals: [20] }).toBe(true);
-}
-
 async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
   const { deviceName = 'Mackie Control Universal Pro', setupChunk = '' } = options;
   const homeDirectory = mkdtempSync(`${tmpdir()}/faderloom-ardour-`);
@@ -84,7 +79,6 @@ async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
   let jackServer: LineProcess | undefined;
   let ardour: LineProcess | undefined;
   let bridge: LineProcess | undefined;
-  let isBridgeReady = false;
 
   async function readResult<TResult>(): Promise<TResult> {
     await waitUntil(() => results.length > 0 || ardour!.hasExited(), `Lua result; see ${logPath}`);
@@ -99,11 +93,6 @@ async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
     return readResult();
   }
 
-  async function listJackPorts(): Promise<string> {
-    const listing = runProgram('jack_lsp', { env, timeout: START_TIMEOUT_MS });
-    return (await listing.catch(() => ({ stdout: '' }))).stdout;
-  }
-
   async function stopProcesses() {
     await ardour?.stop();
     await bridge?.stop();
@@ -113,9 +102,7 @@ async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
   try {
     const createArguments = [HOST_SCRIPT, 'create', sessionDirectory, setupChunk, ...TRACK_NAMES];
     await runProgram('ardour7-lua', createArguments, { env, timeout: START_TIMEOUT_MS });
-    const serverArguments = ['-n', env.JACK_DEFAULT_SERVER, ...JACK_ARGUMENTS];
-    jackServer = startLineProcess('jackd', serverArguments, { env, logPath });
-    await waitUntil(async () => (await listJackPorts()) !== '', `jackd start; see ${logPath}`);
+    jackServer = await startJackServer(env, logPath);
     ardour = startLineProcess('ardour7-lua', [HOST_SCRIPT, 'serve', sessionDirectory], {
       env,
       logPath,
@@ -125,19 +112,10 @@ async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
       },
     });
     await readResult();
-    if (!(await listJackPorts()).includes('ardour:mackie control in')) {
+    if (!(await listJackPorts(env)).includes('ardour:mackie control in')) {
       throw new Error(`Ardour has no Mackie Control ports; see ${logPath}`);
     }
-    // Only Debian's interpreter has the jack module.
-    bridge = startLineProcess('/usr/bin/python3', [BRIDGE_SCRIPT], {
-      env,
-      logPath,
-      onLine(line) {
-        if (line === 'ready') isBridgeReady = true;
-        else midiMessages.emit(parseHex(line));
-      },
-    });
-    await waitUntil(() => isBridgeReady, `MIDI bridge start; see ${logPath}`);
+    bridge = await startMidiBridge(env, logPath, midiMessages.emit);
   } catch (error) {
     await stopProcesses();
     throw error;
@@ -159,11 +137,7 @@ async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
 
 /** Ardour 7.3 can lose its JACK connection while it loads a session, so a failed start is retried. */
 export async function startArdour(options: ArdourOptions = {}): Promise<ArdourPeer> {
-  if (Object.keys(networkInterfaces()).some((name) => name !== 'lo')) {
-    throw new Error(
-      'expected only the loopback interface; run these tests with e2e/interop/run.sh'
-    );
-  }
+  requireLoopbackOnly();
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       return await startProcesses(options);
