@@ -2,6 +2,7 @@ import { createDawModel } from '@/core/controllers/daw/dawModel';
 import { NOTES } from '@/core/protocols/mackie/protocol';
 import { tapButton } from '@/core/controllers/daw/scene/buttonInput';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
+import { createModelContext } from '@/core/runtime/createModelContext';
 import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
 import { createDawDocument } from '@tests/mackieHost';
 import { createManualClock } from '@tests/manualClock';
@@ -11,12 +12,10 @@ function connectToDemoDaw() {
   const clock = createManualClock();
   const host = createDemoDaw(clock, (message) => model.receiveMidi(message));
   const midi = createMessageOutput(clock, host.receive);
-  const model = createDawModel(createDawDocument('logic'), {
-    clock,
-    midi,
-    osc: midi,
-    notes: midi,
-  });
+  const model = createDawModel(
+    createDawDocument('logic'),
+    createModelContext(clock, () => midi)
+  );
   midi.setConnected(true);
   model.handleConnect!();
   return { clock, model, host };
