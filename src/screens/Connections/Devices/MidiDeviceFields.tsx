@@ -7,6 +7,7 @@ import type { Controller } from '@/core/document/documentSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { useAppStore } from '@/hooks/useAppContext';
 import { usePorts } from '@/hooks/usePorts';
+import { ClockFields } from '../ClockFields';
 import { TestNoteRow } from '../TestNoteRow';
 import { usePortSelection } from '../usePortSelection';
 import { PortSelect } from './PortSelect';
@@ -45,6 +46,8 @@ export function MidiDeviceFields({
           void configurePorts(controller.id, { baseChannel }, destinationId)
         }
       />
+      <SectionHeader title="Clock" />
+      <ClockFields controller={controller} destination={destination} />
       {canPlayNote && <TestNoteRow key={portIds.midiOut} selection={selection} />}
     </>
   );
