@@ -6,6 +6,7 @@ export const MODULE_STYLES = [
   'dot',
   'outline',
   'round',
+  'meter',
 ] as const;
 export const PANEL_TEXTURES = ['brushedMetal', 'carbon', 'wood', 'grain', 'perforated'] as const;
 
@@ -59,6 +60,7 @@ export interface PadVisual {
   color: string;
   label: string;
   detail?: string;
+  icon?: string;
   /** 0 when off, otherwise the velocity. */
   intensity: number;
 }
@@ -66,7 +68,7 @@ export interface PadVisual {
 export interface KeyswitchVisual {
   kind: 'keyswitch';
   color: string;
-  entries: readonly { label: string; detail: string; color?: string }[];
+  entries: readonly { label: string; detail: string; color?: string; icon?: string }[];
   columnCount?: number;
   selectedIndex?: number;
   /** In points. */
@@ -107,6 +109,8 @@ export interface DisplayVisual {
   label: string;
   valueText: string;
   unit?: string;
+  /** Present for a meter. */
+  level?: number;
 }
 
 export interface KeyboardVisual {

@@ -133,7 +133,7 @@ export class Painter {
     const codePoint = codePointsByName[name];
     const fontSize = Math.round(size);
     const font = getFont('icons', fontSize);
-    if (codePoint === undefined || !font) return;
+    if (typeof codePoint !== 'number' || !font) return;
     const x = center.x - fontSize / 2;
     const baseline = center.y + fontSize * ICON_BASELINE;
     this.canvas.drawText(String.fromCodePoint(codePoint), x, baseline, getPaint(color), font);

@@ -17,7 +17,10 @@ import {
 } from '@/core/document/layoutFrames';
 import { filterModules, mapPageModules, removeDanglingSources, replacePage } from '../layout';
 
-export type ModuleChanges = Partial<Omit<ControlModule, 'id' | 'kind'>>;
+/** Common fields, and those of one kind. The caller passes the latter only to that kind. */
+export type ModuleChanges<TModule = ControlModule> = TModule extends unknown
+  ? Partial<Omit<TModule, 'id' | 'kind'>>
+  : never;
 
 const moduleChangesSchema = commonFieldsSchema.partial();
 
@@ -35,7 +38,7 @@ export function updateModules(
     const updated = filterModules(page, moduleIds).map((module) =>
       changedKeys.every((key) => module[key] === changes[key])
         ? module
-        : clampFrame({ ...module, ...changes }, page)
+        : clampFrame(Object.assign({}, module, changes), page)
     );
     if (updated.length === 0) return refuseEdit('This module has been deleted.');
     const updatedById = new Map(updated.map((module) => [module.id, module]));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ButtonVisual } from '@/core/surface/visuals';
+import { iconSchema } from '../appearanceFields';
 import { commonFieldsSchema } from '../commonFields';
 import type { ModuleKindDefinition, ValueReadout } from '../ModuleKindDefinition';
 import { getPosition, getValueColor, type ModuleState } from '../moduleState';
@@ -9,7 +10,10 @@ import { createPressControl } from '../pressControl';
 import { keepsPosition, SINGLE_POSITION_MEMBERS } from '../sharedMembers';
 import { formatStateValue, getPositionReadout, NO_VALUE_TEXT } from '../valueText';
 
-export const buttonSchema = commonFieldsSchema.extend({ kind: z.literal('button') });
+export const buttonSchema = commonFieldsSchema.extend({
+  kind: z.literal('button'),
+  icon: iconSchema.optional(),
+});
 
 type ButtonModule = z.infer<typeof buttonSchema>;
 
@@ -29,6 +33,7 @@ function createVisual(state: ModuleState<ButtonModule>): ButtonVisual {
   return {
     ...captions,
     kind: 'button',
+    icon: module.icon,
     color: getValueColor(state),
     style: module.style,
     hasIndicator: isToggle(module),

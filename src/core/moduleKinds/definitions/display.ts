@@ -5,7 +5,8 @@ import type { DisplayVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';
-import { getValueColor, type ModuleState } from '../moduleState';
+import { getPosition, getValueColor, type ModuleState } from '../moduleState';
+import { convertPositionToTravel } from '../positions';
 import { createCcFields } from '../sharedMembers';
 import { formatPosition, getPositionReadout } from '../valueText';
 
@@ -19,7 +20,10 @@ function createVisual(
   sourceState: ModuleState
 ): DisplayVisual {
   const readout = sourceState.definition.getReadout(sourceState);
-  return { ...readout, kind: 'display', color: getValueColor(state), label: state.module.label };
+  const { label, style } = state.module;
+  const travel = convertPositionToTravel(sourceState.module, getPosition(sourceState));
+  const level = style === 'meter' ? (sourceState.isUnknown ? 0 : travel) : undefined;
+  return { ...readout, kind: 'display', color: getValueColor(state), label, level };
 }
 
 /** A tap calls `onTypeValue` with the module that the display shows, if it has a value to type. */
@@ -51,13 +55,15 @@ function createControl(context: ControlContext<DisplayModule>): ControlParts {
 export const displayDefinition: ModuleKindDefinition<DisplayModule> = {
   name: 'Display',
   defaults: { w: 18, h: 6 },
-  styles: ['standard'],
+  styles: ['standard', 'meter'],
   triggers: ['change'],
   axisTriggers: [],
   createPlayableFields: (createId) => createCcFields(createId),
   isMomentary: () => false,
-  hasStoredValue: (module) => module.sourceModuleId === undefined && module.events.length > 0,
-  canTypeValue: (module) => module.events.some((event) => event.sends),
+  // A meter's level is out of date as soon as its host stops sending.
+  hasStoredValue: ({ style, sourceModuleId, events }) =>
+    style !== 'meter' && sourceModuleId === undefined && events.length > 0,
+  canTypeValue: ({ style, events }) => style !== 'meter' && events.some((event) => event.sends),
   formatPosition,
   getReadout: (state) =>
     state.text === undefined ? getPositionReadout(state) : { valueText: state.text },

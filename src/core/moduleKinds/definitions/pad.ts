@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
 import type { PadVisual } from '@/core/surface/visuals';
+import { iconSchema } from '../appearanceFields';
 import { commonFieldsSchema } from '../commonFields';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';
 import { getPosition, getValueColor, type ModuleState } from '../moduleState';
@@ -11,15 +12,19 @@ import { getCellSide, TOUCH_TRIGGERS, VALUELESS_MEMBERS } from '../sharedMembers
 
 const FIRST_PAD_NOTE = 36;
 
-export const padSchema = commonFieldsSchema.extend({ kind: z.literal('pad') });
+export const padSchema = commonFieldsSchema.extend({
+  kind: z.literal('pad'),
+  icon: iconSchema.optional(),
+});
 
 type PadModule = z.infer<typeof padSchema>;
 
 function createVisual(state: ModuleState<PadModule>, middleC: MiddleC): PadVisual {
-  const { label, caption, events } = state.module;
+  const { label, icon, caption, events } = state.module;
   const note = events.find((event) => event.type === 'note');
   const detail = caption ?? (note && formatNoteName(note.number, middleC));
-  return { kind: 'pad', color: getValueColor(state), label, detail, intensity: getPosition(state) };
+  const color = getValueColor(state);
+  return { kind: 'pad', color, label, icon, detail, intensity: getPosition(state) };
 }
 
 export const padDefinition: ModuleKindDefinition<PadModule> = {

@@ -18,7 +18,7 @@ import {
 } from './useModuleForm';
 import { getKindEditor } from '../moduleKinds/kindEditors';
 
-const STYLE_NAMES: Record<ModuleStyle, string> = {
+export const STYLE_NAMES: Record<ModuleStyle, string> = {
   standard: 'Standard',
   slim: 'Slim',
   ladder: 'Ladder',
@@ -26,6 +26,7 @@ const STYLE_NAMES: Record<ModuleStyle, string> = {
   dot: 'Dot',
   outline: 'Outline',
   round: 'Round',
+  meter: 'Meter',
 };
 
 function LabelFields({ module }: ModuleFieldsProps): ReactElement {

@@ -17,6 +17,8 @@ import { fitRadius } from '../themes/sharedParts';
 
 const LAMP_ROW_HEIGHT = 10;
 const DETAIL_HEIGHT = 15;
+/** In a legend up to this high, such as that of a DAW key, an icon and its label are small. */
+const COMPACT_ICON_HEIGHT = 64;
 
 export type KeyLegend = Pick<ButtonVisual, 'label' | 'detail' | 'icon' | 'hasIndicator'>;
 
@@ -33,7 +35,8 @@ export function drawKeyLegend(
 ): void {
   const { area, key, colors, theme } = look;
   const { label, detail, icon } = legend;
-  const isCompact = icon !== undefined || area.width < 56;
+  const isTall = area.height > COMPACT_ICON_HEIGHT;
+  const isCompact = (icon !== undefined && !isTall) || area.width < 56;
   const fullSize = theme.keyText.size * clamp(Math.min(area.width / 150, area.height / 70), 1, 1.5);
   const size = Math.min(fullSize, isCompact ? 11.5 : Infinity, area.height * 0.6);
   // Dark text on a light ground looks thinner than the reverse.
@@ -48,8 +51,11 @@ export function drawKeyLegend(
     return true;
   };
 
-  const iconSize = label === '' ? Math.min(26, area.height * 0.65, area.width * 0.8) : 16;
-  const hasIcon = icon !== undefined && reserveHeight(iconSize + 2);
+  const tallIconSize = Math.min(40, area.height * 0.34, area.width * 0.8);
+  const smallIconSize = label === '' ? Math.min(26, area.height * 0.65, area.width * 0.8) : 16;
+  const iconSize = isTall ? Math.max(tallIconSize, smallIconSize) : smallIconSize;
+  const iconRowHeight = iconSize + (isTall ? 6 : 2);
+  const hasIcon = icon !== undefined && reserveHeight(iconRowHeight);
   const hasDetail = Boolean(detail) && reserveHeight(DETAIL_HEIGHT);
   const { drawIndicator } = theme;
   if (drawIndicator && legend.hasIndicator && reserveHeight(LAMP_ROW_HEIGHT)) {
@@ -58,7 +64,7 @@ export function drawKeyLegend(
   if (hasIcon) {
     const drawIconRow = (rect: Rect): void =>
       painter.drawIcon(icon, getRectCenter(rect), iconSize, colors.label);
-    rows.push({ height: iconSize + 2, draw: drawIconRow });
+    rows.push({ height: iconRowHeight, draw: drawIconRow });
   }
   const lines = wrapText(label, labelStyle, freeHeight >= lineHeight ? area.width : Infinity);
   const lineStyle = shrinkTextStyle(lines, labelStyle, area.width);

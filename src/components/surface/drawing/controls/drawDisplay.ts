@@ -7,6 +7,7 @@ import { getShades } from '../shades';
 import { CAP_HEIGHT, measureTextWidth } from '../text';
 import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
+import { drawMeter } from './drawMeter';
 
 const LABEL_HEIGHT = 18;
 const UNIT_GAP = 6;
@@ -40,6 +41,10 @@ export function drawDisplay(
   size: Size,
   theme: ControlTheme
 ): void {
+  if (visual.level !== undefined) {
+    drawMeter(painter, { ...visual, level: visual.level }, size, theme);
+    return;
+  }
   const bounds = getBounds(size);
   const shades = getShades(visual.color);
   const radius = fitRadius(bounds, theme.radii.well, 0.35);

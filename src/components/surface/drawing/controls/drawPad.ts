@@ -1,4 +1,4 @@
-import { getBounds, insetRect, type Size } from '@/core/surface/geometry';
+import { getBounds, getRectCenter, insetRect, type Size } from '@/core/surface/geometry';
 import type { PadVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { mixWithBlack, getShades } from '../shades';
@@ -8,6 +8,7 @@ import { fitRadius } from '../themes/sharedParts';
 import { drawKeyLegend } from './drawButton';
 
 const LINE_HEIGHT = 16;
+const MAX_ICON_SIZE = 36;
 /** A few brightness levels keep the number of cached gradients small. */
 const INTENSITY_LEVELS = 6;
 const MAX_DIMMING = 0.3;
@@ -27,7 +28,7 @@ export function drawPad(
   const colors = theme.drawKey(painter, key);
 
   if (size.width < 56 || size.height < 48) {
-    const legend = { label: visual.label, hasIndicator: false };
+    const legend = { label: visual.label, icon: visual.icon, hasIndicator: false };
     drawKeyLegend(painter, legend, { area: insetRect(rect, 4), key, colors, theme });
     return;
   }
@@ -44,6 +45,14 @@ export function drawPad(
     area.height >= 3 * LINE_HEIGHT ? area.width : Infinity
   );
   const lineStyle = shrinkTextStyle(lines, style, area.width);
+  if (visual.icon) {
+    const freeHeight = area.height - lines.length * LINE_HEIGHT;
+    const iconSize = Math.min(MAX_ICON_SIZE, freeHeight * 0.8, area.width * 0.45);
+    // Without a label the icon is the pad's face; otherwise it stands above the label's start.
+    const corner = { x: area.x + iconSize / 2, y: area.y + iconSize / 2 + 2 };
+    const center = lines.length === 0 ? getRectCenter(rect) : corner;
+    painter.drawIcon(visual.icon, center, iconSize, colors.label);
+  }
   lines.forEach((line, index) => {
     const y = area.y + area.height - (lines.length - index) * LINE_HEIGHT;
     painter.drawText(line, { ...area, y, height: LINE_HEIGHT }, lineStyle);
