@@ -5,13 +5,17 @@ import {
   channelSchema,
   createIntegerSchema,
   createTextSchema,
+  dataByteSchema,
   hostSchema,
   idSchema,
   nameSchema,
   udpPortSchema,
 } from '@/core/common/fieldSchemas';
+import type { DeviceAddress } from '@/core/protocols/sysex/template';
+import { patchDumpSchema } from './patchDumpSchema';
 
 export const MAX_DESTINATION_COUNT = 16;
+const MAX_SYSEX_INTERVAL_MS = 500;
 const MAX_SUBSCRIPTION_MESSAGE_COUNT = 16;
 /** Mixers end a subscription after 10 seconds. */
 export const DEFAULT_REPEAT_INTERVAL_SECONDS = 9;
@@ -42,6 +46,11 @@ export const midiDestinationSchema = z.object({
   sendsClockWhileStopped: z.boolean().optional(),
   /** The controller follows the clock that arrives from the first destination that has this. */
   isClockSource: z.boolean().optional(),
+  /** The `id` of SysEx templates. Absent: 0. The user reads 1..128, as on a synthesizer. */
+  sysexDeviceId: dataByteSchema.optional(),
+  /** The least time between two SysEx messages. Absent: 0. */
+  sysexIntervalMs: createIntegerSchema('an interval', 0, MAX_SYSEX_INTERVAL_MS).optional(),
+  patchDump: patchDumpSchema.optional(),
 });
 
 export const subscriptionMessagesSchema = z
@@ -98,3 +107,10 @@ export type MidiDestination = z.infer<typeof midiDestinationSchema>;
 export type OscDestination = z.infer<typeof oscDestinationSchema>;
 export type Destination = z.infer<typeof destinationSchema>;
 export type DestinationProtocol = Destination['protocol'];
+
+export function getDeviceAddress({
+  sysexDeviceId = 0,
+  baseChannel,
+}: MidiDestination): DeviceAddress {
+  return { deviceId: sysexDeviceId, channel: baseChannel };
+}

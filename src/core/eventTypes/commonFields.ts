@@ -4,10 +4,11 @@ import { type FieldProblem, listProblemAt } from '@/core/common/fieldProblems';
 import {
   channelSchema,
   createIntegerSchema,
+  createTextSchema,
   idSchema,
   numberSchema,
 } from '@/core/common/fieldSchemas';
-import { MAX_EVENT_DELAY_MS } from '@/core/common/limits';
+import { MAX_EVENT_DELAY_MS, MAX_LABEL_LENGTH } from '@/core/common/limits';
 import { MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 
 const eventTriggerSchema = z.enum([
@@ -21,6 +22,18 @@ const eventTriggerSchema = z.enum([
   'sustainStage',
   'releaseStage',
 ]);
+
+/** Where a patch dump of the event's destination has the event's value. */
+const dumpFieldSchema = z.object({
+  /** Absent: the first reply. */
+  replyId: idSchema.optional(),
+  /** Into the unpacked data, or the address in a reply that has one. */
+  offset: createIntegerSchema('a position', 0, 128 ** 4 - 1),
+  /** A byte pattern such as `{v:7-13} VV`. Absent: one whole byte. */
+  pattern: createTextSchema(512).optional(),
+  /** The field is an ASCII text of this length, for a display. */
+  textLength: createIntegerSchema('a length', 1, MAX_LABEL_LENGTH).optional(),
+});
 
 /** The fields of every event type. */
 export const commonFieldsSchema = z.object({
@@ -37,6 +50,7 @@ export const commonFieldsSchema = z.object({
   curve: z.enum(['linear', 'exponential', 'logarithmic']).optional(),
   isInverted: z.boolean().optional(),
   delayMs: createIntegerSchema('a delay', 0, MAX_EVENT_DELAY_MS).optional(),
+  dumpField: dumpFieldSchema.optional(),
   sends: z.boolean(),
   receives: z.boolean(),
 });
@@ -48,6 +62,7 @@ export const channelFieldsSchema = commonFieldsSchema.extend({
 });
 
 export type CommonEventFields = z.infer<typeof commonFieldsSchema>;
+export type DumpField = z.infer<typeof dumpFieldSchema>;
 export type EventTrigger = z.infer<typeof eventTriggerSchema>;
 
 function describeNumberRange(subject: string): string {

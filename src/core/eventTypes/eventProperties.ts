@@ -18,6 +18,13 @@ export function getValueLimit(event: ControlEvent): number {
   return getEventDefinition(event.type).getValueLimit(event);
 }
 
+/** A SysEx event with a negative value or range sends two's complement. */
+export function isSignedEvent(event: ControlEvent): boolean {
+  if (event.type !== 'sysex') return false;
+  const { valueMode, fixedValue = 0, min = 0, max = 0 } = event;
+  return valueMode === 'fixed' ? fixedValue < 0 : min < 0 || max < 0;
+}
+
 export function canReceive(event: ControlEvent): boolean {
   return getEventDefinition(event.type).canReceive(event);
 }

@@ -1,10 +1,13 @@
 import { clamp, normalizeValue, scalePosition } from '@/core/common/math';
-import { getValueLimit, type ValueRange } from './eventProperties';
+import type { ModuleValueGetter } from '@/core/protocols/sysex/encodeTemplate';
+import { getValueLimit, isSignedEvent, type ValueRange } from './eventProperties';
 import type { ControlEvent } from './eventSchema';
 
 /** What an event inherits: the controller's channel and the module's range. */
 export interface EventScope extends ValueRange {
   baseChannel: number;
+  /** For a SysEx byte that other modules share. Absent: their bits are 0. */
+  getModuleValue?: ModuleValueGetter;
 }
 
 const CURVE_EXPONENTS = { linear: 1, exponential: 2, logarithmic: 0.5 };
@@ -18,7 +21,7 @@ export function getEventValue(event: ControlEvent, scope: ValueRange, position: 
   const curved = event.curve ? directed ** CURVE_EXPONENTS[event.curve] : directed;
   const limit = getValueLimit(event);
   if (limit === Infinity) return min + curved * (max - min);
-  return clamp(scalePosition(curved, min, max), 0, limit);
+  return clamp(scalePosition(curved, min, max), isSignedEvent(event) ? -limit : 0, limit);
 }
 
 /** The inverse of getEventValue, for feedback. */

@@ -8,8 +8,11 @@ export type ThrottleKey = object | string | number;
 
 /** Where a controller model sends. While the port is disconnected, everything is discarded. */
 export interface MessageOutput {
-  /** Sends at once, after any pending throttled values. Never dropped or reordered. */
-  send: (messages: readonly Uint8Array[]) => void;
+  /**
+   * Sends at once, after any pending throttled values. Only SysEx can wait, for its device's
+   * interval; meanwhile a newer value with the same `key` replaces it.
+   */
+  send: (messages: readonly Uint8Array[], key?: ThrottleKey) => void;
   /**
    * Sends an absolute value, at most once per 5 ms for each `key`. The first value goes out at
    * once and the last one always. `messages` is never split.
@@ -37,4 +40,6 @@ export interface TimedOutput extends MessageOutput {
   enqueue: (messages: readonly Uint8Array[], dueMs: number) => WithdrawMessage[] | undefined;
   /** Grows with everything that is sent or enqueued. */
   getSentByteCount: () => number;
+  /** How long a SysEx message that is sent now would wait. */
+  getSysexDelayMs: () => number;
 }

@@ -1,7 +1,8 @@
 import type { Clock } from '@/core/common/clock';
 import type { EnqueueMessage } from '../ports';
 import { createHoldTracker } from './holds';
-import type { Hold, TimedOutput } from './MessageOutput';
+import type { Hold, ThrottleKey, TimedOutput } from './MessageOutput';
+import { createSysexQueue } from './sysexQueue';
 import { createOutputThrottle } from './throttle';
 
 export interface ManagedOutput extends TimedOutput {
@@ -9,6 +10,9 @@ export interface ManagedOutput extends TimedOutput {
   setConnected: (isConnected: boolean) => void;
   /** Sends pending values and releases every hold. */
   releaseHolds: () => void;
+  setSysexIntervalMs: (intervalMs: number) => void;
+  /** Sends the waiting SysEx now, without its interval. For a port that is about to be left. */
+  flushSysex: () => void;
   /** Removes and returns the release messages that were kept at the disconnect. */
   takePendingReleases: () => Uint8Array[];
 }
@@ -24,16 +28,35 @@ export function createMessageOutput(
   let isConnected = false;
   let pendingReleases: Uint8Array[] = [];
   let sentByteCount = 0;
-  const throttle = createOutputThrottle(clock, (message) => {
+
+  function transmitMessage(message: Uint8Array): void {
     if (!isConnected) return;
     sentByteCount += message.length;
     transmit(message);
+  }
+
+  const sysexQueue = createSysexQueue(clock, transmitMessage);
+  const throttle = createOutputThrottle(clock, (message) => {
+    if (sysexQueue.shouldQueue(message)) sysexQueue.addMessage(message);
+    else transmitMessage(message);
   });
   const holds = createHoldTracker(throttle.send);
 
+  /** Returns false, and does nothing, unless `messages` is a SysEx that must wait its turn. */
+  function queueValue(messages: readonly Uint8Array[], key: ThrottleKey, isLive: boolean): boolean {
+    const message = messages[0];
+    if (!message || !sysexQueue.shouldQueue(message)) return false;
+    sysexQueue.addMessage(message, key, isLive);
+    return true;
+  }
+
   return {
-    send: throttle.send,
-    sendAbsolute: throttle.sendAbsolute,
+    send(messages, key) {
+      if (key === undefined || !queueValue(messages, key, false)) throttle.send(messages);
+    },
+    sendAbsolute(key, messages) {
+      if (!queueValue(messages, key, true)) throttle.sendAbsolute(key, messages);
+    },
     sendRelative: throttle.sendRelative,
     flush: throttle.flush,
     enqueue(messages, dueMs) {
@@ -43,6 +66,9 @@ export function createMessageOutput(
       return withdrawals;
     },
     getSentByteCount: () => sentByteCount,
+    getSysexDelayMs: sysexQueue.getDelayMs,
+    setSysexIntervalMs: sysexQueue.setIntervalMs,
+    flushSysex: () => sysexQueue.takeMessages().forEach(transmitMessage),
     sendHeld(pressMessages, releaseMessages) {
       if (!isConnected) return INERT_HOLD;
       const hold = holds.addHold(releaseMessages);
@@ -52,6 +78,7 @@ export function createMessageOutput(
     setConnected(nextIsConnected) {
       if (nextIsConnected === isConnected) return;
       throttle.reset();
+      sysexQueue.takeMessages();
       isConnected = nextIsConnected;
       if (isConnected) throttle.send(pendingReleases);
       pendingReleases = isConnected ? [] : holds.takeReleaseMessages();

@@ -1,11 +1,13 @@
 import { updateEvent } from '@/core/eventTypes/createEvent';
-import { getEventDestination } from '@/core/document/destinations';
+import { getEventDestination, getMidiDestination } from '@/core/document/destinations';
+import { getDeviceAddress } from '@/core/document/destinationSchema';
+import { bindEventToDevice } from '@/core/eventTypes/sysexEvents';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { createEventMapper } from '@/core/document/mapEvents';
 import { getRouteId } from './routeIds';
 
-export function resolveEvent(controller: Controller, event: ControlEvent): ControlEvent {
+function resolveDestination(controller: Controller, event: ControlEvent): ControlEvent {
   if (event.destinationId === undefined) return event;
   const destination = getEventDestination(controller, event);
   if (!destination || getRouteId(controller, destination) !== destination.id) {
@@ -15,12 +17,19 @@ export function resolveEvent(controller: Controller, event: ControlEvent): Contr
   return updateEvent(event, { channel: event.channel ?? baseChannel });
 }
 
+export function resolveEvent(controller: Controller, event: ControlEvent): ControlEvent {
+  const resolved = resolveDestination(controller, event);
+  if (event.type !== 'sysex') return resolved;
+  const destination = getMidiDestination(controller, event.destinationId);
+  return bindEventToDevice(resolved, getDeviceAddress(destination));
+}
+
 /** Everything in `controller` that `resolveEvent` reads. */
 function getRoutingKey({ destinations }: Controller): string {
   return destinations
     .map((destination) => [
       destination.id,
-      destination.protocol === 'midi' && destination.baseChannel,
+      destination.protocol === 'midi' && [destination.baseChannel, destination.sysexDeviceId],
     ])
     .join();
 }
@@ -28,7 +37,8 @@ function getRoutingKey({ destinations }: Controller): string {
 /**
  * Returns a function that prepares a document for a controller model, so that sending needs no
  * lookup. Afterwards an event has a `destinationId` only if it goes to an existing destination that
- * is not the default, and then a MIDI event also has a `channel`. Unchanged parts keep their identity.
+ * is not the default, and then a MIDI event also has a `channel`. A SysEx event has no `id`
+ * or `ch` terms. Unchanged parts keep their identity.
  */
 export function createEventResolver(): (document: ControllerDocument) => ControllerDocument {
   let cached: { key: string; mapDocument: ReturnType<typeof createEventMapper> } | undefined;

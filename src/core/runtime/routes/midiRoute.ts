@@ -32,6 +32,7 @@ export function createMidiRoute(
   function leaveOutput(): void {
     listener.onOutputLeave();
     output.releaseHolds();
+    output.flushSysex();
   }
   // A port that was matched by name is left when the chosen one returns.
   port.onLeaveOutput(leaveOutput);
@@ -64,6 +65,7 @@ export function createMidiRoute(
         return;
       }
       destination = next;
+      output.setSysexIntervalMs(next.sysexIntervalMs ?? 0);
       listener.onDestinationChange(next);
       isAllowed = (candidate) => isPortAllowed(controller, next, candidate);
       port.open(getPortReference(next, 'midiIn'), getPortReference(next, 'midiOut'));
