@@ -7,6 +7,7 @@ import { BASIC_GUIDES } from './basicGuides';
 import { CONNECTION_GUIDES } from './connectionGuides';
 import type { Guide, GuideLink } from './Guide';
 import { createVideoSearch, VENDOR_LINKS } from './guideLinks';
+import { SYNTH_EDITING_GUIDE } from './synthEditingGuide';
 
 const LINKS_BY_TEMPLATE: Partial<Record<DawTemplateId, GuideLink[]>> = {
   logic: [VENDOR_LINKS.logicSurfaces],
@@ -57,6 +58,7 @@ function createGridGuide({ id, hostName, title, summary, steps }: GridSetupGuide
 
 export const GUIDES: readonly Guide[] = [
   ...BASIC_GUIDES,
+  SYNTH_EDITING_GUIDE,
   ...CONNECTION_GUIDES,
   ...GRID_SETUP_GUIDES.map(createGridGuide),
   ...DAW_TEMPLATES.map(createDawGuide),

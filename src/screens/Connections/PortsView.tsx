@@ -11,6 +11,7 @@ import { AddDeviceButton } from './Devices/AddDeviceButton';
 import { NetworkCard } from './Network/NetworkCard';
 import { OscCard } from './Osc/OscCard';
 import { NoPortNotice, NoteOutputNotice, PortNotices } from './PortNotices';
+import { SysexCard } from './SysexCard';
 import { AppPortsCard, BluetoothCard, WiredCard } from './SystemPortCards';
 import { TrafficCard } from './TrafficCard';
 import { useColumnCount } from './useColumnCount';
@@ -55,6 +56,7 @@ export function PortsView({ controller, onAddDevice }: PortsViewProps): ReactEle
           <View style={columnStyle}>
             <WiredCard selection={selection} />
             <AppPortsCard selection={selection} />
+            {hasEvents && <SysexCard controller={controller} />}
             {hasEvents && <AddDeviceButton controller={controller} onAdd={onAddDevice} />}
             {hasNetworkColumn ? bluetoothCard : networkCard}
           </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SelectField } from '@/components/fields/SelectField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
+import { SysexSettingsRow } from '@/components/sysexSettings/SysexSettingsRow';
 import { isHostDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
@@ -30,8 +31,9 @@ export function MidiDeviceFields({
   const selection = usePortSelection(controller, destinationId);
   const { destination, portIds } = selection;
   const hasOutput = usePorts().some(({ id }) => id === portIds.midiOut);
+  const isHost = isHostDestination(controller, destination);
   // To a DAW or clip host, a note is a button press.
-  const canPlayNote = hasOutput && !isHostDestination(controller, destination);
+  const canPlayNote = hasOutput && !isHost;
   return (
     <>
       <SectionHeader title="Ports" />
@@ -48,6 +50,7 @@ export function MidiDeviceFields({
       />
       <SectionHeader title="Clock" />
       <ClockFields controller={controller} destination={destination} />
+      {!isHost && <SysexSettingsRow controller={controller} destinationId={destinationId} />}
       {canPlayNote && <TestNoteRow key={portIds.midiOut} selection={selection} />}
     </>
   );
