@@ -123,7 +123,7 @@ const VISITS: Record<RouteName, (page: Page) => Promise<void>> = {
 };
 
 test('every route has a visit', () => {
-  const routesSource = readFileSync('src/navigation/routes.ts', 'utf8');
+  const routesSource = readFileSync('src/routes/routes.ts', 'utf8');
   const routeNames = [...routesSource.matchAll(/^ {2}(\w+): /gm)].map(([, name]) => name);
   expect(Object.keys(VISITS).sort()).toEqual(routeNames.sort());
 });

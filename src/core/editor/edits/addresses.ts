@@ -29,11 +29,11 @@ function createRange(first: number, last: number): number[] {
 }
 
 /**
- * Controllers that are never assigned: bank select, data entry, volume, pan, expression, pedals,
+ * Controllers that are never assigned: bank select, data entry, volume, pedals,
  * parameter numbers and channel mode messages.
  */
 const RESERVED_CONTROLLERS: ReadonlySet<number> = new Set([
-  ...[0, 32, 6, 38, 7, 39, 10, 11],
+  ...[0, 32, 6, 38, 7, 39],
   ...createRange(64, 69),
   ...createRange(96, 101),
   ...createRange(120, 127),
