@@ -40,6 +40,8 @@ export interface TimedOutput extends MessageOutput {
   enqueue: (messages: readonly Uint8Array[], dueMs: number) => WithdrawMessage[] | undefined;
   /** Grows with everything that is sent or enqueued. */
   getSentByteCount: () => number;
+  /** While false, everything is discarded. */
+  isConnected: () => boolean;
   /** How long a SysEx message that is sent now would wait. */
   getSysexDelayMs: () => number;
 }

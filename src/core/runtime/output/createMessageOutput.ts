@@ -66,6 +66,7 @@ export function createMessageOutput(
       return withdrawals;
     },
     getSentByteCount: () => sentByteCount,
+    isConnected: () => isConnected,
     getSysexDelayMs: sysexQueue.getDelayMs,
     setSysexIntervalMs: sysexQueue.setIntervalMs,
     flushSysex: () => sysexQueue.takeMessages().forEach(transmitMessage),
