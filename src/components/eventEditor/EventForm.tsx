@@ -68,9 +68,12 @@ export function EventForm({
     else requireFeature(getEventDefinition(learned.type).requiredFeature, () => onChange(learned));
   });
   const { isLearning, toggleLearning } = learn;
+  const protocol = getEventProtocol(event);
   const { AddressFields } = EVENT_VIEWS[event.type];
 
-  const [isExpanded, setIsExpanded] = useState(event.valueMode === 'fixed');
+  const [isExpanded, setIsExpanded] = useState(
+    event.valueMode === 'fixed' && protocol !== undefined
+  );
   if (!isExpanded && OPTION_FIELD_NAMES.some(form.getError)) setIsExpanded(true);
 
   const learnButton = (
@@ -83,17 +86,17 @@ export function EventForm({
   return (
     <>
       {warning !== undefined && <NoticeBanner tone="warning" message={warning} />}
-      {controller && (
+      {controller && protocol && (
         <DestinationField
           controller={controller}
-          protocol={getEventProtocol(event)}
+          protocol={protocol}
           events={[event]}
           onChange={(destinationId) => form.setValues({ destinationId })}
         />
       )}
       <AddressFields form={form} scope={scope} learnButton={learnButton} />
       {isLearning && <LearnNotice controllerId={scope.controllerId} learn={learn} />}
-      <BytePreview event={isValid ? form.previewValues : undefined} scope={scope} />
+      {protocol && <BytePreview event={isValid ? form.previewValues : undefined} scope={scope} />}
       {isExpanded && <EventOptionFields form={form} scope={scope} />}
       <View style={styles.footer}>
         <ActionButton

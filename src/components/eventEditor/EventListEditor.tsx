@@ -31,6 +31,11 @@ import { EventCard } from './EventCard';
 import { getDestinationScope } from './eventEditorScope';
 import { EVENT_TYPE_OPTIONS } from './eventTypeOptions';
 import { EVENT_VIEWS } from './eventTypes/eventViews';
+import { ActionRow } from './actions/ActionRow';
+import { listActionKindOptions } from './actions/actionViews';
+import { getActionDefinition } from '@/core/eventTypes/actions/actionDefinitions';
+import { updateEvent } from '@/core/eventTypes/createEvent';
+import type { Action } from '@/core/eventTypes/actions/actionSchema';
 
 export interface EventListEditorProps {
   /** Learn listens to this controller's ports. */
@@ -51,6 +56,10 @@ export interface EventListEditorProps {
   module?: ControlModule;
   /** The event that is open at first. Absent: the first. */
   initialEventId?: string;
+  title?: string;
+  emptyText?: string;
+  /** "Add" offers the actions instead of the event types. */
+  addsActions?: boolean;
 }
 
 /** An ordered list of events, one of which is open for editing. It does not scroll by itself. */
@@ -60,6 +69,9 @@ export function EventListEditor({
   getWarning,
   range = { min: 0, max: MAX_7_BIT },
   initialEventId,
+  title = 'Events',
+  emptyText = 'Nothing is sent or received yet. Add an event to choose a message.',
+  addsActions = false,
   ...listProps
 }: EventListEditorProps): ReactElement {
   const { createId } = useAppContext().services;
@@ -68,16 +80,16 @@ export function EventListEditor({
   const requireFeature = useFeatureGate();
   const hasAdvancedMidi = useHasFeature('advancedMidi');
   const [openEventId, setOpenEventId] = useState(initialEventId);
-  const [isAdding, setIsAdding] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'type' | 'action'>();
   const { min, max } = range;
   const scope = { ...listProps, min, max };
   const openEvent = events.find(({ id }) => id === openEventId) ?? events[0];
   const isFull = events.length >= MAX_EVENTS_PER_MODULE;
 
-  function addEvent(type: EventType): void {
+  function addEvent(type: EventType, action?: Action): void {
     const event = createListEvent(createId(), type, scope.triggers[0] ?? 'change', range);
     setOpenEventId(event.id);
-    onChange([...events, event]);
+    onChange([...events, updateEvent(event, { action })]);
   }
 
   function describeEvent(event: ControlEvent): string {
@@ -90,6 +102,18 @@ export function EventListEditor({
   }
 
   function renderEvent(event: ControlEvent, index: number): ReactElement {
+    if (event !== openEvent && event.type === 'action') {
+      return (
+        <ActionRow
+          key={event.id}
+          controllerId={scope.controllerId}
+          event={event}
+          index={index}
+          style={styles.closedEvent}
+          onPress={() => setOpenEventId(event.id)}
+        />
+      );
+    }
     if (event !== openEvent) {
       const problem = listEventProblems(event, range)[0]?.message ?? getWarning?.(event);
       return (
@@ -131,27 +155,25 @@ export function EventListEditor({
   return (
     <View style={formStyles.column}>
       <SectionHeader
-        title={`Events · ${events.length}`}
+        title={`${title} · ${events.length}`}
         accessory={
           <ActionButton
-            label="Add event"
+            label={addsActions ? 'Add action' : 'Add event'}
             icon="plus"
             variant="text"
             isDisabled={isFull}
             style={styles.addButton}
-            onPress={() => setIsAdding(true)}
+            onPress={() => setOpenSheet(addsActions ? 'action' : 'type')}
           />
         }
       />
       {events.map(renderEvent)}
       {(isFull || events.length === 0) && (
         <AppText variant="label" color={palette.textTertiary}>
-          {isFull
-            ? `A list can have at most ${MAX_EVENTS_PER_MODULE} events.`
-            : 'Nothing is sent or received yet. Add an event to choose a message.'}
+          {isFull ? `A list can have at most ${MAX_EVENTS_PER_MODULE} events.` : emptyText}
         </AppText>
       )}
-      {!hasAdvancedMidi && (
+      {!hasAdvancedMidi && !addsActions && (
         <ListRow
           title="OSC, SysEx, RPN or NRPN"
           titleColor={palette.textSecondary}
@@ -159,16 +181,24 @@ export function EventListEditor({
           feature="advancedMidi"
           trailing={null}
           style={styles.lockedTypes}
-          onPress={() => requireFeature('advancedMidi', () => setIsAdding(true))}
+          onPress={() => requireFeature('advancedMidi', () => setOpenSheet('type'))}
         />
       )}
       <ChoiceSheet
-        isVisible={isAdding}
+        isVisible={openSheet === 'type'}
         title="Add event"
         options={EVENT_TYPE_OPTIONS}
         value={undefined}
-        onChange={addEvent}
-        onClose={() => setIsAdding(false)}
+        onChange={(type) => (type === 'action' ? setOpenSheet('action') : addEvent(type))}
+        onClose={() => setOpenSheet(undefined)}
+      />
+      <ChoiceSheet
+        isVisible={openSheet === 'action'}
+        title="Add action"
+        options={listActionKindOptions(controller)}
+        value={undefined}
+        onChange={(kind) => addEvent('action', getActionDefinition(kind).defaults)}
+        onClose={() => setOpenSheet(undefined)}
       />
     </View>
   );

@@ -3,6 +3,7 @@ export const MAX_LABEL_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 20_000;
 export const MAX_HELP_TEXT_LENGTH = 2_000;
 export const MAX_PAGE_COUNT = 512;
+export const MAX_RULES_PER_PAGE = 32;
 export const MAX_MODULES_PER_PAGE = 1_000;
 export const MAX_MODULES_PER_CONTROLLER = 64_000;
 export const MAX_EVENTS_PER_MODULE = 32;

@@ -29,5 +29,9 @@ export function createControllerRuntime(
   dependencies: RuntimeDependencies
 ): ControllerRuntime {
   const createModel = MODEL_FACTORIES[document.controller.type];
-  return createRuntime<AnyControllerModel>(document, createModel, dependencies);
+  const runtime = createRuntime<AnyControllerModel>(document, createModel, dependencies);
+  runtime.model.onAppRequest?.(({ type }) => {
+    if (type === 'panic') runtime.panic();
+  });
+  return runtime;
 }

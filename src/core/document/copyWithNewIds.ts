@@ -1,10 +1,16 @@
 import type { CreateId } from './createDocument';
-import type { ControllerDocument } from './documentSchema';
+import type { ControllerDocument, ControllerPage } from './documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from './moduleSchema';
+import { retargetEvent } from '@/core/eventTypes/actionEvents';
 
-function copyEvents(events: readonly ControlEvent[], createId: CreateId): ControlEvent[] {
-  return events.map((event) => ({ ...event, id: createId() }));
+/** An action whose target is in `newIds` follows the copy. */
+export function copyEvents(
+  events: readonly ControlEvent[],
+  newIds: ReadonlyMap<string, string>,
+  createId: CreateId
+): ControlEvent[] {
+  return events.map((event) => ({ ...retargetEvent(event, newIds), id: createId() }));
 }
 
 function copyModule(
@@ -16,28 +22,46 @@ function copyModule(
   // An entry keeps its id, which presets hold and which is unique only within its bank.
   const entries = keyswitch?.entries.map((entry) => ({
     ...entry,
-    events: copyEvents(entry.events, createId),
+    events: copyEvents(entry.events, newIds, createId),
   }));
   return {
     ...module,
     id: newIds.get(module.id) ?? createId(),
-    events: copyEvents(module.events, createId),
+    events: copyEvents(module.events, newIds, createId),
     ...(keyswitch && entries && { keyswitch: { ...keyswitch, entries } }),
     ...(sourceModuleId && { sourceModuleId: newIds.get(sourceModuleId) ?? sourceModuleId }),
   };
 }
 
-function assignNewIds(modules: readonly ControlModule[], createId: CreateId): Map<string, string> {
-  return new Map(modules.map((module) => [module.id, createId()]));
+function assignNewIds(items: readonly { id: string }[], createId: CreateId): Map<string, string> {
+  return new Map(items.map(({ id }) => [id, createId()]));
 }
 
-/** Copies `modules` with new ids. A display whose source is among them follows the copy. */
+/** Copies `modules` with new ids. A display or action whose target is among them follows the copy. */
 export function copyModules(
   modules: readonly ControlModule[],
   createId: CreateId
 ): ControlModule[] {
   const newIds = assignNewIds(modules, createId);
   return modules.map((module) => copyModule(module, newIds, createId));
+}
+
+function copyPageWithIds(
+  page: ControllerPage,
+  newIds: ReadonlyMap<string, string>,
+  createId: CreateId
+): ControllerPage {
+  return {
+    ...page,
+    id: newIds.get(page.id) ?? createId(),
+    modules: page.modules.map((module) => copyModule(module, newIds, createId)),
+    ...(page.events && { events: copyEvents(page.events, newIds, createId) }),
+  };
+}
+
+/** Copies `page` with new ids. Actions that go to the page itself still go to the original. */
+export function copyPage(page: ControllerPage, createId: CreateId): ControllerPage {
+  return copyPageWithIds(page, assignNewIds(page.modules, createId), createId);
 }
 
 /** Copies `document` as a new, unordered controller with new ids for its pages and modules. */
@@ -47,7 +71,7 @@ export function copyDocument(
   timestamp: string
 ): ControllerDocument {
   const modules = document.pages.flatMap((page) => page.modules);
-  const newIds = assignNewIds(modules, createId);
+  const newIds = assignNewIds([...modules, ...document.pages, ...document.presets], createId);
   return {
     ...document,
     controller: {
@@ -57,14 +81,10 @@ export function copyDocument(
       updatedAt: timestamp,
       order: 0,
     },
-    pages: document.pages.map((page) => ({
-      ...page,
-      id: createId(),
-      modules: page.modules.map((module) => copyModule(module, newIds, createId)),
-    })),
+    pages: document.pages.map((page) => copyPageWithIds(page, newIds, createId)),
     presets: document.presets.map((preset) => ({
       ...preset,
-      id: createId(),
+      id: newIds.get(preset.id) ?? createId(),
       values: Object.fromEntries(
         Object.entries(preset.values).map(([id, values]) => [newIds.get(id) ?? id, values])
       ),

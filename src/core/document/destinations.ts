@@ -63,7 +63,10 @@ export function findNoteDestination(controller: DestinationOwner): MidiDestinati
   return listMidiDestinations(controller).find(({ id }) => id === NOTE_DESTINATION_ID);
 }
 
-export function getEventProtocol(event: Pick<ControlEvent, 'type'>): DestinationProtocol {
+/** Undefined for an action. */
+export function getEventProtocol(
+  event: Pick<ControlEvent, 'type'>
+): DestinationProtocol | undefined {
   return getEventDefinition(event.type).protocol;
 }
 
@@ -72,7 +75,9 @@ export function getEventDestination(
   controller: DestinationOwner,
   event: Pick<ControlEvent, 'type' | 'destinationId'>
 ): Destination | undefined {
-  const getDestination = getEventProtocol(event) === 'osc' ? getOscDestination : getMidiDestination;
+  const protocol = getEventProtocol(event);
+  if (!protocol) return undefined;
+  const getDestination = protocol === 'osc' ? getOscDestination : getMidiDestination;
   return getDestination(controller, event.destinationId);
 }
 

@@ -19,6 +19,8 @@ import {
 } from '@/core/common/limits';
 import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
 import { setListArraySchema } from './setListSchema';
+import { pageRuleListSchema } from './pageRuleSchema';
+import { eventListSchema } from '@/core/moduleKinds/commonFields';
 
 export const controllerTypeSchema = z.enum(['modular', 'daw', 'grid']);
 export const themeIdSchema = z.enum(['default', 'minimal', 'modern', 'retro']);
@@ -54,6 +56,10 @@ export const pageSchema = z.object({
   height: createIntegerSchema('a height', 8, MAX_PAGE_SIZE),
   /** Back to front. */
   modules: createModuleListSchema(moduleFieldsSchema),
+  /** Any of these shows the page. */
+  rules: pageRuleListSchema.optional(),
+  /** Pressed and released when the page opens. Their trigger is `press`, their range 0..127. */
+  events: eventListSchema.optional(),
 });
 
 const validModules = new WeakSet<ControlModule>();

@@ -52,7 +52,9 @@ export function createEventMapper(
   );
   const mapPage = memoizeByIdentity((page: ControllerPage) => {
     const modules = mapItems(page.modules, mapModule);
-    return modules === page.modules ? page : { ...page, modules };
+    const events = page.events && mapItems(page.events, transform);
+    if (modules === page.modules && events === page.events) return page;
+    return { ...page, modules, ...(events && { events }) };
   });
   const mapPages = memoizeByIdentity((pages: ControllerPage[]) => mapItems(pages, mapPage));
   const mapDaw = memoizeByIdentity((daw: DawState) => mapCustomButtonEvents(daw, transform));

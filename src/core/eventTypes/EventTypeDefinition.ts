@@ -4,7 +4,7 @@ import type { CommonEventFields } from './commonFields';
 import type { EventAddress } from './midiAddress';
 
 /** The keys of FEATURES that an event can require. */
-export type EventFeature = 'osc' | 'advancedMidi';
+export type EventFeature = 'osc' | 'advancedMidi' | 'multiplePages' | 'presets';
 
 /**
  * What a message does at its receiver. A `parameter` holds a value, and returns to the start of
@@ -21,7 +21,8 @@ export interface EventTypeDefinition<TEvent> {
   /** The name and the one-line description that the user reads. */
   name: string;
   description: string;
-  protocol: 'midi' | 'osc';
+  /** Undefined for an action, which has no destination. */
+  protocol: 'midi' | 'osc' | undefined;
   role: EventRole;
   requiredFeature: EventFeature | undefined;
   /** The fields of a new event. */

@@ -1,3 +1,4 @@
+import { actionDefinition } from './definitions/action';
 import { aftertouchDefinition } from './definitions/aftertouch';
 import { ccDefinition } from './definitions/cc';
 import { mmcDefinition } from './definitions/mmc';
@@ -23,6 +24,7 @@ const EVENT_DEFINITIONS: { [TType in EventType]: EventTypeDefinition<EventOfType
   nrpn: nrpnDefinition,
   osc: oscDefinition,
   sysex: sysexDefinition,
+  action: actionDefinition,
 };
 
 export function getEventDefinition<TType extends EventType>(

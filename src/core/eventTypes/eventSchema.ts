@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { actionEventSchema } from './definitions/action';
 import { aftertouchSchema } from './definitions/aftertouch';
 import { ccSchema } from './definitions/cc';
 import { mmcSchema } from './definitions/mmc';
@@ -28,6 +29,7 @@ const eventUnionSchema = z.discriminatedUnion('type', [
   nrpnSchema,
   oscSchema,
   sysexSchema,
+  actionEventSchema,
 ]);
 
 type EventUnion = z.infer<typeof eventUnionSchema>;

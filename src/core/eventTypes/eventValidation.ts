@@ -19,6 +19,8 @@ function listValueProblems(event: ControlEvent, moduleRange: ValueRange): FieldP
     const message = fixedValue === undefined ? 'Enter a value.' : describeValueProblem(fixedValue);
     return listProblemAt(['fixedValue'], message);
   }
+  // The range of a link is clamped to that of its target.
+  if (event.type === 'action') return [];
   return (['min', 'max'] as const).flatMap((field) => {
     const ownValue = event[field];
     const isRangeEmpty = (event.min ?? moduleRange.min) === (event.max ?? moduleRange.max);

@@ -137,6 +137,8 @@ export const commonFieldsSchema = z.object({
       tint: createIntegerSchema('a tint', 0, 100),
     })
     .optional(),
+  /** Hidden in Play, with its contents, until an action or a host shows it. */
+  startsHidden: z.boolean().optional(),
   isExcludedFromPresets: z.boolean().optional(),
   helpText: createTextSchema(MAX_HELP_TEXT_LENGTH).optional(),
   events: eventListSchema,

@@ -5,6 +5,8 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { MessageOutput, TimedOutput } from './output/MessageOutput';
 import type { RouteId } from './routes/routeIds';
 import type { Scheduler } from './scheduler';
+import type { Hold } from '@/core/common/Hold';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 
 export interface ModelContext {
   clock: Clock;
@@ -17,6 +19,23 @@ export interface ModelContext {
   midiClock: MidiClock;
 }
 
+/** What an action asks of the runtime or the screen. `message` is for the user. */
+export type AppRequest =
+  | { type: 'panic' }
+  | { type: 'openController'; controllerId: string | undefined }
+  | { type: 'problem'; message: string };
+
+/**
+ * Runs resolved events that belong to no module, with the range 0..127. `causeRouteId` is the route
+ * whose incoming message caused it. Called by an action, it continues that action's cause.
+ */
+export interface EventListRunner {
+  /** Runs the `press` and `change` events. The hold ends them and runs the `release` events. */
+  press: (events: readonly ControlEvent[], causeRouteId?: RouteId) => Hold;
+  /** Runs the `change` events at `position` in 0..1. */
+  sendValue: (events: readonly ControlEvent[], position: number, causeRouteId?: RouteId) => void;
+}
+
 /** What a controller runtime needs from the modular, DAW and grid models. */
 export interface ControllerModel {
   /**
@@ -24,6 +43,9 @@ export interface ControllerModel {
    * time, and the model receives from no other route. Absent: it receives from every route.
    */
   hostRouteIds?: readonly RouteId[];
+  /** Absent, like `onAppRequest`, for a model without events. */
+  eventLists?: EventListRunner;
+  onAppRequest?: (listener: (request: AppRequest) => void) => Unsubscribe;
   /** Applies a saved edit, with its events resolved. Sends nothing except releases. */
   setDocument: (document: ControllerDocument) => void;
   /** Receives one complete MIDI message. An omitted `routeId` is the default route, also below. */

@@ -22,6 +22,7 @@ import { NoPortHint } from './NoPortHint';
 import { PageSurface } from './PageSurface';
 import { PRESET_PICKER_WIDTH, PresetPicker } from './PresetPicker';
 import { useCurrentPage } from './useCurrentPage';
+import { useComposedPage } from './useComposedPage';
 
 /** The toolbar's other buttons need this much of its width. */
 const TOOLBAR_RESERVED_WIDTH = 420;
@@ -39,6 +40,7 @@ export function ModularPlayView({ document, model }: ModularPlayViewProps): Reac
   const { isLocked, isEditable } = useSurfacePane();
   const [lockedFeature] = useLockedFeatures(controller.id);
   const { page, selectPage, shareWithEditor } = useCurrentPage(model, pages);
+  const shownPage = useComposedPage(model, pages, page);
   const [isSearchVisible, setIsSearchVisible] = useState(false);
 
   const openScreen = (name: 'Presets' | 'Notes') => (): void =>
@@ -128,8 +130,8 @@ export function ModularPlayView({ document, model }: ModularPlayViewProps): Reac
       <ChromeTextScale>
         <NoPortHint />
       </ChromeTextScale>
-      {page && page.modules.length > 0 ? (
-        <PageSurface model={model} page={page} themeId={controller.themeId} />
+      {shownPage && (shownPage !== page || page.modules.length > 0) ? (
+        <PageSurface model={model} page={shownPage} themeId={controller.themeId} />
       ) : (
         <EmptyState
           icon="tune-vertical"

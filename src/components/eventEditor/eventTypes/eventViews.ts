@@ -1,4 +1,5 @@
 import type { EventType } from '@/core/eventTypes/eventSchema';
+import { actionView } from './actionView';
 import { aftertouchView } from './aftertouchView';
 import { ccView } from './ccView';
 import type { EventTypeView } from './EventTypeView';
@@ -23,4 +24,5 @@ export const EVENT_VIEWS: Record<EventType, EventTypeView> = {
   nrpn: nrpnView,
   osc: oscView,
   sysex: sysexView,
+  action: actionView,
 };

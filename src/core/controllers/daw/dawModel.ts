@@ -4,10 +4,10 @@ import type { ButtonLayer } from './DawTemplate';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { MAX_7_BIT, SYSEX_START } from '@/core/protocols/midi/messages';
+import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { hasDifferentHostPort } from '../hostPort';
 import { createEventPlayer } from '../modular/eventPlayer';
-import type { ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
+import type { AppRequest, ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
 import { createIndicatorAnimation } from './animation';
 import { getButtonName, type HostContext, listActiveLayers } from './buttonMap';
 import { type ButtonControls, createButtons } from './buttons';
@@ -32,6 +32,9 @@ import { createIndicators, type IndicatorReader } from './indicators';
 import { createPointerTracker, type PointerTracker } from './pointerTracker';
 import { createMeters, type MeterReading } from './meters';
 import { FADER_COUNT, getModelId } from '@/core/protocols/mackie/protocol';
+import { createActionRunner } from '../actions/actionRunner';
+import { createEventListRunner } from '../actions/eventListRunner';
+import { createSharedActionHandlers } from '../actions/sharedActionHandlers';
 
 export interface DawModel extends ControllerModel {
   type: 'daw';
@@ -69,7 +72,14 @@ export function createDawModel(
   const changes = createListeners<[DawPart, number]>();
   const hostChanges = createListeners();
   const serialNumber = createSerialNumber(document.controller.id);
-  const eventPlayer = createEventPlayer(context);
+  const appRequests = createListeners<[AppRequest]>();
+  const actionHandlers = createSharedActionHandlers(appRequests.emit);
+  const actionRunner = createActionRunner(() => actionHandlers);
+  const eventPlayer = createEventPlayer(context, undefined, actionRunner);
+  const eventLists = createEventListRunner(
+    eventPlayer,
+    () => getMidiDestination(document.controller).baseChannel
+  );
 
   const reportChange: ReportChange = (part, index) => {
     if (part === 'button' || part === 'digits') updateLayers();
@@ -119,8 +129,7 @@ export function createDawModel(
   function sendPress(note: number): Hold {
     const events = settings.customButtons[note]?.events;
     if (!events) return midi.sendHeld([encodeButtonPress(note)], [encodeButtonRelease(note)]);
-    const { baseChannel } = getMidiDestination(document.controller);
-    return eventPlayer.press({ events, baseChannel, min: 0, max: MAX_7_BIT });
+    return eventLists.press(events);
   }
 
   function setHostOnline(isOnline: boolean): void {
@@ -139,13 +148,15 @@ export function createDawModel(
 
   function releaseAll(): void {
     faders.releaseAll();
-    buttons.releaseAll();
+    actionRunner.runWithoutCommands(buttons.releaseAll);
     eventPlayer.cancelDelayed();
   }
 
   return {
     type: 'daw',
     hostRouteIds: [DEFAULT_MIDI_ROUTE_ID],
+    eventLists,
+    onAppRequest: appRequests.subscribe,
     indicators,
     buttons,
     pointers: createPointerTracker(),

@@ -8,11 +8,13 @@ import { createDelayQueue } from './delayQueue';
 import { encodeEvent, encodeEventOff, encodeEventTicks } from '@/core/eventTypes/encodeEvent';
 import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import type { EventScope } from '@/core/eventTypes/eventValues';
+import { type ActionOrigin, type ActionRunner, createActionRunner } from '../actions/actionRunner';
+import { createActionPlayer } from './actionPlayer';
 
 type Messages = readonly Uint8Array[];
 
 /** An ordered event list with what its events inherit. */
-export interface EventSource extends EventScope {
+export interface EventSource extends EventScope, ActionOrigin {
   events: readonly ControlEvent[];
 }
 
@@ -78,13 +80,15 @@ const isOnEvent = (event: ControlEvent): boolean => ON_TRIGGERS.includes(event.t
 const isReleaseEvent = (event: ControlEvent): boolean => event.trigger === 'release';
 const isValueEvent = (event: ControlEvent): boolean => !isTouchTrigger(event.trigger);
 
-/** `onSend` is told of every absolute value that is sent, so that other controls can follow it. */
+/** `onSend` is told of every absolute value that is sent, so that other controls can follow it. Without `actionRunner`, actions do nothing. */
 export function createEventPlayer<TSource extends EventSource = EventSource>(
   context: ModelContext,
-  onSend?: SendListener<TSource>
+  onSend?: SendListener<TSource>,
+  actionRunner: ActionRunner = createActionRunner(() => ({}))
 ): EventPlayer<TSource> {
   const { clock } = context;
   const queue = createDelayQueue(context);
+  const actions = createActionPlayer(actionRunner, queue);
   const getOutput = (event: ControlEvent): MessageOutput =>
     context.getOutput(getEventRouteId(event));
 
@@ -158,12 +162,21 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
   return {
     press(source, position = 1) {
       const releases: (() => void)[] = [];
+      const [batch, releaseBatch] = [{ origin: source }, { origin: source }];
       const lastDelayMs = visitEvents(source, isOnEvent, (event, delayMs) => {
-        releases.push(holdEvent(source, event, position, delayMs));
+        if (event.type === 'action') {
+          const release = actions.hold(batch, event, position, delayMs);
+          releases.push(() => release(releaseBatch));
+        } else {
+          releases.push(holdEvent(source, event, position, delayMs));
+        }
       });
       const pressEndMs = clock.getTimeMs() + lastDelayMs;
       visitEvents(source, isReleaseEvent, (event, delayMs) => {
-        const release = holdReleaseEvent(source, event);
+        const release =
+          event.type === 'action'
+            ? (releaseDelayMs: number) => actions.fire(releaseBatch, event, 0, releaseDelayMs)
+            : holdReleaseEvent(source, event);
         releases.push(() => release(Math.max(0, pressEndMs - clock.getTimeMs()) + delayMs));
       });
       return combineReleases(releases);
@@ -171,8 +184,10 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
 
     latch(source) {
       const releases: (() => void)[] = [];
+      const batch = { origin: source };
       visitEvents(source, isOnEvent, (event, delayMs) => {
-        if (event.type === 'note') releases.push(holdEvent(source, event, 1, delayMs));
+        if (event.type === 'action') actions.fire(batch, event, 1, delayMs);
+        else if (event.type === 'note') releases.push(holdEvent(source, event, 1, delayMs));
         else sendOnce(source, event, encodeEvent(event, source, [1]), delayMs);
       });
       return combineReleases(releases);
@@ -180,19 +195,24 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
 
     unlatch(source, latchHold) {
       latchHold?.release();
+      const batch = { origin: source };
       const lastDelayMs = visitEvents(source, isOnEvent, (event, delayMs) => {
         const isEndedByHold = event.type === 'note' && latchHold !== undefined;
-        if (!isEndedByHold) sendOnce(source, event, encodeEventOff(event, source), delayMs);
+        if (event.type === 'action') actions.turnOff(batch, event, delayMs);
+        else if (!isEndedByHold) sendOnce(source, event, encodeEventOff(event, source), delayMs);
       });
-      visitEvents(source, isReleaseEvent, (event, delayMs) =>
-        sendOnce(source, event, encodeEvent(event, source, [0]), lastDelayMs + delayMs)
-      );
+      visitEvents(source, isReleaseEvent, (event, delayMs) => {
+        if (event.type === 'action') actions.fire(batch, event, 0, lastDelayMs + delayMs);
+        else sendOnce(source, event, encodeEvent(event, source, [0]), lastDelayMs + delayMs);
+      });
     },
 
     sendValues(source, selectPositions) {
+      const batch = { origin: source };
       visitEvents(source, isValueEvent, (event, delayMs) => {
         const positions = selectPositions(event);
         if (!positions) return;
+        if (event.type === 'action') return actions.fire(batch, event, positions[0] ?? 0, delayMs);
         const messages = encodeEvent(event, source, positions);
         if (event.type === 'note' || !carriesValue(event)) {
           sendOnce(source, event, messages, delayMs);
@@ -223,10 +243,16 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
     },
 
     holdValues(source, selectPositions) {
+      const batch = { origin: source };
       const releases: (() => void)[] = [];
       visitEvents(source, isValueEvent, (event, delayMs) => {
         const positions = selectPositions(event);
-        if (!positions || event.type === 'note' || !carriesValue(event)) return;
+        if (!positions) return;
+        if (event.type === 'action') {
+          releases.push(() => actions.returnTo(batch, event, positions[0] ?? 0, delayMs));
+          return;
+        }
+        if (event.type === 'note' || !carriesValue(event)) return;
         const release = holdMessages(source, event, [[], encodeEvent(event, source, positions)], 0);
         releases.push(() => release(delayMs));
       });

@@ -10,6 +10,8 @@ import { getStoredValues, parseStoredValues } from './storedValues';
 export const liveStateSchema = z.object({
   pageId: z.string().optional(),
   presetSlot: z.int().optional(),
+  /** By module id, whether it is hidden, where that differs from `startsHidden`. */
+  hiddenOverrides: z.record(z.string(), z.boolean()).optional(),
   /** By module id, only those that differ from the default. */
   values: z.record(z.string(), storedValuesSchema),
   octaveShifts: z.record(z.string(), z.int()),

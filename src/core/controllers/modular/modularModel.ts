@@ -3,7 +3,12 @@ import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
 import { getMessageChannel, getMessageType, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
-import type { ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
+import type {
+  AppRequest,
+  EventListRunner,
+  ModelContext,
+  ControllerModel,
+} from '@/core/runtime/ControllerModel';
 import {
   DEFAULT_MIDI_ROUTE_ID,
   DEFAULT_OSC_ROUTE_ID,
@@ -30,6 +35,10 @@ import { pressKey, pressKeyswitch, pressModule, shiftOctave } from './switchInpu
 import { createTouchTracker } from './touchTracker';
 import { beginValueTouch } from './valueInput';
 import { createValueSender } from './valueSender';
+import { type ActionHandlers, createActionRunner } from '../actions/actionRunner';
+import { createEventListRunner } from '../actions/eventListRunner';
+import { createModularActionHandlers } from './actions/modularActionHandlers';
+import { createModuleVisibility, type ModuleVisibility } from './moduleVisibility';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
 export interface ModularModel extends ControllerModel, ModuleInput {
@@ -37,6 +46,8 @@ export interface ModularModel extends ControllerModel, ModuleInput {
   onModuleChange: (listener: (moduleId: string) => void) => Unsubscribe;
 
   sendAllValues: () => void;
+  eventLists: EventListRunner;
+  visibility: ModuleVisibility;
 
   /** The values that a preset stored now would hold. */
   getPresetValues: () => Preset['values'];
@@ -49,7 +60,7 @@ export interface ModularModel extends ControllerModel, ModuleInput {
   /** The page on which a window opens. */
   getLastPageId: () => string | undefined;
   setLastPageId: (pageId: string) => void;
-  /** An incoming Program Change selected a page. */
+  /** An action or an incoming message selected a page. */
   onPageRequest: (listener: (pageId: string) => void) => Unsubscribe;
 }
 
@@ -73,6 +84,7 @@ export function createModularModel(
   const liveStateChanges = createListeners();
   const presetSlotChanges = createListeners();
   const pageRequests = createListeners<[string]>();
+  const appRequests = createListeners<[AppRequest]>();
 
   const registry = createModuleRegistry();
   registry.setDocument(document);
@@ -80,7 +92,14 @@ export function createModularModel(
   const getLiveModuleValues = trackLiveModuleValues(registry);
   const followSent: SendListener<ModuleEventSource> = (source, event, messages) =>
     feedback.receiveSent(source.state, event, messages);
-  const player = createEventPlayer(context, followSent);
+  const actionRunner = createActionRunner(() => actionHandlers);
+  const player = createEventPlayer(context, followSent, actionRunner);
+  const listPlayer = createEventPlayer(
+    context,
+    (_source, event, messages) => feedback.receiveSent(undefined, event, messages),
+    actionRunner
+  );
+  const eventLists = createEventListRunner(listPlayer, () => getBaseChannel(document));
   const dependencies = { context, registry, player };
   let feedback = createFeedbackIndex(dependencies, getBaseChannel(document));
   const touches = createTouchTracker(dependencies);
@@ -89,6 +108,21 @@ export function createModularModel(
     player: createEventPlayer(context, followSent),
   });
   const input = { ...dependencies, touches, valueSender };
+  const visibility = createModuleVisibility(input, () => document.pages);
+  visibility.onChange(liveStateChanges.emit);
+  const actionHandlers: ActionHandlers = createModularActionHandlers({
+    input,
+    visibility,
+    getDocument: () => document,
+    requestApp: appRequests.emit,
+    showPage,
+    getPresetSlot: () => presetSlot,
+    recallPreset: (slot, causeRouteId) =>
+      recallPreset(
+        slot,
+        (event) => event.type === 'programChange' && getEventRouteId(event) === causeRouteId
+      ),
+  });
 
   function setPresetSlot(slot: number | undefined): void {
     presetSlot = slot;
@@ -99,6 +133,11 @@ export function createModularModel(
   function setLastPageId(pageId: string): void {
     lastPageId = pageId;
     liveStateChanges.emit();
+  }
+
+  function showPage(pageId: string): void {
+    setLastPageId(pageId);
+    pageRequests.emit(pageId);
   }
 
   function recallPreset(slot: number, isLeftOut?: EventFilter): void {
@@ -115,9 +154,7 @@ export function createModularModel(
       recallPreset(program + 1, (event) => event.type === 'programChange');
     }
     const page = programChangeTarget === 'page' ? document.pages[program] : undefined;
-    if (!page) return;
-    setLastPageId(page.id);
-    pageRequests.emit(page.id);
+    if (page) showPage(page.id);
   }
 
   /** Clears the incoming notes of pads and keyboards, whose Note Off may never arrive. */
@@ -137,16 +174,21 @@ export function createModularModel(
     }
   }
 
+  function cancelDelayed(routeId?: RouteId): void {
+    player.cancelDelayed(routeId);
+    listPlayer.cancelDelayed(routeId);
+  }
+
   function cancelScheduledOutput(): void {
     valueSender.cancel();
-    player.cancelDelayed();
+    cancelDelayed();
   }
 
   /** Ends touches, latches and their delayed events. A paced recall continues. */
   function releaseInput(): void {
-    touches.endTouches(() => true);
+    actionRunner.runWithoutCommands(() => touches.endTouches(() => true));
     releaseLatches();
-    player.cancelDelayed();
+    cancelDelayed();
     clearReceivedNotes();
   }
 
@@ -156,9 +198,9 @@ export function createModularModel(
     const nextModules = new Set(nextDocument.pages.flatMap((page) => page.modules));
     const isChanged = ({ module }: ModuleState): boolean =>
       hasNewChannel || !nextModules.has(module);
-    touches.endTouches(isChanged);
+    actionRunner.runWithoutCommands(() => touches.endTouches(isChanged));
     releaseLatches(isChanged);
-    if (hasNewChannel) player.cancelDelayed();
+    if (hasNewChannel) cancelDelayed();
   }
 
   return {
@@ -167,6 +209,9 @@ export function createModularModel(
     midiClock: context.midiClock,
     findModuleState: registry.findState,
     onModuleChange: registry.onChange,
+    eventLists,
+    visibility,
+    onAppRequest: appRequests.subscribe,
 
     beginValueTouch: (state) => beginValueTouch(input, state),
     enterPosition: (state, position) =>
@@ -224,7 +269,7 @@ export function createModularModel(
         (state) => state.module.hasSpringReturn === true && listRouteIds(state).includes(routeId)
       );
       valueSender.cancelRoute(routeId);
-      player.cancelDelayed(routeId);
+      cancelDelayed(routeId);
     },
     setOnScreen(nextIsOnScreen) {
       isOnScreen = nextIsOnScreen;
@@ -247,6 +292,7 @@ export function createModularModel(
     getLiveState: (): ModularLiveState => ({
       pageId: lastPageId,
       presetSlot,
+      hiddenOverrides: visibility.getOverrides(),
       ...getLiveModuleValues(),
     }),
     onLiveStateChange: liveStateChanges.subscribe,
@@ -255,6 +301,7 @@ export function createModularModel(
       if (!liveState) return;
       lastPageId = liveState.pageId;
       presetSlot = liveState.presetSlot;
+      visibility.restoreOverrides(liveState.hiddenOverrides ?? {});
       restoreLiveModuleValues(input, liveState);
     },
     dispose: cancelScheduledOutput,

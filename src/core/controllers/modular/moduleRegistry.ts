@@ -71,7 +71,8 @@ export function createModuleRegistry(): ModuleRegistry {
       return groupedStates.filter((peer) => peer !== state && peer.module.exclusiveGroup === group);
     },
     createSource(state, events = state.module.events) {
-      return { state, events, baseChannel, min: state.module.min, max: state.module.max };
+      const { id, min, max } = state.module;
+      return { state, moduleId: id, events, baseChannel, min, max };
     },
     setDocument({ controller, pages }) {
       baseChannel = getMidiDestination(controller).baseChannel;

@@ -18,16 +18,17 @@ import {
 import { isToggle } from '@/core/moduleKinds/positions';
 import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import type { ModuleRegistry } from './moduleRegistry';
+import { isLink } from '@/core/eventTypes/actionEvents';
 
 /** Returns true for an event that one recall leaves out. */
 export type EventFilter = (event: ControlEvent) => boolean;
 
-const isTransport = ({ type }: ControlEvent): boolean =>
-  getEventDefinition(type).role === 'command';
+/** Transport or an action. */
+const isCommand = ({ type }: ControlEvent): boolean => getEventDefinition(type).role === 'command';
 
-/** Whether a recall can send `event`. It runs no transport and leaves no note sounding. */
+/** Whether a recall can send `event`. It runs no command and leaves no note sounding. */
 export function isRecallableEvent(module: ControlModule, event: ControlEvent): boolean {
-  if (!event.sends || isTransport(event)) return false;
+  if (!event.sends || isCommand(event)) return false;
   if (event.type === 'note') return findBank(module)?.mode === 'tap';
   if (findBank(module) || isToggle(module)) return true;
   const isRelative = module.isEndless === true && isRelativeEvent(event);
@@ -61,11 +62,11 @@ export function createProtectedAddressFilter(
 }
 
 function canRecallToggle(state: ModuleState, isOn: boolean, isSkipped: EventFilter): boolean {
-  const events = state.module.events.filter((event) => event.sends);
-  if (events.length === 0) return state.module.events.length === 0;
+  const events = state.module.events.filter((event) => event.sends && !isLink(event));
+  if (events.length === 0) return state.module.events.every(isLink);
   return events.every((event) => {
     const startsNote = event.type === 'note' && isOn !== (event.trigger === 'release');
-    return !startsNote && !isTransport(event) && !isSkipped(event);
+    return !startsNote && !isCommand(event) && !isSkipped(event);
   });
 }
 
@@ -77,7 +78,8 @@ function canRecallSelection(
   // No message deselects an entry of a `tap` bank.
   if (value.selectedIndex === undefined) return findBank(state.module)?.mode === 'latch';
   return listValueEvents(state.module, value).every(
-    (event) => !event.sends || (isRecallableEvent(state.module, event) && !isSkipped(event))
+    (event) =>
+      !event.sends || isLink(event) || (isRecallableEvent(state.module, event) && !isSkipped(event))
   );
 }
 
@@ -99,7 +101,8 @@ export function findRecallableValue(
     const canChange = canRecallToggle(state, isOn, isSkipped) && !(isOn && hasProtectedPeer);
     return isUnchanged || canChange ? value : undefined;
   }
-  if (module.events.length === 0) return value;
+  // A recall runs no link: the preset holds the values of the targets too.
+  if (module.events.every(isLink)) return value;
   const isSentEvent: EventFilter = (event) => isRecallableEvent(module, event) && !isSkipped(event);
   if (!module.events.some(isSentEvent)) return undefined;
   if (value.positions.length === 1) return value;
@@ -107,7 +110,7 @@ export function findRecallableValue(
   const positions = value.positions.map((position, axisIndex) => {
     const followsAxis = (event: ControlEvent): boolean =>
       (findAxisIndex(module, event) ?? axisIndex) === axisIndex;
-    const isSent = sentEvents.some(followsAxis) || !module.events.some(followsAxis);
+    const isSent = sentEvents.some(followsAxis) || module.events.filter(followsAxis).every(isLink);
     return isSent ? position : getPosition(state, axisIndex);
   });
   return { positions };

@@ -19,9 +19,11 @@ import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
 import { encodeEventOff } from '@/core/eventTypes/encodeEvent';
 import { getEventValue } from '@/core/eventTypes/eventValues';
 import type { ValueDependencies } from './setModuleValue';
+import { isLink } from '@/core/eventTypes/actionEvents';
 
 /** What tells two positions apart for `event`: its own value, or else the module's. */
 function getComparedValue(module: ControlModule, event: ControlEvent, position: number): number {
+  if (isLink(event)) return position;
   const sendsPosition = event.valueMode === 'direct' && carriesValue(event);
   return sendsPosition ? getEventValue(event, module, position) : getRawValue(module, position);
 }

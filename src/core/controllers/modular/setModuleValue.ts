@@ -17,12 +17,14 @@ import { endRecalledLatch, sendEnteredValue, sendTouchedValue } from './sendValu
 /**
  * - `touch`: a finger. Sends the events whose value changes.
  * - `entry`: a typed value. Fires `press`, every value event, and `release`.
+ * - `link`: a `setModule` action. Sends like `touch`.
  * - `feedback`: the host, or another module on the same address. Sends nothing.
  * - `preset`: a recall. Ends a latch; the paced sender sends the value afterwards.
  * - `release`: a hold ended and has sent its own messages. Sends nothing.
  * - `storage`: the value of the last launch. Sends nothing.
  */
-export type ValueOrigin = 'touch' | 'entry' | 'feedback' | 'preset' | 'release' | 'storage';
+export type ValueOrigin =
+  'touch' | 'entry' | 'link' | 'feedback' | 'preset' | 'release' | 'storage';
 
 export interface ValueDependencies {
   context: ModelContext;
@@ -40,6 +42,7 @@ type ChangeSender = (
 const SENDERS_BY_ORIGIN: Record<ValueOrigin, ChangeSender | undefined> = {
   touch: sendTouchedValue,
   entry: sendEnteredValue,
+  link: sendTouchedValue,
   preset: endRecalledLatch,
   release: (_dependencies, state) => releaseLatch(state),
   feedback: undefined,
@@ -63,7 +66,7 @@ export function setModuleValue(
 
   // The other members of an exclusive group turn off first, so that this one sends last.
   const isTurningOn = isToggle(state.module) && value.positions[0] !== 0;
-  if (isTurningOn && (origin === 'touch' || origin === 'feedback')) {
+  if (isTurningOn && (origin === 'touch' || origin === 'link' || origin === 'feedback')) {
     for (const peer of registry.listGroupPeers(state)) {
       if (getPosition(peer) > 0) setModuleValue(dependencies, peer, { positions: [0] }, origin);
     }

@@ -15,6 +15,7 @@ export const FEATURES = {
   retroTheme: { plan: 'pro', title: 'Retro theme' },
   controlStyles: { plan: 'pro', title: 'More control styles' },
   multiplePages: { plan: 'pro', title: 'Multiple pages' },
+  pageRules: { plan: 'pro', title: 'Pages that follow the track' },
   presets: { plan: 'pro', title: 'Presets' },
   setLists: { plan: 'pro', title: 'Set lists' },
   osc: { plan: 'pro', title: 'OSC' },

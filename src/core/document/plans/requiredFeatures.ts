@@ -5,6 +5,8 @@ import type { ControllerDocument, ThemeId } from '../documentSchema';
 import { listModuleEvents } from '../listEvents';
 import type { ControlModule } from '../moduleSchema';
 import type { Feature } from './features';
+import { getActionDefinition } from '@/core/eventTypes/actions/actionDefinitions';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 
 const BASIC_TEMPLATE_IDS: readonly DawTemplateId[] = [
   'generic',
@@ -27,6 +29,10 @@ function listDistinctFeatures(candidates: (Feature | undefined)[]): Feature[] {
   return [...new Set(candidates)].filter((feature) => feature !== undefined);
 }
 
+export function getEventFeature({ type, action }: ControlEvent): Feature | undefined {
+  return (action ? getActionDefinition(action.kind) : getEventDefinition(type)).requiredFeature;
+}
+
 export function listModuleFeatures(module: ControlModule): Feature[] {
   const hasBackground = module.texture ?? module.imageUri ?? module.effect;
   return listDistinctFeatures([
@@ -34,7 +40,7 @@ export function listModuleFeatures(module: ControlModule): Feature[] {
     module.stepList?.length ? 'multiStep' : undefined,
     hasBackground ? 'backgrounds' : undefined,
     module.helpText ? 'notes' : undefined,
-    ...listModuleEvents(module).map((event) => getEventDefinition(event.type).requiredFeature),
+    ...listModuleEvents(module).map(getEventFeature),
   ]);
 }
 
@@ -47,6 +53,7 @@ export function listRequiredFeatures(document: ControllerDocument): Feature[] {
     controller.notes ? 'notes' : undefined,
     hasSeveralDestinations(controller) ? 'multipleDestinations' : undefined,
     pages.length > 1 ? 'multiplePages' : undefined,
+    pages.some(({ rules, events }) => rules?.length || events?.length) ? 'pageRules' : undefined,
     presets.length > 0 ? 'presets' : undefined,
     document.setLists?.length ? 'setLists' : undefined,
     Object.keys(daw?.customButtons ?? {}).length > 0 ? 'customDawButtons' : undefined,

@@ -14,7 +14,7 @@ import {
 import { addModule } from '../edits/insertEdits';
 import { filterModules } from '../layout';
 import { moveModules, updateModules } from '../edits/moduleEdits';
-import { includePanelContents } from '../panelContents';
+import { includePanelContents } from '@/core/document/panelContents';
 import {
   collectSnapEdges,
   type ResizeHandle,

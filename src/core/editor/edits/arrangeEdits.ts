@@ -3,7 +3,7 @@ import type { ControlModule } from '@/core/document/moduleSchema';
 import { acceptEdit, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
 import { clampFrame, getFrameBounds } from '@/core/document/layoutFrames';
 import { filterModules, mapPageModules, replacePage } from '../layout';
-import { listPanelContents } from '../panelContents';
+import { listPanelContents } from '@/core/document/panelContents';
 
 export type LayoutAxis = 'x' | 'y';
 export type Alignment = 'start' | 'center' | 'end';

@@ -29,7 +29,7 @@ import {
   replacePage,
 } from '../layout';
 import { type DisplayLinks, restoreDisplayLinks } from '../displayLinks';
-import { includePanelContents } from '../panelContents';
+import { includePanelContents } from '@/core/document/panelContents';
 import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
 
 /** How far copies are shifted when the page has no free area, in grid units. */

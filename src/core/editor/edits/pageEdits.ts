@@ -1,5 +1,5 @@
 import { createUniqueName } from '@/core/document/controllerNames';
-import { copyModules } from '@/core/document/copyWithNewIds';
+import { copyPage } from '@/core/document/copyWithNewIds';
 import { type ControllerPage, pageSchema, type ThemeId } from '@/core/document/documentSchema';
 import { channelSchema, nameSchema } from '@/core/common/fieldSchemas';
 import {
@@ -22,6 +22,7 @@ import {
 import { fitFrames } from '@/core/document/layoutFrames';
 import { removeDanglingSources, replacePage } from '../layout';
 import { moveItem } from './listItems';
+import { getSharedModules } from '@/core/document/composePage';
 
 /** Each fills the Play screen of its device at about 100%. In grid units. */
 export const PAGE_SIZE_PRESETS = [
@@ -48,22 +49,22 @@ function appendPage(
   createFields: (
     source: ControllerPage,
     pageCount: number
-  ) => Pick<ControllerPage, 'name' | 'modules'>
+  ) => Pick<ControllerPage, 'name' | 'modules' | 'events'>
 ): LayoutEdit {
   return createPageEdit(sourceId, (source, layout, { plan, createId }) => {
     if (layout.pages.length >= MAX_PAGE_COUNT) {
       return refuseEdit(`A controller can have at most ${MAX_PAGE_COUNT} pages.`);
     }
-    const { name, modules } = createFields(source, layout.pages.length);
+    const { name, modules, events } = createFields(source, layout.pages.length);
     const countProblem = findModuleCountProblem(layout.pages, modules.length);
     if (countProblem) return refuseEdit(countProblem);
     const existingNames = layout.pages.map((page) => page.name);
-    const page = {
-      ...source,
-      id: createId(),
-      name: createUniqueName(name, existingNames),
-      modules: copyModules(modules, createId),
-    };
+    const { id, width, height } = source;
+    // The rules stay behind: with the same rule on two pages, neither would be shown.
+    const page = copyPage(
+      { id, width, height, name: createUniqueName(name, existingNames), modules, events },
+      createId
+    );
     return (
       checkFeatures(plan, ['multiplePages']) ??
       acceptEdit({ ...layout, pages: [...layout.pages, page] }, [page.id])
@@ -80,7 +81,11 @@ export function addPage(sizeSourceId: string): LayoutEdit {
 }
 
 export function duplicatePage(pageId: string): LayoutEdit {
-  return appendPage(pageId, (source) => source);
+  return appendPage(pageId, (source) => ({
+    ...source,
+    // The copy shows the panels that are on every page anyway.
+    modules: source.modules.filter((module) => !getSharedModules(source).has(module)),
+  }));
 }
 
 export function renamePage(pageId: string, name: string): LayoutEdit {

@@ -12,6 +12,7 @@ import {
   listFollowingNumbers,
   type NumberRegistry,
 } from './addresses';
+import { hasChannel } from '@/core/eventTypes/eventProperties';
 
 /** Applies `transform` to the module's own events and to those of its keyswitch entries. */
 function mapModuleEvents(
@@ -54,10 +55,8 @@ function advanceProgram(module: ControlModule, event: ControlEvent, stride: numb
 /** The result may be above the last channel. */
 export function advanceChannels(module: ControlModule, baseChannel: number): ControlModule {
   return mapModuleEvents(module, (event) => {
-    const { type } = event;
-    const hasChannel = type !== 'osc' && type !== 'mmc' && type !== 'realtime' && type !== 'sysex';
-    if (!hasChannel) return advanceOscAddress(event);
-    return { ...event, channel: (event.channel ?? baseChannel) + 1 };
+    if (!hasChannel(event)) return advanceOscAddress(event);
+    return updateEvent(event, { channel: (event.channel ?? baseChannel) + 1 });
   });
 }
 

@@ -6,7 +6,11 @@ import type { ModuleKindDefinition } from '../ModuleKindDefinition';
 import type { ModuleState } from '../moduleState';
 import { VALUELESS_MEMBERS } from '../sharedMembers';
 
-export const panelSchema = commonFieldsSchema.extend({ kind: z.literal('panel') });
+export const panelSchema = commonFieldsSchema.extend({
+  kind: z.literal('panel'),
+  /** Shown with its contents on the other pages too, in front of their own modules. */
+  isOnEveryPage: z.boolean().optional(),
+});
 
 type PanelModule = z.infer<typeof panelSchema>;
 

@@ -12,6 +12,8 @@ export type RouteId = string;
 // No destination id contains ":".
 export const DEFAULT_MIDI_ROUTE_ID: RouteId = 'default:midi';
 export const DEFAULT_OSC_ROUTE_ID: RouteId = 'default:osc';
+/** That of an action, which has no output. */
+export const NO_ROUTE_ID: RouteId = 'route:none';
 
 const DEFAULT_ROUTE_IDS: Record<DestinationProtocol, RouteId> = {
   midi: DEFAULT_MIDI_ROUTE_ID,
@@ -25,5 +27,6 @@ export function getRouteId({ destinations }: Controller, destination: Destinatio
 
 /** `event` must come from a document that `createEventResolver` has resolved. */
 export function getEventRouteId(event: ControlEvent): RouteId {
-  return event.destinationId ?? DEFAULT_ROUTE_IDS[getEventProtocol(event)];
+  const protocol = getEventProtocol(event);
+  return protocol ? (event.destinationId ?? DEFAULT_ROUTE_IDS[protocol]) : NO_ROUTE_ID;
 }

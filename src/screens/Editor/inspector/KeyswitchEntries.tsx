@@ -24,7 +24,7 @@ import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { AddEntriesDialog } from './AddEntriesDialog';
 import { ColorField } from './ColorField';
-import { PickerSheet } from './PickerSheet';
+import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { useUpdateModule } from './useModuleForm';
 
 interface EntryFormProps {

@@ -6,7 +6,7 @@ import type { DestinationProtocol } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
 import { setModuleDestination } from '@/core/editor/edits/destinationEdits';
-import { listPanelContents } from '@/core/editor/panelContents';
+import { listPanelContents } from '@/core/document/panelContents';
 import { useLibraryController } from '@/hooks/useLibraryController';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 

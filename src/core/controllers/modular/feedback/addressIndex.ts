@@ -30,7 +30,11 @@ export interface AddressIndex {
   receiveMidi: (message: Uint8Array) => void;
   receiveOsc: (packet: Uint8Array) => void;
   /** Delivers what `sender` has sent to every other owner on the same address. */
-  receiveSent: (sender: ModuleState, event: ControlEvent, messages: readonly Uint8Array[]) => void;
+  receiveSent: (
+    sender: ModuleState | undefined,
+    event: ControlEvent,
+    messages: readonly Uint8Array[]
+  ) => void;
 }
 
 /** OSC floats have 32 bits, so a value does not come back exactly as it was sent. */

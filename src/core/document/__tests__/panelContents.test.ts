@@ -1,8 +1,14 @@
-import { createModule } from '@/core/document/createModule';
-import { alignModules } from '../edits/arrangeEdits';
-import { duplicateModules } from '../edits/insertEdits';
+import { createModule } from '../createModule';
+import { alignModules } from '@/core/editor/edits/arrangeEdits';
+import { duplicateModules } from '@/core/editor/edits/insertEdits';
 import { includePanelContents, listPanelContents } from '../panelContents';
-import { applyEdits, createFader, createLayout, getModules, PAGE_ID } from './editorFixtures';
+import {
+  applyEdits,
+  createFader,
+  createLayout,
+  getModules,
+  PAGE_ID,
+} from '@/core/editor/__tests__/editorFixtures';
 
 const panel = createModule('panel', 'panel', { x: 10, y: 10, w: 20, h: 30 });
 const innerFader = createFader('inner', { x: 12, y: 14 });

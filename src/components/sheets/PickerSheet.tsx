@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { ModalSheet } from './ModalSheet';
 import { SearchField } from '@/components/fields/SearchField';
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
 import { palette } from '@/theme/tokens';
@@ -14,6 +14,8 @@ interface PickerSheetProps<TValue> {
   title: string;
   options: readonly ChoiceOption<TValue>[];
   value: TValue;
+  /** Shown when there are no options. */
+  emptyText?: string;
   onChange: (value: TValue) => void;
   onClose: () => void;
 }
@@ -23,6 +25,7 @@ export function PickerSheet<TValue>({
   title,
   options,
   value,
+  emptyText,
   onChange,
   onClose,
 }: PickerSheetProps<TValue>): ReactElement {
@@ -42,7 +45,11 @@ export function PickerSheet<TValue>({
       <FlatList
         data={matches}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<AppText color={palette.textSecondary}>Nothing has that name.</AppText>}
+        ListEmptyComponent={
+          <AppText color={palette.textSecondary}>
+            {options.length === 0 ? emptyText : 'Nothing has that name.'}
+          </AppText>
+        }
         renderItem={({ item, index }) => (
           <ListRow
             role="radio"
