@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEventProtocol } from '@/core/document/destinations';
+import { getEventProtocol, getMidiDestination } from '@/core/document/destinations';
 import { type ControlEvent, eventFieldsSchema } from '@/core/eventTypes/eventSchema';
 import { updateEvent } from '@/core/eventTypes/createEvent';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
@@ -21,6 +21,11 @@ import { EventOptionFields, OPTION_FIELD_NAMES } from './EventOptionFields';
 import { EVENT_VIEWS } from './eventTypes/eventViews';
 import { LearnNotice } from './LearnNotice';
 import { useLearn } from './useLearn';
+import { getDeviceAddress } from '@/core/document/destinationSchema';
+import { listDumpFieldProblems } from '@/core/eventTypes/dumpFields';
+import { bindEventToDevice } from '@/core/eventTypes/sysexEvents';
+import { SysexSettingsRow } from '@/components/sysexSettings/SysexSettingsRow';
+import { DumpPositionFields } from './sysex/DumpPositionFields';
 
 interface EventFormProps {
   event: ControlEvent;
@@ -51,14 +56,28 @@ export function EventForm({
   const scope = controller
     ? getDestinationScope(listScope, controller, event.destinationId)
     : listScope;
+  const protocol = getEventProtocol(event);
+  const midiDestination =
+    controller && protocol === 'midi'
+      ? getMidiDestination(controller, event.destinationId)
+      : undefined;
   const form = useFieldBindings({
     values: event,
     listRefusals,
-    listProblems: (values) => listEventProblems(values, scope),
+    listProblems: (values) => [
+      ...listEventProblems(values, scope),
+      ...listDumpFieldProblems(values, midiDestination?.patchDump?.replies ?? []),
+    ],
     onChange: (changes) => onChange(updateEvent(event, changes)),
   });
   const warning = getWarning?.(form.previewValues);
   const isValid = listEventProblems(form.previewValues, scope).length === 0;
+  const previewedEvent = midiDestination
+    ? bindEventToDevice(form.previewValues, {
+        ...getDeviceAddress(midiDestination),
+        channel: scope.baseChannel,
+      })
+    : form.previewValues;
   const learn = useLearn(scope.controllerId, (message) => {
     if (!controller) return;
     const learned = eventFieldsSchema.safeParse(
@@ -68,7 +87,6 @@ export function EventForm({
     else requireFeature(getEventDefinition(learned.type).requiredFeature, () => onChange(learned));
   });
   const { isLearning, toggleLearning } = learn;
-  const protocol = getEventProtocol(event);
   const { AddressFields } = EVENT_VIEWS[event.type];
 
   const [isExpanded, setIsExpanded] = useState(
@@ -96,7 +114,11 @@ export function EventForm({
       )}
       <AddressFields form={form} scope={scope} learnButton={learnButton} />
       {isLearning && <LearnNotice controllerId={scope.controllerId} learn={learn} />}
-      {protocol && <BytePreview event={isValid ? form.previewValues : undefined} scope={scope} />}
+      {protocol && <BytePreview event={isValid ? previewedEvent : undefined} scope={scope} />}
+      {midiDestination && <DumpPositionFields {...{ form, scope }} destination={midiDestination} />}
+      {controller && event.type === 'sysex' && (
+        <SysexSettingsRow controller={controller} destinationId={event.destinationId} />
+      )}
       {isExpanded && <EventOptionFields form={form} scope={scope} />}
       <View style={styles.footer}>
         <ActionButton

@@ -22,7 +22,10 @@ interface ValueFieldsProps extends EventFieldsProps {
 export function ValueFields({ form, scope, labels }: ValueFieldsProps): ReactElement {
   const { valueMode, curve = 'linear', fixedValue, max } = form.values;
   const isUnlimited = getValueLimit(form.values) === Infinity;
-  const numberProps = { allowsDecimal: isUnlimited, allowsNegative: isUnlimited };
+  const numberProps = {
+    allowsDecimal: isUnlimited,
+    allowsNegative: isUnlimited || form.values.type === 'sysex',
+  };
   return (
     <>
       <SegmentedControl

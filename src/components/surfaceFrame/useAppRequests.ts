@@ -16,6 +16,7 @@ export function useAppRequests(): void {
 
   const handleRequest = useEffectEvent((request: AppRequest) => {
     if (request.type === 'problem') showToast(request.message, { tone: 'warning' });
+    if (request.type === 'notice') showToast(request.message);
     if (request.type !== 'openController') return;
     const { controllerId = '' } = request;
     if (!findEntry(entries, controllerId)) {

@@ -60,6 +60,15 @@ export const OCTAVE_STEPPER: StarterFields = {
   displayRange: { min: -2, max: 2, unit: '' },
 };
 
+export const GET_PATCH_BUTTON: StarterFields = {
+  events: [{ type: 'action', trigger: 'press', action: { kind: 'getPatch' } }],
+};
+
+/** Steps whose values count from 0. */
+export function createNamedSteps(labels: readonly string[]): { label: string; value: number }[] {
+  return labels.map((label, value) => ({ label, value }));
+}
+
 export function createKeyboardFields(
   firstNote: number,
   keyCount: number,

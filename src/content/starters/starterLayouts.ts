@@ -1,9 +1,12 @@
 import type { CreateId, NewDocumentOptions } from '@/core/document/createDocument';
+import { configureDestination, type DestinationSettings } from '@/core/document/destinations';
 import type { ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import { createDrumKitPages } from './drumKit';
+import { createDx7Pages, DX7_SETTINGS } from './dx7';
 import { createMonoLeadPages } from './monoLead';
 import { createPocketChordsPages, createPocketSynthPages } from './phoneLayouts';
 import { createPolySynthPages } from './polySynth';
+import { createRolandGsPages, GS_SETTINGS } from './rolandGs';
 import { createStemMixerPages } from './stemMixer';
 import { createStringsPages } from './strings';
 
@@ -13,6 +16,14 @@ export interface StarterLayout extends Pick<NewDocumentOptions, 'completeDocumen
   description: string;
   themeId: ThemeId;
   createPages: (createId: CreateId) => ControllerPage[];
+}
+
+/** Gives the default MIDI destination `settings`. */
+function createDeviceSetup(settings: DestinationSettings): StarterLayout['completeDocument'] {
+  return (document) => ({
+    ...document,
+    controller: configureDestination(document.controller, settings),
+  });
 }
 
 export const STARTER_LAYOUTS: readonly StarterLayout[] = [
@@ -64,5 +75,21 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
     description: 'Chord pads and a filter for a phone held upright',
     themeId: 'modern',
     createPages: createPocketChordsPages,
+  },
+  {
+    id: 'dx7',
+    name: 'DX7',
+    description: 'Every parameter of a Yamaha DX7 voice, read back by SysEx',
+    themeId: 'default',
+    createPages: createDx7Pages,
+    completeDocument: createDeviceSetup(DX7_SETTINGS),
+  },
+  {
+    id: 'roland-gs',
+    name: 'Roland GS',
+    description: 'Reverb, chorus, tuning and the 16 parts of a Sound Canvas',
+    themeId: 'default',
+    createPages: createRolandGsPages,
+    completeDocument: createDeviceSetup(GS_SETTINGS),
   },
 ];

@@ -3,14 +3,18 @@ import type { ControllerDocument, ControllerPage } from './documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from './moduleSchema';
 import { retargetEvent } from '@/core/eventTypes/actionEvents';
+import { retargetSharedBytes } from '@/core/eventTypes/sysexEvents';
 
-/** An action whose target is in `newIds` follows the copy. */
+/** An action or a shared SysEx byte whose target is in `newIds` follows the copy. */
 export function copyEvents(
   events: readonly ControlEvent[],
   newIds: ReadonlyMap<string, string>,
   createId: CreateId
 ): ControlEvent[] {
-  return events.map((event) => ({ ...retargetEvent(event, newIds), id: createId() }));
+  return events.map((event) => ({
+    ...retargetSharedBytes(retargetEvent(event, newIds), newIds),
+    id: createId(),
+  }));
 }
 
 function copyModule(

@@ -1,5 +1,6 @@
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/eventTypes/sysexTemplate';
+import { getSysexTemplate } from '@/core/eventTypes/definitions/sysex';
+import { hasOwnValue } from '@/core/protocols/sysex/template';
 import {
   CHANNEL_PRESSURE,
   getMessageChannel,
@@ -85,11 +86,11 @@ export function annotateMessages(
   if (hasChannel(event)) {
     return messages.map((message) => annotateChannelMessage(event, message, middleC));
   }
-  const template = event.type === 'sysex' ? parseSysexTemplate(event.sysexHex) : undefined;
+  const valueFlags = event.type === 'sysex' ? getSysexTemplate(event).bytes.map(hasOwnValue) : [];
   return messages.map((message) =>
     Array.from(message, (byte, index) => ({
       byte,
-      isValue: template?.[index] === SYSEX_VALUE_PLACEHOLDER,
+      isValue: valueFlags[index] === true,
     }))
   );
 }

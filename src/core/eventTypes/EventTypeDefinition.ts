@@ -2,6 +2,7 @@ import type { FieldProblem } from '@/core/common/fieldProblems';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { CommonEventFields } from './commonFields';
 import type { EventAddress } from './midiAddress';
+import type { ModuleValueGetter } from '@/core/protocols/sysex/encodeTemplate';
 
 /** The keys of FEATURES that an event can require. */
 export type EventFeature = 'osc' | 'advancedMidi' | 'multiplePages' | 'presets';
@@ -36,7 +37,12 @@ export interface EventTypeDefinition<TEvent> {
   /** The largest integer that the message holds. Infinity: any number, also a fraction. */
   getValueLimit: (event: TEvent) => number;
   /** The messages of a valid `event`, to be sent as one unit. */
-  encode: (event: TEvent, values: EventValues, baseChannel: number) => Uint8Array[];
+  encode: (
+    event: TEvent,
+    values: EventValues,
+    baseChannel: number,
+    getModuleValue?: ModuleValueGetter
+  ) => Uint8Array[];
   getAddress: (event: TEvent, baseChannel: number) => EventAddress;
   /** As in "CC 74". Undefined when the type and the channel say everything. */
   describeAddress: (event: TEvent, middleC: MiddleC) => string | undefined;

@@ -18,7 +18,12 @@ export function encodeEvent(
   for (let index = 1; index < positions.length; index++) {
     values.push(getEventValue(event, scope, positions[index] ?? 0));
   }
-  return getEventDefinition(event.type).encode(event, values, scope.baseChannel);
+  return getEventDefinition(event.type).encode(
+    event,
+    values,
+    scope.baseChannel,
+    scope.getModuleValue
+  );
 }
 
 /**

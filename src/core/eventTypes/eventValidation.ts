@@ -3,16 +3,17 @@ import type { z } from 'zod';
 import { type FieldProblem, listProblemAt, reportProblems } from '@/core/common/fieldProblems';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { getEventDefinition } from './eventDefinitions';
-import { carriesValue, getValueLimit, type ValueRange } from './eventProperties';
+import { carriesValue, getValueLimit, isSignedEvent, type ValueRange } from './eventProperties';
 import { type ControlEvent, eventFieldsSchema } from './eventSchema';
 
 function listValueProblems(event: ControlEvent, moduleRange: ValueRange): FieldProblem[] {
   if (!carriesValue(event)) return [];
-  const limit = getValueLimit(event);
+  const limit = isSignedEvent(event) ? getValueLimit(event) >> 1 : getValueLimit(event);
+  const lowestValue = isSignedEvent(event) ? -limit - 1 : 0;
   const describeValueProblem = (value: number): string | false =>
     Number.isFinite(limit) &&
-    !(Number.isInteger(value) && value >= 0 && value <= limit) &&
-    `Choose a whole number from 0 to ${limit}.`;
+    !(Number.isInteger(value) && value >= lowestValue && value <= limit) &&
+    `Choose a whole number from ${lowestValue} to ${limit}.`;
 
   if (event.valueMode === 'fixed') {
     const { fixedValue } = event;

@@ -23,7 +23,7 @@ export interface ModelContext {
 export type AppRequest =
   | { type: 'panic' }
   | { type: 'openController'; controllerId: string | undefined }
-  | { type: 'problem'; message: string };
+  | { type: 'problem' | 'notice'; message: string };
 
 /**
  * Runs resolved events that belong to no module, with the range 0..127. `causeRouteId` is the route

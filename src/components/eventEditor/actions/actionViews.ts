@@ -10,6 +10,7 @@ import type { ActionFieldsProps } from './ActionFieldsProps';
 import { ClockCommandField } from './ClockCommandField';
 import { LinkFields } from './LinkFields';
 import { PanelModeFields } from './PanelModeFields';
+import { GetPatchFields } from './GetPatchFields';
 
 interface ActionView {
   icon: IconGlyphName;
@@ -25,6 +26,7 @@ export const ACTION_VIEWS: Record<ActionKind, ActionView> = {
   nextPreset: { icon: 'bookmark-plus-outline', Fields: undefined },
   previousPreset: { icon: 'bookmark-minus-outline', Fields: undefined },
   clock: { icon: 'metronome', Fields: ClockCommandField },
+  getPatch: { icon: 'tray-arrow-down', Fields: GetPatchFields },
   openController: { icon: 'view-dashboard-outline', Fields: undefined },
   panic: { icon: 'alert-octagon-outline', Fields: undefined },
 };

@@ -45,7 +45,7 @@ describe.each(starters)('$id', ({ document }) => {
   });
 });
 
-test('only Mono Lead needs a paid plan', () => {
+test('the other starters need no paid plan', () => {
   const paid = starters.filter(({ document }) => listRequiredFeatures(document).length > 0);
-  expect(paid.map(({ id }) => id)).toEqual(['mono-lead']);
+  expect(paid.map(({ id }) => id)).toEqual(['mono-lead', 'dx7', 'roland-gs']);
 });

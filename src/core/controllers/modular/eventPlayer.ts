@@ -139,9 +139,12 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
       holdMessages(source, event, [messages, offMessages], delayMs)(delayMs);
       return;
     }
+    const isSysexValue =
+      event.type === 'sysex' && event.valueMode === 'direct' && carriesValue(event);
+    const key = isSysexValue ? getEventAddress(event, source.baseChannel) : undefined;
     queue.schedule(
       (unsentMessages) => {
-        getOutput(event).send(unsentMessages);
+        getOutput(event).send(unsentMessages, key);
         onSend?.(source, event, messages);
       },
       delayMs,

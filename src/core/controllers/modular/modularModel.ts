@@ -39,6 +39,7 @@ import { type ActionHandlers, createActionRunner } from '../actions/actionRunner
 import { createEventListRunner } from '../actions/eventListRunner';
 import { createModularActionHandlers } from './actions/modularActionHandlers';
 import { createModuleVisibility, type ModuleVisibility } from './moduleVisibility';
+import { createPatchDumps, type PatchDumps } from './patchDump/patchDumps';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
 export interface ModularModel extends ControllerModel, ModuleInput {
@@ -46,6 +47,8 @@ export interface ModularModel extends ControllerModel, ModuleInput {
   onModuleChange: (listener: (moduleId: string) => void) => Unsubscribe;
 
   sendAllValues: () => void;
+  requestPatch: PatchDumps['requestPatch'];
+  onPatchRead: PatchDumps['onPatchRead'];
   eventLists: EventListRunner;
   visibility: ModuleVisibility;
 
@@ -102,6 +105,8 @@ export function createModularModel(
   const eventLists = createEventListRunner(listPlayer, () => getBaseChannel(document));
   const dependencies = { context, registry, player };
   let feedback = createFeedbackIndex(dependencies, getBaseChannel(document));
+  const patchDumps = createPatchDumps(dependencies, appRequests.emit);
+  patchDumps.setDocument(document);
   const touches = createTouchTracker(dependencies);
   const valueSender = createValueSender({
     ...dependencies,
@@ -115,6 +120,7 @@ export function createModularModel(
     visibility,
     getDocument: () => document,
     requestApp: appRequests.emit,
+    requestPatch: patchDumps.requestPatch,
     showPage,
     getPresetSlot: () => presetSlot,
     recallPreset: (slot, causeRouteId) =>
@@ -180,6 +186,7 @@ export function createModularModel(
   }
 
   function cancelScheduledOutput(): void {
+    patchDumps.cancel();
     valueSender.cancel();
     cancelDelayed();
   }
@@ -211,6 +218,8 @@ export function createModularModel(
     onModuleChange: registry.onChange,
     eventLists,
     visibility,
+    requestPatch: patchDumps.requestPatch,
+    onPatchRead: patchDumps.onPatchRead,
     onAppRequest: appRequests.subscribe,
 
     beginValueTouch: (state) => beginValueTouch(input, state),
@@ -243,13 +252,15 @@ export function createModularModel(
         nextDocument.pages !== document.pages || baseChannel !== getBaseChannel(document);
       if (changesModules) releaseChangedModules(nextDocument);
       document = nextDocument;
+      if (changesModules) registry.setDocument(document);
+      patchDumps.setDocument(document);
       if (!changesModules) return;
-      registry.setDocument(document);
       valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
       feedback = createFeedbackIndex(dependencies, baseChannel);
     },
     receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID) {
       feedback.findIndex(routeId)?.receiveMidi(message);
+      patchDumps.receiveMidi(message, routeId);
       const isProgramChange = getMessageType(message) === PROGRAM_CHANGE;
       if (isProgramChange && getMessageChannel(message) === getBaseChannel(document, routeId)) {
         selectByProgram(message[1] ?? 0);
@@ -273,7 +284,9 @@ export function createModularModel(
     },
     setOnScreen(nextIsOnScreen) {
       isOnScreen = nextIsOnScreen;
-      if (!isOnScreen) releaseInput();
+      if (isOnScreen) return;
+      releaseInput();
+      patchDumps.cancel();
     },
     flushScheduledOutput: valueSender.flush,
     releaseAll() {

@@ -6,10 +6,12 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { createModuleState } from '@/core/moduleKinds/createModuleState';
-import { assignValue, type ModuleState } from '@/core/moduleKinds/moduleState';
-import { isToggle } from '@/core/moduleKinds/positions';
+import { findAxisIndex } from '@/core/moduleKinds/moduleProperties';
+import { assignValue, getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';
+import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
 import type { EventSource } from './eventPlayer';
 import { getStoredValues, parseStoredValues } from './storedValues';
+import { getEventValue } from '@/core/eventTypes/eventValues';
 
 export interface ModuleEventSource extends EventSource {
   state: ModuleState;
@@ -62,6 +64,18 @@ export function createModuleRegistry(): ModuleRegistry {
   const changes = createListeners<[string]>();
   const valueChanges = createListeners<[string]>();
 
+  /** For a shared SysEx byte: what the module's own SysEx sends, or else its value. */
+  function getModuleValue(moduleId: string): number {
+    const state = statesById.get(moduleId);
+    if (!state) return 0;
+    const { module } = state;
+    const event = module.events.find(({ type }) => type === 'sysex');
+    const position = getPosition(state, event && findAxisIndex(module, event));
+    return event?.valueMode === 'direct'
+      ? getEventValue(event, module, position)
+      : getRawValue(module, position);
+  }
+
   return {
     listStates: () => states,
     findState: (moduleId) => statesById.get(moduleId),
@@ -72,7 +86,7 @@ export function createModuleRegistry(): ModuleRegistry {
     },
     createSource(state, events = state.module.events) {
       const { id, min, max } = state.module;
-      return { state, moduleId: id, events, baseChannel, min, max };
+      return { state, moduleId: id, events, baseChannel, min, max, getModuleValue };
     },
     setDocument({ controller, pages }) {
       baseChannel = getMidiDestination(controller).baseChannel;

@@ -1,6 +1,6 @@
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import type { DawTemplateId } from '../dawStateSchema';
-import { hasSeveralDestinations } from '../destinations';
+import { hasSeveralDestinations, listMidiDestinations } from '../destinations';
 import type { ControllerDocument, ThemeId } from '../documentSchema';
 import { listModuleEvents } from '../listEvents';
 import type { ControlModule } from '../moduleSchema';
@@ -52,6 +52,9 @@ export function listRequiredFeatures(document: ControllerDocument): Feature[] {
     controller.templateId && getTemplateFeature(controller.templateId),
     controller.notes ? 'notes' : undefined,
     hasSeveralDestinations(controller) ? 'multipleDestinations' : undefined,
+    listMidiDestinations(controller).some(({ patchDump }) => patchDump)
+      ? 'advancedMidi'
+      : undefined,
     pages.length > 1 ? 'multiplePages' : undefined,
     pages.some(({ rules, events }) => rules?.length || events?.length) ? 'pageRules' : undefined,
     presets.length > 0 ? 'presets' : undefined,

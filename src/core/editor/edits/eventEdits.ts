@@ -42,7 +42,8 @@ export function changeEventType(
   const isSameProtocol =
     getEventDefinition(type).protocol === getEventDefinition(event.type).protocol;
   const destinationId = isSameProtocol ? event.destinationId : undefined;
-  const changed = createEvent(id, type, { ...kept, destinationId, ...fields });
+  const dumpField = isSameProtocol ? event.dumpField : undefined;
+  const changed = createEvent(id, type, { ...kept, destinationId, dumpField, ...fields });
   if (getValueLimit(changed) === Infinity) return changed;
   return {
     ...changed,

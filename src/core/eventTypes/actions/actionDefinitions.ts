@@ -73,6 +73,14 @@ const ACTION_DEFINITIONS: { [TKind in ActionKind]: ActionDefinition<ActionOfKind
     needsPages: true,
     defaults: { kind: 'clock', command: 'toggle' },
   },
+  getPatch: {
+    name: 'Get patch',
+    description: 'Reads a synthesizer’s sound into the controls',
+    requiredFeature: 'advancedMidi',
+    targetKind: undefined,
+    needsPages: true,
+    defaults: { kind: 'getPatch' },
+  },
   openController: {
     name: 'Open a controller',
     description: 'Switches to another controller of your library',

@@ -24,6 +24,8 @@ export const actionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('nextPreset') }),
   z.object({ kind: z.literal('previousPreset') }),
   z.object({ kind: z.literal('clock'), command: z.enum(['toggle', 'start', 'stop', 'tap']) }),
+  /** Without `destinationId`: from every device that has a patch dump. */
+  z.object({ kind: z.literal('getPatch'), destinationId: idSchema.optional() }),
   z.object({ kind: z.literal('openController'), targetId }),
   z.object({ kind: z.literal('panic') }),
 ]);

@@ -59,8 +59,13 @@ export const sysexDefinition: EventTypeDefinition<SysexEvent> = {
   carriesValue: (event) => analyzeEvent(event).bitCount > 0,
   canReceive: () => true,
   getValueLimit: (event) => 2 ** analyzeEvent(event).bitCount - 1 || MAX_7_BIT,
-  encode: (event, values, channel) => [
-    encodeSysexTemplate(getSysexTemplate(event), values[0], { deviceId: 0, channel }),
+  encode: (event, values, channel, getModuleValue) => [
+    encodeSysexTemplate(
+      getSysexTemplate(event),
+      values[0],
+      { deviceId: 0, channel },
+      getModuleValue
+    ),
   ],
   getAddress: (event) => analyzeEvent(event).address,
   describeAddress: ({ sysexHex }) => sysexHex,

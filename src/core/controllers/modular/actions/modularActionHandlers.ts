@@ -16,6 +16,7 @@ export interface ModularActionDependencies {
   visibility: ModuleVisibility;
   getDocument: () => ControllerDocument;
   requestApp: (request: AppRequest) => void;
+  requestPatch: (destinationId?: string) => void;
   showPage: (pageId: string) => void;
   getPresetSlot: () => number | undefined;
   recallPreset: (slot: number, causeRouteId?: RouteId) => void;
@@ -65,6 +66,7 @@ export function createModularActionHandlers(
       if (preset) recallPreset(preset.slot, cause.causeRouteId);
       else reportMissingTarget(event);
     },
+    getPatch: ({ destinationId }) => dependencies.requestPatch(destinationId),
     nextPreset: (_action, firing) => stepPreset(1, firing),
     previousPreset: (_action, firing) => stepPreset(-1, firing),
     clock({ command }) {

@@ -1,8 +1,10 @@
 import { getLsbNumber } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { parseSysexTemplate, SYSEX_VALUE_PLACEHOLDER } from '@/core/eventTypes/sysexTemplate';
+import { getSysexTemplate, type SysexEvent } from '@/core/eventTypes/definitions/sysex';
+import { extendSign, getValueBitCount } from '@/core/protocols/sysex/template';
+import { createTemplateIndex } from '@/core/protocols/sysex/templateIndex';
 import { createOscValue, type OscEvent } from '@/core/eventTypes/definitions/osc';
-import { canReceive } from '@/core/eventTypes/eventProperties';
+import { canReceive, isSignedEvent } from '@/core/eventTypes/eventProperties';
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
 import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
@@ -74,20 +76,18 @@ function createOscReceiver({ oscArguments }: OscEvent, receive: FeedbackReceiver
   };
 }
 
-function createSysexReceiver(template: readonly number[], receive: FeedbackReceiver) {
-  const valueOffset = template.indexOf(SYSEX_VALUE_PLACEHOLDER);
-  return (message: Uint8Array): void => {
-    const isMatch = template.every(
-      (byte, offset) => byte === SYSEX_VALUE_PLACEHOLDER || byte === message[offset]
-    );
-    if (isMatch) receive(message[valueOffset], 0);
+function createSysexReceiver(event: SysexEvent, receive: FeedbackReceiver) {
+  const bitCount = getValueBitCount(getSysexTemplate(event));
+  return (value: number): void => {
+    if (bitCount === 0) receive(undefined, 0);
+    else receive(isSignedEvent(event) ? extendSign(value, bitCount) : value, 0);
   };
 }
 
 export function createAddressIndex(baseChannel: number): AddressIndex {
   const midiBindings = new Map<EventAddress, Binding<number>[]>();
   const oscBindings = new Map<string, Binding<readonly OscValue[]>[]>();
-  const sysexBindingsByLength = new Map<number, Binding<Uint8Array>[]>();
+  const sysexBindings = createTemplateIndex<Binding<number>>({ deviceId: 0, channel: baseChannel });
   // Shared by both directions: a host may send an LSB alone, after an MSB that was sent from here.
   const lastValues = new Map<EventAddress, number>();
   let currentSender: ModuleState | undefined;
@@ -114,9 +114,8 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
   const decodeSent = createMidiValueDecoder(dispatchValue);
 
   function dispatchMidi(message: Uint8Array, decode: (message: Uint8Array) => void): void {
-    if (message[0] === SYSEX_START)
-      notifyBindings(sysexBindingsByLength.get(message.length), message);
-    else decode(message);
+    if (message[0] !== SYSEX_START) decode(message);
+    else sysexBindings.visitMatches(message, (binding, value) => notifyBindings([binding], value));
   }
 
   function receiveOsc(packet: Uint8Array): void {
@@ -160,9 +159,8 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
         const binding = { owner, receive: createOscReceiver(event, receive) };
         addBinding(oscBindings, event.oscAddress, binding);
       } else if (event.type === 'sysex') {
-        const template = parseSysexTemplate(event.sysexHex) ?? [];
-        const binding = { owner, receive: createSysexReceiver(template, receive) };
-        addBinding(sysexBindingsByLength, template.length, binding);
+        const binding = { owner, receive: createSysexReceiver(event, receive) };
+        sysexBindings.add(getSysexTemplate(event), binding);
       } else {
         bindChannelMessage(owner, event, receive);
       }

@@ -87,12 +87,12 @@ function createSwitchReceiver(
   };
 }
 
-function bindEventFeedback(
-  index: RoutedIndex,
+/** Undefined when no value that arrives for `event` can change its module. */
+export function createEventReceiver(
   dependencies: ValueDependencies,
   state: ModuleState,
   event: ControlEvent
-): void {
+): FeedbackReceiver | undefined {
   const { module } = state;
   const isSwitch = isMomentary(module) || isToggle(module);
   const receive = (isSwitch ? createSwitchReceiver : createValueReceiver)(
@@ -100,10 +100,10 @@ function bindEventFeedback(
     state,
     event
   );
-  if (!receive) return;
-  index.bind(state, event, (value, valueIndex) => {
+  if (!receive) return undefined;
+  return (value, valueIndex) => {
     if (!state.isEventQueued?.(event)) receive(value, valueIndex);
-  });
+  };
 }
 
 /** Binds every receiving event of every page. Nothing that it reaches can send. */
@@ -118,7 +118,10 @@ export function createFeedbackIndex(
     if (state.module.kind === 'keyboard') continue;
     bindKeyswitchFeedback(index, dependencies, state);
     for (const event of state.module.events) {
-      if (event.receives) bindEventFeedback(index, dependencies, state, event);
+      // A patch name comes only from a dump.
+      if (!event.receives || event.dumpField?.textLength) continue;
+      const receive = createEventReceiver(dependencies, state, event);
+      if (receive) index.bind(state, event, receive);
     }
   }
   return index;

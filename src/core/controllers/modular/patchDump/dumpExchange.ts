@@ -1,0 +1,126 @@
+/** The requests and replies of one device. One request is outstanding at a time. */
+
+import type { CancelTimer, Clock } from '@/core/common/clock';
+import type { PatchDump } from '@/core/document/patchDumpSchema';
+import { decodeBase128, type DumpBlock } from '@/core/protocols/sysex/dumpFormat';
+import { createDumpReader, type DumpDamage } from '@/core/protocols/sysex/dumpReader';
+import { encodeSysexTemplate } from '@/core/protocols/sysex/encodeTemplate';
+import { parseSysexTemplate } from '@/core/protocols/sysex/parseTemplate';
+import type { DeviceAddress } from '@/core/protocols/sysex/template';
+import type { TimedOutput } from '@/core/runtime/output/MessageOutput';
+
+export const REPLY_TIMEOUT_MS = 2_000;
+/** XG pauses 120 ms between the messages of a long reply. */
+export const REPLY_GAP_MS = 200;
+const CABLE_MS_PER_BYTE = 0.32;
+
+export type DumpFailure = DumpDamage | { kind: 'noReply' } | { kind: 'incomplete' };
+
+export interface DumpListener {
+  /** A verified reply, requested or not. */
+  onBlock: (block: DumpBlock) => void;
+  /** Every request was answered, or a whole patch arrived without one. */
+  onComplete: (wasRequested: boolean) => void;
+  onFailure: (failure: DumpFailure) => void;
+}
+
+export interface DumpExchange {
+  /** Does nothing while a request is outstanding. */
+  requestPatch: () => void;
+  receiveSysex: (message: Uint8Array) => void;
+  /** Stops waiting, and reports nothing. */
+  cancel: () => void;
+}
+
+export function createDumpExchange(
+  { requests: requestTexts, replies }: PatchDump,
+  deviceAddress: DeviceAddress,
+  { clock, output }: { clock: Clock; output: TimedOutput },
+  listener: DumpListener
+): DumpExchange {
+  const reader = createDumpReader(replies, deviceAddress);
+  const requests = requestTexts.flatMap((text) => {
+    const { template } = parseSysexTemplate(text);
+    return template ? [encodeSysexTemplate(template, 0, deviceAddress)] : [];
+  });
+  const fixedReplies = replies.filter(({ addressLength }) => !addressLength);
+  const longestDataLength = Math.max(0, ...fixedReplies.map(({ dataLength = 0 }) => dataLength));
+  const timeoutMs = REPLY_TIMEOUT_MS + longestDataLength * CABLE_MS_PER_BYTE;
+  const receivedReplyIds = new Set<string>();
+  /** Undefined while no request is outstanding. */
+  let requestIndex: number | undefined;
+  let cancelTimer: CancelTimer | undefined;
+
+  const hasFixedReplies = (): boolean => fixedReplies.every(({ id }) => receivedReplyIds.has(id));
+
+  function restartTimer(callback: () => void, delayMs: number): void {
+    cancelTimer?.();
+    cancelTimer = clock.startTimer(callback, delayMs);
+  }
+
+  function cancel(): void {
+    cancelTimer?.();
+    requestIndex = undefined;
+    receivedReplyIds.clear();
+    reader.discardPartialReplies();
+  }
+
+  function reportFailure(failure: DumpFailure): void {
+    cancel();
+    listener.onFailure(failure);
+  }
+
+  function handleTimeout(): void {
+    const hasPart = reader.discardPartialReplies() || receivedReplyIds.size > 0;
+    reportFailure({ kind: hasPart ? 'incomplete' : 'noReply' });
+  }
+
+  function finishPatch(): void {
+    if (!hasFixedReplies()) return restartTimer(handleTimeout, timeoutMs);
+    const wasRequested = requestIndex !== undefined;
+    cancel();
+    listener.onComplete(wasRequested);
+  }
+
+  function sendRequest(index: number): void {
+    const request = requests[index];
+    if (!request) return finishPatch();
+    requestIndex = index;
+    restartTimer(handleTimeout, output.getSysexDelayMs() + timeoutMs);
+    output.send([request]);
+  }
+
+  /** A Roland request ends with the size that it asks for, and its checksum. */
+  function isWholeReply({ replyId, data }: DumpBlock, request: Uint8Array | undefined): boolean {
+    const { addressLength } = replies.find(({ id }) => id === replyId) ?? {};
+    if (!addressLength) return replies.length <= requests.length || hasFixedReplies();
+    return decodeBase128(request?.subarray(-2 - addressLength, -2) ?? []) === data.length;
+  }
+
+  function handleBlock(block: DumpBlock): void {
+    listener.onBlock(block);
+    // Without a request, a reply with an address is a parameter change like any other.
+    const isFixed = fixedReplies.some(({ id }) => id === block.replyId);
+    if (requestIndex === undefined && !isFixed) return;
+    receivedReplyIds.add(block.replyId);
+    if (requestIndex === undefined) return finishPatch();
+    const nextIndex = requestIndex + 1;
+    if (isWholeReply(block, requests[requestIndex])) sendRequest(nextIndex);
+    else restartTimer(() => sendRequest(nextIndex), REPLY_GAP_MS);
+  }
+
+  return {
+    requestPatch() {
+      if (requestIndex !== undefined) return;
+      cancel();
+      sendRequest(0);
+    },
+    receiveSysex(message) {
+      const result = reader.readMessage(message);
+      if (result?.status === 'complete') handleBlock(result.block);
+      else if (result?.status === 'damaged') reportFailure(result.damage);
+      else if (result) restartTimer(handleTimeout, timeoutMs);
+    },
+    cancel,
+  };
+}
