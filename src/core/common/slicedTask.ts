@@ -1,7 +1,7 @@
 import type { Clock } from './clock';
 
-/** Longer than a frame, because a yield on a phone lasts until the next frame. */
-const SLICE_DURATION_MS = 20;
+/** Just under a frame, because a yield on a phone lasts until the next frame. */
+const SLICE_DURATION_MS = 14;
 
 export class TaskCancelledError extends Error {}
 

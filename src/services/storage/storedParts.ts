@@ -16,18 +16,21 @@ export interface StoredPart {
   text: string;
 }
 
-/** The djb2 hash, in its XOR variant, of `text` from index `start` to before index `end`. */
-function computeChecksum(text: string, start: number, end: number): number {
+/** The XOR variant of the djb2 hash over 32-bit words, which takes a quarter of the iterations. */
+function computeChecksum(text: string): number {
+  // The spaces complete the last word.
+  const bytes = new TextEncoder().encode(`${text}   `);
+  const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
   let hash = 5381;
-  for (let index = start; index < end; index++) {
-    hash = ((hash << 5) + hash) ^ text.charCodeAt(index);
+  for (let index = 0, wordCount = words.length; index < wordCount; index++) {
+    hash = ((hash << 5) + hash) ^ (words[index] ?? 0);
   }
   return hash;
 }
 
 function serializePart(data: unknown): string {
   const json = JSON.stringify(data);
-  const checksum = computeChecksum(json, 0, json.length);
+  const checksum = computeChecksum(json);
   return `{"schemaVersion":${FORMAT_VERSION},"checksum":${checksum},${DATA_PREFIX}${json}}`;
 }
 
@@ -62,6 +65,6 @@ export async function readPart(storage: KeyValueStorage, keys: string[]): Promis
 export function parsePart<TData>({ keys, text }: StoredPart, schema: z.ZodType<TData>): TData {
   const { checksum, data } = parseEnvelope(keys.join(), text);
   const dataStart = text.indexOf(DATA_PREFIX) + DATA_PREFIX.length;
-  const isUnchanged = checksum === computeChecksum(text, dataStart, text.length - 1);
+  const isUnchanged = checksum === computeChecksum(text.slice(dataStart, -1));
   return isUnchanged ? (data as TData) : checkStoredData(keys.join(), data, schema);
 }

@@ -6,7 +6,7 @@ import type { Steps } from '@/core/common/steps';
 import { FileProblemError } from './FileProblemError';
 
 /** How much one step scans or decodes: a few milliseconds of work on a phone. */
-export const STEP_BYTE_COUNT = 64 * 1024;
+export const STEP_BYTE_COUNT = 32 * 1024;
 
 const QUOTE = 0x22;
 const COMMA = 0x2c;
