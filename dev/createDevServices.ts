@@ -30,7 +30,7 @@ export const devOptionsSchema = z.object({
   template: dawTemplateIdSchema.optional(),
   port: z.string().optional(),
   screen: z
-    .enum(['Editor', 'Presets', 'Notes', 'TemplateSettings', 'ControllerConnections'])
+    .enum(['Editor', 'Presets', 'SetLists', 'Notes', 'TemplateSettings', 'ControllerConnections'])
     .optional(),
   storage: z.literal('memory').optional(),
   fontScale: z.coerce.number().positive().optional(),

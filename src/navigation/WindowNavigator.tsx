@@ -17,6 +17,7 @@ import { NewControllerScreen } from '@/screens/NewController/NewControllerScreen
 import { NotesScreen } from '@/screens/Notes/NotesScreen';
 import { UpgradeScreen } from '@/screens/Plans/UpgradeScreen';
 import { PresetsScreen } from '@/screens/Presets/PresetsScreen';
+import { SetListsScreen } from '@/screens/SetLists/SetListsScreen';
 import { LicensesScreen } from '@/screens/Settings/LicensesScreen';
 import { SurfaceScreen } from '@/screens/Surface/SurfaceScreen';
 import { TemplateSettingsScreen } from '@/screens/TemplateSettings/TemplateSettingsScreen';
@@ -57,6 +58,7 @@ export function WindowNavigator({ initialState }: { initialState?: InitialState 
                 options={TOUCH_SURFACE_OPTIONS}
               />
               <Stack.Screen name="Presets" component={PresetsScreen} />
+              <Stack.Screen name="SetLists" component={SetListsScreen} />
               <Stack.Screen name="Notes" component={NotesScreen} />
               <Stack.Screen name="TemplateSettings" component={TemplateSettingsScreen} />
               <Stack.Screen name="ControllerConnections" component={ControllerConnectionsScreen} />

@@ -3,6 +3,7 @@ import type { StackRoutes } from './routes';
 /** The screens that a player opens over a surface without leaving it. */
 const COMPANION_SCREENS: readonly string[] = [
   'Presets',
+  'SetLists',
   'Notes',
   'ControllerConnections',
   'Monitor',

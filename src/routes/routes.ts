@@ -21,6 +21,7 @@ export type StackRoutes = {
   Surface: { controllerId: string; companionId?: string };
   Editor: { controllerId: string };
   Presets: { controllerId: string };
+  SetLists: { controllerId: string };
   Notes: { controllerId: string };
   TemplateSettings: { controllerId: string };
   ControllerConnections: { controllerId: string };

@@ -4,6 +4,7 @@ import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from './moduleSchema';
 import { retargetEvent } from '@/core/eventTypes/actionEvents';
 import { retargetSharedBytes } from '@/core/eventTypes/sysexEvents';
+import type { SetList } from './setListSchema';
 
 /** An action or a shared SysEx byte whose target is in `newIds` follows the copy. */
 export function copyEvents(
@@ -68,6 +69,21 @@ export function copyPage(page: ControllerPage, createId: CreateId): ControllerPa
   return copyPageWithIds(page, assignNewIds(page.modules, createId), createId);
 }
 
+/** A song keeps its id, which actions hold and which is unique only within its controller. */
+function retargetSetList(
+  setList: SetList,
+  newIds: ReadonlyMap<string, string>,
+  createId: CreateId
+): SetList {
+  const songs = setList.songs.map((song) => ({
+    ...song,
+    ...(song.presetId && { presetId: newIds.get(song.presetId) ?? song.presetId }),
+    ...(song.pageId && { pageId: newIds.get(song.pageId) ?? song.pageId }),
+    events: copyEvents(song.events, newIds, createId),
+  }));
+  return { ...setList, songs };
+}
+
 /** Copies `document` as a new, unordered controller with new ids for its pages and modules. */
 export function copyDocument(
   document: ControllerDocument,
@@ -86,6 +102,9 @@ export function copyDocument(
       order: 0,
     },
     pages: document.pages.map((page) => copyPageWithIds(page, newIds, createId)),
+    ...(document.setLists && {
+      setLists: document.setLists.map((setList) => retargetSetList(setList, newIds, createId)),
+    }),
     presets: document.presets.map((preset) => ({
       ...preset,
       id: newIds.get(preset.id) ?? createId(),

@@ -1,14 +1,16 @@
 import { getEventDestination } from './destinations';
 import type { ControllerDocument } from './documentSchema';
 import { listModuleEvents } from './listEvents';
+import { listSongs } from './songs';
 
-/** The count of modules and custom DAW buttons with an event that uses `destinationId`. */
+/** The count of modules, songs and custom DAW buttons with an event that uses `destinationId`. */
 export function countDestinationUsers(
-  { controller, pages, daw }: ControllerDocument,
+  { controller, pages, setLists, daw }: ControllerDocument,
   destinationId: string
 ): number {
   return [
     ...pages.flatMap((page) => page.modules.map(listModuleEvents)),
+    ...listSongs({ setLists }).map(({ events }) => events),
     ...Object.values(daw?.customButtons ?? {}).map(({ events }) => events),
   ].filter((events) =>
     events.some((event) => getEventDestination(controller, event)?.id === destinationId)

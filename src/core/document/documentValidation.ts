@@ -5,6 +5,7 @@ import { type FieldProblem, listProblemAt, prefixProblems } from '@/core/common/
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { findModuleCountProblem } from './moduleCount';
 import { listDuplicateProblems, listModuleProblems } from './moduleValidation';
+import { checkSetLists } from './setListValidation';
 
 const listMemoizedProblems = memoizeByIdentity(listModuleProblems);
 
@@ -64,6 +65,7 @@ export function* checkDocumentRules(document: ControllerDocument): Generator<Fie
       ...listDuplicateProblems(presets, 'slot', 'Another preset is in this slot.'),
     ]
   );
+  yield* checkSetLists(document.setLists ?? []);
   yield listCustomButtonProblems(document);
 }
 

@@ -3,6 +3,7 @@ import type { CustomButton, DawState } from './dawStateSchema';
 import type { ControllerDocument, ControllerPage } from './documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from './moduleSchema';
+import type { SetList } from './setListSchema';
 
 export type EventTransform = (event: ControlEvent) => ControlEvent;
 
@@ -57,12 +58,17 @@ export function createEventMapper(
     return { ...page, modules, ...(events && { events }) };
   });
   const mapPages = memoizeByIdentity((pages: ControllerPage[]) => mapItems(pages, mapPage));
+  const mapSetList = memoizeByIdentity((setList: SetList) => {
+    const songs = mapItems(setList.songs, (song) => mapOwnEvents(song, transform));
+    return songs === setList.songs ? setList : { ...setList, songs };
+  });
   const mapDaw = memoizeByIdentity((daw: DawState) => mapCustomButtonEvents(daw, transform));
   return (document) => {
     const pages = mapPages(document.pages);
+    const setLists = document.setLists && mapItems(document.setLists, mapSetList);
     const daw = document.daw && mapDaw(document.daw);
-    return pages === document.pages && daw === document.daw
+    return pages === document.pages && setLists === document.setLists && daw === document.daw
       ? document
-      : { ...document, pages, daw };
+      : { ...document, pages, setLists, daw };
   };
 }

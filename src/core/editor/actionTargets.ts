@@ -46,6 +46,10 @@ const TARGET_LISTERS: Record<ActionTargetKind, (source: ActionTargetSource) => A
   page: ({ document }) => document.pages.map(({ id, name }) => ({ id, name })),
   preset: ({ document }) =>
     document.presets.map(({ id, name, slot }) => ({ id, name, detail: `Slot ${slot}` })),
+  song: ({ document: { setLists = [] } }) =>
+    setLists.flatMap((setList) =>
+      setList.songs.map(({ id, name }) => ({ id, name, detail: setList.name }))
+    ),
   controller: ({ document, controllers }) =>
     controllers
       .filter(({ id }) => id !== document.controller.id)

@@ -5,7 +5,7 @@ import type { EventAddress } from './midiAddress';
 import type { ModuleValueGetter } from '@/core/protocols/sysex/encodeTemplate';
 
 /** The keys of FEATURES that an event can require. */
-export type EventFeature = 'osc' | 'advancedMidi' | 'multiplePages' | 'presets';
+export type EventFeature = 'osc' | 'advancedMidi' | 'multiplePages' | 'presets' | 'setLists';
 
 /**
  * What a message does at its receiver. A `parameter` holds a value, and returns to the start of

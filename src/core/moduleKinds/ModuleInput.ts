@@ -2,6 +2,7 @@ import type { Clock } from '@/core/common/clock';
 import type { Hold } from '@/core/common/Hold';
 import type { MidiClock } from '@/core/common/tempo';
 import type { ModuleState } from './moduleState';
+import type { SongInput } from './SongInput';
 
 /** One finger on one module. `release` ends it; Panic can do so while the finger is still down. */
 export interface ModuleTouch extends Hold {
@@ -20,6 +21,7 @@ export interface ValueTouch extends ModuleTouch {
 export interface ModuleInput {
   clock: Clock;
   midiClock: MidiClock;
+  songs: SongInput;
   findModuleState: (moduleId: string) => ModuleState | undefined;
   beginValueTouch: (state: ModuleState) => ValueTouch;
   /** Sets and sends a typed value, even when the module already has it. */

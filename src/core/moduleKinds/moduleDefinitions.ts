@@ -7,6 +7,7 @@ import { keyswitchDefinition } from './definitions/keyswitch';
 import { knobDefinition } from './definitions/knob';
 import { padDefinition } from './definitions/pad';
 import { panelDefinition } from './definitions/panel';
+import { setListDefinition } from './definitions/setList';
 import { stepperDefinition } from './definitions/stepper';
 import { xyDefinition } from './definitions/xy';
 import type { ModuleKindDefinition } from './ModuleKindDefinition';
@@ -24,6 +25,7 @@ const DEFINITIONS: { [TKind in ModuleKind]: ModuleKindDefinition<ModuleOfKind<TK
   display: displayDefinition,
   keyboard: keyboardDefinition,
   panel: panelDefinition,
+  setList: setListDefinition,
 };
 
 /** Pass the definition only modules of `kind`. */

@@ -9,6 +9,7 @@ import { keyswitchSchema } from './definitions/keyswitch';
 import { knobSchema } from './definitions/knob';
 import { padSchema } from './definitions/pad';
 import { panelSchema } from './definitions/panel';
+import { setListModuleSchema } from './definitions/setList';
 import { stepperSchema } from './definitions/stepper';
 import { xySchema } from './definitions/xy';
 
@@ -36,6 +37,7 @@ export const moduleFieldsSchema = z.discriminatedUnion('kind', [
   displaySchema,
   keyboardSchema,
   panelSchema,
+  setListModuleSchema,
 ]);
 
 export type ControlModule = z.infer<typeof moduleFieldsSchema>;

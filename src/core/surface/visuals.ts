@@ -134,6 +134,37 @@ export interface PanelVisual {
   effect?: { blur: number; tint: number };
 }
 
+/** Any text may be empty. */
+export interface SongTexts {
+  heading: string;
+  title: string;
+  key: string;
+  tempo: string;
+  cue: string;
+}
+
+/** The texts and the progress that the Set list module and the stage view both show. */
+export interface SetListReadout {
+  setListName: string;
+  songCount: number;
+  /** The position of the current song, from 1. 0 before the first. */
+  songNumber: number;
+  /** Without a current song, it says what to do. */
+  now: SongTexts;
+  next: SongTexts;
+  /** Why the devices may not be playing the current song. Empty when they are. */
+  problem: string;
+  canStepBack: boolean;
+  canStepForward: boolean;
+}
+
+export interface SetListVisual extends SetListReadout {
+  kind: 'setList';
+  color: string;
+  label: string;
+  pressedDirection?: 1 | -1;
+}
+
 export type ControlVisual =
   | FaderVisual
   | KnobVisual
@@ -145,4 +176,5 @@ export type ControlVisual =
   | StepperVisual
   | DisplayVisual
   | KeyboardVisual
+  | SetListVisual
   | PanelVisual;

@@ -15,6 +15,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLockedFeatures } from '@/hooks/useFeature';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { StageView } from '@/screens/Stage/StageView';
 import { fontScaleLimits } from '@/theme/tokens';
 import { estimateTabsWidth } from './estimateTabsWidth';
 import { KeyswitchSearchSheet } from './KeyswitchSearchSheet';
@@ -41,12 +42,14 @@ export function ModularPlayView({ document, model }: ModularPlayViewProps): Reac
   const [lockedFeature] = useLockedFeatures(controller.id);
   const { page, selectPage, shareWithEditor } = useCurrentPage(model, pages);
   const shownPage = useComposedPage(model, pages, page);
+  const [isStageVisible, setIsStageVisible] = useState(false);
   const [isSearchVisible, setIsSearchVisible] = useState(false);
 
-  const openScreen = (name: 'Presets' | 'Notes') => (): void =>
+  const openScreen = (name: 'Presets' | 'SetLists' | 'Notes') => (): void =>
     navigation.navigate(name, { controllerId: controller.id });
   const banks = useMemo(() => listSearchableBanks(pages), [pages]);
   const hasNotes = hasAnyNotes(document);
+  const hasSetLists = Boolean(document.setLists?.length);
   const hasPresets = presets.length > 0;
   const fontScale = Math.min(useFontScale(), fontScaleLimits.chrome);
   const tabsWidth = pages.length > 1 ? estimateTabsWidth(pages, fontScale) : 0;
@@ -65,6 +68,11 @@ export function ModularPlayView({ document, model }: ModularPlayViewProps): Reac
     },
   } as const;
 
+  if (isStageVisible && hasSetLists) {
+    return (
+      <StageView document={document} songs={model.songs} onClose={() => setIsStageVisible(false)} />
+    );
+  }
   return (
     <SurfaceFrame
       hasPanic
@@ -96,6 +104,12 @@ export function ModularPlayView({ document, model }: ModularPlayViewProps): Reac
         )
       }
       actions={[
+        hasSetLists && {
+          label: 'Stage view',
+          icon: 'fullscreen',
+          isPerformanceSafe: true,
+          onPress: () => setIsStageVisible(true),
+        },
         banks.length > 0 && {
           label: 'Find a keyswitch',
           icon: 'magnify',
@@ -110,6 +124,13 @@ export function ModularPlayView({ document, model }: ModularPlayViewProps): Reac
           feature: hasPresets ? undefined : 'presets',
           isMenuOnly: hasPresets,
           onPress: openScreen('Presets'),
+        },
+        {
+          label: 'Set lists',
+          icon: 'playlist-music-outline',
+          feature: hasSetLists ? undefined : 'setLists',
+          isMenuOnly: true,
+          onPress: openScreen('SetLists'),
         },
         {
           label: 'Notes',

@@ -19,6 +19,7 @@ const TARGET_TEXTS: Record<ActionTargetKind, { label: string; emptyText: string 
   panel: { label: 'Panel', emptyText: 'Add a panel first, and put modules on it.' },
   page: { label: 'Page', emptyText: 'Add a page first.' },
   preset: { label: 'Preset', emptyText: 'Store a preset first, under Presets.' },
+  song: { label: 'Song', emptyText: 'Add a song first, under Set lists.' },
   controller: { label: 'Controller', emptyText: 'Add another controller to your library first.' },
 };
 

@@ -9,6 +9,7 @@ import { drawKeyswitch } from './controls/drawKeyswitch';
 import { drawKnob } from './controls/drawKnob';
 import { drawPad } from './controls/drawPad';
 import { drawPanel } from './controls/drawPanel';
+import { drawSetList } from './controls/drawSetList';
 import { drawStepper } from './controls/drawStepper';
 import { drawXyPad } from './controls/drawXyPad';
 import type { Painter } from './Painter';
@@ -40,6 +41,8 @@ export function drawControlVisual(painter: Painter, visual: ControlVisual, size:
       return drawKeyboard(painter, visual, size, theme);
     case 'panel':
       return drawPanel(painter, visual, size, theme);
+    case 'setList':
+      return drawSetList(painter, visual, size, theme);
     default:
       // Makes a missing case a type error.
       return visual satisfies never;

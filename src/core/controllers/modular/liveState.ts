@@ -6,10 +6,12 @@ import { canShiftOctave, type ModuleState, setOctaveShift } from '@/core/moduleK
 import type { ModuleRegistry } from './moduleRegistry';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
 import { getStoredValues, parseStoredValues } from './storedValues';
+import { songCursorSchema } from './songs/songCursor';
 
 export const liveStateSchema = z.object({
   pageId: z.string().optional(),
   presetSlot: z.int().optional(),
+  songCursor: songCursorSchema.optional(),
   /** By module id, whether it is hidden, where that differs from `startsHidden`. */
   hiddenOverrides: z.record(z.string(), z.boolean()).optional(),
   /** By module id, only those that differ from the default. */

@@ -17,7 +17,7 @@ import {
 } from '@/core/runtime/routes/routeIds';
 import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
-import { createEventPlayer, type SendListener } from './eventPlayer';
+import { createEventPlayer, type EventPlayer, type SendListener } from './eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
 import {
   liveStateSchema,
@@ -26,7 +26,7 @@ import {
   trackLiveModuleValues,
 } from './liveState';
 import { createModuleRegistry, type ModuleEventSource } from './moduleRegistry';
-import { findPreset } from './presetEdits';
+import { findMovedSlot, findPreset } from './presetEdits';
 import { getPresetValues, recallValues } from './presetRecall';
 import type { EventFilter } from './recallRules';
 import { setModuleValue } from './setModuleValue';
@@ -40,6 +40,8 @@ import { createEventListRunner } from '../actions/eventListRunner';
 import { createModularActionHandlers } from './actions/modularActionHandlers';
 import { createModuleVisibility, type ModuleVisibility } from './moduleVisibility';
 import { createPatchDumps, type PatchDumps } from './patchDump/patchDumps';
+import { connectSongs } from './songs/connectSongs';
+import type { SongPlayer } from './songs/songPlayer';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
 export interface ModularModel extends ControllerModel, ModuleInput {
@@ -51,6 +53,7 @@ export interface ModularModel extends ControllerModel, ModuleInput {
   onPatchRead: PatchDumps['onPatchRead'];
   eventLists: EventListRunner;
   visibility: ModuleVisibility;
+  songs: SongPlayer;
 
   /** The values that a preset stored now would hold. */
   getPresetValues: () => Preset['values'];
@@ -97,11 +100,13 @@ export function createModularModel(
     feedback.receiveSent(source.state, event, messages);
   const actionRunner = createActionRunner(() => actionHandlers);
   const player = createEventPlayer(context, followSent, actionRunner);
-  const listPlayer = createEventPlayer(
-    context,
-    (_source, event, messages) => feedback.receiveSent(undefined, event, messages),
-    actionRunner
-  );
+  const createListPlayer = (): EventPlayer =>
+    createEventPlayer(
+      context,
+      (_source, event, messages) => feedback.receiveSent(undefined, event, messages),
+      actionRunner
+    );
+  const listPlayer = createListPlayer();
   const eventLists = createEventListRunner(listPlayer, () => getBaseChannel(document));
   const dependencies = { context, registry, player };
   let feedback = createFeedbackIndex(dependencies, getBaseChannel(document));
@@ -115,9 +120,18 @@ export function createModularModel(
   const input = { ...dependencies, touches, valueSender };
   const visibility = createModuleVisibility(input, () => document.pages);
   visibility.onChange(liveStateChanges.emit);
+  const songs = connectSongs(document, {
+    context,
+    registry,
+    player: createListPlayer(),
+    showPage,
+    recallPreset,
+  });
+  songs.onChange(liveStateChanges.emit);
   const actionHandlers: ActionHandlers = createModularActionHandlers({
     input,
     visibility,
+    songs,
     getDocument: () => document,
     requestApp: appRequests.emit,
     requestPatch: patchDumps.requestPatch,
@@ -186,6 +200,7 @@ export function createModularModel(
   }
 
   function cancelScheduledOutput(): void {
+    songs.interrupt();
     patchDumps.cancel();
     valueSender.cancel();
     cancelDelayed();
@@ -217,6 +232,7 @@ export function createModularModel(
     findModuleState: registry.findState,
     onModuleChange: registry.onChange,
     eventLists,
+    songs,
     visibility,
     requestPatch: patchDumps.requestPatch,
     onPatchRead: patchDumps.onPatchRead,
@@ -251,7 +267,10 @@ export function createModularModel(
       const changesModules =
         nextDocument.pages !== document.pages || baseChannel !== getBaseChannel(document);
       if (changesModules) releaseChangedModules(nextDocument);
+      const movedSlot = findMovedSlot(document.presets, nextDocument.presets, presetSlot);
       document = nextDocument;
+      if (movedSlot !== presetSlot) setPresetSlot(movedSlot);
+      songs.setDocument(document);
       if (changesModules) registry.setDocument(document);
       patchDumps.setDocument(document);
       if (!changesModules) return;
@@ -279,6 +298,7 @@ export function createModularModel(
       touches.endTouches(
         (state) => state.module.hasSpringReturn === true && listRouteIds(state).includes(routeId)
       );
+      songs.interrupt(routeId);
       valueSender.cancelRoute(routeId);
       cancelDelayed(routeId);
     },
@@ -288,8 +308,12 @@ export function createModularModel(
       releaseInput();
       patchDumps.cancel();
     },
-    flushScheduledOutput: valueSender.flush,
+    flushScheduledOutput() {
+      valueSender.flush();
+      songs.flush();
+    },
     releaseAll() {
+      songs.interrupt();
       releaseInput();
       valueSender.cancel();
     },
@@ -305,6 +329,7 @@ export function createModularModel(
     getLiveState: (): ModularLiveState => ({
       pageId: lastPageId,
       presetSlot,
+      songCursor: songs.getSetList() && songs.getCursor(),
       hiddenOverrides: visibility.getOverrides(),
       ...getLiveModuleValues(),
     }),
@@ -314,6 +339,7 @@ export function createModularModel(
       if (!liveState) return;
       lastPageId = liveState.pageId;
       presetSlot = liveState.presetSlot;
+      songs.restoreCursor(liveState.songCursor ?? {});
       visibility.restoreOverrides(liveState.hiddenOverrides ?? {});
       restoreLiveModuleValues(input, liveState);
     },

@@ -39,6 +39,7 @@ export function listModuleFeatures(module: ControlModule): Feature[] {
     module.style === 'standard' ? undefined : 'controlStyles',
     module.stepList?.length ? 'multiStep' : undefined,
     hasBackground ? 'backgrounds' : undefined,
+    module.kind === 'setList' ? 'setLists' : undefined,
     module.helpText ? 'notes' : undefined,
     ...listModuleEvents(module).map(getEventFeature),
   ]);

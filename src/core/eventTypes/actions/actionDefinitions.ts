@@ -2,7 +2,7 @@ import type { EventFeature } from '../EventTypeDefinition';
 import type { Action, ActionKind, ActionOfKind } from './actionSchema';
 
 /** What a `targetId` names. Each is also the noun that the user reads. */
-export type ActionTargetKind = 'module' | 'panel' | 'page' | 'preset' | 'controller';
+export type ActionTargetKind = 'module' | 'panel' | 'page' | 'preset' | 'song' | 'controller';
 
 /** What the schema and the editors know about a kind. Its behavior is in `controllers/actions`. */
 export interface ActionDefinition<TAction extends Action = Action> {
@@ -65,6 +65,38 @@ const ACTION_DEFINITIONS: { [TKind in ActionKind]: ActionDefinition<ActionOfKind
     needsPages: true,
     defaults: { kind: 'previousPreset' },
   },
+  nextSong: {
+    name: 'Next song',
+    description: 'Sends the next song of the set list',
+    requiredFeature: 'setLists',
+    targetKind: undefined,
+    needsPages: true,
+    defaults: { kind: 'nextSong' },
+  },
+  previousSong: {
+    name: 'Previous song',
+    description: 'Sends the song before the current one',
+    requiredFeature: 'setLists',
+    targetKind: undefined,
+    needsPages: true,
+    defaults: { kind: 'previousSong' },
+  },
+  recallSong: {
+    name: 'Go to a song',
+    description: 'Sends one song of any set list',
+    requiredFeature: 'setLists',
+    targetKind: 'song',
+    needsPages: true,
+    defaults: { kind: 'recallSong' },
+  },
+  resendSong: {
+    name: 'Reset the song',
+    description: 'Sends the current song again',
+    requiredFeature: 'setLists',
+    targetKind: undefined,
+    needsPages: true,
+    defaults: { kind: 'resendSong' },
+  },
   clock: {
     name: 'Clock',
     description: 'Start, stop or tap the tempo',
@@ -112,4 +144,12 @@ export function followsControl(action: Action): boolean {
 export function describeMissingTarget(kind: ActionKind): string {
   const { name, targetKind = 'target' } = getActionDefinition(kind);
   return `The ${targetKind} of “${name}” no longer exists.`;
+}
+
+const SONG_ACTION_KINDS = ['nextSong', 'previousSong', 'recallSong', 'resendSong'] as const;
+
+export type SongActionKind = (typeof SONG_ACTION_KINDS)[number];
+
+export function selectsSong(action: Action): boolean {
+  return SONG_ACTION_KINDS.some((kind) => kind === action.kind);
 }

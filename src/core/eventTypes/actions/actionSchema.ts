@@ -23,6 +23,10 @@ export const actionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('recallPreset'), targetId }),
   z.object({ kind: z.literal('nextPreset') }),
   z.object({ kind: z.literal('previousPreset') }),
+  z.object({ kind: z.literal('nextSong') }),
+  z.object({ kind: z.literal('previousSong') }),
+  z.object({ kind: z.literal('recallSong'), targetId }),
+  z.object({ kind: z.literal('resendSong') }),
   z.object({ kind: z.literal('clock'), command: z.enum(['toggle', 'start', 'stop', 'tap']) }),
   /** Without `destinationId`: from every device that has a patch dump. */
   z.object({ kind: z.literal('getPatch'), destinationId: idSchema.optional() }),

@@ -8,6 +8,7 @@ import { keyswitchEditor } from './keyswitch';
 import { knobEditor } from './knob';
 import { padEditor } from './pad';
 import { panelEditor } from './panel';
+import { setListEditor } from './setList';
 import { stepperEditor } from './stepper';
 import { xyEditor } from './xy';
 import type { KindEditor } from './KindEditor';
@@ -24,6 +25,7 @@ const KIND_EDITORS: Record<ModuleKind, KindEditor> = {
   display: displayEditor,
   keyboard: keyboardEditor,
   panel: panelEditor,
+  setList: setListEditor,
 };
 
 export function getKindEditor(kind: ModuleKind): KindEditor {

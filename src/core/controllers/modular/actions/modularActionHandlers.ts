@@ -10,10 +10,13 @@ import type { ModuleVisibility } from '../moduleVisibility';
 import { findAdjacentPreset } from '../presetEdits';
 import type { InputDependencies } from '../valueInput';
 import { createLinkHandler } from './linkHandler';
+import { createSongActionHandlers } from '../songs/songActionHandlers';
+import type { SongPlayer } from '../songs/songPlayer';
 
 export interface ModularActionDependencies {
   input: InputDependencies;
   visibility: ModuleVisibility;
+  songs: SongPlayer;
   getDocument: () => ControllerDocument;
   requestApp: (request: AppRequest) => void;
   requestPatch: (destinationId?: string) => void;
@@ -51,6 +54,9 @@ export function createModularActionHandlers(
 
   return {
     ...createSharedActionHandlers(requestApp),
+    ...createSongActionHandlers(dependencies.songs, (message) =>
+      requestApp({ type: 'problem', message })
+    ),
     setModule: createLinkHandler(input, reportMissingTarget),
     showPanel({ targetId = '', mode }, firing) {
       if (input.registry.findState(targetId)) showPanel(targetId, mode, firing);

@@ -1,0 +1,49 @@
+import { getDestinationName } from '@/core/document/destinations';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { Song } from '@/core/document/setListSchema';
+import { listSongProblems } from '@/core/document/songs';
+import { EMPTY_READOUT, NO_SONG_TEXTS } from '@/core/moduleKinds/SongInput';
+import type { SetListReadout, SongTexts } from '@/core/surface/visuals';
+import { locateCursor, type SongCursor } from './songCursor';
+
+export function formatSongTempo({ tempoBpm }: Song): string {
+  return tempoBpm === undefined ? '' : `${tempoBpm} BPM`;
+}
+
+function createSongTexts(heading: string, song: Song): SongTexts {
+  const { name, key = '', cue = '' } = song;
+  return { heading, title: name, key, tempo: formatSongTempo(song), cue };
+}
+
+function describeProblem(document: ControllerDocument, cursor: SongCursor, song: Song): string {
+  const unsentNames = document.controller.destinations
+    .filter(({ id }) => cursor.unsentDestinationIds?.includes(id))
+    .map(getDestinationName);
+  return [
+    ...(unsentNames.length > 0 ? [`Not sent to ${unsentNames.join(', ')}.`] : []),
+    ...(cursor.isOutdated ? ['Changed since it was sent.'] : []),
+    ...listSongProblems(document, song),
+  ].join(' ');
+}
+
+export function createReadout(document: ControllerDocument, cursor: SongCursor): SetListReadout {
+  const { setList, previousIndex, currentIndex, nextIndex } = locateCursor(document, cursor);
+  if (!setList?.songs.length) return { ...EMPTY_READOUT, setListName: setList?.name ?? '' };
+  const current = setList.songs[currentIndex];
+  const next = setList.songs[nextIndex];
+  const problem = current ? describeProblem(document, cursor, current) : '';
+  return {
+    setListName: setList.name,
+    songCount: setList.songs.length,
+    songNumber: currentIndex + 1,
+    now: current
+      ? createSongTexts(problem === '' ? 'Now' : '', current)
+      : { ...NO_SONG_TEXTS, title: 'Ready', cue: next ? 'Press Next to send the song' : '' },
+    next: next
+      ? createSongTexts(`Next · ${nextIndex + 1}`, next)
+      : { ...NO_SONG_TEXTS, heading: 'Next', title: 'End of set' },
+    problem,
+    canStepBack: previousIndex >= 0,
+    canStepForward: next !== undefined,
+  };
+}

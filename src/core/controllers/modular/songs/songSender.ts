@@ -1,0 +1,91 @@
+/** Sends everything that one song sets. */
+
+import { getMidiDestination } from '@/core/document/destinations';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { Song } from '@/core/document/setListSchema';
+import { findSongPreset } from '@/core/document/songs';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { listValueEvents } from '@/core/moduleKinds/moduleState';
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
+import type { ModelContext } from '@/core/runtime/ControllerModel';
+import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
+import type { EventPlayer } from '../eventPlayer';
+import type { ModuleRegistry } from '../moduleRegistry';
+import type { EventFilter } from '../recallRules';
+
+export interface SongSender {
+  sendSong: (document: ControllerDocument, song: Song, causeRouteId?: RouteId) => void;
+  canSend: (routeId: RouteId) => boolean;
+  /** The routes for which the last song still has delayed events or a paced recall. */
+  listPendingRouteIds: () => RouteId[];
+  /** Drops the delayed events of `routeId`, or of every route. */
+  cancel: (routeId?: RouteId) => void;
+  /** Sends the delayed events now. */
+  flush: () => void;
+}
+
+export interface SongSenderDependencies {
+  context: ModelContext;
+  registry: ModuleRegistry;
+  /** One that nothing else uses, so that leaving the surface keeps a song's delayed events. */
+  player: EventPlayer;
+  showPage: (pageId: string) => void;
+  recallPreset: (slot: number, isLeftOut: EventFilter) => void;
+}
+
+/** The count of events that go before the preset, because a Program Change replaces every value. */
+function countLeadingEvents(events: readonly ControlEvent[]): number {
+  const delayedIndex = events.findIndex(({ delayMs = 0 }) => delayMs > 0);
+  const undelayedEvents = delayedIndex < 0 ? events : events.slice(0, delayedIndex);
+  return undelayedEvents.map(({ type }) => type).lastIndexOf('programChange') + 1;
+}
+
+export function createSongSender(dependencies: SongSenderDependencies): SongSender {
+  const { context, registry, player } = dependencies;
+  let dueTimesByRoute = new Map<RouteId, number>();
+
+  function recordDueTimes(events: readonly ControlEvent[]): void {
+    let dueMs = context.clock.getTimeMs();
+    dueTimesByRoute = new Map();
+    for (const event of events) {
+      dueMs += event.delayMs ?? 0;
+      dueTimesByRoute.set(getEventRouteId(event), dueMs);
+    }
+  }
+
+  return {
+    sendSong(document, song, causeRouteId) {
+      const isLeftOut: EventFilter = (event) =>
+        event.type === 'programChange' && getEventRouteId(event) === causeRouteId;
+      const events = song.events.filter((event) => event.sends && !isLeftOut(event));
+      const { baseChannel } = getMidiDestination(document.controller);
+      const scope = { baseChannel, min: 0, max: MAX_7_BIT, causeRouteId };
+      const leadingCount = countLeadingEvents(events);
+      const preset = findSongPreset(document, song);
+      const page = document.pages.find(({ id }) => id === song.pageId);
+
+      player.cancelDelayed();
+      recordDueTimes(events);
+      player.press({ ...scope, events: events.slice(0, leadingCount) }).release();
+      if (preset) dependencies.recallPreset(preset.slot, isLeftOut);
+      if (song.tempoBpm !== undefined) context.midiClock.setTempo(song.tempoBpm);
+      if (page) dependencies.showPage(page.id);
+      player.press({ ...scope, events: events.slice(leadingCount) }).release();
+    },
+    canSend: (routeId) => context.getOutput(routeId).isConnected(),
+    listPendingRouteIds() {
+      const timeMs = context.clock.getTimeMs();
+      const queuedEvents = registry
+        .listStates()
+        .filter(({ isEventQueued }) => isEventQueued)
+        .flatMap((state) => listValueEvents(state.module, state));
+      const delayedRoutes = [...dueTimesByRoute].filter(([, dueMs]) => dueMs > timeMs);
+      return [...new Set(queuedEvents.map(getEventRouteId)), ...delayedRoutes.map(([id]) => id)];
+    },
+    cancel: player.cancelDelayed,
+    flush() {
+      player.flushDelayed();
+      dueTimesByRoute.clear();
+    },
+  };
+}
