@@ -16,7 +16,9 @@ import { previewEvent } from '../previewEvent';
 const MIDDLE_C_NOTE = 60;
 const SETTLE_MS = 100;
 /** The kinds that send nothing. */
-const PASSIVE_KINDS = ['display', 'panel'];
+const PASSIVE_KINDS = ['display', 'panel', 'setList', 'tempo'];
+/** An action has no bytes to preview, and no valid one can be generated without a target. */
+const MESSAGE_TYPES = eventTypeSchema.options.filter((type) => type !== 'action');
 
 function getPreview(module, event) {
   const owner = {
@@ -112,17 +114,14 @@ function createModuleArbitrary(kind, type) {
 describe.each(moduleKindSchema.options.filter((kind) => !PASSIVE_KINDS.includes(kind)))(
   'on a %s',
   (kind) => {
-    test.each(eventTypeSchema.options)(
-      'the preview of a %s event equals what Play sends',
-      (type) => {
-        fc.assert(
-          fc.property(createModuleArbitrary(kind, type), ({ module, event }) => {
-            expect(getPreview(module, event)).toEqual(playModule(module, event));
-          }),
-          { numRuns: 20 }
-        );
-      }
-    );
+    test.each(MESSAGE_TYPES)('the preview of a %s event equals what Play sends', (type) => {
+      fc.assert(
+        fc.property(createModuleArbitrary(kind, type), ({ module, event }) => {
+          expect(getPreview(module, event)).toEqual(playModule(module, event));
+        }),
+        { numRuns: 20 }
+      );
+    });
   }
 );
 
