@@ -118,6 +118,13 @@ describe('the DX7 starter', () => {
     expect([rig.listHex().at(-1), rig.messages]).toEqual(['F0 43 20 00 F7', []]);
   });
 
+  test('explains that the port is lost', async () => {
+    const rig = await startRig();
+    rig.midi.dropPort();
+    rig.model.requestPatch();
+    expect(rig.messages).toEqual(['Synth is not connected.']);
+  });
+
   test('explains that there is no input', async () => {
     const rig = await startSysexRig(modules, { ...DX7_SETTINGS, midiInPort: undefined });
     rig.model.requestPatch();

@@ -184,6 +184,14 @@ describe('the SysEx interval', () => {
     expect(rig.listHex()).toEqual(['F0 7D 01 00 F7', expected]);
   });
 
+  test('lets Panic stop a recall', async () => {
+    const rig = await startRig();
+    rig.model.sendAllValues();
+    rig.runtime.panic();
+    rig.clock.advance(500);
+    expect(rig.listHex().filter((hex) => hex.startsWith('F0'))).toEqual(['F0 7D 01 00 F7']);
+  });
+
   test('sends nothing that waited when the port was lost', async () => {
     const rig = await startRig();
     rig.model.sendAllValues();

@@ -59,7 +59,7 @@ export function SysexSettingsSheet({
       <FieldRow>
         <BufferedNumberField
           label="SysEx device id"
-          hint={`Sent as ${formatHexByte(form.previewValues.sysexDeviceId ?? 0)}. Roland starts at 17, Yamaha at 1.`}
+          hint={`${formatHexByte(form.previewValues.sysexDeviceId ?? 0)} in hex. Roland’s default is 17.`}
           style={formStyles.cell}
           {...deviceIdBinding}
           validate={(number) => deviceIdBinding.validate(number) && 'Choose an id from 1 to 128.'}

@@ -144,7 +144,7 @@ function createOperatorModules(createId: CreateId, operator: number, x: number):
     );
   return [
     create('panel', `Operator ${operator}`, [x, 0, 48, 62]),
-    ...createEnvelope(create, name, [x, 3, 6, 23], first, [99, 99, 99, 0]),
+    ...createEnvelope(create, name, [x + 4, 3, 5, 23], first, [99, 99, 99, 0]),
     ...createKnobRow(27, {
       Mode: createChoice(first + 17, ['Ratio', 'Fixed']),
       Coarse: createParameter(first + 18, 31, 1),

@@ -189,8 +189,8 @@ function createEffectModules(
   const modules = Object.entries(parameters).map(([label, { fields }], index) => {
     if (index === 0) return create('stepper', label, [x + 1, 3, 31, 8], fields);
     if (index === 1)
-      return create('fader', label, [x + 1, 12, 31, 7], { ...fields, isHorizontal: true });
-    return create('knob', label, getCellFrame([x + 2, 20, 15, 13], 2, index - 2), fields);
+      return create('fader', label, [x + 2, 12, 29, 7], { ...fields, isHorizontal: true });
+    return create('knob', label, getCellFrame([x + 2, 21, 15, 13], 2, index - 2), fields);
   });
   return [create('panel', name, [x, 0, 33, 62]), ...modules];
 }
@@ -203,11 +203,11 @@ function createPartModules(createId: CreateId, part: number): ControlModule[] {
   const { program, mode, level, ...knobs } = listPartParameters(part);
   return [
     create('panel', name, [x, 0, 24, 62]),
-    create('stepper', `${name} program`, [x + 1, 3, 22, 7], program.fields),
-    create('stepper', `${name} mode`, [x + 1, 10, 22, 7], mode.fields),
-    create('fader', `${name} level`, [x + 1, 18, 10, 43], level.fields),
+    create('stepper', `${name} program`, [x + 1, 3, 22, 6], program.fields),
+    create('stepper', `${name} mode`, [x + 1, 9, 22, 6], mode.fields),
+    create('fader', `${name} level`, [x + 1, 16, 10, 45], level.fields),
     ...Object.entries(knobs).map(([label, { fields }], index) =>
-      create('knob', `${name} ${label}`, getCellFrame([x + 11, 17, 12, 11], 1, index), fields)
+      create('knob', `${name} ${label}`, getCellFrame([x + 11, 16, 12, 11], 1, index), fields)
     ),
   ];
 }

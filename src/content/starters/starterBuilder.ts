@@ -22,6 +22,8 @@ export interface StarterFields extends Partial<Omit<ControlModule, 'events'>> {
   /** Shorthand for one CC event per axis, ahead of `events`. */
   cc?: number | number[];
   events?: StarterEvent[];
+  /** Of a button or a pad. */
+  icon?: string;
 }
 
 export type StarterModuleFactory = (
@@ -61,6 +63,7 @@ export const OCTAVE_STEPPER: StarterFields = {
 };
 
 export const GET_PATCH_BUTTON: StarterFields = {
+  icon: 'tray-arrow-down',
   events: [{ type: 'action', trigger: 'press', action: { kind: 'getPatch' } }],
 };
 

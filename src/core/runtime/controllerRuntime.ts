@@ -218,6 +218,7 @@ export function createRuntime<TModel extends ControllerModel>(
     panic() {
       releaseAll();
       for (const [routeId, { output }] of routes.midiRoutes) {
+        output.dropSysexValues();
         output.send(model.listPanicChannels(routeId).flatMap(encodePanic));
       }
     },

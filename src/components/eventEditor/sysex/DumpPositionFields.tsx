@@ -49,7 +49,8 @@ export function DumpPositionFields({
 
   function applyField(field: DumpField): void {
     setIsLearning(false);
-    form.setValues({ dumpField: field });
+    const replyId = field.replyId === replies[0]?.id ? undefined : field.replyId;
+    form.setValues({ dumpField: { ...field, replyId } });
   }
 
   return (

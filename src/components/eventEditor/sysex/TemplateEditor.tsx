@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { formStyles } from '@/components/liveForm/FieldRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { getAppendIndex, spliceBytes } from '@/core/editor/sysex/templateEdits';
 import { formatSysexTemplate } from '@/core/protocols/sysex/formatTemplate';
@@ -9,6 +12,7 @@ import {
   listSharedModuleIds,
   type SysexTemplate,
 } from '@/core/protocols/sysex/template';
+import { palette } from '@/theme/tokens';
 import { useActionTargetSource } from '../actions/useActionTargets';
 import type { EventFieldsProps } from '../eventEditorScope';
 import { ByteChips } from './ByteChips';
@@ -18,11 +22,15 @@ import { InsertButtons } from './InsertButtons';
 /** A longer message, such as a whole patch, is edited as text. */
 const MAX_CHIP_COUNT = 48;
 
-/** The chips of a SysEx event. Renders nothing while its text is invalid. */
+/** While the text is invalid, the last valid chips stay, dimmed, so that the text field does not jump. */
 export function TemplateEditor({ form, scope }: EventFieldsProps): ReactElement | null {
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const pages = useActionTargetSource(scope.controllerId)?.document.pages;
-  const { template } = parseSysexTemplate(form.previewValues.sysexHex ?? '');
+  const { sysexHex = '' } = form.previewValues;
+  const isValid = parseSysexTemplate(sysexHex).problem === undefined;
+  const [validText, setValidText] = useState(sysexHex);
+  if (isValid && validText !== sysexHex) setValidText(sysexHex);
+  const { template } = parseSysexTemplate(validText);
   if (!template || template.bytes.length > MAX_CHIP_COUNT) return null;
 
   const setTemplate = (changed: SysexTemplate): void =>
@@ -31,7 +39,15 @@ export function TemplateEditor({ form, scope }: EventFieldsProps): ReactElement 
     pages?.every(({ modules }) => modules.every(({ id }) => id !== moduleId)) ?? false;
 
   return (
-    <>
+    <View aria-hidden={!isValid} style={[formStyles.column, !isValid && styles.outdated]}>
+      <View style={styles.header}>
+        <AppText variant="caption" color={palette.textTertiary}>
+          Bytes
+        </AppText>
+        <AppText variant="label" color={palette.textTertiary}>
+          Tap one to edit it
+        </AppText>
+      </View>
       <ByteChips
         template={template}
         onSelect={setSelectedIndex}
@@ -58,6 +74,17 @@ export function TemplateEditor({ form, scope }: EventFieldsProps): ReactElement 
           onClose={() => setSelectedIndex(undefined)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 2,
+  },
+  outdated: { opacity: 0.35, pointerEvents: 'none' },
+});

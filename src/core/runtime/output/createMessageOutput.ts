@@ -13,6 +13,8 @@ export interface ManagedOutput extends TimedOutput {
   setSysexIntervalMs: (intervalMs: number) => void;
   /** Sends the waiting SysEx now, without its interval. For a port that is about to be left. */
   flushSysex: () => void;
+  /** Stops a recall that waits for the SysEx interval. */
+  dropSysexValues: () => void;
   /** Removes and returns the release messages that were kept at the disconnect. */
   takePendingReleases: () => Uint8Array[];
 }
@@ -69,6 +71,7 @@ export function createMessageOutput(
     isConnected: () => isConnected,
     getSysexDelayMs: sysexQueue.getDelayMs,
     setSysexIntervalMs: sysexQueue.setIntervalMs,
+    dropSysexValues: sysexQueue.dropValues,
     flushSysex: () => sysexQueue.takeMessages().forEach(transmitMessage),
     sendHeld(pressMessages, releaseMessages) {
       if (!isConnected) return INERT_HOLD;

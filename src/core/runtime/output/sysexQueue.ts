@@ -20,6 +20,8 @@ export interface SysexQueue {
   addMessage: (message: Uint8Array, key?: ThrottleKey, isLive?: boolean) => void;
   /** How long a message that is added now would wait. */
   getDelayMs: () => number;
+  /** Removes the waiting values. Commands and releases stay. */
+  dropValues: () => void;
   /** Empties the queue. */
   takeMessages: () => Uint8Array[];
 }
@@ -33,7 +35,7 @@ export function createSysexQueue(
   clock: Clock,
   transmit: (message: Uint8Array) => void
 ): SysexQueue {
-  const entries: QueueEntry[] = [];
+  let entries: QueueEntry[] = [];
   /** The entries after the last command. */
   const replaceableEntries = new Map<ThrottleKey, QueueEntry>();
   let intervalMs = 0;
@@ -87,6 +89,10 @@ export function createSysexQueue(
       sendDueMessages();
     },
     getDelayMs: () => getWaitMs() + entries.length * intervalMs,
+    dropValues() {
+      entries = entries.filter(({ key }) => key === undefined);
+      replaceableEntries.clear();
+    },
     takeMessages() {
       cancelTimer?.();
       cancelTimer = undefined;

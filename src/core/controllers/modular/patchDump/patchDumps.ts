@@ -65,15 +65,18 @@ function describeFailure(failure: DumpFailure, name: string): string {
   return `The patch from ${name} ${describeDumpDamage(failure)}, so it was not used. Try again.`;
 }
 
-function describeRequestProblem(destination: MidiDestination): string | undefined {
+function describeRequestProblem(
+  destination: MidiDestination,
+  isConnected: boolean
+): string | undefined {
   const name = getDestinationName(destination);
   if (destination.patchDump?.requests.length === 0) {
     return `${name} has no request. Send the patch from its own panel.`;
   }
-  const hasPorts = destination.midiInPort !== undefined && destination.midiOutPort !== undefined;
-  return hasPorts
-    ? undefined
-    : 'Get patch needs a MIDI input and an output. Choose them in Connections.';
+  if (destination.midiInPort === undefined || destination.midiOutPort === undefined) {
+    return 'Get patch needs a MIDI input and an output. Choose them in Connections.';
+  }
+  return isConnected ? undefined : `${name} is not connected.`;
 }
 
 export function createPatchDumps(
@@ -144,14 +147,17 @@ export function createPatchDumps(
       }
     },
     requestPatch(destinationId) {
-      const requested = [...devices.values()].filter(
-        ({ destination }) => destinationId === undefined || destination.id === destinationId
+      const requested = [...devices].filter(
+        ([, { destination }]) => destinationId === undefined || destination.id === destinationId
       );
       if (requested.length === 0) {
         reportProblem('No patch dump is set up. Edit this button, and open its SysEx settings.');
       }
-      for (const { destination, exchange } of requested) {
-        const problem = describeRequestProblem(destination);
+      for (const [routeId, { destination, exchange }] of requested) {
+        const problem = describeRequestProblem(
+          destination,
+          context.getOutput(routeId).isConnected()
+        );
         if (problem === undefined) exchange.requestPatch();
         else reportProblem(problem);
       }
