@@ -4,18 +4,18 @@ import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { getScreenColor } from '@/core/protocols/launchpad/palette';
 import {
   DAW_CHANNELS,
-  encodeCommand,
   IDENTITY_REPLY,
   isButtonLed,
   PAD_IDS,
   SIDE_BUTTONS,
 } from '@/core/protocols/launchpad/protocol';
+import { encodeSetting } from '@/core/protocols/launchpad/settingCommand';
 import type { TextCommand } from '@/core/protocols/launchpad/textCommand';
 import { getNoteChannel, type GridModelState } from './gridState';
 import { applyLedEffect, isLedLit, UNLIT_LED } from './leds';
 import { applyToggleAnswer } from './mixerMode';
 import { getPadNote } from './noteLayouts';
-import { SETTING_COMMANDS } from './settingCommands';
+import { clearLeds, readSetting, writeSetting } from './settingCommands';
 import type { TextScroller } from './textScroller';
 
 /** Receives the parts of the model whose appearance changed. */
@@ -100,19 +100,6 @@ function applyTextCommand(scroller: TextScroller, command: TextCommand): void {
   else scroller.start({ text, look: 'solid', padsPerSecond: 1, color: '#FFFFFF', ...fields });
 }
 
-function applySetting(
-  { commandId, data }: MessageOfType<'setting'>,
-  target: HostMessageTarget
-): void {
-  const command = SETTING_COMMANDS[commandId];
-  if (command?.read && data.length <= (command.maxRequestLength ?? 0)) {
-    target.sendReply(encodeCommand(commandId, command.read(target.state, data)));
-  } else if (command) {
-    command.write(target.state, data);
-    target.markAll();
-  }
-}
-
 /** Applies `message` to `target.state`, or answers it. */
 export function applyHostMessage(message: HostMessage, target: HostMessageTarget): void {
   const { state } = target;
@@ -143,7 +130,13 @@ export function applyHostMessage(message: HostMessage, target: HostMessageTarget
       return;
     case 'text':
       return applyTextCommand(target.scroller, message.command);
-    case 'setting':
-      return applySetting(message, target);
+    case 'readSetting':
+      return target.sendReply(encodeSetting(readSetting(target.state, message)));
+    case 'writeSetting':
+      writeSetting(target.state, message.setting);
+      return target.markAll();
+    case 'clearLeds':
+      clearLeds(target.state, message);
+      return target.markAll();
   }
 }

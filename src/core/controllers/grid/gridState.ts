@@ -3,19 +3,12 @@ import { createLedBank, stopLedAnimation, UNLIT_LED } from './leds';
 import type { Led } from '@/core/protocols/launchpad/lightingCommand';
 import { PALETTE_INDICES } from '@/core/protocols/launchpad/palette';
 import { FREE_CHANNELS, isButtonLed, type LayoutName } from '@/core/protocols/launchpad/protocol';
+import type { FaderSetup, RegisterName } from '@/core/protocols/launchpad/settingCommand';
 
-export const MAX_DRUM_RACK_POSITION = 64;
 export const DRUM_RACK_MODES = { off: 0, simple: 1, intelligent: 2 } as const;
 
-export interface FaderSetup {
-  isBipolar: boolean;
-  controlNumber: number;
-  /** 0 disables and hides the fader. */
-  paletteIndex: number;
-}
-
 /** Settings that a host writes and reads as a list of data bytes. */
-function createRegisters() {
+function createRegisters(): Record<RegisterName, number[]> {
   const { green, purple, blue } = PALETTE_INDICES;
   return {
     brightness: [127],
@@ -38,8 +31,6 @@ function createRegisters() {
     startupAnimation: [0],
   } satisfies Record<string, number[]>;
 }
-
-export type RegisterName = keyof ReturnType<typeof createRegisters>;
 
 export interface GridModelState {
   layout: LayoutName;

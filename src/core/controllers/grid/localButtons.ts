@@ -4,19 +4,14 @@ import {
   MIN_OCTAVE,
   type NoteSettings,
 } from '@/core/document/gridStateSchema';
-import {
-  DRUM_RACK_MODES,
-  getRegisterByte,
-  type GridModelState,
-  MAX_DRUM_RACK_POSITION,
-  selectLayout,
-} from './gridState';
+import { DRUM_RACK_MODES, getRegisterByte, type GridModelState, selectLayout } from './gridState';
 import {
   isInstrumentLayout,
   type LayoutName,
   SIDE_BUTTONS,
   TOP_BUTTONS,
 } from '@/core/protocols/launchpad/protocol';
+import { MAX_DRUM_RACK_POSITION } from '@/core/protocols/launchpad/settingCommand';
 import { SCALES } from './scales';
 
 /** A button that the model handles by itself in the current layout. It sends nothing. */

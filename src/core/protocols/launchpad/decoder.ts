@@ -10,6 +10,7 @@ import {
 } from '../midi/messages';
 import { decodeLightingCommand, type LightingEntry } from './lightingCommand';
 import { COMMAND_IDS, DAW_CHANNELS, SYSEX_HEADER } from './protocol';
+import { decodeSettingCommand, type SettingCommand } from './settingCommand';
 import { decodeTextCommand, type TextCommand } from './textCommand';
 
 const EFFECT_COUNT = 3;
@@ -29,7 +30,7 @@ export type HostMessage =
   | { type: 'identityRequest' }
   | { type: 'lighting'; entries: LightingEntry[] }
   | { type: 'text'; command: TextCommand }
-  | { type: 'setting'; commandId: number; data: number[] };
+  | SettingCommand;
 
 function decodeChannelMessage(message: Uint8Array): HostMessage | undefined {
   const messageType = getMessageType(message);
@@ -69,7 +70,7 @@ function decodeSysex(message: Uint8Array): HostMessage | undefined {
     const command = decodeTextCommand(data);
     return command && { type: 'text', command };
   }
-  return { type: 'setting', commandId, data: Array.from(data) };
+  return decodeSettingCommand(commandId, Array.from(data));
 }
 
 /** Decodes one complete message. Returns undefined for a truncated or foreign one, and for clock. */

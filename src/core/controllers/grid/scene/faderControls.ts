@@ -1,7 +1,7 @@
 import { clamp, scalePosition } from '@/core/common/math';
 import { divideRect } from '@/core/surface/splitRect';
 import type { FaderTouch } from '../gridInput';
-import type { FaderSetup } from '../gridState';
+import type { FaderSetup } from '@/core/protocols/launchpad/settingCommand';
 import { getPaletteRgb } from '@/core/protocols/launchpad/palette';
 import { GRID_SIZE } from '@/core/protocols/launchpad/protocol';
 import { getRotatedFaderIndex } from '../rotation';
