@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTROL_HUES } from '@/core/common/color';
+import { CONTROL_COLORS } from '@/core/common/colorText';
 import { palette, sizes } from '@/theme/tokens';
 import { SpringPressable } from '@/components/common/SpringPressable';
 
@@ -10,13 +10,6 @@ export interface NamedColor {
   color: string;
   name: string;
 }
-
-const HUE_NAMES = ['Orange', 'Amber', 'Lime', 'Mint', 'Cyan', 'Blue', 'Violet', 'Pink', 'Silver'];
-
-export const CONTROL_COLORS = CONTROL_HUES.map((color, index) => ({
-  color,
-  name: HUE_NAMES[index] ?? color,
-}));
 
 interface ColorSwatchesProps {
   label: string;

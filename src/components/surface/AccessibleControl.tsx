@@ -30,7 +30,7 @@ const AccessiblePart = memo(function AccessiblePart(props: AccessiblePartProps):
       // `role="slider"` would not give the adjustable trait on iOS.
       accessibilityRole={part.role}
       accessibilityHint={part.hint}
-      aria-label={part.label}
+      aria-label={state?.label || part.label}
       aria-valuemin={state?.value?.min}
       aria-valuemax={state?.value?.max}
       aria-valuenow={state?.value?.now}
@@ -58,6 +58,7 @@ const AccessiblePart = memo(function AccessiblePart(props: AccessiblePartProps):
 
 function isSameState(first: AccessibleState, second: AccessibleState): boolean {
   return (
+    first.label === second.label &&
     first.text === second.text &&
     first.isChecked === second.isChecked &&
     first.value?.now === second.value?.now &&

@@ -19,6 +19,7 @@ import {
   MAX_STEP_LIST_ENTRIES,
 } from '@/core/common/limits';
 import { MODULE_STYLES, PANEL_TEXTURES } from '@/core/surface/visuals';
+import { hostAddressesSchema, iconSchema } from './appearanceFields';
 
 export const textureSchema = z.enum(PANEL_TEXTURES);
 
@@ -37,12 +38,15 @@ const stepSchema = z.object({
   label: labelSchema,
   value: rangeValueSchema,
   color: colorSchema.optional(),
+  /** Drawn only by a button. */
+  icon: iconSchema.optional(),
 });
 
 export const keyswitchEntrySchema = z.object({
   id: idSchema,
   label: labelSchema,
   color: colorSchema.optional(),
+  icon: iconSchema.optional(),
   events: eventListSchema,
 });
 
@@ -139,6 +143,7 @@ export const commonFieldsSchema = z.object({
     .optional(),
   /** Hidden in Play, with its contents, until an action or a host shows it. */
   startsHidden: z.boolean().optional(),
+  hostAddresses: hostAddressesSchema.optional(),
   isExcludedFromPresets: z.boolean().optional(),
   helpText: createTextSchema(MAX_HELP_TEXT_LENGTH).optional(),
   events: eventListSchema,

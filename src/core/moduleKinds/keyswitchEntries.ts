@@ -45,6 +45,7 @@ export function getEntryVisuals(
     entries.map((entry) => ({
       label: entry.label,
       color: entry.color,
+      icon: entry.icon,
       detail: describeKeyswitchEntry(entry, middleC),
     }));
   entryVisualCaches[middleC].set(entries, visuals);

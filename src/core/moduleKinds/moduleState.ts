@@ -41,6 +41,8 @@ export interface ModuleState<TModule extends ControlModule = ControlModule> exte
   /** Feedback that arrived during a touch. */
   deferredValue?: ModuleValue;
   touchCount: number;
+  /** What a host has set in place of the module's own. It is not stored. */
+  hostAppearance?: { label?: string; color?: string };
   /** Present while the value waits in a paced recall. Feedback for such an event is out of date. */
   isEventQueued?: (event: ControlEvent) => boolean;
   /** Holds the notes of a toggle that is on, or of a latched keyswitch entry. */

@@ -23,6 +23,8 @@ export interface PointerBehavior {
 }
 
 export interface AccessibleState {
+  /** Replaces the element's own label. */
+  label?: string;
   /** The raw integer value of an adjustable control. */
   value?: { min: number; max: number; now: number };
   /** The formatted value, or the text of a display. */

@@ -19,6 +19,7 @@ import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { createEventPlayer, type EventPlayer, type SendListener } from './eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
+import { createHostAppearance } from './hostAppearance';
 import {
   liveStateSchema,
   type ModularLiveState,
@@ -120,6 +121,12 @@ export function createModularModel(
   const input = { ...dependencies, touches, valueSender };
   const visibility = createModuleVisibility(input, () => document.pages);
   visibility.onChange(liveStateChanges.emit);
+  const hostAppearance = createHostAppearance(registry, {
+    // Hiding releases what fingers hold, but feedback must not run their release actions.
+    setHidden: (moduleId, isHidden) =>
+      actionRunner.runWithoutCommands(() => visibility.setHidden(moduleId, isHidden)),
+  });
+  hostAppearance.bindModules();
   const songs = connectSongs(document, {
     context,
     registry,
@@ -276,6 +283,7 @@ export function createModularModel(
       if (!changesModules) return;
       valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
       feedback = createFeedbackIndex(dependencies, baseChannel);
+      hostAppearance.bindModules();
     },
     receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID) {
       feedback.findIndex(routeId)?.receiveMidi(message);
@@ -285,8 +293,10 @@ export function createModularModel(
         selectByProgram(message[1] ?? 0);
       }
     },
-    receiveOsc: (packet, routeId = DEFAULT_OSC_ROUTE_ID) =>
-      feedback.findIndex(routeId)?.receiveOsc(packet),
+    receiveOsc(packet, routeId = DEFAULT_OSC_ROUTE_ID) {
+      feedback.findIndex(routeId)?.receiveOsc(packet);
+      hostAppearance.receiveOsc(packet);
+    },
     handleDisconnect(routeId = DEFAULT_MIDI_ROUTE_ID) {
       const isAffected = (state: ModuleState): boolean => listRouteIds(state).includes(routeId);
       releaseLatches(isAffected);

@@ -40,6 +40,7 @@ export function listModuleFeatures(module: ControlModule): Feature[] {
     module.stepList?.length ? 'multiStep' : undefined,
     hasBackground ? 'backgrounds' : undefined,
     module.kind === 'setList' ? 'setLists' : undefined,
+    module.hostAddresses && 'osc',
     module.helpText ? 'notes' : undefined,
     ...listModuleEvents(module).map(getEventFeature),
   ]);

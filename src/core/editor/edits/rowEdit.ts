@@ -1,45 +1,50 @@
 import { z } from 'zod';
 
-import { truncateText } from '@/core/document/controllerNames';
 import { copyModules } from '@/core/document/copyWithNewIds';
 import { createIntegerSchema } from '@/core/common/fieldSchemas';
-import { MAX_LABEL_LENGTH } from '@/core/common/limits';
-import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import type { ControllerLayout } from '../layout';
 import { createNumberRegistry } from './addresses';
 import { checkSchema, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
-import { getFrameBounds } from '@/core/document/layoutFrames';
+import { placeGrid, placeRow } from './gridPlacement';
 import { insertModules } from './insertEdits';
-import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
-import { advanceChannels, advanceNumbers, incrementText } from './rowMessages';
+import { advanceChannels, advanceNumbers } from './rowMessages';
+import { advanceAcrossChannels, exceedsLastChannel, incrementLabel } from './rowSequence';
 
-export const rowOptionsSchema = z.object({
-  /** The source module counts as the first. */
-  count: createIntegerSchema('a count', 2, 128),
-  ascending: z.enum(['number', 'channel']),
-});
+export const rowOptionsSchema = z
+  .object({
+    /** The modules in each row. The source module counts as the first. */
+    count: createIntegerSchema('a count', 1, 128),
+    /** Absent: 1. A single row wraps at the page's edge. */
+    rowCount: createIntegerSchema('a count', 1, 32).optional(),
+    ascending: z.enum(['number', 'channel']),
+  })
+  .refine(({ count, rowCount = 1 }) => count * rowCount > 1, {
+    path: ['count'],
+    error: 'Choose a count from 2 to 128.',
+  });
 
 export type RowOptions = z.infer<typeof rowOptionsSchema>;
 
-/** Fewer than `count` - 1 when the channels or the free numbers run out. */
+/** Too few when the channels or the free numbers run out. */
 function createCopies(
   source: ControlModule,
   layout: ControllerLayout,
-  { count, ascending }: RowOptions
+  { count, rowCount = 1, ascending }: RowOptions
 ): ControlModule[] {
   const registry = createNumberRegistry(layout);
+  // A grid can have more cells than a channel has free controllers.
+  const advance = rowCount > 1 ? advanceAcrossChannels : advanceNumbers;
   const copies: ControlModule[] = [];
-  while (copies.length < count - 1) {
+  while (copies.length < count * rowCount - 1) {
     const previous = copies.at(-1) ?? source;
     const copy =
       ascending === 'channel'
         ? advanceChannels(previous, layout.baseChannel)
-        : advanceNumbers(previous, layout.baseChannel, registry);
-    if (!copy || listModuleEvents(copy).some(({ channel = 1 }) => channel > CHANNEL_COUNT)) break;
-    const label = previous.label && incrementText(previous.label, ' ');
-    copies.push({ ...copy, label: truncateText(label, MAX_LABEL_LENGTH) });
+        : advance(previous, layout.baseChannel, registry);
+    if (!copy || exceedsLastChannel(copy)) break;
+    copies.push({ ...copy, label: incrementLabel(previous.label) });
   }
   return copies;
 }
@@ -50,8 +55,8 @@ const SHORTAGE_MESSAGES = {
 };
 
 /**
- * Repeats a module to its right with ascending labels and messages, and wraps at the page's edge.
- * When it would overlap other controls, the whole row moves to a free area.
+ * Repeats a module in a row or a grid, with ascending labels and messages. When they would overlap
+ * other controls, they all move to a free area.
  */
 export function addModuleRow(pageId: string, sourceId: string, options: RowOptions): LayoutEdit {
   return createPageEdit(pageId, (page, layout, { plan, createId }) => {
@@ -60,31 +65,24 @@ export function addModuleRow(pageId: string, sourceId: string, options: RowOptio
     const refusal = checkSchema(rowOptionsSchema, options);
     if (refusal) return refusal;
 
+    const { count, rowCount = 1 } = options;
+    const isGrid = rowCount > 1;
+    const cellCount = count * rowCount;
     const copies = createCopies(source, layout, options).flatMap((copy) =>
       copyModules([copy], createId)
     );
-    if (copies.length < options.count - 1) return refuseEdit(SHORTAGE_MESSAGES[options.ascending]);
+    if (copies.length < cellCount - 1) return refuseEdit(SHORTAGE_MESSAGES[options.ascending]);
 
-    const pitch = { x: source.w + MODULE_GAP, y: source.h + MODULE_GAP };
-    const arrangeRow = (x: number, y: number, width: number): ControlModule[] => {
-      const columnCount = Math.max(1, Math.floor((width + MODULE_GAP) / pitch.x));
-      return [source, ...copies].map((module, index) => ({
-        ...module,
-        x: x + (index % columnCount) * pitch.x,
-        y: y + Math.floor(index / columnCount) * pitch.y,
-      }));
-    };
     const otherPage = { ...page, modules: page.modules.filter((module) => module !== source) };
-    let row = arrangeRow(source.x, source.y, page.width - source.x);
-    if (!isFrameFree(otherPage, getFrameBounds(row))) {
-      const position = findFreePosition(otherPage, getFrameBounds(arrangeRow(0, 0, page.width)));
-      if (!position) {
-        return refuseEdit(
-          `There is no room for ${options.count} of these. Choose a lower count, or make the module smaller or the page larger.`
-        );
-      }
-      row = arrangeRow(position.x, position.y, page.width);
+    const frames = isGrid
+      ? placeGrid(otherPage, source, { columnCount: count, cellCount })
+      : placeRow(otherPage, source, cellCount);
+    if (!frames) {
+      return refuseEdit(
+        `There is no room for ${cellCount} of these. Choose a lower count, or make the module smaller or the page larger.`
+      );
     }
+    const row = [source, ...copies].map((module, index) => ({ ...module, ...frames[index] }));
     const [first = source, ...added] = row;
     const modules = page.modules.map((module) => (module === source ? first : module));
     return insertModules(layout, { ...page, modules }, added, plan);

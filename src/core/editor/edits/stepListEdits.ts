@@ -10,11 +10,13 @@ export function spreadSteps(steps: readonly ModuleStep[], { min, max }: ValueRan
   }));
 }
 
+export function isEvenlySpread(steps: readonly ModuleStep[], range: ValueRange): boolean {
+  return spreadSteps(steps, range).every(({ value }, index) => value === steps[index]?.value);
+}
+
 /** Evenly spread steps stay so. Values that the user typed are kept, and the new step follows them. */
 export function appendStep(steps: readonly ModuleStep[], range: ValueRange): ModuleStep[] {
-  const isSpread = spreadSteps(steps, range).every(
-    ({ value }, index) => value === steps[index]?.value
-  );
+  const isSpread = isEvenlySpread(steps, range);
   const lastValue = steps.at(-1)?.value ?? range.min;
   const step = { label: `Step ${steps.length + 1}`, value: Math.min(lastValue + 1, range.max) };
   return isSpread ? spreadSteps([...steps, step], range) : [...steps, step];

@@ -5,7 +5,7 @@ import { iconSchema } from '../appearanceFields';
 import { commonFieldsSchema } from '../commonFields';
 import type { ModuleKindDefinition, ValueReadout } from '../ModuleKindDefinition';
 import { getPosition, getValueColor, type ModuleState } from '../moduleState';
-import { convertPositionToTravel, hasStepList, isToggle } from '../positions';
+import { convertPositionToTravel, findStep, hasStepList, isToggle } from '../positions';
 import { createPressControl } from '../pressControl';
 import { keepsPosition, SINGLE_POSITION_MEMBERS } from '../sharedMembers';
 import { formatStateValue, getPositionReadout, NO_VALUE_TEXT } from '../valueText';
@@ -33,7 +33,7 @@ function createVisual(state: ModuleState<ButtonModule>): ButtonVisual {
   return {
     ...captions,
     kind: 'button',
-    icon: module.icon,
+    icon: findStep(module, getPosition(state))?.icon ?? module.icon,
     color: getValueColor(state),
     style: module.style,
     hasIndicator: isToggle(module),

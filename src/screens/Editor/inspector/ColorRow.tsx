@@ -1,7 +1,8 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { ColorSwatches, CONTROL_COLORS, type NamedColor } from '@/components/fields/ColorSwatches';
+import { ColorSwatches, type NamedColor } from '@/components/fields/ColorSwatches';
+import { CONTROL_COLORS } from '@/core/common/colorText';
 import { IconButton } from '@/components/common/IconButton';
 import { sizes } from '@/theme/tokens';
 

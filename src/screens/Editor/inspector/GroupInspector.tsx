@@ -15,8 +15,10 @@ import {
 } from '@/core/editor/edits/arrangeEdits';
 import { updateModules } from '@/core/editor/edits/moduleEdits';
 import { formatModuleCount } from '@/core/editor/moduleDescriptions';
+import { getSelectionTarget } from '@/core/editor/table/tableRows';
 import type { Point } from '@/core/surface/geometry';
 import { palette, spacing } from '@/theme/tokens';
+import { TableButton } from '../table/TableButton';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { useSelectionActions } from '../useSelectionActions';
 import { ColorRow } from './ColorRow';
@@ -24,6 +26,7 @@ import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
 import { InspectorSections } from './InspectorSections';
 import { SelectionDestinationFields } from './SelectionDestinationFields';
+import { SelectionFields } from './SelectionFields';
 
 const ALIGN_BUTTONS: {
   label: string;
@@ -110,7 +113,8 @@ function GroupColorField(): ReactElement {
 
 /** For several modules, and while the user is choosing them. */
 export function GroupInspector({ hasColumns }: { hasColumns: boolean }): ReactElement {
-  const count = useWorkspaceState(({ selectedModules }) => selectedModules.length);
+  const selectedModules = useWorkspaceState((state) => state.selectedModules);
+  const count = selectedModules.length;
   const { selectAll } = useSelectionActions();
   return (
     <>
@@ -134,6 +138,8 @@ export function GroupInspector({ hasColumns }: { hasColumns: boolean }): ReactEl
           }
           second={
             <>
+              {count > 0 && <TableButton target={getSelectionTarget(selectedModules)} />}
+              {count > 0 && <SelectionFields />}
               <SelectionDestinationFields />
               {count > 0 && <GroupColorField />}
               <ActionButton label="Select all" icon="select-all" onPress={selectAll} />

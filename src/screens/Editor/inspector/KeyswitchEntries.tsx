@@ -21,9 +21,11 @@ import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems
 import { useAppStore } from '@/hooks/useAppContext';
 import { palette } from '@/theme/tokens';
 import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
+import { TableButton } from '../table/TableButton';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { AddEntriesDialog } from './AddEntriesDialog';
 import { ColorField } from './ColorField';
+import { IconField } from './IconField';
 import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { useUpdateModule } from './useModuleForm';
 
@@ -54,6 +56,7 @@ function EntryForm({ module, entry, actions, onChange }: EntryFormProps): ReactE
         {actions}
       </View>
       <ColorField {...form.bindField('color')} />
+      <IconField value={entry.icon} onChange={(icon) => form.setValues({ icon })} />
       <EventListEditor
         controllerId={controllerId}
         baseChannel={baseChannel}
@@ -106,6 +109,7 @@ export function KeyswitchEntries({ module, bank }: KeyswitchEntriesProps): React
           />
         }
       />
+      <TableButton target={{ kind: 'entries', moduleId: module.id }} />
       {entry ? (
         <>
           <View style={formStyles.row}>

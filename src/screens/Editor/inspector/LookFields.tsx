@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
+import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { SelectField } from '@/components/fields/SelectField';
 import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { TextField } from '@/components/fields/TextField';
@@ -18,7 +19,7 @@ import {
 } from './useModuleForm';
 import { getKindEditor } from '../moduleKinds/kindEditors';
 
-export const STYLE_NAMES: Record<ModuleStyle, string> = {
+const STYLE_NAMES: Record<ModuleStyle, string> = {
   standard: 'Standard',
   slim: 'Slim',
   ladder: 'Ladder',
@@ -29,16 +30,17 @@ export const STYLE_NAMES: Record<ModuleStyle, string> = {
   meter: 'Meter',
 };
 
+export function createStyleOption(style: ModuleStyle): ChoiceOption<ModuleStyle> {
+  const feature = style === 'standard' ? undefined : 'controlStyles';
+  return { value: style, label: STYLE_NAMES[style], feature };
+}
+
 function LabelFields({ module }: ModuleFieldsProps): ReactElement {
   const form = useModuleForm(module);
   const updateModule = useUpdateModule(module.id);
   const { kind } = module;
   const { captionPlaceholder } = getKindEditor(kind);
-  const styleOptions = getModuleDefinition(kind).styles.map((style) => ({
-    value: style,
-    label: STYLE_NAMES[style],
-    feature: style === 'standard' ? undefined : ('controlStyles' as const),
-  }));
+  const styleOptions = getModuleDefinition(kind).styles.map(createStyleOption);
   return (
     <>
       <FieldRow largeTextColumnCount={1}>

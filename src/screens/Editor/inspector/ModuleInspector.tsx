@@ -13,6 +13,7 @@ import { useWorkspace, useWorkspaceState } from '../workspace';
 import type { InspectorTab } from '../workspaceStore';
 import { BehaviorFields } from './BehaviorFields';
 import { FrameFields } from './FrameFields';
+import { HostAddressFields } from './HostAddressFields';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
 import { HelpTextField, LookFields } from './LookFields';
@@ -82,6 +83,7 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
   const details = (
     <>
       <FrameFields module={module} />
+      <HostAddressFields module={module} />
       <HelpTextField module={module} />
     </>
   );

@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { NumberField } from '@/components/fields/NumberField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import type { ControlModule } from '@/core/document/moduleSchema';
@@ -33,10 +35,12 @@ function RowForm({ module, onClose }: RowFormProps): ReactElement {
     // Pitch bend has no number, so a row of it can differ only by channel.
     defaultValues: {
       count: 8,
+      rowCount: 1,
       ascending: module.events[0]?.type === 'pitchBend' ? 'channel' : 'number',
     },
   });
   const count = useController({ control, name: 'count' });
+  const rowCount = useController({ control, name: 'rowCount' });
   const { field: ascending } = useController({ control, name: 'ascending' });
 
   const submitRow = handleSubmit((options) => {
@@ -50,21 +54,32 @@ function RowForm({ module, onClose }: RowFormProps): ReactElement {
   return (
     <ConfirmDialog
       isVisible
-      title="Make a row"
+      title="Make a row or a grid"
       message={`Repeats ${getModuleName(module)}. Labels, CC numbers, notes and OSC addresses count up.`}
-      confirmLabel="Make row"
+      confirmLabel={(rowCount.field.value ?? 1) > 1 ? 'Make grid' : 'Make row'}
       onConfirm={() => void submitRow()}
       onCancel={onClose}
     >
-      <NumberField
-        label="Modules in the row"
-        value={count.field.value}
-        error={count.fieldState.error?.message ?? refusal}
-        onChange={(value) => {
-          setRefusal(undefined);
-          count.field.onChange(value ?? Number.NaN);
-        }}
-      />
+      <FieldFrame error={refusal}>
+        <FieldRow largeTextColumnCount={1}>
+          {[
+            { label: 'Modules in the row', ...count },
+            { label: 'Rows', ...rowCount },
+          ].map(({ label, field, fieldState }) => (
+            <NumberField
+              key={label}
+              label={label}
+              value={field.value}
+              error={fieldState.error?.message}
+              style={formStyles.cell}
+              onChange={(value) => {
+                setRefusal(undefined);
+                field.onChange(value ?? Number.NaN);
+              }}
+            />
+          ))}
+        </FieldRow>
+      </FieldFrame>
       <SegmentedControl
         label="What counts up"
         options={ASCENDING_OPTIONS}

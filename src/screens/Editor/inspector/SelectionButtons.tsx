@@ -3,17 +3,20 @@ import { memo, type ReactElement, useState } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { describeModules } from '@/core/editor/moduleDescriptions';
+import { getSelectionTarget } from '@/core/editor/table/tableRows';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useWorkspaceState } from '../workspace';
+import { TableSheet } from '../table/TableSheet';
+import { useWorkspace, useWorkspaceState } from '../workspace';
 import { useSelectionActions } from '../useSelectionActions';
 import { RowDialog } from './RowDialog';
 
 interface SelectionMenuProps {
   onMakeRow: () => void;
+  onEditTable: () => void;
   onClose: () => void;
 }
 
-function SelectionMenu({ onMakeRow, onClose }: SelectionMenuProps): ReactElement {
+function SelectionMenu({ onMakeRow, onEditTable, onClose }: SelectionMenuProps): ReactElement {
   const selectedModules = useWorkspaceState((state) => state.selectedModules);
   const actions = useSelectionActions();
   return (
@@ -24,9 +27,15 @@ function SelectionMenu({ onMakeRow, onClose }: SelectionMenuProps): ReactElement
       items={[
         selectedModules.length === 1 && {
           label: 'Make a row',
-          description: 'Repeats it with ascending numbers',
+          description: 'Repeats it in a row or a grid, with ascending numbers',
           icon: 'view-column-outline',
           onSelect: onMakeRow,
+        },
+        {
+          label: 'Edit as a table',
+          description: 'Labels, colors and numbers, also from a spreadsheet',
+          icon: 'table-edit',
+          onSelect: onEditTable,
         },
         selectedModules.some((module) => module.kind === 'panel') && {
           label: 'Select with contents',
@@ -54,8 +63,9 @@ function SelectionMenu({ onMakeRow, onClose }: SelectionMenuProps): ReactElement
 
 export const SelectionButtons = memo(function SelectionButtons(): ReactElement {
   const actions = useSelectionActions();
+  const { getState } = useWorkspace();
   const isRegular = useLayoutSize().sizeClass === 'regular';
-  const [openSheet, setOpenSheet] = useState<'menu' | 'row'>();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'row' | 'table'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   return (
     <>
@@ -81,9 +91,19 @@ export const SelectionButtons = memo(function SelectionButtons(): ReactElement {
         onPress={() => setOpenSheet('menu')}
       />
       {openSheet === 'menu' && (
-        <SelectionMenu onMakeRow={() => setOpenSheet('row')} onClose={closeSheet} />
+        <SelectionMenu
+          onMakeRow={() => setOpenSheet('row')}
+          onEditTable={() => setOpenSheet('table')}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'row' && <RowDialog onClose={closeSheet} />}
+      {openSheet === 'table' && (
+        <TableSheet
+          initialTarget={getSelectionTarget(getState().selectedModules)}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 });

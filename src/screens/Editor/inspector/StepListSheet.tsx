@@ -15,6 +15,7 @@ import type { ModuleStep } from '@/core/document/moduleSchema';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
 import { appendStep, spreadSteps } from '@/core/editor/edits/stepListEdits';
 import { palette, sizes, spacing } from '@/theme/tokens';
+import { TableButton } from '../table/TableButton';
 import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 
 interface StepListSheetProps extends ModuleFieldsProps {
@@ -122,6 +123,7 @@ export function StepListSheet({ module, onClose }: StepListSheetProps): ReactEle
         </>
       }
     >
+      <TableButton target={{ kind: 'steps', moduleId: module.id }} />
       <FlatList
         data={steps}
         keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import { ModuleIconField } from '../inspector/IconField';
 import type { KindEditor } from './KindEditor';
 
 const BUTTON_MODE_OPTIONS = listNamedOptions({ momentary: 'Momentary', toggle: 'Toggle' });
@@ -50,7 +51,7 @@ export const buttonEditor: KindEditor = {
   defaultLabels: [],
   steps: { unsteppedName: 'Off and on', hasEqualSteps: false },
   displayRole: 'source',
-  lookFields: [],
+  lookFields: [ModuleIconField],
   modeFields: [ButtonFields],
   switchFields: [],
 };

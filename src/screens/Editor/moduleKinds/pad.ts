@@ -1,3 +1,4 @@
+import { ModuleIconField } from '../inspector/IconField';
 import type { KindEditor } from './KindEditor';
 import { VelocitySwitch } from './sharedSwitches';
 
@@ -7,7 +8,7 @@ export const padEditor: KindEditor = {
   defaultLabels: [],
   steps: undefined,
   displayRole: 'source',
-  lookFields: [],
+  lookFields: [ModuleIconField],
   modeFields: [],
   switchFields: [VelocitySwitch],
 };

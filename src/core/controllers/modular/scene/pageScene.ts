@@ -10,6 +10,7 @@ import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import type { ModularModel } from '../modularModel';
 import { getPageSize } from './pageZoom';
 import { getModuleFrame } from './moduleFrame';
+import { showHostAppearance } from './showHostAppearance';
 
 export interface PageSceneOptions {
   middleC: MiddleC;
@@ -44,13 +45,14 @@ export function createPageSceneBuilder(
       invalidate,
       onTypeValue,
     };
-    return {
+    const control = {
       key,
       frame,
       hitFrame: convertToRect(module),
       getVisual: () => state.definition.createVisual(state, middleC, state),
       ...state.definition.createControl(context),
     };
+    return showHostAppearance(control, state, context.label);
   }
 
   return (page) => {
@@ -65,8 +67,9 @@ export function createPageSceneBuilder(
       const control = reusedControl ?? createControl(module);
       if (!control) continue;
       controlsByModule.set(module, control);
-      const shownId = sourceModuleId ?? id;
-      keysByModuleId.set(shownId, [...(keysByModuleId.get(shownId) ?? []), id]);
+      for (const shownId of sourceModuleId ? [id, sourceModuleId] : [id]) {
+        keysByModuleId.set(shownId, [...(keysByModuleId.get(shownId) ?? []), id]);
+      }
     }
     return {
       ...getPageSize(page),

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+
+import { findIcon } from '@/content/icons';
+import type { CellContext } from '@/core/editor/table/parseCell';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useLibraryController } from '@/hooks/useLibraryController';
+import { useWorkspace } from '../workspace';
+
+/** Undefined after the controller was deleted in another window. */
+export function useTableContext(): CellContext | undefined {
+  const controller = useLibraryController(useWorkspace().controllerId);
+  const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  return useMemo(() => controller && { controller, middleC, findIcon }, [controller, middleC]);
+}
