@@ -67,6 +67,8 @@ export const DEFAULT_NOTE_SETTINGS: NoteSettings = {
 };
 
 export const gridStateSchema = z.object({
+  /** `live`: Ableton Live over the default OSC destination. Absent: the Launchpad emulation. */
+  host: z.enum(['launchpad', 'live']).optional(),
   billboardMessages: z.array(billboardMessageSchema).max(MAX_BILLBOARD_MESSAGES, {
     error: `A controller can have at most ${MAX_BILLBOARD_MESSAGES} saved messages.`,
   }),
@@ -80,6 +82,10 @@ export type GridRotation = GridState['rotation'];
 export type BillboardContent = z.infer<typeof billboardContentSchema>;
 export type BillboardMessage = z.infer<typeof billboardMessageSchema>;
 export type BillboardLook = BillboardContent['look'];
+
+export function isLiveHost({ grid }: { grid?: GridState }): boolean {
+  return grid?.host === 'live';
+}
 
 export function createGridState(): GridState {
   return { billboardMessages: [], rotation: 'none', noteSettings: DEFAULT_NOTE_SETTINGS };
