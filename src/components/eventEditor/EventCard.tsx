@@ -79,7 +79,9 @@ export function EventCard({
         options={EVENT_TYPE_OPTIONS}
         value={event.type}
         onChange={(type) => {
-          if (type !== event.type) onChange(changeEventType(event, type, scope));
+          // An action starts as a link, which cannot be saved until the user has chosen.
+          const fields = { action: { kind: 'setModule' } } as const;
+          if (type !== event.type) onChange(changeEventType(event, type, scope, fields));
         }}
         onClose={closeSheet}
       />

@@ -7,7 +7,8 @@ import type { LearnState } from './useLearn';
 
 interface LearnNoticeProps {
   controllerId: string;
-  learn: LearnState;
+  /** Absent where no RPN or NRPN is learned. */
+  learn?: LearnState;
 }
 
 /** Says what to do while Learn is listening, or why nothing can arrive. */
@@ -23,7 +24,7 @@ export function LearnNotice({ controllerId, learn }: LearnNoticeProps): ReactEle
       status?.destinations.get(destination.id)?.status === 'connected' &&
       (destination.protocol === 'osc' || destination.midiInPort !== undefined)
   );
-  if (canReceive && learn.reselectionRequest) {
+  if (canReceive && learn?.reselectionRequest) {
     const { dataEntry, otherParameter } = learn.reselectionRequest;
     return (
       <NoticeBanner

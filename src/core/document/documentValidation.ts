@@ -50,6 +50,14 @@ function listCustomButtonProblems({ daw }: ControllerDocument): FieldProblem[] {
   );
 }
 
+function listPageEventProblems({ pages }: ControllerDocument): FieldProblem[] {
+  return pages.flatMap(({ events = [] }, pageIndex) =>
+    events.flatMap((event, index) =>
+      prefixProblems(['pages', pageIndex, 'events', index], listEventProblems(event))
+    )
+  );
+}
+
 /** Checks the rules that the schemas cannot express. It yields the problems of one check at a time. */
 export function* checkDocumentRules(document: ControllerDocument): Generator<FieldProblem[]> {
   const { controller, pages, presets } = document;
@@ -58,6 +66,7 @@ export function* checkDocumentRules(document: ControllerDocument): Generator<Fie
   yield listProblemAt(['pages'], findModuleCountProblem(pages));
   yield prefixProblems(['pages'], listDuplicateProblems(pages, 'id', 'Another page has this id.'));
   yield* checkModules(document);
+  yield listPageEventProblems(document);
   yield prefixProblems(
     ['presets'],
     [

@@ -43,6 +43,22 @@ export function collectWithContents(
   return collected;
 }
 
+/** Panels of one frame switch as tabs when one of them starts hidden. Otherwise they only overlap. */
+export function listSwitchedTabs(page: ControllerPage, panel: ControlModule): ControlModule[] {
+  const tabs = panel.kind === 'panel' ? listTabs(page, panel) : [];
+  return tabs.some(({ startsHidden }) => startsHidden) ? tabs : [panel];
+}
+
+/** What the editors draw: of the tabs of one area, only the one in front, with its contents. */
+export const listUncoveredModules = memoizeByIdentity((page: ControllerPage): ControlModule[] => {
+  if (!page.modules.some(({ startsHidden }) => startsHidden)) return page.modules;
+  const covered = collectWithContents(
+    page,
+    (module) => listSwitchedTabs(page, module).at(-1) !== module
+  );
+  return page.modules.filter((module) => !covered.has(module));
+});
+
 /** The modules on `module`, also through other panels. Only a panel has contents. */
 export function listPanelContents(page: ControllerPage, module: ControlModule): ControlModule[] {
   if (module.kind !== 'panel') return [];
@@ -50,7 +66,7 @@ export function listPanelContents(page: ControllerPage, module: ControlModule): 
 }
 
 /**
- * `modules` and the contents of the panels among them, back to front. A panel adds nothing when
+ * `modules`, and the other tabs and the contents of the panels among them, back to front. A panel adds nothing when
  * some of its contents are listed already, as with a copy that overlaps its original.
  */
 export function includePanelContents(
@@ -58,9 +74,10 @@ export function includePanelContents(
   modules: readonly ControlModule[]
 ): ControlModule[] {
   const listed = new Set(modules);
-  const contents = modules
+  const withTabs = modules.flatMap((module) => listSwitchedTabs(page, module));
+  const contents = withTabs
     .map((module) => listPanelContents(page, module))
     .filter((panelContents) => !panelContents.some((module) => listed.has(module)));
-  const included = new Set([...modules, ...contents.flat()]);
+  const included = new Set([...withTabs, ...contents.flat()]);
   return page.modules.filter((module) => included.has(module));
 }

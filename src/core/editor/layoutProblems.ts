@@ -37,7 +37,7 @@ function locateProblem(
   const page = findItem(pages, path, 'pages');
   const module = findItem(page?.modules, path, 'modules');
   const entry = findItem(module?.keyswitch?.entries, path, 'entries');
-  const events = (entry ?? module)?.events;
+  const events = (entry ?? module ?? page)?.events;
   const event = findItem(events, path, 'events');
   const field = module && String(path[path.indexOf('modules') + 2]);
   const location = [

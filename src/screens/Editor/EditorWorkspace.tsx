@@ -25,6 +25,7 @@ import { PageSettings } from './inspector/PageSettings';
 import { isGroupSelection } from './workspaceStore';
 import { useChromeScale } from './useChromeScale';
 import { useSaveFlow } from './useSaveFlow';
+import { DraftPagesProvider } from './DraftPagesProvider';
 
 const SIDE_INSPECTOR_WIDTH = 340;
 const LABELED_TOOLS_WIDTH = 680;
@@ -114,7 +115,9 @@ export function EditorWorkspace({ document, model }: EditorWorkspaceProps): Reac
   return (
     <WorkspaceContext value={workspace}>
       <PendingInputProvider>
-        <WorkspaceLayout />
+        <DraftPagesProvider>
+          <WorkspaceLayout />
+        </DraftPagesProvider>
       </PendingInputProvider>
     </WorkspaceContext>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { EmptyState } from '@/components/notices/EmptyState';
 import { TOOLBAR_GAP } from '@/components/surfaceFrame/toolbarLayout';
-import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
+import { PageChooser } from '@/components/surfaceFrame/PageChooser';
 import { SurfaceFrame } from '@/components/surfaceFrame/SurfaceFrame';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -86,8 +86,7 @@ export function ModularPlayView({ document, model }: ModularPlayViewProps): Reac
             ]}
           >
             {page && tabsWidth > 0 && (
-              <ToolbarTabs
-                label="Pages"
+              <PageChooser
                 options={pages.map(({ id, name }) => ({ value: id, label: name }))}
                 value={page.id}
                 onChange={selectPage}

@@ -11,7 +11,7 @@ interface CurrentPage {
   shareWithEditor: () => void;
 }
 
-/** The page of this window. A Program Change selects a page in every window. */
+/** The page of this window. An action or a rule selects a page in every window. */
 export function useCurrentPage(model: ModularModel, pages: readonly ControllerPage[]): CurrentPage {
   const [pageId, setPageId] = useState(model.getLastPageId);
   useEffect(() => model.onPageRequest(setPageId), [model]);
@@ -30,7 +30,7 @@ export function useCurrentPage(model: ModularModel, pages: readonly ControllerPa
       if (page) model.setLastPageId(page.id);
     },
     selectPage(nextPageId) {
-      model.setLastPageId(nextPageId);
+      if (nextPageId !== page?.id) model.openPage(nextPageId);
       setPageId(nextPageId);
     },
   };

@@ -13,6 +13,7 @@ import {
   getActionDefinition,
 } from '@/core/eventTypes/actions/actionDefinitions';
 import type { Action } from '@/core/eventTypes/actions/actionSchema';
+import { ModulePickerSheet } from './ModulePickerSheet';
 
 const TARGET_TEXTS: Record<ActionTargetKind, { label: string; emptyText: string }> = {
   module: { label: 'Module', emptyText: 'Add another fader, knob or button first.' },
@@ -39,12 +40,13 @@ export function TargetField({
   ownerId,
   onChange,
 }: TargetFieldProps): ReactElement | null {
-  const [isOpen, setIsOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'picture' | 'list'>();
   const { targetKind } = getActionDefinition(action.kind);
   if (!targetKind) return null;
   const { label, emptyText } = TARGET_TEXTS[targetKind];
   const listTargets = (): ActionTarget[] =>
     listActionTargets(targetKind, source).filter(({ id }) => id !== ownerId);
+  const closeSheet = (): void => setOpenSheet(undefined);
   const selectTarget = (targetId: string): void =>
     onChange(Object.assign({}, action, { targetId }));
   return (
@@ -53,9 +55,21 @@ export function TargetField({
         label={label}
         valueLabel={target?.name ?? 'Choose'}
         error={describeTargetProblem(action, target)}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenSheet(listTargets()[0]?.module ? 'picture' : 'list')}
       />
-      {isOpen && (
+      {openSheet === 'picture' && (
+        <ModulePickerSheet
+          title={`Tap a ${targetKind}`}
+          document={source.document}
+          targets={listTargets()}
+          value={target?.id}
+          nearbyId={target?.id ?? ownerId}
+          onChange={selectTarget}
+          onShowList={() => setOpenSheet('list')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'list' && (
         <PickerSheet
           title={label}
           emptyText={emptyText}
@@ -66,7 +80,7 @@ export function TargetField({
           }))}
           value={target?.id ?? ''}
           onChange={selectTarget}
-          onClose={() => setIsOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -19,7 +19,6 @@ import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { createEventPlayer, type EventPlayer, type SendListener } from './eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
-import { createHostAppearance } from './hostAppearance';
 import {
   liveStateSchema,
   type ModularLiveState,
@@ -43,9 +42,10 @@ import { createModuleVisibility, type ModuleVisibility } from './moduleVisibilit
 import { createPatchDumps, type PatchDumps } from './patchDump/patchDumps';
 import { connectSongs } from './songs/connectSongs';
 import type { SongPlayer } from './songs/songPlayer';
+import { createPageSelector, type PageControls } from './pages/pageSelector';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
-export interface ModularModel extends ControllerModel, ModuleInput {
+export interface ModularModel extends ControllerModel, ModuleInput, PageControls {
   type: 'modular';
   onModuleChange: (listener: (moduleId: string) => void) => Unsubscribe;
 
@@ -63,12 +63,6 @@ export interface ModularModel extends ControllerModel, ModuleInput {
   getPresetSlot: () => number | undefined;
   setPresetSlot: (slot: number | undefined) => void;
   onPresetSlotChange: (listener: () => void) => Unsubscribe;
-
-  /** The page on which a window opens. */
-  getLastPageId: () => string | undefined;
-  setLastPageId: (pageId: string) => void;
-  /** An action or an incoming message selected a page. */
-  onPageRequest: (listener: (pageId: string) => void) => Unsubscribe;
 }
 
 /** The base channel of the MIDI destination of `routeId`, or of the default one. */
@@ -85,12 +79,10 @@ export function createModularModel(
   context: ModelContext
 ): ModularModel {
   let document = initialDocument;
-  let lastPageId: string | undefined;
   let presetSlot: number | undefined;
   let isOnScreen = true;
   const liveStateChanges = createListeners();
   const presetSlotChanges = createListeners();
-  const pageRequests = createListeners<[string]>();
   const appRequests = createListeners<[AppRequest]>();
 
   const registry = createModuleRegistry();
@@ -119,14 +111,17 @@ export function createModularModel(
     player: createEventPlayer(context, followSent),
   });
   const input = { ...dependencies, touches, valueSender };
+  const pageSelector = createPageSelector({
+    clock: context.clock,
+    touches,
+    eventLists,
+    getDocument: () => document,
+    isOnScreen: () => isOnScreen,
+    onLastPageChange: liveStateChanges.emit,
+  });
+  const { showPage } = pageSelector;
   const visibility = createModuleVisibility(input, () => document.pages);
   visibility.onChange(liveStateChanges.emit);
-  const hostAppearance = createHostAppearance(registry, {
-    // Hiding releases what fingers hold, but feedback must not run their release actions.
-    setHidden: (moduleId, isHidden) =>
-      actionRunner.runWithoutCommands(() => visibility.setHidden(moduleId, isHidden)),
-  });
-  hostAppearance.bindModules();
   const songs = connectSongs(document, {
     context,
     registry,
@@ -157,16 +152,6 @@ export function createModularModel(
     liveStateChanges.emit();
   }
 
-  function setLastPageId(pageId: string): void {
-    lastPageId = pageId;
-    liveStateChanges.emit();
-  }
-
-  function showPage(pageId: string): void {
-    setLastPageId(pageId);
-    pageRequests.emit(pageId);
-  }
-
   function recallPreset(slot: number, isLeftOut?: EventFilter): void {
     const preset = findPreset(document.presets, slot);
     if (!preset) return;
@@ -180,8 +165,6 @@ export function createModularModel(
       // A host that echoes would turn a Program Change in the preset into an endless loop.
       recallPreset(program + 1, (event) => event.type === 'programChange');
     }
-    const page = programChangeTarget === 'page' ? document.pages[program] : undefined;
-    if (page) showPage(page.id);
   }
 
   /** Clears the incoming notes of pads and keyboards, whose Note Off may never arrive. */
@@ -265,9 +248,7 @@ export function createModularModel(
     setPresetSlot,
     onPresetSlotChange: presetSlotChanges.subscribe,
 
-    getLastPageId: () => lastPageId,
-    setLastPageId,
-    onPageRequest: pageRequests.subscribe,
+    ...pageSelector.controls,
 
     setDocument(nextDocument) {
       const baseChannel = getBaseChannel(nextDocument);
@@ -283,10 +264,10 @@ export function createModularModel(
       if (!changesModules) return;
       valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
       feedback = createFeedbackIndex(dependencies, baseChannel);
-      hostAppearance.bindModules();
     },
     receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID) {
       feedback.findIndex(routeId)?.receiveMidi(message);
+      pageSelector.receiveMidi(message, routeId);
       patchDumps.receiveMidi(message, routeId);
       const isProgramChange = getMessageType(message) === PROGRAM_CHANGE;
       if (isProgramChange && getMessageChannel(message) === getBaseChannel(document, routeId)) {
@@ -295,7 +276,7 @@ export function createModularModel(
     },
     receiveOsc(packet, routeId = DEFAULT_OSC_ROUTE_ID) {
       feedback.findIndex(routeId)?.receiveOsc(packet);
-      hostAppearance.receiveOsc(packet);
+      pageSelector.receiveOsc(packet, routeId);
     },
     handleDisconnect(routeId = DEFAULT_MIDI_ROUTE_ID) {
       const isAffected = (state: ModuleState): boolean => listRouteIds(state).includes(routeId);
@@ -337,7 +318,7 @@ export function createModularModel(
       return [...new Set([baseChannel, ...noteChannels])];
     },
     getLiveState: (): ModularLiveState => ({
-      pageId: lastPageId,
+      pageId: pageSelector.controls.getLastPageId(),
       presetSlot,
       songCursor: songs.getSetList() && songs.getCursor(),
       hiddenOverrides: visibility.getOverrides(),
@@ -347,7 +328,7 @@ export function createModularModel(
     restoreLiveState(storedState) {
       const liveState = liveStateSchema.safeParse(storedState).data;
       if (!liveState) return;
-      lastPageId = liveState.pageId;
+      if (liveState.pageId !== undefined) pageSelector.controls.setLastPageId(liveState.pageId);
       presetSlot = liveState.presetSlot;
       songs.restoreCursor(liveState.songCursor ?? {});
       visibility.restoreOverrides(liveState.hiddenOverrides ?? {});

@@ -5,6 +5,7 @@ import { createStaticScene } from './editorScene';
 import { convertToRect } from '@/core/document/layoutFrames';
 import { getModuleName } from '@/core/document/moduleNames';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { listUncoveredModules } from '@/core/document/panelContents';
 
 export type BuildSelectionScene = (
   page: ControllerPage,
@@ -47,7 +48,7 @@ export function createSelectionSceneBuilder(
   const cache = new Map<string, CachedControl>();
   return (page, selectedIds) => {
     const selectedIdSet = new Set(selectedIds);
-    const controls = page.modules.map((module) => {
+    const controls = listUncoveredModules(page).map((module) => {
       const isSelected = selectedIdSet.has(module.id);
       const cached = cache.get(module.id);
       if (cached?.module === module && cached.isSelected === isSelected) return cached.control;

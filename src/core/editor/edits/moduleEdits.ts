@@ -6,6 +6,7 @@ import {
   checkFeatures,
   checkSchema,
   createPageEdit,
+  type EditResult,
   type LayoutEdit,
   refuseEdit,
 } from './edit';
@@ -15,7 +16,15 @@ import {
   getFrameBounds,
   translateFrame,
 } from '@/core/document/layoutFrames';
-import { filterModules, mapPageModules, removeDanglingSources, replacePage } from '../layout';
+import {
+  type ControllerLayout,
+  filterModules,
+  mapPageModules,
+  removeDanglingSources,
+  replacePage,
+} from '../layout';
+import { listSwitchedTabs } from '@/core/document/panelContents';
+import { describeLostTargets } from '../moduleLinks';
 
 /** Common fields, and those of one kind. The caller passes the latter only to that kind. */
 export type ModuleChanges<TModule = ControlModule> = TModule extends unknown
@@ -35,7 +44,12 @@ export function updateModules(
 ): LayoutEdit {
   return createPageEdit(pageId, (page, layout, { plan }) => {
     const changedKeys = Object.keys(changes) as (keyof ModuleChanges)[];
-    const updated = filterModules(page, moduleIds).map((module) =>
+    // The tabs of one area keep one frame.
+    const changesFrame = changedKeys.every((key) => ['x', 'y', 'w', 'h'].includes(key));
+    const modules = filterModules(page, moduleIds).flatMap((module) =>
+      changesFrame ? listSwitchedTabs(page, module) : module
+    );
+    const updated = modules.map((module) =>
       changedKeys.every((key) => module[key] === changes[key])
         ? module
         : clampFrame(Object.assign({}, module, changes), page)
@@ -68,11 +82,20 @@ export function moveModules(
   });
 }
 
+/** Actions keep a deleted target, so that pasting it back restores them. The notice names them. */
+export function acceptDeletion(
+  layout: ControllerLayout,
+  deletedIds: ReadonlySet<string>
+): EditResult {
+  const notice = describeLostTargets(layout.pages, deletedIds);
+  return { status: 'applied', layout: removeDanglingSources(layout), notice };
+}
+
 export function deleteModules(pageId: string, moduleIds: readonly string[]): LayoutEdit {
   return createPageEdit(pageId, (page, layout) => {
     const deletedIds = new Set(moduleIds);
     const modules = page.modules.filter((module) => !deletedIds.has(module.id));
     if (modules.length === page.modules.length) return acceptEdit(layout);
-    return acceptEdit(removeDanglingSources(replacePage(layout, { ...page, modules })));
+    return acceptDeletion(replacePage(layout, { ...page, modules }), deletedIds);
   });
 }

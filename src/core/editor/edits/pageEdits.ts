@@ -20,9 +20,10 @@ import {
   refuseEdit,
 } from './edit';
 import { fitFrames } from '@/core/document/layoutFrames';
-import { removeDanglingSources, replacePage } from '../layout';
+import { replacePage } from '../layout';
 import { moveItem } from './listItems';
 import { getSharedModules } from '@/core/document/composePage';
+import { acceptDeletion } from './moduleEdits';
 
 /** Each fills the Play screen of its device at about 100%. In grid units. */
 export const PAGE_SIZE_PRESETS = [
@@ -108,7 +109,8 @@ export function deletePage(pageId: string): LayoutEdit {
   return createPageEdit(pageId, (page, layout) => {
     const pages = layout.pages.filter((other) => other !== page);
     if (pages.length === 0) return refuseEdit('A controller needs at least one page.');
-    return acceptEdit(removeDanglingSources({ ...layout, pages }));
+    const deletedIds = new Set([page.id, ...page.modules.map(({ id }) => id)]);
+    return acceptDeletion({ ...layout, pages }, deletedIds);
   });
 }
 

@@ -26,7 +26,7 @@ export const actionDefinition: EventTypeDefinition<ActionEvent> = {
   protocol: undefined,
   role: 'command',
   requiredFeature: undefined,
-  defaults: { action: { kind: 'setModule' }, receives: false },
+  defaults: { action: { kind: 'panic' }, receives: false },
   listProblems,
   carriesValue: ({ action }) => action.kind === 'setModule',
   canReceive: () => false,

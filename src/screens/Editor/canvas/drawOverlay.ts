@@ -8,6 +8,7 @@ import { filterModules } from '@/core/editor/layout';
 import { centerRect, insetRect, type Rect } from '@/core/surface/geometry';
 import { toViewRect } from '@/core/surface/viewport';
 import { palette } from '@/theme/tokens';
+import { drawLinks } from './drawLinks';
 
 const OUTLINE_WIDTH = 1.5;
 const DRAG_BADGE_SIZE = { width: 76, height: 22 };
@@ -68,6 +69,7 @@ function listOutlinedFrames({ page, selectedIds, preview }: CanvasSnapshot): Lay
 export function drawOverlay(painter: Painter, snapshot: CanvasSnapshot): void {
   const { viewport, preview, isMultiSelect } = snapshot;
   const getViewRect = (frame: LayoutFrame): Rect => toViewRect(viewport, convertToRect(frame));
+  if (!preview) drawLinks(painter, snapshot);
   const rects = listOutlinedFrames(snapshot).map(getViewRect);
   for (const rect of rects) painter.strokeRect(rect, palette.accent, 0, OUTLINE_WIDTH);
   const [firstRect] = rects;

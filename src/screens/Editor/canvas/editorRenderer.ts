@@ -15,6 +15,8 @@ import type { SurfaceScene } from '@/core/surface/scene';
 import type { AppServices } from '@/services/AppServices';
 import { drawEditorVisual } from './drawEditorVisual';
 import { drawOverlay } from './drawOverlay';
+import { listBorrowedModules } from '@/core/document/composePage';
+import { listUncoveredModules } from '@/core/document/panelContents';
 
 const OVERLAY_CONTEXT: PainterContext = {
   themeId: 'default',
@@ -62,7 +64,14 @@ export function createEditorRenderer(
           ])
         : '';
     if (built?.page !== page || built.previewKey !== previewKey) {
-      const scene = buildScene(page, applyPreview(page.modules, preview), findSource);
+      // The panels of other pages are drawn so that the user leaves room. They cannot be selected.
+      const borrowed = listBorrowedModules(
+        layout?.pages ?? [],
+        page,
+        (module) => !!module.startsHidden
+      );
+      const modules = applyPreview(listUncoveredModules(page), preview);
+      const scene = buildScene(page, [...borrowed, ...modules], findSource);
       built = { page, previewKey, scene };
     }
     return built.scene;

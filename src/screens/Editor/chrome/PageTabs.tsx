@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';
-import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
+import { PageChooser } from '@/components/surfaceFrame/PageChooser';
 import { addPage } from '@/core/editor/edits/pageEdits';
 import { useHasFeature } from '@/hooks/useFeature';
 import { spacing } from '@/theme/tokens';
@@ -26,8 +26,7 @@ export function PageTabs({ isCompact }: { isCompact: boolean }): ReactElement {
 
   return (
     <View style={styles.row}>
-      <ToolbarTabs
-        label="Pages"
+      <PageChooser
         options={pageIds.map((id, index) => ({ value: id, label: names[index] ?? '' }))}
         value={pageId}
         style={styles.tabs}

@@ -26,6 +26,7 @@ import { palette } from '@/theme/tokens';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { InspectorSections } from './InspectorSections';
 import { PageSizeFields } from './PageSizeFields';
+import { PageRulesRow } from '../pageRules/PageRulesRow';
 
 const settingsSchema = z.object({ name: nameSchema, baseChannel: channelSchema });
 
@@ -174,6 +175,7 @@ function SettingsForm({
             {...form.bindField('name')}
           />
           <PageSizeFields />
+          <PageRulesRow />
           <PageActions onDone={onDone} />
         </>
       }

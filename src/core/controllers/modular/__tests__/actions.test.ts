@@ -119,6 +119,7 @@ describe('panels', () => {
       createFixtureModule('button', 'Switch', [0, 0, 10, 10], { events }),
       createFixtureModule('panel', 'Drums', [20, 0, 40, 40], { id: 'drums' }),
       createFixtureModule('pad', 'Kick', [22, 4, 10, 10], {
+        isVelocitySensitive: false,
         events: [{ type: 'note', number: 36 }],
       }),
       createFixtureModule('panel', 'Mix', [20, 0, 40, 40], { id: 'mix', startsHidden: true }),

@@ -20,7 +20,7 @@ export interface ModularActionDependencies {
   getDocument: () => ControllerDocument;
   requestApp: (request: AppRequest) => void;
   requestPatch: (destinationId?: string) => void;
-  showPage: (pageId: string) => void;
+  showPage: (pageId: string, causeRouteId?: RouteId) => void;
   getPresetSlot: () => number | undefined;
   recallPreset: (slot: number, causeRouteId?: RouteId) => void;
 }
@@ -62,9 +62,9 @@ export function createModularActionHandlers(
       if (input.registry.findState(targetId)) showPanel(targetId, mode, firing);
       else reportMissingTarget(firing.event);
     },
-    goToPage({ targetId }, { event }) {
+    goToPage({ targetId }, { event, cause }) {
       const page = getDocument().pages.find(({ id }) => id === targetId);
-      if (page) dependencies.showPage(page.id);
+      if (page) dependencies.showPage(page.id, cause.causeRouteId);
       else reportMissingTarget(event);
     },
     recallPreset({ targetId }, { event, cause }) {

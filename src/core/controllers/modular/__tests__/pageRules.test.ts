@@ -1,0 +1,148 @@
+import { createFixturePage } from '@tests/modularFixtures';
+import { createModuleRow, createWidePage, playPages } from '@tests/modularHarness';
+import type { ControllerPage } from '@/core/document/documentSchema';
+import type { PageRule } from '@/core/document/pageRuleSchema';
+import { createActionEvent } from '@/core/eventTypes/actionEvents';
+import { createEvent } from '@/core/eventTypes/createEvent';
+import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
+
+const createPage = (name: string, rule: PageRule, events?: ControllerPage['events']) => ({
+  ...createFixturePage(name, []),
+  id: name.replace(/\W/g, ''),
+  rules: [rule],
+  events,
+});
+const createCcRule = (value: number): PageRule => ({
+  kind: 'midi',
+  messageType: 'cc',
+  channel: 1,
+  number: 119,
+  value,
+});
+const createCcEvent = (number: number, fixedValue: number) =>
+  createEvent(`cc${number}`, 'cc', { trigger: 'press', number, valueMode: 'fixed', fixedValue });
+
+function playRules(...pages: ControllerPage[]) {
+  const play = playPages([createWidePage(createModuleRow([['fader', 'Dynamics']])), ...pages]);
+  const shownIds: string[] = [];
+  play.model.onPageRequest((pageId) => shownIds.push(pageId));
+  return { ...play, shownIds };
+}
+
+describe('a MIDI rule', () => {
+  test('shows the page of the value', () => {
+    const play = playRules(
+      createPage('Flute', createCcRule(1)),
+      createPage('Oboe', createCcRule(2))
+    );
+    play.receive('B0 77 02');
+    expect(play.shownIds).toEqual(['Oboe']);
+  });
+
+  test('ignores another channel', () => {
+    const play = playRules(createPage('Flute', createCcRule(1)));
+    play.receive('B1 77 01');
+    expect(play.shownIds).toEqual([]);
+  });
+
+  test('ignores the end of a note', () => {
+    const play = playRules(createPage('Flute', { kind: 'midi', messageType: 'note', number: 60 }));
+    play.receive('90 3C 00', '80 3C 40');
+    expect(play.shownIds).toEqual([]);
+  });
+
+  test('keeps the page when two pages match', () => {
+    const play = playRules(
+      createPage('Flute', createCcRule(1)),
+      createPage('Oboe', createCcRule(1))
+    );
+    play.receive('B0 77 01');
+    expect(play.shownIds).toEqual([]);
+  });
+});
+
+test('an OSC rule compares the text with the name of its page', () => {
+  const play = playRules(createPage('Flute', { kind: 'osc', address: '/track/name' }));
+  const args = [{ type: 's', value: 'FLUTE' } as const];
+  play.model.receiveOsc?.(encodeOscMessage({ address: '/track/name', args }));
+  expect(play.shownIds).toEqual(['Flute']);
+});
+
+describe('a track rule', () => {
+  const NAMES = ['Violins 1', 'Violins 2', 'Violins 12', 'Bassoon', 'Flûte', 'French Horn'];
+  const pages = NAMES.map((name) => createPage(name, { kind: 'track' }));
+
+  test.each([
+    ['Flute', ['Flte']],
+    ['Bassoo', ['Bassoon']],
+    ['Vilns1', ['Violins1']],
+    ['FrnchH', ['FrenchHorn']],
+    ['Violin', []],
+    ['Bass', []],
+    ['', []],
+  ])('reads "%s" as %j', (shownName, expectedIds) => {
+    const play = playRules(...pages);
+    play.model.receiveTrackName(shownName);
+    expect(play.shownIds).toEqual(expectedIds);
+  });
+
+  test('prefers a learned name to the names that it could shorten', () => {
+    const play = playRules(...pages, createPage('Solo', { kind: 'track', trackName: 'Violin' }));
+    play.model.receiveTrackName('Violin');
+    expect(play.shownIds).toEqual(['Solo']);
+  });
+});
+
+test('waits for the finger to lift, and then shows the latest page', () => {
+  const play = playRules(createPage('Flute', createCcRule(1)), createPage('Oboe', createCcRule(2)));
+  play.press('Dynamics');
+  play.receive('B0 77 01', 'B0 77 02');
+  expect(play.shownIds).toEqual([]);
+  play.lift();
+  expect(play.shownIds).toEqual(['Oboe']);
+});
+
+describe('opening events', () => {
+  const flute = createPage('Flute', createCcRule(1), [createCcEvent(20, 5)]);
+
+  test('are sent once while the page stays open', () => {
+    const play = playRules(flute);
+    play.receive('B0 77 01', 'B0 77 01');
+    expect(play.sentMidi).toEqual(['B0 14 05']);
+  });
+
+  test('are sent when the user turns to the page', () => {
+    const play = playRules(flute);
+    play.model.openPage('Flute');
+    expect(play.sentMidi).toEqual(['B0 14 05']);
+  });
+
+  test('are not sent off screen', () => {
+    const play = playRules(flute);
+    play.model.setOnScreen?.(false);
+    play.receive('B0 77 01');
+    expect(play.sentMidi).toEqual([]);
+  });
+
+  test('select no page when the host echoes them', () => {
+    const play = playRules(
+      createPage('Flute', createCcRule(1), [createCcEvent(119, 2)]),
+      createPage('Oboe', createCcRule(2), [createCcEvent(119, 1)])
+    );
+    play.receive('B0 77 01');
+    play.receive(...play.sentMidi);
+    expect(play.shownIds).toEqual(['Flute']);
+  });
+
+  test('end a cycle of pages that go to each other', () => {
+    const goTo = (targetId: string) => [
+      createActionEvent('go', { kind: 'goToPage', targetId }, { trigger: 'press' }),
+    ];
+    const play = playRules(
+      createPage('Flute', createCcRule(1), goTo('Oboe')),
+      createPage('Oboe', createCcRule(2), goTo('Flute'))
+    );
+    play.receive('B0 77 01');
+    expect(play.shownIds).toEqual(['Flute', 'Oboe', 'Flute']);
+  });
+});

@@ -1,0 +1,135 @@
+/** Opens pages for the user, for actions and for page rules, and sends their opening events. */
+
+import type { Clock } from '@/core/common/clock';
+import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
+import { getMidiDestination } from '@/core/document/destinations';
+import type { ControllerDocument } from '@/core/document/documentSchema';
+import { encodeEvent } from '@/core/eventTypes/encodeEvent';
+import {
+  getMessageChannel,
+  getMessageType,
+  MAX_7_BIT,
+  PROGRAM_CHANGE,
+} from '@/core/protocols/midi/messages';
+import type { EventListRunner } from '@/core/runtime/ControllerModel';
+import type { RouteId } from '@/core/runtime/routes/routeIds';
+import type { TouchTracker } from '../touchTracker';
+import { createPageRuleIndex } from './pageRuleIndex';
+
+/** For this long after they are sent, the opening messages of a page select no page. */
+const ECHO_TIMEOUT_MS = 500;
+
+export interface PageControls {
+  /** The page on which a window opens. */
+  getLastPageId: () => string | undefined;
+  /** Sends nothing. */
+  setLastPageId: (pageId: string) => void;
+  /** The user turned to the page in one window. Sends its opening events. */
+  openPage: (pageId: string) => void;
+  /** An action or a rule selected a page, which every window then shows. */
+  onPageRequest: (listener: (pageId: string) => void) => Unsubscribe;
+  /** A DAW surface has a newly selected track, which it shows as `shownName`. */
+  receiveTrackName: (shownName: string) => void;
+}
+
+export interface PageSelector {
+  controls: PageControls;
+  /** Shows the page in every window at once, as an action does. */
+  showPage: (pageId: string, causeRouteId?: RouteId) => void;
+  receiveMidi: (message: Uint8Array, routeId: RouteId) => void;
+  receiveOsc: (packet: Uint8Array, routeId: RouteId) => void;
+}
+
+interface PageSelectorDependencies {
+  clock: Clock;
+  touches: TouchTracker;
+  eventLists: EventListRunner;
+  getDocument: () => ControllerDocument;
+  isOnScreen: () => boolean;
+  onLastPageChange: () => void;
+}
+
+const getRuleIndex = memoizeByIdentity(createPageRuleIndex);
+
+export function createPageSelector(dependencies: PageSelectorDependencies): PageSelector {
+  const { clock, touches, eventLists, getDocument } = dependencies;
+  const pageRequests = createListeners<[string]>();
+  const echoDeadlinesMs = new Map<string, number>();
+  let lastPageId: string | undefined;
+  let deferredRequest: { pageId: string; routeId?: RouteId } | undefined;
+
+  function setLastPageId(pageId: string): void {
+    lastPageId = pageId;
+    deferredRequest = undefined;
+    dependencies.onLastPageChange();
+  }
+
+  function sendOpeningEvents(pageId: string, causeRouteId?: RouteId): void {
+    const { pages, controller } = getDocument();
+    const events = pages.find(({ id }) => id === pageId)?.events;
+    if (!events || !dependencies.isOnScreen()) return;
+    const { baseChannel } = getMidiDestination(controller);
+    let deadlineMs = clock.getTimeMs() + ECHO_TIMEOUT_MS;
+    for (const event of events) {
+      deadlineMs += event.delayMs ?? 0;
+      for (const message of encodeEvent(event, { baseChannel, min: 0, max: MAX_7_BIT }, [1])) {
+        echoDeadlinesMs.set(message.join(), deadlineMs);
+      }
+    }
+    eventLists.press(events, causeRouteId).release();
+  }
+
+  function showPage(pageId: string, causeRouteId?: RouteId): void {
+    const isOpen = pageId === (lastPageId ?? getDocument().pages[0]?.id);
+    setLastPageId(pageId);
+    pageRequests.emit(pageId);
+    if (!isOpen) sendOpeningEvents(pageId, causeRouteId);
+  }
+
+  /** Waits until no finger is on a module. */
+  function requestPage(pageId: string | undefined, routeId?: RouteId): void {
+    if (pageId === undefined) return;
+    if (touches.isAnyActive()) deferredRequest = { pageId, routeId };
+    else showPage(pageId, routeId);
+  }
+
+  function requestByMessage(pageId: string | undefined, bytes: Uint8Array, routeId: RouteId): void {
+    if (pageId === undefined) return;
+    const isEcho = clock.getTimeMs() < (echoDeadlinesMs.get(bytes.join()) ?? 0);
+    if (!isEcho) requestPage(pageId, routeId);
+  }
+
+  function findByProgram(message: Uint8Array, routeId: RouteId): string | undefined {
+    const { controller, pages } = getDocument();
+    const selectsPage =
+      controller.programChangeTarget === 'page' &&
+      getMessageType(message) === PROGRAM_CHANGE &&
+      getMessageChannel(message) === getMidiDestination(controller, routeId).baseChannel;
+    return selectsPage ? pages[message[1] ?? 0]?.id : undefined;
+  }
+
+  touches.onAllEnded(() => {
+    if (deferredRequest) showPage(deferredRequest.pageId, deferredRequest.routeId);
+  });
+
+  return {
+    controls: {
+      getLastPageId: () => lastPageId,
+      setLastPageId,
+      openPage(pageId) {
+        setLastPageId(pageId);
+        sendOpeningEvents(pageId);
+      },
+      onPageRequest: pageRequests.subscribe,
+      receiveTrackName: (name) => requestPage(getRuleIndex(getDocument()).findByTrackName(name)),
+    },
+    showPage,
+    receiveMidi(message, routeId) {
+      const rulePageId = getRuleIndex(getDocument()).findByMidi(message, routeId);
+      requestByMessage(rulePageId ?? findByProgram(message, routeId), message, routeId);
+    },
+    receiveOsc: (packet, routeId) =>
+      requestByMessage(getRuleIndex(getDocument()).findByOsc(packet), packet, routeId),
+  };
+}

@@ -1,0 +1,48 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import { LearnNotice } from '@/components/eventEditor/LearnNotice';
+import { FieldButton } from '@/components/liveForm/FieldButton';
+import type { PageRule } from '@/core/document/pageRuleSchema';
+import type { TrafficEntry } from '@/core/runtime/ports';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useWorkspace } from '../workspace';
+
+/** While learning, passes incoming messages to `learnRule` until it returns a rule. */
+export function useRuleLearning(
+  learnRule: (entry: TrafficEntry) => PageRule | undefined,
+  onLearn: (rule: PageRule) => void
+): { learnButton: ReactNode; learnNotice: ReactNode } {
+  const { controllerId } = useWorkspace();
+  const { stores } = useAppContext();
+  const playHaptic = useHaptics();
+  const [isLearning, setIsLearning] = useState(false);
+
+  const receiveTraffic = useEffectEvent((entry: TrafficEntry): boolean => {
+    const isIncoming = entry.controllerId === controllerId && entry.direction === 'in';
+    const rule = isIncoming ? learnRule(entry) : undefined;
+    if (!rule) return false;
+    setIsLearning(false);
+    playHaptic('success');
+    onLearn(rule);
+    return true;
+  });
+  useEffect(() => {
+    if (!isLearning) return undefined;
+    const unsubscribe = stores.runtime.getState().onTraffic((entry) => {
+      if (receiveTraffic(entry)) unsubscribe();
+    });
+    return unsubscribe;
+  }, [isLearning, stores]);
+
+  return {
+    learnButton: (
+      <FieldButton
+        label={isLearning ? 'Cancel' : 'Learn'}
+        variant={isLearning ? 'selected' : 'tonal'}
+        onPress={() => setIsLearning(!isLearning)}
+      />
+    ),
+    learnNotice: isLearning && <LearnNotice controllerId={controllerId} />,
+  };
+}
