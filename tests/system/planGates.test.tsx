@@ -68,6 +68,11 @@ const GATE_CASES: Record<Feature, GateCase> = {
     tryFeature: () => pressButtons('Store in the first free slot'),
     isFeatureInUse: () => screen.queryByLabelText('Name'),
   },
+  setLists: {
+    options: { open: 'modular', screen: 'SetLists' },
+    tryFeature: () => pressButtons('New set list'),
+    isFeatureInUse: () => screen.queryByLabelText('Name'),
+  },
   osc: {
     options: EDITOR,
     tryFeature: () => chooseFaderOption(/^Type: /, 'OSC'),

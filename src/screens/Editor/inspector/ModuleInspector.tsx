@@ -42,11 +42,12 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
   const inspectorTab = useWorkspaceState(({ view }) => view.inspectorTab);
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledToProblem = useRef(false);
-  const isPanel = module.kind === 'panel';
+  const hasEvents =
+    getModuleDefinition(module.kind).triggers.length > 0 || module.kind === 'keyswitch';
   // Above a phone's keyboard there is room only for the fields. The header collapses instead of
   // unmounting, because its dialogs have fields too.
   const chromeStyle = useIsKeyboardVisible() && variant === 'tabs' && styles.collapsed;
-  const tab = isPanel ? 'look' : inspectorTab;
+  const tab = hasEvents ? inspectorTab : 'look';
 
   function scrollToProblem(
     section: 'events' | 'behavior',
@@ -62,12 +63,12 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
 
   const look = (
     <>
-      {isPanel && <SelectionDestinationFields />}
+      {module.kind === 'panel' && <SelectionDestinationFields />}
       <LookFields module={module} />
     </>
   );
-  const range = <RangeFields module={module} />;
-  const events = !isPanel && (
+  const range = hasEvents && <RangeFields module={module} />;
+  const events = hasEvents && (
     <View
       style={formStyles.column}
       onLayout={(event) => variant === 'list' && scrollToProblem('events', event)}
@@ -75,7 +76,7 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
       <ModuleEvents module={module} />
     </View>
   );
-  const behavior = !isPanel && (
+  const behavior = hasEvents && (
     <View style={formStyles.column} onLayout={(event) => scrollToProblem('behavior', event)}>
       <BehaviorFields module={module} />
     </View>
@@ -97,7 +98,7 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
           title={getModuleName(module)}
           subtitle={getModuleDefinition(module.kind).name}
         />
-        {variant === 'tabs' && !isPanel && (
+        {variant === 'tabs' && hasEvents && (
           <ChromeTextScale>
             <SegmentedControl
               label="Section"
