@@ -3,7 +3,9 @@ import { createListeners, type Listeners, type Unsubscribe } from '@/core/common
 import type { PortInfo, PortKind, PortProvider } from '@/core/runtime/ports';
 import { createFakeTimerQueue } from './timerQueue.fake';
 import { createDemoClipHost } from './hosts/demoClipHost';
-import { createDemoDaw } from './hosts/demoDaw';
+import { createDemoDawHosts } from './hosts/demoDaw';
+import { createHuiUnit } from './hosts/demoHuiUnit';
+import { createMackieUnit } from './hosts/demoMackieUnit';
 import type { CreateHost, SimulatedHost } from './hosts/SimulatedHost';
 
 const DEFAULT_PORT_NAME = 'Monitor';
@@ -121,7 +123,12 @@ export function createFakeMidi(clock: Clock): FakeMidi {
   midi.addPort(DEFAULT_PORT_NAME);
   midi.addPort('Monitor 2');
   midi.addPort('Loopback', 'wired', createLoopbackHost);
-  midi.addPort('Demo DAW', 'wired', createDemoDaw);
+  const [mackieMain, mackieExtender] = createDemoDawHosts(createMackieUnit);
+  const [huiMain, huiExtender] = createDemoDawHosts(createHuiUnit);
+  midi.addPort('Demo DAW', 'wired', mackieMain);
   midi.addPort('Demo Clip Host', 'wired', createDemoClipHost);
+  midi.addPort('Demo Extender', 'wired', mackieExtender);
+  midi.addPort('Demo HUI', 'wired', huiMain);
+  midi.addPort('Demo Second HUI', 'wired', huiExtender);
   return midi;
 }

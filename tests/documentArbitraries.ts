@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { BUTTON_IDS } from '@/core/protocols/dawSurface/buttonIds';
 import { createControllerDocument, createPage } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
@@ -77,7 +78,7 @@ const preset = fc.record({
 });
 
 const customButtons = fc.dictionary(
-  fc.nat(101).map(String),
+  fc.constantFrom(...BUTTON_IDS),
   fc.record({ label: text, color, events: listById(createEventArbitrary('press')) }),
   { maxKeys: 3 }
 );

@@ -4,6 +4,7 @@ import { createControllerDocument } from '@/core/document/createDocument';
 import type { DawState, DawTemplateId } from '@/core/document/dawStateSchema';
 import { createDawModel } from '@/core/controllers/daw/dawModel';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
+import { createStreamParser } from '@/core/protocols/midi/streamParser';
 import { createTestContext } from './modelContext';
 
 export const TRACE_DIRECTORY = 'src/core/controllers/daw/__tests__/fixtures';
@@ -32,13 +33,15 @@ export function createDawDocument(templateId: DawTemplateId, daw: Partial<DawSta
   return { ...document, daw: { customButtons: {}, ...daw } };
 }
 
-/** A connected model on a manual clock. `receive` takes one message per hex string. */
+/** A connected model on a manual clock. `receive` takes one message per hex string, `receiveStream` any bytes. */
 export function createTestDaw(templateId: DawTemplateId = 'generic', daw?: Partial<DawState>) {
   const testContext = createTestContext();
   const model = createDawModel(createDawDocument(templateId, daw), testContext.context);
+  const parser = createStreamParser(model.receiveMidi);
   const receive = (...messages: string[]) =>
     messages.forEach((hex) => model.receiveMidi(parseHex(hex)));
-  return { ...testContext, model, receive };
+  const receiveStream = (hex: string) => parser.parse(parseHex(hex));
+  return { ...testContext, model, receive, receiveStream };
 }
 
 export function formatDisplayWrite(offset: number, text: string) {

@@ -7,6 +7,8 @@ const FRAMES_PER_SECOND = 25;
 export const BAR_MS = 4 * BEAT_MS;
 export const MAX_PAN = 64;
 
+export type AutomationMode = 'read' | 'write' | 'trim' | 'touch' | 'latch' | 'automationOff';
+
 export interface DemoTrack {
   name: string;
   faderValue: number;
@@ -16,6 +18,11 @@ export interface DemoTrack {
   solo: boolean;
   mute: boolean;
   select: boolean;
+  /** The levels of sends 1..8, the EQ bands and the plug-in parameters, each in 0..1. */
+  sends: number[];
+  eq: number[];
+  plugin: number[];
+  automationMode: AutomationMode;
 }
 
 const TRACK_NAMES = [
@@ -28,6 +35,20 @@ const TRACK_NAMES = [
 const FADER_VALUES = [11900, 10600, 8300, 12443, 9700, 7200, 13400, 9100, 11000];
 const PANS = [0, -4, 22, 0, -38, 45, 0, -20, 12];
 
+const AUTOMATION_MODES: AutomationMode[] = [
+  'read',
+  'read',
+  'automationOff',
+  'touch',
+  'read',
+  'automationOff',
+  'write',
+];
+
+function listLevels(seed: number): number[] {
+  return Array.from({ length: 8 }, (_, index) => (2 + ((seed * 3 + index * 5) % 7)) / 10);
+}
+
 export function createDemoTracks(): DemoTrack[] {
   return TRACK_NAMES.map((name, index) => ({
     name,
@@ -37,6 +58,10 @@ export function createDemoTracks(): DemoTrack[] {
     solo: false,
     mute: name === 'Guitar',
     select: name === 'LeadVx',
+    sends: listLevels(index),
+    eq: listLevels(index + 3),
+    plugin: listLevels(index + 5),
+    automationMode: AUTOMATION_MODES[index % AUTOMATION_MODES.length] ?? 'read',
   }));
 }
 

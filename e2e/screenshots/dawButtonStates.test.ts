@@ -2,7 +2,6 @@ import { openApp } from '../support/app';
 import { chooseDawAction, createDawTouches, expectText, getControl } from '../support/daw';
 import { defineScreenshots } from '../support/screenshots';
 
-const REWIND_NOTE = 0x5b;
 const OSC_EVENT = {
   id: 'event',
   type: 'osc',
@@ -25,7 +24,7 @@ defineScreenshots('DAW button states', async (page, capture) => {
         ...document,
         daw: { ...document.daw!, customButtons },
       })),
-    { [REWIND_NOTE]: OSC_BUTTON }
+    { rewind: OSC_BUTTON }
   );
   await getControl(page, 'Lights').waitFor();
   if (await getControl(page, 'More').count()) await tapControl('More');

@@ -178,8 +178,8 @@ const OPERATIONS: Record<string, SavingOperation> = {
       updateDocument(app, 'daw', (document) =>
         setCustomButton(
           document,
-          1,
-          createCustomButton('event', getDawSettings(document).template, 1)
+          'record2',
+          createCustomButton('event', getDawSettings(document).template, 'record2')
         )
       ),
   },

@@ -1,5 +1,4 @@
 import { createDawModel } from '@/core/controllers/daw/dawModel';
-import { NOTES } from '@/core/protocols/mackie/protocol';
 import { tapButton } from '@/core/controllers/daw/scene/buttonInput';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
 import { createModelContext } from '@/core/runtime/createModelContext';
@@ -23,17 +22,17 @@ function connectToDemoDaw() {
 
 test('keeps a mute across a bank change', () => {
   const { model } = connectToDemoDaw();
-  const readStrip = () => [model.indicators.getDisplayRows(0)[0], model.indicators.getLed(0x10)];
-  tapButton(model, 0x10);
-  tapButton(model, NOTES.bankRight);
+  const readStrip = () => [model.indicators.getDisplayRows(0)[0], model.indicators.getLed('mute1')];
+  tapButton(model, 'mute1');
+  tapButton(model, 'bankRight');
   expect(readStrip()).toEqual(['Tom1   ', 'off']);
-  tapButton(model, NOTES.bankLeft);
+  tapButton(model, 'bankLeft');
   expect(readStrip()).toEqual(['Kick   ', 'on']);
 });
 
 test('moves the meters and the timecode during playback', () => {
   const { model, clock } = connectToDemoDaw();
-  tapButton(model, NOTES.play);
+  tapButton(model, 'play');
   clock.advance(1900);
   expect(formatSegmentDigits(model.indicators.getTimecodeDigits())).toBe(' 34.01.01.  1');
   expect(model.getMeter(0).level).toBeGreaterThan(0);
@@ -41,7 +40,7 @@ test('moves the meters and the timecode during playback', () => {
 
 test('leaves no timer after it stops', () => {
   const { model, clock, host } = connectToDemoDaw();
-  tapButton(model, NOTES.play);
+  tapButton(model, 'play');
   host.stop();
   expect(clock.getTimerCount()).toBe(0);
 });

@@ -2,10 +2,9 @@ import { createDawDocument, createTestDaw } from '@tests/mackieHost';
 import { createManualClock } from '@tests/manualClock';
 import { changeController } from '@tests/changeController';
 import { parseHex } from '@/core/protocols/midi/hex';
-import { NOTES } from '@/core/protocols/mackie/protocol';
 import { createDemoDaw } from '../demoDaw';
 
-const MUTE_1 = 0x10;
+const MUTE_1 = 'mute1';
 
 /** A Demo DAW that keeps running while the port is lost or the app restarts. */
 function setUpRig() {
@@ -37,9 +36,9 @@ function setUpRig() {
 
 test('a restarted app shows the transport of the running host', () => {
   const rig = setUpRig();
-  rig.tapButton(NOTES.play);
+  rig.tapButton('play');
   rig.startApp();
-  expect(rig.app.model.indicators.getLed(NOTES.play)).toBe('on');
+  expect(rig.app.model.indicators.getLed('play')).toBe('on');
 });
 
 test('a regained port shows what changed during the loss', () => {
@@ -72,12 +71,12 @@ test('another port starts with a cleared surface', () => {
   const rig = setUpRig();
   const { model } = rig.app;
   const document = createDawDocument('generic');
-  rig.tapButton(NOTES.record);
+  rig.tapButton('record');
   model.setDocument({
     ...document,
     controller: changeController(document.controller, { midiInPort: 'other' }),
   });
-  expect(model.indicators.getLed(NOTES.record)).toBe('off');
+  expect(model.indicators.getLed('record')).toBe('off');
   expect(model.indicators.getDisplayRows(0).join('').trim()).toBe('');
   expect(model.isHostOnline()).toBe(false);
 });

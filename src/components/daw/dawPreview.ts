@@ -1,19 +1,12 @@
 import { systemClock } from '@/core/common/clock';
 import type { ControllerDocument } from '@/core/document/documentSchema';
+import { createDawModel, type DawModel } from '@/core/controllers/daw/dawModel';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
-import { encodeAscii, encodeFaderValue, encodeMackieSysex } from '@/core/protocols/mackie/encoder';
 import { layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
 import { INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
-import { createDawModel } from '@/core/controllers/daw/dawModel';
-import {
-  CELL_LENGTH,
-  FADER_COUNT,
-  getModelId,
-  listConsecutive,
-  STRIP_COUNT,
-  SYSEX_COMMANDS,
-} from '@/core/protocols/mackie/protocol';
 import { createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
+import { MAX_STRIP_COUNT } from '@/core/protocols/dawSurface/buttonIds';
+import { CELL_LENGTH } from '@/core/protocols/mackie/protocol';
 import { createModelContext } from '@/core/runtime/createModelContext';
 import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
 import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
@@ -25,23 +18,30 @@ const PREVIEW_SIZE = { width: 1156, height: 748 };
 export function createDawPreview(document: ControllerDocument): SurfacePreview {
   const clock = systemClock;
   const output = createMessageOutput(clock, () => undefined);
-  const model = createDawModel(
+  const emptyModel = createDawModel(
     document,
     createModelContext(clock, () => output)
   );
   const settings = getDawSettings(document);
-
-  for (let index = 0; index < FADER_COUNT; index++) {
-    model.receiveMidi(encodeFaderValue(index, settings.unityValue));
-  }
-  const modelId = getModelId(settings.model, settings.isExtender);
-  const trackNames = listConsecutive(1, STRIP_COUNT).map((number) =>
-    `Track ${number}`.padEnd(CELL_LENGTH)
-  );
-  const displayData = [0, ...encodeAscii(trackNames.join(''))];
-  model.receiveMidi(encodeMackieSysex(modelId, SYSEX_COMMANDS.displayText, displayData));
-
+  const hasSixteenStrips = settings.stripCount === MAX_STRIP_COUNT;
+  const namePrefix = settings.protocolId === 'hui' || hasSixteenStrips ? 'Tr' : 'Track ';
+  const model: DawModel = {
+    ...emptyModel,
+    faders: { ...emptyModel.faders, getFaderValue: () => settings.unityValue },
+    indicators: {
+      ...emptyModel.indicators,
+      getDisplayRows: (stripIndex) => [
+        `${namePrefix}${stripIndex + 1}`.padEnd(CELL_LENGTH),
+        ' '.repeat(CELL_LENGTH),
+      ],
+    },
+  };
   const createScene = createDawSceneFactory({ model, settings, clock });
-  const layout = layoutDawSurface('wide', PREVIEW_SIZE, INITIAL_VIEW_STATE, settings);
+  const layout = layoutDawSurface(
+    hasSixteenStrips ? 'sixteen' : 'wide',
+    PREVIEW_SIZE,
+    INITIAL_VIEW_STATE,
+    settings
+  );
   return createScenePreview(createScene(layout), drawDawVisual);
 }

@@ -1,8 +1,13 @@
-import type { DawVisual, StripVisual, TabVisual } from '@/core/controllers/daw/scene/dawVisuals';
+import type {
+  DawFaderVisual,
+  DawVisual,
+  StripVisual,
+  TabVisual,
+} from '@/core/controllers/daw/scene/dawVisuals';
 import { DAW_FADER_OPTIONS } from '@/core/controllers/daw/scene/stripControls';
 import { getFaderGeometry } from '@/core/surface/faderGeometry';
 import { centerRect, getBounds, insetRect, type Size } from '@/core/surface/geometry';
-import type { FaderVisual } from '@/core/surface/visuals';
+import { MAX_14_BIT } from '@/core/protocols/midi/messages';
 import { palette } from '@/theme/tokens';
 import { drawHostButton } from '@/components/host/drawHostButton';
 import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
@@ -11,11 +16,19 @@ import { applyOpacity, getShades } from '@/components/surface/drawing/shades';
 import type { ControlTheme } from '@/components/surface/drawing/themes/ControlTheme';
 import { CONTROL_THEMES } from '@/components/surface/drawing/themes/controlThemes';
 import { fitRadius } from '@/components/surface/drawing/themes/sharedParts';
-import { drawBezel, drawColorBar, drawDisplayCell, drawMeter, drawTimecode } from './drawReadouts';
+import {
+  drawBankPosition,
+  drawBezel,
+  drawColorBar,
+  drawDisplayCell,
+  drawMainDisplay,
+} from './drawDisplays';
+import { drawMeter, drawTimecode } from './drawReadouts';
 import { drawJog, drawVpot } from './drawRotaries';
 
 const STRIP_LABEL_HEIGHT = 28;
 const DOT_PITCH = 9;
+const MIN_MARK_DISTANCE = 14;
 
 /** The theme's panel without its title and screws, which would lie under the controls. */
 function drawCardBackground(
@@ -41,18 +54,47 @@ function drawStrip(painter: Painter, visual: StripVisual, size: Size, theme: Con
     painter.strokeRect(bounds, applyOpacity(shades.active, 0.75), radius);
   }
   const labelRow = { ...bounds, y: size.height - STRIP_LABEL_HEIGHT, height: STRIP_LABEL_HEIGHT };
-  painter.drawText(visual.label, labelRow, { font: 'bold', size: 13, color: shades.light });
+  painter.drawText(
+    visual.label,
+    labelRow,
+    visual.isLabelDimmed
+      ? { font: 'medium', size: 11, color: palette.textSecondary }
+      : { font: 'bold', size: 13, color: shades.light }
+  );
   visual.dotColors.forEach((color, index) => {
     painter.fillCircle({ x: 7.5, y: 9 + index * DOT_PITCH }, 3.2, color);
   });
 }
 
-/** In the margin to the left of the fader's frame. */
-function drawUnityLabel(painter: Painter, { unityPosition = 0 }: FaderVisual, size: Size): void {
+/** In the margin to the left of the fader's frame. As on a console, marks below 0 dB have no sign. */
+function drawFaderScale(
+  painter: Painter,
+  { unityPosition = 0, scale }: DawFaderVisual,
+  size: Size
+): void {
   const { travel } = getFaderGeometry(size, DAW_FADER_OPTIONS);
-  const center = { x: -6, y: size.height / 2 + travel * (0.5 - unityPosition) };
-  const style = { font: 'mono', size: 10, color: palette.textSecondary } as const;
-  painter.drawText('0', centerRect(center, 10, 12), style);
+  const getY = (position: number): number => size.height / 2 + travel * (0.5 - position);
+  const unityY = getY(unityPosition);
+  const color = palette.textSecondary;
+  painter.drawText('0', centerRect({ x: -6, y: unityY }, 10, 12), {
+    font: 'mono',
+    size: 10,
+    color,
+  });
+  if (scale.length === 0) return;
+  painter.drawCached(
+    `scale ${size.height} ${unityY} ${scale.map(({ value }) => value).join()}`,
+    (part) => {
+      let previousY = -Infinity;
+      for (const { gainDb, value } of scale) {
+        const y = getY(value / MAX_14_BIT);
+        if (Math.min(y - previousY, Math.abs(y - unityY)) < MIN_MARK_DISTANCE) continue;
+        previousY = y;
+        const text = gainDb > 0 ? `+${gainDb}` : String(-gainDb);
+        part.drawText(text, centerRect({ x: -4, y }, 12, 12), { font: 'mono', size: 9, color });
+      }
+    }
+  );
 }
 
 /** On the corner, where it covers no part of a long label. */
@@ -87,8 +129,8 @@ export function drawDawVisual(painter: Painter, visual: DawVisual, size: Size): 
   const bounds = getBounds(size);
   switch (visual.kind) {
     case 'fader':
-      drawControlVisual(painter, visual, size);
-      return drawUnityLabel(painter, visual, size);
+      drawFaderScale(painter, visual, size);
+      return drawControlVisual(painter, visual, size);
     case 'button':
       drawHostButton(painter, visual, size);
       if (visual.hasLockBadge) drawLockBadge(painter, size);
@@ -101,6 +143,10 @@ export function drawDawVisual(painter: Painter, visual: DawVisual, size: Size): 
       return drawMeter(painter, visual, size, theme);
     case 'displayCell':
       return drawDisplayCell(painter, visual, size);
+    case 'mainDisplay':
+      return drawMainDisplay(painter, visual, size, theme);
+    case 'bankPosition':
+      return drawBankPosition(painter, visual, size, theme);
     case 'timecode':
       return drawTimecode(painter, visual, size, theme);
     case 'strip':

@@ -1,74 +1,24 @@
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
-import { CELL_LENGTH, MAX_METER_LEVEL } from '@/core/protocols/mackie/protocol';
-import type {
-  DisplayCellVisual,
-  MeterVisual,
-  TimecodeVisual,
-} from '@/core/controllers/daw/scene/dawVisuals';
+import { MAX_METER_LEVEL, TIMECODE_DIGIT_COUNT } from '@/core/protocols/mackie/protocol';
+import type { MeterVisual, TimecodeVisual } from '@/core/controllers/daw/scene/dawVisuals';
 import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
 import { palette } from '@/theme/tokens';
 import type { Painter } from '@/components/surface/drawing/Painter';
 import { drawSevenSegment } from '@/components/surface/drawing/sevenSegment';
-import { getShades } from '@/components/surface/drawing/shades';
 import type { ControlTheme } from '@/components/surface/drawing/themes/ControlTheme';
-import { fitRadius } from '@/components/surface/drawing/themes/sharedParts';
-
-/** JetBrains Mono's advance, in ems. */
-const MONO_ADVANCE = 0.6;
-const MAX_STRIP_TEXT_SIZE = 19;
-const VALUE_ROW_COLOR = '#9DB8CC';
-const RETRO_TEXT_COLOR = '#FFB45C';
+import { drawBezel } from './drawDisplays';
 
 const OVERLOAD_LAMP_HEIGHT = 6;
+const SIDE_GAP = 1;
 const FIRST_WARNING_LEVEL = 9;
 const UNLIT_METER_COLOR = '#FFFFFF14';
 const UNLIT_OVERLOAD_COLOR = '#FF4D4F30';
 
 const LEGEND_HEIGHT = 18;
-/** The first digit of each timecode group, and the end. */
+/** The first digit of each group of a Mackie Control's timecode, and the end. HUI has no groups. */
 const GROUP_BOUNDARIES = [0, 3, 5, 7, 10];
 const GROUP_GAP = 3;
-
-export function drawBezel(painter: Painter, size: Size, theme: ControlTheme): void {
-  const bounds = getBounds(size);
-  theme.drawWell(painter, bounds, getShades('neutral'), fitRadius(bounds, theme.radii.well, 0.25));
-}
-
-export function drawColorBar(painter: Painter, { width, height }: Size, color: string): void {
-  const bar = { x: 7, y: height - 3, width: width - 14, height: 3 };
-  painter.fillRect(bar, getShades(color).active, 1.5);
-}
-
-/** Seven fixed columns that fill the cell, so that text can run across several strips. */
-export function drawDisplayCell(painter: Painter, visual: DisplayCellVisual, size: Size): void {
-  const area = { x: 5, y: 5, width: size.width - 8, height: size.height - 11 };
-  const rowHeight = area.height / 2;
-  const pitch = area.width / CELL_LENGTH;
-  const textSize = Math.floor(
-    Math.min(MAX_STRIP_TEXT_SIZE, pitch / MONO_ADVANCE, rowHeight * 0.86)
-  );
-  const advance = Math.min(pitch, textSize * MONO_ADVANCE * 1.1);
-  const colors =
-    painter.themeId === 'retro'
-      ? [RETRO_TEXT_COLOR, RETRO_TEXT_COLOR]
-      : [palette.textPrimary, VALUE_ROW_COLOR];
-  visual.rows.forEach((text, rowIndex) => {
-    const row = {
-      ...area,
-      y: area.y + rowIndex * rowHeight,
-      width: area.width + 1,
-      height: rowHeight,
-    };
-    painter.drawText(text, row, {
-      font: 'mono',
-      size: textSize,
-      color: colors[rowIndex] ?? palette.textPrimary,
-      align: 'left',
-      letterSpacing: advance / textSize - MONO_ADVANCE,
-    });
-  });
-  drawColorBar(painter, size, visual.color);
-}
+const ASSIGNMENT_DIGIT_FRACTION = 0.08;
 
 export function drawMeter(
   painter: Painter,
@@ -76,36 +26,48 @@ export function drawMeter(
   size: Size,
   theme: ControlTheme
 ): void {
-  const width = theme.hasFills ? size.width : 2;
-  const x = (size.width - width) / 2;
+  const { level, rightLevel, isOverloaded, isLocked } = visual;
+  const levels = rightLevel === undefined ? [level] : [level, rightLevel];
+  const columnWidth = (size.width + SIDE_GAP) / levels.length - SIDE_GAP;
+  const width = theme.hasFills ? columnWidth : Math.min(2, columnWidth);
   const radius = theme.lamps.isRound ? width / 2 : Math.min(1.5, theme.radii.cell);
   const pitch = (size.height - OVERLOAD_LAMP_HEIGHT) / MAX_METER_LEVEL;
   const gap = Math.min(3, pitch * 0.2);
-  const { level, isOverloaded, isLocked } = visual;
 
-  painter.drawCached(`meter ${width} ${x} ${pitch} ${level}`, (part) => {
-    for (let lampLevel = 1; lampLevel <= MAX_METER_LEVEL; lampLevel++) {
-      const lamp = { x, y: size.height - lampLevel * pitch + gap, width, height: pitch - gap };
-      const litColor =
-        lampLevel < FIRST_WARNING_LEVEL ? palette.statusConnected : palette.stateSolo;
-      part.fillRect(lamp, lampLevel <= level ? litColor : UNLIT_METER_COLOR, radius);
-    }
+  levels.forEach((sideLevel, sideIndex) => {
+    const x = sideIndex * (columnWidth + SIDE_GAP) + (columnWidth - width) / 2;
+    painter.drawCached(`meter ${width} ${x} ${pitch} ${sideLevel}`, (part) => {
+      for (let lampLevel = 1; lampLevel <= MAX_METER_LEVEL; lampLevel++) {
+        const lamp = { x, y: size.height - lampLevel * pitch + gap, width, height: pitch - gap };
+        const litColor =
+          lampLevel < FIRST_WARNING_LEVEL ? palette.statusConnected : palette.stateSolo;
+        part.fillRect(lamp, lampLevel <= sideLevel ? litColor : UNLIT_METER_COLOR, radius);
+      }
+    });
   });
   if (isLocked) {
     painter.drawIcon('lock', { x: size.width / 2, y: 0 }, 10, palette.textTertiary);
     return;
   }
-  const overloadLamp = { x, y: 0, width, height: OVERLOAD_LAMP_HEIGHT };
+  const lampWidth = size.width - columnWidth + width;
+  const overloadLamp = {
+    x: (size.width - lampWidth) / 2,
+    y: 0,
+    width: lampWidth,
+    height: OVERLOAD_LAMP_HEIGHT,
+  };
   if (isOverloaded) painter.drawGlow(insetRect(overloadLamp, -2), palette.stateRecord, 3, 3);
   painter.fillRect(overloadLamp, isOverloaded ? palette.stateRecord : UNLIT_OVERLOAD_COLOR, radius);
 }
 
 function drawPosition(painter: Painter, { position }: TimecodeVisual, rect: Rect): void {
-  const groupCount = GROUP_BOUNDARIES.length - 1;
+  const boundaries =
+    position.length === TIMECODE_DIGIT_COUNT ? GROUP_BOUNDARIES : [0, position.length];
+  const groupCount = boundaries.length - 1;
   const digitWidth = (rect.width - (groupCount - 1) * GROUP_GAP) / position.length;
   for (let groupIndex = 0; groupIndex < groupCount; groupIndex++) {
-    const startIndex = GROUP_BOUNDARIES[groupIndex] ?? 0;
-    const digits = position.slice(startIndex, GROUP_BOUNDARIES[groupIndex + 1]);
+    const startIndex = boundaries[groupIndex] ?? 0;
+    const digits = position.slice(startIndex, boundaries[groupIndex + 1]);
     const x = rect.x + startIndex * digitWidth + groupIndex * GROUP_GAP;
     const group = { ...rect, x, width: digits.length * digitWidth };
     drawSevenSegment(painter, formatSegmentDigits(digits), group, { color: palette.accent });
@@ -114,7 +76,11 @@ function drawPosition(painter: Painter, { position }: TimecodeVisual, rect: Rect
 
 function drawTimecodeLegend(painter: Painter, visual: TimecodeVisual, row: Rect): void {
   const lamps = [
-    { label: 'SMPTE', isLit: visual.isSmpteLit, color: palette.accent },
+    {
+      label: visual.isFeetLit ? 'Feet' : 'SMPTE',
+      isLit: visual.isSmpteLit || visual.isFeetLit,
+      color: palette.accent,
+    },
     { label: 'Beats', isLit: visual.isBeatsLit, color: palette.accent },
     { label: 'Solo', isLit: visual.isSoloLit, color: palette.stateSolo },
   ];
@@ -145,9 +111,14 @@ export function drawTimecode(
   const hasLegend = size.height >= 60;
   const area = insetRect(getBounds(size), 10, 10);
   const digitHeight = hasLegend ? area.height - LEGEND_HEIGHT - 2 : area.height;
-  const assignment = { ...area, width: area.width * 0.16, height: digitHeight };
+  const assignmentFraction = visual.assignment.length * ASSIGNMENT_DIGIT_FRACTION;
+  const assignment = { ...area, width: area.width * assignmentFraction, height: digitHeight };
   const dividerX = assignment.x + assignment.width + 6;
-  const position = { ...assignment, x: dividerX + 6, width: area.width * 0.84 - 12 };
+  const position = {
+    ...assignment,
+    x: dividerX + 6,
+    width: area.width * (1 - assignmentFraction) - 12,
+  };
 
   drawSevenSegment(painter, formatSegmentDigits(visual.assignment), assignment, {
     color: palette.textPrimary,

@@ -30,7 +30,7 @@ export function drawVpot(
   size: Size,
   theme: ControlTheme
 ): void {
-  const { first, last, position, isCenterLit, isTouched } = visual;
+  const { first, last, position, isCenterLit, isTouched, caption } = visual;
   const shades = getShades(visual.color);
   const radius = Math.min(MAX_RING_RADIUS, size.width / 2, size.height / 2 - 3);
   const strokeWidth = theme.hasFills ? radius * 0.18 : 2;
@@ -46,6 +46,18 @@ export function drawVpot(
       painter.strokeArc(arc, isLit ? litColor : shades.border, { strokeWidth, isRound });
     }
     painter.fillCircle({ x: 0, y: radius - 2 }, 2.6, isCenterLit ? litColor : shades.border);
+    if (caption) {
+      const captionArea = centerRect(
+        { x: 0, y: Math.min(radius + 9, size.height / 2) },
+        size.width,
+        12
+      );
+      painter.drawText(caption, captionArea, {
+        font: 'semibold',
+        size: 10,
+        color: palette.textSecondary,
+      });
+    }
     theme.drawDial(painter, {
       radius: radius * 0.63,
       angle: position === 0 ? 0 : getLedAngle(position),

@@ -13,6 +13,8 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  /** The keyboard's Search key was pressed. */
+  onSubmit?: () => void;
   autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -21,6 +23,7 @@ export function SearchField({
   label,
   value,
   onChange,
+  onSubmit,
   autoFocus,
   style,
 }: SearchFieldProps): ReactElement {
@@ -43,6 +46,7 @@ export function SearchField({
         returnKeyType="search"
         selectionColor={palette.accent}
         {...textProps}
+        onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[fieldStyles.input, styles.input]}

@@ -1,6 +1,7 @@
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
 import type { DawTemplateId } from '@/core/document/dawStateSchema';
 import type { DawTemplate } from '@/core/controllers/daw/DawTemplate';
+import { PROTOCOL_NAMES } from '@/core/controllers/daw/dawSettings';
 import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
 import { GRID_SETUP_GUIDES, type GridSetupGuide } from '../grid/gridSetupGuides';
 import { BASIC_GUIDES } from './basicGuides';
@@ -14,13 +15,14 @@ const LINKS_BY_TEMPLATE: Partial<Record<DawTemplateId, GuideLink[]>> = {
   live: [VENDOR_LINKS.liveSurfaces],
 };
 
-function createDawGuide({ id, name, setupSteps, tips }: DawTemplate): Guide {
+function createDawGuide({ id, name, setupSteps, tips, protocolId = 'mackie' }: DawTemplate): Guide {
+  const protocolName = PROTOCOL_NAMES[protocolId];
   const hostName = id === 'generic' ? 'your DAW' : name;
   return {
     id: `daw-${id}`,
     category: 'daw',
     title: name,
-    summary: `Control the mixer and the transport of ${hostName} with Mackie Control.`,
+    summary: `Control the mixer and the transport of ${hostName} with ${protocolName}.`,
     sections: [
       {
         title: 'In Faderloom',
@@ -34,7 +36,9 @@ function createDawGuide({ id, name, setupSteps, tips }: DawTemplate): Guide {
     tips,
     links: [
       ...(LINKS_BY_TEMPLATE[id] ?? []),
-      createVideoSearch(id === 'generic' ? 'Mackie Control setup' : `${name} Mackie Control setup`),
+      createVideoSearch(
+        id === 'generic' ? 'Mackie Control setup' : `${name} ${protocolName} setup`
+      ),
     ],
   };
 }

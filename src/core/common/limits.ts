@@ -11,6 +11,7 @@ export const MAX_KEYSWITCH_ENTRIES = 512;
 export const MAX_STEP_LIST_ENTRIES = 128;
 export const MAX_OSC_ARGUMENTS = 16;
 export const MAX_EVENT_DELAY_MS = 10_000;
+export const MAX_TRACK_COUNT = 2_000;
 export const MAX_PRESET_SLOT = 128;
 export const MAX_SET_LIST_COUNT = 32;
 export const MAX_SONGS_PER_SET_LIST = 256;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import { MACKIE_MODELS } from '@/core/protocols/mackie/protocol';
 import { colorSchema, labelSchema } from '@/core/common/fieldSchemas';
 import { eventListSchema } from './moduleSchema';
@@ -11,6 +12,7 @@ export const dawTemplateIdSchema = z.enum([
   'cubase',
   'reaper',
   'ardour',
+  'proTools',
   'cakewalk',
   'luna',
   'studioOne',
@@ -34,10 +36,9 @@ export const customButtonSchema = z.object({
 /** Which product the surface identifies as: SysEx header byte 14 or 10. */
 export const mackieModelSchema = z.enum(MACKIE_MODELS);
 
-/** The decimal note number of a Mackie Control button, 0..101. */
-const buttonIdSchema = z.string().regex(/^(\d|[1-9]\d|10[01])$/, {
-  error: 'Choose a button from 0 to 101.',
-});
+const buttonIdSchema = z
+  .string()
+  .refine((text): boolean => isButtonId(text), { error: 'Choose a button that the surface has.' });
 
 export const dawStateSchema = z.object({
   customButtons: z.record(buttonIdSchema, customButtonSchema),
@@ -45,6 +46,8 @@ export const dawStateSchema = z.object({
   model: mackieModelSchema.optional(),
   /** Eight more strips for another surface, without a master section. */
   isExtender: z.boolean().optional(),
+  /** With 16 strips: the destination `extender` has strips 1 to 8 instead of 9 to 16. */
+  isSecondUnitLeft: z.boolean().optional(),
 });
 
 export type DawTemplateId = z.infer<typeof dawTemplateIdSchema>;

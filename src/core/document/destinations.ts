@@ -15,6 +15,8 @@ import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 
 /** The id of a grid controller's optional second output, for Note mode. */
 export const NOTE_DESTINATION_ID = 'notes';
+/** The id of a DAW controller's optional second port pair, for 16 strips. */
+export const EXTENDER_DESTINATION_ID = 'extender';
 
 type Settings<TDestination> = Partial<Omit<TDestination, 'id' | 'protocol'>>;
 
@@ -64,6 +66,10 @@ export function findNoteDestination(controller: DestinationOwner): MidiDestinati
 }
 
 /** Undefined for an action. */
+export function findExtenderDestination(controller: DestinationOwner): MidiDestination | undefined {
+  return listMidiDestinations(controller).find(({ id }) => id === EXTENDER_DESTINATION_ID);
+}
+
 export function getEventProtocol(
   event: Pick<ControlEvent, 'type'>
 ): DestinationProtocol | undefined {
@@ -103,7 +109,7 @@ export function hasSeveralDestinations(
   protocol?: DestinationProtocol
 ): boolean {
   const protocols = destinations
-    .filter(({ id }) => id !== NOTE_DESTINATION_ID)
+    .filter(({ id }) => id !== NOTE_DESTINATION_ID && id !== EXTENDER_DESTINATION_ID)
     .map((destination) => destination.protocol)
     .filter((candidate) => protocol === undefined || candidate === protocol);
   return new Set(protocols).size < protocols.length;
@@ -157,7 +163,8 @@ export function putDestination(controller: Controller, destination: Destination)
 /** The DAW or clip host of a controller that speaks a control surface protocol. */
 export function isHostDestination(controller: Controller, destination: Destination): boolean {
   return (
-    CONTROLLER_TYPES[controller.type].hasHost && destination === getMidiDestination(controller)
+    CONTROLLER_TYPES[controller.type].hasHost &&
+    (destination === getMidiDestination(controller) || destination.id === EXTENDER_DESTINATION_ID)
   );
 }
 
@@ -183,10 +190,12 @@ export function addDestination(
   return putDestination(controller, { ...createDestination(protocol, id), name });
 }
 
-/** A host and the last MIDI destination stay. */
+/** A host's first port pair and the last MIDI destination stay. */
 export function canRemoveDestination(controller: Controller, destination: Destination): boolean {
   if (destination.protocol === 'osc') return true;
-  return !isHostDestination(controller, destination) && listMidiDestinations(controller).length > 1;
+  const isRequired =
+    isHostDestination(controller, destination) && destination === getMidiDestination(controller);
+  return !isRequired && listMidiDestinations(controller).length > 1;
 }
 
 export function removeDestination(controller: Controller, destinationId: string): Controller {

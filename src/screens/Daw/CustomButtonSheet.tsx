@@ -22,26 +22,27 @@ import {
 } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { getConflictWarning, getOscHostWarning } from '@/core/controllers/daw/eventConflicts';
+import type { ButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useActionAfterInput, useFocusRefusedField } from '@/hooks/usePendingInput';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 
 interface CustomButtonSheetProps {
   document: ControllerDocument;
-  note: number;
+  buttonId: ButtonId;
   onClose: () => void;
 }
 
-function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): ReactElement {
+function CustomButtonForm({ document, buttonId, onClose }: CustomButtonSheetProps): ReactElement {
   const { services, stores } = useAppContext();
   const { id } = document.controller;
   const { baseChannel } = getMidiDestination(document.controller);
   const settings = getDawSettings(document);
   const { template, customButtons } = settings;
-  const savedButton = customButtons[note];
-  const templateName = getButtonName(template, note);
+  const savedButton = customButtons[buttonId];
+  const templateName = getButtonName(template, buttonId);
   const [defaultValues] = useState(
-    () => savedButton ?? createCustomButton(services.createId(), template, note)
+    () => savedButton ?? createCustomButton(services.createId(), template, buttonId)
   );
   const { control, handleSubmit, setError, formState } = useForm<CustomButton>({
     defaultValues,
@@ -56,7 +57,7 @@ function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): 
     // The storage banner reports a failed write and offers Retry.
     void stores.library
       .getState()
-      .updateDocument(id, (latest) => setCustomButton(latest, note, button));
+      .updateDocument(id, (latest) => setCustomButton(latest, buttonId, button));
     onClose();
   }
 
@@ -123,9 +124,10 @@ function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): 
             triggers={getModuleDefinition('button').triggers}
             onChange={(events) => field.onChange(events)}
             getWarning={(event) =>
-              (getOscHostWarning(event, settings) ?? isHostEvent(document.controller, event))
+              getOscHostWarning(event, settings) ??
+              (isHostEvent(document.controller, event)
                 ? getConflictWarning(event, baseChannel, template)
-                : undefined
+                : undefined)
             }
           />
         )}
@@ -139,7 +141,7 @@ function CustomButtonForm({ document, note, onClose }: CustomButtonSheetProps): 
   );
 }
 
-/** Gives button `note` a label, a color and events of the user's own. */
+/** Gives button `buttonId` a label, a color and events of the user's own. */
 export function CustomButtonSheet(props: CustomButtonSheetProps): ReactElement {
   return (
     <PendingInputProvider>

@@ -6,14 +6,19 @@ import { fitThemedViewport } from '@/components/surface/drawing/backdrop';
 import { SurfaceView } from '@/components/surface/SurfaceView';
 import { useMeasuredSize } from '@/components/surface/useMeasuredSize';
 import type { ThemeId } from '@/core/document/documentSchema';
-import { type DawArrangement, layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
+import {
+  type DawArrangement,
+  findSecondUnitDisplayFrame,
+  layoutDawSurface,
+} from '@/core/controllers/daw/layout/dawLayout';
 import type { DawViewState } from '@/core/controllers/daw/layout/elements';
-import { insetRect, type Size } from '@/core/surface/geometry';
+import { insetRect, type Rect, type Size } from '@/core/surface/geometry';
 import { toViewRect } from '@/core/surface/viewport';
 import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
 
 const TOP_MARGIN = 3;
 const MARGINS: Record<DawArrangement, number> = {
+  sixteen: 12,
   wide: 12,
   medium: 12,
   tall: 8,
@@ -28,10 +33,12 @@ interface DawCanvasProps extends DawSceneInputs {
   themeId: ThemeId;
   /** Covers the strip displays, so that showing it moves no control. */
   notice: ReactNode;
+  /** Covers only the displays of the second unit, while any of them is shown. */
+  extenderNotice: ReactNode;
 }
 
 function MeasuredCanvas(props: DawCanvasProps & { size: Size }): ReactElement {
-  const { arrangement, view, themeId, notice, settings, size } = props;
+  const { arrangement, view, themeId, notice, extenderNotice, settings, size } = props;
   const createScene = useDawSceneFactory(props);
   const { layout, viewport } = useMemo(() => {
     const margin = MARGINS[arrangement];
@@ -47,13 +54,21 @@ function MeasuredCanvas(props: DawCanvasProps & { size: Size }): ReactElement {
     };
   }, [arrangement, size.width, size.height, view, settings, themeId]);
   const scene = useMemo(() => createScene(layout), [createScene, layout]);
-  // The extra point covers the displays' edge pixels at a fractional scale.
-  const { x, y, width, height } = insetRect(toViewRect(viewport, layout.displayFrame), -1);
+  const extenderFrame = findSecondUnitDisplayFrame(layout, settings);
+
+  function renderNotice(frame: Rect, content: ReactNode): ReactElement {
+    // The extra point covers the displays' edge pixels at a fractional scale.
+    const { x, y, width, height } = insetRect(toViewRect(viewport, frame), -1);
+    return (
+      <View style={[styles.notice, { left: x, top: y, width, minHeight: height }]}>{content}</View>
+    );
+  }
 
   return (
     <>
       <SurfaceView scene={scene} drawVisual={drawDawVisual} themeId={themeId} viewport={viewport} />
-      <View style={[styles.notice, { left: x, top: y, width, minHeight: height }]}>{notice}</View>
+      {extenderFrame && renderNotice(extenderFrame, extenderNotice)}
+      {renderNotice(layout.displayFrame, notice)}
     </>
   );
 }

@@ -8,8 +8,11 @@ import { SurfaceFrame } from '@/components/surfaceFrame/SurfaceFrame';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import type { DawArrangement } from '@/core/controllers/daw/layout/dawLayout';
 import { type DawViewState, INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
 import type { DawModel } from '@/core/controllers/daw/dawModel';
+import { getToolbarWidth } from '@/core/controllers/daw/layout/toolbarLayout';
+import { type ButtonId, MAX_STRIP_COUNT } from '@/core/protocols/dawSurface/buttonIds';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -19,9 +22,13 @@ import { chooseArrangement } from './chooseArrangement';
 import { CustomButtonSheet } from './CustomButtonSheet';
 import { DawCanvas } from './DawCanvas';
 import { DisplayNotice } from './DisplayNotice';
+import { ExtenderNotice } from './ExtenderNotice';
+import { FindTrack } from './FindTrack/FindTrack';
 import { HostStatusNotice } from './HostStatusNotice';
-import { TOOLBAR_TIMECODE_SIZE, ToolbarTimecode } from './ToolbarTimecode';
+import { ToolbarControls } from './ToolbarControls';
 import { useHeldModifierName } from './useHeldModifierName';
+
+const TOOLBAR_MORE_ARRANGEMENTS: readonly DawArrangement[] = ['sixteen', 'landscape', 'square'];
 
 interface DawSurfaceViewProps {
   document: ControllerDocument;
@@ -32,13 +39,15 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
   const navigation = useAppNavigation();
   const requireFeature = useFeatureGate();
   const hasMeters = useHasFeature('vuMeters');
+  const hasFindTrack = useHasFeature('findTrack');
   const { isLocked } = useSurfacePane();
-  const arrangement = chooseArrangement(useLayoutSize());
   const settings = useMemo(() => getDawSettings(document), [document]);
+  const arrangement = chooseArrangement(useLayoutSize(), settings.stripCount);
   const [view, setView] = useState(INITIAL_VIEW_STATE);
   const [isCustomizeSelected, setIsCustomizeSelected] = useState(false);
   const [isCheatSheetVisible, setIsCheatSheetVisible] = useState(false);
-  const [assignedNote, setAssignedNote] = useState<number>();
+  const [isFindTrackVisible, setIsFindTrackVisible] = useState(false);
+  const [assignedId, setAssignedId] = useState<ButtonId>();
   const changeView = useCallback(
     (change: Partial<DawViewState>) => setView((previous) => ({ ...previous, ...change })),
     []
@@ -46,15 +55,17 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
 
   const { id: controllerId, themeId } = document.controller;
   const isCustomizing = isCustomizeSelected && !isLocked;
-  const hasToolbarTimecode = arrangement === 'landscape' && !settings.isExtender;
-  const hasToolbarMore = hasToolbarTimecode || (arrangement === 'square' && !settings.isExtender);
+  const hasAssignments = arrangement === 'sixteen' && !view.showsMore;
+  const hasToolbarControls =
+    hasAssignments || (arrangement === 'landscape' && !settings.isExtender);
+  const hasToolbarMore = TOOLBAR_MORE_ARRANGEMENTS.includes(arrangement) && !settings.isExtender;
   const hiddenModifierName = useHeldModifierName(model, hasToolbarMore && !view.showsMore);
   const sceneInputs = {
     model,
     settings,
     isCustomizing,
     onChangeView: changeView,
-    onOpenAssignment: setAssignedNote,
+    onOpenAssignment: setAssignedId,
   };
 
   const actions: (SurfaceAction | false)[] = [
@@ -64,6 +75,14 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
       isSelected: view.showsMore || hiddenModifierName !== undefined,
       isPerformanceSafe: true,
       onPress: () => changeView({ showsMore: !view.showsMore }),
+    },
+    !settings.isExtender && {
+      label: 'Find track',
+      icon: 'magnify',
+      feature: 'findTrack',
+      isSelected: isFindTrackVisible,
+      isPerformanceSafe: hasFindTrack,
+      onPress: () => setIsFindTrackVisible(!isFindTrackVisible),
     },
     {
       label: 'Cheat Sheet',
@@ -117,27 +136,39 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
     <HostStatusNotice model={model} settings={settings} />
   );
 
+  const extenderNotice = settings.stripCount === MAX_STRIP_COUNT && !isCustomizing && (
+    <ExtenderNotice model={model} settings={settings} />
+  );
+
   return (
     <SurfaceFrame
       actions={actions}
       center={
-        hasToolbarTimecode ? (
-          <ToolbarTimecode {...sceneInputs} themeId={themeId} />
+        hasToolbarControls ? (
+          <ToolbarControls {...sceneInputs} {...{ themeId, hasAssignments }} />
         ) : (
           templateCaption
         )
       }
-      centerWidth={hasToolbarTimecode ? TOOLBAR_TIMECODE_SIZE.width : 0}
+      centerWidth={hasToolbarControls ? getToolbarWidth(hasAssignments) : 0}
     >
-      <DawCanvas {...sceneInputs} {...{ arrangement, view, themeId, notice }} />
+      <DawCanvas {...sceneInputs} {...{ arrangement, view, themeId, notice, extenderNotice }} />
+      {isFindTrackVisible && (
+        <FindTrack
+          model={model}
+          settings={settings}
+          onSelect={(firstStripIndex) => changeView({ firstStripIndex, showsMaster: false })}
+          onClose={() => setIsFindTrackVisible(false)}
+        />
+      )}
       {isCheatSheetVisible && (
         <CheatSheet settings={settings} onClose={() => setIsCheatSheetVisible(false)} />
       )}
-      {assignedNote !== undefined && (
+      {assignedId !== undefined && (
         <CustomButtonSheet
           document={document}
-          note={assignedNote}
-          onClose={() => setAssignedNote(undefined)}
+          buttonId={assignedId}
+          onClose={() => setAssignedId(undefined)}
         />
       )}
     </SurfaceFrame>

@@ -14,7 +14,7 @@ interface HostStatusNoticeProps {
 
 /** Says what to do while no DAW is connected, and shows nothing once one is. */
 export function HostStatusNotice({ model, settings }: HostStatusNoticeProps): ReactElement {
-  const isHostOnline = useSyncExternalStore(model.onHostChange, model.isHostOnline);
+  const isHostOnline = useSyncExternalStore(model.onHostChange, () => model.isHostOnline());
   const [isSetupVisible, setIsSetupVisible] = useState(false);
   const hostName = getHostName(settings);
   const notice = useHostNotice({

@@ -6,6 +6,7 @@ import type { DawViewState } from '@/core/controllers/daw/layout/elements';
 import type { DawModel } from '@/core/controllers/daw/dawModel';
 import { type CreateDawScene, createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
 import type { AssignmentGesture } from '@/core/controllers/daw/scene/sceneContext';
+import type { ButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
@@ -16,7 +17,7 @@ export interface DawSceneInputs {
   settings: DawSettings;
   isCustomizing: boolean;
   onChangeView: (change: Partial<DawViewState>) => void;
-  onOpenAssignment: (note: number) => void;
+  onOpenAssignment: (id: ButtonId) => void;
 }
 
 /** Applies the plan and the performance lock to the surface's controls. One factory serves one canvas. */

@@ -10,6 +10,7 @@ import { OutlinedCard } from '@/components/common/OutlinedCard';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { getButtonName } from '@/core/controllers/daw/buttonMap';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { type ButtonId, listButtonEntries } from '@/core/protocols/dawSurface/buttonIds';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { palette } from '@/theme/tokens';
 import { CustomButtonSheet } from '@/screens/Daw/CustomButtonSheet';
@@ -22,8 +23,8 @@ interface CustomButtonsCardProps {
 export function CustomButtonsCard({ document, onResetAll }: CustomButtonsCardProps): ReactElement {
   const requireFeature = useFeatureGate();
   const { template, customButtons } = getDawSettings(document);
-  const entries = Object.entries(customButtons);
-  const [editedNote, setEditedNote] = useState<number>();
+  const entries = listButtonEntries(customButtons);
+  const [editedId, setEditedId] = useState<ButtonId>();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
   return (
@@ -32,14 +33,14 @@ export function CustomButtonsCard({ document, onResetAll }: CustomButtonsCardPro
       icon="pencil-outline"
       accessory={<LockBadge feature="customDawButtons" />}
     >
-      {entries.map(([note, { label, color }]) => (
+      {entries.map(([id, { label, color }]) => (
         <ListRow
-          key={note}
+          key={id}
           title={label}
-          subtitle={`In place of ${getButtonName(template, Number(note))}`}
+          subtitle={`In place of ${getButtonName(template, id)}`}
           leading={<Icon name="square-rounded" color={color} />}
           hasDivider
-          onPress={() => requireFeature('customDawButtons', () => setEditedNote(Number(note)))}
+          onPress={() => requireFeature('customDawButtons', () => setEditedId(id))}
         />
       ))}
       {entries.length === 0 ? (
@@ -54,11 +55,11 @@ export function CustomButtonsCard({ document, onResetAll }: CustomButtonsCardPro
           onPress={() => requireFeature('customDawButtons', () => setIsConfirmingReset(true))}
         />
       )}
-      {editedNote !== undefined && (
+      {editedId !== undefined && (
         <CustomButtonSheet
           document={document}
-          note={editedNote}
-          onClose={() => setEditedNote(undefined)}
+          buttonId={editedId}
+          onClose={() => setEditedId(undefined)}
         />
       )}
       <ConfirmDialog

@@ -8,7 +8,6 @@ import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { SelectField } from '@/components/fields/SelectField';
 import { StepList } from '@/components/common/StepList';
-import { SwitchRow } from '@/components/fields/SwitchRow';
 import { ControllerLoader } from '@/components/ControllerLoader';
 import { ControllerThumbnail } from '@/components/ControllerThumbnail/ControllerThumbnail';
 import { ThemeField } from '@/components/ThemeField';
@@ -31,6 +30,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { StackScreenProps } from '@/routes/routes';
 import { palette, spacing } from '@/theme/tokens';
 import { CustomButtonsCard } from './CustomButtonsCard';
+import { StripsCard } from './StripsCard';
 
 const TEMPLATE_OPTIONS = DAW_TEMPLATES.map(({ id, name }) => ({
   value: id,
@@ -69,23 +69,17 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
           isDisabled={isDisabled}
           onChange={(templateId) => editDocument((latest) => changeDawTemplate(latest, templateId))}
         />
-        <SelectField
-          label="Device ID"
-          hint="What your DAW sees. Change it if the DAW doesn’t recognize the surface."
-          options={MODEL_OPTIONS}
-          value={settings.model}
-          isDisabled={isDisabled}
-          onChange={(model) => editDawState({ model })}
-        />
+        {settings.protocolId === 'mackie' && (
+          <SelectField
+            label="Device ID"
+            hint="What your DAW sees. Change it if the DAW doesn’t recognize the surface."
+            options={MODEL_OPTIONS}
+            value={settings.model}
+            isDisabled={isDisabled}
+            onChange={(model) => editDawState({ model })}
+          />
+        )}
         <ThemeField controller={document.controller} isDisabled={isDisabled} />
-        <SwitchRow
-          title="Extender"
-          subtitle="Add eight strips to a surface on another device, without transport or master"
-          hasDivider
-          value={settings.isExtender}
-          isDisabled={isDisabled}
-          onChange={(isExtender) => editDawState({ isExtender })}
-        />
       </View>
     </OutlinedCard>
   );
@@ -105,6 +99,7 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
         start={
           <>
             {surfaceCard}
+            <StripsCard document={document} isDisabled={isDisabled} onEdit={editDocument} />
             <CustomButtonsCard
               document={document}
               onResetAll={() => editDawState({ customButtons: {} })}

@@ -1,5 +1,5 @@
 /** Which messages a receiver treats as a control that is held away from its resting value. */
-export type ReceiverKind = 'synthesizer' | 'mackieHost' | 'launchpadHost';
+export type ReceiverKind = 'synthesizer' | 'mackieHost' | 'huiHost' | 'launchpadHost';
 
 export interface ReceiverModel {
   receive: (message: readonly number[]) => void;
@@ -15,6 +15,7 @@ export interface ReceiverModel {
 export function createReceiverModel(kind: ReceiverKind): ReceiverModel {
   const held = new Set<string>();
   let pressCount = 0;
+  let huiZone: number | undefined;
 
   function setHeld(name: string, isHeld: boolean): void {
     if (isHeld) {
@@ -31,7 +32,12 @@ export function createReceiverModel(kind: ReceiverKind): ReceiverModel {
       const channel = (status & 0x0f) + 1;
       const isSustainPedal = kind === 'synthesizer' && data1 === 64;
       const isLaunchpadButton = kind === 'launchpadHost' && channel === 1;
-      if (type === 0x8 || type === 0x9) {
+      if (kind === 'huiHost' && channel === 1) {
+        // A port without its own zone select directly before it counts as stuck.
+        if (type === 0xb && data1 === 0x2f)
+          setHeld(`zone ${huiZone} port ${data2 & 7}`, data2 >= 0x40 || huiZone === undefined);
+        huiZone = type === 0xb && data1 === 0x0f ? data2 : undefined;
+      } else if (type === 0x8 || type === 0x9) {
         setHeld(`note ${data1} on channel ${channel}`, type === 0x9 && data2 > 0);
       } else if (type === 0xb && (isSustainPedal || isLaunchpadButton)) {
         setHeld(`CC ${data1} on channel ${channel}`, data2 > 0);

@@ -2,12 +2,13 @@ import { configureDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
 import { flushPromises } from '../../manualClock';
 import { encodeBundle, encodeFloatMessage, OSC_HOST_PORTS } from './oscHost';
 import { OSC_FEEDBACK_ADDRESSES } from './oscPage';
 import { createRandomPlayer } from './randomPlayer';
 import { openSoakWindow } from './soakWindow';
-import { createStageSetup, PORT_NAMES, RECEIVER_KINDS } from './stageSetup';
+import { createStageSetup, getReceiverKind, PORT_NAMES } from './stageSetup';
 
 const FRAME_MS = 17;
 /** Long enough for every delayed event and paced preset to be sent. */
@@ -41,9 +42,9 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
         pages: [...pages].reverse(),
       };
     }
-    const note = getRandomIndex(32);
-    const button = createCustomButton(createId(), getDawSettings(document).template, note);
-    return setCustomButton(document, note, chooseItem([button, undefined]));
+    const id = MACKIE_BUTTON_IDS[getRandomIndex(32)]!;
+    const button = createCustomButton(createId(), getDawSettings(document).template, id);
+    return setCustomButton(document, id, chooseItem([button, undefined]));
   }
 
   async function restorePorts() {
@@ -87,7 +88,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     recordStuckControls('OSC', oscHost.listHeld());
   }
 
-  const getControllerPorts = () => PORT_NAMES[RECEIVER_KINDS[window.runtime.model.type]];
+  const getControllerPorts = () => PORT_NAMES[getReceiverKind(window.runtime.getController())];
   const randomActions: (() => unknown)[] = [
     () => window.showNextPage(),
     () => window.runtime.panic(),
@@ -109,6 +110,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
         [0x80 + getRandomIndex(0x70), getRandomIndex(128), getRandomIndex(128)],
         chooseItem(portNames)
       ),
+    () => window.runtime.model.type === 'daw' && void window.runtime.model.trackFinder.scan(),
     changeOscPort,
     () => network.device.reclaimSockets(),
     async () => {

@@ -16,14 +16,22 @@ import { createReceiverModel, type ReceiverKind } from './receiverModel';
 export const PORT_NAMES: Record<ReceiverKind, string[]> = {
   synthesizer: ['Monitor', 'Loopback'],
   mackieHost: ['Demo DAW', 'Spare DAW'],
+  huiHost: ['Demo HUI', 'Demo Second HUI'],
   launchpadHost: ['Demo Clip Host', 'Spare Clip Host'],
 };
 
-export const RECEIVER_KINDS = {
+const RECEIVER_KINDS = {
   modular: 'synthesizer',
   daw: 'mackieHost',
   grid: 'launchpadHost',
 } as const;
+
+export function getReceiverKind({
+  type,
+  templateId,
+}: Pick<NewDocumentOptions, 'type' | 'templateId'>) {
+  return templateId === 'proTools' ? 'huiHost' : RECEIVER_KINDS[type];
+}
 
 const OSC_SETTINGS = {
   isOscEnabled: true,
@@ -33,7 +41,7 @@ const OSC_SETTINGS = {
 };
 
 /**
- * Five modular, two DAW and two grid controllers. Those of one type start on the same MIDI port,
+ * Five modular, three DAW and two grid controllers. Those of one protocol start on the same MIDI port,
  * and the modular ones share one OSC socket.
  */
 export async function createStageSetup() {
@@ -43,7 +51,7 @@ export async function createStageSetup() {
   midi.addPort('Spare Clip Host', 'wired', createDemoClipHost);
 
   const receivers = new Map(
-    Object.values(RECEIVER_KINDS).flatMap((kind) =>
+    (Object.keys(PORT_NAMES) as ReceiverKind[]).flatMap((kind) =>
       PORT_NAMES[kind].map((name) => [name, createReceiverModel(kind)] as const)
     )
   );
@@ -77,13 +85,14 @@ export async function createStageSetup() {
     { type: 'modular', pages: [createOscPage()] },
     { type: 'daw', templateId: 'logic' },
     { type: 'daw', templateId: 'cubase' },
+    { type: 'daw', templateId: 'proTools' },
     { type: 'grid' },
     { type: 'grid' },
   ];
   const controllerIds: string[] = [];
   for (const options of controllers) {
     const id = await app.addController(options);
-    await assignPort(id, ['midiIn', 'midiOut'], PORT_NAMES[RECEIVER_KINDS[options.type]][0]!);
+    await assignPort(id, ['midiIn', 'midiOut'], PORT_NAMES[getReceiverKind(options)][0]!);
     if (options.type === 'modular')
       await app.stores.library.getState().configurePorts(id, OSC_SETTINGS);
     controllerIds.push(id);

@@ -7,7 +7,7 @@ import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
 import { INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
 import { layoutDisplay, layoutStrips } from '@/core/controllers/daw/layout/stripLayout';
-import { listConsecutive, STRIP_NOTES } from '@/core/protocols/mackie/protocol';
+import { listConsecutive } from '@/core/protocols/mackie/protocol';
 import { STATE_COLORS } from '@/core/controllers/daw/scene/buttonAppearance';
 import { createDawSceneFactory } from '@/core/controllers/daw/scene/dawScene';
 import type { DawVisual } from '@/core/controllers/daw/scene/dawVisuals';
@@ -62,7 +62,7 @@ function listLowStripContrasts(themeId: ThemeId, colorMessage: string) {
     drawDawVisual
   );
   const unlitProblems = listLowContrasts(preview, themeId);
-  receive(...Object.values(STRIP_NOTES).map((note) => formatHex([0x90, note, 0x7f])));
+  receive(...[0x00, 0x08, 0x10, 0x18].map((note) => formatHex([0x90, note, 0x7f])));
   return [...unlitProblems, ...listLowContrasts(preview, themeId)];
 }
 

@@ -1,19 +1,22 @@
 import type { DawTemplateId } from '@/core/document/dawStateSchema';
+import type { ButtonId, PanelButtonId } from '@/core/protocols/dawSurface/buttonIds';
+import type { DawProtocolId } from '@/core/protocols/dawSurface/UnitProtocol';
 import type { MackieModel } from '@/core/protocols/mackie/protocol';
+import type { FaderMark } from './faderScale';
 
-/** Buttons with consecutive note numbers that share one Cheat Sheet entry. */
+export type ButtonLabels = Readonly<Partial<Record<ButtonId, string>>>;
+
+/** Buttons that share one Cheat Sheet entry. */
 export interface ButtonRow {
-  /** The note of the first label. */
-  note: number;
-  labels: readonly string[];
+  labels: ButtonLabels;
   description: string;
   /** The host reads hold time or double presses, so these buttons always send on touch-down. */
   isHeld?: boolean;
 }
 
 export type LayerCondition =
-  | { heldNote: number }
-  | { ledNote: number; isBlinking?: boolean }
+  | { heldId: PanelButtonId }
+  | { ledId: PanelButtonId; isBlinking?: boolean }
   /** Matched against the assignment display in upper case, with its dots. */
   | { assignment: RegExp };
 
@@ -21,8 +24,7 @@ export type LayerCondition =
 export interface ButtonLayer {
   name: string;
   condition: LayerCondition;
-  /** By note. */
-  labels: Readonly<Record<number, string>>;
+  labels: ButtonLabels;
 }
 
 export interface DawTemplate {
@@ -30,21 +32,27 @@ export interface DawTemplate {
   name: string;
   /** The color of lit buttons that have no color of their own. */
   color: string;
+  /** Absent: `mackie`. */
+  protocolId?: DawProtocolId;
   /** Absent: `mackieControl`. */
   model?: MackieModel;
   /** The fader value at 0 dB. Absent: the mark printed on hardware. */
   unityValue?: number;
+  /** The marks besides 0 dB, from the top. Absent: the host's curve is unknown. */
+  faderScale?: readonly FaderMark[];
   /** The host sends a meter level only when it changes, so the surface must not decay it. */
   holdsMeters?: boolean;
   /** V-pot ticks for a drag from one end to the other. Absent: 64. */
   vpotTickCount?: number;
   /** The button map comes from the host's own manual, script or source code. */
   isVerified: boolean;
-  modifierNotes: readonly number[];
+  modifierIds: readonly PanelButtonId[];
   setupSteps: readonly string[];
+  /** The last set-up step with 16 strips. Absent: a general one. */
+  extenderStep?: string;
   tips: readonly string[];
-  /** A note without a row keeps the standard legend and is left out of the Cheat Sheet. */
+  /** A button without a row keeps the standard legend and is left out of the Cheat Sheet. */
   rows: readonly ButtonRow[];
-  /** The first layer that is active and names a note wins. */
+  /** The first layer that is active and names a button wins. */
   layers: readonly ButtonLayer[];
 }

@@ -1,4 +1,5 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
+import type { LedId } from '@/core/protocols/dawSurface/buttonIds';
 import type { ReportChange } from './changes';
 import type { Meters } from './meters';
 
@@ -21,7 +22,7 @@ export interface IndicatorAnimation {
 /** Reports blinking LEDs and decaying meters, so that a surface redraws only when they change. */
 export function createIndicatorAnimation(
   clock: Clock,
-  blinkingNotes: ReadonlySet<number>,
+  blinkingIds: ReadonlySet<LedId>,
   meters: Meters,
   reportChange: ReportChange
 ): IndicatorAnimation {
@@ -32,14 +33,14 @@ export function createIndicatorAnimation(
   function handleTick(): void {
     cancelTimer = undefined;
     const isPhaseLit = isBlinkPhaseLit(clock.getTimeMs());
-    if (isPhaseLit !== wasPhaseLit) blinkingNotes.forEach((note) => reportChange('button', note));
+    if (isPhaseLit !== wasPhaseLit) blinkingIds.forEach((id) => reportChange('button', id));
     meters.reportDecay();
     resumeTimer();
   }
 
   function resumeTimer(): void {
     if (cancelTimer || viewCount === 0) return;
-    if (blinkingNotes.size === 0 && !meters.isDecaying()) return;
+    if (blinkingIds.size === 0 && !meters.isDecaying()) return;
     wasPhaseLit = isBlinkPhaseLit(clock.getTimeMs());
     cancelTimer = clock.startTimer(handleTick, TICK_INTERVAL_MS);
   }

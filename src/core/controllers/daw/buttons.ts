@@ -1,4 +1,5 @@
 import type { Clock } from '@/core/common/clock';
+import type { ButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import type { ReportChange } from './changes';
 
@@ -7,57 +8,59 @@ const LATCH_TIMEOUT_MS = 500;
 
 export interface ButtonControls {
   /** True while a finger or a latch holds the button. */
-  isButtonHeld: (note: number) => boolean;
-  pressButton: (note: number) => void;
+  isButtonHeld: (id: ButtonId) => boolean;
+  pressButton: (id: ButtonId) => void;
   /** A modifier that was tapped without touching another control stays held until its next tap. */
-  liftButton: (note: number) => void;
+  liftButton: (id: ButtonId) => void;
   /** Releases without latching. */
-  releaseButton: (note: number) => void;
+  releaseButton: (id: ButtonId) => void;
 }
 
 export interface Buttons extends ButtonControls {
   /** Another control was used, so the modifiers under fingers are momentary. */
   preventLatching: () => void;
+  isAnyHeld: () => boolean;
   releaseAll: () => void;
 }
 
 export interface ButtonOptions {
   clock: Clock;
-  sendPress: (note: number) => Hold;
-  isModifier: (note: number) => boolean;
+  sendPress: (id: ButtonId) => Hold;
+  isModifier: (id: ButtonId) => boolean;
   reportChange: ReportChange;
 }
 
 export function createButtons(options: ButtonOptions): Buttons {
   const { clock, sendPress, isModifier, reportChange } = options;
-  const holds = new Map<number, Hold>();
-  const latchDeadlinesMs = new Map<number, number>();
+  const holds = new Map<ButtonId, Hold>();
+  const latchDeadlinesMs = new Map<ButtonId, number>();
 
-  function releaseButton(note: number): void {
-    const hold = holds.get(note);
+  function releaseButton(id: ButtonId): void {
+    const hold = holds.get(id);
     if (!hold) return;
-    holds.delete(note);
-    latchDeadlinesMs.delete(note);
+    holds.delete(id);
+    latchDeadlinesMs.delete(id);
     hold.release();
-    reportChange('button', note);
+    reportChange('button', id);
   }
 
   return {
-    isButtonHeld: (note) => holds.has(note),
+    isButtonHeld: (id) => holds.has(id),
     releaseButton,
-    pressButton(note) {
-      if (holds.has(note)) return;
-      if (isModifier(note)) latchDeadlinesMs.set(note, clock.getTimeMs() + LATCH_TIMEOUT_MS);
+    pressButton(id) {
+      if (holds.has(id)) return;
+      if (isModifier(id)) latchDeadlinesMs.set(id, clock.getTimeMs() + LATCH_TIMEOUT_MS);
       else latchDeadlinesMs.clear();
-      holds.set(note, sendPress(note));
-      reportChange('button', note);
+      holds.set(id, sendPress(id));
+      reportChange('button', id);
     },
-    liftButton(note) {
-      const latches = clock.getTimeMs() <= (latchDeadlinesMs.get(note) ?? -Infinity);
-      latchDeadlinesMs.delete(note);
-      if (!latches) releaseButton(note);
+    liftButton(id) {
+      const latches = clock.getTimeMs() <= (latchDeadlinesMs.get(id) ?? -Infinity);
+      latchDeadlinesMs.delete(id);
+      if (!latches) releaseButton(id);
     },
     preventLatching: () => latchDeadlinesMs.clear(),
+    isAnyHeld: () => holds.size > 0,
     releaseAll: () => [...holds.keys()].reverse().forEach(releaseButton),
   };
 }

@@ -1,5 +1,18 @@
-/** The index of a change is a strip or fader index, a note for `button`, and otherwise 0. */
-export type DawPart =
-  'fader' | 'ring' | 'meter' | 'display' | 'color' | 'button' | 'digits' | 'layers';
+import type { LedId } from '@/core/protocols/dawSurface/buttonIds';
 
-export type ReportChange = (part: DawPart, index: number) => void;
+export type DawPart =
+  | 'fader'
+  | 'ring'
+  | 'meter'
+  | 'display'
+  | 'mainDisplay'
+  | 'color'
+  | 'button'
+  | 'digits'
+  | 'layers'
+  | 'trackNumbers';
+
+/** A strip, fader or V-pot index, an id for `button`, and otherwise 0. */
+export type PartKey = number | LedId;
+
+export type ReportChange = (part: DawPart, key: PartKey) => void;

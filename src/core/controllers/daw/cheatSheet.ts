@@ -1,8 +1,12 @@
 import type { ButtonRow, DawTemplate } from './DawTemplate';
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
-import { getButtonName, isRowNote } from './buttonMap';
+import { getButtonName } from './buttonMap';
 import type { DawSettings } from './dawSettings';
-import { NOTES } from '@/core/protocols/mackie/protocol';
+import {
+  BUTTON_GROUPS,
+  type ButtonId,
+  listButtonEntries,
+} from '@/core/protocols/dawSurface/buttonIds';
 
 export interface CheatSheetEntry {
   labels: readonly string[];
@@ -16,17 +20,30 @@ export interface CheatSheetSection {
   entries: CheatSheetEntry[];
 }
 
-/** Each section runs up to the next one's first note. */
-const SECTION_STARTS = [
-  { title: 'V-pot assign', firstNote: NOTES.firstAssignment },
-  { title: 'Banks and display', firstNote: NOTES.bankLeft },
-  { title: 'Function', firstNote: NOTES.firstFunction },
-  { title: 'View', firstNote: NOTES.firstView },
-  { title: 'Modifiers', firstNote: NOTES.firstModifier },
-  { title: 'Auto', firstNote: NOTES.firstAutomation },
-  { title: 'Utility', firstNote: NOTES.firstUtility },
-  { title: 'Transport', firstNote: NOTES.marker },
-  { title: 'Navigation', firstNote: NOTES.up },
+/** A row belongs to the section that has its first button. */
+const SECTIONS: { title: string; ids: readonly ButtonId[] }[] = [
+  { title: 'V-pot assign', ids: [...BUTTON_GROUPS.assignment, ...BUTTON_GROUPS.routing] },
+  { title: 'Banks and display', ids: [...BUTTON_GROUPS.bank, ...BUTTON_GROUPS.display] },
+  { title: 'Function', ids: BUTTON_GROUPS.function },
+  { title: 'View', ids: [...BUTTON_GROUPS.view, ...BUTTON_GROUPS.window] },
+  { title: 'Modifiers', ids: BUTTON_GROUPS.modifier },
+  {
+    title: 'Auto',
+    ids: [
+      ...BUTTON_GROUPS.automation,
+      ...BUTTON_GROUPS.automationState,
+      ...BUTTON_GROUPS.automationEnable,
+    ],
+  },
+  { title: 'Utility', ids: BUTTON_GROUPS.utility },
+  { title: 'Edit', ids: BUTTON_GROUPS.edit },
+  { title: 'Plug-in', ids: BUTTON_GROUPS.plugin },
+  { title: 'Keypad', ids: BUTTON_GROUPS.keypad },
+  {
+    title: 'Transport',
+    ids: [...BUTTON_GROUPS.mode, ...BUTTON_GROUPS.locate, ...BUTTON_GROUPS.transport],
+  },
+  { title: 'Navigation', ids: [...BUTTON_GROUPS.cursor, ...BUTTON_GROUPS.wheel] },
 ];
 
 const STRIP_BUTTONS: [string, string][] = [
@@ -41,35 +58,44 @@ const GESTURES: [string, string][] = [
   ['V-pot', 'Drag up or down to turn it. Tap to push it.'],
   ['Mute and Solo', 'Swipe along the row to switch several tracks.'],
   ['Modifiers', 'Hold one while you press another button, or tap it to keep it on.'],
-  ['Timecode', 'Tap it to change the time format.'],
+  ['Display', 'Swipe it sideways to change the bank.'],
 ];
+
+const TIMECODE_GESTURE: [string, string] = ['Timecode', 'Tap it to change the time format.'];
 
 function createPlainEntry([label, description]: [string, string]): CheatSheetEntry {
   return { labels: [label], description, variants: [] };
 }
 
 function createRowEntry(row: ButtonRow, template: DawTemplate): CheatSheetEntry {
+  const rowLabels = listButtonEntries(row.labels).map(([, label]) => label);
   const variants = template.layers.flatMap(({ name, labels }) => {
-    const texts = Object.entries(labels)
-      .filter(([note]) => isRowNote(row, Number(note)))
-      .map(([note, label]) =>
-        row.labels.length > 1 ? `${getButtonName(template, Number(note))} → ${label}` : label
+    const texts = listButtonEntries(labels)
+      .filter(([id]) => id in row.labels)
+      .map(([id, label]) =>
+        rowLabels.length > 1 ? `${getButtonName(template, id)} → ${label}` : label
       );
     return texts.length > 0 ? [{ name, text: texts.join(', ') }] : [];
   });
-  return { labels: row.labels, description: row.description, variants };
+  return { labels: rowLabels, description: row.description, variants };
 }
 
 /** The key map of a template, with the user's own buttons first and the gestures last. */
-export function createCheatSheet({ template, customButtons }: DawSettings): CheatSheetSection[] {
-  const customEntries = Object.entries(customButtons).map(([note, { label }]) => ({
+export function createCheatSheet({
+  template,
+  customButtons,
+  protocolId,
+}: DawSettings): CheatSheetSection[] {
+  const gestures = protocolId === 'mackie' ? [...GESTURES, TIMECODE_GESTURE] : GESTURES;
+  const customEntries = listButtonEntries(customButtons).map(([id, { label }]) => ({
     labels: [label],
-    description: `Your own button, in place of ${getButtonName(template, Number(note))}.`,
+    description: `Your own button, in place of ${getButtonName(template, id)}.`,
     variants: [],
   }));
-  const buttonSections = SECTION_STARTS.map(({ title, firstNote }, index) => {
-    const endNote = SECTION_STARTS[index + 1]?.firstNote ?? Infinity;
-    const rows = template.rows.filter(({ note }) => note >= firstNote && note < endNote);
+  const buttonSections = SECTIONS.map(({ title, ids }) => {
+    const rows = template.rows.filter(({ labels }) =>
+      ids.some((id) => id === Object.keys(labels)[0])
+    );
     return { title, entries: rows.map((row) => createRowEntry(row, template)) };
   });
   const tipEntries = template.tips.map((description) => ({
@@ -82,7 +108,7 @@ export function createCheatSheet({ template, customButtons }: DawSettings): Chea
     ...buttonSections,
     { title: 'Strips', entries: STRIP_BUTTONS.map(createPlainEntry) },
     { title: 'Good to know', entries: tipEntries },
-    { title: 'Gestures', entries: GESTURES.map(createPlainEntry) },
+    { title: 'Gestures', entries: gestures.map(createPlainEntry) },
   ].filter((section) => section.entries.length > 0);
 }
 

@@ -6,12 +6,14 @@ import { type CustomButton, customButtonSchema } from '@/core/document/dawStateS
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { eventSchema } from '@/core/eventTypes/eventValidation';
 import { labelSchema } from '@/core/common/fieldSchemas';
+import { BUTTON_IDS, type ButtonId } from '@/core/protocols/dawSurface/buttonIds';
+import { findNote } from '@/core/protocols/mackie/notes';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { encodeEventOff } from '@/core/eventTypes/encodeEvent';
 import { getButtonName } from './buttonMap';
 import { updateDawState } from './dawSettings';
 
-/** The Mackie Control protocol uses channels 1 to 9, so the host cannot misread this one. */
+/** Mackie Control uses channels 1 to 9 and HUI only 1, so the host cannot misread this one. */
 const FREE_CHANNEL = 16;
 
 /** What a custom button must satisfy to be saved. */
@@ -20,17 +22,21 @@ export const customButtonFormSchema = customButtonSchema.extend({
   events: z.array(eventSchema).min(1, { error: 'Add an event for this button to send.' }),
 });
 
-/** A starting point that is safe to send: the button's own note number, on a free channel. */
+/** A starting point that is safe to send: a note number that follows from `id`, on a free channel. */
 export function createCustomButton(
   eventId: string,
   template: DawTemplate,
-  note: number
+  id: ButtonId
 ): CustomButton {
   return {
-    label: getButtonName(template, note),
+    label: getButtonName(template, id),
     color: template.color,
     events: [
-      createEvent(eventId, 'note', { channel: FREE_CHANNEL, number: note, receives: false }),
+      createEvent(eventId, 'note', {
+        channel: FREE_CHANNEL,
+        number: findNote(id) ?? BUTTON_IDS.indexOf(id) % (MAX_7_BIT + 1),
+        receives: false,
+      }),
     ],
   };
 }
@@ -44,14 +50,14 @@ export function hasOffMessage({ events }: CustomButton): boolean {
   );
 }
 
-/** An undefined `button` returns `note` to its function in the template. */
+/** An undefined `button` returns button `id` to its function in the template. */
 export function setCustomButton(
   document: ControllerDocument,
-  note: number,
+  id: ButtonId,
   button: CustomButton | undefined
 ): ControllerDocument {
   const customButtons = { ...document.daw?.customButtons };
-  if (button) customButtons[note] = button;
-  else delete customButtons[note];
+  if (button) customButtons[id] = button;
+  else delete customButtons[id];
   return updateDawState(document, { customButtons });
 }

@@ -1,40 +1,31 @@
-import { DEFAULT_MIDI_ROUTE_ID } from '@/core/runtime/routes/routeIds';
 import { getMidiDestination } from '@/core/document/destinations';
 import type { ButtonLayer } from './DawTemplate';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { SYSEX_START } from '@/core/protocols/midi/messages';
-import { hasDifferentHostPort } from '../hostPort';
-import { createEventPlayer } from '../modular/eventPlayer';
-import type { AppRequest, ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
-import { createIndicatorAnimation } from './animation';
-import { getButtonName, type HostContext, listActiveLayers } from './buttonMap';
-import { type ButtonControls, createButtons } from './buttons';
-import type { DawPart, ReportChange } from './changes';
-import { getDawSettings } from './dawSettings';
-import { decodeHostMessage, type HostCommands } from '@/core/protocols/mackie/decoder';
-import {
-  encodeButtonPress,
-  encodeButtonRelease,
-  encodeJogRotation,
-  encodeVpotRotation,
-} from '@/core/protocols/mackie/encoder';
-import { createFaders, type FaderControls } from './faders';
+import { BUTTON_GROUPS, type ButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
-import {
-  createSerialNumber,
-  encodeConnectionQuery,
-  getHandshakeReply,
-  type SurfaceIdentity,
-} from '@/core/protocols/mackie/handshake';
-import { createIndicators, type IndicatorReader } from './indicators';
-import { createPointerTracker, type PointerTracker } from './pointerTracker';
-import { createMeters, type MeterReading } from './meters';
-import { FADER_COUNT, getModelId } from '@/core/protocols/mackie/protocol';
+import { DEFAULT_MIDI_ROUTE_ID, type RouteId } from '@/core/runtime/routes/routeIds';
 import { createActionRunner } from '../actions/actionRunner';
 import { createEventListRunner } from '../actions/eventListRunner';
 import { createSharedActionHandlers } from '../actions/sharedActionHandlers';
+import { createEventPlayer } from '../modular/eventPlayer';
+import type { AppRequest, ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
+import { createIndicatorAnimation } from './animation';
+import { getButtonName, type HostContext, isModifierButton, listActiveLayers } from './buttonMap';
+import { type ButtonControls, createButtons } from './buttons';
+import type { DawPart, PartKey, ReportChange } from './changes';
+import { getDawSettings } from './dawSettings';
+import { createFaders, type FaderControls } from './faders';
+import { createHostUnits, HOST_ROUTE_IDS } from './hostUnits';
+import { createIndicators, type IndicatorReader } from './indicators';
+import { createPointerTracker, type PointerTracker } from './pointerTracker';
+import { createMeters, type MeterReading } from './meters';
+import { findSelectedTrackName } from './tracks/stripNames';
+import { createSurfaceTrackFinder } from './tracks/surfaceTrackFinder';
+import type { TrackFinderControls } from './tracks/trackFinder';
+
+const TRANSPORT_IDS = new Set<ButtonId>(BUTTON_GROUPS.transport);
 
 export interface DawModel extends ControllerModel {
   type: 'daw';
@@ -42,36 +33,41 @@ export interface DawModel extends ControllerModel {
   faders: FaderControls;
   buttons: ButtonControls;
   pointers: PointerTracker;
+  trackFinder: TrackFinderControls;
   getMeter: (stripIndex: number) => MeterReading;
   /** The template's layers whose conditions hold now, strongest first. */
   getActiveLayers: () => readonly ButtonLayer[];
-  /** The name of a modifier that a finger or a latch holds, such as "Shift". `notes` limits the search. */
-  getHeldModifierName: (notes?: readonly number[]) => string | undefined;
+  /** The name of a modifier that a finger or a latch holds, such as "Shift". `ids` limits the search. */
+  getHeldModifierName: (ids?: readonly ButtonId[]) => string | undefined;
+  /** The name on the one selected strip. Undefined while Find track passes other banks. */
+  getSelectedTrackName: () => string | undefined;
+  /** `getSelectedTrackName` may have changed. A host sends names and LEDs in any order. */
+  onSelectedTrackChange: (listener: () => void) => Unsubscribe;
   /** True from the host's first message on this connection until it goes offline. */
-  isHostOnline: () => boolean;
+  isHostOnline: (routeId?: RouteId) => boolean;
   onHostChange: (listener: () => void) => Unsubscribe;
-  turnVpot: (stripIndex: number, tickCount: number) => void;
+  turnVpot: (vpotIndex: number, tickCount: number) => void;
   turnJog: (tickCount: number) => void;
+  /** Sends the protocol's own Bank button, also where a custom button replaces it. */
+  changeBank: (id: 'bankLeft' | 'bankRight') => void;
   /** Asks the host to resend its state. */
   requestRefresh: () => void;
   /** LEDs blink and meters decay, on a timer, only while a listener exists. */
   subscribe: (listener: ReportChange) => Unsubscribe;
 }
 
-/** One Mackie Control: what the host has shown on it, and what the user holds. */
+/** One control surface of one or two units: what the host has shown on it, and what the user holds. */
 export function createDawModel(
   initialDocument: ControllerDocument,
   context: ModelContext
 ): DawModel {
-  const { clock, midi } = context;
+  const { clock } = context;
   let document = initialDocument;
   let settings = getDawSettings(document);
   let activeLayers: readonly ButtonLayer[] = [];
-  let isHostOnline = false;
-  let isPortLost = false;
-  const changes = createListeners<[DawPart, number]>();
+  const lostRouteIds = new Set<RouteId>();
+  const changes = createListeners<[DawPart, PartKey]>();
   const hostChanges = createListeners();
-  const serialNumber = createSerialNumber(document.controller.id);
   const appRequests = createListeners<[AppRequest]>();
   const actionHandlers = createSharedActionHandlers(appRequests.emit);
   const actionRunner = createActionRunner(() => actionHandlers);
@@ -81,39 +77,31 @@ export function createDawModel(
     () => getMidiDestination(document.controller).baseChannel
   );
 
-  const reportChange: ReportChange = (part, index) => {
+  const reportChange: ReportChange = (part, key) => {
     if (part === 'button' || part === 'digits') updateLayers();
-    changes.emit(part, index);
+    changes.emit(part, key);
   };
-  const indicators = createIndicators(reportChange);
-  const faders = createFaders(midi, reportChange);
+  const indicators = createIndicators(() => settings.protocolId, reportChange);
+  const faders = createFaders((faderIndex) => units.getUnit(faderIndex), reportChange);
   const meters = createMeters(clock, () => settings.template.holdsMeters === true, reportChange);
-  const isModifier = (note: number): boolean =>
-    settings.template.modifierNotes.includes(note) && !settings.customButtons[note];
+  const units = createHostUnits(context, { indicators, faders, meters }, hostChanges.emit);
+  const isModifier = (id: ButtonId): boolean =>
+    isModifierButton(settings.template, id) && !settings.customButtons[id];
   const buttons = createButtons({ clock, sendPress, isModifier, reportChange });
-  const animation = createIndicatorAnimation(clock, indicators.blinkingNotes, meters, changes.emit);
+  const animation = createIndicatorAnimation(clock, indicators.blinkingIds, meters, changes.emit);
+  const trackFinder = createSurfaceTrackFinder({
+    ...{ clock, indicators, units, reportChange },
+    getSettings: () => settings,
+    isAnyControlHeld: () => faders.isAnyTouched() || buttons.isAnyHeld(),
+    onChange: changes.subscribe,
+  });
+  units.configureUnits(document.controller, settings);
 
   const hostContext: HostContext = {
-    // A custom button does not send its note, so the host does not know that it is held.
-    isButtonHeld: (note) => buttons.isButtonHeld(note) && !settings.customButtons[note],
+    // A custom button does not send its own message, so the host does not know that it is held.
+    isButtonHeld: (id) => buttons.isButtonHeld(id) && !settings.customButtons[id],
     getLed: indicators.getLed,
     getAssignmentText: () => formatSegmentDigits(indicators.getAssignmentDigits()),
-  };
-
-  const hostCommands: HostCommands = {
-    setFaderValue: faders.setFaderValue,
-    setLed: indicators.setLed,
-    setRing: indicators.setRing,
-    setDigit: indicators.setDigit,
-    writeDisplay: indicators.writeDisplay,
-    setStripColor: indicators.setStripColor,
-    setMeterLevel: meters.setMeterLevel,
-    setOverload: meters.setOverload,
-    clearSurface() {
-      for (let index = 0; index < FADER_COUNT; index++) faders.setFaderValue(index, 0);
-      indicators.clear();
-      meters.clear();
-    },
   };
 
   function updateLayers(): void {
@@ -126,58 +114,69 @@ export function createDawModel(
     changes.emit('layers', 0);
   }
 
-  function sendPress(note: number): Hold {
-    const events = settings.customButtons[note]?.events;
-    if (!events) return midi.sendHeld([encodeButtonPress(note)], [encodeButtonRelease(note)]);
-    return eventLists.press(events);
+  function sendPress(id: ButtonId): Hold {
+    const events = settings.customButtons[id]?.events;
+    return events ? eventLists.press(events) : units.getUnit(id).pressButton(id);
   }
 
-  function setHostOnline(isOnline: boolean): void {
-    if (isOnline === isHostOnline) return;
-    isHostOnline = isOnline;
-    hostChanges.emit();
-  }
-
-  function getIdentity(): SurfaceIdentity {
-    return { modelId: getModelId(settings.model, settings.isExtender), serialNumber };
-  }
-
-  function requestRefresh(): void {
-    midi.send([encodeConnectionQuery(getIdentity())]);
+  /** A position that cannot reach the host is not shown, and during Find track it would reach another track. */
+  function canMoveFader(faderIndex: number): boolean {
+    return !trackFinder.isBusy() && !lostRouteIds.has(units.getUnit(faderIndex).routeId);
   }
 
   function releaseAll(): void {
+    trackFinder.abort('interrupted');
     faders.releaseAll();
     actionRunner.runWithoutCommands(buttons.releaseAll);
     eventPlayer.cancelDelayed();
   }
 
+  const requestRefresh = (): void => units.listUnits().forEach((unit) => unit.requestRefresh());
+  const setOffline = (): void => units.listUnits().forEach((unit) => unit.setOffline());
+
   return {
     type: 'daw',
-    hostRouteIds: [DEFAULT_MIDI_ROUTE_ID],
+    hostRouteIds: HOST_ROUTE_IDS,
     eventLists,
     onAppRequest: appRequests.subscribe,
     indicators,
-    buttons,
+    trackFinder,
     pointers: createPointerTracker(),
+    buttons: {
+      ...buttons,
+      pressButton(id) {
+        if (!trackFinder.isBusy() || TRANSPORT_IDS.has(id)) buttons.pressButton(id);
+      },
+    },
     faders: {
       ...faders,
       touchFader(faderIndex) {
         buttons.preventLatching();
-        if (!isPortLost) faders.touchFader(faderIndex);
+        if (canMoveFader(faderIndex)) faders.touchFader(faderIndex);
       },
-      // A position that cannot reach the host is not shown.
       moveFader(faderIndex, value) {
-        if (!isPortLost) faders.moveFader(faderIndex, value);
+        if (canMoveFader(faderIndex)) faders.moveFader(faderIndex, value);
       },
     },
     getMeter: meters.getMeter,
     getActiveLayers: () => activeLayers,
-    getHeldModifierName(notes = settings.template.modifierNotes) {
-      const note = notes.find(hostContext.isButtonHeld);
-      return note === undefined ? undefined : getButtonName(settings.template, note);
+    getHeldModifierName(ids = settings.template.modifierIds) {
+      const id = ids.find(hostContext.isButtonHeld);
+      return id && getButtonName(settings.template, id);
     },
-    isHostOnline: () => isHostOnline,
+    getSelectedTrackName: () =>
+      trackFinder.isBusy() ? undefined : findSelectedTrackName(indicators, settings),
+    onSelectedTrackChange(listener) {
+      const unsubscribeFinder = trackFinder.onStateChange(listener);
+      const unsubscribeChanges = changes.subscribe((part) => {
+        if (part === 'display' || part === 'button') listener();
+      });
+      return () => {
+        unsubscribeFinder();
+        unsubscribeChanges();
+      };
+    },
+    isHostOnline: (routeId) => units.findUnit(routeId)?.isOnline() ?? false,
     onHostChange: hostChanges.subscribe,
     requestRefresh,
     releaseAll,
@@ -185,15 +184,16 @@ export function createDawModel(
     // A host would read All Notes Off as V-pot or pedal data, or record it.
     listPanicChannels: () => [],
 
-    turnVpot(stripIndex, tickCount) {
+    turnVpot(vpotIndex, tickCount) {
       buttons.preventLatching();
-      midi.sendRelative(`vpot ${stripIndex}`, tickCount, (sum) =>
-        encodeVpotRotation(stripIndex, sum)
-      );
+      if (!trackFinder.isBusy()) units.getUnit(vpotIndex).turnVpot(vpotIndex, tickCount);
     },
     turnJog(tickCount) {
       buttons.preventLatching();
-      midi.sendRelative('jog', tickCount, encodeJogRotation);
+      units.findUnit()?.turnJog(tickCount);
+    },
+    changeBank(id) {
+      if (!trackFinder.isBusy()) units.getUnit(id).pressButton(id).release();
     },
     subscribe(listener) {
       const unsubscribe = changes.subscribe(listener);
@@ -204,46 +204,42 @@ export function createDawModel(
       };
     },
 
-    receiveMidi(message) {
-      const reply = message[0] === SYSEX_START && getHandshakeReply(message, getIdentity());
-      if (reply) midi.send([reply]);
-      const result = decodeHostMessage(message, hostCommands);
-      if (result !== 'ignored') setHostOnline(result === 'applied');
+    receiveMidi(message, routeId) {
+      units.findUnit(routeId)?.receiveMessage(message);
       animation.resumeTimer();
     },
     setDocument(nextDocument) {
-      const previousModelId = getIdentity().modelId;
-      // A held note can mean something else afterwards: Shift is Undo in Cubase.
+      const { controller, daw } = nextDocument;
+      // A held button can mean something else afterwards: Shift is Undo in Cubase.
       const isRemapped =
-        nextDocument.daw !== document.daw ||
-        nextDocument.controller.templateId !== document.controller.templateId;
+        daw !== document.daw ||
+        controller.templateId !== document.controller.templateId ||
+        controller.destinations !== document.controller.destinations;
       if (isRemapped) releaseAll();
-      if (hasDifferentHostPort(document.controller, nextDocument.controller)) {
-        hostCommands.clearSurface();
-        setHostOnline(false);
-      }
       document = nextDocument;
       settings = getDawSettings(document);
+      if (units.configureUnits(controller, settings)) trackFinder.forgetTracks();
       updateLayers();
-      // The host learns a new model id only from a new handshake.
-      if (getIdentity().modelId !== previousModelId) requestRefresh();
     },
     handleResume() {
-      setHostOnline(false);
+      setOffline();
       requestRefresh();
     },
-    handleConnect() {
-      isPortLost = false;
+    handleConnect(routeId = DEFAULT_MIDI_ROUTE_ID) {
+      lostRouteIds.delete(routeId);
       releaseAll();
-      requestRefresh();
+      units.findUnit(routeId)?.requestRefresh();
     },
-    handleDisconnect() {
-      isPortLost = true;
+    handleDisconnect(routeId = DEFAULT_MIDI_ROUTE_ID) {
+      lostRouteIds.add(routeId);
+      trackFinder.abort('offline');
       releaseAll();
-      meters.clear();
-      setHostOnline(false);
+      units.findUnit(routeId)?.clearMeters();
+      units.findUnit(routeId)?.setOffline();
     },
     dispose() {
+      trackFinder.abort('interrupted');
+      setOffline();
       animation.stopTimer();
       eventPlayer.cancelDelayed();
     },

@@ -12,6 +12,7 @@ import { LIVE_TEMPLATE } from './templates/live';
 import { LOGIC_TEMPLATE } from './templates/logic';
 import { LUNA_TEMPLATE } from './templates/luna';
 import { PREMIERE_TEMPLATE } from './templates/premiere';
+import { PRO_TOOLS_TEMPLATE } from './templates/proTools';
 import { REAPER_TEMPLATE } from './templates/reaper';
 import { REASON_TEMPLATE } from './templates/reason';
 import { RESOLVE_TEMPLATE } from './templates/resolve';
@@ -26,6 +27,7 @@ const TEMPLATES_BY_ID: Record<DawTemplateId, DawTemplate> = {
   live: LIVE_TEMPLATE,
   reaper: REAPER_TEMPLATE,
   ardour: ARDOUR_TEMPLATE,
+  proTools: PRO_TOOLS_TEMPLATE,
   cakewalk: CAKEWALK_TEMPLATE,
   luna: LUNA_TEMPLATE,
   studioOne: STUDIO_ONE_TEMPLATE,

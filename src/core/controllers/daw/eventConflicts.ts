@@ -12,12 +12,12 @@ import {
 import { encodeEvent } from '@/core/eventTypes/encodeEvent';
 import { getButtonName } from './buttonMap';
 import type { DawSettings } from './dawSettings';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
 import {
   FADER_COUNT,
   FADER_TOUCH_BASE_NOTE,
   JOG_CONTROLLER,
   MASTER_FADER_INDEX,
-  NOTES,
   PEDAL_CONTROLLER,
   STRIP_COUNT,
   VPOT_BASE_CONTROLLER,
@@ -30,7 +30,8 @@ function describeFader(faderIndex: number): string {
 }
 
 function describeNote(note: number, template: DawTemplate): string | undefined {
-  if (note <= NOTES.scrub) return `the ${getButtonName(template, note)} button`;
+  const id = MACKIE_BUTTON_IDS[note];
+  if (id) return `the ${getButtonName(template, id)} button`;
   if (note < FADER_TOUCH_BASE_NOTE) return 'a foot switch';
   const faderIndex = note - FADER_TOUCH_BASE_NOTE;
   return faderIndex < FADER_COUNT ? `a touch on ${describeFader(faderIndex)}` : undefined;
@@ -43,16 +44,20 @@ function describeController(controller: number): string | undefined {
   return stripIndex >= 0 && stripIndex < STRIP_COUNT ? `V-pot ${stripIndex + 1}` : undefined;
 }
 
-/** The Mackie Control input that `message` is identical to, if any. */
+/** The input of the template's protocol that `message` is identical to, if any. */
 function describeInput(message: Uint8Array, template: DawTemplate): string | undefined {
   const [status = 0, data1 = 0] = message;
+  if (template.protocolId === 'hui') {
+    const isHuiInput = status === CONTROL_CHANGE || (status === NOTE_ON && data1 === 0);
+    return isHuiInput ? 'a switch, fader or knob of the HUI' : undefined;
+  }
   if (status === NOTE_ON || status === NOTE_OFF) return describeNote(data1, template);
   if (status === CONTROL_CHANGE) return describeController(data1);
   const faderIndex = status - PITCH_BEND;
   return faderIndex >= 0 && faderIndex < FADER_COUNT ? describeFader(faderIndex) : undefined;
 }
 
-/** A warning for the user when the host would misread `event` on the Mackie Control port. */
+/** A warning for the user when the host would misread `event` on its control surface port. */
 export function getConflictWarning(
   event: ControlEvent,
   baseChannel: number,
@@ -63,7 +68,7 @@ export function getConflictWarning(
   }
   const messages = encodeEvent(event, { baseChannel, min: 0, max: MAX_7_BIT }, [1]);
   if (messages[0]?.[0] === SYSEX_START) {
-    return 'Most DAWs ignore SysEx and MMC on a Mackie Control port, and in Ardour they stop the displays until you reconnect.';
+    return 'Most DAWs ignore SysEx and MMC on a control surface port, and in Ardour they stop the displays until you reconnect.';
   }
   const input = messages.map((message) => describeInput(message, template)).find(Boolean);
   return input && `Your DAW will read this as ${input}. ${OTHER_CHANNEL_ADVICE}`;

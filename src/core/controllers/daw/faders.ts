@@ -1,14 +1,10 @@
 import { clamp } from '@/core/common/math';
-import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
+import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { MAX_14_BIT } from '@/core/protocols/midi/messages';
 import type { ReportChange } from './changes';
-import type { HostCommands } from '@/core/protocols/mackie/decoder';
-import {
-  encodeButtonPress,
-  encodeButtonRelease,
-  encodeFaderValue,
-} from '@/core/protocols/mackie/encoder';
-import { FADER_COUNT, FADER_TOUCH_BASE_NOTE } from '@/core/protocols/mackie/protocol';
+import type { HostCommands } from '@/core/protocols/dawSurface/UnitProtocol';
+import { MASTER_FADER_INDEX } from './controlIndexes';
+import type { HostUnit } from './hostUnit';
 
 export interface FaderControls {
   /** 0..16383. */
@@ -21,6 +17,7 @@ export interface FaderControls {
 }
 
 export interface Faders extends FaderControls, Pick<HostCommands, 'setFaderValue'> {
+  isAnyTouched: () => boolean;
   releaseAll: () => void;
 }
 
@@ -30,8 +27,11 @@ interface FaderTouch {
   deferredValue?: number;
 }
 
-export function createFaders(output: MessageOutput, reportChange: ReportChange): Faders {
-  const values = new Uint16Array(FADER_COUNT);
+export function createFaders(
+  getUnit: (faderIndex: number) => HostUnit,
+  reportChange: ReportChange
+): Faders {
+  const values = new Uint16Array(MASTER_FADER_INDEX + 1);
   const touches = new Map<number, FaderTouch>();
 
   function showValue(faderIndex: number, value: number): void {
@@ -43,8 +43,7 @@ export function createFaders(output: MessageOutput, reportChange: ReportChange):
   function touchFader(faderIndex: number): FaderTouch {
     const existingTouch = touches.get(faderIndex);
     if (existingTouch) return existingTouch;
-    const note = FADER_TOUCH_BASE_NOTE + faderIndex;
-    const touch = { hold: output.sendHeld([encodeButtonPress(note)], [encodeButtonRelease(note)]) };
+    const touch = { hold: getUnit(faderIndex).touchFader(faderIndex) };
     touches.set(faderIndex, touch);
     reportChange('fader', faderIndex);
     return touch;
@@ -69,14 +68,14 @@ export function createFaders(output: MessageOutput, reportChange: ReportChange):
       const value = clamp(Math.round(requestedValue), 0, MAX_14_BIT);
       // An echo of an earlier position must not undo this one.
       touchFader(faderIndex).deferredValue = undefined;
-      output.sendAbsolute(faderIndex, [encodeFaderValue(faderIndex, value)]);
-      showValue(faderIndex, value);
+      showValue(faderIndex, getUnit(faderIndex).sendFaderValue(faderIndex, value));
     },
     setFaderValue(faderIndex, value) {
       const touch = touches.get(faderIndex);
       if (touch) touch.deferredValue = value;
       else showValue(faderIndex, value);
     },
+    isAnyTouched: () => touches.size > 0,
     releaseAll: () => [...touches.keys()].forEach(releaseFader),
   };
 }

@@ -1,29 +1,47 @@
 import { getControlHue } from '@/core/common/color';
-import type { ReportChange } from './changes';
-import type { HostCommands, LedState } from '@/core/protocols/mackie/decoder';
 import {
-  decodeDisplayCharacter,
-  decodeRing,
-  decodeSegmentDigit,
-  type RingLeds,
-  type SegmentDigit,
-} from '@/core/protocols/mackie/glyphs';
+  findStripButton,
+  type LedId,
+  MAX_STRIP_COUNT,
+} from '@/core/protocols/dawSurface/buttonIds';
+import type {
+  DawProtocolId,
+  HostCommands,
+  LedState,
+  SegmentDigit,
+} from '@/core/protocols/dawSurface/UnitProtocol';
+import {
+  MAIN_ROW_LENGTH,
+  SMALL_TEXT_LENGTH,
+  TIME_DIGIT_COUNT,
+} from '@/core/protocols/hui/protocol';
+import { decodeRing, type RingLeds } from '@/core/protocols/mackie/glyphs';
 import {
   ASSIGNMENT_DIGIT_COUNT,
   CELL_LENGTH,
-  DISPLAY_ROW_LENGTH,
-  NOTE_COUNT,
-  STRIP_COUNT,
   TIMECODE_DIGIT_COUNT,
 } from '@/core/protocols/mackie/protocol';
+import type { ReportChange } from './changes';
+import { FIRST_PARAMETER_INDEX, SCROLL_KNOB_INDEX } from './controlIndexes';
 
-const SPACE = 0x20;
+type DigitDisplay = 'timecode' | 'assignment';
+type Rows = [string, string];
+
+const BLANK_DIGIT: SegmentDigit = { character: ' ', hasDot: false };
+const BLANK_CELL = ' '.repeat(CELL_LENGTH);
+const BLANK_MAIN_ROW = ' '.repeat(MAIN_ROW_LENGTH);
+const DIGIT_COUNTS: Record<DawProtocolId, Record<DigitDisplay, number>> = {
+  mackie: { timecode: TIMECODE_DIGIT_COUNT, assignment: ASSIGNMENT_DIGIT_COUNT },
+  hui: { timecode: TIME_DIGIT_COUNT, assignment: SMALL_TEXT_LENGTH },
+};
 
 export interface IndicatorReader {
-  getLed: (note: number) => LedState;
-  getRing: (stripIndex: number) => RingLeds;
+  getLed: (id: LedId) => LedState;
+  getRing: (vpotIndex: number) => RingLeds;
   /** The strip's upper and lower seven characters, never trimmed. */
-  getDisplayRows: (stripIndex: number) => [string, string];
+  getDisplayRows: (stripIndex: number) => Rows;
+  /** The 40 characters of each row of a HUI's main display. */
+  getMainRows: () => Rows;
   /** From left to right. */
   getTimecodeDigits: () => SegmentDigit[];
   getAssignmentDigits: () => SegmentDigit[];
@@ -33,75 +51,104 @@ export interface IndicatorReader {
 export interface Indicators
   extends
     IndicatorReader,
-    Pick<HostCommands, 'setLed' | 'setRing' | 'setDigit' | 'writeDisplay' | 'setStripColor'> {
-  blinkingNotes: ReadonlySet<number>;
-  clear: () => void;
+    Pick<
+      HostCommands,
+      'setLed' | 'setRing' | 'setDigit' | 'writeStripText' | 'writeMainText' | 'setStripColor'
+    > {
+  blinkingIds: ReadonlySet<LedId>;
+  clearStrip: (stripIndex: number) => void;
+  /** Clears everything that belongs to no strip. */
+  clearMasterSection: () => void;
+}
+
+/** Returns whether `rows` changed. */
+function writeText(rows: Rows, rowIndex: number, columnIndex: number, text: string): boolean {
+  const row = rows[rowIndex];
+  if (row === undefined || row.startsWith(text, columnIndex)) return false;
+  rows[rowIndex] = row.slice(0, columnIndex) + text + row.slice(columnIndex + text.length);
+  return true;
 }
 
 /** The LEDs, rings, displays and colors. Only the host changes them; a repeated value reports nothing. */
-export function createIndicators(reportChange: ReportChange): Indicators {
-  const leds = new Array<LedState>(NOTE_COUNT).fill('off');
-  const blinkingNotes = new Set<number>();
-  const rings = new Uint8Array(STRIP_COUNT);
-  const display = new Uint8Array(2 * DISPLAY_ROW_LENGTH).fill(SPACE);
-  const digits = new Uint8Array(TIMECODE_DIGIT_COUNT + ASSIGNMENT_DIGIT_COUNT);
-  const colors = Array.from({ length: STRIP_COUNT }, (_, index) => getControlHue(index));
+export function createIndicators(
+  getProtocolId: () => DawProtocolId,
+  reportChange: ReportChange
+): Indicators {
+  const litLeds = new Map<LedId, LedState>();
+  const blinkingIds = new Set<LedId>();
+  const rings = new Uint8Array(SCROLL_KNOB_INDEX);
+  const cells = Array.from({ length: MAX_STRIP_COUNT }, (): Rows => [BLANK_CELL, BLANK_CELL]);
+  const mainRows: Rows = [BLANK_MAIN_ROW, BLANK_MAIN_ROW];
+  const digits: Record<DigitDisplay, SegmentDigit[]> = { timecode: [], assignment: [] };
+  const colors = Array.from({ length: MAX_STRIP_COUNT }, (_, index) => getControlHue(index));
 
-  const readCell = (offset: number): string =>
-    Array.from(display.subarray(offset, offset + CELL_LENGTH), decodeDisplayCharacter).join('');
-  const readDigits = (start: number, count: number): SegmentDigit[] =>
-    Array.from(digits.subarray(start, start + count), decodeSegmentDigit).reverse();
+  function readDigits(display: DigitDisplay): SegmentDigit[] {
+    const length = DIGIT_COUNTS[getProtocolId()][display];
+    return Array.from({ length }, (_, index) => digits[display][length - 1 - index] ?? BLANK_DIGIT);
+  }
+
+  /** An undefined `stripIndex` selects the LEDs of the master section. */
+  function clearLeds(stripIndex: number | undefined): void {
+    for (const id of litLeds.keys()) {
+      if (findStripButton(id)?.stripIndex === stripIndex) indicators.setLed(id, 'off');
+    }
+  }
 
   const indicators: Indicators = {
-    blinkingNotes,
-    getLed: (note) => leds[note] ?? 'off',
-    getRing: (stripIndex) => decodeRing(rings[stripIndex] ?? 0),
-    getDisplayRows: (stripIndex) => [
-      readCell(stripIndex * CELL_LENGTH),
-      readCell(stripIndex * CELL_LENGTH + DISPLAY_ROW_LENGTH),
-    ],
-    getTimecodeDigits: () => readDigits(0, TIMECODE_DIGIT_COUNT),
-    getAssignmentDigits: () => readDigits(TIMECODE_DIGIT_COUNT, ASSIGNMENT_DIGIT_COUNT),
+    blinkingIds,
+    getLed: (id) => litLeds.get(id) ?? 'off',
+    getRing: (vpotIndex) => decodeRing(rings[vpotIndex] ?? 0),
+    getDisplayRows: (stripIndex) => [...(cells[stripIndex] ?? [BLANK_CELL, BLANK_CELL])],
+    getMainRows: () => [...mainRows],
+    getTimecodeDigits: () => readDigits('timecode'),
+    getAssignmentDigits: () => readDigits('assignment'),
     getStripColor: (stripIndex) => colors[stripIndex] ?? getControlHue(stripIndex),
 
-    setLed(note, state) {
-      if (leds[note] === state) return;
-      leds[note] = state;
-      if (state === 'blinking') blinkingNotes.add(note);
-      else blinkingNotes.delete(note);
-      reportChange('button', note);
+    setLed(id, state) {
+      if (indicators.getLed(id) === state) return;
+      if (state === 'off') litLeds.delete(id);
+      else litLeds.set(id, state);
+      if (state === 'blinking') blinkingIds.add(id);
+      else blinkingIds.delete(id);
+      reportChange('button', id);
     },
-    setRing(stripIndex, value) {
-      if (rings[stripIndex] === value) return;
-      rings[stripIndex] = value;
-      reportChange('ring', stripIndex);
+    setRing(vpotIndex, value) {
+      if (rings[vpotIndex] === value) return;
+      rings[vpotIndex] = value;
+      reportChange('ring', vpotIndex);
     },
-    setDigit(digitIndex, code) {
-      if (digits[digitIndex] === code) return;
-      digits[digitIndex] = code;
+    setDigit(display, digitIndex, digit) {
+      const { character, hasDot } = digits[display][digitIndex] ?? BLANK_DIGIT;
+      if (character === digit.character && hasDot === digit.hasDot) return;
+      digits[display][digitIndex] = digit;
       reportChange('digits', 0);
     },
-    writeDisplay(offset, codes) {
-      const changedStripIndexes = new Set<number>();
-      codes.forEach((code, codeIndex) => {
-        const index = offset + codeIndex;
-        if (display[index] === code) return;
-        display[index] = code;
-        changedStripIndexes.add(Math.floor(index / CELL_LENGTH) % STRIP_COUNT);
-      });
-      for (const stripIndex of changedStripIndexes) reportChange('display', stripIndex);
+    writeStripText(stripIndex, rowIndex, columnIndex, text) {
+      const rows = cells[stripIndex];
+      if (rows && writeText(rows, rowIndex, columnIndex, text)) reportChange('display', stripIndex);
+    },
+    writeMainText(rowIndex, columnIndex, text) {
+      if (writeText(mainRows, rowIndex, columnIndex, text)) reportChange('mainDisplay', 0);
     },
     setStripColor(stripIndex, color) {
       if (colors[stripIndex] === color) return;
       colors[stripIndex] = color;
       reportChange('color', stripIndex);
     },
-    clear() {
-      leds.forEach((_, note) => indicators.setLed(note, 'off'));
-      rings.forEach((_, stripIndex) => indicators.setRing(stripIndex, 0));
-      digits.forEach((_, digitIndex) => indicators.setDigit(digitIndex, 0));
-      colors.forEach((_, index) => indicators.setStripColor(index, getControlHue(index)));
-      indicators.writeDisplay(0, new Uint8Array(display.length).fill(SPACE));
+    clearStrip(stripIndex) {
+      clearLeds(stripIndex);
+      indicators.setRing(stripIndex, 0);
+      indicators.setStripColor(stripIndex, getControlHue(stripIndex));
+      for (const rowIndex of [0, 1]) indicators.writeStripText(stripIndex, rowIndex, 0, BLANK_CELL);
+    },
+    clearMasterSection() {
+      clearLeds(undefined);
+      for (let index = FIRST_PARAMETER_INDEX; index < rings.length; index++)
+        indicators.setRing(index, 0);
+      for (const rowIndex of [0, 1]) indicators.writeMainText(rowIndex, 0, BLANK_MAIN_ROW);
+      for (const display of ['timecode', 'assignment'] as const) {
+        digits[display].forEach((_, index) => indicators.setDigit(display, index, BLANK_DIGIT));
+      }
     },
   };
   return indicators;

@@ -1,13 +1,15 @@
 import type { Clock } from '@/core/common/clock';
 import type { ReportChange } from './changes';
-import type { HostCommands } from '@/core/protocols/mackie/decoder';
-import { STRIP_COUNT } from '@/core/protocols/mackie/protocol';
+import { MAX_STRIP_COUNT } from '@/core/protocols/dawSurface/buttonIds';
+import type { HostCommands, MeterSide } from '@/core/protocols/dawSurface/UnitProtocol';
 
 const METER_DECAY_MS_PER_LEVEL = 150;
 
 export interface MeterReading {
-  /** 0..12. */
+  /** 0..12: the mono level, or the left one. */
   level: number;
+  /** Only from a host that sends sides. It never decays. */
+  rightLevel?: number;
   isOverloaded: boolean;
 }
 
@@ -16,7 +18,7 @@ export interface Meters extends Pick<HostCommands, 'setMeterLevel' | 'setOverloa
   isDecaying: () => boolean;
   /** Reports each meter that has decayed since it was last reported. */
   reportDecay: () => void;
-  clear: () => void;
+  clearMeter: (stripIndex: number) => void;
 }
 
 /** A level is a function of time, so it is correct without a timer while no surface shows it. */
@@ -25,10 +27,11 @@ export function createMeters(
   holdsLevels: () => boolean,
   reportChange: ReportChange
 ): Meters {
-  const meters = Array.from({ length: STRIP_COUNT }, () => ({
+  const meters = Array.from({ length: MAX_STRIP_COUNT }, () => ({
     receivedLevel: 0,
     receivedAtMs: 0,
     reportedLevel: 0,
+    rightLevel: undefined as number | undefined,
     isOverloaded: false,
   }));
 
@@ -46,9 +49,17 @@ export function createMeters(
     reportChange('meter', stripIndex);
   }
 
-  function setMeterLevel(stripIndex: number, level: number): void {
+  function setRightLevel(stripIndex: number, level: number | undefined): void {
+    const meter = meters[stripIndex];
+    if (!meter || meter.rightLevel === level) return;
+    meter.rightLevel = level;
+    reportChange('meter', stripIndex);
+  }
+
+  function setMeterLevel(stripIndex: number, level: number, side?: MeterSide): void {
     const meter = meters[stripIndex];
     if (!meter) return;
+    if (side === 'right') return setRightLevel(stripIndex, level);
     meter.receivedLevel = level;
     meter.receivedAtMs = clock.getTimeMs();
     reportLevel(stripIndex, level);
@@ -66,15 +77,15 @@ export function createMeters(
     setOverload,
     getMeter: (stripIndex) => ({
       level: getLevel(stripIndex),
+      rightLevel: meters[stripIndex]?.rightLevel,
       isOverloaded: meters[stripIndex]?.isOverloaded ?? false,
     }),
     isDecaying: () => !holdsLevels() && meters.some((meter) => meter.reportedLevel > 0),
     reportDecay: () => meters.forEach((_, index) => reportLevel(index, getLevel(index))),
-    clear() {
-      meters.forEach((_, stripIndex) => {
-        setMeterLevel(stripIndex, 0);
-        setOverload(stripIndex, false);
-      });
+    clearMeter(stripIndex) {
+      setMeterLevel(stripIndex, 0);
+      setRightLevel(stripIndex, undefined);
+      setOverload(stripIndex, false);
     },
   };
 }

@@ -12,6 +12,8 @@ export const CONTROLLER_LIMITS: Record<Plan, number> = { essential: 4, daw: 10, 
 export const FEATURES = {
   advancedTemplates: { plan: 'daw', title: 'All DAW templates' },
   extendedButtonMaps: { plan: 'daw', title: 'Extended button maps' },
+  sixteenStrips: { plan: 'daw', title: '16 strips' },
+  findTrack: { plan: 'daw', title: 'Find track' },
   retroTheme: { plan: 'pro', title: 'Retro theme' },
   controlStyles: { plan: 'pro', title: 'More control styles' },
   multiplePages: { plan: 'pro', title: 'Multiple pages' },

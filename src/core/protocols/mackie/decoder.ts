@@ -1,4 +1,5 @@
 import { formatHexColor } from '@/core/common/color';
+import type { DecodeResult, HostCommands, LedState } from '../dawSurface/UnitProtocol';
 import {
   CHANNEL_PRESSURE,
   CONTROL_CHANGE,
@@ -9,8 +10,11 @@ import {
   PITCH_BEND,
   SYSEX_START,
 } from '../midi/messages';
+import { decodeDisplayCharacter, decodeSegmentDigit } from './glyphs';
+import { LED_IDS_BY_NOTE } from './notes';
 import {
   ASSIGNMENT_DIGIT_COUNT,
+  CELL_LENGTH,
   COMMAND_INDEX,
   DATA_INDEX,
   DIGIT_BASE_CONTROLLER,
@@ -18,31 +22,11 @@ import {
   FADER_COUNT,
   isMackieSysex,
   MAX_METER_LEVEL,
-  NOTE_COUNT,
   RING_BASE_CONTROLLER,
   STRIP_COUNT,
   SYSEX_COMMANDS,
   TIMECODE_DIGIT_COUNT,
 } from './protocol';
-
-export type LedState = 'off' | 'blinking' | 'on';
-
-/** Receives what a host message means. Every index is in range. */
-export interface HostCommands {
-  setFaderValue: (faderIndex: number, value: number) => void;
-  setLed: (note: number, state: LedState) => void;
-  setRing: (stripIndex: number, value: number) => void;
-  /** Digits 0..9 are the timecode from the right, 10 and 11 the assignment from the right. */
-  setDigit: (digitIndex: number, code: number) => void;
-  writeDisplay: (offset: number, codes: Uint8Array) => void;
-  setMeterLevel: (stripIndex: number, level: number) => void;
-  setOverload: (stripIndex: number, isOverloaded: boolean) => void;
-  setStripColor: (stripIndex: number, color: string) => void;
-  clearSurface: () => void;
-}
-
-/** `offline`: the host has quit or closed the surface. */
-export type DecodeResult = 'applied' | 'ignored' | 'offline';
 
 const CONTROL_CHANGE_CHANNEL_16 = CONTROL_CHANGE | 0x0f;
 const SET_OVERLOAD = 0x0e;
@@ -81,13 +65,32 @@ function decodeLedState(velocity: number): LedState {
   return velocity % 2 === 1 ? 'blinking' : 'off';
 }
 
+/** Digits 0..9 are the timecode from the right, 10 and 11 the assignment from the right. */
+function decodeDigit(digitIndex: number, code: number, commands: HostCommands): void {
+  const display = digitIndex < TIMECODE_DIGIT_COUNT ? 'timecode' : 'assignment';
+  commands.setDigit(display, digitIndex % TIMECODE_DIGIT_COUNT, decodeSegmentDigit(code));
+}
+
+/** The display is one buffer, so a write can start inside a cell and continue into the next row. */
+function decodeDisplayText(offset: number, codes: Uint8Array, commands: HostCommands): void {
+  const text = Array.from(codes, decodeDisplayCharacter).join('');
+  for (let start = 0; start < text.length;) {
+    const cellIndex = Math.floor((offset + start) / CELL_LENGTH);
+    const columnIndex = (offset + start) % CELL_LENGTH;
+    const end = start + CELL_LENGTH - columnIndex;
+    const rowIndex = Math.floor(cellIndex / STRIP_COUNT);
+    commands.writeStripText(cellIndex % STRIP_COUNT, rowIndex, columnIndex, text.slice(start, end));
+    start = end;
+  }
+}
+
 function decodeControlChange(message: Uint8Array, commands: HostCommands): DecodeResult {
   const controller = message[1] ?? 0;
   const value = message[2] ?? 0;
   const digitIndex = controller - DIGIT_BASE_CONTROLLER;
   const stripIndex = controller - RING_BASE_CONTROLLER;
   if (digitIndex >= 0 && digitIndex < TIMECODE_DIGIT_COUNT + ASSIGNMENT_DIGIT_COUNT) {
-    commands.setDigit(digitIndex, value);
+    decodeDigit(digitIndex, value, commands);
   } else if (message[0] === CONTROL_CHANGE && stripIndex >= 0 && stripIndex < STRIP_COUNT) {
     commands.setRing(stripIndex, value);
   } else {
@@ -134,14 +137,14 @@ function decodeSysex(message: Uint8Array, commands: HostCommands): DecodeResult 
     case SYSEX_COMMANDS.displayText: {
       const offset = data[0] ?? 0;
       if (offset >= DISPLAY_LENGTH) return 'ignored';
-      commands.writeDisplay(offset, data.subarray(1, 1 + DISPLAY_LENGTH - offset));
+      decodeDisplayText(offset, data.subarray(1, 1 + DISPLAY_LENGTH - offset), commands);
       break;
     }
     case SYSEX_COMMANDS.timecodeText:
-      data.forEach((code, index) => commands.setDigit(index, code));
+      data.forEach((code, index) => decodeDigit(index, code, commands));
       break;
     case SYSEX_COMMANDS.assignmentText:
-      data.forEach((code, index) => commands.setDigit(TIMECODE_DIGIT_COUNT + index, code));
+      data.forEach((code, index) => decodeDigit(TIMECODE_DIGIT_COUNT + index, code, commands));
       break;
     case SYSEX_COMMANDS.stripColors:
       data.forEach((code, index) =>
@@ -157,7 +160,7 @@ function decodeSysex(message: Uint8Array, commands: HostCommands): DecodeResult 
       for (let index = 0; index < FADER_COUNT; index++) commands.setFaderValue(index, 0);
       break;
     case SYSEX_COMMANDS.allLedsOff:
-      for (let note = 0; note < NOTE_COUNT; note++) commands.setLed(note, 'off');
+      for (const id of LED_IDS_BY_NOTE.values()) commands.setLed(id, 'off');
       break;
     case SYSEX_COMMANDS.shutdown:
     case SYSEX_COMMANDS.goOffline:
@@ -168,7 +171,6 @@ function decodeSysex(message: Uint8Array, commands: HostCommands): DecodeResult 
   return 'applied';
 }
 
-/** Calls `commands` for one MIDI message. Truncated, unknown and foreign messages call nothing. */
 export function decodeHostMessage(message: Uint8Array, commands: HostCommands): DecodeResult {
   const status = message[0] ?? 0;
   if (status === SYSEX_START) return decodeSysex(message, commands);
@@ -180,7 +182,8 @@ export function decodeHostMessage(message: Uint8Array, commands: HostCommands): 
     return decodeControlChange(message, commands);
   }
   if (status === NOTE_ON || status === NOTE_OFF) {
-    commands.setLed(data1, status === NOTE_ON ? decodeLedState(data2) : 'off');
+    const id = LED_IDS_BY_NOTE.get(data1);
+    if (id) commands.setLed(id, status === NOTE_ON ? decodeLedState(data2) : 'off');
   } else if (status === CHANNEL_PRESSURE) {
     decodeMeter(data1, commands);
   } else if (status >= PITCH_BEND && status < PITCH_BEND + FADER_COUNT) {

@@ -1,14 +1,9 @@
+import type { SegmentDigit } from '../dawSurface/UnitProtocol';
 import { RING_LED_COUNT } from './protocol';
 
 const DOT_BIT = 0x40;
 const RING_CENTER_BIT = 0x40;
 const RING_TOP_LED = 6;
-
-/** One character of a seven-segment display. */
-export interface SegmentDigit {
-  character: string;
-  hasDot: boolean;
-}
 
 /** The lit LEDs of a V-pot, numbered 1..11 from the left. None is lit when `first` > `last`. */
 export interface RingLeds {

@@ -16,13 +16,12 @@ export interface SurfaceIdentity {
   serialNumber: readonly number[];
 }
 
-/** Stable for one controller, and different for a main unit and its extender on another device. */
-export function createSerialNumber(controllerId: string): number[] {
-  const suffix = controllerId.slice(-SERIAL_SUFFIX_LENGTH).padStart(SERIAL_SUFFIX_LENGTH, '0');
+/** Stable for one `unitId`, and different for a main unit and its extender. */
+export function createSerialNumber(unitId: string): number[] {
+  const suffix = unitId.slice(-SERIAL_SUFFIX_LENGTH).padStart(SERIAL_SUFFIX_LENGTH, '0');
   return encodeAscii(SERIAL_PREFIX + suffix.toUpperCase());
 }
 
-/** What hardware sends at power-on. The protocol has no other way to ask for a refresh. */
 export function encodeConnectionQuery({ modelId, serialNumber }: SurfaceIdentity): Uint8Array {
   const data = [...serialNumber, ...CHALLENGE];
   return encodeMackieSysex(modelId, SYSEX_COMMANDS.connectionQuery, data);

@@ -1,7 +1,6 @@
 export const STRIP_COUNT = 8;
 export const MASTER_FADER_INDEX = 8;
 export const FADER_COUNT = 9;
-export const NOTE_COUNT = 128;
 
 export const CELL_LENGTH = 7;
 export const DISPLAY_ROW_LENGTH = STRIP_COUNT * CELL_LENGTH;
@@ -13,41 +12,9 @@ export const MAX_METER_LEVEL = 12;
 /** The fader value at the 0 dB mark that is printed on hardware. */
 export const DEFAULT_UNITY_VALUE = 12700;
 
-/** The note of strip 1; add the strip index. */
-export const STRIP_NOTES = { record: 0x00, solo: 0x08, mute: 0x10, select: 0x18 } as const;
-export type StripButtonKind = keyof typeof STRIP_NOTES;
-
-export const VPOT_PUSH_BASE_NOTE = 0x20;
 export const FADER_TOUCH_BASE_NOTE = 0x68;
 
-/** Named after the standard legend. A template may give a note another meaning. */
-export const NOTES = {
-  firstAssignment: 0x28,
-  bankLeft: 0x2e,
-  bankRight: 0x2f,
-  flip: 0x32,
-  globalView: 0x33,
-  nameValue: 0x34,
-  timeFormat: 0x35,
-  firstFunction: 0x36,
-  firstView: 0x3e,
-  firstModifier: 0x46,
-  firstAutomation: 0x4a,
-  firstUtility: 0x50,
-  marker: 0x54,
-  cycle: 0x56,
-  rewind: 0x5b,
-  forward: 0x5c,
-  stop: 0x5d,
-  play: 0x5e,
-  record: 0x5f,
-  up: 0x60,
-  zoom: 0x64,
-  scrub: 0x65,
-  smpteLed: 0x71,
-  beatsLed: 0x72,
-  soloLed: 0x73,
-} as const;
+export const INDICATOR_NOTES = { smpteLed: 0x71, beatsLed: 0x72, soloLed: 0x73 } as const;
 
 export const VPOT_BASE_CONTROLLER = 0x10;
 export const PEDAL_CONTROLLER = 0x2e;

@@ -1,3 +1,4 @@
+import { SECOND_CONTROLLER_OFFSET, ZONE_CONTROLLERS } from '../hui/protocol';
 import { CONTROL_CHANGE } from '../midi/messages';
 import { CONTROLLERS } from '../midi/controllerNumbers';
 
@@ -18,12 +19,18 @@ const SUPERSEDED_CONTROLLERS = new Map<number, readonly number[]>([
   [dataEntryMsb, [dataEntryLsb]],
 ]);
 
+/** HUI uses only channel 1. A port replayed after another zone would press the wrong switch. */
+const HUI_ZONE_KEYS = new Set(
+  Object.values(ZONE_CONTROLLERS).map((controller) => (CONTROL_CHANGE << 8) | controller)
+);
+
 /**
  * The state keys whose values lose their meaning when `key` is set. Data entry applies to the
  * selected RPN or NRPN, so a replay after the next selection would change the wrong parameter.
  */
 export function listSupersededKeys(key: number): readonly number[] {
   if (((key >> 8) & 0xf0) !== CONTROL_CHANGE) return NO_KEYS;
+  if (HUI_ZONE_KEYS.has(key)) return [key + SECOND_CONTROLLER_OFFSET];
   const controllers = SUPERSEDED_CONTROLLERS.get(key & 0x7f);
   return controllers?.map((controller) => (key & 0xff00) | controller) ?? NO_KEYS;
 }

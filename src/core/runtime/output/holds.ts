@@ -1,5 +1,8 @@
 import type { Hold } from './MessageOutput';
-import { getMessageType, NOTE_OFF, NOTE_ON } from '@/core/protocols/midi/messages';
+import { CONTROL_CHANGE, getMessageType, NOTE_OFF, NOTE_ON } from '@/core/protocols/midi/messages';
+
+/** Controllers 32..63 complete a value that the controller this far below them began. */
+const LOW_BYTE_OFFSET = 32;
 
 export interface HoldTracker {
   addHold: (releaseMessages: readonly Uint8Array[]) => Hold;
@@ -12,8 +15,7 @@ export function createHoldTracker(send: (messages: readonly Uint8Array[]) => voi
   const messagesByHold = new Map<Hold, readonly Uint8Array[]>();
   const holdCounts = new Map<string, number>();
 
-  function changeHoldCount(message: Uint8Array, change: 1 | -1): void {
-    const key = message.join();
+  function changeHoldCount(key: string, change: 1 | -1): void {
     const holdCount = (holdCounts.get(key) ?? 0) + change;
     if (holdCount === 0) holdCounts.delete(key);
     else holdCounts.set(key, holdCount);
@@ -22,23 +24,43 @@ export function createHoldTracker(send: (messages: readonly Uint8Array[]) => voi
   function removeHold(hold: Hold): Uint8Array[] {
     const messages = messagesByHold.get(hold) ?? [];
     messagesByHold.delete(hold);
-    for (const message of messages) changeHoldCount(message, -1);
+    const keys = messages.map(getReleaseKey);
+    for (const key of keys) changeHoldCount(key, -1);
     // A Note Off is sent only by the last hold of that note. Other messages may belong to a group,
     // such as an NRPN, so they go out together or not at all.
-    const isNeeded = (message: Uint8Array): boolean => !holdCounts.has(message.join());
-    const sendsGroup = messages.some((message) => !isNoteMessage(message) && isNeeded(message));
-    return messages.filter((message) => (isNoteMessage(message) ? isNeeded(message) : sendsGroup));
+    const isNeeded = (index: number): boolean => !holdCounts.has(keys[index] ?? '');
+    const sendsGroup = messages.some(
+      (message, index) => !isNoteMessage(message) && isNeeded(index)
+    );
+    return messages.filter((message, index) =>
+      isNoteMessage(message) ? isNeeded(index) : sendsGroup
+    );
   }
 
   return {
     addHold(releaseMessages) {
       const hold: Hold = { release: () => send(removeHold(hold)) };
       messagesByHold.set(hold, releaseMessages);
-      for (const message of releaseMessages) changeHoldCount(message, 1);
+      for (const key of releaseMessages.map(getReleaseKey)) changeHoldCount(key, 1);
       return hold;
     },
     takeReleaseMessages: () => [...messagesByHold.keys()].reverse().flatMap(removeHold),
   };
+}
+
+/** The second half of a controller pair, such as a HUI port after its zone, is identified by both halves. */
+function getReleaseKey(
+  message: Uint8Array,
+  index: number,
+  messages: readonly Uint8Array[]
+): string {
+  const previous = messages[index - 1];
+  const completesPair =
+    previous &&
+    getMessageType(message) === CONTROL_CHANGE &&
+    previous[0] === message[0] &&
+    previous[1] === (message[1] ?? 0) - LOW_BYTE_OFFSET;
+  return completesPair ? `${previous.join()} ${message.join()}` : message.join();
 }
 
 function isNoteMessage(message: Uint8Array): boolean {

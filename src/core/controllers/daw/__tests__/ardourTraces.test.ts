@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { createTestDaw, readTrace, TRACE_DIRECTORY } from '@tests/mackieHost';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
-import { listConsecutive, NOTES, STRIP_NOTES } from '@/core/protocols/mackie/protocol';
+import { listConsecutive } from '@/core/protocols/mackie/protocol';
+import { MASTER_FADER_INDEX } from '../controlIndexes';
 
 const STRIP_INDEXES = listConsecutive(0, 8);
 
@@ -25,7 +26,7 @@ describe.each(['ardour-startup', 'ardour-mixing'])('after replaying %s', (name) 
   });
 
   test('the faders match the gains', () => {
-    expect(listConsecutive(0, 9).map(model.faders.getFaderValue)).toEqual(
+    expect([...STRIP_INDEXES, MASTER_FADER_INDEX].map(model.faders.getFaderValue)).toEqual(
       [...expected.bank, expected.master].map((route) => convertGainToFaderValue(route.gain))
     );
   });
@@ -36,7 +37,7 @@ describe.each(['ardour-startup', 'ardour-mixing'])('after replaying %s', (name) 
     ['record', 'recordArm'],
     ['select', 'selected'],
   ] as const)('the %s LEDs match', (kind, field) => {
-    const states = STRIP_INDEXES.map((index) => indicators.getLed(STRIP_NOTES[kind] + index));
+    const states = STRIP_INDEXES.map((index) => indicators.getLed(`${kind}${index + 1}`));
     expect(states.map((state) => state !== 'off')).toEqual(
       expected.bank.map((route) => route[field])
     );
@@ -55,7 +56,7 @@ describe.each(['ardour-startup', 'ardour-mixing'])('after replaying %s', (name) 
     expect(formatSegmentDigits(indicators.getTimecodeDigits())).toBe(
       `${padNumber(bars, 3)}${padNumber(beats, 2)} ${padNumber(ticks, 4)}`
     );
-    expect(indicators.getLed(NOTES.play)).toBe('off');
+    expect(indicators.getLed('play')).toBe('off');
   });
 
   test('only the device query was answered', () => {

@@ -2,14 +2,16 @@ import fc from 'fast-check';
 
 import { createTestDaw, formatDisplayWrite } from '@tests/mackieHost';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
+import { LED_IDS_BY_NOTE } from '@/core/protocols/mackie/notes';
+import { MASTER_FADER_INDEX } from '../controlIndexes';
 import type { DawModel } from '../dawModel';
 import { listConsecutive } from '@/core/protocols/mackie/protocol';
 
 function readSurface({ indicators, faders, getMeter }: DawModel) {
   const stripIndexes = listConsecutive(0, 8);
   return {
-    faders: listConsecutive(0, 9).map(faders.getFaderValue),
-    leds: listConsecutive(0, 128).map(indicators.getLed),
+    faders: [...stripIndexes, MASTER_FADER_INDEX].map(faders.getFaderValue),
+    leds: [...LED_IDS_BY_NOTE.values()].map(indicators.getLed),
     rings: stripIndexes.map(indicators.getRing),
     cells: stripIndexes.map(indicators.getDisplayRows),
     colors: stripIndexes.map(indicators.getStripColor),
@@ -97,7 +99,7 @@ test.each([
 ])('%s sets the LED to %s', (message, expectedState) => {
   const { model, receive } = createTestDaw();
   receive('90 10 7F', message);
-  expect(model.indicators.getLed(0x10)).toBe(expectedState);
+  expect(model.indicators.getLed('mute1')).toBe(expectedState);
 });
 
 describe('meters', () => {

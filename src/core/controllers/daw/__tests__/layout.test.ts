@@ -1,10 +1,14 @@
 import { intersectsRect } from '@tests/intersectsRect';
 import { createDawDocument } from '@tests/mackieHost';
 import { insetRect, type Size } from '@/core/surface/geometry';
-import { getDawSettings } from '../dawSettings';
+import { getDawSettings, setSixteenStrips } from '../dawSettings';
 import { type DawArrangement, layoutDawSurface } from '../layout/dawLayout';
 import { type DawElement, type DawViewState, INITIAL_VIEW_STATE } from '../layout/elements';
-import { listConsecutive, NOTES } from '@/core/protocols/mackie/protocol';
+import { BUTTON_GROUPS, BUTTON_IDS, findStripButton } from '@/core/protocols/dawSurface/buttonIds';
+import { findSwitchAddress } from '@/core/protocols/hui/switches';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
+import { listConsecutive } from '@/core/protocols/mackie/protocol';
+import { MASTER_FADER_INDEX } from '../controlIndexes';
 
 const TOUCHABLE_KINDS = ['button', 'fader', 'vpot', 'jog', 'timecode', 'viewSwitch'];
 
@@ -26,8 +30,12 @@ const AREAS: [DawArrangement, Size][] = [
 ];
 
 /** The layouts of every view that the surface's own switches lead to, with and without More. */
-function listReachableLayouts(arrangement: DawArrangement, area: Size, isExtender = false) {
-  const settings = getDawSettings(createDawDocument('generic', { isExtender }));
+function listReachableLayouts(
+  arrangement: DawArrangement,
+  area: Size,
+  document = createDawDocument('generic')
+) {
+  const settings = getDawSettings(document);
   const views = new Map<string, DawViewState>();
   const addView = (view: DawViewState) => views.set(JSON.stringify(view), view);
   addView(INITIAL_VIEW_STATE);
@@ -43,70 +51,109 @@ function listReachableLayouts(arrangement: DawArrangement, area: Size, isExtende
   return layouts;
 }
 
-const listNotes = (elements: DawElement[]) =>
-  elements.flatMap((element) => (element.kind === 'button' ? [element.note] : []));
+const listIds = (elements: DawElement[]) =>
+  elements.flatMap((element) => (element.kind === 'button' ? [element.id] : []));
 
 const listFaderIndexes = (elements: DawElement[]) =>
   elements.flatMap((element) => (element.kind === 'fader' ? [element.index] : []));
 
-describe.each(AREAS)('%s in %j', (arrangement, area) => {
-  const layouts = listReachableLayouts(arrangement, area);
-  const allElements = layouts.flatMap((layout) => layout.elements);
+const STRIP_IDS = MACKIE_BUTTON_IDS.slice(0, 0x20);
+const listSecondUnitIds = (ids) =>
+  ids.flatMap((id) => (findStripButton(id) ? id.replace(/\d/, (digit) => +digit + 8) : []));
+// A V-pot or a parameter knob is pushed by tapping it, and SMPTE/Beats by tapping the timecode.
+const hasOwnKey = (id) => !/^(vpot|parameter|timeFormat)/.test(id);
 
-  test('reaches every button and fader', () => {
-    // A V-pot is pushed by tapping it, and SMPTE/Beats by tapping the timecode.
-    const expectedNotes = [...listConsecutive(0, 0x20), ...listConsecutive(0x28, 62)].filter(
-      (note) => note !== NOTES.timeFormat
+const SURFACES = [
+  {
+    templateId: 'generic',
+    ids: MACKIE_BUTTON_IDS.filter(hasOwnKey),
+    masterIndexes: [MASTER_FADER_INDEX],
+  },
+  {
+    templateId: 'proTools',
+    ids: BUTTON_IDS.filter(findSwitchAddress).filter(hasOwnKey),
+    masterIndexes: [],
+  },
+] as const;
+
+const CASES = SURFACES.flatMap((surface) => [
+  ...AREAS.flatMap(([arrangement, area]) =>
+    [8, 16].map((stripCount) => ({ ...surface, arrangement, area, stripCount }))
+  ),
+  {
+    ...surface,
+    arrangement: 'sixteen' as const,
+    area: { width: 1156, height: 745 },
+    stripCount: 16,
+  },
+]);
+
+describe.each(CASES)(
+  '$templateId, $stripCount strips, $arrangement in $area',
+  ({ templateId, ids, masterIndexes, arrangement, area, stripCount }) => {
+    const layouts = listReachableLayouts(
+      arrangement,
+      area,
+      setSixteenStrips(createDawDocument(templateId), stripCount === 16)
     );
-    expect(new Set(listNotes(allElements))).toEqual(new Set(expectedNotes));
-    expect(new Set(listFaderIndexes(allElements))).toEqual(new Set(listConsecutive(0, 9)));
-  });
+    const allElements = layouts.flatMap((layout) => layout.elements);
 
-  test('always shows the transport', () => {
-    for (const { elements } of layouts) {
-      expect(listNotes(elements)).toEqual(expect.arrayContaining(listConsecutive(NOTES.rewind, 5)));
-    }
-  });
-
-  test('never shows a button twice', () => {
-    for (const { elements } of layouts) {
-      expect(listNotes(elements)).toEqual([...new Set(listNotes(elements))]);
-    }
-  });
-
-  test('keeps controls inside the scene and apart', () => {
-    for (const { elements, width, height } of layouts) {
-      // The round jog wheel shares the corners of its frame with Zoom and Scrub.
-      const frames = elements
-        .filter(({ kind }) => TOUCHABLE_KINDS.includes(kind) && kind !== 'jog')
-        .map(({ frame }) => insetRect(frame, 0.01));
-      const misplacedFrames = frames.filter(
-        (frame, index) =>
-          Math.min(frame.width, frame.height) < 30 ||
-          frame.x + frame.width > width ||
-          frame.y + frame.height > height ||
-          frames.slice(index + 1).some((other) => intersectsRect(frame, other))
+    test('reaches every button and fader', () => {
+      const expectedIds = stripCount === 16 ? [...ids, ...listSecondUnitIds(ids)] : ids;
+      expect(new Set(listIds(allElements))).toEqual(new Set(expectedIds));
+      expect(new Set(listFaderIndexes(allElements))).toEqual(
+        new Set([...listConsecutive(0, stripCount), ...masterIndexes])
       );
-      expect(misplacedFrames).toEqual([]);
-    }
-  });
+    });
 
-  test('gives an extender eight strips and nothing else', () => {
-    const elements = listReachableLayouts(arrangement, area, true).flatMap(
+    test('always shows the transport', () => {
+      for (const { elements } of layouts) {
+        expect(listIds(elements)).toEqual(expect.arrayContaining([...BUTTON_GROUPS.transport]));
+      }
+    });
+
+    test('never shows a button twice', () => {
+      for (const { elements } of layouts) {
+        expect(listIds(elements)).toEqual([...new Set(listIds(elements))]);
+      }
+    });
+
+    test('keeps controls inside the scene and apart', () => {
+      for (const { elements, width, height } of layouts) {
+        // The round jog wheel shares the corners of its frame with Zoom and Scrub.
+        const frames = elements
+          .filter(({ kind }) => TOUCHABLE_KINDS.includes(kind) && kind !== 'jog')
+          .map(({ frame }) => insetRect(frame, 0.01));
+        const misplacedFrames = frames.filter(
+          (frame, index) =>
+            Math.min(frame.width, frame.height) < 30 ||
+            frame.x + frame.width > width ||
+            frame.y + frame.height > height ||
+            frames.slice(index + 1).some((other) => intersectsRect(frame, other))
+        );
+        expect(misplacedFrames).toEqual([]);
+      }
+    });
+  }
+);
+
+test.each(AREAS)(
+  '%s in %j gives an extender eight strips and nothing else',
+  (arrangement, area) => {
+    const document = createDawDocument('generic', { isExtender: true });
+    const elements = listReachableLayouts(arrangement, area, document).flatMap(
       (layout) => layout.elements
     );
-    expect(new Set(listNotes(elements))).toEqual(new Set(listConsecutive(0, 0x20)));
+    expect(new Set(listIds(elements))).toEqual(new Set(STRIP_IDS));
     expect(new Set(listFaderIndexes(elements))).toEqual(new Set(listConsecutive(0, 8)));
-  });
-});
+  }
+);
 
 test('Bank and Cycle keep their frames in every view of an upright phone', () => {
-  const shortcutNotes: number[] = [NOTES.bankLeft, NOTES.bankRight, NOTES.cycle];
+  const shortcutIds = ['bankLeft', 'bankRight', 'cycle'];
   const [expected, ...others] = listReachableLayouts('portrait', { width: 374, height: 700 }).map(
     ({ elements }) =>
-      elements.filter(
-        (element) => element.kind === 'button' && shortcutNotes.includes(element.note)
-      )
+      elements.filter((element) => element.kind === 'button' && shortcutIds.includes(element.id))
   );
   for (const shortcuts of others) expect(shortcuts).toEqual(expected);
 });
@@ -114,8 +161,8 @@ test('Bank and Cycle keep their frames in every view of an upright phone', () =>
 test('half of a tablet shows every fader, with strip buttons of 44 points', () => {
   const [{ elements }] = listReachableLayouts('tall', { width: 573, height: 755 });
   const buttonSides = elements
-    .filter((element) => element.kind === 'button' && element.note < 0x20)
+    .filter((element) => element.kind === 'button' && findStripButton(element.id))
     .flatMap(({ frame }) => [frame.width, frame.height]);
-  expect(listFaderIndexes(elements)).toEqual(listConsecutive(0, 9));
+  expect(listFaderIndexes(elements)).toEqual([...listConsecutive(0, 8), MASTER_FADER_INDEX]);
   expect(Math.min(...buttonSides)).toBeGreaterThanOrEqual(44);
 });

@@ -101,7 +101,7 @@ describe('with the long press', () => {
     surface.touch('down', surface.getCenter('Click'));
     surface.clock.advance(600);
     surface.touch('up', surface.getCenter('Click'));
-    expect(surface.onOpenAssignment.mock.calls).toEqual([[0x59]]);
+    expect(surface.onOpenAssignment.mock.calls).toEqual([['click']]);
     expect(surface.sentMidi).toEqual([]);
   });
 
@@ -120,7 +120,7 @@ describe('with the long press', () => {
 test('Customize mode opens the assignment of a timed button and sends nothing', () => {
   const { tapControl, onOpenAssignment, sentMidi } = setUpDawSurface({ assignmentGesture: 'tap' });
   tapControl('Play');
-  expect(onOpenAssignment.mock.calls).toEqual([[0x5e]]);
+  expect(onOpenAssignment.mock.calls).toEqual([['play']]);
   expect(sentMidi).toEqual([]);
 });
 

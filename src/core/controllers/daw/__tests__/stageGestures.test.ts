@@ -1,11 +1,11 @@
 import { setUpDawSurface } from '@tests/dawSurface';
 import { createEvent } from '@/core/eventTypes/createEvent';
 
-const CLICK_NOTE = 0x59;
+const CLICK_ID = 'click';
 const LONG_PRESS = { assignmentGesture: 'longPress' } as const;
 
 function setUpCustomButton(event, options = {}) {
-  const customButtons = { [CLICK_NOTE]: { label: 'Talkback', color: '#FF7A33', events: [event] } };
+  const customButtons = { [CLICK_ID]: { label: 'Talkback', color: '#FF7A33', events: [event] } };
   return setUpDawSurface(options, 'logic', { customButtons });
 }
 
@@ -65,7 +65,7 @@ describe('with the long press', () => {
     const { touch, getCenter, clock, onOpenAssignment } = setUpCustomButton(event, LONG_PRESS);
     touch('down', getCenter('Talkback'));
     clock.advance(600);
-    expect(onOpenAssignment.mock.calls).toEqual([[CLICK_NOTE]]);
+    expect(onOpenAssignment.mock.calls).toEqual([[CLICK_ID]]);
   });
 });
 

@@ -5,23 +5,29 @@ import { getButtonName } from '../buttonMap';
 import { createCheatSheet, searchCheatSheet } from '../cheatSheet';
 import { getDawSettings } from '../dawSettings';
 import { getConflictWarning } from '../eventConflicts';
-import { listConsecutive, NOTES } from '@/core/protocols/mackie/protocol';
+import { BUTTON_IDS } from '@/core/protocols/dawSurface/buttonIds';
+import { findSwitchAddress } from '@/core/protocols/hui/switches';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
 
 describe.each(DAW_TEMPLATES)('$name', (template) => {
+  const ids =
+    template.protocolId === 'hui' ? BUTTON_IDS.filter(findSwitchAddress) : MACKIE_BUTTON_IDS;
+  const rowIds = template.rows.flatMap((row) => Object.keys(row.labels));
+
   test('gives every button its own name', () => {
-    const names = listConsecutive(0, NOTES.scrub + 1).map((note) => getButtonName(template, note));
+    const names = ids.map((id) => getButtonName(template, id));
     expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
   });
 
-  test('has rows in note order that do not overlap', () => {
-    const notes = template.rows.flatMap((row) => listConsecutive(row.note, row.labels.length));
-    expect(notes).toEqual([...new Set(notes)].sort((first, second) => first - second));
+  test('has rows that do not overlap, of buttons that its protocol has', () => {
+    expect(rowIds).toEqual([...new Set(rowIds)]);
+    expect(ids).toEqual(expect.arrayContaining(rowIds));
   });
 
   test('describes every button that a layer relabels', () => {
-    const notes = template.rows.flatMap((row) => listConsecutive(row.note, row.labels.length));
-    const layerNotes = template.layers.flatMap((layer) => Object.keys(layer.labels).map(Number));
-    expect(notes).toEqual(expect.arrayContaining(layerNotes));
+    expect(rowIds).toEqual(
+      expect.arrayContaining(template.layers.flatMap((layer) => Object.keys(layer.labels)))
+    );
   });
 });
 
@@ -35,7 +41,7 @@ test.each([
   ['flStudio', 0x54, 'Shift'],
   ['resolve', 0x36, 'F1'],
 ] as const)('%s names note %i %s', (templateId, note, expectedName) => {
-  expect(getButtonName(getDawTemplate(templateId), note)).toBe(expectedName);
+  expect(getButtonName(getDawTemplate(templateId), MACKIE_BUTTON_IDS[note]!)).toBe(expectedName);
 });
 
 test.each([

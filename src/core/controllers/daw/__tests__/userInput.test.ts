@@ -1,15 +1,16 @@
 import { createDawDocument, createTestDaw } from '@tests/mackieHost';
 import { createEvent } from '@/core/eventTypes/createEvent';
+import { MASTER_FADER_INDEX } from '../controlIndexes';
 
-const SHIFT = 0x46;
-const UNDO = 0x51;
+const SHIFT = 'shift';
+const UNDO = 'undo';
 
 describe('faders', () => {
   test('send the throttled last position before the touch ends', () => {
     const { model, sentMidi } = createTestDaw();
-    model.faders.touchFader(8);
-    for (const value of [100, 200, 16383]) model.faders.moveFader(8, value);
-    model.faders.releaseFader(8);
+    model.faders.touchFader(MASTER_FADER_INDEX);
+    for (const value of [100, 200, 16383]) model.faders.moveFader(MASTER_FADER_INDEX, value);
+    model.faders.releaseFader(MASTER_FADER_INDEX);
     expect(sentMidi).toEqual(['90 70 7F', 'E8 64 00', 'E8 7F 7F', '90 70 00']);
   });
 
@@ -72,9 +73,9 @@ describe('buttons', () => {
 
   test('release with velocity 0 and leave the LED to the host', () => {
     const { model, tapButton, sentMidi } = setUpButtons();
-    tapButton(0x10);
+    tapButton('mute1');
     expect(sentMidi).toEqual(['90 10 7F', '90 10 00']);
-    expect(model.indicators.getLed(0x10)).toBe('off');
+    expect(model.indicators.getLed('mute1')).toBe('off');
   });
 
   test('latch a tapped modifier until its next tap', () => {
@@ -101,7 +102,7 @@ describe('buttons', () => {
 
   test('do not latch note 46 in Cubase, where it is Undo', () => {
     const { tapButton, sentMidi } = setUpButtons('cubase');
-    tapButton(0x46);
+    tapButton('shift');
     expect(sentMidi).toEqual(['90 46 7F', '90 46 00']);
   });
 
@@ -115,7 +116,7 @@ describe('buttons', () => {
   test('release everything that is held on releaseAll', () => {
     const { model, tapButton, sentMidi } = setUpButtons();
     tapButton(SHIFT);
-    model.buttons.pressButton(0x5b);
+    model.buttons.pressButton('rewind');
     model.faders.touchFader(0);
     model.releaseAll();
     expect(sentMidi.slice(3).sort()).toEqual(['90 46 00', '90 5B 00', '90 68 00']);

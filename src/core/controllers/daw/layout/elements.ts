@@ -1,21 +1,21 @@
 import type { Rect } from '@/core/surface/geometry';
-import type { StripButtonKind } from '@/core/protocols/mackie/protocol';
+import type { ButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import { mapToCells } from '@/core/surface/splitRect';
+import type { PanelTab, StripKeyKind } from './panels';
 
 export const BUTTON_GAP = 4;
 export const BUTTON_HEIGHT = 44;
 
-export type PanelTab = 'Function' | 'Auto' | 'View' | 'Utility' | 'Modes' | 'Jog';
-
 /** Which controls one window shows. It is not part of the device, so two windows can differ. */
 export interface DawViewState {
-  /** A phone in portrait shows four strips, from this one. */
+  /** Where not every strip fits, the page that has this strip is shown. */
   firstStripIndex: number;
   showsMaster: boolean;
   showsMore: boolean;
   /** The one row of strip buttons on a phone in landscape. */
-  stripButtonKind: StripButtonKind;
-  panelTab: PanelTab;
+  stripButtonKind: StripKeyKind;
+  /** Absent: the panel's first tab. */
+  panelTab?: PanelTab;
 }
 
 export const INITIAL_VIEW_STATE: DawViewState = {
@@ -23,7 +23,6 @@ export const INITIAL_VIEW_STATE: DawViewState = {
   showsMaster: false,
   showsMore: false,
   stripButtonKind: 'mute',
-  panelTab: 'Function',
 };
 
 /** A control that changes the view and sends nothing. */
@@ -34,29 +33,29 @@ export interface ViewSwitch {
   look: 'button' | 'tab' | 'segment';
   isSelected: boolean;
   /** The buttons that are behind this switch now. It names a latched modifier among them. */
-  hiddenNotes?: readonly number[];
+  hiddenIds?: readonly ButtonId[];
   change: Partial<DawViewState>;
 }
 
 export type DawElement = { frame: Rect } & (
-  | { kind: 'button'; note: number }
+  | { kind: 'button'; id: ButtonId }
   | { kind: 'fader'; index: number; hitFrame: Rect }
   | { kind: 'vpot' | 'meter' | 'display'; index: number }
   /** A compact strip has no number, and shows the hidden buttons' LEDs as dots. */
   | { kind: 'strip'; index: number; isCompact: boolean }
-  | { kind: 'timecode' | 'jog' | 'card' | 'bezel' | 'masterLabel' }
+  | { kind: 'timecode' | 'mainDisplay' | 'bankPosition' | 'jog' | 'card' | 'bezel' | 'masterLabel' }
   | { kind: 'heading'; text: string }
   | ({ kind: 'viewSwitch' } & ViewSwitch)
 );
 
 export function layoutButtons(
   rect: Rect,
-  notes: readonly number[],
+  ids: readonly ButtonId[],
   columnCount?: number
 ): DawElement[] {
-  return mapToCells(rect, notes, { columnCount, gap: BUTTON_GAP }, (note, frame) => ({
+  return mapToCells(rect, ids, { columnCount, gap: BUTTON_GAP }, (id, frame) => ({
     kind: 'button',
-    note,
+    id,
     frame,
   }));
 }

@@ -1,40 +1,29 @@
 import { centerRect, getRectCenter, insetRect, type Rect } from '@/core/surface/geometry';
-import { listConsecutive, NOTES } from '@/core/protocols/mackie/protocol';
+import { BUTTON_GROUPS, type ButtonId } from '@/core/protocols/dawSurface/buttonIds';
+import { PARAMETER_COUNT } from '@/core/protocols/hui/protocol';
+import { listConsecutive } from '@/core/protocols/mackie/protocol';
+import { mapToCells, splitColumns, splitRows } from '@/core/surface/splitRect';
+import { FIRST_PARAMETER_INDEX } from '../controlIndexes';
+import type { LayoutContext } from './arrangement';
 import {
   BUTTON_GAP,
   BUTTON_HEIGHT,
   type DawElement,
   layoutButtons,
   layoutViewSwitches,
-  type PanelTab,
 } from './elements';
-import { mapToCells, splitColumns, splitRows } from '@/core/surface/splitRect';
+import { BANK_IDS, CHANNEL_IDS, type PanelTab } from './panels';
 
 const CARD_PADDING = 5;
 const SECTION_GAP = 8;
 const HEADING_HEIGHT = 12;
 const CORNER_BUTTON_WIDTH = 56;
 const MIN_FULL_TAB_WIDTH = 52;
+const MAX_ONE_ROW_TAB_COUNT = 6;
+const MAX_TAB_BUTTON_HEIGHT = 72;
+const KEYPAD_COLUMN_COUNT = 6;
 const TWO_ROW_HEIGHT = 2 * BUTTON_HEIGHT + BUTTON_GAP;
 const TAB_CARD_HEIGHT = 2 * CARD_PADDING + BUTTON_HEIGHT + BUTTON_GAP + TWO_ROW_HEIGHT;
-
-const ASSIGNMENT_NOTES = listConsecutive(NOTES.firstAssignment, 6);
-const MODIFIER_NOTES = listConsecutive(NOTES.firstModifier, 4);
-export const CHANNEL_NOTES = listConsecutive(NOTES.bankRight + 1, 2);
-export const DISPLAY_NOTES = [NOTES.flip, NOTES.globalView, NOTES.nameValue];
-export const BANK_NOTES = [NOTES.bankLeft, NOTES.bankRight];
-export const MODE_NOTES = listConsecutive(NOTES.marker, 7);
-
-const NOTES_BY_TAB: Record<Exclude<PanelTab, 'Jog'>, number[]> = {
-  Function: listConsecutive(NOTES.firstFunction, 8),
-  Auto: listConsecutive(NOTES.firstAutomation, 6),
-  View: listConsecutive(NOTES.firstView, 8),
-  Utility: listConsecutive(NOTES.firstUtility, 4),
-  Modes: MODE_NOTES,
-};
-
-const SIDE_PANEL_TABS: readonly PanelTab[] = ['Function', 'Auto', 'View', 'Utility'];
-const MORE_PANEL_TABS: readonly PanelTab[] = [...SIDE_PANEL_TABS, 'Modes', 'Jog'];
 
 function layoutNavigation(rect: Rect): DawElement[] {
   const [cursor, wheel] = splitRows(rect, [BUTTON_HEIGHT, 'fill'], BUTTON_GAP);
@@ -46,124 +35,175 @@ function layoutNavigation(rect: Rect): DawElement[] {
   );
   const diameter = Math.min(wheel.height - 16, wheel.width - 1.5 * CORNER_BUTTON_WIDTH);
   return [
-    ...layoutButtons(cursor, listConsecutive(NOTES.up, 4)),
+    ...layoutButtons(cursor, BUTTON_GROUPS.cursor),
     { kind: 'jog', frame: centerRect(getRectCenter(wheel), diameter, diameter) },
-    ...layoutButtons(zoom, [NOTES.zoom]),
-    ...layoutButtons(scrub, [NOTES.scrub]),
+    ...layoutButtons(zoom, ['zoom']),
+    ...layoutButtons(scrub, ['scrub']),
   ];
 }
 
-function listTabNotes(tab: PanelTab, omittedNotes: readonly number[]): number[] {
-  return tab === 'Jog' ? [] : NOTES_BY_TAB[tab].filter((note) => !omittedNotes.includes(note));
-}
-
-function layoutTabContent(
-  rect: Rect,
-  tab: PanelTab,
-  omittedNotes: readonly number[]
-): DawElement[] {
-  if (tab === 'Jog') return layoutNavigation(rect);
-  const notes = listTabNotes(tab, omittedNotes);
-  const fitsFourRows = rect.height >= 2 * TWO_ROW_HEIGHT;
-  return layoutButtons(rect, notes, fitsFourRows ? 2 : Math.ceil(notes.length / 2));
-}
-
-function layoutTabCard(
-  frame: Rect,
-  tabs: readonly PanelTab[],
-  requestedTab: PanelTab,
-  omittedNotes: readonly number[] = []
-): DawElement[] {
-  const selectedTab = tabs.includes(requestedTab) ? requestedTab : 'Function';
-  const [tabRow, content] = splitRows(
-    insetRect(frame, CARD_PADDING),
-    [BUTTON_HEIGHT, 'fill'],
+/** The parameter knobs and the scroll knob, above `ids`. */
+function layoutPluginControls(rect: Rect, ids: readonly ButtonId[]): DawElement[] {
+  const area = { ...rect, height: Math.min(rect.height, 2 * TWO_ROW_HEIGHT) };
+  const [knobs, buttons] = splitRows(
+    area,
+    ['fill', Math.max(BUTTON_HEIGHT, area.height / 2 - BUTTON_GAP)],
     BUTTON_GAP
   );
-  const isNarrow = tabRow.width / tabs.length < MIN_FULL_TAB_WIDTH;
+  const indexes = listConsecutive(FIRST_PARAMETER_INDEX, PARAMETER_COUNT + 1);
+  return [
+    ...mapToCells(knobs, indexes, { gap: BUTTON_GAP }, (index, frame): DawElement => ({
+      kind: 'vpot',
+      index,
+      frame,
+    })),
+    ...layoutButtons(buttons, ids, buttons.height >= TWO_ROW_HEIGHT - BUTTON_GAP ? 2 : undefined),
+  ];
+}
+
+function layoutTabContent(rect: Rect, tab: PanelTab, ids: readonly ButtonId[]): DawElement[] {
+  if (tab === 'Jog') return layoutNavigation(rect);
+  if (tab === 'Plug-in') return layoutPluginControls(rect, ids);
+  const fittingRowCount = Math.floor((rect.height + BUTTON_GAP) / (BUTTON_HEIGHT + BUTTON_GAP));
+  const columnCount =
+    tab === 'Keypad'
+      ? KEYPAD_COLUMN_COUNT
+      : Math.max(ids.length > 8 ? 3 : 2, Math.ceil(ids.length / Math.max(2, fittingRowCount)));
+  const height = Math.min(rect.height, Math.ceil(ids.length / columnCount) * MAX_TAB_BUTTON_HEIGHT);
+  return layoutButtons({ ...rect, height }, ids, columnCount);
+}
+
+/** The card leaves out `omittedTabs` and the buttons of `omittedIds`, which the rest of the layout shows. */
+function layoutTabCard(
+  frame: Rect,
+  { view, panel }: LayoutContext,
+  {
+    omittedTabs = [],
+    omittedIds = [],
+  }: { omittedTabs?: readonly PanelTab[]; omittedIds?: readonly ButtonId[] } = {}
+): DawElement[] {
+  const tabs = (Object.keys(panel.tabs) as PanelTab[]).filter((tab) => !omittedTabs.includes(tab));
+  const listIds = (tab: PanelTab): ButtonId[] =>
+    (panel.tabs[tab] ?? []).filter((id) => !omittedIds.includes(id));
+  const selectedTab = tabs.find((tab) => tab === view.panelTab) ?? tabs[0] ?? 'Function';
+  const area = insetRect(frame, CARD_PADDING);
+  const hasTwoRows =
+    tabs.length > MAX_ONE_ROW_TAB_COUNT && area.width / tabs.length < MIN_FULL_TAB_WIDTH;
+  const columnCount = hasTwoRows ? Math.ceil(tabs.length / 2) : tabs.length;
+  const [tabRows, content] = splitRows(
+    area,
+    [hasTwoRows ? TWO_ROW_HEIGHT : BUTTON_HEIGHT, 'fill'],
+    BUTTON_GAP
+  );
+  const isNarrow = area.width / columnCount < MIN_FULL_TAB_WIDTH;
   const switches = tabs.map((panelTab) => ({
     label: isNarrow && panelTab === 'Function' ? 'Func' : panelTab,
     accessibilityLabel: `${panelTab} tab`,
     look: 'tab' as const,
     isSelected: panelTab === selectedTab,
-    hiddenNotes: panelTab === selectedTab ? undefined : listTabNotes(panelTab, omittedNotes),
+    hiddenIds: panelTab === selectedTab ? undefined : listIds(panelTab),
     change: { panelTab },
   }));
   return [
     { kind: 'card', frame },
-    ...layoutViewSwitches(tabRow, switches),
-    ...layoutTabContent(content, selectedTab, omittedNotes),
+    ...layoutViewSwitches(tabRows, switches, columnCount),
+    ...layoutTabContent(content, selectedTab, listIds(selectedTab)),
   ];
 }
 
-/** The column beside the strips on a wide tablet. */
-export function layoutSidePanel(rect: Rect, tab: PanelTab, modifierHeading: string): DawElement[] {
-  const [timecode, assignHeading, assignments, banks, tabCard, heading, modifiers, navigation] =
-    splitRows(
+function layoutModifiers(heading: Rect, buttons: Rect, { settings }: LayoutContext): DawElement[] {
+  const text = settings.template.modifierIds.length > 1 ? 'Modifiers' : 'Commands';
+  return [
+    { kind: 'heading', text, frame: heading },
+    ...layoutButtons(buttons, BUTTON_GROUPS.modifier),
+  ];
+}
+
+/** With a master strip, which has the display buttons, the jog wheel has a card of its own. */
+function layoutSidePanelBody(rect: Rect, context: LayoutContext): DawElement[] {
+  if (!context.panel.hasMaster) {
+    const [displayButtons, tabCard, heading, modifiers] = splitRows(
       rect,
-      [
-        68,
-        HEADING_HEIGHT,
-        TWO_ROW_HEIGHT,
-        BUTTON_HEIGHT,
-        TAB_CARD_HEIGHT,
-        HEADING_HEIGHT,
-        BUTTON_HEIGHT,
-        'fill',
-      ],
+      [BUTTON_HEIGHT, 'fill', HEADING_HEIGHT, BUTTON_HEIGHT],
       SECTION_GAP
     );
+    return [
+      ...layoutButtons(displayButtons, context.panel.displayIds),
+      ...layoutTabCard(tabCard, context, { omittedTabs: ['Modes'] }),
+      ...layoutModifiers(heading, modifiers, context),
+    ];
+  }
+  const [tabCard, heading, modifiers, navigation] = splitRows(
+    rect,
+    [TAB_CARD_HEIGHT, HEADING_HEIGHT, BUTTON_HEIGHT, 'fill'],
+    SECTION_GAP
+  );
   return [
-    { kind: 'timecode', frame: timecode },
-    { kind: 'heading', text: 'V-pot assign', frame: assignHeading },
-    ...layoutButtons(assignments, ASSIGNMENT_NOTES, 3),
-    ...layoutButtons(banks, [...BANK_NOTES, ...CHANNEL_NOTES]),
-    ...layoutTabCard(tabCard, SIDE_PANEL_TABS, tab),
-    { kind: 'heading', text: modifierHeading, frame: heading },
-    ...layoutButtons(modifiers, MODIFIER_NOTES),
+    ...layoutTabCard(tabCard, context, { omittedTabs: ['Modes', 'Jog'] }),
+    ...layoutModifiers(heading, modifiers, context),
     { kind: 'card', frame: navigation },
     ...layoutNavigation(insetRect(navigation, CARD_PADDING)),
   ];
 }
 
-/**
- * The same buttons behind More, stacked for a narrow area, with a row for `extraNotes`. The tabs
- * leave out `omittedNotes`, which the rest of the layout shows.
- */
-export function layoutTallMorePanel(
-  rect: Rect,
-  tab: PanelTab,
-  extraNotes: readonly number[],
-  omittedNotes: readonly number[] = []
-): DawElement[] {
-  const [assignments, extras, tabCard, modifiers] = splitRows(
+/** The column beside the strips on a wide tablet. */
+export function layoutSidePanel(rect: Rect, context: LayoutContext): DawElement[] {
+  const [timecode, assignHeading, assignments, banks, body] = splitRows(
     rect,
-    [TWO_ROW_HEIGHT, BUTTON_HEIGHT, 'fill', BUTTON_HEIGHT],
-    BUTTON_GAP
+    [68, HEADING_HEIGHT, TWO_ROW_HEIGHT, BUTTON_HEIGHT, 'fill'],
+    SECTION_GAP
   );
   return [
-    ...layoutButtons(assignments, ASSIGNMENT_NOTES, 3),
-    ...layoutButtons(extras, extraNotes),
-    ...layoutTabCard(tabCard, MORE_PANEL_TABS, tab, omittedNotes),
-    ...layoutButtons(modifiers, MODIFIER_NOTES),
+    { kind: 'timecode', frame: timecode },
+    { kind: 'heading', text: 'V-pot assign', frame: assignHeading },
+    ...layoutButtons(assignments, context.panel.assignmentIds, 3),
+    ...layoutButtons(banks, [...BANK_IDS, ...CHANNEL_IDS]),
+    ...layoutSidePanelBody(body, context),
   ];
 }
 
-/** The same in two columns. `extraRows` has the notes that the rest of the layout lacks. */
+/**
+ * The same buttons behind More, stacked for a narrow area, with a row for `extraIds`. The tabs
+ * leave out `omittedIds`, which the rest of the layout shows.
+ */
+export function layoutTallMorePanel(
+  rect: Rect,
+  context: LayoutContext,
+  extraIds: readonly ButtonId[],
+  omittedIds: readonly ButtonId[] = []
+): DawElement[] {
+  const { assignmentIds, hasMainDisplay } = context.panel;
+  // A main display and a second row of tabs take the height of one row of assignments.
+  const assignmentHeight = hasMainDisplay ? BUTTON_HEIGHT : TWO_ROW_HEIGHT;
+  const [assignments, extras, tabCard, modifiers] = splitRows(
+    rect,
+    [assignmentHeight, BUTTON_HEIGHT, 'fill', BUTTON_HEIGHT],
+    BUTTON_GAP
+  );
+  return [
+    ...layoutButtons(assignments, assignmentIds, hasMainDisplay ? undefined : 3),
+    ...layoutButtons(extras, extraIds),
+    ...layoutTabCard(tabCard, context, { omittedIds }),
+    ...layoutButtons(modifiers, BUTTON_GROUPS.modifier),
+  ];
+}
+
+/** The same in two columns. `extraRows` has the buttons that the rest of the layout lacks. */
 export function layoutWideMorePanel(
   rect: Rect,
-  tab: PanelTab,
-  extraRows: readonly (readonly number[])[]
+  context: LayoutContext,
+  extraRows: readonly (readonly ButtonId[])[]
 ): DawElement[] {
+  const { assignmentIds } = context.panel;
   const [buttons, tabCard] = splitColumns(rect, [rect.width * 0.4, 'fill'], SECTION_GAP);
-  const noteRows = [
-    ASSIGNMENT_NOTES.slice(0, 3),
-    ASSIGNMENT_NOTES.slice(3),
+  const idRows = [
+    assignmentIds.slice(0, 3),
+    assignmentIds.slice(3),
     ...extraRows,
-    MODIFIER_NOTES,
+    BUTTON_GROUPS.modifier,
   ];
-  const rows = mapToCells(buttons, noteRows, { columnCount: 1, gap: BUTTON_GAP }, (notes, row) =>
-    layoutButtons(row, notes)
+  const rows = mapToCells(buttons, idRows, { columnCount: 1, gap: BUTTON_GAP }, (ids, row) =>
+    layoutButtons(row, ids)
   );
-  return [...rows.flat(), ...layoutTabCard(tabCard, MORE_PANEL_TABS, tab)];
+  return [...rows.flat(), ...layoutTabCard(tabCard, context)];
 }

@@ -1,7 +1,9 @@
 import type { ButtonVisual } from '@/core/surface/visuals';
-import { getButtonName, isStripButton } from '../buttonMap';
+import { getButtonName, STRIP_BUTTON_LABELS } from '../buttonMap';
 import type { DawModel } from '../dawModel';
-import { NOTES, STRIP_COUNT } from '@/core/protocols/mackie/protocol';
+import { type ButtonId, findStripButton } from '@/core/protocols/dawSurface/buttonIds';
+import type { LedState } from '@/core/protocols/dawSurface/UnitProtocol';
+import { PANELS } from '../layout/panels';
 import type { SceneContext } from './sceneContext';
 
 export const STATE_COLORS = {
@@ -13,13 +15,14 @@ export const STATE_COLORS = {
 
 export type ButtonAppearance = Pick<ButtonVisual, 'label' | 'icon' | 'color' | 'idleColor'>;
 
-/** In note order, eight notes each. */
-const STRIP_BUTTONS = [
-  { label: 'Rec', color: STATE_COLORS.record },
-  { label: 'Solo', color: STATE_COLORS.solo },
-  { label: 'Mute', color: STATE_COLORS.mute },
-  { label: 'Sel', color: STATE_COLORS.select },
-];
+/** The other colors of a two-color LED. */
+const LED_COLORS: Partial<Record<LedState, string>> = { green: '#3DDC84', orange: '#FF9F45' };
+const STRIP_BUTTON_COLORS = {
+  ...STATE_COLORS,
+  vpot: STATE_COLORS.select,
+  auto: STATE_COLORS.record,
+  insert: STATE_COLORS.select,
+};
 
 const COLORS_BY_NAME: Record<string, string | undefined> = {
   Play: '#3DDC84',
@@ -66,32 +69,40 @@ const MODE_ICONS_BY_NAME: Record<string, string | undefined> = {
   'Clear Solo': 'headphones-off',
   Snap: 'magnet',
   Home: 'page-first',
+  Start: 'page-first',
+  Online: 'clock-outline',
+  Pre: 'ray-end',
+  Post: 'ray-start',
   End: 'page-last',
 };
 
-/** The label that an active layer gives `note`, if any. */
-export function findLayerLabel(model: DawModel, note: number): string | undefined {
-  return model.getActiveLayers().find((layer) => note in layer.labels)?.labels[note];
+/** The label that an active layer gives `id`, if any. */
+export function findLayerLabel(model: DawModel, id: ButtonId): string | undefined {
+  return model.getActiveLayers().find((layer) => id in layer.labels)?.labels[id];
 }
 
 /** The host never sends labels or button colors: they follow from the template and its layers. */
 export function getButtonAppearance(
   { model, settings }: SceneContext,
-  note: number
+  id: ButtonId
 ): ButtonAppearance {
   const { template, customButtons } = settings;
-  const customButton = customButtons[note];
+  const customButton = customButtons[id];
   if (customButton) return { label: customButton.label, color: customButton.color };
 
-  const stripButton = isStripButton(note) && STRIP_BUTTONS[Math.floor(note / STRIP_COUNT)];
+  const stripButton = findStripButton(id);
   if (stripButton) {
-    return { ...stripButton, idleColor: model.indicators.getStripColor(note % STRIP_COUNT) };
+    return {
+      label: STRIP_BUTTON_LABELS[stripButton.kind],
+      color: LED_COLORS[model.indicators.getLed(id)] ?? STRIP_BUTTON_COLORS[stripButton.kind],
+      idleColor: model.indicators.getStripColor(stripButton.stripIndex),
+    };
   }
 
-  const layerLabel = findLayerLabel(model, note);
-  const name = layerLabel ?? getButtonName(template, note);
+  const layerLabel = findLayerLabel(model, id);
+  const name = layerLabel ?? getButtonName(template, id);
   const color = COLORS_BY_NAME[name] ?? template.color;
-  const isModeButton = note >= NOTES.marker && note < NOTES.rewind;
+  const isModeButton = PANELS[settings.protocolId].modeIds.includes(id);
   return {
     label: name,
     icon: isModeButton ? MODE_ICONS_BY_NAME[name] : undefined,

@@ -1,4 +1,8 @@
-import { STRIP_COUNT, STRIP_NOTES } from '@/core/protocols/mackie/protocol';
+import {
+  type ButtonId,
+  findStripButton,
+  type StripButtonKind,
+} from '@/core/protocols/dawSurface/buttonIds';
 import { TAP_SLOP } from '@/core/surface/dragBehavior';
 import { containsPoint, getBounds, insetRect, type Rect } from '@/core/surface/geometry';
 import { createPressBehavior } from '@/core/surface/pressBehavior';
@@ -9,6 +13,7 @@ import type { DawModel } from '../dawModel';
 import type { SceneContext } from './sceneContext';
 
 const LONG_PRESS_MS = 500;
+const GLIDING_KINDS: readonly StripButtonKind[] = ['record', 'solo', 'mute'];
 
 export interface ButtonInput {
   behavior: PointerBehavior;
@@ -18,35 +23,36 @@ export interface ButtonInput {
   isPending: () => boolean;
 }
 
-export function tapButton({ buttons }: DawModel, note: number): void {
-  buttons.pressButton(note);
-  buttons.liftButton(note);
+export function tapButton({ buttons }: DawModel, id: ButtonId): void {
+  buttons.pressButton(id);
+  buttons.liftButton(id);
 }
 
-export function isLockedButton(context: SceneContext, note: number): boolean {
+export function isLockedButton(context: SceneContext, id: ButtonId): boolean {
   const { settings, hasExtendedButtons } = context;
-  return !hasExtendedButtons && isExtendedButton(note) && !settings.customButtons[note];
+  return !hasExtendedButtons && isExtendedButton(id) && !settings.customButtons[id];
 }
 
 /** Sends the press on touch-down and the release on lift. */
-function createHoldBehavior({ buttons }: DawModel, note: number): PointerBehavior {
+function createHoldBehavior({ buttons }: DawModel, id: ButtonId): PointerBehavior {
   const behavior = createPressBehavior({
-    onPress: () => buttons.pressButton(note),
+    onPress: () => buttons.pressButton(id),
     onRelease(reason) {
-      if (reason === 'lift') buttons.liftButton(note);
-      else buttons.releaseButton(note);
+      if (reason === 'lift') buttons.liftButton(id);
+      else buttons.releaseButton(id);
     },
   });
-  if (note >= STRIP_NOTES.select) return behavior;
+  const kind = findStripButton(id)?.kind;
+  if (!kind || !GLIDING_KINDS.includes(kind)) return behavior;
   // A swipe along the Rec, Solo or Mute row presses each button that it crosses.
-  return { ...behavior, glideGroup: `row ${Math.floor(note / STRIP_COUNT)}`, followsPath: true };
+  return { ...behavior, glideGroup: `row ${kind}`, followsPath: true };
 }
 
-function canOpenByLongPress({ settings, assignmentGesture }: SceneContext, note: number): boolean {
-  const customButton = settings.customButtons[note];
+function canOpenByLongPress({ settings, assignmentGesture }: SceneContext, id: ButtonId): boolean {
+  const customButton = settings.customButtons[id];
   return (
     assignmentGesture === 'longPress' &&
-    !isTimedButton(settings.template, note) &&
+    !isTimedButton(settings.template, id) &&
     !(customButton && hasOffMessage(customButton))
   );
 }
@@ -54,13 +60,13 @@ function canOpenByLongPress({ settings, assignmentGesture }: SceneContext, note:
 export function createButtonInput(
   context: SceneContext,
   key: string,
-  note: number,
+  id: ButtonId,
   frame: Rect
 ): ButtonInput {
   const { model, clock, invalidate, assignmentGesture } = context;
-  const sendTap = (): void => tapButton(model, note);
-  const openAssignment = (): void => context.onOpenAssignment(note);
-  const holdBehavior = createHoldBehavior(model, note);
+  const sendTap = (): void => tapButton(model, id);
+  const openAssignment = (): void => context.onOpenAssignment(id);
+  const holdBehavior = createHoldBehavior(model, id);
   const tapArea = insetRect(getBounds(frame), -2 * TAP_SLOP);
   let isPending = false;
 
@@ -118,7 +124,7 @@ export function createButtonInput(
     createInput(onTap, () => beginTap(onTap));
 
   if (assignmentGesture === 'tap') return createTapInput(openAssignment);
-  if (isLockedButton(context, note)) return createTapInput(context.onLockedButton);
-  if (canOpenByLongPress(context, note)) return createInput(sendTap, beginLongPress);
+  if (isLockedButton(context, id)) return createTapInput(context.onLockedButton);
+  if (canOpenByLongPress(context, id)) return createInput(sendTap, beginLongPress);
   return { behavior: holdBehavior, activate: sendTap, isPending: () => false };
 }

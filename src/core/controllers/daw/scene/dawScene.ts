@@ -1,18 +1,18 @@
 import { createListeners } from '@/core/common/listeners';
 import type { Size } from '@/core/surface/geometry';
 import type { SurfaceScene } from '@/core/surface/scene';
-import type { DawPart } from '../changes';
+import type { DawPart, PartKey } from '../changes';
 import type { DawElement } from '../layout/elements';
 import { createButtonControl, createTimecodeControl } from './buttonControls';
 import type { DawVisual } from './dawVisuals';
+import {
+  createBankPositionControl,
+  createDisplayControl,
+  createMainDisplayControl,
+} from './displayControls';
 import { createJogControl, createVpotControl } from './rotaryControls';
 import type { DawControl, DawSceneOptions, DawSceneSource, SceneContext } from './sceneContext';
-import {
-  createDisplayControl,
-  createFaderControl,
-  createMeterControl,
-  createStripBackground,
-} from './stripControls';
+import { createFaderControl, createMeterControl, createStripBackground } from './stripControls';
 import { createViewSwitchControl } from './viewSwitchControl';
 
 export type CreateDawScene = (
@@ -31,7 +31,13 @@ const DEFAULT_OPTIONS: DawSceneOptions = {
 };
 
 /** These have no assignment, and must not change the mix in Customize mode. */
-const CONTINUOUS_KINDS: readonly DawElement['kind'][] = ['fader', 'vpot', 'jog'];
+const CONTINUOUS_KINDS: readonly DawElement['kind'][] = [
+  'fader',
+  'vpot',
+  'jog',
+  'display',
+  'mainDisplay',
+];
 
 function createControl(context: SceneContext, element: DawElement): DawControl {
   const { frame } = element;
@@ -43,7 +49,7 @@ function createControl(context: SceneContext, element: DawElement): DawControl {
   });
   switch (element.kind) {
     case 'button':
-      return createButtonControl(context, element.note, frame);
+      return createButtonControl(context, element.id, frame);
     case 'fader':
       return createFaderControl(context, element.index, element);
     case 'vpot':
@@ -56,6 +62,10 @@ function createControl(context: SceneContext, element: DawElement): DawControl {
       return createStripBackground(context, element);
     case 'timecode':
       return createTimecodeControl(context, frame);
+    case 'mainDisplay':
+      return createMainDisplayControl(context, frame);
+    case 'bankPosition':
+      return createBankPositionControl(context, frame);
     case 'jog':
       return createJogControl(context, frame);
     case 'viewSwitch':
@@ -91,14 +101,14 @@ function createInteractiveControl(context: SceneContext, element: DawElement): D
   return { ...control, behavior: context.model.pointers.trackBehavior(control.behavior) };
 }
 
-/** The keys of the controls to redraw, by model part and index. */
-function indexKeysBySource(controls: readonly DawControl[]): Map<DawPart, string[][]> {
-  const keysByPart = new Map<DawPart, string[][]>();
+/** The keys of the controls to redraw, by model part and its key. */
+function indexKeysBySource(controls: readonly DawControl[]): Map<DawPart, Map<PartKey, string[]>> {
+  const keysByPart = new Map<DawPart, Map<PartKey, string[]>>();
   for (const { key, sources } of controls) {
-    for (const [part, index] of sources) {
-      const keysByIndex = keysByPart.get(part) ?? [];
-      (keysByIndex[index] ??= []).push(key);
-      keysByPart.set(part, keysByIndex);
+    for (const [part, partKey] of sources) {
+      const keysByPartKey = keysByPart.get(part) ?? new Map<PartKey, string[]>();
+      keysByPartKey.set(partKey, [...(keysByPartKey.get(partKey) ?? []), key]);
+      keysByPart.set(part, keysByPartKey);
     }
   }
   return keysByPart;
@@ -134,8 +144,8 @@ export function createDawSceneFactory(
       controls,
       subscribe(invalidate) {
         const unsubscribeLocal = localChanges.subscribe(invalidate);
-        const unsubscribeDevice = options.model.subscribe((part, index) => {
-          const keys = keysByPart.get(part)?.[index];
+        const unsubscribeDevice = options.model.subscribe((part, partKey) => {
+          const keys = keysByPart.get(part)?.get(partKey);
           if (keys) for (const key of keys) invalidate(key);
         });
         return () => {

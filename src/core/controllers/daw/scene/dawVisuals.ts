@@ -1,13 +1,22 @@
 import type { ButtonVisual, FaderVisual } from '@/core/surface/visuals';
-import type { RingLeds, SegmentDigit } from '@/core/protocols/mackie/glyphs';
+import type { SegmentDigit } from '@/core/protocols/dawSurface/UnitProtocol';
+import type { RingLeds } from '@/core/protocols/mackie/glyphs';
+import type { FaderMark } from '../faderScale';
 import type { MeterReading } from '../meters';
 
 export interface DawButtonVisual extends ButtonVisual {
   hasLockBadge?: boolean;
 }
 
+export interface DawFaderVisual extends FaderVisual {
+  /** The marks besides 0 dB, from the top. */
+  scale: readonly FaderMark[];
+}
+
 export interface VpotVisual extends RingLeds {
   kind: 'vpot';
+  /** Below a knob that has no strip. */
+  caption?: string;
   color: string;
   isTouched: boolean;
 }
@@ -20,7 +29,21 @@ export interface MeterVisual extends MeterReading {
 export interface DisplayCellVisual {
   kind: 'displayCell';
   color: string;
-  rows: readonly [string, string];
+  /** Two rows of seven characters, or one of four. */
+  rows: readonly string[];
+}
+
+export interface MainDisplayVisual {
+  kind: 'mainDisplay';
+  rows: readonly string[];
+}
+
+export interface BankPositionVisual {
+  kind: 'bankPosition';
+  color: string;
+  text: string;
+  /** The shown tracks as fractions of the project, while they are known. */
+  range?: readonly [number, number];
 }
 
 export interface TimecodeVisual {
@@ -28,6 +51,7 @@ export interface TimecodeVisual {
   assignment: readonly SegmentDigit[];
   position: readonly SegmentDigit[];
   isSmpteLit: boolean;
+  isFeetLit: boolean;
   isBeatsLit: boolean;
   isSoloLit: boolean;
 }
@@ -45,6 +69,8 @@ export interface StripVisual {
   /** A hue, or `neutral` for the master. */
   color: string;
   label: string;
+  /** `label` is only the strip's position, because its track number is unknown. */
+  isLabelDimmed: boolean;
   isSelected: boolean;
   dotColors: readonly string[];
 }
@@ -57,7 +83,9 @@ export interface TabVisual {
 }
 
 export type DawVisual =
-  | FaderVisual
+  | DawFaderVisual
+  | MainDisplayVisual
+  | BankPositionVisual
   | DawButtonVisual
   | VpotVisual
   | MeterVisual

@@ -4,7 +4,13 @@ import {
   createJogBehavior,
   createTickAccumulator,
 } from '@/core/surface/tickBehavior';
-import { RING_LED_COUNT, VPOT_PUSH_BASE_NOTE } from '@/core/protocols/mackie/protocol';
+import {
+  BUTTON_GROUPS,
+  type ButtonId,
+  getStripButtonId,
+} from '@/core/protocols/dawSurface/buttonIds';
+import { RING_LED_COUNT } from '@/core/protocols/mackie/protocol';
+import { FIRST_PARAMETER_INDEX, SCROLL_KNOB_INDEX } from '../controlIndexes';
 import { tapButton } from './buttonInput';
 import type { DawControl, SceneContext } from './sceneContext';
 
@@ -12,6 +18,19 @@ import type { DawControl, SceneContext } from './sceneContext';
 const DEFAULT_VPOT_TICK_COUNT = 64;
 const JOG_DEGREES_PER_TICK = 6;
 const INITIAL_JOG_ANGLE = 48;
+
+/** The name of V-pot `index`, and the button that a tap on it presses. */
+function describeVpot(index: number): { label: string; caption?: string; pushId?: ButtonId } {
+  if (index < FIRST_PARAMETER_INDEX)
+    return { label: `V-pot ${index + 1}`, pushId: getStripButtonId('vpot', index) };
+  if (index === SCROLL_KNOB_INDEX) return { label: 'Parameter page', caption: 'Page' };
+  const parameterIndex = index - FIRST_PARAMETER_INDEX;
+  return {
+    label: `Parameter ${parameterIndex + 1}`,
+    caption: String(parameterIndex + 1),
+    pushId: BUTTON_GROUPS.plugin[parameterIndex],
+  };
+}
 
 export function createVpotControl(
   { model, settings, invalidate }: SceneContext,
@@ -22,7 +41,8 @@ export function createVpotControl(
   const { vpotTickCount = DEFAULT_VPOT_TICK_COUNT } = settings.template;
   let isTouched = false;
   const addTicks = createTickAccumulator((tickCount) => model.turnVpot(index, tickCount));
-  const pushVpot = (): void => tapButton(model, VPOT_PUSH_BASE_NOTE + index);
+  const { label, caption, pushId } = describeVpot(index);
+  const pushVpot = (): void => pushId && tapButton(model, pushId);
   function setTouched(nextIsTouched: boolean): void {
     isTouched = nextIsTouched;
     invalidate(key);
@@ -43,13 +63,17 @@ export function createVpotControl(
     }),
     getVisual: () => ({
       kind: 'vpot',
-      color: model.indicators.getStripColor(index),
+      color:
+        index < FIRST_PARAMETER_INDEX
+          ? model.indicators.getStripColor(index)
+          : settings.template.color,
+      caption,
       ...model.indicators.getRing(index),
       isTouched,
     }),
     accessibility: [
       {
-        label: `V-pot ${index + 1}`,
+        label,
         role: 'adjustable',
         adjust: (direction) => model.turnVpot(index, direction),
         activate: pushVpot,

@@ -1,6 +1,7 @@
 import type { Clock } from '@/core/common/clock';
 import type { SurfaceControl } from '@/core/surface/scene';
-import type { DawPart } from '../changes';
+import type { ButtonId } from '@/core/protocols/dawSurface/buttonIds';
+import type { DawPart, PartKey } from '../changes';
 import type { DawSettings } from '../dawSettings';
 import type { DawViewState } from '../layout/elements';
 import type { DawModel } from '../dawModel';
@@ -22,7 +23,7 @@ export interface DawSceneOptions {
   isMotionReduced: boolean;
   assignmentGesture: AssignmentGesture;
   onChangeView: (change: Partial<DawViewState>) => void;
-  onOpenAssignment: (note: number) => void;
+  onOpenAssignment: (id: ButtonId) => void;
   onLockedButton: () => void;
 }
 
@@ -33,5 +34,5 @@ export interface SceneContext extends DawSceneSource, DawSceneOptions {
 
 export interface DawControl extends SurfaceControl<DawVisual> {
   /** The model changes that alter this control. */
-  sources: readonly (readonly [DawPart, number])[];
+  sources: readonly (readonly [DawPart, PartKey])[];
 }

@@ -3,7 +3,12 @@ import { getFaderGeometry } from '@/core/surface/faderGeometry';
 import type { Rect } from '@/core/surface/geometry';
 import { createResumableBehavior } from '@/core/surface/resumableBehavior';
 import { createFaderBehavior } from '@/core/surface/sliderBehavior';
-import { MASTER_FADER_INDEX, MAX_METER_LEVEL, STRIP_NOTES } from '@/core/protocols/mackie/protocol';
+import { getStripButtonId, type StripButtonKind } from '@/core/protocols/dawSurface/buttonIds';
+import { CLIP_LEVEL } from '@/core/protocols/hui/protocol';
+import { MAX_METER_LEVEL } from '@/core/protocols/mackie/protocol';
+import { MASTER_FADER_INDEX } from '../controlIndexes';
+import type { FaderMark } from '../faderScale';
+import type { MeterReading } from '../meters';
 import { STATE_COLORS } from './buttonAppearance';
 import type { DawControl, SceneContext } from './sceneContext';
 
@@ -12,6 +17,8 @@ export const DAW_FADER_OPTIONS = { isHorizontal: false, hasLabel: false, hasValu
 const MASTER_COLOR = '#C9CBD3';
 /** One step of a screen reader's adjustment: about 1 dB around 0 dB. */
 const FADER_STEP = 512;
+const NO_MARKS: readonly FaderMark[] = [];
+const NUMBER_HEIGHT = 26;
 const DOT_KINDS = ['record', 'solo', 'mute'] as const;
 
 export function createFaderControl(
@@ -21,6 +28,7 @@ export function createFaderControl(
 ): DawControl {
   const { faders, indicators } = model;
   const { unityValue } = settings;
+  const { faderScale = NO_MARKS } = settings.template;
   const isMaster = index === MASTER_FADER_INDEX;
   const geometry = getFaderGeometry(frames.frame, DAW_FADER_OPTIONS);
   const getPosition = (): number => faders.getFaderValue(index) / MAX_14_BIT;
@@ -41,6 +49,7 @@ export function createFaderControl(
     hitFrame: frames.hitFrame,
     sources: [
       ['fader', index],
+      ['button', 'flip'],
       ['color', index],
     ],
     behavior: createResumableBehavior(dragBehavior, () => !faders.isFaderTouched(index)),
@@ -52,6 +61,8 @@ export function createFaderControl(
       valueText: '',
       position: getPosition(),
       unityPosition: unityValue / MAX_14_BIT,
+      // With Flip on, a fader is not a volume.
+      scale: isMaster || indicators.getLed('flip') === 'off' ? faderScale : NO_MARKS,
       isBipolar: false,
       isHorizontal: false,
       isTouched: faders.isFaderTouched(index),
@@ -70,7 +81,7 @@ export function createFaderControl(
 }
 
 export function createMeterControl(
-  { model, showsMeters }: SceneContext,
+  { model, settings, showsMeters }: SceneContext,
   index: number,
   frame: Rect
 ): DawControl {
@@ -79,48 +90,30 @@ export function createMeterControl(
     const visual = { kind: 'meter', level: 0, isOverloaded: false, isLocked: true } as const;
     return { key, frame, sources: [], getVisual: () => visual };
   }
+  /** HUI has two sides, and its top level is the clip lamp. */
+  function readMeter(): MeterReading {
+    const reading = model.getMeter(index);
+    if (settings.protocolId !== 'hui') return reading;
+    const { level, rightLevel = 0 } = reading;
+    return { level, rightLevel, isOverloaded: Math.max(level, rightLevel) === CLIP_LEVEL };
+  }
   function describeMeter(): string {
-    const { level, isOverloaded } = model.getMeter(index);
-    return `${level} of ${MAX_METER_LEVEL}${isOverloaded ? ', overload' : ''}`;
+    const { level, rightLevel = 0, isOverloaded } = readMeter();
+    return `${Math.max(level, rightLevel)} of ${MAX_METER_LEVEL}${isOverloaded ? ', overload' : ''}`;
   }
   return {
     key,
     frame,
     sources: [['meter', index]],
-    getVisual: () => ({ kind: 'meter', ...model.getMeter(index), isLocked: false }),
+    getVisual: () => ({ kind: 'meter', ...readMeter(), isLocked: false }),
     accessibility: [
       { label: `Meter ${index + 1}`, role: 'text', getState: () => ({ text: describeMeter() }) },
     ],
   };
 }
 
-export function createDisplayControl(
-  { model: { indicators } }: SceneContext,
-  index: number,
-  frame: Rect
-): DawControl {
-  const getText = (): string =>
-    indicators.getDisplayRows(index).join(' ').replace(/ +/g, ' ').trim();
-  return {
-    key: `display ${index}`,
-    frame,
-    sources: [
-      ['display', index],
-      ['color', index],
-    ],
-    getVisual: () => ({
-      kind: 'displayCell',
-      color: indicators.getStripColor(index),
-      rows: indicators.getDisplayRows(index),
-    }),
-    accessibility: [
-      { label: `Display ${index + 1}`, role: 'text', getState: () => ({ text: getText() }) },
-    ],
-  };
-}
-
 export function createStripBackground(
-  { model: { indicators } }: SceneContext,
+  { model: { indicators, trackFinder } }: SceneContext,
   { index, isCompact, frame }: { index: number; isCompact: boolean; frame: Rect }
 ): DawControl {
   const key = `strip ${index}`;
@@ -133,26 +126,54 @@ export function createStripBackground(
         kind: 'strip',
         color: 'neutral',
         label: 'M',
+        isLabelDimmed: false,
         isSelected: false,
         dotColors: [],
       }),
     };
   }
-  const isOn = (baseNote: number): boolean => indicators.getLed(baseNote + index) !== 'off';
+  const isOn = (kind: StripButtonKind): boolean =>
+    indicators.getLed(getStripButtonId(kind, index)) !== 'off';
   const dotKinds = isCompact ? DOT_KINDS : [];
-  const watchedNotes = [STRIP_NOTES.select, ...dotKinds.map((kind) => STRIP_NOTES[kind])];
+  const watchedKinds = ['select', ...dotKinds] as const;
+  /** Undefined while it is unknown, and "" past the last track. */
+  function getTrackNumber(): string | undefined {
+    const offset = trackFinder.getOffset();
+    if (offset === undefined) return undefined;
+    return trackFinder.getState().list?.names[offset + index] === undefined
+      ? ''
+      : String(offset + index + 1);
+  }
+  const numberFrame = {
+    ...frame,
+    y: frame.y + frame.height - NUMBER_HEIGHT,
+    height: NUMBER_HEIGHT,
+  };
   return {
     key,
     frame,
-    sources: [['color', index], ...watchedNotes.map((note) => ['button', note + index] as const)],
+    sources: [
+      ['color', index],
+      ['trackNumbers', 0],
+      ...watchedKinds.map((kind) => ['button', getStripButtonId(kind, index)] as const),
+    ],
     getVisual: () => ({
       kind: 'strip',
       color: indicators.getStripColor(index),
-      label: isCompact ? '' : String(index + 1),
-      isSelected: isOn(STRIP_NOTES.select),
-      dotColors: dotKinds
-        .filter((kind) => isOn(STRIP_NOTES[kind]))
-        .map((kind) => STATE_COLORS[kind]),
+      label: isCompact ? '' : (getTrackNumber() ?? String(index + 1)),
+      isLabelDimmed: getTrackNumber() === undefined,
+      isSelected: isOn('select'),
+      dotColors: dotKinds.filter(isOn).map((kind) => STATE_COLORS[kind]),
     }),
+    accessibility: isCompact
+      ? undefined
+      : [
+          {
+            label: `Track number of strip ${index + 1}`,
+            role: 'text',
+            frame: numberFrame,
+            getState: () => ({ text: getTrackNumber() ?? 'Unknown' }),
+          },
+        ],
   };
 }

@@ -9,12 +9,12 @@ export function createViewSwitchControl(
   viewSwitch: ViewSwitch,
   frame: Rect
 ): DawControl {
-  const { label, accessibilityLabel = label, icon, look, isSelected, hiddenNotes } = viewSwitch;
-  const { color, modifierNotes } = settings.template;
+  const { label, accessibilityLabel = label, icon, look, isSelected, hiddenIds } = viewSwitch;
+  const { color, modifierIds } = settings.template;
   const activate = (): void => onChangeView(viewSwitch.change);
-  const hiddenModifierNotes = modifierNotes.filter((note) => hiddenNotes?.includes(note));
+  const hiddenModifierIds = modifierIds.filter((id) => hiddenIds?.includes(id));
   const getModifierText = (): string | undefined => {
-    const name = model.getHeldModifierName(hiddenModifierNotes);
+    const name = model.getHeldModifierName(hiddenModifierIds);
     return name && `${name} on`;
   };
 
@@ -37,7 +37,7 @@ export function createViewSwitchControl(
   return {
     key: `view ${accessibilityLabel}`,
     frame,
-    sources: hiddenModifierNotes.map((note) => ['button', note] as const),
+    sources: hiddenModifierIds.map((id) => ['button', id] as const),
     behavior: createPressBehavior({ onPress: activate }),
     getVisual,
     accessibility: [

@@ -7,7 +7,7 @@ import {
   FLIP_ROW,
   SCRUB_ROW,
   SHUTTLE_ROW,
-  STANDARD_MODIFIER_NOTES,
+  STANDARD_MODIFIER_IDS,
   TRANSPORT_ROW,
   ZOOM_ROW,
 } from './standardButtons';
@@ -17,7 +17,7 @@ export const AUDITION_TEMPLATE: DawTemplate = {
   name: 'Audition',
   color: '#A988FF',
   isVerified: false,
-  modifierNotes: STANDARD_MODIFIER_NOTES,
+  modifierIds: STANDARD_MODIFIER_IDS,
   setupSteps: [
     'Open Preferences > Control Surface and set Device Class to Mackie Control.',
     "Click Configure, then Add, and choose this device's MIDI port as the input and the output.",

@@ -9,7 +9,7 @@ import {
   MODIFIER_ROW,
   SCRUB_ROW,
   SHUTTLE_ROW,
-  STANDARD_MODIFIER_NOTES,
+  STANDARD_MODIFIER_IDS,
   TRANSPORT_ROW,
   ZOOM_ROW,
 } from './standardButtons';
@@ -19,7 +19,7 @@ export const LUNA_TEMPLATE: DawTemplate = {
   name: 'LUNA',
   color: '#A988FF',
   isVerified: false,
-  modifierNotes: STANDARD_MODIFIER_NOTES,
+  modifierIds: STANDARD_MODIFIER_IDS,
   setupSteps: [
     'Open Settings > Controllers.',
     "In a MIDI control surface row, choose this device's MIDI port as the input and the output.",
@@ -28,8 +28,7 @@ export const LUNA_TEMPLATE: DawTemplate = {
   tips: ['LUNA works with up to six surfaces at once.'],
   rows: [
     {
-      note: 0x29,
-      labels: ['Send', 'Pan', 'Plug-in'],
+      labels: { assignSend: 'Send', assignPan: 'Pan', assignPlugin: 'Plug-in' },
       description: 'Choose what the V-pots control.',
     },
     BANK_ROW,
@@ -37,19 +36,17 @@ export const LUNA_TEMPLATE: DawTemplate = {
     FLIP_ROW,
     MODIFIER_ROW,
     {
-      note: 0x4a,
-      labels: ['Read/Off', 'Write', 'Trim', 'Touch', 'Latch'],
+      labels: { read: 'Read/Off', write: 'Write', trim: 'Trim', touch: 'Touch', latch: 'Latch' },
       description: 'Set the automation mode.',
     },
     {
-      note: 0x50,
-      labels: ['Save', 'Undo'],
+      labels: { save: 'Save', undo: 'Undo' },
       description: 'Save the session, or undo the last change.',
     },
-    { note: 0x54, labels: ['Marker'], description: 'Work with markers.', isHeld: true },
+    { labels: { marker: 'Marker' }, description: 'Work with markers.', isHeld: true },
     LOOP_ROW,
     CLICK_ROW,
-    { note: 0x5a, labels: ['Solo'], description: 'Clear every solo.' },
+    { labels: { globalSolo: 'Solo' }, description: 'Clear every solo.' },
     SHUTTLE_ROW,
     TRANSPORT_ROW,
     CURSOR_ROW,

@@ -3,7 +3,7 @@ import {
   BANK_ROW,
   CHANNEL_ROW,
   SHUTTLE_ROW,
-  STANDARD_MODIFIER_NOTES,
+  STANDARD_MODIFIER_IDS,
   TRANSPORT_ROW,
 } from './standardButtons';
 
@@ -12,7 +12,7 @@ export const PREMIERE_TEMPLATE: DawTemplate = {
   name: 'Premiere',
   color: '#A988FF',
   isVerified: false,
-  modifierNotes: STANDARD_MODIFIER_NOTES,
+  modifierIds: STANDARD_MODIFIER_IDS,
   setupSteps: [
     'Open Preferences > Control Surface, click Add, and set Device Class to Mackie.',
     "Click Settings > Configure > Add, and choose this device's MIDI port as the input and the output.",
@@ -22,8 +22,8 @@ export const PREMIERE_TEMPLATE: DawTemplate = {
     'The faders control either the Audio Track Mixer or the Audio Clip Mixer. Assign a button to switch between them.',
   ],
   rows: [
-    { note: 0x28, labels: ['Track'], description: 'Put track settings on the V-pots.' },
-    { note: 0x2a, labels: ['Pan'], description: 'Put pan or balance on the V-pots.' },
+    { labels: { assignTrack: 'Track' }, description: 'Put track settings on the V-pots.' },
+    { labels: { assignPan: 'Pan' }, description: 'Put pan or balance on the V-pots.' },
     BANK_ROW,
     CHANNEL_ROW,
     SHUTTLE_ROW,

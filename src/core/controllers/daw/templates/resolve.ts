@@ -7,7 +7,7 @@ export const RESOLVE_TEMPLATE: DawTemplate = {
   color: '#38C8F2',
   vpotTickCount: 26,
   isVerified: false,
-  modifierNotes: [],
+  modifierIds: [],
   setupSteps: [
     'Open Preferences > System > Control Panels.',
     'Under Audio Console, turn on "Use MIDI audio console" and set the protocol to MCU Compatible.',

@@ -1,106 +1,98 @@
+import { BUTTON_GROUPS } from '@/core/protocols/dawSurface/buttonIds';
 import type { ButtonLayer, ButtonRow } from '../DawTemplate';
 
-export const STANDARD_MODIFIER_NOTES = [0x46, 0x47, 0x48, 0x49];
+export const STANDARD_MODIFIER_IDS = BUTTON_GROUPS.modifier;
 
 export const BANK_ROW: ButtonRow = {
-  note: 0x2e,
-  labels: ['Bank Left', 'Bank Right'],
-  description: 'Show the previous or next eight tracks.',
+  labels: { bankLeft: 'Bank Left', bankRight: 'Bank Right' },
+  description: 'Show the previous or next bank of tracks.',
 };
 
 export const CHANNEL_ROW: ButtonRow = {
-  note: 0x30,
-  labels: ['Channel Left', 'Channel Right'],
+  labels: { channelLeft: 'Channel Left', channelRight: 'Channel Right' },
   description: 'Move the strips by one track.',
 };
 
 export const FLIP_ROW: ButtonRow = {
-  note: 0x32,
-  labels: ['Flip'],
+  labels: { flip: 'Flip' },
   description: 'Swap what the faders and the V-pots control.',
 };
 
 export const NAME_VALUE_ROW: ButtonRow = {
-  note: 0x34,
-  labels: ['Name/Value'],
+  labels: { nameValue: 'Name/Value' },
   description: 'Show names or values on the displays.',
 };
 
 export const TIME_FORMAT_ROW: ButtonRow = {
-  note: 0x35,
-  labels: ['SMPTE/Beats'],
+  labels: { timeFormat: 'SMPTE/Beats' },
   description: 'Show the position as timecode or as bars and beats.',
 };
 
 export const ASSIGNMENT_ROW: ButtonRow = {
-  note: 0x28,
-  labels: ['Track', 'Send', 'Pan', 'Plug-in', 'EQ', 'Instrument'],
+  labels: {
+    assignTrack: 'Track',
+    assignSend: 'Send',
+    assignPan: 'Pan',
+    assignPlugin: 'Plug-in',
+    assignEq: 'EQ',
+    assignInstrument: 'Instrument',
+  },
   description: 'Choose what the V-pots control.',
 };
 
 export const MODIFIER_ROW: ButtonRow = {
-  note: 0x46,
-  labels: ['Shift', 'Option', 'Control', 'Cmd/Alt'],
+  labels: { shift: 'Shift', option: 'Option', control: 'Control', command: 'Cmd/Alt' },
   description: 'Give other buttons a second function.',
 };
 
 export const UNDO_ROW: ButtonRow = {
-  note: 0x51,
-  labels: ['Undo'],
+  labels: { undo: 'Undo' },
   description: 'Undo the last change.',
 };
 
 export const DIALOG_ROW: ButtonRow = {
-  note: 0x52,
-  labels: ['Cancel', 'Enter'],
+  labels: { cancel: 'Cancel', enter: 'Enter' },
   description: 'Answer a dialog.',
 };
 
 export const LOOP_ROW: ButtonRow = {
-  note: 0x56,
-  labels: ['Loop'],
+  labels: { cycle: 'Loop' },
   description: 'Loop playback.',
 };
 
 export const CLICK_ROW: ButtonRow = {
-  note: 0x59,
-  labels: ['Click'],
+  labels: { click: 'Click' },
   description: 'Turn the metronome on or off.',
 };
 
 export const SHUTTLE_ROW: ButtonRow = {
-  note: 0x5b,
-  labels: ['Rewind', 'Forward'],
+  labels: { rewind: 'Rewind', forward: 'Forward' },
   description: 'Move the playhead backward or forward.',
 };
 
 export const TRANSPORT_ROW: ButtonRow = {
-  note: 0x5d,
-  labels: ['Stop', 'Play', 'Record'],
+  labels: { stop: 'Stop', play: 'Play', record: 'Record' },
   description: 'Stop, play and record.',
 };
 
 export const CURSOR_ROW: ButtonRow = {
-  note: 0x60,
-  labels: ['Up', 'Down', 'Left', 'Right'],
+  labels: { up: 'Up', down: 'Down', left: 'Left', right: 'Right' },
   description: 'Move around the project.',
 };
 
 export const ZOOM_ROW: ButtonRow = {
-  note: 0x64,
-  labels: ['Zoom'],
+  labels: { zoom: 'Zoom' },
   description: 'Make the arrow buttons zoom.',
 };
 
 export const SCRUB_ROW: ButtonRow = {
-  note: 0x65,
-  labels: ['Scrub'],
+  labels: { scrub: 'Scrub' },
   description: 'Make the jog wheel scrub the audio.',
 };
 
 /** The cursor buttons while the Zoom LED is on. */
 export const ZOOM_LAYER: ButtonLayer = {
   name: 'Zoom mode',
-  condition: { ledNote: 0x64 },
-  labels: { 0x60: 'Zoom Up', 0x61: 'Zoom Down', 0x62: 'Zoom Left', 0x63: 'Zoom Right' },
+  condition: { ledId: 'zoom' },
+  labels: { up: 'Zoom Up', down: 'Zoom Down', left: 'Zoom Left', right: 'Zoom Right' },
 };

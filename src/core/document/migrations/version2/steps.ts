@@ -1,5 +1,6 @@
 import type { MigrationStep } from '../MigrationStep';
 import { completeEvents } from './completeEvents';
+import { identifyCustomButtons } from './identifyCustomButtons';
 import { identifyKeyswitchEntries } from './identifyKeyswitchEntries';
 import { moveConnectionsToDestinations } from './moveConnectionsToDestinations';
 
@@ -8,4 +9,5 @@ export const VERSION_2_STEPS: readonly MigrationStep[] = [
   moveConnectionsToDestinations,
   completeEvents,
   identifyKeyswitchEntries,
+  identifyCustomButtons,
 ];

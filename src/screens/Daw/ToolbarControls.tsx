@@ -3,27 +3,30 @@ import { View } from 'react-native';
 
 import { drawDawVisual } from '@/components/daw/drawDawVisual';
 import { SurfaceView } from '@/components/surface/SurfaceView';
+import { layoutToolbar } from '@/core/controllers/daw/layout/toolbarLayout';
 import type { ThemeId } from '@/core/document/documentSchema';
-import { getBounds } from '@/core/surface/geometry';
 import { IDENTITY_VIEWPORT } from '@/core/surface/viewport';
-import { sizes } from '@/theme/tokens';
 import { type DawSceneInputs, useDawSceneFactory } from './useDawSceneFactory';
 
-export const TOOLBAR_TIMECODE_SIZE = { width: 224, height: sizes.touchTarget };
+interface ToolbarControlsProps extends DawSceneInputs {
+  themeId: ThemeId;
+  hasAssignments: boolean;
+}
 
-/** The timecode in the toolbar, where a phone in landscape has room for it. */
-export function ToolbarTimecode(props: DawSceneInputs & { themeId: ThemeId }): ReactElement {
+/** The controls that a layout leaves to the toolbar. */
+export function ToolbarControls(props: ToolbarControlsProps): ReactElement {
+  const { settings, hasAssignments, themeId } = props;
   const createScene = useDawSceneFactory(props);
-  const scene = useMemo(() => {
-    const frame = getBounds(TOOLBAR_TIMECODE_SIZE);
-    return createScene({ ...TOOLBAR_TIMECODE_SIZE, elements: [{ kind: 'timecode', frame }] });
-  }, [createScene]);
+  const scene = useMemo(
+    () => createScene(layoutToolbar(settings, hasAssignments)),
+    [createScene, settings, hasAssignments]
+  );
   return (
-    <View style={TOOLBAR_TIMECODE_SIZE}>
+    <View style={{ width: scene.width, height: scene.height }}>
       <SurfaceView
         scene={scene}
         drawVisual={drawDawVisual}
-        themeId={props.themeId}
+        themeId={themeId}
         viewport={IDENTITY_VIEWPORT}
       />
     </View>

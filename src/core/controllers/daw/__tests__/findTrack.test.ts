@@ -1,0 +1,196 @@
+import fc from 'fast-check';
+
+import { type BankingOptions, connectBankingHost } from '@tests/bankingHost';
+import { parseHex } from '@/core/protocols/midi/hex';
+import { searchTracks } from '../tracks/searchTracks';
+
+const createNames = (count: number) => Array.from({ length: count }, (_, index) => `T${index + 1}`);
+
+async function scanHost(options: Partial<BankingOptions> = {}) {
+  const rig = connectBankingHost({ names: createNames(40), ...options });
+  await rig.finish(rig.finder.scan());
+  return rig;
+}
+
+describe('a scan', () => {
+  test('reads every name and returns, whatever the size, bank style and start', async () => {
+    const hosts = fc.record({
+      count: fc.integer({ min: 17, max: 70 }),
+      start: fc.nat(),
+      stripCount: fc.constantFrom(8, 16),
+      style: fc.constantFrom('fill' as const, 'align' as const),
+      movesByUnit: fc.boolean(),
+    });
+    await fc.assert(
+      fc.asyncProperty(hosts, async ({ count, start, stripCount, style, movesByUnit }) => {
+        const names = createNames(count);
+        const firstIndex =
+          start %
+          (style === 'fill'
+            ? count - stripCount + 1
+            : Math.floor((count - 1) / stripCount) * stripCount + 1);
+        const { finder, host } = await scanHost({
+          names,
+          firstIndex,
+          stripCount,
+          style,
+          bankStep: movesByUnit ? 8 : stripCount,
+        });
+        expect(finder.getState()).toMatchObject({ list: { names }, problem: undefined });
+        expect([host.firstIndex, finder.getOffset()]).toEqual([firstIndex, firstIndex]);
+      }),
+      { seed: 21, numRuns: 80 }
+    );
+  });
+
+  test.each([
+    [
+      'across a bank boundary',
+      [...createNames(7), 'Gtr', 'Gtr', 'A', 'B', 'C', 'D', 'E', 'F', 'G'],
+    ],
+    ['in the overlap of the last bank', [...createNames(5), 'Gtr', 'Gtr', 'Gtr', 'Gtr', 'Gtr']],
+  ])('counts repeated names %s', async (_description, names) => {
+    expect((await scanHost({ names })).finder.getState().list?.names).toEqual(names);
+  });
+
+  test('lists a project that is smaller than the surface', async () => {
+    const { finder } = await scanHost({ names: createNames(3) });
+    expect(finder.getState()).toMatchObject({
+      list: { names: createNames(3) },
+      problem: undefined,
+    });
+  });
+
+  test('sends only Bank and Channel', async () => {
+    const { host } = await scanHost({ firstIndex: 11 });
+    expect(host.received.filter((hex) => !/^90 (2E|2F|30|31) (7F|00)$/.test(hex))).toEqual([]);
+  });
+
+  test.each([
+    ['recording', (model) => model.receiveMidi(parseHex('90 5F 7F'))],
+    ['controlHeld', (model) => model.faders.touchFader(0)],
+    ['controlHeld', (model) => model.buttons.pressButton('shift')],
+    ['noNames', (model) => model.receiveMidi(parseHex('90 29 7F'))],
+    ['offline', (model) => model.handleDisconnect()],
+  ])('is refused with %s and sends nothing', async (problem, prepare) => {
+    const { model, finder, host } = connectBankingHost({ names: createNames(40) });
+    prepare(model);
+    host.received.length = 0;
+    await finder.scan();
+    expect([finder.getState().problem, host.received]).toEqual([problem, []]);
+  });
+
+  test.each([
+    ['recording', (model) => model.receiveMidi(parseHex('90 5F 7F'))],
+    ['interrupted', (model) => model.releaseAll()],
+  ])('stops at once with %s', async (problem, interrupt) => {
+    const { model, finder, host, finish } = connectBankingHost({
+      names: createNames(40),
+      firstIndex: 32,
+    });
+    const scan = finder.scan();
+    interrupt(model);
+    await finish(scan);
+    expect([finder.getState().problem, host.received]).toEqual([problem, ['90 2E 7F', '90 2E 00']]);
+  });
+
+  test('keeps faders, V-pots and strip buttons from reaching a passing track', async () => {
+    const { model, finder, host, finish } = connectBankingHost({ names: createNames(40) });
+    const scan = finder.scan();
+    model.faders.moveFader(0, 100);
+    model.turnVpot(0, 1);
+    model.buttons.pressButton('mute1');
+    expect(host.received).toEqual(['90 2E 7F', '90 2E 00']);
+    await finish(scan);
+  });
+
+  test.each([1, 21, 25])('returns when it is canceled after %i ticks', async (cancelTick) => {
+    const { finder, host, finish } = connectBankingHost({ names: createNames(80), firstIndex: 19 });
+    await finish(finder.scan(), (tickCount) => tickCount === cancelTick && finder.cancel());
+    expect(host.firstIndex).toBe(19);
+    expect(finder.getState()).toMatchObject({ list: undefined, problem: undefined });
+  });
+
+  test('of a silent host says so, and claims no track numbers', async () => {
+    const { finder, host, finish } = connectBankingHost({ names: createNames(40), firstIndex: 8 });
+    host.remainingAnswerCount = 0;
+    await finish(finder.scan());
+    expect([finder.getState().problem, finder.getOffset()]).toEqual(['singleBank', undefined]);
+  });
+
+  test.each([1, 4, 5])(
+    'ends with a message when the host stops after %i answers',
+    async (answerCount) => {
+      const { finder, host, finish } = connectBankingHost({
+        names: createNames(40),
+        firstIndex: 8,
+      });
+      host.remainingAnswerCount = answerCount;
+      await finish(finder.scan());
+      expect(finder.getState()).toMatchObject({
+        activity: 'idle',
+        list: undefined,
+        problem: 'noAnswer',
+      });
+    }
+  );
+
+  test('returns when the host answers again after a pause', async () => {
+    const { finder, host, finish } = connectBankingHost({ names: createNames(40), firstIndex: 24 });
+    host.remainingAnswerCount = 1;
+    await finish(
+      finder.scan(),
+      (tickCount) => tickCount === 25 && (host.remainingAnswerCount = Infinity)
+    );
+    expect([finder.getState().problem, host.firstIndex]).toEqual(['noAnswer', 24]);
+  });
+
+  test('refuses more than 2,000 tracks and returns', async () => {
+    const { finder, host } = await scanHost({ names: createNames(2001), stripCount: 16 });
+    expect([finder.getState().problem, host.firstIndex]).toEqual(['tooManyTracks', 0]);
+  });
+});
+
+describe('selecting', () => {
+  test.each([8, 16])('banks to track 31 and selects it with %i strips', async (stripCount) => {
+    const { model, finder, host, finish } = await scanHost({ stripCount });
+    await finish(finder.selectTrack(30));
+    expect([host.selectedIndex, model.getSelectedTrackName()]).toEqual([30, 'T31']);
+  });
+
+  test('does not press Select for a track that is selected', async () => {
+    const { finder, host, finish } = await scanHost();
+    await finish(finder.selectTrack(2));
+    host.received.length = 0;
+    expect([await finish(finder.selectTrack(2)), host.received]).toEqual([2, []]);
+  });
+
+  test('selects nothing when a track was inserted before the target', async () => {
+    const { finder, host, finish } = await scanHost();
+    host.names = [...host.names.slice(0, 27), 'New', ...host.names.slice(27)];
+    await finish(finder.selectTrack(30));
+    expect([finder.getState().problem, host.selectedIndex]).toEqual(['sessionChanged', -1]);
+  });
+});
+
+test('track numbers are unknown while a name differs from the scan', async () => {
+  const { finder, host, sendStrips } = await scanHost();
+  host.names = ['Renamed', ...host.names.slice(1)];
+  sendStrips();
+  expect(finder.getOffset()).toBeUndefined();
+});
+
+test.each([
+  ['tromb', ['Tromb1', 'Tromb2', 'BTromb']],
+  ['Trombone', ['Tromb1', 'Tromb2']],
+  ['trombone 2', ['Tromb2']],
+  ['Lead Vocal Double', ['LdVclD']],
+  ['vocal', ['LdVclD']],
+  ['flûte', ['Flute']],
+  ['5', ['Flute']],
+  ['harp', []],
+  ['(', []],
+])('"%s" finds %j', (query, expectedNames) => {
+  const names = ['BTromb', 'Tromb1', 'Tromb2', 'LdVclD', 'Flute', ''];
+  expect(searchTracks(names, query).map(({ name }) => name)).toEqual(expectedNames);
+});
