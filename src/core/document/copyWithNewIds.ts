@@ -90,6 +90,7 @@ export function copyDocument(
   createId: CreateId,
   timestamp: string
 ): ControllerDocument {
+  const { remoteMappings } = document.controller;
   const modules = document.pages.flatMap((page) => page.modules);
   const newIds = assignNewIds([...modules, ...document.pages, ...document.presets], createId);
   return {
@@ -100,6 +101,12 @@ export function copyDocument(
       createdAt: timestamp,
       updatedAt: timestamp,
       order: 0,
+      ...(remoteMappings && {
+        remoteMappings: remoteMappings.map((mapping) => ({
+          ...mapping,
+          events: copyEvents(mapping.events, newIds, createId),
+        })),
+      }),
     },
     pages: document.pages.map((page) => copyPageWithIds(page, newIds, createId)),
     ...(document.setLists && {

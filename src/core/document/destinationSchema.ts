@@ -11,6 +11,7 @@ import {
   nameSchema,
   udpPortSchema,
 } from '@/core/common/fieldSchemas';
+import { thruZoneListSchema } from './thruSchema';
 import type { DeviceAddress } from '@/core/protocols/sysex/template';
 import { patchDumpSchema } from './patchDumpSchema';
 
@@ -46,6 +47,9 @@ export const midiDestinationSchema = z.object({
   sendsClockWhileStopped: z.boolean().optional(),
   /** The controller follows the clock that arrives from the first destination that has this. */
   isClockSource: z.boolean().optional(),
+  /** Turning thru off keeps `thruZones`. */
+  isThruEnabled: z.boolean().optional(),
+  thruZones: thruZoneListSchema.optional(),
   /** The `id` of SysEx templates. Absent: 0. The user reads 1..128, as on a synthesizer. */
   sysexDeviceId: dataByteSchema.optional(),
   /** The least time between two SysEx messages. Absent: 0. */

@@ -12,6 +12,7 @@ export function countDestinationUsers(
     ...pages.flatMap((page) => page.modules.map(listModuleEvents)),
     ...listSongs({ setLists }).map(({ events }) => events),
     ...Object.values(daw?.customButtons ?? {}).map(({ events }) => events),
+    ...(controller.remoteMappings ?? []).map(({ events }) => events),
   ].filter((events) =>
     events.some((event) => getEventDestination(controller, event)?.id === destinationId)
   ).length;

@@ -18,6 +18,7 @@ import {
   MAX_PRESET_SLOT,
 } from '@/core/common/limits';
 import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
+import { remoteMappingListSchema } from './remoteSchema';
 import { setListArraySchema } from './setListSchema';
 import { pageRuleListSchema } from './pageRuleSchema';
 import { eventListSchema } from '@/core/moduleKinds/commonFields';
@@ -34,6 +35,7 @@ export const controllerSchema = z.object({
   destinations: destinationListSchema,
   /** What an incoming Program Change on a MIDI destination's `baseChannel` selects. */
   programChangeTarget: z.enum(['page', 'preset']).optional(),
+  remoteMappings: remoteMappingListSchema.optional(),
   notes: createTextSchema(MAX_NOTES_LENGTH).optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -58,6 +58,21 @@ function listPageEventProblems({ pages }: ControllerDocument): FieldProblem[] {
   );
 }
 
+function listMappingProblems({ controller }: ControllerDocument): FieldProblem[] {
+  const { remoteMappings = [] } = controller;
+  return prefixProblems(
+    ['controller', 'remoteMappings'],
+    [
+      ...listDuplicateProblems(remoteMappings, 'id', 'Another remote mapping has this id.'),
+      ...remoteMappings.flatMap(({ events }, mappingIndex) =>
+        events.flatMap((event, index) =>
+          prefixProblems([mappingIndex, 'events', index], listEventProblems(event))
+        )
+      ),
+    ]
+  );
+}
+
 /** Checks the rules that the schemas cannot express. It yields the problems of one check at a time. */
 export function* checkDocumentRules(document: ControllerDocument): Generator<FieldProblem[]> {
   const { controller, pages, presets } = document;
@@ -76,6 +91,7 @@ export function* checkDocumentRules(document: ControllerDocument): Generator<Fie
   );
   yield* checkSetLists(document.setLists ?? []);
   yield listCustomButtonProblems(document);
+  yield listMappingProblems(document);
 }
 
 /**

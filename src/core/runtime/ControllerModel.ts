@@ -48,8 +48,11 @@ export interface ControllerModel {
   onAppRequest?: (listener: (request: AppRequest) => void) => Unsubscribe;
   /** Applies a saved edit, with its events resolved. Sends nothing except releases. */
   setDocument: (document: ControllerDocument) => void;
-  /** Receives one complete MIDI message. An omitted `routeId` is the default route, also below. */
-  receiveMidi: (message: Uint8Array, routeId?: RouteId) => void;
+  /**
+   * Receives one complete MIDI message. An omitted `routeId` is the default route, also below.
+   * `isEcho`: the controller has just sent this Program Change, so it must recall nothing.
+   */
+  receiveMidi: (message: Uint8Array, routeId?: RouteId, isEcho?: boolean) => void;
   /** Receives one OSC packet, which may be malformed. */
   receiveOsc?: (packet: Uint8Array, routeId?: RouteId) => void;
   /** A MIDI port connected, or reconnected after a loss. */

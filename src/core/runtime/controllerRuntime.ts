@@ -15,6 +15,7 @@ import { createModelContext } from './createModelContext';
 import { createFeedbackBacklog, type FeedbackBacklog } from './midi/feedbackBacklog';
 import type { PortClaimant } from './midi/arbitratePorts';
 import type { PortStatus, TrafficEntry } from './ports';
+import { createRemoteControl } from './remote/remoteControl';
 import { createEventResolver } from './routes/eventResolver';
 import type { DestinationStatus, Route, RouteListener } from './routes/Route';
 import { getRouteId, type RouteId } from './routes/routeIds';
@@ -50,6 +51,8 @@ export interface Runtime<TModel extends ControllerModel> extends PortClaimant {
    * controllers on one port cost little. A model that speaks a host's protocol is never idle.
    */
   setIdle: (isIdle: boolean) => void;
+  /** Runs the remote mappings of a hardware key, while on screen. */
+  receiveKey: (code: string, isDown: boolean) => void;
   releaseAll: () => void;
   /** Releases everything, then silences the channels that the controller uses on each destination. */
   panic: () => void;
@@ -84,6 +87,8 @@ export function createRuntime<TModel extends ControllerModel>(
   const { scheduler, midiClock } = context;
   midiClock.setOnScreen(isOnScreen);
   const model = createModel(resolveEvents(document), context);
+  const remote = createRemoteControl(clock, context.getOutput, model.eventLists);
+  remote.setController(document.controller);
   const isHostRoute = (routeId: RouteId): boolean => model.hostRouteIds?.includes(routeId) === true;
 
   function getRoute(routeId: RouteId): Omit<Route, 'setDestination'> {
@@ -103,14 +108,19 @@ export function createRuntime<TModel extends ControllerModel>(
     const backlog = createFeedbackBacklog(clock, (message) => model.receiveMidi(message, routeId));
     backlogs.push(backlog);
     return {
-      onSend: (bytes) =>
-        onTraffic({ controllerId, destinationId, direction: 'out', protocol, bytes }),
+      onSend(bytes) {
+        const entry = { controllerId, destinationId, direction: 'out', protocol, bytes } as const;
+        remote.handleSent(entry);
+        onTraffic(entry);
+      },
       onReceive(bytes) {
         if (protocol === 'midi') midiClock.receiveMidi(bytes, routeId);
         if (isIdle && protocol === 'midi') return backlog.addMessage(bytes);
-        onTraffic({ controllerId, destinationId, direction: 'in', protocol, bytes });
+        const entry = { controllerId, destinationId, direction: 'in', protocol, bytes } as const;
+        onTraffic(entry);
+        const isEcho = remote.receivePacket(entry, routeId);
         if (!isRoutedToModel) return;
-        if (protocol === 'midi') model.receiveMidi(bytes, routeId);
+        if (protocol === 'midi') model.receiveMidi(bytes, routeId, isEcho);
         else model.receiveOsc?.(bytes, routeId);
       },
       onDestinationChange(destination) {
@@ -129,6 +139,7 @@ export function createRuntime<TModel extends ControllerModel>(
         const wasConnected = isConnected;
         isConnected = getRoute(routeId).getStatus().status === 'connected';
         publishStatus();
+        if (!isConnected) remote.handleDisconnect(destinationId, routeId);
         if (isConnected === wasConnected || protocol !== 'midi' || !isRoutedToModel) return;
         if (isConnected) model.handleConnect?.(routeId);
         else model.handleDisconnect?.(routeId);
@@ -174,6 +185,7 @@ export function createRuntime<TModel extends ControllerModel>(
   function releaseAll(): void {
     midiClock.release();
     model.releaseAll();
+    remote.releaseThru();
     for (const { output } of listRoutes()) output.releaseHolds();
   }
 
@@ -190,6 +202,7 @@ export function createRuntime<TModel extends ControllerModel>(
       const hasNewDestinations =
         nextDocument.controller.destinations !== document.controller.destinations;
       document = nextDocument;
+      remote.setController(document.controller);
       // Routes first: the model may send to a new destination, and never to one that was left.
       if (hasNewDestinations) openRoutes();
       model.setDocument(resolveEvents(document));
@@ -198,12 +211,14 @@ export function createRuntime<TModel extends ControllerModel>(
       isOnScreen = nextIsOnScreen;
       for (const route of routes.oscRoutes.values()) route.setOnScreen(isOnScreen);
       midiClock.setOnScreen(isOnScreen);
+      remote.setOnScreen(isOnScreen);
       model.setOnScreen?.(isOnScreen);
       if (isOnScreen) return;
       if (!model.setOnScreen) model.releaseAll();
       for (const { output } of listRoutes()) output.releaseHolds();
     },
     setIdle,
+    receiveKey: remote.receiveKey,
     listExclusiveDestinations: () =>
       listMidiDestinations(document.controller).filter((destination) =>
         isHostRoute(getRouteId(document.controller, destination))
@@ -219,7 +234,8 @@ export function createRuntime<TModel extends ControllerModel>(
       releaseAll();
       for (const [routeId, { output }] of routes.midiRoutes) {
         output.dropSysexValues();
-        output.send(model.listPanicChannels(routeId).flatMap(encodePanic));
+        const channels = [...model.listPanicChannels(routeId), ...remote.listThruChannels(routeId)];
+        output.send([...new Set(channels)].flatMap(encodePanic));
       }
     },
     dispose() {

@@ -9,6 +9,7 @@ import { useActiveEffect } from '@/hooks/useActiveEffect';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAttachedView } from '@/hooks/useAttachedView';
 import { useLockedFeatures } from '@/hooks/useFeature';
+import { useRemoteKeys } from '@/hooks/useRemoteKeys';
 import { DawSurfaceView } from '@/screens/Daw/DawSurfaceView';
 import { GridLauncherView } from '@/screens/Grid/GridLauncherView';
 import { ModularPlayView } from '@/screens/Play/ModularPlayView';
@@ -35,6 +36,7 @@ export function SurfacePane({ document, runtime, ...pane }: SurfacePaneProps): R
   const isEditable = useLockedFeatures(controller.id).length === 0;
 
   useAttachedView(controller.id);
+  useRemoteKeys(controller, runtime);
   useActiveEffect(
     useCallback(() => {
       stores.library.getState().markOpened(controller.id);

@@ -28,7 +28,7 @@ import {
 import { createModuleRegistry, type ModuleEventSource } from './moduleRegistry';
 import { findMovedSlot, findPreset } from './presetEdits';
 import { getPresetValues, recallValues } from './presetRecall';
-import type { EventFilter } from './recallRules';
+import { createCauseProgramFilter } from './recallRules';
 import { setModuleValue } from './setModuleValue';
 import { getStoredValues } from './storedValues';
 import { pressKey, pressKeyswitch, pressModule, shiftOctave } from './switchInput';
@@ -139,11 +139,7 @@ export function createModularModel(
     requestPatch: patchDumps.requestPatch,
     showPage,
     getPresetSlot: () => presetSlot,
-    recallPreset: (slot, causeRouteId) =>
-      recallPreset(
-        slot,
-        (event) => event.type === 'programChange' && getEventRouteId(event) === causeRouteId
-      ),
+    recallPreset,
   });
 
   function setPresetSlot(slot: number | undefined): void {
@@ -152,19 +148,18 @@ export function createModularModel(
     liveStateChanges.emit();
   }
 
-  function recallPreset(slot: number, isLeftOut?: EventFilter): void {
+  function recallPreset(slot: number, causeRouteId?: RouteId): void {
+    const isLeftOut = createCauseProgramFilter(causeRouteId);
     const preset = findPreset(document.presets, slot);
     if (!preset) return;
     recallValues(input, preset.values, getBaseChannel(document), isLeftOut);
     setPresetSlot(slot);
   }
 
-  function selectByProgram(program: number): void {
+  function selectByProgram(program: number, routeId: RouteId, isEcho: boolean): void {
     const { programChangeTarget } = document.controller;
-    if (programChangeTarget === 'preset' && isOnScreen) {
-      // A host that echoes would turn a Program Change in the preset into an endless loop.
-      recallPreset(program + 1, (event) => event.type === 'programChange');
-    }
+    if (programChangeTarget === 'preset' && isOnScreen && !isEcho)
+      recallPreset(program + 1, routeId);
   }
 
   /** Clears the incoming notes of pads and keyboards, whose Note Off may never arrive. */
@@ -265,13 +260,13 @@ export function createModularModel(
       valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
       feedback = createFeedbackIndex(dependencies, baseChannel);
     },
-    receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID) {
+    receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID, isEcho = false) {
       feedback.findIndex(routeId)?.receiveMidi(message);
       pageSelector.receiveMidi(message, routeId);
       patchDumps.receiveMidi(message, routeId);
       const isProgramChange = getMessageType(message) === PROGRAM_CHANGE;
       if (isProgramChange && getMessageChannel(message) === getBaseChannel(document, routeId)) {
-        selectByProgram(message[1] ?? 0);
+        selectByProgram(message[1] ?? 0, routeId, isEcho);
       }
     },
     receiveOsc(packet, routeId = DEFAULT_OSC_ROUTE_ID) {

@@ -6,7 +6,7 @@ import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
-import { getEventRouteId } from '@/core/runtime/routes/routeIds';
+import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { findAxisIndex, hasStoredValue } from '@/core/moduleKinds/moduleProperties';
 import {
   findBank,
@@ -22,6 +22,11 @@ import { isLink } from '@/core/eventTypes/actionEvents';
 
 /** Returns true for an event that one recall leaves out. */
 export type EventFilter = (event: ControlEvent) => boolean;
+
+/** Accepts the Program Changes for the route whose incoming message caused a recall. */
+export function createCauseProgramFilter(causeRouteId: RouteId | undefined): EventFilter {
+  return (event) => event.type === 'programChange' && getEventRouteId(event) === causeRouteId;
+}
 
 /** Transport or an action. */
 const isCommand = ({ type }: ControlEvent): boolean => getEventDefinition(type).role === 'command';

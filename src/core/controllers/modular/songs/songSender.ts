@@ -11,7 +11,7 @@ import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import type { EventPlayer } from '../eventPlayer';
 import type { ModuleRegistry } from '../moduleRegistry';
-import type { EventFilter } from '../recallRules';
+import { createCauseProgramFilter } from '../recallRules';
 
 export interface SongSender {
   sendSong: (document: ControllerDocument, song: Song, causeRouteId?: RouteId) => void;
@@ -30,7 +30,7 @@ export interface SongSenderDependencies {
   /** One that nothing else uses, so that leaving the surface keeps a song's delayed events. */
   player: EventPlayer;
   showPage: (pageId: string) => void;
-  recallPreset: (slot: number, isLeftOut: EventFilter) => void;
+  recallPreset: (slot: number, causeRouteId?: RouteId) => void;
 }
 
 /** The count of events that go before the preset, because a Program Change replaces every value. */
@@ -55,8 +55,7 @@ export function createSongSender(dependencies: SongSenderDependencies): SongSend
 
   return {
     sendSong(document, song, causeRouteId) {
-      const isLeftOut: EventFilter = (event) =>
-        event.type === 'programChange' && getEventRouteId(event) === causeRouteId;
+      const isLeftOut = createCauseProgramFilter(causeRouteId);
       const events = song.events.filter((event) => event.sends && !isLeftOut(event));
       const { baseChannel } = getMidiDestination(document.controller);
       const scope = { baseChannel, min: 0, max: MAX_7_BIT, causeRouteId };
@@ -67,7 +66,7 @@ export function createSongSender(dependencies: SongSenderDependencies): SongSend
       player.cancelDelayed();
       recordDueTimes(events);
       player.press({ ...scope, events: events.slice(0, leadingCount) }).release();
-      if (preset) dependencies.recallPreset(preset.slot, isLeftOut);
+      if (preset) dependencies.recallPreset(preset.slot, causeRouteId);
       if (song.tempoBpm !== undefined) context.midiClock.setTempo(song.tempoBpm);
       if (page) dependencies.showPage(page.id);
       player.press({ ...scope, events: events.slice(leadingCount) }).release();

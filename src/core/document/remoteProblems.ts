@@ -1,0 +1,72 @@
+import { getEventTargetId, isLink } from '@/core/eventTypes/actionEvents';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { getDestinationName, getEventDestination } from './destinations';
+import type { Destination } from './destinationSchema';
+import type { ControllerDocument } from './documentSchema';
+import { listModuleEvents } from './listEvents';
+import { getModuleName } from './moduleNames';
+import type { ControlModule } from './moduleSchema';
+import { areSourcesOverlapping } from './remoteMappings';
+import type { RemoteMapping, RemoteSource } from './remoteSchema';
+
+const RECALL_KINDS: readonly string[] = [
+  'recallPreset',
+  'nextPreset',
+  'previousPreset',
+  'recallSong',
+  'nextSong',
+  'previousSong',
+  'resendSong',
+];
+
+/** What a mapping would have to listen to in order to receive an echo of `event`. */
+function getEchoSource(event: ControlEvent, destination: Destination): RemoteSource | undefined {
+  const { type, number = 0, oscAddress: address = '' } = event;
+  const destinationId = destination.id;
+  if (destination.protocol === 'osc') return { type: 'osc', destinationId, address };
+  if (type !== 'note' && type !== 'cc') return undefined;
+  return { type, destinationId, channel: event.channel ?? destination.baseChannel, number };
+}
+
+/** The modules that `events` make send: through links, or by recalling any preset. */
+function listDrivenModules(
+  { pages, presets }: ControllerDocument,
+  events: readonly ControlEvent[]
+): ControlModule[] {
+  const modules = new Map(pages.flatMap((page) => page.modules).map((item) => [item.id, item]));
+  const listLinked = (links: readonly ControlEvent[]): ControlModule[] =>
+    links.filter(isLink).flatMap((link) => modules.get(getEventTargetId(link) ?? '') ?? []);
+  const driven = new Set(listLinked(events));
+  for (const module of driven) {
+    for (const linked of listLinked(listModuleEvents(module))) driven.add(linked);
+  }
+  if (!events.some(({ action }) => action && RECALL_KINDS.includes(action.kind)))
+    return [...driven];
+  const recalled = [...modules.values()].filter(
+    ({ id, isExcludedFromPresets }) =>
+      !isExcludedFromPresets && presets.some(({ values }) => values[id])
+  );
+  return [...driven, ...recalled];
+}
+
+/** For the user: why `mapping` cannot run, or would trigger itself through an echoing device. */
+export function findMappingProblem(
+  document: ControllerDocument,
+  { source, events }: Omit<RemoteMapping, 'id'>
+): string | undefined {
+  if (source.type === 'key') return undefined;
+  const { controller } = document;
+  const destination = controller.destinations.find(({ id }) => id === source.destinationId);
+  if (!destination) return 'Its device was removed. Choose another.';
+  const isEchoedAsSource = (event: ControlEvent): boolean => {
+    const isSentBack = event.sends && getEventDestination(controller, event) === destination;
+    const echoSource = isSentBack ? getEchoSource(event, destination) : undefined;
+    return echoSource !== undefined && areSourcesOverlapping(echoSource, source);
+  };
+  const sender = listDrivenModules(document, events).find((module) =>
+    listModuleEvents(module).some(isEchoedAsSource)
+  );
+  if (!sender && !events.some(isEchoedAsSource)) return undefined;
+  const senderName = sender ? `“${getModuleName(sender)}”` : 'it';
+  return `This would loop: ${senderName} sends the same message back to ${getDestinationName(destination)}. A press within a second of that counts as its echo and is ignored.`;
+}

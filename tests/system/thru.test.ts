@@ -1,0 +1,160 @@
+import { configureDestination, removeDestination } from '@/core/document/destinations';
+import { createThruZone, findThruProblem } from '@/core/document/thruZones';
+import { createMidiDevice, startStageRig } from '../stageRig';
+
+const MODULE = createMidiDevice('Module', 'Monitor 2', { baseChannel: 3 });
+
+function createKeys(...zones) {
+  const thruZones = zones.map((zone) => ({ ...createThruZone('module'), ...zone }));
+  return createMidiDevice('Keys', 'Monitor', { isThruEnabled: true, thruZones });
+}
+
+const startThru = (...zones) => startStageRig([createKeys(...zones), MODULE]);
+
+/** Everything sent to Module returns on the input of Keys. */
+function echoToKeys(rig, delayMs) {
+  rig.services.midi.addSendListener((message) =>
+    rig.clock.startTimer(() => rig.services.midi.injectMessage(message), delayMs)
+  );
+}
+
+describe('zones', () => {
+  test.each([
+    ['a note', '90 3C 64', '92 3C 64'],
+    ['a controller', 'B0 01 20', 'B2 01 20'],
+    ['pitch bend', 'E0 00 50', 'E2 00 50'],
+    ['channel pressure', 'D0 30', 'D2 30'],
+    ['a program', 'C0 05', 'C2 05'],
+  ])('pass %s on the channel of the target', async (_name, received, expected) => {
+    const rig = await startThru({});
+    rig.receiveHex(received);
+    expect(rig.sent).toEqual([`Monitor 2: ${expected}`]);
+  });
+
+  test('pass no clock and no SysEx', async () => {
+    const rig = await startThru({});
+    rig.receiveHex('F8 FE F0 43 10 F7');
+    expect(rig.sent).toEqual([]);
+  });
+
+  test('split the keyboard by key range', async () => {
+    const rig = await startThru({ highestNote: 59, channel: 1 }, { lowestNote: 60, channel: 2 });
+    rig.receiveHex('90 3B 64 90 3C 65');
+    expect(rig.sent).toEqual(['Monitor 2: 90 3B 64', 'Monitor 2: 91 3C 65']);
+  });
+
+  test('layer where they overlap, each with its transposition', async () => {
+    const rig = await startThru({}, { channel: 4, transposeSemitones: -12 });
+    rig.receiveHex('90 3C 64 90 3C 00');
+    expect(rig.sent.map((text) => text.slice(-8))).toEqual([
+      '92 3C 64',
+      '93 30 64',
+      '82 3C 00',
+      '83 30 00',
+    ]);
+  });
+
+  test('drop a note that is transposed out of range', async () => {
+    const rig = await startThru({ transposeSemitones: 12 });
+    rig.receiveHex('90 7F 64 80 7F 00');
+    expect(rig.sent).toEqual([]);
+  });
+
+  test('pass nothing while the controller is off screen', async () => {
+    const rig = await startThru({});
+    rig.detachView();
+    rig.receiveHex('90 3C 64');
+    expect(rig.sent).toEqual([]);
+  });
+});
+
+describe('releases', () => {
+  const editKeys = (settings) => (rig) =>
+    rig.editController((controller) => configureDestination(controller, settings, 'keys'));
+
+  test.each([
+    ['leaving', (rig) => rig.detachView()],
+    ['Panic', (rig) => rig.runtime.panic()],
+    ['losing the source', (rig) => rig.services.midi.dropPort('Monitor')],
+    ['turning thru off', editKeys({ isThruEnabled: false })],
+    ['changing a zone', editKeys({ thruZones: [{ ...createThruZone('module'), channel: 9 }] })],
+    ['clearing the input', editKeys({ midiInPort: undefined })],
+    ['removing the target', (rig) => rig.editController((old) => removeDestination(old, 'module'))],
+  ])('%s releases notes, sustain and bend', async (_name, interrupt) => {
+    const rig = await startThru({});
+    rig.receiveHex('90 3C 64 B0 40 7F E0 00 60');
+    await interrupt(rig);
+    expect(rig.sent).toEqual(
+      expect.arrayContaining(['Monitor 2: 82 3C 00', 'Monitor 2: B2 40 00', 'Monitor 2: E2 00 40'])
+    );
+  });
+
+  test('a target that was lost gets the Note Off when it returns', async () => {
+    const rig = await startThru({});
+    rig.receiveHex('90 3C 64');
+    rig.services.midi.dropPort('Monitor 2');
+    rig.receiveHex('80 3C 00');
+    rig.services.midi.restorePort('Monitor 2');
+    await rig.advanceTime(100);
+    expect(rig.sent).toEqual(['Monitor 2: 92 3C 64', 'Monitor 2: 82 3C 00']);
+  });
+
+  test('renaming a device keeps its notes sounding', async () => {
+    const rig = await startThru({});
+    rig.receiveHex('90 3C 64');
+    await editKeys({ name: 'Piano' })(rig);
+    expect(rig.sent).toEqual(['Monitor 2: 92 3C 64']);
+  });
+
+  test('Panic silences the channel of a zone', async () => {
+    const rig = await startThru({ channel: 9 });
+    rig.runtime.panic();
+    expect(rig.sent).toContain('Monitor 2: B8 7B 00');
+  });
+});
+
+describe('loops', () => {
+  const LOOPING_MODULE = { ...MODULE, isThruEnabled: true, thruZones: [createThruZone('keys')] };
+
+  test('zones that form a cycle pass nothing', async () => {
+    const rig = await startStageRig([createKeys({}), LOOPING_MODULE]);
+    rig.receiveHex('90 3C 64');
+    expect(rig.sent).toEqual([]);
+  });
+
+  test('the problem names both devices', async () => {
+    const { runtime } = await startThru({});
+    expect(findThruProblem(runtime.getController(), MODULE, 'keys')).toBe(
+      'This would loop: Keys already plays into Module.'
+    );
+  });
+
+  test.each([1, 3])('an echoed note is passed once on channel %i', async (channel) => {
+    const rig = await startThru({ channel });
+    echoToKeys(rig, 5);
+    rig.receiveHex('90 3C 64');
+    await rig.advanceTime(200);
+    rig.receiveHex('80 3C 00');
+    await rig.advanceTime(1_000);
+    expect(rig.sent).toHaveLength(2);
+  });
+
+  test.each([1, 100])('a burst that a host echoes after %i ms dies out', async (delayMs) => {
+    const rig = await startThru({ channel: 1 });
+    echoToKeys(rig, delayMs);
+    rig.receiveHex('90 3C 64 80 3C 00 B0 01 01 B0 01 02');
+    await rig.advanceTime(10_000);
+    rig.sent.length = 0;
+    await rig.advanceTime(1_000);
+    expect(rig.sent).toEqual([]);
+  });
+
+  test('a repeated note and a repeated pedal are not taken for an echo', async () => {
+    const rig = await startThru({ channel: 1 });
+    for (let count = 0; count < 32; count++) {
+      rig.receiveHex('90 3C 64 80 3C 00 B0 40 7F B0 40 00');
+      await rig.advanceTime(80);
+    }
+    expect(rig.sent).toHaveLength(128);
+  });
+});
