@@ -1,6 +1,10 @@
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import type { DawTemplateId } from '../dawStateSchema';
-import { hasSeveralDestinations, listMidiDestinations } from '../destinations';
+import {
+  findExtenderDestination,
+  hasSeveralDestinations,
+  listMidiDestinations,
+} from '../destinations';
 import type { ControllerDocument, ThemeId } from '../documentSchema';
 import { listModuleEvents } from '../listEvents';
 import type { ControlModule } from '../moduleSchema';
@@ -53,6 +57,7 @@ export function listRequiredFeatures(document: ControllerDocument): Feature[] {
     getThemeFeature(controller.themeId),
     controller.templateId && getTemplateFeature(controller.templateId),
     controller.notes ? 'notes' : undefined,
+    findExtenderDestination(controller) ? 'sixteenStrips' : undefined,
     hasSeveralDestinations(controller) ? 'multipleDestinations' : undefined,
     listMidiDestinations(controller).some(({ patchDump }) => patchDump)
       ? 'advancedMidi'
