@@ -1,10 +1,9 @@
-import { getLsbNumber } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { getSysexTemplate, type SysexEvent } from '@/core/eventTypes/definitions/sysex';
 import { extendSign, getValueBitCount } from '@/core/protocols/sysex/template';
 import { createTemplateIndex } from '@/core/protocols/sysex/templateIndex';
 import { createOscValue, type OscEvent } from '@/core/eventTypes/definitions/osc';
-import { canReceive, isSignedEvent } from '@/core/eventTypes/eventProperties';
+import { canReceive, getLsbNumber, isSignedEvent } from '@/core/eventTypes/eventProperties';
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
 import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
