@@ -127,6 +127,11 @@ const GATE_CASES: Record<Feature, GateCase> = {
     tryFeature: () => pressElement('switch', 'Join automatically'),
     isFeatureInUse: ({ stores }) => stores.network.getState().joinsAutomatically,
   },
+  pageRules: {
+    options: EDITOR,
+    tryFeature: () => pressButtons(/^Show when/),
+    isFeatureInUse: () => screen.queryByRole('button', { name: 'Add rule' }),
+  },
   multipleDestinations: {
     options: { open: 'modular', screen: 'ControllerConnections' },
     tryFeature: () => pressButtons('Add device', 'MIDI device'),

@@ -22,6 +22,8 @@ import { RangeFields } from './RangeFields';
 import { SelectionDestinationFields } from './SelectionDestinationFields';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { getKindEditor } from '../moduleKinds/kindEditors';
+import { LinkList } from './LinkList';
+import { PanelVisibilityFields, StartsHiddenSwitch } from './PanelVisibilityFields';
 
 /** One scrolling list, two lists side by side, or a tab per section on a phone. */
 export type InspectorVariant = 'list' | 'columns' | 'tabs';
@@ -83,6 +85,9 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
   );
   const details = (
     <>
+      {isPanel && <PanelVisibilityFields module={module} />}
+      {!isPanel && module.startsHidden !== undefined && <StartsHiddenSwitch module={module} />}
+      <LinkList moduleId={module.id} />
       <FrameFields module={module} />
       <HostAddressFields module={module} />
       <HelpTextField module={module} />

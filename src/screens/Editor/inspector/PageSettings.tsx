@@ -175,8 +175,8 @@ function SettingsForm({
             {...form.bindField('name')}
           />
           <PageSizeFields />
-          <PageRulesRow />
           <PageActions onDone={onDone} />
+          <PageRulesRow />
         </>
       }
       second={

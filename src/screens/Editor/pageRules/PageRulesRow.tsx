@@ -6,15 +6,12 @@ import { useFeatureGate } from '@/hooks/useFeature';
 import { useWorkspaceState } from '../workspace';
 import { PageRulesSheet } from './PageRulesSheet';
 
-/** Shown only where there is another page to come from. */
-export function PageRulesRow(): ReactElement | null {
-  const pageCount = useWorkspaceState(({ layout }) => layout.pages.length);
+export function PageRulesRow(): ReactElement {
   const ruleCount = useWorkspaceState(({ page }) => page.rules?.length ?? 0);
   const eventCount = useWorkspaceState(({ page }) => page.events?.length ?? 0);
   const requireFeature = useFeatureGate();
   const [isOpen, setIsOpen] = useState(false);
   const isUnused = ruleCount + eventCount === 0;
-  if (pageCount === 1 && isUnused && !isOpen) return null;
   return (
     <>
       <ListRow
