@@ -10,6 +10,11 @@ test.use({ ardourOptions: { setupChunk: `get_route (2):set_name ("${LONG_NAME}")
 
 test('selecting a track in Ardour shows its page', async ({ page, ardour }) => {
   const getPad = (trackName: string) => page.getByLabel(`${trackName} legato`);
+  /** Headless Ardour has no editor, so a track is selected by a Select button that bypasses the app. */
+  async function selectTrack(index: number) {
+    for (const velocity of [127, 0]) ardour.sendMidi([0x90, 0x18 + index, velocity]);
+    await expect.poll(async () => (await ardour.getState()).routes[index]?.isSelected).toBe(true);
+  }
   await openApp(page, { open: 'modular', plan: 'pro' });
   // The surface is only in the library: the page rules must start it.
   await page.evaluate(async () => {
@@ -40,12 +45,12 @@ test('selecting a track in Ardour shows its page', async ({ page, ardour }) => {
     .toBe(true);
 
   await test.step('a name that fits the display', async () => {
-    await ardour.selectRoute(1);
+    await selectTrack(1);
     await expect(getPad(TRACK_NAMES[1]!)).toBeAttached();
   });
 
   await test.step('a name that Ardour shortens', async () => {
-    await ardour.selectRoute(2);
+    await selectTrack(2);
     await expect(getPad(LONG_NAME)).toBeAttached();
   });
 });

@@ -76,8 +76,7 @@ defineScreenshots('page rules', async (page, capture, viewportName) => {
   await capture('page-with-shared-panel');
 
   await openEditor(page);
-  if (!viewportName.toLowerCase().includes('tablet'))
-    await getButton(page, /^Page settings|^Settings/).tap();
+  if (!viewportName.toLowerCase().includes('tablet')) await getButton(page, 'Page settings').tap();
   await capture('page-rules-entry');
   await getButton(page, /^Show when/).tap();
   await getButton(page, 'Add rule').tap();

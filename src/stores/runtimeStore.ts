@@ -13,6 +13,7 @@ import type { WindowService } from '@/services/windows/WindowService';
 import type { LibraryState } from './libraryStore';
 import { type LiveStateRecord, loadLiveStateRecord } from './liveStateRecord';
 import type { StorageState } from './storageStore';
+import { followSelectedTracks } from './followSelectedTracks';
 
 /** Leaves two seconds for the write, so that a change is stored within five. */
 const LIVE_SAVE_DELAY_MS = 3_000;
@@ -167,6 +168,8 @@ export function createRuntimeStore(
     }
     resolvePortClaims();
   });
+
+  followSelectedTracks(dependencies.clock, store, library);
 
   return store;
 }

@@ -85,8 +85,10 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
   );
   const details = (
     <>
-      {isPanel && <PanelVisibilityFields module={module} />}
-      {!isPanel && module.startsHidden !== undefined && <StartsHiddenSwitch module={module} />}
+      {module.kind === 'panel' && <PanelVisibilityFields module={module} />}
+      {module.kind !== 'panel' && module.startsHidden !== undefined && (
+        <StartsHiddenSwitch module={module} />
+      )}
       <LinkList moduleId={module.id} />
       <FrameFields module={module} />
       <HostAddressFields module={module} />
