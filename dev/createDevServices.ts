@@ -10,6 +10,7 @@ import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { createFakeBluetooth, type FakeBluetooth } from './bluetooth.fake';
 import { createFakeDevice, type FakeDevice } from './device.fake';
 import { createFakeFiles, type FakeFiles } from './files.fake';
+import { type DemoLiveSet, startDemoLiveSet } from './hosts/live/demoLiveSet';
 import { createFakeImages, type FakeImages } from './images.fake';
 import { createFakeKeys, type FakeKeys } from './keys.fake';
 import { createFakeMidi, type FakeMidi } from './midi.fake';
@@ -28,6 +29,7 @@ export const devOptionsSchema = z.object({
   starter: z.string().optional(),
   theme: themeIdSchema.optional(),
   template: dawTemplateIdSchema.optional(),
+  host: z.literal('live').optional(),
   port: z.string().optional(),
   screen: z
     .enum(['Editor', 'Presets', 'SetLists', 'Notes', 'TemplateSettings', 'ControllerConnections'])
@@ -42,6 +44,8 @@ export interface DevServices extends AppServices {
   storage: FakeStorage;
   midi: FakeMidi;
   network: FakeNetwork;
+  /** Runs on `network.studioMac`. */
+  liveSet: DemoLiveSet;
   bluetooth: FakeBluetooth;
   billing: FakeBilling;
   files: FakeFiles;
@@ -68,12 +72,14 @@ export function createDevServices(
   let idCount = 0;
   const createId = (): string => `${idPrefix}-${++idCount}`;
   const midi = createFakeMidi(clock);
+  const network = createFakeNetwork(clock);
   return {
     clock,
     createId,
     storage: createFakeStorage(storage),
     midi,
-    network: createFakeNetwork(clock),
+    network,
+    liveSet: startDemoLiveSet(clock, network.studioMac.host),
     bluetooth: createFakeBluetooth(clock, midi),
     billing: createFakeBilling(clock, options.plan, storage),
     files: createFakeFiles(),

@@ -1,6 +1,7 @@
 import type { InitialState } from '@react-navigation/native';
 
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
+import { selectLiveHost } from '@/core/controllers/grid/live/hostChoice';
 import { configureDestination } from '@/core/document/destinations';
 import { createControllerDocument, type NewDocumentOptions } from '@/core/document/createDocument';
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -95,7 +96,9 @@ function listSeedDocuments(services: DevServices, options: DevOptions): Controll
     ],
   };
   const opened = createSeed(services, OPENED_CONTROLLER_ID, seedOptions, options.port ?? 'Monitor');
-  return [opened, ...documents];
+  const isLiveSession = open === 'grid' && options.host === 'live';
+  const liveAddress = services.network.studioMac.host.address;
+  return [isLiveSession ? selectLiveHost(opened, liveAddress) : opened, ...documents];
 }
 
 /** Adds the controllers that `options` ask for, up to the plan's limit, and returns the first screen. */

@@ -22,19 +22,22 @@ defineScreenshots('grid modes', async (page, capture) => {
   await expect(grid.getPad(5, 8)).toHaveAttribute('aria-valuetext', 'Recording');
   await grid.tapPad(5, 3);
   await capture('grid-session');
-  await grid.tapControl('Session button');
+  await openMenuItem(page, 'What the pads mean');
+  await capture('grid-legend');
+  await grid.pressButton('Close');
+  await grid.selectTab('Mixer');
   await capture('grid-mixer-volume');
   await grid.tapControl('Scene 2');
   await capture('grid-mixer-pan');
   await grid.tapControl('Scene 7');
   await grid.tapPad(1, 2);
   await capture('grid-mixer-solo');
-  await grid.tapControl('Note button');
+  await grid.selectTab('Note');
   await capture('grid-note');
   await grid.tapControl('Custom button');
   await capture('grid-custom');
 
-  await grid.tapControl('Session button');
+  await grid.selectTab('Session');
   await openMenuItem(page, 'Grid settings');
   await capture('grid-settings');
   await grid.selectTab('90° right');

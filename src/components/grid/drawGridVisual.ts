@@ -1,5 +1,4 @@
-import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
-import type { ButtonVisual } from '@/core/surface/visuals';
+import { getBounds, insetRect, type Size } from '@/core/surface/geometry';
 import { palette, radii } from '@/theme/tokens';
 import { drawHostButton } from '@/components/host/drawHostButton';
 import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
@@ -10,6 +9,8 @@ import { measureTextWidth } from '@/components/surface/drawing/text';
 import { CONTROL_THEMES } from '@/components/surface/drawing/themes/controlThemes';
 import { fitRadius } from '@/components/surface/drawing/themes/sharedParts';
 import { drawGridPad, getPadRadius } from './drawGridPad';
+import { drawTempo } from './drawTempo';
+import { drawWell } from './drawWell';
 import {
   FADER_INSET,
   type GridButtonVisual,
@@ -28,39 +29,22 @@ const LAMP_STYLES: Record<HostLampVisual['status'], { label: string; color: stri
   connected: { label: 'Host', color: palette.statusConnected },
 };
 
-/** A key with two lines of text. The shared button sets its detail too small to be read on stage. */
-function drawTwoLineKey(painter: Painter, button: ButtonVisual, rect: Rect, radius: number): void {
-  const { label, detail = '', isLit, isTouched } = button;
-  const key = { rect, radius, shades: getShades('neutral'), isLit, isTouched, isPad: false };
-  const colors = CONTROL_THEMES[painter.themeId].drawKey(painter, key);
-  const lineHeight = Math.min(19, rect.height * 0.37);
-  const line = { x: 3, y: rect.height / 2, width: rect.width - 6, height: lineHeight };
-  const labelStyle = {
-    font: 'bold',
-    size: Math.min(14, lineHeight - 1),
-    color: colors.label,
-  } as const;
-  painter.drawText(label, { ...line, y: line.y - lineHeight }, labelStyle);
-  painter.drawText(detail, line, {
-    font: 'medium',
-    size: labelStyle.size - 2,
-    color: isTouched ? colors.label : colors.detail,
-  });
+/** Fades what has been drawn within `size`. */
+export function dimControl(painter: Painter, size: Size): void {
+  painter.fillRect(getBounds(size), applyOpacity(BACKGROUND_COLORS[painter.themeId], 0.55));
 }
 
 function drawButton(painter: Painter, visual: GridButtonVisual, size: Size): void {
   const bounds = getBounds(size);
   const maxRadius = CONTROL_THEMES[painter.themeId].radii.button;
   const radius = fitRadius(bounds, maxRadius, maxRadius > radii.card ? 0.5 : 0.25);
-  if (visual.button.detail) drawTwoLineKey(painter, visual.button, bounds, radius);
-  else drawHostButton(painter, visual.button, size);
+  drawHostButton(painter, visual.button, size);
   if (visual.outlineColor) painter.strokeRect(bounds, visual.outlineColor, radius, 1.5);
-  if (visual.isDimmed) {
-    painter.fillRect(bounds, applyOpacity(BACKGROUND_COLORS[painter.themeId], 0.55));
-  }
+  if (visual.isDimmed) dimControl(painter, size);
 }
 
-function drawFader(painter: Painter, { fader, cornerLabel }: GridFaderVisual, size: Size): void {
+function drawFader(painter: Painter, visual: GridFaderVisual, size: Size): void {
+  const { fader, cornerLabel, isDimmed } = visual;
   if (!fader) return drawGridPad(painter, UNLIT_PAD, size);
   const bounds = getBounds(size);
   const shades = getShades(fader.color);
@@ -73,13 +57,13 @@ function drawFader(painter: Painter, { fader, cornerLabel }: GridFaderVisual, si
   }
   const body = insetRect(bounds, FADER_INSET);
   painter.drawAt(body, () => drawControlVisual(painter, fader, body));
+  if (isDimmed) dimControl(painter, size);
 }
 
 function drawHostLamp(painter: Painter, { status, ledColor }: HostLampVisual, size: Size): void {
   const { label, color } = LAMP_STYLES[status];
   const bounds = getBounds(size);
-  painter.fillRect(bounds, palette.surfaceSunken, radii.control);
-  painter.strokeRect(bounds, palette.borderDivider, radii.control);
+  drawWell(painter, size);
   const style = { font: 'semibold', size: 12, color: palette.textSecondary } as const;
   const textWidth = measureTextWidth(label, style);
   const x = (size.width - textWidth - LAMP_TEXT_OFFSET) / 2;
@@ -97,5 +81,7 @@ export function drawGridVisual(painter: Painter, visual: GridVisual, size: Size)
       return drawFader(painter, visual, size);
     case 'hostLamp':
       return drawHostLamp(painter, visual, size);
+    case 'tempo':
+      return drawTempo(painter, visual, size);
   }
 }

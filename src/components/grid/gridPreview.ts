@@ -57,7 +57,8 @@ export function createGridPreview(document: ControllerDocument): SurfacePreview 
   const { padArea, gap, topButtons, sideButtons } = computeGridLayout(
     PREVIEW_SIZE,
     'hardware',
-    isRotated
+    isRotated,
+    'arrows'
   );
   const pads = divideRect(padArea, GRID_SIZE, GRID_SIZE, gap).map((frame, index) => {
     const row = Math.floor(index / GRID_SIZE);
@@ -69,7 +70,9 @@ export function createGridPreview(document: ControllerDocument): SurfacePreview 
   });
   const arrows = ['menu-up', 'menu-down', 'menu-left', 'menu-right'];
   const controls = [
-    ...topButtons.map((frame, index) => createStaticButton(frame, arrows[index])),
+    ...topButtons.flatMap((frame, index) =>
+      frame ? createStaticButton(frame, arrows[index]) : []
+    ),
     ...sideButtons.map((frame) => createStaticButton(frame, 'play')),
     ...pads,
   ];

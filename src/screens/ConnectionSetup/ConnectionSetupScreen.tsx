@@ -20,7 +20,7 @@ import { ChooseStep } from './ChooseStep';
 import { DoneStep } from './DoneStep';
 import { ScanStep } from './ScanStep';
 import { SelectPortStep } from './SelectPortStep';
-import { SetupProgress } from './SetupProgress';
+import { SetupProgress } from '@/components/common/SetupProgress';
 import { TestStep } from './TestStep';
 import type { Transport } from './transports';
 

@@ -1,40 +1,40 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { IconGlyphName } from '@/components/common/Icon';
 import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
 import type { SurfaceAction } from '@/components/surfaceFrame/surfaceActions';
 import { SurfaceToolbar } from '@/components/surfaceFrame/SurfaceToolbar';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { GridArrangement } from '@/core/controllers/grid/gridLayout';
-import type { GridMode } from '@/core/controllers/grid/gridInput';
 import { useLockedFeatures } from '@/hooks/useFeature';
 
-export type GridTab = GridMode | 'billboard';
-export type GridSheetName = 'settings' | 'setup';
-
-const TABS = [
-  { value: 'session', label: 'Session', icon: 'view-grid-outline' },
-  { value: 'note', label: 'Note', icon: 'music-note' },
-  { value: 'mixer', label: 'Mixer', icon: 'tune-vertical' },
-  { value: 'billboard', label: 'Billboard', icon: 'message-text-outline' },
-] as const;
+export const GRID_TABS = {
+  session: { value: 'session', label: 'Session', icon: 'view-grid-outline' },
+  note: { value: 'note', label: 'Note', icon: 'music-note' },
+  mixer: { value: 'mixer', label: 'Mixer', icon: 'tune-vertical' },
+  billboard: { value: 'billboard', label: 'Billboard', icon: 'message-text-outline' },
+  device: { value: 'device', label: 'Device', icon: 'knob' },
+} as const;
 
 const TABS_WIDTH = 360;
 
-interface GridToolbarProps {
+interface GridToolbarProps<TTab> {
   arrangement: GridArrangement;
-  tab: GridTab;
-  onSelectTab: (tab: GridTab) => void;
-  onOpenSheet: (name: GridSheetName) => void;
+  tabs: readonly { value: TTab; label: string; icon: IconGlyphName }[];
+  tab: TTab;
+  menuActions: readonly SurfaceAction[];
+  onSelectTab: (tab: TTab) => void;
+  onOpenSettings: () => void;
 }
 
 /** Half of a phone has the modes in the menu, because a row of tabs would shrink every pad. */
-export function GridToolbar(props: GridToolbarProps): ReactElement {
-  const { arrangement, tab, onSelectTab, onOpenSheet } = props;
+export function GridToolbar<TTab extends string>(props: GridToolbarProps<TTab>): ReactElement {
+  const { arrangement, tabs, tab, menuActions, onSelectTab, onOpenSettings } = props;
   const [lockedFeature] = useLockedFeatures(useSurfacePane().controller.id);
   const hasTabs = arrangement !== 'compact';
   const isStacked = arrangement === 'flanked';
-  const modeActions = TABS.map<SurfaceAction>(({ value, label, icon }) => ({
+  const modeActions = tabs.map<SurfaceAction>(({ value, label, icon }) => ({
     label,
     icon,
     isSelected: value === tab,
@@ -52,7 +52,7 @@ export function GridToolbar(props: GridToolbarProps): ReactElement {
         hasTabs && (
           <ToolbarTabs
             label="Grid mode"
-            options={TABS}
+            options={tabs}
             value={tab}
             isStacked={isStacked}
             style={[!isStacked && styles.tabs, arrangement === 'hardware' && styles.inlineTabs]}
@@ -66,14 +66,9 @@ export function GridToolbar(props: GridToolbarProps): ReactElement {
           label: 'Grid settings',
           icon: 'tune-variant',
           feature: lockedFeature,
-          onPress: () => onOpenSheet('settings'),
+          onPress: onOpenSettings,
         },
-        {
-          label: 'Set up your DAW',
-          icon: 'book-open-outline',
-          isMenuOnly: true,
-          onPress: () => onOpenSheet('setup'),
-        },
+        ...menuActions.map((action) => ({ ...action, isMenuOnly: true })),
       ]}
     />
   );

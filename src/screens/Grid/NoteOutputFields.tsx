@@ -29,11 +29,18 @@ function createNumberOptions(values: Iterable<number>): { value: number; label: 
 
 interface NoteOutputFieldsProps {
   snapshot: GridSnapshot;
+  /** The clips go over OSC, so the controller's MIDI port carries only notes. */
+  isLive: boolean;
   onChange: NoteFieldsProps['onChange'];
 }
 
-export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps): ReactElement {
+export function NoteOutputFields({
+  snapshot,
+  isLive,
+  onChange,
+}: NoteOutputFieldsProps): ReactElement {
   const { noteSettings, noteChannel, hasNotePort } = snapshot;
+  const hasFreePort = hasNotePort || isLive;
   const { controller } = useSurfacePane();
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
   const noteDestination = findNoteDestination(controller);
@@ -44,7 +51,7 @@ export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps):
   const chosenPort =
     hasNotePort && noteDestination ? getPortReference(noteDestination, 'midiOut') : undefined;
   const portOptions = [
-    { value: SAME_PORT, label: 'Same port as the clips' },
+    { value: SAME_PORT, label: isLive ? 'The port in Connections' : 'Same port as the clips' },
     ...ports.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
@@ -88,11 +95,11 @@ export function NoteOutputFields({ snapshot, onChange }: NoteOutputFieldsProps):
       <SelectField
         label="Note channel"
         hint={
-          hasNotePort
+          hasFreePort
             ? undefined
             : 'Channels that would launch clips are left out. A separate note output allows all 16.'
         }
-        options={createNumberOptions(hasNotePort ? ALL_CHANNELS : FREE_CHANNELS)}
+        options={createNumberOptions(hasFreePort ? ALL_CHANNELS : FREE_CHANNELS)}
         value={noteChannel}
         onChange={(channel) => onChange({ channel })}
       />

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
@@ -9,12 +9,11 @@ interface SideCardProps extends PropsWithChildren {
   title: string;
   /** Shown at the end of the title row. */
   note?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SideCard({ title, note, style, children }: SideCardProps): ReactElement {
+export function SideCard({ title, note, children }: SideCardProps): ReactElement {
   return (
-    <OutlinedCard style={[styles.card, style]}>
+    <OutlinedCard style={styles.card}>
       <View style={styles.header}>
         <AppText variant="caption" role="heading" color={palette.textTertiary}>
           {title}

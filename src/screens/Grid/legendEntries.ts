@@ -1,5 +1,6 @@
 import type { IconGlyphName } from '@/components/common/Icon';
 import { mixColors } from '@/core/common/color';
+import type { GridSnapshot } from '@/core/controllers/grid/gridModel';
 import { palette } from '@/theme/tokens';
 
 export interface LegendEntry {
@@ -18,7 +19,7 @@ const {
   textSecondary: gray,
 } = palette;
 
-export const CLIP_ENTRIES: readonly LegendEntry[] = [
+const CLIP_ENTRIES: readonly LegendEntry[] = [
   { title: 'Clip', detail: 'Tap to launch', color: mixColors(palette.surfaceCard, cyan, 0.7) },
   {
     title: 'Queued',
@@ -31,7 +32,7 @@ export const CLIP_ENTRIES: readonly LegendEntry[] = [
   { title: 'Recording', detail: 'Tap to play it back', color: red, icon: 'record' },
 ];
 
-export const MIXER_ENTRIES: readonly LegendEntry[] = [
+const MIXER_ENTRIES: readonly LegendEntry[] = [
   {
     title: 'Volume and sends',
     detail: 'Drag; slide sideways for fine steps',
@@ -53,18 +54,18 @@ export const MIXER_ENTRIES: readonly LegendEntry[] = [
   },
 ];
 
-export const NOTE_ENTRIES: readonly LegendEntry[] = [
+const NOTE_ENTRIES: readonly LegendEntry[] = [
   { title: 'Pads', detail: 'Slide to glide between notes', color: cyan, icon: 'music-note' },
   { title: 'Arrows', detail: 'Change the octave and root', color: gray, icon: 'arrow-all' },
   { title: 'Side buttons', detail: 'Choose a scale', color: palette.accent, icon: 'stairs' },
 ];
 
-export const DRUM_RACK_ENTRIES: readonly LegendEntry[] = [
+const DRUM_RACK_ENTRIES: readonly LegendEntry[] = [
   { title: 'Pads', detail: 'Play the armed track’s drums', color: yellow, icon: 'music-note' },
   { title: 'Arrows', detail: 'Reach more pads', color: gray, icon: 'arrow-all' },
 ];
 
-export const CUSTOM_ENTRIES: readonly LegendEntry[] = [
+const CUSTOM_ENTRIES: readonly LegendEntry[] = [
   { title: 'Drums', detail: 'Four banks of 16 pads', color: yellow, icon: 'view-grid' },
   { title: 'Keys', detail: 'Four octaves of a piano', color: gray, icon: 'piano' },
   {
@@ -75,7 +76,7 @@ export const CUSTOM_ENTRIES: readonly LegendEntry[] = [
   },
 ];
 
-export const PROGRAMMER_ENTRIES: readonly LegendEntry[] = [
+const PROGRAMMER_ENTRIES: readonly LegendEntry[] = [
   {
     title: 'Pads and buttons',
     detail: 'The host controls them all',
@@ -84,3 +85,20 @@ export const PROGRAMMER_ENTRIES: readonly LegendEntry[] = [
   },
   { title: 'To leave', detail: 'Turn it off in Grid settings', color: gray, icon: 'tune-variant' },
 ];
+
+export function getLegend(snapshot: GridSnapshot): {
+  name: string;
+  entries: readonly LegendEntry[];
+} {
+  const { layout, isMixer, hasDrumRack, noteChannel } = snapshot;
+  if (layout === 'programmer') return { name: 'Programmer mode', entries: PROGRAMMER_ENTRIES };
+  if (layout === 'session' || layout === 'faders') {
+    return isMixer
+      ? { name: 'Mixer', entries: MIXER_ENTRIES }
+      : { name: 'Session', entries: CLIP_ENTRIES };
+  }
+  if (hasDrumRack) return { name: 'Drum rack', entries: DRUM_RACK_ENTRIES };
+  return layout === 'note'
+    ? { name: `Notes on channel ${noteChannel}`, entries: NOTE_ENTRIES }
+    : { name: `Custom, on channel ${noteChannel}`, entries: CUSTOM_ENTRIES };
+}

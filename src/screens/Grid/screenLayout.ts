@@ -1,17 +1,14 @@
 import type { GridArrangement } from '@/core/controllers/grid/gridLayout';
 import { isHalfPhone, type LayoutSize } from '@/hooks/useLayoutSize';
 
-export type PanelPlacement = 'side' | 'below' | 'none';
-
-export const TOOLBAR_HEIGHT = 60;
 const MIN_SIDE_WINDOW_WIDTH = 1000;
-/** How much longer than its other side the window must be to hold the cards and square pads. */
+/** How much longer than its other side the window must be to hold a panel and square pads. */
 const MIN_SPARE_LENGTH = 240;
 
-export function getPanelPlacement({ width, height, sizeClass }: LayoutSize): PanelPlacement {
-  if (sizeClass !== 'regular') return 'none';
-  if (width >= MIN_SIDE_WINDOW_WIDTH && width - height >= MIN_SPARE_LENGTH) return 'side';
-  return height - width >= MIN_SPARE_LENGTH + TOOLBAR_HEIGHT ? 'below' : 'none';
+export function hasRoomForPanel({ width, height, sizeClass }: LayoutSize): boolean {
+  return (
+    sizeClass === 'regular' && width >= MIN_SIDE_WINDOW_WIDTH && width - height >= MIN_SPARE_LENGTH
+  );
 }
 
 export function getGridArrangement(layoutSize: LayoutSize): GridArrangement {

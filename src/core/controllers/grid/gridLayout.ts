@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import { insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import type { Rect, Size } from '@/core/surface/geometry';
 import { divideRect, splitColumns, splitRows } from '@/core/surface/splitRect';
 import { GRID_SIZE } from '@/core/protocols/launchpad/protocol';
 
@@ -10,18 +10,26 @@ import { GRID_SIZE } from '@/core/protocols/launchpad/protocol';
  */
 export type GridArrangement = 'hardware' | 'stacked' | 'flanked' | 'compact';
 
+/**
+ * Which top buttons are shown. `withoutModes` leaves Session and Note to the toolbar's tabs, and
+ * `arrows` is for pads that only play notes.
+ */
+export type TopRow = 'all' | 'withoutModes' | 'arrows';
+
 export interface GridLayout extends Size {
   gap: number;
   padArea: Rect;
-  topButtons: Rect[];
+  /** In the hardware's order. Undefined for a button that is not shown. */
+  topButtons: (Rect | undefined)[];
   sideButtons: Rect[];
   /** The side buttons line up with the rows of pads, so scrolling text crosses them. */
   hasSideColumn: boolean;
   /** Only the hardware arrangement has room for it. */
   logo?: Rect;
+  tempo?: Rect;
   /** Left free for the toolbar. Only the flanked arrangement has it. */
   toolbarArea?: Rect;
-  /** The top buttons. A late tap on a notice that covered them cannot launch anything. */
+  /** The tempo and logo, or else the top buttons. A late tap there cannot launch anything. */
   noticeArea: Rect;
 }
 
@@ -30,7 +38,7 @@ type ControlAreas = Omit<GridLayout, keyof Size | 'gap' | 'hasSideColumn'>;
 const BUTTON_HEIGHT = 44;
 /** Four rows of four toolbar buttons. */
 const TOOLBAR_SIZE = { width: 202, height: 192 };
-const MAX_PAD_ASPECT = 1.35;
+const ARROW_COUNT = 4;
 
 /** Side buttons go right of the rows, or below the columns when the pads are rotated. */
 function addSideButtons(
@@ -49,52 +57,82 @@ function addSideButtons(
   return { padArea, sideButtons: divideRect(column, 1, GRID_SIZE, gap) };
 }
 
-function arrangeHardware(bounds: Rect, isRotated: boolean, gap: number): ControlAreas {
-  const width = Math.min(bounds.width, bounds.height * MAX_PAD_ASPECT);
-  const height = Math.min(bounds.height, bounds.width * MAX_PAD_ASPECT);
-  const area = insetRect(bounds, (bounds.width - width) / 2, (bounds.height - height) / 2);
-  const [topRow, body] = splitRows(area, [clamp(height / 15.5, 44, 64), 'fill'], gap * 1.5);
-  const { padArea, sideButtons } = addSideButtons(body, isRotated, width * 0.118, gap);
-  const [buttonRow, logo] = splitColumns(topRow, [padArea.width, 'fill'], gap * 1.5);
+function arrangeHardware(
+  area: Rect,
+  isRotated: boolean,
+  gap: number,
+  topRow: TopRow
+): ControlAreas {
+  const [row, body] = splitRows(area, [clamp(area.height / 13, 52, 64), 'fill'], gap * 1.5);
+  const sideWidth = Math.min(area.width * 0.118, 120);
+  const pads = addSideButtons(body, isRotated, sideWidth, gap);
+  if (topRow === 'arrows') {
+    const topButtons = divideRect({ ...row, width: pads.padArea.width }, ARROW_COUNT, 1, gap);
+    return { ...pads, topButtons, noticeArea: row };
+  }
+  const buttonCount = topRow === 'all' ? GRID_SIZE : GRID_SIZE - 2;
+  const buttonsWidth = Math.max(pads.padArea.width / 2, buttonCount * (BUTTON_HEIGHT + 2 * gap));
+  const [buttonRow, noticeArea] = splitColumns(row, [buttonsWidth - gap / 2, 'fill'], gap);
+  const [tempo, logo] = splitColumns(noticeArea, ['fill', sideWidth], gap * 1.5);
+  const topButtons: (Rect | undefined)[] = divideRect(buttonRow, buttonCount, 1, gap);
+  if (topRow === 'withoutModes') topButtons.splice(ARROW_COUNT, 0, undefined, undefined);
+  return { ...pads, topButtons, tempo, logo, noticeArea };
+}
+
+/** Gives the frames of Session and Note, which are side by side, to the tempo. */
+function selectTopButtons(
+  frames: Rect[],
+  topRow: TopRow
+): Pick<ControlAreas, 'topButtons' | 'tempo'> {
+  const [session, note] = frames.slice(ARROW_COUNT);
+  if (topRow === 'all' || !session || !note) return { topButtons: frames };
   return {
-    padArea,
-    sideButtons,
-    topButtons: divideRect(buttonRow, GRID_SIZE, 1, gap),
-    logo: isRotated ? undefined : logo,
-    noticeArea: topRow,
+    topButtons: frames.map((frame) => (frame === session || frame === note ? undefined : frame)),
+    tempo: { ...session, width: note.x + note.width - session.x },
   };
 }
 
-function arrangeStacked(area: Rect, isRotated: boolean, gap: number): ControlAreas {
+/** The arrows alone take all of `area`. */
+function arrangeTopButtons(
+  area: Rect,
+  frames: Rect[],
+  topRow: TopRow,
+  gap: number
+): Pick<ControlAreas, 'topButtons' | 'tempo' | 'noticeArea'> {
+  if (topRow !== 'arrows') return { ...selectTopButtons(frames, topRow), noticeArea: area };
+  const rowCount = area.height > 2 * BUTTON_HEIGHT ? 2 : 1;
+  return { topButtons: divideRect(area, ARROW_COUNT / rowCount, rowCount, gap), noticeArea: area };
+}
+
+function arrangeStacked(area: Rect, isRotated: boolean, gap: number, topRow: TopRow): ControlAreas {
   const isShort = area.height < 600;
   const blockHeight = 2 * (isShort ? 38 : BUTTON_HEIGHT) + gap;
   const [topBlock, body] = splitRows(area, [blockHeight, 'fill'], 3 * gap);
-  const topButtons = divideRect(topBlock, 4, 2, gap);
-  if (isRotated) return { ...addSideButtons(body, true, 0, gap), topButtons, noticeArea: topBlock };
+  const top = arrangeTopButtons(topBlock, divideRect(topBlock, 4, 2, gap), topRow, gap);
+  if (isRotated) return { ...addSideButtons(body, true, 0, gap), ...top };
   const bottomHeight = blockHeight + (isShort ? 4 : 16);
   const [padArea, bottomBlock] = splitRows(body, ['fill', bottomHeight], 3 * gap);
   const sideButtons = divideRect(bottomBlock, 4, 2, gap);
-  return { padArea, topButtons, sideButtons, noticeArea: topBlock };
+  return { padArea, sideButtons, ...top };
 }
 
-function arrangeFlanked(area: Rect, isRotated: boolean, gap: number): ControlAreas {
+function arrangeFlanked(area: Rect, isRotated: boolean, gap: number, topRow: TopRow): ControlAreas {
   const [flank, body] = splitColumns(area, [TOOLBAR_SIZE.width, 'fill'], 2.5 * gap);
   const [toolbarArea, topBlock] = splitRows(flank, [TOOLBAR_SIZE.height, 'fill'], 1.5 * gap);
   const [arrows, modes] = splitRows(topBlock, [(topBlock.height - 2 * gap) / 3, 'fill'], gap);
+  const frames = [...divideRect(arrows, 4, 1, gap), ...divideRect(modes, 2, 2, gap)];
   return {
     ...addSideButtons(body, isRotated, clamp(area.width * 0.115, 60, 110), gap),
-    topButtons: [...divideRect(arrows, 4, 1, gap), ...divideRect(modes, 2, 2, gap)],
+    ...arrangeTopButtons(topBlock, frames, topRow, gap),
     toolbarArea,
-    noticeArea: topBlock,
   };
 }
 
-function arrangeCompact(area: Rect, isRotated: boolean, gap: number): ControlAreas {
-  const [topRow, body] = splitRows(area, [BUTTON_HEIGHT, 'fill'], gap * 1.5);
+function arrangeCompact(area: Rect, isRotated: boolean, gap: number, topRow: TopRow): ControlAreas {
+  const [row, body] = splitRows(area, [BUTTON_HEIGHT, 'fill'], gap * 1.5);
   return {
     ...addSideButtons(body, isRotated, 60, gap),
-    topButtons: divideRect(topRow, GRID_SIZE, 1, gap),
-    noticeArea: topRow,
+    ...arrangeTopButtons(row, divideRect(row, GRID_SIZE, 1, gap), topRow, gap),
   };
 }
 
@@ -109,7 +147,8 @@ const ARRANGERS = {
 export function computeGridLayout(
   { width, height }: Size,
   arrangement: GridArrangement,
-  isRotated: boolean
+  isRotated: boolean,
+  topRow: TopRow = 'all'
 ): GridLayout {
   const isHardware = arrangement === 'hardware';
   const gap = isHardware ? 8 : 4;
@@ -118,5 +157,11 @@ export function computeGridLayout(
   const bottom = arrangement === 'flanked' || arrangement === 'compact' ? top : margin;
   const area = { x: margin, y: top, width: width - 2 * margin, height: height - top - bottom };
   const hasSideColumn = !isRotated && arrangement !== 'stacked';
-  return { width, height, gap, hasSideColumn, ...ARRANGERS[arrangement](area, isRotated, gap) };
+  return {
+    width,
+    height,
+    gap,
+    hasSideColumn,
+    ...ARRANGERS[arrangement](area, isRotated, gap, topRow),
+  };
 }

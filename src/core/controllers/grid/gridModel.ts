@@ -12,6 +12,7 @@ import {
   areNoteSettingsEqual,
   billboardContentSchema,
   DEFAULT_NOTE_SETTINGS,
+  isLiveHost,
   type NoteSettings,
   noteSettingsSchema,
 } from '@/core/document/gridStateSchema';
@@ -33,6 +34,8 @@ import {
   setDawMode,
   setUserProgrammerMode,
 } from './gridState';
+import { createLiveHost } from './live/liveHost';
+import type { LiveSession } from './live/liveSession';
 import { forgetHostMode } from './mixerMode';
 import { getPadNote } from './noteLayouts';
 import {
@@ -61,6 +64,8 @@ export interface GridSnapshot {
 export interface GridModel extends ControllerModel, GridInput, BillboardPlayer {
   type: 'grid';
   state: Readonly<GridModelState>;
+  /** Idle unless the document's host is `live`. */
+  live: LiveSession;
   beatClock: Omit<BeatClock, 'receive'>;
   scroller: Omit<TextScroller, 'start' | 'update'>;
   /** Sends the inquiry reply, on which some hosts repeat their handshake. The protocol has no request. */
@@ -104,6 +109,9 @@ export function createGridModel(
   let document = initialDocument;
   const state = createGridModelState(getSavedNoteSettings(document));
   state.hasNotePort = hasOwnNotePort(document.controller);
+  state.isOscHost = isLiveHost(document);
+  if (state.isOscHost) selectLayout(state, 'note');
+  const liveHost = createLiveHost(document, context);
   const holds = { pads: new Set<Hold>(), buttons: new Set<Hold>(), faders: new Set<Hold>() };
   const snapshots = createListeners();
   const ledChanges = createListeners<[number]>();
@@ -175,6 +183,7 @@ export function createGridModel(
   const messageTarget = { ...changes, state, scroller, sendReply };
   const isTextShown = (): boolean => scroller.getText() !== undefined;
   const input = createGridInput({ ...changes, state, context, holds, isTextShown });
+  const releaseAll = (): void => Object.values(holds).forEach(releaseHolds);
   const requestRefresh = (): void => sendReply(IDENTITY_REPLY);
 
   return {
@@ -182,8 +191,9 @@ export function createGridModel(
     ...createBillboardPlayer(scroller, state),
     requestRefresh,
     type: 'grid',
-    hostRouteIds: [DEFAULT_MIDI_ROUTE_ID],
+    hostRouteIds: [DEFAULT_MIDI_ROUTE_ID, 'default:osc'],
     state,
+    live: liveHost.session,
     beatClock,
     scroller,
     getSnapshot: () => snapshot,
@@ -202,14 +212,18 @@ export function createGridModel(
       if (noteSettings !== getSavedNoteSettings(document)) {
         state.noteSettings = noteSettings;
       }
-      if (hasDifferentHostPort(document.controller, nextDocument.controller)) {
-        // Another port has another host, which has drawn nothing yet.
+      const hasNewHostKind = state.isOscHost !== isLiveHost(nextDocument);
+      state.isOscHost = isLiveHost(nextDocument);
+      if (hasNewHostKind) scroller.stop();
+      if (hasNewHostKind || hasDifferentHostPort(document.controller, nextDocument.controller)) {
+        // The new host has drawn nothing yet. With Live over OSC, these pads only play notes.
         setDawMode(state, false);
-        selectLayout(state, 'session');
+        selectLayout(state, state.isOscHost ? 'note' : 'session');
         beatClock.resetTempo();
       }
       state.hasNotePort = hasOwnNotePort(nextDocument.controller);
       document = nextDocument;
+      liveHost.setDocument(document);
       markAll();
     },
     getLiveState: () => ({
@@ -226,7 +240,9 @@ export function createGridModel(
       state.noteSettings = data.current;
       markAll();
     },
+    receiveOsc: liveHost.receivePacket,
     receiveMidi(message) {
+      if (state.isOscHost) return;
       const hostMessage = decodeHostMessage(message);
       if (hostMessage) applyHostMessage(hostMessage, messageTarget);
       else if (beatClock.receive(message)) beats.emit();
@@ -238,7 +254,7 @@ export function createGridModel(
     },
     handleConnect() {
       state.isInterrupted = false;
-      if (snapshot.isUnconfirmed) requestRefresh();
+      if (snapshot.isUnconfirmed && !state.isOscHost) requestRefresh();
       redraws.emit();
     },
     handleDisconnect() {
@@ -249,16 +265,24 @@ export function createGridModel(
       markAll();
     },
     handleResume() {
+      if (state.isOscHost) return liveHost.restart();
       markHostUnconfirmed(state);
       markAll();
       requestRefresh();
     },
-    releaseAll: () => Object.values(holds).forEach(releaseHolds),
+    setOnScreen(isOnScreen) {
+      liveHost.setOnScreen(isOnScreen);
+      if (!isOnScreen) releaseAll();
+    },
+    releaseAll,
     // On a channel of the DAW protocol, a host could read Panic's CCs as buttons or faders.
     listPanicChannels(routeId = DEFAULT_MIDI_ROUTE_ID) {
       const noteRouteId = state.hasNotePort ? NOTE_DESTINATION_ID : DEFAULT_MIDI_ROUTE_ID;
       return routeId === noteRouteId ? [getNoteChannel(state)] : [];
     },
-    dispose: scroller.stop,
+    dispose() {
+      scroller.stop();
+      liveHost.setOnScreen(false);
+    },
   };
 }

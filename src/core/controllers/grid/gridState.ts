@@ -61,6 +61,8 @@ export interface GridModelState {
   isInterrupted: boolean;
   /** Notes have an output that differs from the host's port. */
   hasNotePort: boolean;
+  /** The host is reached over OSC, so no MIDI channel has a meaning for it. */
+  isOscHost: boolean;
   /** By pad or button number. */
   sessionLeds: Led[];
   programmerLeds: Led[];
@@ -98,6 +100,7 @@ export function createGridModelState(noteSettings: NoteSettings): GridModelState
     isMixerBySessionColor: new Map(),
     isInterrupted: false,
     hasNotePort: false,
+    isOscHost: false,
     sessionLeds: createLedBank(),
     programmerLeds: createLedBank(),
     drumLeds: createLedBank(),
@@ -190,6 +193,8 @@ export function isDrumRackShown(state: GridModelState): boolean {
 }
 
 /** On the host's own port, a channel of the DAW protocol is replaced by a free one. */
-export function getNoteChannel({ noteSettings: { channel }, hasNotePort }: GridModelState): number {
-  return hasNotePort || FREE_CHANNELS.includes(channel) ? channel : Math.min(...FREE_CHANNELS);
+export function getNoteChannel({ noteSettings, hasNotePort, isOscHost }: GridModelState): number {
+  const { channel } = noteSettings;
+  const isAllowed = hasNotePort || isOscHost || FREE_CHANNELS.includes(channel);
+  return isAllowed ? channel : Math.min(...FREE_CHANNELS);
 }

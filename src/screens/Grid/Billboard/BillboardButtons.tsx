@@ -17,8 +17,8 @@ export function useIsDraftRunning({ form, runningText }: BillboardViewProps): bo
 }
 
 /** Start, and Stop while a text scrolls. The parent lays them out in a row. */
-export function BillboardButtons(props: BillboardViewProps & { isPrimary: boolean }): ReactElement {
-  const { form, runningText, isPrimary } = props;
+export function BillboardButtons(props: BillboardViewProps): ReactElement {
+  const { form, runningText } = props;
   const isRunning = runningText !== undefined;
   const isDraftRunning = useIsDraftRunning(props);
   return (
@@ -26,7 +26,7 @@ export function BillboardButtons(props: BillboardViewProps & { isPrimary: boolea
       <ActionButton
         label={isDraftRunning ? 'Restart' : 'Start'}
         icon="play"
-        variant={isPrimary && !isRunning ? 'primary' : 'tonal'}
+        variant={isRunning ? 'tonal' : 'primary'}
         style={formStyles.cell}
         onPress={form.startMessage}
       />

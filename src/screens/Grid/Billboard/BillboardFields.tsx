@@ -27,19 +27,17 @@ const LOOK_OPTIONS = [
   { value: 'inverted', label: 'Inverted', description: 'Dark letters on lit pads' },
 ] as const;
 
-function getTextHint(text: string, isExpanded: boolean): string | undefined {
+function getTextHint(text: string): string {
   const missing = listMissingCharacters(text).slice(0, MAX_LISTED_CHARACTERS);
   if (missing.length > 0) return `The pads show a block in place of ${missing.join(' ')}`;
-  return isExpanded ? `${text.length} / ${MAX_BILLBOARD_LENGTH}` : undefined;
+  return `${text.length} / ${MAX_BILLBOARD_LENGTH}`;
 }
 
 interface BillboardFieldsProps {
   form: BillboardForm;
-  /** Adds the look and color, and scrolls the preview. */
-  isExpanded: boolean;
 }
 
-export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): ReactElement {
+export function BillboardFields({ form }: BillboardFieldsProps): ReactElement {
   const { control, changeStyle } = form;
   const { field: text, fieldState } = useController({ control, name: 'text' });
   const [speed, loop, look, color] = useWatch({
@@ -49,19 +47,13 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
   const cellStyle = { flexGrow: 1, flexBasis: MIN_CELL_WIDTH * useFontScale() };
   return (
     <>
-      <BillboardPreview
-        text={text.value}
-        speed={speed}
-        color={color}
-        look={look}
-        isAnimated={isExpanded}
-      />
+      <BillboardPreview text={text.value} speed={speed} color={color} look={look} />
       <TextField
         {...text}
         label="Message"
         placeholder="Type a message"
         maxLength={MAX_BILLBOARD_LENGTH}
-        hint={getTextHint(text.value, isExpanded)}
+        hint={getTextHint(text.value)}
         error={fieldState.error?.message}
         returnKeyType="done"
       />
@@ -83,15 +75,13 @@ export function BillboardFields({ form, isExpanded }: BillboardFieldsProps): Rea
           onPress={() => changeStyle({ loop: !loop })}
         />
       </View>
-      {isExpanded && (
-        <SelectField
-          label="Look"
-          options={LOOK_OPTIONS}
-          value={look}
-          onChange={(value) => changeStyle({ look: value })}
-        />
-      )}
-      {isExpanded && look !== 'rainbow' && (
+      <SelectField
+        label="Look"
+        options={LOOK_OPTIONS}
+        value={look}
+        onChange={(value) => changeStyle({ look: value })}
+      />
+      {look !== 'rainbow' && (
         <ColorSwatches
           label="Color"
           value={color}

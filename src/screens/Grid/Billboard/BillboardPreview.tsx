@@ -50,13 +50,13 @@ function createPreviewDrawing(content: PreviewContent, clock: Clock | undefined)
   };
 }
 
-export function BillboardPreview(props: PreviewContent & { isAnimated: boolean }): ReactElement {
+export function BillboardPreview(props: PreviewContent): ReactElement {
   const { text, speed, color, look } = props;
   const { clock } = useAppContext().services;
   const isShortWindow = useLayoutSize().sizeClass === 'compactLandscape';
   const isFocused = useIsFocused();
   const isMotionReduced = useIsMotionReduced();
-  const isAnimated = props.isAnimated && isFocused && !isMotionReduced;
+  const isAnimated = isFocused && !isMotionReduced;
   const drawing = useMemo(
     () => createPreviewDrawing({ text, speed, color, look }, isAnimated ? clock : undefined),
     [text, speed, color, look, isAnimated, clock]

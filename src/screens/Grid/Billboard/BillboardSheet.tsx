@@ -16,9 +16,9 @@ export function BillboardSheet({ form, runningText, ...sheet }: BillboardSheetPr
       {...sheet}
       title="Billboard"
       placement="side"
-      footer={<BillboardButtons form={form} runningText={runningText} isPrimary />}
+      footer={<BillboardButtons form={form} runningText={runningText} />}
     >
-      <BillboardFields form={form} isExpanded />
+      <BillboardFields form={form} />
       <SavedMessageList form={form} />
     </ModalSheet>
   );

@@ -37,6 +37,26 @@ describe.each([
   });
 });
 
+test.each(['hardware', 'stacked', 'flanked'] as const)(
+  'the %s arrangement shows the tempo in place of the Session and Note buttons',
+  (arrangement) => {
+    const layout = computeGridLayout(
+      { width: 820, height: 760 },
+      arrangement,
+      false,
+      'withoutModes'
+    );
+    const buttons = layout.topButtons.filter(Boolean);
+    expect(layout.topButtons.slice(4, 6)).toEqual([undefined, undefined]);
+    expect(buttons.filter((frame) => intersectsRect(frame, layout.tempo))).toEqual([]);
+  }
+);
+
+test('the pads of a tablet take over 85% of its width', () => {
+  const { padArea } = computeGridLayout({ width: 1180, height: 760 }, 'hardware', false);
+  expect(padArea.width / 1180).toBeGreaterThan(0.85);
+});
+
 test.each([
   ['with a notch and a home bar', 750, 369],
   ['of 4.7 inches', 667, 375],

@@ -16,10 +16,11 @@ import {
   type GridControl,
   type GridControlContext,
   isTextShown,
+  TEMPO_KEY,
 } from './sceneContext';
 import type { GridButtonVisual, HostLampVisual } from './gridVisuals';
 
-type ButtonFace = Pick<ButtonVisual, 'label' | 'detail' | 'icon'>;
+type ButtonFace = Pick<ButtonVisual, 'label' | 'icon'>;
 
 interface ButtonSpec {
   buttonId: number;
@@ -62,22 +63,20 @@ const SHORT_NAMES: Record<string, string> = {
   'Record Arm': 'Arm',
 };
 const MIN_FULL_NAME_WIDTH = 70;
-const MIN_TWO_LINE_HEIGHT = 30;
+const BEATS_PER_BAR = 4;
+const NO_CLOCK_TEXT = 'Turn on Sync to follow the tempo';
 
-/** Shows both meanings where they fit, because only the host knows which one applies. */
 function getSideFace(
   state: GridModelState,
   buttonId: number,
   sceneNumber: number,
-  { width, height }: Size
+  { width }: Size
 ): ButtonFace {
   const localButton = getLocalButton(state, buttonId);
   if (localButton) return { label: localButton.label };
-  const scene = `▶ ${sceneNumber}`;
+  if (!state.isMixer) return { label: `▶ ${sceneNumber}` };
   const fullName = MIXER_FUNCTIONS[SIDE_BUTTONS.indexOf(buttonId)] ?? '';
-  const mixerFunction = (width < MIN_FULL_NAME_WIDTH && SHORT_NAMES[fullName]) || fullName;
-  const [label, detail] = state.isMixer ? [mixerFunction, scene] : [scene, mixerFunction];
-  return height < MIN_TWO_LINE_HEIGHT ? { label } : { label, detail };
+  return { label: (width < MIN_FULL_NAME_WIDTH && SHORT_NAMES[fullName]) || fullName };
 }
 
 function createButtonControl(context: GridControlContext, spec: ButtonSpec): GridControl {
@@ -141,7 +140,7 @@ function createTopButtons(context: GridControlContext): GridControl[] {
   return context.layout.topButtons.flatMap((frame, index) => {
     const buttonId = buttonIds[index];
     const face = TOP_BUTTON_FACES[index];
-    if (buttonId === undefined || !face) return [];
+    if (!frame || buttonId === undefined || !face) return [];
     const getFace = (): ButtonFace => {
       const label = getLocalButton(state, buttonId)?.label;
       return label ? { label } : { icon: face.icon, label: face.label };
@@ -181,11 +180,37 @@ function createHostLamp({ model }: GridControlContext, frame: Rect): GridControl
   return { key: getLedKey(LOGO_LED), frame, getVisual };
 }
 
+function createTempoDisplay({ model }: GridControlContext, frame: Rect): GridControl {
+  const { getTempo, getBeatPosition } = model.beatClock;
+  return {
+    key: TEMPO_KEY,
+    frame,
+    getVisual(timeMs) {
+      const tempo = getTempo();
+      const beatIndex = tempo && Math.floor(getBeatPosition(timeMs)) % BEATS_PER_BAR;
+      const detail = tempo === undefined ? 'Sync is off' : undefined;
+      return { kind: 'tempo', tempo, detail, beatIndex, beatsPerBar: BEATS_PER_BAR };
+    },
+    accessibility: [
+      {
+        label: 'Tempo',
+        role: 'text',
+        getState() {
+          // The measured tempo jitters, and a screen reader would repeat every change.
+          const tempo = getTempo();
+          return { text: tempo === undefined ? NO_CLOCK_TEXT : `${Math.round(tempo)} BPM` };
+        },
+      },
+    ],
+  };
+}
+
 export function createButtonControls(context: GridControlContext): GridControl[] {
-  const { logo } = context.layout;
+  const { logo, tempo } = context.layout;
   return [
     ...createTopButtons(context),
     ...createSideButtons(context),
+    ...(tempo ? [createTempoDisplay(context, tempo)] : []),
     ...(logo ? [createHostLamp(context, logo)] : []),
   ];
 }

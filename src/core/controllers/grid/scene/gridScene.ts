@@ -1,5 +1,11 @@
 import type { SurfaceScene } from '@/core/surface/scene';
-import { getFaderKey, getLedKey, type GridControl, type GridControlContext } from './sceneContext';
+import {
+  getFaderKey,
+  getLedKey,
+  type GridControl,
+  type GridControlContext,
+  TEMPO_KEY,
+} from './sceneContext';
 import type { GridVisual } from './gridVisuals';
 
 export function createGridScene(
@@ -16,6 +22,7 @@ export function createGridScene(
         touchChanges.subscribe(invalidate),
         model.onLedChange((ledId) => invalidate(getLedKey(ledId))),
         model.onFaderChange((faderIndex) => invalidate(getFaderKey(faderIndex))),
+        model.onBeat(() => invalidate(TEMPO_KEY)),
         model.onRedraw(invalidateAll),
         model.scroller.onStep(invalidateAll),
       ];

@@ -29,6 +29,7 @@ export interface GridFaderVisual {
   fader?: FaderVisual;
   /** The track number, for a fader that has no room for its own label. */
   cornerLabel?: string;
+  isDimmed?: boolean;
 }
 
 export interface HostLampVisual {
@@ -38,7 +39,19 @@ export interface HostLampVisual {
   ledColor?: string;
 }
 
-export type GridVisual = GridPadVisual | GridButtonVisual | GridFaderVisual | HostLampVisual;
+export interface TempoVisual {
+  kind: 'tempo';
+  /** In BPM. Undefined while it is unknown. */
+  tempo: number | undefined;
+  /** The song position, or why the tempo is unknown. */
+  detail?: string;
+  /** Undefined while stopped. */
+  beatIndex: number | undefined;
+  beatsPerBar: number;
+}
+
+export type GridVisual =
+  GridPadVisual | GridButtonVisual | GridFaderVisual | HostLampVisual | TempoVisual;
 
 export const UNLIT_PAD: GridPadVisual = { kind: 'gridPad', fill: 'off', color: '#000000' };
 

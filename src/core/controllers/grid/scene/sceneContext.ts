@@ -35,6 +35,8 @@ export interface HeldPress {
 /** The lowest brightness setting keeps this much of a color. */
 const MIN_BRIGHTNESS = 0.4;
 
+export const TEMPO_KEY = 'tempo';
+
 export function getLedKey(ledId: number): string {
   return `led ${ledId}`;
 }

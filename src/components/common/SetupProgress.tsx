@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText } from './AppText';
 import { palette, spacing } from '@/theme/tokens';
 
 interface SetupProgressProps {

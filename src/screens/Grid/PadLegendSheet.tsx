@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { mixColors } from '@/core/common/color';
+import type { GridSnapshot } from '@/core/controllers/grid/gridModel';
 import { palette, radii } from '@/theme/tokens';
-import type { LegendEntry } from './legendEntries';
-import { SideCard } from './SideCard';
+import { getLegend, type LegendEntry } from './legendEntries';
 
 function LegendRow({ title, detail, color, icon, isOutlined }: LegendEntry): ReactElement {
   const backgroundColor = isOutlined ? mixColors(palette.surfaceBase, color, 0.2) : color;
@@ -25,24 +26,26 @@ function LegendRow({ title, detail, color, icon, isOutlined }: LegendEntry): Rea
   );
 }
 
-interface PadLegendCardProps {
-  title: string;
-  note?: string;
-  entries: readonly LegendEntry[];
+interface PadLegendSheetProps {
+  isVisible: boolean;
+  snapshot: GridSnapshot;
+  onClose: () => void;
 }
 
-export function PadLegendCard({ title, note, entries }: PadLegendCardProps): ReactElement {
+/** Explains the layout that the pads show. */
+export function PadLegendSheet({ snapshot, ...sheet }: PadLegendSheetProps): ReactElement {
+  const { name, entries } = getLegend(snapshot);
   return (
-    <SideCard title={title} note={note}>
+    <ModalSheet {...sheet} title="What the pads mean" subtitle={name} maxWidth={400}>
       {entries.map((entry) => (
         <LegendRow key={entry.title} {...entry} />
       ))}
-    </SideCard>
+    </ModalSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   swatch: {
     width: 36,
     height: 36,

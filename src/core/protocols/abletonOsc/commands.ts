@@ -1,0 +1,59 @@
+import type { OscValue } from '../osc/oscMessage';
+import { encodeOscMessage } from '../osc/oscPackets';
+import { createLiveMessage, type LiveQuery } from './queries';
+
+/** The script starts at "info", so any other reply than this level reveals a restart. */
+export const QUIET_LOG_LEVEL = 'warning';
+export const MIN_TEMPO = 20;
+export const MAX_TEMPO = 999;
+
+/** By the value of `clip_trigger_quantization`. */
+export const QUANTIZATION_NAMES = [
+  'None',
+  '8 Bars',
+  '4 Bars',
+  '2 Bars',
+  '1 Bar',
+  '1/2',
+  '1/2T',
+  '1/4',
+  '1/4T',
+  '1/8',
+  '1/8T',
+  '1/16',
+  '1/16T',
+  '1/32',
+];
+
+export type TrackSwitch = 'mute' | 'solo' | 'arm';
+
+function encodeCommand(path: string, indexes: number[] = [], ...values: OscValue[]): Uint8Array {
+  return encodeOscMessage(createLiveMessage(path, indexes, ...values));
+}
+
+/** The requests that have no reply. */
+export const LIVE_COMMANDS = {
+  limitLogging: () => encodeCommand('api/set/log_level', [], { type: 's', value: QUIET_LOG_LEVEL }),
+  fireSlot: (trackIndex: number, sceneIndex: number) =>
+    encodeCommand('clip_slot/fire', [trackIndex, sceneIndex]),
+  fireScene: (sceneIndex: number) => encodeCommand('scene/fire', [sceneIndex]),
+  stopTrack: (trackIndex: number) => encodeCommand('track/stop_all_clips', [trackIndex]),
+  stopAllClips: () => encodeCommand('song/stop_all_clips'),
+  startPlaying: () => encodeCommand('song/start_playing'),
+  stopPlaying: () => encodeCommand('song/stop_playing'),
+  setRecording: (isOn: boolean) => encodeCommand('song/set/session_record', [Number(isOn)]),
+  setMetronome: (isOn: boolean) => encodeCommand('song/set/metronome', [Number(isOn)]),
+  setQuantization: (value: number) => encodeCommand('song/set/clip_trigger_quantization', [value]),
+  selectTrack: (trackIndex: number) => encodeCommand('view/set/selected_track', [trackIndex]),
+  setTrackSwitch: (trackIndex: number, name: TrackSwitch, isOn: boolean) =>
+    encodeCommand(`track/set/${name}`, [trackIndex, Number(isOn)]),
+};
+
+/** Sets the continuous value that `query` reads. */
+export function encodeValueChange(query: LiveQuery<number>, value: number): Uint8Array {
+  const { address, args } = query.createMessage();
+  return encodeOscMessage({
+    address: address.replace('/get/', '/set/'),
+    args: [...args, { type: 'f', value }],
+  });
+}
