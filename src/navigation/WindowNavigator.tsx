@@ -18,6 +18,7 @@ import { NotesScreen } from '@/screens/Notes/NotesScreen';
 import { UpgradeScreen } from '@/screens/Plans/UpgradeScreen';
 import { PresetsScreen } from '@/screens/Presets/PresetsScreen';
 import { SetListsScreen } from '@/screens/SetLists/SetListsScreen';
+import { RemoteScreen } from '@/screens/Remote/RemoteScreen';
 import { LicensesScreen } from '@/screens/Settings/LicensesScreen';
 import { SurfaceScreen } from '@/screens/Surface/SurfaceScreen';
 import { TemplateSettingsScreen } from '@/screens/TemplateSettings/TemplateSettingsScreen';
@@ -62,6 +63,7 @@ export function WindowNavigator({ initialState }: { initialState?: InitialState 
               <Stack.Screen name="Notes" component={NotesScreen} />
               <Stack.Screen name="TemplateSettings" component={TemplateSettingsScreen} />
               <Stack.Screen name="ControllerConnections" component={ControllerConnectionsScreen} />
+              <Stack.Screen name="Remote" component={RemoteScreen} />
               <Stack.Screen name="ConnectionSetup" component={ConnectionSetupScreen} />
               <Stack.Screen name="Monitor" component={MonitorScreen} />
               <Stack.Screen name="Upgrade" component={UpgradeScreen} />

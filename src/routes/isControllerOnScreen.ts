@@ -6,6 +6,7 @@ const COMPANION_SCREENS: readonly string[] = [
   'SetLists',
   'Notes',
   'ControllerConnections',
+  'Remote',
   'Monitor',
 ] satisfies (keyof StackRoutes)[];
 

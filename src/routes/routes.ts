@@ -25,6 +25,7 @@ export type StackRoutes = {
   Notes: { controllerId: string };
   TemplateSettings: { controllerId: string };
   ControllerConnections: { controllerId: string };
+  Remote: { controllerId: string };
   /** Without `destinationId`, it sets up the default MIDI destination. */
   ConnectionSetup: { controllerId: string; destinationId?: string };
   Monitor: { controllerId?: string };

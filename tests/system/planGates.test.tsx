@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import type { DevOptions } from '@dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
+import { addDestination } from '@/core/document/destinations';
 import { type Feature, FEATURES, hasFeature, planSchema } from '@/core/document/plans/features';
 import { exportText } from '../controllerFiles';
 import { pressButtons, pressElement } from '../pressElement';
@@ -30,6 +31,16 @@ const getDraft = ({ stores }: TestApp) =>
 const getDraftModule = (app: TestApp) => getDraft(app)?.pages[0]?.modules[0];
 const listControllers = ({ stores }: TestApp) =>
   stores.library.getState().entries.map(({ controller }) => controller);
+
+/** A controller that was set up on PRO has its devices on every plan. */
+async function showTwoDevices({ stores }: TestApp) {
+  await screen.findByText('Add device');
+  const { documents } = stores.library.getState();
+  const document = documents.get(OPENED_CONTROLLER_ID)!;
+  const controller = addDestination(document.controller, 'midi', 'module');
+  const edited = new Map(documents).set(OPENED_CONTROLLER_ID, { ...document, controller });
+  await act(async () => stores.library.setState({ documents: edited }));
+}
 
 const GATE_CASES: Record<Feature, GateCase> = {
   advancedTemplates: {
@@ -136,6 +147,30 @@ const GATE_CASES: Record<Feature, GateCase> = {
     options: { open: 'modular', screen: 'ControllerConnections' },
     tryFeature: () => pressButtons('Add device', 'MIDI device'),
     isFeatureInUse: (app) => listControllers(app)[0]?.destinations.length === 2,
+  },
+  thru: {
+    options: { open: 'modular', screen: 'ControllerConnections' },
+    async tryFeature(app) {
+      await showTwoDevices(app);
+      await pressElement('switch', 'Thru');
+    },
+    isFeatureInUse: (app) => listControllers(app)[0]?.destinations[0].isThruEnabled,
+  },
+  remoteMappings: {
+    options: { open: 'modular', screen: 'ControllerConnections' },
+    async tryFeature(app) {
+      await showTwoDevices(app);
+      await pressButtons('Remote', 'Learn a pedal or key');
+    },
+    isFeatureInUse: () => screen.queryByText('Press your pedal or key'),
+  },
+  soundcheck: {
+    options: { open: 'modular', screen: 'ControllerConnections' },
+    async tryFeature(app) {
+      await showTwoDevices(app);
+      await pressButtons('Check every device');
+    },
+    isFeatureInUse: ({ services }) => services.midi.sentMessages.length > 0,
   },
   cloudSave: {
     options: { library: 1 },

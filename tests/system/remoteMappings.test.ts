@@ -1,6 +1,7 @@
 import { copyDocument } from '@/core/document/copyWithNewIds';
 import { removeDestination } from '@/core/document/destinations';
 import { findDocumentProblems } from '@/core/document/documentValidation';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { findMappingProblem } from '@/core/document/remoteProblems';
 import { createThruZone } from '@/core/document/thruZones';
 import { createEvent } from '@/core/eventTypes/createEvent';
@@ -239,5 +240,10 @@ describe('the document', () => {
     const mappings = [createMapping(PEDAL), createMapping(PAGE_DOWN)];
     const [document] = await (await restartApp(await startRemote(mappings))).loadAllDocuments();
     expect(document.controller.remoteMappings).toEqual(mappings);
+  });
+
+  test('needs the remote mappings feature', async () => {
+    const rig = await startRemote([createMapping(PEDAL)]);
+    expect(listRequiredFeatures(rig.getDocument())).toContain('remoteMappings');
   });
 });

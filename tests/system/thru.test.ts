@@ -1,4 +1,5 @@
 import { configureDestination, removeDestination } from '@/core/document/destinations';
+import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { createThruZone, findThruProblem } from '@/core/document/thruZones';
 import { createMidiDevice, startStageRig } from '../stageRig';
 
@@ -65,6 +66,12 @@ describe('zones', () => {
     rig.detachView();
     rig.receiveHex('90 3C 64');
     expect(rig.sent).toEqual([]);
+  });
+
+  test('need the thru feature', async () => {
+    const rig = await startThru({});
+    const document = rig.stores.library.getState().documents.get(rig.id);
+    expect(listRequiredFeatures(document)).toContain('thru');
   });
 });
 

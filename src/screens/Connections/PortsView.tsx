@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { getOscDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
+import { useHasFeature } from '@/hooks/useFeature';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useMessageRowLayout } from '@/screens/Monitor/useMessageRowLayout';
 import { spacing } from '@/theme/tokens';
@@ -12,6 +13,8 @@ import { NetworkCard } from './Network/NetworkCard';
 import { OscCard } from './Osc/OscCard';
 import { NoPortNotice, NoteOutputNotice, PortNotices } from './PortNotices';
 import { SysexCard } from './SysexCard';
+import { RemoteCard } from './RemoteCard';
+import { SoundcheckCard } from './Soundcheck/SoundcheckCard';
 import { AppPortsCard, BluetoothCard, WiredCard } from './SystemPortCards';
 import { TrafficCard } from './TrafficCard';
 import { useColumnCount } from './useColumnCount';
@@ -30,6 +33,8 @@ interface PortsViewProps {
 export function PortsView({ controller, onAddDevice }: PortsViewProps): ReactElement {
   const { height } = useLayoutSize();
   const selection = usePortSelection(controller);
+  // Without its plan, a newcomer with one port meets neither Remote nor Soundcheck here.
+  const hasStageTools = useHasFeature('soundcheck') && controller !== undefined;
   const columnCount = useColumnCount();
   const hasTwoColumns = columnCount >= 2;
   const hasThreeColumns = columnCount === 3;
@@ -63,6 +68,10 @@ export function PortsView({ controller, onAddDevice }: PortsViewProps): ReactEle
           <View style={columnStyle}>
             {hasNetworkColumn ? networkCard : bluetoothCard}
             {hasEvents && <OscCard key={controller.id} controller={controller} />}
+            {hasStageTools && <RemoteCard controller={controller} />}
+            {hasStageTools && (
+              <SoundcheckCard key={`soundcheck ${controller.id}`} controller={controller} />
+            )}
           </View>
         </View>
         <TrafficCard

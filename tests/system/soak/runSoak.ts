@@ -7,6 +7,7 @@ import { flushPromises } from '../../manualClock';
 import { encodeBundle, encodeFloatMessage, OSC_HOST_PORTS } from './oscHost';
 import { OSC_FEEDBACK_ADDRESSES } from './oscPage';
 import { createRandomPlayer } from './randomPlayer';
+import { playRemoteInput } from './remoteRig';
 import { openSoakWindow } from './soakWindow';
 import { createStageSetup, getReceiverKind, PORT_NAMES } from './stageSetup';
 
@@ -129,6 +130,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
       movePointer(window, scene);
       movePointer(window, scene);
       if (getRandomIndex(10) === 0) sendOscFeedback();
+      playRemoteInput(midi, window.runtime, chooseItem);
       if (getRandomIndex(40) === 0) await chooseItem(randomActions)();
       clock.advance(FRAME_MS);
       // Hosts answer in microtasks. Longer chains continue over the next frames, as real I/O does.

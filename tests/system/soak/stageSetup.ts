@@ -12,6 +12,7 @@ import { createLatchingPage } from './latchingPage';
 import { createOscHost, OSC_HOST_ADDRESS, OSC_HOST_PORTS, OSC_RECEIVE_PORT } from './oscHost';
 import { createOscPage } from './oscPage';
 import { createReceiverModel, type ReceiverKind } from './receiverModel';
+import { addRemoteRig } from './remoteRig';
 
 export const PORT_NAMES: Record<ReceiverKind, string[]> = {
   synthesizer: ['Monitor', 'Loopback'],
@@ -42,7 +43,7 @@ const OSC_SETTINGS = {
 
 /**
  * Five modular, three DAW and two grid controllers. Those of one protocol start on the same MIDI port,
- * and the modular ones share one OSC socket.
+ * and the modular ones share one OSC socket. A further one has thru and remote mappings.
  */
 export async function createStageSetup() {
   const app = await startStores();
@@ -97,6 +98,11 @@ export async function createStageSetup() {
       await app.stores.library.getState().configurePorts(id, OSC_SETTINGS);
     controllerIds.push(id);
   }
+
+  const rigId = await app.addController();
+  await assignPort(rigId, ['midiIn', 'midiOut'], 'Monitor');
+  await app.stores.library.getState().updateDocument(rigId, addRemoteRig);
+  controllerIds.push(rigId);
 
   const oscHost = await createOscHost(app.services.network.lan);
   return { ...app, controllerIds, receivers, oscHost, assignPort };

@@ -29,6 +29,9 @@ export const FEATURES = {
   customDawButtons: { plan: 'pro', title: 'Custom DAW buttons' },
   networkAutoJoin: { plan: 'pro', title: 'Network auto-join' },
   multipleDestinations: { plan: 'pro', title: 'Several MIDI or OSC devices' },
+  thru: { plan: 'pro', title: 'Thru, splits and layers' },
+  remoteMappings: { plan: 'pro', title: 'Pedals and remote keys' },
+  soundcheck: { plan: 'pro', title: 'Soundcheck' },
   cloudSave: { plan: 'pro', title: 'Save to cloud' },
 } as const satisfies Record<string, { plan: Plan; title: string }>;
 

@@ -8,6 +8,7 @@ import {
 import type { ControllerDocument, ThemeId } from '../documentSchema';
 import { listModuleEvents } from '../listEvents';
 import type { ControlModule } from '../moduleSchema';
+import { usesThru } from '../thruZones';
 import type { Feature } from './features';
 import { getActionDefinition } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
@@ -62,6 +63,9 @@ export function listRequiredFeatures(document: ControllerDocument): Feature[] {
     listMidiDestinations(controller).some(({ patchDump }) => patchDump)
       ? 'advancedMidi'
       : undefined,
+    usesThru(controller) ? 'thru' : undefined,
+    controller.remoteMappings?.length ? 'remoteMappings' : undefined,
+    ...(controller.remoteMappings ?? []).flatMap(({ events }) => events.map(getEventFeature)),
     pages.length > 1 ? 'multiplePages' : undefined,
     pages.some(({ rules, events }) => rules?.length || events?.length) ? 'pageRules' : undefined,
     presets.length > 0 ? 'presets' : undefined,

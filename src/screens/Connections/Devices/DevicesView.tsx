@@ -11,6 +11,8 @@ import { usePorts } from '@/hooks/usePorts';
 import { palette, spacing } from '@/theme/tokens';
 import { NetworkCard } from '../Network/NetworkCard';
 import { PortNotices } from '../PortNotices';
+import { RemoteCard } from '../RemoteCard';
+import { SoundcheckCard } from '../Soundcheck/SoundcheckCard';
 import { AppPortsCard, BluetoothCard, WiredCard } from '../SystemPortCards';
 import { TrafficCard } from '../TrafficCard';
 import { useColumnCount } from '../useColumnCount';
@@ -118,6 +120,13 @@ export function DevicesView({ controller, selectedId, onSelect }: DevicesViewPro
   );
 
   const activity = <TrafficCard controllerId={controller.id} rowCount={ACTIVITY_ROW_COUNT} />;
+  const checks = (
+    <>
+      <SoundcheckCard controller={controller} />
+      <RemoteCard controller={controller} />
+      {activity}
+    </>
+  );
   const columnStyle = [styles.stack, !isInline && styles.column];
 
   return (
@@ -130,9 +139,9 @@ export function DevicesView({ controller, selectedId, onSelect }: DevicesViewPro
         </View>
         <View style={columnStyle}>
           {(!isInline || openKind) && details}
-          {columnCount < 3 && activity}
+          {columnCount < 3 && checks}
         </View>
-        {columnCount === 3 && <View style={columnStyle}>{activity}</View>}
+        {columnCount === 3 && <View style={columnStyle}>{checks}</View>}
       </View>
     </>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SelectField } from '@/components/fields/SelectField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SysexSettingsRow } from '@/components/sysexSettings/SysexSettingsRow';
-import { isHostDestination } from '@/core/document/destinations';
+import { hasSeveralDestinations, isHostDestination } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { useAppStore } from '@/hooks/useAppContext';
@@ -12,6 +12,7 @@ import { ClockFields } from '../ClockFields';
 import { TestNoteRow } from '../TestNoteRow';
 import { usePortSelection } from '../usePortSelection';
 import { PortSelect } from './PortSelect';
+import { ThruFields } from './ThruFields';
 
 const CHANNEL_OPTIONS = Array.from({ length: CHANNEL_COUNT }, (_, index) => ({
   value: index + 1,
@@ -48,8 +49,11 @@ export function MidiDeviceFields({
           void configurePorts(controller.id, { baseChannel }, destinationId)
         }
       />
-      <SectionHeader title="Clock" />
+      <SectionHeader
+        title={hasSeveralDestinations(controller, 'midi') ? 'Clock and thru' : 'Clock'}
+      />
       <ClockFields controller={controller} destination={destination} />
+      <ThruFields controller={controller} source={destination} />
       {!isHost && <SysexSettingsRow controller={controller} destinationId={destinationId} />}
       {canPlayNote && <TestNoteRow key={portIds.midiOut} selection={selection} />}
     </>
