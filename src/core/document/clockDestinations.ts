@@ -1,6 +1,6 @@
 import { getMidiDestination, listMidiDestinations } from './destinations';
 import type { MidiDestination } from './destinationSchema';
-import type { Controller } from './documentSchema';
+import type { Controller, ControllerDocument } from './documentSchema';
 
 /** The destination whose incoming clock the controller follows. */
 export function findClockSource(controller: Controller): MidiDestination | undefined {
@@ -13,15 +13,16 @@ export function isClockReceiver(controller: Controller, destination: MidiDestina
   return destination.sendsClock ?? destination.id === getMidiDestination(controller).id;
 }
 
-/** An undefined `destinationId` returns the controller to its own clock. */
-export function setClockSource(
-  controller: Controller,
-  destinationId: string | undefined
-): Controller {
-  const destinations = controller.destinations.map((destination) =>
-    destination.protocol === 'midi'
-      ? { ...destination, isClockSource: destination.id === destinationId || undefined }
-      : destination
+/** Whether anything in `document` depends on the clock, so that its settings are worth showing. */
+export function usesClock({ controller, pages }: ControllerDocument): boolean {
+  const isConfigured = listMidiDestinations(controller).some(
+    ({ isClockSource, sendsClock, sendsClockWhileStopped }) =>
+      isClockSource === true || sendsClock !== undefined || sendsClockWhileStopped === true
   );
-  return { ...controller, destinations };
+  return (
+    isConfigured ||
+    pages.some(({ modules }) =>
+      modules.some(({ kind, lfo }) => kind === 'tempo' || lfo?.rateMode === 'beats')
+    )
+  );
 }

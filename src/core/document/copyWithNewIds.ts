@@ -23,7 +23,7 @@ function copyModule(
   newIds: ReadonlyMap<string, string>,
   createId: CreateId
 ): ControlModule {
-  const { keyswitch, sourceModuleId } = module;
+  const { keyswitch, sourceModuleId, morphPresetIds } = module;
   // An entry keeps its id, which presets hold and which is unique only within its bank.
   const entries = keyswitch?.entries.map((entry) => ({
     ...entry,
@@ -34,6 +34,7 @@ function copyModule(
     id: newIds.get(module.id) ?? createId(),
     events: copyEvents(module.events, newIds, createId),
     ...(keyswitch && entries && { keyswitch: { ...keyswitch, entries } }),
+    ...(morphPresetIds && { morphPresetIds: morphPresetIds.map((id) => newIds.get(id) ?? id) }),
     ...(sourceModuleId && { sourceModuleId: newIds.get(sourceModuleId) ?? sourceModuleId }),
   };
 }

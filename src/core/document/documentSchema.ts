@@ -11,6 +11,7 @@ import {
 } from '@/core/common/fieldSchemas';
 import { gridStateSchema } from './gridStateSchema';
 import {
+  MAX_FADE_MS,
   MAX_MODULES_PER_PAGE,
   MAX_NOTES_LENGTH,
   MAX_PAGE_COUNT,
@@ -92,6 +93,8 @@ export const presetSchema = z.object({
   id: idSchema,
   slot: createIntegerSchema('a slot', 1, MAX_PRESET_SLOT),
   name: nameSchema,
+  /** How long a recall takes to reach the values. Absent: it sends them at once. */
+  fadeMs: createIntegerSchema('a fade time', 0, MAX_FADE_MS).optional(),
   /** By module id. Unknown ids are ignored. */
   values: z.record(idSchema, storedValuesSchema),
 });

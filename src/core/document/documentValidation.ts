@@ -3,6 +3,7 @@ import { CONTROLLER_TYPES } from './controllerTypes';
 import { type ControllerDocument, memoizedDocumentSchema } from './documentSchema';
 import { type FieldProblem, listProblemAt, prefixProblems } from '@/core/common/fieldProblems';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
+import { findLfoCountProblem } from './lfoCount';
 import { findModuleCountProblem } from './moduleCount';
 import { listDuplicateProblems, listModuleProblems } from './moduleValidation';
 import { checkSetLists } from './setListValidation';
@@ -79,6 +80,7 @@ export function* checkDocumentRules(document: ControllerDocument): Generator<Fie
   const lacksPage = CONTROLLER_TYPES[controller.type].hasPages && pages.length === 0;
   yield listProblemAt(['pages'], lacksPage && 'A modular controller needs at least one page.');
   yield listProblemAt(['pages'], findModuleCountProblem(pages));
+  yield listProblemAt(['pages'], findLfoCountProblem(pages));
   yield prefixProblems(['pages'], listDuplicateProblems(pages, 'id', 'Another page has this id.'));
   yield* checkModules(document);
   yield listPageEventProblems(document);

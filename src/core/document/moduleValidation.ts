@@ -1,6 +1,7 @@
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
+import { findLfo, isMovableEvent } from '@/core/moduleKinds/movement';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
-import { KEYSWITCH_ENTRY_TRIGGERS } from './eventTriggers';
+import { isTouchTrigger, KEYSWITCH_ENTRY_TRIGGERS } from './eventTriggers';
 import {
   type FieldProblem,
   listProblemAt,
@@ -54,6 +55,16 @@ function describeDisplayRangeProblem({ displayRange }: ControlModule): string | 
   const { min, max, isLogarithmic = false } = displayRange;
   if (min === max) return 'The two ends must differ.';
   return isLogarithmic && (min <= 0 || max <= 0) && 'A logarithmic range must stay above 0.';
+}
+
+function describeLfoProblem(module: ControlModule): string | false {
+  const isRefused = (event: ControlEvent): boolean =>
+    !isTouchTrigger(event.trigger) && !isMovableEvent(event);
+  return (
+    findLfo(module) !== undefined &&
+    module.events.some(isRefused) &&
+    'An LFO cannot send notes, programs or commands. Remove that event, or turn the LFO off.'
+  );
 }
 
 function describeTriggerProblem(
@@ -113,6 +124,7 @@ export function listModuleProblems(module: ControlModule): FieldProblem[] {
   return [
     ...listRangeProblems(module),
     ...listProblemAt(['displayRange', 'max'], describeDisplayRangeProblem(module)),
+    ...listProblemAt(['lfo'], describeLfoProblem(module)),
     ...listKindProblems(module),
     ...listEventListProblems(module, module.events, getModuleDefinition(module.kind).triggers),
   ];

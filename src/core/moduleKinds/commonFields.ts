@@ -19,6 +19,7 @@ import {
   MAX_STEP_LIST_ENTRIES,
 } from '@/core/common/limits';
 import { MODULE_STYLES, PANEL_TEXTURES } from '@/core/surface/visuals';
+import { lfoSchema } from './lfoSchema';
 import { hostAddressesSchema, iconSchema } from './appearanceFields';
 
 export const textureSchema = z.enum(PANEL_TEXTURES);
@@ -144,6 +145,10 @@ export const commonFieldsSchema = z.object({
   /** Hidden in Play, with its contents, until an action or a host shows it. */
   startsHidden: z.boolean().optional(),
   hostAddresses: hostAddressesSchema.optional(),
+  /** Fader, knob, XY pad and envelope. */
+  lfo: lfoSchema.optional(),
+  /** The two presets of a fader or the four of an XY pad, in the order of `getMorphWeights`. */
+  morphPresetIds: z.array(idSchema).max(4).optional(),
   isExcludedFromPresets: z.boolean().optional(),
   helpText: createTextSchema(MAX_HELP_TEXT_LENGTH).optional(),
   events: eventListSchema,

@@ -9,6 +9,7 @@ import { padDefinition } from './definitions/pad';
 import { panelDefinition } from './definitions/panel';
 import { setListDefinition } from './definitions/setList';
 import { stepperDefinition } from './definitions/stepper';
+import { tempoDefinition } from './definitions/tempo';
 import { xyDefinition } from './definitions/xy';
 import type { ModuleKindDefinition } from './ModuleKindDefinition';
 import type { ModuleKind, ModuleOfKind } from './moduleSchema';
@@ -25,6 +26,7 @@ const DEFINITIONS: { [TKind in ModuleKind]: ModuleKindDefinition<ModuleOfKind<TK
   display: displayDefinition,
   keyboard: keyboardDefinition,
   panel: panelDefinition,
+  tempo: tempoDefinition,
   setList: setListDefinition,
 };
 

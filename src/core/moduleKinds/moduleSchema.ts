@@ -11,6 +11,7 @@ import { padSchema } from './definitions/pad';
 import { panelSchema } from './definitions/panel';
 import { setListModuleSchema } from './definitions/setList';
 import { stepperSchema } from './definitions/stepper';
+import { tempoModuleSchema } from './definitions/tempo';
 import { xySchema } from './definitions/xy';
 
 export type { ModuleStyle, PanelTexture } from '@/core/surface/visuals';
@@ -37,6 +38,7 @@ export const moduleFieldsSchema = z.discriminatedUnion('kind', [
   displaySchema,
   keyboardSchema,
   panelSchema,
+  tempoModuleSchema,
   setListModuleSchema,
 ]);
 

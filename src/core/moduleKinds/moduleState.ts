@@ -38,6 +38,12 @@ export interface ModuleState<TModule extends ControlModule = ControlModule> exte
   defaultPositions: readonly number[];
   /** Where the user last put each axis. */
   userPositions: readonly number[];
+  /** While true, `positions` swings around `userPositions`, and feedback is ignored. */
+  isLfoRunning?: boolean;
+  /** The names of the presets that the module morphs between. */
+  morphNames?: readonly string[];
+  /** Present on a module with an LFO or a morph. Called after a change that was sent. */
+  onMove?: () => void;
   /** Feedback that arrived during a touch. */
   deferredValue?: ModuleValue;
   touchCount: number;

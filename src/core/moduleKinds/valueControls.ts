@@ -13,6 +13,7 @@ import {
   type ModuleState,
   replacePosition,
 } from './moduleState';
+import { findLfoRange, listMorphShares } from './movement';
 import {
   convertPositionToTravel,
   convertTravelToPosition,
@@ -97,11 +98,13 @@ export function createAxisElements(
 export function createContinuousVisual(state: ModuleState): ContinuousVisual {
   const { module } = state;
   const position = getPosition(state);
+  const morphShare = listMorphShares(state)?.find(({ isHeaviest }) => isHeaviest);
   return {
     color: getValueColor(state),
     style: module.style,
     label: module.label,
-    valueText: formatStateValue(state),
+    valueText: morphShare ? morphShare.name : formatStateValue(state),
+    lfoRange: findLfoRange(state),
     position: convertPositionToTravel(module, position),
     isBipolar: module.isBipolar === true,
     isTouched: state.touchCount > 0,

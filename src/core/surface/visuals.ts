@@ -1,3 +1,5 @@
+import type { TempoKey } from './tempoGeometry';
+
 export const MODULE_STYLES = [
   'standard',
   'slim',
@@ -15,6 +17,20 @@ export type PanelTexture = (typeof PANEL_TEXTURES)[number];
 
 // Plain data for the draw functions. Colors are #RRGGBB and positions are in 0..1.
 
+/** The positions that an LFO sweeps on one axis. */
+export interface LfoRange {
+  start: number;
+  end: number;
+  axisIndex: number;
+  isRunning: boolean;
+}
+
+export interface MorphShare {
+  name: string;
+  shareText: string;
+  isHeaviest: boolean;
+}
+
 export interface ContinuousVisual {
   color: string;
   style: ModuleStyle;
@@ -25,6 +41,7 @@ export interface ContinuousVisual {
   isBipolar: boolean;
   isTouched: boolean;
   stepCount?: number;
+  lfoRange?: LfoRange;
 }
 
 export interface FaderVisual extends ContinuousVisual {
@@ -84,6 +101,9 @@ export interface XyVisual {
   /** 0 is the bottom edge. */
   y: number;
   isTouched: boolean;
+  lfoRange?: LfoRange;
+  /** One for each corner, row by row. */
+  morphShares?: readonly MorphShare[];
 }
 
 export interface EnvelopeVisual {
@@ -165,6 +185,19 @@ export interface SetListVisual extends SetListReadout {
   pressedDirection?: 1 | -1;
 }
 
+export interface TempoVisual {
+  kind: 'tempo';
+  color: string;
+  tempoText: string;
+  statusText: string;
+  beatsPerBar: number;
+  /** Absent while the clock is stopped. */
+  beatIndex?: number;
+  /** False while another device controls the clock. */
+  hasKeys: boolean;
+  pressedKey?: TempoKey;
+}
+
 export type ControlVisual =
   | FaderVisual
   | KnobVisual
@@ -177,4 +210,5 @@ export type ControlVisual =
   | DisplayVisual
   | KeyboardVisual
   | SetListVisual
+  | TempoVisual
   | PanelVisual;

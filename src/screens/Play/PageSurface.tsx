@@ -15,6 +15,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { PageOverview } from './PageOverview';
+import { TempoPrompt } from './TempoPrompt';
 import { ValuePrompt } from './ValuePrompt';
 import { ZOOM_BAR_HEIGHT, ZOOM_BAR_PADDING, ZOOM_BAR_WIDTH, ZoomBar } from './ZoomBar';
 
@@ -92,7 +93,10 @@ export function PageSurface({ model, page, themeId }: PageSurfaceProps): ReactEl
           />
         )}
       </View>
-      {promptedState && (
+      {promptedState?.module.kind === 'tempo' && (
+        <TempoPrompt midiClock={model.midiClock} onClose={() => setPromptedState(undefined)} />
+      )}
+      {promptedState && promptedState.module.kind !== 'tempo' && (
         <ValuePrompt
           model={model}
           state={promptedState}

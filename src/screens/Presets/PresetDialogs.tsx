@@ -11,10 +11,11 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { nameSchema } from '@/core/common/fieldSchemas';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { findFreeSlot, findPreset } from '@/core/controllers/modular/presetEdits';
+import { FadeTimeDialog } from './FadeTimeDialog';
 import { usePresetCommands } from './usePresetCommands';
 
 export interface PresetDialog {
-  kind: 'store' | 'menu' | 'overwrite' | 'rename' | 'move' | 'copy' | 'clear';
+  kind: 'store' | 'menu' | 'overwrite' | 'rename' | 'fade' | 'move' | 'copy' | 'clear';
   slot: number;
 }
 
@@ -40,7 +41,8 @@ export function PresetDialogs({
     model
   );
   const { kind, slot = 1 } = dialog ?? {};
-  const name = findPreset(presets, slot)?.name ?? `Preset ${slot}`;
+  const preset = findPreset(presets, slot);
+  const name = preset?.name ?? `Preset ${slot}`;
   const songCount = useAppStore('library', ({ documents }) => {
     const presetId = kind === 'clear' && findPreset(presets, slot)?.id;
     return listSongs(documents.get(controllerId) ?? {}).filter((song) => song.presetId === presetId)
@@ -75,6 +77,12 @@ export function PresetDialogs({
             icon: 'pencil-outline',
             feature: 'presets',
             onSelect: openDialog('rename'),
+          },
+          {
+            label: 'Fade time',
+            icon: 'transition',
+            feature: 'presets',
+            onSelect: openDialog('fade'),
           },
           {
             label: 'Move',
@@ -124,6 +132,9 @@ export function PresetDialogs({
           closeDialog();
         }}
       />
+      {kind === 'fade' && preset && (
+        <FadeTimeDialog controllerId={controllerId} preset={preset} onClose={closeDialog} />
+      )}
       <ConfirmDialog
         isVisible={kind === 'overwrite'}
         title={`Replace “${name}”?`}

@@ -51,6 +51,11 @@ export const PresetSlotCard = memo(function PresetSlotCard({
           >
             {preset?.name ?? 'Empty'}
           </AppText>
+          {preset?.fadeMs ? (
+            <AppText variant="valueSmall" color={palette.textSecondary}>
+              {`${preset.fadeMs / 1_000} s`}
+            </AppText>
+          ) : null}
           {preset && <PresetLevels modules={levelModules} preset={preset} />}
           {!preset && (
             <View style={styles.storeMark}>

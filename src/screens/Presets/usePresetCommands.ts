@@ -34,8 +34,9 @@ export function usePresetCommands(controllerId: string, model: ModularModel): Pr
   async function storeSlot(slot: number, name: string): Promise<void> {
     const values = model.getPresetValues();
     const saving = applyEdit((document) => {
-      const id = findPreset(document.presets, slot)?.id ?? services.createId();
-      return storePreset(document, { id, slot, name, values });
+      // Songs, actions and morphs refer to the id, and the fade time is not a value.
+      const previous = findPreset(document.presets, slot) ?? { id: services.createId() };
+      return storePreset(document, { ...previous, slot, name, values });
     });
     model.setPresetSlot(slot);
     if ((await saving) !== 'saved') return;

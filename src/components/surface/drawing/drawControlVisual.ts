@@ -11,6 +11,7 @@ import { drawPad } from './controls/drawPad';
 import { drawPanel } from './controls/drawPanel';
 import { drawSetList } from './controls/drawSetList';
 import { drawStepper } from './controls/drawStepper';
+import { drawTempo } from './controls/drawTempo';
 import { drawXyPad } from './controls/drawXyPad';
 import type { Painter } from './Painter';
 import { CONTROL_THEMES } from './themes/controlThemes';
@@ -39,6 +40,8 @@ export function drawControlVisual(painter: Painter, visual: ControlVisual, size:
       return drawDisplay(painter, visual, size, theme);
     case 'keyboard':
       return drawKeyboard(painter, visual, size, theme);
+    case 'tempo':
+      return drawTempo(painter, visual, size, theme);
     case 'panel':
       return drawPanel(painter, visual, size, theme);
     case 'setList':

@@ -11,6 +11,7 @@ import { songCursorSchema } from './songs/songCursor';
 export const liveStateSchema = z.object({
   pageId: z.string().optional(),
   presetSlot: z.int().optional(),
+  tempoBpm: z.number().optional(),
   songCursor: songCursorSchema.optional(),
   /** By module id, whether it is hidden, where that differs from `startsHidden`. */
   hiddenOverrides: z.record(z.string(), z.boolean()).optional(),

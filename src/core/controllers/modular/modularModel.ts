@@ -26,12 +26,14 @@ import {
   trackLiveModuleValues,
 } from './liveState';
 import { createModuleRegistry, type ModuleEventSource } from './moduleRegistry';
+import { createMovement } from './movement/createMovement';
 import { findMovedSlot, findPreset } from './presetEdits';
 import { getPresetValues, recallValues } from './presetRecall';
 import { createCauseProgramFilter } from './recallRules';
 import { setModuleValue } from './setModuleValue';
 import { getStoredValues } from './storedValues';
 import { pressKey, pressKeyswitch, pressModule, shiftOctave } from './switchInput';
+import { connectTempoModules } from './tempoModules';
 import { createTouchTracker } from './touchTracker';
 import { beginValueTouch } from './valueInput';
 import { createValueSender } from './valueSender';
@@ -106,10 +108,8 @@ export function createModularModel(
   const patchDumps = createPatchDumps(dependencies, appRequests.emit);
   patchDumps.setDocument(document);
   const touches = createTouchTracker(dependencies);
-  const valueSender = createValueSender({
-    ...dependencies,
-    player: createEventPlayer(context, followSent),
-  });
+  const recallPlayer = createEventPlayer(context, followSent);
+  const valueSender = createValueSender({ ...dependencies, player: recallPlayer });
   const input = { ...dependencies, touches, valueSender };
   const pageSelector = createPageSelector({
     clock: context.clock,
@@ -141,6 +141,11 @@ export function createModularModel(
     getPresetSlot: () => presetSlot,
     recallPreset,
   });
+  const movement = createMovement(dependencies, recallPlayer);
+  movement.setDocument(document);
+  const tempoModules = connectTempoModules(dependencies);
+  tempoModules.refreshModules();
+  context.midiClock.onChange(liveStateChanges.emit);
 
   function setPresetSlot(slot: number | undefined): void {
     presetSlot = slot;
@@ -152,7 +157,9 @@ export function createModularModel(
     const isLeftOut = createCauseProgramFilter(causeRouteId);
     const preset = findPreset(document.presets, slot);
     if (!preset) return;
-    recallValues(input, preset.values, getBaseChannel(document), isLeftOut);
+    movement.recallPreset(preset, (values) =>
+      recallValues(input, values, getBaseChannel(document), isLeftOut)
+    );
     setPresetSlot(slot);
   }
 
@@ -184,7 +191,9 @@ export function createModularModel(
     listPlayer.cancelDelayed(routeId);
   }
 
-  function cancelScheduledOutput(): void {
+  function dispose(): void {
+    movement.stop();
+    tempoModules.dispose();
     songs.interrupt();
     patchDumps.cancel();
     valueSender.cancel();
@@ -256,7 +265,9 @@ export function createModularModel(
       songs.setDocument(document);
       if (changesModules) registry.setDocument(document);
       patchDumps.setDocument(document);
+      movement.setDocument(document);
       if (!changesModules) return;
+      tempoModules.refreshModules();
       valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
       feedback = createFeedbackIndex(dependencies, baseChannel);
     },
@@ -290,17 +301,20 @@ export function createModularModel(
     },
     setOnScreen(nextIsOnScreen) {
       isOnScreen = nextIsOnScreen;
+      movement.setOnScreen(isOnScreen);
       if (isOnScreen) return;
       releaseInput();
       patchDumps.cancel();
     },
     flushScheduledOutput() {
       valueSender.flush();
+      movement.flush();
       songs.flush();
     },
     releaseAll() {
       songs.interrupt();
       releaseInput();
+      movement.stop();
       valueSender.cancel();
     },
     listPanicChannels(routeId = DEFAULT_MIDI_ROUTE_ID) {
@@ -317,6 +331,7 @@ export function createModularModel(
       presetSlot,
       songCursor: songs.getSetList() && songs.getCursor(),
       hiddenOverrides: visibility.getOverrides(),
+      tempoBpm: tempoModules.getLiveTempoBpm(),
       ...getLiveModuleValues(),
     }),
     onLiveStateChange: liveStateChanges.subscribe,
@@ -327,8 +342,9 @@ export function createModularModel(
       presetSlot = liveState.presetSlot;
       songs.restoreCursor(liveState.songCursor ?? {});
       visibility.restoreOverrides(liveState.hiddenOverrides ?? {});
+      if (liveState.tempoBpm !== undefined) context.midiClock.setTempo(liveState.tempoBpm);
       restoreLiveModuleValues(input, liveState);
     },
-    dispose: cancelScheduledOutput,
+    dispose,
   };
 }

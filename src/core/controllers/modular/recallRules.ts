@@ -40,7 +40,7 @@ export function isRecallableEvent(module: ControlModule, event: ControlEvent): b
   return !isTouchTrigger(event.trigger) && !isRelative && carriesValue(event);
 }
 
-const isExcluded = ({ module }: ModuleState): boolean =>
+export const isExcluded = ({ module }: ModuleState): boolean =>
   module.isExcludedFromPresets === true && hasStoredValue(module);
 
 /** A recall leaves a module alone that is excluded from presets or under a finger. */
@@ -50,14 +50,15 @@ export const isProtected = (state: ModuleState): boolean =>
 /** Accepts the events on the address of a protected module, which would change it indirectly. */
 export function createProtectedAddressFilter(
   registry: ModuleRegistry,
-  baseChannel: number
+  baseChannel: number,
+  isIncluded = isProtected
 ): EventFilter {
   const getRoutedAddress = (event: ControlEvent): string =>
     `${getEventRouteId(event)} ${getEventAddress(event, baseChannel)}`;
   const addresses = new Set(
     registry
       .listStates()
-      .filter(isProtected)
+      .filter(isIncluded)
       .flatMap((state) =>
         listModuleEvents(state.module).filter((event) => isRecallableEvent(state.module, event))
       )

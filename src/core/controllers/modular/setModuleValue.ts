@@ -18,13 +18,15 @@ import { endRecalledLatch, sendEnteredValue, sendTouchedValue } from './sendValu
  * - `touch`: a finger. Sends the events whose value changes.
  * - `entry`: a typed value. Fires `press`, every value event, and `release`.
  * - `link`: a `setModule` action. Sends like `touch`.
+ * - `modulator`: a fade or a morph. Sends like `touch`.
+ * - `lfo`: like `modulator`, but the value to store stays the one in `userPositions`.
  * - `feedback`: the host, or another module on the same address. Sends nothing.
  * - `preset`: a recall. Ends a latch; the paced sender sends the value afterwards.
  * - `release`: a hold ended and has sent its own messages. Sends nothing.
  * - `storage`: the value of the last launch. Sends nothing.
  */
 export type ValueOrigin =
-  'touch' | 'entry' | 'link' | 'feedback' | 'preset' | 'release' | 'storage';
+  'touch' | 'entry' | 'link' | 'modulator' | 'lfo' | 'feedback' | 'preset' | 'release' | 'storage';
 
 export interface ValueDependencies {
   context: ModelContext;
@@ -42,12 +44,17 @@ type ChangeSender = (
 const SENDERS_BY_ORIGIN: Record<ValueOrigin, ChangeSender | undefined> = {
   touch: sendTouchedValue,
   entry: sendEnteredValue,
+  modulator: sendTouchedValue,
+  lfo: sendTouchedValue,
   link: sendTouchedValue,
   preset: endRecalledLatch,
   release: (_dependencies, state) => releaseLatch(state),
   feedback: undefined,
   storage: undefined,
 };
+
+/** These show a value that was reached some other way, so they start no morph. */
+const RESTORING_ORIGINS: readonly ValueOrigin[] = ['feedback', 'preset', 'storage'];
 
 export function setModuleValue(
   dependencies: ValueDependencies,
@@ -57,6 +64,7 @@ export function setModuleValue(
 ): void {
   const { registry } = dependencies;
   if (origin === 'feedback') {
+    if (state.isLfoRunning) return;
     if (state.touchCount > 0) {
       state.deferredValue = value;
       return;
@@ -66,7 +74,10 @@ export function setModuleValue(
 
   // The other members of an exclusive group turn off first, so that this one sends last.
   const isTurningOn = isToggle(state.module) && value.positions[0] !== 0;
-  if (isTurningOn && (origin === 'touch' || origin === 'link' || origin === 'feedback')) {
+  if (
+    isTurningOn &&
+    (origin === 'touch' || origin === 'modulator' || origin === 'link' || origin === 'feedback')
+  ) {
     for (const peer of registry.listGroupPeers(state)) {
       if (getPosition(peer) > 0) setModuleValue(dependencies, peer, { positions: [0] }, origin);
     }
@@ -74,11 +85,13 @@ export function setModuleValue(
 
   const { positions, selectedIndex, isUnknown } = state;
   assignValue(state, value);
-  if (origin !== 'feedback') {
+  if (origin !== 'feedback' && origin !== 'lfo') {
     state.userPositions = state.positions;
     // The host is about to receive a newer value than the one that it reported.
     if (origin !== 'release') state.deferredValue = undefined;
   }
   SENDERS_BY_ORIGIN[origin]?.(dependencies, state, { positions, selectedIndex, isUnknown });
-  registry.notifyValueChange(state);
+  if (origin === 'lfo') registry.notifyChange(state);
+  else registry.notifyValueChange(state);
+  if (state.onMove && !RESTORING_ORIGINS.includes(origin)) state.onMove();
 }

@@ -8,7 +8,8 @@ const VALUE_PRECISION = 10_000;
 
 /** In the units of `defaultValues`, but fractional. A bank has its selected entry's id, or none. */
 export function getStoredValues(state: ModuleState): StoredValues | undefined {
-  const { module, positions, selectedIndex } = state;
+  const { module, selectedIndex } = state;
+  const positions = state.isLfoRunning ? state.userPositions : state.positions;
   if (!state.definition.hasStoredValue(module) || state.isUnknown || state.text !== undefined)
     return undefined;
   if (module.kind === 'keyswitch') {

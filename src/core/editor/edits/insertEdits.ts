@@ -1,5 +1,6 @@
 import { copyModules } from '@/core/document/copyWithNewIds';
 import type { ControllerPage } from '@/core/document/documentSchema';
+import { findLfoCountProblem } from '@/core/document/lfoCount';
 import { findModuleCountProblem } from '@/core/document/moduleCount';
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
@@ -50,7 +51,8 @@ export function insertModules(
   if (page.modules.length + added.length > MAX_MODULES_PER_PAGE) {
     return refuseEdit(`A page can have at most ${MAX_MODULES_PER_PAGE} modules.`);
   }
-  const countProblem = findModuleCountProblem(layout.pages, added.length);
+  const countProblem =
+    findModuleCountProblem(layout.pages, added.length) ?? findLfoCountProblem(layout.pages, added);
   if (countProblem) return refuseEdit(countProblem);
   // A panel is a background: it goes behind every control, in front of earlier panels.
   const controlIndex = page.modules.findIndex((module) => module.kind !== 'panel');

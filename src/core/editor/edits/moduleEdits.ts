@@ -1,3 +1,4 @@
+import { findLfoCountProblem } from '@/core/document/lfoCount';
 import { commonFieldsSchema, type ControlModule } from '@/core/document/moduleSchema';
 import { listModuleFeatures } from '@/core/document/plans/requiredFeatures';
 import type { Point } from '@/core/surface/geometry';
@@ -57,10 +58,13 @@ export function updateModules(
     if (updated.length === 0) return refuseEdit('This module has been deleted.');
     const updatedById = new Map(updated.map((module) => [module.id, module]));
     const updatedPage = mapPageModules(page, (module) => updatedById.get(module.id) ?? module);
+    const updatedLayout = replacePage(layout, updatedPage);
+    const lfoProblem = changes.lfo && findLfoCountProblem(updatedLayout.pages);
+    if (lfoProblem) return refuseEdit(lfoProblem);
     return (
       checkSchema(moduleChangesSchema, changes) ??
       checkFeatures(plan, updated.flatMap(listModuleFeatures)) ??
-      acceptEdit(replacePage(layout, updatedPage))
+      acceptEdit(updatedLayout)
     );
   });
 }

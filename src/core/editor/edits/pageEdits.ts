@@ -8,6 +8,7 @@ import {
   LAYOUT_UNIT,
   MAX_PAGE_COUNT,
 } from '@/core/common/limits';
+import { findLfoCountProblem } from '@/core/document/lfoCount';
 import { findModuleCountProblem } from '@/core/document/moduleCount';
 import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
 import type { Size } from '@/core/surface/geometry';
@@ -57,7 +58,9 @@ function appendPage(
       return refuseEdit(`A controller can have at most ${MAX_PAGE_COUNT} pages.`);
     }
     const { name, modules, events } = createFields(source, layout.pages.length);
-    const countProblem = findModuleCountProblem(layout.pages, modules.length);
+    const countProblem =
+      findModuleCountProblem(layout.pages, modules.length) ??
+      findLfoCountProblem(layout.pages, modules);
     if (countProblem) return refuseEdit(countProblem);
     const existingNames = layout.pages.map((page) => page.name);
     const { id, width, height } = source;

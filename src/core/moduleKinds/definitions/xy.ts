@@ -9,6 +9,7 @@ import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';
 import { getPosition, getValueColor, type ModuleState } from '../moduleState';
+import { findLfoRange, listMorphShares } from '../movement';
 import { createCcFields, getCellSide, keepsPosition, TOUCH_TRIGGERS } from '../sharedMembers';
 import { createAxisElements, createTouchCallbacks } from '../valueControls';
 import { formatPosition, getPositionReadout, listValueTexts } from '../valueText';
@@ -29,6 +30,8 @@ function createVisual(state: ModuleState<XyModule>): XyVisual {
     x: getPosition(state),
     y: getPosition(state, 1),
     isTouched: state.touchCount > 0,
+    lfoRange: findLfoRange(state),
+    morphShares: listMorphShares(state),
   };
 }
 

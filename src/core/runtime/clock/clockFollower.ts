@@ -22,9 +22,9 @@ const TEMPO_TOLERANCE_BPM = 0.15;
 
 export interface FollowerListener {
   onTempo: (tempoBpm: number) => void;
-  onRunningChange: (isRunning: boolean) => void;
-  /** While running, the tick with `tickIndex` since the start of the song arrived at `timeMs`. */
-  onTick: (tickIndex: number, timeMs: number) => void;
+  onStop: () => void;
+  /** The song runs, and was at the tick with `tickIndex` at `timeMs`. */
+  onPosition: (tickIndex: number, timeMs: number) => void;
   onLoss: () => void;
 }
 
@@ -63,9 +63,13 @@ export function createClockFollower(clock: Clock, listener: FollowerListener): C
     listener.onLoss();
   }
 
-  function receiveTick(arrivalMs: number): void {
+  function restartLossTimer(): void {
     cancelLossTimer?.();
     cancelLossTimer = clock.startTimer(reportLoss, LOSS_TIMEOUT_MS);
+  }
+
+  function receiveTick(arrivalMs: number): void {
+    restartLossTimer();
     if (arrivalTimesMs.push(arrivalMs) > MAX_FIT_TICK_COUNT) arrivalTimesMs.shift();
     if (arrivalTimesMs.length >= MIN_FIT_TICK_COUNT) {
       const fittedBpm = getTempoBpm(fitIntervalMs(arrivalTimesMs) * TICKS_PER_BEAT);
@@ -75,14 +79,15 @@ export function createClockFollower(clock: Clock, listener: FollowerListener): C
         listener.onTempo(reportedBpm);
       }
     }
-    if (isRunning) listener.onTick(nextTickIndex++, arrivalMs);
+    if (isRunning) listener.onPosition(nextTickIndex++, arrivalMs);
   }
 
-  function setRunning(nextIsRunning: boolean): void {
-    isRunning = nextIsRunning;
+  function startRunning(arrivalMs: number): void {
+    isRunning = true;
     // Many sources restart their ticks at Start, and that gap is not a tempo.
-    if (isRunning) arrivalTimesMs.length = 0;
-    listener.onRunningChange(isRunning);
+    arrivalTimesMs.length = 0;
+    restartLossTimer();
+    listener.onPosition(nextTickIndex, arrivalMs);
   }
 
   return {
@@ -92,11 +97,12 @@ export function createClockFollower(clock: Clock, listener: FollowerListener): C
           return receiveTick(arrivalMs);
         case CLOCK_START:
           nextTickIndex = 0;
-          return setRunning(true);
+          return startRunning(arrivalMs);
         case CLOCK_CONTINUE:
-          return setRunning(true);
+          return startRunning(arrivalMs);
         case CLOCK_STOP:
-          return setRunning(false);
+          isRunning = false;
+          return listener.onStop();
         case SONG_POSITION:
           nextTickIndex = ((message[1] ?? 0) | ((message[2] ?? 0) << 7)) * TICKS_PER_SONG_POSITION;
       }

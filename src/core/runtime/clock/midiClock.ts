@@ -65,8 +65,8 @@ export function createMidiClock(
 
   const follower = createClockFollower(clock, {
     onTempo: (tempoBpm) => updateState({ tempoBpm, mode: 'following' }),
-    onRunningChange: (isRunning) => updateState({ isRunning }),
-    onTick(tickIndex, timeMs) {
+    onStop: () => updateState({ isRunning: false }),
+    onPosition(tickIndex, timeMs) {
       ticks.locate(tickIndex, timeMs);
       if (!state.isRunning) updateState({ isRunning: true });
     },
@@ -104,8 +104,8 @@ export function createMidiClock(
   return {
     start() {
       if (!isInternal() || !isOnScreen) return;
+      release();
       ticks.setRoutes([]);
-      releaseStartHolds(() => true);
       for (const routeId of routing.receiverRouteIds) {
         startHolds.set(routeId, getOutput(routeId).sendHeld(START_MESSAGES, STOP_MESSAGES));
       }

@@ -45,6 +45,11 @@ export function createTickSender(
     nextTickIndex = Math.max(nextTickIndex, Math.ceil(getTickPosition()));
   }
 
+  function sendTick(routeId: RouteId, unsentMessages: readonly Uint8Array[]): void {
+    // Even an empty `send` would flush the throttle.
+    if (unsentMessages.length > 0) getOutput(routeId).send(unsentMessages);
+  }
+
   function scheduleTicks(): void {
     cancelRefill?.();
     if (routeIds.length === 0) return;
@@ -53,7 +58,12 @@ export function createTickSender(
     while (getDueMs(nextTickIndex) <= timeMs + LOOKAHEAD_MS) {
       const dueMs = getDueMs(nextTickIndex++);
       for (const routeId of routeIds) {
-        group.schedule({ dueMs, routeId, messages: TICK_MESSAGES, run: getOutput(routeId).send });
+        group.schedule({
+          dueMs,
+          routeId,
+          messages: TICK_MESSAGES,
+          run: (unsent) => sendTick(routeId, unsent),
+        });
       }
     }
     cancelRefill = clock.startTimer(scheduleTicks, REFILL_INTERVAL_MS);

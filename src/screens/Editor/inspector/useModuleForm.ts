@@ -32,7 +32,9 @@ function omitEvents(module: ControlModule): ControlModule {
 }
 
 /** Call it in each group of fields, so that a keystroke renders only that group. */
-export function useModuleForm(module: ControlModule): FieldBindings<ControlModule> {
+export function useModuleForm<TModule extends ControlModule>(
+  module: TModule
+): FieldBindings<TModule> {
   const updateModule = useUpdateModule(module.id);
   return useFieldBindings({
     values: module,

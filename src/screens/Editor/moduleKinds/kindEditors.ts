@@ -10,6 +10,7 @@ import { padEditor } from './pad';
 import { panelEditor } from './panel';
 import { setListEditor } from './setList';
 import { stepperEditor } from './stepper';
+import { tempoEditor } from './tempo';
 import { xyEditor } from './xy';
 import type { KindEditor } from './KindEditor';
 
@@ -25,6 +26,7 @@ const KIND_EDITORS: Record<ModuleKind, KindEditor> = {
   display: displayEditor,
   keyboard: keyboardEditor,
   panel: panelEditor,
+  tempo: tempoEditor,
   setList: setListEditor,
 };
 

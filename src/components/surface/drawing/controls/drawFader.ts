@@ -6,8 +6,11 @@ import { applyOpacity, getShades } from '../shades';
 import type { ControlTheme, FaderShape } from '../themes/ControlTheme';
 import { drawTouchGlow, fitRadius, getValueRect, ORIGIN } from '../themes/sharedParts';
 import { drawCaptions, getCaptions, getValueStyle } from './captions';
+import { drawLfoLine, LFO_LINE_WIDTH } from './movementMarks';
 
 const MIN_TICK_SPACING = 6;
+/** From the track's center to just outside the widest cap. */
+const MAX_LFO_OFFSET = 33;
 
 function drawLadder(painter: Painter, fader: FaderShape, theme: ControlTheme): void {
   const { shades, length, cacheKey } = fader;
@@ -71,6 +74,13 @@ export function drawFader(
   const drawBody = (): void => {
     if (style === 'ladder') drawLadder(painter, fader, theme);
     else theme.drawFader(painter, fader);
+    if (!visual.lfoRange) return;
+    const x = Math.min(breadth / 2 - LFO_LINE_WIDTH / 2, MAX_LFO_OFFSET);
+    const ends = [
+      { x, y: travel / 2 },
+      { x, y: -travel / 2 },
+    ] as const;
+    drawLfoLine(painter, visual.lfoRange, ends, shades);
   };
   painter.drawAt(getRectCenter(geometry.body), drawBody, isHorizontal ? 90 : 0);
   drawCaptions(painter, geometry, visual, {

@@ -1,17 +1,20 @@
 import { clamp } from '@/core/common/math';
 import { getPolarPoint, type Size } from '@/core/surface/geometry';
 import { getKnobGeometry } from '@/core/surface/knobGeometry';
-import type { KnobVisual } from '@/core/surface/visuals';
+import type { KnobVisual, LfoRange } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { getShades } from '../shades';
 import type { ControlTheme, KnobShape } from '../themes/ControlTheme';
 import { ORIGIN } from '../themes/sharedParts';
 import { drawCaptions, getCaptions, getValueStyle } from './captions';
+import { getLfoColor, LFO_LINE_WIDTH } from './movementMarks';
 
 const BOUNDED_RANGE = { startAngle: -135, sweepAngle: 270 };
 const ENDLESS_RANGE = { startAngle: 0, sweepAngle: 360 };
 /** The lit arc that travels with the pointer of an endless knob. */
 const ENDLESS_ARC_ANGLE = 44;
+/** A knob with an LFO is this much smaller, and the LFO's range is drawn around it. */
+const LFO_RING_WIDTH = 5;
 
 function getKnobAngles(visual: KnobVisual): Pick<KnobShape, 'angle' | 'range' | 'value'> {
   const range = visual.isEndless ? ENDLESS_RANGE : BOUNDED_RANGE;
@@ -59,6 +62,18 @@ function drawDotScale(painter: Painter, knob: KnobShape): void {
   painter.fillCircle(getPolarPoint(ORIGIN, radius, knob.angle), dotRadius, color);
 }
 
+function drawLfoArc(painter: Painter, lfoRange: LfoRange, knob: KnobShape): void {
+  const { startAngle, sweepAngle } = knob.range;
+  const arc = {
+    center: ORIGIN,
+    radius: knob.radius + LFO_RING_WIDTH - LFO_LINE_WIDTH / 2,
+    startAngle: startAngle + lfoRange.start * sweepAngle,
+    sweepAngle: (lfoRange.end - lfoRange.start) * sweepAngle,
+  };
+  const options = { strokeWidth: LFO_LINE_WIDTH, isRound: true };
+  painter.strokeArc(arc, getLfoColor(lfoRange, knob.shades), options);
+}
+
 export function drawKnob(
   painter: Painter,
   visual: KnobVisual,
@@ -66,10 +81,12 @@ export function drawKnob(
   theme: ControlTheme
 ): void {
   const geometry = getKnobGeometry(size, { ...getCaptions(visual), isEndless: visual.isEndless });
-  const { radius } = geometry;
+  const { lfoRange } = visual;
+  const radius = Math.max(geometry.radius / 2, geometry.radius - (lfoRange ? LFO_RING_WIDTH : 0));
   const shades = getShades(visual.color);
   const knob = { ...getKnobAngles(visual), radius, shades, isTouched: visual.isTouched };
   painter.drawAt(geometry.center, () => {
+    if (lfoRange) drawLfoArc(painter, lfoRange, knob);
     if (visual.style === 'segmented') drawSegmentedScale(painter, knob, theme);
     else if (visual.style === 'dot') drawDotScale(painter, knob);
     else return theme.drawKnob(painter, knob);

@@ -1,4 +1,4 @@
-import { insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import { insetRect, type Point, type Rect, type Size } from '@/core/surface/geometry';
 import type { XyVisual } from '@/core/surface/visuals';
 import { getXyGeometry, getXyPuckCenter } from '@/core/surface/xyGeometry';
 import type { Painter } from '../Painter';
@@ -8,6 +8,7 @@ import { measureTextWidth } from '../text';
 import type { ControlTheme } from '../themes/ControlTheme';
 import { fitRadius, getCircleBounds, ORIGIN } from '../themes/sharedParts';
 import { getValueStyle } from './captions';
+import { drawLfoLine, drawMorphCorners } from './movementMarks';
 
 const GRID_DIVISIONS = 6;
 const READOUT_GAP = 5;
@@ -67,6 +68,13 @@ export function drawXyPad(
       painter.fillCircle(ORIGIN, haloRadius, createRadialGradient(ORIGIN, haloRadius, colors))
     );
   });
+  const { lfoRange, morphShares } = visual;
+  if (morphShares) drawMorphCorners(painter, morphShares, field, { shades, theme });
+  if (lfoRange) {
+    const getEnd = (position: number): Point =>
+      getXyPuckCenter(geometry, { ...visual, [lfoRange.axisIndex === 0 ? 'x' : 'y']: position });
+    drawLfoLine(painter, lfoRange, [getEnd(0), getEnd(1)], shades);
+  }
   painter.drawAt(puck, () => {
     const coreRadius = puckRadius * (theme.hasFills ? 0.6 : 0.2);
     const core = createVerticalGradient(getCircleBounds(coreRadius), [shades.light, shades.active]);

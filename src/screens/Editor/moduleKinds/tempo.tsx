@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { BufferedNumberField } from '@/components/liveForm/BufferedField';
+import type { ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
+import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import type { KindEditor } from './KindEditor';
+
+function TempoFields({ module }: { module: ModuleOfKind<'tempo'> }): ReactElement {
+  const form = useModuleForm(module);
+  return (
+    <>
+      <BufferedNumberField
+        label="Tempo in BPM"
+        hint="Choose in Connections which devices get the clock, or which one it follows."
+        allowsDecimal
+        {...form.bindField('tempoBpm')}
+      />
+      <BufferedNumberField label="Beats per bar" {...form.bindField('beatsPerBar')} />
+    </>
+  );
+}
+
+export const tempoEditor: KindEditor = {
+  icon: 'metronome',
+  captionPlaceholder: undefined,
+  defaultLabels: [],
+  steps: undefined,
+  displayRole: 'none',
+  lookFields: [
+    ({ module }: ModuleFieldsProps) => module.kind === 'tempo' && <TempoFields module={module} />,
+  ],
+  modeFields: [],
+  switchFields: [],
+};
