@@ -1,4 +1,5 @@
 import { getEventTargetId, isLink } from '@/core/eventTypes/actionEvents';
+import { selectsSong } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { getDestinationName, getEventDestination } from './destinations';
 import type { Destination } from './destinationSchema';
@@ -8,6 +9,7 @@ import { getModuleName } from './moduleNames';
 import type { ControlModule } from './moduleSchema';
 import { areSourcesOverlapping } from './remoteMappings';
 import type { RemoteMapping, RemoteSource } from './remoteSchema';
+import { listSongs } from './songs';
 
 const RECALL_KINDS: readonly string[] = [
   'recallPreset',
@@ -66,7 +68,12 @@ export function findMappingProblem(
   const sender = listDrivenModules(document, events).find((module) =>
     listModuleEvents(module).some(isEchoedAsSource)
   );
-  if (!sender && !events.some(isEchoedAsSource)) return undefined;
-  const senderName = sender ? `“${getModuleName(sender)}”` : 'it';
+  const songs = events.some(({ action }) => action && selectsSong(action))
+    ? listSongs(document)
+    : [];
+  const song = songs.find((candidate) => candidate.events.some(isEchoedAsSource));
+  const name = sender ? getModuleName(sender) : song?.name;
+  if (name === undefined && !events.some(isEchoedAsSource)) return undefined;
+  const senderName = name === undefined ? 'it' : `“${name}”`;
   return `This would loop: ${senderName} sends the same message back to ${getDestinationName(destination)}. A press within a second of that counts as its echo and is ignored.`;
 }

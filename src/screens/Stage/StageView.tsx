@@ -9,6 +9,7 @@ import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { ConnectionButton } from '@/components/surfaceFrame/ConnectionButton';
 import { SurfaceSafeArea } from '@/components/surfaceFrame/SurfaceSafeArea';
 import { ToolbarButton } from '@/components/surfaceFrame/ToolbarButton';
+import { useAppRequests } from '@/components/surfaceFrame/useAppRequests';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { SongPlayer } from '@/core/controllers/modular/songs/songPlayer';
 import type { ControllerDocument } from '@/core/document/documentSchema';
@@ -102,6 +103,7 @@ export function StageView({ document, songs, onClose }: StageViewProps): ReactEl
   const { detailSize, nextHeight, buttonHeight } = SIZES[sizeClass];
   const isLandscape = width > height && width >= 560;
 
+  useAppRequests();
   useActiveEffect(
     useCallback(() => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

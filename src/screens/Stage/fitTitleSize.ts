@@ -1,6 +1,6 @@
 import type { Size } from '@/core/surface/geometry';
 
-export const TITLE_LINE_HEIGHT = 1.15;
+export const TITLE_LINE_HEIGHT = 1.12;
 const MIN_TITLE_SIZE = 16;
 const MAX_TITLE_SIZE = 180;
 const SIZE_STEP = 2;

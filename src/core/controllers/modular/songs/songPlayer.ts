@@ -17,7 +17,7 @@ export interface SongPlayer extends SongInput {
   getSetList: () => SetList | undefined;
   /** Goes to before the first song of a set list. Sends nothing. */
   startSetList: (setListId: string) => void;
-  /** `causeRouteId` is the route that gets no Program Change, because it sent one. */
+  /** `causeRouteId` is the route whose incoming message asked for the song. */
   stepSong: (direction: 1 | -1, causeRouteId?: RouteId) => void;
   /** Sends a song of any set list, which becomes the one being played. False: no song has the id. */
   selectSong: (songId: string, causeRouteId?: RouteId) => boolean;

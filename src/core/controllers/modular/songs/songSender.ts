@@ -1,14 +1,14 @@
 /** Sends everything that one song sets. */
 
 import { getMidiDestination } from '@/core/document/destinations';
-import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import type { Song } from '@/core/document/setListSchema';
 import { findSongPreset } from '@/core/document/songs';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { listValueEvents } from '@/core/moduleKinds/moduleState';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
-import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
+import { getEventRouteId, getRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import type { EventPlayer } from '../eventPlayer';
 import type { ModuleRegistry } from '../moduleRegistry';
 import { createCauseProgramFilter } from '../recallRules';
@@ -40,6 +40,18 @@ function countLeadingEvents(events: readonly ControlEvent[]): number {
   return undelayedEvents.map(({ type }) => type).lastIndexOf('programChange') + 1;
 }
 
+/**
+ * Whether a Program Change from `routeId` runs actions, so that the echo of one could loop. If not,
+ * a pedal on a keyboard also changes the program of that keyboard.
+ */
+function hasProgramMapping(controller: Controller, routeId: RouteId | undefined): boolean {
+  const { destinations, remoteMappings = [] } = controller;
+  const destination = destinations.find((other) => getRouteId(controller, other) === routeId);
+  return remoteMappings.some(
+    ({ source }) => source.type === 'programChange' && source.destinationId === destination?.id
+  );
+}
+
 export function createSongSender(dependencies: SongSenderDependencies): SongSender {
   const { context, registry, player } = dependencies;
   let dueTimesByRoute = new Map<RouteId, number>();
@@ -55,7 +67,9 @@ export function createSongSender(dependencies: SongSenderDependencies): SongSend
 
   return {
     sendSong(document, song, causeRouteId) {
-      const isLeftOut = createCauseProgramFilter(causeRouteId);
+      const isLeftOut = createCauseProgramFilter(
+        hasProgramMapping(document.controller, causeRouteId) ? causeRouteId : undefined
+      );
       const events = song.events.filter((event) => event.sends && !isLeftOut(event));
       const { baseChannel } = getMidiDestination(document.controller);
       const scope = { baseChannel, min: 0, max: MAX_7_BIT, causeRouteId };
