@@ -40,7 +40,7 @@ export interface EventListRunner {
 export interface ControllerModel {
   /**
    * The routes on which the model speaks a host's protocol. Their ports serve one controller at a
-   * time, and the model receives from no other route. Absent: it receives from every route.
+   * time, and the model receives from no other MIDI route. Absent: it receives from every route.
    */
   hostRouteIds?: readonly RouteId[];
   /** Absent, like `onAppRequest`, for a model without events. */

@@ -125,7 +125,7 @@ export function createRuntime<TModel extends ControllerModel>(
       },
       onDestinationChange(destination) {
         destinationId = destination.id;
-        isRoutedToModel = model.hostRouteIds === undefined || isHostRoute(routeId);
+        isRoutedToModel = protocol === 'osc' || !model.hostRouteIds || isHostRoute(routeId);
       },
       onOutputLeave: () => scheduler.withdrawMessages(routeId),
       // Both edges cancel what is scheduled: nothing done while disconnected is ever sent.
