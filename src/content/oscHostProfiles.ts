@@ -57,4 +57,12 @@ export const OSC_HOST_PROFILES: readonly OscHostProfile[] = [
     connectMessages: ['/set_surface 0 3 19 0'],
     repeatMessages: [],
   },
+  {
+    name: 'Reaper',
+    description: 'Add OSC under Control/OSC/web, with the ports 8000 and 9000',
+    sendPort: 8000,
+    receivePort: 9000,
+    connectMessages: ['/device/track/follows/last_touched'],
+    repeatMessages: [],
+  },
 ];

@@ -1,6 +1,6 @@
 export type MobilePlatform = 'ios' | 'android';
 
-export type GuideCategory = 'basics' | 'connection' | 'daw' | 'grid';
+export type GuideCategory = 'basics' | 'connection' | 'daw' | 'grid' | 'scoring';
 
 export interface GuideLink {
   title: string;

@@ -8,6 +8,7 @@ import { BASIC_GUIDES } from './basicGuides';
 import { CONNECTION_GUIDES } from './connectionGuides';
 import type { Guide, GuideLink } from './Guide';
 import { createVideoSearch, VENDOR_LINKS } from './guideLinks';
+import { TRACK_GUIDES } from './trackGuides';
 import { SYNTH_EDITING_GUIDE } from './synthEditingGuide';
 
 const LINKS_BY_TEMPLATE: Partial<Record<DawTemplateId, GuideLink[]>> = {
@@ -64,6 +65,7 @@ export const GUIDES: readonly Guide[] = [
   ...BASIC_GUIDES,
   SYNTH_EDITING_GUIDE,
   ...CONNECTION_GUIDES,
+  ...TRACK_GUIDES,
   ...GRID_SETUP_GUIDES.map(createGridGuide),
   ...DAW_TEMPLATES.map(createDawGuide),
 ];

@@ -7,6 +7,7 @@ import { createMonoLeadPages } from './monoLead';
 import { createPocketChordsPages, createPocketSynthPages } from './phoneLayouts';
 import { createPolySynthPages } from './polySynth';
 import { createRolandGsPages, GS_SETTINGS } from './rolandGs';
+import { createScoringDeskPages } from './scoringDesk';
 import { createStemMixerPages } from './stemMixer';
 import { createStringsPages } from './strings';
 
@@ -61,6 +62,13 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
     description: 'A vintage lead voice with a page of effects',
     themeId: 'retro',
     createPages: createMonoLeadPages,
+  },
+  {
+    id: 'scoring-desk',
+    name: 'Scoring Desk',
+    description: 'Articulations that follow the track, shared faders and commands',
+    themeId: 'default',
+    createPages: createScoringDeskPages,
   },
   {
     id: 'pocket-synth',

@@ -15,6 +15,7 @@ export const GUIDE_CATEGORIES: Record<GuideCategory, { title: string; icon: Icon
   connection: { title: 'Connect', icon: 'midi-port' },
   daw: { title: 'Set up your DAW', icon: CONTROLLER_TYPE_VIEWS.daw.icon },
   grid: { title: 'Grid launcher', icon: CONTROLLER_TYPE_VIEWS.grid.icon },
+  scoring: { title: 'Follow the track', icon: 'music-clef-treble' },
 };
 
 const ICONS_BY_ID_PREFIX: Record<string, IconGlyphName> = {
@@ -26,6 +27,7 @@ const ICONS_BY_ID_PREFIX: Record<string, IconGlyphName> = {
   first: 'pencil-ruler',
   troubleshooting: 'wrench-outline',
   grid: 'play-outline',
+  follow: 'page-next-outline',
 };
 
 interface GuideGroupProps {

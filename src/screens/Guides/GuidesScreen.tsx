@@ -40,13 +40,13 @@ export function GuidesScreen(): ReactElement {
           start={renderGroups(['basics', 'connection', 'grid'])}
           end={
             <>
-              {renderGroups(['daw'])}
+              {renderGroups(['daw', 'scoring'])}
               <OnlineLinks links={TUTORIAL_LINKS} />
             </>
           }
         />
       ) : (
-        renderGroups(['connection', 'daw', 'grid', 'basics'])
+        renderGroups(['connection', 'daw', 'grid', 'scoring', 'basics'])
       )}
       {guides.length === 0 && (
         <EmptyState

@@ -10,6 +10,7 @@ const ADVANCED_TEMPLATE_NAMES = DAW_TEMPLATES.filter(({ id }) => getTemplateFeat
 export const PLAN_HIGHLIGHTS: Record<Plan, readonly CheckListItem[]> = {
   essential: [
     { text: 'Modular controller builder' },
+    { text: 'Icons and table editing' },
     { text: 'Generic MCU and basic DAW templates' },
     { text: 'Grid launcher with billboard' },
     { text: 'Default, Minimal and Modern themes' },

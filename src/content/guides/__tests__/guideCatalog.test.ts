@@ -9,6 +9,7 @@ test('has a guide for every transport, host and template', () => {
     ...dawTemplateIdSchema.options.map((id) => `daw-${id}`),
     ...['grid-live', 'grid-logic', 'osc', 'app-ports', 'first-controller', 'troubleshooting'],
     'edit-a-synthesizer',
+    ...['cubase', 'logic', 'reaper'].map((hostId) => `follow-track-${hostId}`),
   ];
   expect(GUIDES.map(({ id }) => id).sort()).toEqual(expectedIds.sort());
 });

@@ -47,5 +47,5 @@ describe.each(starters)('$id', ({ document }) => {
 
 test('the other starters need no paid plan', () => {
   const paid = starters.filter(({ document }) => listRequiredFeatures(document).length > 0);
-  expect(paid.map(({ id }) => id)).toEqual(['mono-lead', 'dx7', 'roland-gs']);
+  expect(paid.map(({ id }) => id)).toEqual(['mono-lead', 'scoring-desk', 'dx7', 'roland-gs']);
 });

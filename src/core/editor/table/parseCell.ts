@@ -30,10 +30,14 @@ export function findMessageType(word: string): NumberedType | undefined {
   return TYPES_BY_PREFIX.get(word.toLowerCase());
 }
 
-/** A word, if any, and an integer. A spreadsheet may format 20 as "20.0" or "20,00". */
+/** It excludes "1.000" and "1,000", which can mean 1 or 1000. */
+const NUMBER_PATTERN = /^(?:([a-z]+)\.?)?[\s#']*\+?(\d+(?:[.,]\d{1,2})?(?:e\+\d+)?)$/i;
+
+/** A word, if any, and an integer. A spreadsheet may format 20 as "20,00" or "2E+01". */
 function splitNumber(text: string): { prefix: string; number: number } | undefined {
-  const [, prefix = '', digits] = /^([a-z]*)[\s.#']*\+?(\d+)(?:[.,]0{1,2})?$/i.exec(text) ?? [];
-  return digits === undefined ? undefined : { prefix, number: Number(digits) };
+  const [, prefix = '', digits = ''] = NUMBER_PATTERN.exec(text.normalize('NFKC')) ?? [];
+  const number = Number.parseFloat(digits.replace(',', '.'));
+  return Number.isInteger(number) ? { prefix, number } : undefined;
 }
 
 function parseNumber(text: string, { middleC }: CellContext): RowChanges | undefined {

@@ -13,6 +13,9 @@ const MAX_PASTED_COLUMNS = 64;
 /** Titles and notes above a header. */
 const MAX_TITLE_ROWS = 10;
 const MAX_QUOTED_LENGTH = 30;
+const DELIMITERS = ['\t', ';', ','];
+/** The fence of a code block, and Excel's declaration of the delimiter. */
+const MARKUP_LINE = /^(```\w*|sep=.)$/gm;
 
 /** `notices` say what was left out. `problem` is for the user too. */
 export type PastedRows = { rows: RowChanges[]; notices: string[] } | { problem: string };
@@ -49,18 +52,15 @@ function findHeaderIndex(records: readonly PastedRecord[]): number {
   });
 }
 
-/** A spreadsheet copies tabs. A comma or semicolon separates only under a header or on every line. */
+/** A spreadsheet copies tabs. Another delimiter counts only in a header or on most lines. */
 function readRecords(text: string): PastedRecord[] {
-  const delimiters = text.includes('\t')
-    ? []
-    : [';', ',', '|'].filter((mark) => text.includes(mark));
-  const separated = delimiters
-    .map((delimiter) => splitRecords(text, delimiter))
-    .find((records) => {
-      const header = records[findHeaderIndex(records)];
-      return header ? header.cells.length > 1 : records.every(({ cells }) => cells.length > 1);
-    });
-  return separated ?? splitRecords(text, '\t');
+  for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
+    const records = splitRecords(text, delimiter);
+    const header = records[findHeaderIndex(records)];
+    const splitCount = records.filter(({ cells }) => cells.length > 1).length;
+    if (header ? header.cells.length > 1 : splitCount > records.length / 2) return records;
+  }
+  return splitRecords(text, '\t');
 }
 
 function quoteCell(text: string): string {
@@ -122,7 +122,7 @@ export function parsePastedRows(
 ): PastedRows {
   const tooManyRows = `Paste at most ${MAX_PASTED_ROWS.toLocaleString('en-US')} rows at a time.`;
   if (text.length > MAX_PASTED_LENGTH) return { problem: `This is too much text. ${tooManyRows}` };
-  const allRecords = readRecords(text.replace(/\r\n?/g, '\n'));
+  const allRecords = readRecords(text.replace(/\r\n?/g, '\n').replace(MARKUP_LINE, ''));
   const headerIndex = findHeaderIndex(allRecords);
   const header = allRecords[headerIndex];
   const headerText = header?.cells.join();

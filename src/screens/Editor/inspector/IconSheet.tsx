@@ -8,7 +8,7 @@ import { SpringPressable } from '@/components/common/SpringPressable';
 import { SearchField } from '@/components/fields/SearchField';
 import { formStyles } from '@/components/liveForm/FieldRow';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { type IconName, searchIcons } from '@/content/icons';
+import { type IconName, searchIcons } from '@/components/common/iconCatalog';
 import { useFontScale } from '@/hooks/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
 

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { isIconName } from '@/content/icons';
+import { isIconName } from '@/components/common/iconCatalog';
 import type { TableColumn, TableRow } from '@/core/editor/table/tableRows';
 import { useActionAfterInput } from '@/hooks/usePendingInput';
 import { palette, radii, spacing } from '@/theme/tokens';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { findIcon } from '@/content/icons';
+import { findIcon } from '@/components/common/iconCatalog';
 import type { CellContext } from '@/core/editor/table/parseCell';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLibraryController } from '@/hooks/useLibraryController';

@@ -1,7 +1,7 @@
-import { findIcon } from '@/content/icons';
 import { parsePastedRows } from '../parsePastedRows';
 import { TABLE_COLUMNS } from '../tableRows';
 
+const findIcon = (text: string) => (text === 'undo' ? text : undefined);
 const destinations = [
   { id: 'midi', protocol: 'midi', baseChannel: 1, name: 'Keys' },
   { id: 'rack', protocol: 'midi', baseChannel: 1, name: 'Rack' },
@@ -24,6 +24,7 @@ test.each([
   ['Windows line ends', '\ufeffPlay\tGreen\t20\r\nCut, ripple\t#112233\t21\r\n'],
   ['blank rows and spaces', '\n Play \tGreen\t20.0\n\t\t\nCut,\u00a0ripple\t#112233\t21\t\n'],
   ['commas', 'Label,Color,Number\nPlay,Green,20\n"Cut, ripple",#112233,21'],
+  ['a code block', '```csv\nsep=;\nPlay;Green;2E+01\nCut, ripple;#112233;21\n```'],
   ['semicolons', 'Play;Green;20\nCut, ripple;#112233;21'],
   ['a line break in a cell', 'Play\tGreen\t20\n"Cut,\nripple"\t#112233\t21'],
 ])('reads %s', (_, text) => {

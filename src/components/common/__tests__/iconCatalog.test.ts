@@ -1,4 +1,4 @@
-import { findIcon, searchIcons } from '../icons';
+import { findIcon, searchIcons } from '../iconCatalog';
 
 test.each(['content-cut', 'Content Cut', 'mdi:content_cut', 'split'])('finds "%s"', (text) => {
   expect(findIcon(text)).toBe('content-cut');

@@ -1,0 +1,26 @@
+import { composePage } from '@/core/document/composePage';
+import { createFixtureId } from '@tests/modularFixtures';
+import { isIconName } from '@/components/common/iconCatalog';
+import { createScoringDeskPages } from '../scoringDesk';
+
+const pages = createScoringDeskPages(createFixtureId);
+
+test('every page shows the same two faders', () => {
+  const faderIds = pages.map((page) =>
+    composePage(pages, page).modules.flatMap(({ kind, id }) => (kind === 'fader' ? id : []))
+  );
+  expect(faderIds[0]).toHaveLength(2);
+  expect(faderIds).toEqual(pages.map(() => faderIds[0]));
+});
+
+test('every command has a bundled icon', () => {
+  const buttons = pages.at(-1).modules.filter(({ kind }) => kind === 'button');
+  expect(buttons.filter(({ icon }) => isIconName(icon))).toHaveLength(24);
+});
+
+test('every articulation has a bundled icon', () => {
+  const entries = pages.flatMap(({ modules }) =>
+    modules.flatMap((module) => module.keyswitch?.entries ?? [])
+  );
+  expect(entries.filter(({ icon }) => !isIconName(icon))).toEqual([]);
+});
