@@ -22,6 +22,7 @@ require_program qlcplus qlcplus
 require_program fluidsynth fluidsynth
 require_program oscsend liblo-tools
 require_program oscdump liblo-tools
+require_program jack_mclk_dump jack-midi-clock
 require_program unshare util-linux
 require_program ip iproute2
 /usr/bin/python3 -c 'import jack' 2>/dev/null ||

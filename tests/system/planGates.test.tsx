@@ -172,6 +172,14 @@ const GATE_CASES: Record<Feature, GateCase> = {
     },
     isFeatureInUse: ({ services }) => services.midi.sentMessages.length > 0,
   },
+  movement: {
+    options: EDITOR,
+    async tryFeature() {
+      await fireEventAsync(await findControl('Fader 1'), 'accessibilityTap');
+      await pressElement('switch', /^LFO/);
+    },
+    isFeatureInUse: (app) => getDraftModule(app)?.lfo,
+  },
   cloudSave: {
     options: { library: 1 },
     async tryFeature() {

@@ -8,6 +8,7 @@ import { useHasFeature } from '@/hooks/useFeature';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useMessageRowLayout } from '@/screens/Monitor/useMessageRowLayout';
 import { spacing } from '@/theme/tokens';
+import { ClockCard } from './ClockCard';
 import { AddDeviceButton } from './Devices/AddDeviceButton';
 import { NetworkCard } from './Network/NetworkCard';
 import { OscCard } from './Osc/OscCard';
@@ -67,6 +68,7 @@ export function PortsView({ controller, onAddDevice }: PortsViewProps): ReactEle
           </View>
           <View style={columnStyle}>
             {hasNetworkColumn ? networkCard : bluetoothCard}
+            {hasEvents && <ClockCard controller={controller} />}
             {hasEvents && <OscCard key={controller.id} controller={controller} />}
             {hasStageTools && <RemoteCard controller={controller} />}
             {hasStageTools && (

@@ -32,6 +32,7 @@ export const FEATURES = {
   thru: { plan: 'pro', title: 'Thru, splits and layers' },
   remoteMappings: { plan: 'pro', title: 'Pedals and remote keys' },
   soundcheck: { plan: 'pro', title: 'Soundcheck' },
+  movement: { plan: 'pro', title: 'LFOs and morphing' },
   cloudSave: { plan: 'pro', title: 'Save to cloud' },
 } as const satisfies Record<string, { plan: Plan; title: string }>;
 

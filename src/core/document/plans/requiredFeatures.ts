@@ -46,6 +46,7 @@ export function listModuleFeatures(module: ControlModule): Feature[] {
     hasBackground ? 'backgrounds' : undefined,
     module.kind === 'setList' ? 'setLists' : undefined,
     module.hostAddresses && 'osc',
+    (module.lfo ?? module.morphPresetIds) ? 'movement' : undefined,
     module.helpText ? 'notes' : undefined,
     ...listModuleEvents(module).map(getEventFeature),
   ]);

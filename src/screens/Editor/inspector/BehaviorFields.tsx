@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
+import { canHaveLfo, getMorphPresetCount } from '@/core/moduleKinds/movement';
+import { LfoFields } from './LfoFields';
+import { MorphFields } from './MorphFields';
 import { DisplayRangeFields } from './RangeFields';
 import { SourceField } from './SourceField';
 import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from './useModuleForm';
@@ -31,6 +34,8 @@ export const BehaviorFields = memo(
               {...form.bindFlag('isExcludedFromPresets')}
             />
           )}
+          {canHaveLfo(module) && <LfoFields module={module} />}
+          {getMorphPresetCount(module) !== undefined && <MorphFields module={module} />}
           <DisplayRangeFields module={module} />
         </View>
       </>
