@@ -6,6 +6,7 @@ import { configureDestination } from '@/core/document/destinations';
 import { createControllerDocument, type NewDocumentOptions } from '@/core/document/createDocument';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { getAppStores } from '@/stores/appStores';
+import { connectLiveRig } from './connectLiveRig';
 import type { DevOptions, DevServices } from './createDevServices';
 import { getFakePortId } from './midi.fake';
 import { createFaderPage, getStarterLayout } from './sampleDocuments';
@@ -96,6 +97,9 @@ function listSeedDocuments(services: DevServices, options: DevOptions): Controll
     ],
   };
   const opened = createSeed(services, OPENED_CONTROLLER_ID, seedOptions, options.port ?? 'Monitor');
+  if (starter?.id === 'live-rig' && options.port !== 'none') {
+    return [connectLiveRig(opened, services), ...documents];
+  }
   const isLiveSession = open === 'grid' && options.host === 'live';
   const liveAddress = services.network.studioMac.host.address;
   return [isLiveSession ? selectLiveHost(opened, liveAddress) : opened, ...documents];

@@ -262,7 +262,8 @@ describe.each(Object.entries(ADDING_PATHS))('%s', (_name, addController) => {
 });
 
 test('a downgrade deletes nothing', async () => {
-  const { services } = await renderApp({ plan: 'pro', library: 'sample' });
+  const { services, stores } = await renderApp({ plan: 'pro', library: 'sample' });
+  const controllerCount = stores.library.getState().entries.length;
   const readControllerRecords = async () =>
     services.storage.readValues(
       (await services.storage.listKeys()).filter((key) => key.startsWith('controller'))
@@ -270,6 +271,6 @@ test('a downgrade deletes nothing', async () => {
   const records = await readControllerRecords();
   services.billing.ownedProductIds = [];
   await act(async () => services.windows.setAppActive(true));
-  await screen.findByText('9 / 4');
+  await screen.findByText(`${controllerCount} / 4`);
   expect(await readControllerRecords()).toEqual(records);
 });

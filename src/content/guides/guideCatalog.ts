@@ -9,6 +9,7 @@ import { CONNECTION_GUIDES } from './connectionGuides';
 import type { Guide, GuideLink } from './Guide';
 import { createVideoSearch, VENDOR_LINKS } from './guideLinks';
 import { TRACK_GUIDES } from './trackGuides';
+import { LIVE_RIG_GUIDE } from './liveRigGuide';
 import { SYNTH_EDITING_GUIDE } from './synthEditingGuide';
 
 const LINKS_BY_TEMPLATE: Partial<Record<DawTemplateId, GuideLink[]>> = {
@@ -63,6 +64,7 @@ function createGridGuide({ id, hostName, title, summary, steps }: GridSetupGuide
 
 export const GUIDES: readonly Guide[] = [
   ...BASIC_GUIDES,
+  LIVE_RIG_GUIDE,
   SYNTH_EDITING_GUIDE,
   ...CONNECTION_GUIDES,
   ...TRACK_GUIDES,

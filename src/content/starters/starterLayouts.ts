@@ -3,6 +3,8 @@ import { configureDestination, type DestinationSettings } from '@/core/document/
 import type { ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import { createDrumKitPages } from './drumKit';
 import { createDx7Pages, DX7_SETTINGS } from './dx7';
+import { createLiveRigPages } from './liveRigPages';
+import { completeLiveRig } from './liveRigShow';
 import { createMonoLeadPages } from './monoLead';
 import { createPocketChordsPages, createPocketSynthPages } from './phoneLayouts';
 import { createPolySynthPages } from './polySynth';
@@ -69,6 +71,14 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
     description: 'Articulations that follow the track, shared faders and commands',
     themeId: 'default',
     createPages: createScoringDeskPages,
+  },
+  {
+    id: 'live-rig',
+    name: 'Live Rig',
+    description: 'A set list for two synths and lights, with pedal and clock',
+    themeId: 'default',
+    createPages: createLiveRigPages,
+    completeDocument: completeLiveRig,
   },
   {
     id: 'pocket-synth',

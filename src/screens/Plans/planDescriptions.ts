@@ -32,7 +32,7 @@ export const PLAN_HIGHLIGHTS: Record<Plan, readonly CheckListItem[]> = {
   pro: [
     { text: 'Everything in DAW' },
     { text: 'OSC, SysEx, RPN and NRPN' },
-    { text: 'Pages and 128 presets per controller' },
+    { text: 'Pages, presets and set lists' },
     { text: 'Retro theme, styles and backgrounds' },
     { text: 'VU meters and custom DAW buttons' },
     { text: 'Multi-step controls and notes' },

@@ -13,6 +13,7 @@ import { createOscHost, OSC_HOST_ADDRESS, OSC_HOST_PORTS, OSC_RECEIVE_PORT } fro
 import { createOscPage } from './oscPage';
 import { createReceiverModel, type ReceiverKind } from './receiverModel';
 import { addRemoteRig } from './remoteRig';
+import { createSongShow } from './songShow';
 
 export const PORT_NAMES: Record<ReceiverKind, string[]> = {
   synthesizer: ['Monitor', 'Loopback'],
@@ -42,7 +43,7 @@ const OSC_SETTINGS = {
 };
 
 /**
- * Five modular, three DAW and two grid controllers. Those of one protocol start on the same MIDI port,
+ * Modular, DAW and grid controllers. Those of one protocol start on the same MIDI port,
  * and the modular ones share one OSC socket. A further one has thru and remote mappings.
  */
 export async function createStageSetup() {
@@ -84,6 +85,7 @@ export async function createStageSetup() {
     })),
     { type: 'modular', pages: [createLatchingPage()] },
     { type: 'modular', pages: [createOscPage()] },
+    createSongShow(),
     { type: 'daw', templateId: 'logic' },
     { type: 'daw', templateId: 'cubase' },
     { type: 'daw', templateId: 'proTools' },

@@ -8,6 +8,7 @@ test('has a guide for every transport, host and template', () => {
     ...['wired', 'network', 'bluetooth'].flatMap((kind) => [`${kind}-mac`, `${kind}-windows`]),
     ...dawTemplateIdSchema.options.map((id) => `daw-${id}`),
     ...['grid-live', 'grid-logic', 'osc', 'app-ports', 'first-controller', 'troubleshooting'],
+    'live-rig',
     'edit-a-synthesizer',
     ...['cubase', 'logic', 'reaper'].map((hostId) => `follow-track-${hostId}`),
   ];

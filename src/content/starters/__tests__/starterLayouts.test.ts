@@ -37,15 +37,23 @@ describe.each(starters)('$id', ({ document }) => {
     expect(overlapping).toEqual([]);
   });
 
-  test('uses each CC once per page', () => {
+  test('uses each CC of a device once per page', () => {
     for (const { modules } of document.pages) {
       const events = modules.flatMap((module) => module.events).filter(({ type }) => type === 'cc');
-      expect(new Set(events.map((event) => getEventAddress(event, 1))).size).toBe(events.length);
+      expect(
+        new Set(events.map((event) => `${event.destinationId} ${getEventAddress(event, 1)}`)).size
+      ).toBe(events.length);
     }
   });
 });
 
 test('the other starters need no paid plan', () => {
   const paid = starters.filter(({ document }) => listRequiredFeatures(document).length > 0);
-  expect(paid.map(({ id }) => id)).toEqual(['mono-lead', 'scoring-desk', 'dx7', 'roland-gs']);
+  expect(paid.map(({ id }) => id)).toEqual([
+    'mono-lead',
+    'live-rig',
+    'scoring-desk',
+    'dx7',
+    'roland-gs',
+  ]);
 });

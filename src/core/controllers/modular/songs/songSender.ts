@@ -16,7 +16,7 @@ import { createCauseProgramFilter } from '../recallRules';
 export interface SongSender {
   sendSong: (document: ControllerDocument, song: Song, causeRouteId?: RouteId) => void;
   canSend: (routeId: RouteId) => boolean;
-  /** The routes for which the last song still has delayed events or a paced recall. */
+  /** The routes for which the last song still has delayed events, a fade or a paced recall. */
   listPendingRouteIds: () => RouteId[];
   /** Drops the delayed events of `routeId`, or of every route. */
   cancel: (routeId?: RouteId) => void;
@@ -56,20 +56,31 @@ export function createSongSender(dependencies: SongSenderDependencies): SongSend
   const { context, registry, player } = dependencies;
   let dueTimesByRoute = new Map<RouteId, number>();
 
-  function recordDueTimes(events: readonly ControlEvent[]): void {
-    let dueMs = context.clock.getTimeMs();
-    dueTimesByRoute = new Map();
+  function recordDueTimes(
+    controller: Controller,
+    events: readonly ControlEvent[],
+    fadeMs = 0
+  ): void {
+    const startMs = context.clock.getTimeMs();
+    let delayMs = 0;
+    dueTimesByRoute = new Map(
+      controller.destinations.map((destination) => [
+        getRouteId(controller, destination),
+        startMs + fadeMs,
+      ])
+    );
     for (const event of events) {
-      dueMs += event.delayMs ?? 0;
-      dueTimesByRoute.set(getEventRouteId(event), dueMs);
+      delayMs += event.delayMs ?? 0;
+      dueTimesByRoute.set(getEventRouteId(event), startMs + Math.max(delayMs, fadeMs));
     }
   }
 
   return {
     sendSong(document, song, causeRouteId) {
-      const isLeftOut = createCauseProgramFilter(
-        hasProgramMapping(document.controller, causeRouteId) ? causeRouteId : undefined
-      );
+      const echoRouteId = hasProgramMapping(document.controller, causeRouteId)
+        ? causeRouteId
+        : undefined;
+      const isLeftOut = createCauseProgramFilter(echoRouteId);
       const events = song.events.filter((event) => event.sends && !isLeftOut(event));
       const { baseChannel } = getMidiDestination(document.controller);
       const scope = { baseChannel, min: 0, max: MAX_7_BIT, causeRouteId };
@@ -78,9 +89,9 @@ export function createSongSender(dependencies: SongSenderDependencies): SongSend
       const page = document.pages.find(({ id }) => id === song.pageId);
 
       player.cancelDelayed();
-      recordDueTimes(events);
+      recordDueTimes(document.controller, events, preset?.fadeMs);
       player.press({ ...scope, events: events.slice(0, leadingCount) }).release();
-      if (preset) dependencies.recallPreset(preset.slot, causeRouteId);
+      if (preset) dependencies.recallPreset(preset.slot, echoRouteId);
       if (song.tempoBpm !== undefined) context.midiClock.setTempo(song.tempoBpm);
       if (page) dependencies.showPage(page.id);
       player.press({ ...scope, events: events.slice(leadingCount) }).release();

@@ -211,6 +211,14 @@ describe('delivery', () => {
     expect(getReadout().problem).toBe('Not sent to MIDI.');
   });
 
+  test('Panic during the fade of its preset marks the song as not sent', () => {
+    const { model, document, getReadout } = playShow();
+    model.setDocument({ ...document, presets: [{ ...document.presets[0], fadeMs: 2_000 }] });
+    model.songs.stepSong(1);
+    model.releaseAll();
+    expect(getReadout().problem).toBe('Not sent to MIDI.');
+  });
+
   test('Panic after everything was sent changes nothing', () => {
     const { model, getReadout } = playShow();
     model.songs.stepSong(1);
