@@ -47,7 +47,7 @@ function createMovementPage() {
     add('tempo', 'Wide clock', [0, 28, 30, 12], green, { beatsPerBar: 7 }),
     add('fader', 'Pan', [31, 30, 28, 7], cyan, { ...lfo, isHorizontal: true }),
     add('tempo', 'Low clock', [0, 41, 44, 6], green),
-    add('xy', 'Small morph', [60, 41, 14, 12], purple, {
+    add('xy', 'Small morph', [0, 48, 14, 12], purple, {
       morphPresetIds: [...PRESET_IDS.slice(0, 3), 'cleared'],
     }),
   ];
@@ -95,23 +95,20 @@ defineScreenshots('clock settings and a fade time', async (page, capture) => {
   await capture('preset-fade-time');
 });
 
-defineScreenshots('the inspector of tempo, LFOs and morphs', async (page, capture) => {
-  await openMovementPage(page);
-  await chooseMenuAction(page, 'Edit');
-  for (const [label, fieldName, stateName] of [
-    ['Clock', 'Beats per bar', 'inspector-tempo'],
-    ['Level', 'Rate in Hz', 'inspector-lfo'],
-    ['Small morph', 'Bottom right', 'inspector-morph'],
-  ]) {
+for (const [label, fieldName, stateName] of [
+  ['Clock', 'Beats per bar', 'inspector-tempo'],
+  ['Level', 'Rate in Hz', 'inspector-lfo'],
+  ['Small morph', 'Bottom right', 'inspector-morph'],
+]) {
+  defineScreenshots(`the inspector of "${label}"`, async (page, capture, viewportName) => {
+    await openMovementPage(page);
+    await chooseMenuAction(page, 'Edit');
     const touchscreen = await createTouchscreen(page);
-    const canvas = page.getByTestId('editor-canvas');
-    await touchscreen.tap(await getPoint(canvas.getByLabel(label).first()));
-    const rangeTab = page.getByRole('tab', { name: 'Range' });
-    await page.waitForTimeout(400);
-    if (await rangeTab.isVisible()) await rangeTab.click();
+    const module = page.getByTestId('editor-canvas').getByLabel(label).first();
+    await touchscreen.tap(await getPoint(module));
+    const hasTabs = label !== 'Clock' && !viewportName.toLowerCase().includes('tablet');
+    if (hasTabs) await page.getByRole('tab', { name: 'Range' }).tap();
     await page.getByLabel(fieldName).first().scrollIntoViewIfNeeded();
     await capture(stateName);
-    const doneButton = getButton(page, 'Close the inspector');
-    if (await doneButton.isVisible()) await doneButton.click();
-  }
-});
+  });
+}

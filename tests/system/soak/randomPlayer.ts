@@ -6,6 +6,10 @@ import type { openSoakWindow } from './soakWindow';
 const POINTER_COUNT = 10;
 const PRESET_SLOT_COUNT = 4;
 
+export const getSoakPresetId = (slot: number) => `preset-${slot}`;
+
+export const getSoakPresetId = (slot: number) => `preset-${slot}`;
+
 type SoakWindow = Awaited<ReturnType<typeof openSoakWindow>>;
 
 /** A Park-Miller generator of integers in 0..count - 1. */
@@ -53,7 +57,13 @@ export function createRandomPlayer(
     if (model.type !== 'modular') return;
     const slot = 1 + getRandomIndex(PRESET_SLOT_COUNT);
     if (getRandomIndex(4) > 0) return model.recallPreset(slot);
-    const preset = { id: createId(), slot, name: 'Sound', values: model.getPresetValues() };
+    const preset = {
+      id: getSoakPresetId(slot),
+      slot,
+      name: 'Sound',
+      fadeMs: chooseItem([0, 1_500]),
+      values: model.getPresetValues(),
+    };
     await stores.library
       .getState()
       .updateDocument(window.controllerId, (document) => storePreset(document, preset));

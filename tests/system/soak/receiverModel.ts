@@ -3,7 +3,7 @@ export type ReceiverKind = 'synthesizer' | 'mackieHost' | 'huiHost' | 'launchpad
 
 export interface ReceiverModel {
   receive: (message: readonly number[]) => void;
-  /** Sounding notes, held buttons, fader touches and deflected pitch wheels. */
+  /** Sounding notes, held buttons, fader touches, deflected pitch wheels and a started clock. */
   listHeld: () => string[];
   getPressCount: () => number;
 }
@@ -32,7 +32,9 @@ export function createReceiverModel(kind: ReceiverKind): ReceiverModel {
       const channel = (status & 0x0f) + 1;
       const isSustainPedal = kind === 'synthesizer' && data1 === 64;
       const isLaunchpadButton = kind === 'launchpadHost' && channel === 1;
-      if (kind === 'huiHost' && channel === 1) {
+      if (status === 0xfa || status === 0xfc) {
+        setHeld('clock', status === 0xfa);
+      } else if (kind === 'huiHost' && channel === 1) {
         // A port without its own zone select directly before it counts as stuck.
         if (type === 0xb && data1 === 0x2f)
           setHeld(`zone ${huiZone} port ${data2 & 7}`, data2 >= 0x40 || huiZone === undefined);
