@@ -36,3 +36,31 @@ export async function chooseDawAction(page: Page, label: string) {
   await page.getByRole('button', { name: 'Studio Mix menu' }).tap();
   await page.getByRole('dialog').getByText(label, { exact: true }).tap();
 }
+
+/** Gives the controller that `?open=daw` creates 16 strips, with `portName` as its second port pair. */
+export async function addSecondPort(page: Page, portName: string) {
+  await getControl(page, 'Play').waitFor();
+  await page.evaluate((name) => {
+    const portId = `fake:${name}`;
+    const ports = {
+      midiInPort: portId,
+      midiInPortName: name,
+      midiOutPort: portId,
+      midiOutPortName: name,
+    };
+    const extender = {
+      id: 'extender',
+      name: 'Extender',
+      protocol: 'midi',
+      baseChannel: 1,
+      ...ports,
+    } as const;
+    return devHarness.stores.library.getState().updateDocument('dev-controller', (document) => ({
+      ...document,
+      controller: {
+        ...document.controller,
+        destinations: [...document.controller.destinations, extender],
+      },
+    }));
+  }, portName);
+}

@@ -5,8 +5,12 @@ import { createJackEnvironment } from './jackServer';
 export const ARDOUR_OSC_PORT = 3819;
 export const ARDOUR_OSC_FEEDBACK_PORT = 8000;
 
-/** "Mackie Control" needs no handshake; the other two wait for one. */
-export type ArdourDeviceName = 'Mackie Control' | 'Mackie Control Universal Pro' | 'X-Touch';
+/** The first two need no handshake; the others wait for one. */
+export type ArdourDeviceName =
+  | 'Mackie Control'
+  | 'Mackie Control with One Extender'
+  | 'Mackie Control Universal Pro'
+  | 'X-Touch';
 
 /** Writes Ardour's preferences under `homeDirectory`, and returns the environment that uses them. */
 export function writeArdourConfig(homeDirectory: string, deviceName: ArdourDeviceName) {

@@ -6,7 +6,7 @@ import { type ArdourOptions, type ArdourPeer, startArdour } from './ardourPeer';
 const FIXTURE_TIMEOUT_MS = 300_000;
 
 declare global {
-  var sendToArdour: (message: number[]) => Promise<void>;
+  var sendToArdour: (message: number[], isExtender: boolean) => Promise<void>;
 }
 
 /** The app's `test` with a fresh `ardour` per test. Configure it with `test.use({ ardourOptions })`. */
@@ -22,27 +22,31 @@ export const test = appTest.extend<{ ardourOptions: ArdourOptions; ardour: Ardou
   ],
 });
 
-/** Joins the fake port "Monitor" of a loaded app to Ardour's Mackie Control ports. */
+/** Joins the fake port "Monitor" of a loaded app to Ardour's Mackie Control, and "Monitor 2" to its extender. */
 export async function connectPageToArdour(page: Page, ardour: ArdourPeer) {
   await page.exposeFunction('sendToArdour', ardour.sendMidi);
   await page.evaluate(() => {
-    devHarness.midi.addSendListener((message) => void sendToArdour(message));
+    devHarness.midi.addSendListener(
+      (message, portName) => void sendToArdour(message, portName === 'Monitor 2')
+    );
   });
 
   // Messages that arrive during one delivery form the next chunk, which keeps their order.
-  const pendingBytes: number[] = [];
+  const pendingMessages: [number[], string][] = [];
   let isDelivering = false;
-  async function deliverPendingBytes() {
+  async function deliverPendingMessages() {
     isDelivering = true;
-    while (pendingBytes.length > 0) {
-      await page.evaluate((bytes) => devHarness.midi.injectMessage(bytes), pendingBytes.splice(0));
+    while (pendingMessages.length > 0) {
+      await page.evaluate((messages) => {
+        for (const [bytes, portName] of messages) devHarness.midi.injectMessage(bytes, portName);
+      }, pendingMessages.splice(0));
     }
     isDelivering = false;
   }
-  ardour.onMidi((message) => {
-    pendingBytes.push(...message);
+  ardour.onMidi((message, isExtender) => {
+    pendingMessages.push([[...message], isExtender ? 'Monitor 2' : 'Monitor']);
     if (isDelivering) return;
-    deliverPendingBytes().catch((error) => {
+    deliverPendingMessages().catch((error) => {
       // Ardour keeps sending meters while the test ends.
       if (!/closed|ended/.test(error.message)) throw error;
     });

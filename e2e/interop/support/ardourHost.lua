@@ -36,6 +36,14 @@ function add_sine_generator (index, level_db)
   ARDOUR.LuaAPI.set_processor_param (processor, 1, level_db)
 end
 
+function add_send (index, bus_name)
+  local bus = Session:new_audio_route (2, 2, nil, 1, bus_name, ARDOUR.PresentationInfo.Flag.AudioBus, ARDOUR.PresentationInfo.max_order):front ()
+  local route = get_route (index)
+  Session:add_internal_send (bus, route:main_outs (), route)
+end
+
+function get_send_gain (index) return get_route (index):send_level_controllable (0):get_value () end
+
 function set_gain_decibels (route, gain_db)
   route:gain_control ():set_value (10 ^ (gain_db / 20), PBD.GroupControlDisposition.NoGroup)
 end

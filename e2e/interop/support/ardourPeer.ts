@@ -5,6 +5,7 @@ import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { type ArdourDeviceName, writeArdourConfig } from './ardourConfig';
 import {
+  EXTENDER_PREFIX,
   listJackPorts,
   requireLoopbackOnly,
   runProgram,
@@ -47,9 +48,11 @@ export interface ArdourOptions {
   deviceName?: ArdourDeviceName;
   /** Lua that runs once after the tracks are created, such as `add_sine_generator (0, -6)`. */
   setupChunk?: string;
+  /** Absent: TRACK_NAMES. */
+  trackNames?: readonly string[];
 }
 
-/** A headless Ardour with TRACK_NAMES. Its state is read through Lua, independently of MIDI. */
+/** A headless Ardour. Its state is read through Lua, independently of MIDI. */
 export interface ArdourPeer {
   /** Runs one line of Lua. ardourHost.lua defines the helpers. */
   evaluateLua: <TResult>(chunk: string) => Promise<TResult>;
@@ -58,8 +61,8 @@ export interface ArdourPeer {
   connectPorts: () => void;
   disconnectPorts: () => void;
   /** Sends one complete message to Ardour's Mackie Control input. */
-  sendMidi: (bytes: ArrayLike<number>) => void;
-  onMidi: (listener: (message: Uint8Array) => void) => Unsubscribe;
+  sendMidi: (bytes: ArrayLike<number>, isExtender?: boolean) => void;
+  onMidi: (listener: (message: Uint8Array, isExtender: boolean) => void) => Unsubscribe;
   stop: () => Promise<void>;
 }
 
@@ -69,12 +72,16 @@ export function convertGainToFaderValue(gain: number): number {
 }
 
 async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
-  const { deviceName = 'Mackie Control Universal Pro', setupChunk = '' } = options;
+  const {
+    deviceName = 'Mackie Control Universal Pro',
+    setupChunk = '',
+    trackNames = TRACK_NAMES,
+  } = options;
   const homeDirectory = mkdtempSync(`${tmpdir()}/faderloom-ardour-`);
   const sessionDirectory = `${homeDirectory}/session`;
   const logPath = `${homeDirectory}/processes.log`;
   const env = writeArdourConfig(homeDirectory, deviceName);
-  const midiMessages = createListeners<[Uint8Array]>();
+  const midiMessages = createListeners<[Uint8Array, boolean]>();
   const results: unknown[] = [];
   let jackServer: LineProcess | undefined;
   let ardour: LineProcess | undefined;
@@ -100,7 +107,7 @@ async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
   }
 
   try {
-    const createArguments = [HOST_SCRIPT, 'create', sessionDirectory, setupChunk, ...TRACK_NAMES];
+    const createArguments = [HOST_SCRIPT, 'create', sessionDirectory, setupChunk, ...trackNames];
     await runProgram('ardour7-lua', createArguments, { env, timeout: START_TIMEOUT_MS });
     jackServer = await startJackServer(env, logPath);
     ardour = startLineProcess('ardour7-lua', [HOST_SCRIPT, 'serve', sessionDirectory], {
@@ -126,7 +133,8 @@ async function startProcesses(options: ArdourOptions): Promise<ArdourPeer> {
     getState: () => evaluateLua('return get_state ()'),
     connectPorts: () => bridge.writeLine('connect'),
     disconnectPorts: () => bridge.writeLine('disconnect'),
-    sendMidi: (bytes) => bridge.writeLine(formatHex(bytes)),
+    sendMidi: (bytes, isExtender) =>
+      bridge.writeLine((isExtender ? EXTENDER_PREFIX : '') + formatHex(bytes)),
     onMidi: midiMessages.subscribe,
     async stop() {
       await stopProcesses();

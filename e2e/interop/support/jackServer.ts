@@ -7,6 +7,8 @@ import { parseHex } from '@/core/protocols/midi/hex';
 import { type LineProcess, startLineProcess } from './lineProcess';
 
 export const START_TIMEOUT_MS = 60_000;
+/** Marks a bridge line as a message of the second port pair. */
+export const EXTENDER_PREFIX = 'extender ';
 const BRIDGE_SCRIPT = `${__dirname}/jack_midi_bridge.py`;
 // Synchronous mode with a long client timeout loses no MIDI when the machine is busy. A longer
 // period makes each server call slower, and so makes failed starts more frequent.
@@ -58,7 +60,7 @@ export async function startJackServer(env: JackEnvironment, logPath: string): Pr
 export async function startMidiBridge(
   env: JackEnvironment,
   logPath: string,
-  onMessage?: (message: Uint8Array) => void
+  onMessage?: (message: Uint8Array, isExtender: boolean) => void
 ): Promise<LineProcess> {
   let isReady = false;
   // Only Debian's interpreter has the jack module.
@@ -67,7 +69,8 @@ export async function startMidiBridge(
     logPath,
     onLine(line) {
       if (line === 'ready') isReady = true;
-      else onMessage?.(parseHex(line));
+      else
+        onMessage?.(parseHex(line.replace(EXTENDER_PREFIX, '')), line.startsWith(EXTENDER_PREFIX));
     },
   });
   await waitUntil(() => isReady, `MIDI bridge start; see ${logPath}`);
