@@ -1,3 +1,4 @@
+import type { Preset } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { getPosition } from '@/core/moduleKinds/moduleState';
 import { getRawValue } from '@/core/moduleKinds/positions';
@@ -6,9 +7,13 @@ import { createPortDestination, startClockRig } from './clockRig';
 import { createWidePage, openPageWindow } from './modularHarness';
 
 /** A controller on screen whose one device, "Synth", has `settings`. */
-export async function startSysexRig(modules: ControlModule[], settings: object = {}) {
+export async function startSysexRig(
+  modules: ControlModule[],
+  settings: object = {},
+  presets: Preset[] = []
+) {
   const destinations = [createPortDestination('synth', 'Monitor', { name: 'Synth', ...settings })];
-  const rig = await startClockRig({ destinations, modules });
+  const rig = await startClockRig({ destinations, modules, presets });
   const model = rig.runtime.model as ModularModel;
   const messages: string[] = [];
   model.onAppRequest?.((request) => 'message' in request && messages.push(request.message));

@@ -145,6 +145,25 @@ describe('the SysEx interval', () => {
     expect(listTimes(rig)).toEqual([0, 50, 100, 150]);
   });
 
+  test('spaces a morph, which ends on the last values', async () => {
+    const modules = createModuleRow([
+      createFader('01', 'F0 7D 01 VV F7'),
+      createFader('02', 'F0 7D 02 VV F7'),
+      ['fader', 'Morph', { morphPresetIds: ['low', 'high'] }],
+    ]);
+    const presets = Object.entries({ low: 0, high: 100 }).map(([id, value], index) => {
+      const values = { [modules[0].id]: [value], [modules[1].id]: [value] };
+      return { id, name: id, slot: index + 1, values };
+    });
+    const rig = await startSysexRig(modules, { sysexIntervalMs: 50 }, presets);
+    rig.press('Morph');
+    for (const y of [0.4, 0.3, 0.2, 0.1, -2]) rig.move('Morph', 0.5, y);
+    rig.lift();
+    rig.clock.advance(500);
+    expect(listTimes(rig)).toEqual(rig.sent.map((_, index) => index * 50));
+    expect(rig.listHex().slice(-2).sort()).toEqual(['F0 7D 01 64 F7', 'F0 7D 02 64 F7']);
+  });
+
   test('lets a drag overtake a recall, which does not undo it', async () => {
     const rig = await startRig();
     rig.model.sendAllValues();

@@ -8,11 +8,8 @@ import { BufferedField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { DUMP_EXAMPLES } from '@/content/dumpFormats';
-import {
-  MAX_DUMP_REPLY_COUNT,
-  type PatchDump,
-  patchDumpSchema,
-} from '@/core/document/patchDumpSchema';
+import { MAX_DUMP_REPLY_COUNT } from '@/core/common/limits';
+import { type PatchDump, patchDumpSchema } from '@/core/document/patchDumpSchema';
 import { replaceItem } from '@/core/editor/edits/listItems';
 import { useAppContext } from '@/hooks/useAppContext';
 import { palette } from '@/theme/tokens';

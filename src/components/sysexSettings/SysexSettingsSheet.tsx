@@ -56,7 +56,7 @@ export function SysexSettingsSheet({
         />
       }
     >
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <BufferedNumberField
           label="SysEx device id"
           hint={`${formatHexByte(form.previewValues.sysexDeviceId ?? 0)} in hex. Roland’s default is 17.`}

@@ -12,11 +12,11 @@ import {
   udpPortSchema,
 } from '@/core/common/fieldSchemas';
 import { thruZoneListSchema } from './thruSchema';
+import { MAX_SYSEX_INTERVAL_MS } from '@/core/common/limits';
 import type { DeviceAddress } from '@/core/protocols/sysex/template';
 import { patchDumpSchema } from './patchDumpSchema';
 
 export const MAX_DESTINATION_COUNT = 16;
-const MAX_SYSEX_INTERVAL_MS = 500;
 const MAX_SUBSCRIPTION_MESSAGE_COUNT = 16;
 /** Mixers end a subscription after 10 seconds. */
 export const DEFAULT_REPEAT_INTERVAL_SECONDS = 9;

@@ -1,14 +1,16 @@
 import { z } from 'zod';
 
 import { createIntegerSchema, createTextSchema, idSchema } from '@/core/common/fieldSchemas';
+import {
+  MAX_DUMP_MESSAGE_COUNT,
+  MAX_DUMP_REPLY_COUNT,
+  MAX_DUMP_REQUEST_COUNT,
+} from '@/core/common/limits';
 import { MAX_SYSEX_BYTES } from '@/core/protocols/midi/messages';
 import { CHECKSUM_ALGORITHMS } from '@/core/protocols/sysex/checksums';
 import { describeHeaderProblem } from '@/core/protocols/sysex/dumpFormat';
 import { parseSysexTemplate } from '@/core/protocols/sysex/parseTemplate';
 
-const MAX_DUMP_REQUEST_COUNT = 256;
-export const MAX_DUMP_REPLY_COUNT = 16;
-const MAX_DUMP_MESSAGE_COUNT = 64;
 const MAX_PATTERN_LENGTH = 512;
 
 function createPatternSchema(describeProblem: (text: string) => string | undefined): z.ZodString {

@@ -12,6 +12,7 @@ import { BYTE_KINDS, describeByte } from './byteAppearance';
 
 interface ByteChipsProps {
   template: SysexTemplate;
+  isDisabled: boolean;
   onSelect: (index: number) => void;
   onAdd: () => void;
 }
@@ -34,7 +35,7 @@ function FramingChip({ text }: { text: string }): ReactElement {
 }
 
 /** A line under a chip marks the bytes that the checksum covers. */
-export function ByteChips({ template, onSelect, onAdd }: ByteChipsProps): ReactElement {
+export function ByteChips({ template, isDisabled, onSelect, onAdd }: ByteChipsProps): ReactElement {
   const { startIndex = 0, endIndex = 0 } = template.checksumRange ?? {};
   return (
     <View style={styles.tray}>
@@ -48,6 +49,7 @@ export function ByteChips({ template, onSelect, onAdd }: ByteChipsProps): ReactE
         return (
           <SpringPressable
             key={index}
+            isDisabled={isDisabled}
             aria-label={`Byte ${index}: ${text}${isCovered ? ', in the checksum' : ''}`}
             style={[styles.chip, kind !== 'constant' && getTintStyle(color)]}
             onPress={() => onSelect(index)}
@@ -61,6 +63,7 @@ export function ByteChips({ template, onSelect, onAdd }: ByteChipsProps): ReactE
       })}
       <SpringPressable
         aria-label="Add a byte"
+        isDisabled={isDisabled}
         style={[styles.chip, styles.addChip]}
         onPress={onAdd}
       >

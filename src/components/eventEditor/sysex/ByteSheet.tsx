@@ -52,7 +52,7 @@ function ChecksumFields({ template, index, onChange }: ByteFieldsProps): ReactEl
         value={template.bytes[index]?.checksum}
         onChange={(checksum) => onChange(replaceByte(template, index, { checksum }))}
       />
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <SelectField
           label="Covers from"
           options={options}
@@ -133,7 +133,7 @@ export function ByteSheet({
         </>
       }
     >
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <SelectField
           label="This byte is"
           options={kindOptions}

@@ -55,7 +55,7 @@ export function DumpPositionFields({
 
   return (
     <>
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         {addressLength ? (
           <BufferedField
             label="Address in the patch dump"

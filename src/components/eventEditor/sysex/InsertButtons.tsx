@@ -55,10 +55,15 @@ const VALUE_FORMATS = [
 
 interface InsertButtonsProps {
   template: SysexTemplate;
+  isDisabled: boolean;
   onChange: (template: SysexTemplate) => void;
 }
 
-export function InsertButtons({ template, onChange }: InsertButtonsProps): ReactElement {
+export function InsertButtons({
+  template,
+  isDisabled,
+  onChange,
+}: InsertButtonsProps): ReactElement {
   const [openMenu, setOpenMenu] = useState<'value' | 'checksum'>();
   const closeMenu = (): void => setOpenMenu(undefined);
 
@@ -74,6 +79,7 @@ export function InsertButtons({ template, onChange }: InsertButtonsProps): React
         return (
           <SpringPressable
             key={kind}
+            isDisabled={isDisabled}
             aria-label={`Insert ${name.toLowerCase()}`}
             style={[styles.button, getTintStyle(color)]}
             onPress={() => insertKind(kind)}

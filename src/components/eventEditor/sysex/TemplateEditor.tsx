@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { formStyles } from '@/components/liveForm/FieldRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { getAppendIndex, spliceBytes } from '@/core/editor/sysex/templateEdits';
 import { formatSysexTemplate } from '@/core/protocols/sysex/formatTemplate';
@@ -22,7 +21,7 @@ import { InsertButtons } from './InsertButtons';
 /** A longer message, such as a whole patch, is edited as text. */
 const MAX_CHIP_COUNT = 48;
 
-/** While the text is invalid, the last valid chips stay, dimmed, so that the text field does not jump. */
+/** While the text is invalid, the last valid chips stay, disabled, so that the text field does not jump. */
 export function TemplateEditor({ form, scope }: EventFieldsProps): ReactElement | null {
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const pages = useActionTargetSource(scope.controllerId)?.document.pages;
@@ -39,7 +38,7 @@ export function TemplateEditor({ form, scope }: EventFieldsProps): ReactElement 
     pages?.every(({ modules }) => modules.every(({ id }) => id !== moduleId)) ?? false;
 
   return (
-    <View aria-hidden={!isValid} style={[formStyles.column, !isValid && styles.outdated]}>
+    <>
       <View style={styles.header}>
         <AppText variant="caption" color={palette.textTertiary}>
           Bytes
@@ -49,6 +48,7 @@ export function TemplateEditor({ form, scope }: EventFieldsProps): ReactElement 
         </AppText>
       </View>
       <ByteChips
+        isDisabled={!isValid}
         template={template}
         onSelect={setSelectedIndex}
         onAdd={() => {
@@ -63,7 +63,7 @@ export function TemplateEditor({ form, scope }: EventFieldsProps): ReactElement 
           message="A module that shares a byte no longer exists, so its bits are sent as 0."
         />
       )}
-      <InsertButtons template={template} onChange={setTemplate} />
+      <InsertButtons isDisabled={!isValid} template={template} onChange={setTemplate} />
       {selectedIndex !== undefined && (
         <ByteSheet
           template={template}
@@ -74,7 +74,7 @@ export function TemplateEditor({ form, scope }: EventFieldsProps): ReactElement 
           onClose={() => setSelectedIndex(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -86,5 +86,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: 2,
   },
-  outdated: { opacity: 0.35, pointerEvents: 'none' },
 });
