@@ -8,8 +8,6 @@ const PRESET_SLOT_COUNT = 4;
 
 export const getSoakPresetId = (slot: number) => `preset-${slot}`;
 
-export const getSoakPresetId = (slot: number) => `preset-${slot}`;
-
 type SoakWindow = Awaited<ReturnType<typeof openSoakWindow>>;
 
 /** A Park-Miller generator of integers in 0..count - 1. */

@@ -9,6 +9,7 @@ import {
 } from '@/core/runtime/destinationPorts';
 import { startStores } from '../../testStores';
 import { createLatchingPage } from './latchingPage';
+import { createMovementPage } from './movementPage';
 import { createOscHost, OSC_HOST_ADDRESS, OSC_HOST_PORTS, OSC_RECEIVE_PORT } from './oscHost';
 import { createOscPage } from './oscPage';
 import { createReceiverModel, type ReceiverKind } from './receiverModel';
@@ -84,6 +85,7 @@ export async function createStageSetup() {
       pages: getStarterLayout(starterId).createPages(createId),
     })),
     { type: 'modular', pages: [createLatchingPage()] },
+    { type: 'modular', pages: [createMovementPage()] },
     { type: 'modular', pages: [createOscPage()] },
     createSongShow(),
     { type: 'daw', templateId: 'logic' },
