@@ -47,7 +47,7 @@ defineScreenshots('action links', async (page, capture) => {
   await capture('actions-link');
   await getButton(page, 'Module: Cutoff').tap();
   await capture('actions-pick-target');
-  await chooseOption(page, 'Resonance');
+  await tapModule('Choose Resonance');
   await expect(getButton(page, 'Module: Resonance')).toBeVisible();
   await getButton(page, 'Add event').tap();
   await chooseOption(page, /^Action/);

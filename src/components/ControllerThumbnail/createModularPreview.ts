@@ -6,6 +6,7 @@ import { drawControlVisual } from '@/components/surface/drawing/drawControlVisua
 import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
 import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
+import { composePage } from '@/core/document/composePage';
 
 const EMPTY_PAGE_PREVIEW: SurfacePreview = {
   width: 240,
@@ -38,6 +39,7 @@ export function createModularPreview(
   middleC: MiddleC,
   pageIndex = document.pages.findIndex((page) => page.modules.length > 0)
 ): SurfacePreview {
-  const page = document.pages[pageIndex];
+  const ownPage = document.pages[pageIndex];
+  const page = ownPage && composePage(document.pages, ownPage);
   return page?.modules.length ? createPagePreview(page, middleC) : EMPTY_PAGE_PREVIEW;
 }

@@ -11,7 +11,7 @@ import type { ControlEvent, EventTrigger, EventType } from '@/core/eventTypes/ev
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { MAX_EVENTS_PER_MODULE } from '@/core/common/limits';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { createListEvent } from '@/core/editor/edits/eventEdits';
+import { createListAction, createListEvent } from '@/core/editor/edits/eventEdits';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { summarizeEvent } from '@/core/editor/eventNames';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
@@ -33,9 +33,6 @@ import { EVENT_TYPE_OPTIONS } from './eventTypeOptions';
 import { EVENT_VIEWS } from './eventTypes/eventViews';
 import { ActionRow } from './actions/ActionRow';
 import { listActionKindOptions } from './actions/actionViews';
-import { getActionDefinition } from '@/core/eventTypes/actions/actionDefinitions';
-import { updateEvent } from '@/core/eventTypes/createEvent';
-import type { Action } from '@/core/eventTypes/actions/actionSchema';
 
 export interface EventListEditorProps {
   /** Learn listens to this controller's ports. */
@@ -86,10 +83,13 @@ export function EventListEditor({
   const openEvent = events.find(({ id }) => id === openEventId) ?? events[0];
   const isFull = events.length >= MAX_EVENTS_PER_MODULE;
 
-  function addEvent(type: EventType, action?: Action): void {
-    const event = createListEvent(createId(), type, scope.triggers[0] ?? 'change', range);
+  function appendEvent(event: ControlEvent): void {
     setOpenEventId(event.id);
-    onChange([...events, updateEvent(event, { action })]);
+    onChange([...events, event]);
+  }
+
+  function addEvent(type: EventType): void {
+    appendEvent(createListEvent(createId(), type, scope.triggers[0] ?? 'change', range));
   }
 
   function describeEvent(event: ControlEvent): string {
@@ -197,7 +197,9 @@ export function EventListEditor({
         title="Add action"
         options={listActionKindOptions(controller)}
         value={undefined}
-        onChange={(kind) => addEvent('action', getActionDefinition(kind).defaults)}
+        onChange={(kind) =>
+          appendEvent(createListAction(createId(), kind, scope.triggers, scope.module))
+        }
         onClose={() => setOpenSheet(undefined)}
       />
     </View>

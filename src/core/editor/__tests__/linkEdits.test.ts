@@ -7,6 +7,7 @@ import type { ControllerPage } from '@/core/document/documentSchema';
 import { includePanelContents, listUncoveredModules } from '@/core/document/panelContents';
 import { getEventTargetId } from '@/core/eventTypes/actionEvents';
 import type { LayoutEdit } from '../edits/edit';
+import { createListAction } from '../edits/eventEdits';
 import { deleteModules, updateModules } from '../edits/moduleEdits';
 import { updatePageBehavior } from '../edits/pageRuleEdits';
 import { addTab, raiseTab } from '../edits/tabEdits';
@@ -56,6 +57,10 @@ test('deleting a target names the module that loses it', () => {
 
 test('a selected target has the links that end at it', () => {
   expect(listSelectionLinks(page.modules, [level.id])).toEqual([{ source: macro, target: level }]);
+});
+
+test('a new command runs at the press of a fader, not at each value', () => {
+  expect(createListAction('id', 'nextPreset', ['change', 'press'], level).trigger).toBe('press');
 });
 
 test('page rules need PRO', () => {

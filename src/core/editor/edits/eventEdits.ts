@@ -16,6 +16,11 @@ import {
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { replaceItem } from './listItems';
+import { type ActionEvent, createActionEvent } from '@/core/eventTypes/actionEvents';
+import { followsControl, getActionDefinition } from '@/core/eventTypes/actions/actionDefinitions';
+import type { ActionKind } from '@/core/eventTypes/actions/actionSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import { isToggle } from '@/core/moduleKinds/positions';
 
 /**
  * The range that suits the resolution of `event`. It is absent, and so inherited, where the
@@ -80,4 +85,21 @@ export function changeOscArgumentType(
   const previousRange = getDefaultOscRange(previous);
   const hasDefaultRange = min === previousRange.min && max === previousRange.max;
   return { oscArguments, ...(hasDefaultRange && getDefaultOscRange(oscArguments)) };
+}
+
+/** A command runs at the press, not at every value. A toggle shows a panel while it is on. */
+export function createListAction(
+  id: string,
+  kind: ActionKind,
+  triggers: readonly EventTrigger[],
+  module: ControlModule | undefined
+): ActionEvent {
+  const { defaults } = getActionDefinition(kind);
+  const followsToggle = defaults.kind === 'showPanel' && module !== undefined && isToggle(module);
+  const action = followsToggle ? { ...defaults, mode: 'follow' as const } : defaults;
+  const [firstTrigger = 'change'] = triggers;
+  const trigger = !followsControl(action) && triggers.includes('press') ? 'press' : firstTrigger;
+  const hasFixedValue = kind === 'setModule' && isTouchTrigger(trigger);
+  const valueFields = { valueMode: 'fixed', fixedValue: MAX_7_BIT } as const;
+  return createActionEvent(id, action, { trigger, ...(hasFixedValue && valueFields) });
 }
