@@ -17,11 +17,16 @@ defineScreenshots('DAW beside grid', async (page, capture, viewportName) => {
   await capture('daw-beside-grid');
 
   const { tapControl } = await createDawTouches(page);
+  // Half of a phone has no tabs, and keeps the mode buttons.
+  async function selectGridMode(name: string) {
+    const tab = page.getByRole('tablist', { name: 'Grid mode' }).getByRole('tab', { name });
+    await ((await tab.isVisible()) ? tab.click() : tapControl(`${name} button`));
+  }
   await tapControl('More');
-  await tapControl('Note button');
+  await selectGridMode('Note');
   await capture('daw-beside-grid-more');
   await tapControl('More');
-  await tapControl('Session button');
+  await selectGridMode('Session');
   await page.evaluate(() => {
     devHarness.midi.dropPort('Demo DAW');
     devHarness.midi.dropPort('Demo Clip Host');

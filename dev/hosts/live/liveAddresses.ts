@@ -17,7 +17,7 @@ export function getItem<TItem>(items: readonly TItem[], index: LiveValue | undef
 
 export function getProperty(target: object | null, property: string): LiveValue {
   if (!target) throw new TypeError(`'NoneType' object has no attribute '${property}'`);
-  return Reflect.get(target, property);
+  return Reflect.get(target, property) as LiveValue;
 }
 
 /** The object that a property address such as `clip/get/name 0 1` names, and its indexes. */

@@ -3,7 +3,7 @@ import { ClipOp, type SkCanvas, type SkPicture } from '@shopify/react-native-ski
 import type { Clock } from '@/core/common/clock';
 import type { Unsubscribe } from '@/core/common/listeners';
 import type { ThemeId } from '@/core/document/documentSchema';
-import { insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import { insetRect, type Rect, roundRectOutward, type Size } from '@/core/surface/geometry';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import { toViewRect, type Viewport } from '@/core/surface/viewport';
 import type { ImageService } from '@/services/files/ImageService';
@@ -166,7 +166,8 @@ export function createSurfaceRenderer<TVisual>(
     for (const { rect, items } of patches) {
       canvas.save();
       // Without antialiasing, each pixel comes wholly from the patch or wholly from the base.
-      canvas.clipRect(toViewRect(shown.viewport, rect), ClipOp.Intersect, false);
+      // The GPU rounds an edge at half a pixel differently for each shape, which leaves a seam.
+      canvas.clipRect(roundRectOutward(toViewRect(shown.viewport, rect)), ClipOp.Intersect, false);
       drawRecordings(canvas, shown, items);
       canvas.restore();
     }

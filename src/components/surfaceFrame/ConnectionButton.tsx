@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import type { ConnectionSummary } from '@/core/runtime/connectionSummary';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNetworkJoin } from '@/hooks/useNetworkJoin';
 import { useConnectionSummary } from '@/hooks/usePorts';
@@ -10,20 +11,28 @@ import { ToolbarLabel, toolbarStyles } from './ToolbarButton';
 import { ToolbarPressable } from './ToolbarPressable';
 import { useSurfacePane } from './useSurfacePane';
 
+/** The state of a host that the ports cannot tell, and what a press does about it. */
+export interface HostConnection extends ConnectionSummary {
+  onPress: () => void;
+}
+
 interface ConnectionButtonProps {
+  /** Shown instead of the state of the ports. */
+  host?: HostConnection;
   showsText: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Opens Connections, or joins the controller's network session when that is what it lacks. */
-export function ConnectionButton({ showsText, style }: ConnectionButtonProps): ReactElement {
+export function ConnectionButton({ host, showsText, style }: ConnectionButtonProps): ReactElement {
   const navigation = useAppNavigation();
   const { controller, isLocked } = useSurfacePane();
-  const { status, text } = useConnectionSummary(controller);
+  const portSummary = useConnectionSummary(controller);
+  const { status, text } = host ?? portSummary;
   const join = useNetworkJoin(controller);
   const isLost = status === 'lost';
 
-  if (join) {
+  if (join && !host) {
     const label = `Join ${join.sessionName}`;
     return (
       <ToolbarPressable
@@ -45,8 +54,9 @@ export function ConnectionButton({ showsText, style }: ConnectionButtonProps): R
       label={`Connection: ${text}`}
       // Not disabled under the lock, because the status must stay at full brightness.
       onPress={() => {
-        if (!isLocked)
-          navigation.navigate('ControllerConnections', { controllerId: controller.id });
+        if (isLocked) return;
+        if (host) host.onPress();
+        else navigation.navigate('ControllerConnections', { controllerId: controller.id });
       }}
       style={[
         showsText

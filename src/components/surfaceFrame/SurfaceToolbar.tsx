@@ -5,7 +5,7 @@ import { useFeatureGate } from '@/hooks/useFeature';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { spacing } from '@/theme/tokens';
-import { ConnectionButton } from './ConnectionButton';
+import { ConnectionButton, type HostConnection } from './ConnectionButton';
 import { ControllerMenuButton } from './ControllerMenuButton';
 import { TOOLBAR_FONT_SCALE, ToolbarButton } from './ToolbarButton';
 import { computeToolbarLayout, STACKED_TOOLBAR_LAYOUT, TOOLBAR_GAP } from './toolbarLayout';
@@ -25,6 +25,7 @@ export interface SurfaceToolbarProps {
   /** In order of importance. `false` entries are skipped, which allows `condition && action`. */
   actions?: readonly (SurfaceAction | false)[];
   hasPanic?: boolean;
+  hostConnection?: HostConnection;
   /** Wraps into a block that is four buttons wide, for the corner of a short window. */
   isStacked?: boolean;
 }
@@ -83,7 +84,11 @@ export function SurfaceToolbar(props: SurfaceToolbarProps): ReactElement {
   );
   const commandButtons = (
     <>
-      <ConnectionButton showsText={layout.showsStatusText} style={fillStyle} />
+      <ConnectionButton
+        host={props.hostConnection}
+        showsText={layout.showsStatusText}
+        style={fillStyle}
+      />
       {toolbarActions.slice(0, visibleActionCount).map((action) => (
         <ToolbarButton
           key={action.label}

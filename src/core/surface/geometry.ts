@@ -24,6 +24,18 @@ export function insetRect(rect: Rect, insetX: number, insetY: number = insetX): 
   };
 }
 
+/** The smallest rectangle with integer edges that contains `rect`. */
+export function roundRectOutward(rect: Rect): Rect {
+  const x = Math.floor(rect.x);
+  const y = Math.floor(rect.y);
+  return {
+    x,
+    y,
+    width: Math.ceil(rect.x + rect.width) - x,
+    height: Math.ceil(rect.y + rect.height) - y,
+  };
+}
+
 /** The rectangle of `size` at the origin: a control's frame in its own coordinates. */
 export function getBounds({ width, height }: Size): Rect {
   return { x: 0, y: 0, width, height };

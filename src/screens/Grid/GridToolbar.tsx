@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IconGlyphName } from '@/components/common/Icon';
+import type { HostConnection } from '@/components/surfaceFrame/ConnectionButton';
 import { ToolbarTabs } from '@/components/surfaceFrame/ToolbarTabs';
 import type { SurfaceAction } from '@/components/surfaceFrame/surfaceActions';
 import { SurfaceToolbar } from '@/components/surfaceFrame/SurfaceToolbar';
@@ -24,6 +25,7 @@ interface GridToolbarProps<TTab> {
   tabs: readonly { value: TTab; label: string; icon: IconGlyphName }[];
   tab: TTab;
   menuActions: readonly SurfaceAction[];
+  hostConnection?: HostConnection;
   onSelectTab: (tab: TTab) => void;
   onOpenSettings: () => void;
 }
@@ -46,6 +48,7 @@ export function GridToolbar<TTab extends string>(props: GridToolbarProps<TTab>):
   return (
     <SurfaceToolbar
       hasPanic
+      hostConnection={props.hostConnection}
       isStacked={isStacked}
       centerWidth={TABS_WIDTH}
       center={

@@ -10,7 +10,7 @@ import type { Size } from '@/core/surface/geometry';
 import type { ButtonVisual } from '@/core/surface/visuals';
 import { loadSurfaceFonts } from '@/components/surface/drawing/fonts';
 import type { Painter } from '@/components/surface/drawing/Painter';
-import { drawGridVisual } from '../drawGridVisual';
+import { drawLiveVisual } from '../live/drawLiveVisual';
 
 const PAD_SIZE = { width: 40, height: 40 };
 const BUTTON_SIZE = { width: 72, height: 40 };
@@ -24,7 +24,7 @@ beforeAll(loadSurfaceFonts);
 
 function listProblems(themeId: ThemeId, size: Size, visuals: GridVisual[]) {
   return visuals.flatMap((visual) => {
-    const draw = (painter: Painter) => drawGridVisual(painter, visual, size);
+    const draw = (painter: Painter) => drawLiveVisual(painter, visual, size);
     return listLowContrasts({ ...size, draw }, themeId).map(
       (problem) => `${problem} ${JSON.stringify(visual)}`
     );
@@ -42,6 +42,18 @@ function createButton(changes: Partial<ButtonVisual>): GridVisual {
   };
   return { kind: 'gridButton', button, isDimmed: false };
 }
+
+test('a Live clip has a readable name in every color and state', () => {
+  const pads = [...SAMPLE_COLORS, '#FFFFFF', '#000000'].flatMap((color) =>
+    ['stopped', 'queued', 'playing', 'recording'].map((state) => ({
+      kind: 'clipPad',
+      name: 'Full Kit',
+      color,
+      state,
+    }))
+  );
+  expect(listProblems('default', { width: 128, height: 60 }, pads)).toEqual([]);
+});
 
 // A lit pad differs between the other themes only in its corners.
 describe.each(['default', 'minimal'] as const)('a lit pad in the %s theme', (themeId) => {
@@ -78,12 +90,10 @@ describe.each(themeIdSchema.options)('text contrast in the %s theme', (themeId) 
     expect(listProblems(themeId, PAD_SIZE, pads)).toEqual([]);
   });
 
-  test('of a button with one line or two', () => {
+  test('of a button', () => {
     const buttons = [
       {},
       { isTouched: true },
-      { detail: 'Volume' },
-      { detail: 'Volume', isTouched: true },
       ...SAMPLE_COLORS.map((color) => ({ color, isLit: true })),
     ].map(createButton);
     expect(listProblems(themeId, BUTTON_SIZE, buttons)).toEqual([]);

@@ -17,7 +17,7 @@ const PADDING = 9;
 const LINE_HEIGHT = 16;
 const BAR_HEIGHT = 5;
 const EMPTY_FILL = '#131315';
-const ICON_SIZE = 18;
+const ICON_SIZE = 17;
 /** Keeps white text at a contrast of 4.5 on a stopped white clip. */
 const STOPPED_TINTS = [0.36, 0.27];
 const MIN_TWO_LINE_HEIGHT = 56;
@@ -107,7 +107,7 @@ export function drawClipPad(painter: Painter, visual: ClipPadVisual, size: Size)
     painter.fillRect(bounds, createVerticalGradient(bounds, fills), radius);
     painter.strokeRect(bounds, mixColors(EMPTY_FILL, active, 0.55), radius);
     drawName(painter, name, size, palette.textPrimary, true);
-    if (!visual.isUpdating) drawStatus(painter, getStatusRow(size), 'menu-right', '', light);
+    if (!visual.isUpdating) drawStatus(painter, getStatusRow(size), 'play', '', light);
   } else {
     drawRunningClip(painter, visual, size);
   }

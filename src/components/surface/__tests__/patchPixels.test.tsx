@@ -1,5 +1,6 @@
 import { ClipOp } from '@shopify/react-native-skia';
 
+import { drawLiveVisual } from '@/components/grid/live/drawLiveVisual';
 import { createModule } from '@/core/document/createModule';
 import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import { moduleKindSchema } from '@/core/document/moduleSchema';
@@ -7,9 +8,10 @@ import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 import { drawControlVisual } from '../drawing/drawControlVisual';
 import { loadSurfaceFonts } from '../drawing/fonts';
-import { Painter } from '../drawing/Painter';
+import { type DrawVisual, Painter } from '../drawing/Painter';
 import { recordPicture } from '../drawing/recordPicture';
 import { createSurfaceRenderer } from '../surfaceRenderer';
+import { GRID_VISUALS } from './gridVisuals';
 import { readPixels } from './readPixels';
 import { createTestLayers } from './testLayers';
 
@@ -18,8 +20,19 @@ const VIEWPORT = { scale: 0.613, offsetX: 11.3, offsetY: 7.7 };
 const PIXEL_RATIO = 2;
 const COLUMN_COUNT = 8;
 const CHANGED_INDEXES = [0, 19, 20, 47];
-const ACTIVE_FIELDS = { position: 1, isLit: true, isTouched: true };
+const ACTIVE_FIELDS = {
+  position: 1,
+  isLit: true,
+  isTouched: true,
+  fill: 'bright',
+  state: 'playing',
+};
 const SERVICES = { clock: { getTimeMs: () => 0 }, images: { readImage: async () => undefined } };
+
+interface Style {
+  themeId: ThemeId;
+  drawVisual: DrawVisual<never>;
+}
 
 let clipRect: jest.SpyInstance;
 
@@ -37,8 +50,13 @@ const RESTING_VISUALS = moduleKindSchema.options.flatMap((kind) =>
   )
 );
 
-/** Every kind and style, each overlapping its neighbors, and every second one glowing. */
-function createControls() {
+const VISUAL_SETS = {
+  module: { visuals: RESTING_VISUALS, drawVisual: drawControlVisual },
+  grid: { visuals: GRID_VISUALS, drawVisual: drawLiveVisual },
+};
+
+/** Each of `visuals`, overlapping its neighbors, and every second one glowing. */
+function createControls(visuals) {
   return Array.from({ length: 48 }, (_, index) => {
     const control = {
       key: `${index}`,
@@ -50,7 +68,7 @@ function createControls() {
       },
       isActive: index % 2 === 0,
       getVisual: () => ({
-        ...RESTING_VISUALS[index % RESTING_VISUALS.length],
+        ...visuals[index % visuals.length],
         ...(control.isActive && ACTIVE_FIELDS),
       }),
     };
@@ -58,7 +76,7 @@ function createControls() {
   });
 }
 
-function startSurface(themeId: ThemeId, controls: ReturnType<typeof createControls>) {
+function startSurface(style: Style, controls: ReturnType<typeof createControls>) {
   const layers = createTestLayers(VIEW_SIZE, PIXEL_RATIO);
   const renderer = createSurfaceRenderer(SERVICES, layers);
   let invalidate: (key: string) => void;
@@ -70,7 +88,7 @@ function startSurface(themeId: ThemeId, controls: ReturnType<typeof createContro
     clipRect.mockClear();
     const scene = { width: 640, height: 500, controls: nextControls, subscribe };
     const placement = { viewport: VIEWPORT, size: VIEW_SIZE };
-    renderer.setContent({ scene, drawVisual: drawControlVisual, themeId, ...placement });
+    renderer.setContent({ scene, ...style, ...placement });
   }
   function toggleControls(indexes: number[]) {
     clipRect.mockClear();
@@ -90,9 +108,9 @@ function startSurface(themeId: ThemeId, controls: ReturnType<typeof createContro
  * rasterizer antialiases a curve differently once a clip cuts it, so inside each patch's rectangle
  * the full redraw is rasterized under that clip too.
  */
-function measureDifference(layers, themeId: ThemeId, controls) {
+function measureDifference(layers, style: Style, controls) {
   const patchRects = clipRect.mock.calls.map(([rect]) => rect);
-  const reference = startSurface(themeId, controls).layers;
+  const reference = startSurface(style, controls).layers;
   const redrawPatches = recordPicture((canvas) => {
     for (const rect of patchRects) {
       canvas.save();
@@ -111,33 +129,47 @@ function measureDifference(layers, themeId: ThemeId, controls) {
   return maxDifference;
 }
 
-describe.each(themeIdSchema.options)('in the %s theme', (themeId) => {
+test('a patch is clipped at whole points', () => {
+  const style = { themeId: 'default', drawVisual: drawControlVisual } as const;
+  startSurface(style, createControls(RESTING_VISUALS)).toggleControls([19]);
+  const [[{ x, y, width, height }]] = clipRect.mock.calls;
+  expect([x, y, width, height].filter((value) => !Number.isInteger(value))).toEqual([]);
+});
+
+const CASES = Object.keys(VISUAL_SETS).flatMap((setName) =>
+  themeIdSchema.options.map((themeId) => [setName, themeId] as const)
+);
+
+describe.each(CASES)('%s visuals in the %s theme', (setName, themeId) => {
+  const { visuals: restingVisuals, drawVisual } = VISUAL_SETS[setName];
+  const style = { themeId, drawVisual };
+
   test('patches of changed values equal a full redraw', () => {
-    const controls = createControls();
-    const { layers, toggleControls } = startSurface(themeId, controls);
+    const controls = createControls(restingVisuals);
+    const { layers, toggleControls } = startSurface(style, controls);
     toggleControls(CHANGED_INDEXES.slice(0, 2));
     toggleControls(CHANGED_INDEXES.slice(2));
     expect(layers.publications).toEqual(['patches', 'patches']);
-    expect(measureDifference(layers, themeId, controls)).toBe(0);
+    expect(measureDifference(layers, style, controls)).toBe(0);
   });
 
   test('patches of a dragged and a removed control equal a full redraw', () => {
-    const controls = createControls();
-    const { layers, setControls } = startSurface(themeId, controls);
+    const controls = createControls(restingVisuals);
+    const { layers, setControls } = startSurface(style, controls);
     const dragTo = (x: number) =>
       controls.with(8, { ...controls[8], frame: { ...controls[8].frame, x } }).slice(0, -1);
     setControls(dragTo(150));
     setControls(dragTo(400));
     expect(layers.publications).toEqual(['patches', 'patches']);
-    expect(measureDifference(layers, themeId, dragTo(400))).toBe(0);
+    expect(measureDifference(layers, style, dragTo(400))).toBe(0);
   });
 
   test('a changed stacking order equals a full redraw', () => {
-    const controls = createControls();
-    const { layers, setControls } = startSurface(themeId, controls);
+    const controls = createControls(restingVisuals);
+    const { layers, setControls } = startSurface(style, controls);
     const reordered = [...controls.slice(1), controls[0]];
     setControls(reordered);
-    expect(measureDifference(layers, themeId, reordered)).toBe(0);
+    expect(measureDifference(layers, style, reordered)).toBe(0);
   });
 
   test.each([
@@ -148,12 +180,12 @@ describe.each(themeIdSchema.options)('in the %s theme', (themeId) => {
   ])('no $width by $height control draws beyond the overhang that it reports', (size) => {
     const origin = { x: 50, y: 50 };
     const imageSize = { width: size.width + 100, height: size.height + 100 };
-    const visuals = RESTING_VISUALS.flatMap((visual) => [visual, { ...visual, ...ACTIVE_FIELDS }]);
+    const visuals = restingVisuals.flatMap((visual) => [visual, { ...visual, ...ACTIVE_FIELDS }]);
     const overflowing = visuals.filter((visual) => {
       let overhang = 0;
       const { getAlpha } = readPixels(imageSize, (canvas) => {
         const painter = new Painter(canvas, { themeId, images: { getImage: () => 'missing' } });
-        painter.drawAt(origin, () => drawControlVisual(painter, visual, size));
+        painter.drawAt(origin, () => drawVisual(painter, visual, size));
         overhang = Math.ceil(painter.getOverhang());
       });
       const margin = origin.x - overhang;

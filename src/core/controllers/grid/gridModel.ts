@@ -191,7 +191,7 @@ export function createGridModel(
     ...createBillboardPlayer(scroller, state),
     requestRefresh,
     type: 'grid',
-    hostRouteIds: [DEFAULT_MIDI_ROUTE_ID, 'default:osc'],
+    hostRouteIds: [DEFAULT_MIDI_ROUTE_ID],
     state,
     live: liveHost.session,
     beatClock,

@@ -33,19 +33,24 @@ function encodeCommand(path: string, indexes: number[] = [], ...values: OscValue
 
 /** The requests that have no reply. */
 export const LIVE_COMMANDS = {
-  limitLogging: () => encodeCommand('api/set/log_level', [], { type: 's', value: QUIET_LOG_LEVEL }),
-  fireSlot: (trackIndex: number, sceneIndex: number) =>
+  limitLogging: (): Uint8Array =>
+    encodeCommand('api/set/log_level', [], { type: 's', value: QUIET_LOG_LEVEL }),
+  fireSlot: (trackIndex: number, sceneIndex: number): Uint8Array =>
     encodeCommand('clip_slot/fire', [trackIndex, sceneIndex]),
-  fireScene: (sceneIndex: number) => encodeCommand('scene/fire', [sceneIndex]),
-  stopTrack: (trackIndex: number) => encodeCommand('track/stop_all_clips', [trackIndex]),
-  stopAllClips: () => encodeCommand('song/stop_all_clips'),
-  startPlaying: () => encodeCommand('song/start_playing'),
-  stopPlaying: () => encodeCommand('song/stop_playing'),
-  setRecording: (isOn: boolean) => encodeCommand('song/set/session_record', [Number(isOn)]),
-  setMetronome: (isOn: boolean) => encodeCommand('song/set/metronome', [Number(isOn)]),
-  setQuantization: (value: number) => encodeCommand('song/set/clip_trigger_quantization', [value]),
-  selectTrack: (trackIndex: number) => encodeCommand('view/set/selected_track', [trackIndex]),
-  setTrackSwitch: (trackIndex: number, name: TrackSwitch, isOn: boolean) =>
+  fireScene: (sceneIndex: number): Uint8Array => encodeCommand('scene/fire', [sceneIndex]),
+  stopTrack: (trackIndex: number): Uint8Array =>
+    encodeCommand('track/stop_all_clips', [trackIndex]),
+  stopAllClips: (): Uint8Array => encodeCommand('song/stop_all_clips'),
+  startPlaying: (): Uint8Array => encodeCommand('song/start_playing'),
+  stopPlaying: (): Uint8Array => encodeCommand('song/stop_playing'),
+  setRecording: (isOn: boolean): Uint8Array =>
+    encodeCommand('song/set/session_record', [Number(isOn)]),
+  setMetronome: (isOn: boolean): Uint8Array => encodeCommand('song/set/metronome', [Number(isOn)]),
+  setQuantization: (value: number): Uint8Array =>
+    encodeCommand('song/set/clip_trigger_quantization', [value]),
+  selectTrack: (trackIndex: number): Uint8Array =>
+    encodeCommand('view/set/selected_track', [trackIndex]),
+  setTrackSwitch: (trackIndex: number, name: TrackSwitch, isOn: boolean): Uint8Array =>
     encodeCommand(`track/set/${name}`, [trackIndex, Number(isOn)]),
 };
 

@@ -1,7 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
 
 import { SurfaceSafeArea } from '@/components/surfaceFrame/SurfaceSafeArea';
 import { selectLaunchpadHost } from '@/core/controllers/grid/live/hostChoice';
+import { getOscDestination } from '@/core/document/destinations';
+import { getOscEndpoint } from '@/core/runtime/destinationPorts';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { GridSettingsSheet } from '../GridSettingsSheet';
@@ -12,12 +14,24 @@ import { LiveNoteStage } from './LiveNoteStage';
 import { LiveStage } from './LiveStage';
 
 const TABS = [GRID_TABS.session, GRID_TABS.note, GRID_TABS.mixer, GRID_TABS.device];
+const CONNECTION_SUMMARIES = {
+  connecting: { status: 'connecting', text: 'Connecting…' },
+  connected: { status: 'connected', text: 'Live' },
+  noReply: { status: 'lost', text: 'No reply' },
+  notSetUp: { status: 'closed', text: 'Not set up' },
+} as const;
 
 export function LiveSessionView({ document, model, onSetUpLive }: HostViewProps): ReactElement {
   const { id, themeId } = document.controller;
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('session');
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
+  const { connection } = useSyncExternalStore(model.live.onSnapshot, model.live.getSnapshot);
+  const isSetUp = getOscEndpoint(getOscDestination(document.controller)) !== undefined;
+  const liveConnection = {
+    ...CONNECTION_SUMMARIES[isSetUp ? connection : 'notSetUp'],
+    onPress: onSetUpLive,
+  };
   const gridArrangement = getGridArrangement(useLayoutSize());
   // The toolbar stays on top in every tab, so it never moves under the finger that changes the tab.
   const isFlanked = gridArrangement === 'flanked';
@@ -36,6 +50,7 @@ export function LiveSessionView({ document, model, onSetUpLive }: HostViewProps)
             onPress: () => void updateDocument(id, selectLaunchpadHost),
           },
         ]}
+        hostConnection={tab === 'note' ? undefined : liveConnection}
         onSelectTab={setTab}
         onOpenSettings={() => setIsSettingsOpen(true)}
       />

@@ -49,7 +49,8 @@ export function LiveStage({ session, page, themeId, onSetUp }: LiveStageProps): 
 
   const viewport = fitThemedViewport(layout, size, themeId);
   const closeSheet = (): void => setOpenSheet(undefined);
-  const action = isLocked ? undefined : { label: 'Set up Live', onPress: onSetUp };
+  const offersSetUp = !isLocked && !session.getSnapshot().exceedsLimits;
+  const action = offersSetUp ? { label: 'Set up Live', onPress: onSetUp } : undefined;
   return (
     <View style={styles.stage} onLayout={handleLayout}>
       <ChromeTextScale>
@@ -62,7 +63,7 @@ export function LiveStage({ session, page, themeId, onSetUp }: LiveStageProps): 
             <GridNotice
               isRow
               notice={undismissedNotice}
-              style={getOverlayStyle(viewport, insetRect(layout.noticeArea, -1))}
+              style={[getOverlayStyle(viewport, insetRect(layout.noticeArea, -1)), styles.banner]}
               onDismiss={dismissNotice}
             />
           )
@@ -85,6 +86,7 @@ export function LiveStage({ session, page, themeId, onSetUp }: LiveStageProps): 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
   center: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  banner: { paddingVertical: spacing.xs },
   card: {
     flexGrow: 0,
     width: '100%',

@@ -56,7 +56,7 @@ export function OverviewSheet(props: OverviewSheetProps): ReactElement {
       <ListRow
         title={name}
         subtitle={clip ? `${clip.trackName} · scene ${sceneIndex + 1}` : `Scene ${sceneIndex + 1}`}
-        leading={<IconTile icon={clip ? 'rectangle' : 'table-row'} hue={hue} size={32} />}
+        leading={<IconTile icon={clip ? 'rectangle' : 'view-sequential'} hue={hue} size={32} />}
         onPress={() => showResult(result)}
       />
     );

@@ -55,7 +55,7 @@ function describeReplyProblem({
     case 'malformedReply':
       return {
         title: 'Unreadable reply',
-        message: `Update AbletonOSC. It sent ${problemDetail} wrongly.`,
+        message: `Live’s reply to ${problemDetail} is malformed. Update AbletonOSC.`,
       };
     case 'unknownAddress':
       return {

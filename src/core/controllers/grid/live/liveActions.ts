@@ -113,7 +113,7 @@ export function createLiveActions(dependencies: ActionDependencies): LiveActions
       sendCommand(LIVE_COMMANDS.setQuantization(value), SONG_QUERIES.quantization),
     setTempo(tempo) {
       const reading = getConnectedView()?.song.tempo;
-      if (reading?.isConfirmed) writeValue(reading, clamp(tempo, MIN_TEMPO, MAX_TEMPO));
+      if (reading) writeValue(reading, clamp(tempo, MIN_TEMPO, MAX_TEMPO));
     },
     beginChange(parameter) {
       if (!parameter?.isConfirmed) return undefined;

@@ -139,7 +139,7 @@ export function createPoller(dependencies: PollerDependencies): Poller {
     receivePacket(packet) {
       if (phase === 'stopped') return;
       const messages = decodeOscPacket(packet);
-      if (messages.length === 0) reportProblem('malformedReply', 'a damaged packet');
+      if (messages.length === 0) reportProblem('malformedReply', 'a request');
       messages.forEach(receiveMessage);
     },
     getConnection() {

@@ -36,7 +36,6 @@ export function readSong(read: ReadQuery): LiveSong {
   const exceedsLimits =
     (trackCount.value ?? 0) > MAX_LIVE_TRACK_COUNT ||
     (sceneCount.value ?? 0) > MAX_LIVE_SCENE_COUNT;
-  const playback = read(SONG_QUERIES.isPlaying, EVERY_ROUND);
   const beatsPerBar = read(SONG_QUERIES.numerator, INFREQUENT).value || 4;
   const quarterNotesPerBeat = 4 / (read(SONG_QUERIES.denominator, INFREQUENT).value || 4);
   const position = read(SONG_QUERIES.quarterNotePosition, EVERY_ROUND).value ?? 0;
@@ -47,7 +46,7 @@ export function readSong(read: ReadQuery): LiveSong {
     sceneCount: sceneCount.value,
     exceedsLimits,
     areCountsConfirmed: trackCount.isConfirmed && sceneCount.isConfirmed && !exceedsLimits,
-    isPlaying: playback.isConfirmed && playback.value === true,
+    isPlaying: read(SONG_QUERIES.isPlaying, EVERY_ROUND).value === true,
     isRecording: read(SONG_QUERIES.isRecording, FREQUENT).value === true,
     hasMetronome: read(SONG_QUERIES.hasMetronome, FREQUENT).value === true,
     tempo: read(SONG_QUERIES.tempo, FREQUENT),

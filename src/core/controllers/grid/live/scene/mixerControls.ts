@@ -60,7 +60,7 @@ export function createMixerControls(
       onPress: () => session.moveView({ firstMixerKnobIndex: getNextIndex() }),
       getFace() {
         const isDisabled = listKnobNames().length <= knobCount;
-        const text = isDisabled ? 'No more sends' : `Show ${listKnobNames()[getNextIndex()]}`;
+        const text = isDisabled ? 'More sends' : `Show ${listKnobNames()[getNextIndex()]}`;
         return { text, isDisabled };
       },
     }),

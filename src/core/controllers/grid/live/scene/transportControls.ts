@@ -31,8 +31,8 @@ function createTempoControl(
 ): LiveControl {
   const key = 'Tempo';
   function getTempo(): number | undefined {
-    const { value, isConfirmed } = session.getView().song.tempo;
-    return isConfirmed ? value : undefined;
+    const isConnected = session.getSnapshot().connection === 'connected';
+    return isConnected ? session.getView().song.tempo.value : undefined;
   }
   function changeTempo(stepCount: number): void {
     const tempo = getTempo();
@@ -47,7 +47,10 @@ function createTempoControl(
       const { song } = session.getView();
       const tempo = getTempo();
       const { beatsPerBar } = song;
-      const beatIndex = song.isPlaying ? Math.floor(song.beatPosition % beatsPerBar) : undefined;
+      const beatIndex =
+        song.isPlaying && tempo !== undefined
+          ? Math.floor(song.beatPosition % beatsPerBar)
+          : undefined;
       const detail = tempo === undefined ? undefined : formatPosition(song);
       return { kind: 'tempo', tempo, detail, beatIndex, beatsPerBar };
     },
@@ -83,7 +86,11 @@ export function createTransportControls(
       label: 'Play',
       frame: play,
       onPress: session.startPlaying,
-      getFace: () => ({ icon: 'play', color: STATE_COLORS.play, isLit: getSong().isPlaying }),
+      getFace: () => ({
+        icon: 'play',
+        color: STATE_COLORS.play,
+        isLit: getSong().isPlaying && !isOffline(),
+      }),
     }),
     createKeyControl(context, {
       label: 'Stop',
