@@ -180,6 +180,11 @@ const GATE_CASES: Record<Feature, GateCase> = {
     },
     isFeatureInUse: (app) => getDraftModule(app)?.lfo,
   },
+  liveSession: {
+    options: { open: 'grid' },
+    tryFeature: () => pressButtons('Friday Set menu', 'Clip names from Live'),
+    isFeatureInUse: () => screen.queryByText('No Gate clips'),
+  },
   cloudSave: {
     options: { library: 1 },
     async tryFeature() {

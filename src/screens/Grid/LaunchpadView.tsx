@@ -112,7 +112,7 @@ export function LaunchpadView({ document, model, onSetUpLive }: HostViewProps): 
         {
           label: 'Clip names from Live',
           icon: 'format-text',
-          feature: 'osc',
+          feature: 'liveSession',
           onPress: onSetUpLive,
         },
       ]}

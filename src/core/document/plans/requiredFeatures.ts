@@ -6,6 +6,7 @@ import {
   listMidiDestinations,
 } from '../destinations';
 import type { ControllerDocument, ThemeId } from '../documentSchema';
+import { isLiveHost } from '../gridStateSchema';
 import { listModuleEvents } from '../listEvents';
 import type { ControlModule } from '../moduleSchema';
 import { usesThru } from '../thruZones';
@@ -72,6 +73,7 @@ export function listRequiredFeatures(document: ControllerDocument): Feature[] {
     presets.length > 0 ? 'presets' : undefined,
     document.setLists?.length ? 'setLists' : undefined,
     Object.keys(daw?.customButtons ?? {}).length > 0 ? 'customDawButtons' : undefined,
+    isLiveHost(document) ? 'liveSession' : undefined,
     ...pages.flatMap((page) => page.modules.flatMap(listModuleFeatures)),
   ]);
 }

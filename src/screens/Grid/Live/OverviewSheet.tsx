@@ -9,7 +9,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import { EmptyState } from '@/components/notices/EmptyState';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { getShades } from '@/components/surface/drawing/shades';
-import { MAX_LIVE_SCENE_COUNT } from '@/core/controllers/grid/live/liveLimits';
+import { MAX_LIVE_SCENE_COUNT } from '@/core/common/limits';
 import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
 import type { ViewRequest } from '@/core/controllers/grid/live/readView';
 import { searchCatalog, type SearchResult } from '@/core/controllers/grid/live/setCatalog';

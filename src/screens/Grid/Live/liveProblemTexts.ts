@@ -1,8 +1,5 @@
 import { formatCount } from '@/core/common/formatCount';
-import {
-  MAX_LIVE_SCENE_COUNT,
-  MAX_LIVE_TRACK_COUNT,
-} from '@/core/controllers/grid/live/liveLimits';
+import { MAX_LIVE_SCENE_COUNT, MAX_LIVE_TRACK_COUNT } from '@/core/common/limits';
 import type { LiveSnapshot } from '@/core/controllers/grid/live/liveSession';
 import { LIVE_REPLY_PORT } from '@/core/protocols/abletonOsc/queries';
 import type { OscEndpoint, OscProblem } from '@/core/runtime/ports';

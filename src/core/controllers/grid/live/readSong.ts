@@ -1,7 +1,4 @@
-import {
-  MAX_LIVE_SCENE_COUNT,
-  MAX_LIVE_TRACK_COUNT,
-} from '@/core/controllers/grid/live/liveLimits';
+import { MAX_LIVE_SCENE_COUNT, MAX_LIVE_TRACK_COUNT } from '@/core/common/limits';
 import { SONG_QUERIES } from '@/core/protocols/abletonOsc/queries';
 import { EVERY_ROUND, FREQUENT, INFREQUENT, joinValues } from './readOptions';
 import type { Reading, ReadQuery } from './replyCache';
