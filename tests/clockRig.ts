@@ -28,7 +28,7 @@ export async function startClockRig({
   const app = await startStores();
   const { midi } = app.services;
   const sent: { hex: string; portName: string; timeMs: number }[] = [];
-  midi.addSendListener((message, portName, timeMs) =>
+  const stopRecording = midi.addSendListener((message, portName, timeMs) =>
     sent.push({ hex: formatHex(message), portName, timeMs })
   );
   const document = app.createDocument({ pages: [createFixturePage('Main', modules)] });
@@ -45,6 +45,7 @@ export async function startClockRig({
     runtime,
     midiClock: runtime.midiClock,
     sent,
+    stopRecording,
     detachView,
     listSent,
     listHex: (portName?: string) => listSent(portName).map(({ hex }) => hex),

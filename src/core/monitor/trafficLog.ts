@@ -47,7 +47,11 @@ export function createTrafficLog(clock: Clock): TrafficLog {
     recordEntry(entry) {
       const { bytes } = entry;
       const message = {
-        ...entry,
+        // Without a JIT, spreading `entry` costs more than encoding and sending the message.
+        controllerId: entry.controllerId,
+        destinationId: entry.destinationId,
+        direction: entry.direction,
+        protocol: entry.protocol,
         bytes: bytes.length > MAX_LOGGED_BYTES ? bytes.slice(0, MAX_LOGGED_BYTES) : bytes,
         byteCount: bytes.length,
         timeMs: getTimeMs(),

@@ -10,8 +10,8 @@ import type { TimedOutput } from './output/MessageOutput';
 import type { WithdrawMessage } from './ports';
 import type { RouteId } from './routes/routeIds';
 
-/** How long before its due time a message is given to its port. */
-export const LOOKAHEAD_MS = 100;
+/** How long before its due time a message is given to its port. It outlasts a slow page switch. */
+export const LOOKAHEAD_MS = 500;
 
 type Messages = readonly Uint8Array[];
 
@@ -32,6 +32,8 @@ export interface ScheduledTask {
 export interface TaskGroup {
   /** Also runs the tasks that are due, including `task`. */
   schedule: (task: ScheduledTask) => void;
+  /** A timer can be late. */
+  runDueTasks: () => void;
   isEmpty: () => boolean;
   /** Runs every task now, in order. */
   flush: () => void;
@@ -134,6 +136,7 @@ function createTaskGroup(
       tasks.splice(index, 0, { ...task });
       runDueTasks();
     },
+    runDueTasks,
     isEmpty: () => tasks.length === 0,
     flush() {
       while (tasks.length > 0) runFirstTask();
