@@ -46,7 +46,7 @@ const KEYWORDS_BY_ICON = {
   'music-note-sixteenth': 'spiccato',
   'music-accidental-sharp': '',
   'music-accidental-flat': '',
-  'vector-curve': 'legato slur automation',
+  'chart-bell-curve-cumulative': 'legato slur automation',
   'sine-wave': 'vibrato trill',
   waveform: 'audio tremolo',
   'gesture-tap': 'pizzicato pluck',

@@ -12,7 +12,7 @@ const FIRST_COMMAND_CC = 70;
 const COMMAND_COLUMN_COUNT = 6;
 
 const ARTICULATION_ICONS = {
-  Legato: 'vector-curve',
+  Legato: 'chart-bell-curve-cumulative',
   Sustain: 'music-note-whole',
   Muted: 'volume-low',
   Marcato: 'music-note-quarter',
@@ -58,7 +58,7 @@ const COMMAND_GROUPS: { color: string; icons: Record<string, string> }[] = [
     color: HUES.green,
     icons: {
       'To start': 'skip-previous',
-      'Play back': 'play',
+      Play: 'play',
       Stop: 'stop',
       Record: 'record',
       Loop: 'repeat',
@@ -80,7 +80,7 @@ const COMMAND_GROUPS: { color: string; icons: Record<string, string> }[] = [
     color: HUES.purple,
     icons: {
       Quantize: 'grid',
-      'Join notes': 'vector-curve',
+      'Join notes': 'arrow-expand-horizontal',
       'Octave up': 'arrow-up-bold',
       'Octave down': 'arrow-down-bold',
       'Nudge left': 'arrow-left-bold',

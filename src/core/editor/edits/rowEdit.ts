@@ -7,7 +7,7 @@ import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import type { ControllerLayout } from '../layout';
 import { createNumberRegistry } from './addresses';
 import { checkSchema, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
-import { placeGrid, placeRow } from './gridPlacement';
+import { includeSharedModules, placeGrid, placeRow } from './gridPlacement';
 import { insertModules } from './insertEdits';
 import { advanceChannels, advanceNumbers } from './rowMessages';
 import { advanceAcrossChannels, exceedsLastChannel, incrementLabel } from './rowSequence';
@@ -73,7 +73,8 @@ export function addModuleRow(pageId: string, sourceId: string, options: RowOptio
     );
     if (copies.length < cellCount - 1) return refuseEdit(SHORTAGE_MESSAGES[options.ascending]);
 
-    const otherPage = { ...page, modules: page.modules.filter((module) => module !== source) };
+    const otherModules = page.modules.filter((module) => module !== source);
+    const otherPage = includeSharedModules(layout, { ...page, modules: otherModules });
     const frames = isGrid
       ? placeGrid(otherPage, source, { columnCount: count, cellCount })
       : placeRow(otherPage, source, cellCount);

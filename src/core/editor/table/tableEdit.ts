@@ -74,6 +74,13 @@ export function changeTableRows(
     const [module] = modules;
     if (!module) return refuseEdit('This module has been deleted.');
     const changed = changeList(module, target.kind, changes, context);
+    const valueCount = module.max - module.min + 1;
+    const stepCount = changed.stepList?.length ?? 0;
+    if (stepCount > valueCount && stepCount > (module.stepList?.length ?? 0)) {
+      return refuseEdit(
+        `The module has only ${valueCount} values. Raise its Max, or paste fewer rows.`
+      );
+    }
     const problem = findNewProblem(changed, module);
     if (problem) {
       const rowIndex = problem.path.find((key) => typeof key === 'number');

@@ -7,11 +7,12 @@ import { type ModuleFieldsProps, useUpdateModule } from './useModuleForm';
 
 interface IconFieldProps {
   value: string | undefined;
+  startsOpen?: boolean;
   onChange: (icon: string | undefined) => void;
 }
 
-export function IconField({ value, onChange }: IconFieldProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+export function IconField({ value, startsOpen = false, onChange }: IconFieldProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(startsOpen);
   return (
     <>
       <SelectButton label="Icon" valueLabel={value ?? 'None'} onPress={() => setIsOpen(true)} />

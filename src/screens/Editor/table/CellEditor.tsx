@@ -80,7 +80,7 @@ export function CellEditor(props: CellEditorProps): ReactElement {
   const { row, cell, onChange } = props;
   switch (cell.column) {
     case 'icon':
-      return <IconField value={row.icon} onChange={(icon) => onChange({ icon })} />;
+      return <IconField startsOpen value={row.icon} onChange={(icon) => onChange({ icon })} />;
     case 'color':
       return <ColorRow value={row.color} onChange={(color) => onChange({ color })} />;
     case 'device':

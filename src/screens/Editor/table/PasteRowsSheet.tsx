@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
@@ -21,8 +21,8 @@ import { TableGrid } from './TableGrid';
 export const TABLE_SHEET_WIDTH = 820;
 
 const POSITION_OPTIONS = [
-  { value: 'top', label: 'From row 1' },
-  { value: 'end', label: 'After the last row' },
+  { value: 'top', label: 'Overwrite' },
+  { value: 'end', label: 'Add' },
 ] as const;
 
 interface PasteRowsSheetProps {
@@ -94,7 +94,7 @@ export function PasteRowsSheet(props: PasteRowsSheetProps): ReactElement {
         placeholder="Paste here"
         isMonospace
         multiline
-        numberOfLines={2}
+        numberOfLines={problem ? 5 : 2}
         minInputHeight={44}
         autoFocus
         value={text}
@@ -114,10 +114,10 @@ export function PasteRowsSheet(props: PasteRowsSheetProps): ReactElement {
           />
         </>
       ) : (
-        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <ScrollView contentContainerStyle={styles.emptyContent}>
           <EmptyState
             icon="table-arrow-down"
-            title={problem ? 'No preview yet' : 'Copy cells, then paste them'}
+            title={problem ? 'Correct the text above' : 'Copy cells, then paste them'}
             message={`Use any of these columns, with or without a header: ${columns
               .map((column) => COLUMN_NAMES[column])
               .join(', ')}. Nothing changes until you tap Apply.`}
@@ -127,3 +127,5 @@ export function PasteRowsSheet(props: PasteRowsSheetProps): ReactElement {
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -16,7 +16,7 @@ interface CellContentProps {
 
 function CellContent({ row, column, text }: CellContentProps): ReactElement {
   if (column === 'color') return <View style={[styles.swatch, { backgroundColor: row.color }]} />;
-  if (column === 'icon' && isIconName(row.icon)) return <Icon name={row.icon} color={row.color} />;
+  if (column === 'icon' && isIconName(row.icon)) return <Icon name={row.icon} />;
   const isBlank = text === '' || column === 'icon';
   const isInherited = column === 'channel' && row.event?.channel === undefined;
   return (

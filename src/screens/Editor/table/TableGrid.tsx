@@ -16,14 +16,14 @@ export interface CellPosition {
 
 /** In points, at the default text size. The label takes the remaining width. */
 const COLUMN_WIDTHS: Record<TableColumn, number> = {
-  label: 92,
+  label: 88,
   icon: 44,
-  color: 48,
+  color: 44,
   device: 120,
   channel: 44,
-  number: 92,
+  number: 94,
 };
-const ROW_NUMBER_WIDTH = 34;
+const ROW_NUMBER_WIDTH = 32;
 const ROW_HEIGHT = 45;
 /** From this width on, the narrow columns get more room. */
 const WIDE_TABLE_WIDTH = 560;

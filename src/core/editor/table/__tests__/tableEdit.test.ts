@@ -65,6 +65,15 @@ describe('modules', () => {
     expect(hasOverlap(getModules(applyEdits(layout, edit)))).toBe(false);
   });
 
+  test('added modules avoid a panel that is on every page', () => {
+    const button = createButton('a');
+    const layout = createLayout(button);
+    const panel = createModule('panel', 'panel', { x: 48, w: 48, h: 62, isOnEveryPage: true });
+    const pages = [...layout.pages, { ...layout.pages[0], id: 'other', modules: [panel] }];
+    const edit = changeRows(button, 'modules', createLabels(20));
+    expect(hasOverlap([...getModules(applyEdits({ ...layout, pages }, edit)), panel])).toBe(false);
+  });
+
   test('a number changes a press and its release together', () => {
     const events = ['press', 'release'].map((trigger) =>
       createEvent(trigger, 'cc', { trigger, number: 20 })
@@ -126,6 +135,11 @@ describe('a step list', () => {
   test('stays evenly spread when the rows have no values', () => {
     const [{ stepList }] = pasteRows(knob, 'steps', createLabels(128));
     expect(stepList.map(({ value }) => value)).toEqual(stepList.map((_, index) => index));
+  });
+
+  test('refuses more steps than the module has values', () => {
+    const result = runEdit(createLayout(knob), changeRows(knob, 'steps', createLabels(129)));
+    expect(result.message).toMatch(/only 128 values/);
   });
 
   test('refuses a value that another step has', () => {
