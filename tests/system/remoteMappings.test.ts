@@ -206,6 +206,16 @@ describe('a mapping whose recall sends its own message', () => {
     );
   });
 
+  test('gets a message that names the song', async () => {
+    const rig = await startRemote([]);
+    const events = [createEvent(createFixtureId(), 'cc', { number: 80 })];
+    const setLists = [{ id: 'tour', name: 'Tour', songs: [{ id: 'one', name: 'Intro', events }] }];
+    const mapping = createMapping(PEDAL, { kind: 'nextSong' });
+    expect(findMappingProblem({ ...rig.getDocument(), setLists }, mapping)).toMatch(
+      /“Intro” sends/
+    );
+  });
+
   test('is not run by the echo', async () => {
     const rig = await startRemote([MAPPING]);
     addEcho(rig, 'Monitor 2');

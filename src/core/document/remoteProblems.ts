@@ -21,6 +21,9 @@ const RECALL_KINDS: readonly string[] = [
   'resendSong',
 ];
 
+const hasRecall = (events: readonly ControlEvent[]): boolean =>
+  events.some(({ action }) => action && RECALL_KINDS.includes(action.kind));
+
 /** What a mapping would have to listen to in order to receive an echo of `event`. */
 function getEchoSource(event: ControlEvent, destination: Destination): RemoteSource | undefined {
   const { type, number = 0, oscAddress: address = '' } = event;
@@ -42,8 +45,7 @@ function listDrivenModules(
   for (const module of driven) {
     for (const linked of listLinked(listModuleEvents(module))) driven.add(linked);
   }
-  if (!events.some(({ action }) => action && RECALL_KINDS.includes(action.kind)))
-    return [...driven];
+  if (!hasRecall(events)) return [...driven];
   const recalled = [...modules.values()].filter(
     ({ id, isExcludedFromPresets }) =>
       !isExcludedFromPresets && presets.some(({ values }) => values[id])
@@ -65,15 +67,15 @@ export function findMappingProblem(
     const echoSource = isSentBack ? getEchoSource(event, destination) : undefined;
     return echoSource !== undefined && areSourcesOverlapping(echoSource, source);
   };
-  const sender = listDrivenModules(document, events).find((module) =>
-    listModuleEvents(module).some(isEchoedAsSource)
+  const sendsEcho = (sent: readonly ControlEvent[]): boolean => sent.some(isEchoedAsSource);
+  const module = listDrivenModules(document, events).find((driven) =>
+    sendsEcho(listModuleEvents(driven))
   );
-  const songs = events.some(({ action }) => action && selectsSong(action))
-    ? listSongs(document)
-    : [];
-  const song = songs.find((candidate) => candidate.events.some(isEchoedAsSource));
-  const name = sender ? getModuleName(sender) : song?.name;
-  if (name === undefined && !events.some(isEchoedAsSource)) return undefined;
+  const song = events.some(({ action }) => action && selectsSong(action))
+    ? listSongs(document).find((other) => sendsEcho(other.events))
+    : undefined;
+  const name = module ? getModuleName(module) : song?.name;
+  if (name === undefined && !sendsEcho(events)) return undefined;
   const senderName = name === undefined ? 'it' : `“${name}”`;
   return `This would loop: ${senderName} sends the same message back to ${getDestinationName(destination)}. A press within a second of that counts as its echo and is ignored.`;
 }

@@ -120,9 +120,10 @@ export function DevicesView({ controller, selectedId, onSelect }: DevicesViewPro
   );
 
   const activity = <TrafficCard controllerId={controller.id} rowCount={ACTIVITY_ROW_COUNT} />;
+  const soundcheck = <SoundcheckCard controller={controller} />;
   const checks = (
     <>
-      <SoundcheckCard controller={controller} />
+      {columnCount === 3 && soundcheck}
       <RemoteCard controller={controller} />
       {activity}
     </>
@@ -134,6 +135,7 @@ export function DevicesView({ controller, selectedId, onSelect }: DevicesViewPro
       <PortNotices selection={selection} />
       <View style={[styles.stack, !isInline && styles.row]}>
         <View style={columnStyle}>
+          {columnCount < 3 && soundcheck}
           {deviceList}
           {portList}
         </View>
