@@ -4,10 +4,15 @@ import { createModularDocument } from '@tests/modularHarness';
 import { composePage } from '@/core/document/composePage';
 import { copyDocument, copyModules } from '@/core/document/copyWithNewIds';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { includePanelContents, listUncoveredModules } from '@/core/document/panelContents';
+import {
+  includePanelContents,
+  listPanelContents,
+  listUncoveredModules,
+} from '@/core/document/panelContents';
 import { getEventTargetId } from '@/core/eventTypes/actionEvents';
 import type { LayoutEdit } from '../edits/edit';
 import { createListAction } from '../edits/eventEdits';
+import { duplicateModules } from '../edits/insertEdits';
 import { deleteModules, updateModules } from '../edits/moduleEdits';
 import { updatePageBehavior } from '../edits/pageRuleEdits';
 import { addTab, raiseTab } from '../edits/tabEdits';
@@ -94,6 +99,12 @@ describe('tabs', () => {
   test('move together', () => {
     const moved = includePanelContents(tabbed, tabbed.modules.slice(-1));
     expect(listLabels(moved)).toEqual(['Filter', 'Cutoff', 'Tab 2']);
+  });
+
+  test('keep their own contents in a copy', () => {
+    const doubled = editPage(duplicateModules(page.id, [panel.id]), tabbed);
+    const copiedTab = doubled.modules.filter(({ kind }) => kind === 'panel')[2]!;
+    expect(listPanelContents(doubled, copiedTab)).toHaveLength(1);
   });
 
   test('are resized together', () => {

@@ -30,8 +30,9 @@ import {
   replacePage,
 } from '../layout';
 import { type DisplayLinks, restoreDisplayLinks } from '../displayLinks';
-import { includePanelContents } from '@/core/document/panelContents';
+import { includePanelContents, listUncoveredModules } from '@/core/document/panelContents';
 import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
+import { listBorrowedModules } from '@/core/document/composePage';
 
 /** How far copies are shifted when the page has no free area, in grid units. */
 const OVERLAP_OFFSET = 2;
@@ -57,11 +58,14 @@ export function insertModules(
   // A panel is a background: it goes behind every control, in front of earlier panels.
   const controlIndex = page.modules.findIndex((module) => module.kind !== 'panel');
   const panelCount = controlIndex === -1 ? page.modules.length : controlIndex;
+  // Panels that show and hide keep their order, which says what is on which.
+  const keepsOrder = added.some(({ startsHidden }) => startsHidden);
+  const isBackground = ({ kind }: ControlModule): boolean => kind === 'panel' && !keepsOrder;
   const modules = [
     ...page.modules.slice(0, panelCount),
-    ...added.filter((module) => module.kind === 'panel'),
+    ...added.filter(isBackground),
     ...page.modules.slice(panelCount),
-    ...added.filter((module) => module.kind !== 'panel'),
+    ...added.filter((module) => !isBackground(module)),
   ];
   return (
     checkFeatures(plan, added.flatMap(listModuleFeatures)) ??
@@ -70,6 +74,12 @@ export function insertModules(
       added.map((module) => module.id)
     )
   );
+}
+
+/** `page` with the modules that occupy its area: those of other pages too, but no covered tab. */
+function getOccupiedPage({ pages }: ControllerLayout, page: ControllerPage): ControllerPage {
+  const borrowed = listBorrowedModules(pages, page, () => false);
+  return { ...page, modules: [...listUncoveredModules(page), ...borrowed] };
 }
 
 /** Moves `modules` together to the first of `candidates` that is free, or to any free position. */
@@ -145,11 +155,12 @@ export function addModule(
       createId
     ).map((module) => assignUnusedAddresses(module, layout));
     const panel = neighbor && template.kind !== 'panel' ? findPanel(page, neighbor) : undefined;
-    const placed = position ? fitFrames(copies, page) : placeModules(page, copies, [], panel);
+    const occupied = getOccupiedPage(layout, page);
+    const placed = position ? fitFrames(copies, page) : placeModules(occupied, copies, [], panel);
     const target = placed[0] && template.kind !== 'panel' ? findPanel(page, placed[0]) : undefined;
     const added = target ? placed.map((module) => ({ ...module, color: target.color })) : placed;
     const result = insertModules(layout, page, added, plan);
-    return position ? result : reportOverlap(result, page, added);
+    return position ? result : reportOverlap(result, occupied, added);
   });
 }
 
@@ -175,8 +186,9 @@ export function pasteModules(
     const usedIds = new Set(listModules(layout).map(({ id }) => id));
     const isMove = !modules.some(({ id }) => usedIds.has(id));
     const copies = isMove ? [...modules] : copyModules(modules, createId);
-    const placed = placeModules(page, copies, isOnPage ? candidates.slice(1) : candidates);
-    const result = reportOverlap(insertModules(layout, page, placed, plan), page, placed);
+    const occupied = getOccupiedPage(layout, page);
+    const placed = placeModules(occupied, copies, isOnPage ? candidates.slice(1) : candidates);
+    const result = reportOverlap(insertModules(layout, page, placed, plan), occupied, placed);
     if (result.status !== 'applied') return result;
     const linked = isMove ? restoreDisplayLinks(result.layout, displayLinks) : result.layout;
     return { ...result, layout: removeDanglingSources(linked) };
