@@ -62,9 +62,7 @@ test('a pedal and Next play a show: programs on two ports, lights, page and temp
   expect(await listSent(page, 'Monitor 2', 0xc2)).toEqual([89, 98, 38]);
   await expect
     .poll(async () => (await listLightMessages(page)).filter((text) => text.includes('scene')))
-    .toEqual(
-      [6, 2, 3].map((scene) => expect.stringMatching(new RegExp(`^/lights/scene .*${scene}$`)))
-    );
+    .toEqual(['/lights/scene 6', '/lights/scene 2', '/lights/scene 3']);
   expect((await listSent(page, 'Monitor 2', 0xf8)).length).toBeGreaterThan(0);
   expect(await listSent(page, 'Monitor', 0xf8)).toEqual([]);
 });

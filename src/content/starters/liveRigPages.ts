@@ -108,7 +108,7 @@ const DEVICE_PANELS: readonly DevicePanel[] = [
     caption: 'OSC',
     color: HUES.lime,
     programLabel: 'Scene',
-    programEvent: createLightsOsc('scene', 'i'),
+    programEvent: { ...createLightsOsc('scene', 'i'), min: 0, max: 127 },
     programs: {
       'House Lights': 1,
       'Amber Dusk': 2,
