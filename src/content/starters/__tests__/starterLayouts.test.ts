@@ -51,8 +51,8 @@ test('the other starters need no paid plan', () => {
   const paid = starters.filter(({ document }) => listRequiredFeatures(document).length > 0);
   expect(paid.map(({ id }) => id)).toEqual([
     'mono-lead',
-    'live-rig',
     'scoring-desk',
+    'live-rig',
     'dx7',
     'roland-gs',
   ]);
