@@ -1,4 +1,10 @@
-import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -36,9 +42,11 @@ export function OverviewSheet(props: OverviewSheetProps): ReactElement {
   const { trackCount = 0, sceneCount = 0, catalogItemCount } = snapshot;
   const isReading = catalogItemCount < trackCount + sceneCount;
   const percent = Math.floor((100 * catalogItemCount) / (trackCount + sceneCount));
-  const isSearching = query.trim() !== '';
+  // A large set takes longer to search than a key press may.
+  const searchedText = useDeferredValue(query).trim();
+  const isSearching = searchedText !== '';
   const maxCount = isSearching ? MAX_MATCH_COUNT : MAX_LIVE_SCENE_COUNT;
-  const results = searchCatalog(session.getCatalog(), query, maxCount);
+  const results = searchCatalog(session.getCatalog(), searchedText, maxCount);
 
   function showResult({ sceneIndex, clip }: SearchResult): void {
     session.moveView({
@@ -89,7 +97,7 @@ export function OverviewSheet(props: OverviewSheetProps): ReactElement {
             <EmptyState
               icon="magnify"
               title="No matches"
-              message={`No clip or scene in this set is named “${query.trim()}”.`}
+              message={`No clip or scene in this set is named “${searchedText}”.`}
               action={{ label: 'Show all scenes', onPress: () => setQuery('') }}
             />
           ) : null

@@ -98,6 +98,19 @@ export function countReadItems({ tracks, sceneNames }: SetCatalog): number {
   return sceneNames.size + tracks.filter(({ isComplete }) => isComplete).length;
 }
 
+/** The search runs again for each track that is read, so complete tracks keep their last result. */
+const lastMatches = new WeakMap<CatalogTrack, { text: string; matches: [number, string][] }>();
+
+/** The scene index and name of each clip of `track` that matches `text`. */
+function listMatchingClips(track: CatalogTrack, text: string): [number, string][] {
+  const last = lastMatches.get(track);
+  if (last?.text === text) return last.matches;
+  const matchesText = createSearchMatcher(text);
+  const matches = [...track.clipNames].filter(([, name]) => matchesText(name));
+  if (track.isComplete) lastMatches.set(track, { text, matches });
+  return matches;
+}
+
 /** The first `maxCount` matches: scenes, then clips by track. An empty `text` lists the scenes. */
 export function searchCatalog(catalog: SetCatalog, text: string, maxCount: number): SearchResult[] {
   const matchesText = createSearchMatcher(text);
@@ -108,8 +121,7 @@ export function searchCatalog(catalog: SetCatalog, text: string, maxCount: numbe
   if (text.trim() === '') return results.slice(0, maxCount);
   for (const [trackIndex, track] of catalog.tracks.entries()) {
     if (results.length >= maxCount) break;
-    for (const [sceneIndex, name] of track.clipNames) {
-      if (!matchesText(name)) continue;
+    for (const [sceneIndex, name] of listMatchingClips(track, text)) {
       const color = formatRgb(track.clipRgbs[sceneIndex] ?? 0);
       results.push({ name, sceneIndex, clip: { trackIndex, trackName: track.name ?? '', color } });
     }
