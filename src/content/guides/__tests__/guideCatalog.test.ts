@@ -7,7 +7,15 @@ test('has a guide for every transport, host and template', () => {
   const expectedIds = [
     ...['wired', 'network', 'bluetooth'].flatMap((kind) => [`${kind}-mac`, `${kind}-windows`]),
     ...dawTemplateIdSchema.options.map((id) => `daw-${id}`),
-    ...['grid-live', 'grid-logic', 'osc', 'app-ports', 'first-controller', 'troubleshooting'],
+    ...[
+      'grid-live',
+      'grid-live-session',
+      'grid-logic',
+      'osc',
+      'app-ports',
+      'first-controller',
+      'troubleshooting',
+    ],
     'live-rig',
     'edit-a-synthesizer',
     ...['cubase', 'logic', 'reaper'].map((hostId) => `follow-track-${hostId}`),
