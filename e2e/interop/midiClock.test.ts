@@ -49,6 +49,8 @@ async function dumpClock(messages: typeof timedMessages): Promise<string[]> {
 }
 
 test('jack_mclk_dump reads 120 BPM from a Tempo module', async ({ page }) => {
+  // Software rendering on a busy machine stalls for longer than the scheduler looks ahead.
+  await page.clock.install();
   await openApp(page, { open: 'modular', modules: 0, screen: 'Editor' });
   await getButton(page, 'Add Tempo').tap();
   await playFromEditor(page);
@@ -61,8 +63,9 @@ test('jack_mclk_dump reads 120 BPM from a Tempo module', async ({ page }) => {
   const touchscreen = await createTouchscreen(page);
   const transport = await getPoint(page.getByRole('switch', { name: 'Tempo 1' }));
 
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
   await touchscreen.tap(transport);
-  await page.waitForFunction((count) => timedMessages.length > count, TICK_COUNT);
+  await page.clock.runFor((TICK_COUNT * 2_500) / 120);
   await touchscreen.tap(transport);
   const lines = await dumpClock(await page.evaluate(() => timedMessages));
 
