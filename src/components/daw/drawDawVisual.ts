@@ -1,4 +1,5 @@
 import type {
+  DawButtonVisual,
   DawFaderVisual,
   DawVisual,
   StripVisual,
@@ -29,6 +30,11 @@ import { drawJog, drawVpot } from './drawRotaries';
 const STRIP_LABEL_HEIGHT = 28;
 const DOT_PITCH = 9;
 const MIN_MARK_DISTANCE = 14;
+const MIN_LONG_LABEL_WIDTH = 64;
+const SHORT_LABELS = new Map([
+  ['Instrument', 'Inst'],
+  ['Dynamics', 'Dyn'],
+]);
 
 /** The theme's panel without its title and screws, which would lie under the controls. */
 function drawCardBackground(
@@ -97,6 +103,11 @@ function drawFaderScale(
   );
 }
 
+function shortenLabel(visual: DawButtonVisual, { width }: Size): DawButtonVisual {
+  const label = width < MIN_LONG_LABEL_WIDTH ? SHORT_LABELS.get(visual.label) : undefined;
+  return label ? { ...visual, label } : visual;
+}
+
 /** On the corner, where it covers no part of a long label. */
 function drawLockBadge(painter: Painter, { width }: Size): void {
   const center = { x: width - 4.5, y: 3.5 };
@@ -132,7 +143,7 @@ export function drawDawVisual(painter: Painter, visual: DawVisual, size: Size): 
       drawFaderScale(painter, visual, size);
       return drawControlVisual(painter, visual, size);
     case 'button':
-      drawHostButton(painter, visual, size);
+      drawHostButton(painter, shortenLabel(visual, size), size);
       if (visual.hasLockBadge) drawLockBadge(painter, size);
       return;
     case 'vpot':

@@ -20,6 +20,7 @@ export const PLAN_HIGHLIGHTS: Record<Plan, readonly CheckListItem[]> = {
   ],
   daw: [
     { text: 'Everything in Essential' },
+    { text: '16 strips and Find track' },
     {
       text: FEATURES.extendedButtonMaps.title,
       detail: 'Function keys, views, automation and modifiers',

@@ -6,6 +6,7 @@ import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
 import { INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
+import { PANELS } from '@/core/controllers/daw/layout/panels';
 import { layoutDisplay, layoutStrips } from '@/core/controllers/daw/layout/stripLayout';
 import { listConsecutive } from '@/core/protocols/mackie/protocol';
 import { STATE_COLORS } from '@/core/controllers/daw/scene/buttonAppearance';
@@ -51,11 +52,12 @@ function createSceneSource() {
 
 /** Measures strip 1 before and after the host lights its buttons, which also selects it. */
 function listLowStripContrasts(themeId: ThemeId, colorMessage: string) {
-  const { receive, createScene } = createSceneSource();
+  const { receive, settings, createScene } = createSceneSource();
+  const context = { view: INITIAL_VIEW_STATE, settings, panel: PANELS.mackie };
   receive(colorMessage);
   const elements = [
     ...layoutDisplay({ x: 0, y: 0, width: 90, height: 60 }, [0]),
-    ...layoutStrips({ x: 0, y: 64, width: 90, height: 330 }, [0]),
+    ...layoutStrips({ x: 0, y: 64, width: 90, height: 330 }, [0], context),
   ];
   const preview = createScenePreview(
     createScene({ width: 90, height: 394, elements }),

@@ -3,6 +3,7 @@ import {
   findStripButton,
   type LedId,
   MAX_STRIP_COUNT,
+  UNIT_STRIP_COUNT,
 } from '@/core/protocols/dawSurface/buttonIds';
 import type {
   DawProtocolId,
@@ -61,6 +62,11 @@ export interface Indicators
   clearMasterSection: () => void;
 }
 
+/** The color of a strip until the host sends one. Both units have the same eight. */
+export function getDefaultStripColor(stripIndex: number): string {
+  return getControlHue(stripIndex % UNIT_STRIP_COUNT);
+}
+
 /** Returns whether `rows` changed. */
 function writeText(rows: Rows, rowIndex: number, columnIndex: number, text: string): boolean {
   const row = rows[rowIndex];
@@ -80,7 +86,7 @@ export function createIndicators(
   const cells = Array.from({ length: MAX_STRIP_COUNT }, (): Rows => [BLANK_CELL, BLANK_CELL]);
   const mainRows: Rows = [BLANK_MAIN_ROW, BLANK_MAIN_ROW];
   const digits: Record<DigitDisplay, SegmentDigit[]> = { timecode: [], assignment: [] };
-  const colors = Array.from({ length: MAX_STRIP_COUNT }, (_, index) => getControlHue(index));
+  const colors = Array.from({ length: MAX_STRIP_COUNT }, (_, index) => getDefaultStripColor(index));
 
   function readDigits(display: DigitDisplay): SegmentDigit[] {
     const length = DIGIT_COUNTS[getProtocolId()][display];
@@ -102,7 +108,7 @@ export function createIndicators(
     getMainRows: () => [...mainRows],
     getTimecodeDigits: () => readDigits('timecode'),
     getAssignmentDigits: () => readDigits('assignment'),
-    getStripColor: (stripIndex) => colors[stripIndex] ?? getControlHue(stripIndex),
+    getStripColor: (stripIndex) => colors[stripIndex] ?? getDefaultStripColor(stripIndex),
 
     setLed(id, state) {
       if (indicators.getLed(id) === state) return;
@@ -138,7 +144,7 @@ export function createIndicators(
     clearStrip(stripIndex) {
       clearLeds(stripIndex);
       indicators.setRing(stripIndex, 0);
-      indicators.setStripColor(stripIndex, getControlHue(stripIndex));
+      indicators.setStripColor(stripIndex, getDefaultStripColor(stripIndex));
       for (const rowIndex of [0, 1]) indicators.writeStripText(stripIndex, rowIndex, 0, BLANK_CELL);
     },
     clearMasterSection() {

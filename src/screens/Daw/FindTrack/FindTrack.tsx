@@ -58,7 +58,9 @@ function FindTrackContent({ model, settings, onSelect, onClose }: FindTrackProps
       <ScrollView contentContainerStyle={styles.emptyState}>
         {activity === 'scanning' ? (
           <EmptyState
-            illustration={<ActivityIndicator size="large" color={palette.accent} />}
+            illustration={
+              <ActivityIndicator aria-label="Scanning" size="large" color={palette.accent} />
+            }
             title="Reading the track names"
             message={`${scannedCount > 0 ? `${scannedCount} strips so far.` : 'Going to the first bank.'} The strips don’t respond until this is done.`}
             secondaryAction={{ label: 'Cancel', onPress: trackFinder.cancel }}

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { SpringPressable } from '@/components/common/SpringPressable';
-import { getControlHue, mixColors } from '@/core/common/color';
+import { mixColors } from '@/core/common/color';
+import { getDefaultStripColor } from '@/core/controllers/daw/indicators';
 import type { TrackMatch } from '@/core/controllers/daw/tracks/searchTracks';
 import { palette, radii, spacing } from '@/theme/tokens';
 
@@ -30,7 +31,7 @@ export function TrackRow({
   const shownIndex = trackIndex - (hasNumber ? (offset ?? Infinity) : 0);
   const isShown = shownIndex >= 0 && shownIndex < stripCount;
   const stripIndex = isShown ? shownIndex : trackIndex % stripCount;
-  const hue = getControlHue(stripIndex);
+  const hue = getDefaultStripColor(stripIndex);
   const position = isShown
     ? `Strip ${stripIndex + 1}`
     : `Bank ${Math.floor(trackIndex / stripCount) + 1}`;

@@ -26,7 +26,7 @@ async function openSurface(options: DevOptions = {}) {
   };
 }
 
-async function chooseAction(name: string) {
+async function chooseAction(name: string | RegExp) {
   await pressButtons('Studio Mix menu');
   await pressButtons(name);
 }
@@ -131,6 +131,12 @@ describe('custom buttons', () => {
   });
 });
 
+test('Find track needs the DAW expansion', async () => {
+  await openSurface();
+  await chooseAction(/^Find track/);
+  expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeTruthy();
+});
+
 describe('Template Settings', () => {
   test('changes the template, and with it the device id', async () => {
     const { getDocument, listSent } = await openSurface({ screen: 'TemplateSettings' });
@@ -147,6 +153,19 @@ describe('Template Settings', () => {
     fireEvent.press(await screen.findByRole('radio', { name: /Bitwig/ }));
     await screen.findByRole('button', { name: 'Restore purchases' });
     expect(getDocument().controller.templateId).toBe('generic');
+  });
+
+  test('asks for a second port after 16 strips is turned on with the DAW expansion', async () => {
+    await openSurface({ screen: 'TemplateSettings', plan: 'daw' });
+    fireEvent.press(await screen.findByRole('switch', { name: /^16 strips/ }));
+    expect(await screen.findByRole('button', { name: 'Second output: None' })).toBeTruthy();
+  });
+
+  test('keeps eight strips without the DAW expansion', async () => {
+    const { getDocument } = await openSurface({ screen: 'TemplateSettings' });
+    fireEvent.press(await screen.findByRole('switch', { name: /^16 strips/ }));
+    await screen.findByRole('button', { name: 'Restore purchases' });
+    expect(getDocument().controller.destinations.map(({ id }) => id)).not.toContain('extender');
   });
 
   test('makes the surface an extender', async () => {

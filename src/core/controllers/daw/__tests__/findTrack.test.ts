@@ -173,6 +173,15 @@ describe('selecting', () => {
   });
 });
 
+test('track numbers stay unknown on every bank after the session has changed', async () => {
+  const { finder, host, sendStrips, finish } = await scanHost();
+  host.names = [...host.names.slice(0, 11), 'New', ...host.names.slice(11)];
+  await finish(finder.selectTrack(30));
+  host.firstIndex = 24;
+  sendStrips();
+  expect(finder.getOffset()).toBeUndefined();
+});
+
 test('track numbers are unknown while a name differs from the scan', async () => {
   const { finder, host, sendStrips } = await scanHost();
   host.names = ['Renamed', ...host.names.slice(1)];

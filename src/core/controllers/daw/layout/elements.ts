@@ -60,6 +60,13 @@ export function layoutButtons(
   }));
 }
 
+/** Rows of equal height, each of which its buttons fill. */
+export function layoutButtonRows(rect: Rect, rows: readonly (readonly ButtonId[])[]): DawElement[] {
+  return mapToCells(rect, rows, { columnCount: 1, gap: BUTTON_GAP }, (ids, row) =>
+    layoutButtons(row, ids)
+  ).flat();
+}
+
 export function layoutViewSwitches(
   rect: Rect,
   switches: readonly ViewSwitch[],

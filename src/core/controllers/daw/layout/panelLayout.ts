@@ -9,9 +9,11 @@ import {
   BUTTON_GAP,
   BUTTON_HEIGHT,
   type DawElement,
+  layoutButtonRows,
   layoutButtons,
   layoutViewSwitches,
 } from './elements';
+import { layoutKeypad } from './keypadLayout';
 import { BANK_IDS, CHANNEL_IDS, type PanelTab } from './panels';
 
 const CARD_PADDING = 5;
@@ -21,7 +23,7 @@ const CORNER_BUTTON_WIDTH = 56;
 const MIN_FULL_TAB_WIDTH = 52;
 const MAX_ONE_ROW_TAB_COUNT = 6;
 const MAX_TAB_BUTTON_HEIGHT = 72;
-const KEYPAD_COLUMN_COUNT = 6;
+const MIN_TALL_PLUGIN_HEIGHT = 190;
 const TWO_ROW_HEIGHT = 2 * BUTTON_HEIGHT + BUTTON_GAP;
 const TAB_CARD_HEIGHT = 2 * CARD_PADDING + BUTTON_HEIGHT + BUTTON_GAP + TWO_ROW_HEIGHT;
 
@@ -44,31 +46,32 @@ function layoutNavigation(rect: Rect): DawElement[] {
 
 /** The parameter knobs and the scroll knob, above `ids`. */
 function layoutPluginControls(rect: Rect, ids: readonly ButtonId[]): DawElement[] {
-  const area = { ...rect, height: Math.min(rect.height, 2 * TWO_ROW_HEIGHT) };
+  const isTall = rect.height >= MIN_TALL_PLUGIN_HEIGHT;
   const [knobs, buttons] = splitRows(
-    area,
-    ['fill', Math.max(BUTTON_HEIGHT, area.height / 2 - BUTTON_GAP)],
-    BUTTON_GAP
+    rect,
+    ['fill', isTall ? TWO_ROW_HEIGHT : BUTTON_HEIGHT],
+    SECTION_GAP
   );
   const indexes = listConsecutive(FIRST_PARAMETER_INDEX, PARAMETER_COUNT + 1);
   return [
     ...mapToCells(knobs, indexes, { gap: BUTTON_GAP }, (index, frame): DawElement => ({
       kind: 'vpot',
       index,
-      frame,
+      frame: insetRect(frame, 2),
     })),
-    ...layoutButtons(buttons, ids, buttons.height >= TWO_ROW_HEIGHT - BUTTON_GAP ? 2 : undefined),
+    ...layoutButtons(buttons, ids, isTall ? 2 : undefined),
   ];
 }
 
 function layoutTabContent(rect: Rect, tab: PanelTab, ids: readonly ButtonId[]): DawElement[] {
   if (tab === 'Jog') return layoutNavigation(rect);
+  if (tab === 'Keypad') return layoutKeypad(rect);
   if (tab === 'Plug-in') return layoutPluginControls(rect, ids);
   const fittingRowCount = Math.floor((rect.height + BUTTON_GAP) / (BUTTON_HEIGHT + BUTTON_GAP));
-  const columnCount =
-    tab === 'Keypad'
-      ? KEYPAD_COLUMN_COUNT
-      : Math.max(ids.length > 8 ? 3 : 2, Math.ceil(ids.length / Math.max(2, fittingRowCount)));
+  const columnCount = Math.max(
+    ids.length > 8 ? 3 : 2,
+    Math.ceil(ids.length / Math.max(2, fittingRowCount))
+  );
   const height = Math.min(rect.height, Math.ceil(ids.length / columnCount) * MAX_TAB_BUTTON_HEIGHT);
   return layoutButtons({ ...rect, height }, ids, columnCount);
 }
@@ -202,8 +205,5 @@ export function layoutWideMorePanel(
     ...extraRows,
     BUTTON_GROUPS.modifier,
   ];
-  const rows = mapToCells(buttons, idRows, { columnCount: 1, gap: BUTTON_GAP }, (ids, row) =>
-    layoutButtons(row, ids)
-  );
-  return [...rows.flat(), ...layoutTabCard(tabCard, context)];
+  return [...layoutButtonRows(buttons, idRows), ...layoutTabCard(tabCard, context)];
 }

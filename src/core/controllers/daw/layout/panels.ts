@@ -38,13 +38,6 @@ const HUI_MODE_IDS = [
   'postRoll',
 ] as const;
 
-/** Three rows of six. */
-const KEYPAD_ROWS = [
-  ['keypad7', 'keypad8', 'keypad9', 'keypadDivide', 'keypadMultiply', 'keypadClear'],
-  ['keypad4', 'keypad5', 'keypad6', 'keypadMinus', 'keypadPlus', 'keypadEquals'],
-  ['keypad1', 'keypad2', 'keypad3', 'keypad0', 'keypadPoint', 'keypadEnter'],
-] as const;
-
 export const PANELS: Record<DawProtocolId, Panel> = {
   mackie: {
     stripKinds: ['record', 'solo', 'mute', 'select'],
@@ -81,7 +74,7 @@ export const PANELS: Record<DawProtocolId, Panel> = {
       ],
       'Plug-in': ['pluginView', 'pluginAssign', 'pluginBypass', 'pluginCompare'],
       Edit: [...BUTTON_GROUPS.edit, 'undo', 'save'],
-      Keypad: KEYPAD_ROWS.flat(),
+      Keypad: BUTTON_GROUPS.keypad,
       View: [...BUTTON_GROUPS.window, 'input', 'output', 'assign'],
       Function: BUTTON_GROUPS.function,
       Modes: HUI_MODE_IDS,

@@ -48,9 +48,12 @@ export function createTrackFinder(options: TrackFinderOptions): TrackFinder {
   let stepper: BankStepper | undefined;
   let isCanceled = false;
   let offset: number | undefined;
+  /** Some names no longer match, so the numbers of the others may be wrong too. */
+  let isListStale = false;
 
   function updateOffset(): void {
-    const nextOffset = state.list && findKnownOffset(state.list, options.getStripNames());
+    const nextOffset =
+      state.list && !isListStale ? findKnownOffset(state.list, options.getStripNames()) : undefined;
     if (nextOffset === offset) return;
     offset = nextOffset;
     options.onOffsetChange();
@@ -79,6 +82,7 @@ export function createTrackFinder(options: TrackFinderOptions): TrackFinder {
       return await run(stepper);
     } catch (error) {
       if (!(error instanceof TrackProblemError)) throw error;
+      isListStale ||= error.problem === 'sessionChanged';
       if (!isCanceled) setState({ problem: error.problem });
       return undefined;
     } finally {
@@ -108,6 +112,7 @@ export function createTrackFinder(options: TrackFinderOptions): TrackFinder {
           onProgress: (scannedCount) => setState({ scannedCount }),
         });
         if (!tracks) return;
+        isListStale = false;
         const list = { ...tracks, scannedAtMs: options.clock.getTimeMs() };
         setState({ list, problem: list.isComplete ? undefined : 'singleBank' });
       }),
