@@ -15,8 +15,9 @@ const MORPH_PRESET_COUNTS: Partial<Record<ModuleKind, number>> = { fader: 2, xy:
 /** Stand for the presets of a morph where their names are not known, as in a thumbnail. */
 const MORPH_LETTERS = ['A', 'B', 'C', 'D'];
 
-export function canHaveLfo({ kind, isEndless }: ControlModule): boolean {
-  return LFO_KINDS.includes(kind) && !isEndless;
+/** A spring control must be at rest without a finger, also on a port that is lost or left. */
+export function canHaveLfo({ kind, isEndless, hasSpringReturn }: ControlModule): boolean {
+  return LFO_KINDS.includes(kind) && !isEndless && !hasSpringReturn;
 }
 
 export function findLfo(module: ControlModule): Lfo | undefined {

@@ -86,6 +86,12 @@ describe('an LFO', () => {
     expect(new Set(rig.listHex().map((hex) => hex.slice(0, 5)))).toEqual(new Set(['B0 02']));
   });
 
+  test('never moves a spring control', async () => {
+    const rig = await startRig([createLfoFader({}, { hasSpringReturn: true })]);
+    rig.clock.advance(500);
+    expect(rig.sent).toEqual([]);
+  });
+
   test('yields to a finger', async () => {
     const rig = await startRig([createLfoFader()]);
     rig.touchControl('wobble', 0.7);
