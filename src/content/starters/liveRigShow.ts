@@ -102,12 +102,16 @@ function createValues(
 ): Preset['values'] {
   const faders = modules.filter(({ kind }) => kind === 'fader');
   const steppers = modules.filter(({ kind }) => kind === 'stepper');
-  const programEntries = programs.map((label, index) => [
-    steppers[index]?.id,
-    [steppers[index]?.stepList?.find((step) => step.label === label)?.value],
-  ]);
-  const levelEntries = levels.map((level, index) => [faders[index]?.id, [level]]);
-  return Object.fromEntries([...programEntries, ...levelEntries]);
+  const values: Preset['values'] = {};
+  steppers.forEach(({ id, stepList }, index) => {
+    const step = stepList?.find(({ label }) => label === programs[index]);
+    if (step) values[id] = [step.value];
+  });
+  faders.forEach(({ id }, index) => {
+    const level = levels[index];
+    if (level !== undefined) values[id] = [level];
+  });
+  return values;
 }
 
 export function completeLiveRig(

@@ -35,7 +35,10 @@ export const songFormSchema = z.preprocess(
   (fields: Song) =>
     Object.fromEntries(
       Object.entries(fields)
-        .map(([name, value]) => [name, typeof value === 'string' ? value.trim() : value])
+        .map(([name, value]): [string, unknown] => [
+          name,
+          typeof value === 'string' ? value.trim() : value,
+        ])
         .filter(([name, value]) => value !== undefined && (value !== '' || name === 'name'))
     ),
   songSchema.superRefine((song, context) => reportProblems(context, listSongEventProblems(song)))
