@@ -41,7 +41,9 @@ test('a touch on the overview moves the view and launches nothing', async ({ pag
   await grid.tapControl('Overview');
   const map = page.getByTestId('live-overview-map');
   await expect(grid.getControl('Visible part')).toBeVisible();
-  await map.click({ position: { x: (await map.boundingBox()).width - 5, y: 5 } });
+  // Waits until the sheet has stopped moving.
+  await map.hover();
+  await grid.touchscreen.tap(await getPoint(map, 0.98, 0.02));
   await expect(grid.getControl('Visible part')).toHaveAttribute(
     'aria-valuetext',
     'Tracks 9–16 of 16, scenes 1–8 of 24'
