@@ -21,7 +21,7 @@ const MIXED_TEXT = 'Mixed';
 const BASE_CHANNEL = 'base';
 
 const CHANNEL_OPTIONS = [
-  { value: BASE_CHANNEL, label: 'Base channel' } as const,
+  { value: BASE_CHANNEL, label: 'Base', description: 'The base channel of each device' } as const,
   ...Array.from({ length: CHANNEL_COUNT }, (_, index) => ({
     value: index + 1,
     label: `${index + 1}`,

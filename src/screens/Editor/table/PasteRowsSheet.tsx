@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
@@ -63,6 +63,12 @@ export function PasteRowsSheet(props: PasteRowsSheetProps): ReactElement {
     return { preview: { changes, rows: result.rows, summary: summary.filter(Boolean).join(' ') } };
   }, [shownText, columns, context, startIndex, layout, page.id, target, rowCount]);
 
+  function changeText(nextText: string): void {
+    // After the first paste, the keyboard would only cover the preview.
+    if (text === '' && nextText.trim().includes('\n')) Keyboard.dismiss();
+    onChangeText(nextText);
+  }
+
   return (
     <ModalSheet
       isVisible
@@ -99,7 +105,7 @@ export function PasteRowsSheet(props: PasteRowsSheetProps): ReactElement {
         autoFocus
         value={text}
         error={problem}
-        onChange={onChangeText}
+        onChange={changeText}
       />
       {preview ? (
         <>

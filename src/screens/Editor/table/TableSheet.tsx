@@ -19,7 +19,9 @@ import {
   type TableRow,
   type TableTarget,
 } from '@/core/editor/table/tableRows';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette } from '@/theme/tokens';
+import { useIsKeyboardVisible } from '../inspector/useIsKeyboardVisible';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { CellEditor } from './CellEditor';
 import { PasteRowsSheet, TABLE_SHEET_WIDTH } from './PasteRowsSheet';
@@ -40,6 +42,9 @@ function OpenTable(props: TableSheetProps & { context: CellContext }): ReactElem
   const [selectedCell, setSelectedCell] = useState<CellPosition>();
   const [isPasting, setIsPasting] = useState(false);
   const [pastedText, setPastedText] = useState('');
+  const isLandscapePhone = useLayoutSize().sizeClass === 'compactLandscape';
+  // Above the keyboard of a phone in landscape there is room only for the cell's field.
+  const hasFooter = !(useIsKeyboardVisible() && isLandscapePhone);
   const listRef = useRef<FlatList<TableRow>>(null);
   const rows = useMemo(() => readTableRows(page, target), [page, target]);
   const columns = useMemo(() => {
@@ -104,23 +109,25 @@ function OpenTable(props: TableSheetProps & { context: CellContext }): ReactElem
         contentGap={8}
         onClose={closeTable}
         footer={
-          <>
-            <ActionButton
-              label="Paste rows"
-              icon="content-paste"
-              style={formStyles.cell}
-              onPress={() => {
-                setSelectedCell(undefined);
-                setIsPasting(true);
-              }}
-            />
-            <ActionButton
-              label="Done"
-              variant="primary"
-              style={formStyles.cell}
-              onPress={closeTable}
-            />
-          </>
+          hasFooter && (
+            <>
+              <ActionButton
+                label="Paste rows"
+                icon="content-paste"
+                style={formStyles.cell}
+                onPress={() => {
+                  setSelectedCell(undefined);
+                  setIsPasting(true);
+                }}
+              />
+              <ActionButton
+                label="Done"
+                variant="primary"
+                style={formStyles.cell}
+                onPress={closeTable}
+              />
+            </>
+          )
         }
       >
         <View style={styles.editorBar}>
