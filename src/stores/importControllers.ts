@@ -1,12 +1,14 @@
 import { divideTask, type SlicedTask } from '@/core/common/slicedTask';
 import { runSteps } from '@/core/common/steps';
 import { createUniqueName } from '@/core/document/controllerNames';
+import { retargetControllers } from '@/core/document/copyWithNewIds';
 import { revokeNetworkAccess } from '@/core/document/destinations';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { replaceImageUris } from '@/core/document/listImageUris';
 import { canAddController } from '@/core/document/plans/features';
 import type { AppServices } from '@/services/AppServices';
 import type { AppStores } from './appStores';
+import { isIdTaken } from './libraryStore';
 
 /** `stopped`: `error` is the failure or the cancellation. The controllers added before it stay. */
 export type ImportOutcome =
@@ -53,19 +55,29 @@ export async function importControllers(
   const fileNames = file.entries.map((entry) => entry.controller.name);
   const imageUris = new Set(file.entries.flatMap((entry) => entry.imageUris));
   const createItemTask = divideTask(task, imageUris.size + file.entries.length);
+  // Known before the first controller is stored, because an action may open a later one.
+  const copyIds = new Map(
+    file.entries
+      .filter(({ controller }) => isIdTaken(library.getState(), controller.id))
+      .map(({ controller }) => [controller.id, services.createId()])
+  );
 
   try {
     const renamedUris = await storeImages(services, file, imageUris, createItemTask);
     for (const entry of file.entries) {
-      const imported = await runSteps(entry.readDocument(), createItemTask());
+      const document = await runSteps(entry.readDocument(), createItemTask());
+      const imported = retargetControllers(document, copyIds);
       const controller = revokeNetworkAccess(imported.controller);
       const name = initialNames.includes(controller.name)
         ? createUniqueName(controller.name, [...listNames(), ...fileNames])
         : controller.name;
-      const id = await library.getState().importDocument({
-        ...replaceImageUris(imported, renamedUris),
-        controller: { ...controller, name },
-      });
+      const id = await library.getState().importDocument(
+        {
+          ...replaceImageUris(imported, renamedUris),
+          controller: { ...controller, name },
+        },
+        copyIds.get(controller.id)
+      );
       if (id === undefined) return { result: 'limitReached', addedIds };
       addedIds.push(id);
     }

@@ -47,10 +47,10 @@ export interface LibraryState {
   addDocument: (document: ControllerDocument) => Promise<SaveResult>;
   /**
    * Stores a validated document without keeping it in memory, and resolves to the id that it got,
-   * or to undefined at the plan's limit. If its id is taken, it becomes a copy. Rejects, with the
-   * library unchanged, when the write fails.
+   * or to undefined at the plan's limit. If its id is taken, it becomes a copy, with the id `copyId`
+   * if that is free. Rejects, with the library unchanged, when the write fails.
    */
-  importDocument: (document: ControllerDocument) => Promise<string | undefined>;
+  importDocument: (document: ControllerDocument, copyId?: string) => Promise<string | undefined>;
   duplicateController: (id: string) => Promise<SaveResult>;
   /** Applies `edit` to the latest document, so edits from two windows never replace each other. */
   updateDocument: (
@@ -67,6 +67,10 @@ export interface LibraryState {
   moveController: (id: string, targetIndex: number) => Promise<void>;
   deleteController: (id: string) => Promise<SaveResult>;
   markOpened: (id: string) => void;
+}
+
+export function isIdTaken({ entries, damagedIds }: LibraryState, id: string): boolean {
+  return damagedIds.includes(id) || findEntry(entries, id) !== undefined;
 }
 
 export function createLibraryStore(
@@ -175,12 +179,13 @@ export function createLibraryStore(
         return added ? commitEntry(createLibraryEntry(added), added) : 'limitReached';
       },
 
-      importDocument: (document) =>
+      importDocument: (document, copyId) =>
         enqueueTask(async () => {
-          const { id } = document.controller;
-          const isIdTaken = get().damagedIds.includes(id) || findEntry(get().entries, id);
+          const freeId = copyId === undefined || isIdTaken(get(), copyId) ? undefined : copyId;
           const added = assignOrder(
-            isIdTaken ? copyDocument(document, createId, clock.getTimestamp()) : document
+            isIdTaken(get(), document.controller.id)
+              ? copyDocument(document, createId, clock.getTimestamp(), freeId)
+              : document
           );
           if (!added) return undefined;
           const entry = createLibraryEntry(added);

@@ -4,6 +4,7 @@ import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from './moduleSchema';
 import { retargetEvent } from '@/core/eventTypes/actionEvents';
 import { retargetSharedBytes } from '@/core/eventTypes/sysexEvents';
+import { createEventMapper } from './mapEvents';
 import type { SetList } from './setListSchema';
 
 /** An action or a shared SysEx byte whose target is in `newIds` follows the copy. */
@@ -85,11 +86,30 @@ function retargetSetList(
   return { ...setList, songs };
 }
 
+/** Points each action of `document` that opens a controller in `copyIds` at that controller's copy. */
+export function retargetControllers(
+  document: ControllerDocument,
+  copyIds: ReadonlyMap<string, string>
+): ControllerDocument {
+  if (copyIds.size === 0) return document;
+  const retarget = (event: ControlEvent): ControlEvent =>
+    event.action?.kind === 'openController' ? retargetEvent(event, copyIds) : event;
+  const remoteMappings = document.controller.remoteMappings?.map((mapping) => ({
+    ...mapping,
+    events: mapping.events.map(retarget),
+  }));
+  return {
+    ...createEventMapper(retarget)(document),
+    controller: { ...document.controller, ...(remoteMappings && { remoteMappings }) },
+  };
+}
+
 /** Copies `document` as a new, unordered controller with new ids for its pages and modules. */
 export function copyDocument(
   document: ControllerDocument,
   createId: CreateId,
-  timestamp: string
+  timestamp: string,
+  copyId: string = createId()
 ): ControllerDocument {
   const { remoteMappings } = document.controller;
   const modules = document.pages.flatMap((page) => page.modules);
@@ -98,7 +118,7 @@ export function copyDocument(
     ...document,
     controller: {
       ...document.controller,
-      id: createId(),
+      id: copyId,
       createdAt: timestamp,
       updatedAt: timestamp,
       order: 0,
