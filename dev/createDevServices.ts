@@ -10,6 +10,7 @@ import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { createFakeBluetooth, type FakeBluetooth } from './bluetooth.fake';
 import { createFakeDevice, type FakeDevice } from './device.fake';
 import { createFakeFiles, type FakeFiles } from './files.fake';
+import { createDemoSynth, DEMO_SYNTHS } from './hosts/demoSynths';
 import { type DemoLiveSet, startDemoLiveSet } from './hosts/live/demoLiveSet';
 import { createFakeImages, type FakeImages } from './images.fake';
 import { createFakeKeys, type FakeKeys } from './keys.fake';
@@ -72,6 +73,8 @@ export function createDevServices(
   let idCount = 0;
   const createId = (): string => `${idPrefix}-${++idCount}`;
   const midi = createFakeMidi(clock);
+  const synth = Object.entries(DEMO_SYNTHS).find(([name]) => name === options.port);
+  if (synth) midi.addPort(synth[0], 'wired', createDemoSynth(synth[1]));
   const network = createFakeNetwork(clock);
   return {
     clock,

@@ -74,6 +74,13 @@ const GATE_CASES: Record<Feature, GateCase> = {
     tryFeature: () => pressButtons('Add a page'),
     isFeatureInUse: (app) => getDraft(app)?.pages.length === 2,
   },
+  synthEditing: {
+    options: EDITOR,
+    async tryFeature() {
+      await pressButtons(/^Build by turning/);
+    },
+    isFeatureInUse: () => screen.queryByText('Turn a knob on your synthesizer'),
+  },
   presets: {
     options: { open: 'modular', screen: 'Presets' },
     tryFeature: () => pressButtons('Store in the first free slot'),

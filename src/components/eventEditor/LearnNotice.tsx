@@ -9,10 +9,12 @@ interface LearnNoticeProps {
   controllerId: string;
   /** Absent where no RPN or NRPN is learned. */
   learn?: LearnState;
+  /** An OSC input does not count. */
+  isMidiOnly?: boolean;
 }
 
 /** Says what to do while Learn is listening, or why nothing can arrive. */
-export function LearnNotice({ controllerId, learn }: LearnNoticeProps): ReactElement {
+export function LearnNotice({ controllerId, learn, isMidiOnly }: LearnNoticeProps): ReactElement {
   const navigation = useAppNavigation();
   const status = useAppStore('runtime', ({ statuses }) => statuses.get(controllerId));
   const controller = useAppStore(
@@ -22,7 +24,7 @@ export function LearnNotice({ controllerId, learn }: LearnNoticeProps): ReactEle
   const canReceive = controller?.destinations.some(
     (destination) =>
       status?.destinations.get(destination.id)?.status === 'connected' &&
-      (destination.protocol === 'osc' || destination.midiInPort !== undefined)
+      (destination.protocol === 'osc' ? !isMidiOnly : destination.midiInPort !== undefined)
   );
   if (canReceive && learn?.reselectionRequest) {
     const { dataEntry, otherParameter } = learn.reselectionRequest;
@@ -42,17 +44,20 @@ export function LearnNotice({ controllerId, learn }: LearnNoticeProps): ReactEle
     );
   }
   if (canReceive) {
-    return (
-      <NoticeBanner
-        icon="ear-hearing"
-        message="Listening. Move a control on your instrument or computer."
-      />
-    );
+    const source = isMidiOnly ? 'synthesizer' : 'instrument or computer';
+    const message = learn?.isReadingSysex
+      ? 'That is SysEx. Turn it from one end to the other, then let go.'
+      : `Listening. Move a control on your ${source}.`;
+    return <NoticeBanner icon="ear-hearing" message={message} />;
   }
   return (
     <NoticeBanner
       tone="warning"
-      message="Learn needs a connected MIDI or OSC input."
+      message={
+        isMidiOnly
+          ? 'This needs a connected MIDI input.'
+          : 'Learn needs a connected MIDI or OSC input.'
+      }
       action={{
         label: 'Choose an input',
         onPress: () => navigation.navigate('ControllerConnections', { controllerId }),

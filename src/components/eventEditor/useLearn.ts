@@ -8,6 +8,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 export interface LearnState {
   isLearning: boolean;
   reselectionRequest: ReselectionRequest | undefined;
+  isReadingSysex: boolean;
   toggleLearning: () => void;
   finishLearning: (message: LearnedMessage) => void;
 }
@@ -21,6 +22,7 @@ export function useLearn(
   const playHaptic = useHaptics();
   const [isLearning, setIsLearning] = useState(false);
   const [reselectionRequest, setReselectionRequest] = useState<ReselectionRequest>();
+  const [isReadingSysex, setIsReadingSysex] = useState(false);
 
   function finishLearning(message: LearnedMessage): void {
     setIsLearning(false);
@@ -30,6 +32,7 @@ export function useLearn(
 
   function toggleLearning(): void {
     setReselectionRequest(undefined);
+    setIsReadingSysex(false);
     setIsLearning(!isLearning);
   }
 
@@ -39,6 +42,7 @@ export function useLearn(
     const session = createLearnSession(services.clock, controllerId, {
       onLearn: (message) => finishWithLatestProps(message),
       onReselectionRequest: setReselectionRequest,
+      onSysexMove: () => setIsReadingSysex(true),
     });
     const unsubscribe = stores.runtime.getState().onTraffic(session.receiveTraffic);
     return () => {
@@ -47,5 +51,5 @@ export function useLearn(
     };
   }, [controllerId, isLearning, services, stores]);
 
-  return { isLearning, reselectionRequest, toggleLearning, finishLearning };
+  return { isLearning, reselectionRequest, isReadingSysex, toggleLearning, finishLearning };
 }

@@ -12,6 +12,7 @@ import { palette } from '@/theme/tokens';
 
 interface PickerSheetProps<TValue> {
   title: string;
+  subtitle?: string;
   options: readonly ChoiceOption<TValue>[];
   value: TValue;
   /** Shown when there are no options. */
@@ -23,6 +24,7 @@ interface PickerSheetProps<TValue> {
 /** Like ChoiceSheet, for hundreds of options: the list is virtualized and can be searched. */
 export function PickerSheet<TValue>({
   title,
+  subtitle,
   options,
   value,
   emptyText,
@@ -36,6 +38,7 @@ export function PickerSheet<TValue>({
     <ModalSheet
       isVisible
       title={title}
+      subtitle={subtitle}
       placement="side"
       maxWidth={400}
       isScrollable={false}

@@ -3,6 +3,7 @@
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/document/moduleSchema';
+import type { Action } from '@/core/eventTypes/actions/actionSchema';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { formatNoteName } from '@/core/protocols/midi/noteNames';
 import { encodeBase128 } from '@/core/protocols/sysex/dumpFormat';
@@ -81,7 +82,11 @@ function createEnvelope(
   );
 }
 
-function createVoiceModules(createId: CreateId): ControlModule[] {
+function createActionButton(icon: StarterFields['icon'], action: Action): StarterFields {
+  return { icon, events: [{ type: 'action', trigger: 'press', action }] };
+}
+
+function createVoiceModules(createId: CreateId, pageId: string): ControlModule[] {
   const createVoice = createModuleFactory(createId, HUES.yellow);
   const createAlgorithm = createModuleFactory(createId, HUES.purple);
   const nameEvent = {
@@ -91,15 +96,37 @@ function createVoiceModules(createId: CreateId): ControlModule[] {
   };
   return [
     createVoice('panel', 'Voice', [0, 0, 96, 12]),
-    createVoice('display', 'Voice name', [1, 3, 76, 8], {
+    createVoice('display', 'Voice name', [1, 3, 34, 8], {
       caption: 'Not read yet',
       events: [nameEvent],
     }),
-    createVoice('button', 'Get patch', [77, 3, 18, 8], {
+    createVoice('button', 'Get patch', [35, 3, 15, 8], {
       ...GET_PATCH_BUTTON,
       helpText:
         'The original DX7 ignores requests. Turn on SYS INFO AVAIL and select a voice: it then sends the voice by itself.',
     }),
+    createVoice(
+      'button',
+      'Compare',
+      [50, 3, 15, 8],
+      createActionButton('compare-horizontal', { kind: 'compare' })
+    ),
+    createVoice(
+      'button',
+      'Randomize',
+      [65, 3, 15, 8],
+      createActionButton('dice-5-outline', {
+        kind: 'randomizePage',
+        targetId: pageId,
+        amountPercent: 25,
+      })
+    ),
+    createVoice(
+      'button',
+      'Undo',
+      [80, 3, 15, 8],
+      createActionButton('undo', { kind: 'undoRandomize' })
+    ),
     createAlgorithm('panel', 'Structure', [0, 12, 28, 33]),
     createAlgorithm(
       'stepper',
@@ -112,7 +139,7 @@ function createVoiceModules(createId: CreateId): ControlModule[] {
       'knob',
       'Transpose',
       [14, 24, 13, 13],
-      createParameter(144, 48, 24, { isBipolar: true })
+      createParameter(144, 48, 24, { isBipolar: true, isExcludedFromRandomize: true })
     ),
     createAlgorithm('button', 'Oscillator sync', [1, 38, 26, 6], createSwitch(136, 1)),
     createModuleFactory(createId, HUES.cyan)('panel', 'Operators', [28, 12, 68, 33]),
@@ -197,8 +224,9 @@ export function createDx7Pages(createId: CreateId): ControllerPage[] {
       ...createOperatorModules(createId, operator + 1, 48),
     ],
   }));
+  const voicePage = createPage(createId(), 'Voice');
   return [
-    { ...createPage(createId(), 'Voice'), modules: createVoiceModules(createId) },
+    { ...voicePage, modules: createVoiceModules(createId, voicePage.id) },
     ...operatorPages,
     { ...createPage(createId(), 'Modulation'), modules: createModulationModules(createId) },
   ];

@@ -5,7 +5,8 @@ import type { EventAddress } from './midiAddress';
 import type { ModuleValueGetter } from '@/core/protocols/sysex/encodeTemplate';
 
 /** The keys of FEATURES that an event can require. */
-export type EventFeature = 'osc' | 'advancedMidi' | 'multiplePages' | 'presets' | 'setLists';
+export type EventFeature =
+  'osc' | 'advancedMidi' | 'multiplePages' | 'presets' | 'setLists' | 'synthEditing';
 
 /**
  * What a message does at its receiver. A `parameter` holds a value, and returns to the start of

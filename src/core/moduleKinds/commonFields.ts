@@ -111,7 +111,12 @@ export const commonFieldsSchema = z.object({
   /** Quantizes a fader or knob to this many equal steps; the step count of a stepper. */
   steps: createIntegerSchema('a step count', 2, MAX_14_BIT + 1).optional(),
   /** Named values of a fader, knob, button or stepper. Takes precedence over `steps`. */
-  stepList: z.array(stepSchema).max(MAX_STEP_LIST_ENTRIES).optional(),
+  stepList: z
+    .array(stepSchema)
+    .max(MAX_STEP_LIST_ENTRIES, {
+      error: `A module can have at most ${MAX_STEP_LIST_ENTRIES} named steps.`,
+    })
+    .optional(),
   isHorizontal: z.boolean().optional(),
   /** Fader and knob: the value is drawn from the center. */
   isBipolar: z.boolean().optional(),
@@ -150,6 +155,7 @@ export const commonFieldsSchema = z.object({
   /** The two presets of a fader or the four of an XY pad, in the order of `getMorphWeights`. */
   morphPresetIds: z.array(idSchema).max(4).optional(),
   isExcludedFromPresets: z.boolean().optional(),
+  isExcludedFromRandomize: z.boolean().optional(),
   helpText: createTextSchema(MAX_HELP_TEXT_LENGTH).optional(),
   events: eventListSchema,
 });

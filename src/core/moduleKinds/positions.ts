@@ -2,6 +2,8 @@ import { clamp, normalizeValue, scalePosition } from '@/core/common/math';
 import type { ModuleStep } from './commonFields';
 import type { ControlModule } from './moduleSchema';
 
+const MAX_SHORT_LIST_LENGTH = 12;
+
 // A position is a value's fraction of the module's range. A travel is the fraction of the way
 // along the control. They differ only with a step list, whose values need not be evenly spaced.
 
@@ -21,6 +23,11 @@ export function isToggle(module: ControlModule): boolean {
 
 export function hasStepList({ stepList }: ControlModule): boolean {
   return stepList !== undefined && stepList.length > 1;
+}
+
+/** A list that is too long to step through is searched instead. */
+export function hasLongStepList({ stepList = [] }: ControlModule): boolean {
+  return stepList.length > MAX_SHORT_LIST_LENGTH;
 }
 
 /** Undefined for a continuous control. */

@@ -22,6 +22,7 @@ import { ThemeSheet } from './chrome/ThemeSheet';
 import { WorkspaceContext, useWorkspace, useNewWorkspace, useWorkspaceState } from './workspace';
 import { InspectorPane } from './inspector/InspectorPane';
 import { PageSettings } from './inspector/PageSettings';
+import { TurningSheet } from './turning/TurningSheet';
 import { isGroupSelection } from './workspaceStore';
 import { useChromeScale } from './useChromeScale';
 import { useSaveFlow } from './useSaveFlow';
@@ -31,7 +32,8 @@ const SIDE_INSPECTOR_WIDTH = 340;
 const LABELED_TOOLS_WIDTH = 680;
 
 const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
-  const { canvas } = useWorkspace();
+  const { canvas, updateView } = useWorkspace();
+  const isTurning = useWorkspaceState(({ view }) => view.isTurning);
   const isPageWide = useWorkspaceState(({ page }) => page.width > page.height);
   const isGroup = useWorkspaceState(isGroupSelection);
   const hasSelection = useWorkspaceState(({ selectedModules }) => selectedModules.length > 0);
@@ -95,6 +97,7 @@ const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
       >
         <PageSettings onDone={closeSheet} />
       </ModalSheet>
+      {isTurning && <TurningSheet onClose={() => updateView({ isTurning: false })} />}
       <ProblemSheet saveFlow={saveFlow} />
       <LeaveDialog saveFlow={saveFlow} />
     </KeyboardAvoidingView>

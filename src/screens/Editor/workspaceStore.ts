@@ -23,6 +23,8 @@ export interface EditorView {
   isMultiSelect: boolean;
   isSnapping: boolean;
   inspectorTab: InspectorTab;
+  /** Build by turning is open. */
+  isTurning?: boolean;
   /** The problem that the user jumped to. A new `jumpCount` opens the inspector at it again. */
   problemTarget?: ProblemTarget;
   jumpCount: number;

@@ -2,11 +2,17 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { PromptDialog } from '@/components/sheets/PromptDialog';
 import { getModuleName } from '@/core/document/moduleNames';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';
-import { getStepIndex, getStepPosition, hasStepList } from '@/core/moduleKinds/positions';
+import {
+  getStepIndex,
+  getStepPosition,
+  hasLongStepList,
+  hasStepList,
+} from '@/core/moduleKinds/positions';
 import { formatStateValue, getDisplayRange, parseValueText } from '@/core/moduleKinds/valueText';
 
 interface ValuePromptProps {
@@ -26,16 +32,16 @@ export function ValuePrompt({ model, state, onClose }: ValuePromptProps): ReactE
   }
 
   if (hasStepList(module)) {
-    return (
-      <ChoiceSheet
-        isVisible
-        title={title}
-        options={(module.stepList ?? []).map(({ label }, value) => ({ label, value }))}
-        value={getStepIndex(module, getPosition(state))}
-        onChange={(stepIndex) => submitPosition(getStepPosition(module, stepIndex))}
-        onClose={onClose}
-      />
-    );
+    const listProps = {
+      title,
+      options: (module.stepList ?? []).map(({ label }, value) => ({ label, value })),
+      value: state.isUnknown ? -1 : getStepIndex(module, getPosition(state)),
+      onChange: (stepIndex: number) => submitPosition(getStepPosition(module, stepIndex)),
+      onClose,
+    };
+    if (!hasLongStepList(module)) return <ChoiceSheet isVisible {...listProps} />;
+    const subtitle = state.isUnknown ? 'Not known yet' : `Now ${formatStateValue(state)}`;
+    return <PickerSheet {...listProps} subtitle={subtitle} />;
   }
 
   const { min, max, unit } = getDisplayRange(module);

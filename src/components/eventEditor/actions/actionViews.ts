@@ -11,6 +11,7 @@ import { ClockCommandField } from './ClockCommandField';
 import { LinkFields } from './LinkFields';
 import { PanelModeFields } from './PanelModeFields';
 import { GetPatchFields } from './GetPatchFields';
+import { RandomizeFields } from './RandomizeFields';
 
 interface ActionView {
   icon: IconGlyphName;
@@ -31,6 +32,10 @@ export const ACTION_VIEWS: Record<ActionKind, ActionView> = {
   resendSong: { icon: 'restore', Fields: undefined },
   clock: { icon: 'metronome', Fields: ClockCommandField },
   getPatch: { icon: 'tray-arrow-down', Fields: GetPatchFields },
+  compare: { icon: 'compare-horizontal', Fields: undefined },
+  randomizePage: { icon: 'dice-5-outline', Fields: RandomizeFields },
+  randomizePanel: { icon: 'dice-3-outline', Fields: RandomizeFields },
+  undoRandomize: { icon: 'undo', Fields: undefined },
   openController: { icon: 'view-dashboard-outline', Fields: undefined },
   panic: { icon: 'alert-octagon-outline', Fields: undefined },
 };

@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 
 import { BufferedTextField } from '@/components/liveForm/BufferedField';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { TemplateEditor } from '../sysex/TemplateEditor';
 import type { AddressFieldsProps, EventTypeView } from './EventTypeView';
 
-function SysexAddressFields({ form, scope }: AddressFieldsProps): ReactElement {
+function SysexAddressFields({ form, scope, learnButton }: AddressFieldsProps): ReactElement {
   return (
     <>
       <TemplateEditor form={form} scope={scope} />
-      <BufferedTextField
-        label="Bytes in hex"
-        hint="From F0 to F7. Paste from a manual. VV stands for the value."
-        isMonospace
-        multiline
-        minInputHeight={44}
-        {...form.bindField('sysexHex')}
-      />
+      <FieldRow>
+        <BufferedTextField
+          style={formStyles.wideCell}
+          label="Bytes in hex"
+          hint="From F0 to F7. Paste from a manual. VV stands for the value."
+          isMonospace
+          multiline
+          minInputHeight={44}
+          {...form.bindField('sysexHex')}
+        />
+        {learnButton}
+      </FieldRow>
     </>
   );
 }

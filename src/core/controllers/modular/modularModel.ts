@@ -44,6 +44,7 @@ import { createModuleVisibility, type ModuleVisibility } from './moduleVisibilit
 import { createPatchDumps, type PatchDumps } from './patchDump/patchDumps';
 import { connectSongs } from './songs/connectSongs';
 import type { SongPlayer } from './songs/songPlayer';
+import { createSoundDesign } from './soundDesign/soundDesign';
 import { createPageSelector, type PageControls } from './pages/pageSelector';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
@@ -130,7 +131,15 @@ export function createModularModel(
     recallPreset,
   });
   songs.onChange(liveStateChanges.emit);
+  const soundDesign = createSoundDesign({
+    input,
+    getDocument: () => document,
+    requestApp: appRequests.emit,
+    finishFades: () => movement.flush(),
+  });
+  patchDumps.onPatchRead(() => soundDesign.setOriginal());
   const actionHandlers: ActionHandlers = createModularActionHandlers({
+    soundDesign,
     input,
     visibility,
     songs,
@@ -160,6 +169,7 @@ export function createModularModel(
     movement.recallPreset(preset, (values) =>
       recallValues(input, values, getBaseChannel(document), isLeftOut)
     );
+    soundDesign.setOriginal(preset.values);
     setPresetSlot(slot);
   }
 

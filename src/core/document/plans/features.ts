@@ -22,6 +22,7 @@ export const FEATURES = {
   setLists: { plan: 'pro', title: 'Set lists' },
   osc: { plan: 'pro', title: 'OSC' },
   advancedMidi: { plan: 'pro', title: 'RPN, NRPN and SysEx' },
+  synthEditing: { plan: 'pro', title: 'Build by turning, Compare and Randomize' },
   multiStep: { plan: 'pro', title: 'Multi-step controls' },
   backgrounds: { plan: 'pro', title: 'Background textures and images' },
   notes: { plan: 'pro', title: 'Notes and help text' },

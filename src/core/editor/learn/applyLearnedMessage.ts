@@ -14,7 +14,7 @@ type DestinationOwner = Pick<Controller, 'destinations'>;
  * The default destination and a destination's base channel are inherited, so they stay absent.
  * `defaultChannel` is the base channel of the default destination, which a draft can change.
  */
-function getRoutingFields(
+export function getRoutingFields(
   message: LearnedMessage,
   controller: DestinationOwner,
   defaultChannel: number
@@ -58,7 +58,10 @@ function getValueFields(
   return { valueMode: 'direct', fixedValue: undefined };
 }
 
-/** `event` keeps its range and curve when `message` has the same type and resolution. */
+/**
+ * `event` keeps its range and curve when `message` has the same type and resolution. SysEx brings
+ * its own range.
+ */
 export function applyLearnedMessage(
   event: ControlEvent,
   message: LearnedMessage,
@@ -71,6 +74,10 @@ export function applyLearnedMessage(
     ...getValueFields(event, message, owner),
     lsbNumber: undefined,
   };
+  if (message.type === 'sysex') {
+    const { min, max } = message;
+    return updateEvent(changeEventType(event, 'sysex', owner, fields), { ...fields, min, max });
+  }
   const learnedFormat = getValueFormat(createEvent(event.id, message.type, message));
   if (learnedFormat === getValueFormat(event)) return updateEvent(event, fields);
   const range = message.type === 'osc' ? getOscRange(message) : {};

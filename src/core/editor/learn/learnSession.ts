@@ -1,5 +1,6 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import type { TrafficEntry } from '@/core/runtime/ports';
+import { isParameterSysex } from '../turning/sysexCollector';
 import type { LearnedMessage } from './LearnedMessage';
 import {
   createMidiLearner,
@@ -8,6 +9,7 @@ import {
   type MidiLearner,
 } from './learnMidi';
 import { learnOscMessage } from './learnOsc';
+import { createSysexLearner } from './learnSysex';
 
 /** How long after the first MIDI message the rest of a 14-bit pair or an NRPN may arrive. */
 export const LEARN_BURST_MS = 80;
@@ -26,6 +28,8 @@ export interface LearnListeners {
   /** Called once. */
   onLearn: (message: LearnedMessage) => void;
   onReselectionRequest: (request: ReselectionRequest) => void;
+  /** A SysEx parameter is moving. It is learned when it has stopped. */
+  onSysexMove?: () => void;
 }
 
 export interface LearnSession {
@@ -41,17 +45,19 @@ function isSameParameter(first: LearnedMessage, second: LearnedMessage): boolean
 export function createLearnSession(
   clock: Clock,
   controllerId: string,
-  { onLearn, onReselectionRequest }: LearnListeners
+  { onLearn, onReselectionRequest, onSysexMove }: LearnListeners
 ): LearnSession {
   const learners = new Map<string, MidiLearner>();
   let burst: { destinationId: string; messages: Uint8Array[] } | undefined;
   let request: ReselectionRequest | undefined;
   let cancelTimer: CancelTimer | undefined;
   let isFinished = false;
+  const sysexLearner = createSysexLearner(clock, { onLearn: handleMessage, onMove: onSysexMove });
 
   function cancelLearning(): void {
     isFinished = true;
     cancelTimer?.();
+    sysexLearner.cancelLearning();
   }
 
   function requestReselection(nextRequest: ReselectionRequest): void {
@@ -90,6 +96,8 @@ export function createLearnSession(
       if (entry.protocol === 'osc') {
         const message = learnOscMessage(bytes);
         if (message) handleMessage({ ...message, destinationId });
+      } else if (isParameterSysex(bytes)) {
+        sysexLearner.receiveMessage(bytes, destinationId);
       } else if (isLearnableMessage(bytes)) {
         if (!burst) cancelTimer = clock.startTimer(finishBurst, LEARN_BURST_MS);
         burst ??= { destinationId, messages: [] };

@@ -4,6 +4,7 @@ import { createIntegerSchema, idSchema } from '@/core/common/fieldSchemas';
 
 /** Absent until the user has chosen. It may name something that has been deleted since. */
 const targetId = idSchema.optional();
+const amountPercent = createIntegerSchema('an amount', 1, 100);
 
 /** In the order in which the user is offered the kinds. */
 export const actionSchema = z.discriminatedUnion('kind', [
@@ -30,6 +31,10 @@ export const actionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('clock'), command: z.enum(['toggle', 'start', 'stop', 'tap']) }),
   /** Without `destinationId`: from every device that has a patch dump. */
   z.object({ kind: z.literal('getPatch'), destinationId: idSchema.optional() }),
+  z.object({ kind: z.literal('compare') }),
+  z.object({ kind: z.literal('randomizePage'), targetId, amountPercent }),
+  z.object({ kind: z.literal('randomizePanel'), targetId, amountPercent }),
+  z.object({ kind: z.literal('undoRandomize') }),
   z.object({ kind: z.literal('openController'), targetId }),
   z.object({ kind: z.literal('panic') }),
 ]);

@@ -1,6 +1,5 @@
 import { clamp, scalePosition } from '@/core/common/math';
 import type { CreateId } from '@/core/document/createDocument';
-import { MAX_STEP_LIST_ENTRIES } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { Rect } from '@/core/surface/geometry';
@@ -39,6 +38,9 @@ function getValueFields(node: Mk2Node): Partial<ControlModule> {
   };
 }
 
+/** Each becomes a module. */
+const MAX_RADIO_BUTTON_COUNT = 128;
+
 function createRadioParts(
   node: Mk2Node,
   whole: LayoutPart,
@@ -47,7 +49,7 @@ function createRadioParts(
   const count = clamp(
     Math.round(parseNumber(node.properties.get('steps')) ?? 2),
     1,
-    MAX_STEP_LIST_ENTRIES
+    MAX_RADIO_BUTTON_COUNT
   );
   const orientation = getOrientation(node);
   const exclusiveGroup = createGroupName();

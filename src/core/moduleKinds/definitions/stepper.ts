@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import type { CancelTimer } from '@/core/common/clock';
-import { getStepperDirectionAt } from '@/core/surface/stepperGeometry';
+import { containsPoint } from '@/core/surface/geometry';
+import { getStepperDirectionAt, getStepperGeometry } from '@/core/surface/stepperGeometry';
 import type { StepperVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';
 import { getValueColor, type ModuleState } from '../moduleState';
+import { hasLongStepList } from '../positions';
 import { SINGLE_POSITION_MEMBERS } from '../sharedMembers';
 import { createAdjustableElement } from '../valueControls';
 import { formatStateValue } from '../valueText';
@@ -28,18 +30,22 @@ function createVisual(state: ModuleState<StepperModule>): StepperVisual {
   };
 }
 
-/** Steps at the touch, and repeatedly while the finger stays. */
+/** Steps at the touch, and repeatedly while the finger stays. A long list opens from the readout. */
 function createControl(context: ControlContext<StepperModule>): ControlParts {
-  const { model, state, frame, invalidate } = context;
+  const { model, state, frame, invalidate, onTypeValue } = context;
+  const openList = hasLongStepList(state.module) ? () => onTypeValue?.(state) : undefined;
   let pressedDirection: 1 | -1 | undefined;
 
   return {
     getVisual: () => ({ ...createVisual(state), pressedDirection }),
-    accessibility: [createAdjustableElement(context)],
+    accessibility: [{ ...createAdjustableElement(context), activate: openList }],
     behavior: {
       haptic: 'tap',
       begin(point) {
         if (pressedDirection !== undefined) return undefined;
+        if (openList && containsPoint(getStepperGeometry(frame).readout, point)) {
+          return { end: (reason) => reason === 'lift' && openList() };
+        }
         const direction = getStepperDirectionAt(frame, point);
         const touch = model.beginValueTouch(state);
         let cancelRepeat: CancelTimer | undefined;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SwitchRow } from '@/components/fields/SwitchRow';
+import { canRandomize } from '@/core/controllers/modular/soundDesign/randomizeRules';
 import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
 import { canHaveLfo, getMorphPresetCount } from '@/core/moduleKinds/movement';
 import { LfoFields } from './LfoFields';
@@ -32,6 +33,13 @@ export const BehaviorFields = memo(
               title="Leave out of presets"
               feature="presets"
               {...form.bindFlag('isExcludedFromPresets')}
+            />
+          )}
+          {canRandomize(module) && (
+            <SwitchRow
+              title="Leave out of Randomize"
+              feature="synthEditing"
+              {...form.bindFlag('isExcludedFromRandomize')}
             />
           )}
           {canHaveLfo(module) && <LfoFields module={module} />}

@@ -43,6 +43,7 @@ const PageActions = memo(function PageActions({ onDone }: ActionsProps): ReactEl
   const { runEdit, updateView } = useWorkspace();
   const pageId = useWorkspaceState(({ page }) => page.id);
   const pageIds = useWorkspaceState(useShallow(({ layout }) => layout.pages.map(({ id }) => id)));
+  const requireFeature = useFeatureGate();
   const index = pageIds.indexOf(pageId);
   const pageCount = pageIds.length;
 
@@ -72,6 +73,19 @@ const PageActions = memo(function PageActions({ onDone }: ActionsProps): ReactEl
         trailing={null}
         hasDivider
         onPress={() => runPageEdit(duplicatePage(pageId))}
+      />
+      <ListRow
+        title="Build by turning"
+        subtitle="A module for each knob of a synthesizer"
+        icon="knob"
+        feature="synthEditing"
+        hasDivider
+        onPress={() =>
+          requireFeature('synthEditing', () => {
+            onDone?.();
+            updateView({ isTurning: true });
+          })
+        }
       />
       {index > 0 && (
         <ListRow

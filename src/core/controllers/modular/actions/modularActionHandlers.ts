@@ -12,11 +12,13 @@ import type { InputDependencies } from '../valueInput';
 import { createLinkHandler } from './linkHandler';
 import { createSongActionHandlers } from '../songs/songActionHandlers';
 import type { SongPlayer } from '../songs/songPlayer';
+import type { SoundDesign } from '../soundDesign/soundDesign';
 
 export interface ModularActionDependencies {
   input: InputDependencies;
   visibility: ModuleVisibility;
   songs: SongPlayer;
+  soundDesign: SoundDesign;
   getDocument: () => ControllerDocument;
   requestApp: (request: AppRequest) => void;
   requestPatch: (destinationId?: string) => void;
@@ -57,6 +59,7 @@ export function createModularActionHandlers(
     ...createSongActionHandlers(dependencies.songs, (message) =>
       requestApp({ type: 'problem', message })
     ),
+    ...dependencies.soundDesign.handlers,
     setModule: createLinkHandler(input, reportMissingTarget),
     showPanel({ targetId = '', mode }, firing) {
       if (input.registry.findState(targetId)) showPanel(targetId, mode, firing);

@@ -1,0 +1,163 @@
+/** Compare, Randomize and its Undo. They send as a recall does, but only what changes. */
+
+import { deepEqual } from 'fast-equals';
+
+import { formatCount } from '@/core/common/formatCount';
+import { getMidiDestination } from '@/core/document/destinations';
+import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
+import { listPanelContents } from '@/core/document/panelContents';
+import { describeMissingTarget } from '@/core/eventTypes/actions/actionDefinitions';
+import type { ActionOfKind } from '@/core/eventTypes/actions/actionSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import { normalizeValue } from '@/core/common/math';
+import type { AppRequest } from '@/core/runtime/ControllerModel';
+import type { ActionHandlers } from '../../actions/actionRunner';
+import { getPresetValues, recallValues } from '../presetRecall';
+import { createProtectedAddressFilter, type EventFilter } from '../recallRules';
+import { getRandomPosition, isRandomized } from './randomizeRules';
+
+const MAX_UNDO_COUNT = 32;
+
+type Values = Preset['values'];
+type RandomizeAction = ActionOfKind<'randomizePage' | 'randomizePanel'>;
+
+interface SoundDesignDependencies {
+  input: Parameters<typeof recallValues>[0];
+  getDocument: () => ControllerDocument;
+  requestApp: (request: AppRequest) => void;
+  /** Jumps to the end of a fade, which would otherwise overwrite the new values. */
+  finishFades: () => void;
+}
+
+export interface SoundDesign {
+  /** A patch was read or a preset recalled. `values` defaults to the current ones. */
+  setOriginal: (values?: Values) => void;
+  handlers: ActionHandlers<'compare' | 'randomizePage' | 'randomizePanel' | 'undoRandomize'>;
+}
+
+function filterValues(values: Values, isKept: (moduleId: string) => boolean): Values {
+  return Object.fromEntries(Object.entries(values).filter(([moduleId]) => isKept(moduleId)));
+}
+
+const countValues = (values: Values): number => Object.keys(values).length;
+
+/** Undefined when the page or the panel has been deleted. */
+function findTargetModules(
+  { pages }: ControllerDocument,
+  { targetId }: RandomizeAction
+): readonly ControlModule[] | undefined {
+  for (const page of pages) {
+    if (page.id === targetId) return page.modules;
+    const panel = page.modules.find(({ id }) => id === targetId);
+    if (panel) return listPanelContents(page, panel);
+  }
+  return undefined;
+}
+
+export function createSoundDesign(dependencies: SoundDesignDependencies): SoundDesign {
+  const { input, getDocument, requestApp, finishFades } = dependencies;
+  const { registry } = input;
+  let original: Values | undefined;
+  /** Present while the original sounds: the edits, and the values that replaced them. */
+  let comparison: { edited: Values; shown: Values } | undefined;
+  let undoStack: Values[] = [];
+
+  const showNotice = (message: string): void => requestApp({ type: 'notice', message });
+  const reportProblem = (message: string): void => requestApp({ type: 'problem', message });
+  const getBaseChannel = (): number => getMidiDestination(getDocument().controller).baseChannel;
+
+  function getCurrentValues(): Values {
+    finishFades();
+    return getPresetValues(registry.listStates());
+  }
+
+  /** Returns the previous values of the modules that changed. */
+  function applyValues(values: Values, isLeftOut?: EventFilter): Values {
+    const previous = getCurrentValues();
+    const differing = filterValues(values, (id) => !deepEqual(values[id], previous[id]));
+    recallValues(input, differing, getBaseChannel(), isLeftOut);
+    const current = getCurrentValues();
+    return filterValues(previous, (id) => id in differing && !deepEqual(previous[id], current[id]));
+  }
+
+  /** A control that the user moved during the comparison keeps that newer value. */
+  function endComparison(): void {
+    if (!comparison) return;
+    const { edited, shown } = comparison;
+    comparison = undefined;
+    const current = getCurrentValues();
+    applyValues(filterValues(edited, (id) => deepEqual(current[id], shown[id])));
+  }
+
+  function toggleComparison(): void {
+    if (comparison) {
+      endComparison();
+      return showNotice('Your edits are back.');
+    }
+    if (!original) return reportProblem('Get a patch or recall a preset first, then compare.');
+    const edited = applyValues(original);
+    if (countValues(edited) === 0) return showNotice('Nothing has changed yet.');
+    comparison = { edited, shown: getCurrentValues() };
+    const changes = formatCount(countValues(edited), 'change');
+    showNotice(`This is the original. Compare again to return to your ${changes}.`);
+  }
+
+  function createRandomValues(modules: readonly ControlModule[], amount: number): Values {
+    const current = getCurrentValues();
+    const values: Values = {};
+    for (const module of modules) {
+      const { id, min, max } = module;
+      // Undo could not restore a value that is not known.
+      const randomValues = current[id]?.map((value) => {
+        const position = normalizeValue(Number(value), min, max);
+        const nextPosition = getRandomPosition(module, position, amount, Math.random);
+        return nextPosition === position ? value : min + nextPosition * (max - min);
+      });
+      if (randomValues) values[id] = randomValues;
+    }
+    return values;
+  }
+
+  function randomizeTarget(action: RandomizeAction): void {
+    const modules = findTargetModules(getDocument(), action)?.filter(isRandomized);
+    if (!modules) return reportProblem(describeMissingTarget(action.kind));
+    if (modules.length === 0) {
+      return reportProblem('Nothing to randomize. Volume, programs and excluded controls stay.');
+    }
+    endComparison();
+    const values = createRandomValues(modules, action.amountPercent / 100);
+    if (countValues(values) === 0) {
+      return reportProblem('Get the patch first, so that Randomize knows where to start.');
+    }
+    const hasExcludedAddress = createProtectedAddressFilter(
+      registry,
+      getBaseChannel(),
+      ({ module }) => module.isExcludedFromRandomize === true
+    );
+    const previous = applyValues(values, hasExcludedAddress);
+    if (countValues(previous) > 0) undoStack = [...undoStack, previous].slice(-MAX_UNDO_COUNT);
+    showNotice(`Randomized ${formatCount(countValues(previous), 'control')}.`);
+  }
+
+  function undoRandomize(): void {
+    const previous = undoStack.pop();
+    if (!previous) return showNotice('Nothing to undo.');
+    endComparison();
+    applyValues(previous);
+    showNotice('Randomize undone.');
+  }
+
+  return {
+    setOriginal(values = getPresetValues(registry.listStates())) {
+      original = values;
+      comparison = undefined;
+      undoStack = [];
+    },
+    handlers: {
+      compare: toggleComparison,
+      randomizePage: randomizeTarget,
+      randomizePanel: randomizeTarget,
+      undoRandomize,
+    },
+  };
+}
