@@ -1,6 +1,9 @@
 import { findMappingProblem } from '@/core/document/remoteProblems';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import { createEvent } from '@/core/eventTypes/createEvent';
+import { movePrograms } from '@/core/editor/setLists/songPrograms';
+import { createFixtureId } from '../modularFixtures';
+import { addStageLayout } from '../remoteFixtures';
 import { createMidiDevice, startStageRig } from '../stageRig';
 import { restartApp } from '../testStores';
 
@@ -22,12 +25,13 @@ const createPedal = (type: 'cc' | 'programChange') => ({
   events: [createActionEvent('next', { kind: 'nextSong' }, { trigger: 'press' })],
 });
 
+const DEVICES = [
+  createMidiDevice('Keys', 'Monitor'),
+  createMidiDevice('Module', 'Monitor 2', { baseChannel: 3 }),
+];
+
 function startShow(pedal = createPedal('cc')) {
-  const devices = [
-    createMidiDevice('Keys', 'Monitor'),
-    createMidiDevice('Module', 'Monitor 2', { baseChannel: 3 }),
-  ];
-  return startStageRig(devices, (document) => ({
+  return startStageRig(DEVICES, (document) => ({
     ...document,
     controller: { ...document.controller, remoteMappings: [pedal] },
     setLists: [{ id: 'tour', name: 'Tour', songs: [createSong('One', 1), createSong('Two', 2)] }],
@@ -65,4 +69,50 @@ test('the current song, and the device that missed it, survive a killed process'
   const { model } = await restarted.stores.runtime.getState().startRuntime(app.id);
   expect(model.songs.getReadout()).toMatchObject({ songNumber: 2, problem: 'Not sent to Module.' });
   expect(restarted.services.midi.sentMessages).toEqual([]);
+});
+
+describe('a song with a preset that holds programs', () => {
+  /** `createContent` returns the song's events and its preset's values. */
+  function startPresetShow(createContent = (_document, content) => content) {
+    return startStageRig(DEVICES, (created) => {
+      const document = addStageLayout(created, [createPedal('cc')]);
+      const [, preset] = document.presets;
+      const { events, values } = createContent(document, { events: [], values: preset.values });
+      const songs = [{ id: 'one', name: 'One', presetId: preset.id, events }];
+      const setLists = [{ id: 'tour', name: 'Tour', songs }];
+      return { ...document, presets: [{ ...preset, values }], setLists };
+    });
+  }
+
+  const startWithMovedPrograms = (events = []) =>
+    startPresetShow((document, { values }) =>
+      movePrograms(document, { events, values }, createFixtureId)
+    );
+
+  test('sends none of them back to the port of the pedal', async () => {
+    const { receiveHex, sent } = await startPresetShow();
+    receiveHex('B0 50 7F', 'Monitor');
+    expect(sent).toEqual(['Monitor 2: C2 02', 'Monitor 2: B2 07 14']);
+  });
+
+  test('sends each once to every device after they became its events', async () => {
+    const { receiveHex, sent } = await startWithMovedPrograms();
+    receiveHex('B0 50 7F', 'Monitor');
+    expect(sent).toEqual(['Monitor: C0 02', 'Monitor 2: C2 02', 'Monitor 2: B2 07 14']);
+  });
+
+  test('shows the programs of its events on their controls', async () => {
+    const { receiveHex, runtime } = await startWithMovedPrograms();
+    receiveHex('B0 50 7F', 'Monitor');
+    expect(runtime.model.getPresetValues()).toMatchObject({
+      'keys-program': [2],
+      'module-program': [2],
+    });
+  });
+
+  test('loses its earlier programs on the same channels', async () => {
+    const { receiveHex, sent } = await startWithMovedPrograms(createSong('One', 9).events);
+    receiveHex('B0 50 7F', 'Monitor');
+    expect(sent).toEqual(['Monitor: C0 02', 'Monitor 2: C2 02', 'Monitor 2: B2 07 14']);
+  });
 });

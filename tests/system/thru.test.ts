@@ -164,4 +164,27 @@ describe('loops', () => {
     }
     expect(rig.sent).toHaveLength(128);
   });
+
+  test.each([
+    ['a sequencer repeats', '90 3C 64 80 3C 00', 20],
+    ['a player repeats', '90 3C 64 80 3C 00', 120],
+    ['a drum pad strikes without a Note Off', '90 3C 64', 120],
+  ])('every note that %s is passed', async (_name, hex, intervalMs) => {
+    const rig = await startThru({ channel: 1 });
+    for (let count = 0; count < 200; count++) {
+      rig.receiveHex(hex);
+      await rig.advanceTime(intervalMs);
+    }
+    expect(rig.sent.filter((text) => text.includes('90 3C'))).toHaveLength(200);
+  });
+
+  test('a slow echo strikes only the first held note again', async () => {
+    const rig = await startThru({ channel: 1 });
+    echoToKeys(rig, 100);
+    for (const hex of ['90 3C 64', '90 40 64']) {
+      rig.receiveHex(hex);
+      await rig.advanceTime(1_000);
+    }
+    expect(rig.sent.map((text) => text.slice(-8))).toEqual(['90 3C 64', '90 3C 63', '90 40 64']);
+  });
 });

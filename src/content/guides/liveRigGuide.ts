@@ -19,7 +19,7 @@ export const LIVE_RIG_GUIDE: Guide = {
       steps: [
         'Open Set lists in the controller’s menu, and choose New set list under its options. Tap Paste titles to add all of your songs at once.',
         'In Play, set the programs, the levels and the lights for one song.',
-        'In Set lists, tap that song and choose “The current values” as its preset. Add its key, tempo, page and cue, then save.',
+        'In Set lists, tap that song and choose “The current values” as its preset. The programs become events of the song, so that they also reach the keyboard with the pedal. Add its key, tempo, page and cue, then save.',
         'Drag the songs into order, and tap Use on stage.',
       ],
     },

@@ -6,6 +6,7 @@ import type { Controller, ControllerDocument, Preset } from '@/core/document/doc
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { Song } from '@/core/document/setListSchema';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
+import { movePrograms } from '@/core/editor/setLists/songPrograms';
 import { MODULE_DEVICE_ID, MORPH_PRESET_IDS, SILENCE_PRESET_ID } from './liveRigPages';
 
 /** General Purpose 5, which MIDI 1.0 gives no meaning. */
@@ -120,11 +121,16 @@ export function completeLiveRig(
 ): ControllerDocument {
   const { controller, pages } = document;
   const modules = pages[0]?.modules ?? [];
-  const songPresets = SONG_PLANS.map(({ name, levels, programs }) => ({
-    id: createId(),
-    name,
-    values: createValues(modules, levels, programs),
-  }));
+  const rig = { ...document, controller: addDevices(controller, createId) };
+  const songsWithPresets = SONG_PLANS.map(({ pageName, levels, programs, ...fields }) => {
+    const storedValues = createValues(modules, levels, programs);
+    const { events, values } = movePrograms(rig, { events: [], values: storedValues }, createId);
+    const preset = { id: createId(), name: fields.name, values };
+    const pageId = pages.find((page) => page.name === pageName)?.id;
+    return { preset, song: { id: createId(), ...fields, presetId: preset.id, pageId, events } };
+  });
+  const songs = songsWithPresets.map(({ song }) => song);
+  const songPresets = songsWithPresets.map(({ preset }) => preset);
   const morphPresets = Object.entries(MORPH_LEVELS).map(([name, levels], index) => ({
     id: MORPH_PRESET_IDS[index] ?? createId(),
     name,
@@ -136,15 +142,8 @@ export function completeLiveRig(
     fadeMs: FADE_OUT_MS,
     values: createValues(modules, new Array<number>(12).fill(0)),
   };
-  const songs = SONG_PLANS.map(({ name, key, tempoBpm, cue, pageName }, index) => ({
-    ...{ id: createId(), name, key, tempoBpm, cue },
-    presetId: songPresets[index]?.id,
-    pageId: pages.find((page) => page.name === pageName)?.id,
-    events: [],
-  }));
   return {
-    ...document,
-    controller: addDevices(controller, createId),
+    ...rig,
     presets: [...songPresets, ...morphPresets, silence].map((preset, index) => ({
       ...preset,
       slot: index + 1,

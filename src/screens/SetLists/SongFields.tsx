@@ -27,7 +27,7 @@ function listPresetOptions({ presets }: ControllerDocument): ChoiceOption<string
   const newOption = {
     value: NEW_PRESET_ID,
     label: 'The current values',
-    description: `Stores them in slot ${freeSlot} when you save`,
+    description: `Saving stores them in slot ${freeSlot}, and programs as events of the song`,
   };
   return [
     { value: NONE, label: 'No preset' },

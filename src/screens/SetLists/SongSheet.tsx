@@ -13,7 +13,13 @@ import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { Song } from '@/core/document/setListSchema';
 import { songFormSchema } from '@/core/document/setListValidation';
-import { putSong, putSongWithPreset, removeSong } from '@/core/editor/setLists/setListEdits';
+import {
+  type DocumentEdit,
+  putSong,
+  putSongWithPreset,
+  removeSong,
+} from '@/core/editor/setLists/setListEdits';
+import { movePrograms } from '@/core/editor/setLists/songPrograms';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useActionAfterInput, useFocusRefusedField } from '@/hooks/usePendingInput';
 import { NEW_PRESET_ID, SongFields } from './SongFields';
@@ -51,14 +57,18 @@ function SongForm({ document, model, setListId, song, onClose }: SongSheetProps)
   const [question, setQuestion] = useState<'discard' | 'delete'>();
   const requestClose = useActionAfterInput(isDirty ? () => setQuestion('discard') : onClose);
 
+  function putCurrentValues(fields: Song): DocumentEdit {
+    const content = { events: fields.events, values: model.getPresetValues() };
+    const { events, values } = movePrograms(document, content, createId);
+    return putSongWithPreset(setListId, { ...fields, events, presetId: createId() }, values);
+  }
+
   function saveSong(fields: Song): void {
     // Input such as channel 17 stays in its field and never reaches `fields`.
     const message = focusRefusedField();
     if (message !== undefined) return setError('events', { message });
     applyEdit(
-      fields.presetId === NEW_PRESET_ID
-        ? putSongWithPreset(setListId, { ...fields, presetId: createId() }, model.getPresetValues())
-        : putSong(setListId, fields)
+      fields.presetId === NEW_PRESET_ID ? putCurrentValues(fields) : putSong(setListId, fields)
     );
     onClose();
   }

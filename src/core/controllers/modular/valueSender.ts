@@ -18,11 +18,14 @@ const MESSAGES_PER_MS = 1;
 const BATCH_INTERVAL_MS = 10;
 /** Sizes the first batch, and caps the one after a late timer. */
 const MAX_BATCH_MS = 50;
+export const MAX_BATCH_MESSAGE_COUNT = MAX_BATCH_MS * MESSAGES_PER_MS;
 
 /** Sends the current values of many modules, no faster than hardware takes them. */
 export interface ValueSender {
   /** Each module is sent with the value that it has when it is dequeued. */
   sendStates: (states: readonly ModuleState[], isSkipped?: EventFilter) => void;
+  /** Like `sendStates`, but from the next batch on. `hasSendOrder` must accept none of `states`. */
+  appendStates: (states: readonly ModuleState[], isSkipped: EventFilter) => void;
   /** Sends the rest now, with its delayed events. Timers do not run in the background. */
   flush: () => void;
   /** Forgets the queued modules that `isRemoved` accepts. */
@@ -56,6 +59,12 @@ function getSendRank(state: ModuleState): number {
   const events = listValueEvents(state.module, state);
   if (events.some((event) => event.type === 'programChange')) return 0;
   return isToggle(state.module) && getPosition(state) === 0 ? 1 : 2;
+}
+
+/** False for a module that holds no note and has the last rank at every value. */
+export function hasSendOrder({ module }: ModuleState): boolean {
+  const isSwitch = findBank(module) !== undefined || isToggle(module);
+  return isSwitch || module.events.some(({ type }) => type === 'programChange');
 }
 
 /** Pass a `player` that nothing else uses, so that leaving the surface keeps its delayed events. */
@@ -132,7 +141,17 @@ export function createValueSender({ context, registry, player }: ValueDependenci
           previousFilters.has(state) ? previousFilters.get(state) : isSkipped
         );
       }
-      if (batches.isEmpty()) sendBatch(MAX_BATCH_MS * MESSAGES_PER_MS);
+      if (batches.isEmpty()) sendBatch(MAX_BATCH_MESSAGE_COUNT);
+    },
+    appendStates(states, isSkipped) {
+      const isEventQueued: EventFilter = (event) => !isSkipped(event);
+      for (const state of states) {
+        state.isEventQueued = isEventQueued;
+        // A module that an earlier recall queued moves to the end.
+        filtersByState.delete(state);
+        filtersByState.set(state, isSkipped);
+      }
+      if (batches.isEmpty()) scheduleBatch();
     },
     flush() {
       sendBatch(Infinity);

@@ -89,8 +89,9 @@ export function createThru(clock: Clock, getOutput: (routeId: RouteId) => Messag
     }
     const isKeyHeld = previousHolds !== undefined && getMessageType(message) === NOTE_ON;
     const isRepeated = lastMessage !== undefined && hasSameBytes(message, lastMessage);
-    if (echoFilter.isEcho(message, isKeyHeld || isRepeated)) return;
-    const holds = sendToZones(message, zones);
+    const passedMessage = echoFilter.filterMessage(message, isKeyHeld || isRepeated);
+    if (!passedMessage) return;
+    const holds = sendToZones(passedMessage, zones);
     if (releaseKey !== undefined) holdsByRelease.set(releaseKey, holds);
     // This sends nothing, because `holds` have the same release messages.
     releaseHolds(previousHolds);

@@ -42,7 +42,7 @@ function countLeadingEvents(events: readonly ControlEvent[]): number {
 
 /**
  * Whether a Program Change from `routeId` runs actions, so that the echo of one could loop. If not,
- * a pedal on a keyboard also changes the program of that keyboard.
+ * the song's own Program Changes go to `routeId` too. Those of its preset never do.
  */
 function hasProgramMapping(controller: Controller, routeId: RouteId | undefined): boolean {
   const { destinations, remoteMappings = [] } = controller;
@@ -91,7 +91,7 @@ export function createSongSender(dependencies: SongSenderDependencies): SongSend
       player.cancelDelayed();
       recordDueTimes(document.controller, events, preset?.fadeMs);
       player.press({ ...scope, events: events.slice(0, leadingCount) }).release();
-      if (preset) dependencies.recallPreset(preset.slot, echoRouteId);
+      if (preset) dependencies.recallPreset(preset.slot, causeRouteId);
       if (song.tempoBpm !== undefined) context.midiClock.setTempo(song.tempoBpm);
       if (page) dependencies.showPage(page.id);
       player.press({ ...scope, events: events.slice(leadingCount) }).release();
