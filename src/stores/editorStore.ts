@@ -104,7 +104,11 @@ export function createEditorStore(
       const document = getDocument(id);
       if (!document) return refuseEdit('This controller has been deleted.');
       const history = get().histories.get(id) ?? createHistory(getLayout(document));
-      const result = edit(history.present, { plan: getPlan(), createId: services.createId });
+      const result = edit(history.present, {
+        plan: getPlan(),
+        createId: services.createId,
+        destinations: document.controller.destinations,
+      });
       if (result.status !== 'applied' || isSameLayout(result.layout, history.present))
         return result;
       const timeMs = services.clock.getTimeMs();

@@ -8,6 +8,11 @@ import type { ControllerLayout } from '../layout';
 
 export const PAGE_ID = 'page';
 
+const DESTINATIONS = [
+  { id: 'midi', protocol: 'midi', baseChannel: 1 },
+  { id: 'drums', protocol: 'midi', baseChannel: 10 },
+];
+
 let idCount = 0;
 const createId = () => `id-${++idCount}`;
 
@@ -26,7 +31,7 @@ export function createLayout(...modules: ControlModule[]): ControllerLayout {
 }
 
 export function runEdit(layout: ControllerLayout, edit: LayoutEdit, plan: Plan = 'pro') {
-  return edit(layout, { plan, createId });
+  return edit(layout, { plan, createId, destinations: DESTINATIONS });
 }
 
 /** Throws unless every edit is applied. */

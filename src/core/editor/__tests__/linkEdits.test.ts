@@ -29,7 +29,7 @@ const page = createFixturePage('Main', [panel, cutoff, level, macro]);
 const runEdit = (edit: LayoutEdit, editedPage = page, plan: 'pro' | 'daw' = 'pro') =>
   edit(
     { themeId: 'default', baseChannel: 1, pages: [editedPage] },
-    { plan, createId: createFixtureId }
+    { plan, createId: createFixtureId, destinations: [] }
   );
 
 function editPage(edit: LayoutEdit, editedPage = page): ControllerPage {

@@ -1,21 +1,30 @@
 import { getLsbNumber } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { listMidiDestinations } from '@/core/document/destinations';
+import type { Destination } from '@/core/document/destinationSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { CHANNEL_COUNT, MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { type ControllerLayout, listModules } from '../layout';
 
-/** A range of numbers, per channel. Polyphonic aftertouch uses that of the notes. */
+/** A range of numbers, per destination and channel. Polyphonic aftertouch uses that of the notes. */
 type NumberSpace = 'cc' | 'note' | 'rpn' | 'nrpn';
 
-export interface NumberAddress {
-  space: NumberSpace;
+/** Where a MIDI event is sent. */
+interface EventTarget {
+  /** Undefined for the default destination. */
+  destinationId: string | undefined;
   channel: number;
+}
+
+export interface NumberAddress extends EventTarget {
+  space: NumberSpace;
   number: number;
 }
 
 /** The numbers that a layout uses. */
 export interface NumberRegistry {
+  getTarget: (event: ControlEvent) => EventTarget;
   /** Marks the first of `numbers` that is free, with its LSB at `lsbOffset`, as used. */
   allocate: (
     address: Omit<NumberAddress, 'number'>,
@@ -55,15 +64,14 @@ const PREFERRED_NUMBERS = {
 export function getNumberAddress(
   module: ControlModule,
   event: ControlEvent,
-  baseChannel: number
+  target: EventTarget
 ): NumberAddress | undefined {
-  const channel = event.channel ?? baseChannel;
   if (event.type === 'cc' || event.type === 'rpn' || event.type === 'nrpn') {
-    return { space: event.type, channel, number: event.number };
+    return { ...target, space: event.type, number: event.number };
   }
   if (module.kind === 'keyboard') return undefined;
   if (event.type === 'note' || (event.type === 'aftertouch' && event.isPolyphonic)) {
-    return { space: 'note', channel, number: event.number };
+    return { ...target, space: 'note', number: event.number };
   }
   return undefined;
 }
@@ -75,8 +83,13 @@ export function listFollowingNumbers({ space, number }: NumberAddress): number[]
   return space === 'cc' ? [...higherNumbers, ...PREFERRED_NUMBERS.cc] : higherNumbers;
 }
 
-export function getAddressKey({ space, channel, number }: NumberAddress): string {
-  return `${space}/${channel}/${number}`;
+export function getAddressKey({
+  destinationId = '',
+  space,
+  channel,
+  number,
+}: NumberAddress): string {
+  return `${destinationId}/${space}/${channel}/${number}`;
 }
 
 /** The distance from the controller of a 14-bit CC to that of its LSB; 0 for any other event. */
@@ -84,8 +97,17 @@ export function getLsbOffset(event: ControlEvent): number {
   return event.type === 'cc' && event.isHighResolution ? getLsbNumber(event) - event.number : 0;
 }
 
-export function createNumberRegistry(layout: ControllerLayout): NumberRegistry {
+export function createNumberRegistry(
+  layout: ControllerLayout,
+  destinations: Destination[]
+): NumberRegistry {
   const usedKeys = new Set<string>();
+  const [, ...addedDestinations] = listMidiDestinations({ destinations });
+  function getTarget(event: ControlEvent): EventTarget {
+    const destination = addedDestinations.find(({ id }) => id === event.destinationId);
+    const { baseChannel } = destination ?? layout;
+    return { destinationId: destination?.id, channel: event.channel ?? baseChannel };
+  }
   function markUsed(address: NumberAddress, lsbOffset: number): void {
     usedKeys.add(getAddressKey(address));
     usedKeys.add(getAddressKey({ ...address, number: address.number + lsbOffset }));
@@ -98,11 +120,12 @@ export function createNumberRegistry(layout: ControllerLayout): NumberRegistry {
 
   for (const module of listModules(layout)) {
     for (const event of listModuleEvents(module)) {
-      const address = getNumberAddress(module, event, layout.baseChannel);
+      const address = getNumberAddress(module, event, getTarget(event));
       if (address) markUsed(address, getLsbOffset(event));
     }
   }
   return {
+    getTarget,
     allocate(address, numbers, lsbOffset = 0) {
       const number = numbers.find(
         (candidate) =>
@@ -116,21 +139,20 @@ export function createNumberRegistry(layout: ControllerLayout): NumberRegistry {
 }
 
 /**
- * Gives each CC and Note event the next number that `layout` does not use. When a channel is full
+ * Gives each CC and Note event the next number that is free in `registry`. When a channel is full
  * it continues on the next one. Keyswitch entries keep their notes, which the instrument defines.
  */
 export function assignUnusedAddresses(
   module: ControlModule,
-  layout: ControllerLayout
+  registry: NumberRegistry
 ): ControlModule {
-  const registry = createNumberRegistry(layout);
   const events = module.events.map((event) => {
     if (event.type !== 'cc' && event.type !== 'note') return event;
-    if (!getNumberAddress(module, event, layout.baseChannel)) return event;
-    const space = event.type;
+    const address = getNumberAddress(module, event, registry.getTarget(event));
+    if (!address) return event;
     for (let offset = 0; offset < CHANNEL_COUNT; offset++) {
-      const channel = ((layout.baseChannel - 1 + offset) % CHANNEL_COUNT) + 1;
-      const number = registry.allocate({ space, channel }, PREFERRED_NUMBERS[space]);
+      const channel = ((address.channel - 1 + offset) % CHANNEL_COUNT) + 1;
+      const number = registry.allocate({ ...address, channel }, PREFERRED_NUMBERS[event.type]);
       if (number === undefined) continue;
       return offset === 0 ? { ...event, number } : { ...event, number, channel };
     }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { Destination } from '@/core/document/destinationSchema';
 import type { CreateId } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { type Feature, listLockedFeatures, type Plan } from '@/core/document/plans/features';
@@ -8,6 +9,8 @@ import type { ControllerLayout } from '../layout';
 export interface EditContext {
   plan: Plan;
   createId: CreateId;
+  /** Those of the controller. The layout's `baseChannel` replaces that of the default one. */
+  destinations: Destination[];
 }
 
 /** `locked` and `refused` change nothing. `message` and `notice` are for the user. */

@@ -7,7 +7,7 @@ import type { ControlModule } from '@/core/document/moduleSchema';
 import type { Plan } from '@/core/document/plans/features';
 import { listModuleFeatures } from '@/core/document/plans/requiredFeatures';
 import type { Point } from '@/core/surface/geometry';
-import { assignUnusedAddresses } from './addresses';
+import { assignUnusedAddresses, createNumberRegistry } from './addresses';
 import {
   acceptEdit,
   checkFeatures,
@@ -147,13 +147,14 @@ export function addModule(
   template: ControlModule,
   { position, neighborId }: AddPlacement = {}
 ): LayoutEdit {
-  return createPageEdit(pageId, (page, layout, { plan, createId }) => {
+  return createPageEdit(pageId, (page, layout, { plan, createId, destinations }) => {
+    const registry = createNumberRegistry(layout, destinations);
     const neighbor = page.modules.find((module) => module.id === neighborId);
     const label = createNumberedLabel(template.label, layout);
     const copies = copyModules(
       [{ ...fitKeyboard(template, page), ...position, label }],
       createId
-    ).map((module) => assignUnusedAddresses(module, layout));
+    ).map((module) => assignUnusedAddresses(module, registry));
     const panel = neighbor && template.kind !== 'panel' ? findPanel(page, neighbor) : undefined;
     const occupied = getOccupiedPage(layout, page);
     const placed = position ? fitFrames(copies, page) : placeModules(occupied, copies, [], panel);

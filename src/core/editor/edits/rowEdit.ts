@@ -4,8 +4,7 @@ import { copyModules } from '@/core/document/copyWithNewIds';
 import { createIntegerSchema } from '@/core/common/fieldSchemas';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
-import type { ControllerLayout } from '../layout';
-import { createNumberRegistry } from './addresses';
+import { createNumberRegistry, type NumberRegistry } from './addresses';
 import { checkSchema, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
 import { includeSharedModules, placeGrid, placeRow } from './gridPlacement';
 import { insertModules } from './insertEdits';
@@ -30,19 +29,16 @@ export type RowOptions = z.infer<typeof rowOptionsSchema>;
 /** Too few when the channels or the free numbers run out. */
 function createCopies(
   source: ControlModule,
-  layout: ControllerLayout,
+  registry: NumberRegistry,
   { count, rowCount = 1, ascending }: RowOptions
 ): ControlModule[] {
-  const registry = createNumberRegistry(layout);
   // A grid can have more cells than a channel has free controllers.
   const advance = rowCount > 1 ? advanceAcrossChannels : advanceNumbers;
   const copies: ControlModule[] = [];
   while (copies.length < count * rowCount - 1) {
     const previous = copies.at(-1) ?? source;
     const copy =
-      ascending === 'channel'
-        ? advanceChannels(previous, layout.baseChannel)
-        : advance(previous, layout.baseChannel, registry);
+      ascending === 'channel' ? advanceChannels(previous, registry) : advance(previous, registry);
     if (!copy || exceedsLastChannel(copy)) break;
     copies.push({ ...copy, label: incrementLabel(previous.label) });
   }
@@ -59,7 +55,7 @@ const SHORTAGE_MESSAGES = {
  * other controls, they all move to a free area.
  */
 export function addModuleRow(pageId: string, sourceId: string, options: RowOptions): LayoutEdit {
-  return createPageEdit(pageId, (page, layout, { plan, createId }) => {
+  return createPageEdit(pageId, (page, layout, { plan, createId, destinations }) => {
     const source = page.modules.find((module) => module.id === sourceId);
     if (!source) return refuseEdit('This module has been deleted.');
     const refusal = checkSchema(rowOptionsSchema, options);
@@ -68,7 +64,8 @@ export function addModuleRow(pageId: string, sourceId: string, options: RowOptio
     const { count, rowCount = 1 } = options;
     const isGrid = rowCount > 1;
     const cellCount = count * rowCount;
-    const copies = createCopies(source, layout, options).flatMap((copy) =>
+    const registry = createNumberRegistry(layout, destinations);
+    const copies = createCopies(source, registry, options).flatMap((copy) =>
       copyModules([copy], createId)
     );
     if (copies.length < cellCount - 1) return refuseEdit(SHORTAGE_MESSAGES[options.ascending]);

@@ -3,6 +3,7 @@
 import { updateEvent } from '@/core/eventTypes/createEvent';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { listModuleEvents } from '@/core/document/listEvents';
+import { mapModuleEvents } from '@/core/document/mapEvents';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import {
@@ -13,21 +14,6 @@ import {
   type NumberRegistry,
 } from './addresses';
 import { hasChannel } from '@/core/eventTypes/eventProperties';
-
-/** Applies `transform` to the module's own events and to those of its keyswitch entries. */
-function mapModuleEvents(
-  module: ControlModule,
-  transform: (event: ControlEvent) => ControlEvent
-): ControlModule {
-  const { keyswitch } = module;
-  const events = module.events.map(transform);
-  if (!keyswitch) return { ...module, events };
-  const entries = keyswitch.entries.map((entry) => ({
-    ...entry,
-    events: entry.events.map(transform),
-  }));
-  return { ...module, events, keyswitch: { ...keyswitch, entries } };
-}
 
 /** Adds 1 to the last number in `text` and keeps its leading zeros. A text without one counts as 1. */
 export function incrementText(text: string, separator: string): string {
@@ -53,17 +39,16 @@ function advanceProgram(module: ControlModule, event: ControlEvent, stride: numb
 }
 
 /** The result may be above the last channel. */
-export function advanceChannels(module: ControlModule, baseChannel: number): ControlModule {
+export function advanceChannels(module: ControlModule, registry: NumberRegistry): ControlModule {
   return mapModuleEvents(module, (event) => {
     if (!hasChannel(event)) return advanceOscAddress(event);
-    return updateEvent(event, { channel: (event.channel ?? baseChannel) + 1 });
+    return updateEvent(event, { channel: registry.getTarget(event).channel + 1 });
   });
 }
 
 /** Events that share a number share the next one too. Undefined when no number is free. */
 export function advanceNumbers(
   module: ControlModule,
-  baseChannel: number,
   registry: NumberRegistry
 ): ControlModule | undefined {
   const numbersByKey = new Map<string, number | undefined>();
@@ -72,7 +57,7 @@ export function advanceNumbers(
 
   const advanced = mapModuleEvents(module, (event) => {
     if (event.type === 'programChange') return advanceProgram(module, event, programCount);
-    const address = getNumberAddress(module, event, baseChannel);
+    const address = getNumberAddress(module, event, registry.getTarget(event));
     if (!address) return advanceOscAddress(event);
     const key = getAddressKey(address);
     const lsbOffset = getLsbOffset(event);

@@ -17,13 +17,12 @@ export function exceedsLastChannel(module: ControlModule): boolean {
 /** Like `advanceNumbers`, but controllers continue on the next channel when none is free. */
 export function advanceAcrossChannels(
   module: ControlModule,
-  baseChannel: number,
   registry: NumberRegistry
 ): ControlModule | undefined {
   for (let current = module; !exceedsLastChannel(current);) {
-    const advanced = advanceNumbers(current, baseChannel, registry);
+    const advanced = advanceNumbers(current, registry);
     if (advanced) return advanced;
-    current = advanceChannels(current, baseChannel);
+    current = advanceChannels(current, registry);
   }
   return undefined;
 }

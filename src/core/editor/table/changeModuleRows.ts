@@ -1,5 +1,6 @@
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import { copyModules } from '@/core/document/copyWithNewIds';
+import type { Destination } from '@/core/document/destinationSchema';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { mapModuleEvents } from '@/core/document/mapEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
@@ -30,13 +31,14 @@ function createAddedModules(
   source: ControlModule,
   rows: readonly RowChanges[],
   layout: ControllerLayout,
-  page: ControllerPage
+  page: ControllerPage,
+  destinations: Destination[]
 ): ControlModule[] | undefined {
   const numbered = rows.flatMap((row) =>
     row.number === undefined ? [] : changeModule(source, row)
   );
   const pages = [...layout.pages, { ...page, modules: numbered }];
-  const registry = createNumberRegistry({ ...layout, pages });
+  const registry = createNumberRegistry({ ...layout, pages }, destinations);
   const hasNumber = readModuleRow(source).columns.includes('number');
   const added: ControlModule[] = [];
   for (const row of rows) {
@@ -48,7 +50,7 @@ function createAddedModules(
       label: incrementLabel(label),
       ...row,
     });
-    const next = isContinued ? advanceAcrossChannels(module, layout.baseChannel, registry) : module;
+    const next = isContinued ? advanceAcrossChannels(module, registry) : module;
     if (!next) return undefined;
     added.push(next);
   }
@@ -60,7 +62,7 @@ export function changeModuleRows(
   { layout, page }: { layout: ControllerLayout; page: ControllerPage },
   modules: readonly ControlModule[],
   { startIndex, rows }: TableChanges,
-  { plan, createId }: EditContext
+  { plan, createId, destinations }: EditContext
 ): EditResult {
   const last = modules.at(-1);
   const addedRows = rows.slice(Math.max(0, modules.length - startIndex));
@@ -85,7 +87,7 @@ export function changeModuleRows(
   const changedLayout = replacePage(layout, changedPage);
   const lastRow = rowsByModule.get(last) ?? {};
   const source = changeModule(last, { ...lastRow, icon: undefined, color: last.color });
-  const added = createAddedModules(source, addedRows, changedLayout, page)?.flatMap(
+  const added = createAddedModules(source, addedRows, changedLayout, page, destinations)?.flatMap(
     (module, index) => copyModules([{ ...module, ...placement.frames[index] }], createId)
   );
   if (!added) return refuseEdit('There are not enough free numbers. Add a Number column.');

@@ -1,3 +1,4 @@
+import type { Destination } from '@/core/document/destinationSchema';
 import type { ControllerLayout } from '../layout';
 import { changeTableRows } from './tableEdit';
 import {
@@ -16,12 +17,17 @@ export function previewTableEdit(
   layout: ControllerLayout,
   pageId: string,
   target: TableTarget,
-  changes: TableChanges
+  changes: TableChanges,
+  destinations: Destination[]
 ): TablePreview {
   let idCount = 0;
   const createId = (): string => `preview-${idCount++}`;
   // The plan is checked when the edit is applied, where an upgrade can be offered.
-  const result = changeTableRows(pageId, target, changes)(layout, { plan: 'pro', createId });
+  const result = changeTableRows(
+    pageId,
+    target,
+    changes
+  )(layout, { plan: 'pro', createId, destinations });
   if (result.status === 'locked') throw new Error(`plan "pro" lacks feature "${result.feature}"`);
   if (result.status === 'refused') return { problem: result.message };
   const { startIndex, rows } = changes;

@@ -57,7 +57,13 @@ export function PasteRowsSheet(props: PasteRowsSheetProps): ReactElement {
     const pasted = parsePastedRows(shownText, columns, context);
     if ('problem' in pasted) return { problem: pasted.problem };
     const changes = { startIndex, rows: pasted.rows };
-    const result = previewTableEdit(layout, page.id, target, changes);
+    const result = previewTableEdit(
+      layout,
+      page.id,
+      target,
+      changes,
+      context.controller.destinations
+    );
     if ('problem' in result) return { problem: result.problem };
     const summary = [describeChanges(changes, rowCount), result.notice, ...pasted.notices];
     return { preview: { changes, rows: result.rows, summary: summary.filter(Boolean).join(' ') } };

@@ -89,7 +89,13 @@ function OpenTable(props: TableSheetProps & { context: CellContext }): ReactElem
         findRefusal={(changes) => {
           // `parseCell` has accepted a label or a channel; only a number depends on the module.
           if (changes.number === undefined) return undefined;
-          const preview = previewTableEdit(layout, page.id, target, toTableChanges(changes));
+          const preview = previewTableEdit(
+            layout,
+            page.id,
+            target,
+            toTableChanges(changes),
+            context.controller.destinations
+          );
           return 'problem' in preview ? preview.problem : undefined;
         }}
         onChange={(changes) => runEdit(changeTableRows(page.id, target, toTableChanges(changes)))}
