@@ -19,6 +19,7 @@ import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { createEventPlayer, type EventPlayer, type SendListener } from './eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
+import { createHostAppearance } from './hostAppearance';
 import {
   liveStateSchema,
   type ModularLiveState,
@@ -123,6 +124,12 @@ export function createModularModel(
   const { showPage } = pageSelector;
   const visibility = createModuleVisibility(input, () => document.pages);
   visibility.onChange(liveStateChanges.emit);
+  const hostAppearance = createHostAppearance(registry, {
+    // Hiding releases what fingers hold, but feedback must not run their release actions.
+    setHidden: (moduleId, isHidden) =>
+      actionRunner.runWithoutCommands(() => visibility.setHidden(moduleId, isHidden)),
+  });
+  hostAppearance.bindModules();
   const songs = connectSongs(document, {
     context,
     registry,
@@ -280,6 +287,7 @@ export function createModularModel(
       tempoModules.refreshModules();
       valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
       feedback = createFeedbackIndex(dependencies, baseChannel);
+      hostAppearance.bindModules();
     },
     receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID, isEcho = false) {
       feedback.findIndex(routeId)?.receiveMidi(message);
@@ -292,6 +300,7 @@ export function createModularModel(
     },
     receiveOsc(packet, routeId = DEFAULT_OSC_ROUTE_ID) {
       feedback.findIndex(routeId)?.receiveOsc(packet);
+      hostAppearance.receiveOsc(packet);
       pageSelector.receiveOsc(packet, routeId);
     },
     handleDisconnect(routeId = DEFAULT_MIDI_ROUTE_ID) {
