@@ -48,13 +48,14 @@ function SetupFlow({ controller, destinationId }: SetupFlowProps): ReactElement 
   const unconnectedPeers = transport === 'network' ? listUnconnectedPeers(peers, sessions) : [];
   const selection = usePortSelection(controller, destinationId);
   const step = STEPS[stepIndex] ?? STEPS[0];
+  const heading = step.id === 'scan' && transport === 'app' ? 'Find the app' : step.heading;
   const isMiddleStep = step.id !== 'choose' && step.id !== 'done';
   const canContinue =
     step.id === 'scan'
       ? ports.length > 0
       : ports.some(({ id }) => id === selection.portIds.midiOut);
 
-  useAnnouncement(step.heading);
+  useAnnouncement(heading);
   // The Back button, Android's back key and the swipe all go to the previous step.
   usePreventRemove(isMiddleStep, () => setStepIndex(stepIndex - 1));
 
@@ -67,7 +68,9 @@ function SetupFlow({ controller, destinationId }: SetupFlowProps): ReactElement 
   function continueSetup(): void {
     const [output, ...otherOutputs] = ports.filter((port) => port.hasOutput);
     // A wireless device that the user chose may still be connecting, or may have failed to.
-    const mayLackPort = transport === 'bluetooth' || unconnectedPeers.length > 0;
+    // Android lists this app's own port also while the other app is not running.
+    const mayLackPort =
+      transport === 'bluetooth' || transport === 'app' || unconnectedPeers.length > 0;
     const isOnlyChoice = output !== undefined && otherOutputs.length === 0 && !mayLackPort;
     if (step.id === 'scan' && isOnlyChoice && !selection.hasPresentPort) {
       selection.assignDevice(output);
@@ -103,9 +106,9 @@ function SetupFlow({ controller, destinationId }: SetupFlowProps): ReactElement 
       footer={!isShort && continueButton}
     >
       <SetupProgress labels={STEPS.map(({ label }) => label)} stepIndex={stepIndex} />
-      {step.heading && (
+      {heading && (
         <AppText variant="titleSmall" role="heading">
-          {step.heading}
+          {heading}
         </AppText>
       )}
       {step.id === 'choose' && <ChooseStep onChoose={chooseTransport} />}

@@ -78,7 +78,7 @@ export function ScanStep({ transport, ports }: ScanStepProps): ReactElement {
           )}
           <StepList steps={listSetupSteps(transport, computer, platform)} />
         </>
-        <OutlinedCard title="Devices" icon="radar" style={styles.results}>
+        <OutlinedCard title={usesComputer ? 'Devices' : 'Apps'} icon="radar" style={styles.results}>
           <ScanResults transport={transport} ports={ports} />
         </OutlinedCard>
       </StepColumns>

@@ -1,6 +1,7 @@
 import { deepEqual } from 'fast-equals';
 
 import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
+import type { CancelTimer } from '@/core/common/clock';
 import { createListeners } from '@/core/common/listeners';
 import type { OpenInput, PortProvider } from '@/core/runtime/ports';
 import type { NativeTimers } from '../createNativeTimers';
@@ -8,6 +9,12 @@ import type { PacketReceiver } from '../createPacketReceiver';
 import type { WindowService } from '../windows/WindowService';
 import { createSystemOutput, type SystemOutput } from './createSystemOutput';
 import { listSystemPorts, type SystemPort } from './systemPortList';
+
+/**
+ * The releases and the rest of a recall are sent on entering the background, and closing a port
+ * may discard what the system has not delivered. A 5-pin cable takes 960 ms for 1,000 values.
+ */
+const DRAIN_DELAY_MS = 1_000;
 
 export interface SystemPortOptions {
   native: MidiTransportModule;
@@ -43,6 +50,7 @@ export function createSystemPorts({
   const outputs = new Map<string, SystemOutput>();
   const busyPortIds = new Set<string>();
   let ports: SystemPort[] = [];
+  let cancelSuspend: CancelTimer | undefined;
   let status: 'stopped' | 'starting' | 'started' = 'stopped';
 
   function setPorts(nextPorts: SystemPort[]): void {
@@ -85,10 +93,17 @@ export function createSystemPorts({
     changes.emit();
   }
 
-  async function suspendOutputs(): Promise<void> {
-    // The other listeners of this change send their releases first.
-    await Promise.resolve();
-    if (!windows.isAppActive()) for (const output of outputs.values()) output.suspend();
+  function suspendOutputs(): void {
+    for (const output of outputs.values()) output.suspend();
+  }
+
+  /** Uses the precise timer, because Android stops JavaScript's timers in the background. */
+  function updateSuspendTimer(): void {
+    cancelSuspend?.();
+    cancelSuspend =
+      hasExclusiveOutputs && !windows.isAppActive()
+        ? timers.clock.startPreciseTimer(suspendOutputs, DRAIN_DELAY_MS)
+        : undefined;
   }
 
   function resumeOutputs(): void {
@@ -103,10 +118,8 @@ export function createSystemPorts({
 
   native.addListener('onMidiEndpointsChanged', refreshPorts);
   windows.onActiveChange(() => {
-    if (!windows.isAppActive()) {
-      if (hasExclusiveOutputs) void suspendOutputs();
-      return;
-    }
+    updateSuspendTimer();
+    if (!windows.isAppActive()) return;
     // A suspended app can miss notifications.
     if (status === 'stopped') void startMidi();
     else refreshPorts();
@@ -145,7 +158,7 @@ export function createSystemPorts({
       setBusy(portId, false);
       const output = createSystemOutput(native, timers, handle);
       outputs.set(portId, output);
-      if (hasExclusiveOutputs) void suspendOutputs();
+      updateSuspendTimer();
       return {
         send: output.send,
         enqueue: output.enqueue,

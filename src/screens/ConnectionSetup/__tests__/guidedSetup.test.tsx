@@ -8,9 +8,10 @@ import { App } from '@/App';
 import { getAppStores } from '@/stores/appStores';
 
 /** Guided setup for Controller 2, opened from the second of two panes. */
-async function renderGuidedSetup() {
+async function renderGuidedSetup(appPortName?: string) {
   const clock = createManualClock();
   const services = createDevServices({ plan: 'pro' }, { clock });
+  if (appPortName) services.midi.addPort(appPortName, 'app');
   await seedLibrary(services, { library: 2, port: 'none' });
   const routes = [
     { name: 'Tabs' },
@@ -40,4 +41,18 @@ test('returns to both panes', async () => {
   await pressControls('Wi-Fi', 'Join Studio Mac', 'Continue', 'Continue', 'Open controller');
   expect(await screen.findByLabelText('Controller 1 menu')).toBeOnTheScreen();
   expect(screen.getByLabelText('Controller 2 menu')).toBeOnTheScreen();
+});
+
+describe('for an app on this device', () => {
+  test('speaks of no computer', async () => {
+    const pressControls = await renderGuidedSetup();
+    await pressControls('An app on this device');
+    expect(screen.queryByText(/computer/)).not.toBeOnTheScreen();
+  });
+
+  test('asks for the port when only the one that Android always lists is present', async () => {
+    const pressControls = await renderGuidedSetup('Faderloom port');
+    await pressControls('An app on this device', 'Continue');
+    expect(screen.getByRole('radio', { name: 'Faderloom port' })).not.toBeChecked();
+  });
 });

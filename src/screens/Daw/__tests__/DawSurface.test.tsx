@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { DevOptions } from '@dev/createDevServices';
 import { createManualClock } from '@tests/manualClock';
-import { pressButtons } from '@tests/pressElement';
+import { pressButtons, pressElement } from '@tests/pressElement';
 import { renderApp } from '@tests/renderApp';
 import { findControl, tapControl } from '@tests/surfaceTouches';
 import { drawDawVisual } from '@/components/daw/drawDawVisual';
@@ -117,6 +117,13 @@ describe('custom buttons', () => {
     await openAssignment('Play');
     fireEvent.changeText(screen.getByLabelText('Channel'), '1');
     expect(await screen.findByText(/will read this as the Play button/)).toBeOnTheScreen();
+  });
+
+  test('warn about an OSC event while the controller has no OSC host', async () => {
+    await openAssignment('Play');
+    await pressButtons(/^Type: /);
+    await pressElement('radio', 'OSC');
+    expect(await screen.findByText(/not sent until you turn on OSC/)).toBeOnTheScreen();
   });
 
   test('are not saved with a channel out of range', async () => {

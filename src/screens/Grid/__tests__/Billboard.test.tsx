@@ -28,6 +28,11 @@ async function openBillboard() {
 
 const getField = () => screen.getByLabelText('Message');
 
+test('the empty field shows an instruction, not a text that Start would refuse', async () => {
+  await openBillboard();
+  expect(getField().props).toMatchObject({ value: '', placeholder: 'Type a message' });
+});
+
 test('saving an edited message replaces it', async () => {
   const { listSavedTexts } = await openBillboard();
   await pressElement('button', 'Edit Encore');

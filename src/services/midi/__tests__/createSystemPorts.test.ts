@@ -209,13 +209,31 @@ describe('an exclusive output', () => {
   const NOTE_OFF = Uint8Array.of(0x80, 60, 0);
   const BUSY_ERROR = Object.assign(new Error('busy'), { code: 'ERR_ENDPOINT_BUSY' });
 
-  async function openAndEnterBackground() {
+  function fireTimers(native) {
+    for (const [taskId] of native.scheduleTimer.mock.calls) native.emit('onTimerDue', { taskId });
+  }
+
+  async function openAndEnterBackground({ hasDrained = true } = {}) {
     const context = await startProvider(createDevice('1'));
     const output = await context.provider.openOutput(context.listIds()[0]);
     context.windows.setAppActive(false);
     await flushPromises();
+    if (hasDrained) fireTimers(context.native);
     return { ...context, output };
   }
+
+  test('stays open in the background for as long as a cable takes for 1,000 values', async () => {
+    const { native } = await openAndEnterBackground({ hasDrained: false });
+    expect(native.closeEndpoint).not.toHaveBeenCalled();
+    expect(native.scheduleTimer.mock.calls).toEqual([[expect.any(Number), 1000]]);
+  });
+
+  test('stays open when the app returns before it has drained', async () => {
+    const { native, windows } = await openAndEnterBackground({ hasDrained: false });
+    windows.setAppActive(true);
+    fireTimers(native);
+    expect(native.closeEndpoint).not.toHaveBeenCalled();
+  });
 
   test('is closed in the background after its releases', async () => {
     const { native, provider, windows, listIds } = await startProvider(createDevice('1'));
@@ -225,7 +243,7 @@ describe('an exclusive output', () => {
     native.closeEndpoint.mockImplementation(() => calls.push('close'));
     windows.onActiveChange(() => output.send(NOTE_OFF));
     windows.setAppActive(false);
-    await flushPromises();
+    fireTimers(native);
     expect(calls).toEqual(['send', 'close']);
   });
 
