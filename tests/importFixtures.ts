@@ -91,6 +91,7 @@ const formatFields = (fields: Fields) =>
     .join('');
 
 export interface NodeSpec {
+  id?: string;
   type: string;
   frame: [x: number, y: number, w: number, h: number];
   properties?: Fields;
@@ -100,6 +101,7 @@ export interface NodeSpec {
 }
 
 function formatNode({
+  id = '',
   type,
   frame: [x, y, w, h],
   properties,
@@ -113,7 +115,7 @@ function formatNode({
     ([key, value]) =>
       formatProperty(key, typeof value === 'string' ? 's' : 'i', `<![CDATA[${value}]]>`)
   );
-  return `<node type="${type}"><properties>
+  return `<node ID="${id}" type="${type}"><properties>
     ${formatProperty('frame', 'r', formatFields({ x, y, w, h }))}
     ${formatProperty('color', 'c', formatFields({ r: 1, g: 0.5, b: 0, a: 1 }))}${scalars.join('')}</properties>
     <values><value>${formatFields(text === undefined ? { key: 'x', default: 0 } : { key: 'text', default: text })}</value></values>
@@ -169,6 +171,19 @@ export function createOscMessage(
   }));
   return `<osc>${formatCommonFields('ANY')}<path>${path.map(formatPartial).join('')}</path><arguments>${values.map(formatPartial).join('')}</arguments></osc>`;
 }
+
+/** By default it passes the control's value to that of the node `dstID`. */
+export function createLocalMessage(fields: Fields, condition = 'ANY', triggerKey = 'x') {
+  const defaults = { type: 'VALUE', value: 'x', dstType: 'VALUE', dstVar: 'x' };
+  return `<local>${formatCommonFields(condition, triggerKey)}${formatFields({ ...defaults, ...fields })}</local>`;
+}
+
+/** A message by which a host sets `property`. */
+export const createPropertyMessage = (address: string, property: string) =>
+  createOscMessage([address], [property], 'STRING').replace('>VALUE<', '>PROPERTY<');
+
+export const setConnections = (message: string, connections: string) =>
+  message.replace('<enabled>', `<connections>${connections}</connections><enabled>`);
 
 /** Pages of captioned faders in rows of 16, and on each page one button that only runs a script. */
 export function createMixerNodes(pageCount: number, faderCount: number): NodeSpec[] {

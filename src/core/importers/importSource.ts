@@ -1,4 +1,5 @@
 import { type CreateId, createControllerDocument } from '@/core/document/createDocument';
+import type { Destination } from '@/core/document/destinationSchema';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { findModuleCountProblem } from '@/core/document/moduleCount';
@@ -30,6 +31,8 @@ export interface ConversionContext {
 
 export interface ConvertedPages {
   pages: ControllerPage[];
+  /** Absent: one MIDI destination. */
+  destinations?: Destination[];
   report: ImportReport;
 }
 
@@ -56,7 +59,7 @@ export async function convertSource(
   options: ImportOptions,
   context: ConversionContext & { timestamp: string }
 ): Promise<Conversion> {
-  const { pages, report } = await source.convertPages(options, context);
+  const { pages, destinations, report } = await source.convertPages(options, context);
   const countProblem = findModuleCountProblem(pages);
   if (countProblem) throw new FileProblemError(countProblem);
   const document = createControllerDocument({
@@ -67,5 +70,6 @@ export async function convertSource(
     createId: context.createId,
     timestamp: context.timestamp,
   });
-  return { document, report };
+  const controller = { ...document.controller, ...(destinations && { destinations }) };
+  return { document: { ...document, controller }, report };
 }

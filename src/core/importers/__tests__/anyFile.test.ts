@@ -5,10 +5,13 @@ import {
   createArticulationSet,
   createChart,
   createExpressionMap,
+  createLocalMessage,
   createMidiMessage,
   createMk1File,
   createMk2File,
   createOscMessage,
+  createPropertyMessage,
+  setConnections,
   type Mk1Control,
   type NodeSpec,
   toBytes,
@@ -127,10 +130,29 @@ const message = fc.oneof(
     )
     .map(([path, keys, conversion]) => createOscMessage(['/a', ...path], keys, conversion))
 );
+const nodeId = fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f');
+const localMessage = createRecordArbitrary(
+  {
+    dstID: nodeId,
+    dstType: fc.constantFrom('VALUE', 'PROPERTY'),
+    dstVar: fc.constantFrom('x', 'y', 'page', 'visible', 'visible'),
+    type: fc.constantFrom('VALUE', 'CONSTANT', 'INDEX'),
+    scaleMin: fc.constantFrom(0, 1, -1e308),
+    scaleMax: fc.constantFrom(0, 1, 1e308),
+  },
+  ['dstID', 'dstVar']
+).map((fields) => createLocalMessage(fields));
+const anyMessage = fc.oneof(
+  { weight: 4, arbitrary: message },
+  { weight: 3, arbitrary: localMessage },
+  fc.tuple(message, fc.stringMatching(/^[01]{5,12}$/)).map((pair) => setConnections(...pair)),
+  fc.constantFrom('color', 'visible').map((property) => createPropertyMessage('/a', property))
+);
 const flag = mixUnusual(fc.constant(1), 0);
 
 function createNodeArbitrary(depth: number): fc.Arbitrary<NodeSpec> {
   return fc.record({
+    id: nodeId,
     type: fc.constantFrom(
       'GROUP',
       'PAGER',
@@ -159,7 +181,7 @@ function createNodeArbitrary(depth: number): fc.Arbitrary<NodeSpec> {
     }),
     text: name,
     messages: fc.oneof(
-      { weight: 30, arbitrary: createListArbitrary(message, 4) },
+      { weight: 30, arbitrary: createListArbitrary(anyMessage, 6) },
       message.map((xml) => Array(40).fill(xml))
     ),
     children:
@@ -266,6 +288,10 @@ async function convertAndValidate(bytes: Uint8Array, chosenOptions: ImportOption
   for (const { width: w, height: h, modules } of document.pages) {
     expect(modules.filter((module) => !containsFrame({ x: 0, y: 0, w, h }, module))).toEqual([]);
   }
+  const modules = document.pages.flatMap((page) => page.modules);
+  const ids = new Set([...document.pages, ...modules].map(({ id }) => id));
+  const actions = modules.flatMap(({ events }) => events.flatMap(({ action }) => action ?? []));
+  expect(actions.filter(({ targetId }) => !ids.has(targetId))).toEqual([]);
   if (chosenOptions.isEssential) expect(listRequiredFeatures(document)).toEqual([]);
   return conversion;
 }

@@ -1,9 +1,22 @@
 import { MAX_EVENTS_PER_MODULE, MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import { createSubtask, type SlicedTask } from '@/core/common/slicedTask';
+import { createSubtask, divideTask, type SlicedTask } from '@/core/common/slicedTask';
 import { attachLabels } from './attachLabels';
-import { isControlPart, type LayoutItem, type LayoutMessage, type LayoutPage } from './layoutModel';
-import { dropPlacement, isSending, type Mapping, type Placement } from './placement';
+import { type LayoutRoutes, routeEvent } from './layoutDestinations';
+import {
+  isControlPart,
+  type LayoutItem,
+  type LayoutMessage,
+  type LayoutPage,
+  listHideablePanels,
+} from './layoutModel';
+import {
+  dropPlacement,
+  isSending,
+  listModulePlacements,
+  type Mapping,
+  type Placement,
+} from './placement';
 import { createPlacementIndex } from './placementIndex';
 import { getArea, getCoveredRatio, isInside } from './rectangles';
 
@@ -13,7 +26,10 @@ const MAX_PARTS_PER_PAGE = 4 * MAX_MODULES_PER_PAGE;
 const MIN_PANEL_SIDE = 24;
 const MIN_STACKED_RATIO = 0.5;
 
-export type MessageFilter = (message: LayoutMessage, item: LayoutItem) => boolean;
+export interface MessageSelection {
+  includesMessage: (message: LayoutMessage, item: LayoutItem) => boolean;
+  routes: LayoutRoutes;
+}
 
 function checkModuleCount(page: LayoutPage, count: number, limit: number): void {
   if (count <= limit) return;
@@ -29,6 +45,7 @@ function limitMappings(mappings: readonly Mapping[]): Mapping[] {
 }
 
 function describeEmptyPart({ item, part, mappings }: Placement): string | undefined {
+  if (part.isHideable) return undefined;
   if (part.kind === 'panel') {
     const isThin = Math.min(part.frame.width, part.frame.height) < MIN_PANEL_SIDE;
     return isThin ? 'It is a line or an ornament.' : undefined;
@@ -42,11 +59,19 @@ function describeEmptyPart({ item, part, mappings }: Placement): string | undefi
   return 'It has no MIDI or OSC message that was converted, so it would do nothing.';
 }
 
-function createPlacements(item: LayoutItem, includesMessage: MessageFilter): Placement[] {
+function createPlacements(
+  item: LayoutItem,
+  { includesMessage, routes }: MessageSelection
+): Placement[] {
   const messages = item.messages.filter((message) => includesMessage(message, item));
   return item.parts.map((part, index) => {
     const mappings = messages
-      .map((message) => ({ message, events: message.eventsByPart[index] ?? [] }))
+      .map((message) => ({
+        message,
+        events: (message.eventsByPart[index] ?? []).flatMap((event) =>
+          routeEvent(event, message, routes)
+        ),
+      }))
       .filter(({ events }) => events.length > 0);
     const placement: Placement = {
       item,
@@ -54,6 +79,9 @@ function createPlacements(item: LayoutItem, includesMessage: MessageFilter): Pla
       frame: part.frame,
       captions: [],
       mappings: limitMappings(mappings),
+      hostMappings: messages.flatMap((message) =>
+        message.hostAddresses ? { message, addresses: message.hostAddresses } : []
+      ),
       status: 'module',
     };
     const problem = describeEmptyPart(placement);
@@ -114,10 +142,30 @@ async function resolvePanels(modules: readonly Placement[], task: SlicedTask): P
   }
 }
 
+/** Arranges `placements`, which are shown and hidden together. */
+async function arrangeLayer(placements: readonly Placement[], task: SlicedTask): Promise<void> {
+  await dropCoveredModules(listModulePlacements(placements), task);
+  const controls = listModulePlacements(placements).filter(({ part }) => isControlPart(part));
+  const searchSenders = createPlacementIndex(controls.filter(isSending));
+  for (const indicator of controls.filter((control) => !isSending(control))) {
+    resolveIndicator(indicator, searchSenders(indicator.frame));
+    await task.reportProgress(0.1);
+  }
+  await attachLabels(placements, createSubtask(task, 0.1, 0.9));
+  await resolvePanels(listModulePlacements(placements), createSubtask(task, 0.9, 1));
+}
+
+function dropEmptyHideablePanels(modules: readonly Placement[]): void {
+  const contents = modules.filter(({ part }) => !part.isHideable);
+  const usedPanels = new Set(contents.flatMap(({ item }) => listHideablePanels(item)));
+  for (const panel of modules.filter(({ part, item }) => part.isHideable && !usedPanels.has(item)))
+    dropPlacement(panel, 'Nothing in this group was converted.');
+}
+
 /** Decides for every part of `page` whether it becomes a module, a caption or nothing. */
 export async function arrangePage(
   page: LayoutPage,
-  includesMessage: MessageFilter,
+  selection: MessageSelection,
   task: SlicedTask
 ): Promise<Placement[]> {
   const items = page.items.filter(({ problem }) => !problem);
@@ -126,18 +174,15 @@ export async function arrangePage(
     items.reduce((count, { parts }) => count + parts.length, 0),
     MAX_PARTS_PER_PAGE
   );
-  const placements = items.flatMap((item) => createPlacements(item, includesMessage));
-  const listModules = (): Placement[] => placements.filter(({ status }) => status === 'module');
-
-  await dropCoveredModules(listModules(), task);
-  const controls = listModules().filter(({ part }) => isControlPart(part));
-  const searchSenders = createPlacementIndex(controls.filter(isSending));
-  for (const indicator of controls.filter((control) => !isSending(control))) {
-    resolveIndicator(indicator, searchSenders(indicator.frame));
-    await task.reportProgress(0.1);
+  const placements = items.flatMap((item) => createPlacements(item, selection));
+  const contents = placements.filter(({ part }) => !part.isHideable);
+  const panels = new Set(contents.map(({ item }) => item.hideablePanel));
+  const createLayerTask = divideTask(task, panels.size);
+  for (const panel of panels) {
+    const layer = contents.filter(({ item }) => item.hideablePanel === panel);
+    await arrangeLayer(layer, createLayerTask());
   }
-  await attachLabels(placements, createSubtask(task, 0.1, 0.9));
-  await resolvePanels(listModules(), createSubtask(task, 0.9, 1));
-  checkModuleCount(page, listModules().length, MAX_MODULES_PER_PAGE);
+  dropEmptyHideablePanels(listModulePlacements(placements));
+  checkModuleCount(page, listModulePlacements(placements).length, MAX_MODULES_PER_PAGE);
   return placements;
 }

@@ -1,5 +1,6 @@
 import { getRectCenter, insetRect, type Rect } from '@/core/surface/geometry';
 import type { SlicedTask } from '@/core/common/slicedTask';
+import { hostAddressesSchema } from '@/core/moduleKinds/appearanceFields';
 import { isControlPart } from './layoutModel';
 import { dropPlacement, type Placement } from './placement';
 import { createPlacementIndex, type SearchPlacements } from './placementIndex';
@@ -94,7 +95,18 @@ function stackLabel(label: Placement, host: Placement): boolean {
   return true;
 }
 
-/** A label that receives text stays a display. On a button, only a name is worth the button's room. */
+/** Lets the text that `label` receives set the label of `button`. False when it cannot. */
+function passTextAddress(label: Placement, button: Placement): boolean {
+  const [mapping] = label.mappings;
+  const [event] = mapping?.events ?? [];
+  const { data: addresses } = hostAddressesSchema.safeParse({ label: event?.oscAddress });
+  const isTaken = button.hostMappings.some((other) => other.addresses.label);
+  if (!mapping || !addresses || isTaken || event?.oscArguments?.length !== 1) return false;
+  button.hostMappings.push({ message: mapping.message, addresses });
+  return true;
+}
+
+/** A label that receives text stays a display, or becomes the label that a host sets on a button. */
 function placeLiveLabel(label: Placement, host: Placement): void {
   if (host.part.kind !== 'button') return void stackLabel(label, host);
   const isName = label.mappings.some(({ message }) => /name/i.test(message.name));
@@ -102,7 +114,8 @@ function placeLiveLabel(label: Placement, host: Placement): void {
   const sharesAddress = host.mappings.some(
     ({ message }) => message.name === label.mappings[0]?.message.name
   );
-  if (label.part.text !== '' || sharesAddress) mergeLabel(label, host);
+  if (sharesAddress || passTextAddress(label, host) || label.part.text !== '')
+    mergeLabel(label, host);
 }
 
 /** A number toward the edge of a fader or knob, such as "-12". */

@@ -1,3 +1,4 @@
+import { retargetEvent } from '@/core/eventTypes/actionEvents';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
@@ -11,16 +12,18 @@ import {
 import type { Point } from '@/core/surface/geometry';
 import type { ConversionContext } from '../importSource';
 import { cleanText } from '../importText';
+import type { IdentifiedPage, TargetIds } from './actionTargets';
 import { deriveCaption } from './captionText';
 import type { Mapping, Placement } from './placement';
 import { getUnion } from './rectangles';
-import { separateModules } from './separateModules';
+import { stackModules } from './stackModules';
 
 // In grid units. A finer grid would keep positions more exactly, but would shrink the text.
 const MAX_LONG_SIDE = 108;
 const MAX_SHORT_SIDE = 76;
 const MIN_LONG_SIDE = 60;
 const MIN_SHORT_SIDE = 36;
+const EMPTY_BOUNDS = { x: 0, y: 0, width: 0, height: 0 };
 const FIXED_TEXT_HEIGHT = 3;
 /** Keeps a few small controls from being enlarged to fill the page. */
 const MIN_PIXELS_PER_UNIT = 8;
@@ -41,6 +44,12 @@ function getTextFields({ part, captions, mappings }: Placement): Partial<Control
   return { label, ...(others.length > 0 && { caption: cleanText(others.join(' ')) }) };
 }
 
+function getHostFields({ hostMappings }: Placement): Partial<ControlModule> {
+  if (hostMappings.length === 0) return {};
+  const addressSets = hostMappings.map(({ addresses }) => addresses);
+  return { hostAddresses: addressSets.reduce((all, addresses) => ({ ...all, ...addresses })) };
+}
+
 /** A display's text grows with its height, so fixed text gets one height. */
 function getTextFrame(frame: LayoutFrame): LayoutFrame {
   const h = Math.min(frame.h, FIXED_TEXT_HEIGHT);
@@ -59,13 +68,18 @@ function getLayoutFrame(
   return isFixedText ? getTextFrame(gridFrame) : gridFrame;
 }
 
-/** Crops the page to `placements`, which must not be empty, and keeps their proportions. */
+/**
+ * Crops the page to `placements`, and keeps their proportions.
+ * `firstTargetIds` resolves the actions whose target is on another page.
+ */
 export async function createLayoutPage(
-  name: string,
-  placements: readonly Placement[],
+  { id, name, placements, targetIds }: IdentifiedPage,
+  firstTargetIds: TargetIds,
   { createId, task }: ConversionContext
 ): Promise<ControllerPage> {
-  const bounds = placements.map(({ frame }) => frame).reduce(getUnion);
+  const bounds = placements
+    .map(({ frame }) => frame)
+    .reduce(getUnion, placements[0]?.frame ?? EMPTY_BOUNDS);
   const isPortrait = bounds.height > bounds.width;
   const [longSide, shortSide] = isPortrait
     ? [bounds.height, bounds.width]
@@ -95,24 +109,23 @@ export async function createLayoutPage(
     });
     return { ...placement, frame: { x, y, width: w, height: h } };
   });
-  await separateModules(gridPlacements, task);
-
-  const modules = gridPlacements.map((placement) => {
+  const modules = (await stackModules(gridPlacements, task)).map((placement) => {
     const { part, frame, mappings } = placement;
-    return createModule(createId(), part.kind, {
+    return createModule(placement.id, part.kind, {
       ...part.fields,
       x: frame.x,
       y: frame.y,
       w: frame.width,
       h: frame.height,
       ...getTextFields(placement),
+      ...getHostFields(placement),
       color: part.color,
-      events: mappings.flatMap(({ events }) =>
-        events.map((event) => createEvent(createId(), event.type, event))
-      ),
+      events: mappings
+        .flatMap(({ events }) => events)
+        .map((template) => createEvent(createId(), template.type, template))
+        .map((event) => retargetEvent(retargetEvent(event, targetIds), firstTargetIds)),
     });
   });
-  const panels = modules.filter(({ kind }) => kind === 'panel');
-  const others = modules.filter(({ kind }) => kind !== 'panel');
-  return { id: createId(), name, width, height, modules: [...panels, ...others] };
+  const contentHeight = Math.max(...modules.map(({ y, h }) => y + h));
+  return { id, name, width, height: Math.max(height, contentHeight), modules };
 }

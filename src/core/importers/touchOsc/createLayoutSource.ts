@@ -8,13 +8,17 @@ import type {
   ImportOptions,
   ImportSource,
 } from '../importSource';
-import { createSubtask } from '@/core/common/slicedTask';
-import { arrangePage, type MessageFilter } from './arrangePage';
+import { createSubtask, divideTask, type SlicedTask } from '@/core/common/slicedTask';
+import { type ArrangedPage, identifyPages, removeUnresolvedActions } from './actionTargets';
+import { arrangePage, type MessageSelection } from './arrangePage';
 import { createLayoutPage } from './createLayoutPage';
+import { createLayoutRoutes, listRouteDestinations } from './layoutDestinations';
 import {
   checkPageCount,
   EMPTY_PAGE_PROBLEM,
+  type LayoutMessage,
   type LayoutPage,
+  listMessageEvents,
   type TouchOscLayout,
 } from './layoutModel';
 import {
@@ -23,11 +27,62 @@ import {
   type LayoutOutcome,
   recordPlacements,
 } from './layoutReport';
+import { listModulePlacements } from './placement';
 
-const ARRANGEMENT_SHARE = 0.9;
+interface Arrangement {
+  pages: ArrangedPage[];
+  emptyPages: ArrangedPage[];
+  /** For the user: why the options leave out a page. */
+  exclusions: Map<LayoutPage, string>;
+}
 
 function dropPage({ items }: LayoutPage, outcome: LayoutOutcome, problem: string): void {
   for (const item of items) if (!outcome.problems.has(item)) outcome.problems.set(item, problem);
+}
+
+function listUsableMessages({ items }: Pick<TouchOscLayout, 'items'>): LayoutMessage[] {
+  return items
+    .flatMap((item) => (item.problem ? [] : item.messages))
+    .filter(({ problem }) => !problem);
+}
+
+function hasWorkingModule({ placements }: ArrangedPage): boolean {
+  return listModulePlacements(placements).some(({ mappings }) => mappings.length > 0);
+}
+
+async function arrangePages(
+  layout: TouchOscLayout,
+  options: ImportOptions,
+  selection: MessageSelection,
+  task: SlicedTask
+): Promise<Arrangement> {
+  const arrangement: Arrangement = { pages: [], emptyPages: [], exclusions: new Map() };
+  const { pages, emptyPages, exclusions } = arrangement;
+  const createPageTask = divideTask(task, layout.pages.length);
+  for (const [index, page] of layout.pages.entries()) {
+    const pageTask = createPageTask();
+    if (options.excludedSections?.includes(index)) {
+      exclusions.set(page, 'You left out its page.');
+    } else if (options.isEssential && pages.length > 0) {
+      exclusions.set(page, 'The Essential version has one page: the first that you chose.');
+    } else {
+      const arranged = { page, placements: await arrangePage(page, selection, pageTask) };
+      (hasWorkingModule(arranged) ? pages : emptyPages).push(arranged);
+    }
+  }
+  return arrangement;
+}
+
+function recordArrangement(outcome: LayoutOutcome, arrangement: Arrangement): void {
+  for (const { placements } of arrangement.pages) recordPlacements(outcome, placements);
+  for (const { page, placements } of arrangement.emptyPages) {
+    recordPlacements(
+      outcome,
+      placements.filter(({ status }) => status === 'dropped')
+    );
+    dropPage(page, outcome, 'Nothing on its page has a MIDI or OSC message that was converted.');
+  }
+  for (const [page, problem] of arrangement.exclusions) dropPage(page, outcome, problem);
 }
 
 async function convertLayout(
@@ -39,51 +94,51 @@ async function convertLayout(
     convertedItems: new Set(),
     convertedMessages: new Set(),
     problems: new Map(),
+    unresolvedMessages: new Set(),
   };
-  const includesMessage: MessageFilter = (message, item) =>
-    describeExclusion(message, item, options) === undefined;
-  const pageShare = ARRANGEMENT_SHARE / layout.pages.length;
-  const pages: ControllerPage[] = [];
-  const emptyPageNames: string[] = [];
-  for (const [index, page] of layout.pages.entries()) {
-    if (options.excludedSections?.includes(index)) {
-      dropPage(page, outcome, 'You left out its page.');
-      continue;
-    }
-    if (options.isEssential && pages.length > 0) {
-      dropPage(page, outcome, 'The Essential version has one page: the first that you chose.');
-      continue;
-    }
-    const pageTask = createSubtask(task, index * pageShare, (index + 1) * pageShare);
-    const placements = await arrangePage(page, includesMessage, createSubtask(pageTask, 0, 0.7));
-    const modules = placements.filter(({ status }) => status === 'module');
-    if (modules.some(({ mappings }) => mappings.length > 0)) {
-      recordPlacements(outcome, placements);
-      const name = createUniqueName(
-        page.name,
-        pages.map((other) => other.name)
-      );
-      const context = { createId, task: createSubtask(pageTask, 0.7, 1) };
-      pages.push(await createLayoutPage(name, modules, context));
-    } else {
-      recordPlacements(
-        outcome,
-        placements.filter(({ status }) => status === 'dropped')
-      );
-      emptyPageNames.push(page.name);
-      dropPage(page, outcome, 'Nothing on its page has a MIDI or OSC message that was converted.');
-    }
+  const layoutRoutes = createLayoutRoutes(listUsableMessages(layout));
+  const selection: MessageSelection = {
+    routes: options.isEssential ? [] : layoutRoutes,
+    includesMessage: (message, item) =>
+      !outcome.unresolvedMessages.has(message) && !describeExclusion(message, item, options),
+  };
+  async function arrangeAndResolve(passTask: SlicedTask): Promise<Arrangement> {
+    const result = await arrangePages(layout, options, selection, passTask);
+    for (const message of removeUnresolvedActions(result.pages))
+      outcome.unresolvedMessages.add(message);
+    return result;
   }
-  if (pages.length === 0)
+
+  let arrangement = await arrangeAndResolve(createSubtask(task, 0, 0.5));
+  // A second pass leaves out the controls that had only unresolved actions.
+  if (outcome.unresolvedMessages.size > 0)
+    arrangement = await arrangeAndResolve(createSubtask(task, 0.5, 0.65));
+  recordArrangement(outcome, arrangement);
+  if (!arrangement.pages.some(hasWorkingModule))
     throw new FileProblemError('With these options, no page has a control that sends or receives.');
-  const report = await createLayoutReport(
-    layout,
-    outcome,
-    options,
-    createSubtask(task, ARRANGEMENT_SHARE, 1)
-  );
-  for (const name of emptyPageNames) addReportEntry(report, 'page', name, EMPTY_PAGE_PROBLEM);
-  return { pages, report };
+
+  const identified = identifyPages(arrangement.pages, createId);
+  const createPageTask = divideTask(createSubtask(task, 0.65, 0.9), identified.pages.length);
+  const pages: ControllerPage[] = [];
+  for (const page of identified.pages) {
+    const name = createUniqueName(
+      page.name,
+      pages.map((other) => other.name)
+    );
+    const context = { createId, task: createPageTask() };
+    pages.push(await createLayoutPage({ ...page, name }, identified.firstTargetIds, context));
+  }
+  const report = await createLayoutReport(layout, outcome, options, createSubtask(task, 0.9, 1));
+  for (const { page } of arrangement.emptyPages)
+    addReportEntry(report, 'page', page.name, EMPTY_PAGE_PROBLEM);
+  if (
+    options.isEssential &&
+    layoutRoutes.some(({ destination }) => destination.protocol === 'midi')
+  ) {
+    const reason = 'The Essential version sends the messages of every connection to one device.';
+    addReportEntry(report, 'adjustment', 'MIDI connections', reason);
+  }
+  return { pages, report, destinations: listRouteDestinations(selection.routes) };
 }
 
 /** Throws FileProblemError for a layout in which nothing would work. */
@@ -92,10 +147,12 @@ export function createLayoutSource({
   ...content
 }: TouchOscLayout): ImportSource {
   checkPageCount(unnamedPages.length);
-  const messages = content.items
-    .flatMap((item) => (item.problem ? [] : item.messages))
-    .filter(({ problem }) => !problem);
-  if (messages.length === 0) {
+  const messages = listUsableMessages(content);
+  const sentTypes = messages
+    .flatMap(listMessageEvents)
+    .map(({ type }) => type)
+    .filter((type) => type !== 'action');
+  if (sentTypes.length === 0) {
     throw new FileProblemError(
       content.items.some(({ hasScript }) => hasScript)
         ? 'This layout works only through scripts, which Faderloom never runs. It has no MIDI or OSC message to convert.'
@@ -106,9 +163,7 @@ export function createLayoutSource({
     ...page,
     name: page.name || (index === 0 ? 'Main' : `Page ${index + 1}`),
   }));
-  const hasMidi = messages.some(({ eventsByPart }) =>
-    eventsByPart.some((events) => events.some(({ type }) => type !== 'osc'))
-  );
+  const hasMidi = sentTypes.some((type) => type !== 'osc');
   return {
     formatName: content.formatName,
     name: '',

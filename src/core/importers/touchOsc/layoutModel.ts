@@ -2,6 +2,7 @@ import type { EventFields, EventType } from '@/core/eventTypes/eventSchema';
 import { MAX_PAGE_COUNT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
+import type { HostAddresses } from '@/core/moduleKinds/appearanceFields';
 import type { Rect } from '@/core/surface/geometry';
 import type { ReportEntry } from '../importReport';
 
@@ -22,6 +23,10 @@ export interface LayoutPart {
   fields: Partial<ControlModule>;
   /** A panel that hides what lies behind it. */
   isOpaqueGroup?: boolean;
+  /** A panel that an action or a host shows and hides. */
+  isHideable?: boolean;
+  /** The `targetId` of the actions that target it, until modules have ids. */
+  targetKey?: string;
 }
 
 export interface LayoutMessage {
@@ -33,6 +38,10 @@ export interface LayoutMessage {
   /** For the user: how the converted message differs. */
   adjustment?: string;
   isDefaultMidi?: boolean;
+  /** One-based. Absent: every connection. */
+  connectionNumbers?: number[];
+  /** Where a host sets the appearance of every part. */
+  hostAddresses?: HostAddresses;
   /** It sends the same with every tap of a button, whatever the button's state. */
   followsTouch?: boolean;
 }
@@ -45,6 +54,9 @@ export interface LayoutItem {
   /** `container` is converted by flattening it. `synthetic` has no node of its own in the file. */
   role?: 'container' | 'synthetic';
   hasScript?: boolean;
+  nodeId?: string;
+  /** The item of the innermost hideable panel that it is on. */
+  hideablePanel?: LayoutItem;
   /** For the user: why it cannot be converted. */
   problem?: string;
 }
@@ -73,6 +85,16 @@ const GENERATED_NAME =
 
 export function createProblemMessage(name: string, problem: string): LayoutMessage {
   return { name, problem, eventsByPart: [] };
+}
+
+/** Names a part of a node by its index, the panel that hides the node, or the node's page. */
+export function getTargetKey(nodeId: string, target: number | 'panel' | 'page'): string {
+  return `${nodeId} ${target}`;
+}
+
+/** The hideable panels that `item` is on, from the innermost. */
+export function listHideablePanels({ hideablePanel }: LayoutItem): LayoutItem[] {
+  return hideablePanel ? [hideablePanel, ...listHideablePanels(hideablePanel)] : [];
 }
 
 /** False for the names that TouchOSC gives new controls, such as "fader12". */

@@ -16,25 +16,32 @@ export interface LayoutOutcome {
   convertedItems: Set<LayoutItem>;
   convertedMessages: Set<LayoutMessage>;
   problems: Map<LayoutItem, string>;
+  /** Local messages whose target is not in the result. */
+  unresolvedMessages: Set<LayoutMessage>;
 }
 
 export function recordPlacements(outcome: LayoutOutcome, placements: readonly Placement[]): void {
-  for (const { item, status, problem = '', mappings } of placements) {
+  for (const { item, status, problem = '', mappings, hostMappings } of placements) {
     if (status === 'dropped') outcome.problems.set(item, problem);
     else outcome.convertedItems.add(item);
     if (status !== 'module') continue;
-    for (const { message } of mappings) outcome.convertedMessages.add(message);
+    for (const { message } of [...mappings, ...hostMappings])
+      outcome.convertedMessages.add(message);
   }
 }
 
-/** For the user: why `options` or the kind of its item leave out a message that could be converted. */
+/** For the user: why `message` is left out: its own problem, `options` or the kind of its item. */
 export function describeExclusion(
   message: LayoutMessage,
   item: LayoutItem,
   options: ImportOptions
 ): string | undefined {
+  if (message.problem) return message.problem;
   const [event] = listMessageEvents(message);
-  if (options.isEssential && (event?.type === 'osc' || event?.type === 'sysex')) {
+  if (options.isEssential && event?.action?.kind === 'goToPage')
+    return 'The Essential version has one page.';
+  const isOsc = event?.type === 'osc' || message.hostAddresses !== undefined;
+  if (options.isEssential && (isOsc || event?.type === 'sysex')) {
     return 'OSC and SysEx are not in the Essential version.';
   }
   if (message.isDefaultMidi && options.keepsDefaultMidi === false)
@@ -46,9 +53,17 @@ export function describeExclusion(
     : undefined;
 }
 
+/** For the user: why a message that could be converted is on no module. */
+function describeLostMessage(isItemConverted: boolean, { parts: [part] }: LayoutItem): string {
+  if (!isItemConverted) return 'Its control was not converted.';
+  if (part?.kind === 'display') return 'Its label became the fixed caption of a control.';
+  if (part?.kind === 'panel') return 'Its panel was left out.';
+  return 'Its control has more messages or devices than a module can hold.';
+}
+
 export async function createLayoutReport(
   { items, notes }: TouchOscLayout,
-  { convertedItems, convertedMessages, problems }: LayoutOutcome,
+  { convertedItems, convertedMessages, problems, unresolvedMessages }: LayoutOutcome,
   options: ImportOptions,
   task: SlicedTask
 ): Promise<ImportReport> {
@@ -77,16 +92,14 @@ export async function createLayoutReport(
           addReportEntry(report, 'adjustment', messageName, message.adjustment);
         continue;
       }
-      const fallback = !isConverted
-        ? 'Its control was not converted.'
-        : text === ''
-          ? 'Its control has more messages than a module can hold.'
-          : 'Its label became the fixed caption of a button.';
+      const fallback = unresolvedMessages.has(message)
+        ? 'Its target was not converted.'
+        : describeLostMessage(isConverted, item);
       addReportEntry(
         report,
         'message',
         messageName,
-        message.problem ?? describeExclusion(message, item, options) ?? fallback
+        describeExclusion(message, item, options) ?? fallback
       );
     }
     await task.reportProgress(index / items.length);

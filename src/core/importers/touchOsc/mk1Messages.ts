@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js';
 
+import { hostAddressesSchema } from '@/core/moduleKinds/appearanceFields';
 import { cleanText, parseNumber } from '../importText';
 import { listChildren, type XmlElement } from '../reading/parseXml';
 import {
@@ -144,6 +145,11 @@ function readOscMessage(
   const isXyPad = cells[0]?.part.kind === 'xy';
   return {
     ...createLayoutMessage(`OSC ${address}`, results),
+    // Every Mk1 control listens at these two addresses without declaring them.
+    hostAddresses: hostAddressesSchema.safeParse({
+      color: `${address}/color`,
+      visible: `${address}/visible`,
+    }).data,
     adjustment: isXyPad
       ? 'It sends the horizontal value first. Check the axes with your receiver.'
       : undefined,

@@ -2,6 +2,7 @@ import type { OscArgument } from '@/core/eventTypes/eventSchema';
 import { parseNumber } from '../importText';
 import type { Binding } from './bindingEvents';
 import type { EventTemplate } from './layoutModel';
+import type { NodeIndex } from './mk2NodeIndex';
 import type { Mk2Message, Mk2Node, TextFields } from './mk2Nodes';
 
 /** A node with what its messages can refer to. */
@@ -9,6 +10,7 @@ export interface NodeScope {
   node: Mk2Node;
   index: number;
   parent?: NodeScope;
+  nodes: NodeIndex;
 }
 
 export type BindingSource = Omit<Binding, 'sendsOnRise' | 'sendsOnFall' | 'isTriggeredByTouch'>;
@@ -117,6 +119,19 @@ export function readMidiBinding(
   return variable
     ? { event: address, variable, min: Math.round(min), max: Math.round(max) }
     : UNRESOLVED_SOURCE;
+}
+
+/** What a local message carries, or for the user the reason why that is not known. */
+export function readLocalBinding({ flags }: Mk2Message, scope: NodeScope): BindingSource | string {
+  const event: EventTemplate = { type: 'action' };
+  if (flags.type === 'VALUE') {
+    const variable = findVariable(flags.value);
+    return variable ? { event, variable, ...getScale(flags) } : UNRESOLVED_SOURCE;
+  }
+  const constant = resolveNumber(flags, flags.value === 'true' ? '1' : flags.value, scope);
+  return constant === undefined
+    ? UNRESOLVED_SOURCE
+    : { event, variable: 'none', min: constant, max: constant };
 }
 
 function readOscArgument(partial: TextFields, scope: NodeScope): OscArgument | undefined {

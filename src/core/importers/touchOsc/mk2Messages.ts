@@ -1,3 +1,4 @@
+import { hostAddressesSchema } from '@/core/moduleKinds/appearanceFields';
 import { cleanText } from '../importText';
 import {
   type Binding,
@@ -25,7 +26,12 @@ import {
   readOscBinding,
   resolveOscAddress,
 } from './mk2Bindings';
+import { readLocalMessage } from './mk2LocalMessages';
+import { findReceivedProperty } from './mk2NodeIndex';
 import type { Mk2Message, Mk2Node } from './mk2Nodes';
+import { isMomentaryButton } from './mk2Parts';
+
+const MAX_CONNECTION_COUNT = 10;
 
 function getMessageName(message: Mk2Message, scope: NodeScope): string {
   if (message.protocol === 'osc')
@@ -36,10 +42,11 @@ function getMessageName(message: Mk2Message, scope: NodeScope): string {
 function completeBinding(
   source: BindingSource,
   { flags, triggers }: Mk2Message,
-  { type, properties }: Mk2Node
+  node: Mk2Node
 ): Binding {
+  const { type, properties } = node;
   // A momentary button whose press or release is off does not change its value on that edge.
-  const isMomentary = type === 'BUTTON' && (properties.get('buttonType') ?? '0') === '0';
+  const isMomentary = isMomentaryButton(node);
   const hasEdge = (condition: string, property: string): boolean =>
     triggers.some(
       (trigger) =>
@@ -65,6 +72,30 @@ function createRadioEvents(
   return [createFixedEvent(event, 'press', variable === 'x' ? min + cellIndex * (max - min) : max)];
 }
 
+/** The last character stands for connection 1. Undefined when every connection is chosen. */
+function readConnectionNumbers({ flags: { connections = '' } }: Mk2Message): number[] | undefined {
+  if (!connections.includes('0')) return undefined;
+  return [...connections.slice(-MAX_CONNECTION_COUNT)]
+    .reverse()
+    .flatMap((digit, index) => (digit === '1' ? index + 1 : []));
+}
+
+/** Undefined unless a host sets the color or the visibility of `part` through `message`. */
+function readHostMessage(
+  message: Mk2Message,
+  scope: NodeScope,
+  part: LayoutPart
+): LayoutMessage | undefined {
+  const property = findReceivedProperty(message);
+  const isColor = property === 'color' || (property === 'textColor' && part.kind === 'display');
+  // Hiding any other panel would also hide the controls that only lie in front of it.
+  const isVisibility = property === 'visible' && (part.kind !== 'panel' || part.isHideable);
+  const address = isColor || isVisibility ? resolveOscAddress(message, scope) : undefined;
+  if (address === undefined) return undefined;
+  const { data } = hostAddressesSchema.safeParse({ [isColor ? 'color' : 'visible']: address });
+  return data && { name: getMessageName(message, scope), eventsByPart: [], hostAddresses: data };
+}
+
 function readMk2Message(
   message: Mk2Message,
   scope: NodeScope,
@@ -75,13 +106,20 @@ function readMk2Message(
   const createProblem = (problem: string): LayoutMessage => createProblemMessage(name, problem);
   if (message.flags.enabled === '0') return createProblem('It is turned off in the layout.');
   if (message.protocol === 'local')
-    return createProblem('Messages from one control to another have no equivalent.');
+    return readLocalMessage(message, scope, parts, (source) =>
+      completeBinding(source, message, node)
+    );
   if (message.protocol !== 'midi' && message.protocol !== 'osc')
     return createProblem('Only MIDI and OSC are converted.');
   if (node.type === 'GRID')
     return createProblem('A grid repeats the message of its cells, which have their own.');
 
-  if (parts.length === 0) return createProblem(CONTAINER_MESSAGE_PROBLEM);
+  const [firstPart] = parts;
+  if (!firstPart) return createProblem(CONTAINER_MESSAGE_PROBLEM);
+  const connectionNumbers = readConnectionNumbers(message);
+  if (connectionNumbers?.length === 0) return createProblem('It is on no connection.');
+  const hostMessage = readHostMessage(message, scope, firstPart);
+  if (hostMessage) return hostMessage;
 
   const source =
     message.protocol === 'midi' ? readMidiBinding(message, scope) : readOscBinding(message, scope);
@@ -96,7 +134,8 @@ function readMk2Message(
   return {
     ...createLayoutMessage(name, results),
     isDefaultMidi: isDefaultMidi(message),
-    adjustment: describeAdjustment(binding, isRadio ? undefined : parts[0]),
+    connectionNumbers,
+    adjustment: describeAdjustment(binding, isRadio ? undefined : firstPart),
     followsTouch: !isRadio && followsTouch(binding),
   };
 }
@@ -113,6 +152,9 @@ export function readMk2Messages(
   if (!isStateless || !parts.some(isTogglePart)) return { parts, messages };
   return readMk2Messages(
     scope,
-    parts.map((part) => ({ ...part, fields: {} }))
+    parts.map((part) => ({
+      ...part,
+      fields: { ...part.fields, buttonMode: 'momentary', defaultValues: [0] },
+    }))
   );
 }

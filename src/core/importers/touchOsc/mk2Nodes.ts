@@ -10,6 +10,7 @@ export type TextFields = Partial<Record<string, string>>;
 export interface Mk2Message {
   /** `midi`, `osc`, `local` or `gamepad`. */
   protocol: string;
+  /** Its scalar fields. For a local message, these include the source and the target. */
   flags: TextFields;
   triggers: TextFields[];
   /** MIDI: `type`, `channel`, `data1` and `data2`. */
@@ -20,6 +21,8 @@ export interface Mk2Message {
 }
 
 export interface Mk2Node {
+  /** Empty when the file gives none. */
+  id: string;
   type: string;
   /** Scalar properties, and colors as #RRGGBB. */
   properties: Map<string, string>;
@@ -61,6 +64,7 @@ function readMessage(element: XmlElement): Mk2Message {
 
 function readNode(element: XmlElement, children: Mk2Node[]): Mk2Node {
   const node: Mk2Node = {
+    id: element.attributes.ID ?? '',
     type: element.attributes.type ?? '',
     properties: new Map(),
     frame: readRect({}),

@@ -5,7 +5,13 @@ import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { Rect } from '@/core/surface/geometry';
 import { cleanText, parseNumber } from '../importText';
 import { cleanCaption } from './captionText';
-import { getCellRect, isDescriptiveName, type LayoutPart, type PartKind } from './layoutModel';
+import {
+  getCellRect,
+  getTargetKey,
+  isDescriptiveName,
+  type LayoutPart,
+  type PartKind,
+} from './layoutModel';
 import type { Mk2Node } from './mk2Nodes';
 
 const FALLBACK_COLOR = '#C9CBD3';
@@ -28,6 +34,32 @@ function getDefaultValue({ values }: Mk2Node, key: string): number {
 export function isReversed(node: Mk2Node): boolean {
   if (node.type === 'RADIAL') return node.properties.get('inverted') === '1';
   return node.type === 'FADER' && ['south', 'west'].includes(getOrientation(node));
+}
+
+export function isMomentaryButton({ type, properties }: Mk2Node): boolean {
+  return type === 'BUTTON' && (properties.get('buttonType') ?? '0') === '0';
+}
+
+export function isHiddenNode({ properties }: Mk2Node): boolean {
+  return properties.get('visible') === '0';
+}
+
+function hasBackground({ type, properties, opacity }: Mk2Node): boolean {
+  return type === 'GROUP' && properties.get('background') === '1' && opacity !== 0;
+}
+
+/** The panel that shows and hides `node`. It is also the background of a group. */
+export function createHideablePart(node: Mk2Node, frame: Rect): LayoutPart {
+  return {
+    kind: 'panel',
+    frame,
+    color: getColor(node, 'color'),
+    text: '',
+    fields: isHiddenNode(node) ? { startsHidden: true } : {},
+    isHideable: true,
+    isOpaqueGroup: hasBackground(node),
+    targetKey: getTargetKey(node.id, 'panel'),
+  };
 }
 
 function getValueFields(node: Mk2Node): Partial<ControlModule> {
@@ -95,7 +127,7 @@ export function createMk2Parts(
     case 'ENCODER':
       return [createPart('knob', { isEndless: true })];
     case 'BUTTON': {
-      const isToggle = (properties.get('buttonType') ?? '0') !== '0';
+      const isToggle = !isMomentaryButton(node);
       return [
         createPart(
           'button',
@@ -124,7 +156,7 @@ export function createMk2Parts(
     case 'BOX':
       return [createPart('panel')];
     case 'GROUP':
-      return properties.get('background') === '1' && node.opacity !== 0
+      return hasBackground(node)
         ? [{ ...createPart('panel'), isOpaqueGroup: node.opacity === 1 }]
         : [];
     case 'PAGER':

@@ -7,16 +7,19 @@ import { createLayoutSource } from './createLayoutSource';
 import {
   checkPageCount,
   EMPTY_PAGE_PROBLEM,
+  getTargetKey,
   isSendingItem,
   type LayoutItem,
   type LayoutMessage,
   type LayoutPage,
+  type LayoutPart,
   type TouchOscLayout,
 } from './layoutModel';
 import type { NodeScope } from './mk2Bindings';
 import { readMk2Messages } from './mk2Messages';
+import { createNodeIndex, isShownByHost } from './mk2NodeIndex';
 import type { Mk2Node } from './mk2Nodes';
-import { createMk2Parts, isReversed } from './mk2Parts';
+import { createHideablePart, createMk2Parts, isHiddenNode, isReversed } from './mk2Parts';
 import { getIntersection } from './rectangles';
 
 const CONTAINER_TYPES = ['GROUP', 'PAGER', 'GRID'];
@@ -28,12 +31,9 @@ const HIDDEN_PROBLEM = 'It is hidden in the layout.';
 interface ReadContext {
   layout: TouchOscLayout;
   hiddenPages: LayoutPage[];
-  nodeCount: number;
+  /** The innermost one around the node that is being read. */
+  hideablePanel?: LayoutItem;
   task: SlicedTask;
-}
-
-function countNodes(node: Mk2Node): number {
-  return node.children.reduce((count, child) => count + countNodes(child), 1);
 }
 
 function getNodeName({ properties, type }: Mk2Node): string {
@@ -56,15 +56,53 @@ function invertMessage(message: LayoutMessage): LayoutMessage {
   return { ...message, eventsByPart };
 }
 
-function readItem(scope: NodeScope, frame: Rect | undefined, { layout }: ReadContext): LayoutItem {
+/** True when a host shows and hides the node's own module, which needs no panel for that. */
+function isHostSwitchedModule({ node, nodes }: NodeScope): boolean {
+  const isModule = node.type !== 'BOX' && !CONTAINER_TYPES.includes(node.type);
+  return isModule && isShownByHost(node) && !nodes.hideableNodes.has(node);
+}
+
+/** Undefined for an unknown type of node. */
+function createNodeParts(
+  scope: NodeScope,
+  frame: Rect,
+  layout: TouchOscLayout
+): LayoutPart[] | undefined {
+  const { node, nodes } = scope;
+  if (node.type === 'GROUP' && nodes.hideableNodes.has(node))
+    return [createHideablePart(node, frame)];
+  const startsHidden = isHiddenNode(node) && isHostSwitchedModule(scope);
+  return createMk2Parts(node, frame, () => `Radio ${layout.items.length}`)?.map((part, index) => ({
+    ...part,
+    fields: { ...part.fields, ...(startsHidden && { startsHidden }) },
+    targetKey: getTargetKey(node.id, index),
+  }));
+}
+
+/** A hideable group is its own panel. Any other hideable node is put on one. */
+function createEnclosingPanel(
+  scope: NodeScope,
+  frame: Rect | undefined,
+  { hideablePanel }: ReadContext
+): LayoutItem | undefined {
+  const { node, nodes } = scope;
+  if (!frame || node.type === 'GROUP' || !nodes.hideableNodes.has(node)) return undefined;
+  const parts = [createHideablePart(node, frame)];
+  return { name: getNodePath(scope), role: 'synthetic', parts, messages: [], hideablePanel };
+}
+
+function readItem(scope: NodeScope, frame: Rect | undefined, context: ReadContext): LayoutItem {
   const { node } = scope;
+  const { layout, hideablePanel } = context;
   const name = getNodePath(scope);
-  const nodeParts = createMk2Parts(node, frame ?? node.frame, () => `Radio ${layout.items.length}`);
+  const nodeParts = createNodeParts(scope, frame ?? node.frame, layout);
   const { parts, messages } = readMk2Messages(scope, nodeParts ?? []);
   if (node.type === 'RADAR')
     layout.notes.push({ category: 'adjustment', name, reason: 'A radar became an XY pad.' });
   return {
     name,
+    nodeId: node.id,
+    hideablePanel,
     parts,
     messages: isReversed(node) ? messages.map(invertMessage) : messages,
     role: CONTAINER_TYPES.includes(node.type) ? 'container' : undefined,
@@ -126,8 +164,7 @@ function handleHiddenNode(
   context.hiddenPages.push(
     ...pages.map((page) => ({ ...page, name: `${name} ${page.name}`.trim() }))
   );
-  const reason =
-    'This group is hidden until a script or another control shows it. It became a page.';
+  const reason = 'No action can show this hidden group as TouchOSC does, so it became a page.';
   context.layout.notes.push({ category: 'adjustment', name, reason });
 }
 
@@ -138,28 +175,40 @@ async function readPages(
   clip: Rect | undefined,
   context: ReadContext
 ): Promise<LayoutPage[]> {
-  const { node, parent } = scope;
+  const { node, parent, nodes } = scope;
   const { items } = context.layout;
   const frame = { ...node.frame, x: origin.x + node.frame.x, y: origin.y + node.frame.y };
   const visibleFrame = clip && getIntersection(frame, clip);
-  const item = readItem(scope, visibleFrame, context);
-  items.push(item);
-  await context.task.reportProgress(items.length / context.nodeCount);
+  const enclosingPanel = createEnclosingPanel(scope, visibleFrame, context);
+  const hideablePanel = enclosingPanel ?? context.hideablePanel;
+  const item = readItem(scope, visibleFrame, { ...context, hideablePanel });
+  const ownItems = enclosingPanel ? [enclosingPanel, item] : [item];
+  items.push(...ownItems);
+  await context.task.reportProgress(Math.min(1, items.length / nodes.nodeCount));
 
+  const childContext = {
+    ...context,
+    hideablePanel: item.parts[0]?.isHideable ? item : hideablePanel,
+  };
   const pagesByChild: LayoutPage[][] = [];
   for (const [index, child] of node.children.entries()) {
     pagesByChild.push(
-      await readPages({ node: child, index, parent: scope }, frame, visibleFrame, context)
+      await readPages(
+        { node: child, index, parent: scope, nodes },
+        frame,
+        visibleFrame,
+        childContext
+      )
     );
   }
   const childPages =
     node.type === 'PAGER'
       ? combinePagerPages(node, pagesByChild, context.layout)
       : combineGroupPages(pagesByChild);
-  const pages = childPages.map((page) => ({ ...page, items: [item, ...page.items] }));
+  const pages = childPages.map((page) => ({ ...page, items: [...ownItems, ...page.items] }));
   // A pager stores every page but the selected one as hidden.
-  if (node.properties.get('visible') !== '0' || !parent || parent.node.type === 'PAGER')
-    return pages;
+  if (!isHiddenNode(node) || !parent || parent.node.type === 'PAGER') return pages;
+  if (nodes.hideableNodes.has(node) || isHostSwitchedModule(scope)) return pages;
   handleHiddenNode(node, pages, [...new Set(pages.flatMap((page) => page.items))], context);
   return [];
 }
@@ -170,7 +219,8 @@ export async function readMk2Layout(
 ): Promise<ImportSource> {
   if (!root) throw new FileProblemError('This TouchOSC layout has no controls.');
   const layout: TouchOscLayout = { formatName: 'TouchOSC layout', pages: [], items: [], notes: [] };
-  const context: ReadContext = { layout, hiddenPages: [], nodeCount: countNodes(root), task };
-  const pages = await readPages({ node: root, index: 0 }, { x: 0, y: 0 }, root.frame, context);
+  const context: ReadContext = { layout, hiddenPages: [], task };
+  const scope = { node: root, index: 0, nodes: createNodeIndex(root) };
+  const pages = await readPages(scope, { x: 0, y: 0 }, root.frame, context);
   return createLayoutSource({ ...layout, pages: [...pages, ...context.hiddenPages] });
 }
