@@ -65,6 +65,17 @@ describe('Compare', () => {
     expect(rig.runAction(COMPARE)).toEqual(['F0 43 10 01 06 01 F7']);
   });
 
+  test('lights its button while the original sounds', async () => {
+    const rig = await startRig(createDx7Pages(createFixtureId)[0]!.modules, DX7_SETTINGS);
+    rig.receive(createDx7Dump(Array(145).fill(1), 'ONES      '));
+    rig.enterValue('Algorithm', 31);
+    const state = rig.getState('Compare');
+    rig.runAction(COMPARE);
+    expect(state.definition.createVisual(state, 'C3', state)).toMatchObject({ isLit: true });
+    rig.runAction(COMPARE);
+    expect(state.definition.createVisual(state, 'C3', state)).toMatchObject({ isLit: false });
+  });
+
   test('explains that there is no original', async () => {
     const rig = await startRig([createKnob('Cutoff', 0, { cc: 74 })]);
     rig.runAction(COMPARE);

@@ -5,7 +5,7 @@ export const SYNTH_EDITING_GUIDE: Guide = {
   id: 'edit-a-synthesizer',
   category: 'basics',
   title: 'Edit a hardware synthesizer',
-  summary: 'Send SysEx from a manual, and read a patch back into your controls.',
+  summary: 'Build controls by turning its knobs, read a patch back, and vary it.',
   sections: [
     {
       title: 'Connect both ways',
@@ -14,6 +14,15 @@ export const SYNTH_EDITING_GUIDE: Guide = {
         'Connect the synthesizer’s MIDI In and Out. In Connections, turn on both In and Out.',
         'On the synthesizer, allow it to send and receive SysEx. A DX7 must show SYS INFO AVAIL.',
         'Open SysEx settings, in Connections or in any SysEx event, and enter the synthesizer’s device id.',
+      ],
+    },
+    {
+      title: 'Build by turning',
+      steps: [
+        'On the synthesizer, turn on the sending of edits. It may be called Tx Edit or Parameter Send.',
+        'In the Editor, open the page settings and tap Build by turning.',
+        'Turn one knob from end to end, and name it. Pause briefly, then take the next.',
+        'Tap Add. For a single module, tap Learn in its event instead.',
       ],
     },
     {
@@ -33,6 +42,15 @@ export const SYNTH_EDITING_GUIDE: Guide = {
         'Add a button, and give it the action “Get patch”.',
         'In each control’s event, enter its position in the patch dump. Or tap Learn beside it, and get the patch with that parameter at its lowest, then at its highest. Roland and XG controls need neither.',
         'For the patch name, add a display, and enter the position and the number of letters.',
+      ],
+    },
+    {
+      title: 'Design a sound',
+      steps: [
+        'Give a button the action “Compare”. It switches between your edits and the patch as you read or recalled it.',
+        'Give another “Randomize a page” or “Randomize a panel”, and a third “Undo Randomize”. Start with an amount of 25.',
+        'Turn on “Leave out of Randomize” for each module that must stay. Volume and programs stay anyway.',
+        'For a long list of waves, give a stepper named steps, tap Edit as a table, and paste the names. In Play, tap its middle to search them.',
       ],
     },
   ],

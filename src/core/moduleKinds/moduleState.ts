@@ -47,6 +47,8 @@ export interface ModuleState<TModule extends ControlModule = ControlModule> exte
   /** Feedback that arrived during a touch. */
   deferredValue?: ModuleValue;
   touchCount: number;
+  /** A button with the Compare action is lit while the original sounds. */
+  isComparing?: boolean;
   /** What a host has set in place of the module's own. It is not stored. */
   hostAppearance?: { label?: string; color?: string };
   /** Present while the value waits in a paced recall. Feedback for such an event is out of date. */

@@ -37,7 +37,7 @@ function createVisual(state: ModuleState<ButtonModule>): ButtonVisual {
     color: getValueColor(state),
     style: module.style,
     hasIndicator: isToggle(module),
-    isLit: convertPositionToTravel(module, getPosition(state)) > 0,
+    isLit: state.isComparing === true || convertPositionToTravel(module, getPosition(state)) > 0,
     isTouched: state.touchCount > 0,
   };
 }

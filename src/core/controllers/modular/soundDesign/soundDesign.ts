@@ -21,6 +21,12 @@ const MAX_UNDO_COUNT = 32;
 type Values = Preset['values'];
 type RandomizeAction = ActionOfKind<'randomizePage' | 'randomizePanel'>;
 
+/** The user's edits, and the values that replaced them. */
+interface Comparison {
+  edited: Values;
+  shown: Values;
+}
+
 interface SoundDesignDependencies {
   input: Parameters<typeof recallValues>[0];
   getDocument: () => ControllerDocument;
@@ -58,8 +64,8 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
   const { input, getDocument, requestApp, finishFades } = dependencies;
   const { registry } = input;
   let original: Values | undefined;
-  /** Present while the original sounds: the edits, and the values that replaced them. */
-  let comparison: { edited: Values; shown: Values } | undefined;
+  /** Present while the original sounds. */
+  let comparison: Comparison | undefined;
   let undoStack: Values[] = [];
 
   const showNotice = (message: string): void => requestApp({ type: 'notice', message });
@@ -80,11 +86,22 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
     return filterValues(previous, (id) => id in differing && !deepEqual(previous[id], current[id]));
   }
 
+  function setComparison(nextComparison: Comparison | undefined): void {
+    if (nextComparison === comparison) return;
+    comparison = nextComparison;
+    for (const state of registry.listStates()) {
+      const hasCompare = state.module.events.some(({ action }) => action?.kind === 'compare');
+      if (!hasCompare && !state.isComparing) continue;
+      state.isComparing = comparison !== undefined;
+      registry.notifyChange(state);
+    }
+  }
+
   /** A control that the user moved during the comparison keeps that newer value. */
   function endComparison(): void {
     if (!comparison) return;
     const { edited, shown } = comparison;
-    comparison = undefined;
+    setComparison(undefined);
     const current = getCurrentValues();
     applyValues(filterValues(edited, (id) => deepEqual(current[id], shown[id])));
   }
@@ -97,7 +114,7 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
     if (!original) return reportProblem('Get a patch or recall a preset first, then compare.');
     const edited = applyValues(original);
     if (countValues(edited) === 0) return showNotice('Nothing has changed yet.');
-    comparison = { edited, shown: getCurrentValues() };
+    setComparison({ edited, shown: getCurrentValues() });
     const changes = formatCount(countValues(edited), 'change');
     showNotice(`This is the original. Compare again to return to your ${changes}.`);
   }
@@ -150,7 +167,7 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
   return {
     setOriginal(values = getPresetValues(registry.listStates())) {
       original = values;
-      comparison = undefined;
+      setComparison(undefined);
       undoStack = [];
     },
     handlers: {
