@@ -77,8 +77,8 @@ test('a recall sends the released bytes', async () => {
 
 test('the custom DAW button sends the released bytes to the stored network session', async () => {
   const { model, clock, services } = await startController('mixer');
-  model.buttons.pressButton(54);
-  model.buttons.liftButton(54);
+  model.buttons.pressButton('f1');
+  model.buttons.liftButton('f1');
   await advanceTime(clock, 500);
   expect(formatHex(services.network.studioMac.receivedMidi.at(-1)!)).toBe('BF 50 7F');
 });

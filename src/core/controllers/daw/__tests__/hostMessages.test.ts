@@ -150,7 +150,7 @@ describe('timers', () => {
     const unsubscribe = model.subscribe(listener);
     clock.advance(1100);
     unsubscribe();
-    expect(listener.mock.calls).toEqual(Array(4).fill(['button', 8]));
+    expect(listener.mock.calls).toEqual(Array(4).fill(['button', 'solo1']));
     expect(clock.getTimerCount()).toBe(0);
   });
 });
