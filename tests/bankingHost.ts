@@ -31,6 +31,8 @@ export function connectBankingHost({
     firstIndex,
     selectedIndex: -1,
     remainingAnswerCount: Infinity,
+    pressCount: 0,
+    ignoredPressIndex: -1,
     received: [] as string[],
   };
 
@@ -64,6 +66,7 @@ export function connectBankingHost({
       const [status, note = 0, velocity] = message;
       host.received.push(formatHex(message));
       if (status !== 0x90 || velocity === 0 || host.remainingAnswerCount-- <= 0) return;
+      if (host.pressCount++ === host.ignoredPressIndex) return;
       if (note >= 0x18 && note < 0x20)
         host.selectedIndex = host.firstIndex + firstStripIndex + note - 0x18;
       if (note >= 0x2e && note <= 0x31) host.firstIndex = getNextIndex(note);

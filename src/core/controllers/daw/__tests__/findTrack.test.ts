@@ -118,7 +118,7 @@ describe('a scan', () => {
     expect([finder.getState().problem, finder.getOffset()]).toEqual(['singleBank', undefined]);
   });
 
-  test.each([1, 4, 5])(
+  test.each([1, 2, 3, 4, 5, 6, 7])(
     'ends with a message when the host stops after %i answers',
     async (answerCount) => {
       const { finder, host, finish } = connectBankingHost({
@@ -132,6 +132,56 @@ describe('a scan', () => {
         list: undefined,
         problem: 'noAnswer',
       });
+    }
+  );
+
+  describe.each([0, 8, 11, 32])(
+    'from track index %i, when the host ignores one press,',
+    (firstIndex) => {
+      const names = createNames(40).with(32, 'T32');
+
+      async function scanWithEachIgnoredPress() {
+        const { pressCount } = (await scanHost({ names, firstIndex })).host;
+        const rigs = [];
+        for (let index = 0; index < pressCount; index++) {
+          const rig = connectBankingHost({ names, firstIndex });
+          rig.host.ignoredPressIndex = index;
+          await rig.finish(rig.finder.scan());
+          rigs.push(rig);
+        }
+        return rigs;
+      }
+
+      test('gives the whole list or a message', async () => {
+        for (const { finder } of await scanWithEachIgnoredPress()) {
+          const { list, problem } = finder.getState();
+          if (problem) expect(list?.isComplete).toBeFalsy();
+          else expect(list.names).toEqual(names);
+        }
+      });
+
+      test('returns', async () => {
+        for (const { host } of await scanWithEachIgnoredPress())
+          expect(host.firstIndex).toBe(firstIndex);
+      });
+    }
+  );
+
+  test.each([0, 16, 32])(
+    'from track index %i never takes a pause of 2 s for an end',
+    async (firstIndex) => {
+      const names = createNames(40);
+      for (let answerCount = 0; answerCount < 16; answerCount++) {
+        const { finder, host, clock, finish } = connectBankingHost({ names, firstIndex });
+        host.remainingAnswerCount = answerCount;
+        let cancelPause;
+        await finish(finder.scan(), () => {
+          if (host.remainingAnswerCount < 0)
+            cancelPause ??= clock.startTimer(() => (host.remainingAnswerCount = Infinity), 2_000);
+        });
+        const { list } = finder.getState();
+        expect(list?.isComplete ? list.names : names).toEqual(names);
+      }
     }
   );
 

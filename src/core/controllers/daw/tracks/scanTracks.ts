@@ -15,6 +15,11 @@ import { TrackProblemError } from './trackProblem';
 
 /** One more than a project within the limit can need, so that a host that wraps around ends too. */
 const MAX_STEP_COUNT = MAX_TRACK_COUNT / UNIT_STRIP_COUNT + 1;
+/** Going back to an end takes one press, or two in a host that aligns its banks. */
+const MAX_RETURN_STEP_COUNT = 2;
+const OPPOSITE_IDS = { bankLeft: 'bankRight', bankRight: 'bankLeft' } as const;
+
+type BankDirection = keyof typeof OPPOSITE_IDS;
 
 export interface ScanOptions {
   isCanceled: () => boolean;
@@ -32,6 +37,19 @@ async function stepRepeatedly(
     banks.push(stepper.getStripNames());
   }
   return banks;
+}
+
+/**
+ * A host is as silent after a press that it ignored as at the end of the project. So this steps
+ * away from the end that `id` reached and presses `id` again, which must stop on the same names.
+ * Resolves to whether the host stepped away.
+ */
+async function confirmEnd(stepper: BankStepper, id: BankDirection): Promise<boolean> {
+  const endNames = stepper.getStripNames();
+  const hasSteppedAway = await stepper.step(OPPOSITE_IDS[id]);
+  await stepRepeatedly(stepper, id, (banks) => banks.length > MAX_RETURN_STEP_COUNT);
+  if (!areNamesEqual(stepper.getStripNames(), endNames)) throw new TrackProblemError('noAnswer');
+  return hasSteppedAway;
 }
 
 /** Most hosts move by every strip. Reaper moves by one unit. */
@@ -55,7 +73,8 @@ async function findLastShift(
     isPossibleShift(previous, last, shift)
   );
   for (let stepCount = 1; shifts.length > 1 && stepCount <= bankStep; stepCount++) {
-    if (!(await stepper.step('channelLeft'))) break;
+    const hasMoved = (await stepper.step('channelLeft')) || (await stepper.step('channelLeft'));
+    if (!hasMoved) break;
     const [firstName] = stepper.getStripNames();
     shifts = shifts.filter(
       (shift) => shift < stepCount || previous[shift - stepCount] === firstName
@@ -81,13 +100,12 @@ async function joinBanks(
 async function searchForOrigin(
   stepper: BankStepper,
   origin: StripNames,
-  firstId: BankButtonId
+  firstId: BankDirection
 ): Promise<void> {
   const isAtOrigin = (): boolean => areNamesEqual(stepper.getStripNames(), origin);
   const overlapsOrigin = (): boolean => stepper.getStripNames().includes(origin[0] ?? '');
-  const secondId = firstId === 'bankLeft' ? 'bankRight' : 'bankLeft';
   await stepRepeatedly(stepper, firstId, overlapsOrigin);
-  await stepRepeatedly(stepper, secondId, overlapsOrigin);
+  await stepRepeatedly(stepper, OPPOSITE_IDS[firstId], overlapsOrigin);
   if (!overlapsOrigin()) return;
   await stepRepeatedly(
     stepper,
@@ -105,20 +123,25 @@ export async function scanTracks(
   { isCanceled, onProgress }: ScanOptions
 ): Promise<Omit<TrackList, 'scannedAtMs'> | undefined> {
   const origin = stepper.getStripNames();
-  let returnId: BankButtonId = 'bankRight';
+  let returnId: BankDirection = 'bankRight';
   try {
     const leftBanks = await stepRepeatedly(stepper, 'bankLeft', isCanceled);
     const firstBank = stepper.getStripNames();
+    const hasSeveralBanks = !isCanceled() && (await confirmEnd(stepper, 'bankLeft'));
     const rightBanks = await stepRepeatedly(stepper, 'bankRight', (laterBanks) => {
       const banks = [firstBank, ...laterBanks];
       onProgress(banks.length * findBankStep(banks));
       if (laterBanks.length > leftBanks.length) returnId = 'bankLeft';
-      return isCanceled();
+      return isCanceled() || !hasSeveralBanks;
     });
     if (isCanceled()) {
       await searchForOrigin(stepper, origin, returnId);
       return undefined;
     }
+    // The steps ran out before the end: the project is over the limit, or the host wraps around.
+    if (rightBanks.length === MAX_STEP_COUNT) throw new TrackProblemError('tooManyTracks');
+    if (hasSeveralBanks && !(await confirmEnd(stepper, 'bankRight')))
+      throw new TrackProblemError('noAnswer');
     const banks = [firstBank, ...rightBanks];
     const bankStep = findBankStep(banks);
     const names = await joinBanks(stepper, banks, bankStep);
@@ -127,7 +150,7 @@ export async function scanTracks(
     if (listOffsets(names, origin).length === 0) throw new TrackProblemError('noAnswer');
     const originOffset = locateStrips(names, origin, leftBanks.length * bankStep);
     await returnToOffset(stepper, { names, bankStep }, originOffset);
-    return { names, bankStep, isComplete: rightBanks.length > 0 || names.length < origin.length };
+    return { names, bankStep, isComplete: hasSeveralBanks || names.length < origin.length };
   } catch (error) {
     // An aborted stepper rejects this too, with the same error.
     await searchForOrigin(stepper, origin, returnId);
