@@ -10,26 +10,6 @@ import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
 import { createReleaseRepeater } from './releaseRepeater';
 import { toUnitIndex } from './unitCommands';
 
-/** A host only reads whether these are down, so a repeated release cannot run a command twice. */
-const REPEATABLE_IDS = new Set<ButtonId>([
-  'shift',
-  'option',
-  'control',
-  'command',
-  'rewind',
-  'forward',
-  'up',
-  'down',
-  'left',
-  'right',
-  'read',
-  'write',
-  'trim',
-  'touch',
-  'latch',
-  'automationOff',
-]);
-
 /** The conversation with the host on one port pair. Ids and indexes are those of the whole surface. */
 export interface HostUnit {
   /** True from the host's first message on this connection until it goes offline. */
@@ -51,7 +31,7 @@ export interface HostUnitOptions {
   output: MessageOutput;
   protocol: UnitProtocol;
   commands: HostCommands;
-  /** The port can lose packets, so each ping is followed by the recent releases. */
+  /** The port can lose packets. A ping shows that it works again, so the recent releases follow each. */
   isLossy: () => boolean;
   onOnlineChange: () => void;
   onPingTimeout: () => void;
@@ -92,7 +72,7 @@ export function createHostUnit(options: HostUnitOptions): HostUnit {
       const unitButtonId = toUnitButtonId(id);
       const releaseMessages = protocol.encodeButton(unitButtonId, false);
       const hold = output.sendHeld(protocol.encodeButton(unitButtonId, true), releaseMessages);
-      return REPEATABLE_IDS.has(id) ? repeater.trackHold(id, hold, releaseMessages) : hold;
+      return repeater.trackHold(id, hold, releaseMessages);
     },
     touchFader(faderIndex) {
       const unitIndex = toUnitIndex(faderIndex);

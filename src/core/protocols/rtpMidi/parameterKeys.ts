@@ -24,13 +24,17 @@ const HUI_ZONE_KEYS = new Set(
   Object.values(ZONE_CONTROLLERS).map((controller) => (CONTROL_CHANGE << 8) | controller)
 );
 
+export function isHuiZoneKey(key: number): boolean {
+  return HUI_ZONE_KEYS.has(key);
+}
+
 /**
  * The state keys whose values lose their meaning when `key` is set. Data entry applies to the
  * selected RPN or NRPN, so a replay after the next selection would change the wrong parameter.
  */
 export function listSupersededKeys(key: number): readonly number[] {
   if (((key >> 8) & 0xf0) !== CONTROL_CHANGE) return NO_KEYS;
-  if (HUI_ZONE_KEYS.has(key)) return [key + SECOND_CONTROLLER_OFFSET];
+  if (isHuiZoneKey(key)) return [key + SECOND_CONTROLLER_OFFSET];
   const controllers = SUPERSEDED_CONTROLLERS.get(key & 0x7f);
   return controllers?.map((controller) => (key & 0xff00) | controller) ?? NO_KEYS;
 }

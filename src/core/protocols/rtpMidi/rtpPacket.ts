@@ -12,6 +12,7 @@ const JOURNAL_FLAG = 0x40;
 const FIRST_DELTA_FLAG = 0x20;
 const MAX_SHORT_LENGTH = 0x0f;
 const MAX_DELTA_BYTES = 4;
+const ZERO_DELTA_TIME = 0;
 
 export interface RtpHeader {
   sequenceNumber: number;
@@ -28,7 +29,16 @@ export interface RtpMidiPacket extends RtpHeader {
   readJournal: () => JournalRepair[] | undefined;
 }
 
-/** `command` is one message, one SysEx segment, or empty. `journal` may be empty. */
+/** The command list of `commands`, which all have the packet's timestamp. */
+export function joinCommands(commands: readonly Uint8Array[]): Uint8Array {
+  const [firstCommand = new Uint8Array(0), ...laterCommands] = commands;
+  return laterCommands.reduce(
+    (list, command) => Uint8Array.of(...list, ZERO_DELTA_TIME, ...command),
+    firstCommand
+  );
+}
+
+/** `command` is a command list, one SysEx segment, or empty. `journal` may be empty. */
 export function encodeRtpPacket(
   header: RtpHeader,
   command: Uint8Array,

@@ -1,7 +1,8 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import { SYSEX_END, SYSEX_START } from '../midi/messages';
 import { createJournalHistory } from './journalHistory';
-import { encodeRtpPacket } from './rtpPacket';
+import { encodeRtpPacket, joinCommands } from './rtpPacket';
+import { createZonePairing } from './zonePairing';
 
 /** With the largest journal, a datagram stays under 1,400 bytes. */
 const MAX_SEGMENT_DATA_BYTES = 496;
@@ -9,7 +10,6 @@ const FIRST_GUARD_DELAY_MS = 30;
 const MAX_GUARD_DELAY_MS = 1_000;
 /** After a gap of one packet, a receiver may read only the elements whose S bit is clear. */
 const FORCED_GAP_LENGTH = 2;
-const NO_COMMAND = new Uint8Array(0);
 
 export interface RtpSenderOptions {
   clock: Clock;
@@ -19,7 +19,7 @@ export interface RtpSenderOptions {
 }
 
 export interface RtpSender {
-  /** Sends one complete MIDI message at once, in a packet of its own. */
+  /** Sends one complete MIDI message at once, in a packet of its own. A HUI zone shares its port's. */
   sendMessage: (message: Uint8Array) => void;
   /** Applies the peer's receiver feedback. */
   confirmPacket: (sequenceNumber: number) => void;
@@ -59,15 +59,16 @@ export function createRtpSender(options: RtpSenderOptions): RtpSender {
   let guardDelayMs = FIRST_GUARD_DELAY_MS;
   let cancelGuard: CancelTimer | undefined;
 
-  function sendCommand(command: Uint8Array): void {
+  function sendPacket(commands: readonly Uint8Array[]): void {
     const packetNumber = nextPacketNumber++;
     const header = {
       sequenceNumber: packetNumber & 0xffff,
       timestamp: getSessionTime(clock),
       ssrc,
     };
-    const packet = encodeRtpPacket(header, command, history.encodeForPacket(packetNumber));
-    history.recordMessage(command, packetNumber);
+    const journal = history.encodeForPacket(packetNumber);
+    const packet = encodeRtpPacket(header, joinCommands(commands), journal);
+    for (const command of commands) history.recordMessage(command, packetNumber);
     lastSendTimeMs = clock.getTimeMs();
     sendDatagram(packet);
   }
@@ -78,7 +79,7 @@ export function createRtpSender(options: RtpSenderOptions): RtpSender {
 
   function sendGuardIfIdle(): void {
     if (!history.isEmpty() && clock.getTimeMs() - lastSendTimeMs >= FIRST_GUARD_DELAY_MS) {
-      sendCommand(NO_COMMAND);
+      sendPacket([]);
       guardDelayMs = Math.min(guardDelayMs * 2, MAX_GUARD_DELAY_MS);
     }
     scheduleGuard();
@@ -99,22 +100,33 @@ export function createRtpSender(options: RtpSenderOptions): RtpSender {
   function sendEvictedEntries(): void {
     if (!history.restoreEvicted(nextPacketNumber)) return;
     nextPacketNumber += FORCED_GAP_LENGTH;
-    sendCommand(NO_COMMAND);
+    sendPacket([]);
     restartGuard();
   }
 
+  const pairing = createZonePairing((commands) => {
+    sendPacket(commands);
+    restartGuard();
+  });
+
   return {
     sendMessage(message) {
-      if (message.length > MAX_SEGMENT_DATA_BYTES + 2) splitSysex(message).forEach(sendCommand);
-      else sendCommand(message);
-      restartGuard();
+      if (message.length > MAX_SEGMENT_DATA_BYTES + 2)
+        splitSysex(message).forEach(pairing.addMessage);
+      else pairing.addMessage(message);
     },
     confirmPacket(sequenceNumber) {
       const lastPacketNumber = nextPacketNumber - 1;
       history.discardThrough(lastPacketNumber - ((lastPacketNumber - sequenceNumber) & 0xffff));
       sendEvictedEntries();
     },
-    listUnconfirmedReleases: history.listReleases,
-    stop: () => cancelGuard?.(),
+    listUnconfirmedReleases() {
+      pairing.flush();
+      return history.listReleases();
+    },
+    stop() {
+      pairing.flush();
+      cancelGuard?.();
+    },
   };
 }

@@ -72,20 +72,60 @@ describe('to the host', () => {
     context.midi.setConnected(true);
     expect(sentMidi.slice(4)).toEqual(['B0 0F 01', 'B0 2F 00', 'B0 0F 00', 'B0 2F 00']);
   });
+});
 
-  test('on a network port, the next ping repeats the release of a touch but not of a command', () => {
-    const { model, receive, sentMidi } = createHui();
+describe('the next pings', () => {
+  const PING_REPLY = '90 00 7F';
+  const UNDO_RELEASE = ['B0 0F 08', 'B0 2F 03'];
+
+  function createHuiOnPort(midiOutPortKind) {
+    const hui = createHui();
     const document = createDawDocument('proTools');
-    model.setDocument({
-      ...document,
-      controller: configureDestination(document.controller, { midiOutPortKind: 'network' }),
-    });
+    const controller = configureDestination(document.controller, { midiOutPortKind });
+    hui.model.setDocument({ ...document, controller });
+    function listRepeats(pingCount = 1) {
+      hui.sentMidi.length = 0;
+      hui.receive(...Array(pingCount).fill(PING));
+      return hui.sentMidi.filter((hex) => hex !== PING_REPLY);
+    }
+    return { ...hui, listRepeats };
+  }
+
+  test('repeat the release of every touch and switch on a network port', () => {
+    const { model, listRepeats } = createHuiOnPort('network');
     model.faders.touchFader(2);
     model.buttons.pressButton('undo');
     model.releaseAll();
-    sentMidi.length = 0;
-    receive(PING, PING);
-    expect(sentMidi).toEqual(['90 00 7F', 'B0 0F 02', 'B0 2F 00', '90 00 7F']);
+    expect(listRepeats()).toEqual(['B0 0F 02', 'B0 2F 00', ...UNDO_RELEASE]);
+  });
+
+  test('repeat a release three times, because a repeat can be lost too', () => {
+    const { model, listRepeats } = createHuiOnPort('network');
+    model.buttons.pressButton('undo');
+    model.releaseAll();
+    expect(listRepeats(5)).toEqual([...UNDO_RELEASE, ...UNDO_RELEASE, ...UNDO_RELEASE]);
+  });
+
+  test('do not release a switch that is held again', () => {
+    const { model, listRepeats } = createHuiOnPort('network');
+    model.buttons.pressButton('undo');
+    model.releaseAll();
+    model.buttons.pressButton('undo');
+    expect(listRepeats()).toEqual([]);
+  });
+
+  test('do not release Bank Left under a finger after a swipe sent it too', () => {
+    const { model, listRepeats } = createHuiOnPort('network');
+    model.buttons.pressButton('bankLeft');
+    model.changeBank('bankLeft');
+    expect(listRepeats()).toEqual([]);
+  });
+
+  test('repeat nothing on a cable', () => {
+    const { model, listRepeats } = createHuiOnPort('wired');
+    model.buttons.pressButton('undo');
+    model.releaseAll();
+    expect(listRepeats()).toEqual([]);
   });
 });
 

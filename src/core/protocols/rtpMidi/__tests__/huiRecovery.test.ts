@@ -1,36 +1,75 @@
-import { createManualClock } from '@tests/manualClock';
+import { createManualClock, flushPromises } from '@tests/manualClock';
 import { formatHex, parseHex } from '../../midi/hex';
 import { decodeRtpPacket } from '../rtpPacket';
 import { createRtpReceiver } from '../rtpReceiver';
 import { createRtpSender } from '../rtpSender';
 
-/** Sends Solo 5, then Play, and returns what arrives when the packets at `lostIndexes` are lost. */
-function receiveWithLoss(lostIndexes: number[]) {
-  const clock = createManualClock();
+const SOLO_5 = ['B0 0F 04', 'B0 2F 43'];
+const MUTE_5 = ['B0 0F 04', 'B0 2F 42'];
+const SOLO_6 = ['B0 0F 05', 'B0 2F 43'];
+const PLAY = ['B0 0F 0E', 'B0 2F 44'];
+
+function sendMessages(messages: string[]) {
+  const packets = [];
+  const sender = createRtpSender({
+    clock: createManualClock(),
+    ssrc: 1,
+    firstSequenceNumber: 0,
+    sendDatagram: (bytes) => packets.push(decodeRtpPacket(bytes)),
+  });
+  for (const hex of messages) sender.sendMessage(parseHex(hex));
+  return {
+    sender,
+    packets,
+    listCommands: () => packets.map(({ commands }) => commands.map(formatHex)),
+  };
+}
+
+function receiveWithLoss(messages: string[], lostIndexes: number[]) {
   const received: string[] = [];
   const receiver = createRtpReceiver({
-    clock,
+    clock: createManualClock(),
     onMessage: (message) => received.push(formatHex(message)),
     sendFeedback: () => undefined,
   });
-  let packetIndex = 0;
-  const sender = createRtpSender({
-    clock,
-    ssrc: 1,
-    firstSequenceNumber: 0,
-    sendDatagram(bytes) {
-      if (!lostIndexes.includes(packetIndex++)) receiver.receivePacket(decodeRtpPacket(bytes)!);
-    },
-  });
-  for (const hex of ['B0 0F 04', 'B0 2F 43', 'B0 0F 0E', 'B0 2F 44'])
-    sender.sendMessage(parseHex(hex));
+  sendMessages(messages)
+    .packets.filter((_, index) => !lostIndexes.includes(index))
+    .forEach(receiver.receivePacket);
   return received;
 }
 
-test.each([0, 1, 2])('restores both pairs after the loss of packet %i', (index) => {
-  expect(receiveWithLoss([index])).toEqual(['B0 0F 04', 'B0 2F 43', 'B0 0F 0E', 'B0 2F 44']);
+test('a zone and its port share a packet, so a peer without a journal cannot mix two pairs', () => {
+  expect(sendMessages([...SOLO_5, ...PLAY]).listCommands()).toEqual([SOLO_5, PLAY]);
 });
 
-test('never delivers a port without its own zone', () => {
-  expect(receiveWithLoss([0, 1, 2])).toEqual(['B0 0F 0E', 'B0 2F 44']);
+test.each([
+  ['zone', MUTE_5],
+  ['port', SOLO_6],
+])('restores a lost pair that has the %s of the pair before it', (_half, lostPair) => {
+  const messages = [...SOLO_5, ...lostPair, ...PLAY];
+  expect(receiveWithLoss(messages, [1])).toEqual(messages);
+});
+
+test('restores the last pair of a burst, with its own zone', () => {
+  expect(receiveWithLoss([...SOLO_5, ...SOLO_6, ...PLAY], [0, 1])).toEqual([...SOLO_6, ...PLAY]);
+});
+
+describe('CC 15 without a port', () => {
+  test('is sent before the next message', () => {
+    expect(sendMessages(['B0 0F 04', 'B0 07 10']).listCommands()).toEqual([
+      ['B0 0F 04'],
+      ['B0 07 10'],
+    ]);
+  });
+
+  test('is sent without waiting for a timer', async () => {
+    const { listCommands } = sendMessages(['B0 0F 04']);
+    await flushPromises();
+    expect(listCommands()).toEqual([['B0 0F 04']]);
+  });
+
+  test('is an unconfirmed release when the session ends at once', () => {
+    const { sender } = sendMessages(['B0 0F 7F', 'B0 0F 00']);
+    expect(sender.listUnconfirmedReleases().map(formatHex)).toEqual(['B0 0F 00']);
+  });
 });

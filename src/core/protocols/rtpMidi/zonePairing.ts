@@ -1,0 +1,41 @@
+import { SECOND_CONTROLLER_OFFSET } from '../hui/protocol';
+import { getStateKey } from './journalFormat';
+import { isHuiZoneKey } from './parameterKeys';
+
+/** Groups messages into packets: a HUI zone with its port, and every other message alone. */
+export interface ZonePairing {
+  addMessage: (message: Uint8Array) => void;
+  /** Sends a zone that is waiting for its port. */
+  flush: () => void;
+}
+
+/**
+ * A port whose zone was lost would press a switch of the previous zone. The two are sent in one
+ * task, so a zone waits only for a microtask; without a port it is an ordinary controller.
+ */
+export function createZonePairing(sendPacket: (commands: Uint8Array[]) => void): ZonePairing {
+  let zone: { message: Uint8Array; portKey: number } | undefined;
+
+  function flush(): void {
+    if (!zone) return;
+    const { message } = zone;
+    zone = undefined;
+    sendPacket([message]);
+  }
+
+  return {
+    flush,
+    addMessage(message) {
+      const key = getStateKey(message);
+      if (zone && key === zone.portKey) {
+        const pair = [zone.message, message];
+        zone = undefined;
+        return sendPacket(pair);
+      }
+      flush();
+      if (key === undefined || !isHuiZoneKey(key)) return sendPacket([message]);
+      zone = { message, portKey: key + SECOND_CONTROLLER_OFFSET };
+      void Promise.resolve().then(flush);
+    },
+  };
+}
