@@ -31,7 +31,7 @@ export const CONTROLLER_TYPE_VIEWS: Record<ControllerType, ControllerTypeView> =
       'Notes, CC, pitch bend, MMC and more',
     ],
     inputTestInstruction:
-      'Send any MIDI to this port from your computer. Skip this if you only send.',
+      'Send any MIDI to this port from your DAW or synth. Skip this if you only send.',
     createPreview: createModularPreview,
   },
   daw: {

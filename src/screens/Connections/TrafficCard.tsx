@@ -42,7 +42,7 @@ function RecentTraffic({ controllerId, rowCount, isPaused }: RecentTrafficProps)
             <Icon name="ear-hearing" size={28} color={palette.textTertiary} />
             <AppText variant="button">No messages yet</AppText>
             <AppText color={palette.textTertiary} style={styles.emptyText}>
-              Play a note or move a fader on your computer to test the connection.
+              Play a note or move a fader in your DAW or synth to test the connection.
             </AppText>
           </View>
         )}

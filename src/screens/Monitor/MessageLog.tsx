@@ -92,7 +92,7 @@ export function MessageLog({
               message={
                 isFiltered
                   ? 'Nothing has passed the filter yet. Widen it to see more.'
-                  : 'Play a note or move a fader on your computer, and it appears here.'
+                  : 'Play a note or move a fader in your DAW or synth, and it appears here.'
               }
               secondaryAction={
                 isFiltered ? { label: 'Reset the filter', onPress: onResetFilter } : undefined
