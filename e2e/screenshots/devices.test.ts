@@ -60,6 +60,9 @@ defineScreenshots('devices', async (page, capture) => {
   await pressButton(page, 'Feedback request: None');
   await capture('devices-osc-choices');
   await page.getByText('Eos', { exact: true }).click();
+  await pressButton(page, 'Keys: Connected');
+  await pressButton(page, 'Lights: Off');
+  await expect(getButton(page, 'Feedback request: Eos')).toBeVisible();
   await pressButton(page, 'Turn on OSC');
   await capture('devices-osc');
   await pressButton(page, 'Feedback request: Eos');
@@ -90,6 +93,17 @@ defineScreenshots('devices of a shared controller', async (page, capture) => {
   await pressButton(page, 'Done');
   await openConnections(page);
   await expect(page.getByText('1 of 3 ready')).toBeVisible();
+});
+
+defineScreenshots('devices with one lost during play', async (page, capture) => {
+  await openApp(page, OPTIONS);
+  await page.evaluate(() =>
+    devHarness.stores.library.getState().configurePorts('dev-controller', { name: 'Keys' })
+  );
+  await expect(getButton(page, 'Connection: Monitor')).toBeVisible();
+  await page.evaluate(() => devHarness.midi.dropPort('Monitor'));
+  await expect(page.getByText('Keys lost').first()).toBeVisible();
+  await capture('devices-lost');
 });
 
 defineScreenshots('devices in the Editor', async (page, capture, viewportName) => {

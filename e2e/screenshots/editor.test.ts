@@ -171,6 +171,12 @@ defineScreenshots('editor with refused input', async (page, capture, viewportNam
   await steps.addModule('Envelope');
   await steps.showSection('Range');
   await capture('editor-envelope');
+  const releaseLineCount = await page.getByText('Release', { exact: true }).evaluate((label) => {
+    const range = document.createRange();
+    range.selectNodeContents(label);
+    return range.getClientRects().length;
+  });
+  expect(releaseLineCount).toBe(1);
   await steps.showSection('Look');
   await getField(page, 'X').fill('200');
   await page.getByRole('alert').scrollIntoViewIfNeeded();

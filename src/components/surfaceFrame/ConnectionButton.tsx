@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { hasAddedDestinations } from '@/core/document/destinations';
 import type { ConnectionSummary } from '@/core/runtime/connectionSummary';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNetworkJoin } from '@/hooks/useNetworkJoin';
@@ -9,6 +10,7 @@ import { palette } from '@/theme/tokens';
 import { StatusDot } from '@/components/common/StatusDot';
 import { ToolbarLabel, toolbarStyles } from './ToolbarButton';
 import { ToolbarPressable } from './ToolbarPressable';
+import { useLostDeviceToast } from './useLostDeviceToast';
 import { useSurfacePane } from './useSurfacePane';
 
 /** The state of a host that the ports cannot tell, and what a press does about it. */
@@ -31,6 +33,8 @@ export function ConnectionButton({ host, showsText, style }: ConnectionButtonPro
   const { status, text } = host ?? portSummary;
   const join = useNetworkJoin(controller);
   const isLost = status === 'lost';
+  // Without text, the dot cannot say which of several devices is lost.
+  useLostDeviceToast(portSummary, !showsText && hasAddedDestinations(controller));
 
   if (join && !host) {
     const label = `Join ${join.sessionName}`;

@@ -12,6 +12,8 @@ export interface ControllerTypeDefinition {
   hasEvents: boolean;
   /** Its default MIDI destination is a host that speaks a control surface protocol. */
   hasHost: boolean;
+  /** It has a DAW template, and with it Template Settings. */
+  hasTemplate: boolean;
   defaultTemplateId?: DawTemplateId;
   /** The parts of a new document that only this type has. */
   createState: () => Pick<ControllerDocument, 'daw' | 'grid'>;
@@ -23,6 +25,7 @@ export const CONTROLLER_TYPES: Record<ControllerType, ControllerTypeDefinition> 
     hasPages: true,
     hasEvents: true,
     hasHost: false,
+    hasTemplate: false,
     createState: () => ({}),
   },
   daw: {
@@ -30,6 +33,7 @@ export const CONTROLLER_TYPES: Record<ControllerType, ControllerTypeDefinition> 
     hasPages: false,
     hasEvents: true,
     hasHost: true,
+    hasTemplate: true,
     defaultTemplateId: 'generic',
     createState: () => ({ daw: createDawState() }),
   },
@@ -38,6 +42,7 @@ export const CONTROLLER_TYPES: Record<ControllerType, ControllerTypeDefinition> 
     hasPages: false,
     hasEvents: false,
     hasHost: true,
+    hasTemplate: false,
     createState: () => ({ grid: createGridState() }),
   },
 };

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { hasAddedDestinations } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { useControllerRuntime } from '@/hooks/useControllerRuntime';
 import { DevicesView } from './Devices/DevicesView';
+import type { OscFormValues } from './Osc/oscFormValues';
+import { OscDraftsContext } from './Osc/useOscDraft';
 import { PortsView } from './PortsView';
 
 /** Starts the controller, so that its status and activity are live. */
@@ -33,8 +35,9 @@ export function ConnectionsBody({
   selectedId,
   onSelect,
 }: ConnectionsBodyProps): ReactElement {
+  const [oscDrafts] = useState(() => new Map<string, OscFormValues>());
   return (
-    <>
+    <OscDraftsContext value={oscDrafts}>
       {controller && <RuntimeStarter controllerId={controller.id} />}
       {controller && hasAddedDestinations(controller) ? (
         <DevicesView
@@ -46,6 +49,6 @@ export function ConnectionsBody({
       ) : (
         <PortsView controller={controller} onAddDevice={onSelect} />
       )}
-    </>
+    </OscDraftsContext>
   );
 }

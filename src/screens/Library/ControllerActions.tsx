@@ -60,7 +60,7 @@ export function ControllerActions({
             feature: blockingFeature,
             onSelect: () => navigation.navigate('Editor', { controllerId }),
           },
-          type === 'daw' && {
+          CONTROLLER_TYPES[type].hasTemplate && {
             label: 'Template Settings',
             icon: 'tune-variant',
             onSelect: () => navigation.navigate('TemplateSettings', { controllerId }),

@@ -18,8 +18,9 @@ const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 
 
 /** The second line of a card, such as "DAW · Logic Pro". */
 export function describeController({ type, templateId, themeId }: Controller): string {
-  const detail = type === 'daw' ? getDawTemplate(templateId).name : THEME_NAMES[themeId];
-  return `${CONTROLLER_TYPES[type].name} · ${detail}`;
+  const { name, hasTemplate } = CONTROLLER_TYPES[type];
+  const detail = hasTemplate ? getDawTemplate(templateId).name : THEME_NAMES[themeId];
+  return `${name} · ${detail}`;
 }
 
 export function filterEntries(

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ComponentType, type ReactElement, useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
@@ -7,23 +7,38 @@ import type { ControllerType } from '@/core/document/documentSchema';
 import { LayoutPicker } from './LayoutPicker';
 import { TemplatePicker } from './TemplatePicker';
 import { TypePicker } from './TypePicker';
-import { useCreateController } from './useCreateController';
+import { type ControllerChoice, useCreateController } from './useCreateController';
 
-const HEADINGS = {
-  type: { title: 'New controller', subtitle: 'What do you want to control?' },
-  modular: { title: 'Choose a layout', subtitle: 'You can change everything later.' },
-  daw: { title: 'Choose your DAW', subtitle: 'It sets the button labels and the cheat sheet.' },
+interface PickerStep {
+  title: string;
+  subtitle: string;
+  Picker: ComponentType<{ onSelect: (choice: ControllerChoice) => void }>;
+}
+
+/** What follows the choice of a type: a second step, or a new controller with `name`. */
+const NEXT_STEPS: Record<ControllerType, PickerStep | { name: string }> = {
+  modular: {
+    title: 'Choose a layout',
+    subtitle: 'You can change everything later.',
+    Picker: LayoutPicker,
+  },
+  daw: {
+    title: 'Choose your DAW',
+    subtitle: 'It sets the button labels and the cheat sheet.',
+    Picker: TemplatePicker,
+  },
+  grid: { name: 'Grid Launcher' },
 };
 
 export function NewControllerScreen(): ReactElement {
   const createController = useCreateController();
-  const [step, setStep] = useState<keyof typeof HEADINGS>('type');
+  const [step, setStep] = useState<PickerStep>();
 
   useFocusEffect(
     useCallback(() => {
-      if (step === 'type') return undefined;
+      if (!step) return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStep('type');
+        setStep(undefined);
         return true;
       });
       return () => subscription.remove();
@@ -31,21 +46,21 @@ export function NewControllerScreen(): ReactElement {
   );
 
   function selectType(type: ControllerType): void {
-    if (type === 'grid') createController({ type, name: 'Grid Launcher' });
-    else setStep(type);
+    const nextStep = NEXT_STEPS[type];
+    if ('Picker' in nextStep) setStep(nextStep);
+    else createController({ type, name: nextStep.name });
   }
 
   return (
     <ScreenFrame
       // Each step starts scrolled to its top.
-      key={step}
-      {...HEADINGS[step]}
+      key={step?.title}
+      title={step?.title ?? 'New controller'}
+      subtitle={step?.subtitle ?? 'What do you want to control?'}
       hasBackButton
-      onBack={step === 'type' ? undefined : () => setStep('type')}
+      onBack={step && (() => setStep(undefined))}
     >
-      {step === 'type' && <TypePicker onSelect={selectType} />}
-      {step === 'modular' && <LayoutPicker onSelect={createController} />}
-      {step === 'daw' && <TemplatePicker onSelect={createController} />}
+      {step ? <step.Picker onSelect={createController} /> : <TypePicker onSelect={selectType} />}
     </ScreenFrame>
   );
 }

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
-import { createTextSchema, hostSchema } from '@/core/common/fieldSchemas';
+import { createTextSchema } from '@/core/common/fieldSchemas';
+import { hostTextSchema } from '@/core/document/hostText';
 import {
   controlPortSchema,
   createPeerName,
@@ -17,7 +18,10 @@ import type { PortSelection } from '../usePortSelection';
 import { useJoinSession } from './useJoinSession';
 
 const sessionFormSchema = z.object({
-  host: z.string().trim().pipe(hostSchema),
+  address: hostTextSchema.superRefine(({ port }, context) => {
+    const message = controlPortSchema.optional().safeParse(port).error?.issues[0]?.message;
+    if (message !== undefined) context.addIssue({ code: 'custom', message });
+  }),
   port: controlPortSchema,
   name: createTextSchema(MAX_PEER_NAME_LENGTH),
 });
@@ -32,13 +36,15 @@ export function AddSessionDialog({ selection, onClose }: AddSessionDialogProps):
   const { addSession } = useJoinSession(selection);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(sessionFormSchema),
-    defaultValues: { host: '', port: DEFAULT_CONTROL_PORT, name: '' },
+    defaultValues: { address: '', port: DEFAULT_CONTROL_PORT, name: '' },
   });
-  const host = useController({ control, name: 'host' });
+  const host = useController({ control, name: 'address' });
   const port = useController({ control, name: 'port' });
   const name = useController({ control, name: 'name' });
-  const submitForm = handleSubmit((address) => {
-    void addSession({ ...address, name: createPeerName(address.name, address) });
+  const submitForm = handleSubmit((values) => {
+    // A port that was typed after the host replaces that of the Port field.
+    const address = { host: values.address.host, port: values.address.port ?? values.port };
+    void addSession({ ...address, name: createPeerName(values.name, address) });
     onClose();
   });
 

@@ -6,29 +6,37 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
-import type { DestinationSettings } from '@/core/document/destinations';
+import { createDestination, type DestinationSettings } from '@/core/document/destinations';
 import type { OscDestination } from '@/core/document/destinationSchema';
 import { useFontScale } from '@/hooks/useFontScale';
 import { spacing } from '@/theme/tokens';
 import { getOscFormValues, getOscSettings, oscFormSchema } from './oscFormValues';
 import { OscSubscriptionFields } from './OscSubscriptionFields';
+import { useOscDraft } from './useOscDraft';
 
 const MIN_PORT_FIELD_WIDTH = 110;
 
 interface OscFormProps {
+  controllerId: string;
   destination: OscDestination | undefined;
   isReadOnly: boolean;
   onSave: (settings: DestinationSettings) => void;
 }
 
 /** Saving turns OSC on, so nothing is ever sent to a half-typed address. */
-export function OscForm({ destination, isReadOnly, onSave }: OscFormProps): ReactElement {
+export function OscForm({
+  controllerId,
+  destination,
+  isReadOnly,
+  onSave,
+}: OscFormProps): ReactElement {
   const portStyle = [styles.port, { minWidth: MIN_PORT_FIELD_WIDTH * useFontScale() }];
   const isConfigured = destination?.oscHost !== undefined;
   const form = useForm({
     resolver: zodResolver(oscFormSchema),
     values: getOscFormValues(destination),
   });
+  useOscDraft(`${controllerId}/${(destination ?? createDestination('osc')).id}`, form);
   const { control, formState } = form;
   const host = useController({ control, name: 'address' });
   const sendPort = useController({ control, name: 'sendPort' });

@@ -74,7 +74,12 @@ export function OscSettings({
     void configurePorts(controllerId, settings, destination?.id);
   return (
     <View>
-      <OscForm destination={destination} isReadOnly={isReadOnly} onSave={saveSettings} />
+      <OscForm
+        controllerId={controllerId}
+        destination={destination}
+        isReadOnly={isReadOnly}
+        onSave={saveSettings}
+      />
       {destination?.oscHost !== undefined && (
         <OscSwitches
           controllerId={controllerId}

@@ -177,6 +177,25 @@ describe('network MIDI', () => {
     expect(services.device.openSettingsCount).toBe(1);
   });
 
+  async function addComputer(address: string) {
+    const app = await renderConnections();
+    await app.pressControl('Network MIDI');
+    await app.pressControl('Add a computer');
+    fireEvent.changeText(screen.getByLabelText('Address'), address);
+    await app.pressControl('Add and join');
+    return app;
+  }
+
+  test('refuses a typed IP address with a number above 255', async () => {
+    await addComputer('192.168.1.300');
+    expect(screen.getByText(/four numbers from 0 to 255/)).toBeOnTheScreen();
+  });
+
+  test('takes the port from a typed address', async () => {
+    const { stores } = await addComputer('192.168.1.77:5006');
+    expect(stores.network.getState().peers).toMatchObject([{ host: '192.168.1.77', port: 5006 }]);
+  });
+
   test('keeps auto-join off without PRO', async () => {
     const { stores, pressControl } = await renderConnections();
     await pressControl('Join automatically');
@@ -235,6 +254,16 @@ describe('devices', () => {
       { midiOutPortName: 'Monitor' },
       { midiOutPortName: 'Loopback' },
     ]);
+  });
+
+  test('unsaved OSC text is kept while another device is selected', async () => {
+    const { pressControl } = await renderWithAddedDevice();
+    await pressControl('Add device');
+    await pressControl('OSC device');
+    fireEvent.changeText(screen.getByLabelText('Host'), 'lights.local');
+    await pressControl('Device 2: No port');
+    await pressControl('Device 3: Off');
+    expect(screen.getByLabelText('Host')).toHaveDisplayValue('lights.local');
   });
 
   test('removing the added device brings the port list back', async () => {
