@@ -216,6 +216,24 @@ describe('a mapping whose recall sends its own message', () => {
     );
   });
 
+  test('gets a message that names the page that it opens', async () => {
+    const rig = await startRemote([]);
+    const events = [createEvent(createFixtureId(), 'cc', { number: 80 })];
+    const page = { ...rig.getDocument().pages[0], events };
+    const mapping = createMapping(PEDAL, { kind: 'goToPage', targetId: page.id });
+    expect(findMappingProblem({ ...rig.getDocument(), pages: [page] }, mapping)).toMatch(
+      /“Main” sends/
+    );
+  });
+
+  test('gets a message when it sends its own Program Change', async () => {
+    const rig = await startRemote([]);
+    const source = { type: 'programChange', destinationId: 'keys', number: 5 };
+    const fields = { valueMode: 'fixed', fixedValue: 5 };
+    const events = [createEvent(createFixtureId(), 'programChange', fields)];
+    expect(findMappingProblem(rig.getDocument(), { source, events })).toMatch(/^This would loop/);
+  });
+
   test('is not run by the echo', async () => {
     const rig = await startRemote([MAPPING]);
     addEcho(rig, 'Monitor 2');

@@ -67,6 +67,12 @@ export function findMappingProblem(
     const echoSource = isSentBack ? getEchoSource(event, destination) : undefined;
     return echoSource !== undefined && areSourcesOverlapping(echoSource, source);
   };
+  // Recalls and songs leave such a program out.
+  const sendsOwnProgram = (event: ControlEvent): boolean =>
+    source.type === 'programChange' &&
+    event.type === 'programChange' &&
+    event.fixedValue === source.number &&
+    getEventDestination(controller, event) === destination;
   const sendsEcho = (sent: readonly ControlEvent[]): boolean => sent.some(isEchoedAsSource);
   const module = listDrivenModules(document, events).find((driven) =>
     sendsEcho(listModuleEvents(driven))
@@ -74,8 +80,12 @@ export function findMappingProblem(
   const song = events.some(({ action }) => action && selectsSong(action))
     ? listSongs(document).find((other) => sendsEcho(other.events))
     : undefined;
-  const name = module ? getModuleName(module) : song?.name;
-  if (name === undefined && !sendsEcho(events)) return undefined;
+  const page = document.pages.find(
+    ({ id, events: openingEvents = [] }) =>
+      events.some((event) => getEventTargetId(event) === id) && sendsEcho(openingEvents)
+  );
+  const name = module ? getModuleName(module) : (song ?? page)?.name;
+  if (name === undefined && !sendsEcho(events) && !events.some(sendsOwnProgram)) return undefined;
   const senderName = name === undefined ? 'it' : `“${name}”`;
   return `This would loop: ${senderName} sends the same message back to ${getDestinationName(destination)}. A press within a second of that counts as its echo and is ignored.`;
 }

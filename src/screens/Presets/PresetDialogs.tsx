@@ -5,8 +5,7 @@ import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PromptDialog } from '@/components/sheets/PromptDialog';
 import { type Preset, presetSchema } from '@/core/document/documentSchema';
-import { listSongs } from '@/core/document/songs';
-import { formatCount } from '@/core/common/formatCount';
+import { formatUserNames, listTargetUserNames } from '@/core/document/eventOwners';
 import { useAppStore } from '@/hooks/useAppContext';
 import { nameSchema } from '@/core/common/fieldSchemas';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
@@ -43,13 +42,12 @@ export function PresetDialogs({
   const { kind, slot = 1 } = dialog ?? {};
   const preset = findPreset(presets, slot);
   const name = preset?.name ?? `Preset ${slot}`;
-  const songCount = useAppStore('library', ({ documents }) => {
-    const presetId = kind === 'clear' && findPreset(presets, slot)?.id;
-    return listSongs(documents.get(controllerId) ?? {}).filter((song) => song.presetId === presetId)
-      .length;
+  const userWarning = useAppStore('library', ({ documents }) => {
+    const document = documents.get(controllerId);
+    if (kind !== 'clear' || !document || !preset) return '';
+    const names = listTargetUserNames(document, new Set([preset.id]));
+    return names.length > 0 ? `, and ${formatUserNames(names)} will lose this preset` : '';
   });
-  const songWarning =
-    songCount > 0 ? `, and ${formatCount(songCount, 'song')} will have no preset` : '';
   const freeSlotTextSchema = slotTextSchema.refine((target) => !findPreset(presets, target), {
     error: 'That slot is taken. Choose an empty one.',
   });
@@ -149,7 +147,7 @@ export function PresetDialogs({
       <ConfirmDialog
         isVisible={kind === 'clear'}
         title={`Clear “${name}”?`}
-        message={`Slot ${slot} becomes empty${songWarning}. This cannot be undone.`}
+        message={`Slot ${slot} becomes empty${userWarning}. This cannot be undone.`}
         confirmLabel="Clear"
         isDestructive
         onCancel={closeDialog}

@@ -15,7 +15,7 @@ import {
   removeDestination,
 } from '@/core/document/destinations';
 import type { Destination } from '@/core/document/destinationSchema';
-import { countDestinationUsers } from '@/core/document/destinationUsage';
+import { countDestinationUsers, describeStoppedInputs } from '@/core/document/destinationUsage';
 import type { Controller } from '@/core/document/documentSchema';
 import { nameSchema } from '@/core/common/fieldSchemas';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
@@ -110,7 +110,12 @@ export function DeviceCard(props: DeviceCardProps): ReactElement {
       <ConfirmDialog
         isVisible={isRemoving}
         title={`Remove ${name}?`}
-        message={describeRemoval(props, userCount)}
+        message={[
+          describeRemoval(props, userCount),
+          describeStoppedInputs(controller, destination.id),
+        ]
+          .filter(Boolean)
+          .join(' ')}
         confirmLabel="Remove"
         isDestructive
         onConfirm={removeDevice}

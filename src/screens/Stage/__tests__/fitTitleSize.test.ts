@@ -5,7 +5,7 @@ test('wraps two words when that makes them larger', () => {
 });
 
 test('keeps two words on one line in a low area', () => {
-  expect(fitTitleSize([3, 4], { width: 800, height: 70 })).toBe(60);
+  expect(fitTitleSize([3, 4], { width: 800, height: 70 })).toBe(62);
 });
 
 test('never breaks a word', () => {

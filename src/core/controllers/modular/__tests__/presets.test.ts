@@ -158,6 +158,16 @@ describe('recall', () => {
       expect(new Set(play.sentMidi).size).toBe(500);
     });
 
+    test('sends its first batch before it shows the last value', () => {
+      const play = startRecall();
+      play.model.cancelScheduledOutput();
+      play.sentMidi.length = 0;
+      let sentCountAtLastChange = 0;
+      play.model.onModuleChange(() => (sentCountAtLastChange = play.sentMidi.length));
+      play.model.recallPreset(1);
+      expect(sentCountAtLastChange).toBe(50);
+    });
+
     test('is not undone by feedback that arrives before a value is sent', () => {
       const play = startRecall();
       play.receive('B4 63 7F');
