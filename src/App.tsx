@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LayoutSizeProvider } from '@/components/layout/LayoutSizeProvider';
-import { RootErrorBoundary } from '@/components/common/RootErrorBoundary';
+import { RootErrorBoundary } from '@/components/RootErrorBoundary';
 import { AppContext } from '@/hooks/useAppContext';
 import { WindowNavigator } from '@/navigation/WindowNavigator';
 import type { AppServices } from '@/services/AppServices';

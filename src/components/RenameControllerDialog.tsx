@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { nameSchema } from '@/core/common/fieldSchemas';
 import { useAppStore } from '@/hooks/useAppContext';
-import { PromptDialog } from '@/components/sheets/PromptDialog';
+import { PromptDialog } from '@/components/fields/PromptDialog';
 
 interface RenameControllerDialogProps {
   controllerId: string;

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { forwardToSheets } from '@/components/sheets/forwardedContexts';
+import { forwardToSheets } from './forwardedContexts';
 
 /** A field whose typed text has not been committed. */
 export interface PendingField {

@@ -8,7 +8,7 @@ import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { TRIGGER_NAMES } from '@/core/editor/eventNames';
 import { palette, radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
-import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { Icon } from '@/components/common/Icon';
 import { SpringPressable } from '@/components/common/SpringPressable';
 import type { EventEditorScope } from './eventEditorScope';

@@ -22,7 +22,7 @@ import { useLibraryController } from '@/hooks/useLibraryController';
 import { palette, radii } from '@/theme/tokens';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
-import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { formStyles } from '@/components/liveForm/FieldRow';

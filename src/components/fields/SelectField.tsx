@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { ChoiceSheet } from './ChoiceSheet';
 import type { ChoiceOption } from './choiceOption';
 import { SelectButton, type SelectButtonProps } from './SelectButton';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useId, useLayoutEffect } from 'react';
 
 import { useIsScreenCovered } from '@/hooks/useIsScreenCovered';
-import { useForwardedContexts } from './forwardedContexts';
+import { useForwardedContexts } from '@/hooks/forwardedContexts';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useSheetStack } from './sheetStack';
 

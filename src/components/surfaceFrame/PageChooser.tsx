@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
-import { PickerSheet } from '@/components/sheets/PickerSheet';
+import { PickerSheet } from '@/components/fields/PickerSheet';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { ToolbarPressable } from './ToolbarPressable';
 import { ToolbarTabs } from './ToolbarTabs';

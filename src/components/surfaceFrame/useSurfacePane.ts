@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Edge } from 'react-native-safe-area-context';
 
-import { forwardToSheets } from '@/components/sheets/forwardedContexts';
+import { forwardToSheets } from '@/hooks/forwardedContexts';
 import type { Controller } from '@/core/document/documentSchema';
 
 /** One controller as one pane of one window shows it. */

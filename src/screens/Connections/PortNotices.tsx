@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import {
   getDestinationName,

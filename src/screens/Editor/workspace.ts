@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
-import { forwardToSheets } from '@/components/sheets/forwardedContexts';
+import { forwardToSheets } from '@/hooks/forwardedContexts';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import {
   type CanvasController,

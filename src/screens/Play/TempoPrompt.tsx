@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { parseNumberText } from '@/components/fields/numberText';
-import { PromptDialog } from '@/components/sheets/PromptDialog';
+import { PromptDialog } from '@/components/fields/PromptDialog';
 import {
   MAX_TEMPO_BPM,
   type MidiClock,

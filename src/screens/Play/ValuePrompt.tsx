@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
-import { PickerSheet } from '@/components/sheets/PickerSheet';
-import { PromptDialog } from '@/components/sheets/PromptDialog';
+import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
+import { PickerSheet } from '@/components/fields/PickerSheet';
+import { PromptDialog } from '@/components/fields/PromptDialog';
 import { getModuleName } from '@/core/document/moduleNames';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';

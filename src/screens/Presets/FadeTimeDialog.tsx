@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { parseNumberText } from '@/components/fields/numberText';
-import { PromptDialog } from '@/components/sheets/PromptDialog';
+import { PromptDialog } from '@/components/fields/PromptDialog';
 import { MAX_FADE_MS } from '@/core/common/limits';
 import { storePreset } from '@/core/controllers/modular/presetEdits';
 import type { Preset } from '@/core/document/documentSchema';

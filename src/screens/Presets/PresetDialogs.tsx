@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
-import { PromptDialog } from '@/components/sheets/PromptDialog';
+import { PromptDialog } from '@/components/fields/PromptDialog';
 import { type Preset, presetSchema } from '@/core/document/documentSchema';
 import { formatUserNames, listTargetUserNames } from '@/core/document/eventOwners';
 import { useAppStore } from '@/hooks/useAppContext';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
-import { PromptDialog } from '@/components/sheets/PromptDialog';
+import { PromptDialog } from '@/components/fields/PromptDialog';
 import { nameSchema } from '@/core/common/fieldSchemas';
 import { formatCount } from '@/core/common/formatCount';
 import type { ControllerDocument } from '@/core/document/documentSchema';

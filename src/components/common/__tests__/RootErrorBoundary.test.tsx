@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { createDevServices } from '@dev/createDevServices';
 import { AppContext } from '@/hooks/useAppContext';
 import { getAppStores } from '@/stores/appStores';
-import { RootErrorBoundary } from '../RootErrorBoundary';
+import { RootErrorBoundary } from '@/components/RootErrorBoundary';
 
 test('Try again renders the children again after an error', () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { SelectButton } from '@/components/fields/SelectButton';
-import { PickerSheet } from '@/components/sheets/PickerSheet';
+import { PickerSheet } from '@/components/fields/PickerSheet';
 import {
   type ActionTarget,
   type ActionTargetSource,

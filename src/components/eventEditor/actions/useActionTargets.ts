@@ -1,6 +1,6 @@
 import { createContext, use, useMemo } from 'react';
 
-import { forwardToSheets } from '@/components/sheets/forwardedContexts';
+import { forwardToSheets } from '@/hooks/forwardedContexts';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ActionTargetSource } from '@/core/editor/actionTargets';
 import { useAppStore } from '@/hooks/useAppContext';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { PickerSheet } from '@/components/sheets/PickerSheet';
+import { PickerSheet } from '@/components/fields/PickerSheet';
 import { listActionTargets } from '@/core/editor/actionTargets';
 import { replaceItem } from '@/core/editor/edits/listItems';
 import { describeFieldsProblem, findFreeShift } from '@/core/editor/sysex/templateEdits';

@@ -8,7 +8,7 @@ import {
   createPendingFieldStore,
   useActionAfterInput,
 } from '@/hooks/usePendingInput';
-import { forwardToSheets } from '../forwardedContexts';
+import { forwardToSheets } from '@/hooks/forwardedContexts';
 import { ModalSheet } from '../ModalSheet';
 import { SheetOutlet } from '../SheetOutlet';
 import { useAfterSheetCloses } from '../useAfterSheetCloses';

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { mixColors } from '@/core/common/color';
 import { getDestinationName } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';

@@ -26,7 +26,7 @@ import { useWorkspace, useWorkspaceState } from '../workspace';
 import { AddEntriesDialog } from './AddEntriesDialog';
 import { ColorField } from './ColorField';
 import { IconField } from './IconField';
-import { PickerSheet } from '@/components/sheets/PickerSheet';
+import { PickerSheet } from '@/components/fields/PickerSheet';
 import { useUpdateModule } from './useModuleForm';
 
 interface EntryFormProps {

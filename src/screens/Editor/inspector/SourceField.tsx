@@ -5,7 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { type ControllerLayout, listModules } from '@/core/editor/layout';
 import { getModuleName } from '@/core/document/moduleNames';
 import { useWorkspaceState } from '../workspace';
-import { PickerSheet } from '@/components/sheets/PickerSheet';
+import { PickerSheet } from '@/components/fields/PickerSheet';
 import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
 import { getKindEditor } from '../moduleKinds/kindEditors';
 

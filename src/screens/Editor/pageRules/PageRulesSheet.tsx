@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { MAX_RULES_PER_PAGE } from '@/core/common/limits';
 import type { PageRule } from '@/core/document/pageRuleSchema';

@@ -1,6 +1,6 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 
-import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
+import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
 import { QUANTIZATION_NAMES } from '@/core/protocols/abletonOsc/commands';
 

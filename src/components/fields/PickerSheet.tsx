@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import type { ChoiceOption } from '@/components/fields/choiceOption';
+import type { ChoiceOption } from './choiceOption';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { ModalSheet } from './ModalSheet';
-import { SearchField } from '@/components/fields/SearchField';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
+import { SearchField } from './SearchField';
 import { createSearchMatcher } from '@/core/common/createSearchMatcher';
 import { palette } from '@/theme/tokens';
 

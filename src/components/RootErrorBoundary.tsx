@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '@/core/common/errors';
 import { palette, spacing } from '@/theme/tokens';
-import { AppText } from './AppText';
+import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/notices/EmptyState';
 
 interface BoundaryState {

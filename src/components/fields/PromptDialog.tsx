@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 import type { z } from 'zod';
 
-import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
-import { TextField } from '@/components/fields/TextField';
+import { ConfirmDialog, type ConfirmDialogProps } from '@/components/sheets/ConfirmDialog';
+import { TextField } from './TextField';
 
 interface PromptDialogProps extends Omit<ConfirmDialogProps, 'onConfirm' | 'isDestructive'> {
   /** The field's label. */

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { useFeatureGate } from '@/hooks/useFeature';
 import { palette } from '@/theme/tokens';
-import type { ChoiceOption } from '@/components/fields/choiceOption';
+import type { ChoiceOption } from './choiceOption';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { ModalSheet } from './ModalSheet';
+import { ModalSheet } from '@/components/sheets/ModalSheet';
 
 interface ChoiceSheetProps<TValue> {
   isVisible: boolean;
