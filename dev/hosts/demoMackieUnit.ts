@@ -1,7 +1,7 @@
 import type { ButtonId, LedId } from '@/core/protocols/dawSurface/buttonIds';
 import type { LedState } from '@/core/protocols/dawSurface/UnitProtocol';
 import { encodeAscii, encodeFaderValue, encodeMackieSysex } from '@/core/protocols/mackie/encoder';
-import { findNote, MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
+import { findNote, MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/buttonNoteNumbers';
 import {
   CELL_LENGTH,
   COMMAND_INDEX,

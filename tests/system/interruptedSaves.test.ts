@@ -8,7 +8,7 @@ import { listImageUris } from '@/core/document/listImageUris';
 import { acceptEdit } from '@/core/editor/edits/edit';
 import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
-import { setControllerNotes } from '@/core/controllers/modular/notes';
+import { setControllerNotes } from '@/core/controllers/modular/controllerNotes';
 import { clearPreset, storePreset } from '@/core/controllers/modular/presetEdits';
 import { addBankToController } from '@/stores/addBankToController';
 import { DRAFT_WRITE_DELAY_MS } from '@/stores/draftStorage';

@@ -8,7 +8,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ControllerLoader } from '@/components/ControllerLoader';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { hasAnyNotes, listHelpPages } from '@/core/controllers/modular/notes';
+import { hasAnyNotes, listHelpPages } from '@/core/controllers/modular/controllerNotes';
 import { useFeatureGate } from '@/hooks/useFeature';
 import type { StackScreenProps } from '@/routes/routes';
 import { ModuleHelpCard } from './ModuleHelpCard';

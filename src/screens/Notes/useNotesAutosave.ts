@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Clock } from '@/core/common/clock';
 import { createDeferredTask } from '@/core/common/createDeferredTask';
-import { setControllerNotes } from '@/core/controllers/modular/notes';
+import { setControllerNotes } from '@/core/controllers/modular/controllerNotes';
 import type { Controller } from '@/core/document/documentSchema';
 import { useAppContext } from '@/hooks/useAppContext';
 

@@ -10,7 +10,7 @@ import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { listSearchableBanks } from '@/core/controllers/modular/keyswitchSearch';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
-import { hasAnyNotes } from '@/core/controllers/modular/notes';
+import { hasAnyNotes } from '@/core/controllers/modular/controllerNotes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLockedFeatures } from '@/hooks/useFeature';
 import { useFontScale } from '@/hooks/useFontScale';

@@ -2,7 +2,7 @@ import { configureDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
-import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/buttonNoteNumbers';
 import { flushPromises } from '../../manualClock';
 import { encodeBundle, encodeFloatMessage, OSC_HOST_PORTS } from './oscHost';
 import { OSC_FEEDBACK_ADDRESSES } from './oscPage';

@@ -7,7 +7,7 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import { eventSchema } from '@/core/eventTypes/eventValidation';
 import { labelSchema } from '@/core/common/fieldSchemas';
 import { BUTTON_IDS, type ButtonId } from '@/core/protocols/dawSurface/buttonIds';
-import { findNote } from '@/core/protocols/mackie/notes';
+import { findNote } from '@/core/protocols/mackie/buttonNoteNumbers';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { encodeEventOff } from '@/core/eventTypes/encodeEvent';
 import { getButtonName } from './buttonMap';

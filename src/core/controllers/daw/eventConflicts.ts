@@ -12,7 +12,7 @@ import {
 import { encodeEvent } from '@/core/eventTypes/encodeEvent';
 import { getButtonName } from './buttonMap';
 import type { DawSettings } from './dawSettings';
-import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/buttonNoteNumbers';
 import {
   FADER_COUNT,
   FADER_TOUCH_BASE_NOTE,

@@ -11,7 +11,7 @@ import {
   SYSEX_START,
 } from '../midi/messages';
 import { decodeDisplayCharacter, decodeSegmentDigit } from './glyphs';
-import { LED_IDS_BY_NOTE } from './notes';
+import { LED_IDS_BY_NOTE } from './buttonNoteNumbers';
 import {
   ASSIGNMENT_DIGIT_COUNT,
   CELL_LENGTH,

@@ -9,7 +9,7 @@ import {
   encodeVpotRotation,
 } from './encoder';
 import { encodeConnectionQuery, getHandshakeReply, type SurfaceIdentity } from './handshake';
-import { findNote } from './notes';
+import { findNote } from './buttonNoteNumbers';
 import { FADER_TOUCH_BASE_NOTE } from './protocol';
 
 function encodeNote(note: number | undefined, isOn: boolean): Uint8Array[] {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createTestDaw, formatDisplayWrite } from '@tests/mackieHost';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
-import { LED_IDS_BY_NOTE } from '@/core/protocols/mackie/notes';
+import { LED_IDS_BY_NOTE } from '@/core/protocols/mackie/buttonNoteNumbers';
 import { MASTER_FADER_INDEX } from '../controlIndexes';
 import type { DawModel } from '../dawModel';
 import { listConsecutive } from '@/core/protocols/mackie/protocol';

@@ -6,7 +6,7 @@ import { type DawArrangement, layoutDawSurface } from '../layout/dawLayout';
 import { type DawElement, type DawViewState, INITIAL_VIEW_STATE } from '../layout/elements';
 import { BUTTON_GROUPS, BUTTON_IDS, findStripButton } from '@/core/protocols/dawSurface/buttonIds';
 import { findSwitchAddress } from '@/core/protocols/hui/switches';
-import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/buttonNoteNumbers';
 import { listConsecutive } from '@/core/protocols/mackie/protocol';
 import { MASTER_FADER_INDEX } from '../controlIndexes';
 

@@ -7,7 +7,7 @@ import { getDawSettings } from '../dawSettings';
 import { getConflictWarning } from '../eventConflicts';
 import { BUTTON_IDS } from '@/core/protocols/dawSurface/buttonIds';
 import { findSwitchAddress } from '@/core/protocols/hui/switches';
-import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/buttonNoteNumbers';
 
 describe.each(DAW_TEMPLATES)('$name', (template) => {
   const ids =

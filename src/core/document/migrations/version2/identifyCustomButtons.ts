@@ -1,4 +1,4 @@
-import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/notes';
+import { MACKIE_BUTTON_IDS } from '@/core/protocols/mackie/buttonNoteNumbers';
 import type { MigrationStep } from '../MigrationStep';
 import { isJsonObject } from '../rawDocument';
 
