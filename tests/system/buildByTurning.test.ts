@@ -3,11 +3,11 @@ import { createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { listModuleProblems } from '@/core/document/moduleValidation';
 import { applyLearnedMessage } from '@/core/editor/learn/applyLearnedMessage';
-import { createLearnSession, type LearnListeners } from '@/core/editor/learn/learnSession';
+import { createControlLearner, type LearnListeners } from '@/core/editor/learn/controlLearner';
 import { SYSEX_LEARN_PAUSE_MS } from '@/core/editor/learn/learnSysex';
 import { addTurnedModules } from '@/core/editor/turning/addTurnedModules';
-import type { TurnedParameter } from '@/core/editor/turning/TurnedParameter';
-import { createTurningSession } from '@/core/editor/turning/turningSession';
+import type { TurnedParameter } from '@/core/editor/learn/TurnedParameter';
+import { createParameterLearner } from '@/core/editor/turning/parameterLearner';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { createPortDestination } from '../clockRig';
 import { createFixtureId, createFixtureModule, createFixturePage } from '../modularFixtures';
@@ -32,8 +32,8 @@ async function startListening() {
 async function turnKnobs(knobs: DemoKnob[]) {
   const { clock, controllerId, onTraffic, turnKnob } = await startListening();
   let parameters: TurnedParameter[] = [];
-  const session = createTurningSession(clock, controllerId, (state) => ({ parameters } = state));
-  onTraffic(session.receiveTraffic);
+  const learner = createParameterLearner(clock, controllerId, (state) => ({ parameters } = state));
+  onTraffic(learner.receiveTraffic);
   knobs.forEach(turnKnob);
   clock.advance(500);
   return parameters.map((parameter, index) => ({ parameter, label: knobs[index]?.name ?? '' }));
@@ -107,7 +107,7 @@ describe('Learn', () => {
     const rig = await startListening();
     const onLearn = jest.fn<void, Parameters<LearnListeners['onLearn']>>();
     const listeners = { onLearn, onReselectionRequest: jest.fn() };
-    rig.onTraffic(createLearnSession(rig.clock, rig.controllerId, listeners).receiveTraffic);
+    rig.onTraffic(createControlLearner(rig.clock, rig.controllerId, listeners).receiveTraffic);
     return { ...rig, onLearn };
   }
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { LearnedMessage } from '@/core/editor/learn/LearnedMessage';
-import { createLearnSession, type ReselectionRequest } from '@/core/editor/learn/learnSession';
+import { createControlLearner, type ReselectionRequest } from '@/core/editor/learn/controlLearner';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
 
@@ -39,15 +39,15 @@ export function useLearn(
   const finishWithLatestProps = useEffectEvent(finishLearning);
   useEffect(() => {
     if (!isLearning) return undefined;
-    const session = createLearnSession(services.clock, controllerId, {
+    const learner = createControlLearner(services.clock, controllerId, {
       onLearn: (message) => finishWithLatestProps(message),
       onReselectionRequest: setReselectionRequest,
       onSysexMove: () => setIsReadingSysex(true),
     });
-    const unsubscribe = stores.runtime.getState().onTraffic(session.receiveTraffic);
+    const unsubscribe = stores.runtime.getState().onTraffic(learner.receiveTraffic);
     return () => {
       unsubscribe();
-      session.cancelLearning();
+      learner.cancelLearning();
     };
   }, [controllerId, isLearning, services, stores]);
 

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
-import { createSysexCollector } from '../turning/sysexCollector';
-import { findSysexFormat } from '../turning/sysexFormats';
-import type { ParameterCollector } from '../turning/TurnedParameter';
+import { createSysexCollector } from './sysexCollector';
+import { findSysexFormat } from './sysexFormats';
+import type { ParameterCollector } from './TurnedParameter';
 import type { LearnedMessage } from './LearnedMessage';
 
 /** Long enough for the user to reverse at one end of the knob. */

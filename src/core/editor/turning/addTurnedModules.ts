@@ -24,7 +24,7 @@ import { findFreePosition } from '../edits/placement';
 import { type ControllerLayout, replacePage } from '../layout';
 import { getRoutingFields } from '../learn/applyLearnedMessage';
 import { getDefaultLabel } from './describeParameter';
-import type { TurnedParameter } from './TurnedParameter';
+import type { TurnedParameter } from '../learn/TurnedParameter';
 
 /** In grid units. Seven fit across a tablet page, and two across a phone page. */
 const MODULE_SIZE = { w: 12, h: 13 };

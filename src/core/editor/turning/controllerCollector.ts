@@ -15,7 +15,7 @@ import {
   MAX_SAMPLE_COUNT,
   type ParameterCollector,
   type TurnedParameter,
-} from './TurnedParameter';
+} from '../learn/TurnedParameter';
 
 const { bankMsb, bankLsb, dataEntryMsb, dataEntryLsb, rpnMsb, rpnLsb } = CONTROLLERS;
 const SELECTOR_NUMBERS: readonly number[] = [

@@ -2,7 +2,7 @@ import { createEvent } from '@/core/eventTypes/createEvent';
 import { getSysexTemplate } from '@/core/eventTypes/definitions/sysex';
 import { getValueBitCount, hasOwnValue } from '@/core/protocols/sysex/template';
 import { isUnselectedDataEntry } from '../learn/learnMidi';
-import type { TurnedParameter } from './TurnedParameter';
+import type { TurnedParameter } from '../learn/TurnedParameter';
 
 const CHECKSUM_NAMES = { negsum: 'Roland-style', sum: 'sum', xor: 'XOR' };
 

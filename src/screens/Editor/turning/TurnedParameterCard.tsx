@@ -11,7 +11,7 @@ import {
   findParameterAdvice,
   getDefaultLabel,
 } from '@/core/editor/turning/describeParameter';
-import type { TurnedParameter } from '@/core/editor/turning/TurnedParameter';
+import type { TurnedParameter } from '@/core/editor/learn/TurnedParameter';
 import { fontFamilies, palette, radii, spacing } from '@/theme/tokens';
 
 interface TurnedParameterCardProps {

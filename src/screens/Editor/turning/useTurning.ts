@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { createTurningSession, type TurningState } from '@/core/editor/turning/turningSession';
+import { createParameterLearner, type TurningState } from '@/core/editor/turning/parameterLearner';
 import { useAppContext } from '@/hooks/useAppContext';
 
 /** While mounted, collects the parameters that the controller's ports receive. */
@@ -9,15 +9,15 @@ export function useTurning(
 ): TurningState & { removeParameter: (id: number) => void } {
   const { services, stores } = useAppContext();
   const [state, setState] = useState<TurningState>({ parameters: [] });
-  const [session] = useState(() => createTurningSession(services.clock, controllerId, setState));
+  const [learner] = useState(() => createParameterLearner(services.clock, controllerId, setState));
 
   useEffect(() => {
-    const unsubscribe = stores.runtime.getState().onTraffic(session.receiveTraffic);
+    const unsubscribe = stores.runtime.getState().onTraffic(learner.receiveTraffic);
     return () => {
       unsubscribe();
-      session.stop();
+      learner.stop();
     };
-  }, [session, stores]);
+  }, [learner, stores]);
 
-  return { ...state, removeParameter: session.removeParameter };
+  return { ...state, removeParameter: learner.removeParameter };
 }

@@ -5,7 +5,7 @@ import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
 import { previewEvent } from '../../previewEvent';
 import { applyLearnedMessage } from '../applyLearnedMessage';
-import { createLearnSession, LEARN_BURST_MS } from '../learnSession';
+import { createControlLearner, LEARN_BURST_MS } from '../controlLearner';
 
 const CONTROLLER = {
   destinations: [
@@ -35,7 +35,7 @@ function receiveBursts(...bursts) {
   const clock = createManualClock();
   const learned = [];
   const requests = [];
-  const session = createLearnSession(clock, 'synth', {
+  const learner = createControlLearner(clock, 'synth', {
     onLearn: (message) => learned.push(message),
     onReselectionRequest: (request) => requests.push(request),
   });
@@ -46,7 +46,7 @@ function receiveBursts(...bursts) {
     protocol: 'midi',
   };
   for (const entries of bursts) {
-    for (const entry of entries) session.receiveTraffic({ ...defaults, ...entry });
+    for (const entry of entries) learner.receiveTraffic({ ...defaults, ...entry });
     clock.advance(LEARN_BURST_MS);
   }
   return { learned, requests };

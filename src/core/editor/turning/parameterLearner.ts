@@ -1,8 +1,8 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import type { TrafficEntry } from '@/core/runtime/ports';
 import { type ControllerCollector, createControllerCollector } from './controllerCollector';
-import { createSysexCollector } from './sysexCollector';
-import type { ParameterCollector, TurnedParameter } from './TurnedParameter';
+import { createSysexCollector } from '../learn/sysexCollector';
+import type { ParameterCollector, TurnedParameter } from '../learn/TurnedParameter';
 
 export const TURNING_REFRESH_MS = 100;
 export const MAX_TURNED_PARAMETER_COUNT = 256;
@@ -14,18 +14,18 @@ export interface TurningState {
   activeId?: number;
 }
 
-export interface TurningSession {
+export interface ParameterLearner {
   receiveTraffic: (entry: TrafficEntry) => void;
   removeParameter: (id: number) => void;
   stop: () => void;
 }
 
 /** Infers the parameters that controller `controllerId` receives, from any MIDI destination. */
-export function createTurningSession(
+export function createParameterLearner(
   clock: Clock,
   controllerId: string,
   onChange: (state: TurningState) => void
-): TurningSession {
+): ParameterLearner {
   const collectorsByDestination = new Map<string, [ControllerCollector, ParameterCollector]>();
   let state: TurningState = { parameters: [] };
   let parameterCount = 0;

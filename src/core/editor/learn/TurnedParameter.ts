@@ -1,5 +1,5 @@
 import type { ValueRange } from '@/core/eventTypes/eventProperties';
-import type { LearnedMessage } from '../learn/LearnedMessage';
+import type { LearnedMessage } from './LearnedMessage';
 
 /** What one knob of a synthesizer has sent so far. */
 export interface TurnedParameter {

@@ -1,28 +1,28 @@
 import { createManualClock } from '@tests/manualClock';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { describeParameter } from '../describeParameter';
-import { createTurningSession, type TurningState } from '../turningSession';
+import { createParameterLearner, type TurningState } from '../parameterLearner';
 
 const PAUSE = 'pause';
 
-function startSession() {
+function startLearner() {
   const clock = createManualClock();
   let state: TurningState = { parameters: [] };
-  const session = createTurningSession(clock, 'controller', (nextState) => (state = nextState));
+  const learner = createParameterLearner(clock, 'controller', (nextState) => (state = nextState));
   const entry = { controllerId: 'controller', destinationId: 'synth', direction: 'in' } as const;
   function receive(...messages: (string | number[])[]) {
     for (const message of [...messages, PAUSE]) {
       clock.advance(message === PAUSE ? 1_000 : 5);
       if (message === PAUSE) continue;
       const bytes = typeof message === 'string' ? parseHex(message) : Uint8Array.from(message);
-      session.receiveTraffic({ ...entry, protocol: 'midi', bytes });
+      learner.receiveTraffic({ ...entry, protocol: 'midi', bytes });
     }
     return state.parameters;
   }
-  return { session, receive };
+  return { learner, receive };
 }
 
-const receiveMessages = (...messages: (string | number[])[]) => startSession().receive(...messages);
+const receiveMessages = (...messages: (string | number[])[]) => startLearner().receive(...messages);
 const listValues = (count: number) => Array.from({ length: count }, (_, value) => value);
 
 describe('SysEx of an unknown format', () => {
@@ -85,8 +85,8 @@ test('turning an earlier knob again widens its range', () => {
 });
 
 test('a removed knob starts anew', () => {
-  const { session, receive } = startSession();
-  session.removeParameter(receive('B0 4A 10')[0]!.id);
+  const { learner, receive } = startLearner();
+  learner.removeParameter(receive('B0 4A 10')[0]!.id);
   expect(receive('B0 4A 20')).toMatchObject([{ range: { min: 32, max: 32 } }]);
 });
 

@@ -1,6 +1,6 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import type { TrafficEntry } from '@/core/runtime/ports';
-import { isParameterSysex } from '../turning/sysexCollector';
+import { isParameterSysex } from './sysexCollector';
 import type { LearnedMessage } from './LearnedMessage';
 import {
   createMidiLearner,
@@ -32,7 +32,7 @@ export interface LearnListeners {
   onSysexMove?: () => void;
 }
 
-export interface LearnSession {
+export interface ControlLearner {
   receiveTraffic: (entry: TrafficEntry) => void;
   cancelLearning: () => void;
 }
@@ -42,11 +42,11 @@ function isSameParameter(first: LearnedMessage, second: LearnedMessage): boolean
 }
 
 /** Learns the first control that controller `controllerId` receives, from any destination. */
-export function createLearnSession(
+export function createControlLearner(
   clock: Clock,
   controllerId: string,
   { onLearn, onReselectionRequest, onSysexMove }: LearnListeners
-): LearnSession {
+): ControlLearner {
   const learners = new Map<string, MidiLearner>();
   let burst: { destinationId: string; messages: Uint8Array[] } | undefined;
   let request: ReselectionRequest | undefined;
