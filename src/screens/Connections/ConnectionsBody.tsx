@@ -4,7 +4,7 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { hasAddedDestinations } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { useControllerRuntime } from '@/hooks/useControllerRuntime';
-import { DevicesView } from './Devices/DevicesView';
+import { DevicesView } from './DevicesView';
 import type { OscFormValues } from './Osc/oscFormValues';
 import { OscDraftsContext } from './Osc/useOscDraft';
 import { PortsView } from './PortsView';

@@ -9,19 +9,19 @@ import { getStoredDestinationId, hasSeveralDestinations } from '@/core/document/
 import type { Controller } from '@/core/document/documentSchema';
 import { usePorts } from '@/hooks/usePorts';
 import { palette, spacing } from '@/theme/tokens';
-import { NetworkCard } from '../Network/NetworkCard';
-import { PortNotices } from '../PortNotices';
-import { RemoteCard } from '../RemoteCard';
-import { SoundcheckCard } from '../Soundcheck/SoundcheckCard';
-import { AppPortsCard, BluetoothCard, WiredCard } from '../SystemPortCards';
-import { TrafficCard } from '../TrafficCard';
-import { useColumnCount } from '../useColumnCount';
-import { usePortSelection } from '../usePortSelection';
-import { AddDeviceButton } from './AddDeviceButton';
-import { PORT_KIND_APPEARANCES } from './deviceAppearance';
-import { DeviceCard } from './DeviceCard';
-import { DeviceTile } from './DeviceTile';
-import { useDeviceSummaries } from './useDeviceSummaries';
+import { NetworkCard } from './Network/NetworkCard';
+import { PortNotices } from './PortNotices';
+import { RemoteCard } from './RemoteCard';
+import { SoundcheckCard } from './Soundcheck/SoundcheckCard';
+import { AppPortsCard, BluetoothCard, WiredCard } from './SystemPortCards';
+import { TrafficCard } from './TrafficCard';
+import { useColumnCount } from './useColumnCount';
+import { usePortSelection } from './usePortSelection';
+import { AddDeviceButton } from './Devices/AddDeviceButton';
+import { PORT_KIND_APPEARANCES } from './Devices/deviceAppearance';
+import { DeviceCard } from './Devices/DeviceCard';
+import { DeviceTile } from './Devices/DeviceTile';
+import { useDeviceSummaries } from './Devices/useDeviceSummaries';
 
 const PORT_CARDS = {
   wired: WiredCard,
