@@ -187,6 +187,14 @@ const GATE_CASES: Record<Feature, GateCase> = {
     },
     isFeatureInUse: (app) => getDraftModule(app)?.lfo,
   },
+  mpe: {
+    options: EDITOR,
+    async tryFeature() {
+      await pressButtons('Add Keyboard');
+      await pressElement('switch', /^MPE/);
+    },
+    isFeatureInUse: () => screen.queryByText('Round the pitch'),
+  },
   liveSession: {
     options: { open: 'grid' },
     tryFeature: () => pressButtons('Friday Set menu', 'Clip names from Live'),

@@ -11,10 +11,17 @@ interface LearnNoticeProps {
   learn?: LearnState;
   /** An OSC input does not count. */
   isMidiOnly?: boolean;
+  /** Replaces the request to move a control. */
+  prompt?: string;
 }
 
 /** Says what to do while Learn is listening, or why nothing can arrive. */
-export function LearnNotice({ controllerId, learn, isMidiOnly }: LearnNoticeProps): ReactElement {
+export function LearnNotice({
+  controllerId,
+  learn,
+  isMidiOnly,
+  prompt,
+}: LearnNoticeProps): ReactElement {
   const navigation = useAppNavigation();
   const status = useAppStore('runtime', ({ statuses }) => statuses.get(controllerId));
   const controller = useAppStore(

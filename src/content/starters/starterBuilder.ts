@@ -3,7 +3,7 @@ import type { CreateId } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import type { ControlEvent, EventType } from '@/core/eventTypes/eventSchema';
-import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
+import type { ControlModule, ModuleKind, ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 
 const [orange, yellow, lime, green, cyan, blue, purple, pink, gray] = CONTROL_HUES;
@@ -18,7 +18,11 @@ export type StarterFrame = readonly [x: number, y: number, w: number, h: number]
 
 export type StarterEvent = Partial<ControlEvent> & { type: EventType };
 
-export interface StarterFields extends Partial<Omit<ControlModule, 'events'>> {
+export interface StarterFields
+  extends
+    Partial<Omit<ControlModule, 'events'>>,
+    Pick<ModuleOfKind<'pad'>, 'chord'>,
+    Pick<ModuleOfKind<'keyboard'>, 'scale' | 'mpe' | 'slidePressure'> {
   /** Shorthand for one CC event per axis, ahead of `events`. */
   cc?: number | number[];
   events?: StarterEvent[];

@@ -6,6 +6,7 @@ import { createDx7Pages, DX7_SETTINGS } from './dx7';
 import { createLiveRigPages } from './liveRigPages';
 import { completeLiveRig } from './liveRigShow';
 import { createMonoLeadPages } from './monoLead';
+import { createMpeKeysPages } from './mpeKeys';
 import { createPocketChordsPages, createPocketSynthPages } from './phoneLayouts';
 import { createPolySynthPages } from './polySynth';
 import { createRolandGsPages, GS_SETTINGS } from './rolandGs';
@@ -71,6 +72,13 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
     description: 'Articulations that follow the track, shared faders and commands',
     themeId: 'default',
     createPages: createScoringDeskPages,
+  },
+  {
+    id: 'mpe',
+    name: 'MPE Keys',
+    description: 'Keys that bend and slide under each finger, with strummed chords',
+    themeId: 'default',
+    createPages: createMpeKeysPages,
   },
   {
     id: 'live-rig',

@@ -31,6 +31,8 @@ export const MAX_NESTING_DEPTH = 64;
 /** The most members of one list or object in a controller file. */
 export const MAX_JSON_MEMBERS = 100_000;
 export const MAX_IMAGE_SIDE_PIXELS = 2_732;
+export const MAX_CHORD_NOTES = 16;
+export const MAX_STRUM_MS = 500;
 export const MAX_LIVE_TRACK_COUNT = 2_000;
 export const MAX_LIVE_SCENE_COUNT = 1_000;
 

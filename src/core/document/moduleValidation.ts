@@ -1,5 +1,6 @@
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { findLfo, isMovableEvent } from '@/core/moduleKinds/movement';
+import { findChord, listPadChordNotes } from '@/core/moduleKinds/padChord';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger, KEYSWITCH_ENTRY_TRIGGERS } from './eventTriggers';
 import {
@@ -67,6 +68,13 @@ function describeLfoProblem(module: ControlModule): string | false {
   );
 }
 
+function describeChordProblem(module: ControlModule): string | false {
+  if (!findChord(module)) return false;
+  const notes = listPadChordNotes(module);
+  if (notes.length === 0) return 'A chord needs a Note event. Add one, or turn the chord off.';
+  return Math.max(...notes) > 127 && 'The top note would be above note 127. Choose a lower octave.';
+}
+
 function describeTriggerProblem(
   module: ControlModule,
   event: ControlEvent,
@@ -125,6 +133,7 @@ export function listModuleProblems(module: ControlModule): FieldProblem[] {
     ...listRangeProblems(module),
     ...listProblemAt(['displayRange', 'max'], describeDisplayRangeProblem(module)),
     ...listProblemAt(['lfo'], describeLfoProblem(module)),
+    ...listProblemAt(['chord'], describeChordProblem(module)),
     ...listKindProblems(module),
     ...listEventListProblems(module, module.events, getModuleDefinition(module.kind).triggers),
   ];

@@ -2,9 +2,10 @@
 
 import type { Clock } from '@/core/common/clock';
 import { clamp } from '@/core/common/math';
-import { createEventPlayer, type EventPlayer } from '@/core/controllers/modular/eventPlayer';
+import { createEventPlayer } from '@/core/controllers/modular/eventPlayer';
+import { createMpeChannels } from '@/core/controllers/modular/keys/mpeChannels';
+import { startKey } from '@/core/controllers/modular/keys/startKey';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
-import { bindEventToNote } from '@/core/eventTypes/bindEventToNote';
 import { isRelativeEvent } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { EventScope } from '@/core/eventTypes/eventValues';
@@ -14,7 +15,9 @@ import {
   selectEventPositions,
 } from '@/core/moduleKinds/moduleProperties';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import { expandChordEvents, listRootEvents } from '@/core/moduleKinds/padChord';
 import { isToggle } from '@/core/moduleKinds/positions';
+import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { createModelContext } from '@/core/runtime/createModelContext';
 import { createMessageOutput } from '@/core/runtime/output/createMessageOutput';
 
@@ -40,15 +43,28 @@ export function followsValue(event: ControlEvent, module: ControlModule | undefi
   return !isMomentary(module) && !isToggle(module);
 }
 
-function bindPreviewKey(event: ControlEvent, module: ControlModule | undefined): ControlEvent {
-  if (!module?.keyboard) return event;
-  const { firstNote, keyCount } = module.keyboard;
-  return bindEventToNote(event, clamp(MIDDLE_C_NOTE, firstNote, firstNote + keyCount - 1));
+/** The events that a press of `module` makes of `event`: a key's, or a chord's without its strum. */
+function expandEvent(
+  context: ModelContext,
+  event: ControlEvent,
+  { module, baseChannel }: EventOwner
+): readonly ControlEvent[] {
+  if (module?.kind === 'keyboard') {
+    const { firstNote, keyCount } = module.keyboard;
+    const note = clamp(MIDDLE_C_NOTE, firstNote, firstNote + keyCount - 1);
+    const dependencies = { context, mpeChannels: createMpeChannels(context) };
+    return startKey(dependencies, { ...module, events: [event] }, note, baseChannel).events;
+  }
+  if (module?.kind !== 'pad' || !module.chord) return [event];
+  const padEvents = module.events.map((other) => (other.id === event.id ? event : other));
+  if (!listRootEvents(padEvents).includes(event)) return [event];
+  return expandChordEvents({ ...module, chord: { ...module.chord, strumMs: 0 }, events: [event] });
 }
 
-function playEvent(player: EventPlayer, event: ControlEvent, owner: EventOwner): void {
+function playEvent(context: ModelContext, event: ControlEvent, owner: EventOwner): void {
   const { module } = owner;
-  const source = { ...owner, events: [event] };
+  const player = createEventPlayer(context);
+  const source = { ...owner, events: expandEvent(context, event, owner) };
   if (!module || !followsValue(event, module)) {
     const hold = player.press(source);
     if (event.trigger === 'release') hold.release();
@@ -70,7 +86,6 @@ export function previewEvent(event: ControlEvent, owner: EventOwner): Uint8Array
   const output = createMessageOutput(STOPPED_CLOCK, (message) => messages.push(message));
   output.setConnected(true);
   const context = createModelContext(STOPPED_CLOCK, () => output);
-  const immediateEvent = { ...bindPreviewKey(event, owner.module), sends: true, delayMs: 0 };
-  playEvent(createEventPlayer(context), immediateEvent, owner);
+  playEvent(context, { ...event, sends: true, delayMs: 0 }, owner);
   return messages;
 }

@@ -1,6 +1,7 @@
 import type { Clock } from '@/core/common/clock';
 import type { Hold } from '@/core/common/Hold';
 import type { MidiClock } from '@/core/common/tempo';
+import type { KeyboardModule } from './definitions/keyboard';
 import type { ModuleState } from './moduleState';
 import type { SongInput } from './SongInput';
 
@@ -17,6 +18,12 @@ export interface ValueTouch extends ModuleTouch {
   moveBySteps: (stepCount: number, axisIndex?: number) => void;
 }
 
+/** A finger on a key. After the touch has ended, `slide` does nothing. */
+export interface KeyTouch extends ModuleTouch {
+  /** Both count from where the finger landed. `travel` is along the key, in -1..1. */
+  slide: (semitones: number, travel: number) => void;
+}
+
 /** What a control can do to its module. */
 export interface ModuleInput {
   clock: Clock;
@@ -28,7 +35,8 @@ export interface ModuleInput {
   enterPosition: (state: ModuleState, position: number) => void;
   /** `velocity` is in 0..1, here and in `pressKey`. */
   pressModule: (state: ModuleState, velocity: number) => Hold;
-  pressKey: (state: ModuleState, note: number, velocity: number) => Hold;
+  /** The touch ends the note that started, whatever the octave is by then. */
+  pressKey: (state: ModuleState<KeyboardModule>, note: number, velocity: number) => KeyTouch;
   /** Returns a hold only in `hold` mode. */
   pressKeyswitch: (state: ModuleState, entryIndex: number) => Hold | undefined;
   shiftOctave: (state: ModuleState, direction: 1 | -1) => void;

@@ -1,4 +1,5 @@
 import { clamp } from '@/core/common/math';
+import { isNoteInScale, type ScaleLock } from '@/core/common/scales';
 import { containsPoint, type Point, type Rect, type Size } from './geometry';
 import { getTouchVelocity } from './pressBehavior';
 
@@ -24,15 +25,19 @@ export interface KeyboardOptions {
   firstNote: number;
   keyCount: number;
   hasOctaveButtons: boolean;
+  /** Present: only the notes of the scale have keys, and all of them are white. */
+  scale?: ScaleLock;
 }
 
 export function getKeyboardGeometry(
   { width, height }: Size,
-  { firstNote, keyCount, hasOctaveButtons }: KeyboardOptions
+  { firstNote, keyCount, hasOctaveButtons, scale }: KeyboardOptions
 ): KeyboardGeometry {
   const isBlack = (index: number): boolean =>
-    BLACK_PITCH_CLASSES.includes((firstNote + index) % 12);
-  const indexes = Array.from({ length: keyCount }, (_, index) => index);
+    !scale && BLACK_PITCH_CLASSES.includes((firstNote + index) % 12);
+  const indexes = Array.from({ length: keyCount }, (_, index) => index).filter(
+    (index) => !scale || isNoteInScale(firstNote + index, scale)
+  );
   // A black key at either end overhangs its only white neighbor, in white key widths.
   const getOverhang = (index: number): number => (isBlack(index) ? BLACK_KEY_WIDTH / 2 : 0);
   const whiteKeyCount = indexes.filter((index) => !isBlack(index)).length;

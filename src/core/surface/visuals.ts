@@ -1,3 +1,5 @@
+import type { ScaleLock } from '@/core/common/scales';
+import type { Point } from './geometry';
 import type { TempoKey } from './tempoGeometry';
 
 export const MODULE_STYLES = [
@@ -139,7 +141,10 @@ export interface KeyboardVisual {
   firstNote: number;
   keyCount: number;
   hasOctaveButtons: boolean;
+  scale?: ScaleLock;
   activeNotes: ReadonlySet<number>;
+  /** The fingers whose sliding sends expression. */
+  slidePoints?: readonly Point[];
   formatNote: (note: number) => string;
 }
 

@@ -10,8 +10,8 @@ import {
   getRootPitchClass,
 } from '@/core/controllers/grid/noteLayouts';
 import { GRID_INDICES } from '@/core/protocols/launchpad/protocol';
-import { SCALES } from '@/core/controllers/grid/scales';
-import { formatNoteName, PITCH_CLASS_NAMES } from '@/core/protocols/midi/noteNames';
+import { ROOT_OPTIONS, SCALE_OPTIONS } from '@/components/fields/scaleOptions';
+import { formatNoteName } from '@/core/protocols/midi/noteNames';
 import { useAppStore } from '@/hooks/useAppContext';
 
 export interface NoteFieldsProps {
@@ -23,8 +23,6 @@ const LAYOUT_OPTIONS = [
   { value: 'chromatic', label: 'Chromatic' },
   { value: 'scale', label: 'Scale' },
 ];
-const ROOT_OPTIONS = PITCH_CLASS_NAMES.map((label, value) => ({ value, label }));
-const SCALE_OPTIONS = SCALES.map(({ name }, value) => ({ value, label: name }));
 const OCTAVES = Array.from(
   { length: MAX_OCTAVE - MIN_OCTAVE + 1 },
   (_, index) => MIN_OCTAVE + index

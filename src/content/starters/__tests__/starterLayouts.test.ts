@@ -52,6 +52,7 @@ test('the other starters need no paid plan', () => {
   expect(paid.map(({ id }) => id)).toEqual([
     'mono-lead',
     'scoring-desk',
+    'mpe',
     'live-rig',
     'dx7',
     'roland-gs',

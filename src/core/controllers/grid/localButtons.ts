@@ -12,7 +12,7 @@ import {
   TOP_BUTTONS,
 } from '@/core/protocols/launchpad/protocol';
 import { MAX_DRUM_RACK_POSITION } from '@/core/protocols/launchpad/settingCommand';
-import { SCALES } from './scales';
+import { SCALES } from '@/core/common/scales';
 
 /** A button that the model handles by itself in the current layout. It sends nothing. */
 export interface LocalButton {

@@ -15,11 +15,13 @@ import {
   getEventRouteId,
   type RouteId,
 } from '@/core/runtime/routes/routeIds';
+import { hasSlideExpression } from '@/core/moduleKinds/definitions/keyboard';
 import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { createEventPlayer, type EventPlayer, type SendListener } from './eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
 import { createHostAppearance } from './hostAppearance';
+import { createKeyInput } from './keys/keyInput';
 import {
   liveStateSchema,
   type ModularLiveState,
@@ -33,7 +35,7 @@ import { getPresetValues, recallValues } from './presetRecall';
 import { createCauseProgramFilter } from './recallRules';
 import { setModuleValue } from './setModuleValue';
 import { getStoredValues } from './storedValues';
-import { pressKey, pressKeyswitch, pressModule, shiftOctave } from './switchInput';
+import { pressKeyswitch, pressModule, shiftOctave } from './switchInput';
 import { connectTempoModules } from './tempoModules';
 import { createTouchTracker } from './touchTracker';
 import { beginValueTouch } from './valueInput';
@@ -113,6 +115,7 @@ export function createModularModel(
   const recallPlayer = createEventPlayer(context, followSent);
   const valueSender = createValueSender({ ...dependencies, player: recallPlayer });
   const input = { ...dependencies, touches, valueSender };
+  const { pressKey, mpeSetup } = createKeyInput(input);
   const pageSelector = createPageSelector({
     clock: context.clock,
     touches,
@@ -253,7 +256,7 @@ export function createModularModel(
     enterPosition: (state, position) =>
       setModuleValue(input, state, { positions: [position] }, 'entry'),
     pressModule: (state, velocity) => pressModule(input, state, velocity),
-    pressKey: (state, note, velocity) => pressKey(input, state, note, velocity),
+    pressKey,
     pressKeyswitch: (state, entryIndex) => pressKeyswitch(input, state, entryIndex),
     shiftOctave: (state, direction) => shiftOctave(input, state, direction),
     sendAllValues: () =>
@@ -310,16 +313,20 @@ export function createModularModel(
     },
     cancelScheduledOutput(routeId = DEFAULT_MIDI_ROUTE_ID) {
       // A reconnect clears the registered release messages, so end the touches of modules with
-      // `hasSpringReturn`.
+      // `hasSpringReturn` or with slide expression.
       touches.endTouches(
-        (state) => state.module.hasSpringReturn === true && listRouteIds(state).includes(routeId)
+        (state) =>
+          (state.module.hasSpringReturn === true || hasSlideExpression(state.module)) &&
+          listRouteIds(state).includes(routeId)
       );
       songs.interrupt(routeId);
       valueSender.cancelRoute(routeId);
       cancelDelayed(routeId);
+      mpeSetup.handleOutputChange(routeId);
     },
     setOnScreen(nextIsOnScreen) {
       isOnScreen = nextIsOnScreen;
+      mpeSetup.setOnScreen(isOnScreen);
       movement.setOnScreen(isOnScreen);
       if (isOnScreen) return;
       releaseInput();
@@ -343,7 +350,7 @@ export function createModularModel(
         .flatMap(({ module }) => listModuleEvents(module))
         .filter((event) => getEventRouteId(event) === routeId)
         .flatMap((event) => (event.type === 'note' ? (event.channel ?? baseChannel) : []));
-      return [...new Set([baseChannel, ...noteChannels])];
+      return [...new Set([baseChannel, ...noteChannels, ...mpeSetup.listChannels(routeId)])];
     },
     getLiveState: (): ModularLiveState => ({
       pageId: pageSelector.controls.getLastPageId(),

@@ -1,4 +1,3 @@
-import { bindEventToNote } from '@/core/eventTypes/bindEventToNote';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import {
   canShiftOctave,
@@ -7,6 +6,7 @@ import {
   type ModuleState,
   setOctaveShift,
 } from '@/core/moduleKinds/moduleState';
+import { expandChordEvents } from '@/core/moduleKinds/padChord';
 import { hasStepList, isToggle } from '@/core/moduleKinds/positions';
 import { setModuleValue } from './setModuleValue';
 import { beginValueTouch, type InputDependencies } from './valueInput';
@@ -27,27 +27,14 @@ export function pressModule(input: InputDependencies, state: ModuleState, veloci
     touch.moveBySteps(1);
     return touch;
   }
-  const hold = player.press(registry.createSource(state), velocity);
+  const hold = player.press(
+    registry.createSource(state, expandChordEvents(state.module)),
+    velocity
+  );
   setModuleValue(input, state, { positions: [velocity] }, 'touch');
   return touches.addTouch(state, () => {
     hold.release();
     if (state.touchCount === 0) setModuleValue(input, state, { positions: [0] }, 'release');
-  });
-}
-
-/** The hold ends the note that started, whatever the octave is by then. */
-export function pressKey(
-  { registry, player, touches }: InputDependencies,
-  state: ModuleState,
-  note: number,
-  velocity: number
-): Hold {
-  const events = state.module.events.map((event) => bindEventToNote(event, note));
-  const hold = player.press(registry.createSource(state, events), velocity);
-  state.pressedNotes.push(note);
-  return touches.addTouch(state, () => {
-    hold.release();
-    state.pressedNotes.splice(state.pressedNotes.indexOf(note), 1);
   });
 }
 

@@ -34,6 +34,7 @@ export const FEATURES = {
   remoteMappings: { plan: 'pro', title: 'Pedals and remote keys' },
   soundcheck: { plan: 'pro', title: 'Soundcheck' },
   movement: { plan: 'pro', title: 'LFOs and morphing' },
+  mpe: { plan: 'pro', title: 'MPE keyboards' },
   liveSession: { plan: 'pro', title: 'Live session with clip names' },
   cloudSave: { plan: 'pro', title: 'Save to cloud' },
 } as const satisfies Record<string, { plan: Plan; title: string }>;

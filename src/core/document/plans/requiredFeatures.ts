@@ -1,4 +1,5 @@
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
+import { findMpe } from '@/core/moduleKinds/definitions/keyboard';
 import type { DawTemplateId } from '../dawStateSchema';
 import {
   findExtenderDestination,
@@ -48,6 +49,7 @@ export function listModuleFeatures(module: ControlModule): Feature[] {
     module.kind === 'setList' ? 'setLists' : undefined,
     module.hostAddresses && 'osc',
     (module.lfo ?? module.morphPresetIds) ? 'movement' : undefined,
+    findMpe(module) && 'mpe',
     module.helpText ? 'notes' : undefined,
     ...listModuleEvents(module).map(getEventFeature),
   ]);

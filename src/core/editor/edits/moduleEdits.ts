@@ -24,6 +24,7 @@ import {
   removeDanglingSources,
   replacePage,
 } from '../layout';
+import { chordSchema } from '@/core/moduleKinds/padChord';
 import { listSwitchedTabs } from '@/core/document/panelContents';
 import { describeLostTargets } from '../moduleLinks';
 
@@ -32,7 +33,7 @@ export type ModuleChanges<TModule = ControlModule> = TModule extends unknown
   ? Partial<Omit<TModule, 'id' | 'kind'>>
   : never;
 
-const moduleChangesSchema = commonFieldsSchema.partial();
+const moduleChangesSchema = commonFieldsSchema.extend({ chord: chordSchema }).partial();
 
 /**
  * Sets fields of modules, their frames included. `changes` may break a rule between fields, such

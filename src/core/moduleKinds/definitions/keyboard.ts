@@ -1,22 +1,27 @@
 import { z } from 'zod';
 
-import type { Hold } from '@/core/common/Hold';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { formatNoteName, type MiddleC } from '@/core/protocols/midi/noteNames';
-import type { Point, Size } from '@/core/surface/geometry';
+import type { Size } from '@/core/surface/geometry';
 import {
   findOctaveDirection,
   findPianoKey,
   getKeyboardGeometry,
-  getKeyVelocity,
-  type KeyArea,
   type KeyboardGeometry,
 } from '@/core/surface/keyboardGeometry';
-import type { ControlAccessibility, PointerDrag } from '@/core/surface/scene';
+import type { ControlAccessibility } from '@/core/surface/scene';
 import type { KeyboardVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema, keyboardKeysSchema } from '../commonFields';
 import { type ControlContext, type ControlParts, toSceneRect } from '../controlContext';
+import {
+  mpeSchema,
+  type MpeSettings,
+  scaleLockSchema,
+  slidePressureSchema,
+} from '../keyboardFields';
+import { createKeyDrags } from '../keyDrags';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';
+import type { ControlModule } from '../moduleSchema';
 import { getFirstNote, type ModuleState } from '../moduleState';
 import { VALUELESS_MEMBERS } from '../sharedMembers';
 
@@ -25,18 +30,36 @@ const ACCESSIBLE_VELOCITY = 0.8;
 export const keyboardSchema = commonFieldsSchema.extend({
   kind: z.literal('keyboard'),
   keyboard: keyboardKeysSchema,
+  scale: scaleLockSchema.optional(),
+  /** Takes precedence over `hasGlide`, `slidePressure` and the channel of the Note events. */
+  mpe: mpeSchema.optional(),
+  /** The aftertouch that sliding along a key sends on the channel of each Note event. */
+  slidePressure: slidePressureSchema.optional(),
 });
 
-type KeyboardModule = z.infer<typeof keyboardSchema>;
+export type KeyboardModule = z.infer<typeof keyboardSchema>;
+
+export function findMpe(module: ControlModule): MpeSettings | undefined {
+  return module.kind === 'keyboard' ? module.mpe : undefined;
+}
+
+export function hasSlideExpression(module: ControlModule): boolean {
+  return module.kind === 'keyboard' && (module.mpe ?? module.slidePressure) !== undefined;
+}
+
+function getModuleGeometry({ keyboard, scale }: KeyboardModule, size: Size): KeyboardGeometry {
+  return getKeyboardGeometry(size, { ...keyboard, scale });
+}
 
 function createVisual(state: ModuleState<KeyboardModule>, middleC: MiddleC): KeyboardVisual {
-  const { color, keyboard } = state.module;
+  const { color, keyboard, scale } = state.module;
   return {
     kind: 'keyboard',
     color,
     firstNote: getFirstNote(state),
     keyCount: keyboard.keyCount,
     hasOctaveButtons: keyboard.hasOctaveButtons,
+    scale,
     activeNotes: new Set([
       ...state.pressedNotes,
       ...state.channels.flatMap(({ notes }) => [...notes]),
@@ -45,8 +68,8 @@ function createVisual(state: ModuleState<KeyboardModule>, middleC: MiddleC): Key
   };
 }
 
-function getWhiteKeySide({ keyboard }: KeyboardModule, cell: Size, frame: Size): number {
-  const { width, height } = getKeyboardGeometry(frame, keyboard).whiteKeys[0]?.frame ?? cell;
+function getWhiteKeySide(module: KeyboardModule, cell: Size, frame: Size): number {
+  const { width, height } = getModuleGeometry(module, frame).whiteKeys[0]?.frame ?? cell;
   return Math.min(width, height);
 }
 
@@ -79,30 +102,12 @@ function createKeyboardElements(
 }
 
 function createControl(context: ControlContext<KeyboardModule>): ControlParts {
-  const { model, state, frame } = context;
-  const { keyboard, isVelocitySensitive } = state.module;
-  const geometry = getKeyboardGeometry(frame, keyboard);
-
-  function pressKeyAt(key: KeyArea, point: Point): Hold {
-    const velocity = isVelocitySensitive ? getKeyVelocity(key, point) : 1;
-    return model.pressKey(state, getFirstNote(state) + key.index, velocity);
-  }
-
-  /** Each pointer owns one sounding note. */
-  function beginKeyDrag(firstKey: KeyArea, start: Point): PointerDrag {
-    let heldKey = firstKey;
-    let hold = pressKeyAt(firstKey, start);
-    function glideTo(point: Point): void {
-      const key = findPianoKey(geometry, point);
-      if (!key || key === heldKey) return;
-      hold.release();
-      heldKey = key;
-      hold = pressKeyAt(key, point);
-    }
-    return { move: keyboard.hasGlide ? glideTo : undefined, end: () => hold.release() };
-  }
+  const { model, state, frame, middleC } = context;
+  const geometry = getModuleGeometry(state.module, frame);
+  const { beginDrag, listSlidePoints } = createKeyDrags(context, geometry);
 
   return {
+    getVisual: () => ({ ...createVisual(state, middleC), slidePoints: listSlidePoints() }),
     accessibility: createKeyboardElements(context, geometry),
     behavior: {
       haptic: 'tap',
@@ -113,7 +118,7 @@ function createControl(context: ControlContext<KeyboardModule>): ControlParts {
           return { end: () => undefined };
         }
         const key = findPianoKey(geometry, point);
-        return key && beginKeyDrag(key, point);
+        return key && beginDrag(key, point);
       },
     },
   };

@@ -56,7 +56,7 @@ export function ModuleInspector({ module, variant }: ModuleInspectorProps): Reac
     { nativeEvent }: LayoutChangeEvent
   ): void {
     const target = getState().view.problemTarget;
-    const isInBehavior = ['displayRange', 'keyboard', 'lfo'].includes(target?.field ?? '');
+    const isInBehavior = ['displayRange', 'keyboard', 'lfo', 'chord'].includes(target?.field ?? '');
     const isInSection = section === 'events' ? target?.eventId !== undefined : isInBehavior;
     if (!isInSection || hasScrolledToProblem.current) return;
     hasScrolledToProblem.current = true;

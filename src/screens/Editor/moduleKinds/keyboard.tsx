@@ -5,29 +5,36 @@ import { NoteField } from '@/components/eventEditor/NoteField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import type { KeyboardModule } from '@/core/moduleKinds/definitions/keyboard';
+import { ExpressionFields } from '../inspector/ExpressionFields';
+import { ScaleFields } from '../inspector/ScaleFields';
 import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
 import type { KindEditor } from './KindEditor';
 import { VelocitySwitch } from './sharedSwitches';
 
-function KeyboardFields({ module }: ModuleFieldsProps): ReactElement {
+function KeyboardFields({ module }: { module: KeyboardModule }): ReactElement {
   const form = useModuleForm(module);
   return (
     <>
       <FieldRow>
         <NoteField label="Lowest note" {...form.bindPart('keyboard', 'firstNote')} />
         <BufferedNumberField
-          label="Keys"
+          label={module.scale ? 'Range in semitones' : 'Keys'}
           style={formStyles.cell}
           {...form.bindPart('keyboard', 'keyCount')}
         />
       </FieldRow>
       <View>
-        <SwitchRow
-          title="Glide"
-          subtitle="A sliding finger plays each key"
-          {...form.bindPart('keyboard', 'hasGlide')}
-        />
+        {!module.mpe && (
+          <SwitchRow
+            title="Glide"
+            subtitle="A sliding finger plays each key"
+            {...form.bindPart('keyboard', 'hasGlide')}
+          />
+        )}
         <SwitchRow title="Octave buttons" {...form.bindPart('keyboard', 'hasOctaveButtons')} />
+        <ScaleFields module={module} />
+        <ExpressionFields module={module} />
       </View>
     </>
   );
@@ -40,6 +47,9 @@ export const keyboardEditor: KindEditor = {
   steps: undefined,
   displayRole: 'none',
   lookFields: [],
-  modeFields: [KeyboardFields],
+  modeFields: [
+    ({ module }: ModuleFieldsProps): ReactElement | false =>
+      module.kind === 'keyboard' && <KeyboardFields module={module} />,
+  ],
   switchFields: [VelocitySwitch],
 };

@@ -1,3 +1,4 @@
+import { ChordFields } from '../inspector/ChordFields';
 import { ModuleIconField } from '../inspector/IconField';
 import type { KindEditor } from './KindEditor';
 import { VelocitySwitch } from './sharedSwitches';
@@ -9,6 +10,6 @@ export const padEditor: KindEditor = {
   steps: undefined,
   displayRole: 'source',
   lookFields: [ModuleIconField],
-  modeFields: [],
+  modeFields: [ChordFields],
   switchFields: [VelocitySwitch],
 };

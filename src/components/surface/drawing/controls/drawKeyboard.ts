@@ -1,4 +1,12 @@
-import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
+import { clamp } from '@/core/common/math';
+import {
+  centerRect,
+  getBounds,
+  insetRect,
+  type Point,
+  type Rect,
+  type Size,
+} from '@/core/surface/geometry';
 import { getKeyboardGeometry } from '@/core/surface/keyboardGeometry';
 import type { KeyboardVisual } from '@/core/surface/visuals';
 import { palette } from '@/theme/tokens';
@@ -10,6 +18,8 @@ import { fitRadius } from '../themes/sharedParts';
 import { drawIconKey } from './drawStepper';
 
 const NOTE_NAME_HEIGHT = 26;
+const ROOT_MARK_HEIGHT = 5;
+const SLIDE_MARK_SIZE = 56;
 const OUTLINE_COLOR = '#74747C';
 
 /** `litShades` is present while the key sounds. */
@@ -48,6 +58,18 @@ const drawBlackKey: DrawKey = (painter, rect, theme, litShades) => {
   painter.fillRect(top, createVerticalGradient(top, colors), radius * 0.6);
 };
 
+/** A ring that shows around the finger, and a line that shows the pitch between the keys. */
+function drawSlideMark(painter: Painter, point: Point, size: Size, shades: Shades): void {
+  const side = Math.min(SLIDE_MARK_SIZE, size.width, size.height);
+  const radius = side / 2;
+  const x = clamp(point.x, radius, size.width - radius);
+  const ring = centerRect({ x, y: clamp(point.y, radius, size.height - radius) }, side, side);
+  const lineX = clamp(point.x - 1, 0, size.width - 2);
+  painter.fillRect({ x: lineX, y: 0, width: 2, height: size.height }, shades.active);
+  painter.fillRect(ring, mixWithBlack(shades.active, 0.45), radius);
+  painter.strokeRect(ring, shades.light, radius, 3);
+}
+
 export function drawKeyboard(
   painter: Painter,
   visual: KeyboardVisual,
@@ -71,13 +93,21 @@ export function drawKeyboard(
   for (const { index, frame } of whiteKeys) {
     const isLit = drawKey('white', drawWhiteKey, index, frame);
     const note = visual.firstNote + index;
-    if (note % 12 !== 0 || frame.height < 2 * NOTE_NAME_HEIGHT) continue;
+    if (note % 12 === visual.scale?.root) {
+      const y = frame.height - Math.min(NOTE_NAME_HEIGHT, frame.height / 4) - ROOT_MARK_HEIGHT;
+      const mark = { ...insetRect(frame, frame.width / 4, 0), y, height: ROOT_MARK_HEIGHT };
+      painter.fillRect(mark, isLit ? palette.surfaceRaised : shades.active, ROOT_MARK_HEIGHT / 2);
+    }
+    // Without black keys, only its name tells a key's note.
+    const hasName = visual.scale !== undefined || note % 12 === 0;
+    if (!hasName || frame.height < 2 * NOTE_NAME_HEIGHT) continue;
     const row = { ...frame, y: frame.height - NOTE_NAME_HEIGHT, height: NOTE_NAME_HEIGHT };
     const color = theme.hasFills || isLit ? palette.surfaceRaised : palette.textSecondary;
     const style = { font: 'bold', size: 11, color } as const;
     painter.drawText(visual.formatNote(note), insetRect(row, 1.5, 0), style);
   }
   for (const { index, frame } of blackKeys) drawKey('black', drawBlackKey, index, frame);
+  for (const point of visual.slidePoints ?? []) drawSlideMark(painter, point, size, shades);
 
   if (!octaveButtons) return;
   drawIconKey(painter, { rect: octaveButtons.up, icon: 'plus', shades, isLit: false }, theme);

@@ -4,6 +4,7 @@ import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { findAxisIndex, isMomentary } from '@/core/moduleKinds/moduleProperties';
 import { getPosition, type ModuleState, replacePosition } from '@/core/moduleKinds/moduleState';
+import { findChord } from '@/core/moduleKinds/padChord';
 import { isToggle, quantizePosition } from '@/core/moduleKinds/positions';
 import { parseValueText } from '@/core/moduleKinds/valueText';
 import { getEventPosition, getEventValue } from '@/core/eventTypes/eventValues';
@@ -70,6 +71,8 @@ function createSwitchReceiver(
 ): FeedbackReceiver | undefined {
   const { module } = state;
   const isNote = event.type === 'note';
+  // Every chord that contains the root would light a chord pad.
+  if (isNote && findChord(module)) return undefined;
   // No message ever turns off a momentary control that sends only at the press.
   const hasOffMessage = isNote || (event.trigger === 'change' && event.type !== 'programChange');
   if (event.trigger === 'release' || !(hasOffMessage || isToggle(module))) return undefined;
