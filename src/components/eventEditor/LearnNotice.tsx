@@ -55,7 +55,7 @@ export function LearnNotice({
     const message = learn?.isReadingSysex
       ? 'That is SysEx. Turn it from one end to the other, then let go.'
       : `Listening. Move a control on your ${source}.`;
-    return <NoticeBanner icon="ear-hearing" message={message} />;
+    return <NoticeBanner icon="ear-hearing" message={prompt ?? message} />;
   }
   return (
     <NoticeBanner
