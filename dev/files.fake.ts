@@ -9,8 +9,9 @@ export interface FakeFile {
 }
 
 export interface FakeFiles extends FileService {
-  /** What the next `pickFile` or `openFile` returns. Without it, the picker is cancelled. */
+  /** What the next `pickFiles` or `openFile` returns. Without it, the picker is cancelled. */
   setNextPickedFile: (file: FakeFile) => void;
+  setNextPickedFiles: (files: FakeFile[]) => void;
   sharedFiles: (FakeFile & { text: string })[];
   savedFiles: (FakeFile & { text: string })[];
 }
@@ -28,25 +29,27 @@ function joinChunks(name: string, chunks: readonly Uint8Array[]): FakeFile & { t
 }
 
 export function createFakeFiles(): FakeFiles {
-  let nextFile: FakeFile | undefined;
+  let nextFiles: FakeFile[] = [];
 
-  function takeNextFile(): IncomingFile | undefined {
-    if (!nextFile) return undefined;
-    const { name, base64 } = nextFile;
-    nextFile = undefined;
-    const bytes = toByteArray(base64);
-    return { ...createMemorySource(bytes), name, readBytes: () => Promise.resolve(bytes) };
+  function takeNextFiles(): IncomingFile[] {
+    return nextFiles.splice(0).map(({ name, base64 }) => {
+      const bytes = toByteArray(base64);
+      return { ...createMemorySource(bytes), name, readBytes: () => Promise.resolve(bytes) };
+    });
   }
 
   const files: FakeFiles = {
     sharedFiles: [],
     savedFiles: [],
     setNextPickedFile(file) {
-      nextFile = file;
+      nextFiles = [file];
     },
-    pickFile: () => Promise.resolve(takeNextFile()),
+    setNextPickedFiles(pickedFiles) {
+      nextFiles = [...pickedFiles];
+    },
+    pickFiles: () => Promise.resolve(takeNextFiles()),
     openFile(uri) {
-      const file = takeNextFile();
+      const [file] = takeNextFiles();
       if (!file) throw new Error(`no file exists at uri "${uri}"`);
       return file;
     },

@@ -5,6 +5,7 @@ const SYSTEM_TYPE_IDENTIFIERS = [
   'public.json',
   'com.apple.property-list',
   'public.comma-separated-values-text',
+  'public.zip-archive',
 ];
 
 /** Other products' formats, which iOS does not know unless an app declares them. */
@@ -12,6 +13,7 @@ const IMPORTED_TYPES = [
   { extension: 'tosc', description: 'TouchOSC layout' },
   { extension: 'touchosc', description: 'TouchOSC Mk1 layout' },
   { extension: 'expressionmap', description: 'Cubase expression map' },
+  { extension: 'reabank', description: 'Reaticulate bank' },
 ];
 
 /**
@@ -21,6 +23,7 @@ const IMPORTED_TYPES = [
 const MIME_TYPES = [
   'application/json',
   'application/octet-stream',
+  'application/zip',
   'text/comma-separated-values',
   'text/csv',
 ];

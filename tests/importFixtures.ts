@@ -83,6 +83,28 @@ export function createArticulationSet(articulations: PlistValue[]) {
     <plist version="1.0">${formatPlistValue({ Articulations: articulations, Name: 'Cello.plist' })}</plist>`;
 }
 
+export const STRINGS_REABANK = `// Written for the tests.
+//! g="Acme/Strings" n="Violins" id=violins
+Bank * * Acme Strings - Violins
+//! c=legato o=note:24
+20 legato
+//! c=long o=note@2:25,90/cc:58,6
+1 sustain
+//! c=long-dark o=note:26
+11 tremolo
+//! c=short o=program:5
+42 spiccato
+//! c=#E1491C o=note:28
+56 pizzicato
+//! c=long-light g=2 o=cc:68,127
+7 con sordino
+//! c=default g=2 o=cc:68,0
+2 senza sordino
+
+//! g="Acme/Strings" n="Cellos" clone=violins
+Bank 12 3 Acme Strings - Cellos
+`;
+
 type Fields = Record<string, string | number>;
 
 const formatFields = (fields: Fields) =>

@@ -3,10 +3,11 @@ import {
   createLargeChart,
   createMixerNodes,
   createMk2File,
+  STRINGS_REABANK,
 } from '@tests/importFixtures';
 import { openApp } from '../support/app';
 import { pressButton } from '../support/connections';
-import { importFile } from '../support/files';
+import { importFile, importFiles } from '../support/files';
 import { defineScreenshots } from '../support/screenshots';
 
 const ARTICULATIONS = [
@@ -55,4 +56,28 @@ defineScreenshots('import from other products', async (page, capture) => {
 
   await importFile(page, 'Large.tosc', createMk2File(createMixerNodes(60, 300)));
   await capture('import-progress');
+});
+
+defineScreenshots('import a template', async (page, capture) => {
+  await openApp(page, { library: 2 });
+  await importFile(page, 'Acme Strings.reabank', STRINGS_REABANK);
+  await page.getByRole('tab', { name: 'Programs' }).waitFor();
+  await capture('import-reabank');
+  await pressButton(page, 'Back');
+
+  await importFiles(page, {
+    'Acme Strings.reabank': STRINGS_REABANK,
+    'Violins 2.expressionmap': MAP,
+    'Read me.txt': 'Thank you for downloading.',
+  });
+  await page.getByRole('button', { name: 'Add to library' }).waitFor();
+  await capture('import-template');
+  await pressButton(page, /^Pages/);
+  await capture('import-template-pages');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
+
+  await importFiles(page, { 'Mono.csv': createLargeChart(4), 'Poly.csv': createLargeChart(4) });
+  await page.getByRole('button', { name: 'Choose another file' }).waitFor();
+  await capture('import-template-refused');
 });

@@ -14,12 +14,18 @@ export const SHARED_TEXT = JSON.stringify({
   controllers: backup.controllers.slice(0, 1),
 });
 
-/** Chooses `content` in the next file picker and opens the Import screen from the Library. */
-export async function importFile(page: Page, name: string, content: string | Uint8Array) {
-  const file = { name, base64: Buffer.from(content).toString('base64') };
-  await page.evaluate((picked) => devHarness.files.setNextPickedFile(picked), file);
+/** Chooses `contents`, by file name, in the next file picker and opens Import from the Library. */
+export async function importFiles(page: Page, contents: Record<string, string | Uint8Array>) {
+  const files = Object.entries(contents).map(([name, content]) => ({
+    name,
+    base64: Buffer.from(content).toString('base64'),
+  }));
+  await page.evaluate((picked) => devHarness.files.setNextPickedFiles(picked), files);
   await page.getByRole('button', { name: 'Import', exact: true }).click();
 }
+
+export const importFile = (page: Page, name: string, content: string | Uint8Array) =>
+  importFiles(page, { [name]: content });
 
 export function loadAllDocuments(page: Page) {
   return page.evaluate(() => {

@@ -2,7 +2,8 @@ import { truncateText } from '@/core/document/controllerNames';
 import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 
 /** `item` is a control, parameter or articulation. `adjustment` was converted with a difference. */
-export type ReportCategory = 'page' | 'item' | 'message' | 'script' | 'setting' | 'adjustment';
+export type ReportCategory =
+  'file' | 'line' | 'page' | 'item' | 'message' | 'script' | 'setting' | 'adjustment';
 
 export interface ReportEntry {
   category: ReportCategory;
@@ -25,10 +26,12 @@ export interface ReportGroup {
 }
 
 const CATEGORY_ORDER: ReportCategory[] = [
+  'file',
   'page',
   'item',
   'message',
   'script',
+  'line',
   'setting',
   'adjustment',
 ];

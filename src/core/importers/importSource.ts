@@ -4,13 +4,14 @@ import type { ControllerDocument, ControllerPage } from '@/core/document/documen
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { findModuleCountProblem } from '@/core/document/moduleCount';
 import { MAX_NAME_LENGTH } from '@/core/common/limits';
+import type { BankCollection } from './articulations/createBankSource';
 import type { ImportReport } from './importReport';
 import type { SlicedTask } from '@/core/common/slicedTask';
 import { cleanText } from './importText';
 
 /** A source's `defaultOptions` has exactly the options that apply to it. */
 export interface ImportOptions {
-  /** `remote` plays the keys that Cubase listens for; `direct` sends what Cubase would send. */
+  /** `remote` sends what Cubase or Reaticulate listens for; `direct` sends what they would send. */
   keyswitchTarget?: 'remote' | 'direct';
   /** Indexes into the source's `sections`. */
   excludedSections?: readonly number[];
@@ -42,7 +43,9 @@ export interface ImportSource {
   /** Empty when the file stores no name. */
   name: string;
   itemNoun: 'articulation' | 'parameter' | 'sound' | 'control';
-  /** What `excludedSections` chooses from: a chart's sections or a layout's pages. */
+  /** The banks of an articulation file, which can be combined with those of others. */
+  collection?: BankCollection;
+  /** What `excludedSections` chooses from: a chart's sections, a layout's pages or banks. */
   sections: { name: string; itemCount: number }[];
   defaultOptions: ImportOptions;
   /** Rejects with FileProblemError when `options` leave nothing to play or exceed a limit. */

@@ -40,7 +40,12 @@ export function ConversionReview({
     () => createControllerFile(problem === undefined ? [document] : []),
     [problem, document]
   );
-  const omittedCount = countReportEntries(report, 'item');
+  const omissions = [
+    { count: countReportEntries(report, 'file'), noun: 'file' },
+    { count: countReportEntries(report, 'item'), noun: source.itemNoun },
+  ].flatMap(({ count, noun }) => (count > 0 ? formatCount(count, noun) : []));
+  const modules = document.pages.flatMap((page) => page.modules);
+  const isOneBank = modules.filter(({ kind }) => kind === 'keyswitch').length === 1;
   const isCurrent = !isConverting && problem === undefined;
 
   return (
@@ -56,14 +61,15 @@ export function ConversionReview({
         isOutdated={!isCurrent}
         details={problem === undefined && <ReportCard report={report} itemNoun={source.itemNoun} />}
       >
-        {problem === undefined && omittedCount > 0 && (
+        {problem === undefined && omissions.length > 0 && (
           <NoticeBanner
             tone="warning"
-            message={`The result leaves out ${formatCount(omittedCount, source.itemNoun)}. The report says which, and why.`}
+            message={`The result leaves out ${omissions.join(' and ')}. The report says which, and why.`}
           />
         )}
         <OptionsCard
           options={options}
+          banks={source.collection?.banks}
           offersEssential={fullFeatures.length > 0}
           onChange={setOptions}
         >
@@ -76,8 +82,12 @@ export function ConversionReview({
           )}
         </OptionsCard>
         {problem !== undefined && <NoticeBanner tone="error" message={problem} />}
-        {source.itemNoun === 'articulation' && (
-          <AddBankCard document={document} isDisabled={!isCurrent} />
+        {isOneBank && <AddBankCard document={document} isDisabled={!isCurrent} />}
+        {document.pages.some(({ rules }) => rules?.length) && (
+          <NoticeBanner
+            icon="target"
+            message="Each page opens when you select the track of its name on one of your DAW surfaces. The two faders are on every page."
+          />
         )}
         {source.itemNoun === 'control' && !options.isEssential && fullFeatures.includes('osc') && (
           <NoticeBanner

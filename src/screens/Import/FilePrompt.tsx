@@ -15,7 +15,11 @@ const MAX_LIST_WIDTH = 440;
 const FORMATS: { icon: IconGlyphName; title: string; subtitle: string }[] = [
   { icon: 'tune-vertical', title: 'Faderloom controller or backup', subtitle: '.faderloom.json' },
   { icon: 'view-dashboard-outline', title: 'TouchOSC layout', subtitle: '.tosc or .touchosc' },
-  { icon: 'violin', title: 'Cubase or Logic articulations', subtitle: '.expressionmap or .plist' },
+  {
+    icon: 'violin',
+    title: 'Cubase, Logic or Reaticulate articulations',
+    subtitle: '.expressionmap, .plist or .reabank. For a whole template, choose many, or a .zip',
+  },
   { icon: 'knob', title: 'MIDI Guide chart, or your own', subtitle: '.csv' },
 ];
 

@@ -5,22 +5,40 @@ import { AppText } from '@/components/common/AppText';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SwitchRow } from '@/components/fields/SwitchRow';
+import type { ArticulationBank } from '@/core/importers/articulations/articulation';
 import type { ImportOptions } from '@/core/importers/importSource';
 import { palette, spacing } from '@/theme/tokens';
 
-const KEYSWITCH_TARGETS = [
-  { value: 'remote', label: 'Remote keys' },
-  { value: 'direct', label: 'Direct output' },
-] as const;
-
-const TARGET_EXPLANATIONS = {
-  remote:
-    'Plays the keys that Cubase listens for. Keep the map on the track: Cubase sends each slot’s output.',
-  direct: 'Sends each slot’s output itself, straight to the instrument. The track needs no map.',
+const TARGET_TEXTS = {
+  Cubase: {
+    remoteLabel: 'Remote keys',
+    remote:
+      'Plays the keys that Cubase listens for. Keep the map on the track: Cubase sends each slot’s output.',
+    direct: 'Sends each slot’s output itself, straight to the instrument. The track needs no map.',
+  },
+  Reaticulate: {
+    remoteLabel: 'Programs',
+    remote:
+      'Sends the Program Change that Reaticulate listens for. Keep the bank on the track: Reaticulate sends the output.',
+    direct:
+      'Sends each articulation’s output itself, straight to the instrument. The track needs no Reaticulate.',
+  },
+  mixed: {
+    remoteLabel: 'Remote keys',
+    remote: 'Sends what Cubase or Reaticulate listens for. Keep each map or bank on its track.',
+    direct: 'Sends each articulation’s output itself, straight to the instrument.',
+  },
 };
+
+function getTargetTexts(banks: readonly ArticulationBank[]): (typeof TARGET_TEXTS)['mixed'] {
+  const [host, otherHost] = new Set(banks.flatMap((bank) => bank.host ?? []));
+  return TARGET_TEXTS[host && !otherHost ? host : 'mixed'];
+}
 
 interface OptionsCardProps {
   options: ImportOptions;
+  /** Of an articulation file. */
+  banks?: readonly ArticulationBank[];
   /** False when the full version needs no expansion either. */
   offersEssential: boolean;
   onChange: (options: ImportOptions) => void;
@@ -31,12 +49,14 @@ interface OptionsCardProps {
 /** Shows the options that are present in `options`, and nothing when there are none. */
 export function OptionsCard({
   options,
+  banks = [],
   offersEssential,
   onChange,
   children,
 }: OptionsCardProps): ReactElement | null {
   const { keyswitchTarget, isEssential, prefersNrpn, shortNrpnByte, keepsDefaultMidi } = options;
   const changeOptions = (changes: ImportOptions): void => onChange({ ...options, ...changes });
+  const targetTexts = getTargetTexts(banks);
   const switches = [
     offersEssential &&
       isEssential !== undefined && {
@@ -74,11 +94,14 @@ export function OptionsCard({
         <View style={styles.target}>
           <SegmentedControl
             label="What the keys send"
-            options={KEYSWITCH_TARGETS}
+            options={[
+              { value: 'remote', label: targetTexts.remoteLabel },
+              { value: 'direct', label: 'Direct output' },
+            ]}
             value={keyswitchTarget}
             onChange={(value) => changeOptions({ keyswitchTarget: value })}
           />
-          <AppText color={palette.textSecondary}>{TARGET_EXPLANATIONS[keyswitchTarget]}</AppText>
+          <AppText color={palette.textSecondary}>{targetTexts[keyswitchTarget]}</AppText>
         </View>
       )}
       {children}

@@ -14,14 +14,14 @@ interface SectionsRowProps {
   onChange: (excludedSections: number[]) => void;
 }
 
-/** Opens a sheet in which the user chooses a chart's sections or a layout's pages. */
+/** Opens a sheet in which the user chooses a chart's sections, or the pages of a layout or template. */
 export function SectionsRow({
   source: { sections, itemNoun },
   excludedSections,
   onChange,
 }: SectionsRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const title = itemNoun === 'control' ? 'Pages' : 'Sections';
+  const title = itemNoun === 'control' || itemNoun === 'articulation' ? 'Pages' : 'Sections';
   const summary = `${sections.length - excludedSections.length} of ${sections.length} chosen`;
   const isComplete = excludedSections.length === 0;
   return (

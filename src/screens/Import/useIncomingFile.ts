@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { formatCount } from '@/core/common/formatCount';
 import { MAX_IMPORT_BYTES } from '@/core/common/limits';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { FileProblemError, formatMegabytes } from '@/core/document/file/FileProblemError';
@@ -7,7 +8,7 @@ import { hasBackupHeader, openControllerFile } from '@/core/document/file/openCo
 import { runSteps } from '@/core/common/steps';
 import { type Conversion, convertSource, type ImportSource } from '@/core/importers/importSource';
 import { createSlicedTask, createSubtask, type SlicedTask } from '@/core/common/slicedTask';
-import { readImportFile } from '@/core/importers/readImportFile';
+import { readImportFile, readTemplateFiles } from '@/core/importers/readImportFile';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { AppServices } from '@/services/AppServices';
 import type { IncomingFile } from '@/services/files/FileService';
@@ -22,11 +23,42 @@ export type IncomingFileState =
   | { status: 'ready'; fileName: string; file: ControllerFile; readId: string }
   | { status: 'converted'; fileName: string; source: ImportSource; conversion: Conversion };
 
-async function readFile(
-  incoming: IncomingFile,
+async function convertWithDefaults(
+  source: ImportSource,
+  fileName: string,
   { createId, clock }: AppServices,
   task: SlicedTask
 ): Promise<IncomingFileState> {
+  const conversion = await convertSource(source, source.defaultOptions, {
+    createId,
+    timestamp: clock.getTimestamp(),
+    task: createSubtask(task, READING_SHARE, 1),
+  });
+  return { status: 'converted', fileName, source, conversion };
+}
+
+async function readTemplate(
+  files: readonly IncomingFile[],
+  title: string,
+  services: AppServices,
+  task: SlicedTask
+): Promise<IncomingFileState> {
+  const size = files.reduce((byteCount, file) => byteCount + file.size, 0);
+  if (size > MAX_IMPORT_BYTES) {
+    throw new FileProblemError(
+      `These files are ${formatMegabytes(size)} together. The limit is ${formatMegabytes(MAX_IMPORT_BYTES)}.`
+    );
+  }
+  const source = await readTemplateFiles(files, createSubtask(task, 0, READING_SHARE));
+  return convertWithDefaults(source, title, services, task);
+}
+
+async function readFile(
+  incoming: IncomingFile,
+  services: AppServices,
+  task: SlicedTask
+): Promise<IncomingFileState> {
+  const { createId } = services;
   const { name: fileName, size, readBytes } = incoming;
   if (size > MAX_IMPORT_BYTES) {
     if (hasBackupHeader(incoming)) {
@@ -45,13 +77,7 @@ async function readFile(
   if (imported.kind === 'native') {
     return { status: 'ready', fileName, file: imported.file, readId: createId() };
   }
-  const { source } = imported;
-  const conversion = await convertSource(source, source.defaultOptions, {
-    createId,
-    timestamp: clock.getTimestamp(),
-    task: createSubtask(task, READING_SHARE, 1),
-  });
-  return { status: 'converted', fileName, source, conversion };
+  return convertWithDefaults(imported.source, fileName, services, task);
 }
 
 /** Reads the file at `uri`, or without one opens the picker at once. Leaving the screen cancels. */
@@ -75,18 +101,20 @@ export function useIncomingFile(uri: string | undefined): {
       let fileName: string | undefined;
       try {
         const { files, clock } = services;
-        const incoming = await (sourceUri ? files.openFile(sourceUri) : files.pickFile());
-        if (!incoming) return;
-        fileName = incoming.name;
+        const picked = sourceUri ? [files.openFile(sourceUri)] : await files.pickFiles();
+        const [first] = picked;
+        if (!first) return;
+        const isTemplate = picked.length > 1;
+        const title = isTemplate ? formatCount(picked.length, 'file') : first.name;
+        fileName = title;
         const showProgress = (progress: number): void =>
-          publishState({
-            status: 'reading',
-            fileName: incoming.name,
-            percent: Math.floor(progress * 100),
-          });
+          publishState({ status: 'reading', fileName: title, percent: Math.floor(progress * 100) });
         showProgress(0);
+        const task = createSlicedTask(clock, signal, showProgress);
         publishState(
-          await readFile(incoming, services, createSlicedTask(clock, signal, showProgress))
+          await (isTemplate
+            ? readTemplate(picked, title, services, task)
+            : readFile(first, services, task))
         );
       } catch (error) {
         publishState({ status: 'failed', fileName, message: describeImportError(error) });

@@ -17,8 +17,8 @@ export interface OutgoingFile {
 
 /** The system's document picker and share sheet. */
 export interface FileService {
-  /** Resolves to undefined when the user cancels. */
-  pickFile: () => Promise<IncomingFile | undefined>;
+  /** Resolves to an empty list when the user cancels. */
+  pickFiles: () => Promise<IncomingFile[]>;
   /** A `file:` or `content:` URI that another app handed over. */
   openFile: (uri: string) => IncomingFile;
   createFile: (fileName: string) => OutgoingFile;

@@ -67,10 +67,10 @@ function createOutgoingFile(directory: Directory, fileName: string): OutgoingFil
 export function createDeviceFiles(native: AppIntegrationModule): FileService {
   let hasCreatedFile = false;
   return {
-    async pickFile() {
+    async pickFiles() {
       // Most importable formats have no registered MIME type, so the picker filters nothing.
-      const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
-      return asset && describeFile(new File(asset.uri), asset.name);
+      const { assets } = await getDocumentAsync({ type: '*/*', multiple: true });
+      return (assets ?? []).map(({ uri, name }) => describeFile(new File(uri), name));
     },
 
     openFile(uri) {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { zipSync } from 'fflate';
 
 import { convertFile } from '@tests/convertFile';
 import {
@@ -257,7 +258,45 @@ const createFiles = <TItem>(
     itemCount: items.length,
   }));
 
+const reabankOutput = fc.oneof(
+  fc
+    .tuple(
+      fc.constantFrom('note', 'note-hold', 'cc', 'program', 'art', 'pitch'),
+      channel,
+      byte,
+      byte
+    )
+    .map(([type, ...numbers]) => `${type}@${numbers[0] + 1}:${numbers[1]},${numbers[2]}`),
+  fc.stringMatching(/^(note|art|cc)?[-@:,.%0-9]{0,6}$/)
+);
+const reabankProgram = fc
+  .tuple(
+    byte,
+    name,
+    channel,
+    createListArbitrary(reabankOutput, 40),
+    fc.constantFrom('long-dark', '#12', '')
+  )
+  .map(([number, text, group, outputs, color]) => {
+    const program = Number.isInteger(number) && number < 1e6 ? Math.abs(number) : 0;
+    return `//! c=${color} g=${group} o=${outputs.join('/')}\n${program} ${text}`;
+  });
+const reabankFiles = createListArbitrary(
+  fc.tuple(name, createListArbitrary(reabankProgram)),
+  4
+).map((banks) => ({
+  bytes: toBytes(banks.flatMap(([text, programs]) => [`Bank * * ${text}`, ...programs]).join('\n')),
+  itemCount: banks.flatMap(([, programs]) => programs).length,
+}));
+
 const FILES = {
+  'Reaticulate file': reabankFiles,
+  archive: fc
+    .tuple(reabankFiles, createFiles(soundSlot, createExpressionMap))
+    .map(([bank, map]) => ({
+      bytes: zipSync({ 'a.reabank': bank.bytes, 'b.expressionmap': map.bytes }),
+      itemCount: bank.itemCount + map.itemCount,
+    })),
   'expression map': createFiles(soundSlot, createExpressionMap),
   'articulation set': createFiles(articulation, createArticulationSet),
   chart: createFiles(chartRow, createChart, 60),

@@ -1,118 +1,122 @@
-import { getControlHue } from '@/core/common/color';
-import type { CreateId } from '@/core/document/createDocument';
-import { createEvent } from '@/core/eventTypes/createEvent';
-import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { MAX_EVENTS_PER_MODULE, MAX_KEYSWITCH_ENTRIES } from '@/core/common/limits';
-import type { KeyswitchEntry } from '@/core/document/moduleSchema';
+import { formatCount } from '@/core/common/formatCount';
+import { MAX_KEYSWITCH_ENTRIES, MAX_PAGE_COUNT } from '@/core/common/limits';
+import { divideTask } from '@/core/common/slicedTask';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import { CHANNEL_COUNT, MAX_7_BIT } from '@/core/protocols/midi/messages';
-import { addReportEntry, createReport, type ImportReport, type ReportEntry } from '../importReport';
-import type { ImportOptions, ImportSource } from '../importSource';
-import { isIntegerInRange } from '../importText';
-import type { Articulation, SwitchMessage } from './articulation';
-import { BANK_HUE_INDEX, createBankPage } from './bankPage';
+import { addReportEntry, createReport, type ReportEntry } from '../importReport';
+import type {
+  ConversionContext,
+  ConvertedPages,
+  ImportOptions,
+  ImportSource,
+} from '../importSource';
+import type { ArticulationBank } from './articulation';
+import { createBankPage } from './bankPage';
+import { convertBank } from './convertBank';
+import { type ConvertedBank, createTemplatePages, nameBanks } from './templatePages';
 
-interface ArticulationBank extends Pick<ImportSource, 'formatName' | 'name' | 'defaultOptions'> {
-  articulations: Articulation[];
-  unusedSettings: ReportEntry[];
+/** The banks of one file or of several. */
+export interface BankCollection extends Pick<ImportSource, 'formatName' | 'name'> {
+  banks: ArticulationBank[];
+  /** What was left out of the files, apart from their banks. */
+  notes?: ReportEntry[];
 }
 
-function describeMessageProblem(
-  { type, number, value, channel = 1 }: SwitchMessage,
-  index: number
-): string | undefined {
-  if (!type) return 'Only notes, CCs and program changes are converted.';
-  if (index >= MAX_EVENTS_PER_MODULE) {
-    return `A keyswitch can send at most ${MAX_EVENTS_PER_MODULE} messages.`;
-  }
-  const isValid =
-    isIntegerInRange(number, 0, MAX_7_BIT) &&
-    isIntegerInRange(value, 0, MAX_7_BIT) &&
-    isIntegerInRange(channel, 1, CHANNEL_COUNT);
-  return isValid ? undefined : 'Its number, value or channel is outside the MIDI range.';
+export function checkBankCount(bankCount: number): void {
+  if (bankCount <= MAX_PAGE_COUNT) return;
+  throw new FileProblemError(
+    `There are ${formatCount(bankCount, 'bank')}, and a controller holds up to ${MAX_PAGE_COUNT} pages. Import fewer at a time.`
+  );
 }
 
-function convertMessages(
-  name: string,
-  messages: readonly SwitchMessage[],
-  report: ImportReport,
-  createId: CreateId
-): ControlEvent[] {
-  return messages.flatMap((message, index) => {
-    const problem = describeMessageProblem(message, index);
-    if (problem) addReportEntry(report, 'message', `${name}, message ${index + 1}`, problem);
-    const { type, number, value, channel } = message;
-    if (problem || !type) return [];
-    const isSilentNote = type === 'note' && value === 0;
-    if (isSilentNote) {
-      addReportEntry(report, 'adjustment', name, 'Velocity 0 would be a Note Off, so 1 is sent.');
-    }
-    report.convertedMessageCount++;
-    return createEvent(createId(), type, {
-      trigger: 'press',
-      number,
-      valueMode: 'fixed',
-      fixedValue: isSilentNote ? 1 : value,
-      ...(channel !== undefined && { channel }),
-    });
-  });
-}
-
-function convertArticulation(
-  { name, messages, remoteKey, adjustments }: Articulation,
-  { keyswitchTarget }: ImportOptions,
-  report: ImportReport,
-  createId: CreateId
-): KeyswitchEntry | undefined {
-  const isRemote = keyswitchTarget === 'remote';
-  const remoteMessages = remoteKey ? [remoteKey] : [];
-  const events = convertMessages(name, isRemote ? remoteMessages : messages, report, createId);
-  if (events.length === 0) {
-    const reason = isRemote ? 'It has no remote key in Cubase.' : 'It has no message to send.';
-    addReportEntry(report, 'item', name, reason);
-    return undefined;
-  }
-  for (const reason of new Set(isRemote ? [] : adjustments)) {
-    addReportEntry(report, 'adjustment', name, reason);
-  }
-  report.convertedItemCount++;
-  return { id: createId(), label: name, events };
-}
-
-function checkArticulationCount(count: number): void {
-  if (count === 0) throw new FileProblemError('This file has no articulations.');
-  if (count > MAX_KEYSWITCH_ENTRIES) {
+function checkBanks(banks: readonly ArticulationBank[]): void {
+  checkBankCount(banks.length);
+  const counts = banks.map(({ articulations }) => articulations.length);
+  if (counts.every((count) => count === 0))
+    throw new FileProblemError('This file has no articulations.');
+  const smallestCount = Math.min(...counts);
+  if (smallestCount > MAX_KEYSWITCH_ENTRIES) {
     throw new FileProblemError(
-      `This file has ${count} articulations. A keyswitch bank holds up to ${MAX_KEYSWITCH_ENTRIES}.`
+      `This file has ${smallestCount} articulations. A keyswitch bank holds up to ${MAX_KEYSWITCH_ENTRIES}.`
     );
   }
 }
 
-export function createBankSource(bank: ArticulationBank): ImportSource {
-  const { articulations, unusedSettings, ...description } = bank;
-  checkArticulationCount(articulations.length);
-  const colorKeys = [...new Set(articulations.map(({ colorKey }) => colorKey))];
-  // A color for every key would group nothing.
-  const hasFamilies = colorKeys.length <= articulations.length * 0.75;
+/** For the user: why the bank at `index` gets no page, after `pageCount` others did. */
+function describeExclusion(
+  { articulations }: ArticulationBank,
+  index: number,
+  pageCount: number,
+  options: ImportOptions
+): string | undefined {
+  if (options.excludedSections?.includes(index)) return 'You left out its page.';
+  if (options.isEssential && pageCount > 0)
+    return 'The Essential version has one page: the first that you chose.';
+  return articulations.length > MAX_KEYSWITCH_ENTRIES
+    ? 'Its bank has more articulations than a page can hold.'
+    : undefined;
+}
+
+function describeEmptyResult(banks: readonly ArticulationBank[], options: ImportOptions): string {
+  if (options.excludedSections?.length === banks.length) return 'Choose at least one page.';
+  return options.keyswitchTarget === 'remote' && banks.some(({ host }) => host === 'Cubase')
+    ? 'No sound slot in this map has a remote key. Choose Direct output, or assign remote keys in Cubase.'
+    : 'No articulation in this file has a note, CC or program change to send.';
+}
+
+async function convertBanks(
+  { banks, notes }: BankCollection,
+  options: ImportOptions,
+  { createId, task }: ConversionContext
+): Promise<ConvertedPages> {
+  const report = createReport(notes);
+  const createBankTask = divideTask(task, banks.length);
+  const converted: ConvertedBank[] = [];
+  for (const [index, bank] of banks.entries()) {
+    const exclusion = describeExclusion(bank, index, converted.length, options);
+    const bankTask = createBankTask();
+    const bankReport = createReport(exclusion ? [] : bank.unusedSettings);
+    if (exclusion) {
+      for (const { name } of bank.articulations)
+        addReportEntry(bankReport, 'item', name, exclusion);
+    } else {
+      const groups = await convertBank(bank, options, bankReport, { createId, task: bankTask });
+      if (groups.length > 0) converted.push({ name: bank.name, groups });
+      else addReportEntry(report, 'page', bank.name, 'None of its articulations was converted.');
+    }
+    report.convertedItemCount += bankReport.convertedItemCount;
+    report.convertedMessageCount += bankReport.convertedMessageCount;
+    for (const { category, name, reason } of bankReport.entries)
+      addReportEntry(report, category, banks.length > 1 ? `${bank.name} › ${name}` : name, reason);
+  }
+  const [first] = converted;
+  if (!first) throw new FileProblemError(describeEmptyResult(banks, options));
+  const pages =
+    converted.length > 1
+      ? createTemplatePages(converted, report, createId)
+      : [createBankPage(first.groups, createId)];
+  return { pages, report };
+}
+
+export function createBankSource(collection: BankCollection): ImportSource {
+  checkBanks(collection.banks);
+  const banks = nameBanks(collection.banks);
+  const hostedBanks = banks.filter(({ host }) => host);
+  const hasAllRemoteKeys = hostedBanks.every(({ articulations }) =>
+    articulations.every(({ remoteKey }) => remoteKey)
+  );
+  const isTemplate = banks.length > 1;
   return {
-    ...description,
+    formatName: collection.formatName,
+    name: collection.name,
     itemNoun: 'articulation',
-    sections: [],
-    async convertPages(options, { createId, task }) {
-      const report = createReport(unusedSettings);
-      const entries: KeyswitchEntry[] = [];
-      for (const [index, articulation] of articulations.entries()) {
-        const entry = convertArticulation(articulation, options, report, createId);
-        const color = getControlHue(BANK_HUE_INDEX + colorKeys.indexOf(articulation.colorKey));
-        if (entry) entries.push(hasFamilies ? { ...entry, color } : entry);
-        await task.reportProgress(index / articulations.length);
-      }
-      if (entries.length > 0) return { pages: [createBankPage(entries, createId)], report };
-      throw new FileProblemError(
-        options.keyswitchTarget === 'remote'
-          ? 'No sound slot in this map has a remote key. Choose Direct output, or assign remote keys in Cubase.'
-          : 'No articulation in this file has a note, CC or program change to send.'
-      );
+    collection,
+    sections: isTemplate
+      ? banks.map(({ name, articulations }) => ({ name, itemCount: articulations.length }))
+      : [],
+    defaultOptions: {
+      ...(hostedBanks.length > 0 && { keyswitchTarget: hasAllRemoteKeys ? 'remote' : 'direct' }),
+      ...(isTemplate && { excludedSections: [], isEssential: false }),
     },
+    convertPages: (options, context) => convertBanks({ ...collection, banks }, options, context),
   };
 }

@@ -1,7 +1,7 @@
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { ReportEntry } from '../importReport';
 import type { ImportSource } from '../importSource';
-import { cleanText, parseNumber } from '../importText';
+import { cleanText, parseNumber, removeExtension } from '../importText';
 import { findChild, listChildren, type XmlElement } from '../reading/parseXml';
 import {
   type Articulation,
@@ -71,15 +71,16 @@ export function readArticulationSet(root: XmlElement): ImportSource {
     );
   }
   const switches = listChildren(findValue(set, 'Switches'), 'dict');
+  const name = removeExtension(getText(set, 'Name'));
+  const articulations = listChildren(entries, 'dict').map(readArticulation);
+  const unusedSettings = switches.map((_, index): ReportEntry => ({
+    category: 'setting',
+    name: `Switch ${index + 1}`,
+    reason: 'Logic’s own switches are not read. The keys send each articulation’s output.',
+  }));
   return createBankSource({
     formatName: 'Logic articulation set',
-    name: getText(set, 'Name'),
-    articulations: listChildren(entries, 'dict').map(readArticulation),
-    unusedSettings: switches.map((_, index): ReportEntry => ({
-      category: 'setting',
-      name: `Switch ${index + 1}`,
-      reason: 'Logic’s own switches are not read. The keys send each articulation’s output.',
-    })),
-    defaultOptions: {},
+    name,
+    banks: [{ name, articulations, unusedSettings }],
   });
 }

@@ -1,7 +1,7 @@
 import { CONTROL_CHANGE, MAX_7_BIT, NOTE_ON, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
 import type { ReportEntry } from '../importReport';
 import type { ImportSource } from '../importSource';
-import { cleanText, parseNumber } from '../importText';
+import { cleanText, parseNumber, removeExtension } from '../importText';
 import { findChild, listChildren, type XmlElement } from '../reading/parseXml';
 import {
   type Articulation,
@@ -112,12 +112,11 @@ export function readExpressionMap(root: XmlElement): ImportSource {
   const slots = listMembers(root, 'slots');
   const hasOwnColors = new Set(slots.map((slot) => getText(slot, 'color'))).size > 1;
   const articulations = slots.map((slot, index) => readSlot(slot, index, hasOwnColors));
-  const hasAllRemoteKeys = articulations.every(({ remoteKey }) => remoteKey);
+  const name = removeExtension(getText(root, 'name'));
+  const unusedSettings = listUnusedVisuals(root, slots);
   return createBankSource({
     formatName: 'Cubase expression map',
-    name: getText(root, 'name'),
-    articulations,
-    unusedSettings: listUnusedVisuals(root, slots),
-    defaultOptions: { keyswitchTarget: hasAllRemoteKeys ? 'remote' : 'direct' },
+    name,
+    banks: [{ name, host: 'Cubase', articulations, unusedSettings }],
   });
 }

@@ -84,17 +84,27 @@ export async function inflateZlib(bytes: Uint8Array, task: SlicedTask): Promise<
   return chunks;
 }
 
-/** The content of the entry `entryName`. Empty when the archive has no such entry. */
-export function extractZipEntry(
+export interface ZipEntry {
+  path: string;
+  /** Absent for an entry that was not extracted. */
+  chunks?: Uint8Array[];
+}
+
+/** Every entry of the archive, with the content of those whose path `isExtracted` accepts. */
+export async function listZipEntries(
   bytes: Uint8Array,
-  entryName: string,
+  isExtracted: (path: string) => boolean,
   task: SlicedTask
-): Promise<Uint8Array[]> {
-  return collectOutput(bytes, task, (onOutput) => {
+): Promise<ZipEntry[]> {
+  const entries: ZipEntry[] = [];
+  await collectOutput(bytes, task, (onOutput) => {
     const archive = new Unzip((entry) => {
-      if (entry.name.toLowerCase() !== entryName) return;
+      const chunks: Uint8Array[] | undefined = isExtracted(entry.name) ? [] : undefined;
+      entries.push({ path: entry.name, chunks });
+      if (!chunks) return;
       entry.ondata = (error, chunk) => {
         if (error) throw error;
+        chunks.push(chunk);
         onOutput(chunk);
       };
       entry.start();
@@ -102,4 +112,5 @@ export function extractZipEntry(
     archive.register(UnzipInflate);
     return archive;
   });
+  return entries;
 }

@@ -67,7 +67,7 @@ test('a picked file is read whole or by range', async () => {
     canceled: false,
     assets: [{ uri: picked.uri, name: 'Mix.tosc' }],
   });
-  const { name, size, readBytes, readRange } = (await launchFiles().pickFile())!;
+  const [{ name, size, readBytes, readRange }] = await launchFiles().pickFiles();
   expect([name, size, [...(await readBytes())], [...readRange(1, 3)]]).toEqual([
     'Mix.tosc',
     4,
@@ -78,7 +78,7 @@ test('a picked file is read whole or by range', async () => {
 
 test('a cancelled picker gives no file', async () => {
   mockDocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
-  expect(await launchFiles().pickFile()).toBeUndefined();
+  expect(await launchFiles().pickFiles()).toEqual([]);
 });
 
 test('saving twice to one directory keeps both files', async () => {
