@@ -15,7 +15,11 @@ export function createLiveRig(song?: DemoSong, request: Partial<ViewRequest> = {
   const clock = createManualClock(17);
   const requests: Uint8Array[] = [];
   const replies: Uint8Array[] = [];
-  const network = { changeReply: (packet: Uint8Array): Uint8Array => packet };
+  const network = {
+    changeReply: (packet: Uint8Array): Uint8Array => packet,
+    /** Called just before the demo set receives `packet`. */
+    onRequest: (_packet: Uint8Array): void => undefined,
+  };
   const server = createDemoLiveServer(
     { ...clock, startTimer: clock.startPreciseTimer },
     (packet) => {
@@ -26,7 +30,10 @@ export function createLiveRig(song?: DemoSong, request: Partial<ViewRequest> = {
   );
   const output = createMessageOutput(clock, (packet) => {
     requests.push(packet);
-    clock.startPreciseTimer(() => server.receive(packet), LATENCY_MS);
+    clock.startPreciseTimer(() => {
+      network.onRequest(packet);
+      server.receive(packet);
+    }, LATENCY_MS);
   });
   output.setConnected(true);
   const session = createLiveSession(createModelContext(clock, () => output));

@@ -97,7 +97,7 @@ defineScreenshots('live setup', async (page, capture) => {
   await grid.pressButton('Connect');
   await expect(page.getByRole('dialog').getByText('No reply from Live')).toBeVisible();
   await capture('live-setup-no-reply');
-  await grid.pressButton('Close');
+  await grid.pressButton('Done');
   await capture('live-loading');
   await grid.pressButton('Set up Live');
   await address.fill('studio.local');

@@ -6,6 +6,7 @@ import {
   type ControllerRuntime,
   createControllerRuntime,
 } from '@/core/controllers/createControllerRuntime';
+import { arbitrateLiveHosts } from '@/core/controllers/grid/live/arbitrateLiveHosts';
 import { type RuntimeDependencies, type RuntimeStatus } from '@/core/runtime/controllerRuntime';
 import { arbitratePorts } from '@/core/runtime/midi/arbitratePorts';
 import type { TrafficEntry } from '@/core/runtime/ports';
@@ -30,7 +31,7 @@ export interface RuntimeState {
   attachView: (controllerId: string) => Unsubscribe;
   /** Keeps a controller from idling while a screen has it loaded, such as the Editor for Learn. */
   retainRuntime: (controllerId: string) => Unsubscribe;
-  /** Gives a DAW or grid controller its MIDI port, taking it from any other that has it. */
+  /** Gives a DAW or grid controller its MIDI port and Live's reply port, from any other holder. */
   claimPorts: (controllerId: string) => void;
   /** Every message that any controller sends or receives. Listeners run on the touch path. */
   onTraffic: (listener: (entry: TrafficEntry) => void) => Unsubscribe;
@@ -53,6 +54,9 @@ export function createRuntimeStore(
     const { runtimes } = store.getState();
     const claimants = [...claimOrder].reverse().flatMap((id) => runtimes.get(id) ?? []);
     arbitratePorts(claimants, dependencies.hub.listPorts());
+    arbitrateLiveHosts(
+      claimants.flatMap(({ model }) => (model.type === 'grid' ? model.liveHost : []))
+    );
   }
 
   /** The controller that was opened last is never idle, so that the monitor has its input. */
@@ -111,6 +115,7 @@ export function createRuntimeStore(
         const runtime = get().runtimes.get(id);
         if (!runtime) return;
         if (viewCounts.get(id) === 0) runtime.setOnScreen(false);
+        resolvePortClaims();
         updateIdleRuntimes();
         liveRecords.get(id)?.saveModel(runtime.model);
       };

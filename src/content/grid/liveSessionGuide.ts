@@ -5,7 +5,7 @@ export const LIVE_DIFFERENCES = [
   {
     icon: 'timer-sand',
     title: 'Launches take up to 100 ms longer',
-    detail: 'With launch quantization, tap a little earlier.',
+    detail: 'With launch quantization, tap a little earlier. From a stop, allow 200 ms.',
   },
   {
     icon: 'gesture-tap-hold',

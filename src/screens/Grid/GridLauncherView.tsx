@@ -15,12 +15,17 @@ interface GridLauncherViewProps {
 /** Owns the Live set-up, which outlasts the change of host that it makes. */
 export function GridLauncherView({ document, model }: GridLauncherViewProps): ReactElement {
   const [isSettingUpLive, setIsSettingUpLive] = useState(false);
-  const HostView = isLiveHost(document) ? LiveSessionView : LaunchpadView;
+  const isLive = isLiveHost(document);
+  const HostView = isLive ? LiveSessionView : LaunchpadView;
   return (
     <>
       <HostView document={document} model={model} onSetUpLive={() => setIsSettingUpLive(true)} />
       {isSettingUpLive && (
-        <LiveSetupSheet session={model.live} onClose={() => setIsSettingUpLive(false)} />
+        <LiveSetupSheet
+          session={model.live}
+          isLive={isLive}
+          onClose={() => setIsSettingUpLive(false)}
+        />
       )}
     </>
   );

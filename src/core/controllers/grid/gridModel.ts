@@ -34,7 +34,7 @@ import {
   setDawMode,
   setUserProgrammerMode,
 } from './gridState';
-import { createLiveHost } from './live/liveHost';
+import { createLiveHost, type LiveHost } from './live/liveHost';
 import type { LiveSession } from './live/liveSession';
 import { forgetHostMode } from './mixerMode';
 import { getPadNote } from './noteLayouts';
@@ -66,6 +66,7 @@ export interface GridModel extends ControllerModel, GridInput, BillboardPlayer {
   state: Readonly<GridModelState>;
   /** Idle unless the document's host is `live`. */
   live: LiveSession;
+  liveHost: LiveHost;
   beatClock: Omit<BeatClock, 'receive'>;
   scroller: Omit<TextScroller, 'start' | 'update'>;
   /** Sends the inquiry reply, on which some hosts repeat their handshake. The protocol has no request. */
@@ -194,6 +195,7 @@ export function createGridModel(
     hostRouteIds: [DEFAULT_MIDI_ROUTE_ID],
     state,
     live: liveHost.session,
+    liveHost,
     beatClock,
     scroller,
     getSnapshot: () => snapshot,

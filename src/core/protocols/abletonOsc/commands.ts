@@ -25,6 +25,13 @@ export const QUANTIZATION_NAMES = [
   '1/32',
 ];
 
+/** In quarter notes, for a value of `clip_trigger_quantization`. 0 for None. */
+export function getLaunchInterval(quantization: number, quarterNotesPerBar: number): number {
+  const barIntervals = [8, 4, 2, 1].map((barCount) => barCount * quarterNotesPerBar);
+  const noteIntervals = [2, 4 / 3, 1, 2 / 3, 1 / 2, 1 / 3, 1 / 4, 1 / 6, 1 / 8];
+  return [0, ...barIntervals, ...noteIntervals][quantization] ?? 0;
+}
+
 export type TrackSwitch = 'mute' | 'solo' | 'arm';
 
 function encodeCommand(path: string, indexes: number[] = [], ...values: OscValue[]): Uint8Array {

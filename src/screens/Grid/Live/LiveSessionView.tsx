@@ -18,6 +18,7 @@ const CONNECTION_SUMMARIES = {
   connecting: { status: 'connecting', text: 'Connecting…' },
   connected: { status: 'connected', text: 'Live' },
   noReply: { status: 'lost', text: 'No reply' },
+  preempted: { status: 'closed', text: 'Paused' },
   notSetUp: { status: 'closed', text: 'Not set up' },
 } as const;
 

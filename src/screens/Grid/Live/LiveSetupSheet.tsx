@@ -18,7 +18,7 @@ import {
   LIVE_INSTALL_STEPS,
   LIVE_PORT_NOTE,
 } from '@/content/grid/liveSessionGuide';
-import { selectLiveHost } from '@/core/controllers/grid/live/hostChoice';
+import { selectLaunchpadHost, selectLiveHost } from '@/core/controllers/grid/live/hostChoice';
 import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
 import { getOscDestination } from '@/core/document/destinations';
 import { hostTextSchema } from '@/core/document/hostText';
@@ -32,14 +32,20 @@ const addressFormSchema = z.object({ address: hostTextSchema });
 
 interface LiveSetupSheetProps {
   session: LiveSession;
+  /** The controller's host is Live, and not the Launchpad emulation. */
+  isLive: boolean;
   onClose: () => void;
 }
 
-/** The controller changes its host only when the address is submitted. */
-export function LiveSetupSheet({ session, onClose }: LiveSetupSheetProps): ReactElement {
+/**
+ * The controller changes its host when the address is submitted. Closing the sheet while Live does
+ * not answer undoes that change; Done keeps it.
+ */
+export function LiveSetupSheet({ session, isLive, onClose }: LiveSetupSheetProps): ReactElement {
   const { controller } = useSurfacePane();
   const savedHost = getOscDestination(controller)?.oscHost;
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
+  const [wasInitiallyLive] = useState(isLive);
   const [stepIndex, setStepIndex] = useState(
     savedHost === undefined ? 0 : STEPS.indexOf('Address')
   );
@@ -56,6 +62,13 @@ export function LiveSetupSheet({ session, onClose }: LiveSetupSheetProps): React
     setStepIndex(STEPS.indexOf('Test'));
   });
 
+  function cancelSetup(): void {
+    if (isLive && !wasInitiallyLive && session.getSnapshot().connection !== 'connected') {
+      void updateDocument(controller.id, selectLaunchpadHost);
+    }
+    onClose();
+  }
+
   function finishStep(): void {
     if (step === 'Test') onClose();
     else if (step === 'Address') void submitAddress();
@@ -66,7 +79,7 @@ export function LiveSetupSheet({ session, onClose }: LiveSetupSheetProps): React
     <ModalSheet
       isVisible
       title="Clip names from Live"
-      onClose={onClose}
+      onClose={cancelSetup}
       footer={
         <>
           {stepIndex > 0 && (

@@ -50,13 +50,16 @@ export function LiveStage({ session, page, themeId, onSetUp }: LiveStageProps): 
   const viewport = fitThemedViewport(layout, size, themeId);
   const closeSheet = (): void => setOpenSheet(undefined);
   const offersSetUp = !isLocked && !session.getSnapshot().exceedsLimits;
-  const action = offersSetUp ? { label: 'Set up Live', onPress: onSetUp } : undefined;
+  const setUpAction = offersSetUp ? { label: 'Set up Live', onPress: onSetUp } : undefined;
   return (
     <View style={styles.stage} onLayout={handleLayout}>
       <ChromeTextScale>
         {liveNotice?.isBlocking ? (
           <View style={[getOverlayStyle(viewport, layout.body), styles.center]}>
-            <GridNotice notice={{ ...liveNotice, action }} style={styles.card} />
+            <GridNotice
+              notice={{ ...liveNotice, action: liveNotice.action ?? setUpAction }}
+              style={styles.card}
+            />
           </View>
         ) : (
           undismissedNotice && (

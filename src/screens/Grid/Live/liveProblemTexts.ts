@@ -76,6 +76,10 @@ export function describeLiveProblem(
     const message = 'Enter the address of the computer that runs Live to see its clips here.';
     return { title: 'Connect to Live', message, isBlocking: true };
   }
+  if (snapshot.connection === 'preempted') {
+    const message = `Another controller on screen is showing Live. Live replies only to port ${LIVE_REPLY_PORT}, so one can at a time.`;
+    return { title: 'Live is open in another controller', message, isBlocking: true };
+  }
   const replyProblem = describeReplyProblem(snapshot);
   if (snapshot.connection === 'noReply') {
     return { ...(replyProblem ?? describeSilence(endpoint, oscProblem)), isBlocking: true };
@@ -85,6 +89,10 @@ export function describeLiveProblem(
     const limit = describeSetSize(MAX_LIVE_TRACK_COUNT, MAX_LIVE_SCENE_COUNT);
     const message = `It has ${size}, and the limit is ${limit}. Load a smaller set, or use the Launchpad mode.`;
     return { title: 'This set is too large', message, isBlocking: true };
+  }
+  if (snapshot.hasCancelledLaunch && !replyProblem) {
+    const message = 'The set changed, or Live was slow to answer. Tap again.';
+    return { title: 'That tap did nothing', message, isBlocking: false };
   }
   return replyProblem && { ...replyProblem, isBlocking: false };
 }

@@ -24,7 +24,12 @@ export function useLiveNotice(session: LiveSession): LiveNotice | undefined {
     ({ statuses }) =>
       statuses.get(controller.id)?.destinations.get(destination?.id ?? '')?.oscProblem
   );
+  const claimPorts = useAppStore('runtime', (state) => state.claimPorts);
+  const action =
+    snapshot.connection === 'preempted'
+      ? { label: 'Use here', onPress: () => claimPorts(controller.id) }
+      : undefined;
   const problem = describeLiveProblem(snapshot, getOscEndpoint(destination), oscProblem);
   const hue = problem?.isBlocking ? palette.statusLost : palette.statusWaiting;
-  return problem && { ...problem, icon: 'lan-disconnect', hue };
+  return problem && { ...problem, icon: 'lan-disconnect', hue, action };
 }

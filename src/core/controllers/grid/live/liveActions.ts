@@ -8,6 +8,8 @@ import {
 } from '@/core/protocols/abletonOsc/commands';
 import { type LiveQuery, SONG_QUERIES, TRACK_QUERIES } from '@/core/protocols/abletonOsc/queries';
 import type { MessageOutput } from '@/core/runtime/output/MessageOutput';
+import { createSceneLaunch, createSlotLaunch, createTrackStop } from './createLaunches';
+import type { LaunchQueue } from './launchQueue';
 import type { LiveTrack } from './readClips';
 import type { LiveParameter } from './readMixer';
 import type { LiveView } from './readView';
@@ -39,6 +41,7 @@ export interface LiveActions {
 interface ActionDependencies {
   output: MessageOutput;
   cache: ReplyCache;
+  launchQueue: LaunchQueue;
   /** Undefined while Live does not answer. */
   getConnectedView: () => LiveView | undefined;
   getStructureVersion: () => number;
@@ -49,7 +52,7 @@ export function isTrackSwitchOn({ state, isArmed }: LiveTrack, name: TrackSwitch
 }
 
 export function createLiveActions(dependencies: ActionDependencies): LiveActions {
-  const { output, cache, getConnectedView, getStructureVersion } = dependencies;
+  const { output, cache, launchQueue, getConnectedView, getStructureVersion } = dependencies;
 
   function sendCommand(packet: Uint8Array, changedQuery?: LiveQuery<unknown>): void {
     output.send([packet]);
@@ -68,22 +71,34 @@ export function createLiveActions(dependencies: ActionDependencies): LiveActions
     cache.expireQuery(reading.query);
   }
 
+  function stopTrack(column: number): void {
+    const view = getConnectedView();
+    const track = getConfirmedTrack(column);
+    if (view && track) launchQueue.addLaunch(createTrackStop(view.song, track));
+  }
+
+  /** A launch that still awaits its check would otherwise undo the stop. */
+  function sendGlobalStop(packet: Uint8Array): void {
+    launchQueue.cancelLaunches();
+    sendCommand(packet);
+  }
+
   return {
     pressSlot(column, row) {
+      const view = getConnectedView();
+      const scene = view?.scenes[row];
       const track = getConfirmedTrack(column);
       const slot = track?.slots[row];
-      if (!track || !slot?.isConfirmed) return;
-      if (!slot.clip && !track.isArmed) sendCommand(LIVE_COMMANDS.stopTrack(track.index));
-      else sendCommand(LIVE_COMMANDS.fireSlot(track.index, slot.sceneIndex));
+      if (!view || !scene || !track || !slot?.isConfirmed) return;
+      if (!slot.clip && !track.isArmed) stopTrack(column);
+      else launchQueue.addLaunch(createSlotLaunch(view.song, track, scene, slot));
     },
     launchScene(row) {
-      const scene = getConnectedView()?.scenes[row];
-      if (scene?.isConfirmed) sendCommand(LIVE_COMMANDS.fireScene(scene.index));
+      const view = getConnectedView();
+      const scene = view?.scenes[row];
+      if (view && scene?.isConfirmed) launchQueue.addLaunch(createSceneLaunch(view.song, scene));
     },
-    stopTrack(column) {
-      const track = getConfirmedTrack(column);
-      if (track) sendCommand(LIVE_COMMANDS.stopTrack(track.index));
-    },
+    stopTrack,
     selectTrack(column) {
       const track = getConfirmedTrack(column);
       if (!track) return;
@@ -96,9 +111,9 @@ export function createLiveActions(dependencies: ActionDependencies): LiveActions
       sendCommand(packet, TRACK_QUERIES.isArmed(track.index));
     },
     // These three depend on nothing that was read, and so also work when replies do not arrive.
-    stopAllClips: () => sendCommand(LIVE_COMMANDS.stopAllClips()),
+    stopAllClips: () => sendGlobalStop(LIVE_COMMANDS.stopAllClips()),
     startPlaying: () => sendCommand(LIVE_COMMANDS.startPlaying()),
-    stopPlaying: () => sendCommand(LIVE_COMMANDS.stopPlaying()),
+    stopPlaying: () => sendGlobalStop(LIVE_COMMANDS.stopPlaying()),
     toggleRecording() {
       const song = getConnectedView()?.song;
       if (song)

@@ -13,6 +13,9 @@ export interface LiveHost {
   session: LiveSession;
   setDocument: (document: ControllerDocument) => void;
   setOnScreen: (isOnScreen: boolean) => void;
+  needsReplyPort: () => boolean;
+  /** While preempted, it neither polls nor reads replies. */
+  setPreempted: (isPreempted: boolean) => void;
   /** Confirms everything again. */
   restart: () => void;
   receivePacket: (packet: Uint8Array) => void;
@@ -26,15 +29,25 @@ export function createLiveHost(document: ControllerDocument, context: ModelConte
   const session = createLiveSession(context);
   let endpoint = getLiveEndpoint(document);
   let isOnScreen = false;
+  let isPreempted = false;
+
+  const needsReplyPort = (): boolean => isOnScreen && endpoint !== undefined;
 
   function restart(): void {
     session.setActive(false);
-    if (isOnScreen && endpoint) session.setActive(true);
+    if (needsReplyPort() && !isPreempted) session.setActive(true);
   }
 
   return {
     session,
     restart,
+    needsReplyPort,
+    setPreempted(nextIsPreempted) {
+      if (nextIsPreempted === isPreempted) return;
+      isPreempted = nextIsPreempted;
+      session.setPreempted(isPreempted);
+      restart();
+    },
     receivePacket: session.receivePacket,
     setDocument(nextDocument) {
       const nextEndpoint = getLiveEndpoint(nextDocument);

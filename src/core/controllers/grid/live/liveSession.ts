@@ -4,6 +4,7 @@ import { shallowEqual } from 'fast-equals';
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
+import { createLaunchQueue } from './launchQueue';
 import { createLiveActions, type LiveActions } from './liveActions';
 import { createPoller, type ReplyProblem } from './poller';
 import { readSong } from './readSong';
@@ -19,10 +20,13 @@ import { countReadItems, createSetCatalog, extendCatalog, type SetCatalog } from
 
 /** After a structural change the pads stay inert this long, for a finger that is already moving. */
 const MIN_UPDATE_DURATION_MS = 500;
+const CANCELLED_LAUNCH_NOTICE_MS = 4_000;
 
 /** The state that React shows. Playback never changes it. */
 export interface LiveSnapshot {
-  connection: 'connecting' | 'connected' | 'noReply';
+  connection: 'connecting' | 'connected' | 'noReply' | 'preempted';
+  /** A recent tap launched nothing, because Live did not confirm what its pad showed. */
+  hasCancelledLaunch: boolean;
   problemType: ReplyProblem['type'] | undefined;
   problemDetail: string | undefined;
   trackCount: number | undefined;
@@ -51,12 +55,22 @@ export interface LiveSession extends LiveActions {
 export interface ManagedLiveSession extends LiveSession {
   /** It polls only while active. Becoming active confirms everything again. */
   setActive: (isActive: boolean) => void;
+  /** Reports that it is inactive because another session has the reply port. */
+  setPreempted: (isPreempted: boolean) => void;
   receivePacket: (packet: Uint8Array) => void;
 }
 
 export function createLiveSession({ clock, osc: output }: ModelContext): ManagedLiveSession {
   const cache = createReplyCache(clock);
-  const poller = createPoller({ clock, output, cache, onPoll: updateView, onStructureChange });
+  const launchQueue = createLaunchQueue({ clock, output, onCheckFailure: onStructureChange });
+  const poller = createPoller({
+    clock,
+    output,
+    cache,
+    onPoll: updateView,
+    onStructureChange,
+    onReply: launchQueue.receiveMessage,
+  });
   const viewChanges = createListeners();
   const snapshotChanges = createListeners();
   const requests = new Set<ViewRequest>();
@@ -64,6 +78,8 @@ export function createLiveSession({ clock, osc: output }: ModelContext): Managed
   let catalogRequestCount = 0;
   let structureVersion = 0;
   let stableFromMs = -Infinity;
+  let launchCancelledMs = -Infinity;
+  let isPreempted = false;
   let view = collectView(INITIAL_POSITION);
   let snapshot = createSnapshot();
 
@@ -82,7 +98,8 @@ export function createLiveSession({ clock, osc: output }: ModelContext): Managed
     const { trackCount, sceneCount, exceedsLimits, quantization } = view.song;
     const problem = poller.getProblem();
     return {
-      connection: poller.getConnection(),
+      connection: isPreempted ? 'preempted' : poller.getConnection(),
+      hasCancelledLaunch: clock.getTimeMs() - launchCancelledMs < CANCELLED_LAUNCH_NOTICE_MS,
       problemType: problem?.type,
       problemDetail: problem?.detail,
       trackCount,
@@ -105,6 +122,7 @@ export function createLiveSession({ clock, osc: output }: ModelContext): Managed
 
   function onStructureChange(): void {
     structureVersion++;
+    if (launchQueue.cancelLaunches()) launchCancelledMs = clock.getTimeMs();
     stableFromMs = clock.getTimeMs() + MIN_UPDATE_DURATION_MS;
     catalog = createSetCatalog();
     cache.markUnconfirmed();
@@ -115,6 +133,7 @@ export function createLiveSession({ clock, osc: output }: ModelContext): Managed
     ...createLiveActions({
       output,
       cache,
+      launchQueue,
       getConnectedView: () => (poller.getConnection() === 'connected' ? view : undefined),
       getStructureVersion: () => structureVersion,
     }),
@@ -138,7 +157,12 @@ export function createLiveSession({ clock, osc: output }: ModelContext): Managed
     getCatalog: () => catalog,
     setActive(isActive) {
       structureVersion++;
+      launchQueue.cancelLaunches();
       poller.setRunning(isActive);
+      updateView();
+    },
+    setPreempted(nextIsPreempted) {
+      isPreempted = nextIsPreempted;
       updateView();
     },
     receivePacket: poller.receivePacket,

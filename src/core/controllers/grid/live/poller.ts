@@ -49,10 +49,12 @@ interface PollerDependencies {
   onPoll: () => void;
   /** Indexes may mean something else now: the set changed, or the script restarted or was silent. */
   onStructureChange: () => void;
+  /** Called with each reply to a query, after the cache has it. */
+  onReply: (message: OscMessage) => void;
 }
 
 export function createPoller(dependencies: PollerDependencies): Poller {
-  const { clock, output, cache, onPoll, onStructureChange } = dependencies;
+  const { clock, output, cache, onPoll, onStructureChange, onReply } = dependencies;
   let phase: 'stopped' | 'waiting' | 'answered' = 'stopped';
   let cancelTimer: CancelTimer | undefined;
   let roundStartMs = 0;
@@ -122,6 +124,7 @@ export function createPoller(dependencies: PollerDependencies): Poller {
     const result = cache.applyReply(message);
     if (result === 'malformed') reportProblem('malformedReply', address);
     else if (result === 'moved') onStructureChange();
+    onReply(message);
   }
 
   return {

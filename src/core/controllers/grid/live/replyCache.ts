@@ -2,8 +2,9 @@
 
 import type { Clock } from '@/core/common/clock';
 import { packBundles } from '@/core/protocols/abletonOsc/packBundles';
-import { type LiveQuery, MAX_INDEX_COUNT } from '@/core/protocols/abletonOsc/queries';
+import type { LiveQuery } from '@/core/protocols/abletonOsc/queries';
 import { encodeOscMessage, type OscMessage, type OscValue } from '@/core/protocols/osc/oscPackets';
+import { findRepliedQuery } from './findRepliedQuery';
 
 /** After this many unanswered requests, the last value no longer counts as confirmed. */
 export const MAX_MISS_COUNT = 10;
@@ -127,14 +128,9 @@ export function createReplyCache(clock: Clock): ReplyCache {
       const bundles = packBundles([...listPackets('guard'), ...listPackets(undefined)]);
       return [...bundles, ...listPackets('fallible')];
     },
-    applyReply({ address, args }) {
-      let replyKey = address;
-      for (let indexCount = 0; indexCount <= MAX_INDEX_COUNT; indexCount++) {
-        const entry = requestedEntries.get(replyKey);
-        if (entry) return applyValues(entry, args.slice(indexCount));
-        replyKey += ` ${args[indexCount]?.value}`;
-      }
-      return 'ignored';
+    applyReply(message) {
+      const reply = findRepliedQuery(requestedEntries, message);
+      return reply ? applyValues(reply.item, reply.values) : 'ignored';
     },
     refreshQuery,
     expireQuery(query) {
