@@ -40,7 +40,10 @@ function listLayerZones(root, layers) {
   }));
 }
 
-const DEEP_RELATIVE_IMPORTS = { regex: '^(\\.\\./){3}', message: 'Import it through "@/".' };
+const DEEP_RELATIVE_IMPORTS = {
+  regex: '^(\\.\\./){3}(?!.*\\.json$)',
+  message: 'Import it through "@/".',
+};
 
 module.exports = defineConfig([
   { ignores: ['**/dist/**', '**/.expo/**', 'ios/**', 'android/**', 'benchmarks/build/**'] },

@@ -11,9 +11,9 @@ declare global {
 type RequireNever<T extends never> = T;
 
 /** Fails to compile when the types of a dependency bring a later library into the program. */
-export type MissingBuiltIns = RequireNever<
-  | Extract<keyof unknown[], 'toSorted'>
-  | Extract<keyof Uint8Array, 'with'>
-  | Extract<keyof ObjectConstructor, 'groupBy'>
-  | Extract<keyof MapIterator<unknown>, 'map'>
->;
+export type MissingBuiltIns = [
+  RequireNever<Extract<keyof unknown[], 'toSorted'>>,
+  RequireNever<Extract<keyof Uint8Array, 'with'>>,
+  RequireNever<Extract<keyof ObjectConstructor, 'groupBy'>>,
+  RequireNever<Extract<keyof MapIterator<unknown>, 'map'>>,
+];

@@ -14,8 +14,16 @@ import { createScoringDeskPages } from './scoringDesk';
 import { createStemMixerPages } from './stemMixer';
 import { createStringsPages } from './strings';
 
+/** The headings under which New lists the starters, in their order. */
+export const STARTER_PURPOSES = [
+  { purpose: 'play', title: 'Build your own, or play an instrument' },
+  { purpose: 'produce', title: 'Compose, mix or run a show' },
+  { purpose: 'edit', title: 'Edit a hardware synthesizer' },
+] as const;
+
 export interface StarterLayout extends Pick<NewDocumentOptions, 'completeDocument'> {
   id: string;
+  purpose: (typeof STARTER_PURPOSES)[number]['purpose'];
   name: string;
   description: string;
   themeId: ThemeId;
@@ -33,6 +41,7 @@ function createDeviceSetup(settings: DestinationSettings): StarterLayout['comple
 export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   {
     id: 'poly-synth',
+    purpose: 'play',
     name: 'Poly Synth',
     description: 'Oscillators, filter, envelope, chords and keys',
     themeId: 'default',
@@ -40,6 +49,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'strings',
+    purpose: 'produce',
     name: 'Strings',
     description: 'Twelve articulations with long dynamics faders',
     themeId: 'modern',
@@ -47,6 +57,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'drum-kit',
+    purpose: 'play',
     name: 'Drum Kit',
     description: 'Sixteen General MIDI pads with velocity',
     themeId: 'default',
@@ -54,6 +65,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'stem-mixer',
+    purpose: 'produce',
     name: 'Stem Mixer',
     description: 'Level, pan and mute for eight stems, with transport',
     themeId: 'minimal',
@@ -61,6 +73,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'mono-lead',
+    purpose: 'play',
     name: 'Mono Lead',
     description: 'A vintage lead voice with a page of effects',
     themeId: 'retro',
@@ -68,6 +81,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'scoring-desk',
+    purpose: 'produce',
     name: 'Scoring Desk',
     description: 'Articulations that follow the track, shared faders and commands',
     themeId: 'default',
@@ -75,6 +89,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'mpe',
+    purpose: 'play',
     name: 'MPE Keys',
     description: 'Keys that bend and slide under each finger, with strummed chords',
     themeId: 'default',
@@ -82,6 +97,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'live-rig',
+    purpose: 'produce',
     name: 'Live Rig',
     description: 'A set list for two synths and lights, with pedal and clock',
     themeId: 'default',
@@ -90,6 +106,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'pocket-synth',
+    purpose: 'play',
     name: 'Pocket Synth',
     description: 'Filter, envelope and keys for a phone on its side',
     themeId: 'default',
@@ -97,6 +114,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'pocket-chords',
+    purpose: 'play',
     name: 'Pocket Chords',
     description: 'Chord pads and a filter for a phone held upright',
     themeId: 'modern',
@@ -104,6 +122,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'dx7',
+    purpose: 'edit',
     name: 'DX7',
     description: 'Every parameter of a Yamaha DX7 voice, read back by SysEx',
     themeId: 'default',
@@ -112,6 +131,7 @@ export const STARTER_LAYOUTS: readonly StarterLayout[] = [
   },
   {
     id: 'roland-gs',
+    purpose: 'edit',
     name: 'Roland GS',
     description: 'Reverb, chorus, tuning and the 16 parts of a Sound Canvas',
     themeId: 'default',

@@ -50,7 +50,7 @@ export function useSaveFlow(): SaveFlow {
     if (result.status === 'invalid') {
       setProblems(result.problems);
     } else if (result.status === 'locked') {
-      requireFeature(result.feature);
+      requireFeature(result.feature, () => void saveDraftThen(leave));
     } else if (leave && !isLeavingAfterSave.current) {
       // After a failed write the change is in memory and plays; the storage banner offers Retry.
       isLeavingAfterSave.current = true;

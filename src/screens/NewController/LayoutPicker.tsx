@@ -5,14 +5,16 @@ import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { LockBadge } from '@/components/common/LockBadge';
 import { PreviewCard } from '@/components/common/PreviewCard';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { useCardLayout } from '@/components/layout/useCardLayout';
 import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
+import { STARTER_PURPOSES } from '@/content/starters/starterLayouts';
 import type { Feature } from '@/core/document/plans/features';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
-import { listStarterChoices } from './listStarterChoices';
+import { listStarterChoices, type StarterChoice } from './listStarterChoices';
 import type { ControllerChoice } from './useCreateController';
 
 const MAX_COLUMN_COUNT = 4;
@@ -67,47 +69,60 @@ export function LayoutPicker({
   const windowSize = useLayoutSize();
   const { gap } = useCardLayout(MAX_COLUMN_COUNT);
   const [choices] = useState(() => listStarterChoices(windowSize));
-  return (
-    <View style={[styles.cardLayout, { gap }]}>
+
+  const blankCard = (
+    <LayoutCard
+      name="Blank"
+      description="An empty page, opened in the Editor"
+      preview={
+        <View style={styles.blankPreview}>
+          <IconTile icon="plus" hue={palette.accent} size={52} />
+        </View>
+      }
+      onSelect={() => onSelect({ type: 'modular', name: 'My Controller' })}
+    />
+  );
+
+  function renderStarter({ starter, document, feature }: StarterChoice): ReactElement {
+    const { id, name, description, themeId, createPages, completeDocument } = starter;
+    return (
       <LayoutCard
-        name="Blank"
-        description="An empty page, opened in the Editor"
-        preview={
-          <View style={styles.blankPreview}>
-            <IconTile icon="plus" hue={palette.accent} size={52} />
-          </View>
+        key={id}
+        name={name}
+        description={description}
+        preview={<DocumentPreview document={document} />}
+        feature={feature}
+        onSelect={() =>
+          onSelect({
+            type: 'modular',
+            name,
+            themeId,
+            pages: createPages(createId),
+            completeDocument,
+          })
         }
-        onSelect={() => onSelect({ type: 'modular', name: 'My Controller' })}
       />
-      {choices.map(
-        ({
-          starter: { id, name, description, themeId, createPages, completeDocument },
-          document,
-          feature,
-        }) => (
-          <LayoutCard
-            key={id}
-            name={name}
-            description={description}
-            preview={<DocumentPreview document={document} />}
-            feature={feature}
-            onSelect={() =>
-              onSelect({
-                type: 'modular',
-                name,
-                themeId,
-                pages: createPages(createId),
-                completeDocument,
-              })
-            }
-          />
-        )
-      )}
+    );
+  }
+
+  return (
+    <View style={styles.sections}>
+      {STARTER_PURPOSES.map(({ purpose, title }, index) => (
+        <View key={purpose} style={styles.section}>
+          <SectionHeader title={title} />
+          <View style={[styles.cardLayout, { gap }]}>
+            {index === 0 && blankCard}
+            {choices.filter(({ starter }) => starter.purpose === purpose).map(renderStarter)}
+          </View>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  sections: { gap: spacing.md },
+  section: { gap: spacing.xs },
   cardLayout: { flexDirection: 'row', flexWrap: 'wrap' },
   blankPreview: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   texts: { gap: spacing.xs, padding: 12 },

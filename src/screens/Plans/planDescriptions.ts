@@ -1,16 +1,25 @@
 import type { CheckListItem } from '@/components/fields/CheckList';
 import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
-import { CONTROLLER_LIMITS, FEATURES, type Plan } from '@/core/document/plans/features';
+import {
+  CONTROLLER_LIMITS,
+  type Feature,
+  FEATURES,
+  type Plan,
+} from '@/core/document/plans/features';
 import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
 
 const ADVANCED_TEMPLATE_NAMES = DAW_TEMPLATES.filter(({ id }) => getTemplateFeature(id)).map(
   ({ name }) => name
 );
 
+function describeFeatures(text: string, features: readonly Feature[]): CheckListItem {
+  return { text, detail: features.map((feature) => FEATURES[feature].title).join(' · ') };
+}
+
 export const PLAN_HIGHLIGHTS: Record<Plan, readonly CheckListItem[]> = {
   essential: [
     { text: 'Modular controller builder' },
-    { text: 'Icons and table editing' },
+    { text: 'Icons, chords, links, table editing and clock' },
     { text: 'Generic MCU and basic DAW templates' },
     { text: 'Grid launcher with billboard' },
     { text: 'Default, Minimal and Modern themes' },
@@ -20,7 +29,7 @@ export const PLAN_HIGHLIGHTS: Record<Plan, readonly CheckListItem[]> = {
   ],
   daw: [
     { text: 'Everything in Essential' },
-    { text: '16 strips and Find track' },
+    { text: `${FEATURES.sixteenStrips.title} and ${FEATURES.findTrack.title}` },
     {
       text: FEATURES.extendedButtonMaps.title,
       detail: 'Function keys, views, automation and modifiers',
@@ -32,12 +41,11 @@ export const PLAN_HIGHLIGHTS: Record<Plan, readonly CheckListItem[]> = {
   ],
   pro: [
     { text: 'Everything in DAW' },
-    { text: 'OSC, SysEx, RPN and NRPN' },
-    { text: 'Pages, presets and set lists' },
-    { text: 'Retro theme, styles and backgrounds' },
-    { text: 'VU meters and custom DAW buttons' },
-    { text: 'Multi-step controls and notes' },
-    { text: 'Network auto-join and cloud save' },
+    describeFeatures('Run a show', ['setLists', 'remoteMappings', 'multipleDestinations']),
+    describeFeatures('Edit synthesizers', ['advancedMidi', 'presets', 'movement']),
+    describeFeatures('Compose and mix', ['pageRules', 'vuMeters', 'customDawButtons']),
+    describeFeatures('Go beyond MIDI', ['osc', 'liveSession']),
+    describeFeatures('Make it yours', ['retroTheme', 'controlStyles', 'cloudSave']),
   ],
 };
 

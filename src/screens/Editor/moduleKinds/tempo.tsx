@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import type { ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
@@ -27,7 +27,8 @@ export const tempoEditor: KindEditor = {
   steps: undefined,
   displayRole: 'none',
   lookFields: [
-    ({ module }: ModuleFieldsProps) => module.kind === 'tempo' && <TempoFields module={module} />,
+    ({ module }: ModuleFieldsProps): ReactNode =>
+      module.kind === 'tempo' && <TempoFields module={module} />,
   ],
   modeFields: [],
   switchFields: [],
