@@ -1,6 +1,7 @@
 import { parseHex } from '@/core/protocols/midi/hex';
 import { expect, getSentMessages, injectMessage, openApp, test } from '../support/app';
 import {
+  addSecondPort,
   chooseDawAction,
   createDawTouches,
   expectText,
@@ -105,6 +106,18 @@ test('the surface is current after Template Settings covered it', async ({ page 
   await injectMessage(page, parseHex('E0 00 40'));
   await page.getByRole('button', { name: 'Back' }).last().tap();
   await expect.poll(() => getControlValue(page, 'Fader 1')).toBe(8192);
+});
+
+test('a lost second port leaves the names of the first eight strips visible', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await openApp(page, { open: 'daw', plan: 'daw', port: 'Demo DAW' });
+  await addSecondPort(page, 'Demo Extender');
+  await expectText(page, 'Display 9', /Tom1/);
+  await page.evaluate(() => devHarness.midi.dropPort('Demo Extender'));
+  const notice = page.getByRole('status').filter({ hasText: 'It reconnects by itself.' });
+  const noticeBox = (await notice.boundingBox())!;
+  const displayBox = (await getControl(page, 'Display 8').boundingBox())!;
+  expect(noticeBox.x).toBeGreaterThan(displayBox.x + displayBox.width);
 });
 
 test('More names a latched modifier that it hides', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { getMidiDestination } from '@/core/document/destinations';
+import { EXTENDER_DESTINATION_ID, getMidiDestination } from '@/core/document/destinations';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNetworkJoin } from '@/hooks/useNetworkJoin';
@@ -55,7 +55,11 @@ export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undef
       action: { label: 'Join session', onPress: join.joinSession },
     };
   }
-  if (status === 'lost') {
+  // The second unit's strips have their own notice, which leaves the working strips' names visible.
+  const isOnlyExtenderLost =
+    unavailableDestinations.length === 1 &&
+    unavailableDestinations[0]?.id === EXTENDER_DESTINATION_ID;
+  if (status === 'lost' && !isOnlyExtenderLost) {
     return {
       icon: 'lan-disconnect',
       hue: palette.statusLost,

@@ -46,7 +46,7 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
   const [view, setView] = useState(INITIAL_VIEW_STATE);
   const [isCustomizeSelected, setIsCustomizeSelected] = useState(false);
   const [isCheatSheetVisible, setIsCheatSheetVisible] = useState(false);
-  const [isFindTrackVisible, setIsFindTrackVisible] = useState(false);
+  const [isFindTrackSelected, setIsFindTrackSelected] = useState(false);
   const [assignedId, setAssignedId] = useState<ButtonId>();
   const changeView = useCallback(
     (change: Partial<DawViewState>) => setView((previous) => ({ ...previous, ...change })),
@@ -55,6 +55,7 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
 
   const { id: controllerId, themeId } = document.controller;
   const isCustomizing = isCustomizeSelected && !isLocked;
+  const isFindTrackVisible = isFindTrackSelected && hasFindTrack;
   const hasAssignments = arrangement === 'sixteen' && !view.showsMore;
   const hasToolbarControls =
     hasAssignments || (arrangement === 'landscape' && !settings.isExtender);
@@ -82,7 +83,7 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
       feature: 'findTrack',
       isSelected: isFindTrackVisible,
       isPerformanceSafe: hasFindTrack,
-      onPress: () => setIsFindTrackVisible(!isFindTrackVisible),
+      onPress: () => setIsFindTrackSelected(!isFindTrackVisible),
     },
     {
       label: 'Cheat Sheet',
@@ -158,7 +159,7 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
           model={model}
           settings={settings}
           onSelect={(firstStripIndex) => changeView({ firstStripIndex, showsMaster: false })}
-          onClose={() => setIsFindTrackVisible(false)}
+          onClose={() => setIsFindTrackSelected(false)}
         />
       )}
       {isCheatSheetVisible && (

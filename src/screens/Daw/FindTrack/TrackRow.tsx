@@ -32,9 +32,10 @@ export function TrackRow({
   const isShown = shownIndex >= 0 && shownIndex < stripCount;
   const stripIndex = isShown ? shownIndex : trackIndex % stripCount;
   const hue = getDefaultStripColor(stripIndex);
+  const bankIndex = Math.floor(trackIndex / stripCount);
   const position = isShown
     ? `Strip ${stripIndex + 1}`
-    : `Bank ${Math.floor(trackIndex / stripCount) + 1}`;
+    : `Bank ${bankIndex + 1} · strip ${stripIndex + 1}`;
   return (
     <SpringPressable
       aria-label={hasNumber ? `${name}, track ${trackIndex + 1}` : name}
@@ -59,11 +60,21 @@ export function TrackRow({
           {position}
         </AppText>
       </View>
-      {isShown && (
-        <AppText variant="label" color={palette.statusConnected}>
-          On the strips
-        </AppText>
-      )}
+      <View style={styles.bank}>
+        {isShown && (
+          <AppText variant="label" color={palette.statusConnected}>
+            On the strips
+          </AppText>
+        )}
+        <View style={styles.bankMap}>
+          {Array.from({ length: stripCount }, (_, index) => (
+            <View
+              key={index}
+              style={[styles.strip, index === stripIndex && { backgroundColor: hue }]}
+            />
+          ))}
+        </View>
+      </View>
     </SpringPressable>
   );
 }
@@ -87,4 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   text: { flex: 1, gap: 2 },
+  bank: { alignItems: 'flex-end', gap: spacing.xs },
+  bankMap: { flexDirection: 'row', gap: 2 },
+  strip: { width: 5, height: 14, borderRadius: 1.5, backgroundColor: palette.borderDefault },
 });

@@ -144,6 +144,18 @@ test('Find track needs the DAW expansion', async () => {
   expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeTruthy();
 });
 
+test('a refund closes Find track', async () => {
+  const { services, stores } = await renderApp({ open: 'daw', plan: 'daw' });
+  await findControl('Fader 1');
+  await chooseAction(/^Find track/);
+  await screen.findByRole('button', { name: 'Scan tracks' });
+  await act(async () => {
+    services.billing.ownedProductIds = [];
+    await stores.plan.getState().refreshEntitlements();
+  });
+  expect(screen.queryByRole('button', { name: 'Scan tracks' })).not.toBeOnTheScreen();
+});
+
 describe('Template Settings', () => {
   test('changes the template, and with it the device id', async () => {
     const { getDocument, listSent } = await openSurface({ screen: 'TemplateSettings' });

@@ -83,6 +83,7 @@ describe('a scan', () => {
   test.each([
     ['recording', (model) => model.receiveMidi(parseHex('90 5F 7F'))],
     ['interrupted', (model) => model.releaseAll()],
+    ['offline', (model) => model.handleDisconnect()],
   ])('stops at once with %s', async (problem, interrupt) => {
     const { model, finder, host, finish } = connectBankingHost({
       names: createNames(40),

@@ -1,4 +1,5 @@
 import { setUpDawSurface } from '@tests/dawSurface';
+import { flushPromises } from '@tests/manualClock';
 import { createEvent } from '@/core/eventTypes/createEvent';
 
 const CLICK_ID = 'click';
@@ -112,4 +113,20 @@ test('a tab names the latched modifier that it hides', () => {
   tapControl('Shift');
   tapControl('Auto tab');
   expect(getVisual('Utility tab')).toMatchObject({ label: 'Shift on', isLit: true });
+});
+
+test('a finger that lands on a fader during a scan continues from the level after it', async () => {
+  const { model, clock, receive, touch, getCenter } = setUpDawSurface();
+  const { x, y } = getCenter('Fader 1');
+  receive('F0 00 00 66 14 12 00 56 6F 78 F7', 'E0 00 70');
+  void model.trackFinder.scan();
+  touch('down', { x, y });
+  touch('move', { x, y: y - 30 });
+  receive('E0 00 20');
+  while (model.trackFinder.getState().activity === 'scanning') {
+    clock.advance(100);
+    await flushPromises();
+  }
+  touch('move', { x, y: y - 31 });
+  expect(model.faders.getFaderValue(0) >> 7).toBe(0x20);
 });
