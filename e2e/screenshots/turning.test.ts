@@ -80,6 +80,7 @@ defineScreenshots('turning to learn SysEx', async (page, capture) => {
 
 defineScreenshots('sound design', async (page, capture) => {
   await openApp(page, { ...OPTIONS, starter: 'dx7' });
+  await tapModule(page, 'Get patch');
   await injectMessage(page, parseHex(createDx7Dump(Array(145).fill(1), 'GLASS TINE')));
   await tapModule(page, 'Randomize');
   await capture('sound-design-randomize');
@@ -90,6 +91,7 @@ defineScreenshots('sound design', async (page, capture) => {
   await openApp(page, { ...OPTIONS, starter: 'dx7', screen: 'Editor' });
   await tapModule(page, 'Randomize');
   await getField(page, 'Amount in percent').fill('200');
+  await getField(page, 'Amount in percent').blur();
   await capture('sound-design-amount');
 });
 

@@ -45,8 +45,8 @@ function buildPages(
   plan: 'pro' | 'daw' = 'pro'
 ) {
   const layout = { themeId: 'default' as const, baseChannel: 1, pages: [page] };
-  const context = { plan, createId: createFixtureId };
-  const result = addTurnedModules(page.id, namedParameters, CONTROLLER)(layout, context);
+  const context = { ...CONTROLLER, plan, createId: createFixtureId };
+  const result = addTurnedModules(page.id, namedParameters)(layout, context);
   return { result, pages: result.status === 'applied' ? result.layout.pages : [] };
 }
 

@@ -1,5 +1,6 @@
 /** Infers the template of one parameter from the messages that it sent, in their order. */
 
+import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import {
   CHECKSUM_ALGORITHMS,
   type ChecksumAlgorithm,
@@ -19,7 +20,8 @@ import { type ByteRange, findSysexFormat } from './sysexFormats';
 const MAX_NIBBLE = 0x0f;
 /** A value is signed when its largest step is this many times smaller in two's complement. */
 const SIGNED_STEP_RATIO = 8;
-const MIN_SIGNED_VALUE_COUNT = 3;
+/** Two distinct values fit a sign or an addend by chance. */
+const MIN_EVIDENCE_COUNT = 3;
 
 /** They have one length. */
 export type SysexSamples = readonly [Uint8Array, ...Uint8Array[]];
@@ -27,6 +29,8 @@ export type SysexSamples = readonly [Uint8Array, ...Uint8Array[]];
 interface Checksum {
   algorithm: ChecksumAlgorithm;
   startIndex: number;
+  /** A constant, as in Kawai's checksum. */
+  addend: number;
 }
 
 export interface InferredSysex {
@@ -43,25 +47,37 @@ export function listChangedIndexes(samples: SysexSamples): number[] {
   );
 }
 
+/** How much the byte before F7 exceeds the checksum of the bytes before it. */
+function getAddend(
+  { algorithm, startIndex }: Omit<Checksum, 'addend'>,
+  sample: Uint8Array
+): number {
+  const endIndex = sample.length - 2;
+  const checksum = computeChecksum(algorithm, sample, startIndex, endIndex);
+  return ((sample[endIndex] ?? 0) - checksum) & MAX_7_BIT;
+}
+
 /** The checksum that explains the byte before F7 in every sample. */
 export function findChecksum(samples: SysexSamples): Checksum | undefined {
   const format = findSysexFormat(samples[0]);
   if (format) {
     const startIndex = format.checksumStartIndex;
-    return startIndex === undefined ? undefined : { algorithm: 'negsum', startIndex };
+    return startIndex === undefined ? undefined : { algorithm: 'negsum', startIndex, addend: 0 };
   }
   const endIndex = samples[0].length - 2;
   const [firstChangedIndex = endIndex, ...laterIndexes] = listChangedIndexes(samples);
   if (!laterIndexes.includes(endIndex)) return undefined;
-  for (let startIndex = 0; startIndex <= firstChangedIndex; startIndex++) {
-    const algorithm = CHECKSUM_ALGORITHMS.find((candidate) =>
-      samples.every(
-        (sample) => computeChecksum(candidate, sample, startIndex, endIndex) === sample[endIndex]
-      )
-    );
-    if (algorithm) return { algorithm, startIndex };
-  }
-  return undefined;
+  const candidates = Array.from({ length: firstChangedIndex + 1 }, (_, startIndex) =>
+    CHECKSUM_ALGORITHMS.map((algorithm) => ({ algorithm, startIndex }))
+  )
+    .flat()
+    .map((checksum) => ({ ...checksum, addend: getAddend(checksum, samples[0]) }));
+  const explainsSamples = (checksum: Checksum): boolean =>
+    samples.every((sample) => getAddend(checksum, sample) === checksum.addend);
+  const plain = candidates.find((checksum) => checksum.addend === 0 && explainsSamples(checksum));
+  if (plain) return plain;
+  const distinctCount = new Set(samples.map((sample) => sample[endIndex])).size;
+  return distinctCount >= MIN_EVIDENCE_COUNT ? candidates.find(explainsSamples) : undefined;
 }
 
 function getLargestStep(values: readonly number[]): number {
@@ -90,7 +106,7 @@ function inferValueBytes(
   const signValues = (values: number[]): number[] => {
     const signed = values.map((value) => extendSign(value, bitCount));
     const isSigned =
-      new Set(values).size >= MIN_SIGNED_VALUE_COUNT &&
+      new Set(values).size >= MIN_EVIDENCE_COUNT &&
       getLargestStep(signed) * SIGNED_STEP_RATIO < getLargestStep(values);
     return isSigned ? signed : values;
   };
@@ -120,7 +136,8 @@ export function inferSysex(samples: SysexSamples): InferredSysex | undefined {
 
   const bytes = Array.from(first, createConstantByte);
   bytes.splice(value.startIndex, value.bytes.length, ...value.bytes);
-  if (checksum) bytes[dataEndIndex] = { constant: 0, fields: [], checksum: checksum.algorithm };
+  if (checksum)
+    bytes[dataEndIndex] = { constant: checksum.addend, fields: [], checksum: checksum.algorithm };
   const checksumRange = checksum && { startIndex: checksum.startIndex, endIndex: dataEndIndex };
   return { template: { bytes, checksumRange }, values: value.values };
 }

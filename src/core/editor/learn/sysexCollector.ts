@@ -44,7 +44,9 @@ function isSameParameter(record: SysexRecord, message: Uint8Array, timeMs: numbe
     return hasSameAddress && findSysexFormat(message) !== undefined;
   }
   if (indexes.every((index) => record.changedIndexes.has(index))) return true;
-  if (timeMs - record.lastTimeMs < GESTURE_GAP_MS) return true;
+  if (timeMs - record.lastTimeMs < GESTURE_GAP_MS) {
+    return inferSysex([...record.samples, message]) !== undefined;
+  }
   const lastDataIndex = message.length - (findChecksum([first, message]) ? 3 : 2);
   return record.changedIndexes.size === 0 && indexes[0] === lastDataIndex;
 }

@@ -1,16 +1,16 @@
 import { getControlHue } from '@/core/common/color';
 import { MAX_PAGE_COUNT } from '@/core/common/limits';
+import { scalePosition } from '@/core/common/math';
 import { createUniqueName } from '@/core/document/controllerNames';
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import { createModule } from '@/core/document/createModule';
-import type { Controller, ControllerPage } from '@/core/document/documentSchema';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import { findModuleCountProblem } from '@/core/document/moduleCount';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { getValueLimit, type ValueRange } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { getEventPosition } from '@/core/eventTypes/eventValues';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { scalePosition } from '@/core/common/math';
 import { MAX_14_BIT } from '@/core/protocols/midi/messages';
 import {
   acceptEdit,
@@ -94,10 +94,9 @@ function placeModule(
  */
 export function addTurnedModules(
   pageId: string,
-  namedParameters: readonly NamedParameter[],
-  controller: Pick<Controller, 'destinations'>
+  namedParameters: readonly NamedParameter[]
 ): LayoutEdit {
-  return createPageEdit(pageId, (sourcePage, initialLayout, { plan, createId }) => {
+  return createPageEdit(pageId, (sourcePage, initialLayout, { plan, createId, destinations }) => {
     const refusal = checkFeatures(plan, ['synthEditing']);
     if (refusal) return refusal;
     const countProblem = findModuleCountProblem(initialLayout.pages, namedParameters.length);
@@ -108,7 +107,7 @@ export function addTurnedModules(
     let firstPageId: string | undefined;
     for (const [index, namedParameter] of namedParameters.entries()) {
       const { message } = namedParameter.parameter;
-      const routing = getRoutingFields(message, controller, layout.baseChannel);
+      const routing = getRoutingFields(message, { destinations }, layout.baseChannel);
       const event = createEvent(createId(), message.type, { ...message, ...routing });
       const color = getControlHue(Math.floor(index / MODULES_PER_COLOR));
       const module = { ...createTurnedModule(namedParameter, event, createId), color };

@@ -60,7 +60,20 @@ const PageActions = memo(function PageActions({ onDone }: ActionsProps): ReactEl
   return (
     <View>
       <ListRow
+        title="Build by turning"
+        subtitle="A module for each knob of a synthesizer"
+        icon="knob"
+        feature="synthEditing"
+        onPress={() =>
+          requireFeature('synthEditing', () => {
+            onDone?.();
+            updateView({ isTurning: true });
+          })
+        }
+      />
+      <ListRow
         title="Add a page"
+        hasDivider
         icon="tab-plus"
         feature="multiplePages"
         trailing={null}
@@ -73,19 +86,6 @@ const PageActions = memo(function PageActions({ onDone }: ActionsProps): ReactEl
         trailing={null}
         hasDivider
         onPress={() => runPageEdit(duplicatePage(pageId))}
-      />
-      <ListRow
-        title="Build by turning"
-        subtitle="A module for each knob of a synthesizer"
-        icon="knob"
-        feature="synthEditing"
-        hasDivider
-        onPress={() =>
-          requireFeature('synthEditing', () => {
-            onDone?.();
-            updateView({ isTurning: true });
-          })
-        }
       />
       {index > 0 && (
         <ListRow

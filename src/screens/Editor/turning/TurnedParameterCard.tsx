@@ -16,7 +16,7 @@ import { fontFamilies, palette, radii, spacing } from '@/theme/tokens';
 
 interface TurnedParameterCardProps {
   parameter: TurnedParameter;
-  /** Its place in the list, from 1. */
+  /** Counted from 1. */
   ordinal: number;
   label: string;
   isActive: boolean;

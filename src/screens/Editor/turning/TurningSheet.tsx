@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { FlatList, Keyboard } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { LearnNotice } from '@/components/eventEditor/LearnNotice';
@@ -11,7 +11,6 @@ import { formatCount } from '@/core/common/formatCount';
 import { addTurnedModules } from '@/core/editor/turning/addTurnedModules';
 import type { TurnedParameter } from '@/core/editor/learn/TurnedParameter';
 import { MAX_TURNED_PARAMETER_COUNT } from '@/core/editor/turning/parameterLearner';
-import { useLibraryController } from '@/hooks/useLibraryController';
 import { useToast } from '@/hooks/useToast';
 import { useWorkspace } from '../workspace';
 import { TurnedParameterCard } from './TurnedParameterCard';
@@ -24,7 +23,6 @@ function describeProgress(count: number): string {
 
 export function TurningSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { controllerId, runEdit, updateView, getState } = useWorkspace();
-  const controller = useLibraryController(controllerId);
   const showToast = useToast();
   const { parameters, activeId, removeParameter } = useTurning(controllerId);
   const [labels, setLabels] = useState<Record<number, string>>({});
@@ -44,12 +42,11 @@ export function TurningSheet({ onClose }: { onClose: () => void }): ReactElement
   }, [newestId]);
 
   function addModules(): void {
-    if (!controller) return;
     const namedParameters = parameters.map((parameter) => ({
       parameter,
       label: labels[parameter.id] ?? '',
     }));
-    runEdit(addTurnedModules(getState().page.id, namedParameters, controller), {
+    runEdit(addTurnedModules(getState().page.id, namedParameters), {
       onApplied(addedIds) {
         updateView({ pageId: addedIds?.[0], selectedIds: [] });
         onClose();
@@ -83,7 +80,7 @@ export function TurningSheet({ onClose }: { onClose: () => void }): ReactElement
           data={[...parameters].reverse()}
           keyExtractor={({ id }) => String(id)}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={formStyles.column}
+          contentContainerStyle={[formStyles.column, styles.content]}
           ListHeaderComponent={<LearnNotice controllerId={controllerId} isMidiOnly />}
           ListEmptyComponent={
             <EmptyState
@@ -117,3 +114,5 @@ export function TurningSheet({ onClose }: { onClose: () => void }): ReactElement
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -40,6 +40,20 @@ describe('SysEx of an unknown format', () => {
     ]);
   });
 
+  test('has a sum with an addend', () => {
+    const messages = listValues(20).map((value) => [0xf0, 0x40, 5, value, 0x2a + value, 0xf7]);
+    expect(receiveMessages(...messages)).toMatchObject([
+      { message: { sysexHex: '[F0 40 05 VV] {75+sum} F7' }, range: { min: 0, max: 19 } },
+    ]);
+  });
+
+  test('is another parameter when the changed bytes cannot be one value', () => {
+    const parameters = receiveMessages(
+      ...['F0 7D 11 20 20 00 F7', 'F0 7D 11 20 20 01 F7', 'F0 7D 12 20 20 01 F7']
+    );
+    expect(parameters).toHaveLength(2);
+  });
+
   test('is another parameter when another byte changes after a pause', () => {
     const parameters = receiveMessages(
       ...['F0 7D 01 00 F7', 'F0 7D 01 01 F7', PAUSE, 'F0 7D 02 01 F7', 'F0 7D 02 02 F7']
