@@ -4,12 +4,13 @@ import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { RenameControllerDialog } from '@/components/RenameControllerDialog';
 import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
+import { formatUserNames } from '@/core/document/eventOwners';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useControllerSharing } from '@/hooks/useControllerSharing';
 import { useToast } from '@/hooks/useToast';
 import { useUpgrade } from '@/hooks/useUpgrade';
-import type { LibraryEntry } from '@/stores/libraryEntry';
+import { type LibraryEntry, listOpenerNames } from '@/stores/libraryEntry';
 import { findBlockingFeature } from './findBlockingFeature';
 import { describeController } from './selectEntries';
 
@@ -34,6 +35,10 @@ export function ControllerActions({
   const blockingFeature = useAppStore('plan', ({ plan }) => findBlockingFeature(plan, entry));
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
   const closeDialog = (): void => setDialog(undefined);
+  const openerWarning = useAppStore('library', ({ entries }) => {
+    const names = dialog === 'delete' ? listOpenerNames(entries, controllerId) : [];
+    return names.length > 0 ? ` ${formatUserNames(names)} can then no longer open it.` : '';
+  });
 
   async function duplicateController(): Promise<void> {
     try {
@@ -109,7 +114,7 @@ export function ControllerActions({
       <ConfirmDialog
         isVisible={dialog === 'delete'}
         title={`Delete “${name}”?`}
-        message="It is removed from this device with its presets and notes. This can’t be undone."
+        message={`It is removed from this device with its presets and notes.${openerWarning} This can’t be undone.`}
         confirmLabel="Delete"
         isDestructive
         onCancel={closeDialog}
