@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { createIntegerSchema } from '@/core/common/fieldSchemas';
 import { MAX_CHORD_NOTES, MAX_STRUM_MS } from '@/core/common/limits';
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { listChordNotes } from '@/core/protocols/midi/chords';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
@@ -64,7 +65,7 @@ export function listPadChordNotes(module: ControlModule): number[] {
  * The events that a press of `module` sends. Each root event becomes the chord's first note, and
  * the other notes follow at the end, so that a strum delays no other event.
  */
-export function expandChordEvents(module: ControlModule): readonly ControlEvent[] {
+export const expandChordEvents = memoizeByIdentity((module: ControlModule): ControlEvent[] => {
   const chord = findChord(module);
   if (!chord) return module.events;
   const notes = listPadChordNotes(module).filter((note) => note <= MAX_7_BIT);
@@ -84,4 +85,4 @@ export function expandChordEvents(module: ControlModule): readonly ControlEvent[
         rootEvents.map((event, index) => bindNote(event, note, index === 0 ? chord.strumMs : 0))
       ),
   ];
-}
+});

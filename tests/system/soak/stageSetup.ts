@@ -8,6 +8,7 @@ import {
   setNoteOutput,
 } from '@/core/runtime/destinationPorts';
 import { startStores } from '../../testStores';
+import { createExpressionPage } from './expressionPage';
 import { createLatchingPage } from './latchingPage';
 import { createMovementPage } from './movementPage';
 import { createOscHost, OSC_HOST_ADDRESS, OSC_HOST_PORTS, OSC_RECEIVE_PORT } from './oscHost';
@@ -86,6 +87,7 @@ export async function createStageSetup() {
     })),
     { type: 'modular', pages: [createLatchingPage()] },
     { type: 'modular', pages: [createMovementPage()] },
+    { type: 'modular', pages: [createExpressionPage()] },
     { type: 'modular', pages: [createOscPage()] },
     createSongShow(),
     { type: 'daw', templateId: 'logic' },
