@@ -82,6 +82,32 @@ defineScreenshots('live problems', async (page, capture) => {
   await capture('live-not-set-up');
 });
 
+defineScreenshots('live conflicts', async (page, capture) => {
+  const grid = await openLiveSession(page);
+  await page.evaluate(() => void (devHarness.liveSet.song.is_playing = false));
+  await page.waitForTimeout(500);
+  await page.evaluate(() => {
+    const { model } = devHarness.stores.runtime.getState().runtimes.get('dev-controller');
+    devHarness.liveSet.insertTrack(0, 'Intro FX');
+    model.live.pressSlot(0, 0);
+  });
+  await expect(page.getByText('That tap did nothing')).toBeVisible();
+  await capture('live-launch-cancelled');
+  await page.evaluate(async () => {
+    const { library, runtime } = devHarness.stores;
+    await library.getState().duplicateController('dev-controller');
+    const copy = library
+      .getState()
+      .entries.find((entry) => entry.controller.id !== 'dev-controller');
+    await runtime.getState().startRuntime(copy.controller.id);
+    runtime.getState().attachView(copy.controller.id);
+  });
+  await expect(page.getByText('Live is open in another controller')).toBeVisible();
+  await capture('live-preempted');
+  await grid.pressButton('Use here');
+  await expect(grid.getControl('Scene 1')).toHaveAttribute('aria-valuetext', 'Intro');
+});
+
 defineScreenshots('live setup', async (page, capture) => {
   const grid = await openGrid(page, { plan: 'pro' });
   const address = page.getByLabel('Computer’s address');

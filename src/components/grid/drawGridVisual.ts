@@ -17,10 +17,10 @@ import {
   type GridFaderVisual,
   type GridVisual,
   type HostLampVisual,
+  splitFaderSlot,
   UNLIT_PAD,
 } from '@/core/controllers/grid/scene/gridVisuals';
 
-const CORNER_LABEL_FRAME = { x: 3, y: 1, width: 12, height: 12 };
 const LAMP_RADIUS = 4;
 const LAMP_TEXT_OFFSET = 14;
 const LAMP_STYLES: Record<HostLampVisual['status'], { label: string; color: string }> = {
@@ -44,18 +44,20 @@ function drawButton(painter: Painter, visual: GridButtonVisual, size: Size): voi
 }
 
 function drawFader(painter: Painter, visual: GridFaderVisual, size: Size): void {
-  const { fader, cornerLabel, isDimmed } = visual;
+  const { fader, sideCaptions, isDimmed } = visual;
   if (!fader) return drawGridPad(painter, UNLIT_PAD, size);
   const bounds = getBounds(size);
   const shades = getShades(fader.color);
   const radius = getPadRadius(painter.themeId, size);
   painter.fillRect(bounds, shades.tint, radius);
   painter.strokeRect(bounds, shades.border, radius);
-  if (cornerLabel) {
-    const style = { font: 'semibold', size: 10, color: palette.textSecondary } as const;
-    painter.drawText(cornerLabel, CORNER_LABEL_FRAME, style);
+  const areas = splitFaderSlot(bounds);
+  if (sideCaptions) {
+    const style = { font: 'semibold', size: 12, color: palette.textSecondary } as const;
+    painter.drawText(sideCaptions.label, areas.label, style);
+    painter.drawText(sideCaptions.valueText, areas.value, { ...style, color: palette.textPrimary });
   }
-  const body = insetRect(bounds, FADER_INSET);
+  const body = sideCaptions ? areas.fader : insetRect(bounds, FADER_INSET);
   painter.drawAt(body, () => drawControlVisual(painter, fader, body));
   if (isDimmed) dimControl(painter, size);
 }

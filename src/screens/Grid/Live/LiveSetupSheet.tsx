@@ -23,6 +23,7 @@ import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
 import { getOscDestination } from '@/core/document/destinations';
 import { hostTextSchema } from '@/core/document/hostText';
 import { useAppStore } from '@/hooks/useAppContext';
+import { useFeatureGate } from '@/hooks/useFeature';
 import { palette } from '@/theme/tokens';
 import { LiveTestStep } from './LiveTestStep';
 
@@ -45,6 +46,7 @@ export function LiveSetupSheet({ session, isLive, onClose }: LiveSetupSheetProps
   const { controller } = useSurfacePane();
   const savedHost = getOscDestination(controller)?.oscHost;
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
+  const requireFeature = useFeatureGate();
   const [wasInitiallyLive] = useState(isLive);
   const [stepIndex, setStepIndex] = useState(
     savedHost === undefined ? 0 : STEPS.indexOf('Address')
@@ -58,6 +60,8 @@ export function LiveSetupSheet({ session, isLive, onClose }: LiveSetupSheetProps
 
   // A failed write keeps the change in memory, and the storage banner offers Retry.
   const submitAddress = handleSubmit(({ address: { host, port } }) => {
+    // The plan can have been refunded since the sheet opened.
+    if (!isLive && !requireFeature('liveSession')) return onClose();
     void updateDocument(controller.id, (document) => selectLiveHost(document, host, port));
     setStepIndex(STEPS.indexOf('Test'));
   });

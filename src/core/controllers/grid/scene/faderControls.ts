@@ -15,11 +15,11 @@ import {
   type GridControl,
   type GridControlContext,
 } from './sceneContext';
-import { FADER_INSET, type GridFaderVisual } from './gridVisuals';
+import { FADER_INSET, type GridFaderVisual, splitFaderSlot } from './gridVisuals';
 
 const CENTER_VALUE = 64;
 const ACCESSIBLE_STEP = 4;
-/** A horizontal fader that is shorter than this has no room for captions. */
+/** A horizontal fader that is shorter than this has its captions at its sides. */
 const MIN_CAPTIONED_HEIGHT = 60;
 
 function formatFaderValue({ isBipolar }: FaderSetup, value: number): string {
@@ -37,7 +37,8 @@ function createFaderControl(
   const { state } = model;
   const hasCaptions = frame.height >= MIN_CAPTIONED_HEIGHT;
   const captions = { hasLabel: hasCaptions, hasValue: hasCaptions };
-  const geometry = getFaderGeometry(insetRect(frame, FADER_INSET), { ...captions, isHorizontal });
+  const body = hasCaptions ? insetRect(frame, FADER_INSET) : splitFaderSlot(frame).fader;
+  const geometry = getFaderGeometry(body, { ...captions, isHorizontal });
   const getValue = (): number =>
     state.faderValues[state.faders[faderIndex]?.controlNumber ?? -1] ?? 0;
   let touch: FaderTouch | undefined;
@@ -45,15 +46,15 @@ function createFaderControl(
   function getVisual(): GridFaderVisual {
     const setup = state.faders[faderIndex];
     if (!setup?.paletteIndex) return { kind: 'gridFader' };
+    const texts = { label: `${faderIndex + 1}`, valueText: formatFaderValue(setup, getValue()) };
     return {
       kind: 'gridFader',
-      cornerLabel: hasCaptions ? undefined : `${faderIndex + 1}`,
+      sideCaptions: hasCaptions ? undefined : texts,
       fader: {
         kind: 'fader',
         style: 'standard',
         color: getLedColor(model, getPaletteRgb(setup.paletteIndex)),
-        label: hasCaptions ? `${faderIndex + 1}` : '',
-        valueText: hasCaptions ? formatFaderValue(setup, getValue()) : '',
+        ...(hasCaptions ? texts : { label: '', valueText: '' }),
         position: getValue() / MAX_7_BIT,
         isBipolar: setup.isBipolar,
         isTouched: state.deferredFaderValues.has(setup.controlNumber),

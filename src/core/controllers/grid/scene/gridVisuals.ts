@@ -1,3 +1,4 @@
+import { insetRect, type Rect } from '@/core/surface/geometry';
 import type { ButtonVisual, FaderVisual } from '@/core/surface/visuals';
 
 /** A shape that tells a clip's state without its color. */
@@ -27,8 +28,8 @@ export interface GridFaderVisual {
   kind: 'gridFader';
   /** Absent while the host has disabled the fader. */
   fader?: FaderVisual;
-  /** The track number, for a fader that has no room for its own label. */
-  cornerLabel?: string;
+  /** For a horizontal fader that is too short for captions of its own. */
+  sideCaptions?: { label: string; valueText: string };
   isDimmed?: boolean;
 }
 
@@ -57,3 +58,17 @@ export const UNLIT_PAD: GridPadVisual = { kind: 'gridPad', fill: 'off', color: '
 
 /** The space between a fader and the edge of its slot. */
 export const FADER_INSET = 6;
+const SIDE_LABEL_WIDTH = 12;
+const SIDE_VALUE_WIDTH = 28;
+
+/** Divides a slot so that the fader's cap never covers its side captions. */
+export function splitFaderSlot(slot: Rect): { label: Rect; fader: Rect; value: Rect } {
+  const content = insetRect(slot, FADER_INSET);
+  const x = content.x + SIDE_LABEL_WIDTH;
+  const width = content.width - SIDE_LABEL_WIDTH - SIDE_VALUE_WIDTH;
+  return {
+    label: { ...content, width: SIDE_LABEL_WIDTH },
+    fader: { ...content, x, width },
+    value: { ...content, x: x + width, width: SIDE_VALUE_WIDTH },
+  };
+}
