@@ -91,8 +91,8 @@ defineScreenshots('grid billboard', async (page, capture) => {
   await startMessage(page);
   await capture('grid-billboard-error');
   await page.getByLabel('Message', { exact: true }).fill('Hello Berlin');
-  await grid.pressButton('Save message');
   await page.getByRole('switch', { name: 'Loop' }).click();
+  await grid.pressButton('Save message');
   await capture('grid-billboard-editor');
   await startMessage(page);
   await capture('grid-billboard-running');

@@ -33,6 +33,7 @@ export function LiveSessionView({ document, model, onSetUpLive }: HostViewProps)
     ...CONNECTION_SUMMARIES[isSetUp ? connection : 'notSetUp'],
     onPress: onSetUpLive,
   };
+  const selectLaunchpad = (): void => void updateDocument(id, selectLaunchpadHost);
   const gridArrangement = getGridArrangement(useLayoutSize());
   // The toolbar stays on top in every tab, so it never moves under the finger that changes the tab.
   const isFlanked = gridArrangement === 'flanked';
@@ -48,7 +49,7 @@ export function LiveSessionView({ document, model, onSetUpLive }: HostViewProps)
           {
             label: 'Use Launchpad mode',
             icon: 'view-grid-outline',
-            onPress: () => void updateDocument(id, selectLaunchpadHost),
+            onPress: selectLaunchpad,
           },
         ]}
         hostConnection={tab === 'note' ? undefined : liveConnection}
@@ -58,7 +59,13 @@ export function LiveSessionView({ document, model, onSetUpLive }: HostViewProps)
       {tab === 'note' ? (
         <LiveNoteStage model={model} arrangement={isFlanked ? 'compact' : gridArrangement} />
       ) : (
-        <LiveStage session={model.live} page={tab} themeId={themeId} onSetUp={onSetUpLive} />
+        <LiveStage
+          session={model.live}
+          page={tab}
+          themeId={themeId}
+          onSetUp={onSetUpLive}
+          onUseLaunchpad={selectLaunchpad}
+        />
       )}
       <GridSettingsSheet
         isVisible={isSettingsOpen}

@@ -27,10 +27,12 @@ interface LiveStageProps {
   page: LivePage;
   themeId: ThemeId;
   onSetUp: () => void;
+  onUseLaunchpad: () => void;
 }
 
 /** The session, mixer or device, fitted into the space that it is given. */
-export function LiveStage({ session, page, themeId, onSetUp }: LiveStageProps): ReactElement {
+export function LiveStage(props: LiveStageProps): ReactElement {
+  const { session, page, themeId, onSetUp, onUseLaunchpad } = props;
   const { isLocked } = useSurfacePane();
   const { size, handleLayout } = useMeasuredSize();
   const [openSheet, setOpenSheet] = useState<LiveSheetName>();
@@ -49,17 +51,16 @@ export function LiveStage({ session, page, themeId, onSetUp }: LiveStageProps): 
 
   const viewport = fitThemedViewport(layout, size, themeId);
   const closeSheet = (): void => setOpenSheet(undefined);
-  const offersSetUp = !isLocked && !session.getSnapshot().exceedsLimits;
-  const setUpAction = offersSetUp ? { label: 'Set up Live', onPress: onSetUp } : undefined;
+  const editAction = session.getSnapshot().exceedsLimits
+    ? { label: 'Use Launchpad mode', onPress: onUseLaunchpad }
+    : { label: 'Set up Live', onPress: onSetUp };
+  const action = liveNotice?.action ?? (isLocked ? undefined : editAction);
   return (
     <View style={styles.stage} onLayout={handleLayout}>
       <ChromeTextScale>
         {liveNotice?.isBlocking ? (
           <View style={[getOverlayStyle(viewport, layout.body), styles.center]}>
-            <GridNotice
-              notice={{ ...liveNotice, action: liveNotice.action ?? setUpAction }}
-              style={styles.card}
-            />
+            <GridNotice notice={{ ...liveNotice, action }} style={styles.card} />
           </View>
         ) : (
           undismissedNotice && (
