@@ -26,11 +26,13 @@ const FORMATS: { icon: IconGlyphName; title: string; subtitle: string }[] = [
 interface FilePromptProps {
   /** For the user: why the last file was refused. */
   problem: string | undefined;
+  /** True when several files were refused. */
+  isTemplate?: boolean;
   onPickFile: () => void;
 }
 
 /** Asks for a file, and lists the formats that can be read. */
-export function FilePrompt({ problem, onPickFile }: FilePromptProps): ReactElement {
+export function FilePrompt({ problem, isTemplate, onPickFile }: FilePromptProps): ReactElement {
   const isShort = useLayoutSize().sizeClass === 'compactLandscape';
   const maxWidth = MAX_LIST_WIDTH * useFontScale();
   useAnnouncement(problem);
@@ -48,7 +50,7 @@ export function FilePrompt({ problem, onPickFile }: FilePromptProps): ReactEleme
         ) : (
           <EmptyState
             icon={isShort ? undefined : 'file-alert-outline'}
-            title="This file cannot be imported"
+            title={`${isTemplate ? 'These files' : 'This file'} cannot be imported`}
             message={`${problem} Your library is unchanged.`}
             action={{ ...action, label: 'Choose another file' }}
           />

@@ -41,6 +41,7 @@ export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactElemen
         <ImportProgress title="Reading the file" percent={state.percent} onCancel={cancelReading} />
       ) : (
         <FilePrompt
+          isTemplate={state.status === 'failed' && state.isTemplate}
           problem={state.status === 'failed' ? state.message : undefined}
           onPickFile={pickFile}
         />

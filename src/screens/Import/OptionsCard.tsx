@@ -112,4 +112,4 @@ export function OptionsCard({
   );
 }
 
-const styles = StyleSheet.create({ target: { gap: spacing.sm } });
+const styles = StyleSheet.create({ target: { gap: spacing.sm, marginBottom: spacing.sm } });

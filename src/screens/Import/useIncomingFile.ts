@@ -19,7 +19,7 @@ const READING_SHARE = 0.85;
 export type IncomingFileState =
   | { status: 'idle' }
   | { status: 'reading'; fileName: string; percent: number }
-  | { status: 'failed'; fileName?: string; message: string }
+  | { status: 'failed'; fileName?: string; isTemplate: boolean; message: string }
   | { status: 'ready'; fileName: string; file: ControllerFile; readId: string }
   | { status: 'converted'; fileName: string; source: ImportSource; conversion: Conversion };
 
@@ -99,12 +99,13 @@ export function useIncomingFile(uri: string | undefined): {
         if (!signal.aborted) setState(next);
       };
       let fileName: string | undefined;
+      let isTemplate = false;
       try {
         const { files, clock } = services;
         const picked = sourceUri ? [files.openFile(sourceUri)] : await files.pickFiles();
         const [first] = picked;
         if (!first) return;
-        const isTemplate = picked.length > 1;
+        isTemplate = picked.length > 1;
         const title = isTemplate ? formatCount(picked.length, 'file') : first.name;
         fileName = title;
         const showProgress = (progress: number): void =>
@@ -117,7 +118,12 @@ export function useIncomingFile(uri: string | undefined): {
             : readFile(first, services, task))
         );
       } catch (error) {
-        publishState({ status: 'failed', fileName, message: describeImportError(error) });
+        publishState({
+          status: 'failed',
+          fileName,
+          isTemplate,
+          message: describeImportError(error),
+        });
       }
     },
     [services]

@@ -44,9 +44,10 @@ export async function combineFiles(
   }
   if (banks.length > 0)
     return createBankSource({ formatName: 'Template', name: '', banks, notes: report.entries });
-  const [first] = report.entries;
-  const cause = first ? ` “${first.name}”: ${first.reason}` : '';
+  const damaged = report.entries.find(({ reason }) => reason !== NOT_ARTICULATIONS_PROBLEM);
   throw new FileProblemError(
-    `None of these files has articulations that can be read. Import other files one at a time, unpacked.${cause}`
+    damaged
+      ? `No file could be read. “${damaged.name}”: ${damaged.reason}`
+      : 'Only articulation files can be imported together. Choose other files one at a time.'
   );
 }
