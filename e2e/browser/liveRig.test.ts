@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { describeMissingTarget } from '@/core/eventTypes/actions/actionDefinitions';
 import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
 import { expect, openApp, test } from '../support/app';
 import { getButton, getField } from '../support/editor';
@@ -98,7 +99,7 @@ test('pasted titles become songs that can be edited and reordered', async ({ pag
   await getButton(page, /^Preset: /).tap();
   await page.getByRole('radio', { name: 'The current values' }).tap();
   await getButton(page, 'Save song').tap();
-  await expect(page.getByText('100 BPM · Preset 11')).toBeVisible();
+  await expect(page.getByText('100 BPM · Preset 11 · 2 events')).toBeVisible();
 });
 
 test('an emptied tempo and "No preset" are saved', async ({ page }) => {
@@ -109,5 +110,44 @@ test('an emptied tempo and "No preset" are saved', async ({ page }) => {
   await getButton(page, /^Preset: /).tap();
   await page.getByRole('radio', { name: 'No preset' }).tap();
   await getButton(page, 'Save song').tap();
-  await expect(page.getByText('C major · Page Stage', { exact: true })).toBeVisible();
+  await expect(page.getByText('C major · Page Stage · 2 events', { exact: true })).toBeVisible();
+});
+
+test('a song is reordered by dragging its handle', async ({ page }) => {
+  await openLiveRig(page);
+  await chooseMenuAction(page, 'Set lists');
+  await getButton(page, 'Edit song 1: First Light').click({ trial: true });
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.drag(
+    await getPoint(page.getByTestId('drag-handle-0')),
+    await getPoint(page.getByTestId('drag-handle-2'), 0.5, 0.7),
+    20
+  );
+  await expect(getButton(page, 'Edit song 3: First Light')).toBeVisible();
+});
+
+/** Maps the pedal to opening `targetId`, and adds a controller "Encore" with the id `encore`. */
+function mapPedalToController(page: Page, targetId: string) {
+  return page.evaluate(async (id) => {
+    const { documents, addDocument, updateDocument } = devHarness.stores.library.getState();
+    const rig = structuredClone(documents.get('dev-controller'));
+    const controller = { ...rig.controller, id: 'encore', name: 'Encore', remoteMappings: [] };
+    await addDocument({ ...structuredClone(rig), controller });
+    rig.controller.remoteMappings[0].events[0].action = { kind: 'openController', targetId: id };
+    await updateDocument('dev-controller', () => rig);
+  }, targetId);
+}
+
+test('a pedal opens another controller', async ({ page }) => {
+  await openLiveRig(page);
+  await mapPedalToController(page, 'encore');
+  await pressPedal(page);
+  await expect(page.getByText('Encore', { exact: true }).filter({ visible: true })).toBeVisible();
+});
+
+test('a pedal whose controller was deleted says so', async ({ page }) => {
+  await openLiveRig(page);
+  await mapPedalToController(page, 'deleted');
+  await pressPedal(page);
+  await expect(page.getByText(describeMissingTarget('openController'))).toBeVisible();
 });

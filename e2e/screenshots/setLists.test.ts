@@ -34,6 +34,9 @@ defineScreenshots('live rig and stage view', async (page, capture) => {
   await stepSong(page);
   await capture('live-rig');
   await chooseMenuAction(page, 'Stage view');
+  await page.evaluate(() =>
+    devHarness.stores.runtime.getState().runtimes.get('dev-controller').midiClock.start()
+  );
   await capture('stage-view');
   await damageFourthSong(page);
   await stepSong(page);
@@ -75,4 +78,8 @@ defineScreenshots('set lists', async (page, capture) => {
   await getButton(page, 'Options for slot 2').click();
   await getButton(page, 'Move').click();
   await capture('presets-move');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Options for slot 2').click();
+  await getButton(page, 'Clear').click();
+  await capture('presets-clear-used');
 });

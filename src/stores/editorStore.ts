@@ -108,6 +108,7 @@ export function createEditorStore(
         plan: getPlan(),
         createId: services.createId,
         destinations: document.controller.destinations,
+        document,
       });
       if (result.status !== 'applied' || isSameLayout(result.layout, history.present))
         return result;

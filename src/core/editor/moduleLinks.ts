@@ -1,9 +1,7 @@
 /** The actions of a layout that name a module or a page. */
 
-import { formatCount } from '@/core/common/formatCount';
-import type { ControllerPage } from '@/core/document/documentSchema';
+import { formatUserNames, listTargetUserNames, type OwnerParts } from '@/core/document/eventOwners';
 import { listModuleEvents } from '@/core/document/listEvents';
-import { getModuleName } from '@/core/document/moduleNames';
 import { getEventTargetId } from '@/core/eventTypes/actionEvents';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
@@ -37,21 +35,13 @@ export function listSelectionLinks(
   );
 }
 
-/** For the user: which actions of `pages` name one of `deletedIds`. Undefined when none does. */
+/** For the user: what in `parts` names one of `deletedIds`. Undefined when nothing does. */
 export function describeLostTargets(
-  pages: readonly ControllerPage[],
+  parts: OwnerParts,
   deletedIds: ReadonlySet<string>
 ): string | undefined {
-  const isAffected = (events: readonly ControlEvent[]): boolean =>
-    listTargetIds(events).some((id) => deletedIds.has(id));
-  const [firstName, ...otherNames] = pages.flatMap(({ name, modules, events = [] }) => [
-    ...(isAffected(events) ? [name] : []),
-    ...modules.filter((module) => isAffected(listModuleEvents(module))).map(getModuleName),
-  ]);
-  if (firstName === undefined) return undefined;
-  const subject =
-    otherNames.length === 0
-      ? `“${firstName}” has`
-      : `“${firstName}” and ${formatCount(otherNames.length, 'other')} have`;
-  return `${subject} an action that lost its target. Choose another, or undo.`;
+  const names = listTargetUserNames(parts, deletedIds);
+  if (names.length === 0) return undefined;
+  const verb = names.length === 1 ? 'has' : 'have';
+  return `${formatUserNames(names)} ${verb} an action that lost its target. Choose another, or undo.`;
 }

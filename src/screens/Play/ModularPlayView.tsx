@@ -69,9 +69,7 @@ export function ModularPlayView({ document, model }: ModularPlayViewProps): Reac
   } as const;
 
   if (isStageVisible && hasSetLists) {
-    return (
-      <StageView document={document} songs={model.songs} onClose={() => setIsStageVisible(false)} />
-    );
+    return <StageView document={document} model={model} onClose={() => setIsStageVisible(false)} />;
   }
   return (
     <SurfaceFrame

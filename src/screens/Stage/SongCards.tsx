@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
@@ -22,10 +22,12 @@ interface NowCardProps {
   readout: SetListReadout;
   /** The font size of the key, the tempo and the cue. */
   detailSize: number;
-  onResend: () => void;
+  beatLamps: ReactNode;
+  /** Absent when sending again would not solve the problem. */
+  onResend?: () => void;
 }
 
-export function NowCard({ readout, detailSize, onResend }: NowCardProps): ReactElement {
+export function NowCard({ readout, detailSize, beatLamps, onResend }: NowCardProps): ReactElement {
   const { now, problem, songNumber, songCount } = readout;
   const details = listDetails(now).join(' · ');
   const cueSize = now.cue.length > SHORT_CUE_LENGTH ? detailSize * 0.68 : detailSize;
@@ -56,20 +58,21 @@ export function NowCard({ readout, detailSize, onResend }: NowCardProps): ReactE
           <AppText role="alert" variant="button" color={palette.textError} style={styles.fill}>
             {problem}
           </AppText>
-          <ActionButton label="Send again" onPress={onResend} />
+          {onResend && <ActionButton label="Send again" onPress={onResend} />}
         </View>
       )}
       <SongTitle title={now.title} color={isSent ? palette.textPrimary : palette.textSecondary} />
-      {details !== '' && (
+      <View style={styles.row}>
         <AppText
           variant="valueLarge"
           color={palette.accentText}
           maxFontSizeMultiplier={1}
-          style={{ fontSize: detailSize }}
+          style={[styles.fill, { fontSize: detailSize }]}
         >
           {details}
         </AppText>
-      )}
+        {beatLamps}
+      </View>
       {now.cue !== '' && (
         <View style={[styles.row, styles.cue]}>
           <Icon name="flag-variant" size={detailSize} color={palette.statusWaiting} />

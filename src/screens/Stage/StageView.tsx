@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -11,16 +11,18 @@ import { SurfaceSafeArea } from '@/components/surfaceFrame/SurfaceSafeArea';
 import { ToolbarButton } from '@/components/surfaceFrame/ToolbarButton';
 import { useAppRequests } from '@/components/surfaceFrame/useAppRequests';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
+import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import type { SongPlayer } from '@/core/controllers/modular/songs/songPlayer';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { listSongProblems } from '@/core/document/songs';
+import type { SetListReadout } from '@/core/surface/visuals';
 import { useActiveEffect } from '@/hooks/useActiveEffect';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useSetListReadout } from '@/hooks/useSetListReadout';
 import { palette, radii, spacing } from '@/theme/tokens';
+import { BeatLamps } from './BeatLamps';
 import { NextCard, NowCard } from './SongCards';
 import { StageSongList } from './StageSongList';
-import type { SetListReadout } from '@/core/surface/visuals';
 
 const SIZES = {
   regular: { detailSize: 32, nextHeight: 150, buttonHeight: 150 },
@@ -92,12 +94,18 @@ function StepButton({ songs, direction, isDisabled }: StepButtonProps): ReactEle
 
 interface StageViewProps {
   document: ControllerDocument;
-  songs: SongPlayer;
+  model: ModularModel;
   onClose: () => void;
 }
 
 /** Now and Next in the largest type that fits. It replaces the controls of a surface's pane. */
-export function StageView({ document, songs, onClose }: StageViewProps): ReactElement {
+export function StageView({ document, model, onClose }: StageViewProps): ReactElement {
+  const { songs } = model;
+  const tempoModule = useMemo(
+    () =>
+      document.pages.flatMap(({ modules }) => modules).find((module) => module.kind === 'tempo'),
+    [document.pages]
+  );
   const readout = useSetListReadout(songs);
   const { width, height, sizeClass } = useLayoutSize();
   const { detailSize, nextHeight, buttonHeight } = SIZES[sizeClass];
@@ -116,7 +124,14 @@ export function StageView({ document, songs, onClose }: StageViewProps): ReactEl
 
   const cards = (
     <>
-      <NowCard readout={readout} detailSize={detailSize} onResend={() => songs.resendSong()} />
+      <NowCard
+        readout={readout}
+        detailSize={detailSize}
+        beatLamps={
+          tempoModule && <BeatLamps model={model} module={tempoModule} size={detailSize * 0.7} />
+        }
+        onResend={songs.needsResend() ? () => songs.resendSong() : undefined}
+      />
       <NextCard next={readout.next} height={nextHeight} />
     </>
   );

@@ -2,13 +2,15 @@ import type { z } from 'zod';
 
 import type { Destination } from '@/core/document/destinationSchema';
 import type { CreateId } from '@/core/document/createDocument';
-import type { ControllerPage } from '@/core/document/documentSchema';
+import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { type Feature, listLockedFeatures, type Plan } from '@/core/document/plans/features';
 import type { ControllerLayout } from '../layout';
 
 export interface EditContext {
   plan: Plan;
   createId: CreateId;
+  /** As saved. Its songs and remote mappings can name what an edit deletes. */
+  document?: ControllerDocument;
   /** Those of the controller. The layout's `baseChannel` replaces that of the default one. */
   destinations: Destination[];
 }

@@ -7,6 +7,7 @@ import {
   checkFeatures,
   checkSchema,
   createPageEdit,
+  type EditContext,
   type EditResult,
   type LayoutEdit,
   refuseEdit,
@@ -90,17 +91,18 @@ export function moveModules(
 /** Actions keep a deleted target, so that pasting it back restores them. The notice names them. */
 export function acceptDeletion(
   layout: ControllerLayout,
-  deletedIds: ReadonlySet<string>
+  deletedIds: ReadonlySet<string>,
+  { document }: EditContext
 ): EditResult {
-  const notice = describeLostTargets(layout.pages, deletedIds);
+  const notice = describeLostTargets({ ...document, pages: layout.pages }, deletedIds);
   return { status: 'applied', layout: removeDanglingSources(layout), notice };
 }
 
 export function deleteModules(pageId: string, moduleIds: readonly string[]): LayoutEdit {
-  return createPageEdit(pageId, (page, layout) => {
+  return createPageEdit(pageId, (page, layout, context) => {
     const deletedIds = new Set(moduleIds);
     const modules = page.modules.filter((module) => !deletedIds.has(module.id));
     if (modules.length === page.modules.length) return acceptEdit(layout);
-    return acceptDeletion(replacePage(layout, { ...page, modules }), deletedIds);
+    return acceptDeletion(replacePage(layout, { ...page, modules }), deletedIds, context);
   });
 }

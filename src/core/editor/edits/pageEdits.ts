@@ -109,11 +109,11 @@ export function movePage(pageId: string, indexOffset: number): LayoutEdit {
 }
 
 export function deletePage(pageId: string): LayoutEdit {
-  return createPageEdit(pageId, (page, layout) => {
+  return createPageEdit(pageId, (page, layout, context) => {
     const pages = layout.pages.filter((other) => other !== page);
     if (pages.length === 0) return refuseEdit('A controller needs at least one page.');
     const deletedIds = new Set([page.id, ...page.modules.map(({ id }) => id)]);
-    return acceptDeletion({ ...layout, pages }, deletedIds);
+    return acceptDeletion({ ...layout, pages }, deletedIds, context);
   });
 }
 

@@ -22,6 +22,8 @@ export interface SongPlayer extends SongInput {
   /** Sends a song of any set list, which becomes the one being played. False: no song has the id. */
   selectSong: (songId: string, causeRouteId?: RouteId) => boolean;
   resendSong: (causeRouteId?: RouteId) => void;
+  /** Whether a device missed the current song, or it was edited since it was sent. */
+  needsResend: () => boolean;
   /** `getReadout` returns the same object until this is called. */
   onChange: (listener: () => void) => Unsubscribe;
 }
@@ -96,6 +98,7 @@ export function createSongPlayer(
       const { setList, currentIndex } = locateCursor(document, cursor);
       sendSong(setList, currentIndex, causeRouteId);
     },
+    needsResend: () => Boolean(cursor.isOutdated) || Boolean(cursor.unsentDestinationIds?.length),
     setDocument(nextDocument) {
       const previous = document;
       document = nextDocument;

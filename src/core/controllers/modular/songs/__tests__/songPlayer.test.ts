@@ -149,6 +149,13 @@ describe('edits', () => {
     expect(model.midiClock.getState().tempoBpm).toBe(96);
   });
 
+  test('a song whose preset was cleared is not offered for sending again', () => {
+    const { model, document } = playShow();
+    model.setDocument(clearPreset(document, 2));
+    model.songs.selectSong('two');
+    expect(model.songs.needsResend()).toBe(false);
+  });
+
   test('a song whose page was deleted says so, and sends the rest', () => {
     const { model, document, getReadout, sentMidi } = playShow();
     model.setDocument({ ...document, pages: document.pages.slice(0, 1) });
