@@ -56,6 +56,16 @@ const GATE_CASES: Record<Feature, GateCase> = {
     isFeatureInUse: ({ services }) =>
       services.midi.sentMessages.some((message) => message.join() === '144,54,127'),
   },
+  sixteenStrips: {
+    options: { open: 'daw', screen: 'TemplateSettings' },
+    tryFeature: () => pressElement('switch', /^16 strips/),
+    isFeatureInUse: (app) => listControllers(app)[0]?.destinations.length === 2,
+  },
+  findTrack: {
+    options: { open: 'daw' },
+    tryFeature: () => pressButtons('Studio Mix menu', 'Find track'),
+    isFeatureInUse: () => screen.queryByText('Scan tracks'),
+  },
   retroTheme: {
     options: EDITOR,
     async tryFeature() {
