@@ -10,6 +10,7 @@ import {
   parseCount,
   parseNumber,
   type ParseReply,
+  parseSignatureTerm,
   parseText,
   TRACK_STATE_PROPERTIES,
   type TrackState,
@@ -76,8 +77,8 @@ export const SONG_QUERIES = {
   hasMetronome: defineSongQuery('song/get/metronome', parseBoolean),
   tempo: defineSongQuery('song/get/tempo', parseNumber),
   quarterNotePosition: defineSongQuery('song/get/current_song_time', parseNumber),
-  numerator: defineSongQuery('song/get/signature_numerator', parseCount),
-  denominator: defineSongQuery('song/get/signature_denominator', parseCount),
+  numerator: defineSongQuery('song/get/signature_numerator', parseSignatureTerm),
+  denominator: defineSongQuery('song/get/signature_denominator', parseSignatureTerm),
   quantization: defineSongQuery('song/get/clip_trigger_quantization', parseCount),
   /** Fails while a return or master track is selected. */
   selectedTrackIndex: defineSongQuery('view/get/selected_track', parseCount),

@@ -33,10 +33,18 @@ export const parseText: ParseReply<string> = ([first]) =>
   first?.type === 's' ? first.value : undefined;
 
 export const parseNumber: ParseReply<number> = ([first]) =>
-  typeof first?.value === 'number' ? first.value : undefined;
+  typeof first?.value === 'number' && Number.isFinite(first.value) ? first.value : undefined;
 
 export const parseCount: ParseReply<number> = ([first]) =>
   first?.type === 'i' && first.value >= 0 ? first.value : undefined;
+
+/** Live's time signatures have no larger numerator or denominator. */
+const MAX_SIGNATURE_TERM = 99;
+
+export const parseSignatureTerm: ParseReply<number> = (args) => {
+  const term = parseCount(args) ?? 0;
+  return term >= 1 && term <= MAX_SIGNATURE_TERM ? term : undefined;
+};
 
 export const parseBoolean: ParseReply<boolean> = ([first]) =>
   first?.type === 'T' || first?.type === 'i' ? first.value !== 0 : undefined;

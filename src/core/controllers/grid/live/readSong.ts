@@ -33,8 +33,8 @@ export function readSong(read: ReadQuery): LiveSong {
   const exceedsLimits =
     (trackCount.value ?? 0) > MAX_LIVE_TRACK_COUNT ||
     (sceneCount.value ?? 0) > MAX_LIVE_SCENE_COUNT;
-  const beatsPerBar = read(SONG_QUERIES.numerator, INFREQUENT).value || 4;
-  const quarterNotesPerBeat = 4 / (read(SONG_QUERIES.denominator, INFREQUENT).value || 4);
+  const beatsPerBar = read(SONG_QUERIES.numerator, INFREQUENT).value ?? 4;
+  const quarterNotesPerBeat = 4 / (read(SONG_QUERIES.denominator, INFREQUENT).value ?? 4);
   const position = read(SONG_QUERIES.quarterNotePosition, EVERY_ROUND).value ?? 0;
   const selection = read(SONG_QUERIES.selectedTrackIndex, { ...FREQUENT, role: 'fallible' });
   const isSelectionKnown = selection.missCount < MAX_SELECTION_MISS_COUNT;

@@ -144,6 +144,19 @@ describe('bad input', () => {
     expect(rig.liveSet.firedClipNames).toEqual([]);
   });
 
+  test.each([
+    ['/live/song/get/tempo', { type: 'f', value: NaN }],
+    ['/live/song/get/signature_numerator', { type: 'i', value: 2_000_000_000 }],
+  ])('a reply to %s with %o is reported as malformed', (address, argument) => {
+    const rig = connect();
+    replaceReplies(rig, address, { address, args: [argument] });
+    rig.clock.advance(2_000);
+    expect(rig.session.getSnapshot()).toMatchObject({
+      problemType: 'malformedReply',
+      problemDetail: address,
+    });
+  });
+
   test('an address that the script lacks is reported', () => {
     const rig = connect();
     const args = [{ type: 's', value: 'Unknown OSC address: /live/scene/get/name' }];
