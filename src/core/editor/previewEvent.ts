@@ -2,7 +2,7 @@
 
 import type { Clock } from '@/core/common/clock';
 import { clamp } from '@/core/common/math';
-import { createEventPlayer } from '@/core/controllers/modular/eventPlayer';
+import { createEventPlayer } from '@/core/controllers/events/eventPlayer';
 import { createMpeChannels } from '@/core/controllers/modular/keys/mpeChannels';
 import { startKey } from '@/core/controllers/modular/keys/startKey';
 import { isTouchTrigger } from '@/core/document/eventTriggers';

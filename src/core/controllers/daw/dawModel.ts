@@ -7,9 +7,9 @@ import { BUTTON_GROUPS, type ButtonId } from '@/core/protocols/dawSurface/button
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
 import { DEFAULT_MIDI_ROUTE_ID, type RouteId } from '@/core/runtime/routes/routeIds';
 import { createActionRunner } from '../actions/actionRunner';
-import { createEventListRunner } from '../actions/eventListRunner';
+import { createEventListRunner } from '../events/eventListRunner';
 import { createSharedActionHandlers } from '../actions/sharedActionHandlers';
-import { createEventPlayer } from '../modular/eventPlayer';
+import { createEventPlayer } from '../events/eventPlayer';
 import type { AppRequest, ModelContext, ControllerModel } from '@/core/runtime/ControllerModel';
 import { createIndicatorAnimation } from './animation';
 import { getButtonName, type HostContext, isModifierButton, listActiveLayers } from './buttonMap';

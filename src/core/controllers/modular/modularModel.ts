@@ -18,7 +18,7 @@ import {
 import { hasSlideExpression } from '@/core/moduleKinds/definitions/keyboard';
 import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
-import { createEventPlayer, type EventPlayer, type SendListener } from './eventPlayer';
+import { createEventPlayer, type EventPlayer, type SendListener } from '../events/eventPlayer';
 import { createFeedbackIndex } from './feedback/moduleFeedback';
 import { createHostAppearance } from './hostAppearance';
 import { createKeyInput } from './keys/keyInput';
@@ -41,7 +41,7 @@ import { createTouchTracker } from './touchTracker';
 import { beginValueTouch } from './valueInput';
 import { createValueSender } from './valueSender';
 import { type ActionHandlers, createActionRunner } from '../actions/actionRunner';
-import { createEventListRunner } from '../actions/eventListRunner';
+import { createEventListRunner } from '../events/eventListRunner';
 import { createModularActionHandlers } from './actions/modularActionHandlers';
 import { createModuleVisibility, type ModuleVisibility } from './moduleVisibility';
 import { createPatchDumps, type PatchDumps } from './patchDump/patchDumps';

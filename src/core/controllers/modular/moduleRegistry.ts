@@ -9,7 +9,7 @@ import { createModuleState } from '@/core/moduleKinds/createModuleState';
 import { findAxisIndex } from '@/core/moduleKinds/moduleProperties';
 import { assignValue, getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';
 import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
-import type { EventSource } from './eventPlayer';
+import type { EventSource } from '../events/eventPlayer';
 import { getStoredValues, parseStoredValues } from './storedValues';
 import { getEventValue } from '@/core/eventTypes/eventValues';
 

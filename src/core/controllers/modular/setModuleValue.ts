@@ -10,7 +10,7 @@ import {
   releaseLatch,
 } from '@/core/moduleKinds/moduleState';
 import { isToggle } from '@/core/moduleKinds/positions';
-import type { EventPlayer } from './eventPlayer';
+import type { EventPlayer } from '../events/eventPlayer';
 import type { ModuleEventSource, ModuleRegistry } from './moduleRegistry';
 import { endRecalledLatch, sendEnteredValue, sendTouchedValue } from './sendValueChange';
 

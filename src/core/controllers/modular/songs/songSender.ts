@@ -9,7 +9,7 @@ import { listValueEvents } from '@/core/moduleKinds/moduleState';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { getEventRouteId, getRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
-import type { EventPlayer } from '../eventPlayer';
+import type { EventPlayer } from '../../events/eventPlayer';
 import type { ModuleRegistry } from '../moduleRegistry';
 import { createCauseProgramFilter } from '../recallRules';
 

@@ -1,6 +1,6 @@
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { EventListRunner } from '@/core/runtime/ControllerModel';
-import type { EventPlayer } from '../modular/eventPlayer';
+import type { EventPlayer } from './eventPlayer';
 
 export function createEventListRunner(
   player: EventPlayer,
