@@ -4,7 +4,7 @@ import type { DawTemplate } from '@/core/controllers/daw/DawTemplate';
 import { PROTOCOL_NAMES } from '@/core/controllers/daw/dawSettings';
 import { DAW_TEMPLATES } from '@/core/controllers/daw/dawTemplates';
 import { GRID_SETUP_GUIDES, type GridSetupGuide } from '../grid/gridSetupGuides';
-import { LIVE_SESSION_GUIDE } from '../grid/liveSessionGuide';
+import { LIVE_SESSION_GUIDE } from './liveSessionGuide';
 import { BASIC_GUIDES } from './basicGuides';
 import { CONNECTION_GUIDES } from './connectionGuides';
 import type { Guide, GuideLink } from './Guide';

@@ -17,7 +17,7 @@ import {
   LIVE_DIFFERENCES,
   LIVE_INSTALL_STEPS,
   LIVE_PORT_NOTE,
-} from '@/content/grid/liveSessionGuide';
+} from '@/content/guides/liveSessionGuide';
 import { selectLaunchpadHost, selectLiveHost } from '@/core/controllers/grid/live/hostChoice';
 import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
 import { getOscDestination } from '@/core/document/destinations';

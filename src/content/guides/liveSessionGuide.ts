@@ -1,5 +1,5 @@
 import { LIVE_REPLY_PORT, LIVE_REQUEST_PORT } from '@/core/protocols/abletonOsc/queries';
-import type { Guide } from '../guides/Guide';
+import type { Guide } from './Guide';
 
 export const LIVE_DIFFERENCES = [
   {
