@@ -120,7 +120,7 @@ function ChordShapeFields({ module, chord, root }: ChordShapeProps): ReactElemen
           {...form.bindPart('chord', 'strumMs')}
         />
         <SelectField
-          label="Strum from"
+          label="Strum direction"
           options={DIRECTION_OPTIONS}
           style={formStyles.cell}
           {...form.bindPart('chord', 'strumDirection')}

@@ -19,7 +19,7 @@ function KeyboardFields({ module }: { module: KeyboardModule }): ReactElement {
       <FieldRow>
         <NoteField label="Lowest note" {...form.bindPart('keyboard', 'firstNote')} />
         <BufferedNumberField
-          label={module.scale ? 'Range in semitones' : 'Keys'}
+          label={module.scale ? 'Notes in range' : 'Keys'}
           style={formStyles.cell}
           {...form.bindPart('keyboard', 'keyCount')}
         />

@@ -58,16 +58,17 @@ const drawBlackKey: DrawKey = (painter, rect, theme, litShades) => {
   painter.fillRect(top, createVerticalGradient(top, colors), radius * 0.6);
 };
 
-/** A ring that shows around the finger, and a line that shows the pitch between the keys. */
+/** A disc at the finger, and a line that shows its x coordinate where the hand hides the disc. */
 function drawSlideMark(painter: Painter, point: Point, size: Size, shades: Shades): void {
   const side = Math.min(SLIDE_MARK_SIZE, size.width, size.height);
   const radius = side / 2;
   const x = clamp(point.x, radius, size.width - radius);
-  const ring = centerRect({ x, y: clamp(point.y, radius, size.height - radius) }, side, side);
+  const disc = centerRect({ x, y: clamp(point.y, radius, size.height - radius) }, side, side);
   const lineX = clamp(point.x - 1, 0, size.width - 2);
-  painter.fillRect({ x: lineX, y: 0, width: 2, height: size.height }, shades.active);
-  painter.fillRect(ring, mixWithBlack(shades.active, 0.45), radius);
-  painter.strokeRect(ring, shades.light, radius, 3);
+  const lineHeight = Math.max(0, size.height - NOTE_NAME_HEIGHT - ROOT_MARK_HEIGHT);
+  painter.fillRect({ x: lineX, y: 0, width: 2, height: lineHeight }, shades.active);
+  painter.fillRect(disc, mixWithBlack(shades.active, 0.45), radius);
+  painter.strokeRect(disc, shades.light, radius, 3);
 }
 
 export function drawKeyboard(
