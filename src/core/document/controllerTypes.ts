@@ -2,7 +2,7 @@ import { createDawState, type DawTemplateId } from './dawStateSchema';
 import type { ControllerDocument, ControllerType } from './documentSchema';
 import { createGridState } from './gridStateSchema';
 
-/** What a document needs to know of its type. The live model is in `controllers/`. */
+/** The properties of a type that a document uses. The live model is in `controllers/`. */
 export interface ControllerTypeDefinition {
   /** For the user. */
   name: string;
@@ -10,7 +10,7 @@ export interface ControllerTypeDefinition {
   hasPages: boolean;
   /** The user can give its controls events, so it can use OSC and added destinations. */
   hasEvents: boolean;
-  /** Its default MIDI destination is a host that speaks a control surface protocol. */
+  /** Its default MIDI destination is a host that uses a control surface protocol. */
   hasHost: boolean;
   /** It has a DAW template, and with it Template Settings. */
   hasTemplate: boolean;

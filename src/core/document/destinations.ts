@@ -65,11 +65,11 @@ export function findNoteDestination(controller: DestinationOwner): MidiDestinati
   return listMidiDestinations(controller).find(({ id }) => id === NOTE_DESTINATION_ID);
 }
 
-/** Undefined for an action. */
 export function findExtenderDestination(controller: DestinationOwner): MidiDestination | undefined {
   return listMidiDestinations(controller).find(({ id }) => id === EXTENDER_DESTINATION_ID);
 }
 
+/** Undefined for an action. */
 export function getEventProtocol(
   event: Pick<ControlEvent, 'type'>
 ): DestinationProtocol | undefined {
@@ -160,7 +160,7 @@ export function putDestination(controller: Controller, destination: Destination)
   };
 }
 
-/** The DAW or clip host of a controller that speaks a control surface protocol. */
+/** The DAW or clip host of a controller that uses a control surface protocol. */
 export function isHostDestination(controller: Controller, destination: Destination): boolean {
   return (
     CONTROLLER_TYPES[controller.type].hasHost &&

@@ -67,7 +67,7 @@ export const pageSchema = z.object({
 
 const validModules = new WeakSet<ControlModule>();
 
-/** Spares `memoizedPageSchema` the modules of `page`, which must be a result of `pageSchema`. */
+/** Marks the modules of `page`, a result of `pageSchema`, so that `memoizedPageSchema` skips them. */
 export function markModulesValid(page: ControllerPage): void {
   for (const module of page.modules) validModules.add(module);
 }

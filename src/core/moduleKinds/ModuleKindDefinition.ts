@@ -8,7 +8,7 @@ import type { ModuleState } from './moduleState';
 
 export type ValueReadout = Pick<DisplayVisual, 'valueText' | 'unit'>;
 
-/** Everything that the core knows about one kind of module. Every member is required. */
+/** The definition of one kind of module in `core`. Every member is required. */
 export interface ModuleKindDefinition<TModule extends ControlModule = ControlModule> {
   /** What the user reads, and the label of a new module. */
   name: string;

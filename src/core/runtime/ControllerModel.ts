@@ -39,7 +39,7 @@ export interface EventListRunner {
 /** What a controller runtime needs from the modular, DAW and grid models. */
 export interface ControllerModel {
   /**
-   * The routes on which the model speaks a host's protocol. Their ports serve one controller at a
+   * The routes on which the model uses a host's protocol. Their ports serve one controller at a
    * time, and the model receives from no other MIDI route. Absent: it receives from every route.
    */
   hostRouteIds?: readonly RouteId[];

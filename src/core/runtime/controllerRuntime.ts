@@ -48,7 +48,7 @@ export interface Runtime<TModel extends ControllerModel> extends PortClaimant {
   setOnScreen: (isOnScreen: boolean) => void;
   /**
    * While idle, MIDI feedback is coalesced and not reported as traffic, so that many opened
-   * controllers on one port cost little. A model that speaks a host's protocol is never idle.
+   * controllers on one port cost little. A model that uses a host's protocol is never idle.
    */
   setIdle: (isIdle: boolean) => void;
   /** Runs the remote mappings of a hardware key, while on screen. */

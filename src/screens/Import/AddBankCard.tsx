@@ -46,7 +46,7 @@ export function AddBankCard({ document, isDisabled }: AddBankCardProps): ReactEl
       return showToast('Added the bank to your unsaved changes. Save to play it.');
     }
     navigation.popTo('Tabs', { screen: 'Library' });
-    // After a failed write the storage banner speaks instead.
+    // After a failed write the storage banner reports the result.
     if (result.status === 'saved') showToast(`Added the bank to ${name}.`, { tone: 'success' });
   }
 

@@ -45,7 +45,7 @@ function createNotesAutosave(
   return { saveSoon, saveNow, revert: () => saveNow(initialNotes), flush: task.flush };
 }
 
-/** Stores notes while they are typed, so that they survive the end of the process. */
+/** Stores notes while they are typed, so that they are kept if the process ends. */
 export function useNotesAutosave({ id, notes = '' }: Controller): NotesAutosave {
   const { services, stores } = useAppContext();
   const [autosave] = useState(() =>

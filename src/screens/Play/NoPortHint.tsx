@@ -20,7 +20,7 @@ function describeUnavailable(destinations: readonly Destination[]): string {
   return `${names.join(', ')} and ${lastName} are not connected.`;
 }
 
-/** Explains why nothing is heard. A port lost during play gets no banner, so the controls stay put. */
+/** Explains why nothing is sent. A port lost during play gets no banner, which would move the controls. */
 export function NoPortHint(): ReactElement {
   const { controller, isLocked } = useSurfacePane();
   const { status, unavailableDestinations } = useConnectionSummary(controller);

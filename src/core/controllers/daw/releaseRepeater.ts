@@ -15,7 +15,7 @@ interface SwitchState {
 
 /**
  * A network's recovery journal keeps one value per controller, so after a loss it restores only the
- * last HUI zone and port. This remembers releases so that the unit can send them again.
+ * last HUI zone and port. This stores releases so that the unit can send them again.
  */
 export interface ReleaseRepeater {
   /** Returns `hold`, which now records its `releaseMessages` when it is released. */

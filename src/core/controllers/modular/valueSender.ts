@@ -28,7 +28,7 @@ export interface ValueSender {
   appendStates: (states: readonly ModuleState[], isSkipped: EventFilter) => void;
   /** Sends the rest now, with its delayed events. Timers do not run in the background. */
   flush: () => void;
-  /** Forgets the queued modules that `isRemoved` accepts. */
+  /** Removes the queued modules that `isRemoved` accepts. */
   removeStates: (isRemoved: (state: ModuleState) => boolean) => void;
   /** Leaves the events of `routeId` out of everything that is queued now. */
   cancelRoute: (routeId: RouteId) => void;

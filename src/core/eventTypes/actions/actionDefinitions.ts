@@ -4,7 +4,7 @@ import type { Action, ActionKind, ActionOfKind } from './actionSchema';
 /** What a `targetId` names. Each is also the noun that the user reads. */
 export type ActionTargetKind = 'module' | 'panel' | 'page' | 'preset' | 'song' | 'controller';
 
-/** What the schema and the editors know about a kind. Its behavior is in `controllers/actions`. */
+/** The properties of a kind for the schema and editors. Its behavior is in `controllers/actions`. */
 export interface ActionDefinition<TAction extends Action = Action> {
   /** The name and the one-line description that the user reads. */
   name: string;

@@ -21,7 +21,7 @@ export type DumpReadResult =
 export interface DumpReader {
   /** Undefined when `message` starts with the header of no reply. */
   readMessage: (message: Uint8Array) => DumpReadResult | undefined;
-  /** Forgets the messages of incomplete replies. Returns whether there were any. */
+  /** Discards the messages of incomplete replies. Returns whether there were any. */
   discardPartialReplies: () => boolean;
 }
 

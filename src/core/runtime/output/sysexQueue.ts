@@ -45,7 +45,7 @@ export function createSysexQueue(
 
   const getWaitMs = (): number => Math.max(0, lastSentMs + intervalMs - clock.getTimeMs());
 
-  /** Live values alternate with the others, so that a drag is heard during a long recall. */
+  /** Live values alternate with the others, so that a drag is sent during a long recall. */
   function takeNextEntry(): QueueEntry | undefined {
     const liveIndex = wasLastLive
       ? 0

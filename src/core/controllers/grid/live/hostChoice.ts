@@ -3,7 +3,7 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createGridState } from '@/core/document/gridStateSchema';
 import { LIVE_REPLY_PORT, LIVE_REQUEST_PORT } from '@/core/protocols/abletonOsc/queries';
 
-/** Makes a grid controller talk to AbletonOSC on the computer `oscHost`. */
+/** Connects a grid controller to AbletonOSC on the computer `oscHost`. */
 export function selectLiveHost(
   document: ControllerDocument,
   oscHost: string,

@@ -1,4 +1,4 @@
-/** Where a show is: by ids, so that it survives edits and restarts. */
+/** The current set list and song, by id, so that it stays valid after edits and restarts. */
 
 import { deepEqual } from 'fast-equals';
 import { z } from 'zod';
