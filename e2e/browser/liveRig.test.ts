@@ -145,6 +145,15 @@ test('a pedal opens another controller', async ({ page }) => {
   await expect(page.getByText('Encore', { exact: true }).filter({ visible: true })).toBeVisible();
 });
 
+test('deleting a controller names the one that opens it', async ({ page }) => {
+  await openLiveRig(page);
+  await mapPedalToController(page, 'encore');
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Actions for Encore').tap();
+  await getButton(page, 'Delete').tap();
+  await expect(page.getByText('“Live Rig” can then no longer open it.')).toBeVisible();
+});
+
 test('a pedal whose controller was deleted says so', async ({ page }) => {
   await openLiveRig(page);
   await mapPedalToController(page, 'deleted');

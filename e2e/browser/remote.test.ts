@@ -38,6 +38,14 @@ test('Soundcheck lists the songs of a missing device, and moves it to another po
   await expect(page.getByText('Present on Monitor 2')).toBeVisible();
 });
 
+test('Soundcheck promises no reconnect to a device without a port', async ({ page }) => {
+  await openApp(page, { plan: 'pro', storage: 'memory' });
+  for (const name of ['New', 'Modular', 'Live Rig']) await pressButton(page, name);
+  await openConnections(page);
+  await pressButton(page, 'Check every device');
+  await expect(page.getByText('Plug it in, then choose its port.')).toHaveCount(2);
+});
+
 test('thru plays the other device from the typed key on', async ({ page }) => {
   await pressButton(page, 'Check every device');
   await pressButton(page, 'Use another port');

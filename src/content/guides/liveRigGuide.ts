@@ -10,7 +10,7 @@ export const LIVE_RIG_GUIDE: Guide = {
       title: 'Connect your rig',
       steps: [
         'In the Library, tap New, then Modular, then Live Rig.',
-        'Tap the connection status at the top. Choose a port for Keys and for Module, and enter the address of your lighting desk for Lights. Remove a device that you do not have.',
+        'Tap the connection status at the top. Choose a port for Keys and for Module, and enter the address of your lighting desk for Lights. With only one synthesizer, give Module the port of Keys, where it plays on channel 3. Without a desk, remove Lights.',
         'Set a pedal of your keyboard to CC 80, or learn any other pedal under Remote on the same screen.',
       ],
     },

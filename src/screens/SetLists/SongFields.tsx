@@ -27,7 +27,7 @@ function listPresetOptions({ presets }: ControllerDocument): ChoiceOption<string
   const newOption = {
     value: NEW_PRESET_ID,
     label: 'The current values',
-    description: `Saving stores them in slot ${freeSlot}, and programs as events of the song`,
+    description: `Saved in slot ${freeSlot}; programs go with the song`,
   };
   return [
     { value: NONE, label: 'No preset' },

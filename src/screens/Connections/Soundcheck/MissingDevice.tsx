@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { mixColors } from '@/core/common/color';
 import { getDestinationName } from '@/core/document/destinations';
+import type { Destination } from '@/core/document/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { usePorts } from '@/hooks/usePorts';
 import { palette, radii, spacing } from '@/theme/tokens';
@@ -21,10 +22,15 @@ interface MissingDeviceProps {
   device: CheckedDevice;
 }
 
-const ADVICE = {
-  midi: 'Check its cable and power. It reconnects by itself when it is back.',
-  osc: 'Check its address and that OSC is turned on, and that both are on one network.',
-};
+function getAdvice(destination: Destination): string {
+  if (destination.protocol === 'osc') {
+    return 'Check its address and that OSC is turned on, and that both are on one network.';
+  }
+  const hasPort = (destination.midiOutPort ?? destination.midiInPort) !== undefined;
+  return hasPort
+    ? 'Check its cable and power. It reconnects by itself when it is back.'
+    : 'Plug it in, then choose its port.';
+}
 
 function OtherPortButton({ controller, device }: MissingDeviceProps): ReactElement | null {
   const selection = usePortSelection(controller, device.destination.id);
@@ -64,7 +70,7 @@ export function MissingDevice({ controller, device }: MissingDeviceProps): React
         subtitleColor={palette.textError}
         leading={<Icon name="alert-circle" color={palette.statusLost} />}
       />
-      <AppText color={palette.textSecondary}>{ADVICE[destination.protocol]}</AppText>
+      <AppText color={palette.textSecondary}>{getAdvice(destination)}</AppText>
       <AffectedSongs controllerId={controller.id} destinationId={destination.id} />
       {destination.protocol === 'midi' && (
         <OtherPortButton controller={controller} device={device} />
