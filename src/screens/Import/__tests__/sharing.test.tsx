@@ -35,7 +35,7 @@ test('a file past the size limit is refused without being read whole', async () 
     readBytes,
     readRange: () => new Uint8Array(1),
   };
-  jest.spyOn(services.files, 'pickFile').mockResolvedValue(file);
+  jest.spyOn(services.files, 'pickFiles').mockResolvedValue([file]);
   await pressButtons('Import');
   await screen.findByText(/This file is 51 MB. The limit is 50 MB./);
   expect(readBytes).not.toHaveBeenCalled();
@@ -65,7 +65,7 @@ test('a backup past the size limit is read in ranges', async () => {
   ]);
   const readRange = (start, end) => bytes.subarray(start, end);
   const file = { name: 'backup.json', size: bytes.length, readRange, readBytes: jest.fn() };
-  jest.spyOn(app.services.files, 'pickFile').mockResolvedValue(file);
+  jest.spyOn(app.services.files, 'pickFiles').mockResolvedValue([file]);
   await pressButtons('Import');
   await screen.findByText('Restore a backup');
   expect(file.readBytes).not.toHaveBeenCalled();
