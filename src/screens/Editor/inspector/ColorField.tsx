@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import type { FieldBinding } from '@/components/liveForm/useFieldBindings';
-import { ColorRow } from './ColorRow';
+import { ColorRow } from '../moduleFields/ColorRow';
 
 /** The standard colors, and any other as hex. */
 export function ColorField(binding: FieldBinding<string | undefined, string>): ReactElement {

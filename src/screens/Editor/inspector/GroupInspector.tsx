@@ -21,7 +21,7 @@ import { palette, spacing } from '@/theme/tokens';
 import { TableButton } from '../table/TableButton';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { useSelectionActions } from '../useSelectionActions';
-import { ColorRow } from './ColorRow';
+import { ColorRow } from '../moduleFields/ColorRow';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
 import { InspectorSections } from './InspectorSections';

@@ -9,7 +9,7 @@ import { isGroupSelection } from '../workspaceStore';
 import { useChromeScale } from '../useChromeScale';
 import { Inspector } from './Inspector';
 import { InspectorGrabber } from './InspectorGrabber';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 /** The fractions of the window's height that an inspector below the canvas takes. */
 const HEIGHT_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.38, expanded: 0.72 };

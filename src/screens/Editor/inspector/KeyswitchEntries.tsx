@@ -25,9 +25,9 @@ import { TableButton } from '../table/TableButton';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { AddEntriesDialog } from './AddEntriesDialog';
 import { ColorField } from './ColorField';
-import { IconField } from './IconField';
+import { IconField } from '../moduleFields/IconField';
 import { PickerSheet } from '@/components/fields/PickerSheet';
-import { useUpdateModule } from './useModuleForm';
+import { useUpdateModule } from '../moduleFields/useModuleForm';
 
 interface EntryFormProps {
   module: ControlModule;

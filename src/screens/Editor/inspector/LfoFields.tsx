@@ -13,7 +13,7 @@ import { listModuleProblems } from '@/core/document/moduleValidation';
 import { DEFAULT_LFO, type Lfo, type LfoShape } from '@/core/moduleKinds/lfoSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { ENVELOPE_STAGE_NAMES } from '@/core/surface/envelopeGeometry';
-import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 
 const SHAPE_OPTIONS = listNamedOptions<LfoShape>({
   sine: 'Sine',

@@ -16,7 +16,7 @@ import {
   type ModuleFieldsProps,
   useModuleForm,
   useUpdateModule,
-} from './useModuleForm';
+} from '../moduleFields/useModuleForm';
 import { getKindEditor } from '../moduleKinds/kindEditors';
 
 const STYLE_NAMES: Record<ModuleStyle, string> = {

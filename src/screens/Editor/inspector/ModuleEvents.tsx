@@ -6,7 +6,7 @@ import { listModuleProblems } from '@/core/document/moduleValidation';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { KeyswitchEntries } from './KeyswitchEntries';
-import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from './useModuleForm';
+import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from '../moduleFields/useModuleForm';
 
 /** The fields of a module on which no event depends. */
 const LOOK_KEYS: (keyof ControlModule)[] = [

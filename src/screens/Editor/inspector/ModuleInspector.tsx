@@ -20,7 +20,7 @@ import { HelpTextField, LookFields } from './LookFields';
 import { ModuleEvents } from './ModuleEvents';
 import { RangeFields } from './RangeFields';
 import { SelectionDestinationFields } from './SelectionDestinationFields';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { getKindEditor } from '../moduleKinds/kindEditors';
 import { LinkList } from './LinkList';
 import { PanelVisibilityFields, StartsHiddenSwitch } from './PanelVisibilityFields';

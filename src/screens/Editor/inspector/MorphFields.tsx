@@ -9,7 +9,7 @@ import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { findMorphPresetIds } from '@/core/moduleKinds/movement';
 import { useToast } from '@/hooks/useToast';
 import { useWorkspaceState } from '../workspace';
-import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 
 /** In the order of `morphPresetIds`. */
 function listPositionNames({ kind, isHorizontal }: ControlModule): string[] {

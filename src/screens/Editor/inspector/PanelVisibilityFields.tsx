@@ -10,7 +10,7 @@ import { listTabs } from '@/core/document/panelContents';
 import { updateModules } from '@/core/editor/edits/moduleEdits';
 import { addTab, raiseTab } from '@/core/editor/edits/tabEdits';
 import { useWorkspace, useWorkspaceState } from '../workspace';
-import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 
 export function StartsHiddenSwitch({ module }: ModuleFieldsProps): ReactElement {
   return (

@@ -6,7 +6,7 @@ import { type ControllerLayout, listModules } from '@/core/editor/layout';
 import { getModuleName } from '@/core/document/moduleNames';
 import { useWorkspaceState } from '../workspace';
 import { PickerSheet } from '@/components/fields/PickerSheet';
-import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 import { getKindEditor } from '../moduleKinds/kindEditors';
 
 const OWN_VALUE_LABEL = 'Its own events';

@@ -8,7 +8,7 @@ import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { createStepList } from '@/core/editor/edits/stepListEdits';
 import type { KindEditor } from '../moduleKinds/KindEditor';
 import { StepListSheet } from './StepListSheet';
-import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 
 type StepMode = 'none' | 'equal' | 'named';
 

@@ -16,7 +16,7 @@ import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems
 import { appendStep, spreadSteps } from '@/core/editor/edits/stepListEdits';
 import { palette, sizes, spacing } from '@/theme/tokens';
 import { TableButton } from '../table/TableButton';
-import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 
 interface StepListSheetProps extends ModuleFieldsProps {
   onClose: () => void;

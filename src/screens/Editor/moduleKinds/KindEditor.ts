@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconGlyphName } from '@/components/common/Icon';
-import type { ModuleFieldsProps } from '../inspector/useModuleForm';
+import type { ModuleFieldsProps } from '../moduleFields/useModuleForm';
 
 type ModuleFields = ComponentType<ModuleFieldsProps>;
 

@@ -4,8 +4,8 @@ import { listNamedOptions } from '@/components/eventEditor/eventEditorScope';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { BufferedTextField } from '@/components/liveForm/BufferedField';
-import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
-import { ModuleIconField } from '../inspector/IconField';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
+import { ModuleIconField } from '../moduleFields/IconField';
 import type { KindEditor } from './KindEditor';
 
 const BUTTON_MODE_OPTIONS = listNamedOptions({ momentary: 'Momentary', toggle: 'Toggle' });

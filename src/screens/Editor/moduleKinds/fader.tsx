@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { listNamedOptions } from '@/components/eventEditor/eventEditorScope';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SwitchRow } from '@/components/fields/SwitchRow';
-import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 import type { KindEditor } from './KindEditor';
 import { BipolarSwitch, SpringReturnSwitch } from './sharedSwitches';
 

@@ -6,9 +6,9 @@ import { SwitchRow } from '@/components/fields/SwitchRow';
 import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import type { KeyboardModule } from '@/core/moduleKinds/definitions/keyboard';
-import { ExpressionFields } from '../inspector/ExpressionFields';
-import { ScaleFields } from '../inspector/ScaleFields';
-import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import { ExpressionFields } from '../moduleFields/ExpressionFields';
+import { ScaleFields } from '../moduleFields/ScaleFields';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 import type { KindEditor } from './KindEditor';
 import { VelocitySwitch } from './sharedSwitches';
 

@@ -4,7 +4,7 @@ import { SelectField } from '@/components/fields/SelectField';
 import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { createIntegerSchema } from '@/core/common/fieldSchemas';
-import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 import type { KindEditor } from './KindEditor';
 
 const KEYSWITCH_MODE_OPTIONS = [

@@ -1,5 +1,5 @@
-import { ChordFields } from '../inspector/ChordFields';
-import { ModuleIconField } from '../inspector/IconField';
+import { ChordFields } from '../moduleFields/ChordFields';
+import { ModuleIconField } from '../moduleFields/IconField';
 import type { KindEditor } from './KindEditor';
 import { VelocitySwitch } from './sharedSwitches';
 

@@ -1,4 +1,4 @@
-import { BackgroundFields } from '../inspector/BackgroundFields';
+import { BackgroundFields } from '../moduleFields/BackgroundFields';
 import type { KindEditor } from './KindEditor';
 
 export const panelEditor: KindEditor = {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { scalePosition } from '@/core/common/math';
-import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 
 export function SpringReturnSwitch({ module }: ModuleFieldsProps): ReactElement {
   const form = useModuleForm(module);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/fields/SwitchRow';
-import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 import type { KindEditor } from './KindEditor';
 
 function WrapSwitch({ module }: ModuleFieldsProps): ReactElement {

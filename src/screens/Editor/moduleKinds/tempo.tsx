@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import type { ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
-import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 import type { KindEditor } from './KindEditor';
 
 function TempoFields({ module }: { module: ModuleOfKind<'tempo'> }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { type ModuleFieldsProps, useModuleForm } from '../inspector/useModuleForm';
+import { type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
 import type { KindEditor } from './KindEditor';
 import { SpringReturnSwitch } from './sharedSwitches';
 

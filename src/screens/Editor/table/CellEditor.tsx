@@ -12,8 +12,8 @@ import { COLUMN_NAMES } from '@/core/editor/table/formatCell';
 import { CELL_ADVICE, type CellContext, parseCell } from '@/core/editor/table/parseCell';
 import type { RowChanges, TableRow } from '@/core/editor/table/tableRows';
 import { useActionAfterInput } from '@/hooks/usePendingInput';
-import { ColorRow } from '../inspector/ColorRow';
-import { IconField } from '../inspector/IconField';
+import { ColorRow } from '../moduleFields/ColorRow';
+import { IconField } from '../moduleFields/IconField';
 import type { CellPosition } from './TableGrid';
 
 interface CellEditorProps {

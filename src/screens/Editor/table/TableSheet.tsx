@@ -21,7 +21,7 @@ import {
 } from '@/core/editor/table/tableRows';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette } from '@/theme/tokens';
-import { useIsKeyboardVisible } from '../inspector/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { CellEditor } from './CellEditor';
 import { PasteRowsSheet, TABLE_SHEET_WIDTH } from './PasteRowsSheet';
