@@ -1,7 +1,7 @@
 import { DEMO_SYNTHS, type DemoKnob, listSweepValues } from '@dev/hosts/demoSynths';
 import { createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { listModuleProblems } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { applyLearnedMessage } from '@/core/editor/learn/applyLearnedMessage';
 import { createControlLearner, type LearnListeners } from '@/core/editor/learn/controlLearner';
 import { SYSEX_LEARN_PAUSE_MS } from '@/core/editor/learn/learnSysex';

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { zipSync, zlibSync } from 'fflate';
 
-import { findDocumentProblems } from '@/core/document/documentValidation';
+import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { createStreamParser } from '@/core/protocols/midi/streamParser';
 import { importFile, openFile, parseControllerFile } from '../controllerFiles';

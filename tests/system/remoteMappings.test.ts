@@ -1,8 +1,8 @@
 import { copyDocument } from '@/core/document/copyWithNewIds';
 import { removeDestination } from '@/core/document/destinations';
-import { findDocumentProblems } from '@/core/document/documentValidation';
+import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
-import { findMappingProblem } from '@/core/document/remoteProblems';
+import { findMappingProblem } from '@/core/document/validation/remoteProblems';
 import { createThruZone } from '@/core/document/thruZones';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';

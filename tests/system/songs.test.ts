@@ -1,4 +1,4 @@
-import { findMappingProblem } from '@/core/document/remoteProblems';
+import { findMappingProblem } from '@/core/document/validation/remoteProblems';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { movePrograms } from '@/core/editor/setLists/songPrograms';

@@ -1,5 +1,5 @@
 import { copyModules } from '@/core/document/copyWithNewIds';
-import { listModuleProblems } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { createFixtureId } from '../modularFixtures';
 import { createModuleRow } from '../modularHarness';
 import { startSysexRig } from '../sysexRig';

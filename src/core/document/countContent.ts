@@ -1,5 +1,5 @@
 import type { ControllerDocument } from './documentSchema';
-import { countModules } from './moduleCount';
+import { countModules } from './validation/moduleCount';
 
 export interface DocumentCounts {
   pageCount: number;

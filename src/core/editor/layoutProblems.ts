@@ -1,5 +1,5 @@
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { findDocumentProblems } from '@/core/document/documentValidation';
+import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import type { FieldProblem } from '@/core/common/fieldProblems';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { getModuleName } from '@/core/document/moduleNames';

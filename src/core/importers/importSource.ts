@@ -2,7 +2,7 @@ import { type CreateId, createControllerDocument } from '@/core/document/createD
 import type { Destination } from '@/core/document/destinationSchema';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import { findModuleCountProblem } from '@/core/document/moduleCount';
+import { findModuleCountProblem } from '@/core/document/validation/moduleCount';
 import { MAX_NAME_LENGTH } from '@/core/common/limits';
 import type { BankCollection } from './articulations/createBankSource';
 import type { ImportReport } from './importReport';

@@ -4,7 +4,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { useActionTargetSource } from '@/components/eventEditor/actions/useActionTargets';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { findMappingProblem } from '@/core/document/remoteProblems';
+import { findMappingProblem } from '@/core/document/validation/remoteProblems';
 import type { RemoteMapping } from '@/core/document/remoteSchema';
 import {
   type ActionTargetSource,

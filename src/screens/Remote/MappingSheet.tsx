@@ -11,7 +11,7 @@ import { DiscardDialog } from '@/components/sheets/DiscardDialog';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { findMappingProblem } from '@/core/document/remoteProblems';
+import { findMappingProblem } from '@/core/document/validation/remoteProblems';
 import { mappingFormSchema, type RemoteMapping } from '@/core/document/remoteSchema';
 import type { EventTrigger } from '@/core/eventTypes/eventSchema';
 import { useActionAfterInput, useFocusRefusedField } from '@/hooks/usePendingInput';

@@ -15,7 +15,7 @@ import {
 import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { Song } from '@/core/document/setListSchema';
-import { findSongEventProblem, SONG_TRIGGERS } from '@/core/document/setListValidation';
+import { findSongEventProblem, SONG_TRIGGERS } from '@/core/document/validation/setListValidation';
 
 /** The `presetId` of a song in the form whose preset is yet to be stored. */
 export const NEW_PRESET_ID = 'new-preset';

@@ -12,7 +12,7 @@ import { ModalSheet } from '@/components/sheets/ModalSheet';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { Song } from '@/core/document/setListSchema';
-import { songFormSchema } from '@/core/document/setListValidation';
+import { songFormSchema } from '@/core/document/validation/setListValidation';
 import {
   type DocumentEdit,
   putSong,

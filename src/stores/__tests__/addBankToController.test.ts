@@ -3,7 +3,7 @@ import { createExpressionMap } from '@tests/importFixtures';
 import { createFixtureModule, createFixturePage } from '@tests/modularFixtures';
 import { startStores } from '@tests/testStores';
 import type { NewDocumentOptions } from '@/core/document/createDocument';
-import { findDocumentProblems } from '@/core/document/documentValidation';
+import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { acceptEdit } from '@/core/editor/edits/edit';
 import type { Plan } from '@/core/document/plans/features';
 import { addBankToController } from '../addBankToController';

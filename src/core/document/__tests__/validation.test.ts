@@ -3,11 +3,11 @@ import { createModularDocument } from '@tests/modularHarness';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '../createModule';
 import { createPlayableModule } from '../createPlayableModule';
-import { findDocumentProblems } from '../documentValidation';
+import { findDocumentProblems } from '../validation/documentValidation';
 import { type ControlEvent, type EventType, eventTypeSchema } from '@/core/eventTypes/eventSchema';
 import { eventSchema } from '@/core/eventTypes/eventValidation';
 import { type ControlModule, moduleKindSchema } from '../moduleSchema';
-import { moduleSchema } from '../moduleValidation';
+import { moduleSchema } from '../validation/moduleValidation';
 
 const describeProblems = (problems: readonly { path: PropertyKey[]; message: string }[] = []) =>
   problems.map(({ path, message }) => `${path.join('.')}: ${message}`);

@@ -4,10 +4,10 @@ import {
   controllerDocumentSchema,
   controllerTypeSchema,
 } from '../documentSchema';
-import { checkDocumentRules } from '../documentValidation';
+import { checkDocumentRules } from '../validation/documentValidation';
 import { migrateDocument } from '../migrations/migrate';
 import { findOutlineProblem, isRawDocument } from '../migrations/rawDocument';
-import { countModules } from '../moduleCount';
+import { countModules } from '../validation/moduleCount';
 import { createFieldError, type FieldPath } from './FileProblemError';
 import { parseInSteps } from './parseInSteps';
 

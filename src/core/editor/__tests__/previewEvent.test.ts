@@ -5,7 +5,7 @@ import { createModularDocument, createWidePage } from '@tests/modularHarness';
 import { createModularModel } from '@/core/controllers/modular/modularModel';
 import { createModule } from '@/core/document/createModule';
 import { KEYSWITCH_ENTRY_TRIGGERS } from '@/core/document/eventTriggers';
-import { listModuleProblems } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { eventTypeSchema } from '@/core/eventTypes/eventSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';

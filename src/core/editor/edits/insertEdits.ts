@@ -1,7 +1,7 @@
 import { copyModules } from '@/core/document/copyWithNewIds';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { findLfoCountProblem } from '@/core/document/lfoCount';
-import { findModuleCountProblem } from '@/core/document/moduleCount';
+import { findLfoCountProblem } from '@/core/document/validation/lfoCount';
+import { findModuleCountProblem } from '@/core/document/validation/moduleCount';
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import type { ControlModule } from '@/core/document/moduleSchema';
 import type { Plan } from '@/core/document/plans/features';

@@ -1,4 +1,4 @@
-import { findLfoCountProblem } from '@/core/document/lfoCount';
+import { findLfoCountProblem } from '@/core/document/validation/lfoCount';
 import { commonFieldsSchema, type ControlModule } from '@/core/document/moduleSchema';
 import { listModuleFeatures } from '@/core/document/plans/requiredFeatures';
 import type { Point } from '@/core/surface/geometry';

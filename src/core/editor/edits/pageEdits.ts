@@ -8,8 +8,8 @@ import {
   LAYOUT_UNIT,
   MAX_PAGE_COUNT,
 } from '@/core/common/limits';
-import { findLfoCountProblem } from '@/core/document/lfoCount';
-import { findModuleCountProblem } from '@/core/document/moduleCount';
+import { findLfoCountProblem } from '@/core/document/validation/lfoCount';
+import { findModuleCountProblem } from '@/core/document/validation/moduleCount';
 import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
 import type { Size } from '@/core/surface/geometry';
 import {

@@ -1,4 +1,4 @@
-import { findModuleCountProblem } from '@/core/document/moduleCount';
+import { findModuleCountProblem } from '@/core/document/validation/moduleCount';
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import { collectWithContents, listTabs } from '@/core/document/panelContents';
 import { replacePage } from '../layout';

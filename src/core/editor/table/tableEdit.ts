@@ -1,5 +1,5 @@
 import { type ControlModule, moduleFieldsSchema } from '@/core/moduleKinds/moduleSchema';
-import { listModuleProblems } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import {
   acceptEdit,
   createPageEdit,

@@ -5,7 +5,7 @@ import { createUniqueName } from '@/core/document/controllerNames';
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import { createModule } from '@/core/document/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { findModuleCountProblem } from '@/core/document/moduleCount';
+import { findModuleCountProblem } from '@/core/document/validation/moduleCount';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { getValueLimit, type ValueRange } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';

@@ -17,7 +17,7 @@ import {
   type NodeSpec,
   toBytes,
 } from '@tests/importFixtures';
-import { findDocumentProblems } from '@/core/document/documentValidation';
+import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { containsFrame } from '@/core/document/layoutFrames';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';

@@ -1,7 +1,7 @@
 import { createFixtureId } from '@tests/modularFixtures';
 import { createWidePage, playModules, playPages } from '@tests/modularHarness';
 import { createPlayableModule } from '@/core/document/createPlayableModule';
-import { moduleSchema } from '@/core/document/moduleValidation';
+import { moduleSchema } from '@/core/document/validation/moduleValidation';
 import { createKeyswitchEntry } from '../keyswitchEntries';
 import { moduleKindSchema } from '../moduleSchema';
 

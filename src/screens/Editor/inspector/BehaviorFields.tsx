@@ -10,7 +10,11 @@ import { LfoFields } from './LfoFields';
 import { MorphFields } from './MorphFields';
 import { DisplayRangeFields } from './RangeFields';
 import { SourceField } from './SourceField';
-import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
+import {
+  createModuleComparison,
+  type ModuleFieldsProps,
+  useModuleForm,
+} from '../moduleFields/useModuleForm';
 import { getKindEditor } from '../moduleKinds/kindEditors';
 
 export const BehaviorFields = memo(

@@ -7,7 +7,11 @@ import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
 import { createFrameSchema } from '@/core/editor/frameSchema';
 import { useWorkspaceState } from '../workspace';
-import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from '../moduleFields/useModuleForm';
+import {
+  createModuleComparison,
+  type ModuleFieldsProps,
+  useUpdateModule,
+} from '../moduleFields/useModuleForm';
 
 const FRAME_LABELS = { x: 'X', y: 'Y', w: 'Width', h: 'Height' } as const;
 

@@ -10,7 +10,11 @@ import { useFeatureGate } from '@/hooks/useFeature';
 import { useLibraryController } from '@/hooks/useLibraryController';
 import { palette } from '@/theme/tokens';
 import { useWorkspace } from '../workspace';
-import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
+import {
+  createModuleComparison,
+  type ModuleFieldsProps,
+  useModuleForm,
+} from '../moduleFields/useModuleForm';
 
 const TITLE = 'Change over OSC';
 

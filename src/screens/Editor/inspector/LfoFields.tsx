@@ -9,7 +9,7 @@ import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { formatCount } from '@/core/common/formatCount';
-import { listModuleProblems } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { DEFAULT_LFO, type Lfo, type LfoShape } from '@/core/moduleKinds/lfoSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { ENVELOPE_STAGE_NAMES } from '@/core/surface/envelopeGeometry';

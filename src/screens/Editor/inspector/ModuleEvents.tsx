@@ -2,11 +2,15 @@ import { memo, type ReactElement } from 'react';
 
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
 import type { ControlModule } from '@/core/document/moduleSchema';
-import { listModuleProblems } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { KeyswitchEntries } from './KeyswitchEntries';
-import { createModuleComparison, type ModuleFieldsProps, useUpdateModule } from '../moduleFields/useModuleForm';
+import {
+  createModuleComparison,
+  type ModuleFieldsProps,
+  useUpdateModule,
+} from '../moduleFields/useModuleForm';
 
 /** The fields of a module on which no event depends. */
 const LOOK_KEYS: (keyof ControlModule)[] = [

@@ -4,7 +4,11 @@ import { BufferedNumberField, BufferedTextField } from '@/components/liveForm/Bu
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { StepFields } from './StepFields';
-import { createModuleComparison, type ModuleFieldsProps, useModuleForm } from '../moduleFields/useModuleForm';
+import {
+  createModuleComparison,
+  type ModuleFieldsProps,
+  useModuleForm,
+} from '../moduleFields/useModuleForm';
 import { getKindEditor } from '../moduleKinds/kindEditors';
 
 /** Two in a row, because four would break the word "Release". */

@@ -9,7 +9,7 @@ import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldButton } from '@/components/liveForm/FieldButton';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
-import { listModuleProblems } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { enableChord, setChordNotes, setChordRoot } from '@/core/editor/edits/chordEdits';
 import type { ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
 import { findChordRoot, listPadChordNotes, type PadChord } from '@/core/moduleKinds/padChord';

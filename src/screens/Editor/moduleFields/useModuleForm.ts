@@ -4,7 +4,7 @@ import {
   useFieldBindings,
 } from '@/components/liveForm/useFieldBindings';
 import { type ControlModule, moduleFieldsSchema } from '@/core/document/moduleSchema';
-import { listModuleProblems } from '@/core/document/moduleValidation';
+import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { type ModuleChanges, updateModules } from '@/core/editor/edits/moduleEdits';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 

@@ -1,5 +1,5 @@
 import type { StarterFields } from '@/content/starters/starterBuilder';
-import { listModuleProblems, moduleSchema } from '@/core/document/moduleValidation';
+import { listModuleProblems, moduleSchema } from '@/core/document/validation/moduleValidation';
 import { enableChord, setChordNotes } from '@/core/editor/edits/chordEdits';
 import { createChordLearner } from '@/core/editor/learn/learnChord';
 import { previewEvent } from '@/core/editor/previewEvent';

@@ -1,7 +1,7 @@
 import { createPortDestination, startClockRig } from '@tests/clockRig';
 import { createFixtureModule } from '@tests/modularFixtures';
 import { copyDocument } from '@/core/document/copyWithNewIds';
-import { findDocumentProblems } from '@/core/document/documentValidation';
+import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import { DEFAULT_LFO } from '@/core/moduleKinds/lfoSchema';
 

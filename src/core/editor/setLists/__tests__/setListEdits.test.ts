@@ -1,8 +1,8 @@
 import { createFixtureId } from '@tests/modularFixtures';
 import { createModularDocument, createWidePage } from '@tests/modularHarness';
 import { copyDocument } from '@/core/document/copyWithNewIds';
-import { findDocumentProblems } from '@/core/document/documentValidation';
-import { songFormSchema } from '@/core/document/setListValidation';
+import { findDocumentProblems } from '@/core/document/validation/documentValidation';
+import { songFormSchema } from '@/core/document/validation/setListValidation';
 import { listSongProblems } from '@/core/document/songs';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import {

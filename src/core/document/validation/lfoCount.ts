@@ -1,7 +1,7 @@
 import { MAX_LFO_COUNT } from '@/core/common/limits';
 import { findLfo } from '@/core/moduleKinds/movement';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import type { ControllerPage } from './documentSchema';
+import type { ControllerPage } from '../documentSchema';
 
 function countLfos(modules: readonly ControlModule[]): number {
   return modules.filter(findLfo).length;

@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
-import { CONTROLLER_TYPES } from './controllerTypes';
-import { type ControllerDocument, memoizedDocumentSchema } from './documentSchema';
+import { CONTROLLER_TYPES } from '../controllerTypes';
+import { type ControllerDocument, memoizedDocumentSchema } from '../documentSchema';
 import { type FieldProblem, listProblemAt, prefixProblems } from '@/core/common/fieldProblems';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { findLfoCountProblem } from './lfoCount';

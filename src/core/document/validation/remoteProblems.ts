@@ -1,15 +1,15 @@
 import { getEventTargetId, isLink } from '@/core/eventTypes/actionEvents';
 import { selectsSong } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { getDestinationName, getEventDestination } from './destinations';
-import type { Destination } from './destinationSchema';
-import type { ControllerDocument } from './documentSchema';
-import { listModuleEvents } from './listEvents';
-import { getModuleName } from './moduleNames';
-import type { ControlModule } from './moduleSchema';
-import { areSourcesOverlapping } from './remoteMappings';
-import type { RemoteMapping, RemoteSource } from './remoteSchema';
-import { listSongs } from './songs';
+import { getDestinationName, getEventDestination } from '../destinations';
+import type { Destination } from '../destinationSchema';
+import type { ControllerDocument } from '../documentSchema';
+import { listModuleEvents } from '../listEvents';
+import { getModuleName } from '../moduleNames';
+import type { ControlModule } from '../moduleSchema';
+import { areSourcesOverlapping } from '../remoteMappings';
+import type { RemoteMapping, RemoteSource } from '../remoteSchema';
+import { listSongs } from '../songs';
 
 const RECALL_KINDS: readonly string[] = [
   'recallPreset',

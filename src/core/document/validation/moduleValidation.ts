@@ -2,7 +2,7 @@ import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { findLfo, isMovableEvent } from '@/core/moduleKinds/movement';
 import { findChord, listPadChordNotes } from '@/core/moduleKinds/padChord';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
-import { isTouchTrigger, KEYSWITCH_ENTRY_TRIGGERS } from './eventTriggers';
+import { isTouchTrigger, KEYSWITCH_ENTRY_TRIGGERS } from '../eventTriggers';
 import {
   type FieldProblem,
   listProblemAt,
@@ -10,7 +10,7 @@ import {
   reportProblems,
 } from '@/core/common/fieldProblems';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
-import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
+import { type ControlModule, moduleFieldsSchema } from '../moduleSchema';
 
 /** Reports every item whose key an earlier item has, at `[index, field]`. */
 export function listDuplicateProblems<TItem>(

@@ -1,5 +1,5 @@
 import { MAX_MODULES_PER_CONTROLLER } from '@/core/common/limits';
-import type { ControllerPage } from './documentSchema';
+import type { ControllerPage } from '../documentSchema';
 
 export function countModules(pages: readonly ControllerPage[]): number {
   return pages.reduce((count, page) => count + page.modules.length, 0);

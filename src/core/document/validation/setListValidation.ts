@@ -10,7 +10,7 @@ import { selectsSong } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { listDuplicateProblems } from './moduleValidation';
-import { type SetList, type Song, songSchema } from './setListSchema';
+import { type SetList, type Song, songSchema } from '../setListSchema';
 
 /** Selecting a song is a press that has no release. */
 export const SONG_TRIGGERS: readonly EventTrigger[] = ['press'];
