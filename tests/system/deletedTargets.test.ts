@@ -41,21 +41,21 @@ async function startShow(action = { kind: 'nextSong' }) {
 test('deleting a module names the remote mapping that sets it', async () => {
   const { applyEdit, document } = await startShow({ kind: 'setModule', targetId: 'level' });
   expect(applyEdit(deleteModules(document.pages[0].id, ['level'])).notice).toMatch(
-    /^“Remote CC 80” has/
+    /^The remote mapping of CC 80 has/
   );
 });
 
 test('deleting a page names the song that shows it', async () => {
   const { applyEdit } = await startShow();
-  expect(applyEdit(deletePage(SECOND_PAGE.id)).notice).toMatch(/^“Intro” has/);
+  expect(applyEdit(deletePage(SECOND_PAGE.id)).notice).toMatch(/^The song “Intro” has/);
 });
 
 test('a preset is used by morphs, songs and actions', async () => {
   const { document } = await startShow({ kind: 'recallPreset', targetId: 'preset-1' });
   expect(listTargetUserNames(document, new Set(['preset-1']))).toEqual([
-    'Blend',
-    'Intro',
-    'Remote CC 80',
+    '“Blend”',
+    'the song “Intro”',
+    'the remote mapping of CC 80',
   ]);
 });
 

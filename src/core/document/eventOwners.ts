@@ -11,7 +11,7 @@ import { getSourceName } from './remoteMappings';
 import { listSongs } from './songs';
 
 export interface EventOwner {
-  /** For the user. */
+  /** For the user, inside a sentence, as in `the song “Intro”`. */
   name: string;
   events: readonly ControlEvent[];
   /** The presets and pages that it names other than by an action. */
@@ -24,11 +24,11 @@ export type OwnerParts = Pick<ControllerDocument, 'pages' | 'setLists' | 'daw'> 
 
 function listPageOwners({ name, events = [], modules }: ControllerPage): EventOwner[] {
   const moduleOwners = modules.map((module) => ({
-    name: getModuleName(module),
+    name: `“${getModuleName(module)}”`,
     events: listModuleEvents(module),
     targetIds: module.morphPresetIds,
   }));
-  return [{ name, events }, ...moduleOwners];
+  return [{ name: `the page “${name}”`, events }, ...moduleOwners];
 }
 
 /** The pages, modules, songs, custom DAW buttons and remote mappings. */
@@ -36,16 +36,16 @@ export function listEventOwners({ controller, pages, setLists, daw }: OwnerParts
   return [
     ...pages.flatMap(listPageOwners),
     ...listSongs({ setLists }).map(({ name, events, presetId, pageId }) => ({
-      name,
+      name: `the song “${name}”`,
       events,
       targetIds: [presetId, pageId],
     })),
     ...Object.values(daw?.customButtons ?? {}).map(({ label, events }) => ({
-      name: label,
+      name: `“${label}”`,
       events,
     })),
     ...(controller?.remoteMappings ?? []).map(({ source, events }) => ({
-      name: `Remote ${getSourceName(source, String)}`,
+      name: `the remote mapping of ${getSourceName(source, String)}`,
       events,
     })),
   ];
@@ -65,7 +65,7 @@ export function listTargetUserNames(parts: OwnerParts, ids: ReadonlySet<string>)
 /** For the user, as in "“Intro” and 2 others". `names` must not be empty. */
 export function formatUserNames([firstName, ...otherNames]: readonly string[]): string {
   const others = otherNames.length > 0 ? ` and ${formatCount(otherNames.length, 'other')}` : '';
-  return `“${firstName}”${others}`;
+  return `${firstName}${others}`;
 }
 
 function listOpenedIds(owners: readonly EventOwner[]): string[] {

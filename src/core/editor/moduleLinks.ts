@@ -43,5 +43,6 @@ export function describeLostTargets(
   const names = listTargetUserNames(parts, deletedIds);
   if (names.length === 0) return undefined;
   const verb = names.length === 1 ? 'has' : 'have';
-  return `${formatUserNames(names)} ${verb} an action that lost its target. Choose another, or undo.`;
+  const subject = formatUserNames(names).replace(/^the/, 'The');
+  return `${subject} ${verb} an action that lost its target. Choose another, or undo.`;
 }

@@ -37,7 +37,9 @@ export function ControllerActions({
   const closeDialog = (): void => setDialog(undefined);
   const openerWarning = useAppStore('library', ({ entries }) => {
     const names = dialog === 'delete' ? listOpenerNames(entries, controllerId) : [];
-    return names.length > 0 ? ` ${formatUserNames(names)} can then no longer open it.` : '';
+    return names.length > 0
+      ? ` ${formatUserNames(names.map((other) => `“${other}”`))} can then no longer open it.`
+      : '';
   });
 
   async function duplicateController(): Promise<void> {
