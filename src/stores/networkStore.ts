@@ -78,7 +78,10 @@ export function createNetworkStore(
   return createStore<NetworkState>((set, get) => {
     const discovery = createSessionDiscovery(network, set);
     const endpoint = createRtpMidiEndpoint({
-      network: { openSocket: network.openSocket, resolveHost: resolvePeerHost },
+      network: {
+        openSocket: (localPort, listener) => network.openSocket(localPort, listener),
+        resolveHost: resolvePeerHost,
+      },
       clock,
       localName: network.getDeviceName(),
       findTrustedPeer: (inviter) => findPeerOnHost(get().peers, inviter),
