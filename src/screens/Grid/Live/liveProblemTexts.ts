@@ -77,7 +77,7 @@ export function describeLiveProblem(
     return { title: 'Connect to Live', message, isBlocking: true };
   }
   if (snapshot.connection === 'preempted') {
-    const message = `Another controller on screen is showing Live. Live replies only to port ${LIVE_REPLY_PORT}, so one can at a time.`;
+    const message = `Live replies only to port ${LIVE_REPLY_PORT}, so one controller can be connected at a time.`;
     return { title: 'Live is open in another controller', message, isBlocking: true };
   }
   const replyProblem = describeReplyProblem(snapshot);
@@ -91,7 +91,7 @@ export function describeLiveProblem(
     return { title: 'This set is too large', message, isBlocking: true };
   }
   if (snapshot.hasCancelledLaunch && !replyProblem) {
-    const message = 'The set changed, or Live was slow to answer. Tap again.';
+    const message = 'Live changed or was slow. Tap again.';
     return { title: 'That tap did nothing', message, isBlocking: false };
   }
   return replyProblem && { ...replyProblem, isBlocking: false };
