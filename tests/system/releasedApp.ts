@@ -1,7 +1,7 @@
 import { createStores, type TestApp } from '../testStores';
 import snapshot from './fixtures/version-1.storage.json';
 
-/** Stores that are not started yet, on the storage and images that release 1.0.0 left. */
+/** Stores that are not started yet, on the storage and images of format version 1. */
 export async function createReleasedApp(): Promise<TestApp> {
   const app = createStores('essential');
   const { storage, images, billing } = app.services;

@@ -3,7 +3,7 @@ import { openPageWindow } from '../modularHarness';
 import { advanceTime } from '../networkTime';
 import { startReleasedApp } from './releasedApp';
 
-// The expected bytes are what release 1.0.0 sent from this storage, so they are never regenerated.
+// The expected bytes were recorded from the last format version 1 build, and are never regenerated.
 
 async function startController(controllerId: string) {
   const app = await startReleasedApp();

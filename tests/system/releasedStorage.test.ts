@@ -8,8 +8,8 @@ import expectedJson from './fixtures/version-1.expected.json';
 import snapshot from './fixtures/version-1.storage.json';
 import { startReleasedApp } from './releasedApp';
 
-// Release 1.0.0 wrote both fixtures: its storage, and what it held in memory then. They stand for
-// the data on users' devices, so they are never regenerated. A new format needs a migration.
+// The last format version 1 build wrote both fixtures: its storage, and what it held in memory.
+// They stand for users' data, so they are never regenerated. A new format needs a migration.
 
 const expected: typeof expectedJson = parseVersion1Json(JSON.stringify(expectedJson));
 
@@ -27,7 +27,7 @@ async function startModel(controllerId: string) {
   return model;
 }
 
-describe('the storage of release 1.0.0', () => {
+describe('the storage of format version 1', () => {
   test('has no damaged record', async () => {
     await Promise.all(['synth', 'mixer', 'launcher'].map(startModel));
     expect(app.stores.library.getState().damagedIds).toEqual([]);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { paidPlanSchema } from '@/core/document/plans/entitlements';
 
-/** `expo.extra.billing` in app.json. docs/plans-and-purchases.md describes each key. */
+/** `expo.extra.billing` in app.json. docs/publishing.md describes each key. */
 export const billingConfigSchema = z.object({
   productIds: z.record(paidPlanSchema, z.string().min(1)),
   legacyProductIds: z.record(paidPlanSchema, z.array(z.string().min(1))),

@@ -1,4 +1,4 @@
-/** A byte pattern that both encodes and matches. docs/file-format.md describes its notation. */
+/** A byte pattern that both encodes and matches. docs/manual/synthesizers.md has its notation. */
 
 import type { ChecksumAlgorithm } from './checksums';
 
