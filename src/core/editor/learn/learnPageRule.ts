@@ -1,6 +1,6 @@
 import { type PageRule, pageRuleSchema } from '@/core/document/pageRuleSchema';
 import { getMessageChannel, getMessageType } from '@/core/protocols/midi/messages';
-import { decodeOscPacket } from '@/core/protocols/osc/oscPackets';
+import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
 import { RULE_MESSAGE_TYPES } from '@/core/controllers/modular/pages/pageRuleIndex';
 import { isLearnableMessage } from './learnMidi';
 import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
@@ -23,14 +23,17 @@ export function learnMidiRule(message: Uint8Array): PageRule | undefined {
   }).data;
 }
 
+function hasText([first]: readonly OscValue[]): boolean {
+  return typeof first?.value === 'string' && first.value.trim() !== '';
+}
+
 /**
- * Takes the first message of `packet` that has a string. `address` narrows that to one address,
+ * Takes the first message of `packet` that has a text. `address` narrows that to one address,
  * because a host sends many strings when a track is selected.
  */
 export function learnOscRule(packet: Uint8Array, address?: string): PageRule | undefined {
   const message = decodeOscPacket(packet).find(
-    (candidate) =>
-      candidate.args[0]?.type === 's' && (address ?? candidate.address) === candidate.address
+    (candidate) => hasText(candidate.args) && (address ?? candidate.address) === candidate.address
   );
   const rule = { kind: 'osc', address: message?.address, text: message?.args[0]?.value };
   return pageRuleSchema.safeParse(rule).data;
