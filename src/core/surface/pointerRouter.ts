@@ -1,3 +1,4 @@
+import type { Hold } from '@/core/common/Hold';
 import { containsPoint, getDistance, type Point } from './geometry';
 import { createHitIndex, type HitIndex, type HitTarget } from './hitIndex';
 import type { DragEndReason, PointerBehavior, PointerDrag, SurfaceScene } from './scene';
@@ -35,6 +36,7 @@ interface ActivePointer {
   /** In scene coordinates. */
   lastPoint: Point;
   filterTremor: TremorFilter;
+  sceneHold: Hold | undefined;
 }
 
 function toControlPoint({ control }: HitTarget, point: Point): Point {
@@ -45,6 +47,7 @@ function toControlPoint({ control }: HitTarget, point: Point): Point {
 export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => void): PointerRouter {
   const pointers = new Map<number, ActivePointer>();
   let hitIndex: HitIndex | undefined;
+  let trackPointer: SurfaceScene<unknown>['trackPointer'];
   let viewport = IDENTITY_VIEWPORT;
 
   function beginDrag(pointer: ActivePointer, point: Point, timeMs: number): void {
@@ -57,6 +60,7 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
     const pointer = pointers.get(id);
     pointers.delete(id);
     pointer?.drag?.end(reason, timeMs);
+    pointer?.sceneHold?.release();
   }
 
   function beginPointer(touch: SurfaceTouch, timeMs: number): void {
@@ -73,6 +77,7 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
       viewport,
       lastPoint: point,
       filterTremor: createTremorFilter(touch),
+      sceneHold: trackPointer?.(),
     };
     pointers.set(touch.id, pointer);
     beginDrag(pointer, point, timeMs);
@@ -119,6 +124,7 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
   return {
     setScene(scene, timeMs) {
       hitIndex = createHitIndex(scene);
+      trackPointer = scene.trackPointer;
       for (const [id, { target }] of pointers) {
         if (!scene.controls.includes(target.control)) endPointer(id, 'cancel', timeMs);
       }

@@ -1,3 +1,4 @@
+import type { Hold } from '@/core/common/Hold';
 import type { Unsubscribe } from '@/core/common/listeners';
 import type { Point, Rect, Size } from './geometry';
 
@@ -70,4 +71,6 @@ export interface SurfaceScene<TVisual> extends Size {
   controls: readonly SurfaceControl<TVisual>[];
   /** Calls `invalidate` with the key of each control whose visual changed. */
   subscribe: (invalidate: (key: string) => void) => Unsubscribe;
+  /** Called before a pointer begins on a control. The hold lasts through glides, until it ends. */
+  trackPointer?: () => Hold;
 }

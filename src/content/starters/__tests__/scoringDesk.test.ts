@@ -1,5 +1,7 @@
 import { composePage } from '@/core/document/composePage';
 import { createFixtureId } from '@tests/modularFixtures';
+import { playPages } from '@tests/modularHarness';
+import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
 import { isIconName } from '@/components/common/iconCatalog';
 import { createScoringDeskPages } from '../scoringDesk';
 
@@ -23,4 +25,17 @@ test('every articulation has a bundled icon', () => {
     modules.flatMap((module) => module.keyswitch?.entries ?? [])
   );
   expect(entries.filter(({ icon }) => !isIconName(icon))).toEqual([]);
+});
+
+test('the track name on a DAW surface shows its page', () => {
+  const { model } = playPages(pages);
+  model.receiveTrackName('Flutes');
+  expect(model.getLastPageId()).toBe(pages[2].id);
+});
+
+test('the track name from Reaper shows its page', () => {
+  const { model } = playPages(pages);
+  const args = [{ type: 's', value: 'Horns' } as const];
+  model.receiveOsc(encodeOscMessage({ address: '/track/name', args }));
+  expect(model.getLastPageId()).toBe(pages[3].id);
 });

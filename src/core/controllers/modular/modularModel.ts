@@ -118,7 +118,6 @@ export function createModularModel(
   const { pressKey, mpeSetup } = createKeyInput(input);
   const pageSelector = createPageSelector({
     clock: context.clock,
-    touches,
     eventLists,
     getDocument: () => document,
     isOnScreen: () => isOnScreen,

@@ -1,20 +1,16 @@
 import type { ModuleTouch } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
-import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 
 export interface TouchTracker {
   /** `onEnd` runs once, before the feedback that was deferred during the touch is applied. */
   addTouch: (state: ModuleState, onEnd?: () => void) => ModuleTouch;
   endTouches: (isAffected: (state: ModuleState) => boolean) => void;
-  isAnyActive: () => boolean;
-  onAllEnded: (listener: () => void) => Unsubscribe;
 }
 
 export function createTouchTracker(dependencies: ValueDependencies): TouchTracker {
   const { registry } = dependencies;
   const statesByTouch = new Map<ModuleTouch, ModuleState>();
-  const allEnded = createListeners();
 
   function applyDeferredFeedback(state: ModuleState): void {
     const { deferredValue } = state;
@@ -32,7 +28,6 @@ export function createTouchTracker(dependencies: ValueDependencies): TouchTracke
           onEnd?.();
           if (state.touchCount === 0) applyDeferredFeedback(state);
           registry.notifyChange(state);
-          if (statesByTouch.size === 0) allEnded.emit();
         },
       };
       statesByTouch.set(touch, state);
@@ -40,8 +35,6 @@ export function createTouchTracker(dependencies: ValueDependencies): TouchTracke
       registry.notifyChange(state);
       return touch;
     },
-    isAnyActive: () => statesByTouch.size > 0,
-    onAllEnded: allEnded.subscribe,
     endTouches(isAffected) {
       for (const [touch, state] of statesByTouch) if (isAffected(state)) touch.release();
     },

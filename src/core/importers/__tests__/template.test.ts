@@ -4,6 +4,7 @@ import { convertFile } from '@tests/convertFile';
 import { createArticulationSet, toBytes } from '@tests/importFixtures';
 import { composePage } from '@/core/document/composePage';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
+import { playFile } from './playFile';
 
 const createBank = (name: string) => `Bank * * ${name}\n//! o=note:24\n1 long`;
 const createArchive = (contents: Record<string, string>) =>
@@ -70,4 +71,10 @@ test('an archive whose files are all damaged is refused with a cause', async () 
   await expect(convertFile(archive)).rejects.toThrow(
     '“Empty.reabank”: This file has no “Bank” line'
   );
+});
+
+test('a selected track shows the page of its bank', async () => {
+  const { model, document } = await playFile(ARCHIVE);
+  model.receiveTrackName('Horn10');
+  expect(model.getLastPageId()).toBe(document.pages[1].id);
 });

@@ -11,6 +11,7 @@ import {
 } from '@tests/importFixtures';
 import { listPanelContents } from '@/core/document/panelContents';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
+import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
 import { playFile } from './playFile';
 
 const createCc = (data1: number) => createMidiMessage({ type: 'CONTROLCHANGE', channel: 0, data1 });
@@ -154,5 +155,33 @@ describe('a host sets', () => {
   test('the color and visibility of any Mk1 control', async () => {
     const { modules } = await convertFile(createMk1File([[[{ type: 'push', osc_cs: '/go' }]]]));
     expect(modules[0].hostAddresses).toEqual({ color: '/go/color', visible: '/go/visible' });
+  });
+});
+
+describe('an imported layout receives', () => {
+  const encodeText = (address: string, value: string) =>
+    encodeOscMessage({ address, args: [{ type: 's', value }] });
+
+  test('the color of a control', async () => {
+    const messages = [createCc(7), createPropertyMessage('/level/color', 'color')];
+    const { model, getVisual } = await playFile(createMk2File([{ ...LEVEL, messages }]));
+    model.receiveOsc(encodeText('/level/color', 'FF8000FF'));
+    expect(getVisual('Level').color).toBe('#FF8000');
+  });
+
+  test('the label of a button', async () => {
+    const label = createNode('LABEL', 'Go', 0, [createOscMessage(['/cue'], ['text'], 'STRING')]);
+    const file = createMk2File([createNode('BUTTON', 'Go', 0, [createCc(1)]), label]);
+    const { model, getVisual } = await playFile(file);
+    model.receiveOsc(encodeText('/cue', 'Reel 2'));
+    expect(getVisual('Go').label).toBe('Reel 2');
+  });
+
+  test('the visibility of a hidden group', async () => {
+    const group = createHiddenGroup([createPropertyMessage('/extras', 'visible')]);
+    const { model, modules } = await playFile(createMk2File([LEVEL, group]));
+    model.receiveOsc(encodeOscMessage({ address: '/extras', args: [{ type: 'f', value: 1 }] }));
+    const { id } = modules.find(({ startsHidden }) => startsHidden);
+    expect(model.visibility.isHidden(id)).toBe(false);
   });
 });

@@ -1,9 +1,12 @@
-import { createFixturePage } from '@tests/modularFixtures';
-import { createModuleRow, createWidePage, playPages } from '@tests/modularHarness';
+import { createFixtureId, createFixturePage, createLargeBank } from '@tests/modularFixtures';
+import { createModuleRow, createWidePage, type ModuleSpec, playPages } from '@tests/modularHarness';
+import { createKeyboardFields } from '@/content/starters/starterBuilder';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { PageRule } from '@/core/document/pageRuleSchema';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import { createEvent } from '@/core/eventTypes/createEvent';
+import { DEFAULT_MPE } from '@/core/moduleKinds/keyboardFields';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
 
 const createPage = (name: string, rule: PageRule, events?: ControllerPage['events']) => ({
@@ -100,6 +103,66 @@ test('waits for the finger to lift, and then shows the latest page', () => {
   expect(play.shownIds).toEqual([]);
   play.lift();
   expect(play.shownIds).toEqual(['Oboe']);
+});
+
+describe('a rule under a finger', () => {
+  const KEYS = createKeyboardFields(60, 13, false);
+  const createBank = (mode: 'tap' | 'latch' | 'hold'): ModuleSpec => [
+    'keyswitch',
+    'Bank',
+    { keyswitch: { mode, entries: [createKeyswitchEntry(createFixtureId, 'Legato', 0)] } },
+  ];
+
+  /** Holds the element with `label` while the rule of the page "Flute" matches. */
+  function requestWhileHolding(spec: ModuleSpec, label: string) {
+    const pages = [createWidePage(createModuleRow([spec])), createPage('Flute', createCcRule(1))];
+    const play = playPages(pages);
+    play.press(label, 0.5, 0.9);
+    play.receive('B0 77 01');
+    return play;
+  }
+
+  describe.each<[string, ModuleSpec, string]>([
+    ['a tap keyswitch', createBank('tap'), 'Legato'],
+    ['a latch keyswitch', createBank('latch'), 'Legato'],
+    ['a hold keyswitch', createBank('hold'), 'Legato'],
+    [
+      'a bank that scrolls',
+      ['keyswitch', 'Bank', { keyswitch: createLargeBank(200).keyswitch }],
+      'Bank',
+    ],
+    ['a key', ['keyboard', 'Keys', KEYS], 'Keys C3'],
+    ['an MPE key', ['keyboard', 'Keys', { ...KEYS, mpe: DEFAULT_MPE }], 'Keys C3'],
+  ])('on %s', (_name, spec, label) => {
+    test('keeps the page', () => {
+      expect(requestWhileHolding(spec, label).model.getLastPageId()).toBeUndefined();
+    });
+
+    test('shows its page at the lift', () => {
+      const play = requestWhileHolding(spec, label);
+      play.lift();
+      expect(play.model.getLastPageId()).toBe('Flute');
+    });
+  });
+
+  test('keeps the page during a glide to the next key', () => {
+    const play = requestWhileHolding(['keyboard', 'Keys', KEYS], 'Keys C3');
+    play.move('Keys D3', 0.5, 0.9);
+    expect(play.model.getLastPageId()).toBeUndefined();
+  });
+
+  test('keeps the page until the last finger lifts', () => {
+    const play = requestWhileHolding(['keyboard', 'Keys', KEYS], 'Keys C3');
+    play.press('Keys E3', 0.5, 0.9, 1);
+    play.lift(0);
+    expect(play.model.getLastPageId()).toBeUndefined();
+  });
+
+  test('shows its page when the touch is cancelled', () => {
+    const play = requestWhileHolding(createBank('tap'), 'Legato');
+    play.cancelAll();
+    expect(play.model.getLastPageId()).toBe('Flute');
+  });
 });
 
 describe('opening events', () => {

@@ -1,6 +1,7 @@
 /** Opens pages for the user, for actions and for page rules, and sends their opening events. */
 
 import type { Clock } from '@/core/common/clock';
+import type { Hold } from '@/core/common/Hold';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import { getMidiDestination } from '@/core/document/destinations';
@@ -14,7 +15,6 @@ import {
 } from '@/core/protocols/midi/messages';
 import type { EventListRunner } from '@/core/runtime/ControllerModel';
 import type { RouteId } from '@/core/runtime/routes/routeIds';
-import type { TouchTracker } from '../touchTracker';
 import { createPageRuleIndex } from './pageRuleIndex';
 
 /** For this long after they are sent, the opening messages of a page select no page. */
@@ -31,6 +31,8 @@ export interface PageControls {
   onPageRequest: (listener: (pageId: string) => void) => Unsubscribe;
   /** A DAW surface has a newly selected track, which it shows as `shownName`. */
   receiveTrackName: (shownName: string) => void;
+  /** Rules select no page until every such hold is released. Then the latest request applies. */
+  deferPageRules: () => Hold;
 }
 
 export interface PageSelector {
@@ -43,7 +45,6 @@ export interface PageSelector {
 
 interface PageSelectorDependencies {
   clock: Clock;
-  touches: TouchTracker;
   eventLists: EventListRunner;
   getDocument: () => ControllerDocument;
   isOnScreen: () => boolean;
@@ -53,9 +54,10 @@ interface PageSelectorDependencies {
 const getRuleIndex = memoizeByIdentity(createPageRuleIndex);
 
 export function createPageSelector(dependencies: PageSelectorDependencies): PageSelector {
-  const { clock, touches, eventLists, getDocument } = dependencies;
+  const { clock, eventLists, getDocument } = dependencies;
   const pageRequests = createListeners<[string]>();
   const echoDeadlinesMs = new Map<string, number>();
+  const deferringHolds = new Set<Hold>();
   let lastPageId: string | undefined;
   let deferredRequest: { pageId: string; routeId?: RouteId } | undefined;
 
@@ -87,10 +89,9 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
     if (!isOpen) sendOpeningEvents(pageId, causeRouteId);
   }
 
-  /** Waits until no finger is on a module. */
   function requestPage(pageId: string | undefined, routeId?: RouteId): void {
     if (pageId === undefined) return;
-    if (touches.isAnyActive()) deferredRequest = { pageId, routeId };
+    if (deferringHolds.size > 0) deferredRequest = { pageId, routeId };
     else showPage(pageId, routeId);
   }
 
@@ -109,9 +110,16 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
     return selectsPage ? pages[message[1] ?? 0]?.id : undefined;
   }
 
-  touches.onAllEnded(() => {
-    if (deferredRequest) showPage(deferredRequest.pageId, deferredRequest.routeId);
-  });
+  function deferPageRules(): Hold {
+    const hold: Hold = {
+      release() {
+        deferringHolds.delete(hold);
+        if (deferredRequest) requestPage(deferredRequest.pageId, deferredRequest.routeId);
+      },
+    };
+    deferringHolds.add(hold);
+    return hold;
+  }
 
   return {
     controls: {
@@ -121,6 +129,7 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
         setLastPageId(pageId);
         sendOpeningEvents(pageId);
       },
+      deferPageRules,
       onPageRequest: pageRequests.subscribe,
       receiveTrackName: (name) => requestPage(getRuleIndex(getDocument()).findByTrackName(name)),
     },

@@ -74,6 +74,7 @@ export function createPageSceneBuilder(
     return {
       ...getPageSize(page),
       controls: [...controlsByModule.values()],
+      trackPointer: model.deferPageRules,
       subscribe(invalidate) {
         const unsubscribeLocal = localChanges.subscribe(invalidate);
         const unsubscribeDevice = model.onModuleChange((moduleId) => {

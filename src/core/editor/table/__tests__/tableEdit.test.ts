@@ -137,6 +137,22 @@ describe('a step list', () => {
     expect(stepList.map(({ value }) => value)).toEqual(stepList.map((_, index) => index));
   });
 
+  describe('of a 14-bit module', () => {
+    const range = { min: 0, max: 16383 };
+    const events = [createEvent('patch', 'nrpn', { isHighResolution: true })];
+    const wideKnob = createFader('knob', { ...range, events, stepList: createStepList(range) });
+
+    test('takes 1,024 steps', () => {
+      const [{ stepList }] = pasteRows(wideKnob, 'steps', createLabels(1024));
+      expect(new Set(stepList.map(({ value }) => value)).size).toBe(1024);
+    });
+
+    test('refuses 1,025 steps', () => {
+      const edit = changeRows(wideKnob, 'steps', createLabels(1025));
+      expect(runEdit(createLayout(wideKnob), edit).message).toMatch(/1,?024/);
+    });
+  });
+
   test('refuses more steps than the module has values', () => {
     const result = runEdit(createLayout(knob), changeRows(knob, 'steps', createLabels(129)));
     expect(result.message).toMatch(/only 128 values/);
