@@ -14,6 +14,9 @@ const MESSAGES = [
   '90 3C 64',
   '90 3E 64',
   'B0 07 7F',
+  // A HUI zone and port, which share a packet.
+  'B0 0F 04',
+  'B0 2F 43',
   'E0 08 64',
   'D0 1C',
   'C3 05',
