@@ -3,6 +3,7 @@ import { deepEqual } from 'fast-equals';
 import type { MidiTransportModule } from '@modules/midi-transport/MidiTransportModule';
 import type { CancelTimer } from '@/core/common/clock';
 import { createListeners } from '@/core/common/listeners';
+import { SYSEX_START } from '@/core/protocols/midi/messages';
 import type { OpenInput, PortProvider } from '@/core/runtime/ports';
 import type { NativeTimers } from '../createNativeTimers';
 import type { PacketReceiver } from '../createPacketReceiver';
@@ -160,7 +161,11 @@ export function createSystemPorts({
       outputs.set(portId, output);
       updateSuspendTimer();
       return {
-        send: output.send,
+        send(bytes) {
+          output.send(bytes);
+          // A device's SysEx interval can stretch a recall beyond DRAIN_DELAY_MS.
+          if (bytes[0] === SYSEX_START) updateSuspendTimer();
+        },
         enqueue: output.enqueue,
         close() {
           if (outputs.get(portId) === output) outputs.delete(portId);

@@ -228,6 +228,21 @@ describe('an exclusive output', () => {
     expect(native.scheduleTimer.mock.calls).toEqual([[expect.any(Number), 1000]]);
   });
 
+  test('stays open in the background while a paced SysEx recall continues', async () => {
+    const { native, output } = await openAndEnterBackground({ hasDrained: false });
+    const [[taskId]] = native.scheduleTimer.mock.calls;
+    output.send(Uint8Array.of(0xf0, 0x7d, 0x01, 0xf7));
+    native.emit('onTimerDue', { taskId });
+    expect(native.closeEndpoint).not.toHaveBeenCalled();
+  });
+
+  test('is closed in the background after the last SysEx message', async () => {
+    const { native, output } = await openAndEnterBackground({ hasDrained: false });
+    output.send(Uint8Array.of(0xf0, 0x7d, 0x01, 0xf7));
+    fireTimers(native);
+    expect(native.closeEndpoint).toHaveBeenCalledTimes(1);
+  });
+
   test('stays open when the app returns before it has drained', async () => {
     const { native, windows } = await openAndEnterBackground({ hasDrained: false });
     windows.setAppActive(true);
