@@ -118,6 +118,18 @@ describe('the DX7 starter', () => {
     expect([rig.listHex().at(-1), rig.messages]).toEqual(['F0 43 20 00 F7', []]);
   });
 
+  test('keeps showing a value that still waits for the interval when a dump arrives', async () => {
+    const rig = await startRig();
+    rig.enterValue('Feedback', 1);
+    rig.enterValue('Algorithm', 31);
+    rig.receive(DUMP);
+    rig.clock.advance(1_000);
+    expect([rig.listHex().at(-1), rig.getRawValue('Algorithm')]).toEqual([
+      'F0 43 10 01 06 1F F7',
+      31,
+    ]);
+  });
+
   test('explains that the port is lost', async () => {
     const rig = await startRig();
     rig.midi.dropPort();

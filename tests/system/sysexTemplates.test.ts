@@ -145,6 +145,23 @@ describe('the SysEx interval', () => {
     expect(listTimes(rig)).toEqual([0, 50, 100, 150]);
   });
 
+  test('spaces a recall, also through the background', async () => {
+    const rig = await startRig();
+    rig.model.sendAllValues();
+    rig.app.services.windows.setAppActive(false);
+    rig.app.services.windows.setAppActive(true);
+    rig.clock.advance(500);
+    expect(listTimes(rig)).toEqual([0, 50, 100, 150]);
+  });
+
+  test('ignores the echo of a value while a newer one waits', async () => {
+    const rig = await startRig();
+    rig.enterValue('01', 1);
+    rig.enterValue('01', 2);
+    rig.receive('F0 7D 01 01 F7');
+    expect(rig.getRawValue('01')).toBe(2);
+  });
+
   test('spaces a morph, which ends on the last values', async () => {
     const modules = createModuleRow([
       createFader('01', 'F0 7D 01 VV F7'),

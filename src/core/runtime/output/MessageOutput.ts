@@ -44,4 +44,6 @@ export interface TimedOutput extends MessageOutput {
   isConnected: () => boolean;
   /** How long a SysEx message that is sent now would wait. */
   getSysexDelayMs: () => number;
+  /** Whether a value of `key` waits for the SysEx interval. */
+  hasQueuedSysex: (key: ThrottleKey) => boolean;
 }

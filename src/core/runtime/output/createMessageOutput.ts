@@ -70,6 +70,7 @@ export function createMessageOutput(
     getSentByteCount: () => sentByteCount,
     isConnected: () => isConnected,
     getSysexDelayMs: sysexQueue.getDelayMs,
+    hasQueuedSysex: sysexQueue.hasValue,
     setSysexIntervalMs: sysexQueue.setIntervalMs,
     dropSysexValues: sysexQueue.dropValues,
     flushSysex: () => sysexQueue.takeMessages().forEach(transmitMessage),

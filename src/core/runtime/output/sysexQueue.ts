@@ -18,6 +18,7 @@ export interface SysexQueue {
   shouldQueue: (message: Uint8Array) => boolean;
   /** A message replaces the waiting one of the same `key`, so the last value is always sent. */
   addMessage: (message: Uint8Array, key?: ThrottleKey, isLive?: boolean) => void;
+  hasValue: (key: ThrottleKey) => boolean;
   /** How long a message that is added now would wait. */
   getDelayMs: () => number;
   /** Removes the waiting values. Commands and releases stay. */
@@ -88,6 +89,7 @@ export function createSysexQueue(
       else replaceableEntries.set(key, entry);
       sendDueMessages();
     },
+    hasValue: (key) => entries.some((entry) => entry.key === key),
     getDelayMs: () => getWaitMs() + entries.length * intervalMs,
     dropValues() {
       entries = entries.filter(({ key }) => key === undefined);

@@ -1,3 +1,4 @@
+import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { MAX_LABEL_LENGTH } from '@/core/common/limits';
@@ -8,6 +9,7 @@ import { findChord } from '@/core/moduleKinds/padChord';
 import { isToggle, quantizePosition } from '@/core/moduleKinds/positions';
 import { parseValueText } from '@/core/moduleKinds/valueText';
 import { getEventPosition, getEventValue } from '@/core/eventTypes/eventValues';
+import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import { setModuleValue, type ValueDependencies } from '../setModuleValue';
 import { type FeedbackReceiver, isSameValue } from './addressIndex';
 import { bindKeyboardFeedback } from './keyboardFeedback';
@@ -90,6 +92,18 @@ function createSwitchReceiver(
   };
 }
 
+/** Whether a newer value of `event` waits in a paced recall or for its device's SysEx interval. */
+function hasUnsentValue(
+  { context, registry }: ValueDependencies,
+  state: ModuleState,
+  event: ControlEvent
+): boolean {
+  if (state.isEventQueued?.(event)) return true;
+  if (event.type !== 'sysex') return false;
+  const address = getEventAddress(event, registry.createSource(state).baseChannel);
+  return context.getOutput(getEventRouteId(event)).hasQueuedSysex(address);
+}
+
 /** Undefined when no value that arrives for `event` can change its module. */
 export function createEventReceiver(
   dependencies: ValueDependencies,
@@ -105,7 +119,7 @@ export function createEventReceiver(
   );
   if (!receive) return undefined;
   return (value, valueIndex) => {
-    if (!state.isEventQueued?.(event)) receive(value, valueIndex);
+    if (!hasUnsentValue(dependencies, state, event)) receive(value, valueIndex);
   };
 }
 
