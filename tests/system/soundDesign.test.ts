@@ -83,6 +83,64 @@ describe('Compare', () => {
   });
 });
 
+describe('Compare on a DX7', () => {
+  const { modules } = createDx7Pages(createFixtureId)[0]!;
+  const PARAMETERS = Array(145).fill(1);
+
+  /** The algorithm was read as 1 and edited to 31. The original sounds. */
+  async function startComparingRig() {
+    const rig = await startRig(modules, DX7_SETTINGS);
+    rig.receive(createDx7Dump(PARAMETERS, 'ONES'));
+    rig.enterValue('Algorithm', 31);
+    rig.runAction(COMPARE);
+    return rig;
+  }
+
+  async function restartRig({ model }: Awaited<ReturnType<typeof startRig>>) {
+    const rig = await startRig(modules, DX7_SETTINGS);
+    rig.model.restoreLiveState?.(JSON.parse(JSON.stringify(model.getLiveState?.())));
+    return rig;
+  }
+
+  test('returns to the edits after a restart', async () => {
+    const rig = await restartRig(await startComparingRig());
+    expect(rig.runAction(COMPARE)).toEqual(['F0 43 10 01 06 1F F7']);
+  });
+
+  test('is still lit after a restart', async () => {
+    const rig = await restartRig(await startComparingRig());
+    expect(rig.getState('Compare').isComparing).toBe(true);
+  });
+
+  test('still has the original after a restart', async () => {
+    const rig = await restartRig(await startComparingRig());
+    rig.runAction(COMPARE);
+    expect(rig.runAction(COMPARE)).toEqual(['F0 43 10 01 06 01 F7']);
+  });
+
+  test('keeps the edits when the voice that sounds is read again', async () => {
+    const rig = await startComparingRig();
+    rig.enterValue('Feedback', 5);
+    rig.receive(createDx7Dump(PARAMETERS.with(135, 5), 'ONES'));
+    expect(rig.runAction(COMPARE)).toEqual(['F0 43 10 01 06 1F F7']);
+  });
+
+  test('ends when another voice arrives', async () => {
+    const rig = await startComparingRig();
+    rig.receive(createDx7Dump(PARAMETERS.with(135, 5), 'OTHER'));
+    expect(rig.runAction(COMPARE)).toEqual([]);
+  });
+
+  test('has the value that was read while a finger held the control', async () => {
+    const rig = await startRig(modules, DX7_SETTINGS);
+    rig.press('OP2 Level');
+    rig.receive(createDx7Dump(PARAMETERS, 'ONES'));
+    rig.move('OP2 Level', 0.5, -2);
+    rig.lift();
+    expect(rig.runAction(COMPARE)).toEqual(['F0 43 10 00 64 01 F7']);
+  });
+});
+
 describe('Randomize', () => {
   /** Every random value is the highest. Only "Outside" is not on the panel. */
   async function startPanelRig(fields: StarterFields = {}) {

@@ -18,6 +18,9 @@ export const liveStateSchema = z.object({
   /** By module id, only those that differ from the default. */
   values: z.record(z.string(), storedValuesSchema),
   octaveShifts: z.record(z.string(), z.int()),
+  /** While Compare plays the original, by module id: the user's edits, and what it plays. */
+  compareEdits: z.record(z.string(), storedValuesSchema).optional(),
+  compareOriginal: z.record(z.string(), storedValuesSchema).optional(),
 });
 
 export type ModularLiveState = z.infer<typeof liveStateSchema>;

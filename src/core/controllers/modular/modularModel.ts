@@ -145,8 +145,9 @@ export function createModularModel(
     getDocument: () => document,
     requestApp: appRequests.emit,
     finishFades: () => movement.flush(),
+    onLiveStateChange: liveStateChanges.emit,
   });
-  patchDumps.onPatchRead(() => soundDesign.setOriginal());
+  patchDumps.onPatchRead(soundDesign.handlePatchRead);
   const actionHandlers: ActionHandlers = createModularActionHandlers({
     soundDesign,
     input,
@@ -358,6 +359,7 @@ export function createModularModel(
       hiddenOverrides: visibility.getOverrides(),
       tempoBpm: tempoModules.getLiveTempoBpm(),
       ...getLiveModuleValues(),
+      ...soundDesign.getLiveState(),
     }),
     onLiveStateChange: liveStateChanges.subscribe,
     restoreLiveState(storedState) {
@@ -369,6 +371,7 @@ export function createModularModel(
       visibility.restoreOverrides(liveState.hiddenOverrides ?? {});
       if (liveState.tempoBpm !== undefined) context.midiClock.setTempo(liveState.tempoBpm);
       restoreLiveModuleValues(input, liveState);
+      soundDesign.restoreLiveState(liveState);
     },
     dispose,
   };

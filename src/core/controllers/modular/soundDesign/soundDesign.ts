@@ -9,9 +9,11 @@ import { listPanelContents } from '@/core/document/panelContents';
 import { describeMissingTarget } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ActionOfKind } from '@/core/eventTypes/actions/actionSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { normalizeValue } from '@/core/common/math';
 import type { AppRequest } from '@/core/runtime/ControllerModel';
 import type { ActionHandlers } from '../../actions/actionRunner';
+import type { ModularLiveState } from '../liveState';
 import { getPresetValues, recallValues } from '../presetRecall';
 import { createProtectedAddressFilter, type EventFilter } from '../recallRules';
 import { getRandomPosition, isRandomized } from './randomizeRules';
@@ -19,6 +21,7 @@ import { getRandomPosition, isRandomized } from './randomizeRules';
 const MAX_UNDO_COUNT = 32;
 
 type Values = Preset['values'];
+type LiveComparison = Pick<ModularLiveState, 'compareEdits' | 'compareOriginal'>;
 type RandomizeAction = ActionOfKind<'randomizePage' | 'randomizePanel'>;
 
 /** The user's edits, and the values that replaced them. */
@@ -33,11 +36,17 @@ interface SoundDesignDependencies {
   requestApp: (request: AppRequest) => void;
   /** Jumps to the end of a fade, which would otherwise overwrite the new values. */
   finishFades: () => void;
+  onLiveStateChange: () => void;
 }
 
 export interface SoundDesign {
-  /** A patch was read or a preset recalled. `values` defaults to the current ones. */
-  setOriginal: (values?: Values) => void;
+  /** A preset was recalled. */
+  setOriginal: (values: Values) => void;
+  /** The patch becomes the original, unless it is the one that Compare plays. */
+  handlePatchRead: () => void;
+  getLiveState: () => LiveComparison;
+  /** Sends nothing: the device still has the original. */
+  restoreLiveState: (liveState: LiveComparison) => void;
   handlers: ActionHandlers<'compare' | 'randomizePage' | 'randomizePanel' | 'undoRandomize'>;
 }
 
@@ -46,6 +55,14 @@ function filterValues(values: Values, isKept: (moduleId: string) => boolean): Va
 }
 
 const countValues = (values: Values): number => Object.keys(values).length;
+
+/** A module that a finger holds shows its feedback only after the release. */
+function applyDeferredValue(state: ModuleState): ModuleState {
+  return state.deferredValue ? { ...state, ...state.deferredValue, isUnknown: false } : state;
+}
+
+const isSetByFeedback = ({ positions, userPositions }: ModuleState): boolean =>
+  !deepEqual(positions, userPositions);
 
 /** Undefined when the page or the panel has been deleted. */
 function findTargetModules(
@@ -61,7 +78,7 @@ function findTargetModules(
 }
 
 export function createSoundDesign(dependencies: SoundDesignDependencies): SoundDesign {
-  const { input, getDocument, requestApp, finishFades } = dependencies;
+  const { input, getDocument, requestApp, finishFades, onLiveStateChange } = dependencies;
   const { registry } = input;
   let original: Values | undefined;
   /** Present while the original sounds. */
@@ -95,6 +112,21 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
       state.isComparing = comparison !== undefined;
       registry.notifyChange(state);
     }
+    onLiveStateChange();
+  }
+
+  function setOriginal(values: Values): void {
+    original = values;
+    setComparison(undefined);
+    undoStack = [];
+  }
+
+  /** Whether the device has reported a value that neither Compare nor the user has set. */
+  function hasOtherPatch({ shown }: Comparison): boolean {
+    const reported = getPresetValues(registry.listStates().filter(isSetByFeedback));
+    return Object.entries(reported).some(
+      ([id, value]) => id in shown && !deepEqual(value, shown[id])
+    );
   }
 
   /** A control that the user moved during the comparison keeps that newer value. */
@@ -165,10 +197,16 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
   }
 
   return {
-    setOriginal(values = getPresetValues(registry.listStates())) {
-      original = values;
-      setComparison(undefined);
-      undoStack = [];
+    setOriginal,
+    handlePatchRead() {
+      if (comparison && !hasOtherPatch(comparison)) return;
+      setOriginal(getPresetValues(registry.listStates().map(applyDeferredValue)));
+    },
+    getLiveState: () => ({ compareEdits: comparison?.edited, compareOriginal: comparison?.shown }),
+    restoreLiveState({ compareEdits, compareOriginal }) {
+      if (!compareEdits || !compareOriginal) return;
+      original = compareOriginal;
+      setComparison({ edited: compareEdits, shown: compareOriginal });
     },
     handlers: {
       compare: toggleComparison,
