@@ -21,12 +21,23 @@ describe('the DX7 starter', () => {
   const modules = listStarterModules('dx7');
   const startRig = () => startSysexRig(modules, DX7_SETTINGS);
 
+  const getOffset = ({ events }) => events[0].dumpField.offset;
+  const controls = modules
+    .filter(({ events }) => events[0]?.dumpField && events[0].sends)
+    .sort((first, second) => getOffset(first) - getOffset(second));
+
   test('has one control for each parameter, with its maximum', () => {
-    const controls = modules.filter(({ events }) => events[0]?.dumpField && events[0].sends);
-    const getOffset = ({ events }) => events[0].dumpField.offset;
-    controls.sort((first, second) => getOffset(first) - getOffset(second));
     expect(controls.map((module) => [getOffset(module), module.max])).toEqual([
       ...MAXIMA.entries(),
+    ]);
+  });
+
+  test('has the defaults of INIT VOICE', () => {
+    const operator = [99, 99, 99, 99, 99, 99, 99, 0, 39, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1, 0, 7];
+    expect(controls.map(({ defaultValues }) => defaultValues[0])).toEqual([
+      ...Array(5).fill(operator).flat(),
+      ...operator.with(16, 99),
+      ...[99, 99, 99, 99, 50, 50, 50, 50, 0, 0, 1, 35, 0, 0, 0, 1, 0, 3, 24],
     ]);
   });
 
