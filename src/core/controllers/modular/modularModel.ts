@@ -19,7 +19,7 @@ import { hasSlideExpression } from '@/core/moduleKinds/definitions/keyboard';
 import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { createEventPlayer, type EventPlayer, type SendListener } from '../events/eventPlayer';
-import { createFeedbackIndex } from './feedback/moduleFeedback';
+import { createControllerFeedback } from './feedback/controllerFeedback';
 import { createHostAppearance } from './hostAppearance';
 import { createKeyInput } from './keys/keyInput';
 import {
@@ -108,7 +108,8 @@ export function createModularModel(
   const listPlayer = createListPlayer();
   const eventLists = createEventListRunner(listPlayer, () => getBaseChannel(document));
   const dependencies = { context, registry, player };
-  let feedback = createFeedbackIndex(dependencies, getBaseChannel(document));
+  const getLastPageId = (): string | undefined => pageSelector.controls.getLastPageId();
+  let feedback = createControllerFeedback(dependencies, document, getLastPageId);
   const patchDumps = createPatchDumps(dependencies, appRequests.emit);
   patchDumps.setDocument(document);
   const touches = createTouchTracker(dependencies);
@@ -289,11 +290,11 @@ export function createModularModel(
       if (!changesModules) return;
       tempoModules.refreshModules();
       valueSender.removeStates((state) => registry.findState(state.module.id) !== state);
-      feedback = createFeedbackIndex(dependencies, baseChannel);
+      feedback = createControllerFeedback(dependencies, document, getLastPageId);
       hostAppearance.bindModules();
     },
     receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID, isEcho = false) {
-      feedback.findIndex(routeId)?.receiveMidi(message);
+      feedback.receiveMidi(message, routeId);
       pageSelector.receiveMidi(message, routeId);
       patchDumps.receiveMidi(message, routeId);
       const isProgramChange = getMessageType(message) === PROGRAM_CHANGE;
@@ -302,7 +303,7 @@ export function createModularModel(
       }
     },
     receiveOsc(packet, routeId = DEFAULT_OSC_ROUTE_ID) {
-      feedback.findIndex(routeId)?.receiveOsc(packet);
+      feedback.receiveOsc(packet, routeId);
       hostAppearance.receiveOsc(packet);
       pageSelector.receiveOsc(packet, routeId);
     },
@@ -353,7 +354,7 @@ export function createModularModel(
       return [...new Set([baseChannel, ...noteChannels, ...mpeSetup.listChannels(routeId)])];
     },
     getLiveState: (): ModularLiveState => ({
-      pageId: pageSelector.controls.getLastPageId(),
+      pageId: getLastPageId(),
       presetSlot,
       songCursor: songs.getSetList() && songs.getCursor(),
       hiddenOverrides: visibility.getOverrides(),

@@ -165,6 +165,37 @@ describe('a rule under a finger', () => {
   });
 });
 
+describe('banks with the same notes on pages with rules', () => {
+  function playInstruments() {
+    const pages = ['Violins', 'Horns'].map((name) => {
+      const entries = ['Long', 'Short'].map((label, note) =>
+        createKeyswitchEntry(createFixtureId, label, note)
+      );
+      const modules = createModuleRow([
+        ['keyswitch', name, { keyswitch: { mode: 'tap', entries } }],
+      ]);
+      return { ...createPage(name, { kind: 'track' }), modules };
+    });
+    const play = playPages(pages);
+    const listSelections = () =>
+      pages.map(({ modules }) => play.model.findModuleState(modules[0].id).selectedIndex);
+    return { ...play, listSelections };
+  }
+
+  test('keep their own selections', () => {
+    const play = playInstruments();
+    play.tap('Short');
+    expect(play.listSelections()).toEqual([1, 0]);
+  });
+
+  test('follow the host only while their page is open', () => {
+    const play = playInstruments();
+    play.model.receiveTrackName('Horns');
+    play.receive('90 01 7F');
+    expect(play.listSelections()).toEqual([0, 1]);
+  });
+});
+
 describe('opening events', () => {
   const flute = createPage('Flute', createCcRule(1), [createCcEvent(20, 5)]);
 

@@ -4,6 +4,7 @@ import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { findAxisIndex, isMomentary } from '@/core/moduleKinds/moduleProperties';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { getPosition, type ModuleState, replacePosition } from '@/core/moduleKinds/moduleState';
 import { findChord } from '@/core/moduleKinds/padChord';
 import { isToggle, quantizePosition } from '@/core/moduleKinds/positions';
@@ -123,17 +124,18 @@ export function createEventReceiver(
   };
 }
 
-/** Binds every receiving event of every page. Nothing that it reaches can send. */
+/** Binds every receiving event but those of `skippedBanks`. Nothing that it reaches can send. */
 export function createFeedbackIndex(
   dependencies: ValueDependencies,
-  baseChannel: number
+  baseChannel: number,
+  skippedBanks: ReadonlySet<ControlModule>
 ): RoutedIndex {
   const { registry } = dependencies;
   const index = createRoutedIndex(baseChannel);
   bindKeyboardFeedback(index, registry, baseChannel);
   for (const state of registry.listStates()) {
     if (state.module.kind === 'keyboard') continue;
-    bindKeyswitchFeedback(index, dependencies, state);
+    if (!skippedBanks.has(state.module)) bindKeyswitchFeedback(index, dependencies, state);
     for (const event of state.module.events) {
       // A patch name comes only from a dump.
       if (!event.receives || event.dumpField?.textLength) continue;

@@ -1,0 +1,68 @@
+/** Delivers feedback to the modules of a controller. */
+
+import { getSharedModules } from '@/core/document/composePage';
+import { getMidiDestination } from '@/core/document/destinations';
+import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import type { RouteId } from '@/core/runtime/routes/routeIds';
+import type { ValueDependencies } from '../setModuleValue';
+import { bindKeyswitchFeedback } from './keyswitchFeedback';
+import { createFeedbackIndex } from './moduleFeedback';
+import { createRoutedIndex, type RoutedIndex } from './routedIndex';
+
+export interface ControllerFeedback extends Pick<RoutedIndex, 'receiveSent'> {
+  receiveMidi: (message: Uint8Array, routeId: RouteId) => void;
+  receiveOsc: (packet: Uint8Array, routeId: RouteId) => void;
+}
+
+/**
+ * The banks that receive only while `page` is open. A page with rules stands for one instrument,
+ * and the same note is another articulation on the next.
+ */
+function listPageScopedBanks(page: ControllerPage): ControlModule[] {
+  if (!page.rules?.length) return [];
+  const sharedModules = getSharedModules(page);
+  return page.modules.filter((module) => module.kind === 'keyswitch' && !sharedModules.has(module));
+}
+
+export function createControllerFeedback(
+  dependencies: ValueDependencies,
+  { controller, pages }: ControllerDocument,
+  getLastPageId: () => string | undefined
+): ControllerFeedback {
+  const { baseChannel } = getMidiDestination(controller);
+  const pageScopedBanks = new Set(pages.flatMap(listPageScopedBanks));
+  const globalIndex = createFeedbackIndex(dependencies, baseChannel, pageScopedBanks);
+  let bound: { pageId: string | undefined; index: RoutedIndex } | undefined;
+
+  function createPageIndex(pageId: string | undefined): RoutedIndex {
+    const index = createRoutedIndex(baseChannel);
+    const page = pages.find(({ id }) => id === pageId) ?? pages[0];
+    for (const { id } of page ? listPageScopedBanks(page) : []) {
+      const state = dependencies.registry.findState(id);
+      if (state) bindKeyswitchFeedback(index, dependencies, state);
+    }
+    return index;
+  }
+
+  function getPageIndex(): RoutedIndex {
+    const pageId = getLastPageId();
+    if (!bound || bound.pageId !== pageId) bound = { pageId, index: createPageIndex(pageId) };
+    return bound.index;
+  }
+
+  return {
+    receiveMidi(message, routeId) {
+      globalIndex.findIndex(routeId)?.receiveMidi(message);
+      getPageIndex().findIndex(routeId)?.receiveMidi(message);
+    },
+    receiveOsc(packet, routeId) {
+      globalIndex.findIndex(routeId)?.receiveOsc(packet);
+      getPageIndex().findIndex(routeId)?.receiveOsc(packet);
+    },
+    receiveSent(sender, event, messages) {
+      globalIndex.receiveSent(sender, event, messages);
+      getPageIndex().receiveSent(sender, event, messages);
+    },
+  };
+}
