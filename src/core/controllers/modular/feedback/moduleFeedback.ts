@@ -93,16 +93,16 @@ function createSwitchReceiver(
   };
 }
 
-/** Whether a newer value of `event` waits in a paced recall or for its device's SysEx interval. */
-function hasUnsentValue(
+/** Returns a function that tells whether a value of `event` waits for the SysEx interval. */
+function createSysexQueueCheck(
   { context, registry }: ValueDependencies,
   state: ModuleState,
   event: ControlEvent
-): boolean {
-  if (state.isEventQueued?.(event)) return true;
-  if (event.type !== 'sysex') return false;
+): (() => boolean) | undefined {
+  if (event.type !== 'sysex') return undefined;
   const address = getEventAddress(event, registry.createSource(state).baseChannel);
-  return context.getOutput(getEventRouteId(event)).hasQueuedSysex(address);
+  const routeId = getEventRouteId(event);
+  return () => context.getOutput(routeId).hasQueuedSysex(address);
 }
 
 /** Undefined when no value that arrives for `event` can change its module. */
@@ -119,8 +119,10 @@ export function createEventReceiver(
     event
   );
   if (!receive) return undefined;
+  const isSysexQueued = createSysexQueueCheck(dependencies, state, event);
   return (value, valueIndex) => {
-    if (!hasUnsentValue(dependencies, state, event)) receive(value, valueIndex);
+    // A value that has not been sent yet will replace the one that the device reports.
+    if (!state.isEventQueued?.(event) && !isSysexQueued?.()) receive(value, valueIndex);
   };
 }
 
