@@ -10,6 +10,7 @@ import {
   readPreviewDocument,
   writeDocumentParts,
 } from './documentParts';
+import { serializeWithChecksum } from './checksum';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { listPartKeys, type Manifest, parseManifest, type PartIndex } from './manifest';
 import {
@@ -17,7 +18,6 @@ import {
   checkStoredData,
   DamagedRecordError,
   NewerRecordError,
-  serializeEnvelope,
 } from './storedJson';
 import { writePart } from './storedParts';
 
@@ -150,7 +150,11 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       throw new DamagedRecordError(`record "${key}" has id "${manifest.header.controller.id}"`);
     }
     if (manifest.version === FORMAT_VERSION) {
-      headers.set(id, checkStoredData(key, manifest.header, headerSchema));
+      const { header, isValidated } = manifest;
+      headers.set(
+        id,
+        isValidated ? (header as THeader) : checkStoredData(key, header, headerSchema)
+      );
     }
     manifests.set(id, manifest);
   }
@@ -195,9 +199,9 @@ export function createDocumentRepository<THeader extends { controller: Controlle
       const storedParts = headers.has(id) ? manifests.get(id)?.parts : undefined;
       const parts = document ? await writeParts(document, isValidated) : storedParts;
       if (!parts) throw new Error(`document is required to save ${namespace} record "${id}"`);
-      await storage.writeValue(manifestPrefix + id, serializeEnvelope({ ...parts, header }));
+      await storage.writeValue(manifestPrefix + id, serializeWithChecksum({ ...parts, header }));
       const previousKeys = listOwnedKeys(id);
-      manifests.set(id, { version: FORMAT_VERSION, header, parts });
+      manifests.set(id, { version: FORMAT_VERSION, header, parts, isValidated: true });
       headers.set(id, header);
       await removeReplacedParts(id, previousKeys);
     },

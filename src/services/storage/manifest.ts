@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type ControllerDocument, controllerDocumentSchema } from '@/core/document/documentSchema';
+import { isUnchanged } from './checksum';
 import { NewerRecordError, parseEnvelope, readOrThrowDamage } from './storedJson';
 
 /** Every field of a document that the manifest does not name. Each is stored as one part. */
@@ -35,6 +36,8 @@ export interface Manifest {
   version: number;
   header: { controller: { id: string } };
   parts: PartIndex;
+  /** `header` is known to match its schema. */
+  isValidated: boolean;
 }
 
 export function findFieldSchema(field: string): z.ZodType | undefined {
@@ -43,10 +46,12 @@ export function findFieldSchema(field: string): z.ZodType | undefined {
 
 /** A part that this version does not know would be lost by a save, so it counts as newer data. */
 export function parseManifest(key: string, text: string): Manifest {
-  const { schemaVersion, data } = parseEnvelope(key, text);
-  const { header, dawKeys, gridKeys, ...parts } = readOrThrowDamage(key, () =>
-    manifestSchema.parse(data)
-  );
+  const envelope = parseEnvelope(key, text);
+  const { schemaVersion, data } = envelope;
+  const isValidated = isUnchanged(text, envelope);
+  const { header, dawKeys, gridKeys, ...parts } = isValidated
+    ? (data as z.infer<typeof manifestSchema>)
+    : readOrThrowDamage(key, () => manifestSchema.parse(data));
   const unknownName =
     Object.keys(data ?? {}).find((name) => !(name in manifestSchema.shape)) ??
     Object.keys(parts.fieldKeys).find((field) => !findFieldSchema(field));
@@ -55,7 +60,7 @@ export function parseManifest(key: string, text: string): Manifest {
   }
   if (dawKeys) parts.fieldKeys.daw = dawKeys;
   if (gridKeys) parts.fieldKeys.grid = gridKeys;
-  return { version: schemaVersion, header, parts };
+  return { version: schemaVersion, header, parts, isValidated };
 }
 
 export function listPartKeys(parts: PartIndex | undefined): string[] {

@@ -194,11 +194,8 @@ describe('New', () => {
 
   test('the only wired port is assigned', async () => {
     const { stores, services } = await renderApp();
-    act(() =>
-      ['Monitor 2', 'Loopback', 'Demo DAW', 'Demo Clip Host'].forEach((name) =>
-        services.midi.dropPort(name)
-      )
-    );
+    const otherPorts = services.midi.listPorts().filter(({ name }) => name !== 'Monitor');
+    act(() => otherPorts.forEach(({ name }) => services.midi.dropPort(name)));
     expect(await createController(stores, 'Modular', 'Blank')).toMatchObject({
       destinations: [{ midiInPortName: 'Monitor', midiOutPortName: 'Monitor' }],
     });
