@@ -186,6 +186,26 @@ describe('the Roland GS starter', () => {
     expect([unknown, rig.messages]).toEqual([[], ['Patch read from Synth.']]);
   });
 
+  test('takes no other parameter change for the reply', async () => {
+    const rig = await startRig();
+    rig.model.requestPatch();
+    rig.receive('F0 41 10 42 12 40 01 30 04 04 00 40 47 F7');
+    rig.clock.advance(REPLY_GAP_MS / 2);
+    expect(rig.listHex()).toHaveLength(1);
+  });
+
+  test('explains a reply that lost a 00, which the checksum misses', async () => {
+    const { patchDump } = GS_SETTINGS;
+    const rig = await startSysexRig(listStarterModules('roland-gs'), {
+      ...GS_SETTINGS,
+      patchDump: { ...patchDump, requests: patchDump.requests.slice(0, 1) },
+    });
+    rig.model.requestPatch();
+    rig.receive('F0 41 10 42 12 40 00 00 00 04 00 3C F7');
+    rig.clock.advance(10_000);
+    expect(rig.messages).toEqual(['Only a part of the patch came from Synth. Try again.']);
+  });
+
   test('waits for a reply before the next request', async () => {
     const rig = await startRig();
     rig.model.requestPatch();
@@ -224,7 +244,7 @@ describe('a Roland reply', () => {
     rig.model.requestPatch();
     rig.receive('F0 41 10 42 12 40 01 10 02 2D F7');
     rig.clock.advance(40);
-    rig.receive('F0 41 10 42 12 40 01 11 06 28 F7');
+    rig.receive(`F0 41 10 42 12 40 01 11 06 ${repeatByte('00', 14)} 28 F7`);
     rig.clock.advance(2 * REPLY_GAP_MS);
     expect([rig.getRawValue('40 01 11'), rig.messages]).toEqual([6, ['Patch read from Synth.']]);
   });

@@ -1,12 +1,11 @@
 /** Where the parameter changes of Roland and Yamaha keep their data, which one message cannot show. */
 
 import { computeChecksum } from '@/core/protocols/sysex/checksums';
+import { ROLAND_ID, YAMAHA_ID } from '@/core/protocols/sysex/manufacturerIds';
 
-const ROLAND_ID = 0x41;
 const ROLAND_DATA_SET = 0x12;
 /** JV-80, JD-990 and JV-1080. Every other one-byte model id has a 3-byte address. */
 const ROLAND_LONG_ADDRESS_MODELS = [0x46, 0x57, 0x6a];
-const YAMAHA_ID = 0x43;
 const YAMAHA_PARAMETER_CHANGE = 0x10;
 const YAMAHA_XG_MODEL = 0x4c;
 const XG_DATA_INDEX = 7;

@@ -2,6 +2,7 @@
 
 import { clamp } from '@/core/common/math';
 import { type ChecksumAlgorithm, computeChecksum } from '@/core/protocols/sysex/checksums';
+import { ROLAND_ID } from '@/core/protocols/sysex/manufacturerIds';
 import { formatTemplateByte } from '@/core/protocols/sysex/formatTemplate';
 import { isConstantByte, parseBytePattern } from '@/core/protocols/sysex/parseTemplate';
 import {
@@ -16,7 +17,6 @@ import {
 
 export type ByteKind = 'constant' | 'value' | 'deviceId' | 'channel' | 'checksum';
 
-const ROLAND_ID = 0x41;
 const ROLAND_COMMANDS = [0x11, 0x12];
 /** After F0 and a one-byte manufacturer id. */
 const DEVICE_BYTE_INDEX = 2;

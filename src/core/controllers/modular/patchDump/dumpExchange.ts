@@ -3,6 +3,7 @@
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import type { PatchDump } from '@/core/document/patchDumpSchema';
 import { decodeBase128, type DumpBlock } from '@/core/protocols/sysex/dumpFormat';
+import { ROLAND_ID } from '@/core/protocols/sysex/manufacturerIds';
 import { createDumpReader, type DumpDamage } from '@/core/protocols/sysex/dumpReader';
 import { encodeSysexTemplate } from '@/core/protocols/sysex/encodeTemplate';
 import { parseSysexTemplate } from '@/core/protocols/sysex/parseTemplate';
@@ -32,6 +33,13 @@ export interface DumpExchange {
   cancel: () => void;
 }
 
+/** A Roland request ends with an address, a size of the same length, a checksum and F7. */
+function getRequestedEndOffset(request: Uint8Array, addressLength: number): number {
+  const sizeIndex = request.length - 2 - addressLength;
+  const address = decodeBase128(request.subarray(sizeIndex - addressLength, sizeIndex));
+  return address + decodeBase128(request.subarray(sizeIndex, -2));
+}
+
 export function createDumpExchange(
   { requests: requestTexts, replies }: PatchDump,
   deviceAddress: DeviceAddress,
@@ -49,6 +57,7 @@ export function createDumpExchange(
   const receivedReplyIds = new Set<string>();
   /** Undefined while no request is outstanding. */
   let requestIndex: number | undefined;
+  let hasShortReply = false;
   let cancelTimer: CancelTimer | undefined;
 
   const hasFixedReplies = (): boolean => fixedReplies.every(({ id }) => receivedReplyIds.has(id));
@@ -61,6 +70,7 @@ export function createDumpExchange(
   function cancel(): void {
     cancelTimer?.();
     requestIndex = undefined;
+    hasShortReply = false;
     receivedReplyIds.clear();
     reader.discardPartialReplies();
   }
@@ -76,6 +86,7 @@ export function createDumpExchange(
   }
 
   function finishPatch(): void {
+    if (hasShortReply) return reportFailure({ kind: 'incomplete' });
     if (!hasFixedReplies()) return restartTimer(handleTimeout, timeoutMs);
     const wasRequested = requestIndex !== undefined;
     cancel();
@@ -90,11 +101,15 @@ export function createDumpExchange(
     output.send([request]);
   }
 
-  /** A Roland request ends with the size that it asks for, and its checksum. */
-  function isWholeReply({ replyId, data }: DumpBlock, request: Uint8Array | undefined): boolean {
-    const { addressLength } = replies.find(({ id }) => id === replyId) ?? {};
-    if (!addressLength) return replies.length <= requests.length || hasFixedReplies();
-    return decodeBase128(request?.subarray(-2 - addressLength, -2) ?? []) === data.length;
+  /** `unknown`: only a pause shows that the reply has ended. `short`: more data was requested. */
+  function getReplyStatus(block: DumpBlock, request?: Uint8Array): 'whole' | 'short' | 'unknown' {
+    const { addressLength } = replies.find(({ id }) => id === block.replyId) ?? {};
+    if (!addressLength) {
+      return replies.length <= requests.length || hasFixedReplies() ? 'whole' : 'unknown';
+    }
+    if (request?.[1] !== ROLAND_ID) return 'unknown';
+    const endOffset = block.startOffset + block.data.length;
+    return endOffset === getRequestedEndOffset(request, addressLength) ? 'whole' : 'short';
   }
 
   function handleBlock(block: DumpBlock): void {
@@ -105,8 +120,12 @@ export function createDumpExchange(
     receivedReplyIds.add(block.replyId);
     if (requestIndex === undefined) return finishPatch();
     const nextIndex = requestIndex + 1;
-    if (isWholeReply(block, requests[requestIndex])) sendRequest(nextIndex);
-    else restartTimer(() => sendRequest(nextIndex), REPLY_GAP_MS);
+    const status = getReplyStatus(block, requests[requestIndex]);
+    if (status === 'whole') return sendRequest(nextIndex);
+    restartTimer(() => {
+      hasShortReply ||= status === 'short';
+      sendRequest(nextIndex);
+    }, REPLY_GAP_MS);
   }
 
   return {
