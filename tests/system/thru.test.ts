@@ -12,11 +12,28 @@ function createKeys(...zones) {
 
 const startThru = (...zones) => startStageRig([createKeys(...zones), MODULE]);
 
-/** Everything sent to Module returns on the input of Keys. */
-function echoToKeys(rig, delayMs) {
-  rig.services.midi.addSendListener((message) =>
-    rig.clock.startTimer(() => rig.services.midi.injectMessage(message), delayMs)
-  );
+const ECHO_PROBE = 'Monitor 2: 80 7F 00';
+
+/** Each sent message that `isEchoed` accepts returns on the input of Keys. */
+function echoToKeys(rig, delayMs, isEchoed = (_message, _portName) => true) {
+  rig.services.midi.addSendListener((message, portName) => {
+    if (!isEchoed(message, portName)) return;
+    rig.clock.startTimer(() => rig.services.midi.injectMessage(message), delayMs);
+  });
+}
+
+async function playRepeatedly(rig, hex, repeatCount, intervalMs) {
+  for (let count = 0; count < repeatCount; count++) {
+    rig.receiveHex(hex);
+    await rig.advanceTime(intervalMs);
+  }
+}
+
+/** Plays `hex`, lets its echoes end, and clears `rig.sent`. */
+async function playAndSettle(rig, hex) {
+  rig.receiveHex(hex);
+  await rig.advanceTime(20_000);
+  rig.sent.length = 0;
 }
 
 describe('zones', () => {
@@ -136,8 +153,8 @@ describe('loops', () => {
     );
   });
 
-  test.each([1, 3])('an echoed note is passed once on channel %i', async (channel) => {
-    const rig = await startThru({ channel });
+  test('a note that is echoed on another channel is passed once', async () => {
+    const rig = await startThru({ channel: 3 });
     echoToKeys(rig, 5);
     rig.receiveHex('90 3C 64');
     await rig.advanceTime(200);
@@ -149,42 +166,75 @@ describe('loops', () => {
   test.each([1, 100])('a burst that a host echoes after %i ms dies out', async (delayMs) => {
     const rig = await startThru({ channel: 1 });
     echoToKeys(rig, delayMs);
-    rig.receiveHex('90 3C 64 80 3C 00 B0 01 01 B0 01 02');
-    await rig.advanceTime(10_000);
-    rig.sent.length = 0;
+    await playAndSettle(rig, '90 3C 64 80 3C 00 B0 01 01 B0 01 02');
     await rig.advanceTime(1_000);
     expect(rig.sent).toEqual([]);
   });
 
-  test('a repeated note and a repeated pedal are not taken for an echo', async () => {
+  test('a loop ends when the host does not echo the probe', async () => {
     const rig = await startThru({ channel: 1 });
-    for (let count = 0; count < 32; count++) {
-      rig.receiveHex('90 3C 64 80 3C 00 B0 40 7F B0 40 00');
-      await rig.advanceTime(80);
+    echoToKeys(rig, 5, ([status]) => status === 0xb0);
+    await playAndSettle(rig, 'B0 10 01');
+    await rig.advanceTime(1_000);
+    expect(rig.sent).toEqual([]);
+  });
+
+  test('a loop ends when one of two layered targets echoes', async () => {
+    const keys = createKeys({ channel: 1, targetId: 'piano' }, { channel: 1 });
+    const rig = await startStageRig([keys, MODULE, createMidiDevice('Piano', 'Loopback')]);
+    echoToKeys(rig, 5, (_message, portName) => portName === 'Monitor 2');
+    await playAndSettle(rig, '90 3C 64');
+    await rig.advanceTime(1_000);
+    expect(rig.sent).toEqual([]);
+  });
+
+  test.each([5, 100])(
+    'after a first echo of %i ms, each message is passed once',
+    async (delayMs) => {
+      const rig = await startThru({ channel: 1 });
+      echoToKeys(rig, delayMs);
+      await playAndSettle(rig, '90 3C 64');
+      await playRepeatedly(rig, 'B0 10 01', 20, 20);
+      await rig.advanceTime(1_000);
+      expect(rig.sent).toEqual(Array(20).fill('Monitor 2: B0 10 01'));
     }
+  );
+
+  test('repeats are passed again after the host stops echoing', async () => {
+    const rig = await startThru({ channel: 1 });
+    let isEchoing = true;
+    echoToKeys(rig, 5, () => isEchoing);
+    await playAndSettle(rig, '90 3C 64');
+    isEchoing = false;
+    await playAndSettle(rig, '90 40 64');
+    await playRepeatedly(rig, 'B0 10 01', 4, 20);
+    expect(rig.sent).toHaveLength(4);
+  });
+});
+
+describe('repeats without an echo', () => {
+  test('a repeated note and a repeated pedal are passed', async () => {
+    const rig = await startThru({ channel: 1 });
+    await playRepeatedly(rig, '90 3C 64 80 3C 00 B0 40 7F B0 40 00', 32, 80);
     expect(rig.sent).toHaveLength(128);
   });
 
   test.each([
-    ['a sequencer repeats', '90 3C 64 80 3C 00', 20],
-    ['a player repeats', '90 3C 64 80 3C 00', 120],
-    ['a drum pad strikes without a Note Off', '90 3C 64', 120],
-  ])('every note that %s is passed', async (_name, hex, intervalMs) => {
+    ['a relative encoder', ['B0 10 01'], 10],
+    ['a held key that is struck again', ['90 3C 64'], 30],
+    ['a drum pad without Note Offs', ['90 3C 64'], 120],
+    ['a sequencer', ['90 3C 64', '80 3C 00'], 20],
+    ['a player', ['90 3C 64', '80 3C 00'], 120],
+  ])('every message of %s is passed unchanged', async (_name, messages, intervalMs) => {
     const rig = await startThru({ channel: 1 });
-    for (let count = 0; count < 200; count++) {
-      rig.receiveHex(hex);
-      await rig.advanceTime(intervalMs);
-    }
-    expect(rig.sent.filter((text) => text.includes('90 3C'))).toHaveLength(200);
+    await playRepeatedly(rig, messages.join(' '), 200, intervalMs);
+    const expected = Array(200).fill(messages.map((hex) => `Monitor 2: ${hex}`));
+    expect(rig.sent.filter((text) => text !== ECHO_PROBE)).toEqual(expected.flat());
   });
 
-  test('a slow echo strikes only the first held note again', async () => {
+  test('a long run is probed once', async () => {
     const rig = await startThru({ channel: 1 });
-    echoToKeys(rig, 100);
-    for (const hex of ['90 3C 64', '90 40 64']) {
-      rig.receiveHex(hex);
-      await rig.advanceTime(1_000);
-    }
-    expect(rig.sent.map((text) => text.slice(-8))).toEqual(['90 3C 64', '90 3C 63', '90 40 64']);
+    await playRepeatedly(rig, 'B0 10 01', 200, 10);
+    expect(rig.sent.filter((text) => text === ECHO_PROBE)).toHaveLength(1);
   });
 });

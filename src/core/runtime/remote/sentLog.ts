@@ -16,7 +16,7 @@ export interface SentLog<TTag> {
   listEntries: () => readonly SentEntry<TTag>[];
 }
 
-export function hasSameBytes(first: Uint8Array, second: Uint8Array): boolean {
+function hasSameBytes(first: Uint8Array, second: Uint8Array): boolean {
   return first.length === second.length && first.every((byte, index) => byte === second[index]);
 }
 

@@ -10,7 +10,6 @@ import { findThruProblem, listEnabledZones, listThruDestinations } from '@/core/
 import { getMessageType, NOTE_ON, SYSEX_START } from '@/core/protocols/midi/messages';
 import type { Hold, MessageOutput } from '../output/MessageOutput';
 import { getRouteId, type RouteId } from '../routes/routeIds';
-import { hasSameBytes } from './sentLog';
 import { createThruEchoFilter } from './thruEchoFilter';
 import { encodeRelease, isAtRest, transformMessage } from './thruMessages';
 
@@ -24,7 +23,6 @@ interface ThruSource {
   zones: RoutedZone[];
   /** By the bytes of the incoming message that releases them. */
   holdsByRelease: Map<string, Hold[]>;
-  lastMessage?: Uint8Array;
 }
 
 export interface Thru {
@@ -60,7 +58,9 @@ function releaseHolds(holds: readonly Hold[] = []): void {
 }
 
 export function createThru(clock: Clock, getOutput: (routeId: RouteId) => MessageOutput): Thru {
-  const echoFilter = createThruEchoFilter(clock);
+  const echoFilter = createThruEchoFilter(clock, (probe, routeId) =>
+    getOutput(routeId).send([probe])
+  );
   let sources = new Map<RouteId, ThruSource>();
 
   function sendToZones(message: Uint8Array, zones: readonly RoutedZone[]): Hold[] {
@@ -68,7 +68,7 @@ export function createThru(clock: Clock, getOutput: (routeId: RouteId) => Messag
     for (const zone of zones) {
       const transformed = transformMessage(message, zone, zone.channel);
       if (!transformed) continue;
-      echoFilter.addSent(transformed);
+      echoFilter.addSent(transformed, zone.routeId);
       const release = encodeRelease(transformed);
       if (release) holds.push(getOutput(zone.routeId).sendHeld([transformed], [release]));
       else getOutput(zone.routeId).send([transformed]);
@@ -77,21 +77,20 @@ export function createThru(clock: Clock, getOutput: (routeId: RouteId) => Messag
   }
 
   function passMessage(message: Uint8Array, source: ThruSource): void {
-    const { zones, holdsByRelease, lastMessage } = source;
-    source.lastMessage = message;
-    const releaseKey = encodeRelease(message)?.join();
+    const { zones, holdsByRelease } = source;
+    const release = encodeRelease(message);
+    const releaseKey = release?.join();
     const previousHolds = releaseKey === undefined ? undefined : holdsByRelease.get(releaseKey);
     // A release needs no echo filter: it sends only once for each press.
-    if (releaseKey !== undefined && isAtRest(message)) {
-      holdsByRelease.delete(releaseKey);
+    if (release && isAtRest(message)) {
+      echoFilter.receiveRelease(release);
+      holdsByRelease.delete(release.join());
       releaseHolds(previousHolds);
       return;
     }
     const isKeyHeld = previousHolds !== undefined && getMessageType(message) === NOTE_ON;
-    const isRepeated = lastMessage !== undefined && hasSameBytes(message, lastMessage);
-    const passedMessage = echoFilter.filterMessage(message, isKeyHeld || isRepeated);
-    if (!passedMessage) return;
-    const holds = sendToZones(passedMessage, zones);
+    if (echoFilter.isEcho(message, isKeyHeld)) return;
+    const holds = sendToZones(message, zones);
     if (releaseKey !== undefined) holdsByRelease.set(releaseKey, holds);
     // This sends nothing, because `holds` have the same release messages.
     releaseHolds(previousHolds);

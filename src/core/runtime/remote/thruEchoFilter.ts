@@ -1,95 +1,91 @@
 /**
  * Tells a host's echo of a thru message from playing. Equal bytes alone do not prove an echo,
- * because a player repeats notes. An ambiguous Note On is therefore never dropped: it is marked,
- * by a velocity that differs by 1. An echo returns the marked velocity, and a player does not.
+ * because players and relative encoders repeat messages. Repeats are therefore passed, and a
+ * sustained run of them sends a probe: a Note Off above the range of any keyboard. Only a route
+ * that returns its probe has its echoes dropped, until one of its messages fails to return.
  */
 
 import type { Clock } from '@/core/common/clock';
-import { getMessageChannel, getMessageType, NOTE_ON } from '@/core/protocols/midi/messages';
-import { createSentLog, type SentEntry } from './sentLog';
+import { encodeNoteOff, getMessageChannel, MAX_7_BIT } from '@/core/protocols/midi/messages';
+import type { RouteId } from '../routes/routeIds';
+import { createRepeatRuns } from './repeatRuns';
+import { createSentLog } from './sentLog';
 
 const ECHO_TIMEOUT_MS = 250;
-/** No finger repeats a message faster. */
 const FAST_REPEAT_MS = 50;
-const MAX_FAST_REPEAT_COUNT = 8;
-const MAX_REPEAT_COUNT = 64;
+const FAST_PROBE_REPEAT_COUNT = 8;
+const SLOW_PROBE_REPEAT_COUNT = 64;
+/** Ends the loop through a host that echoes messages but filters the probe. */
+const MAX_REPEAT_COUNT = 1_024;
 
 interface Reception {
   message: Uint8Array;
-  /** `message`, its marked copy, or undefined for an echo. */
-  passedMessage: Uint8Array | undefined;
-  /** How often in a row these bytes have arrived again after they were sent. */
-  repeatCount: number;
-}
-
-interface SentTag {
-  /** The zone sent it on a channel that the player was not playing on. */
-  hasNewChannel: boolean;
-  isMarked: boolean;
-  repeatCount: number;
+  isEcho: boolean;
+  needsProbe: boolean;
 }
 
 export interface ThruEchoFilter {
-  /**
-   * Returns the message to pass, or undefined for an echo. `isRedundant`: `message` repeats the
-   * state of its source, as for a key that is down already.
-   */
-  filterMessage: (message: Uint8Array, isRedundant: boolean) => Uint8Array | undefined;
-  /** Records a message that was sent for the last result of `filterMessage`. */
-  addSent: (message: Uint8Array) => void;
+  /** `isKeyHeld`: `message` is the Note On of a key that is down already. */
+  isEcho: (message: Uint8Array, isKeyHeld: boolean) => boolean;
+  /** Records a message that is sent for the last argument of `isEcho`. It may send a probe. */
+  addSent: (message: Uint8Array, routeId: RouteId) => void;
+  /** `release` arrived, and may be a probe. */
+  receiveRelease: (release: Uint8Array) => void;
 }
 
-function markNoteOn([status = 0, note = 0, velocity = 0]: Uint8Array): Uint8Array {
-  return Uint8Array.of(status, note, velocity > 1 ? velocity - 1 : velocity + 1);
-}
-
-export function createThruEchoFilter(clock: Clock): ThruEchoFilter {
-  const sentLog = createSentLog<SentTag>(clock, ECHO_TIMEOUT_MS);
+export function createThruEchoFilter(
+  clock: Clock,
+  sendProbe: (probe: Uint8Array, routeId: RouteId) => void
+): ThruEchoFilter {
+  const expectedEchoes = createSentLog<RouteId>(clock, ECHO_TIMEOUT_MS);
+  const probes = createSentLog<RouteId>(clock, ECHO_TIMEOUT_MS);
+  const runs = createRepeatRuns(clock, ECHO_TIMEOUT_MS);
+  const echoingRouteIds = new Set<RouteId>();
   let reception: Reception | undefined;
-  let hasMarkedNoteReturned = false;
 
-  /** A message that never returned proves that nothing echoes its status byte. */
-  function forgetExpiredEntries(): void {
-    for (const expired of sentLog.takeExpiredEntries()) {
-      hasMarkedNoteReturned = false;
-      for (const { message, tag } of sentLog.listEntries()) {
-        if (message[0] === expired.message[0]) tag.repeatCount = 0;
-      }
-    }
+  function classifyMessage(message: Uint8Array, isKeyHeld: boolean): Reception {
+    for (const { tag } of expectedEchoes.takeExpiredEntries()) echoingRouteIds.delete(tag);
+    if (expectedEchoes.takeEntry(message)) return { message, isEcho: true, needsProbe: false };
+    const run = runs.countRepeat(message);
+    if (!run) return { message, isEcho: false, needsProbe: false };
+    const isFast = clock.getTimeMs() - run.lastSentMs < FAST_REPEAT_MS;
+    const probeCount = isFast || isKeyHeld ? FAST_PROBE_REPEAT_COUNT : SLOW_PROBE_REPEAT_COUNT;
+    const needsProbe = !run.isProbed && run.repeatCount >= probeCount;
+    run.isProbed ||= needsProbe;
+    return { message, isEcho: run.repeatCount > MAX_REPEAT_COUNT, needsProbe };
   }
 
-  function filterRepeat(
-    message: Uint8Array,
-    { timeMs, tag }: SentEntry<SentTag>,
-    isRedundant: boolean
-  ): Uint8Array | undefined {
-    hasMarkedNoteReturned ||= tag.isMarked;
-    if (tag.hasNewChannel || tag.isMarked) return undefined;
-    const isFast = clock.getTimeMs() - timeMs < FAST_REPEAT_MS;
-    // Many keyboards and drum pads strike a note again without a Note Off.
-    if (isRedundant && (isFast || hasMarkedNoteReturned)) return undefined;
-    const maxRepeatCount = isFast ? MAX_FAST_REPEAT_COUNT : MAX_REPEAT_COUNT;
-    if (!isRedundant && tag.repeatCount < maxRepeatCount) return message;
-    return getMessageType(message) === NOTE_ON ? markNoteOn(message) : undefined;
+  function probeRoute(routeId: RouteId, channel: number): void {
+    probes.takeExpiredEntries();
+    const pendingProbes = probes.listEntries();
+    if (pendingProbes.some(({ tag }) => tag === routeId)) return;
+    // Each pending probe has its own note, which identifies the route that returns it.
+    const probe = encodeNoteOff(channel, MAX_7_BIT - pendingProbes.length);
+    probes.addEntry(probe, routeId);
+    sendProbe(probe, routeId);
   }
 
   return {
-    filterMessage(message, isRedundant) {
+    isEcho(message, isKeyHeld) {
       // Destinations that share an input port each receive the same array.
-      if (reception?.message === message) return reception.passedMessage;
-      forgetExpiredEntries();
-      const entry = sentLog.takeEntry(message);
-      const passedMessage = entry ? filterRepeat(message, entry, isRedundant) : message;
-      reception = { message, passedMessage, repeatCount: entry ? entry.tag.repeatCount + 1 : 0 };
-      return passedMessage;
+      if (reception?.message !== message) reception = classifyMessage(message, isKeyHeld);
+      return reception.isEcho;
     },
-    addSent(message) {
+    addSent(message, routeId) {
       if (!reception) return;
-      sentLog.addEntry(message, {
-        hasNewChannel: getMessageChannel(message) !== getMessageChannel(reception.message),
-        isMarked: reception.passedMessage !== reception.message,
-        repeatCount: reception.repeatCount,
-      });
+      const channel = getMessageChannel(message);
+      // The player is not playing on a new channel, so what arrives on it needs no probe.
+      const hasNewChannel = channel !== getMessageChannel(reception.message);
+      if (hasNewChannel || echoingRouteIds.has(routeId)) {
+        expectedEchoes.addEntry(message, routeId);
+        return;
+      }
+      runs.addSent(message);
+      if (reception.needsProbe) probeRoute(routeId, channel);
+    },
+    receiveRelease(release) {
+      const probe = probes.takeEntry(release);
+      if (probe) echoingRouteIds.add(probe.tag);
     },
   };
 }
