@@ -9,8 +9,8 @@ interface LearnNoticeProps {
   controllerId: string;
   /** Absent where no RPN or NRPN is learned. */
   learn?: LearnState;
-  /** An OSC input does not count. */
-  isMidiOnly?: boolean;
+  /** Only an input of this protocol counts. Absent: either. */
+  protocol?: 'midi' | 'osc';
   /** Replaces the request to move a control. */
   prompt?: string;
 }
@@ -19,7 +19,7 @@ interface LearnNoticeProps {
 export function LearnNotice({
   controllerId,
   learn,
-  isMidiOnly,
+  protocol,
   prompt,
 }: LearnNoticeProps): ReactElement {
   const navigation = useAppNavigation();
@@ -31,7 +31,8 @@ export function LearnNotice({
   const canReceive = controller?.destinations.some(
     (destination) =>
       status?.destinations.get(destination.id)?.status === 'connected' &&
-      (destination.protocol === 'osc' ? !isMidiOnly : destination.midiInPort !== undefined)
+      (protocol ?? destination.protocol) === destination.protocol &&
+      (destination.protocol === 'osc' || destination.midiInPort !== undefined)
   );
   if (canReceive && learn?.reselectionRequest) {
     const { dataEntry, otherParameter } = learn.reselectionRequest;
@@ -51,7 +52,7 @@ export function LearnNotice({
     );
   }
   if (canReceive) {
-    const source = isMidiOnly ? 'synthesizer' : 'instrument or computer';
+    const source = protocol === 'midi' ? 'synthesizer' : 'instrument or computer';
     const message = learn?.isReadingSysex
       ? 'That is SysEx. Turn it from one end to the other, then let go.'
       : `Listening. Move a control on your ${source}.`;
@@ -61,8 +62,8 @@ export function LearnNotice({
     <NoticeBanner
       tone="warning"
       message={
-        isMidiOnly
-          ? 'This needs a connected MIDI input.'
+        protocol
+          ? `This needs a connected ${protocol.toUpperCase()} input.`
           : 'Learn needs a connected MIDI or OSC input.'
       }
       action={{

@@ -93,7 +93,7 @@ function ChordShapeFields({ module, chord, root }: ChordShapeProps): ReactElemen
       {learn.isLearning && (
         <LearnNotice
           controllerId={controllerId}
-          isMidiOnly
+          protocol="midi"
           prompt="Listening. Play a chord, then let go."
         />
       )}

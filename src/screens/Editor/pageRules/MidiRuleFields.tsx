@@ -18,10 +18,7 @@ const MESSAGE_OPTIONS = listNamedOptions({
 
 export function MidiRuleFields({ rule, onChange }: RuleFieldsProps<'midi'>): ReactElement {
   const form = useRuleForm(rule, onChange);
-  const { learnButton, learnNotice } = useRuleLearning(
-    ({ protocol, bytes }) => (protocol === 'midi' ? learnMidiRule(bytes) : undefined),
-    onChange
-  );
+  const { learnButton, learnNotice } = useRuleLearning('midi', learnMidiRule, onChange);
   const cell = { style: formStyles.cell };
   return (
     <>

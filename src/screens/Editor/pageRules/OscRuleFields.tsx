@@ -10,7 +10,8 @@ import { useRuleLearning } from './useRuleLearning';
 export function OscRuleFields({ rule, pageName, onChange }: RuleFieldsProps<'osc'>): ReactElement {
   const form = useRuleForm(rule, onChange);
   const { learnButton, learnNotice } = useRuleLearning(
-    ({ protocol, bytes }) => (protocol === 'osc' ? learnOscRule(bytes, rule.address) : undefined),
+    'osc',
+    (packet) => learnOscRule(packet, rule.address),
     onChange
   );
   return (

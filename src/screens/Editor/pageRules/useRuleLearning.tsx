@@ -8,9 +8,12 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useWorkspace } from '../workspace';
 
-/** While learning, passes incoming messages to `learnRule` until it returns a rule. */
+const PROMPT = 'Listening. Select the track, or send the message that shows this page.';
+
+/** While learning, passes the incoming messages of `protocol` to `learnRule` until it returns a rule. */
 export function useRuleLearning(
-  learnRule: (entry: TrafficEntry) => PageRule | undefined,
+  protocol: 'midi' | 'osc',
+  learnRule: (bytes: Uint8Array) => PageRule | undefined,
   onLearn: (rule: PageRule) => void
 ): { learnButton: ReactNode; learnNotice: ReactNode } {
   const { controllerId } = useWorkspace();
@@ -20,7 +23,7 @@ export function useRuleLearning(
 
   const receiveTraffic = useEffectEvent((entry: TrafficEntry): boolean => {
     const isIncoming = entry.controllerId === controllerId && entry.direction === 'in';
-    const rule = isIncoming ? learnRule(entry) : undefined;
+    const rule = isIncoming && entry.protocol === protocol ? learnRule(entry.bytes) : undefined;
     if (!rule) return false;
     setIsLearning(false);
     playHaptic('success');
@@ -43,6 +46,8 @@ export function useRuleLearning(
         onPress={() => setIsLearning(!isLearning)}
       />
     ),
-    learnNotice: isLearning && <LearnNotice controllerId={controllerId} />,
+    learnNotice: isLearning && (
+      <LearnNotice controllerId={controllerId} protocol={protocol} prompt={PROMPT} />
+    ),
   };
 }

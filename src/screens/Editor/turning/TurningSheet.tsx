@@ -81,7 +81,7 @@ export function TurningSheet({ onClose }: { onClose: () => void }): ReactElement
           keyExtractor={({ id }) => String(id)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[formStyles.column, styles.content]}
-          ListHeaderComponent={<LearnNotice controllerId={controllerId} isMidiOnly />}
+          ListHeaderComponent={<LearnNotice controllerId={controllerId} protocol="midi" />}
           ListEmptyComponent={
             <EmptyState
               icon="knob"
