@@ -1,7 +1,5 @@
-import { listBorrowedModules } from '@/core/document/composePage';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { getFrameBounds, type LayoutFrame } from '@/core/document/layoutFrames';
-import type { ControllerLayout } from '../layout';
 import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
 
 /** In grid units: a touch target at 100%. */
@@ -10,15 +8,6 @@ const MIN_CELL_SIDE = 4;
 export interface GridShape {
   columnCount: number;
   cellCount: number;
-}
-
-/** `page` with the modules that other pages share, which take up room on it too. */
-export function includeSharedModules(
-  layout: ControllerLayout,
-  page: ControllerPage
-): ControllerPage {
-  const sharedModules = listBorrowedModules(layout.pages, page, () => false);
-  return { ...page, modules: [...page.modules, ...sharedModules] };
 }
 
 /** The cells of a grid whose first cell is `first`, in reading order. */

@@ -30,9 +30,8 @@ import {
   replacePage,
 } from '../layout';
 import { type DisplayLinks, restoreDisplayLinks } from '../displayLinks';
-import { includePanelContents, listUncoveredModules } from '@/core/document/panelContents';
-import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
-import { listBorrowedModules } from '@/core/document/composePage';
+import { includePanelContents } from '@/core/document/panelContents';
+import { findFreePosition, isFrameFree, MODULE_GAP, getOccupiedPage } from './placement';
 
 /** How far copies are shifted when the page has no free area, in grid units. */
 const OVERLAP_OFFSET = 2;
@@ -74,12 +73,6 @@ export function insertModules(
       added.map((module) => module.id)
     )
   );
-}
-
-/** `page` with the modules that occupy its area: those of other pages too, but no covered tab. */
-function getOccupiedPage({ pages }: ControllerLayout, page: ControllerPage): ControllerPage {
-  const borrowed = listBorrowedModules(pages, page, () => false);
-  return { ...page, modules: [...listUncoveredModules(page), ...borrowed] };
 }
 
 /** Moves `modules` together to the first of `candidates` that is free, or to any free position. */

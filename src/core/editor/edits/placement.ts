@@ -1,11 +1,20 @@
+import { listBorrowedModules } from '@/core/document/composePage';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { Point } from '@/core/surface/geometry';
 import { containsFrame, type LayoutFrame, intersectsFrame } from '@/core/document/layoutFrames';
+import { listUncoveredModules } from '@/core/document/panelContents';
+import type { ControllerLayout } from '../layout';
 
 const PAGE_MARGIN = 2;
 const PANEL_MARGIN = 1;
 const PANEL_TITLE_HEIGHT = 3;
 export const MODULE_GAP = 1;
+
+/** `page` with the modules that occupy its area: those of other pages too, but no covered tab. */
+export function getOccupiedPage({ pages }: ControllerLayout, page: ControllerPage): ControllerPage {
+  const borrowed = listBorrowedModules(pages, page, () => false);
+  return { ...page, modules: [...listUncoveredModules(page), ...borrowed] };
+}
 
 /** The first position in reading order where `w` × `h` fits in `area` beside `obstacles`. */
 function findGap(

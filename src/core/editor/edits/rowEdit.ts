@@ -6,7 +6,8 @@ import type { ControlModule } from '@/core/document/moduleSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { createNumberRegistry, type NumberRegistry } from './addresses';
 import { checkSchema, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
-import { includeSharedModules, placeGrid, placeRow } from './gridPlacement';
+import { placeGrid, placeRow } from './gridPlacement';
+import { getOccupiedPage } from './placement';
 import { insertModules } from './insertEdits';
 import { advanceChannels, advanceNumbers } from './rowMessages';
 import { advanceAcrossChannels, exceedsLastChannel, incrementLabel } from './rowSequence';
@@ -71,7 +72,7 @@ export function addModuleRow(pageId: string, sourceId: string, options: RowOptio
     if (copies.length < cellCount - 1) return refuseEdit(SHORTAGE_MESSAGES[options.ascending]);
 
     const otherModules = page.modules.filter((module) => module !== source);
-    const otherPage = includeSharedModules(layout, { ...page, modules: otherModules });
+    const otherPage = getOccupiedPage(layout, { ...page, modules: otherModules });
     const frames = isGrid
       ? placeGrid(otherPage, source, { columnCount: count, cellCount })
       : placeRow(otherPage, source, cellCount);

@@ -7,7 +7,7 @@ import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { createNumberRegistry } from '../edits/addresses';
 import { type EditContext, type EditResult, refuseEdit } from '../edits/edit';
 import { insertModules } from '../edits/insertEdits';
-import { includeSharedModules } from '../edits/gridPlacement';
+import { getOccupiedPage } from '../edits/placement';
 import { advanceAcrossChannels, incrementLabel } from '../edits/rowSequence';
 import { type ControllerLayout, mapPageModules, replacePage } from '../layout';
 import { placeAddedModules } from './placeRows';
@@ -70,11 +70,7 @@ export function changeModuleRows(
   if (page.modules.length + addedRows.length > MAX_MODULES_PER_PAGE) {
     return refuseEdit(`A page can have at most ${MAX_MODULES_PER_PAGE} modules.`);
   }
-  const placement = placeAddedModules(
-    includeSharedModules(layout, page),
-    modules,
-    addedRows.length
-  );
+  const placement = placeAddedModules(getOccupiedPage(layout, page), modules, addedRows.length);
   if (!placement) return refuseEdit('There is no room for these rows. Paste some on another page.');
 
   const rowsByModule = new Map(modules.map((module, index) => [module, rows[index - startIndex]]));

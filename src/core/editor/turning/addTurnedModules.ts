@@ -19,8 +19,7 @@ import {
   type LayoutEdit,
   refuseEdit,
 } from '../edits/edit';
-import { includeSharedModules } from '../edits/gridPlacement';
-import { findFreePosition } from '../edits/placement';
+import { findFreePosition, getOccupiedPage } from '../edits/placement';
 import { type ControllerLayout, replacePage } from '../layout';
 import { getRoutingFields } from '../learn/applyLearnedMessage';
 import { getDefaultLabel } from './describeParameter';
@@ -84,7 +83,7 @@ function placeModule(
     w: Math.min(MODULE_SIZE.w, page.width),
     h: Math.min(MODULE_SIZE.h, page.height),
   };
-  const position = findFreePosition(includeSharedModules(layout, page), size);
+  const position = findFreePosition(getOccupiedPage(layout, page), size);
   return position && { ...page, modules: [...page.modules, { ...module, ...size, ...position }] };
 }
 

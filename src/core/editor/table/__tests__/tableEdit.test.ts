@@ -41,6 +41,19 @@ describe('modules', () => {
     expect(hasOverlap(buttons)).toBe(false);
   });
 
+  test('rows on a tab ignore the contents of the tab behind it', () => {
+    const frame = { x: 0, y: 0, w: 96, h: 62 };
+    const button = createButton('a');
+    const layout = createLayout(
+      createModule('back', 'panel', frame),
+      createModule('covered', 'pad', { x: 16, y: 1, w: 79, h: 60 }),
+      createModule('front', 'panel', { ...frame, startsHidden: true }),
+      button
+    );
+    const added = getModules(applyEdits(layout, changeRows(button, 'modules', createLabels(2))));
+    expect(added.at(-1).y).toBe(button.y);
+  });
+
   test('rows without a number get distinct messages, on further channels when needed', () => {
     const buttons = pasteRows(createButton('a'), 'modules', createLabels(300));
     expect(new Set(listAddresses(buttons)).size).toBe(300);
