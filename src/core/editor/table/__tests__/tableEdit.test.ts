@@ -54,6 +54,12 @@ describe('modules', () => {
     expect(added.at(-1).y).toBe(button.y);
   });
 
+  test('a row moves its events to a device', () => {
+    const device = { protocol: 'midi', destinationId: 'drums' };
+    const [{ events }] = pasteRows(createButton('a'), 'modules', [{ device }]);
+    expect(events).toMatchObject([{ destinationId: 'drums' }]);
+  });
+
   test('rows without a number get distinct messages, on further channels when needed', () => {
     const buttons = pasteRows(createButton('a'), 'modules', createLabels(300));
     expect(new Set(listAddresses(buttons)).size).toBe(300);
