@@ -22,10 +22,10 @@ function echoToKeys(rig, delayMs, isEchoed = (_message, _portName) => true) {
   });
 }
 
-async function playRepeatedly(rig, hex, repeatCount, intervalMs) {
+function playRepeatedly(rig, hex, repeatCount, intervalMs) {
   for (let count = 0; count < repeatCount; count++) {
     rig.receiveHex(hex);
-    await rig.advanceTime(intervalMs);
+    rig.clock.advance(intervalMs);
   }
 }
 
@@ -194,7 +194,7 @@ describe('loops', () => {
       const rig = await startThru({ channel: 1 });
       echoToKeys(rig, delayMs);
       await playAndSettle(rig, '90 3C 64');
-      await playRepeatedly(rig, 'B0 10 01', 20, 20);
+      playRepeatedly(rig, 'B0 10 01', 20, 20);
       await rig.advanceTime(1_000);
       expect(rig.sent).toEqual(Array(20).fill('Monitor 2: B0 10 01'));
     }
@@ -207,7 +207,7 @@ describe('loops', () => {
     await playAndSettle(rig, '90 3C 64');
     isEchoing = false;
     await playAndSettle(rig, '90 40 64');
-    await playRepeatedly(rig, 'B0 10 01', 4, 20);
+    playRepeatedly(rig, 'B0 10 01', 4, 20);
     expect(rig.sent).toHaveLength(4);
   });
 });
@@ -215,7 +215,7 @@ describe('loops', () => {
 describe('repeats without an echo', () => {
   test('a repeated note and a repeated pedal are passed', async () => {
     const rig = await startThru({ channel: 1 });
-    await playRepeatedly(rig, '90 3C 64 80 3C 00 B0 40 7F B0 40 00', 32, 80);
+    playRepeatedly(rig, '90 3C 64 80 3C 00 B0 40 7F B0 40 00', 32, 80);
     expect(rig.sent).toHaveLength(128);
   });
 
@@ -227,14 +227,14 @@ describe('repeats without an echo', () => {
     ['a player', ['90 3C 64', '80 3C 00'], 120],
   ])('every message of %s is passed unchanged', async (_name, messages, intervalMs) => {
     const rig = await startThru({ channel: 1 });
-    await playRepeatedly(rig, messages.join(' '), 200, intervalMs);
+    playRepeatedly(rig, messages.join(' '), 200, intervalMs);
     const expected = Array(200).fill(messages.map((hex) => `Monitor 2: ${hex}`));
     expect(rig.sent.filter((text) => text !== ECHO_PROBE)).toEqual(expected.flat());
   });
 
   test('a long run is probed once', async () => {
     const rig = await startThru({ channel: 1 });
-    await playRepeatedly(rig, 'B0 10 01', 200, 10);
+    playRepeatedly(rig, 'B0 10 01', 200, 10);
     expect(rig.sent.filter((text) => text === ECHO_PROBE)).toHaveLength(1);
   });
 });
