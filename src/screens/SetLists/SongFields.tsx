@@ -12,7 +12,8 @@ import {
   formatPresetSlot,
   sortPresets,
 } from '@/core/controllers/modular/presetEdits';
-import { getMidiDestination } from '@/core/document/destinations';
+import { findClockSource } from '@/core/document/clockDestinations';
+import { getDestinationName, getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { Song } from '@/core/document/setListSchema';
 import { findSongEventProblem, SONG_TRIGGERS } from '@/core/document/validation/setListValidation';
@@ -79,6 +80,7 @@ export function SongFields({ document, control }: SongFieldsProps): ReactElement
   const tempo = useController({ control, name: 'tempoBpm' });
   const cue = useController({ control, name: 'cue' });
   const events = useController({ control, name: 'events' });
+  const clockSource = findClockSource(controller);
   return (
     <>
       <TextField label="Name" {...name.field} error={name.fieldState.error?.message} />
@@ -94,6 +96,10 @@ export function SongFields({ document, control }: SongFieldsProps): ReactElement
         <NumberField
           label="Tempo (BPM)"
           placeholder="Unchanged"
+          hint={
+            clockSource &&
+            `Not used while following the clock of ${getDestinationName(clockSource)}.`
+          }
           allowsDecimal
           style={formStyles.cell}
           {...tempo.field}

@@ -17,7 +17,7 @@ function describeSong(document: ControllerDocument, song: Song): string {
   const page = document.pages.find(({ id }) => id === song.pageId);
   const parts = [
     song.key,
-    formatSongTempo(song),
+    formatSongTempo(document.controller, song),
     preset && `Preset ${preset.slot}`,
     page && `Page ${page.name}`,
     song.events.length > 0 && formatCount(song.events.length, 'event'),

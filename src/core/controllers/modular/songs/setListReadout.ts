@@ -1,18 +1,21 @@
+import { findClockSource } from '@/core/document/clockDestinations';
 import { getDestinationName } from '@/core/document/destinations';
-import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import type { Song } from '@/core/document/setListSchema';
 import { listSongProblems } from '@/core/document/songs';
 import { EMPTY_READOUT, NO_SONG_TEXTS } from '@/core/moduleKinds/SongInput';
 import type { SetListReadout, SongTexts } from '@/core/surface/visuals';
 import { locateCursor, type SongCursor } from './songCursor';
 
-export function formatSongTempo({ tempoBpm }: Song): string {
-  return tempoBpm === undefined ? '' : `${tempoBpm} BPM`;
+/** A song's `tempoBpm` has no effect while `controller` has a clock source. */
+export function formatSongTempo(controller: Controller, { tempoBpm }: Song): string {
+  if (tempoBpm === undefined) return '';
+  return findClockSource(controller) ? 'Ext. clock' : `${tempoBpm} BPM`;
 }
 
-function createSongTexts(heading: string, song: Song): SongTexts {
+function createSongTexts(controller: Controller, heading: string, song: Song): SongTexts {
   const { name, key = '', cue = '' } = song;
-  return { heading, title: name, key, tempo: formatSongTempo(song), cue };
+  return { heading, title: name, key, tempo: formatSongTempo(controller, song), cue };
 }
 
 function describeProblem(document: ControllerDocument, cursor: SongCursor, song: Song): string {
@@ -37,10 +40,10 @@ export function createReadout(document: ControllerDocument, cursor: SongCursor):
     songCount: setList.songs.length,
     songNumber: currentIndex + 1,
     now: current
-      ? createSongTexts(problem === '' ? 'Now' : '', current)
+      ? createSongTexts(document.controller, problem === '' ? 'Now' : '', current)
       : { ...NO_SONG_TEXTS, title: 'Ready', cue: next ? 'Press Next to send the song' : '' },
     next: next
-      ? createSongTexts(`Next · ${nextIndex + 1}`, next)
+      ? createSongTexts(document.controller, `Next · ${nextIndex + 1}`, next)
       : { ...NO_SONG_TEXTS, heading: 'Next', title: 'End of set' },
     problem,
     canStepBack: previousIndex >= 0,

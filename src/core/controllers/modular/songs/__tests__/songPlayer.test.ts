@@ -243,3 +243,14 @@ describe('delivery', () => {
     expect(sentMidi).toEqual([]);
   });
 });
+
+test('a song does not show its own tempo while the controller follows a clock', () => {
+  const { model, document, getReadout } = playShow();
+  const destinations = document.controller.destinations.map((destination) => ({
+    ...destination,
+    isClockSource: true,
+  }));
+  model.setDocument({ ...document, controller: { ...document.controller, destinations } });
+  model.songs.selectSong('two');
+  expect(getReadout().now.tempo).toBe('Ext. clock');
+});
