@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createKeyboardFields } from '@/content/starters/starterBuilder';
+import { createEvent } from '@/core/eventTypes/createEvent';
 import { DEFAULT_MPE } from '@/core/moduleKinds/keyboardFields';
 import { createModuleRow, createWidePage, openPageWindow } from '../modularHarness';
 import { createMidiDevice, startStageRig } from '../stageRig';
@@ -10,12 +11,12 @@ const FINGER_COUNT = 10;
 const FIRST_NOTE = 48;
 const KEY_COUNT = 25;
 
-async function startMpeRig(memberCount = DEFAULT_MPE.memberCount) {
+async function startMpeRig(memberCount = DEFAULT_MPE.memberCount, ...otherModules) {
   const fields = {
     ...createKeyboardFields(FIRST_NOTE, KEY_COUNT, false),
     mpe: { ...DEFAULT_MPE, memberCount },
   };
-  const page = createWidePage(createModuleRow([['keyboard', 'Keys', fields]]));
+  const page = createWidePage(createModuleRow([['keyboard', 'Keys', fields], ...otherModules]));
   const rig = await startStageRig([createMidiDevice('Synth', 'Monitor')], (document) => ({
     ...document,
     pages: [page],
@@ -148,4 +149,13 @@ describe('the zone', () => {
     await reconnectPort(rig);
     expect(countZones(rig)).toBe(0);
   });
+});
+
+test('a pitch wheel on a member channel springs back after a note on that channel', async () => {
+  const events = [createEvent('bend', 'pitchBend', { channel: 2 })];
+  const wheel = { events, max: 16383, defaultValues: [8192], hasSpringReturn: true };
+  const { window, sent } = await startMpeRig(1, ['fader', 'Pitch', wheel]);
+  window.tap('Keys C2');
+  window.dragToEnd('Pitch');
+  expect(sent.slice(-2)).toEqual(['Monitor: E1 7F 7F', 'Monitor: E1 00 40']);
 });

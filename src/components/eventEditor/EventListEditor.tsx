@@ -95,10 +95,10 @@ export function EventListEditor({
   function describeEvent(event: ControlEvent): string {
     const destination = controller && getEventDestination(controller, event);
     if (!destination || !hasSeveralDestinations(controller, destination.protocol)) {
-      return summarizeEvent(event, scope.baseChannel, middleC);
+      return summarizeEvent(event, scope, middleC);
     }
-    const { baseChannel } = getDestinationScope(scope, controller, destination.id);
-    return `To ${getDestinationName(destination)} · ${summarizeEvent(event, baseChannel, middleC)}`;
+    const destinationScope = getDestinationScope(scope, controller, destination.id);
+    return `To ${getDestinationName(destination)} · ${summarizeEvent(event, destinationScope, middleC)}`;
   }
 
   function renderEvent(event: ControlEvent, index: number): ReactElement {

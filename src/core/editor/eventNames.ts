@@ -1,7 +1,9 @@
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { hasChannel } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
+import { findMpe } from '@/core/moduleKinds/definitions/keyboard';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
+import type { EventOwner } from './previewEvent';
 
 export const TRIGGER_NAMES: Record<EventTrigger, string> = {
   change: 'On change',
@@ -15,11 +17,17 @@ export const TRIGGER_NAMES: Record<EventTrigger, string> = {
   releaseStage: 'Release',
 };
 
+/** An MPE keyboard gives each finger a member channel, and ignores the `channel` of its notes. */
+export function hasMpeChannel({ type }: ControlEvent, { module }: EventOwner): boolean {
+  return type === 'note' && module !== undefined && findMpe(module) !== undefined;
+}
+
 /** As in "On change · channel 2 · CC 74". */
-export function summarizeEvent(event: ControlEvent, baseChannel: number, middleC: MiddleC): string {
+export function summarizeEvent(event: ControlEvent, owner: EventOwner, middleC: MiddleC): string {
+  const channel = hasMpeChannel(event, owner) ? 'per finger' : (event.channel ?? owner.baseChannel);
   return [
     TRIGGER_NAMES[event.trigger],
-    hasChannel(event) && `channel ${event.channel ?? baseChannel}`,
+    hasChannel(event) && `channel ${channel}`,
     getEventDefinition(event.type).describeAddress(event, middleC),
     !event.sends && 'not sent',
   ]

@@ -31,6 +31,13 @@ test('a cleared CC number has a message with the real range', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the channel of a note cannot be edited under MPE', async () => {
+  await renderApp({ open: 'modular', screen: 'Editor', plan: 'pro' });
+  await pressButtons('Add Keyboard');
+  await pressElement('switch', /^MPE/);
+  expect(screen.getByLabelText('Channel')).toHaveProp('readOnly', true);
+});
+
 test('a note can be typed as its name', async () => {
   const saveEvent = await openEvent('Note');
   await typeText('Note', 'F#3');

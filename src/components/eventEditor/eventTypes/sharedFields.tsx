@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { getSuitableRange } from '@/core/editor/edits/eventEdits';
+import { hasMpeChannel } from '@/core/editor/eventNames';
 import { updateEvent } from '@/core/eventTypes/createEvent';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { SelectField } from '@/components/fields/SelectField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
+import { TextField } from '@/components/fields/TextField';
 import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import type { EventFieldsProps } from '../eventEditorScope';
@@ -30,12 +32,22 @@ export function ChannelRow({
 }: PropsWithChildren<AddressFieldsProps>): ReactElement {
   return (
     <FieldRow>
-      <BufferedNumberField
-        label="Channel"
-        placeholder={`${scope.baseChannel} (base)`}
-        style={formStyles.cell}
-        {...form.bindField('channel')}
-      />
+      {hasMpeChannel(form.values, scope) ? (
+        <TextField
+          label="Channel"
+          value="Per finger"
+          readOnly
+          style={formStyles.cell}
+          onChange={() => undefined}
+        />
+      ) : (
+        <BufferedNumberField
+          label="Channel"
+          placeholder={`${scope.baseChannel} (base)`}
+          style={formStyles.cell}
+          {...form.bindField('channel')}
+        />
+      )}
       {children}
       {learnButton}
     </FieldRow>

@@ -34,10 +34,15 @@ export interface MessageOutput {
   flush: () => void;
 }
 
-/** What the scheduler and the modulators need beyond `MessageOutput`. */
+/** What the scheduler, the modulators and MPE need beyond `MessageOutput`. */
 export interface TimedOutput extends MessageOutput {
   /** Gives `messages` to the port's own queue. Returns undefined when the port has none. */
   enqueue: (messages: readonly Uint8Array[], dueMs: number) => WithdrawMessage[] | undefined;
+  /**
+   * Sends `message` once when the runtime next releases every hold. Unlike a hold, it does not
+   * suppress the equal release message of a hold meanwhile.
+   */
+  addReset: (message: Uint8Array) => void;
   /** Grows with everything that is sent or enqueued. */
   getSentByteCount: () => number;
   /** While false, everything is discarded. */

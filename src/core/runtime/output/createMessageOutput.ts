@@ -80,6 +80,9 @@ export function createMessageOutput(
       throttle.send(pressMessages);
       return hold;
     },
+    addReset(message) {
+      if (isConnected) holds.addReset(message);
+    },
     setConnected(nextIsConnected) {
       if (nextIsConnected === isConnected) return;
       throttle.reset();

@@ -6,7 +6,11 @@ const LOW_BYTE_OFFSET = 32;
 
 export interface HoldTracker {
   addHold: (releaseMessages: readonly Uint8Array[]) => Hold;
-  /** Removes every hold and returns the distinct release messages, the latest hold's first. */
+  addReset: (message: Uint8Array) => void;
+  /**
+   * Removes every hold and reset, and returns their distinct messages: the latest hold's first,
+   * the resets last.
+   */
   takeReleaseMessages: () => Uint8Array[];
 }
 
@@ -14,6 +18,7 @@ export interface HoldTracker {
 export function createHoldTracker(send: (messages: readonly Uint8Array[]) => void): HoldTracker {
   const messagesByHold = new Map<Hold, readonly Uint8Array[]>();
   const holdCounts = new Map<string, number>();
+  const resetsByKey = new Map<string, Uint8Array>();
 
   function changeHoldCount(key: string, change: 1 | -1): void {
     const holdCount = (holdCounts.get(key) ?? 0) + change;
@@ -44,7 +49,14 @@ export function createHoldTracker(send: (messages: readonly Uint8Array[]) => voi
       for (const key of releaseMessages.map(getReleaseKey)) changeHoldCount(key, 1);
       return hold;
     },
-    takeReleaseMessages: () => [...messagesByHold.keys()].reverse().flatMap(removeHold),
+    addReset: (message) => void resetsByKey.set(message.join(), message),
+    takeReleaseMessages() {
+      const resets = [...resetsByKey].flatMap(([key, reset]) =>
+        holdCounts.has(key) ? [] : [reset]
+      );
+      resetsByKey.clear();
+      return [...[...messagesByHold.keys()].reverse().flatMap(removeHold), ...resets];
+    },
   };
 }
 

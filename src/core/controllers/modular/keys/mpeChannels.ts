@@ -12,11 +12,6 @@ interface MemberChannel {
   lastNote?: number;
   /** Grows with each release on any channel. 0: never used. */
   releaseOrder: number;
-  /**
-   * A Note Off keeps the bend, because the release still sounds. This hold centers it when the
-   * runtime releases the output: on leaving, Panic, a port change and a reconnect.
-   */
-  bendHold?: Hold;
 }
 
 export interface ChannelLease extends Hold {
@@ -67,12 +62,11 @@ export function createMpeChannels({ getOutput }: ModelContext): MpeChannels {
       const member = chooseChannel(listMembers(routeId, zone), note);
       member.soundingNotes.push(note);
       member.lastNote = note;
-      const previousHold = member.bendHold;
-      member.bendHold = getOutput(routeId).sendHeld(encodeExpressionReset(member.number), [
-        encodePitchBend(member.number, PITCH_BEND_CENTER),
-      ]);
-      // It sends nothing, because the new hold has the same release message.
-      previousHold?.release();
+      const output = getOutput(routeId);
+      output.send(encodeExpressionReset(member.number));
+      // A Note Off keeps the bend, because the release still sounds. It is centered on leaving,
+      // Panic, a port change and a reconnect.
+      output.addReset(encodePitchBend(member.number, PITCH_BEND_CENTER));
       return {
         channel: member.number,
         release() {
