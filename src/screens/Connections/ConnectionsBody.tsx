@@ -1,12 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { hasAddedDestinations } from '@/core/document/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { useControllerRuntime } from '@/hooks/useControllerRuntime';
 import { DevicesView } from './DevicesView';
-import type { OscFormValues } from './Osc/oscFormValues';
-import { OscDraftsContext } from './Osc/useOscDraft';
+import { OscDraftsContext, useOscDrafts } from './Osc/useOscDraft';
 import { PortsView } from './PortsView';
 
 /** Starts the controller, so that its status and activity are live. */
@@ -34,8 +33,9 @@ export function ConnectionsBody({
   controller,
   selectedId,
   onSelect,
-}: ConnectionsBodyProps): ReactElement {
-  const [oscDrafts] = useState(() => new Map<string, OscFormValues>());
+  children,
+}: PropsWithChildren<ConnectionsBodyProps>): ReactElement {
+  const oscDrafts = useOscDrafts();
   return (
     <OscDraftsContext value={oscDrafts}>
       {controller && <RuntimeStarter controllerId={controller.id} />}
@@ -49,6 +49,7 @@ export function ConnectionsBody({
       ) : (
         <PortsView controller={controller} onAddDevice={onSelect} />
       )}
+      {children}
     </OscDraftsContext>
   );
 }

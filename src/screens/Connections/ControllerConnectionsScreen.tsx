@@ -4,6 +4,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ControllerLoader } from '@/components/ControllerLoader';
 import type { StackScreenProps } from '@/routes/routes';
 import { ConnectionsBody } from './ConnectionsBody';
+import { OscLeaveDialog } from './Osc/OscLeaveDialog';
 import { SetupButton } from './SetupButton';
 
 export function ControllerConnectionsScreen({
@@ -23,7 +24,9 @@ export function ControllerConnectionsScreen({
             controller={controller}
             selectedId={destinationId}
             onSelect={setDestinationId}
-          />
+          >
+            <OscLeaveDialog controller={controller} />
+          </ConnectionsBody>
         </ScreenFrame>
       )}
     </ControllerLoader>

@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
-import { createDestination, type DestinationSettings } from '@/core/document/destinations';
+import type { DestinationSettings } from '@/core/document/destinations';
 import type { OscDestination } from '@/core/document/destinationSchema';
 import { useFontScale } from '@/hooks/useFontScale';
 import { spacing } from '@/theme/tokens';
 import { getOscFormValues, getOscSettings, oscFormSchema } from './oscFormValues';
 import { OscSubscriptionFields } from './OscSubscriptionFields';
-import { useOscDraft } from './useOscDraft';
+import { getOscDraftKey, useOscDraft } from './useOscDraft';
 
 const MIN_PORT_FIELD_WIDTH = 110;
 
@@ -36,7 +36,7 @@ export function OscForm({
     resolver: zodResolver(oscFormSchema),
     values: getOscFormValues(destination),
   });
-  useOscDraft(`${controllerId}/${(destination ?? createDestination('osc')).id}`, form);
+  useOscDraft(getOscDraftKey(controllerId, destination), form);
   const { control, formState } = form;
   const host = useController({ control, name: 'address' });
   const sendPort = useController({ control, name: 'sendPort' });

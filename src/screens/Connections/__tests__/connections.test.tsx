@@ -309,6 +309,30 @@ describe('OSC', () => {
     expect(getController().isOscEnabled).toBeUndefined();
   });
 
+  test('asks before leaving with unsaved text', async () => {
+    const { pressControl } = await renderConnections({ plan: 'pro' });
+    fireEvent.changeText(screen.getByLabelText('Host'), 'studio.local');
+    await pressControl('Back');
+    await pressControl('Keep editing');
+    expect(screen.getByLabelText('Host')).toHaveDisplayValue('studio.local');
+  });
+
+  test('leaves when the unsaved text is discarded', async () => {
+    const { pressControl } = await renderConnections({ plan: 'pro' });
+    fireEvent.changeText(screen.getByLabelText('Host'), 'studio.local');
+    await pressControl('Back');
+    await pressControl('Discard');
+    expect(screen.queryByLabelText('Host')).toBeNull();
+  });
+
+  test('leaves without a question once the unsaved text is saved', async () => {
+    const { pressControl } = await renderConnections({ plan: 'pro' });
+    fireEvent.changeText(screen.getByLabelText('Host'), 'studio.local');
+    await pressControl('Turn on OSC');
+    await pressControl('Back');
+    expect(screen.queryByLabelText('Host')).toBeNull();
+  });
+
   test('takes the send port from the host', async () => {
     const { pressControl, getController } = await renderConnections({ plan: 'pro' });
     fireEvent.changeText(screen.getByLabelText('Host'), '192.168.1.20:7700');
