@@ -122,6 +122,8 @@ function createInstrumentPage(
   }));
   const bank = create('keyswitch', `${name} articulations`, [2, 4, 66, 56], {
     keyswitch: { mode: 'tap', columnCount: 3, entries },
+    // A recall would send the keyswitch of every page to the one selected track.
+    isExcludedFromPresets: true,
   });
   return {
     ...createPage(createId(), name),

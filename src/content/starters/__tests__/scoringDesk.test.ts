@@ -39,3 +39,11 @@ test('the track name from Reaper shows its page', () => {
   model.receiveOsc(encodeOscMessage({ address: '/track/name', args }));
   expect(model.getLastPageId()).toBe(pages[3].id);
 });
+
+test('a preset holds the faders and no bank', () => {
+  const { model } = playPages(pages);
+  const kinds = Object.keys(model.getPresetValues()).map(
+    (id) => model.findModuleState(id).module.kind
+  );
+  expect(kinds).toEqual(['fader', 'fader']);
+});

@@ -78,3 +78,9 @@ test('a selected track shows the page of its bank', async () => {
   model.receiveTrackName('Horn10');
   expect(model.getLastPageId()).toBe(document.pages[1].id);
 });
+
+test('a preset holds the faders and no bank', async () => {
+  const { model, findModule } = await playFile(ARCHIVE);
+  const faderIds = ['Dynamics', 'Expression'].map((label) => findModule(label).id);
+  expect(Object.keys(model.getPresetValues())).toEqual(faderIds);
+});

@@ -4,6 +4,7 @@ import { createUniqueName } from '@/core/document/controllerNames';
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { PageRule } from '@/core/document/pageRuleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { addReportEntry, type ImportReport } from '../importReport';
 import { cleanText } from '../importText';
 import type { ArticulationBank } from './articulation';
@@ -21,6 +22,11 @@ export function nameBanks(banks: readonly ArticulationBank[]): ArticulationBank[
     const name = isAmbiguous || !bank.name ? bank.fallbackName || bank.name : bank.name;
     return { ...bank, name: cleanText(name) || `Bank ${index + 1}` };
   });
+}
+
+/** A recall would send the keyswitch of every page to the one selected track. */
+function excludeBankFromPresets(module: ControlModule): ControlModule {
+  return module.kind === 'keyswitch' ? { ...module, isExcludedFromPresets: true } : module;
 }
 
 /** The first page holds the faders that every page shows. */
@@ -42,7 +48,7 @@ export function createTemplatePages(
     }
     const rule: PageRule = { kind: 'track', ...(pageName !== name && { trackName: name }) };
     const modules = [
-      ...createBankModules(groups, createId),
+      ...createBankModules(groups, createId).map(excludeBankFromPresets),
       ...(index === 0 ? createPerformanceModules(createId, { isOnEveryPage: true }) : []),
     ];
     pages.push({ ...createPage(createId(), pageName), modules, rules: isRepeated ? [] : [rule] });
