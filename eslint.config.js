@@ -9,7 +9,8 @@ const TEST_FILES = ['**/__tests__/**', 'tests/**', 'e2e/**', 'benchmarks/**'];
 const APP_LAYERS = [
   ['navigation'],
   ['screens'],
-  ['components', 'hooks'],
+  ['components'],
+  ['hooks'],
   ['routes'],
   ['stores'],
   ['services'],

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { LabeledAction, NoticeTone } from '@/components/notices/noticeTones';
+import type { LabeledAction, NoticeTone } from '@/theme/noticeTones';
 
 export interface ToastOptions {
   tone?: NoticeTone;

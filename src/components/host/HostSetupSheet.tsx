@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
-import type { LabeledAction } from '@/components/notices/noticeTones';
+import type { LabeledAction } from '@/theme/noticeTones';
 import { formStyles } from '@/components/liveForm/FieldRow';
 
 interface HostSetupSheetProps extends PropsWithChildren {

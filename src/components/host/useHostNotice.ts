@@ -5,7 +5,7 @@ import { useNetworkJoin } from '@/hooks/useNetworkJoin';
 import { useConnectionSummary } from '@/hooks/usePorts';
 import { palette } from '@/theme/tokens';
 import type { IconGlyphName } from '@/components/common/Icon';
-import type { LabeledAction } from '@/components/notices/noticeTones';
+import type { LabeledAction } from '@/theme/noticeTones';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 
 export interface SurfaceNotice {

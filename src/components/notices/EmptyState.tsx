@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import type { IconGlyphName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import type { LabeledAction } from './noticeTones';
+import type { LabeledAction } from '@/theme/noticeTones';
 
 interface EmptyStateProps {
   icon?: IconGlyphName;

@@ -9,7 +9,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconGlyphName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
-import { type LabeledAction, NOTICE_TONES, type NoticeTone } from './noticeTones';
+import { type LabeledAction, NOTICE_TONES, type NoticeTone } from '@/theme/noticeTones';
 
 export interface NoticeBannerProps {
   tone?: NoticeTone;

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { StepList } from '@/components/common/StepList';
 import { HostSetupSheet } from '@/components/host/HostSetupSheet';
-import type { LabeledAction } from '@/components/notices/noticeTones';
+import type { LabeledAction } from '@/theme/noticeTones';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import { GRID_SETUP_GUIDES, type GridSetupGuide } from '@/content/grid/gridSetupGuides';
 import { RotationField, type RotationProps } from './RotationField';

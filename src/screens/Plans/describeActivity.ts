@@ -1,4 +1,4 @@
-import type { NoticeTone } from '@/components/notices/noticeTones';
+import type { NoticeTone } from '@/theme/noticeTones';
 import { type Plan, PLAN_NAMES } from '@/core/document/plans/features';
 import type { BillingFailure } from '@/services/billing/BillingService';
 import type { BillingActivity } from '@/stores/planStore';

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
-import type { LabeledAction } from '@/components/notices/noticeTones';
+import type { LabeledAction } from '@/theme/noticeTones';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SpringPressable } from '@/components/common/SpringPressable';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';

@@ -1,5 +1,6 @@
-import { palette } from '@/theme/tokens';
-import type { IconGlyphName } from '@/components/common/Icon';
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
+
+import { palette } from './tokens';
 
 export const NOTICE_TONES = {
   info: { icon: 'information-outline', hue: palette.textSecondary },
@@ -7,12 +8,12 @@ export const NOTICE_TONES = {
   success: { icon: 'check-circle', hue: palette.statusConnected },
   warning: { icon: 'alert-outline', hue: palette.statusWaiting },
   error: { icon: 'alert-circle-outline', hue: palette.textError },
-} as const satisfies Record<string, { icon: IconGlyphName; hue: string }>;
+} as const satisfies Record<string, { icon: MaterialDesignIconsIconName; hue: string }>;
 
 export type NoticeTone = keyof typeof NOTICE_TONES;
 
 export interface LabeledAction {
   label: string;
-  icon?: IconGlyphName;
+  icon?: MaterialDesignIconsIconName;
   onPress: () => void;
 }
