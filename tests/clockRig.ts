@@ -1,6 +1,6 @@
 import { getFakePortId } from '@dev/midi.fake';
 import type { Preset } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { flushPromises } from './manualClock';
 import { createFixturePage } from './modularFixtures';

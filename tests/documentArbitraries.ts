@@ -8,7 +8,7 @@ import { dawTemplateIdSchema } from '@/core/document/dawStateSchema';
 import { controllerTypeSchema, themeIdSchema } from '@/core/document/documentSchema';
 import { eventTypeSchema } from '@/core/eventTypes/eventSchema';
 import { createGridState } from '@/core/document/gridStateSchema';
-import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { changeController } from './changeController';
 

@@ -1,7 +1,7 @@
 import { createModuleFactory, HUES } from '@/content/starters/starterBuilder';
 import { createPage } from '@/core/document/createDocument';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 
 let idCount = 0;
 export const createFixtureId = () => `fixture-${++idCount}`;

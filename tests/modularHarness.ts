@@ -1,7 +1,7 @@
 import type { StarterFields } from '@/content/starters/starterBuilder';
 import { createControllerDocument } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
+import type { ControlModule, ModuleKind } from '@/core/moduleKinds/moduleSchema';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { createModularModel, type ModularModel } from '@/core/controllers/modular/modularModel';
 import { createPageScene } from '@/core/controllers/modular/scene/pageScene';

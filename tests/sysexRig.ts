@@ -1,5 +1,5 @@
 import type { Preset } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { getPosition } from '@/core/moduleKinds/moduleState';
 import { getRawValue } from '@/core/moduleKinds/positions';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';

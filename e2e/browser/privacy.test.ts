@@ -79,6 +79,21 @@ const VISITS: Record<RouteName, (page: Page) => Promise<void>> = {
     await getHeading(page, 'Presets').waitFor({ state: 'detached' });
     await clickButtons(page, 'Back');
   },
+  async SetLists(page) {
+    await clickButtons(page, 'Poly Synth', 'Poly Synth menu', 'Set lists');
+    await getHeading(page, 'Set lists').waitFor();
+    await clickButtons(page, 'Back');
+    await getHeading(page, 'Set lists').waitFor({ state: 'detached' });
+    await clickButtons(page, 'Back');
+  },
+  async Remote(page) {
+    await chooseCardAction(page, 'Poly Synth', 'Connections');
+    await getButton(page, /^Remote/).click();
+    await getHeading(page, 'Remote').waitFor();
+    await clickButtons(page, 'Back');
+    await getHeading(page, 'Remote').waitFor({ state: 'detached' });
+    await clickButtons(page, 'Back');
+  },
   async Notes(page) {
     await chooseCardAction(page, 'Poly Synth', 'Notes');
     await getHeading(page, 'Notes').waitFor();

@@ -2,7 +2,11 @@ import { getControlHue } from '@/core/common/color';
 import { createPage } from '@/core/document/createDocument';
 import { createModule } from '@/core/document/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { type ControlModule, type ModuleKind, textureSchema } from '@/core/document/moduleSchema';
+import {
+  type ControlModule,
+  type ModuleKind,
+  textureSchema,
+} from '@/core/moduleKinds/moduleSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 
 export const GALLERY_IMAGE_URI = 'images/gallery.png';

@@ -2,7 +2,7 @@ import { getControlHue } from '@/core/common/color';
 import { createControllerDocument } from '@/core/document/createDocument';
 import { createModule } from '@/core/document/createModule';
 import type { ControllerDocument, ThemeId } from '@/core/document/documentSchema';
-import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
+import type { ControlModule, ModuleKind } from '@/core/moduleKinds/moduleSchema';
 import type { Plan } from '@/core/document/plans/features';
 
 // Small documents that are drawn by the surface engine as pictures. They are never saved.

@@ -2,7 +2,7 @@ import { deepEqual } from 'fast-equals';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { DisplayLinks } from '@/core/editor/displayLinks';
 import { acceptEdit, type EditResult, type LayoutEdit, refuseEdit } from '@/core/editor/edits/edit';
 import {

@@ -2,7 +2,7 @@
 
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Action } from '@/core/eventTypes/actions/actionSchema';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { formatNoteName } from '@/core/protocols/midi/noteNames';

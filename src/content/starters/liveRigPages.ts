@@ -1,6 +1,6 @@
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Action } from '@/core/eventTypes/actions/actionSchema';
 import {
   createKeyboardFields,

@@ -3,7 +3,7 @@
 import type { CreateId } from '@/core/document/createDocument';
 import { createDestination, getMidiDestination } from '@/core/document/destinations';
 import type { Controller, ControllerDocument, Preset } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Song } from '@/core/document/setListSchema';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import { movePrograms } from '@/core/editor/setLists/songPrograms';

@@ -1,7 +1,7 @@
 import { SCALES } from '@/core/common/scales';
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { DEFAULT_MPE } from '@/core/moduleKinds/keyboardFields';
 import { DEFAULT_CHORD } from '@/core/moduleKinds/padChord';
 import { identifyChord } from '@/core/protocols/midi/chords';

@@ -1,7 +1,7 @@
 import { type CreateId, createPage } from '@/core/document/createDocument';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import {
   createKeyboardFields,
   createModuleFactory,

@@ -2,7 +2,7 @@
 
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { formatHex, formatHexByte, parseHex } from '@/core/protocols/midi/hex';
 import { decodeBase128, encodeBase128 } from '@/core/protocols/sysex/dumpFormat';
 import { GS_DUMP } from '../dumpFormats';

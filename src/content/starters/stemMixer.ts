@@ -2,7 +2,7 @@ import { getControlHue } from '@/core/common/color';
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { MmcCommand } from '@/core/eventTypes/eventSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { createModuleFactory, getCellFrame, HUES, type StarterEvent } from './starterBuilder';
 
 const STRIP_WIDTH = 12;

@@ -1,5 +1,5 @@
 import { type CreateId, createPage } from '@/core/document/createDocument';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { createModuleFactory, getCellFrame, HUES } from './starterBuilder';
 

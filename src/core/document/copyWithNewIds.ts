@@ -1,7 +1,7 @@
 import type { CreateId } from './createDocument';
 import type { ControllerDocument, ControllerPage } from './documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import type { ControlModule } from './moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { retargetEvent } from '@/core/eventTypes/actionEvents';
 import { retargetSharedBytes } from '@/core/eventTypes/sysexEvents';
 import { createEventMapper } from './mapEvents';

@@ -1,6 +1,6 @@
 import { getControlHue } from '@/core/common/color';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import type { ControlModule, ModuleKind } from './moduleSchema';
+import type { ControlModule, ModuleKind } from '@/core/moduleKinds/moduleSchema';
 
 /** A valid module of `kind` without events, with `fields` applied on top. */
 export function createModule(

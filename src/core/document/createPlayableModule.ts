@@ -3,8 +3,6 @@ import type { ControlModule, ModuleKind } from '@/core/moduleKinds/moduleSchema'
 import type { CreateId } from './createDocument';
 import { createModule } from './createModule';
 
-export { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
-
 /** A module with the events that make it play at once, on the first CC or note numbers. */
 export function createPlayableModule(createId: CreateId, kind: ModuleKind): ControlModule {
   return createModule(createId(), kind, getModuleDefinition(kind).createPlayableFields(createId));

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import { MACKIE_MODELS } from '@/core/protocols/mackie/protocol';
 import { colorSchema, labelSchema } from '@/core/common/fieldSchemas';
-import { eventListSchema } from './moduleSchema';
+import { eventListSchema } from '@/core/moduleKinds/moduleSchema';
 
 export const dawTemplateIdSchema = z.enum([
   'generic',

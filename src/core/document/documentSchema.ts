@@ -18,7 +18,7 @@ import {
   MAX_PAGE_SIZE,
   MAX_PRESET_SLOT,
 } from '@/core/common/limits';
-import { type ControlModule, moduleFieldsSchema } from './moduleSchema';
+import { type ControlModule, moduleFieldsSchema } from '@/core/moduleKinds/moduleSchema';
 import { remoteMappingListSchema } from './remoteSchema';
 import { setListArraySchema } from './setListSchema';
 import { pageRuleListSchema } from './pageRuleSchema';

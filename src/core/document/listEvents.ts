@@ -1,5 +1,5 @@
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import type { ControlModule } from './moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 
 /** The module's own events, followed by those of its keyswitch entries. */
 export function listModuleEvents(module: ControlModule): ControlEvent[] {

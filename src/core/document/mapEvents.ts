@@ -2,7 +2,7 @@ import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import type { CustomButton, DawState } from './dawStateSchema';
 import type { ControllerDocument, ControllerPage } from './documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import type { ControlModule } from './moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { SetList } from './setListSchema';
 
 export type EventTransform = (event: ControlEvent) => ControlEvent;

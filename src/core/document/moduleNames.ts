@@ -1,5 +1,5 @@
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import type { ControlModule } from './moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 
 /** The label, or the name of the kind when the label is empty. */
 export function getModuleName({ label, kind }: ControlModule): string {

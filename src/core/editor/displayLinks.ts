@@ -1,4 +1,4 @@
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { type ControllerLayout, listModules, mapPageModules } from './layout';
 
 /** The id of each display's source module, by the display's id. */

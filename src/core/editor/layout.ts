@@ -1,6 +1,6 @@
 import { configureDestination, getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument, ControllerPage, ThemeId } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 
 /** The part of a controller that the Editor owns. */
 export interface ControllerLayout {

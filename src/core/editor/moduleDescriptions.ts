@@ -1,5 +1,5 @@
 import { getModuleName } from '@/core/document/moduleNames';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 
 export function formatModuleCount(count: number): string {
   return count === 1 ? '1 module' : `${count} modules`;

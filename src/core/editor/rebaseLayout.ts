@@ -1,4 +1,4 @@
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { ModuleChanges } from './edits/moduleEdits';
 import { type ControllerLayout, listModules, mapPageModules } from './layout';
 

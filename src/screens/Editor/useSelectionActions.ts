@@ -1,4 +1,4 @@
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { findDisplayLinks } from '@/core/editor/displayLinks';
 import { restackModules } from '@/core/editor/edits/arrangeEdits';
 import { duplicateModules, pasteModules } from '@/core/editor/edits/insertEdits';

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import {
   type ControllerLayout,
   filterModules,

@@ -6,7 +6,7 @@ import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { getModuleName } from '@/core/document/moduleNames';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';

@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { SearchField } from '@/components/fields/SearchField';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { type KeyswitchMatch, searchKeyswitches } from '@/core/controllers/modular/keyswitchSearch';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { useAppStore } from '@/hooks/useAppContext';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { clamp, normalizeValue } from '@/core/common/math';
 import type { ControllerPage, Preset } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 
 const MAX_BAR_COUNT = 8;
 const MIN_BAR_HEIGHT = 3;

@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { SpringPressable } from '@/components/common/SpringPressable';
 import type { Preset } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { formatPresetSlot } from '@/core/controllers/modular/presetEdits';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { PresetLevels } from './PresetLevels';

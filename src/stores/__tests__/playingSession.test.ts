@@ -5,7 +5,7 @@ import { flushPromises } from '@tests/manualClock';
 import { createFixtureId, createFixtureModule } from '@tests/modularFixtures';
 import { createModuleRow, createWidePage, openPageWindow } from '@tests/modularHarness';
 import { restartApp, startStores } from '@tests/testStores';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { formatHex } from '@/core/protocols/midi/hex';
 
 const createFaders = (count: number, firstChannel = 1) =>

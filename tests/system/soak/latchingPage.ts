@@ -1,5 +1,5 @@
 import { PITCH_WHEEL } from '@/content/starters/starterBuilder';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { createAction, createLink } from '../../actionFixtures';
 import { createFixtureId } from '../../modularFixtures';

@@ -9,7 +9,7 @@ import {
   type ModuleKind,
   moduleKindSchema,
   textureSchema,
-} from '@/core/document/moduleSchema';
+} from '@/core/moduleKinds/moduleSchema';
 import type { ControlVisual } from '@/core/surface/visuals';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';

@@ -3,7 +3,7 @@ import { ClipOp } from '@shopify/react-native-skia';
 import { drawLiveVisual } from '@/components/grid/live/drawLiveVisual';
 import { createModule } from '@/core/document/createModule';
 import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
-import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 import { drawControlVisual } from '../drawing/drawControlVisual';

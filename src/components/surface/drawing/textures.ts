@@ -10,7 +10,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { RgbChannels } from '@/core/common/color';
-import type { PanelTexture } from '@/core/document/moduleSchema';
+import type { PanelTexture } from '@/core/moduleKinds/moduleSchema';
 import type { Rect } from '@/core/surface/geometry';
 import { createBlurredImage } from './blurImage';
 import { createSkiaCache } from './boundedCache';

@@ -1,5 +1,5 @@
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule, KeyswitchEntry } from '@/core/document/moduleSchema';
+import type { ControlModule, KeyswitchEntry } from '@/core/moduleKinds/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import { getKeyswitchGeometry } from '@/core/surface/keyswitchGeometry';
 import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';

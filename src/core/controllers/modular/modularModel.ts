@@ -20,6 +20,7 @@ import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { createEventPlayer, type EventPlayer, type SendListener } from '../events/eventPlayer';
 import { createControllerFeedback } from './feedback/controllerFeedback';
+import { clearReceivedNotes, releaseLatches, usesRoute } from './heldModules';
 import { createHostAppearance } from './hostAppearance';
 import { createKeyInput } from './keys/keyInput';
 import {
@@ -74,10 +75,6 @@ export interface ModularModel extends ControllerModel, ModuleInput, PageControls
 /** The base channel of the MIDI destination of `routeId`, or of the default one. */
 function getBaseChannel({ controller }: ControllerDocument, routeId?: RouteId): number {
   return getMidiDestination(controller, routeId).baseChannel;
-}
-
-function listRouteIds({ module }: ModuleState): RouteId[] {
-  return listModuleEvents(module).map(getEventRouteId);
 }
 
 export function createModularModel(
@@ -190,23 +187,6 @@ export function createModularModel(
       recallPreset(program + 1, routeId);
   }
 
-  /** Clears the incoming notes of pads and keyboards, whose Note Off may never arrive. */
-  function clearReceivedNotes(isAffected: (state: ModuleState) => boolean = () => true): void {
-    for (const state of registry.listStates().filter(isAffected)) {
-      const { kind } = state.module;
-      if (kind !== 'keyboard' && (kind !== 'pad' || state.touchCount > 0)) continue;
-      for (const { notes } of state.channels) notes.clear();
-      setModuleValue(input, state, { positions: [0] }, 'release');
-    }
-  }
-
-  function releaseLatches(isAffected: (state: ModuleState) => boolean = () => true): void {
-    for (const state of registry.listStates()) {
-      if (!state.latchHold || !isAffected(state)) continue;
-      setModuleValue(input, state, { positions: [0] }, 'release');
-    }
-  }
-
   function cancelDelayed(routeId?: RouteId): void {
     player.cancelDelayed(routeId);
     listPlayer.cancelDelayed(routeId);
@@ -224,9 +204,9 @@ export function createModularModel(
   /** Ends touches, latches and their delayed events. A paced recall continues. */
   function releaseInput(): void {
     actionRunner.runWithoutCommands(() => touches.endTouches(() => true));
-    releaseLatches();
+    releaseLatches(input);
     cancelDelayed();
-    clearReceivedNotes();
+    clearReceivedNotes(input);
   }
 
   /** Ends the touches and latches of the modules that `nextDocument` changes or removes. */
@@ -236,7 +216,7 @@ export function createModularModel(
     const isChanged = ({ module }: ModuleState): boolean =>
       hasNewChannel || !nextModules.has(module);
     actionRunner.runWithoutCommands(() => touches.endTouches(isChanged));
-    releaseLatches(isChanged);
+    releaseLatches(input, isChanged);
     if (hasNewChannel) cancelDelayed();
   }
 
@@ -308,9 +288,9 @@ export function createModularModel(
       pageSelector.receiveOsc(packet, routeId);
     },
     handleDisconnect(routeId = DEFAULT_MIDI_ROUTE_ID) {
-      const isAffected = (state: ModuleState): boolean => listRouteIds(state).includes(routeId);
-      releaseLatches(isAffected);
-      clearReceivedNotes(isAffected);
+      const isAffected = (state: ModuleState): boolean => usesRoute(state, routeId);
+      releaseLatches(input, isAffected);
+      clearReceivedNotes(input, isAffected);
     },
     cancelScheduledOutput(routeId = DEFAULT_MIDI_ROUTE_ID) {
       // A reconnect clears the registered release messages, so end the touches of modules with
@@ -318,7 +298,7 @@ export function createModularModel(
       touches.endTouches(
         (state) =>
           (state.module.hasSpringReturn === true || hasSlideExpression(state.module)) &&
-          listRouteIds(state).includes(routeId)
+          usesRoute(state, routeId)
       );
       songs.interrupt(routeId);
       valueSender.cancelRoute(routeId);

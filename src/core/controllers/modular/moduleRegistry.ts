@@ -4,7 +4,7 @@ import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { createModuleState } from '@/core/moduleKinds/createModuleState';
 import { findAxisIndex } from '@/core/moduleKinds/moduleProperties';
 import { assignValue, getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';

@@ -5,7 +5,7 @@ import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
 import { listModuleEvents } from '@/core/document/listEvents';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { findAxisIndex, hasStoredValue } from '@/core/moduleKinds/moduleProperties';
 import {

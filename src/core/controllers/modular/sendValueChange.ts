@@ -3,7 +3,7 @@
 import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/eventTriggers';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { isMomentary, selectEventPositions } from '@/core/moduleKinds/moduleProperties';
 import {

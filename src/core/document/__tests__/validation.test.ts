@@ -6,7 +6,7 @@ import { createPlayableModule } from '../createPlayableModule';
 import { findDocumentProblems } from '../validation/documentValidation';
 import { type ControlEvent, type EventType, eventTypeSchema } from '@/core/eventTypes/eventSchema';
 import { eventSchema } from '@/core/eventTypes/eventValidation';
-import { type ControlModule, moduleKindSchema } from '../moduleSchema';
+import { type ControlModule, moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 import { moduleSchema } from '../validation/moduleValidation';
 
 const describeProblems = (problems: readonly { path: PropertyKey[]; message: string }[] = []) =>

@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES } from '@/core/common/limits';
 import { createFinishedSteps, scaleSteps, type Steps } from '@/core/common/steps';
 import type { ControllerDocument } from '../documentSchema';
 import { FORMAT_VERSION } from '../migrations/migrate';
-import { imageUriSchema } from '../moduleSchema';
+import { imageUriSchema } from '@/core/moduleKinds/moduleSchema';
 import {
   type ControllerFile,
   FILE_FORMAT_NAME,

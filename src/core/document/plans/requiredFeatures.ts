@@ -9,7 +9,7 @@ import {
 import type { ControllerDocument, ThemeId } from '../documentSchema';
 import { isLiveHost } from '../gridStateSchema';
 import { listModuleEvents } from '../listEvents';
-import type { ControlModule } from '../moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { usesThru } from '../thruZones';
 import type { Feature } from './features';
 import { getActionDefinition } from '@/core/eventTypes/actions/actionDefinitions';

@@ -10,7 +10,7 @@ import {
   reportProblems,
 } from '@/core/common/fieldProblems';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
-import { type ControlModule, moduleFieldsSchema } from '../moduleSchema';
+import { type ControlModule, moduleFieldsSchema } from '@/core/moduleKinds/moduleSchema';
 
 /** Reports every item whose key an earlier item has, at `[index, field]`. */
 export function listDuplicateProblems<TItem>(

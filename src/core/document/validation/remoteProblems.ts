@@ -6,7 +6,7 @@ import type { Destination } from '../destinationSchema';
 import type { ControllerDocument } from '../documentSchema';
 import { listModuleEvents } from '../listEvents';
 import { getModuleName } from '../moduleNames';
-import type { ControlModule } from '../moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { areSourcesOverlapping } from '../remoteMappings';
 import type { RemoteMapping, RemoteSource } from '../remoteSchema';
 import { listSongs } from '../songs';

@@ -1,7 +1,7 @@
 import { createPage } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Plan } from '@/core/document/plans/features';
 import type { LayoutEdit } from '../edits/edit';
 import type { ControllerLayout } from '../layout';

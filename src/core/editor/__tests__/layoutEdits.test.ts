@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createModule } from '@/core/document/createModule';
 import { pageSchema } from '@/core/document/documentSchema';
 import { MAX_PAGE_COUNT } from '@/core/common/limits';
-import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 import { alignModules, distributeModules, restackModules } from '../edits/arrangeEdits';
 import { containsFrame } from '@/core/document/layoutFrames';
 import { addModule, duplicateModules, pasteModules } from '../edits/insertEdits';

@@ -1,6 +1,6 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { LAYOUT_UNIT } from '@/core/common/limits';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { TAP_SLOP } from '@/core/surface/dragBehavior';
 import {
   containsPoint,

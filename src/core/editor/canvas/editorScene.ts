@@ -1,5 +1,5 @@
 import { LAYOUT_UNIT } from '@/core/common/limits';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { Size } from '@/core/surface/geometry';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';

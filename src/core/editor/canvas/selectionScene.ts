@@ -1,5 +1,5 @@
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import { createStaticScene } from './editorScene';
 import { convertToRect } from '@/core/document/layoutFrames';

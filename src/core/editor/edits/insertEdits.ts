@@ -3,7 +3,7 @@ import type { ControllerPage } from '@/core/document/documentSchema';
 import { findLfoCountProblem } from '@/core/document/validation/lfoCount';
 import { findModuleCountProblem } from '@/core/document/validation/moduleCount';
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Plan } from '@/core/document/plans/features';
 import { listModuleFeatures } from '@/core/document/plans/requiredFeatures';
 import type { Point } from '@/core/surface/geometry';

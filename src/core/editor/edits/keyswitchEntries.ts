@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { CreateId } from '@/core/document/createDocument';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { dataByteSchema } from '@/core/common/fieldSchemas';
 import { MAX_KEYSWITCH_ENTRIES, MAX_LABEL_LENGTH } from '@/core/common/limits';
-import type { ControlModule, KeyswitchEntry } from '@/core/document/moduleSchema';
+import type { ControlModule, KeyswitchEntry } from '@/core/moduleKinds/moduleSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { ModuleChanges } from './moduleEdits';
 

@@ -1,5 +1,5 @@
 import { findLfoCountProblem } from '@/core/document/validation/lfoCount';
-import { commonFieldsSchema, type ControlModule } from '@/core/document/moduleSchema';
+import { commonFieldsSchema, type ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { listModuleFeatures } from '@/core/document/plans/requiredFeatures';
 import type { Point } from '@/core/surface/geometry';
 import {

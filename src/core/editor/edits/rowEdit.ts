@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { copyModules } from '@/core/document/copyWithNewIds';
 import { createIntegerSchema } from '@/core/common/fieldSchemas';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { createNumberRegistry, type NumberRegistry } from './addresses';
 import { checkSchema, createPageEdit, type LayoutEdit, refuseEdit } from './edit';

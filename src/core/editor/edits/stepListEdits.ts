@@ -1,6 +1,6 @@
 import { scalePosition } from '@/core/common/math';
 import type { ValueRange } from '@/core/eventTypes/eventProperties';
-import type { ModuleStep } from '@/core/document/moduleSchema';
+import type { ModuleStep } from '@/core/moduleKinds/moduleSchema';
 
 export function spreadSteps(steps: readonly ModuleStep[], { min, max }: ValueRange): ModuleStep[] {
   const lastIndex = Math.max(1, steps.length - 1);

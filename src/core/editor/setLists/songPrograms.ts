@@ -1,7 +1,7 @@
 import type { CreateId } from '@/core/document/createDocument';
 import { getEventDestination, getMidiDestination } from '@/core/document/destinations';
 import type { Controller, ControllerDocument, Preset } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { MAX_EVENTS_PER_MODULE } from '@/core/common/limits';
 import { normalizeValue } from '@/core/common/math';
 import { createEvent } from '@/core/eventTypes/createEvent';

@@ -4,7 +4,7 @@ import { type CreateId, createPage } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule, KeyswitchEntry } from '@/core/document/moduleSchema';
+import type { ControlModule, KeyswitchEntry } from '@/core/moduleKinds/moduleSchema';
 
 export const BANK_HUE_INDEX = 6;
 const FADER_HUE_INDEX = 4;

@@ -3,7 +3,7 @@ import type { CreateId } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { MAX_EVENTS_PER_MODULE } from '@/core/common/limits';
-import type { KeyswitchEntry } from '@/core/document/moduleSchema';
+import type { KeyswitchEntry } from '@/core/moduleKinds/moduleSchema';
 import { CHANNEL_COUNT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { addReportEntry, type ImportReport } from '../importReport';
 import type { ConversionContext, ImportOptions } from '../importSource';

@@ -2,7 +2,7 @@ import { createUniqueName } from '@/core/document/controllerNames';
 import { copyModules } from '@/core/document/copyWithNewIds';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { MAX_PAGE_COUNT, MAX_PAGE_SIZE } from '@/core/common/limits';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { acceptEdit, type LayoutEdit, refuseEdit } from '@/core/editor/edits/edit';
 import { insertModules } from '@/core/editor/edits/insertEdits';
 import { findFreePosition } from '@/core/editor/edits/placement';

@@ -1,6 +1,6 @@
 import { getControlHue } from '@/core/common/color';
 import type { CreateId } from '@/core/document/createDocument';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { addReportEntry, createReport, type ImportReport } from '../importReport';

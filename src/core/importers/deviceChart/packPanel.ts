@@ -1,4 +1,4 @@
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { LayoutFrame } from '@/core/document/layoutFrames';
 
 // The most characters that a control of the usual width shows.

@@ -4,7 +4,7 @@ import { createEvent } from '@/core/eventTypes/createEvent';
 import { createModule } from '@/core/document/createModule';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { MAX_HELP_TEXT_LENGTH } from '@/core/common/limits';
-import type { ControlModule, ModuleKind } from '@/core/document/moduleSchema';
+import type { ControlModule, ModuleKind } from '@/core/moduleKinds/moduleSchema';
 import { MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { ImportOptions } from '../importSource';
 import { cleanText } from '../importText';

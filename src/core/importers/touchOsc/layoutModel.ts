@@ -1,6 +1,6 @@
 import type { EventFields, EventType } from '@/core/eventTypes/eventSchema';
 import { MAX_PAGE_COUNT } from '@/core/common/limits';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import type { HostAddresses } from '@/core/moduleKinds/appearanceFields';
 import type { Rect } from '@/core/surface/geometry';

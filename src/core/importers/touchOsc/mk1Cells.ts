@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Rect } from '@/core/surface/geometry';
 import { parseNumber } from '../importText';
 import type { XmlElement } from '../reading/parseXml';

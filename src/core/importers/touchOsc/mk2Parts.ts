@@ -1,6 +1,6 @@
 import { clamp, scalePosition } from '@/core/common/math';
 import type { CreateId } from '@/core/document/createDocument';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { Rect } from '@/core/surface/geometry';
 import { cleanText, parseNumber } from '../importText';

@@ -1,6 +1,6 @@
 import { CUTOFF_RANGE, PERCENT_RANGE } from '@/content/starters/starterBuilder';
 import { createModule } from '@/core/document/createModule';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { formatPosition, parseValueText } from '../valueText';
 
 const createKnob = (fields: Partial<ControlModule>) => createModule('knob', 'knob', fields);

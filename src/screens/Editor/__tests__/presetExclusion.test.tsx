@@ -4,7 +4,7 @@ import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
 import { createFixtureId, createFixtureModule } from '@tests/modularFixtures';
 import { renderApp } from '@tests/renderApp';
 import { findControl } from '@tests/surfaceTouches';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 
 const createBankFields = (mode: string) => ({
   keyswitch: { mode, entries: [createKeyswitchEntry(createFixtureId, 'Legato', 0)] },

@@ -1,5 +1,5 @@
 import type { Painter } from '@/components/surface/drawing/Painter';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { CanvasSnapshot } from '@/core/editor/canvas/canvasController';
 import type { DragPreview } from '@/core/editor/canvas/canvasDrags';
 import { getHandleCenter, listHandles } from '@/core/editor/canvas/canvasHitTest';

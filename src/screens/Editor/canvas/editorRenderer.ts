@@ -2,7 +2,7 @@ import { Painter, type PainterContext } from '@/components/surface/drawing/Paint
 import { createFrameScheduler } from '@/components/surface/frameScheduler';
 import { createSurfaceRenderer, type SurfaceLayers } from '@/components/surface/surfaceRenderer';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { CanvasController, CanvasSnapshot } from '@/core/editor/canvas/canvasController';
 import {
   applyPreview,

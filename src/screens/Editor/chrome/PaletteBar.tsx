@@ -6,7 +6,7 @@ import {
   type ControlModule,
   type ModuleKind,
   moduleKindSchema,
-} from '@/core/document/moduleSchema';
+} from '@/core/moduleKinds/moduleSchema';
 import type { CanvasController } from '@/core/editor/canvas/canvasController';
 import type { Point } from '@/core/surface/geometry';
 import { useAppContext } from '@/hooks/useAppContext';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { moduleKindSchema } from '@/core/document/moduleSchema';
+import { moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useWorkspace } from '../workspace';

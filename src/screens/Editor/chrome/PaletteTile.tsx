@@ -12,7 +12,7 @@ import {
   type ControlModule,
   type ModuleKind,
   moduleKindSchema,
-} from '@/core/document/moduleSchema';
+} from '@/core/moduleKinds/moduleSchema';
 import { fontScaleLimits, radii } from '@/theme/tokens';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { getKindEditor } from '../moduleKinds/kindEditors';

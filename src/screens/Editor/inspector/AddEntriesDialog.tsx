@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { TextField } from '@/components/fields/TextField';
 import { NoteField } from '@/components/eventEditor/NoteField';
 import { FieldRow } from '@/components/liveForm/FieldRow';
-import type { KeyswitchEntry } from '@/core/document/moduleSchema';
+import type { KeyswitchEntry } from '@/core/moduleKinds/moduleSchema';
 import {
   createEntryBatch,
   createEntryBatchSchema,

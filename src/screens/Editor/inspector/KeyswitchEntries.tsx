@@ -15,7 +15,7 @@ import {
   type ControlModule,
   type KeyswitchEntry,
   keyswitchEntrySchema,
-} from '@/core/document/moduleSchema';
+} from '@/core/moduleKinds/moduleSchema';
 import { getEntryListChanges } from '@/core/editor/edits/keyswitchEntries';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
 import { useAppStore } from '@/hooks/useAppContext';

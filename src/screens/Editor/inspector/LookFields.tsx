@@ -7,7 +7,7 @@ import { BufferedTextField } from '@/components/liveForm/BufferedField';
 import { TextField } from '@/components/fields/TextField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { MAX_LABEL_LENGTH } from '@/core/common/limits';
-import type { ModuleStyle } from '@/core/document/moduleSchema';
+import type { ModuleStyle } from '@/core/moduleKinds/moduleSchema';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { ColorField } from './ColorField';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { useWorkspace, useWorkspaceState } from '../workspace';

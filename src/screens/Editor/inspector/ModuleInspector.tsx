@@ -5,7 +5,7 @@ import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { listNamedOptions } from '@/components/eventEditor/eventEditorScope';
 import { formStyles } from '@/components/liveForm/FieldRow';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { getModuleName } from '@/core/document/moduleNames';
 import { spacing } from '@/theme/tokens';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';

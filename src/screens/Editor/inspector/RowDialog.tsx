@@ -7,7 +7,7 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { NumberField } from '@/components/fields/NumberField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { getModuleName } from '@/core/document/moduleNames';
 import { addModuleRow, type RowOptions, rowOptionsSchema } from '@/core/editor/edits/rowEdit';
 import { useAppStore } from '@/hooks/useAppContext';

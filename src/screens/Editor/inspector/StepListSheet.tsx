@@ -11,7 +11,7 @@ import { formStyles } from '@/components/liveForm/FieldRow';
 import { ListItemActions } from '@/components/liveForm/ListItemActions';
 import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';
 import { MAX_STEP_LIST_ENTRIES } from '@/core/common/limits';
-import type { ModuleStep } from '@/core/document/moduleSchema';
+import type { ModuleStep } from '@/core/moduleKinds/moduleSchema';
 import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems';
 import { appendStep, spreadSteps } from '@/core/editor/edits/stepListEdits';
 import { palette, sizes, spacing } from '@/theme/tokens';

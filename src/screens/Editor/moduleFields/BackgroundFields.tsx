@@ -7,7 +7,7 @@ import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import type { PanelTexture } from '@/core/document/moduleSchema';
+import type { PanelTexture } from '@/core/moduleKinds/moduleSchema';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { type ModuleFieldsProps, useModuleForm } from './useModuleForm';

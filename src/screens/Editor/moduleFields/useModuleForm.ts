@@ -3,7 +3,7 @@ import {
   listSchemaIssues,
   useFieldBindings,
 } from '@/components/liveForm/useFieldBindings';
-import { type ControlModule, moduleFieldsSchema } from '@/core/document/moduleSchema';
+import { type ControlModule, moduleFieldsSchema } from '@/core/moduleKinds/moduleSchema';
 import { listModuleProblems } from '@/core/document/validation/moduleValidation';
 import { type ModuleChanges, updateModules } from '@/core/editor/edits/moduleEdits';
 import { useWorkspace, useWorkspaceState } from '../workspace';

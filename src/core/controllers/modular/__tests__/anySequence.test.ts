@@ -16,7 +16,7 @@ import {
   PITCH_WHEEL,
 } from '@/content/starters/starterBuilder';
 import { changeController } from '@tests/changeController';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { getPosition } from '@/core/moduleKinds/moduleState';
 import { getRawValue } from '@/core/moduleKinds/positions';

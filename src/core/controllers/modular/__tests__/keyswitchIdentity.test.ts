@@ -1,7 +1,7 @@
 import { createFixtureId } from '@tests/modularFixtures';
 import { playModules } from '@tests/modularHarness';
 import { copyDocument } from '@/core/document/copyWithNewIds';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { getEntryListChanges } from '@/core/editor/edits/keyswitchEntries';
 import { storePreset } from '../presetEdits';
 

@@ -1,6 +1,6 @@
 import { createFixtureId } from '@tests/modularFixtures';
 import { playModules } from '@tests/modularHarness';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { storePreset } from '../presetEdits';
 
 /** A finger rests on Legato, and preset 1 holds Pizzicato. */

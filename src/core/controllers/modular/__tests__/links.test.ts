@@ -1,6 +1,6 @@
 import { createAction, createLink } from '@tests/actionFixtures';
 import { type ModuleSpec, playModules } from '@tests/modularHarness';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { createFixtureId } from '@tests/modularFixtures';
 import { storePreset } from '../presetEdits';
 

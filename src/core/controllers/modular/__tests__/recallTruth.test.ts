@@ -6,7 +6,7 @@ import {
   playModules,
   playPages,
 } from '@tests/modularHarness';
-import { createKeyswitchEntry } from '@/core/document/createPlayableModule';
+import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { storePreset } from '../presetEdits';
 
 function createBank(mode: 'tap' | 'latch'): ModuleSpec {

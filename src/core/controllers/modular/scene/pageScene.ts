@@ -1,7 +1,7 @@
 import { createListeners } from '@/core/common/listeners';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { getModuleName } from '@/core/document/moduleNames';
-import type { ControlModule } from '@/core/document/moduleSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { convertToRect } from '@/core/document/layoutFrames';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
