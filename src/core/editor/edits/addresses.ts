@@ -64,14 +64,14 @@ const PREFERRED_NUMBERS = {
 export function getNumberAddress(
   module: ControlModule,
   event: ControlEvent,
-  target: EventTarget
+  { destinationId, channel }: EventTarget
 ): NumberAddress | undefined {
   if (event.type === 'cc' || event.type === 'rpn' || event.type === 'nrpn') {
-    return { ...target, space: event.type, number: event.number };
+    return { destinationId, channel, space: event.type, number: event.number };
   }
   if (module.kind === 'keyboard') return undefined;
   if (event.type === 'note' || (event.type === 'aftertouch' && event.isPolyphonic)) {
-    return { ...target, space: 'note', number: event.number };
+    return { destinationId, channel, space: 'note', number: event.number };
   }
   return undefined;
 }
@@ -110,6 +110,7 @@ export function createNumberRegistry(
   }
   function markUsed(address: NumberAddress, lsbOffset: number): void {
     usedKeys.add(getAddressKey(address));
+    if (lsbOffset === 0) return;
     usedKeys.add(getAddressKey({ ...address, number: address.number + lsbOffset }));
   }
   function isFree(address: NumberAddress): boolean {
