@@ -75,11 +75,15 @@ export function assignValue(
 }
 
 export function isCurrentValue(state: ModuleState, value: ModuleValue): boolean {
+  // Every incoming message passes here. Without a JIT, a callback costs more than the comparison.
+  const { positions } = value;
+  for (let index = 0; index < positions.length; index++) {
+    if (positions[index] !== state.positions[index]) return false;
+  }
   return (
     Boolean(state.isUnknown) === Boolean(value.isUnknown) &&
     state.selectedIndex === value.selectedIndex &&
-    state.text === value.text &&
-    value.positions.every((position, index) => position === state.positions[index])
+    state.text === value.text
   );
 }
 

@@ -73,7 +73,8 @@ export function setModuleValue(
   }
 
   // The other members of an exclusive group turn off first, so that this one sends last.
-  const isTurningOn = isToggle(state.module) && value.positions[0] !== 0;
+  const isTurningOn =
+    state.module.exclusiveGroup !== undefined && isToggle(state.module) && value.positions[0] !== 0;
   if (
     isTurningOn &&
     (origin === 'touch' || origin === 'modulator' || origin === 'link' || origin === 'feedback')

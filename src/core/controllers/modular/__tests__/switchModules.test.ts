@@ -9,8 +9,7 @@ import {
 } from '@tests/modularHarness';
 import { createKeyboardFields, listChordEvents } from '@/content/starters/starterBuilder';
 import { changeController } from '@tests/changeController';
-import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
-import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
+import { createKeyswitchEntry, describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { listSearchableBanks, searchKeyswitches } from '../keyswitchSearch';
 
 const KEYBOARD: ModuleSpec = [

@@ -146,8 +146,10 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
       const lsbAddress = getEventAddress({ ...event, number: getLsbNumber(event) }, baseChannel);
       bindAt(address, (msb) => msb << 7);
       bindAt(lsbAddress, (lsb) => ((lastValues.get(address) ?? 0) << 7) | lsb);
+    } else if (isParameter && !event.isHighResolution) {
+      bindAt(address, (value) => value >> 7);
     } else {
-      bindAt(address, (value) => (isParameter && !event.isHighResolution ? value >> 7 : value));
+      addBinding(midiBindings, address, { owner, receive: (value) => receive(value, 0) });
     }
   }
 
