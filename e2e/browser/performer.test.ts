@@ -27,6 +27,8 @@ async function buildSynthesizer(page: Page, isPhone: boolean) {
 
 async function buyProAndAddPage(page: Page, isPhone: boolean) {
   if (isPhone) await getButton(page, 'Page settings').tap();
+  // A scroll event cancels a press, so the row is in view before the tap starts.
+  await getButton(page, /^Add a page/).scrollIntoViewIfNeeded();
   await getButton(page, /^Add a page/).tap();
   await getButton(page, /^Unlock PRO for/).tap();
   await expect(page.getByRole('tab', { name: 'Page 2' })).toBeVisible();
