@@ -47,3 +47,11 @@ test('a preset holds the faders and no bank', () => {
   );
   expect(kinds).toEqual(['fader', 'fader']);
 });
+
+test('Send all values sends the articulation of the open page only', () => {
+  const { model, clock, sentMidi } = playPages(pages);
+  model.receiveTrackName('Flutes');
+  model.sendAllValues();
+  clock.advance(500);
+  expect(sentMidi.filter((message) => message.startsWith('9'))).toHaveLength(1);
+});

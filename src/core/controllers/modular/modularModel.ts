@@ -49,6 +49,7 @@ import { createPatchDumps, type PatchDumps } from './patchDump/patchDumps';
 import { connectSongs } from './songs/connectSongs';
 import type { SongPlayer } from './songs/songPlayer';
 import { createSoundDesign } from './soundDesign/soundDesign';
+import { listInactiveBanks } from './pages/pageScopedBanks';
 import { createPageSelector, type PageControls } from './pages/pageSelector';
 
 /** The live model of a modular controller. It has no current page: each window has its own. */
@@ -240,12 +241,15 @@ export function createModularModel(
     pressKey,
     pressKeyswitch: (state, entryIndex) => pressKeyswitch(input, state, entryIndex),
     shiftOctave: (state, direction) => shiftOctave(input, state, direction),
-    sendAllValues: () =>
+    sendAllValues() {
+      const inactiveBanks = new Set(listInactiveBanks(document.pages, getLastPageId()));
       valueSender.sendStates(
         registry
           .listStates()
           .filter((state) => getStoredValues(state) ?? state.module.hasSpringReturn)
-      ),
+          .filter(({ module }) => !inactiveBanks.has(module))
+      );
+    },
 
     getPresetValues: () => getPresetValues(registry.listStates()),
     recallPreset: (slot) => recallPreset(slot),

@@ -1,10 +1,9 @@
 /** Delivers feedback to the modules of a controller. */
 
-import { getSharedModules } from '@/core/document/composePage';
 import { getMidiDestination } from '@/core/document/destinations';
-import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
-import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { RouteId } from '@/core/runtime/routes/routeIds';
+import { listPageScopedBanks } from '../pages/pageScopedBanks';
 import type { ValueDependencies } from '../setModuleValue';
 import { bindKeyswitchFeedback } from './keyswitchFeedback';
 import { createFeedbackIndex } from './moduleFeedback';
@@ -13,16 +12,6 @@ import { createRoutedIndex, type RoutedIndex } from './routedIndex';
 export interface ControllerFeedback extends Pick<RoutedIndex, 'receiveSent'> {
   receiveMidi: (message: Uint8Array, routeId: RouteId) => void;
   receiveOsc: (packet: Uint8Array, routeId: RouteId) => void;
-}
-
-/**
- * The banks that receive only while `page` is open. A page with rules stands for one instrument,
- * and the same note is another articulation on the next.
- */
-function listPageScopedBanks(page: ControllerPage): ControlModule[] {
-  if (!page.rules?.length) return [];
-  const sharedModules = getSharedModules(page);
-  return page.modules.filter((module) => module.kind === 'keyswitch' && !sharedModules.has(module));
 }
 
 export function createControllerFeedback(
