@@ -148,6 +148,7 @@ for (const action of ['VIEW', 'SEND']) {
     assert.deepEqual(await listFilterData(action, 'mimeType'), [
       'application/json',
       'application/octet-stream',
+      'application/zip',
       'text/comma-separated-values',
       'text/csv',
     ]);

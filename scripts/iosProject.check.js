@@ -114,6 +114,7 @@ test('accepts every document type that Import reads', () => {
     'public.json',
     'com.apple.property-list',
     'public.comma-separated-values-text',
+    'public.zip-archive',
     ...importedTypes,
   ]);
   assert.deepEqual(

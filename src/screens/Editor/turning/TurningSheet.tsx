@@ -71,6 +71,8 @@ export function TurningSheet({ onClose }: { onClose: () => void }): ReactElement
             variant="primary"
             isDisabled={parameters.length === 0}
             style={formStyles.cell}
+            // The sheet closes, so the second tap of a double tap would reach the Editor.
+            isDestructive
             onPress={addModules}
           />
         }
