@@ -107,7 +107,7 @@ test('registers the link scheme', () => {
 });
 
 test('accepts every document type that Import reads', () => {
-  const importedTypes = ['tosc', 'touchosc', 'expressionmap'].map(
+  const importedTypes = ['tosc', 'touchosc', 'expressionmap', 'reabank'].map(
     (extension) => `${appConfig.ios.bundleIdentifier}.imported.${extension}`
   );
   assert.deepEqual(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes, [
