@@ -87,12 +87,10 @@ function createLazyPreset(
       return {};
     }
   }
-  return {
-    ...summary,
-    get values() {
-      return (values ??= parseValues());
-    },
-  };
+  // Babel compiles a spread to Object.assign, which would call a getter in the same literal.
+  return Object.defineProperty({ ...summary, values: {} }, 'values', {
+    get: () => (values ??= parseValues()),
+  });
 }
 
 async function readPreset(context: ReadContext, keys: string[], summary: unknown): Promise<Preset> {
