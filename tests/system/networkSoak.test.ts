@@ -1,10 +1,20 @@
+import { createRandomSource } from './soak/randomPlayer';
 import { runNetworkSoak } from './soak/runNetworkSoak';
+
+const SEED = 2027;
+const RANDOM_RANGE = 2 ** 30;
 
 describe('after 15 simulated minutes over RTP-MIDI, with loss, outages and recalls', () => {
   let result: Awaited<ReturnType<typeof runNetworkSoak>>;
 
   beforeAll(async () => {
-    result = await runNetworkSoak(2027, 90);
+    // RTP-MIDI draws its session tokens and sequence numbers from Math.random.
+    const getRandomIndex = createRandomSource(SEED);
+    const randomSpy = jest
+      .spyOn(Math, 'random')
+      .mockImplementation(() => getRandomIndex(RANDOM_RANGE) / RANDOM_RANGE);
+    result = await runNetworkSoak(SEED, 90);
+    randomSpy.mockRestore();
   });
 
   test('notes have been played and values compared', () => {

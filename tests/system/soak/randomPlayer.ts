@@ -11,7 +11,7 @@ export const getSoakPresetId = (slot: number) => `preset-${slot}`;
 type SoakWindow = Awaited<ReturnType<typeof openSoakWindow>>;
 
 /** A Park-Miller generator of integers in 0..count - 1. */
-function createRandomSource(seed: number) {
+export function createRandomSource(seed: number) {
   let state = seed;
   return (count: number) => {
     state = (state * 48_271) % 2_147_483_647;

@@ -19,13 +19,14 @@ const SUPERSEDED_CONTROLLERS = new Map<number, readonly number[]>([
   [dataEntryMsb, [dataEntryLsb]],
 ]);
 
-/** HUI uses only channel 1. A port replayed after another zone would press the wrong switch. */
+/** HUI uses only channel 1. */
 const HUI_ZONE_KEYS = new Set(
   Object.values(ZONE_CONTROLLERS).map((controller) => (CONTROL_CHANGE << 8) | controller)
 );
 
-export function isHuiZoneKey(key: number): boolean {
-  return HUI_ZONE_KEYS.has(key);
+/** The state key of the port that follows `key`, or `undefined` when `key` is not a HUI zone. */
+export function getHuiPortKey(key: number): number | undefined {
+  return HUI_ZONE_KEYS.has(key) ? key + SECOND_CONTROLLER_OFFSET : undefined;
 }
 
 /**
@@ -34,7 +35,6 @@ export function isHuiZoneKey(key: number): boolean {
  */
 export function listSupersededKeys(key: number): readonly number[] {
   if (((key >> 8) & 0xf0) !== CONTROL_CHANGE) return NO_KEYS;
-  if (isHuiZoneKey(key)) return [key + SECOND_CONTROLLER_OFFSET];
   const controllers = SUPERSEDED_CONTROLLERS.get(key & 0x7f);
   return controllers?.map((controller) => (key & 0xff00) | controller) ?? NO_KEYS;
 }

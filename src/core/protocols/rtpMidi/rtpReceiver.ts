@@ -3,7 +3,7 @@ import { SYSEX_END, SYSEX_START } from '../midi/messages';
 import { createStreamParser } from '../midi/streamParser';
 import type { JournalRepair } from './decodeJournal';
 import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
-import { listSupersededKeys } from './parameterKeys';
+import { getHuiPortKey, listSupersededKeys } from './parameterKeys';
 import type { RtpMidiPacket } from './rtpPacket';
 
 const FEEDBACK_DELAY_MS = 200;
@@ -42,6 +42,9 @@ export function createRtpReceiver(options: RtpReceiverOptions): RtpReceiver {
     const key = getStateKey(message);
     if (key !== undefined) {
       for (const supersededKey of listSupersededKeys(key)) deliveredValues.delete(supersededKey);
+      // After a zone, an unchanged port value addresses another switch and must be repaired.
+      const portKey = getHuiPortKey(key);
+      if (portKey !== undefined) deliveredValues.delete(portKey);
       deliveredValues.set(key, getStateValue(message, deliveredValues));
     }
     const silencedStatus = getSilencedNoteStatus(message);

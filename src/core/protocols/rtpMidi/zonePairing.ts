@@ -1,6 +1,5 @@
-import { SECOND_CONTROLLER_OFFSET } from '../hui/protocol';
 import { getStateKey } from './journalFormat';
-import { isHuiZoneKey } from './parameterKeys';
+import { getHuiPortKey } from './parameterKeys';
 
 /** Groups messages into packets: a HUI zone with its port, and every other message alone. */
 export interface ZonePairing {
@@ -33,8 +32,9 @@ export function createZonePairing(sendPacket: (commands: Uint8Array[]) => void):
         return sendPacket(pair);
       }
       flush();
-      if (key === undefined || !isHuiZoneKey(key)) return sendPacket([message]);
-      zone = { message, portKey: key + SECOND_CONTROLLER_OFFSET };
+      const portKey = key === undefined ? undefined : getHuiPortKey(key);
+      if (portKey === undefined) return sendPacket([message]);
+      zone = { message, portKey };
       void Promise.resolve().then(flush);
     },
   };

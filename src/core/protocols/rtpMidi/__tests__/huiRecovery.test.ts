@@ -55,6 +55,11 @@ test('restores the last pair of a burst, with its own zone', () => {
 });
 
 describe('CC 15 without a port', () => {
+  test('does not prevent the repair of an earlier CC 47', () => {
+    const messages = ['B0 07 10', 'B0 2F 20', 'B0 0F 04', 'B0 07 11'];
+    expect(receiveWithLoss(messages, [1, 2])).toEqual(messages);
+  });
+
   test('is sent before the next message', () => {
     expect(sendMessages(['B0 0F 04', 'B0 07 10']).listCommands()).toEqual([
       ['B0 0F 04'],
