@@ -4,7 +4,7 @@ import type { CreateId } from '@/core/document/createDocument';
 import { createDestination, getMidiDestination } from '@/core/document/destinations';
 import type { Controller, ControllerDocument, Preset } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import type { Song } from '@/core/document/setListSchema';
+import type { SetListSong } from '@/core/document/setListSchema';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import { movePrograms } from '@/core/editor/setLists/songPrograms';
 import { MODULE_DEVICE_ID, MORPH_PRESET_IDS, SILENCE_PRESET_ID } from './liveRigPages';
@@ -13,7 +13,7 @@ import { MODULE_DEVICE_ID, MORPH_PRESET_IDS, SILENCE_PRESET_ID } from './liveRig
 const PEDAL_CC = 80;
 const FADE_OUT_MS = 4_000;
 
-interface SongPlan extends Pick<Song, 'name' | 'key' | 'tempoBpm' | 'cue'> {
+interface SongPlan extends Pick<SetListSong, 'name' | 'key' | 'tempoBpm' | 'cue'> {
   pageName: string;
   /** The step of each stepper of the Stage page, from the left. */
   programs: string[];

@@ -33,6 +33,6 @@ export interface ScaleLock {
   scaleIndex: number;
 }
 
-export function isNoteInScale(note: number, { root, scaleIndex }: ScaleLock): boolean {
+export function isMidiNoteInScale(note: number, { root, scaleIndex }: ScaleLock): boolean {
   return SCALES[scaleIndex]?.intervals.includes((note - root + 12) % 12) === true;
 }

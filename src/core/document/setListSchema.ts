@@ -41,5 +41,5 @@ export const setListArraySchema = z
   .array(setListSchema)
   .max(MAX_SET_LIST_COUNT, { error: SET_LIST_LIMIT_MESSAGE });
 
-export type Song = z.infer<typeof songSchema>;
+export type SetListSong = z.infer<typeof songSchema>;
 export type SetList = z.infer<typeof setListSchema>;

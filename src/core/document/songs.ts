@@ -5,16 +5,16 @@ import { getEventDestination } from './destinations';
 import type { Destination } from './destinationSchema';
 import type { ControllerDocument, Preset } from './documentSchema';
 import { listModuleEvents } from './listEvents';
-import type { Song } from './setListSchema';
+import type { SetListSong } from './setListSchema';
 
 /** The songs of every set list. */
-export function listSongs({ setLists = [] }: Pick<ControllerDocument, 'setLists'>): Song[] {
+export function listSongs({ setLists = [] }: Pick<ControllerDocument, 'setLists'>): SetListSong[] {
   return setLists.flatMap(({ songs }) => songs);
 }
 
 export function findSongPreset(
   { presets }: Pick<ControllerDocument, 'presets'>,
-  song: Song
+  song: SetListSong
 ): Preset | undefined {
   return presets.find(({ id }) => id === song.presetId);
 }
@@ -22,7 +22,7 @@ export function findSongPreset(
 /** For the user: what `song` refers to that no longer exists. */
 export function listSongProblems(
   document: Pick<ControllerDocument, 'pages' | 'presets'>,
-  song: Song
+  song: SetListSong
 ): string[] {
   const lacksPreset = song.presetId !== undefined && !findSongPreset(document, song);
   const lacksPage =
@@ -51,7 +51,10 @@ function listEventDestinations(
 }
 
 /** The destinations that the events and the preset of `song` send to. */
-export function listSongDestinations(document: ControllerDocument, song: Song): Destination[] {
+export function listSongDestinations(
+  document: ControllerDocument,
+  song: SetListSong
+): Destination[] {
   const preset = findSongPreset(document, song);
   const presetEvents = preset ? listPresetEvents(document, preset) : [];
   return listEventDestinations(document, [...song.events, ...presetEvents]);
@@ -61,7 +64,7 @@ export function listSongDestinations(document: ControllerDocument, song: Song): 
 export function listSongsUsingDestination(
   document: ControllerDocument,
   destinationId: string
-): Song[] {
+): SetListSong[] {
   const usesDestination = (events: readonly ControlEvent[]): boolean =>
     listEventDestinations(document, events).some(({ id }) => id === destinationId);
   const songs = listSongs(document);

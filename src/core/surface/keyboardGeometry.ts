@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import { isNoteInScale, type ScaleLock } from '@/core/common/scales';
+import { isMidiNoteInScale, type ScaleLock } from '@/core/common/scales';
 import { containsPoint, type Point, type Rect, type Size } from './geometry';
 import { getTouchVelocity } from './pressBehavior';
 
@@ -36,7 +36,7 @@ export function getKeyboardGeometry(
   const isBlack = (index: number): boolean =>
     !scale && BLACK_PITCH_CLASSES.includes((firstNote + index) % 12);
   const indexes = Array.from({ length: keyCount }, (_, index) => index).filter(
-    (index) => !scale || isNoteInScale(firstNote + index, scale)
+    (index) => !scale || isMidiNoteInScale(firstNote + index, scale)
   );
   // A black key at either end overhangs its only white neighbor, in white key widths.
   const getOverhang = (index: number): number => (isBlack(index) ? BLACK_KEY_WIDTH / 2 : 0);

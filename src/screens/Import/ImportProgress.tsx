@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
-import { ProgressBar } from '@/components/common/ProgressBar';
+import { PercentProgressBar } from '@/components/common/PercentProgressBar';
 import { palette, spacing } from '@/theme/tokens';
 
 interface ImportProgressProps {
@@ -22,7 +22,7 @@ export function ImportProgress({ title, percent, onCancel }: ImportProgressProps
         {title}
       </AppText>
       <View style={styles.bar}>
-        <ProgressBar label="Import progress" percent={percent} />
+        <PercentProgressBar label="Import progress" percent={percent} />
       </View>
       <AppText variant="valueSmall" color={palette.textSecondary}>
         {percent}%

@@ -7,7 +7,7 @@ import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { EmptyState } from '@/components/notices/EmptyState';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { SetList, Song } from '@/core/document/setListSchema';
+import type { SetList, SetListSong } from '@/core/document/setListSchema';
 import { findSongLimitProblem, moveSong } from '@/core/editor/setLists/setListEdits';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useToast } from '@/hooks/useToast';
@@ -25,7 +25,7 @@ interface SetListSongsProps {
   currentIndex: number;
 }
 
-type SongsSheet = { kind: 'paste' } | { kind: 'song'; song?: Song };
+type SongsSheet = { kind: 'paste' } | { kind: 'song'; song?: SetListSong };
 
 /** The songs of one set list in their order, and the ways to add more. */
 export function SetListSongs(props: SetListSongsProps): ReactElement {

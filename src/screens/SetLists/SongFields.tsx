@@ -15,7 +15,7 @@ import {
 import { findClockSource } from '@/core/document/clockDestinations';
 import { getDestinationName, getMidiDestination } from '@/core/document/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { Song } from '@/core/document/setListSchema';
+import type { SetListSong } from '@/core/document/setListSchema';
 import { findSongEventProblem, SONG_TRIGGERS } from '@/core/document/validation/setListValidation';
 
 /** The `presetId` of a song in the form whose preset is yet to be stored. */
@@ -41,7 +41,7 @@ function listPresetOptions({ presets }: ControllerDocument): ChoiceOption<string
 }
 
 interface ReferenceFieldProps {
-  control: Control<Song>;
+  control: Control<SetListSong>;
   name: 'presetId' | 'pageId';
   label: string;
   options: readonly ChoiceOption<string>[];
@@ -70,7 +70,7 @@ function ReferenceField({
 
 interface SongFieldsProps {
   document: ControllerDocument;
-  control: Control<Song>;
+  control: Control<SetListSong>;
 }
 
 export function SongFields({ document, control }: SongFieldsProps): ReactElement {

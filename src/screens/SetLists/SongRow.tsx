@@ -7,12 +7,12 @@ import { SpringPressable } from '@/components/common/SpringPressable';
 import { formatCount } from '@/core/common/formatCount';
 import { formatSongTempo } from '@/core/controllers/modular/songs/setListReadout';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { Song } from '@/core/document/setListSchema';
+import type { SetListSong } from '@/core/document/setListSchema';
 import { findSongPreset, listSongProblems } from '@/core/document/songs';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 
-function describeSong(document: ControllerDocument, song: Song): string {
+function describeSong(document: ControllerDocument, song: SetListSong): string {
   const preset = findSongPreset(document, song);
   const page = document.pages.find(({ id }) => id === song.pageId);
   const parts = [
@@ -27,7 +27,7 @@ function describeSong(document: ControllerDocument, song: Song): string {
 
 interface SongRowProps {
   document: ControllerDocument;
-  song: Song;
+  song: SetListSong;
   index: number;
   isCurrent: boolean;
   onEdit: () => void;

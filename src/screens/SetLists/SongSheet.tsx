@@ -11,7 +11,7 @@ import { DiscardDialog } from '@/components/sheets/DiscardDialog';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { Song } from '@/core/document/setListSchema';
+import type { SetListSong } from '@/core/document/setListSchema';
 import { songFormSchema } from '@/core/document/validation/setListValidation';
 import {
   type DocumentEdit,
@@ -30,14 +30,14 @@ interface SongSheetProps {
   model: ModularModel;
   setListId: string;
   /** Absent: the sheet adds a song. */
-  song?: Song;
+  song?: SetListSong;
   onClose: () => void;
 }
 
 function SongForm({ document, model, setListId, song, onClose }: SongSheetProps): ReactElement {
   const { createId } = useAppContext().services;
   const applyEdit = useDocumentEdit(document.controller.id);
-  const [defaultValues] = useState<Song>(() => ({
+  const [defaultValues] = useState<SetListSong>(() => ({
     id: createId(),
     name: '',
     key: '',
@@ -48,7 +48,7 @@ function SongForm({ document, model, setListId, song, onClose }: SongSheetProps)
     events: [],
     ...song,
   }));
-  const { control, handleSubmit, setError, formState } = useForm<Song>({
+  const { control, handleSubmit, setError, formState } = useForm<SetListSong>({
     defaultValues,
     resolver: zodResolver(songFormSchema),
   });
@@ -57,13 +57,13 @@ function SongForm({ document, model, setListId, song, onClose }: SongSheetProps)
   const [question, setQuestion] = useState<'discard' | 'delete'>();
   const requestClose = useActionAfterInput(isDirty ? () => setQuestion('discard') : onClose);
 
-  function putCurrentValues(fields: Song): DocumentEdit {
+  function putCurrentValues(fields: SetListSong): DocumentEdit {
     const content = { events: fields.events, values: model.getPresetValues() };
     const { events, values } = movePrograms(document, content, createId);
     return putSongWithPreset(setListId, { ...fields, events, presetId: createId() }, values);
   }
 
-  function saveSong(fields: Song): void {
+  function saveSong(fields: SetListSong): void {
     // Input such as channel 17 stays in its field and never reaches `fields`.
     const message = focusRefusedField();
     if (message !== undefined) return setError('events', { message });

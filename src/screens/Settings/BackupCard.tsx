@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ListRow } from '@/components/common/ListRow';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
-import { ProgressBar } from '@/components/common/ProgressBar';
+import { PercentProgressBar } from '@/components/common/PercentProgressBar';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useControllerSharing } from '@/hooks/useControllerSharing';
@@ -38,7 +38,7 @@ export function BackupCard({ style }: { style: StyleProp<ViewStyle> }): ReactEle
             hasDivider
             trailing={<ActionButton label="Cancel" onPress={cancelExport} />}
           />
-          <ProgressBar label="Backup progress" percent={exportPercent} />
+          <PercentProgressBar label="Backup progress" percent={exportPercent} />
         </View>
       )}
       <ListRow

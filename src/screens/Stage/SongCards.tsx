@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { ProgressBar } from '@/components/common/ProgressBar';
+import { PercentProgressBar } from '@/components/common/PercentProgressBar';
 import { getShades } from '@/components/surface/drawing/shades';
 import type { SetListReadout, SongTexts } from '@/core/surface/visuals';
 import { palette, radii, spacing } from '@/theme/tokens';
@@ -46,7 +46,7 @@ export function NowCard({ readout, detailSize, beatLamps, onResend }: NowCardPro
             </AppText>
           )}
           <View style={styles.fill}>
-            <ProgressBar
+            <PercentProgressBar
               label="Set list"
               percent={Math.round((100 * songNumber) / Math.max(1, songCount))}
             />

@@ -4,29 +4,29 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { SpringPressable } from '@/components/common/SpringPressable';
-import type { Song } from '@/core/document/setListSchema';
+import type { SetListSong } from '@/core/document/setListSchema';
 import { palette, radii, spacing } from '@/theme/tokens';
 
 const ROW_HEIGHT = 48;
 
 interface StageSongListProps {
-  songs: readonly Song[];
+  songs: readonly SetListSong[];
   /** -1 before the first song. */
   currentIndex: number;
-  hasProblem: (song: Song) => boolean;
-  onSelect: (song: Song) => void;
+  hasProblem: (song: SetListSong) => boolean;
+  onSelect: (song: SetListSong) => void;
 }
 
 /** The whole set, scrolled so that the current song is second. A tap jumps to a song. */
 export function StageSongList(props: StageSongListProps): ReactElement {
   const { songs, currentIndex, hasProblem, onSelect } = props;
-  const listRef = useRef<FlatList<Song>>(null);
+  const listRef = useRef<FlatList<SetListSong>>(null);
   const topIndex = Math.max(0, currentIndex - 1);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: topIndex * ROW_HEIGHT, animated: false });
   }, [topIndex]);
 
-  function renderRow(song: Song, index: number): ReactElement {
+  function renderRow(song: SetListSong, index: number): ReactElement {
     const isCurrent = index === currentIndex;
     const detailColor = isCurrent ? palette.accentText : palette.textTertiary;
     const nameColor = index > currentIndex ? palette.textPrimary : detailColor;

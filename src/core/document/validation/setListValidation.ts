@@ -10,7 +10,7 @@ import { selectsSong } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { listDuplicateProblems } from './moduleValidation';
-import { type SetList, type Song, songSchema } from '../setListSchema';
+import { type SetList, type SetListSong, songSchema } from '../setListSchema';
 
 /** Selecting a song is a press that has no release. */
 export const SONG_TRIGGERS: readonly EventTrigger[] = ['press'];
@@ -21,7 +21,7 @@ export function findSongEventProblem({ action, trigger }: ControlEvent): string 
   return SONG_TRIGGERS.includes(trigger) ? undefined : 'The events of a song are sent on press.';
 }
 
-function listSongEventProblems({ events }: Song): FieldProblem[] {
+function listSongEventProblems({ events }: SetListSong): FieldProblem[] {
   return events.flatMap((event, index) =>
     prefixProblems(
       ['events', index],
@@ -32,7 +32,7 @@ function listSongEventProblems({ events }: Song): FieldProblem[] {
 
 /** Trims the texts of a form, in which a blank text stands for an absent field. */
 export const songFormSchema = z.preprocess(
-  (fields: Song) =>
+  (fields: SetListSong) =>
     Object.fromEntries(
       Object.entries(fields)
         .map(([name, value]): [string, unknown] => [

@@ -5,7 +5,7 @@ import { tempoSchema } from '@/core/common/tempo';
 import { truncateText } from '@/core/document/controllerNames';
 import type { CreateId } from '@/core/document/createDocument';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { Song } from '@/core/document/setListSchema';
+import type { SetListSong } from '@/core/document/setListSchema';
 import { listSongs } from '@/core/document/songs';
 import { copySong } from './setListEdits';
 
@@ -33,7 +33,7 @@ function parseTempoCell(cell: string): number | undefined {
 }
 
 /** A cell after the title is the key or the tempo if it reads as one, and otherwise part of the cue. */
-function parseLine(line: string): Omit<Song, 'id' | 'events'> {
+function parseLine(line: string): Omit<SetListSong, 'id' | 'events'> {
   const [title = '', ...cells] = line.split('\t').map((cell) => cell.trim());
   const name = truncateText(title, MAX_NAME_LENGTH).trim();
   const key = cells.find((cell) => KEY_CELL.test(cell));
@@ -61,7 +61,7 @@ export function createPastedSongs(
   lines: readonly string[],
   document: ControllerDocument,
   createId: CreateId
-): Song[] {
+): SetListSong[] {
   const songsByName = indexByName(listSongs(document));
   const presetsByName = indexByName(document.presets);
   return lines.map(parseLine).map((fields) => {

@@ -6,7 +6,7 @@ import type { ControllerDocument, Preset } from '@/core/document/documentSchema'
 import {
   SET_LIST_LIMIT_MESSAGE,
   type SetList,
-  type Song,
+  type SetListSong,
   SONG_LIMIT_MESSAGE,
 } from '@/core/document/setListSchema';
 import { moveItem } from '../edits/listItems';
@@ -23,7 +23,7 @@ export function findSongLimitProblem({ songs }: SetList, addedCount: number): st
   return songs.length + addedCount > MAX_SONGS_PER_SET_LIST ? SONG_LIMIT_MESSAGE : undefined;
 }
 
-export function copySong(song: Song, createId: CreateId): Song {
+export function copySong(song: SetListSong, createId: CreateId): SetListSong {
   const events = song.events.map((event) => ({ ...event, id: createId() }));
   return { ...song, id: createId(), events };
 }
@@ -60,7 +60,10 @@ function changeSetList(setListId: string, change: (setList: SetList) => SetList)
 }
 
 /** Past the limit it changes nothing. */
-function changeSongs(setListId: string, change: (songs: Song[]) => Song[]): DocumentEdit {
+function changeSongs(
+  setListId: string,
+  change: (songs: SetListSong[]) => SetListSong[]
+): DocumentEdit {
   return changeSetList(setListId, (setList) => {
     const songs = change(setList.songs);
     return songs.length > MAX_SONGS_PER_SET_LIST ? setList : { ...setList, songs };
@@ -71,12 +74,12 @@ export function renameSetList(setListId: string, name: string): DocumentEdit {
   return changeSetList(setListId, (setList) => ({ ...setList, name }));
 }
 
-export function appendSongs(setListId: string, addedSongs: readonly Song[]): DocumentEdit {
+export function appendSongs(setListId: string, addedSongs: readonly SetListSong[]): DocumentEdit {
   return changeSongs(setListId, (songs) => [...songs, ...addedSongs]);
 }
 
 /** Replaces the song that has the id of `song`, or else appends it. */
-export function putSong(setListId: string, song: Song): DocumentEdit {
+export function putSong(setListId: string, song: SetListSong): DocumentEdit {
   return changeSongs(setListId, (songs) =>
     songs.some(({ id }) => id === song.id)
       ? songs.map((other) => (other.id === song.id ? song : other))
@@ -87,7 +90,7 @@ export function putSong(setListId: string, song: Song): DocumentEdit {
 /** Like `putSong`, and stores `values` in the first free slot as the preset that `song` names. */
 export function putSongWithPreset(
   setListId: string,
-  song: Song & { presetId: string },
+  song: SetListSong & { presetId: string },
   values: Preset['values']
 ): DocumentEdit {
   return (document) => {

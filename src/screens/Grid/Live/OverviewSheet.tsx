@@ -10,7 +10,7 @@ import { FlatList } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import { ProgressBar } from '@/components/common/ProgressBar';
+import { PercentProgressBar } from '@/components/common/PercentProgressBar';
 import { SearchField } from '@/components/fields/SearchField';
 import { EmptyState } from '@/components/notices/EmptyState';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
@@ -117,7 +117,7 @@ export function OverviewSheet(props: OverviewSheetProps): ReactElement {
               ? 'Reading the set…'
               : 'Waiting for Live to reply…'}
           </AppText>
-          <ProgressBar label="Reading the set" percent={percent} />
+          <PercentProgressBar label="Reading the set" percent={percent} />
         </>
       )}
     </ModalSheet>

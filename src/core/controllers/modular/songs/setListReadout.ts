@@ -1,24 +1,28 @@
 import { findClockSource } from '@/core/document/clockDestinations';
 import { getDestinationName } from '@/core/document/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
-import type { Song } from '@/core/document/setListSchema';
+import type { SetListSong } from '@/core/document/setListSchema';
 import { listSongProblems } from '@/core/document/songs';
 import { EMPTY_READOUT, NO_SONG_TEXTS } from '@/core/moduleKinds/SongInput';
 import type { SetListReadout, SongTexts } from '@/core/surface/visuals';
 import { locateCursor, type SongCursor } from './songCursor';
 
 /** A song's `tempoBpm` has no effect while `controller` has a clock source. */
-export function formatSongTempo(controller: Controller, { tempoBpm }: Song): string {
+export function formatSongTempo(controller: Controller, { tempoBpm }: SetListSong): string {
   if (tempoBpm === undefined) return '';
   return findClockSource(controller) ? 'Ext. clock' : `${tempoBpm} BPM`;
 }
 
-function createSongTexts(controller: Controller, heading: string, song: Song): SongTexts {
+function createSongTexts(controller: Controller, heading: string, song: SetListSong): SongTexts {
   const { name, key = '', cue = '' } = song;
   return { heading, title: name, key, tempo: formatSongTempo(controller, song), cue };
 }
 
-function describeProblem(document: ControllerDocument, cursor: SongCursor, song: Song): string {
+function describeProblem(
+  document: ControllerDocument,
+  cursor: SongCursor,
+  song: SetListSong
+): string {
   const unsentNames = document.controller.destinations
     .filter(({ id }) => cursor.unsentDestinationIds?.includes(id))
     .map(getDestinationName);

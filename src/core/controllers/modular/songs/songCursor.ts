@@ -4,7 +4,7 @@ import { deepEqual } from 'fast-equals';
 import { z } from 'zod';
 
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { SetList, Song } from '@/core/document/setListSchema';
+import type { SetList, SetListSong } from '@/core/document/setListSchema';
 
 export const songCursorSchema = z.object({
   /** Absent or deleted: the first set list. */
@@ -47,12 +47,16 @@ export function locateCursor(
 export function findCurrentSong(
   document: ControllerDocument,
   cursor: SongCursor
-): Song | undefined {
+): SetListSong | undefined {
   const { setList, currentIndex } = locateCursor(document, cursor);
   return setList?.songs[currentIndex];
 }
 
-const listSentFields = (song: Song): unknown[] => [song.presetId, song.tempoBpm, song.events];
+const listSentFields = (song: SetListSong): unknown[] => [
+  song.presetId,
+  song.tempoBpm,
+  song.events,
+];
 
 /** `cursor` after the edit from `previous` to `next`. It is the same object if that changes nothing. */
 export function followEdit(

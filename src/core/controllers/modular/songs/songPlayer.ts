@@ -3,7 +3,7 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { Destination } from '@/core/document/destinationSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { SetList, Song } from '@/core/document/setListSchema';
+import type { SetList, SetListSong } from '@/core/document/setListSchema';
 import { listSongDestinations } from '@/core/document/songs';
 import type { SongInput } from '@/core/moduleKinds/SongInput';
 import { getRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
@@ -54,7 +54,10 @@ export function createSongPlayer(
     changes.emit();
   }
 
-  function listDestinationIds(song: Song, isIncluded: (routeId: RouteId) => boolean): string[] {
+  function listDestinationIds(
+    song: SetListSong,
+    isIncluded: (routeId: RouteId) => boolean
+  ): string[] {
     const { controller } = document;
     const accepts = (destination: Destination): boolean =>
       isIncluded(getRouteId(controller, destination));
@@ -89,7 +92,7 @@ export function createSongPlayer(
       sendSong(setList, direction === 1 ? nextIndex : previousIndex, causeRouteId);
     },
     selectSong(songId, causeRouteId) {
-      const hasId = ({ id }: Song): boolean => id === songId;
+      const hasId = ({ id }: SetListSong): boolean => id === songId;
       const setList = document.setLists?.find(({ songs }) => songs.some(hasId));
       sendSong(setList, setList?.songs.findIndex(hasId) ?? -1, causeRouteId);
       return setList !== undefined;

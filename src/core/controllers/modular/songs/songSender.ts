@@ -2,7 +2,7 @@
 
 import { getMidiDestination } from '@/core/document/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
-import type { Song } from '@/core/document/setListSchema';
+import type { SetListSong } from '@/core/document/setListSchema';
 import { findSongPreset } from '@/core/document/songs';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { listValueEvents } from '@/core/moduleKinds/moduleState';
@@ -14,7 +14,7 @@ import type { ModuleRegistry } from '../moduleRegistry';
 import { createCauseProgramFilter } from '../recallRules';
 
 export interface SongSender {
-  sendSong: (document: ControllerDocument, song: Song, causeRouteId?: RouteId) => void;
+  sendSong: (document: ControllerDocument, song: SetListSong, causeRouteId?: RouteId) => void;
   canSend: (routeId: RouteId) => boolean;
   /** The routes for which the last song still has delayed events, a fade or a paced recall. */
   listPendingRouteIds: () => RouteId[];

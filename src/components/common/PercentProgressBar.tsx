@@ -9,7 +9,7 @@ interface ProgressBarProps {
   percent: number;
 }
 
-export function ProgressBar({ label, percent }: ProgressBarProps): ReactElement {
+export function PercentProgressBar({ label, percent }: ProgressBarProps): ReactElement {
   return (
     <View
       accessible
