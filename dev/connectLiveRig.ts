@@ -1,5 +1,5 @@
 import { MODULE_DEVICE_ID } from '@/content/starters/liveRigPages';
-import { configureDestination } from '@/core/document/destinations';
+import { configureDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { DevServices } from './createDevServices';
 import { getFakePortId } from './midi.fake';

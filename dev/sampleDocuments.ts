@@ -2,7 +2,7 @@ import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
 import { getControlHue } from '@/core/common/color';
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from '@/core/common/limits';
 

@@ -2,7 +2,7 @@ import type { InitialState } from '@react-navigation/native';
 
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
 import { selectLiveHost } from '@/core/controllers/grid/live/hostChoice';
-import { configureDestination } from '@/core/document/destinations';
+import { configureDestination } from '@/core/document/destinations/destinations';
 import { createControllerDocument, type NewDocumentOptions } from '@/core/document/createDocument';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { getAppStores } from '@/stores/appStores';

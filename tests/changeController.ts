@@ -1,4 +1,7 @@
-import { configureDestination, type DestinationSettings } from '@/core/document/destinations';
+import {
+  configureDestination,
+  type DestinationSettings,
+} from '@/core/document/destinations/destinations';
 import { type Controller, controllerSchema } from '@/core/document/documentSchema';
 
 export type ControllerChanges = Partial<Controller> & DestinationSettings;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { BUTTON_IDS } from '@/core/protocols/dawSurface/buttonIds';
 import { createControllerDocument, createPage } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { dawTemplateIdSchema } from '@/core/document/dawStateSchema';
 import { controllerTypeSchema, themeIdSchema } from '@/core/document/documentSchema';
 import { eventTypeSchema } from '@/core/eventTypes/eventSchema';

@@ -1,5 +1,5 @@
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import type { RemoteMapping, RemoteSource } from '@/core/document/remoteSchema';
+import type { RemoteMapping, RemoteSource } from '@/core/document/remote/remoteSchema';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import type { Action } from '@/core/eventTypes/actions/actionSchema';
 import { createEvent } from '@/core/eventTypes/createEvent';

@@ -1,5 +1,5 @@
 import { getFakePortId } from '@dev/midi.fake';
-import type { Destination, MidiDestination } from '@/core/document/destinationSchema';
+import type { Destination, MidiDestination } from '@/core/document/destinations/destinationSchema';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { advanceTime } from './networkTime';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getControlHue } from '@/core/common/color';
 import { createPage } from '@/core/document/createDocument';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { themeIdSchema } from '@/core/document/documentSchema';
 import { DEFAULT_LFO } from '@/core/moduleKinds/lfoSchema';
 import { expect, openApp } from '../support/app';

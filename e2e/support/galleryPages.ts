@@ -1,6 +1,6 @@
 import { getControlHue } from '@/core/common/color';
 import { createPage } from '@/core/document/createDocument';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import {
   type ControlModule,

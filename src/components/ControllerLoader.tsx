@@ -5,7 +5,10 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControllerRuntime } from '@/core/controllers/createControllerRuntime';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { type LoadFailureCause, useControllerRuntime } from '@/hooks/useControllerRuntime';
+import {
+  type LoadFailureCause,
+  useControllerRuntime,
+} from '@/hooks/controller/useControllerRuntime';
 import { findEntry } from '@/stores/libraryEntry';
 import { palette } from '@/theme/tokens';
 import { EmptyState } from '@/components/notices/EmptyState';

@@ -1,6 +1,6 @@
 import { getControlHue } from '@/core/common/color';
 import { createControllerDocument } from '@/core/document/createDocument';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControllerDocument, ThemeId } from '@/core/document/documentSchema';
 import type { ControlModule, ModuleKind } from '@/core/moduleKinds/moduleSchema';
 import type { Plan } from '@/core/document/plans/features';

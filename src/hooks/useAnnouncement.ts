@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import { useIsScreenCovered } from './useIsScreenCovered';
+import { useIsScreenCovered } from './window/useIsScreenCovered';
 
 /** iOS has no live regions, and those of Android can miss a view that has just been mounted. */
 export function announceText(text: string): void {

@@ -6,9 +6,9 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconGlyphName } from '@/components/common/Icon';
 import { SpringPressable } from '@/components/common/SpringPressable';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useMotionMode } from '@/hooks/useIsMotionReduced';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useMotionMode } from '@/hooks/window/useIsMotionReduced';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { durationsMs, fontFamilies, palette, sizes } from '@/theme/tokens';
 import type { TabRoutes } from '@/routes/routes';
 import { computeTabLayout, TAB_FONT_SIZE } from './tabLayout';

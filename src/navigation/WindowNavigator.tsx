@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ToastOutlet } from '@/components/notices/ToastOutlet';
 import { SheetOutlet } from '@/components/sheets/SheetOutlet';
 import { StorageBanner } from '@/components/StorageBanner';
-import { ReducedMotionContext, useSystemReducedMotion } from '@/hooks/useIsMotionReduced';
+import { ReducedMotionContext, useSystemReducedMotion } from '@/hooks/window/useIsMotionReduced';
 import { ConnectionSetupScreen } from '@/screens/ConnectionSetup/ConnectionSetupScreen';
 import { ControllerConnectionsScreen } from '@/screens/Connections/ControllerConnectionsScreen';
 import { InvitationPrompt } from '@/screens/Connections/InvitationPrompt';

@@ -2,7 +2,7 @@ import { divideTask, type SlicedTask } from '@/core/common/slicedTask';
 import { runSteps } from '@/core/common/steps';
 import { createUniqueName } from '@/core/document/controllerNames';
 import { retargetControllers } from '@/core/document/copyWithNewIds';
-import { revokeNetworkAccess } from '@/core/document/destinations';
+import { revokeNetworkAccess } from '@/core/document/destinations/destinations';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
 import { replaceImageUris } from '@/core/document/listImageUris';
 import { canAddController } from '@/core/document/plans/features';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type ControllerDocument, controllerSchema } from '@/core/document/documentSchema';
-import { listOpenedControllerIds } from '@/core/document/eventOwners';
+import { listOpenedControllerIds } from '@/core/document/events/eventOwners';
 import { listImageUris } from '@/core/document/listImageUris';
 import { featureSchema } from '@/core/document/plans/features';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { configureDestination, type DestinationSettings } from '@/core/document/destinations';
+import {
+  configureDestination,
+  type DestinationSettings,
+} from '@/core/document/destinations/destinations';
 import { createUniqueName } from '@/core/document/controllerNames';
 import { copyDocument } from '@/core/document/copyWithNewIds';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';

@@ -1,6 +1,6 @@
-import { describeStoppedInputs } from '@/core/document/destinationUsage';
-import { listTargetUserNames } from '@/core/document/eventOwners';
-import { createThruZone } from '@/core/document/thruZones';
+import { describeStoppedInputs } from '@/core/document/destinations/destinationUsage';
+import { listTargetUserNames } from '@/core/document/events/eventOwners';
+import { createThruZone } from '@/core/document/remote/thruZones';
 import { deleteModules } from '@/core/editor/edits/moduleEdits';
 import { deletePage } from '@/core/editor/edits/pageEdits';
 import { listOpenerNames } from '@/stores/libraryEntry';

@@ -1,5 +1,5 @@
 import { getFakePortId } from '@dev/midi.fake';
-import { addDestination, removeDestination } from '@/core/document/destinations';
+import { addDestination, removeDestination } from '@/core/document/destinations/destinations';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { setModuleDestination } from '@/core/editor/edits/destinationEdits';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';

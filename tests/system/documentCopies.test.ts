@@ -1,5 +1,5 @@
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
-import { revokeNetworkAccess } from '@/core/document/destinations';
+import { revokeNetworkAccess } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createControllerFile } from '@/core/document/file/controllerFile';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDevServices } from '@dev/createDevServices';
 import { seedLibrary } from '@dev/seedLibrary';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { pressButtons, pressElement } from '../pressElement';
 import { renderApp } from '../renderApp';
 import { dragControl, findControl } from '../surfaceTouches';

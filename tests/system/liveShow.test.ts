@@ -1,9 +1,9 @@
 /** The Live Rig starter, with several features at work at once. */
 
 import { STARTER_LAYOUTS } from '@/content/starters/starterLayouts';
-import { configureDestination } from '@/core/document/destinations';
+import { configureDestination } from '@/core/document/destinations/destinations';
 import { findSongPreset } from '@/core/document/songs';
-import { createThruZone } from '@/core/document/thruZones';
+import { createThruZone } from '@/core/document/remote/thruZones';
 import { clearPreset } from '@/core/controllers/modular/presetEdits';
 import { exportText, importFile, openFile } from '../controllerFiles';
 import { createFixtureId } from '../modularFixtures';

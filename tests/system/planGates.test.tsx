@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import type { DevOptions } from '@dev/createDevServices';
 import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
-import { addDestination } from '@/core/document/destinations';
+import { addDestination } from '@/core/document/destinations/destinations';
 import { type Feature, FEATURES, hasFeature, planSchema } from '@/core/document/plans/features';
 import { exportText } from '../controllerFiles';
 import { pressButtons, pressElement } from '../pressElement';

@@ -1,9 +1,9 @@
 import { copyDocument } from '@/core/document/copyWithNewIds';
-import { removeDestination } from '@/core/document/destinations';
+import { removeDestination } from '@/core/document/destinations/destinations';
 import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { findMappingProblem } from '@/core/document/validation/remoteProblems';
-import { createThruZone } from '@/core/document/thruZones';
+import { createThruZone } from '@/core/document/remote/thruZones';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
 import { createFixtureId } from '../modularFixtures';

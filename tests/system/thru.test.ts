@@ -1,6 +1,6 @@
-import { configureDestination, removeDestination } from '@/core/document/destinations';
+import { configureDestination, removeDestination } from '@/core/document/destinations/destinations';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
-import { createThruZone, findThruProblem } from '@/core/document/thruZones';
+import { createThruZone, findThruProblem } from '@/core/document/remote/thruZones';
 import { createMidiDevice, startStageRig } from '../stageRig';
 
 const MODULE = createMidiDevice('Module', 'Monitor 2', { baseChannel: 3 });

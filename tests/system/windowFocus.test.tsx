@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { createFixturePage } from '../modularFixtures';
 import { renderApp } from '../renderApp';

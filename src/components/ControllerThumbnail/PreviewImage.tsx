@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useActiveEffect } from '@/hooks/window/useActiveEffect';
 import { palette } from '@/theme/tokens';
 import { Icon } from '@/components/common/Icon';
 import { LoadingPlaceholder } from '@/components/notices/LoadingPlaceholder';

@@ -6,7 +6,7 @@ import { drawControlVisual } from '@/components/surface/drawing/drawControlVisua
 import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
 import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
-import { composePage } from '@/core/document/composePage';
+import { composePage } from '@/core/document/layout/composePage';
 
 const EMPTY_PAGE_PREVIEW: SurfacePreview = {
   width: 240,

@@ -1,7 +1,7 @@
 import { type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { FontScaleLimitContext } from '@/hooks/useFontScale';
+import { FontScaleLimitContext } from '@/hooks/window/useFontScale';
 import { palette, textStyles } from '@/theme/tokens';
 
 export interface AppTextProps extends TextProps {

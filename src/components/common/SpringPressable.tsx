@@ -6,7 +6,7 @@ import type { Feature } from '@/core/document/plans/features';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLockHint } from '@/hooks/useFeature';
 import { useHaptics } from '@/hooks/useHaptics';
-import { useMotionMode } from '@/hooks/useIsMotionReduced';
+import { useMotionMode } from '@/hooks/window/useIsMotionReduced';
 import { useActionAfterInput } from '@/hooks/usePendingInput';
 import { durationsMs } from '@/theme/tokens';
 

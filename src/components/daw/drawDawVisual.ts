@@ -6,7 +6,7 @@ import type {
   TabVisual,
 } from '@/core/controllers/daw/scene/dawVisuals';
 import { DAW_FADER_OPTIONS } from '@/core/controllers/daw/scene/stripControls';
-import { getFaderGeometry } from '@/core/surface/faderGeometry';
+import { getFaderGeometry } from '@/core/surface/controlGeometry/faderGeometry';
 import { centerRect, getBounds, insetRect, type Size } from '@/core/surface/geometry';
 import { MAX_14_BIT } from '@/core/protocols/midi/messages';
 import { palette } from '@/theme/tokens';

@@ -7,7 +7,7 @@ import { formatHex, formatHexByte } from '@/core/protocols/midi/hex';
 import { previewEvent } from '@/core/editor/previewEvent';
 import { decodeOscPacket, formatOscMessage } from '@/core/protocols/osc/oscPackets';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';

@@ -6,8 +6,8 @@ import {
   getEventDestination,
   getStoredDestinationId,
   hasSeveralDestinations,
-} from '@/core/document/destinations';
-import type { DestinationProtocol } from '@/core/document/destinationSchema';
+} from '@/core/document/destinations/destinations';
+import type { DestinationProtocol } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { getTargetName } from '@/core/runtime/connectionSummary';

@@ -1,14 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEventProtocol, getMidiDestination } from '@/core/document/destinations';
+import { getEventProtocol, getMidiDestination } from '@/core/document/destinations/destinations';
 import { type ControlEvent, eventFieldsSchema } from '@/core/eventTypes/eventSchema';
 import { updateEvent } from '@/core/eventTypes/createEvent';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
 import { applyLearnedMessage } from '@/core/editor/learn/applyLearnedMessage';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { useFeatureGate } from '@/hooks/useFeature';
-import { useLibraryController } from '@/hooks/useLibraryController';
+import { useLibraryController } from '@/hooks/controller/useLibraryController';
 import { useToast } from '@/hooks/useToast';
 import { ActionButton } from '@/components/common/ActionButton';
 import { FieldButton } from '@/components/liveForm/FieldButton';
@@ -21,7 +21,7 @@ import { EventOptionFields, OPTION_FIELD_NAMES } from './EventOptionFields';
 import { EVENT_VIEWS } from './eventTypes/eventViews';
 import { LearnNotice } from './LearnNotice';
 import { useLearn } from './useLearn';
-import { getDeviceAddress } from '@/core/document/destinationSchema';
+import { getDeviceAddress } from '@/core/document/destinations/destinationSchema';
 import { listDumpFieldProblems } from '@/core/eventTypes/dumpFields';
 import { bindEventToDevice } from '@/core/eventTypes/sysexEvents';
 import { SysexSettingsRow } from '@/components/sysexSettings/SysexSettingsRow';

@@ -5,7 +5,7 @@ import {
   getDestinationName,
   getEventDestination,
   hasSeveralDestinations,
-} from '@/core/document/destinations';
+} from '@/core/document/destinations/destinations';
 import type { ValueRange } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent, EventTrigger, EventType } from '@/core/eventTypes/eventSchema';
 import { listEventProblems } from '@/core/eventTypes/eventValidation';
@@ -18,7 +18,7 @@ import { moveItem, removeItem, replaceItem } from '@/core/editor/edits/listItems
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
-import { useLibraryController } from '@/hooks/useLibraryController';
+import { useLibraryController } from '@/hooks/controller/useLibraryController';
 import { palette, radii } from '@/theme/tokens';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';

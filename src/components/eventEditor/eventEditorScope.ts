@@ -1,4 +1,4 @@
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
 import type { EventOwner } from '@/core/editor/previewEvent';

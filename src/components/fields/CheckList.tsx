@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { palette, spacing, textStyles } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';

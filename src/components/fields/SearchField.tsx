@@ -1,7 +1,7 @@
 import { type ReactElement, useContext, useState } from 'react';
 import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
 
-import { FontScaleLimitContext } from '@/hooks/useFontScale';
+import { FontScaleLimitContext } from '@/hooks/window/useFontScale';
 import { fontFamilies, palette, radii, sizes } from '@/theme/tokens';
 import { fieldStyles } from './FieldFrame';
 import { useTypedText } from './useTypedText';

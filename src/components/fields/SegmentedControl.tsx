@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useFeatureGate } from '@/hooks/useFeature';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { palette, radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import type { ChoiceOption } from './choiceOption';

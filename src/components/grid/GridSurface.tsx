@@ -11,7 +11,7 @@ import { createFaderControls } from '@/core/controllers/grid/scene/faderControls
 import { createGridScene } from '@/core/controllers/grid/scene/gridScene';
 import { createPadControls } from '@/core/controllers/grid/scene/padControls';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useIsMotionReduced } from '@/hooks/window/useIsMotionReduced';
 import { SurfaceView } from '@/components/surface/SurfaceView';
 import { drawGridVisual } from './drawGridVisual';
 

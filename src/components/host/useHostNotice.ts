@@ -1,8 +1,11 @@
-import { EXTENDER_DESTINATION_ID, getMidiDestination } from '@/core/document/destinations';
+import {
+  EXTENDER_DESTINATION_ID,
+  getMidiDestination,
+} from '@/core/document/destinations/destinations';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useNetworkJoin } from '@/hooks/useNetworkJoin';
-import { useConnectionSummary } from '@/hooks/usePorts';
+import { useNetworkJoin } from '@/hooks/connections/useNetworkJoin';
+import { useConnectionSummary } from '@/hooks/connections/usePorts';
 import { palette } from '@/theme/tokens';
 import type { IconGlyphName } from '@/components/common/Icon';
 import type { LabeledAction } from '@/theme/noticeTones';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { FontScaleLimitContext } from '@/hooks/useFontScale';
+import { FontScaleLimitContext } from '@/hooks/window/useFontScale';
 import { fontScaleLimits } from '@/theme/tokens';
 
 /** Limits the growth of all text in a header, footer or toolbar that does not scroll. */

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useMemo, useState } from 're
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Size } from '@/core/surface/geometry';
-import { getSizeClass, LayoutSizeContext } from '@/hooks/useLayoutSize';
+import { getSizeClass, LayoutSizeContext } from '@/hooks/window/useLayoutSize';
 
 /** Measures its own view, because React Native's window dimensions describe one window only. */
 export function LayoutSizeProvider({ children }: PropsWithChildren): ReactElement {

@@ -4,8 +4,8 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useColumnScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useColumnScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, sizes, spacing } from '@/theme/tokens';
 import { ChromeTextScale } from './ChromeTextScale';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { clamp } from '@/core/common/math';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { fontScaleLimits, palette, sizes, spacing, textStyles } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { ChromeTextScale } from './ChromeTextScale';

@@ -1,6 +1,6 @@
 import { clamp } from '@/core/common/math';
-import { useColumnScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useColumnScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { spacing } from '@/theme/tokens';
 import { useScreenMargins } from './ScreenFrame';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { ActionButton, type ActionButtonProps } from '@/components/common/ActionButton';
 import { formStyles } from './FieldRow';
 import { useIsTextLarge } from './useIsTextLarge';

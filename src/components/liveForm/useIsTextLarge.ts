@@ -1,4 +1,4 @@
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 
 /** From this font scale, three fields side by side would cut their labels. */
 const LARGE_FONT_SCALE = 1.35;

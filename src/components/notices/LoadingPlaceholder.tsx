@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
-import { useIsScreenCovered } from '@/hooks/useIsScreenCovered';
+import { useIsMotionReduced } from '@/hooks/window/useIsMotionReduced';
+import { useIsScreenCovered } from '@/hooks/window/useIsScreenCovered';
 import { palette, radii } from '@/theme/tokens';
 
 const PULSE_DURATION_MS = 800;

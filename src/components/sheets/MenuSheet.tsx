@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Feature } from '@/core/document/plans/features';
 import { useFeatureGate } from '@/hooks/useFeature';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette } from '@/theme/tokens';
 import { Icon, type IconGlyphName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';

@@ -1,6 +1,6 @@
 import { type ReactElement, useId, useLayoutEffect } from 'react';
 
-import { useIsScreenCovered } from '@/hooks/useIsScreenCovered';
+import { useIsScreenCovered } from '@/hooks/window/useIsScreenCovered';
 import { useForwardedContexts } from '@/hooks/forwardedContexts';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useSheetStack } from './sheetStack';

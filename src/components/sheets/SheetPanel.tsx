@@ -10,9 +10,9 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useColumnScale } from '@/hooks/useFontScale';
-import { useMotionMode } from '@/hooks/useIsMotionReduced';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useColumnScale } from '@/hooks/window/useFontScale';
+import { useMotionMode } from '@/hooks/window/useIsMotionReduced';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { durationsMs, palette, radii, spacing } from '@/theme/tokens';
 import { ChromeTextScale } from '@/components/layout/ChromeTextScale';
 import { SHEET_PADDING, SheetHeader, type SheetHeaderProps } from './SheetHeader';

@@ -4,7 +4,7 @@ import type { ManualGesture } from 'react-native-gesture-handler';
 import { createPointerRouter } from '@/core/surface/pointerRouter';
 import type { SurfaceScene } from '@/core/surface/scene';
 import type { Viewport } from '@/core/surface/viewport';
-import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useActiveEffect } from '@/hooks/window/useActiveEffect';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useHaptics } from '@/hooks/useHaptics';
 import { getTouchActivity } from './touchActivity';

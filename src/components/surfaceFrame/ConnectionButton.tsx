@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { hasAddedDestinations } from '@/core/document/destinations';
+import { hasAddedDestinations } from '@/core/document/destinations/destinations';
 import type { ConnectionSummary } from '@/core/runtime/connectionSummary';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useNetworkJoin } from '@/hooks/useNetworkJoin';
-import { useConnectionSummary } from '@/hooks/usePorts';
+import { useNetworkJoin } from '@/hooks/connections/useNetworkJoin';
+import { useConnectionSummary } from '@/hooks/connections/usePorts';
 import { palette } from '@/theme/tokens';
 import { StatusDot } from '@/components/common/StatusDot';
 import { ToolbarLabel, toolbarStyles } from './ToolbarButton';

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFeatureGate } from '@/hooks/useFeature';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { spacing } from '@/theme/tokens';
 import { ConnectionButton, type HostConnection } from './ConnectionButton';
 import { ControllerMenuButton } from './ControllerMenuButton';

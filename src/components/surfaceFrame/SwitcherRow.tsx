@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Controller } from '@/core/document/documentSchema';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useConnectionSummary } from '@/hooks/usePorts';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useConnectionSummary } from '@/hooks/connections/usePorts';
 import { fontScaleLimits, palette, spacing } from '@/theme/tokens';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';

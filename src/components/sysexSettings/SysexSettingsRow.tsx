@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { SysexSettingsSheet } from './SysexSettingsSheet';

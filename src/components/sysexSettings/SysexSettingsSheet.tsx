@@ -5,8 +5,11 @@ import { BufferedNumberField } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { getDestinationName } from '@/core/document/destinations';
-import { type MidiDestination, midiDestinationSchema } from '@/core/document/destinationSchema';
+import { getDestinationName } from '@/core/document/destinations/destinations';
+import {
+  type MidiDestination,
+  midiDestinationSchema,
+} from '@/core/document/destinations/destinationSchema';
 import { formatHexByte } from '@/core/protocols/midi/hex';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFocusRefusedField } from '@/hooks/usePendingInput';

@@ -1,7 +1,7 @@
 /** The devices, presets, set list and pedal of the Live Rig starter. */
 
 import type { CreateId } from '@/core/document/createDocument';
-import { createDestination, getMidiDestination } from '@/core/document/destinations';
+import { createDestination, getMidiDestination } from '@/core/document/destinations/destinations';
 import type { Controller, ControllerDocument, Preset } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { SetListSong } from '@/core/document/setListSchema';

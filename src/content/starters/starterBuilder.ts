@@ -1,7 +1,7 @@
 import { CONTROL_HUES } from '@/core/common/color';
 import type { CreateId } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControlEvent, EventType } from '@/core/eventTypes/eventSchema';
 import type { ControlModule, ModuleKind, ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';

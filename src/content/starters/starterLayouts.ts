@@ -1,5 +1,8 @@
 import type { CreateId, NewDocumentOptions } from '@/core/document/createDocument';
-import { configureDestination, type DestinationSettings } from '@/core/document/destinations';
+import {
+  configureDestination,
+  type DestinationSettings,
+} from '@/core/document/destinations/destinations';
 import type { ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import { createDrumKitPages } from './drumKit';
 import { createDx7Pages, DX7_SETTINGS } from './dx7';

@@ -1,4 +1,4 @@
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 
 /** True when `next` listens to another MIDI port, so that what the host of `previous` sent is void. */

@@ -4,7 +4,7 @@ import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { retargetEvent } from '@/core/eventTypes/actionEvents';
 import { retargetSharedBytes } from '@/core/eventTypes/sysexEvents';
-import { createEventMapper } from './mapEvents';
+import { createEventMapper } from './events/mapEvents';
 import type { SetList } from './setListSchema';
 
 /** An action or a shared SysEx byte whose target is in `newIds` follows the copy. */

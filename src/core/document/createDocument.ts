@@ -1,6 +1,6 @@
 import { CONTROLLER_TYPES } from './controllerTypes';
 import type { DawTemplateId } from './dawStateSchema';
-import { createDestination } from './destinations';
+import { createDestination } from './destinations/destinations';
 import type { ControllerDocument, ControllerPage, ControllerType, ThemeId } from './documentSchema';
 import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH } from '@/core/common/limits';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { dawStateSchema, dawTemplateIdSchema } from './dawStateSchema';
-import { destinationListSchema } from './destinationSchema';
+import { destinationListSchema } from './destinations/destinationSchema';
 import {
   createIntegerSchema,
   createTextSchema,
@@ -19,7 +19,7 @@ import {
   MAX_PRESET_SLOT,
 } from '@/core/common/limits';
 import { type ControlModule, moduleFieldsSchema } from '@/core/moduleKinds/moduleSchema';
-import { remoteMappingListSchema } from './remoteSchema';
+import { remoteMappingListSchema } from './remote/remoteSchema';
 import { setListArraySchema } from './setListSchema';
 import { pageRuleListSchema } from './pageRuleSchema';
 import { eventListSchema } from '@/core/moduleKinds/commonFields';

@@ -1,10 +1,10 @@
 /** Queries on the songs of a document. */
 
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { getEventDestination } from './destinations';
-import type { Destination } from './destinationSchema';
+import { getEventDestination } from './destinations/destinations';
+import type { Destination } from './destinations/destinationSchema';
 import type { ControllerDocument, Preset } from './documentSchema';
-import { listModuleEvents } from './listEvents';
+import { listModuleEvents } from './events/listEvents';
 import type { SetListSong } from './setListSchema';
 
 /** The songs of every set list. */

@@ -1,7 +1,7 @@
 /** What an action can name, and how the editors describe it. */
 
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
-import { getModuleName } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/layout/moduleNames';
 import {
   type ActionTargetKind,
   getActionDefinition,

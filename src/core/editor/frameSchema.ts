@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createIntegerSchema } from '@/core/common/fieldSchemas';
-import type { LayoutFrame } from '@/core/document/layoutFrames';
+import type { LayoutFrame } from '@/core/document/layout/layoutFrames';
 import type { Size } from '@/core/surface/geometry';
 
 /** The values that keep `frame` on the page when one of its fields changes. */

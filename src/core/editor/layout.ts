@@ -1,4 +1,7 @@
-import { configureDestination, getMidiDestination } from '@/core/document/destinations';
+import {
+  configureDestination,
+  getMidiDestination,
+} from '@/core/document/destinations/destinations';
 import type { ControllerDocument, ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 

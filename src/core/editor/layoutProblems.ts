@@ -2,7 +2,7 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import type { FieldProblem } from '@/core/common/fieldProblems';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
-import { getModuleName } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/layout/moduleNames';
 
 /** Where the Editor shows a problem. */
 export interface ProblemTarget {

@@ -1,4 +1,4 @@
-import { getModuleName } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/layout/moduleNames';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 
 export function formatModuleCount(count: number): string {

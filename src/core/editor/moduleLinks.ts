@@ -1,7 +1,11 @@
 /** The actions of a layout that name a module or a page. */
 
-import { formatUserNames, listTargetUserNames, type OwnerParts } from '@/core/document/eventOwners';
-import { listModuleEvents } from '@/core/document/listEvents';
+import {
+  formatUserNames,
+  listTargetUserNames,
+  type OwnerParts,
+} from '@/core/document/events/eventOwners';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import { getEventTargetId } from '@/core/eventTypes/actionEvents';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';

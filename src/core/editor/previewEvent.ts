@@ -5,7 +5,7 @@ import { clamp } from '@/core/common/math';
 import { createEventPlayer } from '@/core/controllers/events/eventPlayer';
 import { createMpeChannels } from '@/core/controllers/modular/keys/mpeChannels';
 import { startKey } from '@/core/controllers/modular/keys/startKey';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import { isRelativeEvent } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { EventScope } from '@/core/eventTypes/eventValues';

@@ -1,5 +1,5 @@
 import { type CreateId, createControllerDocument } from '@/core/document/createDocument';
-import type { Destination } from '@/core/document/destinationSchema';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { findModuleCountProblem } from '@/core/document/validation/moduleCount';

@@ -19,9 +19,9 @@ import { inflateZlib, isZipArchive, isZlibStream, listZipEntries } from './readi
 import { parseXml } from './reading/parseXml';
 import { isReabankText } from './reaticulate/parseReabank';
 import { readReabank } from './reaticulate/readReabank';
-import { readMk1Layout } from './touchOsc/readMk1Layout';
-import { readMk2Layout } from './touchOsc/readMk2Layout';
-import { createNodeCollector } from './touchOsc/mk2Nodes';
+import { readMk1Layout } from './touchOsc/mk1/readMk1Layout';
+import { readMk2Layout } from './touchOsc/mk2/readMk2Layout';
+import { createNodeCollector } from './touchOsc/mk2/mk2Nodes';
 
 const HEAD_BYTE_COUNT = 8 * 1024;
 const DECOMPRESSION_SHARE = 0.15;

@@ -6,8 +6,8 @@ import {
   getKeyVelocity,
   type KeyArea,
   type KeyboardGeometry,
-} from '@/core/surface/keyboardGeometry';
-import { createBendReader, getKeyTravel } from '@/core/surface/keySlide';
+} from '@/core/surface/controlGeometry/keyboardGeometry';
+import { createBendReader, getKeyTravel } from '@/core/surface/behaviors/keySlide';
 import type { PointerDrag } from '@/core/surface/scene';
 import type { ControlContext } from './controlContext';
 import type { KeyboardModule } from './definitions/keyboard';

@@ -1,5 +1,5 @@
 import type { Hold } from '@/core/common/Hold';
-import { createPressBehavior } from '@/core/surface/pressBehavior';
+import { createPressBehavior } from '@/core/surface/behaviors/pressBehavior';
 import type { ControlContext, ControlParts } from './controlContext';
 import { getPosition } from './moduleState';
 import { findStep, isToggle } from './positions';

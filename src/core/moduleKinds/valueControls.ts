@@ -1,8 +1,8 @@
 /** The parts of a control that the kinds with positions share. */
 
-import type { DragCallbacks } from '@/core/surface/dragBehavior';
+import type { DragCallbacks } from '@/core/surface/behaviors/dragBehavior';
 import type { ControlAccessibility } from '@/core/surface/scene';
-import type { SliderCallbacks } from '@/core/surface/sliderBehavior';
+import type { SliderCallbacks } from '@/core/surface/behaviors/sliderBehavior';
 import type { ContinuousVisual } from '@/core/surface/visuals';
 import { type ControlContext, getFrameColumn } from './controlContext';
 import type { ValueTouch } from './ModuleInput';

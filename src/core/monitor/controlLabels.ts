@@ -2,7 +2,7 @@ import {
   getDestinationName,
   getMidiDestination,
   hasAddedDestinations,
-} from '@/core/document/destinations';
+} from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { EventType } from '@/core/eventTypes/eventSchema';
 import { encodeControlChange, encodeNoteOn, encodePitchBend } from '@/core/protocols/midi/messages';

@@ -2,8 +2,8 @@ import {
   getDestinationName,
   getMidiDestination,
   hasAddedDestinations,
-} from '@/core/document/destinations';
-import type { Destination } from '@/core/document/destinationSchema';
+} from '@/core/document/destinations/destinations';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import type { RuntimeStatus } from './controllerRuntime';
 import {

@@ -1,7 +1,7 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { MidiClock } from '@/core/common/tempo';
-import { listMidiDestinations } from '@/core/document/destinations';
-import type { DestinationProtocol } from '@/core/document/destinationSchema';
+import { listMidiDestinations } from '@/core/document/destinations/destinations';
+import type { DestinationProtocol } from '@/core/document/destinations/destinationSchema';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import {
   ALL_NOTES_OFF,

@@ -5,8 +5,11 @@ import {
   NOTE_DESTINATION_ID,
   putDestination,
   removeDestination,
-} from '@/core/document/destinations';
-import type { MidiDestination, OscDestination } from '@/core/document/destinationSchema';
+} from '@/core/document/destinations/destinations';
+import type {
+  MidiDestination,
+  OscDestination,
+} from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import type { OscEndpoint, PortInfo, PortReference } from './ports';
 

@@ -2,7 +2,7 @@ import type { Hold } from '@/core/common/Hold';
 import { containsPoint, getDistance, type Point } from './geometry';
 import { createHitIndex, type HitIndex, type HitTarget } from './hitIndex';
 import type { DragEndReason, PointerBehavior, PointerDrag, SurfaceScene } from './scene';
-import { createTremorFilter, type TremorFilter } from './tremorFilter';
+import { createTremorFilter, type TremorFilter } from './behaviors/tremorFilter';
 import { IDENTITY_VIEWPORT, toScenePoint, type Viewport } from './viewport';
 
 /** In view points. */

@@ -1,6 +1,6 @@
 import type { ScaleLock } from '@/core/common/scales';
 import type { Point } from './geometry';
-import type { TempoKey } from './tempoGeometry';
+import type { TempoKey } from './controlGeometry/tempoGeometry';
 
 export const MODULE_STYLES = [
   'standard',

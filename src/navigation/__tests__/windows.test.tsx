@@ -6,7 +6,7 @@ import { seedLibrary } from '@dev/seedLibrary';
 import { createSurfaceTouches, findControlPoint } from '@tests/surfaceTouches';
 import { App } from '@/App';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { getAppStores } from '@/stores/appStores';
 

@@ -7,15 +7,18 @@ import { AppText } from '@/components/common/AppText';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { ControllerLoader } from '@/components/ControllerLoader';
-import { getDestinationName, hasAddedDestinations } from '@/core/document/destinations';
+import {
+  getDestinationName,
+  hasAddedDestinations,
+} from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { listUnconnectedPeers } from '@/core/runtime/network/rtpMidi/sessionList';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { usePorts } from '@/hooks/usePorts';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
+import { usePorts } from '@/hooks/connections/usePorts';
 import type { StackScreenProps } from '@/routes/routes';
-import { usePortSelection } from '@/screens/Connections/usePortSelection';
+import { usePortSelection } from '@/screens/Connections/Ports/usePortSelection';
 import { ChooseStep } from './ChooseStep';
 import { DoneStep } from './DoneStep';
 import { ScanStep } from './ScanStep';

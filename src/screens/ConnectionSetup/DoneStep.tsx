@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/notices/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { StackRoutes } from '@/routes/routes';
-import type { PortSelection } from '@/screens/Connections/usePortSelection';
+import type { PortSelection } from '@/screens/Connections/Ports/usePortSelection';
 import { palette } from '@/theme/tokens';
 
 export function DoneStep({ selection }: { selection: PortSelection }): ReactElement {

@@ -13,7 +13,7 @@ import { spacing } from '@/theme/tokens';
 import { BluetoothSection } from '@/screens/Connections/Bluetooth/BluetoothSection';
 import { AddSessionDialog } from '@/screens/Connections/Network/AddSessionDialog';
 import { SessionList } from '@/screens/Connections/Network/SessionList';
-import { PortRows } from '@/screens/Connections/PortRows';
+import { PortRows } from '@/screens/Connections/Ports/PortRows';
 import { RowSpinner } from '@/screens/Connections/RowSpinner';
 import { StepColumns } from './StepColumns';
 import { type ComputerKind, listSetupSteps, type Transport } from './transports';

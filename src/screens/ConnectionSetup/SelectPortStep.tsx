@@ -7,7 +7,7 @@ import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { SelectField } from '@/components/fields/SelectField';
 import type { PortInfo } from '@/core/runtime/ports';
 import { palette, spacing } from '@/theme/tokens';
-import type { PortSelection } from '@/screens/Connections/usePortSelection';
+import type { PortSelection } from '@/screens/Connections/Ports/usePortSelection';
 import { StepColumns } from './StepColumns';
 
 const NO_INPUT = '';

@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { spacing } from '@/theme/tokens';
 
 /** Stacks its children. In a short window they are side by side, so that none is out of view. */

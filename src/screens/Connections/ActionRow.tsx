@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { fontScaleLimits, spacing } from '@/theme/tokens';
 
 /** A row below a rule. With large text in a narrow window, `trailing` goes below the texts. */

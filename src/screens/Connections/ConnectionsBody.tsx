@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
-import { hasAddedDestinations } from '@/core/document/destinations';
+import { hasAddedDestinations } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import { useControllerRuntime } from '@/hooks/useControllerRuntime';
+import { useControllerRuntime } from '@/hooks/controller/useControllerRuntime';
 import { DevicesView } from './DevicesView';
 import { OscDraftsContext, useOscDrafts } from './Osc/useOscDraft';
-import { PortsView } from './PortsView';
+import { PortsView } from './Ports/PortsView';
 
 /** Starts the controller, so that its status and activity are live. */
 function RuntimeStarter({ controllerId }: { controllerId: string }): ReactElement | null {

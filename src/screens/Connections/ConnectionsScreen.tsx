@@ -4,7 +4,7 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { findEntry } from '@/stores/libraryEntry';
 import { ConnectionsBody } from './ConnectionsBody';
 import { ControllerPicker } from './ControllerPicker';

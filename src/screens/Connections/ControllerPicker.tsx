@@ -7,7 +7,7 @@ import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import type { Controller } from '@/core/document/documentSchema';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 
 interface ControllerPickerProps {

@@ -5,18 +5,21 @@ import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import { getStoredDestinationId, hasSeveralDestinations } from '@/core/document/destinations';
+import {
+  getStoredDestinationId,
+  hasSeveralDestinations,
+} from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import { usePorts } from '@/hooks/usePorts';
+import { usePorts } from '@/hooks/connections/usePorts';
 import { palette, spacing } from '@/theme/tokens';
 import { NetworkCard } from './Network/NetworkCard';
-import { PortNotices } from './PortNotices';
+import { PortNotices } from './Ports/PortNotices';
 import { RemoteCard } from './RemoteCard';
 import { SoundcheckCard } from './Soundcheck/SoundcheckCard';
-import { AppPortsCard, BluetoothCard, WiredCard } from './SystemPortCards';
+import { AppPortsCard, BluetoothCard, WiredCard } from './Ports/SystemPortCards';
 import { TrafficCard } from './TrafficCard';
 import { useColumnCount } from './useColumnCount';
-import { usePortSelection } from './usePortSelection';
+import { usePortSelection } from './Ports/usePortSelection';
 import { AddDeviceButton } from './Devices/AddDeviceButton';
 import { PORT_KIND_APPEARANCES } from './Devices/deviceAppearance';
 import { DeviceCard } from './Devices/DeviceCard';

@@ -13,7 +13,7 @@ import { useScreenMargins } from '@/components/layout/ScreenFrame';
 import { listMovedSessions } from '@/core/runtime/network/rtpMidi/sessionList';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, radii, sizes, spacing } from '@/theme/tokens';
 
 function useIsSurfaceShown(): boolean {

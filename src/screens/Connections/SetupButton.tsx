@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconButton } from '@/components/common/IconButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { StackRoutes } from '@/routes/routes';
 
 export function SetupButton(params: StackRoutes['ConnectionSetup']): ReactElement {

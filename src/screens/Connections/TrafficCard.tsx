@@ -8,7 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { DEFAULT_TRAFFIC_FILTER } from '@/core/monitor/trafficFilter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useTrafficMonitor } from '@/hooks/useTrafficMonitor';
+import { useTrafficMonitor } from '@/hooks/connections/useTrafficMonitor';
 import { palette, spacing } from '@/theme/tokens';
 import { ActivityGraph } from '@/screens/Monitor/ActivityGraph';
 import { MessageRow } from '@/screens/Monitor/MessageRow';

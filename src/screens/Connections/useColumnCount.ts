@@ -1,5 +1,5 @@
-import { useColumnScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useColumnScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 
 const MIN_TWO_COLUMN_WIDTH = 740;
 const MIN_THREE_COLUMN_WIDTH = 1100;

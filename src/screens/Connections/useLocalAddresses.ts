@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useActiveEffect } from '@/hooks/window/useActiveEffect';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 
 /** This device's addresses, read again on focus and when the network changes. */

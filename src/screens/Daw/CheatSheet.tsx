@@ -13,7 +13,7 @@ import {
   searchCheatSheet,
 } from '@/core/controllers/daw/cheatSheet';
 import type { DawSettings } from '@/core/controllers/daw/dawSettings';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
 
 /** Above this font scale, a key's label no longer fits the column beside its description. */

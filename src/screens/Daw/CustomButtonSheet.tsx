@@ -11,7 +11,7 @@ import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { TextField } from '@/components/fields/TextField';
 import { EventListEditor } from '@/components/eventEditor/EventListEditor';
 import { PendingInputProvider } from '@/components/liveForm/PendingInputProvider';
-import { getMidiDestination, isHostEvent } from '@/core/document/destinations';
+import { getMidiDestination, isHostEvent } from '@/core/document/destinations/destinations';
 import type { CustomButton } from '@/core/document/dawStateSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { getButtonName } from '@/core/controllers/daw/buttonMap';

@@ -15,7 +15,7 @@ import { getToolbarWidth } from '@/core/controllers/daw/layout/toolbarLayout';
 import { type ButtonId, MAX_STRIP_COUNT } from '@/core/protocols/dawSurface/buttonIds';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { CheatSheet } from './CheatSheet';
 import { chooseArrangement } from './chooseArrangement';

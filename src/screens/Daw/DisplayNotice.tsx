@@ -7,7 +7,7 @@ import { getNoticeColors } from '@/components/host/noticeColors';
 import type { SurfaceNotice } from '@/components/host/useHostNotice';
 import { TOOLBAR_FONT_SCALE, ToolbarButton } from '@/components/surfaceFrame/ToolbarButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, radii, spacing } from '@/theme/tokens';
 
 /** A message over the strip displays. The controls below it stay usable. */

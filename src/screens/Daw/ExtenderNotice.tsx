@@ -4,9 +4,12 @@ import type { SurfaceNotice } from '@/components/host/useHostNotice';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { DawModel } from '@/core/controllers/daw/dawModel';
 import { type DawSettings, getHostName } from '@/core/controllers/daw/dawSettings';
-import { EXTENDER_DESTINATION_ID, findExtenderDestination } from '@/core/document/destinations';
+import {
+  EXTENDER_DESTINATION_ID,
+  findExtenderDestination,
+} from '@/core/document/destinations/destinations';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useConnectionSummary } from '@/hooks/usePorts';
+import { useConnectionSummary } from '@/hooks/connections/usePorts';
 import { palette } from '@/theme/tokens';
 import { DisplayNotice } from './DisplayNotice';
 

@@ -1,6 +1,6 @@
 import type { DawArrangement } from '@/core/controllers/daw/layout/dawLayout';
 import { MAX_STRIP_COUNT } from '@/core/protocols/dawSurface/buttonIds';
-import { isHalfPhone, type LayoutSize } from '@/hooks/useLayoutSize';
+import { isHalfPhone, type LayoutSize } from '@/hooks/window/useLayoutSize';
 
 const MIN_EIGHT_STRIP_WIDTH = 552;
 const MIN_MEDIUM_WIDTH = 780;

@@ -9,7 +9,7 @@ import type { AssignmentGesture } from '@/core/controllers/daw/scene/sceneContex
 import type { ButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
-import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useIsMotionReduced } from '@/hooks/window/useIsMotionReduced';
 
 /** The callbacks must be stable, because a new factory cancels every touch. */
 export interface DawSceneInputs {

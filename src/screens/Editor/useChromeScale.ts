@@ -1,4 +1,4 @@
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { fontScaleLimits } from '@/theme/tokens';
 
 /** The factor by which large text enlarges the Editor's bars, palette and inspector. */

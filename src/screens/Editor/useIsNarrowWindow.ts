@@ -1,4 +1,4 @@
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 
 const NARROW_WINDOW_WIDTH = 360;
 

@@ -4,7 +4,7 @@ import { restackModules } from '@/core/editor/edits/arrangeEdits';
 import { duplicateModules, pasteModules } from '@/core/editor/edits/insertEdits';
 import { describeModules } from '@/core/editor/moduleDescriptions';
 import { deleteModules, moveModules } from '@/core/editor/edits/moduleEdits';
-import { includePanelContents, listPanelContents } from '@/core/document/panelContents';
+import { includePanelContents, listPanelContents } from '@/core/document/layout/panelContents';
 import type { Point } from '@/core/surface/geometry';
 import { announceText } from '@/hooks/useAnnouncement';
 import { useAppContext } from '@/hooks/useAppContext';

@@ -12,7 +12,7 @@ import {
   type TopRow,
 } from '@/core/controllers/grid/gridLayout';
 import { insetRect } from '@/core/surface/geometry';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { GridNotice } from './GridNotice';
 import { getOverlayStyle, getSceneSize } from './stageGeometry';
 

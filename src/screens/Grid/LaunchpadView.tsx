@@ -7,7 +7,7 @@ import { SurfaceSafeArea } from '@/components/surfaceFrame/SurfaceSafeArea';
 import type { GridMode } from '@/core/controllers/grid/gridInput';
 import type { GridSnapshot } from '@/core/controllers/grid/gridModel';
 import { isInstrumentLayout } from '@/core/protocols/launchpad/protocol';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette } from '@/theme/tokens';
 import { BillboardCard } from './Billboard/BillboardCard';
 import { BillboardSheet } from './Billboard/BillboardSheet';

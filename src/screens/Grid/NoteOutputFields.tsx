@@ -4,12 +4,12 @@ import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { GridSnapshot } from '@/core/controllers/grid/gridModel';
-import { findNoteDestination, getMidiDestination } from '@/core/document/destinations';
+import { findNoteDestination, getMidiDestination } from '@/core/document/destinations/destinations';
 import { FREE_CHANNELS } from '@/core/protocols/launchpad/protocol';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { getPortReference, setNoteOutput } from '@/core/runtime/destinationPorts';
 import { useAppStore } from '@/hooks/useAppContext';
-import { usePorts } from '@/hooks/usePorts';
+import { usePorts } from '@/hooks/connections/usePorts';
 import type { NoteFieldsProps } from './NoteLayoutFields';
 
 const SAME_PORT = '';

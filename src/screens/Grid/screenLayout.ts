@@ -1,5 +1,5 @@
 import type { GridArrangement } from '@/core/controllers/grid/gridLayout';
-import { isHalfPhone, type LayoutSize } from '@/hooks/useLayoutSize';
+import { isHalfPhone, type LayoutSize } from '@/hooks/window/useLayoutSize';
 
 const MIN_SIDE_WINDOW_WIDTH = 1000;
 /** How much longer than its other side the window must be to hold a panel and square pads. */

@@ -7,7 +7,7 @@ import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import type { Guide, GuideCategory } from '@/content/guides/Guide';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { spacing } from '@/theme/tokens';
 
 export const GUIDE_CATEGORIES: Record<GuideCategory, { title: string; icon: IconGlyphName }> = {

@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import type { Guide } from '@/content/guides/Guide';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useNewController } from '@/hooks/useNewController';
+import { useNewController } from '@/hooks/controller/useNewController';
 
 /** Leads from the end of a guide to the screen where its steps begin. */
 export function GuideNextStep({ guide }: { guide: Guide }): ReactElement {

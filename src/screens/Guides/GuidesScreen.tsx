@@ -8,7 +8,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import type { GuideCategory } from '@/content/guides/Guide';
 import { searchGuides } from '@/content/guides/guideCatalog';
 import { TUTORIAL_LINKS } from '@/content/guides/guideLinks';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { GuideGroup } from './GuideGroup';
 import { OnlineLinks } from './OnlineLinks';
 

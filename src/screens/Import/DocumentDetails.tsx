@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
-import { listOscDestinations } from '@/core/document/destinations';
+import { listOscDestinations } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { FEATURES, listLockedFeatures } from '@/core/document/plans/features';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';

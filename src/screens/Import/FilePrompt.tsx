@@ -6,8 +6,8 @@ import type { IconGlyphName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { spacing } from '@/theme/tokens';
 
 const MAX_LIST_WIDTH = 440;

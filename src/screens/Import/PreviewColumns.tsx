@@ -11,8 +11,8 @@ import {
 import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import { countContent } from '@/core/document/countContent';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { useColumnScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useColumnScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { describeContent } from './describeContent';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import type { ControllerFile } from '@/core/document/file/controllerFile';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { ImportProgress } from './ImportProgress';
 import { PlanLimitNotice } from './PlanLimitNotice';
 import { useAddToLibrary } from './useAddToLibrary';

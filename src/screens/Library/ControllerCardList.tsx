@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/notices/EmptyState';
 import { useCardLayout } from '@/components/layout/useCardLayout';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { findEntry, type LibraryEntry } from '@/stores/libraryEntry';
 import { spacing } from '@/theme/tokens';
 import { ControllerActions } from './ControllerActions';

@@ -6,9 +6,9 @@ import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPrevie
 import { EMPTY_LIBRARY_ILLUSTRATION } from '@/content/illustrations';
 import { clamp } from '@/core/common/math';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useColumnScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useNewController } from '@/hooks/useNewController';
+import { useColumnScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
+import { useNewController } from '@/hooks/controller/useNewController';
 
 const ILLUSTRATION_ASPECT_RATIO = 26 / 19;
 /** The height in points of the header, the tab bar, the texts and the buttons. */

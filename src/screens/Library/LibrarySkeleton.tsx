@@ -5,7 +5,7 @@ import { LoadingPlaceholder } from '@/components/notices/LoadingPlaceholder';
 import { cardStyles } from '@/components/common/OutlinedCard';
 import { PREVIEW_ASPECT_RATIO } from '@/components/common/PreviewCard';
 import { useCardLayout } from '@/components/layout/useCardLayout';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, radii, sizes, spacing } from '@/theme/tokens';
 
 /** The outline of the toolbar and the first cards, as one element for screen readers. */

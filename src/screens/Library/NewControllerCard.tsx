@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { SpringPressable } from '@/components/common/SpringPressable';
-import { useNewController } from '@/hooks/useNewController';
+import { useNewController } from '@/hooks/controller/useNewController';
 import { palette, radii, spacing } from '@/theme/tokens';
 
 export function NewControllerCard({ width }: { width: number }): ReactElement {

@@ -5,12 +5,15 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { SearchField } from '@/components/fields/SearchField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SelectField } from '@/components/fields/SelectField';
-import { getDestinationName, hasAddedDestinations } from '@/core/document/destinations';
+import {
+  getDestinationName,
+  hasAddedDestinations,
+} from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import type { MessageCategory } from '@/core/monitor/describeMessage';
 import type { TrafficFilter } from '@/core/monitor/trafficFilter';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { spacing } from '@/theme/tokens';
 
 const MIN_CATEGORY_WIDTH = 100;

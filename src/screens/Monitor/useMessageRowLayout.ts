@@ -1,5 +1,5 @@
-import { useColumnScale, useFontScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useColumnScale, useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { sizes } from '@/theme/tokens';
 
 /** Every row has the same `height`, so that a list need not measure them. */

@@ -12,7 +12,7 @@ import { STARTER_PURPOSES } from '@/content/starters/starterLayouts';
 import type { Feature } from '@/core/document/plans/features';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { listStarterChoices, type StarterChoice } from './listStarterChoices';
 import type { ControllerChoice } from './useCreateController';

@@ -15,8 +15,8 @@ import {
   type ControllerType,
   controllerTypeSchema,
 } from '@/core/document/documentSchema';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { createPreviewDocument } from './createPreviewDocument';
 

@@ -1,7 +1,10 @@
 import { useRef } from 'react';
 
 import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
-import { configureDestination, type DestinationSettings } from '@/core/document/destinations';
+import {
+  configureDestination,
+  type DestinationSettings,
+} from '@/core/document/destinations/destinations';
 import { createUniqueName } from '@/core/document/controllerNames';
 import {
   createControllerDocument,
@@ -15,7 +18,7 @@ import { createPortAssignment } from '@/core/runtime/destinationPorts';
 import type { PortInfo } from '@/core/runtime/ports';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { useUpgrade } from '@/hooks/useUpgrade';
 
 /** Without `themeId`, the controller gets the default theme of Settings. */

@@ -5,9 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPreview';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
-import { getModuleName } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/layout/moduleNames';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 

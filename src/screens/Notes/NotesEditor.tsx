@@ -8,7 +8,7 @@ import { DiscardDialog } from '@/components/sheets/DiscardDialog';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { TextField } from '@/components/fields/TextField';
 import { type Controller, controllerSchema } from '@/core/document/documentSchema';
-import { useColumnScale } from '@/hooks/useFontScale';
+import { useColumnScale } from '@/hooks/window/useFontScale';
 import { useNotesAutosave } from './useNotesAutosave';
 
 export const NOTES_CONTENT_WIDTH = 760;

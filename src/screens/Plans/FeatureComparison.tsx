@@ -14,8 +14,8 @@ import {
   planSchema,
 } from '@/core/document/plans/features';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { describeLimit } from './planDescriptions';
 

@@ -10,8 +10,8 @@ import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPrevie
 import { PLAN_ILLUSTRATIONS } from '@/content/illustrations';
 import { type Plan, PLAN_NAMES } from '@/core/document/plans/features';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { fontScaleLimits, palette, radii, spacing } from '@/theme/tokens';
 import { PlanButton } from './PlanButton';
 import { describeLimit, PLAN_HIGHLIGHTS } from './planDescriptions';

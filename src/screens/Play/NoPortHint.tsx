@@ -3,12 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
-import { getDestinationName, hasAddedDestinations } from '@/core/document/destinations';
-import type { Destination } from '@/core/document/destinationSchema';
+import {
+  getDestinationName,
+  hasAddedDestinations,
+} from '@/core/document/destinations/destinations';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useNetworkJoin } from '@/hooks/useNetworkJoin';
-import { useConnectionSummary } from '@/hooks/usePorts';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
+import { useNetworkJoin } from '@/hooks/connections/useNetworkJoin';
+import { useConnectionSummary } from '@/hooks/connections/usePorts';
 import { DevicePortsSheet } from '@/screens/Connections/Devices/DevicePortsSheet';
 import { spacing } from '@/theme/tokens';
 

@@ -12,7 +12,7 @@ import { findZoomScale, getZoomedViewport } from '@/core/controllers/modular/sce
 import type { Point, Size } from '@/core/surface/geometry';
 import { fitViewport, getVisibleRect } from '@/core/surface/viewport';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { PageOverview } from './PageOverview';
 import { TempoPrompt } from './TempoPrompt';

@@ -9,7 +9,7 @@ import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { Preset } from '@/core/document/documentSchema';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { findAdjacentPreset, formatPresetSlot } from '@/core/controllers/modular/presetEdits';
-import { useCurrentPreset } from '@/hooks/useCurrentPreset';
+import { useCurrentPreset } from '@/hooks/controller/useCurrentPreset';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { type PresetDialog, PresetDialogs } from '@/screens/Presets/PresetDialogs';
 import { PresetListSheet } from './PresetListSheet';

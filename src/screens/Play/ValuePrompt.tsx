@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { PickerSheet } from '@/components/fields/PickerSheet';
 import { PromptDialog } from '@/components/fields/PromptDialog';
-import { getModuleName } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/layout/moduleNames';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';
 import {

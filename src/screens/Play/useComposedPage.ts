@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
-import { composePage } from '@/core/document/composePage';
+import { composePage } from '@/core/document/layout/composePage';
 import type { ControllerPage } from '@/core/document/documentSchema';
 
 /** `page` without what is hidden now, and with the panels that are on every page. */

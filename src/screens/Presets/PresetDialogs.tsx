@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PromptDialog } from '@/components/fields/PromptDialog';
 import { type Preset, presetSchema } from '@/core/document/documentSchema';
-import { formatUserNames, listTargetUserNames } from '@/core/document/eventOwners';
+import { formatUserNames, listTargetUserNames } from '@/core/document/events/eventOwners';
 import { useAppStore } from '@/hooks/useAppContext';
 import { nameSchema } from '@/core/common/fieldSchemas';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';

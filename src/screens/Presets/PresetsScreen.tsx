@@ -21,10 +21,10 @@ import {
   searchPresets,
 } from '@/core/controllers/modular/presetEdits';
 import { useAttachedView } from '@/hooks/useAttachedView';
-import { useCurrentPreset } from '@/hooks/useCurrentPreset';
+import { useCurrentPreset } from '@/hooks/controller/useCurrentPreset';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
-import { useColumnScale } from '@/hooks/useFontScale';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useColumnScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { StackScreenProps } from '@/routes/routes';
 import { palette, spacing } from '@/theme/tokens';
 import { type PresetDialog, PresetDialogs } from './PresetDialogs';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/notices/EmptyState';
 import type { Controller } from '@/core/document/documentSchema';
-import { getDestinationName } from '@/core/document/destinations';
-import type { RemoteSource } from '@/core/document/remoteSchema';
+import { getDestinationName } from '@/core/document/destinations/destinations';
+import type { RemoteSource } from '@/core/document/remote/remoteSchema';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useRemoteLearn } from './useRemoteLearn';

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { useActionTargetSource } from '@/components/eventEditor/actions/useActionTargets';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { findMappingProblem } from '@/core/document/validation/remoteProblems';
-import type { RemoteMapping } from '@/core/document/remoteSchema';
+import type { RemoteMapping } from '@/core/document/remote/remoteSchema';
 import {
   type ActionTargetSource,
   describeTargetProblem,

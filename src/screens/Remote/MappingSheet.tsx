@@ -9,10 +9,10 @@ import { PendingInputProvider } from '@/components/liveForm/PendingInputProvider
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { DiscardDialog } from '@/components/sheets/DiscardDialog';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { findMappingProblem } from '@/core/document/validation/remoteProblems';
-import { mappingFormSchema, type RemoteMapping } from '@/core/document/remoteSchema';
+import { mappingFormSchema, type RemoteMapping } from '@/core/document/remote/remoteSchema';
 import type { EventTrigger } from '@/core/eventTypes/eventSchema';
 import { useActionAfterInput, useFocusRefusedField } from '@/hooks/usePendingInput';
 import { SourceFields } from './SourceFields';

@@ -13,13 +13,13 @@ import {
   areSourcesOverlapping,
   putRemoteMapping,
   removeRemoteMapping,
-} from '@/core/document/remoteMappings';
+} from '@/core/document/remote/remoteMappings';
 import {
   MAX_REMOTE_MAPPINGS,
   REMOTE_LIMIT_MESSAGE,
   type RemoteMapping,
   type RemoteSource,
-} from '@/core/document/remoteSchema';
+} from '@/core/document/remote/remoteSchema';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useToast } from '@/hooks/useToast';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { SelectField } from '@/components/fields/SelectField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { getDestinationName } from '@/core/document/destinations';
+import { getDestinationName } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import type { PedalPolarity, RemoteSource } from '@/core/document/remoteSchema';
+import type { PedalPolarity, RemoteSource } from '@/core/document/remote/remoteSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 
 const CHANNEL_OPTIONS: ChoiceOption<number | undefined>[] = [

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { RemoteSource } from '@/core/document/remoteSchema';
+import type { RemoteSource } from '@/core/document/remote/remoteSchema';
 import { HARDWARE_KEYS } from '@/core/protocols/hardwareKeys';
 import { learnRemoteSource } from '@/core/runtime/remote/learnRemoteSource';
 import { useAppContext } from '@/hooks/useAppContext';

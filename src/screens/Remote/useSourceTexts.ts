@@ -1,8 +1,8 @@
 import type { IconGlyphName } from '@/components/common/Icon';
-import { getDestinationName } from '@/core/document/destinations';
+import { getDestinationName } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import { getSourceName } from '@/core/document/remoteMappings';
-import type { RemoteSource } from '@/core/document/remoteSchema';
+import { getSourceName } from '@/core/document/remote/remoteMappings';
+import type { RemoteSource } from '@/core/document/remote/remoteSchema';
 import { formatNoteName } from '@/core/protocols/midi/noteNames';
 import { useAppStore } from '@/hooks/useAppContext';
 

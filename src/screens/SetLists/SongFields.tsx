@@ -12,8 +12,8 @@ import {
   formatPresetSlot,
   sortPresets,
 } from '@/core/controllers/modular/presetEdits';
-import { findClockSource } from '@/core/document/clockDestinations';
-import { getDestinationName, getMidiDestination } from '@/core/document/destinations';
+import { findClockSource } from '@/core/document/destinations/clockDestinations';
+import { getDestinationName, getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { SetListSong } from '@/core/document/setListSchema';
 import { findSongEventProblem, SONG_TRIGGERS } from '@/core/document/validation/setListValidation';

@@ -9,7 +9,7 @@ import { formatSongTempo } from '@/core/controllers/modular/songs/setListReadout
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { SetListSong } from '@/core/document/setListSchema';
 import { findSongPreset, listSongProblems } from '@/core/document/songs';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 
 function describeSong(document: ControllerDocument, song: SetListSong): string {

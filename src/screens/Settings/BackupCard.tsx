@@ -8,7 +8,7 @@ import { OutlinedCard } from '@/components/common/OutlinedCard';
 import { PercentProgressBar } from '@/components/common/PercentProgressBar';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useControllerSharing } from '@/hooks/useControllerSharing';
+import { useControllerSharing } from '@/hooks/controller/useControllerSharing';
 import { palette, spacing } from '@/theme/tokens';
 
 export function BackupCard({ style }: { style: StyleProp<ViewStyle> }): ReactElement {

@@ -10,7 +10,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { AppSettings } from '@/stores/settingsStore';
 import { palette, spacing } from '@/theme/tokens';
 import { AboutCard } from './AboutCard';

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
-import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useActiveEffect } from '@/hooks/window/useActiveEffect';
 import { palette } from '@/theme/tokens';
 
 const NO_BEAT = -1;

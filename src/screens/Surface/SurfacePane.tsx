@@ -5,11 +5,11 @@ import {
   type SurfacePaneState,
   SurfacePaneContext,
 } from '@/components/surfaceFrame/useSurfacePane';
-import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useActiveEffect } from '@/hooks/window/useActiveEffect';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAttachedView } from '@/hooks/useAttachedView';
 import { useLockedFeatures } from '@/hooks/useFeature';
-import { useRemoteKeys } from '@/hooks/useRemoteKeys';
+import { useRemoteKeys } from '@/hooks/controller/useRemoteKeys';
 import { DawSurfaceView } from '@/screens/Daw/DawSurfaceView';
 import { GridLauncherView } from '@/screens/Grid/GridLauncherView';
 import { ModularPlayView } from '@/screens/Play/ModularPlayView';

@@ -4,9 +4,9 @@ import type { Edge } from 'react-native-safe-area-context';
 
 import { LayoutSizeProvider } from '@/components/layout/LayoutSizeProvider';
 import { ControllerLoader } from '@/components/ControllerLoader';
-import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useActiveEffect } from '@/hooks/window/useActiveEffect';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { StackScreenProps } from '@/routes/routes';
 import { palette } from '@/theme/tokens';
 import { SurfacePane } from './SurfacePane';

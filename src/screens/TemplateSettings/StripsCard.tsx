@@ -8,11 +8,11 @@ import {
   setSixteenStrips,
   updateDawState,
 } from '@/core/controllers/daw/dawSettings';
-import { EXTENDER_DESTINATION_ID } from '@/core/document/destinations';
+import { EXTENDER_DESTINATION_ID } from '@/core/document/destinations/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import { MAX_STRIP_COUNT } from '@/core/protocols/dawSurface/buttonIds';
 import { PortSelect } from '@/screens/Connections/Devices/PortSelect';
-import { usePortSelection } from '@/screens/Connections/usePortSelection';
+import { usePortSelection } from '@/screens/Connections/Ports/usePortSelection';
 import { spacing } from '@/theme/tokens';
 
 interface StripsCardProps {

@@ -26,7 +26,7 @@ import { FEATURES } from '@/core/document/plans/features';
 import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate, useLockedFeatures } from '@/hooks/useFeature';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { StackScreenProps } from '@/routes/routes';
 import { palette, spacing } from '@/theme/tokens';
 import { CustomButtonsCard } from './CustomButtonsCard';

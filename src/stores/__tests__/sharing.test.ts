@@ -6,7 +6,7 @@ import { startStores } from '@tests/testStores';
 import { flattenDestinations } from '@tests/flattenDestinations';
 import { TaskCancelledError } from '@/core/common/slicedTask';
 import { createPage } from '@/core/document/createDocument';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { listImageUris } from '@/core/document/listImageUris';
 import { exportControllers } from '../exportControllers';
 

@@ -1,8 +1,8 @@
 import type { FakeMidi } from '@dev/midi.fake';
 import type { ControllerRuntime } from '@/core/controllers/createControllerRuntime';
-import { configureDestination, putDestination } from '@/core/document/destinations';
+import { configureDestination, putDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { createThruZone } from '@/core/document/thruZones';
+import { createThruZone } from '@/core/document/remote/thruZones';
 import { addStageLayout, createMapping } from '../../remoteFixtures';
 import { createMidiDevice } from '../../stageRig';
 

@@ -1,4 +1,4 @@
-import { configureDestination } from '@/core/document/destinations';
+import { configureDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 
 import { SelectField } from '@/components/fields/SelectField';
 import { SysexSettingsRow } from '@/components/sysexSettings/SysexSettingsRow';
-import { getDestinationName, listMidiDestinations } from '@/core/document/destinations';
-import { useLibraryController } from '@/hooks/useLibraryController';
+import {
+  getDestinationName,
+  listMidiDestinations,
+} from '@/core/document/destinations/destinations';
+import { useLibraryController } from '@/hooks/controller/useLibraryController';
 import type { ActionFieldsProps } from './ActionFieldsProps';
 
 /** No destination has an empty id. */

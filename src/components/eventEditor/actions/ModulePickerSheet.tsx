@@ -13,7 +13,7 @@ import type { ActionTarget } from '@/core/editor/actionTargets';
 import { createTargetScene, type TargetVisual } from '@/core/editor/canvas/targetScene';
 import { getBounds, insetRect } from '@/core/surface/geometry';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, radii } from '@/theme/tokens';
 
 const MAX_WINDOW_HEIGHT_RATIO = 0.55;

@@ -8,7 +8,7 @@ import {
 } from '@/components/liveForm/BufferedField';
 import { FieldButton } from '@/components/liveForm/FieldButton';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import type { MidiDestination } from '@/core/document/destinationSchema';
+import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
 import type { DumpField } from '@/core/eventTypes/commonFields';
 import { findDumpLocation, findDumpReply } from '@/core/eventTypes/dumpFields';
 import { carriesValue } from '@/core/eventTypes/eventProperties';

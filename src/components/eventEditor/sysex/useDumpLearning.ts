@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { getDeviceAddress, type MidiDestination } from '@/core/document/destinationSchema';
+import {
+  getDeviceAddress,
+  type MidiDestination,
+} from '@/core/document/destinations/destinationSchema';
 import { createDumpLearner, type DumpLearnStep } from '@/core/editor/sysex/dumpLearner';
 import type { DumpField } from '@/core/eventTypes/commonFields';
 import type { ValueRange } from '@/core/eventTypes/eventProperties';

@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import fc from 'fast-check';
 
 import { formatHexColor, getContrastRatio } from '@/core/common/color';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import {
   type ControlModule,

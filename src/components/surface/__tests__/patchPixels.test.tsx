@@ -1,7 +1,7 @@
 import { ClipOp } from '@shopify/react-native-skia';
 
 import { drawLiveVisual } from '@/components/grid/live/drawLiveVisual';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import { moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';

@@ -1,6 +1,6 @@
 import { listLowContrasts } from '@tests/textContrast';
 import { CONTROL_HUES } from '@/core/common/color';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import {
   type ControlModule,

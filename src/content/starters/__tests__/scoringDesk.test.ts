@@ -1,4 +1,4 @@
-import { composePage } from '@/core/document/composePage';
+import { composePage } from '@/core/document/layout/composePage';
 import { createFixtureId } from '@tests/modularFixtures';
 import { playPages } from '@tests/modularHarness';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';

@@ -2,7 +2,7 @@ import { intersectsRect } from '@tests/intersectsRect';
 import { createFixtureId } from '@tests/modularFixtures';
 import { createModularDocument } from '@tests/modularHarness';
 import { findDocumentProblems } from '@/core/document/validation/documentValidation';
-import { convertToRect } from '@/core/document/layoutFrames';
+import { convertToRect } from '@/core/document/layout/layoutFrames';
 import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { STARTER_LAYOUTS } from '../starterLayouts';

@@ -1,4 +1,4 @@
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ButtonLayer } from './DawTemplate';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';

@@ -5,7 +5,7 @@ import {
   listOscDestinations,
   putDestination,
   removeDestination,
-} from '@/core/document/destinations';
+} from '@/core/document/destinations/destinations';
 import type { DawTemplate } from './DawTemplate';
 import { getDawTemplate } from './dawTemplates';
 import {

@@ -1,5 +1,8 @@
-import { EXTENDER_DESTINATION_ID, getMidiDestination } from '@/core/document/destinations';
-import type { MidiDestination } from '@/core/document/destinationSchema';
+import {
+  EXTENDER_DESTINATION_ID,
+  getMidiDestination,
+} from '@/core/document/destinations/destinations';
+import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import {
   type ButtonId,

@@ -1,6 +1,6 @@
 import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';

@@ -1,4 +1,4 @@
-import { NOTE_DESTINATION_ID } from '@/core/document/destinations';
+import { NOTE_DESTINATION_ID } from '@/core/document/destinations/destinations';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { encodeControlChange, encodeNoteOn, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { ModelContext } from '@/core/runtime/ControllerModel';

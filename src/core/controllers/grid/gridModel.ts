@@ -6,7 +6,7 @@ import {
   findNoteDestination,
   getMidiDestination,
   NOTE_DESTINATION_ID,
-} from '@/core/document/destinations';
+} from '@/core/document/destinations/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import {
   areNoteSettingsEqual,

@@ -1,4 +1,4 @@
-import { listModuleEvents } from '@/core/document/listEvents';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';

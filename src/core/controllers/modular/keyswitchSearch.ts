@@ -1,7 +1,7 @@
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule, KeyswitchEntry } from '@/core/moduleKinds/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
-import { getKeyswitchGeometry } from '@/core/surface/keyswitchGeometry';
+import { getKeyswitchGeometry } from '@/core/surface/controlGeometry/keyswitchGeometry';
 import { describeKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { getModuleFrame } from './scene/moduleFrame';
 

@@ -1,7 +1,7 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
-import { listModuleEvents } from '@/core/document/listEvents';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import { getMessageChannel, getMessageType, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
 import type {
   AppRequest,

@@ -1,7 +1,7 @@
 import { deepEqual } from 'fast-equals';
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';

@@ -2,7 +2,7 @@
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { listPanelContents, listTabs } from '@/core/document/panelContents';
+import { listPanelContents, listTabs } from '@/core/document/layout/panelContents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { InputDependencies } from './valueInput';
 

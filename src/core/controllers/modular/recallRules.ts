@@ -3,8 +3,8 @@
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
-import { listModuleEvents } from '@/core/document/listEvents';
+import { isTouchTrigger } from '@/core/document/events/eventTriggers';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { findAxisIndex, hasStoredValue } from '@/core/moduleKinds/moduleProperties';

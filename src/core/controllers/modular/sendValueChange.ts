@@ -2,7 +2,7 @@
 
 import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { isMomentary, selectEventPositions } from '@/core/moduleKinds/moduleProperties';

@@ -1,8 +1,8 @@
 import { createFixtureId, createFixturePage } from '@tests/modularFixtures';
 import { createModularDocument } from '@tests/modularHarness';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '../createModule';
-import { createPlayableModule } from '../createPlayableModule';
+import { createModule } from '../layout/createModule';
+import { createPlayableModule } from '../layout/createPlayableModule';
 import { findDocumentProblems } from '../validation/documentValidation';
 import { type ControlEvent, type EventType, eventTypeSchema } from '@/core/eventTypes/eventSchema';
 import { eventSchema } from '@/core/eventTypes/eventValidation';

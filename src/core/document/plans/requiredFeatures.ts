@@ -5,12 +5,12 @@ import {
   findExtenderDestination,
   hasSeveralDestinations,
   listMidiDestinations,
-} from '../destinations';
+} from '../destinations/destinations';
 import type { ControllerDocument, ThemeId } from '../documentSchema';
 import { isLiveHost } from '../gridStateSchema';
-import { listModuleEvents } from '../listEvents';
+import { listModuleEvents } from '../events/listEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { usesThru } from '../thruZones';
+import { usesThru } from '../remote/thruZones';
 import type { Feature } from './features';
 import { getActionDefinition } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';

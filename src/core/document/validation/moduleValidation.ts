@@ -2,7 +2,7 @@ import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { findLfo, isMovableEvent } from '@/core/moduleKinds/movement';
 import { findChord, listPadChordNotes } from '@/core/moduleKinds/padChord';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
-import { isTouchTrigger, KEYSWITCH_ENTRY_TRIGGERS } from '../eventTriggers';
+import { isTouchTrigger, KEYSWITCH_ENTRY_TRIGGERS } from '../events/eventTriggers';
 import {
   type FieldProblem,
   listProblemAt,

@@ -1,14 +1,14 @@
 import { getEventTargetId, isLink } from '@/core/eventTypes/actionEvents';
 import { selectsSong } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { getDestinationName, getEventDestination } from '../destinations';
-import type { Destination } from '../destinationSchema';
+import { getDestinationName, getEventDestination } from '../destinations/destinations';
+import type { Destination } from '../destinations/destinationSchema';
 import type { ControllerDocument } from '../documentSchema';
-import { listModuleEvents } from '../listEvents';
-import { getModuleName } from '../moduleNames';
+import { listModuleEvents } from '../events/listEvents';
+import { getModuleName } from '../layout/moduleNames';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { areSourcesOverlapping } from '../remoteMappings';
-import type { RemoteMapping, RemoteSource } from '../remoteSchema';
+import { areSourcesOverlapping } from '../remote/remoteMappings';
+import type { RemoteMapping, RemoteSource } from '../remote/remoteSchema';
 import { listSongs } from '../songs';
 
 const RECALL_KINDS: readonly string[] = [

@@ -1,6 +1,6 @@
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { createCanvasController } from '../canvas/canvasController';
-import { convertToRect } from '@/core/document/layoutFrames';
+import { convertToRect } from '@/core/document/layout/layoutFrames';
 import { toViewRect } from '@/core/surface/viewport';
 import { applyEdits, createFader, createLayout, getModules } from './editorFixtures';
 

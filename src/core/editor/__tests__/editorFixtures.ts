@@ -1,6 +1,6 @@
 import { createPage } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Plan } from '@/core/document/plans/features';
 import type { LayoutEdit } from '../edits/edit';

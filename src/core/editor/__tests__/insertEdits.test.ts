@@ -1,7 +1,7 @@
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
-import { containsFrame, intersectsFrame } from '@/core/document/layoutFrames';
+import { containsFrame, intersectsFrame } from '@/core/document/layout/layoutFrames';
 import { addModule, duplicateModules, pasteModules } from '../edits/insertEdits';
 import { resizePage } from '../edits/pageEdits';
 import { findDisplayLinks } from '../displayLinks';

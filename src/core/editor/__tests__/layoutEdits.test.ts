@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { pageSchema } from '@/core/document/documentSchema';
 import { MAX_PAGE_COUNT } from '@/core/common/limits';
 import { moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 import { alignModules, distributeModules, restackModules } from '../edits/arrangeEdits';
-import { containsFrame } from '@/core/document/layoutFrames';
+import { containsFrame } from '@/core/document/layout/layoutFrames';
 import { addModule, duplicateModules, pasteModules } from '../edits/insertEdits';
 import { isSameLayout } from '../layout';
 import { deleteModules, moveModules, updateModules } from '../edits/moduleEdits';

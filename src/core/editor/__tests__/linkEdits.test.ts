@@ -1,14 +1,14 @@
 import { createAction, createLink } from '@tests/actionFixtures';
 import { createFixtureId, createFixtureModule, createFixturePage } from '@tests/modularFixtures';
 import { createModularDocument } from '@tests/modularHarness';
-import { composePage } from '@/core/document/composePage';
+import { composePage } from '@/core/document/layout/composePage';
 import { copyDocument, copyModules } from '@/core/document/copyWithNewIds';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import {
   includePanelContents,
   listPanelContents,
   listUncoveredModules,
-} from '@/core/document/panelContents';
+} from '@/core/document/layout/panelContents';
 import { getEventTargetId } from '@/core/eventTypes/actionEvents';
 import type { LayoutEdit } from '../edits/edit';
 import { createListAction } from '../edits/eventEdits';

@@ -1,7 +1,7 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { TAP_SLOP } from '@/core/surface/dragBehavior';
+import { TAP_SLOP } from '@/core/surface/behaviors/dragBehavior';
 import {
   containsPoint,
   getBounds,
@@ -32,7 +32,7 @@ import {
   getSelectionAfterTap,
 } from './canvasDrags';
 import { findModuleAt } from './canvasHitTest';
-import { convertToRect, type LayoutFrame } from '@/core/document/layoutFrames';
+import { convertToRect, type LayoutFrame } from '@/core/document/layout/layoutFrames';
 import { addModule } from '../edits/insertEdits';
 
 const VIEWPORT_KEYS = ['scale', 'offsetX', 'offsetY'] as const;

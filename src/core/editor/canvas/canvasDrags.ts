@@ -10,11 +10,11 @@ import {
   getFrameBounds,
   type LayoutFrame,
   translateFrame,
-} from '@/core/document/layoutFrames';
+} from '@/core/document/layout/layoutFrames';
 import { addModule } from '../edits/insertEdits';
 import { filterModules } from '../layout';
 import { moveModules, updateModules } from '../edits/moduleEdits';
-import { includePanelContents } from '@/core/document/panelContents';
+import { includePanelContents } from '@/core/document/layout/panelContents';
 import {
   collectSnapEdges,
   type ResizeHandle,

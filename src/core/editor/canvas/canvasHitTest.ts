@@ -14,7 +14,7 @@ import {
   convertToRect,
   type LayoutFrame,
   intersectsFrame,
-} from '@/core/document/layoutFrames';
+} from '@/core/document/layout/layoutFrames';
 import type { ResizeHandle } from './snapping';
 
 const CORNER_HANDLES: readonly ResizeHandle[] = [

@@ -5,7 +5,7 @@ import type { Size } from '@/core/surface/geometry';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import type { ControlVisual } from '@/core/surface/visuals';
 import type { DragPreview } from './canvasDrags';
-import { translateFrame } from '@/core/document/layoutFrames';
+import { translateFrame } from '@/core/document/layout/layoutFrames';
 import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 

@@ -2,10 +2,10 @@ import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import { createStaticScene } from './editorScene';
-import { convertToRect } from '@/core/document/layoutFrames';
-import { getModuleName } from '@/core/document/moduleNames';
+import { convertToRect } from '@/core/document/layout/layoutFrames';
+import { getModuleName } from '@/core/document/layout/moduleNames';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
-import { listUncoveredModules } from '@/core/document/panelContents';
+import { listUncoveredModules } from '@/core/document/layout/panelContents';
 
 export type BuildSelectionScene = (
   page: ControllerPage,

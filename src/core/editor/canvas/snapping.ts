@@ -1,6 +1,10 @@
 import type { Point, Size } from '@/core/surface/geometry';
 import { clamp } from '@/core/common/math';
-import { clampOffset, type LayoutFrame, MIN_MODULE_SIDE } from '@/core/document/layoutFrames';
+import {
+  clampOffset,
+  type LayoutFrame,
+  MIN_MODULE_SIDE,
+} from '@/core/document/layout/layoutFrames';
 
 /** The canvas draws a dot every this many grid units, and snapping rounds to them. */
 export const DOT_SPACING = 2;

@@ -1,7 +1,7 @@
 import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { getModuleName } from '@/core/document/moduleNames';
-import { listUncoveredModules } from '@/core/document/panelContents';
+import { getModuleName } from '@/core/document/layout/moduleNames';
+import { listUncoveredModules } from '@/core/document/layout/panelContents';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';

@@ -1,8 +1,8 @@
 import { getLsbNumber } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { listMidiDestinations } from '@/core/document/destinations';
-import type { Destination } from '@/core/document/destinationSchema';
-import { listModuleEvents } from '@/core/document/listEvents';
+import { listMidiDestinations } from '@/core/document/destinations/destinations';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { CHANNEL_COUNT, MAX_14_BIT, MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { type ControllerLayout, listModules } from '../layout';

@@ -1,9 +1,9 @@
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { acceptEdit, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
-import { clampFrame, getFrameBounds } from '@/core/document/layoutFrames';
+import { clampFrame, getFrameBounds } from '@/core/document/layout/layoutFrames';
 import { filterModules, mapPageModules, replacePage } from '../layout';
-import { listPanelContents } from '@/core/document/panelContents';
+import { listPanelContents } from '@/core/document/layout/panelContents';
 
 export type LayoutAxis = 'x' | 'y';
 export type Alignment = 'start' | 'center' | 'end';

@@ -1,6 +1,6 @@
-import { getEventProtocol } from '@/core/document/destinations';
-import type { DestinationProtocol } from '@/core/document/destinationSchema';
-import { mapModuleEvents } from '@/core/document/mapEvents';
+import { getEventProtocol } from '@/core/document/destinations/destinations';
+import type { DestinationProtocol } from '@/core/document/destinations/destinationSchema';
+import { mapModuleEvents } from '@/core/document/events/mapEvents';
 import { mapPageModules, replacePage } from '../layout';
 import { acceptEdit, createPageEdit, type LayoutEdit } from './edit';
 

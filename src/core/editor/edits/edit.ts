@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { Destination } from '@/core/document/destinationSchema';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { CreateId } from '@/core/document/createDocument';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
 import { type Feature, listLockedFeatures, type Plan } from '@/core/document/plans/features';

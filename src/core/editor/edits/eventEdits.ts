@@ -7,7 +7,7 @@ import type {
   EventTrigger,
   EventType,
 } from '@/core/eventTypes/eventSchema';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import {
   getDefaultOscRange,
   type OscArgument,

@@ -1,5 +1,5 @@
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { getFrameBounds, type LayoutFrame } from '@/core/document/layoutFrames';
+import { getFrameBounds, type LayoutFrame } from '@/core/document/layout/layoutFrames';
 import { findFreePosition, isFrameFree, MODULE_GAP } from './placement';
 
 /** In grid units: a touch target at 100%. */

@@ -21,7 +21,7 @@ import {
   fitFrames,
   getFrameBounds,
   translateFrame,
-} from '@/core/document/layoutFrames';
+} from '@/core/document/layout/layoutFrames';
 import {
   type ControllerLayout,
   filterModules,
@@ -30,7 +30,7 @@ import {
   replacePage,
 } from '../layout';
 import { type DisplayLinks, restoreDisplayLinks } from '../displayLinks';
-import { includePanelContents } from '@/core/document/panelContents';
+import { includePanelContents } from '@/core/document/layout/panelContents';
 import { findFreePosition, isFrameFree, MODULE_GAP, getOccupiedPage } from './placement';
 
 /** How far copies are shifted when the page has no free area, in grid units. */

@@ -17,7 +17,7 @@ import {
   clampOffset,
   getFrameBounds,
   translateFrame,
-} from '@/core/document/layoutFrames';
+} from '@/core/document/layout/layoutFrames';
 import {
   type ControllerLayout,
   filterModules,
@@ -26,7 +26,7 @@ import {
   replacePage,
 } from '../layout';
 import { chordSchema } from '@/core/moduleKinds/padChord';
-import { listSwitchedTabs } from '@/core/document/panelContents';
+import { listSwitchedTabs } from '@/core/document/layout/panelContents';
 import { describeLostTargets } from '../moduleLinks';
 
 /** Common fields, and those of one kind. The caller passes the latter only to that kind. */

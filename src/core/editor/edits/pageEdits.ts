@@ -20,10 +20,10 @@ import {
   type LayoutEdit,
   refuseEdit,
 } from './edit';
-import { fitFrames } from '@/core/document/layoutFrames';
+import { fitFrames } from '@/core/document/layout/layoutFrames';
 import { replacePage } from '../layout';
 import { moveItem } from './listItems';
-import { getSharedModules } from '@/core/document/composePage';
+import { getSharedModules } from '@/core/document/layout/composePage';
 import { acceptDeletion } from './moduleEdits';
 
 /** Each fills the Play screen of its device at about 100%. In grid units. */

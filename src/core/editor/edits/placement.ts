@@ -1,8 +1,12 @@
-import { listBorrowedModules } from '@/core/document/composePage';
+import { listBorrowedModules } from '@/core/document/layout/composePage';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { Point } from '@/core/surface/geometry';
-import { containsFrame, type LayoutFrame, intersectsFrame } from '@/core/document/layoutFrames';
-import { listUncoveredModules } from '@/core/document/panelContents';
+import {
+  containsFrame,
+  type LayoutFrame,
+  intersectsFrame,
+} from '@/core/document/layout/layoutFrames';
+import { listUncoveredModules } from '@/core/document/layout/panelContents';
 import type { ControllerLayout } from '../layout';
 
 const PAGE_MARGIN = 2;

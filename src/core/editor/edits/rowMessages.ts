@@ -2,8 +2,8 @@
 
 import { updateEvent } from '@/core/eventTypes/createEvent';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { listModuleEvents } from '@/core/document/listEvents';
-import { mapModuleEvents } from '@/core/document/mapEvents';
+import { listModuleEvents } from '@/core/document/events/listEvents';
+import { mapModuleEvents } from '@/core/document/events/mapEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import {

@@ -1,6 +1,6 @@
 import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 import { truncateText } from '@/core/document/controllerNames';
-import { listModuleEvents } from '@/core/document/listEvents';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import type { NumberRegistry } from './addresses';

@@ -1,5 +1,5 @@
 import { channelSchema } from '@/core/common/fieldSchemas';
-import { mapModuleEvents } from '@/core/document/mapEvents';
+import { mapModuleEvents } from '@/core/document/events/mapEvents';
 import { updateEvent } from '@/core/eventTypes/createEvent';
 import { hasChannel } from '@/core/eventTypes/eventProperties';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';

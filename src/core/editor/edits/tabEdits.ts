@@ -1,6 +1,6 @@
 import { findModuleCountProblem } from '@/core/document/validation/moduleCount';
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
-import { collectWithContents, listTabs } from '@/core/document/panelContents';
+import { collectWithContents, listTabs } from '@/core/document/layout/panelContents';
 import { replacePage } from '../layout';
 import { acceptEdit, createPageEdit, type LayoutEdit, refuseEdit } from './edit';
 

@@ -1,4 +1,7 @@
-import { getMidiDestination, getStoredDestinationId } from '@/core/document/destinations';
+import {
+  getMidiDestination,
+  getStoredDestinationId,
+} from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { createEvent, updateEvent } from '@/core/eventTypes/createEvent';
 import { getDefaultOscRange } from '@/core/eventTypes/definitions/osc';

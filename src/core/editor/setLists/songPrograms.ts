@@ -1,5 +1,5 @@
 import type { CreateId } from '@/core/document/createDocument';
-import { getEventDestination, getMidiDestination } from '@/core/document/destinations';
+import { getEventDestination, getMidiDestination } from '@/core/document/destinations/destinations';
 import type { Controller, ControllerDocument, Preset } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { MAX_EVENTS_PER_MODULE } from '@/core/common/limits';

@@ -1,8 +1,8 @@
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import { copyModules } from '@/core/document/copyWithNewIds';
-import type { Destination } from '@/core/document/destinationSchema';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { mapModuleEvents } from '@/core/document/mapEvents';
+import { mapModuleEvents } from '@/core/document/events/mapEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { createNumberRegistry } from '../edits/addresses';
 import { type EditContext, type EditResult, refuseEdit } from '../edits/edit';

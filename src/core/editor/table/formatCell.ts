@@ -3,7 +3,7 @@ import {
   getDestinationName,
   getEventDestination,
   getMidiDestination,
-} from '@/core/document/destinations';
+} from '@/core/document/destinations/destinations';
 import { formatNoteName } from '@/core/protocols/midi/noteNames';
 import type { CellContext } from './parseCell';
 import type { TableColumn, TableRow } from './tableRows';

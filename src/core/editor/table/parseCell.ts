@@ -2,7 +2,10 @@
 
 import { parseColorText } from '@/core/common/colorText';
 import { MAX_LABEL_LENGTH } from '@/core/common/limits';
-import { getDestinationName, getStoredDestinationId } from '@/core/document/destinations';
+import {
+  getDestinationName,
+  getStoredDestinationId,
+} from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { type MiddleC, parseNoteName } from '@/core/protocols/midi/noteNames';

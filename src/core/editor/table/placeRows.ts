@@ -2,7 +2,11 @@
 
 import { MAX_PAGE_SIZE } from '@/core/common/limits';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { containsFrame, intersectsFrame, type LayoutFrame } from '@/core/document/layoutFrames';
+import {
+  containsFrame,
+  intersectsFrame,
+  type LayoutFrame,
+} from '@/core/document/layout/layoutFrames';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { MODULE_GAP } from '../edits/placement';
 import { hasIconField } from './tableRows';

@@ -1,4 +1,4 @@
-import type { Destination } from '@/core/document/destinationSchema';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { ControllerLayout } from '../layout';
 import { changeTableRows } from './tableEdit';
 import {

@@ -1,6 +1,6 @@
 /** Reads and changes the device, channel and number of a row's events. */
 
-import { getEventProtocol } from '@/core/document/destinations';
+import { getEventProtocol } from '@/core/document/destinations/destinations';
 import { createEvent, updateEvent } from '@/core/eventTypes/createEvent';
 import { hasChannel } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';

@@ -1,9 +1,9 @@
 /** A selection, a bank or a step list as rows. */
 
-import { getEventProtocol } from '@/core/document/destinations';
-import type { DestinationProtocol } from '@/core/document/destinationSchema';
+import { getEventProtocol } from '@/core/document/destinations/destinations';
+import type { DestinationProtocol } from '@/core/document/destinations/destinationSchema';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { listModuleEvents } from '@/core/document/listEvents';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import { hasChannel } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule, KeyswitchEntry, ModuleStep } from '@/core/moduleKinds/moduleSchema';

@@ -3,7 +3,7 @@ import { MAX_PAGE_COUNT } from '@/core/common/limits';
 import { scalePosition } from '@/core/common/math';
 import { createUniqueName } from '@/core/document/controllerNames';
 import { type CreateId, createPage } from '@/core/document/createDocument';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { findModuleCountProblem } from '@/core/document/validation/moduleCount';
 import { createEvent } from '@/core/eventTypes/createEvent';

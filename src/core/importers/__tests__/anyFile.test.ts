@@ -19,7 +19,7 @@ import {
 } from '@tests/importFixtures';
 import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
-import { containsFrame } from '@/core/document/layoutFrames';
+import { containsFrame } from '@/core/document/layout/layoutFrames';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { countReportEntries } from '../importReport';
 import type { ImportOptions } from '../importSource';

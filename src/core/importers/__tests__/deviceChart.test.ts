@@ -1,6 +1,6 @@
 import { convertFile } from '@tests/convertFile';
 import { CHART_HEADER, createChart, createLargeChart } from '@tests/importFixtures';
-import { containsFrame, intersectsFrame } from '@/core/document/layoutFrames';
+import { containsFrame, intersectsFrame } from '@/core/document/layout/layoutFrames';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { playFile } from './playFile';
 

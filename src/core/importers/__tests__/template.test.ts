@@ -2,7 +2,7 @@ import { zipSync } from 'fflate';
 
 import { convertFile } from '@tests/convertFile';
 import { createArticulationSet, toBytes } from '@tests/importFixtures';
-import { composePage } from '@/core/document/composePage';
+import { composePage } from '@/core/document/layout/composePage';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { playFile } from './playFile';
 

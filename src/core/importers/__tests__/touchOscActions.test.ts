@@ -9,7 +9,7 @@ import {
   type NodeSpec,
   setConnections,
 } from '@tests/importFixtures';
-import { listPanelContents } from '@/core/document/panelContents';
+import { listPanelContents } from '@/core/document/layout/panelContents';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
 import { playFile } from './playFile';

@@ -2,7 +2,7 @@ import { getControlHue } from '@/core/common/color';
 import { clamp } from '@/core/common/math';
 import { type CreateId, createPage } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule, KeyswitchEntry } from '@/core/moduleKinds/moduleSchema';
 

@@ -1,10 +1,10 @@
 import { createUniqueName } from '@/core/document/controllerNames';
 import type { CreateId } from '@/core/document/createDocument';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH, MAX_PAGE_COUNT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import type { LayoutFrame } from '@/core/document/layoutFrames';
+import type { LayoutFrame } from '@/core/document/layout/layoutFrames';
 import type { ConversionContext } from '../importSource';
 import {
   getCellArea,

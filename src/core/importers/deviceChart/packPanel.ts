@@ -1,5 +1,5 @@
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import type { LayoutFrame } from '@/core/document/layoutFrames';
+import type { LayoutFrame } from '@/core/document/layout/layoutFrames';
 
 // The most characters that a control of the usual width shows.
 const MAX_KNOB_LABEL_LENGTH = 19;

@@ -1,7 +1,7 @@
 import { clamp } from '@/core/common/math';
 import type { CreateId } from '@/core/document/createDocument';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { MAX_HELP_TEXT_LENGTH } from '@/core/common/limits';
 import type { ControlModule, ModuleKind } from '@/core/moduleKinds/moduleSchema';

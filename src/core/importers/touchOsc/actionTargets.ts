@@ -9,7 +9,7 @@ import {
   type LayoutPage,
   listHideablePanels,
 } from './layoutModel';
-import { dropPlacement, listModulePlacements, type Placement } from './placement';
+import { dropPlacement, listModulePlacements, type Placement } from './placement/placement';
 
 export interface ArrangedPage {
   page: LayoutPage;

@@ -2,9 +2,9 @@ import { getRectCenter, insetRect, type Rect } from '@/core/surface/geometry';
 import type { SlicedTask } from '@/core/common/slicedTask';
 import { hostAddressesSchema } from '@/core/moduleKinds/appearanceFields';
 import { isControlPart } from './layoutModel';
-import { dropPlacement, type Placement } from './placement';
-import { createPlacementIndex, type SearchPlacements } from './placementIndex';
-import { findLargestRemainder, getArea, getCoveredRatio, getUnion } from './rectangles';
+import { dropPlacement, type Placement } from './placement/placement';
+import { createPlacementIndex, type SearchPlacements } from './placement/placementIndex';
+import { findLargestRemainder, getArea, getCoveredRatio, getUnion } from './placement/rectangles';
 
 // TouchOSC controls have no captions: authors put separate labels on them or beside them.
 // Distances are in the layout's pixels.

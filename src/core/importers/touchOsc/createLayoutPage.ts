@@ -1,6 +1,6 @@
 import { retargetEvent } from '@/core/eventTypes/actionEvents';
 import { createEvent } from '@/core/eventTypes/createEvent';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import {
@@ -8,15 +8,15 @@ import {
   type LayoutFrame,
   MIN_MODULE_SIDE,
   scaleFrame,
-} from '@/core/document/layoutFrames';
+} from '@/core/document/layout/layoutFrames';
 import type { Point } from '@/core/surface/geometry';
 import type { ConversionContext } from '../importSource';
 import { cleanText } from '../importText';
 import type { IdentifiedPage, TargetIds } from './actionTargets';
 import { deriveCaption } from './captionText';
-import type { Mapping, Placement } from './placement';
-import { getUnion } from './rectangles';
-import { stackModules } from './stackModules';
+import type { Mapping, Placement } from './placement/placement';
+import { getUnion } from './placement/rectangles';
+import { stackModules } from './placement/stackModules';
 
 // In grid units. A finer grid would keep positions more exactly, but would shrink the text.
 const MAX_LONG_SIDE = 108;

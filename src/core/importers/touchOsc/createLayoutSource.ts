@@ -10,7 +10,7 @@ import type {
 } from '../importSource';
 import { createSubtask, divideTask, type SlicedTask } from '@/core/common/slicedTask';
 import { type ArrangedPage, identifyPages, removeUnresolvedActions } from './actionTargets';
-import { arrangePage, type MessageSelection } from './arrangePage';
+import { arrangePage, type MessageSelection } from './placement/arrangePage';
 import { createLayoutPage } from './createLayoutPage';
 import { createLayoutRoutes, listRouteDestinations } from './layoutDestinations';
 import {
@@ -27,7 +27,7 @@ import {
   type LayoutOutcome,
   recordPlacements,
 } from './layoutReport';
-import { listModulePlacements } from './placement';
+import { listModulePlacements } from './placement/placement';
 
 interface Arrangement {
   pages: ArrangedPage[];

@@ -4,8 +4,8 @@ import {
   type Destination,
   type DestinationProtocol,
   MAX_DESTINATION_COUNT,
-} from '@/core/document/destinationSchema';
-import { createDestination, getEventProtocol } from '@/core/document/destinations';
+} from '@/core/document/destinations/destinationSchema';
+import { createDestination, getEventProtocol } from '@/core/document/destinations/destinations';
 import { type EventTemplate, type LayoutMessage, listMessageEvents } from './layoutModel';
 
 const MAX_DESTINATIONS_PER_PROTOCOL = MAX_DESTINATION_COUNT / 2;

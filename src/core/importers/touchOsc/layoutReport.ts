@@ -7,7 +7,7 @@ import {
   listMessageEvents,
   type TouchOscLayout,
 } from './layoutModel';
-import type { Placement } from './placement';
+import type { Placement } from './placement/placement';
 
 const AUTOMATIC_LABEL_ADDRESS = /\/(label|text)\d+$/;
 

@@ -1,6 +1,6 @@
 import { createFixtureId } from '@tests/modularFixtures';
 import { createWidePage, playModules, playPages } from '@tests/modularHarness';
-import { createPlayableModule } from '@/core/document/createPlayableModule';
+import { createPlayableModule } from '@/core/document/layout/createPlayableModule';
 import { moduleSchema } from '@/core/document/validation/moduleValidation';
 import { createKeyswitchEntry } from '../keyswitchEntries';
 import { moduleKindSchema } from '../moduleSchema';

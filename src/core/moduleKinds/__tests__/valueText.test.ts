@@ -1,5 +1,5 @@
 import { CUTOFF_RANGE, PERCENT_RANGE } from '@/content/starters/starterBuilder';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { formatPosition, parseValueText } from '../valueText';
 

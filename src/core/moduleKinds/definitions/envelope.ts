@@ -6,8 +6,8 @@ import {
   findEnvelopeStage,
   getEnvelopeAxis,
   getEnvelopeGeometry,
-} from '@/core/surface/envelopeGeometry';
-import { createSliderBehavior } from '@/core/surface/sliderBehavior';
+} from '@/core/surface/controlGeometry/envelopeGeometry';
+import { createSliderBehavior } from '@/core/surface/behaviors/sliderBehavior';
 import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { getFaderGeometry } from '@/core/surface/faderGeometry';
-import { createFaderBehavior } from '@/core/surface/sliderBehavior';
+import { getFaderGeometry } from '@/core/surface/controlGeometry/faderGeometry';
+import { createFaderBehavior } from '@/core/surface/behaviors/sliderBehavior';
 import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';

@@ -8,7 +8,7 @@ import {
   findPianoKey,
   getKeyboardGeometry,
   type KeyboardGeometry,
-} from '@/core/surface/keyboardGeometry';
+} from '@/core/surface/controlGeometry/keyboardGeometry';
 import type { ControlAccessibility } from '@/core/surface/scene';
 import type { KeyboardVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema, keyboardKeysSchema } from '../commonFields';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { clamp } from '@/core/common/math';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
-import { TAP_SLOP } from '@/core/surface/dragBehavior';
+import { TAP_SLOP } from '@/core/surface/behaviors/dragBehavior';
 import type { Point, Size } from '@/core/surface/geometry';
 import {
   findKeyswitchIndex,
@@ -11,7 +11,7 @@ import {
   getRevealingScrollOffset,
   getScrollOffsetAt,
   type KeyswitchGeometry,
-} from '@/core/surface/keyswitchGeometry';
+} from '@/core/surface/controlGeometry/keyswitchGeometry';
 import type { ControlAccessibility, PointerDrag } from '@/core/surface/scene';
 import type { KeyswitchVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema, keyswitchBankSchema } from '../commonFields';

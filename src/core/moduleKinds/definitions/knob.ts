@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { createKnobBehavior } from '@/core/surface/sliderBehavior';
-import { createEncoderBehavior } from '@/core/surface/tickBehavior';
+import { createKnobBehavior } from '@/core/surface/behaviors/sliderBehavior';
+import { createEncoderBehavior } from '@/core/surface/behaviors/tickBehavior';
 import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
 import type { ControlAccessibility } from '@/core/surface/scene';
-import { findSongDirectionAt, getSetListGeometry } from '@/core/surface/setListGeometry';
+import {
+  findSongDirectionAt,
+  getSetListGeometry,
+} from '@/core/surface/controlGeometry/setListGeometry';
 import type { Rect } from '@/core/surface/geometry';
 import type { SetListReadout, SetListVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema } from '../commonFields';

@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import type { CancelTimer } from '@/core/common/clock';
 import { containsPoint } from '@/core/surface/geometry';
-import { getStepperDirectionAt, getStepperGeometry } from '@/core/surface/stepperGeometry';
+import {
+  getStepperDirectionAt,
+  getStepperGeometry,
+} from '@/core/surface/controlGeometry/stepperGeometry';
 import type { StepperVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';

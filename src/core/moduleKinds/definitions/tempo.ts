@@ -13,7 +13,11 @@ import {
 } from '@/core/common/tempo';
 import { containsPoint } from '@/core/surface/geometry';
 import type { ControlAccessibility, PointerBehavior } from '@/core/surface/scene';
-import { getTempoGeometry, TEMPO_KEYS, type TempoKey } from '@/core/surface/tempoGeometry';
+import {
+  getTempoGeometry,
+  TEMPO_KEYS,
+  type TempoKey,
+} from '@/core/surface/controlGeometry/tempoGeometry';
 import type { TempoVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema } from '../commonFields';
 import { type ControlContext, type ControlParts, toSceneRect } from '../controlContext';

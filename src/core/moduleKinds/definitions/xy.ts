@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { EventTrigger } from '@/core/eventTypes/eventSchema';
-import { createDragBehavior } from '@/core/surface/dragBehavior';
+import { createDragBehavior } from '@/core/surface/behaviors/dragBehavior';
 import type { Point } from '@/core/surface/geometry';
 import type { XyVisual } from '@/core/surface/visuals';
-import { getXyGeometry, getXyPositionAt } from '@/core/surface/xyGeometry';
+import { getXyGeometry, getXyPositionAt } from '@/core/surface/controlGeometry/xyGeometry';
 import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';

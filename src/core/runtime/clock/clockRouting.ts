@@ -1,6 +1,6 @@
-import { findClockSource, isClockReceiver } from '@/core/document/clockDestinations';
-import { listMidiDestinations } from '@/core/document/destinations';
-import type { MidiDestination } from '@/core/document/destinationSchema';
+import { findClockSource, isClockReceiver } from '@/core/document/destinations/clockDestinations';
+import { listMidiDestinations } from '@/core/document/destinations/destinations';
+import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { getRouteId, type RouteId } from '../routes/routeIds';
 

@@ -1,4 +1,4 @@
-import type { MidiDestination } from '@/core/document/destinationSchema';
+import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
 import { getPortReference, PORT_ROLES, supportsRole } from '../destinationPorts';
 import { findPort } from './matchPort';
 import type { PortInfo } from '../ports';

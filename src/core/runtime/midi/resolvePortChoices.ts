@@ -1,4 +1,4 @@
-import type { MidiDestination } from '@/core/document/destinationSchema';
+import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import {
   getPortReference,

@@ -1,4 +1,4 @@
-import { type RemoteSource, remoteSourceSchema } from '@/core/document/remoteSchema';
+import { type RemoteSource, remoteSourceSchema } from '@/core/document/remote/remoteSchema';
 import { ALL_SOUND_OFF } from '@/core/protocols/midi/messages';
 import { detectPolarity } from './pedal';
 import { decodeSignals, type RemotePacket } from './remoteSignals';

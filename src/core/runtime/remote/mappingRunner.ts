@@ -2,8 +2,8 @@
 
 import { deepEqual } from 'fast-equals';
 
-import { areSourcesOverlapping, getSourceAddress } from '@/core/document/remoteMappings';
-import type { RemoteMapping, RemoteSource } from '@/core/document/remoteSchema';
+import { areSourcesOverlapping, getSourceAddress } from '@/core/document/remote/remoteMappings';
+import type { RemoteMapping, RemoteSource } from '@/core/document/remote/remoteSchema';
 import { followsControl } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { EventListRunner } from '../ControllerModel';

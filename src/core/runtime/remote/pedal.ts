@@ -1,6 +1,6 @@
 /** Turns the values of a pedal, switch or key into presses and releases. */
 
-import type { PedalPolarity } from '@/core/document/remoteSchema';
+import type { PedalPolarity } from '@/core/document/remote/remoteSchema';
 
 // The gap between the two keeps a half-damper pedal that wavers from pressing twice.
 const PRESS_DEPTH = 0.5;

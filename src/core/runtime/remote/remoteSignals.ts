@@ -1,5 +1,5 @@
 import { clamp } from '@/core/common/math';
-import type { RemoteSource } from '@/core/document/remoteSchema';
+import type { RemoteSource } from '@/core/document/remote/remoteSchema';
 import {
   CONTROL_CHANGE,
   getMessageChannel,

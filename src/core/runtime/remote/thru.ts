@@ -3,10 +3,14 @@
 import { deepEqual } from 'fast-equals';
 
 import type { Clock } from '@/core/common/clock';
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
-import type { ThruZone } from '@/core/document/thruSchema';
-import { findThruProblem, listEnabledZones, listThruDestinations } from '@/core/document/thruZones';
+import type { ThruZone } from '@/core/document/remote/thruSchema';
+import {
+  findThruProblem,
+  listEnabledZones,
+  listThruDestinations,
+} from '@/core/document/remote/thruZones';
 import { getMessageType, NOTE_ON, SYSEX_START } from '@/core/protocols/midi/messages';
 import type { Hold, MessageOutput } from '../output/MessageOutput';
 import { getRouteId, type RouteId } from '../routes/routeIds';

@@ -16,7 +16,7 @@ import {
   POLY_PRESSURE,
   SUSTAIN_PEDAL,
 } from '@/core/protocols/midi/messages';
-import type { ThruZone } from '@/core/document/thruSchema';
+import type { ThruZone } from '@/core/document/remote/thruSchema';
 
 const SOSTENUTO_PEDAL = 66;
 const HOLD_2_PEDAL = 69;

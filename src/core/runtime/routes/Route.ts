@@ -1,5 +1,5 @@
 import type { Clock } from '@/core/common/clock';
-import type { Destination } from '@/core/document/destinationSchema';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { createMessageOutput, type ManagedOutput } from '../output/createMessageOutput';
 import type { EnqueueMessage, MessagePort, OscProblem, PortStatus } from '../ports';

@@ -1,10 +1,10 @@
 import { updateEvent } from '@/core/eventTypes/createEvent';
-import { getEventDestination, getMidiDestination } from '@/core/document/destinations';
-import { getDeviceAddress } from '@/core/document/destinationSchema';
+import { getEventDestination, getMidiDestination } from '@/core/document/destinations/destinations';
+import { getDeviceAddress } from '@/core/document/destinations/destinationSchema';
 import { bindEventToDevice } from '@/core/eventTypes/sysexEvents';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { createEventMapper } from '@/core/document/mapEvents';
+import { createEventMapper } from '@/core/document/events/mapEvents';
 import { getRouteId } from './routeIds';
 
 function resolveDestination(controller: Controller, event: ControlEvent): ControlEvent {

@@ -1,5 +1,5 @@
 import type { Clock } from '@/core/common/clock';
-import type { MidiDestination } from '@/core/document/destinationSchema';
+import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
 import { createMidiPort } from '../midi/createMidiPort';
 import { getPortReference, isPortAllowed } from '../destinationPorts';
 import type { MidiPort, PortInfo, PortProvider, PortReference } from '../ports';

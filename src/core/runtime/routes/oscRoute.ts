@@ -4,7 +4,7 @@ import type { CancelTimer, Clock } from '@/core/common/clock';
 import {
   DEFAULT_REPEAT_INTERVAL_SECONDS,
   type OscDestination,
-} from '@/core/document/destinationSchema';
+} from '@/core/document/destinations/destinationSchema';
 import { parseOscMessageText } from '@/core/protocols/osc/oscMessageText';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';
 import { getOscEndpoint } from '../destinationPorts';

@@ -1,5 +1,8 @@
-import { getEventProtocol } from '@/core/document/destinations';
-import type { Destination, DestinationProtocol } from '@/core/document/destinationSchema';
+import { getEventProtocol } from '@/core/document/destinations/destinations';
+import type {
+  Destination,
+  DestinationProtocol,
+} from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 

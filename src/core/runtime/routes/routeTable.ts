@@ -1,10 +1,13 @@
 import type { Clock } from '@/core/common/clock';
-import { listMidiDestinations, listOscDestinations } from '@/core/document/destinations';
+import {
+  listMidiDestinations,
+  listOscDestinations,
+} from '@/core/document/destinations/destinations';
 import type {
   Destination,
   DestinationProtocol,
   MidiDestination,
-} from '@/core/document/destinationSchema';
+} from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import type { OscPort, PortProvider } from '../ports';
 import { createMidiRoute } from './midiRoute';

@@ -1,12 +1,12 @@
 /** Asks the MIDI devices of a controller who they are, and words the result for each device. */
 
 import type { Clock } from '@/core/common/clock';
-import { isHostDestination, listMidiDestinations } from '@/core/document/destinations';
+import { isHostDestination, listMidiDestinations } from '@/core/document/destinations/destinations';
 import type {
   Destination,
   MidiDestination,
   OscDestination,
-} from '@/core/document/destinationSchema';
+} from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { type ConnectionSummary, getTargetName } from '../connectionSummary';
 import { resolvePortChoices } from '../midi/resolvePortChoices';

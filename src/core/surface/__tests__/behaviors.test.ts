@@ -1,9 +1,9 @@
-import { getFaderGeometry } from '../faderGeometry';
+import { getFaderGeometry } from '../controlGeometry/faderGeometry';
 import { getPolarPoint } from '../geometry';
-import { createPressBehavior } from '../pressBehavior';
+import { createPressBehavior } from '../behaviors/pressBehavior';
 import type { PointerBehavior } from '../scene';
-import { createFaderBehavior, createSliderBehavior } from '../sliderBehavior';
-import { createEncoderBehavior, createJogBehavior } from '../tickBehavior';
+import { createFaderBehavior, createSliderBehavior } from '../behaviors/sliderBehavior';
+import { createEncoderBehavior, createJogBehavior } from '../behaviors/tickBehavior';
 
 const ORIGIN = { x: 0, y: 0 };
 

@@ -5,10 +5,14 @@ import {
   getEnvelopeAxis,
   getEnvelopeGeometry,
   getEnvelopeHandles,
-} from '../envelopeGeometry';
-import { getFaderGeometry } from '../faderGeometry';
+} from '../controlGeometry/envelopeGeometry';
+import { getFaderGeometry } from '../controlGeometry/faderGeometry';
 import { getDistance, getRectCenter } from '../geometry';
-import { findOctaveDirection, findPianoKey, getKeyboardGeometry } from '../keyboardGeometry';
+import {
+  findOctaveDirection,
+  findPianoKey,
+  getKeyboardGeometry,
+} from '../controlGeometry/keyboardGeometry';
 import {
   findKeyswitchIndex,
   getKeyswitchCell,
@@ -16,10 +20,10 @@ import {
   getRevealingScrollOffset,
   getScrollOffsetAt,
   getVisibleKeyswitchRange,
-} from '../keyswitchGeometry';
-import { getStepperDirectionAt, getStepperGeometry } from '../stepperGeometry';
+} from '../controlGeometry/keyswitchGeometry';
+import { getStepperDirectionAt, getStepperGeometry } from '../controlGeometry/stepperGeometry';
 import { clampViewport, fitViewport, toScenePoint, zoomViewport } from '../viewport';
-import { getXyGeometry, getXyPositionAt, getXyPuckCenter } from '../xyGeometry';
+import { getXyGeometry, getXyPositionAt, getXyPuckCenter } from '../controlGeometry/xyGeometry';
 
 const side = fc.integer({ min: 6, max: 2000 });
 const anySize = fc.record({ width: side, height: side });

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useActiveEffect } from '@/hooks/window/useActiveEffect';
 import { useAppContext } from '@/hooks/useAppContext';
 import type { NearbyDevice } from '@/services/bluetooth/BluetoothService';
 import type { BluetoothProblem } from './bluetoothNotices';

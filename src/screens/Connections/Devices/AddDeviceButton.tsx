@@ -2,8 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/components/common/ActionButton';
 import { MenuSheet, type SheetMenuItem } from '@/components/sheets/MenuSheet';
-import { addDestination } from '@/core/document/destinations';
-import { type DestinationProtocol, MAX_DESTINATION_COUNT } from '@/core/document/destinationSchema';
+import { addDestination } from '@/core/document/destinations/destinations';
+import {
+  type DestinationProtocol,
+  MAX_DESTINATION_COUNT,
+} from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';

@@ -13,9 +13,12 @@ import {
   getDestinationName,
   isHostDestination,
   removeDestination,
-} from '@/core/document/destinations';
-import type { Destination } from '@/core/document/destinationSchema';
-import { countDestinationUsers, describeStoppedInputs } from '@/core/document/destinationUsage';
+} from '@/core/document/destinations/destinations';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
+import {
+  countDestinationUsers,
+  describeStoppedInputs,
+} from '@/core/document/destinations/destinationUsage';
 import type { Controller } from '@/core/document/documentSchema';
 import { nameSchema } from '@/core/common/fieldSchemas';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';

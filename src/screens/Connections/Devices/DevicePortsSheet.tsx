@@ -5,13 +5,16 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { ListRow } from '@/components/common/ListRow';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { getDestinationName } from '@/core/document/destinations';
-import type { MidiDestination, OscDestination } from '@/core/document/destinationSchema';
+import { getDestinationName } from '@/core/document/destinations/destinations';
+import type {
+  MidiDestination,
+  OscDestination,
+} from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { spacing } from '@/theme/tokens';
-import { usePortSelection } from '../usePortSelection';
+import { usePortSelection } from '../Ports/usePortSelection';
 import { PortSelect } from './PortSelect';
 
 interface ChoiceProps<TDestination> {

@@ -3,14 +3,17 @@ import type { ReactElement } from 'react';
 import { SelectField } from '@/components/fields/SelectField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SysexSettingsRow } from '@/components/sysexSettings/SysexSettingsRow';
-import { hasSeveralDestinations, isHostDestination } from '@/core/document/destinations';
+import {
+  hasSeveralDestinations,
+  isHostDestination,
+} from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { CHANNEL_COUNT } from '@/core/protocols/midi/messages';
 import { useAppStore } from '@/hooks/useAppContext';
-import { usePorts } from '@/hooks/usePorts';
-import { ClockFields } from '../ClockFields';
-import { TestNoteRow } from '../TestNoteRow';
-import { usePortSelection } from '../usePortSelection';
+import { usePorts } from '@/hooks/connections/usePorts';
+import { ClockFields } from '../Clock/ClockFields';
+import { TestNoteRow } from '../Ports/TestNoteRow';
+import { usePortSelection } from '../Ports/usePortSelection';
 import { PortSelect } from './PortSelect';
 import { ThruFields } from './ThruFields';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { SelectField } from '@/components/fields/SelectField';
 import { type PortRole, supportsRole } from '@/core/runtime/destinationPorts';
-import { usePorts } from '@/hooks/usePorts';
-import type { PortSelection } from '../usePortSelection';
+import { usePorts } from '@/hooks/connections/usePorts';
+import type { PortSelection } from '../Ports/usePortSelection';
 import { createPortOption } from './portOptions';
 
 const NO_PORT = '';

@@ -3,16 +3,23 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
-import { configureDestination, getDestinationName } from '@/core/document/destinations';
-import type { MidiDestination } from '@/core/document/destinationSchema';
+import {
+  configureDestination,
+  getDestinationName,
+} from '@/core/document/destinations/destinations';
+import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
-import { MAX_THRU_ZONES, THRU_LIMIT_MESSAGE, type ThruZone } from '@/core/document/thruSchema';
+import {
+  MAX_THRU_ZONES,
+  THRU_LIMIT_MESSAGE,
+  type ThruZone,
+} from '@/core/document/remote/thruSchema';
 import {
   createThruZone,
   findThruProblem,
   listEnabledZones,
   listThruDestinations,
-} from '@/core/document/thruZones';
+} from '@/core/document/remote/thruZones';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
 import { ThruZoneFields } from './ThruZoneFields';

@@ -7,9 +7,9 @@ import { SelectField } from '@/components/fields/SelectField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { BufferedNumberField, type BufferedFieldProps } from '@/components/liveForm/BufferedField';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
-import { getDestinationName } from '@/core/document/destinations';
-import type { MidiDestination } from '@/core/document/destinationSchema';
-import { type ThruZone, thruZoneSchema } from '@/core/document/thruSchema';
+import { getDestinationName } from '@/core/document/destinations/destinations';
+import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
+import { type ThruZone, thruZoneSchema } from '@/core/document/remote/thruSchema';
 
 interface ThruZoneFieldsProps {
   /** Absent for the only zone, which is removed by turning thru off. */

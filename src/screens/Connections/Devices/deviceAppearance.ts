@@ -1,5 +1,5 @@
 import type { IconGlyphName } from '@/components/common/Icon';
-import type { DestinationProtocol } from '@/core/document/destinationSchema';
+import type { DestinationProtocol } from '@/core/document/destinations/destinationSchema';
 import type { PortKind } from '@/core/runtime/ports';
 import { palette } from '@/theme/tokens';
 

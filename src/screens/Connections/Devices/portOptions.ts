@@ -1,8 +1,11 @@
 import type { ChoiceOption } from '@/components/fields/choiceOption';
-import { getDestinationName, listMidiDestinations } from '@/core/document/destinations';
+import {
+  getDestinationName,
+  listMidiDestinations,
+} from '@/core/document/destinations/destinations';
 import { getPortReference, type PortRole } from '@/core/runtime/destinationPorts';
 import type { PortInfo } from '@/core/runtime/ports';
-import type { PortSelection } from '../usePortSelection';
+import type { PortSelection } from '../Ports/usePortSelection';
 import { PORT_KIND_APPEARANCES } from './deviceAppearance';
 
 /** Its description names whatever else uses the port for `role`. */

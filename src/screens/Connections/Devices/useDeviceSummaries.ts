@@ -1,8 +1,8 @@
-import type { Destination } from '@/core/document/destinationSchema';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import { type ConnectionSummary, summarizeDestination } from '@/core/runtime/connectionSummary';
 import { useAppStore } from '@/hooks/useAppContext';
-import { usePorts } from '@/hooks/usePorts';
+import { usePorts } from '@/hooks/connections/usePorts';
 
 export interface DeviceSummary extends ConnectionSummary {
   destination: Destination;

@@ -7,14 +7,14 @@ import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
 import { NumberField } from '@/components/fields/NumberField';
 import { TextField } from '@/components/fields/TextField';
 import { createTextSchema } from '@/core/common/fieldSchemas';
-import { hostTextSchema } from '@/core/document/hostText';
+import { hostTextSchema } from '@/core/document/destinations/hostText';
 import {
   controlPortSchema,
   createPeerName,
   MAX_PEER_NAME_LENGTH,
 } from '@/core/runtime/network/peers';
 import { DEFAULT_CONTROL_PORT } from '@/core/runtime/network/rtpMidi/socketPair';
-import type { PortSelection } from '../usePortSelection';
+import type { PortSelection } from '../Ports/usePortSelection';
 import { useJoinSession } from './useJoinSession';
 
 const sessionFormSchema = z.object({

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasFeature } from '@/hooks/useFeature';
 import { spacing } from '@/theme/tokens';
 import { DeviceAddressRow } from '../DeviceAddressRow';
-import type { PortCardProps } from '../SystemPortCards';
+import type { PortCardProps } from '../Ports/SystemPortCards';
 import { AddSessionDialog } from './AddSessionDialog';
 import { SessionList } from './SessionList';
 

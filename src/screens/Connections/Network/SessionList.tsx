@@ -6,10 +6,10 @@ import { listSessionEntries } from '@/core/runtime/network/rtpMidi/sessionList';
 import { useAppStore } from '@/hooks/useAppContext';
 import { getNetworkHint, getSessionHint } from '../connectionHints';
 import { HintBanner } from '../HintBanner';
-import { MissingPortRow } from '../PortRows';
+import { MissingPortRow } from '../Ports/PortRows';
 import { RowSpinner } from '../RowSpinner';
 import { useLocalAddresses } from '../useLocalAddresses';
-import type { PortSelection } from '../usePortSelection';
+import type { PortSelection } from '../Ports/usePortSelection';
 import { SessionRow } from './SessionRow';
 
 /** Remembered and nearby sessions, each followed by the hint for its failure. */

@@ -10,8 +10,8 @@ import type { SessionListEntry } from '@/core/runtime/network/rtpMidi/sessionLis
 import type { PortStatus } from '@/core/runtime/ports';
 import { useAppStore } from '@/hooks/useAppContext';
 import { ActionRow } from '../ActionRow';
-import { RoleToggles } from '../RoleToggles';
-import type { PortSelection } from '../usePortSelection';
+import { RoleToggles } from '../Ports/RoleToggles';
+import type { PortSelection } from '../Ports/usePortSelection';
 import { useJoinSession } from './useJoinSession';
 
 interface SessionRowProps {

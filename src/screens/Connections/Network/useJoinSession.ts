@@ -1,6 +1,6 @@
 import { createPeerPort, type NetworkPeer, type PeerAddress } from '@/core/runtime/network/peers';
 import { useAppContext } from '@/hooks/useAppContext';
-import type { PortSelection } from '../usePortSelection';
+import type { PortSelection } from '../Ports/usePortSelection';
 
 interface SessionActions {
   joinSession: (address: PeerAddress) => void;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { LockBadge } from '@/components/common/LockBadge';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
-import { getOscDestination } from '@/core/document/destinations';
+import { getOscDestination } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { StatusDot } from '@/components/common/StatusDot';
 import { SwitchRow } from '@/components/fields/SwitchRow';
-import type { DestinationSettings } from '@/core/document/destinations';
-import type { OscDestination } from '@/core/document/destinationSchema';
+import type { DestinationSettings } from '@/core/document/destinations/destinations';
+import type { OscDestination } from '@/core/document/destinations/destinationSchema';
 import { getShownStatus, type ShownStatus } from '@/core/runtime/connectionSummary';
 import { getOscEndpoint } from '@/core/runtime/destinationPorts';
 import { useAppStore } from '@/hooks/useAppContext';

@@ -7,7 +7,7 @@ import { NumberField } from '@/components/fields/NumberField';
 import { SelectField } from '@/components/fields/SelectField';
 import { TextField } from '@/components/fields/TextField';
 import { OSC_HOST_PROFILES, type OscHostProfile } from '@/content/oscHostProfiles';
-import { DEFAULT_REPEAT_INTERVAL_SECONDS } from '@/core/document/destinationSchema';
+import { DEFAULT_REPEAT_INTERVAL_SECONDS } from '@/core/document/destinations/destinationSchema';
 import {
   findProfile,
   getProfileValues,

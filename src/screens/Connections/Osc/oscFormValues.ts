@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { OSC_HOST_PROFILES, type OscHostProfile } from '@/content/oscHostProfiles';
-import type { DestinationSettings } from '@/core/document/destinations';
+import type { DestinationSettings } from '@/core/document/destinations/destinations';
 import {
   DEFAULT_REPEAT_INTERVAL_SECONDS,
   repeatIntervalSchema,
   subscriptionMessagesSchema,
-} from '@/core/document/destinationSchema';
+} from '@/core/document/destinations/destinationSchema';
 import { udpPortSchema } from '@/core/common/fieldSchemas';
-import { hostTextSchema } from '@/core/document/hostText';
+import { hostTextSchema } from '@/core/document/destinations/hostText';
 
 const DEFAULT_SEND_PORT = 8000;
 const DEFAULT_RECEIVE_PORT = 9000;

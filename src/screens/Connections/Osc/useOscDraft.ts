@@ -1,8 +1,8 @@
 import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { createDestination, listOscDestinations } from '@/core/document/destinations';
-import type { OscDestination } from '@/core/document/destinationSchema';
+import { createDestination, listOscDestinations } from '@/core/document/destinations/destinations';
+import type { OscDestination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import type { OscFormValues } from './oscFormValues';
 

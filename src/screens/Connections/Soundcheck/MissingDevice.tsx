@@ -7,13 +7,13 @@ import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import { mixColors } from '@/core/common/color';
-import { getDestinationName } from '@/core/document/destinations';
-import type { Destination } from '@/core/document/destinationSchema';
+import { getDestinationName } from '@/core/document/destinations/destinations';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
-import { usePorts } from '@/hooks/usePorts';
+import { usePorts } from '@/hooks/connections/usePorts';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { createPortOption } from '../Devices/portOptions';
-import { usePortSelection } from '../usePortSelection';
+import { usePortSelection } from '../Ports/usePortSelection';
 import { AffectedSongs } from './AffectedSongs';
 import type { CheckedDevice } from './useSoundcheck';
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon, type IconGlyphName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { OutlinedCard } from '@/components/common/OutlinedCard';
-import { getDestinationName } from '@/core/document/destinations';
+import { getDestinationName } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
 import { type DeviceCheck, describeSoundcheck } from '@/core/runtime/soundcheck/soundcheck';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Destination } from '@/core/document/destinationSchema';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import {
   checkDevice,

@@ -9,7 +9,7 @@ import { ModalSheet } from '@/components/sheets/ModalSheet';
 import type { DawModel } from '@/core/controllers/daw/dawModel';
 import { type DawSettings, getHostName } from '@/core/controllers/daw/dawSettings';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { FloatingPanel } from './FloatingPanel';
 import { PROBLEM_NOTICES } from './problemNotices';

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { SHEET_PADDING, SheetHeader } from '@/components/sheets/SheetHeader';
-import { useColumnScale } from '@/hooks/useFontScale';
+import { useColumnScale } from '@/hooks/window/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
 
 const PANEL_WIDTH = 396;

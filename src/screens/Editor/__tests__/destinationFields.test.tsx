@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
 import { createFixtureModule, createFixturePage } from '@tests/modularFixtures';
 import { pressButtons, pressElement } from '@tests/pressElement';
-import { addDestination } from '@/core/document/destinations';
+import { addDestination } from '@/core/document/destinations/destinations';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { openEditor, selectModule } from './editorSteps';
 

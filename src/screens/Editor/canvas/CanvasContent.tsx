@@ -7,10 +7,10 @@ import {
 } from 'react';
 
 import { AccessibilityLayer } from '@/components/surface/AccessibilityLayer';
-import { getFrameBounds } from '@/core/document/layoutFrames';
+import { getFrameBounds } from '@/core/document/layout/layoutFrames';
 import { createSelectionSceneBuilder } from '@/core/editor/canvas/selectionScene';
 import type { Size } from '@/core/surface/geometry';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { EditorPicture } from './EditorPicture';
 

@@ -13,7 +13,7 @@ import { useAppStore } from '@/hooks/useAppContext';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { RedoButton } from '../chrome/HistoryButtons';
 import { useWorkspace, useWorkspaceState } from '../workspace';
-import { RowDialog } from '../inspector/RowDialog';
+import { RowDialog } from '../inspector/selection/RowDialog';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { useSelectionActions } from '../useSelectionActions';
 

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/notices/EmptyState';
 import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
 import { useTouchForwarder } from '@/components/surface/useTouchForwarder';
 import type { Size } from '@/core/surface/geometry';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { CanvasContent } from './CanvasContent';
 

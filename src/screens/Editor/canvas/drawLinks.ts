@@ -1,5 +1,5 @@
 import type { Painter } from '@/components/surface/drawing/Painter';
-import { convertToRect, type LayoutFrame } from '@/core/document/layoutFrames';
+import { convertToRect, type LayoutFrame } from '@/core/document/layout/layoutFrames';
 import type { CanvasSnapshot } from '@/core/editor/canvas/canvasController';
 import { listSelectionLinks } from '@/core/editor/moduleLinks';
 import { centerRect, getRectCenter, type Point, type Rect } from '@/core/surface/geometry';

@@ -3,7 +3,7 @@ import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { CanvasSnapshot } from '@/core/editor/canvas/canvasController';
 import type { DragPreview } from '@/core/editor/canvas/canvasDrags';
 import { getHandleCenter, listHandles } from '@/core/editor/canvas/canvasHitTest';
-import { convertToRect, type LayoutFrame } from '@/core/document/layoutFrames';
+import { convertToRect, type LayoutFrame } from '@/core/document/layout/layoutFrames';
 import { filterModules } from '@/core/editor/layout';
 import { centerRect, insetRect, type Rect } from '@/core/surface/geometry';
 import { toViewRect } from '@/core/surface/viewport';

@@ -15,8 +15,8 @@ import type { SurfaceScene } from '@/core/surface/scene';
 import type { AppServices } from '@/services/AppServices';
 import { drawEditorVisual } from './drawEditorVisual';
 import { drawOverlay } from './drawOverlay';
-import { listBorrowedModules } from '@/core/document/composePage';
-import { listUncoveredModules } from '@/core/document/panelContents';
+import { listBorrowedModules } from '@/core/document/layout/composePage';
+import { listUncoveredModules } from '@/core/document/layout/panelContents';
 
 const OVERLAY_CONTEXT: PainterContext = {
   themeId: 'default',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { moduleKindSchema } from '@/core/moduleKinds/moduleSchema';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { useWorkspace } from '../workspace';
 import { createPaletteTemplate, PaletteTile } from './PaletteTile';
 

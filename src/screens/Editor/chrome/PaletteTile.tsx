@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { SpringPressable } from '@/components/common/SpringPressable';
 import { getControlHue } from '@/core/common/color';
 import type { CreateId } from '@/core/document/createDocument';
-import { createPlayableModule } from '@/core/document/createPlayableModule';
+import { createPlayableModule } from '@/core/document/layout/createPlayableModule';
 import {
   type ControlModule,
   type ModuleKind,

@@ -10,12 +10,12 @@ import { DocumentPreview } from '@/components/ControllerThumbnail/DocumentPrevie
 import { THEME_NAMES } from '@/content/themeNames';
 import { getControlHue } from '@/core/common/color';
 import { createPage } from '@/core/document/createDocument';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { type ControllerPage, type ThemeId, themeIdSchema } from '@/core/document/documentSchema';
 import { applyLayout } from '@/core/editor/layout';
 import { selectTheme } from '@/core/editor/edits/pageEdits';
 import { getThemeFeature } from '@/core/document/plans/requiredFeatures';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { formatModuleCount } from '@/core/editor/moduleDescriptions';
 import { useWorkspaceState } from '../workspace';
 import { getSingleModule, isGroupSelection } from '../workspaceStore';
-import { GroupInspector } from './GroupInspector';
+import { GroupInspector } from './selection/GroupInspector';
 import { InspectorHeader } from './InspectorHeader';
 import { InspectorScroll } from './InspectorScroll';
-import { type InspectorVariant, ModuleInspector } from './ModuleInspector';
+import { type InspectorVariant, ModuleInspector } from './module/ModuleInspector';
 import { PageSettings } from './PageSettings';
 
 function PageHeader(): ReactElement {

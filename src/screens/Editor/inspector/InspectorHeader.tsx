@@ -5,11 +5,11 @@ import { AppText } from '@/components/common/AppText';
 import type { IconGlyphName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { fontScaleLimits, palette, sizes } from '@/theme/tokens';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { NO_SELECTION } from '../workspaceStore';
-import { SelectionButtons } from './SelectionButtons';
+import { SelectionButtons } from './selection/SelectionButtons';
 
 interface InspectorHeaderProps {
   icon: IconGlyphName;

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, radii } from '@/theme/tokens';
 import { useWorkspaceState } from '../workspace';
 import { isGroupSelection } from '../workspaceStore';
 import { useChromeScale } from '../useChromeScale';
 import { Inspector } from './Inspector';
 import { InspectorGrabber } from './InspectorGrabber';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/window/useIsKeyboardVisible';
 
 /** The fractions of the window's height that an inspector below the canvas takes. */
 const HEIGHT_RATIOS = { tablet: 0.38, phone: 0.48, phoneGroup: 0.38, expanded: 0.72 };

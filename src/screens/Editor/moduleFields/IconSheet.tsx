@@ -9,7 +9,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import { formStyles } from '@/components/liveForm/FieldRow';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { type IconName, searchIcons } from '@/components/common/iconCatalog';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
 
 interface IconSheetProps {

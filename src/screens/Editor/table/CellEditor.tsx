@@ -7,7 +7,7 @@ import {
   getEventDestination,
   getEventProtocol,
   getStoredDestinationId,
-} from '@/core/document/destinations';
+} from '@/core/document/destinations/destinations';
 import { COLUMN_NAMES } from '@/core/editor/table/formatCell';
 import { CELL_ADVICE, type CellContext, parseCell } from '@/core/editor/table/parseCell';
 import type { RowChanges, TableRow } from '@/core/editor/table/tableRows';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { COLUMN_NAMES, formatCell } from '@/core/editor/table/formatCell';
 import type { CellContext } from '@/core/editor/table/parseCell';
 import type { TableColumn, TableRow } from '@/core/editor/table/tableRows';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { TableCell } from './TableCell';
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { formStyles } from '@/components/liveForm/FieldRow';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { formatCount } from '@/core/common/formatCount';
-import { hasSeveralDestinations } from '@/core/document/destinations';
+import { hasSeveralDestinations } from '@/core/document/destinations/destinations';
 import type { CellContext } from '@/core/editor/table/parseCell';
 import { previewTableEdit } from '@/core/editor/table/previewTableEdit';
 import { changeTableRows } from '@/core/editor/table/tableEdit';
@@ -19,9 +19,9 @@ import {
   type TableRow,
   type TableTarget,
 } from '@/core/editor/table/tableRows';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette } from '@/theme/tokens';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/window/useIsKeyboardVisible';
 import { useWorkspace, useWorkspaceState } from '../workspace';
 import { CellEditor } from './CellEditor';
 import { PasteRowsSheet, TABLE_SHEET_WIDTH } from './PasteRowsSheet';

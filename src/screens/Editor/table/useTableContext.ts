@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { findIcon } from '@/components/common/iconCatalog';
 import type { CellContext } from '@/core/editor/table/parseCell';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useLibraryController } from '@/hooks/useLibraryController';
+import { useLibraryController } from '@/hooks/controller/useLibraryController';
 import { useWorkspace } from '../workspace';
 
 /** Undefined after the controller was deleted in another window. */

@@ -8,7 +8,7 @@ import { SelectField } from '@/components/fields/SelectField';
 import { TextField } from '@/components/fields/TextField';
 import { MAX_BILLBOARD_LENGTH } from '@/core/document/gridStateSchema';
 import { getPadsPerSecond, listMissingCharacters } from '@/core/controllers/grid/billboardText';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/window/useFontScale';
 import { spacing } from '@/theme/tokens';
 import { BillboardPreview } from './BillboardPreview';
 import type { BillboardForm } from './useBillboardForm';

@@ -14,8 +14,8 @@ import { divideRect } from '@/core/surface/splitRect';
 import { GRID_SIZE } from '@/core/protocols/launchpad/protocol';
 import { getBounds } from '@/core/surface/geometry';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useIsMotionReduced } from '@/hooks/window/useIsMotionReduced';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette } from '@/theme/tokens';
 
 const COLUMN_COUNT = 20;

@@ -4,7 +4,7 @@ import { useHostNotice } from '@/components/host/useHostNotice';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { GridArrangement } from '@/core/controllers/grid/gridLayout';
 import type { GridModel } from '@/core/controllers/grid/gridModel';
-import { findNoteDestination, getMidiDestination } from '@/core/document/destinations';
+import { findNoteDestination, getMidiDestination } from '@/core/document/destinations/destinations';
 import { useAppStore } from '@/hooks/useAppContext';
 import { GridStage } from '../GridStage';
 import { useDismissibleNotice } from '../useDismissibleNotice';

@@ -2,10 +2,10 @@ import { type ReactElement, useState, useSyncExternalStore } from 'react';
 
 import { SurfaceSafeArea } from '@/components/surfaceFrame/SurfaceSafeArea';
 import { selectLaunchpadHost } from '@/core/controllers/grid/live/hostChoice';
-import { getOscDestination } from '@/core/document/destinations';
+import { getOscDestination } from '@/core/document/destinations/destinations';
 import { getOscEndpoint } from '@/core/runtime/destinationPorts';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { GridSettingsSheet } from '../GridSettingsSheet';
 import { GRID_TABS, GridToolbar } from '../GridToolbar';
 import type { HostViewProps } from '../HostViewProps';

@@ -20,8 +20,8 @@ import {
 } from '@/content/guides/liveSessionGuide';
 import { selectLaunchpadHost, selectLiveHost } from '@/core/controllers/grid/live/hostChoice';
 import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
-import { getOscDestination } from '@/core/document/destinations';
-import { hostTextSchema } from '@/core/document/hostText';
+import { getOscDestination } from '@/core/document/destinations/destinations';
+import { hostTextSchema } from '@/core/document/destinations/hostText';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { palette } from '@/theme/tokens';

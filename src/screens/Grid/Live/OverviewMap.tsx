@@ -6,7 +6,7 @@ import { createSetMapDrawing, MAP_CAPTION_HEIGHT } from '@/components/grid/live/
 import { useMeasuredSize } from '@/components/surface/useMeasuredSize';
 import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
 import type { ViewRequest } from '@/core/controllers/grid/live/readView';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 
 const HEIGHT_FRACTION = 0.32;
 

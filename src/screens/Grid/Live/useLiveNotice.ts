@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import type { SurfaceNotice } from '@/components/host/useHostNotice';
 import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
-import { getOscDestination } from '@/core/document/destinations';
+import { getOscDestination } from '@/core/document/destinations/destinations';
 import { getOscEndpoint } from '@/core/runtime/destinationPorts';
 import { useAppStore } from '@/hooks/useAppContext';
 import { palette } from '@/theme/tokens';

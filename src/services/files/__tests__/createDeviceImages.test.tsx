@@ -5,7 +5,7 @@ import { File, Paths } from 'expo-file-system';
 import { createDevServices } from '@dev/createDevServices';
 import { createFakeStorage } from '@dev/storage.fake';
 import { createControllerDocument, createPage } from '@/core/document/createDocument';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { getAppStores } from '@/stores/appStores';
 import { createDeviceImages } from '../createDeviceImages';
 

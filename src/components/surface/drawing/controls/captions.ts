@@ -1,4 +1,4 @@
-import type { CaptionLayout, Captions } from '@/core/surface/captionLayout';
+import type { CaptionLayout, Captions } from '@/core/surface/controlGeometry/captionLayout';
 import type { Painter } from '../Painter';
 import type { Shades } from '../shades';
 import type { SurfaceTextStyle } from '../text';

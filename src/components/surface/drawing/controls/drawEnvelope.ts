@@ -2,7 +2,7 @@ import {
   ENVELOPE_STAGE_NAMES,
   getEnvelopeGeometry,
   getEnvelopeHandles,
-} from '@/core/surface/envelopeGeometry';
+} from '@/core/surface/controlGeometry/envelopeGeometry';
 import { insetRect, type Point, type Rect, type Size } from '@/core/surface/geometry';
 import type { EnvelopeVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';

@@ -1,4 +1,4 @@
-import { getFaderGeometry } from '@/core/surface/faderGeometry';
+import { getFaderGeometry } from '@/core/surface/controlGeometry/faderGeometry';
 import { centerRect, getRectCenter, insetRect, type Size } from '@/core/surface/geometry';
 import type { FaderVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';

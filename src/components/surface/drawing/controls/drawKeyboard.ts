@@ -7,7 +7,7 @@ import {
   type Rect,
   type Size,
 } from '@/core/surface/geometry';
-import { getKeyboardGeometry } from '@/core/surface/keyboardGeometry';
+import { getKeyboardGeometry } from '@/core/surface/controlGeometry/keyboardGeometry';
 import type { KeyboardVisual } from '@/core/surface/visuals';
 import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';

@@ -5,7 +5,7 @@ import {
   getScrollThumbHeight,
   getVisibleKeyswitchRange,
   type KeyswitchGeometry,
-} from '@/core/surface/keyswitchGeometry';
+} from '@/core/surface/controlGeometry/keyswitchGeometry';
 import type { KeyswitchVisual } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { getShades } from '../shades';

@@ -1,6 +1,6 @@
 import { clamp } from '@/core/common/math';
 import { getPolarPoint, type Size } from '@/core/surface/geometry';
-import { getKnobGeometry } from '@/core/surface/knobGeometry';
+import { getKnobGeometry } from '@/core/surface/controlGeometry/knobGeometry';
 import type { KnobVisual, LfoRange } from '@/core/surface/visuals';
 import type { Painter } from '../Painter';
 import { getShades } from '../shades';

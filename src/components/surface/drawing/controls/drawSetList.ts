@@ -1,6 +1,6 @@
 import { clamp } from '@/core/common/math';
 import { getRectCenter, insetRect, type Rect, type Size } from '@/core/surface/geometry';
-import { getSetListGeometry } from '@/core/surface/setListGeometry';
+import { getSetListGeometry } from '@/core/surface/controlGeometry/setListGeometry';
 import { divideRect, splitColumns, splitRows } from '@/core/surface/splitRect';
 import type { SetListVisual, SongTexts } from '@/core/surface/visuals';
 import { palette } from '@/theme/tokens';

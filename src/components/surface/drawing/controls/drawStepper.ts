@@ -1,5 +1,5 @@
 import { getBounds, getRectCenter, insetRect, type Rect, type Size } from '@/core/surface/geometry';
-import { getStepperGeometry } from '@/core/surface/stepperGeometry';
+import { getStepperGeometry } from '@/core/surface/controlGeometry/stepperGeometry';
 import type { StepperVisual } from '@/core/surface/visuals';
 import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';

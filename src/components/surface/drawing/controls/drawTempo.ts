@@ -1,7 +1,7 @@
 import { clamp } from '@/core/common/math';
 import { getBounds, insetRect, type Rect, type Size } from '@/core/surface/geometry';
 import { divideRect, splitRows } from '@/core/surface/splitRect';
-import { getTempoGeometry } from '@/core/surface/tempoGeometry';
+import { getTempoGeometry } from '@/core/surface/controlGeometry/tempoGeometry';
 import type { TempoVisual } from '@/core/surface/visuals';
 import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';

@@ -1,6 +1,6 @@
 import { insetRect, type Point, type Rect, type Size } from '@/core/surface/geometry';
 import type { XyVisual } from '@/core/surface/visuals';
-import { getXyGeometry, getXyPuckCenter } from '@/core/surface/xyGeometry';
+import { getXyGeometry, getXyPuckCenter } from '@/core/surface/controlGeometry/xyGeometry';
 import type { Painter } from '../Painter';
 import { createRadialGradient, createVerticalGradient } from '../paints';
 import { applyOpacity, getShades, type Shades } from '../shades';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { setUpDawSurface } from '@tests/dawSurface';
 import { createDawDocument, createTestDaw } from '@tests/mackieHost';
-import { configureDestination } from '@/core/document/destinations';
+import { configureDestination } from '@/core/document/destinations/destinations';
 import { BUTTON_IDS } from '@/core/protocols/dawSurface/buttonIds';
 import { formatSegmentDigits } from '@/core/protocols/mackie/glyphs';
 import { listConsecutive } from '@/core/protocols/mackie/protocol';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createDawDocument } from '@tests/mackieHost';
 import { createManualClock } from '@tests/manualClock';
-import { configureDestination } from '@/core/document/destinations';
+import { configureDestination } from '@/core/document/destinations/destinations';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { decodeRtpPacket } from '@/core/protocols/rtpMidi/rtpPacket';
 import { createRtpReceiver } from '@/core/protocols/rtpMidi/rtpReceiver';

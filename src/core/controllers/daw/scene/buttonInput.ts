@@ -3,9 +3,9 @@ import {
   findStripButton,
   type StripButtonKind,
 } from '@/core/protocols/dawSurface/buttonIds';
-import { TAP_SLOP } from '@/core/surface/dragBehavior';
+import { TAP_SLOP } from '@/core/surface/behaviors/dragBehavior';
 import { containsPoint, getBounds, insetRect, type Rect } from '@/core/surface/geometry';
-import { createPressBehavior } from '@/core/surface/pressBehavior';
+import { createPressBehavior } from '@/core/surface/behaviors/pressBehavior';
 import type { PointerBehavior, PointerDrag } from '@/core/surface/scene';
 import { isExtendedButton, isTimedButton } from '../buttonMap';
 import { hasOffMessage } from '../customButtons';

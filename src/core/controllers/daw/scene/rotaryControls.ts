@@ -3,7 +3,7 @@ import {
   createEncoderBehavior,
   createJogBehavior,
   createTickAccumulator,
-} from '@/core/surface/tickBehavior';
+} from '@/core/surface/behaviors/tickBehavior';
 import {
   BUTTON_GROUPS,
   type ButtonId,

@@ -1,8 +1,8 @@
 import { MAX_14_BIT } from '@/core/protocols/midi/messages';
-import { getFaderGeometry } from '@/core/surface/faderGeometry';
+import { getFaderGeometry } from '@/core/surface/controlGeometry/faderGeometry';
 import type { Rect } from '@/core/surface/geometry';
-import { createResumableBehavior } from '@/core/surface/resumableBehavior';
-import { createFaderBehavior } from '@/core/surface/sliderBehavior';
+import { createResumableBehavior } from '@/core/surface/behaviors/resumableBehavior';
+import { createFaderBehavior } from '@/core/surface/behaviors/sliderBehavior';
 import { getStripButtonId, type StripButtonKind } from '@/core/protocols/dawSurface/buttonIds';
 import { CLIP_LEVEL } from '@/core/protocols/hui/protocol';
 import { MAX_METER_LEVEL } from '@/core/protocols/mackie/protocol';

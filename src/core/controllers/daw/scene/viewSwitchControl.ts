@@ -1,5 +1,5 @@
 import type { Rect } from '@/core/surface/geometry';
-import { createPressBehavior } from '@/core/surface/pressBehavior';
+import { createPressBehavior } from '@/core/surface/behaviors/pressBehavior';
 import type { ViewSwitch } from '../layout/elements';
 import type { DawVisual } from './dawVisuals';
 import type { DawControl, SceneContext } from './sceneContext';

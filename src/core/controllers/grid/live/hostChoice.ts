@@ -1,4 +1,4 @@
-import { configureDestination } from '@/core/document/destinations';
+import { configureDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createGridState } from '@/core/document/gridStateSchema';
 import { LIVE_REPLY_PORT, LIVE_REQUEST_PORT } from '@/core/protocols/abletonOsc/queries';

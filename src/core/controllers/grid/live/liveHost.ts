@@ -1,6 +1,6 @@
 import { deepEqual } from 'fast-equals';
 
-import { getOscDestination } from '@/core/document/destinations';
+import { getOscDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { isLiveHost } from '@/core/document/gridStateSchema';
 import type { ModelContext } from '@/core/runtime/ControllerModel';

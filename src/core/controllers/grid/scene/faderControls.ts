@@ -6,9 +6,9 @@ import { getPaletteRgb } from '@/core/protocols/launchpad/palette';
 import { GRID_SIZE } from '@/core/protocols/launchpad/protocol';
 import { getRotatedFaderIndex } from '../rotation';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
-import { getFaderGeometry } from '@/core/surface/faderGeometry';
+import { getFaderGeometry } from '@/core/surface/controlGeometry/faderGeometry';
 import { insetRect, type Rect } from '@/core/surface/geometry';
-import { createFaderBehavior } from '@/core/surface/sliderBehavior';
+import { createFaderBehavior } from '@/core/surface/behaviors/sliderBehavior';
 import {
   getFaderKey,
   getLedColor,

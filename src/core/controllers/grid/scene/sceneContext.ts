@@ -8,7 +8,7 @@ import { getScreenColor } from '@/core/protocols/launchpad/palette';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
-import { createPressBehavior, type PressOptions } from '@/core/surface/pressBehavior';
+import { createPressBehavior, type PressOptions } from '@/core/surface/behaviors/pressBehavior';
 import type { PointerBehavior, SurfaceControl } from '@/core/surface/scene';
 import { type GridPadVisual, type GridVisual, UNLIT_PAD } from './gridVisuals';
 

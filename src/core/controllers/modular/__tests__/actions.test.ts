@@ -7,7 +7,7 @@ import {
   playModules,
   playPages,
 } from '@tests/modularHarness';
-import { composePage } from '@/core/document/composePage';
+import { composePage } from '@/core/document/layout/composePage';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
 import type { Action, PanelMode } from '@/core/eventTypes/actions/actionSchema';
 import type { EventFields } from '@/core/eventTypes/eventSchema';

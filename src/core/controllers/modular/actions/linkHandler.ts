@@ -4,7 +4,7 @@ import { clamp } from '@/core/common/math';
 import type { ActionEvent } from '@/core/eventTypes/actionEvents';
 import type { ActionOfKind } from '@/core/eventTypes/actions/actionSchema';
 import { getEventValue } from '@/core/eventTypes/eventValues';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import { canBeLinked, getLinkRange } from '@/core/moduleKinds/linkTargets';
 import { isMomentary } from '@/core/moduleKinds/moduleProperties';
 import {

@@ -1,6 +1,6 @@
 /** Delivers feedback to the modules of a controller. */
 
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { RouteId } from '@/core/runtime/routes/routeIds';
 import { listPageScopedBanks } from '../pages/pageScopedBanks';

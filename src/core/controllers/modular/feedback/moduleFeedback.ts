@@ -1,6 +1,6 @@
 import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
+import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { findAxisIndex, isMomentary } from '@/core/moduleKinds/moduleProperties';

@@ -1,8 +1,8 @@
 /** The values between presets, for fades and morphs. */
 
 import type { StoredValues } from '@/core/document/documentSchema';
-import { isTouchTrigger } from '@/core/document/eventTriggers';
-import { listModuleEvents } from '@/core/document/listEvents';
+import { isTouchTrigger } from '@/core/document/events/eventTriggers';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { findBank, type ModuleState, type ModuleValue } from '@/core/moduleKinds/moduleState';
 import { findHeaviestIndex, findMorphPresetIds, isMovableEvent } from '@/core/moduleKinds/movement';

@@ -1,5 +1,5 @@
-import { getEventProtocol } from '@/core/document/destinations';
-import { listModuleEvents } from '@/core/document/listEvents';
+import { getEventProtocol } from '@/core/document/destinations/destinations';
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';

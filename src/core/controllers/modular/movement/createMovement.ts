@@ -1,6 +1,6 @@
 /** Everything that moves modules without a finger: LFOs, preset fades and morphs. */
 
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { findLfo } from '@/core/moduleKinds/movement';

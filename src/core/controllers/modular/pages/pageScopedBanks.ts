@@ -1,4 +1,4 @@
-import { getSharedModules } from '@/core/document/composePage';
+import { getSharedModules } from '@/core/document/layout/composePage';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 

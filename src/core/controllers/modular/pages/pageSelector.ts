@@ -4,7 +4,7 @@ import type { Clock } from '@/core/common/clock';
 import type { Hold } from '@/core/common/Hold';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { encodeEvent } from '@/core/eventTypes/encodeEvent';
 import {

@@ -1,8 +1,14 @@
 /** Applies the patch dumps of a controller's devices to its modules, as feedback: nothing is sent. */
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { getDestinationName, listMidiDestinations } from '@/core/document/destinations';
-import { getDeviceAddress, type MidiDestination } from '@/core/document/destinationSchema';
+import {
+  getDestinationName,
+  listMidiDestinations,
+} from '@/core/document/destinations/destinations';
+import {
+  getDeviceAddress,
+  type MidiDestination,
+} from '@/core/document/destinations/destinationSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { PatchDump } from '@/core/document/patchDumpSchema';
 import { type DumpLocation, findDumpLocation, readDumpValue } from '@/core/eventTypes/dumpFields';

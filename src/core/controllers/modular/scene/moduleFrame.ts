@@ -1,4 +1,4 @@
-import { convertToRect } from '@/core/document/layoutFrames';
+import { convertToRect } from '@/core/document/layout/layoutFrames';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { insetRect, type Rect } from '@/core/surface/geometry';
 

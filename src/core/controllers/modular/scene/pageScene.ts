@@ -1,8 +1,8 @@
 import { createListeners } from '@/core/common/listeners';
 import type { ControllerPage } from '@/core/document/documentSchema';
-import { getModuleName } from '@/core/document/moduleNames';
+import { getModuleName } from '@/core/document/layout/moduleNames';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { convertToRect } from '@/core/document/layoutFrames';
+import { convertToRect } from '@/core/document/layout/layoutFrames';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import type { ControlVisual } from '@/core/surface/visuals';

@@ -2,7 +2,7 @@ import { clamp } from '@/core/common/math';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { convertToRect } from '@/core/document/layoutFrames';
+import { convertToRect } from '@/core/document/layout/layoutFrames';
 import type { Point, Size } from '@/core/surface/geometry';
 import { MIN_TOUCH_TARGET } from '@/core/surface/pointerRouter';
 import { clampViewport, fitViewport, type Viewport } from '@/core/surface/viewport';

@@ -1,5 +1,5 @@
-import { findClockSource } from '@/core/document/clockDestinations';
-import { getDestinationName } from '@/core/document/destinations';
+import { findClockSource } from '@/core/document/destinations/clockDestinations';
+import { getDestinationName } from '@/core/document/destinations/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import type { SetListSong } from '@/core/document/setListSchema';
 import { listSongProblems } from '@/core/document/songs';

@@ -1,7 +1,7 @@
 /** Steps through a set list, and keeps track of what each device has received. */
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import type { Destination } from '@/core/document/destinationSchema';
+import type { Destination } from '@/core/document/destinations/destinationSchema';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { SetList, SetListSong } from '@/core/document/setListSchema';
 import { listSongDestinations } from '@/core/document/songs';

@@ -1,6 +1,6 @@
 /** Sends everything that one song sets. */
 
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import type { SetListSong } from '@/core/document/setListSchema';
 import { findSongPreset } from '@/core/document/songs';

@@ -3,9 +3,9 @@
 import { deepEqual } from 'fast-equals';
 
 import { formatCount } from '@/core/common/formatCount';
-import { getMidiDestination } from '@/core/document/destinations';
+import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
-import { listPanelContents } from '@/core/document/panelContents';
+import { listPanelContents } from '@/core/document/layout/panelContents';
 import { describeMissingTarget } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ActionOfKind } from '@/core/eventTypes/actions/actionSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';

@@ -1,5 +1,5 @@
 import { createManualClock } from '@tests/manualClock';
-import { createModule } from '@/core/document/createModule';
+import { createModule } from '@/core/document/layout/createModule';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { formatHex, parseHex } from '@/core/protocols/midi/hex';
 import { encodeOscMessage } from '@/core/protocols/osc/oscPackets';

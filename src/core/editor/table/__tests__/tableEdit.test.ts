@@ -1,6 +1,6 @@
-import { createModule } from '@/core/document/createModule';
-import { createPlayableModule } from '@/core/document/createPlayableModule';
-import { intersectsFrame } from '@/core/document/layoutFrames';
+import { createModule } from '@/core/document/layout/createModule';
+import { createPlayableModule } from '@/core/document/layout/createPlayableModule';
+import { intersectsFrame } from '@/core/document/layout/layoutFrames';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { createKeyswitchEntry } from '@/core/moduleKinds/keyswitchEntries';
 import { createFixtureId } from '@tests/modularFixtures';

@@ -1,5 +1,5 @@
 import { createTestLaunchpad } from '@tests/launchpad';
-import { revokeNetworkAccess } from '@/core/document/destinations';
+import { revokeNetworkAccess } from '@/core/document/destinations/destinations';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { selectLaunchpadHost, selectLiveHost } from '../hostChoice';
 

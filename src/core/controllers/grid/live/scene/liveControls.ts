@@ -1,7 +1,7 @@
 import { CONTROL_HUES } from '@/core/common/color';
 import type { Listeners } from '@/core/common/listeners';
 import type { Rect } from '@/core/surface/geometry';
-import { createPressBehavior } from '@/core/surface/pressBehavior';
+import { createPressBehavior } from '@/core/surface/behaviors/pressBehavior';
 import type { AccessibleState, SurfaceControl } from '@/core/surface/scene';
 import type { LiveSession } from '../liveSession';
 import type { LiveVisual } from './liveVisuals';

@@ -1,13 +1,13 @@
 import { CONTROL_HUES } from '@/core/common/color';
 import { normalizeValue } from '@/core/common/math';
-import { getFaderGeometry } from '@/core/surface/faderGeometry';
+import { getFaderGeometry } from '@/core/surface/controlGeometry/faderGeometry';
 import { insetRect, type Rect } from '@/core/surface/geometry';
 import type { PointerBehavior } from '@/core/surface/scene';
 import {
   createFaderBehavior,
   createKnobBehavior,
   type SliderCallbacks,
-} from '@/core/surface/sliderBehavior';
+} from '@/core/surface/behaviors/sliderBehavior';
 import type { ContinuousVisual } from '@/core/surface/visuals';
 import { FADER_INSET } from '../../scene/gridVisuals';
 import type { LiveParameter } from '../readMixer';

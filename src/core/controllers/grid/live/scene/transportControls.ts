@@ -1,5 +1,5 @@
 import { QUANTIZATION_NAMES } from '@/core/protocols/abletonOsc/commands';
-import { createAxisTracker, createDragBehavior } from '@/core/surface/dragBehavior';
+import { createAxisTracker, createDragBehavior } from '@/core/surface/behaviors/dragBehavior';
 import type { Rect } from '@/core/surface/geometry';
 import type { LiveSong } from '../readSong';
 import {

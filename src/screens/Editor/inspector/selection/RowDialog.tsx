@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { ConfirmDialog } from '@/components/sheets/ConfirmDialog';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { NumberField } from '@/components/fields/NumberField';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import { getModuleName } from '@/core/document/layout/moduleNames';
+import { addModuleRow, type RowOptions, rowOptionsSchema } from '@/core/editor/edits/rowEdit';
+import { useAppStore } from '@/hooks/useAppContext';
+import { useFeatureGate } from '@/hooks/useFeature';
+import { useWorkspace, useWorkspaceState } from '../../workspace';
+import { getSingleModule } from '../../workspaceStore';
+
+const ASCENDING_OPTIONS = [
+  { value: 'number', label: 'Next numbers' },
+  { value: 'channel', label: 'Next channels' },
+] as const;
+
+interface RowFormProps {
+  module: ControlModule;
+  onClose: () => void;
+}
+
+function RowForm({ module, onClose }: RowFormProps): ReactElement {
+  const { controllerId, getState, updateView } = useWorkspace();
+  const applyEdit = useAppStore('editor', (state) => state.applyEdit);
+  const requireFeature = useFeatureGate();
+  const [refusal, setRefusal] = useState<string>();
+  const { control, handleSubmit } = useForm<RowOptions>({
+    resolver: zodResolver(rowOptionsSchema),
+    // Pitch bend has no number, so a row of it can differ only by channel.
+    defaultValues: {
+      count: 8,
+      rowCount: 1,
+      ascending: module.events[0]?.type === 'pitchBend' ? 'channel' : 'number',
+    },
+  });
+  const count = useController({ control, name: 'count' });
+  const rowCount = useController({ control, name: 'rowCount' });
+  const { field: ascending } = useController({ control, name: 'ascending' });
+
+  const submitRow = handleSubmit((options) => {
+    const result = applyEdit(controllerId, addModuleRow(getState().page.id, module.id, options));
+    if (result.status === 'refused') return setRefusal(result.message);
+    onClose();
+    if (result.status === 'locked') requireFeature(result.feature);
+    else updateView({ selectedIds: [module.id, ...(result.addedIds ?? [])] });
+  });
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title="Make a row or a grid"
+      message={`Repeats ${getModuleName(module)}. Labels, CC numbers, notes and OSC addresses count up.`}
+      confirmLabel={(rowCount.field.value ?? 1) > 1 ? 'Make grid' : 'Make row'}
+      onConfirm={() => void submitRow()}
+      onCancel={onClose}
+    >
+      <FieldFrame error={refusal}>
+        <FieldRow largeTextColumnCount={1}>
+          {[
+            { label: 'Modules in the row', ...count },
+            { label: 'Rows', ...rowCount },
+          ].map(({ label, field, fieldState }) => (
+            <NumberField
+              key={label}
+              label={label}
+              value={field.value}
+              error={fieldState.error?.message}
+              style={formStyles.cell}
+              onChange={(value) => {
+                setRefusal(undefined);
+                field.onChange(value ?? Number.NaN);
+              }}
+            />
+          ))}
+        </FieldRow>
+      </FieldFrame>
+      <SegmentedControl
+        label="What counts up"
+        options={ASCENDING_OPTIONS}
+        value={ascending.value}
+        onChange={ascending.onChange}
+      />
+    </ConfirmDialog>
+  );
+}
+
+/** Repeats the selected module. */
+export function RowDialog({ onClose }: { onClose: () => void }): ReactElement | undefined {
+  const module = useWorkspaceState(getSingleModule);
+  return module && <RowForm module={module} onClose={onClose} />;
+}
