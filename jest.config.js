@@ -8,12 +8,11 @@ const PATH_ALIASES = {
 // Published only as ES modules, so Babel has to compile them.
 const ES_MODULE_PACKAGES = 'osc-min|saxen|flatbush|flatqueue';
 
-// *.test.tsx renders components, on both phone presets.
-const createPlatformProject = (platform) => ({
+const createPlatformProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ROOTS,
-  testMatch: ['**/*.test.tsx'],
+  testMatch,
   resolver: RESOLVER,
   moduleNameMapper: PATH_ALIASES,
   setupFiles: ['<rootDir>/tests/setup/loadCanvasKit.js'],
@@ -49,7 +48,13 @@ const logicProject = {
 };
 
 module.exports = {
-  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [
+    logicProject,
+    // *.test.tsx renders components on iOS. Where the platforms differ, the name says so:
+    // *.platforms.test.tsx runs on both presets, and *.android.test.tsx only on Android.
+    createPlatformProject('ios', ['**/*.test.tsx', '!**/*.android.test.tsx']),
+    createPlatformProject('android', ['**/*.{platforms,android}.test.tsx']),
+  ],
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };
