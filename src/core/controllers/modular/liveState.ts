@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { type StoredValues, storedValuesSchema } from '@/core/document/documentSchema';
 import { createModuleState } from '@/core/moduleKinds/createModuleState';
 import { canShiftOctave, type ModuleState, setOctaveShift } from '@/core/moduleKinds/moduleState';
+import type { ControllerModel } from '@/core/runtime/ControllerModel';
+import type { ModularParts } from './modularParts';
 import type { ModuleRegistry } from './moduleRegistry';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
 import { getStoredValues, parseStoredValues } from './storedValues';
@@ -34,7 +36,7 @@ function findLiveValues(state: ModuleState): StoredValues | undefined {
 }
 
 /** Returns a function that gives the live values. It reads only the modules that changed since. */
-export function trackLiveModuleValues(registry: ModuleRegistry): () => LiveModuleValues {
+function trackLiveModuleValues(registry: ModuleRegistry): () => LiveModuleValues {
   const changedIds = new Set<string>();
   const values = new Map<string, StoredValues>();
   const octaveShifts = new Map<string, number>();
@@ -54,7 +56,7 @@ export function trackLiveModuleValues(registry: ModuleRegistry): () => LiveModul
   };
 }
 
-export function restoreLiveModuleValues(
+function restoreLiveModuleValues(
   dependencies: ValueDependencies,
   { values, octaveShifts }: LiveModuleValues
 ): void {
@@ -70,4 +72,36 @@ export function restoreLiveModuleValues(
     setOctaveShift(state, octaveShift);
     registry.notifyValueChange(state);
   }
+}
+
+/** Collects the live state from the parts of a model, and restores it to them. */
+export function createLiveStateAccess(
+  parts: ModularParts
+): Pick<ControllerModel, 'getLiveState' | 'onLiveStateChange' | 'restoreLiveState'> {
+  const { input, pageSelector, presetSelector, songs, soundDesign, tempoModules, visibility } =
+    parts;
+  const getLiveModuleValues = trackLiveModuleValues(input.registry);
+  return {
+    getLiveState: (): ModularLiveState => ({
+      pageId: pageSelector.controls.getLastPageId(),
+      presetSlot: presetSelector.getSlot(),
+      songCursor: songs.getSetList() && songs.getCursor(),
+      hiddenOverrides: visibility.getOverrides(),
+      tempoBpm: tempoModules.getLiveTempoBpm(),
+      ...getLiveModuleValues(),
+      ...soundDesign.getLiveState(),
+    }),
+    onLiveStateChange: parts.liveStateChanges.subscribe,
+    restoreLiveState(storedState) {
+      const liveState = liveStateSchema.safeParse(storedState).data;
+      if (!liveState) return;
+      if (liveState.pageId !== undefined) pageSelector.controls.setLastPageId(liveState.pageId);
+      presetSelector.restoreSlot(liveState.presetSlot);
+      songs.restoreCursor(liveState.songCursor ?? {});
+      visibility.restoreOverrides(liveState.hiddenOverrides ?? {});
+      if (liveState.tempoBpm !== undefined) input.context.midiClock.setTempo(liveState.tempoBpm);
+      restoreLiveModuleValues(input, liveState);
+      soundDesign.restoreLiveState(liveState);
+    },
+  };
 }

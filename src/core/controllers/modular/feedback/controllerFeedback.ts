@@ -10,22 +10,30 @@ import { createFeedbackIndex } from './moduleFeedback';
 import { createRoutedIndex, type RoutedIndex } from './routedIndex';
 
 export interface ControllerFeedback extends Pick<RoutedIndex, 'receiveSent'> {
+  /** Call it after the registry has `document`. */
+  setDocument: (document: ControllerDocument) => void;
   receiveMidi: (message: Uint8Array, routeId: RouteId) => void;
   receiveOsc: (packet: Uint8Array, routeId: RouteId) => void;
 }
 
 export function createControllerFeedback(
   dependencies: ValueDependencies,
-  { controller, pages }: ControllerDocument,
+  initialDocument: ControllerDocument,
   getLastPageId: () => string | undefined
 ): ControllerFeedback {
-  const { baseChannel } = getMidiDestination(controller);
-  const pageScopedBanks = new Set(pages.flatMap(listPageScopedBanks));
-  const globalIndex = createFeedbackIndex(dependencies, baseChannel, pageScopedBanks);
+  let document = initialDocument;
+  let globalIndex = createGlobalIndex();
   let bound: { pageId: string | undefined; index: RoutedIndex } | undefined;
 
+  function createGlobalIndex(): RoutedIndex {
+    const { baseChannel } = getMidiDestination(document.controller);
+    const pageScopedBanks = new Set(document.pages.flatMap(listPageScopedBanks));
+    return createFeedbackIndex(dependencies, baseChannel, pageScopedBanks);
+  }
+
   function createPageIndex(pageId: string | undefined): RoutedIndex {
-    const index = createRoutedIndex(baseChannel);
+    const { controller, pages } = document;
+    const index = createRoutedIndex(getMidiDestination(controller).baseChannel);
     const page = pages.find(({ id }) => id === pageId) ?? pages[0];
     for (const { id } of page ? listPageScopedBanks(page) : []) {
       const state = dependencies.registry.findState(id);
@@ -41,6 +49,11 @@ export function createControllerFeedback(
   }
 
   return {
+    setDocument(nextDocument) {
+      document = nextDocument;
+      globalIndex = createGlobalIndex();
+      bound = undefined;
+    },
     receiveMidi(message, routeId) {
       globalIndex.findIndex(routeId)?.receiveMidi(message);
       getPageIndex().findIndex(routeId)?.receiveMidi(message);
