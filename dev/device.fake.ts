@@ -32,6 +32,7 @@ export function createFakeDevice(): FakeDevice {
       isOnline = nextIsOnline;
       onlineChanges.emit(isOnline);
     },
+    getActionTimeoutMs: (defaultTimeoutMs) => Promise.resolve(defaultTimeoutMs),
     openUrl: (url) => Promise.resolve(void device.openedUrls.push(url)),
     openSettings: () => Promise.resolve(void device.openSettingsCount++),
   };

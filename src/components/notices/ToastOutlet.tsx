@@ -1,20 +1,17 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { announceText } from '@/hooks/useAnnouncement';
+import { useAppContext } from '@/hooks/useAppContext';
 import { type ShowToast, ToastContext, type ToastOptions } from '@/hooks/useToast';
 import { ToastLayer, ToastLayerContext } from './ToastLayer';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;
 
-/** react-native-web cannot detect one, and always reports true. */
-async function detectScreenReader(): Promise<boolean> {
-  return Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
-}
-
 /** Provides `useToast` to one window, and draws its toast while no sheet is open. */
 export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
+  const { device } = useAppContext().services;
   const [toast, setToast] = useState<ToastOptions & { message: string }>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const showToast = useCallback<ShowToast>(
@@ -27,12 +24,19 @@ export function ToastOutlet({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     if (!toast) return;
     announceText(toast.message);
-    const durationMs = isDismissible ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(() => setToast(undefined), durationMs);
-    // A screen reader's user needs unlimited time to reach the button (WCAG 2.2.1).
-    if (toast.action) void detectScreenReader().then((isOn) => isOn && clearTimeout(timer));
-    return () => clearTimeout(timer);
-  }, [toast, isDismissible]);
+    let isShown = true;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function scheduleClose(timeoutMs: number | undefined): void {
+      if (isShown && timeoutMs !== undefined)
+        timer = setTimeout(() => setToast(undefined), timeoutMs);
+    }
+    if (toast.action) void device.getActionTimeoutMs(LONG_DURATION_MS).then(scheduleClose);
+    else scheduleClose(isDismissible ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    return () => {
+      isShown = false;
+      clearTimeout(timer);
+    };
+  }, [toast, isDismissible, device]);
 
   function runAction(): void {
     setToast(undefined);

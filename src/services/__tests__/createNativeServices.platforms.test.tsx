@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AccessibilityInfo, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
 import { requireAppIntegration } from '@modules/app-integration/AppIntegrationModule';
@@ -45,6 +45,12 @@ test('reading the Bluetooth availability shows no prompt', async () => {
 
 test("a refusal of the platform's Bluetooth prompt is reported as denied", async () => {
   expect(await createServices().services.bluetooth.requestAccess()).toBe('denied');
+});
+
+test('an action has no timeout while a screen reader is on', async () => {
+  const { device } = createServices().services;
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  expect(await device.getActionTimeoutMs(8_000)).toBeUndefined();
 });
 
 test('location is requested only where Android needs it to scan', () => {

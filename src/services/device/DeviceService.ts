@@ -11,6 +11,11 @@ export interface DeviceService {
   keepAwake: () => Unsubscribe;
   /** Calls `listener` with the current state, and again on every change. */
   watchOnline: (listener: (isOnline: boolean) => void) => Unsubscribe;
+  /**
+   * How long a message with a button stays, given the system's accessibility settings. Undefined:
+   * until it is dismissed.
+   */
+  getActionTimeoutMs: (defaultTimeoutMs: number) => Promise<number | undefined>;
   /** Opens an `https:` address in the system browser. */
   openUrl: (url: string) => Promise<void>;
   /** Opens this app's page in the system settings. */

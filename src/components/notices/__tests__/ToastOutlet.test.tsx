@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createDevServices } from '@dev/createDevServices';
@@ -49,10 +49,10 @@ test('keeps the toast when its sheet closes', () => {
 });
 
 test.each([
-  ['stays while a screen reader is on', true, 1],
-  ['closes by itself without a screen reader', false, 0],
-])('a toast with an action %s', async (_name, isScreenReaderOn, expectedCount) => {
-  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(isScreenReaderOn);
+  ['stays where the system allows unlimited time', undefined, 1],
+  ['closes after the timeout of the system', 8_000, 0],
+])('a toast with an action %s', async (_name, timeoutMs, expectedCount) => {
+  jest.spyOn(services.device, 'getActionTimeoutMs').mockResolvedValueOnce(timeoutMs);
   render(<TestWindow />);
   fireEvent.press(screen.getByText('Copy'));
   await act(() => jest.advanceTimersByTimeAsync(60_000));
