@@ -22,20 +22,16 @@ export function useLockHint(feature: Feature | undefined): string | undefined {
 }
 
 /**
- * Returns a stable function that is true when the plan has `feature`, and otherwise opens Plans.
- * `action` runs at once, or on the return from Plans after a purchase, so it must not send MIDI.
+ * Returns a stable function that runs `action` when the plan has `feature`. Otherwise it opens
+ * Plans, and runs `action` on the return after a purchase, so `action` must not play a control.
  */
-export function useFeatureGate(): (feature: Feature | undefined, action?: () => void) => boolean {
+export function useFeatureGate(): (feature: Feature | undefined, action: () => void) => void {
   const { stores } = useAppContext();
   const openUpgrade = useUpgrade();
   return useCallback(
     (feature, action) => {
-      if (feature !== undefined && !hasFeature(stores.plan.getState().plan, feature)) {
-        openUpgrade(feature, action);
-        return false;
-      }
-      action?.();
-      return true;
+      if (feature === undefined || hasFeature(stores.plan.getState().plan, feature)) action();
+      else openUpgrade(feature, action);
     },
     [openUpgrade, stores]
   );

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { canAddController, hasFeature } from '@/core/document/plans/features';
 import type { UpgradeReason } from '@/routes/routes';
@@ -7,13 +7,13 @@ import { useAppNavigation } from './useAppNavigation';
 
 /**
  * Returns a stable function that opens Plans. `onUnlock` runs when this screen is next in front,
- * if a new plan has removed the lock by then and the calling component is still mounted.
+ * if a new plan has removed the lock by then. It outlives the calling component, because a sheet
+ * unmounts its content under Plans: keep the state that `onUnlock` sets above the sheet.
  */
 export function useUpgrade(): (reason: UpgradeReason, onUnlock?: () => void) => void {
   const { stores } = useAppContext();
   const navigation = useAppNavigation();
   const unsubscribeFocus = useRef<() => void>(undefined);
-  useEffect(() => () => unsubscribeFocus.current?.(), []);
 
   return useCallback(
     (reason, onUnlock) => {

@@ -248,6 +248,27 @@ describe.each(Object.entries(GATE_CASES) as [Feature, GateCase][])(
   }
 );
 
+// A locked DAW button is a command to the host, which must not arrive long after the touch.
+const { extendedButtonMaps: lockedButtonCase, ...RESUMED_CASES } = GATE_CASES;
+
+test.each(Object.entries(RESUMED_CASES))(
+  '%s resumes after a purchase',
+  async (_feature, { options, tryFeature, isFeatureInUse }) => {
+    const app = await renderApp(options);
+    await tryFeature(app);
+    await pressButtons(/^Unlock PRO/);
+    await waitFor(() => expect(isFeatureInUse(app)).toBeTruthy());
+  }
+);
+
+test('a purchase does not send the DAW button that was locked', async () => {
+  const app = await renderApp(lockedButtonCase.options);
+  await lockedButtonCase.tryFeature(app);
+  await pressButtons(/^Unlock PRO/);
+  await findControl('Fader 1');
+  expect(lockedButtonCase.isFeatureInUse(app)).toBe(false);
+});
+
 const ADDING_PATHS: Record<string, (app: TestApp) => Promise<void>> = {
   async New() {
     await pressButtons('New');

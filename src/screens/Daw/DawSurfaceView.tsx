@@ -14,7 +14,7 @@ import type { DawModel } from '@/core/controllers/daw/dawModel';
 import { getToolbarWidth } from '@/core/controllers/daw/layout/toolbarLayout';
 import { type ButtonId, MAX_STRIP_COUNT } from '@/core/protocols/dawSurface/buttonIds';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
+import { useHasFeature } from '@/hooks/useFeature';
 import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, spacing } from '@/theme/tokens';
 import { CheatSheet } from './CheatSheet';
@@ -37,7 +37,6 @@ interface DawSurfaceViewProps {
 
 export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactElement {
   const navigation = useAppNavigation();
-  const requireFeature = useFeatureGate();
   const hasMeters = useHasFeature('vuMeters');
   const hasFindTrack = useHasFeature('findTrack');
   const { isLocked } = useSurfacePane();
@@ -109,7 +108,8 @@ export function DawSurfaceView({ document, model }: DawSurfaceViewProps): ReactE
       icon: 'equalizer',
       feature: 'vuMeters',
       isMenuOnly: true,
-      onPress: () => requireFeature('vuMeters'),
+      // The purchase alone shows the meters.
+      onPress: () => undefined,
     },
   ];
 

@@ -8,7 +8,8 @@ import { type CreateDawScene, createDawSceneFactory } from '@/core/controllers/d
 import type { AssignmentGesture } from '@/core/controllers/daw/scene/sceneContext';
 import type { ButtonId } from '@/core/protocols/dawSurface/buttonIds';
 import { useAppContext } from '@/hooks/useAppContext';
-import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
+import { useHasFeature } from '@/hooks/useFeature';
+import { useUpgrade } from '@/hooks/useUpgrade';
 import { useIsMotionReduced } from '@/hooks/window/useIsMotionReduced';
 
 /** The callbacks must be stable, because a new factory cancels every touch. */
@@ -25,7 +26,7 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
   const { model, settings, isCustomizing, onChangeView, onOpenAssignment } = inputs;
   const { clock } = useAppContext().services;
   const { isLocked } = useSurfacePane();
-  const requireFeature = useFeatureGate();
+  const openUpgrade = useUpgrade();
   const showsMeters = useHasFeature('vuMeters');
   const hasExtendedButtons = useHasFeature('extendedButtonMaps');
   const isMotionReduced = useIsMotionReduced();
@@ -46,7 +47,8 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
         onChangeView,
         onOpenAssignment,
         onLockedButton() {
-          if (!isLocked) requireFeature('extendedButtonMaps');
+          // Not resumed after a purchase: the host would get a command long after the touch.
+          if (!isLocked) openUpgrade('extendedButtonMaps');
         },
       }),
     [
@@ -60,7 +62,7 @@ export function useDawSceneFactory(inputs: DawSceneInputs): CreateDawScene {
       onChangeView,
       onOpenAssignment,
       isLocked,
-      requireFeature,
+      openUpgrade,
     ]
   );
 }

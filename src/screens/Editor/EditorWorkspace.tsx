@@ -22,6 +22,7 @@ import { ThemeSheet } from './chrome/ThemeSheet';
 import { WorkspaceContext, useWorkspace, useNewWorkspace, useWorkspaceState } from './workspace';
 import { InspectorPane } from './inspector/InspectorPane';
 import { PageSettings } from './inspector/PageSettings';
+import { PageRulesSheet } from './pageRules/PageRulesSheet';
 import { TurningSheet } from './turning/TurningSheet';
 import { isGroupSelection } from './workspaceStore';
 import { useChromeScale } from './useChromeScale';
@@ -34,6 +35,7 @@ const LABELED_TOOLS_WIDTH = 680;
 const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
   const { canvas, updateView } = useWorkspace();
   const isTurning = useWorkspaceState(({ view }) => view.isTurning);
+  const isEditingRules = useWorkspaceState(({ view }) => view.isEditingRules);
   const isPageWide = useWorkspaceState(({ page }) => page.width > page.height);
   const isGroup = useWorkspaceState(isGroupSelection);
   const hasSelection = useWorkspaceState(({ selectedModules }) => selectedModules.length > 0);
@@ -98,6 +100,7 @@ const WorkspaceLayout = memo(function WorkspaceLayout(): ReactElement {
         <PageSettings onDone={closeSheet} />
       </ModalSheet>
       {isTurning && <TurningSheet onClose={() => updateView({ isTurning: false })} />}
+      {isEditingRules && <PageRulesSheet onClose={() => updateView({ isEditingRules: false })} />}
       <ProblemSheet saveFlow={saveFlow} />
       <LeaveDialog saveFlow={saveFlow} />
     </KeyboardAvoidingView>

@@ -5,7 +5,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import type { Controller } from '@/core/document/documentSchema';
 import { type Feature, FEATURES } from '@/core/document/plans/features';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useFeatureGate } from '@/hooks/useFeature';
+import { useUpgrade } from '@/hooks/useUpgrade';
 
 interface PlayOnlyNoticeProps {
   controller: Controller;
@@ -15,7 +15,8 @@ interface PlayOnlyNoticeProps {
 /** Shown instead of the Editor for a controller that uses items above the plan. */
 export function PlayOnlyNotice({ controller, lockedFeatures }: PlayOnlyNoticeProps): ReactElement {
   const navigation = useAppNavigation();
-  const requireFeature = useFeatureGate();
+  const openUpgrade = useUpgrade();
+  const [lockedFeature] = lockedFeatures;
   const titles = lockedFeatures.map((feature) => FEATURES[feature].title).join('; ');
   return (
     <ScreenFrame title={controller.name} hasBackButton>
@@ -28,7 +29,9 @@ export function PlayOnlyNotice({ controller, lockedFeatures }: PlayOnlyNoticePro
           icon: 'play',
           onPress: () => navigation.popTo('Surface', { controllerId: controller.id }),
         }}
-        secondaryAction={{ label: 'See plans', onPress: () => requireFeature(lockedFeatures[0]) }}
+        secondaryAction={
+          lockedFeature && { label: 'See plans', onPress: () => openUpgrade(lockedFeature) }
+        }
       />
     </ScreenFrame>
   );

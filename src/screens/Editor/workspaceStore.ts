@@ -25,6 +25,8 @@ export interface EditorView {
   inspectorTab: InspectorTab;
   /** Build by turning is open. */
   isTurning?: boolean;
+  /** The page's rules are open. */
+  isEditingRules?: boolean;
   /** The problem that the user jumped to. A new `jumpCount` opens the inspector at it again. */
   problemTarget?: ProblemTarget;
   jumpCount: number;

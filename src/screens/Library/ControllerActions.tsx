@@ -5,13 +5,13 @@ import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { RenameControllerDialog } from '@/components/RenameControllerDialog';
 import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { formatUserNames } from '@/core/document/events/eventOwners';
+import { listLockedFeatures } from '@/core/document/plans/features';
 import { useAppContext, useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useControllerSharing } from '@/hooks/controller/useControllerSharing';
 import { useToast } from '@/hooks/useToast';
 import { useUpgrade } from '@/hooks/useUpgrade';
 import { type LibraryEntry, listOpenerNames } from '@/stores/libraryEntry';
-import { findBlockingFeature } from './findBlockingFeature';
 import { describeController } from './selectEntries';
 
 interface ControllerActionsProps {
@@ -32,7 +32,10 @@ export function ControllerActions({
   const openUpgrade = useUpgrade();
   const showToast = useToast();
   const { shareController, saveToCloud } = useControllerSharing();
-  const blockingFeature = useAppStore('plan', ({ plan }) => findBlockingFeature(plan, entry));
+  const blockingFeature = useAppStore(
+    'plan',
+    ({ plan }) => listLockedFeatures(plan, entry.requiredFeatures)[0]
+  );
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
   const closeDialog = (): void => setDialog(undefined);
   const openerWarning = useAppStore('library', ({ entries }) => {

@@ -11,13 +11,13 @@ import { StatusDot } from '@/components/common/StatusDot';
 import { ControllerThumbnail } from '@/components/ControllerThumbnail/ControllerThumbnail';
 import { CONTROLLER_TYPE_VIEWS } from '@/components/controllerTypeViews';
 import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
+import { listLockedFeatures } from '@/core/document/plans/features';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColumnScale, useFontScale } from '@/hooks/window/useFontScale';
 import { useConnectionSummary } from '@/hooks/connections/usePorts';
 import type { LibraryEntry } from '@/stores/libraryEntry';
 import { fontFamilies, fontScaleLimits, palette, sizes, spacing } from '@/theme/tokens';
-import { findBlockingFeature } from './findBlockingFeature';
 import { describeController } from './selectEntries';
 import { useHasUnsavedDraft } from './useHasUnsavedDraft';
 
@@ -39,7 +39,10 @@ export const ControllerCard = memo(function ControllerCard({
   const { controller } = entry;
   const navigation = useAppNavigation();
   const connection = useConnectionSummary(controller);
-  const blockingFeature = useAppStore('plan', ({ plan }) => findBlockingFeature(plan, entry));
+  const blockingFeature = useAppStore(
+    'plan',
+    ({ plan }) => listLockedFeatures(plan, entry.requiredFeatures)[0]
+  );
   const hasUnsavedDraft = useHasUnsavedDraft(controller.id);
   const typeIcon = CONTROLLER_TYPE_VIEWS[controller.type].icon;
   const description = describeController(controller);

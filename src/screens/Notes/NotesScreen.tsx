@@ -29,7 +29,7 @@ function ControllerNotes({ document }: { document: ControllerDocument }): ReactE
   const [isEditing, setIsEditing] = useState(false);
   if (isEditing) return <NotesEditor controller={controller} onClose={() => setIsEditing(false)} />;
 
-  const startEditing = (): void => void requireFeature('notes', () => setIsEditing(true));
+  const startEditing = (): void => requireFeature('notes', () => setIsEditing(true));
   return (
     <ScreenFrame
       title="Notes"

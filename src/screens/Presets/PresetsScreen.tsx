@@ -23,6 +23,7 @@ import {
 import { useAttachedView } from '@/hooks/useAttachedView';
 import { useCurrentPreset } from '@/hooks/controller/useCurrentPreset';
 import { useFeatureGate, useHasFeature } from '@/hooks/useFeature';
+import { useUpgrade } from '@/hooks/useUpgrade';
 import { useColumnScale } from '@/hooks/window/useFontScale';
 import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { StackScreenProps } from '@/routes/routes';
@@ -57,6 +58,7 @@ function PresetSlots({
   useAttachedView(controller.id);
   const canStore = useHasFeature('presets');
   const requireFeature = useFeatureGate();
+  const openUpgrade = useUpgrade();
   const current = useCurrentPreset(model, presets);
   const { width, height, sizeClass } = useLayoutSize();
   const minColumnWidth = MIN_COLUMN_WIDTH * useColumnScale();
@@ -139,7 +141,7 @@ function PresetSlots({
         <NoticeBanner
           tone="accent"
           message="You can recall the presets that came with a controller. Storing and changing them needs PRO."
-          action={{ label: 'See plans', onPress: () => requireFeature('presets') }}
+          action={{ label: 'See plans', onPress: () => openUpgrade('presets') }}
         />
       )}
       {canStore && presets.length === 0 && (

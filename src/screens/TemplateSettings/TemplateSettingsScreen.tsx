@@ -25,7 +25,8 @@ import {
 import { FEATURES } from '@/core/document/plans/features';
 import { getTemplateFeature } from '@/core/document/plans/requiredFeatures';
 import { useAppStore } from '@/hooks/useAppContext';
-import { useFeatureGate, useLockedFeatures } from '@/hooks/useFeature';
+import { useLockedFeatures } from '@/hooks/useFeature';
+import { useUpgrade } from '@/hooks/useUpgrade';
 import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import type { StackScreenProps } from '@/routes/routes';
 import { palette, spacing } from '@/theme/tokens';
@@ -46,7 +47,7 @@ const MODEL_OPTIONS: ChoiceOption<MackieModel>[] = [
 function TemplateSettingsForm({ document }: { document: ControllerDocument }): ReactElement {
   const { id, name } = document.controller;
   const updateDocument = useAppStore('library', (state) => state.updateDocument);
-  const requireFeature = useFeatureGate();
+  const openUpgrade = useUpgrade();
   const [lockedFeature] = useLockedFeatures(id);
   const isDisabled = lockedFeature !== undefined;
   const isRegular = useLayoutSize().sizeClass === 'regular';
@@ -92,7 +93,7 @@ function TemplateSettingsForm({ document }: { document: ControllerDocument }): R
           icon="lock"
           title="This controller is play-only"
           message={`It uses a feature that your plan doesn’t include: ${FEATURES[lockedFeature].title}.`}
-          action={{ label: 'See plans', onPress: () => requireFeature(lockedFeature) }}
+          action={{ label: 'See plans', onPress: () => openUpgrade(lockedFeature) }}
         />
       )}
       <CardColumns

@@ -51,8 +51,13 @@ export function hasFeature(plan: Plan, feature: Feature): boolean {
   return includesPlan(plan, FEATURES[feature].plan);
 }
 
+/** In descending order of plan, so the plan of the first one unlocks them all. */
 export function listLockedFeatures(plan: Plan, features: readonly Feature[]): Feature[] {
-  return features.filter((feature) => !hasFeature(plan, feature));
+  const getPlanIndex = (feature: Feature): number =>
+    planSchema.options.indexOf(FEATURES[feature].plan);
+  return features
+    .filter((feature) => !hasFeature(plan, feature))
+    .sort((first, second) => getPlanIndex(second) - getPlanIndex(first));
 }
 
 export function canAddController(plan: Plan, controllerCount: number): boolean {

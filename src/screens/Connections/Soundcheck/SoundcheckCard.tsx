@@ -118,7 +118,7 @@ export function SoundcheckCard({ controller }: { controller: Controller }): Reac
           variant="tonal"
           feature="soundcheck"
           isBusy={isRunning}
-          onPress={() => requireFeature('soundcheck') && startCheck()}
+          onPress={() => requireFeature('soundcheck', startCheck)}
         />
       </View>
     </OutlinedCard>

@@ -61,9 +61,10 @@ export function LiveSetupSheet({ session, isLive, onClose }: LiveSetupSheetProps
   // A failed write keeps the change in memory, and the storage banner offers Retry.
   const submitAddress = handleSubmit(({ address: { host, port } }) => {
     // The plan can have been refunded since the sheet opened.
-    if (!isLive && !requireFeature('liveSession')) return onClose();
-    void updateDocument(controller.id, (document) => selectLiveHost(document, host, port));
-    setStepIndex(STEPS.indexOf('Test'));
+    requireFeature(isLive ? undefined : 'liveSession', () => {
+      void updateDocument(controller.id, (document) => selectLiveHost(document, host, port));
+      setStepIndex(STEPS.indexOf('Test'));
+    });
   });
 
   function cancelSetup(): void {

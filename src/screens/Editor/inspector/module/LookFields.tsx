@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import type { ChoiceOption } from '@/components/fields/choiceOption';
@@ -103,6 +103,7 @@ export const HelpTextField = memo(
     const form = useModuleForm(module);
     const hasNotes = useHasFeature('notes');
     const requireFeature = useFeatureGate();
+    const [isFocusRequested, setIsFocusRequested] = useState(false);
     const label = 'Help text for collaborators';
     if (!hasNotes) {
       return (
@@ -111,7 +112,7 @@ export const HelpTextField = memo(
           icon="file-document-outline"
           feature="notes"
           trailing={null}
-          onPress={() => requireFeature('notes')}
+          onPress={() => requireFeature('notes', () => setIsFocusRequested(true))}
         />
       );
     }
@@ -120,6 +121,7 @@ export const HelpTextField = memo(
         label={label}
         placeholder="What it does, and when to use it"
         multiline
+        autoFocus={isFocusRequested}
         minInputHeight={56}
         {...form.bindValue('helpText', module.helpText, (text: string) => ({
           helpText: text || undefined,

@@ -43,13 +43,13 @@ function RowForm({ module, onClose }: RowFormProps): ReactElement {
   const rowCount = useController({ control, name: 'rowCount' });
   const { field: ascending } = useController({ control, name: 'ascending' });
 
-  const submitRow = handleSubmit((options) => {
+  function addRow(options: RowOptions): void {
     const result = applyEdit(controllerId, addModuleRow(getState().page.id, module.id, options));
     if (result.status === 'refused') return setRefusal(result.message);
+    if (result.status === 'locked') return requireFeature(result.feature, () => addRow(options));
     onClose();
-    if (result.status === 'locked') requireFeature(result.feature);
-    else updateView({ selectedIds: [module.id, ...(result.addedIds ?? [])] });
-  });
+    updateView({ selectedIds: [module.id, ...(result.addedIds ?? [])] });
+  }
 
   return (
     <ConfirmDialog
@@ -57,7 +57,7 @@ function RowForm({ module, onClose }: RowFormProps): ReactElement {
       title="Make a row or a grid"
       message={`Repeats ${getModuleName(module)}. Labels, CC numbers, notes and OSC addresses count up.`}
       confirmLabel={(rowCount.field.value ?? 1) > 1 ? 'Make grid' : 'Make row'}
-      onConfirm={() => void submitRow()}
+      onConfirm={() => void handleSubmit(addRow)()}
       onCancel={onClose}
     >
       <FieldFrame error={refusal}>
