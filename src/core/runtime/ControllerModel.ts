@@ -68,6 +68,8 @@ export interface ControllerModel {
   setOnScreen?: (isOnScreen: boolean) => void;
   /** The app enters the background, where timers stop. Sends the rest of a paced batch now. */
   flushScheduledOutput?: () => void;
+  /** Called before Panic drops the waiting values and calls `releaseAll`. */
+  handlePanic?: () => void;
   /** The app returned from the background, where it may have missed incoming messages. */
   handleResume?: () => void;
   /** Releases everything held or latched and cancels delayed events. */

@@ -231,9 +231,11 @@ export function createRuntime<TModel extends ControllerModel>(
     },
     releaseAll,
     panic() {
+      model.handlePanic?.();
+      // Before the releases, which send values too, such as the return of an LFO.
+      for (const { output } of routes.midiRoutes.values()) output.dropSysexValues();
       releaseAll();
       for (const [routeId, { output }] of routes.midiRoutes) {
-        output.dropSysexValues();
         const channels = [...model.listPanicChannels(routeId), ...remote.listThruChannels(routeId)];
         output.send([...new Set(channels)].flatMap(encodePanic));
       }

@@ -13,11 +13,19 @@ export async function openSoakWindow(stores: AppStores, clock: Clock, controller
   const router = createPointerRouter();
   const invalidControls = new Set<SurfaceControl<unknown> | undefined>();
   let pageIndex = 0;
+  const stopFollowingPages =
+    runtime.model.type === 'modular' ? runtime.model.onPageRequest(showPage) : undefined;
   let source: { document: ControllerDocument; getScene: GetScene } | undefined;
   let shown: { scene: SurfaceScene<unknown>; unsubscribe: () => void } | undefined;
 
+  const getDocument = () => stores.library.getState().documents.get(controllerId)!;
+
+  function showPage(pageId: string) {
+    pageIndex = getDocument().pages.findIndex(({ id }) => id === pageId);
+  }
+
   function updateScene(): SurfaceScene<unknown> {
-    const document = stores.library.getState().documents.get(controllerId)!;
+    const document = getDocument();
     if (source?.document !== document) {
       source = { document, getScene: createSceneSource(runtime.model, document, clock) };
     }
@@ -47,6 +55,7 @@ export async function openSoakWindow(stores: AppStores, clock: Clock, controller
     close() {
       router.cancelAll(clock.getTimeMs());
       shown?.unsubscribe();
+      stopFollowingPages?.();
       detachView();
     },
   };

@@ -1,6 +1,6 @@
 /** Ends holds and scheduled output when the document, the screen or a port changes. */
 
-import { getMidiDestination } from '@/core/document/destinations/destinations';
+import { getDestinationName, getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { listModuleEvents } from '@/core/document/events/listEvents';
 import { hasSlideExpression } from '@/core/moduleKinds/definitions/keyboard';
@@ -9,11 +9,13 @@ import type { ControllerModel } from '@/core/runtime/ControllerModel';
 import {
   DEFAULT_MIDI_ROUTE_ID,
   getEventRouteId,
+  getRouteId,
   type RouteId,
 } from '@/core/runtime/routes/routeIds';
 import { clearReceivedNotes, releaseLatches, usesRoute } from './heldModules';
 import type { ModularParts } from './modularParts';
 import { findMovedSlot } from './presetEdits';
+import { listUnsentRouteIds } from './unsentValues';
 
 type ModularLifecycle = Pick<
   ControllerModel,
@@ -22,6 +24,7 @@ type ModularLifecycle = Pick<
   | 'cancelScheduledOutput'
   | 'setOnScreen'
   | 'flushScheduledOutput'
+  | 'handlePanic'
   | 'releaseAll'
   | 'listPanicChannels'
   | 'dispose'
@@ -41,6 +44,19 @@ export function createModularLifecycle(parts: ModularParts): ModularLifecycle {
   function cancelDelayed(routeId?: RouteId): void {
     player.cancelDelayed(routeId);
     listPlayer.cancelDelayed(routeId);
+  }
+
+  /** Call it before the waiting values of `routeId`, or of every route, are dropped. */
+  function reportUnsentValues(routeId?: RouteId): void {
+    songs.interrupt(routeId);
+    const { controller } = modelState.document;
+    const cutRouteIds = listUnsentRouteIds(input).filter((id) => id === (routeId ?? id));
+    const names = controller.destinations
+      .filter((destination) => cutRouteIds.includes(getRouteId(controller, destination)))
+      .map(getDestinationName);
+    if (names.length === 0) return;
+    const message = `Some values were not sent to ${names.join(', ')}. Use Send all values.`;
+    parts.appRequests.emit({ type: 'problem', message });
   }
 
   /** Ends touches, latches and their delayed events. A paced recall continues. */
@@ -94,7 +110,7 @@ export function createModularLifecycle(parts: ModularParts): ModularLifecycle {
           (state.module.hasSpringReturn === true || hasSlideExpression(state.module)) &&
           usesRoute(state, routeId)
       );
-      songs.interrupt(routeId);
+      reportUnsentValues(routeId);
       valueSender.cancelRoute(routeId);
       cancelDelayed(routeId);
       mpeSetup.handleOutputChange(routeId);
@@ -112,6 +128,7 @@ export function createModularLifecycle(parts: ModularParts): ModularLifecycle {
       movement.flush();
       songs.flush();
     },
+    handlePanic: () => reportUnsentValues(),
     releaseAll() {
       songs.interrupt();
       releaseInput();

@@ -10,7 +10,12 @@ import {
   createActionRunner,
 } from '../actions/actionRunner';
 import { createEventListRunner } from '../events/eventListRunner';
-import { createEventPlayer, type EventPlayer, type SendListener } from '../events/eventPlayer';
+import {
+  createEventPlayer,
+  type EventPlayer,
+  type EventSource,
+  type SendListener,
+} from '../events/eventPlayer';
 import { createModularActionHandlers } from './actions/modularActionHandlers';
 import { type ControllerFeedback, createControllerFeedback } from './feedback/controllerFeedback';
 import { createHostAppearance, type HostAppearance } from './hostAppearance';
@@ -70,16 +75,17 @@ export function createModularParts(
   const registry = createModuleRegistry();
   registry.setDocument(document);
   const actionRunner = createActionRunner(() => actionHandlers);
-  const followSent: SendListener<ModuleEventSource> = (source, event, messages) =>
+  const followSent: SendListener<EventSource & Partial<ModuleEventSource>> = (
+    source,
+    event,
+    messages
+  ) => {
     feedback.receiveSent(source.state, event, messages);
+    patchDumps.handleSent(event);
+  };
   const player = createEventPlayer(context, followSent, actionRunner);
   const recallPlayer = createEventPlayer(context, followSent);
-  const createListPlayer = (): EventPlayer =>
-    createEventPlayer(
-      context,
-      (_source, event, messages) => feedback.receiveSent(undefined, event, messages),
-      actionRunner
-    );
+  const createListPlayer = (): EventPlayer => createEventPlayer(context, followSent, actionRunner);
   const listPlayer = createListPlayer();
   const eventLists = createEventListRunner(
     listPlayer,

@@ -86,7 +86,8 @@ export function createMessageOutput(
     setConnected(nextIsConnected) {
       if (nextIsConnected === isConnected) return;
       throttle.reset();
-      sysexQueue.takeMessages();
+      // At a disconnect the queue stays, so that the model can read which values were not sent.
+      if (nextIsConnected) sysexQueue.takeMessages();
       isConnected = nextIsConnected;
       if (isConnected) throttle.send(pendingReleases);
       pendingReleases = isConnected ? [] : holds.takeReleaseMessages();

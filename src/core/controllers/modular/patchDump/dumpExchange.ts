@@ -2,6 +2,8 @@
 
 import type { CancelTimer, Clock } from '@/core/common/clock';
 import type { PatchDump } from '@/core/document/patchDumpSchema';
+import { type EventAddress, getEventAddress } from '@/core/eventTypes/eventAddress';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { decodeBase128, type DumpBlock } from '@/core/protocols/sysex/dumpFormat';
 import { ROLAND_ID } from '@/core/protocols/sysex/manufacturerIds';
 import { createDumpReader, type DumpDamage } from '@/core/protocols/sysex/dumpReader';
@@ -18,8 +20,8 @@ const CABLE_MS_PER_BYTE = 0.32;
 export type DumpFailure = DumpDamage | { kind: 'noReply' } | { kind: 'incomplete' };
 
 export interface DumpListener {
-  /** A verified reply, requested or not. */
-  onBlock: (block: DumpBlock) => void;
+  /** A verified reply, requested or not. It may predate the values of `sentAddresses`. */
+  onBlock: (block: DumpBlock, sentAddresses: ReadonlySet<EventAddress>) => void;
   /** Every request was answered, or a whole patch arrived without one. */
   onComplete: (wasRequested: boolean) => void;
   onFailure: (failure: DumpFailure) => void;
@@ -29,6 +31,8 @@ export interface DumpExchange {
   /** Does nothing while a request is outstanding. */
   requestPatch: () => void;
   receiveSysex: (message: Uint8Array) => void;
+  /** `event` has sent a value to the device. Runs on the touch path. */
+  handleSent: (event: ControlEvent, baseChannel: number) => void;
   /** Stops waiting, and reports nothing. */
   cancel: () => void;
 }
@@ -55,6 +59,8 @@ export function createDumpExchange(
   const longestDataLength = Math.max(0, ...fixedReplies.map(({ dataLength = 0 }) => dataLength));
   const timeoutMs = REPLY_TIMEOUT_MS + longestDataLength * CABLE_MS_PER_BYTE;
   const receivedReplyIds = new Set<string>();
+  /** Those that got a value after the outstanding request. */
+  const sentAddresses = new Set<EventAddress>();
   /** Undefined while no request is outstanding. */
   let requestIndex: number | undefined;
   let hasShortReply = false;
@@ -72,6 +78,7 @@ export function createDumpExchange(
     requestIndex = undefined;
     hasShortReply = false;
     receivedReplyIds.clear();
+    sentAddresses.clear();
     reader.discardPartialReplies();
   }
 
@@ -97,6 +104,7 @@ export function createDumpExchange(
     const request = requests[index];
     if (!request) return finishPatch();
     requestIndex = index;
+    sentAddresses.clear();
     restartTimer(handleTimeout, output.getSysexDelayMs() + timeoutMs);
     output.send([request]);
   }
@@ -113,7 +121,7 @@ export function createDumpExchange(
   }
 
   function handleBlock(block: DumpBlock): void {
-    listener.onBlock(block);
+    listener.onBlock(block, sentAddresses);
     // Without a request, a reply with an address is a parameter change like any other.
     const isFixed = fixedReplies.some(({ id }) => id === block.replyId);
     if (requestIndex === undefined && !isFixed) return;
@@ -139,6 +147,9 @@ export function createDumpExchange(
       if (result?.status === 'complete') handleBlock(result.block);
       else if (result?.status === 'damaged') reportFailure(result.damage);
       else if (result) restartTimer(handleTimeout, timeoutMs);
+    },
+    handleSent(event, baseChannel) {
+      if (requestIndex !== undefined) sentAddresses.add(getEventAddress(event, baseChannel));
     },
     cancel,
   };

@@ -3,15 +3,17 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import {
   getDestinationName,
+  getMidiDestination,
   listMidiDestinations,
 } from '@/core/document/destinations/destinations';
 import {
   getDeviceAddress,
   type MidiDestination,
 } from '@/core/document/destinations/destinationSchema';
-import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 import type { PatchDump } from '@/core/document/patchDumpSchema';
 import { type DumpLocation, findDumpLocation, readDumpValue } from '@/core/eventTypes/dumpFields';
+import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import type { DumpBlock } from '@/core/protocols/sysex/dumpFormat';
@@ -29,6 +31,8 @@ export interface PatchDumps {
   /** Without `destinationId`, from every device that has a patch dump. */
   requestPatch: (destinationId?: string) => void;
   receiveMidi: (message: Uint8Array, routeId: RouteId) => void;
+  /** The reply to an earlier request then leaves the address of `event` alone. */
+  handleSent: (event: ControlEvent) => void;
   /** A whole patch has been applied. */
   onPatchRead: (listener: () => void) => Unsubscribe;
   /** Stops waiting for replies. */
@@ -91,12 +95,15 @@ export function createPatchDumps(
 ): PatchDumps {
   const { context, registry } = dependencies;
   const devices = new Map<RouteId, { destination: MidiDestination; exchange: DumpExchange }>();
+  /** Sorted by offset. */
+  const bindingsByRoute = new Map<RouteId, DumpBinding[]>();
   const patchReads = createListeners();
   let document: ControllerDocument | undefined;
+  let baseChannel = 1;
 
   const reportProblem = (message: string): void => requestApp({ type: 'problem', message });
 
-  function listBindings(routeId: RouteId, { replies }: PatchDump): DumpBinding[] {
+  function listBindings(routeId: RouteId, replies: PatchDump['replies']): DumpBinding[] {
     return registry.listStates().flatMap((state) =>
       state.module.events.flatMap((event) => {
         const isReceiving = event.receives && getEventRouteId(event) === routeId;
@@ -113,13 +120,13 @@ export function createPatchDumps(
     patchDump: PatchDump
   ): DumpExchange {
     const name = getDestinationName(destination);
-    const bindings = listBindings(routeId, patchDump).sort(
-      (first, second) => first.location.offset - second.location.offset
-    );
     const ports = { clock: context.clock, output: context.getOutput(routeId) };
     return createDumpExchange(patchDump, getDeviceAddress(destination), ports, {
-      onBlock(block) {
+      onBlock(block, sentAddresses) {
+        const bindings = bindingsByRoute.get(routeId) ?? [];
         for (const { event, location, receive } of selectBindings(bindings, block)) {
+          if (sentAddresses.size > 0 && sentAddresses.has(getEventAddress(event, baseChannel)))
+            continue;
           const value = readDumpValue(event, location, block);
           if (value !== undefined) receive(value, 0);
         }
@@ -136,21 +143,36 @@ export function createPatchDumps(
     for (const { exchange } of devices.values()) exchange.cancel();
   }
 
+  function createDevices(controller: Controller): void {
+    cancel();
+    devices.clear();
+    baseChannel = getMidiDestination(controller).baseChannel;
+    for (const destination of listMidiDestinations(controller)) {
+      if (!destination.patchDump) continue;
+      const routeId = getRouteId(controller, destination);
+      const exchange = createExchange(routeId, destination, destination.patchDump);
+      devices.set(routeId, { destination, exchange });
+    }
+  }
+
+  function bindModules(): void {
+    bindingsByRoute.clear();
+    for (const [routeId, { destination }] of devices) {
+      const bindings = listBindings(routeId, destination.patchDump?.replies ?? []);
+      bindings.sort((first, second) => first.location.offset - second.location.offset);
+      bindingsByRoute.set(routeId, bindings);
+    }
+  }
+
   return {
     setDocument(nextDocument) {
       const { controller, pages } = nextDocument;
-      const isSame =
-        pages === document?.pages && controller.destinations === document.controller.destinations;
+      const hasNewDestinations = controller.destinations !== document?.controller.destinations;
+      const hasNewPages = pages !== document?.pages;
       document = nextDocument;
-      if (isSame) return;
-      cancel();
-      devices.clear();
-      for (const destination of listMidiDestinations(controller)) {
-        if (!destination.patchDump) continue;
-        const routeId = getRouteId(controller, destination);
-        const exchange = createExchange(routeId, destination, destination.patchDump);
-        devices.set(routeId, { destination, exchange });
-      }
+      // An edit of the pages keeps an outstanding request.
+      if (hasNewDestinations) createDevices(controller);
+      if (hasNewDestinations || hasNewPages) bindModules();
     },
     requestPatch(destinationId) {
       const requested = [...devices].filter(
@@ -171,6 +193,8 @@ export function createPatchDumps(
     receiveMidi(message, routeId) {
       if (message[0] === SYSEX_START) devices.get(routeId)?.exchange.receiveSysex(message);
     },
+    handleSent: (event) =>
+      devices.get(getEventRouteId(event))?.exchange.handleSent(event, baseChannel),
     onPatchRead: patchReads.subscribe,
     cancel,
   };

@@ -5,13 +5,13 @@ import type { Controller, ControllerDocument } from '@/core/document/documentSch
 import type { SetListSong } from '@/core/document/setListSchema';
 import { findSongPreset } from '@/core/document/songs';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { listValueEvents } from '@/core/moduleKinds/moduleState';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { getEventRouteId, getRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import type { EventPlayer } from '../../events/eventPlayer';
 import type { ModuleRegistry } from '../moduleRegistry';
 import { createCauseProgramFilter } from '../recallRules';
+import { listUnsentRouteIds } from '../unsentValues';
 
 export interface SongSender {
   sendSong: (document: ControllerDocument, song: SetListSong, causeRouteId?: RouteId) => void;
@@ -53,7 +53,7 @@ function hasProgramMapping(controller: Controller, routeId: RouteId | undefined)
 }
 
 export function createSongSender(dependencies: SongSenderDependencies): SongSender {
-  const { context, registry, player } = dependencies;
+  const { context, player } = dependencies;
   let dueTimesByRoute = new Map<RouteId, number>();
 
   function recordDueTimes(
@@ -99,12 +99,8 @@ export function createSongSender(dependencies: SongSenderDependencies): SongSend
     canSend: (routeId) => context.getOutput(routeId).isConnected(),
     listPendingRouteIds() {
       const timeMs = context.clock.getTimeMs();
-      const queuedEvents = registry
-        .listStates()
-        .filter(({ isEventQueued }) => isEventQueued)
-        .flatMap((state) => listValueEvents(state.module, state));
       const delayedRoutes = [...dueTimesByRoute].filter(([, dueMs]) => dueMs > timeMs);
-      return [...new Set(queuedEvents.map(getEventRouteId)), ...delayedRoutes.map(([id]) => id)];
+      return [...listUnsentRouteIds(dependencies), ...delayedRoutes.map(([id]) => id)];
     },
     cancel: player.cancelDelayed,
     flush() {
