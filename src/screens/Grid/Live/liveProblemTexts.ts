@@ -90,7 +90,11 @@ export function describeLiveProblem(
     const message = `It has ${size}, and the limit is ${limit}. Load a smaller set, or use the Launchpad mode.`;
     return { title: 'This set is too large', message, isBlocking: true };
   }
-  if (snapshot.hasCancelledLaunch && !replyProblem) {
+  if (snapshot.launchProblem === 'contradicted' && !replyProblem) {
+    const message = 'Your tap may have launched another clip.';
+    return { title: 'The set had just changed', message, isBlocking: false };
+  }
+  if (snapshot.launchProblem === 'cancelled' && !replyProblem) {
     const message = 'Live changed or was slow. Tap again.';
     return { title: 'That tap did nothing', message, isBlocking: false };
   }

@@ -20,13 +20,16 @@ import { countReadItems, createSetCatalog, extendCatalog, type SetCatalog } from
 
 /** After a structural change the pads stay inert this long, for a finger that is already moving. */
 const MIN_UPDATE_DURATION_MS = 500;
-const CANCELLED_LAUNCH_NOTICE_MS = 4_000;
+const LAUNCH_PROBLEM_DURATION_MS = 4_000;
 
 /** The state that React shows. Playback never changes it. */
 export interface LiveSnapshot {
   connection: 'connecting' | 'connected' | 'noReply' | 'preempted';
-  /** A recent tap launched nothing, because Live did not confirm what its pad showed. */
-  hasCancelledLaunch: boolean;
+  /**
+   * Live did not confirm what the pad of a recent tap showed. A `cancelled` launch was not sent,
+   * and a `contradicted` one had been.
+   */
+  launchProblem: 'cancelled' | 'contradicted' | undefined;
   problemType: ReplyProblem['type'] | undefined;
   problemDetail: string | undefined;
   trackCount: number | undefined;
@@ -62,7 +65,12 @@ export interface ManagedLiveSession extends LiveSession {
 
 export function createLiveSession({ clock, osc: output }: ModelContext): ManagedLiveSession {
   const cache = createReplyCache(clock);
-  const launchQueue = createLaunchQueue({ clock, output, onCheckFailure: onStructureChange });
+  const launchQueue = createLaunchQueue({
+    clock,
+    output,
+    onCheckFailure: onStructureChange,
+    onLateContradiction,
+  });
   const poller = createPoller({
     clock,
     output,
@@ -78,7 +86,8 @@ export function createLiveSession({ clock, osc: output }: ModelContext): Managed
   let catalogRequestCount = 0;
   let structureVersion = 0;
   let stableFromMs = -Infinity;
-  let launchCancelledMs = -Infinity;
+  let launchProblem: LiveSnapshot['launchProblem'];
+  let launchProblemEndMs = -Infinity;
   let isPreempted = false;
   let view = collectView(INITIAL_POSITION);
   let snapshot = createSnapshot();
@@ -99,7 +108,7 @@ export function createLiveSession({ clock, osc: output }: ModelContext): Managed
     const problem = poller.getProblem();
     return {
       connection: isPreempted ? 'preempted' : poller.getConnection(),
-      hasCancelledLaunch: clock.getTimeMs() - launchCancelledMs < CANCELLED_LAUNCH_NOTICE_MS,
+      launchProblem: clock.getTimeMs() < launchProblemEndMs ? launchProblem : undefined,
       problemType: problem?.type,
       problemDetail: problem?.detail,
       trackCount,
@@ -120,9 +129,19 @@ export function createLiveSession({ clock, osc: output }: ModelContext): Managed
     viewChanges.emit();
   }
 
+  function reportLaunchProblem(problem: LiveSnapshot['launchProblem']): void {
+    launchProblem = problem;
+    launchProblemEndMs = clock.getTimeMs() + LAUNCH_PROBLEM_DURATION_MS;
+  }
+
+  function onLateContradiction(): void {
+    reportLaunchProblem('contradicted');
+    onStructureChange();
+  }
+
   function onStructureChange(): void {
     structureVersion++;
-    if (launchQueue.cancelLaunches()) launchCancelledMs = clock.getTimeMs();
+    if (launchQueue.cancelLaunches()) reportLaunchProblem('cancelled');
     stableFromMs = clock.getTimeMs() + MIN_UPDATE_DURATION_MS;
     catalog = createSetCatalog();
     cache.markUnconfirmed();

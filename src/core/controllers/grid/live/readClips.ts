@@ -143,7 +143,12 @@ export function readTracks(
 
 export function readScene({ read, song, isStable }: ReadContext, index: number): LiveScene {
   const isBlocked = !song.areCountsConfirmed;
-  const name = read(SCENE_QUERIES.name(index), { ...REGULAR, isBlocked, getIdentity: joinTexts });
+  // Moving a scene changes no count, and a launch near its boundary cannot wait for a check.
+  const name = read(SCENE_QUERIES.name(index), {
+    ...EVERY_ROUND,
+    isBlocked,
+    getIdentity: joinTexts,
+  });
   const rgb = read(SCENE_QUERIES.rgb(index), { ...INFREQUENT, isBlocked }).value;
   const color = rgb ? formatRgb(rgb) : undefined;
   return { index, name: name.value, color, isConfirmed: isStable && name.isConfirmed };

@@ -42,7 +42,7 @@ test('a cancelled launch is reported', () => {
   liveSet.insertTrack(0, 'New');
   session.pressSlot(2, 1);
   clock.advance(300);
-  expect(session.getSnapshot().hasCancelledLaunch).toBe(true);
+  expect(session.getSnapshot().launchProblem).toBe('cancelled');
 });
 
 test('a lost check is repeated, and the clip launches once', () => {
@@ -94,4 +94,40 @@ test('an unchecked launch is discarded when its slot has become empty', () => {
   session.pressSlot(2, 1);
   clock.advance(500);
   expect(liveSet.song.tracks[2].playing_slot_index).toBe(0);
+});
+
+describe('without quantization', () => {
+  const connectUnquantized = () =>
+    connect({ is_playing: true, clip_trigger_quantization: NO_QUANTIZATION });
+
+  test.each([0, 200, 400, 600])(
+    'a tap 150 ms after scenes moved at %i ms launches nothing',
+    (delayMs) => {
+      const { session, clock, liveSet } = connectUnquantized();
+      clock.advance(delayMs);
+      liveSet.song.scenes.reverse();
+      for (const { clips } of liveSet.song.tracks) clips.reverse();
+      clock.advance(150);
+      session.pressSlot(2, 1);
+      clock.advance(500);
+      expect(liveSet.firedClipNames).toEqual([]);
+    }
+  );
+
+  test('a launch that hit another clip is reported', () => {
+    const { session, clock, liveSet } = connectUnquantized();
+    liveSet.setClip(2, 1, 'Other');
+    session.pressSlot(2, 1);
+    clock.advance(150);
+    expect(session.getSnapshot().launchProblem).toBe('contradicted');
+  });
+
+  test('a launch that hit its clip is not reported, although the clip is replaced next', () => {
+    const { session, clock, liveSet } = connectUnquantized();
+    session.pressSlot(2, 1);
+    clock.advance(150);
+    liveSet.setClip(2, 1, 'Other');
+    clock.advance(2_000);
+    expect(session.getSnapshot().launchProblem).toBeUndefined();
+  });
 });
