@@ -36,5 +36,6 @@ export default defineConfig({
     { name: 'interop', testDir: 'e2e/interop', workers: 1, fullyParallel: false },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
     { name: 'benchmark', testDir: 'benchmarks/browser', testMatch: '*.bench.ts', workers: 1 },
+    { name: 'peer', testDir: 'benchmarks/peer', testMatch: '*.bench.ts', workers: 1 },
   ],
 });
