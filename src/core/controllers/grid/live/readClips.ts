@@ -143,12 +143,9 @@ export function readTracks(
 
 export function readScene({ read, song, isStable }: ReadContext, index: number): LiveScene {
   const isBlocked = !song.areCountsConfirmed;
-  // Moving a scene changes no count, and a launch near its boundary cannot wait for a check.
-  const name = read(SCENE_QUERIES.name(index), {
-    ...EVERY_ROUND,
-    isBlocked,
-    getIdentity: joinTexts,
-  });
+  // Moving a scene changes no count, and during playback a launch may have no time for its check.
+  const options = song.isPlaying ? EVERY_ROUND : REGULAR;
+  const name = read(SCENE_QUERIES.name(index), { ...options, isBlocked, getIdentity: joinTexts });
   const rgb = read(SCENE_QUERIES.rgb(index), { ...INFREQUENT, isBlocked }).value;
   const color = rgb ? formatRgb(rgb) : undefined;
   return { index, name: name.value, color, isConfirmed: isStable && name.isConfirmed };
