@@ -18,12 +18,13 @@ export function findLiveStateOwner(key: string): string | undefined {
 
 function openLiveStateRecord(
   { openFormattedRecord }: StorageState,
-  document: ControllerDocument
+  document: ControllerDocument,
+  changedKeys = new Set<string>()
 ): StoredRecord<unknown> {
   const { id } = document.controller;
   const key = `live/${id}`;
   return openFormattedRecord(key, 'the last control values', (storage) =>
-    createSplitFormat(storage, key, `live-part/${id}/`, (liveState, version) =>
+    createSplitFormat(storage, key, `live-part/${id}/`, changedKeys, (liveState, version) =>
       migrateLiveState(liveState, version, document)
     )
   );
@@ -43,15 +44,20 @@ export async function loadLiveStateRecord(
   storage: StorageState,
   document: ControllerDocument
 ): Promise<LiveStateRecord> {
-  const record = openLiveStateRecord(storage, document);
+  const changedKeys = new Set<string>();
+  const record = openLiveStateRecord(storage, document, changedKeys);
   const storedState = await record.load();
+
+  function saveModel(model: ControllerModel): void {
+    const liveState = model.getLiveState?.();
+    for (const key of model.takeChangedLiveKeys?.() ?? []) changedKeys.add(key);
+    if (liveState !== undefined) void record.save(liveState);
+  }
+
   return {
     restoreModel(model) {
       if (storedState !== undefined) model.restoreLiveState?.(storedState);
     },
-    saveModel(model) {
-      const liveState = model.getLiveState?.();
-      if (liveState !== undefined) void record.save(liveState);
-    },
+    saveModel,
   };
 }

@@ -13,11 +13,18 @@ export function createTextSchema(maxLength: number): z.ZodString {
 }
 
 /** Ids become parts of storage keys, links and file names, so their alphabet is restricted. */
+const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,63}$/;
+/** Ids are also the keys of plain objects, where "constructor" would find an inherited value. */
+const isUnreserved = (id: string): boolean => !(id in Object.prototype);
+
 export const idSchema = z
   .string()
-  .regex(/^[A-Za-z0-9][\w-]{0,63}$/, { error: 'Use up to 64 letters, digits, "-" or "_".' })
-  // Ids are also the keys of plain objects, where "constructor" would find an inherited value.
-  .refine((id) => !(id in Object.prototype), { error: 'This id is reserved.' });
+  .regex(ID_PATTERN, { error: 'Use up to 64 letters, digits, "-" or "_".' })
+  .refine(isUnreserved, { error: 'This id is reserved.' });
+
+export function isId(value: unknown): value is string {
+  return typeof value === 'string' && ID_PATTERN.test(value) && isUnreserved(value);
+}
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).regex(/\S/, { error: 'Enter a name.' });
 export const labelSchema = createTextSchema(MAX_LABEL_LENGTH);

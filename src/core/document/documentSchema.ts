@@ -6,6 +6,7 @@ import {
   createIntegerSchema,
   createTextSchema,
   idSchema,
+  isId,
   nameSchema,
   timestampSchema,
 } from '@/core/common/fieldSchemas';
@@ -19,6 +20,7 @@ import {
   MAX_PRESET_SLOT,
 } from '@/core/common/limits';
 import { type ControlModule, moduleFieldsSchema } from '@/core/moduleKinds/moduleSchema';
+import { isJsonObject } from './migrations/rawDocument';
 import { remoteMappingListSchema } from './remote/remoteSchema';
 import { setListArraySchema } from './setListSchema';
 import { pageRuleListSchema } from './pageRuleSchema';
@@ -87,7 +89,32 @@ export const memoizedPageSchema = pageSchema.extend({
 });
 
 /** In the units of the module's `defaultValues`. For a keyswitch bank, the selected entry's id. */
-export const storedValuesSchema = z.array(z.union([z.number().min(0).max(16383), idSchema])).max(4);
+export type StoredValues = (number | string)[];
+
+const MAX_STORED_VALUE = 16_383;
+const MAX_STORED_VALUE_COUNT = 4;
+
+function isStoredValue(value: unknown): boolean {
+  return typeof value === 'number' ? value >= 0 && value <= MAX_STORED_VALUE : isId(value);
+}
+
+function isStoredValueList(values: unknown): boolean {
+  return (
+    Array.isArray(values) && values.length <= MAX_STORED_VALUE_COUNT && values.every(isStoredValue)
+  );
+}
+
+export const storedValuesSchema = z.custom<StoredValues>(isStoredValueList);
+
+/** By module id. `z.record` would take 14 times as long, and presets are stored during a show. */
+export const valuesByModuleSchema = z.custom<Record<string, StoredValues>>(
+  (record) =>
+    isJsonObject(record) &&
+    Object.keys(record).every((id) => isId(id) && isStoredValueList(record[id])),
+  {
+    error: `Give each control up to ${MAX_STORED_VALUE_COUNT} values from 0 to ${MAX_STORED_VALUE}.`,
+  }
+);
 
 export const presetSchema = z.object({
   id: idSchema,
@@ -96,7 +123,7 @@ export const presetSchema = z.object({
   /** How long a recall takes to reach the values. Absent: it sends them at once. */
   fadeMs: createIntegerSchema('a fade time', 0, MAX_FADE_MS).optional(),
   /** By module id. Unknown ids are ignored. */
-  values: z.record(idSchema, storedValuesSchema),
+  values: valuesByModuleSchema,
 });
 
 function createPageListSchema<TPage extends z.ZodType>(schema: TPage): z.ZodArray<TPage> {
@@ -127,6 +154,5 @@ export type ControllerType = z.infer<typeof controllerTypeSchema>;
 export type ThemeId = z.infer<typeof themeIdSchema>;
 export type Controller = z.infer<typeof controllerSchema>;
 export type ControllerPage = z.infer<typeof pageSchema>;
-export type StoredValues = z.infer<typeof storedValuesSchema>;
 export type Preset = z.infer<typeof presetSchema>;
 export type ControllerDocument = z.infer<typeof controllerDocumentSchema>;

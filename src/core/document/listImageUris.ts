@@ -1,8 +1,12 @@
-import type { ControllerDocument } from './documentSchema';
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
+import type { ControllerDocument, ControllerPage } from './documentSchema';
+
+const listPageImageUris = memoizeByIdentity(({ modules }: ControllerPage) =>
+  modules.flatMap((module) => module.imageUri ?? [])
+);
 
 export function listImageUris(document: ControllerDocument): string[] {
-  const modules = document.pages.flatMap((page) => page.modules);
-  return [...new Set(modules.flatMap((module) => module.imageUri ?? []))];
+  return [...new Set(document.pages.flatMap(listPageImageUris))];
 }
 
 /** Replaces each image that is a key of `replacements`. An undefined replacement removes it. */

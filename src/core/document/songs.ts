@@ -1,9 +1,10 @@
 /** Queries on the songs of a document. */
 
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { getEventDestination } from './destinations/destinations';
 import type { Destination } from './destinations/destinationSchema';
-import type { ControllerDocument, Preset } from './documentSchema';
+import type { ControllerDocument, ControllerPage, Preset } from './documentSchema';
 import { listModuleEvents } from './events/listEvents';
 import type { SetListSong } from './setListSchema';
 
@@ -33,21 +34,43 @@ export function listSongProblems(
   ];
 }
 
-function listPresetEvents({ pages }: ControllerDocument, { values }: Preset): ControlEvent[] {
-  return pages
-    .flatMap(({ modules }) => modules)
-    .filter(({ id, isExcludedFromPresets }) => values[id] && !isExcludedFromPresets)
-    .flatMap(listModuleEvents);
+/** The modules that presets can set and whose events have one type and destination. */
+interface ModuleGroup {
+  event: ControlEvent;
+  moduleIds: string[];
 }
 
-function listEventDestinations(
+// Every song change asks while a device is missing.
+const listModuleGroups = memoizeByIdentity((pages: ControllerPage[]): ModuleGroup[] => {
+  const groups = new Map<string, ModuleGroup>();
+  for (const module of pages.flatMap(({ modules }) => modules)) {
+    if (module.isExcludedFromPresets) continue;
+    for (const event of listModuleEvents(module)) {
+      if (!event.sends) continue;
+      const key = `${event.type} ${event.destinationId ?? ''}`;
+      const group = groups.get(key);
+      if (group) group.moduleIds.push(module.id);
+      else groups.set(key, { event, moduleIds: [module.id] });
+    }
+  }
+  return [...groups.values()];
+});
+
+/** One event for each type and destination that a recall of the preset sends. */
+function listPresetEvents({ pages }: ControllerDocument, { values }: Preset): ControlEvent[] {
+  return listModuleGroups(pages)
+    .filter(({ moduleIds }) => moduleIds.some((id) => values[id]))
+    .map(({ event }) => event);
+}
+
+function hasEventFor(
   { controller }: ControllerDocument,
-  events: readonly ControlEvent[]
-): Destination[] {
-  const destinations = new Set(
-    events.filter(({ sends }) => sends).map((event) => getEventDestination(controller, event))
+  events: readonly ControlEvent[],
+  destinationId: string
+): boolean {
+  return events.some(
+    (event) => event.sends && getEventDestination(controller, event)?.id === destinationId
   );
-  return controller.destinations.filter((destination) => destinations.has(destination));
 }
 
 /** The destinations that the events and the preset of `song` send to. */
@@ -56,8 +79,8 @@ export function listSongDestinations(
   song: SetListSong
 ): Destination[] {
   const preset = findSongPreset(document, song);
-  const presetEvents = preset ? listPresetEvents(document, preset) : [];
-  return listEventDestinations(document, [...song.events, ...presetEvents]);
+  const events = [...song.events, ...(preset ? listPresetEvents(document, preset) : [])];
+  return document.controller.destinations.filter(({ id }) => hasEventFor(document, events, id));
 }
 
 /** The songs of every set list whose events or preset send to `destinationId`. */
@@ -65,15 +88,16 @@ export function listSongsUsingDestination(
   document: ControllerDocument,
   destinationId: string
 ): SetListSong[] {
-  const usesDestination = (events: readonly ControlEvent[]): boolean =>
-    listEventDestinations(document, events).some(({ id }) => id === destinationId);
   const songs = listSongs(document);
   const songPresetIds = new Set(songs.map(({ presetId }) => presetId));
   const presetIds = new Set<string | undefined>(
     document.presets
       .filter(({ id }) => songPresetIds.has(id))
-      .filter((preset) => usesDestination(listPresetEvents(document, preset)))
+      .filter((preset) => hasEventFor(document, listPresetEvents(document, preset), destinationId))
       .map(({ id }) => id)
   );
-  return songs.filter((song) => presetIds.has(song.presetId) || usesDestination(song.events));
+  return songs.filter(
+    ({ presetId, events }) =>
+      presetIds.has(presetId) || hasEventFor(document, events, destinationId)
+  );
 }

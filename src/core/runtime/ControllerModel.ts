@@ -76,8 +76,10 @@ export interface ControllerModel {
   releaseAll: () => void;
   /** The channels (1..16) that Panic may silence. Empty where the host would misread that. */
   listPanicChannels: (routeId?: RouteId) => number[];
-  /** JSON state to keep between launches. */
+  /** JSON state to keep between launches. A later call may update its records in place. */
   getLiveState?: () => unknown;
+  /** The keys at which `getLiveState` has updated a record in place since the last call. */
+  takeChangedLiveKeys?: () => Iterable<string>;
   /** `getLiveState` may have changed. Listeners run on the touch path. */
   onLiveStateChange?: (listener: () => void) => Unsubscribe;
   /** Receives stored JSON that it must validate. Sends nothing. */

@@ -34,10 +34,6 @@ function createSegment(data: unknown = {}, slot: Slot = 'b'): Segment {
   return { entries, slot, isChanged: false };
 }
 
-function countEntries({ entries }: Segment): number {
-  return [...entries.values()].reduce((count, fieldEntries) => count + fieldEntries.size, 0);
-}
-
 /** `data` with its object-valued fields replaced by the entries of `segments`. */
 function joinSegments(data: JsonObject, segments: readonly Segment[]): JsonObject {
   const joinField = (field: string): JsonObject =>
@@ -55,57 +51,98 @@ function serializeSegment({ entries }: Segment): string {
   return serializeEnvelope(Object.fromEntries(fields));
 }
 
-/** Applies the changed and removed entries of `data`. Entries must be replaced, never mutated. */
-function updateSegment(segment: Segment, data: JsonObject): void {
-  segment.entries.forEach((fieldEntries, field) => {
-    const record = isJsonObject(data[field]) ? data[field] : {};
-    fieldEntries.forEach((storedValue, key) => {
-      const value = record[key];
-      if (value === storedValue) return;
-      if (value === undefined) fieldEntries.delete(key);
-      else fieldEntries.set(key, value);
-      segment.isChanged ||= JSON.stringify(value) !== JSON.stringify(storedValue);
+function hasCapacity({ entries }: Segment): boolean {
+  let entryCount = 0;
+  for (const { size } of entries.values()) entryCount += size;
+  return entryCount < MAX_SEGMENT_ENTRIES;
+}
+
+/** By field, then by entry key: the segment that has the entry. */
+type SegmentIndex = Map<string, Map<string, Segment>>;
+
+function indexSegments(segments: readonly Segment[]): SegmentIndex {
+  const index: SegmentIndex = new Map();
+  for (const segment of segments) {
+    segment.entries.forEach((fieldEntries, field) => {
+      const segmentsByKey = getOrCreateMap(index, field);
+      for (const key of fieldEntries.keys()) segmentsByKey.set(key, segment);
     });
-  });
-}
-
-function findNewKeys(segments: readonly Segment[], field: string, record: JsonObject): string[] {
-  const keys = Object.keys(record);
-  const storedEntries = segments.flatMap(({ entries }) => entries.get(field) ?? []);
-  if (keys.length === storedEntries.reduce((count, { size }) => count + size, 0)) return [];
-  const newKeys = new Set(keys);
-  for (const fieldEntries of storedEntries) fieldEntries.forEach((_, key) => newKeys.delete(key));
-  return [...newKeys];
-}
-
-/** Puts the entries of `record` that no segment has into the first segments with capacity. */
-function addNewEntries(segments: Segment[], field: string, record: JsonObject): void {
-  const newKeys = findNewKeys(segments, field, record);
-  for (let index = 0; newKeys.length > 0; index++) {
-    const segment = (segments[index] ??= createSegment());
-    const fieldEntries = segment.entries.get(field) ?? new Map<string, unknown>();
-    segment.entries.set(field, fieldEntries);
-    for (const key of newKeys.splice(0, MAX_SEGMENT_ENTRIES - countEntries(segment))) {
-      fieldEntries.set(key, record[key]);
-      segment.isChanged = true;
-    }
   }
+  return index;
 }
 
-/** Segments are stored under `<segmentPrefix><index><slot>`. */
+function getOrCreateMap<TValue>(
+  maps: Map<string, Map<string, TValue>>,
+  field: string
+): Map<string, TValue> {
+  const map = maps.get(field) ?? new Map<string, TValue>();
+  maps.set(field, map);
+  return map;
+}
+
+/** An undefined `value` removes the entry. Values must be replaced, never mutated. */
+function setEntry(segment: Segment, field: string, key: string, value: unknown): void {
+  const fieldEntries = getOrCreateMap(segment.entries, field);
+  const storedValue = fieldEntries.get(key);
+  if (value === storedValue) return;
+  if (value === undefined) fieldEntries.delete(key);
+  else fieldEntries.set(key, value);
+  segment.isChanged ||= JSON.stringify(value) !== JSON.stringify(storedValue);
+}
+
+/**
+ * Segments are stored under `<segmentPrefix><index><slot>`. A field that is the same object as in
+ * the last write is compared only at `changedKeys`, which each write empties.
+ */
 export function createSplitFormat(
   storage: KeyValueStorage,
   key: string,
   segmentPrefix: string,
+  changedKeys: Set<string>,
   migrate: (data: unknown, version: number) => unknown
 ): RecordFormat<unknown> {
   let segments = [createSegment()];
+  let segmentIndex: SegmentIndex = new Map();
+  let lastFields: JsonObject = {};
   let storedText: string | undefined;
   const getSegmentKey = (index: number, slot: Slot): string => `${segmentPrefix}${index}${slot}`;
 
   function serializeRecord(data: unknown, slots: readonly Slot[]): string {
     if (!isJsonObject(data)) return serializeEnvelope(data);
     return serializeEnvelope(joinSegments(data, segments.slice(0, 1)), { slots: slots.slice(1) });
+  }
+
+  /** A new entry goes into the first segment with capacity. */
+  function updateField(field: string, record: JsonObject): void {
+    const segmentsByKey = getOrCreateMap(segmentIndex, field);
+    const keys =
+      record === lastFields[field]
+        ? changedKeys
+        : new Set([...segmentsByKey.keys(), ...Object.keys(record)]);
+    let freeIndex = 0;
+    function findFreeSegment(): Segment {
+      for (; ; freeIndex++) {
+        const segment = (segments[freeIndex] ??= createSegment());
+        if (hasCapacity(segment)) return segment;
+      }
+    }
+    for (const entryKey of keys) {
+      const value = record[entryKey];
+      if (value !== undefined && !segmentsByKey.has(entryKey)) {
+        segmentsByKey.set(entryKey, findFreeSegment());
+      }
+      const segment = segmentsByKey.get(entryKey);
+      if (segment) setEntry(segment, field, entryKey, value);
+      if (value === undefined) segmentsByKey.delete(entryKey);
+    }
+  }
+
+  function updateSegments(fields: JsonObject): void {
+    for (const field of new Set([...segmentIndex.keys(), ...Object.keys(fields)])) {
+      updateField(field, isJsonObject(fields[field]) ? fields[field] : {});
+    }
+    lastFields = fields;
+    changedKeys.clear();
   }
 
   return {
@@ -130,15 +167,13 @@ export function createSplitFormat(
         segments = stored.map(({ slot }) => createSegment({}, slot));
         for (const segment of segments) segment.isChanged = true;
       }
+      segmentIndex = indexSegments(segments);
+      lastFields = {};
       return migrated;
     },
 
     async write(data) {
-      const fields = isJsonObject(data) ? data : {};
-      for (const segment of segments) updateSegment(segment, fields);
-      for (const [field, record] of Object.entries(fields)) {
-        if (isJsonObject(record)) addNewEntries(segments, field, record);
-      }
+      updateSegments(isJsonObject(data) ? data : {});
       const slots: Slot[] = [];
       for (const [index, segment] of segments.entries()) {
         const needsWrite = index > 0 && segment.isChanged;

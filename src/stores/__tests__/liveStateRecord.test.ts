@@ -24,8 +24,8 @@ async function startWithRecord() {
   return {
     ...app,
     id,
-    async saveState(liveState) {
-      record.saveModel({ getLiveState: () => liveState });
+    async saveState(liveState, changedKeys = []) {
+      record.saveModel({ getLiveState: () => liveState, takeChangedLiveKeys: () => changedKeys });
       await flushPromises();
     },
     async reopenRecord() {
@@ -50,6 +50,19 @@ test('a change of one value writes its segment and the record', async () => {
   const writeValue = jest.spyOn(services.storage, 'writeValue');
   await saveState(createLiveState(5_000, { [getModuleId(3_000)]: [1] }));
   expect(writeValue).toHaveBeenCalledTimes(2);
+});
+
+test('entries that change in place are stored, also when their first write failed', async () => {
+  const { services, saveState, reopenRecord } = await startWithRecord();
+  const liveState = createLiveState(1_200);
+  await saveState(liveState);
+  Object.assign(liveState.values, { [getModuleId(700)]: [1], added: [2] });
+  delete liveState.values[getModuleId(3)];
+  services.storage.remainingWriteCount = 0;
+  await saveState(liveState, [getModuleId(700), 'added', getModuleId(3)]);
+  services.storage.remainingWriteCount = Infinity;
+  await saveState(liveState);
+  expect(await reopenRecord()).toEqual(liveState);
 });
 
 test('a state equal to the restored one writes nothing', async () => {

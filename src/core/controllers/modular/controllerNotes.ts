@@ -1,10 +1,15 @@
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import type { ControllerDocument, ControllerPage } from '@/core/document/documentSchema';
+
+// Play asks at every render.
+const keepHelpModules = memoizeByIdentity((page: ControllerPage) => ({
+  ...page,
+  modules: page.modules.filter((module) => module.helpText),
+}));
 
 /** The pages that have help text, each with only the modules that have it. */
 export function listHelpPages({ pages }: ControllerDocument): ControllerPage[] {
-  return pages
-    .map((page) => ({ ...page, modules: page.modules.filter((module) => module.helpText) }))
-    .filter((page) => page.modules.length > 0);
+  return pages.map(keepHelpModules).filter((page) => page.modules.length > 0);
 }
 
 export function hasAnyNotes(document: ControllerDocument): boolean {

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import type { ControlModule, KeyswitchEntry } from '@/core/moduleKinds/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
@@ -15,6 +16,8 @@ export interface KeyswitchMatch {
   detail: string;
 }
 
+type IndexedEntry = KeyswitchMatch & { text: string };
+
 /** The banks that scroll or have many entries. */
 export function listSearchableBanks(pages: readonly ControllerPage[]): ControlModule[] {
   return pages
@@ -31,18 +34,28 @@ export function listSearchableBanks(pages: readonly ControllerPage[]): ControlMo
     });
 }
 
+/** Every entry of `bank`, with its label and detail in lower case. */
+function indexEntries(bank: ControlModule, middleC: MiddleC): IndexedEntry[] {
+  return (bank.keyswitch?.entries ?? []).map((entry, entryIndex) => {
+    const detail = describeKeyswitchEntry(entry, middleC);
+    return { bank, entry, entryIndex, detail, text: `${entry.label} ${detail}`.toLowerCase() };
+  });
+}
+
+const INDEXERS: Record<MiddleC, (bank: ControlModule) => IndexedEntry[]> = {
+  C3: memoizeByIdentity((bank) => indexEntries(bank, 'C3')),
+  C4: memoizeByIdentity((bank) => indexEntries(bank, 'C4')),
+};
+
 /** The entries whose label and detail contain every word of `query`, in any order. */
 export function searchKeyswitches(
   banks: readonly ControlModule[],
   query: string,
   middleC: MiddleC
 ): KeyswitchMatch[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return banks.flatMap((bank) =>
-    (bank.keyswitch?.entries ?? []).flatMap((entry, entryIndex) => {
-      const detail = describeKeyswitchEntry(entry, middleC);
-      const text = `${entry.label} ${detail}`.toLowerCase();
-      return words.every((word) => text.includes(word)) ? { bank, entry, entryIndex, detail } : [];
-    })
-  );
+  let matches = banks.flatMap(INDEXERS[middleC]);
+  for (const word of query.toLowerCase().split(/\s+/).filter(Boolean)) {
+    matches = matches.filter(({ text }) => text.includes(word));
+  }
+  return matches;
 }

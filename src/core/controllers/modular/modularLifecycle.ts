@@ -14,6 +14,7 @@ import {
 } from '@/core/runtime/routes/routeIds';
 import { clearReceivedNotes, releaseLatches, usesRoute } from './heldModules';
 import type { ModularParts } from './modularParts';
+import { createStateSelector } from './moduleRegistry';
 import { findMovedSlot } from './presetEdits';
 import { listUnsentRouteIds } from './unsentValues';
 
@@ -29,6 +30,10 @@ type ModularLifecycle = Pick<
   | 'listPanicChannels'
   | 'dispose'
 >;
+
+const selectNoteSenders = createStateSelector((module) =>
+  listModuleEvents(module).some(({ type }) => type === 'note')
+);
 
 /** The base channel of the MIDI destination of `routeId`, or of the default one. */
 function getBaseChannel({ controller }: ControllerDocument, routeId?: RouteId): number {
@@ -137,8 +142,7 @@ export function createModularLifecycle(parts: ModularParts): ModularLifecycle {
     },
     listPanicChannels(routeId = DEFAULT_MIDI_ROUTE_ID) {
       const baseChannel = getBaseChannel(modelState.document, routeId);
-      const noteChannels = registry
-        .listStates()
+      const noteChannels = selectNoteSenders(registry)
         .flatMap(({ module }) => listModuleEvents(module))
         .filter((event) => getEventRouteId(event) === routeId)
         .flatMap((event) => (event.type === 'note' ? (event.channel ?? baseChannel) : []));

@@ -1,6 +1,7 @@
 import { deepEqual } from 'fast-equals';
 
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
@@ -34,6 +35,16 @@ export interface ModuleRegistry {
   /** Like `notifyChange`, when what is kept between launches may have changed too. */
   notifyValueChange: (state: ModuleState) => void;
   onValueChange: (listener: (moduleId: string) => void) => Unsubscribe;
+}
+
+/** Returns a function that lists the states whose module `isSelected` accepts, once per document. */
+export function createStateSelector(
+  isSelected: (module: ControlModule) => boolean
+): (registry: ModuleRegistry) => readonly ModuleState[] {
+  const selectStates = memoizeByIdentity((states: readonly ModuleState[]) =>
+    states.filter((state) => isSelected(state.module))
+  );
+  return (registry) => selectStates(registry.listStates());
 }
 
 /** A bank's default is the same while it names the same entry, at whatever index. */

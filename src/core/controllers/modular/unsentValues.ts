@@ -1,8 +1,14 @@
+import { listModuleEvents } from '@/core/document/events/listEvents';
 import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { listValueEvents, type ModuleState } from '@/core/moduleKinds/moduleState';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
+import { createStateSelector } from './moduleRegistry';
 import type { ValueDependencies } from './setModuleValue';
+
+const selectSysexSenders = createStateSelector((module) =>
+  listModuleEvents(module).some(({ type }) => type === 'sysex')
+);
 
 /** The routes for which a module shows a value that waits in a recall or for the SysEx interval. */
 export function listUnsentRouteIds({
@@ -17,8 +23,10 @@ export function listUnsentRouteIds({
     return context.getOutput(getEventRouteId(event)).hasQueuedSysex(address);
   }
 
+  const sysexStates = new Set(selectSysexSenders(registry));
   const unsentEvents = registry
     .listStates()
+    .filter((state) => state.isEventQueued ?? sysexStates.has(state))
     .flatMap((state) =>
       listValueEvents(state.module, state).filter((event) => isUnsent(state, event))
     );

@@ -8,6 +8,7 @@ import type { Controller, ControllerDocument, ControllerPage } from '../document
 import { listModuleEvents } from './listEvents';
 import { getModuleName } from '../layout/moduleNames';
 import { getSourceName } from '../remote/remoteMappings';
+import type { SetList } from '../setListSchema';
 import { listSongs } from '../songs';
 
 export interface EventOwner {
@@ -68,7 +69,7 @@ export function formatUserNames([firstName, ...otherNames]: readonly string[]): 
   return `${firstName}${others}`;
 }
 
-function listOpenedIds(owners: readonly EventOwner[]): string[] {
+function listOpenedIds(owners: readonly Pick<EventOwner, 'events'>[]): string[] {
   const ids: string[] = [];
   for (const { events } of owners) {
     for (const { action } of events) {
@@ -78,13 +79,19 @@ function listOpenedIds(owners: readonly EventOwner[]): string[] {
   return ids;
 }
 
-// Every save asks, and most leave the pages as they were.
+// Every save asks, and most leave the pages and set lists as they were.
 const listPageOpenedIds = memoizeByIdentity((page: ControllerPage) =>
   listOpenedIds(listPageOwners(page))
 );
+const listSetListOpenedIds = memoizeByIdentity(({ songs }: SetList) => listOpenedIds(songs));
 
 /** The controllers that the actions of `document` open. */
 export function listOpenedControllerIds(document: ControllerDocument): string[] {
-  const otherIds = listOpenedIds(listEventOwners({ ...document, pages: [] }));
-  return [...new Set([...document.pages.flatMap(listPageOpenedIds), ...otherIds])];
+  const { pages, setLists = [] } = document;
+  const ids = [
+    ...pages.flatMap(listPageOpenedIds),
+    ...setLists.flatMap(listSetListOpenedIds),
+    ...listOpenedIds(listEventOwners({ ...document, pages: [], setLists: [] })),
+  ];
+  return [...new Set(ids)];
 }

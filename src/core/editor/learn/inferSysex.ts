@@ -6,11 +6,12 @@ import {
   type ChecksumAlgorithm,
   computeChecksum,
 } from '@/core/protocols/sysex/checksums';
-import { readTemplateValue } from '@/core/protocols/sysex/matchTemplate';
+import { matchSysexTemplate, readTemplateValue } from '@/core/protocols/sysex/matchTemplate';
 import {
   createConstantByte,
   createValueBytes,
   extendSign,
+  getValueBitCount,
   MAX_VALUE_BIT_COUNT,
   type SysexTemplate,
   type TemplateByte,
@@ -22,6 +23,8 @@ const MAX_NIBBLE = 0x0f;
 const SIGNED_STEP_RATIO = 8;
 /** Two distinct values fit a sign or an addend by chance. */
 const MIN_EVIDENCE_COUNT = 3;
+/** From this many samples on, a small step changes neither the byte order nor the checksum. */
+const SETTLED_SAMPLE_COUNT = 200;
 
 /** They have one length. */
 export type SysexSamples = readonly [Uint8Array, ...Uint8Array[]];
@@ -37,6 +40,7 @@ export interface InferredSysex {
   template: SysexTemplate;
   /** One for each sample. Negative in two's complement. */
   values: number[];
+  isSigned: boolean;
 }
 
 /** The indexes at which a sample differs from the first. */
@@ -139,5 +143,23 @@ export function inferSysex(samples: SysexSamples): InferredSysex | undefined {
   if (checksum)
     bytes[dataEndIndex] = { constant: checksum.addend, fields: [], checksum: checksum.algorithm };
   const checksumRange = checksum && { startIndex: checksum.startIndex, endIndex: dataEndIndex };
-  return { template: { bytes, checksumRange }, values: value.values };
+  const { values } = value;
+  return { template: { bytes, checksumRange }, values, isSigned: values.some((each) => each < 0) };
+}
+
+/**
+ * The value of `message` as the next sample of `inferred`. Undefined when it could change the
+ * inference: there are few samples, it does not match, or its value wraps around.
+ */
+export function readNextValue(
+  { template, values, isSigned }: InferredSysex,
+  message: Uint8Array
+): number | undefined {
+  if (values.length < SETTLED_SAMPLE_COUNT) return undefined;
+  const unsignedValue = matchSysexTemplate(template, message);
+  if (unsignedValue === undefined) return undefined;
+  const bitCount = getValueBitCount(template);
+  const value = isSigned ? extendSign(unsignedValue, bitCount) : unsignedValue;
+  const step = Math.abs(value - (values.at(-1) ?? value));
+  return step < 2 ** bitCount / SIGNED_STEP_RATIO ? value : undefined;
 }

@@ -1,6 +1,12 @@
 import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { formatSysexTemplate } from '@/core/protocols/sysex/formatTemplate';
-import { findChecksum, inferSysex, listChangedIndexes } from './inferSysex';
+import {
+  findChecksum,
+  type InferredSysex,
+  inferSysex,
+  listChangedIndexes,
+  readNextValue,
+} from './inferSysex';
 import { findSysexFormat } from './sysexFormats';
 import {
   createTurnedParameter,
@@ -21,8 +27,10 @@ interface SysexRecord {
   samples: [Uint8Array, ...Uint8Array[]];
   changedIndexes: Set<number>;
   lastTimeMs: number;
-  /** Absent after a new sample. */
-  inferred?: TurnedParameter[];
+  /** Absent after a sample that could change it. */
+  inferred?: InferredSysex;
+  /** Absent after any new sample. */
+  parameters?: TurnedParameter[];
 }
 
 export function isParameterSysex(message: Uint8Array): boolean {
@@ -51,8 +59,20 @@ function isSameParameter(record: SysexRecord, message: Uint8Array, timeMs: numbe
   return record.changedIndexes.size === 0 && indexes[0] === lastDataIndex;
 }
 
-function inferParameter({ id, samples }: SysexRecord, destinationId: string): TurnedParameter[] {
-  const inferred = inferSysex(samples);
+function addSample(record: SysexRecord, message: Uint8Array): void {
+  for (const index of listChangedIndexes([record.samples[0], message])) {
+    record.changedIndexes.add(index);
+  }
+  record.samples.push(message);
+  const value = record.inferred && readNextValue(record.inferred, message);
+  if (value === undefined) record.inferred = undefined;
+  else record.inferred?.values.push(value);
+  record.parameters = undefined;
+}
+
+function inferParameter(record: SysexRecord, destinationId: string): TurnedParameter[] {
+  record.inferred ??= inferSysex(record.samples);
+  const { id, inferred } = record;
   if (!inferred) return [];
   const sysexHex = formatSysexTemplate(inferred.template);
   return [createTurnedParameter(id, { type: 'sysex', sysexHex, destinationId }, inferred.values)];
@@ -74,15 +94,11 @@ export function createSysexCollector(
         return;
       }
       if (record.samples.length >= MAX_SAMPLE_COUNT) return;
-      for (const index of listChangedIndexes([record.samples[0], message])) {
-        record.changedIndexes.add(index);
-      }
-      record.samples.push(message);
+      addSample(record, message);
       record.lastTimeMs = timeMs;
-      record.inferred = undefined;
     },
     listParameters: () =>
-      records.flatMap((record) => (record.inferred ??= inferParameter(record, destinationId))),
+      records.flatMap((record) => (record.parameters ??= inferParameter(record, destinationId))),
     removeParameter(id) {
       records = records.filter((record) => record.id !== id);
     },

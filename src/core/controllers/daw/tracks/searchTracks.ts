@@ -1,3 +1,5 @@
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
+
 export interface TrackMatch {
   trackIndex: number;
   name: string;
@@ -13,9 +15,20 @@ function normalizeName(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-const getDigits = (text: string): string => text.replace(/\D/g, '').replace(/^0+/, '');
-const getLetters = (text: string): string => text.replace(/\d/g, '');
-const removeVowels = (text: string): string => text.replace(/[aeiou]/g, '');
+/** A normalized name or query, and the parts of it that `getScore` compares. */
+interface SearchTerm {
+  text: string;
+  digits: string;
+  letters: string;
+  consonants: string;
+}
+
+function createSearchTerm(name: string): SearchTerm {
+  const text = normalizeName(name);
+  const letters = text.replace(/\d+/g, '');
+  const digits = text.replace(/\D+/g, '').replace(/^0+/, '');
+  return { text, digits, letters, consonants: letters.replace(/[aeiou]/g, '') };
+}
 
 /** True when removing characters from `text` can give `part`. */
 function isSubsequence(part: string, text: string): boolean {
@@ -24,26 +37,25 @@ function isSubsequence(part: string, text: string): boolean {
   return matchedCount === part.length;
 }
 
-/** Higher is closer, and 0 is no match. Both arguments are normalized. */
-function getScore(name: string, query: string): number {
-  if (name === query) return 5;
-  if (name.startsWith(query)) return 4;
-  if (name.includes(query)) return 3;
-  const queryDigits = getDigits(query);
-  if (queryDigits !== '' && queryDigits !== getDigits(name)) return 0;
-  const nameLetters = getLetters(name);
-  const queryLetters = getLetters(query);
+/** Higher is closer, and 0 is no match. */
+function getScore(name: SearchTerm, query: SearchTerm): number {
+  if (name.text === query.text) return 5;
+  if (name.text.startsWith(query.text)) return 4;
+  if (name.text.includes(query.text)) return 3;
+  if (query.digits !== '' && query.digits !== name.digits) return 0;
   // The whole name was typed: "trombone" for "Tromb1".
   if (
-    nameLetters.length > 1 &&
-    nameLetters[0] === queryLetters[0] &&
-    isSubsequence(nameLetters, queryLetters)
+    name.letters.length > 1 &&
+    name.letters[0] === query.letters[0] &&
+    isSubsequence(name.letters, query.letters)
   )
     return 2;
   // Part of it was typed: "vocal" for "LdVclD".
-  const consonants = removeVowels(queryLetters);
-  return consonants.length > 1 && removeVowels(nameLetters).includes(consonants) ? 1 : 0;
+  return query.consonants.length > 1 && name.consonants.includes(query.consonants) ? 1 : 0;
 }
+
+/** By track index, filled as the first query needs them. */
+const getTermCache = memoizeByIdentity((_names: readonly string[]): SearchTerm[] => []);
 
 /**
  * The tracks that `query` may mean, closest first: by part of a name, by the full name behind the
@@ -51,7 +63,8 @@ function getScore(name: string, query: string): number {
  */
 export function searchTracks(names: readonly string[], query: string): TrackMatch[] {
   const typedText = query.trim().toLowerCase();
-  const normalizedQuery = normalizeName(query);
+  const queryTerm = createSearchTerm(query);
+  const terms = getTermCache(names);
   return names
     .map((name, trackIndex) => {
       const start = typedText === '' ? -1 : name.toLowerCase().indexOf(typedText);
@@ -61,8 +74,8 @@ export function searchTracks(names: readonly string[], query: string): TrackMatc
         range: start < 0 ? undefined : [start, start + typedText.length],
       };
       if (typedText === String(trackIndex + 1)) return { match, score: Infinity };
-      if (normalizedQuery === '') return { match, score: typedText === '' || start >= 0 ? 1 : 0 };
-      return { match, score: getScore(normalizeName(name), normalizedQuery) };
+      if (queryTerm.text === '') return { match, score: typedText === '' || start >= 0 ? 1 : 0 };
+      return { match, score: getScore((terms[trackIndex] ??= createSearchTerm(name)), queryTerm) };
     })
     .filter(({ match, score }) => score > 0 && match.name !== '')
     .sort((first, second) => second.score - first.score)

@@ -1,7 +1,11 @@
 // The names and colors of the whole set, for the overview and the search. They are read a few
 // tracks at a time, and only while the overview is open.
 
-import { createSearchMatcher } from '@/core/common/createSearchMatcher';
+import {
+  createNormalizedMatcher,
+  createSearchMatcher,
+  normalizeSearchText,
+} from '@/core/common/createSearchMatcher';
 import { SCENE_QUERIES, SLOT_QUERIES, TRACK_QUERIES } from '@/core/protocols/abletonOsc/queries';
 import type { ReadContext } from './readClips';
 import { formatRgb, listIndexes } from './readOptions';
@@ -21,6 +25,8 @@ export interface CatalogTrack {
   /** By scene index. Null for an empty slot. */
   clipRgbs: readonly (number | null)[];
   clipNames: Map<number, string>;
+  /** `clipNames` in their order, normalized, one on each line. */
+  searchText: string;
   /** The reply with all clip names would be too large, so they are read one by one. */
   isReadByClip: boolean;
   isComplete: boolean;
@@ -68,6 +74,12 @@ function readCatalogTrack({ read }: ReadContext, track: CatalogTrack, trackIndex
   }
 }
 
+function createSearchText(clipNames: ReadonlyMap<number, string>): string {
+  return normalizeSearchText(
+    [...clipNames.values()].map((name) => name.replaceAll('\n', ' ')).join('\n')
+  );
+}
+
 /** Copies what has been answered into `catalog`, and asks for the next part. */
 export function extendCatalog(context: ReadContext, catalog: SetCatalog): void {
   const { read, song } = context;
@@ -86,10 +98,13 @@ export function extendCatalog(context: ReadContext, catalog: SetCatalog): void {
       name: undefined,
       clipRgbs: [],
       clipNames: new Map(),
+      searchText: '',
       isReadByClip: false,
       isComplete: false,
     });
-    if (!track.isComplete) readCatalogTrack(context, track, index);
+    if (track.isComplete) continue;
+    readCatalogTrack(context, track, index);
+    track.searchText = createSearchText(track.clipNames);
     if (!track.isComplete) openTrackCount++;
   }
 }
@@ -98,17 +113,15 @@ export function countReadItems({ tracks, sceneNames }: SetCatalog): number {
   return sceneNames.size + tracks.filter(({ isComplete }) => isComplete).length;
 }
 
-/** The search runs again for each track that is read, so complete tracks keep their last result. */
-const lastMatches = new WeakMap<CatalogTrack, { text: string; matches: [number, string][] }>();
-
-/** The scene index and name of each clip of `track` that matches `text`. */
-function listMatchingClips(track: CatalogTrack, text: string): [number, string][] {
-  const last = lastMatches.get(track);
-  if (last?.text === text) return last.matches;
-  const matchesText = createSearchMatcher(text);
-  const matches = [...track.clipNames].filter(([, name]) => matchesText(name));
-  if (track.isComplete) lastMatches.set(track, { text, matches });
-  return matches;
+/** The scene index of each clip of `track` whose normalized name `matchesQuery` accepts. */
+function listMatchingClips(
+  { clipNames, searchText }: CatalogTrack,
+  matchesQuery: (normalizedText: string) => boolean
+): number[] {
+  // One test of the whole text excludes most tracks.
+  if (!matchesQuery(searchText)) return [];
+  const lines = searchText.split('\n');
+  return Array.from(clipNames.keys()).filter((_key, index) => matchesQuery(lines[index] ?? ''));
 }
 
 /** The first `maxCount` matches: scenes, then clips by track. An empty `text` lists the scenes. */
@@ -119,9 +132,11 @@ export function searchCatalog(catalog: SetCatalog, text: string, maxCount: numbe
     .filter(({ name }) => matchesText(name))
     .sort((first, second) => first.sceneIndex - second.sceneIndex);
   if (text.trim() === '') return results.slice(0, maxCount);
+  const matchesQuery = createNormalizedMatcher(text);
   for (const [trackIndex, track] of catalog.tracks.entries()) {
     if (results.length >= maxCount) break;
-    for (const [sceneIndex, name] of listMatchingClips(track, text)) {
+    for (const sceneIndex of listMatchingClips(track, matchesQuery).slice(0, maxCount)) {
+      const name = track.clipNames.get(sceneIndex) ?? '';
       const color = formatRgb(track.clipRgbs[sceneIndex] ?? 0);
       results.push({ name, sceneIndex, clip: { trackIndex, trackName: track.name ?? '', color } });
     }

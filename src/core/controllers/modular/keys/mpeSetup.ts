@@ -11,7 +11,7 @@ import {
 } from '@/core/protocols/midi/mpe';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
 import type { RouteId } from '@/core/runtime/routes/routeIds';
-import type { ModuleRegistry } from '../moduleRegistry';
+import { createStateSelector, type ModuleRegistry } from '../moduleRegistry';
 import { listNoteRouteIds } from './startKey';
 
 export interface MpeSetup {
@@ -24,6 +24,8 @@ export interface MpeSetup {
   /** The manager and member channels of the zones on `routeId`. */
   listChannels: (routeId: RouteId) => number[];
 }
+
+const selectKeyboards = createStateSelector(({ kind }) => kind === 'keyboard');
 
 function isSameZone(first: MpeZone, second: MpeZone): boolean {
   return (
@@ -43,7 +45,7 @@ export function createMpeSetup({ getOutput }: ModelContext, registry: ModuleRegi
   let isOnScreen = false;
 
   function listZones(): { routeId: RouteId; zone: MpeZone }[] {
-    return registry.listStates().flatMap(({ module }) => {
+    return selectKeyboards(registry).flatMap(({ module }) => {
       const zone = findMpe(module);
       return zone ? listNoteRouteIds(module.events).map((routeId) => ({ routeId, zone })) : [];
     });

@@ -3,7 +3,8 @@
 import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
-import { findLfo } from '@/core/moduleKinds/movement';
+import { findLfo, findMorphPresetIds } from '@/core/moduleKinds/movement';
+import { createStateSelector } from '../moduleRegistry';
 import { createProtectedAddressFilter, type EventFilter, isExcluded } from '../recallRules';
 import type { ValueDependencies } from '../setModuleValue';
 import { planFade } from './fades';
@@ -27,6 +28,8 @@ export interface Movement {
   /** Stops everything. An LFO starts again when its control moves, and all do at a recall. */
   stop: () => void;
 }
+
+const selectMorphControls = createStateSelector((module) => Boolean(findMorphPresetIds(module)));
 
 /** `recallPlayer` is the one that recalls send through. */
 export function createMovement(
@@ -66,13 +69,15 @@ export function createMovement(
   return {
     setDocument(nextDocument) {
       const { pages, presets, controller } = nextDocument;
-      const isUnchanged = pages === document?.pages && presets === document.presets;
+      const hasSamePages = pages === document?.pages;
+      const isUnchanged = hasSamePages && presets === document?.presets;
       document = nextDocument;
       baseChannel = getMidiDestination(controller).baseChannel;
       if (isUnchanged) return;
       loop.cancelTasks();
-      for (const state of registry.listStates()) connectModule(state, presets);
-      lfos.refreshModules();
+      const states = hasSamePages ? selectMorphControls(registry) : registry.listStates();
+      for (const state of states) connectModule(state, presets);
+      if (!hasSamePages) lfos.refreshModules();
       if (isOnScreen) lfos.startAll();
     },
     setOnScreen(nextIsOnScreen) {

@@ -1,6 +1,9 @@
 import type { ControllerDocument } from '@/core/document/documentSchema';
+import { createStateSelector } from '../moduleRegistry';
 import { createSongPlayer, type ManagedSongPlayer } from './songPlayer';
 import { createSongSender, type SongSenderDependencies } from './songSender';
+
+const selectSetListModules = createStateSelector(({ kind }) => kind === 'setList');
 
 /** The song player of a controller, which redraws its Set list modules. */
 export function connectSongs(
@@ -9,10 +12,6 @@ export function connectSongs(
 ): ManagedSongPlayer {
   const { registry } = dependencies;
   const songs = createSongPlayer(document, createSongSender(dependencies));
-  songs.onChange(() => {
-    for (const state of registry.listStates()) {
-      if (state.module.kind === 'setList') registry.notifyChange(state);
-    }
-  });
+  songs.onChange(() => selectSetListModules(registry).forEach(registry.notifyChange));
   return songs;
 }
