@@ -56,6 +56,7 @@ export function BitFieldList({ scope, fields, onChange }: BitFieldListProps): Re
                   icon="close"
                   label={`Stop sharing with ${module?.name ?? 'the deleted module'}`}
                   variant="plain"
+                  isDestructive
                   onPress={() => onChange(fields.filter((other) => other !== field))}
                 />
               )}

@@ -51,7 +51,13 @@ export function ThruZoneFields({
         <SectionHeader
           title={title}
           accessory={
-            <IconButton icon="close" label={`Remove ${title}`} variant="plain" onPress={onRemove} />
+            <IconButton
+              icon="close"
+              label={`Remove ${title}`}
+              variant="plain"
+              isDestructive
+              onPress={onRemove}
+            />
           }
         />
       )}

@@ -53,6 +53,7 @@ export const TurnedParameterCard = memo(function TurnedParameterCard({
           icon="trash-can-outline"
           label={`Remove control ${ordinal}`}
           variant="plain"
+          isDestructive
           onPress={() => onRemove(id)}
         />
       </View>

@@ -1,0 +1,52 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { pressButtons, pressElement } from '@tests/pressElement';
+import { openEditor, openFader, selectModule } from './editorSteps';
+
+test('a double tap on Delete page deletes one page', async () => {
+  const { getDraft } = await openEditor({ plan: 'pro' });
+  await pressButtons('Add a page', 'Add a page', 'Delete page', 'Delete page');
+  expect(getDraft().pages).toHaveLength(2);
+});
+
+test('Undo shows the page that it changes', async () => {
+  await openEditor({ plan: 'pro' });
+  await pressButtons('Add a page', 'Add Knob');
+  await pressElement('tab', 'Main');
+  await pressButtons('Undo');
+  expect(screen.getByRole('tab', { name: 'Page 2' })).toBeSelected();
+});
+
+test('a double tap on Remove control removes one turned control', async () => {
+  const { services } = await openEditor({ plan: 'pro' });
+  await pressButtons(/^Build by turning/);
+  for (const [index, number] of [74, 71, 73].entries()) {
+    await act(async () => services.midi.injectMessage([0xb0, number, 20]));
+    await screen.findByLabelText(`Name of control ${index + 1}`);
+  }
+  await pressButtons('Remove control 1', 'Remove control 1');
+  expect(screen.getAllByLabelText(/^Name of control/)).toHaveLength(2);
+});
+
+test('a display follows its knob through Cut and Paste', async () => {
+  const { getDraft } = await openEditor({ modules: 0 });
+  await pressButtons('Add Knob', 'Add Display', 'Shows the value of');
+  await pressElement('radio', 'Knob 1');
+  await selectModule('Knob 1');
+  await pressButtons('More actions', 'Cut', 'Paste');
+  const [display, knob] = getDraft().pages[0].modules;
+  expect(display.sourceModuleId).toBe(knob.id);
+});
+
+test('a module that finds no free space has a notice', async () => {
+  await openEditor({ modules: 0 });
+  await pressButtons(...Array(5).fill('Add Keyboard'));
+  expect(screen.getByText(/^This page has no free space/)).toBeOnTheScreen();
+});
+
+test('Learn asks for another knob when data entry arrives without its NRPN', async () => {
+  const { services } = await openFader();
+  await pressButtons('Learn');
+  await act(async () => services.midi.injectMessage([0xb0, 6, 64, 0xb0, 38, 0]));
+  expect(await screen.findByText(/Move another knob, then this one again/)).toBeOnTheScreen();
+});
