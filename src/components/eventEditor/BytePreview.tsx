@@ -11,6 +11,7 @@ import { useFontScale } from '@/hooks/window/useFontScale';
 import { palette, radii, spacing } from '@/theme/tokens';
 import { AppText } from '@/components/common/AppText';
 import { useIsTextLarge } from '@/components/liveForm/useIsTextLarge';
+import { useActionTargetSource } from './actions/useActionTargets';
 import type { EventEditorScope } from './eventEditorScope';
 
 const MAX_SHOWN_BYTES = 48;
@@ -59,6 +60,7 @@ function MessageBytes({ bytes }: { bytes: AnnotatedByte[] }): ReactElement {
 export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
   const isTextLarge = useIsTextLarge();
+  const pages = useActionTargetSource(scope.controllerId)?.document.pages;
   if (!event) {
     return (
       <View style={styles.box}>
@@ -68,7 +70,7 @@ export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
       </View>
     );
   }
-  const sentMessages = previewEvent(event, scope);
+  const sentMessages = previewEvent(event, scope, pages);
   const messages = annotateMessages(event, sentMessages, middleC);
   const hexTexts = messages.map((bytes) =>
     formatHex(bytes.slice(0, MAX_SHOWN_BYTES).map(({ byte }) => byte))

@@ -1,16 +1,19 @@
 /** Plays one event through the event player that Play uses, into an output that records. */
 
 import type { Clock } from '@/core/common/clock';
-import { clamp } from '@/core/common/math';
+import { isMidiNoteInScale } from '@/core/common/scales';
 import { createEventPlayer } from '@/core/controllers/events/eventPlayer';
 import { createMpeChannels } from '@/core/controllers/modular/keys/mpeChannels';
 import { startKey } from '@/core/controllers/modular/keys/startKey';
+import type { ControllerPage } from '@/core/document/documentSchema';
 import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import { isRelativeEvent } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { EventScope } from '@/core/eventTypes/eventValues';
+import type { KeyboardModule } from '@/core/moduleKinds/definitions/keyboard';
 import {
   getDefaultPositions,
+  getSharedByteValue,
   isMomentary,
   selectEventPositions,
 } from '@/core/moduleKinds/moduleProperties';
@@ -43,6 +46,20 @@ export function followsValue(event: ControlEvent, module: ControlModule | undefi
   return !isMomentary(module) && !isToggle(module);
 }
 
+/** The note of the key nearest to middle C; the lower of two. */
+function findMiddleNote({ keyboard, scale }: KeyboardModule): number {
+  const getDistance = (note: number): number => Math.abs(note - MIDDLE_C_NOTE);
+  const notes = Array.from({ length: keyboard.keyCount }, (_, index) => keyboard.firstNote + index)
+    .filter((note) => !scale || isMidiNoteInScale(note, scale))
+    .sort((first, second) => getDistance(first) - getDistance(second) || first - second);
+  return notes[0] ?? keyboard.firstNote;
+}
+
+function getDefaultSharedByteValue(pages: readonly ControllerPage[], moduleId: string): number {
+  const module = pages.flatMap(({ modules }) => modules).find(({ id }) => id === moduleId);
+  return module ? getSharedByteValue(module, getDefaultPositions(module)) : 0;
+}
+
 /** The events that a press of `module` makes of `event`: a key's, or a chord's without its strum. */
 function expandEvent(
   context: ModelContext,
@@ -50,8 +67,7 @@ function expandEvent(
   { module, baseChannel }: EventOwner
 ): readonly ControlEvent[] {
   if (module?.kind === 'keyboard') {
-    const { firstNote, keyCount } = module.keyboard;
-    const note = clamp(MIDDLE_C_NOTE, firstNote, firstNote + keyCount - 1);
+    const note = findMiddleNote(module);
     const dependencies = { context, mpeChannels: createMpeChannels(context) };
     return startKey(dependencies, { ...module, events: [event] }, note, baseChannel).events;
   }
@@ -80,12 +96,18 @@ function playEvent(context: ModelContext, event: ControlEvent, owner: EventOwner
 /**
  * The messages that a valid `event` sends: for a press at full velocity, for a release, for one
  * clockwise tick, or at the module's default value. A keyboard plays the key nearest to middle C.
+ * The modules of `pages` that share a SysEx byte with `event` are at their default values.
  */
-export function previewEvent(event: ControlEvent, owner: EventOwner): Uint8Array[] {
+export function previewEvent(
+  event: ControlEvent,
+  owner: EventOwner,
+  pages: readonly ControllerPage[] = []
+): Uint8Array[] {
   const messages: Uint8Array[] = [];
   const output = createMessageOutput(STOPPED_CLOCK, (message) => messages.push(message));
   output.setConnected(true);
   const context = createModelContext(STOPPED_CLOCK, () => output);
-  playEvent(context, { ...event, sends: true, delayMs: 0 }, owner);
+  const getModuleValue = (moduleId: string): number => getDefaultSharedByteValue(pages, moduleId);
+  playEvent(context, { ...event, sends: true, delayMs: 0 }, { ...owner, getModuleValue });
   return messages;
 }

@@ -1,7 +1,8 @@
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import { getEventValue } from '@/core/eventTypes/eventValues';
 import { getModuleDefinition } from './moduleDefinitions';
 import type { ControlModule } from './moduleSchema';
-import { getValuePosition, isToggle, quantizePosition } from './positions';
+import { getRawValue, getValuePosition, isToggle, quantizePosition } from './positions';
 
 /** The axis that `event` follows. Undefined for a `change` event, which follows all of them. */
 export function findAxisIndex(module: ControlModule, event: ControlEvent): number | undefined {
@@ -17,6 +18,15 @@ export function selectEventPositions(
 ): readonly number[] {
   const axisIndex = findAxisIndex(module, event);
   return axisIndex === undefined ? positions : [positions[axisIndex] ?? 0];
+}
+
+/** For a shared SysEx byte: what the own SysEx of `module` sends at `positions`, or else its value. */
+export function getSharedByteValue(module: ControlModule, positions: readonly number[]): number {
+  const event = module.events.find(({ type }) => type === 'sysex');
+  const position = positions[(event && findAxisIndex(module, event)) ?? 0] ?? 0;
+  return event?.valueMode === 'direct'
+    ? getEventValue(event, module, position)
+    : getRawValue(module, position);
 }
 
 /** Momentary buttons, pads and keys have no value to keep, store or recall. */
