@@ -38,10 +38,13 @@ test('the channel of a note cannot be edited under MPE', async () => {
   expect(screen.getByLabelText('Channel')).toHaveProp('readOnly', true);
 });
 
-test('a note can be typed as its name', async () => {
+test.each([
+  ['C3', 60],
+  ['F#3', 66],
+])('the note name %s saves as %d', async (name, number) => {
   const saveEvent = await openEvent('Note');
-  await typeText('Note', 'F#3');
-  expect(await saveEvent()).toMatchObject({ type: 'note', number: 66 });
+  await typeText('Note', name);
+  expect(await saveEvent()).toMatchObject({ type: 'note', number });
 });
 
 test.each(['', '200'])(

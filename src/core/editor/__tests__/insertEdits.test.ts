@@ -202,21 +202,20 @@ describe('addModuleRow', () => {
   });
 
   test.each([
-    ['channel mode messages', { number: 118 }, [118, 119, 20, 21]],
+    ['channel mode messages', { number: 116 }, [116, 117, 118, 119, 20, 21, 22, 23]],
     ['bank select', { number: 30 }, [30, 31, 33, 34]],
     ['data entry and volume', { number: 4, isHighResolution: true }, [4, 5, 8, 9]],
   ])('skips %s', (_name, fields, expected) => {
-    expect(listNumbers(createRow(createCcFader('a', fields), 4))).toEqual(expected);
+    expect(listNumbers(createRow(createCcFader('a', fields), expected.length))).toEqual(expected);
   });
 
-  test('keeps the leading zeros of an OSC address', () => {
-    const events = [createEvent('e', 'osc', { oscAddress: '/ch/08/mix/fader' })];
-    const row = createRow(createFader('a', { events }), 3);
-    expect(row.map(({ events }) => events[0].oscAddress)).toEqual([
-      '/ch/08/mix/fader',
-      '/ch/09/mix/fader',
-      '/ch/10/mix/fader',
-    ]);
+  test.each([
+    ['/ch/01/mix/fader', '/ch/02/mix/fader'],
+    ['/ch/09/mix/fader', '/ch/10/mix/fader'],
+  ])('keeps the digit count of %s', (oscAddress, expected) => {
+    const events = [createEvent('e', 'osc', { oscAddress })];
+    const [, second] = createRow(createFader('a', { events }), 2);
+    expect(second.events[0].oscAddress).toBe(expected);
   });
 
   test('ascends the programs of a button that sends its value', () => {

@@ -38,6 +38,13 @@ test.each(ADDRESSES)('accepts the address %s', (oscAddress) => {
   expect(listEventProblems(createEvent('e', 'osc', { oscAddress }))).toEqual([]);
 });
 
+test.each(ADDRESSES)('a button sends the address %s', (oscAddress) => {
+  const events = [{ type: 'osc', oscAddress }];
+  const { press, getSentOsc } = playModules(['button', 'Go', { events }]);
+  press('Go');
+  expect(getSentOsc()).toEqual([`${oscAddress} 1`]);
+});
+
 test.each([
   ['/', '2F 00 00 00'],
   ['/*S', '2F 2A 53 00'],

@@ -105,6 +105,13 @@ test.each([
   await expect(convertFile(content)).rejects.toThrow(message);
 });
 
+test('refuses a web page with the name of a layout, and says what to do', async () => {
+  const webPage = '<!DOCTYPE html>\n<html lang="en"><head><meta charset="utf-8"></head></html>';
+  await expect(convertFile(webPage, {}, { fileName: 'Mixer.tosc' })).rejects.toThrow(
+    'This is a web page; download the file itself.'
+  );
+});
+
 test('stops decompressing at the limit', async () => {
   const file = zlibSync(new Uint8Array(MAX_DECOMPRESSED_BYTES + 1), { level: 1 });
   await expect(convertFile(file)).rejects.toThrow('more than the limit of 64 MB');

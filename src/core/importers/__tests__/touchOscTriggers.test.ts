@@ -20,28 +20,27 @@ const createLayout = (type: string, messages: string[], properties = {}) =>
     { type, frame: [0, 0, 200, 200], messages, properties: { name: 'Target', ...properties } },
   ]);
 
-async function tapToggleTwice(messages: string[]) {
+async function tapToggle(tapCount: number, messages: string[]) {
   const { tap, sentMidi } = await playFile(createLayout('BUTTON', messages, { buttonType: 2 }));
-  tap('Target');
-  tap('Target');
+  for (let count = 0; count < tapCount; count++) tap('Target');
   return sentMidi;
 }
 
 describe('a toggle', () => {
   test('whose message follows the touch sends on and off with each tap', async () => {
-    const sentMidi = await tapToggleTwice([
+    const sentMidi = await tapToggle(3, [
       createMidiMessage(MUTE_NOTE, TOUCH_SOURCES, 'ANY', 'touch'),
     ]);
-    expect(sentMidi).toEqual(['90 10 7F', '80 10 00', '90 10 7F', '80 10 00']);
+    expect(sentMidi).toEqual(Array(3).fill(['90 10 7F', '80 10 00']).flat());
   });
 
   test('sends a constant that a landing finger triggers with each tap', async () => {
     const message = createMidiMessage({ ...CC_7, data2: 5 }, CONSTANT_SOURCES, 'RISE', 'touch');
-    expect(await tapToggleTwice([message])).toEqual(['B0 07 05', 'B0 07 05']);
+    expect(await tapToggle(2, [message])).toEqual(['B0 07 05', 'B0 07 05']);
   });
 
   test('with both kinds of message alternates only the one that follows its state', async () => {
-    const sentMidi = await tapToggleTwice([
+    const sentMidi = await tapToggle(2, [
       createMidiMessage(CC_8),
       createMidiMessage(CC_7, TOUCH_SOURCES, 'ANY', 'touch'),
     ]);
@@ -75,13 +74,18 @@ test('a Mk1 encoder sends its own value for each direction', async () => {
   expect(sentMidi).toEqual(['B0 00 04', 'B0 00 05']);
 });
 
-test.each(['/eos/cmd/effect 901 enter', '/*S', '/eos/cmd/Chan#', '/fx/2,3', '/écho', '/'])(
-  'the address %s is imported as written',
-  async (address) => {
-    const { modules } = await convertFile(createLayout('BUTTON', [createOscMessage([address])]));
-    expect(modules[0]?.events).toMatchObject([{ oscAddress: address }]);
-  }
-);
+test.each([
+  '/eos/cmd/effect 901 enter',
+  '/*S',
+  '/cue/*/stop',
+  '/eos/cmd/Chan#',
+  '/fx/2,3',
+  '/écho',
+  '/',
+])('the address %s is imported as written', async (address) => {
+  const { modules } = await convertFile(createLayout('BUTTON', [createOscMessage([address])]));
+  expect(modules[0]?.events).toMatchObject([{ oscAddress: address }]);
+});
 
 test('a boolean argument stays a boolean', async () => {
   const message = createOscMessage(['/mute'], ['x'], 'BOOLEAN');

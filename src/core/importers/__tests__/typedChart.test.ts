@@ -1,6 +1,8 @@
 import { convertFile } from '@tests/convertFile';
 import { playFile } from './playFile';
 
+const PARAMETER_HEADER =
+  'manufacturer,device,section,parameter_name,cc_msb,cc_lsb,nrpn_msb,nrpn_lsb,cc_default_value';
 const NOTE_HEADER =
   'manufacturer,device,section,sound_name,sound_description,midi_channel,note_number_min_value,' +
   'note_number_max_value,note_number_default_value,comments,velocity_usage';
@@ -28,8 +30,11 @@ describe('a chart typed by its user', () => {
     expect(sentMidi.slice(-3)).toEqual(['B0 63 01', 'B0 62 20', 'B0 06 7F']);
   });
 
-  test('sends only the values that it gives with Send all values', async () => {
-    const { model, clock, sentMidi } = await playFile('Name,CC,Default\nVolume,7,\nPan,10,64');
+  test.each([
+    'Name,CC,Default\nVolume,7,\nPan,10,64',
+    `${PARAMETER_HEADER}\nAcme,Synth,Amp,Volume,7,,,,\nAcme,Synth,Amp,Pan,10,,,,64`,
+  ])('sends only the values that it gives with Send all values (%#)', async (chart) => {
+    const { model, clock, sentMidi } = await playFile(chart);
     model.sendAllValues();
     clock.advance(100);
     expect(sentMidi).toEqual(['B0 0A 40']);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButtons, pressElement } from '@tests/pressElement';
+import { dragControl, findControl } from '@tests/surfaceTouches';
 import {
   chooseEventType,
   enterText,
@@ -9,6 +10,8 @@ import {
   selectModule,
   typeText,
 } from './editorSteps';
+
+const PHONE_SIZE = { width: 390, height: 844 };
 
 describe('typed text', () => {
   async function typeKeystrokes(label: string, text: string) {
@@ -25,6 +28,21 @@ describe('typed text', () => {
     await selectModule('Fader 2');
     expect(getFader().events[0].channel).toBe(10);
     expect(screen.getByText(/^Channel was not changed. Choose a channel/)).toBeOnTheScreen();
+  });
+
+  test('Play sends on the old channel after a tab change dropped a refused one', async () => {
+    const { services } = await openEditor();
+    await findControl('Fader 1', PHONE_SIZE);
+    await selectModule('Fader 1');
+    await pressElement('tab', 'Events');
+    await enterText('Channel', '10');
+    await typeKeystrokes('Channel', '20');
+    await pressElement('tab', 'Range');
+    const warning = screen.queryByText(/^Channel was not changed/);
+    await pressButtons('Play');
+    await dragControl('Fader 1', { x: 0.5, y: 0.9 }, { x: 0.5, y: -1 });
+    expect(services.midi.sentMessages.at(-1)).toEqual([0xb9, 7, 127]);
+    expect(warning).not.toBeNull();
   });
 
   test('a selection change commits it', async () => {
@@ -97,11 +115,11 @@ describe('typed text', () => {
     expect(getSaved().pages[0].modules[0].events[0].type).toBe('aftertouch');
   });
 
-  test('Save applies a typed page width', async () => {
+  test.each(['Save', 'Play'])('%s applies a typed page width', async (buttonName) => {
     const { getSaved } = await openEditor();
     await screen.findByLabelText('Page name');
     await typeKeystrokes('Width', '120');
-    await pressButtons('Save');
+    await pressButtons(buttonName);
     expect(getSaved().pages[0].width).toBe(120);
   });
 });

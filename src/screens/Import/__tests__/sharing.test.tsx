@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { exportText } from '@tests/controllerFiles';
+import { createMixerNodes, createMk2File } from '@tests/importFixtures';
 import { pressButtons, pressElement } from '@tests/pressElement';
 import { renderApp } from '@tests/renderApp';
 import { MAX_IMPORT_BYTES } from '@/core/common/limits';
@@ -50,6 +51,11 @@ async function pickExportedFile(app, name, controllerId?) {
 const listNames = ({ stores }) =>
   stores.library.getState().entries.map(({ controller }) => controller.name);
 
+/** No slice is ever used up, so a file is read without yielding. */
+function stopClock({ services }) {
+  jest.spyOn(services.clock, 'getTimeMs').mockReturnValue(0);
+}
+
 /** Every slice is used up at once, as with a large library. */
 function slowDownClock({ services }) {
   let timeMs = 0;
@@ -73,15 +79,32 @@ test('a backup past the size limit is read in ranges', async () => {
 
 test('after Other file, the second file is the one that is added', async () => {
   const app = await renderApp({ library: 2 });
+  stopClock(app);
   await pickExportedFile(app, 'first.json', 'generated-1');
   await pressButtons('Import');
   await screen.findByText('first.json');
   await pickExportedFile(app, 'second.json', 'generated-2');
-  await pressButtons('Other file');
-  await screen.findByText('second.json');
+  // A small file is ready before React renders, so the review of the first is never unmounted.
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Other file' }));
+    await new Promise(setImmediate);
+  });
+  expect(screen.getByText('second.json')).toBeOnTheScreen();
   await pressButtons('Add to library');
   await screen.findByText('3 / 4');
   expect(listNames(app).at(-1)).toBe('Controller 2 2');
+});
+
+test('a file that is imported twice gives two names', async () => {
+  const app = await renderApp();
+  const base64 = Buffer.from(createMk2File(createMixerNodes(1, 2))).toString('base64');
+  stopClock(app);
+  for (const countText of ['1 / 4', '2 / 4']) {
+    app.services.files.setNextPickedFile({ name: 'Mixer.tosc', base64 });
+    await pressButtons('Import', 'Add to library');
+    await screen.findByText(countText);
+  }
+  expect(listNames(app)).toEqual(['Mixer', 'Mixer 2']);
 });
 
 test('a Library search that would hide the imported controller is cleared', async () => {
