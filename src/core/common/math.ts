@@ -1,5 +1,7 @@
 export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
+  // Without a JIT, two comparisons cost less than the calls of Math.min and Math.max.
+  const raised = value <= min ? min : value;
+  return raised >= max ? max : raised;
 }
 
 /** Maps `position` in 0..1 to an integer in `min`..`max`. */

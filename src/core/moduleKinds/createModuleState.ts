@@ -8,9 +8,11 @@ export function createModuleState(module: ControlModule): ModuleState {
   const defaultIndex = module.defaultValues[0] ?? 0;
   const bank = findBank(module);
   const hasDefaultEntry = bank?.mode === 'tap' && bank.entries[defaultIndex];
+  const definition = getModuleDefinition(module.kind);
   return {
     module,
-    definition: getModuleDefinition(module.kind),
+    definition,
+    hasStoredValue: definition.hasStoredValue(module),
     positions,
     defaultPositions: positions,
     userPositions: positions,

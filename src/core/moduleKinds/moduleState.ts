@@ -35,6 +35,8 @@ export interface ModuleValue {
 export interface ModuleState<TModule extends ControlModule = ControlModule> extends ModuleValue {
   module: TModule;
   definition: ModuleKindDefinition;
+  /** Whether presets and the live state keep its value. */
+  hasStoredValue: boolean;
   defaultPositions: readonly number[];
   /** Where the user last put each axis. */
   userPositions: readonly number[];
@@ -81,7 +83,7 @@ export function isCurrentValue(state: ModuleState, value: ModuleValue): boolean 
     if (positions[index] !== state.positions[index]) return false;
   }
   return (
-    Boolean(state.isUnknown) === Boolean(value.isUnknown) &&
+    !state.isUnknown === !value.isUnknown &&
     state.selectedIndex === value.selectedIndex &&
     state.text === value.text
   );

@@ -1,7 +1,7 @@
 import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/events/eventTriggers';
-import type { Hold, MessageOutput } from '@/core/runtime/output/MessageOutput';
+import type { Hold } from '@/core/runtime/output/MessageOutput';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
 import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { createDelayQueue } from './delayQueue';
@@ -68,8 +68,10 @@ function visitEvents(
   visit: (event: ControlEvent, delayMs: number) => void
 ): number {
   let delayMs = 0;
-  for (const event of source.events) {
-    if (!event.sends || !isIncluded(event)) continue;
+  // Every touch passes here. Without a JIT, an iterator allocates for each element.
+  for (let index = 0; index < source.events.length; index++) {
+    const event = source.events[index];
+    if (!event?.sends || !isIncluded(event)) continue;
     delayMs += event.delayMs ?? 0;
     visit(event, delayMs);
   }
@@ -86,27 +88,27 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
   onSend?: SendListener<TSource>,
   actionRunner: ActionRunner = createActionRunner(() => ({}))
 ): EventPlayer<TSource> {
-  const { clock } = context;
+  const { clock, getOutput } = context;
   const queue = createDelayQueue(context);
   const actions = createActionPlayer(actionRunner, queue);
-  const getOutput = (event: ControlEvent): MessageOutput =>
-    context.getOutput(getEventRouteId(event));
 
   /** Sends `onMessages` after `delayMs`. Returns a function that schedules `offMessages`. */
   function holdMessages(
     source: TSource,
     event: ControlEvent,
-    [onMessages, offMessages]: [Messages, Messages],
+    onMessages: Messages,
+    offMessages: Messages,
     delayMs: number
   ): (releaseDelayMs: number) => void {
+    const routeId = getEventRouteId(event);
     let hold: Hold | undefined;
     queue.schedule(
       (unsentMessages) => {
-        hold = getOutput(event).sendHeld(unsentMessages, offMessages);
+        hold = getOutput(routeId).sendHeld(unsentMessages, offMessages);
         onSend?.(source, event, onMessages);
       },
       delayMs,
-      getEventRouteId(event),
+      routeId,
       onMessages
     );
     return (releaseDelayMs) =>
@@ -116,7 +118,7 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
           onSend?.(source, event, offMessages);
         },
         releaseDelayMs,
-        getEventRouteId(event)
+        routeId
       );
   }
 
@@ -124,7 +126,7 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
   function holdEvent(source: TSource, event: ControlEvent, position: number, delayMs: number) {
     const onMessages = encodeEvent(event, source, [position]);
     const offMessages = encodeEventOff(event, source);
-    const release = holdMessages(source, event, [onMessages, offMessages], delayMs);
+    const release = holdMessages(source, event, onMessages, offMessages, delayMs);
     return () => release(delayMs);
   }
 
@@ -136,19 +138,20 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
   ): void {
     const offMessages = event.type === 'note' ? encodeEventOff(event, source) : [];
     if (offMessages.length > 0 && messages[0]?.[2]) {
-      holdMessages(source, event, [messages, offMessages], delayMs)(delayMs);
+      holdMessages(source, event, messages, offMessages, delayMs)(delayMs);
       return;
     }
+    const routeId = getEventRouteId(event);
     const isSysexValue =
       event.type === 'sysex' && event.valueMode === 'direct' && carriesValue(event);
     const key = isSysexValue ? getEventAddress(event, source.baseChannel) : undefined;
     queue.schedule(
       (unsentMessages) => {
-        getOutput(event).send(unsentMessages, key);
+        getOutput(routeId).send(unsentMessages, key);
         onSend?.(source, event, messages);
       },
       delayMs,
-      getEventRouteId(event),
+      routeId,
       messages
     );
   }
@@ -159,13 +162,14 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
     if (event.type === 'note' && messages[0]?.[2]) {
       return (delayMs) => sendOnce(source, event, messages, delayMs);
     }
-    return holdMessages(source, event, [[], messages], 0);
+    return holdMessages(source, event, [], messages, 0);
   }
 
   return {
     press(source, position = 1) {
       const releases: (() => void)[] = [];
-      const [batch, releaseBatch] = [{ origin: source }, { origin: source }];
+      const batch = { origin: source };
+      const releaseBatch = { origin: source };
       const lastDelayMs = visitEvents(source, isOnEvent, (event, delayMs) => {
         if (event.type === 'action') {
           const release = actions.hold(batch, event, position, delayMs);
@@ -221,14 +225,15 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
           sendOnce(source, event, messages, delayMs);
           return;
         }
+        const routeId = getEventRouteId(event);
         queue.schedule(
           () => {
             // The key is the address, so of two controls on one parameter the newest value wins.
-            getOutput(event).sendAbsolute(getEventAddress(event, source.baseChannel), messages);
+            getOutput(routeId).sendAbsolute(getEventAddress(event, source.baseChannel), messages);
             onSend?.(source, event, messages);
           },
           delayMs,
-          getEventRouteId(event)
+          routeId
         );
       });
     },
@@ -236,11 +241,12 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
     sendTicks(source, tickCount) {
       visitEvents(source, isValueEvent, (event, delayMs) => {
         if (!isRelativeEvent(event)) return;
+        const routeId = getEventRouteId(event);
         const encode = (sum: number): Messages => encodeEventTicks(event, source, sum);
         queue.schedule(
-          () => getOutput(event).sendRelative(event, tickCount, encode),
+          () => getOutput(routeId).sendRelative(event, tickCount, encode),
           delayMs,
-          getEventRouteId(event)
+          routeId
         );
       });
     },
@@ -256,7 +262,7 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
           return;
         }
         if (event.type === 'note' || !carriesValue(event)) return;
-        const release = holdMessages(source, event, [[], encodeEvent(event, source, positions)], 0);
+        const release = holdMessages(source, event, [], encodeEvent(event, source, positions), 0);
         releases.push(() => release(delayMs));
       });
       return combineReleases(releases);

@@ -5,7 +5,7 @@ import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { isMomentary, selectEventPositions } from '@/core/moduleKinds/moduleProperties';
+import { selectEventPositions } from '@/core/moduleKinds/moduleProperties';
 import {
   findBank,
   getPosition,
@@ -17,15 +17,23 @@ import {
 } from '@/core/moduleKinds/moduleState';
 import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
 import { encodeEventOff } from '@/core/eventTypes/encodeEvent';
-import { getEventValue } from '@/core/eventTypes/eventValues';
+import { createValueScale, getScaleValue } from '@/core/eventTypes/eventValues';
 import type { ValueDependencies } from './setModuleValue';
 import { isLink } from '@/core/eventTypes/actionEvents';
 
-/** What tells two positions apart for `event`: its own value, or else the module's. */
-function getComparedValue(module: ControlModule, event: ControlEvent, position: number): number {
-  if (isLink(event)) return position;
+/** Compares the values of `event` at both positions, or else those of the module. */
+function hasNewValue(
+  module: ControlModule,
+  event: ControlEvent,
+  previous: readonly number[],
+  next: readonly number[]
+): boolean {
+  if (isLink(event)) return next.some((position, index) => position !== (previous[index] ?? 0));
   const sendsPosition = event.valueMode === 'direct' && carriesValue(event);
-  return sendsPosition ? getEventValue(event, module, position) : getRawValue(module, position);
+  const scale = sendsPosition && createValueScale(event, module);
+  const getValue = (position = 0): number =>
+    scale ? getScaleValue(scale, position) : getRawValue(module, position);
+  return next.some((position, index) => getValue(position) !== getValue(previous[index]));
 }
 
 /** Sends the events whose value differs from that at `previousPositions`, or without them all. */
@@ -36,16 +44,11 @@ function sendPositions(
 ): void {
   const { module, positions } = state;
   player.sendValues(registry.createSource(state), (event) => {
-    if (isRelativeEvent(event) && module.isEndless) return undefined;
+    if (module.isEndless && isRelativeEvent(event)) return undefined;
     const next = selectEventPositions(module, event, positions);
     if (!previousPositions) return next;
     const previous = selectEventPositions(module, event, previousPositions);
-    const isChanged = next.some(
-      (position, index) =>
-        getComparedValue(module, event, position) !==
-        getComparedValue(module, event, previous[index] ?? 0)
-    );
-    return isChanged ? next : undefined;
+    return hasNewValue(module, event, previous, next) ? next : undefined;
   });
 }
 
@@ -78,8 +81,9 @@ export function sendTouchedValue(
   previous: ModuleValue
 ): void {
   const { module } = state;
-  if (isMomentary(module) || findBank(module)?.mode === 'hold') return;
-  if (findBank(module)) sendSelection(dependencies, state);
+  const bank = findBank(module);
+  if (state.definition.isMomentary(module) || bank?.mode === 'hold') return;
+  if (bank) sendSelection(dependencies, state);
   else if (isToggle(module)) sendToggle(dependencies, state);
   else sendPositions(dependencies, state, previous.isUnknown ? undefined : previous.positions);
 }

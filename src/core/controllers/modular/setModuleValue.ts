@@ -41,7 +41,7 @@ type ChangeSender = (
   previous: ModuleValue
 ) => void;
 
-const SENDERS_BY_ORIGIN: Record<ValueOrigin, ChangeSender | undefined> = {
+const SENDERS_BY_ORIGIN: Record<Exclude<ValueOrigin, 'feedback'>, ChangeSender | undefined> = {
   touch: sendTouchedValue,
   entry: sendEnteredValue,
   modulator: sendTouchedValue,
@@ -49,12 +49,25 @@ const SENDERS_BY_ORIGIN: Record<ValueOrigin, ChangeSender | undefined> = {
   link: sendTouchedValue,
   preset: endRecalledLatch,
   release: (_dependencies, state) => releaseLatch(state),
-  feedback: undefined,
   storage: undefined,
 };
 
-/** These show a value that was reached some other way, so they start no morph. */
-const RESTORING_ORIGINS: readonly ValueOrigin[] = ['feedback', 'preset', 'storage'];
+/** Like `feedback`, these show a value that was reached some other way, so they start no morph. */
+const RESTORING_ORIGINS: readonly ValueOrigin[] = ['preset', 'storage'];
+
+/** These turn off the other members of an exclusive group. */
+const EXCLUSIVE_ORIGINS: readonly ValueOrigin[] = ['touch', 'modulator', 'link', 'feedback'];
+
+function turnOffGroupPeers(
+  dependencies: ValueDependencies,
+  state: ModuleState,
+  origin: ValueOrigin
+): void {
+  if (!isToggle(state.module) || !EXCLUSIVE_ORIGINS.includes(origin)) return;
+  for (const peer of dependencies.registry.listGroupPeers(state)) {
+    if (getPosition(peer) > 0) setModuleValue(dependencies, peer, { positions: [0] }, origin);
+  }
+}
 
 export function setModuleValue(
   dependencies: ValueDependencies,
@@ -73,20 +86,19 @@ export function setModuleValue(
   }
 
   // The other members of an exclusive group turn off first, so that this one sends last.
-  const isTurningOn =
-    state.module.exclusiveGroup !== undefined && isToggle(state.module) && value.positions[0] !== 0;
-  if (
-    isTurningOn &&
-    (origin === 'touch' || origin === 'modulator' || origin === 'link' || origin === 'feedback')
-  ) {
-    for (const peer of registry.listGroupPeers(state)) {
-      if (getPosition(peer) > 0) setModuleValue(dependencies, peer, { positions: [0] }, origin);
-    }
+  if (state.module.exclusiveGroup !== undefined && value.positions[0] !== 0) {
+    turnOffGroupPeers(dependencies, state, origin);
+  }
+
+  if (origin === 'feedback') {
+    assignValue(state, value);
+    registry.notifyValueChange(state);
+    return;
   }
 
   const { positions, selectedIndex, isUnknown } = state;
   assignValue(state, value);
-  if (origin !== 'feedback' && origin !== 'lfo') {
+  if (origin !== 'lfo') {
     state.userPositions = state.positions;
     // The host is about to receive a newer value than the one that it reported.
     if (origin !== 'release') state.deferredValue = undefined;

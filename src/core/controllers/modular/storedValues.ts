@@ -10,8 +10,7 @@ const VALUE_PRECISION = 10_000;
 export function getStoredValues(state: ModuleState): StoredValues | undefined {
   const { module, selectedIndex } = state;
   const positions = state.isLfoRunning ? state.userPositions : state.positions;
-  if (!state.definition.hasStoredValue(module) || state.isUnknown || state.text !== undefined)
-    return undefined;
+  if (!state.hasStoredValue || state.isUnknown || state.text !== undefined) return undefined;
   if (module.kind === 'keyswitch') {
     const entry = selectedIndex === undefined ? undefined : module.keyswitch.entries[selectedIndex];
     return entry ? [entry.id] : [];
@@ -28,7 +27,7 @@ export function parseStoredValues(
   values: Readonly<StoredValues>
 ): ModuleValue | undefined {
   const { module } = state;
-  if (!state.definition.hasStoredValue(module)) return undefined;
+  if (!state.hasStoredValue) return undefined;
   if (module.kind === 'keyswitch') {
     const index = module.keyswitch.entries.findIndex(({ id }) => id === values[0]);
     const selectedIndex = index === -1 ? undefined : index;

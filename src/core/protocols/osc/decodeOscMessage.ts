@@ -5,7 +5,7 @@ import type { OscMessage, OscValue } from './oscMessage';
 
 const WORD_BYTES = 4;
 const COMMA = 0x2c;
-const MAX_ASCII_CODE = 0x7f;
+const NON_ASCII_CHARACTER = /[\x80-\xff]/;
 /** Bounds the argument count of String.fromCharCode. */
 const MAX_DIRECT_TEXT_BYTES = 512;
 const OTHER_VALUE: OscValue = { type: 'other', value: undefined };
@@ -28,18 +28,21 @@ function takeBytes(reader: Reader, byteCount: number): number {
   return offset;
 }
 
+/** Returns the offset of the zero that ends the string at `reader`, and advances past it. */
+function takeString(reader: Reader): number {
+  const { packet, offset } = reader;
+  const endOffset = packet.indexOf(0, offset);
+  if (endOffset === -1) throw new RangeError(`the string at offset ${offset} has no terminator`);
+  reader.offset = endOffset + WORD_BYTES - (endOffset % WORD_BYTES);
+  return endOffset;
+}
+
 function readString(reader: Reader): string {
   const { packet, offset } = reader;
-  const codes: number[] = [];
-  let combinedBits = 0;
-  for (let code = packet[offset]; code; code = packet[offset + codes.length]) {
-    codes.push(code);
-    combinedBits |= code;
-  }
-  takeBytes(reader, codes.length + 1);
-  return combinedBits <= MAX_ASCII_CODE && codes.length <= MAX_DIRECT_TEXT_BYTES
-    ? String.fromCharCode.apply(undefined, codes)
-    : utf8Decoder.decode(packet.subarray(offset, offset + codes.length));
+  const bytes = packet.subarray(offset, takeString(reader));
+  if (bytes.length > MAX_DIRECT_TEXT_BYTES) return utf8Decoder.decode(bytes);
+  const text: string = Reflect.apply(String.fromCharCode, undefined, bytes);
+  return NON_ASCII_CHARACTER.test(text) ? utf8Decoder.decode(bytes) : text;
 }
 
 function createFloatValue(type: 'f' | 'd', value: number): OscValue {
@@ -84,9 +87,7 @@ function readValue(reader: Reader, tag: string): OscValue {
 /** `reader` is at the type tags. An array counts as one `other` argument. */
 function readArguments(reader: Reader): OscValue[] {
   const { packet, offset } = reader;
-  const tagsEnd = packet.indexOf(0, offset);
-  if (tagsEnd === -1) throw new RangeError(`the type tags at offset ${offset} have no terminator`);
-  takeBytes(reader, tagsEnd - offset + 1);
+  const tagsEnd = takeString(reader);
   const args: OscValue[] = [];
   let arrayDepth = 0;
   for (let tagOffset = offset + 1; tagOffset < tagsEnd; tagOffset++) {

@@ -37,7 +37,7 @@ export function encodeOscMessage({ address, args }: OscMessage): Uint8Array {
 }
 
 function decodeElement(packet: Uint8Array, depth: number): OscMessage[] {
-  if (!BUNDLE_TAG.every((byte, index) => packet[index] === byte)) {
+  if (packet[0] !== BUNDLE_TAG[0] || !BUNDLE_TAG.every((byte, index) => packet[index] === byte)) {
     const message = decodeOscMessage(packet);
     return message ? [message] : [];
   }

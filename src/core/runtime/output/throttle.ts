@@ -5,6 +5,8 @@ export const THROTTLE_INTERVAL_MS = 5;
 
 type Messages = readonly Uint8Array[];
 
+const NO_MESSAGES: Messages = [];
+
 interface ThrottleSlot {
   lastSentMs: number;
   pendingTickCount: number;
@@ -32,7 +34,7 @@ export function createOutputThrottle(
   function getSlot(key: ThrottleKey): ThrottleSlot {
     let slot = slots.get(key);
     if (!slot) {
-      slot = { lastSentMs: -Infinity, pendingTickCount: 0, pendingMessages: [] };
+      slot = { lastSentMs: -Infinity, pendingTickCount: 0, pendingMessages: NO_MESSAGES };
       slots.set(key, slot);
     }
     return slot;
@@ -45,8 +47,8 @@ export function createOutputThrottle(
     pendingSlots.delete(slot);
     slot.lastSentMs = timeMs;
     slot.pendingTickCount = 0;
-    slot.pendingMessages = [];
-    for (const message of messages) transmit(message);
+    slot.pendingMessages = NO_MESSAGES;
+    messages.forEach(transmit);
   }
 
   function sendOrDefer(slot: ThrottleSlot): void {
@@ -65,13 +67,14 @@ export function createOutputThrottle(
   }
 
   function flush(): void {
+    if (pendingSlots.size === 0) return;
     for (const slot of pendingSlots) sendSlot(slot, clock.getTimeMs());
   }
 
   return {
     send(messages) {
       flush();
-      for (const message of messages) transmit(message);
+      messages.forEach(transmit);
     },
     sendAbsolute(key, messages) {
       const slot = getSlot(key);

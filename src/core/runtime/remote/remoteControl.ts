@@ -50,6 +50,12 @@ export function createRemoteControl(
     return decodeSignals(packet).filter(({ source }) => runner?.isMapped(source));
   }
 
+  function isMappedAnywhere(packet: RemotePacket): boolean {
+    return [...mappedDestinationIds].some(
+      (destinationId) => listMappedSignals({ ...packet, destinationId }).length > 0
+    );
+  }
+
   return {
     setController(controller) {
       const isUnchanged =
@@ -83,11 +89,9 @@ export function createRemoteControl(
       // What looks like an echo may be the pedal's own release.
       if (isEcho && signals.length > 0) runner?.endPresses(packet.destinationId);
       if (isEcho) return true;
-      for (const signal of signals) runner?.runSignal(signal, routeId);
       // A key or pedal that is mapped does not also play.
-      if (signals.length === 0 && packet.protocol === 'midi') {
-        thru.receiveMidi(packet.bytes, routeId);
-      }
+      if (signals.length > 0) for (const signal of signals) runner?.runSignal(signal, routeId);
+      else if (packet.protocol === 'midi') thru.receiveMidi(packet.bytes, routeId);
       return false;
     },
     receiveKey(code, isDown) {
@@ -96,10 +100,7 @@ export function createRemoteControl(
     },
     handleSent(packet) {
       const canTrigger =
-        isProgramChange(packet) ||
-        [...mappedDestinationIds].some(
-          (destinationId) => listMappedSignals({ ...packet, destinationId }).length > 0
-        );
+        isProgramChange(packet) || (mappedDestinationIds.size > 0 && isMappedAnywhere(packet));
       if (canTrigger) echoFilter.addSent(packet.bytes, packet.destinationId);
     },
     handleDisconnect(destinationId, routeId) {

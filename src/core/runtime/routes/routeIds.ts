@@ -1,9 +1,9 @@
-import { getEventProtocol } from '@/core/document/destinations/destinations';
 import type {
   Destination,
   DestinationProtocol,
 } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 
 /**
@@ -30,6 +30,6 @@ export function getRouteId({ destinations }: Controller, destination: Destinatio
 
 /** `event` must come from a document that `createEventResolver` has resolved. */
 export function getEventRouteId(event: ControlEvent): RouteId {
-  const protocol = getEventProtocol(event);
+  const { protocol } = getEventDefinition(event.type);
   return protocol ? (event.destinationId ?? DEFAULT_ROUTE_IDS[protocol]) : NO_ROUTE_ID;
 }

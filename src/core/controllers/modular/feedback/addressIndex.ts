@@ -4,9 +4,8 @@ import { extendSign, getValueBitCount } from '@/core/protocols/sysex/template';
 import { createTemplateIndex } from '@/core/protocols/sysex/templateIndex';
 import { createOscValue, type OscEvent } from '@/core/eventTypes/definitions/osc';
 import { canReceive, getLsbNumber, isSignedEvent } from '@/core/eventTypes/eventProperties';
-import { SYSEX_START } from '@/core/protocols/midi/messages';
 import { createOscAddressMatcher, isOscPattern } from '@/core/protocols/osc/oscAddress';
-import { decodeOscPacket, type OscValue } from '@/core/protocols/osc/oscPackets';
+import { decodeOscPacket, type OscMessage, type OscValue } from '@/core/protocols/osc/oscPackets';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { type EventAddress, getEventAddress } from '@/core/eventTypes/eventAddress';
 import { createMidiValueDecoder } from './midiValueDecoder';
@@ -14,8 +13,8 @@ import { createMidiValueDecoder } from './midiValueDecoder';
 /** Undefined when the message has no value, as with constant OSC arguments. */
 export type FeedbackValue = number | string | undefined;
 
-/** `valueIndex` counts the value arguments of an OSC message, and is otherwise 0. */
-export type FeedbackReceiver = (value: FeedbackValue, valueIndex: number) => void;
+/** `valueIndex` counts the value arguments of an OSC message, and defaults to 0. */
+export type FeedbackReceiver = (value: FeedbackValue, valueIndex?: number) => void;
 
 /** A module does not receive what it sends itself. A binding without an owner receives everything. */
 type BindingOwner = ModuleState | undefined;
@@ -29,7 +28,7 @@ interface Binding<TPayload> {
 export interface AddressIndex {
   bind: (owner: BindingOwner, event: ControlEvent, receive: FeedbackReceiver) => void;
   receiveMidi: (message: Uint8Array) => void;
-  receiveOsc: (packet: Uint8Array) => void;
+  receiveOsc: (message: OscMessage) => void;
   /** Delivers what `sender` has sent to every other owner on the same address. */
   receiveSent: (
     sender: ModuleState | undefined,
@@ -61,16 +60,14 @@ function createOscReceiver({ oscArguments }: OscEvent, receive: FeedbackReceiver
   const valueIndexes = oscArguments.flatMap(({ constant }, index) =>
     constant === undefined ? index : []
   );
+  const hasConstants = (args: readonly OscValue[]): boolean =>
+    constants.every(({ index, value }) => isSameValue(value, args[index]?.value));
   return (args: readonly OscValue[]): void => {
-    for (const { index, value } of constants) {
-      if (!isSameValue(value, args[index]?.value)) return;
-    }
-    if (valueIndexes.length === 0) receive(undefined, 0);
-    let valueIndex = 0;
-    for (const argumentIndex of valueIndexes) {
-      const value = args[argumentIndex]?.value;
+    if (constants.length > 0 && !hasConstants(args)) return;
+    if (valueIndexes.length === 0) receive(undefined);
+    for (let valueIndex = 0; valueIndex < valueIndexes.length; valueIndex++) {
+      const value = args[valueIndexes[valueIndex] ?? 0]?.value;
       if (value !== undefined) receive(value, valueIndex);
-      valueIndex++;
     }
   };
 }
@@ -78,8 +75,8 @@ function createOscReceiver({ oscArguments }: OscEvent, receive: FeedbackReceiver
 function createSysexReceiver(event: SysexEvent, receive: FeedbackReceiver) {
   const bitCount = getValueBitCount(getSysexTemplate(event));
   return (value: number): void => {
-    if (bitCount === 0) receive(undefined, 0);
-    else receive(isSignedEvent(event) ? extendSign(value, bitCount) : value, 0);
+    if (bitCount === 0) receive(undefined);
+    else receive(isSignedEvent(event) ? extendSign(value, bitCount) : value);
   };
 }
 
@@ -87,8 +84,6 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
   const midiBindings = new Map<EventAddress, Binding<number>[]>();
   const oscBindings = new Map<string, Binding<readonly OscValue[]>[]>();
   const sysexBindings = createTemplateIndex<Binding<number>>({ deviceId: 0, channel: baseChannel });
-  // Shared by both directions: a host may send an LSB alone, after an MSB that was sent from here.
-  const lastValues = new Map<EventAddress, number>();
   let currentSender: ModuleState | undefined;
 
   function notifyBindings<TPayload>(
@@ -96,37 +91,38 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
     payload: TPayload
   ): void {
     if (!bindings) return;
-    for (const { owner, receive } of bindings) {
+    // Every message passes here. Without a JIT, an iterator costs more than the loop's body.
+    for (let index = 0; index < bindings.length; index++) {
+      const binding = bindings[index];
       // The output does not send another module's Note Off while `latchHold` has that note.
-      const isSkipped = currentSender && (owner === currentSender || owner?.latchHold);
-      if (!isSkipped) receive(payload);
+      const isSkipped =
+        currentSender && (binding?.owner === currentSender || binding?.owner?.latchHold);
+      if (!isSkipped) binding?.receive(payload);
     }
   }
 
   function dispatchValue(address: number, value: number): void {
-    lastValues.set(address, value);
     notifyBindings(midiBindings.get(address), value);
   }
 
-  // Each direction has its own RPN and NRPN selection.
-  const decodeReceived = createMidiValueDecoder(dispatchValue);
-  const decodeSent = createMidiValueDecoder(dispatchValue);
-
-  function dispatchMidi(message: Uint8Array, decode: (message: Uint8Array) => void): void {
-    if (message[0] !== SYSEX_START) decode(message);
-    else sysexBindings.visitMatches(message, (binding, value) => notifyBindings([binding], value));
+  function dispatchSysex(message: Uint8Array): void {
+    sysexBindings.visitMatches(message, (binding, value) => notifyBindings([binding], value));
   }
 
-  function receiveOsc(packet: Uint8Array): void {
-    for (const { address, args } of decodeOscPacket(packet)) {
-      // No bound address is a pattern, so a hit needs no test for one.
-      const bindings = oscBindings.get(address);
-      if (bindings) {
-        notifyBindings(bindings, args);
-      } else if (isOscPattern(address)) {
-        const matches = [...oscBindings.keys()].filter(createOscAddressMatcher(address));
-        for (const match of matches) notifyBindings(oscBindings.get(match), args);
-      }
+  // Each direction has its own RPN and NRPN selection.
+  const decodeReceived = createMidiValueDecoder(dispatchValue, dispatchSysex);
+  const decodeSent = createMidiValueDecoder(dispatchValue, dispatchSysex);
+
+  function receiveOsc({ address, args }: OscMessage): void {
+    // No bound address is a pattern, so a hit needs no test for one.
+    const bindings = oscBindings.get(address);
+    if (bindings) {
+      notifyBindings(bindings, args);
+    } else if (isOscPattern(address)) {
+      const matchesPattern = createOscAddressMatcher(address);
+      oscBindings.forEach((candidates, boundAddress) => {
+        if (matchesPattern(boundAddress)) notifyBindings(candidates, args);
+      });
     }
   }
 
@@ -139,17 +135,20 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
     const bindAt = (boundAddress: EventAddress, convert: (value: number) => number): void =>
       addBinding(midiBindings, boundAddress, {
         owner,
-        receive: (value) => receive(convert(value), 0),
+        receive: (value) => receive(convert(value)),
       });
     const isParameter = event.type === 'rpn' || event.type === 'nrpn';
     if (event.type === 'cc' && event.isHighResolution) {
       const lsbAddress = getEventAddress({ ...event, number: getLsbNumber(event) }, baseChannel);
+      let lastMsb = 0;
+      // Without an owner: a host may send an LSB alone, after an MSB that `owner` has sent.
+      addBinding(midiBindings, address, { owner: undefined, receive: (msb) => (lastMsb = msb) });
       bindAt(address, (msb) => msb << 7);
-      bindAt(lsbAddress, (lsb) => ((lastValues.get(address) ?? 0) << 7) | lsb);
+      bindAt(lsbAddress, (lsb) => (lastMsb << 7) | lsb);
     } else if (isParameter && !event.isHighResolution) {
       bindAt(address, (value) => value >> 7);
     } else {
-      addBinding(midiBindings, address, { owner, receive: (value) => receive(value, 0) });
+      addBinding(midiBindings, address, { owner, receive });
     }
   }
 
@@ -166,14 +165,14 @@ export function createAddressIndex(baseChannel: number): AddressIndex {
         bindChannelMessage(owner, event, receive);
       }
     },
-    receiveMidi: (message) => dispatchMidi(message, decodeReceived),
+    receiveMidi: decodeReceived,
     receiveOsc,
     receiveSent(sender, event, messages) {
       currentSender = sender;
       if (event.type !== 'osc') {
-        for (const message of messages) dispatchMidi(message, decodeSent);
+        messages.forEach(decodeSent);
       } else if (oscBindings.get(event.oscAddress)?.some(({ owner }) => owner !== sender)) {
-        messages.forEach(receiveOsc);
+        messages.flatMap(decodeOscPacket).forEach(receiveOsc);
       }
       currentSender = undefined;
     },

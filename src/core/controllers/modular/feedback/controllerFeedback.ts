@@ -3,6 +3,7 @@
 import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { RouteId } from '@/core/runtime/routes/routeIds';
+import { decodeOscPacket } from '@/core/protocols/osc/oscPackets';
 import { listPageScopedBanks } from '../pages/pageScopedBanks';
 import type { ValueDependencies } from '../setModuleValue';
 import { bindKeyswitchFeedback } from './keyswitchFeedback';
@@ -22,12 +23,12 @@ export function createControllerFeedback(
   getLastPageId: () => string | undefined
 ): ControllerFeedback {
   let document = initialDocument;
+  let pageScopedBanks = new Set(document.pages.flatMap(listPageScopedBanks));
   let globalIndex = createGlobalIndex();
   let bound: { pageId: string | undefined; index: RoutedIndex } | undefined;
 
   function createGlobalIndex(): RoutedIndex {
     const { baseChannel } = getMidiDestination(document.controller);
-    const pageScopedBanks = new Set(document.pages.flatMap(listPageScopedBanks));
     return createFeedbackIndex(dependencies, baseChannel, pageScopedBanks);
   }
 
@@ -51,20 +52,25 @@ export function createControllerFeedback(
   return {
     setDocument(nextDocument) {
       document = nextDocument;
+      pageScopedBanks = new Set(document.pages.flatMap(listPageScopedBanks));
       globalIndex = createGlobalIndex();
       bound = undefined;
     },
     receiveMidi(message, routeId) {
-      globalIndex.findIndex(routeId)?.receiveMidi(message);
-      getPageIndex().findIndex(routeId)?.receiveMidi(message);
+      globalIndex.indexesByRoute.get(routeId)?.receiveMidi(message);
+      if (pageScopedBanks.size > 0)
+        getPageIndex().indexesByRoute.get(routeId)?.receiveMidi(message);
     },
     receiveOsc(packet, routeId) {
-      globalIndex.findIndex(routeId)?.receiveOsc(packet);
-      getPageIndex().findIndex(routeId)?.receiveOsc(packet);
+      decodeOscPacket(packet).forEach((message) => {
+        globalIndex.indexesByRoute.get(routeId)?.receiveOsc(message);
+        if (pageScopedBanks.size > 0)
+          getPageIndex().indexesByRoute.get(routeId)?.receiveOsc(message);
+      });
     },
     receiveSent(sender, event, messages) {
       globalIndex.receiveSent(sender, event, messages);
-      getPageIndex().receiveSent(sender, event, messages);
+      if (pageScopedBanks.size > 0) getPageIndex().receiveSent(sender, event, messages);
     },
   };
 }

@@ -11,9 +11,12 @@ import {
   PITCH_BEND,
   POLY_PRESSURE,
   PROGRAM_CHANGE,
+  SYSEX_START,
 } from '@/core/protocols/midi/messages';
 import { CONTROLLERS } from '@/core/protocols/midi/controllerNumbers';
 import { getMidiAddress } from '@/core/eventTypes/eventAddress';
+
+const { nrpnLsb, nrpnMsb, rpnMsb, dataEntryMsb, dataEntryLsb } = CONTROLLERS;
 
 /** The parameter that CC 6 and CC 38 change on one channel. */
 interface ParameterSelection {
@@ -26,9 +29,13 @@ export type MidiValueListener = (address: number, value: number) => void;
 
 /**
  * Turns the channel messages of one stream into addressed values. Both forms of Note Off give 0.
- * An RPN or NRPN gives a 14-bit value at its data MSB and again at its data LSB.
+ * An RPN or NRPN gives a 14-bit value at its data MSB and again at its data LSB. `onSysex` receives
+ * each SysEx message as it is.
  */
-export function createMidiValueDecoder(onValue: MidiValueListener): (message: Uint8Array) => void {
+export function createMidiValueDecoder(
+  onValue: MidiValueListener,
+  onSysex: (message: Uint8Array) => void
+): (message: Uint8Array) => void {
   const selections = Array.from({ length: CHANNEL_COUNT }, (): ParameterSelection => ({
     number: 0,
     valueMsb: 0,
@@ -37,7 +44,6 @@ export function createMidiValueDecoder(onValue: MidiValueListener): (message: Ui
   function followParameter(channel: number, controller: number, value: number): void {
     const selection = selections[channel - 1];
     if (!selection) return;
-    const { nrpnLsb, nrpnMsb, rpnMsb, dataEntryMsb, dataEntryLsb } = CONTROLLERS;
     if (controller >= nrpnLsb && controller <= rpnMsb) {
       const isMsb = controller === nrpnMsb || controller === rpnMsb;
       selection.type = controller <= nrpnMsb ? 'nrpn' : 'rpn';
@@ -72,6 +78,8 @@ export function createMidiValueDecoder(onValue: MidiValueListener): (message: Ui
         return onValue(getMidiAddress('channelPressure', channel), data1);
       case POLY_PRESSURE:
         return onValue(getMidiAddress('polyPressure', channel, data1), data2);
+      case SYSEX_START:
+        return onSysex(message);
     }
   };
 }

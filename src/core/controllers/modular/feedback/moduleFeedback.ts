@@ -5,91 +5,61 @@ import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { findAxisIndex, isMomentary } from '@/core/moduleKinds/moduleProperties';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
-import { getPosition, type ModuleState, replacePosition } from '@/core/moduleKinds/moduleState';
+import { type ModuleState, replacePosition } from '@/core/moduleKinds/moduleState';
 import { findChord } from '@/core/moduleKinds/padChord';
-import { isToggle, quantizePosition } from '@/core/moduleKinds/positions';
+import { getStepCount, isToggle, quantizePosition } from '@/core/moduleKinds/positions';
 import { parseValueText } from '@/core/moduleKinds/valueText';
-import { getEventPosition, getEventValue } from '@/core/eventTypes/eventValues';
+import { createValueScale, getScalePosition, getScaleValue } from '@/core/eventTypes/eventValues';
 import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import { setModuleValue, type ValueDependencies } from '../setModuleValue';
-import { type FeedbackReceiver, isSameValue } from './addressIndex';
+import { type FeedbackReceiver, type FeedbackValue, isSameValue } from './addressIndex';
 import { bindKeyboardFeedback } from './keyboardFeedback';
 import { bindKeyswitchFeedback } from './keyswitchFeedback';
 import { createRoutedIndex, type RoutedIndex } from './routedIndex';
 
-function receivePosition(
-  dependencies: ValueDependencies,
-  state: ModuleState,
-  axisIndex: number,
-  position: number
-): void {
-  if (axisIndex >= state.positions.length) return;
-  const positions = replacePosition(state.deferredValue ?? state, axisIndex, position);
-  setModuleValue(dependencies, state, { positions }, 'feedback');
-}
+/** The position for a received `value`, on an axis at `currentPosition`. Undefined ignores it. */
+type PositionDecoder = (value: FeedbackValue, currentPosition: number) => number | undefined;
 
-function createValueReceiver(
-  dependencies: ValueDependencies,
-  state: ModuleState,
+function createValueDecoder(
+  module: ControlModule,
   event: ControlEvent
-): FeedbackReceiver | undefined {
-  const { module } = state;
+): PositionDecoder | undefined {
   if (isTouchTrigger(event.trigger) || event.valueMode === 'fixed') return undefined;
-  const eventAxisIndex = findAxisIndex(module, event);
+  const scale = createValueScale(event, module);
+  const isNote = event.type === 'note';
+  const isStepped = getStepCount(module) !== undefined;
 
-  function receiveNumber(value: number, axisIndex: number): void {
-    const current = getPosition(state, axisIndex);
+  return (value, currentPosition) => {
+    if (value === undefined || (isNote && value === 0)) return undefined;
+    const number = typeof value === 'number' ? value : Number.parseFloat(value);
+    if (typeof value === 'string' && !Number.isFinite(number)) return parseValueText(module, value);
     // An exact echo must not round the fractional position.
-    const position = isSameValue(value, getEventValue(event, module, current))
-      ? current
-      : quantizePosition(module, getEventPosition(event, module, value));
-    receivePosition(dependencies, state, axisIndex, position);
-  }
-
-  function receiveText(text: string, axisIndex: number): void {
-    if (module.kind === 'display') {
-      const value = { positions: state.positions, text: text.slice(0, MAX_LABEL_LENGTH) };
-      setModuleValue(dependencies, state, value, 'feedback');
-    } else if (Number.isFinite(Number.parseFloat(text))) {
-      receiveNumber(Number.parseFloat(text), axisIndex);
-    } else {
-      const stepPosition = parseValueText(module, text);
-      if (stepPosition !== undefined) receivePosition(dependencies, state, axisIndex, stepPosition);
-    }
-  }
-
-  return (value, valueIndex) => {
-    const axisIndex = eventAxisIndex ?? valueIndex;
-    if (value === undefined || (event.type === 'note' && value === 0)) return;
-    if (typeof value === 'number') receiveNumber(value, axisIndex);
-    else receiveText(value, axisIndex);
+    if (isSameValue(number, getScaleValue(scale, currentPosition))) return currentPosition;
+    const position = getScalePosition(scale, number);
+    return isStepped ? quantizePosition(module, position) : position;
   };
 }
 
 /** For buttons and pads, which are on or off. */
-function createSwitchReceiver(
-  dependencies: ValueDependencies,
-  state: ModuleState,
+function createSwitchDecoder(
+  module: ControlModule,
   event: ControlEvent
-): FeedbackReceiver | undefined {
-  const { module } = state;
+): PositionDecoder | undefined {
   const isNote = event.type === 'note';
   // Every chord that contains the root would light a chord pad.
   if (isNote && findChord(module)) return undefined;
   // No message ever turns off a momentary control that sends only at the press.
   const hasOffMessage = isNote || (event.trigger === 'change' && event.type !== 'programChange');
   if (event.trigger === 'release' || !(hasOffMessage || isToggle(module))) return undefined;
-
-  function getIntensity(value: number): number {
-    if (isNote) return module.kind === 'pad' ? value / MAX_7_BIT : Math.sign(value);
-    if (event.valueMode === 'fixed') return Number(isSameValue(value, event.fixedValue));
-    const position = getEventPosition(event, module, value);
-    return module.kind === 'pad' ? position : Math.round(position);
-  }
+  const scale = createValueScale(event, module);
+  const isPad = module.kind === 'pad';
 
   return (value) => {
-    if (typeof value === 'number') receivePosition(dependencies, state, 0, getIntensity(value));
-    else if (value === undefined && isToggle(module)) receivePosition(dependencies, state, 0, 1);
+    if (typeof value !== 'number') return value === undefined && isToggle(module) ? 1 : undefined;
+    if (isNote) return isPad ? value / MAX_7_BIT : Math.sign(value);
+    if (scale.fixedValue !== undefined) return Number(isSameValue(value, event.fixedValue));
+    const position = getScalePosition(scale, value);
+    return isPad ? position : Math.round(position);
   };
 }
 
@@ -113,16 +83,26 @@ export function createEventReceiver(
 ): FeedbackReceiver | undefined {
   const { module } = state;
   const isSwitch = isMomentary(module) || isToggle(module);
-  const receive = (isSwitch ? createSwitchReceiver : createValueReceiver)(
-    dependencies,
-    state,
-    event
-  );
-  if (!receive) return undefined;
+  const decodePosition = (isSwitch ? createSwitchDecoder : createValueDecoder)(module, event);
+  if (!decodePosition) return undefined;
+  const eventAxisIndex = isSwitch ? 0 : findAxisIndex(module, event);
+  const showsText = module.kind === 'display';
   const isSysexQueued = createSysexQueueCheck(dependencies, state, event);
-  return (value, valueIndex) => {
+
+  return (value, valueIndex = 0) => {
     // A value that has not been sent yet will replace the one that the device reports.
-    if (!state.isEventQueued?.(event) && !isSysexQueued?.()) receive(value, valueIndex);
+    if (state.isEventQueued?.(event) || isSysexQueued?.()) return;
+    if (showsText && typeof value === 'string') {
+      const text = value.slice(0, MAX_LABEL_LENGTH);
+      return setModuleValue(dependencies, state, { positions: state.positions, text }, 'feedback');
+    }
+    const axisIndex = eventAxisIndex ?? valueIndex;
+    const currentPosition = state.positions[axisIndex];
+    if (currentPosition === undefined) return;
+    const position = decodePosition(value, currentPosition);
+    if (position === undefined) return;
+    const positions = replacePosition(state.deferredValue ?? state, axisIndex, position);
+    setModuleValue(dependencies, state, { positions }, 'feedback');
   };
 }
 

@@ -3,14 +3,14 @@ import { type AddressIndex, createAddressIndex } from './addressIndex';
 
 /** One address index for each destination, so that CC 7 of two synthesizers stays apart. */
 export interface RoutedIndex extends Pick<AddressIndex, 'bind' | 'receiveSent'> {
-  /** Undefined when no event receives from `routeId`. */
-  findIndex: (routeId: RouteId) => AddressIndex | undefined;
+  /** A route from which no event receives has no entry. */
+  indexesByRoute: ReadonlyMap<RouteId, AddressIndex>;
 }
 
 export function createRoutedIndex(baseChannel: number): RoutedIndex {
   const indexes = new Map<RouteId, AddressIndex>();
   return {
-    findIndex: (routeId) => indexes.get(routeId),
+    indexesByRoute: indexes,
     bind(owner, event, receive) {
       const routeId = getEventRouteId(event);
       const index = indexes.get(routeId) ?? createAddressIndex(baseChannel);

@@ -31,6 +31,9 @@ interface MidiCandidate {
 }
 
 export interface PageRuleIndex {
+  /** False when no MIDI message, or no OSC packet, can select a page. */
+  selectsByMidi: boolean;
+  selectsByOsc: boolean;
   findByMidi: (message: Uint8Array, routeId: RouteId) => string | undefined;
   findByOsc: (packet: Uint8Array) => string | undefined;
   findByTrackName: (shownName: string) => string | undefined;
@@ -81,6 +84,8 @@ export function createPageRuleIndex({ controller, pages }: ControllerDocument): 
   }
 
   return {
+    selectsByMidi: midiCandidates.size > 0 || controller.programChangeTarget === 'page',
+    selectsByOsc: oscCandidates.size > 0,
     findByMidi(message, routeId) {
       const candidates = midiCandidates.get(getMidiKey(getMessageType(message), message[1] ?? 0));
       if (!candidates) return undefined;
@@ -92,7 +97,6 @@ export function createPageRuleIndex({ controller, pages }: ControllerDocument): 
       );
     },
     findByOsc(packet) {
-      if (oscCandidates.size === 0) return undefined;
       return decodeOscPacket(packet)
         .map(({ address, args }) => getOscKey(address, String(args[0]?.value ?? '')))
         .map((key) => findSinglePageId(oscCandidates.get(key)))

@@ -135,10 +135,14 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
     },
     showPage,
     receiveMidi(message, routeId) {
-      const rulePageId = getRuleIndex(getDocument()).findByMidi(message, routeId);
+      const ruleIndex = getRuleIndex(getDocument());
+      if (!ruleIndex.selectsByMidi) return;
+      const rulePageId = ruleIndex.findByMidi(message, routeId);
       requestByMessage(rulePageId ?? findByProgram(message, routeId), message, routeId);
     },
-    receiveOsc: (packet, routeId) =>
-      requestByMessage(getRuleIndex(getDocument()).findByOsc(packet), packet, routeId),
+    receiveOsc(packet, routeId) {
+      const ruleIndex = getRuleIndex(getDocument());
+      if (ruleIndex.selectsByOsc) requestByMessage(ruleIndex.findByOsc(packet), packet, routeId);
+    },
   };
 }
