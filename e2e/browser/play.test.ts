@@ -43,6 +43,17 @@ test('acceptance 5: slot 128 restores its values, and there is no slot 129', asy
   expect(await getLastMessage(page)).toBe('B0 07 7F');
 });
 
+test('page tabs show their whole names where there is room', async ({ page }) => {
+  await openApp(page, { open: 'modular', plan: 'pro' });
+  const names = ['Oscillators', 'Filter and envelope', 'Effects'];
+  await changeOpenedController(page, { pages: names.map((name) => createFixturePage(name, [])) });
+  for (const name of names) {
+    const label = page.getByRole('tab', { name }).getByText(name);
+    await expect(label).toBeInViewport({ ratio: 0.99 });
+    expect(await label.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
+  }
+});
+
 test('a preset can be renamed and then cleared', async ({ page }) => {
   await openApp(page, { open: 'modular', plan: 'pro', screen: 'Presets' });
   await changeOpenedController(page, {

@@ -38,8 +38,10 @@ function setUpRig({ ignoresRefresh = false } = {}) {
       hostClock.advance(durationMs);
       inbox.length = 0;
     },
-    interruptPort() {
+    interruptPort(actDuringLoss = () => {}) {
       rig.app.model.handleDisconnect();
+      actDuringLoss();
+      rig.app.sentMidi.length = 0;
       rig.dropMessages(BAR_MS);
       rig.app.model.handleConnect();
       rig.exchangeMessages();
@@ -75,6 +77,15 @@ describe.each([false, true])('with ignoresRefresh %s', (ignoresRefresh) => {
     const rig = setUpRig({ ignoresRefresh });
     rig.selectMode(hostMode);
     rig[interruption]();
+    rig.selectMode('mixer');
+    rig.tapButton(VOLUME_BUTTON);
+    expect(rig.app.model.getSnapshot()).toMatchObject({ layout: 'faders', isMixer: true });
+  });
+
+  test('Mixer and Volume show faders after a Session tap that the lost port dropped', () => {
+    const rig = setUpRig({ ignoresRefresh });
+    rig.selectMode('mixer');
+    rig.interruptPort(() => rig.app.model.selectMode('session'));
     rig.selectMode('mixer');
     rig.tapButton(VOLUME_BUTTON);
     expect(rig.app.model.getSnapshot()).toMatchObject({ layout: 'faders', isMixer: true });

@@ -72,11 +72,14 @@ test('another port starts with a cleared surface', () => {
   const { model } = rig.app;
   const document = createDawDocument('generic');
   rig.tapButton('record');
+  rig.tapButton('play');
+  const listTransportLeds = () => ['record', 'play'].map(model.indicators.getLed);
+  expect(listTransportLeds()).toEqual(['on', 'on']);
   model.setDocument({
     ...document,
     controller: changeController(document.controller, { midiInPort: 'other' }),
   });
-  expect(model.indicators.getLed('record')).toBe('off');
+  expect(listTransportLeds()).toEqual(['off', 'off']);
   expect(model.indicators.getDisplayRows(0).join('').trim()).toBe('');
   expect(model.isHostOnline()).toBe(false);
 });

@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { createDevServices } from '@dev/createDevServices';
 import { seedLibrary } from '@dev/seedLibrary';
+import { pressButtons } from '@tests/pressElement';
 import { renderApp } from '@tests/renderApp';
 import { findControl } from '@tests/surfaceTouches';
 import { App } from '@/App';
@@ -45,9 +46,9 @@ test.each(['deleted', '..%2F'])('the id "%s" opens the Library with a message', 
   expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
 });
 
-test('an unknown id shows the message over the Editor, which stays open', async () => {
-  const { services } = await renderApp({ open: 'modular', screen: 'Editor' });
-  await screen.findByLabelText('Undo');
+test('an unknown id shows the message over an Editor with unsaved work, which stays open', async () => {
+  const { services } = await renderApp({ open: 'modular', screen: 'Editor', plan: 'pro' });
+  await pressButtons('Add page');
   await act(async () => services.windows.deliverLink('faderloom://controller/deleted'));
   expect(await screen.findByText(UNKNOWN_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByLabelText('Undo')).toBeOnTheScreen();

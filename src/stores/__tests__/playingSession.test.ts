@@ -61,6 +61,14 @@ describe('a recall of 1,000 values arrives whole', () => {
     expect(app.services.midi.sentMessages).toHaveLength(1000);
   });
 
+  test('after switching to another controller', async () => {
+    const app = await startRecall();
+    app.detachView();
+    (await startFaders(app, 1, 0)).attachView();
+    app.clock.advance(2000);
+    expect(app.services.midi.sentMessages).toHaveLength(1000);
+  });
+
   test('in the background, where no timer fires', async () => {
     const app = await startRecall();
     app.services.windows.setAppActive(false);
@@ -93,7 +101,8 @@ test('values, page and preset survive a kill five seconds after the change', asy
   }
   const restarted = await (await restartApp(app)).stores.runtime.getState().startRuntime(id);
   const { values, pageId, presetSlot } = restarted.model.getLiveState();
-  expect([Object.values(values)[0][0] >= 20, pageId, presetSlot]).toEqual([true, 'chorus', 1]);
+  const [level] = Object.values(values).flat();
+  expect([level >= 20, pageId, presetSlot]).toEqual([true, 'chorus', 1]);
 });
 
 test('the state of a grid controller survives a kill five seconds after the change', async () => {

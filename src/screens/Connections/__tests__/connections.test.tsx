@@ -186,6 +186,24 @@ describe('network MIDI', () => {
     return app;
   }
 
+  test('shows one row for a discovered computer that is added by host name', async () => {
+    await addComputer('studio.local');
+    expect(screen.getAllByText(/^(studio\.local|192\.168\.1\.20) · /)).toHaveLength(1);
+  });
+
+  test('asks before it joins another computer that announces a saved name', async () => {
+    const { network, runAction, pressControl } = await renderConnections();
+    await pressControl('Network MIDI');
+    await pressControl('Join Studio Mac');
+    await runAction(() => {
+      network.studioMac.host.isOnline = false;
+      const session = { name: 'Studio Mac', host: network.rehearsalPc.host.address, port: 5004 };
+      for (const listener of network.browseListeners) listener.onFound(session);
+    }, 20_000);
+    expect(network.rehearsalPc.isConnected()).toBe(false);
+    expect(screen.getByText('Studio Mac may have moved')).toBeOnTheScreen();
+  });
+
   test('refuses a typed IP address with a number above 255', async () => {
     await addComputer('192.168.1.300');
     expect(screen.getByText(/four numbers from 0 to 255/)).toBeOnTheScreen();

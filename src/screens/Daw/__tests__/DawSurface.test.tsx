@@ -85,6 +85,16 @@ test('reports a lost port and asks for a refresh when it returns', async () => {
   );
 });
 
+test('a misspelled OSC host is not reported as a lost MIDI port', async () => {
+  const { stores } = await renderApp({ open: 'daw', plan: 'pro', port: 'Demo DAW' });
+  await findControl('Fader 1');
+  const oscFields = { oscHost: 'studio.locl', oscPort: 8000, isOscEnabled: true };
+  await act(() => stores.library.getState().configurePorts('dev-controller', oscFields));
+  await screen.findAllByText(/ lost$/);
+  expect(screen.queryByText('Connection lost')).toBeNull();
+  expect(screen.getAllByText('OSC lost')).not.toEqual([]);
+});
+
 test('the Cheat Sheet narrows to the buttons that match a search', async () => {
   await openSurface({ template: 'logic' });
   await chooseAction('Cheat Sheet');

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { OPENED_CONTROLLER_ID } from '@dev/seedLibrary';
-import { pressElement } from '@tests/pressElement';
+import { pressButtons, pressElement } from '@tests/pressElement';
 import { renderApp } from '@tests/renderApp';
 import { findControl } from '@tests/surfaceTouches';
 
@@ -23,7 +23,11 @@ async function openBillboard() {
   );
   await pressElement('tab', 'Billboard');
   const getGrid = () => stores.library.getState().documents.get(OPENED_CONTROLLER_ID).grid;
-  return { listSavedTexts: () => getGrid().billboardMessages.map(({ text }) => text) };
+  const { model } = stores.runtime.getState().runtimes.get(OPENED_CONTROLLER_ID);
+  return {
+    listSavedTexts: () => getGrid().billboardMessages.map(({ text }) => text),
+    getRunningText: () => model.scroller.getText(),
+  };
 }
 
 const getField = () => screen.getByLabelText('Message');
@@ -42,12 +46,34 @@ test('saving an edited message replaces it', async () => {
 });
 
 test('a started saved message becomes the one that Restart uses', async () => {
-  await openBillboard();
+  const { getRunningText } = await openBillboard();
   fireEvent.changeText(getField(), 'Draft');
   await pressElement('button', 'Show Encore');
   await pressElement('tab', 'Billboard');
-  expect(getField().props.value).toBe('Encore');
-  expect(screen.getByRole('button', { name: 'Restart' })).toBeTruthy();
+  const fieldText = getField().props.value;
+  await pressElement('button', 'Restart');
+  expect([fieldText, getRunningText()]).toEqual(['Encore', 'Encore']);
+});
+
+test('Loop can be turned off while the message runs', async () => {
+  const { getRunningText } = await openBillboard();
+  fireEvent.changeText(getField(), 'Hi');
+  await pressElement('switch', 'Loop');
+  await pressElement('button', 'Start');
+  await pressElement('tab', 'Billboard');
+  await pressElement('switch', 'Loop');
+  await act(async () => jest.advanceTimersByTime(5000));
+  expect(getRunningText()).toBeUndefined();
+});
+
+test('a started message that was not saved is in the field when the grid opens again', async () => {
+  await openBillboard();
+  fireEvent.changeText(getField(), 'Hi');
+  await pressElement('button', 'Start');
+  await pressButtons('Back', 'Friday Set');
+  await findControl('Pad row 1 column 1');
+  await pressElement('tab', 'Billboard');
+  expect(getField().props.value).toBe('Hi');
 });
 
 test('Restore returns the unsaved text that a saved message replaced', async () => {

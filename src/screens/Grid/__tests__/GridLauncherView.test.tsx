@@ -98,6 +98,17 @@ test('notes go to the second output that Grid settings chooses', async () => {
   expect(sent).toEqual(['Loopback 93 24 7F', 'Loopback 93 24 00']);
 });
 
+test('names the note output when only that port is lost', async () => {
+  const { services } = await openGrid();
+  await pressElement('button', 'Grid settings');
+  await pressElement('button', /^Note output/);
+  await pressElement('radio', 'Loopback');
+  await pressElement('button', 'Close');
+  await act(async () => services.midi.dropPort('Loopback'));
+  expect(screen.queryByText('Connection lost')).toBeNull();
+  expect(screen.getAllByText('Loopback lost')).not.toEqual([]);
+});
+
 test('rotation moves the pads on screen and keeps their numbers', async () => {
   const { listSent } = await openGrid();
   await pressElement('button', 'Grid settings');

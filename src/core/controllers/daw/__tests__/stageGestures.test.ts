@@ -11,13 +11,15 @@ function setUpCustomButton(event, options = {}) {
 }
 
 describe('with the long press', () => {
-  test('Undo is sent inside a Shift that lifts first, and Shift does not latch', () => {
-    const { touch, tapControl, getCenter, sentMidi } = setUpDawSurface(LONG_PRESS);
+  test.each([100, 600])("Reaper's Redo is sent inside a Shift that lifts after %i ms", (holdMs) => {
+    const { touch, tapControl, getCenter, clock, sentMidi } = setUpDawSurface(LONG_PRESS, 'reaper');
     tapControl('Utility tab');
+    const redoCenter = getCenter('Undo');
     touch('down', getCenter('Shift'), 0);
-    touch('down', getCenter('Undo'), 1);
+    clock.advance(holdMs);
+    touch('down', redoCenter, 1);
     touch('up', getCenter('Shift'), 0);
-    touch('up', getCenter('Undo'), 1);
+    touch('up', redoCenter, 1);
     expect(sentMidi).toEqual(['90 46 7F', '90 51 7F', '90 46 00', '90 51 00']);
   });
 
