@@ -8,6 +8,7 @@ import { createDemoClipHost } from '../demoClipHost';
 const BAR_MS = 2000;
 const VOLUME_BUTTON = 89;
 const PLAYING_PAD = 61;
+const SESSION_BUTTON_TAP = ['B0 5F 7F', 'B0 5F 00'];
 
 /** A Demo Clip Host that keeps running while the port is lost or the app restarts. */
 function setUpRig({ ignoresRefresh = false } = {}) {
@@ -38,10 +39,10 @@ function setUpRig({ ignoresRefresh = false } = {}) {
       hostClock.advance(durationMs);
       inbox.length = 0;
     },
-    interruptPort(actDuringLoss = () => {}) {
+    /** `hostMessages` reach the host from elsewhere while the port is lost. */
+    interruptPort(...hostMessages) {
       rig.app.model.handleDisconnect();
-      actDuringLoss();
-      rig.app.sentMidi.length = 0;
+      hostMessages.map(parseHex).forEach(host.receive);
       rig.dropMessages(BAR_MS);
       rig.app.model.handleConnect();
       rig.exchangeMessages();
@@ -82,10 +83,9 @@ describe.each([false, true])('with ignoresRefresh %s', (ignoresRefresh) => {
     expect(rig.app.model.getSnapshot()).toMatchObject({ layout: 'faders', isMixer: true });
   });
 
-  test('Mixer and Volume show faders after a Session tap that the lost port dropped', () => {
+  test('Mixer and Volume show faders when the host entered Mixer during the loss', () => {
     const rig = setUpRig({ ignoresRefresh });
-    rig.selectMode('mixer');
-    rig.interruptPort(() => rig.app.model.selectMode('session'));
+    rig.interruptPort(...SESSION_BUTTON_TAP);
     rig.selectMode('mixer');
     rig.tapButton(VOLUME_BUTTON);
     expect(rig.app.model.getSnapshot()).toMatchObject({ layout: 'faders', isMixer: true });
