@@ -5,6 +5,7 @@ import type { JournalRepair } from './decodeJournal';
 import { getSilencedNoteStatus, getStateKey, getStateValue } from './journalFormat';
 import { getHuiPortKey, listSupersededKeys } from './parameterKeys';
 import type { RtpMidiPacket } from './rtpPacket';
+import { omitOrphanedPort } from './zonePairing';
 
 const FEEDBACK_DELAY_MS = 200;
 /** A packet further behind than this is not late: the peer's sequence has jumped. */
@@ -102,8 +103,10 @@ export function createRtpReceiver(options: RtpReceiverOptions): RtpReceiver {
 
       lastSequenceNumber = sequenceNumber;
       cancelFeedback ??= options.clock.startTimer(sendFeedback, FEEDBACK_DELAY_MS);
-      if (distance !== 1) sysexParser.reset();
-      for (const repair of repairs) applyRepair(repair);
+      if (distance !== 1) {
+        sysexParser.reset();
+        omitOrphanedPort(repairs, commands[0]).forEach(applyRepair);
+      }
       for (const command of commands) {
         if (command[0] === SYSEX_START || command[0] === SYSEX_END) deliverSysexSegment(command);
         else deliverMessage(command);

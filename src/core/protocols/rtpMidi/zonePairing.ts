@@ -1,3 +1,4 @@
+import type { JournalRepair } from './decodeJournal';
 import { getStateKey } from './journalFormat';
 import { getHuiPortKey } from './parameterKeys';
 
@@ -38,4 +39,20 @@ export function createZonePairing(sendPacket: (commands: Uint8Array[]) => void):
       void Promise.resolve().then(flush);
     },
   };
+}
+
+/**
+ * A peer may send a zone and its port in separate packets. When `firstCommand` is such a port, an
+ * earlier port in `repairs` belongs to a zone that the journal no longer holds. An ordinary
+ * controller loses nothing by the omission, because `firstCommand` sets it.
+ */
+export function omitOrphanedPort(
+  repairs: JournalRepair[],
+  firstCommand: Uint8Array | undefined
+): JournalRepair[] {
+  const portKey = firstCommand && getStateKey(firstCommand);
+  if (portKey === undefined) return repairs;
+  const keys = repairs.map(({ message }) => getStateKey(message) ?? 0);
+  const zoneIndex = keys.findIndex((key) => getHuiPortKey(key) === portKey);
+  return repairs.filter((_, index) => index > zoneIndex || keys[index] !== portKey);
 }

@@ -25,18 +25,19 @@ function sendMessages(messages: string[]) {
   };
 }
 
-function receiveWithLoss(messages: string[], lostIndexes: number[]) {
+function receivePackets(packets, lostIndexes: number[]) {
   const received: string[] = [];
   const receiver = createRtpReceiver({
     clock: createManualClock(),
     onMessage: (message) => received.push(formatHex(message)),
     sendFeedback: () => undefined,
   });
-  sendMessages(messages)
-    .packets.filter((_, index) => !lostIndexes.includes(index))
-    .forEach(receiver.receivePacket);
+  packets.filter((_, index) => !lostIndexes.includes(index)).forEach(receiver.receivePacket);
   return received;
 }
+
+const receiveWithLoss = (messages: string[], lostIndexes: number[]) =>
+  receivePackets(sendMessages(messages).packets, lostIndexes);
 
 test('a zone and its port share a packet, so a peer without a journal cannot mix two pairs', () => {
   expect(sendMessages([...SOLO_5, ...PLAY]).listCommands()).toEqual([SOLO_5, PLAY]);
@@ -52,6 +53,15 @@ test.each([
 
 test('restores the last pair of a burst, with its own zone', () => {
   expect(receiveWithLoss([...SOLO_5, ...SOLO_6, ...PLAY], [0, 1])).toEqual([...SOLO_6, ...PLAY]);
+});
+
+test('applies no port to an earlier zone when the peer sends them in separate packets', async () => {
+  const { sender, packets } = sendMessages([]);
+  for (const hex of [...MUTE_5, ...PLAY, ...SOLO_6]) {
+    sender.sendMessage(parseHex(hex));
+    await flushPromises();
+  }
+  expect(receivePackets(packets, [2, 3, 4])).toEqual([...MUTE_5, ...SOLO_6]);
 });
 
 describe('CC 15 without a port', () => {
