@@ -1,8 +1,15 @@
 import { createStores, type TestApp } from '../testStores';
-import snapshot from './fixtures/version-1.storage.json';
+import version1Snapshot from './fixtures/version-1.storage.json';
 
-/** Stores that are not started yet, on the storage and images of format version 1. */
-export async function createReleasedApp(): Promise<TestApp> {
+interface StorageSnapshot {
+  values: Record<string, string>;
+  images: Record<string, string>;
+}
+
+/** Stores that are not started yet, on the storage and images of `snapshot`. */
+export async function createReleasedApp(
+  snapshot: StorageSnapshot = version1Snapshot
+): Promise<TestApp> {
   const app = createStores('essential');
   const { storage, images, billing } = app.services;
   // The store is unreachable, so the plan can come only from storage.
@@ -12,8 +19,8 @@ export async function createReleasedApp(): Promise<TestApp> {
   return app;
 }
 
-export async function startReleasedApp(): Promise<TestApp> {
-  const app = await createReleasedApp();
+export async function startReleasedApp(snapshot?: StorageSnapshot): Promise<TestApp> {
+  const app = await createReleasedApp(snapshot);
   await app.stores.startup.getState().start();
   return app;
 }
