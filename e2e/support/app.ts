@@ -8,11 +8,17 @@ declare global {
   var devHarness: DevServices & { stores: AppStores };
 }
 
+/** Returns an array that receives each uncaught error of `page`. */
+export function collectPageErrors(page: Page) {
+  const pageErrors: string[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+  return pageErrors;
+}
+
 /** Playwright's `test`, failing also when the page throws. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
-    const pageErrors: string[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    const pageErrors = collectPageErrors(page);
     await runTest(page);
     expect(pageErrors).toEqual([]);
   },

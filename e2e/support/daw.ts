@@ -23,6 +23,8 @@ export async function createDawTouches(page: Page) {
   };
 }
 
+export type DawTouches = Awaited<ReturnType<typeof createDawTouches>>;
+
 export async function expectText(page: Page, label: string, expectedText: string | RegExp) {
   await expect(getControl(page, label)).toHaveAttribute('aria-valuetext', expectedText);
 }

@@ -5,6 +5,7 @@ import { expect, openApp } from '../../support/app';
 import { openConnections, pressButton, turnOnOsc } from '../../support/connections';
 import { createDawTouches, getControlValue } from '../../support/daw';
 import { connectPageToArdour } from '../support/ardourFixture';
+import type { ArdourPeer } from '../support/ardourPeer';
 import { QLC_FADER_ADDRESS, QLC_OSC_PORT, type QlcPeer, startQlc } from '../support/qlcPeer';
 import { test as networkTest } from './pageNetwork';
 
@@ -21,6 +22,8 @@ const test = networkTest.extend<{ qlc: QlcPeer }>({
 
 // A modular controller answers no device query, and this device type needs no answer.
 test.use({ ardourOptions: { deviceName: 'Mackie Control' } });
+
+const getVoxGain = async (ardour: ArdourPeer) => (await ardour.getState()).routes[0]!.gain;
 
 /** Makes the two faders "Vox", on Ardour's first strip, and "Dimmer", over OSC. */
 function assignFaders(page: Page) {
@@ -45,12 +48,7 @@ function assignFaders(page: Page) {
   }, QLC_FADER_ADDRESS);
 }
 
-test('one controller drives Ardour and QLC+, and outlives the loss of either', async ({
-  page,
-  ardour,
-  qlc,
-  enableRealSockets,
-}) => {
+test.beforeEach(async ({ page, ardour, enableRealSockets }) => {
   await openApp(page, { plan: 'pro', open: 'modular', modules: 2 });
   await enableRealSockets();
   await assignFaders(page);
@@ -61,32 +59,32 @@ test('one controller drives Ardour and QLC+, and outlives the loss of either', a
   await turnOnOsc(page, LOOPBACK_ADDRESS, QLC_OSC_PORT, RECEIVE_PORT);
   await pressButton(page, 'Back');
   await connectPageToArdour(page, ardour);
-  const { dragControl } = await createDawTouches(page);
-  const getVoxGain = async () => (await ardour.getState()).routes[0]!.gain;
   await expect.poll(() => getControlValue(page, 'Vox')).toBe(99);
+});
 
-  await test.step('each fader reaches its own program', async () => {
-    await dragControl('Vox', FULL_TRAVEL);
-    await expect.poll(getVoxGain).toBeCloseTo(2, 1);
-    expect(qlc.getLevel()).toBe(128);
-    await dragControl('Dimmer', FULL_TRAVEL);
-    await expect.poll(qlc.getLevel).toBe(255);
-  });
+test('one fader reaches only Ardour, and the other QLC+', async ({ page, ardour, qlc }) => {
+  const { dragControl } = await createDawTouches(page);
+  await dragControl('Vox', FULL_TRAVEL);
+  await expect.poll(() => getVoxGain(ardour)).toBeCloseTo(2, 1);
+  expect(qlc.getLevel()).toBe(128);
+  await dragControl('Dimmer', FULL_TRAVEL);
+  await expect.poll(qlc.getLevel).toBe(255);
+});
 
-  await test.step('without the MIDI port, the dimmer still follows', async () => {
-    await page.evaluate(() => devHarness.midi.dropPort());
-    await expect(page.getByRole('button', { name: 'Connection: Monitor lost' })).toBeVisible();
-    await dragControl('Dimmer', -FULL_TRAVEL);
-    await expect.poll(qlc.getLevel).toBe(0);
-    await page.evaluate(() => devHarness.midi.restorePort());
-  });
+test('without the MIDI port, QLC+ still follows', async ({ page, qlc }) => {
+  const { dragControl } = await createDawTouches(page);
+  await page.evaluate(() => devHarness.midi.dropPort());
+  await expect(page.getByRole('button', { name: 'Connection: Monitor lost' })).toBeVisible();
+  await dragControl('Dimmer', FULL_TRAVEL);
+  await expect.poll(qlc.getLevel).toBe(255);
+});
 
-  await test.step('without QLC+, Ardour still follows and answers', async () => {
-    await qlc.stop();
-    await dragControl('Dimmer', FULL_TRAVEL);
-    await dragControl('Vox', -FULL_TRAVEL);
-    await expect.poll(getVoxGain).toBe(0);
-    await ardour.evaluateLua('set_gain_decibels (get_route (0), 0)');
-    await expect.poll(() => getControlValue(page, 'Vox')).toBe(99);
-  });
+test('without QLC+, Ardour still follows and answers', async ({ page, ardour, qlc }) => {
+  const { dragControl } = await createDawTouches(page);
+  await qlc.stop();
+  await dragControl('Dimmer', FULL_TRAVEL);
+  await dragControl('Vox', -FULL_TRAVEL);
+  await expect.poll(() => getVoxGain(ardour)).toBe(0);
+  await ardour.evaluateLua('set_gain_decibels (get_route (0), 0)');
+  await expect.poll(() => getControlValue(page, 'Vox')).toBe(99);
 });

@@ -1,7 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
-import { test as appTest } from '../../support/app';
-import { type ArdourOptions, type ArdourPeer, startArdour } from './ardourPeer';
+import { collectPageErrors, expect, test as appTest } from '../../support/app';
+import { getControlValue } from '../../support/daw';
+import {
+  type ArdourOptions,
+  type ArdourPeer,
+  convertGainToFaderValue,
+  startArdour,
+} from './ardourPeer';
 
 const FIXTURE_TIMEOUT_MS = 300_000;
 
@@ -21,6 +27,30 @@ export const test = appTest.extend<{ ardourOptions: ArdourOptions; ardour: Ardou
     { timeout: FIXTURE_TIMEOUT_MS },
   ],
 });
+
+/**
+ * Starts one Ardour and one page for several tests, because Ardour is slow to start. Call it in
+ * `beforeAll` and `stop` in `afterAll`. Each test uses a track of its own, or reverts its change.
+ */
+export async function startSharedSession(browser: Browser, options: ArdourOptions) {
+  test.setTimeout(FIXTURE_TIMEOUT_MS);
+  const ardour = await startArdour(options);
+  const page = await browser.newPage();
+  const pageErrors = collectPageErrors(page);
+  async function stop() {
+    await ardour.stop();
+    await page.close();
+    expect(pageErrors).toEqual([]);
+  }
+  return { page, ardour, stop };
+}
+
+/** Waits until the fader `label` shows the gain that `getGain` reads from Ardour. */
+export async function expectFaderAtGain(page: Page, label: string, getGain: () => Promise<number>) {
+  const measureDifference = async () =>
+    Math.abs(convertGainToFaderValue(await getGain()) - (await getControlValue(page, label)));
+  await expect.poll(measureDifference).toBeLessThanOrEqual(1);
+}
 
 /** Joins the fake port "Monitor" of a loaded app to Ardour's Mackie Control, and "Monitor 2" to its extender. */
 export async function connectPageToArdour(page: Page, ardour: ArdourPeer) {
