@@ -85,9 +85,16 @@ describe('the DX7 starter', () => {
     expect(rig.getState('Voice name').text).toBe('GLASS TINE');
   });
 
-  test('shows no number in place of the name after a restart', async () => {
+  test('shows the name after a restart', async () => {
     const [before, after] = [await startRig(), await startRig()];
     before.receive(DUMP);
+    after.model.restoreLiveState(before.model.getLiveState());
+    expect(after.getState('Voice name').text).toBe('GLASS TINE');
+  });
+
+  test('shows its caption after a restart when no name was read', async () => {
+    const [before, after] = [await startRig(), await startRig()];
+    before.enterValue('Algorithm', 31);
     after.model.restoreLiveState(before.model.getLiveState());
     expect(after.getState('Voice name').text).toBe('Not read yet');
   });

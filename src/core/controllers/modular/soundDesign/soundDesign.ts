@@ -21,7 +21,7 @@ import { getRandomPosition, isRandomized } from './randomizeRules';
 const MAX_UNDO_COUNT = 32;
 
 type Values = Preset['values'];
-type LiveComparison = Pick<ModularLiveState, 'compareEdits' | 'compareOriginal'>;
+type LiveComparison = Pick<ModularLiveState, 'originalValues' | 'compareEdits' | 'compareOriginal'>;
 type RandomizeAction = ActionOfKind<'randomizePage' | 'randomizePanel'>;
 
 /** The user's edits, and the values that replaced them. */
@@ -119,6 +119,7 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
     original = values;
     setComparison(undefined);
     undoStack = [];
+    onLiveStateChange();
   }
 
   /** Whether the device has reported a value that neither Compare nor the user has set. */
@@ -202,10 +203,14 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
       if (comparison && !hasOtherPatch(comparison)) return;
       setOriginal(getPresetValues(registry.listStates().map(applyDeferredValue)));
     },
-    getLiveState: () => ({ compareEdits: comparison?.edited, compareOriginal: comparison?.shown }),
-    restoreLiveState({ compareEdits, compareOriginal }) {
+    getLiveState: () => ({
+      originalValues: original,
+      compareEdits: comparison?.edited,
+      compareOriginal: comparison?.shown,
+    }),
+    restoreLiveState({ originalValues, compareEdits, compareOriginal }) {
+      original = originalValues ?? compareOriginal;
       if (!compareEdits || !compareOriginal) return;
-      original = compareOriginal;
       setComparison({ edited: compareEdits, shown: compareOriginal });
     },
     handlers: {
