@@ -169,6 +169,7 @@ function createSystemModules(createId: CreateId): ControlModule[] {
     create('panel', 'System', [0, 0, 30, 62]),
     create('button', 'Get patch', [1, 3, 14, 8], GET_PATCH_BUTTON),
     create('button', 'GS reset', [15, 3, 14, 8], {
+      icon: 'backup-restore',
       helpText: 'Returns every setting of the module to its default. Tap Get patch afterwards.',
       events: [reset],
     }),
@@ -186,11 +187,14 @@ function createEffectModules(
   parameters: Record<string, GsParameter>
 ): ControlModule[] {
   const create = createModuleFactory(createId, color);
+  const knobRowCount = Math.ceil((Object.keys(parameters).length - 2) / 2);
+  const firstKnobCell = [x + 2, 21, 15, Math.floor(39 / knobRowCount)] as const;
   const modules = Object.entries(parameters).map(([label, { fields }], index) => {
     if (index === 0) return create('stepper', label, [x + 1, 3, 31, 8], fields);
     if (index === 1)
       return create('fader', label, [x + 2, 12, 29, 7], { ...fields, isHorizontal: true });
-    return create('knob', label, getCellFrame([x + 2, 21, 15, 13], 2, index - 2), fields);
+    const [knobX, knobY, , knobHeight] = getCellFrame(firstKnobCell, 2, index - 2);
+    return create('knob', label, [knobX + 1, knobY, 12, knobHeight], fields);
   });
   return [create('panel', name, [x, 0, 33, 62]), ...modules];
 }
