@@ -1,5 +1,5 @@
 import { parseHex } from '@/core/protocols/midi/hex';
-import { createDx7Dump } from '@tests/sysexFixtures';
+import { createDx7Dump, DX7_VOICE } from '@tests/sysexFixtures';
 import type { Page } from '@playwright/test';
 
 import { expect, injectMessage, openApp } from '../support/app';
@@ -9,15 +9,8 @@ import { defineScreenshots } from '../support/screenshots';
 import { createTouchscreen, getPoint } from '../support/touch';
 
 const OPTIONS = { plan: 'pro', open: 'modular', storage: 'memory' } as const;
-const OPERATOR = [88, 52, 35, 46, 99, 72, 48, 0, 39, 12, 20, 0, 1, 3, 0, 5, 78, 0, 14, 8, 10];
-const VOICE = [
-  ...[79, 99, 89, 99, 58, 99].flatMap((level) =>
-    OPERATOR.map((value, index) => (index === 16 ? level : value))
-  ),
-  ...[94, 67, 95, 60, 50, 50, 50, 50, 4, 6, 0, 34, 12, 58, 0, 1, 4, 3, 24],
-];
 
-const injectVoice = (page: Page, parameters = VOICE) =>
+const injectVoice = (page: Page, parameters = DX7_VOICE) =>
   injectMessage(page, parseHex(createDx7Dump(parameters, 'GLASS TINE')));
 
 async function tapModule(page: Page, label: string) {
@@ -64,8 +57,8 @@ defineScreenshots('sysex editor', async (page, capture) => {
   await getButton(page, 'Find the position').tap();
   await scrollToLabel(page, 'Position in the patch dump');
   await capture('sysex-position-learn');
-  await injectVoice(page, VOICE.with(134, 0));
-  await injectVoice(page, VOICE.with(134, 31));
+  await injectVoice(page, DX7_VOICE.with(134, 0));
+  await injectVoice(page, DX7_VOICE.with(134, 31));
   await expect(getField(page, 'Position in the patch dump')).toHaveValue('134');
 
   await getField(page, 'Bytes in hex').fill('F0 41 10 42 12 [40 01');

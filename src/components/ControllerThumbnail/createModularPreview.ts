@@ -5,7 +5,11 @@ import { palette } from '@/theme/tokens';
 import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
 import { createScenePreview, type SurfacePreview } from '@/components/surface/SurfacePreview';
 import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
-import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
+import {
+  createModuleFinder,
+  createRestingVisual,
+  type FindModule,
+} from '@/core/moduleKinds/moduleVisual';
 import { composePage } from '@/core/document/layout/composePage';
 
 const EMPTY_PAGE_PREVIEW: SurfacePreview = {
@@ -18,16 +22,14 @@ const EMPTY_PAGE_PREVIEW: SurfacePreview = {
   },
 };
 
-function createPagePreview(page: ControllerPage, middleC: MiddleC): SurfacePreview {
+function createPagePreview(
+  page: ControllerPage,
+  middleC: MiddleC,
+  findModule: FindModule
+): SurfacePreview {
   const controls = page.modules.map((module) => ({
     frame: getModuleFrame(module),
-    getVisual() {
-      const { sourceModuleId } = module;
-      const source = sourceModuleId
-        ? page.modules.find(({ id }) => id === sourceModuleId)
-        : undefined;
-      return createRestingVisual(module, middleC, source);
-    },
+    getVisual: () => createRestingVisual(module, middleC, findModule),
   }));
   const size = { width: page.width * LAYOUT_UNIT, height: page.height * LAYOUT_UNIT };
   return createScenePreview({ ...size, controls }, drawControlVisual);
@@ -41,5 +43,7 @@ export function createModularPreview(
 ): SurfacePreview {
   const ownPage = document.pages[pageIndex];
   const page = ownPage && composePage(document.pages, ownPage);
-  return page?.modules.length ? createPagePreview(page, middleC) : EMPTY_PAGE_PREVIEW;
+  return page?.modules.length
+    ? createPagePreview(page, middleC, createModuleFinder(document.pages))
+    : EMPTY_PAGE_PREVIEW;
 }

@@ -17,6 +17,8 @@ export const MORPH_PRESET_IDS = ['warm-felt', 'shimmer', 'dark-drone', 'big-chor
 export const SILENCE_PRESET_ID = 'silence';
 
 const DRUM_CHANNEL = 10;
+/** One fader of each device, in the order of DEVICE_PANELS. */
+const MACRO_TARGET_LABELS = ['Pad', 'Cutoff', 'Wash'];
 
 const createKeysCc = (number: number, channel?: number): StarterEvent => ({
   type: 'cc',
@@ -142,7 +144,7 @@ function createDeviceModules(
   const x = panelIndex * 20;
   const stepList = Object.entries(panel.programs).map(([label, value]) => ({ label, value }));
   return [
-    create('panel', panel.name, [x, 27, 20, 29], { caption: panel.caption }),
+    create('panel', panel.name, [x, 27, 20, 29], { caption: panel.caption, showsConnection: true }),
     create('stepper', panel.programLabel, [x + 1, 30, 18, 5], {
       stepList,
       defaultValues: [stepList[0]?.value ?? 0],
@@ -172,24 +174,31 @@ function listStageModules(createId: CreateId): ControlModule[] {
   const deviceModules = DEVICE_PANELS.flatMap((panel, index) =>
     createDeviceModules(createId, panel, index)
   );
-  const macroEvents = deviceModules
-    .filter(({ label }) => ['Pad', 'Cutoff', 'Wash'].includes(label))
-    .map(({ id }): StarterEvent => ({
-      type: 'action',
-      action: { kind: 'setModule', targetId: id },
-    }));
+  const macroTargets = deviceModules.filter(({ label }) => MACRO_TARGET_LABELS.includes(label));
+  const macroEvents = macroTargets.map(({ id }): StarterEvent => ({
+    type: 'action',
+    action: { kind: 'setModule', targetId: id },
+  }));
   return [
     createModuleFactory(createId, HUES.orange)('setList', 'Set list', [0, 0, 60, 27]),
     createTempo('panel', 'Tempo', [60, 0, 20, 27]),
     createTempo('tempo', 'Clock', [61, 3, 18, 23]),
     createMacro('panel', 'Macro', [80, 0, 16, 27], { caption: '3 targets' }),
-    createMacro('knob', 'Intensity', [81, 5, 14, 19], {
+    createMacro('knob', 'Intensity', [81, 3, 14, 16], {
       displayRange: PERCENT_RANGE,
       defaultValues: [84],
       isExcludedFromPresets: true,
       helpText: 'Moves Pad, Cutoff and Wash together.',
       events: macroEvents,
     }),
+    ...macroTargets.map(({ id, label, color }, index) =>
+      createModuleFactory(createId, color)(
+        'display',
+        `${DEVICE_PANELS[index]?.name} · ${label}`,
+        getCellFrame([81, 20, 14, 2], 1, index),
+        { style: 'bar', sourceModuleId: id }
+      )
+    ),
     ...deviceModules,
     createMorph('panel', 'Morph', [60, 27, 36, 29], { caption: 'Keys and Module' }),
     createMorph('xy', 'Morph', [61, 30, 34, 25], {

@@ -22,6 +22,8 @@ export interface StarterFields
   extends
     Partial<Omit<ControlModule, 'events'>>,
     Pick<ModuleOfKind<'pad'>, 'chord'>,
+    Pick<ModuleOfKind<'panel'>, 'showsConnection'>,
+    Partial<Pick<ModuleOfKind<'rateLevel'>, 'stages'>>,
     Pick<ModuleOfKind<'keyboard'>, 'scale' | 'mpe' | 'slidePressure'> {
   /** Shorthand for one CC event per axis, ahead of `events`. */
   cc?: number | number[];

@@ -30,13 +30,21 @@ function copyModule(
     ...entry,
     events: copyEvents(entry.events, newIds, createId),
   }));
+  const retarget = (id: string | undefined): string | undefined => id && (newIds.get(id) ?? id);
   return {
     ...module,
     id: newIds.get(module.id) ?? createId(),
     events: copyEvents(module.events, newIds, createId),
     ...(keyswitch && entries && { keyswitch: { ...keyswitch, entries } }),
     ...(morphPresetIds && { morphPresetIds: morphPresetIds.map((id) => newIds.get(id) ?? id) }),
-    ...(sourceModuleId && { sourceModuleId: newIds.get(sourceModuleId) ?? sourceModuleId }),
+    ...(sourceModuleId && { sourceModuleId: retarget(sourceModuleId) }),
+    ...(module.kind === 'rateLevel' && {
+      stages: module.stages.map((stage) => ({
+        ...stage,
+        rateId: retarget(stage.rateId),
+        levelId: retarget(stage.levelId),
+      })),
+    }),
   };
 }
 
@@ -44,7 +52,7 @@ function assignNewIds(items: readonly { id: string }[], createId: CreateId): Map
   return new Map(items.map(({ id }) => [id, createId()]));
 }
 
-/** Copies `modules` with new ids. A display or action whose target is among them follows the copy. */
+/** Copies `modules` with new ids. A display, graph or action whose target is among them follows the copy. */
 export function copyModules(
   modules: readonly ControlModule[],
   createId: CreateId

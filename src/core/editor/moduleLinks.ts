@@ -1,4 +1,4 @@
-/** The actions of a layout that name a module or a page. */
+/** The actions, displays and graphs of a layout that name a module or a page. */
 
 import {
   formatUserNames,
@@ -6,9 +6,11 @@ import {
   type OwnerParts,
 } from '@/core/document/events/eventOwners';
 import { listModuleEvents } from '@/core/document/events/listEvents';
+import { getModuleName } from '@/core/document/layout/moduleNames';
 import { getEventTargetId } from '@/core/eventTypes/actionEvents';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import { listSourceIds } from '@/core/moduleKinds/moduleSources';
 
 export interface ModuleLink {
   source: ControlModule;
@@ -49,4 +51,16 @@ export function describeLostTargets(
   const verb = names.length === 1 ? 'has' : 'have';
   const subject = formatUserNames(names).replace(/^the/, 'The');
   return `${subject} ${verb} an action that lost its target. Choose another, or undo.`;
+}
+
+/** For the user: which of `modules` show one of `deletedIds`. Undefined when none does. */
+export function describeLostSources(
+  modules: readonly ControlModule[],
+  deletedIds: ReadonlySet<string>
+): string | undefined {
+  const names = modules
+    .filter((module) => listSourceIds(module).some((id) => deletedIds.has(id)))
+    .map((module) => `“${getModuleName(module)}”`);
+  if (names.length === 0) return undefined;
+  return `${formatUserNames(names)} showed a module that is gone. Choose another, or undo.`;
 }

@@ -2,6 +2,7 @@ import type { Clock } from '@/core/common/clock';
 import type { Hold } from '@/core/common/Hold';
 import type { MidiClock } from '@/core/common/tempo';
 import type { KeyboardModule } from './definitions/keyboard';
+import type { ModuleSources } from './moduleSources';
 import type { ModuleState } from './moduleState';
 import type { SongInput } from './SongInput';
 
@@ -25,11 +26,10 @@ export interface KeyTouch extends ModuleTouch {
 }
 
 /** What a control can do to its module. */
-export interface ModuleInput {
+export interface ModuleInput extends ModuleSources {
   clock: Clock;
   midiClock: MidiClock;
   songs: SongInput;
-  findModuleState: (moduleId: string) => ModuleState | undefined;
   beginValueTouch: (state: ModuleState) => ValueTouch;
   /** Sets and sends a typed value, even when the module already has it. */
   enterPosition: (state: ModuleState, position: number) => void;

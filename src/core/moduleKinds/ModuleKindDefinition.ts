@@ -4,6 +4,7 @@ import type { Size } from '@/core/surface/geometry';
 import type { ControlVisual, DisplayVisual, ModuleStyle } from '@/core/surface/visuals';
 import type { ControlContext, ControlParts } from './controlContext';
 import type { ControlModule } from './moduleSchema';
+import type { ModuleSources } from './moduleSources';
 import type { ModuleState } from './moduleState';
 
 export type ValueReadout = Pick<DisplayVisual, 'valueText' | 'unit'>;
@@ -32,11 +33,11 @@ export interface ModuleKindDefinition<TModule extends ControlModule = ControlMod
   getReadout(state: ModuleState<TModule>): ValueReadout;
   /** The shorter side of what a finger must hit in the module's grid `cell` or drawn `frame`. */
   getTargetSide(module: TModule, cell: Size, frame: Size): number;
-  /** `sourceState` is the state of the module that `sourceModuleId` names, or else `state`. */
+  /** It may read from `sources` only the modules that `listDependencyIds` gives. */
   createVisual(
     state: ModuleState<TModule>,
     middleC: MiddleC,
-    sourceState: ModuleState
+    sources: ModuleSources
   ): ControlVisual;
   createControl(context: ControlContext<TModule>): ControlParts;
 }

@@ -7,6 +7,7 @@ import { keyswitchDefinition } from './definitions/keyswitch';
 import { knobDefinition } from './definitions/knob';
 import { padDefinition } from './definitions/pad';
 import { panelDefinition } from './definitions/panel';
+import { rateLevelDefinition } from './definitions/rateLevel';
 import { setListDefinition } from './definitions/setList';
 import { stepperDefinition } from './definitions/stepper';
 import { tempoDefinition } from './definitions/tempo';
@@ -28,6 +29,7 @@ const DEFINITIONS: { [TKind in ModuleKind]: ModuleKindDefinition<ModuleOfKind<TK
   panel: panelDefinition,
   tempo: tempoDefinition,
   setList: setListDefinition,
+  rateLevel: rateLevelDefinition,
 };
 
 /** Pass the definition only modules of `kind`. */

@@ -9,6 +9,7 @@ import { keyswitchSchema } from './definitions/keyswitch';
 import { knobSchema } from './definitions/knob';
 import { padSchema } from './definitions/pad';
 import { panelSchema } from './definitions/panel';
+import { rateLevelSchema } from './definitions/rateLevel';
 import { setListModuleSchema } from './definitions/setList';
 import { stepperSchema } from './definitions/stepper';
 import { tempoModuleSchema } from './definitions/tempo';
@@ -40,6 +41,7 @@ export const moduleFieldsSchema = z.discriminatedUnion('kind', [
   panelSchema,
   tempoModuleSchema,
   setListModuleSchema,
+  rateLevelSchema,
 ]);
 
 export type ControlModule = z.infer<typeof moduleFieldsSchema>;

@@ -3,13 +3,33 @@ import type { ControlVisual } from '@/core/surface/visuals';
 import { createModuleState } from './createModuleState';
 import type { ControlModule } from './moduleSchema';
 
-/** How `module` looks at its default values. `sourceModule` is the one that a display shows. */
+export type FindModule = (moduleId: string) => ControlModule | undefined;
+
+/** How `module` looks while it and the modules that `findModule` gives have their defaults. */
 export function createRestingVisual(
   module: ControlModule,
   middleC: MiddleC,
-  sourceModule?: ControlModule
+  findModule: FindModule = () => undefined
 ): ControlVisual {
   const state = createModuleState(module);
-  const sourceState = sourceModule ? createModuleState(sourceModule) : state;
-  return state.definition.createVisual(state, middleC, sourceState);
+  return state.definition.createVisual(state, middleC, {
+    findModuleState(moduleId) {
+      const source = findModule(moduleId);
+      return source && createModuleState(source);
+    },
+    visibility: { isHidden: (moduleId) => findModule(moduleId)?.startsHidden === true },
+  });
+}
+
+/** Indexes `pages` at the first call, because most pages show no other module. */
+export function createModuleFinder(
+  pages: readonly { modules: readonly ControlModule[] }[]
+): FindModule {
+  let modulesById: Map<string, ControlModule> | undefined;
+  return (moduleId) => {
+    modulesById ??= new Map(
+      pages.flatMap(({ modules }) => modules).map((module) => [module.id, module])
+    );
+    return modulesById.get(moduleId);
+  };
 }

@@ -11,6 +11,8 @@ export const MODULE_STYLES = [
   'outline',
   'round',
   'meter',
+  'bar',
+  'fmAlgorithm',
 ] as const;
 export const PANEL_TEXTURES = ['brushedMetal', 'carbon', 'wood', 'grain', 'perforated'] as const;
 
@@ -72,6 +74,8 @@ export interface ButtonVisual {
   hasIndicator: boolean;
   isLit: boolean;
   isTouched: boolean;
+  /** Present for a bar below the label. */
+  level?: number;
 }
 
 export interface PadVisual {
@@ -99,6 +103,8 @@ export interface XyVisual {
   color: string;
   axisLabels: readonly [string, string];
   valueTexts: readonly [string, string];
+  /** False: the field also takes the row of `axisLabels` and `valueTexts`. */
+  showsValues: boolean;
   x: number;
   /** 0 is the bottom edge. */
   y: number;
@@ -115,6 +121,25 @@ export interface EnvelopeVisual {
   positions: readonly number[];
   valueTexts: readonly string[];
   isTouched: boolean;
+}
+
+export interface RateLevelStage {
+  rate: number;
+  level: number;
+  rateText: string;
+  levelText: string;
+  isTouched: boolean;
+}
+
+export interface RateLevelVisual {
+  kind: 'rateLevel';
+  color: string;
+  /** Attack, decay, sustain and release. */
+  stages: readonly RateLevelStage[];
+  /** The count of rates and levels that have no module. */
+  missingCount: number;
+  /** A rate or a level is missing or unknown, so the curve is not the device's. */
+  isUnknown: boolean;
 }
 
 export interface StepperVisual {
@@ -135,6 +160,24 @@ export interface DisplayVisual {
   level?: number;
 }
 
+export interface BarVisual {
+  kind: 'bar';
+  color: string;
+  label: string;
+  level: number;
+  /** Why there is no level. It replaces the bar. */
+  notice?: string;
+}
+
+export interface AlgorithmVisual {
+  kind: 'algorithm';
+  color: string;
+  /** In 1..FM_ALGORITHM_COUNT. */
+  algorithmNumber: number;
+  /** Why `algorithmNumber` is not the device's. */
+  notice?: string;
+}
+
 export interface KeyboardVisual {
   kind: 'keyboard';
   color: string;
@@ -148,12 +191,15 @@ export interface KeyboardVisual {
   formatNote: (note: number) => string;
 }
 
+export type ConnectionDot = 'connected' | 'waiting' | 'lost' | 'closed';
+
 export interface PanelVisual {
   kind: 'panel';
   color: string;
   label: string;
   /** Small text at the right of the title. */
   detail?: string;
+  connectionDot?: ConnectionDot;
   texture?: PanelTexture;
   imageUri?: string;
   effect?: { blur: number; tint: number };
@@ -211,8 +257,11 @@ export type ControlVisual =
   | KeyswitchVisual
   | XyVisual
   | EnvelopeVisual
+  | RateLevelVisual
   | StepperVisual
   | DisplayVisual
+  | BarVisual
+  | AlgorithmVisual
   | KeyboardVisual
   | SetListVisual
   | TempoVisual

@@ -5,6 +5,7 @@ import { BACKGROUND_COLORS } from '@/components/surface/drawing/backdrop';
 import { drawControlVisual } from '@/components/surface/drawing/drawControlVisual';
 import { SurfaceView } from '@/components/surface/SurfaceView';
 import { useMeasuredSize } from '@/components/surface/useMeasuredSize';
+import { useSurfacePane } from '@/components/surfaceFrame/useSurfacePane';
 import type { ControllerPage, ThemeId } from '@/core/document/documentSchema';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { createPageSceneBuilder } from '@/core/controllers/modular/scene/pageScene';
@@ -44,14 +45,16 @@ function getOverviewSize(scene: Size, isBarBeside: boolean): Size {
 /** One playable page, scaled to fit. Where that makes its controls too small, it offers zoom. */
 export function PageSurface({ model, page, themeId }: PageSurfaceProps): ReactElement {
   const middleC = useAppStore('settings', ({ settings }) => settings.middleC);
+  const { controller } = useSurfacePane();
+  const connections = useAppStore('runtime', ({ runtimes }) => runtimes.get(controller.id));
   const { sizeClass } = useLayoutSize();
   const { size: area, handleLayout } = useMeasuredSize();
   // Undefined while the whole page is shown.
   const [focus, setFocus] = useState<Point>();
   const [promptedState, setPromptedState] = useState<ModuleState>();
   const buildScene = useMemo(
-    () => createPageSceneBuilder(model, { middleC, onTypeValue: setPromptedState }),
-    [model, middleC]
+    () => createPageSceneBuilder(model, { middleC, connections, onTypeValue: setPromptedState }),
+    [model, middleC, connections]
   );
   const scene = useMemo(() => buildScene(page), [buildScene, page]);
 

@@ -11,6 +11,7 @@ import { PageChooser } from '@/components/surfaceFrame/PageChooser';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ActionTarget } from '@/core/editor/actionTargets';
 import { createTargetScene, type TargetVisual } from '@/core/editor/canvas/targetScene';
+import { createModuleFinder } from '@/core/moduleKinds/moduleVisual';
 import { getBounds, insetRect } from '@/core/surface/geometry';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLayoutSize } from '@/hooks/window/useLayoutSize';
@@ -55,8 +56,11 @@ export function ModulePickerSheet(props: ModulePickerSheetProps): ReactElement |
       onClose();
       onChange(moduleId);
     }
-    return page && createTargetScene(page, { middleC, targetIds, chosenId: value, onChoose });
-  }, [middleC, onChange, onClose, page, targets, value]);
+    const findModule = createModuleFinder(pages);
+    return (
+      page && createTargetScene(page, { middleC, findModule, targetIds, chosenId: value, onChoose })
+    );
+  }, [middleC, onChange, onClose, page, pages, targets, value]);
   if (!page || !scene) return null;
 
   return (

@@ -61,7 +61,7 @@ describe('controls', () => {
         return variants.map((variant) => drawPixels({ ...visual, ...variant }, themeId));
       })
     );
-    expect(countDistinct(pictures)).toBe(27);
+    expect(countDistinct(pictures)).toBe(30);
   });
 
   test('a Modern fader is filled up to its position', () => {

@@ -1,5 +1,7 @@
 import type { Size } from '@/core/surface/geometry';
 import type { ControlVisual } from '@/core/surface/visuals';
+import { drawAlgorithm } from './controls/drawAlgorithm';
+import { drawBar } from './controls/drawBar';
 import { drawButton } from './controls/drawButton';
 import { drawDisplay } from './controls/drawDisplay';
 import { drawEnvelope } from './controls/drawEnvelope';
@@ -9,6 +11,7 @@ import { drawKeyswitch } from './controls/drawKeyswitch';
 import { drawKnob } from './controls/drawKnob';
 import { drawPad } from './controls/drawPad';
 import { drawPanel } from './controls/drawPanel';
+import { drawRateLevel } from './controls/drawRateLevel';
 import { drawSetList } from './controls/drawSetList';
 import { drawStepper } from './controls/drawStepper';
 import { drawTempo } from './controls/drawTempo';
@@ -34,10 +37,16 @@ export function drawControlVisual(painter: Painter, visual: ControlVisual, size:
       return drawXyPad(painter, visual, size, theme);
     case 'envelope':
       return drawEnvelope(painter, visual, size, theme);
+    case 'rateLevel':
+      return drawRateLevel(painter, visual, size, theme);
     case 'stepper':
       return drawStepper(painter, visual, size, theme);
     case 'display':
       return drawDisplay(painter, visual, size, theme);
+    case 'bar':
+      return drawBar(painter, visual, size, theme);
+    case 'algorithm':
+      return drawAlgorithm(painter, visual, size, theme);
     case 'keyboard':
       return drawKeyboard(painter, visual, size, theme);
     case 'tempo':

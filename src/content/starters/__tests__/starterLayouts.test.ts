@@ -3,6 +3,7 @@ import { createFixtureId } from '@tests/modularFixtures';
 import { createModularDocument } from '@tests/modularHarness';
 import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { convertToRect } from '@/core/document/layout/layoutFrames';
+import { listUncoveredModules } from '@/core/document/layout/panelContents';
 import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import { listRequiredFeatures } from '@/core/document/plans/requiredFeatures';
 import { STARTER_LAYOUTS } from '../starterLayouts';
@@ -25,8 +26,8 @@ describe.each(starters)('$id', ({ document }) => {
   });
 
   test('has no overlapping controls', () => {
-    const overlapping = document.pages.flatMap(({ modules }) => {
-      const controls = modules.filter(({ kind }) => kind !== 'panel');
+    const overlapping = document.pages.flatMap((page) => {
+      const controls = listUncoveredModules(page).filter(({ kind }) => kind !== 'panel');
       return controls.filter((first) =>
         controls.some(
           (second) =>

@@ -34,8 +34,9 @@ export function createModuleVisibility(
     overrides[moduleId] ?? findModule(moduleId)?.startsHidden === true;
 
   function setHidden(moduleId: string, nextIsHidden: boolean): void {
-    const module = findModule(moduleId);
-    if (!module || nextIsHidden === isHidden(moduleId)) return;
+    const changedState = registry.findState(moduleId);
+    if (!changedState || nextIsHidden === isHidden(moduleId)) return;
+    const { module } = changedState;
     overrides = { ...overrides, [moduleId]: nextIsHidden };
     if (nextIsHidden === Boolean(module.startsHidden)) delete overrides[moduleId];
     if (nextIsHidden) {
@@ -43,6 +44,8 @@ export function createModuleVisibility(
       const hiddenModules = new Set([module, ...(page ? listPanelContents(page, module) : [])]);
       touches.endTouches((state) => hiddenModules.has(state.module));
     }
+    // Redraws the button that selects the module as a tab.
+    registry.notifyChange(changedState);
     changes.emit();
   }
 

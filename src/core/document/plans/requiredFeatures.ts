@@ -44,6 +44,7 @@ export function listModuleFeatures(module: ControlModule): Feature[] {
   const hasBackground = module.texture ?? module.imageUri ?? module.effect;
   return listDistinctFeatures([
     module.style === 'standard' ? undefined : 'controlStyles',
+    module.kind === 'rateLevel' ? 'controlStyles' : undefined,
     module.stepList?.length ? 'multiStep' : undefined,
     hasBackground ? 'backgrounds' : undefined,
     module.kind === 'setList' ? 'setLists' : undefined,

@@ -1,3 +1,5 @@
+import { shallowEqual } from 'fast-equals';
+
 import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
@@ -7,7 +9,8 @@ import type { ControlVisual } from '@/core/surface/visuals';
 import type { DragPreview } from './canvasDrags';
 import { translateFrame } from '@/core/document/layout/layoutFrames';
 import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
-import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
+import { listDependencyIds } from '@/core/moduleKinds/moduleSources';
+import { createRestingVisual, type FindModule } from '@/core/moduleKinds/moduleVisual';
 
 /** The dotted page background behind the modules. */
 interface PageVisual {
@@ -19,7 +22,7 @@ type EditorControl = SurfaceControl<EditorVisual>;
 
 interface CachedControl {
   module: ControlModule;
-  source: ControlModule | undefined;
+  dependencies: readonly (ControlModule | undefined)[];
   control: EditorControl;
 }
 
@@ -58,7 +61,7 @@ export function applyPreview(
 export type BuildEditorScene = (
   page: Size,
   modules: readonly ControlModule[],
-  findSource: (moduleId: string) => ControlModule | undefined
+  findSource: FindModule
 ) => SurfaceScene<EditorVisual>;
 
 /** An unchanged module gets the same control in every scene, and so keeps its recorded picture. */
@@ -82,15 +85,17 @@ export function createEditorSceneBuilder(middleC: MiddleC): BuildEditorScene {
 
   return (page, modules, findSource) => {
     const controls = modules.map((module) => {
-      const source = module.sourceModuleId ? findSource(module.sourceModuleId) : undefined;
+      const dependencies = listDependencyIds(module).map(findSource);
       const cached = cache.get(module.id);
-      if (cached?.module === module && cached.source === source) return cached.control;
+      if (cached?.module === module && shallowEqual(cached.dependencies, dependencies)) {
+        return cached.control;
+      }
       const control = {
         key: module.id,
         frame: getModuleFrame(module),
-        getVisual: () => createRestingVisual(module, middleC, source),
+        getVisual: () => createRestingVisual(module, middleC, findSource),
       };
-      cache.set(module.id, { module, source, control });
+      cache.set(module.id, { module, dependencies, control });
       return control;
     });
     return createStaticScene(page, [getPageControl(page), ...controls]);

@@ -2,7 +2,7 @@ import { getModuleFrame } from '@/core/controllers/modular/scene/moduleFrame';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { getModuleName } from '@/core/document/layout/moduleNames';
 import { listUncoveredModules } from '@/core/document/layout/panelContents';
-import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
+import { createRestingVisual, type FindModule } from '@/core/moduleKinds/moduleVisual';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
 import type { SurfaceControl, SurfaceScene } from '@/core/surface/scene';
 import type { ControlVisual } from '@/core/surface/visuals';
@@ -16,6 +16,7 @@ export interface TargetVisual {
 
 interface TargetSceneOptions {
   middleC: MiddleC;
+  findModule: FindModule;
   targetIds: ReadonlySet<string>;
   chosenId: string | undefined;
   onChoose: (moduleId: string) => void;
@@ -24,7 +25,7 @@ interface TargetSceneOptions {
 /** A still picture of `page`, in which a tap on a target chooses it. */
 export function createTargetScene(
   page: ControllerPage,
-  { middleC, targetIds, chosenId, onChoose }: TargetSceneOptions
+  { middleC, findModule, targetIds, chosenId, onChoose }: TargetSceneOptions
 ): SurfaceScene<TargetVisual> {
   const controls = listUncoveredModules(page).map((module): SurfaceControl<TargetVisual> => {
     const isTarget = targetIds.has(module.id);
@@ -32,7 +33,11 @@ export function createTargetScene(
     const control = {
       key: module.id,
       frame: getModuleFrame(module),
-      getVisual: () => ({ moduleVisual: createRestingVisual(module, middleC), isTarget, isChosen }),
+      getVisual: () => ({
+        moduleVisual: createRestingVisual(module, middleC, findModule),
+        isTarget,
+        isChosen,
+      }),
     };
     if (!isTarget) return control;
     const activate = (): void => onChoose(module.id);

@@ -21,13 +21,14 @@ import {
 import {
   type ControllerLayout,
   filterModules,
+  listModules,
   mapPageModules,
   removeDanglingSources,
   replacePage,
 } from '../layout';
 import { chordSchema } from '@/core/moduleKinds/padChord';
 import { listSwitchedTabs } from '@/core/document/layout/panelContents';
-import { describeLostTargets } from '../moduleLinks';
+import { describeLostSources, describeLostTargets } from '../moduleLinks';
 
 /** Common fields, and those of one kind. The caller passes the latter only to that kind. */
 export type ModuleChanges<TModule = ControlModule> = TModule extends unknown
@@ -88,13 +89,20 @@ export function moveModules(
   });
 }
 
-/** Actions keep a deleted target, so that pasting it back restores them. The notice names them. */
+/**
+ * Actions and graphs keep a deleted id, so that pasting the module back restores them. The notice
+ * names them, and the displays that lose their source.
+ */
 export function acceptDeletion(
   layout: ControllerLayout,
   deletedIds: ReadonlySet<string>,
   { document }: EditContext
 ): EditResult {
-  const notice = describeLostTargets({ ...document, pages: layout.pages }, deletedIds);
+  const notices = [
+    describeLostTargets({ ...document, pages: layout.pages }, deletedIds),
+    describeLostSources(listModules(layout), deletedIds),
+  ];
+  const notice = notices.filter(Boolean).join(' ') || undefined;
   return { status: 'applied', layout: removeDanglingSources(layout), notice };
 }
 

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
-import type { DisplayVisual } from '@/core/surface/visuals';
+import { describeFmAlgorithm, getFmAlgorithmNumber } from '@/core/surface/fmAlgorithms';
+import type { ControlVisual } from '@/core/surface/visuals';
 import { commonFieldsSchema } from '../commonFields';
 import type { ControlContext, ControlParts } from '../controlContext';
 import type { ModuleKindDefinition } from '../ModuleKindDefinition';
-import { getPosition, getValueColor, type ModuleState } from '../moduleState';
-import { convertPositionToTravel } from '../positions';
+import { describeReadout, getBarLevel, getShownState, type ModuleSources } from '../moduleSources';
+import { getValueColor, type ModuleState } from '../moduleState';
 import { createCcFields } from '../sharedMembers';
 import { formatPosition, getPositionReadout } from '../valueText';
 
@@ -14,38 +15,57 @@ export const displaySchema = commonFieldsSchema.extend({ kind: z.literal('displa
 
 type DisplayModule = z.infer<typeof displaySchema>;
 
+/** For the user: why a bar or a diagram shows no value of `shownState`. */
+function describeMissingValue(shownState: ModuleState): string | undefined {
+  const { kind, events } = shownState.module;
+  if (kind === 'display' && events.length === 0) return 'No source';
+  return shownState.isUnknown ? 'Unknown' : undefined;
+}
+
 function createVisual(
   state: ModuleState<DisplayModule>,
   _middleC: MiddleC,
-  sourceState: ModuleState
-): DisplayVisual {
-  const readout = sourceState.definition.getReadout(sourceState);
+  sources: ModuleSources
+): ControlVisual {
+  const shownState = getShownState(state, sources);
   const { label, style } = state.module;
-  const travel = convertPositionToTravel(sourceState.module, getPosition(sourceState));
-  const level = style === 'meter' ? (sourceState.isUnknown ? 0 : travel) : undefined;
-  return { ...readout, kind: 'display', color: getValueColor(state), label, level };
+  const color = getValueColor(state);
+  const level = getBarLevel(shownState);
+  const notice = describeMissingValue(shownState);
+  if (style === 'bar') return { kind: 'bar', color, label, level, notice };
+  if (style === 'fmAlgorithm') {
+    return { kind: 'algorithm', color, algorithmNumber: getFmAlgorithmNumber(level), notice };
+  }
+  const readout = shownState.definition.getReadout(shownState);
+  const meterLevel = style === 'meter' ? level : undefined;
+  return { ...readout, kind: 'display', color, label, level: meterLevel };
 }
 
-/** A tap calls `onTypeValue` with the module that the display shows, if it has a value to type. */
+function describeValue({ style }: DisplayModule, shownState: ModuleState): string {
+  if (style === 'bar') return describeMissingValue(shownState) ?? describeReadout(shownState);
+  if (style !== 'fmAlgorithm') return describeReadout(shownState);
+  const algorithmNumber = getFmAlgorithmNumber(getBarLevel(shownState));
+  return describeMissingValue(shownState) ?? describeFmAlgorithm(algorithmNumber);
+}
+
+/**
+ * A tap calls `onTypeValue` with the module that the display shows, if it has a value to type.
+ * A bar takes no tap, because it is usually lower than a touch target.
+ */
 function createControl(context: ControlContext<DisplayModule>): ControlParts {
-  const { model, state, middleC, label, onTypeValue } = context;
-  const { sourceModuleId = state.module.id, helpText } = state.module;
-  const shownState = model.findModuleState(sourceModuleId) ?? state;
-  const onTap = shownState.definition.canTypeValue(shownState.module)
-    ? () => onTypeValue?.(shownState)
-    : undefined;
+  const { model, state, label, onTypeValue } = context;
+  const { style, helpText } = state.module;
+  const shownState = getShownState(state, model);
+  const takesTap = style !== 'bar' && shownState.definition.canTypeValue(shownState.module);
+  const onTap = takesTap ? () => onTypeValue?.(shownState) : undefined;
   return {
-    getVisual: () => createVisual(state, middleC, shownState),
     behavior: onTap && { begin: () => ({ end: (reason) => reason === 'lift' && onTap() }) },
     accessibility: [
       {
         label,
         role: 'text',
         hint: helpText,
-        getState() {
-          const { valueText, unit } = shownState.definition.getReadout(shownState);
-          return { text: unit ? `${valueText} ${unit}` : valueText };
-        },
+        getState: () => ({ text: describeValue(state.module, shownState) }),
         activate: onTap,
       },
     ],
@@ -55,7 +75,7 @@ function createControl(context: ControlContext<DisplayModule>): ControlParts {
 export const displayDefinition: ModuleKindDefinition<DisplayModule> = {
   name: 'Display',
   defaults: { w: 18, h: 6 },
-  styles: ['standard', 'meter'],
+  styles: ['standard', 'meter', 'bar', 'fmAlgorithm'],
   triggers: ['change'],
   axisTriggers: [],
   createPlayableFields: (createId) => createCcFields(createId),

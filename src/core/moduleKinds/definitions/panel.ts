@@ -10,13 +10,16 @@ export const panelSchema = commonFieldsSchema.extend({
   kind: z.literal('panel'),
   /** Shown with its contents on the other pages too, in front of their own modules. */
   isOnEveryPage: z.boolean().optional(),
+  /** A dot in the title row shows whether the devices of the modules on it are connected. */
+  showsConnection: z.boolean().optional(),
 });
 
 type PanelModule = z.infer<typeof panelSchema>;
 
 function createVisual({ module }: ModuleState<PanelModule>): PanelVisual {
   const { color, label, caption, texture, imageUri, effect } = module;
-  return { kind: 'panel', color, label, detail: caption, texture, imageUri, effect };
+  const connectionDot = module.showsConnection ? 'closed' : undefined;
+  return { kind: 'panel', color, label, detail: caption, connectionDot, texture, imageUri, effect };
 }
 
 export const panelDefinition: ModuleKindDefinition<PanelModule> = {

@@ -20,6 +20,10 @@ export const xySchema = commonFieldsSchema.extend({ kind: z.literal('xy') });
 
 type XyModule = z.infer<typeof xySchema>;
 
+/** The coordinates of a pad that only morphs mean nothing to the user. */
+const showsValues = ({ morphPresetIds, events }: XyModule): boolean =>
+  morphPresetIds === undefined || events.length > 0;
+
 function createVisual(state: ModuleState<XyModule>): XyVisual {
   const [xText = '', yText = ''] = listValueTexts(state);
   return {
@@ -27,6 +31,7 @@ function createVisual(state: ModuleState<XyModule>): XyVisual {
     color: getValueColor(state),
     axisLabels: state.module.axisLabels ?? ['X', 'Y'],
     valueTexts: [xText, yText],
+    showsValues: showsValues(state.module),
     x: getPosition(state),
     y: getPosition(state, 1),
     isTouched: state.touchCount > 0,
@@ -35,9 +40,9 @@ function createVisual(state: ModuleState<XyModule>): XyVisual {
   };
 }
 
-function createControl(context: ControlContext): ControlParts {
+function createControl(context: ControlContext<XyModule>): ControlParts {
   const { module } = context.state;
-  const geometry = getXyGeometry(context.frame);
+  const geometry = getXyGeometry(context.frame, showsValues(module));
   const { callbacks, getTouch } = createTouchCallbacks(context);
   const onDoubleTap = (): void => getTouch()?.setPositions(context.state.defaultPositions);
 

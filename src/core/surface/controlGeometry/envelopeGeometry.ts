@@ -50,16 +50,18 @@ export function getEnvelopeHandles(
   ];
 }
 
+export function findNearestHandleIndex(handles: readonly Point[], point: Point): number {
+  const distances = handles.map((handle) => getDistance(handle, point));
+  return distances.indexOf(Math.min(...distances));
+}
+
 /** The index of the stage whose handle is nearest to `point`. */
 export function findEnvelopeStage(
   geometry: EnvelopeGeometry,
   positions: readonly number[],
   point: Point
 ): number {
-  const distances = getEnvelopeHandles(geometry, positions).map((handle) =>
-    getDistance(handle, point)
-  );
-  return distances.indexOf(Math.min(...distances));
+  return findNearestHandleIndex(getEnvelopeHandles(geometry, positions), point);
 }
 
 /** The slider axis that keeps the handle of a stage under the finger. */

@@ -4,7 +4,7 @@ import { insetRect, type Point, type Rect, type Size } from '../geometry';
 const READOUT_HEIGHT = 24;
 
 export interface XyGeometry {
-  /** The row with both axes' labels and values. Absent in a small frame. */
+  /** The row with both axes' labels and values. Absent in a small frame, or without `showsValues`. */
   readout?: Rect;
   field: Rect;
   /** Where the center of the puck can be. */
@@ -12,8 +12,8 @@ export interface XyGeometry {
   puckRadius: number;
 }
 
-export function getXyGeometry({ width, height }: Size): XyGeometry {
-  const top = width >= 100 && height >= 96 ? READOUT_HEIGHT : 0;
+export function getXyGeometry({ width, height }: Size, showsValues = true): XyGeometry {
+  const top = showsValues && width >= 100 && height >= 96 ? READOUT_HEIGHT : 0;
   const field = { x: 0, y: top, width, height: height - top };
   const puckRadius = Math.min(18, Math.min(field.width, field.height) / 6);
   return {

@@ -174,6 +174,14 @@ test('a display shows the module that is chosen as its source', async () => {
   expect(getDraft().pages[0].modules[1].sourceModuleId).toBe(getFader().id);
 });
 
+test('a rate/level graph takes the module that is chosen for a stage', async () => {
+  const { getDraft, getFader } = await openEditor({ plan: 'pro' });
+  await pressButtons('Add Rate/level');
+  await pressButtons(/^Decay level: /);
+  await pressElement('radio', 'Fader 1');
+  expect(getDraft().pages[0].modules[1].stages).toEqual([{}, { levelId: getFader().id }, {}, {}]);
+});
+
 test('leaving with Discard removes the changes', async () => {
   const { getDraft, getSaved } = await openEditor();
   await pressButtons('Add Knob');

@@ -14,8 +14,8 @@ export interface KindEditor {
   defaultLabels: readonly string[];
   /** Undefined: the kind has no steps. */
   steps: { unsteppedName: string; hasEqualSteps: boolean } | undefined;
-  /** Whether the module shows the value of another one, can be shown by one, or neither. */
-  displayRole: 'display' | 'source' | 'none';
+  /** Whether a display can show the module's value. */
+  displayRole: 'source' | 'none';
   /** Below the color. */
   lookFields: readonly ModuleFields[];
   /** At the top of Behavior. */

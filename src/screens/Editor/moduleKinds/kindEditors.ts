@@ -8,6 +8,7 @@ import { keyswitchEditor } from './keyswitch';
 import { knobEditor } from './knob';
 import { padEditor } from './pad';
 import { panelEditor } from './panel';
+import { rateLevelEditor } from './rateLevel';
 import { setListEditor } from './setList';
 import { stepperEditor } from './stepper';
 import { tempoEditor } from './tempo';
@@ -28,6 +29,7 @@ const KIND_EDITORS: Record<ModuleKind, KindEditor> = {
   panel: panelEditor,
   tempo: tempoEditor,
   setList: setListEditor,
+  rateLevel: rateLevelEditor,
 };
 
 export function getKindEditor(kind: ModuleKind): KindEditor {

@@ -14,27 +14,30 @@ import { applyOpacity, mixWithBlack, getShades } from '../shades';
 import { shrinkTextStyle, type SurfaceTextStyle, wrapText } from '../text';
 import type { ControlTheme, KeyShape, KeyTextColors } from '../themes/ControlTheme';
 import { fitRadius } from '../themes/sharedParts';
+import { drawLevelTrack } from './drawBar';
 
 const LAMP_ROW_HEIGHT = 10;
 const DETAIL_HEIGHT = 15;
+const BAR_ROW_HEIGHT = 14;
+const BAR_THICKNESS = 4;
 /** In a legend up to this high, such as that of a DAW key, an icon and its label are small. */
 const COMPACT_ICON_HEIGHT = 64;
 
-export type KeyLegend = Pick<ButtonVisual, 'label' | 'detail' | 'icon' | 'hasIndicator'>;
+export type KeyLegend = Pick<ButtonVisual, 'label' | 'detail' | 'icon' | 'hasIndicator' | 'level'>;
 
 interface LegendRow {
   height: number;
   draw: (rect: Rect) => void;
 }
 
-/** Stacks a key's lamp, icon, label and detail in `area`, leaving out what has no room. */
+/** Stacks a key's lamp, icon, label, detail and bar in `area`, leaving out what has no room. */
 export function drawKeyLegend(
   painter: Painter,
   legend: KeyLegend,
   look: { area: Rect; key: KeyShape; colors: KeyTextColors; theme: ControlTheme }
 ): void {
   const { area, key, colors, theme } = look;
-  const { label, detail, icon } = legend;
+  const { label, detail, icon, level } = legend;
   const isTall = area.height > COMPACT_ICON_HEIGHT;
   const isCompact = (icon !== undefined && !isTall) || area.width < 56;
   const fullSize = theme.keyText.size * clamp(Math.min(area.width / 150, area.height / 70), 1, 1.5);
@@ -55,6 +58,7 @@ export function drawKeyLegend(
   const smallIconSize = label === '' ? Math.min(26, area.height * 0.65, area.width * 0.8) : 16;
   const iconSize = isTall ? Math.max(tallIconSize, smallIconSize) : smallIconSize;
   const iconRowHeight = iconSize + (isTall ? 6 : 2);
+  const hasBar = level !== undefined && reserveHeight(BAR_ROW_HEIGHT);
   const hasIcon = icon !== undefined && reserveHeight(iconRowHeight);
   const hasDetail = Boolean(detail) && reserveHeight(DETAIL_HEIGHT);
   const { drawIndicator } = theme;
@@ -77,6 +81,14 @@ export function drawKeyLegend(
       height: DETAIL_HEIGHT,
       draw: (rect) => painter.drawText(detail ?? '', rect, style),
     });
+  }
+  if (hasBar) {
+    const barLook = { color: colors.label, trackColor: applyOpacity(colors.label, 0.22), theme };
+    const drawBarRow = (rect: Rect): void => {
+      const track = centerRect(getRectCenter(rect), rect.width * 0.8, BAR_THICKNESS);
+      drawLevelTrack(painter, track, level, barLook);
+    };
+    rows.push({ height: BAR_ROW_HEIGHT, draw: drawBarRow });
   }
 
   // Above a bevel the rows move closer together, so that none is left out.

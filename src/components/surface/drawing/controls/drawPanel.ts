@@ -4,10 +4,12 @@ import {
   centerRect,
   getBounds,
   getRectCenter,
+  type Point,
   type Rect,
   type Size,
 } from '@/core/surface/geometry';
-import type { PanelVisual } from '@/core/surface/visuals';
+import type { ConnectionDot, PanelVisual } from '@/core/surface/visuals';
+import { palette } from '@/theme/tokens';
 import type { Painter } from '../Painter';
 import { createVerticalGradient, getPaint } from '../paints';
 import { applyOpacity, BLACK, mixWithBlack, getShades } from '../shades';
@@ -19,6 +21,13 @@ const TITLE_SCRIM_HEIGHT = 56;
 const DETAIL_GAP = 12;
 /** A tint in the full hue would hide the light labels of the controls on the panel. */
 const TINT_DARKENING = 0.68;
+const DOT_RADIUS = 4;
+const DOT_GAP = 7;
+const DOT_COLORS = {
+  connected: palette.statusConnected,
+  waiting: palette.statusWaiting,
+  lost: palette.statusLost,
+};
 
 /** Fills `rect` without distortion, cropping what overhangs. */
 function drawCoverImage(painter: Painter, image: SkImage, rect: Rect): void {
@@ -43,9 +52,25 @@ function drawMissingImageNotice(painter: Painter, rect: Rect, theme: ControlThem
   painter.drawText('Image missing. Choose it again.', row, { ...theme.labelText, align: 'left' });
 }
 
+/** In the colors of the toolbar's StatusDot. */
+function drawConnectionDot(
+  painter: Painter,
+  dot: ConnectionDot,
+  center: Point,
+  theme: ControlTheme
+): void {
+  if (dot === 'closed') {
+    painter.strokeCircle(center, DOT_RADIUS - 0.5, palette.textSecondary);
+    return;
+  }
+  if (theme.hasFills)
+    painter.fillCircle(center, DOT_RADIUS + 2, applyOpacity(DOT_COLORS[dot], 0.18));
+  painter.fillCircle(center, DOT_RADIUS, DOT_COLORS[dot]);
+}
+
 export function drawPanel(
   painter: Painter,
-  { color, label, detail = '', texture, imageUri, effect }: PanelVisual,
+  { color, label, detail = '', connectionDot, texture, imageUri, effect }: PanelVisual,
   size: Size,
   theme: ControlTheme
 ): void {
@@ -79,11 +104,16 @@ export function drawPanel(
 
   const row = { ...theme.titleMargin, width: size.width - 2 * theme.titleMargin.x, height: 20 };
   const detailRect = { ...row, x: row.x + row.width / 2, width: row.width / 2 };
-  const detailWidth = painter.drawText(hasTitleRow ? detail : '', detailRect, {
+  let detailWidth = painter.drawText(hasTitleRow ? detail : '', detailRect, {
     ...theme.labelText,
     size: theme.labelText.size - 1,
     align: 'right',
   });
+  if (connectionDot && hasTitleRow) {
+    detailWidth += 2 * DOT_RADIUS + (detailWidth > 0 ? DOT_GAP : 0);
+    const center = { x: row.x + row.width - detailWidth + DOT_RADIUS, y: getRectCenter(row).y };
+    drawConnectionDot(painter, connectionDot, center, theme);
+  }
   const titleRect = { ...row, width: row.width - (detailWidth > 0 ? detailWidth + DETAIL_GAP : 0) };
   theme.drawPanelTrim(painter, { rect, radius, shades, title, titleRect });
 }

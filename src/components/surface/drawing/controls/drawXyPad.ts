@@ -45,7 +45,7 @@ export function drawXyPad(
   size: Size,
   theme: ControlTheme
 ): void {
-  const geometry = getXyGeometry(size);
+  const geometry = getXyGeometry(size, visual.showsValues);
   const { field, readout, puckRadius } = geometry;
   const shades = getShades(visual.color);
   const radius = fitRadius(field, theme.radii.well, 0.25);

@@ -1,6 +1,10 @@
+import { shallowEqual } from 'fast-equals';
+
 import { createListeners } from '@/core/common/listeners';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { getModuleName } from '@/core/document/layout/moduleNames';
+import { listPanelContents } from '@/core/document/layout/panelContents';
+import { listDependencyIds } from '@/core/moduleKinds/moduleSources';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { convertToRect } from '@/core/document/layout/layoutFrames';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
@@ -10,12 +14,21 @@ import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import type { ModularModel } from '../modularModel';
 import { getPageSize } from './pageZoom';
 import { getModuleFrame } from './moduleFrame';
+import { type ConnectionSource, showConnection } from './showConnection';
 import { showHostAppearance } from './showHostAppearance';
 
 export interface PageSceneOptions {
   middleC: MiddleC;
   /** The user tapped a display to type a value for the module with `state`. */
   onTypeValue?: (state: ModuleState) => void;
+  /** Absent: the dots of panels with `showsConnection` show no state. */
+  connections?: ConnectionSource;
+}
+
+interface BuiltControl {
+  control: SurfaceControl<ControlVisual>;
+  /** The modules of `listDependencyIds`, as they were when `control` was created. */
+  dependencies: readonly (ControlModule | undefined)[];
 }
 
 /**
@@ -26,9 +39,9 @@ export function createPageSceneBuilder(
   model: ModularModel,
   options: PageSceneOptions
 ): (page: ControllerPage) => SurfaceScene<ControlVisual> {
-  const { middleC, onTypeValue } = options;
+  const { middleC, onTypeValue, connections } = options;
   const localChanges = createListeners<[string]>();
-  let controlsByModule = new Map<ControlModule, SurfaceControl<ControlVisual>>();
+  let builtByModule = new Map<ControlModule, BuiltControl>();
 
   function createControl(module: ControlModule): SurfaceControl<ControlVisual> | undefined {
     const key = module.id;
@@ -49,40 +62,54 @@ export function createPageSceneBuilder(
       key,
       frame,
       hitFrame: convertToRect(module),
-      getVisual: () => state.definition.createVisual(state, middleC, state),
+      getVisual: () => state.definition.createVisual(state, middleC, model),
       ...state.definition.createControl(context),
     };
     return showHostAppearance(control, state, context.label);
   }
 
   return (page) => {
-    const previousControls = controlsByModule;
-    controlsByModule = new Map();
-    // A display is redrawn when its source changes, which may be on another page.
+    const previouslyBuilt = builtByModule;
+    builtByModule = new Map();
+    const controls: SurfaceControl<ControlVisual>[] = [];
+    const connectionKeys: string[] = [];
+    // A control is redrawn when a dependency changes, which may be on another page.
     const keysByModuleId = new Map<string, string[]>();
     for (const module of page.modules) {
-      const { id, sourceModuleId } = module;
-      // A bound display depends on its source too, which may have been edited.
-      const reusedControl = sourceModuleId ? undefined : previousControls.get(module);
-      const control = reusedControl ?? createControl(module);
+      const dependencyIds = listDependencyIds(module);
+      const dependencies = dependencyIds.map((id) => model.findModuleState(id)?.module);
+      const previous = previouslyBuilt.get(module);
+      const isReusable = previous && shallowEqual(previous.dependencies, dependencies);
+      const control = isReusable ? previous.control : createControl(module);
       if (!control) continue;
-      controlsByModule.set(module, control);
-      for (const shownId of sourceModuleId ? [id, sourceModuleId] : [id]) {
-        keysByModuleId.set(shownId, [...(keysByModuleId.get(shownId) ?? []), id]);
+      builtByModule.set(module, { control, dependencies });
+      for (const shownId of [module.id, ...dependencyIds]) {
+        keysByModuleId.set(shownId, [...(keysByModuleId.get(shownId) ?? []), module.id]);
+      }
+      if (connections && module.kind === 'panel' && module.showsConnection) {
+        const panel = { name: getModuleName(module), contents: listPanelContents(page, module) };
+        controls.push(showConnection(control, panel, connections));
+        connectionKeys.push(module.id);
+      } else {
+        controls.push(control);
       }
     }
     return {
       ...getPageSize(page),
-      controls: [...controlsByModule.values()],
+      controls,
       trackPointer: model.deferPageRules,
       subscribe(invalidate) {
         const unsubscribeLocal = localChanges.subscribe(invalidate);
         const unsubscribeDevice = model.onModuleChange((moduleId) => {
           keysByModuleId.get(moduleId)?.forEach((key) => invalidate(key));
         });
+        const unsubscribeStatus = connections?.onStatus(() => {
+          for (const key of connectionKeys) invalidate(key);
+        });
         return () => {
           unsubscribeLocal();
           unsubscribeDevice();
+          unsubscribeStatus?.();
         };
       },
     };

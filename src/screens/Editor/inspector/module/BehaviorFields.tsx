@@ -5,6 +5,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { canRandomize } from '@/core/controllers/modular/soundDesign/randomizeRules';
 import { hasStoredValue } from '@/core/moduleKinds/moduleProperties';
+import { canHaveSource } from '@/core/moduleKinds/moduleSources';
 import { canHaveLfo, getMorphPresetCount } from '@/core/moduleKinds/movement';
 import { LfoFields } from './LfoFields';
 import { MorphFields } from './MorphFields';
@@ -20,14 +21,14 @@ import { getKindEditor } from '../../moduleKinds/kindEditors';
 export const BehaviorFields = memo(
   function BehaviorFields({ module }: ModuleFieldsProps): ReactElement {
     const form = useModuleForm(module);
-    const { displayRole, modeFields, switchFields } = getKindEditor(module.kind);
+    const { modeFields, switchFields } = getKindEditor(module.kind);
     return (
       <>
         <SectionHeader title="Behavior" />
         {modeFields.map((Fields, index) => (
           <Fields key={index} module={module} />
         ))}
-        {displayRole === 'display' && <SourceField module={module} />}
+        {canHaveSource(module) && <SourceField module={module} />}
         <View>
           {switchFields.map((Fields, index) => (
             <Fields key={index} module={module} />

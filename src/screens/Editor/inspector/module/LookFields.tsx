@@ -28,6 +28,8 @@ const STYLE_NAMES: Record<ModuleStyle, string> = {
   outline: 'Outline',
   round: 'Round',
   meter: 'Meter',
+  bar: 'Level bar',
+  fmAlgorithm: 'DX7 algorithm',
 };
 
 export function createStyleOption(style: ModuleStyle): ChoiceOption<ModuleStyle> {

@@ -1,0 +1,106 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { PickerSheet } from '@/components/fields/PickerSheet';
+import { SelectButton } from '@/components/fields/SelectButton';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
+import { getModuleName } from '@/core/document/layout/moduleNames';
+import { listModules } from '@/core/editor/layout';
+import { canBeStageSource } from '@/core/moduleKinds/definitions/rateLevel';
+import type { ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
+import { ENVELOPE_STAGE_NAMES } from '@/core/surface/controlGeometry/envelopeGeometry';
+import { palette } from '@/theme/tokens';
+import { type ModuleFieldsProps, useUpdateModule } from '../moduleFields/useModuleForm';
+import { useWorkspaceState } from '../workspace';
+import type { KindEditor } from './KindEditor';
+
+const PARTS = [
+  { field: 'rateId', name: 'rate' },
+  { field: 'levelId', name: 'level' },
+] as const;
+
+interface StageSourceFieldProps {
+  label: string;
+  sourceId: string | undefined;
+  onChange: (sourceId: string | undefined) => void;
+}
+
+function StageSourceField({ label, sourceId, onChange }: StageSourceFieldProps): ReactElement {
+  const layout = useWorkspaceState((state) => state.layout);
+  const { pages } = layout;
+  const [isOpen, setIsOpen] = useState(false);
+  const source = listModules(layout).find(({ id }) => id === sourceId);
+  const placeholder = sourceId === undefined ? 'Choose' : 'Deleted';
+  return (
+    <>
+      <SelectButton
+        label={label}
+        valueLabel={source ? getModuleName(source) : placeholder}
+        style={formStyles.cell}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PickerSheet<string | undefined>
+          title={label}
+          emptyText="Add a fader, knob or stepper for it first."
+          options={pages.flatMap((page) =>
+            page.modules.filter(canBeStageSource).map((module) => ({
+              value: module.id,
+              label: getModuleName(module),
+              description: pages.length > 1 ? page.name : undefined,
+            }))
+          )}
+          value={sourceId}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function StageFields({ module }: { module: ModuleOfKind<'rateLevel'> }): ReactElement {
+  const updateModule = useUpdateModule(module.id);
+  const { stages } = module;
+  return (
+    <>
+      <SectionHeader title="Stages" />
+      <AppText variant="label" color={palette.textSecondary}>
+        The graph shows and moves these controls, which send the messages. They can be on any page.
+      </AppText>
+      {stages.map((stage, stageIndex) => (
+        <FieldRow key={stageIndex} largeTextColumnCount={1}>
+          {PARTS.map(({ field, name }) => (
+            <StageSourceField
+              key={field}
+              label={`${ENVELOPE_STAGE_NAMES[stageIndex]} ${name}`}
+              sourceId={stage[field]}
+              onChange={(sourceId) =>
+                updateModule({
+                  stages: stages.map((other, index) =>
+                    index === stageIndex ? { ...other, [field]: sourceId } : other
+                  ),
+                })
+              }
+            />
+          ))}
+        </FieldRow>
+      ))}
+    </>
+  );
+}
+
+export const rateLevelEditor: KindEditor = {
+  icon: 'vector-polyline',
+  captionPlaceholder: undefined,
+  defaultLabels: [],
+  steps: undefined,
+  displayRole: 'none',
+  lookFields: [
+    ({ module }: ModuleFieldsProps): ReactNode =>
+      module.kind === 'rateLevel' && <StageFields module={module} />,
+  ],
+  modeFields: [],
+  switchFields: [],
+};
