@@ -45,8 +45,15 @@ export function getIncrementCount(module: ControlModule): number {
 export function getStepIndex(module: ControlModule, position: number): number {
   if (!hasStepList(module)) return Math.round(position * (getIncrementCount(module) - 1));
   const value = getRawValue(module, position);
-  const distances = (module.stepList ?? []).map((step) => Math.abs(step.value - value));
-  return distances.indexOf(Math.min(...distances));
+  let nearestIndex = 0;
+  let nearestDistance = Infinity;
+  module.stepList?.forEach((step, index) => {
+    const distance = Math.abs(step.value - value);
+    if (distance >= nearestDistance) return;
+    nearestIndex = index;
+    nearestDistance = distance;
+  });
+  return nearestIndex;
 }
 
 export function getStepPosition(module: ControlModule, stepIndex: number): number {

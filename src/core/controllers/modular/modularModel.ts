@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@/core/common/listeners';
 import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
 import type { ModuleInput } from '@/core/moduleKinds/ModuleInput';
+import { getMessageType, PROGRAM_CHANGE, SYSEX_START } from '@/core/protocols/midi/messages';
 import type {
   ControllerModel,
   EventListRunner,
@@ -90,8 +91,9 @@ export function createModularModel(
     receiveMidi(message, routeId = DEFAULT_MIDI_ROUTE_ID, isEcho = false) {
       feedback.receiveMidi(message, routeId);
       pageSelector.receiveMidi(message, routeId);
-      patchDumps.receiveMidi(message, routeId);
-      if (!isEcho) presetSelector.receiveMidi(message, routeId);
+      const type = getMessageType(message);
+      if (type === SYSEX_START) patchDumps.receiveMidi(message, routeId);
+      if (type === PROGRAM_CHANGE && !isEcho) presetSelector.receiveProgramChange(message, routeId);
     },
     receiveOsc(packet, routeId = DEFAULT_OSC_ROUTE_ID) {
       feedback.receiveOsc(packet, routeId);

@@ -3,7 +3,7 @@
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
 import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
-import { getMessageChannel, getMessageType, PROGRAM_CHANGE } from '@/core/protocols/midi/messages';
+import { getMessageChannel } from '@/core/protocols/midi/messages';
 import type { RouteId } from '@/core/runtime/routes/routeIds';
 import type { Movement } from './movement/createMovement';
 import { findPreset } from './presetEdits';
@@ -17,7 +17,7 @@ export interface PresetSelector {
   /** `causeRouteId` is the route whose incoming message caused the recall. */
   recall: (slot: number, causeRouteId?: RouteId) => void;
   /** Recalls the preset that a Program Change on the base channel selects. */
-  receiveMidi: (message: Uint8Array, routeId: RouteId) => void;
+  receiveProgramChange: (message: Uint8Array, routeId: RouteId) => void;
   getSlot: () => number | undefined;
   setSlot: (slot: number | undefined) => void;
   /** Like `setSlot`, but notifies no listener. */
@@ -56,8 +56,7 @@ export function createPresetSelector(dependencies: PresetSelectorDependencies): 
 
   return {
     recall,
-    receiveMidi(message, routeId) {
-      if (getMessageType(message) !== PROGRAM_CHANGE) return;
+    receiveProgramChange(message, routeId) {
       const { controller } = getDocument();
       if (controller.programChangeTarget !== 'preset' || !isOnScreen()) return;
       const { baseChannel } = getMidiDestination(controller, routeId);

@@ -94,12 +94,13 @@ export function pressTouchEvents(
   state: ModuleState
 ): Hold {
   const touchEvents = state.module.events.filter((event) => isTouchTrigger(event.trigger));
-  const hold = player.press(registry.createSource(state, touchEvents));
+  const hold =
+    touchEvents.length > 0 ? player.press(registry.createSource(state, touchEvents)) : undefined;
   return {
     release() {
       context.midi.flush();
       context.osc.flush();
-      hold.release();
+      hold?.release();
     },
   };
 }

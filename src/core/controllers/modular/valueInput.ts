@@ -28,12 +28,13 @@ function getSteppedPosition(state: ModuleState, axisIndex: number, stepCount: nu
 export function beginValueTouch(input: InputDependencies, state: ModuleState): ValueTouch {
   const { registry, player, touches } = input;
   const { module } = state;
-  const source = registry.createSource(state);
   const touchHold = pressTouchEvents(input, state);
   const springPositions = module.hasSpringReturn ? state.defaultPositions : undefined;
   const springHold =
     springPositions &&
-    player.holdValues(source, (event) => selectEventPositions(module, event, springPositions));
+    player.holdValues(registry.createSource(state), (event) =>
+      selectEventPositions(module, event, springPositions)
+    );
 
   const touch = touches.addTouch(state, () => {
     if (springPositions) {
@@ -52,10 +53,12 @@ export function beginValueTouch(input: InputDependencies, state: ModuleState): V
   }
 
   return {
-    ...touch,
+    isActive: touch.isActive,
+    release: touch.release,
     setPositions,
     moveBySteps(stepCount, axisIndex = 0) {
-      if (module.isEndless && touch.isActive()) player.sendTicks(source, stepCount);
+      if (module.isEndless && touch.isActive())
+        player.sendTicks(registry.createSource(state), stepCount);
       const position = getSteppedPosition(state, axisIndex, stepCount);
       setPositions(replacePosition(state, axisIndex, position));
     },

@@ -3,14 +3,15 @@ import { carriesValue } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { MAX_EVENTS_PER_MODULE } from '@/core/common/limits';
 import { findBank, type ModuleState } from '@/core/moduleKinds/moduleState';
-import { type EventAddress, getEventAddress } from '@/core/eventTypes/eventAddress';
+import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import { getEventValue } from '@/core/eventTypes/eventValues';
 import { setModuleValue, type ValueDependencies } from '../setModuleValue';
 import { type FeedbackValue, isSameValue } from './addressIndex';
 import type { RoutedIndex } from './routedIndex';
 
 interface AddressedValue {
-  address: EventAddress;
+  /** Numbers the addresses of one bank, each with its route. */
+  addressId: number;
   value: FeedbackValue;
 }
 
@@ -24,11 +25,21 @@ function endsWithSequence(
   { steps }: EntrySequence,
   ignoresVelocity: boolean
 ): boolean {
-  return steps.every(({ address, value, event }, stepIndex) => {
-    const received = history[history.length - steps.length + stepIndex];
-    if (received?.address !== address) return false;
-    return isSameValue(received.value, value) || (ignoresVelocity && event.type === 'note');
+  const firstIndex = history.length - steps.length;
+  return steps.every(({ addressId, value, event }, stepIndex) => {
+    const received = history[firstIndex + stepIndex];
+    if (received?.addressId !== addressId) return false;
+    return (ignoresVelocity && event.type === 'note') || isSameValue(received.value, value);
   });
+}
+
+function findSequence(
+  history: readonly AddressedValue[],
+  candidates: readonly EntrySequence[]
+): EntrySequence | undefined {
+  const matches = candidates.filter((sequence) => endsWithSequence(history, sequence, true));
+  if (matches.length === 1) return matches[0];
+  return matches.find((sequence) => endsWithSequence(history, sequence, false));
 }
 
 /**
@@ -43,6 +54,15 @@ export function bindKeyswitchFeedback(
   const keyswitch = findBank(state.module);
   if (!keyswitch || keyswitch.mode === 'hold') return;
   const scope = dependencies.registry.createSource(state);
+  const addressIds = new Map<string, number>();
+
+  function getAddressId(event: ControlEvent): number {
+    const address = `${getEventRouteId(event)} ${getEventAddress(event, scope.baseChannel)}`;
+    const addressId = addressIds.get(address) ?? addressIds.size;
+    addressIds.set(address, addressId);
+    return addressId;
+  }
+
   const sequences = keyswitch.entries
     .map(({ events }, entryIndex) => ({
       entryIndex,
@@ -50,7 +70,7 @@ export function bindKeyswitchFeedback(
         .filter((event) => event.receives && event.trigger === 'press')
         .map((event) => ({
           event,
-          address: `${getEventRouteId(event)} ${getEventAddress(event, scope.baseChannel)}`,
+          addressId: getAddressId(event),
           value: carriesValue(event) ? getEventValue(event, scope, 1) : undefined,
         })),
     }))
@@ -60,27 +80,23 @@ export function bindKeyswitchFeedback(
   function receive(received: AddressedValue, candidates: readonly EntrySequence[]): void {
     history.push(received);
     if (history.length > MAX_EVENTS_PER_MODULE) history.shift();
-    const matches = candidates.filter((sequence) => endsWithSequence(history, sequence, true));
-    const match =
-      matches.length === 1
-        ? matches[0]
-        : matches.find((sequence) => endsWithSequence(history, sequence, false));
+    const match = findSequence(history, candidates);
     // A latched entry stays selected, because its notes are still sounding.
     if (!match || state.isEventQueued || state.latchHold) return;
     const value = { positions: state.positions, selectedIndex: match.entryIndex };
     setModuleValue(dependencies, state, value, 'feedback');
   }
 
-  const candidatesByAddress = new Map<EventAddress, EntrySequence[]>();
+  const candidatesByAddress = new Map<number, EntrySequence[]>();
   for (const sequence of sequences) {
-    sequence.steps.forEach(({ address, event }, stepIndex) => {
-      const candidates = candidatesByAddress.get(address) ?? [];
+    sequence.steps.forEach(({ addressId, event }, stepIndex) => {
+      const candidates = candidatesByAddress.get(addressId) ?? [];
       if (stepIndex === sequence.steps.length - 1) candidates.push(sequence);
-      if (candidatesByAddress.has(address)) return;
-      candidatesByAddress.set(address, candidates);
+      if (candidatesByAddress.has(addressId)) return;
+      candidatesByAddress.set(addressId, candidates);
       index.bind(state, event, (value) => {
         const isNoteOff = event.type === 'note' && value === 0;
-        if (!isNoteOff) receive({ address, value }, candidates);
+        if (!isNoteOff) receive({ addressId, value }, candidates);
       });
     });
   }
