@@ -75,7 +75,7 @@ export function createRuntime<TModel extends ControllerModel>(
   const statusChanges = createListeners();
   const resolveEvents = createEventResolver();
   const backlogs: FeedbackBacklog[] = [];
-  const routes = createRouteTable(dependencies, createRouteListener);
+  const routes = createRouteTable(initialDocument.controller, dependencies, createRouteListener);
   let document = initialDocument;
   let isPreempted = false;
   let isOnScreen = false;

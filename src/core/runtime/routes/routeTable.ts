@@ -32,7 +32,9 @@ export interface RouteTable {
   openRoutes: (controller: Controller, isOpen: (routeId: RouteId) => boolean) => void;
 }
 
+/** The routes start closed. */
 export function createRouteTable(
+  initialController: Controller,
   { clock, hub, createOscPort }: RouteDependencies,
   createListener: (routeId: RouteId, protocol: DestinationProtocol) => RouteListener
 ): RouteTable {
@@ -45,30 +47,41 @@ export function createRouteTable(
   const midiRoutes = new Map([[DEFAULT_MIDI_ROUTE_ID, defaultMidiRoute]]);
   const oscRoutes = new Map([[DEFAULT_OSC_ROUTE_ID, defaultOscRoute]]);
 
+  function addRoutes(controller: Controller): void {
+    for (const destination of controller.destinations) {
+      const routeId = getRouteId(controller, destination);
+      if (destination.protocol === 'midi') {
+        if (!midiRoutes.has(routeId)) midiRoutes.set(routeId, createMidi(routeId));
+      } else if (!oscRoutes.has(routeId)) {
+        oscRoutes.set(routeId, createOsc(routeId));
+      }
+    }
+  }
+
+  // A model may look up the output of any destination while it is created.
+  addRoutes(initialController);
+
   return {
     midiRoutes,
     oscRoutes,
     defaultMidiRoute,
     defaultOscRoute,
     openRoutes(controller, isOpen) {
-      function updateRoutes<TDestination extends Destination, TRoute extends Route<TDestination>>(
-        routes: Map<RouteId, TRoute>,
-        destinations: readonly TDestination[],
-        createRoute: (routeId: RouteId) => TRoute
+      function updateRoutes<TDestination extends Destination>(
+        routes: ReadonlyMap<RouteId, Route<TDestination>>,
+        destinations: readonly TDestination[]
       ): void {
         const destinationsByRouteId = new Map(
           destinations.map((destination) => [getRouteId(controller, destination), destination])
         );
-        for (const routeId of destinationsByRouteId.keys()) {
-          if (!routes.has(routeId)) routes.set(routeId, createRoute(routeId));
-        }
         for (const [routeId, route] of routes) {
           const destination = isOpen(routeId) ? destinationsByRouteId.get(routeId) : undefined;
           route.setDestination(destination, controller);
         }
       }
-      updateRoutes(midiRoutes, listMidiDestinations(controller), createMidi);
-      updateRoutes(oscRoutes, listOscDestinations(controller), createOsc);
+      addRoutes(controller);
+      updateRoutes(midiRoutes, listMidiDestinations(controller));
+      updateRoutes(oscRoutes, listOscDestinations(controller));
     },
   };
 }
