@@ -95,7 +95,7 @@ describe('after any sequence', () => {
 
 describe('a dump during a recall', () => {
   test('does not replace the values that were sent after its request', async () => {
-    const studio = await playSteps(['tap', 'Get patch'], ['recallPreset', 2]);
+    const studio = await playSteps(['tap', 'GetPatch'], ['recallPreset', 2]);
     expect(studio.listMismatches()).toEqual([]);
   });
 
@@ -103,7 +103,7 @@ describe('a dump during a recall', () => {
     const studio = await startStudio();
     await studio.runSteps(['drag', 'P20', 5]);
     studio.synth.parameters[20] = 9;
-    await studio.runSteps(['tap', 'Get patch'], ['wait', 100]);
+    await studio.runSteps(['tap', 'GetPatch'], ['wait', 100]);
     expect(studio.model.getPresetValues().P20).toEqual([9]);
   });
 });

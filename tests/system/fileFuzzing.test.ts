@@ -6,7 +6,7 @@ import { zipSync, zlibSync } from 'fflate';
 import { findDocumentProblems } from '@/core/document/validation/documentValidation';
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { createStreamParser } from '@/core/protocols/midi/streamParser';
-import { importFile, openFile, parseControllerFile } from '../controllerFiles';
+import { exportText, importFile, openFile, parseControllerFile } from '../controllerFiles';
 import { convertFile } from '../convertFile';
 import { createDamageArbitrary } from '../damageArbitrary';
 import {
@@ -18,6 +18,7 @@ import {
 } from '../importFixtures';
 import { flushPromises } from '../manualClock';
 import { restartApp, startStores, type TestApp } from '../testStores';
+import { addStudioLayout } from './combined/studioLayout';
 import { openSoakWindow } from './soak/soakWindow';
 
 const VERSION_1_BYTES = readFileSync(
@@ -62,6 +63,59 @@ test('a controller file with damaged bytes is refused or still valid', async () 
     }),
     { numRuns: 300 }
   );
+});
+
+test('a backup of a whole rig with any one value replaced is refused, or plays after a restart', async () => {
+  const source = await startStores();
+  const id = await source.addController();
+  await source.stores.library.getState().updateDocument(id, (document) => {
+    const studio = addStudioLayout(document);
+    const pages = studio.pages.map((page) => ({ ...page, modules: page.modules.slice(0, 16) }));
+    return {
+      ...studio,
+      pages,
+      presets: studio.presets.map((preset) => ({ ...preset, values: { P1: [5] } })),
+    };
+  });
+  const backup = JSON.parse((await exportText(source)).text);
+  let valueCount = 0;
+  JSON.stringify(backup, (_key, value) => (valueCount++, value));
+  const replacement = fc.constantFrom(
+    undefined,
+    0,
+    1,
+    127,
+    -1,
+    1e308,
+    '',
+    'keys',
+    'Play',
+    'P1',
+    true,
+    []
+  );
+  let openedFileCount = 0;
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.noBias(fc.integer({ min: 1, max: valueCount })),
+      replacement,
+      async (valueIndex, value) => {
+        let visitCount = 0;
+        const text = JSON.stringify(backup, (_key, original) =>
+          visitCount++ === valueIndex ? value : original
+        );
+        const opened = await readOrRefuse(() => openFile(text));
+        if (!opened?.entries.length) return;
+        openedFileCount++;
+        const original = await startStores();
+        await importFile(original, opened);
+        await playEveryControl(await restartApp(original), opened.entries[0]!.controller.id);
+      }
+    ),
+    { numRuns: 200 }
+  );
+  expect(openedFileCount).toBeGreaterThan(10);
 });
 
 // Damage to the compressed bytes rarely gets as far as the XML reader.

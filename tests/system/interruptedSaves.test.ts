@@ -7,9 +7,11 @@ import { createGridState } from '@/core/document/gridStateSchema';
 import { listImageUris } from '@/core/document/listImageUris';
 import { acceptEdit } from '@/core/editor/edits/edit';
 import { createCustomButton, setCustomButton } from '@/core/controllers/daw/customButtons';
-import { getDawSettings } from '@/core/controllers/daw/dawSettings';
+import { getDawSettings, setSixteenStrips } from '@/core/controllers/daw/dawSettings';
+import { selectLiveHost } from '@/core/controllers/grid/live/hostChoice';
 import { setControllerNotes } from '@/core/controllers/modular/controllerNotes';
 import { clearPreset, storePreset } from '@/core/controllers/modular/presetEdits';
+import { moveSong } from '@/core/editor/setLists/setListEdits';
 import { addBankToController } from '@/stores/addBankToController';
 import { DRAFT_WRITE_DELAY_MS } from '@/stores/draftStorage';
 import { importFile, openFile } from '../controllerFiles';
@@ -17,6 +19,7 @@ import { convertFile } from '../convertFile';
 import { createExpressionMap } from '../importFixtures';
 import { flushPromises } from '../manualClock';
 import { restartApp, startStores, type TestApp } from '../testStores';
+import { addStudioLayout } from './combined/studioLayout';
 import { createReleasedApp, startReleasedApp } from './releasedApp';
 
 const BACKUP = openFile(
@@ -98,6 +101,8 @@ async function editDraft({ stores, clock, ids }: LibraryApp, name: string) {
   clock.advance(2 * DRAFT_WRITE_DELAY_MS);
   await flushPromises();
 }
+
+const addStudio = (app: LibraryApp) => updateDocument(app, 'modular', addStudioLayout);
 
 interface SavingOperation {
   prepare?: (app: LibraryApp) => Promise<unknown>;
@@ -189,6 +194,29 @@ const OPERATIONS: Record<string, SavingOperation> = {
         ...document,
         grid: { ...createGridState(), billboardMessages: [BILLBOARD_MESSAGE] },
       })),
+  },
+  'adding devices, thru, a pedal, a patch dump, page rules and a set list': { run: addStudio },
+  'moving a song': {
+    prepare: addStudio,
+    run: (app) => updateDocument(app, 'modular', moveSong('show', 'Soft-song', 2)),
+  },
+  'storing the current song, its tempo and a comparison': {
+    prepare: addStudio,
+    run({ stores, services, ids }) {
+      const detachView = stores.runtime.getState().attachView(ids.modular);
+      const { model } = stores.runtime.getState().runtimes.get(ids.modular)!;
+      model.songs.selectSong('Loud-song');
+      model.enterPosition(model.findModuleState('P9'), 0);
+      model.pressModule(model.findModuleState('Compare'), 1).release();
+      services.windows.setAppActive(false);
+      detachView();
+    },
+  },
+  'choosing 16 strips': {
+    run: (app) => updateDocument(app, 'daw', (document) => setSixteenStrips(document, true)),
+  },
+  'choosing the Live session': {
+    run: (app) => updateDocument(app, 'grid', (document) => selectLiveHost(document, '127.0.0.1')),
   },
   'importing a controller with an image': {
     run: (app) => importFile(app, { ...BACKUP, entries: BACKUP.entries.slice(0, 1) }),

@@ -11,6 +11,14 @@ describe('after one simulated hour on stage', () => {
     expect(Math.min(...result.pressCounts)).toBeGreaterThan(500);
   });
 
+  test('patches have been requested', () => {
+    expect(result.patchRequestCount).toBeGreaterThan(0);
+  });
+
+  test('Live has launched clips', () => {
+    expect(result.launchCount).toBeGreaterThan(100);
+  });
+
   test('no note, button or fader touch stayed held at any backgrounding', () => {
     expect(result.stuckControls.slice(0, 10)).toEqual([]);
   });

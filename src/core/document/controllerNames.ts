@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH } from '@/core/common/limits';
 
 /** Cuts `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
 

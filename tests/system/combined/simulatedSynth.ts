@@ -18,6 +18,7 @@ export const SYNTH_SETTINGS = {
 /** Keeps the parameters that reach `portName`. A reply holds those of the time of its request. */
 export function connectSynth(midi: FakeMidi, clock: Clock, portName: string) {
   const parameters = Array<number>(PARAMETER_COUNT).fill(0);
+  let requestCount = 0;
   const createDump = () => [0xf0, 0x7d, 0x00, ...parameters, 0xf7];
 
   midi.addSendListener((message, receivingPortName) => {
@@ -26,6 +27,7 @@ export function connectSynth(midi: FakeMidi, clock: Clock, portName: string) {
     if (status === 0xb0 && first < PARAMETER_COUNT) parameters[first] = message[2];
     if (status === 0xf0 && command === 0x10) parameters[index] = value;
     if (status === 0xf0 && command === 0x20) {
+      requestCount++;
       const dump = createDump();
       clock.startPreciseTimer(() => midi.injectMessage(dump, portName), DUMP_DURATION_MS);
     }
@@ -33,6 +35,7 @@ export function connectSynth(midi: FakeMidi, clock: Clock, portName: string) {
 
   return {
     parameters,
+    getRequestCount: () => requestCount,
     /** As from its own panel: every parameter becomes `value`, and it sends a dump unasked. */
     selectPatch(value: number) {
       parameters.fill(value);

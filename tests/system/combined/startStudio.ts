@@ -60,7 +60,7 @@ export async function startStudio() {
     press: (label: string) => touchControl('down', label),
     lift: (label: string) => touchControl('up', label),
     recallPreset: (slot: number) => model.recallPreset(slot),
-    selectSong: (name: string) => model.songs.selectSong(`${name} song`),
+    selectSong: (name: string) => model.songs.selectSong(`${name}-song`),
     selectSynthPatch: synth.selectPatch,
     pressPedal: () => rig.receiveHex('B0 50 7F B0 50 00', 'Monitor 2'),
     playThru: (note: number, velocity: number) =>
@@ -149,12 +149,12 @@ export const playingStep = fc.oneof(
 
 /** A sequence has one kind, because a reply cannot be told from a dump that crosses its request. */
 export const DUMP_STEPS = {
-  requested: fc.constant<StudioStep>(['tap', 'Get patch']),
+  requested: fc.constant<StudioStep>(['tap', 'GetPatch']),
   unrequested: createStep('selectSynthPatch', fc.nat(127)),
 };
 
 export const deletingStep = fc.oneof(
-  createStep('deleteModule', fc.constantFrom('P1', 'P20', 'Morph', 'Get patch', ...NOTE_LABELS)),
+  createStep('deleteModule', fc.constantFrom('P1', 'P20', 'Morph', 'GetPatch', ...NOTE_LABELS)),
   createStep('clearPreset', slot)
 );
 

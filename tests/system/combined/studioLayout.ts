@@ -3,6 +3,7 @@
 import { createKeyboardFields } from '@/content/starters/starterBuilder';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createThruZone } from '@/core/document/remote/thruZones';
+import type { Action } from '@/core/eventTypes/actions/actionSchema';
 import { createEvent } from '@/core/eventTypes/createEvent';
 import { DEFAULT_MPE } from '@/core/moduleKinds/keyboardFields';
 import { DEFAULT_LFO } from '@/core/moduleKinds/lfoSchema';
@@ -26,10 +27,10 @@ export const PARAMETER_LABELS = Array.from({ length: PARAMETER_COUNT }, (_, inde
 export const NOTE_LABELS = ['Hit', 'Strum', 'Drone', 'MPE'];
 
 const BUTTON_ACTIONS = {
-  'Next song': { kind: 'nextSong' },
-  'Previous song': { kind: 'previousSong' },
-  'Next preset': { kind: 'nextPreset' },
-  'Get patch': { kind: 'getPatch' },
+  NextSong: { kind: 'nextSong' },
+  PreviousSong: { kind: 'previousSong' },
+  NextPreset: { kind: 'nextPreset' },
+  GetPatch: { kind: 'getPatch' },
   Compare: { kind: 'compare' },
   Randomize: { kind: 'randomizePage', targetId: 'Parameters', amountPercent: 50 },
   Undo: { kind: 'undoRandomize' },
@@ -37,7 +38,7 @@ const BUTTON_ACTIONS = {
   Clock: { kind: 'clock', command: 'toggle' },
 } as const;
 /** The buttons that work without an answer from the synthesizer. */
-export const BUTTON_LABELS = Object.keys(BUTTON_ACTIONS).filter((label) => label !== 'Get patch');
+export const BUTTON_LABELS = Object.keys(BUTTON_ACTIONS).filter((label) => label !== 'GetPatch');
 
 function createParameter(label: string, index: number): ModuleSpec {
   const event =
@@ -47,12 +48,17 @@ function createParameter(label: string, index: number): ModuleSpec {
   return ['knob', label, { events: [{ ...event, dumpField: { offset: index } }] }];
 }
 
+function createButton(label: string, action: Action): ModuleSpec {
+  return ['button', label, { events: [createAction(action, { trigger: 'press' })] }];
+}
+
+const PARAMETER_SPECS = [
+  ...PARAMETER_LABELS.map(createParameter),
+  createButton('Back', { kind: 'goToPage', targetId: 'Play' }),
+];
+
 const PERFORMANCE_SPECS: ModuleSpec[] = [
-  ...Object.entries(BUTTON_ACTIONS).map(([label, action]): ModuleSpec => [
-    'button',
-    label,
-    { events: [createAction(action, { trigger: 'press' })] },
-  ]),
+  ...Object.entries(BUTTON_ACTIONS).map(([label, action]) => createButton(label, action)),
   ['fader', 'Morph', { morphPresetIds: ['Soft', 'Loud'] }],
   ['fader', 'Macro', { events: [createLink('P1'), createLink('P20')] }],
   ['fader', 'Wobble', { cc: 74, lfo: DEFAULT_LFO }],
@@ -77,7 +83,7 @@ const PERFORMANCE_SPECS: ModuleSpec[] = [
 /** The id of the page is its name, and that of each module its label. */
 function createNamedPage(name: string, pageIndex: number, specs: ModuleSpec[]) {
   const modules = specs.map(([kind, label, fields], index) => ({
-    ...createFixtureModule(kind, label, [(index % 8) * 12, (index >> 3) * 7, 12, 7], fields),
+    ...createFixtureModule(kind, label, [(index % 8) * 12, (index >> 3) * 6, 12, 6], fields),
     id: label,
   }));
   const rule = { kind: 'midi', messageType: 'cc', number: PAGE_RULE_CC, value: pageIndex + 1 };
@@ -87,7 +93,7 @@ function createNamedPage(name: string, pageIndex: number, specs: ModuleSpec[]) {
 function createSong({ name }, index: number) {
   const program = { trigger: 'press', valueMode: 'fixed', fixedValue: index } as const;
   const events = [createEvent(createFixtureId(), 'programChange', program)];
-  return { id: `${name} song`, name, presetId: name, pageId: 'Play', tempoBpm: 90 + index, events };
+  return { id: `${name}-song`, name, presetId: name, pageId: 'Play', tempoBpm: 90 + index, events };
 }
 
 /** "Synth" has the parameters. "Keys" has the pedal, and plays Synth by thru. */
@@ -107,7 +113,7 @@ export function addStudioLayout(
     controller: { ...document.controller, destinations, remoteMappings },
     pages: [
       createNamedPage('Play', 0, PERFORMANCE_SPECS),
-      createNamedPage('Parameters', 1, PARAMETER_LABELS.map(createParameter)),
+      createNamedPage('Parameters', 1, PARAMETER_SPECS),
     ],
     presets: SOUNDS.map(({ name, value, fadeMs }, index) => ({
       id: name,

@@ -5,6 +5,7 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import { createThruZone } from '@/core/document/remote/thruZones';
 import { addStageLayout, createMapping } from '../../remoteFixtures';
 import { createMidiDevice } from '../../stageRig';
+import { PAGE_RULE_CC } from '../combined/studioLayout';
 
 const PLAY_DRONE = { kind: 'setModule', targetId: 'drone' } as const;
 
@@ -27,7 +28,7 @@ export function addRemoteRig(document: ControllerDocument): ControllerDocument {
   ]);
 }
 
-/** Presses or releases one key, pedal or wheel. Nothing guarantees that a release follows. */
+/** Presses or releases one key, pedal, page rule or wheel. Nothing guarantees that a release follows. */
 export function playRemoteInput(
   midi: FakeMidi,
   runtime: ControllerRuntime,
@@ -38,6 +39,7 @@ export function playRemoteInput(
   const messages = [
     [0x90, chooseItem([60, 61, 62, 63]), value],
     [0xb0, chooseItem([64, 80, 81]), value],
+    [0xb0, PAGE_RULE_CC, chooseItem([1, 2])],
     [0xe0, 0, chooseItem([0x40, 0x60])],
   ];
   midi.injectMessage(chooseItem(messages), chooseItem(['Monitor', 'Loopback']));

@@ -21,7 +21,7 @@ const LIVE_SAVE_DEADLINE_MS = 5_000;
 export async function runSoak(seed: number, minuteCount: number, onMinute?: () => void) {
   const stage = await createStageSetup();
   const { clock, services, stores, controllerIds, receivers, oscHost, assignPort } = stage;
-  const { midi, network, windows, createId } = services;
+  const { midi, network, windows, liveSet, createId } = services;
   const { getRandomIndex, chooseItem, movePointer, storeOrRecallPreset } = createRandomPlayer(
     stage,
     seed
@@ -29,6 +29,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
   const portNames = [...receivers.keys()];
   const openWindow = (id = chooseItem(controllerIds)) => openSoakWindow(stores, clock, id);
   const stuckControls: string[] = [];
+  let launchCount = 0;
   let window = await openWindow();
 
   function editDocument(document: ControllerDocument): ControllerDocument {
@@ -64,7 +65,8 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
 
   /** Releases that wait for a lost socket are dropped with its destination, so it must be open. */
   async function changeOscPort() {
-    if (window.runtime.getStatus().osc !== 'connected') return;
+    if (window.runtime.getStatus().osc !== 'connected' || window.runtime.model.type === 'grid')
+      return;
     const oscPort = chooseItem(OSC_HOST_PORTS);
     await stores.library.getState().configurePorts(window.controllerId, { oscPort });
   }
@@ -113,6 +115,8 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
       ),
     () => window.runtime.model.type === 'daw' && void window.runtime.model.trackFinder.scan(),
     changeOscPort,
+    () => stage.synth.selectPatch(getRandomIndex(128)),
+    () => liveSet.setClip(getRandomIndex(4), getRandomIndex(4), chooseItem(['New', null])),
     () => network.device.reclaimSockets(),
     async () => {
       window.close();
@@ -139,6 +143,7 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
     // The logs of the fakes would count as growing memory.
     midi.sentMessages.length = 0;
     services.shortcuts.publishedCatalogs.length = 0;
+    launchCount += liveSet.firedClipNames.splice(0).length;
     onMinute?.();
   }
 
@@ -149,6 +154,8 @@ export async function runSoak(seed: number, minuteCount: number, onMinute?: () =
   clock.advance(LIVE_SAVE_DEADLINE_MS);
   return {
     stuckControls,
+    launchCount,
+    patchRequestCount: stage.synth.getRequestCount(),
     timerCount: clock.getTimerCount(),
     writeFailure: stores.storage.getState().writeFailure,
     pressCounts: [...receivers.values(), oscHost].map((receiver) => receiver.getPressCount()),

@@ -7,6 +7,10 @@ import { createListeners } from '@/core/common/listeners';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { computeGridLayout } from '@/core/controllers/grid/gridLayout';
 import type { GridModel } from '@/core/controllers/grid/gridModel';
+import type { LiveSession } from '@/core/controllers/grid/live/liveSession';
+import { computeLiveLayout } from '@/core/controllers/grid/live/scene/liveLayout';
+import { createLiveScene } from '@/core/controllers/grid/live/scene/liveScene';
+import { isLiveHost } from '@/core/document/gridStateSchema';
 import { getDawSettings } from '@/core/controllers/daw/dawSettings';
 import { layoutDawSurface } from '@/core/controllers/daw/layout/dawLayout';
 import { INITIAL_VIEW_STATE } from '@/core/controllers/daw/layout/elements';
@@ -18,6 +22,7 @@ import type { AnyControllerModel } from '@/core/controllers/createControllerRunt
 import type { SurfaceScene } from '@/core/surface/scene';
 
 const TABLET_SIZE = { width: 1180, height: 760 };
+const LIVE_PAGES = ['session', 'mixer', 'device'] as const;
 
 /** Returns the same scene until the page, the view or the host's layout changes, as a screen does. */
 export type GetScene = (pageIndex: number) => SurfaceScene<unknown>;
@@ -79,6 +84,20 @@ function createGridSource(model: GridModel): GetScene {
   };
 }
 
+function createLiveSource(session: LiveSession): GetScene {
+  return memoizeLatest((pageIndex: number): SurfaceScene<unknown> => {
+    const layout = computeLiveLayout(TABLET_SIZE, LIVE_PAGES[pageIndex % LIVE_PAGES.length]!);
+    const scene = createLiveScene(session, layout, () => undefined);
+    return {
+      ...scene,
+      subscribe(invalidate) {
+        const unsubscribes = [scene.subscribe(invalidate), session.requestView(layout.request)];
+        return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+      },
+    };
+  });
+}
+
 /** The scenes that the screens build for one version of `document`, without React. */
 export function createSceneSource(
   model: AnyControllerModel,
@@ -86,5 +105,6 @@ export function createSceneSource(
   clock: Clock
 ): GetScene {
   if (model.type === 'modular') return createModularSource(model, document);
-  return model.type === 'daw' ? createDawSource(model, document, clock) : createGridSource(model);
+  if (model.type === 'daw') return createDawSource(model, document, clock);
+  return isLiveHost(document) ? createLiveSource(model.live) : createGridSource(model);
 }

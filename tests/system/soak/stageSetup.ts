@@ -1,13 +1,19 @@
 import { createDemoClipHost } from '@dev/hosts/demoClipHost';
 import { createDemoDaw } from '@dev/hosts/demoDaw';
 import { getStarterLayout } from '@dev/sampleDocuments';
+import { setSixteenStrips } from '@/core/controllers/daw/dawSettings';
+import { selectLiveHost } from '@/core/controllers/grid/live/hostChoice';
 import type { NewDocumentOptions } from '@/core/document/createDocument';
+import { EXTENDER_DESTINATION_ID } from '@/core/document/destinations/destinations';
+import type { ControllerDocument } from '@/core/document/documentSchema';
 import {
   createPortAssignment,
   type PortRole,
   setNoteOutput,
 } from '@/core/runtime/destinationPorts';
 import { startStores } from '../../testStores';
+import { connectSynth } from '../combined/simulatedSynth';
+import { addStudioLayout } from '../combined/studioLayout';
 import { createExpressionPage } from './expressionPage';
 import { createLatchingPage } from './latchingPage';
 import { createMovementPage } from './movementPage';
@@ -46,7 +52,8 @@ const OSC_SETTINGS = {
 
 /**
  * Modular, DAW and grid controllers. Those of one protocol start on the same MIDI port,
- * and the modular ones share one OSC socket. A further one has thru and remote mappings.
+ * and the modular ones share one OSC socket. Further ones have thru and remote mappings, patch
+ * dumps and page rules, 16 strips, and the Live session.
  */
 export async function createStageSetup() {
   const app = await startStores();
@@ -65,7 +72,8 @@ export async function createStageSetup() {
   async function assignPort(
     controllerId: string,
     roles: (PortRole | 'noteOut')[],
-    portName: string
+    portName: string,
+    destinationId?: string
   ) {
     const port = midi.listPorts().find(({ name }) => name === portName);
     if (!port) return;
@@ -77,7 +85,7 @@ export async function createStageSetup() {
       return;
     }
     const settings = Object.assign({}, ...roles.map((role) => createPortAssignment(role, port)));
-    await app.stores.library.getState().configurePorts(controllerId, settings);
+    await app.stores.library.getState().configurePorts(controllerId, settings, destinationId);
   }
 
   const controllers: (Partial<NewDocumentOptions> & Pick<NewDocumentOptions, 'type'>)[] = [
@@ -97,19 +105,38 @@ export async function createStageSetup() {
     { type: 'grid' },
   ];
   const controllerIds: string[] = [];
-  for (const options of controllers) {
+
+  async function addController(
+    options: (typeof controllers)[number],
+    edit = (document: ControllerDocument) => document
+  ) {
     const id = await app.addController(options);
     await assignPort(id, ['midiIn', 'midiOut'], PORT_NAMES[getReceiverKind(options)][0]!);
-    if (options.type === 'modular')
-      await app.stores.library.getState().configurePorts(id, OSC_SETTINGS);
+    await app.stores.library.getState().updateDocument(id, edit);
     controllerIds.push(id);
+    return id;
   }
 
-  const rigId = await app.addController();
-  await assignPort(rigId, ['midiIn', 'midiOut'], 'Monitor');
-  await app.stores.library.getState().updateDocument(rigId, addRemoteRig);
-  controllerIds.push(rigId);
+  for (const options of controllers) {
+    const id = await addController(options);
+    if (options.type === 'modular')
+      await app.stores.library.getState().configurePorts(id, OSC_SETTINGS);
+  }
+  await addController({ type: 'modular' }, addRemoteRig);
+  await addController({ type: 'modular' }, (document) =>
+    addStudioLayout(document, PORT_NAMES.synthesizer)
+  );
+  for (const templateId of ['reaper', 'proTools'] as const) {
+    const options = { type: 'daw', templateId } as const;
+    const id = await addController(options, (document) => setSixteenStrips(document, true));
+    const portName = PORT_NAMES[getReceiverKind(options)][1]!;
+    await assignPort(id, ['midiIn', 'midiOut'], portName, EXTENDER_DESTINATION_ID);
+  }
+  await addController({ type: 'grid' }, (document) =>
+    selectLiveHost(document, app.services.network.studioMac.host.address)
+  );
+  const synth = connectSynth(midi, app.clock, 'Monitor');
 
   const oscHost = await createOscHost(app.services.network.lan);
-  return { ...app, controllerIds, receivers, oscHost, assignPort };
+  return { ...app, controllerIds, receivers, oscHost, synth, assignPort };
 }

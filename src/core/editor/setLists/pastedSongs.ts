@@ -11,7 +11,7 @@ import { copySong } from './setListEdits';
 
 const LINE_BREAK = /[\r\n\u2028\u2029]+/;
 /** A bullet, or a number with punctuation. "99 Luftballons" and "1-2-3" have neither. */
-const LIST_MARKER = /^(?:[-*–—]\s+|[•◦·]\s*|\d{1,3}(?:[.)]\s*(?=\D)|[.):]\s+|\s[-–—]\s+))/;
+const LIST_MARKER = /^(?:[-*–—]\s+|[•◦·]\s*|\d{1,3}(?:[.)](?=[^\d\s])|[.):]\s+|\s[-–—]\s+))/;
 const LEADING_NUMBER = /^(\d{1,3})\s+(?=[^\s\-–—])/;
 const KEY_CELL = /^[A-H][#b♯♭]?\s?(?:m|min|minor|maj|major)?$/i;
 const TEMPO_CELL = /^(\d{2,3}(?:[.,]\d+)?)\s*(?:bpm)?$/i;

@@ -13,12 +13,13 @@ function parseArgument(text: string): OscValue {
 
 /**
  * Parses an address followed by arguments, as in `/cue 1 0.5 "two words"`. A number with a
- * decimal point is a float. Returns undefined without a leading `/`, or for an unclosed quote.
+ * decimal point is a float. Returns undefined without a leading `/`, for an unclosed quote, and
+ * for a null character, which would end an OSC string.
  */
 export function parseOscMessageText(text: string): OscMessage | undefined {
   // A phone's keyboard types typographic quotes.
   const [, address, argumentText = ''] =
     MESSAGE_PATTERN.exec(text.trim().replace(/[“”]/g, '"')) ?? [];
-  if (address === undefined) return undefined;
+  if (address === undefined || text.includes('\0')) return undefined;
   return { address, args: (argumentText.match(ARGUMENT_PATTERN) ?? []).map(parseArgument) };
 }
