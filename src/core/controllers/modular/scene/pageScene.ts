@@ -73,8 +73,9 @@ export function createPageSceneBuilder(
     builtByModule = new Map();
     const controls: SurfaceControl<ControlVisual>[] = [];
     const connectionKeys: string[] = [];
+    const ownKeys = new Set<string>();
     // A control is redrawn when a dependency changes, which may be on another page.
-    const keysByModuleId = new Map<string, string[]>();
+    const keysByDependencyId = new Map<string, string[]>();
     for (const module of page.modules) {
       const dependencyIds = listDependencyIds(module);
       const dependencies = dependencyIds.map((id) => model.findModuleState(id)?.module);
@@ -83,8 +84,9 @@ export function createPageSceneBuilder(
       const control = isReusable ? previous.control : createControl(module);
       if (!control) continue;
       builtByModule.set(module, { control, dependencies });
-      for (const shownId of [module.id, ...dependencyIds]) {
-        keysByModuleId.set(shownId, [...(keysByModuleId.get(shownId) ?? []), module.id]);
+      ownKeys.add(module.id);
+      for (const id of dependencyIds) {
+        keysByDependencyId.set(id, [...(keysByDependencyId.get(id) ?? []), module.id]);
       }
       if (connections && module.kind === 'panel' && module.showsConnection) {
         const panel = { name: getModuleName(module), contents: listPanelContents(page, module) };
@@ -101,7 +103,8 @@ export function createPageSceneBuilder(
       subscribe(invalidate) {
         const unsubscribeLocal = localChanges.subscribe(invalidate);
         const unsubscribeDevice = model.onModuleChange((moduleId) => {
-          keysByModuleId.get(moduleId)?.forEach((key) => invalidate(key));
+          if (ownKeys.has(moduleId)) invalidate(moduleId);
+          keysByDependencyId.get(moduleId)?.forEach((key) => invalidate(key));
         });
         const unsubscribeStatus = connections?.onStatus(() => {
           for (const key of connectionKeys) invalidate(key);
