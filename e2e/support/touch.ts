@@ -55,9 +55,9 @@ export async function createTouchscreen(page: Page) {
       fingers.clear();
       await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
     },
+    /** Queues both events at once, so that a slow frame cannot turn the tap into a long press. */
     async tap(point: Point) {
-      await press(0, point);
-      await lift(0);
+      await Promise.all([press(0, point), lift(0)]);
     },
     async drag(start: Point, end: Point, stepCount?: number) {
       await press(0, start);
