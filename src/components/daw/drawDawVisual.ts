@@ -72,7 +72,13 @@ function drawStrip(painter: Painter, visual: StripVisual, size: Size, theme: Con
   });
 }
 
-/** In the margin to the left of the fader's frame. As on a console, marks below 0 dB have no sign. */
+/** In the margin to the left of the fader's frame, which a narrow fader's cap fills. */
+function drawScaleLabel(painter: Painter, text: string, y: number, size: number): void {
+  const style = { font: 'mono', size, align: 'right', color: palette.textSecondary } as const;
+  painter.drawText(text, centerRect({ x: -7.5, y }, 12, 12), style);
+}
+
+/** As on a console, marks below 0 dB have no sign. */
 function drawFaderScale(
   painter: Painter,
   { unityPosition = 0, scale }: DawFaderVisual,
@@ -81,12 +87,7 @@ function drawFaderScale(
   const { travel } = getFaderGeometry(size, DAW_FADER_OPTIONS);
   const getY = (position: number): number => size.height / 2 + travel * (0.5 - position);
   const unityY = getY(unityPosition);
-  const color = palette.textSecondary;
-  painter.drawText('0', centerRect({ x: -6, y: unityY }, 10, 12), {
-    font: 'mono',
-    size: 10,
-    color,
-  });
+  drawScaleLabel(painter, '0', unityY, 10);
   if (scale.length === 0) return;
   painter.drawCached(
     `scale ${size.height} ${unityY} ${scale.map(({ value }) => value).join()}`,
@@ -96,8 +97,7 @@ function drawFaderScale(
         const y = getY(value / MAX_14_BIT);
         if (Math.min(y - previousY, Math.abs(y - unityY)) < MIN_MARK_DISTANCE) continue;
         previousY = y;
-        const text = gainDb > 0 ? `+${gainDb}` : String(-gainDb);
-        part.drawText(text, centerRect({ x: -4, y }, 12, 12), { font: 'mono', size: 9, color });
+        drawScaleLabel(part, gainDb > 0 ? `+${gainDb}` : String(-gainDb), y, 9);
       }
     }
   );

@@ -68,7 +68,7 @@ export function drawFader(
     shades,
     tickCount,
     unityPosition: visual.unityPosition,
-    cacheKey: `${length} ${breadth} ${shades.active} ${style} ${tickCount}`,
+    cacheKey: `${length} ${breadth} ${shades.active} ${style} ${tickCount} ${visual.unityPosition}`,
   };
 
   const drawBody = (): void => {

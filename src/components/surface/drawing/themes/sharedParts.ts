@@ -27,16 +27,21 @@ export function getValueRect(fader: FaderShape, slot: Rect, y = fader.capY): Rec
   return { x: slot.x, y: Math.min(y, originY), width: slot.width, height: Math.abs(originY - y) };
 }
 
+/** A closer tick would read as a second 0 dB mark. */
+const MIN_UNITY_MARK_DISTANCE = 12;
+
 /** Marks on both sides of the slot, from `innerX` outward. `longEvery` marks are the longer ones. */
 export function drawFaderScale(
   painter: Painter,
-  { tickCount, travel }: FaderShape,
+  { tickCount, travel, unityPosition }: FaderShape,
   scale: { innerX: number; outerX: number; longEvery: number; color: string }
 ): void {
   const { innerX, outerX, longEvery, color } = scale;
   if (outerX - innerX < 3) return;
+  const unityY = unityPosition === undefined ? Infinity : travel * (0.5 - unityPosition);
   for (let index = 0; index < tickCount; index++) {
     const y = travel * (index / (tickCount - 1) - 0.5) - 0.5;
+    if (Math.abs(y - unityY) < MIN_UNITY_MARK_DISTANCE) continue;
     const width = (outerX - innerX) * (index % longEvery === 0 ? 1 : 0.62);
     painter.fillRect({ x: innerX, y, width, height: 1 }, color);
     painter.fillRect({ x: -innerX - width, y, width, height: 1 }, color);

@@ -14,7 +14,8 @@ const COMPACT_VPOT_HEIGHT = 54;
 const NUMBER_HEIGHT = 26;
 const MAX_METER_WIDTH = 7;
 const MAX_FADER_WIDTH = 50;
-const MIN_FADER_MARGIN = 8;
+/** With STRIP_PADDING, room for a scale label of two characters. */
+const MIN_FADER_MARGIN = 10;
 const MAX_COLUMN_BUTTON_COUNT = 5;
 const DISPLAY_HEIGHT = 60;
 const MAIN_DISPLAY_HEIGHT = 44;
