@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROLLER_TYPES } from '@/core/document/controllerTypes';
 import { getOscDestination } from '@/core/document/destinations/destinations';
 import type { Controller } from '@/core/document/documentSchema';
+import { usePorts } from '@/hooks/connections/usePorts';
 import { useHasFeature } from '@/hooks/useFeature';
 import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { useMessageRowLayout } from '@/screens/Monitor/useMessageRowLayout';
@@ -12,6 +13,7 @@ import { ClockCard } from '../Clock/ClockCard';
 import { AddDeviceButton } from '../Devices/AddDeviceButton';
 import { NetworkCard } from '../Network/NetworkCard';
 import { OscCard } from '../Osc/OscCard';
+import { balanceColumns } from './balanceColumns';
 import { NoPortNotice, NoteOutputNotice, PortNotices } from './PortNotices';
 import { SysexCard } from '../SysexCard';
 import { RemoteCard } from '../RemoteCard';
@@ -41,8 +43,11 @@ export function PortsView({ controller, onAddDevice }: PortsViewProps): ReactEle
   const hasThreeColumns = columnCount === 3;
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   const hasEvents = controller !== undefined && CONTROLLER_TYPES[controller.type].hasEvents;
-  // Without the OSC card, the Network card gets a column for its list of sessions.
-  const hasNetworkColumn = hasTwoColumns && !hasEvents;
+  // The initial count, so that no card changes its column when a cable is plugged in.
+  const [wiredPortCount] = useState(usePorts().filter(({ kind }) => kind === 'wired').length);
+  const cardColumns = hasTwoColumns
+    ? balanceColumns({ wiredPortCount, hasEvents, hasStageTools })
+    : { network: 'start', bluetooth: 'end' };
   const networkCard = <NetworkCard selection={selection} />;
   const bluetoothCard = <BluetoothCard selection={selection} />;
   const rowHeight = useMessageRowLayout().height;
@@ -64,10 +69,12 @@ export function PortsView({ controller, onAddDevice }: PortsViewProps): ReactEle
             <AppPortsCard selection={selection} />
             {hasEvents && <SysexCard controller={controller} />}
             {hasEvents && <AddDeviceButton controller={controller} onAdd={onAddDevice} />}
-            {hasNetworkColumn ? bluetoothCard : networkCard}
+            {cardColumns.network === 'start' && networkCard}
+            {cardColumns.bluetooth === 'start' && bluetoothCard}
           </View>
           <View style={columnStyle}>
-            {hasNetworkColumn ? networkCard : bluetoothCard}
+            {cardColumns.network === 'end' && networkCard}
+            {cardColumns.bluetooth === 'end' && bluetoothCard}
             {hasEvents && <ClockCard controller={controller} />}
             {hasEvents && <OscCard key={controller.id} controller={controller} />}
             {hasStageTools && <RemoteCard controller={controller} />}
