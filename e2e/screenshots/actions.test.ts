@@ -87,4 +87,18 @@ defineScreenshots('page rules', async (page, capture, viewportName) => {
   await getButton(page, 'Add rule').tap();
   await chooseOption(page, /^An OSC text/);
   await capture('page-rules');
+
+  await getButton(page, 'Learn').last().tap();
+  await getButton(page, 'Choose an input').scrollIntoViewIfNeeded();
+  await capture('page-rules-osc-no-input');
+  await page.evaluate(() =>
+    devHarness.stores.library.getState().configurePorts('dev-controller', {
+      oscHost: 'studio.local',
+      oscPort: 8000,
+      oscReceivePort: 9000,
+      isOscEnabled: true,
+    })
+  );
+  await page.getByText(/^Listening/).scrollIntoViewIfNeeded();
+  await capture('page-rules-osc-learning');
 });

@@ -110,6 +110,19 @@ defineScreenshots('connection failures', async (page, capture) => {
   await capture('monitor-no-match');
 });
 
+defineScreenshots('connections with unsaved OSC settings', async (page, capture) => {
+  await openApp(page, {
+    plan: 'pro',
+    open: 'modular',
+    screen: 'ControllerConnections',
+    storage: 'memory',
+  });
+  await page.getByLabel('Host', { exact: true }).fill('studio.local');
+  await pressButton(page, 'Back');
+  await expect(page.getByText('Discard your OSC changes?')).toBeVisible();
+  await capture('connections-osc-unsaved');
+});
+
 defineScreenshots('connections with nothing attached', async (page, capture) => {
   await openApp(page, {
     open: 'daw',

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { themeIdSchema } from '@/core/document/documentSchema';
 import { expect, injectMessage, openApp } from '../support/app';
-import { getButton } from '../support/editor';
+import { getButton, getField } from '../support/editor';
 import { changeOpenedController, chooseMenuAction } from '../support/play';
 import { defineScreenshots } from '../support/screenshots';
 import { createTouchscreen, getPoint } from '../support/touch';
@@ -12,14 +12,14 @@ const OPTIONS = { open: 'modular', starter: 'mpe', plan: 'pro', storage: 'memory
 const getKeyPoint = (page: Page, label: string, x: number, y: number) =>
   getPoint(page.getByLabel(label, { exact: true }), x, y);
 
-async function inspectModule(page: Page, label: string, viewportName: string) {
+async function inspectModule(page: Page, label: string, viewportName: string, tabName = 'Range') {
   await openApp(page, OPTIONS);
   await chooseMenuAction(page, 'Edit');
   const touchscreen = await createTouchscreen(page);
   const module = page.getByTestId('editor-canvas').getByLabel(label).first();
   await touchscreen.tap(await getPoint(module));
   if (!viewportName.toLowerCase().includes('tablet')) {
-    await page.getByRole('tab', { name: 'Range' }).tap();
+    await page.getByRole('tab', { name: tabName }).tap();
   }
 }
 
@@ -51,6 +51,14 @@ defineScreenshots('the inspector of a keyboard', async (page, capture, viewportN
   await page.getByRole('switch', { name: /^Lock to a scale/ }).click();
   await page.getByText('Sliding along a key sends').scrollIntoViewIfNeeded();
   await capture('inspector-scale');
+});
+
+defineScreenshots('the channel of an MPE note', async (page, capture, viewportName) => {
+  await inspectModule(page, 'Keys', viewportName, 'Events');
+  const channelField = getField(page, 'Channel');
+  await expect(channelField).toHaveValue('Per finger');
+  await channelField.evaluate((field) => field.scrollIntoView({ block: 'center' }));
+  await capture('inspector-mpe-channel');
 });
 
 defineScreenshots('the inspector of a chord', async (page, capture, viewportName) => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { type AnnotatedByte, annotateMessages } from '@/core/editor/annotateEvent';
@@ -16,6 +16,8 @@ import type { EventEditorScope } from './eventEditorScope';
 
 const MAX_SHOWN_BYTES = 48;
 const BYTE_WIDTH = 74;
+/** Fits "Pressure, ch 2" on one line. */
+const STATUS_BYTE_WIDTH = 84;
 
 interface BytePreviewProps {
   /** Undefined while the form is invalid. */
@@ -27,8 +29,18 @@ function getByteColor({ isValue }: AnnotatedByte): string {
   return isValue ? palette.accentText : palette.textPrimary;
 }
 
-function MessageBytes({ bytes }: { bytes: AnnotatedByte[] }): ReactElement {
-  const flexBasis = BYTE_WIDTH * useFontScale();
+interface MessageBytesProps {
+  bytes: AnnotatedByte[];
+  /** The byte count of the longest message, so that the status bytes share a column. */
+  columnCount: number;
+}
+
+function MessageBytes({ bytes, columnCount }: MessageBytesProps): ReactElement {
+  const fontScale = useFontScale();
+  const getCellStyle = (width: number): StyleProp<ViewStyle> => [
+    styles.byte,
+    { flexBasis: width * fontScale },
+  ];
   if (bytes[0]?.caption === undefined) {
     return (
       <AppText variant="valueSmall" style={styles.packet}>
@@ -44,7 +56,7 @@ function MessageBytes({ bytes }: { bytes: AnnotatedByte[] }): ReactElement {
   return (
     <View style={styles.message}>
       {bytes.map((annotated, index) => (
-        <View key={index} style={[styles.byte, { flexBasis }]}>
+        <View key={index} style={getCellStyle(index === 0 ? STATUS_BYTE_WIDTH : BYTE_WIDTH)}>
           <AppText variant="valueLarge" color={getByteColor(annotated)}>
             {formatHexByte(annotated.byte)}
           </AppText>
@@ -53,6 +65,7 @@ function MessageBytes({ bytes }: { bytes: AnnotatedByte[] }): ReactElement {
           </AppText>
         </View>
       ))}
+      <View style={getCellStyle(BYTE_WIDTH * (columnCount - bytes.length))} />
     </View>
   );
 }
@@ -75,6 +88,7 @@ export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
   const hexTexts = messages.map((bytes) =>
     formatHex(bytes.slice(0, MAX_SHOWN_BYTES).map(({ byte }) => byte))
   );
+  const columnCount = Math.max(...messages.map((bytes) => bytes.length));
   const title = event.sends && scope.module?.kind !== 'display' ? 'Sends' : 'Matches';
   return (
     <View
@@ -93,7 +107,7 @@ export function BytePreview({ event, scope }: BytePreviewProps): ReactElement {
           </AppText>
         )}
         {messages.map((bytes, index) => (
-          <MessageBytes key={index} bytes={bytes} />
+          <MessageBytes key={index} bytes={bytes} columnCount={columnCount} />
         ))}
       </View>
     </View>

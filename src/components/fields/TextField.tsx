@@ -91,6 +91,7 @@ export function TextField({
               fieldStyles.input,
               inputProps.multiline && [styles.multiline, { minHeight: minInputHeight }],
               isMonospace && styles.monospace,
+              inputProps.readOnly && styles.readOnly,
             ]}
           />
         </View>
@@ -103,4 +104,5 @@ export function TextField({
 const styles = StyleSheet.create({
   multiline: { textAlignVertical: 'top', fontFamily: fontFamilies.medium, lineHeight: 22 },
   monospace: { fontFamily: fontFamilies.mono, fontSize: 14 },
+  readOnly: { color: palette.textTertiary },
 });

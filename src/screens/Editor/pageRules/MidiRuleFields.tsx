@@ -22,7 +22,7 @@ export function MidiRuleFields({ rule, onChange }: RuleFieldsProps<'midi'>): Rea
   const cell = { style: formStyles.cell };
   return (
     <>
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <SelectField
           label="Message"
           options={MESSAGE_OPTIONS}

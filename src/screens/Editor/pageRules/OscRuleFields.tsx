@@ -22,7 +22,7 @@ export function OscRuleFields({ rule, pageName, onChange }: RuleFieldsProps<'osc
         autoCorrect={false}
         {...form.bindField('address')}
       />
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <BufferedTextField
           label="Text"
           placeholder={pageName}

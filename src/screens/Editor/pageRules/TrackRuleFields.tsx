@@ -30,7 +30,7 @@ export function TrackRuleFields({
 
   return (
     <>
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <BufferedTextField
           label="Track name"
           placeholder={pageName}
