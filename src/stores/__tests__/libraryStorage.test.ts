@@ -29,12 +29,17 @@ function editEveryPart(document) {
   };
 }
 
-test('a failed write is reported and Retry stores it', async () => {
+test('a failed write is reported', async () => {
   const app = await startWithLibrary();
   app.services.storage.remainingWriteCount = 0;
   expect(await getLibrary(app).updateDocument(app.id, editEveryPart)).toBe('failed');
   expect(app.stores.storage.getState().writeFailure).toBe('database or disk is full');
+});
 
+test('Retry stores a failed write', async () => {
+  const app = await startWithLibrary();
+  app.services.storage.remainingWriteCount = 0;
+  await getLibrary(app).updateDocument(app.id, editEveryPart);
   app.services.storage.remainingWriteCount = Infinity;
   await app.stores.storage.getState().retryWrites();
   expect(app.stores.storage.getState().writeFailure).toBeUndefined();

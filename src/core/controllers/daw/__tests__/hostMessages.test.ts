@@ -213,17 +213,32 @@ describe('malformed input', () => {
       .map(([command, data]) => [0xf0, 0x00, 0x00, 0x66, 0x14, command, ...data, 0xf7])
   );
 
-  test('keeps every value in range and sends only handshake replies', () => {
+  const arbitraryMessages = fc.array(arbitraryMessage, { maxLength: 60, size: 'max' });
+
+  function receiveMessages(messages: number[][]) {
+    const daw = createTestDaw();
+    for (const message of messages) daw.model.receiveMidi(Uint8Array.from(message));
+    return daw;
+  }
+
+  test('keeps every value in range', () => {
     fc.assert(
-      fc.property(fc.array(arbitraryMessage, { maxLength: 60, size: 'max' }), (messages) => {
-        const { model, sentMidi } = createTestDaw();
-        for (const message of messages) model.receiveMidi(Uint8Array.from(message));
+      fc.property(arbitraryMessages, (messages) => {
+        const { model } = receiveMessages(messages);
         const { faders, cells, meters, rings, colors } = readSurface(model);
         expect(Math.max(...faders)).toBeLessThanOrEqual(16383);
         expect(cells.flat().join('')).toMatch(/^[ -}→←]{112}$/);
         expect(meters.every(({ level }) => level >= 0 && level <= 12)).toBe(true);
         expect(rings.every(({ first, last }) => first >= 1 && last <= 11)).toBe(true);
         expect(colors.join('')).toMatch(/^(#[0-9A-F]{6}){8}$/);
+      })
+    );
+  });
+
+  test('sends only handshake replies', () => {
+    fc.assert(
+      fc.property(arbitraryMessages, (messages) => {
+        const { sentMidi } = receiveMessages(messages);
         expect(sentMidi.filter((hex) => !hex.startsWith('F0'))).toEqual([]);
       })
     );

@@ -26,9 +26,12 @@ function createBillboard() {
 }
 
 describe('the font', () => {
-  test('has a distinct, rectangular glyph for each printable ASCII character', () => {
+  test('has a distinct glyph for each printable ASCII character', () => {
     const glyphs = Array.from({ length: 95 }, (_, i) => PIXEL_GLYPHS[String.fromCharCode(32 + i)]);
     expect(new Set(glyphs.filter(Boolean)).size).toBe(95);
+  });
+
+  test('has rectangular glyphs of at most 7 rows', () => {
     for (const glyph of Object.values(PIXEL_GLYPHS)) {
       const rows = glyph.split(' ');
       expect(rows.length).toBeLessThanOrEqual(7);
@@ -47,14 +50,15 @@ describe('the font', () => {
   });
 });
 
-test('each look colors a letter differently', () => {
+test.each([
+  ['solid', [undefined, '#FF0000', '#FF0000']],
+  ['inverted', ['#FF0000', undefined, undefined]],
+  ['gradient', [undefined, '#FF0404', '#FF8F8F']],
+  ['rainbow', [undefined, '#FFC247', '#FFC247']],
+] as const)('the %s look colors three rows of a letter as %j', (look, expectedColors) => {
   const [column] = rasterizeText('ll').slice(2);
-  const getColors = (look: BillboardContent['look']) =>
-    [0, 1, 6].map((row) => getPixelColor({ color: '#FF0000', look }, column, row));
-  expect(getColors('solid')).toEqual([undefined, '#FF0000', '#FF0000']);
-  expect(getColors('inverted')).toEqual(['#FF0000', undefined, undefined]);
-  expect(getColors('gradient')).toEqual([undefined, '#FF0404', '#FF8F8F']);
-  expect(getColors('rainbow')).toEqual([undefined, '#FFC247', '#FFC247']);
+  const colors = [0, 1, 6].map((row) => getPixelColor({ color: '#FF0000', look }, column, row));
+  expect(colors).toEqual(expectedColors);
 });
 
 describe('scrolling', () => {

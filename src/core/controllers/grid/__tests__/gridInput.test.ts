@@ -124,10 +124,15 @@ describe('Note', () => {
     expect(sentMidi).toEqual(['93 24 64']);
   });
 
-  test('two pads of one note light together and end with the last finger', () => {
-    const { model, getLed, sentMidi } = createNoteLaunchpad();
-    const first = model.pressPad(16, 1);
+  test('two pads of one note light together', () => {
+    const { model, getLed } = createNoteLaunchpad();
+    model.pressPad(16, 1);
     expect(getLed(21).rgb).toBe(0x00ff00);
+  });
+
+  test('two pads of one note end with the last finger', () => {
+    const { model, sentMidi } = createNoteLaunchpad();
+    const first = model.pressPad(16, 1);
     const second = model.pressPad(21, 1);
     first?.release();
     expect(sentMidi).not.toContain('93 29 00');

@@ -21,19 +21,30 @@ describe.each([
   ['compact', 390, 320],
   ['compact', 374, 315],
 ] as const)('the %s arrangement at %d × %d', (arrangement, width, height) => {
-  test.each([false, true])('fits 80 controls without overlap (rotated: %s)', (isRotated) => {
+  describe.each([false, true])('(rotated: %s)', (isRotated) => {
     const layout = computeGridLayout({ width, height }, arrangement, isRotated);
     const pads = divideRect(layout.padArea, 8, 8, layout.gap);
     const frames = [...pads, ...layout.topButtons, ...layout.sideButtons];
-    const bounds = getBounds(layout);
-    expect(frames).toHaveLength(80);
-    for (const frame of frames) {
-      expect(Math.min(frame.x, frame.y)).toBeGreaterThanOrEqual(0);
-      expect(frame.x + frame.width).toBeLessThanOrEqual(bounds.width);
-      expect(frame.y + frame.height).toBeLessThanOrEqual(bounds.height);
-      expect(frames.filter((other) => intersectsRect(frame, other))).toEqual([frame]);
-    }
-    expect(intersectsRect(layout.noticeArea, layout.padArea)).toBe(false);
+
+    test('fits 80 controls', () => {
+      const bounds = getBounds(layout);
+      expect(frames).toHaveLength(80);
+      for (const frame of frames) {
+        expect(Math.min(frame.x, frame.y)).toBeGreaterThanOrEqual(0);
+        expect(frame.x + frame.width).toBeLessThanOrEqual(bounds.width);
+        expect(frame.y + frame.height).toBeLessThanOrEqual(bounds.height);
+      }
+    });
+
+    test('has no overlapping controls', () => {
+      for (const frame of frames) {
+        expect(frames.filter((other) => intersectsRect(frame, other))).toEqual([frame]);
+      }
+    });
+
+    test('keeps the notice off the pads', () => {
+      expect(intersectsRect(layout.noticeArea, layout.padArea)).toBe(false);
+    });
   });
 });
 

@@ -16,26 +16,43 @@ describe('connection sequences', () => {
     expect(sentMidi).toEqual([IDENTITY]);
   });
 
-  test('Bitwig connects with an inquiry, DAW mode and Session, and leaves with standalone', () => {
-    const { model, receive, getLed, sentMidi } = createTestLaunchpad();
-    receive('F0 7E 7F 06 01 F7');
-    receive('F0 00 20 29 02 0C 10 01 F7  F0 00 20 29 02 0C 00 00 F7  90 51 05  B0 59 15');
+  function connectBitwig() {
+    const launchpad = createTestLaunchpad();
+    launchpad.receive('F0 7E 7F 06 01 F7');
+    launchpad.receive('F0 00 20 29 02 0C 10 01 F7  F0 00 20 29 02 0C 00 00 F7  90 51 05  B0 59 15');
+    return launchpad;
+  }
+
+  test('Bitwig connects with an inquiry, DAW mode and Session', () => {
+    const { model, getLed, sentMidi } = connectBitwig();
     expect(sentMidi).toEqual([IDENTITY]);
     expect(model.getSnapshot()).toMatchObject({ hasHost: true, layout: 'session' });
     expect([getLed(81).rgb, getLed(89).rgb]).toEqual([0xff0000, 0x00ff00]);
+  });
 
+  test('Bitwig leaves with standalone', () => {
+    const { model, receive } = connectBitwig();
     receive('F0 00 20 29 02 0C 10 00 F7');
     expect(model.getSnapshot()).toMatchObject({ hasHost: false, layout: 'note' });
     expect(model.state.sessionLeds[81]).toEqual(UNLIT_LED);
   });
 
-  test('Ardour connects with a fader bank before Session, and leaves through Live mode', () => {
-    const { model, receive, getLed } = createTestLaunchpad();
-    receive('F0 00 20 29 02 0C 10 01 F7  F0 00 20 29 02 0C 01 01 00 00 00 20 57 01 00 21 57 F7');
-    receive('F0 00 20 29 02 0C 00 00 F7  90 0B 2D  90 5B 03');
+  function connectArdour() {
+    const launchpad = createTestLaunchpad();
+    launchpad.receive('F0 00 20 29 02 0C 10 01 F7');
+    launchpad.receive('F0 00 20 29 02 0C 01 01 00 00 00 20 57 01 00 21 57 F7');
+    launchpad.receive('F0 00 20 29 02 0C 00 00 F7  90 0B 2D  90 5B 03');
+    return launchpad;
+  }
+
+  test('Ardour connects with a fader bank before Session', () => {
+    const { model, getLed } = connectArdour();
     expect(model.state.faders.map((fader) => fader?.controlNumber)).toEqual([0x20, 0x21]);
     expect([getLed(11).rgb, getLed(91).rgb]).toEqual([0x0000ff, 0xffffff]);
+  });
 
+  test('Ardour leaves through Live mode', () => {
+    const { model, receive } = connectArdour();
     receive('90 0B 00  90 5B 00  F0 00 20 29 02 0C 0E 00 F7  F0 00 20 29 02 0C 10 00 F7');
     expect(model.getSnapshot()).toMatchObject({ hasHost: false, layout: 'note' });
     expect(model.state.faders).toEqual([]);
@@ -49,13 +66,19 @@ describe('connection sequences', () => {
     expect(model.getSnapshot().hasHost).toBe(false);
   });
 
-  test('DrivenByMoss connects in Programmer mode, where mode buttons only send', () => {
-    const { model, receive, getLed, sentMidi } = createTestLaunchpad();
+  test('DrivenByMoss connects in Programmer mode', () => {
+    const { model, receive, getLed } = createTestLaunchpad();
     receive('F0 00 20 29 02 0C 0E 01 F7  90 0B 05  B0 60 15');
-    model.pressButton(96)?.release();
-    model.pressPad(88, 0.5)?.release();
     expect(model.getSnapshot()).toMatchObject({ hasHost: true, layout: 'programmer' });
     expect([getLed(11).rgb, getLed(96).rgb]).toEqual([0xff0000, 0x00ff00]);
+  });
+
+  test('in Programmer mode, mode buttons only send', () => {
+    const { model, receive, sentMidi } = createTestLaunchpad();
+    receive('F0 00 20 29 02 0C 0E 01 F7');
+    model.pressButton(96)?.release();
+    model.pressPad(88, 0.5)?.release();
+    expect(model.getSnapshot().layout).toBe('programmer');
     expect(sentMidi).toEqual(['B0 60 7F', 'B0 60 00', '90 58 7F', '90 58 00']);
   });
 

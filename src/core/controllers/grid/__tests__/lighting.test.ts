@@ -132,14 +132,20 @@ describe('animation', () => {
     expect(launchpad.model.beatClock.getBeatPosition(launchpad.clock.getTimeMs())).toBe(expected);
   });
 
-  test('clock reports beats, but changes no snapshot and starts no timer', () => {
+  test('clock reports a beat for every 24 ticks', () => {
     const launchpad = createTestLaunchpad();
-    const onSnapshot = jest.fn();
     const onBeat = jest.fn();
-    launchpad.model.onSnapshot(onSnapshot);
     launchpad.model.onBeat(onBeat);
     receiveTicks(launchpad, 96);
     expect(onBeat).toHaveBeenCalledTimes(4);
+  });
+
+  test('clock changes no snapshot and starts no timer', () => {
+    const launchpad = createTestLaunchpad();
+    const onSnapshot = jest.fn();
+    launchpad.model.onSnapshot(onSnapshot);
+    launchpad.model.onBeat(jest.fn());
+    receiveTicks(launchpad, 96);
     expect(onSnapshot).not.toHaveBeenCalled();
     expect(launchpad.clock.getTimerCount()).toBe(0);
   });

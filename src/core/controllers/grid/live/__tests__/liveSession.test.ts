@@ -262,10 +262,8 @@ describe('the catalog', () => {
     expect(readCatalog(song).search('1.149')).toHaveLength(1);
   });
 
-  test('of 1,000 scenes stays within the datagram limits, and never reloads the script', () => {
-    const { requests, replies, search, listRequestTexts } = readCatalog(
-      createGeneratedSong(2, 1_000)
-    );
+  test('of 1,000 scenes stays within the datagram limits', () => {
+    const { requests, replies, search } = readCatalog(createGeneratedSong(2, 1_000));
     expect(search('2.1000')).toHaveLength(1);
     expect(Math.max(...requests.map(({ length }) => length))).toBeLessThanOrEqual(
       MAX_REQUEST_BYTES
@@ -273,6 +271,10 @@ describe('the catalog', () => {
     expect(
       replies.flatMap(decodeOscPacket).filter(({ address }) => address === '/live/error')
     ).toEqual([]);
+  });
+
+  test('neither reloads the script nor starts a listener', () => {
+    const { listRequestTexts } = readCatalog(createGeneratedSong(2, 1_000));
     expect(listRequestTexts().filter((text) => /reload|listen/.test(text))).toEqual([]);
   });
 });
