@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getSentMessages, openApp, test } from '../support/app';
+import { expect, getSentMessages, openApp, openSharedPage, test } from '../support/app';
 import { choosePort, dragFaderToTop } from '../support/connections';
 import { createBlankController, getButton, getField, playFromEditor } from '../support/editor';
 import { chooseMenuAction } from '../support/play';
@@ -41,16 +41,24 @@ async function storePreset(page: Page, name: string) {
 }
 
 for (const viewportName of ['tablet', 'phone'] as const) {
-  test(`a new performer builds, plays and reopens a synthesizer on a ${viewportName}`, async ({
-    page,
-  }) => {
-    test.slow();
+  test.describe(`a new performer on a ${viewportName}`, () => {
+    // Each test continues where the previous one ended.
+    test.describe.configure({ mode: 'serial' });
     const isPhone = viewportName === 'phone';
-    await page.setViewportSize(VIEWPORTS[viewportName]);
-    await openApp(page);
-    const touchscreen = await createTouchscreen(page);
+    let page: Page;
+    let closePage: () => Promise<void>;
+    let touchscreen: Awaited<ReturnType<typeof createTouchscreen>>;
 
-    await test.step('build, connect and play', async () => {
+    test.beforeAll(async ({ browser }) => {
+      ({ page, closePage } = await openSharedPage(browser));
+      await page.setViewportSize(VIEWPORTS[viewportName]);
+      await openApp(page);
+      touchscreen = await createTouchscreen(page);
+    });
+
+    test.afterAll(() => closePage());
+
+    test('builds a synthesizer that plays', async () => {
       await buildSynthesizer(page, isPhone);
       await playFromEditor(page);
       await getButton(page, 'Choose a port').tap();
@@ -60,7 +68,7 @@ for (const viewportName of ['tablet', 'phone'] as const) {
       await expect.poll(() => getLastMessage(page)).toBe('B0 4A 7F');
     });
 
-    await test.step('buy PRO from a lock and add a page', async () => {
+    test('buys PRO from a lock to add a page', async () => {
       await chooseMenuAction(page, 'Edit');
       await buyProAndAddPage(page, isPhone);
       await playFromEditor(page);
@@ -69,7 +77,7 @@ for (const viewportName of ['tablet', 'phone'] as const) {
       await page.getByRole('tab', { name: 'Main' }).tap();
     });
 
-    await test.step('store and recall presets', async () => {
+    test('stores and recalls presets', async () => {
       await chooseMenuAction(page, 'Presets');
       await getButton(page, 'Store in slot 1').tap();
       await storePreset(page, 'Open');
@@ -83,21 +91,25 @@ for (const viewportName of ['tablet', 'phone'] as const) {
       await expect(fader).toHaveAttribute('aria-valuenow', '127');
     });
 
-    await test.step('write notes', async () => {
+    test('writes notes', async () => {
       await chooseMenuAction(page, 'Notes');
       await getButton(page, 'Write notes').tap();
       await getField(page, 'Controller notes').fill('Load bank A.');
       await getButton(page, 'Save').tap();
+      await expect(getField(page, 'Controller notes')).toBeHidden();
       await getButton(page, 'Back').tap();
       await getButton(page, 'Back').tap();
     });
 
-    await test.step('find everything after a restart', async () => {
+    test('finds the preset and its values after a restart, which sends nothing', async () => {
       await openApp(page);
       await getButton(page, /^(Open )?My Controller/).tap();
       await expect(getButton(page, 'Preset 1: Open')).toBeVisible();
       await expect(getFader(page)).toHaveAttribute('aria-valuenow', '127');
       expect(await getSentMessages(page)).toEqual([]);
+    });
+
+    test('finds the notes after the restart', async () => {
       await chooseMenuAction(page, 'Notes');
       await expect(page.getByText('Load bank A.')).toBeVisible();
     });

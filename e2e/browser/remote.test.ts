@@ -27,12 +27,14 @@ test('a learned page-turner key recalls a preset on the surface', async ({ page 
   await expect.poll(() => listSentMessages(page)).toEqual([[0xb0, 8, 40]]);
 });
 
-test('Soundcheck lists the songs of a missing device, and moves it to another port', async ({
-  page,
-}) => {
+test('Soundcheck lists the songs of a missing device', async ({ page }) => {
   await pressButton(page, 'Check every device');
   await expect(page.getByText('Answered on Monitor')).toBeVisible();
   await expect(page.getByText('Affects 3 of 6 songs')).toBeVisible();
+});
+
+test('Soundcheck moves a missing device to another port', async ({ page }) => {
+  await pressButton(page, 'Check every device');
   await pressButton(page, 'Use another port');
   await page.getByRole('radio', { name: 'Monitor 2' }).click();
   await expect(page.getByText('Present on Monitor 2')).toBeVisible();

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getSentMessages, openApp, test } from '../support/app';
+import { getButton } from '../support/editor';
 import { createTouchscreen, getPoint } from '../support/touch';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getFader = (page: Page) => page.getByRole('slider', { name: 'Fader 1', exact: true });
 
 test('Panic works while another finger holds a fader', async ({ page }) => {

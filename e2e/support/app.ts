@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, type Browser, expect, type Page } from '@playwright/test';
 
 import type { DevOptions, DevServices } from '@dev/createDevServices';
 import { formatHex } from '@/core/protocols/midi/hex';
@@ -9,7 +9,7 @@ declare global {
 }
 
 /** Returns an array that receives each uncaught error of `page`. */
-export function collectPageErrors(page: Page) {
+function collectPageErrors(page: Page) {
   const pageErrors: string[] = [];
   page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
   return pageErrors;
@@ -25,6 +25,17 @@ export const test = baseTest.extend({
 });
 
 export { expect };
+
+/** One page for a group of tests with a long set-up. `closePage` fails if the page has thrown. */
+export async function openSharedPage(browser: Browser) {
+  const page = await browser.newPage();
+  const pageErrors = collectPageErrors(page);
+  async function closePage() {
+    await page.close();
+    expect(pageErrors).toEqual([]);
+  }
+  return { page, closePage };
+}
 
 /** Loads the dev entry with `options` as its query parameters. */
 export async function openApp(page: Page, options: DevOptions = {}) {

@@ -1,6 +1,6 @@
 import type { Browser, Page } from '@playwright/test';
 
-import { collectPageErrors, expect, test as appTest } from '../../support/app';
+import { expect, openSharedPage, test as appTest } from '../../support/app';
 import { getControlValue } from '../../support/daw';
 import {
   type ArdourOptions,
@@ -35,12 +35,10 @@ export const test = appTest.extend<{ ardourOptions: ArdourOptions; ardour: Ardou
 export async function startSharedSession(browser: Browser, options: ArdourOptions) {
   test.setTimeout(FIXTURE_TIMEOUT_MS);
   const ardour = await startArdour(options);
-  const page = await browser.newPage();
-  const pageErrors = collectPageErrors(page);
+  const { page, closePage } = await openSharedPage(browser);
   async function stop() {
     await ardour.stop();
-    await page.close();
-    expect(pageErrors).toEqual([]);
+    await closePage();
   }
   return { page, ardour, stop };
 }

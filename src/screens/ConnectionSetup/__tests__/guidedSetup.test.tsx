@@ -56,3 +56,9 @@ describe('for an app on this device', () => {
     expect(screen.getByRole('radio', { name: 'Faderloom port' })).not.toBeChecked();
   });
 });
+
+test('Back returns to the previous step', async () => {
+  const pressControls = await renderGuidedSetup();
+  await pressControls('USB cable', 'Back');
+  expect(screen.getByText('How do you want to connect?')).toBeOnTheScreen();
+});
