@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ROOTS = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'];
 const RESOLVER = '<rootDir>/tests/setup/resolveModule.js';
 // The `paths` of tsconfig.json.
@@ -55,6 +57,9 @@ module.exports = {
     createPlatformProject('ios', ['**/*.test.tsx', '!**/*.android.test.tsx']),
     createPlatformProject('android', ['**/*.{platforms,android}.test.tsx']),
   ],
-  testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small CI machine. The limit bounds memory.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Long enough for the soak on a busy machine.
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
 };

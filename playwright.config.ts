@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 const PREVIEW_PORT = 8377;
 
@@ -13,7 +14,8 @@ export default defineConfig({
   tsconfig: './e2e/tsconfig.json',
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  // Without a GPU, each Chromium keeps more than one core busy.
+  workers: availableParallelism() >= 4 ? 3 : 2,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
