@@ -39,16 +39,19 @@ export function createNativeServices(): AppServices {
     clock,
     createId: randomUUID,
     storage: deviceStorage,
-    midi: mergePortProviders([
-      createSystemPorts({
-        native: transport,
-        packets,
-        timers,
-        windows,
-        hasExclusiveOutputs: Platform.OS === 'android',
-      }),
-      createPeripheralPort(transport, packets, clock),
-    ]),
+    midi: mergePortProviders(
+      [
+        createSystemPorts({
+          native: transport,
+          packets,
+          timers,
+          windows,
+          hasExclusiveOutputs: Platform.OS === 'android',
+        }),
+        createPeripheralPort(transport, packets, clock),
+      ],
+      clock
+    ),
     network: createNativeNetwork(transport, packets, clock, Constants.deviceName ?? 'Faderloom'),
     bluetooth: createNativeBluetooth({
       native: transport,

@@ -46,7 +46,7 @@ function createAppStores(services: AppServices): AppStores {
   const editor = createEditorStore(services, storage, library, getPlan);
   const network = createNetworkStore(services, storage, getPlan);
   const { portProvider, createOscPort } = network.getState();
-  const hub = mergePortProviders([services.midi, portProvider]);
+  const hub = mergePortProviders([services.midi, portProvider], services.clock);
   const runtime = createRuntimeStore(
     { clock: services.clock, hub, createOscPort },
     services.windows,

@@ -8,11 +8,11 @@ import {
   ALL_SOUND_OFF,
   encodeControlChange,
   SUSTAIN_PEDAL,
+  TIMING_CLOCK,
 } from '@/core/protocols/midi/messages';
 import { getClockRouting } from './clock/clockRouting';
 import type { ModelContext, ControllerModel } from './ControllerModel';
 import { createModelContext } from './createModelContext';
-import { createFeedbackBacklog, type FeedbackBacklog } from './midi/feedbackBacklog';
 import type { PortClaimant } from './midi/arbitratePorts';
 import type { PortStatus, TrafficEntry } from './ports';
 import { createRemoteControl } from './remote/remoteControl';
@@ -74,7 +74,6 @@ export function createRuntime<TModel extends ControllerModel>(
   const controllerId = initialDocument.controller.id;
   const statusChanges = createListeners();
   const resolveEvents = createEventResolver();
-  const backlogs: FeedbackBacklog[] = [];
   const routes = createRouteTable(initialDocument.controller, dependencies, createRouteListener);
   let document = initialDocument;
   let isPreempted = false;
@@ -105,8 +104,6 @@ export function createRuntime<TModel extends ControllerModel>(
     let destinationId = routeId;
     let isConnected = false;
     let isRoutedToModel = false;
-    const backlog = createFeedbackBacklog(clock, (message) => model.receiveMidi(message, routeId));
-    backlogs.push(backlog);
     return {
       onSend(bytes) {
         const entry = { controllerId, destinationId, direction: 'out', protocol, bytes } as const;
@@ -115,7 +112,10 @@ export function createRuntime<TModel extends ControllerModel>(
       },
       onReceive(bytes) {
         if (protocol === 'midi') midiClock.receiveMidi(bytes, routeId);
-        if (isIdle && protocol === 'midi') return backlog.addMessage(bytes);
+        if (isIdle && protocol === 'midi') {
+          if ((bytes[0] ?? 0) < TIMING_CLOCK) model.receiveMidi(bytes, routeId);
+          return;
+        }
         const entry = { controllerId, destinationId, direction: 'in', protocol, bytes } as const;
         onTraffic(entry);
         const isEcho = remote.receivePacket(entry, routeId);
@@ -173,13 +173,16 @@ export function createRuntime<TModel extends ControllerModel>(
   function openRoutes(): void {
     routes.openRoutes(document.controller, (routeId) => !isPreempted || !isHostRoute(routeId));
     for (const route of routes.oscRoutes.values()) route.setOnScreen(isOnScreen);
+    setIdle(isIdle);
     routeClock();
     publishStatus();
   }
 
   function setIdle(nextIsIdle: boolean): void {
-    isIdle = nextIsIdle && model.hostRouteIds === undefined;
-    if (!isIdle) for (const backlog of backlogs) backlog.flush();
+    const canIdle = model.hostRouteIds === undefined;
+    // The routes first: they deliver their backlog, which must run no remote mapping.
+    for (const route of routes.midiRoutes.values()) route.setIdle(nextIsIdle && canIdle);
+    isIdle = nextIsIdle && canIdle;
   }
 
   function releaseAll(): void {

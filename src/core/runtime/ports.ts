@@ -55,6 +55,8 @@ export interface MidiPort extends MessagePort {
   open: (input: PortReference | undefined, output: PortReference | undefined) => void;
   /** Called before the output leaves a port that is still present. `send` still reaches it. */
   onLeaveOutput: (listener: () => void) => Unsubscribe;
+  /** Applies `OpenInput.setIdle` to the current input and to later ones. */
+  setIdle: (isIdle: boolean) => void;
 }
 
 export interface OscEndpoint {
@@ -80,6 +82,8 @@ export interface OscPort extends MessagePort {
 }
 
 export interface OpenInput {
+  /** While idle, values are coalesced and arrive up to a second late. Only the port hub has it. */
+  setIdle?: (isIdle: boolean) => void;
   close: () => void;
 }
 

@@ -23,13 +23,17 @@ export function createMidiPort(
   const getStatus = (): PortStatus => combineStatuses([input.getStatus(), output.getStatus()]);
   const onChange = (): void => statusChanges.emit(getStatus());
   let unsubscribe: Unsubscribe | undefined;
+  let isIdle = false;
 
   const input = keepPortOpen({
     clock,
     listSiblingIds: hub.listSiblingIds,
     listCandidates: () => listPorts().filter((port) => port.hasInput),
     open: (portId) => hub.openInput(portId, messages.emit),
-    onChange,
+    onChange() {
+      input.getConnection()?.setIdle?.(isIdle);
+      onChange();
+    },
   });
   const output = keepPortOpen({
     clock,
@@ -56,6 +60,10 @@ export function createMidiPort(
       unsubscribe = undefined;
       output.setReference(undefined);
       input.setReference(undefined);
+    },
+    setIdle(nextIsIdle) {
+      isIdle = nextIsIdle;
+      input.getConnection()?.setIdle?.(isIdle);
     },
     send: (bytes) => output.getConnection()?.send(bytes),
     enqueue: (bytes, dueMs) => output.getConnection()?.enqueue?.(bytes, dueMs),

@@ -11,6 +11,9 @@ import {
 /** With the delay of saving, a received value is still stored within five seconds. */
 const MAX_DELAY_MS = 1_000;
 
+/** Gives the value 0 of a controller an address of its own. No controller number has this bit. */
+const OFF_VALUE_BIT = 0x80;
+
 /** The meaning of these controllers depends on the messages around them. */
 const SEQUENCE_CONTROLLERS: ReadonlySet<number> = new Set(Object.values(CONTROLLERS));
 
@@ -20,8 +23,8 @@ export interface FeedbackBacklog {
 }
 
 /**
- * For an idle runtime. Keeps only the last value of each controller, bend and
- * pressure, and drops realtime messages. Any other message is delivered at once, after the backlog.
+ * For idle runtimes. Keeps only the last value of each controller, bend and pressure. Any other
+ * message is delivered at once: after the backlog, unless it is a realtime message.
  */
 export function createFeedbackBacklog(
   clock: Clock,
@@ -48,13 +51,14 @@ export function createFeedbackBacklog(
       const status = message[0] ?? 0;
       const number = message[1] ?? 0;
       const type = status & 0xf0;
-      // A value of 0 must not replace the "on" that switched off the rest of an exclusive group.
-      if (type === CONTROL_CHANGE && message[2] !== 0 && !SEQUENCE_CONTROLLERS.has(number)) {
-        replaceMessage((status << 8) | number, message);
+      if (type === CONTROL_CHANGE && !SEQUENCE_CONTROLLERS.has(number)) {
+        // A value of 0 must not replace the "on" that switched off the rest of an exclusive group.
+        const offBit = message[2] === 0 ? OFF_VALUE_BIT : 0;
+        replaceMessage((status << 8) | offBit | number, message);
       } else if (type === PITCH_BEND || type === CHANNEL_PRESSURE) {
         replaceMessage(status, message);
-      } else if (status < TIMING_CLOCK) {
-        delivery.flush();
+      } else {
+        if (status < TIMING_CLOCK) delivery.flush();
         deliver(message);
       }
     },

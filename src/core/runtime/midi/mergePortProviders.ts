@@ -1,6 +1,8 @@
-import { createListeners, type Listeners, type Unsubscribe } from '@/core/common/listeners';
+import type { Clock } from '@/core/common/clock';
+import { createListeners } from '@/core/common/listeners';
 import { createStreamParser } from '@/core/protocols/midi/streamParser';
 import type { OpenInput, OpenOutput, PortInfo, PortProvider } from '../ports';
+import { createSharedInput } from './sharedInput';
 
 interface SharedConnection<TConnection> {
   opening: Promise<TConnection>;
@@ -46,16 +48,12 @@ function createConnectionPool<TConnection extends { close: () => void }>(
   };
 }
 
-interface SharedInput extends OpenInput {
-  subscribe: Listeners<[Uint8Array]>['subscribe'];
-}
-
 /**
  * Merges `providers` into one. Each port is opened once and reference-counted, and its input is
  * parsed once: every listener receives the same complete message. `listPorts` returns
  * the same array until the ports change.
  */
-export function mergePortProviders(providers: readonly PortProvider[]): PortProvider {
+export function mergePortProviders(providers: readonly PortProvider[], clock: Clock): PortProvider {
   const changes = createListeners();
   const siblingIdsByPortId = new Map<string, readonly string[]>();
   let ports = readPorts();
@@ -76,9 +74,10 @@ export function mergePortProviders(providers: readonly PortProvider[]): PortProv
   }
 
   const outputs = createConnectionPool(async (portId) => getProvider(portId).openOutput(portId));
-  const inputs = createConnectionPool<SharedInput>(async (portId) => {
-    const { subscribe, emit } = createListeners<[Uint8Array]>();
-    const { close } = await getProvider(portId).openInput(portId, createStreamParser(emit).parse);
+  const inputs = createConnectionPool(async (portId) => {
+    const { subscribe, receiveMessage } = createSharedInput(clock);
+    const { parse } = createStreamParser(receiveMessage);
+    const { close } = await getProvider(portId).openInput(portId, parse);
     return { subscribe, close };
   });
 
@@ -97,10 +96,11 @@ export function mergePortProviders(providers: readonly PortProvider[]): PortProv
     listSiblingIds: (portId) => siblingIdsByPortId.get(portId) ?? [],
     async openInput(portId, onBytes): Promise<OpenInput> {
       const { connection, release } = await inputs.acquire(portId);
-      const unsubscribe: Unsubscribe = connection.subscribe(onBytes);
+      const subscription = connection.subscribe(onBytes);
       return {
+        setIdle: subscription.setIdle,
         close() {
-          unsubscribe();
+          subscription.close();
           release();
         },
       };

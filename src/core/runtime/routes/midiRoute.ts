@@ -5,6 +5,8 @@ import { getPortReference, isPortAllowed } from '../destinationPorts';
 import type { MidiPort, PortInfo, PortProvider, PortReference } from '../ports';
 import { connectPort, type Route, type RouteListener } from './Route';
 
+export type MidiRoute = Route<MidiDestination> & Pick<MidiPort, 'setIdle'>;
+
 /** Opens `port` on `reference`, sends `messages` when that output returns, and closes it again. */
 function sendOnReconnect(
   port: MidiPort,
@@ -23,7 +25,7 @@ export function createMidiRoute(
   clock: Clock,
   hub: PortProvider,
   listener: RouteListener
-): Route<MidiDestination> {
+): MidiRoute {
   let destination: MidiDestination | undefined;
   let isAllowed = (_port: PortInfo): boolean => false;
   const port = createMidiPort(hub, clock, (candidate) => isAllowed(candidate));
@@ -52,6 +54,7 @@ export function createMidiRoute(
 
   return {
     output,
+    setIdle: port.setIdle,
     getDestination: () => destination,
     getStatus: () => ({ status: port.getStatus() }),
     setDestination(next, controller) {

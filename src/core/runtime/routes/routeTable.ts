@@ -6,11 +6,10 @@ import {
 import type {
   Destination,
   DestinationProtocol,
-  MidiDestination,
 } from '@/core/document/destinations/destinationSchema';
 import type { Controller } from '@/core/document/documentSchema';
 import type { OscPort, PortProvider } from '../ports';
-import { createMidiRoute } from './midiRoute';
+import { createMidiRoute, type MidiRoute } from './midiRoute';
 import { createOscRoute, type OscRoute } from './oscRoute';
 import type { Route, RouteListener } from './Route';
 import { DEFAULT_MIDI_ROUTE_ID, DEFAULT_OSC_ROUTE_ID, getRouteId, type RouteId } from './routeIds';
@@ -24,9 +23,9 @@ export interface RouteDependencies {
 
 /** The routes of one controller. A route is kept, closed, after its destination is removed. */
 export interface RouteTable {
-  midiRoutes: ReadonlyMap<RouteId, Route<MidiDestination>>;
+  midiRoutes: ReadonlyMap<RouteId, MidiRoute>;
   oscRoutes: ReadonlyMap<RouteId, OscRoute>;
-  defaultMidiRoute: Route<MidiDestination>;
+  defaultMidiRoute: MidiRoute;
   defaultOscRoute: OscRoute;
   /** Opens the route of each destination for which `isOpen` is true, and closes every other. */
   openRoutes: (controller: Controller, isOpen: (routeId: RouteId) => boolean) => void;
@@ -38,7 +37,7 @@ export function createRouteTable(
   { clock, hub, createOscPort }: RouteDependencies,
   createListener: (routeId: RouteId, protocol: DestinationProtocol) => RouteListener
 ): RouteTable {
-  const createMidi = (routeId: RouteId): Route<MidiDestination> =>
+  const createMidi = (routeId: RouteId): MidiRoute =>
     createMidiRoute(clock, hub, createListener(routeId, 'midi'));
   const createOsc = (routeId: RouteId): OscRoute =>
     createOscRoute(clock, createOscPort(), createListener(routeId, 'osc'));

@@ -12,7 +12,7 @@ let clock, midi, hub;
 beforeEach(() => {
   clock = createManualClock();
   midi = createFakeMidi(clock);
-  hub = mergePortProviders([midi]);
+  hub = mergePortProviders([midi], clock);
 });
 
 async function openPort(input = MONITOR, output = MONITOR) {
