@@ -40,6 +40,11 @@ describe('a chart typed by its user', () => {
     expect(sentMidi).toEqual(['B0 0A 40']);
   });
 
+  test('with one row has a knob no larger than a quarter of the page', async () => {
+    const { findModule, document } = await convertFile('Parameter,CC\nCutoff,74');
+    expect(findModule('Cutoff').w).toBeLessThanOrEqual(document.pages[0].width / 4);
+  });
+
   test('reports a row whose channel does not exist', async () => {
     const { report } = await convertFile('Name,CC,Channel\nCutoff,74,17\nLevel,7,1');
     expect(report.entries).toEqual([

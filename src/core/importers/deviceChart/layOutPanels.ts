@@ -32,6 +32,8 @@ const TITLE_HEIGHT = 3;
 const PANEL_PADDING = 1;
 const MAX_SWITCH_HEIGHT = 5;
 const KNOB_CAPTION_HEIGHT = 3;
+/** The few controls of a short chart do not grow to fill the page. */
+const MAX_CONTROL_WIDTH = DEFAULT_PAGE_WIDTH / MIN_PAGE_COLUMNS;
 
 interface Shelf {
   panels: PackedPanel[];
@@ -133,12 +135,13 @@ function placePanel(
   const { title, color, cells, rowCount } = panel;
   const usedColumns = Math.max(...cells.map((cell) => cell.frame.x + cell.frame.w));
   const columnWidth = (frame.w - 2 * PANEL_PADDING) / usedColumns;
+  const controlWidth = Math.min(columnWidth, MAX_CONTROL_WIDTH);
   const bodyHeight = frame.h - TITLE_HEIGHT - PANEL_PADDING;
   const rowHeight = bodyHeight / Math.max(rowCount, shelfRowCount / MAX_ROW_STRETCH);
-  const tallHeight = Math.floor(Math.min(2 * rowHeight, columnWidth + KNOB_CAPTION_HEIGHT));
+  const tallHeight = Math.floor(Math.min(2 * rowHeight, controlWidth + KNOB_CAPTION_HEIGHT));
   const controls = cells.map(({ module, frame: cell }) => {
     // Sizes are rounded down, so that equal cells give equal controls.
-    const w = Math.floor(cell.w * columnWidth);
+    const w = Math.floor(cell.w * controlWidth);
     const h = cell.h === 2 ? tallHeight : Math.min(Math.floor(rowHeight), MAX_SWITCH_HEIGHT);
     const x = frame.x + PANEL_PADDING + Math.round((cell.x + cell.w / 2) * columnWidth - w / 2);
     const y = frame.y + TITLE_HEIGHT + Math.round((cell.y + cell.h / 2) * rowHeight - h / 2);
