@@ -61,19 +61,22 @@ const PREFERRED_NUMBERS = {
 };
 
 /** Undefined for an event without a number, and for the notes of a keyboard, which its keys choose. */
+export function getNumberSpace(
+  module: ControlModule,
+  event: ControlEvent
+): NumberSpace | undefined {
+  if (event.type === 'cc' || event.type === 'rpn' || event.type === 'nrpn') return event.type;
+  const hasNote = event.type === 'note' || (event.type === 'aftertouch' && event.isPolyphonic);
+  return hasNote && module.kind !== 'keyboard' ? 'note' : undefined;
+}
+
 export function getNumberAddress(
   module: ControlModule,
   event: ControlEvent,
   { destinationId, channel }: EventTarget
 ): NumberAddress | undefined {
-  if (event.type === 'cc' || event.type === 'rpn' || event.type === 'nrpn') {
-    return { destinationId, channel, space: event.type, number: event.number };
-  }
-  if (module.kind === 'keyboard') return undefined;
-  if (event.type === 'note' || (event.type === 'aftertouch' && event.isPolyphonic)) {
-    return { destinationId, channel, space: 'note', number: event.number };
-  }
-  return undefined;
+  const space = getNumberSpace(module, event);
+  return space && { destinationId, channel, space, number: event.number ?? 0 };
 }
 
 /** The numbers above that of `address`. Controllers then continue with the preferred ones. */

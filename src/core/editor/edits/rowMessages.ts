@@ -10,6 +10,7 @@ import {
   getAddressKey,
   getLsbOffset,
   getNumberAddress,
+  getNumberSpace,
   listFollowingNumbers,
   type NumberRegistry,
 } from './addresses';
@@ -27,11 +28,23 @@ function advanceOscAddress(event: ControlEvent): ControlEvent {
   return { ...event, oscAddress: incrementText(event.oscAddress ?? '', '/') };
 }
 
-/** A switch that sends its value sends its max as the program. Program 0 follows 127. */
-function advanceProgram(module: ControlModule, event: ControlEvent, stride: number): ControlEvent {
+/** A switch that sends its value sends its max as the program. */
+function sendsOneProgram(module: ControlModule, event: ControlEvent): boolean {
   const isSwitch = (module.kind === 'button' && !module.stepList) || module.kind === 'pad';
+  return event.type === 'programChange' && (isSwitch || event.valueMode === 'fixed');
+}
+
+/** True when copies of `module` can differ only by channel, as with pitch bend or a keyboard. */
+export function ascendsOnlyByChannel(module: ControlModule): boolean {
+  const events = listModuleEvents(module);
+  const hasNumber = (event: ControlEvent): boolean =>
+    sendsOneProgram(module, event) || getNumberSpace(module, event) !== undefined;
+  return events.some(hasChannel) && !events.some(hasNumber);
+}
+
+/** Program 0 follows 127. */
+function advanceProgram(module: ControlModule, event: ControlEvent, stride: number): ControlEvent {
   const isFixed = event.valueMode === 'fixed';
-  if (!isFixed && !isSwitch) return event;
   const program = (isFixed ? event.fixedValue : event.max) ?? module.max;
   const trigger = !isFixed && event.trigger === 'change' ? 'press' : event.trigger;
   const fixedValue = (program + stride) % (MAX_7_BIT + 1);
@@ -56,7 +69,7 @@ export function advanceNumbers(
   const programCount = new Set(programs.map(({ fixedValue }) => fixedValue)).size;
 
   const advanced = mapModuleEvents(module, (event) => {
-    if (event.type === 'programChange') return advanceProgram(module, event, programCount);
+    if (sendsOneProgram(module, event)) return advanceProgram(module, event, programCount);
     const address = getNumberAddress(module, event, registry.getTarget(event));
     if (!address) return advanceOscAddress(event);
     const key = getAddressKey(address);

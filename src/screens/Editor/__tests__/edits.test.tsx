@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { pressButtons, pressElement } from '@tests/pressElement';
-import { openEditor, openFader, selectModule } from './editorSteps';
+import { chooseEventType, openEditor, openFader, selectModule } from './editorSteps';
 
 test('a double tap on Delete page deletes one page', async () => {
   const { getDraft } = await openEditor({ plan: 'pro' });
@@ -50,3 +50,13 @@ test('Learn asks for another knob when data entry arrives without its NRPN', asy
   await act(async () => services.midi.injectMessage([0xb0, 6, 64, 0xb0, 38, 0]));
   expect(await screen.findByText(/Move another knob, then this one again/)).toBeOnTheScreen();
 });
+
+test.each(['Pitch Bend', 'Aftertouch', 'Program Change'])(
+  'a row of faders that send %s ascends by channel, because they have no number',
+  async (typeName) => {
+    const { getDraft } = await openFader();
+    await chooseEventType(typeName);
+    await pressButtons('More actions', /^Make a row/, 'Make row');
+    expect(getDraft().pages[0].modules[1].events[0].channel).toBe(2);
+  }
+);

@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { getModuleName } from '@/core/document/layout/moduleNames';
 import { addModuleRow, type RowOptions, rowOptionsSchema } from '@/core/editor/edits/rowEdit';
+import { ascendsOnlyByChannel } from '@/core/editor/edits/rowMessages';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useWorkspace, useWorkspaceState } from '../../workspace';
@@ -32,11 +33,10 @@ function RowForm({ module, onClose }: RowFormProps): ReactElement {
   const [refusal, setRefusal] = useState<string>();
   const { control, handleSubmit } = useForm<RowOptions>({
     resolver: zodResolver(rowOptionsSchema),
-    // Pitch bend has no number, so a row of it can differ only by channel.
     defaultValues: {
       count: 8,
       rowCount: 1,
-      ascending: module.events[0]?.type === 'pitchBend' ? 'channel' : 'number',
+      ascending: ascendsOnlyByChannel(module) ? 'channel' : 'number',
     },
   });
   const count = useController({ control, name: 'count' });
