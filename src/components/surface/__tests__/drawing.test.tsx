@@ -10,6 +10,7 @@ import {
   moduleKindSchema,
   textureSchema,
 } from '@/core/moduleKinds/moduleSchema';
+import { FM_ALGORITHM_COUNT } from '@/core/surface/fmAlgorithms';
 import type { ControlVisual } from '@/core/surface/visuals';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
@@ -64,6 +65,21 @@ describe('controls', () => {
     expect(countDistinct(pictures)).toBe(30);
   });
 
+  test('each algorithm has its own diagram', () => {
+    const pictures = Array.from({ length: FM_ALGORITHM_COUNT }, (_, index) =>
+      drawPixels({ kind: 'algorithm', color: HUE, algorithmNumber: index + 1 })
+    );
+    expect(countDistinct(pictures)).toBe(FM_ALGORITHM_COUNT);
+  });
+
+  test('a panel shows each state of its connection', () => {
+    const dots = [undefined, 'connected', 'waiting', 'lost', 'closed'];
+    const pictures = dots.map((connectionDot) =>
+      drawPixels({ ...createVisual('panel'), connectionDot })
+    );
+    expect(countDistinct(pictures)).toBe(dots.length);
+  });
+
   test('a Modern fader is filled up to its position', () => {
     const pixels = drawPixels({ ...createVisual('fader'), position: 0.5 }, 'modern');
     expect(pixels.getColor(50, 76)).toBe(getShades(HUE).border);
@@ -111,7 +127,10 @@ describe('controls', () => {
         themeIds,
         fc.record({ width: side, height: side }),
         (kind, themeId, size) => {
-          expect(() => drawPixels(createVisual(kind), themeId, undefined, size)).not.toThrow();
+          for (const style of getModuleDefinition(kind).styles) {
+            const visual = createVisual(kind, { style });
+            expect(() => drawPixels(visual, themeId, undefined, size)).not.toThrow();
+          }
         }
       )
     );

@@ -23,6 +23,9 @@ const ACTIVE_FIELDS = {
   intensity: 1,
   selectedIndex: 0,
   pressedDirection: 1,
+  notice: undefined,
+  isUnknown: false,
+  missingCount: 0,
   activeNotes: new Set([48, 60]),
 };
 const STATES = {
