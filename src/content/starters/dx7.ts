@@ -129,9 +129,9 @@ function createModulationModules(createId: CreateId): ControlModule[] {
     createLfo('panel', 'LFO', [0, 0, 38, 50]),
     createLfo('stepper', 'Wave', [1, 3, 36, 8], createChoice(142, LFO_WAVES)),
     ...Object.entries(knobs).map(([label, fields], index) =>
-      createLfo('knob', label, getCellFrame([1, 16, 12, 14], 3, index), fields)
+      createLfo('knob', label, getCellFrame([2, 15, 10, 14], 3, index, 2), fields)
     ),
-    createLfo('button', 'Key sync', [26, 33, 10, 8], createSwitch(141, 1)),
+    createLfo('button', 'Key sync', [26, 34, 10, 8], createSwitch(141, 1)),
     createPitch('panel', 'Pitch envelope', [38, 0, 58, 50]),
     createPitch('rateLevel', 'Pitch envelope', [39, 3, 56, 22], createGraphFields(envelope)),
     ...envelope,

@@ -247,12 +247,12 @@ function listMixModules(createId: CreateId): ControlModule[] {
     const create = createModuleFactory(createId, color);
     const x = deviceIndex * 48;
     return [
-      create('panel', name, [x, 16, 48, 46]),
+      create('panel', name, [x, 16, 48, 46], { showsConnection: true }),
       ...Object.entries(MIX_KNOBS).map(([label, number], index) =>
         create(
           'knob',
           `${name} ${label.toLowerCase()}`,
-          getCellFrame([x + 3, 21, 14, 19], 3, index),
+          getCellFrame([x + 2, 22, 12, 16], 3, index, 4),
           {
             defaultValues: [{ Expression: 127, Modulation: 0 }[label] ?? 64],
             isBipolar: label === 'Pan',

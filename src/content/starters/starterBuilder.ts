@@ -94,11 +94,17 @@ export function listChordEvents(notes: readonly number[]): StarterEvent[] {
   return notes.map((number) => ({ type: 'note', number, receives: false }));
 }
 
-/** Cell `index` of a grid of `columnCount` columns whose first cell is `first`. */
+/** Cell `index` of a grid of `columnCount` columns whose first cell is `first`, with `gap` between. */
 export function getCellFrame(
   [x, y, w, h]: StarterFrame,
   columnCount: number,
-  index: number
+  index: number,
+  gap = 0
 ): StarterFrame {
-  return [x + (index % columnCount) * w, y + Math.floor(index / columnCount) * h, w, h];
+  return [
+    x + (index % columnCount) * (w + gap),
+    y + Math.floor(index / columnCount) * (h + gap),
+    w,
+    h,
+  ];
 }
