@@ -41,11 +41,17 @@ async function openEditor(storage?) {
 }
 
 describe('undo', () => {
-  test('returns to the saved layout, and redo repeats the edit', async () => {
+  test('returns to the saved layout', async () => {
     const editor = await openEditor();
     editor.editFader({ label: 'Volume' });
     editor.undoEdit(editor.id);
     expect(editor.getDraft().pages).toBe(editor.getSaved().pages);
+  });
+
+  test('is reverted by redo', async () => {
+    const editor = await openEditor();
+    editor.editFader({ label: 'Volume' });
+    editor.undoEdit(editor.id);
     editor.redoEdit(editor.id);
     expect(editor.getShownFader().label).toBe('Volume');
   });
@@ -215,11 +221,18 @@ describe('Save', () => {
     expect(editor.getSaved()).toBe(saved);
   });
 
-  test('reports a full disk, and Retry stores the change', async () => {
+  test('reports a full disk', async () => {
     const editor = await openEditor();
     editor.editFader({ label: 'Volume' });
     editor.storage.remainingWriteCount = 0;
     expect(await editor.saveDraft(editor.id)).toEqual({ status: 'failed' });
+  });
+
+  test('is completed by Retry after a full disk', async () => {
+    const editor = await openEditor();
+    editor.editFader({ label: 'Volume' });
+    editor.storage.remainingWriteCount = 0;
+    await editor.saveDraft(editor.id);
     editor.storage.remainingWriteCount = Infinity;
     await editor.stores.storage.getState().retryWrites();
     expect((await openEditor(editor.storage)).getSaved().pages[0].modules[0].label).toBe('Volume');

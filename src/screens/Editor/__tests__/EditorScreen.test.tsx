@@ -48,10 +48,15 @@ test('a controller with items above the plan is play-only', async () => {
   expect(await screen.findByText('This controller is play-only')).toBeOnTheScreen();
 });
 
-test('the bytes follow the typed number, and Save commits it', async () => {
-  const { getSaved } = await openFader();
+test('the bytes follow the typed number', async () => {
+  await openFader();
   await typeText('Number', '74');
   expect(screen.getByLabelText('Sends B0 4A 00')).toBeOnTheScreen();
+});
+
+test('Save commits the typed number', async () => {
+  const { getSaved } = await openFader();
+  await typeText('Number', '74');
   await pressButtons('Save');
   expect(getSaved().pages[0].modules[0].events[0].number).toBe(74);
 });

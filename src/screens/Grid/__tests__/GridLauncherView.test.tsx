@@ -58,17 +58,26 @@ test('Start without a message asks for one', async () => {
   expect(await screen.findByText('Enter a message.')).toBeTruthy();
 });
 
-test('a saved message is stored with the controller, and Undo restores a deleted one', async () => {
+async function saveEncoreMessage() {
   const { getDocument } = await openGrid();
   await pressElement('tab', 'Billboard');
   fireEvent.changeText(screen.getByLabelText('Message'), 'Encore');
   await pressElement('button', 'Save message');
-  const saved = getDocument().grid?.billboardMessages;
-  expect(saved).toMatchObject([{ text: 'Encore', speed: 4, look: 'solid', loop: false }]);
+  return () => getDocument().grid?.billboardMessages;
+}
+
+test('a saved message is stored with the controller', async () => {
+  const getMessages = await saveEncoreMessage();
+  expect(getMessages()).toMatchObject([{ text: 'Encore', speed: 4, look: 'solid', loop: false }]);
+});
+
+test('Undo restores a deleted message', async () => {
+  const getMessages = await saveEncoreMessage();
+  const savedMessages = getMessages();
   await pressElement('button', 'Delete Encore');
-  expect(getDocument().grid?.billboardMessages).toEqual([]);
+  expect(getMessages()).toEqual([]);
   await pressElement('button', 'Undo');
-  expect(getDocument().grid?.billboardMessages).toEqual(saved);
+  expect(getMessages()).toEqual(savedMessages);
 });
 
 test('shows waiting, then connected, then lost', async () => {

@@ -214,26 +214,39 @@ describe('malformed input', () => {
     expect(sentMidi).toEqual([]);
   });
 
-  test('stays valid under random input, and sends nothing but SysEx replies', () => {
-    const dataByte = fc.oneof(fc.nat(3), fc.nat(127));
-    const randomCommand = fc
-      .tuple(fc.constantFrom(...Object.values(COMMAND_IDS)), fc.array(dataByte, { maxLength: 20 }))
-      .map(([id, data]) => encodeCommand(id, data));
-    const chunks = fc.array(fc.oneof(randomCommand, fc.uint8Array({ maxLength: 24 })), {
-      minLength: 20,
-      maxLength: 60,
-    });
+  const dataByte = fc.oneof(fc.nat(3), fc.nat(127));
+  const randomCommand = fc
+    .tuple(fc.constantFrom(...Object.values(COMMAND_IDS)), fc.array(dataByte, { maxLength: 20 }))
+    .map(([id, data]) => encodeCommand(id, data));
+  const randomChunks = fc.array(fc.oneof(randomCommand, fc.uint8Array({ maxLength: 24 })), {
+    minLength: 20,
+    maxLength: 60,
+  });
+
+  function receiveChunks(chunks: Uint8Array[]) {
+    const launchpad = createTestLaunchpad();
+    for (const chunk of chunks) {
+      launchpad.parser.parse(chunk);
+      launchpad.clock.advance(20);
+    }
+    return launchpad;
+  }
+
+  test('stays valid under random input', () => {
     fc.assert(
-      fc.property(chunks, (received) => {
-        const { model, parser, clock, getLed, sentMidi } = createTestLaunchpad();
-        for (const chunk of received) {
-          parser.parse(chunk);
-          clock.advance(20);
-        }
+      fc.property(randomChunks, (chunks) => {
+        const { model, clock, getLed } = receiveChunks(chunks);
         expect(noteSettingsSchema.safeParse(model.state.noteSettings).success).toBe(true);
         expect(PAD_IDS.every((padId) => getLed(padId).rgb <= 0xffffff)).toBe(true);
         expect(model.beatClock.getBeatPosition(clock.getTimeMs())).toBeGreaterThanOrEqual(0);
-        for (const reply of sentMidi) {
+      })
+    );
+  });
+
+  test('answers random input with nothing but SysEx', () => {
+    fc.assert(
+      fc.property(randomChunks, (chunks) => {
+        for (const reply of receiveChunks(chunks).sentMidi) {
           expect([...parseHex(reply)].filter((byte) => byte > 0x7f)).toEqual([0xf0, 0xf7]);
         }
       })
