@@ -7,12 +7,11 @@ import type { ControllerDocument } from '@/core/document/documentSchema';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { createModuleState } from '@/core/moduleKinds/createModuleState';
-import { findAxisIndex } from '@/core/moduleKinds/moduleProperties';
-import { assignValue, getPosition, type ModuleState } from '@/core/moduleKinds/moduleState';
-import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
+import { getSharedByteValue } from '@/core/moduleKinds/moduleProperties';
+import { assignValue, type ModuleState } from '@/core/moduleKinds/moduleState';
+import { isToggle } from '@/core/moduleKinds/positions';
 import type { EventSource } from '../events/eventPlayer';
 import { getStoredValues, parseStoredValues } from './storedValues';
-import { getEventValue } from '@/core/eventTypes/eventValues';
 
 export interface ModuleEventSource extends EventSource {
   state: ModuleState;
@@ -75,16 +74,9 @@ export function createModuleRegistry(): ModuleRegistry {
   const changes = createListeners<[string]>();
   const valueChanges = createListeners<[string]>();
 
-  /** For a shared SysEx byte: what the module's own SysEx sends, or else its value. */
   function getModuleValue(moduleId: string): number {
     const state = statesById.get(moduleId);
-    if (!state) return 0;
-    const { module } = state;
-    const event = module.events.find(({ type }) => type === 'sysex');
-    const position = getPosition(state, event && findAxisIndex(module, event));
-    return event?.valueMode === 'direct'
-      ? getEventValue(event, module, position)
-      : getRawValue(module, position);
+    return state ? getSharedByteValue(state.module, state.positions) : 0;
   }
 
   return {
