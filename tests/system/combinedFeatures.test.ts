@@ -6,6 +6,7 @@ import { startSysexRig } from '../sysexRig';
 import { SYNTH_SETTINGS } from './combined/simulatedSynth';
 import {
   deletingStep,
+  deviceRemovalStep,
   DUMP_STEPS,
   interruptingStep,
   playingStep,
@@ -23,6 +24,7 @@ const anyStep = fc.oneof(
   { weight: 8, arbitrary: playingStep },
   fc.oneof(...Object.values(DUMP_STEPS)),
   deletingStep,
+  deviceRemovalStep,
   interruptingStep
 );
 
@@ -52,7 +54,7 @@ describe('after any sequence', () => {
       fc.asyncProperty(createSequence(anyStep), async (steps) => {
         const { model, listHeld } = await playSteps(...steps);
         const allowed = [
-          model.findModuleState('Drone')?.positions[0] === 1 && 'note 64 on channel 1',
+          model.findModuleState('Drone')?.positions[0] === 1 && 'note 67 on channel 1',
           model.midiClock.getState().isRunning && 'clock',
         ];
         expect(listHeld().filter((name) => !allowed.includes(name))).toEqual([]);
@@ -65,7 +67,7 @@ describe('after any sequence', () => {
     await fc.assert(
       fc.asyncProperty(createSequence(anyStep), async (steps) => {
         const studio = await startStudio();
-        await studio.runSteps(...steps, ['restorePort', 'Monitor'], ['restorePort', 'Monitor 2']);
+        await studio.runSteps(...steps, ['restorePort', 'Monitor'], ['restorePort', 'Keyboard']);
         await studio.runSteps(['panic']);
         studio.sent.length = 0;
         await studio.settle();

@@ -1,7 +1,9 @@
 import { getStarterLayout } from '@dev/sampleDocuments';
+import { removeDestination } from '@/core/document/destinations/destinations';
 import { formatHex } from '@/core/protocols/midi/hex';
 import { createPortAssignment } from '@/core/runtime/destinationPorts';
 import { flushPromises } from '../manualClock';
+import { createMidiDevice, startStageRig } from '../stageRig';
 import { startStores, type TestApp } from '../testStores';
 
 const KICK_NOTE_OFF = '89 24 00';
@@ -133,4 +135,15 @@ test('two DAW controllers that know one port by different ids never both have it
   app.services.midi.restorePort('Monitor', { id: 'replugged' });
   await startController({ type: 'daw' });
   expect(first.runtime.getStatus().isPreempted).toBe(true);
+});
+
+test('a lost device does not take the similarly named port of a device that is removed', async () => {
+  const rig = await startStageRig([
+    createMidiDevice('Synth', 'Monitor'),
+    createMidiDevice('Keys', 'Monitor 2'),
+  ]);
+  rig.services.midi.dropPort('Monitor');
+  await rig.editController((controller) => removeDestination(controller, 'keys'));
+  await flushPromises();
+  expect(rig.runtime.getStatus().midi).toBe('lost');
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { clearPreset } from '@/core/controllers/modular/presetEdits';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
+import { removeDestination } from '@/core/document/destinations/destinations';
 import { flushPromises } from '../../manualClock';
 import { startStageRig } from '../../stageRig';
 import { createReceiverModel } from '../soak/receiverModel';
@@ -16,7 +17,7 @@ import {
   SOUNDS,
 } from './studioLayout';
 
-const PORT_NAMES = ['Monitor', 'Monitor 2'];
+const PORT_NAMES = ['Monitor', 'Keyboard'];
 const THRU_NOTES = [60, 64];
 /** Longer than a fade, a paced recall and the timeout of a patch request. */
 const SETTLE_MS = 3_000;
@@ -26,6 +27,7 @@ export async function startStudio() {
   const rig = await startStageRig([], addStudioLayout);
   const { clock, services, stores, runtime, id } = rig;
   const { midi } = services;
+  midi.addPort('Keyboard');
   const model = runtime.model as ModularModel;
   const window = await openSoakWindow(stores, clock, id);
   const synth = connectSynth(midi, clock, 'Monitor');
@@ -62,11 +64,11 @@ export async function startStudio() {
     recallPreset: (slot: number) => model.recallPreset(slot),
     selectSong: (name: string) => model.songs.selectSong(`${name}-song`),
     selectSynthPatch: synth.selectPatch,
-    pressPedal: () => rig.receiveHex('B0 50 7F B0 50 00', 'Monitor 2'),
+    pressPedal: () => rig.receiveHex('B0 50 7F B0 50 00', 'Keyboard'),
     playThru: (note: number, velocity: number) =>
-      midi.injectMessage([0x90, note, velocity], 'Monitor 2'),
+      midi.injectMessage([0x90, note, velocity], 'Keyboard'),
     sendPageRule: (pageIndex: number) =>
-      midi.injectMessage([0xb0, PAGE_RULE_CC, pageIndex + 1], 'Monitor 2'),
+      midi.injectMessage([0xb0, PAGE_RULE_CC, pageIndex + 1], 'Keyboard'),
     panic: () => runtime.panic(),
     dropPort: (portName: string) => midi.dropPort(portName),
     restorePort: (portName: string) => midi.restorePort(portName),
@@ -82,6 +84,8 @@ export async function startStudio() {
           modules: page.modules.filter((module) => module.id !== label),
         })),
       })),
+    removeDevice: (destinationId: string) =>
+      rig.editController((controller) => removeDestination(controller, destinationId)),
     clearPreset: (slot: number) => editDocument((document) => clearPreset(document, slot)),
   };
 
@@ -157,6 +161,8 @@ export const deletingStep = fc.oneof(
   createStep('deleteModule', fc.constantFrom('P1', 'P20', 'Morph', 'GetPatch', ...NOTE_LABELS)),
   createStep('clearPreset', slot)
 );
+
+export const deviceRemovalStep = createStep('removeDevice', fc.constantFrom('synth', 'keys'));
 
 export const interruptingStep = fc.oneof(
   createStep('panic'),

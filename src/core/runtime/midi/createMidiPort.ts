@@ -28,7 +28,8 @@ export function createMidiPort(
   const input = keepPortOpen({
     clock,
     listSiblingIds: hub.listSiblingIds,
-    listCandidates: () => listPorts().filter((port) => port.hasInput),
+    listPorts: () => hub.listPorts().filter((port) => port.hasInput),
+    isPortAllowed,
     open: (portId) => hub.openInput(portId, messages.emit),
     onChange() {
       input.getConnection()?.setIdle?.(isIdle);
@@ -38,7 +39,8 @@ export function createMidiPort(
   const output = keepPortOpen({
     clock,
     listSiblingIds: hub.listSiblingIds,
-    listCandidates: () => listPorts().filter((port) => port.hasOutput),
+    listPorts: () => hub.listPorts().filter((port) => port.hasOutput),
+    isPortAllowed,
     open: hub.openOutput,
     onChange,
     onLeave: outputLeaves.emit,

@@ -6,7 +6,9 @@ const REOPEN_DELAY_MS = 2_000;
 
 export interface KeepPortOpenOptions<TConnection> {
   clock: Clock;
-  listCandidates: () => PortInfo[];
+  listPorts: () => PortInfo[];
+  /** A port that is not allowed still counts as a sibling, because it may be allowed later. */
+  isPortAllowed: (port: PortInfo) => boolean;
   listSiblingIds?: PortProvider['listSiblingIds'];
   open: (portId: string) => Promise<TConnection>;
   onChange: () => void;
@@ -70,18 +72,19 @@ export function keepPortOpen<TConnection extends { close: () => void }>(
   }
 
   function followReference(ports: readonly PortInfo[]): void {
-    const candidates = ports.filter(({ id }) => id === reference?.id || !siblingIds.has(id));
+    const allowedPorts = ports.filter(options.isPortAllowed);
+    const candidates = allowedPorts.filter(({ id }) => id === reference?.id || !siblingIds.has(id));
     const port = reference && findPort(reference, candidates);
     recordSiblings(ports, port?.id);
     if (port && port.id === attempt?.portId) return;
-    if (ports.some(({ id }) => id === attempt?.portId)) options.onLeave?.();
+    if (allowedPorts.some(({ id }) => id === attempt?.portId)) options.onLeave?.();
     closeConnection();
     if (port) void openConnection(port.id);
     else setStatus(reference ? 'lost' : 'closed');
   }
 
   function refreshPorts(): void {
-    const ports = options.listCandidates();
+    const ports = options.listPorts();
     // First, so that a new port of the same name cannot make the one in use ambiguous.
     recordSiblings(ports, attempt?.portId);
     followReference(ports);
@@ -93,7 +96,7 @@ export function keepPortOpen<TConnection extends { close: () => void }>(
         siblingIds = new Set(nextReference && options.listSiblingIds?.(nextReference.id));
       }
       reference = nextReference;
-      followReference(options.listCandidates());
+      followReference(options.listPorts());
     },
     refreshPorts,
     getStatus: () => status,
