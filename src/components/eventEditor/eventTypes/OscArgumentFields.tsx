@@ -116,6 +116,6 @@ export function OscArgumentFields({ form }: FormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  type: { flex: 1.25 },
+  type: { flex: 1.12 },
   removeButton: { marginHorizontal: -8, marginTop: 2 },
 });

@@ -9,7 +9,7 @@ function SysexAddressFields({ form, scope, learnButton }: AddressFieldsProps): R
   return (
     <>
       <TemplateEditor form={form} scope={scope} />
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <BufferedTextField
           style={formStyles.wideCell}
           label="Bytes in hex"

@@ -10,7 +10,11 @@ import { formStyles } from '@/components/liveForm/FieldRow';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import { type IconName, searchIcons } from '@/components/common/iconCatalog';
 import { useFontScale } from '@/hooks/window/useFontScale';
+import { useLayoutSize } from '@/hooks/window/useLayoutSize';
 import { palette, radii, spacing } from '@/theme/tokens';
+
+/** In a narrower window, a name such as "headphones" does not fit a quarter of the sheet. */
+const MIN_FOUR_COLUMN_WIDTH = 360;
 
 interface IconSheetProps {
   value: string | undefined;
@@ -22,7 +26,8 @@ export function IconSheet({ value, onChange, onClose }: IconSheetProps): ReactEl
   const [query, setQuery] = useState('');
   const shownQuery = useDeferredValue(query);
   const icons = useMemo(() => searchIcons(shownQuery), [shownQuery]);
-  const columnCount = useFontScale() > 1.3 ? 2 : 4;
+  const regularColumnCount = useLayoutSize().width < MIN_FOUR_COLUMN_WIDTH ? 3 : 4;
+  const columnCount = useFontScale() > 1.3 ? 2 : regularColumnCount;
 
   function chooseIcon(icon: string | undefined): void {
     onClose();

@@ -16,7 +16,7 @@ import type { BillboardForm } from './useBillboardForm';
 function RecoveryRow({ text, ...action }: LabeledAction & { text: string }): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText color={palette.textSecondary} numberOfLines={1} style={styles.text}>
+      <AppText color={palette.textSecondary} numberOfLines={2} style={styles.text}>
         {text}
       </AppText>
       <ActionButton {...action} variant="text" />
@@ -64,14 +64,16 @@ export function SavedMessageList({ form }: { form: BillboardForm }): ReactElemen
             onPress={() => form.editMessage(message)}
           >
             <View style={[styles.swatch, { backgroundColor: message.color }]} />
-            <AppText variant="button" numberOfLines={1} style={styles.text}>
-              {message.text}
-            </AppText>
-            {message.id === editedId && (
-              <AppText variant="label" color={palette.accent}>
-                Editing
+            <View style={styles.text}>
+              <AppText variant="button" numberOfLines={1}>
+                {message.text}
               </AppText>
-            )}
+              {message.id === editedId && (
+                <AppText variant="label" color={palette.accent}>
+                  Editing
+                </AppText>
+              )}
+            </View>
           </SpringPressable>
           <IconButton
             icon="play"
