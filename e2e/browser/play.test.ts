@@ -43,6 +43,29 @@ test('acceptance 5: slot 128 restores its values, and there is no slot 129', asy
   expect(await getLastMessage(page)).toBe('B0 07 7F');
 });
 
+test('the second tap of a double tap in a sheet does not play the control below it', async ({
+  page,
+}) => {
+  await openApp(page, { open: 'modular', plan: 'pro', starter: 'strings' });
+  await changeOpenedController(page, {
+    presets: [{ id: 'verse', slot: 1, name: 'Verse', values: {} }],
+  });
+  await getButton(page, 'Choose a preset').tap();
+  const recallButton = getButton(page, 'Recall Verse');
+  await recallButton.tap({ trial: true });
+  const point = await getPoint(recallButton, 0.2);
+  const touchscreen = await createTouchscreen(page);
+  // On a busy machine, two taps could be further apart than a double tap.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await touchscreen.tap(point);
+  await expect(recallButton).toBeHidden();
+  await touchscreen.tap(point);
+  await page.clock.resume();
+  await touchscreen.tap(await getPoint(page.getByRole('switch', { name: 'Legato' })));
+  await expect.poll(() => getSentMessages(page)).toEqual(['90 00 64', '80 00 00']);
+});
+
 test('page tabs show their whole names where there is room', async ({ page }) => {
   await openApp(page, { open: 'modular', plan: 'pro' });
   const names = ['Oscillators', 'Filter and envelope', 'Effects'];

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { SheetToastLayer } from '@/components/notices/ToastLayer';
 import { createSheetStack, type SheetStack, SheetStackContext } from './sheetStack';
+import { useDoubleTapShield } from './useDoubleTapShield';
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'portrait',
@@ -16,19 +17,20 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 /** Only iOS dismisses asynchronously and calls `onDismiss`, so only it leaves `idle`. */
 type PresentationPhase = 'idle' | 'presented' | 'dismissing';
 
-function SheetModal({ stack }: { stack: SheetStack }): ReactElement | null {
+function SheetModal({ stack }: { stack: SheetStack }): ReactElement | undefined {
   const state = useStore(stack);
   const [phase, setPhase] = useState<PresentationPhase>('idle');
   const topSheet = state.sheets.at(-1);
   if (phase === 'presented' && !topSheet) setPhase('dismissing');
   const isDismissing = phase === 'dismissing';
+  const { recordTouch, shield } = useDoubleTapShield(topSheet?.id);
 
   useEffect(() => {
     // A newer `state` may close the last sheet, and its render runs this effect again.
     if (!isDismissing && state === stack.getState()) state.runPendingActions();
   }, [isDismissing, stack, state]);
 
-  if (!topSheet && phase === 'idle') return null;
+  if (!topSheet && phase === 'idle') return shield;
   return (
     <Modal
       // A sheet that opens during a dismissal is presented after it.
@@ -51,11 +53,13 @@ function SheetModal({ stack }: { stack: SheetStack }): ReactElement | null {
               collapsable={false}
               aria-hidden={sheet !== topSheet}
               style={StyleSheet.absoluteFill}
+              onStartShouldSetResponderCapture={recordTouch}
             >
               {sheet.content}
             </View>
           ))}
         <SheetToastLayer />
+        {shield}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,6 +1,6 @@
 const DOUBLE_TAP_TIMEOUT_MS = 500;
 /** In points. */
-const DOUBLE_TAP_RADIUS = 22;
+export const DOUBLE_TAP_RADIUS = 22;
 
 export interface ButtonPress {
   timeMs: number;
