@@ -63,12 +63,14 @@ export function useHostNotice(options: HostNoticeOptions): SurfaceNotice | undef
     unavailableDestinations.length === 1 &&
     unavailableDestinations[0]?.id === EXTENDER_DESTINATION_ID;
   if (status === 'lost' && !isOnlyExtenderLost) {
+    // A misspelled OSC host does not return by itself.
+    const isOnlyOscLost = unavailableDestinations.every(({ protocol }) => protocol === 'osc');
     return {
       icon: 'lan-disconnect',
       hue: palette.statusLost,
       title: unavailableDestinations.includes(hostDestination) ? 'Connection lost' : text,
-      message: 'It reconnects by itself.',
-      action: createPortAction('Check port'),
+      message: isOnlyOscLost ? 'MIDI is not affected.' : 'It reconnects by itself.',
+      action: createPortAction(isOnlyOscLost ? 'Check OSC' : 'Check port'),
     };
   }
   if (hostDestination.midiInPort === undefined || hostDestination.midiOutPort === undefined) {

@@ -93,6 +93,7 @@ test('a misspelled OSC host is not reported as a lost MIDI port', async () => {
   await screen.findAllByText(/ lost$/);
   expect(screen.queryByText('Connection lost')).toBeNull();
   expect(screen.getAllByText('OSC lost')).not.toEqual([]);
+  expect(screen.getByText('MIDI is not affected.')).toBeOnTheScreen();
 });
 
 test('the Cheat Sheet narrows to the buttons that match a search', async () => {
