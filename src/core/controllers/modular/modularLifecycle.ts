@@ -16,7 +16,7 @@ import { clearReceivedNotes, releaseLatches, usesRoute } from './heldModules';
 import type { ModularParts } from './modularParts';
 import { createStateSelector } from './moduleRegistry';
 import { findMovedSlot } from './presetEdits';
-import { listUnsentRouteIds } from './unsentValues';
+import { createMissedValueTracker, listUnsentRouteIds } from './unsentValues';
 
 type ModularLifecycle = Pick<
   ControllerModel,
@@ -45,23 +45,33 @@ export function createModularLifecycle(parts: ModularParts): ModularLifecycle {
   const { movement, patchDumps, presetSelector, songs, tempoModules } = parts;
   const { registry, player, touches, valueSender } = input;
   const { mpeSetup } = parts.keyInput;
+  const missedValues = createMissedValueTracker(registry);
 
   function cancelDelayed(routeId?: RouteId): void {
     player.cancelDelayed(routeId);
     listPlayer.cancelDelayed(routeId);
   }
 
-  /** Call it before the waiting values of `routeId`, or of every route, are dropped. */
-  function reportUnsentValues(routeId?: RouteId): void {
-    songs.interrupt(routeId);
+  function reportRoutes(routeIds: readonly RouteId[]): void {
     const { controller } = modelState.document;
-    const cutRouteIds = listUnsentRouteIds(input).filter((id) => id === (routeId ?? id));
     const names = controller.destinations
-      .filter((destination) => cutRouteIds.includes(getRouteId(controller, destination)))
+      .filter((destination) => routeIds.includes(getRouteId(controller, destination)))
       .map(getDestinationName);
     if (names.length === 0) return;
     const message = `Some values were not sent to ${names.join(', ')}. Use Send all values.`;
     parts.appRequests.emit({ type: 'problem', message });
+  }
+
+  /** Call it before the waiting values of `routeId`, or of every route, are dropped. */
+  function reportUnsentValues(routeId?: RouteId): void {
+    songs.interrupt(routeId);
+    reportRoutes(listUnsentRouteIds(input).filter((id) => id === (routeId ?? id)));
+  }
+
+  /** What was latched or changed while the output of `routeId` was closed has not been sent. */
+  function handleOutputOpen(routeId: RouteId): void {
+    if (missedValues.stopTracking(routeId)) reportRoutes([routeId]);
+    releaseLatches(input, (state) => usesRoute(state, routeId));
   }
 
   /** Ends touches, latches and their delayed events. A paced recall continues. */
@@ -119,6 +129,8 @@ export function createModularLifecycle(parts: ModularParts): ModularLifecycle {
       valueSender.cancelRoute(routeId);
       cancelDelayed(routeId);
       mpeSetup.handleOutputChange(routeId);
+      if (input.context.getOutput(routeId).isConnected()) handleOutputOpen(routeId);
+      else missedValues.startTracking(routeId);
     },
     setOnScreen(isOnScreen) {
       modelState.isOnScreen = isOnScreen;

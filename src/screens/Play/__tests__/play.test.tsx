@@ -97,6 +97,17 @@ describe('Play', () => {
     expect(screen.queryByText('Choose a port')).not.toBeOnTheScreen();
   });
 
+  test('says that a fader moved during a port loss was not sent, once the port returns', async () => {
+    const app = await openController();
+    await findControl('Fader 1');
+    await act(async () => app.services.midi.dropPort('Monitor'));
+    await dragFaderTo(-1);
+    await act(async () => app.services.midi.restorePort('Monitor'));
+    expect(
+      await screen.findByText('Some values were not sent to Monitor. Use Send all values.')
+    ).toBeOnTheScreen();
+  });
+
   test('offers the Editor on an empty page', async () => {
     const app = await openController();
     await app.changeDocument({ pages: [createFixturePage('Main', [])] });
