@@ -8,10 +8,13 @@ import {
 } from './eventSchema';
 
 function selectOwnFields(type: EventType, fields: EventFields): EventFields {
-  const entries = Object.entries(fields);
-  return Object.fromEntries(
-    entries.filter(([name]) => name !== 'type' && hasEventField(type, name))
-  );
+  const ownFields: Record<string, unknown> = {};
+  for (const name in fields) {
+    if (name !== 'type' && hasEventField(type, name)) {
+      ownFields[name] = fields[name as keyof EventFields];
+    }
+  }
+  return ownFields;
 }
 
 /** A copy of `event` with those of `fields` that its type has. */

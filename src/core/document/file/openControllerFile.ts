@@ -12,7 +12,7 @@ import {
 import { createFieldError, FileProblemError } from './FileProblemError';
 import { parseDocument } from './parseDocument';
 import { parseField } from './parseInSteps';
-import { indexFields, readJson } from './readJson';
+import { indexFields, readJson, readRawString } from './readJson';
 import {
   type ByteRange,
   type ByteSource,
@@ -96,10 +96,11 @@ function* readOutline(source: ByteSource): Steps<FileOutline> {
   return { version, controllerRanges: members, imageRanges };
 }
 
-/** atob alone would also accept white space and missing padding. */
+/** atob also accepts white space and missing padding, which give another byte count. */
 function isBase64(text: string, allowsPadding: boolean): boolean {
+  const paddingLength = allowsPadding && text.endsWith('=') ? (text.endsWith('==') ? 2 : 1) : 0;
   try {
-    return btoa(atob(text)) === text && (allowsPadding || !text.endsWith('='));
+    return atob(text).length === (text.length / 4) * 3 - paddingLength;
   } catch {
     return false;
   }
@@ -108,9 +109,9 @@ function isBase64(text: string, allowsPadding: boolean): boolean {
 function* checkImage(source: ByteSource, imageUri: string, range: ByteRange): Steps<string> {
   const path = ['images', imageUri];
   parseField(imageUriSchema, imageUri, path);
-  const text = yield* scaleSteps(readJson(source, range), 0, 0.5);
+  const text = yield* scaleSteps(readRawString(source, range), 0, 0.5);
   const problem = createFieldError(path, 'An image must be a JPEG or PNG file in base64.');
-  if (typeof text !== 'string' || !IMAGE_SIGNATURES.some((start) => text.startsWith(start))) {
+  if (text === undefined || !IMAGE_SIGNATURES.some((start) => text.startsWith(start))) {
     throw problem;
   }
   for (let start = 0; start < text.length; start += STEP_BYTE_COUNT) {
@@ -185,7 +186,7 @@ export function* openControllerFile(source: ByteSource): Steps<ControllerFile> {
     entries: [...entries.values()],
     *readImage(imageUri) {
       const range = outline.imageRanges.get(imageUri);
-      return retainedImages.get(imageUri) ?? (range && String(yield* readJson(source, range)));
+      return retainedImages.get(imageUri) ?? (range && (yield* readRawString(source, range)));
     },
   };
 }

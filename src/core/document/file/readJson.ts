@@ -95,6 +95,16 @@ export function* readJson(source: ByteSource, range: ByteRange): Steps<unknown> 
   return yield* scaleSteps(readMembers(source, container), SCAN_SHARE, 1);
 }
 
+/**
+ * The string in `range`, or undefined for another value. A string without escapes is not parsed,
+ * so the caller must reject quotes and control characters in the result.
+ */
+export function* readRawString(source: ByteSource, range: ByteRange): Steps<string | undefined> {
+  const literal = (yield* decodeInSteps(source, range)).trim();
+  if (!literal.startsWith('"') || !literal.endsWith('"')) return undefined;
+  return literal.includes('\\') ? String(parseText(literal)) : literal.slice(1, -1);
+}
+
 /** The range of each value of `container`, which must be an object, by its key. */
 export function* indexFields(
   source: ByteSource,

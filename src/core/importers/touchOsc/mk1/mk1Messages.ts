@@ -37,10 +37,12 @@ export interface Mk1Cell {
   addressSuffix: string;
 }
 
+const textDecoder = new TextDecoder();
+
 /** Names, captions and addresses are stored as base64. Text that is not base64 is used as it is. */
 function decodeBase64(text: string): string {
   const isBase64 = text.length % 4 === 0 && /^[A-Za-z0-9+/]*={0,2}$/.test(text);
-  return isBase64 ? new TextDecoder().decode(toByteArray(text)) : text;
+  return isBase64 ? textDecoder.decode(toByteArray(text)) : text;
 }
 
 export function decodeAttribute(text = ''): string {

@@ -32,9 +32,15 @@ const KINDS = new Map<string, PartKind>([
   ['label', 'display'],
 ]);
 
+interface TabNames {
+  label: string;
+  /** The first part of the address of a control that has none of its own. */
+  addressName: string;
+}
+
 function readControl(
   control: XmlElement,
-  tab: XmlElement,
+  tabNames: TabNames,
   canvas: Canvas,
   groupName: string
 ): LayoutItem {
@@ -44,9 +50,9 @@ function readControl(
   // Authors draw backgrounds with a button that sends on neither edge.
   const kind = type === 'push' && sp === 'false' && sr === 'false' ? 'panel' : KINDS.get(baseType);
   const cells = kind ? listCells(control, kind, canvas, groupName) : [];
-  const itemName = `${getTabName(tab)} › ${name || type}`;
+  const itemName = `${tabNames.label} › ${name || type}`;
   const address =
-    decodeAddress(control.attributes.osc_cs) || `/${decodeAttribute(tab.attributes.name)}/${name}`;
+    decodeAddress(control.attributes.osc_cs) || `/${tabNames.addressName}/${name}`;
   const isStatus = baseType === 'time' || baseType === 'battery';
   const problem = isStatus
     ? 'Clocks and battery gauges have no equivalent.'
@@ -92,12 +98,13 @@ export async function readMk1Layout(root: XmlElement, task: SlicedTask): Promise
   const pages: LayoutPage[] = [];
   for (const tab of tabs) {
     const items = listTabButtons(tab);
+    const tabNames = { label: getTabName(tab), addressName: decodeAttribute(tab.attributes.name) };
     const controls = listChildren(tab, 'control');
     for (const [index, control] of controls.entries()) {
-      items.push(readControl(control, tab, canvas, `Page ${pages.length + 1} group ${index + 1}`));
+      items.push(readControl(control, tabNames, canvas, `Page ${pages.length + 1} group ${index + 1}`));
       await task.reportProgress((pages.length + index / controls.length) / tabs.length);
     }
-    pages.push({ name: getTabName(tab), items });
+    pages.push({ name: tabNames.label, items });
   }
   const items = pages.flatMap((page) => page.items);
   return createLayoutSource({ formatName: 'TouchOSC Mk1 layout', pages, items, notes: [] });
