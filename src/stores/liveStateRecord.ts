@@ -56,7 +56,10 @@ export async function loadLiveStateRecord(
 
   return {
     restoreModel(model) {
-      if (storedState !== undefined) model.restoreLiveState?.(storedState);
+      if (storedState === undefined) return;
+      model.restoreLiveState?.(storedState);
+      // The first save compares every value, which must not happen while the user plays.
+      saveModel(model);
     },
     saveModel,
   };

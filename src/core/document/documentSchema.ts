@@ -104,8 +104,6 @@ function isStoredValueList(values: unknown): boolean {
   );
 }
 
-export const storedValuesSchema = z.custom<StoredValues>(isStoredValueList);
-
 /** By module id. `z.record` would take 14 times as long, and presets are stored during a show. */
 export const valuesByModuleSchema = z.custom<Record<string, StoredValues>>(
   (record) =>

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { type StoredValues, storedValuesSchema } from '@/core/document/documentSchema';
+import { type StoredValues, valuesByModuleSchema } from '@/core/document/documentSchema';
 import { createModuleState } from '@/core/moduleKinds/createModuleState';
 import { canShiftOctave, type ModuleState, setOctaveShift } from '@/core/moduleKinds/moduleState';
 import type { ControllerModel } from '@/core/runtime/ControllerModel';
 import type { ModularParts } from './modularParts';
 import type { ModuleRegistry } from './moduleRegistry';
 import { setModuleValue, type ValueDependencies } from './setModuleValue';
-import { getStoredValues, parseStoredValues } from './storedValues';
+import { areValuesEqual, getStoredValues, parseStoredValues } from './storedValues';
 import { songCursorSchema } from './songs/songCursor';
 
 export const liveStateSchema = z.object({
@@ -18,15 +18,15 @@ export const liveStateSchema = z.object({
   /** By module id, whether it is hidden, where that differs from `startsHidden`. */
   hiddenOverrides: z.record(z.string(), z.boolean()).optional(),
   /** By module id, only those that differ from the default. */
-  values: z.record(z.string(), storedValuesSchema),
+  values: valuesByModuleSchema,
   octaveShifts: z.record(z.string(), z.int()),
   /** By module id, the text that a display has read from a patch dump. */
   patchNames: z.record(z.string(), z.string()).optional(),
   /** By module id, the patch or preset that Compare returns to. */
-  originalValues: z.record(z.string(), storedValuesSchema).optional(),
+  originalValues: valuesByModuleSchema.optional(),
   /** While Compare plays the original, by module id: the user's edits, and what it plays. */
-  compareEdits: z.record(z.string(), storedValuesSchema).optional(),
-  compareOriginal: z.record(z.string(), storedValuesSchema).optional(),
+  compareEdits: valuesByModuleSchema.optional(),
+  compareOriginal: valuesByModuleSchema.optional(),
 });
 
 export type ModularLiveState = z.infer<typeof liveStateSchema>;
@@ -35,8 +35,8 @@ type LiveModuleValues = Pick<ModularLiveState, 'values' | 'octaveShifts' | 'patc
 function findLiveValues(state: ModuleState): StoredValues | undefined {
   // A latched note does not sound after a restart, so it must not be shown then.
   const values = state.latchHold ? undefined : getStoredValues(state);
-  const isDefault = values?.join() === getStoredValues(createModuleState(state.module))?.join();
-  return isDefault ? undefined : values;
+  const defaultValues = values && getStoredValues(createModuleState(state.module));
+  return areValuesEqual(values, defaultValues) ? undefined : values;
 }
 
 /** A host sends any other text again, and it may be out of date by then. */
@@ -48,32 +48,44 @@ function findPatchName(state: ModuleState): string | undefined {
   return showsPatchName(state) && state.text !== state.module.caption ? state.text : undefined;
 }
 
-/** Returns a function that gives the live values. It reads only the modules that changed since. */
-function trackLiveModuleValues(registry: ModuleRegistry): () => LiveModuleValues {
+function setEntry<TValue>(record: Record<string, TValue>, key: string, value?: TValue): void {
+  if (value !== undefined) record[key] = value;
+  else if (key in record) delete record[key];
+}
+
+interface LiveValueTracker {
+  /** Updates the same records each time, at the modules that changed since the last call. */
+  getValues: () => LiveModuleValues;
+  /** The modules that `getValues` has updated since the last call. */
+  takeUpdatedIds: () => Iterable<string>;
+}
+
+function trackLiveModuleValues(registry: ModuleRegistry): LiveValueTracker {
   const changedIds = new Set<string>();
-  const values = new Map<string, StoredValues>();
-  const octaveShifts = new Map<string, number>();
-  const patchNames = new Map<string, string>();
+  let updatedIds = new Set<string>();
+  const values: Record<string, StoredValues> = {};
+  const octaveShifts: Record<string, number> = {};
+  const patchNames: Record<string, string> = {};
   registry.onValueChange((moduleId) => changedIds.add(moduleId));
 
-  return () => {
-    for (const moduleId of changedIds) {
-      const state = registry.findState(moduleId);
-      const liveValues = state && findLiveValues(state);
-      if (liveValues) values.set(moduleId, liveValues);
-      else values.delete(moduleId);
-      if (state?.octaveShift) octaveShifts.set(moduleId, state.octaveShift);
-      else octaveShifts.delete(moduleId);
-      const patchName = state && findPatchName(state);
-      if (patchName === undefined) patchNames.delete(moduleId);
-      else patchNames.set(moduleId, patchName);
-    }
-    changedIds.clear();
-    return {
-      values: Object.fromEntries(values),
-      octaveShifts: Object.fromEntries(octaveShifts),
-      patchNames: patchNames.size > 0 ? Object.fromEntries(patchNames) : undefined,
-    };
+  return {
+    getValues() {
+      for (const moduleId of changedIds) {
+        const state = registry.findState(moduleId);
+        setEntry(values, moduleId, state && findLiveValues(state));
+        setEntry(octaveShifts, moduleId, state?.octaveShift || undefined);
+        setEntry(patchNames, moduleId, state && findPatchName(state));
+        updatedIds.add(moduleId);
+      }
+      changedIds.clear();
+      const hasPatchNames = Object.keys(patchNames).length > 0;
+      return { values, octaveShifts, patchNames: hasPatchNames ? patchNames : undefined };
+    },
+    takeUpdatedIds() {
+      const ids = updatedIds;
+      updatedIds = new Set();
+      return ids;
+    },
   };
 }
 
@@ -103,10 +115,13 @@ function restoreLiveModuleValues(
 /** Collects the live state from the parts of a model, and restores it to them. */
 export function createLiveStateAccess(
   parts: ModularParts
-): Pick<ControllerModel, 'getLiveState' | 'onLiveStateChange' | 'restoreLiveState'> {
+): Pick<
+  ControllerModel,
+  'getLiveState' | 'takeChangedLiveKeys' | 'onLiveStateChange' | 'restoreLiveState'
+> {
   const { input, pageSelector, presetSelector, songs, soundDesign, tempoModules, visibility } =
     parts;
-  const getLiveModuleValues = trackLiveModuleValues(input.registry);
+  const tracker = trackLiveModuleValues(input.registry);
   return {
     getLiveState: (): ModularLiveState => ({
       pageId: pageSelector.controls.getLastPageId(),
@@ -114,9 +129,10 @@ export function createLiveStateAccess(
       songCursor: songs.getSetList() && songs.getCursor(),
       hiddenOverrides: visibility.getOverrides(),
       tempoBpm: tempoModules.getLiveTempoBpm(),
-      ...getLiveModuleValues(),
+      ...tracker.getValues(),
       ...soundDesign.getLiveState(),
     }),
+    takeChangedLiveKeys: tracker.takeUpdatedIds,
     onLiveStateChange: parts.liveStateChanges.subscribe,
     restoreLiveState(storedState) {
       const liveState = liveStateSchema.safeParse(storedState).data;

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
-import type { Preset } from '@/core/document/documentSchema';
+import type { Preset, StoredValues } from '@/core/document/documentSchema';
 import type { ModuleState, ModuleValue } from '@/core/moduleKinds/moduleState';
 import {
   createProtectedAddressFilter,
@@ -13,11 +13,15 @@ import { hasSendOrder, MAX_BATCH_MESSAGE_COUNT, type ValueSender } from './value
 
 const acceptEvent: EventFilter = () => true;
 
+export function getPresetValue(state: ModuleState): StoredValues | undefined {
+  return state.module.isExcludedFromPresets ? undefined : getStoredValues(state);
+}
+
 /** The values that a preset stored now would hold. */
 export function getPresetValues(states: readonly ModuleState[]): Preset['values'] {
   const values: Preset['values'] = {};
   for (const state of states) {
-    const storedValues = state.module.isExcludedFromPresets ? undefined : getStoredValues(state);
+    const storedValues = getPresetValue(state);
     if (storedValues) values[state.module.id] = storedValues;
   }
   return values;

@@ -21,6 +21,11 @@ export function getStoredValues(state: ModuleState): StoredValues | undefined {
   });
 }
 
+export function areValuesEqual(first?: StoredValues, second?: StoredValues): boolean {
+  if (!first || !second) return first === second;
+  return first.length === second.length && first.every((value, index) => value === second[index]);
+}
+
 /** Fits `values` to the module as it is now, which may differ from when they were stored. */
 export function parseStoredValues(
   state: ModuleState,

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { findMpe } from '@/core/moduleKinds/definitions/keyboard';
 import type { DawTemplateId } from '../dawStateSchema';
@@ -6,7 +7,7 @@ import {
   hasSeveralDestinations,
   listMidiDestinations,
 } from '../destinations/destinations';
-import type { ControllerDocument, ThemeId } from '../documentSchema';
+import type { ControllerDocument, ControllerPage, ThemeId } from '../documentSchema';
 import { isLiveHost } from '../gridStateSchema';
 import { listModuleEvents } from '../events/listEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
@@ -40,7 +41,7 @@ export function getEventFeature({ type, action }: ControlEvent): Feature | undef
   return (action ? getActionDefinition(action.kind) : getEventDefinition(type)).requiredFeature;
 }
 
-export function listModuleFeatures(module: ControlModule): Feature[] {
+export const listModuleFeatures = memoizeByIdentity((module: ControlModule): Feature[] => {
   const hasBackground = module.texture ?? module.imageUri ?? module.effect;
   return listDistinctFeatures([
     module.style === 'standard' ? undefined : 'controlStyles',
@@ -54,7 +55,12 @@ export function listModuleFeatures(module: ControlModule): Feature[] {
     module.helpText ? 'notes' : undefined,
     ...listModuleEvents(module).map(getEventFeature),
   ]);
-}
+});
+
+// Every save asks, and most leave the pages as they were.
+const listPageFeatures = memoizeByIdentity(({ modules }: ControllerPage) =>
+  listDistinctFeatures(modules.flatMap(listModuleFeatures))
+);
 
 /** The paid features that `document` uses. A plan that lacks one can play it but not edit it. */
 export function listRequiredFeatures(document: ControllerDocument): Feature[] {
@@ -77,6 +83,6 @@ export function listRequiredFeatures(document: ControllerDocument): Feature[] {
     document.setLists?.length ? 'setLists' : undefined,
     Object.keys(daw?.customButtons ?? {}).length > 0 ? 'customDawButtons' : undefined,
     isLiveHost(document) ? 'liveSession' : undefined,
-    ...pages.flatMap((page) => page.modules.flatMap(listModuleFeatures)),
+    ...pages.flatMap(listPageFeatures),
   ]);
 }

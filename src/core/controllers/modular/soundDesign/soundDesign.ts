@@ -4,7 +4,7 @@ import { deepEqual } from 'fast-equals';
 
 import { formatCount } from '@/core/common/formatCount';
 import { getMidiDestination } from '@/core/document/destinations/destinations';
-import type { ControllerDocument, Preset } from '@/core/document/documentSchema';
+import type { ControllerDocument, Preset, StoredValues } from '@/core/document/documentSchema';
 import { listPanelContents } from '@/core/document/layout/panelContents';
 import { describeMissingTarget } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ActionOfKind } from '@/core/eventTypes/actions/actionSchema';
@@ -14,8 +14,10 @@ import { normalizeValue } from '@/core/common/math';
 import type { AppRequest } from '@/core/runtime/ControllerModel';
 import type { ActionHandlers } from '../../actions/actionRunner';
 import type { ModularLiveState } from '../liveState';
-import { getPresetValues, recallValues } from '../presetRecall';
+import { createStateSelector } from '../moduleRegistry';
+import { getPresetValue, getPresetValues, recallValues } from '../presetRecall';
 import { createProtectedAddressFilter, type EventFilter } from '../recallRules';
+import { areValuesEqual } from '../storedValues';
 import { getRandomPosition, isRandomized } from './randomizeRules';
 
 const MAX_UNDO_COUNT = 32;
@@ -51,8 +53,17 @@ export interface SoundDesign {
 }
 
 function filterValues(values: Values, isKept: (moduleId: string) => boolean): Values {
-  return Object.fromEntries(Object.entries(values).filter(([moduleId]) => isKept(moduleId)));
+  const kept: Values = {};
+  for (const moduleId of Object.keys(values)) {
+    const value = values[moduleId];
+    if (value && isKept(moduleId)) kept[moduleId] = value;
+  }
+  return kept;
 }
+
+const selectCompareControls = createStateSelector(({ events }) =>
+  events.some(({ action }) => action?.kind === 'compare')
+);
 
 const countValues = (values: Values): number => Object.keys(values).length;
 
@@ -83,35 +94,41 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
   let original: Values | undefined;
   /** Present while the original sounds. */
   let comparison: Comparison | undefined;
+  /** The Compare controls that show the comparison. */
+  let litStates: readonly ModuleState[] = [];
   let undoStack: Values[] = [];
 
   const showNotice = (message: string): void => requestApp({ type: 'notice', message });
   const reportProblem = (message: string): void => requestApp({ type: 'problem', message });
   const getBaseChannel = (): number => getMidiDestination(getDocument().controller).baseChannel;
 
-  function getCurrentValues(): Values {
-    finishFades();
-    return getPresetValues(registry.listStates());
+  function getCurrentValue(moduleId: string): StoredValues | undefined {
+    const state = registry.findState(moduleId);
+    return state && getPresetValue(state);
   }
 
   /** Returns the previous values of the modules that changed. */
   function applyValues(values: Values, isLeftOut?: EventFilter): Values {
-    const previous = getCurrentValues();
-    const differing = filterValues(values, (id) => !deepEqual(values[id], previous[id]));
+    finishFades();
+    const previous: Values = {};
+    const differing = filterValues(values, (id) => {
+      const value = getCurrentValue(id);
+      if (areValuesEqual(value, values[id])) return false;
+      if (value) previous[id] = value;
+      return true;
+    });
     recallValues(input, differing, getBaseChannel(), isLeftOut);
-    const current = getCurrentValues();
-    return filterValues(previous, (id) => id in differing && !deepEqual(previous[id], current[id]));
+    return filterValues(previous, (id) => !areValuesEqual(previous[id], getCurrentValue(id)));
   }
 
   function setComparison(nextComparison: Comparison | undefined): void {
     if (nextComparison === comparison) return;
     comparison = nextComparison;
-    for (const state of registry.listStates()) {
-      const hasCompare = state.module.events.some(({ action }) => action?.kind === 'compare');
-      if (!hasCompare && !state.isComparing) continue;
-      state.isComparing = comparison !== undefined;
-      registry.notifyChange(state);
-    }
+    for (const state of litStates) state.isComparing = false;
+    const previousStates = litStates;
+    litStates = comparison ? selectCompareControls(registry) : [];
+    for (const state of litStates) state.isComparing = true;
+    new Set([...previousStates, ...litStates]).forEach(registry.notifyChange);
     onLiveStateChange();
   }
 
@@ -126,7 +143,7 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
   function hasOtherPatch({ shown }: Comparison): boolean {
     const reported = getPresetValues(registry.listStates().filter(isSetByFeedback));
     return Object.entries(reported).some(
-      ([id, value]) => id in shown && !deepEqual(value, shown[id])
+      ([id, value]) => id in shown && !areValuesEqual(value, shown[id])
     );
   }
 
@@ -135,8 +152,8 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
     if (!comparison) return;
     const { edited, shown } = comparison;
     setComparison(undefined);
-    const current = getCurrentValues();
-    applyValues(filterValues(edited, (id) => deepEqual(current[id], shown[id])));
+    finishFades();
+    applyValues(filterValues(edited, (id) => areValuesEqual(getCurrentValue(id), shown[id])));
   }
 
   function toggleComparison(): void {
@@ -147,18 +164,18 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
     if (!original) return reportProblem('Get a patch or recall a preset first, then compare.');
     const edited = applyValues(original);
     if (countValues(edited) === 0) return showNotice('Nothing has changed yet.');
-    setComparison({ edited, shown: getCurrentValues() });
+    setComparison({ edited, shown: getPresetValues(registry.listStates()) });
     const changes = formatCount(countValues(edited), 'change');
     showNotice(`This is the original. Compare again to return to your ${changes}.`);
   }
 
   function createRandomValues(modules: readonly ControlModule[], amount: number): Values {
-    const current = getCurrentValues();
+    finishFades();
     const values: Values = {};
     for (const module of modules) {
       const { id, min, max } = module;
       // Undo could not restore a value that is not known.
-      const randomValues = current[id]?.map((value) => {
+      const randomValues = getCurrentValue(id)?.map((value) => {
         const position = normalizeValue(Number(value), min, max);
         const nextPosition = getRandomPosition(module, position, amount, Math.random);
         return nextPosition === position ? value : min + nextPosition * (max - min);

@@ -51,8 +51,7 @@ function readControl(
   const kind = type === 'push' && sp === 'false' && sr === 'false' ? 'panel' : KINDS.get(baseType);
   const cells = kind ? listCells(control, kind, canvas, groupName) : [];
   const itemName = `${tabNames.label} › ${name || type}`;
-  const address =
-    decodeAddress(control.attributes.osc_cs) || `/${tabNames.addressName}/${name}`;
+  const address = decodeAddress(control.attributes.osc_cs) || `/${tabNames.addressName}/${name}`;
   const isStatus = baseType === 'time' || baseType === 'battery';
   const problem = isStatus
     ? 'Clocks and battery gauges have no equivalent.'
@@ -101,7 +100,9 @@ export async function readMk1Layout(root: XmlElement, task: SlicedTask): Promise
     const tabNames = { label: getTabName(tab), addressName: decodeAttribute(tab.attributes.name) };
     const controls = listChildren(tab, 'control');
     for (const [index, control] of controls.entries()) {
-      items.push(readControl(control, tabNames, canvas, `Page ${pages.length + 1} group ${index + 1}`));
+      items.push(
+        readControl(control, tabNames, canvas, `Page ${pages.length + 1} group ${index + 1}`)
+      );
       await task.reportProgress((pages.length + index / controls.length) / tabs.length);
     }
     pages.push({ name: tabNames.label, items });
