@@ -2,9 +2,12 @@ import { truncateText } from '@/core/document/controllerNames';
 import { MAX_LABEL_LENGTH } from '@/core/common/limits';
 
 const KNOWN_EXTENSION = /\.(tosc|touchosc|expressionmap|plist|reabank|csv|tsv|txt|xml|zip)$/i;
+/** ASCII words between single spaces, which most names are. */
+const PLAIN_LINE = /^(?:[!-~]+(?: [!-~]+)*)?$/;
 
 /** One line of at most `maxLength` UTF-16 units, with composed accents and single spaces. */
 export function cleanText(text: string, maxLength = MAX_LABEL_LENGTH): string {
+  if (text.length <= maxLength && PLAIN_LINE.test(text)) return text;
   const line = text.replace(/[\s\u200B\p{Cc}]+/gu, ' ').trim();
   return truncateText(line.normalize('NFC'), maxLength).trim();
 }

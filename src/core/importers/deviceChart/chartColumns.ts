@@ -76,6 +76,6 @@ export function findChartHeader(lines: readonly string[]): ChartHeader | undefin
 
 export function readChartRow({ columnIndexes }: ChartHeader, cells: readonly string[]): ChartRow {
   const row: ChartRow = {};
-  for (const [column, index] of columnIndexes) row[column] = cells[index]?.trim();
+  columnIndexes.forEach((index, column) => (row[column] = cells[index]?.trim()));
   return row;
 }

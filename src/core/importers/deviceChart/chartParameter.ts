@@ -38,6 +38,7 @@ export interface ChartParameter {
 /** Undefined for a blank cell, and NaN for one that is not a number. */
 function parseCell(text: string | undefined): number | undefined {
   if (!text) return undefined;
+  if (/^\d{1,5}$/.test(text)) return Number(text);
   const digits = text.normalize('NFKC').replace(/^(cc|nrpn|ch)?[\s#.]*(?=\d)/i, '');
   // Spreadsheets write 16383 as "16,383" or "16.383", and 127 as "127,0". No value has a fraction.
   const ungrouped = digits.replace(/^(\d{1,2})[,.'’\s](\d{3})(?!\d)/, '$1$2');

@@ -114,8 +114,8 @@ export function listMessageEvents({ eventsByPart }: LayoutMessage): EventTemplat
   return eventsByPart.flat();
 }
 
-export function isSendingMessage(message: LayoutMessage): boolean {
-  return listMessageEvents(message).some(({ sends }) => sends);
+export function isSendingMessage({ eventsByPart }: LayoutMessage): boolean {
+  return eventsByPart.some((events) => events.some(({ sends }) => sends));
 }
 
 export function isSendingItem({ messages, problem }: LayoutItem): boolean {

@@ -42,7 +42,9 @@ const textDecoder = new TextDecoder();
 /** Names, captions and addresses are stored as base64. Text that is not base64 is used as it is. */
 function decodeBase64(text: string): string {
   const isBase64 = text.length % 4 === 0 && /^[A-Za-z0-9+/]*={0,2}$/.test(text);
-  return isBase64 ? textDecoder.decode(toByteArray(text)) : text;
+  if (!isBase64) return text;
+  const byteText = atob(text);
+  return /[^ -~]/.test(byteText) ? textDecoder.decode(toByteArray(text)) : byteText;
 }
 
 export function decodeAttribute(text = ''): string {
