@@ -24,14 +24,12 @@ function useIsLayerNeeded(): boolean {
   return labelsSurfaces || isScreenReaderOn;
 }
 
-const SceneElements = memo(function SceneElements(props: { scene: SurfaceScene<unknown> }) {
+const SceneElements = memo(function SceneElements({ scene }: { scene: SurfaceScene<unknown> }) {
   const { clock } = useAppContext().services;
   const updates = useMemo(() => createAccessibilityUpdates(clock), [clock]);
-  // Deferred, so that the canvas shows a new scene before its elements are created.
-  const scene = useDeferredValue(useIsLayerNeeded() ? props.scene : null, null);
-  useEffect(() => scene?.subscribe(updates.invalidate), [scene, updates]);
+  useEffect(() => scene.subscribe(updates.invalidate), [scene, updates]);
 
-  return scene?.controls.map(
+  return scene.controls.map(
     (control) =>
       control.accessibility && (
         <AccessibleControl key={control.key} control={control} updates={updates} />
@@ -49,6 +47,8 @@ interface AccessibilityLayerProps {
  * `pointerEvents="none"`, which would also stop a screen reader from exploring by touch.
  */
 export function AccessibilityLayer({ scene, viewport }: AccessibilityLayerProps): ReactElement {
+  // Deferred, so that the canvas shows a new scene before its elements are created.
+  const labelledScene = useDeferredValue(useIsLayerNeeded() ? scene : null, null);
   return (
     <View
       testID={ACCESSIBILITY_LAYER_TEST_ID}
@@ -62,7 +62,7 @@ export function AccessibilityLayer({ scene, viewport }: AccessibilityLayerProps)
         transform: [{ scale: viewport.scale }],
       }}
     >
-      <SceneElements scene={scene} />
+      {labelledScene && <SceneElements scene={labelledScene} />}
     </View>
   );
 }

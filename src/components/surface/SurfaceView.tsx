@@ -24,7 +24,7 @@ export interface SurfaceViewProps<TVisual> {
 /** A playable scene: one canvas, one multi-touch gesture and the accessibility layer. */
 export function SurfaceView<TVisual>(props: SurfaceViewProps<TVisual>): ReactElement {
   const { scene, drawVisual, themeId } = props;
-  const { size, handleLayout } = useMeasuredSize();
+  const { size, handleLayout, viewRef } = useMeasuredSize();
   const viewport = useMemo(
     () => props.viewport ?? fitThemedViewport(scene, size ?? scene, themeId),
     [props.viewport, scene, size, themeId]
@@ -34,6 +34,7 @@ export function SurfaceView<TVisual>(props: SurfaceViewProps<TVisual>): ReactEle
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={viewRef}
         testID={SURFACE_TEST_ID}
         collapsable={false}
         onLayout={handleLayout}

@@ -60,8 +60,7 @@ export function createPictureCache<TVisual>(
   // Of controls that left the scene, oldest first. They make the return to a page cheap.
   const retiredRecordings = new Map<string, ControlRecording>();
 
-  function retireRecording(key: string, recording: ControlRecording): void {
-    retiredRecordings.set(key, recording);
+  function trimRetiredRecordings(): void {
     for (const [oldestKey, { picture }] of retiredRecordings) {
       if (retiredRecordings.size <= MAX_RETIRED_COUNT) break;
       retiredRecordings.delete(oldestKey);
@@ -102,13 +101,16 @@ export function createPictureCache<TVisual>(
         if (previous.index < lastPreviousIndex) listener.markAllChanged();
         lastPreviousIndex = previous.index;
       });
+      // No control was kept, so tracking each change would be wasted.
+      if (lastPreviousIndex < 0) listener.markAllChanged();
       for (const [key, { recording }] of previousEntries) {
         if (!recording) continue;
         // After `invalidateAll`, an equal visual no longer means an equal picture.
         if (urgentKeys.has(key)) recording.picture.dispose();
-        else retireRecording(key, recording);
+        else retiredRecordings.set(key, recording);
         listener.markChanged(key, recording.bounds, undefined);
       }
+      trimRetiredRecordings();
     },
 
     invalidate(key, isUrgent) {

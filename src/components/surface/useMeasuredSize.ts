@@ -1,5 +1,5 @@
-import { useCallback, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { type RefObject, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
 
 import type { Size } from '@/core/surface/geometry';
 
@@ -8,17 +8,27 @@ export interface MeasuredSize {
   size: Size | undefined;
   /** The view's `onLayout`. */
   handleLayout: (event: LayoutChangeEvent) => void;
+  /** As the view's `ref`, it gives the first size one frame before `onLayout` does. */
+  viewRef: RefObject<View | null>;
 }
 
 export function useMeasuredSize(): MeasuredSize {
   const [size, setSize] = useState<Size>();
-  const handleLayout = useCallback((event: LayoutChangeEvent) => {
-    const { width, height } = event.nativeEvent.layout;
+  const viewRef = useRef<View>(null);
+  const updateSize = useCallback(({ width, height }: Size) => {
     // A covered screen can report an empty layout, which must not replace the last size.
     if (width === 0 || height === 0) return;
     setSize((previous) =>
       previous?.width === width && previous.height === height ? previous : { width, height }
     );
   }, []);
-  return { size, handleLayout };
+  const handleLayout = useCallback(
+    (event: LayoutChangeEvent) => updateSize(event.nativeEvent.layout),
+    [updateSize]
+  );
+  useLayoutEffect(() => {
+    const rect = viewRef.current?.getBoundingClientRect?.();
+    if (rect) updateSize(rect);
+  }, [updateSize]);
+  return { size, handleLayout, viewRef };
 }

@@ -48,7 +48,7 @@ export function PageSurface({ model, page, themeId }: PageSurfaceProps): ReactEl
   const { controller } = useSurfacePane();
   const connections = useAppStore('runtime', ({ runtimes }) => runtimes.get(controller.id));
   const { sizeClass } = useLayoutSize();
-  const { size: area, handleLayout } = useMeasuredSize();
+  const { size: area, handleLayout, viewRef } = useMeasuredSize();
   // Undefined while the whole page is shown.
   const [focus, setFocus] = useState<Point>();
   const [promptedState, setPromptedState] = useState<ModuleState>();
@@ -74,7 +74,7 @@ export function PageSurface({ model, page, themeId }: PageSurfaceProps): ReactEl
         { backgroundColor: BACKGROUND_COLORS[themeId] },
       ]}
     >
-      <View onLayout={handleLayout} style={[styles.area, isBarBeside && styles.row]}>
+      <View ref={viewRef} onLayout={handleLayout} style={[styles.area, isBarBeside && styles.row]}>
         <SurfaceView drawVisual={drawControlVisual} {...{ scene, themeId, viewport }} />
         {zoomScale !== undefined && (
           <ZoomBar

@@ -36,11 +36,11 @@ export interface SurfaceTextStyle {
 }
 
 /** Advances in ems, or undefined when the font lacks one of the characters. */
-function getAdvances(characters: string[], name: SurfaceFont): number[] | undefined {
+function getAdvances(text: string, name: SurfaceFont): number[] | undefined {
   // Only a paragraph places a combining mark over its letter.
-  if (characters.some((character) => COMBINING_MARK.test(character))) return undefined;
+  if (COMBINING_MARK.test(text)) return undefined;
   const font = getFont(name, 100);
-  const glyphs = font?.getGlyphIDs(characters.join(''));
+  const glyphs = font?.getGlyphIDs(text);
   if (!font || !glyphs || glyphs.includes(0)) return undefined;
   return font.getGlyphWidths(glyphs).map((width) => width / 100);
 }
@@ -50,14 +50,14 @@ const getCachedWidth = createBoundedCache<number | null>(8192);
 /** The width in ems, or null when the text needs a system font. */
 function getEmWidth(text: string, { font, letterSpacing = 0 }: SurfaceTextStyle): number | null {
   return getCachedWidth(`${font} ${letterSpacing} ${text}`, () => {
-    const advances = getAdvances([...text], font);
+    const advances = getAdvances(text, font);
     return advances?.reduce((sum, advance) => sum + advance + letterSpacing, 0) ?? null;
   });
 }
 
 function truncateText(text: string, style: SurfaceTextStyle, maxEmWidth: number): string {
   const characters = [...text];
-  const advances = getAdvances(characters, style.font) ?? [];
+  const advances = getAdvances(text, style.font) ?? [];
   let width = getEmWidth(ELLIPSIS, style) ?? 1;
   const endIndex = advances.findIndex((advance) => {
     width += advance + (style.letterSpacing ?? 0);
