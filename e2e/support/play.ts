@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Controller, ControllerDocument } from '@/core/document/documentSchema';
 
-type DocumentChanges = Partial<Pick<ControllerDocument, 'pages' | 'presets'>> & {
+type DocumentChanges = Partial<Pick<ControllerDocument, 'pages' | 'presets' | 'setLists'>> & {
   controller?: Partial<Controller>;
 };
 

@@ -48,6 +48,7 @@ export function PickerSheet<TValue>({
       <FlatList
         data={matches}
         keyboardShouldPersistTaps="handled"
+        windowSize={5}
         ListEmptyComponent={
           <AppText color={palette.textSecondary}>
             {options.length === 0 ? emptyText : 'Nothing has that name.'}

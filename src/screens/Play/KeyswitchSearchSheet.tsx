@@ -62,6 +62,7 @@ export function KeyswitchSearchSheet({
         renderItem={({ item, index }) => renderMatch(item, index)}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
+        windowSize={5}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"

@@ -53,6 +53,7 @@ export function TrackResults({
         extraData={`${offset} ${isBusy}`}
         keyExtractor={({ trackIndex }) => String(trackIndex)}
         keyboardShouldPersistTaps="handled"
+        windowSize={5}
         keyboardDismissMode="on-drag"
         style={styles.list}
         ListEmptyComponent={

@@ -90,6 +90,7 @@ export function OverviewSheet(props: OverviewSheetProps): ReactElement {
         data={results}
         keyExtractor={({ sceneIndex, clip }) => `${sceneIndex} ${clip?.trackIndex}`}
         keyboardShouldPersistTaps="handled"
+        windowSize={5}
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => renderResult(item)}
         ListEmptyComponent={
