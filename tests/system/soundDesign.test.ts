@@ -112,6 +112,15 @@ describe('Compare on a DX7', () => {
     expect((await restartRig(before)).runAction(COMPARE)).toEqual(['F0 43 10 01 06 01 F7']);
   });
 
+  test('has no original after a restart with other modules', async () => {
+    const before = await startComparingRig();
+    before.runAction(COMPARE);
+    const rig = await startRig([createKnob('Cutoff', 0, { cc: 74 })]);
+    rig.model.restoreLiveState?.(before.model.getLiveState?.());
+    rig.runAction(COMPARE);
+    expect(rig.messages).toEqual(['Get a patch or recall a preset first, then compare.']);
+  });
+
   test('is still lit after a restart', async () => {
     const rig = await restartRig(await startComparingRig());
     expect(rig.getState('Compare').isComparing).toBe(true);

@@ -226,7 +226,8 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
       compareOriginal: comparison?.shown,
     }),
     restoreLiveState({ originalValues, compareEdits, compareOriginal }) {
-      original = originalValues ?? compareOriginal;
+      const stored = originalValues ?? compareOriginal ?? {};
+      if (Object.keys(stored).some((id) => registry.findState(id))) original = stored;
       if (!compareEdits || !compareOriginal) return;
       setComparison({ edited: compareEdits, shown: compareOriginal });
     },
