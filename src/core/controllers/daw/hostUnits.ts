@@ -90,6 +90,7 @@ export function createHostUnits(
 ): HostUnits {
   let configurations: UnitConfiguration[] = [];
   let units: PlacedUnit[] = [];
+  let unitsByRoute = new Map<RouteId, PlacedUnit>();
 
   function createProtocol(
     { id }: Controller,
@@ -132,7 +133,7 @@ export function createHostUnits(
 
   return {
     listUnits: () => units,
-    findUnit: (routeId = DEFAULT_MIDI_ROUTE_ID) => units.find((unit) => unit.routeId === routeId),
+    findUnit: (routeId = DEFAULT_MIDI_ROUTE_ID) => unitsByRoute.get(routeId),
     getUnit(control) {
       const index = typeof control === 'number' ? control : findStripButton(control)?.stripIndex;
       const unit = units.find(({ stripIndexes }) => stripIndexes.includes(index ?? -1)) ?? units[0];
@@ -149,6 +150,7 @@ export function createHostUnits(
           previous && isSameSurface(previous, next) && previous.modelId === next.modelId;
         return (isKept && previousUnits[index]) || createUnit(controller, next, index);
       });
+      unitsByRoute = new Map(units.map((unit) => [unit.routeId, unit]));
       previousUnits.forEach((unit, index) => {
         const previous = previousConfigurations[index];
         const next = configurations[index];

@@ -73,7 +73,7 @@ function decodeDigit(digitIndex: number, code: number, commands: HostCommands): 
 
 /** The display is one buffer, so a write can start inside a cell and continue into the next row. */
 function decodeDisplayText(offset: number, codes: Uint8Array, commands: HostCommands): void {
-  const text = Array.from(codes, decodeDisplayCharacter).join('');
+  const text = codes.reduce((decoded, code) => decoded + decodeDisplayCharacter(code), '');
   for (let start = 0; start < text.length;) {
     const cellIndex = Math.floor((offset + start) / CELL_LENGTH);
     const columnIndex = (offset + start) % CELL_LENGTH;
