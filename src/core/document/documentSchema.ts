@@ -76,16 +76,17 @@ export function markModulesValid(page: ControllerPage): void {
 
 /** `pageSchema` for a page in memory: it parses each module object once, however often it is saved. */
 export const memoizedPageSchema = pageSchema.extend({
-  modules: createModuleListSchema(
-    z.custom<ControlModule>().superRefine((module, context) => {
+  // One check of the list, because a check for each module costs more than the lookup.
+  modules: createModuleListSchema(z.any()).superRefine((modules: ControlModule[], context) => {
+    modules.forEach((module, index) => {
       if (validModules.has(module)) return;
       const { error } = moduleFieldsSchema.safeParse(module);
       if (!error) validModules.add(module);
       for (const { path, message } of error?.issues ?? []) {
-        context.addIssue({ code: 'custom', path: [...path], message });
+        context.addIssue({ code: 'custom', path: [index, ...path], message });
       }
-    })
-  ),
+    });
+  }),
 });
 
 /** In the units of the module's `defaultValues`. For a keyswitch bank, the selected entry's id. */

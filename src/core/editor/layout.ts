@@ -81,7 +81,9 @@ export function findChangedPageId(
 
 /** Unbinds every display whose source module is not in `layout`. */
 export function removeDanglingSources(layout: ControllerLayout): ControllerLayout {
-  const ids = new Set(listModules(layout).map((module) => module.id));
+  const modules = listModules(layout);
+  if (modules.every((module) => module.sourceModuleId === undefined)) return layout;
+  const ids = new Set(modules.map((module) => module.id));
   const unbindModule = (module: ControlModule): ControlModule =>
     module.sourceModuleId === undefined || ids.has(module.sourceModuleId)
       ? module

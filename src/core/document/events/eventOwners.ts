@@ -4,6 +4,7 @@ import { formatCount } from '@/core/common/formatCount';
 import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import { getEventTargetId } from '@/core/eventTypes/actionEvents';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Controller, ControllerDocument, ControllerPage } from '../documentSchema';
 import { listModuleEvents } from './listEvents';
 import { getModuleName } from '../layout/moduleNames';
@@ -32,6 +33,17 @@ function listPageOwners({ name, events = [], modules }: ControllerPage): EventOw
   return [{ name: `the page “${name}”`, events }, ...moduleOwners];
 }
 
+const hasAction = ({ action }: ControlEvent): boolean => action !== undefined;
+
+function canNameTarget(module: ControlModule): boolean {
+  return module.morphPresetIds !== undefined || listModuleEvents(module).some(hasAction);
+}
+
+/** Most modules name no target, and need no `EventOwner`. */
+function keepTargetingModules(page: ControllerPage): ControllerPage {
+  return { ...page, modules: page.modules.filter(canNameTarget) };
+}
+
 /** The pages, modules, songs, custom DAW buttons and remote mappings. */
 export function listEventOwners({ controller, pages, setLists, daw }: OwnerParts): EventOwner[] {
   return [
@@ -55,7 +67,7 @@ export function listEventOwners({ controller, pages, setLists, daw }: OwnerParts
 /** The names of the owners that name one of `ids`. */
 export function listTargetUserNames(parts: OwnerParts, ids: ReadonlySet<string>): string[] {
   const isListed = (id: string | undefined): boolean => id !== undefined && ids.has(id);
-  return listEventOwners(parts)
+  return listEventOwners({ ...parts, pages: parts.pages.map(keepTargetingModules) })
     .filter(
       ({ events, targetIds = [] }) =>
         targetIds.some(isListed) || events.some((event) => isListed(getEventTargetId(event)))
@@ -81,7 +93,7 @@ function listOpenedIds(owners: readonly Pick<EventOwner, 'events'>[]): string[] 
 
 // Every save asks, and most leave the pages and set lists as they were.
 const listPageOpenedIds = memoizeByIdentity((page: ControllerPage) =>
-  listOpenedIds(listPageOwners(page))
+  listOpenedIds(listPageOwners(keepTargetingModules(page)))
 );
 const listSetListOpenedIds = memoizeByIdentity(({ songs }: SetList) => listOpenedIds(songs));
 

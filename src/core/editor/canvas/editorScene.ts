@@ -1,5 +1,3 @@
-import { shallowEqual } from 'fast-equals';
-
 import { LAYOUT_UNIT } from '@/core/common/limits';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
@@ -20,9 +18,14 @@ interface PageVisual {
 export type EditorVisual = ControlVisual | PageVisual;
 type EditorControl = SurfaceControl<EditorVisual>;
 
+interface Dependency {
+  id: string;
+  module: ControlModule | undefined;
+}
+
 interface CachedControl {
   module: ControlModule;
-  dependencies: readonly (ControlModule | undefined)[];
+  dependencies: readonly Dependency[];
   control: EditorControl;
 }
 
@@ -84,12 +87,11 @@ export function createEditorSceneBuilder(middleC: MiddleC): BuildEditorScene {
   }
 
   return (page, modules, findSource) => {
+    const isCurrent = ({ id, module }: Dependency): boolean => findSource(id) === module;
     const controls = modules.map((module) => {
-      const dependencies = listDependencyIds(module).map(findSource);
       const cached = cache.get(module.id);
-      if (cached?.module === module && shallowEqual(cached.dependencies, dependencies)) {
-        return cached.control;
-      }
+      if (cached?.module === module && cached.dependencies.every(isCurrent)) return cached.control;
+      const dependencies = listDependencyIds(module).map((id) => ({ id, module: findSource(id) }));
       const control = {
         key: module.id,
         frame: getModuleFrame(module),
