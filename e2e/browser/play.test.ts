@@ -68,7 +68,7 @@ test('the second tap of a double tap in a sheet does not play the control below 
 
 test('page tabs show their whole names where there is room', async ({ page }) => {
   await openApp(page, { open: 'modular', plan: 'pro' });
-  const names = ['Oscillators', 'Filter and envelope', 'Effects'];
+  const names = ['Oscillators', 'Modulation', 'Arpeggiator'];
   await changeOpenedController(page, { pages: names.map((name) => createFixturePage(name, [])) });
   for (const name of names) {
     const label = page.getByRole('tab', { name }).getByText(name);
