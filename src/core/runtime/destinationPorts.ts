@@ -1,6 +1,7 @@
 import {
   createDestination,
   type DestinationSettings,
+  isHostDestination,
   listMidiDestinations,
   NOTE_DESTINATION_ID,
   putDestination,
@@ -32,6 +33,19 @@ export function getPortReference(
 /** The input's reference, then the output's, where they are set. */
 export function listPortReferences(destination: MidiDestination): PortReference[] {
   return PORT_ROLES.flatMap((role) => getPortReference(destination, role) ?? []);
+}
+
+/** Whether both units of a 16-strip surface have one port for `role`, so a DAW would see one unit. */
+export function sharesHostPort(
+  controller: Controller,
+  destination: MidiDestination,
+  role: PortRole
+): boolean {
+  const portId = destination[`${role}Port`];
+  const units = listMidiDestinations(controller).filter(
+    (other) => isHostDestination(controller, other) && other[`${role}Port`] === portId
+  );
+  return portId !== undefined && units.length > 1 && units.includes(destination);
 }
 
 /** The settings that assign `port` to `role`, or clear the role. Choosing a network port allows it. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SelectField } from '@/components/fields/SelectField';
-import { type PortRole, supportsRole } from '@/core/runtime/destinationPorts';
+import { type PortRole, sharesHostPort, supportsRole } from '@/core/runtime/destinationPorts';
 import { usePorts } from '@/hooks/connections/usePorts';
 import type { PortSelection } from '../Ports/usePortSelection';
 import { createPortOption } from './portOptions';
@@ -15,9 +15,12 @@ interface PortSelectProps {
 }
 
 export function PortSelect({ label, role, selection }: PortSelectProps): ReactElement {
-  const { missingPorts } = selection;
+  const { controller, destination, missingPorts } = selection;
   const ports = usePorts().filter((port) => supportsRole(port, role));
   const missingName = missingPorts.find(({ roles }) => roles.includes(role))?.reference.name;
+  const sharingProblem = sharesHostPort(controller, destination, role)
+    ? 'The other eight strips use this port. Choose another.'
+    : undefined;
 
   function choosePort(portId: string): void {
     const port = ports.find(({ id }) => id === portId);
@@ -34,7 +37,7 @@ export function PortSelect({ label, role, selection }: PortSelectProps): ReactEl
       ]}
       value={missingName === undefined ? (selection.portIds[role] ?? NO_PORT) : undefined}
       placeholder={missingName}
-      error={missingName && 'Missing. Plug it in, or choose another port.'}
+      error={missingName ? 'Missing. Plug it in, or choose another port.' : sharingProblem}
       onChange={choosePort}
     />
   );

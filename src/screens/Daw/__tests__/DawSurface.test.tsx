@@ -191,6 +191,14 @@ describe('Template Settings', () => {
     expect(await screen.findByRole('button', { name: 'Second output: None' })).toBeTruthy();
   });
 
+  test('says that the second port must differ from the first', async () => {
+    await openSurface({ screen: 'TemplateSettings', plan: 'daw' });
+    fireEvent.press(await screen.findByRole('switch', { name: /^16 strips/ }));
+    await pressButtons('Second output: None');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Monitor' }));
+    expect(await screen.findAllByText(/^The other eight strips use this port/)).toHaveLength(2);
+  });
+
   test('keeps eight strips without the DAW expansion', async () => {
     const { getDocument } = await openSurface({ screen: 'TemplateSettings' });
     fireEvent.press(await screen.findByRole('switch', { name: /^16 strips/ }));
