@@ -137,6 +137,7 @@ export function getDragOrigin(state: ModuleState, axisIndex = 0): number {
 
 /** A copy of the positions in which one axis is at `position`. */
 export function replacePosition(value: ModuleValue, axisIndex: number, position: number): number[] {
+  if (axisIndex === 0 && value.positions.length === 1) return [position];
   const positions = value.positions.slice();
   positions[axisIndex] = position;
   return positions;

@@ -133,7 +133,14 @@ export function createLiveStateAccess(
       ...soundDesign.getLiveState(),
     }),
     takeChangedLiveKeys: tracker.takeUpdatedIds,
-    onLiveStateChange: parts.liveStateChanges.subscribe,
+    onLiveStateChange(listener) {
+      const unsubscribeValues = input.registry.onValueChange(listener);
+      const unsubscribeParts = parts.liveStateChanges.subscribe(listener);
+      return () => {
+        unsubscribeValues();
+        unsubscribeParts();
+      };
+    },
     restoreLiveState(storedState) {
       const liveState = liveStateSchema.safeParse(storedState).data;
       if (!liveState) return;

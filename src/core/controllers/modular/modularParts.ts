@@ -59,6 +59,7 @@ export interface ModularParts {
   tempoModules: TempoModules;
   visibility: ModuleVisibility;
   appRequests: Listeners<[AppRequest]>;
+  /** Everything but the values of modules, which the registry reports. */
   liveStateChanges: Listeners<[]>;
 }
 
@@ -156,7 +157,6 @@ export function createModularParts(
   });
 
   patchDumps.onPatchRead(soundDesign.handlePatchRead);
-  registry.onValueChange(() => liveStateChanges.emit());
   visibility.onChange(liveStateChanges.emit);
   presetSelector.onSlotChange(liveStateChanges.emit);
   songs.onChange(liveStateChanges.emit);

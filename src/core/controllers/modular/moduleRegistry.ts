@@ -109,9 +109,9 @@ export function createModuleRegistry(): ModuleRegistry {
     },
     notifyChange: (state) => changes.emit(state.module.id),
     onChange: changes.subscribe,
-    notifyValueChange({ module, definition }) {
+    notifyValueChange({ module, hasStoredValue }) {
       changes.emit(module.id);
-      if (module.keyboard ?? definition.hasStoredValue(module)) valueChanges.emit(module.id);
+      if (hasStoredValue || module.keyboard) valueChanges.emit(module.id);
     },
     onValueChange: valueChanges.subscribe,
   };
