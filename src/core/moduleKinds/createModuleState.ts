@@ -23,5 +23,12 @@ export function createModuleState(module: ControlModule): ModuleState {
     octaveShift: 0,
     pressedNotes: [],
     channels: [],
+    // Declared here, so that all states have one hidden class and their reads stay cached.
+    isLfoRunning: undefined,
+    morphNames: undefined,
+    onMove: undefined,
+    deferredValue: undefined,
+    isEventQueued: undefined,
+    latchHold: undefined,
   };
 }

@@ -60,8 +60,10 @@ function replaceModule(state: ModuleState, module: ControlModule): void {
   const values = keepsValue ? getStoredValues(state) : undefined;
   const keepsOctave = deepEqual(previous.keyboard, module.keyboard);
   const octaveShift = keepsOctave ? state.octaveShift : 0;
-  const { isEventQueued } = state;
-  Object.assign(state, createModuleState(module), { octaveShift, isEventQueued });
+  // The parts of the model that set these fields also clear them.
+  const { isLfoRunning, morphNames, onMove, deferredValue, isEventQueued, latchHold } = state;
+  const kept = { isLfoRunning, morphNames, onMove, deferredValue, isEventQueued, latchHold };
+  Object.assign(state, createModuleState(module), kept, { octaveShift });
   const value = values && parseStoredValues(state, values);
   if (value) assignValue(state, value);
 }

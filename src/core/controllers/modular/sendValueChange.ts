@@ -28,12 +28,18 @@ function hasNewValue(
   previous: readonly number[],
   next: readonly number[]
 ): boolean {
-  if (isLink(event)) return next.some((position, index) => position !== (previous[index] ?? 0));
-  const sendsPosition = event.valueMode === 'direct' && carriesValue(event);
-  const scale = sendsPosition && createValueScale(event, module);
-  const getValue = (position = 0): number =>
-    scale ? getScaleValue(scale, position) : getRawValue(module, position);
-  return next.some((position, index) => getValue(position) !== getValue(previous[index]));
+  const sendsPosition = !isLink(event) && event.valueMode === 'direct' && carriesValue(event);
+  const scale = sendsPosition ? createValueScale(event, module) : undefined;
+  for (let index = 0; index < next.length; index++) {
+    const previousPosition = previous[index] ?? 0;
+    const position = next[index] ?? 0;
+    if (position === previousPosition) continue;
+    const isChanged = scale
+      ? getScaleValue(scale, position) !== getScaleValue(scale, previousPosition)
+      : isLink(event) || getRawValue(module, position) !== getRawValue(module, previousPosition);
+    if (isChanged) return true;
+  }
+  return false;
 }
 
 /** Sends the events whose value differs from that at `previousPositions`, or without them all. */

@@ -1,7 +1,6 @@
 import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import { carriesValue } from '@/core/eventTypes/eventProperties';
 import type { ControlEvent } from '@/core/eventTypes/eventSchema';
-import { MAX_EVENTS_PER_MODULE } from '@/core/common/limits';
 import { findBank, type ModuleState } from '@/core/moduleKinds/moduleState';
 import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import { getEventValue } from '@/core/eventTypes/eventValues';
@@ -76,10 +75,11 @@ export function bindKeyswitchFeedback(
     }))
     .sort((first, second) => second.steps.length - first.steps.length);
   const history: AddressedValue[] = [];
+  const maxHistoryLength = sequences[0]?.steps.length ?? 0;
 
   function receive(received: AddressedValue, candidates: readonly EntrySequence[]): void {
     history.push(received);
-    if (history.length > MAX_EVENTS_PER_MODULE) history.shift();
+    if (history.length > maxHistoryLength) history.shift();
     const match = findSequence(history, candidates);
     // A latched entry stays selected, because its notes are still sounding.
     if (!match || state.isEventQueued || state.latchHold) return;
