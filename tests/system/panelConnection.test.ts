@@ -1,6 +1,7 @@
 import type { StarterEvent } from '@/content/starters/starterBuilder';
 import type { ModularModel } from '@/core/controllers/modular/modularModel';
 import { createPageScene } from '@/core/controllers/modular/scene/pageScene';
+import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { createPortDestination, startClockRig } from '../clockRig';
 import { flushPromises } from '../manualClock';
 import { createFixtureModule, createFixturePage } from '../modularFixtures';
@@ -8,14 +9,17 @@ import { createFixtureModule, createFixturePage } from '../modularFixtures';
 const TO_KEYS: StarterEvent = { type: 'cc' };
 const TO_MODULE: StarterEvent = { type: 'cc', destinationId: 'module' };
 
-/** A panel with one fader that has `events`. "Keys" is on Monitor, and "Module" on Monitor 2. */
-async function startPanelRig(events: StarterEvent[]) {
+const createFader = (x: number, events: StarterEvent[]) =>
+  createFixtureModule('fader', 'Level', [x, 3, 6, 20], { events });
+
+/** A panel, 20 wide, behind `otherModules`. "Keys" is on Monitor, and "Module" on Monitor 2. */
+async function startRig(otherModules: ControlModule[]) {
   const modules = [
     createFixtureModule('panel', 'Rack', [0, 0, 20, 30], {
       caption: 'Ch 3',
       showsConnection: true,
     }),
-    createFixtureModule('fader', 'Level', [1, 3, 6, 20], { events }),
+    ...otherModules,
   ];
   const destinations = [
     createPortDestination('keys', 'Monitor'),
@@ -34,6 +38,8 @@ async function startPanelRig(events: StarterEvent[]) {
   }
   return { scene, panel: scene.controls[0]!, dropModulePort };
 }
+
+const startPanelRig = (events: StarterEvent[]) => startRig([createFader(1, events)]);
 
 test('the dot is green beside the caption while the device is connected', async () => {
   const { panel } = await startPanelRig([TO_MODULE]);
@@ -55,6 +61,14 @@ test('the dot stays green when a device that the panel does not use is lost', as
 test('the dot is a ring when no control on the panel has a device', async () => {
   const { panel } = await startPanelRig([]);
   expect(panel.getVisual(0)).toMatchObject({ connectionDot: 'closed', detail: 'No device' });
+});
+
+test('the dot shows the device of a fader elsewhere that a graph on the panel moves', async () => {
+  const fader = createFader(30, [TO_MODULE]);
+  const stages = [{ levelId: fader.id }, {}, {}, {}];
+  const graph = createFixtureModule('rateLevel', 'Amp', [1, 3, 18, 20], { stages });
+  const { panel } = await startRig([graph, fader]);
+  expect(panel.getVisual(0)).toMatchObject({ connectionDot: 'connected' });
 });
 
 test('a loss redraws the panel', async () => {

@@ -1,6 +1,6 @@
 import { DX7_SETTINGS, createDx7Pages } from '@/content/starters/dx7';
 import { createNamedSteps, type StarterFields } from '@/content/starters/starterBuilder';
-import { canRandomize } from '@/core/controllers/modular/soundDesign/randomizeRules';
+import { canRandomize, isRandomized } from '@/core/controllers/modular/soundDesign/randomizeRules';
 import { MAX_STEP_LIST_ENTRIES } from '@/core/common/limits';
 import { changeTableRows } from '@/core/editor/table/tableEdit';
 import { createActionEvent } from '@/core/eventTypes/actionEvents';
@@ -182,6 +182,23 @@ describe('Randomize', () => {
       'B0 4A 7F',
       'B0 47 7F',
     ]);
+  });
+
+  test('moves a control outside the panel that a graph on the panel shows', async () => {
+    const rate = createKnob('Rate', 50, { cc: 73 });
+    const panel = createFixtureModule('panel', 'Amp', [0, 0, 44, 26]);
+    const stages = [{ rateId: rate.id }, {}, {}, {}];
+    const graph = createFixtureModule('rateLevel', 'Envelope', [1, 3, 40, 20], { stages });
+    const rig = await startRig([panel, graph, rate]);
+    jest.spyOn(Math, 'random').mockReturnValue(0.999);
+    const action = { kind: 'randomizePanel', targetId: panel.id, amountPercent: 100 } as const;
+    expect(rig.runAction(action)).toEqual(['B0 49 7F']);
+  });
+
+  test('leaves the release levels of a DX7, at which a note would sound forever', () => {
+    const modules = createDx7Pages(createFixtureId).flatMap((page) => page.modules);
+    const releaseLevels = modules.filter(({ label }) => /^OP\d L4$/.test(label));
+    expect(releaseLevels.map(isRandomized)).toEqual(Array(6).fill(false));
   });
 
   test('is undone step by step', async () => {

@@ -13,6 +13,8 @@ import {
 } from './starterBuilder';
 
 const STAGE_COUNT = 4;
+/** Above 0, this level keeps an operator sounding after the key is released. */
+const RELEASE_LEVEL_INDEX = 2 * STAGE_COUNT - 1;
 
 /** A parameter's number is also its offset in the voice dump. */
 export function createParameterEvent(number: number): StarterEvent {
@@ -51,7 +53,9 @@ export function createEnvelopeFaders(
       'fader',
       `${name} ${index < STAGE_COUNT ? 'R' : 'L'}${(index % STAGE_COUNT) + 1}`,
       getCellFrame(firstFrame, 2 * STAGE_COUNT, index),
-      createParameter(firstParameter + index, 99, value)
+      createParameter(firstParameter + index, 99, value, {
+        ...(index === RELEASE_LEVEL_INDEX && { isExcludedFromRandomize: true }),
+      })
     )
   );
 }

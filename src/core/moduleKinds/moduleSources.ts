@@ -25,6 +25,15 @@ export function listSourceIds(module: ControlModule): string[] {
     : [];
 }
 
+/** `modules`, and the modules of any page whose values they show, each once. */
+export function includeSources(
+  modules: readonly ControlModule[],
+  findModuleState: ModuleSources['findModuleState']
+): ControlModule[] {
+  const sources = modules.flatMap(listSourceIds).flatMap((id) => findModuleState(id)?.module ?? []);
+  return [...new Set([...modules, ...sources])];
+}
+
 /** The panel that a button selects as a tab. */
 export function findTabPanelId({ kind, events }: ControlModule): string | undefined {
   if (kind !== 'button') return undefined;

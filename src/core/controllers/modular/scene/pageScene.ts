@@ -4,7 +4,7 @@ import { createListeners } from '@/core/common/listeners';
 import type { ControllerPage } from '@/core/document/documentSchema';
 import { getModuleName } from '@/core/document/layout/moduleNames';
 import { listPanelContents } from '@/core/document/layout/panelContents';
-import { listDependencyIds } from '@/core/moduleKinds/moduleSources';
+import { includeSources, listDependencyIds } from '@/core/moduleKinds/moduleSources';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { convertToRect } from '@/core/document/layout/layoutFrames';
 import type { MiddleC } from '@/core/protocols/midi/noteNames';
@@ -89,7 +89,8 @@ export function createPageSceneBuilder(
         keysByDependencyId.set(id, [...(keysByDependencyId.get(id) ?? []), module.id]);
       }
       if (connections && module.kind === 'panel' && module.showsConnection) {
-        const panel = { name: getModuleName(module), contents: listPanelContents(page, module) };
+        const contents = includeSources(listPanelContents(page, module), model.findModuleState);
+        const panel = { name: getModuleName(module), contents };
         controls.push(showConnection(control, panel, connections));
         connectionKeys.push(module.id);
       } else {

@@ -9,6 +9,7 @@ import { listPanelContents } from '@/core/document/layout/panelContents';
 import { describeMissingTarget } from '@/core/eventTypes/actions/actionDefinitions';
 import type { ActionOfKind } from '@/core/eventTypes/actions/actionSchema';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
+import { includeSources } from '@/core/moduleKinds/moduleSources';
 import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import { normalizeValue } from '@/core/common/math';
 import type { AppRequest } from '@/core/runtime/ControllerModel';
@@ -186,8 +187,9 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
   }
 
   function randomizeTarget(action: RandomizeAction): void {
-    const modules = findTargetModules(getDocument(), action)?.filter(isRandomized);
-    if (!modules) return reportProblem(describeMissingTarget(action.kind));
+    const targetModules = findTargetModules(getDocument(), action);
+    if (!targetModules) return reportProblem(describeMissingTarget(action.kind));
+    const modules = includeSources(targetModules, registry.findState).filter(isRandomized);
     if (modules.length === 0) {
       return reportProblem('Nothing to randomize. Volume, programs and excluded controls stay.');
     }
