@@ -12,13 +12,12 @@ import { createLiveStateAccess } from './liveState';
 import { createModularLifecycle } from './modularLifecycle';
 import { createModularParts } from './modularParts';
 import type { ModuleVisibility } from './moduleVisibility';
-import { listInactiveBanks } from './pages/pageScopedBanks';
 import type { PageControls } from './pages/pageSelector';
 import type { PatchDumps } from './patchDump/patchDumps';
 import { getPresetValues } from './presetRecall';
+import { sendAllValues } from './sendAllValues';
 import { setModuleValue } from './setModuleValue';
 import type { SongPlayer } from './songs/songPlayer';
-import { getStoredValues } from './storedValues';
 import { pressKeyswitch, pressModule, shiftOctave } from './switchInput';
 import { beginValueTouch } from './valueInput';
 
@@ -49,7 +48,7 @@ export function createModularModel(
 ): ModularModel {
   const parts = createModularParts(document, context);
   const { input, feedback, hostAppearance, pageSelector, patchDumps, presetSelector } = parts;
-  const { registry, valueSender } = input;
+  const { registry } = input;
 
   return {
     type: 'modular',
@@ -71,16 +70,7 @@ export function createModularModel(
     pressKey: parts.keyInput.pressKey,
     pressKeyswitch: (state, entryIndex) => pressKeyswitch(input, state, entryIndex),
     shiftOctave: (state, direction) => shiftOctave(input, state, direction),
-    sendAllValues() {
-      const pageId = pageSelector.controls.getLastPageId();
-      const inactiveBanks = new Set(listInactiveBanks(parts.modelState.document.pages, pageId));
-      valueSender.sendStates(
-        registry
-          .listStates()
-          .filter((state) => getStoredValues(state) ?? state.module.hasSpringReturn)
-          .filter(({ module }) => !inactiveBanks.has(module))
-      );
-    },
+    sendAllValues: () => sendAllValues(parts),
 
     getPresetValues: () => getPresetValues(registry.listStates()),
     recallPreset: (slot) => presetSelector.recall(slot),
