@@ -2,6 +2,8 @@ import { createExpressionMap, createMixerNodes, createMk2File } from '@tests/imp
 import { expect, getSentMessages, openApp, test } from '../support/app';
 import { getButton } from '../support/editor';
 import { importFile, loadAllDocuments } from '../support/files';
+import { VIEWPORTS } from '../support/screenshots';
+import { waitForFrames } from '../support/surfaceFrames';
 import { createTouchscreen, getPoint } from '../support/touch';
 
 const MAP = createExpressionMap([
@@ -34,4 +36,25 @@ test('a long import shows progress and can be cancelled', async ({ page }) => {
   await getButton(page, 'Cancel').click();
   await expect(getButton(page, 'Choose a file')).toBeVisible();
   expect(await loadAllDocuments(page)).toEqual([]);
+});
+
+test('the second tap of a double tap on Add to library does not select the tab below it', async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  await openApp(page);
+  await importFile(page, 'Violins.expressionmap', MAP);
+  await getButton(page, 'Add to library').tap({ trial: true });
+  const point = await getPoint(getButton(page, 'Add to library'));
+  const touchscreen = await createTouchscreen(page);
+  // On a busy machine, two taps could be further apart than a double tap.
+  await page.evaluate(() => {
+    const timeMs = devHarness.clock.getTimeMs();
+    devHarness.clock.getTimeMs = () => timeMs;
+  });
+  await touchscreen.tap(point);
+  await expect(getButton(page, 'Add to library')).toBeHidden();
+  await touchscreen.tap(point);
+  await waitForFrames(page, 10);
+  await expect(page.getByRole('tab', { name: 'Library' })).toHaveAttribute('aria-selected', 'true');
 });

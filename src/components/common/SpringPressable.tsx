@@ -23,6 +23,8 @@ export interface SpringPressableProps extends Omit<
   isDisabled?: boolean;
   /** It removes something. The second tap of a double tap then presses no button. */
   isDestructive?: boolean;
+  /** It closes its screen. The second tap of a double tap then presses no button of the next. */
+  leavesScreen?: boolean;
   /** While the plan lacks it, the hint names the plan that is needed. The caller gates `onPress`. */
   feature?: Feature;
   /** Use 1 for full-width rows, which only dim. */
@@ -36,6 +38,7 @@ export function SpringPressable({
   onPress,
   isDisabled = false,
   isDestructive = false,
+  leavesScreen,
   feature,
   accessibilityHint,
   pressedScale = 0.97,
@@ -46,7 +49,7 @@ export function SpringPressable({
   const playHaptic = useHaptics();
   const reduceMotion = useMotionMode();
   const lockHint = useLockHint(feature);
-  const acceptPress = useDoubleTapGuard(isDestructive);
+  const acceptPress = useDoubleTapGuard({ isDestructive, leavesScreen });
   const runPress = useActionAfterInput(onPress);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({

@@ -44,6 +44,7 @@ export function ReviewFrame({
       <ActionButton
         label="Add to library"
         variant="primary"
+        leavesScreen
         isBusy={isAdding || isBusy}
         isDisabled={file.entries.length === 0}
         style={sizeClass === 'compactPortrait' && styles.fill}

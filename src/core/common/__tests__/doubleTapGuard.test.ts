@@ -23,3 +23,12 @@ test('quick presses of a button that is not destructive count', () => {
   acceptPress({ timeMs: 0, isDestructive: false, position });
   expect(acceptPress({ timeMs: 100, isDestructive: false, position })).toBe(true);
 });
+
+test.each([
+  ['a button at its position is rejected', { isDestructive: false, position }, false],
+  ['a distant destructive button counts', { isDestructive: true, position: { x: 0, y: 0 } }, true],
+])('after a press that leaves the screen, %s', (_name, press, isAccepted) => {
+  const acceptPress = createDoubleTapGuard();
+  acceptPress({ timeMs: 0, isDestructive: false, leavesScreen: true, position });
+  expect(acceptPress({ ...press, timeMs: 200 })).toBe(isAccepted);
+});
