@@ -1,7 +1,7 @@
 // Gives each module of a row the messages that follow those of the module before it.
 
 import { updateEvent } from '@/core/eventTypes/createEvent';
-import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import type { ControlEvent, EventType } from '@/core/eventTypes/eventSchema';
 import { listModuleEvents } from '@/core/document/events/listEvents';
 import { mapModuleEvents } from '@/core/document/events/mapEvents';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
@@ -34,12 +34,26 @@ function sendsOneProgram(module: ControlModule, event: ControlEvent): boolean {
   return event.type === 'programChange' && (isSwitch || event.valueMode === 'fixed');
 }
 
+function hasNumber(module: ControlModule, event: ControlEvent): boolean {
+  return sendsOneProgram(module, event) || getNumberSpace(module, event) !== undefined;
+}
+
 /** True when copies of `module` can differ only by channel, as with pitch bend or a keyboard. */
 export function ascendsOnlyByChannel(module: ControlModule): boolean {
   const events = listModuleEvents(module);
-  const hasNumber = (event: ControlEvent): boolean =>
-    sendsOneProgram(module, event) || getNumberSpace(module, event) !== undefined;
-  return events.some(hasChannel) && !events.some(hasNumber);
+  return events.some(hasChannel) && !events.some((event) => hasNumber(module, event));
+}
+
+/** The types of the events of `module` that are identical in every copy of a row. */
+export function listRepeatedEventTypes(
+  module: ControlModule,
+  ascending: 'number' | 'channel'
+): EventType[] {
+  const ascends = (event: ControlEvent): boolean =>
+    event.type === 'osc' ||
+    (ascending === 'channel' ? hasChannel(event) : hasNumber(module, event));
+  const repeatedEvents = listModuleEvents(module).filter((event) => !ascends(event));
+  return [...new Set(repeatedEvents.map(({ type }) => type))];
 }
 
 /** Program 0 follows 127. */

@@ -60,3 +60,24 @@ test.each(['Pitch Bend', 'Aftertouch', 'Program Change'])(
     expect(getDraft().pages[0].modules[1].events[0].channel).toBe(2);
   }
 );
+
+test.each(['SysEx', 'MMC'])('Make a row says that it repeats a %s event', async (typeName) => {
+  await openFader();
+  await chooseEventType(typeName);
+  await pressButtons('More actions', /^Make a row/);
+  expect(screen.getByText(new RegExp(`^${typeName} events don’t count up`))).toBeOnTheScreen();
+});
+
+test('Make a row says that Next numbers repeats an event without a number', async () => {
+  await openFader();
+  await chooseEventType('Pitch Bend');
+  await pressButtons('More actions', /^Make a row/);
+  await pressElement('tab', 'Next numbers');
+  expect(screen.getByText(/^Pitch Bend events don’t count up/)).toBeOnTheScreen();
+});
+
+test('Make a row has no warning for a Control Change', async () => {
+  await openFader();
+  await pressButtons('More actions', /^Make a row/);
+  expect(screen.queryByText(/don’t count up/)).not.toBeOnTheScreen();
+});

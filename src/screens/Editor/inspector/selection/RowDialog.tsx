@@ -7,10 +7,12 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { NumberField } from '@/components/fields/NumberField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import { getModuleName } from '@/core/document/layout/moduleNames';
 import { addModuleRow, type RowOptions, rowOptionsSchema } from '@/core/editor/edits/rowEdit';
-import { ascendsOnlyByChannel } from '@/core/editor/edits/rowMessages';
+import { ascendsOnlyByChannel, listRepeatedEventTypes } from '@/core/editor/edits/rowMessages';
+import { getEventDefinition } from '@/core/eventTypes/eventDefinitions';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useFeatureGate } from '@/hooks/useFeature';
 import { useWorkspace, useWorkspaceState } from '../../workspace';
@@ -42,6 +44,9 @@ function RowForm({ module, onClose }: RowFormProps): ReactElement {
   const count = useController({ control, name: 'count' });
   const rowCount = useController({ control, name: 'rowCount' });
   const { field: ascending } = useController({ control, name: 'ascending' });
+  const repeatedNames = listRepeatedEventTypes(module, ascending.value).map(
+    (type) => getEventDefinition(type).name
+  );
 
   function addRow(options: RowOptions): void {
     const result = applyEdit(controllerId, addModuleRow(getState().page.id, module.id, options));
@@ -86,6 +91,12 @@ function RowForm({ module, onClose }: RowFormProps): ReactElement {
         value={ascending.value}
         onChange={ascending.onChange}
       />
+      {repeatedNames.length > 0 && (
+        <NoticeBanner
+          tone="warning"
+          message={`${repeatedNames.join(' and ')} events don’t count up. Every copy does the same until you edit it.`}
+        />
+      )}
     </ConfirmDialog>
   );
 }
