@@ -40,6 +40,10 @@ defineScreenshots('import from other products', async (page, capture) => {
   await capture('import-option-problem');
   await pressButton(page, 'Back');
 
+  await openReview('Small.csv', createLargeChart(4));
+  await capture('import-chart-plain');
+  await pressButton(page, 'Back');
+
   await openReview('Mono.csv', createLargeChart(120));
   await capture('import-chart');
   await pressButton(page, /^Sections/);

@@ -43,7 +43,13 @@ export function DocumentDetails({ document }: { document: ControllerDocument }):
           </AppText>
         </OutlinedCard>
       ) : null}
-      {features.length > 0 && (
+      {features.length === 0 ? (
+        <OutlinedCard title="Works on every plan" icon="star-four-points">
+          <AppText color={palette.textSecondary}>
+            It has no expansion items, so you can play and edit all of it.
+          </AppText>
+        </OutlinedCard>
+      ) : (
         <OutlinedCard title="Expansion items" icon="star-four-points">
           <AppText color={palette.textSecondary} style={styles.explanation}>
             {isPlayOnly

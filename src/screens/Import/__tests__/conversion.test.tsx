@@ -115,3 +115,8 @@ describe('a backup', () => {
     expect(await screen.findByText(/newer version of Faderloom/)).toBeOnTheScreen();
   });
 });
+
+test('a chart without expansion items is said to work on every plan', async () => {
+  await importBytes('Mono.csv', toBytes(createLargeChart(4)));
+  expect(await screen.findByText('Works on every plan')).toBeOnTheScreen();
+});
