@@ -15,7 +15,7 @@ export interface KindEditor {
   /** Undefined: the kind has no steps. */
   steps: { unsteppedName: string; hasEqualSteps: boolean } | undefined;
   /** Whether a display can show the module's value. */
-  displayRole: 'source' | 'none';
+  isDisplaySource: boolean;
   /** Below the color. */
   lookFields: readonly ModuleFields[];
   /** At the top of Behavior. */

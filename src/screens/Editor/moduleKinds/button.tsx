@@ -50,7 +50,7 @@ export const buttonEditor: KindEditor = {
   captionPlaceholder: 'None',
   defaultLabels: [],
   steps: { unsteppedName: 'Off and on', hasEqualSteps: false },
-  displayRole: 'source',
+  isDisplaySource: true,
   lookFields: [ModuleIconField],
   modeFields: [ButtonFields],
   switchFields: [],

@@ -5,7 +5,7 @@ export const displayEditor: KindEditor = {
   captionPlaceholder: 'Its value',
   defaultLabels: ['Default'],
   steps: undefined,
-  displayRole: 'none',
+  isDisplaySource: false,
   lookFields: [],
   modeFields: [],
   switchFields: [],

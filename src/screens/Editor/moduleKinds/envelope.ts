@@ -5,7 +5,7 @@ export const envelopeEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: ['Attack', 'Decay', 'Sustain', 'Release'],
   steps: undefined,
-  displayRole: 'source',
+  isDisplaySource: true,
   lookFields: [],
   modeFields: [],
   switchFields: [],

@@ -42,7 +42,7 @@ export const faderEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: ['Default'],
   steps: { unsteppedName: 'Continuous', hasEqualSteps: true },
-  displayRole: 'source',
+  isDisplaySource: true,
   lookFields: [],
   modeFields: [OrientationField],
   switchFields: [BipolarSwitch, SpringReturnSwitch, JumpSwitch],

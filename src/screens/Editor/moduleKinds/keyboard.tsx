@@ -45,7 +45,7 @@ export const keyboardEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: [],
   steps: undefined,
-  displayRole: 'none',
+  isDisplaySource: false,
   lookFields: [],
   modeFields: [
     ({ module }: ModuleFieldsProps): ReactElement | false =>

@@ -52,7 +52,7 @@ export const keyswitchEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: [],
   steps: undefined,
-  displayRole: 'source',
+  isDisplaySource: true,
   lookFields: [],
   modeFields: [KeyswitchBankFields],
   switchFields: [],

@@ -21,7 +21,7 @@ export const knobEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: ['Default'],
   steps: { unsteppedName: 'Continuous', hasEqualSteps: true },
-  displayRole: 'source',
+  isDisplaySource: true,
   lookFields: [],
   modeFields: [],
   switchFields: [BipolarSwitch, EndlessSwitch],

@@ -8,7 +8,7 @@ export const padEditor: KindEditor = {
   captionPlaceholder: 'The name of its note',
   defaultLabels: [],
   steps: undefined,
-  displayRole: 'source',
+  isDisplaySource: true,
   lookFields: [ModuleIconField],
   modeFields: [ChordFields],
   switchFields: [VelocitySwitch],

@@ -21,7 +21,7 @@ export const panelEditor: KindEditor = {
   captionPlaceholder: 'None',
   defaultLabels: [],
   steps: undefined,
-  displayRole: 'none',
+  isDisplaySource: false,
   lookFields: [
     ({ module }: ModuleFieldsProps): ReactNode =>
       module.kind === 'panel' && <ConnectionSwitch module={module} />,

@@ -8,9 +8,10 @@ import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { getModuleName } from '@/core/document/layout/moduleNames';
 import { listModules } from '@/core/editor/layout';
 import { canBeStageSource } from '@/core/moduleKinds/definitions/rateLevel';
-import type { ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
+import type { ControlModule, ModuleOfKind } from '@/core/moduleKinds/moduleSchema';
 import { ENVELOPE_STAGE_NAMES } from '@/core/surface/controlGeometry/envelopeGeometry';
 import { palette } from '@/theme/tokens';
+import { listSourceOptions } from '../moduleFields/sourceOptions';
 import { type ModuleFieldsProps, useUpdateModule } from '../moduleFields/useModuleForm';
 import { useWorkspaceState } from '../workspace';
 import type { KindEditor } from './KindEditor';
@@ -20,23 +21,29 @@ const PARTS = [
   { field: 'levelId', name: 'level' },
 ] as const;
 
+const NO_SOURCE_OPTION = { value: undefined, label: 'None' };
+
 interface StageSourceFieldProps {
   label: string;
   sourceId: string | undefined;
   onChange: (sourceId: string | undefined) => void;
 }
 
+/** `source` is undefined when it has been deleted. */
+function describeSource(source: ControlModule | undefined): string {
+  if (!source) return 'Deleted';
+  return canBeStageSource(source) ? getModuleName(source) : 'Endless: not usable';
+}
+
 function StageSourceField({ label, sourceId, onChange }: StageSourceFieldProps): ReactElement {
   const layout = useWorkspaceState((state) => state.layout);
-  const { pages } = layout;
   const [isOpen, setIsOpen] = useState(false);
   const source = listModules(layout).find(({ id }) => id === sourceId);
-  const placeholder = sourceId === undefined ? 'Choose' : 'Deleted';
   return (
     <>
       <SelectButton
         label={label}
-        valueLabel={source ? getModuleName(source) : placeholder}
+        valueLabel={sourceId === undefined ? 'Choose' : describeSource(source)}
         style={formStyles.cell}
         onPress={() => setIsOpen(true)}
       />
@@ -44,13 +51,10 @@ function StageSourceField({ label, sourceId, onChange }: StageSourceFieldProps):
         <PickerSheet<string | undefined>
           title={label}
           emptyText="Add a fader, knob or stepper for it first."
-          options={pages.flatMap((page) =>
-            page.modules.filter(canBeStageSource).map((module) => ({
-              value: module.id,
-              label: getModuleName(module),
-              description: pages.length > 1 ? page.name : undefined,
-            }))
-          )}
+          options={[
+            ...(sourceId === undefined ? [] : [NO_SOURCE_OPTION]),
+            ...listSourceOptions(layout, canBeStageSource),
+          ]}
           value={sourceId}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
@@ -96,7 +100,7 @@ export const rateLevelEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: [],
   steps: undefined,
-  displayRole: 'none',
+  isDisplaySource: false,
   lookFields: [
     ({ module }: ModuleFieldsProps): ReactNode =>
       module.kind === 'rateLevel' && <StageFields module={module} />,

@@ -5,7 +5,7 @@ export const setListEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: [],
   steps: undefined,
-  displayRole: 'none',
+  isDisplaySource: false,
   lookFields: [],
   modeFields: [],
   switchFields: [],

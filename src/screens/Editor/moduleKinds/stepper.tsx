@@ -20,7 +20,7 @@ export const stepperEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: ['Default'],
   steps: { unsteppedName: 'Every value', hasEqualSteps: true },
-  displayRole: 'source',
+  isDisplaySource: true,
   lookFields: [],
   modeFields: [],
   switchFields: [WrapSwitch],

@@ -25,7 +25,7 @@ export const tempoEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: [],
   steps: undefined,
-  displayRole: 'none',
+  isDisplaySource: false,
   lookFields: [
     ({ module }: ModuleFieldsProps): ReactNode =>
       module.kind === 'tempo' && <TempoFields module={module} />,

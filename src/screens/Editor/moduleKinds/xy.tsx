@@ -34,7 +34,7 @@ export const xyEditor: KindEditor = {
   captionPlaceholder: undefined,
   defaultLabels: ['Default X', 'Default Y'],
   steps: undefined,
-  displayRole: 'source',
+  isDisplaySource: true,
   lookFields: [AxisLabelFields],
   modeFields: [],
   switchFields: [SpringReturnSwitch],

@@ -1,31 +1,30 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ChoiceOption } from '@/components/fields/choiceOption';
 import { ListRow } from '@/components/common/ListRow';
 import { type ControllerLayout, listModules } from '@/core/editor/layout';
 import { getModuleName } from '@/core/document/layout/moduleNames';
 import { useWorkspaceState } from '../../workspace';
 import { PickerSheet } from '@/components/fields/PickerSheet';
+import { listSourceOptions, type SourceOption } from '../../moduleFields/sourceOptions';
 import { type ModuleFieldsProps, useModuleForm } from '../../moduleFields/useModuleForm';
 import { getKindEditor } from '../../moduleKinds/kindEditors';
 
-const OWN_VALUE_LABEL = 'Its own events';
+const OWN_VALUE_OPTION: SourceOption = {
+  value: undefined,
+  label: 'Its own events',
+  icon: 'swap-horizontal',
+};
 
-function listSourceOptions({ pages }: ControllerLayout): ChoiceOption<string | undefined>[] {
-  const moduleOptions = pages.flatMap((page) =>
-    page.modules
-      .filter(({ kind }) => getKindEditor(kind).displayRole === 'source')
-      .map((module) => ({
-        value: module.id,
-        label: getModuleName(module),
-        description: pages.length > 1 ? page.name : undefined,
-        icon: getKindEditor(module.kind).icon,
-      }))
+function listOptions(layout: ControllerLayout, ownId: string): SourceOption[] {
+  const moduleOptions = listSourceOptions(
+    layout,
+    ({ id, kind }) => id !== ownId && getKindEditor(kind).isDisplaySource,
+    ({ kind }) => getKindEditor(kind).icon
   );
-  return [{ value: undefined, label: OWN_VALUE_LABEL, icon: 'swap-horizontal' }, ...moduleOptions];
+  return [OWN_VALUE_OPTION, ...moduleOptions];
 }
 
-/** Chooses the module whose value a display shows. */
+/** Chooses the module whose value a display or the bar of a button shows. */
 export function SourceField({ module }: ModuleFieldsProps): ReactElement {
   const form = useModuleForm(module);
   const layout = useWorkspaceState((state) => state.layout);
@@ -36,13 +35,13 @@ export function SourceField({ module }: ModuleFieldsProps): ReactElement {
     <>
       <ListRow
         title="Shows the value of"
-        subtitle={source ? getModuleName(source) : OWN_VALUE_LABEL}
+        subtitle={source ? getModuleName(source) : OWN_VALUE_OPTION.label}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <PickerSheet
           title="Shows the value of"
-          options={listSourceOptions(layout)}
+          options={listOptions(layout, module.id)}
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
