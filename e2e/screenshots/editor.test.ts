@@ -1,9 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { MAX_MODULES_PER_PAGE } from '@/core/common/limits';
 import { expect, injectMessage, openApp } from '../support/app';
-import { chooseEventType, createBlankController, getButton, getField } from '../support/editor';
-import { defineScreenshots, type ViewportName } from '../support/screenshots';
+import {
+  chooseEventType,
+  createBlankController,
+  createEditorSteps,
+  getButton,
+  getField,
+} from '../support/editor';
+import { defineScreenshots } from '../support/screenshots';
 import { createTouchscreen, getPoint } from '../support/touch';
 
 const STARTER = {
@@ -12,28 +16,6 @@ const STARTER = {
   starter: 'poly-synth',
   storage: 'memory',
 } as const;
-
-/** Steps that differ between the tablet's docked parts and the phone's sheets. */
-function createEditorSteps(page: Page, viewportName: ViewportName) {
-  const isTablet = viewportName.toLowerCase().includes('tablet');
-  return {
-    isTablet,
-    async addModule(kindName: string) {
-      if (!isTablet) await getButton(page, 'Add a module').tap();
-      await getButton(page, `Add ${kindName}`).tap();
-    },
-    async showSection(name: string) {
-      if (!isTablet) await page.getByRole('tab', { name }).tap();
-    },
-    async closeInspector() {
-      if (!isTablet) await getButton(page, 'Close the inspector').tap();
-    },
-    async chooseOption(fieldName: RegExp, optionName: string) {
-      await getButton(page, fieldName).tap();
-      await page.getByRole('radio', { name: optionName, exact: true }).tap();
-    },
-  };
-}
 
 defineScreenshots('editor with a starter', async (page, capture, viewportName) => {
   const steps = createEditorSteps(page, viewportName);

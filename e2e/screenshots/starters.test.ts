@@ -4,7 +4,7 @@ import { themeIdSchema } from '@/core/document/documentSchema';
 import { parseHex } from '@/core/protocols/midi/hex';
 import { createDx7Dump, DX7_VOICE } from '@tests/sysexFixtures';
 import { expect, injectMessage, openApp } from '../support/app';
-import { getButton } from '../support/editor';
+import { createEditorSteps, getButton } from '../support/editor';
 import { changeOpenedController } from '../support/play';
 import { defineScreenshots } from '../support/screenshots';
 import { createTouchscreen, getPoint } from '../support/touch';
@@ -54,6 +54,36 @@ defineScreenshots('the inspector of a rate/level graph', async (page, capture) =
   await getButton(page, /^Release level: /).tap();
   await capture('inspector-rate-level-picker');
 });
+
+defineScreenshots('a new rate/level graph', async (page, capture, viewportName) => {
+  await openApp(page, { ...OPTIONS, modules: 0, screen: 'Editor' });
+  await createEditorSteps(page, viewportName).addModule('Rate/level');
+  await capture('editor-rate-level-new');
+  await getButton(page, /^Attack rate: /).tap();
+  await capture('inspector-rate-level-no-sources');
+});
+
+for (const { stateName, label, sectionName, fieldName } of [
+  {
+    stateName: 'algorithm',
+    label: 'Routing',
+    sectionName: 'Range',
+    fieldName: 'Shows the value of',
+  },
+  { stateName: 'tab-button', label: 'Op 2', sectionName: 'Range', fieldName: 'Shows the value of' },
+  { stateName: 'status-dot', label: 'Voice', fieldName: 'Status dot' },
+]) {
+  defineScreenshots(
+    `the inspector of the DX7's “${label}”`,
+    async (page, capture, viewportName) => {
+      await openApp(page, { ...OPTIONS, starter: 'dx7', screen: 'Editor' });
+      await tapModule(page, label);
+      if (sectionName) await createEditorSteps(page, viewportName).showSection(sectionName);
+      await page.getByText(fieldName).scrollIntoViewIfNeeded();
+      await capture(`inspector-${stateName}`);
+    }
+  );
+}
 
 defineScreenshots('Live Rig with a lost device in every theme', async (page, capture) => {
   await openApp(page, { ...OPTIONS, starter: 'live-rig' });

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ViewportName } from './screenshots';
+
 export interface FaderOptions {
   type: 'Control Change' | 'Pitch Bend';
   channel?: number;
@@ -51,4 +53,26 @@ export function getDraftModules(page: Page) {
     const [[id, document]] = library.getState().documents;
     return (editor.getState().histories.get(id)?.present ?? document).pages[0].modules;
   });
+}
+
+/** Steps that differ between the tablet's docked parts and the phone's sheets. */
+export function createEditorSteps(page: Page, viewportName: ViewportName) {
+  const isTablet = viewportName.toLowerCase().includes('tablet');
+  return {
+    isTablet,
+    async addModule(kindName: string) {
+      if (!isTablet) await getButton(page, 'Add a module').tap();
+      await getButton(page, `Add ${kindName}`).tap();
+    },
+    async showSection(name: string) {
+      if (!isTablet) await page.getByRole('tab', { name }).tap();
+    },
+    async closeInspector() {
+      if (!isTablet) await getButton(page, 'Close the inspector').tap();
+    },
+    async chooseOption(fieldName: RegExp, optionName: string) {
+      await getButton(page, fieldName).tap();
+      await page.getByRole('radio', { name: optionName, exact: true }).tap();
+    },
+  };
 }
