@@ -15,6 +15,9 @@ import { GRID_VISUALS } from './gridVisuals';
 import { readPixels } from './readPixels';
 import { createTestLayers } from './testLayers';
 
+// Reading a global is slow in the sandbox of Jest, and these run for every pixel.
+const { abs, max, min } = Math;
+
 const VIEW_SIZE = { width: 420, height: 330 };
 const VIEWPORT = { scale: 0.613, offsetX: 11.3, offsetY: 7.7 };
 const PIXEL_RATIO = 2;
@@ -124,7 +127,7 @@ function measureDifference(layers, style: Style, controls) {
   const { bytes } = layers.readPixels();
   let maxDifference = 0;
   for (let index = 0; index < bytes.length; index++) {
-    maxDifference = Math.max(maxDifference, Math.abs(bytes[index] - expected[index]));
+    maxDifference = max(maxDifference, abs(bytes[index] - expected[index]));
   }
   return maxDifference;
 }
@@ -191,7 +194,7 @@ describe.each(CASES)('%s visuals in the %s theme', (setName, themeId) => {
       const margin = origin.x - overhang;
       for (let y = 0; y < imageSize.height; y++) {
         for (let x = 0; x < imageSize.width; x++) {
-          const edgeDistance = Math.min(x, y, imageSize.width - 1 - x, imageSize.height - 1 - y);
+          const edgeDistance = min(x, y, imageSize.width - 1 - x, imageSize.height - 1 - y);
           if (edgeDistance < margin && getAlpha(x, y) > 0) return true;
         }
       }
