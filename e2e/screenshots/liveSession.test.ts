@@ -86,7 +86,7 @@ defineScreenshots('live problems', async (page, capture) => {
 defineScreenshots('live conflicts', async (page, capture) => {
   const grid = await openLiveSession(page);
   await page.evaluate(() => void (devHarness.liveSet.song.is_playing = false));
-  await page.waitForTimeout(500);
+  await expect(grid.getControl('Play')).not.toBeChecked();
   await page.evaluate(() => {
     const { model } = devHarness.stores.runtime.getState().runtimes.get('dev-controller');
     devHarness.liveSet.insertTrack(0, 'Intro FX');

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     marginVertical: spacing.xs,
     backgroundColor: palette.borderDefault,
   },
-  text: { flex: 1, paddingTop: 3, fontSize: 15, lineHeight: 22 },
+  text: { flex: 1, minWidth: 0, paddingTop: 3, fontSize: 15, lineHeight: 22 },
   spacedText: { paddingBottom: 20 },
 });

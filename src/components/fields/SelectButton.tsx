@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -7,7 +7,7 @@ import { LockBadge } from '@/components/common/LockBadge';
 import { SpringPressable } from '@/components/common/SpringPressable';
 import type { Feature } from '@/core/document/plans/features';
 import { useFeatureGate } from '@/hooks/useFeature';
-import { palette } from '@/theme/tokens';
+import { palette, spacing } from '@/theme/tokens';
 import { FieldFrame, type FieldFrameProps, fieldStyles } from './FieldFrame';
 
 export interface SelectButtonProps extends FieldFrameProps {
@@ -39,7 +39,7 @@ export function SelectButton({
         feature={feature}
         isDisabled={isDisabled}
         pressedScale={1}
-        style={[fieldStyles.box, error !== undefined && fieldStyles.invalidBox]}
+        style={[fieldStyles.box, styles.box, error !== undefined && fieldStyles.invalidBox]}
         onPress={() => requireFeature(feature, onPress)}
       >
         <View style={fieldStyles.content}>
@@ -56,3 +56,8 @@ export function SelectButton({
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chevron's glyph has margins of its own.
+  box: { gap: spacing.xs, paddingRight: spacing.sm },
+});

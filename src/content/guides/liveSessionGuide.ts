@@ -25,7 +25,8 @@ export const LIVE_DIFFERENCES = [
 ] as const;
 
 export const LIVE_INSTALL_STEPS = [
-  'On the computer, download AbletonOSC as a ZIP from github.com/ideoforms/AbletonOSC. It needs Live 11 or later.',
+  // U+200B lets the address wrap after a slash.
+  'On the computer, download AbletonOSC as a ZIP from github.com/\u200Bideoforms/\u200BAbletonOSC. It needs Live 11 or later.',
   'Unzip it, and rename the folder to AbletonOSC.',
   'Move it into Ableton/User Library/Remote Scripts, under Music on a Mac or Documents on Windows.',
   'Restart Live. In Settings, under Link, Tempo & MIDI, choose AbletonOSC as a Control Surface.',
