@@ -14,13 +14,15 @@ interface AddressedValue {
   value: FeedbackValue;
 }
 
+type History = (AddressedValue | undefined)[];
+
 interface EntrySequence {
   entryIndex: number;
   steps: (AddressedValue & { event: ControlEvent })[];
 }
 
 function endsWithSequence(
-  history: readonly AddressedValue[],
+  history: Readonly<History>,
   { steps }: EntrySequence,
   ignoresVelocity: boolean
 ): boolean {
@@ -33,7 +35,7 @@ function endsWithSequence(
 }
 
 function findSequence(
-  history: readonly AddressedValue[],
+  history: Readonly<History>,
   candidates: readonly EntrySequence[]
 ): EntrySequence | undefined {
   const matches = candidates.filter((sequence) => endsWithSequence(history, sequence, true));
@@ -74,12 +76,12 @@ export function bindKeyswitchFeedback(
         })),
     }))
     .sort((first, second) => second.steps.length - first.steps.length);
-  const history: AddressedValue[] = [];
-  const maxHistoryLength = sequences[0]?.steps.length ?? 0;
+  // As long as the longest sequence, with the newest value last.
+  const history: History = sequences[0]?.steps.map(() => undefined) ?? [];
 
   function receive(received: AddressedValue, candidates: readonly EntrySequence[]): void {
-    history.push(received);
-    if (history.length > maxHistoryLength) history.shift();
+    history.copyWithin(0, 1);
+    history[history.length - 1] = received;
     const match = findSequence(history, candidates);
     // A latched entry stays selected, because its notes are still sounding.
     if (!match || state.isEventQueued || state.latchHold) return;

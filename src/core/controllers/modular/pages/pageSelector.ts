@@ -3,7 +3,6 @@
 import type { Clock } from '@/core/common/clock';
 import type { Hold } from '@/core/common/Hold';
 import { createListeners, type Unsubscribe } from '@/core/common/listeners';
-import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
 import { encodeEvent } from '@/core/eventTypes/encodeEvent';
@@ -15,7 +14,7 @@ import {
 } from '@/core/protocols/midi/messages';
 import type { EventListRunner } from '@/core/runtime/ControllerModel';
 import type { RouteId } from '@/core/runtime/routes/routeIds';
-import { createPageRuleIndex } from './pageRuleIndex';
+import { createPageRuleIndex, type PageRuleIndex } from './pageRuleIndex';
 
 /** For this long after they are sent, the opening messages of a page select no page. */
 const ECHO_TIMEOUT_MS = 500;
@@ -51,8 +50,6 @@ interface PageSelectorDependencies {
   onLastPageChange: () => void;
 }
 
-const getRuleIndex = memoizeByIdentity(createPageRuleIndex);
-
 export function createPageSelector(dependencies: PageSelectorDependencies): PageSelector {
   const { clock, eventLists, getDocument } = dependencies;
   const pageRequests = createListeners<[string]>();
@@ -60,6 +57,13 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
   const deferringHolds = new Set<Hold>();
   let lastPageId: string | undefined;
   let deferredRequest: { pageId: string; routeId?: RouteId } | undefined;
+  let rules: { document: ControllerDocument; index: PageRuleIndex } | undefined;
+
+  function getRuleIndex(): PageRuleIndex {
+    const document = getDocument();
+    if (rules?.document !== document) rules = { document, index: createPageRuleIndex(document) };
+    return rules.index;
+  }
 
   function setLastPageId(pageId: string): void {
     lastPageId = pageId;
@@ -131,17 +135,17 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
       },
       deferPageRules,
       onPageRequest: pageRequests.subscribe,
-      receiveTrackName: (name) => requestPage(getRuleIndex(getDocument()).findByTrackName(name)),
+      receiveTrackName: (name) => requestPage(getRuleIndex().findByTrackName(name)),
     },
     showPage,
     receiveMidi(message, routeId) {
-      const ruleIndex = getRuleIndex(getDocument());
+      const ruleIndex = getRuleIndex();
       if (!ruleIndex.selectsByMidi) return;
       const rulePageId = ruleIndex.findByMidi(message, routeId);
       requestByMessage(rulePageId ?? findByProgram(message, routeId), message, routeId);
     },
     receiveOsc(packet, routeId) {
-      const ruleIndex = getRuleIndex(getDocument());
+      const ruleIndex = getRuleIndex();
       if (ruleIndex.selectsByOsc) requestByMessage(ruleIndex.findByOsc(packet), packet, routeId);
     },
   };
