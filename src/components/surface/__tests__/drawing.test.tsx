@@ -10,8 +10,10 @@ import {
   moduleKindSchema,
   textureSchema,
 } from '@/core/moduleKinds/moduleSchema';
+import { getEnvelopeGeometry } from '@/core/surface/controlGeometry/envelopeGeometry';
+import { getRateLevelHandles } from '@/core/surface/controlGeometry/rateLevelGeometry';
 import { FM_ALGORITHM_COUNT } from '@/core/surface/fmAlgorithms';
-import type { ControlVisual } from '@/core/surface/visuals';
+import type { ControlVisual, RateLevelVisual } from '@/core/surface/visuals';
 import { getModuleDefinition } from '@/core/moduleKinds/moduleDefinitions';
 import { createRestingVisual } from '@/core/moduleKinds/moduleVisual';
 import { drawControlVisual } from '../drawing/drawControlVisual';
@@ -52,6 +54,18 @@ describe('controls', () => {
       drawPixels(createVisual(kind), themeId)
     );
     expect(countDistinct(pictures)).toBe(4);
+  });
+
+  test('the notice of an incomplete graph does not cover a handle', () => {
+    const visual = createVisual('rateLevel') as RateLevelVisual;
+    const { plot, handleRadius } = getEnvelopeGeometry(SIZE);
+    const sustainHandle = getRateLevelHandles(plot, visual.stages)[2]!;
+    // On the outline of the handle.
+    const [x, y] = [Math.round(sustainHandle.x), Math.round(sustainHandle.y - handleRadius)];
+    const [withNotice, withoutNotice] = [8, 0].map((missingCount) =>
+      drawPixels({ ...visual, missingCount }).getColor(x, y)
+    );
+    expect(getContrastRatio(withNotice, withoutNotice)).toBeLessThan(1.5);
   });
 
   test.each(themeIdSchema.options)('the %s theme shows every style, value and touch', (themeId) => {

@@ -74,10 +74,10 @@ export function drawRateLevel(
   const isTouched = stages.some((stage) => stage.isTouched);
   drawEnvelopeCurve(painter, curve, isTouched, curveLook);
   drawKeyUpMark(painter, sustain.y, look);
-  handles.forEach((handle, index) =>
-    drawEnvelopeHandle(painter, handle, stages[index]?.isTouched === true, curveLook)
-  );
   if (missingCount > 0) {
     drawNotice(painter, `Choose ${formatCount(missingCount, 'control')} in the Editor`, look);
   }
+  handles.forEach((handle, index) =>
+    drawEnvelopeHandle(painter, handle, stages[index]?.isTouched === true, curveLook)
+  );
 }
