@@ -34,3 +34,10 @@ test('the bar of a button is not offered the button as its source', async () => 
   await screen.findByRole('radio', { name: 'Fader 1' });
   expect(screen.queryByRole('radio', { name: 'Button 1' })).not.toBeOnTheScreen();
 });
+
+test('the style DX7 algorithm says which height it needs', async () => {
+  await openEditor({ plan: 'pro' });
+  await pressButtons('Add Display', /^Style: /);
+  await pressElement('radio', 'DX7 algorithm');
+  expect(screen.getByText(/a height of 16 or more/)).toBeOnTheScreen();
+});
