@@ -3,7 +3,7 @@ import type { ModularParts } from './modularParts';
 import { listInactiveBanks } from './pages/pageScopedBanks';
 import { getStoredValues } from './storedValues';
 
-/** For the user. Undefined when every value was sent. */
+/** For the user. Undefined when no value is left out. */
 function describeUnsentValues(sentCount: number, unknownCount: number): string | undefined {
   if (sentCount === 0) {
     return unknownCount === 0
@@ -11,7 +11,7 @@ function describeUnsentValues(sentCount: number, unknownCount: number): string |
       : 'Nothing was sent: no value is known yet. Get the patch or move a control first.';
   }
   if (unknownCount === 0) return undefined;
-  return `Sent ${formatCount(sentCount, 'value')}, and left out ${formatCount(unknownCount, 'unknown value')}.`;
+  return `Left out ${formatCount(unknownCount, 'unknown value')}.`;
 }
 
 /** Sends every known value, except those of banks that belong to another page. */
