@@ -15,5 +15,7 @@ export type NoticeTone = keyof typeof NOTICE_TONES;
 export interface LabeledAction {
   label: string;
   icon?: MaterialDesignIconsIconName;
+  /** Another button takes its position, which the second tap of a double tap must not press. */
+  leavesScreen?: boolean;
   onPress: () => void;
 }

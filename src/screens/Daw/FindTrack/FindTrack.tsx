@@ -69,7 +69,7 @@ function FindTrackContent({ model, settings, onSelect, onClose }: FindTrackProps
           <EmptyState
             icon={problem ? 'alert-circle-outline' : 'magnify'}
             {...(problem ? PROBLEM_NOTICES[problem] : intro)}
-            action={{ label: 'Scan tracks', onPress: scan }}
+            action={{ label: 'Scan tracks', leavesScreen: true, onPress: scan }}
           />
         )}
       </ScrollView>

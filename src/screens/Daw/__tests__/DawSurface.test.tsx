@@ -155,6 +155,15 @@ test('Find track needs the DAW expansion', async () => {
   expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeTruthy();
 });
 
+test('a double tap on Scan tracks does not cancel the scan', async () => {
+  await openSurface({ plan: 'daw', port: 'Demo DAW' });
+  await chooseAction(/^Find track/);
+  const touch = { nativeEvent: { pageX: 200, pageY: 500 } };
+  fireEvent.press(await screen.findByRole('button', { name: 'Scan tracks' }), touch);
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }), touch);
+  expect(await screen.findByText('40 tracks', {}, { timeout: 20_000 })).toBeTruthy();
+});
+
 test('a refund closes Find track', async () => {
   const { services, stores } = await renderApp({ open: 'daw', plan: 'daw' });
   await findControl('Fader 1');
