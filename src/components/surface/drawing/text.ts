@@ -35,14 +35,24 @@ export interface SurfaceTextStyle {
   hasFixedSize?: boolean;
 }
 
-/** Advances in ems, or undefined when the font lacks one of the characters. */
+const getCachedAdvance = createBoundedCache<number | null>(4096);
+
+/** The advance in ems, or null when `character` needs a paragraph. */
+function getAdvance(character: string, name: SurfaceFont): number | null {
+  return getCachedAdvance(name + character, () => {
+    // Only a paragraph places a combining mark over its letter.
+    if (COMBINING_MARK.test(character)) return null;
+    const font = getFont(name, 100);
+    const glyphs = font?.getGlyphIDs(character);
+    if (!font || !glyphs?.[0]) return null;
+    return (font.getGlyphWidths(glyphs)[0] ?? 0) / 100;
+  });
+}
+
+/** Advances in ems, or undefined when one of the characters needs a paragraph. */
 function getAdvances(text: string, name: SurfaceFont): number[] | undefined {
-  // Only a paragraph places a combining mark over its letter.
-  if (COMBINING_MARK.test(text)) return undefined;
-  const font = getFont(name, 100);
-  const glyphs = font?.getGlyphIDs(text);
-  if (!font || !glyphs || glyphs.includes(0)) return undefined;
-  return font.getGlyphWidths(glyphs).map((width) => width / 100);
+  const advances = [...text].map((character) => getAdvance(character, name));
+  return advances.every((advance) => advance !== null) ? advances : undefined;
 }
 
 const getCachedWidth = createBoundedCache<number | null>(8192);
@@ -135,6 +145,34 @@ export function measureTextWidth(text: string, style: SurfaceTextStyle): number 
   return Math.ceil(width);
 }
 
+/** A line as it is drawn: shrunk, and then cut. */
+interface FittedLine {
+  text: string;
+  size: number;
+  width: number;
+  /** Identifies its glyphs. */
+  key: string;
+}
+
+/** Null when `source` needs a paragraph. */
+function fitLine(source: string, style: SurfaceTextStyle, maxWidth: number): FittedLine | null {
+  let text = prepareText(source, style);
+  let emWidth = getEmWidth(text, style);
+  if (emWidth === null) return null;
+  const minSize = style.hasFixedSize ? style.size : style.size * MIN_SHRINK;
+  const fittedSize = clamp(maxWidth / emWidth, minSize, style.size);
+  // Half-point sizes keep the number of fonts small.
+  const size = Math.floor(fittedSize * 2 + 0.01) / 2;
+  if (emWidth * size > maxWidth + 0.5) {
+    text = truncateText(text, style, maxWidth / size);
+    emWidth = getEmWidth(text, style) ?? 0;
+  }
+  const key = `${style.font} ${size} ${style.letterSpacing} ${text}`;
+  return { text, size, width: emWidth * size, key };
+}
+
+const getCachedLine = createBoundedCache<FittedLine | null>(8192);
+
 /** Draws one line, centered vertically in `rect` and fitted to its width. Returns the width. */
 export function drawFittedText(
   canvas: SkCanvas,
@@ -143,38 +181,29 @@ export function drawFittedText(
   style: SurfaceTextStyle
 ): number {
   if (source === '' || rect.width <= 0) return 0;
-  let text = prepareText(source, style);
-  let emWidth = getEmWidth(text, style);
-  if (emWidth === null) return drawParagraph(canvas, text, rect, style);
-
-  const minSize = style.hasFixedSize ? style.size : style.size * MIN_SHRINK;
-  const fittedSize = clamp(rect.width / emWidth, minSize, style.size);
-  // Half-point sizes keep the number of fonts small.
-  const size = Math.floor(fittedSize * 2 + 0.01) / 2;
-  if (emWidth * size > rect.width + 0.5) {
-    text = truncateText(text, style, rect.width / size);
-    if (text === '') return 0;
-    emWidth = getEmWidth(text, style) ?? 0;
-  }
-  const font = getFont(style.font, size);
+  const { letterSpacing = 0, isUppercase, hasFixedSize } = style;
+  const variant = (isUppercase ? 'u' : '') + (hasFixedSize ? 'f' : '');
+  const line = getCachedLine(
+    `${style.font}${variant} ${style.size} ${letterSpacing} ${rect.width} ${source}`,
+    () => fitLine(source, style, rect.width)
+  );
+  if (!line) return drawParagraph(canvas, prepareText(source, style), rect, style);
+  const { text, size, width, key } = line;
+  const font = text === '' ? undefined : getFont(style.font, size);
   if (!font) return 0;
 
-  const x = getAlignedX(rect, emWidth * size, style);
+  const x = getAlignedX(rect, width, style);
   const baseline = rect.y + (rect.height + size * CAP_HEIGHT) / 2;
-  if (style.letterSpacing) {
-    const spacing = style.letterSpacing * size;
-    const { glyphs, positions } = getCachedGlyphRun(
-      `${style.font} ${size} ${spacing} ${text}`,
-      () => createGlyphRun(text, font, spacing)
+  if (letterSpacing) {
+    const { glyphs, positions } = getCachedGlyphRun(key, () =>
+      createGlyphRun(text, font, letterSpacing * size)
     );
     canvas.drawGlyphs(glyphs, positions, x, baseline, font, getPaint(style.color));
   } else {
-    const blob = getCachedBlob(`${style.font} ${size} ${text}`, () =>
-      Skia.TextBlob.MakeFromText(text, font)
-    );
+    const blob = getCachedBlob(key, () => Skia.TextBlob.MakeFromText(text, font));
     canvas.drawTextBlob(blob, x, baseline, getPaint(style.color));
   }
-  return emWidth * size;
+  return width;
 }
 
 /** One line if `text` nearly fits `maxWidth`; otherwise two, broken at the space nearest the middle. */

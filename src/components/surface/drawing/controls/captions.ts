@@ -4,6 +4,8 @@ import type { Shades } from '../shades';
 import type { SurfaceTextStyle } from '../text';
 import type { ControlTheme } from '../themes/ControlTheme';
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 interface CaptionTexts {
   label: string;
   valueText: string;
@@ -28,8 +30,10 @@ export function drawCaptions(
   texts: CaptionTexts,
   styles: { label: SurfaceTextStyle; value: SurfaceTextStyle }
 ): void {
-  if (label) {
-    // Shaping a text costs more than replaying it, and a label outlasts every value.
+  if (label && !styles.label.letterSpacing && PRINTABLE_ASCII.test(texts.label)) {
+    painter.drawText(texts.label, label, styles.label);
+  } else if (label) {
+    // Spaced glyphs and paragraphs cost more than a picture, and a label outlasts every value.
     const key = `label ${label.y} ${label.width} ${styles.label.align} ${texts.label}`;
     painter.drawCached(key, (part) => part.drawText(texts.label, label, styles.label));
   }
