@@ -59,6 +59,7 @@ module.exports = {
   ],
   // The default leaves one core idle, which is half of a small CI machine. The limit bounds memory.
   maxWorkers: Math.min(availableParallelism(), 4),
+  testSequencer: '<rootDir>/tests/setup/SoakFirstSequencer.js',
   // Long enough for the soak on a busy machine.
   testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
