@@ -45,7 +45,7 @@ export function SourceFields({
           label="From"
           options={deviceOptions}
           value={source.destinationId}
-          style={formStyles.wideCell}
+          style={formStyles.cell}
           onChange={(destinationId) => onChange({ ...source, destinationId })}
         />
         {source.type !== 'osc' && (

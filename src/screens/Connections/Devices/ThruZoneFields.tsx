@@ -68,11 +68,11 @@ export function ThruZoneFields({
         error={targetProblem}
         onChange={(targetId) => onChange({ ...zone, targetId })}
       />
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <NoteField label="Lowest key" {...bindNumber('lowestNote')} />
         <NoteField label="Highest key" {...bindNumber('highestNote')} />
       </FieldRow>
-      <FieldRow>
+      <FieldRow largeTextColumnCount={1}>
         <BufferedNumberField
           label="On channel"
           placeholder={baseChannel?.toString()}
