@@ -11,7 +11,7 @@ import { useFeatureGate } from '@/hooks/useFeature';
 import { useLibraryController } from '@/hooks/controller/useLibraryController';
 import { useToast } from '@/hooks/useToast';
 import { ActionButton } from '@/components/common/ActionButton';
-import { FieldButton } from '@/components/liveForm/FieldButton';
+import { LearnButton } from './LearnButton';
 import { listSchemaIssues, useFieldBindings } from '@/components/liveForm/useFieldBindings';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { BytePreview } from './BytePreview';
@@ -94,13 +94,7 @@ export function EventForm({
   );
   if (!isExpanded && OPTION_FIELD_NAMES.some(form.getError)) setIsExpanded(true);
 
-  const learnButton = (
-    <FieldButton
-      label={isLearning ? 'Cancel' : 'Learn'}
-      variant={isLearning ? 'selected' : 'tonal'}
-      onPress={toggleLearning}
-    />
-  );
+  const learnButton = <LearnButton isLearning={isLearning} onPress={toggleLearning} />;
   return (
     <>
       {warning !== undefined && <NoticeBanner tone="warning" message={warning} />}

@@ -6,7 +6,7 @@ import {
   BufferedNumberField,
   BufferedTextField,
 } from '@/components/liveForm/BufferedField';
-import { FieldButton } from '@/components/liveForm/FieldButton';
+import { LearnButton } from '../LearnButton';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import type { MidiDestination } from '@/core/document/destinations/destinationSchema';
 import type { DumpField } from '@/core/eventTypes/commonFields';
@@ -79,10 +79,9 @@ export function DumpPositionFields({
             {...offsetBinding}
           />
         )}
-        <FieldButton
-          label={isLearning ? 'Cancel' : 'Learn'}
+        <LearnButton
+          isLearning={isLearning}
           aria-label={isLearning ? 'Cancel finding the position' : 'Find the position'}
-          variant={isLearning ? 'selected' : 'tonal'}
           onPress={() => setIsLearning(!isLearning)}
         />
       </FieldRow>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButtons, pressElement } from '@tests/pressElement';
 import { chooseEventType, openEditor, openFader, selectModule } from './editorSteps';
@@ -42,6 +42,14 @@ test('a module that finds no free space has a notice', async () => {
   await openEditor({ modules: 0 });
   await pressButtons(...Array(5).fill('Add Keyboard'));
   expect(screen.getByText(/^This page has no free space/)).toBeOnTheScreen();
+});
+
+test('a double tap on Learn keeps learning', async () => {
+  await openFader();
+  const touch = { nativeEvent: { pageX: 900, pageY: 400 } };
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Learn' }), touch));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Cancel' }), touch));
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
 });
 
 test('Learn asks for another knob when data entry arrives without its NRPN', async () => {

@@ -6,7 +6,7 @@ import { ROOT_OPTIONS } from '@/components/fields/scaleOptions';
 import { SelectField } from '@/components/fields/SelectField';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { BufferedNumberField } from '@/components/liveForm/BufferedField';
-import { FieldButton } from '@/components/liveForm/FieldButton';
+import { LearnButton } from '@/components/eventEditor/LearnButton';
 import { FieldRow, formStyles } from '@/components/liveForm/FieldRow';
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { listModuleProblems } from '@/core/document/validation/moduleValidation';
@@ -84,8 +84,8 @@ function ChordShapeFields({ module, chord, root }: ChordShapeProps): ReactElemen
           value={root}
           onChange={setRoot}
         />
-        <FieldButton
-          label={learn.isLearning ? 'Cancel' : 'Learn'}
+        <LearnButton
+          isLearning={learn.isLearning}
           aria-label={learn.isLearning ? 'Cancel learning the chord' : 'Learn the chord'}
           onPress={learn.toggleLearning}
         />

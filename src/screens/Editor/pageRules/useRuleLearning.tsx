@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { LearnNotice } from '@/components/eventEditor/LearnNotice';
-import { FieldButton } from '@/components/liveForm/FieldButton';
+import { LearnButton } from '@/components/eventEditor/LearnButton';
 import type { PageRule } from '@/core/document/pageRuleSchema';
 import type { TrafficEntry } from '@/core/runtime/ports';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -39,13 +39,7 @@ export function useRuleLearning(
   }, [isLearning, stores]);
 
   return {
-    learnButton: (
-      <FieldButton
-        label={isLearning ? 'Cancel' : 'Learn'}
-        variant={isLearning ? 'selected' : 'tonal'}
-        onPress={() => setIsLearning(!isLearning)}
-      />
-    ),
+    learnButton: <LearnButton isLearning={isLearning} onPress={() => setIsLearning(!isLearning)} />,
     learnNotice: isLearning && (
       <LearnNotice controllerId={controllerId} protocol={protocol} prompt={PROMPT} />
     ),
