@@ -57,13 +57,14 @@ describe('controls', () => {
   });
 
   test('the notice of an incomplete graph does not cover a handle', () => {
-    const visual = createVisual('rateLevel') as RateLevelVisual;
+    const emptyVisual = createVisual('rateLevel') as RateLevelVisual;
+    const stages = emptyVisual.stages.map((stage) => ({ ...stage, level: 0.5 }));
     const { plot, handleRadius } = getEnvelopeGeometry(SIZE);
-    const sustainHandle = getRateLevelHandles(plot, visual.stages)[2]!;
+    const sustainHandle = getRateLevelHandles(plot, stages)[2]!;
     // On the outline of the handle.
     const [x, y] = [Math.round(sustainHandle.x), Math.round(sustainHandle.y - handleRadius)];
     const [withNotice, withoutNotice] = [8, 0].map((missingCount) =>
-      drawPixels({ ...visual, missingCount }).getColor(x, y)
+      drawPixels({ ...emptyVisual, stages, missingCount }).getColor(x, y)
     );
     expect(getContrastRatio(withNotice, withoutNotice)).toBeLessThan(1.5);
   });

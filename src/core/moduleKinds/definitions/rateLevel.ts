@@ -27,9 +27,9 @@ import { getCellSide, VALUELESS_MEMBERS } from '../sharedMembers';
 import { createAdjustableElement, createSliderCallbacks } from '../valueControls';
 import { formatStateValue, NO_VALUE_TEXT } from '../valueText';
 
-/** What is drawn in place of a module that is not chosen. */
+/** Drawn in place of a module that is not chosen. No level is near 0.5, where the notice is. */
 const PLACEHOLDER_RATE = 0.4;
-const PLACEHOLDER_LEVELS = [1, 0.7, 0.5, 0];
+const PLACEHOLDER_LEVELS = [1, 0.88, 0.76, 0];
 
 export const rateLevelSchema = commonFieldsSchema.extend({
   kind: z.literal('rateLevel'),
