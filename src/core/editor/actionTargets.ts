@@ -24,10 +24,11 @@ export interface ActionTargetSource {
   controllers: readonly Controller[];
 }
 
-function listModuleTargets(
-  { pages }: ControllerDocument,
+/** The modules of every page that `isTarget` accepts. */
+export function listModuleTargets(
+  { pages }: Pick<ControllerDocument, 'pages'>,
   isTarget: (module: ControlModule) => boolean
-): ActionTarget[] {
+): (ActionTarget & { module: ControlModule })[] {
   return pages.flatMap((page) =>
     page.modules.filter(isTarget).map((module) => ({
       id: module.id,

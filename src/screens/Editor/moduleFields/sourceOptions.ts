@@ -1,5 +1,5 @@
 import type { ChoiceOption } from '@/components/fields/choiceOption';
-import { getModuleName } from '@/core/document/layout/moduleNames';
+import { listModuleTargets } from '@/core/editor/actionTargets';
 import type { ControllerLayout } from '@/core/editor/layout';
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 
@@ -7,16 +7,14 @@ export type SourceOption = ChoiceOption<string | undefined>;
 
 /** One option for each module of any page that `isSource` accepts. */
 export function listSourceOptions(
-  { pages }: ControllerLayout,
+  layout: ControllerLayout,
   isSource: (module: ControlModule) => boolean,
   getIcon?: (module: ControlModule) => SourceOption['icon']
 ): SourceOption[] {
-  return pages.flatMap((page) =>
-    page.modules.filter(isSource).map((module) => ({
-      value: module.id,
-      label: getModuleName(module),
-      description: pages.length > 1 ? page.name : undefined,
-      icon: getIcon?.(module),
-    }))
-  );
+  return listModuleTargets(layout, isSource).map(({ id, name, detail, module }) => ({
+    value: id,
+    label: name,
+    description: detail,
+    icon: getIcon?.(module),
+  }));
 }
