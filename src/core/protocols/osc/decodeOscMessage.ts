@@ -41,7 +41,8 @@ function readString(reader: Reader): string {
   const { packet, offset } = reader;
   const bytes = packet.subarray(offset, takeString(reader));
   if (bytes.length > MAX_DIRECT_TEXT_BYTES) return utf8Decoder.decode(bytes);
-  const text: string = Reflect.apply(String.fromCharCode, undefined, bytes);
+  // A spread would run the iterator of `bytes`.
+  const text = String(Reflect.apply(String.fromCharCode, undefined, bytes));
   return NON_ASCII_CHARACTER.test(text) ? utf8Decoder.decode(bytes) : text;
 }
 
