@@ -87,6 +87,14 @@ describe('a note that was held when its port was lost', () => {
     expect(await restorePort()).toEqual([KICK_NOTE_OFF]);
   });
 
+  test('ends although the controller stopped while the port reopened with a new id', async () => {
+    const messages = recordMessages('Monitor');
+    app.services.midi.restorePort('Monitor', { id: 'replugged' });
+    app.stores.runtime.getState().runtimes.get(id)!.dispose();
+    await flushPromises();
+    expect(messages).toEqual([KICK_NOTE_OFF]);
+  });
+
   test('is not ended on the port that replaced it', async () => {
     app.services.midi.sentMessages.length = 0;
     await assignPort(id, 'Loopback');

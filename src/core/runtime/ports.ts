@@ -55,6 +55,8 @@ export interface MidiPort extends MessagePort {
   open: (input: PortReference | undefined, output: PortReference | undefined) => void;
   /** Called before the output leaves a port that is still present. `send` still reaches it. */
   onLeaveOutput: (listener: () => void) => Unsubscribe;
+  /** The ports that were present beside the output, and so are other devices whatever their name. */
+  getOutputSiblingIds: () => ReadonlySet<string>;
   /** Applies `OpenInput.setIdle` to the current input and to later ones. */
   setIdle: (isIdle: boolean) => void;
 }

@@ -70,6 +70,7 @@ export function createMidiPort(
     send: (bytes) => output.getConnection()?.send(bytes),
     enqueue: (bytes, dueMs) => output.getConnection()?.enqueue?.(bytes, dueMs),
     isOutputOpen: () => output.getConnection() !== undefined,
+    getOutputSiblingIds: output.getSiblingIds,
     onMessage: messages.subscribe,
     onStatus: statusChanges.subscribe,
     onLeaveOutput: outputLeaves.subscribe,

@@ -23,6 +23,8 @@ export interface ReopeningConnection<TConnection> {
   refreshPorts: () => void;
   getStatus: () => PortStatus;
   getConnection: () => TConnection | undefined;
+  /** The ports that are known to be other devices than the referenced one. */
+  getSiblingIds: () => ReadonlySet<string>;
 }
 
 export function keepPortOpen<TConnection extends { close: () => void }>(
@@ -101,5 +103,6 @@ export function keepPortOpen<TConnection extends { close: () => void }>(
     refreshPorts,
     getStatus: () => status,
     getConnection: () => connection,
+    getSiblingIds: () => siblingIds,
   };
 }

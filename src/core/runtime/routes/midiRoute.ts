@@ -44,11 +44,10 @@ export function createMidiRoute(
     const messages = output.takePendingReleases();
     const reference = getPortReference(previous, 'midiOut');
     if (!reference || messages.length === 0) return;
-    // A port that is present while the output is lost is another device, whatever its name.
-    const otherIds = new Set(hub.listPorts().map(({ id }) => id));
-    otherIds.delete(reference.id);
+    const siblingIds = port.getOutputSiblingIds();
     const wasAllowed = isAllowed;
-    const isCandidate = (other: PortInfo): boolean => wasAllowed(other) && !otherIds.has(other.id);
+    const isCandidate = (other: PortInfo): boolean =>
+      wasAllowed(other) && (other.id === reference.id || !siblingIds.has(other.id));
     sendOnReconnect(createMidiPort(hub, clock, isCandidate), reference, messages);
   }
 
