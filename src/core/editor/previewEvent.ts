@@ -87,9 +87,7 @@ function playEvent(context: ModelContext, event: ControlEvent, owner: EventOwner
   } else if (module.isEndless && isRelativeEvent(event)) {
     player.sendTicks(source, 1);
   } else {
-    player.sendValues(source, () =>
-      selectEventPositions(module, event, getDefaultPositions(module))
-    );
+    player.sendValues(source, selectEventPositions(module, event, getDefaultPositions(module)));
   }
 }
 

@@ -1,7 +1,7 @@
 import { encodeCcTicks } from './definitions/cc';
 import { getEventDefinition } from './eventDefinitions';
 import type { ControlEvent } from './eventSchema';
-import { type EventScope, getEventValue } from './eventValues';
+import { createValueScale, type EventScope, getScaleValue, type ValueScale } from './eventValues';
 
 export { MMC_COMMAND_BYTES } from './definitions/mmc';
 
@@ -12,11 +12,12 @@ export { MMC_COMMAND_BYTES } from './definitions/mmc';
 export function encodeEvent(
   event: ControlEvent,
   scope: EventScope,
-  positions: readonly number[]
+  positions: readonly number[],
+  scale: ValueScale = createValueScale(event, scope)
 ): Uint8Array[] {
-  const values: [number, ...number[]] = [getEventValue(event, scope, positions[0] ?? 0)];
+  const values: [number, ...number[]] = [getScaleValue(scale, positions[0] ?? 0)];
   for (let index = 1; index < positions.length; index++) {
-    values.push(getEventValue(event, scope, positions[index] ?? 0));
+    values.push(getScaleValue(scale, positions[index] ?? 0));
   }
   return getEventDefinition(event.type).encode(
     event,

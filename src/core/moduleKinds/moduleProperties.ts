@@ -10,14 +10,21 @@ export function findAxisIndex(module: ControlModule, event: ControlEvent): numbe
   return axisIndex === -1 ? undefined : axisIndex;
 }
 
+/** Without `axisIndex`, all of `positions`. */
+export function selectAxisPositions(
+  positions: readonly number[],
+  axisIndex: number | undefined
+): readonly number[] {
+  return axisIndex === undefined ? positions : [positions[axisIndex] ?? 0];
+}
+
 /** The part of a module's `positions` that `event` sends. */
 export function selectEventPositions(
   module: ControlModule,
   event: ControlEvent,
   positions: readonly number[]
 ): readonly number[] {
-  const axisIndex = findAxisIndex(module, event);
-  return axisIndex === undefined ? positions : [positions[axisIndex] ?? 0];
+  return selectAxisPositions(positions, findAxisIndex(module, event));
 }
 
 /** For a shared SysEx byte: what the own SysEx of `module` sends at `positions`, or else its value. */

@@ -115,9 +115,10 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
     const pointer = pointers.get(touch.id);
     if (!pointer) return;
     const point = toScenePoint(pointer.viewport, pointer.filterTremor(touch));
-    if (pointer.target.behavior.followsPath) glideAlongPath(pointer, point, timeMs);
+    const { followsPath, glideGroup } = pointer.target.behavior;
+    if (followsPath) glideAlongPath(pointer, point, timeMs);
     pointer.lastPoint = point;
-    if (glidePointer(pointer, point, timeMs)) return;
+    if (glideGroup !== undefined && glidePointer(pointer, point, timeMs)) return;
     pointer.drag?.move?.(toControlPoint(pointer.target, point), timeMs);
   }
 

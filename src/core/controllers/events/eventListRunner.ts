@@ -10,6 +10,6 @@ export function createEventListRunner(
   return {
     press: (events, causeRouteId) => player.press({ ...getScope(), events, causeRouteId }),
     sendValue: (events, position, causeRouteId) =>
-      player.sendValues({ ...getScope(), events, causeRouteId }, () => [position]),
+      player.sendValues({ ...getScope(), events, causeRouteId }, [position]),
   };
 }

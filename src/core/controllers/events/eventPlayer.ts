@@ -9,7 +9,8 @@ import { encodeEvent, encodeEventOff, encodeEventTicks } from '@/core/eventTypes
 import { getEventAddress } from '@/core/eventTypes/eventAddress';
 import type { EventScope } from '@/core/eventTypes/eventValues';
 import { type ActionOrigin, type ActionRunner, createActionRunner } from '../actions/actionRunner';
-import { createActionPlayer } from './actionPlayer';
+import { type ActionBatch, createActionPlayer } from './actionPlayer';
+import { resolveValueEvents, type ValueEvent } from './valueEvents';
 
 type Messages = readonly Uint8Array[];
 
@@ -18,13 +19,14 @@ export interface EventSource extends EventScope, ActionOrigin {
   events: readonly ControlEvent[];
 }
 
-/** Returns the positions at which an event is to be sent, or undefined to skip it. */
-export type PositionSelector = (event: ControlEvent) => readonly number[] | undefined;
+/** Returns the positions at which an event is to be sent. */
+export type PositionSelector = (event: ControlEvent) => readonly number[];
 
 export type SendListener<TSource> = (
   source: TSource,
   event: ControlEvent,
-  messages: Messages
+  messages: Messages,
+  routeId: RouteId
 ) => void;
 
 /**
@@ -42,7 +44,13 @@ export interface EventPlayer<TSource extends EventSource = EventSource> {
   /** Turns the `change` events off and sends the `release` events. Pass the hold of `latch`. */
   unlatch: (source: TSource, latchHold: Hold | undefined) => void;
   /** Sends values through the throttle. A note is struck and ended at once. */
-  sendValues: (source: TSource, selectPositions: PositionSelector) => void;
+  sendValues: (source: TSource, positions: readonly number[]) => void;
+  /** Like `sendValues`, for one resolved event. The events of one change share `batch`. */
+  sendValue: (
+    batch: ActionBatch & { origin: TSource },
+    valueEvent: ValueEvent,
+    positions: readonly number[]
+  ) => void;
   /** Sends `tickCount` to the relative events. */
   sendTicks: (source: TSource, tickCount: number) => void;
   /** Sends nothing now. The hold sends the selected values, as a spring control does. */
@@ -105,7 +113,7 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
     queue.schedule(
       (unsentMessages) => {
         hold = getOutput(routeId).sendHeld(unsentMessages, offMessages);
-        onSend?.(source, event, onMessages);
+        onSend?.(source, event, onMessages, routeId);
       },
       delayMs,
       routeId,
@@ -115,7 +123,7 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
       queue.scheduleRelease(
         () => {
           hold?.release();
-          onSend?.(source, event, offMessages);
+          onSend?.(source, event, offMessages, routeId);
         },
         releaseDelayMs,
         routeId
@@ -148,7 +156,7 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
     queue.schedule(
       (unsentMessages) => {
         getOutput(routeId).send(unsentMessages, key);
-        onSend?.(source, event, messages);
+        onSend?.(source, event, messages, routeId);
       },
       delayMs,
       routeId,
@@ -164,6 +172,22 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
     }
     return holdMessages(source, event, [], messages, 0);
   }
+
+  const sendValue: EventPlayer<TSource>['sendValue'] = (batch, valueEvent, positions) => {
+    const { event, delayMs, routeId, scale, throttleKey } = valueEvent;
+    if (event.type === 'action') return actions.fire(batch, event, positions[0] ?? 0, delayMs);
+    const source = batch.origin;
+    const messages = encodeEvent(event, source, positions, scale);
+    if (throttleKey === undefined) return sendOnce(source, event, messages, delayMs);
+    queue.schedule(
+      () => {
+        getOutput(routeId).sendAbsolute(throttleKey, messages);
+        onSend?.(source, event, messages, routeId);
+      },
+      delayMs,
+      routeId
+    );
+  };
 
   return {
     press(source, position = 1) {
@@ -214,29 +238,14 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
       });
     },
 
-    sendValues(source, selectPositions) {
+    sendValues(source, positions) {
       const batch = { origin: source };
-      visitEvents(source, isValueEvent, (event, delayMs) => {
-        const positions = selectPositions(event);
-        if (!positions) return;
-        if (event.type === 'action') return actions.fire(batch, event, positions[0] ?? 0, delayMs);
-        const messages = encodeEvent(event, source, positions);
-        if (event.type === 'note' || !carriesValue(event)) {
-          sendOnce(source, event, messages, delayMs);
-          return;
-        }
-        const routeId = getEventRouteId(event);
-        queue.schedule(
-          () => {
-            // The key is the address, so of two controls on one parameter the newest value wins.
-            getOutput(routeId).sendAbsolute(getEventAddress(event, source.baseChannel), messages);
-            onSend?.(source, event, messages);
-          },
-          delayMs,
-          routeId
-        );
-      });
+      for (const valueEvent of resolveValueEvents(source.events, source)) {
+        sendValue(batch, valueEvent, positions);
+      }
     },
+
+    sendValue,
 
     sendTicks(source, tickCount) {
       visitEvents(source, isValueEvent, (event, delayMs) => {
@@ -256,7 +265,6 @@ export function createEventPlayer<TSource extends EventSource = EventSource>(
       const releases: (() => void)[] = [];
       visitEvents(source, isValueEvent, (event, delayMs) => {
         const positions = selectPositions(event);
-        if (!positions) return;
         if (event.type === 'action') {
           releases.push(() => actions.returnTo(batch, event, positions[0] ?? 0, delayMs));
           return;

@@ -79,10 +79,11 @@ export function createModularParts(
   const followSent: SendListener<EventSource & Partial<ModuleEventSource>> = (
     source,
     event,
-    messages
+    messages,
+    routeId
   ) => {
-    feedback.receiveSent(source.state, event, messages);
-    patchDumps.handleSent(event);
+    feedback.receiveSent(source.state, event, messages, routeId);
+    patchDumps.handleSent(event, routeId);
   };
   const player = createEventPlayer(context, followSent, actionRunner);
   const recallPlayer = createEventPlayer(context, followSent);

@@ -11,10 +11,16 @@ import { getSharedByteValue } from '@/core/moduleKinds/moduleProperties';
 import { assignValue, type ModuleState } from '@/core/moduleKinds/moduleState';
 import { isToggle } from '@/core/moduleKinds/positions';
 import type { EventSource } from '../events/eventPlayer';
+import { type ModuleValueEvent, resolveModuleValueEvents } from './moduleValueEvents';
 import { getStoredValues, parseStoredValues } from './storedValues';
 
 export interface ModuleEventSource extends EventSource {
   state: ModuleState;
+}
+
+export interface ModuleValueSource {
+  source: ModuleEventSource;
+  valueEvents: readonly ModuleValueEvent[];
 }
 
 /** The states of the modules of every page. */
@@ -26,6 +32,8 @@ export interface ModuleRegistry {
   listGroupPeers: (state: ModuleState) => ModuleState[];
   /** `events` defaults to the module's own. */
   createSource: (state: ModuleState, events?: readonly ControlEvent[]) => ModuleEventSource;
+  /** Resolved once per document, because every move and every LFO frame reads it. */
+  getValueSource: (state: ModuleState) => ModuleValueSource;
   /** Keeps the state, and where it still fits the value, of each module that keeps its id. */
   setDocument: (document: ControllerDocument) => void;
   /** The module must be redrawn. */
@@ -73,12 +81,28 @@ export function createModuleRegistry(): ModuleRegistry {
   let statesById = new Map<string, ModuleState>();
   let groupedStates: ModuleState[] = [];
   let baseChannel = 1;
+  const valueSources = new Map<ModuleState, ModuleValueSource>();
   const changes = createListeners<[string]>();
   const valueChanges = createListeners<[string]>();
 
   function getModuleValue(moduleId: string): number {
     const state = statesById.get(moduleId);
     return state ? getSharedByteValue(state.module, state.positions) : 0;
+  }
+
+  function createSource(
+    state: ModuleState,
+    events: readonly ControlEvent[] = state.module.events
+  ): ModuleEventSource {
+    const { id, min, max } = state.module;
+    return { state, moduleId: id, events, baseChannel, min, max, getModuleValue };
+  }
+
+  function addValueSource(state: ModuleState): ModuleValueSource {
+    const source = createSource(state);
+    const valueSource = { source, valueEvents: resolveModuleValueEvents(state.module, source) };
+    valueSources.set(state, valueSource);
+    return valueSource;
   }
 
   return {
@@ -89,11 +113,10 @@ export function createModuleRegistry(): ModuleRegistry {
       if (!group) return [];
       return groupedStates.filter((peer) => peer !== state && peer.module.exclusiveGroup === group);
     },
-    createSource(state, events = state.module.events) {
-      const { id, min, max } = state.module;
-      return { state, moduleId: id, events, baseChannel, min, max, getModuleValue };
-    },
+    createSource,
+    getValueSource: (state) => valueSources.get(state) ?? addValueSource(state),
     setDocument({ controller, pages }) {
+      valueSources.clear();
       baseChannel = getMidiDestination(controller).baseChannel;
       const previousModules = states.map(({ module }) => module);
       states = pages

@@ -1,11 +1,8 @@
 /** What a change of value sends at once. `setModuleValue` chooses among these by origin. */
 
-import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
-import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/events/eventTriggers';
-import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
-import { selectEventPositions } from '@/core/moduleKinds/moduleProperties';
+import { selectAxisPositions } from '@/core/moduleKinds/moduleProperties';
 import {
   findBank,
   getPosition,
@@ -15,32 +12,10 @@ import {
   type ModuleValue,
   releaseLatch,
 } from '@/core/moduleKinds/moduleState';
-import { getRawValue, isToggle } from '@/core/moduleKinds/positions';
+import { isToggle } from '@/core/moduleKinds/positions';
 import { encodeEventOff } from '@/core/eventTypes/encodeEvent';
-import { createValueScale, getScaleValue } from '@/core/eventTypes/eventValues';
+import { hasNewValue } from './moduleValueEvents';
 import type { ValueDependencies } from './setModuleValue';
-import { isLink } from '@/core/eventTypes/actionEvents';
-
-/** Compares the values of `event` at both positions, or else those of the module. */
-function hasNewValue(
-  module: ControlModule,
-  event: ControlEvent,
-  previous: readonly number[],
-  next: readonly number[]
-): boolean {
-  const sendsPosition = !isLink(event) && event.valueMode === 'direct' && carriesValue(event);
-  const scale = sendsPosition ? createValueScale(event, module) : undefined;
-  for (let index = 0; index < next.length; index++) {
-    const previousPosition = previous[index] ?? 0;
-    const position = next[index] ?? 0;
-    if (position === previousPosition) continue;
-    const isChanged = scale
-      ? getScaleValue(scale, position) !== getScaleValue(scale, previousPosition)
-      : isLink(event) || getRawValue(module, position) !== getRawValue(module, previousPosition);
-    if (isChanged) return true;
-  }
-  return false;
-}
 
 /** Sends the events whose value differs from that at `previousPositions`, or without them all. */
 function sendPositions(
@@ -48,14 +23,17 @@ function sendPositions(
   state: ModuleState,
   previousPositions?: readonly number[]
 ): void {
-  const { module, positions } = state;
-  player.sendValues(registry.createSource(state), (event) => {
-    if (module.isEndless && isRelativeEvent(event)) return undefined;
-    const next = selectEventPositions(module, event, positions);
-    if (!previousPositions) return next;
-    const previous = selectEventPositions(module, event, previousPositions);
-    return hasNewValue(module, event, previous, next) ? next : undefined;
-  });
+  const { positions } = state;
+  const { source, valueEvents } = registry.getValueSource(state);
+  const batch = { origin: source };
+  // Every move passes here. Without a JIT, an iterator allocates for each element.
+  for (let index = 0; index < valueEvents.length; index++) {
+    const moduleEvent = valueEvents[index];
+    if (!moduleEvent) continue;
+    if (previousPositions && !hasNewValue(moduleEvent, previousPositions, positions)) continue;
+    const { valueEvent, axisIndex } = moduleEvent;
+    player.sendValue(batch, valueEvent, selectAxisPositions(positions, axisIndex));
+  }
 }
 
 function sendToggle({ registry, player }: ValueDependencies, state: ModuleState): void {

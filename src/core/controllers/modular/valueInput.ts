@@ -28,13 +28,12 @@ function getSteppedPosition(state: ModuleState, axisIndex: number, stepCount: nu
 export function beginValueTouch(input: InputDependencies, state: ModuleState): ValueTouch {
   const { registry, player, touches } = input;
   const { module } = state;
+  const { source } = registry.getValueSource(state);
   const touchHold = pressTouchEvents(input, state);
   const springPositions = module.hasSpringReturn ? state.defaultPositions : undefined;
   const springHold =
     springPositions &&
-    player.holdValues(registry.createSource(state), (event) =>
-      selectEventPositions(module, event, springPositions)
-    );
+    player.holdValues(source, (event) => selectEventPositions(module, event, springPositions));
 
   const touch = touches.addTouch(state, () => {
     if (springPositions) {

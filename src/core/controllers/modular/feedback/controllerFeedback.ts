@@ -2,6 +2,8 @@
 
 import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument } from '@/core/document/documentSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
+import type { ModuleState } from '@/core/moduleKinds/moduleState';
 import type { RouteId } from '@/core/runtime/routes/routeIds';
 import { decodeOscPacket } from '@/core/protocols/osc/oscPackets';
 import { listPageScopedBanks } from '../pages/pageScopedBanks';
@@ -10,11 +12,18 @@ import { bindKeyswitchFeedback } from './keyswitchFeedback';
 import { createFeedbackIndex } from './moduleFeedback';
 import { createRoutedIndex, type RoutedIndex } from './routedIndex';
 
-export interface ControllerFeedback extends Pick<RoutedIndex, 'receiveSent'> {
+export interface ControllerFeedback {
   /** Call it after the registry has `document`. */
   setDocument: (document: ControllerDocument) => void;
   receiveMidi: (message: Uint8Array, routeId: RouteId) => void;
   receiveOsc: (packet: Uint8Array, routeId: RouteId) => void;
+  /** Delivers what `sender` has sent to every other module on the same route and address. */
+  receiveSent: (
+    sender: ModuleState | undefined,
+    event: ControlEvent,
+    messages: readonly Uint8Array[],
+    routeId: RouteId
+  ) => void;
 }
 
 export function createControllerFeedback(
@@ -68,9 +77,10 @@ export function createControllerFeedback(
           getPageIndex().indexesByRoute.get(routeId)?.receiveOsc(message);
       });
     },
-    receiveSent(sender, event, messages) {
-      globalIndex.receiveSent(sender, event, messages);
-      if (pageScopedBanks.size > 0) getPageIndex().receiveSent(sender, event, messages);
+    receiveSent(sender, event, messages, routeId) {
+      globalIndex.indexesByRoute.get(routeId)?.receiveSent(sender, event, messages);
+      if (pageScopedBanks.size > 0)
+        getPageIndex().indexesByRoute.get(routeId)?.receiveSent(sender, event, messages);
     },
   };
 }

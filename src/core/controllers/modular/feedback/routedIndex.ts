@@ -2,7 +2,7 @@ import { getEventRouteId, type RouteId } from '@/core/runtime/routes/routeIds';
 import { type AddressIndex, createAddressIndex } from './addressIndex';
 
 /** One address index for each destination, so that CC 7 of two synthesizers stays apart. */
-export interface RoutedIndex extends Pick<AddressIndex, 'bind' | 'receiveSent'> {
+export interface RoutedIndex extends Pick<AddressIndex, 'bind'> {
   /** A route from which no event receives has no entry. */
   indexesByRoute: ReadonlyMap<RouteId, AddressIndex>;
 }
@@ -16,9 +16,6 @@ export function createRoutedIndex(baseChannel: number): RoutedIndex {
       const index = indexes.get(routeId) ?? createAddressIndex(baseChannel);
       indexes.set(routeId, index);
       index.bind(owner, event, receive);
-    },
-    receiveSent(sender, event, messages) {
-      indexes.get(getEventRouteId(event))?.receiveSent(sender, event, messages);
     },
   };
 }

@@ -57,11 +57,11 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
   const deferringHolds = new Set<Hold>();
   let lastPageId: string | undefined;
   let deferredRequest: { pageId: string; routeId?: RouteId } | undefined;
-  let rules: { document: ControllerDocument; index: PageRuleIndex } | undefined;
+  let rules = { document: getDocument(), index: createPageRuleIndex(getDocument()) };
 
   function getRuleIndex(): PageRuleIndex {
     const document = getDocument();
-    if (rules?.document !== document) rules = { document, index: createPageRuleIndex(document) };
+    if (rules.document !== document) rules = { document, index: createPageRuleIndex(document) };
     return rules.index;
   }
 

@@ -32,7 +32,7 @@ export interface PatchDumps {
   requestPatch: (destinationId?: string) => void;
   receiveMidi: (message: Uint8Array, routeId: RouteId) => void;
   /** The reply to an earlier request then leaves the address of `event` alone. */
-  handleSent: (event: ControlEvent) => void;
+  handleSent: (event: ControlEvent, routeId: RouteId) => void;
   /** A whole patch has been applied. */
   onPatchRead: (listener: () => void) => Unsubscribe;
   /** Stops waiting for replies. */
@@ -193,8 +193,7 @@ export function createPatchDumps(
     receiveMidi(message, routeId) {
       if (message[0] === SYSEX_START) devices.get(routeId)?.exchange.receiveSysex(message);
     },
-    handleSent: (event) =>
-      devices.get(getEventRouteId(event))?.exchange.handleSent(event, baseChannel),
+    handleSent: (event, routeId) => devices.get(routeId)?.exchange.handleSent(event, baseChannel),
     onPatchRead: patchReads.subscribe,
     cancel,
   };
