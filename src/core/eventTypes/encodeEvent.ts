@@ -35,7 +35,9 @@ export function encodeEventOff(event: ControlEvent, scope: EventScope): Uint8Arr
   const { role, carriesValue, encode } = getEventDefinition(event.type);
   if (role === 'note') return encode(event, [0], scope.baseChannel);
   if (event.trigger !== 'change' || role !== 'parameter' || !carriesValue(event)) return [];
-  return encodeEvent({ ...event, valueMode: 'direct' }, scope, [0]);
+  const directEvent =
+    event.valueMode === 'direct' ? event : { ...event, valueMode: 'direct' as const };
+  return encodeEvent(directEvent, scope, [0]);
 }
 
 /** Encodes `tickCount` of a relative event. Clockwise is positive. */

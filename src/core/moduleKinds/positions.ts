@@ -47,12 +47,13 @@ export function getStepIndex(module: ControlModule, position: number): number {
   const value = getRawValue(module, position);
   let nearestIndex = 0;
   let nearestDistance = Infinity;
-  module.stepList?.forEach((step, index) => {
-    const distance = Math.abs(step.value - value);
-    if (distance >= nearestDistance) return;
+  const { stepList = [] } = module;
+  for (let index = 0; index < stepList.length && nearestDistance > 0; index++) {
+    const distance = Math.abs((stepList[index]?.value ?? Infinity) - value);
+    if (distance >= nearestDistance) continue;
     nearestIndex = index;
     nearestDistance = distance;
-  });
+  }
   return nearestIndex;
 }
 

@@ -58,9 +58,10 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
 
   function endPointer(id: number, reason: DragEndReason, timeMs: number): void {
     const pointer = pointers.get(id);
+    if (!pointer) return;
     pointers.delete(id);
-    pointer?.drag?.end(reason, timeMs);
-    pointer?.sceneHold?.release();
+    pointer.drag?.end(reason, timeMs);
+    pointer.sceneHold?.release();
   }
 
   function beginPointer(touch: SurfaceTouch, timeMs: number): void {
@@ -134,7 +135,10 @@ export function createPointerRouter(onBegin?: (behavior: PointerBehavior) => voi
       viewport = nextViewport;
     },
     routeTouches(phase, touches, timeMs) {
-      for (const touch of touches) {
+      // Without a JIT, an iterator allocates for each element.
+      for (let index = 0; index < touches.length; index++) {
+        const touch = touches[index];
+        if (!touch) continue;
         if (phase === 'move') movePointer(touch, timeMs);
         else if (phase === 'down') beginPointer(touch, timeMs);
         else endPointer(touch.id, phase === 'up' ? 'lift' : 'cancel', timeMs);

@@ -1,5 +1,5 @@
 import { carriesValue, isRelativeEvent } from '@/core/eventTypes/eventProperties';
-import type { ControlEvent, EventTrigger } from '@/core/eventTypes/eventSchema';
+import type { ControlEvent } from '@/core/eventTypes/eventSchema';
 import { isTouchTrigger } from '@/core/document/events/eventTriggers';
 import type { Hold } from '@/core/runtime/output/MessageOutput';
 import type { ModelContext } from '@/core/runtime/ControllerModel';
@@ -63,10 +63,10 @@ export interface EventPlayer<TSource extends EventSource = EventSource> {
   cancelDelayed: (routeId?: RouteId) => void;
 }
 
-const ON_TRIGGERS: readonly EventTrigger[] = ['press', 'change'];
+const runRelease = (release: () => void): void => release();
 
 function combineReleases(releases: (() => void)[]): Hold {
-  return { release: () => releases.splice(0).forEach((release) => release()) };
+  return { release: () => releases.splice(0).forEach(runRelease) };
 }
 
 /** Calls `visit` for the sending events that `isIncluded` accepts. Returns the last delay. */
@@ -86,7 +86,8 @@ function visitEvents(
   return delayMs;
 }
 
-const isOnEvent = (event: ControlEvent): boolean => ON_TRIGGERS.includes(event.trigger);
+const isOnEvent = ({ trigger }: ControlEvent): boolean =>
+  trigger === 'press' || trigger === 'change';
 const isReleaseEvent = (event: ControlEvent): boolean => event.trigger === 'release';
 const isValueEvent = (event: ControlEvent): boolean => !isTouchTrigger(event.trigger);
 

@@ -65,8 +65,9 @@ export function sendTouchedValue(
   previous: ModuleValue
 ): void {
   const { module } = state;
+  if (state.definition.isMomentary(module)) return;
   const bank = findBank(module);
-  if (state.definition.isMomentary(module) || bank?.mode === 'hold') return;
+  if (bank?.mode === 'hold') return;
   if (bank) sendSelection(dependencies, state);
   else if (isToggle(module)) sendToggle(dependencies, state);
   else sendPositions(dependencies, state, previous.isUnknown ? undefined : previous.positions);

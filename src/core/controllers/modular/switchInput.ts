@@ -6,7 +6,7 @@ import {
   type ModuleState,
   setOctaveShift,
 } from '@/core/moduleKinds/moduleState';
-import { expandChordEvents } from '@/core/moduleKinds/padChord';
+import { expandChordEvents, findChord } from '@/core/moduleKinds/padChord';
 import { hasStepList, isToggle } from '@/core/moduleKinds/positions';
 import { setModuleValue } from './setModuleValue';
 import { beginValueTouch, type InputDependencies } from './valueInput';
@@ -21,16 +21,15 @@ function pressToggle(input: InputDependencies, state: ModuleState): Hold {
 /** Presses a button or pad. `velocity` is in 0..1. */
 export function pressModule(input: InputDependencies, state: ModuleState, velocity: number): Hold {
   const { registry, player, touches } = input;
-  if (isToggle(state.module)) return pressToggle(input, state);
-  if (state.module.kind === 'button' && hasStepList(state.module)) {
+  const { module } = state;
+  if (isToggle(module)) return pressToggle(input, state);
+  if (module.kind === 'button' && hasStepList(module)) {
     const touch = beginValueTouch(input, state);
     touch.moveBySteps(1);
     return touch;
   }
-  const hold = player.press(
-    registry.createSource(state, expandChordEvents(state.module)),
-    velocity
-  );
+  const events = findChord(module) ? expandChordEvents(module) : module.events;
+  const hold = player.press(registry.createSource(state, events), velocity);
   setModuleValue(input, state, { positions: [velocity] }, 'touch');
   return touches.addTouch(state, () => {
     hold.release();

@@ -42,15 +42,19 @@ export function readTemplateValue(
 ): number {
   let value = 0;
   let readBits = 0;
-  bytes.forEach((byte, index) => {
-    for (const field of byte.fields) {
-      if (!isOwnField(field)) continue;
+  // A dump passes here once per parameter. Without a JIT, an iterator costs more than the body.
+  for (let index = 0; index < bytes.length; index++) {
+    const byte = bytes[index];
+    if (!byte) continue;
+    for (let fieldIndex = 0; fieldIndex < byte.fields.length; fieldIndex++) {
+      const field = byte.fields[fieldIndex];
+      if (!field || !isOwnField(field)) continue;
       const remainder = (data[offset + index] ?? 0) - getFixedSum(byte, address);
       const valueMask = (getFieldMask(field) >> field.shift) << field.lowBit;
       value |= ((remainder >> field.shift) << field.lowBit) & valueMask & ~readBits;
       readBits |= valueMask;
     }
-  });
+  }
   return value;
 }
 

@@ -89,7 +89,7 @@ export function createSysexQueue(
       else replaceableEntries.set(key, entry);
       sendDueMessages();
     },
-    hasValue: (key) => entries.some((entry) => entry.key === key),
+    hasValue: (key) => entries.length > 0 && entries.some((entry) => entry.key === key),
     getDelayMs: () => getWaitMs() + entries.length * intervalMs,
     dropValues() {
       entries = entries.filter(({ key }) => key === undefined);

@@ -6,17 +6,20 @@ const MIN_REVERSAL_DISTANCE = 1.5;
 /** Receives each point of one finger, and returns the point to act on. */
 export type TremorFilter = (point: Point) => Point;
 
-function createAxisFilter(start: number): (coordinate: number) => number {
-  let accepted = start;
-  let direction = 0;
-  return (coordinate) => {
-    const distance = coordinate - accepted;
-    const isTremor = distance * direction <= 0 && Math.abs(distance) < MIN_REVERSAL_DISTANCE;
-    if (direction !== 0 && isTremor) return accepted;
-    direction = Math.sign(distance);
-    accepted = coordinate;
-    return accepted;
-  };
+interface AxisState {
+  accepted: number;
+  /** The sign of the last accepted movement. 0 before the first. */
+  direction: number;
+}
+
+function filterAxis(axis: AxisState, coordinate: number): number {
+  const { accepted, direction } = axis;
+  const distance = coordinate - accepted;
+  const isTremor = distance * direction <= 0 && Math.abs(distance) < MIN_REVERSAL_DISTANCE;
+  if (direction !== 0 && isTremor) return accepted;
+  axis.direction = Math.sign(distance);
+  axis.accepted = coordinate;
+  return coordinate;
 }
 
 /**
@@ -24,7 +27,7 @@ function createAxisFilter(start: number): (coordinate: number) => number {
  * crosses it once. Movement that keeps its direction passes unchanged, without delay.
  */
 export function createTremorFilter(start: Point): TremorFilter {
-  const filterX = createAxisFilter(start.x);
-  const filterY = createAxisFilter(start.y);
-  return ({ x, y }) => ({ x: filterX(x), y: filterY(y) });
+  const xAxis = { accepted: start.x, direction: 0 };
+  const yAxis = { accepted: start.y, direction: 0 };
+  return ({ x, y }) => ({ x: filterAxis(xAxis, x), y: filterAxis(yAxis, y) });
 }

@@ -54,7 +54,7 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
   const { clock, eventLists, getDocument } = dependencies;
   const pageRequests = createListeners<[string]>();
   const echoDeadlinesMs = new Map<string, number>();
-  const deferringHolds = new Set<Hold>();
+  let deferralCount = 0;
   let lastPageId: string | undefined;
   let deferredRequest: { pageId: string; routeId?: RouteId } | undefined;
   let rules = { document: getDocument(), index: createPageRuleIndex(getDocument()) };
@@ -95,7 +95,7 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
 
   function requestPage(pageId: string | undefined, routeId?: RouteId): void {
     if (pageId === undefined) return;
-    if (deferringHolds.size > 0) deferredRequest = { pageId, routeId };
+    if (deferralCount > 0) deferredRequest = { pageId, routeId };
     else showPage(pageId, routeId);
   }
 
@@ -115,14 +115,16 @@ export function createPageSelector(dependencies: PageSelectorDependencies): Page
   }
 
   function deferPageRules(): Hold {
-    const hold: Hold = {
+    let isReleased = false;
+    deferralCount++;
+    return {
       release() {
-        deferringHolds.delete(hold);
+        if (isReleased) return;
+        isReleased = true;
+        deferralCount--;
         if (deferredRequest) requestPage(deferredRequest.pageId, deferredRequest.routeId);
       },
     };
-    deferringHolds.add(hold);
-    return hold;
   }
 
   return {
