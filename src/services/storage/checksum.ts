@@ -11,11 +11,7 @@ function computeChecksum(text: string): number {
   // The spaces complete the last word.
   const bytes = new TextEncoder().encode(`${text}   `);
   const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
-  let hash = 5381;
-  for (let index = 0, wordCount = words.length; index < wordCount; index++) {
-    hash = ((hash << 5) + hash) ^ (words[index] ?? 0);
-  }
-  return hash;
+  return words.reduce((hash, word) => (hash * 33) ^ word, 5381);
 }
 
 export function serializeWithChecksum(data: unknown): string {
