@@ -40,7 +40,8 @@ export function applyLayout(
 }
 
 export function listModules(layout: ControllerLayout): ControlModule[] {
-  return layout.pages.flatMap((page) => page.modules);
+  // `concat` copies a page's modules as a block, and `flatMap` one at a time.
+  return new Array<ControlModule>().concat(...layout.pages.map((page) => page.modules));
 }
 
 export function filterModules(page: ControllerPage, ids: readonly string[]): ControlModule[] {

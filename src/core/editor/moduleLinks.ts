@@ -58,8 +58,9 @@ export function describeLostSources(
   modules: readonly ControlModule[],
   deletedIds: ReadonlySet<string>
 ): string | undefined {
+  const isDeleted = (id: string): boolean => deletedIds.has(id);
   const names = modules
-    .filter((module) => listSourceIds(module).some((id) => deletedIds.has(id)))
+    .filter((module) => listSourceIds(module).some(isDeleted))
     .map((module) => `“${getModuleName(module)}”`);
   if (names.length === 0) return undefined;
   return `${formatUserNames(names)} showed a module that is gone. Choose another, or undo.`;

@@ -30,11 +30,10 @@ function findGap(
   const tops = new Set([area.y, ...obstacles.map((frame) => frame.y + frame.h + MODULE_GAP)]);
   for (const y of [...tops].sort((first, second) => first - second)) {
     if (y < area.y || y + h > area.y + area.h) continue;
-    let x = area.x;
-    for (const frame of sorted) {
-      if (frame.x >= x + w) break;
-      if (frame.y < y + h && y < frame.y + frame.h) x = Math.max(x, frame.x + frame.w + MODULE_GAP);
-    }
+    const x = sorted.reduce((left, frame) => {
+      const isBlocking = frame.y < y + h && y < frame.y + frame.h && frame.x < left + w;
+      return isBlocking ? Math.max(left, frame.x + frame.w + MODULE_GAP) : left;
+    }, area.x);
     if (x + w <= area.x + area.w) return { x, y };
   }
   return undefined;
