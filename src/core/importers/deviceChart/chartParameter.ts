@@ -104,12 +104,10 @@ export function readParameter(row: ChartRow, index: number): ChartParameter {
   if (parameter.addressProblems.length > 0) return parameter;
   const cc = readAddress(row, 'cc');
   const nrpn = readAddress(row, 'nrpn');
-  return {
-    ...parameter,
-    cc: typeof cc === 'string' ? undefined : cc,
-    nrpn: typeof nrpn === 'string' ? undefined : nrpn,
-    addressProblems: [cc, nrpn].filter((address) => typeof address === 'string'),
-  };
+  parameter.cc = typeof cc === 'string' ? undefined : cc;
+  parameter.nrpn = typeof nrpn === 'string' ? undefined : nrpn;
+  parameter.addressProblems = [cc, nrpn].filter((address) => typeof address === 'string');
+  return parameter;
 }
 
 /** One sound, or one for each note of a short range that has no default note. */

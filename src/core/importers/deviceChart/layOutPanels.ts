@@ -6,13 +6,7 @@ import { DEFAULT_PAGE_HEIGHT, DEFAULT_PAGE_WIDTH, MAX_PAGE_COUNT } from '@/core/
 import type { ControlModule } from '@/core/moduleKinds/moduleSchema';
 import type { LayoutFrame } from '@/core/document/layout/layoutFrames';
 import type { ConversionContext } from '../importSource';
-import {
-  getCellArea,
-  getMinColumnCount,
-  type PackedPanel,
-  packPanel,
-  type PanelContent,
-} from './packPanel';
+import { listPackings, listPanelCells, type PackedPanel, type PanelContent } from './packPanel';
 
 // A page is a stack of shelves, and a shelf is a row of panels of one height. Heights count the
 // rows of packPanel. Fewer columns across the page give larger controls.
@@ -50,13 +44,6 @@ function splitPanel(panel: PanelContent): PanelContent[] {
   })).filter(({ modules }) => modules.length > 0);
 }
 
-function listPackings(panel: PanelContent, maxColumns: number): PackedPanel[] {
-  const minColumns = Math.max(MIN_PANEL_COLUMNS, getMinColumnCount(panel.modules));
-  return Array.from({ length: maxColumns - minColumns + 1 }, (_, offset) =>
-    packPanel(panel, minColumns + offset)
-  );
-}
-
 /** `packings` holds, per panel, its packing at each column count in ascending order. */
 function fitShelf(
   packings: readonly PackedPanel[][],
@@ -64,18 +51,16 @@ function fitShelf(
   maxRows: number
 ): Shelf | undefined {
   for (let rowCount = 1; rowCount <= maxRows; rowCount++) {
-    const panels = packings.flatMap(
-      (choices) => choices.find((packed) => packed.rowCount <= rowCount) ?? []
-    );
+    const panels = packings.map((choices) => choices.find((packed) => packed.rowCount <= rowCount));
+    if (!panels.every((panel) => panel !== undefined)) continue;
     const columnCount = panels.reduce((count, panel) => count + panel.columnCount, 0);
-    if (panels.length === packings.length && columnCount <= pageColumns)
-      return { panels, rowCount };
+    if (columnCount <= pageColumns) return { panels, rowCount };
   }
   return undefined;
 }
 
 function getFillRatio({ panels, rowCount }: Shelf): number {
-  return getCellArea(panels.flatMap((panel) => panel.modules)) / (rowCount + CHROME_ROWS);
+  return panels.reduce((area, { cellArea }) => area + cellArea, 0) / (rowCount + CHROME_ROWS);
 }
 
 /** The fullest shelf that begins with the first of `packings` and is at most `freeRows` high. */
@@ -132,12 +117,13 @@ function placePanel(
   shelfRowCount: number,
   createId: CreateId
 ): ControlModule[] {
-  const { title, color, cells, rowCount } = panel;
+  const { title, color } = panel.content;
+  const cells = listPanelCells(panel);
   const usedColumns = Math.max(...cells.map((cell) => cell.frame.x + cell.frame.w));
   const columnWidth = (frame.w - 2 * PANEL_PADDING) / usedColumns;
   const controlWidth = Math.min(columnWidth, MAX_CONTROL_WIDTH);
   const bodyHeight = frame.h - TITLE_HEIGHT - PANEL_PADDING;
-  const rowHeight = bodyHeight / Math.max(rowCount, shelfRowCount / MAX_ROW_STRETCH);
+  const rowHeight = bodyHeight / Math.max(panel.rowCount, shelfRowCount / MAX_ROW_STRETCH);
   const tallHeight = Math.floor(Math.min(2 * rowHeight, controlWidth + KNOB_CAPTION_HEIGHT));
   const controls = cells.map(({ module, frame: cell }) => {
     // Sizes are rounded down, so that equal cells give equal controls.
@@ -189,7 +175,7 @@ export async function layOutPanels(
   const maxColumns = isSinglePage ? MAX_PAGE_COLUMNS : DEFAULT_PAGE_COLUMNS;
   let packings: PackedPanel[][] = [];
   for (const panel of panels) {
-    packings.push(listPackings(panel, maxColumns));
+    packings.push(listPackings(panel, MIN_PANEL_COLUMNS, maxColumns));
     await task.reportProgress((0.5 * packings.length) / panels.length);
   }
   const pages: ControllerPage[] = [];
@@ -201,7 +187,7 @@ export async function layOutPanels(
       await task.reportProgress(1 - (0.5 * packings.length) / panels.length);
     }
     // Page tabs are narrow, so a page takes the first word of a title and any number after it.
-    const [shortTitle = ''] = /^\S+( \d+)?/.exec(packings[0]?.[0]?.title ?? '') ?? [];
+    const [shortTitle = ''] = /^\S+( \d+)?/.exec(packings[0]?.[0]?.content.title ?? '') ?? [];
     const name = createUniqueName(
       shortTitle,
       pages.map((page) => page.name)

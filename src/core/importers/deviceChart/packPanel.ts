@@ -14,14 +14,27 @@ export interface PanelContent {
   modules: ControlModule[];
 }
 
-/** Frames count columns and rows. A knob or pad is two rows high; a stepper is at least two columns wide. */
-export interface PackedPanel extends PanelContent {
-  columnCount: number;
-  rowCount: number;
-  cells: { module: ControlModule; frame: LayoutFrame }[];
+/** In columns and rows. A knob or pad is two rows high; a stepper is at least two columns wide. */
+interface CellSize {
+  w: number;
+  h: number;
 }
 
-function getCellSize({ kind, label, stepList = [] }: ControlModule): { w: number; h: number } {
+/** The size of a panel's content at one column count. */
+export interface PackedPanel {
+  content: PanelContent;
+  columnCount: number;
+  rowCount: number;
+  /** The count of cells that the modules cover. */
+  cellArea: number;
+}
+
+interface CellGrid {
+  claimCell: (size: CellSize) => LayoutFrame;
+  getRowCount: () => number;
+}
+
+function getCellSize({ kind, label, stepList = [] }: ControlModule): CellSize {
   if (kind === 'knob') return { w: label.length > MAX_KNOB_LABEL_LENGTH ? 2 : 1, h: 2 };
   if (kind === 'pad') return { w: 1, h: 2 };
   if (kind === 'button') return { w: label.length > MAX_BUTTON_LABEL_LENGTH ? 2 : 1, h: 1 };
@@ -31,42 +44,57 @@ function getCellSize({ kind, label, stepList = [] }: ControlModule): { w: number
   return { w: hasLongText ? 3 : 2, h: 1 };
 }
 
-/**
- * Puts each module in the first free cell in reading order: knobs, then steppers, buttons and pads.
- * `columnCount` must be at least getMinColumnCount.
- */
-export function packPanel(content: PanelContent, columnCount: number): PackedPanel {
+/** Knobs, then steppers, buttons and pads. */
+function sortByKind(modules: readonly ControlModule[]): ControlModule[] {
+  return KIND_ORDER.flatMap((kind) => modules.filter((module) => module.kind === kind));
+}
+
+/** `claimCell` takes the first free cell in reading order. Its `w` must not exceed `columnCount`. */
+function createCellGrid(columnCount: number): CellGrid {
+  const fullRowMask = (1 << columnCount) - 1;
   // One bit per occupied column.
   const rowMasks: number[] = [];
   let firstOpenRow = 0;
-  function claimCell(w: number, h: number): LayoutFrame {
-    while (rowMasks[firstOpenRow] === 2 ** columnCount - 1) firstOpenRow++;
+  function claimCell({ w, h }: CellSize): LayoutFrame {
+    while (rowMasks[firstOpenRow] === fullRowMask) firstOpenRow++;
     for (let y = firstOpenRow; ; y++) {
       const occupied = (rowMasks[y] ?? 0) | (rowMasks[y + h - 1] ?? 0);
       for (let x = 0; x + w <= columnCount; x++) {
-        const mask = (2 ** w - 1) << x;
+        const mask = ((1 << w) - 1) << x;
         if ((occupied & mask) !== 0) continue;
         for (let row = y; row < y + h; row++) rowMasks[row] = (rowMasks[row] ?? 0) | mask;
         return { x, y, w, h };
       }
     }
   }
+  return { claimCell, getRowCount: () => rowMasks.length };
+}
 
-  const cells = KIND_ORDER.flatMap((kind) =>
-    content.modules.filter((module) => module.kind === kind)
-  ).map((module) => {
-    const { w, h } = getCellSize(module);
-    return { module, frame: claimCell(w, h) };
+/** One packing for each column count of the range in which no control is narrowed, ascending. */
+export function listPackings(
+  content: PanelContent,
+  minColumns: number,
+  maxColumns: number
+): PackedPanel[] {
+  const sizes = sortByKind(content.modules).map(getCellSize);
+  const cellArea = sizes.reduce((area, { w, h }) => area + w * h, 0);
+  const firstColumnCount = Math.max(minColumns, ...sizes.map(({ w }) => w));
+  return Array.from({ length: maxColumns - firstColumnCount + 1 }, (_, offset) => {
+    const columnCount = firstColumnCount + offset;
+    const grid = createCellGrid(columnCount);
+    sizes.forEach(grid.claimCell);
+    return { content, columnCount, rowCount: grid.getRowCount(), cellArea };
   });
-  return { ...content, columnCount, rowCount: rowMasks.length, cells };
 }
 
-/** The fewest columns in which no control of `modules` is narrowed. */
-export function getMinColumnCount(modules: readonly ControlModule[]): number {
-  return Math.max(...modules.map((module) => getCellSize(module).w));
-}
-
-/** The count of cells that `modules` cover. */
-export function getCellArea(modules: readonly ControlModule[]): number {
-  return modules.map(getCellSize).reduce((area, { w, h }) => area + w * h, 0);
+/** The frames count columns and rows. */
+export function listPanelCells({
+  content,
+  columnCount,
+}: PackedPanel): { module: ControlModule; frame: LayoutFrame }[] {
+  const { claimCell } = createCellGrid(columnCount);
+  return sortByKind(content.modules).map((module) => ({
+    module,
+    frame: claimCell(getCellSize(module)),
+  }));
 }

@@ -27,7 +27,9 @@ export interface IdentifiedPage {
 }
 
 function listTargetKeys(events: readonly EventTemplate[]): string[] {
-  return events.flatMap(({ action }) => (action && getActionTargetId(action)) ?? []);
+  return events
+    .map(({ action }) => action && getActionTargetId(action))
+    .filter((key) => key !== undefined);
 }
 
 function listPageKeys({ items }: LayoutPage): string[] {
@@ -36,13 +38,14 @@ function listPageKeys({ items }: LayoutPage): string[] {
 
 /** Drops each panel that starts hidden and that nothing shows, with its contents. */
 function dropUnreachablePanels(placements: readonly Placement[]): void {
+  const hiddenPanels = placements.filter(
+    ({ part, hostMappings }) => part.fields.startsHidden && hostMappings.length === 0
+  );
+  if (hiddenPanels.length === 0) return;
   const events = placements.flatMap(({ mappings }) => mappings.flatMap((each) => each.events));
   const targetKeys = new Set(listTargetKeys(events));
   const unreachablePanels = new Set(
-    placements
-      .filter(({ part, hostMappings }) => part.fields.startsHidden && hostMappings.length === 0)
-      .filter(({ part }) => !targetKeys.has(part.targetKey ?? ''))
-      .map(({ item }) => item)
+    hiddenPanels.filter(({ part }) => !targetKeys.has(part.targetKey ?? '')).map(({ item }) => item)
   );
   for (const placement of placements) {
     const owners = [placement.item, ...listHideablePanels(placement.item)];
@@ -66,6 +69,7 @@ export function removeUnresolvedActions(pages: readonly ArrangedPage[]): LayoutM
       .filter(({ events }) => listTargetKeys(events).some((key) => !keys.has(key)))
       .map(({ message }) => message)
   );
+  if (unresolvedMessages.size === 0) return [];
   for (const module of modules)
     module.mappings = module.mappings.filter(({ message }) => !unresolvedMessages.has(message));
   return [...unresolvedMessages];
@@ -82,7 +86,7 @@ export function identifyPages(
   const firstTargetIds = new Map<string, string>();
   const identifiedPages = pages.map(({ page, placements }) => {
     const id = createId();
-    const modules = listModulePlacements(placements).map((each) => ({ ...each, id: createId() }));
+    const modules = listModulePlacements(placements).map((each) => ({ id: createId(), ...each }));
     const targetIds = new Map(listPageKeys(page).map((key) => [key, id]));
     for (const module of modules)
       if (module.part.targetKey) targetIds.set(module.part.targetKey, module.id);

@@ -43,7 +43,7 @@ export function createFixedEvent(
 }
 
 function createRangeEvent({ event, min, max }: Binding, trigger: EventTrigger): EventTemplate {
-  return min === max ? createFixedEvent(event, trigger, max) : { ...event, trigger, min, max };
+  return min === max ? createFixedEvent(event, trigger, max) : { trigger, min, max, ...event };
 }
 
 function createEdgeEvents(binding: Binding): EventTemplate[] {

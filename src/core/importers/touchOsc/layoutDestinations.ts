@@ -21,6 +21,7 @@ export type LayoutRoutes = readonly Route[];
 /** Connections that carry the same messages share a route. */
 function createRoutes(messages: readonly LayoutMessage[], protocol: DestinationProtocol): Route[] {
   const selections = messages
+    .filter(({ connectionNumbers }) => connectionNumbers)
     .filter((message) =>
       listMessageEvents(message).some((event) => getEventProtocol(event) === protocol)
     )
@@ -53,7 +54,7 @@ export function listRouteDestinations(routes: LayoutRoutes): Destination[] {
 }
 
 /** One copy of `event` for each destination of `message`. Empty when it has none. */
-export function routeEvent(
+function routeEvent(
   event: EventTemplate,
   { connectionNumbers }: LayoutMessage,
   routes: LayoutRoutes
@@ -66,4 +67,15 @@ export function routeEvent(
       route.connectionNumbers.some((number) => connectionNumbers?.includes(number) ?? true)
     )
     .map(({ destination: { id } }) => (id === protocol ? event : { ...event, destinationId: id }));
+}
+
+/** The events of `message` on the part at `partIndex`, each once per destination. */
+export function listRoutedEvents(
+  message: LayoutMessage,
+  partIndex: number,
+  routes: LayoutRoutes
+): EventTemplate[] {
+  const events = message.eventsByPart[partIndex] ?? [];
+  if (routes.length === 0) return events;
+  return events.flatMap((event) => routeEvent(event, message, routes));
 }

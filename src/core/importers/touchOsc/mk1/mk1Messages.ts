@@ -60,15 +60,17 @@ function createBinding(
   { attributes }: XmlElement,
   source: Pick<Binding, 'event' | 'variable' | 'min' | 'max' | 'isTriggeredByTouch'>
 ): Binding {
-  const { event, variable } = source;
+  const { event, variable, min, max, isTriggeredByTouch } = source;
   const isInverted =
     attributes[attributes.type === 'xy' ? `inverted_${variable}` : 'inverted'] === 'true';
   return {
-    ...source,
+    min,
+    max,
+    isTriggeredByTouch,
     event: {
-      ...event,
       sends: attributes.type !== 'led',
       receives: true,
+      ...event,
       ...(isInverted && { isInverted }),
     },
     variable: attributes.type === 'encoder' && variable === 'x' ? 'direction' : variable,
@@ -92,9 +94,9 @@ function readMidiEvent(attributes: XmlElement['attributes']): EventTemplate | un
   }
   if (!template || isCommandEvent(template)) return template;
   return {
-    ...template,
     channel: parseNumber(attributes.channel) ?? 1,
     number: parseNumber(attributes.data1) ?? 0,
+    ...template,
   };
 }
 
@@ -120,8 +122,8 @@ function readMidiMessage(
     isAddressed(index) ? createBindingEvents(binding, part) : []
   );
   return {
-    ...createLayoutMessage(name, results),
     adjustment: describeAdjustment(binding, cells[0]?.part),
+    ...createLayoutMessage(name, results),
   };
 }
 
@@ -148,7 +150,6 @@ function readOscMessage(
   });
   const isXyPad = cells[0]?.part.kind === 'xy';
   return {
-    ...createLayoutMessage(`OSC ${address}`, results),
     // Every Mk1 control listens at these two addresses without declaring them.
     hostAddresses: hostAddressesSchema.safeParse({
       color: `${address}/color`,
@@ -157,6 +158,7 @@ function readOscMessage(
     adjustment: isXyPad
       ? 'It sends the horizontal value first. Check the axes with your receiver.'
       : undefined,
+    ...createLayoutMessage(`OSC ${address}`, results),
   };
 }
 

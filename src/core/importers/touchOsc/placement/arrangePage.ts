@@ -2,7 +2,7 @@ import { MAX_EVENTS_PER_MODULE, MAX_MODULES_PER_PAGE } from '@/core/common/limit
 import { FileProblemError } from '@/core/document/file/FileProblemError';
 import { createSubtask, divideTask, type SlicedTask } from '@/core/common/slicedTask';
 import { attachLabels } from '../attachLabels';
-import { type LayoutRoutes, routeEvent } from '../layoutDestinations';
+import { type LayoutRoutes, listRoutedEvents } from '../layoutDestinations';
 import {
   isControlPart,
   type LayoutItem,
@@ -66,12 +66,7 @@ function createPlacements(
   const messages = item.messages.filter((message) => includesMessage(message, item));
   return item.parts.map((part, index) => {
     const mappings = messages
-      .map((message) => ({
-        message,
-        events: (message.eventsByPart[index] ?? []).flatMap((event) =>
-          routeEvent(event, message, routes)
-        ),
-      }))
+      .map((message) => ({ message, events: listRoutedEvents(message, index, routes) }))
       .filter(({ events }) => events.length > 0);
     const placement: Placement = {
       item,
