@@ -1,4 +1,6 @@
-/** Such as "1 page" or "1,200 pages". The plural of `noun` must be regular. */
+/** Such as "1 page" or "1,200 pages". `count` is an integer. The plural of `noun` must be regular. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  // The first `toLocaleString` loads the locale data, which takes longer than a frame.
+  const digits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${digits} ${noun}${count === 1 ? '' : 's'}`;
 }

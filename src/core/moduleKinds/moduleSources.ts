@@ -30,8 +30,11 @@ export function includeSources(
   modules: readonly ControlModule[],
   findModuleState: ModuleSources['findModuleState']
 ): ControlModule[] {
-  const sources = modules.flatMap(listSourceIds).flatMap((id) => findModuleState(id)?.module ?? []);
-  return [...new Set([...modules, ...sources])];
+  const sources = modules
+    .filter((module) => listSourceIds(module).length > 0)
+    .flatMap(listSourceIds)
+    .flatMap((id) => findModuleState(id)?.module ?? []);
+  return sources.length === 0 ? [...modules] : [...new Set([...modules, ...sources])];
 }
 
 /** The panel that a button selects as a tab. */

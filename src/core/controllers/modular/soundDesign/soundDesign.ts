@@ -33,6 +33,12 @@ interface Comparison {
   shown: Values;
 }
 
+/** The known value that a module had before it changed. */
+interface ReplacedValue {
+  state: ModuleState;
+  value: StoredValues;
+}
+
 interface SoundDesignDependencies {
   input: Parameters<typeof recallValues>[0];
   getDocument: () => ControllerDocument;
@@ -66,7 +72,11 @@ const selectCompareControls = createStateSelector(({ events }) =>
   events.some(({ action }) => action?.kind === 'compare')
 );
 
-const countValues = (values: Values): number => Object.keys(values).length;
+function collectValues(replaced: readonly ReplacedValue[]): Values {
+  const values: Values = {};
+  replaced.forEach(({ state, value }) => (values[state.module.id] = value));
+  return values;
+}
 
 /** A module that a finger holds shows its feedback only after the release. */
 function applyDeferredValue(state: ModuleState): ModuleState {
@@ -108,18 +118,21 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
     return state && getPresetValue(state);
   }
 
-  /** Returns the previous values of the modules that changed. */
-  function applyValues(values: Values, isLeftOut?: EventFilter): Values {
+  function applyValues(values: Values, isLeftOut?: EventFilter): ReplacedValue[] {
     finishFades();
-    const previous: Values = {};
-    const differing = filterValues(values, (id) => {
-      const value = getCurrentValue(id);
-      if (areValuesEqual(value, values[id])) return false;
-      if (value) previous[id] = value;
-      return true;
+    const differing: Values = {};
+    const replaced: ReplacedValue[] = [];
+    Object.keys(values).forEach((id) => {
+      const state = registry.findState(id);
+      const nextValue = values[id];
+      if (!state || !nextValue) return;
+      const value = getPresetValue(state);
+      if (areValuesEqual(value, nextValue)) return;
+      differing[id] = nextValue;
+      if (value) replaced.push({ state, value });
     });
     recallValues(input, differing, getBaseChannel(), isLeftOut);
-    return filterValues(previous, (id) => !areValuesEqual(previous[id], getCurrentValue(id)));
+    return replaced.filter(({ state, value }) => !areValuesEqual(value, getPresetValue(state)));
   }
 
   function setComparison(nextComparison: Comparison | undefined): void {
@@ -163,10 +176,10 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
       return showNotice('Your edits are back.');
     }
     if (!original) return reportProblem('Get a patch or recall a preset first, then compare.');
-    const edited = applyValues(original);
-    if (countValues(edited) === 0) return showNotice('Nothing has changed yet.');
-    setComparison({ edited, shown: getPresetValues(registry.listStates()) });
-    const changes = formatCount(countValues(edited), 'change');
+    const edits = applyValues(original);
+    if (edits.length === 0) return showNotice('Nothing has changed yet.');
+    setComparison({ edited: collectValues(edits), shown: getPresetValues(registry.listStates()) });
+    const changes = formatCount(edits.length, 'change');
     showNotice(`This is the original. Compare again to return to your ${changes}.`);
   }
 
@@ -195,7 +208,7 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
     }
     endComparison();
     const values = createRandomValues(modules, action.amountPercent / 100);
-    if (countValues(values) === 0) {
+    if (!modules.some(({ id }) => id in values)) {
       return reportProblem('Get the patch first, so that Randomize knows where to start.');
     }
     const hasExcludedAddress = createProtectedAddressFilter(
@@ -203,9 +216,11 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
       getBaseChannel(),
       ({ module }) => module.isExcludedFromRandomize === true
     );
-    const previous = applyValues(values, hasExcludedAddress);
-    if (countValues(previous) > 0) undoStack = [...undoStack, previous].slice(-MAX_UNDO_COUNT);
-    showNotice(`Randomized ${formatCount(countValues(previous), 'control')}.`);
+    const replaced = applyValues(values, hasExcludedAddress);
+    if (replaced.length > 0) {
+      undoStack = [...undoStack, collectValues(replaced)].slice(-MAX_UNDO_COUNT);
+    }
+    showNotice(`Randomized ${formatCount(replaced.length, 'control')}.`);
   }
 
   function undoRandomize(): void {
