@@ -148,7 +148,7 @@ export function createLayoutMessage(
   name: string,
   results: (EventTemplate[] | string)[]
 ): LayoutMessage {
-  const eventsByPart = results.filter((result) => typeof result !== 'string');
+  const eventsByPart = results.map((result) => (typeof result === 'string' ? [] : result));
   const events = eventsByPart.flat();
   const problem =
     results.find((result) => typeof result === 'string') ??

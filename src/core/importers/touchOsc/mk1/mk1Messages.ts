@@ -217,9 +217,7 @@ export function readMk1Messages(
   const hasOsc =
     Boolean(control.attributes.osc_cs) ||
     (kind !== undefined && kind !== 'display' && kind !== 'panel');
-  return [
-    ...listChildren(control, 'midi').map((midi) => readMidiMessage(midi, control, cells)),
-    ...(hasOsc ? [readOscMessage(control, cells, address)] : []),
-    ...listKeystrokeMessages(control),
-  ];
+  return listChildren(control, 'midi')
+    .map((midi) => readMidiMessage(midi, control, cells))
+    .concat(hasOsc ? readOscMessage(control, cells, address) : [], listKeystrokeMessages(control));
 }

@@ -55,8 +55,9 @@ function completeBinding(
     );
   const sends = flags.send !== '0' && triggers.length > 0 && properties.get('interactive') !== '0';
   return {
-    ...source,
-    event: { ...source.event, sends, receives: flags.receive !== '0' },
+    min: source.min,
+    max: source.max,
+    event: { sends, receives: flags.receive !== '0', ...source.event },
     variable: type === 'ENCODER' && source.variable === 'y' ? 'direction' : source.variable,
     sendsOnRise: hasEdge('RISE', 'press'),
     sendsOnFall: hasEdge('FALL', 'release'),
@@ -132,11 +133,11 @@ function readMk2Message(
     isRadio ? createRadioEvents(binding, index) : createBindingEvents(binding, part)
   );
   return {
-    ...createLayoutMessage(name, results),
     isDefaultMidi: isDefaultMidi(message),
     connectionNumbers,
     adjustment: describeAdjustment(binding, isRadio ? undefined : firstPart),
     followsTouch: !isRadio && followsTouch(binding),
+    ...createLayoutMessage(name, results),
   };
 }
 

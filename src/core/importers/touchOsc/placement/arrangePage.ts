@@ -41,7 +41,10 @@ function checkModuleCount(page: LayoutPage, count: number, limit: number): void 
 /** The leading `mappings` whose events fit on one module. */
 function limitMappings(mappings: readonly Mapping[]): Mapping[] {
   let eventCount = 0;
-  return mappings.filter(({ events }) => (eventCount += events.length) <= MAX_EVENTS_PER_MODULE);
+  const excessIndex = mappings.findIndex(
+    ({ events }) => (eventCount += events.length) > MAX_EVENTS_PER_MODULE
+  );
+  return mappings.slice(0, excessIndex === -1 ? mappings.length : excessIndex);
 }
 
 function describeEmptyPart({ item, part, mappings }: Placement): string | undefined {
@@ -64,6 +67,9 @@ function createPlacements(
   { includesMessage, routes }: MessageSelection
 ): Placement[] {
   const messages = item.messages.filter((message) => includesMessage(message, item));
+  const hostMappings = messages.flatMap((message) =>
+    message.hostAddresses ? { message, addresses: message.hostAddresses } : []
+  );
   return item.parts.map((part, index) => {
     const mappings = messages
       .map((message) => ({ message, events: listRoutedEvents(message, index, routes) }))
@@ -74,9 +80,7 @@ function createPlacements(
       frame: part.frame,
       captions: [],
       mappings: limitMappings(mappings),
-      hostMappings: messages.flatMap((message) =>
-        message.hostAddresses ? { message, addresses: message.hostAddresses } : []
-      ),
+      hostMappings: [...hostMappings],
       status: 'module',
     };
     const problem = describeEmptyPart(placement);
