@@ -29,12 +29,12 @@ export function listSourceIds(module: ControlModule): string[] {
 export function includeSources(
   modules: readonly ControlModule[],
   findModuleState: ModuleSources['findModuleState']
-): ControlModule[] {
+): readonly ControlModule[] {
   const sources = modules
     .filter((module) => listSourceIds(module).length > 0)
     .flatMap(listSourceIds)
     .flatMap((id) => findModuleState(id)?.module ?? []);
-  return sources.length === 0 ? [...modules] : [...new Set([...modules, ...sources])];
+  return sources.length === 0 ? modules : [...new Set([...modules, ...sources])];
 }
 
 /** The panel that a button selects as a tab. */

@@ -60,18 +60,18 @@ export function recallValues(
 
   /** Returns those of `states` that it has set. */
   function setStates(states: readonly ModuleState[]): ModuleState[] {
-    const valuesByState = new Map<ModuleState, ModuleValue>();
+    const changes: { state: ModuleState; value: ModuleValue }[] = [];
     for (const state of states) {
       const storedValues = isProtected(state) ? undefined : values[state.module.id];
       const storedValue = storedValues && parseStoredValues(state, storedValues);
       const value = storedValue && findRecallableValue(registry, state, storedValue, isSkipped);
       if (!value) continue;
-      valuesByState.set(state, value);
+      changes.push({ state, value });
       // Set first, because the release of one latch is feedback for modules on the same address.
       state.isEventQueued = acceptEvent;
     }
-    valuesByState.forEach((value, state) => setModuleValue(dependencies, state, value, 'preset'));
-    return [...valuesByState.keys()];
+    changes.forEach(({ state, value }) => setModuleValue(dependencies, state, value, 'preset'));
+    return changes.map(({ state }) => state);
   }
 
   // The first batch leaves before the later modules are set, however large the preset is.

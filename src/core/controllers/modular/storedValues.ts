@@ -23,7 +23,11 @@ export function getStoredValues(state: ModuleState): StoredValues | undefined {
 
 export function areValuesEqual(first?: StoredValues, second?: StoredValues): boolean {
   if (!first || !second) return first === second;
-  return first.length === second.length && first.every((value, index) => value === second[index]);
+  if (first.length !== second.length) return false;
+  for (let index = 0; index < first.length; index++) {
+    if (first[index] !== second[index]) return false;
+  }
+  return true;
 }
 
 /** Fits `values` to the module as it is now, which may differ from when they were stored. */

@@ -3,6 +3,7 @@
 import { deepEqual } from 'fast-equals';
 
 import { formatCount } from '@/core/common/formatCount';
+import { memoizeByIdentity } from '@/core/common/memoizeByIdentity';
 import { getMidiDestination } from '@/core/document/destinations/destinations';
 import type { ControllerDocument, Preset, StoredValues } from '@/core/document/documentSchema';
 import { listPanelContents } from '@/core/document/layout/panelContents';
@@ -70,6 +71,10 @@ function filterValues(values: Values, isKept: (moduleId: string) => boolean): Va
 
 const selectCompareControls = createStateSelector(({ events }) =>
   events.some(({ action }) => action?.kind === 'compare')
+);
+
+const filterRandomized = memoizeByIdentity((modules: readonly ControlModule[]) =>
+  modules.filter(isRandomized)
 );
 
 function collectValues(replaced: readonly ReplacedValue[]): Values {
@@ -202,7 +207,7 @@ export function createSoundDesign(dependencies: SoundDesignDependencies): SoundD
   function randomizeTarget(action: RandomizeAction): void {
     const targetModules = findTargetModules(getDocument(), action);
     if (!targetModules) return reportProblem(describeMissingTarget(action.kind));
-    const modules = includeSources(targetModules, registry.findState).filter(isRandomized);
+    const modules = filterRandomized(includeSources(targetModules, registry.findState));
     if (modules.length === 0) {
       return reportProblem('Nothing to randomize. Volume, programs and excluded controls stay.');
     }
