@@ -47,7 +47,7 @@ function createVisual(
   sources: ModuleSources
 ): ButtonVisual {
   const { module } = state;
-  const isOn = convertPositionToTravel(module, getPosition(state)) > 0;
+  const isOn = !state.isUnknown && convertPositionToTravel(module, getPosition(state)) > 0;
   const captions = hasStepList(module)
     ? { label: formatStateValue(state), detail: module.label }
     : { label: module.label, detail: state.isUnknown ? NO_VALUE_TEXT : module.caption };

@@ -211,3 +211,9 @@ describe('a tab button', () => {
     expect([play.getText('Tab 1'), play.getText('Tab 2')]).toEqual(['Selected, 75', '75']);
   });
 });
+
+test('a toggle whose value is unknown is not lit by its default', () => {
+  const fields = { buttonMode: 'toggle', defaultValues: [127], startsUnknown: true };
+  const play = playPages([createWidePage(createModuleRow([['button', 'Sync', fields]]))]);
+  expect(play.getVisual('Sync').isLit).toBe(false);
+});
