@@ -59,6 +59,19 @@ describe('an edit that another window saves', () => {
   });
 });
 
+test('a fader that has already sent uses its new CC number after an edit', () => {
+  const play = playModules(LEVEL);
+  play.dragToEnd('Level');
+  const [page] = play.document.pages;
+  const [fader] = page.modules;
+  const events = [{ ...fader.events[0], number: 11 }];
+  const editedPage = { ...page, modules: [{ ...fader, events }] };
+  play.model.setDocument({ ...play.document, pages: [editedPage] });
+  play.showPage(editedPage);
+  play.dragToEnd('Level', -1);
+  expect(play.sentMidi.at(-1)).toBe('B0 0B 00');
+});
+
 test('a latched note is not among the live values, because a restart does not sound it', () => {
   const play = playModules(DRONE);
   play.tap('Drone');
