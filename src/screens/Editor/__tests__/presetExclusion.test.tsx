@@ -39,3 +39,11 @@ test.each([
   await inspectModule(kind, fields);
   expect(screen.queryByText('Leave out of presets')).not.toBeOnTheScreen();
 });
+
+test('"Leave out of Randomize" is removed when a fader is renamed to Volume', async () => {
+  await inspectModule('fader', { cc: 74 });
+  expect(screen.getByText('Leave out of Randomize')).toBeOnTheScreen();
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Label'), 'Volume'));
+  await act(async () => fireEvent(screen.getByLabelText('Label'), 'blur'));
+  expect(screen.queryByText('Leave out of Randomize')).not.toBeOnTheScreen();
+});

@@ -20,6 +20,6 @@ export interface KindEditor {
   lookFields: readonly ModuleFields[];
   /** At the top of Behavior. */
   modeFields: readonly ModuleFields[];
-  /** The rows of switches below `modeFields`. */
+  /** The rows of switches below `modeFields`. A change of `events` does not render them. */
   switchFields: readonly ModuleFields[];
 }

@@ -18,10 +18,29 @@ import {
 } from '../../moduleFields/useModuleForm';
 import { getKindEditor } from '../../moduleKinds/kindEditors';
 
+const hasSameBehavior = createModuleComparison(['label', 'color', 'x', 'y']);
+const hasSameBehaviorExceptEvents = createModuleComparison(['label', 'color', 'x', 'y', 'events']);
+
+const KindSwitches = memo(function KindSwitches({ module }: ModuleFieldsProps): ReactElement[] {
+  const { switchFields } = getKindEditor(module.kind);
+  return switchFields.map((Fields, index) => <Fields key={index} module={module} />);
+}, hasSameBehaviorExceptEvents);
+
+const MorphAndDisplayFields = memo(function MorphAndDisplayFields({
+  module,
+}: ModuleFieldsProps): ReactElement {
+  return (
+    <>
+      {getMorphPresetCount(module) !== undefined && <MorphFields module={module} />}
+      <DisplayRangeFields module={module} />
+    </>
+  );
+}, hasSameBehaviorExceptEvents);
+
 export const BehaviorFields = memo(
   function BehaviorFields({ module }: ModuleFieldsProps): ReactElement {
     const form = useModuleForm(module);
-    const { modeFields, switchFields } = getKindEditor(module.kind);
+    const { modeFields } = getKindEditor(module.kind);
     return (
       <>
         <SectionHeader title="Behavior" />
@@ -30,9 +49,7 @@ export const BehaviorFields = memo(
         ))}
         {canHaveSource(module) && <SourceField module={module} />}
         <View>
-          {switchFields.map((Fields, index) => (
-            <Fields key={index} module={module} />
-          ))}
+          <KindSwitches module={module} />
           {hasStoredValue(module) && (
             <SwitchRow
               title="Leave out of presets"
@@ -48,11 +65,12 @@ export const BehaviorFields = memo(
             />
           )}
           {canHaveLfo(module) && <LfoFields module={module} />}
-          {getMorphPresetCount(module) !== undefined && <MorphFields module={module} />}
-          <DisplayRangeFields module={module} />
+          <MorphAndDisplayFields module={module} />
         </View>
       </>
     );
   },
-  createModuleComparison(['label', 'color', 'x', 'y'])
+  // A label such as "Volume" keeps a module out of Randomize.
+  (previous, next) =>
+    hasSameBehavior(previous, next) && canRandomize(previous.module) === canRandomize(next.module)
 );
