@@ -26,14 +26,21 @@ function findGap(
   area: LayoutFrame,
   obstacles: readonly LayoutFrame[]
 ): Point | undefined {
-  const sorted = [...obstacles].sort((first, second) => first.x - second.x);
+  // The rows are visited downward, so each obstacle enters and leaves `rowObstacles` once.
+  const pending = [...obstacles].sort((first, second) => first.y - second.y);
+  let rowObstacles: LayoutFrame[] = [];
   const tops = new Set([area.y, ...obstacles.map((frame) => frame.y + frame.h + MODULE_GAP)]);
   for (const y of [...tops].sort((first, second) => first - second)) {
     if (y < area.y || y + h > area.y + area.h) continue;
-    const x = sorted.reduce((left, frame) => {
-      const isBlocking = frame.y < y + h && y < frame.y + frame.h && frame.x < left + w;
-      return isBlocking ? Math.max(left, frame.x + frame.w + MODULE_GAP) : left;
-    }, area.x);
+    const belowIndex = pending.findIndex((frame) => frame.y >= y + h);
+    rowObstacles = rowObstacles
+      .concat(pending.splice(0, belowIndex === -1 ? pending.length : belowIndex))
+      .filter((frame) => y < frame.y + frame.h)
+      .sort((first, second) => first.x - second.x);
+    const x = rowObstacles.reduce(
+      (left, frame) => (frame.x < left + w ? Math.max(left, frame.x + frame.w + MODULE_GAP) : left),
+      area.x
+    );
     if (x + w <= area.x + area.w) return { x, y };
   }
   return undefined;
