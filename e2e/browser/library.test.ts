@@ -107,7 +107,7 @@ test('a row that is dragged to the edge scrolls the list', async ({ page }) => {
   const start = await getPoint(firstHandle);
   const touchscreen = await createTouchscreen(page);
   await touchscreen.press(0, start);
-  await touchscreen.move({ 0: { x: start.x, y: page.viewportSize()!.height - 30 } }, 30);
+  await touchscreen.move({ 0: { x: start.x, y: page.viewportSize()!.height - 30 } }, 30, 8);
   await expect(page.getByTestId('drag-handle-39')).toBeInViewport();
   await touchscreen.lift(0);
   await expect(getButton(page, 'Move Controller 1 up')).toBeEnabled();

@@ -23,8 +23,12 @@ export async function createTouchscreen(page: Page) {
     });
   }
 
-  /** Moves several fingers at once, in `stepCount` equal steps. */
-  async function move(targets: Record<number, Point>, stepCount = 6) {
+  /**
+   * Moves several fingers at once, in `stepCount` equal steps. `stepIntervalMs` fixes the events'
+   * timestamps, from which Gesture Handler derives a velocity that is 0 after a pause of 40 ms.
+   */
+  async function move(targets: Record<number, Point>, stepCount = 6, stepIntervalMs?: number) {
+    const startMs = Date.now();
     const starts = new Map(fingers);
     for (let step = 1; step <= stepCount; step++) {
       for (const [id, target] of Object.entries(targets)) {
@@ -36,6 +40,7 @@ export async function createTouchscreen(page: Page) {
       }
       await session.send('Input.dispatchTouchEvent', {
         type: 'touchMove',
+        timestamp: stepIntervalMs && (startMs + step * stepIntervalMs) / 1000,
         touchPoints: listTouchPoints(),
       });
     }
