@@ -2,6 +2,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Point } from '@/core/surface/geometry';
 
+/** A finger that lifts sooner after a move starts a fling, and Chromium drops the next tap's click. */
+const REST_DURATION_MS = 100;
+
 /** A point inside `locator`, given as fractions of its width and height. */
 export async function getPoint(locator: Locator, xFraction = 0.5, yFraction = 0.5): Promise<Point> {
   await expect(locator).toBeVisible();
@@ -67,6 +70,7 @@ export async function createTouchscreen(page: Page) {
     async drag(start: Point, end: Point, stepCount?: number) {
       await press(0, start);
       await move({ 0: end }, stepCount);
+      await page.waitForTimeout(REST_DURATION_MS);
       await lift(0);
     },
   };
