@@ -15,6 +15,7 @@ async function tapControl(page: Page, label: string, x = 0.5) {
 
 test.beforeEach(async ({ page, fluidSynth }) => {
   await openApp(page, { plan: 'pro', open: 'modular', starter: 'roland-gs' });
+  await expect(page.getByRole('button', { name: 'Connection: Monitor' })).toBeVisible();
   await connectPageToFluidSynth(page, fluidSynth);
 });
 
