@@ -11,14 +11,14 @@ export const noteSchema = channelFieldsSchema.extend({
   number: createNumberSchema('a note'),
 });
 
-export type MidiNoteEvent = z.infer<typeof noteSchema>;
+export type NoteControlEvent = z.infer<typeof noteSchema>;
 
 /** As in "C3 (60)". */
 export function describeNote(number: number, middleC: MiddleC): string {
   return `${formatNoteName(number, middleC)} (${number})`;
 }
 
-export const noteDefinition: EventTypeDefinition<MidiNoteEvent> = {
+export const noteDefinition: EventTypeDefinition<NoteControlEvent> = {
   name: 'Note',
   description: 'Note On and Note Off',
   protocol: 'midi',

@@ -1,4 +1,4 @@
-import type { MidiNoteEvent } from '@/core/eventTypes/definitions/note';
+import type { NoteControlEvent } from '@/core/eventTypes/definitions/note';
 import { MAX_7_BIT } from '@/core/protocols/midi/messages';
 import { getEventRouteId } from '@/core/runtime/routes/routeIds';
 import {
@@ -23,7 +23,7 @@ function listKeyboardsWithNote(channel: KeyboardChannel, note: number): ModuleSt
 function bindChannel(
   index: RoutedIndex,
   registry: ModuleRegistry,
-  event: MidiNoteEvent
+  event: NoteControlEvent
 ): KeyboardChannel {
   const channel: KeyboardChannel = { notes: new Set(), keyboards: [], keyboardsByNote: new Map() };
   for (let note = 0; note <= MAX_7_BIT; note++) {
